@@ -1,0 +1,61 @@
+import { foldCharacters } from './normalize.js';
+import { parseQuery } from './terms.js';
+
+const PREFIX_CONTEXT_LENGTH = 8;
+const ENDS_AT_STEM_START = /(?:^|[^א-ת])[ובלהמשכ]*$/;
+
+/** Returns the sorted, disjoint `{ startOffset, endOffset }` ranges of `text` that match a word of `query`. */
+export function findSearchMatches(text, query) {
+  const { foldedText, sourceOffsets } = foldWithOffsets(text);
+  const foldedRanges = parseQuery(query).flatMap(({ word, stem }) => [
+    ...findOccurrences(foldedText, word),
+    ...findOccurrences(foldedText, stem).filter(({ startOffset }) => isStemStart(foldedText, startOffset)),
+  ]);
+  return mergeRanges(foldedRanges.map((range) => mapToSourceRange(range, sourceOffsets)));
+}
+
+/** `sourceOffsets[i]` is the offset in `text` of the character that produced `foldedText[i]`. */
+function foldWithOffsets(text) {
+  let foldedText = '';
+  let offset = 0;
+  const sourceOffsets = [];
+  for (const character of text) {
+    foldedText += foldCharacters(character);
+    while (sourceOffsets.length < foldedText.length) sourceOffsets.push(offset);
+    offset += character.length;
+  }
+  sourceOffsets.push(text.length);
+  return { foldedText, sourceOffsets };
+}
+
+function mapToSourceRange({ startOffset, endOffset }, sourceOffsets) {
+  // A ligature folds to several characters, and a match that ends inside one covers all of it.
+  let nextIndex = endOffset;
+  while (sourceOffsets[nextIndex] === sourceOffsets[endOffset - 1]) nextIndex += 1;
+  return { startOffset: sourceOffsets[startOffset], endOffset: sourceOffsets[nextIndex] };
+}
+
+function findOccurrences(text, term) {
+  const ranges = [];
+  for (let offset = text.indexOf(term); offset !== -1; offset = text.indexOf(term, offset + term.length)) {
+    ranges.push({ startOffset: offset, endOffset: offset + term.length });
+  }
+  return ranges;
+}
+
+function isStemStart(text, offset) {
+  return ENDS_AT_STEM_START.test(text.slice(Math.max(0, offset - PREFIX_CONTEXT_LENGTH), offset));
+}
+
+function mergeRanges(ranges) {
+  const mergedRanges = [];
+  for (const range of ranges.sort((first, second) => first.startOffset - second.startOffset)) {
+    const previousRange = mergedRanges[mergedRanges.length - 1];
+    if (previousRange && range.startOffset <= previousRange.endOffset) {
+      previousRange.endOffset = Math.max(previousRange.endOffset, range.endOffset);
+    } else {
+      mergedRanges.push(range);
+    }
+  }
+  return mergedRanges;
+}
