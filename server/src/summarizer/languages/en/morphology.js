@@ -1,0 +1,15 @@
+const MIN_STEM_LENGTH = 3;
+const PLURAL_SUFFIX = /(?<![su])s$/;
+const VERB_SUFFIX = /(?<=[aeiouy].*)(?:ing|(?<!e)ed)$/;
+const FINAL_VOWEL = /(?:ie|e|y|i)$/;
+const DOUBLED_CONSONANT = /(?<=([^aeiou]))\1$/;
+
+function removeSuffix(word, suffixPattern) {
+  const stem = word.replace(suffixPattern, '');
+  return stem.length >= MIN_STEM_LENGTH ? stem : word;
+}
+
+/** Returns a key that the inflections of `word` share: "baking", "baked" and "bakes" all give "bak". */
+export function stemEnglishWord(word) {
+  return [PLURAL_SUFFIX, VERB_SUFFIX, FINAL_VOWEL, DOUBLED_CONSONANT].reduce(removeSuffix, word);
+}

@@ -1,0 +1,41 @@
+import { PREFIXES, SUFFIXES } from './grammar.js';
+
+const MIN_WORD_LENGTH = 2;
+const MIN_STEM_LENGTH = 2;
+const MIN_BASE_FORM_LENGTH = 3;
+const DEFINITE_PREFIX = /^[וש]?מ?ה(?=...)|^ו(?=...)/;
+const FINAL_LETTER = /[ךםןףץ]$/;
+const REGULAR_LETTERS = { ך: 'כ', ם: 'מ', ן: 'נ', ף: 'פ', ץ: 'צ' };
+
+export function foldFinalLetter(word) {
+  return word.replace(FINAL_LETTER, (letter) => REGULAR_LETTERS[letter]);
+}
+
+/** Returns `word` followed by each reading of it without a prefix, longest first. */
+export function listPrefixReadings(word) {
+  const prefixes = PREFIXES.filter(
+    (prefix) => word.startsWith(prefix) && word.length - prefix.length >= MIN_WORD_LENGTH,
+  );
+  return [word, ...prefixes.map((prefix) => word.slice(prefix.length))];
+}
+
+function removeSuffix(word) {
+  const suffix = SUFFIXES.find((ending) => word.endsWith(ending) && word.length - ending.length >= MIN_STEM_LENGTH);
+  return foldFinalLetter(suffix ? word.slice(0, -suffix.length) : word);
+}
+
+/**
+ * Returns a stemmer for the words of one chat. Spelling cannot tell a prefix from a first letter (ב+לון, בלון), so
+ * a prefix is removed only if `vocabulary` also has the remainder on its own or with the definite article.
+ */
+export function createHebrewStemmer(vocabulary) {
+  const attestedStems = new Set(
+    vocabulary.flatMap((word) => [word, word.replace(DEFINITE_PREFIX, '')].map(removeSuffix)),
+  );
+  const isBaseForm = (form) => form.length >= MIN_BASE_FORM_LENGTH && attestedStems.has(removeSuffix(form));
+
+  return function stemHebrewWord(word) {
+    const baseForm = listPrefixReadings(word).slice(1).find(isBaseForm);
+    return baseForm ? stemHebrewWord(baseForm) : removeSuffix(word);
+  };
+}

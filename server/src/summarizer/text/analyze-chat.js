@@ -1,0 +1,78 @@
+import { findDates } from '../dates/index.js';
+import { getMessageKind } from './message-kind.js';
+import { collectTerms, detectLanguage, splitSentences } from './spans.js';
+import { buildTermIndex } from './term-index.js';
+import { splitTokens } from './token-patterns.js';
+import { createTokens } from './tokens.js';
+import { buildVocabulary } from './vocabulary.js';
+
+/**
+ * @typedef {object} AnalyzedMessage
+ * @property {number} index
+ * @property {string} sender
+ * @property {string} sentAt
+ * @property {number} timeMs `sentAt` read as UTC, for computing delays.
+ * @property {string} text
+ * @property {'text' | 'poll' | 'event' | 'location' | 'placeholder'} kind A placeholder has no tokens.
+ * @property {'en' | 'he'} language
+ * @property {Token[]} tokens
+ * @property {string[]} terms
+ * @property {object[]} dates The results of `findDates`.
+ * @property {import('./spans.js').Span[]} sentences
+ * @property {import('./spans.js').Span[]} clauses
+ */
+
+function attachDates(tokens, dates) {
+  let dateIndex = 0;
+  for (const token of tokens) {
+    while (dateIndex < dates.length && dates[dateIndex].endOffset <= token.startOffset) dateIndex++;
+    if (dateIndex === dates.length) return;
+    if (dates[dateIndex].startOffset >= token.endOffset) continue;
+    token.date = dates[dateIndex];
+    token.term = null;
+  }
+}
+
+function analyzeMessage(
+  { index, sender, sentAt, text, kind, tokenTexts },
+  { vocabulary, language, dateOrder, memberNames },
+) {
+  const tokens = createTokens(text, tokenTexts, vocabulary);
+  const dates = findDates(text, { sentAt, dateOrder, tokens, memberNames });
+  attachDates(tokens, dates);
+  const message = {
+    index,
+    sender,
+    sentAt,
+    timeMs: Date.parse(`${sentAt}Z`),
+    text,
+    kind,
+    language: detectLanguage(tokens, language),
+    tokens,
+    terms: collectTerms(tokens),
+    dates,
+    sentences: [],
+    clauses: [],
+  };
+  message.sentences = splitSentences(message);
+  message.clauses = message.sentences.flatMap((sentence) => sentence.clauses);
+  return message;
+}
+
+/**
+ * Runs the analysis that all extractors share. `chat.messages[i].index` is `i`.
+ * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, termIndex: object }}
+ */
+export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder, timeZone = 'UTC' } = {}) {
+  const splitMessages = rawMessages.map(({ sender, sentAt, text }, index) => {
+    const kind = getMessageKind(text);
+    return { index, sender, sentAt, text, kind, tokenTexts: kind === 'placeholder' ? [] : splitTokens(text) };
+  });
+  const vocabulary = buildVocabulary(splitMessages.flatMap((message) => message.tokenTexts));
+  const language = langHint === 'auto' ? detectLanguage(vocabulary.values(), 'en') : langHint;
+  const memberNames = [...new Set(rawMessages.map((message) => message.sender))];
+  const messages = splitMessages.map((message) =>
+    analyzeMessage(message, { vocabulary, language, dateOrder, memberNames }),
+  );
+  return { messages, language, dateOrder, timeZone, termIndex: buildTermIndex(messages) };
+}

@@ -1,0 +1,48 @@
+import {
+  collapseWhiteSpace,
+  MAX_ITEM_DETAIL_LENGTH,
+  MAX_ITEM_TITLE_LENGTH,
+  sanitizeText,
+  truncateText,
+} from '@tachles/common';
+
+/** Returns `text` as one storable line of at most `maxLength` code units. */
+export function formatField(text, maxLength) {
+  return truncateText(collapseWhiteSpace(sanitizeText(text)), maxLength);
+}
+
+function toSourceRange(source) {
+  if (!source.message) return { messageIndex: source.index, startOffset: 0, endOffset: source.text.length };
+  return { messageIndex: source.message.index, startOffset: source.startOffset, endOffset: source.endOffset };
+}
+
+/** Sorts `ranges`, and merges those that overlap or are one character apart. */
+function mergeRanges(ranges) {
+  const merged = [];
+  ranges.sort((left, right) => left.messageIndex - right.messageIndex || left.startOffset - right.startOffset);
+  for (const range of ranges) {
+    const previous = merged.at(-1);
+    if (previous?.messageIndex === range.messageIndex && range.startOffset <= previous.endOffset + 1) {
+      previous.endOffset = Math.max(previous.endOffset, range.endOffset);
+    } else {
+      merged.push(range);
+    }
+  }
+  return merged;
+}
+
+/**
+ * Builds a digest item within the length limits. `sources` holds analyzed messages, sentences or clauses, in any order
+ * and with repeats. Other fields are copied to the item.
+ */
+export function buildItem({ type, title, detail = '', sources, ...fields }) {
+  const sourceRanges = mergeRanges(sources.map(toSourceRange));
+  return {
+    type,
+    title: formatField(title, MAX_ITEM_TITLE_LENGTH),
+    detail: formatField(detail, MAX_ITEM_DETAIL_LENGTH),
+    sourceRefs: [...new Set(sourceRanges.map((range) => range.messageIndex))],
+    sourceRanges,
+    ...fields,
+  };
+}

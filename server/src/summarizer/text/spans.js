@@ -1,0 +1,112 @@
+import * as en from '../languages/en/grammar.js';
+import * as he from '../languages/he/grammar.js';
+import { compilePhrases, matchPhraseAt } from './phrases.js';
+
+const SENTENCE_END = /[\n!?…]|\.\S*\s|\.\./;
+const CLAUSE_END = /[,;:()—•|]|\s[-–]|[-–]\s/;
+const CLOSING_PUNCTUATION = /^[.!?…)"”'*]*/;
+const HEBREW_RELATIVE_OPENING = /^[ול]?(?:מי|מה) ש(?!ם |לומ|עות )/;
+
+const ABBREVIATIONS = new Set(en.ABBREVIATIONS);
+const CLAUSE_CONNECTORS = new Set([...en.CLAUSE_CONNECTORS, ...he.CLAUSE_CONNECTORS]);
+const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTION_OPENINGS]);
+
+/**
+ * A run of tokens in one message. A sentence also has `clauses`, and a clause has `sentence`.
+ * @typedef {object} Span
+ * @property {import('./analyze-chat.js').AnalyzedMessage} message
+ * @property {number} startOffset
+ * @property {number} endOffset
+ * @property {string} text
+ * @property {import('./analyze-chat.js').Token[]} tokens
+ * @property {string[]} terms
+ * @property {object[]} dates The results of `findDates` that start inside the span.
+ * @property {'en' | 'he'} language
+ * @property {boolean} hasQuestionMark
+ * @property {boolean} isQuestion Has a question mark or opens like a question.
+ */
+
+/** Returns the distinct terms of `tokens`. */
+export function collectTerms(tokens) {
+  const terms = new Set();
+  for (const token of tokens) if (token.term) terms.add(token.term);
+  return [...terms];
+}
+
+/** Returns the language of most of `tokens`, or `defaultLanguage` on a tie. */
+export function detectLanguage(tokens, defaultLanguage) {
+  let hebrewLead = 0;
+  for (const { language } of tokens) if (language) hebrewLead += language === 'he' ? 1 : -1;
+  if (hebrewLead === 0) return defaultLanguage;
+  return hebrewLead > 0 ? 'he' : 'en';
+}
+
+/** Returns the text of `message` from the first to the last of `tokens`, as written. */
+export function sliceText(message, tokens) {
+  return tokens.length > 0 ? message.text.slice(tokens[0].startOffset, tokens.at(-1).endOffset) : '';
+}
+
+/** Splits `tokens` between each two neighbours for which `isBoundary(previous, next)` holds. */
+export function splitAtBoundaries(tokens, isBoundary) {
+  const groups = [];
+  let start = 0;
+  for (let end = 1; end <= tokens.length; end++) {
+    if (end < tokens.length && !isBoundary(tokens[end - 1], tokens[end])) continue;
+    groups.push(tokens.slice(start, end));
+    start = end;
+  }
+  return groups;
+}
+
+function isInsideDate(previous, next) {
+  return previous.date !== null && previous.date === next.date;
+}
+
+function isSentenceBoundary(previous, next) {
+  if (previous.separator === ' ') return false;
+  if (previous.lineIndex !== next.lineIndex) return true;
+  if (isInsideDate(previous, next)) return false;
+  return SENTENCE_END.test(previous.separator) && !ABBREVIATIONS.has(previous.normalized);
+}
+
+function isClauseBoundary(previous, next) {
+  if (next.kind === 'emoji' || isInsideDate(previous, next)) return false;
+  return previous.kind === 'emoji' || CLAUSE_CONNECTORS.has(next.normalized) || CLAUSE_END.test(previous.separator);
+}
+
+function createSpan(message, tokens) {
+  const { startOffset } = tokens[0];
+  const lastToken = tokens.at(-1);
+  const endOffset = lastToken.endOffset + CLOSING_PUNCTUATION.exec(lastToken.separator)[0].length;
+  const text = message.text.slice(startOffset, endOffset);
+  const hasQuestionMark = tokens.some((token) => token.separator.includes('?'));
+  const hasQuestionOpening =
+    matchPhraseAt(tokens, 0, QUESTION_OPENINGS) !== null && !HEBREW_RELATIVE_OPENING.test(text);
+  return {
+    message,
+    startOffset,
+    endOffset,
+    text,
+    tokens,
+    terms: collectTerms(tokens),
+    dates: [...new Set(tokens.filter((token) => token.date).map((token) => token.date))],
+    language: detectLanguage(tokens, message.language),
+    hasQuestionMark,
+    isQuestion: hasQuestionMark || hasQuestionOpening,
+    sentence: null,
+    clauses: null,
+  };
+}
+
+function createSentence(message, tokens) {
+  const sentence = createSpan(message, tokens);
+  const groups = splitAtBoundaries(tokens, isClauseBoundary);
+  sentence.clauses = groups.length === 1 ? [{ ...sentence }] : groups.map((group) => createSpan(message, group));
+  for (const clause of sentence.clauses) clause.sentence = sentence;
+  return sentence;
+}
+
+/** Splits `message` into sentences at line ends and final punctuation, and those into clauses. */
+export function splitSentences(message) {
+  return splitAtBoundaries(message.tokens, isSentenceBoundary).map((tokens) => createSentence(message, tokens));
+}
