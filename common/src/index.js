@@ -1,5 +1,8 @@
 export * from './limits.js';
+export { getCancelledEventName } from './exports/event-notices.js';
 export { selectChatEntryName } from './exports/file-names.js';
+export { parseExport } from './exports/parse-export.js';
+export { parsePoll } from './exports/polls.js';
 export { selectRecentMessages } from './exports/recent-messages.js';
 export { findSearchMatches } from './search/matches.js';
 export { normalizeSearchText } from './search/normalize.js';

@@ -1,0 +1,94 @@
+import { removeBidiControls, sanitizeText } from '../text.js';
+import { hasCancellationWording } from './event-notices.js';
+import * as markers from './markers.js';
+import { compileTemplates, joinTemplates } from './templates.js';
+
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const RIGHT_TO_LEFT_NOTICE_PREFIX = '\u202b\u200f';
+const PAGE_COUNT_SEPARATOR = ' • ';
+
+const NEEDS_CLEANING = /[\0\r\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/;
+const CARRIAGE_RETURNS = /\r+\n?/g;
+const ENCRYPTION_NOTICE = compileTemplates(markers.ENCRYPTION_NOTICES);
+const RIGHT_TO_LEFT_NOTICE = compileTemplates(markers.RIGHT_TO_LEFT_NOTICES);
+const TRAILING_PLACEHOLDER = compileTemplates(markers.TRAILING_PLACEHOLDERS);
+const DOCUMENT_PLACEHOLDER = compileTemplates(markers.DOCUMENT_PLACEHOLDERS);
+const EMPTY_BODY = compileTemplates([
+  ...markers.EMPTY_BODIES,
+  ...markers.ENCRYPTION_NOTICES,
+  ...markers.EVENT_UPDATES,
+  ...markers.TRAILING_PLACEHOLDERS,
+  ...markers.DOCUMENT_PLACEHOLDERS,
+]);
+const LEADING_PLACEHOLDER = new RegExp(`^${joinTemplates(markers.LEADING_PLACEHOLDERS)}`);
+const ATTACHMENT_LINE = new RegExp(`^${joinTemplates(markers.ATTACHMENT_LINES)}(?:\\n|$)`);
+const EDIT_MARKER = new RegExp(`${joinTemplates(markers.EDIT_MARKERS)}$`);
+const TIMER_NOTICE_ENDING = new RegExp(`${joinTemplates(markers.TIMER_NOTICE_ENDINGS)}$`);
+const CONTENT_LABEL = new RegExp(`^${joinTemplates(markers.CONTENT_LABELS)}`);
+/** No notice holds a line break, a link or a mention, or ends in a question mark. */
+const MEMBER_CONTENT = /\n|https?:\/\/|@|\?$/;
+
+export function isEncryptionNotice(body) {
+  return ENCRYPTION_NOTICE.test(cleanText(body));
+}
+
+/** Returns the text to keep from a notice without a sender: a cancelled event, or '' for any other. */
+export function parseNoticeBody(body) {
+  const text = cleanText(body);
+  return hasCancellationWording(text) ? text : '';
+}
+
+/** Returns what the member wrote, without placeholders, or '' for a notice or a media-only or deleted message. */
+export function parseMessageBody(rawBody) {
+  const body = rawBody.trim().replace(EDIT_MARKER, '');
+  const text = NEEDS_CLEANING.test(body) ? parseMarkedBody(body) : body.trimEnd();
+  const caption = removeLeadingPlaceholder(text);
+  return EMPTY_BODY.test(caption) || TIMER_NOTICE_ENDING.test(caption) ? '' : caption;
+}
+
+function cleanText(body) {
+  return removeBidiControls(sanitizeText(body)).replace(CARRIAGE_RETURNS, '\n').trim();
+}
+
+/** Handles the notices and placeholders that iOS sets off with a direction mark. */
+function parseMarkedBody(body) {
+  const text = cleanText(body);
+  const caption = findCaptionBeforePlaceholder(body);
+  if (caption !== null) return caption;
+  return isMarkedNotice(body, text) ? '' : text;
+}
+
+function isMarkedNotice(body, text) {
+  const hasNoticeForm =
+    body.startsWith(LEFT_TO_RIGHT_MARK) ||
+    body.startsWith(RIGHT_TO_LEFT_NOTICE_PREFIX) ||
+    (body.startsWith(RIGHT_TO_LEFT_MARK) && RIGHT_TO_LEFT_NOTICE.test(text));
+  return hasNoticeForm && !CONTENT_LABEL.test(text) && !MEMBER_CONTENT.test(text) && !hasCancellationWording(text);
+}
+
+/** Returns null if `body` does not end in a marked placeholder. */
+function findCaptionBeforePlaceholder(body) {
+  // The last character is skipped because it can be the mark of a removed edit marker.
+  const findLastMark = (mark) => body.lastIndexOf(mark, body.length - 2);
+  const markOffset = Math.max(findLastMark(LEFT_TO_RIGHT_MARK), findLastMark(RIGHT_TO_LEFT_MARK));
+  if (markOffset === -1) return null;
+  const placeholder = cleanText(body.slice(markOffset));
+  const isDocument = DOCUMENT_PLACEHOLDER.test(placeholder);
+  if (!isDocument && !TRAILING_PLACEHOLDER.test(placeholder)) return null;
+
+  const caption = cleanText(body.slice(0, markOffset));
+  const lastLineOffset = caption.lastIndexOf('\n') + 1;
+  const [fileName] = caption.slice(lastLineOffset).split(PAGE_COUNT_SEPARATOR);
+  const endsWithFileName = isDocument || placeholder.endsWith(`${fileName}>`);
+  return endsWithFileName ? caption.slice(0, lastLineOffset).trimEnd() : caption;
+}
+
+function removeLeadingPlaceholder(body) {
+  const text = body.startsWith(markers.FORWARDED_PREFIX) ? body.slice(markers.FORWARDED_PREFIX.length) : body;
+  const attachment = ATTACHMENT_LINE.exec(text);
+  if (!attachment) return text.replace(LEADING_PLACEHOLDER, '').trimStart();
+  // Android repeats the name of a document, with or without its extension, in place of a caption.
+  const caption = text.slice(attachment[0].length).trimStart();
+  return text.startsWith(caption) ? '' : caption;
+}

@@ -1,0 +1,36 @@
+/** Half of a frame at 60 Hz. */
+const TIME_SLICE_MS = 8;
+const ITERATIONS_PER_CLOCK_READ = 16;
+
+/** Returns loops that share the UI thread by yielding to the event loop every TIME_SLICE_MS. */
+export function createScheduler() {
+  let deadline = Date.now() + TIME_SLICE_MS;
+
+  /** Returns true if `runStep` has more work when the time slice ends. */
+  function runTimeSlice(runStep) {
+    for (let stepCount = 1; runStep(); stepCount += 1) {
+      if (stepCount % ITERATIONS_PER_CLOCK_READ === 0 && Date.now() >= deadline) return true;
+    }
+    return false;
+  }
+
+  /** Calls `runStep` until it returns false. */
+  async function repeat(runStep) {
+    while (runTimeSlice(runStep)) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      deadline = Date.now() + TIME_SLICE_MS;
+    }
+  }
+
+  function forEach(values, visitValue) {
+    let index = 0;
+    return repeat(() => {
+      if (index === values.length) return false;
+      visitValue(values[index]);
+      index += 1;
+      return true;
+    });
+  }
+
+  return { repeat, forEach };
+}
