@@ -1,4 +1,5 @@
 import { findDates } from '../dates/index.js';
+import { buildMembers } from '../members/index.js';
 import { getMessageKind } from './message-kind.js';
 import { collectTerms, detectLanguage, splitSentences } from './spans.js';
 import { buildTermIndex } from './term-index.js';
@@ -61,7 +62,8 @@ function analyzeMessage(
 
 /**
  * Runs the analysis that all extractors share. `chat.messages[i].index` is `i`.
- * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, termIndex: object }}
+ * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, members: object,
+ *   termIndex: object }}
  */
 export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder, timeZone = 'UTC' } = {}) {
   const splitMessages = rawMessages.map(({ sender, sentAt, text }, index) => {
@@ -74,5 +76,12 @@ export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder, timeZon
   const messages = splitMessages.map((message) =>
     analyzeMessage(message, { vocabulary, language, dateOrder, memberNames }),
   );
-  return { messages, language, dateOrder, timeZone, termIndex: buildTermIndex(messages) };
+  return {
+    messages,
+    language,
+    dateOrder,
+    timeZone,
+    members: buildMembers(memberNames),
+    termIndex: buildTermIndex(messages),
+  };
 }

@@ -1,5 +1,5 @@
 import { normalizeWord } from './normalize.js';
-import { splitTokens } from './tokenize.js';
+import { splitTokens } from './token-patterns.js';
 
 const HEBREW_CONJUNCTION = 'ו';
 

@@ -1,3 +1,5 @@
+import { appendToGroup } from './collections.js';
+
 /** Returns the index of the first of `entries` (sorted by `index`) whose `index` is at least `minIndex`. */
 function findLowerBound(entries, minIndex) {
   let low = 0;
@@ -14,10 +16,7 @@ function findLowerBound(entries, minIndex) {
 export function buildTermIndex(messages) {
   const messagesByTerm = new Map();
   for (const message of messages) {
-    for (const term of message.terms) {
-      if (messagesByTerm.has(term)) messagesByTerm.get(term).push(message);
-      else messagesByTerm.set(term, [message]);
-    }
+    for (const term of message.terms) appendToGroup(messagesByTerm, term, message);
   }
   const countMessages = (term) => messagesByTerm.get(term)?.length ?? 0;
 

@@ -17,7 +17,7 @@ export function createTokens(text, tokenTexts, vocabulary) {
   const tokens = [];
   let previous = null;
   for (const tokenText of tokenTexts) {
-    const { kind, normalized, language, forms, term } = vocabulary.get(tokenText);
+    const { kind, normalized, language, forms, verbs, isStopWord, term } = vocabulary.get(tokenText);
     const startOffset = text.indexOf(tokenText, previous?.endOffset);
     const endOffset = startOffset + tokenText.length;
     if (previous) previous.separator = text.slice(previous.endOffset, startOffset);
@@ -28,6 +28,8 @@ export function createTokens(text, tokenTexts, vocabulary) {
       normalized,
       language,
       forms,
+      verbs,
+      isStopWord,
       term,
       startOffset,
       endOffset,

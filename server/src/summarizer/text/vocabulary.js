@@ -4,6 +4,7 @@ import * as he from '../languages/he/grammar.js';
 import { createHebrewStemmer, listPrefixReadings } from '../languages/he/morphology.js';
 import { normalizeWord } from './normalize.js';
 import { getTokenKind } from './token-patterns.js';
+import { findVerbReadings } from './verbs.js';
 
 /** Longer runs of letters are noise, and are not analyzed. */
 const MAX_WORD_LENGTH = 40;
@@ -19,6 +20,8 @@ const STOP_WORDS = new Set(
  * @property {string} normalized See `normalizeWord`.
  * @property {'en' | 'he' | null} language
  * @property {string[]} forms `normalized`, then each reading of it without a Hebrew prefix.
+ * @property {import('./verbs.js').VerbReading[]} verbs
+ * @property {boolean} isStopWord
  * @property {string | null} term The stem of a content word; null for a stop word and for other kinds.
  */
 
@@ -33,11 +36,12 @@ function analyzeWord(text) {
   const normalized = normalizeWord(text);
   const language = kind === 'word' ? detectWordLanguage(normalized) : null;
   const forms = language === 'he' ? listPrefixReadings(normalized) : [normalized];
-  return { kind, normalized, language, forms, term: null };
+  const verbs = findVerbReadings(normalized);
+  return { kind, normalized, language, forms, verbs, isStopWord: STOP_WORDS.has(normalized), term: null };
 }
 
 function isContentWord(word) {
-  return word.language !== null && word.normalized.length > 1 && !STOP_WORDS.has(word.normalized);
+  return word.language !== null && word.normalized.length > 1 && !word.isStopWord;
 }
 
 /**

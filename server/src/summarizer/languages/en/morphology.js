@@ -13,3 +13,17 @@ function removeSuffix(word, suffixPattern) {
 export function stemEnglishWord(word) {
   return [PLURAL_SUFFIX, VERB_SUFFIX, FINAL_VOWEL, DOUBLED_CONSONANT].reduce(removeSuffix, word);
 }
+
+/** Returns the possible spellings of `base` with "ed" or "ing". A surplus spelling is harmless, as it never occurs. */
+function addSuffix(base, suffix) {
+  return [base.replace(/e$/, ''), base.replace(/y$/, 'i'), base + base.at(-1), base].map((stem) => stem + suffix);
+}
+
+/** Returns the inflections of a row of the verb table, as `{ spellings, tense, subject }`. */
+export function conjugateEnglishVerb([base, ...irregularPasts]) {
+  return [
+    { spellings: [base], tense: 'base' },
+    { spellings: addSuffix(base, 'ing'), tense: 'present' },
+    { spellings: irregularPasts.length > 0 ? irregularPasts : addSuffix(base, 'ed'), tense: 'past' },
+  ];
+}

@@ -1,0 +1,32 @@
+import * as en from '../languages/en/names.js';
+import * as he from '../languages/he/names.js';
+import { tokenize } from '../text/tokens.js';
+
+const POSSESSIVE = /['’]s$/;
+const NAME_END = /[(,|]|\s[-–]/;
+const NAME_TITLES = new Set([...en.NAME_TITLES, ...he.NAME_TITLES]);
+const NAME_DESCRIPTORS = new Set([...en.NAME_DESCRIPTORS, ...he.NAME_DESCRIPTORS]);
+
+function isAfterName(token, previous) {
+  return (
+    token.kind !== 'word' ||
+    NAME_DESCRIPTORS.has(token.normalized) ||
+    POSSESSIVE.test(token.text) ||
+    NAME_END.test(previous.separator)
+  );
+}
+
+/**
+ * Splits a display name such as "Coach Mike Ross (U10)".
+ * @returns {{ tokens: object[], firstName: object | undefined, otherNames: object[] }} All its tokens, the token of
+ *   "Mike", and those of "Coach" and "Ross".
+ */
+export function parseDisplayName(sender) {
+  const tokens = tokenize(sender);
+  const start = tokens.findIndex((token) => token.kind === 'word');
+  if (start === -1) return { tokens, firstName: undefined, otherNames: [] };
+  const end = tokens.findIndex((token, index) => index > start && isAfterName(token, tokens[index - 1]));
+  const names = tokens.slice(start, end === -1 ? undefined : end);
+  const firstName = names.find((token) => !NAME_TITLES.has(token.normalized)) ?? names[0];
+  return { tokens, firstName, otherNames: names.filter((token) => token !== firstName) };
+}

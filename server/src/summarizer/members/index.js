@@ -1,0 +1,103 @@
+import * as en from '../languages/en/names.js';
+import * as he from '../languages/he/names.js';
+import { appendToGroup } from '../text/collections.js';
+import { parseDisplayName } from './display-name.js';
+import { getSoundKey } from './sound-key.js';
+
+const MIN_SHORT_NAME_LENGTH = 3;
+const MIN_SOUND_KEY_LENGTH = 2;
+const PHONE_SUFFIX_LENGTH = 7;
+const NON_DIGITS = /\D/g;
+const DIMINUTIVE_SUFFIX = /(?<=...)(?:s|y|ie|י|וש|לה)$/;
+const NICKNAME_GROUPS = [...en.NICKNAME_GROUPS, ...he.NICKNAME_GROUPS].map((group) => group.split(' '));
+
+/**
+ * @typedef {object} Member
+ * @property {string} sender The display name, exactly as exported.
+ * @property {string | null} firstName Null for a member who appears as a phone number.
+ */
+
+const getPhoneSuffix = (text) => text.replace(NON_DIGITS, '').slice(-PHONE_SUFFIX_LENGTH);
+
+function listNicknames({ normalized: name, language }) {
+  const nicknames = NICKNAME_GROUPS.filter((group) => group.includes(name)).flat();
+  if (language === 'he') return [...nicknames, name.replace(DIMINUTIVE_SUFFIX, '')];
+  for (let length = MIN_SHORT_NAME_LENGTH; length < name.length; length++) nicknames.push(name.slice(0, length));
+  return nicknames;
+}
+
+function indexMembers(senders) {
+  const index = { firstName: new Map(), alias: new Map(), en: new Map(), he: new Map(), phone: new Map() };
+  const members = senders.map((sender) => {
+    const { tokens, firstName, otherNames } = parseDisplayName(sender);
+    const member = { sender, firstName: firstName?.text ?? null, words: tokens.map((token) => token.normalized) };
+    if (!firstName) {
+      appendToGroup(index.phone, getPhoneSuffix(sender), member);
+      return member;
+    }
+    appendToGroup(index.firstName, firstName.normalized, member);
+    appendToGroup(firstName.language === 'he' ? index.en : index.he, getSoundKey(firstName.normalized), member);
+    const aliases = [...otherNames.map((token) => token.normalized), ...listNicknames(firstName)];
+    for (const alias of aliases) appendToGroup(index.alias, alias, member);
+    return member;
+  });
+  return { members, index };
+}
+
+/** Returns the members whom `token` may name, trying the most reliable kind of match first. */
+function listCandidates(index, token, name) {
+  if (token.kind === 'number')
+    return name.length >= PHONE_SUFFIX_LENGTH ? index.phone.get(getPhoneSuffix(name)) : undefined;
+  if (index.firstName.has(name)) return index.firstName.get(name);
+  if (token.isStopWord || !token.language || token.verbs.length > 0) return undefined;
+  const baseName = name.replace(DIMINUTIVE_SUFFIX, '');
+  const candidates = index.alias.get(name) ?? index.firstName.get(baseName) ?? index.alias.get(baseName);
+  if (candidates || index[token.language].size === 0) return candidates;
+  const soundKey = getSoundKey(name);
+  return soundKey.length >= MIN_SOUND_KEY_LENGTH ? index[token.language].get(soundKey) : undefined;
+}
+
+/** Returns the index after the words of `member`'s display name that continue from `tokens[start]`. */
+function findNameEnd(member, tokens, start) {
+  const offset = Math.max(member.words.indexOf(tokens[start].normalized), 0) - start;
+  let end = start + 1;
+  while (end < tokens.length && tokens[end].normalized === member.words[end + offset]) end++;
+  return end;
+}
+
+/** Builds the directory that resolves first names, nicknames, mentions and transliterations to `senders`. */
+export function buildMembers(senders) {
+  const { members, index } = indexMembers(senders);
+  const membersBySender = new Map(members.map((member) => [member.sender, member]));
+  const candidateCache = new Map();
+
+  function getCandidates(token) {
+    const name = token.normalized;
+    if (!candidateCache.has(name)) {
+      const candidates =
+        listCandidates(index, token, name) ?? (name.startsWith('ו') && listCandidates(index, token, name.slice(1)));
+      candidateCache.set(name, candidates || []);
+    }
+    return candidateCache.get(name);
+  }
+
+  return {
+    getFirstName: (sender) => membersBySender.get(sender)?.firstName ?? null,
+
+    /**
+     * Returns `{ sender, end }` for the member whose name starts at `tokens[start]`, or null if there is none or
+     * several fit equally. Many names are also common words, so call it only where the grammar allows a name.
+     */
+    matchNameAt(tokens, start) {
+      let best = null;
+      let isAmbiguous = false;
+      for (const member of getCandidates(tokens[start])) {
+        const end = findNameEnd(member, tokens, start);
+        if (best && (end < best.end || member.sender === best.sender)) continue;
+        isAmbiguous = end === best?.end;
+        best = { sender: member.sender, end };
+      }
+      return isAmbiguous ? null : best;
+    },
+  };
+}

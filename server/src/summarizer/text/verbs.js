@@ -1,0 +1,51 @@
+import { conjugateEnglishVerb } from '../languages/en/morphology.js';
+import * as en from '../languages/en/verbs.js';
+import { conjugateHebrewVerb } from '../languages/he/conjugation.js';
+import * as he from '../languages/he/verbs.js';
+import { appendToGroup } from './collections.js';
+
+const NO_READINGS = Object.freeze([]);
+const HEBREW_CONJUNCTION = /^ו/;
+const HEBREW_SUBORDINATOR = /^ו?ש/;
+
+/**
+ * @typedef {object} VerbReading
+ * @property {string} lemma The base form in English, the infinitive in Hebrew.
+ * @property {string} category A key of the verb tables.
+ * @property {'base' | 'present' | 'future' | 'imperative' | 'past'} tense `past` includes passives.
+ * @property {'speaker' | 'speakers' | 'listener' | 'listeners' | null} subject What the inflection implies.
+ * @property {boolean} isSubordinate Has the Hebrew prefix ש.
+ */
+
+function listReadings(verbsByCategory, conjugate) {
+  return Object.entries(verbsByCategory).flatMap(([category, rows]) =>
+    rows.flatMap((row) => {
+      const principalParts = row.split(' ');
+      return conjugate(principalParts).map(({ spellings, tense, subject = null }) => ({
+        spellings: new Set(spellings),
+        reading: { lemma: principalParts[0], category, tense, subject, isSubordinate: false },
+      }));
+    }),
+  );
+}
+
+function indexBySpelling(entries) {
+  const readingsBySpelling = new Map();
+  for (const { spellings, reading } of entries) {
+    for (const spelling of spellings) appendToGroup(readingsBySpelling, spelling, reading);
+  }
+  return readingsBySpelling;
+}
+
+const READINGS = indexBySpelling([
+  ...listReadings(en.VERBS, conjugateEnglishVerb),
+  ...listReadings(he.VERBS, conjugateHebrewVerb),
+]);
+
+/** Returns every VerbReading of a normalized word. Only its context tells whether the word is a verb. */
+export function findVerbReadings(word) {
+  const readings = READINGS.get(word) ?? READINGS.get(word.replace(HEBREW_CONJUNCTION, ''));
+  if (readings) return readings;
+  const subordinateReadings = READINGS.get(word.replace(HEBREW_SUBORDINATOR, ''));
+  return subordinateReadings?.map((reading) => ({ ...reading, isSubordinate: true })) ?? NO_READINGS;
+}
