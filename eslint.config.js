@@ -9,7 +9,7 @@ const TEST_FILES = ['**/*.test.js', 'test/**'];
 const PHYSICAL_CLASS = String.raw`/(^|[\s:])-?(m[lr]-|p[lr]-|left-|right-|(border|rounded)-[tb]?[lr](-|\s|$))/`;
 const DIRECTION_VARIANT = String.raw`/(^|\s)(rtl|ltr):/`;
 const PHYSICAL_STYLE = '/^(margin|padding|border|borderTop|borderBottom)(Left|Right)/';
-const METHODS_MISSING_FROM_HERMES = ['toSorted', 'toWellFormed', 'isWellFormed', 'groupBy'];
+const METHODS_MISSING_FROM_HERMES = ['toSorted', 'toWellFormed', 'isWellFormed', 'groupBy', 'fromAsync'];
 const INTL_CLASSES_MISSING_FROM_HERMES = ['Segmenter', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale'];
 
 const devImports = { regex: '(^|/)(dev|e2e|test)/', message: 'Production code must not import development tooling.' };

@@ -9,7 +9,7 @@ import { readJson, writeJson } from './json-storage';
  * @property {import('./api-types').components['schemas']['ItemChanges']} changes
  */
 
-export const CHANGE_QUEUE_STORAGE_KEY = 'changeQueue.v1';
+const CHANGE_QUEUE_STORAGE_KEY = 'changeQueue.v1';
 
 // A retry cannot succeed after these. Every other failure keeps the entry.
 const PERMANENT_ERROR_CODES = ['not_found', 'invalid_request'];

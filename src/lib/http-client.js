@@ -2,7 +2,7 @@ import { create as createAxios } from 'axios';
 
 import { toApiError } from './api-error';
 
-export const REQUEST_TIMEOUT_MS = 20_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 /** Returns an axios instance that resolves with the response body and rejects with an ApiError. */
 export function createHttpClient({ baseUrl, adapter }) {
