@@ -1,0 +1,1 @@
+export { PinnedScreen as default } from '../../../src/features/pins/screens/PinnedScreen';

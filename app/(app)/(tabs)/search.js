@@ -1,0 +1,1 @@
+export { SearchScreen as default } from '../../../src/features/search/screens/SearchScreen';

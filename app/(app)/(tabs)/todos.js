@@ -1,0 +1,1 @@
+export { TodosScreen as default } from '../../../src/features/todos/screens/TodosScreen';

@@ -1,0 +1,1 @@
+export { SourceScreen as default } from '../../../../../src/features/source/screens/SourceScreen';

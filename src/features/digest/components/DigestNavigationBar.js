@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share from 'lucide-react-native/icons/share';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, MenuSheet, NavigationBar } from '../../../components/ui';
+import { useShareActions } from '../../share/use-share-actions';
+import { DeleteChatSheet } from './DeleteChatSheet';
+import { SelfSenderSheet } from './SelfSenderSheet';
+
+/** Sharing is offered once `items` has loaded. */
+export function DigestNavigationBar({ chat, items }) {
+  const { t } = useTranslation('digest');
+  const { shareDigest } = useShareActions();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const menuActions = [
+    { label: t('importAgain'), icon: RefreshCw, onPress: () => router.push(`/import?spaceId=${chat.spaceId}`) },
+    { label: t('selfSender.title'), icon: UserCheck, onPress: () => setOpenSheet('selfSender') },
+    { label: t('delete.action'), icon: Trash2, isDanger: true, onPress: () => setOpenSheet('delete') },
+  ];
+
+  return (
+    <>
+      <NavigationBar>
+        {items && <IconButton icon={Share} label={t('share')} onPress={() => shareDigest(chat, items)} />}
+        <IconButton icon={Ellipsis} label={t('common:more')} onPress={() => setOpenSheet('menu')} />
+      </NavigationBar>
+      {openSheet === 'menu' && <MenuSheet title={chat.title} actions={menuActions} onClose={closeSheet} />}
+      {openSheet === 'selfSender' && <SelfSenderSheet chat={chat} onClose={closeSheet} />}
+      {openSheet === 'delete' && <DeleteChatSheet chat={chat} onClose={closeSheet} />}
+    </>
+  );
+}

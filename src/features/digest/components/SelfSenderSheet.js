@@ -1,0 +1,62 @@
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Chip, ChipGroup, Sheet, Text, TextField } from '../../../components/ui';
+import { filterSenders } from '../../items/assignees';
+import { useSaveSelfSender } from '../use-save-self-sender';
+
+const MAX_UNFILTERED_SENDER_COUNT = 12;
+/** A group can have a thousand members, and the sheet's content is not virtualized. */
+const MAX_LISTED_SENDER_COUNT = 60;
+
+export function SelfSenderSheet({ chat, onClose }) {
+  const { t } = useTranslation('digest');
+  return (
+    <Sheet title={t('selfSender.title')} onClose={onClose}>
+      <SenderPicker chat={chat} onSaved={onClose} />
+    </Sheet>
+  );
+}
+
+function SenderPicker({ chat, onSaved }) {
+  const { t } = useTranslation('digest');
+  const [query, setQuery] = useState('');
+  const { saveSelfSender, pendingSender } = useSaveSelfSender(chat.id, onSaved);
+  const selectedSender = pendingSender === undefined ? chat.selfSender : pendingSender;
+  const senders = filterSenders(chat.senders, query);
+
+  return (
+    <>
+      <Text color="textMuted">{t('selfSender.message')}</Text>
+      {chat.senders.length > MAX_UNFILTERED_SENDER_COUNT && (
+        <TextField
+          label={t('selfSender.filter')}
+          placeholder={t('selfSender.filter')}
+          isLabelHidden
+          icon={Search}
+          autoCorrect={false}
+          hint={senders.length > MAX_LISTED_SENDER_COUNT ? t('selfSender.partialList') : undefined}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      <ChipGroup label={t('selfSender.title')}>
+        {senders.slice(0, MAX_LISTED_SENDER_COUNT).map((sender) => (
+          <Chip
+            key={sender}
+            label={sender}
+            isSelected={sender === selectedSender}
+            onPress={() => saveSelfSender(sender)}
+          />
+        ))}
+      </ChipGroup>
+      <Button
+        label={t('selfSender.none')}
+        variant="secondary"
+        isLoading={pendingSender === null}
+        onPress={() => saveSelfSender(null)}
+      />
+    </>
+  );
+}

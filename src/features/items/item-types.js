@@ -1,0 +1,17 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Gavel from 'lucide-react-native/icons/gavel';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+
+export const ITEM_TYPE_ICONS = {
+  event: Calendar,
+  todo: CircleCheck,
+  decision: Gavel,
+  question: MessageCircleQuestionMark,
+  topic: MessagesSquare,
+};
+
+export function isEditable(item) {
+  return item.type === 'event' || item.type === 'todo';
+}
