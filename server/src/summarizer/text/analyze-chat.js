@@ -1,3 +1,4 @@
+import { inferDateOrder } from '../dates/date-order.js';
 import { findDates } from '../dates/index.js';
 import { buildMembers } from '../members/index.js';
 import { getMessageKind } from './message-kind.js';
@@ -65,7 +66,8 @@ function analyzeMessage(
  * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, members: object,
  *   termIndex: object }}
  */
-export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder, timeZone = 'UTC' } = {}) {
+export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportDateOrder, timeZone = 'UTC' } = {}) {
+  const dateOrder = inferDateOrder(rawMessages, exportDateOrder);
   const splitMessages = rawMessages.map(({ sender, sentAt, text }, index) => {
     const kind = getMessageKind(text);
     return { index, sender, sentAt, text, kind, tokenTexts: kind === 'placeholder' ? [] : splitTokens(text) };

@@ -1,0 +1,86 @@
+import { detectLanguage } from '../text/spans.js';
+import { tokenize } from '../text/tokens.js';
+import { createLexemes, getIntroducer, isDatePreposition } from './lexemes.js';
+import { CONVENTIONS_BY_LANGUAGE } from './lexicon.js';
+import { mergeParts } from './merge.js';
+import { findParts, isNonDate } from './parts.js';
+import { resolveTime } from './resolve-time.js';
+import { resolveDays } from './resolve.js';
+import { addDays, createDateTime, getDate, getMinuteOfDay, MINUTES_PER_HOUR } from './wall-clock.js';
+
+/**
+ * @typedef {object} DateMatch
+ * @property {string} value '2026-11-05' or '2026-11-05T08:00'.
+ * @property {string | null} endValue Null except for a range.
+ * @property {number} startOffset Includes the preposition, so that the text reads well without the match.
+ * @property {number} endOffset
+ * @property {'calendar' | 'dayOfMonth' | 'weekday' | 'relative' | 'duration' | 'holiday' | 'period' | 'time'} kind
+ *   How the text names the day. With 'time' it names none, and the day of `value` is the next that has that time.
+ * @property {boolean} isDeadline Follows a word such as "by" or "עד".
+ * @property {boolean} isRejected Follows "not" or "instead of", or is the old date of a move.
+ * @property {boolean} isMeridiemGuessed The text does not say which half of the day the time is in.
+ */
+
+const END_OF_MORNING = 11 * MINUTES_PER_HOUR;
+
+function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', memberNames = [] }) {
+  return {
+    text,
+    today: getDate(sentAt),
+    minuteOfDay: getMinuteOfDay(sentAt),
+    dateOrder,
+    memberNames,
+    conventions: CONVENTIONS_BY_LANGUAGE[detectLanguage(tokens, 'en')],
+    hasRescheduling: lexemes.some((lexeme) => lexeme.tags.rescheduling),
+    meridiemHint: lexemes.find((lexeme) => lexeme.tags.meridiemHint)?.tags.meridiemHint,
+    adjacentPart: null,
+  };
+}
+
+function getStartOffset({ first }) {
+  const introducer = getIntroducer(first);
+  const isAttached = introducer.token.text.length === 1;
+  if (isDatePreposition(introducer) && (isAttached || !introducer.tags.to)) return introducer.token.startOffset;
+  return (first.previous.tags.the ? first.previous : first).token.startOffset;
+}
+
+/** Returns today, or tomorrow if the time of `part` is well past. */
+function getImpliedDate(part, time, { today, minuteOfDay }) {
+  const isPast = time
+    ? time.start + MINUTES_PER_HOUR < minuteOfDay
+    : part.dayPart === 'morning' && minuteOfDay > END_OF_MORNING;
+  return isPast ? addDays(today, 1) : today;
+}
+
+function createDateMatch(part, context) {
+  const time = part.time ? resolveTime(part, part.date, context) : null;
+  const date = part.date ?? getImpliedDate(part, time, context);
+  return {
+    value: time ? createDateTime(date, time.start) : date,
+    endValue: time?.end ? createDateTime(part.endDate ?? date, time.end) : part.endDate,
+    startOffset: getStartOffset(part),
+    endOffset: part.last.endOffset,
+    kind: part.kind,
+    isDeadline: part.isDeadline,
+    isRejected: part.isRejected,
+    isMeridiemGuessed: Boolean(part.time?.isAmbiguous) && !part.dayPart,
+  };
+}
+
+/**
+ * Finds the English and Hebrew dates and times in `text`, resolved against the wall-clock time `sentAt`.
+ * @param {string} text
+ * @param {object} options
+ * @param {string} options.sentAt
+ * @param {'dayFirst' | 'monthFirst'} [options.dateOrder] How to read "3/11".
+ * @param {string[]} [options.memberNames] Display names, so that a member called שני is not read as Monday.
+ * @param {import('../text/tokens.js').Token[]} [options.tokens] The tokens of `text`, if the caller has them.
+ * @returns {DateMatch[]} In text order.
+ */
+export function findDates(text, options) {
+  const tokens = options.tokens ?? tokenize(text);
+  const lexemes = createLexemes(text, tokens);
+  const context = createContext(text, tokens, lexemes, options);
+  const parts = mergeParts(findParts(lexemes, context)).filter((part) => !isNonDate(part));
+  return resolveDays(parts, context).map((part) => createDateMatch(part, context));
+}

@@ -1,0 +1,66 @@
+import { BOUNDARY } from './lexemes.js';
+import { getWeekday } from './wall-clock.js';
+
+const MAX_CONNECTOR_COUNT = 3;
+const INLINE_GAP = /^[^\n!?.;/]*$/;
+const ABBREVIATION_GAP = /^\.,? ?$/;
+const MAX_ABBREVIATION_LENGTH = 5;
+
+function isConnector({ tags }) {
+  return tags.at || tags.on || tags.of || tags.the || tags.from || tags.between || tags.deadline;
+}
+
+function isInline({ gap, preceding }) {
+  if (INLINE_GAP.test(gap)) return true;
+  const { weekday, month, meridiem } = preceding.tags;
+  const isAbbreviation = preceding.token.language === 'en' && preceding.token.text.length <= MAX_ABBREVIATION_LENGTH;
+  return isAbbreviation && (weekday ?? month ?? meridiem) !== undefined && ABBREVIATION_GAP.test(gap);
+}
+
+/** Tells whether only commas and words such as "at" and "on the" are between the lexemes `last` and `first`. */
+export function isAdjacent(last, first) {
+  let lexeme = last.following;
+  for (let count = 0; count <= MAX_CONNECTOR_COUNT && lexeme !== BOUNDARY && isInline(lexeme); count++) {
+    if (lexeme === first) return true;
+    if (!isConnector(lexeme)) return false;
+    lexeme = lexeme.following;
+  }
+  return false;
+}
+
+function fallsOnWeekday(day, weekday) {
+  return day.dates.some((date) => getWeekday(date) === weekday.value);
+}
+
+function hasConflict(left, right) {
+  if (right.offset || (left.weekday && right.weekday) || (left.week && right.week) || (left.time && right.time))
+    return true;
+  if (left.offset && !left.day && !left.weekday) return !right.day && !right.weekday;
+  if (left.day && right.day) return !right.day.dates.includes(left.day.dates[0]);
+  // A weekday before a date that disagrees is a slip of the writer. After the date, it starts something else.
+  if (left.day && right.weekday) return !fallsOnWeekday(left.day, right.weekday);
+  return Boolean(left.weekday && right.day && !right.isCertain && !fallsOnWeekday(right.day, left.weekday));
+}
+
+function mergePair(left, right) {
+  const merged = { ...left, ...right, first: left.first, isSuffixOnly: false };
+  if (left.day && right.day) merged.day = { ...right.day, dates: [left.day.dates[0]] };
+  // Two doubtful parts confirm each other in "sat 21st" and "sun morning", but not in "next week at 3 schools".
+  const isConfirmed = Boolean(merged.weekday && (merged.day || merged.week || merged.dayPart || merged.time?.end));
+  merged.isCertain = left.isCertain || right.isCertain || isConfirmed;
+  return merged;
+}
+
+/** Merges each run of adjacent `parts` that describes one moment, and drops what remains uncertain. */
+export function mergeParts(parts) {
+  const merged = [];
+  for (const part of parts) {
+    const previous = merged.at(-1);
+    if (previous && isAdjacent(previous.last, part.first) && !hasConflict(previous, part)) {
+      merged[merged.length - 1] = mergePair(previous, part);
+    } else if (!part.isSuffixOnly) {
+      merged.push(part);
+    }
+  }
+  return merged.filter((part) => part.isCertain);
+}

@@ -1,0 +1,109 @@
+import { isDigits, skipTag } from '../lexemes.js';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../wall-clock.js';
+import { parseNumber } from './number.js';
+
+/**
+ * A time of day as it is written.
+ * @typedef {object} Clock
+ * @property {number} minuteOfDay
+ * @property {boolean} isAmbiguous Could be in either half of the day.
+ * @property {'colon' | 'marked' | 'dot' | 'words' | 'bare'} notation `marked` has "pm", "o'clock" or "noon".
+ * @property {import('../lexemes.js').Lexeme} last
+ */
+
+export const NOON = MINUTES_PER_DAY / 2;
+
+const DIGITAL_TIME = /^([01]?\d|2[0-3])([:.])([0-5]\d)(?::[0-5]\d)?$/;
+const COMPACT_TIME = /^(1[0-2]|0?[1-9])()([0-5]\d)$/;
+const MAX_HOUR = 23;
+const MAX_AMBIGUOUS_HOUR = 12;
+const MINUTE_STEP = 5;
+const HALF_HOUR = 30;
+
+/** Returns the time in the `meridiem` half of the day that a 12-hour clock shows as `minuteOfDay`. */
+export function applyMeridiem(minuteOfDay, meridiem) {
+  return (minuteOfDay % NOON) + (meridiem === 'pm' ? NOON : 0);
+}
+
+function parseDigitalTime(first) {
+  const { text } = first.token;
+  const match = DIGITAL_TIME.exec(text) ?? (first.next.tags.meridiem && COMPACT_TIME.exec(text));
+  if (!match) return null;
+  const [, hour, separator, minute] = match;
+  return {
+    minuteOfDay: Number(hour) * MINUTES_PER_HOUR + Number(minute),
+    isAmbiguous: Number(hour) <= MAX_AMBIGUOUS_HOUR && !hour.startsWith('0'),
+    notation: separator === ':' ? 'colon' : 'dot',
+    last: first,
+  };
+}
+
+function parseHour(first) {
+  const { namedHour, nonHour } = first.tags;
+  if (namedHour)
+    return { minuteOfDay: namedHour * MINUTES_PER_HOUR, isAmbiguous: false, notation: 'marked', last: first };
+  const number = parseNumber(first);
+  if (!number || number.isOrdinal || nonHour || number.value < 1 || number.value > MAX_HOUR) return null;
+  const { value, last } = number;
+  if (value === MAX_AMBIGUOUS_HOUR && last.next.tags.namedHour) return parseHour(last.next);
+  return { minuteOfDay: value * MINUTES_PER_HOUR, isAmbiguous: value <= MAX_AMBIGUOUS_HOUR, notation: 'bare', last };
+}
+
+/** Parses "quarter", "twenty" or "20 minutes" into `{ value, last }`. People round spoken times to five minutes. */
+function parseMinutes(first) {
+  if (first.tags.hourFraction) return { value: first.tags.hourFraction, last: first };
+  const number = parseNumber(first);
+  if (!number || number.isOrdinal || number.value >= MINUTES_PER_HOUR || number.value % MINUTE_STEP !== 0) return null;
+  return {
+    value: number.value,
+    last: number.last.next.tags.durationUnit === 'minute' ? number.last.next : number.last,
+  };
+}
+
+function addMinutes(hour, minuteCount, last) {
+  const notation = hour.notation === 'bare' ? 'words' : hour.notation;
+  return { minuteOfDay: hour.minuteOfDay + minuteCount, isAmbiguous: hour.isAmbiguous, notation, last };
+}
+
+/** Parses "quarter to eight", "20 past 3", "half 7" or "עשרה לעשר". */
+function parseMinutesThenHour(first) {
+  const minutes = parseMinutes(first);
+  if (!minutes || minutes.value > HALF_HOUR) return null;
+  const connector = minutes.last.next;
+  const isBritishHalf = first.tags.hourFraction === HALF_HOUR && connector.tags.cardinal;
+  const isBefore = connector.tags.minutesTo && minutes.value < HALF_HOUR;
+  const hour =
+    (isBritishHalf || isBefore || connector.tags.minutesPast) && parseHour(isBritishHalf ? connector : connector.next);
+  if (!hour) return null;
+  const isPlainNumber = first === minutes.last && !first.tags.hourFraction;
+  const { from, between } = first.previous.tags;
+  const isRange = isPlainNumber && minutes.value <= MAX_AMBIGUOUS_HOUR && (isDigits(first) || from || between);
+  return isBefore && isRange ? null : addMinutes(hour, isBefore ? -minutes.value : minutes.value, hour.last);
+}
+
+/** Parses "seven", "seven thirty" or "שבע וחצי". */
+function parseHourThenMinutes(first) {
+  const hour = parseHour(first);
+  if (!hour) return null;
+  const { next } = hour.last;
+  const minutes = parseMinutes(next.token.language === 'he' ? skipTag(next, 'and') : next);
+  if (!minutes || (isDigits(next) && !first.previous.tags.at)) return hour;
+  return addMinutes(hour, minutes.value, minutes.last);
+}
+
+function parseSuffixes(clock) {
+  const { next } = clock.last;
+  const { clockSuffix, meridiem } = next.tags;
+  if (clockSuffix) return parseSuffixes({ ...clock, notation: 'marked', last: next });
+  if (!meridiem) return clock;
+  const minuteOfDay =
+    clock.minuteOfDay >= NOON + MINUTES_PER_HOUR ? clock.minuteOfDay : applyMeridiem(clock.minuteOfDay, meridiem);
+  return { minuteOfDay, isAmbiguous: false, notation: 'marked', last: next.next.tags.clockSuffix ? next.next : next };
+}
+
+/** Returns the Clock that could start at `first`, or null. Whether it is a time depends on its context. */
+export function parseClock(first) {
+  const clock =
+    (isDigits(first) && parseDigitalTime(first)) || parseMinutesThenHour(first) || parseHourThenMinutes(first);
+  return clock && parseSuffixes(clock);
+}

@@ -1,0 +1,42 @@
+import { getHolidayDate } from '../holidays.js';
+import { BOUNDARY, isDatePreposition, isPhraseEnd, skipTag } from '../lexemes.js';
+import { addDays, getDateFields } from '../wall-clock.js';
+import { parseNumber, parseYearAfter } from './number.js';
+import { skipShift } from './shift.js';
+
+const HANUKKAH_CANDLE_COUNT = 8;
+
+function getUpcomingDate(holiday, dayOffset, today) {
+  const { year } = getDateFields(today);
+  const date = addDays(getHolidayDate(holiday, year), dayOffset);
+  return date >= today ? date : addDays(getHolidayDate(holiday, year + 1), dayOffset);
+}
+
+/** Parses "Christmas", "Easter 2027" or "בערב פסח", but not the modifier in "Christmas fair" or "מסיבת חנוכה". */
+export function parseHoliday(first, { today }) {
+  const name = skipTag(skipShift(first), 'eve');
+  const { holiday, durationUnit } = name.tags;
+  if (!holiday || first.tags.shift === -1) return null;
+  const { previous } = first;
+  const isHebrewModifier = name.token.language === 'he' && previous !== BOUNDARY && !isDatePreposition(previous);
+  // שבועות is also "weeks".
+  const isPluralUnit = durationUnit && (name.next !== BOUNDARY || !previous.tags.on);
+  if (isHebrewModifier || isPluralUnit || !isPhraseEnd(name)) return null;
+
+  const dayOffset = first.tags.eve ? -1 : 0;
+  const year = parseYearAfter(name);
+  const date = year
+    ? addDays(getHolidayDate(holiday, year.value), dayOffset)
+    : getUpcomingDate(holiday, dayOffset, today);
+  return { first, last: year?.last ?? name, isCertain: true, day: { kind: 'holiday', dates: [date] } };
+}
+
+/** Parses "נר שלישי" or "third candle". The first candle is lit on the evening before Hanukkah's first day. */
+export function parseHanukkahCandle(first, { today }) {
+  const number = parseNumber(skipTag(first, 'candle'));
+  if (!number?.isOrdinal || number.value > HANUKKAH_CANDLE_COUNT) return null;
+  const last = first.tags.candle ? number.last : number.last.next;
+  if (!first.tags.candle && !last.tags.candle) return null;
+  const date = getUpcomingDate('hanukkah', number.value - 2, today);
+  return { first, last, isCertain: true, day: { kind: 'calendar', dates: [date] }, dayPart: 'evening' };
+}

@@ -1,0 +1,71 @@
+import { resolveMonthDay } from '../calendar.js';
+import { BOUNDARY, getIntroducer, isDatePreposition, isQuantity } from '../lexemes.js';
+import { countDaysBetween, getWeekday } from '../wall-clock.js';
+
+const YEAR_LAST_DATE = /^(\d{1,2})([./-])(\d{1,2})(?:\2(\d{2}|\d{4}))?$/;
+const YEAR_FIRST_DATE = /^(\d{4})([./-])(\d{1,2})\2(\d{1,2})$/;
+const DOTTED_PAIR = /^\d+\.\d+$/;
+const DOTTED_ROUND_TIME = /^(?:[01]?\d|2[0-3])\.[0-5][05]$/;
+const FRACTIONS_AND_IDIOMS = new Set(['1/2', '1/3', '2/3', '1/4', '3/4', '24/7', '10/10', '5/5', '1.5', '2.5']);
+const CENTURY = 2000;
+/** With no preposition or weekday, a pair of numbers is a date only this close to today. */
+const MAX_DAYS_TO_UNMARKED_DATE = 150;
+
+function parseYear(text) {
+  if (!text) return undefined;
+  return text.length === 2 ? CENTURY + Number(text) : Number(text);
+}
+
+/** Returns the date that `text` gives in each order, as `{ dayFirst, monthFirst }`. An invalid one is null. */
+export function listNumericReadings(text, today) {
+  const [, isoYear, , isoMonth, isoDay] = YEAR_FIRST_DATE.exec(text) ?? [];
+  const [, left, , right, year] = YEAR_LAST_DATE.exec(text) ?? [];
+  const resolve = (month, day) =>
+    month ? resolveMonthDay({ year: parseYear(isoYear ?? year), month: Number(month), day: Number(day) }, today) : null;
+  return {
+    dayFirst: resolve(isoMonth ?? right, isoDay ?? left),
+    monthFirst: resolve(isoMonth ?? left, isoDay ?? right),
+  };
+}
+
+/** Hyphens split tokens, so "2026-11-05" is three lexemes. Two, as in "3-5", are a range or a score. */
+function readDigitGroup(first) {
+  if (first.tags.digitGroup) return { text: first.token.text, last: first };
+  const fields = [first, first.following, first.following.following];
+  const isHyphenated = fields.every((field) => field.tags.cardinal && (field === first || field.gap === '-'));
+  return isHyphenated ? { text: fields.map((field) => field.token.text).join('-'), last: fields.at(-1) } : null;
+}
+
+function listCandidateDates(text, { today, dateOrder }) {
+  const { dayFirst, monthFirst } = listNumericReadings(text, today);
+  if (dateOrder === 'monthFirst') return [monthFirst, dayFirst].filter(Boolean);
+  // Whoever puts the month first uses slashes, so "9.30" is not September 30.
+  return [dayFirst, DOTTED_PAIR.test(text) ? null : monthFirst].filter(Boolean);
+}
+
+/** Tells whether a pair such as "7.10", which is valid as a date, is a time here. */
+function isDottedTime(first, dates, { conventions, adjacentPart }) {
+  const { previous, next, token } = first;
+  if (!DOTTED_PAIR.test(token.text)) return false;
+  if (previous.tags.clockNoun || next.tags.meridiem) return true;
+  if (!conventions.writesTimesWithDot || !DOTTED_ROUND_TIME.test(token.text) || previous.tags.on) return false;
+  return adjacentPart?.weekday?.value !== getWeekday(dates[0]);
+}
+
+function isCertainDate(first, text, date, { today, conventions }) {
+  if (text.split(/\D/).length > 2) return true;
+  const isIntroduced = isDatePreposition(getIntroducer(first));
+  const isNear = countDaysBetween(today, date) <= MAX_DAYS_TO_UNMARKED_DATE;
+  if (FRACTIONS_AND_IDIOMS.has(text)) return isIntroduced && isNear;
+  const mayBeDecimal = conventions.writesTimesWithDot && DOTTED_PAIR.test(text) && first.previous !== BOUNDARY;
+  return isIntroduced || (isNear && !mayBeDecimal);
+}
+
+/** Parses "3/11", "3.11.26" or "2026-11-03". A weekday beside it may later select the reading in the other order. */
+export function parseNumericDate(first, context) {
+  const { text, last } = readDigitGroup(first) ?? {};
+  if (!text || (isQuantity(first, last) && !context.adjacentPart && !last.next.tags.dayNoun)) return null;
+  const dates = listCandidateDates(text, context);
+  if (dates.length === 0 || isDottedTime(first, dates, context)) return null;
+  return { first, last, isCertain: isCertainDate(first, text, dates[0], context), day: { kind: 'calendar', dates } };
+}

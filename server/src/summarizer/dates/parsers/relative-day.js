@@ -1,0 +1,27 @@
+import { BOUNDARY, getIntroducer, isDatePreposition, isPhraseEnd } from '../lexemes.js';
+import { addDays } from '../wall-clock.js';
+
+/** Parses "today", "tonight", "the day after tomorrow" or "מחרתיים". */
+export function parseRelativeDay(first, { today }) {
+  const { dayOffset, dayPart } = first.tags;
+  if (dayOffset === undefined) return null;
+  const part = { first, last: first, isCertain: true, day: { kind: 'relative', dates: [addDays(today, dayOffset)] } };
+  return dayPart ? { ...part, dayPart } : part;
+}
+
+/** Parses "morning" or "בערב". Alone, it is a date only as in "I'll call in the morning". */
+export function parseDayPart(first) {
+  const { dayPart } = first.tags;
+  if (!dayPart) return null;
+  const introducer = getIntroducer(first);
+  const isAdverbial = first.token.language === 'he' || introducer.tags.in || introducer.tags.deadline;
+  // In "quiz night Friday" and "coffee morning at 9", the word belongs to the name before it.
+  const isInCompound = !isAdverbial && introducer !== BOUNDARY && !isDatePreposition(introducer);
+  return {
+    first,
+    last: first,
+    isCertain: Boolean(isAdverbial) && isPhraseEnd(first),
+    isSuffixOnly: isInCompound,
+    dayPart,
+  };
+}

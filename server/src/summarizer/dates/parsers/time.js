@@ -1,0 +1,51 @@
+import { BOUNDARY, isDatePreposition, isDigits, isPhraseEnd, isQuantity, skipTag } from '../lexemes.js';
+import { parseClock } from './clock.js';
+import { findRangeEnd } from './range.js';
+
+function hasTimePreposition(first, { hasRescheduling }) {
+  const { previous, gap } = first;
+  // "To 5" and "for 5" are amounts, unless something is being moved.
+  return gap.includes('@') || (isDatePreposition(previous) && (!previous.tags.to || hasRescheduling));
+}
+
+function isFollowedByDayPart({ next }) {
+  return Boolean(skipTag(skipTag(skipTag(next, 'of'), 'at'), 'the').tags.dayPart);
+}
+
+/** Returns 'certain', 'possible' (a time only beside a day) or null for a number with no sign of being a time. */
+function rateBareHour(first, last, isRange, context) {
+  const isPronoun = first.token.normalized === 'one' && !first.previous.tags.at;
+  const isEnglishOn = first.previous.token.normalized === 'on';
+  if (isPronoun || isEnglishOn || first.previous.tags.the) return null;
+  if (isFollowedByDayPart(last)) return 'certain';
+  if (hasTimePreposition(first, context)) return isPhraseEnd(last) ? 'certain' : 'possible';
+  const isBesideDay = context.adjacentPart
+    ? isPhraseEnd(last)
+    : first.previous === BOUNDARY && last.next.tags.dayOffset;
+  return isDigits(first) && (isRange || isBesideDay) ? 'possible' : null;
+}
+
+function rateTime(first, start, end, context) {
+  const { last } = end ?? start;
+  const notations = [start.notation, end?.notation];
+  if (notations.includes('marked') || first.tags.clockNoun) return 'certain';
+  if (notations.includes('colon'))
+    return first.previous.tags.numberLabel && !context.adjacentPart ? 'possible' : 'certain';
+  if (isQuantity(first, last)) return null;
+  if (start.notation === 'bare' && end?.notation !== 'dot') return rateBareHour(first, last, end !== null, context);
+  if (isDatePreposition(first.previous) || isFollowedByDayPart(last)) return 'certain';
+  const isUsualNotation = start.notation === 'words' || context.conventions.writesTimesWithDot;
+  return isUsualNotation && start.minuteOfDay % 5 === 0 && isPhraseEnd(last) ? 'certain' : 'possible';
+}
+
+/** Parses a time or a range of times: "5pm", "at half 7", "11-2", "בשעה 20:00" or "בין תשע לאחת". */
+export function parseTime(first, context) {
+  if (first.tags.clockNoun && first.previous.token !== first.token && first.previous !== BOUNDARY) return null;
+  const start = parseClock(skipTag(first, 'clockNoun'));
+  if (!start) return null;
+  const rangeEnd = parseClock(skipTag(findRangeEnd(first, start.last, context), 'clockNoun'));
+  const end = rangeEnd && (rangeEnd.notation !== 'bare' || isPhraseEnd(rangeEnd.last)) ? rangeEnd : null;
+  const rating = rateTime(first, start, end, context);
+  if (!rating) return null;
+  return { first, last: (end ?? start).last, isCertain: rating === 'certain', time: { ...start, end } };
+}

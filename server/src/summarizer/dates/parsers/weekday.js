@@ -1,0 +1,38 @@
+import { BOUNDARY, isDatePreposition, isDigits, isPhraseEnd, skipTag } from '../lexemes.js';
+import { parseShift, skipShift } from './shift.js';
+
+const APOSTROPHE = /['’]/;
+
+function getWeekdayValue({ tags, token, previous, next }) {
+  if (tags.pluralWeekday !== undefined && APOSTROPHE.test(token.text)) return tags.pluralWeekday;
+  const isPrefix = next.token === token || (isDigits(next) && next.gap !== ' ');
+  return tags.weekday ?? (previous.tags.dayNoun && !isPrefix ? tags.weekdayLetter : undefined);
+}
+
+/** Tells whether an ambiguous name such as "sat" or שני is a weekday even with no date or time beside it. */
+function hasWeekdayContext(name, { memberNames }) {
+  if (!isPhraseEnd(name)) return false;
+  const { previous, token } = name;
+  if (previous.tags.on || previous.tags.deadline) return true;
+  if (memberNames.some((memberName) => memberName.split(' ').includes(token.forms.at(-1)))) return false;
+  return isDatePreposition(previous) || (previous === BOUNDARY && name.next === BOUNDARY);
+}
+
+/** Parses "Friday", "next Fri", "Monday week", "יום ה׳" or "חמישי הבא". */
+export function parseWeekday(first, context) {
+  const name = skipTag(skipShift(first), 'dayNoun');
+  const value = getWeekdayValue(name);
+  if (value === undefined) return null;
+  const isOrdinal = first.tags.ordinal && (first.previous.tags.the || first.previous.tags.countedNoun);
+  if (isOrdinal) return null;
+
+  const { shift, last } = parseShift(first, name);
+  // In British and Irish English, "Monday week" is a week after the coming Monday.
+  const isWeekLater = last.next.token.normalized === 'week' && isPhraseEnd(last.next);
+  return {
+    first,
+    last: isWeekLater ? last.next : last,
+    isCertain: !name.tags.ambiguous || first !== last || hasWeekdayContext(name, context),
+    weekday: { value, shift, isWeekLater },
+  };
+}

@@ -1,0 +1,81 @@
+import { getIntroducer } from './lexemes.js';
+import { NO_TAGS } from './lexicon.js';
+import { isAdjacent } from './merge.js';
+import { parseDayOffset, parseDurationFromNow } from './parsers/duration.js';
+import { parseHanukkahCandle, parseHoliday } from './parsers/holiday.js';
+import {
+  createDayRangeParser,
+  parseDayOfMonth,
+  parseDayThenMonth,
+  parseMonthThenDay,
+  parseWeekdayOfMonth,
+} from './parsers/named-date.js';
+import { parseNumericDate } from './parsers/numeric-date.js';
+import { parsePeriodEdge, parseWeek, parseWeekend } from './parsers/period.js';
+import { parseDayPart, parseRelativeDay } from './parsers/relative-day.js';
+import { parseTime } from './parsers/time.js';
+import { parseWeekday } from './parsers/weekday.js';
+
+/**
+ * What one parser finds. It fills one or two of the optional slots; merging fills more.
+ * @typedef {object} Part
+ * @property {import('./lexemes.js').Lexeme} first
+ * @property {import('./lexemes.js').Lexeme} last
+ * @property {boolean} isCertain False if the part is a date only when merged with another.
+ * @property {boolean} [isSuffixOnly] May only be merged into the part before it.
+ * @property {{ kind: string, dates: string[], endDate?: string }} [day] `dates` has the likeliest reading first.
+ * @property {{ value: number, shift: number | null, isWeekLater: boolean }} [weekday]
+ * @property {{ shift: number }} [week]
+ * @property {{ count: number, unit: string }} [offset]
+ * @property {'morning' | 'noon' | 'afternoon' | 'evening' | 'night'} [dayPart]
+ * @property {import('./parsers/clock.js').Clock} [time] Its `end` is a second Clock for a range.
+ */
+
+// Each is (lexeme, context) → Part or null. Of two parts of equal length, the earlier parser's wins.
+const PARSERS = [
+  parseDayThenMonth,
+  parseMonthThenDay,
+  parseNumericDate,
+  createDayRangeParser(parseDayThenMonth),
+  createDayRangeParser(parseNumericDate),
+  parseWeekdayOfMonth,
+  parseHanukkahCandle,
+  parseHoliday,
+  parseWeekday,
+  parseRelativeDay,
+  parseDurationFromNow,
+  parseDayOffset,
+  parsePeriodEdge,
+  parseWeekend,
+  parseWeek,
+  parseDayOfMonth,
+  parseTime,
+  parseDayPart,
+];
+
+function parseLongestPart(lexeme, context) {
+  let longest = null;
+  for (const parse of PARSERS) {
+    const part = parse(lexeme, context);
+    if (part && (!longest || part.last.endOffset > longest.last.endOffset)) longest = part;
+  }
+  return longest;
+}
+
+/** Returns the Parts of `lexemes` in order, without overlaps. Parsers see the part just before as `adjacentPart`. */
+export function findParts(lexemes, context) {
+  const parts = [];
+  for (const lexeme of lexemes) {
+    const previousPart = parts.at(-1);
+    if (lexeme.tags === NO_TAGS || lexeme.endOffset <= previousPart?.last.endOffset) continue;
+    const adjacentPart = previousPart && isAdjacent(previousPart.last, lexeme) ? previousPart : null;
+    const part = parseLongestPart(lexeme, adjacentPart ? { ...context, adjacentPart } : context);
+    if (part) parts.push(part);
+  }
+  return parts;
+}
+
+/** Tells whether `part` is a habit or a greeting: "every Monday at 5", "happy Friday". */
+export function isNonDate(part) {
+  return Boolean(getIntroducer(part.first).tags.nonDatePrefix) && part.day?.kind !== 'calendar';
+}

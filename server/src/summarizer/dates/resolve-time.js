@@ -1,0 +1,45 @@
+import { applyMeridiem, NOON } from './parsers/clock.js';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './wall-clock.js';
+
+/** Without other evidence, 12:00 to 7:30 is in the afternoon, and what is later on the dial is in the morning. */
+const LATEST_DEFAULT_PM = 7.5 * MINUTES_PER_HOUR;
+const EARLIEST_HINTED_AM = 5 * MINUTES_PER_HOUR;
+const LATEST_HINTED_PM = 9.5 * MINUTES_PER_HOUR;
+/** Where 18:30 is the usual spelling, "6:30" is in the morning, although "4:30" is still in the afternoon. */
+const EARLIEST_DIGITAL_AM = 6 * MINUTES_PER_HOUR;
+const END_OF_NIGHT = 5 * MINUTES_PER_HOUR;
+
+function guessMeridiem(clock, date, { conventions, meridiemHint, today, minuteOfDay }) {
+  const dialTime = clock.minuteOfDay % NOON;
+  if (conventions.usesTwentyFourHourClock && clock.notation === 'colon' && dialTime >= EARLIEST_DIGITAL_AM) return 'am';
+  if (date === today && dialTime + MINUTES_PER_HOUR < minuteOfDay && dialTime <= LATEST_HINTED_PM) return 'pm';
+  if (meridiemHint && dialTime >= EARLIEST_HINTED_AM && dialTime <= LATEST_HINTED_PM) return meridiemHint;
+  return dialTime <= LATEST_DEFAULT_PM ? 'pm' : 'am';
+}
+
+function resolveStart(clock, dayPart, date, context) {
+  const dialTime = clock.minuteOfDay % NOON;
+  const isAfterMidnight =
+    dayPart === 'night' && dialTime < END_OF_NIGHT && (clock.isAmbiguous || clock.minuteOfDay < NOON);
+  if (isAfterMidnight) return MINUTES_PER_DAY + dialTime;
+  if (!clock.isAmbiguous) return clock.minuteOfDay;
+  if (clock.end && !clock.end.isAmbiguous) return dialTime + NOON < clock.end.minuteOfDay ? dialTime + NOON : dialTime;
+  if (dayPart && dayPart !== 'noon') return applyMeridiem(dialTime, dayPart === 'morning' ? 'am' : 'pm');
+  return applyMeridiem(dialTime, guessMeridiem(clock, date, context));
+}
+
+/** Returns the first moment after `start` at which a clock shows `end`. */
+function resolveEnd(end, start) {
+  const period = end.isAmbiguous ? NOON : MINUTES_PER_DAY;
+  return start + ((((end.minuteOfDay - start) % period) + period) % period || period);
+}
+
+/**
+ * Returns `{ start, end }` of the `time` of `part`, in minutes after the start of `date`. `end` is null except for
+ * a range. `date` is null if the text names no day.
+ */
+export function resolveTime({ time, dayPart }, date, context) {
+  const start = resolveStart(time, dayPart, date, context);
+  // "Friday at midnight" stays on Friday, as a deadline must.
+  return { start: start === MINUTES_PER_DAY ? start - 1 : start, end: time.end ? resolveEnd(time.end, start) : null };
+}
