@@ -16,6 +16,8 @@ export const calendar = {
       title: event.title,
       location: event.location,
       notes: event.notes,
+      // Only iOS reads `alarms`; an Android calendar adds its default reminder.
+      alarms: event.reminderMinutes === null ? [] : [{ relativeOffset: -event.reminderMinutes }],
       ...getTimeFields(event),
     });
   },
