@@ -1,0 +1,1 @@
+export { ProcessingScreen as default } from '../../../../src/features/import/screens/ProcessingScreen';
