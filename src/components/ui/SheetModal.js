@@ -1,0 +1,106 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import tokens from '../../theme/tokens.json';
+import { useBottomMargin } from './insets';
+
+const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
+
+// These replace the library's own parts, whose accessibility labels are fixed English strings.
+const Container = ({ children }) => (
+  <View aria-modal style={styles.overlay}>
+    {children}
+  </View>
+);
+const Background = () => <View className="absolute inset-0 rounded-t-sheet bg-surface" />;
+const Handle = () => <View className="mb-1 mt-2.5 h-1 w-10 self-center rounded-full bg-border" />;
+
+function Backdrop({ onPress, ...props }) {
+  return (
+    <View aria-hidden style={styles.overlay}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior="none"
+        accessibilityLabel={null}
+      >
+        <Pressable testID="sheet-backdrop" className="flex-1" onPress={onPress} />
+      </BottomSheetBackdrop>
+    </View>
+  );
+}
+
+/**
+ * Adapts the imperative BottomSheetModal to a component that is open while mounted. `onRequestClose` reports a press
+ * on the backdrop or on Android's back button; `onSwipeClose` reports that the user has swiped the sheet away.
+ */
+export function SheetModal({ isSwipeEnabled, onRequestClose, onSwipeClose, children }) {
+  const modalRef = usePresentedModal();
+  const requestClose = useMountedCallback(onRequestClose);
+  const handleDismiss = useMountedCallback(onSwipeClose);
+  const topInset = useSafeAreaInsets().top + tokens.spacing.screen;
+  const paddingBottom = useBottomMargin();
+  const renderBackdrop = useCallback((props) => <Backdrop {...props} onPress={requestClose} />, [requestClose]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      topInset={topInset}
+      enablePanDownToClose={isSwipeEnabled}
+      keyboardBlurBehavior="restore"
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      containerComponent={Container}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      backdropComponent={renderBackdrop}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom }}>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function usePresentedModal() {
+  const modalRef = useRef(null);
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal.present();
+    return () => {
+      Keyboard.dismiss();
+      modal.dismiss();
+    };
+  }, []);
+  return modalRef;
+}
+
+/**
+ * Returns a stable function that calls the latest `callback`, and does nothing after unmounting. The modal outlives
+ * this component by its closing animation, and a late `onDismiss` would otherwise close the sheet that replaced it.
+ */
+function useMountedCallback(callback) {
+  const callbackRef = useRef(null);
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+    return () => {
+      callbackRef.current = null;
+    };
+  });
+  return useCallback(() => callbackRef.current?.(), []);
+}
