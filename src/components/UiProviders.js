@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
 import { LocaleProvider } from '../i18n/LocaleProvider';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { ToastHost } from './ui/ToastHost';

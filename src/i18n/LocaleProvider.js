@@ -1,6 +1,7 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
+
 import { useDevice } from '../lib/device-context';
 import { useNow } from '../lib/use-now';
 import { createI18n } from './create-i18n';

@@ -1,6 +1,7 @@
 // Hermes lacks Intl.PluralRules, without which i18next silently drops the Hebrew dual form.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
+
 import { isolateText } from './bidi';
 import { getLanguageDirection } from './languages';
 import { resources } from './resources';

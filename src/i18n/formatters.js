@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
+
 import { hasTime } from '../lib/wall-clock';
 import { isolateText } from './bidi';
 import { getLanguageDirection } from './languages';
@@ -68,11 +69,12 @@ function createRelativeFormatters({ t, getDayOffset, formatDate, formatDay, form
     return isDateOnly ? day : t('common:dayAndTime', { day, time: formatTime(value) });
   }
 
-  function formatDaysAgo(value) {
+  function formatDaysAgo(value, { isMidSentence = false } = {}) {
     // A server clock that is slightly ahead must not produce "tomorrow".
     const dayCount = Math.max(-getDayOffset(value), 0);
     if (dayCount === 0) return t('common:daysMidSentence.today');
-    return dayCount < DAYS_PER_WEEK ? t('common:daysAgo', { count: dayCount }) : formatDate(value);
+    if (dayCount < DAYS_PER_WEEK) return t('common:daysAgo', { count: dayCount });
+    return isMidSentence ? t('common:dateMidSentence', { date: formatDate(value) }) : formatDate(value);
   }
 
   function formatExpiry(value) {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import { useDevice } from '../lib/device-context';
 import { useSettings } from '../lib/settings';
 import { getLanguageDirection, resolveLanguage } from './languages';

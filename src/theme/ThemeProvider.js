@@ -3,6 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { colorScheme as nativeColorScheme, vars } from 'nativewind';
 import { useEffect, useMemo } from 'react';
 import { useColorScheme, View } from 'react-native';
+
 import { useSettings } from '../lib/settings';
 import { ThemeContext } from './theme-context';
 import tokens from './tokens.json';

@@ -1,4 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
+
 import { useTheme } from '../../theme/theme-context';
 import { joinClassNames } from './class-names';
 import { Icon } from './Icon';

@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { View } from 'react-native';
+
 import { joinClassNames } from './class-names';
 
 const DIVIDER_CLASSES = 'border-t border-border';

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
+
 import { joinClassNames } from './class-names';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { joinClassNames } from './class-names';
 import { Emoji } from './Emoji';
 import { Icon } from './Icon';

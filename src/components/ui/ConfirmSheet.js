@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { Button } from './Button';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { Button } from './Button';
 import { joinClassNames } from './class-names';
 import { Text } from './Text';

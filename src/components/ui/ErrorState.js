@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+
 import { useErrorMessage } from '../../i18n/use-error-message';
 import { EmptyState } from './EmptyState';
 

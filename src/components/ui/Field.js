@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { joinClassNames } from './class-names';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';

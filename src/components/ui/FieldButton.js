@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+
 import { TextField } from './TextField';
 
 /** A TextField bound to react-hook-form. The messages in `rules` are translated strings. */

@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
+
 import { useLocale } from '../../i18n/locale-context';
 import { useTheme } from '../../theme/theme-context';
 

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { joinClassNames } from './class-names';
 import { Chevron, Icon } from './Icon';
 import { Text } from './Text';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+
 import { useTheme } from '../../theme/theme-context';
 import { RowGroup } from './Card';
 import { joinClassNames } from './class-names';

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { getTextDirection } from '../../i18n/bidi';
 import { useLocale } from '../../i18n/locale-context';
 import { splitLines } from '../../i18n/text-segments';

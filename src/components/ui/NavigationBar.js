@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { IconButton } from './IconButton';
 
 /** Goes back, or to Home when the screen was opened by a link and has no history. */

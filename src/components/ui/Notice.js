@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { View } from 'react-native';
+
 import { useErrorMessage } from '../../i18n/use-error-message';
 import { joinClassNames } from './class-names';
 import { Icon } from './Icon';

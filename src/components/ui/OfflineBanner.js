@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
 import { useIsOnline } from '../../lib/connectivity';
 import { Icon } from './Icon';
 import { Text } from './Text';

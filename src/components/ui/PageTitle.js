@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+
 import { joinClassNames } from './class-names';
 import { Text } from './Text';
 import { UserText } from './UserText';
 
-export function PageTitle({ eyebrow, title, subtitle, leading, className }) {
+export function PageTitle({ eyebrow, title, subtitle, leading, numberOfLines, className }) {
   return (
     <View className={joinClassNames('flex-row items-center gap-3 py-2', !leading && 'px-1', className)}>
       {leading}
@@ -13,7 +14,7 @@ export function PageTitle({ eyebrow, title, subtitle, leading, className }) {
             {eyebrow}
           </Text>
         )}
-        <UserText role="heading" text={title} variant="title" />
+        <UserText role="heading" text={title} variant="title" numberOfLines={numberOfLines} />
         {Boolean(subtitle) && (
           <Text variant="caption" color="textMuted">
             {subtitle}

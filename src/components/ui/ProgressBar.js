@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
 import { joinClassNames } from './class-names';
 
 /** Fills from the start of the layout. `progress` is between 0 and 1. Reanimated honours reduced motion. */

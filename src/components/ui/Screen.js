@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import tokens from '../../theme/tokens.json';
 import { useBottomClearance } from './insets';
 import { OfflineBanner } from './OfflineBanner';

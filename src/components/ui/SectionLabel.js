@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+
 import { joinDetails } from '../../i18n/bidi';
 import { joinClassNames } from './class-names';
 import { Text } from './Text';

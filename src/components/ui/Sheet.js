@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './sheet-context';

@@ -1,9 +1,11 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import tokens from '../../theme/tokens.json';
 import { useBottomMargin } from './insets';
+import { useBackHandler } from './use-back-handler';
 
 const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
 
@@ -43,14 +45,7 @@ export function SheetModal({ isSwipeEnabled, onRequestClose, onSwipeClose, child
   const topInset = useSafeAreaInsets().top + tokens.spacing.screen;
   const paddingBottom = useBottomMargin();
   const renderBackdrop = useCallback((props) => <Backdrop {...props} onPress={requestClose} />, [requestClose]);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [requestClose]);
+  useBackHandler(onRequestClose);
 
   return (
     <BottomSheetModal

@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+
 import { Chip } from './Chip';
 import { joinClassNames } from './class-names';
 

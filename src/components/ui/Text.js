@@ -1,5 +1,6 @@
 import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
+
 import { getDirectionPrefix } from '../../i18n/bidi';
 import { getLanguageDirection } from '../../i18n/languages';
 import { useLocale } from '../../i18n/locale-context';

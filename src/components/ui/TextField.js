@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, useState } from 'react';
 import { TextInput, View } from 'react-native';
+
 import { getTextDirection } from '../../i18n/bidi';
 import { getLanguageDirection } from '../../i18n/languages';
 import { useLocale } from '../../i18n/locale-context';
@@ -28,7 +29,8 @@ function useInputStyle({ value, placeholder = '', direction }) {
   const { colors } = useTheme();
   const { language } = useLocale();
   const defaultDirection = value.startsWith(INTERNATIONAL_PHONE_PREFIX) ? 'ltr' : getLanguageDirection(language);
-  const writingDirection = direction ?? getTextDirection(value) ?? defaultDirection;
+  const valueDirection = direction ?? getTextDirection(value) ?? defaultDirection;
+  const writingDirection = value ? valueDirection : defaultDirection;
   return {
     ...INPUT_STYLE,
     color: colors.text,

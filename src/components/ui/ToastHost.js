@@ -1,5 +1,6 @@
 import { AccessibilityInfo, View } from 'react-native';
 import Toast from 'react-native-toast-message';
+
 import tokens from '../../theme/tokens.json';
 import { joinClassNames } from './class-names';
 import { FLOATING_STYLE } from './floating-style';

@@ -1,4 +1,5 @@
 import { Pressable } from 'react-native';
+
 import { joinClassNames } from './class-names';
 
 /** A Pressable with the app's pressed state. */

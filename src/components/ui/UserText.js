@@ -1,4 +1,5 @@
 import { Text as NativeText } from 'react-native';
+
 import { getTextDirection } from '../../i18n/bidi';
 import { buildSegments } from '../../i18n/text-segments';
 import { Text } from './Text';

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import tokens from '../../theme/tokens.json';
 
 export const HasTabBarContext = createContext(false);

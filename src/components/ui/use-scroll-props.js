@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { RefreshControl } from 'react-native';
+
 import { useTheme } from '../../theme/theme-context';
 import tokens from '../../theme/tokens.json';
 import { useBottomClearance } from './insets';

@@ -1,0 +1,1 @@
+export { SpaceScreen as default } from '../../../src/features/spaces/screens/SpaceScreen';

@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+
+import { usePendingShareRedirect } from '../../import/use-pending-share';
+import { usePreferenceSync } from '../../settings/use-preference-sync';
+import { useStackOptions } from '../use-stack-options';
+
+export function SignedInLayout() {
+  const screenOptions = useStackOptions();
+  usePendingShareRedirect();
+  usePreferenceSync();
+
+  return (
+    <Stack screenOptions={screenOptions}>
+      <Stack.Screen name="(tabs)" />
+      {/* Import already shows the same progress view while it uploads. */}
+      <Stack.Screen name="chats/[chatId]/processing" options={{ animation: 'fade' }} />
+    </Stack>
+  );
+}
