@@ -1,49 +1,48 @@
 import { addEventListener } from 'expo-linking';
 import { clearSharedPayloads, getResolvedSharedPayloadsAsync, getSharedPayloads } from 'expo-sharing';
+import { AppState } from 'react-native';
+import { createStore } from 'zustand';
 import { isShareLink } from '../lib/share-link';
 import { createInputFile } from './input-file';
 
 /** Tracks what another app shared. expo-sharing keeps the payloads until they are cleared, across a reload too. */
 export function createIncomingShare() {
-  const listeners = new Set();
-  let isPending = hasStoredPayloads();
-  let latestShareId = 0;
+  // `share` is null or `{ isTaken }`. Each share is a new object, so identity tells it from a later one.
+  const store = createStore(() => ({ share: null }));
 
-  function setPending(value) {
-    isPending = value;
-    listeners.forEach((listener) => listener());
+  function detectShare() {
+    if (hasStoredPayloads()) store.setState({ share: { isTaken: false } });
   }
 
+  /** @returns {Promise<import('./input-file').FileSelection>} with no files if only text or a link was shared */
+  async function takeSelection() {
+    const share = { isTaken: true };
+    store.setState({ share });
+    try {
+      return { files: await resolveFiles(), release: () => releaseShare(share) };
+    } catch (error) {
+      releaseShare(share);
+      throw error;
+    }
+  }
+
+  function releaseShare(share) {
+    // Clearing deletes the copies of every share, so only the latest share may clear.
+    if (share !== store.getState().share) return;
+    clearSharedPayloads();
+    store.setState({ share: null });
+  }
+
+  detectShare();
   addEventListener('url', ({ url }) => {
-    if (!isShareLink(url)) return;
-    latestShareId += 1;
-    setPending(true);
+    if (isShareLink(url)) detectShare();
+  });
+  // Android sends no link event when a share starts a new activity in a process that is still running.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active' && !store.getState().share) detectShare();
   });
 
-  return {
-    isPending: () => isPending,
-
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-
-    /** @returns {Promise<import('./input-file').FileSelection>} with no files if only text or a link was shared */
-    async takeSelection() {
-      const shareId = latestShareId;
-      const release = () => {
-        // Clearing deletes the copies of every share, so only the latest share may clear.
-        if (shareId === latestShareId) clearSharedPayloads();
-      };
-      setPending(false);
-      try {
-        return { files: await resolveFiles(), release };
-      } catch (error) {
-        release();
-        throw error;
-      }
-    },
-  };
+  return { isPending: () => store.getState().share?.isTaken === false, subscribe: store.subscribe, takeSelection };
 }
 
 function hasStoredPayloads() {
