@@ -1,6 +1,8 @@
+import { MAX_MESSAGE_LENGTH } from '../limits.js';
 import { removeBidiControls, sanitizeText } from '../text.js';
 import { hasCancellationWording } from './event-notices.js';
 import * as markers from './markers.js';
+import { memoize } from './memoize.js';
 import { compileTemplates, joinTemplates } from './templates.js';
 
 const LEFT_TO_RIGHT_MARK = '\u200e';
@@ -8,7 +10,8 @@ const RIGHT_TO_LEFT_MARK = '\u200f';
 const RIGHT_TO_LEFT_NOTICE_PREFIX = '\u202b\u200f';
 const PAGE_COUNT_SEPARATOR = ' • ';
 
-const NEEDS_CLEANING = /[\0\r\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/;
+/** No bracket of a placeholder, and no NUL, CR, direction mark or lone surrogate. */
+const PLAIN_TEXT = /^[^<([\0\r\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069\ud800-\udfff]*$/u;
 const CARRIAGE_RETURNS = /\r+\n?/g;
 const ENCRYPTION_NOTICE = compileTemplates(markers.ENCRYPTION_NOTICES);
 const RIGHT_TO_LEFT_NOTICE = compileTemplates(markers.RIGHT_TO_LEFT_NOTICES);
@@ -22,8 +25,8 @@ const EMPTY_BODY = compileTemplates([
   ...markers.DOCUMENT_PLACEHOLDERS,
 ]);
 const LEADING_PLACEHOLDER = new RegExp(`^${joinTemplates(markers.LEADING_PLACEHOLDERS)}`);
-const ATTACHMENT_LINE = new RegExp(`^${joinTemplates(markers.ATTACHMENT_LINES)}(?:\\n|$)`);
-const EDIT_MARKER = new RegExp(`${joinTemplates(markers.EDIT_MARKERS)}$`);
+const ATTACHMENT_LINE = new RegExp(`^${joinTemplates(markers.ATTACHMENT_LINES)} *(?:\\n|$)`);
+const EDIT_MARKER = new RegExp(`[\\u200e\\u200f]?${joinTemplates(markers.EDIT_MARKERS)}$`);
 const TIMER_NOTICE_ENDING = new RegExp(`${joinTemplates(markers.TIMER_NOTICE_ENDINGS)}$`);
 const CONTENT_LABEL = new RegExp(`^${joinTemplates(markers.CONTENT_LABELS)}`);
 /** No notice holds a line break, a link or a mention, or ends in a question mark. */
@@ -39,26 +42,32 @@ export function parseNoticeBody(body) {
   return hasCancellationWording(text) ? text : '';
 }
 
-/** Returns what the member wrote, without placeholders, or '' for a notice or a media-only or deleted message. */
-export function parseMessageBody(rawBody) {
-  const body = rawBody.trim().replace(EDIT_MARKER, '');
-  const text = NEEDS_CLEANING.test(body) ? parseMarkedBody(body) : body.trimEnd();
-  const caption = removeLeadingPlaceholder(text);
-  return EMPTY_BODY.test(caption) || TIMER_NOTICE_ENDING.test(caption) ? '' : caption;
+/** Returns a function from a body to what the member wrote, or to '' for a notice or a media or deleted message. */
+export function createBodyParser() {
+  // Most bodies with markup are the same few placeholders.
+  const removeMarkupOnce = memoize(removeMarkup);
+  return (rawBody) => {
+    const body = rawBody.trim();
+    // WhatsApp wrote no such message. It is kept whole for the upload to refuse, and scanning it would block.
+    if (body.length > MAX_MESSAGE_LENGTH) return body;
+    const text = PLAIN_TEXT.test(body) ? body : removeMarkupOnce(body);
+    return EMPTY_BODY.test(text) || TIMER_NOTICE_ENDING.test(text) ? '' : text;
+  };
 }
 
 function cleanText(body) {
   return removeBidiControls(sanitizeText(body)).replace(CARRIAGE_RETURNS, '\n').trim();
 }
 
-/** Handles the notices and placeholders that iOS sets off with a direction mark. */
-function parseMarkedBody(body) {
-  const text = cleanText(body);
+function removeMarkup(editedBody) {
+  const body = editedBody.replace(EDIT_MARKER, '');
   const caption = findCaptionBeforePlaceholder(body);
   if (caption !== null) return caption;
-  return isMarkedNotice(body, text) ? '' : text;
+  const text = cleanText(body);
+  return isMarkedNotice(body, text) ? '' : removeLeadingPlaceholder(text);
 }
 
+/** iOS gives notices a sender, and sets them off with a direction mark. */
 function isMarkedNotice(body, text) {
   const hasNoticeForm =
     body.startsWith(LEFT_TO_RIGHT_MARK) ||
@@ -69,9 +78,7 @@ function isMarkedNotice(body, text) {
 
 /** Returns null if `body` does not end in a marked placeholder. */
 function findCaptionBeforePlaceholder(body) {
-  // The last character is skipped because it can be the mark of a removed edit marker.
-  const findLastMark = (mark) => body.lastIndexOf(mark, body.length - 2);
-  const markOffset = Math.max(findLastMark(LEFT_TO_RIGHT_MARK), findLastMark(RIGHT_TO_LEFT_MARK));
+  const markOffset = Math.max(body.lastIndexOf(LEFT_TO_RIGHT_MARK), body.lastIndexOf(RIGHT_TO_LEFT_MARK));
   if (markOffset === -1) return null;
   const placeholder = cleanText(body.slice(markOffset));
   const isDocument = DOCUMENT_PLACEHOLDER.test(placeholder);

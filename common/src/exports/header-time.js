@@ -1,8 +1,9 @@
-import { DIGIT, parseDigits } from './digits.js';
+import { parseDigits } from './digits.js';
+import { memoizeLast } from './memoize.js';
 
 const HOURS_PER_DAY = 24;
 const HOURS_PER_PERIOD = 12;
-const TWO_DIGIT_STRINGS = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
+const HOUR_FIELDS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => `T${String(hour).padStart(2, '0')}`);
 
 /** Day-period markers without case, dots, quotes or spaces. Each selects the twelve hours from `startHour`. */
 const DAY_PERIODS = [
@@ -18,21 +19,27 @@ const START_HOUR_BY_MARKER = new Map(
   DAY_PERIODS.flatMap(({ startHour, markers }) => markers.split(' ').map((marker) => [marker, startHour])),
 );
 const MARKER_PUNCTUATION = /[\s."'׳״\u200e\u200f]/g;
-const TIME_FIELDS = new RegExp(`^(.*?)(${DIGIT}+)[:.](${DIGIT}+)(?:[:.](${DIGIT}+))?(.*)$`);
 
-/** Converts the time of a header to `HH:mm:ss`. Returns null for an impossible time or an unknown day period. */
-export function parseHeaderTime(timeText) {
-  const [, leadingMarker, hourText, minuteText, secondText = '0', trailingMarker] = TIME_FIELDS.exec(timeText);
-  const hour = resolveHour(parseDigits(hourText), leadingMarker + trailingMarker);
-  const minute = TWO_DIGIT_STRINGS[parseDigits(minuteText)];
-  const second = TWO_DIGIT_STRINGS[parseDigits(secondText)];
-  return hour !== null && minute && second ? `${TWO_DIGIT_STRINGS[hour]}:${minute}:${second}` : null;
+const getStartHour = memoizeLast((dayPeriod) =>
+  START_HOUR_BY_MARKER.get(dayPeriod.replace(MARKER_PUNCTUATION, '').toLowerCase()),
+);
+
+/**
+ * Converts the time of a header to `THH:mm:ss`. Returns null for an impossible hour or an unknown day period.
+ *
+ * @param {import('./headers.js').Header} header
+ */
+export function parseHeaderTime({ hourText, minuteAndSecond, dayPeriod }) {
+  const hour = resolveHour(parseDigits(hourText), dayPeriod);
+  if (hour === null) return null;
+  const time = HOUR_FIELDS[hour] + minuteAndSecond;
+  return minuteAndSecond.length === ':mm'.length ? `${time}:00` : time;
 }
 
-function resolveHour(hour, marker) {
+function resolveHour(hour, dayPeriod) {
   if (hour >= HOURS_PER_DAY) return null;
-  if (!marker) return hour;
-  const startHour = START_HOUR_BY_MARKER.get(marker.replace(MARKER_PUNCTUATION, '').toLowerCase());
+  if (!dayPeriod) return hour;
+  const startHour = getStartHour(dayPeriod);
   if (startHour === undefined) return null;
   if (hour > HOURS_PER_PERIOD) return hour;
   const hoursSinceStart = (hour - startHour + HOURS_PER_DAY) % HOURS_PER_PERIOD;

@@ -10,3 +10,13 @@ export function memoize(compute) {
     return value;
   };
 }
+
+/** Caches only the latest result of a one-argument function, which is cheaper than hashing a key that repeats. */
+export function memoizeLast(compute) {
+  let lastKey;
+  let lastValue;
+  return (key) => {
+    if (key !== lastKey) [lastKey, lastValue] = [key, compute(key)];
+    return lastValue;
+  };
+}

@@ -1,11 +1,15 @@
 import { MAX_CHAT_TITLE_LENGTH } from '../limits.js';
 import { truncateText } from '../text.js';
-import { isEncryptionNotice, parseMessageBody, parseNoticeBody } from './bodies.js';
-import { splitEntries } from './entries.js';
+import { createBodyParser, isEncryptionNotice, parseNoticeBody } from './bodies.js';
+import { restoreColonNames } from './colon-names.js';
+import { detectDateFormat } from './date-format.js';
+import { forEachEntry } from './entries.js';
 import { ExportError } from './export-error.js';
 import { getTitleFromFileName } from './file-names.js';
+import { detectHeaderFormat } from './headers.js';
+import { memoize } from './memoize.js';
 import { createScheduler } from './scheduler.js';
-import { splitSenders } from './senders.js';
+import { findRawSender, parseSender } from './senders.js';
 
 /** The sender of a kept notice that names none. */
 const SYSTEM_SENDER = 'WhatsApp';
@@ -24,22 +28,41 @@ const OPENING_ENTRY_COUNT = 5;
  * @returns {Promise<{ title: string | null, dateOrder: 'dayFirst' | 'monthFirst', messages: Message[] }>}
  */
 export async function parseExport(text, { fileName, now }) {
+  const format = detectHeaderFormat(text);
+  if (!format) throw new ExportError('not_chat_export', `text of length ${text.length} starts with no header`);
+
   const scheduler = createScheduler();
-  const { dateOrder, entries: rawEntries } = await splitEntries(text, now, scheduler);
-  const entries = await splitSenders(rawEntries, scheduler);
+  const { dateOrder, parseDate } = await detectDateFormat(text, { format, now, scheduler });
+  const { messages, isChat, groupName } = await readEntries(text, { format, parseDate, scheduler });
+  if (!isChat) throw new ExportError('not_chat_export', `text of length ${text.length} has no header with a sender`);
 
-  const encryptionNotice = entries.slice(0, OPENING_ENTRY_COUNT).find((entry) => isEncryptionNotice(entry.body));
-  if (!encryptionNotice && !entries.some((entry) => entry.sender)) {
-    throw new ExportError('not_chat_export', `text of length ${text.length} has no header followed by a sender`);
-  }
+  const title = getTitleFromFileName(fileName ?? '') ?? groupName;
+  return {
+    title: title && truncateText(title, MAX_CHAT_TITLE_LENGTH),
+    dateOrder,
+    messages: await restoreColonNames(messages, scheduler),
+  };
+}
 
-  const messages = [];
-  await scheduler.forEach(entries, ({ sender, sentAt, body }) => {
-    const messageText = sender ? parseMessageBody(body) : parseNoticeBody(body);
+async function readEntries(text, options) {
+  const parseSenderOnce = memoize(parseSender);
+  const parseBody = createBodyParser();
+  const result = { messages: [], isChat: false, groupName: null };
+  let entryCount = 0;
+
+  await forEachEntry(text, options, (sentAt, content) => {
+    const rawSender = findRawSender(content);
+    const sender = parseSenderOnce(rawSender);
+    const body = sender ? content.slice(rawSender.length + 1) : content;
+    entryCount += 1;
+    // iOS gives the encryption notice the group as its sender.
+    const isOpeningNotice = entryCount <= OPENING_ENTRY_COUNT && isEncryptionNotice(body);
+    if (isOpeningNotice) result.groupName ??= sender;
+    if (isOpeningNotice || sender) result.isChat = true;
+
+    const messageText = sender ? parseBody(body) : parseNoticeBody(body);
     if (!messageText) return;
-    messages.push({ index: messages.length, sender: sender ?? SYSTEM_SENDER, sentAt, text: messageText });
+    result.messages.push({ index: result.messages.length, sender: sender ?? SYSTEM_SENDER, sentAt, text: messageText });
   });
-
-  const title = getTitleFromFileName(fileName ?? '') ?? encryptionNotice?.sender;
-  return { title: title ? truncateText(title, MAX_CHAT_TITLE_LENGTH) : null, dateOrder, messages };
+  return result;
 }

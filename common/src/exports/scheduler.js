@@ -1,6 +1,6 @@
-/** Half of a frame at 60 Hz. */
-const TIME_SLICE_MS = 8;
-const ITERATIONS_PER_CLOCK_READ = 16;
+/** Less than a frame at 60 Hz. */
+const TIME_SLICE_MS = 10;
+const ITERATIONS_PER_CLOCK_READ = 64;
 
 /** Returns loops that share the UI thread by yielding to the event loop every TIME_SLICE_MS. */
 export function createScheduler() {
@@ -32,5 +32,15 @@ export function createScheduler() {
     });
   }
 
-  return { repeat, forEach };
+  /** Calls `visitLine` with the start offset of a line, then continues at the line after the offset it returns. */
+  function forEachLine(text, visitLine) {
+    const lineBreak = text.includes('\n') ? '\n' : '\r';
+    let offset = 0;
+    return repeat(() => {
+      offset = text.indexOf(lineBreak, visitLine(offset)) + 1;
+      return offset > 0;
+    });
+  }
+
+  return { forEach, forEachLine };
 }

@@ -1,0 +1,44 @@
+import { addDays } from './calendar.js';
+import { detectFieldOrder, parseHeaderDate } from './header-date.js';
+import { matchHeader } from './headers.js';
+import { memoizeLast } from './memoize.js';
+
+/** The exporting phone can be in a time zone ahead of the importing one. */
+const MAX_CLOCK_SKEW_DAYS = 1;
+const SAMPLE_COUNT = 50;
+const HEBREW_LETTER = /[א-ת]/;
+
+/**
+ * Decides how the file's header dates are read. `parseDate` returns null for a date that no real header can have.
+ *
+ * @returns {Promise<{ dateOrder: 'dayFirst' | 'monthFirst', parseDate: (dateText: string) => string | null }>}
+ */
+export async function detectDateFormat(text, { format, now, scheduler }) {
+  const headers = await sampleHeaders(text, format, scheduler);
+  const dateTexts = headers.map((header) => header.dateText);
+  const latestSentAt = addDays(now, MAX_CLOCK_SKEW_DAYS);
+  const suggestsDayFirst = headers.some((header) => header.dateText.includes('.') || HEBREW_LETTER.test(header.text));
+  const fieldOrder = detectFieldOrder([...new Set(dateTexts)], { latestSentAt, suggestsDayFirst });
+
+  // A future date before the end of the file was typed by a member. At the end, a clock may be wrong instead.
+  const endsInPast = parseHeaderDate(dateTexts[dateTexts.length - 1], fieldOrder) <= latestSentAt;
+  const parseDate = memoizeLast((dateText) => {
+    const date = parseHeaderDate(dateText, fieldOrder);
+    return endsInPast && date > latestSentAt ? null : date;
+  });
+  return { dateOrder: fieldOrder === 'dayFirst' ? 'dayFirst' : 'monthFirst', parseDate };
+}
+
+/** Returns a header for each day found at evenly spaced offsets, and for every day of the last interval. */
+async function sampleHeaders(text, format, scheduler) {
+  const intervalLength = Math.floor(text.length / SAMPLE_COUNT);
+  const lastIntervalOffset = text.length - intervalLength;
+  const headers = [];
+  await scheduler.forEachLine(text, (offset) => {
+    const header = matchHeader(text, offset, format);
+    if (!header) return offset;
+    if (header.dateText !== headers[headers.length - 1]?.dateText) headers.push(header);
+    return Math.max(offset, Math.min(offset + intervalLength, lastIntervalOffset));
+  });
+  return headers;
+}
