@@ -1,4 +1,5 @@
 import { analyzeChat } from './text/analyze-chat.js';
+import { extractTodos } from './todos/index.js';
 
 /**
  * Extracts the digest items of a chat. Pure: the result depends only on the arguments.
@@ -8,6 +9,6 @@ import { analyzeChat } from './text/analyze-chat.js';
  */
 export function summarize(messages, langHint, options) {
   const chat = analyzeChat(messages, langHint, options);
-  const extractors = [];
-  return extractors.flatMap((extractItems) => extractItems(chat));
+  const events = [];
+  return [...events, ...extractTodos(chat, events)];
 }

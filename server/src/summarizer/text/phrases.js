@@ -2,6 +2,7 @@ import { normalizeWord } from './normalize.js';
 import { splitTokens } from './token-patterns.js';
 
 const HEBREW_CONJUNCTION = 'ו';
+const MAX_LOOKBEHIND_TOKEN_COUNT = 4;
 
 /** @typedef {{ start: number, end: number, label: string | true }} PhraseMatch Token indexes; `end` is exclusive. */
 
@@ -84,4 +85,13 @@ export function skipPhrases(tokens, start, table) {
   let index = start;
   for (let match; (match = matchPhraseAt(tokens, index, table));) index = match.end;
   return index;
+}
+
+/** Returns the longest PhraseMatch of `table` that ends just before `tokens[end]`, or null. */
+export function matchPhraseBefore(tokens, end, table) {
+  for (let start = Math.max(end - MAX_LOOKBEHIND_TOKEN_COUNT, 0); start < end; start++) {
+    const match = matchPhraseAt(tokens, start, table);
+    if (match?.end === end) return match;
+  }
+  return null;
 }

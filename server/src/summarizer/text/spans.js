@@ -15,6 +15,7 @@ const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTIO
  * A run of tokens in one message. A sentence also has `clauses`, and a clause has `sentence`.
  * @typedef {object} Span
  * @property {import('./analyze-chat.js').AnalyzedMessage} message
+ * @property {number} index Of a sentence in its message, or of a clause in its sentence.
  * @property {number} startOffset
  * @property {number} endOffset
  * @property {string} text
@@ -94,19 +95,23 @@ function createSpan(message, tokens) {
     hasQuestionMark,
     isQuestion: hasQuestionMark || hasQuestionOpening,
     sentence: null,
+    index: 0,
     clauses: null,
   };
 }
 
-function createSentence(message, tokens) {
+function createSentence(message, tokens, sentenceIndex) {
   const sentence = createSpan(message, tokens);
   const groups = splitAtBoundaries(tokens, isClauseBoundary);
   sentence.clauses = groups.length === 1 ? [{ ...sentence }] : groups.map((group) => createSpan(message, group));
-  for (const clause of sentence.clauses) clause.sentence = sentence;
+  sentence.index = sentenceIndex;
+  sentence.clauses.forEach((clause, index) => Object.assign(clause, { sentence, index }));
   return sentence;
 }
 
 /** Splits `message` into sentences at line ends and final punctuation, and those into clauses. */
 export function splitSentences(message) {
-  return splitAtBoundaries(message.tokens, isSentenceBoundary).map((tokens) => createSentence(message, tokens));
+  return splitAtBoundaries(message.tokens, isSentenceBoundary).map((tokens, index) =>
+    createSentence(message, tokens, index),
+  );
 }

@@ -20,7 +20,9 @@ export function conjugateHebrewVerb([infinitive, future, present, past, passive]
     { spellings: [infinitive, infinitive.replace(/^להי(?=...)(?!ות)/, 'לה')], tense: 'base' },
     { spellings: addShortSpellings([`א${stem}`]), tense: 'future', subject: 'speaker' },
     { spellings: addShortSpellings([`ת${stem}`, `ת${feminineStem}`]), tense: 'imperative', subject: 'listener' },
-    { spellings: [...addShortSpellings([`ת${pluralStem}`]), imperative], tense: 'imperative', subject: 'listeners' },
+    { spellings: addShortSpellings([`ת${pluralStem}`]), tense: 'imperative', subject: 'listeners' },
+    // The formal imperative is spelled like a past form (העבירו), so, like an infinitive, it needs a fitting context.
+    { spellings: [imperative], tense: 'base', subject: 'listeners' },
     { spellings: addShortSpellings([future, `ת${stem}`, `י${pluralStem}`]), tense: 'future' },
     { spellings: [present, ...addEndings(present, ['ה', 'ת'])], tense: 'present' },
     { spellings: addEndings(dropFinalHe(present), ['ים', 'ות']), tense: 'present', subject: 'speakers' },

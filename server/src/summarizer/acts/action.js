@@ -1,0 +1,113 @@
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { ACTION_TERMINATORS, CONJUNCTIONS, CURRENCIES, IDIOMS, MODALS, PRONOUNS, SUBJECTS } from './cues.js';
+
+const MAX_OBJECT_LENGTH = 24;
+const MAX_ENUMERATION_ITEM_LENGTH = 6;
+const MAX_ENUMERATION_ITEM_COUNT = 6;
+const CURRENCY_SYMBOL = /[£$€₪₹]/g;
+const HEBREW_TEMPORAL_PREFIX = /^כש../;
+
+/**
+ * What is to be done.
+ * @typedef {object} Action
+ * @property {string | null} lemma Null where the message has no verb.
+ * @property {string} category A verb category, or 'statement' where `tokens` describe the task without a verb.
+ * @property {object[]} tokens The words after the verb.
+ * @property {string[]} terms
+ * @property {boolean} isAnaphoric The object is a pronoun or is missing.
+ * @property {object} clause
+ */
+
+export function isAmountAt(tokens, index) {
+  const token = tokens[index];
+  if (token.kind !== 'number' || token.date) return false;
+  const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
+  return token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
+}
+
+/** Returns the terms of `tokens` and their numbers, since a payment is often known only by its amount. */
+export function collectLinkTerms(tokens) {
+  const terms = new Set();
+  for (const token of tokens) {
+    if (token.term) terms.add(token.term);
+    else if (token.kind === 'number' && !token.date && token.text.length > 1)
+      terms.add(token.text.replace(CURRENCY_SYMBOL, ''));
+  }
+  return [...terms];
+}
+
+function isConjunctionAt(tokens, index) {
+  return tokens[index].normalized.startsWith('ו') || matchPhraseAt(tokens, index, CONJUNCTIONS) !== null;
+}
+
+/** Returns the index of the verb if "and VERB" in the tense of `verb` starts at `tokens[index]`, else -1. */
+function findCoordinatedVerb(tokens, index, verb) {
+  if (!isConjunctionAt(tokens, index)) return -1;
+  const verbIndex = matchPhraseAt(tokens, index, CONJUNCTIONS)?.end ?? index;
+  return tokens[verbIndex]?.verbs.some((reading) => reading.tense === verb.tense) ? verbIndex : -1;
+}
+
+const hasDate = (tokens) => tokens.some((token) => token.date);
+const isAnaphoric = (tokens) => matchPhraseAt(tokens, 0, PRONOUNS) !== null && !tokens[1]?.term;
+
+/** "Sign the form and return it" is one task, and "book the hall today and order the cake by Friday" is two. */
+function startsSecondTask(tokens, start, index, verb) {
+  const verbIndex = findCoordinatedVerb(tokens, index, verb);
+  if (verbIndex === -1) return false;
+  const objects = [tokens.slice(start, index), tokens.slice(verbIndex + 1, verbIndex + MAX_OBJECT_LENGTH)];
+  return objects.every((object) => hasDate(object) && !isAnaphoric(object) && object.some((token) => token.term));
+}
+
+function endsObject(tokens, index) {
+  const token = tokens[index];
+  if (token.date) return false;
+  if (token.kind === 'emoji' || token.kind === 'url' || HEBREW_TEMPORAL_PREFIX.test(token.normalized)) return true;
+  return matchPhraseAt(tokens, index, ACTION_TERMINATORS) !== null;
+}
+
+/** Returns the index in `tokens` after the object that begins at `start`. */
+export function findObjectEnd(tokens, start, verb) {
+  const maxEnd = Math.min(tokens.length, start + MAX_OBJECT_LENGTH);
+  let end = start;
+  while (end < maxEnd && !endsObject(tokens, end) && !startsSecondTask(tokens, start, end, verb)) end++;
+  return end;
+}
+
+function isEnumerationItem({ tokens, terms }) {
+  if (terms.length === 0 || tokens.filter((token) => token.term).length > MAX_ENUMERATION_ITEM_LENGTH) return false;
+  if (isConjunctionAt(tokens, 0))
+    return !tokens.slice(0, 2).some((token) => token.verbs.length > 0) && !hasPhrase(tokens, SUBJECTS);
+  return ![SUBJECTS, MODALS, ACTION_TERMINATORS].some((table) => matchPhraseAt(tokens, 0, table));
+}
+
+/** Returns the tokens that continue `clause` as a list: "a hat" in "bring water, a hat and lunch". */
+function readEnumeration(clause) {
+  const { clauses } = clause.sentence;
+  const start = clause.index + 1;
+  const candidates = clauses.slice(start, start + MAX_ENUMERATION_ITEM_COUNT);
+  const itemCount = candidates.findIndex((candidate) => !isEnumerationItem(candidate));
+  const items = itemCount === -1 ? candidates : candidates.slice(0, itemCount);
+  const lastIndex = clause.tokens.at(-1).separator.includes(':')
+    ? items.length
+    : items.findIndex(({ tokens }) => tokens.some((_, index) => isConjunctionAt(tokens, index)));
+  return items.slice(0, lastIndex + 1).flatMap((item) => item.tokens);
+}
+
+/** @returns {Action} */
+export function createAction(clause, { lemma = null, category }, tokens) {
+  const terms = collectLinkTerms(tokens);
+  return { lemma, category, tokens, terms, isAnaphoric: terms.length === 0 || isAnaphoric(tokens), clause };
+}
+
+/** Returns the Action of `verb` whose object is `clause.tokens[start..end]`, with any list that continues it. */
+export function readAction(clause, verb, start, end = findObjectEnd(clause.tokens, start, verb)) {
+  const tokens = clause.tokens.slice(start, end);
+  const continuation = end === clause.tokens.length ? readEnumeration(clause) : [];
+  return createAction(clause, verb, [...tokens, ...continuation.slice(0, findObjectEnd(continuation, 0, verb))]);
+}
+
+/** Tells whether `verb` at `tokens[index]` begins an expression such as "let me know". */
+export function isIdiomAt(tokens, index, verb) {
+  const lemmaToken = { normalized: verb.lemma, forms: [] };
+  return matchPhraseAt([lemmaToken, ...tokens.slice(index + 1, index + MAX_OBJECT_LENGTH)], 0, IDIOMS) !== null;
+}

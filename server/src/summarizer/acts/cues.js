@@ -1,0 +1,35 @@
+import * as enCues from '../languages/en/act-cues.js';
+import * as enMarkers from '../languages/en/act-markers.js';
+import * as enWords from '../languages/en/todo-words.js';
+import * as heCues from '../languages/he/act-cues.js';
+import * as heMarkers from '../languages/he/act-markers.js';
+import * as heWords from '../languages/he/todo-words.js';
+import { compilePhrases } from '../text/phrases.js';
+
+const en = { ...enCues, ...enMarkers, ...enWords };
+const he = { ...heCues, ...heMarkers, ...heWords };
+
+/** Compiles the English and the Hebrew table called `name` into one, since chats mix the languages. */
+function compileTable(name) {
+  if (Array.isArray(en[name])) return compilePhrases([...en[name], ...he[name]]);
+  const groups = Object.entries(en[name]).map(([label, phrases]) => [label, [...phrases, ...he[name][label]]]);
+  return compilePhrases(Object.fromEntries(groups));
+}
+
+export const SUBJECTS = compileTable('SUBJECTS');
+export const MODALS = compileTable('MODALS');
+export const NEED_CUES = compileTable('NEED_CUES');
+export const OWNERSHIP_PREFIXES = compileTable('OWNERSHIP_PREFIXES');
+export const OWNERSHIP_SUFFIXES = compileTable('OWNERSHIP_SUFFIXES');
+export const REPLIES = compileTable('REPLIES');
+export const MARKERS = compileTable('MARKERS');
+export const DATE_PREPOSITIONS = compileTable('DATE_PREPOSITIONS');
+export const ACTION_TERMINATORS = compileTable('ACTION_TERMINATORS');
+export const TITLE_NOISE = compileTable('TITLE_NOISE');
+export const DANGLING_WORDS = compileTable('DANGLING_WORDS');
+export const PRONOUNS = compileTable('PRONOUNS');
+export const DETERMINERS = compileTable('DETERMINERS');
+export const CONJUNCTIONS = compileTable('CONJUNCTIONS');
+export const CURRENCIES = compileTable('CURRENCIES');
+export const IDIOMS = compileTable('IDIOMS');
+export const FILLERS = compilePhrases([...en.MODALS.filler, ...he.MODALS.filler]);

@@ -1,0 +1,61 @@
+const NO_SUBJECT = null;
+const ASKING_MODALS = ['polite', 'reminder'];
+const ANY_MODAL = ['polite', 'reminder', 'obligation', 'ability', 'future'];
+
+/**
+ * The sentence forms that state a task, in order of precedence. A form applies when the verb has one of its `tenses`
+ * and one of its `subjects`, follows one of its `modals` (if given), and the clause agrees with `isQuestion` (if given).
+ */
+// prettier-ignore
+const SENTENCE_FORMS = [
+  // "Can someone bring…", "מי מביא…", "someone look into it"
+  { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['base'], modals: ANY_MODAL },
+  { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['future'] },
+  { name: 'bareCall', type: 'volunteerCall', subjects: ['someone'], tenses: ['base', 'present'] },
+
+  // "Everyone needs to sign…", "Dana, can you book…", "אפרת תברר…"
+  { name: 'everyone', type: 'request', subjects: ['everyone'], tenses: ['base', 'future'] },
+  { name: 'everyone', type: 'request', subjects: ['group'], tenses: ['base'], modals: [...ASKING_MODALS, 'obligation', 'advice'] },
+  { name: 'groupPlan', type: 'request', subjects: ['group'], tenses: ['future'] },
+  { name: 'groupPlan', type: 'request', subjects: ['everyone'], tenses: ['present'], isQuestion: false },
+  { name: 'polite', type: 'request', tenses: ['base', 'imperative'], modals: ASKING_MODALS },
+  { name: 'favor', type: 'request', subjects: ['listener', 'member'], tenses: ['base'], modals: ['ability', 'future'], isQuestion: true },
+  { name: 'assignment', type: 'request', subjects: ['member'], tenses: ['base'], modals: ['obligation', 'future'] },
+  { name: 'assignment', type: 'request', subjects: ['member'], tenses: ['future', 'imperative'] },
+  { name: 'memberPlan', type: 'request', subjects: ['member'], tenses: ['present'], isQuestion: false },
+  { name: 'instruction', type: 'request', subjects: ['listener'], tenses: ['base'], modals: ['obligation'] },
+  { name: 'instruction', type: 'request', subjects: ['listener'], tenses: ['present'] },
+
+  // "I'll bring…", "אני יביא…", "I can bring…", "will bring…", "אני מביאה…"
+  { name: 'promise', type: 'commitment', subjects: ['speaker', 'speakers', NO_SUBJECT], tenses: ['base'], modals: ['future'], isQuestion: false },
+  { name: 'promise', type: 'commitment', subjects: ['speaker'], tenses: ['future'] },
+  { name: 'offer', type: 'commitment', subjects: ['speaker', 'speakers', NO_SUBJECT], tenses: ['base'], modals: ['ability'], isQuestion: false },
+  { name: 'plan', type: 'commitment', subjects: ['speaker'], tenses: ['present'], isQuestion: false },
+  { name: 'jointPlan', type: 'commitment', subjects: ['speakers'], tenses: ['present', 'future'], isQuestion: false },
+  { name: 'tersePlan', type: 'commitment', subjects: [NO_SUBJECT], tenses: ['present'], isQuestion: false },
+
+  // "We need to book…", "יש לחתום…", "Cars must be out…"
+  { name: 'need', type: 'need', subjects: ['speakers', NO_SUBJECT], tenses: ['base'], modals: ['obligation'], isQuestion: false },
+  { name: 'requirement', type: 'need', subjects: ['other'], tenses: ['base', 'present'], modals: ['obligation'], isQuestion: false },
+
+  // "Sign the form…", "תביאו…", "תביאי…"
+  { name: 'pluralImperative', type: 'request', subjects: ['listeners'], tenses: ['imperative', 'base'] },
+  { name: 'imperative', type: 'request', subjects: ['listener'], tenses: ['imperative'] },
+  { name: 'imperative', type: 'request', subjects: ['member', NO_SUBJECT], tenses: ['base'], modals: [] },
+];
+
+function hasModals(form, modals) {
+  if (!form.modals) return true;
+  return form.modals.length === 0 ? modals.length === 0 : form.modals.some((modal) => modals.includes(modal));
+}
+
+/** Returns the first sentence form that fits a verb, or undefined. */
+export function findSentenceForm({ subject, tense, modals, isQuestion }) {
+  return SENTENCE_FORMS.find(
+    (form) =>
+      form.tenses.includes(tense) &&
+      (!form.subjects || form.subjects.includes(subject)) &&
+      (form.isQuestion ?? isQuestion) === isQuestion &&
+      hasModals(form, modals),
+  );
+}

@@ -1,0 +1,62 @@
+import { findObjectEnd, isIdiomAt, readAction } from './action.js';
+import { findSentenceForm } from './sentence-forms.js';
+import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
+
+const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,})$/;
+const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
+const STATEMENT = { category: 'statement' };
+
+/** Returns the readings of a token as a verb. A word that directly follows "I'll" or "can someone" is one in any case. */
+function listVerbReadings(context, token, index) {
+  if (token.verbs.length > 0 || !token.term || context.gapLength > 0) return token.verbs;
+  const expectsVerb =
+    SUBJECTS_OF_UNLISTED_VERBS.includes(context.subject) &&
+    (context.modals.includes('future') || context.modals.includes('ability')) &&
+    index === Math.max(context.subjectEnd, context.modalEnd);
+  if (!expectsVerb || !UNLISTED_VERB.test(token.text)) return token.verbs;
+  return [{ lemma: token.normalized, category: 'unlisted', tense: 'base', subject: null }];
+}
+
+function matchVerb(context, clause, index) {
+  if (context.modals.includes('negation')) return null;
+  const isQuestion = clause.isQuestion || (context.subject === 'listener' && context.modalEnd <= context.subjectEnd);
+  for (const verb of listVerbReadings(context, clause.tokens[index], index)) {
+    const subject = resolveSubject(context, verb);
+    if (verb.isSubordinate && subject !== 'someone' && !context.modals.includes('polite')) continue;
+    // After a gap an English base form is more often a noun, unless a modal or "to" comes just before it.
+    if (context.gapLength > 0 && context.modalEnd !== index && verb.tense !== 'future' && verb.tense !== 'imperative')
+      continue;
+    const form = findSentenceForm({ subject, tense: verb.tense, modals: context.modals, isQuestion });
+    if (form) return { verb, subject, form };
+  }
+  return null;
+}
+
+/** Returns the acts of `clause` that have a verb: "can someone bring cups", "אני אזמין את האולם". */
+export function detectVerbActs(clause, members) {
+  const { tokens } = clause;
+  const acts = [];
+  const context = createVerbContext();
+  for (let index = 0; index < tokens.length; index++) {
+    if (readCues(context, tokens, index, members)) continue;
+    const match = matchVerb(context, clause, index);
+    if (!match || isIdiomAt(tokens, index, match.verb)) {
+      skipUnknownWord(context);
+      continue;
+    }
+    const { verb, subject, form } = match;
+    const end = findObjectEnd(tokens, index + 1, verb);
+    acts.push({
+      type: form.type,
+      form: form.name,
+      subject,
+      addressee: context.member,
+      modals: [...context.modals],
+      isHypothetical: context.isHypothetical,
+      action:
+        form.name === 'requirement' ? readAction(clause, STATEMENT, 0, end) : readAction(clause, verb, index + 1, end),
+    });
+    index = end - 1;
+  }
+  return acts;
+}

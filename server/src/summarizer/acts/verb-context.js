@@ -1,0 +1,66 @@
+import { matchPhraseAt } from '../text/phrases.js';
+import { MODALS, SUBJECTS } from './cues.js';
+
+/** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
+const MAX_GAP_LENGTH = 5;
+const OPEN_SUBJECTS = ['someone', 'everyone'];
+
+/**
+ * What the words of a clause have said so far about the verb that may come next.
+ * @typedef {object} VerbContext
+ * @property {string | null} subject A label of SUBJECTS, 'member', 'other' after an unknown word, or null.
+ * @property {string | null} member The sender named as the subject or addressed before it.
+ * @property {string[]} modals Labels of MODALS.
+ * @property {boolean} isHypothetical
+ */
+
+export function createVerbContext() {
+  return { subject: null, member: null, modals: [], isHypothetical: false, gapLength: 0, subjectEnd: 0, modalEnd: 0 };
+}
+
+function readSubject(context, { label, end }) {
+  context.subjectEnd = end;
+  const isIncluded = OPEN_SUBJECTS.includes(context.subject) && (label === 'listener' || label === 'group');
+  if (isIncluded) return;
+  if (context.subject !== null && label === 'speaker') context.modals = [];
+  context.subject = label;
+  context.gapLength = 0;
+}
+
+function readModal(context, { label, end }) {
+  context.modalEnd = end;
+  if (label === 'hypothetical') context.isHypothetical = true;
+  else if (label !== 'filler') context.modals.push(label);
+}
+
+/** Reads the cues that start at `tokens[index]` into `context`. Returns whether the token is part of a cue. */
+export function readCues(context, tokens, index, members) {
+  const token = tokens[index];
+  if (token.date || token.kind === 'emoji' || (token.kind === 'number' && index === 0)) return true;
+  const subject = index >= context.subjectEnd && matchPhraseAt(tokens, index, SUBJECTS);
+  if (subject) readSubject(context, subject);
+  const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
+  if (modal) readModal(context, modal);
+  if (index < context.subjectEnd || index < context.modalEnd) return true;
+
+  const name = (context.subject === null || context.subject === 'member') && members.matchNameAt(tokens, index);
+  if (!name) return false;
+  Object.assign(context, { subject: 'member', member: context.member ?? name.sender, subjectEnd: name.end });
+  return true;
+}
+
+/** Records a word that is neither a cue nor the verb of a task. */
+export function skipUnknownWord(context) {
+  context.gapLength++;
+  if (OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;
+  context.subject = 'other';
+  context.modals = [];
+}
+
+/** Returns the subject of `verb`: the one that its inflection implies, unless `context` contradicts it. */
+export function resolveSubject(context, verb) {
+  if (!verb.subject || verb.tense === 'present') return context.subject ?? (verb.subject && 'other');
+  if (context.subject === null || context.subject === 'group') return verb.subject;
+  const isAmbiguous = verb.tense === 'base' || verb.subject === 'listener' || verb.subject === 'speakers';
+  return isAmbiguous ? context.subject : verb.subject;
+}

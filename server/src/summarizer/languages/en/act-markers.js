@@ -1,0 +1,83 @@
+// Phrases that mark what a message does in a conversation about a task. The longest match wins.
+import { parseList } from '../../text/word-list.js';
+
+/** Phrases that count only as a whole clause, apart from names, dates and emoji. */
+export const REPLIES = {
+  acceptance: parseList(`
+    me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, 🙋, 🙋‍♀️, 🙋‍♂️, ✋, i|we have one|some, ive|weve got one|some
+  `),
+  joining: parseList('me|us too|also, me as well, and me, i|we can too|also, i can as well, so can i, i can help too'),
+  assent: parseList(`
+    yes, yeah, yep, yup, ya, ye, aye, ok, k, sure, sure thing, fine, fair, of course, ofc, no problem|prob|probs|worries|bother, np
+    absolutely, definitely, certainly, course, deal, noted, roger, got it, gotcha, grand, alright, go on then, yes boss|sir|maam
+    sounds good, 👍, 👌, 🫡, 💪
+  `),
+  refusal: parseList('no, nope, nah, not me|it, pass, no way|chance, absolutely not'),
+};
+
+/** Phrases that count anywhere in a clause. */
+export const MARKERS = {
+  acceptance: parseList(`
+    im? on it, will|can do, leave it|that|them|this with|to me|us, put me|us down, sign me|us up, count me|us in, happy to help?
+    i|ive|we|weve got it|this|that|you, i volunteer, consider it done, give it here, my turn, im your man|woman|guy|girl
+    ill do, im free|around|available|off, i|we have a|one? spare? seat|seats|room|space
+  `),
+  volunteerCall: parseList(`
+    any volunteers|volunteer|takers|offers, volunteers, anyone, whos on it|this|that, whos up for it|this|that, up for grabs
+    someone else, still need|needs|looking
+  `),
+  refusal: parseList(`
+    cant, cannot, can not, can no longer, unable, wont be able|there|here|around, wont make, not able, not going to make|manage|work
+    rather not, no can do, bail, pull|drop|back|pulling|dropping out, im|we're away|out|sick|ill|stuck|working|abroad|travelling|traveling
+    out of town, double booked, dont|not have a|the|time, swap, cover for me, take over, count me out, afraid not, unfortunately
+    so|really? sorry, come|came down with, broke down, called in, something came up
+  `),
+  cancellation: parseList(`
+    never mind, nevermind, nvm, scratch|scrap|forget|cancel|ignore|skip that|it|the|this|my|about, no need, not needed|necessary|required
+    no longer need|needed|required, dont bother|need, dont worry about, leave it, stand down, hold off, called off, cancelled, canceled
+    off the hook, wont bother|need, is off, not happening, scrapped, wrong chat|group
+  `),
+  incomplete: parseList(`
+    not yet|done|finished|sorted|ready, havent, hasnt, didnt, yet, nearly, almost, half, halfway, still, tbc, working on, waiting
+    in progress, no answer|reply|luck, tried, trying, forgot, rejected, delayed, started, couldnt, voicemail, soon, running late|behind
+    sold out, out of stock, closed, will be, itll be, chasing, postponed, pushed
+  `),
+  completion: parseList(`
+    done, sorted, finished, complete, completed, ready, all set, taken care of, as promised, off my list, here you go, here it is
+    heres, here are|is, attached, delivered, acquired, secured, confirmed, arrived, got hold of, got through, got back to me, went out
+    is|are|its|theyre|we're|im now|all|officially? in|up|down|here|out|on|at|by|with|home|gone|back|ours|live|there|fixed|working
+    in the car|boot|trunk|fridge|freezer|bag|post|mail, in my car|boot|trunk|fridge|freezer|bag|garage, in your inbox, ✅, ✔️, ☑️, ✓
+  `),
+  reminder: parseList(`
+    reminder, remember, dont forget, last day|call|chance, final call|offer|reminder, deadline, due, still need|missing|waiting|to|owe|short
+    missing, outstanding, only have|had|got, so far, yet to, if you havent, nudge, chase, closes, left to, of you, to go
+  `),
+  extension: parseList(`
+    extended, extending, extend, extension, pushed|moved|moving|pushing|changed|bumped back? to, instead, now, new deadline
+    leave|keep|leaving|keeping it open, brought forward, extra|another|more few? week|day|days|time, give|giving|given us|you|everyone|me
+  `),
+  payment: parseList(`
+    venmo, paypal, zelle, monzo, revolut, gpay, upi, paytm, etransfer, cashapp, parentpay, bank details|transfer, account, cash, deposit
+    balance, dues, fee, fees, subs, owe|owes me?, payment, collection, collecting, contribution, kitty, to me, payable
+  `),
+  perPerson: parseList(
+    'each, pp, per|a head|person|child|kid|family|household|house|flat|unit|player|couple|adult|girl',
+  ),
+  immediate: parseList(`
+    right now, im|we're outside|here|downstairs|late, on my way, omw, min|mins|minutes away|out|late, a sec|second|minute|min, blocking
+    in 2|5|10|15|20 min|mins|minutes, let|buzz me|us in, the door, coming now|down|up, save me|us, real quick
+  `),
+  joke: parseList('lol, lmao, haha, hahaha, jk, kidding, i swear, lottery, 😂, 🤣, 💀, 😜, 😈, 😭, 🙃, 😆, 😉, 😏'),
+  advert: parseList(`
+    forwarded, fwd, forward|send|share|pass this|it to|with|on, forward to, please share|read, police, scam, scammers, warning, hackers
+    sale, discount, coupon, promo, offer ends, dont miss, limited time|spaces|places, use code, for sale, free to a good home, win a, chain
+    book|order|call|register now, no pressure, if you want|like|fancy, if interested, if anyone wants|is|fancies, shameless plug
+  `),
+  thanks: parseList(
+    'thanks, thank you, ta, cheers, legend, lifesaver, star, hero, angel, owe you, youre the best, 🙏, ⭐, 🙌',
+  ),
+  adviceRequest: parseList(`
+    any tips|advice|ideas|suggestions|recommendations|recs|tricks, how do|can|should|long|to, what do|should|can i|you|we, recommend
+    what did i, is it|that|this normal, help
+  `),
+};

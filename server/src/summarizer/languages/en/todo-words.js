@@ -1,0 +1,53 @@
+// The words inside the description of a task.
+import { parseList } from '../../text/word-list.js';
+
+/** Words that a title loses together with the date after them. */
+export const DATE_PREPOSITIONS = parseList(
+  'on, at, for, in, from, the, this, around, about, first thing, sometime, of, or',
+);
+
+/** Words that start a reason, a condition or an aside, and so end the description. */
+export const ACTION_TERMINATORS = parseList(`
+  if, when, whenever, once, as, since, while, which, or we|it|they|you|she|he|ill|we'll|else, and i|ill|im|we|we'll|you|it|its|they|ive
+  then, cause, i, ill, im, ive, its, we'll, thats, theyre, theres, thanks, thank you, lol, haha, though, anyway, obvs, obviously
+  on my|the way, after work|school|lunch|dinner, swear, promise, no problem|worries|bother, x, xx
+`);
+
+/** Words that a title leaves out. */
+export const TITLE_NOISE = parseList(`
+  please, kindly, just, asap, myself, too, also, as well, maybe, possibly, quickly, really, actually, again, now, later, instead
+  for me|us, for you, at some point, at the latest, ok, btw, tbh, already, first thing, definitely, from everyone, from all|each of you|us
+`);
+
+/** Words that cannot end a title. */
+export const DANGLING_WORDS = parseList(`
+  and, or, to, for, by, at, of, with, from, the, a, an, before, until, is, are, that, but, so, my, your, our, their, after, about
+`);
+
+/** Objects that stand for something said earlier. */
+export const PRONOUNS = parseList('it, them, em, that, this, those, these, one, some, him, her, ours, mine, both');
+
+/** Words that start a noun phrase. */
+export const DETERMINERS = parseList(
+  'the, a, an, some, any, my, your, our, his, her, their, those, these, no, new, spare',
+);
+
+export const CONJUNCTIONS = parseList('and then|also?, plus, then');
+
+/** Units that make the number beside them an amount of money. */
+export const CURRENCIES = parseList(
+  'pounds, quid, dollars, bucks, euro, euros, rs, rupees, inr, nis, shekels, usd, gbp, eur, rand',
+);
+
+/** Expressions that look like an action and are not one. */
+export const IDIOMS = parseList(`
+  let me|us|you|everyone|them all? know, keep you|me|us|everyone all? posted|updated, take care, take it easy, take your time, get well
+  get back to, get over|used|lost|ready|there|home|going, get some rest|sleep, look forward|at that|at this|at us|at you|like|who|what
+  hang on|in, bring it on, make it|sense|do, tell me about it, tell me|you, call it, check it|this out, check out, give up, pass on, do not, do you|we|i|they
+  take that|a bow|a guess, mind you, send help|love|hugs|pics|photos, give him|her|them my|our|a love|hug|kiss|best, do my|your|our best, drive safe|safely|carefully
+  find attached, please note, note, see, enjoy, imagine, guess, trust, ignore, think, say, kill, die, cry, steal, marry, quit, miss, win, lose, pray
+  be late|fine|ok|honest|careful|good|nice|aware|back|home|away|quiet, have a good|great|lovely|nice|safe|wonderful, have fun, wait, listen, stop, give me a|until
+`);
+
+/** The verb of a title whose message has none, by verb category. */
+export const DEFAULT_VERBS = { bring: 'bring', pay: 'pay', send: 'send', handle: 'take care of', check: 'find' };

@@ -1,0 +1,45 @@
+// The words inside the description of a task.
+import { parseList } from '../../text/word-list.js';
+
+/** Words that a title loses together with the date after them. */
+export const DATE_PREPOSITIONS = parseList('ב, ל, ה, מ, עוד, כבר, של, בשעה, בסביבות, לקראת, החל, במהלך');
+
+/** Words that start a reason, a condition or an aside, and so end the description. */
+export const ACTION_TERMINATORS = parseList(`
+  אם, כדי, בגלל, כאשר, ברגע, איך, שלא, שיהיה, שיהיו, שנוכל, שאוכל, שנדע, שאדע, שזה, שאף, אני, אנחנו, הוא, היא, יש, אין, תודה, חח, חחח
+  גם ככה, בכל מקרה, ממילא, על הדרך, בדרך חזרה|הביתה|מהעבודה|לעבודה, אחרי העבודה|עבודה, מבטיח, מבטיחה, בלי נדר, מי, טוב, בסדר, סבבה
+`);
+
+/** Words that a title leaves out. */
+export const TITLE_NOISE = parseList(`
+  בבקשה, נא, גם, רק, כבר, עכשיו, דחוף, בהקדם, אולי, בכיף, בשמחה, בעצמי, לנו, לכם, לכן, לך, כולם, שוב, פה, לפה, כאן, שם, כמובן, על הבוקר
+  מכולם, מכם, מכל משפחה|אחד|אחת|ילד|הורה, ממך, במקומי, במקומך, לעצמה, לעצמו, בינתיים
+`);
+
+/** Words that cannot end a title. */
+export const DANGLING_WORDS = parseList('את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא');
+
+/** Objects that stand for something said earlier. */
+export const PRONOUNS = parseList(
+  'את? זה, אותו, אותה, אותם, אותן, בזה, לזה, על זה, את? שלנו|שלי, להם, אליהם, איתם, אליו, איתו, איתה, אחד, אחת',
+);
+
+/** Words that start a noun phrase. */
+export const DETERMINERS = parseList(
+  'את, לגבי, בעניין, יש, אין, צריך, חסר, חסרים, למישהו|למישהי|למי יש, יש למישהו|למישהי|לי|לנו|גם',
+);
+
+export const CONJUNCTIONS = parseList('וגם, ואז, ואחר כך');
+
+/** Units that make the number beside them an amount of money. */
+export const CURRENCIES = parseList('שח, שקל, שקלים, יורו, דולר, אירו');
+
+/** Expressions that look like an action and are not one. A verb stands for all its inflections. */
+export const IDIOMS = parseList(`
+  לשים לב, לעשות חיים|טובה|כיף|סדר|רושם, לשמור על עצמך|עצמכם|עצמכן, לקחת בחשבון|אוויר|זמן, לתת צאנס|לזה|בראש, למסור דש|לו|לה, לעדכן אותי|אותנו|אתכם
+  לשלוח חיבוק|נשיקות|אהבה, לפנות אליי|אלי, לדבר איתי, להרים ידיים|כוסית, לעבור לגור|דירה, לראות, לשמוע, לחשוב, להפסיק, לחכות, להמשיך
+  לאכול, לשתות, למכור, להסתכל, לספר, לקבל, להחזיק אצבעות|מעמד, להיות בסדר|בקשר|חזקה|חזק|בריאים|בריא|טוב|כיף, לסמן וי
+`);
+
+/** The verb of a title whose message has none, by verb category. */
+export const DEFAULT_VERBS = { bring: 'להביא', pay: 'לשלם', send: 'לשלוח', handle: 'לארגן', check: 'למצוא' };
