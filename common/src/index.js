@@ -1,6 +1,6 @@
 export * from './limits.js';
 export { getCancelledEventName } from './exports/event-notices.js';
-export { selectChatEntryName } from './exports/file-names.js';
+export { getTitleFromFileName, selectChatEntryName } from './exports/file-names.js';
 export { parseExport } from './exports/parse-export.js';
 export { parsePoll } from './exports/polls.js';
 export { selectRecentMessages } from './exports/recent-messages.js';

@@ -26,7 +26,7 @@ for (const exportCase of cases.filter(({ expected }) => !expected.error)) {
   });
 }
 
-for (const { name, content, fileName, expected } of cases.filter(({ expected }) => expected.error)) {
+for (const { name, content, fileName, expected } of cases.filter((entry) => entry.expected.error)) {
   test(`rejects ${name}`, async () => {
     await assert.rejects(parseExport(content, { fileName, now: NOW }), { code: expected.error });
   });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_EXPORT_BYTES, MAX_SENDER_LENGTH, parseExport, sanitizeText } from '../src/index.js';
 import { LRM, NOW, PROPERTY_OPTIONS, RLM } from './helpers.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildSearchText, findSearchMatches, getSearchTermSets } from '../src/index.js';
 import { PROPERTY_OPTIONS } from './helpers.js';
 

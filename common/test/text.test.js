@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isValidEmail, normalizeName, sanitizeText, truncateText } from '../src/index.js';
 import { PROPERTY_OPTIONS, RLM } from './helpers.js';
 
