@@ -7,7 +7,7 @@ const MAX_LINE_BYTES = 75;
 const MAX_FILE_STEM_LENGTH = 40;
 const DEFAULT_FILE_STEM = 'tachles';
 
-const LINE_BREAKS = /\r\n|[\n\r\u0085\u2028\u2029]/g;
+const LINE_BREAKS = /\r\n?|\n/g;
 const RESERVED_CHARACTERS = /[\\;,]/g;
 const CONTROLS_EXCEPT_TAB = /(?!\t)\p{Cc}/gu;
 const NON_ALPHANUMERIC_RUNS = /[^\p{L}\p{M}\p{N}]+/gu;
