@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import cors from '@fastify/cors';
+import { buildApp } from '../src/app.js';
+import { startBackend } from '../src/backend.js';
+import { DEFAULT_WORKER_CONCURRENCY } from '../src/config.js';
+import { createDigestBuilder } from '../src/digests/digest-builder.js';
+import { createLogger } from '../src/lib/logger.js';
+import { DEFAULT_RATE_LIMITS } from '../src/rate-limits/service.js';
+import { createServices } from '../src/services.js';
+import { createAdjustableClock } from './adjustable-clock.js';
+import { summarizeFake } from './fake-summarizer.js';
+import { createMemoryMailer } from './mailers.js';
+import { startMemoryBackend } from './memory-store/backend.js';
+
+/** The browser preview has another origin. A phone needs no CORS, so production has none. */
+const CORS_OPTIONS = { origin: true, methods: ['GET', 'POST', 'PATCH', 'DELETE'] };
+
+const UNLIMITED_RATES = Object.fromEntries(
+  Object.keys(DEFAULT_RATE_LIMITS).map((name) => [name, Number.MAX_SAFE_INTEGER]),
+);
+
+function applyDefaults({
+  host = '127.0.0.1',
+  port = 0,
+  mailer = createMemoryMailer(),
+  clock = createAdjustableClock(),
+  logger = createLogger('silent'),
+  tokenSecret = randomUUID(),
+  rateLimits = {},
+  plugins = [],
+}) {
+  return { host, port, mailer, clock, logger, tokenSecret, plugins, rateLimits: { ...UNLIMITED_RATES, ...rateLimits } };
+}
+
+async function startHttpServer(backend, { host, port, mailer, clock, logger, tokenSecret, rateLimits, plugins }) {
+  const services = createServices({ repositories: backend.repositories, mailer, clock, tokenSecret, rateLimits });
+  const app = await buildApp({ services, logger, rateLimits, plugins: [[cors, CORS_OPTIONS], ...plugins] });
+  const url = await app.listen({ host, port });
+
+  async function close() {
+    await app.close();
+    await backend.close();
+  }
+
+  return { url, clock, mailer, services, sweepExpired: backend.sweepExpired, close };
+}
+
+/**
+ * Starts the API on in-memory repositories, by default with the fake summarizer. See `applyDefaults` for the options.
+ * @returns `{ url, clock, mailer, services, sweepExpired(), close() }`
+ */
+export function startMemoryServer({ summarize = summarizeFake, ...options } = {}) {
+  const settings = applyDefaults(options);
+  return startHttpServer(startMemoryBackend({ ...settings, summarize }), settings);
+}
+
+/**
+ * Like `startMemoryServer`, on PostgreSQL and pg-boss. By default the real summarizer runs on worker threads; a
+ * function cannot be sent to a thread, so `summarize` runs on the event loop.
+ */
+export async function startDatabaseServer({ databaseUrl, summarize, startExecutor, ...options }) {
+  const settings = applyDefaults(options);
+  const startInlineExecutor = () => ({ buildDigest: createDigestBuilder(summarize), close: () => {} });
+  const backend = await startBackend({
+    ...settings,
+    databaseUrl,
+    workerConcurrency: options.workerConcurrency ?? DEFAULT_WORKER_CONCURRENCY,
+    startExecutor: summarize ? startInlineExecutor : startExecutor,
+  });
+  return startHttpServer(backend, settings);
+}

@@ -1,0 +1,58 @@
+export function createSignInCodeRepository(database) {
+  return {
+    upsert({ emailHash, codeHash, expiresAt }) {
+      return database.execute(
+        `insert into sign_in_codes (email_hash, code_hash, attempt_count, expires_at) values ($1, $2, 0, $3)
+         on conflict (email_hash) do update set code_hash = $2, attempt_count = 0, expires_at = $3`,
+        [emailHash, codeHash, expiresAt],
+      );
+    },
+
+    /** Returns the new attempt count, or null if the address has no unexpired code. */
+    async recordAttempt(emailHash, now) {
+      const code = await database.queryRow(
+        `update sign_in_codes set attempt_count = attempt_count + 1
+         where email_hash = $1 and expires_at > $2 returning attempt_count`,
+        [emailHash, now],
+      );
+      return code?.attemptCount ?? null;
+    },
+
+    /** Returns whether a code matched. */
+    async deleteMatching({ emailHash, codeHash }) {
+      const sql = 'delete from sign_in_codes where email_hash = $1 and code_hash = $2';
+      return (await database.execute(sql, [emailHash, codeHash])) > 0;
+    },
+  };
+}
+
+export function createSessionRepository(database) {
+  return {
+    insert({ id, userId, generation, expiresAt }) {
+      const sql = 'insert into sessions (id, user_id, generation, expires_at) values ($1, $2, $3, $4)';
+      return database.execute(sql, [id, userId, generation, expiresAt]);
+    },
+
+    findById(sessionId, now) {
+      const sql = 'select id, user_id, generation from sessions where id = $1 and expires_at > $2';
+      return database.queryRow(sql, [sessionId, now]);
+    },
+
+    /** Has no effect unless `generation` is the session's current one. */
+    advanceGeneration({ id, generation, expiresAt }, now) {
+      return database.execute(
+        `update sessions set generation = generation + 1, expires_at = $3
+         where id = $1 and generation = $2 and expires_at > $4`,
+        [id, generation, expiresAt, now],
+      );
+    },
+
+    deleteById(sessionId) {
+      return database.execute('delete from sessions where id = $1', [sessionId]);
+    },
+
+    deleteByUser(userId) {
+      return database.execute('delete from sessions where user_id = $1', [userId]);
+    },
+  };
+}
