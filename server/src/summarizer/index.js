@@ -1,3 +1,4 @@
+import { extractEvents } from './events/index.js';
 import { analyzeChat } from './text/analyze-chat.js';
 import { extractTodos } from './todos/index.js';
 
@@ -9,6 +10,6 @@ import { extractTodos } from './todos/index.js';
  */
 export function summarize(messages, langHint, options) {
   const chat = analyzeChat(messages, langHint, options);
-  const events = [];
+  const events = extractEvents(chat);
   return [...events, ...extractTodos(chat, events)];
 }

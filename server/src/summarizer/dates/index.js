@@ -16,6 +16,7 @@ import { addDays, createDateTime, getDate, getMinuteOfDay, MINUTES_PER_HOUR } fr
  * @property {number} endOffset
  * @property {'calendar' | 'dayOfMonth' | 'weekday' | 'relative' | 'duration' | 'holiday' | 'period' | 'time'} kind
  *   How the text names the day. With 'time' it names none, and the day of `value` is the next that has that time.
+ * @property {boolean} hasDay False for a time that stands apart from its day, or has none.
  * @property {boolean} isDeadline Follows a word such as "by" or "עד".
  * @property {boolean} isRejected Follows "not" or "instead of", or is the old date of a move.
  * @property {boolean} isMeridiemGuessed The text does not say which half of the day the time is in.
@@ -39,9 +40,16 @@ function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', 
 
 function getStartOffset({ first }) {
   const introducer = getIntroducer(first);
-  const isAttached = introducer.token.text.length === 1;
-  if (isDatePreposition(introducer) && (isAttached || !introducer.tags.to)) return introducer.token.startOffset;
+  // A separate "to" or "for" belongs to the verb before it.
+  const belongsToVerb = introducer.tags.to && introducer.token.text.length > 1;
+  if (introducer.tags.in || (isDatePreposition(introducer) && !belongsToVerb)) return introducer.token.startOffset;
   return (first.previous.tags.the ? first.previous : first).token.startOffset;
+}
+
+/** Includes the closing parenthesis of "Friday (8th)". */
+function getEndOffset({ first, last }, text) {
+  const isUnclosed = text[last.endOffset] === ')' && text.slice(first.endOffset, last.endOffset).includes('(');
+  return isUnclosed ? last.endOffset + 1 : last.endOffset;
 }
 
 /** Returns today, or tomorrow if the time of `part` is well past. */
@@ -59,8 +67,9 @@ function createDateMatch(part, context) {
     value: time ? createDateTime(date, time.start) : date,
     endValue: time?.end ? createDateTime(part.endDate ?? date, time.end) : part.endDate,
     startOffset: getStartOffset(part),
-    endOffset: part.last.endOffset,
+    endOffset: getEndOffset(part, context.text),
     kind: part.kind,
+    hasDay: Boolean(part.day || part.weekday),
     isDeadline: part.isDeadline,
     isRejected: part.isRejected,
     isMeridiemGuessed: Boolean(part.time?.isAmbiguous) && !part.dayPart,

@@ -69,7 +69,7 @@ function shareDays(parts, { text }) {
     const day = !isAfterDay && isBeforeDay ? nextPart : lastDay;
     if (!day) return;
     Object.assign(part, { date: day.date, kind: day.kind, dayPart: part.dayPart ?? day.dayPart });
-    if ((isAfterDay || isBeforeDay) && !day.time && !day.isDeadline)
+    if ((isAfterDay || isBeforeDay) && !day.time && !day.isDeadline && !part.isDeadline)
       Object.assign(day, { time: part.time, dayPart: part.dayPart });
   });
 }

@@ -14,13 +14,14 @@ export function parseDayPart(first) {
   const { dayPart } = first.tags;
   if (!dayPart) return null;
   const introducer = getIntroducer(first);
-  const isAdverbial = first.token.language === 'he' || introducer.tags.in || introducer.tags.deadline;
+  const isHebrewAdverb = first.token.language === 'he' && (dayPart !== 'noon' || isDatePreposition(introducer));
+  const isAdverbial = isHebrewAdverb || introducer.tags.in || introducer.tags.deadline;
   // In "quiz night Friday" and "coffee morning at 9", the word belongs to the name before it.
   const isInCompound = !isAdverbial && introducer !== BOUNDARY && !isDatePreposition(introducer);
   return {
     first,
     last: first,
-    isCertain: Boolean(isAdverbial) && isPhraseEnd(first),
+    isCertain: Boolean(isAdverbial) && dayPart !== 'night' && isPhraseEnd(first),
     isSuffixOnly: isInCompound,
     dayPart,
   };

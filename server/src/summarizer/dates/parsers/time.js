@@ -16,7 +16,8 @@ function isFollowedByDayPart({ next }) {
 function rateBareHour(first, last, isRange, context) {
   const isPronoun = first.token.normalized === 'one' && !first.previous.tags.at;
   const isEnglishOn = first.previous.token.normalized === 'on';
-  if (isPronoun || isEnglishOn || first.previous.tags.the) return null;
+  const { the, between } = first.previous.tags;
+  if (isPronoun || isEnglishOn || the || (between && !isRange)) return null;
   if (isFollowedByDayPart(last)) return 'certain';
   if (hasTimePreposition(first, context)) return isPhraseEnd(last) ? 'certain' : 'possible';
   const isBesideDay = context.adjacentPart

@@ -1,0 +1,28 @@
+// Token tests that names and places share.
+
+const CAPITALIZED = /^\p{Lu}/u;
+const PHRASE_SEPARATOR = /^(?:[ *_"“”]*|[-/]| ?& ?)$/;
+const TITLE_ABBREVIATION = /^(?:St|Dr|Mrs?|Ms|Mt|vs)$/;
+
+export const isCapitalized = (token) => CAPITALIZED.test(token.text);
+
+/** Tells whether the token after `token` may belong to the same noun phrase. */
+export function isJoinedToNext(token) {
+  return PHRASE_SEPARATOR.test(token.separator) || TITLE_ABBREVIATION.test(token.text);
+}
+
+/** Returns the exclusive end of the phrase that continues from `end` over at most `maxCount` accepted tokens. */
+export function extendRight(tokens, end, maxCount, isAccepted) {
+  let index = end;
+  const limit = Math.min(tokens.length, end + maxCount);
+  while (index < limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index])) index++;
+  return index;
+}
+
+/** Returns the start of the phrase that continues back from `start` over at most `maxCount` accepted tokens. */
+export function extendLeft(tokens, start, maxCount, isAccepted) {
+  let index = start;
+  const limit = Math.max(0, start - maxCount);
+  while (index > limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index - 1])) index--;
+  return index;
+}

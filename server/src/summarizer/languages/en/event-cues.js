@@ -1,0 +1,70 @@
+// Phrases that tell whether a sentence with a date announces an event. The longest match wins.
+import { parseList } from '../../text/word-list.js';
+
+export const EVENT_CUES = {
+  announcement: parseList(`
+    take|takes|taking place, be|being held, scheduled, save the date, mark your calendar|calendars, diary|diaries, reminder
+    heads up, please note, notice, there will be, therell be, we're having|holding|hosting|doing|throwing|going, hosting
+    we are having|holding|hosting|doing|throwing|going, is|are happening, is on, set for, kickoff, kick|kicks off, ko
+    starts|starting|begins, dont forget, 📅, 🗓️, 📆, 📍, 📢, 📣
+  `),
+  invitation: parseList(`
+    invited, invite, invitation, all|everyone|siblings|partners|kids|families|parents are|is? welcome, join us, rsvp, you all
+    come along|round|over|join|to, see you, whole class|team|family|street|building, everyone, all of you|us, residents
+    parents, families, owners, neighbours|neighbors, lets, meet, meeting at|point, we eat
+  `),
+  confirmation: parseList(`
+    booked, confirmed, reserved, it is, locked in, settled, decided, agreed, official|officially, sorted, got us, fixed
+    finalised|finalized, thats the, we're on|in, its on, going ahead, we have a date, wins, going with
+  `),
+  proposal: parseList(`
+    how|what about, shall|should|could|can we, we could|should, was thinking, thinking, maybe, perhaps, propose, suggest
+    anyone|who fancy|fancies|want|wants|free|keen|interested, anyone|whos up for, would|does that|it work|suit, possibly
+  `),
+  rescheduling: parseList(`
+    moved|moving|move|moves, pushed|pushing|push, bumped, postponed|postponing|postpone, rescheduled|rescheduling, preponed
+    brought forward, shifted, switched|switching, changed, change|changes, is|are|its|theyre now, now on|at, instead
+    new date|time|venue|location|day|plan, correction, rearranged, rebooked, delayed, relocated, swapped, i meant, typo
+  `),
+  cancellation: parseList(`
+    cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
+    not going ahead, wont be happening|running, rained out|off, washed out, abandoned
+  `),
+  undated: parseList(`
+    date tbc|tbd|tba, date to follow|come, date to be confirmed|announced|decided, no date yet, further notice, no new date
+    date is|still? not fixed|set|confirmed, indefinitely, new date soon|later|tbc|tbd, new date to follow|come
+  `),
+  hypothetical: parseList('if, unless, in case, might, imagine, wish, would have|be, wouldve, hope|hopefully, one day'),
+  personal: parseList(`
+    my, i have|had, ive got, i got, im, i am, i cant|wont, we cant|wont, cant make|do|come, we have a|an, weve got, we're at
+    sorry, have to, got a|an, has a|an
+  `),
+  task: parseList(`
+    ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders, can|could anyone|someone|you, who can
+    need|needs, due, deadline, closes, sign up, register, registration, tickets, form|forms, lift, return, hand
+  `),
+  past: parseList(`
+    was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, missed, loved, enjoyed, well done, remember when
+  `),
+  routine: parseList('as usual|normal|always, usual time, still on, every, weekly, usually, always'),
+  advert: parseList(`
+    forwarded, fwd, discount, coupon, promo, offer, presale, early bird, limited, use code, book|order|call|register|shop now
+    dont miss, free entry|trial|delivery, sale ends, deals, forward this|to, share this|with, www, for sale
+  `),
+  joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
+  /** Marks a time other than the start. */
+  sideTime: parseList(`
+    doors, arrive, arrival, be there, there by, warm up|ups, warmup|warmups, call time, set up, setup, back, return|returning
+    pickup, pick up, finish|finishes|finishing, ends|end, done, home by, over by, leave|leaving
+  `),
+};
+
+export const EVENT_REPLIES = {
+  agreement: parseList(`
+    yes, yeah, yep, im|we're? in, count me|us in, keen, works, sounds good|great|fun, perfect, great, love it|that|to, deal
+    ok, sure, fine, suits, up for it, ill|we'll be there, see you, cant wait, coming, definitely, 👍, 🙌, 🎉, ❤️, 👌, 🥳
+  `),
+  objection: parseList(
+    'no, nope, nah, cant, cannot, away, busy, clash|clashes, too early|late|soon|far, rather not, pass, not',
+  ),
+};

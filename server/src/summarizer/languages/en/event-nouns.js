@@ -1,0 +1,81 @@
+// Names of events. The alternatives within one entry are synonyms, so a later mention may use any of them.
+import { parseList } from '../../text/word-list.js';
+
+export const EVENT_NOUNS = {
+  /** One-off occasions. */
+  occasion: parseList(`
+    party|bash, birthday|bday, meeting|agm|egm|sgm|gbm|mtg, meetup, meet up, get together, gathering, reunion, social
+    celebration, ceremony, reception, wedding, engagement, anniversary, shower, hen|stag do|night|party|weekend, send off
+    bachelor|bachelorette, christening|baptism, communion, bar|bat mitzvah, brit|bris, funeral, memorial, farewell
+    leaving|xmas|christmas|work do, housewarming, graduation, prom, disco, gala, ceilidh, concert|gig, recital, show
+    performance, showcase, nativity, panto|pantomime, musical, carols, carolling|caroling, exhibition, screening, premiere
+    fair|fayre|fete, festival|fest, carnival, parade, bazaar, fundraiser, auction, raffle, quiz|trivia, bingo, karaoke
+    bake|cake|yard|garage|jumble|uniform|plant|book sale, food|blood|toy|coat|donation|vaccination|cleanliness drive
+    potluck, picnic, barbecue|bbq|cookout|braai|barbie, banquet, feast, bonfire, fireworks, sleepover, playdate
+    trip|outing|excursion|tiyul, tour, retreat, getaway, camp|campout|camping, hike|trek, cruise, weekend away, day|night out
+    tournament|tourney, cup, championship|championships|champs, competition|comp|contest, final|finals, semifinal
+    playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon, regatta, fun run, swim|track meet
+    workshop, seminar, webinar, lecture, conference|conferences, presentation, orientation, induction, briefing, assembly
+    town hall, open house|day|evening|morning, parents|parent evening|night, hearing, election, awards, prizegiving
+    sports|picture|field|fun|work|moving|pyjama|pajama|jumper|uniform|mufti|book|spirit|grandparents|family|annual day
+    movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night, coffee morning, book club
+    cleanup, clean up, litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting
+    puja|pooja, sangeet, mehndi|mehendi, haldi, iftar, seder, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt
+    trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting, fitting, exam|exams
+  `),
+  /** Activities that are as often small talk or routine. */
+  activity: parseList(`
+    game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass, talk, call|zoom
+    dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
+    movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride, visit, viewing
+    pictures|pics|photos, catch up, market, dance, vote, demo, walkthrough, run through, thanksgiving, spa, boat
+  `),
+  /** Events in one person's life, which concern the group only if that person is in its care. */
+  appointment: parseList(`
+    appointment|appt, checkup, check up, follow up, consultation|consult, assessment, review, clinic, surgery|operation|op
+    procedure, scan|mri|ultrasound|xray, bloods, blood test, chemo, dialysis, physio, therapy, jab|jabs|vaccination|vaccine
+    flu shot|shots|spray, dentist, doctor|gp, optician, audiologist, cardiologist|cardiology, neurologist|neurology
+    oncologist|oncology, podiatrist|chiropodist, specialist, consultant, surgeon, discharge, flight|flights, ferry
+  `),
+  /** What members must plan around. */
+  disruption: parseList(`
+    shutoff|shutdown|outage, power|water cut, closure, strike, roadworks, works, maintenance, repair|repairs, servicing
+    inspection, survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
+    painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term, bank holiday
+    early dismissal|finish|release|pickup, late start, winter|spring|fall|christmas|easter break, no school|class|classes|water|power
+  `),
+};
+
+/** Verbs that state an event without naming it. The subject and the verb then make the title. */
+export const EVENT_PREDICATES = {
+  disruption: parseList(`
+    closed, shut, closing|closes|close|finish|finishes|finishing early, shut|shutting|turned|turning|switched|cut off|down
+    be off|down|unavailable|suspended|interrupted|disconnected|drained, out of service|action|use, break|breaks|breaking up
+    reopens|reopen|reopening, school|nursery|gan|daycare|preschool|term|pool opens|closes|starts|ends|finishes|resumes
+    being power? washed|cleaned|painted|serviced|replaced|resurfaced|repaved|tested|inspected|sprayed|repaired|installed
+  `),
+  appointment: parseList(`
+    land|lands|landing, fly|flies|flying in|out, discharged, coming|comes home, moves|moving in|out
+    plumber|electrician|engineer|technician|inspector|surveyor|contractor|contractors|builders|roofers|movers|nurse|photographer is|are|will? be? coming|comes|come|visiting|booked|due|here|start|starts|starting
+  `),
+  activity: parseList('vs|versus|against, turning'),
+};
+
+/** Words that stand beside a name without being part of it. */
+export const NON_NAME_WORDS = parseList(`
+  reminder, update, news, heads, note, remember, forget, dear, hiya, quick, little, big, proper, usual, actual, said
+  finally, officially, planned, scheduled, confirmed, booked, upcoming, whole, new, separately, tomorrows, todays
+  starts, start, begins, moved, pushed, bumped, takes, happening, hosting, holding, planning, organising, organizing
+`);
+
+/** Words that join a name to what tells it from others of its kind: "trip to the zoo". */
+export const NAME_CONNECTORS = parseList('to, with, vs, v, versus, against, for, of');
+
+/** Stop words that can be part of a name. */
+export const NAME_MODIFIERS = parseList('away, last, first');
+
+/** Nouns that may follow an event noun within one name: "birthday party", "quiz night". */
+export const COMPOUND_HEADS = parseList(`
+  party, dinner, lunch, brunch, breakfast, drinks, meal, ceremony, reception, celebration, meeting, session, service, concert
+  rehearsal, show, game, match, final, tournament, appointment, appt, visit, call, trip, day, night, evening, morning, weekend
+`);

@@ -1,0 +1,34 @@
+// Words that name or introduce the venue of an event.
+import { parseList } from '../../text/word-list.js';
+
+export const VENUE_NOUNS = parseList(`
+  hall, room, lobby, foyer, lounge, courtyard, yard, backyard, garden, gardens, roof, rooftop, terrace, deck, patio, lawn
+  basement, garage, car park, parking lot, clubhouse, club, centre, center, library, office, studio, auditorium, gym
+  cafeteria, canteen, classroom, playground, school, nursery, preschool, gan, campus, college, academy, church, chapel
+  cathedral, synagogue, shul, temple, mosque, crematorium, cemetery, park, field, fields, pitch, court, courts, ground
+  grounds, oval, stadium, arena, rink, pool, track, complex, pavilion, green, common, beach, lake, river, woods, forest
+  trailhead, farm, orchard, allotment, campsite, campground, zoo, aquarium, museum, gallery, theatre, theater, cinema, mall
+  pub, bar, inn, arms, tavern, brewery, winery, cafe, café, diner, restaurant, bistro, pizzeria, hotel, lodge, resort, barn
+  hospital, clinic, surgery, outpatients, infirmary, airport, terminal, station, gate, gates, entrance, square, dome, alley
+  house, flat, apartment, place, street, st, road, rd, avenue, ave, lane, drive, zoom, teams, google meet, amphitheatre
+`);
+
+export const PLACE_PREPOSITIONS = parseList('at, in, outside, round, on, to, from, by');
+/** The prepositions after which any proper name is a place. */
+export const LOCATIVE_PREPOSITIONS = parseList('at, in, outside');
+export const PLACE_LABELS = parseList('venue, where, location, place, address');
+
+/** The writer's home. */
+export const OWN_HOME = parseList(`
+  at|round|to mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway
+`);
+
+export function formatHome(firstName) {
+  return `${firstName}'s place`;
+}
+
+/** Words that follow a preposition without being a place. */
+export const NON_PLACES = parseList(`
+  same, usual, first, second, third, take, english, hebrew, spanish, french, january, february, march, april, may, june
+  july, august, september, october, november, december, jan, feb, sept, oct, nov, dec, christmas, easter, year, whatsapp
+`);
