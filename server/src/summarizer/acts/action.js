@@ -1,10 +1,21 @@
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { ACTION_TERMINATORS, CONJUNCTIONS, CURRENCIES, IDIOMS, MODALS, PRONOUNS, SUBJECTS } from './cues.js';
+import {
+  ACTION_TERMINATORS,
+  CONJUNCTIONS,
+  CURRENCIES,
+  DEMONSTRATIVES,
+  IDIOMS,
+  MODALS,
+  PRONOUNS,
+  SUBJECTS,
+} from './cues.js';
 
 const MAX_OBJECT_LENGTH = 24;
 const MAX_ENUMERATION_ITEM_LENGTH = 6;
 const MAX_ENUMERATION_ITEM_COUNT = 6;
 const CURRENCY_SYMBOL = /[£$€₪₹]/g;
+const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
+const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
 const HEBREW_TEMPORAL_PREFIX = /^כש../;
 
 /**
@@ -12,6 +23,7 @@ const HEBREW_TEMPORAL_PREFIX = /^כש../;
  * @typedef {object} Action
  * @property {string | null} lemma Null where the message has no verb.
  * @property {string} category A verb category, or 'statement' where `tokens` describe the task without a verb.
+ * @property {object | null} verbToken
  * @property {object[]} tokens The words after the verb.
  * @property {string[]} terms
  * @property {boolean} isAnaphoric The object is a pronoun or is missing.
@@ -48,7 +60,29 @@ function findCoordinatedVerb(tokens, index, verb) {
 }
 
 const hasDate = (tokens) => tokens.some((token) => token.date);
-const isAnaphoric = (tokens) => matchPhraseAt(tokens, 0, PRONOUNS) !== null && !tokens[1]?.term;
+
+function isAnaphoric(tokens) {
+  const termIndex = tokens.findIndex((token) => token.term);
+  if (termIndex === -1) return !tokens.some((_, index) => isAmountAt(tokens, index));
+  return (
+    hasPhrase(tokens.slice(0, termIndex), PRONOUNS) ||
+    (termIndex > 1 && matchPhraseAt(tokens, 0, DEMONSTRATIVES) !== null)
+  );
+}
+
+/** Hebrew leaves out an object that is known ("אביא לטיול"), or attaches it to the verb ("להחזירו"). */
+function hasImpliedObject({ lemma, category }, verbToken, tokens) {
+  if (verbToken?.language !== 'he') return false;
+  if (verbToken.normalized.startsWith(lemma.slice(0, -1)) && verbToken.normalized.length > lemma.length) return true;
+  const words = tokens.filter((token) => token.term);
+  return (
+    TRANSITIVE_CATEGORIES.includes(category) &&
+    words.length <= 2 &&
+    words.length > 0 &&
+    HEBREW_PREPOSITION_PREFIX.test(words[0].normalized) &&
+    words[0].term[0] !== words[0].normalized[0]
+  );
+}
 
 /** "Sign the form and return it" is one task, and "book the hall today and order the cake by Friday" is two. */
 function startsSecondTask(tokens, start, index, verb) {
@@ -94,16 +128,22 @@ function readEnumeration(clause) {
 }
 
 /** @returns {Action} */
-export function createAction(clause, { lemma = null, category }, tokens) {
-  const terms = collectLinkTerms(tokens);
-  return { lemma, category, tokens, terms, isAnaphoric: terms.length === 0 || isAnaphoric(tokens), clause };
+export function createAction(clause, verb, tokens, verbToken = null) {
+  const { lemma = null, category } = verb;
+  const lacksObject = isAnaphoric(tokens) || hasImpliedObject(verb, verbToken, tokens);
+  return { lemma, category, verbToken, tokens, terms: collectLinkTerms(tokens), isAnaphoric: lacksObject, clause };
 }
 
 /** Returns the Action of `verb` whose object is `clause.tokens[start..end]`, with any list that continues it. */
 export function readAction(clause, verb, start, end = findObjectEnd(clause.tokens, start, verb)) {
   const tokens = clause.tokens.slice(start, end);
   const continuation = end === clause.tokens.length ? readEnumeration(clause) : [];
-  return createAction(clause, verb, [...tokens, ...continuation.slice(0, findObjectEnd(continuation, 0, verb))]);
+  return createAction(
+    clause,
+    verb,
+    [...tokens, ...continuation.slice(0, findObjectEnd(continuation, 0, verb))],
+    verb.lemma ? clause.tokens[start - 1] : null,
+  );
 }
 
 /** Tells whether `verb` at `tokens[index]` begins an expression such as "let me know". */

@@ -2,6 +2,8 @@ import { skipPhrases } from '../text/phrases.js';
 import { FILLERS } from './cues.js';
 
 const MENTION_PREFIX = /@~?\s?$/;
+const GROUP_SUBJECTS = ['everyone', 'group', 'listeners'];
+const GROUP_FORMS = ['payment', 'polite'];
 const MAX_MENTION_PREFIX_LENGTH = 3;
 
 function findMention({ tokens, message }, members) {
@@ -34,4 +36,25 @@ export function findAddressee(sentence, members) {
   const leadingName = findMention(sentence, members) ?? findLeadingName(sentence, members);
   const name = leadingName ?? findTrailingName(sentence, members);
   return name && name.sender !== sentence.message.sender ? { sender: name.sender, isTrailing: !leadingName } : null;
+}
+
+function findRequestedMember({ type, form, subject, utterance }, previousUtterance) {
+  if (type === 'volunteerCall' || (GROUP_SUBJECTS.includes(subject) && form !== 'responsibility')) return null;
+  const { addressee } = utterance;
+  if (addressee && (!addressee.isTrailing || form === 'favor')) return addressee.sender;
+  return previousUtterance?.addressee?.isTrailing === false ? previousUtterance.addressee.sender : null;
+}
+
+/** Sets whom `act` asks: a member named in its clause, its sentence or the sentence before, or the whole group. */
+export function resolveAudience(act, previousUtterance) {
+  if (act.type === 'commitment') {
+    act.addressee = null;
+    return;
+  }
+  if (act.form !== 'listEntry' && act.addressee === act.turn.message.sender) act.addressee = null;
+  act.addressee ??= findRequestedMember(act, previousUtterance);
+  act.isForEveryone =
+    !act.addressee &&
+    act.type !== 'volunteerCall' &&
+    (GROUP_SUBJECTS.includes(act.subject) || GROUP_FORMS.includes(act.form));
 }

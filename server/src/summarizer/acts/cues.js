@@ -33,3 +33,5 @@ export const CONJUNCTIONS = compileTable('CONJUNCTIONS');
 export const CURRENCIES = compileTable('CURRENCIES');
 export const IDIOMS = compileTable('IDIOMS');
 export const FILLERS = compilePhrases([...en.MODALS.filler, ...he.MODALS.filler]);
+export const ADDITIONS = compileTable('ADDITIONS');
+export const DEMONSTRATIVES = compileTable('DEMONSTRATIVES');

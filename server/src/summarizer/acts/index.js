@@ -1,63 +1,84 @@
 import { collectLinkTerms } from './action.js';
-import { findAddressee } from './addressee.js';
-import { parseListEntries } from './list-entries.js';
-import { listMarkers } from './markers.js';
+import { findAddressee, resolveAudience } from './addressee.js';
+import { detectListEntries } from './list-entries.js';
+import { listMarkers, listPastVerbs } from './markers.js';
 import { detectNounAct } from './noun-acts.js';
 import { detectVerbActs } from './verb-acts.js';
-
-/**
- * A clause that states a task.
- * @typedef {object} Act
- * @property {'request' | 'volunteerCall' | 'need' | 'commitment'} type
- * @property {string} form The name of its sentence form.
- * @property {string | null} subject See VerbContext.
- * @property {string | null} addressee The sender who is asked.
- * @property {string[]} modals
- * @property {boolean} isHypothetical
- * @property {import('./action.js').Action} action
- */
 
 /**
  * What one sentence does in the conversation.
  * @typedef {object} Utterance
  * @property {object} sentence
- * @property {Act[]} acts
+ * @property {import('./act.js').Act[]} acts
  * @property {string[]} markers Labels of MARKERS and REPLIES, such as 'acceptance' or 'completion'.
  * @property {string[]} terms
+ * @property {object[]} pastVerbs
  * @property {{ sender: string, isTrailing: boolean } | null} addressee
  */
 
 /**
- * What one message does in the conversation.
+ * What one message does in the conversation. Its acts, markers, terms, past verbs and addressees are those of all its
+ * utterances.
  * @typedef {object} Turn
  * @property {object} message
- * @property {Utterance[]} utterances One for each sentence that is not a list entry.
- * @property {import('./list-entries.js').ListEntry[]} listEntries
- * @property {Set<string>} markers Those of all utterances.
+ * @property {Utterance[]} utterances
+ * @property {import('./act.js').Act[]} acts
+ * @property {import('./act.js').Act[]} listEntries The lines of a sign-up list, which are not among `acts`.
+ * @property {Set<string>} markers
+ * @property {string[]} terms
+ * @property {object[]} pastVerbs
+ * @property {string[]} addressees
  */
 
-function detectClauseActs(clause, members) {
-  const verbActs = detectVerbActs(clause, members);
-  return verbActs.length > 0 ? verbActs : (detectNounAct(clause, members) ?? []);
+function detectActs(sentence, members) {
+  const acts = [];
+  for (const clause of sentence.clauses) {
+    const verbActs = detectVerbActs(clause, members);
+    const nounAct =
+      verbActs.every((act) => act.form === 'tersePlan' || act.form === 'jointPlan') && detectNounAct(clause, members);
+    if (nounAct && (verbActs.length === 0 || nounAct.form === 'payment')) acts.push(nounAct);
+    else acts.push(...verbActs);
+  }
+  return acts;
 }
 
-function analyzeSentence(sentence, members) {
-  return {
+function addUtterance(turn, sentence, acts, members) {
+  const utterance = {
     sentence,
-    acts: sentence.clauses.flatMap((clause) => detectClauseActs(clause, members)),
+    acts,
     markers: listMarkers(sentence, members),
     terms: collectLinkTerms(sentence.tokens),
+    pastVerbs: listPastVerbs(sentence),
     addressee: findAddressee(sentence, members),
   };
+  for (const act of acts) {
+    Object.assign(act, { turn, utterance });
+    resolveAudience(act, turn.utterances.at(-1));
+    (act.form === 'listEntry' ? turn.listEntries : turn.acts).push(act);
+  }
+  turn.utterances.push(utterance);
+  for (const marker of utterance.markers) turn.markers.add(marker);
+  for (const verb of utterance.pastVerbs) turn.pastVerbs.push(verb);
+  if (utterance.addressee) turn.addressees.push(utterance.addressee.sender);
 }
 
 /** @returns {Turn} */
 export function analyzeTurn(message, members) {
-  if (message.kind !== 'text') return { message, utterances: [], listEntries: [], markers: new Set() };
-  const listEntries = parseListEntries(message, members);
-  const listSentences = new Set(listEntries.map((entry) => entry.sentence));
-  const utterances = message.sentences
-    .filter((sentence) => !listSentences.has(sentence))
-    .map((sentence) => analyzeSentence(sentence, members));
-  return { message, utterances, listEntries, markers: new Set(utterances.flatMap((utterance) => utterance.markers)) };
+  const terms = collectLinkTerms(message.tokens);
+  const turn = {
+    message,
+    utterances: [],
+    acts: [],
+    listEntries: [],
+    markers: new Set(),
+    terms,
+    pastVerbs: [],
+    addressees: [],
+  };
+  if (message.kind !== 'text') return turn;
+  const listActsBySentence = detectListEntries(message, members);
+  for (const sentence of message.sentences) {
+    addUtterance(turn, sentence, listActsBySentence.get(sentence) ?? detectActs(sentence, members), members);
+  }
+  return turn;
 }

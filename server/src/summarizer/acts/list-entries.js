@@ -1,67 +1,95 @@
-const MAX_ENTRY_LENGTH = 16;
-const MIN_LIST_LENGTH = 2;
-const COLUMN_SEPARATOR = /[:=→—]|\s[-–]|[-–](?:\s|$)/;
+import { matchPhraseAt } from '../text/phrases.js';
+import { createAct } from './act.js';
+import { createAction } from './action.js';
+import { SUBJECTS } from './cues.js';
+
+const MAX_ENTRY_LENGTH = 18;
+const MAX_NAME_SUFFIX_LENGTH = 2;
+const MAX_HEADING_SENTENCE_COUNT = 3;
+const MIN_ENTRY_COUNT = 2;
+const COLUMN_SEPARATOR = /^[^\n]*?(?:[:=→—]| [-–]|[-–]\s)/;
+const TRAILING_DASH = /^ *[-–]$/;
 const ORDINAL_SEPARATOR = /^[.)]/;
-const UNSAVED_NAME = /^(?:[A-Z][a-z]+|[א-ת]+)$/;
-
-/**
- * A line of a sign-up list: "Dana - cups", "12-1 Priya" or the open slot "speaker -".
- * @typedef {object} ListEntry
- * @property {object[]} tokens The thing or the slot.
- * @property {string | null} assignee A sender, a name as written, or null for an open slot.
- * @property {object} sentence
- */
-
-const hasColumnSeparator = (token) => COLUMN_SEPARATOR.test(token.separator.split('\n')[0]);
+const PROPER_NAME = /^(?:[A-Z][a-z]+|[א-ת]+)$/;
 
 function removeBullets(tokens) {
-  const isOrdinal = tokens[0].kind === 'number' && ORDINAL_SEPARATOR.test(tokens[0].separator);
+  const isOrdinal = tokens[0].kind === 'number' && !tokens[0].date && ORDINAL_SEPARATOR.test(tokens[0].separator);
   return tokens.slice(isOrdinal ? 1 : 0).filter((token) => token.kind !== 'emoji');
 }
 
-/** Returns the sender whom a column names. The name may be followed by a little more: "Dana (Noa's mum)". */
-function readNameColumn(tokens, members) {
-  const name = tokens.length > 0 && members.matchNameAt(tokens, 0);
-  return name && tokens.length - name.end <= 2 ? name.sender : null;
-}
-
-function parseColumns(left, right, members) {
-  const rightSender = readNameColumn(right, members);
-  if (rightSender) return { tokens: left, assignee: rightSender, nameColumn: 'right' };
-  const leftSender = readNameColumn(left, members);
-  if (leftSender) return { tokens: right, assignee: leftSender, nameColumn: 'left' };
-  return right.length === 0 ? { tokens: left, assignee: null } : { columns: { left, right } };
-}
-
-function parseLine(lineTokens, members) {
-  const tokens = lineTokens.length <= MAX_ENTRY_LENGTH ? removeBullets(lineTokens) : [];
+/** Returns the sender whom a column names. A little more may follow the name: "Dana (Noa's mum)". */
+function readNameColumn(tokens, message, members) {
   if (tokens.length === 0) return null;
-  const separatorToken = lineTokens.find(hasColumnSeparator);
-  if (separatorToken) {
-    const left = tokens.filter((token) => token.startOffset <= separatorToken.startOffset);
-    const isHeading = left.length === tokens.length && separatorToken.separator.includes(':') && !left[0].date;
-    return isHeading || left.length === 0 ? null : parseColumns(left, tokens.slice(left.length), members);
-  }
-  const slotLength = tokens.findIndex((token) => !token.date && token.kind !== 'number');
-  if (slotLength === -1) return { tokens, assignee: null };
-  const assignee = slotLength > 0 && readNameColumn(tokens.slice(slotLength), members);
-  return assignee ? { tokens: tokens.slice(0, slotLength), assignee } : null;
+  const isSelf =
+    tokens.length === 1 &&
+    (tokens[0].normalized === 'me' || matchPhraseAt(tokens, 0, SUBJECTS)?.label.startsWith('speaker'));
+  if (isSelf) return message.sender;
+  const name = members.matchNameAt(tokens, 0);
+  return name && tokens.length - name.end <= MAX_NAME_SUFFIX_LENGTH ? name.sender : null;
 }
 
-/** Reads a line whose name is no member's, from the column in which the other lines have their names. */
-function parseUnknownName({ left, right }, nameColumn) {
-  const [name, tokens] = nameColumn === 'left' ? [left, right] : [right, left];
-  const isName = nameColumn && name.length === 1 && name[0].term && UNSAVED_NAME.test(name[0].text);
-  return isName ? { tokens, assignee: name[0].text } : null;
+/** Returns the two columns of "Dana - cups", "12-1 Priya" or "speaker -", or null for another kind of line. */
+function splitColumns(sentence) {
+  const tokens = sentence.tokens.length <= MAX_ENTRY_LENGTH ? removeBullets(sentence.tokens) : [];
+  const separatorToken = sentence.tokens.find(
+    ({ separator }, index) =>
+      COLUMN_SEPARATOR.test(separator) || (index === sentence.tokens.length - 1 && TRAILING_DASH.test(separator)),
+  );
+  const isInLeftColumn = separatorToken
+    ? (token) => token.startOffset <= separatorToken.startOffset
+    : (token) => token.date || token.kind === 'number';
+  const rightStart = tokens.findIndex((token) => !isInLeftColumn(token));
+  if (tokens.length === 0 || rightStart === 0) return null;
+  if (rightStart !== -1) return { left: tokens.slice(0, rightStart), right: tokens.slice(rightStart) };
+  const isHeading = tokens[0].lineIndex === 0 && !separatorToken?.separator.includes('-');
+  return isHeading || (separatorToken?.separator.includes(':') && tokens.length > 2)
+    ? null
+    : { left: tokens, right: [] };
 }
 
-/** Returns the ListEntries of `message`, or none if it is not a list. */
-export function parseListEntries(message, members) {
-  if (message.sentences.length < MIN_LIST_LENGTH || message.tokens.at(-1).lineIndex === 0) return [];
-  const lines = message.sentences.map((sentence) => ({ sentence, ...parseLine(sentence.tokens, members) }));
-  const nameColumn = lines.find((line) => line.nameColumn)?.nameColumn;
-  const entries = lines
-    .map((line) => (line.columns ? { sentence: line.sentence, ...parseUnknownName(line.columns, nameColumn) } : line))
-    .filter((line) => line.tokens);
-  return entries.length >= MIN_LIST_LENGTH ? entries.filter((entry) => entry.tokens.length > 0) : [];
+function parseLine(sentence, members) {
+  const columns = splitColumns(sentence);
+  if (!columns) return [];
+  const [leftSender, rightSender] = [columns.left, columns.right].map((tokens) =>
+    readNameColumn(tokens, sentence.message, members),
+  );
+  return { sentence, ...columns, sender: rightSender ?? leftSender, isNameFirst: !rightSender && leftSender !== null };
+}
+
+/** Returns `{ sentence, tokens, name }`. A name that is no member's is read from the column of `namedLine`'s name. */
+function readEntry({ sentence, left, right, sender, isNameFirst }, namedLine) {
+  if (sender) return { sentence, tokens: isNameFirst ? right : left, name: sender };
+  if (right.length === 0) return { sentence, tokens: left, name: null };
+  const [name, tokens] = namedLine?.isNameFirst ? [left, right] : [right, left];
+  const isName = namedLine && name.length === 1 && name[0].term && PROPER_NAME.test(name[0].text);
+  return isName ? { sentence, tokens, name: name[0].text } : [];
+}
+
+function createEntryAct({ sentence, tokens, name }, heading) {
+  const verb =
+    tokens.length > 1 && tokens[0].verbs.find((reading) => reading.tense !== 'past' && reading.category !== 'other');
+  const action = createAction(sentence.clauses[0], verb || { category: 'bring' }, verb ? tokens.slice(1) : tokens);
+  return createAct('volunteerCall', 'listEntry', action, { addressee: name, heading });
+}
+
+/**
+ * Reads `message` as a sign-up list. Returns the acts of each sentence that belongs to the list: one for an entry, and
+ * none for the line that introduces it ("copy and add your name").
+ * @returns {Map<object, import('./act.js').Act[]>}
+ */
+export function detectListEntries(message, members) {
+  if (!message.tokens.at(-1)?.lineIndex) return new Map();
+  const lines = message.sentences.flatMap((sentence) => parseLine(sentence, members));
+  const namedLine = lines.find((line) => line.sender);
+  const entries = lines.flatMap((line) => readEntry(line, namedLine));
+  if (entries.length < MIN_ENTRY_COUNT) return new Map();
+
+  const { index, tokens } = entries[0].sentence;
+  const heading = message.sentences
+    .slice(Math.max(index - MAX_HEADING_SENTENCE_COUNT, 0), index)
+    .filter((sentence) => sentence.tokens[0].lineIndex === tokens[0].lineIndex - 1);
+  return new Map([
+    ...heading.map((sentence) => [sentence, []]),
+    ...entries.map((entry) => [entry.sentence, entry.tokens.length > 0 ? [createEntryAct(entry, heading)] : []]),
+  ]);
 }

@@ -1,5 +1,5 @@
-import { findPhrases, matchPhraseAt } from '../text/phrases.js';
-import { FILLERS, MARKERS, REPLIES } from './cues.js';
+import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { FILLERS, ADDITIONS, MARKERS, MODALS, REPLIES } from './cues.js';
 
 /** Returns the labels of REPLIES if `clause` consists of nothing else, apart from names, dates, fillers and emoji. */
 function listReplyLabels({ tokens }, members) {
@@ -17,10 +17,21 @@ function listReplyLabels({ tokens }, members) {
 
 /** Returns the labels of MARKERS and REPLIES that apply to `sentence`. */
 export function listMarkers(sentence, members) {
-  const labels = [];
+  const isAddition = sentence.text.startsWith('ו') || matchPhraseAt(sentence.tokens, 0, ADDITIONS);
+  const labels = isAddition ? ['addition'] : [];
   for (const clause of sentence.clauses) {
     for (const match of findPhrases(clause.tokens, MARKERS)) labels.push(match.label);
     if (!clause.hasQuestionMark) labels.push(...listReplyLabels(clause, members));
   }
   return labels;
+}
+
+/** Returns the past and passive readings of the verbs in `sentence`, except those right after a negation. */
+export function listPastVerbs({ tokens }) {
+  const pastVerbs = [];
+  tokens.forEach((token, index) => {
+    const verb = token.verbs.find((reading) => reading.tense === 'past');
+    if (verb && matchPhraseBefore(tokens, index, MODALS)?.label !== 'negation') pastVerbs.push(verb);
+  });
+  return pastVerbs;
 }

@@ -1,4 +1,5 @@
 import { findPhrase, findPhrases, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { createAct } from './act.js';
 import { createAction, isAmountAt, readAction } from './action.js';
 import { FILLERS, MARKERS, MODALS, NEED_CUES, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline } from './dates.js';
@@ -7,10 +8,6 @@ const MAX_OWNED_THING_LENGTH = 5;
 
 const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => match.label);
 const isPastVerb = (token) => token.verbs.length > 0 && token.verbs.every((verb) => verb.tense === 'past');
-
-function createAct(type, form, action, subject = null) {
-  return { type, form, subject, addressee: null, modals: [], isHypothetical: false, action };
-}
 
 function isShareAt(tokens, index) {
   const token = tokens[index];
@@ -40,7 +37,7 @@ function detectNeed(clause) {
   if (modals.includes('negation') || modals.includes('hypothetical')) return null;
   const subject = listLabels(clause.tokens.slice(0, cue.start), SUBJECTS).at(-1);
   const action = readAction(clause, { category: subject === 'speaker' ? 'send' : 'bring' }, cue.end);
-  return action.isAnaphoric ? null : createAct('need', 'neededThing', action, subject);
+  return action.isAnaphoric ? null : createAct('need', 'neededThing', action, { subject });
 }
 
 /** "I'm on drinks", "תומר, אתם על החלה" */
@@ -56,7 +53,7 @@ function detectResponsibility(clause, members) {
   if (action.isAnaphoric) return null;
   if (pronoun?.label.startsWith('speaker')) return createAct('commitment', 'responsibility', action);
   if (pronoun?.label === 'someone') return createAct('volunteerCall', 'bareCall', action);
-  return createAct('request', 'responsibility', action, 'listener');
+  return createAct('request', 'responsibility', action, { subject: 'listener' });
 }
 
 /** "Ham is on me", "הבשר עליי" */
@@ -66,6 +63,28 @@ function detectClaim(clause) {
   const thing = clause.tokens.slice(skipPhrases(clause.tokens, 0, FILLERS), cue.start);
   if (thing.length > MAX_OWNED_THING_LENGTH || !thing.at(-1)?.term || findPhrase(thing, SUBJECTS)) return null;
   return createAct('commitment', 'claim', createAction(clause, { category: 'handle' }, thing));
+}
+
+/** "אני מים וכוסות", "Fintan - drink" */
+function detectAllocation(clause, members) {
+  if (clause.index > 0) return null;
+  const { tokens } = clause.sentence;
+  const start = skipPhrases(tokens, 0, FILLERS);
+  if (start === tokens.length) return null;
+  const pronoun = matchPhraseAt(tokens, start, SUBJECTS);
+  const owner =
+    pronoun?.label.startsWith('speaker') && clause.language === 'he' ? pronoun : members.matchNameAt(tokens, start);
+  const thing = owner ? tokens.slice(owner.end) : [];
+  if (
+    !thing[0]?.term ||
+    thing.length > MAX_OWNED_THING_LENGTH ||
+    thing.some((token) => token.verbs.length > 0 && token.language === 'he')
+  )
+    return null;
+  const action = createAction(clause, { category: 'bring' }, thing);
+  return owner === pronoun
+    ? createAct('commitment', 'ownAllocation', action)
+    : createAct('request', 'allocation', action, { addressee: owner.sender });
 }
 
 /** "Forms due Friday", "אישורים עד מחר" */
@@ -83,6 +102,7 @@ export function detectNounAct(clause, members) {
     detectNeed(clause) ??
     detectResponsibility(clause, members) ??
     detectClaim(clause) ??
-    detectDeadline(clause)
+    detectDeadline(clause) ??
+    detectAllocation(clause, members)
   );
 }

@@ -1,4 +1,7 @@
+import { matchPhraseAt } from '../text/phrases.js';
+import { createAct } from './act.js';
 import { findObjectEnd, isIdiomAt, readAction } from './action.js';
+import { DEMONSTRATIVES, PRONOUNS } from './cues.js';
 import { findSentenceForm } from './sentence-forms.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 
@@ -32,6 +35,14 @@ function matchVerb(context, clause, index) {
   return null;
 }
 
+/** Returns `end`, less one if the object ends with the name of the member who is addressed: "I'll do it Linda". */
+function excludeVocative(tokens, start, end, members) {
+  if (end - start < 2 || !members.matchNameAt(tokens, end - 1)) return end;
+  const followsObject =
+    tokens[end - 2].date || [PRONOUNS, DEMONSTRATIVES].some((table) => matchPhraseAt(tokens, end - 2, table));
+  return followsObject ? end - 1 : end;
+}
+
 /** Returns the acts of `clause` that have a verb: "can someone bring cups", "אני אזמין את האולם". */
 export function detectVerbActs(clause, members) {
   const { tokens } = clause;
@@ -46,16 +57,13 @@ export function detectVerbActs(clause, members) {
     }
     const { verb, subject, form } = match;
     const end = findObjectEnd(tokens, index + 1, verb);
-    acts.push({
-      type: form.type,
-      form: form.name,
-      subject,
-      addressee: context.member,
-      modals: [...context.modals],
-      isHypothetical: context.isHypothetical,
-      action:
-        form.name === 'requirement' ? readAction(clause, STATEMENT, 0, end) : readAction(clause, verb, index + 1, end),
-    });
+    const objectEnd = excludeVocative(tokens, index + 1, end, members);
+    const action =
+      form.name === 'requirement'
+        ? readAction(clause, STATEMENT, 0, objectEnd)
+        : readAction(clause, verb, index + 1, objectEnd);
+    const { member: addressee, modals, isHypothetical } = context;
+    acts.push(createAct(form.type, form.name, action, { subject, addressee, modals: [...modals], isHypothetical }));
     index = end - 1;
   }
   return acts;

@@ -38,7 +38,8 @@ export function readCues(context, tokens, index, members) {
   const token = tokens[index];
   if (token.date || token.kind === 'emoji' || (token.kind === 'number' && index === 0)) return true;
   const subject = index >= context.subjectEnd && matchPhraseAt(tokens, index, SUBJECTS);
-  if (subject) readSubject(context, subject);
+  // After a noun, "who" starts a relative clause.
+  if (subject && !(context.subject === 'other' && token.normalized === 'who')) readSubject(context, subject);
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
   if (modal) readModal(context, modal);
   if (index < context.subjectEnd || index < context.modalEnd) return true;

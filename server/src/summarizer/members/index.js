@@ -82,6 +82,7 @@ export function buildMembers(senders) {
   }
 
   return {
+    has: (sender) => membersBySender.has(sender),
     getFirstName: (sender) => membersBySender.get(sender)?.firstName ?? null,
 
     /**

@@ -1,66 +1,92 @@
 import { DETERMINERS } from '../acts/cues.js';
-import { findBest } from '../text/collections.js';
 import { matchPhraseBefore } from '../text/phrases.js';
 import { listPrecedingSentences } from './context.js';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
-const MAX_SCANNED_TOKEN_COUNT = 40;
-const NEARBY_MESSAGE_COUNT = 30;
-const MIN_SALIENCE = 0.5;
-const SALIENCE = {
-  determiner: 1.5,
-  recurrence: 1,
-  firstInSentence: 0.5,
-  question: 0.4,
-  verb: -1.5,
-  name: -1.5,
-  sentenceDistance: -0.45,
-};
+const MAX_SCANNED_TOKEN_COUNT = 30;
+const MAX_SOURCE_COUNT = 6;
+const NEARBY_MESSAGE_COUNT = 60;
+const PLURAL_ENDING = /(?:[^s]s|ים|ות)$/;
+const PLURAL_PRONOUN = /^(?:them|em|those|these|אותם|אותן)$/;
 
-/** Returns the runs of content words in `tokens`, as `{ start, end }`. */
-function listContentRuns(tokens) {
-  const runs = [];
-  tokens.forEach((token, index) => {
-    if (!token.term) return;
-    const run = runs.at(-1);
-    if (run?.end === index && tokens[index - 1].separator === ' ') run.end++;
-    else runs.push({ start: index, end: index + 1 });
-  });
-  return runs;
+const isInflectedVerb = (token) =>
+  token.verbs.length > 0 && (token.language === 'he' || token.verbs[0].tense !== 'base');
+const getPrefix = ({ normalized, term }) => (normalized[0] === term[0] ? null : normalized[0]);
+
+function continuesNounPhrase(previous, token) {
+  const prefix = token.language === 'he' && getPrefix(token);
+  return (
+    previous.separator === ' ' && !isInflectedVerb(previous) && !isInflectedVerb(token) && (!prefix || prefix === 'ה')
+  );
 }
 
-function listNounPhrases(chat, sentence, tokens, sentenceDistance) {
-  const { index } = sentence.message;
-  const recurs = (token) =>
-    chat.termIndex.findMessages(token.term, index - NEARBY_MESSAGE_COUNT, index + NEARBY_MESSAGE_COUNT).length > 1;
-  return listContentRuns(tokens).map(({ start, end }, runIndex) => {
-    const words = tokens.slice(start, Math.min(end, start + MAX_NOUN_PHRASE_LENGTH));
-    const hasDeterminer = words[0].normalized.startsWith('ה') || matchPhraseBefore(tokens, start, DETERMINERS) !== null;
-    const salience =
-      SALIENCE.determiner * hasDeterminer +
-      SALIENCE.recurrence * words.some(recurs) +
-      SALIENCE.firstInSentence * (runIndex === 0) +
-      SALIENCE.question * sentence.isQuestion +
-      SALIENCE.verb * (!hasDeterminer && words[0].verbs.length > 0) +
-      SALIENCE.name * (chat.members.matchNameAt(tokens, start) !== null) +
-      SALIENCE.sentenceDistance * sentenceDistance;
-    return { sentence, tokens: words, hasDeterminer, salience };
+/** Returns the runs of content words in `sentence` before `endOffset`, which stand in for its noun phrases. */
+function listNounPhrases(sentence, position, distance, endOffset = sentence.endOffset) {
+  const phrases = [];
+  sentence.tokens.slice(0, MAX_SCANNED_TOKEN_COUNT).forEach((token, start, tokens) => {
+    if (!token.term || token.endOffset > endOffset) return;
+    const words = phrases.at(-1)?.tokens;
+    const continues = start > 0 && words?.at(-1) === tokens[start - 1] && continuesNounPhrase(tokens[start - 1], token);
+    if (continues && words.length < MAX_NOUN_PHRASE_LENGTH) words.push(token);
+    else phrases.push({ sentence, start, tokens: [token], position, distance, isFirst: phrases.length === 0 });
   });
+  return phrases;
 }
 
-/** Returns the noun phrase that the pronoun or missing object of `action` most likely stands for, or null. */
-export function findAntecedent(chat, { clause, tokens }) {
-  const { sentence } = clause;
-  const endOffset = tokens[0]?.startOffset ?? clause.endOffset;
-  const ownTokens = sentence.tokens
-    .slice(0, MAX_SCANNED_TOKEN_COUNT)
-    .filter((token) => token.endOffset <= endOffset)
-    .slice(0, -1);
-  const nounPhrases = [
-    ...listNounPhrases(chat, sentence, ownTokens, 0),
-    ...listPrecedingSentences(chat, sentence).flatMap((earlier, index) =>
-      listNounPhrases(chat, earlier, earlier.tokens.slice(0, MAX_SCANNED_TOKEN_COUNT), index + 1),
+function getNounPhraseFeatures({ chat }, todo, { action }, { sentence, start, tokens, position, distance, isFirst }) {
+  const { message } = sentence;
+  const mentions = tokens
+    .flatMap(({ term }) =>
+      chat.termIndex.findMessages(term, message.index - NEARBY_MESSAGE_COUNT, message.index + NEARBY_MESSAGE_COUNT),
+    )
+    .filter((other) => other !== message);
+  const hasPluralPronoun = action.tokens.some((token) => PLURAL_PRONOUN.test(token.normalized));
+  return {
+    position,
+    distance: Math.log1p(distance),
+    isFirst,
+    opensMessage: isFirst && sentence.index === 0,
+    length: String(tokens.length),
+    prefix: tokens[0].language === 'he' ? getPrefix(tokens[0]) : null,
+    hasDeterminer: matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null,
+    followsNumber: sentence.tokens[start - 1]?.kind === 'number',
+    isVerb: isInflectedVerb(tokens[0]),
+    mayBeVerb: tokens[0].verbs.length > 0,
+    isName: chat.members.matchNameAt(sentence.tokens, start) !== null,
+    isInQuestion: sentence.isQuestion,
+    isBySameSender: message.sender === todo.message.sender,
+    isInLongMessage: message.tokens.length > 10,
+    recurs: mentions.length > 0,
+    recursOften: mentions.length > 2,
+    recursInSource: mentions.some((other) =>
+      todo.sources.slice(0, MAX_SOURCE_COUNT).some((source) => source.message === other),
     ),
+    isRepeatedBySender: mentions.some(
+      (other) => other.index > todo.message.index && other.sender === todo.message.sender,
+    ),
+    agreement:
+      hasPluralPronoun && (tokens.some((token) => PLURAL_ENDING.test(token.normalized)) ? 'plural' : 'mismatch'),
+  };
+}
+
+/**
+ * Returns the noun phrase that the pronoun or missing object of `act` stands for, or null.
+ * @returns {{ sentence: object, start: number, tokens: object[] } | null}
+ */
+export function findAntecedent(context, todo, act) {
+  const { clause, verbToken } = act.action;
+  const { sentence } = clause;
+  const laterSources = todo.sources
+    .slice(0, MAX_SOURCE_COUNT)
+    .filter((source) => source.message.index > sentence.message.index);
+  const phrases = [
+    ...listNounPhrases(sentence, 'sameSentence', 0, verbToken?.startOffset ?? clause.startOffset),
+    ...listPrecedingSentences(context, sentence).flatMap((earlier, distance) =>
+      listNounPhrases(earlier, earlier.message === sentence.message ? 'sameMessage' : 'earlierMessage', distance),
+    ),
+    ...laterSources.flatMap((source) => listNounPhrases(source, 'laterSource', 0)),
   ];
-  return findBest(nounPhrases, (nounPhrase) => nounPhrase.salience, MIN_SALIENCE);
+  return context.model.choose('antecedent', todo, phrases, (phrase) =>
+    getNounPhraseFeatures(context, todo, act, phrase),
+  );
 }

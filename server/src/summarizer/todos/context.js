@@ -1,33 +1,47 @@
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 
 const MAX_CONTINUATION_DELAY_MS = 5 * MINUTE_MS;
-const MAX_CONTEXT_AGE_MS = 6 * HOUR_MS;
-const MAX_CONTEXT_MESSAGE_COUNT = 5;
-const MAX_CONTEXT_SENTENCE_COUNT = 8;
+const MAX_CONVERSATION_GAP_MS = 6 * HOUR_MS;
+const MAX_TURN_COUNT = 5;
+const MAX_SENTENCE_COUNT = 8;
 
 /** Tells whether `later` continues `earlier`: one sender splitting a thought over several messages. */
 export function isContinuation(earlier, later) {
   return earlier.sender === later.sender && later.timeMs - earlier.timeMs <= MAX_CONTINUATION_DELAY_MS;
 }
 
-/** Returns the messages of the conversation that leads up to `message`, nearest first. */
-export function listPrecedingMessages(chat, message) {
-  return chat.messages
-    .slice(Math.max(message.index - MAX_CONTEXT_MESSAGE_COUNT, 0), message.index)
-    .filter((earlier) => message.timeMs - earlier.timeMs <= MAX_CONTEXT_AGE_MS && earlier.kind === 'text')
-    .reverse();
-}
-
-/** Returns the sentences that lead up to `sentence`, nearest first. */
-export function listPrecedingSentences(chat, { message, index }) {
-  const ownSentences = message.sentences.slice(Math.max(index - MAX_CONTEXT_SENTENCE_COUNT, 0), index).reverse();
-  const earlierSentences = listPrecedingMessages(chat, message).flatMap((earlier) =>
-    earlier.sentences.slice(-MAX_CONTEXT_SENTENCE_COUNT).reverse(),
+function keepSameConversation(turns, message) {
+  return turns.filter(
+    (turn) => turn.utterances.length > 0 && Math.abs(turn.message.timeMs - message.timeMs) <= MAX_CONVERSATION_GAP_MS,
   );
-  return [...ownSentences, ...earlierSentences].slice(0, MAX_CONTEXT_SENTENCE_COUNT);
 }
 
-/** Returns how far `message` is from the last message about `todo`, in messages plus hours. */
-export function measureDistance(todo, message) {
-  return message.index - todo.lastMessage.index + (message.timeMs - todo.lastMessage.timeMs) / HOUR_MS / 2;
+/** Returns the turns of the conversation that leads up to `message`, nearest first. */
+export function listPrecedingTurns({ turns }, message) {
+  return keepSameConversation(
+    turns.slice(Math.max(message.index - MAX_TURN_COUNT, 0), message.index),
+    message,
+  ).reverse();
+}
+
+/** Returns the turns of the conversation after `message`, nearest first. */
+export function listFollowingTurns({ turns }, message) {
+  return keepSameConversation(turns.slice(message.index + 1, message.index + MAX_TURN_COUNT), message);
+}
+
+/** Returns the sentences that lead up to a sentence, nearest first. */
+export function listPrecedingSentences(context, { message, index }) {
+  const sentences = message.sentences.slice(Math.max(index - MAX_SENTENCE_COUNT, 0), index).reverse();
+  for (const turn of listPrecedingTurns(context, message))
+    sentences.push(...turn.message.sentences.slice(-MAX_SENTENCE_COUNT).reverse());
+  return sentences.slice(0, MAX_SENTENCE_COUNT);
+}
+
+/** Returns the sentences with which the sender of a sentence goes on, nearest first. */
+export function listFollowingSentences(context, { message, index }) {
+  const sentences = message.sentences.slice(index + 1, index + 1 + MAX_SENTENCE_COUNT);
+  for (const turn of listFollowingTurns(context, message)) {
+    if (isContinuation(message, turn.message)) sentences.push(...turn.message.sentences.slice(0, MAX_SENTENCE_COUNT));
+  }
+  return sentences.slice(0, MAX_SENTENCE_COUNT);
 }

@@ -1,46 +1,69 @@
 import { analyzeTurn } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
-import { indexEvents, resolveDueAt } from './event-date.js';
-import { isRealTask, listEvidence } from './evidence.js';
-import { linkTurn } from './link-turn.js';
+import { resolveDueDate } from './due-date.js';
+import { getActFeatures } from './features/act-features.js';
+import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
+import { linkAct } from './link-acts.js';
+import { linkCancellation } from './link-cancellation.js';
+import { linkFollowUps } from './link-follow-ups.js';
+import { linkListEntries } from './link-lists.js';
+import { createModel } from './model.js';
+import { indexOccasions } from './occasions.js';
 import { buildTitle } from './title.js';
-import { createTodoStore } from './todo-store.js';
+import { TodoStore } from './todo-store.js';
+import { WEIGHTS } from './weights.js';
 
-/** Returns every task that `chat` may contain, in its final state, as `{ todo, dueAt, sources, evidence }`. */
-export function listTodoCandidates(chat, events) {
-  const turns = chat.messages.map((message) => analyzeTurn(message, chat.members));
-  const store = createTodoStore(chat.termIndex);
-  const context = { chat, turns, store, events: indexEvents(chat, events), todosByListKey: new Map() };
-  for (const turn of turns) linkTurn(context, turn);
-  return store.todos
-    .filter((todo) => todo.status !== 'cancelled')
-    .map((todo) => {
-      const { dueAt, source } = resolveDueAt(context, todo);
-      return {
-        todo,
-        dueAt,
-        sources: source ? [...todo.sources, source] : todo.sources,
-        evidence: listEvidence(context, todo, dueAt),
-      };
-    });
+/** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
+const MIN_ACT_SCORE = -3;
+/** A missed task costs more than a surplus one, so slightly less than even odds are enough. */
+const MIN_TODO_SCORE = -0.3;
+
+function linkTurn(context, turn) {
+  linkCancellation(context, turn);
+  for (const act of turn.acts) {
+    act.score = context.model.score('act', act, getActFeatures(context, act));
+    if (act.score >= MIN_ACT_SCORE) linkAct(context, act);
+  }
+  if (turn.listEntries.length > 0) linkListEntries(context, turn);
+  else if (turn.utterances.length > 0) linkFollowUps(context, turn);
 }
 
-export function buildTodoItem(chat, { todo, dueAt, sources }) {
+function isRealTask(context, todo) {
+  if (todo.status === 'cancelled') return false;
+  return (
+    context.model.score('todo', todo, getTodoFeatures(context, todo, resolveDueDate(context, todo))) >= MIN_TODO_SCORE
+  );
+}
+
+function buildTodoItem(context, todo) {
+  const dueDate = resolveDueDate(context, todo);
+  const { title, source } = buildTitle(context, todo);
   return buildItem({
     type: 'todo',
-    title: buildTitle(chat, todo),
+    title,
     detail: '',
-    sources,
+    sources: [...todo.sources, source, dueDate?.source].filter(Boolean),
     assignee: todo.assignee,
-    assignedToAll: todo.isForEveryone,
-    dueAt,
+    assignedToAll: !todo.assignee && context.model.score('audience', todo, getAudienceFeatures(todo, dueDate)) > 0,
+    dueAt: dueDate?.value ?? null,
     done: todo.status === 'done',
   });
 }
 
-/** Returns the to-do items of `chat`. A task for one of the digest's `events` is due on that event's day. */
-export function extractTodos(chat, events) {
-  return listTodoCandidates(chat, events)
-    .filter((candidate) => isRealTask(candidate.evidence))
-    .map((candidate) => buildTodoItem(chat, candidate));
+/**
+ * Returns the to-do items of `chat`. It reads the messages once, in order, and keeps the state of every task.
+ * A task for one of the digest's `events` is due on that event's day.
+ */
+export function extractTodos(chat, events, model = createModel(WEIGHTS)) {
+  const context = {
+    chat,
+    model,
+    turns: chat.messages.map((message) => analyzeTurn(message, chat.members)),
+    occasions: indexOccasions(chat, events),
+    store: new TodoStore(chat),
+    listLinesByKey: new Map(),
+    dueDateCache: new Map(),
+  };
+  for (const turn of context.turns) linkTurn(context, turn);
+  return context.store.todos.filter((todo) => isRealTask(context, todo)).map((todo) => buildTodoItem(context, todo));
 }

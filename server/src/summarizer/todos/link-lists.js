@@ -1,72 +1,52 @@
-import { createAction } from '../acts/action.js';
 import { sliceText } from '../text/spans.js';
-import { DAY_MS } from '../text/time.js';
-import { findSentenceDueDate, updateDueDate } from './due-date.js';
+import { DAY_MS, MINUTE_MS } from '../text/time.js';
 
 const MAX_REPOST_DELAY_MS = 10 * DAY_MS;
-const HEADING_TERM_STRENGTH = 0.9;
+/** Two members who fill in one slot within this time copied the same version of the list. The first keeps it. */
+const MAX_COLLISION_DELAY_MS = 5 * MINUTE_MS;
+const KEY_TERM_COUNT = 2;
+const LIST_ENTRY_SCORE = 1.5;
 
-function createEntryAct({ tokens, sentence }) {
-  const verb =
-    tokens.length > 1 && tokens[0].verbs.find((reading) => reading.tense !== 'past' && reading.category !== 'other');
-  const [clause] = sentence.clauses;
-  const action = verb
-    ? createAction(clause, verb, tokens.slice(1))
-    : createAction(clause, { category: 'bring' }, tokens);
-  return {
-    type: 'volunteerCall',
-    form: 'listEntry',
-    subject: null,
-    addressee: null,
-    modals: [],
-    isHypothetical: false,
-    action,
-  };
+/** Returns, for each entry, a key that it keeps when the list is posted again. */
+function listEntryKeys(entries) {
+  const counts = new Map();
+  return entries.map(({ action: { tokens, terms, clause } }) => {
+    const name = tokens[0].term ? terms.slice(0, KEY_TERM_COUNT).join(' ') : sliceText(clause.message, tokens);
+    counts.set(name, (counts.get(name) ?? 0) + 1);
+    return `${name} ${counts.get(name)}`;
+  });
 }
 
-/** Returns the key that a line keeps when the list is posted again. */
-function getEntryKey({ tokens, sentence }) {
-  return tokens.find((token) => token.term)?.term && !tokens[0].date
-    ? tokens
-        .filter((token) => token.term)
-        .slice(0, 2)
-        .map((token) => token.term)
-        .join(' ')
-    : sliceText(sentence.message, tokens);
+function addEntry(store, entry) {
+  entry.score = LIST_ENTRY_SCORE;
+  const todo = store.add(entry);
+  const isSlot = !entry.action.tokens.some((token) => token.term);
+  const headingTerms = entry.heading.flatMap((sentence) => sentence.terms);
+  store.addTerms(todo, headingTerms, isSlot ? todo.terms : todo.contextTerms);
+  return { todo, names: new Set() };
 }
 
-function addEntry({ store }, entry, turn) {
-  const todo = store.add(createEntryAct(entry), turn);
-  const headings = turn.utterances.filter(({ sentence }) => sentence.index < entry.sentence.index).slice(-3);
-  todo.history.add('called');
-  todo.headings = headings;
-  if (!entry.tokens.some((token) => token.term)) {
-    store.addTerms(
-      todo,
-      headings.flatMap((heading) => heading.terms),
-      HEADING_TERM_STRENGTH,
-    );
-  }
-  if (!entry.tokens.every((token) => token.kind === 'number') || entry.tokens.length === 1)
-    updateDueDate(todo, findSentenceDueDate(entry.sentence));
-  return todo;
+function fillEntry({ store, chat }, { todo, names }, { addressee: name, turn, utterance }) {
+  const { message } = turn;
+  if (!name || names.has(name)) return;
+  names.add(name);
+  const isRepost = todo.message !== message;
+  if (isRepost && todo.assignee && message.timeMs - todo.lastMessage.timeMs <= MAX_COLLISION_DELAY_MS) return;
+  // A member who adds a name that is no member's has signed with a nickname, a surname or a child's name.
+  const isOwnEntry = name === message.sender || (!chat.members.has(name) && turn.isRepost);
+  store.assign(todo, isOwnEntry ? message.sender : name, isOwnEntry ? 'accepted' : 'requested');
+  store.cite(todo, utterance.sentence);
 }
 
 /** Adds a to-do for each new line of a sign-up list, and assigns the lines that a repost fills in. */
 export function linkListEntries(context, turn) {
-  const { store, todosByListKey } = context;
-  const keyCounts = new Map();
-  for (const entry of turn.listEntries) {
-    const baseKey = getEntryKey(entry);
-    keyCounts.set(baseKey, (keyCounts.get(baseKey) ?? 0) + 1);
-    const key = `${baseKey} ${keyCounts.get(baseKey)}`;
-    const posted = todosByListKey.get(key);
-    const isRepost = posted && turn.message.timeMs - posted.todo.lastMessage.timeMs <= MAX_REPOST_DELAY_MS;
-    const todo = isRepost ? posted.todo : addEntry(context, entry, turn);
-    if (isRepost && (!entry.assignee || posted.assignees.has(entry.assignee))) continue;
-    todosByListKey.set(key, { todo, assignees: new Set([...(isRepost ? posted.assignees : []), entry.assignee]) });
-    if (!entry.assignee) continue;
-    store.assign(todo, entry.assignee, entry.assignee === turn.message.sender || isRepost ? 'accepted' : 'requested');
-    store.cite(todo, entry.sentence);
-  }
+  const { store, listLinesByKey } = context;
+  const keys = listEntryKeys(turn.listEntries);
+  const isKnown = (key) =>
+    turn.message.timeMs - listLinesByKey.get(key)?.todo.lastMessage.timeMs <= MAX_REPOST_DELAY_MS;
+  turn.isRepost = keys.some(isKnown);
+  turn.listEntries.forEach((entry, index) => {
+    if (!isKnown(keys[index])) listLinesByKey.set(keys[index], addEntry(store, entry));
+    fillEntry(context, listLinesByKey.get(keys[index]), entry);
+  });
 }

@@ -2,6 +2,8 @@ import { DANGLING_WORDS, DATE_PREPOSITIONS, PRONOUNS, TITLE_NOISE } from '../act
 import * as en from '../languages/en/todo-words.js';
 import * as he from '../languages/he/todo-words.js';
 import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { findBest } from '../text/collections.js';
+import { findAntecedent } from './antecedent.js';
 
 const MAX_TITLE_LENGTH = 72;
 const DEFAULT_VERBS = { en: en.DEFAULT_VERBS, he: he.DEFAULT_VERBS };
@@ -38,19 +40,30 @@ function joinTokens(tokens, maxLength) {
     .join('');
 }
 
-export function buildTitle(chat, todo) {
-  const action = todo.actions.find((other) => !other.isAnaphoric) ?? todo.actions[0];
+export function buildTitle(context, todo) {
+  const act = findBest(
+    todo.acts,
+    (other) =>
+      other.score -
+      3 * other.action.isAnaphoric -
+      2 * (other.action.category === 'statement') +
+      (other.turn.message === todo.message),
+    -Infinity,
+  );
+  const { action } = act;
   const { language } = action.clause;
   const verb = action.lemma ?? DEFAULT_VERBS[language][action.category] ?? '';
   let tokens = removeDatesAndNoise(action.tokens);
-  if (todo.headings && !action.tokens.some((token) => token.term)) {
-    return `${joinTokens(
-      todo.headings.flatMap(({ sentence }) => sentence.tokens),
-      55,
-    )} ${joinTokens(action.tokens, 20)}`;
+  if (act.form === 'listEntry' && !action.tokens.some((token) => token.term)) {
+    return {
+      title: `${joinTokens(
+        act.heading.flatMap((sentence) => sentence.tokens),
+        55,
+      )} ${joinTokens(action.tokens, 20)}`,
+    };
   }
-  if (action.isAnaphoric && todo.antecedent)
-    tokens = [...todo.antecedent.tokens, ...tokens.slice(matchPhraseAt(tokens, 0, PRONOUNS)?.end ?? 0)];
+  const antecedent = action.isAnaphoric && findAntecedent(context, todo, act);
+  if (antecedent) tokens = [...antecedent.tokens, ...tokens.slice(matchPhraseAt(tokens, 0, PRONOUNS)?.end ?? 0)];
   const title = `${verb} ${joinTokens(tokens, MAX_TITLE_LENGTH - verb.length)}`.trim();
-  return title.charAt(0).toUpperCase() + title.slice(1);
+  return { title: title.charAt(0).toUpperCase() + title.slice(1), source: antecedent?.sentence };
 }

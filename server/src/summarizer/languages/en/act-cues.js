@@ -11,7 +11,7 @@ const MEMBER =
 /** Who is to act. */
 export const SUBJECTS = {
   someone: parseList(`
-    someone else?, anyone else?, who else?, whos, wholl, one|any|either|some|two of you|us, whoever
+    someone else?, anyone else?, who else?, whos, wholl, one|any|either|some|two of you|us|the, whoever
     a|one|another|two|three|2|3|4|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers
     a family|person, volunteer|volunteers needed|wanted|required, a few|couple of? people|parents|volunteers|helpers
   `),
@@ -66,6 +66,7 @@ export const MODALS = {
 /** Phrases that ask for a thing rather than an action. */
 export const NEED_CUES = parseList(`
   need|needs|require|requires, will need, is|are asked for, could do with, still missing|short, short of, looking for
+  wants, they also? want, is|are asking for, has|have asked for
 `);
 
 /** Phrases that give a thing to a member: "I'm on drinks", "Dana is in charge of music". */

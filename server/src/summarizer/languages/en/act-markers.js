@@ -15,6 +15,11 @@ export const REPLIES = {
   refusal: parseList('no, nope, nah, not me|it, pass, no way|chance, absolutely not'),
 };
 
+/** Openings of a sentence that turns to a further task. */
+export const ADDITIONS = parseList(
+  'also, and, plus, oh and, separately, lastly, finally, second, secondly, one more, another, ps, next',
+);
+
 /** Phrases that count anywhere in a clause. */
 export const MARKERS = {
   acceptance: parseList(`
@@ -24,13 +29,15 @@ export const MARKERS = {
   `),
   volunteerCall: parseList(`
     any volunteers|volunteer|takers|offers, volunteers, anyone, whos on it|this|that, whos up for it|this|that, up for grabs
-    someone else, still need|needs|looking
+    still need|needs|looking
   `),
   refusal: parseList(`
-    cant, cannot, can not, can no longer, unable, wont be able|there|here|around, wont make, not able, not going to make|manage|work
-    rather not, no can do, bail, pull|drop|back|pulling|dropping out, im|we're away|out|sick|ill|stuck|working|abroad|travelling|traveling
-    out of town, double booked, dont|not have a|the|time, swap, cover for me, take over, count me out, afraid not, unfortunately
-    so|really? sorry, come|came down with, broke down, called in, something came up
+    cant, cannot, can not, can no longer, unable, wont be able|there|here|around, wont make, not able, not going to make|manage|work|be
+    rather not, no can do, bail, pull|drop|back|pulling|dropping out, cover for me, count me out, afraid not, someone else
+  `),
+  excuse: parseList(`
+    im|we're away|out|sick|ill|stuck|working|abroad|travelling|traveling, out of town, double booked, dont|not have, swap, take over
+    unfortunately, sorry, apologies, ugh, bad news, come|came down with, broke down, called in, something came up, on shift|call|nights
   `),
   cancellation: parseList(`
     never mind, nevermind, nvm, scratch|scrap|forget|cancel|ignore|skip that|it|the|this|my|about, no need, not needed|necessary|required
@@ -44,10 +51,21 @@ export const MARKERS = {
   `),
   completion: parseList(`
     done, sorted, finished, complete, completed, ready, all set, taken care of, as promised, off my list, here you go, here it is
-    heres, here are|is, attached, delivered, acquired, secured, confirmed, arrived, got hold of, got through, got back to me, went out
-    is|are|its|theyre|we're|im now|all|officially? in|up|down|here|out|on|at|by|with|home|gone|back|ours|live|there|fixed|working
-    in the car|boot|trunk|fridge|freezer|bag|post|mail, in my car|boot|trunk|fridge|freezer|bag|garage, in your inbox, ✅, ✔️, ☑️, ✓
+    attached, delivered, acquired, secured, confirmed, got hold of, got through, got back to me, went out, ✅, ✔️, ☑️, ✓
   `),
+  result: parseList(`
+    heres, here are|is, arrived, officially, confirmation, receipt, ref, reference
+    is|are|its|theyre|we're now|all|officially? in|up|down|here|out|on|at|by|with|home|gone|back|ours|live|there|fixed|working
+    in the|my|your car|boot|trunk|fridge|freezer|bag|post|mail|garage|inbox
+  `),
+  self: parseList('i, im, ive, me, we, weve, us, mine, ours'),
+  everyone: parseList(
+    'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families',
+  ),
+  polite: parseList('please, kindly'),
+  private: parseList(
+    'my, myself, bed, nap, sleep, sofa, couch, gym, shower, wine, beer, diet, netflix, tv, life, never, forever',
+  ),
   reminder: parseList(`
     reminder, remember, dont forget, last day|call|chance, final call|offer|reminder, deadline, due, still need|missing|waiting|to|owe|short
     missing, outstanding, only have|had|got, so far, yet to, if you havent, nudge, chase, closes, left to, of you, to go
@@ -58,7 +76,7 @@ export const MARKERS = {
   `),
   payment: parseList(`
     venmo, paypal, zelle, monzo, revolut, gpay, upi, paytm, etransfer, cashapp, parentpay, bank details|transfer, account, cash, deposit
-    balance, dues, fee, fees, subs, owe|owes me?, payment, collection, collecting, contribution, kitty, to me, payable
+    balance, dues, fee, fees, subs, owe|owes me?, payment, collection, collecting, contribution, kitty, to me, payable, pay, paid, money
   `),
   perPerson: parseList(
     'each, pp, per|a head|person|child|kid|family|household|house|flat|unit|player|couple|adult|girl',

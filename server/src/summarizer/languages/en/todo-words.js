@@ -25,7 +25,10 @@ export const DANGLING_WORDS = parseList(`
 `);
 
 /** Objects that stand for something said earlier. */
-export const PRONOUNS = parseList('it, them, em, that, this, those, these, one, some, him, her, ours, mine, both');
+export const PRONOUNS = parseList('it, them, em, him, ours, mine, yours');
+
+/** Words that stand for something said earlier unless a noun follows. */
+export const DEMONSTRATIVES = parseList('that, this, those, these, one, some, her, both');
 
 /** Words that start a noun phrase. */
 export const DETERMINERS = parseList(

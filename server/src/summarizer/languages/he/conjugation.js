@@ -18,6 +18,7 @@ export function conjugateHebrewVerb([infinitive, future, present, past, passive]
   const pastStem = past.slice(0, -'תי'.length);
   return [
     { spellings: [infinitive, infinitive.replace(/^להי(?=...)(?!ות)/, 'לה')], tense: 'base' },
+    { spellings: infinitive.length > 5 ? addEndings(infinitive, ['ו', 'ם']) : [], tense: 'base' },
     { spellings: addShortSpellings([`א${stem}`]), tense: 'future', subject: 'speaker' },
     { spellings: addShortSpellings([`ת${stem}`, `ת${feminineStem}`]), tense: 'imperative', subject: 'listener' },
     { spellings: addShortSpellings([`ת${pluralStem}`]), tense: 'imperative', subject: 'listeners' },

@@ -21,8 +21,11 @@ export const DANGLING_WORDS = parseList('את, של, על, עם, עד, או, ו,
 
 /** Objects that stand for something said earlier. */
 export const PRONOUNS = parseList(
-  'את? זה, אותו, אותה, אותם, אותן, בזה, לזה, על זה, את? שלנו|שלי, להם, אליהם, איתם, אליו, איתו, איתה, אחד, אחת',
+  'את|על? זה, אותו, אותה, אותם, אותן, בזה, לזה, את שלנו|שלי, אליהם, איתם, אליו, אליה, איתו, איתה, עליו, עליהם',
 );
+
+/** Words that stand for something said earlier unless a noun follows. */
+export const DEMONSTRATIVES = parseList('אחד, אחת, כזה, כאלה');
 
 /** Words that start a noun phrase. */
 export const DETERMINERS = parseList(

@@ -1,0 +1,39 @@
+/**
+ * A clause that may state a task.
+ * @typedef {object} Act
+ * @property {'request' | 'volunteerCall' | 'need' | 'commitment'} type
+ * @property {string} form The name of its sentence form.
+ * @property {import('./action.js').Action} action
+ * @property {string | null} subject See VerbContext.
+ * @property {string[]} modals
+ * @property {boolean} isHypothetical
+ * @property {string | null} addressee Who is asked: a sender, or in a list a name as written.
+ * @property {boolean} isForEveryone
+ * @property {object[]} heading The sentences that introduce the list, for a list entry.
+ * @property {import('./index.js').Turn} turn
+ * @property {import('./index.js').Utterance} utterance
+ * @property {number} score The log-odds that it does state a task. Set when it is linked.
+ */
+
+/** @returns {Act} */
+export function createAct(
+  type,
+  form,
+  action,
+  { subject = null, modals = [], isHypothetical = false, addressee = null, heading = [] } = {},
+) {
+  return {
+    type,
+    form,
+    action,
+    subject,
+    modals,
+    isHypothetical,
+    addressee,
+    isForEveryone: false,
+    heading,
+    turn: null,
+    utterance: null,
+    score: -Infinity,
+  };
+}

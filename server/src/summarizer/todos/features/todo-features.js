@@ -1,0 +1,44 @@
+import { getDate } from '../../dates/wall-clock.js';
+import { getMainAct } from '../todo-store.js';
+
+const MAX_COUNTED_MESSAGES = 4;
+
+/** Returns the features that tell whether `todo`, in its final state, belongs in the digest. */
+export function getTodoFeatures({ store }, todo, dueDate) {
+  const act = getMainAct(todo);
+  const { history } = todo;
+  const messageCount = new Set(todo.sources.map((sentence) => sentence.message)).size;
+  return {
+    score: todo.score / 2,
+    form: act.form,
+    status: `${act.type}.${todo.status}`,
+    messageCount: String(Math.min(messageCount, MAX_COUNTED_MESSAGES)),
+    hasSeveralActs: todo.acts.length > 1,
+    isVolunteeredFor: history.has('volunteered'),
+    isAgreedTo: history.has('agreed'),
+    isRefused: history.has('refused'),
+    isCalledFor: history.has('called'),
+    isDone: todo.status === 'done',
+    hasDueDate: dueDate !== null,
+    isDueLater: dueDate !== null && dueDate.day > getDate(todo.message.sentAt),
+    hasNoSubject: !todo.antecedent && todo.acts.every(({ action }) => action.terms.length === 0),
+    isOutranked: store.listTodosCiting(act.turn.message).some((other) => other.score > todo.score),
+    isInFollowUp: store.listTodosCiting(act.turn.message).some((other) => other.message.index < todo.message.index),
+  };
+}
+
+/** Returns the features that tell whether a `todo` without an assignee is for everyone or for one volunteer. */
+export function getAudienceFeatures(todo, dueDate) {
+  const act = getMainAct(todo);
+  const { markers } = act.turn;
+  return {
+    form: act.form,
+    verb: act.action.category,
+    subject: act.subject,
+    isCalledFor: todo.history.has('called'),
+    hasGroupAct: todo.acts.some((other) => other.isForEveryone),
+    mentionsEveryone: markers.has('everyone') || markers.has('perPerson'),
+    hasCall: markers.has('volunteerCall'),
+    hasDeadline: Boolean(dueDate?.isDeadline),
+  };
+}

@@ -1,0 +1,105 @@
+import { listDueDates } from '../acts/dates.js';
+import { findBest } from '../text/collections.js';
+import { isContinuation } from './context.js';
+import { getTurnLinkFeatures } from './features/link-features.js';
+import { isPlausible } from './todo-store.js';
+import { acceptTodo, releaseTodo } from './transitions.js';
+
+const MAX_VOLUNTEER_DELAY = 20;
+const MAX_JOINING_DELAY = 3;
+/** A false "done" hides a task, so completion needs better than even odds. */
+const MIN_COMPLETION_SCORE = 0.7;
+const MARKER_RELEVANCE = 0.5;
+const REPLY_MARKERS = [
+  'acceptance',
+  'assent',
+  'refusal',
+  'completion',
+  'result',
+  'incomplete',
+  'reminder',
+  'extension',
+  'volunteerCall',
+];
+
+/** Returns the utterance of `turn` that says most about `todo`. */
+function findRelevantUtterance(store, todo, turn) {
+  const getRelevance = ({ terms, markers, pastVerbs }) =>
+    store.measureOverlap(todo, terms) +
+    MARKER_RELEVANCE * (pastVerbs.length > 0 || markers.some((marker) => REPLY_MARKERS.includes(marker)));
+  return findBest(turn.utterances, getRelevance, 0);
+}
+
+/** Applies what an assignee says about a task: yes, no, not yet, or done. */
+function applyProgress({ store, model }, todo, turn, features) {
+  const { markers } = turn;
+  const utterance = findRelevantUtterance(store, todo, turn);
+  const hasEvidence = markers.has('completion') || markers.has('result') || turn.pastVerbs.length > 0;
+  const isDone =
+    hasEvidence &&
+    !utterance.markers.includes('incomplete') &&
+    model.score('completion', { todo, turn }, features) >= MIN_COMPLETION_SCORE;
+  const isAssent = markers.has('assent') || markers.has('acceptance');
+  const hasNewDate =
+    turn.message.sentences.some((sentence) => listDueDates(sentence).length > 0) && !features.namesDueDay;
+  store.cite(todo, utterance.sentence);
+  if (isDone) todo.status = 'done';
+  else if (markers.has('refusal') && !isAssent && (todo.status === 'requested' || !hasNewDate))
+    releaseTodo(store, todo);
+  else if (!isAssent && (markers.has('excuse') || markers.has('refusal'))) todo.isReleased = true;
+  else if (todo.status === 'requested' && (isAssent || hasNewDate)) acceptTodo(store, todo, utterance.sentence);
+}
+
+function applyReminder({ store }, todo, turn) {
+  store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
+  if (turn.markers.has('volunteerCall')) todo.history.add('called');
+}
+
+function linkVolunteer({ store, model }, turn, candidates, getFeatures) {
+  const { message } = turn;
+  const isAvailable = (todo) =>
+    todo.assignee !== message.sender &&
+    (todo.status !== 'accepted' || todo.isReleased || turn.markers.has('acceptance')) &&
+    (message.index - todo.lastMessage.index <= MAX_VOLUNTEER_DELAY || turn.markers.has('acceptance'));
+  const todo = model.choose('volunteer', turn, candidates.filter(isAvailable), getFeatures);
+  if (todo) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
+}
+
+/** Gives a member who writes "me too" a copy of the to-do for which another member has just volunteered. */
+function linkJoining({ store }, { message, utterances }, candidates) {
+  const joined = candidates.find(
+    (todo) =>
+      todo.history.has('volunteered') &&
+      todo.assignee !== message.sender &&
+      message.index - todo.lastMessage.index <= MAX_JOINING_DELAY,
+  );
+  if (joined) acceptTodo(store, store.add(joined.acts[0]), utterances[0].sentence);
+}
+
+/** Links `turn` to the to-dos that it is about without stating them: "me", "done", "last day tomorrow!". */
+export function linkFollowUps(context, turn) {
+  const { store, model } = context;
+  const { message, terms } = turn;
+  const candidates = store
+    .findCandidates(message, terms)
+    .filter((todo) => todo.lastMessage !== message && todo.status !== 'done');
+  const overlaps = new Map(candidates.map((todo) => [todo, store.measureOverlap(todo, terms)]));
+  const maxOverlap = Math.max(0, ...overlaps.values());
+  const getFeatures = (todo) => getTurnLinkFeatures(context, todo, turn, maxOverlap);
+
+  if (turn.markers.has('joining')) linkJoining(context, turn, candidates);
+  linkVolunteer(context, turn, candidates, getFeatures);
+  for (const todo of candidates.filter((candidate) => candidate.lastMessage !== message)) {
+    if (todo.assignee === message.sender) {
+      const features = getFeatures(todo);
+      if (model.score('progress', { todo, turn }, features) > 0) applyProgress(context, todo, turn, features);
+    } else if (
+      overlaps.get(todo) > 0 ||
+      isContinuation(todo.lastMessage, message) ||
+      (todo.message.sender === message.sender && isPlausible(todo))
+    ) {
+      if (model.score('reminder', { todo, turn }, getFeatures(todo)) > 0) applyReminder(context, todo, turn);
+      if (overlaps.get(todo) > 0) todo.promptIndex = message.index;
+    }
+  }
+}
