@@ -3,7 +3,7 @@ import { createStore, useStore } from 'zustand';
 import { readJson, writeJson } from './json-storage';
 import { useServices } from './services-context';
 
-export const SETTINGS_STORAGE_KEY = 'settings.v1';
+const SETTINGS_STORAGE_KEY = 'settings.v1';
 const DEFAULT_SETTINGS = { theme: 'system', language: 'system', lastSpaceId: null };
 
 /** Loads the settings that belong to the phone rather than to an account. */

@@ -13,4 +13,9 @@ function makeMutable(initialValue) {
 }
 
 // Reanimated's own mock, with the two functions that the bottom sheet needs and the mock lacks.
-module.exports = Object.assign(require('react-native-reanimated/mock'), { makeMutable, useReducedMotion: () => false });
+module.exports = {
+  ...jest.requireActual('react-native-reanimated/mock'),
+  __esModule: true,
+  makeMutable,
+  useReducedMotion: () => false,
+};

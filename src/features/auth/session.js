@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { readJson, writeJson } from '../../lib/json-storage';
 
-export const SESSION_STORAGE_KEY = 'session.v1';
+const SESSION_STORAGE_KEY = 'session.v1';
 
 /** Loads the user and tokens from secure storage. The user is stored too, so that the app starts offline. */
 export async function loadSession(secureStorage) {

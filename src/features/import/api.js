@@ -30,8 +30,9 @@ export function useUploadChat() {
   return useMutation({
     mutationFn: uploadChat,
     onSuccess: () => {
-      queryClient.invalidateQueries({ queryKey: queryKeys.chats });
       queryClient.invalidateQueries({ queryKey: queryKeys.spaces });
+      // The mutation waits for this, so that Processing opens with the new Chat already cached.
+      return queryClient.invalidateQueries({ queryKey: queryKeys.chats });
     },
   });
 }

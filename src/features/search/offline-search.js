@@ -8,15 +8,19 @@ function getSearchText(item) {
   return searchTextByItem.get(item);
 }
 
-/** Returns the undismissed `items` that `GET /search` returns for `query`, those of the newest Chat first. */
+function compareNewestFirst(left, right) {
+  if (left.sentAt !== right.sentAt) return left.sentAt > right.sentAt ? -1 : 1;
+  return left.id < right.id ? -1 : 1;
+}
+
+/** Returns the undismissed `items` that `GET /search` returns for `query`, in the same order. */
 export function searchItems(items, query) {
   for (const terms of getSearchTermSets(query)) {
     const matches = items.filter(
       (item) => !item.dismissed && terms.every((term) => getSearchText(item).includes(term)),
     );
     if (matches.length === 0) continue;
-    matches.sort((left, right) => Date.parse(right.expiresAt) - Date.parse(left.expiresAt));
-    return matches.slice(0, MAX_SEARCH_RESULT_COUNT);
+    return matches.sort(compareNewestFirst).slice(0, MAX_SEARCH_RESULT_COUNT);
   }
   return [];
 }
