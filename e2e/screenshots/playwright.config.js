@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+
+import endToEndConfig from '../playwright.config';
+
+export default defineConfig({
+  ...endToEndConfig,
+  testMatch: '*.capture.js',
+  outputDir: '../../test-results',
+  timeout: 300_000,
+  projects: ['en', 'he'].map((language) => ({ name: language, use: { language } })),
+});
