@@ -1,7 +1,9 @@
+import { MAX_MESSAGE_AGE_DAYS } from '@tachles/common';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { Button, NavigationBar, PageTitle, ScrollScreen, Text } from '../../../components/ui';
+import { Button, NavigationBar, Notice, PageTitle, ScrollScreen, Text } from '../../../components/ui';
 import { useIsOnline } from '../../../lib/connectivity';
 import { ExportGuide } from './ExportGuide';
 import { FileErrorCard, OfflineCard } from './ProblemCard';
@@ -32,6 +34,12 @@ export function FilePrompt({ isReading, error, onPickFile }) {
         {t('prompt.intro')}
       </Text>
       <ExportGuide />
+      <Notice
+        tone="plain"
+        icon={ShieldCheck}
+        message={t('prompt.privacy', { dayCount: MAX_MESSAGE_AGE_DAYS })}
+        className="mt-auto pt-6"
+      />
     </ScrollScreen>
   );
 }

@@ -12,7 +12,7 @@ const STEPS = ['uploading', 'reading', 'summarizing', 'done'];
 const APPEARANCES = {
   completed: { markerClasses: 'bg-accent', icon: Check, iconColor: 'onAccent', textColor: 'text' },
   active: { markerClasses: 'bg-transparent', textColor: 'text' },
-  pending: { markerClasses: 'border-2 border-border', textColor: 'textMuted' },
+  pending: { markerClasses: 'border border-input-border', textColor: 'textMuted' },
   failed: { markerClasses: 'bg-danger-muted', icon: X, iconColor: 'danger', textColor: 'danger' },
 };
 

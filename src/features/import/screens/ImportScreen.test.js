@@ -1,0 +1,139 @@
+import { MAX_EXPORT_BYTES } from '@tachles/common';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { buildExportFile } from '../../../../test/build-export-file';
+import { createAccount, renderApp } from '../../../../test/render-app';
+
+let account;
+
+beforeEach(async () => {
+  account = await createAccount();
+});
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const findSelectedChip = (name) => screen.findByRole('radio', { name, checked: true });
+const listChats = async () => (await account.api.get('/chats')).chats;
+const findDigest = () => screen.findByRole('heading', { name: /^Events/ });
+
+async function renderWithPickedFile(file, url = '/import') {
+  const { device } = await renderApp({ account, url });
+  device.files.setPickedFile(file);
+  await pressButton('Pick file');
+  return device;
+}
+
+describe('before a file is picked', () => {
+  test("the guide starts with this phone's platform", async () => {
+    await renderApp({ account, url: '/import' });
+
+    expect(await findSelectedChip(Platform.select({ ios: 'iPhone', android: 'Android' }))).toBeOnTheScreen();
+  });
+
+  test('the guide shows the steps of the chosen platform, in Hebrew too', async () => {
+    await renderApp({ account, url: '/import', language: 'he' });
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'אנדרואיד' }));
+
+    expect(screen.getByText('שלוש הנקודות')).toBeOnTheScreen();
+  });
+
+  test('importing is blocked while offline', async () => {
+    const { device } = await renderApp({ account, url: '/import' });
+
+    act(() => device.connectivity.setConnected(false));
+
+    expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Pick file' })).toBeDisabled();
+  });
+});
+
+test.each([
+  ['Not a chat export', () => ({ name: 'list.txt', content: 'Milk, eggs' })],
+  ['File too large (max 5 MB)', () => ({ name: 'chat.txt', content: new Uint8Array(MAX_EXPORT_BYTES + 1) })],
+  ['No messages in the last 90 days', () => buildExportFile({ ageDays: 800 })],
+  ["Couldn't open this file", () => ({ name: 'chat.zip', content: 'PK\x03\x04' })],
+])('a refused file shows "%s" and its copy is deleted', async (expectedMessage, buildFile) => {
+  const device = await renderWithPickedFile(buildFile());
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(device.calls.releasedFileNames).toHaveLength(1);
+});
+
+describe('with a valid export', () => {
+  test('shows the detected name and message count', async () => {
+    await renderWithPickedFile(buildExportFile());
+
+    expect(await screen.findByText('3 messages')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Chat name')).toHaveDisplayValue('Class 3B');
+  });
+
+  test('says when only the latest messages will be sent', async () => {
+    await renderWithPickedFile(buildExportFile({ messageCount: 4001 }));
+
+    expect(await screen.findByText(/will cover its latest 4,000 messages/)).toBeOnTheScreen();
+  });
+
+  test('keeps the export when the picker is cancelled', async () => {
+    const device = await renderWithPickedFile(buildExportFile());
+    const changeButton = await screen.findByRole('button', { name: 'Change file' });
+    device.files.setPickedFile(null);
+
+    await act(async () => fireEvent.press(changeButton));
+
+    expect(screen.getByText('3 messages')).toBeOnTheScreen();
+  });
+
+  test('uploads with the edited name into the chosen Space, and opens the digest', async () => {
+    const space = await account.createSpace({ name: 'School' });
+    await account.createSpace({ name: 'Building' });
+    await renderWithPickedFile(buildExportFile());
+
+    fireEvent.changeText(await screen.findByLabelText('Chat name'), ' Parents ');
+    fireEvent.press(await screen.findByRole('radio', { name: 'School' }));
+    await pressButton('Summarize');
+
+    await findDigest();
+    expect(await listChats()).toMatchObject([{ title: 'Parents', spaceId: space.id, messageCount: 3 }]);
+  });
+
+  test('requires a name when the file gives none', async () => {
+    await account.createSpace();
+    await renderWithPickedFile(buildExportFile({ title: null }));
+
+    await pressButton('Summarize');
+
+    expect(await screen.findByText('Enter a name for this chat')).toBeOnTheScreen();
+    expect(await listChats()).toEqual([]);
+  });
+
+  test('asks a user without Spaces to create one, then uploads into it', async () => {
+    await renderWithPickedFile(buildExportFile());
+
+    await pressButton('Summarize');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'School');
+    await pressButton('Save');
+
+    await findDigest();
+    expect((await account.api.get('/spaces')).spaces).toMatchObject([{ name: 'School', chatCount: 1 }]);
+  });
+
+  test('selects the Space of an earlier import of the same chat', async () => {
+    await account.importChat({ spaceId: (await account.createSpace({ name: 'School' })).id, title: 'Class 3B' });
+    await account.createSpace({ name: 'Building' });
+
+    await renderWithPickedFile(buildExportFile());
+
+    expect(await findSelectedChip('School')).toBeOnTheScreen();
+    expect(screen.getByText(/^Imported here before/)).toBeOnTheScreen();
+  });
+
+  test('selects the Space that the route names', async () => {
+    const space = await account.createSpace({ name: 'School' });
+    await account.createSpace({ name: 'Building' });
+
+    await renderWithPickedFile(buildExportFile(), `/import?spaceId=${space.id}`);
+
+    expect(await findSelectedChip('School')).toBeOnTheScreen();
+  });
+});

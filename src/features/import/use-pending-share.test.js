@@ -1,0 +1,59 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createMemoryDevice } from '../../../dev/device/memory-device';
+import { buildExportFile } from '../../../test/build-export-file';
+import { createAccount, renderApp, testServer } from '../../../test/render-app';
+
+function createDeviceWithShare() {
+  const device = createMemoryDevice();
+  device.incomingShare.receiveFiles([buildExportFile()]);
+  return device;
+}
+
+test('a share that launches the app opens Import, and its copy is deleted', async () => {
+  const { device } = await renderApp({ account: await createAccount(), device: createDeviceWithShare() });
+
+  expect(await screen.findByDisplayValue('Class 3B')).toBeOnTheScreen();
+  expect(device.calls.releasedFileNames).toEqual(['WhatsApp Chat with Class 3B.txt']);
+});
+
+test('a share to the running app opens Import above the current screen', async () => {
+  const { device, getPathname } = await renderApp({ account: await createAccount(), url: '/pinned' });
+
+  act(() => device.incomingShare.receiveFiles([buildExportFile()]));
+  await screen.findByDisplayValue('Class 3B');
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(getPathname()).toBe('/pinned');
+});
+
+test('a second share replaces the export without stacking another Import', async () => {
+  const { device, getPathname } = await renderApp({ account: await createAccount(), device: createDeviceWithShare() });
+  await screen.findByDisplayValue('Class 3B');
+
+  act(() => device.incomingShare.receiveFiles([buildExportFile({ title: 'Maple Court' })]));
+  await screen.findByDisplayValue('Maple Court');
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(getPathname()).toBe('/');
+});
+
+test('a share waits through sign-in', async () => {
+  const email = 'share@example.com';
+  await renderApp({ device: createDeviceWithShare() });
+
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  fireEvent.changeText(await screen.findByLabelText('Code'), await testServer.waitForCode(email));
+
+  expect(await screen.findByDisplayValue('Class 3B')).toBeOnTheScreen();
+});
+
+test('a share without a file says so and offers the picker', async () => {
+  const { device } = await renderApp({ account: await createAccount() });
+
+  act(() => device.incomingShare.receiveFiles([]));
+
+  expect(await screen.findByText('No file came with that share')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pick file' })).toBeEnabled();
+});
