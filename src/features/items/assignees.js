@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@tachles/common';
 
-const MAX_SUGGESTION_COUNT = 3;
+const MAX_SUGGESTION_COUNT = 4;
 
 /** @returns {'everyone' | 'nobody' | 'self' | 'other'} */
 export function getAssigneeKind({ assignee, assignedToAll }, selfSender) {

@@ -1,6 +1,6 @@
 import { filterSenders, getAssigneeKind, suggestAssignees } from './assignees';
 
-const CHAT = { senders: ['Dana Levi', 'Maya', 'Tom', 'Ron', 'Daniel'], selfSender: 'Maya' };
+const CHAT = { senders: ['Dana Levi', 'Maya', 'Tom', 'Ron', 'Daniel', 'Yael'], selfSender: 'Maya' };
 
 test.each([
   [{ assignee: 'Maya', assignedToAll: false }, 'Maya', 'self'],
@@ -20,5 +20,5 @@ test('suggests the senders that complete the typed text', () => {
 });
 
 test('suggests the most active other senders when the text is a complete name', () => {
-  expect(suggestAssignees(CHAT, 'Tom')).toEqual(['Dana Levi', 'Tom', 'Ron']);
+  expect(suggestAssignees(CHAT, 'Tom')).toEqual(['Dana Levi', 'Tom', 'Ron', 'Daniel']);
 });

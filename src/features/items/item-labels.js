@@ -7,9 +7,9 @@ export function formatSpaceLabel(space) {
 }
 
 /** Returns the line under an item's title, or '' when its type has none. */
-export function formatItemCaption(item, { t, formatters, now }) {
+export function formatItemCaption(item, { t, formatters, now, hasDateTile }) {
   if (item.type === 'event') {
-    const schedule = item.startAt ? formatSchedule(item, formatters, now) : t('items:dateUnclear');
+    const schedule = item.startAt ? formatSchedule(item, { formatters, now, hasDateTile }) : t('items:dateUnclear');
     return joinDetails([schedule, item.place && isolateText(item.place)]);
   }
   if (item.type === 'question') {
@@ -26,13 +26,13 @@ export function formatItemCaption(item, { t, formatters, now }) {
   ]);
 }
 
-/** The row's date tile shows the day of the month, so a single-day event needs only its weekday and time. */
-function formatSchedule({ startAt, endAt }, formatters, now) {
+function formatSchedule({ startAt, endAt }, { formatters, now, hasDateTile }) {
   const isMultiDay = endAt !== null && getDayOffset(endAt, parseWallClock(startAt)) > 0;
   if (isMultiDay) {
     return joinDetails([formatters.formatPeriod(startAt, endAt), hasTime(startAt) && formatters.formatTime(startAt)]);
   }
-  const isWithinOneDay = Math.abs(getDayOffset(startAt, now)) <= 1;
-  const day = isWithinOneDay ? formatters.formatRelativeDay(startAt) : formatters.formatWeekday(startAt);
+  // Beside a date tile the weekday is enough, except for the days that have a name, such as "Tomorrow".
+  const isWeekdayEnough = hasDateTile && Math.abs(getDayOffset(startAt, now)) > 1;
+  const day = isWeekdayEnough ? formatters.formatWeekday(startAt) : formatters.formatRelativeDay(startAt);
   return hasTime(startAt) ? `${day} ${formatters.formatTimeRange(startAt, endAt)}` : day;
 }

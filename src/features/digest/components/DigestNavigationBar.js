@@ -7,9 +7,9 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, MenuSheet, NavigationBar } from '../../../components/ui';
+import { IconButton, MenuSheet, navigateBack, NavigationBar } from '../../../components/ui';
+import { DeleteChatSheet } from '../../chats/components/DeleteChatSheet';
 import { useShareActions } from '../../share/use-share-actions';
-import { DeleteChatSheet } from './DeleteChatSheet';
 import { SelfSenderSheet } from './SelfSenderSheet';
 
 /** Sharing is offered once `items` has loaded. */
@@ -19,9 +19,9 @@ export function DigestNavigationBar({ chat, items }) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const menuActions = [
-    { label: t('importAgain'), icon: RefreshCw, onPress: () => router.push(`/import?spaceId=${chat.spaceId}`) },
+    { label: t('chats:reimport'), icon: RefreshCw, onPress: () => router.push(`/import?spaceId=${chat.spaceId}`) },
     { label: t('selfSender.title'), icon: UserCheck, onPress: () => setOpenSheet('selfSender') },
-    { label: t('delete.action'), icon: Trash2, isDanger: true, onPress: () => setOpenSheet('delete') },
+    { label: t('chats:deletion.action'), icon: Trash2, isDanger: true, onPress: () => setOpenSheet('delete') },
   ];
 
   return (
@@ -32,7 +32,7 @@ export function DigestNavigationBar({ chat, items }) {
       </NavigationBar>
       {openSheet === 'menu' && <MenuSheet title={chat.title} actions={menuActions} onClose={closeSheet} />}
       {openSheet === 'selfSender' && <SelfSenderSheet chat={chat} onClose={closeSheet} />}
-      {openSheet === 'delete' && <DeleteChatSheet chat={chat} onClose={closeSheet} />}
+      {openSheet === 'delete' && <DeleteChatSheet chat={chat} onClose={closeSheet} onDeleted={navigateBack} />}
     </>
   );
 }

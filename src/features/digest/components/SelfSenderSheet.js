@@ -28,7 +28,9 @@ function SenderPicker({ chat, onSaved }) {
 
   return (
     <>
-      <Text color="textMuted">{t('selfSender.message')}</Text>
+      <Text color="textMuted" className="px-1">
+        {t('selfSender.message')}
+      </Text>
       {chat.senders.length > MAX_UNFILTERED_SENDER_COUNT && (
         <TextField
           label={t('selfSender.filter')}

@@ -1,20 +1,24 @@
 import Pin from 'lucide-react-native/icons/pin';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Checkbox, IconButton, joinClassNames, Touchable } from '../../../components/ui';
 import { DateTile } from './DateTile';
 import { hasItemButtons, ItemButtons } from './ItemButtons';
 import { ItemSummary } from './ItemSummary';
 
+/** Below this window width divided by the font scale, the title needs the date tile's space. */
+const MIN_DATE_TILE_WIDTH = 260;
+/** Start padding that aligns the buttons with the title, by the element that precedes the title. */
+const BUTTON_INSET_CLASSES = { dateTile: 'ps-20', checkbox: 'ps-[54px]', none: 'ps-4' };
+
 /**
  * One item of any type. The checkbox, text, pin and buttons are siblings, because a screen reader cannot reach a
  * control nested in another. Without `onOpen` the text is not pressable.
  */
-export const ItemRow = memo(function ItemRow({ item, chat, space, searchQuery, now, actions, onOpen, onToggleDone }) {
-  const hasButtons = hasItemButtons(item);
-  const hasCheckbox = item.type === 'todo' && !item.dismissed;
+export const ItemRow = memo(function ItemRow({ item, chat, now, actions, onOpen, onToggleDone, ...summaryProps }) {
+  const leadingKind = useLeadingKind(item);
   const Content = onOpen ? Touchable : View;
   const pressProps = onOpen && { onPress: () => onOpen(item), onLongPress: () => actions.openMenu(item, chat) };
 
@@ -25,23 +29,22 @@ export const ItemRow = memo(function ItemRow({ item, chat, space, searchQuery, n
 
   return (
     <View testID="item-row">
-      <View className={joinClassNames('flex-row items-center pe-1', hasCheckbox && 'ps-2')}>
-        {hasCheckbox && <Checkbox isChecked={item.done} label={item.title} onPress={toggleDone} />}
+      <View className="flex-row items-center pe-1 ps-2">
+        {leadingKind === 'checkbox' && <Checkbox isChecked={item.done} label={item.title} onPress={toggleDone} />}
         <Content
           {...pressProps}
           className={joinClassNames(
-            'min-h-touch flex-1 flex-row items-center gap-3 pt-3',
-            !hasButtons && 'pb-3',
-            hasCheckbox ? 'ps-0.5' : 'ps-4',
+            'flex-1 flex-row items-center gap-3 py-3',
+            leadingKind === 'checkbox' ? 'ps-0.5' : 'ps-2',
           )}
         >
-          {item.type === 'event' && <DateTile event={item} now={now} />}
-          <ItemSummary item={item} chat={chat} space={space} searchQuery={searchQuery} now={now} />
+          {leadingKind === 'dateTile' && <DateTile event={item} now={now} />}
+          <ItemSummary item={item} chat={chat} now={now} hasDateTile={leadingKind === 'dateTile'} {...summaryProps} />
         </Content>
         {!item.dismissed && <PinButton item={item} onPress={() => actions.togglePin(item)} />}
       </View>
-      {hasButtons && (
-        <View className={joinClassNames('pb-2 pe-4', getTextInsetClassName(item, hasCheckbox))}>
+      {hasItemButtons(item) && (
+        <View className={joinClassNames('-mt-3 pb-2 pe-4', BUTTON_INSET_CLASSES[leadingKind])}>
           <ItemButtons item={item} chat={chat} actions={actions} />
         </View>
       )}
@@ -49,10 +52,10 @@ export const ItemRow = memo(function ItemRow({ item, chat, space, searchQuery, n
   );
 });
 
-/** Aligns the buttons with the title, which follows a date tile, a checkbox or neither. */
-function getTextInsetClassName(item, hasCheckbox) {
-  if (item.type === 'event') return 'ps-20';
-  return hasCheckbox ? 'ps-[54px]' : 'ps-4';
+function useLeadingKind(item) {
+  const { width, fontScale } = useWindowDimensions();
+  if (item.type === 'event' && width / fontScale >= MIN_DATE_TILE_WIDTH) return 'dateTile';
+  return item.type === 'todo' && !item.dismissed ? 'checkbox' : 'none';
 }
 
 function PinButton({ item, onPress }) {

@@ -12,10 +12,10 @@ import { ItemTags } from './ItemTags';
 const SNIPPET_LINE_COUNT = 3;
 
 /** An item's text and tags. `space` adds the line that names its Chat, and `searchQuery` highlights the matches. */
-export function ItemSummary({ item, chat, space, searchQuery, now }) {
+export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }) {
   const { t } = useTranslation('items');
   const formatters = useFormatters();
-  const caption = formatItemCaption(item, { t, formatters, now });
+  const caption = formatItemCaption(item, { t, formatters, now, hasDateTile });
   const isStruckThrough = item.done || item.cancelled;
 
   return (

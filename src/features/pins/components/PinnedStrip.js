@@ -21,12 +21,14 @@ export function PinnedStrip({ isInSpace = false }) {
   if (pinnedItems.length === 0) return null;
 
   const nextEvent = findNextEvent(pinnedItems, now);
+  // A Space is stacked above the tabs, where `navigate` would push a second tab navigator.
+  const openPinnedTab = () => (isInSpace ? router.dismissTo('/pinned') : router.navigate('/pinned'));
   return (
     <View testID="pinned-strip">
       <SectionLabel
         label={isInSpace ? t('titleInSpace') : t('title')}
         count={pinnedItems.length}
-        action={{ label: t('common:seeAll'), onPress: () => router.navigate('/pinned') }}
+        action={{ label: t('common:seeAll'), onPress: openPinnedTab }}
       />
       <ScrollView
         horizontal

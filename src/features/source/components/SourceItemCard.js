@@ -1,16 +1,11 @@
-import { router } from 'expo-router';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, MessageText, RowGroup, Text } from '../../../components/ui';
+import { MessageText, RowGroup, Text } from '../../../components/ui';
 import { useNow } from '../../../lib/use-now';
-import { hasItemButtons } from '../../items/components/ItemButtons';
 import { ItemRow } from '../../items/components/ItemRow';
-import { isScheduled } from '../../items/item-dates';
 import { useItemOrigins } from '../../items/use-item-origins';
+import { SourceToolbar } from './SourceToolbar';
 
 export function SourceItemCard({ item, chat, actions }) {
   const { t } = useTranslation('source');
@@ -31,29 +26,8 @@ export function SourceItemCard({ item, chat, actions }) {
             <MessageText text={item.detail} color="textMuted" />
           </View>
         )}
+        <SourceToolbar item={item} chat={chat} actions={actions} />
       </RowGroup>
-      {!item.dismissed && <SecondaryActions item={item} chat={chat} actions={actions} />}
-    </View>
-  );
-}
-
-function SecondaryActions({ item, chat, actions }) {
-  const { t } = useTranslation('items');
-
-  function dismissAndClose() {
-    actions.dismissItem(item);
-    if (router.canGoBack()) router.back();
-  }
-
-  const renderButton = (label, icon, action) => (
-    <Button label={label} icon={icon} size="small" variant="secondary" onPress={() => action(item, chat)} />
-  );
-  const needsCalendarButton = isScheduled(item) && !hasItemButtons(item);
-  return (
-    <View className="flex-row flex-wrap gap-x-2">
-      {needsCalendarButton && renderButton(t('actions.addToCalendar'), CalendarPlus, actions.addToCalendar)}
-      {isScheduled(item) && renderButton(t('actions.shareCalendarFile'), FileDown, actions.shareCalendarFile)}
-      {renderButton(t('actions.dismiss'), EyeOff, dismissAndClose)}
     </View>
   );
 }

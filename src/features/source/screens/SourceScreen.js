@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -38,7 +37,6 @@ export function SourceScreen() {
 
   const navigationBar = (
     <NavigationBar>
-      <IconButton icon={Share} label={t('items:actions.share')} onPress={() => actions.shareItem(item, chat)} />
       {isEditable(item) && (
         <IconButton icon={Pencil} label={t('common:edit')} onPress={() => actions.openEditor(item, chat)} />
       )}

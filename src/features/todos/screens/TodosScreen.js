@@ -27,7 +27,7 @@ export function TodosScreen() {
   }
 
   const header = (
-    <View className="gap-3">
+    <View className="gap-2">
       <PageTitle eyebrow={t('eyebrow')} title={t('title')} />
       <TodoFilterTabs items={items} chatsById={chatsById} filter={filter} onChange={changeFilter} />
       {promptChat && (
