@@ -14,8 +14,9 @@ import { addDays, createDateTime, getDate, getMinuteOfDay, MINUTES_PER_HOUR } fr
  * @property {string | null} endValue Null except for a range.
  * @property {number} startOffset Includes the preposition, so that the text reads well without the match.
  * @property {number} endOffset
- * @property {'calendar' | 'dayOfMonth' | 'weekday' | 'relative' | 'duration' | 'holiday' | 'period' | 'time'} kind
- *   How the text names the day. With 'time' it names none, and the day of `value` is the next that has that time.
+ * @property {string} kind How the text names the day: 'calendar' (5 Nov), 'dayOfMonth' (the 5th), 'weekday'
+ *   (Friday), 'qualifiedWeekday' (next Friday), 'relative' (tomorrow), 'duration' (in a week), 'holiday' or 'period'
+ *   (end of the month). With 'time' it names none, and the day of `value` is the next that has that time.
  * @property {boolean} hasDay False for a time that stands apart from its day, or has none.
  * @property {boolean} isDeadline Follows a word such as "by" or "עד".
  * @property {boolean} isRejected Follows "not" or "instead of", or is the old date of a move.
@@ -32,7 +33,6 @@ function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', 
     dateOrder,
     memberNames,
     conventions: CONVENTIONS_BY_LANGUAGE[detectLanguage(tokens, 'en')],
-    hasRescheduling: lexemes.some((lexeme) => lexeme.tags.rescheduling),
     meridiemHint: lexemes.find((lexeme) => lexeme.tags.meridiemHint)?.tags.meridiemHint,
     adjacentPart: null,
   };

@@ -12,6 +12,7 @@ import { getPrefixTags, matchDatePhrase, NO_TAGS } from './lexicon.js';
  * @property {Lexeme} preceding The neighbour before it, whatever is in between. So for `following`.
  */
 
+const MAX_VERB_DISTANCE = 8;
 const JOINING_GAP = /^(?:[ \u00a0\u202f*_]*|[-־])$/;
 const INTEGER = /^\d{1,4}$/;
 const HEBREW_PREPOSITION = /^[בלו]/;
@@ -89,6 +90,13 @@ export function getIntroducer(first) {
 
 export function isDatePreposition({ tags }) {
   return Boolean(tags.at || tags.on || tags.from || tags.to || tags.until || tags.deadline || tags.between);
+}
+
+/** Tells whether a verb such as "moved" comes shortly before `first`, which makes "from 5 to 6" a change. */
+export function followsRescheduling(first) {
+  let lexeme = first.previous;
+  for (let count = 1; count < MAX_VERB_DISTANCE && !lexeme.tags.rescheduling; count++) lexeme = lexeme.previous;
+  return Boolean(lexeme.tags.rescheduling);
 }
 
 /** Tells whether the number from `first` to `last` is an amount or an identifier: "12.5 kg", "room 4". */

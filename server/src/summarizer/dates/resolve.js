@@ -1,5 +1,5 @@
 import { getWeekdayInWeek, resolveWeekday } from './calendar.js';
-import { getIntroducer } from './lexemes.js';
+import { followsRescheduling, getIntroducer } from './lexemes.js';
 import { addDuration } from './parsers/duration.js';
 import { findRangeEnd } from './parsers/range.js';
 import { getWeekday, getWeekdayOnOrAfter } from './wall-clock.js';
@@ -20,25 +20,31 @@ function isIntroducedBy({ first }, tag) {
   return Boolean(introducer.tags[tag] || ((at || on || to || from) && introducer.previous.tags[tag]));
 }
 
+function getKind({ day, weekday, week }) {
+  if (day) return day.kind === 'dayOfMonth' && weekday ? 'calendar' : day.kind;
+  if (!weekday) return 'time';
+  return week || weekday.shift !== null || weekday.isWeekLater ? 'qualifiedWeekday' : 'weekday';
+}
+
 function resolveDay(part, context) {
   const date = resolveBaseDate(part, context);
-  const isOldDate = context.hasRescheduling && isIntroducedBy(part, 'from') && part.last.next.tags.to;
+  const isOldDate = isIntroducedBy(part, 'from') && part.last.next.tags.to && followsRescheduling(part.first);
   return {
     ...part,
     date: date && part.offset ? addDuration(date, part.offset) : date,
     endDate: part.day?.endDate ?? null,
-    kind: part.day?.kind ?? (part.weekday ? 'weekday' : 'time'),
+    kind: getKind(part),
     isDeadline: isIntroducedBy(part, 'deadline'),
     isRejected: Boolean(isOldDate) || isIntroducedBy(part, 'rejection'),
   };
 }
 
 /** Joins "Friday to Sunday" and "6.12 - 13.12" into one part. */
-function joinDayRanges(parts, context) {
+function joinDayRanges(parts) {
   const joined = [];
   for (const part of parts) {
     const start = joined.at(-1);
-    const isRangeEnd = start?.date && part.date && findRangeEnd(start.first, start.last, context) === part.first;
+    const isRangeEnd = start?.date && part.date && findRangeEnd(start.first, start.last) === part.first;
     const endDate = isRangeEnd && (part.day ? part.date : getWeekdayOnOrAfter(start.date, part.weekday.value));
     if (isRangeEnd && endDate > start.date) Object.assign(start, { endDate, last: part.last });
     else joined.push(part);
@@ -76,10 +82,7 @@ function shareDays(parts, { text }) {
 
 /** Adds `date`, `endDate`, `kind`, `isDeadline` and `isRejected` to merged `parts`. `date` is null for a lone time. */
 export function resolveDays(parts, context) {
-  const resolvedParts = joinDayRanges(
-    parts.map((part) => resolveDay(part, context)),
-    context,
-  );
+  const resolvedParts = joinDayRanges(parts.map((part) => resolveDay(part, context)));
   shareDays(resolvedParts, context);
   return resolvedParts;
 }

@@ -1,81 +1,113 @@
-import { getDate, getMinuteOfDay } from '../dates/wall-clock.js';
+import { countDaysBetween, DAYS_PER_WEEK, getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
-import { HOUR_MS } from '../text/time.js';
-import { isCancellation, isChange, isOnEventDay } from './event.js';
+import { sumWeights } from '../todos/model.js';
+import { isSameConversation } from './conversation.js';
+import { isOnEventDay, readTime } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
-const MAX_CONVERSATION_MESSAGES = 10;
-const MAX_CONVERSATION_DELAY_MS = 14 * HOUR_MS;
-
-export function isSameConversation(earlier, later) {
-  return (
-    later.index - earlier.index <= MAX_CONVERSATION_MESSAGES &&
-    later.timeMs - earlier.timeMs <= MAX_CONVERSATION_DELAY_MS
-  );
-}
-
-function listModifiers({ name, keyword }) {
-  if (!keyword || keyword.isPredicate) return [];
-  const keywordTokens = keyword.clause.tokens.slice(keyword.start, keyword.end);
-  return name.terms.filter((term) => !keywordTokens.some((token) => token.term === term));
-}
-
-function comparePair(mention, event) {
-  const { message, day, time, keyword, keywords, sentences } = mention;
-  const lastMessage = event.mentions.at(-1).message;
-  const terms = sentences.flatMap((sentence) => sentence.terms);
-  const [modifiers, eventModifiers] = [listModifiers(mention), listModifiers(event)];
-  const sharesConcept =
-    keywords.some(({ concept }) => concept === event.keyword?.concept) ||
-    event.sources[0].keywords.some(
-      ({ concept, clause }) => concept === keyword?.concept && clause === event.keyword?.clause,
-    );
-  const sharesName = (event.keyword?.isPredicate || !event.keyword ? (event.name?.terms ?? []) : eventModifiers).some(
-    (term) => terms.includes(term),
-  );
-  const isSameDay = day !== null && isOnEventDay(day, event);
-  const isSameTime = time && event.time && getMinuteOfDay(time.value) % 720 === event.time.start % 720;
-  const isOpenToChange = isChange(mention) || event.isProposal || event.isCancelled;
-  return {
-    sharesConcept,
-    sharesName,
-    sharesPlace: event.place?.terms.some((term) => terms.includes(term)),
-    isOtherConcept: keyword && event.keyword && !sharesConcept && !keyword.isPredicate && !event.keyword.isPredicate,
-    isOtherName: sharesConcept && !sharesName && modifiers.length > 0 && eventModifiers.length > 0,
-    isSameDay: isSameDay && !event.endDate && (getDate(day.value) === event.date || sharesConcept || sharesName),
-    isOtherDay: day && event.date && !isSameDay && !isOpenToChange,
-    isSameTime,
-    isOtherTime: time && event.time && !isSameTime && !isOpenToChange,
-    namesOldDay:
-      isChange(mention) &&
-      message.dates.some((date) => date !== day && date.hasDay && getDate(date.value) === event.date),
-    isInConversation: lastMessage !== message && isSameConversation(lastMessage, message),
-    isUnnamedFollowUp:
-      !keyword &&
-      isSameConversation(lastMessage, message) &&
-      (isOpenToChange || isCancellation(mention) || !event.date || (!day && !event.time)),
-  };
-}
 
 /** The evidence for and against a mention being about a known event. */
 const LINK_WEIGHTS = {
   sharesConcept: 3,
-  sharesName: 2,
+  sharesModifier: 2,
   sharesPlace: 1,
-  isOtherConcept: -2,
-  isOtherName: -1.5,
+  hasOtherConcept: -2,
+  hasOtherModifier: -1.5,
   isSameDay: 3,
-  isOtherDay: -5,
+  // This keeps next month's committee meeting apart from this month's.
+  isOtherDay: -6,
   isSameTime: 1,
   isOtherTime: -1,
   namesOldDay: 3,
   isInConversation: 1,
   isUnnamedFollowUp: 2,
+  isChangedByOrganizer: 2,
 };
 
+/** Tells whether `mention` calls `event` by the noun in its name, or by a synonym. */
+export function sharesConcept({ keyword, keywords }, event) {
+  if (!event.name) return false;
+  const isEventNoun = ({ concept, clause, end }) =>
+    concept === event.keyword?.concept || event.name.terms.includes(clause.tokens[end - 1].term);
+  return keywords.some(isEventNoun) || (keyword !== null && isEventNoun(keyword));
+}
+
+export function hasOtherConcept(mention, event) {
+  const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
+  return isSpecific(mention.keyword) && isSpecific(event.keyword) && !sharesConcept(mention, event);
+}
+
+export function isFromOrganizer({ message }, event) {
+  return event.sources.some((source) => source.message.sender === message.sender);
+}
+
+function compareNames(mention, event) {
+  const hasTerm = (term) => mention.sentences.some((sentence) => sentence.terms.includes(term));
+  const eventModifiers = event.name?.modifierTerms ?? [];
+  const sharesModifier = eventModifiers.some(hasTerm);
+  const isUnlistedNoun = event.keyword?.category === 'unlisted' && hasTerm(event.keyword.concept);
+  return {
+    sharesConcept: isUnlistedNoun || sharesConcept(mention, event),
+    sharesModifier,
+    sharesPlace: event.place?.terms.some(hasTerm) ?? false,
+    hasOtherConcept: hasOtherConcept(mention, event),
+    hasOtherModifier:
+      !sharesModifier &&
+      eventModifiers.length > 0 &&
+      mention.name?.modifierTerms.length > 0 &&
+      !mention.keyword?.isBackground,
+  };
+}
+
+/** Tells whether the organizer announces `event` again for a nearby day, which moves it without saying so. */
+function isReannouncement(mention, event) {
+  const { act, day, keyword, name, message, cues } = mention;
+  if (act !== 'statement' || !day || !event.date || !keyword || keyword.concept !== event.keyword?.concept)
+    return false;
+  if (keyword.isBackground || cues.has('addition') || event.mentions.at(-1).message === message) return false;
+  const hasSameName = name.modifierTerms.every((term) => event.name.modifierTerms.includes(term));
+  const isOneOff = keyword.category === 'occasion' || name.modifierTerms.length > 0;
+  const isNearby = Math.abs(countDaysBetween(event.date, day.value)) < DAYS_PER_WEEK;
+  return hasSameName && isOneOff && isNearby && keyword.clause.dates.includes(day) && isFromOrganizer(mention, event);
+}
+
+/** Tells whether `mention` may give `event` another day or time, rather than being about another event. */
+export function mayChangeSchedule(mention, event) {
+  return mention.act === 'change' || event.isProposal || event.isCancelled || isReannouncement(mention, event);
+}
+
+function compareSchedules(mention, event, isNamed) {
+  const { message, act, day, time } = mention;
+  const mayDiffer = mayChangeSchedule(mention, event);
+  const isOnDay = day !== null && isOnEventDay(mention, event);
+  const hasBothTimes = time !== null && event.time !== null && !event.endDate;
+  const isSameTime = hasBothTimes && readTime(time, event.time).start === event.time.start;
+  const isOldDay = (other) =>
+    other !== day && other.hasDay && isOnEventDay({ day: other, date: getDate(other.value) }, event);
+  return {
+    // Many things happen during a trip of several days, and any week has a Friday.
+    isSameDay: isOnDay && (isNamed || (!event.endDate && mention.date === event.date)),
+    isOtherDay: day !== null && event.date !== null && !isOnDay && !mayDiffer,
+    isSameTime,
+    isOtherTime: hasBothTimes && !isSameTime && !mayDiffer,
+    namesOldDay: act === 'change' && message.dates.some(isOldDay),
+  };
+}
+
 function scoreLink(mention, event) {
-  const features = comparePair(mention, event);
-  return Object.entries(LINK_WEIGHTS).reduce((score, [name, weight]) => (features[name] ? score + weight : score), 0);
+  const { message, act, keyword, day } = mention;
+  const names = compareNames(mention, event);
+  const lastMessage = event.mentions.at(-1).message;
+  const isInConversation = lastMessage !== message && isSameConversation(lastMessage, message);
+  const isUnnamed = !keyword || keyword.isBackground;
+  const isUpdate = act === 'change' || act === 'cancellation';
+  const context = {
+    isInConversation,
+    isUnnamedFollowUp: isUnnamed && isInConversation && (isUpdate || event.isProposal || !day || !event.date),
+    isChangedByOrganizer: isUpdate && isFromOrganizer(mention, event),
+  };
+  const schedules = compareSchedules(mention, event, names.sharesConcept || names.sharesModifier);
+  return [names, schedules, context].reduce((score, features) => score + sumWeights(LINK_WEIGHTS, features), 0);
 }
 
 /** Returns the one of `events` that `mention` is about, or null. On a tie, the earlier in `events` wins. */

@@ -1,23 +1,30 @@
-import * as en from '../languages/en/event-nouns.js';
-import * as he from '../languages/he/event-nouns.js';
+import * as en from '../languages/en/event-names.js';
+import * as he from '../languages/he/event-names.js';
 import { collectTerms, sliceText } from '../text/spans.js';
 import { extendLeft, extendRight, isCapitalized } from './words.js';
 
 const MAX_MODIFIER_COUNT = 4;
 const MAX_COMPLEMENT_LENGTH = 3;
 const MAX_SUBJECT_LENGTH = 5;
-const ARTICLES = new Set(['the', 'a', 'an', 'our', 'את']);
+const ENGLISH_INFLECTION = /(?:s|ed|ing|ly)$/;
 const HEBREW_PHRASE_START = /^[בוש]|^מה/;
+const HEBREW_CONSTRUCT_ENDING = /[^וי]ת$/;
+const HEBREW_DEFINITE_ADJECTIVE = /^ה.+ית?$/;
 
-const NON_NAME_WORDS = new Set([...en.NON_NAME_WORDS, ...he.NON_NAME_WORDS]);
-const NAME_CONNECTORS = new Set([...en.NAME_CONNECTORS, ...he.NAME_CONNECTORS]);
-const NAME_MODIFIERS = new Set([...en.NAME_MODIFIERS, ...he.NAME_MODIFIERS]);
+const mergeWords = (name) => new Set([...en[name], ...he[name]]);
+const ARTICLES = mergeWords('ARTICLES');
+const NON_NAME_WORDS = mergeWords('NON_NAME_WORDS');
+const NAME_CONNECTORS = mergeWords('NAME_CONNECTORS');
+const NAME_MODIFIERS = mergeWords('NAME_MODIFIERS');
+const COMPOUND_HEADS = new Set(en.COMPOUND_HEADS);
+const HEBREW_FILLERS = new Set(he.FILLERS);
 
-function isNameWord(token) {
-  if (token.date || NON_NAME_WORDS.has(token.normalized)) return false;
-  if (NAME_MODIFIERS.has(token.normalized)) return true;
-  if (token.language !== 'he') return token.term !== null;
-  return token.term !== null && token.verbs.length === 0 && !HEBREW_PHRASE_START.test(token.normalized);
+export function isNameWord({ date, normalized, term, language, verbs }) {
+  if (date || NON_NAME_WORDS.has(normalized) || NAME_CONNECTORS.has(normalized)) return false;
+  if (NAME_MODIFIERS.has(normalized)) return true;
+  if (term === null) return false;
+  if (language === 'he') return verbs.length === 0 && !HEBREW_PHRASE_START.test(normalized);
+  return verbs.length === 0 || verbs.some((verb) => verb.tense !== 'past');
 }
 
 /** Also accepts the "7" of "7th", the "1" of "KS1" and the "of" of "end-of-season". */
@@ -26,63 +33,81 @@ function isEnglishModifier(token) {
   return isNameWord(token) || (isInCompound && !token.date && token.kind !== 'emoji');
 }
 
+/** A construct form such as מסיבת must be followed by a noun, whatever that noun looks like. */
+function isHebrewModifier(token, previous) {
+  const followsConstruct = HEBREW_CONSTRUCT_ENDING.test(previous.normalized) && !token.normalized.startsWith('ב');
+  return isNameWord(token) || (followsConstruct && token.term !== null && !NON_NAME_WORDS.has(token.normalized));
+}
+
 /** Returns the end of "to the zoo" or "נגד יבנה" if it starts at `tokens[start]`, and otherwise `start`. */
 function skipComplement(tokens, start) {
   if (!NAME_CONNECTORS.has(tokens[start]?.normalized) || tokens[start].date) return start;
   const hasArticle = ARTICLES.has(tokens[start + 1]?.normalized);
-  const nounStart = start + (hasArticle ? 2 : 1);
-  const noun = tokens[nounStart];
-  const isInfinitive = noun?.verbs.length > 0 && !hasArticle && !isCapitalized(noun);
-  const end = extendRight(tokens, nounStart, MAX_COMPLEMENT_LENGTH, isNameWord);
-  return end > nounStart && !isInfinitive ? end : start;
+  const nounIndex = start + (hasArticle ? 2 : 1);
+  const noun = tokens[nounIndex];
+  if (!noun?.term) return start;
+  const isInfinitive = noun.language === 'en' && noun.verbs.length > 0 && !hasArticle && !isCapitalized(noun);
+  return isInfinitive ? start : extendRight(tokens, nounIndex + 1, MAX_COMPLEMENT_LENGTH - 1, isNameWord);
 }
 
-function getNounPhrase({ clause: { tokens }, start, end }) {
-  if (tokens[start].language === 'he') {
-    return tokens.slice(start, skipComplement(tokens, extendRight(tokens, end, MAX_COMPLEMENT_LENGTH, isNameWord)));
-  }
-  const nameEnd = extendRight(
-    tokens,
-    end,
-    MAX_COMPLEMENT_LENGTH,
-    (token) => isNameWord(token) && isCompoundHead(token),
-  );
+/** Accepts the "party" of "birthday party", and any other word that does not look like a verb or an adverb. */
+function isCompoundHead(token) {
+  if (COMPOUND_HEADS.has(token.normalized)) return !token.date;
+  return isNameWord(token) && token.verbs.length === 0 && !ENGLISH_INFLECTION.test(token.normalized);
+}
+
+function readEnglishName({ clause: { tokens }, start, end }) {
+  const headEnd = extendRight(tokens, end, MAX_COMPLEMENT_LENGTH, isCompoundHead);
   return tokens.slice(
     extendLeft(tokens, start, MAX_MODIFIER_COUNT, isEnglishModifier),
-    skipComplement(tokens, nameEnd),
+    skipComplement(tokens, headEnd),
   );
 }
 
-const COMPOUND_HEADS = new Set(en.COMPOUND_HEADS);
-const isCompoundHead = (token) => COMPOUND_HEADS.has(token.normalized);
+function readHebrewName({ clause, start, end }) {
+  const tokens = clause.tokens.slice(start).filter((token) => token.date || !HEBREW_FILLERS.has(token.normalized));
+  const modifiersEnd = extendRight(tokens, end - start, MAX_COMPLEMENT_LENGTH, isHebrewModifier);
+  return tokens.slice(0, skipComplement(tokens, modifiersEnd));
+}
 
-function getStatement({ clause: { tokens }, start, end }) {
-  const isInStatement = (token) => !token.date && token.kind !== 'emoji';
+/** Reads "garage is being power washed" or "הגן סגור" from the clause around a predicate. */
+function readStatement({ clause: { tokens }, start, end }) {
+  const isInStatement = (token) => !token.date && token.kind !== 'emoji' && !NON_NAME_WORDS.has(token.normalized);
   const words = tokens.slice(
     extendLeft(tokens, start, MAX_SUBJECT_LENGTH, isInStatement),
     extendRight(tokens, end, MAX_COMPLEMENT_LENGTH, isInStatement),
   );
-  const isMeaningful = (token) =>
-    token.kind === 'number' || (token.term !== null && !NON_NAME_WORDS.has(token.normalized));
+  const isMeaningful = (token) => token.kind === 'number' || token.term !== null || isNameWord(token);
   return words.slice(
     words.findIndex((token) => token === tokens[start] || isMeaningful(token)),
     words.findLastIndex((token) => token === tokens[end - 1] || isMeaningful(token)) + 1,
   );
 }
 
-/** Returns `text` without the preposition or conjunction that is prefixed to the Hebrew `keyword` at its start. */
-function removePrefix(text, { concept, clause, start }) {
-  const { normalized, forms } = clause.tokens[start];
-  const firstWords = concept.split(' ')[0].split('|');
-  const word = forms.find((form) => firstWords.includes(form)) ?? normalized;
-  return text.slice(normalized.length - word.length);
+/** Turns ולמסיבת into מסיבת, and a verb such as נוסעים into its noun. An adjective keeps its noun definite. */
+function formatHebrewName([head, ...modifiers], prefix) {
+  const noun = head.text.slice(prefix.length);
+  const hasAdjective = HEBREW_DEFINITE_ADJECTIVE.test(modifiers[0]?.normalized ?? '');
+  const isDefinite = prefix.endsWith('ה') ? modifiers[0]?.normalized.startsWith('ה') : prefix !== '' && hasAdjective;
+  const headText = he.NOUNS_BY_VERB.get(noun) ?? (isDefinite ? `ה${noun}` : noun);
+  return [headText, ...modifiers.map((token) => token.text)].join(' ');
 }
 
-/** Returns `{ text, terms }` of the name that is built around `keyword`: "Ollie's 7th birthday party", "מסיבת חנוכה". */
+/**
+ * Builds the name around `keyword`: "Ollie's 7th birthday party", "מסיבת חנוכה".
+ * @returns {{ text: string, terms: string[], modifierTerms: string[] }} `modifierTerms` lacks the keyword's own.
+ */
 export function buildName(keyword) {
-  const { clause, start, isPredicate } = keyword;
-  const tokens = isPredicate ? getStatement(keyword) : getNounPhrase(keyword);
-  const writtenText = sliceText(clause.message, tokens);
-  const text = tokens[0] === clause.tokens[start] ? removePrefix(writtenText, keyword) : writtenText;
-  return { text: text[0].toUpperCase() + text.slice(1), terms: collectTerms(tokens) };
+  const { clause, start, end, isPredicate, prefix } = keyword;
+  const head = clause.tokens[start];
+  const readName = head.language === 'he' ? readHebrewName : readEnglishName;
+  const tokens = isPredicate ? readStatement(keyword) : readName(keyword);
+  const isHebrewHeadFirst = head.language === 'he' && tokens[0] === head;
+  const terms = collectTerms(tokens);
+  const keywordTerms = collectTerms(clause.tokens.slice(start, end));
+  return {
+    text: isHebrewHeadFirst ? formatHebrewName(tokens, prefix) : sliceText(clause.message, tokens),
+    terms,
+    modifierTerms: terms.filter((term) => !keywordTerms.includes(term)),
+  };
 }

@@ -1,90 +1,98 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
-import { findCues, findKeywords } from './vocabulary.js';
+import { sumWeights } from '../todos/model.js';
+import { findCues } from './cues.js';
+import { findKeywords } from './keywords.js';
 
 /**
  * The sentences of one message that are about one event.
  * @typedef {object} Passage
- * @property {import('../text/spans.js').Span} anchor The sentence with the day, or else the first with a keyword or time.
+ * @property {import('../text/spans.js').Span} anchor The sentence with the day, or else with a keyword or a time.
  * @property {import('../text/spans.js').Span[]} sentences Nearest to `anchor` first, starting with it.
  * @property {import('../dates/index.js').DateMatch | null} day
- * @property {import('./vocabulary.js').Keyword[]} keywords In the order of `sentences`.
+ * @property {import('./keywords.js').Keyword[]} keywords In the order of `sentences`.
  */
 
 const MAX_SENTENCE_DISTANCE = 3;
-const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•*] /;
-const LIST_NUMBER = /^\d{1,2}[.)]/;
-const EXPLICIT_KINDS = new Set(['calendar', 'dayOfMonth']);
+/** A longer run of words without a full stop is a pasted list or noise. */
+const MAX_SENTENCE_LENGTH = 120;
+const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
+const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
+const DAY_WEIGHTS = { followsChange: 3, isExplicit: 1, hasTime: 1, isVague: -1 };
 
-/** Tells whether `date` could be when an event starts. */
-export function isStartDate(date, { sentAt }) {
-  return !date.isDeadline && !date.isRejected && getDate(date.value) >= getDate(sentAt);
+export const isExplicitDay = ({ kind }) => kind === 'calendar' || kind === 'dayOfMonth';
+export const isVagueDay = ({ kind }) => kind === 'period' || kind === 'holiday' || kind === 'duration';
+
+/** Tells whether `date`, which `message` states, could be when an event starts. */
+export function isStartDate(date, message) {
+  return !date.isDeadline && !date.isRejected && getDate(date.value) >= getDate(message.sentAt);
 }
 
-/** Of "funeral on the 9th so nativity is now Thursday", the date that follows the change is the one that holds. */
+function rateDay(day, sentence) {
+  const { tokens } = sentence.clauses.find((clause) => clause.dates.includes(day));
+  return sumWeights(DAY_WEIGHTS, {
+    followsChange: findCues(tokens.filter((token) => token.startOffset < day.startOffset)).has('rescheduling'),
+    isExplicit: isExplicitDay(day),
+    hasTime: getTime(day.value) !== null,
+    isVague: isVagueDay(day),
+  });
+}
+
 function selectDay(sentence) {
-  const rateDay = (date) => {
-    const clause = sentence.clauses.find((candidate) => candidate.dates.includes(date));
-    const isNewDate = findCues({ tokens: clause.tokens.filter((token) => token.startOffset < date.startOffset) }).has(
-      'rescheduling',
-    );
-    return (
-      3 * Number(isNewDate) +
-      Number(EXPLICIT_KINDS.has(date.kind)) +
-      Number(getTime(date.value) !== null) -
-      Number(date.kind === 'holiday' || date.kind === 'period')
-    );
-  };
   const days = sentence.dates.filter((date) => date.hasDay && isStartDate(date, sentence.message));
-  return days.length > 1 ? findBest(days, rateDay, -Infinity) : (days[0] ?? null);
+  return days.length > 1 ? findBest(days, (day) => rateDay(day, sentence), -Infinity) : (days[0] ?? null);
 }
 
-function startsParagraph(sentence, previous) {
-  return LIST_NUMBER.test(sentence.text) || PARAGRAPH_BREAK.test(previous.tokens.at(-1).separator);
-}
-
-function describeSentences({ sentences }) {
+function describeSentences(sentences) {
   let paragraphIndex = 0;
   return sentences.map((sentence, index) => {
-    if (index > 0 && startsParagraph(sentence, sentences[index - 1])) paragraphIndex++;
+    const separator = sentences[index - 1]?.tokens.at(-1).separator;
+    if (separator && (LIST_NUMBER.test(sentence.text) || PARAGRAPH_BREAK.test(separator))) paragraphIndex++;
     return { sentence, index, paragraphIndex, day: selectDay(sentence), keywords: findKeywords(sentence) };
   });
 }
 
-/** Returns the entries around `anchor`, nearest first, up to another day or the end of the paragraph. */
-function listNeighbours(anchor, entries) {
+/** Returns the entries on one side of `anchor`, up to another day or the end of the paragraph. `step` is 1 or -1. */
+function listNeighbours(anchor, entries, step) {
   const neighbours = [];
-  for (const step of [-1, 1]) {
-    for (let distance = 1; distance <= MAX_SENTENCE_DISTANCE; distance++) {
-      const entry = entries[anchor.index + step * distance];
-      if (!entry || (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? ''))) break;
-      // An invitation often has its name in a paragraph of its own, above the date.
-      const isHeading = step === -1 && [anchor, ...neighbours].every(({ keywords }) => keywords.length === 0);
-      if (entry.paragraphIndex !== anchor.paragraphIndex && !isHeading) break;
-      neighbours.push(entry);
-    }
+  while (neighbours.length < MAX_SENTENCE_DISTANCE) {
+    const entry = entries[anchor.index + step * (neighbours.length + 1)];
+    if (!entry || (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? ''))) break;
+    // An invitation often has its name in a paragraph of its own, above the date.
+    const mayBeHeading = step === -1 && [anchor, ...neighbours].every(({ keywords }) => keywords.length === 0);
+    if (entry.paragraphIndex !== anchor.paragraphIndex && !mayBeHeading) break;
+    neighbours.push(entry);
   }
-  return neighbours.sort((left, right) => Math.abs(left.index - anchor.index) - Math.abs(right.index - anchor.index));
+  return neighbours;
 }
 
-/** Returns the Passages of `message`: one for each sentence with a day, then for the keywords and times that remain. */
-export function findPassages(message) {
-  const entries = describeSentences(message);
-  const covered = new Set();
-  const createPassage = (anchor) => {
-    const members = [anchor, ...listNeighbours(anchor, entries)];
-    members.forEach((entry) => covered.add(entry));
-    return {
-      anchor: anchor.sentence,
-      sentences: members.map((entry) => entry.sentence),
-      day: anchor.day,
-      keywords: members.flatMap((entry) => entry.keywords),
-    };
+function createPassage(anchor, entries) {
+  const members = [anchor, ...listNeighbours(anchor, entries, -1), ...listNeighbours(anchor, entries, 1)];
+  members.sort((left, right) => Math.abs(left.index - anchor.index) - Math.abs(right.index - anchor.index));
+  return {
+    anchor: anchor.sentence,
+    sentences: members.map((entry) => entry.sentence),
+    day: anchor.day,
+    keywords: members.flatMap((entry) => entry.keywords),
   };
-  const passages = entries.filter((entry) => entry.day).map(createPassage);
+}
+
+/** Tells whether a sentence without a day may still add to an event: "the party", "7pm", "Cafeteria it is". */
+function mayAddDetails({ sentence, keywords }) {
+  if (keywords.length > 0 || sentence.dates.some((date) => date.kind === 'time')) return true;
+  const cues = findCues(sentence.tokens);
+  return cues.has('confirmation') || cues.has('rescheduling') || cues.has('cancellation');
+}
+
+/** Groups the `sentences` of a message into Passages: one for each day, then for the details that remain. */
+export function findPassages(sentences) {
+  const entries = describeSentences(sentences.filter(({ tokens }) => tokens.length <= MAX_SENTENCE_LENGTH));
+  const passages = entries.filter((entry) => entry.day).map((entry) => createPassage(entry, entries));
+  const covered = new Set(passages.flatMap((passage) => passage.sentences));
   for (const entry of entries) {
-    const isRelevant = entry.keywords.length > 0 || entry.sentence.dates.some((date) => date.kind === 'time');
-    if (isRelevant && !covered.has(entry)) passages.push(createPassage(entry));
+    if (covered.has(entry.sentence) || !mayAddDetails(entry)) continue;
+    passages.push(createPassage(entry, entries));
+    passages.at(-1).sentences.forEach((sentence) => covered.add(sentence));
   }
   return passages;
 }

@@ -1,55 +1,87 @@
 import { getDate } from '../dates/wall-clock.js';
-import { applyMention, createEvent } from './event.js';
-import { findLinkedEvent, isSameConversation } from './link.js';
-import { findMentions } from './mentions.js';
-import { MIN_CANDIDATE_SCORE, scoreMention } from './score.js';
+import { isSameConversation } from './conversation.js';
+import { resolveDateInContext } from './date-context.js';
+import { applyMention, createEvent } from './event-state.js';
+import { MIN_CANDIDATE_SCORE, scoreMention } from './evidence.js';
+import { findLinkedEvent, hasOtherConcept, isFromOrganizer, sharesConcept } from './link.js';
+import { createMention } from './mentions.js';
+import { findPassages } from './passages.js';
+import { readWhatsAppMessage } from './whatsapp-messages.js';
 
 /** Bounds the work for each mention. No group plans more than this at once. */
-const MAX_OPEN_EVENT_COUNT = 20;
+const MAX_OPEN_EVENT_COUNT = 16;
+const MAX_LEAD_IN_COUNT = 3;
 
-/** Returns the recent mention that names what `mention` only dates: "Are we doing the potluck?" "12/12, 6pm". */
-function findNamingMention(mention, unlinkedMentions) {
-  if (mention.keyword) return null;
-  const candidate = unlinkedMentions.at(-1);
-  return candidate && isSameConversation(candidate.message, mention.message) ? candidate : null;
+function findMentions(message, chat) {
+  return (
+    readWhatsAppMessage(message, chat) ??
+    findPassages(message.sentences).map((passage) => createMention(passage, chat.members))
+  );
+}
+
+/** Tells whether `mention`, which is about `event`, has the standing to set its fields. */
+function mayUpdate(mention, event) {
+  const { act, cues } = mention;
+  if (mention.message.kind === 'event') return true;
+  if (hasOtherConcept(mention, event) || act === 'aside') return false;
+  if (act === 'proposal') return event.isProposal;
+  if (sharesConcept(mention, event)) return true;
+  if (mention.passageCues.has('task') && !(mention.day && cues.has('rescheduling')) && !cues.has('confirmation'))
+    return false;
+  return isFromOrganizer(mention, event) || cues.has('confirmation') || (act !== 'statement' && !cues.has('personal'));
+}
+
+/** Returns the recent mention that has what `mention` lacks: "Are we doing the potluck?" before "12/12, 6pm". */
+function findLeadIn(mention, unlinkedMentions) {
+  const hasName = ({ keyword, act }) =>
+    keyword !== null &&
+    !keyword.isBackground &&
+    !keyword.isPredicate &&
+    keyword.category !== 'unlisted' &&
+    act !== 'aside';
+  const hasOnlyDay = ({ day, keyword, message }) => day && !keyword && message.index >= mention.message.index - 1;
+  const candidates = unlinkedMentions
+    .slice(-MAX_LEAD_IN_COUNT)
+    .filter(({ message }) => isSameConversation(message, mention.message));
+  if (!mention.day) return mention.time && mention.keyword ? candidates.findLast(hasOnlyDay) : undefined;
+  return !mention.name && (mention.time || mention.day.kind === 'calendar') ? candidates.findLast(hasName) : undefined;
 }
 
 function startEvent(mention, unlinkedMentions) {
-  if (!mention.day && !mention.passageCues.has('undated')) return null;
-  const naming = findNamingMention(mention, unlinkedMentions);
-  const namedMention = naming ? { ...mention, keyword: naming.keyword, name: naming.name } : mention;
-  const score = scoreMention(namedMention);
-  if (score < MIN_CANDIDATE_SCORE) return null;
-  const event = createEvent();
-  applyMention(event, namedMention, score);
-  if (naming) event.sources.push(naming);
+  const leadIn = findLeadIn(mention, unlinkedMentions);
+  const { keyword, name } = mention.name || !leadIn ? mention : leadIn;
+  const { day, date } = mention.day || !leadIn ? mention : leadIn;
+  const announcement = { ...mention, keyword, name, day, date };
+  if ((!announcement.day && !mention.isDateOpen) || scoreMention(announcement) < MIN_CANDIDATE_SCORE) return null;
+  const event = createEvent(announcement);
+  if (leadIn) event.sources.unshift(leadIn);
   return event;
 }
 
-/** Reads `chat` in order, and returns every candidate TrackedEvent in its final state. */
+function followEvent(mention, openEvents) {
+  const event = findLinkedEvent(mention, openEvents);
+  if (!event) return null;
+  if (mayUpdate(mention, event)) applyMention(event, mention);
+  event.mentions.push(mention);
+  return event;
+}
+
+/** Reads `chat` in order, and returns the final EventState of every candidate event. */
 export function trackEvents(chat) {
   const events = new Set();
   const unlinkedMentions = [];
+  // The events that have not happened yet, most recently mentioned first.
   let openEvents = [];
-  for (const message of chat.messages) {
-    if (message.kind !== 'text') continue;
-    for (const mention of findMentions(message, chat)) {
-      const today = getDate(message.sentAt);
-      openEvents = openEvents.filter(({ date, endDate }) => date === null || (endDate ?? date) >= today);
-      const linkedEvent = findLinkedEvent(mention, openEvents);
-      if (linkedEvent)
-        applyMention(
-          linkedEvent,
-          mention,
-          scoreMention({ ...mention, keyword: mention.keyword ?? linkedEvent.keyword }),
-        );
-      const event = linkedEvent ?? startEvent(mention, unlinkedMentions);
-      if (event) {
-        events.add(event);
-        openEvents = [event, ...openEvents.filter((other) => other !== event)].slice(0, MAX_OPEN_EVENT_COUNT);
-      } else if (mention.keyword) {
-        unlinkedMentions.push(mention);
-      }
+  for (const writtenMention of chat.messages.flatMap((message) => findMentions(message, chat))) {
+    const today = getDate(writtenMention.message.sentAt);
+    openEvents = openEvents.filter(({ date, endDate }) => date === null || (endDate ?? date) >= today);
+    const mention = { ...writtenMention, date: resolveDateInContext(writtenMention, chat, openEvents) };
+    const event = followEvent(mention, openEvents) ?? startEvent(mention, unlinkedMentions);
+    if (event) {
+      events.add(event);
+      openEvents = [event, ...openEvents.filter((other) => other !== event)].slice(0, MAX_OPEN_EVENT_COUNT);
+    } else {
+      unlinkedMentions.push(mention);
     }
   }
   return [...events];

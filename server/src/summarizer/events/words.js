@@ -1,10 +1,23 @@
-// Token tests that names and places share.
+// Helpers for reading noun phrases, which names and places share.
 
 const CAPITALIZED = /^\p{Lu}/u;
-const PHRASE_SEPARATOR = /^(?:[ *_"“”]*|[-/]| ?& ?)$/;
+const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;
 const TITLE_ABBREVIATION = /^(?:St|Dr|Mrs?|Ms|Mt|vs)$/;
 
-export const isCapitalized = (token) => CAPITALIZED.test(token.text);
+/** Joins two word tables that have the same labels. */
+export function mergeTables(english, hebrew) {
+  return Object.fromEntries(Object.keys(english).map((label) => [label, [...english[label], ...hebrew[label]]]));
+}
+
+export function isCapitalized(token) {
+  return CAPITALIZED.test(token.text);
+}
+
+/** Returns the Hebrew prefix that `token` has if it is the first word of a phrase of the compiled `table`. */
+export function getMatchedPrefix({ normalized, forms }, table) {
+  const word = forms.find((form) => table.root.children.has(form)) ?? normalized;
+  return normalized.slice(0, normalized.length - word.length);
+}
 
 /** Tells whether the token after `token` may belong to the same noun phrase. */
 export function isJoinedToNext(token) {
@@ -15,7 +28,7 @@ export function isJoinedToNext(token) {
 export function extendRight(tokens, end, maxCount, isAccepted) {
   let index = end;
   const limit = Math.min(tokens.length, end + maxCount);
-  while (index < limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index])) index++;
+  while (index < limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index], tokens[index - 1])) index++;
   return index;
 }
 

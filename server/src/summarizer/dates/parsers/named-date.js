@@ -50,7 +50,7 @@ export function parseMonthThenDay(first, context) {
   const day = parseDayNumber(dayStart);
   if (!day || isQuantity(dayStart, day.last) || day.last.next.tags.meridiem) return null;
 
-  const endDay = parseDayNumber(findRangeEnd(first, day.last, context));
+  const endDay = parseDayNumber(findRangeEnd(first, day.last));
   const isRange = endDay?.value > day.value && !endDay.last.next.tags.meridiem && !endDay.last.next.tags.month;
   const { last } = isRange ? endDay : day;
   const year = parseYearAfter(last);
@@ -110,7 +110,7 @@ export function parseWeekdayOfMonth(first, context) {
 export function createDayRangeParser(parseEnd) {
   return function parseDayRange(first, context) {
     const startDay = isDigits(first) && parseDayNumber(first);
-    const end = startDay && parseEnd(findRangeEnd(first, startDay.last, context), context);
+    const end = startDay && parseEnd(findRangeEnd(first, startDay.last), context);
     if (!end) return null;
     const [endDate] = end.day.dates;
     const date = getDayOfMonthBefore(startDay.value, endDate);

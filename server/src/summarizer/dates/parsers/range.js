@@ -1,16 +1,16 @@
-import { BOUNDARY, getIntroducer, skipTag } from '../lexemes.js';
+import { BOUNDARY, followsRescheduling, getIntroducer, skipTag } from '../lexemes.js';
 
 const RANGE_DASH = /^\.? ?[-–—] ?$/;
 
-function isRangeConnector(connector, first, { hasRescheduling }) {
+function isRangeConnector(connector, first) {
   const { until, to, and } = connector.tags;
   if (getIntroducer(first).tags.between) return to || and || until;
   // Without "between", Hebrew ל and English "for" name a purpose or a new date.
-  return !hasRescheduling && (until || connector.token.normalized === 'to');
+  return (until || connector.token.normalized === 'to') && !followsRescheduling(first);
 }
 
 /** Returns the lexeme at which the second half of a range would start after `first`…`last`, or BOUNDARY. */
-export function findRangeEnd(first, last, context) {
+export function findRangeEnd(first, last) {
   if (RANGE_DASH.test(last.following.gap)) return last.following;
-  return isRangeConnector(last.next, first, context) ? skipTag(skipTag(last.next.next, 'to'), 'the') : BOUNDARY;
+  return isRangeConnector(last.next, first) ? skipTag(skipTag(last.next.next, 'to'), 'the') : BOUNDARY;
 }

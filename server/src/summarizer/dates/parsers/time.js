@@ -1,11 +1,19 @@
-import { BOUNDARY, isDatePreposition, isDigits, isPhraseEnd, isQuantity, skipTag } from '../lexemes.js';
+import {
+  BOUNDARY,
+  followsRescheduling,
+  isDatePreposition,
+  isDigits,
+  isPhraseEnd,
+  isQuantity,
+  skipTag,
+} from '../lexemes.js';
 import { parseClock } from './clock.js';
 import { findRangeEnd } from './range.js';
 
-function hasTimePreposition(first, { hasRescheduling }) {
+function hasTimePreposition(first) {
   const { previous, gap } = first;
   // "To 5" and "for 5" are amounts, unless something is being moved.
-  return gap.includes('@') || (isDatePreposition(previous) && (!previous.tags.to || hasRescheduling));
+  return gap.includes('@') || (isDatePreposition(previous) && (!previous.tags.to || followsRescheduling(first)));
 }
 
 function isFollowedByDayPart({ next }) {
@@ -19,7 +27,7 @@ function rateBareHour(first, last, isRange, context) {
   const { the, between } = first.previous.tags;
   if (isPronoun || isEnglishOn || the || (between && !isRange)) return null;
   if (isFollowedByDayPart(last)) return 'certain';
-  if (hasTimePreposition(first, context)) return isPhraseEnd(last) ? 'certain' : 'possible';
+  if (hasTimePreposition(first)) return isPhraseEnd(last) ? 'certain' : 'possible';
   const isBesideDay = context.adjacentPart
     ? isPhraseEnd(last)
     : first.previous === BOUNDARY && last.next.tags.dayOffset;
@@ -44,7 +52,7 @@ export function parseTime(first, context) {
   if (first.tags.clockNoun && first.previous.token !== first.token && first.previous !== BOUNDARY) return null;
   const start = parseClock(skipTag(first, 'clockNoun'));
   if (!start) return null;
-  const rangeEnd = parseClock(skipTag(findRangeEnd(first, start.last, context), 'clockNoun'));
+  const rangeEnd = parseClock(skipTag(findRangeEnd(first, start.last), 'clockNoun'));
   const end = rangeEnd && (rangeEnd.notation !== 'bare' || isPhraseEnd(rangeEnd.last)) ? rangeEnd : null;
   const rating = rateTime(first, start, end, context);
   if (!rating) return null;

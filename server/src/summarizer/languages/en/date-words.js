@@ -156,7 +156,7 @@ export const DATE_WORDS = {
     'the new year, shabbat shalom, sunday best|league, saturday night live, sat nav, one day, these days, day one',
   rejection: 'not, instead of, rather than, no longer, cant|couldnt|cannot do|make, originally, isnt',
   rescheduling: `moved, moves, move, moving, pushed, postponed, rescheduled, changed, shifted, switched, bumped
-    preponed, brought forward`,
+    preponed, brought forward, put back, push`,
   quantityUnit: `
     of, each, more, per, apiece, pp, k, x, percent, quid, bucks, pounds, dollars, euro, euros, shekels, nis, ils, usd
     gbp, eur, rupees, rs, lakh, lakhs, grand, cents, pence, million, kg, kgs, kilo, kilos, g, grams, lb, lbs, oz, ml, l

@@ -25,15 +25,13 @@ export const EVENT_CUES = {
     moved|moving|move|moves, pushed|pushing|push, bumped, postponed|postponing|postpone, rescheduled|rescheduling, preponed
     brought forward, shifted, switched|switching, changed, change|changes, is|are|its|theyre now, now on|at, instead
     new date|time|venue|location|day|plan, correction, rearranged, rebooked, delayed, relocated, swapped, i meant, typo
+    same time|place|spot|venue|hours, put back|off
   `),
   cancellation: parseList(`
     cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
     not going ahead, wont be happening|running, rained out|off, washed out, abandoned
   `),
-  undated: parseList(`
-    date tbc|tbd|tba, date to follow|come, date to be confirmed|announced|decided, no date yet, further notice, no new date
-    date is|still? not fixed|set|confirmed, indefinitely, new date soon|later|tbc|tbd, new date to follow|come
-  `),
+  addition: parseList('another, second, extra, additional, next, also, too, as well'),
   hypothetical: parseList('if, unless, in case, might, imagine, wish, would have|be, wouldve, hope|hopefully, one day'),
   personal: parseList(`
     my, i have|had, ive got, i got, im, i am, i cant|wont, we cant|wont, cant make|do|come, we have a|an, weve got, we're at
@@ -67,4 +65,26 @@ export const EVENT_REPLIES = {
   objection: parseList(
     'no, nope, nah, cant, cannot, away, busy, clash|clashes, too early|late|soon|far, rather not, pass, not',
   ),
+};
+
+/** A clause with a `dateNoun` and a `pending` word, or with an `indefinite` one, leaves the date open. */
+export const OPEN_DATE_WORDS = {
+  dateNoun: parseList('date, dates, exact|a|the day'),
+  pending: parseList(`
+    to follow|come, to be, will be, yet, soon, shortly, later, not fixed|set|confirmed|decided|known, havent, dont know|have, when i|we
+    once, pending, unknown, waiting, ill|will|we'll confirm|send|share|let|update|announce
+  `),
+  indefinite: parseList(
+    'date|dates|day still|is? tbc|tbd|tba, further notice, indefinitely, a later date, no new? date, sometime|some time? in|after|next',
+  ),
+};
+
+/** The labels of the lines of an event card, in lower case. */
+export const EVENT_CARD_LABELS = {
+  name: parseList('event, event name'),
+  description: parseList('event description'),
+  start: parseList('event start time'),
+  end: parseList('event end time'),
+  place: parseList('event location name, event location'),
+  cancelled: parseList('event cancelled, event canceled'),
 };

@@ -20,7 +20,7 @@ export const EVENT_NOUNS = {
     sports|picture|field|fun|work|moving|pyjama|pajama|jumper|uniform|mufti|book|spirit|grandparents|family|annual day
     movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night, coffee morning, book club
     cleanup, clean up, litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting
-    puja|pooja, sangeet, mehndi|mehendi, haldi, iftar, seder, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt
+    puja|pooja, sangeet, mehndi|mehendi, haldi, iftar, seder, seudah, offsite, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt
     trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting, fitting, exam|exams
   `),
   /** Activities that are as often small talk or routine. */
@@ -28,20 +28,22 @@ export const EVENT_NOUNS = {
     game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass, talk, call|zoom
     dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
     movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride, visit, viewing
-    pictures|pics|photos, catch up, market, dance, vote, demo, walkthrough, run through, thanksgiving, spa, boat
+    pictures|pics|photos, catch up, market, dance, vote, demo, swap, interview, walkthrough, run through, thanksgiving, spa, boat
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
     appointment|appt, checkup, check up, follow up, consultation|consult, assessment, review, clinic, surgery|operation|op
     procedure, scan|mri|ultrasound|xray, bloods, blood test, chemo, dialysis, physio, therapy, jab|jabs|vaccination|vaccine
     flu shot|shots|spray, dentist, doctor|gp, optician, audiologist, cardiologist|cardiology, neurologist|neurology
-    oncologist|oncology, podiatrist|chiropodist, specialist, consultant, surgeon, discharge, flight|flights, ferry
+    oncologist|oncology, podiatrist|chiropodist, specialist, consultant, surgeon, nurse, discharge, flight|flights, ferry
   `),
+  /** Times of day, which name an event when they have a theme: "packing night". */
+  themed: parseList('night, evening, morning, afternoon, day, weekend'),
   /** What members must plan around. */
   disruption: parseList(`
-    shutoff|shutdown|outage, power|water cut, closure, strike, roadworks, works, maintenance, repair|repairs, servicing
+    shutoff|shutdown|outage, power|water cut, closure, strike, roadworks, road|building|roof|gas|water|plumbing|electrical work|works, maintenance, repair|repairs, servicing
     inspection, survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
-    painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term, bank holiday
+    delivery, painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term, bank holiday
     early dismissal|finish|release|pickup, late start, winter|spring|fall|christmas|easter break, no school|class|classes|water|power
   `),
 };
@@ -55,27 +57,9 @@ export const EVENT_PREDICATES = {
     being power? washed|cleaned|painted|serviced|replaced|resurfaced|repaved|tested|inspected|sprayed|repaired|installed
   `),
   appointment: parseList(`
-    land|lands|landing, fly|flies|flying in|out, discharged, coming|comes home, moves|moving in|out
+    land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out
     plumber|electrician|engineer|technician|inspector|surveyor|contractor|contractors|builders|roofers|movers|nurse|photographer is|are|will? be? coming|comes|come|visiting|booked|due|here|start|starts|starting
   `),
-  activity: parseList('vs|versus|against, turning'),
+  activity: parseList('vs|versus|against'),
+  occasion: parseList('turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90'),
 };
-
-/** Words that stand beside a name without being part of it. */
-export const NON_NAME_WORDS = parseList(`
-  reminder, update, news, heads, note, remember, forget, dear, hiya, quick, little, big, proper, usual, actual, said
-  finally, officially, planned, scheduled, confirmed, booked, upcoming, whole, new, separately, tomorrows, todays
-  starts, start, begins, moved, pushed, bumped, takes, happening, hosting, holding, planning, organising, organizing
-`);
-
-/** Words that join a name to what tells it from others of its kind: "trip to the zoo". */
-export const NAME_CONNECTORS = parseList('to, with, vs, v, versus, against, for, of');
-
-/** Stop words that can be part of a name. */
-export const NAME_MODIFIERS = parseList('away, last, first');
-
-/** Nouns that may follow an event noun within one name: "birthday party", "quiz night". */
-export const COMPOUND_HEADS = parseList(`
-  party, dinner, lunch, brunch, breakfast, drinks, meal, ceremony, reception, celebration, meeting, session, service, concert
-  rehearsal, show, game, match, final, tournament, appointment, appt, visit, call, trip, day, night, evening, morning, weekend
-`);

@@ -10,10 +10,13 @@ export const VENUE_NOUNS = parseList(`
   trailhead, farm, orchard, allotment, campsite, campground, zoo, aquarium, museum, gallery, theatre, theater, cinema, mall
   pub, bar, inn, arms, tavern, brewery, winery, cafe, café, diner, restaurant, bistro, pizzeria, hotel, lodge, resort, barn
   hospital, clinic, surgery, outpatients, infirmary, airport, terminal, station, gate, gates, entrance, square, dome, alley
-  house, flat, apartment, place, street, st, road, rd, avenue, ave, lane, drive, zoom, teams, google meet, amphitheatre
+  house, flat, apartment, place, street, st, road, rd, avenue, ave, lane, drive, zoom, teams, google meet, amphitheatre, hut
+  care home, blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa, castle, manor
 `);
 
-export const PLACE_PREPOSITIONS = parseList('at, in, outside, round, on, to, from, by');
+export const DETERMINERS = parseList('the, a');
+/** The prepositions after which a venue noun may be the place. */
+export const DIRECTION_PREPOSITIONS = parseList('round, on, to, from, by');
 /** The prepositions after which any proper name is a place. */
 export const LOCATIVE_PREPOSITIONS = parseList('at, in, outside');
 export const PLACE_LABELS = parseList('venue, where, location, place, address');
@@ -22,10 +25,6 @@ export const PLACE_LABELS = parseList('venue, where, location, place, address');
 export const OWN_HOME = parseList(`
   at|round|to mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway
 `);
-
-export function formatHome(firstName) {
-  return `${firstName}'s place`;
-}
 
 /** Words that follow a preposition without being a place. */
 export const NON_PLACES = parseList(`

@@ -1,0 +1,27 @@
+import { HOUR_MS } from '../text/time.js';
+
+const MAX_CONVERSATION_MESSAGES = 10;
+/** Long enough for an evening's question to be answered the next morning. */
+const MAX_CONVERSATION_DELAY_MS = 16 * HOUR_MS;
+const MAX_REPLY_COUNT = 5;
+
+export function isSameConversation(earlierMessage, laterMessage) {
+  return (
+    laterMessage.index - earlierMessage.index <= MAX_CONVERSATION_MESSAGES &&
+    laterMessage.timeMs - earlierMessage.timeMs <= MAX_CONVERSATION_DELAY_MS
+  );
+}
+
+/** Returns the messages that other members send right after `message`. */
+export function listReplies(message, chat) {
+  return chat.messages
+    .slice(message.index + 1, message.index + 1 + MAX_REPLY_COUNT)
+    .filter((reply) => reply.sender !== message.sender && isSameConversation(message, reply));
+}
+
+/** Returns the earlier messages of the conversation that `message` belongs to. */
+export function listPrecedingMessages(message, chat) {
+  return chat.messages
+    .slice(Math.max(message.index - MAX_CONVERSATION_MESSAGES, 0), message.index)
+    .filter((earlierMessage) => isSameConversation(earlierMessage, message));
+}

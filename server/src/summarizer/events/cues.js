@@ -1,0 +1,28 @@
+import * as en from '../languages/en/event-cues.js';
+import * as he from '../languages/he/event-cues.js';
+import { compilePhrases, findPhrases } from '../text/phrases.js';
+import { mergeTables } from './words.js';
+
+const CUES = compilePhrases(mergeTables(en.EVENT_CUES, he.EVENT_CUES));
+const REPLIES = compilePhrases(mergeTables(en.EVENT_REPLIES, he.EVENT_REPLIES));
+const OPEN_DATE_WORDS = compilePhrases(mergeTables(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS), { allowPrefixes: true });
+
+const collectLabels = (tokens, table) => new Set(findPhrases(tokens, table).map((match) => match.label));
+
+/** Returns the set of keys of EVENT_CUES that occur in `tokens`. */
+export function findCues(tokens) {
+  return collectLabels(tokens, CUES);
+}
+
+/** Returns the set of keys of EVENT_REPLIES that occur in `tokens`. */
+export function findReplyCues(tokens) {
+  return collectLabels(tokens, REPLIES);
+}
+
+/** Tells whether `sentence` says that a date is still to be set: "date to follow", "עוד אין תאריך". */
+export function statesOpenDate(sentence) {
+  return sentence.clauses.some(({ tokens }) => {
+    const labels = collectLabels(tokens, OPEN_DATE_WORDS);
+    return labels.has('indefinite') || (labels.has('dateNoun') && labels.has('pending'));
+  });
+}

@@ -1,0 +1,103 @@
+import { addDays, countDaysBetween } from '../dates/wall-clock.js';
+import { scoreMention } from './evidence.js';
+import { mayChangeSchedule } from './link.js';
+import { CONFIDENCE } from './places/place.js';
+import { isOnEventDay, readTime, resolveNear } from './schedule.js';
+
+/**
+ * What is known about one event while the chat is read.
+ * @typedef {object} EventState
+ * @property {import('./mentions.js').Mention[]} mentions Every mention, in order.
+ * @property {import('./mentions.js').Mention[]} sources The mentions that set or changed a field.
+ * @property {import('./keywords.js').Keyword | null} keyword
+ * @property {{ text: string, terms: string[], modifierTerms: string[] } | null} name
+ * @property {string | null} date
+ * @property {string | null} endDate
+ * @property {{ start: number, end: number | null } | null} time In minutes since midnight.
+ * @property {import('./places/place.js').Place | null} place
+ * @property {number} score Of its most convincing mention.
+ * @property {boolean} isProposal No mention has stated it as a fact yet.
+ * @property {boolean} isCancelled
+ */
+
+// Each update function returns whether it changed `event`.
+
+function updateName(event, { keyword, name }) {
+  const isMoreSpecific = keyword?.concept === event.keyword?.concept && event.name?.modifierTerms.length === 0;
+  if (!name || (event.name && !isMoreSpecific)) return false;
+  const wasUnnamed = event.name === null;
+  Object.assign(event, { keyword, name });
+  return wasUnnamed;
+}
+
+function updateDay(event, mention, canOverwrite) {
+  const { day } = mention;
+  if (!day || isOnEventDay(mention, event) || (event.date && !canOverwrite)) return false;
+  const date = resolveNear(mention, event.date);
+  const extraDayCount = day.endValue ? countDaysBetween(day.value, day.endValue) : 0;
+  if (event.date) event.isCancelled = false;
+  Object.assign(event, { date, endDate: extraDayCount > 0 ? addDays(date, extraDayCount) : null });
+  return true;
+}
+
+function updateTime(event, mention, canOverwrite) {
+  const { day, time } = mention;
+  if (!time || (event.time && !canOverwrite) || (day && resolveNear(mention, event.date) !== event.date)) return false;
+  const newTime = readTime(time, event.time);
+  if (newTime.start === event.time?.start) return false;
+  event.time = newTime;
+  return true;
+}
+
+function updatePlace(event, { day, place }, canOverwrite) {
+  if (!place || place.text === event.place?.text) return false;
+  const isGuess = place.confidence === CONFIDENCE.GUESSED;
+  const isRepeat = place.terms.length > 0 && place.terms.every((term) => event.place?.terms.includes(term));
+  const canReplace = !isGuess && !isRepeat && (canOverwrite || event.place?.confidence === CONFIDENCE.GUESSED);
+  if (event.place ? !canReplace : isGuess && !day) return false;
+  event.place = place;
+  return true;
+}
+
+function updateStatus(event, mention) {
+  const { act, day, isDateOpen, passageCues } = mention;
+  const hasNewDay = day !== null && !isOnEventDay(mention, event);
+  if (hasNewDay && event.date) return false;
+  if (act === 'cancellation') event.isCancelled = true;
+  else if (isDateOpen && passageCues.has('rescheduling'))
+    Object.assign(event, { date: null, endDate: null, time: null });
+  else return false;
+  return true;
+}
+
+/** Takes from `mention` what `event` lacks and what `mention` changes. */
+export function applyMention(event, mention) {
+  const { act, cues } = mention;
+  const canOverwrite = mayChangeSchedule(mention, event) || cues.has('confirmation');
+  const isConfirmation = event.isProposal && act !== 'proposal';
+  const isStatusChanged = updateStatus(event, mention);
+  const updates = isStatusChanged && event.sources.length > 0 ? [] : [updateName, updateDay, updateTime, updatePlace];
+  const isFieldChanged = updates.map((update) => update(event, mention, canOverwrite)).includes(true);
+  if (isStatusChanged || isFieldChanged || isConfirmation) event.sources.push(mention);
+  if (isConfirmation) event.isProposal = false;
+  event.score = Math.max(event.score, scoreMention({ ...mention, keyword: mention.keyword ?? event.keyword }));
+}
+
+/** @returns {EventState} */
+export function createEvent(mention) {
+  const event = {
+    mentions: [mention],
+    sources: [],
+    keyword: null,
+    name: null,
+    date: null,
+    endDate: null,
+    time: null,
+    place: null,
+    score: 0,
+    isProposal: true,
+    isCancelled: false,
+  };
+  applyMention(event, mention);
+  return event;
+}

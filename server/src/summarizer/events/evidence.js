@@ -1,0 +1,123 @@
+import { countDaysBetween } from '../dates/wall-clock.js';
+import { sumWeights } from '../todos/model.js';
+import { listReplies } from './conversation.js';
+import { findCues, findReplyCues } from './cues.js';
+import { isExplicitDay, isVagueDay } from './passages.js';
+import { CONFIDENCE } from './places/place.js';
+
+/** A mention with this score starts a candidate, which must reach MIN_EVENT_SCORE by the end of the chat. */
+export const MIN_CANDIDATE_SCORE = 2.5;
+export const MIN_EVENT_SCORE = 4.5;
+
+/** The evidence for and against a mention being the announcement of a group event. */
+const MENTION_WEIGHTS = {
+  isEventCard: 10,
+  occasion: 3,
+  disruption: 3,
+  appointment: 2,
+  themed: 2,
+  activity: 1.5,
+  unlisted: 1,
+  isNamedElsewhere: -0.5,
+  isNameInBackground: -1.5,
+  hasExplicitDay: 2,
+  hasWeekday: 0.5,
+  hasQualifiedWeekday: 1.5,
+  hasVagueDay: -1,
+  isDateOpen: 3,
+  isToday: -1.5,
+  hasTime: 2,
+  hasDayRange: 1,
+  hasPlace: 1,
+  isAnnounced: 1,
+  invitesGroup: 0.5,
+  isConfirmed: 1,
+  isChange: 0.5,
+  isQuestion: -1,
+  isHypothetical: -1,
+  isPersonal: -1.5,
+  isTask: -1.5,
+  isPast: -1.5,
+  isRoutine: -1.5,
+  isJoke: -1,
+  isAdvert: -4,
+};
+
+/** How the rest of the chat responds to a candidate. */
+const RESPONSE_WEIGHTS = { isNamedAgain: 0.5, isNamedByOthers: 0.5, isUnansweredProposal: -2, isRejectedProposal: -10 };
+
+function describeDay({ day, time, message, isDateOpen }) {
+  if (!day) return { isDateOpen };
+  return {
+    hasExplicitDay: isExplicitDay(day),
+    hasWeekday: day.kind === 'weekday',
+    hasQualifiedWeekday: day.kind === 'qualifiedWeekday',
+    hasVagueDay: isVagueDay(day),
+    isToday: countDaysBetween(message.sentAt, day.value) === 0,
+    hasDayRange: day.endValue !== null && !time,
+  };
+}
+
+/** In "saw it on Sunday" the weekday is the last one, although the date stage reads it as the next. */
+function isPastReport({ anchor, day, time, cues }) {
+  if (cues.has('past')) return true;
+  if (day?.kind !== 'weekday' || time || cues.has('confirmation') || cues.has('rescheduling')) return false;
+  const clause = anchor.clauses.find((candidate) => candidate.dates.includes(day));
+  return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
+}
+
+export function describeMention(mention) {
+  const { message, anchor, keyword, time, place, act, cues, passageCues } = mention;
+  return {
+    isEventCard: message.kind === 'event',
+    ...(keyword && {
+      [keyword.category]: true,
+      isNamedElsewhere: keyword.clause.sentence !== anchor,
+      isNameInBackground: keyword.isBackground,
+    }),
+    ...describeDay(mention),
+    hasTime: time !== null,
+    hasPlace: place?.confidence >= CONFIDENCE.LIKELY,
+    isAnnounced: passageCues.has('announcement'),
+    invitesGroup: passageCues.has('invitation'),
+    isConfirmed: passageCues.has('confirmation'),
+    isChange: act === 'change',
+    isQuestion: anchor.isQuestion,
+    isHypothetical: cues.has('hypothetical'),
+    isPersonal: cues.has('personal'),
+    isTask: cues.has('task'),
+    isPast: isPastReport(mention),
+    isRoutine: cues.has('routine'),
+    isJoke: passageCues.has('joke'),
+    isAdvert: findCues(message.tokens).has('advert'),
+  };
+}
+
+export function scoreMention(mention) {
+  return sumWeights(MENTION_WEIGHTS, describeMention(mention));
+}
+
+/** Returns how many more of the replies to `proposal` agree than object. */
+function countNetAgreement(proposal, chat) {
+  return listReplies(proposal.message, chat).reduce((count, reply) => {
+    const cues = findReplyCues(reply.tokens);
+    return count + (cues.has('objection') ? -1 : Number(cues.has('agreement')));
+  }, 0);
+}
+
+/** Returns the score of `event` once all of `chat` has been read. */
+export function scoreEvent(event, chat) {
+  const [announcement] = event.sources;
+  const repeats = event.mentions.filter(
+    ({ message, keywords }) =>
+      message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
+  );
+  const netAgreement = event.isProposal ? countNetAgreement(event.sources.at(-1), chat) : null;
+  const responseScore = sumWeights(RESPONSE_WEIGHTS, {
+    isNamedAgain: repeats.length > 0,
+    isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
+    isUnansweredProposal: netAgreement === 0,
+    isRejectedProposal: netAgreement < 0,
+  });
+  return event.score + responseScore;
+}

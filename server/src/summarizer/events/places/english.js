@@ -1,0 +1,60 @@
+import { DETERMINERS, DIRECTION_PREPOSITIONS, LOCATIVE_PREPOSITIONS } from '../../languages/en/event-places.js';
+import { extendRight, isCapitalized } from '../words.js';
+import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt } from './place.js';
+
+const MAX_MODIFIER_COUNT = 5;
+
+const hasVenueNoun = (words) => words.some((word, index) => matchVenueAt(words, index));
+
+/** Reads the noun phrase at `tokens[index]`, without its determiner and without a verb that follows it. */
+function readNounPhrase(tokens, index) {
+  const start = DETERMINERS.includes(tokens[index]?.normalized) ? index + 1 : index;
+  if (start >= tokens.length || !isPlaceWord(tokens[start])) return [];
+  const words = tokens.slice(start, extendRight(tokens, start + 1, MAX_MODIFIER_COUNT, isPlaceWord));
+  const nameEnds = words.map((word, wordIndex) => {
+    const isProperName = isCapitalized(word) || word.kind === 'number';
+    return matchVenueAt(words, wordIndex)?.end ?? (isProperName ? wordIndex + 1 : 0);
+  });
+  return words.slice(0, Math.max(...nameEnds) || words.length);
+}
+
+function ratePrepositionalPlace(preposition, words, followsDate) {
+  const isAt = preposition.normalized === 'at' || preposition.separator.includes('@ ');
+  const isLocative = isAt || LOCATIVE_PREPOSITIONS.includes(preposition.normalized);
+  if (hasVenueNoun(words)) return isLocative || followsDate ? CONFIDENCE.CERTAIN : CONFIDENCE.GUESSED;
+  if (words.every((word) => word.kind === 'number')) return null;
+  if (isLocative && words.some(isCapitalized)) return CONFIDENCE.CERTAIN;
+  if (followsDate && preposition.normalized !== 'to') return CONFIDENCE.LIKELY;
+  return isAt || (preposition.normalized === 'to' && words.length > 1 && words.every(isCapitalized))
+    ? CONFIDENCE.GUESSED
+    : null;
+}
+
+/** Matches "in the main hall" and "at Jump Barn". */
+export function matchPrepositionalPlace(clause, index) {
+  const { tokens } = clause;
+  const preposition = tokens[index];
+  const isPreposition = [LOCATIVE_PREPOSITIONS, DIRECTION_PREPOSITIONS].some((list) =>
+    list.includes(preposition.normalized),
+  );
+  if (!isPreposition && !preposition.separator.includes('@ ')) return null;
+  const words = readNounPhrase(tokens, index + 1);
+  const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));
+  return confidence && createPlace(clause, words, confidence);
+}
+
+/** Matches a place that stands alone between commas or beside a date: "16th, 8pm, the Plough". */
+export function matchBarePlace(clause, index) {
+  const { tokens, sentence } = clause;
+  if (clause.language !== 'en' || (index > 0 && !tokens[index - 1].date)) return null;
+  const words = readNounPhrase(tokens, index);
+  if (words.length === 0) return null;
+  const rest = tokens.slice(tokens.indexOf(words.at(-1)) + 1);
+  const isAlone =
+    rest.length === 0 || rest[0].date || ['then', 'it is'].includes(rest.map((token) => token.normalized).join(' '));
+  if (hasVenueNoun(words)) return createPlace(clause, words, isAlone ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED);
+
+  const followsDate = sentence.dates[0]?.endOffset <= words[0].startOffset;
+  if (!isAlone || !followsDate || !words.every(isCapitalized)) return null;
+  return createPlace(clause, words, words[0] === tokens[index] ? CONFIDENCE.GUESSED : CONFIDENCE.LIKELY);
+}

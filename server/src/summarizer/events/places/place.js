@@ -1,0 +1,35 @@
+import * as en from '../../languages/en/event-places.js';
+import * as he from '../../languages/he/event-places.js';
+import { normalizeWord } from '../../text/normalize.js';
+import { compilePhrases, matchPhraseAt } from '../../text/phrases.js';
+import { collectTerms, sliceText } from '../../text/spans.js';
+
+/**
+ * @typedef {object} Place
+ * @property {string} text
+ * @property {string} [host] The member whose home it is.
+ * @property {string[]} terms
+ * @property {number} confidence A value of CONFIDENCE.
+ * @property {import('../../text/spans.js').Span} sentence
+ */
+
+export const CONFIDENCE = { GUESSED: 1, LIKELY: 2, CERTAIN: 3, LABELLED: 4 };
+export const VENUE_NOUNS = compilePhrases([...en.VENUE_NOUNS, ...he.VENUE_NOUNS], { allowPrefixes: true });
+
+const NON_PLACES = new Set([...en.NON_PLACES, ...he.NON_PLACES].map(normalizeWord));
+const BUILDING_LETTER = /^[A-HJ-Z]$/;
+const PLAIN_NUMBER = /^\d{1,4}$/;
+
+export function matchVenueAt(tokens, index) {
+  return matchPhraseAt(tokens, index, VENUE_NOUNS);
+}
+
+export function isPlaceWord({ date, normalized, term, text }) {
+  if (date || NON_PLACES.has(normalized)) return false;
+  return term !== null || PLAIN_NUMBER.test(text) || BUILDING_LETTER.test(text);
+}
+
+/** Returns the Place that `tokens` of `clause` spell, without the Hebrew `prefix` of the first. */
+export function createPlace({ message, sentence }, tokens, confidence, prefix = '') {
+  return { text: sliceText(message, tokens).slice(prefix.length), terms: collectTerms(tokens), confidence, sentence };
+}

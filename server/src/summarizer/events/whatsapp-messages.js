@@ -1,0 +1,112 @@
+// Reads the messages that WhatsApp formats itself: event cards, their cancellation notices, places and polls.
+import { getCancelledEventName, parsePoll } from '@tachles/common';
+import { convertToWallClock, getTime } from '../dates/wall-clock.js';
+import * as en from '../languages/en/event-cues.js';
+import * as he from '../languages/he/event-cues.js';
+import { findBest } from '../text/collections.js';
+import { collectTerms } from '../text/spans.js';
+import { findKeywords } from './keywords.js';
+import { createMention } from './mentions.js';
+import { findPassages } from './passages.js';
+import { CONFIDENCE } from './places/place.js';
+
+const EPOCH_MS = /^\d{13}$/;
+const MAP_LINK = /https:\/\/(?:maps\.google\.com|foursquare\.com\/v)\//;
+const LOCATION_LABEL = /(?:^|\n)(?:location|מיקום)$/i;
+
+function readCardField({ text }, field) {
+  const labels = [...en.EVENT_CARD_LABELS[field], ...he.EVENT_CARD_LABELS[field]];
+  const line = text.split('\n').find((candidate) => labels.includes(candidate.split(':', 1)[0].toLowerCase()));
+  return line?.slice(line.indexOf(':') + 1).trim() || null;
+}
+
+function readCardTime(message, field, timeZone) {
+  const text = readCardField(message, field);
+  if (!text) return null;
+  if (EPOCH_MS.test(text)) return convertToWallClock(Number(text), timeZone);
+  return (
+    message.dates.find((date) => text.includes(message.text.slice(date.startOffset, date.endOffset)))?.value ?? null
+  );
+}
+
+const findTermsOf = (text, message) => collectTerms(message.tokens.filter((token) => text.includes(token.text)));
+
+function createLabelledPlace(text, message) {
+  return { text, terms: findTermsOf(text, message), confidence: CONFIDENCE.LABELLED, sentence: message.sentences[0] };
+}
+
+/** Returns a Mention of the event called `nameText` that covers all of `message`, with `fields` in place of defaults. */
+function createStructuredMention(message, nameText, fields) {
+  const terms = nameText ? findTermsOf(nameText, message) : [];
+  const keywords = message.sentences
+    .flatMap(findKeywords)
+    .filter(({ clause, start }) => terms.includes(clause.tokens[start].term));
+  return {
+    anchor: message.sentences[0],
+    sentences: message.sentences,
+    day: null,
+    keywords,
+    message,
+    act: 'statement',
+    keyword: keywords[0] ?? null,
+    name: nameText && { text: nameText, terms, modifierTerms: terms },
+    time: null,
+    place: null,
+    isDateOpen: false,
+    cues: new Set(['confirmation']),
+    passageCues: new Set(),
+    ...fields,
+  };
+}
+
+function readEventCard(message, { timeZone }) {
+  const description = readCardField(message, 'description');
+  const nameText = readCardField(message, 'name') ?? description;
+  const value = readCardTime(message, 'start', timeZone);
+  if (!nameText || !value) return null;
+  const day = { value, endValue: readCardTime(message, 'end', timeZone), kind: 'calendar' };
+  const placeText = readCardField(message, 'place');
+  return createStructuredMention(message, nameText, {
+    act: readCardField(message, 'cancelled') === 'true' ? 'cancellation' : 'statement',
+    day,
+    time: getTime(value) ? day : null,
+    place: placeText && createLabelledPlace(placeText, message),
+    description: description ?? '',
+  });
+}
+
+function readCancellationNotice(message) {
+  const nameText = getCancelledEventName(message);
+  return nameText && createStructuredMention(message, nameText, { act: 'cancellation' });
+}
+
+/** A shared place has its name and address before the link. A bare pin has nothing that a reader could use. */
+function readSharedPlace(message) {
+  const linkOffset = message.text.search(MAP_LINK);
+  if (linkOffset === -1 || !message.text.slice(0, linkOffset).endsWith(': ')) return null;
+  const text = message.text
+    .slice(0, linkOffset - ': '.length)
+    .replace(LOCATION_LABEL, '')
+    .replaceAll('\n', ', ');
+  return text ? createStructuredMention(message, null, { place: createLabelledPlace(text, message) }) : null;
+}
+
+/** A poll proposes its leading option: "Party date?" with most votes for "Sat 12 Dec". */
+function readPoll(message, { members }) {
+  const poll = parsePoll(message.text);
+  const winner = poll && findBest(poll.options, (option) => option.voteCount, 1);
+  if (!winner) return [];
+  const lineIndexes = [1, message.tokens.at(-1).lineIndex - (poll.options.length - 1 - poll.options.indexOf(winner))];
+  const sentences = message.sentences.filter(({ tokens }) => lineIndexes.includes(tokens[0].lineIndex));
+  return findPassages(sentences).map((passage) => ({ ...createMention(passage, members), act: 'proposal' }));
+}
+
+/** Returns the Mentions of a `message` that WhatsApp formatted, or null if a member typed it. */
+export function readWhatsAppMessage(message, chat) {
+  if (message.kind === 'poll') return readPoll(message, chat);
+  const mention =
+    message.kind === 'event'
+      ? readEventCard(message, chat)
+      : (readCancellationNotice(message) ?? readSharedPlace(message));
+  return mention && [mention];
+}

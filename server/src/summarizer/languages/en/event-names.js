@@ -1,0 +1,46 @@
+// The grammar around the name of an event.
+import { parseList } from '../../text/word-list.js';
+
+export const ARTICLES = parseList('the, a, an, our');
+
+/** Words that stand beside a name without being part of it. */
+export const NON_NAME_WORDS = parseList(`
+  reminder, update, news, heads, note, remember, forget, dear, hiya, quick, little, big, proper, usual, actual, date, yay
+  finally, officially, planned, scheduled, confirmed, upcoming, whole, separately, kindly, unfortunately, sadly, that, and
+  starts, start, begins, opens, closes, shuts, ends, due, works, coming, moving, bumped, takes, happening, hosting, holding, planning, organising, organizing, adding
+  throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late, entire, single, best, lovely
+`);
+
+/** Stop words that can be part of a name. */
+export const NAME_MODIFIERS = parseList('away, last, first');
+
+/** Words that join a name to what tells it from others of its kind: "trip to the zoo". */
+export const NAME_CONNECTORS = parseList('to, with, vs, v, versus, against, for, of');
+
+/** Nouns that may follow an event noun within one name: "birthday party", "quiz night". */
+export const COMPOUND_HEADS = parseList(`
+  party, dinner, lunch, brunch, breakfast, drinks, meal, ceremony, reception, celebration, meeting, session, service, concert
+  rehearsal, show, game, match, final, tournament, appointment, appt, visit, call, trip, camp, day, night, evening, morning
+  weekend
+`);
+
+/** After these, an event noun is only the time or the reason for something else. */
+export const BACKGROUND_MARKERS = parseList(`
+  before|after|during|since|until|from|about|with the|a|an|our|his|her? kids|school|other?, because of the|a|an?, due to the|a|an?
+`);
+
+/** What stands between the name of an event and its date. */
+export const SCHEDULING_VERBS = parseList(`
+  is|are now|officially|still? happening|on?, will be held?, will take place, takes place, starts, begins
+  is|are|has|have? been? now? moved|moving|pushed|postponed|rescheduled|shifted|changed to
+  is|are|has|have? been? scheduled|set|booked|confirmed|planned|fixed for?
+`);
+
+export const UNNAMED_EVENT = 'Get-together';
+
+const COMMON_NOUN = /^[a-z][^'’]*$/;
+
+export function formatNameAtPlace(name, { text, host }) {
+  if (host) return `${name} at ${host}'s`;
+  return COMMON_NOUN.test(text) ? `${name} at the ${text}` : `${name} at ${text}`;
+}
