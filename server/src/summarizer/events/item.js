@@ -37,7 +37,7 @@ function buildTitle({ name, place, mentions: [{ anchor }] }) {
   const description = name ? null : describeSentence(anchor, place);
   if (description) return description;
   const noun = name?.text ?? UNNAMED_EVENT;
-  return place ? formatNameAtPlace(noun, place.text) : noun;
+  return place ? formatNameAtPlace(noun, place) : noun;
 }
 
 /** Returns the sentences of `mention` that state its name, day, time or place, in text order. */
