@@ -41,6 +41,6 @@ export async function createTemporaryDatabase(databaseUrl = readDatabaseUrl()) {
   await createDatabase(databaseUrl, databaseName);
   return {
     url: replaceDatabaseName(databaseUrl, databaseName),
-    drop: () => runMaintenanceStatement(databaseUrl, `drop database ${databaseName} with (force)`),
+    drop: () => runMaintenanceStatement(databaseUrl, `drop database if exists ${databaseName} with (force)`),
   };
 }

@@ -4,6 +4,7 @@ import { buildApp } from '../src/app.js';
 import { startBackend } from '../src/backend.js';
 import { DEFAULT_WORKER_CONCURRENCY } from '../src/config.js';
 import { createDigestBuilder } from '../src/digests/digest-builder.js';
+import { startListening } from '../src/http/lifecycle.js';
 import { createLogger } from '../src/lib/logger.js';
 import { DEFAULT_RATE_LIMITS } from '../src/rate-limits/service.js';
 import { createServices } from '../src/services.js';
@@ -35,7 +36,7 @@ function applyDefaults({
 async function startHttpServer(backend, { host, port, mailer, clock, logger, tokenSecret, rateLimits, plugins }) {
   const services = createServices({ repositories: backend.repositories, mailer, clock, tokenSecret, rateLimits });
   const app = await buildApp({ services, logger, rateLimits, plugins: [[cors, CORS_OPTIONS], ...plugins] });
-  const url = await app.listen({ host, port });
+  const url = await startListening(app, { host, port });
 
   async function close() {
     await app.close();
@@ -58,14 +59,19 @@ export function startMemoryServer({ summarize = summarizeFake, ...options } = {}
  * Like `startMemoryServer`, on PostgreSQL and pg-boss. By default the real summarizer runs on worker threads; a
  * function cannot be sent to a thread, so `summarize` runs on the event loop.
  */
-export async function startDatabaseServer({ databaseUrl, summarize, startExecutor, ...options }) {
+export async function startDatabaseServer({
+  databaseUrl,
+  summarize,
+  workerConcurrency = DEFAULT_WORKER_CONCURRENCY,
+  ...options
+}) {
   const settings = applyDefaults(options);
   const startInlineExecutor = () => ({ buildDigest: createDigestBuilder(summarize), close: () => {} });
   const backend = await startBackend({
     ...settings,
     databaseUrl,
-    workerConcurrency: options.workerConcurrency ?? DEFAULT_WORKER_CONCURRENCY,
-    startExecutor: summarize ? startInlineExecutor : startExecutor,
+    workerConcurrency,
+    startExecutor: summarize && startInlineExecutor,
   });
   return startHttpServer(backend, settings);
 }

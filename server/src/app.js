@@ -7,6 +7,8 @@ import { registerSignInRoutes, registerSignOutRoute, requireSession } from './au
 import { registerChatRoutes } from './chats/routes.js';
 import { registerHealthRoute } from './health/routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
+import { disableCaching, ignoreEmptyBody } from './http/hooks.js';
+import { closeConnectionsOnShutdown } from './http/lifecycle.js';
 import { swaggerOptions } from './http/openapi.js';
 import { registerImportRoute } from './imports/routes.js';
 import { registerItemRoutes } from './items/routes.js';
@@ -44,6 +46,7 @@ export async function buildApp({ services, logger, rateLimits, trustProxy = fals
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
+  closeConnectionsOnShutdown(app);
 
   for (const [plugin, options] of plugins) await app.register(plugin, options);
   await app.register(swagger, swaggerOptions);
@@ -54,9 +57,8 @@ export async function buildApp({ services, logger, rateLimits, trustProxy = fals
     timeWindow: MINUTE_MS,
     errorResponseBuilder: (request, { max }) => new ApiError('too_many_requests', `more than ${max} requests a minute`),
   });
-  app.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-  });
+  app.addHook('onRequest', disableCaching);
+  app.addHook('onRequest', ignoreEmptyBody);
   // The plugin's global mode adds route-level hooks, which would run after authentication and miss rejected tokens.
   app.addHook('onRequest', app.rateLimit());
 

@@ -2,6 +2,7 @@
 import { buildApp } from './app.js';
 import { startBackend } from './backend.js';
 import { apiSettingsSchema, readSettings } from './config.js';
+import { startListening } from './http/lifecycle.js';
 import { createLogger } from './lib/logger.js';
 import { runMain, waitForShutdownSignal } from './lib/process.js';
 import { systemClock as clock } from './lib/time.js';
@@ -29,7 +30,7 @@ await runMain(async () => {
   const services = createServices({ repositories: backend.repositories, mailer, clock, tokenSecret, rateLimits });
   const app = await buildApp({ services, logger, rateLimits, trustProxy: settings.TRUST_PROXY });
   const shutdownSignal = waitForShutdownSignal();
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await startListening(app, { host: settings.HOST, port: settings.PORT });
 
   logger.info({ signal: await shutdownSignal }, 'draining requests and jobs');
   await app.close();

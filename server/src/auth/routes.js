@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { refreshSessionSchema, requestCodeSchema, signOutSchema, verifyCodeSchema } from './schemas.js';
 
 const BEARER_TOKEN = /^Bearer (\S+)$/i;
@@ -13,7 +14,7 @@ export function requireSession(scope, services) {
 
 export async function registerSignInRoutes(app, { services }) {
   app.post('/auth/code', { schema: requestCodeSchema }, async ({ body, ip }, reply) => {
-    await services.signIn.sendCode({ ...body, ipAddress: ip });
+    await services.signIn.sendCode({ ...body, ipAddress: normalizeIP(ip) });
     return reply.code(204).send();
   });
 

@@ -4,7 +4,12 @@ import pg from 'pg';
 import { ConfigError } from '../config.js';
 import { CONNECTION_TIMEOUT_MS } from './database.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+export const MIGRATION_OPTIONS = {
+  dir: fileURLToPath(new URL('../../migrations', import.meta.url)),
+  migrationsTable: 'migrations',
+  singleTransaction: true,
+  advisoryLockMode: 'wait',
+};
 
 /** Runs `callback` with one connection. A connection failure is a ConfigError that names DATABASE_URL. */
 export async function runWithClient(databaseUrl, callback) {
@@ -25,15 +30,5 @@ export async function runWithClient(databaseUrl, callback) {
 
 /** Applies the pending migrations. Processes that start together wait for each other on an advisory lock. */
 export function migrateDatabase(databaseUrl, logger) {
-  return runWithClient(databaseUrl, (dbClient) =>
-    runner({
-      dbClient,
-      dir: MIGRATIONS_DIRECTORY,
-      direction: 'up',
-      migrationsTable: 'migrations',
-      singleTransaction: true,
-      advisoryLockMode: 'wait',
-      log: (message) => logger.info(message),
-    }),
-  );
+  return runWithClient(databaseUrl, (dbClient) => runner({ ...MIGRATION_OPTIONS, dbClient, direction: 'up', logger }));
 }

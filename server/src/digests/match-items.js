@@ -7,10 +7,51 @@ const MAX_CANDIDATES_PER_KEY = 50;
 /** Replies add source messages between imports, so the title is the more stable evidence. */
 const TITLE_WEIGHT = 2;
 
+/** Each rule pairs items that share a key and have a positive score, best score first. */
+const SIMILARITY_RULES = [
+  // A shared source message. Titles distinguish the items of a message that has several.
+  {
+    listKeys: ({ type, hashes }) => [...hashes].map((hash) => `${type}:${hash}`),
+    scorePair: (entry, previous) =>
+      computeJaccardIndex(entry.hashes, previous.hashes) +
+      computeJaccardIndex(entry.titleWords, previous.titleWords) * TITLE_WEIGHT,
+  },
+  // A renamed contact or another time zone on the phone changes the hashes, but not the title.
+  {
+    listKeys: ({ type, title }) => [`${type}:${title}`],
+    scorePair: (entry, previous) => MAX_TIME_ZONE_SHIFT_MS - Math.abs(entry.sentAtMs - previous.sentAtMs),
+  },
+];
+
+function computeJaccardIndex(firstSet, secondSet) {
+  const sharedCount = [...firstSet].filter((value) => secondSet.has(value)).length;
+  return sharedCount / (firstSet.size + secondSet.size - sharedCount);
+}
+
+function groupByKeys(values, listKeys) {
+  const groups = new Map();
+  for (const value of values) {
+    for (const key of listKeys(value)) {
+      if (!groups.has(key)) groups.set(key, []);
+      groups.get(key).push(value);
+    }
+  }
+  return groups;
+}
+
+/** Pairs the items that have the same type, title and source messages, in order. */
+function matchIdenticalItems(items, previousItems) {
+  const getKey = ({ type, sourceHashes, extracted }) => `${type}:${sourceHashes.join()}:${extracted.title}`;
+  const candidatesByKey = groupByKeys(previousItems, (item) => [getKey(item)]);
+  const pairs = items.map((item) => [item, candidatesByKey.get(getKey(item))?.shift()]);
+  return new Map(pairs.filter(([, previousItem]) => previousItem !== undefined));
+}
+
 function buildEntry(item) {
   const title = normalizeSearchText(item.extracted.title);
   return {
     item,
+    type: item.type,
     title,
     titleWords: new Set(title.split(' ')),
     hashes: new Set(item.sourceHashes),
@@ -18,59 +59,34 @@ function buildEntry(item) {
   };
 }
 
-function computeJaccardIndex(firstSet, secondSet) {
-  const sharedCount = [...firstSet].filter((value) => secondSet.has(value)).length;
-  return sharedCount / (firstSet.size + secondSet.size - sharedCount);
-}
-
-function scoreSimilarity(entry, previous) {
-  const titleSimilarity = computeJaccardIndex(entry.titleWords, previous.titleWords);
-  return computeJaccardIndex(entry.hashes, previous.hashes) + TITLE_WEIGHT * titleSimilarity;
-}
-
-/** Each pass pairs the remaining items of one type that share a key and have a positive score, best score first. */
-const MATCHING_PASSES = [
-  // A shared source message and the same title, which distinguishes the items of a message that has several.
-  { listKeys: ({ hashes, title }) => [...hashes].map((hash) => `${hash}:${title}`), scorePair: scoreSimilarity },
-  // A shared source message.
-  { listKeys: ({ hashes }) => [...hashes], scorePair: scoreSimilarity },
-  // A renamed contact or another time zone on the phone changes the hashes, but not the title.
-  {
-    listKeys: ({ title }) => [title],
-    scorePair: (entry, previous) => MAX_TIME_ZONE_SHIFT_MS - Math.abs(entry.sentAtMs - previous.sentAtMs),
-  },
-];
-
-function listScoredPairs(entries, previousEntries, { listKeys, scorePair }) {
-  const listTypedKeys = (entry) => listKeys(entry).map((key) => `${entry.item.type}:${key}`);
-  const candidatesByKey = new Map();
-  for (const previous of previousEntries) {
-    for (const key of listTypedKeys(previous)) {
-      const candidates = candidatesByKey.get(key) ?? [];
-      if (candidates.length < MAX_CANDIDATES_PER_KEY) candidatesByKey.set(key, [...candidates, previous]);
-    }
-  }
-  return entries
-    .flatMap((entry) => {
-      const candidates = new Set(listTypedKeys(entry).flatMap((key) => candidatesByKey.get(key) ?? []));
-      return [...candidates].map((previous) => ({ entry, previous, score: scorePair(entry, previous) }));
-    })
+function listScoredPairs(items, previousItems, { listKeys, scorePair }) {
+  const candidatesByKey = groupByKeys(previousItems.map(buildEntry), listKeys);
+  const listCandidates = (key) => candidatesByKey.get(key)?.slice(0, MAX_CANDIDATES_PER_KEY) ?? [];
+  return items
+    .map(buildEntry)
+    .flatMap((entry) =>
+      Array.from(new Set(listKeys(entry).flatMap(listCandidates)), (previous) => ({
+        item: entry.item,
+        previousItem: previous.item,
+        score: scorePair(entry, previous),
+      })),
+    )
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score);
 }
 
 /** Returns a one-to-one Map from each matched member of `items` to its version in `previousItems`. */
 export function matchItems(items, previousItems) {
-  const matches = new Map();
-  if (previousItems.length === 0) return matches;
-  const unmatchedEntries = new Set(items.map(buildEntry));
-  const unmatchedPreviousEntries = new Set(previousItems.map(buildEntry));
-  for (const pass of MATCHING_PASSES) {
-    for (const { entry, previous } of listScoredPairs([...unmatchedEntries], unmatchedPreviousEntries, pass)) {
-      if (!unmatchedEntries.has(entry) || !unmatchedPreviousEntries.has(previous)) continue;
-      matches.set(entry.item, previous.item);
-      unmatchedEntries.delete(entry);
-      unmatchedPreviousEntries.delete(previous);
+  const matches = matchIdenticalItems(items, previousItems);
+  const matchedItems = new Set([...matches].flat());
+  const isUnmatched = (item) => !matchedItems.has(item);
+  for (const rule of SIMILARITY_RULES) {
+    const candidates = previousItems.filter(isUnmatched);
+    if (candidates.length === 0) break;
+    for (const { item, previousItem } of listScoredPairs(items.filter(isUnmatched), candidates, rule)) {
+      if (!isUnmatched(item) || !isUnmatched(previousItem)) continue;
+      matches.set(item, previousItem);
+      matchedItems.add(item).add(previousItem);
     }
   }
   return matches;

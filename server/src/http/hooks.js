@@ -1,0 +1,9 @@
+export async function disableCaching(request, reply) {
+  reply.header('cache-control', 'no-store');
+}
+
+/** axios sets a Content-Type on a POST without data, and Fastify would reject the request as unparsable. */
+export async function ignoreEmptyBody({ headers }) {
+  const hasBody = headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
+  if (!hasBody) delete headers['content-type'];
+}

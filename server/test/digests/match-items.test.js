@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { matchItems } from '../../src/digests/match-items.js';
+
+function buildItem(title, sourceHashes, fields) {
+  return { type: 'todo', sentAt: '2026-11-03T08:00:00', extracted: { title }, sourceHashes, ...fields };
+}
+
+/** Returns, for each of `items`, the title of its previous version or null. */
+function getMatchedTitles(items, previousItems) {
+  const matches = matchItems(items, previousItems);
+  return items.map((item) => matches.get(item)?.extracted.title ?? null);
+}
+
+test('matches an item that gained a source message and another title', () => {
+  assert.deepEqual(getMatchedTitles([buildItem('Get mugs', ['a', 'b'])], [buildItem('Bring cups', ['a'])]), [
+    'Bring cups',
+  ]);
+});
+
+test('does not match items of different types', () => {
+  assert.deepEqual(getMatchedTitles([buildItem('Party', ['a'], { type: 'event' })], [buildItem('Party', ['a'])]), [
+    null,
+  ]);
+});
+
+test('distinguishes the tasks of one message by title', () => {
+  const previousItems = [buildItem('Bring cups', ['a']), buildItem('Bring plates', ['a'])];
+  const items = [
+    buildItem('Bring 20 plates', ['a', 'b']),
+    buildItem('Bring juice', ['a']),
+    buildItem('Bring cups', ['a', 'c']),
+  ];
+
+  assert.deepEqual(getMatchedTitles(items, previousItems), ['Bring plates', null, 'Bring cups']);
+});
+
+test('matches by title when a renamed contact or another time zone changed the hashes', () => {
+  const item = buildItem('Bring cups', ['b'], { sentAt: '2026-11-03T01:00:00' });
+
+  assert.deepEqual(getMatchedTitles([item], [buildItem('Bring cups', ['a'])]), ['Bring cups']);
+});
+
+test('treats the same request on the next day as a new task', () => {
+  const item = buildItem('Bring cups', ['b'], { sentAt: '2026-11-04T08:00:00' });
+
+  assert.deepEqual(getMatchedTitles([item], [buildItem('Bring cups', ['a'])]), [null]);
+});
+
+for (const [description, getTitle] of [
+  ['distinct', (index) => `Task ${index}`],
+  ['identical', () => 'Bring cups'],
+]) {
+  test(`matches 1,000 ${description} tasks of one message one to one`, () => {
+    const buildItems = () => Array.from({ length: 1000 }, (_, index) => buildItem(getTitle(index), ['a']));
+
+    const matches = matchItems(buildItems(), buildItems());
+
+    assert.equal(new Set(matches.values()).size, 1000);
+  });
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import { json as readJson } from 'node:stream/consumers';
+import { buildUploadForm, createSpace } from './actions.js';
+
+const FIRST_CHUNK_BYTES = 200;
+
+/** Sends the start of an upload to a new Space. `finish()` sends the rest and resolves to `{ status, body }`. */
+export async function startPartialUpload(server, client) {
+  const encodedForm = new Response(buildUploadForm({ spaceId: (await createSpace(client)).id }));
+  const body = Buffer.from(await encodedForm.arrayBuffer());
+  const request = http.request(`${server.url}/chats`, {
+    method: 'POST',
+    agent: new http.Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${client.session.accessToken}`,
+      'content-type': encodedForm.headers.get('content-type'),
+      'idempotency-key': randomUUID(),
+      // The interim response confirms that the server has started to handle the request.
+      expect: '100-continue',
+    },
+  });
+  const responseEvent = once(request, 'response');
+  await once(request, 'continue');
+  request.write(body.subarray(0, FIRST_CHUNK_BYTES));
+
+  return {
+    async finish() {
+      request.end(body.subarray(FIRST_CHUNK_BYTES));
+      const [response] = await responseEvent;
+      return { status: response.statusCode, body: await readJson(response) };
+    },
+  };
+}
