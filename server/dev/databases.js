@@ -39,8 +39,11 @@ export async function createDatabaseIfMissing(databaseUrl) {
 export async function createTemporaryDatabase(databaseUrl = readDatabaseUrl()) {
   const databaseName = `tachles_test_${randomBytes(NAME_SUFFIX_BYTE_COUNT).toString('hex')}`;
   await createDatabase(databaseUrl, databaseName);
+  const url = replaceDatabaseName(databaseUrl, databaseName);
   return {
-    url: replaceDatabaseName(databaseUrl, databaseName),
+    url,
+    countRows: (tableName) =>
+      runWithClient(url, async (client) => (await client.query(`select from ${tableName}`)).rowCount),
     drop: () => runMaintenanceStatement(databaseUrl, `drop database if exists ${databaseName} with (force)`),
   };
 }
