@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { LocaleProvider } from '../i18n/LocaleProvider';
 import { ThemeProvider } from '../theme/ThemeProvider';
+import { SheetProvider } from './ui/SheetProvider';
 import { ToastHost } from './ui/ToastHost';
 
 /** What the design system needs. Sheets render at their provider, which must therefore be inside theme and locale. */
@@ -11,7 +11,7 @@ export function UiProviders({ children }) {
     <GestureHandlerRootView>
       <ThemeProvider>
         <LocaleProvider>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          <SheetProvider>{children}</SheetProvider>
           <ToastHost />
         </LocaleProvider>
       </ThemeProvider>

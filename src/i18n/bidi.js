@@ -32,13 +32,13 @@ const OVERRIDE_RATIOS = { rtl: 2, ltr: 4 };
 const getWordDirection = (word) => (RTL_LETTER.test(word[0]) ? 'rtl' : 'ltr');
 
 /**
- * Returns the direction in which `text` was written, or null if it has no letters. Emoji, numbers, mentions and URLs
- * do not count, unless there is nothing else.
+ * Returns the direction in which `text` was written, or null if it has no letters. Emoji, numbers, mentions, URLs
+ * and isolated runs do not count, unless there is nothing else.
  * @returns {'rtl' | 'ltr' | null}
  */
 export function getTextDirection(text) {
   if (!RTL_LETTER.test(text)) return LETTER.test(text) ? 'ltr' : null;
-  const words = text.replace(ATOMIC_RUNS, ' ').match(WORDS) ?? text.match(WORDS) ?? [];
+  const words = text.replace(ISOLATED_RUNS, ' ').replace(ATOMIC_RUNS, ' ').match(WORDS) ?? text.match(WORDS) ?? [];
   const rtlCount = words.filter((word) => getWordDirection(word) === 'rtl').length;
   const ltrCount = words.length - rtlCount;
   if (rtlCount >= ltrCount * OVERRIDE_RATIOS.rtl) return 'rtl';

@@ -29,10 +29,15 @@ export function splitLines(text, highlights) {
 export function buildSegments(text, highlights, direction) {
   const runs = findOpposingRuns(text, direction);
   const offsets = listBoundaries([...highlights, ...runs], text.length);
+  const initiators = new Map(runs.map((run) => [run.startOffset, ISOLATE_INITIATORS[run.direction]]));
+  const terminators = new Map(runs.map((run) => [run.endOffset, ISOLATE_TERMINATOR]));
+
   const segments = [];
   for (let index = 1; index < offsets.length; index += 1) {
     const startOffset = offsets[index - 1];
-    const segmentText = sliceWithIsolates(text, startOffset, offsets[index], runs);
+    const endOffset = offsets[index];
+    const segmentText =
+      (initiators.get(startOffset) ?? '') + text.slice(startOffset, endOffset) + (terminators.get(endOffset) ?? '');
     const isHighlighted = highlights.some((range) => range.startOffset <= startOffset && startOffset < range.endOffset);
     const previousSegment = segments[segments.length - 1];
     if (previousSegment?.isHighlighted === isHighlighted) previousSegment.text += segmentText;
@@ -52,11 +57,4 @@ function findOpposingRuns(text, direction) {
 function listBoundaries(ranges, textLength) {
   const offsets = new Set([0, textLength, ...ranges.flatMap((range) => [range.startOffset, range.endOffset])]);
   return [...offsets].filter((offset) => offset >= 0 && offset <= textLength).sort((first, second) => first - second);
-}
-
-function sliceWithIsolates(text, startOffset, endOffset, runs) {
-  const startingRun = runs.find((run) => run.startOffset === startOffset);
-  const prefix = startingRun ? ISOLATE_INITIATORS[startingRun.direction] : '';
-  const suffix = runs.some((run) => run.endOffset === endOffset) ? ISOLATE_TERMINATOR : '';
-  return prefix + text.slice(startOffset, endOffset) + suffix;
 }

@@ -22,7 +22,7 @@ export function ConfirmSheet({ title, message, confirmLabel, onConfirm, onClose,
           isLoading={isPending}
           onPress={() => onConfirm()}
         />
-        <Button label={t('cancel')} variant="secondary" onPress={onClose} />
+        <Button label={t('cancel')} variant="secondary" disabled={isPending} onPress={onClose} />
       </View>
     </Sheet>
   );

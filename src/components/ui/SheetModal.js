@@ -1,10 +1,12 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useContext, useLayoutEffect, useRef } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import tokens from '../../theme/tokens.json';
 import { useBottomMargin } from './insets';
+import { RegisterSheetContext } from './sheet-context';
+import { hideToast } from './ToastHost';
 import { useBackHandler } from './use-back-handler';
 
 const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
@@ -73,9 +75,12 @@ export function SheetModal({ isSwipeEnabled, onRequestClose, onSwipeClose, child
 
 function usePresentedModal() {
   const modalRef = useRef(null);
+  const registerSheet = useContext(RegisterSheetContext);
+  useLayoutEffect(() => registerSheet(), [registerSheet]);
   useLayoutEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
+    hideToast();
     modal.present();
     return () => {
       Keyboard.dismiss();

@@ -19,6 +19,10 @@ export function showToast(toast) {
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 /** Displays the toasts of `showToast` above the tab bar. */
 export function ToastHost() {
   const bottomOffset = useBottomMargin() + tokens.spacing.tabBar + tokens.spacing.screen;
@@ -29,21 +33,21 @@ function ToastMessage({ isVisible, message, tone, action }) {
   if (!message) return null;
 
   function handleActionPress() {
-    Toast.hide();
+    hideToast();
     action.onPress();
   }
 
   // The library keeps a hidden toast mounted off screen, where a screen reader would still reach it.
   return (
-    <View aria-hidden={!isVisible} className="w-full px-screen">
+    <View aria-hidden={!isVisible} className="max-w-full px-screen">
       <View
         className={joinClassNames(
-          'min-h-control flex-row items-center gap-4 rounded-tile px-4',
+          'min-h-control flex-row items-center gap-4 rounded-sheet px-5',
           tone === 'danger' ? 'bg-danger' : 'bg-inverse',
         )}
         style={FLOATING_STYLE}
       >
-        <Text color="onInverse" className="flex-1 py-3">
+        <Text color="onInverse" className="shrink py-3">
           {message}
         </Text>
         {action && <TextButton label={action.label} color="onInverse" onPress={handleActionPress} />}

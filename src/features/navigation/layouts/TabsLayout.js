@@ -2,8 +2,14 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { HasTabBarContext } from '../../../components/ui';
 import { FloatingTabBar, TAB_ICONS } from '../components/FloatingTabBar';
+import { TabBarScrim } from '../components/TabBarScrim';
 
-const renderTabBar = (props) => <FloatingTabBar {...props} />;
+const renderTabBar = (props) => (
+  <>
+    <TabBarScrim />
+    <FloatingTabBar {...props} />
+  </>
+);
 
 export function TabsLayout() {
   return (

@@ -39,7 +39,7 @@ function EmojiOption({ emoji, isSelected, onPress }) {
     >
       <View
         className={joinClassNames(
-          'h-12 items-center justify-center rounded-tile border-2',
+          'h-touch items-center justify-center rounded-tile border-2',
           isSelected ? 'border-accent-text bg-accent-muted' : 'border-surface-muted bg-surface-muted',
         )}
       >

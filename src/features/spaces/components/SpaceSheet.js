@@ -21,33 +21,32 @@ export function SpaceSheet({ space, onClose, onSaved, onDeleted }) {
     onDeleted?.();
   }
 
+  if (isConfirmingDeletion) {
+    return <DeleteSpaceSheet space={space} onClose={() => setIsConfirmingDeletion(false)} onDeleted={handleDeleted} />;
+  }
+
   return (
-    <>
-      <Sheet title={space ? t('edit') : t('common:newSpace')} isDirty={isDirty} onClose={onClose}>
-        <FormTextField
-          control={control}
-          name="name"
-          rules={nameRules}
-          label={t('form.name')}
-          placeholder={t('form.namePlaceholder')}
-          maxLength={MAX_SPACE_NAME_LENGTH}
-          enterKeyHint="done"
+    <Sheet title={space ? t('edit') : t('common:newSpace')} isDirty={isDirty} onClose={onClose}>
+      <FormTextField
+        control={control}
+        name="name"
+        rules={nameRules}
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        maxLength={MAX_SPACE_NAME_LENGTH}
+        enterKeyHint="done"
+      />
+      <EmojiPicker control={control} name="emoji" />
+      <ErrorNotice error={requestError} />
+      <Button label={t('common:save')} isLoading={isPending} onPress={submitForm} />
+      {space && (
+        <TextButton
+          label={t('deletion.action')}
+          color="danger"
+          className="-mt-2 self-center"
+          onPress={() => setIsConfirmingDeletion(true)}
         />
-        <EmojiPicker control={control} name="emoji" />
-        <ErrorNotice error={requestError} />
-        <Button label={t('common:save')} isLoading={isPending} onPress={submitForm} />
-        {space && (
-          <TextButton
-            label={t('deletion.action')}
-            color="danger"
-            className="-mt-2 self-center"
-            onPress={() => setIsConfirmingDeletion(true)}
-          />
-        )}
-      </Sheet>
-      {isConfirmingDeletion && (
-        <DeleteSpaceSheet space={space} onClose={() => setIsConfirmingDeletion(false)} onDeleted={handleDeleted} />
       )}
-    </>
+    </Sheet>
   );
 }

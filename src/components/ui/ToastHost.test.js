@@ -1,0 +1,23 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { renderComponent } from '../../../test/render-component';
+import { showToast } from './ToastHost';
+
+test('shows the message', async () => {
+  await renderComponent(null);
+
+  act(() => showToast({ message: 'Chat deleted' }));
+
+  expect(screen.getByText('Chat deleted')).toBeOnTheScreen();
+});
+
+test('runs the action and hides', async () => {
+  const onPress = jest.fn();
+  await renderComponent(null);
+  act(() => showToast({ message: 'Dismissed', action: { label: 'Undo', onPress } }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Dismissed')).toBeNull();
+});
