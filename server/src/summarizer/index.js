@@ -1,6 +1,10 @@
+import { extractDecisions } from './decisions/index.js';
 import { extractEvents } from './events/index.js';
+import { extractQuestions } from './questions/index.js';
 import { analyzeChat } from './text/analyze-chat.js';
+import { analyzeConversation } from './threads/index.js';
 import { extractTodos } from './todos/index.js';
+import { extractTopics } from './topics/index.js';
 
 /**
  * Extracts the digest items of a chat. Pure: the result depends only on the arguments.
@@ -11,5 +15,14 @@ import { extractTodos } from './todos/index.js';
 export function summarize(messages, langHint, options) {
   const chat = analyzeChat(messages, langHint, options);
   const events = extractEvents(chat);
-  return [...events, ...extractTodos(chat, events)];
+  const todos = extractTodos(chat, events);
+  const conversation = analyzeConversation(chat, [...events, ...todos]);
+  const decisions = extractDecisions(conversation);
+  return [
+    ...events,
+    ...todos,
+    ...decisions,
+    ...extractQuestions(conversation),
+    ...extractTopics(conversation, decisions),
+  ];
 }

@@ -1,0 +1,15 @@
+import * as en from '../languages/en/decision-cues.js';
+import * as he from '../languages/he/decision-cues.js';
+import { compileTables } from '../threads/compile-tables.js';
+
+export const {
+  DIGRESSIONS,
+  VICTORY_TAILS,
+  DECISION_CUES,
+  CONCLUSION_OPENINGS,
+  CONCLUSION_ENDINGS,
+  STANCES,
+  SURVEY_CUES,
+  AFFIRMATIVE_OPTIONS,
+  ALTERNATIVE_WORDS,
+} = compileTables(en, he);

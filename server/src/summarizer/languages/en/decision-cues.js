@@ -1,0 +1,107 @@
+// Cues for proposing, supporting and settling a choice. See text/phrases.js for the syntax.
+import { parseList } from '../../text/word-list.js';
+
+const DECIDERS = 'we|weve|committee|board|school|club|council|pta|management|trustees|everyone|majority|coaches|team';
+
+/** Phrases that count anywhere in a sentence. The longest match wins. */
+export const DECISION_CUES = {
+  /** Introduces what was decided, and is left out of the title. */
+  verdict: parseList(`
+    the? ${DECIDERS} has|have? all|also|now|unanimously? decided|agreed|voted|resolved|settled|chosen|chose|opted|ruled to|that|on|for?
+    it is|was decided|agreed|resolved|settled to|that?, its|thats been? decided|agreed|settled|official|unanimous to|that?
+    it has been decided|agreed|resolved to|that?, the? final|executive? decision is|made|taken? to|that?, the? verdict is?, decided
+    motion carried|passed|carries|passes, the? majority has? wins|rules|spoken|says, majority has it, clear majority|winner
+    the? people|poll|votes|tribe has|have spoken, the? results|votes are in, poll|vote|voting is? closed|result|results|says
+    new team|house|club|class|building|group|family? rule|policy|arrangement, the? consensus is?, the? winner is, final answer, sagur
+    we're|we|all are|all? agreed to|that|on?, i|ive have? decided to|that|on?, as per the? majority|poll|vote|votes, by majority|popular vote|demand?
+  `),
+  /** Names the chosen option, and is left out of the title. */
+  choice: parseList(`
+    we're|we'll|lets? going|go|sticking|stick with, we are|will going|go|sticking|stick with, we're|we'll|lets going|go for, settled on
+  `),
+  /** Follows the chosen option, and is left out of the title. */
+  victory: parseList('it is, wins, win, won, has it, have it, takes it, is the winner, wins it'),
+  /** States an outcome, and stays in the title. */
+  outcome: parseList(`
+    approved, passed, carried, elected, ratified, adopted, rejected, voted down|in, unanimously, finalised, finalized, awarded, signed off
+    we're|are|we'll|is not? going|go ahead, we're|we'll not? switching|keeping|staying|skipping|dropping|scrapping|splitting|keep|skip|split|scrap|drop
+    we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing, we're not
+    is|are|be being? replaced, stays, remains, off the table
+  `),
+  rule: parseList(`
+    from now|here on, from today|now, going forward, henceforth, effective, with immediate? effect, starting now|today, as of, in future
+    until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, banned, mandatory, compulsory, no exceptions, the rule is
+  `),
+  /** Reports the talk that led to the decision after it. */
+  consultation: parseList(`
+    and i have? talked|discussed|spoke|chatted|agreed|decided, ${DECIDERS} have|has? talked|discussed|met, talked it over|through
+    after much|some|a? talking|discussing|discussion|consulting|speaking|deliberation|consultation, as agreed|discussed|decided|voted
+  `),
+  /** Ends the discussion of the decision before it. */
+  closure: parseList(`
+    thats final|that, is final, not up for discussion|debate, not a debate|discussion, end of discussion|story|debate, no arguments|debate
+    case|matter|subject|discussion|topic is? closed, non negotiable, done deal, locked in, settled, 🔨
+  `),
+  /** Withdraws an earlier decision, and is left out of the title. */
+  reversal: parseList(`
+    change of plan|plans|heart, changed our|my mind|minds, scrap|scratch|forget that, on second thought|thoughts
+    u turn, reversed, reversing, overruled, new plan, plan b
+  `),
+  replacement: parseList('instead, after all, back to, rather than, actually, switch|switching|changed|changing to'),
+  proposal: parseList(`
+    can|could we all|please|just? agree|say|do|make|keep|skip|go|stick|not, shall|should we, i say|vote|propose|suggest|reckon, my vote
+    how|what about, what if we, why dont we, lets, we should|could, proposal, suggestion, any objections, all in favour|favor
+    everyone|all ok|happy|good with, what do you|we all? think|reckon, thoughts
+  `),
+  /** Shows that nothing is settled yet. */
+  doubt: parseList(`
+    if, unless, maybe, might, probably, whether, once, when, havent, hasnt, not yet, yet, undecided, need|needs a|to, tbc, tbd, hope, wish
+  `),
+  personal: parseList('i, im, ive, my, me, he, hes, she, shes, his, her'),
+  contrast: parseList('no, not, only, each, for all|everyone, per'),
+};
+
+/** Openings that sum up a discussion. */
+export const CONCLUSION_OPENINGS = parseList(`
+  ok, so, right, alright, fine, great, good, grand, cool, perfect, lovely, brilliant, well, then, done, sorted, agreed, deal, sold, yes
+  in that case, fair enough, thats plenty|enough|everyone|clear|that, looks|sounds like, thanks all|everyone, and, also, update
+`);
+
+/** Endings that sum up a discussion: "Full passes then", "minibus, done". */
+export const CONCLUSION_ENDINGS = parseList('then, so, done, sorted, agreed, final');
+
+/** Openings of a reply that takes a side. */
+export const STANCES = {
+  agreement: parseList(`
+    i|totally|fully? agree|agreed, god|oh|omg? yes, yeah, yep, yup, ya, same, seconded, thirded, second that|this, deal, sold, definitely
+    absolutely, fine|ok|good|works by|with|for me|us, sounds good|great|fair|sensible|perfect, good|great|brilliant|lovely idea|plan|shout|call
+    love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections, in favour|favor, do it, go for it
+    perfect, support, 👍, 👌, 💯, 🙌
+  `),
+  objection: parseList(
+    'no, nope, nah, i? disagree, absolutely|please|rather not, not sure|keen|for|a, veto, bad idea, 👎',
+  ),
+};
+
+/** Words of a poll that collects each member's own answer rather than a choice for the group. */
+export const SURVEY_CUES = parseList(`
+  whos, who is|can|wants|needs|will|has, are|will|can|did|have you, your, how many|old, availability, attendance, attending, rsvp
+  headcount, numbers, size, sizes, coming, best, favourite, favorite
+`);
+
+/** Poll options that only accept the poll's question. */
+export const AFFIRMATIVE_OPTIONS = parseList(
+  "yes please?, yeah, yep, sure, im|we're? in, for, agree, approve, in favour|favor",
+);
+
+export const ALTERNATIVE_WORDS = parseList('or, vs, v, versus, option, options, either');
+
+/** What can follow a `victory` cue in its clause. */
+export const VICTORY_TAILS = parseList(
+  'then, so, by, with, and, folks, everyone, guys, hands down, easily, the vote|poll',
+);
+
+/** Openings of a clause that leaves the decision for its reason or for a task. */
+export const DIGRESSIONS = parseList(
+  'and|so|but? i|ill|im|ive|please|can|could|who|thanks|sorry|hope, because, as, since, so thats',
+);

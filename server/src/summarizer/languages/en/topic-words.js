@@ -1,0 +1,56 @@
+// Cues for where a thread starts and for what its title and summary omit. See text/phrases.js for the syntax.
+import { parseList } from '../../text/word-list.js';
+
+/** Openings that change the subject. */
+export const SUBJECT_SHIFTS = parseList(`
+  also, btw, by the way, separately, totally|completely? unrelated, random, off topic, on another|a different|separate? note
+  in other news, different|new|another|next|other|separate subject|topic|thing|question|matter, one more thing, ps
+  while|whilst i|we're|im remember|here|have, before i forget, changing the? subject, quick|silly|stupid|dumb question|q|one
+  question, reminder, heads up, fyi, psa, update, news, guys, folks, ladies, lads, parents, neighbours, neighbors, dear
+  hi|hey|hello|hiya|morning|evening all|everyone|guys|folks|team|parents|ladies|neighbours|neighbors|families
+  good morning|evening|afternoon, does|has|did|is|can anyone, anyone know|have|got|else, right, ok so|next
+`);
+
+/** Openings that continue what was just said. */
+export const REPLY_OPENINGS = parseList(`
+  yes, yeah, yep, yup, ya, ye, no, nope, nah, not, ok, sure, fine, same, me, mine, ours, us, agreed, agree, exactly, true
+  thanks, thank, cheers, ta, great, perfect, brilliant, lovely, amazing, nice, cool, lol, haha, hahaha, ha, oh, ah, aw
+  ooh, omg, wow, ugh, but, because, and, or, then, it, its, that, thats, he, hes, she, shes, they, theyre, you, youre
+  done, paid, sent, ill, i can|will|know|think, we can, will do, on it, sounds, love, well, only, if
+`);
+
+export const GREETINGS = parseList(`
+  happy|merry birthday|bday|anniversary|christmas|xmas|new|holidays|thanksgiving|easter|diwali|hanukkah|chanukah|halloween
+  happy mothers|fathers|friday|monday|weekend, hbd, hb, many happy returns, congrats, congratulations, mazal|mazel tov
+  good morning|night|luck, gm, get well, feel better, best wishes, well done, welcome, shabbat shalom, chag sameach
+  eid mubarak, sorry for your loss, condolences, rip, thinking of you, safe travels|trip|flight|home, same to you
+`);
+
+/** Content words too general to link two passages or to name a topic. */
+export const GENERAL_WORDS = parseList(`
+  year, month, weekend, morning, afternoon, evening, night, hour, hr, minute, min, second, moment, ago, early, late, half
+  first, third, final, four, five, six, seven, eight, nine, ten, twenty, hundred, couple, whole, full, extra, spare, enough
+  new, old, big, little, small, long, short, high, low, huge, tiny, best, better, bad, worse, worst, real, proper, actual
+  free, busy, ready, easy, hard, wrong, fair, funny, weird, cute, amazing, brilliant, awesome, cool, fab, gorgeous, glad
+  beautiful, wonderful, excellent, fantastic, terrible, awful, poor, dear, kind, kindly, quick, usual, normal, different
+  possible, important, urgent, welcome, exactly, absolutely, totally, basically, seriously, hopefully, finally, nearly
+  almost, instead, together, anymore, anywhere, somewhere, everywhere, outside, inside, behind, ahead, past, far, close
+  twice, pretty, rather, super, least, straight, currently, officially, sadly, unfortunately, usually, sometimes, gentle
+  kid, child, children, boy, girl, man, men, woman, lady, lad, guy, mate, friend, family, parent, person, name, hun, babe
+  home, house, place, side, end, start, top, bottom, front, part, rest, point, idea, plan, question, answer, problem
+  issue, reason, case, fact, chance, option, vote, poll, update, reminder, news, note, detail, info, link, list, number
+  message, group, chat, life, world, god, sir, madam, ji, mr, mrs, ms, regards, noted, agreed, agree, lmao, ugh, aw, ha
+  oops, yay, hmm, gosh, hiya, bless, hope, feel, mean, seem, sound, tell, ask, give, keep, try, use, find, work, help
+  remember, forget, forgot, happen, believe, wonder, worry, mind, wait, till, am, pm, th, st, nd, rd, ish, pp, etc, xxx
+`);
+
+/** Words after which a noun phrase starts. */
+export const NOUN_MARKERS = parseList('the, a, an, our, my, your, his, their, this, about, for, of, re, any, some');
+
+export const LAUGHTER = parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 😭, 🙃, 😆, 😉, 😍, 😱');
+
+/** Words that report how a matter ended. */
+export const OUTCOME_CUES = parseList(`
+  fixed, sorted, done, booked, ordered, confirmed, arrived, found, resolved, repaired, installed, delivered, cancelled, moved, raised
+  working, is|are back, update, in the end, turns|turned out, finally, final, all set|good|clear, better, approved, submitted, total
+`);

@@ -1,0 +1,12 @@
+import * as en from '../languages/en/question-cues.js';
+import * as he from '../languages/he/question-cues.js';
+import { compileTables } from '../threads/compile-tables.js';
+
+export const {
+  INTERROGATIVE_OPENINGS,
+  QUESTION_CUES,
+  QUESTION_TYPES,
+  QUESTION_PREAMBLES,
+  ANSWER_CUES,
+  ANSWER_OPENINGS,
+} = compileTables(en, he);

@@ -1,0 +1,46 @@
+import { findBest } from '../text/collections.js';
+import { describeLink } from './link-features.js';
+import { addPassage, createThread } from './thread.js';
+
+/** A missed link costs two half topics, and a wrong one only a few stray messages, so less than even odds suffice. */
+const MIN_LINK_SCORE = -0.75;
+// These two bound the work per passage, whatever the length of the chat.
+const MAX_THREADS_PER_KEYWORD = 4;
+const MAX_CANDIDATE_COUNT = 6;
+/** Stands for "any keyword" in the index, so that the latest threads are always candidates. */
+const RECENCY_KEYWORD = { weight: 0.5 };
+
+function listCandidates(passageThread, threadsByKeyword) {
+  const overlaps = new Map();
+  for (const keyword of [RECENCY_KEYWORD, passageThread.posts[0].day, ...passageThread.counts.keys()]) {
+    for (const thread of threadsByKeyword.get(keyword) ?? []) {
+      overlaps.set(thread, (overlaps.get(thread) ?? 0) + (keyword.weight || 1));
+    }
+  }
+  return [...overlaps.keys()]
+    .sort((left, right) => overlaps.get(right) - overlaps.get(left))
+    .slice(0, MAX_CANDIDATE_COUNT);
+}
+
+function indexThread(threadsByKeyword, thread, keywords) {
+  for (const keyword of keywords) {
+    const threads = threadsByKeyword.get(keyword);
+    if (!threads) threadsByKeyword.set(keyword, [thread]);
+    else if (!threads.includes(thread) && threads.push(thread) > MAX_THREADS_PER_KEYWORD) threads.shift();
+  }
+}
+
+/** Adds each passage to the earlier thread that it most likely resumes, or starts a thread with it. */
+export function linkPassages(passages, model) {
+  const threads = [];
+  const threadsByKeyword = new Map();
+  for (const passage of passages) {
+    const later = createThread(passage);
+    const scoreLink = (earlier) => model.score('link', { earlier, later }, describeLink(earlier, later));
+    const resumedThread = findBest(listCandidates(later, threadsByKeyword), scoreLink, MIN_LINK_SCORE);
+    if (resumedThread) addPassage(resumedThread, passage);
+    else threads.push(later);
+    indexThread(threadsByKeyword, resumedThread ?? later, [RECENCY_KEYWORD, ...later.counts.keys()]);
+  }
+  return threads;
+}

@@ -1,0 +1,43 @@
+import { truncateText } from '@tachles/common';
+import { matchPhraseAt } from '../text/phrases.js';
+import { LAUGHTER } from './cues.js';
+
+const MAX_QUOTE_LENGTH = 180;
+const FORMATTING_MARKS = /[*_~]/g;
+const CLOSING_MARKS = /^[)"”]*/;
+const ENDS_WITH_PUNCTUATION = /[.!?…:,]$/;
+
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+const isDecoration = (token) => token.kind === 'emoji' || token.kind === 'url';
+
+/** Returns `tokens` as written, without emoji, links, formatting marks, and final punctuation or laughter. */
+export function formatTokens(tokens) {
+  const lastIndex = tokens.findLastIndex(
+    (token, index) => !isDecoration(token) && !matchPhraseAt(tokens, index, LAUGHTER),
+  );
+  const parts = tokens.slice(0, lastIndex + 1).map((token, index) => {
+    if (isDecoration(token)) return ' ';
+    return token.text + (index < lastIndex ? token.separator : CLOSING_MARKS.exec(token.separator)[0]);
+  });
+  return parts.join('').replace(FORMATTING_MARKS, '').trim();
+}
+
+/** Returns `sentence` with a capital and final punctuation. */
+export function formatSentence(sentence) {
+  const text = truncateText(capitalize(formatTokens(sentence.tokens)), MAX_QUOTE_LENGTH);
+  if (!text || ENDS_WITH_PUNCTUATION.test(text)) return text;
+  return text + (sentence.isQuestion ? '?' : '.');
+}
+
+/** Joins `sentences`, naming each speaker once, so that "I" and "my" make sense outside the chat. */
+export function quoteSentences(sentences, members) {
+  const quotes = sentences.map((sentence, index) => {
+    const { sender } = sentence.message;
+    if (sender === sentences[index - 1]?.message.sender) return formatSentence(sentence);
+    return `${members.getFirstName(sender) ?? sender}: ${formatSentence(sentence)}`;
+  });
+  return quotes.join(' ');
+}

@@ -1,0 +1,72 @@
+import { foldFinalLetter } from '../languages/he/morphology.js';
+import { findLexiconForm } from '../threads/lexicon.js';
+import { isInNounPosition, isNoun } from '../threads/posts.js';
+
+const MAX_PHRASE_LENGTH = 3;
+const ENGLISH_NON_NOUN = /(?:ly|ed|est)$/;
+const HEBREW_PREFIX_LETTER = /^[ובלמשכ]/;
+const HEBREW_CONSTRUCT_ENDING = /[תי]$/;
+const HEBREW_ARTICLE = 'ה';
+const SHOUTED_WORD = /^[A-Z]{5,}$/;
+
+/** Splits a Hebrew word into its prefix and the rest. Other words have the prefix ''. */
+function splitPrefix(token) {
+  const isBase = (form) => foldFinalLetter(form).startsWith(token.term);
+  const base = findLexiconForm(token) ?? token.forms.findLast(isBase) ?? token.normalized;
+  const prefixLength = token.normalized.length - base.length;
+  return { prefix: token.text.slice(0, prefixLength), base: token.text.slice(prefixLength) };
+}
+
+function canJoinPhrase(token, getKeyword) {
+  if (token.date?.kind === 'holiday') return !token.isStopWord && !HEBREW_PREFIX_LETTER.test(token.normalized);
+  const keyword = getKeyword(token);
+  if (!keyword || keyword.kind === 'name' || keyword.kind === 'verb') return false;
+  if (keyword.kind === 'subjectNoun') return true;
+  return token.language === 'en' ? !ENGLISH_NON_NOUN.test(token.normalized) : token.verbs.length === 0;
+}
+
+/** A Hebrew preposition or conjunction starts a new phrase, and an indefinite word after a definite one is a predicate. */
+function areInOnePhrase(left, right) {
+  if (left.separator !== ' ' || left.language !== right.language) return false;
+  const rightPrefix = splitPrefix(right).prefix;
+  if (rightPrefix !== '' && rightPrefix !== HEBREW_ARTICLE) return false;
+  return !splitPrefix(left).prefix.endsWith(HEBREW_ARTICLE) || right.normalized.startsWith(HEBREW_ARTICLE);
+}
+
+/** Writes a phrase without the Hebrew preposition on its first word. */
+export function formatPhrase([first, ...rest]) {
+  const { prefix, base } = splitPrefix(first);
+  const article = prefix.endsWith(HEBREW_ARTICLE) ? HEBREW_ARTICLE : '';
+  const words = [article + base, ...rest.map((token) => token.text)];
+  return words.map((word) => (SHOUTED_WORD.test(word) ? word.toLowerCase() : word)).join(' ');
+}
+
+/** "בטיול השנתי" hides an article that "לאיטום הגג" lacks, and spelling does not tell them apart. */
+function hasHiddenArticle([first, second]) {
+  const { prefix, base } = splitPrefix(first);
+  return /[בל]$/.test(prefix) && second.normalized.startsWith(HEBREW_ARTICLE) && !HEBREW_CONSTRUCT_ENDING.test(base);
+}
+
+/**
+ * Returns the run of nouns and modifiers around `tokens[index]`, or null if the word stands alone.
+ * `isDelimited` tells that the grammar, and not only adjacency, marks the run as a noun phrase.
+ */
+export function findNounPhrase(tokens, index, getKeyword) {
+  let start = index;
+  let end = index + 1;
+  const canExtend = (left, right, added) => added && canJoinPhrase(added, getKeyword) && areInOnePhrase(left, right);
+  const canLead = (token) => token?.language === 'en' || (token && getKeyword(token) && isNoun(getKeyword(token)));
+  while (end - start <= MAX_PHRASE_LENGTH && canExtend(tokens[end - 1], tokens[end], tokens[end])) end++;
+  while (
+    end - start <= MAX_PHRASE_LENGTH &&
+    canLead(tokens[start - 1]) &&
+    canExtend(tokens[start - 1], tokens[start], tokens[start - 1])
+  )
+    start--;
+
+  const phrase = tokens.slice(start, end);
+  if (phrase.length === 1 || phrase.length > MAX_PHRASE_LENGTH || hasHiddenArticle(phrase)) return null;
+  const hasOnlyNouns = phrase.every((token) => token.date || isNoun(getKeyword(token)));
+  const isConstruct = HEBREW_CONSTRUCT_ENDING.test(phrase[0].normalized) && phrase.length === 2;
+  return { tokens: phrase, isDelimited: hasOnlyNouns || isConstruct || isInNounPosition(tokens, start) };
+}
