@@ -1,36 +1,50 @@
 // Multinomial logistic regression, where "none of the options" always has the score 0.
 
-const STEP_COUNT = 150;
+const STEP_COUNT = 100;
 const LEARNING_RATE = 0.5;
 const MOMENTUM = 0.8;
-const L2_PENALTY = Number(process.env.L2 ?? 1);
+const L2_PENALTY = Number(process.env.L2 ?? 2);
 const DECIMAL_PLACES = 2;
 
 /** @typedef {{ features: object, isCorrect: boolean }[]} Example The options of one decision. */
 
 /** Returns `features` as parallel arrays of parameter indexes and values, and registers new parameters. */
-function encodeFeatures(features, indexesByPath) {
+function encodeOption({ features, isCorrect }, indexesByPath) {
   const entries = Object.entries({ bias: true, ...features }).filter(([, value]) => value);
   const indexes = entries.map(([name, value]) => {
     const path = typeof value === 'string' ? `${name}/${value}` : name;
     if (!indexesByPath.has(path)) indexesByPath.set(path, indexesByPath.size);
     return indexesByPath.get(path);
   });
-  return { indexes, values: entries.map(([, value]) => (typeof value === 'string' ? 1 : Number(value))) };
+  return {
+    indexes,
+    values: entries.map(([, value]) => (typeof value === 'string' ? 1 : Number(value))),
+    isCorrect,
+    odds: 0.5,
+  };
+}
+
+function computeOdds(parameters, { indexes, values }) {
+  let score = 0;
+  for (let position = 0; position < indexes.length; position++)
+    score += parameters[indexes[position]] * values[position];
+  return Math.exp(score);
 }
 
 /** Adds the gradient of the negative log-probability that `options` gives to its correct options. */
 function addGradient(gradient, parameters, options) {
-  const odds = options.map(({ indexes, values }) =>
-    Math.exp(indexes.reduce((sum, index, position) => sum + parameters[index] * values[position], 0)),
-  );
-  const totalOdds = odds.reduce((sum, value) => sum + value, 1);
-  const correctOdds = odds.reduce((sum, value, index) => sum + (options[index].isCorrect ? value : 0), 0);
-  options.forEach(({ indexes, values, isCorrect }, optionIndex) => {
-    const error = odds[optionIndex] / totalOdds - (isCorrect ? odds[optionIndex] / correctOdds : 0);
+  let totalOdds = 1;
+  let correctOdds = 0;
+  for (const option of options) {
+    option.odds = computeOdds(parameters, option);
+    totalOdds += option.odds;
+    if (option.isCorrect) correctOdds += option.odds;
+  }
+  for (const { indexes, values, isCorrect, odds } of options) {
+    const error = odds / totalOdds - (isCorrect ? odds / correctOdds : 0);
     for (let position = 0; position < indexes.length; position++)
       gradient[indexes[position]] += error * values[position];
-  });
+  }
 }
 
 /** Minimizes the penalized loss with AdaGrad and momentum. The first parameter is the bias, which has no penalty. */
@@ -51,9 +65,7 @@ function optimize(examples, parameterCount) {
 /** Returns the weights, in the shape that `sumWeights` reads, that best explain `examples`. */
 export function fitWeights(examples) {
   const indexesByPath = new Map();
-  const encoded = examples.map((options) =>
-    options.map(({ features, isCorrect }) => ({ ...encodeFeatures(features, indexesByPath), isCorrect })),
-  );
+  const encoded = examples.map((options) => options.map((option) => encodeOption(option, indexesByPath)));
   const parameters = optimize(encoded, indexesByPath.size);
   const weights = {};
   for (const path of [...indexesByPath.keys()].sort()) {

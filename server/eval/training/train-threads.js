@@ -1,6 +1,6 @@
 import { extractDecisions } from '../../src/summarizer/decisions/index.js';
 import { extractQuestions } from '../../src/summarizer/questions/index.js';
-import { createModel } from '../../src/summarizer/todos/model.js';
+import { createModel } from '../../src/summarizer/text/model.js';
 import { analyzeConversation } from '../../src/summarizer/threads/index.js';
 import { extractTopics } from '../../src/summarizer/topics/index.js';
 import { fitWeights } from './fit-weights.js';

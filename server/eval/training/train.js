@@ -1,5 +1,5 @@
 import { extractTodos } from '../../src/summarizer/todos/index.js';
-import { createModel } from '../../src/summarizer/todos/model.js';
+import { createModel } from '../../src/summarizer/text/model.js';
 import { fitWeights } from './fit-weights.js';
 import { createLabeller } from './labeller.js';
 
@@ -9,7 +9,7 @@ const CERTAIN_SCORE = 2;
 /** Returns a model that answers from the labels, for the first round, when there are no weights yet. */
 function createOracle(labeller) {
   return {
-    score: (decision, subject) => (labeller[decision](subject, null, []) ? CERTAIN_SCORE : -CERTAIN_SCORE),
+    score: (decision, subject) => (labeller[decision](subject) ? CERTAIN_SCORE : -CERTAIN_SCORE),
     choose: (decision, subject, options) => options.find((option) => labeller[decision](subject, option)) ?? null,
   };
 }
@@ -23,7 +23,7 @@ function collectExamples({ chat, events, labels }, weights) {
   const record = (decision, subject, options, getFeatures) =>
     examplesByDecision[decision].set(
       subject,
-      options.map((option) => ({ features: getFeatures(option), isCorrect: labeller[decision](subject, option, []) })),
+      options.map((option) => ({ option, features: getFeatures(option) })),
     );
 
   extractTodos(chat, events, {
@@ -36,10 +36,12 @@ function collectExamples({ chat, events, labels }, weights) {
       return model.choose(decision, subject, options, getFeatures);
     },
   });
-  // Of several to-dos for one label only the best is right, which is known only now.
   const todos = [...examplesByDecision.todo.keys()];
-  for (const [todo, [option]] of examplesByDecision.todo) option.isCorrect = labeller.todo(todo, null, todos);
-  return examplesByDecision;
+  const labelExamples = (decision) =>
+    [...examplesByDecision[decision]].map(([subject, options]) =>
+      options.map(({ option, features }) => ({ features, isCorrect: labeller[decision](subject, option, todos) })),
+    );
+  return Object.fromEntries(Object.keys(labeller).map((decision) => [decision, labelExamples(decision)]));
 }
 
 const isSettled = (options) => options.length > 0 && options.every((option) => option.isCorrect !== null);
@@ -52,7 +54,7 @@ export function trainWeights(corpus) {
   let weights = null;
   for (let round = 0; round < ROUND_COUNT; round++) {
     const runs = corpus.map((entry) => collectExamples(entry, weights));
-    const fitDecision = (decision) => fitWeights(runs.flatMap((run) => [...run[decision].values()]).filter(isSettled));
+    const fitDecision = (decision) => fitWeights(runs.flatMap((run) => run[decision]).filter(isSettled));
     weights = Object.fromEntries(Object.keys(runs[0]).map((decision) => [decision, fitDecision(decision)]));
   }
   return weights;

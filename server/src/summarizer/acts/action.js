@@ -1,18 +1,8 @@
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import {
-  ACTION_TERMINATORS,
-  CONJUNCTIONS,
-  CURRENCIES,
-  DEMONSTRATIVES,
-  IDIOMS,
-  MODALS,
-  PRONOUNS,
-  SUBJECTS,
-} from './cues.js';
+import { ACTION_TERMINATORS, CONJUNCTIONS, CURRENCIES, DEMONSTRATIVES, IDIOMS, MARKERS, PRONOUNS } from './cues.js';
+import { isConjunctionAt, readEnumeration } from './enumeration.js';
 
 const MAX_OBJECT_LENGTH = 24;
-const MAX_ENUMERATION_ITEM_LENGTH = 6;
-const MAX_ENUMERATION_ITEM_COUNT = 6;
 const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
 const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
@@ -34,7 +24,8 @@ export function isAmountAt(tokens, index) {
   const token = tokens[index];
   if (token.kind !== 'number' || token.date) return false;
   const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
-  return token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
+  const isShare = token.text.length > 1 && matchPhraseAt(tokens, index + 1, MARKERS)?.label === 'perPerson';
+  return isShare || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
 }
 
 /** Returns the terms of `tokens` and their numbers, since a payment is often known only by its amount. */
@@ -46,10 +37,6 @@ export function collectLinkTerms(tokens) {
       terms.add(token.text.replace(CURRENCY_SYMBOL, ''));
   }
   return [...terms];
-}
-
-function isConjunctionAt(tokens, index) {
-  return tokens[index].normalized.startsWith('ו') || matchPhraseAt(tokens, index, CONJUNCTIONS) !== null;
 }
 
 /** Returns the index of the verb if "and VERB" in the tense of `verb` starts at `tokens[index]`, else -1. */
@@ -96,7 +83,7 @@ function endsObject(tokens, index) {
   const token = tokens[index];
   if (token.date) return false;
   if (token.kind === 'emoji' || token.kind === 'url' || HEBREW_TEMPORAL_PREFIX.test(token.normalized)) return true;
-  return matchPhraseAt(tokens, index, ACTION_TERMINATORS) !== null;
+  return token.separator !== '-' && matchPhraseAt(tokens, index, ACTION_TERMINATORS) !== null;
 }
 
 /** Returns the index in `tokens` after the object that begins at `start`. */
@@ -105,26 +92,6 @@ export function findObjectEnd(tokens, start, verb) {
   let end = start;
   while (end < maxEnd && !endsObject(tokens, end) && !startsSecondTask(tokens, start, end, verb)) end++;
   return end;
-}
-
-function isEnumerationItem({ tokens, terms }) {
-  if (terms.length === 0 || tokens.filter((token) => token.term).length > MAX_ENUMERATION_ITEM_LENGTH) return false;
-  if (isConjunctionAt(tokens, 0))
-    return !tokens.slice(0, 2).some((token) => token.verbs.length > 0) && !hasPhrase(tokens, SUBJECTS);
-  return ![SUBJECTS, MODALS, ACTION_TERMINATORS].some((table) => matchPhraseAt(tokens, 0, table));
-}
-
-/** Returns the tokens that continue `clause` as a list: "a hat" in "bring water, a hat and lunch". */
-function readEnumeration(clause) {
-  const { clauses } = clause.sentence;
-  const start = clause.index + 1;
-  const candidates = clauses.slice(start, start + MAX_ENUMERATION_ITEM_COUNT);
-  const itemCount = candidates.findIndex((candidate) => !isEnumerationItem(candidate));
-  const items = itemCount === -1 ? candidates : candidates.slice(0, itemCount);
-  const lastIndex = clause.tokens.at(-1).separator.includes(':')
-    ? items.length
-    : items.findIndex(({ tokens }) => tokens.some((_, index) => isConjunctionAt(tokens, index)));
-  return items.slice(0, lastIndex + 1).flatMap((item) => item.tokens);
 }
 
 /** @returns {Action} */

@@ -4,17 +4,12 @@ import * as enWords from '../languages/en/todo-words.js';
 import * as heCues from '../languages/he/act-cues.js';
 import * as heMarkers from '../languages/he/act-markers.js';
 import * as heWords from '../languages/he/todo-words.js';
-import { compilePhrases } from '../text/phrases.js';
+import { compileBilingualPhrases } from '../text/phrases.js';
 
 const en = { ...enCues, ...enMarkers, ...enWords };
 const he = { ...heCues, ...heMarkers, ...heWords };
 
-/** Compiles the English and the Hebrew table called `name` into one, since chats mix the languages. */
-function compileTable(name) {
-  if (Array.isArray(en[name])) return compilePhrases([...en[name], ...he[name]]);
-  const groups = Object.entries(en[name]).map(([label, phrases]) => [label, [...phrases, ...he[name][label]]]);
-  return compilePhrases(Object.fromEntries(groups));
-}
+const compileTable = (name) => compileBilingualPhrases(en[name], he[name]);
 
 export const SUBJECTS = compileTable('SUBJECTS');
 export const MODALS = compileTable('MODALS');
@@ -32,6 +27,6 @@ export const DETERMINERS = compileTable('DETERMINERS');
 export const CONJUNCTIONS = compileTable('CONJUNCTIONS');
 export const CURRENCIES = compileTable('CURRENCIES');
 export const IDIOMS = compileTable('IDIOMS');
-export const FILLERS = compilePhrases([...en.MODALS.filler, ...he.MODALS.filler]);
+export const FILLERS = compileBilingualPhrases(en.MODALS.filler, he.MODALS.filler);
 export const ADDITIONS = compileTable('ADDITIONS');
 export const DEMONSTRATIVES = compileTable('DEMONSTRATIVES');

@@ -30,23 +30,27 @@ import { detectVerbActs } from './verb-acts.js';
  * @property {string[]} addressees
  */
 
-function detectActs(sentence, members) {
+/** Forms whose verb may well be a noun or a participle, so that a reading without a verb is preferred. */
+const TERSE_FORMS = ['tersePlan', 'jointPlan'];
+
+function detectActs(sentence, members, markers) {
   const acts = [];
   for (const clause of sentence.clauses) {
     const verbActs = detectVerbActs(clause, members);
-    const nounAct =
-      verbActs.every((act) => act.form === 'tersePlan' || act.form === 'jointPlan') && detectNounAct(clause, members);
-    if (nounAct && (verbActs.length === 0 || nounAct.form === 'payment')) acts.push(nounAct);
+    const nounAct = verbActs.every((act) => TERSE_FORMS.includes(act.form)) && detectNounAct(clause, members, markers);
+    if (nounAct && (verbActs.length === 0 || nounAct.form !== 'deadline')) acts.push(nounAct);
     else acts.push(...verbActs);
   }
   return acts;
 }
 
-function addUtterance(turn, sentence, acts, members) {
+function addUtterance(turn, sentence, listActs, members) {
+  const markers = listMarkers(sentence, members);
+  const acts = listActs ?? detectActs(sentence, members, markers);
   const utterance = {
     sentence,
     acts,
-    markers: listMarkers(sentence, members),
+    markers,
     terms: collectLinkTerms(sentence.tokens),
     pastVerbs: listPastVerbs(sentence),
     addressee: findAddressee(sentence, members),
@@ -78,7 +82,7 @@ export function analyzeTurn(message, members) {
   if (message.kind !== 'text') return turn;
   const listActsBySentence = detectListEntries(message, members);
   for (const sentence of message.sentences) {
-    addUtterance(turn, sentence, listActsBySentence.get(sentence) ?? detectActs(sentence, members), members);
+    addUtterance(turn, sentence, listActsBySentence.get(sentence), members);
   }
   return turn;
 }

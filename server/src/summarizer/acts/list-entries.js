@@ -4,6 +4,7 @@ import { createAction } from './action.js';
 import { SUBJECTS } from './cues.js';
 
 const MAX_ENTRY_LENGTH = 18;
+const MAX_UNSEPARATED_ENTRY_LENGTH = 5;
 const MAX_NAME_SUFFIX_LENGTH = 2;
 const MAX_HEADING_SENTENCE_COUNT = 3;
 const MIN_ENTRY_COUNT = 2;
@@ -28,8 +29,16 @@ function readNameColumn(tokens, message, members) {
   return name && tokens.length - name.end <= MAX_NAME_SUFFIX_LENGTH ? name.sender : null;
 }
 
+/** Returns the columns of a short line that has only a space between the name and the thing. */
+function splitAtName(tokens, members) {
+  if (tokens.length < 2 || tokens.length > MAX_UNSEPARATED_ENTRY_LENGTH) return null;
+  const nameEnd = members.matchNameAt(tokens, 0)?.end ?? (tokens[0].normalized === 'אני' ? 1 : 0);
+  const index = nameEnd || (members.matchNameAt(tokens, tokens.length - 1) ? tokens.length - 1 : 0);
+  return index > 0 && tokens[nameEnd]?.term ? { left: tokens.slice(0, index), right: tokens.slice(index) } : null;
+}
+
 /** Returns the two columns of "Dana - cups", "12-1 Priya" or "speaker -", or null for another kind of line. */
-function splitColumns(sentence) {
+function splitColumns(sentence, members) {
   const tokens = sentence.tokens.length <= MAX_ENTRY_LENGTH ? removeBullets(sentence.tokens) : [];
   const separatorToken = sentence.tokens.find(
     ({ separator }, index) =>
@@ -39,7 +48,8 @@ function splitColumns(sentence) {
     ? (token) => token.startOffset <= separatorToken.startOffset
     : (token) => token.date || token.kind === 'number';
   const rightStart = tokens.findIndex((token) => !isInLeftColumn(token));
-  if (tokens.length === 0 || rightStart === 0) return null;
+  if (tokens.length === 0) return null;
+  if (rightStart === 0) return splitAtName(tokens, members);
   if (rightStart !== -1) return { left: tokens.slice(0, rightStart), right: tokens.slice(rightStart) };
   const isHeading = tokens[0].lineIndex === 0 && !separatorToken?.separator.includes('-');
   return isHeading || (separatorToken?.separator.includes(':') && tokens.length > 2)
@@ -48,7 +58,7 @@ function splitColumns(sentence) {
 }
 
 function parseLine(sentence, members) {
-  const columns = splitColumns(sentence);
+  const columns = splitColumns(sentence, members);
   if (!columns) return [];
   const [leftSender, rightSender] = [columns.left, columns.right].map((tokens) =>
     readNameColumn(tokens, sentence.message, members),

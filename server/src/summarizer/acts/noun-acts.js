@@ -3,41 +3,56 @@ import { createAct } from './act.js';
 import { createAction, isAmountAt, readAction } from './action.js';
 import { FILLERS, MARKERS, MODALS, NEED_CUES, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline } from './dates.js';
+import { findTaskNounKind } from './task-nouns.js';
 
-const MAX_OWNED_THING_LENGTH = 5;
+const MAX_THING_LENGTH = 6;
+const BRING = { category: 'bring' };
+const HANDLE = { category: 'handle' };
+const STATEMENT = { category: 'statement' };
 
 const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => match.label);
 const isPastVerb = (token) => token.verbs.length > 0 && token.verbs.every((verb) => verb.tense === 'past');
-
-function isShareAt(tokens, index) {
-  const token = tokens[index];
-  return (
-    token.kind === 'number' &&
-    !token.date &&
-    token.text.length > 1 &&
-    matchPhraseAt(tokens, index + 1, MARKERS)?.label === 'perPerson'
-  );
-}
+const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 0;
+const isThing = (tokens) =>
+  tokens.length <= MAX_THING_LENGTH &&
+  tokens.some((token) => token.term) &&
+  !tokens.some(isHebrewVerb) &&
+  !findPhrase(tokens, SUBJECTS);
 
 /** "£8 per child to my Monzo", "מקדמה 500 למשפחה" */
-function detectPayment(clause) {
+function detectPayment(clause, members, markers) {
   const { tokens } = clause;
-  const amountIndex = tokens.findIndex((_, index) => isAmountAt(tokens, index) || isShareAt(tokens, index));
-  if (amountIndex === -1 || tokens.some(isPastVerb)) return null;
-  const markers = listLabels(tokens, MARKERS);
-  const isOwed = markers.includes('perPerson') || markers.includes('payment') || findDeadline(clause);
+  const amountIndex = tokens.findIndex((_, index) => isAmountAt(tokens, index));
+  if (amountIndex === -1 || tokens.slice(0, amountIndex).some(isPastVerb)) return null;
+  const isOwed =
+    ['perPerson', 'payment', 'polite', 'reminder'].some((marker) => markers.includes(marker)) ||
+    clause.message.dates.some((date) => date.isDeadline);
   return isOwed ? createAct('request', 'payment', readAction(clause, { category: 'pay' }, amountIndex)) : null;
 }
 
-/** "They all need wellies", "צריך מכתב לעירייה" */
+/** "They all need wellies", "still nobody for setup", "צריך מכתב לעירייה" */
 function detectNeed(clause) {
-  const cue = findPhrase(clause.tokens, NEED_CUES);
+  const { tokens } = clause;
+  const cue = findPhrase(tokens, NEED_CUES);
   if (!cue) return null;
-  const modals = listLabels(clause.tokens.slice(0, cue.start), MODALS);
+  const leadingTokens = tokens.slice(0, cue.start);
+  const modals = listLabels(leadingTokens, MODALS);
   if (modals.includes('negation') || modals.includes('hypothetical')) return null;
-  const subject = listLabels(clause.tokens.slice(0, cue.start), SUBJECTS).at(-1);
-  const action = readAction(clause, { category: subject === 'speaker' ? 'send' : 'bring' }, cue.end);
-  return action.isAnaphoric ? null : createAct('need', 'neededThing', action, { subject });
+  const subject = listLabels(leadingTokens, SUBJECTS).at(-1);
+  if (cue.label === 'state')
+    return createAct(
+      'need',
+      'requirement',
+      readAction(clause, STATEMENT, skipPhrases(tokens, 0, FILLERS), tokens.length),
+      { subject },
+    );
+  const helper = matchPhraseAt(tokens, cue.end, SUBJECTS);
+  const isCall = cue.label === 'helper' || helper?.label === 'someone';
+  const action = isCall
+    ? readAction(clause, HANDLE, helper?.end ?? cue.end)
+    : readAction(clause, subject === 'speaker' ? { category: 'send' } : BRING, cue.end);
+  if (isCall) return createAct('volunteerCall', 'neededHelper', action);
+  return action.isAnaphoric && !findDeadline(clause) ? null : createAct('need', 'neededThing', action, { subject });
 }
 
 /** "I'm on drinks", "תומר, אתם על החלה" */
@@ -48,61 +63,67 @@ function detectResponsibility(clause, members) {
   const start = Math.min(skipPhrases(tokens, 0, FILLERS), cue.start);
   const name = members.matchNameAt(tokens, start);
   const pronoun = matchPhraseAt(tokens, name?.end ?? start, SUBJECTS);
-  if (!((pronoun ?? name)?.end >= cue.start)) return null;
-  const action = readAction(clause, { category: 'handle' }, cue.end);
+  if (cue.label === 'subject' && !((pronoun ?? name)?.end >= cue.start)) return null;
+  const action = readAction(clause, HANDLE, cue.end);
   if (action.isAnaphoric) return null;
-  if (pronoun?.label.startsWith('speaker')) return createAct('commitment', 'responsibility', action);
-  if (pronoun?.label === 'someone') return createAct('volunteerCall', 'bareCall', action);
+  const owner = cue.label === 'subject' ? pronoun?.label : cue.label;
+  if (owner === 'speaker' || owner === 'speakers') return createAct('commitment', 'claim', action);
+  if (owner === 'someone') return createAct('volunteerCall', 'bareCall', action);
   return createAct('request', 'responsibility', action, { subject: 'listener' });
 }
 
-/** "Ham is on me", "הבשר עליי" */
-function detectClaim(clause) {
-  const cue = findPhrase(clause.tokens, OWNERSHIP_SUFFIXES);
-  if (!cue) return null;
-  const thing = clause.tokens.slice(skipPhrases(clause.tokens, 0, FILLERS), cue.start);
-  if (thing.length > MAX_OWNED_THING_LENGTH || !thing.at(-1)?.term || findPhrase(thing, SUBJECTS)) return null;
-  return createAct('commitment', 'claim', createAction(clause, { category: 'handle' }, thing));
-}
-
-/** "אני מים וכוסות", "Fintan - drink" */
-function detectAllocation(clause, members) {
-  if (clause.index > 0) return null;
-  const { tokens } = clause.sentence;
-  const start = skipPhrases(tokens, 0, FILLERS);
-  if (start === tokens.length) return null;
-  const pronoun = matchPhraseAt(tokens, start, SUBJECTS);
-  const owner =
-    pronoun?.label.startsWith('speaker') && clause.language === 'he' ? pronoun : members.matchNameAt(tokens, start);
-  const thing = owner ? tokens.slice(owner.end) : [];
-  if (
-    !thing[0]?.term ||
-    thing.length > MAX_OWNED_THING_LENGTH ||
-    thing.some((token) => token.verbs.length > 0 && token.language === 'he')
-  )
-    return null;
-  const action = createAction(clause, { category: 'bring' }, thing);
-  return owner === pronoun
-    ? createAct('commitment', 'ownAllocation', action)
-    : createAct('request', 'allocation', action, { addressee: owner.sender });
+/** "Ham is on me", "הבשר עליי", "בירות עליך" */
+function detectClaim(clause, members) {
+  const { tokens } = clause;
+  const cue = findPhrase(tokens, OWNERSHIP_SUFFIXES, 1);
+  if (!cue || (cue.label === 'final' && tokens[cue.end]?.kind === 'word')) return null;
+  const start = Math.min(skipPhrases(tokens, 0, FILLERS), cue.start);
+  const thing = tokens.slice(members.matchNameAt(tokens, start)?.end ?? start, cue.start);
+  if (!isThing(thing) || matchPhraseAt(tokens, cue.start - 1, MARKERS)?.end > cue.start) return null;
+  const action = createAction(clause, HANDLE, thing);
+  return cue.label === 'listener'
+    ? createAct('request', 'responsibility', action, { subject: 'listener' })
+    : createAct('commitment', 'claim', action);
 }
 
 /** "Forms due Friday", "אישורים עד מחר" */
 function detectDeadline(clause) {
   if (clause.terms.length === 0 || !findDeadline(clause)) return null;
   const tokens = clause.tokens.slice(skipPhrases(clause.tokens, 0, MODALS));
-  return createAct('need', 'deadline', createAction(clause, { category: 'statement' }, tokens));
+  return createAct('need', 'deadline', createAction(clause, STATEMENT, tokens));
 }
 
-/** Returns the act of a `clause` that names a thing instead of an action, or null. */
-export function detectNounAct(clause, members) {
-  if (clause.isQuestion) return detectResponsibility(clause, members);
-  return (
-    detectPayment(clause) ??
-    detectNeed(clause) ??
-    detectResponsibility(clause, members) ??
-    detectClaim(clause) ??
-    detectDeadline(clause) ??
-    detectAllocation(clause, members)
-  );
+/** "אני מים וכוסות", "Fintan - drink" */
+function detectAllocation(clause, members) {
+  const { tokens } = clause.sentence;
+  const start = clause.index === 0 ? skipPhrases(tokens, 0, FILLERS) : tokens.length;
+  if (start === tokens.length) return null;
+  const pronoun = matchPhraseAt(tokens, start, SUBJECTS);
+  const isOwn = pronoun?.label.startsWith('speaker') && clause.language === 'he';
+  const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
+  const thing = owner ? tokens.slice(owner.end, owner.end + MAX_THING_LENGTH + 1) : [];
+  if (!isThing(thing) || !findTaskNounKind(thing.slice(0, 2))) return null;
+  const action = createAction(clause, HANDLE, thing);
+  return isOwn
+    ? createAct('commitment', 'claim', action)
+    : createAct('request', 'allocation', action, { addressee: owner.sender });
+}
+
+const STATEMENT_DETECTORS = [
+  detectPayment,
+  detectNeed,
+  detectResponsibility,
+  detectClaim,
+  detectDeadline,
+  detectAllocation,
+];
+const QUESTION_DETECTORS = [detectResponsibility, detectClaim, detectDeadline];
+
+/** Returns the act of a `clause` that names a thing instead of an action, or null. `markers` are its sentence's. */
+export function detectNounAct(clause, members, markers) {
+  for (const detectAct of clause.isQuestion ? QUESTION_DETECTORS : STATEMENT_DETECTORS) {
+    const act = detectAct(clause, members, markers);
+    if (act) return act;
+  }
+  return null;
 }

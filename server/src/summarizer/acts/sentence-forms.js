@@ -9,7 +9,7 @@ const ANY_MODAL = ['polite', 'reminder', 'obligation', 'ability', 'future'];
 // prettier-ignore
 const SENTENCE_FORMS = [
   // "Can someone bring…", "מי מביא…", "someone look into it"
-  { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['base'], modals: ANY_MODAL },
+  { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['base'], modals: [...ANY_MODAL, 'advice'] },
   { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['future'] },
   { name: 'bareCall', type: 'volunteerCall', subjects: ['someone'], tenses: ['base', 'present'] },
 
@@ -22,6 +22,7 @@ const SENTENCE_FORMS = [
   { name: 'favor', type: 'request', subjects: ['listener', 'member'], tenses: ['base'], modals: ['ability', 'future'], isQuestion: true },
   { name: 'assignment', type: 'request', subjects: ['member'], tenses: ['base'], modals: ['obligation', 'future'] },
   { name: 'assignment', type: 'request', subjects: ['member'], tenses: ['future', 'imperative'] },
+  { name: 'favor', type: 'request', subjects: ['member'], tenses: ['present'], isQuestion: true },
   { name: 'memberPlan', type: 'request', subjects: ['member'], tenses: ['present'], isQuestion: false },
   { name: 'instruction', type: 'request', subjects: ['listener'], tenses: ['base'], modals: ['obligation'] },
   { name: 'instruction', type: 'request', subjects: ['listener'], tenses: ['present'] },
@@ -32,11 +33,11 @@ const SENTENCE_FORMS = [
   { name: 'offer', type: 'commitment', subjects: ['speaker', 'speakers', NO_SUBJECT], tenses: ['base'], modals: ['ability'], isQuestion: false },
   { name: 'plan', type: 'commitment', subjects: ['speaker'], tenses: ['present'], isQuestion: false },
   { name: 'jointPlan', type: 'commitment', subjects: ['speakers'], tenses: ['present', 'future'], isQuestion: false },
-  { name: 'tersePlan', type: 'commitment', subjects: [NO_SUBJECT], tenses: ['present'], isQuestion: false },
+  { name: 'tersePlan', type: 'commitment', subjects: [NO_SUBJECT], tenses: ['present'], modals: [], isQuestion: false },
 
   // "We need to book…", "יש לחתום…", "Cars must be out…"
   { name: 'need', type: 'need', subjects: ['speakers', NO_SUBJECT], tenses: ['base'], modals: ['obligation'], isQuestion: false },
-  { name: 'requirement', type: 'need', subjects: ['other'], tenses: ['base', 'present'], modals: ['obligation'], isQuestion: false },
+  { name: 'requirement', type: 'need', subjects: ['other', NO_SUBJECT, 'member'], tenses: ['base', 'present', 'past'], modals: ['obligation'], isQuestion: false },
 
   // "Sign the form…", "תביאו…", "תביאי…"
   { name: 'pluralImperative', type: 'request', subjects: ['listeners'], tenses: ['imperative', 'base'] },

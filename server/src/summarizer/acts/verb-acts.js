@@ -1,7 +1,7 @@
-import { matchPhraseAt } from '../text/phrases.js';
+import { findPhrases, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { findObjectEnd, isIdiomAt, readAction } from './action.js';
-import { DEMONSTRATIVES, PRONOUNS } from './cues.js';
+import { createAction, findObjectEnd, isIdiomAt, readAction } from './action.js';
+import { DEMONSTRATIVES, DETERMINERS, FILLERS, MODALS, PRONOUNS } from './cues.js';
 import { findSentenceForm } from './sentence-forms.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 
@@ -43,6 +43,20 @@ function excludeVocative(tokens, start, end, members) {
   return followsObject ? end - 1 : end;
 }
 
+/** Reads "the forms must be signed" and "את הטופס צריך להחזיר" with the object first, and other requirements as they are. */
+function readRequirement(clause, verb, start, end) {
+  const { tokens } = clause;
+  const subjectStart = skipPhrases(tokens, 0, FILLERS);
+  const isObjectFirst = verb.tense !== 'base' || (clause.language === 'he' && verb.category !== 'other');
+  if (!isObjectFirst) return readAction(clause, STATEMENT, subjectStart, end);
+  const modalStart = findPhrases(tokens.slice(0, start), MODALS).findLast(
+    (match) => match.label === 'obligation',
+  )?.start;
+  const hasOwnObject = matchPhraseAt(tokens, start, DETERMINERS) !== null;
+  const object = hasOwnObject ? [] : tokens.slice(subjectStart, modalStart ?? subjectStart);
+  return createAction(clause, verb, [...object, ...tokens.slice(start, end)], tokens[start - 1]);
+}
+
 /** Returns the acts of `clause` that have a verb: "can someone bring cups", "אני אזמין את האולם". */
 export function detectVerbActs(clause, members) {
   const { tokens } = clause;
@@ -58,10 +72,7 @@ export function detectVerbActs(clause, members) {
     const { verb, subject, form } = match;
     const end = findObjectEnd(tokens, index + 1, verb);
     const objectEnd = excludeVocative(tokens, index + 1, end, members);
-    const action =
-      form.name === 'requirement'
-        ? readAction(clause, STATEMENT, 0, objectEnd)
-        : readAction(clause, verb, index + 1, objectEnd);
+    const action = (form.name === 'requirement' ? readRequirement : readAction)(clause, verb, index + 1, objectEnd);
     const { member: addressee, modals, isHypothetical } = context;
     acts.push(createAct(form.type, form.name, action, { subject, addressee, modals: [...modals], isHypothetical }));
     index = end - 1;

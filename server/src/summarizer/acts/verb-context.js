@@ -3,7 +3,7 @@ import { MODALS, SUBJECTS } from './cues.js';
 
 /** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
 const MAX_GAP_LENGTH = 5;
-const OPEN_SUBJECTS = ['someone', 'everyone'];
+const OPEN_SUBJECTS = ['someone', 'everyone', 'pair'];
 
 /**
  * What the words of a clause have said so far about the verb that may come next.
@@ -60,6 +60,7 @@ export function skipUnknownWord(context) {
 
 /** Returns the subject of `verb`: the one that its inflection implies, unless `context` contradicts it. */
 export function resolveSubject(context, verb) {
+  if (context.subject === 'pair') return 'speaker';
   if (!verb.subject || verb.tense === 'present') return context.subject ?? (verb.subject && 'other');
   if (context.subject === null || context.subject === 'group') return verb.subject;
   const isAmbiguous = verb.tense === 'base' || verb.subject === 'listener' || verb.subject === 'speakers';

@@ -44,6 +44,15 @@ function indexMembers(senders) {
   return { members, index };
 }
 
+/** Returns the members saved under a short form of the capitalized name `token`: "kev" for "Kevin". */
+function findShortenedName(index, { text, normalized }) {
+  if (text[0] === normalized[0]) return undefined;
+  return (
+    index.firstName.get(normalized.slice(0, MIN_SHORT_NAME_LENGTH + 1)) ??
+    index.firstName.get(normalized.slice(0, MIN_SHORT_NAME_LENGTH))
+  );
+}
+
 /** Returns the members whom `token` may name, trying the most reliable kind of match first. */
 function listCandidates(index, token, name) {
   if (token.kind === 'number')
@@ -51,7 +60,11 @@ function listCandidates(index, token, name) {
   if (index.firstName.has(name)) return index.firstName.get(name);
   if (token.isStopWord || !token.language || token.verbs.length > 0) return undefined;
   const baseName = name.replace(DIMINUTIVE_SUFFIX, '');
-  const candidates = index.alias.get(name) ?? index.firstName.get(baseName) ?? index.alias.get(baseName);
+  const candidates =
+    index.alias.get(name) ??
+    index.firstName.get(baseName) ??
+    index.alias.get(baseName) ??
+    findShortenedName(index, token);
   if (candidates || index[token.language].size === 0) return candidates;
   const soundKey = getSoundKey(name);
   return soundKey.length >= MIN_SOUND_KEY_LENGTH ? index[token.language].get(soundKey) : undefined;
@@ -73,12 +86,12 @@ export function buildMembers(senders) {
 
   function getCandidates(token) {
     const name = token.normalized;
-    if (!candidateCache.has(name)) {
+    if (!candidateCache.has(token.text)) {
       const candidates =
         listCandidates(index, token, name) ?? (name.startsWith('ו') && listCandidates(index, token, name.slice(1)));
-      candidateCache.set(name, candidates || []);
+      candidateCache.set(token.text, candidates || []);
     }
-    return candidateCache.get(name);
+    return candidateCache.get(token.text);
   }
 
   return {

@@ -38,6 +38,13 @@ export function compilePhrases(phrases, { allowPrefixes = false } = {}) {
   return { root, allowPrefixes };
 }
 
+/** Compiles the English and the Hebrew version of a table into one, since chats mix the languages. */
+export function compileBilingualPhrases(english, hebrew, options) {
+  if (Array.isArray(english)) return compilePhrases([...english, ...hebrew], options);
+  const groups = Object.entries(english).map(([label, phrases]) => [label, [...phrases, ...hebrew[label]]]);
+  return compilePhrases(Object.fromEntries(groups), options);
+}
+
 function findChild(node, { normalized, forms }, table) {
   let child = node.children.get(normalized);
   if (table.allowPrefixes) {

@@ -5,9 +5,9 @@ import { getActFeatures } from './features/act-features.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
 import { linkAct } from './link-acts.js';
 import { linkCancellation } from './link-cancellation.js';
-import { linkFollowUps } from './link-follow-ups.js';
+import { linkProgress, linkReplies } from './link-follow-ups.js';
 import { linkListEntries } from './link-lists.js';
-import { createModel } from './model.js';
+import { createModel } from '../text/model.js';
 import { indexOccasions } from './occasions.js';
 import { buildTitle } from './title.js';
 import { TodoStore } from './todo-store.js';
@@ -19,13 +19,15 @@ const MIN_ACT_SCORE = -3;
 const MIN_TODO_SCORE = -0.3;
 
 function linkTurn(context, turn) {
+  if (turn.utterances.length === 0) return;
   linkCancellation(context, turn);
+  if (turn.listEntries.length === 0) linkProgress(context, turn);
   for (const act of turn.acts) {
     act.score = context.model.score('act', act, getActFeatures(context, act));
     if (act.score >= MIN_ACT_SCORE) linkAct(context, act);
   }
   if (turn.listEntries.length > 0) linkListEntries(context, turn);
-  else if (turn.utterances.length > 0) linkFollowUps(context, turn);
+  else linkReplies(context, turn);
 }
 
 function isRealTask(context, todo) {
@@ -44,7 +46,8 @@ function buildTodoItem(context, todo) {
     detail: '',
     sources: [...todo.sources, source, dueDate?.source].filter(Boolean),
     assignee: todo.assignee,
-    assignedToAll: !todo.assignee && context.model.score('audience', todo, getAudienceFeatures(todo, dueDate)) > 0,
+    assignedToAll:
+      !todo.assignee && context.model.score('audience', todo, getAudienceFeatures(context, todo, dueDate)) > 0,
     dueAt: dueDate?.value ?? null,
     done: todo.status === 'done',
   });

@@ -21,31 +21,65 @@ function createTodo(context, act) {
   return todo;
 }
 
+/** One message that gives things to different people, or that reports one task and raises another, has two tasks. */
+function isSeparateTask(todo, act) {
+  if (todo.status === 'done') return act.type !== 'commitment';
+  const getActor = ({ type, addressee, turn }) => (type === 'commitment' ? turn.message.sender : addressee);
+  const isExplicit = (other) =>
+    other.score > 0 && (other.addressee || (other.type !== 'need' && !other.action.isAnaphoric));
+  return (
+    isExplicit(act) &&
+    todo.acts.some(
+      (other) =>
+        other.turn === act.turn &&
+        todo.message === act.turn.message &&
+        isExplicit(other) &&
+        getActor(other) !== getActor(act),
+    )
+  );
+}
+
+function applyCommitment(store, todo, act) {
+  const { message, markers } = act.turn;
+  const isOutweighed = (other) => other.type !== 'need' && other.type !== 'commitment' && other.score > act.score;
+  // "Everyone pay me, I'll leave it open until Friday" stays a task for everyone.
+  if (
+    todo.acts.some(
+      (other) => other.turn.message.sender === message.sender && isOutweighed(other) && !todo.history.has('refused'),
+    )
+  )
+    return;
+  if (todo.acts.some((other) => other.subject === 'everyone' && isOutweighed(other))) return;
+  const needsClearCommitment = markers.has('refusal') || (todo.status === 'accepted' && !todo.isReleased);
+  if (!needsClearCommitment || act.score > 0 || todo.acts.length === 1) acceptTodo(store, todo, act.utterance.sentence);
+}
+
+function applyRequest(store, todo, act) {
+  const { message } = act.turn;
+  const isMainAct = act.score === todo.score && todo.message === message;
+  if (act.addressee && act.addressee !== todo.assignee) {
+    const isAvailable = todo.status === 'open' || todo.isReleased || todo.assignee === message.sender;
+    if (isMainAct || (isAvailable && act.score > 0)) store.assign(todo, act.addressee, 'requested');
+  } else if (act.type === 'volunteerCall' && todo.assignee === message.sender && todo.message !== message) {
+    releaseTodo(store, todo);
+  } else if (isMainAct && act.type !== 'need' && !act.addressee && todo.assignee === message.sender) {
+    store.assign(todo, null, 'open');
+  }
+}
+
 /** Links `act` to the to-do that it accepts or restates, or adds a to-do for it. */
 export function linkAct(context, act) {
   const { store, model } = context;
   const { message } = act.turn;
   const isCommitment = act.type === 'commitment';
-  const candidates = store.findCandidates(message, act.utterance.terms);
+  const candidates = store.findCandidates(message, act.utterance.terms).filter((todo) => !isSeparateTask(todo, act));
   const linked = model.choose(isCommitment ? 'commitment' : 'restatement', act, candidates, (todo) =>
     getActLinkFeatures(context, todo, act),
   );
   if (linked) store.addAct(linked, act);
   const todo = linked ?? createTodo(context, act);
 
-  // A weak act does not overturn what a stronger one says about who is to do the task.
-  const isGroupTask = todo.acts.some((other) => other.isForEveryone && other.score > act.score);
-  if (isGroupTask || todo.status === 'done') return;
-  if (isCommitment) {
-    const isOwnRequest = todo.acts.some(
-      (other) => other.turn === act.turn && other.type !== 'need' && other.score > act.score,
-    );
-    if (!isOwnRequest) acceptTodo(store, todo, act.utterance.sentence);
-  } else if (act.addressee && act.addressee !== todo.assignee) {
-    if (todo.status !== 'accepted' || todo.isReleased) store.assign(todo, act.addressee, 'requested');
-  } else if (act.type === 'volunteerCall' && todo.assignee === message.sender) {
-    releaseTodo(store, todo);
-  } else if (act.isForEveryone && act.score === todo.score && todo.message === message) {
-    store.assign(todo, null, 'open');
-  }
+  if (todo.status === 'done') return;
+  if (isCommitment) applyCommitment(store, todo, act);
+  else applyRequest(store, todo, act);
 }

@@ -1,5 +1,5 @@
 import { findBest } from '../text/collections.js';
-import { sumWeights } from './model.js';
+import { sumWeights } from '../text/model.js';
 import { isPlausible } from './todo-store.js';
 
 const NEAR_MESSAGE_COUNT = 5;

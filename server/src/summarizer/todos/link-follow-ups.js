@@ -76,30 +76,36 @@ function linkJoining({ store }, { message, utterances }, candidates) {
   if (joined) acceptTodo(store, store.add(joined.acts[0]), utterances[0].sentence);
 }
 
-/** Links `turn` to the to-dos that it is about without stating them: "me", "done", "last day tomorrow!". */
-export function linkFollowUps(context, turn) {
-  const { store, model } = context;
+function listOpenCandidates(context, turn) {
+  const { store } = context;
   const { message, terms } = turn;
-  const candidates = store
+  const todos = store
     .findCandidates(message, terms)
     .filter((todo) => todo.lastMessage !== message && todo.status !== 'done');
-  const overlaps = new Map(candidates.map((todo) => [todo, store.measureOverlap(todo, terms)]));
-  const maxOverlap = Math.max(0, ...overlaps.values());
-  const getFeatures = (todo) => getTurnLinkFeatures(context, todo, turn, maxOverlap);
+  const maxOverlap = todos.reduce((max, todo) => Math.max(max, store.measureOverlap(todo, terms)), 0);
+  return { todos, getFeatures: (todo) => getTurnLinkFeatures(context, todo, turn, maxOverlap) };
+}
 
-  if (turn.markers.has('joining')) linkJoining(context, turn, candidates);
-  linkVolunteer(context, turn, candidates, getFeatures);
-  for (const todo of candidates.filter((candidate) => candidate.lastMessage !== message)) {
-    if (todo.assignee === message.sender) {
-      const features = getFeatures(todo);
-      if (model.score('progress', { todo, turn }, features) > 0) applyProgress(context, todo, turn, features);
-    } else if (
-      overlaps.get(todo) > 0 ||
-      isContinuation(todo.lastMessage, message) ||
-      (todo.message.sender === message.sender && isPlausible(todo))
-    ) {
-      if (model.score('reminder', { todo, turn }, getFeatures(todo)) > 0) applyReminder(context, todo, turn);
-      if (overlaps.get(todo) > 0) todo.promptIndex = message.index;
-    }
+/** Links what the sender of `turn` says about their own tasks: "sure", "can't", "not yet", "done". */
+export function linkProgress(context, turn) {
+  const { todos, getFeatures } = listOpenCandidates(context, turn);
+  for (const todo of todos.filter(({ assignee }) => assignee === turn.message.sender)) {
+    const features = getFeatures(todo);
+    if (context.model.score('progress', { todo, turn }, features) > 0) applyProgress(context, todo, turn, features);
+  }
+}
+
+/** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */
+export function linkReplies(context, turn) {
+  const { message } = turn;
+  const { todos, getFeatures } = listOpenCandidates(context, turn);
+  if (turn.markers.has('joining')) linkJoining(context, turn, todos);
+  linkVolunteer(context, turn, todos, getFeatures);
+  for (const todo of todos.filter(({ assignee }) => assignee !== message.sender)) {
+    const isNamed = context.store.measureOverlap(todo, turn.terms) > 0;
+    const isByRequester = todo.message.sender === message.sender && isPlausible(todo);
+    if (!isNamed && !isByRequester && !isContinuation(todo.lastMessage, message)) continue;
+    if (context.model.score('reminder', { todo, turn }, getFeatures(todo)) > 0) applyReminder(context, todo, turn);
+    if (isNamed) todo.promptIndex = message.index;
   }
 }

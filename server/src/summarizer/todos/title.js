@@ -2,7 +2,8 @@ import { DANGLING_WORDS, DATE_PREPOSITIONS, PRONOUNS, TITLE_NOISE } from '../act
 import * as en from '../languages/en/todo-words.js';
 import * as he from '../languages/he/todo-words.js';
 import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { findBest } from '../text/collections.js';
+import { getWordingFeatures } from './features/todo-features.js';
+import { getMainAct } from './todo-store.js';
 import { findAntecedent } from './antecedent.js';
 
 const MAX_TITLE_LENGTH = 72;
@@ -41,15 +42,10 @@ function joinTokens(tokens, maxLength) {
 }
 
 export function buildTitle(context, todo) {
-  const act = findBest(
-    todo.acts,
-    (other) =>
-      other.score -
-      3 * other.action.isAnaphoric -
-      2 * (other.action.category === 'statement') +
-      (other.turn.message === todo.message),
-    -Infinity,
-  );
+  const act =
+    context.model.choose('wording', todo, todo.acts, (other) => getWordingFeatures(todo, other)) ??
+    todo.acts.find((other) => other.action.isAnaphoric && other.score > 0) ??
+    getMainAct(todo);
   const { action } = act;
   const { language } = action.clause;
   const verb = action.lemma ?? DEFAULT_VERBS[language][action.category] ?? '';

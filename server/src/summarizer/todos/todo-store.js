@@ -39,6 +39,7 @@ export class TodoStore {
   #todosByTerm = new Map();
   #todosByMember = new Map();
   #todosByMessage = new Map();
+  #organizers = new Set();
   #chat;
 
   constructor(chat) {
@@ -73,6 +74,7 @@ export class TodoStore {
       todo.acts.push(act);
       todo.score = Math.max(todo.score, act.score);
     }
+    if (act.type !== 'commitment' && act.score > 0) this.#organizers.add(act.turn.message.sender);
     if (act.type === 'volunteerCall') todo.history.add('called');
     this.addTerms(todo, act.action.terms);
     this.cite(todo, act.action.clause.sentence);
@@ -104,6 +106,10 @@ export class TodoStore {
 
   isCited(message) {
     return this.listTodosCiting(message).some(isPlausible);
+  }
+
+  hasRaisedTask(sender) {
+    return this.#organizers.has(sender);
   }
 
   isLatest(todo) {

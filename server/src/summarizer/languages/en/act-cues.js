@@ -3,7 +3,7 @@ import { parseList } from '../../text/word-list.js';
 
 const MEMBERS =
   'parents|families|owners|residents|tenants|members|players|kids|children|students|pupils|guests|households|neighbours|' +
-  'neighbors|flats|units|swimmers|girls|boys|volunteers|drivers|staff|adults|dancers|singers|runners|participants';
+  'neighbors|flats|units|swimmers|girls|boys|volunteers|drivers|staff|adults|dancers|singers|runners|participants|holders';
 const MEMBER =
   'parent|family|owner|resident|tenant|member|player|kid|child|student|pupil|guest|household|house|flat|unit|' +
   'apartment|swimmer|girl|boy|person|couple|dancer|singer|runner|participant|one|car';
@@ -11,7 +11,7 @@ const MEMBER =
 /** Who is to act. */
 export const SUBJECTS = {
   someone: parseList(`
-    someone else?, anyone else?, who else?, whos, wholl, one|any|either|some|two of you|us|the, whoever
+    someone else?, anyone else?, who else?, whos, wholl, one|any|either|some|two of you|us|the|ye, whoever
     a|one|another|two|three|2|3|4|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers
     a family|person, volunteer|volunteers needed|wanted|required, a few|couple of? people|parents|volunteers|helpers
   `),
@@ -21,9 +21,10 @@ export const SUBJECTS = {
     anyone|those who, those of you, anyone whos
   `),
   group: parseList(`the? ${MEMBERS}, all, people, folks, guys, team, ladies, lads, your child|kid|son|daughter`),
-  speaker: parseList("i, ill, im, id, ive, imma, let me, lemme, we'll, me and, and i, put|sign me|us down|up"),
+  speaker: parseList("i, ill, im, id, ive, imma, let me, lemme, we'll, put|sign me|us down|up"),
+  pair: ['me and'],
   speakers: parseList("we, we're, we'd, weve, lets, let us"),
-  listener: parseList('you, youll, youre, ye'),
+  listener: parseList('you, youll, youre, youd, ye'),
 };
 
 /** What the clause says about the action. */
@@ -44,9 +45,11 @@ export const MODALS = {
     please, kindly, any chance, would|do you mind, mind, if you|someone|everyone|anyone could, go ahead and
     need|want|like|ask|asking|request|requesting|remind|urge that? you|everyone|all|someone|people|parents|families
     is|are kindly? asked|requested|required|expected|reminded to, requested|asked to, request to, be a love|dear|star and
+    might|may|can|could i ask you|everyone|someone|people, be great|good|lovely|helpful|amazing if, grateful|appreciate it? if, hoping
   `),
   obligation: parseList(`
     need|needs|have|has|got to, must, gotta, need, needs, needed, could do with, looking for, is|are to, time to, lets
+    youd|had better, is|are supposed|meant to
   `),
   future: parseList(`
     will, ill, we'll, youll, wholl, he'll, she'll, shall, going to, gonna, imma, let me, lemme, plan|planning|promise|aim to
@@ -54,25 +57,39 @@ export const MODALS = {
   `),
   ability: parseList(`
     can, could, would, be? able|willing|happy|glad|free|available|around|keen to, want|wants|like|love to, wanna, fancy, up for
+    ok|alright|good|down to, be ok|alright to
   `),
   filler: parseList(`
     and, also, just, so, but, then, now, ok, right, oh, ah, well, yes, yeah, yep, sure, fine, grand, great, cool, sorry, hi, hey
     hello, morning, evening, dear, anyway, actually, really, still, definitely, probably, possibly, quickly, happily, gladly
     first, finally, lastly, plus, btw, fyi, ps, nb, to, is, are, am, be, there, either, at least, otherwise, urgently, def
     try and|to, go|come and, thanks, no worries|problem|prob|probs, of course, in that case, alright, easily, totally, as well
+    lol, haha, ugh, omg, yay, wow, um, hmm, ya, yup, k, perfect, brilliant, awesome, lovely, good, relax, honestly, gang, asap
   `),
 };
 
-/** Phrases that ask for a thing rather than an action. */
-export const NEED_CUES = parseList(`
-  need|needs|require|requires, will need, is|are asked for, could do with, still missing|short, short of, looking for
-  wants, they also? want, is|are asking for, has|have asked for
-`);
+/** Phrases that ask for a thing, a helper or a state of affairs, rather than for an action. */
+export const NEED_CUES = {
+  thing: parseList(`
+    need|needs|needed|require|requires, is|are asked for, could do with, could use, still missing|short|open|uncovered|unclaimed, short of|a
+    looking for, wants, they also? want, is|are asking for, has|have asked for, that leaves, let me have, can i have|get, packing|kit list
+  `),
+  helper: parseList('nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on'),
+  state: parseList('need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory'),
+};
 
-/** Phrases that give a thing to a member: "I'm on drinks", "Dana is in charge of music". */
-export const OWNERSHIP_PREFIXES = parseList(`
-  in charge of, responsible for, put me|us down for, down for, sign me|us up for, im|youre|we're|is|are on
-`);
+/** Phrases before a thing that give it to the speaker, the listener or the subject: "Dana is in charge of music". */
+export const OWNERSHIP_PREFIXES = {
+  speaker: parseList(
+    'put|pencil me|us down|in for, sign me|us up for, dibs on, count me|us in for, i owe, ive|weve got the',
+  ),
+  listener: parseList('your turn for|on, youve got the'),
+  subject: parseList("is|are|am? in charge of, is|are|am? responsible|down for, im|youre|we're|whos|is|are on"),
+};
 
-/** Phrases that give the preceding thing to the speaker: "Ham is on me". */
-export const OWNERSHIP_SUFFIXES = parseList('is|are? on me|us, is|are mine, with me');
+/** Phrases after a thing that give it to the speaker or the listener. A `final` one must end its clause. */
+export const OWNERSHIP_SUFFIXES = {
+  speaker: parseList('is|are on me|us, is|are my|our department|job|treat|responsibility'),
+  final: parseList('on|from|with me|us, is|are mine|me|us'),
+  listener: parseList('is|are on you, is|are yours, is|are your job|department|responsibility'),
+};

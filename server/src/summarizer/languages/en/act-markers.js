@@ -10,7 +10,7 @@ export const REPLIES = {
   assent: parseList(`
     yes, yeah, yep, yup, ya, ye, aye, ok, k, sure, sure thing, fine, fair, of course, ofc, no problem|prob|probs|worries|bother, np
     absolutely, definitely, certainly, course, deal, noted, roger, got it, gotcha, grand, alright, go on then, yes boss|sir|maam
-    sounds good, 👍, 👌, 🫡, 💪
+    sounds good, say less, you got it, you bet, righto, yessir, okey dokey, if i must, done deal, right you are, 👍, 👌, 🫡, 💪
   `),
   refusal: parseList('no, nope, nah, not me|it, pass, no way|chance, absolutely not'),
 };
@@ -25,7 +25,7 @@ export const MARKERS = {
   acceptance: parseList(`
     im? on it, will|can do, leave it|that|them|this with|to me|us, put me|us down, sign me|us up, count me|us in, happy to help?
     i|ive|we|weve got it|this|that|you, i volunteer, consider it done, give it here, my turn, im your man|woman|guy|girl
-    ill do, im free|around|available|off, i|we have a|one? spare? seat|seats|room|space
+    ill do, works for me|us, im going to, dibs, i can do, allow me, im free|around|available|off, i|we have a|one? spare? seat|seats|room|space
   `),
   volunteerCall: parseList(`
     any volunteers|volunteer|takers|offers, volunteers, anyone, whos on it|this|that, whos up for it|this|that, up for grabs
@@ -42,7 +42,7 @@ export const MARKERS = {
   cancellation: parseList(`
     never mind, nevermind, nvm, scratch|scrap|forget|cancel|ignore|skip that|it|the|this|my|about, no need, not needed|necessary|required
     no longer need|needed|required, dont bother|need, dont worry about, leave it, stand down, hold off, called off, cancelled, canceled
-    off the hook, wont bother|need, is off, not happening, scrapped, wrong chat|group
+    off the hook, wont bother|need, is off, not happening, scrapped, no worries then, dont buy|order|book|bring|pay, not doing|going ahead
   `),
   incomplete: parseList(`
     not yet|done|finished|sorted|ready, havent, hasnt, didnt, yet, nearly, almost, half, halfway, still, tbc, working on, waiting
@@ -78,9 +78,10 @@ export const MARKERS = {
     venmo, paypal, zelle, monzo, revolut, gpay, upi, paytm, etransfer, cashapp, parentpay, bank details|transfer, account, cash, deposit
     balance, dues, fee, fees, subs, owe|owes me?, payment, collection, collecting, contribution, kitty, to me, payable, pay, paid, money
   `),
-  perPerson: parseList(
-    'each, pp, per|a head|person|child|kid|family|household|house|flat|unit|player|couple|adult|girl',
-  ),
+  perPerson: parseList(`
+    each, pp, per|a head|person|child|kid|family|household|house|flat|unit|player|couple|adult|girl
+    from each|everyone, per head|ticket|room|car|seat|night|member|student|swimmer, apiece
+  `),
   immediate: parseList(`
     right now, im|we're outside|here|downstairs|late, on my way, omw, min|mins|minutes away|out|late, a sec|second|minute|min, blocking
     in 2|5|10|15|20 min|mins|minutes, let|buzz me|us in, the door, coming now|down|up, save me|us, real quick
@@ -89,8 +90,14 @@ export const MARKERS = {
   advert: parseList(`
     forwarded, fwd, forward|send|share|pass this|it to|with|on, forward to, please share|read, police, scam, scammers, warning, hackers
     sale, discount, coupon, promo, offer ends, dont miss, limited time|spaces|places, use code, for sale, free to a good home, win a, chain
-    book|order|call|register now, no pressure, if you want|like|fancy, if interested, if anyone wants|is|fancies, shameless plug
+    book|order|call|register now, shameless plug, all your groups|contacts|friends, everyone you know, early bird
   `),
+  optional: parseList(
+    'no pressure|obligation, if you want|like|fancy, if interested, if anyone wants|is|fancies, optional',
+  ),
+  dismissal: parseList(
+    'wrong chat|group|window|thread|number|person, meant for, not for here|you, fake, hoax, snopes, spam, not your',
+  ),
   thanks: parseList(
     'thanks, thank you, ta, cheers, legend, lifesaver, star, hero, angel, owe you, youre the best, 🙏, ⭐, 🙌',
   ),

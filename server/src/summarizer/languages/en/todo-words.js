@@ -11,6 +11,7 @@ export const ACTION_TERMINATORS = parseList(`
   if, when, whenever, once, as, since, while, which, or we|it|they|you|she|he|ill|we'll|else, and i|ill|im|we|we'll|you|it|its|they|ive
   then, cause, i, ill, im, ive, its, we'll, thats, theyre, theres, thanks, thank you, lol, haha, though, anyway, obvs, obviously
   on my|the way, after work|school|lunch|dinner, swear, promise, no problem|worries|bother, x, xx
+  and someone|everyone
 `);
 
 /** Words that a title leaves out. */
@@ -25,7 +26,10 @@ export const DANGLING_WORDS = parseList(`
 `);
 
 /** Objects that stand for something said earlier. */
-export const PRONOUNS = parseList('it, them, em, him, ours, mine, yours');
+export const PRONOUNS = parseList(`
+  it, them, em, him, ours, mine, yours
+  the same|needful, a|the new? one, one together
+`);
 
 /** Words that stand for something said earlier unless a noun follows. */
 export const DEMONSTRATIVES = parseList('that, this, those, these, one, some, her, both');
@@ -50,6 +54,7 @@ export const IDIOMS = parseList(`
   take that|a bow|a guess, mind you, send help|love|hugs|pics|photos, give him|her|them my|our|a love|hug|kiss|best, do my|your|our best, drive safe|safely|carefully
   find attached, please note, note, see, enjoy, imagine, guess, trust, ignore, think, say, kill, die, cry, steal, marry, quit, miss, win, lose, pray
   be late|fine|ok|honest|careful|good|nice|aware|back|home|away|quiet, have a good|great|lovely|nice|safe|wonderful, have fun, wait, listen, stop, give me a|until
+  warn you, hear, notice, do that i
 `);
 
 /** The verb of a title whose message has none, by verb category. */

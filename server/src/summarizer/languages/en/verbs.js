@@ -14,6 +14,7 @@ export const VERBS = {
   pay: parseList(`
     pay paid, transfer, venmo, zelle, paypal, revolut, etransfer, gpay, reimburse, refund, repay repaid, settle, chip
     deposit, wire, remit, invoice, bank
+    eft, bacs, cashapp, paytm
   `),
   send: parseList(`
     send sent, email, mail, forward, upload, share, submit, post, circulate, resend resent, scan, file, lodge, ship
@@ -40,6 +41,7 @@ export const VERBS = {
     close, shut shut, open, turn, switch, charge, fit, patch, service, mend, treat, store, park, plant, unblock, reset reset
     hoover, vacuum, scrub, strip, drain, bleed bled, seal, tighten, connect, disconnect, unplug, fold, stack, tie, spray
     pop, stick stuck, throw threw thrown, chuck, bung, swap, dispose, recycle, refill, pump, pin, tape, dismantle
+    strim, stuff, polish, oil, sand, varnish, dust, mop, jetwash, descale, vacate, sharpen, inflate, erect
   `),
   check: parseList(`
     check, find found, look, compare, price, research, measure, count, review, verify, test, inspect, investigate
@@ -48,6 +50,7 @@ export const VERBS = {
   handle: parseList(`
     do did done, sort, handle, organise, organize, arrange, cover, deal dealt, manage, coordinate, run ran, host, lead led
     help, volunteer, man, staff, supervise, babysit babysat, referee, ref, umpire, marshal, steward, plan, finish, tackle
+    direct, oversee, guide, mind, coach, judge, chair, present, greet, serve
   `),
   other: parseList(`
     be been, have had, go went gone, come came, see saw seen, try, keep kept, leave left, stay, wait, watch, meet met

@@ -1,12 +1,14 @@
 import { isAmountAt } from '../../acts/action.js';
 import { DETERMINERS } from '../../acts/cues.js';
 import { listDueDates } from '../../acts/dates.js';
+import { findTaskNounKind } from '../../acts/task-nouns.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
 import { listFollowingTurns, listPrecedingTurns } from '../context.js';
 
 const SHORT_MESSAGE_LENGTH = 7;
+const LOOKAHEAD_MESSAGE_COUNT = 120;
 const LONG_MESSAGE_LENGTH = 16;
 
 const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
@@ -18,6 +20,8 @@ function getWordingFeatures({ form, subject, modals, isHypothetical, action, utt
     subject,
     modal: modals.at(-1),
     verb: action.category,
+    hasTaskNoun: findTaskNounKind(action.tokens) !== null,
+    hasTaskNounNearby: findTaskNounKind(action.clause.sentence.tokens.slice(0, 40)) !== null,
     isHypothetical,
     isAnaphoric: action.isAnaphoric,
     hasNoTerms: action.terms.length === 0,
@@ -45,6 +49,14 @@ function getDateFeatures({ action: { clause } }) {
   };
 }
 
+/** Tells whether the member who is to act, or else the sender, comes back to the subject in a later conversation. */
+function isReportedLater({ chat }, { action, addressee, turn: { message } }) {
+  const isReport = (later) => later.sender === (addressee ?? message.sender) && later.timeMs - message.timeMs > HOUR_MS;
+  return action.terms.some((term) =>
+    chat.termIndex.findMessages(term, message.index + 1, message.index + LOOKAHEAD_MESSAGE_COUNT).some(isReport),
+  );
+}
+
 function getConversationFeatures(context, act) {
   const { message, markers } = act.turn;
   const preceding = listPrecedingTurns(context, message);
@@ -68,6 +80,14 @@ function getConversationFeatures(context, act) {
     isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
     isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,
     announcesEvent: context.occasions.isAnnouncement(act.action.clause),
+    namesEvent: context.occasions
+      .listUpcoming(message)
+      .some(({ terms }) => act.action.terms.some((term) => terms.has(term))),
+    isDismissed: hasMarker(listFollowingTurns(context, message), 'dismissal'),
+    isOptional: markers.has('optional'),
+    followsTask: preceding.some((turn) => turn.listEntries.length > 0 || turn.acts.some((other) => other.score > 0)),
+    isReportedLater: isReportedLater(context, act),
+    isByOrganizer: !isCommitment && context.store.hasRaisedTask(message.sender),
     isNearEvent: context.occasions.isUnderDiscussion(message),
     isImmediate: markers.has('immediate'),
     isJoke: markers.has('joke'),

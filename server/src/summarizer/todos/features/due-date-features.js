@@ -1,3 +1,4 @@
+import { findTaskNounKind } from '../../acts/task-nouns.js';
 import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
 import { listPrecedingTurns } from '../context.js';
 import { getMainAct } from '../todo-store.js';
@@ -69,6 +70,7 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
   return {
     isOccasion: true,
     occasionVerb: act.action.category,
+    noun: findTaskNounKind(act.action.tokens),
     isListEntry: act.form === 'listEntry',
     isNamedInTask: todo.acts.some((other) => namesOccasion(other.action.clause.sentence)),
     isNamedInMessage: todo.acts.some((other) => namesOccasion(other.turn)),

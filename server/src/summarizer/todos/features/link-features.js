@@ -1,4 +1,5 @@
 import { listDueDates } from '../../acts/dates.js';
+import { findTaskNounKind } from '../../acts/task-nouns.js';
 import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
 import { HOUR_MS } from '../../text/time.js';
 import { isContinuation } from '../context.js';
@@ -15,7 +16,8 @@ const listAmounts = ({ action }) => (action.category === 'pay' ? action.terms.fi
 /** Returns what `todo` is to `sender`. */
 function getRelation(todo, sender) {
   if (todo.assignee === sender) return todo.status === 'requested' ? 'asked' : 'own';
-  if (todo.assignee) return todo.isReleased || todo.status === 'requested' ? 'released' : 'taken';
+  if (todo.assignee) return todo.isReleased ? 'refused' : 'taken';
+  if (todo.history.has('refused')) return 'refused';
   if (todo.history.has('called')) return 'calledFor';
   return todo.acts.some((act) => act.isForEveryone) ? 'everyone' : 'unassigned';
 }
@@ -38,8 +40,17 @@ function getSharedFeatures(context, todo, turn, terms) {
   const requester = todo.message.sender;
   const overlap = context.store.measureOverlap(todo, terms);
   const messageCount = message.index - todo.lastMessage.index;
+  const relation = getRelation(todo, message.sender);
+  const isNear = messageCount <= NEAR_MESSAGE_COUNT;
   return {
-    relation: getRelation(todo, message.sender),
+    relation,
+    nearRelation: isNear && todo.score > 0 ? relation : null,
+    namedRelation: overlap > 0.7 && todo.score > 0 ? relation : null,
+    unnamedDistance: overlap === 0 && Math.log1p(messageCount) / 2,
+    sharesTaskNoun:
+      overlap > 0 &&
+      findTaskNounKind(todo.acts[0].action.tokens.filter((token) => terms.includes(token.term))) !== null,
+    todoCoverage: overlap / Math.max(todo.terms.size, 1),
     isRequester: requester === message.sender,
     todoScore: clampScore(todo.score),
     isDone: todo.status === 'done',
@@ -47,12 +58,14 @@ function getSharedFeatures(context, todo, turn, terms) {
     hasOverlap: Math.min(overlap, 1),
     contextOverlap:
       todo.message !== message && Math.min(context.store.measureContextOverlap(todo, turn.terms), MAX_OVERLAP),
-    isNear: messageCount <= NEAR_MESSAGE_COUNT,
+    isNear,
     isLatest: context.store.isLatest(todo),
     logMessageCount: Math.log1p(messageCount) / 2,
     logHours: Math.log1p(Math.abs(message.timeMs - todo.lastMessage.timeMs) / HOUR_MS) / 2,
     isContinuation: isContinuation(todo.lastMessage, message),
-    namesParticipant: turn.addressees.includes(requester) || turn.addressees.includes(todo.assignee),
+    namesParticipant: [requester, todo.assignee, todo.lastMessage.sender].some((sender) =>
+      turn.addressees.includes(sender),
+    ),
     hasRefusal: markers.has('refusal'),
     hasExcuse: markers.has('excuse'),
     hasReminder: markers.has('reminder'),
@@ -109,7 +122,11 @@ export function getTurnLinkFeatures(context, todo, turn, maxOverlap) {
     hasPastVerb: pastVerbs.length > 0,
     isFirstReply: features.isNear && todo.lastMessage.sender !== message.sender,
     isPrompted: message.index - todo.promptIndex <= NEAR_MESSAGE_COUNT,
-    isAskedWithoutName: todo.acts[0].subject === 'listener' && !todo.assignee,
+    isAskedWithoutName:
+      todo.acts[0].subject === 'listener' &&
+      !todo.assignee &&
+      features.isNear &&
+      (markers.has('assent') || context.chat.messages[todo.message.index - 1]?.sender === message.sender),
     isQuestion: message.sentences.every((sentence) => sentence.isQuestion),
     isTerse,
     hasDate: dueDates.length > 0,

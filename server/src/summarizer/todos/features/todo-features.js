@@ -1,6 +1,8 @@
+import { findTaskNounKind } from '../../acts/task-nouns.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { getMainAct } from '../todo-store.js';
 
+const MAX_SOURCE_COUNT = 8;
 const MAX_COUNTED_MESSAGES = 4;
 
 /** Returns the features that tell whether `todo`, in its final state, belongs in the digest. */
@@ -28,17 +30,37 @@ export function getTodoFeatures({ store }, todo, dueDate) {
 }
 
 /** Returns the features that tell whether a `todo` without an assignee is for everyone or for one volunteer. */
-export function getAudienceFeatures(todo, dueDate) {
+export function getAudienceFeatures({ chat }, todo, dueDate) {
   const act = getMainAct(todo);
   const { markers } = act.turn;
   return {
     form: act.form,
     verb: act.action.category,
     subject: act.subject,
+    noun: findTaskNounKind(act.action.tokens),
+    isLongMessage: act.turn.message.tokens.length > 20,
     isCalledFor: todo.history.has('called'),
     hasGroupAct: todo.acts.some((other) => other.isForEveryone),
     mentionsEveryone: markers.has('everyone') || markers.has('perPerson'),
     hasCall: markers.has('volunteerCall'),
     hasDeadline: Boolean(dueDate?.isDeadline),
+  };
+}
+
+/** Returns the features that tell whether `act` says what `todo` is about, and so makes a good title. */
+export function getWordingFeatures(todo, act) {
+  const { action, turn } = act;
+  const otherSources = todo.sources.slice(0, MAX_SOURCE_COUNT).filter((source) => source.message !== turn.message);
+  return {
+    score: act.score / 2,
+    type: act.type,
+    isFirst: act === todo.acts[0],
+    isInFirstMessage: turn.message === todo.message,
+    hasVerb: action.lemma !== null,
+    isAnaphoric: action.isAnaphoric,
+    hasNoTerms: action.terms.length === 0,
+    hasTaskNoun: findTaskNounKind(action.tokens) !== null,
+    isPayment: act.form === 'payment',
+    recurs: otherSources.some((source) => action.terms.some((term) => source.terms.includes(term))),
   };
 }

@@ -1,4 +1,4 @@
-import { findBest } from '../text/collections.js';
+import { findBest } from './collections.js';
 
 /** @typedef {Record<string, boolean | number | string | null>} Features A string value selects one weight of a group. */
 

@@ -1,0 +1,47 @@
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { splitAtBoundaries } from '../text/spans.js';
+import { ACTION_TERMINATORS, CONJUNCTIONS, MODALS, SUBJECTS } from './cues.js';
+
+const MAX_ITEM_TERM_COUNT = 5;
+const MAX_ITEM_COUNT = 8;
+const ITEM_SEPARATOR = /[,:\n+]/;
+
+export function isConjunctionAt(tokens, index) {
+  const { normalized, term } = tokens[index];
+  return (normalized.startsWith('ו') && !term?.startsWith('ו')) || matchPhraseAt(tokens, index, CONJUNCTIONS) !== null;
+}
+
+function isItem({ tokens, terms }) {
+  if (terms.length === 0 || terms.length > MAX_ITEM_TERM_COUNT) return false;
+  if (isConjunctionAt(tokens, 0))
+    return !tokens.slice(0, 2).some((token) => token.verbs.length > 0) && !hasPhrase(tokens, SUBJECTS);
+  return ![SUBJECTS, MODALS, ACTION_TERMINATORS].some((table) => matchPhraseAt(tokens, 0, table));
+}
+
+/** Returns the items at the start of `spans[start..]`. */
+function readItems(spans, start, isListItem) {
+  const candidates = spans.slice(start, start + MAX_ITEM_COUNT);
+  const itemCount = candidates.findIndex((candidate) => !isListItem(candidate));
+  return itemCount === -1 ? candidates : candidates.slice(0, itemCount);
+}
+
+/** Returns the tokens that continue `clause` as a list: after its colon, or "a hat and lunch" after "bring water,". */
+export function readEnumeration(clause) {
+  const { sentence, message } = clause;
+  const { separator } = clause.tokens.at(-1);
+  let items = readItems(sentence.clauses, clause.index + 1, isItem);
+  if (!separator.includes(':')) {
+    const lastIndex = items.findIndex(({ tokens }) => tokens.some((_, index) => isConjunctionAt(tokens, index)));
+    items = items.slice(0, lastIndex + 1);
+  } else if (separator.includes('\n')) {
+    items = readItems(message.sentences, sentence.index + 1, (line) => isItem(line) && line.dates.length === 0);
+  }
+  return items.flatMap((item) => item.tokens).filter((token) => token.kind !== 'emoji');
+}
+
+/** Splits "cups, plates and a cake" into its items. */
+export function splitEnumeration(tokens) {
+  const isBoundary = (previous, next) => ITEM_SEPARATOR.test(previous.separator) || isConjunctionAt([next], 0);
+  const start = tokens.findIndex((token) => token.separator.includes(':')) + 1;
+  return splitAtBoundaries(tokens.slice(start), isBoundary).filter((item) => item.some((token) => token.term));
+}
