@@ -47,8 +47,8 @@ export function getWeekdayInWeek(weekday, weekShift, { today, conventions }) {
 export function resolveWeekday({ value, shift, isWeekLater }, context) {
   const { today } = context;
   if (shift === -1) return getWeekdayOnOrBefore(addDays(today, -1), value);
-  if (shift === 1) {
-    const date = getWeekdayInWeek(value, 1, context);
+  if (shift > 0) {
+    const date = getWeekdayInWeek(value, shift, context);
     return countDaysBetween(today, date) < MIN_DAYS_TO_NEXT_WEEKDAY ? addDays(date, DAYS_PER_WEEK) : date;
   }
   // On a Friday, a writer who means that day says "today".

@@ -3,9 +3,10 @@ import { tokenize } from '../text/tokens.js';
 import { createLexemes, getIntroducer, isDatePreposition } from './lexemes.js';
 import { CONVENTIONS_BY_LANGUAGE } from './lexicon.js';
 import { mergeParts } from './merge.js';
-import { findParts, isNonDate } from './parts.js';
+import { findParts, isDate } from './parts.js';
 import { resolveTime } from './resolve-time.js';
 import { resolveDays } from './resolve.js';
+import { shareDays, shareWeeks } from './share.js';
 import { addDays, createDateTime, getDate, getMinuteOfDay, MINUTES_PER_HOUR } from './wall-clock.js';
 
 /**
@@ -90,6 +91,6 @@ export function findDates(text, options) {
   const tokens = options.tokens ?? tokenize(text);
   const lexemes = createLexemes(text, tokens);
   const context = createContext(text, tokens, lexemes, options);
-  const parts = mergeParts(findParts(lexemes, context)).filter((part) => !isNonDate(part));
-  return resolveDays(parts, context).map((part) => createDateMatch(part, context));
+  const parts = shareWeeks(mergeParts(findParts(lexemes, context)), text).filter(isDate);
+  return shareDays(resolveDays(parts, context), text).map((part) => createDateMatch(part, context));
 }

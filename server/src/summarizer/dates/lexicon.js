@@ -22,7 +22,7 @@ import { parseList } from '../text/word-list.js';
  * @property {true} [nonDatePhrase] Hides the date word inside it: "sat nav".
  * @property {true} [quantityUnit] The number before it is an amount.
  * @property {true} [numberLabel] The number after it is an identifier or a score.
- * @property {true} [countedNoun] The ordinal after it is no weekday.
+ * @property {true} [countedNoun] The ordinal beside it is no date: "2nd place", "מקום שני".
  * @property {true} [rejection] The date after it does not hold: "instead of".
  * @property {true} [rescheduling] Makes "from X to Y" a move rather than a range.
  */

@@ -38,7 +38,7 @@ function hasConflict(left, right) {
   if (left.offset && !left.day && !left.weekday) return !right.day && !right.weekday;
   if (left.day && right.day) return !right.day.dates.includes(left.day.dates[0]);
   // A weekday before a date that disagrees is a slip of the writer. After the date, it starts something else.
-  if (left.day && right.weekday) return !fallsOnWeekday(left.day, right.weekday);
+  if (left.day && right.weekday) return !left.week && !fallsOnWeekday(left.day, right.weekday);
   return Boolean(left.weekday && right.day && !right.isCertain && !fallsOnWeekday(right.day, left.weekday));
 }
 
@@ -51,7 +51,7 @@ function mergePair(left, right) {
   return merged;
 }
 
-/** Merges each run of adjacent `parts` that describes one moment, and drops what remains uncertain. */
+/** Merges each run of adjacent `parts` that describes one moment. */
 export function mergeParts(parts) {
   const merged = [];
   for (const part of parts) {
@@ -62,5 +62,5 @@ export function mergeParts(parts) {
       merged.push(part);
     }
   }
-  return merged.filter((part) => part.isCertain);
+  return merged;
 }

@@ -75,7 +75,9 @@ export function findParts(lexemes, context) {
   return parts;
 }
 
-/** Tells whether `part` is a habit or a greeting: "every Monday at 5", "happy Friday". */
-export function isNonDate(part) {
-  return Boolean(getIntroducer(part.first).tags.nonDatePrefix) && part.day?.kind !== 'calendar';
+/** Rejects a merged `part` that is still uncertain, or is a habit or a greeting: "every Monday", "happy Friday". */
+export function isDate(part) {
+  const introducer = getIntroducer(part.first);
+  const isHabit = introducer.tags.nonDatePrefix || introducer.previous.tags.pluralWeekday !== undefined;
+  return part.isCertain && (part.day?.kind === 'calendar' || !isHabit);
 }

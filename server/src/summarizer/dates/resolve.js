@@ -1,16 +1,22 @@
-import { getWeekdayInWeek, resolveWeekday } from './calendar.js';
+import { getDayOfMonthBefore, getWeekdayInWeek, resolveWeekday } from './calendar.js';
 import { followsRescheduling, getIntroducer } from './lexemes.js';
 import { addDuration } from './parsers/duration.js';
 import { findRangeEnd } from './parsers/range.js';
-import { getWeekday, getWeekdayOnOrAfter } from './wall-clock.js';
+import { getDateFields, getWeekday, getWeekdayOnOrAfter, getWeekdayOnOrBefore } from './wall-clock.js';
 
-const SENTENCE_END = /[\n!?]|\.\s/;
-const MAX_DAY_TO_TIME_DISTANCE = 80;
+/** In "the 24th and 26th of March" and "from the 3rd to 7 May", the month of `nextPart` is also that of `part`. */
+function takeMonthOf(nextPart, part) {
+  if (part.day?.kind !== 'dayOfMonth' || nextPart?.day?.kind !== 'calendar') return part;
+  const connector = part.last.following;
+  if (connector !== nextPart.first && connector !== getIntroducer(nextPart.first)) return part;
+  const date = getDayOfMonthBefore(getDateFields(part.day.dates[0]).day, nextPart.day.dates[0]);
+  return date && !followsRescheduling(part.first) ? { ...part, day: { kind: 'calendar', dates: [date] } } : part;
+}
 
 function resolveBaseDate({ day, weekday, week }, context) {
+  if (weekday && week && (!day || day.kind === 'duration')) return getWeekdayInWeek(weekday.value, week.shift, context);
   if (day) return day.dates.find((date) => getWeekday(date) === weekday?.value) ?? day.dates[0];
-  if (!weekday) return null;
-  return week ? getWeekdayInWeek(weekday.value, week.shift, context) : resolveWeekday(weekday, context);
+  return weekday ? resolveWeekday(weekday, context) : null;
 }
 
 /** Tells whether `tag` is on one of the two words that introduce `part`, as in "not on Friday" and "עד ליום שני". */
@@ -39,50 +45,28 @@ function resolveDay(part, context) {
   };
 }
 
+/** A weekday on either side of a range is placed by the date on the other: "Fri to Sun 15 Nov", "Fri-Sun 13-15 Nov". */
+function resolveRange(start, end) {
+  if (!end.day) return { date: start.date, endDate: getWeekdayOnOrAfter(start.date, end.weekday.value) };
+  if (start.day) return { date: start.date, endDate: end.date };
+  const endDate = end.endDate ?? end.date;
+  return { date: getWeekdayOnOrBefore(endDate, start.weekday.value), endDate, kind: end.kind };
+}
+
 /** Joins "Friday to Sunday" and "6.12 - 13.12" into one part. */
 function joinDayRanges(parts) {
   const joined = [];
   for (const part of parts) {
     const start = joined.at(-1);
     const isRangeEnd = start?.date && part.date && findRangeEnd(start.first, start.last) === part.first;
-    const endDate = isRangeEnd && (part.day ? part.date : getWeekdayOnOrAfter(start.date, part.weekday.value));
-    if (isRangeEnd && endDate > start.date) Object.assign(start, { endDate, last: part.last });
+    const range = isRangeEnd && resolveRange(start, part);
+    if (range && range.endDate > range.date) Object.assign(start, range, { last: part.last });
     else joined.push(part);
   }
   return joined;
 }
 
-function isInSameSentence(left, right, text) {
-  const [start, end] = [left.last.endOffset, right.first.token.startOffset];
-  return end - start <= MAX_DAY_TO_TIME_DISTANCE && !SENTENCE_END.test(text.slice(start, end));
-}
-
-/**
- * Gives each time without a day the day of its sentence, or else the last day before it. In "Friday at the pub from 7"
- * the day also takes the time, so that both parts have the whole value.
- */
-function shareDays(parts, { text }) {
-  const validParts = parts.filter((part) => !part.isRejected);
-  let lastDay = null;
-  validParts.forEach((part, index) => {
-    if (part.kind !== 'time') {
-      lastDay = part;
-      return;
-    }
-    const nextPart = validParts[index + 1];
-    const isAfterDay = lastDay && isInSameSentence(lastDay, part, text);
-    const isBeforeDay = nextPart?.date && !nextPart.time && isInSameSentence(part, nextPart, text);
-    const day = !isAfterDay && isBeforeDay ? nextPart : lastDay;
-    if (!day) return;
-    Object.assign(part, { date: day.date, kind: day.kind, dayPart: part.dayPart ?? day.dayPart });
-    if ((isAfterDay || isBeforeDay) && !day.time && !day.isDeadline && !part.isDeadline)
-      Object.assign(day, { time: part.time, dayPart: part.dayPart });
-  });
-}
-
 /** Adds `date`, `endDate`, `kind`, `isDeadline` and `isRejected` to merged `parts`. `date` is null for a lone time. */
 export function resolveDays(parts, context) {
-  const resolvedParts = joinDayRanges(parts.map((part) => resolveDay(part, context)));
-  shareDays(resolvedParts, context);
-  return resolvedParts;
+  return joinDayRanges(parts.map((part, index) => resolveDay(takeMonthOf(parts[index + 1], part), context)));
 }

@@ -15,14 +15,13 @@ function findDateInConversation({ day, message }, chat) {
     .findLast((date) => date >= getDate(day.value) && getKey(date) === getKey(day.value));
 }
 
-/** Returns the event of several days that all the group's dated plans fall within, as in a chat about one trip. */
+/** Returns the event of several days that holds most of the group's dated plans, as in a chat about one trip. */
 function findTrip(openEvents) {
   const datedEvents = openEvents.filter(
     ({ date, sources }) => date && sources.some(({ day }) => day?.kind === 'calendar'),
   );
-  return datedEvents.find(
-    (trip) => trip.endDate && datedEvents.every(({ date }) => date >= trip.date && date <= trip.endDate),
-  );
+  const countWithin = (trip) => datedEvents.filter(({ date }) => date >= trip.date && date <= trip.endDate).length;
+  return datedEvents.find((trip) => trip.endDate && 2 * countWithin(trip) > datedEvents.length);
 }
 
 function findDateInTrip({ day }, openEvents) {

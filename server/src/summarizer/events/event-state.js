@@ -1,4 +1,12 @@
-import { addDays, countDaysBetween } from '../dates/wall-clock.js';
+import {
+  addDays,
+  countDaysBetween,
+  createDateTime,
+  getDate,
+  getMinuteOfDay,
+  MINUTES_PER_DAY,
+} from '../dates/wall-clock.js';
+import { findCues } from './cues.js';
 import { scoreMention } from './evidence.js';
 import { mayChangeSchedule } from './link.js';
 import { CONFIDENCE } from './places/place.js';
@@ -10,7 +18,7 @@ import { isOnEventDay, readTime, resolveNear } from './schedule.js';
  * @property {import('./mentions.js').Mention[]} mentions Every mention, in order.
  * @property {import('./mentions.js').Mention[]} sources The mentions that set or changed a field.
  * @property {import('./keywords.js').Keyword | null} keyword
- * @property {{ text: string, terms: string[], modifierTerms: string[] } | null} name
+ * @property {import('./names.js').Name | null} name
  * @property {string | null} date
  * @property {string | null} endDate
  * @property {{ start: number, end: number | null } | null} time In minutes since midnight.
@@ -23,16 +31,33 @@ import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 // Each update function returns whether it changed `event`.
 
 function updateName(event, { keyword, name }) {
-  const isMoreSpecific = keyword?.concept === event.keyword?.concept && event.name?.modifierTerms.length === 0;
+  const isMoreSpecific = keyword?.concept === event.keyword?.concept && event.name?.isBare && name?.isBare === false;
   if (!name || (event.name && !isMoreSpecific)) return false;
   const wasUnnamed = event.name === null;
   Object.assign(event, { keyword, name });
   return wasUnnamed;
 }
 
+/** Tells whether the day of a change is only its reason or an errand: "Rain on Friday, so we moved indoors". */
+function isSideDay({ anchor, day, time, act, keyword }) {
+  const clauseIndex = anchor.clauses.findIndex((clause) => clause.dates.includes(day));
+  if (act !== 'change' || clauseIndex === -1) return false;
+  const cues = findCues(anchor.clauses[clauseIndex].tokens);
+  if (cues.has('task')) return !time;
+  const isChangeLater = anchor.clauses
+    .slice(clauseIndex + 1)
+    .some(({ tokens }) => findCues(tokens).has('rescheduling'));
+  return (
+    isChangeLater &&
+    !cues.has('rescheduling') &&
+    anchor.clauses[clauseIndex].terms.length > 0 &&
+    keyword?.clause !== anchor.clauses[clauseIndex]
+  );
+}
+
 function updateDay(event, mention, canOverwrite) {
   const { day } = mention;
-  if (!day || isOnEventDay(mention, event) || (event.date && !canOverwrite)) return false;
+  if (!day || isOnEventDay(mention, event) || (event.date && (!canOverwrite || isSideDay(mention)))) return false;
   const date = resolveNear(mention, event.date);
   const extraDayCount = day.endValue ? countDaysBetween(day.value, day.endValue) : 0;
   if (event.date) event.isCancelled = false;
@@ -42,16 +67,27 @@ function updateDay(event, mention, canOverwrite) {
 
 function updateTime(event, mention, canOverwrite) {
   const { day, time } = mention;
-  if (!time || (event.time && !canOverwrite) || (day && resolveNear(mention, event.date) !== event.date)) return false;
+  const isOnOtherDay = day && resolveNear(mention, event.date) !== event.date && !isSideDay(mention);
+  if (!time || (event.time && !canOverwrite) || isOnOtherDay) return false;
   const newTime = readTime(time, event.time);
   if (newTime.start === event.time?.start) return false;
   event.time = newTime;
   return true;
 }
 
-function updatePlace(event, { day, place }, canOverwrite) {
+function applyPostponement(event, { postponement, time }) {
+  if (!postponement || !event.date || (Math.abs(postponement) < MINUTES_PER_DAY && (time || !event.time))) return false;
+  const startAt = createDateTime(event.date, (event.time?.start ?? 0) + postponement);
+  event.endDate &&= addDays(event.endDate, countDaysBetween(event.date, startAt));
+  event.date = getDate(startAt);
+  if (event.time && event.time.start !== getMinuteOfDay(startAt))
+    event.time = { start: getMinuteOfDay(startAt), end: null };
+  return true;
+}
+
+function updatePlace(event, { act, day, place }, canOverwrite) {
   if (!place || place.text === event.place?.text) return false;
-  const isGuess = place.confidence === CONFIDENCE.GUESSED;
+  const isGuess = place.confidence === CONFIDENCE.GUESSED && !(act === 'change' && place.isDestination);
   const isRepeat = place.terms.length > 0 && place.terms.every((term) => event.place?.terms.includes(term));
   const canReplace = !isGuess && !isRepeat && (canOverwrite || event.place?.confidence === CONFIDENCE.GUESSED);
   if (event.place ? !canReplace : isGuess && !day) return false;
@@ -76,7 +112,10 @@ export function applyMention(event, mention) {
   const canOverwrite = mayChangeSchedule(mention, event) || cues.has('confirmation');
   const isConfirmation = event.isProposal && act !== 'proposal';
   const isStatusChanged = updateStatus(event, mention);
-  const updates = isStatusChanged && event.sources.length > 0 ? [] : [updateName, updateDay, updateTime, updatePlace];
+  const updates =
+    isStatusChanged && event.sources.length > 0
+      ? []
+      : [updateName, updateDay, updateTime, applyPostponement, updatePlace];
   const isFieldChanged = updates.map((update) => update(event, mention, canOverwrite)).includes(true);
   if (isStatusChanged || isFieldChanged || isConfirmation) event.sources.push(mention);
   if (isConfirmation) event.isProposal = false;

@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../dates/wall-clock.js';
-import { sumWeights } from '../todos/model.js';
+import { sumWeights } from '../text/model.js';
 import { listReplies } from './conversation.js';
 import { findCues, findReplyCues } from './cues.js';
 import { isExplicitDay, isVagueDay } from './passages.js';
@@ -27,12 +27,13 @@ const MENTION_WEIGHTS = {
   isDateOpen: 3,
   isToday: -1.5,
   hasTime: 2,
-  hasDayRange: 1,
+  hasDayRange: 1.5,
   hasPlace: 1,
   isAnnounced: 1,
   invitesGroup: 0.5,
   isConfirmed: 1,
   isChange: 0.5,
+  isCancellation: 2.5,
   isQuestion: -1,
   isHypothetical: -1,
   isPersonal: -1.5,
@@ -82,6 +83,7 @@ export function describeMention(mention) {
     invitesGroup: passageCues.has('invitation'),
     isConfirmed: passageCues.has('confirmation'),
     isChange: act === 'change',
+    isCancellation: act === 'cancellation' && keyword !== null,
     isQuestion: anchor.isQuestion,
     isHypothetical: cues.has('hypothetical'),
     isPersonal: cues.has('personal'),

@@ -13,6 +13,7 @@ import { extendLeft, extendRight, getMatchedPrefix, isJoinedToNext, mergeTables 
  * @property {'occasion' | 'activity' | 'appointment' | 'disruption' | 'themed' | 'unlisted'} category
  * @property {boolean} isPredicate
  * @property {boolean} isBackground Only tells when or why something else happens: "before practice".
+ * @property {boolean} isNegated As in "no practice tomorrow".
  * @property {string} prefix Its Hebrew prefix.
  * @property {import('../text/spans.js').Span} clause
  * @property {number} start Index into `clause.tokens`.
@@ -35,6 +36,7 @@ const KEYWORDS = compilePhrases(Object.fromEntries([...CONCEPTS.keys()].map((con
   allowPrefixes: true,
 });
 const BACKGROUND_MARKERS = compilePhrases([...enNames.BACKGROUND_MARKERS, ...heNames.BACKGROUND_MARKERS]);
+const NEGATIONS = compilePhrases([...enNames.NEGATIONS, ...heNames.NEGATIONS]);
 const SCHEDULING_VERBS = compilePhrases([...enNames.SCHEDULING_VERBS, ...heNames.SCHEDULING_VERBS]);
 
 /** "Night" names an event only with a theme, which English puts before it and Hebrew after: "packing night". */
@@ -48,7 +50,8 @@ function createKeyword(clause, { start, end, label }) {
   const prefix = getMatchedPrefix(clause.tokens[start], KEYWORDS);
   const isBackground = prefix.includes('מ') || matchPhraseBefore(clause.tokens, start, BACKGROUND_MARKERS) !== null;
   const { concept, category, isPredicate } = CONCEPTS.get(label);
-  return { concept, category, isPredicate, isBackground, prefix, clause, start, end };
+  const isNegated = matchPhraseBefore(clause.tokens, start, NEGATIONS) !== null && clause.dates.length > 0;
+  return { concept, category, isPredicate, isBackground, isNegated, prefix, clause, start, end };
 }
 
 /** Returns the Keywords of `sentence` that the word tables list, in order. */
@@ -72,7 +75,7 @@ function createUnlistedKeyword(clause, start, end, members) {
   const headIndex = clause.language === 'he' ? start : end - 1;
   const head = clause.tokens[headIndex];
   if (start === end || !head.term || members.matchNameAt(clause.tokens, headIndex)) return null;
-  const fields = { category: 'unlisted', isPredicate: false, isBackground: false, prefix: '' };
+  const fields = { category: 'unlisted', isPredicate: false, isBackground: false, isNegated: false, prefix: '' };
   return { concept: head.term, ...fields, clause, start: headIndex, end: headIndex + 1 };
 }
 
@@ -90,7 +93,10 @@ export function findSubjectKeyword(sentence, day, members) {
       members,
     );
   const end = findLeadingNameEnd(tokens);
-  const isBesideDay = clause.language === 'he' ? dayIndex <= MAX_SUBJECT_LENGTH : end === dayIndex;
+  const isBesideDay =
+    clause.language === 'he'
+      ? dayIndex <= MAX_SUBJECT_LENGTH
+      : end === dayIndex || ['at', 'in'].includes(tokens[end]?.normalized);
   return isBesideDay ? createUnlistedKeyword(clause, 0, end, members) : null;
 }
 

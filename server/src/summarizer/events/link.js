@@ -1,10 +1,11 @@
 import { countDaysBetween, DAYS_PER_WEEK, getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
-import { sumWeights } from '../todos/model.js';
+import { sumWeights } from '../text/model.js';
 import { isSameConversation } from './conversation.js';
 import { isOnEventDay, readTime } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
+const MAX_IMMINENT_DAYS = 3;
 
 /** The evidence for and against a mention being about a known event. */
 const LINK_WEIGHTS = {
@@ -19,6 +20,7 @@ const LINK_WEIGHTS = {
   isSameTime: 1,
   isOtherTime: -1,
   namesOldDay: 3,
+  changesImminentEvent: 1,
   isInConversation: 1,
   isUnnamedFollowUp: 2,
   isChangedByOrganizer: 2,
@@ -64,16 +66,32 @@ function isReannouncement(mention, event) {
   const { act, day, keyword, name, message, cues } = mention;
   if (act !== 'statement' || !day || !event.date || !keyword || keyword.concept !== event.keyword?.concept)
     return false;
-  if (keyword.isBackground || cues.has('addition') || event.mentions.at(-1).message === message) return false;
+  if (
+    keyword.isBackground ||
+    day.kind === 'relative' ||
+    cues.has('addition') ||
+    event.mentions.at(-1).message === message
+  )
+    return false;
   const hasSameName = name.modifierTerms.every((term) => event.name.modifierTerms.includes(term));
   const isOneOff = keyword.category === 'occasion' || name.modifierTerms.length > 0;
   const isNearby = Math.abs(countDaysBetween(event.date, day.value)) < DAYS_PER_WEEK;
   return hasSameName && isOneOff && isNearby && keyword.clause.dates.includes(day) && isFromOrganizer(mention, event);
 }
 
+/** Tells whether the organizer follows the announcement of `event` with little more than a date: "14.12 then". */
+function isTerseCorrection(mention, event) {
+  const { act, anchor, keyword, message, cues } = mention;
+  const { message: announcement } = event.sources.at(-1);
+  const isFollowUp =
+    announcement !== message && announcement.sender === message.sender && isSameConversation(announcement, message);
+  return isFollowUp && act === 'statement' && !keyword && anchor.terms.length === 0 && !cues.has('sideTime');
+}
+
 /** Tells whether `mention` may give `event` another day or time, rather than being about another event. */
 export function mayChangeSchedule(mention, event) {
-  return mention.act === 'change' || event.isProposal || event.isCancelled || isReannouncement(mention, event);
+  if (mention.act === 'change' || event.isProposal || event.isCancelled) return true;
+  return isReannouncement(mention, event) || isTerseCorrection(mention, event);
 }
 
 function compareSchedules(mention, event, isNamed) {
@@ -90,7 +108,9 @@ function compareSchedules(mention, event, isNamed) {
     isOtherDay: day !== null && event.date !== null && !isOnDay && !mayDiffer,
     isSameTime,
     isOtherTime: hasBothTimes && !isSameTime && !mayDiffer,
-    namesOldDay: act === 'change' && message.dates.some(isOldDay),
+    namesOldDay: message.dates.some((other) => (act === 'change' || other.isRejected) && isOldDay(other)),
+    changesImminentEvent:
+      act === 'change' && event.date !== null && countDaysBetween(message.sentAt, event.date) <= MAX_IMMINENT_DAYS,
   };
 }
 

@@ -1,6 +1,7 @@
+import { findPostponement } from '../dates/postponement.js';
 import { getTime } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
-import { sumWeights } from '../todos/model.js';
+import { sumWeights } from '../text/model.js';
 import { findCues, statesOpenDate } from './cues.js';
 import { findHeadingKeyword, findSubjectKeyword } from './keywords.js';
 import { buildName } from './names.js';
@@ -15,15 +16,16 @@ import { CONFIDENCE } from './places/place.js';
  * @property {'proposal' | 'cancellation' | 'change' | 'aside' | 'statement'} act An aside is about a task or about
  *   the writer's own plans.
  * @property {import('./keywords.js').Keyword | null} keyword
- * @property {{ text: string, terms: string[], modifierTerms: string[] } | null} name
+ * @property {import('./names.js').Name | null} name
  * @property {import('../dates/index.js').DateMatch | null} time The match that has the time of day.
  * @property {import('./places/place.js').Place | null} place
+ * @property {number | null} postponement In minutes, for "pushed back a week".
  * @property {boolean} isDateOpen Says that the date is still to be set.
  * @property {Set<string>} cues Of the anchor sentence.
  * @property {Set<string>} passageCues Of all its sentences.
  */
 
-const KEYWORD_RATINGS = { occasion: 2, disruption: 2, themed: 1.8, appointment: 1.5, activity: 1, unlisted: 0 };
+const KEYWORD_RATINGS = { occasion: 2, disruption: 2, themed: 1.8, appointment: 1.5, activity: 1, unlisted: -0.4 };
 const KEYWORD_WEIGHTS = {
   isInAnchor: 1.5,
   isInDayClause: 1.2,
@@ -73,7 +75,7 @@ function selectTime({ sentences, day, anchor }) {
 function selectPlace({ sentences, anchor }, name, members) {
   const places = sentences
     .flatMap((sentence) => findPlaces(sentence, members))
-    .filter((place) => place.text !== name?.text);
+    .filter((place) => !name?.text.startsWith(place.text));
   return findBest(places, (place) => place.confidence - Number(place.sentence !== anchor), CONFIDENCE.GUESSED);
 }
 
@@ -84,11 +86,19 @@ function contrastsDates({ dates, tokens }) {
   return dates.some((date) => date.isRejected) || (dates.length > 0 && tokens.some(isNowBesideDate));
 }
 
-function classifyAct({ anchor, sentences }, cues, passageCues) {
+/** Matches "the quiz slides to Wednesday", whatever the verb is. */
+function isMovedToDate({ clause: { tokens }, end }) {
+  const [verb, preposition, object] = tokens.slice(end);
+  return Boolean(verb?.term && preposition?.normalized === 'to' && object?.date);
+}
+
+function classifyAct({ anchor, sentences, keywords }, cues, passageCues) {
   if ((anchor.isQuestion || cues.has('proposal')) && !cues.has('confirmation')) return 'proposal';
   if (!cues.has('hypothetical')) {
-    if (cues.has('cancellation')) return 'cancellation';
-    if (passageCues.has('rescheduling') || sentences.some(contrastsDates)) return 'change';
+    if (cues.has('cancellation') || keywords.some((keyword) => keyword.isNegated && keyword.clause.sentence === anchor))
+      return 'cancellation';
+    if (passageCues.has('rescheduling') || sentences.some(contrastsDates) || keywords.some(isMovedToDate))
+      return 'change';
   }
   return (cues.has('task') || cues.has('personal')) && !cues.has('confirmation') ? 'aside' : 'statement';
 }
@@ -100,17 +110,19 @@ export function createMention(passage, members) {
   const name = keyword && buildName(keyword);
   const cues = findCues(anchor.tokens);
   const passageCues = sentences.length > 1 ? findCues(sentences.flatMap((sentence) => sentence.tokens)) : cues;
+  const act = classifyAct(passage, cues, passageCues);
   return {
     anchor,
     sentences,
     day,
     keywords,
     message: anchor.message,
-    act: classifyAct(passage, cues, passageCues),
+    act,
     keyword,
     name,
     time: selectTime(passage),
     place: selectPlace(passage, name, members),
+    postponement: act === 'change' && !day ? findPostponement(anchor.message.text, anchor.tokens) : null,
     isDateOpen: !anchor.isQuestion && sentences.some(statesOpenDate),
     cues,
     passageCues,

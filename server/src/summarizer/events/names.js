@@ -3,12 +3,21 @@ import * as he from '../languages/he/event-names.js';
 import { collectTerms, sliceText } from '../text/spans.js';
 import { extendLeft, extendRight, isCapitalized } from './words.js';
 
+/**
+ * @typedef {object} Name
+ * @property {string} text
+ * @property {boolean} isBare Has nothing but the keyword.
+ * @property {string[]} terms
+ * @property {string[]} modifierTerms Without those of the keyword.
+ */
+
 const MAX_MODIFIER_COUNT = 4;
 const MAX_COMPLEMENT_LENGTH = 3;
-const MAX_SUBJECT_LENGTH = 5;
+const MAX_SUBJECT_LENGTH = 6;
+const MAX_STATEMENT_LENGTH = 9;
 const ENGLISH_INFLECTION = /(?:s|ed|ing|ly)$/;
 const HEBREW_PHRASE_START = /^[בוש]|^מה/;
-const HEBREW_CONSTRUCT_ENDING = /[^וי]ת$/;
+const HEBREW_CONSTRUCT_ENDING = /[^וי]ת$|[נמ]י$/;
 const HEBREW_DEFINITE_ADJECTIVE = /^ה.+ית?$/;
 
 const mergeWords = (name) => new Set([...en[name], ...he[name]]);
@@ -70,18 +79,27 @@ function readHebrewName({ clause, start, end }) {
   return tokens.slice(0, skipComplement(tokens, modifiersEnd));
 }
 
+const canEndStatement = (token) => !token.isStopWord || token.verbs.length > 0 || NAME_MODIFIERS.has(token.normalized);
+
+/** Drops the words that cannot start or end a title, as in "so the roofers are coming to". */
+export function trimStatement(tokens) {
+  const start = tokens.findIndex((token) => token.term !== null && !NON_NAME_WORDS.has(token.normalized));
+  const words = start === -1 ? [] : tokens.slice(start, start + MAX_STATEMENT_LENGTH);
+  return words.slice(0, words.findLastIndex(canEndStatement) + 1);
+}
+
 /** Reads "garage is being power washed" or "הגן סגור" from the clause around a predicate. */
 function readStatement({ clause: { tokens }, start, end }) {
-  const isInStatement = (token) => !token.date && token.kind !== 'emoji' && !NON_NAME_WORDS.has(token.normalized);
-  const words = tokens.slice(
-    extendLeft(tokens, start, MAX_SUBJECT_LENGTH, isInStatement),
-    extendRight(tokens, end, MAX_COMPLEMENT_LENGTH, isInStatement),
-  );
-  const isMeaningful = (token) => token.kind === 'number' || token.term !== null || isNameWord(token);
-  return words.slice(
-    words.findIndex((token) => token === tokens[start] || isMeaningful(token)),
-    words.findLastIndex((token) => token === tokens[end - 1] || isMeaningful(token)) + 1,
-  );
+  const isInStatement = (token) => !token.date && token.kind !== 'emoji' && token.normalized !== 'and';
+  const subject = tokens.slice(extendLeft(tokens, start, MAX_SUBJECT_LENGTH, isInStatement), start);
+  const object = tokens.slice(end, extendRight(tokens, end, MAX_SUBJECT_LENGTH, isInStatement));
+  const subjectStart = subject.indexOf(trimStatement(subject)[0]);
+  const objectEnd = object.findLastIndex(canEndStatement) + 1;
+  return [
+    ...(subjectStart === -1 ? [] : subject.slice(subjectStart)),
+    ...tokens.slice(start, end),
+    ...object.slice(0, objectEnd),
+  ];
 }
 
 /** Turns ולמסיבת into מסיבת, and a verb such as נוסעים into its noun. An adjective keeps its noun definite. */
@@ -93,10 +111,7 @@ function formatHebrewName([head, ...modifiers], prefix) {
   return [headText, ...modifiers.map((token) => token.text)].join(' ');
 }
 
-/**
- * Builds the name around `keyword`: "Ollie's 7th birthday party", "מסיבת חנוכה".
- * @returns {{ text: string, terms: string[], modifierTerms: string[] }} `modifierTerms` lacks the keyword's own.
- */
+/** Builds the Name around `keyword`: "Ollie's 7th birthday party", "מסיבת חנוכה". */
 export function buildName(keyword) {
   const { clause, start, end, isPredicate, prefix } = keyword;
   const head = clause.tokens[start];
@@ -107,6 +122,7 @@ export function buildName(keyword) {
   const keywordTerms = collectTerms(clause.tokens.slice(start, end));
   return {
     text: isHebrewHeadFirst ? formatHebrewName(tokens, prefix) : sliceText(clause.message, tokens),
+    isBare: tokens.length === end - start,
     terms,
     modifierTerms: terms.filter((term) => !keywordTerms.includes(term)),
   };

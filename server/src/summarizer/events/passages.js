@@ -1,6 +1,6 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
-import { sumWeights } from '../todos/model.js';
+import { sumWeights } from '../text/model.js';
 import { findCues } from './cues.js';
 import { findKeywords } from './keywords.js';
 

@@ -12,12 +12,13 @@ import { parseNumber } from './number.js';
  */
 
 export const NOON = MINUTES_PER_DAY / 2;
+/** People round the times that they say. */
+export const MINUTE_STEP = 5;
 
 const DIGITAL_TIME = /^([01]?\d|2[0-3])([:.])([0-5]\d)(?::[0-5]\d)?$/;
 const COMPACT_TIME = /^(1[0-2]|0?[1-9])()([0-5]\d)$/;
 const MAX_HOUR = 23;
 const MAX_AMBIGUOUS_HOUR = 12;
-const MINUTE_STEP = 5;
 const HALF_HOUR = 30;
 
 /** Returns the time in the `meridiem` half of the day that a 12-hour clock shows as `minuteOfDay`. */
@@ -49,7 +50,7 @@ function parseHour(first) {
   return { minuteOfDay: value * MINUTES_PER_HOUR, isAmbiguous: value <= MAX_AMBIGUOUS_HOUR, notation: 'bare', last };
 }
 
-/** Parses "quarter", "twenty" or "20 minutes" into `{ value, last }`. People round spoken times to five minutes. */
+/** Parses "quarter", "twenty" or "20 minutes" into `{ value, last }`. */
 function parseMinutes(first) {
   if (first.tags.hourFraction) return { value: first.tags.hourFraction, last: first };
   const number = parseNumber(first);

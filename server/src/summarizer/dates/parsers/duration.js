@@ -6,6 +6,7 @@ import {
   DAYS_PER_WEEK,
   getDate,
   getMinuteOfDay,
+  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
 } from '../wall-clock.js';
 import { parseNumber } from './number.js';
@@ -25,13 +26,19 @@ function parseCount(first) {
 }
 
 /** Parses "3 days", "half an hour" or "שבוע וחצי" into `{ count, unit, last }`. */
-function parseDuration(first) {
+export function parseDuration(first) {
   const { count, unitLexeme } = parseCount(first) ?? {};
   const unit = unitLexeme?.tags.durationUnit;
   if (!unit) return null;
   const fraction = unitLexeme.next.tags.and && unitLexeme.next.next.tags.hourFraction;
   if (fraction) return { count: count + fraction / MINUTES_PER_HOUR, unit, last: unitLexeme.next.next };
   return { count, unit, last: unitLexeme };
+}
+
+/** Returns the length of a duration in minutes, or null for months and years, whose length varies. */
+export function countMinutes({ count, unit }) {
+  if (unit in MONTHS_BY_UNIT) return null;
+  return Math.round(count * (MINUTES_BY_UNIT[unit] ?? DAYS_BY_UNIT[unit] * MINUTES_PER_DAY));
 }
 
 /** Returns `date` moved by `count` of `unit`, which is a day or longer. */
@@ -41,8 +48,12 @@ export function addDuration(date, { count, unit }) {
 }
 
 function resolveFromNow({ count, unit }, { today, minuteOfDay }) {
-  if (!(unit in MINUTES_BY_UNIT)) return { day: { kind: 'duration', dates: [addDuration(today, { count, unit })] } };
-  const dateTime = createDateTime(today, minuteOfDay + Math.round(count * MINUTES_BY_UNIT[unit]));
+  if (!(unit in MINUTES_BY_UNIT)) {
+    const day = { kind: 'duration', dates: [addDuration(today, { count, unit })] };
+    // "Thursday in two weeks" is the Thursday of that week.
+    return unit === 'week' && Number.isInteger(count) ? { day, week: { shift: count } } : { day };
+  }
+  const dateTime = createDateTime(today, minuteOfDay + countMinutes({ count, unit }));
   return {
     day: { kind: 'duration', dates: [getDate(dateTime)] },
     time: { minuteOfDay: getMinuteOfDay(dateTime), isAmbiguous: false },
@@ -72,7 +83,8 @@ export function parseDayOffset(first) {
   const { count, unit, last } = duration;
   const { before, after, on, dayOffset } = last.next.tags;
   // British "a week on Friday" and "a week tomorrow".
-  const isBritishWeek = unit === 'week' && last.token.language === 'en' && (on || dayOffset !== undefined);
+  const isBritishWeek =
+    DAYS_BY_UNIT[unit] >= DAYS_PER_WEEK && last.token.language === 'en' && (on || dayOffset !== undefined);
   if (!before && !after && !isBritishWeek) return null;
   return {
     first,

@@ -33,10 +33,12 @@ export function parseHoliday(first, { today }) {
 
 /** Parses "נר שלישי" or "third candle". The first candle is lit on the evening before Hanukkah's first day. */
 export function parseHanukkahCandle(first, { today }) {
-  const number = parseNumber(skipTag(first, 'candle'));
-  if (!number?.isOrdinal || number.value > HANUKKAH_CANDLE_COUNT) return null;
+  const number = first.tags.lastCandle
+    ? { value: HANUKKAH_CANDLE_COUNT, last: first }
+    : parseNumber(skipTag(first, 'candle'));
+  if (!number?.value || number.value > HANUKKAH_CANDLE_COUNT) return null;
   const last = first.tags.candle ? number.last : number.last.next;
-  if (!first.tags.candle && !last.tags.candle) return null;
+  if (!first.tags.candle && !(number.isOrdinal && last.tags.candle)) return null;
   const date = getUpcomingDate('hanukkah', number.value - 2, today);
   return { first, last, isCertain: true, day: { kind: 'calendar', dates: [date] }, dayPart: 'evening' };
 }

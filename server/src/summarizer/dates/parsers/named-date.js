@@ -7,6 +7,7 @@ import { parseShift, skipShift } from './shift.js';
 
 const MAX_DAY_OF_MONTH = 31;
 const MAX_HOUR = 23;
+const MAX_LOW_ORDINAL = 6;
 const MAX_WEEKDAY_OCCURRENCE = 4;
 const ABBREVIATION_GAP = /^(?:\. ?|\/)$/;
 
@@ -71,8 +72,17 @@ function hasDayOfMonthForm(first, day) {
   return previous.tags.on && isDigits(first) && day.value > MAX_HOUR;
 }
 
+/** Low ordinals modify all kinds of nouns ("the 2nd bus"), high ones only a few ("the 40th birthday"). */
+function modifiesNoun({ value, last }) {
+  const { countedNoun, numberLabel, durationUnit, quantityUnit } = last.next.tags;
+  return (
+    Boolean(countedNoun || numberLabel || durationUnit || quantityUnit) ||
+    (value <= MAX_LOW_ORDINAL && !isPhraseEnd(last))
+  );
+}
+
 /** Parses a day without its month: "the 14th", "ה-20" or "10 לחודש". */
-export function parseDayOfMonth(first, { today }) {
+export function parseDayOfMonth(first, { today, adjacentPart }) {
   const day = parseDayNumber(first);
   if (!day) return null;
   const noun = day.last.next.tags.of ? skipTag(day.last.next.next, 'the') : BOUNDARY;
@@ -82,7 +92,8 @@ export function parseDayOfMonth(first, { today }) {
 
   // "The first" and "my 30th" are rarely dates, but "the 14th" and "on the first" are.
   const hasDateContext = isDigits(first) ? isIntroduced : isDatePreposition(getIntroducer(first)) && day.isOrdinal;
-  const isFollowedByNoun = !isPhraseEnd(day.last) || ['one', 'time'].includes(day.last.next.token.normalized);
+  const isFollowedByNoun = modifiesNoun(day);
+  if (isFollowedByNoun && !hasMonthNoun && !adjacentPart?.weekday) return null;
   return {
     first,
     last: hasMonthNoun ? noun : day.last,

@@ -44,12 +44,13 @@ function listCandidateDates(text, { today, dateOrder }) {
 }
 
 /** Tells whether a pair such as "7.10", which is valid as a date, is a time here. */
-function isDottedTime(first, dates, { conventions, adjacentPart }) {
+function isDottedTime(first, dates, { today, conventions, adjacentPart }) {
   const { previous, next, token } = first;
   if (!DOTTED_PAIR.test(token.text)) return false;
-  if (previous.tags.clockNoun || next.tags.meridiem) return true;
+  const followsDate = adjacentPart?.day?.kind === 'calendar' && previous.tags.at;
+  if (followsDate || previous.tags.clockNoun || next.tags.meridiem) return true;
   if (!conventions.writesTimesWithDot || !DOTTED_ROUND_TIME.test(token.text) || previous.tags.on) return false;
-  return adjacentPart?.weekday?.value !== getWeekday(dates[0]);
+  return dates[0] < today || adjacentPart?.weekday?.value !== getWeekday(dates[0]);
 }
 
 function isCertainDate(first, text, date, { today, conventions }) {

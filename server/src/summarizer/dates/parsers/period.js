@@ -38,7 +38,7 @@ export function parsePeriodEdge(first, context) {
   const edge = first.tags.periodEdge;
   if (!edge) return null;
   const { today } = context;
-  const periodStart = skipTag(skipTag(first.next, 'of'), 'the');
+  const periodStart = first.tags.durationUnit ? first : skipTag(skipTag(first.next, 'of'), 'the');
   const month = parseMonth(periodStart, context);
   if (month)
     return createPeriodPart(first, month.last, getMonthEdge(edge, resolveMonthDay({ ...month, day: 1 }, today)));

@@ -7,8 +7,14 @@ import {
   isQuantity,
   skipTag,
 } from '../lexemes.js';
-import { parseClock } from './clock.js';
+import { MINUTE_STEP, parseClock } from './clock.js';
+import { parseNumericDate } from './numeric-date.js';
 import { findRangeEnd } from './range.js';
+
+const PLURAL_OR_PROPER_NOUN = /(?:s|ים|ות|י)$|^\p{Lu}/u;
+
+/** Tells whether `token` could make the number before it a count or a house number: "at 3 schools", "at 9 Elm Road". */
+const mayBeCounted = (token) => PLURAL_OR_PROPER_NOUN.test(token.text);
 
 function hasTimePreposition(first) {
   const { previous, gap } = first;
@@ -22,16 +28,22 @@ function isFollowedByDayPart({ next }) {
 
 /** Returns 'certain', 'possible' (a time only beside a day) or null for a number with no sign of being a time. */
 function rateBareHour(first, last, isRange, context) {
-  const isPronoun = first.token.normalized === 'one' && !first.previous.tags.at;
+  const isPronoun =
+    first.tags.cardinal === 1 &&
+    first === last &&
+    !isDigits(first) &&
+    !(isDatePreposition(first.previous) && isPhraseEnd(last));
   const isEnglishOn = first.previous.token.normalized === 'on';
   const { the, between } = first.previous.tags;
   if (isPronoun || isEnglishOn || the || (between && !isRange)) return null;
   if (isFollowedByDayPart(last)) return 'certain';
-  if (hasTimePreposition(first)) return isPhraseEnd(last) ? 'certain' : 'possible';
+  if (hasTimePreposition(first))
+    return isPhraseEnd(last) || (first.previous.tags.at && !mayBeCounted(last.next.token)) ? 'certain' : 'possible';
   const isBesideDay = context.adjacentPart
     ? isPhraseEnd(last)
     : first.previous === BOUNDARY && last.next.tags.dayOffset;
-  return isDigits(first) && (isRange || isBesideDay) ? 'possible' : null;
+  const isOwnPhrase = isRange && (context.adjacentPart || first.previous === BOUNDARY);
+  return isDigits(first) && (isOwnPhrase || isBesideDay) ? 'possible' : null;
 }
 
 function rateTime(first, start, end, context) {
@@ -44,14 +56,14 @@ function rateTime(first, start, end, context) {
   if (start.notation === 'bare' && end?.notation !== 'dot') return rateBareHour(first, last, end !== null, context);
   if (isDatePreposition(first.previous) || isFollowedByDayPart(last)) return 'certain';
   const isUsualNotation = start.notation === 'words' || context.conventions.writesTimesWithDot;
-  return isUsualNotation && start.minuteOfDay % 5 === 0 && isPhraseEnd(last) ? 'certain' : 'possible';
+  return isUsualNotation && start.minuteOfDay % MINUTE_STEP === 0 && isPhraseEnd(last) ? 'certain' : 'possible';
 }
 
 /** Parses a time or a range of times: "5pm", "at half 7", "11-2", "בשעה 20:00" or "בין תשע לאחת". */
 export function parseTime(first, context) {
   if (first.tags.clockNoun && first.previous.token !== first.token && first.previous !== BOUNDARY) return null;
   const start = parseClock(skipTag(first, 'clockNoun'));
-  if (!start) return null;
+  if (!start || (start.notation === 'dot' && parseNumericDate(first, context))) return null;
   const rangeEnd = parseClock(skipTag(findRangeEnd(first, start.last), 'clockNoun'));
   const end = rangeEnd && (rangeEnd.notation !== 'bare' || isPhraseEnd(rangeEnd.last)) ? rangeEnd : null;
   const rating = rateTime(first, start, end, context);

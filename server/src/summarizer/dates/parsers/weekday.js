@@ -23,8 +23,10 @@ export function parseWeekday(first, context) {
   const name = skipTag(skipShift(first), 'dayNoun');
   const value = getWeekdayValue(name);
   if (value === undefined) return null;
-  const isOrdinal = first.tags.ordinal && (first.previous.tags.the || first.previous.tags.countedNoun);
-  if (isOrdinal) return null;
+  const { the, countedNoun } = first.previous.tags;
+  const isHebrewModifier =
+    first === name && name.token.language === 'he' && (countedNoun || (the && name.tags.ordinal));
+  if (isHebrewModifier) return null;
 
   const { shift, last } = parseShift(first, name);
   // In British and Irish English, "Monday week" is a week after the coming Monday.

@@ -25,7 +25,7 @@ function ratePrepositionalPlace(preposition, words, followsDate) {
   if (words.every((word) => word.kind === 'number')) return null;
   if (isLocative && words.some(isCapitalized)) return CONFIDENCE.CERTAIN;
   if (followsDate && preposition.normalized !== 'to') return CONFIDENCE.LIKELY;
-  return isAt || (preposition.normalized === 'to' && words.length > 1 && words.every(isCapitalized))
+  return isAt || (['to', 'from'].includes(preposition.normalized) && words.length > 1 && words.every(isCapitalized))
     ? CONFIDENCE.GUESSED
     : null;
 }
@@ -40,21 +40,21 @@ export function matchPrepositionalPlace(clause, index) {
   if (!isPreposition && !preposition.separator.includes('@ ')) return null;
   const words = readNounPhrase(tokens, index + 1);
   const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));
-  return confidence && createPlace(clause, words, confidence);
+  return confidence && createPlace(clause, words, confidence, { isDestination: preposition.normalized === 'to' });
 }
 
 /** Matches a place that stands alone between commas or beside a date: "16th, 8pm, the Plough". */
 export function matchBarePlace(clause, index) {
   const { tokens, sentence } = clause;
-  if (clause.language !== 'en' || (index > 0 && !tokens[index - 1].date)) return null;
+  if (index > 0 && !tokens[index - 1].date) return null;
   const words = readNounPhrase(tokens, index);
-  if (words.length === 0) return null;
+  if (words.length === 0 || words[0].verbs.some((verb) => verb.tense !== 'base')) return null;
   const rest = tokens.slice(tokens.indexOf(words.at(-1)) + 1);
   const isAlone =
     rest.length === 0 || rest[0].date || ['then', 'it is'].includes(rest.map((token) => token.normalized).join(' '));
   if (hasVenueNoun(words)) return createPlace(clause, words, isAlone ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED);
 
   const followsDate = sentence.dates[0]?.endOffset <= words[0].startOffset;
-  if (!isAlone || !followsDate || !words.every(isCapitalized)) return null;
+  if (!followsDate || !words.every(isCapitalized) || (!isAlone && words.length === 1)) return null;
   return createPlace(clause, words, words[0] === tokens[index] ? CONFIDENCE.GUESSED : CONFIDENCE.LIKELY);
 }

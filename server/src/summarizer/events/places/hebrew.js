@@ -48,17 +48,22 @@ export function matchVenue(clause, index) {
   if (!venue) return null;
   const prefix = getMatchedPrefix(tokens[index], VENUE_NOUNS);
   const followsDate = Boolean(tokens[index - 1]?.date);
-  const isListed = prefix === '' && index === 0 && sentence.clauses.length > 1;
+  const isListed = prefix === '' && index === 0 && (sentence.clauses.length > 1 || tokens[0].lineIndex > 0);
   const isCertain = isListed || (followsDate && ['', 'מ', 'מה'].includes(prefix));
-  const confidence = isCertain ? CONFIDENCE.CERTAIN : CONFIDENCE_BY_PREFIX[prefix];
-  return confidence && createPlace(clause, readNounPhrase(tokens, index, venue.end), confidence, prefix);
+  const guess = venue.label === 'locality' ? CONFIDENCE.GUESSED : null;
+  const confidence = isCertain ? CONFIDENCE.CERTAIN : (CONFIDENCE_BY_PREFIX[prefix] ?? guess);
+  return (
+    confidence &&
+    createPlace(clause, readNounPhrase(tokens, index, venue.end), confidence, { prefix, isDestination: prefix === 'ל' })
+  );
 }
 
-/** Matches any other word with the prefix ב that directly follows a date. */
+/** Matches any other word with the prefix ב. Right after a date, it is most often a place. */
 export function matchUnlistedPlace(clause, index) {
   const { tokens } = clause;
   const token = tokens[index];
-  const isLocative = tokens[index - 1]?.date && token.normalized.startsWith(LOCATIVE_PREFIX) && token.forms.length > 1;
-  if (!isLocative || !isPlaceWord(token) || token.verbs.length > 0) return null;
-  return createPlace(clause, readNounPhrase(tokens, index, index + 1), CONFIDENCE.LIKELY, LOCATIVE_PREFIX);
+  const isLocative = token.normalized.startsWith(LOCATIVE_PREFIX) && token.forms.length > 1;
+  if (!isLocative || !isPlaceWord(token) || token.verbs.length > 0 || matchVenueAt(tokens, index)) return null;
+  const confidence = tokens[index - 1]?.date ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
+  return createPlace(clause, readNounPhrase(tokens, index, index + 1), confidence, { prefix: LOCATIVE_PREFIX });
 }

@@ -1,11 +1,11 @@
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
 import { compilePhrases, matchPhraseAt } from '../../text/phrases.js';
-import { sliceText } from '../../text/spans.js';
 import * as english from './english.js';
 import * as hebrew from './hebrew.js';
 import { CONFIDENCE, createPlace } from './place.js';
 
+const ADDRESS_SEPARATOR = /^(?:,? (?:(?:in|on|at|by|near|behind) (?:the )?|(?:של[הו] )?ב)?)?$/;
 const LOCATION_PIN = '📍';
 const MAX_LABELLED_PLACE_LENGTH = 10;
 
@@ -24,32 +24,51 @@ function matchLabelledPlace(sentence) {
   return words.length > 0 ? createPlace(sentence.clauses[0], words, CONFIDENCE.LABELLED) : null;
 }
 
-/** Matches "at ours" and "אצלי", and names the writer, since a reader of the digest cannot tell who that is. */
-function matchOwnHome({ tokens, message, sentence }, index, members) {
-  const match = matchPhraseAt(tokens, index, OWN_HOME);
-  if (!match) return null;
-  const host = members.getFirstName(message.sender) ?? message.sender;
-  const text = `${sliceText(message, tokens.slice(index, match.end))} (${host})`;
-  return { text, host, terms: [], confidence: CONFIDENCE.LIKELY, sentence };
+/** Matches "at ours" and "אצלי". */
+function matchOwnHome(clause, index, members) {
+  const match = matchPhraseAt(clause.tokens, index, OWN_HOME);
+  if (!match || (index > 0 && clause.tokens[index].normalized === 'ours' && !clause.tokens[index - 1].date))
+    return null;
+  const { sender } = clause.message;
+  const place = createPlace(clause, clause.tokens.slice(index, match.end), CONFIDENCE.LIKELY);
+  return { ...place, host: members.getFirstName(sender) ?? sender };
 }
 
 // Each is (clause, token index, members) → Place or null.
-const MATCHERS = [
-  matchOwnHome,
-  english.matchPrepositionalPlace,
-  english.matchBarePlace,
-  hebrew.matchPrepositionalPlace,
-  hebrew.matchVenue,
-  hebrew.matchUnlistedPlace,
-];
+const MATCHERS_BY_LANGUAGE = {
+  en: [matchOwnHome, english.matchPrepositionalPlace, english.matchBarePlace],
+  he: [matchOwnHome, hebrew.matchPrepositionalPlace, hebrew.matchVenue, hebrew.matchUnlistedPlace],
+};
 
-/** Returns every candidate Place of `sentence`. */
+/** Joins the parts of an address: "Bella Bridal on King Street", "אצלי, דירה 7". `places` are in text order. */
+function joinAdjacentPlaces(places, { text }) {
+  const joined = [];
+  for (const place of places) {
+    const previous = joined.at(-1);
+    if (!previous || !ADDRESS_SEPARATOR.test(text.slice(previous.endOffset, place.startOffset))) {
+      joined.push(place);
+      continue;
+    }
+    previous.endOffset = Math.max(previous.endOffset, place.endOffset);
+    previous.text = text.slice(previous.startOffset, previous.endOffset);
+    previous.terms = [...previous.terms, ...place.terms];
+    previous.confidence = Math.max(previous.confidence, place.confidence);
+  }
+  return joined;
+}
+
+/** Returns the candidate Places of `sentence`, in text order. */
 export function findPlaces(sentence, members) {
-  const places = [matchLabelledPlace(sentence)];
+  const labelledPlace = matchLabelledPlace(sentence);
+  if (labelledPlace) return [labelledPlace];
+  const places = [];
   for (const clause of sentence.clauses) {
     for (let index = 0; index < clause.tokens.length; index++) {
-      for (const matchPlace of MATCHERS) places.push(matchPlace(clause, index, members));
+      for (const matchPlace of MATCHERS_BY_LANGUAGE[clause.language]) {
+        const place = matchPlace(clause, index, members);
+        if (place) places.push(place);
+      }
     }
   }
-  return places.filter(Boolean);
+  return joinAdjacentPlaces(places, sentence.message);
 }

@@ -2,19 +2,25 @@ import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
 import { normalizeWord } from '../../text/normalize.js';
 import { compilePhrases, matchPhraseAt } from '../../text/phrases.js';
-import { collectTerms, sliceText } from '../../text/spans.js';
+import { collectTerms } from '../../text/spans.js';
 
 /**
  * @typedef {object} Place
  * @property {string} text
- * @property {string} [host] The member whose home it is.
+ * @property {string | null} host The member whose home it is.
+ * @property {boolean} isDestination Follows "to", as a new venue does.
  * @property {string[]} terms
  * @property {number} confidence A value of CONFIDENCE.
  * @property {import('../../text/spans.js').Span} sentence
+ * @property {number} startOffset
+ * @property {number} endOffset
  */
 
 export const CONFIDENCE = { GUESSED: 1, LIKELY: 2, CERTAIN: 3, LABELLED: 4 };
-export const VENUE_NOUNS = compilePhrases([...en.VENUE_NOUNS, ...he.VENUE_NOUNS], { allowPrefixes: true });
+export const VENUE_NOUNS = compilePhrases(
+  { venue: [...en.VENUE_NOUNS, ...he.VENUE_NOUNS], locality: he.LOCALITIES },
+  { allowPrefixes: true },
+);
 
 const NON_PLACES = new Set([...en.NON_PLACES, ...he.NON_PLACES].map(normalizeWord));
 const BUILDING_LETTER = /^[A-HJ-Z]$/;
@@ -30,6 +36,9 @@ export function isPlaceWord({ date, normalized, term, text }) {
 }
 
 /** Returns the Place that `tokens` of `clause` spell, without the Hebrew `prefix` of the first. */
-export function createPlace({ message, sentence }, tokens, confidence, prefix = '') {
-  return { text: sliceText(message, tokens).slice(prefix.length), terms: collectTerms(tokens), confidence, sentence };
+export function createPlace({ message, sentence }, tokens, confidence, { prefix = '', isDestination = false } = {}) {
+  const startOffset = tokens[0].startOffset + prefix.length;
+  const { endOffset } = tokens.at(-1);
+  const text = message.text.slice(startOffset, endOffset);
+  return { text, terms: collectTerms(tokens), confidence, isDestination, host: null, sentence, startOffset, endOffset };
 }

@@ -123,12 +123,13 @@ export const DATE_WORDS = {
     day: 'day, days',
     week: 'week, weeks, wk, wks',
     fortnight: 'fortnight, fortnights',
-    month: 'month, months',
+    month: 'month, months, month end, eom',
     year: 'year, years, yrs',
   },
   weekend: 'weekend, wknd, wkend, week end',
-  periodEdge: { start: 'start, beginning', middle: 'middle, mid', end: 'end' },
+  periodEdge: { start: 'start, beginning', middle: 'middle, mid', end: 'end, month end, eom' },
   shift: { '-1': 'last, previous, this past', 0: 'this, current, this? coming|upcoming', 1: 'next, nxt, following' },
+  trailingShift: { 2: 'after next' },
 
   at: 'at, around, at|for|by about|around|approx|approximately|like|roughly, make it, say',
   on: 'on',
@@ -151,19 +152,24 @@ export const DATE_WORDS = {
   clockSuffix: 'oclock, o clock, ish, sharp, onwards, on the dot',
 
   ambiguous: 'sun, sat, wed, may, mar, march, shabbat, shabbos',
-  nonDatePrefix: 'every, each, happy, merry, good, all, since',
-  nonDatePhrase:
-    'the new year, shabbat shalom, sunday best|league, saturday night live, sat nav, one day, these days, day one',
+  nonDatePrefix: 'every, each, happy, merry, since',
+  nonDatePhrase: `
+    good morning|afternoon|evening|night, the new year, father christmas, shabbat shalom
+    sunday best|league, saturday night live, sat nav, one day, these days, day one
+  `,
   rejection: 'not, instead of, rather than, no longer, cant|couldnt|cannot do|make, originally, isnt',
   rescheduling: `moved, moves, move, moving, pushed, postponed, rescheduled, changed, shifted, switched, bumped
-    preponed, brought forward, put back, push`,
+    preponed, brought forward, put back, push, delayed, adjourned, deferred, slipped`,
+  earlier: 'earlier, preponed, brought forward',
   quantityUnit: `
-    of, each, more, per, apiece, pp, k, x, percent, quid, bucks, pounds, dollars, euro, euros, shekels, nis, ils, usd
+    of, each, more, different, separate, other, per, apiece, pp, k, x, percent, quid, bucks, pounds, dollars, euro, euros, shekels, nis, ils, usd
     gbp, eur, rupees, rs, lakh, lakhs, grand, cents, pence, million, kg, kgs, kilo, kilos, g, grams, lb, lbs, oz, ml, l
     litre, litres, liter, liters, km, kms, mile, miles, m, cm, mm, ft, feet, foot, inch, inches, metres, meters, mph
     degrees, cup, cups, tsp, tbsp, stars, points, goals, times, people, ppl, kids, children, adults, families, guests
     players, things, others, out of, off, gb, mb, seconds, secs, sec, a head|person|kid|child|family|piece|pop
   `,
+  countedNoun:
+    'one, time, birthday, bday, anniversary, century, place, street, avenue, ave, hole, edition, annual, graders',
   numberLabel: `
     number, room, flat, apt, apartment, unit, floor, level, field, pitch, court, lane, gate, terminal, platform, page
     pages, chapter, question, questions, size, sizes, age, ages, aged, grade, grades, version, ios, score, won, lost

@@ -4,7 +4,7 @@ import { parseList } from '../../text/word-list.js';
 export const EVENT_CUES = {
   announcement: parseList(`
     take|takes|taking place, be|being held, scheduled, save the date, mark your calendar|calendars, diary|diaries, reminder
-    heads up, please note, notice, there will be, therell be, we're having|holding|hosting|doing|throwing|going, hosting
+    heads up, please note, due to, notice, there will be, therell be, we're having|holding|hosting|doing|throwing|going, hosting
     we are having|holding|hosting|doing|throwing|going, is|are happening, is on, set for, kickoff, kick|kicks off, ko
     starts|starting|begins, dont forget, 📅, 🗓️, 📆, 📍, 📢, 📣
   `),
@@ -25,7 +25,7 @@ export const EVENT_CUES = {
     moved|moving|move|moves, pushed|pushing|push, bumped, postponed|postponing|postpone, rescheduled|rescheduling, preponed
     brought forward, shifted, switched|switching, changed, change|changes, is|are|its|theyre now, now on|at, instead
     new date|time|venue|location|day|plan, correction, rearranged, rebooked, delayed, relocated, swapped, i meant, typo
-    same time|place|spot|venue|hours, put back|off
+    same time|place|spot|venue|hours|day|date, put back|off, adjourned, deferred, revised, advanced to
   `),
   cancellation: parseList(`
     cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
@@ -39,7 +39,7 @@ export const EVENT_CUES = {
   `),
   task: parseList(`
     ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders, can|could anyone|someone|you, who can
-    need|needs, due, deadline, closes, sign up, register, registration, tickets, form|forms, lift, return, hand
+    need|needs, due, deadline, closes, sign up, register, registration, form|forms, lift, return, hand
   `),
   past: parseList(`
     was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, missed, loved, enjoyed, well done, remember when

@@ -7,7 +7,7 @@ export const ARTICLES = parseList('the, a, an, our');
 export const NON_NAME_WORDS = parseList(`
   reminder, update, news, heads, note, remember, forget, dear, hiya, quick, little, big, proper, usual, actual, date, yay
   finally, officially, planned, scheduled, confirmed, upcoming, whole, separately, kindly, unfortunately, sadly, that, and
-  starts, start, begins, opens, closes, shuts, ends, due, works, coming, moving, bumped, takes, happening, hosting, holding, planning, organising, organizing, adding
+  starts, start, begins, opens, closes, shuts, ends, due, works, coming, booked, moving, bumped, takes, happening, hosting, holding, planning, organising, organizing, adding
   throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late, entire, single, best, lovely
 `);
 
@@ -28,6 +28,9 @@ export const COMPOUND_HEADS = parseList(`
 export const BACKGROUND_MARKERS = parseList(`
   before|after|during|since|until|from|about|with the|a|an|our|his|her? kids|school|other?, because of the|a|an?, due to the|a|an?
 `);
+
+/** These cancel the event that follows. */
+export const NEGATIONS = parseList('no');
 
 /** What stands between the name of an event and its date. */
 export const SCHEDULING_VERBS = parseList(`

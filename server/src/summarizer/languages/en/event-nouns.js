@@ -20,7 +20,7 @@ export const EVENT_NOUNS = {
     sports|picture|field|fun|work|moving|pyjama|pajama|jumper|uniform|mufti|book|spirit|grandparents|family|annual day
     movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night, coffee morning, book club
     cleanup, clean up, litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting
-    puja|pooja, sangeet, mehndi|mehendi, haldi, iftar, seder, seudah, offsite, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt
+    puja|pooja, sangeet, mehndi|mehendi, haldi, iftar, seder, seudah, offsite, function, bake off, time trial|trials, sponsored swim|walk|run|read|silence, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt
     trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting, fitting, exam|exams
   `),
   /** Activities that are as often small talk or routine. */
@@ -28,13 +28,13 @@ export const EVENT_NOUNS = {
     game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass, talk, call|zoom
     dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
     movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride, visit, viewing
-    pictures|pics|photos, catch up, market, dance, vote, demo, swap, interview, walkthrough, run through, thanksgiving, spa, boat
+    pictures|pics|photos, catch up, market, dance, vote, demo, swap, interview, meet, trot, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
     appointment|appt, checkup, check up, follow up, consultation|consult, assessment, review, clinic, surgery|operation|op
     procedure, scan|mri|ultrasound|xray, bloods, blood test, chemo, dialysis, physio, therapy, jab|jabs|vaccination|vaccine
-    flu shot|shots|spray, dentist, doctor|gp, optician, audiologist, cardiologist|cardiology, neurologist|neurology
+    flu nasal? shot|shots|spray, dentist, doctor|gp, optician, audiologist, cardiologist|cardiology, neurologist|neurology
     oncologist|oncology, podiatrist|chiropodist, specialist, consultant, surgeon, nurse, discharge, flight|flights, ferry
   `),
   /** Times of day, which name an event when they have a theme: "packing night". */
@@ -58,8 +58,12 @@ export const EVENT_PREDICATES = {
   `),
   appointment: parseList(`
     land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out
-    plumber|electrician|engineer|technician|inspector|surveyor|contractor|contractors|builders|roofers|movers|nurse|photographer is|are|will? be? coming|comes|come|visiting|booked|due|here|start|starts|starting
+    plumber|electrician|engineer|technician|inspector|surveyor|contractor|contractors|builders|roofers|movers|nurse|photographer is|are|will? be? coming|comes|come|visiting|booked|due|here|in|start|starts|starting
   `),
-  activity: parseList('vs|versus|against'),
-  occasion: parseList('turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90'),
+  activity: parseList(`
+    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, digging up
+  `),
+  occasion: parseList(
+    'celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90',
+  ),
 };

@@ -11,19 +11,19 @@ export const VENUE_NOUNS = parseList(`
   pub, bar, inn, arms, tavern, brewery, winery, cafe, café, diner, restaurant, bistro, pizzeria, hotel, lodge, resort, barn
   hospital, clinic, surgery, outpatients, infirmary, airport, terminal, station, gate, gates, entrance, square, dome, alley
   house, flat, apartment, place, street, st, road, rd, avenue, ave, lane, drive, zoom, teams, google meet, amphitheatre, hut
-  care home, blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa, castle, manor
+  care home, wing, block, tower, podium, area, premises, baths, lido, rec, allotments, bridge, corner, blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa, castle, manor
 `);
 
 export const DETERMINERS = parseList('the, a');
-/** The prepositions after which a venue noun may be the place. */
-export const DIRECTION_PREPOSITIONS = parseList('round, on, to, from, by');
-/** The prepositions after which any proper name is a place. */
-export const LOCATIVE_PREPOSITIONS = parseList('at, in, outside');
+/** The words after which a venue noun may be the place. */
+export const DIRECTION_PREPOSITIONS = parseList('round, on, to, from, by, got, have, off, near, behind, under');
+/** The words after which any proper name is a place. */
+export const LOCATIVE_PREPOSITIONS = parseList('at, in, outside, booked');
 export const PLACE_LABELS = parseList('venue, where, location, place, address');
 
 /** The writer's home. */
 export const OWN_HOME = parseList(`
-  at|round|to mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway
+  at|round|to|outside mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway
 `);
 
 /** Words that follow a preposition without being a place. */

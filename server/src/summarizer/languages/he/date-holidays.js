@@ -24,5 +24,6 @@ export const HOLIDAY_WORDS = {
     blackFriday: 'בלאק פריידי|פריידיי',
   },
   eve: 'ערב, בערב',
-  candle: 'נר',
+  candle: 'נר, נר אחרון',
+  lastCandle: 'נר אחרון',
 };

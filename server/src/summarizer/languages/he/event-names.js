@@ -8,13 +8,15 @@ export const NON_NAME_WORDS = parseList(`
   יתקיים, תתקיים, יתקיימו, מתקיים, מתקיימת, ייערך, תיערך, תחול, נקבע, נקבעה, נדחה, נדחתה, נדחית, הוקדם, הוקדמה, עובר, עוברת
   זז, זזה, בוטל, בוטלה, מבוטל, מבוטלת, הבא, הבאה, סגור, סופי, סופית, כרגיל, תזכורת, עדכון, חובה, מתוכנן, מתוכננת, צפויה
   תאריך, התאריך, מועד, שמח, נעים, מקסים, נפלא, מהמם, ארוך, עמוס, קשה, שלם, אחרון, חדש, רגיל, לידיעתכם, בנוסף, הועבר, כזכור
+  סגרנו, סגרתי, קבענו, קבעתי, הזמנתי, תיאמתי, מזכירה, מזכיר, בסוף
 `);
 
 /** Words of names that look like a verb or like the start of another phrase. */
 export const NAME_MODIFIERS = parseList(`
   ועד, ועדת, ועדה, בית, בוקר, בנות, בנים, בר, בת, בריכה, בישול, בטיחות, בוגרים, בניין, ברזל, בלט, שוקולד, שכבה, שכבתי
   שכבתית, שכונתי, שכונתית, שכנים, שנתי, שנתית, שנה, שירה, שיניים, שמיעה, שחייה, שחמט, שטח, שבט, שבטי, שישי, שבת, שיא
-  שבועות, ספר, אוכל, סיום, מחזור, חוזר, חוזרת, גמר, סדר, צוות, עזרה
+  שבועות, בחשבון, באנגלית, במתמטיקה, בעברית, במדעים, בתורה, בהיסטוריה, בתנך, בלשון, בשבט, בעומר, בנושא
+  ספר, אוכל, סיום, מחזור, חוזר, חוזרת, גמר, סדר, צוות, עזרה
 `);
 
 /** Words that join a name to what tells it from others of its kind: "משחק נגד יבנה". */
@@ -25,6 +27,9 @@ export const FILLERS = parseList('הבא, הבאה, הקרוב, הקרובה, ש
 
 /** After these, an event noun is only the time or the reason for something else. */
 export const BACKGROUND_MARKERS = parseList('לפני, אחרי, לאחר, בזמן, במהלך, מאז, עד, בגלל, עקב, בשל, בעקבות, לרגל');
+
+/** These cancel the event that follows. */
+export const NEGATIONS = parseList('אין, לא יהיה|תהיה');
 
 /** What stands between the name of an event and its date. */
 export const SCHEDULING_VERBS = parseList(`

@@ -1,0 +1,45 @@
+import * as en from '../languages/en/event-names.js';
+import * as he from '../languages/he/event-names.js';
+import { findBest } from '../text/collections.js';
+import { sliceText, splitAtBoundaries } from '../text/spans.js';
+import { trimStatement } from './names.js';
+
+const LANGUAGES = { en, he };
+const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
+const MAX_PLACE_LENGTH_IN_TITLE = 30;
+const MAX_RATED_TERM_COUNT = 2;
+
+export function toSentenceCase(text) {
+  return text.charAt(0).toUpperCase() + (SHOUTED_TEXT.test(text) ? text.slice(1).toLowerCase() : text.slice(1));
+}
+
+/** Splits `clause` into the runs of words that are neither a date nor in `place`. */
+function listStatements(clause, place) {
+  const isInPlace = (token) =>
+    place?.sentence === clause.sentence && token.endOffset > place.startOffset && token.endOffset <= place.endOffset;
+  const isOmitted = (token) =>
+    token.date !== null || token.kind === 'emoji' || token.kind === 'url' || isInPlace(token);
+  return splitAtBoundaries(clause.tokens, (previous, next) => isOmitted(previous) || isOmitted(next))
+    .filter((tokens) => !isOmitted(tokens[0]))
+    .map((tokens) => ({ clause, tokens: trimStatement(tokens) }));
+}
+
+/** Returns the words that best say what happens in a mention without a name, or null. */
+function describeMention({ anchor, sentences, day, message }, place) {
+  const statements = sentences.flatMap(({ clauses }) => clauses).flatMap((clause) => listStatements(clause, place));
+  const rateStatement = ({ clause, tokens }) => {
+    const termCount = Math.min(tokens.filter((token) => token.term).length, MAX_RATED_TERM_COUNT);
+    return termCount * (1 + Number(clause.sentence === anchor) + Number(clause.dates.includes(day)));
+  };
+  const statement = findBest(statements, rateStatement, 2);
+  return statement && sliceText(message, statement.tokens);
+}
+
+/** Returns the title of an EventState. A bare noun such as "Drinks" gets its place, to tell the event from others. */
+export function buildTitle({ name, place, mentions: [announcement] }) {
+  const description = name ? !name.isBare && name.text : describeMention(announcement, place);
+  if (description) return toSentenceCase(description);
+  const { UNNAMED_EVENT, formatNameAtPlace } = LANGUAGES[announcement.anchor.language];
+  const noun = name?.text ?? UNNAMED_EVENT;
+  return toSentenceCase(place?.text.length <= MAX_PLACE_LENGTH_IN_TITLE ? formatNameAtPlace(noun, place) : noun);
+}
