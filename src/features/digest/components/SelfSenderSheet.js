@@ -2,13 +2,13 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipGroup, Sheet, Text, TextField } from '../../../components/ui';
+import { Button, Chip, ChipGroup, ErrorNotice, Sheet, Text, TextField } from '../../../components/ui';
+import { useSetSelfSender } from '../../chats/api';
 import { filterSenders } from '../../items/assignees';
-import { useSaveSelfSender } from '../use-save-self-sender';
 
 const MAX_UNFILTERED_SENDER_COUNT = 12;
 /** A group can have a thousand members, and the sheet's content is not virtualized. */
-const MAX_LISTED_SENDER_COUNT = 60;
+const MAX_LISTED_SENDER_COUNT = 24;
 
 export function SelfSenderSheet({ chat, onClose }) {
   const { t } = useTranslation('digest');
@@ -22,8 +22,9 @@ export function SelfSenderSheet({ chat, onClose }) {
 function SenderPicker({ chat, onSaved }) {
   const { t } = useTranslation('digest');
   const [query, setQuery] = useState('');
-  const { saveSelfSender, pendingSender } = useSaveSelfSender(chat.id, onSaved);
-  const selectedSender = pendingSender === undefined ? chat.selfSender : pendingSender;
+  const { mutate, isPending, variables, error } = useSetSelfSender();
+  const saveSelfSender = (selfSender) => mutate({ id: chat.id, selfSender }, { onSuccess: onSaved });
+  const selectedSender = isPending ? variables.selfSender : chat.selfSender;
   const senders = filterSenders(chat.senders, query);
 
   return (
@@ -43,6 +44,7 @@ function SenderPicker({ chat, onSaved }) {
           onChangeText={setQuery}
         />
       )}
+      <ErrorNotice error={error} />
       <ChipGroup label={t('selfSender.title')}>
         {senders.slice(0, MAX_LISTED_SENDER_COUNT).map((sender) => (
           <Chip
@@ -56,7 +58,7 @@ function SenderPicker({ chat, onSaved }) {
       <Button
         label={t('selfSender.none')}
         variant="secondary"
-        isLoading={pendingSender === null}
+        isLoading={isPending && selectedSender === null}
         onPress={() => saveSelfSender(null)}
       />
     </>

@@ -1,0 +1,123 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createFailingAdapter,
+  findRow,
+  getDay,
+  pressByRole,
+  renderDigest,
+  seedChat,
+} from '../../../../test/item-screens';
+import { renderApp } from '../../../../test/render-app';
+
+const CUPS = { type: 'todo', title: 'Bring cups', assignee: 'Tom' };
+const PARTY = { type: 'event', title: 'Class party', startAt: getDay(10), sourceRefs: [2] };
+
+test('shows the five sections in order, with "None found" in the empty ones', async () => {
+  await renderDigest({ items: [CUPS] });
+  await screen.findByText('Bring cups');
+
+  expect(screen.root).toHaveTextContent(
+    /EventsNone foundTo-dos · 1.*DecisionsNone foundOpen questionsNone foundTopicsNone found/,
+  );
+});
+
+test('the header shows the message count and the expiry', async () => {
+  await renderDigest({ items: [] });
+
+  expect(await screen.findByText(/3 messages · expires in 30 days/)).toBeOnTheScreen();
+});
+
+test('the header notes a truncated chat', async () => {
+  await renderDigest({ items: [CUPS], isTruncated: true });
+  await screen.findByText('Bring cups');
+
+  expect(screen.getByText(/latest 4,000 messages/)).toBeOnTheScreen();
+});
+
+test('past events are folded until their row is pressed', async () => {
+  const pastEvents = [-3, -9].map((offset) => ({
+    type: 'event',
+    title: `Meeting ${-offset}`,
+    startAt: getDay(offset),
+  }));
+  await renderDigest({ items: [PARTY, ...pastEvents] });
+  await screen.findByText('Class party');
+  expect(screen.queryByText('Meeting 9')).toBeNull();
+
+  await pressByRole('button', 'Show 2 earlier');
+
+  expect(await screen.findByText('Meeting 9')).toBeOnTheScreen();
+});
+
+test('uses the Hebrew dual form for two folded items', async () => {
+  const doneTodos = ['Pay', 'Sign'].map((title) => ({ type: 'todo', title, done: true }));
+  await renderDigest({ items: [CUPS, ...doneTodos] }, { language: 'he' });
+
+  expect(await screen.findByText('הצגת שני פריטים קודמים')).toBeOnTheScreen();
+});
+
+test('shares the digest as text', async () => {
+  const { device } = await renderDigest({ items: [CUPS] });
+
+  await pressByRole('button', 'Share digest');
+
+  await waitFor(() => expect(device.calls.sharedTexts).toEqual([expect.stringContaining('Bring cups')]));
+});
+
+test('deletes the Chat after confirmation and leaves the screen', async () => {
+  const { account, getPathname } = await renderDigest({ items: [CUPS] });
+  await screen.findByText('Bring cups');
+
+  await pressByRole('button', 'More actions');
+  await pressByRole('button', 'Delete chat');
+  await pressByRole('button', 'Delete');
+
+  await waitFor(() => expect(getPathname()).toBe('/'));
+  expect(await account.api.get('/chats')).toEqual({ chats: [] });
+});
+
+test('explains that a deleted Chat is no longer kept', async () => {
+  const { account, chat } = await seedChat({ items: [] });
+  await account.api.delete(`/chats/${chat.id}`);
+
+  await renderApp({ account, url: `/chats/${chat.id}` });
+
+  expect(await screen.findByText('This digest is no longer kept')).toBeOnTheScreen();
+});
+
+test('Retry loads the items after a server error', async () => {
+  const { httpAdapter, recover } = createFailingAdapter(/items$/);
+  await renderDigest({ items: [CUPS] }, { httpAdapter });
+  await screen.findByText("Couldn't load this");
+
+  recover();
+  await pressByRole('button', 'Retry');
+
+  expect(await screen.findByText('Bring cups')).toBeOnTheScreen();
+});
+
+describe('after a re-import', () => {
+  async function renderReimport(items) {
+    const { account, space } = await seedChat({ items: [CUPS, PARTY] });
+    const { chat } = await account.importChat({ spaceId: space.id, items });
+    await renderApp({ account, url: `/chats/${chat.id}` });
+  }
+
+  test('the filter shows only items marked New or Changed', async () => {
+    const addedTodo = { type: 'todo', title: 'Order the cake', sourceRefs: [1] };
+    await renderReimport([CUPS, { ...PARTY, startAt: getDay(12) }, addedTodo]);
+
+    await pressByRole('tab', 'New and changed 2');
+
+    expect((await findRow('Class party')).getByText('Changed')).toBeOnTheScreen();
+    expect((await findRow('Order the cake')).getByText('New')).toBeOnTheScreen();
+    expect(screen.queryByText('Bring cups')).toBeNull();
+  });
+
+  test('says when nothing changed', async () => {
+    await renderReimport([CUPS, PARTY]);
+
+    expect(await screen.findByText('Nothing new since the last import.')).toBeOnTheScreen();
+  });
+});
