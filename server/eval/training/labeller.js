@@ -78,6 +78,12 @@ export function createLabeller(labels) {
     return isRelated(label, turn.message) ? null : isSource(label, turn.message);
   }
 
+  function isVolunteering({ message, markers }, todo) {
+    const label = findTodoLabel(todo);
+    if (!label || label.assignedToAll || !isAbout(label, message)) return false;
+    return label.assignee.includes(message.sender) || markers.has('acceptance');
+  }
+
   /** Of several to-dos for one label, only the one that cites most of its sources is right. */
   function isBestMatch(todo, rivals) {
     const label = todo.acts.map(findActLabel).find(Boolean);
@@ -105,11 +111,8 @@ export function createLabeller(labels) {
     restatement: isSameTask,
     progress: isFollowUp,
     reminder: isFollowUp,
-    volunteer({ message, markers }, todo) {
-      const label = findTodoLabel(todo);
-      if (!label || label.assignedToAll || !isAbout(label, message)) return false;
-      return label.assignee.includes(message.sender) || markers.has('acceptance');
-    },
+    acceptance: isVolunteering,
+    volunteer: isVolunteering,
     completion: withLabel((label, { turn }) => label.done && turn.message.index >= Math.max(...label.sourceRefs) - 1),
     antecedent: withLabel((label, todo, phrase) => hasKeyword(label, joinTokens(phrase.tokens))),
     wording: withLabel(

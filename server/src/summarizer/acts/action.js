@@ -1,7 +1,18 @@
-import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { ACTION_TERMINATORS, CONJUNCTIONS, CURRENCIES, DEMONSTRATIVES, IDIOMS, MARKERS, PRONOUNS } from './cues.js';
+import { hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
+import {
+  ACTION_TERMINATORS,
+  CONJUNCTIONS,
+  CURRENCIES,
+  DEMONSTRATIVES,
+  IDIOMS,
+  MARKERS,
+  PRONOUNS,
+  TITLE_NOISE,
+} from './cues.js';
 import { isConjunctionAt, readEnumeration } from './enumeration.js';
+import { getTaskNounKind } from './task-nouns.js';
 
+const MAX_LINK_TERM_COUNT = 80;
 const MAX_OBJECT_LENGTH = 24;
 const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
@@ -16,6 +27,8 @@ const HEBREW_TEMPORAL_PREFIX = /^כש../;
  * @property {object | null} verbToken
  * @property {object[]} tokens The words after the verb.
  * @property {string[]} terms
+ * @property {string | null} nounTerm The term of the first task noun in `tokens`.
+ * @property {string | null} nounKind
  * @property {boolean} isAnaphoric The object is a pronoun or is missing.
  * @property {object} clause
  */
@@ -32,6 +45,7 @@ export function isAmountAt(tokens, index) {
 export function collectLinkTerms(tokens) {
   const terms = new Set();
   for (const token of tokens) {
+    if (terms.size === MAX_LINK_TERM_COUNT) break;
     if (token.term) terms.add(token.term);
     else if (token.kind === 'number' && !token.date && token.text.length > 1)
       terms.add(token.text.replace(CURRENCY_SYMBOL, ''));
@@ -97,8 +111,19 @@ export function findObjectEnd(tokens, start, verb) {
 /** @returns {Action} */
 export function createAction(clause, verb, tokens, verbToken = null) {
   const { lemma = null, category } = verb;
-  const lacksObject = isAnaphoric(tokens) || hasImpliedObject(verb, verbToken, tokens);
-  return { lemma, category, verbToken, tokens, terms: collectLinkTerms(tokens), isAnaphoric: lacksObject, clause };
+  const lacksObject = isAnaphoric(removePhrases(tokens, TITLE_NOISE)) || hasImpliedObject(verb, verbToken, tokens);
+  const noun = tokens.find(getTaskNounKind);
+  return {
+    lemma,
+    category,
+    verbToken,
+    tokens,
+    nounTerm: noun?.term ?? null,
+    nounKind: noun ? getTaskNounKind(noun) : null,
+    terms: collectLinkTerms(tokens),
+    isAnaphoric: lacksObject,
+    clause,
+  };
 }
 
 /** Returns the Action of `verb` whose object is `clause.tokens[start..end]`, with any list that continues it. */

@@ -1,5 +1,6 @@
 import { collectLinkTerms } from './action.js';
 import { findAddressee, resolveAudience } from './addressee.js';
+import { listDueDates } from './dates.js';
 import { detectListEntries } from './list-entries.js';
 import { listMarkers, listPastVerbs } from './markers.js';
 import { detectNounAct } from './noun-acts.js';
@@ -12,6 +13,7 @@ import { detectVerbActs } from './verb-acts.js';
  * @property {import('./act.js').Act[]} acts
  * @property {string[]} markers Labels of MARKERS and REPLIES, such as 'acceptance' or 'completion'.
  * @property {string[]} terms
+ * @property {string[]} passageTerms Also those of the sentences beside it.
  * @property {object[]} pastVerbs
  * @property {{ sender: string, isTrailing: boolean } | null} addressee
  */
@@ -27,7 +29,8 @@ import { detectVerbActs } from './verb-acts.js';
  * @property {Set<string>} markers
  * @property {string[]} terms
  * @property {object[]} pastVerbs
- * @property {string[]} addressees
+ * @property {Set<string>} addressees
+ * @property {object[]} dueDates
  */
 
 /** Forms whose verb may well be a noun or a participle, so that a reading without a verb is preferred. */
@@ -44,6 +47,14 @@ function detectActs(sentence, members, markers) {
   return acts;
 }
 
+/** Returns the terms of `sentence` and of its neighbours in the same line. */
+function listPassageTerms({ message, index, tokens }) {
+  const neighbours = message.sentences.slice(Math.max(index - 2, 0), index + 2);
+  return collectLinkTerms(
+    neighbours.flatMap((other) => (other.tokens[0].lineIndex === tokens[0].lineIndex ? other.tokens : [])),
+  );
+}
+
 function addUtterance(turn, sentence, listActs, members) {
   const markers = listMarkers(sentence, members);
   const acts = listActs ?? detectActs(sentence, members, markers);
@@ -52,6 +63,7 @@ function addUtterance(turn, sentence, listActs, members) {
     acts,
     markers,
     terms: collectLinkTerms(sentence.tokens),
+    passageTerms: acts.length > 0 ? listPassageTerms(sentence) : [],
     pastVerbs: listPastVerbs(sentence),
     addressee: findAddressee(sentence, members),
   };
@@ -62,8 +74,8 @@ function addUtterance(turn, sentence, listActs, members) {
   }
   turn.utterances.push(utterance);
   for (const marker of utterance.markers) turn.markers.add(marker);
-  for (const verb of utterance.pastVerbs) turn.pastVerbs.push(verb);
-  if (utterance.addressee) turn.addressees.push(utterance.addressee.sender);
+  for (const verb of utterance.pastVerbs) if (!turn.pastVerbs.includes(verb)) turn.pastVerbs.push(verb);
+  if (utterance.addressee) turn.addressees.add(utterance.addressee.sender);
 }
 
 /** @returns {Turn} */
@@ -77,7 +89,8 @@ export function analyzeTurn(message, members) {
     markers: new Set(),
     terms,
     pastVerbs: [],
-    addressees: [],
+    addressees: new Set(),
+    dueDates: listDueDates({ dates: message.dates, message }),
   };
   if (message.kind !== 'text') return turn;
   const listActsBySentence = detectListEntries(message, members);

@@ -3,7 +3,7 @@ import { createAct } from './act.js';
 import { createAction, isAmountAt, readAction } from './action.js';
 import { FILLERS, MARKERS, MODALS, NEED_CUES, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline } from './dates.js';
-import { findTaskNounKind } from './task-nouns.js';
+import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
 const BRING = { category: 'bring' };
@@ -52,7 +52,9 @@ function detectNeed(clause) {
     ? readAction(clause, HANDLE, helper?.end ?? cue.end)
     : readAction(clause, subject === 'speaker' ? { category: 'send' } : BRING, cue.end);
   if (isCall) return createAct('volunteerCall', 'neededHelper', action);
-  return action.isAnaphoric && !findDeadline(clause) ? null : createAct('need', 'neededThing', action, { subject });
+  return action.isAnaphoric && !findDeadline(clause)
+    ? null
+    : createAct('need', cue.label === 'missing' ? 'missingThing' : 'neededThing', action, { subject });
 }
 
 /** "I'm on drinks", "תומר, אתם על החלה" */
@@ -76,11 +78,14 @@ function detectResponsibility(clause, members) {
 function detectClaim(clause, members) {
   const { tokens } = clause;
   const cue = findPhrase(tokens, OWNERSHIP_SUFFIXES, 1);
-  if (!cue || (cue.label === 'final' && tokens[cue.end]?.kind === 'word')) return null;
+  if (!cue || (cue.label === 'final' ? tokens[cue.end]?.kind === 'word' : tokens[cue.end]?.kind === 'number'))
+    return null;
   const start = Math.min(skipPhrases(tokens, 0, FILLERS), cue.start);
   const thing = tokens.slice(members.matchNameAt(tokens, start)?.end ?? start, cue.start);
   if (!isThing(thing) || matchPhraseAt(tokens, cue.start - 1, MARKERS)?.end > cue.start) return null;
+  // An unlisted word before "אני" is as often the name of whoever asked.
   const action = createAction(clause, HANDLE, thing);
+  action.isAnaphoric ||= cue.label === 'final' && !action.nounKind;
   return cue.label === 'listener'
     ? createAct('request', 'responsibility', action, { subject: 'listener' })
     : createAct('commitment', 'claim', action);
@@ -102,7 +107,7 @@ function detectAllocation(clause, members) {
   const isOwn = pronoun?.label.startsWith('speaker') && clause.language === 'he';
   const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
   const thing = owner ? tokens.slice(owner.end, owner.end + MAX_THING_LENGTH + 1) : [];
-  if (!isThing(thing) || !findTaskNounKind(thing.slice(0, 2))) return null;
+  if (!isThing(thing) || !thing.slice(0, 2).some(getTaskNounKind)) return null;
   const action = createAction(clause, HANDLE, thing);
   return isOwn
     ? createAct('commitment', 'claim', action)

@@ -7,11 +7,8 @@ const listEntries = (nounsByKind, getKey) =>
 
 const KINDS = new Map([...listEntries(en.TASK_NOUNS, stemEnglishWord), ...listEntries(he.TASK_NOUNS, (noun) => noun)]);
 
-/** Returns the kind ('document', 'food'…) of the first task noun in `tokens`, or null. */
-export function findTaskNounKind(tokens) {
-  for (const { term, language, forms } of tokens) {
-    const key = language === 'he' && term ? forms.find((form) => KINDS.has(form)) : term;
-    if (KINDS.has(key)) return KINDS.get(key);
-  }
-  return null;
+/** Returns the kind ('document', 'food'…) of a token that is a task noun, or null. */
+export function getTaskNounKind({ term, language, forms }) {
+  if (!term) return null;
+  return KINDS.get(language === 'he' ? forms.find((form) => KINDS.has(form)) : term) ?? null;
 }

@@ -5,7 +5,7 @@ import { DEMONSTRATIVES, DETERMINERS, FILLERS, MODALS, PRONOUNS } from './cues.j
 import { findSentenceForm } from './sentence-forms.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 
-const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,})$/;
+const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
 const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
 const STATEMENT = { category: 'statement' };
 

@@ -102,3 +102,9 @@ export function matchPhraseBefore(tokens, end, table) {
   }
   return null;
 }
+
+/** Returns `tokens` without the phrases of `table`. */
+export function removePhrases(tokens, table) {
+  const matches = findPhrases(tokens, table);
+  return tokens.filter((_, index) => !matches.some(({ start, end }) => index >= start && index < end));
+}

@@ -1,5 +1,5 @@
 import { DETERMINERS } from '../acts/cues.js';
-import { findTaskNounKind } from '../acts/task-nouns.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
 import { matchPhraseBefore } from '../text/phrases.js';
 import { listPrecedingSentences } from './context.js';
 
@@ -51,7 +51,7 @@ function getNounPhraseFeatures({ chat }, todo, { action }, { sentence, start, to
     prefix: tokens[0].language === 'he' ? getPrefix(tokens[0]) : null,
     hasDeterminer: matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null,
     followsNumber: sentence.tokens[start - 1]?.kind === 'number',
-    isTaskNoun: findTaskNounKind(tokens) !== null,
+    isTaskNoun: tokens.some(getTaskNounKind),
     isVerb: isInflectedVerb(tokens[0]),
     mayBeVerb: tokens[0].verbs.length > 0,
     isName: chat.members.matchNameAt(sentence.tokens, start) !== null,

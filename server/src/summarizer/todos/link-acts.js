@@ -1,7 +1,8 @@
 import { collectLinkTerms } from '../acts/action.js';
 import { findAntecedent } from './antecedent.js';
 import { listPrecedingSentences } from './context.js';
-import { getActLinkFeatures } from './features/link-features.js';
+import { getActLinkFeatures } from './features/act-link-features.js';
+import { canLink } from './link-constraints.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
 const CONTEXT_SENTENCE_COUNT = 2;
@@ -21,24 +22,6 @@ function createTodo(context, act) {
   return todo;
 }
 
-/** One message that gives things to different people, or that reports one task and raises another, has two tasks. */
-function isSeparateTask(todo, act) {
-  if (todo.status === 'done') return act.type !== 'commitment';
-  const getActor = ({ type, addressee, turn }) => (type === 'commitment' ? turn.message.sender : addressee);
-  const isExplicit = (other) =>
-    other.score > 0 && (other.addressee || (other.type !== 'need' && !other.action.isAnaphoric));
-  return (
-    isExplicit(act) &&
-    todo.acts.some(
-      (other) =>
-        other.turn === act.turn &&
-        todo.message === act.turn.message &&
-        isExplicit(other) &&
-        getActor(other) !== getActor(act),
-    )
-  );
-}
-
 function applyCommitment(store, todo, act) {
   const { message, markers } = act.turn;
   const isOutweighed = (other) => other.type !== 'need' && other.type !== 'commitment' && other.score > act.score;
@@ -55,7 +38,9 @@ function applyCommitment(store, todo, act) {
 }
 
 function applyRequest(store, todo, act) {
-  const { message } = act.turn;
+  const { message, utterances } = act.turn;
+  const nextUtterance = utterances[act.utterance.sentence.index + 1];
+  if (nextUtterance?.markers.includes('volunteerCall') && nextUtterance.acts.length === 0) todo.history.add('called');
   const isMainAct = act.score === todo.score && todo.message === message;
   if (act.addressee && act.addressee !== todo.assignee) {
     const isAvailable = todo.status === 'open' || todo.isReleased || todo.assignee === message.sender;
@@ -72,7 +57,9 @@ export function linkAct(context, act) {
   const { store, model } = context;
   const { message } = act.turn;
   const isCommitment = act.type === 'commitment';
-  const candidates = store.findCandidates(message, act.utterance.terms).filter((todo) => !isSeparateTask(todo, act));
+  const candidates = store
+    .findCandidates(message, act.utterance.passageTerms)
+    .filter((todo) => canLink(store, todo, act));
   const linked = model.choose(isCommitment ? 'commitment' : 'restatement', act, candidates, (todo) =>
     getActLinkFeatures(context, todo, act),
   );

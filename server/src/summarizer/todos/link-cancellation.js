@@ -19,7 +19,7 @@ export function linkCancellation({ store }, turn) {
       overlap: store.measureOverlap(todo, isGroupTask ? utterance.terms : turn.terms),
       isNear: !isGroupTask && message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT,
       isInvolved: message.sender === todo.assignee || message.sender === todo.message.sender,
-      namesAssignee: turn.addressees.includes(todo.assignee),
+      namesAssignee: turn.addressees.has(todo.assignee),
     });
   };
   const candidates = store

@@ -1,11 +1,11 @@
 import { listDueDates } from '../acts/dates.js';
 import { findBest } from '../text/collections.js';
 import { isContinuation } from './context.js';
-import { getTurnLinkFeatures } from './features/link-features.js';
+import { getProgressFeatures, getReminderFeatures, getVolunteerFeatures } from './features/follow-up-features.js';
+import { isInReplyRange } from './link-constraints.js';
 import { isPlausible } from './todo-store.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
-const MAX_VOLUNTEER_DELAY = 20;
 const MAX_JOINING_DELAY = 3;
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;
@@ -55,13 +55,18 @@ function applyReminder({ store }, todo, turn) {
   if (turn.markers.has('volunteerCall')) todo.history.add('called');
 }
 
-function linkVolunteer({ store, model }, turn, candidates, getFeatures) {
+function linkVolunteer(context, turn, { todos, maxOverlap }) {
+  const { store, model } = context;
   const { message } = turn;
+  const isExplicit = turn.markers.has('acceptance');
   const isAvailable = (todo) =>
     todo.assignee !== message.sender &&
-    (todo.status !== 'accepted' || todo.isReleased || turn.markers.has('acceptance')) &&
-    (message.index - todo.lastMessage.index <= MAX_VOLUNTEER_DELAY || turn.markers.has('acceptance'));
-  const todo = model.choose('volunteer', turn, candidates.filter(isAvailable), getFeatures);
+    (!todo.assignee || todo.isReleased || isExplicit) &&
+    (isInReplyRange(todo, message) || (isExplicit && store.measureOverlap(todo, turn.terms) > 0));
+  if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
+  const todo = model.choose(isExplicit ? 'acceptance' : 'volunteer', turn, todos.filter(isAvailable), (option) =>
+    getVolunteerFeatures(context, option, turn, maxOverlap),
+  );
   if (todo) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
 }
 
@@ -83,14 +88,14 @@ function listOpenCandidates(context, turn) {
     .findCandidates(message, terms)
     .filter((todo) => todo.lastMessage !== message && todo.status !== 'done');
   const maxOverlap = todos.reduce((max, todo) => Math.max(max, store.measureOverlap(todo, terms)), 0);
-  return { todos, getFeatures: (todo) => getTurnLinkFeatures(context, todo, turn, maxOverlap) };
+  return { todos, maxOverlap };
 }
 
 /** Links what the sender of `turn` says about their own tasks: "sure", "can't", "not yet", "done". */
 export function linkProgress(context, turn) {
-  const { todos, getFeatures } = listOpenCandidates(context, turn);
+  const { todos, maxOverlap } = listOpenCandidates(context, turn);
   for (const todo of todos.filter(({ assignee }) => assignee === turn.message.sender)) {
-    const features = getFeatures(todo);
+    const features = getProgressFeatures(context, todo, turn, maxOverlap);
     if (context.model.score('progress', { todo, turn }, features) > 0) applyProgress(context, todo, turn, features);
   }
 }
@@ -98,14 +103,15 @@ export function linkProgress(context, turn) {
 /** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */
 export function linkReplies(context, turn) {
   const { message } = turn;
-  const { todos, getFeatures } = listOpenCandidates(context, turn);
+  const { todos, maxOverlap } = listOpenCandidates(context, turn);
   if (turn.markers.has('joining')) linkJoining(context, turn, todos);
-  linkVolunteer(context, turn, todos, getFeatures);
+  linkVolunteer(context, turn, { todos, maxOverlap });
   for (const todo of todos.filter(({ assignee }) => assignee !== message.sender)) {
     const isNamed = context.store.measureOverlap(todo, turn.terms) > 0;
     const isByRequester = todo.message.sender === message.sender && isPlausible(todo);
     if (!isNamed && !isByRequester && !isContinuation(todo.lastMessage, message)) continue;
-    if (context.model.score('reminder', { todo, turn }, getFeatures(todo)) > 0) applyReminder(context, todo, turn);
+    if (context.model.score('reminder', { todo, turn }, getReminderFeatures(context, todo, turn, maxOverlap)) > 0)
+      applyReminder(context, todo, turn);
     if (isNamed) todo.promptIndex = message.index;
   }
 }

@@ -1,4 +1,5 @@
-import { getDate } from '../dates/wall-clock.js';
+import { getDate, getTime } from '../dates/wall-clock.js';
+import { findKeywords } from '../events/keywords.js';
 
 const MIN_NAME_WORD_LENGTH = 3;
 const MAX_UPCOMING_COUNT = 6;
@@ -32,9 +33,13 @@ function createOccasion(chat, event) {
   const sentences = listCitedSentences(chat, event);
   const isInName = (token) =>
     token.term && token.forms.some((form) => form.length >= MIN_NAME_WORD_LENGTH && name.includes(form));
+  const keyword = sentences.flatMap(findKeywords).find(({ clause, start }) => isInName(clause.tokens[start]));
   const listDays = (sentence) => sentence.dates.map((date) => getDate(date.value));
   return {
     day,
+    startAt: event.startAt,
+    category: keyword?.category ?? null,
+    concept: keyword?.concept,
     statedDays: new Set(sentences.flatMap(listDays)),
     terms: new Set(sentences.flatMap((sentence) => sentence.tokens.filter(isInName).map((token) => token.term))),
     messageIndexes: event.sourceRefs.slice(0, MAX_SOURCE_COUNT),
@@ -62,7 +67,9 @@ export function indexOccasions(chat, events) {
       const today = getDate(message.sentAt);
       return occasions
         .filter(
-          (occasion) => occasion.messageIndexes[0] <= message.index + 2 * DISCUSSION_LENGTH && occasion.day >= today,
+          (occasion) =>
+            occasion.messageIndexes[0] <= message.index + 2 * DISCUSSION_LENGTH &&
+            occasion.startAt >= (getTime(occasion.startAt) ? message.sentAt : today),
         )
         .slice(0, MAX_UPCOMING_COUNT);
     },

@@ -4,7 +4,7 @@ import { splitEnumeration } from '../acts/enumeration.js';
 /** When a member takes only some of "cups, plates and a cake", leaves the other items open as a to-do of their own. */
 function splitOffUnclaimedItems(store, todo, { terms }) {
   const [act] = todo.acts;
-  if (act.form !== 'neededThing' || todo.assignee) return;
+  if (act.type !== 'need' || act.action.lemma || todo.assignee) return;
   const items = splitEnumeration(act.action.tokens);
   const claimedItems = items.filter((item) => item.some((token) => terms.includes(token.term)));
   if (claimedItems.length === 0 || claimedItems.length === items.length) return;

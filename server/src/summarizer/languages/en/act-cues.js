@@ -71,9 +71,10 @@ export const MODALS = {
 /** Phrases that ask for a thing, a helper or a state of affairs, rather than for an action. */
 export const NEED_CUES = {
   thing: parseList(`
-    need|needs|needed|require|requires, is|are asked for, could do with, could use, still missing|short|open|uncovered|unclaimed, short of|a
-    looking for, wants, they also? want, is|are asking for, has|have asked for, that leaves, let me have, can i have|get, packing|kit list
+    need|needs|needed|require|requires, is|are asked for, could do with, could use
+    looking for, wants, they also? want, is|are asking for, has|have asked for, let me have, can i have|get, packing|kit list
   `),
+  missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
   helper: parseList('nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on'),
   state: parseList('need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory'),
 };

@@ -62,6 +62,11 @@ export const MARKERS = {
   everyone: parseList(
     'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families',
   ),
+  beneficiary: parseList('for you|everyone|us|all, you, the group'),
+  occasion: parseList(
+    'on the day|night|morning, that day|night|morning, same day, before|by then, beforehand, before we go|fly|leave',
+  ),
+  dayBefore: parseList('day|night|evening before'),
   polite: parseList('please, kindly'),
   private: parseList(
     'my, myself, bed, nap, sleep, sofa, couch, gym, shower, wine, beer, diet, netflix, tv, life, never, forever',

@@ -1,53 +1,19 @@
 import { isAmountAt } from '../../acts/action.js';
-import { DETERMINERS } from '../../acts/cues.js';
 import { listDueDates } from '../../acts/dates.js';
-import { findTaskNounKind } from '../../acts/task-nouns.js';
 import { getDate } from '../../dates/wall-clock.js';
-import { matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
 import { listFollowingTurns, listPrecedingTurns } from '../context.js';
 
 const SHORT_MESSAGE_LENGTH = 7;
+const LONG_MESSAGE_LENGTH = 20;
 const LOOKAHEAD_MESSAGE_COUNT = 120;
-const LONG_MESSAGE_LENGTH = 16;
+const ADJACENT_TURN_COUNT = 2;
+const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'need', 'promise', 'offer'];
 
 const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
-const isAsking = (turn) => turn.acts.some((act) => act.type !== 'commitment' && act.score > 0);
-
-function getWordingFeatures({ form, subject, modals, isHypothetical, action, utterance }) {
-  return {
-    form,
-    subject,
-    modal: modals.at(-1),
-    verb: action.category,
-    hasTaskNoun: findTaskNounKind(action.tokens) !== null,
-    hasTaskNounNearby: findTaskNounKind(action.clause.sentence.tokens.slice(0, 40)) !== null,
-    isHypothetical,
-    isAnaphoric: action.isAnaphoric,
-    hasNoTerms: action.terms.length === 0,
-    hasSeveralTerms: action.terms.length > 1,
-    hasDeterminer: matchPhraseAt(action.tokens, 0, DETERMINERS) !== null,
-    hasAmount: action.tokens.some((_, index) => isAmountAt(action.tokens, index)),
-    hasNumber: action.tokens.some((token) => token.kind === 'number' && !token.date),
-    isQuestion: action.clause.hasQuestionMark,
-    isLaterAct: utterance.acts[0].action !== action,
-    mentionsEveryone: utterance.markers.includes('perPerson') || utterance.markers.includes('everyone'),
-    isPrivate: utterance.markers.includes('private'),
-  };
-}
-
-function getDateFeatures({ action: { clause } }) {
-  const { message, sentence } = clause;
-  const dates = listDueDates(clause);
-  const nearbyDates = message.sentences.slice(sentence.index, sentence.index + 2).flatMap(listDueDates);
-  return {
-    hasDate: dates.length > 0,
-    hasLaterDate: dates.some((date) => getDate(date.value) > getDate(message.sentAt)),
-    hasDeadline: dates.some((date) => date.isDeadline),
-    hasNearbyDate: nearbyDates.length > 0,
-    hasNearbyDeadline: nearbyDates.some((date) => date.isDeadline),
-  };
-}
+const hasLikelyAct = (turn, isKind) =>
+  turn.listEntries.length > 0 || turn.acts.some((act) => act.score > 0 && isKind(act));
+const isCommitment = (act) => act.type === 'commitment';
 
 /** Tells whether the member who is to act, or else the sender, comes back to the subject in a later conversation. */
 function isReportedLater({ chat }, { action, addressee, turn: { message } }) {
@@ -57,48 +23,93 @@ function isReportedLater({ chat }, { action, addressee, turn: { message } }) {
   );
 }
 
-function getConversationFeatures(context, act) {
+function getSharedFeatures(context, act, following) {
+  const { action, utterance } = act;
   const { message, markers } = act.turn;
-  const preceding = listPrecedingTurns(context, message);
-  const reactions = listFollowingTurns(context, message).filter((turn) => turn.message.sender !== message.sender);
-  const isCommitment = act.type === 'commitment';
+  const dates = listDueDates(action.clause);
+  const nearbyDates = message.sentences
+    .slice(utterance.sentence.index, utterance.sentence.index + 2)
+    .flatMap(listDueDates);
   return {
-    hasAddressee: act.addressee !== null,
-    isAnswered: reactions.some((turn) => turn.message.sender === act.addressee),
-    isAccepted: !isCommitment && reactions.some((turn) => turn.markers.has('acceptance') || turn.markers.has('assent')),
-    isFollowedByCommitment:
-      !isCommitment && reactions.some((turn) => turn.acts.some(({ form }) => form === 'promise' || form === 'offer')),
-    isThanked: isCommitment && hasMarker(reactions, 'thanks'),
-    isLaughedAt: hasMarker(reactions.slice(0, 2), 'joke'),
-    followsRequest: isCommitment && preceding.some(isAsking),
-    followsQuestion:
-      !isCommitment &&
-      preceding.slice(0, 2).some((turn) => turn.message.sentences.some((sentence) => sentence.isQuestion)),
-    followsAdviceRequest: hasMarker(preceding, 'adviceRequest'),
-    opensConversation: preceding.length === 0 || message.timeMs - preceding[0].message.timeMs > HOUR_MS,
-    continuesOwnMessage: preceding[0]?.message.sender === message.sender,
-    isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
-    isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,
-    announcesEvent: context.occasions.isAnnouncement(act.action.clause),
+    form: act.form,
+    isExplicit: EXPLICIT_FORMS.includes(act.form),
+    verb: action.category,
+    isConcreteVerb: action.lemma !== null && action.category !== 'other' && action.category !== 'unlisted',
+    hasTaskNoun: action.nounKind !== null,
+    isAnaphoric: action.isAnaphoric,
+    isHypothetical: act.isHypothetical,
+    hasLaterDate: dates.some((date) => getDate(date.value) > getDate(message.sentAt)),
+    hasNearbyDate: nearbyDates.length > 0,
+    hasNearbyDeadline: nearbyDates.some((date) => date.isDeadline),
+    announcesEvent: context.occasions.isAnnouncement(action.clause),
     namesEvent: context.occasions
       .listUpcoming(message)
-      .some(({ terms }) => act.action.terms.some((term) => terms.has(term))),
-    isDismissed: hasMarker(listFollowingTurns(context, message), 'dismissal'),
-    isOptional: markers.has('optional'),
-    followsTask: preceding.some((turn) => turn.listEntries.length > 0 || turn.acts.some((other) => other.score > 0)),
-    isReportedLater: isReportedLater(context, act),
-    isByOrganizer: !isCommitment && context.store.hasRaisedTask(message.sender),
+      .some(({ terms }) => action.terms.some((term) => terms.has(term))),
     isNearEvent: context.occasions.isUnderDiscussion(message),
-    isImmediate: markers.has('immediate'),
-    isJoke: markers.has('joke'),
+    isReportedLater: isReportedLater(context, act),
+    isImmediate: utterance.markers.includes('immediate'),
+    isJoke: markers.has('joke') || hasMarker(following.slice(0, ADJACENT_TURN_COUNT), 'joke'),
+    isDismissed: hasMarker(following, 'dismissal'),
+  };
+}
+
+function getCommitmentFeatures(act, preceding, reactions) {
+  return {
+    isJoint: act.subject === 'speakers',
+    isPrivate: act.utterance.markers.includes('private'),
+    isExcuse: act.turn.markers.has('refusal'),
+    isForSomeone: act.utterance.markers.includes('beneficiary') || act.utterance.addressee !== null,
+    thanksOthers: act.turn.markers.has('thanks'),
+    isThanked: hasMarker(reactions, 'thanks'),
+    followsRequest: preceding.some((turn) => hasLikelyAct(turn, (other) => !isCommitment(other))),
+    followsCommitment: preceding.some((turn) => hasLikelyAct(turn, isCommitment)),
+  };
+}
+
+function getRequestFeatures({ store }, act, preceding, reactions) {
+  const { action, utterance, turn } = act;
+  const { message, markers } = turn;
+  const isAgreement = (reaction) =>
+    reaction.markers.has('acceptance') ||
+    reaction.acts.some((other) => isCommitment(other) && EXPLICIT_FORMS.includes(other.form));
+  const answer = reactions.find((reaction) => reaction.message.sender === act.addressee);
+  return {
+    isRequest: true,
+    isAdvice: act.modals.includes('advice'),
+    isPolite: utterance.markers.includes('polite'),
+    isForEveryone: act.subject === 'everyone' || markers.has('perPerson') || markers.has('everyone'),
+    isPayment:
+      markers.has('payment') &&
+      (action.category === 'pay' || action.tokens.some((_, index) => isAmountAt(action.tokens, index))),
+    hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
+    hasAddressee: act.addressee !== null,
+    isAnswered:
+      answer !== undefined && (isAgreement(answer) || answer.markers.has('assent') || answer.markers.has('refusal')),
+    isAccepted:
+      reactions.some(isAgreement) ||
+      (act.subject === 'listener' && hasMarker(reactions.slice(0, ADJACENT_TURN_COUNT), 'assent')),
+    followsQuestion: preceding
+      .slice(0, ADJACENT_TURN_COUNT)
+      .some((other) => other.message.sender !== message.sender && other.message.sentences.at(-1).isQuestion),
+    followsAdviceRequest: hasMarker(preceding, 'adviceRequest'),
+    isByOrganizer: store.hasRaisedTask(message.sender),
+    isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
+    isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,
     isAdvert: markers.has('advert'),
-    isPayment: markers.has('payment'),
-    isPolite: markers.has('polite'),
-    isExcuse: markers.has('refusal') || markers.has('excuse'),
+    isOptional: utterance.markers.includes('optional'),
   };
 }
 
 /** Returns the features that tell a stated task from advice, a joke, an advert or a private plan. */
 export function getActFeatures(context, act) {
-  return { ...getWordingFeatures(act), ...getDateFeatures(act), ...getConversationFeatures(context, act) };
+  const { message } = act.turn;
+  const preceding = listPrecedingTurns(context, message);
+  const following = listFollowingTurns(context, message);
+  const reactions = following.filter((turn) => turn.message.sender !== message.sender);
+  return Object.assign(
+    getSharedFeatures(context, act, following),
+    isCommitment(act)
+      ? getCommitmentFeatures(act, preceding, reactions)
+      : getRequestFeatures(context, act, preceding, reactions),
+  );
 }

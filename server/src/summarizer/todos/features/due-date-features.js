@@ -1,4 +1,3 @@
-import { findTaskNounKind } from '../../acts/task-nouns.js';
 import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
 import { listPrecedingTurns } from '../context.js';
 import { getMainAct } from '../todo-store.js';
@@ -42,6 +41,10 @@ export function getStatedDateFeatures({ turns }, todo, option, { statedDates, oc
     hasRival: rivals.length > 0,
     hasRivalDeadline: !date.isDeadline && rivals.some((other) => other.date.isDeadline),
     hasLaterDayInMessage: statedDates.some((other) => other.sentence.message === message && other.day > day),
+    isReferredTo:
+      position !== 'source' &&
+      position !== 'after' &&
+      todo.acts.some(({ utterance }) => utterance.markers.includes('occasion')),
     isEventDay: occasions.some((occasion) => occasion.day === day),
     isFormerEventDay:
       !date.isDeadline &&
@@ -70,7 +73,12 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
   return {
     isOccasion: true,
     occasionVerb: act.action.category,
-    noun: findTaskNounKind(act.action.tokens),
+    noun: act.action.nounKind,
+    category: occasion.category,
+    isReferredTo: todo.acts.some(
+      ({ utterance }) => utterance.markers.includes('occasion') || utterance.markers.includes('dayBefore'),
+    ),
+    isUnderDiscussion: distance <= 15,
     isListEntry: act.form === 'listEntry',
     isNamedInTask: todo.acts.some((other) => namesOccasion(other.action.clause.sentence)),
     isNamedInMessage: todo.acts.some((other) => namesOccasion(other.turn)),

@@ -1,4 +1,3 @@
-import { findTaskNounKind } from '../../acts/task-nouns.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { getMainAct } from '../todo-store.js';
 
@@ -37,7 +36,7 @@ export function getAudienceFeatures({ chat }, todo, dueDate) {
     form: act.form,
     verb: act.action.category,
     subject: act.subject,
-    noun: findTaskNounKind(act.action.tokens),
+    noun: act.action.nounKind,
     isLongMessage: act.turn.message.tokens.length > 20,
     isCalledFor: todo.history.has('called'),
     hasGroupAct: todo.acts.some((other) => other.isForEveryone),
@@ -59,7 +58,7 @@ export function getWordingFeatures(todo, act) {
     hasVerb: action.lemma !== null,
     isAnaphoric: action.isAnaphoric,
     hasNoTerms: action.terms.length === 0,
-    hasTaskNoun: findTaskNounKind(action.tokens) !== null,
+    hasTaskNoun: action.nounKind !== null,
     isPayment: act.form === 'payment',
     recurs: otherSources.some((source) => action.terms.some((term) => source.terms.includes(term))),
   };

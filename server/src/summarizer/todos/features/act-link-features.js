@@ -1,0 +1,70 @@
+import { listDueDates } from '../../acts/dates.js';
+import { measureVerbSimilarity } from '../verb-similarity.js';
+import {
+  clampScore,
+  getProximityFeatures,
+  getRelation,
+  getTimingFeatures,
+  isNear,
+  isPayment,
+  namesParticipant,
+} from './link-features.js';
+
+const VAGUE_CATEGORIES = ['handle', 'other', 'statement'];
+
+const getFirstDate = ({ action }) => listDueDates(action.clause)[0]?.value;
+
+/** Returns the features that tell an elaboration from a second task, when one sender states both in a row. */
+function getContinuationFeatures(previous, act) {
+  const [previousDate, date] = [previous, act].map(getFirstDate);
+  return {
+    isSameLine:
+      previous.turn === act.turn &&
+      previous.action.clause.tokens[0].lineIndex === act.action.clause.tokens[0].lineIndex,
+    startsNewItem: act.utterance !== previous.utterance && act.utterance.markers.includes('addition'),
+    haveOwnTaskNouns:
+      act.action.nounTerm !== null &&
+      previous.action.nounTerm !== null &&
+      act.action.nounTerm !== previous.action.nounTerm,
+    hasOtherDate: Boolean(date && previousDate) && date !== previousDate,
+    addsDate: Boolean(date) && !previousDate,
+  };
+}
+
+/** Returns the features of the hypothesis that `act` restates or accepts `todo`. */
+export function getActLinkFeatures(context, todo, act) {
+  const { action, turn, utterance } = act;
+  const { message, markers } = turn;
+  const previous = todo.acts.at(-1);
+  const relation = getRelation(todo, message.sender);
+  const features = getProximityFeatures(context, todo, message, action.terms);
+  const isClose = isNear(todo, message);
+  const { isOverdue, namesDueDay } = getTimingFeatures(context, todo, message);
+  return Object.assign(features, features.isContinuation && getContinuationFeatures(previous, act), {
+    relation,
+    isRequester: todo.message.sender === message.sender,
+    isLatest: context.store.isLatest(todo),
+    isDone: todo.status === 'done',
+    isOverdue,
+    namesDueDay: todo.message !== message && namesDueDay,
+    namesParticipant: namesParticipant(todo, turn),
+    actScore: clampScore(act.score),
+    followsNeed: isClose && previous.type === 'need',
+    verbSimilarity: measureVerbSimilarity(todo, action),
+    isSameVerb: action.lemma !== null && todo.acts.some((other) => other.action.lemma === action.lemma),
+    coverage: features.overlap / Math.max(action.terms.length, 1),
+    passageOverlap: previous.turn !== turn && Math.min(context.store.measureOverlap(todo, utterance.passageTerms), 1),
+    isNearAnaphora: isClose && action.isAnaphoric,
+    isNearVagueVerb: isClose && VAGUE_CATEGORIES.includes(action.category),
+    hasOtherTaskNoun: action.nounTerm !== null && features.overlap === 0 && !previous.action.isAnaphoric,
+    areBothPayments: (action.category === 'pay' || utterance.markers.includes('payment')) && isPayment(todo),
+    hasOtherAudience:
+      act.type === 'volunteerCall' ? relation === 'everyone' : act.isForEveryone && todo.assignee !== null,
+    hasOtherAddressee: act.addressee !== null && act.addressee !== todo.assignee && todo.assignee !== message.sender,
+    isHandOver:
+      (relation === 'own' || relation === 'asked' || todo.lastMessage === message) &&
+      (markers.has('refusal') || markers.has('excuse')),
+    isReminder: todo.message !== message && (markers.has('reminder') || markers.has('extension')),
+    hasAcceptance: markers.has('acceptance') || markers.has('assent'),
+  });
+}

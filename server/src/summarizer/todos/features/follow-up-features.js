@@ -1,0 +1,82 @@
+import { measureVerbSimilarity } from '../verb-similarity.js';
+import {
+  getProximityFeatures,
+  getRelation,
+  getTimingFeatures,
+  isNear,
+  isPayment,
+  namesParticipant,
+  NEAR_MESSAGE_COUNT,
+} from './link-features.js';
+
+const TERSE_TERM_COUNT = 2;
+const LONG_MESSAGE_TERM_COUNT = 15;
+
+function getTurnFeatures(context, todo, { message, terms }, maxOverlap) {
+  return Object.assign(getProximityFeatures(context, todo, message, terms), getTimingFeatures(context, todo, message), {
+    hasBetterMatch: maxOverlap > context.store.measureOverlap(todo, terms),
+    isAboutOtherTodo: context.store.isCited(message),
+    isQuestion: message.sentences[0].isQuestion,
+    isLongMessage: terms.length >= LONG_MESSAGE_TERM_COUNT,
+  });
+}
+
+/** Returns the features of the hypothesis that the sender of `turn` takes `todo`. */
+export function getVolunteerFeatures(context, todo, turn, maxOverlap) {
+  const { message, markers } = turn;
+  const isPreviousSpeaker = context.chat.messages[todo.message.index - 1]?.sender === message.sender;
+  return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
+    relation: getRelation(todo, message.sender),
+    isRequester: todo.message.sender === message.sender,
+    isLatest: context.store.isLatest(todo),
+    namesParticipant: namesParticipant(todo, turn),
+    isAskedWithoutName:
+      todo.acts[0].subject === 'listener' && !todo.assignee && (isPreviousSpeaker || markers.has('assent')),
+    mentionsSelf: markers.has('self'),
+    hasAssent: markers.has('assent'),
+    isExcuse: markers.has('refusal') || markers.has('excuse'),
+    hasThanks: markers.has('thanks'),
+  });
+}
+
+/** Returns the features of the hypothesis that `turn`, by the assignee of `todo`, answers it or reports on it. */
+export function getProgressFeatures(context, todo, turn, maxOverlap) {
+  const { message, markers, pastVerbs } = turn;
+  const pastVerbSimilarity = pastVerbs.reduce((best, verb) => Math.max(best, measureVerbSimilarity(todo, verb)), 0);
+  const isAnswer = todo.status === 'requested' && isNear(todo, message);
+  return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
+    isAnswer,
+    isFirstAnswer: isAnswer && todo.lastMessage.sender !== message.sender,
+    isPrompted: message.index - todo.promptIndex <= NEAR_MESSAGE_COUNT,
+    pastVerbSimilarity,
+    hasSamePastVerb: pastVerbSimilarity === 1,
+    hasPastVerb: pastVerbs.length > 0,
+    isTerseReport: turn.terms.length <= TERSE_TERM_COUNT && (pastVerbSimilarity > 0 || markers.has('completion')),
+    hasDate: turn.dueDates.length > 0,
+    hasAssent: todo.status === 'requested' && (markers.has('assent') || markers.has('acceptance')),
+    hasCompletion: markers.has('completion'),
+    hasResult: markers.has('result'),
+    hasPromise: turn.acts.some((act) => act.form === 'promise'),
+    isIncomplete: markers.has('incomplete'),
+    hasRefusal: markers.has('refusal'),
+    hasExcuse: markers.has('excuse'),
+  });
+}
+
+/** Returns the features of the hypothesis that `turn` reminds others of `todo`, or adds to what was said about it. */
+export function getReminderFeatures(context, todo, turn, maxOverlap) {
+  const { message, markers, dueDates } = turn;
+  const isRequester = todo.message.sender === message.sender;
+  const features = getTurnFeatures(context, todo, turn, maxOverlap);
+  const hasCue = markers.has('reminder') || markers.has('extension') || dueDates.some((date) => date.isDeadline);
+  return Object.assign(features, {
+    relation: getRelation(todo, message.sender),
+    isRequester,
+    isRequesterDate: isRequester && dueDates.length > 0,
+    isRequesterCue: isRequester && hasCue && !todo.assignee,
+    isNamedWithCue: features.overlap > 0 && hasCue,
+    isStillVacant: features.overlap > 0 && !todo.assignee && todo.history.has('called'),
+    isAboutPayment: markers.has('payment') && isPayment(todo),
+    hasSamePastVerb: turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) === 1),
+  });
+}
