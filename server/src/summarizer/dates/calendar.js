@@ -44,14 +44,14 @@ export function getWeekdayInWeek(weekday, weekShift, { today, conventions }) {
 }
 
 /** Returns the date of a weekday that is named without its week or its day of the month. */
-export function resolveWeekday({ value, shift, isWeekLater }, context) {
+export function resolveWeekday({ value, shift, isWeekLater, mayBeToday }, context) {
   const { today } = context;
   if (shift === -1) return getWeekdayOnOrBefore(addDays(today, -1), value);
   if (shift > 0) {
     const date = getWeekdayInWeek(value, shift, context);
     return countDaysBetween(today, date) < MIN_DAYS_TO_NEXT_WEEKDAY ? addDays(date, DAYS_PER_WEEK) : date;
   }
-  // On a Friday, a writer who means that day says "today".
-  const date = getWeekdayOnOrAfter(addDays(today, 1), value);
+  // On a Friday, a writer who means that day says "today". Only מוצ״ש is also said on the day itself.
+  const date = getWeekdayOnOrAfter(mayBeToday ? today : addDays(today, 1), value);
   return isWeekLater ? addDays(date, DAYS_PER_WEEK) : date;
 }

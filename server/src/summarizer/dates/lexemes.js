@@ -88,6 +88,13 @@ export function getIntroducer(first) {
   return first.previous.tags.the ? first.previous.previous : first.previous;
 }
 
+/** Tells whether `tag` is on one of the two words before `first`, as in "not on Friday" and "עד ליום שני". */
+export function isIntroducedBy(first, tag) {
+  const introducer = getIntroducer(first);
+  const { at, on, to, from } = introducer.tags;
+  return Boolean(introducer.tags[tag] || ((at || on || to || from) && introducer.previous.tags[tag]));
+}
+
 export function isDatePreposition({ tags }) {
   return Boolean(tags.at || tags.on || tags.from || tags.to || tags.until || tags.deadline || tags.between);
 }

@@ -1,4 +1,4 @@
-import { BOUNDARY } from './lexemes.js';
+import { BOUNDARY, isIntroducedBy } from './lexemes.js';
 import { getWeekday } from './wall-clock.js';
 
 const MAX_CONNECTOR_COUNT = 3;
@@ -44,6 +44,7 @@ function hasConflict(left, right) {
 
 function mergePair(left, right) {
   const merged = { ...left, ...right, first: left.first, isSuffixOnly: false };
+  merged.isDeadline = left.isDeadline || (isIntroducedBy(right.first, 'deadline') && !left.offset);
   if (left.day && right.day) merged.day = { ...right.day, dates: [left.day.dates[0]] };
   // Two doubtful parts confirm each other in "sat 21st" and "sun morning", but not in "next week at 3 schools".
   const isConfirmed = Boolean(merged.weekday && (merged.day || merged.week || merged.dayPart || merged.time?.end));

@@ -23,8 +23,9 @@ import { parseWeekday } from './parsers/weekday.js';
  * @property {import('./lexemes.js').Lexeme} last
  * @property {boolean} isCertain False if the part is a date only when merged with another.
  * @property {boolean} [isSuffixOnly] May only be merged into the part before it.
+ * @property {boolean} [isDeadline] Set by merging, for "tomorrow by 5".
  * @property {{ kind: string, dates: string[], endDate?: string }} [day] `dates` has the likeliest reading first.
- * @property {{ value: number, shift: number | null, isWeekLater: boolean }} [weekday]
+ * @property {{ value: number, shift: number | null, isWeekLater: boolean, mayBeToday: boolean }} [weekday]
  * @property {{ shift: number }} [week]
  * @property {{ count: number, unit: string }} [offset]
  * @property {'morning' | 'noon' | 'afternoon' | 'evening' | 'night'} [dayPart]

@@ -1,5 +1,5 @@
 import { getDayOfMonthBefore, getWeekdayInWeek, resolveWeekday } from './calendar.js';
-import { followsRescheduling, getIntroducer } from './lexemes.js';
+import { followsRescheduling, getIntroducer, isIntroducedBy } from './lexemes.js';
 import { addDuration } from './parsers/duration.js';
 import { findRangeEnd } from './parsers/range.js';
 import { getDateFields, getWeekday, getWeekdayOnOrAfter, getWeekdayOnOrBefore } from './wall-clock.js';
@@ -19,13 +19,6 @@ function resolveBaseDate({ day, weekday, week }, context) {
   return weekday ? resolveWeekday(weekday, context) : null;
 }
 
-/** Tells whether `tag` is on one of the two words that introduce `part`, as in "not on Friday" and "עד ליום שני". */
-function isIntroducedBy({ first }, tag) {
-  const introducer = getIntroducer(first);
-  const { at, on, to, from } = introducer.tags;
-  return Boolean(introducer.tags[tag] || ((at || on || to || from) && introducer.previous.tags[tag]));
-}
-
 function getKind({ day, weekday, week }) {
   if (day) return day.kind === 'dayOfMonth' && weekday ? 'calendar' : day.kind;
   if (!weekday) return 'time';
@@ -34,14 +27,14 @@ function getKind({ day, weekday, week }) {
 
 function resolveDay(part, context) {
   const date = resolveBaseDate(part, context);
-  const isOldDate = isIntroducedBy(part, 'from') && part.last.next.tags.to && followsRescheduling(part.first);
+  const isOldDate = isIntroducedBy(part.first, 'from') && part.last.next.tags.to && followsRescheduling(part.first);
   return {
     ...part,
     date: date && part.offset ? addDuration(date, part.offset) : date,
     endDate: part.day?.endDate ?? null,
     kind: getKind(part),
-    isDeadline: isIntroducedBy(part, 'deadline'),
-    isRejected: Boolean(isOldDate) || isIntroducedBy(part, 'rejection'),
+    isDeadline: Boolean(part.isDeadline) || isIntroducedBy(part.first, 'deadline'),
+    isRejected: Boolean(isOldDate) || isIntroducedBy(part.first, 'rejection'),
   };
 }
 

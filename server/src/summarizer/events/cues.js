@@ -1,11 +1,12 @@
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compilePhrases, findPhrases } from '../text/phrases.js';
-import { mergeTables } from './words.js';
+import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
 
-const CUES = compilePhrases(mergeTables(en.EVENT_CUES, he.EVENT_CUES));
-const REPLIES = compilePhrases(mergeTables(en.EVENT_REPLIES, he.EVENT_REPLIES));
-const OPEN_DATE_WORDS = compilePhrases(mergeTables(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS), { allowPrefixes: true });
+const CUES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
+const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
+const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS, { allowPrefixes: true });
+
+const CONCLUSION_WORDS = [en.CONCLUSION_WORD, he.CONCLUSION_WORD];
 
 const collectLabels = (tokens, table) => new Set(findPhrases(tokens, table).map((match) => match.label));
 
@@ -25,4 +26,14 @@ export function statesOpenDate(sentence) {
     const labels = collectLabels(tokens, OPEN_DATE_WORDS);
     return labels.has('indefinite') || (labels.has('dateNoun') && labels.has('pending'));
   });
+}
+
+export function hasChangeCue(tokens) {
+  const cues = findCues(tokens);
+  return cues.has('rescheduling') || cues.has('alteration');
+}
+
+/** Tells whether `clause` states the outcome of its sentence: "7 was full, so we're on at 8". */
+export function isConclusion(clause) {
+  return clause !== clause.sentence.clauses[0] && CONCLUSION_WORDS.includes(clause.tokens[0].normalized);
 }

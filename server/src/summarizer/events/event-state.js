@@ -6,9 +6,9 @@ import {
   getMinuteOfDay,
   MINUTES_PER_DAY,
 } from '../dates/wall-clock.js';
-import { findCues } from './cues.js';
+import { mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
+import { findCues, hasChangeCue } from './cues.js';
 import { scoreMention } from './evidence.js';
-import { mayChangeSchedule } from './link.js';
 import { CONFIDENCE } from './places/place.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 
@@ -44,20 +44,19 @@ function isSideDay({ anchor, day, time, act, keyword }) {
   if (act !== 'change' || clauseIndex === -1) return false;
   const cues = findCues(anchor.clauses[clauseIndex].tokens);
   if (cues.has('task')) return !time;
-  const isChangeLater = anchor.clauses
-    .slice(clauseIndex + 1)
-    .some(({ tokens }) => findCues(tokens).has('rescheduling'));
+  const isChangeLater = anchor.clauses.slice(clauseIndex + 1).some(({ tokens }) => hasChangeCue(tokens));
   return (
     isChangeLater &&
-    !cues.has('rescheduling') &&
+    !hasChangeCue(anchor.clauses[clauseIndex].tokens) &&
     anchor.clauses[clauseIndex].terms.length > 0 &&
     keyword?.clause !== anchor.clauses[clauseIndex]
   );
 }
 
-function updateDay(event, mention, canOverwrite) {
+function updateDay(event, mention) {
   const { day } = mention;
-  if (!day || isOnEventDay(mention, event) || (event.date && (!canOverwrite || isSideDay(mention)))) return false;
+  if (!day || isOnEventDay(mention, event) || (event.date && (!mayChangeDay(mention, event) || isSideDay(mention))))
+    return false;
   const date = resolveNear(mention, event.date);
   const extraDayCount = day.endValue ? countDaysBetween(day.value, day.endValue) : 0;
   if (event.date) event.isCancelled = false;
@@ -65,10 +64,10 @@ function updateDay(event, mention, canOverwrite) {
   return true;
 }
 
-function updateTime(event, mention, canOverwrite) {
+function updateTime(event, mention) {
   const { day, time } = mention;
   const isOnOtherDay = day && resolveNear(mention, event.date) !== event.date && !isSideDay(mention);
-  if (!time || (event.time && !canOverwrite) || isOnOtherDay) return false;
+  if (!time || (event.time && !mayChangeTime(mention, event)) || isOnOtherDay) return false;
   const newTime = readTime(time, event.time);
   if (newTime.start === event.time?.start) return false;
   event.time = newTime;
@@ -85,11 +84,13 @@ function applyPostponement(event, { postponement, time }) {
   return true;
 }
 
-function updatePlace(event, { act, day, place }, canOverwrite) {
+function updatePlace(event, mention) {
+  const { act, day, place } = mention;
   if (!place || place.text === event.place?.text) return false;
   const isGuess = place.confidence === CONFIDENCE.GUESSED && !(act === 'change' && place.isDestination);
   const isRepeat = place.terms.length > 0 && place.terms.every((term) => event.place?.terms.includes(term));
-  const canReplace = !isGuess && !isRepeat && (canOverwrite || event.place?.confidence === CONFIDENCE.GUESSED);
+  const canReplace =
+    !isGuess && !isRepeat && (mayChangePlace(mention, event) || event.place?.confidence === CONFIDENCE.GUESSED);
   if (event.place ? !canReplace : isGuess && !day) return false;
   event.place = place;
   return true;
@@ -106,20 +107,25 @@ function updateStatus(event, mention) {
   return true;
 }
 
+/** Scores `mention` as if it also had the name and time that other messages gave `event`. */
+function scoreWithDetails(mention, { keyword, sources }) {
+  const time = mention.time ?? (sources.includes(mention) ? sources.find((source) => source.time)?.time : null) ?? null;
+  return scoreMention({ ...mention, keyword: mention.keyword ?? keyword, time });
+}
+
 /** Takes from `mention` what `event` lacks and what `mention` changes. */
 export function applyMention(event, mention) {
-  const { act, cues } = mention;
-  const canOverwrite = mayChangeSchedule(mention, event) || cues.has('confirmation');
+  const { act } = mention;
   const isConfirmation = event.isProposal && act !== 'proposal';
   const isStatusChanged = updateStatus(event, mention);
   const updates =
     isStatusChanged && event.sources.length > 0
       ? []
       : [updateName, updateDay, updateTime, applyPostponement, updatePlace];
-  const isFieldChanged = updates.map((update) => update(event, mention, canOverwrite)).includes(true);
+  const isFieldChanged = updates.map((update) => update(event, mention)).includes(true);
   if (isStatusChanged || isFieldChanged || isConfirmation) event.sources.push(mention);
   if (isConfirmation) event.isProposal = false;
-  event.score = Math.max(event.score, scoreMention({ ...mention, keyword: mention.keyword ?? event.keyword }));
+  event.score = Math.max(event.score, scoreWithDetails(mention, event), scoreWithDetails(event.mentions[0], event));
 }
 
 /** @returns {EventState} */

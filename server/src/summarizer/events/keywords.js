@@ -2,9 +2,9 @@ import * as en from '../languages/en/event-nouns.js';
 import * as enNames from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-nouns.js';
 import * as heNames from '../languages/he/event-names.js';
-import { compilePhrases, findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { compileBilingualPhrases, compilePhrases, findPhrases, matchPhraseBefore } from '../text/phrases.js';
 import { isNameWord } from './names.js';
-import { extendLeft, extendRight, getMatchedPrefix, isJoinedToNext, mergeTables } from './words.js';
+import { getMatchedPrefix, isJoinedToNext } from './words.js';
 
 /**
  * The words that name or state an event.
@@ -20,24 +20,23 @@ import { extendLeft, extendRight, getMatchedPrefix, isJoinedToNext, mergeTables 
  * @property {number} end Exclusive.
  */
 
-const MAX_SUBJECT_LENGTH = 3;
-
 function listConcepts(table, isPredicate) {
   return Object.entries(table).flatMap(([category, entries]) =>
     entries.map((concept) => [concept, { concept, category, isPredicate }]),
   );
 }
 
-const CONCEPTS = new Map([
-  ...listConcepts(mergeTables(en.EVENT_NOUNS, he.EVENT_NOUNS), false),
-  ...listConcepts(mergeTables(en.EVENT_PREDICATES, he.EVENT_PREDICATES), true),
-]);
+const CONCEPTS = new Map(
+  [en, he].flatMap((tables) => [
+    ...listConcepts(tables.EVENT_NOUNS, false),
+    ...listConcepts(tables.EVENT_PREDICATES, true),
+  ]),
+);
 const KEYWORDS = compilePhrases(Object.fromEntries([...CONCEPTS.keys()].map((concept) => [concept, [concept]])), {
   allowPrefixes: true,
 });
-const BACKGROUND_MARKERS = compilePhrases([...enNames.BACKGROUND_MARKERS, ...heNames.BACKGROUND_MARKERS]);
-const NEGATIONS = compilePhrases([...enNames.NEGATIONS, ...heNames.NEGATIONS]);
-const SCHEDULING_VERBS = compilePhrases([...enNames.SCHEDULING_VERBS, ...heNames.SCHEDULING_VERBS]);
+const BACKGROUND_MARKERS = compileBilingualPhrases(enNames.BACKGROUND_MARKERS, heNames.BACKGROUND_MARKERS);
+const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 
 /** "Night" names an event only with a theme, which English puts before it and Hebrew after: "packing night". */
 function hasTheme({ clause: { tokens }, start, end, prefix }) {
@@ -64,48 +63,4 @@ export function findKeywords(sentence) {
     }
   }
   return keywords;
-}
-
-function findLeadingNameEnd(tokens) {
-  const startsWithNoun = isNameWord(tokens[0]) && tokens[0].verbs.length === 0;
-  return startsWithNoun ? extendRight(tokens, 1, MAX_SUBJECT_LENGTH, isNameWord) : 0;
-}
-
-function createUnlistedKeyword(clause, start, end, members) {
-  const headIndex = clause.language === 'he' ? start : end - 1;
-  const head = clause.tokens[headIndex];
-  if (start === end || !head.term || members.matchNameAt(clause.tokens, headIndex)) return null;
-  const fields = { category: 'unlisted', isPredicate: false, isBackground: false, isNegated: false, prefix: '' };
-  return { concept: head.term, ...fields, clause, start: headIndex, end: headIndex + 1 };
-}
-
-/** Returns the subject of "the seudah will be on `day`" or "ראיון איתו `day`" as a Keyword, or null. */
-export function findSubjectKeyword(sentence, day, members) {
-  const clause = sentence.clauses.find((candidate) => candidate.dates.includes(day));
-  const { tokens } = clause;
-  const dayIndex = tokens.findIndex((token) => token.date === day);
-  const verb = matchPhraseBefore(tokens, dayIndex, SCHEDULING_VERBS);
-  if (verb)
-    return createUnlistedKeyword(
-      clause,
-      extendLeft(tokens, verb.start, MAX_SUBJECT_LENGTH, isNameWord),
-      verb.start,
-      members,
-    );
-  const end = findLeadingNameEnd(tokens);
-  const isBesideDay =
-    clause.language === 'he'
-      ? dayIndex <= MAX_SUBJECT_LENGTH
-      : end === dayIndex || ['at', 'in'].includes(tokens[end]?.normalized);
-  return isBesideDay ? createUnlistedKeyword(clause, 0, end, members) : null;
-}
-
-/** Returns a `sentence` that is only a name, as in "Plant swap!" or "Plant swap is on", as a Keyword, or null. */
-export function findHeadingKeyword(sentence, members) {
-  const clause = sentence.clauses.find(({ terms }) => terms.length > 0);
-  if (!clause) return null;
-  const end = findLeadingNameEnd(clause.tokens);
-  const isWholeClause = clause.tokens.slice(end).every((token) => token.kind === 'emoji');
-  const isHeading = isWholeClause ? end > 1 : matchPhraseAt(clause.tokens, end, SCHEDULING_VERBS) !== null;
-  return isHeading ? createUnlistedKeyword(clause, 0, end, members) : null;
 }

@@ -2,7 +2,10 @@ import { countDaysBetween, DAYS_PER_WEEK, getDate } from '../dates/wall-clock.js
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { isSameConversation } from './conversation.js';
-import { isOnEventDay, readTime } from './schedule.js';
+import { MIN_EVENT_SCORE } from './evidence.js';
+import { hasOtherConcept, sharesConcept } from './concepts.js';
+import { isFromOrganizer, mayChangeDay } from './authority.js';
+import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
 const MAX_IMMINENT_DAYS = 3;
@@ -20,36 +23,21 @@ const LINK_WEIGHTS = {
   isSameTime: 1,
   isOtherTime: -1,
   namesOldDay: 3,
+  reschedulesToNearbyDay: 3,
   changesImminentEvent: 1,
   isInConversation: 1,
   isUnnamedFollowUp: 2,
   isChangedByOrganizer: 2,
+  // Chatter that looks a little like an event must not attract the updates of a real one.
+  isDoubtfulEvent: -1.5,
 };
-
-/** Tells whether `mention` calls `event` by the noun in its name, or by a synonym. */
-export function sharesConcept({ keyword, keywords }, event) {
-  if (!event.name) return false;
-  const isEventNoun = ({ concept, clause, end }) =>
-    concept === event.keyword?.concept || event.name.terms.includes(clause.tokens[end - 1].term);
-  return keywords.some(isEventNoun) || (keyword !== null && isEventNoun(keyword));
-}
-
-export function hasOtherConcept(mention, event) {
-  const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
-  return isSpecific(mention.keyword) && isSpecific(event.keyword) && !sharesConcept(mention, event);
-}
-
-export function isFromOrganizer({ message }, event) {
-  return event.sources.some((source) => source.message.sender === message.sender);
-}
 
 function compareNames(mention, event) {
   const hasTerm = (term) => mention.sentences.some((sentence) => sentence.terms.includes(term));
-  const eventModifiers = event.name?.modifierTerms ?? [];
+  const eventModifiers = event.name?.modifierTerms ?? event.mentions[0].anchor.terms;
   const sharesModifier = eventModifiers.some(hasTerm);
-  const isUnlistedNoun = event.keyword?.category === 'unlisted' && hasTerm(event.keyword.concept);
   return {
-    sharesConcept: isUnlistedNoun || sharesConcept(mention, event),
+    sharesConcept: sharesConcept(mention, event),
     sharesModifier,
     sharesPlace: event.place?.terms.some(hasTerm) ?? false,
     hasOtherConcept: hasOtherConcept(mention, event),
@@ -61,42 +49,9 @@ function compareNames(mention, event) {
   };
 }
 
-/** Tells whether the organizer announces `event` again for a nearby day, which moves it without saying so. */
-function isReannouncement(mention, event) {
-  const { act, day, keyword, name, message, cues } = mention;
-  if (act !== 'statement' || !day || !event.date || !keyword || keyword.concept !== event.keyword?.concept)
-    return false;
-  if (
-    keyword.isBackground ||
-    day.kind === 'relative' ||
-    cues.has('addition') ||
-    event.mentions.at(-1).message === message
-  )
-    return false;
-  const hasSameName = name.modifierTerms.every((term) => event.name.modifierTerms.includes(term));
-  const isOneOff = keyword.category === 'occasion' || name.modifierTerms.length > 0;
-  const isNearby = Math.abs(countDaysBetween(event.date, day.value)) < DAYS_PER_WEEK;
-  return hasSameName && isOneOff && isNearby && keyword.clause.dates.includes(day) && isFromOrganizer(mention, event);
-}
-
-/** Tells whether the organizer follows the announcement of `event` with little more than a date: "14.12 then". */
-function isTerseCorrection(mention, event) {
-  const { act, anchor, keyword, message, cues } = mention;
-  const { message: announcement } = event.sources.at(-1);
-  const isFollowUp =
-    announcement !== message && announcement.sender === message.sender && isSameConversation(announcement, message);
-  return isFollowUp && act === 'statement' && !keyword && anchor.terms.length === 0 && !cues.has('sideTime');
-}
-
-/** Tells whether `mention` may give `event` another day or time, rather than being about another event. */
-export function mayChangeSchedule(mention, event) {
-  if (mention.act === 'change' || event.isProposal || event.isCancelled) return true;
-  return isReannouncement(mention, event) || isTerseCorrection(mention, event);
-}
-
 function compareSchedules(mention, event, isNamed) {
   const { message, act, day, time } = mention;
-  const mayDiffer = mayChangeSchedule(mention, event);
+  const mayDiffer = mayChangeDay(mention, event);
   const isOnDay = day !== null && isOnEventDay(mention, event);
   const hasBothTimes = time !== null && event.time !== null && !event.endDate;
   const isSameTime = hasBothTimes && readTime(time, event.time).start === event.time.start;
@@ -109,6 +64,11 @@ function compareSchedules(mention, event, isNamed) {
     isSameTime,
     isOtherTime: hasBothTimes && !isSameTime && !mayDiffer,
     namesOldDay: message.dates.some((other) => (act === 'change' || other.isRejected) && isOldDay(other)),
+    reschedulesToNearbyDay:
+      day !== null &&
+      event.date !== null &&
+      mention.passageCues.has('rescheduling') &&
+      Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date))) <= DAYS_PER_WEEK,
     changesImminentEvent:
       act === 'change' && event.date !== null && countDaysBetween(message.sentAt, event.date) <= MAX_IMMINENT_DAYS,
   };
@@ -123,8 +83,10 @@ function scoreLink(mention, event) {
   const isUpdate = act === 'change' || act === 'cancellation';
   const context = {
     isInConversation,
-    isUnnamedFollowUp: isUnnamed && isInConversation && (isUpdate || event.isProposal || !day || !event.date),
+    isUnnamedFollowUp:
+      isUnnamed && isInConversation && (isUpdate || !day || !event.date || mayChangeDay(mention, event)),
     isChangedByOrganizer: isUpdate && isFromOrganizer(mention, event),
+    isDoubtfulEvent: isUpdate && event.score < MIN_EVENT_SCORE,
   };
   const schedules = compareSchedules(mention, event, names.sharesConcept || names.sharesModifier);
   return [names, schedules, context].reduce((score, features) => score + sumWeights(LINK_WEIGHTS, features), 0);

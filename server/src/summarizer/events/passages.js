@@ -1,7 +1,7 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
-import { findCues } from './cues.js';
+import { findCues, hasChangeCue, isConclusion } from './cues.js';
 import { findKeywords } from './keywords.js';
 
 /**
@@ -18,7 +18,7 @@ const MAX_SENTENCE_DISTANCE = 3;
 const MAX_SENTENCE_LENGTH = 120;
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
-const DAY_WEIGHTS = { followsChange: 3, isExplicit: 1, hasTime: 1, isVague: -1 };
+const DAY_WEIGHTS = { followsChange: 3, isConclusion: 0.5, isErrand: -2, isExplicit: 1, hasTime: 1, isVague: -1 };
 
 export const isExplicitDay = ({ kind }) => kind === 'calendar' || kind === 'dayOfMonth';
 export const isVagueDay = ({ kind }) => kind === 'period' || kind === 'holiday' || kind === 'duration';
@@ -29,9 +29,11 @@ export function isStartDate(date, message) {
 }
 
 function rateDay(day, sentence) {
-  const { tokens } = sentence.clauses.find((clause) => clause.dates.includes(day));
+  const clause = sentence.clauses.find(({ dates }) => dates.includes(day));
   return sumWeights(DAY_WEIGHTS, {
-    followsChange: findCues(tokens.filter((token) => token.startOffset < day.startOffset)).has('rescheduling'),
+    followsChange: hasChangeCue(clause.tokens.filter((token) => token.startOffset < day.startOffset)),
+    isConclusion: isConclusion(clause),
+    isErrand: findCues(clause.tokens).has('task'),
     isExplicit: isExplicitDay(day),
     hasTime: getTime(day.value) !== null,
     isVague: isVagueDay(day),
@@ -81,7 +83,7 @@ function createPassage(anchor, entries) {
 function mayAddDetails({ sentence, keywords }) {
   if (keywords.length > 0 || sentence.dates.some((date) => date.kind === 'time')) return true;
   const cues = findCues(sentence.tokens);
-  return cues.has('confirmation') || cues.has('rescheduling') || cues.has('cancellation');
+  return ['confirmation', 'rescheduling', 'alteration', 'cancellation'].some((cue) => cues.has(cue));
 }
 
 /** Groups the `sentences` of a message into Passages: one for each day, then for the details that remain. */

@@ -1,9 +1,10 @@
 import { getDate } from '../dates/wall-clock.js';
+import { mayUpdate } from './authority.js';
 import { isSameConversation } from './conversation.js';
-import { resolveDateInContext } from './date-context.js';
+import { isTravelChat, resolveDateInContext } from './date-context.js';
 import { applyMention, createEvent } from './event-state.js';
 import { MIN_CANDIDATE_SCORE, scoreMention } from './evidence.js';
-import { findLinkedEvent, hasOtherConcept, isFromOrganizer, sharesConcept } from './link.js';
+import { findLinkedEvent } from './link.js';
 import { createMention } from './mentions.js';
 import { findPassages } from './passages.js';
 import { readWhatsAppMessage } from './whatsapp-messages.js';
@@ -19,18 +20,6 @@ function findMentions(message, chat) {
   );
 }
 
-/** Tells whether `mention`, which is about `event`, has the standing to set its fields. */
-function mayUpdate(mention, event) {
-  const { act, cues } = mention;
-  if (mention.message.kind === 'event') return true;
-  if (hasOtherConcept(mention, event) || act === 'aside') return false;
-  if (act === 'proposal') return event.isProposal;
-  if (sharesConcept(mention, event)) return true;
-  if (mention.passageCues.has('task') && !(mention.day && cues.has('rescheduling')) && !cues.has('confirmation'))
-    return false;
-  return isFromOrganizer(mention, event) || cues.has('confirmation') || (act !== 'statement' && !cues.has('personal'));
-}
-
 /** Returns the recent mention that has what `mention` lacks: "Are we doing the potluck?" before "12/12, 6pm". */
 function findLeadIn(mention, unlinkedMentions) {
   const hasName = ({ keyword, act }) =>
@@ -43,7 +32,8 @@ function findLeadIn(mention, unlinkedMentions) {
   const candidates = unlinkedMentions
     .slice(-MAX_LEAD_IN_COUNT)
     .filter(({ message }) => isSameConversation(message, mention.message));
-  if (!mention.day) return mention.time && mention.keyword ? candidates.findLast(hasOnlyDay) : undefined;
+  if (!mention.day)
+    return mention.time && mention.keyword && !mention.cues.has('past') ? candidates.findLast(hasOnlyDay) : undefined;
   return !mention.name && (mention.time || mention.day.kind === 'calendar') ? candidates.findLast(hasName) : undefined;
 }
 
@@ -70,12 +60,16 @@ function followEvent(mention, openEvents) {
 export function trackEvents(chat) {
   const events = new Set();
   const unlinkedMentions = [];
+  const isAboutTravel = isTravelChat(chat);
   // The events that have not happened yet, most recently mentioned first.
   let openEvents = [];
   for (const writtenMention of chat.messages.flatMap((message) => findMentions(message, chat))) {
     const today = getDate(writtenMention.message.sentAt);
     openEvents = openEvents.filter(({ date, endDate }) => date === null || (endDate ?? date) >= today);
-    const mention = { ...writtenMention, date: resolveDateInContext(writtenMention, chat, openEvents) };
+    const mention = {
+      ...writtenMention,
+      date: resolveDateInContext(writtenMention, { chat, openEvents, isAboutTravel }),
+    };
     const event = followEvent(mention, openEvents) ?? startEvent(mention, unlinkedMentions);
     if (event) {
       events.add(event);

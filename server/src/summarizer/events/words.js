@@ -4,11 +4,6 @@ const CAPITALIZED = /^\p{Lu}/u;
 const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;
 const TITLE_ABBREVIATION = /^(?:St|Dr|Mrs?|Ms|Mt|vs)$/;
 
-/** Joins two word tables that have the same labels. */
-export function mergeTables(english, hebrew) {
-  return Object.fromEntries(Object.keys(english).map((label) => [label, [...english[label], ...hebrew[label]]]));
-}
-
 export function isCapitalized(token) {
   return CAPITALIZED.test(token.text);
 }

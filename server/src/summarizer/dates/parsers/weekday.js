@@ -35,6 +35,7 @@ export function parseWeekday(first, context) {
     first,
     last: isWeekLater ? last.next : last,
     isCertain: !name.tags.ambiguous || first !== last || hasWeekdayContext(name, context),
-    weekday: { value, shift, isWeekLater },
+    weekday: { value, shift, isWeekLater, mayBeToday: Boolean(name.tags.dayPart) },
+    ...(name.tags.dayPart && { dayPart: name.tags.dayPart }),
   };
 }

@@ -7,7 +7,8 @@ const POSSESSIVE = 'של';
 const LOCATIVE_PREFIX = 'ב';
 const PHRASE_START = /^[בולש]|^מה/;
 /** Nouns that are always followed by a name or another noun: רחוב, בית, כיתת. */
-const INCOMPLETE_NOUN = /(?:[^ו]ת|רחוב|קיבוץ|מושב|כפר|נחל|עין|גני|אולמי)$/;
+const INCOMPLETE_NOUN =
+  /(?:[^ו]ת|רחוב|קיבוץ|מושב|כפר|נחל|עין|גני|אולמי|יער|פארק|חוף|הר|מלון|צומת|כיכר|תיכון|קניון|ספר|שער)$/;
 
 const CONFIDENCE_BY_PREFIX = { ב: CONFIDENCE.CERTAIN, וב: CONFIDENCE.CERTAIN, ל: CONFIDENCE.GUESSED };
 

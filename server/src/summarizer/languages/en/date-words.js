@@ -155,7 +155,7 @@ export const DATE_WORDS = {
   nonDatePrefix: 'every, each, happy, merry, since',
   nonDatePhrase: `
     good morning|afternoon|evening|night, the new year, father christmas, shabbat shalom
-    sunday best|league, saturday night live, sat nav, one day, these days, day one
+    sunday best|league, saturday night live, sat nav, run|walk|read through, one day, these days, day one
   `,
   rejection: 'not, instead of, rather than, no longer, cant|couldnt|cannot do|make, originally, isnt',
   rescheduling: `moved, moves, move, moving, pushed, postponed, rescheduled, changed, shifted, switched, bumped

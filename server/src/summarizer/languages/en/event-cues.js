@@ -5,9 +5,10 @@ export const EVENT_CUES = {
   announcement: parseList(`
     take|takes|taking place, be|being held, scheduled, save the date, mark your calendar|calendars, diary|diaries, reminder
     heads up, please note, due to, notice, there will be, therell be, we're having|holding|hosting|doing|throwing|going, hosting
-    we are having|holding|hosting|doing|throwing|going, is|are happening, is on, set for, kickoff, kick|kicks off, ko
-    starts|starting|begins, dont forget, 📅, 🗓️, 📆, 📍, 📢, 📣
+    we are having|holding|hosting|doing|throwing|going, is|are happening, is on, set for
+    dont forget, 📅, 🗓️, 📆, 📍, 📢, 📣
   `),
+  start: parseList('start|starts|starting|begin|begins, kickoff, kick|kicks off, ko'),
   invitation: parseList(`
     invited, invite, invitation, all|everyone|siblings|partners|kids|families|parents are|is? welcome, join us, rsvp, you all
     come along|round|over|join|to, see you, whole class|team|family|street|building, everyone, all of you|us, residents
@@ -21,35 +22,48 @@ export const EVENT_CUES = {
     how|what about, shall|should|could|can we, we could|should, was thinking, thinking, maybe, perhaps, propose, suggest
     anyone|who fancy|fancies|want|wants|free|keen|interested, anyone|whos up for, would|does that|it work|suit, possibly
   `),
+  /** Words that are almost only used of a schedule. */
   rescheduling: parseList(`
-    moved|moving|move|moves, pushed|pushing|push, bumped, postponed|postponing|postpone, rescheduled|rescheduling, preponed
-    brought forward, shifted, switched|switching, changed, change|changes, is|are|its|theyre now, now on|at, instead
-    new date|time|venue|location|day|plan, correction, rearranged, rebooked, delayed, relocated, swapped, i meant, typo
-    same time|place|spot|venue|hours|day|date, put back|off, adjourned, deferred, revised, advanced to
+    postponed|postponing|postpone, rescheduled|rescheduling|reschedule, preponed, brought|bringing it? forward, adjourned
+    pushed|pushing|push|put it|us? back, moved|moving|pushed|bumped|shifted|switched|advanced it|us? to, rearranged, rebooked
+    relocated, deferred, new|revised date|time|venue|location|day|plan, change of date|time|venue|location|plan|plans
+    date|time|venue|location|schedule change, correction, same time|place|spot|venue|hours
+  `),
+  /** Words that tell of a change only if the event is named. */
+  alteration: parseList(`
+    moved|moving|move|moves, pushed|pushing, bumped, shifted, switched|switching, changed, change|changes, now on|at, instead
+    is|are|its|theyre now, delayed, swapped, revised, i meant, typo, after all
   `),
   cancellation: parseList(`
     cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
     not going ahead, wont be happening|running, rained out|off, washed out, abandoned
   `),
+  denial: parseList(
+    'not|isnt|wasnt|hasnt|never been|being? cancelled|canceled|cancelling|moved|moving|postponed|changed, no change|changes',
+  ),
   addition: parseList('another, second, extra, additional, next, also, too, as well'),
   hypothetical: parseList('if, unless, in case, might, imagine, wish, would have|be, wouldve, hope|hopefully, one day'),
   personal: parseList(`
     my, i have|had, ive got, i got, im, i am, i cant|wont, we cant|wont, cant make|do|come, we have a|an, weve got, we're at
-    sorry, have to, got a|an, has a|an
+    sorry, have to, got a|an, has a|an, have one, mine is
   `),
   task: parseList(`
     ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders, can|could anyone|someone|you, who can
     need|needs, due, deadline, closes, sign up, register, registration, form|forms, lift, return, hand
   `),
   past: parseList(`
-    was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, missed, loved, enjoyed, well done, remember when
+    was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, heard, saw, missed, loved, enjoyed, well done, remember when
   `),
   routine: parseList('as usual|normal|always, usual time, still on, every, weekly, usually, always'),
   advert: parseList(`
     forwarded, fwd, discount, coupon, promo, offer, presale, early bird, limited, use code, book|order|call|register|shop now
-    dont miss, free entry|trial|delivery, sale ends, deals, forward this|to, share this|with, www, for sale
+    dont miss, free entry|trial|delivery, sale ends, deals, forward this|to, share this|with, for sale, tag a, enrol|enroll now|today
   `),
   joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
+  travel: parseList(`
+    hotel, hostel, airbnb, villa, chalet, cabin, cottage, campsite, accommodation, flight|flights, airport, passport|passports
+    luggage, suitcase|suitcases, itinerary, check in, hire car, tent|tents
+  `),
   /** Marks a time other than the start. */
   sideTime: parseList(`
     doors, arrive, arrival, be there, there by, warm up|ups, warmup|warmups, call time, set up, setup, back, return|returning
@@ -75,7 +89,7 @@ export const OPEN_DATE_WORDS = {
     once, pending, unknown, waiting, ill|will|we'll confirm|send|share|let|update|announce
   `),
   indefinite: parseList(
-    'date|dates|day still|is? tbc|tbd|tba, further notice, indefinitely, a later date, no new? date, sometime|some time? in|after|next',
+    'date|dates|day still|is? tbc|tbd|tba, day to be confirmed, further notice, indefinitely, a later date, no new? date, sometime|some time? in|after|next',
   ),
 };
 
@@ -88,3 +102,8 @@ export const EVENT_CARD_LABELS = {
   place: parseList('event location name, event location'),
   cancelled: parseList('event cancelled, event canceled'),
 };
+
+/** Words after a weekday that place it beside another event: "the Friday before". */
+export const WEEKDAY_DIRECTIONS = { before: parseList('before'), after: parseList('after') };
+
+export const CONCLUSION_WORD = 'so';

@@ -32,6 +32,11 @@ export const BACKGROUND_MARKERS = parseList(`
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
 
+/** What may come before a name at the start of a clause. */
+export const NAME_INTRODUCERS = parseList(
+  'the, a, an, our, and, also, so, ok, theres, there is, i|ive|we|weve? booked',
+);
+
 /** What stands between the name of an event and its date. */
 export const SCHEDULING_VERBS = parseList(`
   is|are now|officially|still? happening|on?, will be held?, will take place, takes place, starts, begins

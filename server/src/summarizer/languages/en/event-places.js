@@ -14,7 +14,9 @@ export const VENUE_NOUNS = parseList(`
   care home, wing, block, tower, podium, area, premises, baths, lido, rec, allotments, bridge, corner, blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa, castle, manor
 `);
 
-export const DETERMINERS = parseList('the, a');
+/** Stop words that can be part of a place. */
+export const PLACE_MODIFIERS = parseList('back');
+export const DETERMINERS = parseList('the, a, our');
 /** The words after which a venue noun may be the place. */
 export const DIRECTION_PREPOSITIONS = parseList('round, on, to, from, by, got, have, off, near, behind, under');
 /** The words after which any proper name is a place. */

@@ -8,7 +8,7 @@ export const NON_NAME_WORDS = parseList(`
   יתקיים, תתקיים, יתקיימו, מתקיים, מתקיימת, ייערך, תיערך, תחול, נקבע, נקבעה, נדחה, נדחתה, נדחית, הוקדם, הוקדמה, עובר, עוברת
   זז, זזה, בוטל, בוטלה, מבוטל, מבוטלת, הבא, הבאה, סגור, סופי, סופית, כרגיל, תזכורת, עדכון, חובה, מתוכנן, מתוכננת, צפויה
   תאריך, התאריך, מועד, שמח, נעים, מקסים, נפלא, מהמם, ארוך, עמוס, קשה, שלם, אחרון, חדש, רגיל, לידיעתכם, בנוסף, הועבר, כזכור
-  סגרנו, סגרתי, קבענו, קבעתי, הזמנתי, תיאמתי, מזכירה, מזכיר, בסוף
+  סגרנו, סגרתי, קבענו, קבעתי, הזמנתי, תיאמתי, מזכירה, מזכיר, בסוף, הזיז, הזיזה, הזיזו, זזו, ביקש, ביקשה, הודיע, הודיעה
 `);
 
 /** Words of names that look like a verb or like the start of another phrase. */
@@ -30,6 +30,11 @@ export const BACKGROUND_MARKERS = parseList('לפני, אחרי, לאחר, בז�
 
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('אין, לא יהיה|תהיה');
+
+/** What may come before a name at the start of a clause. */
+export const NAME_INTRODUCERS = parseList(`
+  אז, גם, יש לנו?, יהיה, תהיה, הזמנתי|הזמנו|סגרתי|סגרנו|קבעתי|קבענו|ארגנתי|תיאמתי|שריינתי לנו?, עושים, נעשה, נקיים
+`);
 
 /** What stands between the name of an event and its date. */
 export const SCHEDULING_VERBS = parseList(`

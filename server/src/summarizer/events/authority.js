@@ -1,0 +1,58 @@
+// Decides which mentions may change an event. Most are only about getting there or what to bring.
+import { countDaysBetween, DAYS_PER_WEEK } from '../dates/wall-clock.js';
+import { hasOtherConcept, sharesConcept } from './concepts.js';
+import { isSameConversation } from './conversation.js';
+
+export function isFromOrganizer({ message }, event) {
+  return event.sources.some((source) => source.message.sender === message.sender);
+}
+
+/** Tells whether `mention`, which is about `event`, may set the fields that `event` lacks. */
+export function mayUpdate(mention, event) {
+  const { act, message, day, cues, passageCues } = mention;
+  if (message.kind === 'event') return true;
+  if (act === 'aside' || hasOtherConcept(mention, event)) return false;
+  if (act === 'proposal') return event.isProposal;
+  if (sharesConcept(mention, event) || cues.has('confirmation')) return true;
+  if (passageCues.has('task') && !(day && cues.has('rescheduling'))) return false;
+  return isFromOrganizer(mention, event) || (act !== 'statement' && !cues.has('personal'));
+}
+
+function isLaterStatementByOrganizer(mention, event) {
+  const isInNewMessage = event.sources.at(-1)?.message !== mention.message;
+  return mention.act === 'statement' && isInNewMessage && isFromOrganizer(mention, event);
+}
+
+/** Tells whether `mention` has `event` as the subject of its `date`: "the rehearsal is on Tuesday". */
+function isSubjectOf(date, { keyword, name, cues }, event) {
+  if (!keyword || keyword.concept !== event.keyword?.concept || cues.has('addition')) return false;
+  const hasSameName = name.modifierTerms.every((term) => event.name.modifierTerms.includes(term));
+  return hasSameName && !keyword.isBackground && keyword.clause.dates.includes(date);
+}
+
+/** Tells whether `mention` may move `event` to another day, rather than being about another event. */
+export function mayChangeDay(mention, event) {
+  const { act, day, keyword, name, anchor, message } = mention;
+  if (act === 'change' || event.isProposal || event.isCancelled) return true;
+  if (!day || !event.date || day.kind === 'relative' || !isLaterStatementByOrganizer(mention, event)) return false;
+
+  const isFollowUp = isSameConversation(event.sources.at(-1).message, message);
+  // Nothing but a date, as in "14.12 then".
+  if (!keyword) return isFollowUp && anchor.terms.length === 0;
+  const isOneOff = isFollowUp || keyword.category === 'occasion' || !name.isBare;
+  const isNearby = Math.abs(countDaysBetween(event.date, mention.date)) < DAYS_PER_WEEK;
+  return isOneOff && isNearby && isSubjectOf(day, mention, event);
+}
+
+/** Tells whether the time of `mention` replaces that of `event`. */
+export function mayChangeTime(mention, event) {
+  const { time, cues, anchor } = mention;
+  if (mayChangeDay(mention, event) || cues.has('confirmation')) return true;
+  if (cues.has('sideTime') || !isLaterStatementByOrganizer(mention, event)) return false;
+  return cues.has('start') || anchor.terms.length === 0 || isSubjectOf(time, mention, event);
+}
+
+/** Tells whether the place of `mention` replaces that of `event`. */
+export function mayChangePlace(mention, event) {
+  return mayChangeDay(mention, event) || mention.cues.has('confirmation');
+}

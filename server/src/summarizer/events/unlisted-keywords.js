@@ -1,0 +1,62 @@
+// No table lists every event, so the grammar around a day can also mark a name.
+import * as en from '../languages/en/event-names.js';
+import * as he from '../languages/he/event-names.js';
+import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
+import { isNameWord } from './names.js';
+import { extendLeft, extendRight } from './words.js';
+
+const MAX_SUBJECT_LENGTH = 3;
+
+const SCHEDULING_VERBS = compileBilingualPhrases(en.SCHEDULING_VERBS, he.SCHEDULING_VERBS);
+const NAME_INTRODUCERS = compileBilingualPhrases(en.NAME_INTRODUCERS, he.NAME_INTRODUCERS);
+
+/** Returns the token range of the noun phrase that opens a clause. It is empty if there is none. */
+function findOpeningName(tokens) {
+  const start = skipPhrases(tokens, 0, NAME_INTRODUCERS);
+  const startsWithNoun = start < tokens.length && isNameWord(tokens[start]) && tokens[start].verbs.length === 0;
+  return { start, end: startsWithNoun ? extendRight(tokens, start + 1, MAX_SUBJECT_LENGTH, isNameWord) : start };
+}
+
+function createKeyword(clause, { start, end }, members) {
+  const headIndex = clause.language === 'he' ? start : end - 1;
+  const head = clause.tokens[headIndex];
+  if (start === end || !head.term || members.matchNameAt(clause.tokens, headIndex)) return null;
+  const fields = { category: 'unlisted', isPredicate: false, isBackground: false, isNegated: false, prefix: '' };
+  return { concept: head.term, ...fields, clause, start: headIndex, end: headIndex + 1 };
+}
+
+/** Matches the subject of "the seudah will be on `day`" and "ראיון איתו `day`". */
+function findSubject(sentence, day, members) {
+  const clause = sentence.clauses.find(({ dates }) => dates.includes(day));
+  const { tokens, language } = clause;
+  const dayIndex = tokens.findIndex((token) => token.date === day);
+  const verb = matchPhraseBefore(tokens, dayIndex, SCHEDULING_VERBS);
+  if (verb) {
+    const start = extendLeft(tokens, verb.start, MAX_SUBJECT_LENGTH, isNameWord);
+    return createKeyword(clause, { start, end: verb.start }, members);
+  }
+  const name = findOpeningName(tokens);
+  const isBeforeVenue = ['at', 'in'].includes(tokens[name.end]?.normalized);
+  const isBesideDay = language === 'he' ? dayIndex - name.start <= MAX_SUBJECT_LENGTH : name.end === dayIndex;
+  return isBesideDay || isBeforeVenue ? createKeyword(clause, name, members) : null;
+}
+
+/** Matches a sentence that is only a name: "Plant swap!", "Plant swap is on". */
+function findHeading(sentence, members) {
+  const clause = sentence.clauses.find(({ terms }) => terms.length > 0);
+  if (!clause) return null;
+  const name = findOpeningName(clause.tokens);
+  const isWholeClause = clause.tokens.slice(name.end).every((token) => token.kind === 'emoji');
+  const isHeading = isWholeClause
+    ? name.end - name.start > 1
+    : matchPhraseAt(clause.tokens, name.end, SCHEDULING_VERBS);
+  return isHeading ? createKeyword(clause, name, members) : null;
+}
+
+/** Returns the Keywords that the position of a word in `passage` suggests. */
+export function findUnlistedKeywords({ anchor, sentences, day }, members) {
+  if (!day) return [];
+  const precedingSentences = sentences.filter((sentence) => sentence.startOffset < anchor.startOffset);
+  const headings = precedingSentences.map((sentence) => findHeading(sentence, members));
+  return [findSubject(anchor, day, members), ...headings].filter(Boolean);
+}
