@@ -110,7 +110,7 @@ export function createLabeller(labels) {
     commitment: isSameTask,
     restatement: isSameTask,
     progress: isFollowUp,
-    reminder: isFollowUp,
+    reminder: ({ turn }, todo) => isFollowUp({ todo, turn }),
     acceptance: isVolunteering,
     volunteer: isVolunteering,
     completion: withLabel((label, { turn }) => label.done && turn.message.index >= Math.max(...label.sourceRefs) - 1),

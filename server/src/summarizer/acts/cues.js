@@ -30,3 +30,4 @@ export const IDIOMS = compileTable('IDIOMS');
 export const FILLERS = compileBilingualPhrases(en.MODALS.filler, he.MODALS.filler);
 export const ADDITIONS = compileTable('ADDITIONS');
 export const DEMONSTRATIVES = compileTable('DEMONSTRATIVES');
+export const LIST_INSTRUCTIONS = compileTable('LIST_INSTRUCTIONS');

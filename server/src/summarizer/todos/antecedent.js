@@ -76,7 +76,7 @@ function getNounPhraseFeatures({ chat }, todo, { action }, { sentence, start, to
  * @returns {{ sentence: object, start: number, tokens: object[] } | null}
  */
 export function findAntecedent(context, todo, act) {
-  const { clause, verbToken } = act.action;
+  const { clause, verbToken, lemma, terms } = act.action;
   const { sentence } = clause;
   const laterSources = todo.sources
     .slice(0, MAX_SOURCE_COUNT)
@@ -87,7 +87,10 @@ export function findAntecedent(context, todo, act) {
       listNounPhrases(earlier, earlier.message === sentence.message ? 'sameMessage' : 'earlierMessage', distance),
     ),
     ...laterSources.flatMap((source) => listNounPhrases(source, 'laterSource', 0)),
-  ];
+  ].filter(
+    ({ tokens }) =>
+      !tokens.some((token) => terms.includes(token.term) || token.verbs.some((verb) => verb.lemma === lemma)),
+  );
   return context.model.choose('antecedent', todo, phrases, (phrase) =>
     getNounPhraseFeatures(context, todo, act, phrase),
   );

@@ -1,64 +1,69 @@
-import { listDueDates } from '../acts/dates.js';
-import { getDate } from '../dates/wall-clock.js';
-import { listFollowingSentences, listPrecedingSentences } from './context.js';
+import { addDays, getTime } from '../dates/wall-clock.js';
 import { getOccasionFeatures, getStatedDateFeatures } from './features/due-date-features.js';
+import { listStatedDates } from './stated-dates.js';
 
-const MAX_SOURCE_COUNT = 8;
-const MAX_DATE_COUNT_PER_SENTENCE = 4;
+/**
+ * @typedef {object} DueDate
+ * @property {string} day
+ * @property {string} value The day, with a time if the task states its own.
+ * @property {boolean} isDeadline
+ * @property {object | null} source The sentence to cite for it.
+ */
 
-/** Returns the dates in and around the sources of `todo`, each with its position relative to the nearest source. */
-function listStatedDates(context, todo) {
-  const sources = todo.sources.slice(-MAX_SOURCE_COUNT);
-  const positions = new Map(sources.map((source) => [source, { source, position: 'source', distance: 0 }]));
-  const addSentences = (sentences, source, position) =>
-    sentences.forEach((sentence, distance) => {
-      if (sentence.dates.length > 0 && !positions.has(sentence))
-        positions.set(sentence, { source, position, distance });
-    });
-  for (const source of sources) addSentences(listFollowingSentences(context, source), source, 'after');
-  for (const source of sources) {
-    const preceding = listPrecedingSentences(context, source);
-    addSentences(
-      preceding.filter((sentence) => sentence.message === source.message),
-      source,
-      'before',
-    );
-    if (source.message === todo.message) addSentences(preceding, source, 'earlierMessage');
-  }
-  return [...positions].flatMap(([sentence, location]) =>
-    listDueDates(sentence)
-      .slice(0, MAX_DATE_COUNT_PER_SENTENCE)
-      .map((date) => ({ day: getDate(date.value), date, sentence, ...location })),
+function fromOccasion(todo, occasion, statedDates) {
+  const isDayBefore = todo.acts.some((act) => act.utterance.markers.includes('dayBefore'));
+  const day = isDayBefore ? addDays(occasion.day, -1) : occasion.day;
+  const ownTime = statedDates.findLast(
+    ({ date, position }) => date.kind === 'time' && position === 'source' && !date.endValue,
   );
+  const isMovedLater = occasion.statedDays.size > 1 && occasion.dateSentence?.message.index > todo.message.index;
+  return {
+    day,
+    value: ownTime && getTime(ownTime.date.value) && !ownTime.isReport ? `${day}T${getTime(ownTime.date.value)}` : day,
+    isDeadline: false,
+    source: isMovedLater ? occasion.dateSentence : null,
+  };
 }
 
-function toDueDate(todo, { day, date, sentence, position, occasion }) {
-  if (occasion) {
-    const isMovedLater = occasion.statedDays.size > 1 && occasion.dateSentence?.message.index > todo.message.index;
-    return { day, value: day, isDeadline: false, source: isMovedLater ? occasion.dateSentence : null };
-  }
+function fromStatedDate({ day, date, sentence, position }) {
   // A task has a time only when it states its own, not when it borrows the day of something else.
   const hasOwnTime = !date.endValue && (position === 'source' || date.isDeadline);
-  const source = position === 'earlierMessage' ? null : sentence;
-  return { day, value: hasOwnTime ? date.value : day, isDeadline: date.isDeadline, source };
+  return {
+    day,
+    value: hasOwnTime ? date.value : day,
+    isDeadline: date.isDeadline,
+    source: position === 'earlierMessage' ? null : sentence,
+  };
+}
+
+/** Returns the event that was on the day of `statedDate` and has since moved: a task for it moves with it. */
+function findMovedOccasion(todo, { day, date, sentence }, occasions) {
+  if (date.isDeadline) return undefined;
+  const isOpenAt = (message) =>
+    message.index > sentence.message.index && (todo.status !== 'done' || message.index < todo.lastMessage.index);
+  return occasions.find(
+    (occasion) =>
+      occasion.day !== day &&
+      occasion.statedDays.has(day) &&
+      occasion.dateSentence &&
+      isOpenAt(occasion.dateSentence.message),
+  );
 }
 
 function chooseDueDate(context, todo) {
   const statedDates = listStatedDates(context, todo);
   const occasions = context.occasions.listUpcoming(todo.message);
-  const options = [...statedDates, ...occasions.map((occasion) => ({ day: occasion.day, occasion }))];
-  const choice = context.model.choose('dueDate', todo, options, (option) =>
-    option.occasion
-      ? getOccasionFeatures(context, todo, option.occasion, { statedDates, occasions })
-      : getStatedDateFeatures(context, todo, option, { statedDates, occasions }),
+  const choice = context.model.choose('dueDate', todo, [...statedDates, ...occasions], (option) =>
+    (option.date ? getStatedDateFeatures : getOccasionFeatures)(context, todo, option, { statedDates, occasions }),
   );
-  return choice && toDueDate(todo, choice);
+  if (!choice) return null;
+  const occasion = choice.date ? findMovedOccasion(todo, choice, occasions) : choice;
+  return occasion ? fromOccasion(todo, occasion, statedDates) : fromStatedDate(choice);
 }
 
 /**
- * Returns the due date of `todo` as far as the chat has been read: a date that its messages state, or the day of the
- * event that it is for. The result is cached until the to-do gets another source.
- * @returns {{ day: string, value: string, isDeadline: boolean, source: object | null } | null}
+ * Returns the DueDate of `todo` as far as the chat has been read, or null: a date that its messages state, or the day
+ * of the event that it is for. The result is cached until the to-do gets another source.
  */
 export function resolveDueDate(context, todo) {
   const sourceCount = todo.sources.length;

@@ -1,5 +1,6 @@
 import { analyzeTurn } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
+import { buildDetail } from './detail.js';
 import { resolveDueDate } from './due-date.js';
 import { getActFeatures } from './features/act-features.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
@@ -43,7 +44,7 @@ function buildTodoItem(context, todo) {
   return buildItem({
     type: 'todo',
     title,
-    detail: '',
+    detail: buildDetail(context, todo),
     sources: [...todo.sources, source, dueDate?.source].filter(Boolean),
     assignee: todo.assignee,
     assignedToAll:

@@ -50,9 +50,25 @@ function applyProgress({ store, model }, todo, turn, features) {
   else if (todo.status === 'requested' && (isAssent || hasNewDate)) acceptTodo(store, todo, utterance.sentence);
 }
 
-function applyReminder({ store }, todo, turn) {
-  store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
-  if (turn.markers.has('volunteerCall')) todo.history.add('called');
+function linkReminders(context, turn, { todos, maxOverlap }) {
+  const { store, model } = context;
+  const { message } = turn;
+  const isNamed = (todo) => store.measureOverlap(todo, turn.terms) > 0;
+  const isByRequester = (todo) => todo.message.sender === message.sender || isContinuation(todo.lastMessage, message);
+  let options = todos.filter(
+    (todo) => todo.assignee !== message.sender && todo.score > -2 && (isNamed(todo) || isByRequester(todo)),
+  );
+  for (const todo of options.filter(isNamed)) todo.promptIndex = message.index;
+  // One message may remind the group of several tasks.
+  while (options.length > 0) {
+    const todo = model.choose('reminder', { turn }, options, (option) =>
+      getReminderFeatures(context, option, turn, maxOverlap),
+    );
+    if (!todo) return;
+    store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
+    if (turn.markers.has('volunteerCall')) todo.history.add('called');
+    options = options.filter((option) => option !== todo && isNamed(option));
+  }
 }
 
 function linkVolunteer(context, turn, { todos, maxOverlap }) {
@@ -102,16 +118,8 @@ export function linkProgress(context, turn) {
 
 /** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */
 export function linkReplies(context, turn) {
-  const { message } = turn;
   const { todos, maxOverlap } = listOpenCandidates(context, turn);
   if (turn.markers.has('joining')) linkJoining(context, turn, todos);
   linkVolunteer(context, turn, { todos, maxOverlap });
-  for (const todo of todos.filter(({ assignee }) => assignee !== message.sender)) {
-    const isNamed = context.store.measureOverlap(todo, turn.terms) > 0;
-    const isByRequester = todo.message.sender === message.sender && isPlausible(todo);
-    if (!isNamed && !isByRequester && !isContinuation(todo.lastMessage, message)) continue;
-    if (context.model.score('reminder', { todo, turn }, getReminderFeatures(context, todo, turn, maxOverlap)) > 0)
-      applyReminder(context, todo, turn);
-    if (isNamed) todo.promptIndex = message.index;
-  }
+  linkReminders(context, turn, { todos, maxOverlap });
 }

@@ -39,7 +39,7 @@ function createOccasion(chat, event) {
     day,
     startAt: event.startAt,
     category: keyword?.category ?? null,
-    concept: keyword?.concept,
+    lastDay: getDate(event.endAt ?? day),
     statedDays: new Set(sentences.flatMap(listDays)),
     terms: new Set(sentences.flatMap((sentence) => sentence.tokens.filter(isInName).map((token) => token.term))),
     messageIndexes: event.sourceRefs.slice(0, MAX_SOURCE_COUNT),

@@ -1,65 +1,103 @@
-import { DANGLING_WORDS, DATE_PREPOSITIONS, PRONOUNS, TITLE_NOISE } from '../acts/cues.js';
-import * as en from '../languages/en/todo-words.js';
-import * as he from '../languages/he/todo-words.js';
-import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { getWordingFeatures } from './features/todo-features.js';
-import { getMainAct } from './todo-store.js';
+import { DEMONSTRATIVES, FILLERS, LIST_INSTRUCTIONS, PRONOUNS } from '../acts/cues.js';
+import * as en from '../languages/en/todo-title.js';
+import * as he from '../languages/he/todo-title.js';
+import { findBest } from '../text/collections.js';
+import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { findAntecedent } from './antecedent.js';
+import { getWordingFeatures } from './features/todo-features.js';
+import { joinTokens, removeNoise, shortenTokens } from './title-words.js';
+import { getMainAct, isPlausible } from './todo-store.js';
 
-const MAX_TITLE_LENGTH = 72;
-const DEFAULT_VERBS = { en: en.DEFAULT_VERBS, he: he.DEFAULT_VERBS };
+const LANGUAGES = { en, he };
+const MAX_OBJECT_LENGTH = 62;
+const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
+const VAGUE_CATEGORIES = ['handle', 'other', 'unlisted'];
+const LOWER_CASE_LETTER = /[a-z]/;
 
-function removeDatesAndNoise(tokens) {
-  const removed = new Set(findPhrases(tokens, TITLE_NOISE).flatMap(({ start, end }) => tokens.slice(start, end)));
-  tokens.forEach((token, index) => {
-    if (!token.date) return;
-    let start = matchPhraseBefore(tokens, index, DATE_PREPOSITIONS)?.start ?? index;
-    tokens.slice(start, index + 1).forEach((other) => removed.add(other));
+const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "Snack schedule: 10/17", for a list line that is only a date or a time. */
+function formatSlotTitle({ heading, action }) {
+  const clauses = heading.flatMap((sentence) => sentence.clauses);
+  const scoreClause = ({ terms, tokens }) => Math.min(terms.length, 2) - 1.5 * hasPhrase(tokens, LIST_INSTRUCTIONS);
+  const tokens = findBest(clauses, scoreClause, 0)?.tokens ?? [];
+  const subject = shortenTokens(removeNoise(tokens.slice(skipPhrases(tokens, 0, FILLERS))), MAX_OBJECT_LENGTH);
+  return [subject, action.tokens]
+    .map((part) => joinTokens(part))
+    .filter(Boolean)
+    .join(': ');
+}
+
+/** Returns the verb of `action`. Where it has none ("we need a letter"), another act may supply it ("I'll write it"). */
+function chooseVerb(todo, { lemma, category, nounKind, clause }) {
+  if (lemma || category === 'statement') return lemma ?? '';
+  const { DEFAULT_VERBS } = LANGUAGES[clause.language];
+  const hasUsableVerb = (act) =>
+    isPlausible(act) &&
+    act.action.lemma &&
+    act.action.clause.language === clause.language &&
+    !VAGUE_CATEGORIES.includes(act.action.category);
+  if (category === 'pay') return DEFAULT_VERBS.pay;
+  const isRequestedDocument = nounKind === 'document' && category !== 'handle' && !todo.assignee;
+  return (
+    todo.acts.find(hasUsableVerb)?.action.lemma ??
+    DEFAULT_VERBS[isRequestedDocument ? category : (nounKind ?? category)]
+  );
+}
+
+/** Returns the words after the verb, with `antecedent` in place of a pronoun or a missing object. */
+function formatObject({ chat }, act, tokens, antecedent) {
+  const { clause, verbToken, category } = act.action;
+  const language = LANGUAGES[clause.language];
+  const isShouted = clause.language === 'en' && !LOWER_CASE_LETTER.test(clause.text);
+  const options = {
+    requesterName: act.type === 'commitment' ? null : chat.members.getFirstName(clause.message.sender),
+    verbTense: verbToken?.verbs.map((verb) => verb.tense) ?? [],
+    followsOwnVerb: category === 'statement' || verbToken?.endOffset <= tokens[0]?.startOffset,
+  };
+  const formatWords = (words) => {
+    const text = joinTokens(words, (token) =>
+      language.rewriteWord(token, { ...options, isFirst: token === tokens[0] }),
+    );
+    return isShouted ? text.toLowerCase() : text;
+  };
+  if (!antecedent) return formatWords(tokens);
+
+  const { start, end } = findPhrase(tokens, PRONOUNS) ??
+    matchPhraseAt(tokens, 0, DEMONSTRATIVES) ?? { start: 0, end: 0 };
+  const noun = language.formatAntecedent(antecedent.tokens, {
+    pronoun: end > start ? tokens[start].normalized : null,
+    isName: chat.members.matchNameAt(antecedent.tokens, 0) !== null,
+    isSentenceStart: antecedent.start === 0,
   });
-  return tokens.filter((token) => !removed.has(token) && token.kind !== 'emoji');
+  return [formatWords(tokens.slice(0, start)), noun, formatWords(tokens.slice(end))].join(' ');
 }
 
-function joinTokens(tokens, maxLength) {
-  const kept = [];
-  let length = 0;
-  for (const token of tokens) {
-    length += token.text.length + token.separator.length;
-    if (length > maxLength) break;
-    kept.push(token);
-  }
-  while (kept.length > 0 && matchPhraseAt(kept, kept.length - 1, DANGLING_WORDS)) kept.pop();
-  return kept
-    .map(
-      (token, index) =>
-        token.text +
-        (index === kept.length - 1
-          ? ''
-          : kept[index + 1].startOffset === token.endOffset + token.separator.length
-            ? token.separator
-            : ' '),
-    )
-    .join('');
+/** Tells whether a title from `action` alone would leave a reader asking "what for?" or "about what?". */
+function needsSubject({ category, nounKind, terms }) {
+  return nounKind === null && terms.length <= (category === 'pay' ? 4 : 2);
 }
 
+/**
+ * Returns a title that stands alone, as a verb and its object, and the sentence from which it takes a noun, if any.
+ * @returns {{ title: string, source?: object }}
+ */
 export function buildTitle(context, todo) {
-  const act =
-    context.model.choose('wording', todo, todo.acts, (other) => getWordingFeatures(todo, other)) ??
-    todo.acts.find((other) => other.action.isAnaphoric && other.score > 0) ??
-    getMainAct(todo);
+  const namingAct = context.model.choose('wording', todo, todo.acts, (other) => getWordingFeatures(todo, other));
+  const act = namingAct ?? todo.acts.find((other) => other.score > 0) ?? getMainAct(todo);
   const { action } = act;
-  const { language } = action.clause;
-  const verb = action.lemma ?? DEFAULT_VERBS[language][action.category] ?? '';
-  let tokens = removeDatesAndNoise(action.tokens);
-  if (act.form === 'listEntry' && !action.tokens.some((token) => token.term)) {
-    return {
-      title: `${joinTokens(
-        act.heading.flatMap((sentence) => sentence.tokens),
-        55,
-      )} ${joinTokens(action.tokens, 20)}`,
-    };
-  }
-  const antecedent = action.isAnaphoric && findAntecedent(context, todo, act);
-  if (antecedent) tokens = [...antecedent.tokens, ...tokens.slice(matchPhraseAt(tokens, 0, PRONOUNS)?.end ?? 0)];
-  const title = `${verb} ${joinTokens(tokens, MAX_TITLE_LENGTH - verb.length)}`.trim();
-  return { title: title.charAt(0).toUpperCase() + title.slice(1), source: antecedent?.sentence };
+  if (act.form === 'listEntry' && !action.tokens.some((token) => token.term))
+    return { title: capitalize(formatSlotTitle(act)) };
+
+  const isVague =
+    action.isAnaphoric ||
+    (needsSubject(action) && (!namingAct || action.category === 'pay' || action.category === 'contact'));
+  const noun = isVague ? findAntecedent(context, todo, act) : null;
+  const tokens = shortenTokens(removeNoise(action.tokens), noun ? MAX_OBJECT_LENGTH_WITH_SUBJECT : MAX_OBJECT_LENGTH);
+  const parts = [chooseVerb(todo, action), formatObject(context, act, tokens, action.isAnaphoric ? noun : null)];
+  if (noun && !action.isAnaphoric) parts.push(`(${LANGUAGES[action.clause.language].formatSubject(noun.tokens)})`);
+  return {
+    title: capitalize(parts.join(' ').trim() || action.clause.text),
+    source: namingAct ? undefined : noun?.sentence,
+  };
 }

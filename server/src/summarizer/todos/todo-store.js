@@ -105,7 +105,7 @@ export class TodoStore {
   }
 
   isCited(message) {
-    return this.listTodosCiting(message).some(isPlausible);
+    return this.listTodosCiting(message).some((todo) => todo.score > 0);
   }
 
   hasRaisedTask(sender) {

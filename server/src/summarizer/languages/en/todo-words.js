@@ -18,6 +18,7 @@ export const ACTION_TERMINATORS = parseList(`
 export const TITLE_NOISE = parseList(`
   please, kindly, just, asap, myself, too, also, as well, maybe, possibly, quickly, really, actually, again, now, later, instead
   for me|us, for you, at some point, at the latest, ok, btw, tbh, already, first thing, definitely, from everyone, from all|each of you|us
+  on the day|night, before|by then, the day|night before, beforehand, ideally, at least, on priority, everyone, people, guys
 `);
 
 /** Words that cannot end a title. */
@@ -57,5 +58,5 @@ export const IDIOMS = parseList(`
   warn you, hear, notice, do that i
 `);
 
-/** The verb of a title whose message has none, by verb category. */
-export const DEFAULT_VERBS = { bring: 'bring', pay: 'pay', send: 'send', handle: 'take care of', check: 'find' };
+/** Words that tell members how to fill in a list, rather than what it is for. */
+export const LIST_INSTRUCTIONS = parseList('copy, paste, add, your name|names, yourself, sign up, claim, so far');

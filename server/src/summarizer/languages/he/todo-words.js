@@ -14,6 +14,7 @@ export const ACTION_TERMINATORS = parseList(`
 export const TITLE_NOISE = parseList(`
   בבקשה, נא, גם, רק, כבר, עכשיו, דחוף, בהקדם, אולי, בכיף, בשמחה, בעצמי, לנו, לכם, לכן, לך, כולם, שוב, פה, לפה, כאן, כמובן, ברצון רב?, יום לפני|אחרי, על הבוקר
   מכולם, מכם, מכל משפחה|אחד|אחת|ילד|הורה, ממך, במקומי, במקומך, לעצמה, לעצמו, בינתיים
+  לכל שחקן|תלמיד|חניך|משתתף, ערב לפני, באותו יום|בוקר|ערב, עד אז, לפני זה, שלפני
 `);
 
 /** Words that cannot end a title. */
@@ -44,5 +45,7 @@ export const IDIOMS = parseList(`
   לאכול, לשתות, למכור, להסתכל, לספר, לקבל, להחזיק אצבעות|מעמד, להיות בסדר|בקשר|חזקה|חזק|בריאים|בריא|טוב|כיף, לסמן וי
 `);
 
-/** The verb of a title whose message has none, by verb category. */
-export const DEFAULT_VERBS = { bring: 'להביא', pay: 'לשלם', send: 'לשלוח', handle: 'לארגן', check: 'למצוא' };
+/** Words that tell members how to fill in a list, rather than what it is for. */
+export const LIST_INSTRUCTIONS = parseList(
+  'תעתיקו, העתיקו, להעתיק, תוסיפו, הוסיפו, מוסיף, להוסיף, תשתבצו, השתבצו, תמלאו, תרשמו',
+);

@@ -39,7 +39,7 @@ export function getActLinkFeatures(context, todo, act) {
   const relation = getRelation(todo, message.sender);
   const features = getProximityFeatures(context, todo, message, action.terms);
   const isClose = isNear(todo, message);
-  const { isOverdue, namesDueDay } = getTimingFeatures(context, todo, message);
+  const { isOverdue, namesDueDay, namesLaterDay } = getTimingFeatures(context, todo, message);
   return Object.assign(features, features.isContinuation && getContinuationFeatures(previous, act), {
     relation,
     isRequester: todo.message.sender === message.sender,
@@ -47,6 +47,11 @@ export function getActLinkFeatures(context, todo, act) {
     isDone: todo.status === 'done',
     isOverdue,
     namesDueDay: todo.message !== message && namesDueDay,
+    isExtension:
+      todo.message !== message &&
+      namesLaterDay &&
+      todo.message.sender === message.sender &&
+      (act.score < 0 || action.isAnaphoric || !action.lemma),
     namesParticipant: namesParticipant(todo, turn),
     actScore: clampScore(act.score),
     followsNeed: isClose && previous.type === 'need',

@@ -2,57 +2,51 @@ import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
 import { listPrecedingTurns } from '../context.js';
 import { getMainAct } from '../todo-store.js';
 
-const isWithin = (date, span) => date.startOffset < span.endOffset && date.endOffset > span.startOffset;
+const ON_SITE_CATEGORIES = ['bring', 'transport', 'prepare', 'handle', 'other', 'unlisted'];
+const ON_SITE_NOUN_KINDS = ['food', 'supply'];
 
-/** Returns the features of the hypothesis that a date in or near the sources of `todo` is its due date. */
-export function getStatedDateFeatures({ turns }, todo, option, { statedDates, occasions }) {
-  const { day, date, sentence, source, position, distance } = option;
+/** Tells whether `todo` is the kind of task that is done at an event, unlike a booking or a payment. */
+function isOnSite(todo) {
+  const { category, nounKind } = getMainAct(todo).action;
+  return ON_SITE_CATEGORIES.includes(category) || ON_SITE_NOUN_KINDS.includes(nounKind);
+}
+
+function refersToOccasion(todo) {
+  return todo.acts.some(({ utterance: { markers } }) => markers.includes('occasion') || markers.includes('dayBefore'));
+}
+
+/** Returns the features of the hypothesis that a StatedDate is the due date of `todo`. */
+export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates, occasions }) {
+  const { day, date, sentence, source, position, distance, isInOwnAct, isInOtherAct, isReport } = statedDate;
   const { message } = sentence;
-  const { markers, acts } = turns[message.index];
-  const isInClause = ({ action }) => action.clause.message === message && isWithin(date, action.clause);
-  const isInOwnAct = todo.acts.some(isInClause);
-  const isReport = todo.status === 'done' && message.index >= todo.lastMessage.index;
-  const rivals = statedDates.filter((other) => other.day !== day && other.position === 'source');
-  const laterRivals = rivals.filter(
-    (other) =>
-      other.sentence.message.index > message.index &&
-      !(todo.status === 'done' && other.sentence.message === todo.lastMessage),
-  );
+  const { markers } = turns[message.index];
+  const isBorrowed = position === 'before' || position === 'earlierMessage';
+  const rivals = statedDates.filter((other) => other.day !== day && other.position === 'source' && !other.isReport);
   return {
     position,
     distance: Math.log1p(distance),
-    kind: date.kind,
+    isOnlyTime: date.kind === 'time',
     isInOwnAct,
-    isInOtherAct: !isInOwnAct && acts.some((act) => act.score > -1 && isInClause(act)),
+    isInOtherAct,
     isSameLine:
       position !== 'source' &&
       source.message === message &&
       source.tokens[0].lineIndex === sentence.tokens[0].lineIndex,
-    isDeadline: date.isDeadline,
+    isDeadline: date.isDeadline && !isBorrowed,
+    isBorrowedDeadline: date.isDeadline && isBorrowed,
     isByAssignee: message.sender === todo.assignee,
     isByRequester: message.sender === todo.message.sender,
     isInFollowUp: message.index > todo.message.index && !isReport,
     isReport,
-    isExcuse: markers.has('refusal') || markers.has('excuse'),
-    isExtension: message !== todo.message && (markers.has('extension') || markers.has('incomplete')),
-    isSendingDay: day === getDate(message.sentAt),
-    isSuperseded: laterRivals.length > 0,
-    isSupersededByDeadline: laterRivals.some((other) => other.date.isDeadline),
+    isExcuse: message.sender !== todo.assignee && (markers.has('refusal') || markers.has('excuse')),
+    isSendingDay: day === getDate(message.sentAt) && !isInOwnAct,
     hasRival: rivals.length > 0,
     hasRivalDeadline: !date.isDeadline && rivals.some((other) => other.date.isDeadline),
-    hasLaterDayInMessage: statedDates.some((other) => other.sentence.message === message && other.day > day),
-    isReferredTo:
-      position !== 'source' &&
-      position !== 'after' &&
-      todo.acts.some(({ utterance }) => utterance.markers.includes('occasion')),
+    hasLaterDayInFollowUp:
+      message !== todo.message && statedDates.some((other) => other.sentence.message === message && other.day > day),
+    isReferredTo: isBorrowed && refersToOccasion(todo),
     isEventDay: occasions.some((occasion) => occasion.day === day),
-    isFormerEventDay:
-      !date.isDeadline &&
-      occasions.some(
-        (occasion) =>
-          occasion.day !== day && occasion.statedDays.has(day) && occasion.dateSentence?.message.index > message.index,
-      ),
-    borrowingVerb: position === 'source' ? null : getMainAct(todo).action.category,
+    isBorrowedOnSite: isBorrowed && isOnSite(todo),
   };
 }
 
@@ -67,7 +61,9 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
   const { message } = todo;
   const act = getMainAct(todo);
   const namesOccasion = ({ terms }) => terms.some((term) => occasion.terms.has(term));
-  const ownDates = statedDates.filter((option) => option.position === 'source');
+  const ownDates = statedDates.filter(
+    (option) => option.position === 'source' && !option.isReport && option.date.kind !== 'time',
+  );
   const distance = measureDistance(occasion, message);
   const daysFromLastMessage = countDaysBetween(todo.lastMessage.sentAt, occasion.day);
   return {
@@ -75,9 +71,10 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     occasionVerb: act.action.category,
     noun: act.action.nounKind,
     category: occasion.category,
-    isReferredTo: todo.acts.some(
-      ({ utterance }) => utterance.markers.includes('occasion') || utterance.markers.includes('dayBefore'),
-    ),
+    isOnSite: isOnSite(todo),
+    isMultiDay: occasion.lastDay > occasion.day,
+    isPartOfOther: occasions.some((other) => other.day < occasion.day && other.lastDay >= occasion.day),
+    isReferredTo: refersToOccasion(todo),
     isUnderDiscussion: distance <= 15,
     isListEntry: act.form === 'listEntry',
     isNamedInTask: todo.acts.some((other) => namesOccasion(other.action.clause.sentence)),

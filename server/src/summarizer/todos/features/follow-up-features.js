@@ -16,6 +16,7 @@ function getTurnFeatures(context, todo, { message, terms }, maxOverlap) {
   return Object.assign(getProximityFeatures(context, todo, message, terms), getTimingFeatures(context, todo, message), {
     hasBetterMatch: maxOverlap > context.store.measureOverlap(todo, terms),
     isAboutOtherTodo: context.store.isCited(message),
+    announcesEvent: message.clauses.some(context.occasions.isAnnouncement),
     isQuestion: message.sentences[0].isQuestion,
     isLongMessage: terms.length >= LONG_MESSAGE_TERM_COUNT,
   });
@@ -74,6 +75,11 @@ export function getReminderFeatures(context, todo, turn, maxOverlap) {
     isRequester,
     isRequesterDate: isRequester && dueDates.length > 0,
     isRequesterCue: isRequester && hasCue && !todo.assignee,
+    isExtension:
+      isRequester && hasCue && features.namesLaterDay && !turn.acts.some((act) => act.score > 0 && act.action.lemma),
+    hasTally:
+      !todo.assignee &&
+      message.tokens.some((token) => token.kind === 'number' && !token.date && token.text.length <= 2),
     isNamedWithCue: features.overlap > 0 && hasCue,
     isStillVacant: features.overlap > 0 && !todo.assignee && todo.history.has('called'),
     isAboutPayment: markers.has('payment') && isPayment(todo),

@@ -31,6 +31,9 @@ export function getTimingFeatures(context, todo, message) {
     isDueToday: daysLeft === 0,
     isDueAroundNow: Math.abs(daysLeft) <= 2,
     isOverdue: daysLeft < -2,
+    namesLaterDay:
+      Math.abs(daysLeft) <= 4 &&
+      message.dates.some((date) => getDate(date.value) > dueDay && countDaysBetween(dueDay, date.value) <= 21),
     namesDueDay: message.dates.some((date) => getDate(date.value) === dueDay),
   };
 }
