@@ -1,5 +1,5 @@
 // Renders the app's icons and splash images: a chat bubble whose bottom line is highlighted.
-// Usage: node assets/render-icons.mjs
+// Usage: CHROMIUM_PATH=<executable> node dev/device/render-icons.mjs
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
@@ -9,7 +9,7 @@ const IMAGE_SIZE = 1024;
 const ADAPTIVE_SCALE = 0.62;
 const SPLASH_SCALE = 0.9;
 
-const { light, dark } = JSON.parse(readFileSync(new URL('../src/theme/tokens.json', import.meta.url))).colors;
+const { light, dark } = JSON.parse(readFileSync(new URL('../../src/theme/tokens.json', import.meta.url))).colors;
 
 const ON_DARK = { bubble: light.background, line: '#C3CABE', highlight: light.accent, ink: light.onAccent };
 const ON_LIGHT = { ...ON_DARK, bubble: light.inverse, line: light.textMuted };
@@ -48,6 +48,6 @@ const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PAT
 const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
 for (const [fileName, content] of Object.entries(IMAGES)) {
   await page.setContent(`<body style="margin: 0"><svg viewBox="0 0 1024 1024" display="block">${content}</svg></body>`);
-  await page.screenshot({ path: fileURLToPath(new URL(fileName, import.meta.url)), omitBackground: true });
+  await page.screenshot({ path: fileURLToPath(new URL(`../../assets/${fileName}`, import.meta.url)), omitBackground: true });
 }
 await browser.close();
