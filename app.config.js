@@ -85,7 +85,7 @@ module.exports = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-sharing', SHARE_TARGET],
     ['expo-splash-screen', SPLASH_SCREEN],
     ['expo-secure-store', { faceIDPermission: false }],

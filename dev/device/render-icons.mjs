@@ -48,6 +48,9 @@ const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PAT
 const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
 for (const [fileName, content] of Object.entries(IMAGES)) {
   await page.setContent(`<body style="margin: 0"><svg viewBox="0 0 1024 1024" display="block">${content}</svg></body>`);
-  await page.screenshot({ path: fileURLToPath(new URL(`../../assets/${fileName}`, import.meta.url)), omitBackground: true });
+  await page.screenshot({
+    path: fileURLToPath(new URL(`../../assets/${fileName}`, import.meta.url)),
+    omitBackground: true,
+  });
 }
 await browser.close();

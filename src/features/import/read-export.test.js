@@ -1,5 +1,5 @@
 import { MAX_EXPORT_BYTES, MAX_MESSAGE_LENGTH } from '@tachles/common';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import JSZip from 'jszip';
 
 import { createFileSelection } from '../../../dev/device/stand-ins';

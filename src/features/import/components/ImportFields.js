@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, ErrorNotice, FormTextField, Notice, SectionLabel } from '../../../components/ui';
+import { Chip, ChipGroup, ErrorNotice, FormTextField, Notice, SectionLabel, Text } from '../../../components/ui';
 
 const LANGUAGE_HINTS = ['auto', 'he', 'en'];
 
@@ -46,6 +46,11 @@ export function SpacePicker({ query, value, isReimport, onChange, onCreate }) {
         ))}
         <Chip role="button" icon={Plus} label={t('common:newSpace')} onPress={onCreate} />
       </ChipGroup>
+      {query.data?.length === 0 && (
+        <Text variant="caption" color="textMuted" className="mt-1 px-1">
+          {t('form.spaceHint')}
+        </Text>
+      )}
       {isReimport && <Notice tone="soft" icon={Sparkles} message={t('form.reimport')} className="mt-2" />}
     </>
   );

@@ -55,12 +55,13 @@ test('shows why a Chat failed, and Retry leads to its digest', async () => {
 test('offers a new import into the same Space once the transcript has expired', async () => {
   const chatId = await importFailedChat();
   await testServer.advanceClock(hoursToMilliseconds(25));
-  const { getPathnameWithParams } = await renderProcessing(chatId);
+  const { getPathname, getSearchParams } = await renderProcessing(chatId);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Import again' }));
 
-  expect(getPathnameWithParams()).toBe(`/import?spaceId=${spaceId}`);
+  expect(getPathname()).toBe('/import');
+  expect(getSearchParams()).toMatchObject({ spaceId });
 });
 
 test('says so when the Chat no longer exists', async () => {
