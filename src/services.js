@@ -48,7 +48,8 @@ export async function startServices({ device, apiUrl, httpAdapter }) {
   }
 
   const restoredUserId = selectUserId(session.store.getState());
-  await (restoredUserId ? persistence.restore() : persistence.clear());
+  // After a storage failure the app starts with an empty cache.
+  await Promise.allSettled([restoredUserId ? persistence.restore() : persistence.clear()]);
   device.files.deleteTemporaryFiles();
   changeQueue.setActiveUser(restoredUserId);
   handleClockTick(clock.store.getState().now);

@@ -113,6 +113,16 @@ describe('error codes', () => {
     await expect(api.get('/spaces')).rejects.toMatchObject({ code: expectedCode });
   });
 
+  test('a network error after 20 seconds is a timeout', async () => {
+    function rejectAfterTimeout(config) {
+      jest.advanceTimersByTime(20_000);
+      return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
+    }
+    const { api } = await createClient({ '/spaces': rejectAfterTimeout, '/health': () => ({}) });
+
+    await expect(api.get('/spaces')).rejects.toMatchObject({ code: 'timeout' });
+  });
+
   test('a call times out after 20 seconds', async () => {
     const { api } = await createClient({ '/spaces': (config) => config.timeout });
 

@@ -22,11 +22,14 @@ export class ApiError extends Error {
 
 /** Converts an axios error to an ApiError. */
 export function toApiError(error) {
-  if (!error.response) {
-    return new ApiError(TIMEOUT_ERROR_CODES.includes(error.code) ? 'timeout' : 'offline', error.message);
-  }
+  if (!error.response) return new ApiError(isTimeout(error) ? 'timeout' : 'offline', error.message);
   const { data, status } = error.response;
   return new ApiError(data?.code ?? CODE_BY_PROXY_STATUS[status] ?? 'unknown', data?.message ?? error.message);
+}
+
+function isTimeout({ code, config }) {
+  // React Native on Android reports a timeout as a network error, so only the elapsed time identifies it.
+  return TIMEOUT_ERROR_CODES.includes(code) || Date.now() >= config?.deadlineMs;
 }
 
 /** A rejection handler for DELETE calls: a record that is already gone counts as deleted. */

@@ -37,8 +37,14 @@ export function startQueryPersistence(queryClient, deviceStorage) {
   /** Loads the stored queries, marked stale so that each is refetched when a screen first shows it. */
   async function restore() {
     isRestoring = true;
-    await persister.restoreQueries(queryClient).catch(() => storage.clear());
-    isRestoring = false;
+    try {
+      await persister.restoreQueries(queryClient);
+    } catch {
+      // Entries that cannot be read could never be removed at their expiry.
+      await storage.clear();
+    } finally {
+      isRestoring = false;
+    }
     await queryClient.invalidateQueries();
   }
 
