@@ -17,13 +17,24 @@ function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-function runMaintenanceStatement(databaseUrl, sql) {
-  return runWithClient(replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME), (client) => client.query(sql));
+function runMaintenanceStatement(databaseUrl, sql, values) {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
+  return runWithClient(maintenanceUrl, (client) => client.query(sql, values));
 }
 
 function createDatabase(databaseUrl, databaseName) {
   const sql = `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`;
   return runMaintenanceStatement(databaseUrl, sql);
+}
+
+/** Ends only this role's connections: `with (force)` fails for an ordinary role while autovacuum is connected. */
+async function dropDatabase(databaseUrl, databaseName) {
+  await runMaintenanceStatement(
+    databaseUrl,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
+  await runMaintenanceStatement(databaseUrl, `drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
 
 export async function createDatabaseIfMissing(databaseUrl) {
@@ -44,6 +55,6 @@ export async function createTemporaryDatabase(databaseUrl = readDatabaseUrl()) {
     url,
     countRows: (tableName) =>
       runWithClient(url, async (client) => (await client.query(`select from ${tableName}`)).rowCount),
-    drop: () => runMaintenanceStatement(databaseUrl, `drop database if exists ${databaseName} with (force)`),
+    drop: () => dropDatabase(databaseUrl, databaseName),
   };
 }

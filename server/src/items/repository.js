@@ -1,7 +1,8 @@
 import { toRowsJson } from '../database/rows.js';
 
 // In these fragments $1 is the user id and $2 the current time.
-const RESPONSE_COLUMNS = 'id, lineage_id, chat_id, space_id, type, sent_at, change, expires_at, extracted, overrides';
+export const RESPONSE_COLUMNS =
+  'id, lineage_id, chat_id, space_id, type, sent_at, change, expires_at, extracted, overrides';
 const FROM_USER_ITEMS = 'from items where user_id = $1 and expires_at > $2';
 export const SELECT_USER_ITEMS = `select ${RESPONSE_COLUMNS} ${FROM_USER_ITEMS}`;
 
