@@ -18,6 +18,11 @@ async function loadDemoChat({ demo, server, language }) {
   };
 }
 
+/** A trial click waits until the button has stopped moving with its sheet. */
+function waitForSheet(app, buttonKey) {
+  return app.getByRole('button', buttonKey).click({ trial: true });
+}
+
 test('Digest and its sheets', async ({ app, page, demo, server, language, captureScreen }) => {
   const { chatPath, items, todo } = await loadDemoChat({ demo, server, language });
   const { rows, longPressRow } = createItemDriver({ app, page });
@@ -29,14 +34,18 @@ test('Digest and its sheets', async ({ app, page, demo, server, language, captur
   }
 
   await app.pressButton('common:more');
+  await waitForSheet(app, 'chats:deletion.action');
   await captureScreen('digest-menu');
   await app.pressButton('digest:selfSender.title');
+  await waitForSheet(app, 'digest:selfSender.none');
   await captureScreen('self-sender');
 
   await page.goto(`${chatPath}?itemId=${todo.id}`);
   await longPressRow(todo.title);
+  await waitForSheet(app, 'items:actions.dismiss');
   await captureScreen('item-menu');
   await app.pressButton('common:edit');
+  await waitForSheet(app, 'common:save');
   await captureScreen('edit-todo');
 });
 
@@ -52,6 +61,7 @@ test('events that need attention', async ({ app, page, demo, server, language, c
   await setDateButton.waitFor();
   await captureScreen('digest-expiring-and-undated');
   await setDateButton.click();
+  await waitForSheet(app, 'common:save');
   await captureScreen('edit-event');
 
   await page.goto(`${chatPath}?itemId=${dismissedEvent.id}`);

@@ -2,8 +2,9 @@ import { isolateText, joinDetails } from '../../i18n/bidi';
 import { hasTime, parseWallClock } from '../../lib/wall-clock';
 import { getDayOffset } from './item-dates';
 
-export function formatSpaceLabel(space) {
-  return `${space.emoji} ${isolateText(space.name)}`;
+/** `sentenceDirection` is needed only when more text follows the label. */
+export function formatSpaceLabel(space, sentenceDirection) {
+  return `${space.emoji} ${isolateText(space.name, sentenceDirection)}`;
 }
 
 /** Returns the line under an item's title, or '' when its type has none. */

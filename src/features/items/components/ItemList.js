@@ -1,10 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedRow, SectionLabel, Text, useScrollProps } from '../../../components/ui';
+import { GroupedRow, SectionLabel, Text } from '../../../components/ui';
 import { useNow } from '../../../lib/use-now';
-import { useRefresh } from '../../../lib/use-refresh';
 import { openSource } from '../item-routes';
 import { useItemActions } from '../use-item-actions';
 import { useItemOrigins } from '../use-item-origins';
@@ -12,11 +10,10 @@ import { useListRows } from '../use-list-rows';
 import { FoldRow } from './FoldRow';
 import { ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
+import { RowList } from './RowList';
 
 /** The focused item's position in the viewport, from 0 (top) to 1 (bottom). */
 const FOCUSED_VIEW_POSITION = 0.3;
-/** FlashList otherwise follows the first visible row to its new offset when a filter replaces the data. */
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 /**
  * A screen's virtualized list of item sections, with pull to refresh and the items' sheets.
@@ -31,7 +28,6 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 export function ItemList({ sections, header, footer, placeholder, showsOrigin, focusedItemId, ...rowProps }) {
   const listRef = useRef(null);
   const now = useNow();
-  const scrollProps = useScrollProps(useRefresh());
   const { chatsById, spacesById } = useItemOrigins();
   const { actions, sheet } = useItemActions();
   const { rows, setExpanded } = useListRows(sections, focusedItemId);
@@ -59,19 +55,19 @@ export function ItemList({ sections, header, footer, placeholder, showsOrigin, f
 
   function scrollToFocusedItem() {
     const index = rows.findIndex((row) => row.key === focusedItemId);
-    if (index !== -1) listRef.current?.scrollToIndex({ index, viewPosition: FOCUSED_VIEW_POSITION, animated: false });
+    if (index === -1) return;
+    // scrollToIndex ignores the bottom padding, and would leave the last row under the home bar.
+    if (index === rows.length - 1) listRef.current?.scrollToEnd({ animated: false });
+    else listRef.current?.scrollToIndex({ index, viewPosition: FOCUSED_VIEW_POSITION, animated: false });
   }
 
   return (
     <>
-      <FlashList
-        {...scrollProps}
+      <RowList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
-        keyExtractor={(row) => row.key}
         getItemType={(row) => row.item?.type ?? row.kind}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         ListHeaderComponent={header}
         ListEmptyComponent={placeholder}
         ListFooterComponent={footer}

@@ -11,6 +11,10 @@ import { ItemTags } from './ItemTags';
 
 const SNIPPET_LINE_COUNT = 3;
 
+function findHighlights(text, searchQuery) {
+  return searchQuery ? findSearchMatches(text, searchQuery) : [];
+}
+
 /** An item's text and tags. `space` adds the line that names its Chat, and `searchQuery` highlights the matches. */
 export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }) {
   const { t } = useTranslation('items');
@@ -22,7 +26,7 @@ export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }
     <View className="flex-1 gap-0.5">
       <UserText
         text={item.title}
-        highlights={searchQuery ? findSearchMatches(item.title, searchQuery) : undefined}
+        highlights={findHighlights(item.title, searchQuery)}
         variant="row"
         color={isStruckThrough || item.dismissed ? 'textMuted' : 'text'}
         className={isStruckThrough ? 'line-through' : 'no-underline'}
@@ -47,5 +51,5 @@ function ItemDescription({ item, searchQuery }) {
   const snippet = searchQuery ? findMatchSnippet(item, searchQuery) : null;
   if (snippet) return <UserText {...snippet} color="textMuted" numberOfLines={SNIPPET_LINE_COUNT} />;
   if (item.type !== 'topic' || !item.detail) return null;
-  return <UserText text={item.detail} color="textMuted" numberOfLines={searchQuery ? SNIPPET_LINE_COUNT : undefined} />;
+  return <UserText text={item.detail} highlights={findHighlights(item.detail, searchQuery)} color="textMuted" />;
 }

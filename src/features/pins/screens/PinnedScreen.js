@@ -1,8 +1,8 @@
 import Pin from 'lucide-react-native/icons/pin';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, PageTitle, QueryState, Screen } from '../../../components/ui';
+import { useLocale } from '../../../i18n/locale-context';
 import { useNow } from '../../../lib/use-now';
 import { useAllItems } from '../../items/api';
 import { ItemList } from '../../items/components/ItemList';
@@ -14,19 +14,16 @@ import { selectPinnedItems } from '../pinned-items';
 export function PinnedScreen() {
   const { t } = useTranslation('pins');
   const now = useNow();
+  const { isRtl } = useLocale();
   const itemsQuery = useAllItems();
-  const { data: spaces } = useSpaces();
+  const { data: spaces = [] } = useSpaces();
   const { isListedAsDone, retainDoneState } = useStableDoneState();
-
-  const sections = useMemo(
-    () => groupItemsBySpace(selectPinnedItems(itemsQuery.data ?? [], now, isListedAsDone), spaces ?? []),
-    [isListedAsDone, itemsQuery.data, now, spaces],
-  );
+  const pinnedItems = selectPinnedItems(itemsQuery.data ?? [], now, isListedAsDone);
 
   return (
     <Screen>
       <ItemList
-        sections={sections}
+        sections={groupItemsBySpace(pinnedItems, spaces, isRtl ? 'rtl' : 'ltr')}
         header={<PageTitle eyebrow={t('eyebrow')} title={t('title')} />}
         placeholder={
           <QueryState query={itemsQuery}>
@@ -39,10 +36,10 @@ export function PinnedScreen() {
   );
 }
 
-function groupItemsBySpace(items, spaces) {
+function groupItemsBySpace(items, spaces, direction) {
   const sections = spaces.map((space) => ({
     key: space.id,
-    label: formatSpaceLabel(space),
+    label: formatSpaceLabel(space, direction),
     items: items.filter((item) => item.spaceId === space.id),
   }));
   return sections.filter((section) => section.items.length > 0);

@@ -1,34 +1,29 @@
-import { FlashList } from '@shopify/flash-list';
 import Quote from 'lucide-react-native/icons/quote';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LoadingState, Notice, useScrollProps } from '../../../components/ui';
+import { LoadingState, Notice } from '../../../components/ui';
 import { useIsOnline } from '../../../lib/connectivity';
 import { useNow } from '../../../lib/use-now';
+import { RowList } from '../../items/components/RowList';
 import { useSource } from '../api';
 import { buildSourceRows, selectSourceMessages } from '../source-rows';
 import { SourceRow } from './SourceRow';
 
 const FALLBACK_ICONS = { expired: ShieldCheck, offline: Quote, failed: TriangleAlert };
 
-export function SourceMessageList({ item, chat, header, refresh }) {
+export function SourceMessageList({ item, chat, header }) {
   const now = useNow();
   const isOnline = useIsOnline();
-  const scrollProps = useScrollProps(refresh);
   const { data: source, error, refetch } = useSource(item.id);
   const selection = selectSourceMessages({ item, chat, source, error, isOnline, now });
 
   return (
-    <FlashList
-      {...scrollProps}
+    <RowList
       data={buildSourceRows(selection?.messages ?? [])}
       renderItem={({ item: row }) => <SourceRow row={row} />}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View className="gap-2">
           {header}

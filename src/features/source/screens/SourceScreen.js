@@ -45,7 +45,7 @@ export function SourceScreen() {
   const itemCard = <SourceItemCard item={item} chat={chat} actions={actions} />;
   return (
     <Screen header={navigationBar}>
-      <SourceMessageList item={item} chat={chat} header={itemCard} refresh={refresh} />
+      <SourceMessageList item={item} chat={chat} header={itemCard} />
       <ItemSheet sheet={sheet} actions={actions} />
     </Screen>
   );

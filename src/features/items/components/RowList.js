@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { useScrollProps } from '../../../components/ui';
+import { useRefresh } from '../../../lib/use-refresh';
+
+/** FlashList otherwise follows the first visible row to its new offset when a filter replaces the data. */
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** A screen's virtualized list of `{ key, kind }` rows, with margins and pull to refresh. Takes FlashList's props. */
+export function RowList(props) {
+  const scrollProps = useScrollProps(useRefresh());
+  return (
+    <FlashList
+      {...scrollProps}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      CellRendererComponent={Cell}
+      {...props}
+    />
+  );
+}
+
+/** Drops layout events that arrive after unmounting: FlashList throws if the cell's index no longer exists. */
+function Cell({ ref, style, onLayout, children }) {
+  const isMountedRef = useRef(false);
+  useLayoutEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  return (
+    <View ref={ref} style={style} onLayout={(event) => isMountedRef.current && onLayout(event)}>
+      {children}
+    </View>
+  );
+}
