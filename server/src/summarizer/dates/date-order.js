@@ -1,7 +1,8 @@
 import { listNumericReadings } from './parsers/numeric-date.js';
 import { countDaysBetween, getDate } from './wall-clock.js';
 
-const SLASHED_DATE = /(?<![\w/.])\d{1,2}\/\d{1,2}(?:\/\d{2,4})?(?![\w/])/g;
+/** A dotted pair counts only if it cannot be a time of the 12-hour clock. */
+const NUMERIC_DATE = /(?<![\w/.$£€])(?:\d{1,2}\/\d{1,2}(?:\/\d{2,4})?|(?:1[3-9]|[23]\d)\.\d{1,2})(?![\w/])/g;
 const FRACTION_OR_RATING = /^(?:[1-3]\/[2-5]|(?:\d|1[01])\/10|24\/7)$/;
 /** Groups plan weeks ahead, so a reading that is further from the message than this is not the intended one. */
 const MAX_PLAUSIBLE_DAYS = 75;
@@ -18,7 +19,7 @@ function isPlausible(date, today) {
 export function inferDateOrder(messages, defaultOrder = 'dayFirst') {
   let dayFirstLead = 0;
   for (const { text, sentAt } of messages) {
-    for (const dateText of text.match(SLASHED_DATE) ?? []) {
+    for (const dateText of text.match(NUMERIC_DATE) ?? []) {
       if (FRACTION_OR_RATING.test(dateText)) continue;
       const today = getDate(sentAt);
       const { dayFirst, monthFirst } = listNumericReadings(dateText, today);

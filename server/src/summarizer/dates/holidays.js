@@ -102,6 +102,10 @@ const HOLIDAY_RULES = {
   hanukkah: createHebrewRule('Kislev', 25),
   tuBishvat: createHebrewRule('Shevat', 15),
   purim: createHebrewRule('Adar', 14),
+  shushanPurim: createHebrewRule('Adar', 15),
+  familyDay: createHebrewRule('Shevat', 30),
+  mimouna: createHebrewRule('Nisan', 21),
+  jerusalemDay: createHebrewRule('Iyar', 28),
   sederNight: createHebrewRule('Nisan', 14),
   passover: createHebrewRule('Nisan', 15),
   yomHashoah: createShiftedRule(createHebrewRule('Nisan', 27), HOLOCAUST_DAY_SHIFTS),
@@ -113,6 +117,11 @@ const HOLIDAY_RULES = {
 
   eidAlFitr: createIslamicRule('Shawwal', 1),
 };
+
+/** Returns the date of `day` of the Hebrew `month`, named as Intl does, in or just after the Gregorian `year`. */
+export function getHebrewDate(month, day, year) {
+  return createHebrewRule(month, day)(year);
+}
 
 /** Returns the first full day of `holiday`, a key of HOLIDAY_RULES, in the Gregorian `year`. */
 export function getHolidayDate(holiday, year) {

@@ -15,10 +15,12 @@ import { getPrefixTags, matchDatePhrase, NO_TAGS } from './lexicon.js';
 const MAX_VERB_DISTANCE = 8;
 const JOINING_GAP = /^(?:[ \u00a0\u202f*_]*|[-־])$/;
 const INTEGER = /^\d{1,4}$/;
+const HEBREW_NUMERAL = /^[בלמ]?(?:[א-ל]['׳]|[טיכ]["״][א-ט])$/;
 const HEBREW_PREPOSITION = /^[בלו]/;
 
 const NO_TOKEN = { text: '', normalized: '', kind: null, verbs: [] };
 const DIGIT_GROUP_TAGS = { digitGroup: true };
+const HEBREW_NUMERAL_TAGS = { hebrewNumeral: true };
 
 function createLexeme(tags, token, endOffset, gap, neighbour) {
   return {
@@ -40,7 +42,7 @@ Object.assign(BOUNDARY, { previous: BOUNDARY, next: BOUNDARY, preceding: BOUNDAR
 export const isDigits = (lexeme) => lexeme.token.kind === 'number';
 
 function getTokenTags({ kind, text }) {
-  if (kind !== 'number') return NO_TAGS;
+  if (kind !== 'number') return HEBREW_NUMERAL.test(text) ? HEBREW_NUMERAL_TAGS : NO_TAGS;
   return INTEGER.test(text) ? { cardinal: Number(text) } : DIGIT_GROUP_TAGS;
 }
 

@@ -2,18 +2,14 @@ import { getIntroducer } from './lexemes.js';
 import { NO_TAGS } from './lexicon.js';
 import { isAdjacent } from './merge.js';
 import { parseDayOffset, parseDurationFromNow } from './parsers/duration.js';
+import { parseHebrewDate } from './parsers/hebrew-date.js';
 import { parseHanukkahCandle, parseHoliday } from './parsers/holiday.js';
-import {
-  createDayRangeParser,
-  parseDayOfMonth,
-  parseDayThenMonth,
-  parseMonthThenDay,
-  parseWeekdayOfMonth,
-} from './parsers/named-date.js';
+import { createDayRangeParser, parseDayOfMonth, parseDayThenMonth, parseMonthThenDay } from './parsers/named-date.js';
 import { parseNumericDate } from './parsers/numeric-date.js';
 import { parsePeriodEdge, parseWeek, parseWeekend } from './parsers/period.js';
 import { parseDayPart, parseRelativeDay } from './parsers/relative-day.js';
 import { parseTime } from './parsers/time.js';
+import { parseWeekdayOfMonth } from './parsers/weekday-of-month.js';
 import { parseWeekday } from './parsers/weekday.js';
 
 /**
@@ -42,6 +38,7 @@ const PARSERS = [
   parseWeekdayOfMonth,
   parseHanukkahCandle,
   parseHoliday,
+  parseHebrewDate,
   parseWeekday,
   parseRelativeDay,
   parseDurationFromNow,

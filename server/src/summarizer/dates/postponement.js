@@ -1,11 +1,12 @@
 import { createLexemes, followsRescheduling } from './lexemes.js';
 import { countMinutes, parseDuration } from './parsers/duration.js';
+import { parseWeek } from './parsers/period.js';
 
-function isAmountOfMove(lexeme) {
-  const { to, within, the } = lexeme.previous.tags;
-  return (
-    followsRescheduling(lexeme) && !lexeme.token.date && !to && !within && !the && !lexeme.previous.tags.nonDatePrefix
-  );
+function parseAmount(first) {
+  const weekShift = parseWeek(first)?.week.shift;
+  if (weekShift > 0) return { count: weekShift, unit: 'week' };
+  const { to, within, the, nonDatePrefix } = first.previous.tags;
+  return first.token.date || to || within || the || nonDatePrefix ? null : parseDuration(first);
 }
 
 /**
@@ -14,7 +15,7 @@ function isAmountOfMove(lexeme) {
  */
 export function findPostponement(text, tokens) {
   const lexemes = createLexemes(text, tokens);
-  const duration = lexemes.filter(isAmountOfMove).map(parseDuration).find(Boolean);
+  const duration = lexemes.filter(followsRescheduling).map(parseAmount).find(Boolean);
   const minuteCount = duration && countMinutes(duration);
   if (!minuteCount) return null;
   return lexemes.some((lexeme) => lexeme.tags.earlier) ? -minuteCount : minuteCount;

@@ -4,7 +4,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './wall-clock.js';
 /** Without other evidence, 12:00 to 7:30 is in the afternoon, and what is later on the dial is in the morning. */
 const LATEST_DEFAULT_PM = 7.5 * MINUTES_PER_HOUR;
 const EARLIEST_HINTED_AM = 5 * MINUTES_PER_HOUR;
-const LATEST_HINTED_PM = 9.5 * MINUTES_PER_HOUR;
+const LATEST_HINTED_PM = 9 * MINUTES_PER_HOUR;
 /** Where 18:30 is the usual spelling, "6:30" is in the morning, although "4:30" is still in the afternoon. */
 const EARLIEST_DIGITAL_AM = 6 * MINUTES_PER_HOUR;
 const END_OF_NIGHT = 5 * MINUTES_PER_HOUR;

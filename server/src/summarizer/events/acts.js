@@ -32,6 +32,14 @@ function isConditional({ clauses }) {
   return findCues(clauses[0].tokens).has('hypothetical');
 }
 
+/** An excuse after the date does not count: "rehearsal at 8:45, I have bedtime first". */
+function isAside({ clauses, dates }, cues) {
+  const hasAsideCue = (labels) => labels.has('task') || labels.has('personal');
+  if (!hasAsideCue(cues) || dates.length === 0) return hasAsideCue(cues);
+  const dateClauseIndex = clauses.findLastIndex((clause) => clause.dates.length > 0);
+  return clauses.slice(0, dateClauseIndex + 1).some(({ tokens }) => hasAsideCue(findCues(tokens)));
+}
+
 /**
  * Tells what `passage` does. An aside is about a task or about the writer's own plans.
  * @returns {'proposal' | 'cancellation' | 'change' | 'aside' | 'statement'}
@@ -42,5 +50,5 @@ export function classifyAct(passage, cues, passageCues) {
   const isUpdate = isCancellation(passage, cues) || isChange(passage, cues, passageCues);
   if (isUpdate && (isConditional(passage.anchor) || cues.has('denial'))) return 'aside';
   if (isUpdate) return isCancellation(passage, cues) ? 'cancellation' : 'change';
-  return (cues.has('task') || cues.has('personal')) && !isConfirmed ? 'aside' : 'statement';
+  return isAside(passage.anchor, cues) && !isConfirmed ? 'aside' : 'statement';
 }

@@ -2,15 +2,28 @@
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
+import { findCues, hasChangeCue, isConclusion } from './cues.js';
+import { isVagueDay } from './passages.js';
 
 export function isFromOrganizer({ message }, event) {
   return event.sources.some((source) => source.message.sender === message.sender);
 }
 
+/** Matches "can we do Saturday?" if the organizer of `event` answers "sure". */
+function isAcceptedCounterProposal({ day, anchor, acceptingSenders, message }, event) {
+  const [announcement] = event.mentions;
+  if (
+    !acceptingSenders.includes(announcement.message.sender) ||
+    !isSameConversation(event.sources.at(-1).message, message)
+  )
+    return false;
+  return anchor.clauses.some(({ dates, terms }) => dates.includes(day) && terms.length === 0);
+}
+
 /** Tells whether `mention`, which is about `event`, may set the fields that `event` lacks. */
 export function mayUpdate(mention, event) {
   const { act, message, day, cues, passageCues } = mention;
-  if (message.kind === 'event') return true;
+  if (message.kind === 'event' || isAcceptedCounterProposal(mention, event)) return true;
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
   if (sharesConcept(mention, event) || cues.has('confirmation')) return true;
@@ -33,12 +46,17 @@ function isSubjectOf(date, { keyword, name, cues }, event) {
 /** Tells whether `mention` may move `event` to another day, rather than being about another event. */
 export function mayChangeDay(mention, event) {
   const { act, day, keyword, name, anchor, message } = mention;
-  if (act === 'change' || event.isProposal || event.isCancelled) return true;
-  if (!day || !event.date || day.kind === 'relative' || !isLaterStatementByOrganizer(mention, event)) return false;
+  if (act === 'change' || event.isProposal || event.isCancelled || isAcceptedCounterProposal(mention, event))
+    return true;
+  if (act === 'cancellation') return day !== null && anchor.dates[0] !== day;
+  if (day && event.sources.every((source) => !source.day || (isVagueDay(source.day) && !source.time))) return true;
+  if (!day || !event.date || !isLaterStatementByOrganizer(mention, event)) return false;
+  if (mention.passageCues.has('obstacle')) return true;
+  if (day.kind === 'relative') return false;
 
   const isFollowUp = isSameConversation(event.sources.at(-1).message, message);
   // Nothing but a date, as in "14.12 then".
-  if (!keyword) return isFollowUp && anchor.terms.length === 0;
+  if (!keyword) return isFollowUp && anchor.terms.length === 0 && message.dates.length === anchor.dates.length;
   const isOneOff = isFollowUp || keyword.category === 'occasion' || !name.isBare;
   const isNearby = Math.abs(countDaysBetween(event.date, mention.date)) < DAYS_PER_WEEK;
   return isOneOff && isNearby && isSubjectOf(day, mention, event);
@@ -55,4 +73,14 @@ export function mayChangeTime(mention, event) {
 /** Tells whether the place of `mention` replaces that of `event`. */
 export function mayChangePlace(mention, event) {
   return mayChangeDay(mention, event) || mention.cues.has('confirmation');
+}
+
+/** Tells whether the day of a change is only its reason or an errand: "Rain on Friday, so the picnic moves indoors". */
+export function isSideDay({ act, anchor, day, time, keyword }) {
+  const dayClause = anchor.clauses.find(({ dates }) => dates.includes(day));
+  if (act !== 'change' || !dayClause) return false;
+  if (findCues(dayClause.tokens).has('task')) return !time && keyword?.clause !== dayClause;
+  if (hasChangeCue(dayClause.tokens) || dayClause.terms.length === 0 || keyword?.clause === dayClause) return false;
+  const laterClauses = anchor.clauses.filter(({ startOffset }) => startOffset > dayClause.startOffset);
+  return laterClauses.some((clause) => isConclusion(clause) || keyword?.clause === clause);
 }

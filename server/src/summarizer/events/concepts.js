@@ -14,12 +14,13 @@ export function sharesConcept({ keyword, keywords, sentences }, event) {
 
 /** Tells whether `mention` names another kind of event than `event`. */
 export function hasOtherConcept(mention, event) {
-  const { keyword, day, time, act, passageCues } = mention;
+  const { keyword, day, time, act, anchor, cues } = mention;
   if (!isSpecific(keyword) || !isSpecific(event.keyword) || sharesConcept(mention, event)) return false;
   // "The scan", "the appointment" and "the clinic" are all one visit.
   const isOtherWordForVisit = keyword.category === 'appointment' && event.keyword.category === 'appointment';
   // In "the hall has a wedding, so we moved to Sunday", the noun is only the reason for the change.
-  const isReason = passageCues.has('rescheduling') && day !== null && !keyword.clause.dates.includes(day);
+  const isReason = (day ?? time) !== null && !keyword.clause.dates.includes(day ?? time);
+  if (isReason && cues.has('start') && keyword.clause.sentence === anchor) return false;
   const isWhoMovedIt = keyword.category === 'unlisted' && time !== null;
   return act !== 'change' || !(isOtherWordForVisit || isReason || isWhoMovedIt);
 }

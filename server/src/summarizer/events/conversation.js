@@ -1,4 +1,5 @@
 import { HOUR_MS } from '../text/time.js';
+import { findReplyCues } from './cues.js';
 
 const MAX_CONVERSATION_MESSAGES = 10;
 /** Long enough for an evening's question to be answered the next morning. */
@@ -12,11 +13,16 @@ export function isSameConversation(earlierMessage, laterMessage) {
   );
 }
 
-/** Returns the messages that other members send right after `message`. */
-export function listReplies(message, chat) {
-  return chat.messages
-    .slice(message.index + 1, message.index + 1 + MAX_REPLY_COUNT)
-    .filter((reply) => reply.sender !== message.sender && isSameConversation(message, reply));
+/** Returns `{ acceptingSenders, objectingSenders }`: the members who agree or object right after `message`. */
+export function findResponders(message, chat) {
+  const responders = { acceptingSenders: [], objectingSenders: [] };
+  for (const reply of chat.messages.slice(message.index + 1, message.index + 1 + MAX_REPLY_COUNT)) {
+    if (reply.sender === message.sender || !isSameConversation(message, reply)) continue;
+    const cues = findReplyCues(reply.tokens);
+    if (cues.has('objection')) responders.objectingSenders.push(reply.sender);
+    else if (cues.has('agreement')) responders.acceptingSenders.push(reply.sender);
+  }
+  return responders;
 }
 
 /** Returns the earlier messages of the conversation that `message` belongs to. */

@@ -1,12 +1,13 @@
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, findPhrases } from '../text/phrases.js';
 
 const CUES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
 const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
 const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS, { allowPrefixes: true });
 
-const CONCLUSION_WORDS = [en.CONCLUSION_WORD, he.CONCLUSION_WORD];
+const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
+const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 
 const collectLabels = (tokens, table) => new Set(findPhrases(tokens, table).map((match) => match.label));
 
@@ -36,4 +37,15 @@ export function hasChangeCue(tokens) {
 /** Tells whether `clause` states the outcome of its sentence: "7 was full, so we're on at 8". */
 export function isConclusion(clause) {
   return clause !== clause.sentence.clauses[0] && CONCLUSION_WORDS.includes(clause.tokens[0].normalized);
+}
+
+/** Matches a `sentence` that ends a discussion with a date: "8:15 then", "אז בשלישי". */
+export function settlesDate({ tokens, terms, dates, isQuestion }) {
+  const isMarked = [tokens[0], tokens.at(-1)].some(({ normalized }) => CONCLUSION_WORDS.includes(normalized));
+  return isMarked && dates.length > 0 && terms.length === 0 && !isQuestion;
+}
+
+/** Returns 'before' or 'after' if `sentence` brings something forward or postpones it, and otherwise null. */
+export function findMoveDirection({ tokens }) {
+  return findPhrase(tokens, MOVE_DIRECTIONS)?.label ?? null;
 }

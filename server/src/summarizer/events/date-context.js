@@ -1,7 +1,6 @@
 // "Friday" and "the 23rd" usually mean the next such day, but not while the group is planning a later one.
 import {
   addDays,
-  countDaysBetween,
   getDate,
   getDateFields,
   getWeekday,
@@ -10,24 +9,12 @@ import {
 } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compileBilingualPhrases, matchPhraseAt } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, matchPhraseAt } from '../text/phrases.js';
 import { listPrecedingMessages } from './conversation.js';
-import { findCues } from './cues.js';
 import { isExplicitDay } from './passages.js';
-import { resolveNear } from './schedule.js';
 
-/** On a longer trip nearly every weekday occurs, so a weekday is no sign that the trip is meant. */
-const MAX_SHORT_TRIP_NIGHTS = 4;
-const DEFAULT_TRIP_NIGHTS = 3;
-const MIN_TRAVEL_MESSAGE_SHARE = 0.03;
-
+const ADJACENT_DAYS = compileBilingualPhrases(en.ADJACENT_DAYS, he.ADJACENT_DAYS);
 const WEEKDAY_DIRECTIONS = compileBilingualPhrases(en.WEEKDAY_DIRECTIONS, he.WEEKDAY_DIRECTIONS);
-
-/** Tells whether hotels and flights come up often enough for `chat` to be about one journey. */
-export function isTravelChat({ messages }) {
-  const travelMessages = messages.filter(({ tokens }) => findCues(tokens).has('travel'));
-  return travelMessages.length >= MIN_TRAVEL_MESSAGE_SHARE * messages.length;
-}
 
 /** Reads "the Friday before" and "שבת שאחרי" against the event that was mentioned last. */
 function findDateBesideEvent({ day, anchor }, openEvents) {
@@ -50,22 +37,21 @@ function findDateInConversation({ day, message }, chat) {
     .findLast((date) => date >= getDate(day.value) && getKey(date) === getKey(day.value));
 }
 
-function findDateInTrip({ day }, openEvents) {
-  const isJourney = ({ date, sources }) => date && sources.some(({ passageCues }) => passageCues.has('travel'));
-  const trip = openEvents.find(({ endDate }) => endDate) ?? openEvents.findLast(isJourney);
-  if (!trip) return undefined;
-  const endDate = trip.endDate ?? addDays(trip.date, DEFAULT_TRIP_NIGHTS);
-  if (day.kind === 'weekday' && countDaysBetween(trip.date, endDate) > MAX_SHORT_TRIP_NIGHTS) return undefined;
-  const dates = [trip.date, endDate].map((tripDate) => resolveNear({ day, date: getDate(day.value) }, tripDate));
-  return dates.find((date) => date >= trip.date && date <= endDate);
+/** Reads "rehearsal the day before at 4" against the event that was mentioned last. */
+function findAdjacentDay({ anchor, keyword, time }, openEvents) {
+  const direction = keyword && time && findPhrase(anchor.tokens, ADJACENT_DAYS);
+  const event = direction && openEvents.find((other) => other.date && other.keyword?.concept !== keyword.concept);
+  if (!event) return { day: null, date: null };
+  const date = addDays(event.date, direction.label === 'before' ? -1 : 1);
+  return { day: { ...time, value: date, endValue: null, kind: 'calendar' }, date };
 }
 
-/** Returns the date that the day of `mention` stands for, or null if it has no day. */
-export function resolveDateInContext(mention, { chat, openEvents, isAboutTravel }) {
+/** Returns `{ day, date }`: the DateMatch for the day of `mention` and the date that it stands for, or nulls. */
+export function resolveDayInContext(mention, chat, openEvents) {
   const { day } = mention;
-  if (!day) return null;
+  if (!day) return findAdjacentDay(mention, openEvents);
   const nextDate = getDate(day.value);
-  if (day.kind !== 'weekday' && day.kind !== 'dayOfMonth') return nextDate;
+  if (day.kind !== 'weekday' && day.kind !== 'dayOfMonth') return { day, date: nextDate };
   const date = findDateBesideEvent(mention, openEvents) ?? findDateInConversation(mention, chat);
-  return date ?? (isAboutTravel ? findDateInTrip(mention, openEvents) : undefined) ?? nextDate;
+  return { day, date: date ?? nextDate };
 }

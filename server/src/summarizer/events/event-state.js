@@ -6,8 +6,7 @@ import {
   getMinuteOfDay,
   MINUTES_PER_DAY,
 } from '../dates/wall-clock.js';
-import { mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
-import { findCues, hasChangeCue } from './cues.js';
+import { isSideDay, mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
 import { scoreMention } from './evidence.js';
 import { CONFIDENCE } from './places/place.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
@@ -36,21 +35,6 @@ function updateName(event, { keyword, name }) {
   const wasUnnamed = event.name === null;
   Object.assign(event, { keyword, name });
   return wasUnnamed;
-}
-
-/** Tells whether the day of a change is only its reason or an errand: "Rain on Friday, so we moved indoors". */
-function isSideDay({ anchor, day, time, act, keyword }) {
-  const clauseIndex = anchor.clauses.findIndex((clause) => clause.dates.includes(day));
-  if (act !== 'change' || clauseIndex === -1) return false;
-  const cues = findCues(anchor.clauses[clauseIndex].tokens);
-  if (cues.has('task')) return !time;
-  const isChangeLater = anchor.clauses.slice(clauseIndex + 1).some(({ tokens }) => hasChangeCue(tokens));
-  return (
-    isChangeLater &&
-    !hasChangeCue(anchor.clauses[clauseIndex].tokens) &&
-    anchor.clauses[clauseIndex].terms.length > 0 &&
-    keyword?.clause !== anchor.clauses[clauseIndex]
-  );
 }
 
 function updateDay(event, mention) {

@@ -1,7 +1,6 @@
 import { countDaysBetween } from '../dates/wall-clock.js';
 import { sumWeights } from '../text/model.js';
-import { listReplies } from './conversation.js';
-import { findCues, findReplyCues } from './cues.js';
+import { findCues } from './cues.js';
 import { isExplicitDay, isVagueDay } from './passages.js';
 import { CONFIDENCE } from './places/place.js';
 
@@ -99,22 +98,15 @@ export function scoreMention(mention) {
   return sumWeights(MENTION_WEIGHTS, describeMention(mention));
 }
 
-/** Returns how many more of the replies to `proposal` agree than object. */
-function countNetAgreement(proposal, chat) {
-  return listReplies(proposal.message, chat).reduce((count, reply) => {
-    const cues = findReplyCues(reply.tokens);
-    return count + (cues.has('objection') ? -1 : Number(cues.has('agreement')));
-  }, 0);
-}
-
-/** Returns the score of `event` once all of `chat` has been read. */
-export function scoreEvent(event, chat) {
+/** Returns the score of `event` once the whole chat has been read. */
+export function scoreEvent(event) {
   const [announcement] = event.sources;
   const repeats = event.mentions.filter(
     ({ message, keywords }) =>
       message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
   );
-  const netAgreement = event.isProposal ? countNetAgreement(event.sources.at(-1), chat) : null;
+  const { acceptingSenders, objectingSenders } = event.sources.at(-1);
+  const netAgreement = event.isProposal ? acceptingSenders.length - objectingSenders.length : null;
   const responseScore = sumWeights(RESPONSE_WEIGHTS, {
     isNamedAgain: repeats.length > 0,
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),

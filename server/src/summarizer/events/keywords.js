@@ -59,7 +59,8 @@ export function findKeywords(sentence) {
   for (const clause of sentence.clauses) {
     for (const match of findPhrases(clause.tokens, KEYWORDS)) {
       const keyword = createKeyword(clause, match);
-      if (keyword.category !== 'themed' || hasTheme(keyword)) keywords.push(keyword);
+      const isVerb = !keyword.isPredicate && enNames.VERB_MARKERS.includes(clause.tokens[match.start - 1]?.normalized);
+      if (!isVerb && (keyword.category !== 'themed' || hasTheme(keyword))) keywords.push(keyword);
     }
   }
   return keywords;

@@ -4,7 +4,7 @@ import { sumWeights } from '../text/model.js';
 import { isSameConversation } from './conversation.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
-import { isFromOrganizer, mayChangeDay } from './authority.js';
+import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
@@ -62,15 +62,17 @@ function compareSchedules(mention, event, isNamed) {
     isSameDay: isOnDay && (isNamed || (!event.endDate && mention.date === event.date)),
     isOtherDay: day !== null && event.date !== null && !isOnDay && !mayDiffer,
     isSameTime,
-    isOtherTime: hasBothTimes && !isSameTime && !mayDiffer,
-    namesOldDay: message.dates.some((other) => (act === 'change' || other.isRejected) && isOldDay(other)),
+    isOtherTime: hasBothTimes && !isSameTime && !mayChangeTime(mention, event),
+    namesOldDay: message.dates.some((other) => (mayDiffer || other.isRejected) && isOldDay(other)),
     reschedulesToNearbyDay:
       day !== null &&
       event.date !== null &&
       mention.passageCues.has('rescheduling') &&
       Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date))) <= DAYS_PER_WEEK,
     changesImminentEvent:
-      act === 'change' && event.date !== null && countDaysBetween(message.sentAt, event.date) <= MAX_IMMINENT_DAYS,
+      (act === 'change' || mention.passageCues.has('obstacle')) &&
+      event.date !== null &&
+      countDaysBetween(message.sentAt, event.date) <= MAX_IMMINENT_DAYS,
   };
 }
 
@@ -78,9 +80,11 @@ function scoreLink(mention, event) {
   const { message, act, keyword, day } = mention;
   const names = compareNames(mention, event);
   const lastMessage = event.mentions.at(-1).message;
-  const isInConversation = lastMessage !== message && isSameConversation(lastMessage, message);
+  // Two passages of one message are about two events, unless the first has just called one off.
+  const isInConversation = lastMessage === message ? event.isCancelled : isSameConversation(lastMessage, message);
   const isUnnamed = !keyword || keyword.isBackground;
-  const isUpdate = act === 'change' || act === 'cancellation';
+  const isUpdate =
+    act === 'change' || act === 'cancellation' || (act === 'statement' && mention.passageCues.has('obstacle'));
   const context = {
     isInConversation,
     isUnnamedFollowUp:

@@ -3,7 +3,7 @@ import { getTime } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { classifyAct } from './acts.js';
-import { findCues, hasChangeCue, isConclusion, statesOpenDate } from './cues.js';
+import { findCues, findMoveDirection, hasChangeCue, isConclusion, settlesDate, statesOpenDate } from './cues.js';
 import { buildName } from './names.js';
 import { isStartDate } from './passages.js';
 import { findPlaces } from './places/index.js';
@@ -20,6 +20,7 @@ import { findUnlistedKeywords } from './unlisted-keywords.js';
  * @property {import('../dates/index.js').DateMatch | null} time The match that has the time of day.
  * @property {import('./places/place.js').Place | null} place
  * @property {number | null} postponement In minutes, for "pushed back a week".
+ * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
  * @property {Set<string>} cues Of the anchor sentence.
  * @property {Set<string>} passageCues Of all its sentences.
@@ -78,6 +79,7 @@ export function createMention(passage, members) {
   const keyword = selectKeyword(passage, members);
   const name = keyword && buildName(keyword);
   const cues = findCues(anchor.tokens);
+  if (settlesDate(anchor)) cues.add('confirmation');
   const passageCues = sentences.length > 1 ? findCues(sentences.flatMap((sentence) => sentence.tokens)) : cues;
   const act = classifyAct(passage, cues, passageCues);
   return {
@@ -92,6 +94,7 @@ export function createMention(passage, members) {
     time: selectTime(passage),
     place: selectPlace(passage, name, members),
     postponement: act === 'change' && !day ? findPostponement(anchor.message.text, anchor.tokens) : null,
+    moveDirection: act === 'change' ? findMoveDirection(anchor) : null,
     isDateOpen: !anchor.isQuestion && sentences.some(statesOpenDate),
     cues,
     passageCues,

@@ -18,7 +18,16 @@ const MAX_SENTENCE_DISTANCE = 3;
 const MAX_SENTENCE_LENGTH = 120;
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
-const DAY_WEIGHTS = { followsChange: 3, isConclusion: 0.5, isErrand: -2, isExplicit: 1, hasTime: 1, isVague: -1 };
+const DAY_WEIGHTS = {
+  followsChange: 3,
+  isConclusion: 0.5,
+  isAsked: 0.5,
+  isToday: -1,
+  isErrand: -2,
+  isExplicit: 1,
+  hasTime: 1,
+  isVague: -1,
+};
 
 export const isExplicitDay = ({ kind }) => kind === 'calendar' || kind === 'dayOfMonth';
 export const isVagueDay = ({ kind }) => kind === 'period' || kind === 'holiday' || kind === 'duration';
@@ -33,6 +42,8 @@ function rateDay(day, sentence) {
   return sumWeights(DAY_WEIGHTS, {
     followsChange: hasChangeCue(clause.tokens.filter((token) => token.startOffset < day.startOffset)),
     isConclusion: isConclusion(clause),
+    isAsked: clause.hasQuestionMark,
+    isToday: day.value === getDate(sentence.message.sentAt),
     isErrand: findCues(clause.tokens).has('task'),
     isExplicit: isExplicitDay(day),
     hasTime: getTime(day.value) !== null,
@@ -45,12 +56,20 @@ function selectDay(sentence) {
   return days.length > 1 ? findBest(days, (day) => rateDay(day, sentence), -Infinity) : (days[0] ?? null);
 }
 
+/** In "Booked the hall today. 22nd at 11", today is when the news came, and the next sentence has the day. */
+function isDayOfReport(day, sentence, nextSentence) {
+  if (!nextSentence || day?.value !== getDate(sentence.message.sentAt)) return false;
+  return selectDay(nextSentence) !== null && findKeywords(nextSentence).length === 0;
+}
+
 function describeSentences(sentences) {
   let paragraphIndex = 0;
   return sentences.map((sentence, index) => {
     const separator = sentences[index - 1]?.tokens.at(-1).separator;
     if (separator && (LIST_NUMBER.test(sentence.text) || PARAGRAPH_BREAK.test(separator))) paragraphIndex++;
-    return { sentence, index, paragraphIndex, day: selectDay(sentence), keywords: findKeywords(sentence) };
+    const day = selectDay(sentence);
+    const eventDay = isDayOfReport(day, sentence, sentences[index + 1]) ? null : day;
+    return { sentence, index, paragraphIndex, day: eventDay, keywords: findKeywords(sentence) };
   });
 }
 

@@ -10,14 +10,19 @@ import {
   setDayOfMonth,
 } from '../dates/wall-clock.js';
 
-const HALF_WEEK_DAYS = 3;
+/** Where the seven days in which a weekday is looked up begin, in days from the event. */
+const WEEK_START_OFFSETS = { before: -7, around: -3, after: 1 };
 const MAX_TIME_CHANGE_MINUTES = 9 * MINUTES_PER_HOUR;
 
 /** Returns the date that a mention means for an event on `eventDate`: its "Sunday" is the one nearest to that. */
-export function resolveNear({ day, date }, eventDate) {
+export function resolveNear({ day, date, time, moveDirection }, eventDate) {
   if (!eventDate) return date;
   let nearDate = null;
-  if (day.kind === 'weekday') nearDate = getWeekdayOnOrAfter(addDays(eventDate, -HALF_WEEK_DAYS), getWeekday(date));
+  if (day.kind === 'weekday') {
+    const isSameDayMove = time && getWeekday(date) === getWeekday(eventDate);
+    const weekStart = addDays(eventDate, WEEK_START_OFFSETS[(!isSameDayMove && moveDirection) || 'around']);
+    nearDate = getWeekdayOnOrAfter(weekStart, getWeekday(date));
+  }
   if (day.kind === 'dayOfMonth') nearDate = setDayOfMonth(eventDate, getDateFields(date).day);
   return nearDate && nearDate > date ? nearDate : date;
 }

@@ -2,6 +2,7 @@
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
+import { hasChangeCue } from './cues.js';
 import { isNameWord } from './names.js';
 import { extendLeft, extendRight } from './words.js';
 
@@ -35,6 +36,8 @@ function findSubject(sentence, day, members) {
     const start = extendLeft(tokens, verb.start, MAX_SUBJECT_LENGTH, isNameWord);
     return createKeyword(clause, { start, end: verb.start }, members);
   }
+  // In "הלשכה הזיזה ל-4.11", the subject is who moved the event.
+  if (hasChangeCue(tokens.slice(0, dayIndex))) return null;
   const name = findOpeningName(tokens);
   const isBeforeVenue = ['at', 'in'].includes(tokens[name.end]?.normalized);
   const isBesideDay = language === 'he' ? dayIndex - name.start <= MAX_SUBJECT_LENGTH : name.end === dayIndex;

@@ -53,6 +53,7 @@ function createStructuredMention(message, nameText, fields) {
     time: null,
     place: null,
     postponement: null,
+    moveDirection: null,
     isDateOpen: false,
     cues: new Set(['confirmation']),
     passageCues: new Set(),

@@ -1,6 +1,15 @@
 import { getDayOfMonthBefore, listUpcomingDaysOfMonth, resolveMonthDay } from '../calendar.js';
-import { BOUNDARY, getIntroducer, isDatePreposition, isDigits, isPhraseEnd, isQuantity, skipTag } from '../lexemes.js';
-import { addMonths, getDateFields, getWeekdayOfMonth, setDayOfMonth } from '../wall-clock.js';
+import {
+  BOUNDARY,
+  followsRescheduling,
+  getIntroducer,
+  isDatePreposition,
+  isDigits,
+  isPhraseEnd,
+  isQuantity,
+  skipTag,
+} from '../lexemes.js';
+import { addMonths, getDateFields, setDayOfMonth } from '../wall-clock.js';
 import { parseNumber, parseYearAfter } from './number.js';
 import { findRangeEnd } from './range.js';
 import { parseShift, skipShift } from './shift.js';
@@ -8,7 +17,6 @@ import { parseShift, skipShift } from './shift.js';
 const MAX_DAY_OF_MONTH = 31;
 const MAX_HOUR = 23;
 const MAX_LOW_ORDINAL = 6;
-const MAX_WEEKDAY_OCCURRENCE = 4;
 const ABBREVIATION_GAP = /^(?:\. ?|\/)$/;
 
 function parseDayNumber(first) {
@@ -69,7 +77,9 @@ function hasDayOfMonthForm(first, day) {
   const { previous } = first;
   if (previous.token.language !== 'he') return day.isOrdinal && first.token.language !== 'he';
   if (previous.tags.the) return isDigits(first) ? first.gap !== ' ' || previous.token.text === 'ה' : !day.isOrdinal;
-  return previous.tags.on && isDigits(first) && day.value > MAX_HOUR;
+  return (
+    (previous.tags.on || (previous.tags.to && followsRescheduling(first))) && isDigits(first) && day.value > MAX_HOUR
+  );
 }
 
 /** Low ordinals modify all kinds of nouns ("the 2nd bus"), high ones only a few ("the 40th birthday"). */
@@ -87,7 +97,8 @@ export function parseDayOfMonth(first, { today, adjacentPart }) {
   if (!day) return null;
   const noun = day.last.next.tags.of ? skipTag(day.last.next.next, 'the') : BOUNDARY;
   const isIntroduced = first.previous.tags.the || isDatePreposition(first.previous);
-  const hasMonthNoun = noun.tags.durationUnit === 'month' && isIntroduced;
+  const hasMonthNoun =
+    noun.tags.durationUnit === 'month' && (isIntroduced || first.previous === BOUNDARY || adjacentPart);
   if (!hasMonthNoun && !hasDayOfMonthForm(first, day)) return null;
 
   // "The first" and "my 30th" are rarely dates, but "the 14th" and "on the first" are.
@@ -100,21 +111,6 @@ export function parseDayOfMonth(first, { today, adjacentPart }) {
     isCertain: Boolean(hasMonthNoun || (hasDateContext && !isFollowedByNoun)),
     day: { kind: 'dayOfMonth', dates: listUpcomingDaysOfMonth(day.value, today) },
   };
-}
-
-/** Parses "last Friday of October" or "first Sunday in May". */
-export function parseWeekdayOfMonth(first, context) {
-  const ordinal = first.tags.shift === -1 ? { value: -1, isOrdinal: true, last: first } : parseNumber(first);
-  if (!ordinal?.isOrdinal || ordinal.value > MAX_WEEKDAY_OCCURRENCE) return null;
-  const name = ordinal.last.next;
-  const month = name.tags.weekday !== undefined && name.next.tags.of && parseMonth(name.next.next, context);
-  if (!month) return null;
-  const date = getWeekdayOfMonth(
-    resolveMonthDay({ ...month, day: 1 }, context.today),
-    name.tags.weekday,
-    ordinal.value,
-  );
-  return { first, last: month.last, isCertain: true, day: { kind: 'calendar', dates: [date] } };
 }
 
 /** Returns a parser for ranges such as "23-30 Jan", whose month only `parseEnd` finds, on the second day. */

@@ -36,8 +36,9 @@ function readDigitGroup(first) {
   return isHyphenated ? { text: fields.map((field) => field.token.text).join('-'), last: fields.at(-1) } : null;
 }
 
-function listCandidateDates(text, { today, dateOrder }) {
+function listCandidateDates(text, { today, dateOrder, conventions }) {
   const { dayFirst, monthFirst } = listNumericReadings(text, today);
+  if (conventions.isAlwaysDayFirst) return dayFirst ? [dayFirst] : [];
   if (dateOrder === 'monthFirst') return [monthFirst, dayFirst].filter(Boolean);
   // Whoever puts the month first uses slashes, so "9.30" is not September 30.
   return [dayFirst, DOTTED_PAIR.test(text) ? null : monthFirst].filter(Boolean);

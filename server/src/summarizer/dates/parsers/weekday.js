@@ -1,4 +1,4 @@
-import { BOUNDARY, isDatePreposition, isDigits, isPhraseEnd, skipTag } from '../lexemes.js';
+import { BOUNDARY, followsRescheduling, isDatePreposition, isDigits, isPhraseEnd, skipTag } from '../lexemes.js';
 import { parseShift, skipShift } from './shift.js';
 
 const APOSTROPHE = /['’]/;
@@ -15,7 +15,14 @@ function hasWeekdayContext(name, { memberNames }) {
   const { previous, token } = name;
   if (previous.tags.on || previous.tags.deadline) return true;
   if (memberNames.some((memberName) => memberName.split(' ').includes(token.forms.at(-1)))) return false;
-  return isDatePreposition(previous) || (previous === BOUNDARY && name.next === BOUNDARY);
+  return (
+    isDatePreposition(previous) || Boolean(previous.tags.rejection) || (previous === BOUNDARY && name.next === BOUNDARY)
+  );
+}
+
+function isVerbToSit(name) {
+  if (name.token.normalized !== 'לשבת' || followsRescheduling(name)) return false;
+  return Boolean(name.next.tags.sittingComplement || name.previous.previous.tags.modal);
 }
 
 /** Parses "Friday", "next Fri", "Monday week", "יום ה׳" or "חמישי הבא". */
@@ -26,7 +33,7 @@ export function parseWeekday(first, context) {
   const { the, countedNoun } = first.previous.tags;
   const isHebrewModifier =
     first === name && name.token.language === 'he' && (countedNoun || (the && name.tags.ordinal));
-  if (isHebrewModifier) return null;
+  if (isHebrewModifier || isVerbToSit(name)) return null;
 
   const { shift, last } = parseShift(first, name);
   // In British and Irish English, "Monday week" is a week after the coming Monday.

@@ -4,6 +4,7 @@ export const DATE_CONVENTIONS = {
   firstWeekday: 1,
   lastWorkday: 5,
   firstWeekendDay: 6,
+  isAlwaysDayFirst: false,
   usesTwentyFourHourClock: false,
   writesTimesWithDot: true,
 };
@@ -131,7 +132,7 @@ export const DATE_WORDS = {
   shift: { '-1': 'last, previous, this past', 0: 'this, current, this? coming|upcoming', 1: 'next, nxt, following' },
   trailingShift: { 2: 'after next' },
 
-  at: 'at, around, at|for|by about|around|approx|approximately|like|roughly, make it, say',
+  at: 'at, around, at|for|by about|around|approx|approximately|like|roughly, make it, say, before at',
   on: 'on',
   in: 'in',
   within: 'in, within, in about|around|just|like|exactly',

@@ -12,7 +12,7 @@ export const EVENT_CUES = {
   invitation: parseList(`
     invited, invite, invitation, all|everyone|siblings|partners|kids|families|parents are|is? welcome, join us, rsvp, you all
     come along|round|over|join|to, see you, whole class|team|family|street|building, everyone, all of you|us, residents
-    parents, families, owners, neighbours|neighbors, lets, meet, meeting at|point, we eat
+    parents, families, owners, neighbours|neighbors, lets, meet, meeting at|point, we eat, at|in my house|place|room|flat|garden
   `),
   confirmation: parseList(`
     booked, confirmed, reserved, it is, locked in, settled, decided, agreed, official|officially, sorted, got us, fixed
@@ -27,16 +27,20 @@ export const EVENT_CUES = {
     postponed|postponing|postpone, rescheduled|rescheduling|reschedule, preponed, brought|bringing it? forward, adjourned
     pushed|pushing|push|put it|us? back, moved|moving|pushed|bumped|shifted|switched|advanced it|us? to, rearranged, rebooked
     relocated, deferred, new|revised date|time|venue|location|day|plan, change of date|time|venue|location|plan|plans
-    date|time|venue|location|schedule change, correction, same time|place|spot|venue|hours
+    date|time|venue|location|schedule change, correction, lets|and|actually|better make it|that, same time|place|spot|venue|hours
   `),
   /** Words that tell of a change only if the event is named. */
   alteration: parseList(`
     moved|moving|move|moves, pushed|pushing, bumped, shifted, switched|switching, changed, change|changes, now on|at, instead
-    is|are|its|theyre now, delayed, swapped, revised, i meant, typo, after all
+    is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all
   `),
   cancellation: parseList(`
     cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
     not going ahead, wont be happening|running, rained out|off, washed out, abandoned
+  `),
+  obstacle: parseList(`
+    not available, unavailable, double booked, fully booked, is taken, clash|clashes, didnt show|turn|come, no show, is sick|ill|away
+    off sick, on leave, fell through, couldnt do, he|she|they cant, mix up, messed up, had a cancellation, earlier slot, given us
   `),
   denial: parseList(
     'not|isnt|wasnt|hasnt|never been|being? cancelled|canceled|cancelling|moved|moving|postponed|changed, no change|changes',
@@ -57,13 +61,9 @@ export const EVENT_CUES = {
   routine: parseList('as usual|normal|always, usual time, still on, every, weekly, usually, always'),
   advert: parseList(`
     forwarded, fwd, discount, coupon, promo, offer, presale, early bird, limited, use code, book|order|call|register|shop now
-    dont miss, free entry|trial|delivery, sale ends, deals, forward this|to, share this|with, for sale, tag a, enrol|enroll now|today
+    dont miss, free entry|trial|delivery, sale ends, deals, forward this|to, share this|with, for sale, book by, tag a, enrol|enroll now|today
   `),
   joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
-  travel: parseList(`
-    hotel, hostel, airbnb, villa, chalet, cabin, cottage, campsite, accommodation, flight|flights, airport, passport|passports
-    luggage, suitcase|suitcases, itinerary, check in, hire car, tent|tents
-  `),
   /** Marks a time other than the start. */
   sideTime: parseList(`
     doors, arrive, arrival, be there, there by, warm up|ups, warmup|warmups, call time, set up, setup, back, return|returning
@@ -74,7 +74,7 @@ export const EVENT_CUES = {
 export const EVENT_REPLIES = {
   agreement: parseList(`
     yes, yeah, yep, im|we're? in, count me|us in, keen, works, sounds good|great|fun, perfect, great, love it|that|to, deal
-    ok, sure, fine, suits, up for it, ill|we'll be there, see you, cant wait, coming, definitely, 👍, 🙌, 🎉, ❤️, 👌, 🥳
+    no problem|worries, ok, sure, fine, suits, up for it, ill|we'll be there, see you, cant wait, coming, definitely, 👍, 🙌, 🎉, ❤️, 👌, 🥳
   `),
   objection: parseList(
     'no, nope, nah, cant, cannot, away, busy, clash|clashes, too early|late|soon|far, rather not, pass, not',
@@ -106,4 +106,16 @@ export const EVENT_CARD_LABELS = {
 /** Words after a weekday that place it beside another event: "the Friday before". */
 export const WEEKDAY_DIRECTIONS = { before: parseList('before'), after: parseList('after') };
 
-export const CONCLUSION_WORD = 'so';
+export const CONCLUSION_WORDS = parseList('so, then, hence');
+
+/** Days that are named by their distance from another event. */
+export const ADJACENT_DAYS = {
+  before: parseList('day|night|evening|afternoon|morning before'),
+  after: parseList('day|morning after, next|following day|morning'),
+};
+
+/** Verbs that tell on which side of the old date a new weekday is. */
+export const MOVE_DIRECTIONS = {
+  before: parseList('preponed, forward, earlier, advanced'),
+  after: parseList('postponed|postponing|postpone, pushed|pushing, put back, delayed, deferred, adjourned'),
+};

@@ -29,6 +29,11 @@ export const BACKGROUND_MARKERS = parseList(`
   before|after|during|since|until|from|about|with the|a|an|our|his|her? kids|school|other?, because of the|a|an?, due to the|a|an?
 `);
 
+/** After these, a word such as "show" or "call" is a verb. */
+export const VERB_MARKERS = parseList(
+  'i, ill, you, they, will, can, could, would, didnt, dont, doesnt, wont, cant, please, just',
+);
+
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
 

@@ -25,10 +25,10 @@ export const EVENT_NOUNS = {
   `),
   /** Activities that are as often small talk or routine. */
   activity: parseList(`
-    game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass, talk, call|zoom
+    game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass, talk, call
     dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
     movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride, visit, viewing
-    pictures|pics|photos, catch up, market, dance, vote, demo, swap, interview, meet, trot, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat
+    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
@@ -55,10 +55,11 @@ export const EVENT_PREDICATES = {
     be off|down|unavailable|suspended|interrupted|disconnected|drained, out of service|action|use, break|breaks|breaking up
     reopens|reopen|reopening, school|nursery|gan|daycare|preschool|term|pool opens|closes|starts|ends|finishes|resumes
     being power? washed|cleaned|painted|serviced|replaced|resurfaced|repaved|tested|inspected|sprayed|repaired|installed
+    plumber|plumbers, electrician, engineer|technician, inspector|surveyor, contractor|contractors|builders, roofer|roofers
+    movers, painters, exterminator, locksmith, tree surgeon, scaffolders|scaffolding, skip|dumpster arrives|comes
   `),
   appointment: parseList(`
     land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out
-    plumber|electrician|engineer|technician|inspector|surveyor|contractor|contractors|builders|roofers|movers|nurse|photographer is|are|will? be? coming|comes|come|visiting|booked|due|here|in|start|starts|starting
   `),
   activity: parseList(`
     vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, digging up
