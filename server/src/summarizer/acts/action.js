@@ -1,6 +1,7 @@
 import { hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
 import {
   ACTION_TERMINATORS,
+  COMPLEMENTIZERS,
   CONJUNCTIONS,
   CURRENCIES,
   DEMONSTRATIVES,
@@ -15,9 +16,10 @@ import { getTaskNounKind } from './task-nouns.js';
 const MAX_LINK_TERM_COUNT = 80;
 const MAX_OBJECT_LENGTH = 24;
 const CURRENCY_SYMBOL = /[£$€₪₹]/g;
+const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
 const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
-const HEBREW_TEMPORAL_PREFIX = /^כש../;
+export const HEBREW_TEMPORAL_PREFIX = /^כש../;
 
 /**
  * What is to be done.
@@ -104,6 +106,9 @@ function endsObject(tokens, index) {
 export function findObjectEnd(tokens, start, verb) {
   const maxEnd = Math.min(tokens.length, start + MAX_OBJECT_LENGTH);
   let end = start;
+  // "Check if the hall is free" has a whole clause as its object.
+  if (CLAUSE_TAKING_CATEGORIES.includes(verb.category) && hasPhrase(tokens.slice(start, start + 6), COMPLEMENTIZERS))
+    return maxEnd;
   while (end < maxEnd && !endsObject(tokens, end) && !startsSecondTask(tokens, start, end, verb)) end++;
   return end;
 }

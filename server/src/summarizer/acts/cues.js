@@ -31,3 +31,5 @@ export const FILLERS = compileBilingualPhrases(en.MODALS.filler, he.MODALS.fille
 export const ADDITIONS = compileTable('ADDITIONS');
 export const DEMONSTRATIVES = compileTable('DEMONSTRATIVES');
 export const LIST_INSTRUCTIONS = compileTable('LIST_INSTRUCTIONS');
+export const COMPLEMENTIZERS = compileTable('COMPLEMENTIZERS');
+export const AUXILIARIES = compileTable('AUXILIARIES');

@@ -40,7 +40,10 @@ function detectActs(sentence, members, markers) {
   const acts = [];
   for (const clause of sentence.clauses) {
     const verbActs = detectVerbActs(clause, members);
-    const nounAct = verbActs.every((act) => TERSE_FORMS.includes(act.form)) && detectNounAct(clause, members, markers);
+    const nounAct =
+      verbActs.every(
+        (act) => TERSE_FORMS.includes(act.form) || (act.form === 'imperative' && act.action.lemma === 'leave'),
+      ) && detectNounAct(clause, members, markers);
     if (nounAct && (verbActs.length === 0 || nounAct.form !== 'deadline')) acts.push(nounAct);
     else acts.push(...verbActs);
   }

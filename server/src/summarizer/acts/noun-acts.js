@@ -66,10 +66,11 @@ function detectResponsibility(clause, members) {
   const name = members.matchNameAt(tokens, start);
   const pronoun = matchPhraseAt(tokens, name?.end ?? start, SUBJECTS);
   if (cue.label === 'subject' && !((pronoun ?? name)?.end >= cue.start)) return null;
-  const action = readAction(clause, HANDLE, cue.end);
-  if (action.isAnaphoric) return null;
+  const suffix = findPhrase(tokens, OWNERSHIP_SUFFIXES, cue.end);
+  const action = readAction(clause, HANDLE, cue.end, suffix?.start);
+  if (action.isAnaphoric || (cue.label === 'opening' && !suffix)) return null;
   const owner = cue.label === 'subject' ? pronoun?.label : cue.label;
-  if (owner === 'speaker' || owner === 'speakers') return createAct('commitment', 'claim', action);
+  if (['speaker', 'speakers', 'opening'].includes(owner)) return createAct('commitment', 'claim', action);
   if (owner === 'someone') return createAct('volunteerCall', 'bareCall', action);
   return createAct('request', 'responsibility', action, { subject: 'listener' });
 }
@@ -78,7 +79,11 @@ function detectResponsibility(clause, members) {
 function detectClaim(clause, members) {
   const { tokens } = clause;
   const cue = findPhrase(tokens, OWNERSHIP_SUFFIXES, 1);
-  if (!cue || (cue.label === 'final' ? tokens[cue.end]?.kind === 'word' : tokens[cue.end]?.kind === 'number'))
+  if (
+    !cue ||
+    cue.label === 'closing' ||
+    (cue.label === 'final' ? tokens[cue.end]?.kind === 'word' : tokens[cue.end]?.kind === 'number')
+  )
     return null;
   const start = Math.min(skipPhrases(tokens, 0, FILLERS), cue.start);
   const thing = tokens.slice(members.matchNameAt(tokens, start)?.end ?? start, cue.start);
@@ -107,10 +112,10 @@ function detectAllocation(clause, members) {
   const isOwn = pronoun?.label.startsWith('speaker') && clause.language === 'he';
   const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
   const thing = owner ? tokens.slice(owner.end, owner.end + MAX_THING_LENGTH + 1) : [];
-  if (!isThing(thing) || !thing.slice(0, 2).some(getTaskNounKind)) return null;
+  if (!isThing(thing) || !thing.slice(0, thing[0].kind === 'number' ? 2 : 1).some(getTaskNounKind)) return null;
   const action = createAction(clause, HANDLE, thing);
   return isOwn
-    ? createAct('commitment', 'claim', action)
+    ? createAct('commitment', 'allocation', action)
     : createAct('request', 'allocation', action, { addressee: owner.sender });
 }
 

@@ -1,4 +1,5 @@
 import { matchPhraseAt } from '../text/phrases.js';
+import { HEBREW_TEMPORAL_PREFIX } from './action.js';
 import { MODALS, SUBJECTS } from './cues.js';
 
 /** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
@@ -51,7 +52,8 @@ export function readCues(context, tokens, index, members) {
 }
 
 /** Records a word that is neither a cue nor the verb of a task. */
-export function skipUnknownWord(context) {
+export function skipUnknownWord(context, token) {
+  if (HEBREW_TEMPORAL_PREFIX.test(token.normalized)) context.isHypothetical = true;
   context.gapLength++;
   if (OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;
   context.subject = 'other';

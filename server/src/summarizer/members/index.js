@@ -8,6 +8,7 @@ const MIN_SHORT_NAME_LENGTH = 3;
 const MIN_SOUND_KEY_LENGTH = 2;
 const PHONE_SUFFIX_LENGTH = 7;
 const NON_DIGITS = /\D/g;
+const HEBREW_CONJUNCTION = /^[וש].../;
 const DIMINUTIVE_SUFFIX = /(?<=...)(?:s|y|ie|י|וש|לה)$/;
 const NICKNAME_GROUPS = [...en.NICKNAME_GROUPS, ...he.NICKNAME_GROUPS].map((group) => group.split(' '));
 
@@ -88,7 +89,8 @@ export function buildMembers(senders) {
     const name = token.normalized;
     if (!candidateCache.has(token.text)) {
       const candidates =
-        listCandidates(index, token, name) ?? (name.startsWith('ו') && listCandidates(index, token, name.slice(1)));
+        listCandidates(index, token, name) ??
+        (HEBREW_CONJUNCTION.test(name) && listCandidates(index, token, name.slice(1)));
       candidateCache.set(token.text, candidates || []);
     }
     return candidateCache.get(token.text);

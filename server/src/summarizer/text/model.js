@@ -24,8 +24,8 @@ export function createModel(weightsByDecision) {
     /** Returns the log-odds that the answer to a yes-or-no decision is yes. */
     score,
 
-    /** Returns the likeliest of `options`, or null if it is likelier that none is right. */
-    choose: (decision, subject, options, getFeatures) =>
-      findBest(options, (option) => score(decision, subject, getFeatures(option)), 0),
+    /** Returns the likeliest of `options`, or null if none reaches the log-odds `minScore`. */
+    choose: (decision, subject, options, getFeatures, minScore = 0) =>
+      findBest(options, (option) => score(decision, subject, getFeatures(option)), minScore),
   };
 }

@@ -7,6 +7,7 @@ import { listStatedDates } from './stated-dates.js';
  * @property {string} day
  * @property {string} value The day, with a time if the task states its own.
  * @property {boolean} isDeadline
+ * @property {import('./occasions.js').Occasion | null} occasion The event from which the day is taken.
  * @property {object | null} source The sentence to cite for it.
  */
 
@@ -21,6 +22,7 @@ function fromOccasion(todo, occasion, statedDates) {
     day,
     value: ownTime && getTime(ownTime.date.value) && !ownTime.isReport ? `${day}T${getTime(ownTime.date.value)}` : day,
     isDeadline: false,
+    occasion,
     source: isMovedLater ? occasion.dateSentence : null,
   };
 }
@@ -32,6 +34,7 @@ function fromStatedDate({ day, date, sentence, position }) {
     day,
     value: hasOwnTime ? date.value : day,
     isDeadline: date.isDeadline,
+    occasion: null,
     source: position === 'earlierMessage' ? null : sentence,
   };
 }

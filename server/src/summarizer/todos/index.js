@@ -1,8 +1,8 @@
 import { analyzeTurn } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
+import { scoreAct } from './act-score.js';
 import { buildDetail } from './detail.js';
 import { resolveDueDate } from './due-date.js';
-import { getActFeatures } from './features/act-features.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
 import { linkAct } from './link-acts.js';
 import { linkCancellation } from './link-cancellation.js';
@@ -24,7 +24,7 @@ function linkTurn(context, turn) {
   linkCancellation(context, turn);
   if (turn.listEntries.length === 0) linkProgress(context, turn);
   for (const act of turn.acts) {
-    act.score = context.model.score('act', act, getActFeatures(context, act));
+    scoreAct(context, act);
     if (act.score >= MIN_ACT_SCORE) linkAct(context, act);
   }
   if (turn.listEntries.length > 0) linkListEntries(context, turn);
@@ -33,9 +33,10 @@ function linkTurn(context, turn) {
 
 function isRealTask(context, todo) {
   if (todo.status === 'cancelled') return false;
-  return (
-    context.model.score('todo', todo, getTodoFeatures(context, todo, resolveDueDate(context, todo))) >= MIN_TODO_SCORE
-  );
+  const features = getTodoFeatures(context, todo, resolveDueDate(context, todo));
+  const score = context.model.score('todo', todo, features);
+  // Clear wording in a message about an earlier to-do may only elaborate on that one.
+  return score >= MIN_TODO_SCORE || (features.isClear && !features.isInFollowUp);
 }
 
 function buildTodoItem(context, todo) {

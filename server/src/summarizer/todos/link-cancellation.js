@@ -4,7 +4,14 @@ import { isPlausible } from './todo-store.js';
 
 const NEAR_MESSAGE_COUNT = 5;
 /** Set by hand: a called-off task has no label to learn from. */
-const CANCELLATION_WEIGHTS = { bias: -1, overlap: 0.8, isNear: 0.65, isInvolved: 0.4, namesAssignee: 0.5 };
+const CANCELLATION_WEIGHTS = {
+  bias: -1,
+  overlap: 0.8,
+  isNear: 0.65,
+  isInvolved: 0.4,
+  namesAssignee: 0.5,
+  isUnlikely: -0.6,
+};
 
 /** Cancels the to-do to which "never mind" or "no need" in `turn` refers. */
 export function linkCancellation({ store }, turn) {
@@ -18,6 +25,7 @@ export function linkCancellation({ store }, turn) {
     return sumWeights(CANCELLATION_WEIGHTS, {
       overlap: store.measureOverlap(todo, isGroupTask ? utterance.terms : turn.terms),
       isNear: !isGroupTask && message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT,
+      isUnlikely: todo.score < 0,
       isInvolved: message.sender === todo.assignee || message.sender === todo.message.sender,
       namesAssignee: turn.addressees.has(todo.assignee),
     });

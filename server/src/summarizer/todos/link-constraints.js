@@ -41,6 +41,20 @@ export function isInReplyRange(todo, message) {
   return message.index - index <= MAX_REPLY_MESSAGE_COUNT && message.timeMs - timeMs <= MAX_REPLY_DELAY_MS;
 }
 
+/** Tells whether `act`, which shares no term with `todo`, is about something else: "I'll order the cake" after cups. */
+function namesOtherThing(store, todo, act) {
+  const { action, turn } = act;
+  if (action.isAnaphoric || store.measureContextOverlap(todo, action.terms) > 0) return false;
+  const isTaken = todo.status !== 'open' && todo.assignee !== turn.message.sender && !todo.isReleased;
+  if (isTaken && act.type === 'commitment') return true;
+  return (
+    action.nounKind !== null &&
+    action.category !== 'pay' &&
+    todo.acts.some((other) => other.action.nounKind) &&
+    todo.assignee !== turn.message.sender
+  );
+}
+
 /** Tells whether `act` can be about `todo` at all. The model chooses among the to-dos for which it can. */
 export function canLink(store, todo, act) {
   const { message, markers } = act.turn;
@@ -61,6 +75,7 @@ export function canLink(store, todo, act) {
     );
   }
   if (store.measureOverlap(todo, act.utterance.passageTerms) > 0) return true;
+  if (namesOtherThing(store, todo, act)) return false;
   if (isInReplyRange(todo, message)) return isPlausible(todo) || act.type === 'commitment';
   const isInvolved = message.sender === todo.assignee || message.sender === todo.message.sender;
   return isPlausible(todo) && isInvolved && (!isSelfContained(act) || (isPayment(todo) && markers.has('payment')));

@@ -6,6 +6,9 @@ import { isInReplyRange } from './link-constraints.js';
 import { isPlausible } from './todo-store.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
+const MIN_FOLLOW_UP_SCORE = Number(process.env.C ?? -0.4);
+/** "Me" or "on it" almost always accepts some task, so the best candidate needs little support. */
+const MIN_ACCEPTANCE_SCORE = Number(process.env.D ?? -1.2);
 const MAX_JOINING_DELAY = 3;
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;
@@ -61,8 +64,12 @@ function linkReminders(context, turn, { todos, maxOverlap }) {
   for (const todo of options.filter(isNamed)) todo.promptIndex = message.index;
   // One message may remind the group of several tasks.
   while (options.length > 0) {
-    const todo = model.choose('reminder', { turn }, options, (option) =>
-      getReminderFeatures(context, option, turn, maxOverlap),
+    const todo = model.choose(
+      'reminder',
+      { turn },
+      options,
+      (option) => getReminderFeatures(context, option, turn, maxOverlap),
+      MIN_FOLLOW_UP_SCORE,
     );
     if (!todo) return;
     store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
@@ -80,8 +87,12 @@ function linkVolunteer(context, turn, { todos, maxOverlap }) {
     (!todo.assignee || todo.isReleased || isExplicit) &&
     (isInReplyRange(todo, message) || (isExplicit && store.measureOverlap(todo, turn.terms) > 0));
   if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
-  const todo = model.choose(isExplicit ? 'acceptance' : 'volunteer', turn, todos.filter(isAvailable), (option) =>
-    getVolunteerFeatures(context, option, turn, maxOverlap),
+  const todo = model.choose(
+    isExplicit ? 'acceptance' : 'volunteer',
+    turn,
+    todos.filter(isAvailable),
+    (option) => getVolunteerFeatures(context, option, turn, maxOverlap),
+    isExplicit ? MIN_ACCEPTANCE_SCORE : MIN_FOLLOW_UP_SCORE,
   );
   if (todo) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
 }
@@ -112,7 +123,8 @@ export function linkProgress(context, turn) {
   const { todos, maxOverlap } = listOpenCandidates(context, turn);
   for (const todo of todos.filter(({ assignee }) => assignee === turn.message.sender)) {
     const features = getProgressFeatures(context, todo, turn, maxOverlap);
-    if (context.model.score('progress', { todo, turn }, features) > 0) applyProgress(context, todo, turn, features);
+    if (context.model.score('progress', { todo, turn }, features) >= MIN_FOLLOW_UP_SCORE)
+      applyProgress(context, todo, turn, features);
   }
 }
 

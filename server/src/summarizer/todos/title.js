@@ -41,7 +41,7 @@ function chooseVerb(todo, { lemma, category, nounKind, clause }) {
   const isRequestedDocument = nounKind === 'document' && category !== 'handle' && !todo.assignee;
   return (
     todo.acts.find(hasUsableVerb)?.action.lemma ??
-    DEFAULT_VERBS[isRequestedDocument ? category : (nounKind ?? category)]
+    DEFAULT_VERBS[isRequestedDocument || category === 'send' ? category : (nounKind ?? category)]
   );
 }
 

@@ -12,7 +12,7 @@ const MEMBER =
 export const SUBJECTS = {
   someone: parseList(`
     someone else?, anyone else?, who else?, whos, wholl, one|any|either|some|two of you|us|the|ye, whoever
-    a|one|another|two|three|2|3|4|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers
+    a|one|another|two|three|2|3|4|5|6|four|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers
     a family|person, volunteer|volunteers needed|wanted|required, a few|couple of? people|parents|volunteers|helpers
   `),
   everyone: parseList(`
@@ -22,7 +22,7 @@ export const SUBJECTS = {
   `),
   group: parseList(`the? ${MEMBERS}, all, people, folks, guys, team, ladies, lads, your child|kid|son|daughter`),
   speaker: parseList("i, ill, im, id, ive, imma, let me, lemme, we'll, put|sign me|us down|up"),
-  pair: ['me and'],
+  pair: parseList('me and, my husband|wife|partner|hubby'),
   speakers: parseList("we, we're, we'd, weve, lets, let us"),
   listener: parseList('you, youll, youre, youd, ye'),
 };
@@ -36,6 +36,7 @@ export const MODALS = {
   hypothetical: parseList(`
     if, unless, when, whenever, wish, might, may, maybe, why, how, where, what, whether, imagine, one day, someday
     always, usually, sometimes, normally, literally, simply, should have, shouldve, could have, would have, so that
+    whats, wheres, hows, do we|i, recommend someone|anyone, know of? someone|anyone, next year|time
   `),
   advice: parseList('should, ought to, try, recommend, suggest, worth, better, best to, feel free to, welcome to'),
   reminder: parseList(`
@@ -72,7 +73,7 @@ export const MODALS = {
 export const NEED_CUES = {
   thing: parseList(`
     need|needs|needed|require|requires, is|are asked for, could do with, could use
-    looking for, wants, they also? want, is|are asking for, has|have asked for, let me have, can i have|get, packing|kit list
+    dont forget, remember, looking for, wants, they also? want, is|are asking for, has|have asked for, let me have, can i have|get, packing|kit list
   `),
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
   helper: parseList('nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on'),
@@ -84,6 +85,8 @@ export const OWNERSHIP_PREFIXES = {
   speaker: parseList(
     'put|pencil me|us down|in for, sign me|us up for, dibs on, count me|us in for, i owe, ive|weve got the',
   ),
+  // Counts only with one of OWNERSHIP_SUFFIXES: "leave the tickets to me".
+  opening: ['leave'],
   listener: parseList('your turn for|on, youve got the'),
   subject: parseList("is|are|am? in charge of, is|are|am? responsible|down for, im|youre|we're|whos|is|are on"),
 };
@@ -92,5 +95,9 @@ export const OWNERSHIP_PREFIXES = {
 export const OWNERSHIP_SUFFIXES = {
   speaker: parseList('is|are on me|us, is|are my|our department|job|treat|responsibility'),
   final: parseList('on|from|with me|us, is|are mine|me|us'),
+  closing: ['to me|us'],
   listener: parseList('is|are on you, is|are yours, is|are your job|department|responsibility'),
 };
+
+/** Words which show that the words before them are a subject. */
+export const AUXILIARIES = parseList('is, are, was, were, has, will, isnt, wasnt');

@@ -60,7 +60,7 @@ export const MARKERS = {
   `),
   self: parseList('i, im, ive, me, we, weve, us, mine, ours'),
   everyone: parseList(
-    'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families',
+    'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families|cars|kids|children|residents|owners|players|members, hi|hello|dear|morning all|parents|families|everyone, your child|childs|kid|kids',
   ),
   beneficiary: parseList('for you|everyone|us|all, you, the group'),
   occasion: parseList(
@@ -96,6 +96,7 @@ export const MARKERS = {
     forwarded, fwd, forward|send|share|pass this|it to|with|on, forward to, please share|read, police, scam, scammers, warning, hackers
     sale, discount, coupon, promo, offer ends, dont miss, limited time|spaces|places, use code, for sale, free to a good home, win a, chain
     book|order|call|register now, shameless plug, all your groups|contacts|friends, everyone you know, early bird
+    fw, free entry|gift|trial|delivery, get a|in|one free, presale, masterclass, webinar, half price, while stocks last, hurry
   `),
   optional: parseList(
     'no pressure|obligation, if you want|like|fancy, if interested, if anyone wants|is|fancies, optional',

@@ -14,6 +14,9 @@ export const ACTION_TERMINATORS = parseList(`
   and someone|everyone
 `);
 
+/** Words that start what is to be asked or checked. */
+export const COMPLEMENTIZERS = parseList('if, whether, how many|much');
+
 /** Words that a title leaves out. */
 export const TITLE_NOISE = parseList(`
   please, kindly, just, asap, myself, too, also, as well, maybe, possibly, quickly, really, actually, again, now, later, instead
@@ -56,6 +59,7 @@ export const IDIOMS = parseList(`
   find attached, please note, note, see, enjoy, imagine, guess, trust, ignore, think, say, kill, die, cry, steal, marry, quit, miss, win, lose, pray
   be late|fine|ok|honest|careful|good|nice|aware|back|home|away|quiet, have a good|great|lovely|nice|safe|wonderful, have fun, wait, listen, stop, give me a|until
   warn you, hear, notice, do that i
+  give till|until, keep pushing, run for, pay you back in, take that
 `);
 
 /** Words that tell members how to fill in a list, rather than what it is for. */

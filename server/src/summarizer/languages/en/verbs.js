@@ -23,7 +23,7 @@ export const VERBS = {
   contact: parseList(`
     call, ring rang rung, phone, text, message, ping, contact, ask, tell told, chase, speak spoke spoken, talk, remind
     notify, inform, invite, reach, follow, raise, enquire, inquire, nudge, knock, liaise, negotiate, warn, escalate
-    complain, request, approach, flag, brief, mention
+    complain, request, approach, flag, brief, mention, let let
   `),
   prepare: parseList(`
     make made, bake, cook, prepare, prep, print, reprint, write wrote written, draft, design, type, create, build built
@@ -57,6 +57,6 @@ export const VERBS = {
     sit sat, stand stood, sleep slept, eat ate eaten, drink drank, use, start, stop, join, attend, arrive, visit, show
     hold held, save, work, play, think thought, say said, listen, enjoy, imagine, guess, trust, ignore, avoid, note
     kill, die, cry, steal stole stolen, marry, sell sold, quit quit, miss, win won, lose lost, pray, pull, push, hit hit
-    step, swing swung, nip, head, lift, offer, teach taught, explain, answer, catch caught, include, let let
+    step, swing swung, nip, head, lift, offer, teach taught, explain, answer, catch caught, include
   `),
 };

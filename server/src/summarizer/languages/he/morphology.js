@@ -32,7 +32,12 @@ export function createHebrewStemmer(vocabulary) {
   const attestedStems = new Set(
     vocabulary.flatMap((word) => [word, word.replace(DEFINITE_PREFIX, '')].map(removeSuffix)),
   );
-  const isBaseForm = (form) => form.length >= MIN_BASE_FORM_LENGTH && attestedStems.has(removeSuffix(form));
+  const words = new Set(vocabulary);
+  // Nearly any two letters are the stem of some word, so a short form must itself be in the chat.
+  const isBaseForm = (form) =>
+    form.length >= MIN_BASE_FORM_LENGTH
+      ? attestedStems.has(removeSuffix(form))
+      : words.has(form) || words.has(`ה${form}`);
 
   return function stemHebrewWord(word) {
     const baseForm = listPrefixReadings(word).slice(1).find(isBaseForm);

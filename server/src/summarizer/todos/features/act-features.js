@@ -39,6 +39,7 @@ function getSharedFeatures(context, act, following) {
     isAnaphoric: action.isAnaphoric,
     isHypothetical: act.isHypothetical,
     hasLaterDate: dates.some((date) => getDate(date.value) > getDate(message.sentAt)),
+    hasDeadline: dates.some((date) => date.isDeadline),
     hasNearbyDate: nearbyDates.length > 0,
     hasNearbyDeadline: nearbyDates.some((date) => date.isDeadline),
     announcesEvent: context.occasions.isAnnouncement(action.clause),
@@ -49,7 +50,7 @@ function getSharedFeatures(context, act, following) {
     isReportedLater: isReportedLater(context, act),
     isImmediate: utterance.markers.includes('immediate'),
     isJoke: markers.has('joke') || hasMarker(following.slice(0, ADJACENT_TURN_COUNT), 'joke'),
-    isDismissed: hasMarker(following, 'dismissal'),
+    isDismissed: hasMarker(following, 'dismissal') || utterance.markers.includes('cancellation'),
   };
 }
 
@@ -79,8 +80,9 @@ function getRequestFeatures({ store }, act, preceding, reactions) {
     isPolite: utterance.markers.includes('polite'),
     isForEveryone: act.subject === 'everyone' || markers.has('perPerson') || markers.has('everyone'),
     isPayment:
-      markers.has('payment') &&
-      (action.category === 'pay' || action.tokens.some((_, index) => isAmountAt(action.tokens, index))),
+      action.category === 'pay' &&
+      (markers.has('payment') ||
+        (action.lemma !== null && action.tokens.some((_, index) => isAmountAt(action.tokens, index)))),
     hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
     hasAddressee: act.addressee !== null,
     isAnswered:
@@ -95,7 +97,9 @@ function getRequestFeatures({ store }, act, preceding, reactions) {
     isByOrganizer: store.hasRaisedTask(message.sender),
     isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
     isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,
-    isAdvert: markers.has('advert'),
+    isAdvert:
+      markers.has('advert') ||
+      (message.tokens[0].kind === 'emoji' && act.form.endsWith('mperative') && !store.hasRaisedTask(message.sender)),
     isOptional: utterance.markers.includes('optional'),
   };
 }

@@ -11,6 +11,7 @@ export function getTodoFeatures({ store }, todo, dueDate) {
   const messageCount = new Set(todo.sources.map((sentence) => sentence.message)).size;
   return {
     score: todo.score / 2,
+    isClear: todo.acts.some((other) => other.isClear),
     form: act.form,
     status: `${act.type}.${todo.status}`,
     messageCount: String(Math.min(messageCount, MAX_COUNTED_MESSAGES)),
@@ -20,9 +21,11 @@ export function getTodoFeatures({ store }, todo, dueDate) {
     isRefused: history.has('refused'),
     isCalledFor: history.has('called'),
     isDone: todo.status === 'done',
-    hasDueDate: dueDate !== null,
-    isDueLater: dueDate !== null && dueDate.day > getDate(todo.message.sentAt),
+    hasStatedDate: dueDate !== null && !dueDate.occasion,
+    isSupplyForEvent: Boolean(dueDate?.occasion) && (act.action.nounKind !== null || act.action.category === 'bring'),
+    isDueLater: dueDate !== null && !dueDate.occasion && dueDate.day > getDate(todo.message.sentAt),
     hasNoSubject: !todo.antecedent && todo.acts.every(({ action }) => action.terms.length === 0),
+    hasOnlyPronouns: todo.acts.every(({ action }) => action.isAnaphoric),
     isOutranked: store.listTodosCiting(act.turn.message).some((other) => other.score > todo.score),
     isInFollowUp: store.listTodosCiting(act.turn.message).some((other) => other.message.index < todo.message.index),
   };
