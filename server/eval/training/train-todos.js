@@ -1,0 +1,61 @@
+import { extractTodos } from '../../src/summarizer/todos/index.js';
+import { createModel } from '../../src/summarizer/text/model.js';
+import { fitWeights } from './fit-weights.js';
+import { createTodoLabeller } from './todo-labeller.js';
+
+const ROUND_COUNT = 3;
+const CERTAIN_SCORE = 2;
+
+/** Returns a model that answers from the labels, for the first round, when there are no weights yet. */
+function createOracle(labeller) {
+  return {
+    score: (decision, subject) => (labeller[decision](subject) ? CERTAIN_SCORE : -CERTAIN_SCORE),
+    choose: (decision, subject, options) => options.find((option) => labeller[decision](subject, option)) ?? null,
+  };
+}
+
+/** Runs the extractor on one chat, and returns each decision that it met with its right answer. */
+function collectExamples({ chat, events, labels }, weights) {
+  const labeller = createTodoLabeller(labels.filter((label) => label.type === 'todo'));
+  const model = weights ? createModel(weights) : createOracle(labeller);
+  // Keyed by subject, so that only the last of repeated decisions about one to-do is kept.
+  const examplesByDecision = Object.fromEntries(Object.keys(labeller).map((decision) => [decision, new Map()]));
+  const record = (decision, subject, options, getFeatures) =>
+    examplesByDecision[decision].set(
+      subject,
+      options.map((option) => ({ option, features: getFeatures(option) })),
+    );
+
+  extractTodos(chat, events, {
+    score(decision, subject, features) {
+      record(decision, subject, [null], () => features);
+      return model.score(decision, subject, features);
+    },
+    choose(decision, subject, options, getFeatures, minScore) {
+      record(decision, subject, options, getFeatures);
+      return model.choose(decision, subject, options, getFeatures, minScore);
+    },
+  });
+  const todos = [...examplesByDecision.todo.keys()];
+  const labelExamples = (decision) =>
+    [...examplesByDecision[decision]].map(([subject, options]) =>
+      options.map(({ option, features }) => ({ features, isCorrect: labeller[decision](subject, option, todos) })),
+    );
+  return Object.fromEntries(Object.keys(labeller).map((decision) => [decision, labelExamples(decision)]));
+}
+
+const isSettled = (options) => options.length > 0 && options.every((option) => option.isCorrect !== null);
+
+/**
+ * Returns the weights of the to-do model for `corpus`, a list of `{ chat, events, labels }`. Each round learns from
+ * the states that the previous round's weights lead to, so the model also sees the results of its own mistakes.
+ */
+export function trainTodoWeights(corpus) {
+  let weights = null;
+  for (let round = 0; round < ROUND_COUNT; round++) {
+    const runs = corpus.map((entry) => collectExamples(entry, weights));
+    const fitDecision = (decision) => fitWeights(runs.flatMap((run) => run[decision]).filter(isSettled));
+    weights = Object.fromEntries(Object.keys(runs[0]).map((decision) => [decision, fitDecision(decision)]));
+  }
+  return weights;
+}
