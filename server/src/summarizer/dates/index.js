@@ -1,7 +1,7 @@
 import { detectLanguage } from '../text/spans.js';
 import { tokenize } from '../text/tokens.js';
 import { createLexemes, getIntroducer, isDatePreposition } from './lexemes.js';
-import { CONVENTIONS_BY_LANGUAGE } from './lexicon.js';
+import { CONVENTIONS_BY_LANGUAGE, hasDateWord } from './lexicon.js';
 import { mergeParts } from './merge.js';
 import { findParts, isDate } from './parts.js';
 import { resolveTime } from './resolve-time.js';
@@ -89,6 +89,7 @@ function createDateMatch(part, context) {
  */
 export function findDates(text, options) {
   const tokens = options.tokens ?? tokenize(text);
+  if (!hasDateWord(tokens)) return [];
   const lexemes = createLexemes(text, tokens);
   const context = createContext(text, tokens, lexemes, options);
   const parts = shareWeeks(mergeParts(findParts(lexemes, context)), text).filter(isDate);

@@ -1,4 +1,4 @@
-import { getPrefixTags, matchDatePhrase, NO_TAGS } from './lexicon.js';
+import { createTags, getPrefixTags, matchDatePhrase, NO_TAGS } from './lexicon.js';
 
 /**
  * The unit that date parsers read: a phrase of the lexicon, a Hebrew prefix letter, or any other token. Splitting off
@@ -19,8 +19,9 @@ const HEBREW_NUMERAL = /^[בלמ]?(?:[א-ל]['׳]|[טיכ]["״][א-ט])$/;
 const HEBREW_PREPOSITION = /^[בלו]/;
 
 const NO_TOKEN = { text: '', normalized: '', kind: null, verbs: [] };
-const DIGIT_GROUP_TAGS = { digitGroup: true };
-const HEBREW_NUMERAL_TAGS = { hebrewNumeral: true };
+const DIGIT_GROUP_TAGS = createTags({ digitGroup: true });
+const HEBREW_NUMERAL_TAGS = createTags({ hebrewNumeral: true });
+const tagsByInteger = new Map();
 
 function createLexeme(tags, token, endOffset, gap, neighbour) {
   return {
@@ -43,7 +44,10 @@ export const isDigits = (lexeme) => lexeme.token.kind === 'number';
 
 function getTokenTags({ kind, text }) {
   if (kind !== 'number') return HEBREW_NUMERAL.test(text) ? HEBREW_NUMERAL_TAGS : NO_TAGS;
-  return INTEGER.test(text) ? { cardinal: Number(text) } : DIGIT_GROUP_TAGS;
+  if (!INTEGER.test(text)) return DIGIT_GROUP_TAGS;
+  const cardinal = Number(text);
+  if (!tagsByInteger.has(cardinal)) tagsByInteger.set(cardinal, createTags({ cardinal }));
+  return tagsByInteger.get(cardinal);
 }
 
 function isJoined(left, right) {

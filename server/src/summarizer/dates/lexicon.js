@@ -27,34 +27,57 @@ import { parseList } from '../text/word-list.js';
  * @property {true} [rescheduling] Makes "from X to Y" a move rather than a range.
  */
 
-export const NO_TAGS = Object.freeze({});
 export const CONVENTIONS_BY_LANGUAGE = { en: en.DATE_CONVENTIONS, he: he.DATE_CONVENTIONS };
 
-const parseTagValue = (key) => (Number.isNaN(Number(key)) ? key : Number(key));
-
-function indexTagsByPhrase(tables) {
-  const tagsByPhrase = new Map();
-  const addTag = (phrases, tag, value) => {
-    for (const phrase of parseList(phrases)) tagsByPhrase.set(phrase, { ...tagsByPhrase.get(phrase), [tag]: value });
-  };
-  for (const [tag, entry] of tables.flatMap(Object.entries)) {
-    if (typeof entry === 'string') addTag(entry, tag, true);
-    else Object.entries(entry).forEach(([key, phrases]) => addTag(phrases, tag, parseTagValue(key)));
-  }
-  return tagsByPhrase;
-}
-
-const TAGS_BY_PHRASE = indexTagsByPhrase([
+const TABLE_ENTRIES = [
   en.DATE_WORDS,
   enHolidays.HOLIDAY_WORDS,
   enHints.HINT_WORDS,
   he.DATE_WORDS,
   heHolidays.HOLIDAY_WORDS,
   heHints.HINT_WORDS,
-]);
+].flatMap(Object.entries);
+const TAG_NAMES = [...new Set(TABLE_ENTRIES.map(([tag]) => tag)), 'digitGroup', 'hebrewNumeral'];
+/** Every date has digits or a phrase with one of these tags. */
+const CORE_TAGS = parseList(`
+  weekday, pluralWeekday, dayOffset, dayPart, cardinal, ordinal, namedHour, durationUnit, weekend, periodEdge, holiday
+  candle, hebrewMonth
+`);
+
+/** Returns Tags with every key, undefined unless it is in `values`. One shape for all keeps the parsers fast. */
+export function createTags(values) {
+  return Object.fromEntries(TAG_NAMES.map((tag) => [tag, values[tag]]));
+}
+
+export const NO_TAGS = createTags({});
+
+const parseTagValue = (key) => (Number.isNaN(Number(key)) ? key : Number(key));
+
+function indexTagsByPhrase() {
+  const valuesByPhrase = new Map();
+  const addTag = (phrases, tag, value) => {
+    for (const phrase of parseList(phrases))
+      valuesByPhrase.set(phrase, { ...valuesByPhrase.get(phrase), [tag]: value });
+  };
+  for (const [tag, entry] of TABLE_ENTRIES) {
+    if (typeof entry === 'string') addTag(entry, tag, true);
+    else Object.entries(entry).forEach(([key, phrases]) => addTag(phrases, tag, parseTagValue(key)));
+  }
+  return new Map([...valuesByPhrase].map(([phrase, values]) => [phrase, createTags(values)]));
+}
+
+const TAGS_BY_PHRASE = indexTagsByPhrase();
 const PHRASES = compilePhrases(Object.fromEntries([...TAGS_BY_PHRASE.keys()].map((phrase) => [phrase, [phrase]])), {
   allowPrefixes: true,
 });
+
+const CORE_PHRASES = new Set(
+  [...TAGS_BY_PHRASE].filter(([, tags]) => hasAnyTag(tags, CORE_TAGS)).map(([phrase]) => phrase),
+);
+
+export function hasAnyTag(tags, tagNames) {
+  return tagNames.some((tag) => tags[tag] !== undefined);
+}
 
 export function getPrefixTags(letter) {
   return TAGS_BY_PHRASE.get(letter) ?? NO_TAGS;
@@ -67,4 +90,11 @@ export function matchDatePhrase(tokens, start) {
   const { normalized, forms } = tokens[start];
   const firstWord = forms.find((form) => PHRASES.root.children.has(form));
   return { tags: TAGS_BY_PHRASE.get(match.label), prefix: normalized.slice(0, -firstWord.length), end: match.end };
+}
+
+/** Tells cheaply whether `tokens` can hold a date at all, which most messages cannot. */
+export function hasDateWord(tokens) {
+  return tokens.some(
+    (token, index) => token.kind === 'number' || CORE_PHRASES.has(matchPhraseAt(tokens, index, PHRASES)?.label),
+  );
 }

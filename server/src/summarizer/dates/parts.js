@@ -1,5 +1,5 @@
 import { getIntroducer } from './lexemes.js';
-import { NO_TAGS } from './lexicon.js';
+import { hasAnyTag, NO_TAGS } from './lexicon.js';
 import { isAdjacent } from './merge.js';
 import { parseDayOffset, parseDurationFromNow } from './parsers/duration.js';
 import { parseHebrewDate } from './parsers/hebrew-date.js';
@@ -28,32 +28,43 @@ import { parseWeekday } from './parsers/weekday.js';
  * @property {import('./parsers/clock.js').Clock} [time] Its `end` is a second Clock for a range.
  */
 
-// Each is (lexeme, context) → Part or null. Of two parts of equal length, the earlier parser's wins.
+// Each parser is (lexeme, context) → Part or null, and is listed with the tags that its part can start with.
+// Of two parts of equal length, the earlier parser's wins.
 const PARSERS = [
-  parseDayThenMonth,
-  parseMonthThenDay,
-  parseNumericDate,
-  createDayRangeParser(parseDayThenMonth),
-  createDayRangeParser(parseNumericDate),
-  parseWeekdayOfMonth,
-  parseHanukkahCandle,
-  parseHoliday,
-  parseHebrewDate,
-  parseWeekday,
-  parseRelativeDay,
-  parseDurationFromNow,
-  parseDayOffset,
-  parsePeriodEdge,
-  parseWeekend,
-  parseWeek,
-  parseDayOfMonth,
-  parseTime,
-  parseDayPart,
+  [parseDayThenMonth, ['cardinal', 'ordinal']],
+  [parseMonthThenDay, ['month']],
+  [parseNumericDate, ['digitGroup', 'cardinal']],
+  [createDayRangeParser(parseDayThenMonth), ['cardinal']],
+  [createDayRangeParser(parseNumericDate), ['cardinal']],
+  [parseWeekdayOfMonth, ['cardinal', 'ordinal', 'shift', 'weekday', 'dayNoun']],
+  [parseHanukkahCandle, ['candle', 'cardinal', 'ordinal']],
+  [parseHoliday, ['holiday', 'eve', 'shift']],
+  [parseHebrewDate, ['hebrewNumeral', 'weekdayLetter', 'to']],
+  [parseWeekday, ['weekday', 'pluralWeekday', 'dayNoun', 'shift']],
+  [parseRelativeDay, ['dayOffset']],
+  [parseDurationFromNow, ['within', 'before', 'cardinal', 'durationCount']],
+  [parseDayOffset, ['cardinal', 'durationCount', 'durationUnit']],
+  [parsePeriodEdge, ['periodEdge']],
+  [parseWeekend, ['weekend', 'shift']],
+  [parseWeek, ['durationUnit', 'shift']],
+  [parseDayOfMonth, ['cardinal', 'ordinal']],
+  [parseTime, ['digitGroup', 'cardinal', 'hourFraction', 'namedHour', 'clockNoun']],
+  [parseDayPart, ['dayPart']],
 ];
+
+const parsersByTags = new Map();
+
+function getParsers(tags) {
+  if (!parsersByTags.has(tags)) {
+    const parsers = PARSERS.filter(([, startTags]) => hasAnyTag(tags, startTags)).map(([parse]) => parse);
+    parsersByTags.set(tags, parsers);
+  }
+  return parsersByTags.get(tags);
+}
 
 function parseLongestPart(lexeme, context) {
   let longest = null;
-  for (const parse of PARSERS) {
+  for (const parse of getParsers(lexeme.tags)) {
     const part = parse(lexeme, context);
     if (part && (!longest || part.last.endOffset > longest.last.endOffset)) longest = part;
   }

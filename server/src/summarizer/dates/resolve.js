@@ -28,8 +28,14 @@ function getKind({ day, weekday, week }) {
 function resolveDay(part, context) {
   const date = resolveBaseDate(part, context);
   const isOldDate = isIntroducedBy(part.first, 'from') && part.last.next.tags.to && followsRescheduling(part.first);
+  const { first, last, day, weekday, time, dayPart } = part;
   return {
-    ...part,
+    first,
+    last,
+    day,
+    weekday,
+    time,
+    dayPart,
     date: date && part.offset ? addDuration(date, part.offset) : date,
     endDate: part.day?.endDate ?? null,
     kind: getKind(part),

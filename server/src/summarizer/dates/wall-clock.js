@@ -30,21 +30,23 @@ export function getTime(value) {
 
 /** Returns `{ year, month, day }`, with January as month 1. */
 export function getDateFields(value) {
-  const [year, month, day] = getDate(value).split('-').map(Number);
-  return { year, month, day };
+  return { year: Number(value.slice(0, 4)), month: Number(value.slice(5, 7)), day: Number(value.slice(8, 10)) };
+}
+
+function getMidnightMs(value) {
+  const { year, month, day } = getDateFields(value);
+  return Date.UTC(year, month - 1, day);
 }
 
 /** Returns the minutes since midnight, or null if `value` has no time. */
 export function getMinuteOfDay(value) {
   const time = getTime(value);
-  if (!time) return null;
-  const [hour, minute] = time.split(':').map(Number);
-  return hour * MINUTES_PER_HOUR + minute;
+  return time && Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(value) {
-  return new Date(getDate(value)).getUTCDay();
+  return new Date(getMidnightMs(value)).getUTCDay();
 }
 
 /** Returns the date, or null if the calendar has no such day. */
@@ -55,13 +57,13 @@ export function createDate(year, month, day) {
 
 /** Returns the date and time that is `minuteOfDay` minutes after the start of `date`, which may be on another day. */
 export function createDateTime(date, minuteOfDay) {
-  const utcDate = new Date(Date.parse(getDate(date)) + minuteOfDay * MS_PER_MINUTE);
+  const utcDate = new Date(getMidnightMs(date) + minuteOfDay * MS_PER_MINUTE);
   return `${formatDate(utcDate)}T${padNumber(utcDate.getUTCHours())}:${padNumber(utcDate.getUTCMinutes())}`;
 }
 
 /** Returns a date without a time. */
 export function addDays(value, dayCount) {
-  return formatDate(new Date(Date.parse(getDate(value)) + dayCount * MS_PER_DAY));
+  return formatDate(new Date(getMidnightMs(value) + dayCount * MS_PER_DAY));
 }
 
 /** Returns the last day of the month that is `monthOffset` months after the month of `value`. */
@@ -100,7 +102,7 @@ export function getWeekdayOfMonth(value, weekday, occurrence) {
 
 /** Returns the number of calendar days from `from` to `to`, which is negative if `to` is earlier. */
 export function countDaysBetween(from, to) {
-  return (Date.parse(getDate(to)) - Date.parse(getDate(from))) / MS_PER_DAY;
+  return (getMidnightMs(to) - getMidnightMs(from)) / MS_PER_DAY;
 }
 
 /** Returns the wall-clock date and time that the instant `epochMs` has in the IANA zone `timeZone`. */

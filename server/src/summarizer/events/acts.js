@@ -16,14 +16,14 @@ function isMovedToDate({ clause: { tokens }, end }) {
   return Boolean(verb?.term && preposition?.normalized === 'to' && object?.date);
 }
 
-function isChange({ anchor, sentences, keywords }, cues, passageCues) {
+function isChange({ anchor, sentences, keywords, cues, passageCues }) {
   if (passageCues.has('rescheduling')) return true;
   if (sentences.some(({ dates }) => dates.some((date) => date.isRejected))) return true;
   if (anchor.tokens.some(isMarkedAsNew) || keywords.some(isMovedToDate)) return true;
   return cues.has('alteration') && !cues.has('task');
 }
 
-function isCancellation({ anchor, keywords }, cues) {
+function isCancellation({ anchor, keywords, cues }) {
   return cues.has('cancellation') || keywords.some(({ isNegated, clause }) => isNegated && clause.sentence === anchor);
 }
 
@@ -44,11 +44,12 @@ function isAside({ clauses, dates }, cues) {
  * Tells what `passage` does. An aside is about a task or about the writer's own plans.
  * @returns {'proposal' | 'cancellation' | 'change' | 'aside' | 'statement'}
  */
-export function classifyAct(passage, cues, passageCues) {
+export function classifyAct(passage) {
+  const { anchor, cues } = passage;
   const isConfirmed = cues.has('confirmation');
-  if ((passage.anchor.isQuestion || cues.has('proposal')) && !isConfirmed) return 'proposal';
-  const isUpdate = isCancellation(passage, cues) || isChange(passage, cues, passageCues);
-  if (isUpdate && (isConditional(passage.anchor) || cues.has('denial'))) return 'aside';
-  if (isUpdate) return isCancellation(passage, cues) ? 'cancellation' : 'change';
-  return isAside(passage.anchor, cues) && !isConfirmed ? 'aside' : 'statement';
+  if (anchor.message.kind === 'poll' || ((anchor.isQuestion || cues.has('proposal')) && !isConfirmed))
+    return 'proposal';
+  const update = (isCancellation(passage) && 'cancellation') || (isChange(passage) && 'change');
+  if (update) return isConditional(anchor) || cues.has('denial') ? 'aside' : update;
+  return isAside(anchor, cues) && !isConfirmed ? 'aside' : 'statement';
 }

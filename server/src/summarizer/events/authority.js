@@ -3,21 +3,17 @@ import { countDaysBetween, DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
 import { findCues, hasChangeCue, isConclusion } from './cues.js';
-import { isVagueDay } from './passages.js';
+import { isVagueDay } from './days.js';
 
 export function isFromOrganizer({ message }, event) {
-  return event.sources.some((source) => source.message.sender === message.sender);
+  return event.organizers.has(message.sender);
 }
 
 /** Matches "can we do Saturday?" if the organizer of `event` answers "sure". */
-function isAcceptedCounterProposal({ day, anchor, acceptingSenders, message }, event) {
-  const [announcement] = event.mentions;
-  if (
-    !acceptingSenders.includes(announcement.message.sender) ||
-    !isSameConversation(event.sources.at(-1).message, message)
-  )
-    return false;
-  return anchor.clauses.some(({ dates, terms }) => dates.includes(day) && terms.length === 0);
+function isAcceptedCounterProposal({ day, anchor, responders, message }, event) {
+  if (!responders?.accepting.includes(event.mentions[0].message.sender)) return false;
+  const asksOnlyForDay = anchor.clauses.some(({ dates, terms }) => dates.includes(day) && terms.length === 0);
+  return asksOnlyForDay && isSameConversation(event.sources.at(-1).message, message);
 }
 
 /** Tells whether `mention`, which is about `event`, may set the fields that `event` lacks. */

@@ -13,14 +13,14 @@ export function isSameConversation(earlierMessage, laterMessage) {
   );
 }
 
-/** Returns `{ acceptingSenders, objectingSenders }`: the members who agree or object right after `message`. */
+/** Returns `{ accepting, objecting }`: the members who agree or object right after `message`. */
 export function findResponders(message, chat) {
-  const responders = { acceptingSenders: [], objectingSenders: [] };
+  const responders = { accepting: [], objecting: [] };
   for (const reply of chat.messages.slice(message.index + 1, message.index + 1 + MAX_REPLY_COUNT)) {
     if (reply.sender === message.sender || !isSameConversation(message, reply)) continue;
     const cues = findReplyCues(reply.tokens);
-    if (cues.has('objection')) responders.objectingSenders.push(reply.sender);
-    else if (cues.has('agreement')) responders.acceptingSenders.push(reply.sender);
+    if (cues.has('objection')) responders.objecting.push(reply.sender);
+    else if (cues.has('agreement')) responders.accepting.push(reply.sender);
   }
   return responders;
 }

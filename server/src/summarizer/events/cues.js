@@ -9,7 +9,12 @@ const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 
-const collectLabels = (tokens, table) => new Set(findPhrases(tokens, table).map((match) => match.label));
+const NO_LABELS = new Set();
+
+function collectLabels(tokens, table) {
+  const matches = findPhrases(tokens, table);
+  return matches.length > 0 ? new Set(matches.map((match) => match.label)) : NO_LABELS;
+}
 
 /** Returns the set of keys of EVENT_CUES that occur in `tokens`. */
 export function findCues(tokens) {

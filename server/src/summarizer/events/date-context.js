@@ -11,7 +11,7 @@ import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { compileBilingualPhrases, findPhrase, matchPhraseAt } from '../text/phrases.js';
 import { listPrecedingMessages } from './conversation.js';
-import { isExplicitDay } from './passages.js';
+import { isExplicitDay } from './days.js';
 
 const ADJACENT_DAYS = compileBilingualPhrases(en.ADJACENT_DAYS, he.ADJACENT_DAYS);
 const WEEKDAY_DIRECTIONS = compileBilingualPhrases(en.WEEKDAY_DIRECTIONS, he.WEEKDAY_DIRECTIONS);

@@ -16,6 +16,7 @@ import { isOnEventDay, readTime, resolveNear } from './schedule.js';
  * @typedef {object} EventState
  * @property {import('./mentions.js').Mention[]} mentions Every mention, in order.
  * @property {import('./mentions.js').Mention[]} sources The mentions that set or changed a field.
+ * @property {Set<string>} organizers The senders of `sources`.
  * @property {import('./keywords.js').Keyword | null} keyword
  * @property {import('./names.js').Name | null} name
  * @property {string | null} date
@@ -107,7 +108,10 @@ export function applyMention(event, mention) {
       ? []
       : [updateName, updateDay, updateTime, applyPostponement, updatePlace];
   const isFieldChanged = updates.map((update) => update(event, mention)).includes(true);
-  if (isStatusChanged || isFieldChanged || isConfirmation) event.sources.push(mention);
+  if (isStatusChanged || isFieldChanged || isConfirmation) {
+    event.sources.push(mention);
+    event.organizers.add(mention.message.sender);
+  }
   if (isConfirmation) event.isProposal = false;
   event.score = Math.max(event.score, scoreWithDetails(mention, event), scoreWithDetails(event.mentions[0], event));
 }
@@ -117,6 +121,7 @@ export function createEvent(mention) {
   const event = {
     mentions: [mention],
     sources: [],
+    organizers: new Set(),
     keyword: null,
     name: null,
     date: null,

@@ -1,7 +1,7 @@
-import { countDaysBetween } from '../dates/wall-clock.js';
+import { getDate } from '../dates/wall-clock.js';
 import { sumWeights } from '../text/model.js';
 import { findCues } from './cues.js';
-import { isExplicitDay, isVagueDay } from './passages.js';
+import { isExplicitDay, isVagueDay } from './days.js';
 import { CONFIDENCE } from './places/place.js';
 
 /** A mention with this score starts a candidate, which must reach MIN_EVENT_SCORE by the end of the chat. */
@@ -10,23 +10,20 @@ export const MIN_EVENT_SCORE = 4.5;
 
 /** The evidence for and against a mention being the announcement of a group event. */
 const MENTION_WEIGHTS = {
-  isEventCard: 10,
-  occasion: 3,
-  disruption: 3,
-  appointment: 1.5,
-  themed: 2,
-  activity: 2,
-  unlisted: 1,
+  category: { occasion: 3, disruption: 3, themed: 2, activity: 2, appointment: 1.5, unlisted: 1 },
   isNamedElsewhere: -0.5,
   isNameInBackground: -1.5,
+
   hasExplicitDay: 2,
   hasQualifiedWeekday: 1.5,
   hasVagueDay: -1,
+  hasDayRange: 1.5,
   isDateOpen: 3,
   isToday: -2,
   hasTime: 2.5,
-  hasDayRange: 1.5,
   hasPlace: 1,
+
+  isEventCard: 20,
   isAnnounced: 1,
   invitesGroup: 0.5,
   isConfirmed: 1.5,
@@ -46,14 +43,22 @@ const MENTION_WEIGHTS = {
 /** How the rest of the chat responds to a candidate. */
 const RESPONSE_WEIGHTS = { isNamedAgain: 0.5, isNamedByOthers: 0.5, isUnansweredProposal: -2, isRejectedProposal: -10 };
 
-function describeDay({ day, time, message, isDateOpen }) {
-  if (!day) return { isDateOpen };
+function describeName({ keyword, anchor }) {
+  if (!keyword) return {};
+  const { category, isBackground, clause } = keyword;
+  return { category, isNamedElsewhere: clause.sentence !== anchor, isNameInBackground: isBackground };
+}
+
+function describeDetails({ day, time, place, message, isDateOpen }) {
   return {
-    hasExplicitDay: isExplicitDay(day),
-    hasQualifiedWeekday: day.kind === 'qualifiedWeekday',
-    hasVagueDay: isVagueDay(day),
-    isToday: countDaysBetween(message.sentAt, day.value) === 0,
-    hasDayRange: day.endValue !== null && !time,
+    hasExplicitDay: day && isExplicitDay(day),
+    hasQualifiedWeekday: day?.kind === 'qualifiedWeekday',
+    hasVagueDay: day && isVagueDay(day),
+    hasDayRange: day?.endValue && !time,
+    isDateOpen: isDateOpen && !day,
+    isToday: day && getDate(day.value) === getDate(message.sentAt),
+    hasTime: time !== null,
+    hasPlace: place?.confidence >= CONFIDENCE.LIKELY,
   };
 }
 
@@ -65,18 +70,10 @@ function isPastReport({ anchor, day, time, cues }) {
   return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
 }
 
-export function describeMention(mention) {
-  const { message, anchor, keyword, time, place, act, cues, passageCues } = mention;
+function describeWording(mention) {
+  const { message, anchor, keyword, act, cues, passageCues } = mention;
   return {
     isEventCard: message.kind === 'event',
-    ...(keyword && {
-      [keyword.category]: true,
-      isNamedElsewhere: keyword.clause.sentence !== anchor,
-      isNameInBackground: keyword.isBackground,
-    }),
-    ...describeDay(mention),
-    hasTime: time !== null,
-    hasPlace: place?.confidence >= CONFIDENCE.LIKELY,
     isAnnounced: passageCues.has('announcement') || passageCues.has('start'),
     invitesGroup: passageCues.has('invitation'),
     isConfirmed: passageCues.has('confirmation'),
@@ -95,7 +92,8 @@ export function describeMention(mention) {
 }
 
 export function scoreMention(mention) {
-  return sumWeights(MENTION_WEIGHTS, describeMention(mention));
+  const featureGroups = [describeName(mention), describeDetails(mention), describeWording(mention)];
+  return featureGroups.reduce((score, features) => score + sumWeights(MENTION_WEIGHTS, features), 0);
 }
 
 /** Returns the score of `event` once the whole chat has been read. */
@@ -105,8 +103,8 @@ export function scoreEvent(event) {
     ({ message, keywords }) =>
       message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
   );
-  const { acceptingSenders, objectingSenders } = event.sources.at(-1);
-  const netAgreement = event.isProposal ? acceptingSenders.length - objectingSenders.length : null;
+  const { responders } = event.sources.at(-1);
+  const netAgreement = event.isProposal ? responders.accepting.length - responders.objecting.length : null;
   const responseScore = sumWeights(RESPONSE_WEIGHTS, {
     isNamedAgain: repeats.length > 0,
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),

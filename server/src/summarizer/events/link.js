@@ -1,10 +1,10 @@
 import { countDaysBetween, DAYS_PER_WEEK, getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
+import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
+import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
-import { hasOtherConcept, sharesConcept } from './concepts.js';
-import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
@@ -17,83 +17,101 @@ const LINK_WEIGHTS = {
   sharesPlace: 1,
   hasOtherConcept: -2,
   hasOtherModifier: -1.5,
+
   isSameDay: 3,
   // This keeps next month's committee meeting apart from this month's.
   isOtherDay: -6,
+  namesOldDay: 3,
+  movesToNearbyDay: 3,
   isSameTime: 1,
   isOtherTime: -1,
-  namesOldDay: 3,
-  reschedulesToNearbyDay: 3,
-  changesImminentEvent: 1,
+
   isInConversation: 1,
   isUnnamedFollowUp: 2,
-  isChangedByOrganizer: 2,
+  isUpdateByOrganizer: 2,
+  isUpdateOfImminentEvent: 1,
   // Chatter that looks a little like an event must not attract the updates of a real one.
-  isDoubtfulEvent: -1.5,
+  isUpdateOfDoubtfulEvent: -1.5,
 };
 
+function isUpdate({ act, passageCues }) {
+  return act === 'change' || act === 'cancellation' || (act === 'statement' && passageCues.has('obstacle'));
+}
+
+function isInConversation({ message }, event) {
+  const lastMessage = event.mentions.at(-1).message;
+  // Two passages of one message are about two events, unless the first has just called one off.
+  return lastMessage === message ? event.isCancelled : isSameConversation(lastMessage, message);
+}
+
 function compareNames(mention, event) {
-  const hasTerm = (term) => mention.sentences.some((sentence) => sentence.terms.includes(term));
+  const { terms, name, keyword } = mention;
   const eventModifiers = event.name?.modifierTerms ?? event.mentions[0].anchor.terms;
-  const sharesModifier = eventModifiers.some(hasTerm);
+  const sharesModifier = eventModifiers.some((term) => terms.includes(term));
+  const hasOwnModifier = name?.modifierTerms.length > 0 && !keyword?.isBackground;
   return {
     sharesConcept: sharesConcept(mention, event),
     sharesModifier,
-    sharesPlace: event.place?.terms.some(hasTerm) ?? false,
+    sharesPlace: event.place?.terms.some((term) => terms.includes(term)),
     hasOtherConcept: hasOtherConcept(mention, event),
-    hasOtherModifier:
-      !sharesModifier &&
-      eventModifiers.length > 0 &&
-      mention.name?.modifierTerms.length > 0 &&
-      !mention.keyword?.isBackground,
+    hasOtherModifier: hasOwnModifier && eventModifiers.length > 0 && !sharesModifier,
   };
 }
 
-function compareSchedules(mention, event, isNamed) {
-  const { message, act, day, time } = mention;
+function compareDays(mention, event, isNamed) {
+  if (!event.date) return {};
   const mayDiffer = mayChangeDay(mention, event);
-  const isOnDay = day !== null && isOnEventDay(mention, event);
-  const hasBothTimes = time !== null && event.time !== null && !event.endDate;
-  const isSameTime = hasBothTimes && readTime(time, event.time).start === event.time.start;
-  const isOldDay = (other) =>
-    other !== day && other.hasDay && isOnEventDay({ day: other, date: getDate(other.value) }, event);
+  const isOldDay = (day) => (mayDiffer || day.isRejected) && isOnEventDay({ day, date: getDate(day.value) }, event);
+  const namesOldDay = mention.otherDays.some(isOldDay);
+  if (!mention.day) return { namesOldDay };
+
+  const isOnDay = isOnEventDay(mention, event);
+  const dayDistance = Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date)));
   return {
+    namesOldDay,
     // Many things happen during a trip of several days, and any week has a Friday.
     isSameDay: isOnDay && (isNamed || (!event.endDate && mention.date === event.date)),
-    isOtherDay: day !== null && event.date !== null && !isOnDay && !mayDiffer,
-    isSameTime,
-    isOtherTime: hasBothTimes && !isSameTime && !mayChangeTime(mention, event),
-    namesOldDay: message.dates.some((other) => (mayDiffer || other.isRejected) && isOldDay(other)),
-    reschedulesToNearbyDay:
-      day !== null &&
-      event.date !== null &&
-      mention.passageCues.has('rescheduling') &&
-      Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date))) <= DAYS_PER_WEEK,
-    changesImminentEvent:
-      (act === 'change' || mention.passageCues.has('obstacle')) &&
-      event.date !== null &&
-      countDaysBetween(message.sentAt, event.date) <= MAX_IMMINENT_DAYS,
+    isOtherDay: !isOnDay && !mayDiffer,
+    movesToNearbyDay: mention.passageCues.has('rescheduling') && dayDistance <= DAYS_PER_WEEK,
+  };
+}
+
+function compareTimes(mention, event) {
+  if (!mention.time || !event.time || event.endDate) return {};
+  const isSameTime = readTime(mention.time, event.time).start === event.time.start;
+  return { isSameTime, isOtherTime: !isSameTime && !mayChangeTime(mention, event) };
+}
+
+function describeConversation(mention, event) {
+  if (!isInConversation(mention, event)) return {};
+  const { keyword, day } = mention;
+  const hasCompatibleDay = isUpdate(mention) || !day || !event.date || mayChangeDay(mention, event);
+  return { isInConversation: true, isUnnamedFollowUp: (!keyword || keyword.isBackground) && hasCompatibleDay };
+}
+
+function describeUpdate(mention, event) {
+  if (!isUpdate(mention)) return {};
+  const { sentAt } = mention.message;
+  return {
+    isUpdateByOrganizer: isFromOrganizer(mention, event),
+    isUpdateOfImminentEvent: event.date !== null && countDaysBetween(sentAt, event.date) <= MAX_IMMINENT_DAYS,
+    isUpdateOfDoubtfulEvent: event.score < MIN_EVENT_SCORE,
   };
 }
 
 function scoreLink(mention, event) {
-  const { message, act, keyword, day } = mention;
   const names = compareNames(mention, event);
-  const lastMessage = event.mentions.at(-1).message;
-  // Two passages of one message are about two events, unless the first has just called one off.
-  const isInConversation = lastMessage === message ? event.isCancelled : isSameConversation(lastMessage, message);
-  const isUnnamed = !keyword || keyword.isBackground;
-  const isUpdate =
-    act === 'change' || act === 'cancellation' || (act === 'statement' && mention.passageCues.has('obstacle'));
-  const context = {
-    isInConversation,
-    isUnnamedFollowUp:
-      isUnnamed && isInConversation && (isUpdate || !day || !event.date || mayChangeDay(mention, event)),
-    isChangedByOrganizer: isUpdate && isFromOrganizer(mention, event),
-    isDoubtfulEvent: isUpdate && event.score < MIN_EVENT_SCORE,
-  };
-  const schedules = compareSchedules(mention, event, names.sharesConcept || names.sharesModifier);
-  return [names, schedules, context].reduce((score, features) => score + sumWeights(LINK_WEIGHTS, features), 0);
+  const isNamed = names.sharesConcept || names.sharesModifier;
+  const isRelated = isNamed || isUpdate(mention) || mention.date === event.date || mention.otherDays.length > 0;
+  if (!isRelated && !isInConversation(mention, event)) return 0;
+  const featureGroups = [
+    names,
+    compareDays(mention, event, isNamed),
+    compareTimes(mention, event),
+    describeConversation(mention, event),
+    describeUpdate(mention, event),
+  ];
+  return featureGroups.reduce((score, features) => score + sumWeights(LINK_WEIGHTS, features), 0);
 }
 
 /** Returns the one of `events` that `mention` is about, or null. On a tie, the earlier in `events` wins. */

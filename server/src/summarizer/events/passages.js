@@ -1,7 +1,6 @@
-import { getDate, getTime } from '../dates/wall-clock.js';
-import { findBest } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
-import { findCues, hasChangeCue, isConclusion } from './cues.js';
+import { getDate } from '../dates/wall-clock.js';
+import { findCues, settlesDate } from './cues.js';
+import { selectDay } from './days.js';
 import { findKeywords } from './keywords.js';
 
 /**
@@ -10,67 +9,35 @@ import { findKeywords } from './keywords.js';
  * @property {import('../text/spans.js').Span} anchor The sentence with the day, or else with a keyword or a time.
  * @property {import('../text/spans.js').Span[]} sentences Nearest to `anchor` first, starting with it.
  * @property {import('../dates/index.js').DateMatch | null} day
+ * @property {import('../dates/index.js').DateMatch[]} otherDays Those in and beside `anchor`, such as an old date.
  * @property {import('./keywords.js').Keyword[]} keywords In the order of `sentences`.
+ * @property {Set<string>} cues Of `anchor`.
+ * @property {Set<string>} passageCues Of all `sentences`.
  */
 
 const MAX_SENTENCE_DISTANCE = 3;
-/** A longer run of words without a full stop is a pasted list or noise. */
+/** What goes beyond these limits is a pasted document rather than an announcement. */
+const MAX_SENTENCE_COUNT = 80;
 const MAX_SENTENCE_LENGTH = 120;
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
-const DAY_WEIGHTS = {
-  followsChange: 3,
-  isConclusion: 0.5,
-  isAsked: 0.5,
-  isToday: -1,
-  isErrand: -2,
-  isExplicit: 1,
-  hasTime: 1,
-  isVague: -1,
-};
-
-export const isExplicitDay = ({ kind }) => kind === 'calendar' || kind === 'dayOfMonth';
-export const isVagueDay = ({ kind }) => kind === 'period' || kind === 'holiday' || kind === 'duration';
-
-/** Tells whether `date`, which `message` states, could be when an event starts. */
-export function isStartDate(date, message) {
-  return !date.isDeadline && !date.isRejected && getDate(date.value) >= getDate(message.sentAt);
-}
-
-function rateDay(day, sentence) {
-  const clause = sentence.clauses.find(({ dates }) => dates.includes(day));
-  return sumWeights(DAY_WEIGHTS, {
-    followsChange: hasChangeCue(clause.tokens.filter((token) => token.startOffset < day.startOffset)),
-    isConclusion: isConclusion(clause),
-    isAsked: clause.hasQuestionMark,
-    isToday: day.value === getDate(sentence.message.sentAt),
-    isErrand: findCues(clause.tokens).has('task'),
-    isExplicit: isExplicitDay(day),
-    hasTime: getTime(day.value) !== null,
-    isVague: isVagueDay(day),
-  });
-}
-
-function selectDay(sentence) {
-  const days = sentence.dates.filter((date) => date.hasDay && isStartDate(date, sentence.message));
-  return days.length > 1 ? findBest(days, (day) => rateDay(day, sentence), -Infinity) : (days[0] ?? null);
-}
-
-/** In "Booked the hall today. 22nd at 11", today is when the news came, and the next sentence has the day. */
-function isDayOfReport(day, sentence, nextSentence) {
-  if (!nextSentence || day?.value !== getDate(sentence.message.sentAt)) return false;
-  return selectDay(nextSentence) !== null && findKeywords(nextSentence).length === 0;
-}
+const UPDATE_CUES = ['confirmation', 'rescheduling', 'alteration', 'cancellation'];
 
 function describeSentences(sentences) {
   let paragraphIndex = 0;
   return sentences.map((sentence, index) => {
     const separator = sentences[index - 1]?.tokens.at(-1).separator;
     if (separator && (LIST_NUMBER.test(sentence.text) || PARAGRAPH_BREAK.test(separator))) paragraphIndex++;
-    const day = selectDay(sentence);
-    const eventDay = isDayOfReport(day, sentence, sentences[index + 1]) ? null : day;
-    return { sentence, index, paragraphIndex, day: eventDay, keywords: findKeywords(sentence) };
+    const cues = settlesDate(sentence)
+      ? new Set([...findCues(sentence.tokens), 'confirmation'])
+      : findCues(sentence.tokens);
+    return { sentence, index, paragraphIndex, day: selectDay(sentence), keywords: findKeywords(sentence), cues };
   });
+}
+
+/** In "Booked the hall today. 22nd at 11", today is when the news came, and the next sentence has the day. */
+function isDayOfReport({ day, sentence }, nextEntry) {
+  return day?.value === getDate(sentence.message.sentAt) && Boolean(nextEntry?.day) && nextEntry.keywords.length === 0;
 }
 
 /** Returns the entries on one side of `anchor`, up to another day or the end of the paragraph. `step` is 1 or -1. */
@@ -88,32 +55,41 @@ function listNeighbours(anchor, entries, step) {
 }
 
 function createPassage(anchor, entries) {
-  const members = [anchor, ...listNeighbours(anchor, entries, -1), ...listNeighbours(anchor, entries, 1)];
-  members.sort((left, right) => Math.abs(left.index - anchor.index) - Math.abs(right.index - anchor.index));
+  const passageEntries = [anchor, ...listNeighbours(anchor, entries, -1), ...listNeighbours(anchor, entries, 1)];
+  passageEntries.sort((left, right) => Math.abs(left.index - anchor.index) - Math.abs(right.index - anchor.index));
+  const nearbyDates = entries
+    .slice(Math.max(anchor.index - 1, 0), anchor.index + 2)
+    .flatMap(({ sentence }) => sentence.dates);
   return {
     anchor: anchor.sentence,
-    sentences: members.map((entry) => entry.sentence),
+    sentences: passageEntries.map(({ sentence }) => sentence),
     day: anchor.day,
-    keywords: members.flatMap((entry) => entry.keywords),
+    otherDays: nearbyDates.filter((date) => date.hasDay && date !== anchor.day),
+    keywords: passageEntries.flatMap(({ keywords }) => keywords),
+    cues: anchor.cues,
+    passageCues: passageEntries.length === 1 ? anchor.cues : new Set(passageEntries.flatMap(({ cues }) => [...cues])),
   };
 }
 
 /** Tells whether a sentence without a day may still add to an event: "the party", "7pm", "Cafeteria it is". */
-function mayAddDetails({ sentence, keywords }) {
-  if (keywords.length > 0 || sentence.dates.some((date) => date.kind === 'time')) return true;
-  const cues = findCues(sentence.tokens);
-  return ['confirmation', 'rescheduling', 'alteration', 'cancellation'].some((cue) => cues.has(cue));
+function mayAddDetails({ sentence, keywords, cues }) {
+  return (
+    keywords.length > 0 ||
+    sentence.dates.some(({ kind }) => kind === 'time') ||
+    UPDATE_CUES.some((cue) => cues.has(cue))
+  );
 }
 
 /** Groups the `sentences` of a message into Passages: one for each day, then for the details that remain. */
 export function findPassages(sentences) {
-  const entries = describeSentences(sentences.filter(({ tokens }) => tokens.length <= MAX_SENTENCE_LENGTH));
-  const passages = entries.filter((entry) => entry.day).map((entry) => createPassage(entry, entries));
-  const covered = new Set(passages.flatMap((passage) => passage.sentences));
+  const entries = describeSentences(
+    sentences.filter(({ tokens }, index) => index < MAX_SENTENCE_COUNT && tokens.length <= MAX_SENTENCE_LENGTH),
+  );
+  for (const entry of entries) if (isDayOfReport(entry, entries[entry.index + 1])) entry.day = null;
+  const passages = entries.filter(({ day }) => day).map((entry) => createPassage(entry, entries));
   for (const entry of entries) {
-    if (covered.has(entry.sentence) || !mayAddDetails(entry)) continue;
-    passages.push(createPassage(entry, entries));
-    passages.at(-1).sentences.forEach((sentence) => covered.add(sentence));
+    const isCovered = passages.some((passage) => passage.sentences.includes(entry.sentence));
+    if (!isCovered && mayAddDetails(entry)) passages.push(createPassage(entry, entries));
   }
   return passages;
 }

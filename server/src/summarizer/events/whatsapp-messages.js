@@ -45,6 +45,9 @@ function createStructuredMention(message, nameText, fields) {
     anchor: message.sentences[0],
     sentences: message.sentences,
     day: null,
+    otherDays: [],
+    terms,
+    date: null,
     keywords,
     message,
     act: 'statement',
@@ -55,6 +58,7 @@ function createStructuredMention(message, nameText, fields) {
     postponement: null,
     moveDirection: null,
     isDateOpen: false,
+    responders: null,
     cues: new Set(['confirmation']),
     passageCues: new Set(),
     ...fields,
@@ -94,13 +98,13 @@ function readSharedPlace(message) {
 }
 
 /** A poll proposes its leading option: "Party date?" with most votes for "Sat 12 Dec". */
-function readPoll(message, { members }) {
+function readPoll(message, chat) {
   const poll = parsePoll(message.text);
   const winner = poll && findBest(poll.options, (option) => option.voteCount, 1);
   if (!winner) return [];
   const lineIndexes = [1, message.tokens.at(-1).lineIndex - (poll.options.length - 1 - poll.options.indexOf(winner))];
   const sentences = message.sentences.filter(({ tokens }) => lineIndexes.includes(tokens[0].lineIndex));
-  return findPassages(sentences).map((passage) => ({ ...createMention(passage, members), act: 'proposal' }));
+  return findPassages(sentences).map((passage) => createMention(passage, chat));
 }
 
 /** Returns the Mentions of a `message` that WhatsApp formatted, or null if a member typed it. */

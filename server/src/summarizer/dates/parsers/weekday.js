@@ -14,10 +14,10 @@ function hasWeekdayContext(name, { memberNames }) {
   if (!isPhraseEnd(name)) return false;
   const { previous, token } = name;
   if (previous.tags.on || previous.tags.deadline) return true;
-  if (memberNames.some((memberName) => memberName.split(' ').includes(token.forms.at(-1)))) return false;
-  return (
-    isDatePreposition(previous) || Boolean(previous.tags.rejection) || (previous === BOUNDARY && name.next === BOUNDARY)
-  );
+  const standsAlone = previous === BOUNDARY && name.next === BOUNDARY;
+  if (!standsAlone && !isDatePreposition(previous) && !previous.tags.rejection) return false;
+  const word = token.forms.at(-1);
+  return !memberNames.some((memberName) => memberName === word || memberName.startsWith(`${word} `));
 }
 
 function isVerbToSit(name) {
