@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
-import { buildApp } from '../src/app.js';
+import { startApiServer } from '../src/api-server.js';
 import { startBackend } from '../src/backend.js';
 import { DEFAULT_WORKER_CONCURRENCY } from '../src/config.js';
 import { createDigestBuilder } from '../src/digests/digest-builder.js';
-import { startListening } from '../src/http/lifecycle.js';
 import { createLogger } from '../src/lib/logger.js';
 import { DEFAULT_RATE_LIMITS } from '../src/rate-limits/service.js';
-import { createServices } from '../src/services.js';
 import { createAdjustableClock } from './adjustable-clock.js';
 import { summarizeFake } from './fake-summarizer.js';
 import { createMemoryMailer } from './mailers.js';
@@ -33,17 +31,18 @@ function applyDefaults({
   return { host, port, mailer, clock, logger, tokenSecret, plugins, rateLimits: { ...UNLIMITED_RATES, ...rateLimits } };
 }
 
-async function startHttpServer(backend, { host, port, mailer, clock, logger, tokenSecret, rateLimits, plugins }) {
-  const services = createServices({ repositories: backend.repositories, mailer, clock, tokenSecret, rateLimits });
-  const app = await buildApp({ services, logger, rateLimits, plugins: [[cors, CORS_OPTIONS], ...plugins] });
-  const url = await startListening(app, { host, port });
+async function startOnBackend(backend, settings) {
+  const { clock, mailer } = settings;
+  const { repositories, sweepExpired } = backend;
+  const plugins = [[cors, CORS_OPTIONS], ...settings.plugins];
+  const apiServer = await startApiServer({ ...settings, repositories, plugins });
 
   async function close() {
-    await app.close();
+    await apiServer.close();
     await backend.close();
   }
 
-  return { url, clock, mailer, services, sweepExpired: backend.sweepExpired, close };
+  return { url: apiServer.url, services: apiServer.services, clock, mailer, sweepExpired, close };
 }
 
 /**
@@ -52,7 +51,7 @@ async function startHttpServer(backend, { host, port, mailer, clock, logger, tok
  */
 export function startMemoryServer({ summarize = summarizeFake, ...options } = {}) {
   const settings = applyDefaults(options);
-  return startHttpServer(startMemoryBackend({ ...settings, summarize }), settings);
+  return startOnBackend(startMemoryBackend({ ...settings, summarize }), settings);
 }
 
 /**
@@ -73,5 +72,5 @@ export async function startDatabaseServer({
     workerConcurrency,
     startExecutor: summarize && startInlineExecutor,
   });
-  return startHttpServer(backend, settings);
+  return startOnBackend(backend, settings);
 }

@@ -1,7 +1,7 @@
 -- Up Migration
 
 -- Foreign keys form one chain (users, spaces, chats, items), so cascades lock rows in one order.
--- Each key includes user_id, so a row cannot reference another user's parent.
+-- Each key of the chain includes user_id, so a row cannot reference another user's parent.
 -- Exports carry no time zone, so times from a chat are wall-clock text.
 
 create table spaces (
@@ -72,7 +72,6 @@ create table items (
   lineage_id uuid not null,
   sequence_number bigint generated always as identity,
   expires_at timestamptz not null,
-  search_text text not null,
   chat_period_end text collate "C" not null,
   sent_at text collate "C" not null,
   type text not null check (type in ('event', 'todo', 'decision', 'question', 'topic')),
@@ -86,12 +85,21 @@ create table items (
   foreign key (chat_id, user_id) references chats (id, user_id) on delete cascade
 );
 
--- Search scans search_text, so the other columns of a wide row are compressed first.
-alter table items alter column search_text set storage main;
-
 create index items_chat_id_idx on items (chat_id, type, is_dismissed);
 create index items_lineage_id_idx on items (lineage_id);
-create index items_search_idx on items (user_id, sent_at desc, id);
+create index items_space_id_idx on items (space_id);
+
+-- A search can scan all of a user's rows, which takes half as long on these narrow rows as on items.
+create table search_entries (
+  item_id uuid primary key references items on delete cascade,
+  user_id uuid not null,
+  search_text text not null,
+  sent_at text collate "C" not null
+);
+
+alter table search_entries alter column search_text set storage external;
+
+create index search_entries_user_id_idx on search_entries (user_id, sent_at desc, item_id);
 
 -- An item that a later Chat no longer reports, although that Chat contains its source messages.
 create table obsolete_items (

@@ -2,14 +2,14 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { registerSignInRoutes, registerSignOutRoute, requireSession } from './auth/routes.js';
 import { registerChatRoutes } from './chats/routes.js';
 import { registerHealthRoute } from './health/routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
-import { disableCaching, ignoreEmptyBody } from './http/hooks.js';
-import { closeConnectionsOnShutdown } from './http/lifecycle.js';
+import { closeConnectionsOnShutdown, disableCaching, ignoreEmptyBody } from './http/hooks.js';
 import { swaggerOptions } from './http/openapi.js';
+import { compileSerializer } from './http/serializer.js';
 import { registerImportRoute } from './imports/routes.js';
 import { registerItemRoutes } from './items/routes.js';
 import { ApiError } from './lib/api-error.js';
@@ -43,7 +43,7 @@ export async function buildApp({ services, logger, rateLimits, trustProxy = fals
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   closeConnectionsOnShutdown(app);

@@ -1,7 +1,7 @@
 import { createDatabase } from './database/database.js';
 import { migrateDatabase } from './database/migrations.js';
 import { createRepositories } from './database/repositories.js';
-import { startThreadPool } from './digests/thread-pool.js';
+import { startDigestExecutor } from './digests/executor.js';
 import { startJobQueue } from './jobs/queue.js';
 import { startMaintenanceWorkers, startSummarizeWorkers } from './jobs/workers.js';
 import { createJobHandlers } from './services.js';
@@ -11,9 +11,15 @@ import { createJobHandlers } from './services.js';
  * `workerConcurrency` of 0 the process summarizes nothing but still sweeps, so retention survives a worker outage.
  * @returns `{ repositories, sweepExpired, close }`; `close` waits for the running jobs.
  */
-export async function startBackend({ databaseUrl, workerConcurrency, clock, logger, startExecutor = startThreadPool }) {
+export async function startBackend({
+  databaseUrl,
+  workerConcurrency,
+  clock,
+  logger,
+  startExecutor = startDigestExecutor,
+}) {
   await migrateDatabase(databaseUrl, logger);
-  const executor = workerConcurrency > 0 ? await startExecutor({ threadCount: workerConcurrency }) : null;
+  const executor = workerConcurrency > 0 ? await startExecutor(workerConcurrency) : null;
   const database = createDatabase(databaseUrl, logger);
   const boss = await startJobQueue(databaseUrl, logger);
   const repositories = createRepositories(database, boss);

@@ -1,18 +1,16 @@
 // Production entry point of an API process.
-import { buildApp } from './app.js';
+import { startApiServer } from './api-server.js';
 import { startBackend } from './backend.js';
 import { apiSettingsSchema, readSettings } from './config.js';
-import { startListening } from './http/lifecycle.js';
 import { createLogger } from './lib/logger.js';
 import { runMain, waitForShutdownSignal } from './lib/process.js';
 import { systemClock as clock } from './lib/time.js';
 import { createSmtpMailer } from './mail/smtp-mailer.js';
 import { DEFAULT_RATE_LIMITS } from './rate-limits/service.js';
-import { createServices } from './services.js';
 
 await runMain(async () => {
   const settings = readSettings(apiSettingsSchema, process.env);
-  const { DATABASE_URL: databaseUrl, WORKER_CONCURRENCY: workerConcurrency, TOKEN_SECRET: tokenSecret } = settings;
+  const { DATABASE_URL: databaseUrl, WORKER_CONCURRENCY: workerConcurrency } = settings;
   const logger = createLogger(settings.LOG_LEVEL);
   const mailer = createSmtpMailer({
     host: settings.SMTP_HOST,
@@ -27,12 +25,20 @@ await runMain(async () => {
   };
 
   const backend = await startBackend({ databaseUrl, workerConcurrency, clock, logger });
-  const services = createServices({ repositories: backend.repositories, mailer, clock, tokenSecret, rateLimits });
-  const app = await buildApp({ services, logger, rateLimits, trustProxy: settings.TRUST_PROXY });
   const shutdownSignal = waitForShutdownSignal();
-  await startListening(app, { host: settings.HOST, port: settings.PORT });
+  const apiServer = await startApiServer({
+    host: settings.HOST,
+    port: settings.PORT,
+    trustProxy: settings.TRUST_PROXY,
+    tokenSecret: settings.TOKEN_SECRET,
+    repositories: backend.repositories,
+    rateLimits,
+    mailer,
+    clock,
+    logger,
+  });
 
   logger.info({ signal: await shutdownSignal }, 'draining requests and jobs');
-  await app.close();
+  await apiServer.close();
   await backend.close();
 });

@@ -12,7 +12,7 @@ import { createSpaceService } from './spaces/service.js';
 import { createUserService } from './users/service.js';
 
 /** Creates the services that the routes call. */
-export function createServices({ repositories, mailer, clock, tokenSecret, rateLimits }) {
+export function createServices({ repositories, mailer, clock, tokenSecret, rateLimits, parseTranscript }) {
   const computeHash = createKeyedHasher(tokenSecret);
   const rateLimiter = createRateLimiter({ repositories, clock, computeHash });
   const users = createUserService({ repositories, clock });
@@ -22,7 +22,7 @@ export function createServices({ repositories, mailer, clock, tokenSecret, rateL
     sessions,
     signIn: createSignInService({ repositories, clock, computeHash, mailer, rateLimiter, rateLimits, users, sessions }),
     spaces: createSpaceService({ repositories, clock }),
-    imports: createImportService({ repositories, clock, rateLimiter }),
+    imports: createImportService({ repositories, clock, rateLimiter, parseTranscript }),
     chats: createChatService({ repositories, clock }),
     items: createItemService({ repositories, clock }),
     search: createSearchService({ repositories, clock }),

@@ -34,8 +34,9 @@ export function createItemRepository(tables) {
       listCurrentItems(tables, userId, now).filter((item) => item.spaceId === spaceId),
     listLatestVersions: async (userId, chatIds, now) =>
       selectLatestVersions(filterItems(userId, now, (item) => chatIds.includes(item.chatId))),
-    async updateOverrides(userId, updates) {
-      for (const update of updates) updateRow(tables.items, update.id, update);
+    async updateLineageOverrides(userId, lineageId, overrides, now) {
+      const versions = filterItems(userId, now, (item) => item.lineageId === lineageId);
+      for (const { id } of versions) updateRow(tables.items, id, { overrides });
     },
     async markObsolete(userId, lineageIds, laterChatId, now) {
       for (const { id } of filterItems(userId, now, (item) => lineageIds.includes(item.lineageId))) {
@@ -47,6 +48,9 @@ export function createItemRepository(tables) {
 
 export function createSearchRepository(tables) {
   return {
+    async upsertEntries(userId, items) {
+      for (const { id, searchText } of items) updateRow(tables.items, id, { searchText });
+    },
     listMatches: async (userId, terms, limit, now) =>
       listCurrentItems(tables, userId, now)
         .filter((item) => !item.overrides.dismissed && terms.every((term) => item.searchText.includes(term)))

@@ -1,4 +1,4 @@
-import { createSecretKey } from 'node:crypto';
+import { subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { isEqualInConstantTime } from '../lib/keyed-hash.js';
 import { addMilliseconds, MINUTE_MS } from '../lib/time.js';
@@ -6,20 +6,27 @@ import { addMilliseconds, MINUTE_MS } from '../lib/time.js';
 export const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
 const JWT_ALGORITHM = 'HS256';
 
-export function createTokenCodec({ computeHash, clock }) {
-  const signingKey = createSecretKey(computeHash('signingKey', JWT_ALGORITHM), 'base64url');
+/** Given anything but a CryptoKey, jose imports the key again for every token. */
+function importSigningKey(encodedKey) {
+  const keyBytes = Buffer.from(encodedKey, 'base64url');
+  return subtle.importKey('raw', keyBytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+}
 
-  function encodeAccessToken(session) {
+export function createTokenCodec({ computeHash, clock }) {
+  const signingKey = importSigningKey(computeHash('signingKey', JWT_ALGORITHM));
+
+  async function encodeAccessToken(session) {
     return new SignJWT({ sid: session.id })
       .setProtectedHeader({ alg: JWT_ALGORITHM })
       .setExpirationTime(addMilliseconds(clock.now(), ACCESS_TOKEN_TTL_MS))
-      .sign(signingKey);
+      .sign(await signingKey);
   }
 
   /** Returns the session id, or null if `token` is invalid or expired. */
   async function decodeAccessToken(token) {
     try {
-      const { payload } = await jwtVerify(token, signingKey, { algorithms: [JWT_ALGORITHM], currentDate: clock.now() });
+      const options = { algorithms: [JWT_ALGORITHM], currentDate: clock.now() };
+      const { payload } = await jwtVerify(token, await signingKey, options);
       return payload.sid;
     } catch (error) {
       if (error instanceof errors.JOSEError) return null;

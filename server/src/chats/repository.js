@@ -1,4 +1,4 @@
-import { toRowsJson } from '../database/rows.js';
+import { insertRecords } from '../database/rows.js';
 
 /** $1 is the user id and $2 the current time. `item_counts` omits the types that have no item. */
 const SELECT_USER_CHATS = `
@@ -9,11 +9,14 @@ const SELECT_USER_CHATS = `
   ) as item_counts
   from chats where user_id = $1 and summary_expires_at > $2`;
 
+const INSERT_COLUMNS = `id, user_id, space_id, idempotency_key, content_hash, title, normalized_title, lang_hint,
+  date_order, time_zone, period_start, period_end, message_count, is_truncated, senders, self_sender,
+  is_self_sender_answered, is_reimport, status, queued_at, created_at, transcript_expires_at, summary_expires_at`;
+
 export function createChatRepository(database) {
   return {
     insert(chat) {
-      const sql = 'insert into chats select * from json_populate_recordset(null::chats, $1)';
-      return database.execute(sql, [toRowsJson([chat])]);
+      return insertRecords(database, 'chats', INSERT_COLUMNS, [chat]);
     },
 
     findById(userId, chatId, now) {

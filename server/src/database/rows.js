@@ -4,10 +4,6 @@ function toCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (match, letter) => letter.toUpperCase());
 }
 
-function toSnakeCase(propertyName) {
-  return propertyName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-}
-
 /** Converts a pg result with `rowMode: 'array'` to records. */
 export function toRecords({ fields, rows }) {
   const propertyNames = fields.map((field) => toCamelCase(field.name));
@@ -18,10 +14,15 @@ export function toRecords({ fields, rows }) {
   });
 }
 
-/** Serializes records that have the same properties as the argument of `json_populate_recordset`. */
-export function toRowsJson(records) {
-  const namePairs = Object.keys(records[0] ?? {}).map((name) => [name, toSnakeCase(name)]);
-  return JSON.stringify(
-    records.map((record) => Object.fromEntries(namePairs.map(([name, columnName]) => [columnName, record[name]]))),
+/** Inserts any number of records with one statement and one parameter. `columnList` is comma-separated SQL. */
+export function insertRecords(database, tableName, columnList, records) {
+  const namePairs = columnList.match(/\w+/g).map((columnName) => [columnName, toCamelCase(columnName)]);
+  const rows = records.map((record) =>
+    Object.fromEntries(namePairs.map(([columnName, propertyName]) => [columnName, record[propertyName]])),
+  );
+  return database.execute(
+    `insert into ${tableName} (${columnList})
+     select ${columnList} from json_populate_recordset(null::${tableName}, $1)`,
+    [JSON.stringify(rows)],
   );
 }

@@ -27,30 +27,32 @@ function isFromEarlierExport(previousItem, chat) {
   return previousItem.chatPeriodEnd <= chat.periodEnd;
 }
 
-function buildFirstVersion(item, chat) {
+function getChange(item, previousItem, chat) {
+  if (!previousItem) return chat.isReimport ? 'new' : null;
+  return isFromEarlierExport(previousItem, chat) && hasChanged(item, previousItem) ? 'changed' : null;
+}
+
+/** `previousItem` is undefined for an item that has no earlier version. */
+function buildVersion(item, previousItem, chat) {
+  const { type, sentAt, extracted, sourceRanges, sourceHashes } = item;
+  const overrides = previousItem?.overrides ?? {};
+  const hasOverrides = Object.keys(overrides).length > 0;
   return {
-    ...item,
     id: randomUUID(),
+    lineageId: previousItem?.lineageId ?? randomUUID(),
     userId: chat.userId,
     spaceId: chat.spaceId,
     chatId: chat.id,
     chatPeriodEnd: chat.periodEnd,
     expiresAt: chat.summaryExpiresAt,
-    lineageId: randomUUID(),
-    overrides: {},
-    change: chat.isReimport ? 'new' : null,
-  };
-}
-
-function buildNextVersion(item, previousItem, chat) {
-  const { lineageId, overrides } = previousItem;
-  const hasOverrides = Object.keys(overrides).length > 0;
-  return {
-    ...buildFirstVersion(item, chat),
-    lineageId,
+    type,
+    sentAt,
+    extracted,
     overrides,
-    searchText: hasOverrides ? buildSearchText(applyOverrides({ ...item, overrides })) : item.searchText,
-    change: isFromEarlierExport(previousItem, chat) && hasChanged(item, previousItem) ? 'changed' : null,
+    sourceRanges,
+    sourceHashes,
+    searchText: hasOverrides ? buildSearchText(applyOverrides({ extracted, overrides })) : item.searchText,
+    change: getChange(item, previousItem, chat),
   };
 }
 
@@ -68,9 +70,7 @@ export function reconcileDigest(chat, digest, previousItems) {
     isFromEarlierExport(previousItem, chat) &&
     previousItem.sourceHashes.every((hash) => messageHashes.has(hash));
   return {
-    items: digest.items.map((item) =>
-      matches.has(item) ? buildNextVersion(item, matches.get(item), chat) : buildFirstVersion(item, chat),
-    ),
+    items: digest.items.map((item) => buildVersion(item, matches.get(item), chat)),
     obsoleteLineageIds: previousItems.filter(isObsolete).map((previousItem) => previousItem.lineageId),
   };
 }

@@ -12,6 +12,7 @@ async function saveDigest(transaction, chat, digest, now) {
   const previousItems = await transaction.items.listLatestVersions(userId, relatedChatIds, now);
   const { items, obsoleteLineageIds } = reconcileDigest({ ...chat, ...changes }, digest, previousItems);
   await transaction.items.insertMany(items);
+  await transaction.search.upsertEntries(userId, items);
   await transaction.items.markObsolete(userId, obsoleteLineageIds, chatId, now);
 }
 

@@ -1,5 +1,5 @@
-// Entry point of a worker thread in the digest pool.
+// Entry point of the worker threads that executor.js starts.
 import { summarize } from '../summarizer/index.js';
 import { createDigestBuilder } from './digest-builder.js';
 
-export const buildDigest = createDigestBuilder(summarize);
+export const runTask = createDigestBuilder(summarize);

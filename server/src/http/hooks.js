@@ -7,3 +7,14 @@ export async function ignoreEmptyBody({ headers }) {
   const hasBody = headers['transfer-encoding'] !== undefined || Number(headers['content-length']) > 0;
   if (!hasBody) delete headers['content-type'];
 }
+
+/** `app.close()` ends only idle connections, and would wait for the keep-alive timeout of one that was in use. */
+export function closeConnectionsOnShutdown(app) {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (request, reply) => {
+    if (isClosing) reply.header('connection', 'close');
+  });
+}

@@ -11,7 +11,6 @@ import { inferSelfSender } from '../chats/self-sender.js';
 import { ApiError } from '../lib/api-error.js';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../lib/time.js';
 import { getOwnSpace } from '../spaces/service.js';
-import { parseTranscript } from './transcript.js';
 
 const IMPORT_LIMIT = { name: 'importsPerHour', maxCount: MAX_IMPORTS_PER_HOUR, errorCode: 'too_many_imports' };
 
@@ -51,7 +50,7 @@ async function insertChat(transaction, chat, messagesJson) {
   await transaction.jobs.enqueue({ userId, chatId });
 }
 
-export function createImportService({ repositories, clock, rateLimiter }) {
+export function createImportService({ repositories, clock, rateLimiter, parseTranscript }) {
   async function enforceLimits(transaction, userId, now) {
     if ((await transaction.chats.countByUser(userId, now)) >= MAX_CHATS_PER_USER) {
       throw new ApiError('chat_limit_reached', `chatCount is at MAX_CHATS_PER_USER ${MAX_CHATS_PER_USER}`);
@@ -62,7 +61,7 @@ export function createImportService({ repositories, clock, rateLimiter }) {
   /** Stores `upload` (`{ file, fields, idempotencyKey }`) and its job atomically, and returns the Chat's id. */
   async function importChat({ id: sessionId, userId }, upload) {
     const now = clock.now();
-    const { messagesJson, statistics } = parseTranscript(upload.file, now);
+    const { messagesJson, statistics } = await parseTranscript(upload.file, now);
     const chat = buildChat(userId, upload, statistics, now);
     return repositories.runUserTransaction(userId, async (transaction) => {
       // The user's data may have been deleted while the body was uploading.

@@ -1,7 +1,5 @@
 import { ApiError } from '../lib/api-error.js';
 
-const DEFAULT_FLAGS = { pinned: false, dismissed: false };
-
 const COMMON_EDITABLE_FIELDS = ['pinned', 'dismissed', 'title'];
 const ASSIGNMENT_FIELDS = ['assignee', 'assignedToAll'];
 const SCHEDULE_FIELDS = ['startAt', 'endAt', 'allDay'];
@@ -12,7 +10,7 @@ const EDITABLE_FIELDS_BY_TYPE = {
 
 /** Returns the values that the user sees: the extracted ones, replaced by the user's changes. */
 export function applyOverrides({ extracted, overrides }) {
-  return { ...DEFAULT_FLAGS, ...extracted, ...overrides };
+  return { pinned: false, dismissed: false, ...extracted, ...overrides };
 }
 
 /** The fields of a group are overridden together, so a re-import cannot pair the user's start with another end. */

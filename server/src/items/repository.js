@@ -1,4 +1,4 @@
-import { toRowsJson } from '../database/rows.js';
+import { insertRecords } from '../database/rows.js';
 
 // In these fragments $1 is the user id and $2 the current time.
 export const RESPONSE_COLUMNS =
@@ -15,15 +15,12 @@ const IS_LATEST_VERSION = `not exists (
 export const IS_CURRENT = `${IS_LATEST_VERSION}
   and not exists (select from obsolete_items where item_id = items.id and items.overrides = '{}')`;
 
-const INSERT_COLUMNS = `${RESPONSE_COLUMNS}, user_id, chat_period_end, search_text, source_ranges, source_hashes`;
+const INSERT_COLUMNS = `${RESPONSE_COLUMNS}, user_id, chat_period_end, source_ranges, source_hashes`;
 
 export function createItemRepository(database) {
   return {
     insertMany(items) {
-      return database.execute(
-        `insert into items (${INSERT_COLUMNS}) select ${INSERT_COLUMNS} from json_populate_recordset(null::items, $1)`,
-        [toRowsJson(items)],
-      );
+      return insertRecords(database, 'items', INSERT_COLUMNS, items);
     },
 
     findById(userId, itemId, now) {
@@ -54,14 +51,9 @@ export function createItemRepository(database) {
       );
     },
 
-    /** Each update is `{ id, overrides, searchText }`. */
-    updateOverrides(userId, updates) {
-      return database.execute(
-        `update items set overrides = updates.overrides, search_text = updates.search_text
-         from json_populate_recordset(null::items, $2) as updates
-         where items.user_id = $1 and items.id = updates.id`,
-        [userId, toRowsJson(updates)],
-      );
+    updateLineageOverrides(userId, lineageId, overrides, now) {
+      const sql = 'update items set overrides = $4 where user_id = $1 and expires_at > $2 and lineage_id = $3';
+      return database.execute(sql, [userId, now, lineageId, overrides]);
     },
 
     /** Marks every version, so that deleting the Chat of the latest one does not expose an earlier one. */

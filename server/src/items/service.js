@@ -7,7 +7,7 @@ import { selectSourceMessages } from './source.js';
 
 export function toItemResponse(item) {
   const { id, lineageId, chatId, spaceId, type, sentAt, change, expiresAt } = item;
-  return { id, lineageId, chatId, spaceId, type, sentAt, change, expiresAt, ...applyOverrides(item) };
+  return Object.assign(applyOverrides(item), { id, lineageId, chatId, spaceId, type, sentAt, change, expiresAt });
 }
 
 async function getOwnItem(repositories, userId, itemId, now) {
@@ -36,13 +36,10 @@ export function createItemService({ repositories, clock }) {
       const item = await getOwnItem(transaction, userId, itemId, now);
       const overrides = mergeOverrides(item, changes);
       // A change that was queued offline can address a version that a re-import has since superseded.
+      await transaction.items.updateLineageOverrides(userId, item.lineageId, overrides, now);
       const versions = await transaction.items.listByLineage(userId, item.lineageId, now);
-      const updates = versions.map(({ id, extracted }) => ({
-        id,
-        overrides,
-        searchText: buildSearchText(applyOverrides({ extracted, overrides })),
-      }));
-      await transaction.items.updateOverrides(userId, updates);
+      const entries = versions.map((version) => ({ ...version, searchText: buildSearchText(applyOverrides(version)) }));
+      await transaction.search.upsertEntries(userId, entries);
       return toItemResponse({ ...item, overrides });
     });
   }

@@ -1,10 +1,11 @@
+/** Locked Chats and transcripts are left to the next sweep; waiting for them could deadlock with a user's deletion. */
 export function createRetentionRepository(database) {
   return {
     /** Returns the row count. */
     deleteExpiredTranscripts(now, limit) {
       return database.execute(
         `delete from transcripts where chat_id = any(array(
-           select chat_id from transcripts where expires_at <= $1 order by chat_id limit $2 for update))`,
+           select chat_id from transcripts where expires_at <= $1 order by chat_id limit $2 for update skip locked))`,
         [now, limit],
       );
     },
@@ -13,7 +14,7 @@ export function createRetentionRepository(database) {
     deleteExpiredChats(now, limit) {
       return database.queryIds(
         `delete from chats where id = any(array(
-           select id from chats where summary_expires_at <= $1 order by id limit $2 for update))
+           select id from chats where summary_expires_at <= $1 order by id limit $2 for update skip locked))
          returning id`,
         [now, limit],
       );
@@ -30,8 +31,11 @@ export function createRetentionRepository(database) {
     },
 
     failChatsQueuedBefore(cutoff) {
-      const sql = "update chats set status = 'failed' where status in ('reading', 'summarizing') and queued_at < $1";
-      return database.execute(sql, [cutoff]);
+      return database.execute(
+        `update chats set status = 'failed' where id = any(array(
+           select id from chats where status in ('reading', 'summarizing') and queued_at < $1 for update skip locked))`,
+        [cutoff],
+      );
     },
   };
 }

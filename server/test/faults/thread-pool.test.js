@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { startThreadPool } from '../../src/digests/thread-pool.js';
+import { startThreadPool } from '../../src/lib/thread-pool.js';
 
 const POOL_OPTIONS = {
   threadCount: 1,
@@ -13,11 +13,11 @@ for (const [failureMode, expectedError] of [
   ['exit', /exited with code: 1/],
 ]) {
   test(`rejects a task that fails by ${failureMode}, and runs the next one`, async (context) => {
-    const pool = await startThreadPool(POOL_OPTIONS);
+    const pool = startThreadPool(POOL_OPTIONS);
     context.after(pool.close);
 
-    await assert.rejects(pool.buildDigest({ failureMode }), expectedError);
+    await assert.rejects(pool.runTask({ failureMode }), expectedError);
 
-    assert.deepEqual(await pool.buildDigest({}), { items: [] });
+    assert.deepEqual(await pool.runTask({}), { items: [] });
   });
 }

@@ -6,9 +6,10 @@ import { createSpace, listChats, uploadChat } from '../support/actions.js';
 import { assertError, getBody } from '../support/client.js';
 import { describeEachBackend } from '../support/fixture.js';
 
-describeEachBackend('chat limit', (fixture) => {
+describeEachBackend('chat limit', defineTests, { summarize: () => [], workerConcurrency: 0 });
+
+function defineTests(fixture) {
   test('refuses a Chat beyond MAX_CHATS_PER_USER until one is deleted', async () => {
-    fixture.summarize = () => [];
     const { id: spaceId } = await createSpace(fixture.client);
     for (let index = 0; index < MAX_CHATS_PER_USER; index += 1) {
       if (index % MAX_IMPORTS_PER_HOUR === 0) await fixture.advanceClock(HOUR_MS);
@@ -20,4 +21,4 @@ describeEachBackend('chat limit', (fixture) => {
     await fixture.client.delete(`/chats/${chat.id}`);
     assert.equal((await uploadChat(fixture.client, { spaceId })).status, 202);
   });
-});
+}

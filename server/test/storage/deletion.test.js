@@ -11,6 +11,8 @@ import { startPartialUpload } from '../support/partial-upload.js';
 const MARKER = 'deletionmarker';
 const MARKED_UPLOAD = { title: MARKER, messages: buildMessages([[MARKER, MARKER]]) };
 
+const CHAT_TABLES = ['chats', 'items', 'pgboss.job', 'search_entries', 'transcripts'];
+
 const DELETE_BY_SCOPE = {
   'the Chat': (client, chat) => client.delete(`/chats/${chat.id}`),
   'its Space': (client, chat) => client.delete(`/spaces/${chat.spaceId}`),
@@ -26,7 +28,7 @@ describe('deletion', () => {
   for (const [scope, sendDeletion] of Object.entries(DELETE_BY_SCOPE)) {
     test(`leaves no row of a Chat after deleting ${scope}`, async () => {
       const chat = await importChat(fixture.client, MARKED_UPLOAD);
-      assert.deepEqual(await findTables(chat.id, MARKER), ['chats', 'items', 'pgboss.job', 'transcripts']);
+      assert.deepEqual(await findTables(chat.id, MARKER), CHAT_TABLES);
 
       getBody(await sendDeletion(fixture.client, chat));
 

@@ -47,7 +47,7 @@ describe('retention', () => {
     await sweepAfter(10 * DAY_MS);
 
     assert.deepEqual(await findTables('oldmarker', olderChat.id, ...olderChat.items.map(({ id }) => id)), []);
-    assert.deepEqual(await findTables('newmarker'), ['items']);
+    assert.deepEqual(await findTables('newmarker'), ['items', 'search_entries']);
   });
 
   test('stores neither the address nor the code of a pending sign-in', async () => {

@@ -1,5 +1,5 @@
-// A substitute for src/digests/thread.js, which fails in the way that the task names.
-export function buildDigest({ failureMode }) {
+// A worker thread module that fails in the way that the task names.
+export function runTask({ failureMode }) {
   while (failureMode === 'infiniteLoop');
   if (failureMode === 'exit') process.exit(1);
   return { items: [] };
