@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -14,25 +15,29 @@ const ADJACENT_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 const toDate = (value) => (typeof value === 'string' ? parseISO(value) : value);
 
 /**
- * Returns the date and number formatters. Each date argument is a Date, a wall-clock string or an ISO instant.
+ * Returns the timestamp whose UTC fields equal the local fields of `date`. After the phone changes time zone, Hermes's
+ * Date keeps the previous zone while Intl uses the new one, so formatting in the local zone would shift the time.
+ */
+const getLocalTimeAsUtc = (date) => date.getTime() - date.getTimezoneOffset() * millisecondsInMinute;
+
+/**
+ * Returns the date and time formatters. Each date argument is a Date, a wall-clock string or an ISO instant.
  * @param {{ i18n: import('i18next').i18n, localeTag: string, uses24HourClock: boolean, today: Date }} options
  */
 export function createFormatters({ i18n, localeTag, uses24HourClock, today }) {
   const getDayOffset = (value) => differenceInCalendarDays(toDate(value), today);
   const absoluteFormatters = createAbsoluteFormatters({ localeTag, uses24HourClock, getDayOffset });
-  const numberFormat = new Intl.NumberFormat(localeTag);
   return {
     ...absoluteFormatters,
     ...createRelativeFormatters({ ...absoluteFormatters, t: i18n.t, getDayOffset }),
     ...createRangeFormatters({ ...absoluteFormatters, direction: getLanguageDirection(i18n.language) }),
-    formatNumber: (value) => numberFormat.format(value),
   };
 }
 
 function createAbsoluteFormatters({ localeTag, uses24HourClock, getDayOffset }) {
   function createFormatter(options) {
-    const dateTimeFormat = new Intl.DateTimeFormat(localeTag, { calendar: 'gregory', ...options });
-    return (value) => dateTimeFormat.format(toDate(value));
+    const dateTimeFormat = new Intl.DateTimeFormat(localeTag, { calendar: 'gregory', timeZone: 'UTC', ...options });
+    return (value) => dateTimeFormat.format(getLocalTimeAsUtc(toDate(value)));
   }
 
   function createDateFormatter(options) {

@@ -30,6 +30,12 @@ test('formats midnight as 00 on a 24-hour clock', () => {
   expect(english.formatTime('2027-01-22T00:05')).toBe('00:05');
 });
 
+test("formats in the time zone of Date when it differs from Intl's", () => {
+  const date = Object.assign(new Date('2027-01-22T05:00:00Z'), { getTimezoneOffset: () => -345 });
+
+  expect(english.formatTime(date)).toBe('10:45');
+});
+
 test('follows a 12-hour clock setting', () => {
   expect(buildFormatters('en', 'en-US', false).formatTime('2027-01-22T17:30')).toMatch(/^5:30\sPM$/);
 });

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 
 import { ListRow } from './ListRow';
-import { RadioRow } from './RadioRow';
 import { Sheet } from './Sheet';
 
-/** A list of actions, or of radio options when they have `isSelected`. A press calls `onClose`, then `onPress`. */
+/** A list of actions. A press calls `onClose`, then the action's `onPress`. */
 export function MenuSheet({ title, actions, onClose }) {
   function runAction(onPress) {
     onClose();
@@ -14,10 +13,9 @@ export function MenuSheet({ title, actions, onClose }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <View className="-mx-3">
-        {actions.map(({ label, onPress, ...rowProps }) => {
-          const Row = rowProps.isSelected === undefined ? ListRow : RadioRow;
-          return <Row key={label} title={label} onPress={() => runAction(onPress)} {...rowProps} />;
-        })}
+        {actions.map(({ label, onPress, ...rowProps }) => (
+          <ListRow key={label} title={label} onPress={() => runAction(onPress)} {...rowProps} />
+        ))}
       </View>
     </Sheet>
   );

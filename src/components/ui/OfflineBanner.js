@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useIsOnline } from '../../lib/connectivity';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 export function OfflineBanner() {
   const { t } = useTranslation('common');
@@ -12,7 +13,6 @@ export function OfflineBanner() {
   return (
     <View
       role="status"
-      aria-live="polite"
       className="mx-screen mb-1 flex-row items-center justify-center gap-2 rounded-tile bg-surface-muted px-3 py-1.5"
     >
       <Icon icon={WifiOff} size={15} />
@@ -21,4 +21,10 @@ export function OfflineBanner() {
       </Text>
     </View>
   );
+}
+
+/** Announces a lost connection to screen readers. A layout calls this once, as every mounted screen has a banner. */
+export function useOfflineAnnouncement() {
+  const { t } = useTranslation('common');
+  useAnnouncement(useIsOnline() ? null : t('offlineBanner'));
 }

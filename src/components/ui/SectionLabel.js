@@ -8,8 +8,8 @@ import { TextButton } from './TextButton';
 /** The heading of a section. A `count` of zero is not shown. */
 export function SectionLabel({ label, count, action, className }) {
   return (
-    <View className={joinClassNames('-mb-1 mt-2 min-h-touch flex-row items-center gap-3 px-1', className)}>
-      <Text role="heading" variant="section" color="accentText" className="flex-1 py-2">
+    <View className={joinClassNames('-mb-1 mt-2 min-h-touch flex-row flex-wrap items-center gap-x-3 px-1', className)}>
+      <Text role="heading" variant="section" color="accentText" className="max-w-full grow py-2">
         {joinDetails([label, count])}
       </Text>
       {action && <TextButton {...action} />}

@@ -5,14 +5,14 @@ import { Icon } from './Icon';
 import { TONES } from './tones';
 import { UserText } from './UserText';
 
-export function Tag({ label, icon, tone = 'neutral', highlights }) {
+export function Tag({ label, icon, tone = 'neutral' }) {
   const { background, color } = TONES[tone];
   return (
     <View
       className={joinClassNames('max-w-full flex-row items-center gap-1 rounded-field px-2.5 py-[3px]', background)}
     >
       {icon && <Icon icon={icon} size={13} color={color} />}
-      <UserText text={label} highlights={highlights} variant="tag" color={color} numberOfLines={2} className="shrink" />
+      <UserText text={label} variant="tag" color={color} numberOfLines={2} className="shrink" />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import tokens from '../../theme/tokens.json';
@@ -15,6 +15,8 @@ const TOAST_CONFIG = { [TOAST_TYPE]: ({ isVisible, props }) => <ToastMessage isV
 
 /** @param {{ message: string, tone?: 'danger', action?: { label: string, onPress: () => void } }} toast */
 export function showToast(toast) {
+  // On Android the library does not lift a toast above the keyboard.
+  Keyboard.dismiss();
   Toast.show({ type: TOAST_TYPE, props: toast, visibilityTime: toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }

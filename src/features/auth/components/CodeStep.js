@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import {
   NavigationBar,
+  Notice,
   PageTitle,
   ScrollScreen,
   Text,
@@ -35,6 +36,7 @@ export function CodeStep({ email, onChangeEmail }) {
       {/* A new code clears the previous one, its error and the cooldown. */}
       <View key={resendCount} className="gap-3">
         <CodeForm email={email} hint={t('code.hint', { minutes: SIGN_IN_CODE_TTL_MINUTES })} />
+        {resendCount > 0 && <Notice icon={MailOpen} tone="soft" message={t('code.resent')} />}
         <ResendButton email={email} onSent={() => setResendCount(resendCount + 1)} />
       </View>
     </ScrollScreen>

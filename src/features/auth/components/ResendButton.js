@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorNotice, showToast } from '../../../components/ui';
+import { Button, ErrorNotice } from '../../../components/ui';
 import { useLocale } from '../../../i18n/locale-context';
 import { useRequestCode } from '../api';
 import { useCountdown } from '../use-countdown';
@@ -14,11 +14,6 @@ export function ResendButton({ email, onSent }) {
   const requestCode = useRequestCode();
   const remainingSeconds = useCountdown(RESEND_COOLDOWN_SECONDS);
 
-  function handleSuccess() {
-    showToast({ message: t('code.resent') });
-    onSent();
-  }
-
   return (
     <>
       <Button
@@ -26,7 +21,7 @@ export function ResendButton({ email, onSent }) {
         label={remainingSeconds > 0 ? t('code.resendIn', { count: remainingSeconds }) : t('code.resend')}
         disabled={remainingSeconds > 0}
         isLoading={requestCode.isPending}
-        onPress={() => requestCode.mutate({ email, locale: language }, { onSuccess: handleSuccess })}
+        onPress={() => requestCode.mutate({ email, locale: language }, { onSuccess: onSent })}
       />
       <ErrorNotice error={requestCode.error} />
     </>

@@ -39,7 +39,7 @@ test('keeps the Spaces and shows a banner when the network is lost', async () =>
 
   act(() => device.connectivity.setConnected(false));
 
-  expect(await screen.findByText("Offline. Showing what's saved on this phone.")).toBeOnTheScreen();
+  expect(await screen.findByText('Offline. Showing saved digests.')).toBeOnTheScreen();
   expect(screen.getByText('School')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { useOfflineAnnouncement } from '../../../components/ui';
 import { usePendingShareRedirect } from '../../import/use-pending-share';
 import { usePreferenceSync } from '../../settings/use-preference-sync';
 import { useStackOptions } from '../use-stack-options';
@@ -8,6 +9,7 @@ export function SignedInLayout() {
   const screenOptions = useStackOptions();
   usePendingShareRedirect();
   usePreferenceSync();
+  useOfflineAnnouncement();
 
   return (
     <Stack screenOptions={screenOptions}>

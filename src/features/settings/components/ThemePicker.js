@@ -8,6 +8,8 @@ import tokens from '../../../theme/tokens.json';
 import { useSaveSettings } from '../use-save-settings';
 
 const COLOR_SCHEMES_BY_THEME = { system: ['light', 'dark'], light: ['light'], dark: ['dark'] };
+/** Above this scale, a label is wider than a third of a 320-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.6;
 
 export function ThemePicker() {
   const { t } = useTranslation('settings');
@@ -38,7 +40,12 @@ function ThemeOption({ theme, isSelected, onPress }) {
           ))}
         </View>
       </View>
-      <Text variant="tag" color={isSelected ? 'text' : 'textMuted'} align="center">
+      <Text
+        variant="tag"
+        color={isSelected ? 'text' : 'textMuted'}
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {t(`theme.options.${theme}`)}
       </Text>
     </Touchable>
