@@ -12,9 +12,7 @@ const SIMILARITY_RULES = [
   // A shared source message. Titles distinguish the items of a message that has several.
   {
     listKeys: ({ type, hashes }) => [...hashes].map((hash) => `${type}:${hash}`),
-    scorePair: (entry, previous) =>
-      computeJaccardIndex(entry.hashes, previous.hashes) +
-      computeJaccardIndex(entry.titleWords, previous.titleWords) * TITLE_WEIGHT,
+    scorePair: scoreSharedSources,
   },
   // A renamed contact or another time zone on the phone changes the hashes, but not the title.
   {
@@ -26,6 +24,13 @@ const SIMILARITY_RULES = [
 function computeJaccardIndex(firstSet, secondSet) {
   const sharedCount = [...firstSet].filter((value) => secondSet.has(value)).length;
   return sharedCount / (firstSet.size + secondSet.size - sharedCount);
+}
+
+function scoreSharedSources(entry, previous) {
+  const titleSimilarity = computeJaccardIndex(entry.titleWords, previous.titleWords);
+  // A reply to one task can start another, which must not inherit the first one's done or dismissed flag.
+  if (titleSimilarity === 0 && entry.item.sourceHashes[0] !== previous.item.sourceHashes[0]) return 0;
+  return computeJaccardIndex(entry.hashes, previous.hashes) + titleSimilarity * TITLE_WEIGHT;
 }
 
 function groupByKeys(values, listKeys) {

@@ -18,6 +18,10 @@ test('matches an item that gained a source message and another title', () => {
   ]);
 });
 
+test("treats a task that starts in another task's reply as new", () => {
+  assert.deepEqual(getMatchedTitles([buildItem('Buy ice', ['b'])], [buildItem('Bring cups', ['a', 'b'])]), [null]);
+});
+
 test('does not match items of different types', () => {
   assert.deepEqual(getMatchedTitles([buildItem('Party', ['a'], { type: 'event' })], [buildItem('Party', ['a'])]), [
     null,

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { listChatItems, listChats, listSpaceItems, updateItem } from '../support/actions.js';
-import { assertProperties } from '../support/assertions.js';
 import { assertError, getBody } from '../support/client.js';
 import { describeEachBackend } from '../support/fixture.js';
 import { buildMessages, SAMPLE_MESSAGES } from '../support/messages.js';
