@@ -1,10 +1,12 @@
 import { addDays, getTime } from '../dates/wall-clock.js';
+import { DAY_MS } from '../text/time.js';
 import { getOccasionFeatures, getStatedDateFeatures } from './features/due-date-features.js';
 import { listStatedDates } from './stated-dates.js';
 
 /**
  * @typedef {object} DueDate
  * @property {string} day
+ * @property {number} dayNumber Days since 1970, for fast comparisons.
  * @property {string} value The day, with a time if the task states its own.
  * @property {boolean} isDeadline
  * @property {import('./occasions.js').Occasion | null} occasion The event from which the day is taken.
@@ -61,7 +63,8 @@ function chooseDueDate(context, todo) {
   );
   if (!choice) return null;
   const occasion = choice.date ? findMovedOccasion(todo, choice, occasions) : choice;
-  return occasion ? fromOccasion(todo, occasion, statedDates) : fromStatedDate(choice);
+  const dueDate = occasion ? fromOccasion(todo, occasion, statedDates) : fromStatedDate(choice);
+  return { ...dueDate, dayNumber: Date.parse(dueDate.day) / DAY_MS };
 }
 
 /**

@@ -5,10 +5,6 @@ import { getActLinkFeatures } from './features/act-link-features.js';
 import { canLink } from './link-constraints.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
-/** A missed link costs twice, as a duplicate and as a wrong state, so less than even odds are enough. */
-const MIN_LINK_SCORE = Number(process.env.A ?? -0.5);
-/** An act that does not name its object makes a poor to-do of its own. */
-const MIN_DEPENDENT_LINK_SCORE = Number(process.env.B ?? -1.5);
 const CONTEXT_SENTENCE_COUNT = 2;
 const MAX_CONTEXT_TERM_COUNT = 12;
 
@@ -64,10 +60,8 @@ export function linkAct(context, act) {
   const candidates = store
     .findCandidates(message, act.utterance.passageTerms)
     .filter((todo) => canLink(store, todo, act));
-  const minScore =
-    act.action.isAnaphoric || act.action.category === 'statement' ? MIN_DEPENDENT_LINK_SCORE : MIN_LINK_SCORE;
   const getFeatures = (todo) => getActLinkFeatures(context, todo, act);
-  const linked = model.choose(isCommitment ? 'commitment' : 'restatement', act, candidates, getFeatures, minScore);
+  const linked = model.choose(isCommitment ? 'commitment' : 'restatement', act, candidates, getFeatures);
   if (linked) store.addAct(linked, act);
   const todo = linked ?? createTodo(context, act);
 

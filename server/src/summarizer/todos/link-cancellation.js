@@ -1,8 +1,7 @@
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
-import { isPlausible } from './todo-store.js';
+import { isForEveryone, isNear, isPlausible } from './todo.js';
 
-const NEAR_MESSAGE_COUNT = 5;
 /** Set by hand: a called-off task has no label to learn from. */
 const CANCELLATION_WEIGHTS = {
   bias: -1,
@@ -21,10 +20,10 @@ export function linkCancellation({ store }, turn) {
   );
   if (!utterance) return;
   const scoreTodo = (todo) => {
-    const isGroupTask = !todo.assignee && todo.acts.some((act) => act.isForEveryone);
+    const isGroupTask = isForEveryone(todo);
     return sumWeights(CANCELLATION_WEIGHTS, {
       overlap: store.measureOverlap(todo, isGroupTask ? utterance.terms : turn.terms),
-      isNear: !isGroupTask && message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT,
+      isNear: !isGroupTask && isNear(todo, message),
       isUnlikely: todo.score < 0,
       isInvolved: message.sender === todo.assignee || message.sender === todo.message.sender,
       namesAssignee: turn.addressees.has(todo.assignee),

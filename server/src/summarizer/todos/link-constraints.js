@@ -1,7 +1,6 @@
 import { isAmountAt } from '../acts/action.js';
 import { DAY_MS } from '../text/time.js';
-import { isPayment } from './features/link-features.js';
-import { isPlausible } from './todo-store.js';
+import { isPayment, isPlausible } from './todo.js';
 
 const MAX_REPLY_MESSAGE_COUNT = 20;
 const MAX_REPLY_DELAY_MS = 2 * DAY_MS;

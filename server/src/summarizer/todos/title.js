@@ -6,7 +6,7 @@ import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phras
 import { findAntecedent } from './antecedent.js';
 import { getWordingFeatures } from './features/todo-features.js';
 import { joinTokens, removeNoise, shortenTokens } from './title-words.js';
-import { getMainAct, isPlausible } from './todo-store.js';
+import { getMainAct, isPlausible } from './todo.js';
 
 const LANGUAGES = { en, he };
 const MAX_OBJECT_LENGTH = 62;

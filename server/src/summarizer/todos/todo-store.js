@@ -1,36 +1,17 @@
 import { appendToGroup } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
+import { createTodo, isNear } from './todo.js';
 
 const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
+const MAX_CANDIDATE_COUNT = 30;
+const MIN_LASTING_SCORE = -2;
 const MAX_TODO_COUNT_PER_KEY = 5;
 /** Further acts add nothing to what is known about a task, and each makes comparisons with it slower. */
 const MAX_ACT_COUNT = 8;
 /** A term that occurs in at most this share of the messages counts in full. So does any term of a very short chat. */
 const RARE_TERM_SHARE = 1 / 30;
 const RARE_TERM_MESSAGE_COUNT = 5;
-const MIN_PLAUSIBLE_SCORE = -1;
-
-/**
- * The state of a task, as far as the chat has been read.
- * @typedef {object} Todo
- * @property {object} message The message that raised the task.
- * @property {object} lastMessage The latest message about it.
- * @property {import('../acts/index.js').Act[]} acts Every act that states it.
- * @property {number} score The highest score of those acts.
- * @property {Set<string>} terms The terms that name it.
- * @property {Set<string>} contextTerms The other terms of the sentences around it.
- * @property {'open' | 'requested' | 'accepted' | 'done' | 'cancelled'} status
- * @property {string | null} assignee
- * @property {boolean} isReleased The assignee has backed out, and nobody has taken over yet.
- * @property {number} promptIndex The index of the last message in which another member brought it up.
- * @property {Set<'called' | 'volunteered' | 'agreed' | 'refused'>} history
- * @property {object | null} antecedent What the pronoun of its first act stands for.
- * @property {object[]} sources The sentences to cite.
- */
-
-export const getMainAct = (todo) => todo.acts.find((act) => act.score === todo.score);
-export const isPlausible = (todo) => todo.score >= MIN_PLAUSIBLE_SCORE;
 
 /** Holds the to-dos of a chat, indexed by recency, term and member, so that no lookup scans them all. */
 export class TodoStore {
@@ -46,24 +27,8 @@ export class TodoStore {
     this.#chat = chat;
   }
 
-  /** @returns {Todo} */
   add(act) {
-    const { message } = act.turn;
-    const todo = {
-      message,
-      lastMessage: message,
-      acts: [],
-      score: act.score,
-      terms: new Set(),
-      contextTerms: new Set(),
-      status: 'open',
-      assignee: null,
-      isReleased: false,
-      promptIndex: -Infinity,
-      history: new Set(),
-      antecedent: null,
-      sources: [],
-    };
+    const todo = createTodo(act);
     this.todos.push(todo);
     this.addAct(todo, act);
     return todo;
@@ -88,7 +53,7 @@ export class TodoStore {
   }
 
   assign(todo, assignee, status) {
-    if (assignee !== todo.assignee) appendToGroup(this.#todosByMember, assignee, todo);
+    if (!listLatest(this.#todosByMember, assignee).includes(todo)) appendToGroup(this.#todosByMember, assignee, todo);
     Object.assign(todo, { assignee, status, isReleased: false });
   }
 
@@ -116,31 +81,56 @@ export class TodoStore {
     return this.#recentTodos.find(isPlausible) === todo;
   }
 
+  /** Returns the unfinished to-dos of the sender of `message`, latest first. */
+  listAssignedTodos(message) {
+    const isAssigned = (todo) => todo.assignee === message.sender && todo.status !== 'done' && isLive(todo, message);
+    return listLatest(this.#todosByMember, message.sender).filter(isAssigned);
+  }
+
   /** Returns the to-dos that `message` may be about: the recent ones, its sender's, and those with one of `terms`. */
   findCandidates(message, terms) {
-    const candidates = new Set([...this.#recentTodos, ...listLatest(this.#todosByMember, message.sender)]);
-    for (const term of terms) listLatest(this.#todosByTerm, term).forEach((todo) => candidates.add(todo));
-    return [...candidates].filter(
-      (todo) => todo.status !== 'cancelled' && message.timeMs - todo.lastMessage.timeMs <= MAX_IDLE_MS,
-    );
+    const candidates = this.#recentTodos.filter((todo) => isLive(todo, message));
+    const addCandidate = (todo) => {
+      if (isLive(todo, message) && !candidates.includes(todo)) candidates.push(todo);
+    };
+    listLatest(this.#todosByMember, message.sender).forEach(addCandidate);
+    for (const term of terms) {
+      if (candidates.length < MAX_CANDIDATE_COUNT) listLatest(this.#todosByTerm, term).forEach(addCandidate);
+    }
+    return candidates;
   }
 
   /** Returns how much of the name of `todo` is in `terms`: 1 for each rare shared term, less for a common one. */
   measureOverlap(todo, terms) {
-    return this.#sumRarity(terms.filter((term) => todo.terms.has(term)));
+    let overlap = 0;
+    for (const term of terms) if (todo.terms.has(term)) overlap += this.#getRarity(term);
+    return overlap;
+  }
+
+  measureMaxOverlap(todos, terms) {
+    return todos.reduce((max, todo) => Math.max(max, this.measureOverlap(todo, terms)), 0);
   }
 
   measureContextOverlap(todo, terms) {
-    return this.#sumRarity(terms.filter((term) => todo.contextTerms.has(term) && !todo.terms.has(term)));
+    let overlap = 0;
+    for (const term of terms)
+      if (todo.contextTerms.has(term) && !todo.terms.has(term)) overlap += this.#getRarity(term);
+    return overlap;
   }
 
-  #sumRarity(terms) {
+  #getRarity(term) {
     const { messages, termIndex } = this.#chat;
     const rareCount = Math.max(messages.length * RARE_TERM_SHARE, RARE_TERM_MESSAGE_COUNT);
-    return terms.reduce((sum, term) => sum + Math.min(Math.sqrt(rareCount / termIndex.countMessages(term)), 1), 0);
+    return Math.min(Math.sqrt(rareCount / termIndex.countMessages(term)), 1);
   }
 }
 
 function listLatest(index, key) {
   return index.get(key)?.slice(-MAX_TODO_COUNT_PER_KEY).reverse() ?? [];
+}
+
+/** An unlikely to-do that nobody takes up at once is forgotten. */
+function isLive(todo, message) {
+  if (todo.status === 'cancelled' || message.timeMs - todo.lastMessage.timeMs > MAX_IDLE_MS) return false;
+  return todo.score >= MIN_LASTING_SCORE || todo.history.size > 0 || isNear(todo, message);
 }

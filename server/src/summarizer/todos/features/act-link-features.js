@@ -1,14 +1,7 @@
 import { listDueDates } from '../../acts/dates.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
-import {
-  clampScore,
-  getProximityFeatures,
-  getRelation,
-  getTimingFeatures,
-  isNear,
-  isPayment,
-  namesParticipant,
-} from './link-features.js';
+import { isNear, isPayment } from '../todo.js';
+import { clampScore, getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
 
 const VAGUE_CATEGORIES = ['handle', 'other', 'statement'];
 

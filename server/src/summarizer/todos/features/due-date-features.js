@@ -1,6 +1,6 @@
 import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
 import { listPrecedingTurns } from '../context.js';
-import { getMainAct } from '../todo-store.js';
+import { getMainAct } from '../todo.js';
 
 const ON_SITE_CATEGORIES = ['bring', 'transport', 'prepare', 'handle', 'other', 'unlisted'];
 const ON_SITE_NOUN_KINDS = ['food', 'supply'];

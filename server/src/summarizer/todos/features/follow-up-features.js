@@ -1,13 +1,6 @@
 import { measureVerbSimilarity } from '../verb-similarity.js';
-import {
-  getProximityFeatures,
-  getRelation,
-  getTimingFeatures,
-  isNear,
-  isPayment,
-  namesParticipant,
-  NEAR_MESSAGE_COUNT,
-} from './link-features.js';
+import { isNear, isPayment, NEAR_MESSAGE_COUNT } from '../todo.js';
+import { getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
 
 const TERSE_TERM_COUNT = 2;
 const LONG_MESSAGE_TERM_COUNT = 15;

@@ -1,22 +1,20 @@
 import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
-import { HOUR_MS } from '../../text/time.js';
+import { DAY_MS, HOUR_MS } from '../../text/time.js';
 import { isContinuation } from '../context.js';
 import { resolveDueDate } from '../due-date.js';
+import { isForEveryone } from '../todo.js';
 
-export const NEAR_MESSAGE_COUNT = 6;
 const MAX_OVERLAP = 2;
 const MAX_SCORE = 2;
 
 export const clampScore = (score) => Math.max(-MAX_SCORE, Math.min(score, MAX_SCORE)) / MAX_SCORE;
-export const isNear = (todo, message) => message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT;
-export const isPayment = (todo) => todo.acts.some((act) => act.action.category === 'pay');
 
 /** Returns what `todo` is to `sender`. */
 export function getRelation(todo, sender) {
   if (todo.assignee === sender) return todo.status === 'requested' ? 'asked' : 'own';
   if (todo.assignee) return todo.isReleased ? 'vacant' : 'taken';
   if (todo.history.has('called')) return 'vacant';
-  return todo.acts.some((act) => act.isForEveryone) ? 'everyone' : 'unassigned';
+  return isForEveryone(todo) ? 'everyone' : 'unassigned';
 }
 
 export function namesParticipant(todo, turn) {
@@ -25,8 +23,8 @@ export function namesParticipant(todo, turn) {
 
 /** Returns how the time of `message`, and the dates in it, relate to the due date of `todo`. */
 export function getTimingFeatures(context, todo, message) {
-  const dueDay = resolveDueDate(context, todo)?.day;
-  const daysLeft = dueDay ? countDaysBetween(message.sentAt, dueDay) : NaN;
+  const { day: dueDay, dayNumber } = resolveDueDate(context, todo) ?? {};
+  const daysLeft = dayNumber - Math.floor(message.timeMs / DAY_MS);
   return {
     isDueToday: daysLeft === 0,
     isDueAroundNow: Math.abs(daysLeft) <= 2,

@@ -1,5 +1,5 @@
 import { getDate } from '../../dates/wall-clock.js';
-import { getMainAct } from '../todo-store.js';
+import { getMainAct } from '../todo.js';
 
 const MAX_SOURCE_COUNT = 8;
 const MAX_COUNTED_MESSAGES = 4;

@@ -1,0 +1,70 @@
+import { isContinuation } from './context.js';
+import { getReminderFeatures, getVolunteerFeatures } from './features/follow-up-features.js';
+import { isInReplyRange } from './link-constraints.js';
+import { findRelevantUtterance } from './relevance.js';
+import { isForEveryone, isNear, isPlausible } from './todo.js';
+import { acceptTodo } from './transitions.js';
+
+/** "Me" or "on it" almost always accepts some task, so the best candidate needs less than even odds. */
+const MIN_ACCEPTANCE_SCORE = -1;
+const REMINDER_MARKERS = ['reminder', 'extension', 'volunteerCall', 'payment'];
+
+/** Gives a member who writes "me too" a copy of the to-do for which another member has just volunteered. */
+function linkJoining({ store }, { message, utterances }, todos) {
+  const joined = todos.find((todo) => todo.history.has('volunteered') && isNear(todo, message));
+  if (joined) acceptTodo(store, store.add(joined.acts[0]), utterances[0].sentence);
+}
+
+/** Links an explicit acceptance ("me"), or one that is only implied ("we have a spare seat"). */
+function linkVolunteer(context, turn, todos, maxOverlap) {
+  const { store, model } = context;
+  const { message, markers, terms } = turn;
+  if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
+  const isExplicit = markers.has('acceptance');
+  const isNamed = (todo) => store.measureOverlap(todo, terms) > 0;
+  const mayBeOffer = markers.has('self') || markers.has('assent') || turn.dueDates.length > 0;
+  const isVacant = (todo) => todo.isReleased || (!todo.assignee && !isForEveryone(todo));
+  const options = todos.filter((todo) =>
+    isExplicit
+      ? isInReplyRange(todo, message) || isNamed(todo)
+      : isVacant(todo) && isPlausible(todo) && isInReplyRange(todo, message) && (mayBeOffer || isNamed(todo)),
+  );
+  const getFeatures = (todo) => getVolunteerFeatures(context, todo, turn, maxOverlap);
+  const todo = isExplicit
+    ? model.choose('acceptance', turn, options, getFeatures, MIN_ACCEPTANCE_SCORE)
+    : model.choose('volunteer', turn, options, getFeatures);
+  if (todo) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
+}
+
+/** Links reminders, extensions and afterthoughts. One message may have them for several tasks. */
+function linkReminders(context, turn, todos, maxOverlap) {
+  const { store, model } = context;
+  const { message, markers, terms } = turn;
+  const hasCue = turn.dueDates.length > 0 || REMINDER_MARKERS.some((marker) => markers.has(marker));
+  const isNamed = (todo) => store.measureOverlap(todo, terms) > 0;
+  const isByRequester = (todo) => todo.message.sender === message.sender || isContinuation(todo.lastMessage, message);
+  const getFeatures = (todo) => getReminderFeatures(context, todo, turn, maxOverlap);
+  let options = todos.filter(
+    (todo) => isPlausible(todo) && todo.lastMessage !== message && (isNamed(todo) || (hasCue && isByRequester(todo))),
+  );
+  for (const todo of options.filter(isNamed)) todo.promptIndex = message.index;
+  while (options.length > 0) {
+    const todo = model.choose('reminder', { turn }, options, getFeatures);
+    if (!todo) return;
+    store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
+    if (markers.has('volunteerCall')) todo.history.add('called');
+    options = options.filter((option) => option !== todo && isNamed(option));
+  }
+}
+
+/** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */
+export function linkReplies(context, turn) {
+  const { message, terms } = turn;
+  const todos = context.store
+    .findCandidates(message, terms)
+    .filter((todo) => todo.status !== 'done' && todo.assignee !== message.sender && todo.lastMessage !== message);
+  const maxOverlap = context.store.measureMaxOverlap(todos, terms);
+  if (turn.markers.has('joining')) linkJoining(context, turn, todos);
+  linkVolunteer(context, turn, todos, maxOverlap);
+  linkReminders(context, turn, todos, maxOverlap);
+}

@@ -1,0 +1,24 @@
+import { findBest } from '../text/collections.js';
+
+/** What a reply marker counts for, where one shared term counts for 1. */
+const MARKER_RELEVANCE = 0.5;
+const REPLY_MARKERS = [
+  'acceptance',
+  'assent',
+  'refusal',
+  'completion',
+  'result',
+  'incomplete',
+  'reminder',
+  'extension',
+  'volunteerCall',
+];
+
+/** Returns the utterance of `turn` that says most about `todo`. */
+export function findRelevantUtterance(store, todo, turn) {
+  const isReply = ({ markers, pastVerbs }) =>
+    pastVerbs.length > 0 || markers.some((marker) => REPLY_MARKERS.includes(marker));
+  const getRelevance = (utterance) =>
+    store.measureOverlap(todo, utterance.terms) + (isReply(utterance) ? MARKER_RELEVANCE : 0);
+  return findBest(turn.utterances, getRelevance, 0);
+}

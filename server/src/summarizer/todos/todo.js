@@ -1,0 +1,53 @@
+const MIN_PLAUSIBLE_SCORE = -1;
+export const NEAR_MESSAGE_COUNT = 6;
+
+/**
+ * The state of a task, as far as the chat has been read.
+ * @typedef {object} Todo
+ * @property {object} message The message that raised the task.
+ * @property {object} lastMessage The latest message about it.
+ * @property {import('../acts/index.js').Act[]} acts Every act that states it.
+ * @property {number} score The highest score of those acts.
+ * @property {Set<string>} terms The terms that name it.
+ * @property {Set<string>} contextTerms The other terms of the sentences around it.
+ * @property {'open' | 'requested' | 'accepted' | 'done' | 'cancelled'} status
+ * @property {string | null} assignee
+ * @property {boolean} isReleased The assignee has backed out, and nobody has taken over yet.
+ * @property {number} promptIndex The index of the last message in which another member brought it up.
+ * @property {Set<'called' | 'volunteered' | 'agreed' | 'refused'>} history
+ * @property {object | null} antecedent What the pronoun of its first act stands for.
+ * @property {object[]} sources The sentences to cite.
+ */
+
+/** @returns {Todo} */
+export function createTodo(act) {
+  const { message } = act.turn;
+  return {
+    message,
+    lastMessage: message,
+    acts: [],
+    score: act.score,
+    terms: new Set(),
+    contextTerms: new Set(),
+    status: 'open',
+    assignee: null,
+    isReleased: false,
+    promptIndex: -Infinity,
+    history: new Set(),
+    antecedent: null,
+    sources: [],
+  };
+}
+
+export const getMainAct = (todo) => todo.acts.find((act) => act.score === todo.score);
+
+/** Tells whether an act or a to-do is likely enough to be a task that others may depend on it. */
+export const isPlausible = ({ score }) => score >= MIN_PLAUSIBLE_SCORE;
+
+export const isPayment = (todo) => todo.acts.some((act) => act.action.category === 'pay');
+
+export const isForEveryone = (todo) =>
+  !todo.assignee && !todo.history.has('called') && todo.acts.some((act) => act.isForEveryone);
+
+/** Tells whether `message` is in the same exchange as the last message about `todo`. */
+export const isNear = (todo, message) => message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT;
