@@ -95,7 +95,7 @@ test('8. search finds a word of the second chat and opens its Digest', async ({ 
   await app.pressButton('common:back');
   await app.openTab('search');
 
-  await page.getByRole('searchbox').fill('plumber');
+  await app.getByRole('textbox', 'search:field').fill('plumber');
 
   const results = page.getByTestId('item-row').filter({ visible: true });
   await expect(results).toHaveText([/Call the plumber/]);

@@ -120,7 +120,7 @@ test('a prefixed Hebrew query gives the same results online and offline', async 
   await app.importChat(buildExportFile('הורי הגן', buildExportText(lines)), { spaceName: 'Building' });
   async function expectSearchResult() {
     await page.goto('/search');
-    await page.getByRole('searchbox').fill('והַכּוֹסוֹת');
+    await app.getByRole('textbox', 'search:field').fill('והַכּוֹסוֹת');
     await expect(page.getByTestId('item-row')).toHaveText([/להביא כוסות/]);
   }
 

@@ -29,27 +29,20 @@ test("after 30 days a pinned item leaves the screen and the phone's storage, off
   await expect.poll(app.readPhoneStorage).not.toMatch(CHAT_CONTENT);
 });
 
-test("deleting a Chat removes it from the phone's storage", async ({ app, page }) => {
+test("deleting a Chat removes it from the phone's storage", async ({ app }) => {
   await app.pressButton('common:more');
-  await page.getByRole('button', { name: /^Delete/ }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Delete/ })
-    .click();
+  await app.pressButton('chats:deletion.action');
+  await app.pressButton('common:delete');
 
   await expect.poll(app.readPhoneStorage).not.toMatch(CHAT_CONTENT);
 });
 
-test("deleting a Space removes its Chats from the phone's storage", async ({ app, page }) => {
+test("deleting a Space removes its Chats from the phone's storage", async ({ app }) => {
   await app.pressButton('common:back');
   await app.getText('1 chat').click();
   await app.pressButton('spaces:edit');
   await app.pressButton('spaces:deletion.action');
-  await page
-    .getByRole('dialog')
-    .last()
-    .getByRole('button', { name: /^Delete/ })
-    .click();
+  await app.pressButton('common:delete');
 
   await expect(app.getText('Create your first Space')).toBeVisible();
   await expect.poll(app.readPhoneStorage).not.toMatch(CHAT_CONTENT);

@@ -7,5 +7,6 @@ export default defineConfig({
   testMatch: '*.capture.js',
   outputDir: '../../test-results',
   timeout: 300_000,
+  use: { ...endToEndConfig.use, contextOptions: { reducedMotion: 'reduce' } },
   projects: ['en', 'he'].map((language) => ({ name: language, use: { language } })),
 });
