@@ -1,6 +1,6 @@
 import { appendToGroup } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
-import { createTodo, isNear } from './todo.js';
+import { createTodo, isNear, isPlausible } from './todo.js';
 
 const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
