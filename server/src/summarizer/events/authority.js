@@ -22,7 +22,7 @@ export function mayUpdate(mention, event) {
   if (message.kind === 'event' || isAcceptedCounterProposal(mention, event)) return true;
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
-  if (sharesConcept(mention, event) || cues.has('confirmation')) return true;
+  if (sharesConcept(mention, event) || cues.has('confirmation') || (day && cues.has('start'))) return true;
   if (passageCues.has('task') && !(day && cues.has('rescheduling'))) return false;
   return isFromOrganizer(mention, event) || (act !== 'statement' && !cues.has('personal'));
 }
@@ -62,8 +62,9 @@ export function mayChangeDay(mention, event) {
 export function mayChangeTime(mention, event) {
   const { time, cues, anchor } = mention;
   if (mayChangeDay(mention, event) || cues.has('confirmation')) return true;
-  if (cues.has('sideTime') || !isLaterStatementByOrganizer(mention, event)) return false;
-  return cues.has('start') || anchor.terms.length === 0 || isSubjectOf(time, mention, event);
+  if (mention.act !== 'statement' || cues.has('sideTime')) return false;
+  if (cues.has('start') || isSubjectOf(time, mention, event)) return true;
+  return anchor.terms.length === 0 && isLaterStatementByOrganizer(mention, event);
 }
 
 /** Tells whether the place of `mention` replaces that of `event`. */

@@ -20,6 +20,9 @@ export const isVagueDay = ({ kind }) => kind === 'period' || kind === 'holiday' 
 
 /** Tells whether `date`, which `message` states, could be when an event starts. */
 export function isStartDate(date, message) {
+  const isMomentsAway =
+    date.kind === 'duration' && getTime(date.value) !== null && getDate(date.value) === getDate(message.sentAt);
+  if (isMomentsAway) return false;
   return !date.isDeadline && !date.isRejected && getDate(date.value) >= getDate(message.sentAt);
 }
 

@@ -3,26 +3,33 @@ import { createDateTime } from '../dates/wall-clock.js';
 import { buildItem, formatField } from '../text/build-item.js';
 import { buildTitle, toSentenceCase } from './title.js';
 
+const UNPUNCTUATED_END = /[\p{L}\d)]$/u;
+
+const compareOffsets = (left, right) => left.startOffset - right.startOffset;
+
 /** Returns the sentences of `mention` that state its name, day, time or place, in text order. */
 function listKeySentences({ message, anchor, sentences, keyword, time, place }) {
   if (message.kind === 'event') return sentences;
   const isKey = (sentence) =>
     [anchor, keyword?.clause.sentence, place?.sentence].includes(sentence) || sentence.dates.includes(time);
-  return sentences.filter(isKey).sort((left, right) => left.startOffset - right.startOffset);
+  return sentences.filter(isKey).sort(compareOffsets);
+}
+
+/** Returns the text of `mention` from its first key sentence on, as one paragraph. */
+function quoteMention(mention) {
+  const [{ startOffset }] = listKeySentences(mention);
+  return mention.sentences
+    .filter((sentence) => sentence.startOffset >= startOffset)
+    .sort(compareOffsets)
+    .map(({ text, tokens }) => (UNPUNCTUATED_END.test(text) && tokens.at(-1).kind !== 'url' ? `${text}.` : text))
+    .join(' ');
 }
 
 /** Starts at the last change, since what was written before it no longer holds. */
 function buildDetail({ sources }) {
   const lastChangeIndex = sources.findLastIndex(({ act }) => act === 'change' || act === 'cancellation');
-  const texts = sources
-    .slice(Math.max(lastChangeIndex, 0))
-    .filter(({ message }) => message.kind !== 'poll')
-    .flatMap(
-      ({ description, sentences }) =>
-        description ??
-        sentences.toSorted((left, right) => left.startOffset - right.startOffset).map(({ text }) => text),
-    );
-  return [...new Set(texts)].map((text) => (/[.!?…]$|^$/.test(text) ? text : `${text}.`)).join(' ');
+  const typedSources = sources.slice(Math.max(lastChangeIndex, 0)).filter(({ message }) => message.kind !== 'poll');
+  return [...new Set(typedSources.map((source) => source.description ?? quoteMention(source)))].join(' ');
 }
 
 /** Adds the writer to "at ours", since a reader of the digest cannot tell who that is. */

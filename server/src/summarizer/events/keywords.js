@@ -3,7 +3,7 @@ import * as enNames from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-nouns.js';
 import * as heNames from '../languages/he/event-names.js';
 import { compileBilingualPhrases, compilePhrases, findPhrases, matchPhraseBefore } from '../text/phrases.js';
-import { isNameWord } from './names.js';
+import { isNameWord } from './names/name-words.js';
 import { getMatchedPrefix, isJoinedToNext } from './words.js';
 
 /**
@@ -59,8 +59,9 @@ export function findKeywords(sentence) {
   for (const clause of sentence.clauses) {
     for (const match of findPhrases(clause.tokens, KEYWORDS)) {
       const keyword = createKeyword(clause, match);
-      const isVerb = !keyword.isPredicate && enNames.VERB_MARKERS.includes(clause.tokens[match.start - 1]?.normalized);
-      if (!isVerb && (keyword.category !== 'themed' || hasTheme(keyword))) keywords.push(keyword);
+      const isOtherSense =
+        !keyword.isPredicate && enNames.NON_EVENT_MARKERS.includes(clause.tokens[match.start - 1]?.normalized);
+      if (!isOtherSense && (keyword.category !== 'themed' || hasTheme(keyword))) keywords.push(keyword);
     }
   }
   return keywords;

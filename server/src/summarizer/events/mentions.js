@@ -2,7 +2,7 @@ import { findPostponement } from '../dates/postponement.js';
 import { classifyAct } from './acts.js';
 import { findResponders } from './conversation.js';
 import { findMoveDirection, statesOpenDate } from './cues.js';
-import { buildName } from './names.js';
+import { buildName } from './names/index.js';
 import { selectKeyword, selectPlace, selectTime } from './select.js';
 
 /**
@@ -12,7 +12,7 @@ import { selectKeyword, selectPlace, selectTime } from './select.js';
  * @property {string[]} terms
  * @property {string} act See `classifyAct`.
  * @property {import('./keywords.js').Keyword | null} keyword
- * @property {import('./names.js').Name | null} name
+ * @property {import('./names/index.js').Name | null} name
  * @property {string | null} date What `day` stands for. See `resolveDayInContext`.
  * @property {import('../dates/index.js').DateMatch | null} time The match that has the time of day.
  * @property {import('./places/place.js').Place | null} place
@@ -20,6 +20,7 @@ import { selectKeyword, selectPlace, selectTime } from './select.js';
  * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
  * @property {{ accepting: string[], objecting: string[] } | null} responders The senders who answer a proposal.
+ * @property {string} [description] The item's detail, for a message that WhatsApp formatted.
  */
 
 /** @returns {Mention} */

@@ -26,7 +26,7 @@ function rateKeyword({ category, isPredicate, isBackground, prefix, clause, end 
     isBeforeAnchor: clause.startOffset < anchor.startOffset,
     isRescheduled: category !== 'unlisted' && hasChangeCue(clause.tokens.slice(end)),
     hasPreposition: /[בל]/.test(prefix),
-    isPredicate,
+    isPredicate: isPredicate && category !== 'occasion',
     isBackground,
   });
   return KEYWORD_RATINGS[category] + contextRating;
@@ -43,7 +43,7 @@ export function selectTime({ sentences, day, anchor }) {
   const candidates = sentences
     .flatMap((sentence) => sentence.clauses)
     .flatMap((clause) => clause.dates.map((date) => ({ date, clause })))
-    .filter(({ date }) => getTime(date.value) && isStartDate(date, anchor.message) && date.kind !== 'duration');
+    .filter(({ date }) => getTime(date.value) && isStartDate(date, anchor.message));
   const rateTime = ({ clause }) => Number(isConclusion(clause)) - 2 * Number(findCues(clause.tokens).has('sideTime'));
   return findBest(candidates, rateTime, -Infinity)?.date ?? null;
 }

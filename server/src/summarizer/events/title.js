@@ -2,7 +2,7 @@ import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { findBest } from '../text/collections.js';
 import { sliceText, splitAtBoundaries } from '../text/spans.js';
-import { trimStatement } from './names.js';
+import { trimStatement } from './names/statement.js';
 
 const LANGUAGES = { en, he };
 const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
@@ -20,7 +20,7 @@ function listStatements(clause, place) {
   const isOmitted = (token) =>
     token.date !== null || token.kind === 'emoji' || token.kind === 'url' || isInPlace(token);
   return splitAtBoundaries(clause.tokens, (previous, next) => isOmitted(previous) || isOmitted(next))
-    .filter((tokens) => !isOmitted(tokens[0]))
+    .filter((tokens, index, runs) => !isOmitted(tokens[0]) && !(index > 0 && isInPlace(runs[index - 1][0])))
     .map((tokens) => ({ clause, tokens: trimStatement(tokens) }));
 }
 
@@ -35,9 +35,9 @@ function describeMention({ anchor, sentences, day, message }, place) {
   return statement && sliceText(message, statement.tokens);
 }
 
-/** Returns the title of an EventState. A bare noun such as "Drinks" gets its place, to tell the event from others. */
+/** Returns the title of an EventState. A single noun such as "Drinks" gets its place, to tell the event from others. */
 export function buildTitle({ name, place, mentions: [announcement] }) {
-  const description = name ? !name.isBare && name.text : describeMention(announcement, place);
+  const description = name ? name.text.includes(' ') && name.text : describeMention(announcement, place);
   if (description) return toSentenceCase(description);
   const { UNNAMED_EVENT, formatNameAtPlace } = LANGUAGES[announcement.anchor.language];
   const noun = name?.text ?? UNNAMED_EVENT;

@@ -3,7 +3,7 @@ import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
 import { hasChangeCue } from './cues.js';
-import { isNameWord } from './names.js';
+import { isNameWord } from './names/name-words.js';
 import { extendLeft, extendRight } from './words.js';
 
 const MAX_SUBJECT_LENGTH = 3;
@@ -11,15 +11,20 @@ const MAX_SUBJECT_LENGTH = 3;
 const SCHEDULING_VERBS = compileBilingualPhrases(en.SCHEDULING_VERBS, he.SCHEDULING_VERBS);
 const NAME_INTRODUCERS = compileBilingualPhrases(en.NAME_INTRODUCERS, he.NAME_INTRODUCERS);
 
+const continuesName = (token, previous) => isNameWord(token) || (previous.separator === '-' && !token.date);
+
 /** Returns the token range of the noun phrase that opens a clause. It is empty if there is none. */
 function findOpeningName(tokens) {
   const start = skipPhrases(tokens, 0, NAME_INTRODUCERS);
-  const startsWithNoun = start < tokens.length && isNameWord(tokens[start]) && tokens[start].verbs.length === 0;
-  return { start, end: startsWithNoun ? extendRight(tokens, start + 1, MAX_SUBJECT_LENGTH, isNameWord) : start };
+  const startsWithNoun =
+    start < tokens.length &&
+    isNameWord(tokens[start]) &&
+    (tokens[start].verbs.length === 0 || tokens[start].separator === '-');
+  return { start, end: startsWithNoun ? extendRight(tokens, start + 1, MAX_SUBJECT_LENGTH, continuesName) : start };
 }
 
 function createKeyword(clause, { start, end }, members) {
-  const headIndex = clause.language === 'he' ? start : end - 1;
+  const headIndex = clause.language === 'he' || !clause.tokens[end - 1]?.term ? start : end - 1;
   const head = clause.tokens[headIndex];
   if (start === end || !head.term || members.matchNameAt(clause.tokens, headIndex)) return null;
   const fields = { category: 'unlisted', isPredicate: false, isBackground: false, isNegated: false, prefix: '' };

@@ -59,6 +59,7 @@ function createStructuredMention(message, nameText, fields) {
     moveDirection: null,
     isDateOpen: false,
     responders: null,
+    description: '',
     cues: new Set(['confirmation']),
     passageCues: new Set(),
     ...fields,

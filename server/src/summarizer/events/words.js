@@ -2,6 +2,7 @@
 
 const CAPITALIZED = /^\p{Lu}/u;
 const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;
+const HEBREW_DEFINITE_ADJECTIVE = /^ה(?:.{3,}ית?|(?:חדש|יש[ןנ]|גדול|קט[ןנ]|ראשו[ןנ]|אחרו[ןנ]|קבוע)ה?|משותפ?[ףת])$/;
 const TITLE_ABBREVIATION = /^(?:St|Dr|Mrs?|Ms|Mt|vs)$/;
 
 export function isCapitalized(token) {
@@ -12,6 +13,11 @@ export function isCapitalized(token) {
 export function getMatchedPrefix({ normalized, forms }, table) {
   const word = forms.find((form) => table.root.children.has(form)) ?? normalized;
   return normalized.slice(0, normalized.length - word.length);
+}
+
+/** Returns ה if a noun that loses its `prefix` still needs the article, as באולם החדש does for its adjective. */
+export function getHebrewArticle(prefix, nextToken) {
+  return prefix !== '' && HEBREW_DEFINITE_ADJECTIVE.test(nextToken?.normalized ?? '') ? 'ה' : '';
 }
 
 /** Tells whether the token after `token` may belong to the same noun phrase. */
@@ -31,6 +37,7 @@ export function extendRight(tokens, end, maxCount, isAccepted) {
 export function extendLeft(tokens, start, maxCount, isAccepted) {
   let index = start;
   const limit = Math.max(0, start - maxCount);
-  while (index > limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index - 1])) index--;
+  while (index > limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index - 1], tokens[index - 2]))
+    index--;
   return index;
 }

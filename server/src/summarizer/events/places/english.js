@@ -3,6 +3,7 @@ import { extendRight, isCapitalized } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt } from './place.js';
 
 const MAX_MODIFIER_COUNT = 5;
+const CONFIRMING_ENDINGS = ['', 'then', 'it is'];
 
 const hasVenueNoun = (words) => words.some((word, index) => matchVenueAt(words, index));
 
@@ -43,18 +44,28 @@ export function matchPrepositionalPlace(clause, index) {
   return confidence && createPlace(clause, words, confidence, { isDestination: preposition.normalized === 'to' });
 }
 
-/** Matches a place that stands alone between commas or beside a date: "16th, 8pm, the Plough". */
+/** Tells whether only a date, "then" or "it is" follows `lastWord` in `tokens`. */
+function endsClause(tokens, lastWord) {
+  const rest = tokens.slice(tokens.indexOf(lastWord) + 1);
+  return Boolean(rest[0]?.date) || CONFIRMING_ENDINGS.includes(rest.map(({ normalized }) => normalized).join(' '));
+}
+
+function rateBarePlace({ tokens, sentence }, words, hasArticle) {
+  const isAlone = endsClause(tokens, words.at(-1));
+  const followsDate = sentence.dates[0]?.endOffset <= words[0].startOffset;
+  const isVenue = hasVenueNoun(words);
+  const isProperName = words.every(isCapitalized);
+  if (isAlone && (isVenue || (isProperName && hasArticle && followsDate))) return CONFIDENCE.LIKELY;
+  if (isVenue) return followsDate || words.length > 1 ? CONFIDENCE.GUESSED : null;
+  return isProperName && followsDate && (isAlone || words.length > 1) ? CONFIDENCE.GUESSED : null;
+}
+
+/** Matches a place without a preposition, after a comma or a date: "16th, 8pm, the Plough". */
 export function matchBarePlace(clause, index) {
-  const { tokens, sentence } = clause;
+  const { tokens } = clause;
   if (index > 0 && !tokens[index - 1].date) return null;
   const words = readNounPhrase(tokens, index);
   if (words.length === 0 || words[0].verbs.some((verb) => verb.tense !== 'base')) return null;
-  const rest = tokens.slice(tokens.indexOf(words.at(-1)) + 1);
-  const isAlone =
-    rest.length === 0 || rest[0].date || ['then', 'it is'].includes(rest.map((token) => token.normalized).join(' '));
-  if (hasVenueNoun(words)) return createPlace(clause, words, isAlone ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED);
-
-  const followsDate = sentence.dates[0]?.endOffset <= words[0].startOffset;
-  if (!followsDate || !words.every(isCapitalized) || (!isAlone && words.length === 1)) return null;
-  return createPlace(clause, words, words[0] === tokens[index] ? CONFIDENCE.GUESSED : CONFIDENCE.LIKELY);
+  const confidence = rateBarePlace(clause, words, words[0] !== tokens[index]);
+  return confidence && createPlace(clause, words, confidence);
 }

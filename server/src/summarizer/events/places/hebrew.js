@@ -1,4 +1,9 @@
-import { HOST_PREPOSITION, NEARBY_PREPOSITIONS } from '../../languages/he/event-places.js';
+import {
+  BOOKING_NOUNS,
+  HOST_PREPOSITION,
+  INCOMPLETE_NOUNS,
+  NEARBY_PREPOSITIONS,
+} from '../../languages/he/event-places.js';
 import { extendRight, getMatchedPrefix } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
 
@@ -6,24 +11,28 @@ const MAX_MODIFIER_COUNT = 4;
 const POSSESSIVE = 'של';
 const LOCATIVE_PREFIX = 'ב';
 const PHRASE_START = /^[בולש]|^מה/;
-/** Nouns that are always followed by a name or another noun: רחוב, בית, כיתת. */
-const INCOMPLETE_NOUN =
-  /(?:[^ו]ת|רחוב|קיבוץ|מושב|כפר|נחל|עין|גני|אולמי|יער|פארק|חוף|הר|מלון|צומת|כיכר|תיכון|קניון|ספר|שער)$/;
+const CONSTRUCT_ENDING = /[^ו]ת$/;
 
-const CONFIDENCE_BY_PREFIX = { ב: CONFIDENCE.CERTAIN, וב: CONFIDENCE.CERTAIN, ל: CONFIDENCE.GUESSED };
+const CONFIDENCE_BY_PREFIX = {
+  ב: CONFIDENCE.CERTAIN,
+  וב: CONFIDENCE.CERTAIN,
+  ל: CONFIDENCE.GUESSED,
+  מה: CONFIDENCE.GUESSED,
+};
+
+/** Tells whether `token` is a venue noun that a name or another noun must follow: רחוב, בית, כיתת. */
+function needsName(token) {
+  if (token.forms.some((form) => INCOMPLETE_NOUNS.includes(form))) return true;
+  return CONSTRUCT_ENDING.test(token.normalized) && matchVenueAt([token], 0) !== null;
+}
 
 function isModifier(token, previous) {
-  if (token.date || token.kind === 'emoji') return false;
-  if (token.normalized === POSSESSIVE) return true;
-  if (INCOMPLETE_NOUN.test(previous.normalized) && matchVenueAt([previous], 0) && token.normalized.startsWith('ה'))
-    return true;
-  if (!isPlaceWord(token)) return false;
-  if (previous.normalized === POSSESSIVE || matchVenueAt([token], 0)) return !token.normalized.startsWith('ו');
-  return (
-    token.verbs.length === 0 &&
-    (!PHRASE_START.test(token.normalized) ||
-      (INCOMPLETE_NOUN.test(previous.normalized) && !token.normalized.startsWith('ו')))
-  );
+  const { normalized, verbs, date } = token;
+  if (normalized === POSSESSIVE) return true;
+  if (date || normalized.startsWith('ו')) return false;
+  if (!isPlaceWord(token)) return needsName(previous) && normalized.startsWith('ה');
+  if (previous.normalized === POSSESSIVE || matchVenueAt([token], 0)) return true;
+  return verbs.length === 0 && (needsName(previous) || !PHRASE_START.test(normalized));
 }
 
 /** Reads from `tokens[start]` through the noun that ends at `nounEnd`, and its modifiers. */
@@ -59,12 +68,18 @@ export function matchVenue(clause, index) {
   );
 }
 
-/** Matches any other word with the prefix ב. Right after a date, it is most often a place. */
+/** Matches any other word with the prefix ב, beside a date or after a booking. */
 export function matchUnlistedPlace(clause, index) {
   const { tokens } = clause;
   const token = tokens[index];
   const isLocative = token.normalized.startsWith(LOCATIVE_PREFIX) && token.forms.length > 1;
   if (!isLocative || !isPlaceWord(token) || token.verbs.length > 0 || matchVenueAt(tokens, index)) return null;
-  const confidence = tokens[index - 1]?.date ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
-  return createPlace(clause, readNounPhrase(tokens, index, index + 1), confidence, { prefix: LOCATIVE_PREFIX });
+  const previous = tokens[index - 1];
+  const followsBooking = BOOKING_NOUNS.includes(previous?.normalized);
+  if (!followsBooking && !previous?.date && !tokens[index + 1]?.date) return null;
+  // The name of a restaurant can have any words, as "דג על הגדה" does.
+  const isRestOfClause = followsBooking && tokens.length - index <= MAX_MODIFIER_COUNT && !tokens.at(-1).date;
+  const words = isRestOfClause ? tokens.slice(index) : readNounPhrase(tokens, index, index + 1);
+  const confidence = followsBooking || previous?.date ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
+  return createPlace(clause, words, confidence, { prefix: LOCATIVE_PREFIX });
 }

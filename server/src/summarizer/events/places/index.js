@@ -49,8 +49,8 @@ function joinAdjacentPlaces(places, { text }) {
       joined.push(place);
       continue;
     }
+    previous.text += text.slice(previous.endOffset, place.endOffset);
     previous.endOffset = Math.max(previous.endOffset, place.endOffset);
-    previous.text = text.slice(previous.startOffset, previous.endOffset);
     previous.terms = [...previous.terms, ...place.terms];
     previous.confidence = Math.max(previous.confidence, place.confidence);
   }
@@ -70,5 +70,6 @@ export function findPlaces(sentence, members) {
       }
     }
   }
+  places.sort((left, right) => left.startOffset - right.startOffset);
   return joinAdjacentPlaces(places, sentence.message);
 }

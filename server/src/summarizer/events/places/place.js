@@ -3,6 +3,7 @@ import * as he from '../../languages/he/event-places.js';
 import { normalizeWord } from '../../text/normalize.js';
 import { compilePhrases, matchPhraseAt } from '../../text/phrases.js';
 import { collectTerms } from '../../text/spans.js';
+import { getHebrewArticle } from '../words.js';
 
 /**
  * @typedef {object} Place
@@ -40,6 +41,6 @@ export function isPlaceWord({ date, normalized, term, text }) {
 export function createPlace({ message, sentence }, tokens, confidence, { prefix = '', isDestination = false } = {}) {
   const startOffset = tokens[0].startOffset + prefix.length;
   const { endOffset } = tokens.at(-1);
-  const text = message.text.slice(startOffset, endOffset);
+  const text = getHebrewArticle(prefix, tokens[1]) + message.text.slice(startOffset, endOffset);
   return { text, terms: collectTerms(tokens), confidence, isDestination, host: null, sentence, startOffset, endOffset };
 }

@@ -29,10 +29,12 @@ export const BACKGROUND_MARKERS = parseList(`
   before|after|during|since|until|from|about|with the|a|an|our|his|her? kids|school|other?, because of the|a|an?, due to the|a|an?
 `);
 
-/** After these, a word such as "show" or "call" is a verb. */
-export const VERB_MARKERS = parseList(
-  'i, ill, you, they, will, can, could, would, didnt, dont, doesnt, wont, cant, please, just',
+/** After these, a word such as "show" or "class" is no event. */
+export const NON_EVENT_MARKERS = parseList(
+  'i, ill, you, they, will, can, could, would, didnt, dont, doesnt, wont, cant, please, just, whole',
 );
+
+export const AUXILIARIES = parseList('is, are, will, be, being, been, has, have, do, can, all');
 
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
@@ -49,11 +51,25 @@ export const SCHEDULING_VERBS = parseList(`
   is|are|has|have? been? scheduled|set|booked|confirmed|planned|fixed for?
 `);
 
+/** How a title opens where the chat has only a verb, a preposition or a booking. */
+export const TITLE_OPENINGS = new Map([
+  ['vs', 'Game vs'],
+  ['versus', 'Game vs'],
+  ['against', 'Game against'],
+  ['v', 'Match v'],
+  ['land', 'Landing'],
+  ['lands', 'Landing'],
+  ['discharging', 'Discharge'],
+  ['discharged', 'Discharge'],
+  ['table', 'Meal'],
+]);
+
 export const UNNAMED_EVENT = 'Get-together';
 
-const COMMON_NOUN = /^[a-z][^'’]*$/;
+const TRAILING_DETERMINER = /\b(?:the|our|a) $/i;
 
-export function formatNameAtPlace(name, { text, host }) {
+export function formatNameAtPlace(name, { text, host, sentence, startOffset }) {
   if (host) return `${name} at ${host}'s`;
-  return COMMON_NOUN.test(text) ? `${name} at the ${text}` : `${name} at ${text}`;
+  const hasDeterminer = TRAILING_DETERMINER.test(sentence.message.text.slice(sentence.startOffset, startOffset));
+  return hasDeterminer ? `${name} at the ${text}` : `${name} at ${text}`;
 }

@@ -25,7 +25,7 @@ export const EVENT_NOUNS = {
   `),
   /** Activities that are as often small talk or routine. */
   activity: parseList(`
-    game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass, talk, call
+    game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers, talk, call
     dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
     movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride, visit, viewing
     pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat

@@ -11,11 +11,12 @@ export const VENUE_NOUNS = parseList(`
   pub, bar, inn, arms, tavern, brewery, winery, cafe, café, diner, restaurant, bistro, pizzeria, hotel, lodge, resort, barn
   hospital, clinic, surgery, outpatients, infirmary, airport, terminal, station, gate, gates, entrance, square, dome, alley
   house, flat, apartment, place, street, st, road, rd, avenue, ave, lane, drive, zoom, teams, google meet, amphitheatre, hut
+  cabin, cottage, chalet, villa, hostel, lot, masjid, gurdwara, shed, boardroom, university
   care home, wing, block, tower, podium, area, premises, baths, lido, rec, allotments, bridge, corner, blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa, castle, manor
 `);
 
 /** Stop words that can be part of a place. */
-export const PLACE_MODIFIERS = parseList('back');
+export const PLACE_MODIFIERS = parseList('back, great');
 export const DETERMINERS = parseList('the, a, our');
 /** The words after which a venue noun may be the place. */
 export const DIRECTION_PREPOSITIONS = parseList('round, on, to, from, by, got, have, off, near, behind, under');
@@ -25,7 +26,7 @@ export const PLACE_LABELS = parseList('venue, where, location, place, address');
 
 /** The writer's home. */
 export const OWN_HOME = parseList(`
-  at|round|to|outside mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway
+  at|round|to|outside mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway, my room|unit|classroom|office
 `);
 
 /** Words that follow a preposition without being a place. */

@@ -16,7 +16,7 @@ export const NAME_MODIFIERS = parseList(`
   ועד, ועדת, ועדה, בית, בוקר, בנות, בנים, בר, בת, בריכה, בישול, בטיחות, בוגרים, בניין, ברזל, בלט, שוקולד, שכבה, שכבתי
   שכבתית, שכונתי, שכונתית, שכנים, שנתי, שנתית, שנה, שירה, שיניים, שמיעה, שחייה, שחמט, שטח, שבט, שבטי, שישי, שבת, שיא
   שבועות, בחשבון, באנגלית, במתמטיקה, בעברית, במדעים, בתורה, בהיסטוריה, בתנך, בלשון, בשבט, בעומר, בנושא
-  ספר, אוכל, סיום, מחזור, חוזר, חוזרת, גמר, סדר, צוות, עזרה
+  שפעת, ספר, אוכל, סיום, מחזור, חוזר, חוזרת, גמר, סדר, צוות, עזרה
 `);
 
 /** Words that join a name to what tells it from others of its kind: "משחק נגד יבנה". */
@@ -27,6 +27,8 @@ export const FILLERS = parseList('הבא, הבאה, הקרוב, הקרובה, ש
 
 /** After these, an event noun is only the time or the reason for something else. */
 export const BACKGROUND_MARKERS = parseList('לפני, אחרי, לאחר, בזמן, במהלך, מאז, עד, בגלל, עקב, בשל, בעקבות, לרגל');
+
+export const AUXILIARIES = parseList('יהיה, תהיה, יהיו, היה, להיות');
 
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('אין, לא יהיה|תהיה');
@@ -43,23 +45,26 @@ export const SCHEDULING_VERBS = parseList(`
 `);
 
 /** The name of an event that a chat refers to by a verb or by a booking. */
-export const NOUNS_BY_VERB = new Map(
+export const TITLE_OPENINGS = new Map(
   Object.entries({
     מפגש: 'נפגשים, נפגשות, ניפגש, מתכנסים, נתכנס',
     ארוחה: 'אוכלים, שולחן',
     נסיעה: 'נוסעים',
     טיסה: 'טסים',
     חגיגה: 'נחגוג',
+    'הדלקת נרות': 'מדליקים',
   }).flatMap(([noun, verbs]) => parseList(verbs).map((verb) => [verb, noun])),
 );
 
 export const UNNAMED_EVENT = 'מפגש';
 
+const JOURNEYS = parseList('נסיעה, טיסה, טיול, מסע');
 const LEADING_PREPOSITION = /^(?:אצל|ליד|מול|על|מאחורי) /;
 const LEADING_HEBREW_LETTER = /^[א-ת]/;
 
-export function formatNameAtPlace(name, { text, host }) {
+export function formatNameAtPlace(name, { text, host, isDestination }) {
   if (host) return `${name} אצל ${host}`;
   if (LEADING_PREPOSITION.test(text)) return `${name} ${text}`;
-  return LEADING_HEBREW_LETTER.test(text) ? `${name} ב${text}` : `${name} ב-${text}`;
+  const prefix = isDestination && JOURNEYS.includes(name) ? 'ל' : 'ב';
+  return LEADING_HEBREW_LETTER.test(text) ? `${name} ${prefix}${text}` : `${name} ${prefix}-${text}`;
 }

@@ -1,0 +1,33 @@
+import { COMPOUND_HEADS, TITLE_OPENINGS } from '../../languages/en/event-names.js';
+import { sliceText } from '../../text/spans.js';
+import { extendLeft, extendRight } from '../words.js';
+import { isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
+
+const VERB_OR_ADVERB_ENDING = /(?:s|ed|ing|ly|st)$/;
+const CONTRACTED_VERB = /['’]s$/;
+
+/** Also accepts the "7" of "7th", the "1" of "KS1" and the "up" of "check-up". */
+function isModifier(token, previous) {
+  const isInCompound = token.kind === 'number' || ['-', ''].includes(token.separator) || previous?.separator === '-';
+  return isNameWord(token) || (isInCompound && !token.date && token.kind !== 'emoji');
+}
+
+/** Accepts the "party" of "birthday party", and any other word that does not look like a verb or an adverb. */
+function isCompoundHead(token, previous) {
+  if (COMPOUND_HEADS.includes(token.normalized) || previous.separator === '-') return !token.date;
+  return isNameWord(token) && token.verbs.length === 0 && !VERB_OR_ADVERB_ENDING.test(token.normalized);
+}
+
+/** Returns the tokens of the noun phrase around a Keyword: "Ollie's 7th birthday party". */
+export function readName({ clause: { tokens }, start, end }) {
+  const headEnd = extendRight(tokens, end, MAX_MODIFIER_COUNT, isCompoundHead);
+  return tokens.slice(extendLeft(tokens, start, MAX_MODIFIER_COUNT, isModifier), skipComplement(tokens, headEnd));
+}
+
+/** Returns the text of `tokens`, with "flight's" as "flight" and "vs Cobras" as "Game vs Cobras". */
+export function formatName(tokens, { clause, end }) {
+  const text = sliceText(clause.message, tokens);
+  const opening = TITLE_OPENINGS.get(tokens[0].normalized);
+  if (opening) return opening + text.slice(tokens[0].text.length);
+  return tokens.at(-1) === clause.tokens[end - 1] ? text.replace(CONTRACTED_VERB, '') : text;
+}

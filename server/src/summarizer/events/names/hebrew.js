@@ -1,0 +1,29 @@
+import { FILLERS, TITLE_OPENINGS } from '../../languages/he/event-names.js';
+import { sliceText } from '../../text/spans.js';
+import { extendRight, getHebrewArticle } from '../words.js';
+import { isContentWord, isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
+
+const CONSTRUCT_ENDING = /[^וי]ת$|[נמ]י$/;
+
+/** A construct form such as מסיבת must be followed by a noun, whatever that noun looks like. */
+function isModifier(token, previous) {
+  const followsConstruct = CONSTRUCT_ENDING.test(previous.normalized) && !token.normalized.startsWith('ב');
+  return followsConstruct ? isContentWord(token) || isNameWord(token) : isNameWord(token);
+}
+
+/** Returns the tokens of the noun phrase that starts at a Keyword: "מסיבת חנוכה של הכיתה". */
+export function readName({ clause, start, end }) {
+  const tokens = clause.tokens
+    .slice(start)
+    .filter((token, index) => index === 0 || token.date || !FILLERS.includes(token.normalized));
+  return tokens.slice(0, skipComplement(tokens, extendRight(tokens, end - start, MAX_MODIFIER_COUNT, isModifier)));
+}
+
+/** Returns the text of `tokens`, with ולמסיבת as מסיבת and נוסעים as נסיעה. */
+export function formatName(tokens, { clause, start, prefix }) {
+  const [head, ...modifiers] = tokens;
+  if (head !== clause.tokens[start]) return sliceText(clause.message, tokens);
+  const noun = head.text.slice(prefix.length);
+  const opening = TITLE_OPENINGS.get(noun) ?? getHebrewArticle(prefix, modifiers[0]) + noun;
+  return [opening, ...modifiers.map((token) => token.text)].join(' ');
+}

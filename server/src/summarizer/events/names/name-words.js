@@ -1,0 +1,39 @@
+import * as en from '../../languages/en/event-names.js';
+import * as he from '../../languages/he/event-names.js';
+import { extendRight, isCapitalized } from '../words.js';
+
+export const MAX_MODIFIER_COUNT = 4;
+
+const MAX_COMPLEMENT_MODIFIER_COUNT = 2;
+const HEBREW_PHRASE_START = /^[בוש]|^מה/;
+
+const mergeWords = (listName) => new Set([...en[listName], ...he[listName]]);
+const ARTICLES = mergeWords('ARTICLES');
+const NON_NAME_WORDS = mergeWords('NON_NAME_WORDS');
+const NAME_CONNECTORS = mergeWords('NAME_CONNECTORS');
+const NAME_MODIFIERS = mergeWords('NAME_MODIFIERS');
+
+/** Tells whether `token` says something about an event, as a noun, an adjective or a verb. */
+export function isContentWord({ term, normalized }) {
+  return term !== null && !NON_NAME_WORDS.has(normalized) && !NAME_CONNECTORS.has(normalized);
+}
+
+/** Tells whether `token` may be a noun or an adjective in a name. */
+export function isNameWord(token) {
+  const { date, normalized, language, verbs } = token;
+  if (NAME_MODIFIERS.has(normalized)) return date === null;
+  if (!isContentWord(token)) return false;
+  if (language === 'he') return verbs.length === 0 && !HEBREW_PHRASE_START.test(normalized);
+  return verbs.length === 0 || verbs.some((verb) => verb.tense !== 'past');
+}
+
+/** Returns the end of "to the zoo" or "נגד יבנה" if it starts at `tokens[start]`, and otherwise `start`. */
+export function skipComplement(tokens, start) {
+  if (!NAME_CONNECTORS.has(tokens[start]?.normalized) || tokens[start].date) return start;
+  const hasArticle = ARTICLES.has(tokens[start + 1]?.normalized);
+  const nounIndex = start + (hasArticle ? 2 : 1);
+  const noun = tokens[nounIndex];
+  if (!noun?.term) return start;
+  const isInfinitive = noun.language === 'en' && noun.verbs.length > 0 && !hasArticle && !isCapitalized(noun);
+  return isInfinitive ? start : extendRight(tokens, nounIndex + 1, MAX_COMPLEMENT_MODIFIER_COUNT, isNameWord);
+}
