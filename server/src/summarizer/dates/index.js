@@ -39,8 +39,10 @@ function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', 
   };
 }
 
-function getStartOffset({ first }) {
+function getStartOffset({ first }, previousPart) {
   const introducer = getIntroducer(first);
+  // The ב of יום ב may already end the previous match.
+  if (introducer === previousPart?.last || first.previous === previousPart?.last) return first.token.startOffset;
   // A separate "to" or "for" belongs to the verb before it.
   const belongsToVerb = introducer.tags.to && introducer.token.text.length > 1;
   if (introducer.tags.in || (isDatePreposition(introducer) && !belongsToVerb)) return introducer.token.startOffset;
@@ -61,13 +63,13 @@ function getImpliedDate(part, time, { today, minuteOfDay }) {
   return isPast ? addDays(today, 1) : today;
 }
 
-function createDateMatch(part, context) {
+function createDateMatch(part, previousPart, context) {
   const time = part.time ? resolveTime(part, part.date, context) : null;
   const date = part.date ?? getImpliedDate(part, time, context);
   return {
     value: time ? createDateTime(date, time.start) : date,
     endValue: time?.end ? createDateTime(part.endDate ?? date, time.end) : part.endDate,
-    startOffset: getStartOffset(part),
+    startOffset: getStartOffset(part, previousPart),
     endOffset: getEndOffset(part, context.text),
     kind: part.kind,
     hasDay: Boolean(part.day || part.weekday),
@@ -93,5 +95,6 @@ export function findDates(text, options) {
   const lexemes = createLexemes(text, tokens);
   const context = createContext(text, tokens, lexemes, options);
   const parts = shareWeeks(mergeParts(findParts(lexemes, context)), text).filter(isDate);
-  return shareDays(resolveDays(parts, context), text).map((part) => createDateMatch(part, context));
+  const resolvedParts = shareDays(resolveDays(parts, context), text);
+  return resolvedParts.map((part, index) => createDateMatch(part, resolvedParts[index - 1], context));
 }

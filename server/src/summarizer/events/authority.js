@@ -3,7 +3,10 @@ import { countDaysBetween, DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
 import { findCues, hasChangeCue, isConclusion } from './cues.js';
-import { isVagueDay } from './days.js';
+import { isExplicitDay, isVagueDay } from './days.js';
+import { isDefinite } from './keywords.js';
+
+const MAX_ONE_OFF_MOVE_DAYS = 21;
 
 export function isFromOrganizer({ message }, event) {
   return event.organizers.has(message.sender);
@@ -18,8 +21,8 @@ function isAcceptedCounterProposal({ day, anchor, responders, message }, event) 
 
 /** Tells whether `mention`, which is about `event`, may set the fields that `event` lacks. */
 export function mayUpdate(mention, event) {
-  const { act, message, day, cues, passageCues } = mention;
-  if (message.kind === 'event' || isAcceptedCounterProposal(mention, event)) return true;
+  const { act, isEventCard, day, cues, passageCues } = mention;
+  if (isEventCard || isAcceptedCounterProposal(mention, event)) return true;
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
   if (sharesConcept(mention, event) || cues.has('confirmation') || (day && cues.has('start'))) return true;
@@ -39,23 +42,42 @@ function isSubjectOf(date, { keyword, name, cues }, event) {
   return hasSameName && !keyword.isBackground && keyword.clause.dates.includes(date);
 }
 
+/** Tells whether `mention` announces `event` again for another day, which moves it without saying so. */
+function isReannouncement(mention, event) {
+  const { day, date, keyword, name, place, message } = mention;
+  if (day.kind === 'relative' || !isSubjectOf(day, mention, event) || event.sources.at(-1).message === message)
+    return false;
+  const dayDistance = Math.abs(countDaysBetween(event.date, date));
+  const hasOtherPlace = place && event.place && !place.terms.some((term) => event.place.terms.includes(term));
+  if (keyword.category === 'occasion' && isExplicitDay(day) && !hasOtherPlace) {
+    return dayDistance <= MAX_ONE_OFF_MOVE_DAYS && (!name.isBare || isDefinite(keyword));
+  }
+  if (dayDistance >= DAYS_PER_WEEK || !isFromOrganizer(mention, event)) return false;
+  return keyword.category !== 'activity' || !name.isBare || isSameConversation(event.sources.at(-1).message, message);
+}
+
+/** Matches an organizer's next message if it gives a reason for a new day, or is nothing but one: "14.12 then". */
+function isCorrection(mention, event) {
+  const { anchor, message, passageCues } = mention;
+  if (!isLaterStatementByOrganizer(mention, event)) return false;
+  const isOnlyDate =
+    anchor.terms.length === 0 && message.dates.length === anchor.dates.length && mention.day.kind !== 'relative';
+  return passageCues.has('obstacle') || (isOnlyDate && isSameConversation(event.sources.at(-1).message, message));
+}
+
+function hasFirmDay({ isProposal, isCancelled, sources }) {
+  return !isProposal && !isCancelled && sources.some(({ day, time }) => day && (time || !isVagueDay(day)));
+}
+
 /** Tells whether `mention` may move `event` to another day, rather than being about another event. */
 export function mayChangeDay(mention, event) {
-  const { act, day, keyword, name, anchor, message } = mention;
-  if (act === 'change' || event.isProposal || event.isCancelled || isAcceptedCounterProposal(mention, event))
-    return true;
-  if (act === 'cancellation') return day !== null && anchor.dates[0] !== day;
-  if (day && event.sources.every((source) => !source.day || (isVagueDay(source.day) && !source.time))) return true;
-  if (!day || !event.date || !isLaterStatementByOrganizer(mention, event)) return false;
-  if (mention.passageCues.has('obstacle')) return true;
-  if (day.kind === 'relative') return false;
-
-  const isFollowUp = isSameConversation(event.sources.at(-1).message, message);
-  // Nothing but a date, as in "14.12 then".
-  if (!keyword) return isFollowUp && anchor.terms.length === 0 && message.dates.length === anchor.dates.length;
-  const isOneOff = isFollowUp || keyword.category === 'occasion' || !name.isBare;
-  const isNearby = Math.abs(countDaysBetween(event.date, mention.date)) < DAYS_PER_WEEK;
-  return isOneOff && isNearby && isSubjectOf(day, mention, event);
+  const { act, day, anchor, cues } = mention;
+  if (act === 'change' || !hasFirmDay(event)) return true;
+  if (!day || !event.date) return false;
+  if (act === 'proposal') return isAcceptedCounterProposal(mention, event);
+  // The first date of a cancellation is the cancelled one, unless it says that the event moves.
+  if (act === 'cancellation') return anchor.dates[0] !== day || cues.has('rescheduling') || cues.has('alteration');
+  return act === 'statement' && (isReannouncement(mention, event) || isCorrection(mention, event));
 }
 
 /** Tells whether the time of `mention` replaces that of `event`. */

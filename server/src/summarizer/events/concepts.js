@@ -8,7 +8,9 @@ export function sharesConcept({ keyword, keywords, sentences }, event) {
   const eventConcept = event.keyword?.concept;
   const isEventNoun = ({ concept, clause, end }) =>
     concept === eventConcept || event.name.terms.includes(clause.tokens[end - 1].term);
-  if (keywords.some(isEventNoun) || (keyword !== null && isEventNoun(keyword))) return true;
+  const isInFocus = (other) => !other.isBackground || !isSpecific(keyword);
+  if ((keyword !== null && isEventNoun(keyword)) || keywords.some((other) => isInFocus(other) && isEventNoun(other)))
+    return true;
   return event.keyword?.category === 'unlisted' && sentences.some(({ terms }) => terms.includes(eventConcept));
 }
 

@@ -10,7 +10,7 @@ export const MIN_EVENT_SCORE = 4.5;
 
 /** The evidence for and against a mention being the announcement of a group event. */
 const MENTION_WEIGHTS = {
-  category: { occasion: 3, disruption: 3, themed: 2, activity: 2, appointment: 1.5, unlisted: 1 },
+  category: { occasion: 3, meeting: 3, disruption: 3, themed: 2, activity: 2, appointment: 1.5, unlisted: 1 },
   isNamedElsewhere: -0.5,
   isNameInBackground: -1.5,
 
@@ -41,7 +41,13 @@ const MENTION_WEIGHTS = {
 };
 
 /** How the rest of the chat responds to a candidate. */
-const RESPONSE_WEIGHTS = { isNamedAgain: 0.5, isNamedByOthers: 0.5, isUnansweredProposal: -2, isRejectedProposal: -10 };
+const RESPONSE_WEIGHTS = {
+  isNamedAgain: 0.5,
+  isNamedByOthers: 0.5,
+  isAcceptedProposal: 1,
+  isUnansweredProposal: -2,
+  isRejectedProposal: -10,
+};
 
 function describeName({ keyword, anchor }) {
   if (!keyword) return {};
@@ -73,7 +79,7 @@ function isPastReport({ anchor, day, time, cues }) {
 function describeWording(mention) {
   const { message, anchor, keyword, act, cues, passageCues } = mention;
   return {
-    isEventCard: message.kind === 'event',
+    isEventCard: mention.isEventCard,
     isAnnounced: passageCues.has('announcement') || passageCues.has('start'),
     invitesGroup: passageCues.has('invitation'),
     isConfirmed: passageCues.has('confirmation'),
@@ -108,6 +114,7 @@ export function scoreEvent(event) {
   const responseScore = sumWeights(RESPONSE_WEIGHTS, {
     isNamedAgain: repeats.length > 0,
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
+    isAcceptedProposal: netAgreement > 1,
     isUnansweredProposal: netAgreement === 0,
     isRejectedProposal: netAgreement < 0,
   });

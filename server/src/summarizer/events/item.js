@@ -1,5 +1,5 @@
 import { MAX_PLACE_LENGTH } from '@tachles/common';
-import { createDateTime } from '../dates/wall-clock.js';
+import { addDays, createDateTime } from '../dates/wall-clock.js';
 import { buildItem, formatField } from '../text/build-item.js';
 import { buildTitle, toSentenceCase } from './title.js';
 
@@ -8,8 +8,8 @@ const UNPUNCTUATED_END = /[\p{L}\d)]$/u;
 const compareOffsets = (left, right) => left.startOffset - right.startOffset;
 
 /** Returns the sentences of `mention` that state its name, day, time or place, in text order. */
-function listKeySentences({ message, anchor, sentences, keyword, time, place }) {
-  if (message.kind === 'event') return sentences;
+function listKeySentences({ isEventCard, anchor, sentences, keyword, time, place }) {
+  if (isEventCard) return sentences;
   const isKey = (sentence) =>
     [anchor, keyword?.clause.sentence, place?.sentence].includes(sentence) || sentence.dates.includes(time);
   return sentences.filter(isKey).sort(compareOffsets);
@@ -34,7 +34,13 @@ function buildDetail({ sources }) {
 
 /** Adds the writer to "at ours", since a reader of the digest cannot tell who that is. */
 function formatPlace({ text, host }) {
-  return formatField(toSentenceCase(host ? `${text} (${host})` : text), MAX_PLACE_LENGTH);
+  const name = text.startsWith('https://') ? text : toSentenceCase(text);
+  return formatField(host ? `${name} (${host})` : name, MAX_PLACE_LENGTH);
+}
+
+function getEndAt({ date, endDate, time }) {
+  const endsAfterMidnight = time.end <= time.start;
+  return createDateTime(endDate ?? addDays(date, Number(endsAfterMidnight)), time.end);
 }
 
 /** Returns the digest item for the final EventState `event`. */
@@ -47,7 +53,7 @@ export function buildEventItem(event) {
     detail: buildDetail(event),
     sources: event.sources.flatMap(listKeySentences),
     startAt: hasTime ? createDateTime(date, time.start) : date,
-    endAt: hasTime && time.end !== null ? createDateTime(endDate ?? date, time.end) : endDate,
+    endAt: hasTime && time.end !== null ? getEndAt(event) : endDate,
     allDay: date !== null && !hasTime,
     place: place && formatPlace(place),
     cancelled: event.isCancelled,

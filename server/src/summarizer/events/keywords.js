@@ -10,7 +10,7 @@ import { getMatchedPrefix, isJoinedToNext } from './words.js';
  * The words that name or state an event.
  * @typedef {object} Keyword
  * @property {string} concept Its entry in the word table, which synonyms share, or else its term.
- * @property {'occasion' | 'activity' | 'appointment' | 'disruption' | 'themed' | 'unlisted'} category
+ * @property {'occasion' | 'meeting' | 'activity' | 'appointment' | 'disruption' | 'themed' | 'unlisted'} category
  * @property {boolean} isPredicate
  * @property {boolean} isBackground Only tells when or why something else happens: "before practice".
  * @property {boolean} isNegated As in "no practice tomorrow".
@@ -19,6 +19,8 @@ import { getMatchedPrefix, isJoinedToNext } from './words.js';
  * @property {number} start Index into `clause.tokens`.
  * @property {number} end Exclusive.
  */
+
+const MAX_PURPOSE_DISTANCE = 3;
 
 function listConcepts(table, isPredicate) {
   return Object.entries(table).flatMap(([category, entries]) =>
@@ -45,24 +47,40 @@ function hasTheme({ clause: { tokens }, start, end, prefix }) {
   return Boolean(theme) && !head.date && prefix === '' && isJoinedToNext(left) && isNameWord(theme);
 }
 
-function createKeyword(clause, { start, end, label }) {
-  const prefix = getMatchedPrefix(clause.tokens[start], KEYWORDS);
-  const isBackground = prefix.includes('מ') || matchPhraseBefore(clause.tokens, start, BACKGROUND_MARKERS) !== null;
+/** Matches the second noun of "rehearsal for the concert" and "חזרה למופע". */
+function isPurposeOf(previousMatch, { tokens }, start, prefix) {
+  if (!previousMatch || CONCEPTS.get(previousMatch.label).isPredicate) return false;
+  if (prefix === 'ל') return start - previousMatch.end <= 1;
+  return tokens[previousMatch.end].normalized === 'for' && start - previousMatch.end <= MAX_PURPOSE_DISTANCE;
+}
+
+function createKeyword(clause, { start, end, label }, previousMatch) {
+  const { tokens, dates } = clause;
   const { concept, category, isPredicate } = CONCEPTS.get(label);
-  const isNegated = matchPhraseBefore(clause.tokens, start, NEGATIONS) !== null && clause.dates.length > 0;
+  const prefix = getMatchedPrefix(tokens[start], KEYWORDS);
+  const hasBackgroundMarker = prefix.includes('מ') || matchPhraseBefore(tokens, start, BACKGROUND_MARKERS) !== null;
+  const isBackground = hasBackgroundMarker || isPurposeOf(previousMatch, clause, start, prefix);
+  const isNegated = dates.length > 0 && matchPhraseBefore(tokens, start, NEGATIONS) !== null;
   return { concept, category, isPredicate, isBackground, isNegated, prefix, clause, start, end };
+}
+
+function hasEventSense(keyword) {
+  const { category, isPredicate, clause, start } = keyword;
+  if (category === 'themed') return hasTheme(keyword);
+  return isPredicate || !enNames.NON_EVENT_MARKERS.includes(clause.tokens[start - 1]?.normalized);
 }
 
 /** Returns the Keywords of `sentence` that the word tables list, in order. */
 export function findKeywords(sentence) {
   const keywords = [];
   for (const clause of sentence.clauses) {
-    for (const match of findPhrases(clause.tokens, KEYWORDS)) {
-      const keyword = createKeyword(clause, match);
-      const isOtherSense =
-        !keyword.isPredicate && enNames.NON_EVENT_MARKERS.includes(clause.tokens[match.start - 1]?.normalized);
-      if (!isOtherSense && (keyword.category !== 'themed' || hasTheme(keyword))) keywords.push(keyword);
-    }
+    const matches = findPhrases(clause.tokens, KEYWORDS);
+    matches.forEach((match, index) => keywords.push(createKeyword(clause, match, matches[index - 1])));
   }
-  return keywords;
+  return keywords.filter(hasEventSense);
+}
+
+/** Tells whether `keyword` refers to something known: "the party", "המסיבה". */
+export function isDefinite({ prefix, clause, start }) {
+  return prefix.endsWith('ה') || clause.tokens[start - 1]?.normalized === 'the';
 }

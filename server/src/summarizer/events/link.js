@@ -13,6 +13,7 @@ const MAX_IMMINENT_DAYS = 3;
 /** The evidence for and against a mention being about a known event. */
 const LINK_WEIGHTS = {
   sharesConcept: 3,
+  sharesHeadNoun: 1,
   sharesModifier: 2,
   sharesPlace: 1,
   hasOtherConcept: -2,
@@ -20,7 +21,7 @@ const LINK_WEIGHTS = {
 
   isSameDay: 3,
   // This keeps next month's committee meeting apart from this month's.
-  isOtherDay: -6,
+  isOtherDay: -8,
   namesOldDay: 3,
   movesToNearbyDay: 3,
   isSameTime: 1,
@@ -47,10 +48,12 @@ function isInConversation({ message }, event) {
 function compareNames(mention, event) {
   const { terms, name, keyword } = mention;
   const eventModifiers = event.name?.modifierTerms ?? event.mentions[0].anchor.terms;
-  const sharesModifier = eventModifiers.some((term) => terms.includes(term));
+  const headTerm = event.name && keyword?.clause.tokens[keyword.start].term;
+  const sharesModifier = eventModifiers.some((term) => term !== headTerm && terms.includes(term));
   const hasOwnModifier = name?.modifierTerms.length > 0 && !keyword?.isBackground;
   return {
     sharesConcept: sharesConcept(mention, event),
+    sharesHeadNoun: keyword !== null && keyword.concept === event.keyword?.concept,
     sharesModifier,
     sharesPlace: event.place?.terms.some((term) => terms.includes(term)),
     hasOtherConcept: hasOtherConcept(mention, event),
@@ -116,5 +119,14 @@ function scoreLink(mention, event) {
 
 /** Returns the one of `events` that `mention` is about, or null. On a tie, the earlier in `events` wins. */
 export function findLinkedEvent(mention, events) {
-  return findBest(events, (event) => scoreLink(mention, event), MIN_LINK_SCORE);
+  const findLikeliest = (candidates) => findBest(candidates, (event) => scoreLink(mention, event), MIN_LINK_SCORE);
+  if (!mention.isEventCard) return findLikeliest(events);
+  // Each card is an event of its own, and a notice repeats the name of its card.
+  const getCard = (event) => event.mentions.find(({ isEventCard }) => isEventCard);
+  if (mention.day) return findLikeliest(events.filter((event) => !getCard(event)));
+  return (
+    events.find((event) => getCard(event)?.name.text === mention.name.text) ??
+    events.find((event) => !getCard(event) && sharesConcept(mention, event)) ??
+    null
+  );
 }

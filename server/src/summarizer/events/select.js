@@ -8,7 +8,15 @@ import { findPlaces } from './places/index.js';
 import { CONFIDENCE } from './places/place.js';
 import { findUnlistedKeywords } from './unlisted-keywords.js';
 
-const KEYWORD_RATINGS = { occasion: 2, disruption: 2, themed: 1.8, appointment: 1.5, activity: 1, unlisted: -0.4 };
+const KEYWORD_RATINGS = {
+  occasion: 2,
+  meeting: 2,
+  disruption: 2,
+  themed: 1.8,
+  appointment: 1.5,
+  activity: 1,
+  unlisted: -0.4,
+};
 const KEYWORD_WEIGHTS = {
   isInAnchor: 1.5,
   isInDayClause: 1.2,

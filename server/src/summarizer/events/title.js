@@ -37,6 +37,7 @@ function describeMention({ anchor, sentences, day, message }, place) {
 
 /** Returns the title of an EventState. A single noun such as "Drinks" gets its place, to tell the event from others. */
 export function buildTitle({ name, place, mentions: [announcement] }) {
+  if (announcement.isEventCard) return name.text;
   const description = name ? name.text.includes(' ') && name.text : describeMention(announcement, place);
   if (description) return toSentenceCase(description);
   const { UNNAMED_EVENT, formatNameAtPlace } = LANGUAGES[announcement.anchor.language];

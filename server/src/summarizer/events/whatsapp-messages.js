@@ -5,14 +5,15 @@ import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { findBest } from '../text/collections.js';
 import { collectTerms } from '../text/spans.js';
+import { splitTokens } from '../text/token-patterns.js';
 import { findKeywords } from './keywords.js';
 import { createMention } from './mentions.js';
 import { findPassages } from './passages.js';
 import { CONFIDENCE } from './places/place.js';
 
-const EPOCH_MS = /^\d{13}$/;
+const EPOCH_MS = /^[12]\d{12}$/;
 const MAP_LINK = /https:\/\/(?:maps\.google\.com|foursquare\.com\/v)\//;
-const LOCATION_LABEL = /(?:^|\n)(?:location|מיקום)$/i;
+const LOCATION_LABEL = /(?:(?:^|\n)(?:location|מיקום))?: $/i;
 
 function readCardField({ text }, field) {
   const labels = [...en.EVENT_CARD_LABELS[field], ...he.EVENT_CARD_LABELS[field]];
@@ -29,7 +30,10 @@ function readCardTime(message, field, timeZone) {
   );
 }
 
-const findTermsOf = (text, message) => collectTerms(message.tokens.filter((token) => text.includes(token.text)));
+function findTermsOf(text, message) {
+  const words = new Set(splitTokens(text));
+  return collectTerms(message.tokens.filter((token) => words.has(token.text)));
+}
 
 function createLabelledPlace(text, message) {
   return { text, terms: findTermsOf(text, message), confidence: CONFIDENCE.LABELLED, sentence: message.sentences[0] };
@@ -79,23 +83,25 @@ function readEventCard(message, { timeZone }) {
     time: getTime(value) ? day : null,
     place: placeText && createLabelledPlace(placeText, message),
     description: description ?? '',
+    isEventCard: true,
   });
 }
 
 function readCancellationNotice(message) {
   const nameText = getCancelledEventName(message);
-  return nameText && createStructuredMention(message, nameText, { act: 'cancellation' });
+  return nameText && createStructuredMention(message, nameText, { act: 'cancellation', isEventCard: true });
 }
 
-/** A shared place has its name and address before the link. A bare pin has nothing that a reader could use. */
+/** A named place has its name and address before the link. A bare pin serves only if the chat names no place. */
 function readSharedPlace(message) {
-  const linkOffset = message.text.search(MAP_LINK);
-  if (linkOffset === -1 || !message.text.slice(0, linkOffset).endsWith(': ')) return null;
-  const text = message.text
-    .slice(0, linkOffset - ': '.length)
-    .replace(LOCATION_LABEL, '')
-    .replaceAll('\n', ', ');
-  return text ? createStructuredMention(message, null, { place: createLabelledPlace(text, message) }) : null;
+  const link = message.tokens.at(-1);
+  const heading = link?.kind === 'url' && MAP_LINK.test(link.text) && message.text.slice(0, link.startOffset);
+  if (!heading || !heading.endsWith(': ')) return null;
+  const name = heading.replace(LOCATION_LABEL, '').replaceAll('\n', ', ');
+  return createStructuredMention(message, null, {
+    place: createLabelledPlace(name || link.text, message),
+    cues: new Set(name ? ['confirmation'] : []),
+  });
 }
 
 /** A poll proposes its leading option: "Party date?" with most votes for "Sat 12 Dec". */

@@ -104,7 +104,8 @@ export function parseDayOfMonth(first, { today, adjacentPart }) {
   // "The first" and "my 30th" are rarely dates, but "the 14th" and "on the first" are.
   const hasDateContext = isDigits(first) ? isIntroduced : isDatePreposition(getIntroducer(first)) && day.isOrdinal;
   const isFollowedByNoun = modifiesNoun(day);
-  if (isFollowedByNoun && !hasMonthNoun && !adjacentPart?.weekday) return null;
+  const isUnlikely = isFollowedByNoun || (!isDigits(first) && !isIntroduced);
+  if (isUnlikely && !hasMonthNoun && !adjacentPart?.weekday) return null;
   return {
     first,
     last: hasMonthNoun ? noun : day.last,

@@ -2,8 +2,8 @@ import { resolveMonthDay } from '../calendar.js';
 import { BOUNDARY, getIntroducer, isDatePreposition, isQuantity } from '../lexemes.js';
 import { countDaysBetween, getWeekday } from '../wall-clock.js';
 
-const YEAR_LAST_DATE = /^(\d{1,2})([./-])(\d{1,2})(?:\2(\d{2}|\d{4}))?$/;
-const YEAR_FIRST_DATE = /^(\d{4})([./-])(\d{1,2})\2(\d{1,2})$/;
+const YEAR_LAST_DATE = /^(\d{1,2})([./-])(\d{1,2})(?:\2((?:19|20)?\d{2}))?$/;
+const YEAR_FIRST_DATE = /^((?:19|20)\d{2})([./-])(\d{1,2})\2(\d{1,2})$/;
 const DOTTED_PAIR = /^\d+\.\d+$/;
 const DOTTED_ROUND_TIME = /^(?:[01]?\d|2[0-3])\.[0-5][05]$/;
 const FRACTIONS_AND_IDIOMS = new Set(['1/2', '1/3', '2/3', '1/4', '3/4', '24/7', '10/10', '5/5', '1.5', '2.5']);

@@ -1,6 +1,6 @@
 import { getWeekdayInWeek, resolveMonthDay } from '../calendar.js';
 import { getIntroducer, isDatePreposition, skipTag } from '../lexemes.js';
-import { addMonths, getEndOfMonth, getWeekdayOnOrAfter, setDayOfMonth } from '../wall-clock.js';
+import { addMonths, getEndOfMonth, getWeekdayOnOrAfter, setDayOfMonth, WEEKDAYS } from '../wall-clock.js';
 import { parseMonth } from './named-date.js';
 import { parseShift, skipShift } from './shift.js';
 
@@ -24,12 +24,8 @@ function getUpcomingMonthEdge(edge, today) {
   return date >= today ? date : getMonthEdge(edge, addMonths(today, 1));
 }
 
-function getWeekEdge(first, shift, context) {
-  const { firstWeekday, lastWorkday, firstWeekendDay } = context.conventions;
-  // סוף השבוע is the end of the working week as a deadline, and the weekend otherwise.
-  const isWeekend = first.token.language === 'he' && !getIntroducer(first).tags.deadline;
-  const endWeekday = isWeekend ? firstWeekendDay : lastWorkday;
-  const weekday = first.tags.periodEdge === 'start' ? firstWeekday : endWeekday;
+function getWeekEdge(edge, shift, context) {
+  const weekday = edge === 'start' ? context.conventions.firstWeekday : WEEKDAYS.FRIDAY;
   return shift ? getWeekdayInWeek(weekday, shift, context) : getWeekdayOnOrAfter(context.today, weekday);
 }
 
@@ -50,7 +46,7 @@ export function parsePeriodEdge(first, context) {
   if (unit === 'day' && edge === 'end' && !getIntroducer(first).tags.at) return createPeriodPart(first, last, today);
   const isSpecific = shift !== null || periodStart !== first.next || isDatePreposition(first.previous);
   if (unit !== 'week' || edge === 'middle' || !isSpecific) return null;
-  return createPeriodPart(first, last, getWeekEdge(first, shift, context));
+  return createPeriodPart(first, last, getWeekEdge(edge, shift, context));
 }
 
 /** Parses "this weekend", "over the weekend" or "בסופ״ש" as the first day of the weekend that is still ahead. */

@@ -16,8 +16,8 @@ function hasWeekdayContext(name, { memberNames }) {
   if (previous.tags.on || previous.tags.deadline) return true;
   const standsAlone = previous === BOUNDARY && name.next === BOUNDARY;
   if (!standsAlone && !isDatePreposition(previous) && !previous.tags.rejection) return false;
-  const word = token.forms.at(-1);
-  return !memberNames.some((memberName) => memberName === word || memberName.startsWith(`${word} `));
+  const isFirstName = (form) => memberNames.some((memberName) => `${memberName} `.startsWith(`${form} `));
+  return !token.forms.some(isFirstName);
 }
 
 function isVerbToSit(name) {

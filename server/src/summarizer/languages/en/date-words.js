@@ -2,7 +2,6 @@
 
 export const DATE_CONVENTIONS = {
   firstWeekday: 1,
-  lastWorkday: 5,
   firstWeekendDay: 6,
   isAlwaysDayFirst: false,
   usesTwentyFourHourClock: false,

@@ -26,7 +26,7 @@ export const COMPOUND_HEADS = parseList(`
 
 /** After these, an event noun is only the time or the reason for something else. */
 export const BACKGROUND_MARKERS = parseList(`
-  before|after|during|since|until|from|about|with the|a|an|our|his|her? kids|school|other?, because of the|a|an?, due to the|a|an?
+  before|after|during|since|until|from|with the|a|an|our|his|her? kids|school|other?, because of the|a|an?, due to the|a|an?
 `);
 
 /** After these, a word such as "show" or "class" is no event. */

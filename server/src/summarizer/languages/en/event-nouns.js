@@ -4,7 +4,7 @@ import { parseList } from '../../text/word-list.js';
 export const EVENT_NOUNS = {
   /** One-off occasions. */
   occasion: parseList(`
-    party|bash, birthday|bday, meeting|agm|egm|sgm|gbm|mtg, meetup, meet up, get together, gathering, reunion, social
+    party|bash, birthday|bday, reunion, social
     celebration, ceremony, reception, wedding, engagement, anniversary, shower, hen|stag do|night|party|weekend, send off
     bachelor|bachelorette, christening|baptism, communion, bar|bat mitzvah, brit|bris, funeral, memorial, farewell
     leaving|xmas|christmas|work do, housewarming, graduation, prom, disco, gala, ceilidh, concert|gig, recital, show
@@ -15,13 +15,17 @@ export const EVENT_NOUNS = {
     trip|outing|excursion|tiyul, tour, retreat, getaway, camp|campout|camping, hike|trek, cruise, weekend away, day|night out
     tournament|tourney, cup, championship|championships|champs, competition|comp|contest, final|finals, semifinal
     playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon, regatta, fun run, swim|track meet
-    workshop, seminar, webinar, lecture, conference|conferences, presentation, orientation, induction, briefing, assembly
     town hall, open house|day|evening|morning, parents|parent evening|night, hearing, election, awards, prizegiving
     sports|picture|field|fun|work|moving|pyjama|pajama|jumper|uniform|mufti|book|spirit|grandparents|family|annual day
-    movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night, coffee morning, book club
+    movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night
     cleanup, clean up, litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting
     puja|pooja, sangeet, mehndi|mehendi, haldi, iftar, seder, seudah, offsite, function, bake off, time trial|trials, sponsored swim|walk|run|read|silence, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt
-    trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting, fitting, exam|exams
+    trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting
+  `),
+  /** Organized events that recur under one name. */
+  meeting: parseList(`
+    meeting|agm|egm|sgm|gbm|mtg, meetup, meet up, get together, gathering, coffee morning, book club, workshop, seminar
+    webinar, lecture, conference|conferences, presentation, orientation, induction, briefing, assembly, fitting, exam|exams
   `),
   /** Activities that are as often small talk or routine. */
   activity: parseList(`

@@ -2,7 +2,6 @@
 
 export const DATE_CONVENTIONS = {
   firstWeekday: 0,
-  lastWorkday: 4,
   firstWeekendDay: 5,
   isAlwaysDayFirst: true,
   usesTwentyFourHourClock: true,

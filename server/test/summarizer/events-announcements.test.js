@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { extractEventsFrom, listStartTimes } from '../support/events.js';
+
+describe('an announcement', () => {
+  test('gives an item with every field', () => {
+    const events = extractEventsFrom([
+      'Hi all! The winter fair is on Saturday 5 Dec, 11-2 in the main hall. Entry is £2',
+    ]);
+
+    assert.deepEqual(events, [
+      {
+        type: 'event',
+        title: 'Winter fair',
+        detail: 'The winter fair is on Saturday 5 Dec, 11-2 in the main hall. Entry is £2.',
+        sourceRefs: [0],
+        sourceRanges: [{ messageIndex: 0, startOffset: 8, endOffset: 68 }],
+        startAt: '2026-12-05T11:00',
+        endAt: '2026-12-05T14:00',
+        allDay: false,
+        place: 'Main hall',
+        cancelled: false,
+      },
+    ]);
+  });
+
+  test('of several days without a time is all-day', () => {
+    const [event] = extractEventsFrom(['The camping trip is 20-22 November']);
+
+    assert.deepEqual([event.startAt, event.endAt, event.allDay], ['2026-11-20', '2026-11-22', true]);
+  });
+
+  test('that runs past midnight ends on the next day', () => {
+    const [event] = extractEventsFrom(['Staff party on Friday 13th, 9pm to 1am']);
+
+    assert.equal(event.endAt, '2026-11-14T01:00');
+  });
+
+  test('with an open date has no start', () => {
+    assert.deepEqual(listStartTimes(extractEventsFrom(['תהיה מסיבת סיום, עוד אין תאריך'])), [null]);
+  });
+
+  test('of two events gives two items', () => {
+    const events = extractEventsFrom(['1. Book fair on 12 Nov at 3pm\n2. Carol concert on 10 Dec at 6pm']);
+
+    assert.deepEqual(
+      events.map((event) => event.title),
+      ['Book fair', 'Carol concert'],
+    );
+  });
+
+  test('prefers the start to the time when the doors open', () => {
+    const events = extractEventsFrom(['The quiz is on Friday 20th. Doors 6.30, first round at 7.15']);
+
+    assert.deepEqual(listStartTimes(events), ['2026-11-20T19:15']);
+  });
+
+  test('can be dated by the event before it', () => {
+    const events = extractEventsFrom(['המופע ב-14.1 ב-18:00 בהיכל', 'חזרה גנרלית יום לפני ב-16:00']);
+
+    assert.deepEqual(listStartTimes(events), ['2027-01-14T18:00', '2027-01-13T16:00']);
+  });
+});
+
+describe('title and place', () => {
+  const rows = [
+    ["Mia's 6th birthday party is Sunday 15th at 3 at Jungle Gym", "Mia's 6th birthday party", 'Jungle Gym'],
+    ['Trip to the zoo on Tuesday 17th at 9', 'Trip to the zoo', 'Zoo'],
+    ['drinks on the 18th, 8pm, the Red Lion', 'Drinks at the Red Lion', 'Red Lion'],
+    [
+      'Dress fitting is Saturday 21st at 11, Bella Bridal on King Street',
+      'Dress fitting',
+      'Bella Bridal on King Street',
+    ],
+    ['Committee meeting on the 10th at 8pm at mine', 'Committee meeting', 'At mine (Dana)'],
+    ['The hackathon will be on 14 Nov at 10am in the library', 'Hackathon at the library', 'Library'],
+    ['The pool will be closed on 16 November', 'Pool will be closed', null],
+    ['Harvest supper\nWhen: 14 Nov, 7pm\nWhere: Old Mill, Bridge End', 'Harvest supper', 'Old Mill, Bridge End'],
+    ['מוזמנים למסיבת חנוכה ביום שלישי 8.12 ב-17:00 באולם הספורט', 'מסיבת חנוכה', 'אולם הספורט'],
+    ['נצא לטיול השנתי ב-17.11 ב-8:00', 'הטיול השנתי', null],
+    ['ישיבת ועד ביום שני ב-20:30 אצלי', 'ישיבת ועד', 'אצלי (Dana)'],
+    ['לאבא יש תור לקרדיולוג ב-18.11 ב-10:40 בבילינסון', 'תור לקרדיולוג', 'בילינסון'],
+    ['נפגשים בשבת ב-10:00 בפארק הירקון', 'מפגש בפארק הירקון', 'פארק הירקון'],
+  ];
+  for (const [text, title, place] of rows) {
+    test(`of "${text.replaceAll('\n', ' ')}"`, () => {
+      const [event] = extractEventsFrom([text]);
+
+      assert.deepEqual([event.title, event.place], [title, place]);
+    });
+  }
+});
+
+describe('no event is found in', () => {
+  const textsByKind = {
+    'a private plan': "I've got the dentist on Friday at 3",
+    'a private plan in Hebrew': 'יש לי תור לרופא מחר ב-5 אז לא אגיע',
+    'a deadline': 'Please pay for the trip by Friday at 5',
+    'a report of the past': 'The party on Saturday was great',
+    'a habit': 'Practice is every Thursday at 5',
+    'an advert': 'Yoga workshop on 14 Nov at 10am at Lotus Studio! Early bird discount, book now',
+  };
+  for (const [kind, text] of Object.entries(textsByKind)) {
+    test(kind, () => {
+      assert.deepEqual(extractEventsFrom([text]), []);
+    });
+  }
+});
+
+describe('a proposal', () => {
+  const proposal = 'How about bowling on the 21st at 4?';
+
+  test('is an event once members agree', () => {
+    const events = extractEventsFrom([proposal, ['Tom', 'Yes!'], ['Noa', 'Count us in']]);
+
+    assert.deepEqual(listStartTimes(events), ['2026-11-21T16:00']);
+  });
+
+  test('is no event if members object', () => {
+    assert.deepEqual(extractEventsFrom([proposal, ['Tom', "Can't, sorry"], ['Noa', "We're away"]]), []);
+  });
+
+  test('lends its name to a later message that has only the date', () => {
+    const [event] = extractEventsFrom(['Are we doing the holiday potluck again?', ['Tom', 'Yes. 12 Dec, 6pm']]);
+
+    assert.deepEqual([event.title, event.sourceRefs], ['Holiday potluck', [0, 1]]);
+  });
+});

@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { extractEventsFrom, listStartTimes } from '../support/events.js';
+
+const PICNIC = 'The class picnic is on Saturday 14 Nov at 12 in Victoria Park';
+const MEETING = 'אסיפת דיירים ביום רביעי 11.11 בשעה 20:00 בלובי';
+const NEXT_MONDAY = '2026-11-09T09:00:00';
+
+const extractAfter = (announcement, text, sender = 'Dana') =>
+  extractEventsFrom([announcement, [sender, text, NEXT_MONDAY]]);
+
+describe('a moved event', () => {
+  const rows = [
+    [PICNIC, 'The picnic has moved to Sunday, same time', '2026-11-15T12:00'],
+    [PICNIC, 'Picnic is pushed back a week', '2026-11-21T12:00'],
+    [PICNIC, 'Picnic postponed to Thursday', '2026-11-19T12:00'],
+    [PICNIC, 'The park is double booked. They can do the 21st', '2026-11-21T12:00'],
+    [PICNIC, 'The class picnic is on 28 Nov', '2026-11-28T12:00'],
+    [MEETING, 'האסיפה זזה לשמונה וחצי', '2026-11-11T20:30'],
+    [MEETING, 'האסיפה הוקדמה בשעה', '2026-11-11T19:00'],
+    [MEETING, 'האסיפה ברביעי מבוטלת. נעשה אותה ב-18.11', '2026-11-18T20:00'],
+  ];
+  for (const [announcement, update, startAt] of rows) {
+    test(`is one item after "${update}"`, () => {
+      assert.deepEqual(listStartTimes(extractAfter(announcement, update)), [startAt]);
+    });
+  }
+
+  test('cites the announcement and the move', () => {
+    const [event] = extractAfter(PICNIC, 'The picnic has moved to Sunday');
+
+    assert.deepEqual(event.sourceRefs, [0, 1]);
+  });
+
+  test('has no outdated date in its detail', () => {
+    const [event] = extractAfter(PICNIC, 'The picnic has moved to Sunday');
+
+    assert.equal(event.detail, 'The picnic has moved to Sunday.');
+  });
+
+  test('takes a day that the organizer accepts', () => {
+    const events = extractEventsFrom([PICNIC, ['Tom', 'Can we do Sunday?'], 'Sure']);
+
+    assert.deepEqual(listStartTimes(events), ['2026-11-15T12:00']);
+  });
+
+  test('takes a new place, but not the day that is its reason', () => {
+    const [event] = extractAfter(PICNIC, 'Heavy rain on Friday, so the picnic has moved to the scout hut');
+
+    assert.deepEqual([event.startAt, event.place], ['2026-11-14T12:00', 'Scout hut']);
+  });
+
+  test('loses its date if it is postponed without one', () => {
+    assert.deepEqual(listStartTimes(extractAfter(MEETING, 'האסיפה נדחית, תאריך חדש יימסר בהמשך')), [null]);
+  });
+});
+
+describe('an event stays as announced after', () => {
+  const textsByKind = {
+    'a reminder': 'Reminder: picnic on Saturday',
+    'an offer of a lift': 'I can pick you up for the picnic at 11',
+    'a question': 'Is the picnic cancelled?',
+    'a condition': 'If it rains the picnic will be cancelled',
+    'a denial': 'The picnic is not cancelled',
+  };
+  for (const [kind, text] of Object.entries(textsByKind)) {
+    test(kind, () => {
+      assert.deepEqual(extractAfter(PICNIC, text, 'Tom'), extractEventsFrom([PICNIC]));
+    });
+  }
+});
+
+test('marks a called-off event as cancelled', () => {
+  const [event] = extractAfter(MEETING, 'האסיפה מבוטלת');
+
+  assert.deepEqual([event.cancelled, event.sourceRefs], [true, [0, 1]]);
+});
+
+test('gathers the time and the place from a later answer', () => {
+  const [event] = extractEventsFrom(['המסיבה תהיה ב-10.12', ['Tom', 'באיזו שעה?'], 'בחמש, בחצר של בית הספר']);
+
+  assert.deepEqual([event.startAt, event.place], ['2026-12-10T17:00', 'חצר של בית הספר']);
+});
+
+test('keeps meetings of one name apart if they are weeks apart', () => {
+  const events = extractAfter('Committee meeting on 10 Nov at 8pm', 'Committee meeting on 24 Nov at 8pm');
+
+  assert.deepEqual(listStartTimes(events), ['2026-11-10T20:00', '2026-11-24T20:00']);
+});
+
+test('moves only the named one of two events', () => {
+  const events = extractEventsFrom([
+    'The concert is on 12 Dec at 6pm',
+    'Rehearsal for the concert on 10 Dec at 4pm',
+    ['Dana', 'The concert has moved to 13 Dec', NEXT_MONDAY],
+  ]);
+
+  assert.deepEqual(listStartTimes(events), ['2026-12-13T18:00', '2026-12-10T16:00']);
+});
