@@ -21,6 +21,9 @@ const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'pre
 const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
 export const HEBREW_TEMPORAL_PREFIX = /^כש../;
 
+/** Stands in for the verb of an Action that has none and gets none. */
+export const STATEMENT = { category: 'statement' };
+
 /**
  * What is to be done.
  * @typedef {object} Action
@@ -147,4 +150,12 @@ export function readAction(clause, verb, start, end = findObjectEnd(clause.token
 export function isIdiomAt(tokens, index, verb) {
   const lemmaToken = { normalized: verb.lemma, forms: [] };
   return matchPhraseAt([lemmaToken, ...tokens.slice(index + 1, index + MAX_OBJECT_LENGTH)], 0, IDIOMS) !== null;
+}
+
+/** Returns the verb of `action` and those joined to it: "check" and "book" in "check the dates and book". */
+export function listLemmas({ lemma, verbToken, tokens }) {
+  if (!lemma) return [];
+  const tense = verbToken?.verbs[0]?.tense;
+  const verbIndexes = tokens.map((_, index) => findCoordinatedVerb(tokens, index, { tense }));
+  return [lemma, ...verbIndexes.filter((index) => index !== -1).map((index) => tokens[index].verbs[0].lemma)];
 }

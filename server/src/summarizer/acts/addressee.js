@@ -1,5 +1,5 @@
-import { skipPhrases } from '../text/phrases.js';
-import { FILLERS } from './cues.js';
+import { findPhrases, skipPhrases } from '../text/phrases.js';
+import { FILLERS, MARKERS } from './cues.js';
 
 const MENTION_PREFIX = /@~?\s?$/;
 const GROUP_SUBJECTS = ['everyone', 'group', 'listeners'];
@@ -56,5 +56,9 @@ export function resolveAudience(act, previousUtterance) {
   act.isForEveryone =
     !act.addressee &&
     act.type !== 'volunteerCall' &&
-    (GROUP_SUBJECTS.includes(act.subject) || GROUP_FORMS.includes(act.form));
+    (GROUP_SUBJECTS.includes(act.subject) ||
+      GROUP_FORMS.includes(act.form) ||
+      findPhrases(act.action.tokens, MARKERS).some(
+        ({ label }) => label === 'perPerson' || (label === 'everyone' && !act.action.lemma),
+      ));
 }

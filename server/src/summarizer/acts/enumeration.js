@@ -13,6 +13,7 @@ export function isConjunctionAt(tokens, index) {
 
 function isItem({ tokens, terms }) {
   if (terms.length === 0 || terms.length > MAX_ITEM_TERM_COUNT) return false;
+  if (tokens[0].verbs.some((verb) => verb.subject !== null && verb.tense !== 'present')) return false;
   if (isConjunctionAt(tokens, 0))
     return !tokens.slice(0, 2).some((token) => token.verbs.length > 0) && !hasPhrase(tokens, SUBJECTS);
   return ![SUBJECTS, MODALS, ACTION_TERMINATORS].some((table) => matchPhraseAt(tokens, 0, table));

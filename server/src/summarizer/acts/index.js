@@ -33,6 +33,8 @@ import { detectVerbActs } from './verb-acts.js';
  * @property {object[]} dueDates
  */
 
+/** Bounds the work for one message, far above the longest real rota. */
+const MAX_ACT_COUNT = 100;
 /** Forms whose verb may well be a noun or a participle, so that a reading without a verb is preferred. */
 const TERSE_FORMS = ['tersePlan', 'jointPlan'];
 
@@ -60,7 +62,8 @@ function listPassageTerms({ message, index, tokens }) {
 
 function addUtterance(turn, sentence, listActs, members) {
   const markers = listMarkers(sentence, members);
-  const acts = listActs ?? detectActs(sentence, members, markers);
+  const capacity = MAX_ACT_COUNT - turn.acts.length - turn.listEntries.length;
+  const acts = (listActs ?? detectActs(sentence, members, markers)).slice(0, capacity);
   const utterance = {
     sentence,
     acts,

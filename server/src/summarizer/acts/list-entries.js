@@ -91,7 +91,9 @@ export function detectListEntries(message, members) {
   if (!message.tokens.at(-1)?.lineIndex) return new Map();
   const lines = message.sentences.flatMap((sentence) => parseLine(sentence, members));
   const namedLine = lines.find((line) => line.sender);
-  const entries = lines.flatMap((line) => readEntry(line, namedLine));
+  // In a list of names that await a thing ("Tom -"), an open line is a name too, even if it is no member's.
+  const listsNames = lines.some((line) => line.sender && line.right.length === 0);
+  const entries = lines.flatMap((line) => readEntry(line, namedLine)).filter((entry) => entry.name || !listsNames);
   if (entries.length < MIN_ENTRY_COUNT) return new Map();
 
   const { index, tokens } = entries[0].sentence;

@@ -1,6 +1,6 @@
 import { findPhrase, findPhrases, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { createAction, isAmountAt, readAction } from './action.js';
+import { createAction, isAmountAt, readAction, STATEMENT } from './action.js';
 import { FILLERS, MARKERS, MODALS, NEED_CUES, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { getTaskNounKind } from './task-nouns.js';
@@ -8,7 +8,6 @@ import { getTaskNounKind } from './task-nouns.js';
 const MAX_THING_LENGTH = 6;
 const BRING = { category: 'bring' };
 const HANDLE = { category: 'handle' };
-const STATEMENT = { category: 'statement' };
 
 const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => match.label);
 const isPastVerb = (token) => token.verbs.length > 0 && token.verbs.every((verb) => verb.tense === 'past');
@@ -34,7 +33,9 @@ function detectPayment(clause, members, markers) {
 function detectNeed(clause) {
   const { tokens } = clause;
   const cue = findPhrase(tokens, NEED_CUES);
-  if (!cue) return null;
+  if (!cue || (clause.isQuestion && cue.label !== 'loan')) return null;
+  if (cue.label === 'loan') return createAct('volunteerCall', 'loan', readAction(clause, BRING, cue.end));
+  if (cue.label === 'reminder') return createAct('request', 'polite', readAction(clause, BRING, cue.end));
   const leadingTokens = tokens.slice(0, cue.start);
   const modals = listLabels(leadingTokens, MODALS);
   if (modals.includes('negation') || modals.includes('hypothetical')) return null;
@@ -46,6 +47,7 @@ function detectNeed(clause) {
       readAction(clause, STATEMENT, skipPhrases(tokens, 0, FILLERS), tokens.length),
       { subject },
     );
+  if (tokens[cue.end]?.normalized === 'to') return detectDeadline(clause);
   const helper = matchPhraseAt(tokens, cue.end, SUBJECTS);
   const isCall = cue.label === 'helper' || helper?.label === 'someone';
   const action = isCall
@@ -127,7 +129,7 @@ const STATEMENT_DETECTORS = [
   detectDeadline,
   detectAllocation,
 ];
-const QUESTION_DETECTORS = [detectResponsibility, detectClaim, detectDeadline];
+const QUESTION_DETECTORS = [detectNeed, detectResponsibility, detectClaim, detectDeadline];
 
 /** Returns the act of a `clause` that names a thing instead of an action, or null. `markers` are its sentence's. */
 export function detectNounAct(clause, members, markers) {

@@ -1,93 +1,60 @@
-import { findPhrases, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { matchPhraseAt } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { createAction, findObjectEnd, isIdiomAt, readAction } from './action.js';
-import { AUXILIARIES, DEMONSTRATIVES, DETERMINERS, FILLERS, MODALS, PRONOUNS } from './cues.js';
+import { AUXILIARIES, IDIOMS } from './cues.js';
 import { findDeadline } from './dates.js';
-import { isConjunctionAt } from './enumeration.js';
 import { findSentenceForm } from './sentence-forms.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
+import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
 
 const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
 const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
 const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
-const HEBREW_FRONTED_OBJECT = /^ו?(?:את$|ה..(?<!הוא|היא))/;
 const MAX_SUBJECT_LENGTH = 3;
-const STATEMENT = { category: 'statement' };
+const MAX_IDIOM_LENGTH = 5;
 
-/** Returns the readings of a token as a verb. A word that directly follows "I'll" or "can someone" is one in any case. */
+/** Returns the readings of a token as a verb. A word right after "I'll" or "can someone" is one even if unlisted. */
 function listVerbReadings(context, token, index) {
-  if (token.verbs.length > 0 || !token.term || context.gapLength > 0) return token.verbs;
-  const expectsVerb =
+  const isUnlistedVerb =
+    token.verbs.length === 0 &&
+    token.term !== null &&
     SUBJECTS_OF_UNLISTED_VERBS.includes(context.subject) &&
     (context.modals.includes('future') || context.modals.includes('ability')) &&
-    index === Math.max(context.subjectEnd, context.modalEnd);
-  if (!expectsVerb || !UNLISTED_VERB.test(token.text)) return token.verbs;
-  return [{ lemma: token.normalized, category: 'unlisted', tense: 'base', subject: null }];
+    index === Math.max(context.subjectEnd, context.modalEnd) &&
+    UNLISTED_VERB.test(token.text);
+  return isUnlistedVerb
+    ? [{ lemma: token.normalized, category: 'unlisted', tense: 'base', subject: null }]
+    : token.verbs;
 }
 
-/** Tells whether a word that opens a clause is its subject rather than a verb: "Practice is at 7". */
-function isSubjectAt({ tokens }, index) {
-  const next = tokens.slice(index + 1, index + MAX_SUBJECT_LENGTH + 1).find((token) => !token.term);
-  return next !== undefined && matchPhraseAt([next], 0, AUXILIARIES) !== null;
+/** Tells whether a word that could be a verb is a noun here: "Practice is at 7", "anyone with a drill". */
+function isNounAt(context, { tokens }, index, verb) {
+  if (context.gapLength > 0)
+    return context.modalEnd !== index && verb.tense !== 'future' && verb.tense !== 'imperative';
+  if (context.subject !== null || verb.subject !== null || context.modals.length > 0) return false;
+  const nextStopWord = tokens.slice(index + 1, index + 1 + MAX_SUBJECT_LENGTH).find((token) => !token.term);
+  return nextStopWord !== undefined && matchPhraseAt([nextStopWord], 0, AUXILIARIES) !== null;
 }
 
+/** Tells whether `verb` begins an expression such as "let me know", which is a task only with a deadline. */
+function isIdiomAt(clause, index, verb) {
+  const words = [{ normalized: verb.lemma, forms: [] }, ...clause.tokens.slice(index + 1, index + MAX_IDIOM_LENGTH)];
+  return matchPhraseAt(words, 0, IDIOMS) !== null && !(verb.category === 'contact' && findDeadline(clause));
+}
+
+/** Returns `{ verb, subject, form }` if `clause.tokens[index]` is the verb of a task in `context`, or null. */
 function matchVerb(context, clause, index) {
-  if (context.modals.includes('negation')) return null;
-  const isQuestion = clause.isQuestion || (context.subject === 'listener' && context.modalEnd <= context.subjectEnd);
+  const { modals } = context;
+  if (modals.includes('negation')) return null;
+  const isInverted = context.subject === 'listener' && context.modalEnd <= context.subjectEnd;
   for (const verb of listVerbReadings(context, clause.tokens[index], index)) {
     const subject = resolveSubject(context, verb);
-    if (verb.isSubordinate && !SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) && !context.modals.includes('polite'))
-      continue;
-    // After a gap an English base form is more often a noun, unless a modal or "to" comes just before it.
-    if (context.gapLength > 0 && context.modalEnd !== index && verb.tense !== 'future' && verb.tense !== 'imperative')
-      continue;
-    const form = findSentenceForm({ subject, tense: verb.tense, modals: context.modals, isQuestion });
-    if (form && !(subject === null && context.modals.length === 0 && isSubjectAt(clause, index)))
-      return { verb, subject, form };
+    const isRequested =
+      SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) || (modals.includes('polite') && subject !== 'speaker');
+    if ((verb.isSubordinate && !isRequested) || isNounAt(context, clause, index, verb)) continue;
+    const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
+    if (form) return isIdiomAt(clause, index, verb) ? null : { verb, subject, form };
   }
   return null;
-}
-
-/** Returns the index in [start, end) at which "and Tom will…" or "ואחזיר" starts another member's task, or `end`. */
-function findNextSubject(tokens, start, end, members) {
-  const isOwnFuture = (token) => token.verbs.some((verb) => verb.subject === 'speaker' && verb.tense === 'future');
-  for (let index = start + 1; index < end - 1; index++) {
-    if (!isConjunctionAt(tokens, index)) continue;
-    if (isOwnFuture(tokens[index]) && !isOwnFuture(tokens[start - 1])) return index;
-    const predicateIndex = members.matchNameAt(tokens, tokens[index].language === 'he' ? index : index + 1)?.end;
-    const predicate = tokens[predicateIndex];
-    if (
-      predicate &&
-      (predicate.verbs.length > 0 || (predicate.normalized !== 'to' && matchPhraseAt(tokens, predicateIndex, MODALS)))
-    )
-      return index;
-  }
-  return end;
-}
-
-/** Returns `end`, less one if the object ends with the name of the member who is addressed: "I'll do it Linda". */
-function excludeVocative(tokens, start, end, members) {
-  if (end - start < 2 || !members.matchNameAt(tokens, end - 1)) return end;
-  const followsObject =
-    tokens[end - 2].date || [PRONOUNS, DEMONSTRATIVES].some((table) => matchPhraseAt(tokens, end - 2, table));
-  return followsObject ? end - 1 : end;
-}
-
-/** Reads "the forms must be signed" and "את הטופס צריך להחזיר" with the object first, and other requirements as they are. */
-function readRequirement(clause, verb, start, end) {
-  const { tokens } = clause;
-  const subjectStart = skipPhrases(tokens, 0, FILLERS);
-  const isObjectFirst =
-    verb.tense !== 'base' || (HEBREW_FRONTED_OBJECT.test(tokens[subjectStart].normalized) && verb.category !== 'other');
-  if (!isObjectFirst && clause.language === 'he' && verb.category !== 'other')
-    return readAction(clause, verb, start, end);
-  if (!isObjectFirst) return readAction(clause, STATEMENT, subjectStart, end);
-  const modalStart = findPhrases(tokens.slice(0, start), MODALS).findLast(
-    (match) => match.label === 'obligation',
-  )?.start;
-  const hasOwnObject = matchPhraseAt(tokens, start, DETERMINERS) !== null;
-  const object = hasOwnObject ? [] : tokens.slice(subjectStart, modalStart ?? subjectStart);
-  return createAction(clause, verb, [...object, ...tokens.slice(start, end)], tokens[start - 1]);
 }
 
 /** Returns the acts of `clause` that have a verb: "can someone bring cups", "אני אזמין את האולם". */
@@ -98,16 +65,16 @@ export function detectVerbActs(clause, members) {
   for (let index = 0; index < tokens.length; index++) {
     if (readCues(context, tokens, index, members)) continue;
     const match = matchVerb(context, clause, index);
-    if (!match || (isIdiomAt(tokens, index, match.verb) && !(match.verb.lemma === 'let' && findDeadline(clause)))) {
+    if (!match) {
       skipUnknownWord(context, tokens[index]);
       continue;
     }
     const { verb, subject, form } = match;
-    const end = findNextSubject(tokens, index + 1, findObjectEnd(tokens, index + 1, verb), members);
-    const objectEnd = excludeVocative(tokens, index + 1, end, members);
-    const action = (form.name === 'requirement' ? readRequirement : readAction)(clause, verb, index + 1, objectEnd);
     const { member: addressee, modals, isHypothetical } = context;
-    acts.push(createAct(form.type, form.name, action, { subject, addressee, modals: [...modals], isHypothetical }));
+    const end = findActEnd(tokens, index + 1, verb, members);
+    const readFormAction = form.name === 'requirement' ? readRequirement : readVerbAction;
+    const action = readFormAction(clause, verb, index + 1, excludeVocative(tokens, index + 1, end, members));
+    acts.push(createAct(form.type, form.name, action, { subject, addressee, modals, isHypothetical }));
     index = end - 1;
     context = createVerbContext();
   }

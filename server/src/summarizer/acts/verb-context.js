@@ -54,6 +54,8 @@ export function readCues(context, tokens, index, members) {
 /** Records a word that is neither a cue nor the verb of a task. */
 export function skipUnknownWord(context, token) {
   if (HEBREW_TEMPORAL_PREFIX.test(token.normalized)) context.isHypothetical = true;
+  // "אני והבנים נקים"
+  if (context.subject === 'speaker' && token.normalized.startsWith('ו')) context.subject = 'pair';
   context.gapLength++;
   if (OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;
   context.subject = 'other';

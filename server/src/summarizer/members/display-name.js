@@ -2,7 +2,7 @@ import * as en from '../languages/en/names.js';
 import * as he from '../languages/he/names.js';
 import { tokenize } from '../text/tokens.js';
 
-const POSSESSIVE = /['’]s$/;
+export const POSSESSIVE = /['’]s$/;
 const NAME_END = /[(,|]|\s[-–]/;
 const NAME_TITLES = new Set([...en.NAME_TITLES, ...he.NAME_TITLES]);
 const NAME_DESCRIPTORS = new Set([...en.NAME_DESCRIPTORS, ...he.NAME_DESCRIPTORS]);

@@ -1,7 +1,7 @@
 import * as en from '../languages/en/names.js';
 import * as he from '../languages/he/names.js';
 import { appendToGroup } from '../text/collections.js';
-import { parseDisplayName } from './display-name.js';
+import { parseDisplayName, POSSESSIVE } from './display-name.js';
 import { getSoundKey } from './sound-key.js';
 
 const MIN_SHORT_NAME_LENGTH = 3;
@@ -58,6 +58,7 @@ function findShortenedName(index, { text, normalized }) {
 function listCandidates(index, token, name) {
   if (token.kind === 'number')
     return name.length >= PHONE_SUFFIX_LENGTH ? index.phone.get(getPhoneSuffix(name)) : undefined;
+  if (POSSESSIVE.test(token.text)) return undefined;
   if (index.firstName.has(name)) return index.firstName.get(name);
   if (token.isStopWord || !token.language || token.verbs.length > 0) return undefined;
   const baseName = name.replace(DIMINUTIVE_SUFFIX, '');
@@ -97,6 +98,7 @@ export function buildMembers(senders) {
   }
 
   return {
+    count: members.length,
     has: (sender) => membersBySender.has(sender),
     getFirstName: (sender) => membersBySender.get(sender)?.firstName ?? null,
 

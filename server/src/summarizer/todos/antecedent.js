@@ -7,6 +7,7 @@ const MAX_NOUN_PHRASE_LENGTH = 3;
 const MAX_SCANNED_TOKEN_COUNT = 30;
 const MAX_SOURCE_COUNT = 6;
 const NEARBY_MESSAGE_COUNT = 60;
+const LOCATIVE_PREPOSITION = /^(?:in|at|from|on|near|ליד|אצל)$/;
 const PLURAL_ENDING = /(?:[^s]s|ים|ות)$/;
 const PLURAL_PRONOUN = /^(?:them|em|those|these|אותם|אותן)$/;
 
@@ -34,7 +35,12 @@ function listNounPhrases(sentence, position, distance, endOffset = sentence.endO
   return phrases;
 }
 
-function getNounPhraseFeatures({ chat }, todo, { action }, { sentence, start, tokens, position, distance, isFirst }) {
+function getNounPhraseFeatures(
+  { chat, turns },
+  todo,
+  { action },
+  { sentence, start, tokens, position, distance, isFirst },
+) {
   const { message } = sentence;
   const mentions = tokens
     .flatMap(({ term }) =>
@@ -50,6 +56,12 @@ function getNounPhraseFeatures({ chat }, todo, { action }, { sentence, start, to
     length: String(tokens.length),
     prefix: tokens[0].language === 'he' ? getPrefix(tokens[0]) : null,
     hasDeterminer: matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null,
+    followsPreposition: sentence.tokens
+      .slice(Math.max(start - 2, 0), start)
+      .some((token) => LOCATIVE_PREPOSITION.test(token.normalized)),
+    isObjectOfTask: turns[message.index].acts.some(
+      (other) => other.score > 0 && other.action.tokens.includes(tokens[0]),
+    ),
     followsNumber: sentence.tokens[start - 1]?.kind === 'number',
     isTaskNoun: tokens.some(getTaskNounKind),
     isVerb: isInflectedVerb(tokens[0]),
@@ -72,10 +84,11 @@ function getNounPhraseFeatures({ chat }, todo, { action }, { sentence, start, to
 }
 
 /**
- * Returns the noun phrase that the pronoun or missing object of `act` stands for, or null.
+ * Returns the noun phrase that the pronoun or missing object of `act` stands for, or null if none reaches
+ * the log-odds `minScore`.
  * @returns {{ sentence: object, start: number, tokens: object[] } | null}
  */
-export function findAntecedent(context, todo, act) {
+export function findAntecedent(context, todo, act, minScore) {
   const { clause, verbToken, lemma, terms } = act.action;
   const { sentence } = clause;
   const laterSources = todo.sources
@@ -89,9 +102,14 @@ export function findAntecedent(context, todo, act) {
     ...laterSources.flatMap((source) => listNounPhrases(source, 'laterSource', 0)),
   ].filter(
     ({ tokens }) =>
+      (!act.addressee || context.chat.members.matchNameAt(tokens, 0)?.sender !== act.addressee) &&
       !tokens.some((token) => terms.includes(token.term) || token.verbs.some((verb) => verb.lemma === lemma)),
   );
-  return context.model.choose('antecedent', todo, phrases, (phrase) =>
-    getNounPhraseFeatures(context, todo, act, phrase),
+  return context.model.choose(
+    'antecedent',
+    todo,
+    phrases,
+    (phrase) => getNounPhraseFeatures(context, todo, act, phrase),
+    minScore,
   );
 }

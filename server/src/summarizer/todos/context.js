@@ -45,3 +45,21 @@ export function listFollowingSentences(context, { message, index }) {
   }
   return sentences.slice(0, MAX_SENTENCE_COUNT);
 }
+
+/** Tells whether the sender of `turn` takes on something. */
+export function isOffer({ markers, acts }) {
+  return markers.has('acceptance') || acts.some(({ type, form }) => type === 'commitment' && form !== 'tersePlan');
+}
+
+/** Returns whom a "you" without a name means: the previous speaker if they answer, or else whoever agrees at once. */
+export function findImpliedAddressee(context, { type, subject, form, isForEveryone, turn: { message } }) {
+  if (type !== 'request' || subject !== 'listener' || (isForEveryone && message.language === 'en')) return null;
+  const isByOther = (turn) => turn.message.sender !== message.sender;
+  const previousSpeaker = listPrecedingTurns(context, message).find(isByOther)?.message.sender;
+  const agrees = (reply) => reply.markers.has('assent') || isOffer(reply);
+  const replies = listFollowingTurns(context, message).filter(isByOther);
+  const answer = replies.find(
+    (reply) => reply.message.sender === previousSpeaker && (agrees(reply) || form === 'favor'),
+  );
+  return (answer ?? (replies[0]?.markers.has('assent') ? replies[0] : null))?.message.sender ?? null;
+}

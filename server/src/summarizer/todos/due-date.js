@@ -16,13 +16,11 @@ import { listStatedDates } from './stated-dates.js';
 function fromOccasion(todo, occasion, statedDates) {
   const isDayBefore = todo.acts.some((act) => act.utterance.markers.includes('dayBefore'));
   const day = isDayBefore ? addDays(occasion.day, -1) : occasion.day;
-  const ownTime = statedDates.findLast(
-    ({ date, position }) => date.kind === 'time' && position === 'source' && !date.endValue,
-  );
+  const ownTime = statedDates.findLast(({ date, position }) => !date.hasDay && position === 'source' && !date.endValue);
   const isMovedLater = occasion.statedDays.size > 1 && occasion.dateSentence?.message.index > todo.message.index;
   return {
     day,
-    value: ownTime && getTime(ownTime.date.value) && !ownTime.isReport ? `${day}T${getTime(ownTime.date.value)}` : day,
+    value: ownTime && getTime(ownTime.date.value) ? `${day}T${getTime(ownTime.date.value)}` : day,
     isDeadline: false,
     occasion,
     source: isMovedLater ? occasion.dateSentence : null,
@@ -43,7 +41,7 @@ function fromStatedDate({ day, date, sentence, position }) {
 
 /** Returns the event that was on the day of `statedDate` and has since moved: a task for it moves with it. */
 function findMovedOccasion(todo, { day, date, sentence }, occasions) {
-  if (date.isDeadline) return undefined;
+  if (date.isDeadline && date.hasDay) return undefined;
   const isOpenAt = (message) =>
     message.index > sentence.message.index && (todo.status !== 'done' || message.index < todo.lastMessage.index);
   return occasions.find(

@@ -1,6 +1,7 @@
 import { analyzeTurn } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
 import { scoreAct } from './act-score.js';
+import { findImpliedAddressee } from './context.js';
 import { buildDetail } from './detail.js';
 import { resolveDueDate } from './due-date.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
@@ -25,6 +26,7 @@ function linkTurn(context, turn) {
   linkCancellation(context, turn);
   if (turn.listEntries.length === 0) linkProgress(context, turn);
   for (const act of turn.acts) {
+    act.addressee ??= findImpliedAddressee(context, act);
     scoreAct(context, act);
     if (act.score >= MIN_ACT_SCORE) linkAct(context, act);
   }
@@ -61,12 +63,13 @@ function buildTodoItem(context, todo) {
  * A task for one of the digest's `events` is due on that event's day.
  */
 export function extractTodos(chat, events, model = createModel(WEIGHTS)) {
+  const occasions = indexOccasions(chat, events);
   const context = {
     chat,
     model,
     turns: chat.messages.map((message) => analyzeTurn(message, chat.members)),
-    occasions: indexOccasions(chat, events),
-    store: new TodoStore(chat),
+    occasions,
+    store: new TodoStore(chat, occasions),
     listLinesByKey: new Map(),
     dueDateCache: new Map(),
   };

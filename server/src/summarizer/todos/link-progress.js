@@ -5,26 +5,31 @@ import { acceptTodo, releaseTodo } from './transitions.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;
-const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse'];
+/** A missed withdrawal leaves the wrong assignee and a duplicate to-do, so it needs less than even odds. */
+const MIN_WITHDRAWAL_SCORE = -1;
+const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse', 'volunteerCall'];
 
 function isReportedDone({ model }, todo, turn, utterance, features) {
   const hasEvidence = features.hasCompletion || features.hasResult || features.hasPastVerb;
-  if (!hasEvidence || utterance.markers.includes('incomplete') || utterance.sentence.hasQuestionMark) return false;
+  const hasDoubt = features.isWithdrawal && !features.hasSamePastVerb && !features.hasCompletion;
+  if (!hasEvidence || hasDoubt || utterance.markers.includes('incomplete') || utterance.sentence.hasQuestionMark)
+    return false;
   return model.score('completion', { todo, turn }, features) >= MIN_COMPLETION_SCORE;
 }
 
 function applyProgress(context, todo, turn, features) {
   const { store } = context;
   const utterance = findRelevantUtterance(store, todo, turn);
-  const isAssent = turn.markers.has('assent') || turn.markers.has('acceptance');
   const isAsked = todo.status === 'requested';
-  const hasNewDate = features.hasDate && !features.namesDueDay;
+  const isAssent = isAsked && (turn.markers.has('assent') || turn.markers.has('acceptance'));
+  // "Can't today, I'll do it on Monday" is a delay, not a refusal.
+  const isDelay = features.hasDate && (features.hasPromise || features.isIncomplete);
   store.cite(todo, utterance.sentence);
   if (isReportedDone(context, todo, turn, utterance, features)) todo.status = 'done';
-  // "Can't today, Monday" from a member who took the task is a delay, not a refusal.
-  else if (features.hasRefusal && !isAssent && (isAsked || !hasNewDate)) releaseTodo(store, todo);
-  else if ((features.hasRefusal || features.hasExcuse) && !isAssent) todo.isReleased = true;
-  else if (isAsked && (isAssent || hasNewDate)) acceptTodo(store, todo, utterance.sentence);
+  else if (isAssent || isDelay) acceptTodo(store, todo, utterance.sentence);
+  else if (features.hasRefusal && (isAsked || features.isWithdrawal)) releaseTodo(store, todo);
+  else if (features.hasRefusal || features.hasExcuse || features.isWithdrawal) todo.isReleased = true;
+  else if (isAsked && features.hasDate) acceptTodo(store, todo, utterance.sentence);
 }
 
 /** Links what the sender of `turn` says about their own tasks: "sure", "can't", "not yet", "done". */
@@ -38,6 +43,8 @@ export function linkProgress(context, turn) {
   for (const todo of todos) {
     if (!isReport && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message))) continue;
     const features = getProgressFeatures(context, todo, turn, maxOverlap);
-    if (model.score('progress', { todo, turn }, features) > 0) applyProgress(context, todo, turn, features);
+    const minScore =
+      features.isWithdrawal && !features.hasBetterMatch && !features.isAboutOtherTodo ? MIN_WITHDRAWAL_SCORE : 0;
+    if (model.score('progress', { todo, turn }, features) > minScore) applyProgress(context, todo, turn, features);
   }
 }

@@ -54,6 +54,7 @@ export function indexOccasions(chat, events) {
     .map((event) => createOccasion(chat, event))
     .sort((left, right) => right.messageIndexes[0] - left.messageIndexes[0]);
   const dateSentences = new Set(occasions.map((occasion) => occasion.dateSentence));
+  const upcomingByMessageIndex = new Array(chat.messages.length);
   const isDiscussed = new Uint8Array(chat.messages.length);
   for (const index of occasions.flatMap((occasion) => occasion.messageIndexes))
     isDiscussed.fill(1, index, index + DISCUSSION_LENGTH);
@@ -65,13 +66,13 @@ export function indexOccasions(chat, events) {
     /** Returns the most recently announced Occasions that have not passed when `message` is sent. */
     listUpcoming(message) {
       const today = getDate(message.sentAt);
-      return occasions
+      return (upcomingByMessageIndex[message.index] ??= occasions
         .filter(
           (occasion) =>
             occasion.messageIndexes[0] <= message.index + 2 * DISCUSSION_LENGTH &&
             occasion.startAt >= (getTime(occasion.startAt) ? message.sentAt : today),
         )
-        .slice(0, MAX_UPCOMING_COUNT);
+        .slice(0, MAX_UPCOMING_COUNT));
     },
   };
 }

@@ -1,6 +1,7 @@
 import { listDueDates } from '../acts/dates.js';
 import { getDate } from '../dates/wall-clock.js';
 import { listFollowingSentences, listPrecedingSentences } from './context.js';
+import { isPlausible } from './todo.js';
 
 const MAX_SOURCE_COUNT = 8;
 const MAX_DATE_COUNT = 12;
@@ -15,7 +16,7 @@ const MAX_DATE_COUNT = 12;
  * @property {'source' | 'after' | 'before' | 'earlierMessage'} position Where `sentence` is relative to `source`.
  * @property {number} distance The number of sentences between the two.
  * @property {boolean} isInOwnAct
- * @property {boolean} isReport It is in the message that reports the task done.
+ * @property {boolean} isInOtherAct
  */
 
 const isWithin = (date, span) => date.startOffset < span.endOffset && date.endOffset > span.startOffset;
@@ -44,50 +45,46 @@ function locateDatedSentences(context, todo) {
 
 function readDates({ turns }, todo, { sentence, source, position, distance }) {
   const { message } = sentence;
-  const acts = turns[message.index].utterances[sentence.index].acts.slice(0, MAX_DATE_COUNT);
-  const isReport = todo.status === 'done' && message.index >= todo.lastMessage.index;
+  // A report that the task is done gives the date of its result: "booked for Friday".
+  if (todo.status === 'done' && message.index >= todo.lastMessage.index) return [];
+  const { acts } = turns[message.index].utterances[sentence.index];
   const isOwn = (act) => todo.acts.some(({ action }) => action.clause === act.action.clause);
-  return listDueDates({ dates: sentence.dates.slice(0, MAX_DATE_COUNT), message }).flatMap((date) => {
-    const act = acts.find(({ action }) => isWithin(date, action.clause));
-    const isInOwnAct = act !== undefined && isOwn(act);
-    const isOfOtherTask = act?.score > 0 && !isInOwnAct && position === 'after';
-    // In the list line "שני - כוסות" the weekday is a member's name.
-    const isName =
-      acts[0]?.form === 'listEntry' &&
-      position === 'source' &&
-      !acts[0].action.tokens.some((token) => token.date === date);
-    return isOfOtherTask || isName
-      ? []
-      : {
-          date,
-          day: getDate(date.value),
-          sentence,
-          source,
-          position,
-          distance,
-          isInOwnAct,
-          isInOtherAct: !isInOwnAct && act?.score > -1,
-          isReport,
-        };
-  });
+  // A list line counts only for its own slot, and in "שני - כוסות" the weekday is a member's name.
+  const isUsable = (date) =>
+    acts[0]?.form !== 'listEntry' ||
+    (position === 'source' && acts[0].action.tokens.some((token) => token.date === date));
+  return listDueDates(sentence)
+    .filter(isUsable)
+    .flatMap((date) => {
+      const act = acts.find(({ action }) => isWithin(date, action.clause));
+      const isInOwnAct = act !== undefined && isOwn(act);
+      const isInOtherAct = act !== undefined && !isInOwnAct && isPlausible(act);
+      if (isInOtherAct && act.score > 0 && position === 'after') return [];
+      return { date, day: getDate(date.value), sentence, source, position, distance, isInOwnAct, isInOtherAct };
+    });
 }
 
 /** Tells whether a date sets a new deadline or makes a new promise, after the message that raised the task. */
-function isRevision({ turns }, todo, { date, sentence: { message }, source, position, isInOwnAct, isReport }) {
-  if (message === todo.message || message !== source.message || isReport || position === 'before') return false;
+function isRevision({ turns, occasions }, todo, { date, day, sentence, source, position, isInOwnAct }) {
+  const { message } = sentence;
+  if (message === todo.message || message !== source.message || position === 'before' || date.kind === 'time')
+    return false;
   const { markers } = turns[message.index];
-  if (message.sender === todo.assignee)
-    return isInOwnAct || (date.kind !== 'time' && getDate(date.value) > getDate(message.sentAt));
-  if (markers.has('refusal') || markers.has('excuse') || date.kind === 'time') return false;
-  return date.isDeadline || (position === 'source' && markers.has('extension'));
+  if (message.sender === todo.assignee && isInOwnAct) return true;
+  if (markers.has('refusal') && !markers.has('incomplete')) return false;
+  if (!date.isDeadline && sentence.clauses.some(occasions.isAnnouncement)) return false;
+  if (message.sender === todo.assignee) return day > getDate(message.sentAt);
+  const isByRequester = message.sender === todo.message.sender && !todo.assignee && day > getDate(message.sentAt);
+  return (
+    (date.isDeadline && (isByRequester || !markers.has('excuse'))) ||
+    (position === 'source' && markers.has('extension'))
+  );
 }
 
 /** Returns the StatedDates that may be the due date of `todo`. The last revision replaces all dates before it. */
 export function listStatedDates(context, todo) {
   const statedDates = locateDatedSentences(context, todo).flatMap((location) => readDates(context, todo, location));
-  const revisionIndexes = statedDates
-    .filter((statedDate) => isRevision(context, todo, statedDate))
-    .map(({ sentence }) => sentence.message.index);
-  const minIndex = Math.max(0, ...revisionIndexes);
+  const revisions = statedDates.filter((statedDate) => isRevision(context, todo, statedDate));
+  const minIndex = Math.max(0, ...revisions.map(({ sentence }) => sentence.message.index));
   return statedDates.filter(({ sentence }) => sentence.message.index >= minIndex).slice(0, MAX_DATE_COUNT);
 }

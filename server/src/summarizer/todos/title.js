@@ -11,6 +11,9 @@ import { getMainAct, isPlausible } from './todo.js';
 const LANGUAGES = { en, he };
 const MAX_OBJECT_LENGTH = 62;
 const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
+/** "Do it" is useless as a title, so any likely noun is better than none. */
+const MIN_NEEDED_NOUN_SCORE = -2;
+const MIN_HELPFUL_NOUN_SCORE = -0.3;
 const VAGUE_CATEGORIES = ['handle', 'other', 'unlisted'];
 const LOWER_CASE_LETTER = /[a-z]/;
 
@@ -34,6 +37,8 @@ function chooseVerb(todo, { lemma, category, nounKind, clause }) {
   const { DEFAULT_VERBS } = LANGUAGES[clause.language];
   const hasUsableVerb = (act) =>
     isPlausible(act) &&
+    act.action.isAnaphoric &&
+    act.action.terms.length === 0 &&
     act.action.lemma &&
     act.action.clause.language === clause.language &&
     !VAGUE_CATEGORIES.includes(act.action.category);
@@ -86,13 +91,15 @@ export function buildTitle(context, todo) {
   const namingAct = context.model.choose('wording', todo, todo.acts, (other) => getWordingFeatures(todo, other));
   const act = namingAct ?? todo.acts.find((other) => other.score > 0) ?? getMainAct(todo);
   const { action } = act;
-  if (act.form === 'listEntry' && !action.tokens.some((token) => token.term))
+  if (act.form === 'listEntry' && !action.lemma && !action.tokens.some((token) => token.term))
     return { title: capitalize(formatSlotTitle(act)) };
 
   const isVague =
     action.isAnaphoric ||
     (needsSubject(action) && (!namingAct || action.category === 'pay' || action.category === 'contact'));
-  const noun = isVague ? findAntecedent(context, todo, act) : null;
+  const noun = isVague
+    ? findAntecedent(context, todo, act, action.terms.length === 0 ? MIN_NEEDED_NOUN_SCORE : MIN_HELPFUL_NOUN_SCORE)
+    : null;
   const tokens = shortenTokens(removeNoise(action.tokens), noun ? MAX_OBJECT_LENGTH_WITH_SUBJECT : MAX_OBJECT_LENGTH);
   const parts = [chooseVerb(todo, action), formatObject(context, act, tokens, action.isAnaphoric ? noun : null)];
   if (noun && !action.isAnaphoric) parts.push(`(${LANGUAGES[action.clause.language].formatSubject(noun.tokens)})`);

@@ -1,3 +1,4 @@
+import { listLemmas } from '../acts/action.js';
 import { appendToGroup } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { createTodo, isNear, isPlausible } from './todo.js';
@@ -22,8 +23,10 @@ export class TodoStore {
   #todosByMessage = new Map();
   #organizers = new Set();
   #chat;
+  #occasions;
 
-  constructor(chat) {
+  constructor(chat, occasions) {
+    this.#occasions = occasions;
     this.#chat = chat;
   }
 
@@ -41,7 +44,14 @@ export class TodoStore {
     }
     if (act.type !== 'commitment' && act.score > 0) this.#organizers.add(act.turn.message.sender);
     if (act.type === 'volunteerCall') todo.history.add('called');
-    this.addTerms(todo, act.action.terms);
+    for (const lemma of listLemmas(act.action)) todo.lemmas.add(lemma);
+    // Many tasks are "for the party", so the name of an event does not tell them apart.
+    const occasions = this.#occasions.listUpcoming(act.turn.message);
+    const ownTerms = act.action.terms.filter(
+      (term) => term === act.action.nounTerm || !occasions.some(({ terms }) => terms.has(term)),
+    );
+    this.addTerms(todo, ownTerms.length > 0 ? ownTerms : act.action.terms);
+    this.addTerms(todo, act.action.terms, todo.contextTerms);
     this.cite(todo, act.action.clause.sentence);
   }
 

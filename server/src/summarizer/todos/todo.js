@@ -9,6 +9,7 @@ export const NEAR_MESSAGE_COUNT = 6;
  * @property {import('../acts/index.js').Act[]} acts Every act that states it.
  * @property {number} score The highest score of those acts.
  * @property {Set<string>} terms The terms that name it.
+ * @property {Set<string>} lemmas Its verbs.
  * @property {Set<string>} contextTerms The other terms of the sentences around it.
  * @property {'open' | 'requested' | 'accepted' | 'done' | 'cancelled'} status
  * @property {string | null} assignee
@@ -28,6 +29,7 @@ export function createTodo(act) {
     acts: [],
     score: act.score,
     terms: new Set(),
+    lemmas: new Set(),
     contextTerms: new Set(),
     status: 'open',
     assignee: null,

@@ -10,8 +10,8 @@ const GENERIC_CATEGORIES = ['handle', 'statement'];
 
 /** Returns how well `verb` fits the wordings of `todo`: 1 for the same verb, down to 0 for an unrelated one. */
 export function measureVerbSimilarity(todo, verb) {
+  if (todo.lemmas.has(verb.lemma)) return 1;
   const actions = todo.acts.map((act) => act.action);
-  if (verb.lemma && actions.some((action) => action.lemma === verb.lemma)) return 1;
   if (verb.category === 'other') return 0;
   if (actions.some((action) => action.category === verb.category)) return 0.7;
   const isRelated = ({ category }) =>

@@ -73,9 +73,11 @@ export const MODALS = {
 export const NEED_CUES = {
   thing: parseList(`
     need|needs|needed|require|requires, is|are asked for, could do with, could use
-    dont forget, remember, looking for, wants, they also? want, is|are asking for, has|have asked for, let me have, can i have|get, packing|kit list
+    looking for, wants, they also? want, is|are asking for, has|have asked for, let me have, can i have|get, packing|kit list
   `),
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
+  reminder: ['dont forget'],
+  loan: parseList('anyone|someone have|got|own, who has|owns, whos got'),
   helper: parseList('nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on'),
   state: parseList('need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory'),
 };

@@ -32,12 +32,12 @@ export const MARKERS = {
     still need|needs|looking
   `),
   refusal: parseList(`
-    cant, cannot, can not, can no longer, unable, wont be able|there|here|around, wont make, not able, not going to make|manage|work|be
+    cant, cannot, no way, can not, can no longer, unable, wont be able|there|here|around, wont make, not able, not going to make|manage|work|be
     rather not, no can do, bail, pull|drop|back|pulling|dropping out, cover for me, count me out, afraid not, someone else
   `),
   excuse: parseList(`
     im|we're away|out|sick|ill|stuck|working|abroad|travelling|traveling, out of town, double booked, dont|not have, swap, take over
-    unfortunately, sorry, apologies, ugh, bad news, come|came down with, broke down, called in, something came up, on shift|call|nights
+    unfortunately, sorry, apologies, ugh, bad news, come|came down with, broke down, called in, something came up, problem, emergency, in hospital, a fever, broken, broke, dont kill|hate me, on shift|call|nights
   `),
   cancellation: parseList(`
     never mind, nevermind, nvm, scratch|scrap|forget|cancel|ignore|skip that|it|the|this|my|about, no need, not needed|necessary|required
@@ -47,7 +47,7 @@ export const MARKERS = {
   incomplete: parseList(`
     not yet|done|finished|sorted|ready, havent, hasnt, didnt, yet, nearly, almost, half, halfway, still, tbc, working on, waiting
     in progress, no answer|reply|luck, tried, trying, forgot, rejected, delayed, started, couldnt, voicemail, soon, running late|behind
-    sold out, out of stock, closed, will be, itll be, chasing, postponed, pushed
+    sold out, out of stock, closed, will be, itll be, chasing, redoing, postponed, pushed
   `),
   completion: parseList(`
     done, sorted, finished, complete, completed, ready, all set, taken care of, as promised, off my list, here you go, here it is
@@ -67,10 +67,9 @@ export const MARKERS = {
     'on the day|night|morning, that day|night|morning, same day, before|by then, beforehand, before we go|fly|leave',
   ),
   dayBefore: parseList('day|night|evening before'),
+  possessive: ['my'],
   polite: parseList('please, kindly'),
-  private: parseList(
-    'my, myself, bed, nap, sleep, sofa, couch, gym, shower, wine, beer, diet, netflix, tv, life, never, forever',
-  ),
+  private: parseList('for myself, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever'),
   reminder: parseList(`
     reminder, remember, dont forget, last day|call|chance, final call|offer|reminder, deadline, due, still need|missing|waiting|to|owe|short
     missing, outstanding, only have|had|got, so far, yet to, if you havent, nudge, chase, closes, left to, of you, to go
@@ -104,6 +103,8 @@ export const MARKERS = {
   dismissal: parseList(
     'wrong chat|group|window|thread|number|person, meant for, not for here|you, fake, hoax, snopes, spam, not your',
   ),
+  // Listed only so that "cant" in them is not read as a refusal.
+  exclamation: parseList('cant wait|believe|feel|stop|thank|imagine|remember|even|breathe|move|see|hear'),
   thanks: parseList(
     'thanks, thank you, ta, cheers, legend, lifesaver, star, hero, angel, owe you, youre the best, 🙏, ⭐, 🙌',
   ),

@@ -60,6 +60,6 @@ export const STOP_WORDS = parseList(`
   get, gets, got, getting, go, goes, going, went, gone, come, comes, coming, came, make, makes, made, take, took, let
   know, knows, think, thought, want, wants, need, needs, needed, like, see, say, says, said, look, looks, put
   yes, yeah, yep, yup, ye, nope, nah, ok, sure, fine, good, great, nice, lovely, perfect, right, well, oh, ah, ooh
-  hi, hey, hello, please, thanks, thank, cheers, ta, sorry, lol, haha, hahaha, omg, wow, btw, fyi, tbh, x, xx
+  hi, hey, hello, please, thanks, thank, cheers, ta, sorry, lol, haha, hahaha, omg, wow, btw, fyi, tbh, tbf, obv, obvs, rn, x, xx, mr, mrs, ms
   guys, folks, people, today, tomorrow, tonight, yesterday, day, time, week, last, next, way, able, happy, love
 `);

@@ -2,7 +2,7 @@ import { isAmountAt } from '../../acts/action.js';
 import { listDueDates } from '../../acts/dates.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { HOUR_MS } from '../../text/time.js';
-import { listFollowingTurns, listPrecedingTurns } from '../context.js';
+import { isOffer, listFollowingTurns, listPrecedingTurns } from '../context.js';
 
 const SHORT_MESSAGE_LENGTH = 7;
 const LONG_MESSAGE_LENGTH = 20;
@@ -57,6 +57,7 @@ function getSharedFeatures(context, act, following) {
 function getCommitmentFeatures(act, preceding, reactions) {
   return {
     isJoint: act.subject === 'speakers',
+    isOwnAffair: act.utterance.markers.includes('possessive'),
     isPrivate: act.utterance.markers.includes('private'),
     isExcuse: act.turn.markers.has('refusal'),
     isForSomeone: act.utterance.markers.includes('beneficiary') || act.utterance.addressee !== null,
@@ -70,9 +71,6 @@ function getCommitmentFeatures(act, preceding, reactions) {
 function getRequestFeatures({ store }, act, preceding, reactions) {
   const { action, utterance, turn } = act;
   const { message, markers } = turn;
-  const isAgreement = (reaction) =>
-    reaction.markers.has('acceptance') ||
-    reaction.acts.some((other) => isCommitment(other) && EXPLICIT_FORMS.includes(other.form));
   const answer = reactions.find((reaction) => reaction.message.sender === act.addressee);
   return {
     isRequest: true,
@@ -84,11 +82,12 @@ function getRequestFeatures({ store }, act, preceding, reactions) {
       (markers.has('payment') ||
         (action.lemma !== null && action.tokens.some((_, index) => isAmountAt(action.tokens, index)))),
     hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
+    isUnaddressed: act.subject === 'listener' && act.addressee === null,
     hasAddressee: act.addressee !== null,
     isAnswered:
-      answer !== undefined && (isAgreement(answer) || answer.markers.has('assent') || answer.markers.has('refusal')),
+      answer !== undefined && (isOffer(answer) || answer.markers.has('assent') || answer.markers.has('refusal')),
     isAccepted:
-      reactions.some(isAgreement) ||
+      reactions.some(isOffer) ||
       (act.subject === 'listener' && hasMarker(reactions.slice(0, ADJACENT_TURN_COUNT), 'assent')),
     followsQuestion: preceding
       .slice(0, ADJACENT_TURN_COUNT)

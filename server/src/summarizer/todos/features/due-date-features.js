@@ -1,4 +1,4 @@
-import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
+import { countDaysBetween, getDate, getWeekday } from '../../dates/wall-clock.js';
 import { listPrecedingTurns } from '../context.js';
 import { getMainAct } from '../todo.js';
 
@@ -17,11 +17,11 @@ function refersToOccasion(todo) {
 
 /** Returns the features of the hypothesis that a StatedDate is the due date of `todo`. */
 export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates, occasions }) {
-  const { day, date, sentence, source, position, distance, isInOwnAct, isInOtherAct, isReport } = statedDate;
+  const { day, date, sentence, source, position, distance, isInOwnAct, isInOtherAct } = statedDate;
   const { message } = sentence;
   const { markers } = turns[message.index];
   const isBorrowed = position === 'before' || position === 'earlierMessage';
-  const rivals = statedDates.filter((other) => other.day !== day && other.position === 'source' && !other.isReport);
+  const rivals = statedDates.filter((other) => other.day !== day && other.position === 'source');
   return {
     position,
     distance: Math.log1p(distance),
@@ -36,8 +36,7 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
     isBorrowedDeadline: date.isDeadline && isBorrowed,
     isByAssignee: message.sender === todo.assignee,
     isByRequester: message.sender === todo.message.sender,
-    isInFollowUp: message.index > todo.message.index && !isReport,
-    isReport,
+    isInFollowUp: message.index > todo.message.index,
     isExcuse: message.sender !== todo.assignee && (markers.has('refusal') || markers.has('excuse')),
     isSendingDay: day === getDate(message.sentAt) && !isInOwnAct,
     hasRival: rivals.length > 0,
@@ -61,9 +60,7 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
   const { message } = todo;
   const act = getMainAct(todo);
   const namesOccasion = ({ terms }) => terms.some((term) => occasion.terms.has(term));
-  const ownDates = statedDates.filter(
-    (option) => option.position === 'source' && !option.isReport && option.date.kind !== 'time',
-  );
+  const ownDates = statedDates.filter((option) => option.position === 'source' && option.date.kind !== 'time');
   const distance = measureDistance(occasion, message);
   const daysFromLastMessage = countDaysBetween(todo.lastMessage.sentAt, occasion.day);
   return {
@@ -76,9 +73,13 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     isPartOfOther: occasions.some((other) => other.day < occasion.day && other.lastDay >= occasion.day),
     isReferredTo: refersToOccasion(todo),
     isUnderDiscussion: distance <= 15,
+    isUnassigned: !todo.assignee && todo.history.has('called'),
     isListEntry: act.form === 'listEntry',
     isNamedInTask: todo.acts.some((other) => namesOccasion(other.action.clause.sentence)),
     isNamedInMessage: todo.acts.some((other) => namesOccasion(other.turn)),
+    isNamedInPassage: todo.acts.some(
+      ({ utterance, heading }) => namesOccasion({ terms: utterance.passageTerms }) || heading.some(namesOccasion),
+    ),
     isNamedBefore: listPrecedingTurns(context, message).some(namesOccasion),
     logMessageCount: Math.log1p(distance) / 2,
     isNearest: occasions.every((other) => measureDistance(other, message) >= distance),
@@ -87,6 +88,12 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     logDaysAhead: Math.log1p(countDaysBetween(message.sentAt, occasion.day)) / 2,
     hasStatedDay: ownDates.some((option) => occasion.statedDays.has(option.day)),
     hasOtherStatedDay: ownDates.some((option) => !occasion.statedDays.has(option.day)),
+    hasStatedWeekday: ownDates.some(
+      ({ date }) =>
+        !date.isDeadline &&
+        ['weekday', 'period'].includes(date.kind) &&
+        getWeekday(date.value) === getWeekday(occasion.day),
+    ),
     hasOwnDeadline: ownDates.some((option) => option.date.isDeadline),
     isActiveOnTheDay: daysFromLastMessage === 0 || daysFromLastMessage === 1,
     isActiveAfterwards: daysFromLastMessage < 0,

@@ -1,9 +1,19 @@
+import { isOffer, listFollowingTurns } from '../context.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
 import { isNear, isPayment, NEAR_MESSAGE_COUNT } from '../todo.js';
 import { getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
 
 const TERSE_TERM_COUNT = 2;
 const LONG_MESSAGE_TERM_COUNT = 15;
+
+/** Tells whether `turn` has two of the signs of backing out: a refusal, an excuse, a plea, or a volunteer after it. */
+function isWithdrawal(context, { message, markers, acts }) {
+  const asksForHelp =
+    markers.has('volunteerCall') || acts.some((act) => act.type === 'volunteerCall' || act.form === 'favor');
+  const signCount = [markers.has('refusal'), markers.has('excuse'), asksForHelp].filter(Boolean).length;
+  const isTakeOver = (next) => next.message.sender !== message.sender && isOffer(next);
+  return signCount > 1 || (signCount === 1 && listFollowingTurns(context, message).some(isTakeOver));
+}
 
 function getTurnFeatures(context, todo, { message, terms }, maxOverlap) {
   return Object.assign(getProximityFeatures(context, todo, message, terms), getTimingFeatures(context, todo, message), {
@@ -44,6 +54,12 @@ export function getProgressFeatures(context, todo, turn, maxOverlap) {
     isPrompted: message.index - todo.promptIndex <= NEAR_MESSAGE_COUNT,
     pastVerbSimilarity,
     hasSamePastVerb: pastVerbSimilarity === 1,
+    namesVerb: message.tokens.some((token) =>
+      token.verbs.some(
+        (verb) => verb.category !== 'other' && verb.category !== 'handle' && todo.lemmas.has(verb.lemma),
+      ),
+    ),
+    isWithdrawal: isWithdrawal(context, turn),
     hasPastVerb: pastVerbs.length > 0,
     isTerseReport: turn.terms.length <= TERSE_TERM_COUNT && (pastVerbSimilarity > 0 || markers.has('completion')),
     hasDate: turn.dueDates.length > 0,

@@ -42,6 +42,8 @@ export function getAudienceFeatures({ chat }, todo, dueDate) {
     noun: act.action.nounKind,
     isLongMessage: act.turn.message.tokens.length > 20,
     isCalledFor: todo.history.has('called'),
+    isSmallGroup: chat.members.count <= 9,
+    hasCallAct: todo.acts.some((other) => other.type === 'volunteerCall' && other.score > 0),
     hasGroupAct: todo.acts.some((other) => other.isForEveryone),
     mentionsEveryone: markers.has('everyone') || markers.has('perPerson'),
     hasCall: markers.has('volunteerCall'),

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { analyzeChat } from '../../src/summarizer/text/analyze-chat.js';
+import { buildItem } from '../../src/summarizer/text/build-item.js';
+import { compilePhrases, findPhrase } from '../../src/summarizer/text/phrases.js';
+import { tokenize } from '../../src/summarizer/text/tokens.js';
+import { buildMessages } from '../support/messages.js';
+
+const analyzeMessage = (text, langHint = 'auto') => analyzeChat(buildMessages([text]), langHint).messages[0];
+const listField = (values, field) => values.map((value) => value[field]);
+
+describe('tokens', () => {
+  test('keeps amounts, times, links and abbreviations whole', () => {
+    const tokens = tokenize('£12.50 ב17:30 ש"ח https://example.com/a?b=1');
+
+    assert.deepEqual(listField(tokens, 'text'), ['£12.50', 'ב', '17:30', 'ש"ח', 'https://example.com/a?b=1']);
+  });
+
+  test('normalizes case, apostrophes, elongation and chat spellings', () => {
+    assert.deepEqual(listField(tokenize('Don’t PLSSS תודהההה'), 'normalized'), ['dont', 'please', 'תודה']);
+  });
+
+  for (const text of ['bake baking baked bakes', 'כוסות הכוסות ולכוסות כוס', 'גג הגג לגג']) {
+    test(`gives one term to "${text}"`, () => {
+      assert.equal(new Set(listField(tokenize(text), 'term')).size, 1);
+    });
+  }
+
+  test('does not take the first letter of a Hebrew word for a prefix', () => {
+    assert.deepEqual(listField(tokenize('בלון מלון'), 'term'), ['בלונ', 'מלונ']);
+  });
+
+  test('finds the infinitive of each inflection of a Hebrew verb', () => {
+    const lemmas = tokenize('אקנה תקנו יקנה קונים קניתי נקנו ותקני').map((token) => token.verbs[0]?.lemma);
+
+    assert.deepEqual([...new Set(lemmas)], ['לקנות']);
+  });
+});
+
+describe('sentences and clauses', () => {
+  test('splits at line ends and full stops, but not after an abbreviation', () => {
+    const { sentences } = analyzeMessage('Ask Dr. Levi. She knows\nThanks');
+
+    assert.deepEqual(listField(sentences, 'text'), ['Ask Dr. Levi.', 'She knows', 'Thanks']);
+  });
+
+  test('gives each clause its own language, whatever the hint', () => {
+    assert.deepEqual(listField(analyzeMessage('no problem, אני אביא כוסות', 'en').clauses, 'language'), ['en', 'he']);
+  });
+
+  test('recognizes a question without a question mark', () => {
+    const { sentences } = analyzeMessage('מי מביא כוסות\nמי שמביא כוסות יקבל עוגה');
+
+    assert.deepEqual(listField(sentences, 'isQuestion'), [true, false]);
+  });
+});
+
+describe('phrases', () => {
+  test('matches alternatives and optional words, and prefers the longest phrase', () => {
+    const table = compilePhrases({ short: ['could'], long: ['can|could you please? help'] });
+
+    assert.deepEqual(findPhrase(tokenize('Tom could you help'), table), { start: 1, end: 4, label: 'long' });
+  });
+
+  test('accepts a Hebrew prefix only when the table allows it', () => {
+    const tokens = tokenize('למסיבה');
+
+    assert.equal(findPhrase(tokens, compilePhrases(['מסיבה'])), null);
+    assert.equal(findPhrase(tokens, compilePhrases(['מסיבה'], { allowPrefixes: true })).end, 1);
+  });
+});
+
+describe('buildItem', () => {
+  test('sorts the sources and merges adjacent ones', () => {
+    const [first, second] = analyzeChat(buildMessages(['One. Two. Three.', 'Four']), 'auto').messages;
+
+    const item = buildItem({ type: 'todo', title: 'Title', sources: [second, first.sentences[1], first.sentences[0]] });
+
+    assert.deepEqual(item.sourceRanges, [
+      { messageIndex: 0, startOffset: 0, endOffset: 9 },
+      { messageIndex: 1, startOffset: 0, endOffset: 4 },
+    ]);
+  });
+
+  test('cuts a long title between characters', () => {
+    const item = buildItem({ type: 'todo', title: '🎉'.repeat(100), sources: [analyzeMessage('Hi')] });
+
+    assert.equal(item.title, `${'🎉'.repeat(59)}…`);
+  });
+});

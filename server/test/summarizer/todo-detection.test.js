@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { extractTodosFrom, listAssignments } from '../support/todos.js';
+
+const GREETINGS = ['Tom', 'יוסי'].map((sender) => [sender, '👋']);
+const extractFromText = (text) => extractTodosFrom([...GREETINGS, [/[א-ת]/.test(text) ? 'רונית' : 'Dana', text]]);
+
+describe('a request to everyone', () => {
+  const CASES = [
+    ['Please sign the consent form by Friday', 'Sign the consent form', '2026-11-06'],
+    ['Can everyone send me a photo by Thursday at 5?', 'Send Dana a photo', '2026-11-05T17:00'],
+    ["It's £15 each, please pay by the 10th", 'Pay £15 each', '2026-11-10'],
+    ["Don't forget PE kit on Thursday", 'Bring PE kit', '2026-11-05'],
+    ['All forms must be returned by Monday please', 'Return all forms', '2026-11-09'],
+    ['נא לשלוח כובע ובקבוק מים', 'לשלוח כובע ובקבוק מים', null],
+    ['תמלאו בבקשה את הטבלה עד מחרתיים', 'למלא את הטבלה', '2026-11-05'],
+    ['כל ילד צריך מחר קופסת נעליים, דבק ופנס', 'להביא קופסת נעליים, דבק ופנס', '2026-11-04'],
+    ['להעביר אליי 100 שקל בביט עד חמישי', 'להעביר לרונית 100 שקל בביט', '2026-11-05'],
+  ];
+
+  for (const [text, title, dueAt] of CASES) {
+    test(text, () => {
+      const todos = extractFromText(text).map((todo) => [todo.title, todo.assignedToAll, todo.dueAt]);
+
+      assert.deepEqual(todos, [[title, true, dueAt]]);
+    });
+  }
+});
+
+describe('a task for one member', () => {
+  const CASES = [
+    ["I'll order the cake", 'Order the cake', 'Dana'],
+    ['Leave the tickets to me', 'Arrange the tickets', 'Dana'],
+    ['Tom, could you book the hall?', 'Book the hall', 'Tom'],
+    ['אני יביא כוסות', 'להביא כוסות', 'רונית'],
+    ['הבשר עליי', 'להביא את הבשר', 'רונית'],
+    ['יוסי תזמין בבקשה את האולם', 'להזמין את האולם', 'יוסי'],
+  ];
+
+  for (const [text, title, assignee] of CASES) {
+    test(text, () => {
+      assert.deepEqual(listAssignments(extractFromText(text)), [[title, assignee]]);
+    });
+  }
+
+  test('splits a sentence that gives tasks to two members', () => {
+    assert.deepEqual(listAssignments(extractFromText("I'll book the table and Tom will get the card")), [
+      ['Book the table', 'Dana'],
+      ['Get the card', 'Tom'],
+    ]);
+  });
+});
+
+describe('no task', () => {
+  const TEXTS_BY_KIND = {
+    advice: ['You should try a metal comb', 'כדאי לכם לקנות נעליים באינטרנט'],
+    hypothetical: ["If I win the lottery I'll buy us a villa", 'אם אני זוכה בלוטו אני אקנה לכולם מעלית'],
+    negation: ["Please don't bring cake", 'לא צריך להביא כוסות'],
+    report: ['I brought the cups yesterday', 'הבאתי אתמול כוסות'],
+    idiom: ["I'll let you know", 'שמרו על עצמכם'],
+    advert: ['SALE! Order tickets now and use code FUN20', 'מבצע! הזמינו כרטיסים ב50% הנחה'],
+  };
+
+  for (const [kind, texts] of Object.entries(TEXTS_BY_KIND)) {
+    test(kind, () => {
+      assert.deepEqual(texts.flatMap(extractFromText), []);
+    });
+  }
+});
+
+test('keeps the amount and the link in the detail', () => {
+  const [todo] = extractFromText('Hi all!\nPlease pay £8 per child by Friday\nhttps://pay.example/class');
+
+  assert.equal(todo.detail, 'Please pay £8 per child by Friday. https://pay.example/class');
+});
+
+test('marks only the line that states the task', () => {
+  const [todo] = extractFromText('Good morning!\nPlease sign the form by Friday.\nHave a nice day');
+
+  assert.deepEqual(todo.sourceRanges, [{ messageIndex: 2, startOffset: 14, endOffset: 45 }]);
+});
