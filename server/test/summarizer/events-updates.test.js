@@ -62,6 +62,8 @@ describe('an event stays as announced after', () => {
     'a question': 'Is the picnic cancelled?',
     'a condition': 'If it rains the picnic will be cancelled',
     'a denial': 'The picnic is not cancelled',
+    'a cancelled order': 'The cake for the picnic is cancelled',
+    'a moved deadline': 'Payment for the picnic is postponed to Thursday',
   };
   for (const [kind, text] of Object.entries(textsByKind)) {
     test(kind, () => {
@@ -96,4 +98,19 @@ test('moves only the named one of two events', () => {
   ]);
 
   assert.deepEqual(listStartTimes(events), ['2026-12-13T18:00', '2026-12-10T16:00']);
+});
+
+test('does not cancel an event when something else is cancelled right after it', () => {
+  const [event] = extractEventsFrom([PICNIC, 'Also, the hoodies are cancelled']);
+
+  assert.equal(event.cancelled, false);
+});
+
+test('keeps a cancelled practice apart from the next one', () => {
+  const events = extractEventsFrom(['No practice on Thursday', 'Practice is on Monday at 5']);
+
+  assert.deepEqual(
+    events.map((event) => event.cancelled),
+    [true, false],
+  );
 });

@@ -1,12 +1,13 @@
 import { detectLanguage } from '../text/spans.js';
 import { tokenize } from '../text/tokens.js';
-import { createLexemes, getIntroducer, isDatePreposition } from './lexemes.js';
+import { createLexemes } from './lexemes.js';
 import { CONVENTIONS_BY_LANGUAGE, hasDateWord } from './lexicon.js';
 import { mergeParts } from './merge.js';
 import { findParts, isDate } from './parts.js';
 import { resolveTime } from './resolve-time.js';
 import { resolveDays } from './resolve.js';
 import { shareDays, shareWeeks } from './share.js';
+import { getIntroducer, isDatePreposition } from './surroundings.js';
 import { addDays, createDateTime, getDate, getMinuteOfDay, MINUTES_PER_HOUR } from './wall-clock.js';
 
 /**

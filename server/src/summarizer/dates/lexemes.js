@@ -12,11 +12,9 @@ import { createTags, getPrefixTags, matchDatePhrase, NO_TAGS } from './lexicon.j
  * @property {Lexeme} preceding The neighbour before it, whatever is in between. So for `following`.
  */
 
-const MAX_VERB_DISTANCE = 8;
 const JOINING_GAP = /^(?:[ \u00a0\u202f*_]*|[-־])$/;
 const INTEGER = /^\d{1,4}$/;
 const HEBREW_NUMERAL = /^[בלמ]?(?:[א-ל]['׳]|[טיכ]["״][א-ט])$/;
-const HEBREW_PREPOSITION = /^[בלו]/;
 
 const NO_TOKEN = { text: '', normalized: '', kind: null, verbs: [] };
 const DIGIT_GROUP_TAGS = createTags({ digitGroup: true });
@@ -82,46 +80,4 @@ export function createLexemes(text, tokens) {
     index = end;
   }
   return lexemes;
-}
-
-/** Returns the lexeme after `lexeme` if it has `tag`, and otherwise `lexeme` itself. */
-export function skipTag(lexeme, tag) {
-  return lexeme.tags[tag] ? lexeme.next : lexeme;
-}
-
-/** Returns the lexeme before `first`, ignoring an article: "by" in "by the 14th". */
-export function getIntroducer(first) {
-  return first.previous.tags.the ? first.previous.previous : first.previous;
-}
-
-/** Tells whether `tag` is on one of the two words before `first`, as in "not on Friday" and "עד ליום שני". */
-export function isIntroducedBy(first, tag) {
-  const introducer = getIntroducer(first);
-  const { at, on, to, from } = introducer.tags;
-  return Boolean(introducer.tags[tag] || ((at || on || to || from) && introducer.previous.tags[tag]));
-}
-
-export function isDatePreposition({ tags }) {
-  return Boolean(tags.at || tags.on || tags.from || tags.to || tags.until || tags.deadline || tags.between);
-}
-
-/** Tells whether a verb such as "moved" comes shortly before `first`, which makes "from 5 to 6" a change. */
-export function followsRescheduling(first) {
-  let lexeme = first.previous;
-  for (let count = 1; count < MAX_VERB_DISTANCE && !lexeme.tags.rescheduling; count++) lexeme = lexeme.previous;
-  return Boolean(lexeme.tags.rescheduling);
-}
-
-/** Tells whether the number from `first` to `last` is an amount or an identifier: "12.5 kg", "room 4". */
-export function isQuantity(first, last) {
-  return Boolean(first.previous.tags.numberLabel || last.next.tags.quantityUnit || last.next.tags.durationUnit);
-}
-
-/** Tells whether no noun follows `last`. One would make "at 3" a count, and "Christmas" a modifier. */
-export function isPhraseEnd({ next }) {
-  if (next.tags.quantityUnit || next.tags.durationUnit || next.tags.numberLabel || next.tags.meridiemHint) return false;
-  if (next === BOUNDARY || next.tags !== NO_TAGS || next.token.isStopWord) return true;
-  return (
-    next.token.language === 'he' && (next.token.verbs.length > 0 || HEBREW_PREPOSITION.test(next.token.normalized))
-  );
 }

@@ -1,7 +1,9 @@
-import { BOUNDARY, isIntroducedBy } from './lexemes.js';
+import { BOUNDARY } from './lexemes.js';
+import { isIntroducedBy } from './surroundings.js';
 import { getWeekday } from './wall-clock.js';
 
 const MAX_CONNECTOR_COUNT = 3;
+const SINGLE_USE_SLOTS = ['weekday', 'week', 'time'];
 const INLINE_GAP = /^[^\n!?.;/]*$/;
 const ABBREVIATION_GAP = /^\.,? ?$/;
 const MAX_ABBREVIATION_LENGTH = 5;
@@ -33,8 +35,7 @@ function fallsOnWeekday(day, weekday) {
 }
 
 function hasConflict(left, right) {
-  if (right.offset || (left.weekday && right.weekday) || (left.week && right.week) || (left.time && right.time))
-    return true;
+  if (right.offset || SINGLE_USE_SLOTS.some((slot) => left[slot] && right[slot])) return true;
   if (left.offset && !left.day && !left.weekday) return !right.day && !right.weekday;
   if (left.day && right.day) return !right.day.dates.includes(left.day.dates[0]);
   // A weekday before a date that disagrees is a slip of the writer. After the date, it starts something else.

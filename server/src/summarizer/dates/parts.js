@@ -1,16 +1,17 @@
-import { getIntroducer } from './lexemes.js';
 import { hasAnyTag, NO_TAGS } from './lexicon.js';
 import { isAdjacent } from './merge.js';
+import { parseDayOfMonth } from './parsers/day-of-month.js';
 import { parseDayOffset, parseDurationFromNow } from './parsers/duration.js';
 import { parseHebrewDate } from './parsers/hebrew-date.js';
 import { parseHanukkahCandle, parseHoliday } from './parsers/holiday.js';
-import { createDayRangeParser, parseDayOfMonth, parseDayThenMonth, parseMonthThenDay } from './parsers/named-date.js';
+import { createDayRangeParser, parseDayThenMonth, parseMonthThenDay } from './parsers/named-date.js';
 import { parseNumericDate } from './parsers/numeric-date.js';
 import { parsePeriodEdge, parseWeek, parseWeekend } from './parsers/period.js';
 import { parseDayPart, parseRelativeDay } from './parsers/relative-day.js';
 import { parseTime } from './parsers/time.js';
 import { parseWeekdayOfMonth } from './parsers/weekday-of-month.js';
 import { parseWeekday } from './parsers/weekday.js';
+import { getIntroducer } from './surroundings.js';
 
 /**
  * What one parser finds. It fills one or two of the optional slots; merging fills more.

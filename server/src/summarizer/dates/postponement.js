@@ -1,6 +1,7 @@
-import { createLexemes, followsRescheduling } from './lexemes.js';
+import { createLexemes } from './lexemes.js';
 import { countMinutes, parseDuration } from './parsers/duration.js';
 import { parseWeek } from './parsers/period.js';
+import { followsRescheduling } from './surroundings.js';
 
 function parseAmount(first) {
   const weekShift = parseWeek(first)?.week.shift;

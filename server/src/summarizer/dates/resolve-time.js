@@ -31,7 +31,9 @@ function resolveStart(clock, dayPart, date, context) {
 /** Returns the first moment after `start` at which a clock shows `end`. */
 function resolveEnd(end, start) {
   const period = end.isAmbiguous ? NOON : MINUTES_PER_DAY;
-  return start + ((((end.minuteOfDay - start) % period) + period) % period || period);
+  let minuteOfDay = end.minuteOfDay % period;
+  while (minuteOfDay <= start) minuteOfDay += period;
+  return minuteOfDay;
 }
 
 /**

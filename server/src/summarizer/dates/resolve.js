@@ -1,7 +1,7 @@
 import { getDayOfMonthBefore, getWeekdayInWeek, resolveWeekday } from './calendar.js';
-import { followsRescheduling, getIntroducer, isIntroducedBy } from './lexemes.js';
 import { addDuration } from './parsers/duration.js';
 import { findRangeEnd } from './parsers/range.js';
+import { followsRescheduling, getIntroducer, isIntroducedBy } from './surroundings.js';
 import { getDateFields, getWeekday, getWeekdayOnOrAfter, getWeekdayOnOrBefore } from './wall-clock.js';
 
 /** In "the 24th and 26th of March" and "from the 3rd to 7 May", the month of `nextPart` is also that of `part`. */

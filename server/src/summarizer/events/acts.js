@@ -1,5 +1,11 @@
 import { getTime } from '../dates/wall-clock.js';
+import * as en from '../languages/en/event-names.js';
+import * as he from '../languages/he/event-names.js';
+import { compileBilingualPhrases, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
 import { findCues } from './cues.js';
+
+const ACCESSORY_MARKERS = compileBilingualPhrases(en.ACCESSORY_MARKERS, he.ACCESSORY_MARKERS);
+const EVENT_ASPECTS = compileBilingualPhrases(en.EVENT_ASPECTS, he.EVENT_ASPECTS, { allowPrefixes: true });
 
 /** Tells whether the date at `tokens[index]` is given as a new one: "now Friday", "6.30 now", "to 7.15", "ל18:00". */
 function isMarkedAsNew(token, index, tokens) {
@@ -40,16 +46,28 @@ function isAside({ clauses, dates }, cues) {
   return clauses.slice(0, dateClauseIndex + 1).some(({ tokens }) => hasAsideCue(findCues(tokens)));
 }
 
+/** Matches "the payment for the trip" and "העוגה למסיבה", where what moves or is cancelled is not the event. */
+function isAboutAccessory({ clause: { tokens }, start, prefix }) {
+  const markerStart = prefix === 'ל' ? start : matchPhraseBefore(tokens, start, ACCESSORY_MARKERS)?.start;
+  const noun = tokens[markerStart - 1];
+  return Boolean(noun?.term) && !hasPhrase([noun], EVENT_ASPECTS);
+}
+
+function leavesEventAsItIs({ anchor, keywords, cues }) {
+  const isOnlyAccessory = keywords.length > 0 && keywords.every(isAboutAccessory);
+  return isOnlyAccessory || cues.has('denial') || isConditional(anchor);
+}
+
 /**
- * Tells what `passage` does. An aside is about a task or about the writer's own plans.
+ * Tells what `passage` does. An aside is about a task, the writer's own plans or what might happen.
  * @returns {'proposal' | 'cancellation' | 'change' | 'aside' | 'statement'}
  */
 export function classifyAct(passage) {
   const { anchor, cues } = passage;
   const isConfirmed = cues.has('confirmation');
-  if (anchor.message.kind === 'poll' || ((anchor.isQuestion || cues.has('proposal')) && !isConfirmed))
-    return 'proposal';
-  const update = (isCancellation(passage) && 'cancellation') || (isChange(passage) && 'change');
-  if (update) return isConditional(anchor) || cues.has('denial') ? 'aside' : update;
+  const isTentative = anchor.isQuestion || cues.has('proposal');
+  if (anchor.message.kind === 'poll' || (isTentative && !isConfirmed)) return 'proposal';
+  if (isCancellation(passage)) return leavesEventAsItIs(passage) ? 'aside' : 'cancellation';
+  if (isChange(passage)) return leavesEventAsItIs(passage) ? 'aside' : 'change';
   return isAside(anchor, cues) && !isConfirmed ? 'aside' : 'statement';
 }

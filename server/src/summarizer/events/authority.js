@@ -25,7 +25,10 @@ export function mayUpdate(mention, event) {
   if (isEventCard || isAcceptedCounterProposal(mention, event)) return true;
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
-  if (sharesConcept(mention, event) || cues.has('confirmation') || (day && cues.has('start'))) return true;
+  if (sharesConcept(mention, event)) return true;
+  // "It's cancelled" is about the event, but "hoodies cancelled" is not.
+  if (act === 'cancellation' && mention.anchor.terms.length > 1 && !day) return false;
+  if (cues.has('confirmation') || (day && cues.has('start'))) return true;
   if (passageCues.has('task') && !(day && cues.has('rescheduling'))) return false;
   return isFromOrganizer(mention, event) || (act !== 'statement' && !cues.has('personal'));
 }
@@ -45,15 +48,15 @@ function isSubjectOf(date, { keyword, name, cues }, event) {
 /** Tells whether `mention` announces `event` again for another day, which moves it without saying so. */
 function isReannouncement(mention, event) {
   const { day, date, keyword, name, place, message } = mention;
-  if (day.kind === 'relative' || !isSubjectOf(day, mention, event) || event.sources.at(-1).message === message)
-    return false;
+  const lastMessage = event.sources.at(-1).message;
+  if (day.kind === 'relative' || lastMessage === message || !isSubjectOf(day, mention, event)) return false;
   const dayDistance = Math.abs(countDaysBetween(event.date, date));
   const hasOtherPlace = place && event.place && !place.terms.some((term) => event.place.terms.includes(term));
   if (keyword.category === 'occasion' && isExplicitDay(day) && !hasOtherPlace) {
     return dayDistance <= MAX_ONE_OFF_MOVE_DAYS && (!name.isBare || isDefinite(keyword));
   }
   if (dayDistance >= DAYS_PER_WEEK || !isFromOrganizer(mention, event)) return false;
-  return keyword.category !== 'activity' || !name.isBare || isSameConversation(event.sources.at(-1).message, message);
+  return keyword.category !== 'activity' || !name.isBare || isSameConversation(lastMessage, message);
 }
 
 /** Matches an organizer's next message if it gives a reason for a new day, or is nothing but one: "14.12 then". */
@@ -65,15 +68,20 @@ function isCorrection(mention, event) {
   return passageCues.has('obstacle') || (isOnlyDate && isSameConversation(event.sources.at(-1).message, message));
 }
 
-function hasFirmDay({ isProposal, isCancelled, sources }) {
-  return !isProposal && !isCancelled && sources.some(({ day, time }) => day && (time || !isVagueDay(day)));
+/** A new day revives a cancelled event, except that the next practice is no replacement for a cancelled one. */
+function mayRevive({ message }, { isCancelled, keyword, sources }) {
+  return isCancelled && (keyword?.category !== 'activity' || sources.at(-1).message === message);
+}
+
+function hasFirmDay({ isProposal, sources }) {
+  return !isProposal && sources.some(({ day, time }) => day && (time || !isVagueDay(day)));
 }
 
 /** Tells whether `mention` may move `event` to another day, rather than being about another event. */
 export function mayChangeDay(mention, event) {
   const { act, day, anchor, cues } = mention;
-  if (act === 'change' || !hasFirmDay(event)) return true;
-  if (!day || !event.date) return false;
+  if (act === 'change' || !hasFirmDay(event) || mayRevive(mention, event)) return true;
+  if (!day || !event.date || event.isCancelled) return false;
   if (act === 'proposal') return isAcceptedCounterProposal(mention, event);
   // The first date of a cancellation is the cancelled one, unless it says that the event moves.
   if (act === 'cancellation') return anchor.dates[0] !== day || cues.has('rescheduling') || cues.has('alteration');

@@ -2,16 +2,17 @@
 
 const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
 
+function isNounOf(event, { concept, clause, end }) {
+  return concept === event.keyword?.concept || event.name.terms.includes(clause.tokens[end - 1].term);
+}
+
 /** Tells whether `mention` uses the noun in the name of `event`, or a synonym. */
-export function sharesConcept({ keyword, keywords, sentences }, event) {
+export function sharesConcept({ keyword, keywords, terms }, event) {
   if (!event.name) return false;
-  const eventConcept = event.keyword?.concept;
-  const isEventNoun = ({ concept, clause, end }) =>
-    concept === eventConcept || event.name.terms.includes(clause.tokens[end - 1].term);
+  if (event.keyword?.category === 'unlisted' && terms.includes(event.keyword.concept)) return true;
+  if (!keyword) return false;
   const isInFocus = (other) => !other.isBackground || !isSpecific(keyword);
-  if ((keyword !== null && isEventNoun(keyword)) || keywords.some((other) => isInFocus(other) && isEventNoun(other)))
-    return true;
-  return event.keyword?.category === 'unlisted' && sentences.some(({ terms }) => terms.includes(eventConcept));
+  return isNounOf(event, keyword) || keywords.some((other) => isInFocus(other) && isNounOf(event, other));
 }
 
 /** Tells whether `mention` names another kind of event than `event`. */

@@ -117,16 +117,16 @@ function scoreLink(mention, event) {
   return featureGroups.reduce((score, features) => score + sumWeights(LINK_WEIGHTS, features), 0);
 }
 
+function findLikeliestEvent(mention, events) {
+  return findBest(events, (event) => scoreLink(mention, event), MIN_LINK_SCORE);
+}
+
 /** Returns the one of `events` that `mention` is about, or null. On a tie, the earlier in `events` wins. */
 export function findLinkedEvent(mention, events) {
-  const findLikeliest = (candidates) => findBest(candidates, (event) => scoreLink(mention, event), MIN_LINK_SCORE);
-  if (!mention.isEventCard) return findLikeliest(events);
-  // Each card is an event of its own, and a notice repeats the name of its card.
-  const getCard = (event) => event.mentions.find(({ isEventCard }) => isEventCard);
-  if (mention.day) return findLikeliest(events.filter((event) => !getCard(event)));
-  return (
-    events.find((event) => getCard(event)?.name.text === mention.name.text) ??
-    events.find((event) => !getCard(event) && sharesConcept(mention, event)) ??
-    null
-  );
+  if (!mention.isEventCard) return findLikeliestEvent(mention, events);
+  // Two cards are two events. A cancellation notice has no day, and repeats the name of its card.
+  const getCardName = (event) => event.mentions.find(({ isEventCard }) => isEventCard)?.name.text;
+  const cardEvent = mention.day ? null : events.find((event) => getCardName(event) === mention.name.text);
+  const typedEvents = events.filter((event) => !getCardName(event) && (mention.day || sharesConcept(mention, event)));
+  return cardEvent ?? findLikeliestEvent(mention, typedEvents);
 }

@@ -8,6 +8,8 @@ const LANGUAGES = { en, he };
 const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
 const MAX_PLACE_LENGTH_IN_TITLE = 30;
 const MAX_RATED_TERM_COUNT = 2;
+/** One term in the sentence with the day, or two in a sentence beside it. */
+const MIN_STATEMENT_RATING = 2;
 
 export function toSentenceCase(text) {
   return text.charAt(0).toUpperCase() + (SHOUTED_TEXT.test(text) ? text.slice(1).toLowerCase() : text.slice(1));
@@ -31,7 +33,7 @@ function describeMention({ anchor, sentences, day, message }, place) {
     const termCount = Math.min(tokens.filter((token) => token.term).length, MAX_RATED_TERM_COUNT);
     return termCount * (1 + Number(clause.sentence === anchor) + Number(clause.dates.includes(day)));
   };
-  const statement = findBest(statements, rateStatement, 2);
+  const statement = findBest(statements, rateStatement, MIN_STATEMENT_RATING);
   return statement && sliceText(message, statement.tokens);
 }
 

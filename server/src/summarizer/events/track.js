@@ -1,15 +1,19 @@
 import { countDaysBetween, getDate } from '../dates/wall-clock.js';
+import { DAY_MS } from '../text/time.js';
 import { startEvent } from './announcement.js';
 import { mayUpdate } from './authority.js';
 import { resolveDayInContext } from './date-context.js';
 import { applyMention } from './event-state.js';
+import { MIN_EVENT_SCORE } from './evidence.js';
 import { findLinkedEvent } from './link.js';
 import { createMention } from './mentions.js';
 import { findPassages } from './passages.js';
 import { readWhatsAppMessage } from './whatsapp-messages.js';
 
 /** Bounds the work for each mention. Beyond it, the event that was mentioned least recently takes no more updates. */
-const MAX_OPEN_EVENT_COUNT = 16;
+const MAX_OPEN_EVENT_COUNT = 24;
+/** A candidate that is not convincing yet takes no more updates after this long without a mention. */
+const DOUBTFUL_EVENT_TIMEOUT_MS = 7 * DAY_MS;
 /** A cancelled event may still get a new date for this long after its old one. */
 const MAX_REVIVAL_DAYS = 7;
 
@@ -27,9 +31,10 @@ function followEvent(mention, openEvents) {
   return event;
 }
 
-function isOpen({ date, endDate, isCancelled, keyword }, today) {
-  if (date === null || (endDate ?? date) >= today) return true;
-  return isCancelled && keyword?.category !== 'activity' && countDaysBetween(date, today) <= MAX_REVIVAL_DAYS;
+function isOpen({ date, endDate, isCancelled, keyword, score, mentions }, { sentAt, timeMs }) {
+  if (score < MIN_EVENT_SCORE && timeMs - mentions.at(-1).message.timeMs > DOUBTFUL_EVENT_TIMEOUT_MS) return false;
+  if (date === null || (endDate ?? date) >= getDate(sentAt)) return true;
+  return isCancelled && keyword?.category !== 'activity' && countDaysBetween(date, sentAt) <= MAX_REVIVAL_DAYS;
 }
 
 /** Reads `chat` in order, and returns the final EventState of every candidate event. */
@@ -39,8 +44,7 @@ export function trackEvents(chat) {
   // The events that have not happened yet, most recently mentioned first.
   let openEvents = [];
   for (const mention of chat.messages.flatMap((message) => findMentions(message, chat))) {
-    const today = getDate(mention.message.sentAt);
-    openEvents = openEvents.filter((event) => isOpen(event, today));
+    openEvents = openEvents.filter((event) => isOpen(event, mention.message));
     Object.assign(mention, resolveDayInContext(mention, chat, openEvents));
     const event = followEvent(mention, openEvents) ?? startEvent(mention, unlinkedMentions);
     if (event) {

@@ -11,6 +11,7 @@ import { createMention } from './mentions.js';
 import { findPassages } from './passages.js';
 import { CONFIDENCE } from './places/place.js';
 
+const POLL_QUESTION_LINE_INDEX = 1;
 const EPOCH_MS = /^[12]\d{12}$/;
 const MAP_LINK = /https:\/\/(?:maps\.google\.com|foursquare\.com\/v)\//;
 const LOCATION_LABEL = /(?:(?:^|\n)(?:location|מיקום))?: $/i;
@@ -109,7 +110,8 @@ function readPoll(message, chat) {
   const poll = parsePoll(message.text);
   const winner = poll && findBest(poll.options, (option) => option.voteCount, 1);
   if (!winner) return [];
-  const lineIndexes = [1, message.tokens.at(-1).lineIndex - (poll.options.length - 1 - poll.options.indexOf(winner))];
+  const firstOptionLineIndex = message.tokens.at(-1).lineIndex - poll.options.length + 1;
+  const lineIndexes = [POLL_QUESTION_LINE_INDEX, firstOptionLineIndex + poll.options.indexOf(winner)];
   const sentences = message.sentences.filter(({ tokens }) => lineIndexes.includes(tokens[0].lineIndex));
   return findPassages(sentences).map((passage) => createMention(passage, chat));
 }

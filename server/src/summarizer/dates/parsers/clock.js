@@ -1,4 +1,5 @@
-import { isDigits, skipTag } from '../lexemes.js';
+import { isDigits } from '../lexemes.js';
+import { skipTag } from '../surroundings.js';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../wall-clock.js';
 import { parseNumber } from './number.js';
 
@@ -92,19 +93,23 @@ function parseHourThenMinutes(first) {
   return addMinutes(hour, minutes.value, minutes.last);
 }
 
-function parseSuffixes(clock) {
+function parseClockSuffix(clock) {
   const { next } = clock.last;
-  const { clockSuffix, meridiem } = next.tags;
-  if (clockSuffix) return parseSuffixes({ ...clock, notation: 'marked', last: next });
-  if (!meridiem) return clock;
-  const minuteOfDay =
-    clock.minuteOfDay >= NOON + MINUTES_PER_HOUR ? clock.minuteOfDay : applyMeridiem(clock.minuteOfDay, meridiem);
-  return { minuteOfDay, isAmbiguous: false, notation: 'marked', last: next.next.tags.clockSuffix ? next.next : next };
+  return next.tags.clockSuffix ? { ...clock, notation: 'marked', last: next } : clock;
+}
+
+function parseMeridiem(clock) {
+  const { next } = clock.last;
+  if (!next.tags.meridiem) return clock;
+  const isTwentyFourHour = clock.minuteOfDay >= NOON + MINUTES_PER_HOUR;
+  const minuteOfDay = isTwentyFourHour ? clock.minuteOfDay : applyMeridiem(clock.minuteOfDay, next.tags.meridiem);
+  return { minuteOfDay, isAmbiguous: false, notation: 'marked', last: next };
 }
 
 /** Returns the Clock that could start at `first`, or null. Whether it is a time depends on its context. */
 export function parseClock(first) {
   const clock =
     (isDigits(first) && parseDigitalTime(first)) || parseMinutesThenHour(first) || parseHourThenMinutes(first);
-  return clock && parseSuffixes(clock);
+  // A suffix can be on either side of the meridiem: "3ish pm", "3pm sharp".
+  return clock && parseClockSuffix(parseMeridiem(parseClockSuffix(clock)));
 }

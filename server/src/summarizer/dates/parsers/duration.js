@@ -1,4 +1,4 @@
-import { isPhraseEnd } from '../lexemes.js';
+import { isPhraseEnd } from '../surroundings.js';
 import {
   addDays,
   addMonths,

@@ -1,5 +1,5 @@
 import { getHebrewDate } from '../holidays.js';
-import { skipTag } from '../lexemes.js';
+import { skipTag } from '../surroundings.js';
 import { getDateFields } from '../wall-clock.js';
 
 const NUMERAL = /^([יכל]|ט(?=.))?([א-ט])?$/;

@@ -1,5 +1,6 @@
 import { getHolidayDate } from '../holidays.js';
-import { BOUNDARY, isDatePreposition, isPhraseEnd, skipTag } from '../lexemes.js';
+import { BOUNDARY } from '../lexemes.js';
+import { isDatePreposition, isPhraseEnd, skipTag } from '../surroundings.js';
 import { addDays, getDateFields } from '../wall-clock.js';
 import { parseNumber, parseYearAfter } from './number.js';
 import { skipShift } from './shift.js';

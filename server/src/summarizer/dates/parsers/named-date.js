@@ -1,25 +1,15 @@
-import { getDayOfMonthBefore, listUpcomingDaysOfMonth, resolveMonthDay } from '../calendar.js';
-import {
-  BOUNDARY,
-  followsRescheduling,
-  getIntroducer,
-  isDatePreposition,
-  isDigits,
-  isPhraseEnd,
-  isQuantity,
-  skipTag,
-} from '../lexemes.js';
+import { getDayOfMonthBefore, resolveMonthDay } from '../calendar.js';
+import { BOUNDARY, isDigits } from '../lexemes.js';
+import { isPhraseEnd, isQuantity, skipTag } from '../surroundings.js';
 import { addMonths, getDateFields, setDayOfMonth } from '../wall-clock.js';
 import { parseNumber, parseYearAfter } from './number.js';
 import { findRangeEnd } from './range.js';
 import { parseShift, skipShift } from './shift.js';
 
 const MAX_DAY_OF_MONTH = 31;
-const MAX_HOUR = 23;
-const MAX_LOW_ORDINAL = 6;
 const ABBREVIATION_GAP = /^(?:\. ?|\/)$/;
 
-function parseDayNumber(first) {
+export function parseDayNumber(first) {
   const number = parseNumber(first);
   return number?.value >= 1 && number.value <= MAX_DAY_OF_MONTH ? number : null;
 }
@@ -70,47 +60,6 @@ export function parseMonthThenDay(first, context) {
     last: year?.last ?? last,
     isCertain: !ambiguous || isDigits(dayStart) || isPhraseEnd(last),
     day: { kind: 'calendar', dates: [date], endDate: isRange ? setDayOfMonth(date, endDay.value) : null },
-  };
-}
-
-function hasDayOfMonthForm(first, day) {
-  const { previous } = first;
-  if (previous.token.language !== 'he') return day.isOrdinal && first.token.language !== 'he';
-  if (previous.tags.the) return isDigits(first) ? first.gap !== ' ' || previous.token.text === 'ה' : !day.isOrdinal;
-  return (
-    (previous.tags.on || (previous.tags.to && followsRescheduling(first))) && isDigits(first) && day.value > MAX_HOUR
-  );
-}
-
-/** Low ordinals modify all kinds of nouns ("the 2nd bus"), high ones only a few ("the 40th birthday"). */
-function modifiesNoun({ value, last }) {
-  const { countedNoun, numberLabel, durationUnit, quantityUnit } = last.next.tags;
-  return (
-    Boolean(countedNoun || numberLabel || durationUnit || quantityUnit) ||
-    (value <= MAX_LOW_ORDINAL && !isPhraseEnd(last))
-  );
-}
-
-/** Parses a day without its month: "the 14th", "ה-20" or "10 לחודש". */
-export function parseDayOfMonth(first, { today, adjacentPart }) {
-  const day = parseDayNumber(first);
-  if (!day) return null;
-  const noun = day.last.next.tags.of ? skipTag(day.last.next.next, 'the') : BOUNDARY;
-  const isIntroduced = first.previous.tags.the || isDatePreposition(first.previous);
-  const hasMonthNoun =
-    noun.tags.durationUnit === 'month' && (isIntroduced || first.previous === BOUNDARY || adjacentPart);
-  if (!hasMonthNoun && !hasDayOfMonthForm(first, day)) return null;
-
-  // "The first" and "my 30th" are rarely dates, but "the 14th" and "on the first" are.
-  const hasDateContext = isDigits(first) ? isIntroduced : isDatePreposition(getIntroducer(first)) && day.isOrdinal;
-  const isFollowedByNoun = modifiesNoun(day);
-  const isUnlikely = isFollowedByNoun || (!isDigits(first) && !isIntroduced);
-  if (isUnlikely && !hasMonthNoun && !adjacentPart?.weekday) return null;
-  return {
-    first,
-    last: hasMonthNoun ? noun : day.last,
-    isCertain: Boolean(hasMonthNoun || (hasDateContext && !isFollowedByNoun)),
-    day: { kind: 'dayOfMonth', dates: listUpcomingDaysOfMonth(day.value, today) },
   };
 }
 

@@ -1,4 +1,5 @@
-import { isDigits, skipTag } from '../lexemes.js';
+import { isDigits } from '../lexemes.js';
+import { skipTag } from '../surroundings.js';
 
 const TEN = 10;
 const MIN_YEAR = 1990;

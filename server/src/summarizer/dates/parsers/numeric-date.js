@@ -1,5 +1,6 @@
 import { resolveMonthDay } from '../calendar.js';
-import { BOUNDARY, getIntroducer, isDatePreposition, isQuantity } from '../lexemes.js';
+import { BOUNDARY } from '../lexemes.js';
+import { getIntroducer, isDatePreposition, isQuantity } from '../surroundings.js';
 import { countDaysBetween, getWeekday } from '../wall-clock.js';
 
 const YEAR_LAST_DATE = /^(\d{1,2})([./-])(\d{1,2})(?:\2((?:19|20)?\d{2}))?$/;

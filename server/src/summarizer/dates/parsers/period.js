@@ -1,5 +1,5 @@
 import { getWeekdayInWeek, resolveMonthDay } from '../calendar.js';
-import { getIntroducer, isDatePreposition, skipTag } from '../lexemes.js';
+import { getIntroducer, isDatePreposition, skipTag } from '../surroundings.js';
 import { addMonths, getEndOfMonth, getWeekdayOnOrAfter, setDayOfMonth, WEEKDAYS } from '../wall-clock.js';
 import { parseMonth } from './named-date.js';
 import { parseShift, skipShift } from './shift.js';

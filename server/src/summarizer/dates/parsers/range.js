@@ -1,4 +1,5 @@
-import { BOUNDARY, followsRescheduling, getIntroducer, skipTag } from '../lexemes.js';
+import { BOUNDARY } from '../lexemes.js';
+import { followsRescheduling, getIntroducer, skipTag } from '../surroundings.js';
 
 const RANGE_DASH = /^\.? ?[-–—] ?$/;
 

@@ -1,4 +1,5 @@
-import { BOUNDARY, getIntroducer, isDatePreposition, isPhraseEnd } from '../lexemes.js';
+import { BOUNDARY } from '../lexemes.js';
+import { getIntroducer, isDatePreposition, isPhraseEnd } from '../surroundings.js';
 import { addDays } from '../wall-clock.js';
 
 /** Parses "today", "tonight", "the day after tomorrow" or "מחרתיים". */

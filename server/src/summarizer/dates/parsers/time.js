@@ -1,12 +1,5 @@
-import {
-  BOUNDARY,
-  followsRescheduling,
-  isDatePreposition,
-  isDigits,
-  isPhraseEnd,
-  isQuantity,
-  skipTag,
-} from '../lexemes.js';
+import { BOUNDARY, isDigits } from '../lexemes.js';
+import { followsRescheduling, isDatePreposition, isPhraseEnd, isQuantity, skipTag } from '../surroundings.js';
 import { MINUTE_STEP, parseClock } from './clock.js';
 import { parseNumericDate } from './numeric-date.js';
 import { findRangeEnd } from './range.js';
@@ -26,32 +19,35 @@ function isFollowedByDayPart({ next }) {
   return Boolean(skipTag(skipTag(skipTag(next, 'of'), 'at'), 'the').tags.dayPart);
 }
 
-/** Returns 'certain', 'possible' (a time only beside a day) or null for a number with no sign of being a time. */
-function rateBareHour(first, last, isRange, context) {
-  const isPronoun =
-    first.tags.cardinal === 1 &&
-    first === last &&
-    !isDigits(first) &&
-    !(isDatePreposition(first.previous) && isPhraseEnd(last));
-  const isEnglishOn = first.previous.token.normalized === 'on';
-  const { the, between } = first.previous.tags;
-  if (isPronoun || isEnglishOn || the || (between && !isRange)) return null;
-  if (isFollowedByDayPart(last)) return 'certain';
-  if (hasTimePreposition(first))
-    return isPhraseEnd(last) || (first.previous.tags.at && !mayBeCounted(last.next.token)) ? 'certain' : 'possible';
-  const isBesideDay = context.adjacentPart
-    ? isPhraseEnd(last)
-    : first.previous === BOUNDARY && last.next.tags.dayOffset;
-  const isOwnPhrase = isRange && (context.adjacentPart || first.previous === BOUNDARY);
-  return isDigits(first) && (isOwnPhrase || isBesideDay) ? 'possible' : null;
+/** Matches the pronoun "one", and the numbers of "on 5", "the 5" and "between 5 families". */
+function cannotBeHour(first, last, isRange) {
+  const { previous } = first;
+  const isOne = first.tags.cardinal === 1 && first === last && !isDigits(first);
+  if (isOne && !(isDatePreposition(previous) && isPhraseEnd(last))) return true;
+  return previous.token.normalized === 'on' || previous.tags.the || (previous.tags.between && !isRange);
 }
 
+/** Matches "Friday 7", "Friday 11-2" and "9 tomorrow". */
+function isBesideDay(first, last, isRange, { adjacentPart }) {
+  if (adjacentPart) return isRange || (isPhraseEnd(last) && !mayBeCounted(last.next.token));
+  return first.previous === BOUNDARY && (isRange || last.next.tags.dayOffset > 0);
+}
+
+function rateBareHour(first, last, isRange, context) {
+  if (cannotBeHour(first, last, isRange)) return null;
+  if (isFollowedByDayPart(last)) return 'certain';
+  if (!hasTimePreposition(first))
+    return isDigits(first) && isBesideDay(first, last, isRange, context) ? 'possible' : null;
+  const countsNothing = isPhraseEnd(last) || (first.previous.tags.at && !mayBeCounted(last.next.token));
+  return countsNothing ? 'certain' : 'possible';
+}
+
+/** Returns 'certain', 'possible' (a time only beside a day), or null for a number with no sign of being a time. */
 function rateTime(first, start, end, context) {
   const { last } = end ?? start;
   const notations = [start.notation, end?.notation];
   if (notations.includes('marked') || first.tags.clockNoun) return 'certain';
-  if (notations.includes('colon'))
-    return first.previous.tags.numberLabel && !context.adjacentPart ? 'possible' : 'certain';
+  if (notations.includes('colon')) return first.previous.tags.numberLabel ? 'possible' : 'certain';
   if (isQuantity(first, last)) return null;
   if (start.notation === 'bare' && end?.notation !== 'dot') return rateBareHour(first, last, end !== null, context);
   if (isDatePreposition(first.previous) || isFollowedByDayPart(last)) return 'certain';
@@ -61,6 +57,7 @@ function rateTime(first, start, end, context) {
 
 /** Parses a time or a range of times: "5pm", "at half 7", "11-2", "בשעה 20:00" or "בין תשע לאחת". */
 export function parseTime(first, context) {
+  // Without a prefix and after another word, as in חצי שעה, the noun is a duration.
   if (first.tags.clockNoun && first.previous.token !== first.token && first.previous !== BOUNDARY) return null;
   const start = parseClock(skipTag(first, 'clockNoun'));
   if (!start || (start.notation === 'dot' && parseNumericDate(first, context))) return null;

@@ -1,5 +1,5 @@
 import { resolveMonthDay } from '../calendar.js';
-import { skipTag } from '../lexemes.js';
+import { skipTag } from '../surroundings.js';
 import { getWeekdayOfMonth } from '../wall-clock.js';
 import { parseMonth } from './named-date.js';
 import { parseNumber } from './number.js';

@@ -1,4 +1,5 @@
-import { BOUNDARY, followsRescheduling, isDatePreposition, isDigits, isPhraseEnd, skipTag } from '../lexemes.js';
+import { BOUNDARY, isDigits } from '../lexemes.js';
+import { followsRescheduling, isDatePreposition, isPhraseEnd, skipTag } from '../surroundings.js';
 import { parseShift, skipShift } from './shift.js';
 
 const APOSTROPHE = /['’]/;

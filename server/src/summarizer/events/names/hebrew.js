@@ -3,10 +3,14 @@ import { sliceText } from '../../text/spans.js';
 import { extendRight, getHebrewArticle } from '../words.js';
 import { isContentWord, isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
 
+const DATE_PREPOSITION = /^[במ]|^יום$/;
 const CONSTRUCT_ENDING = /[^וי]ת$|[נמ]י$/;
 
 /** A construct form such as מסיבת must be followed by a noun, whatever that noun looks like. */
 function isModifier(token, previous) {
+  // A name can also be a date, as הדלקת נר ראשון is.
+  if (token.date)
+    return token.date === previous.date && token.kind === 'word' && !DATE_PREPOSITION.test(token.normalized);
   const followsConstruct = CONSTRUCT_ENDING.test(previous.normalized) && !token.normalized.startsWith('ב');
   return followsConstruct ? isContentWord(token) || isNameWord(token) : isNameWord(token);
 }

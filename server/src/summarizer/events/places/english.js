@@ -3,6 +3,7 @@ import { extendRight, isCapitalized } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt } from './place.js';
 
 const MAX_MODIFIER_COUNT = 5;
+const PREPOSITIONS = new Set([...LOCATIVE_PREPOSITIONS, ...DIRECTION_PREPOSITIONS]);
 const CONFIRMING_ENDINGS = ['', 'then', 'it is'];
 
 const hasVenueNoun = (words) => words.some((word, index) => matchVenueAt(words, index));
@@ -26,19 +27,15 @@ function ratePrepositionalPlace(preposition, words, followsDate) {
   if (words.every((word) => word.kind === 'number')) return null;
   if (isLocative && words.some(isCapitalized)) return CONFIDENCE.CERTAIN;
   if (followsDate && preposition.normalized !== 'to') return CONFIDENCE.LIKELY;
-  return isAt || (['to', 'from'].includes(preposition.normalized) && words.length > 1 && words.every(isCapitalized))
-    ? CONFIDENCE.GUESSED
-    : null;
+  const isFullName = words.length > 1 && words.every(isCapitalized);
+  return isAt || (preposition.normalized === 'to' && isFullName) ? CONFIDENCE.GUESSED : null;
 }
 
 /** Matches "in the main hall" and "at Jump Barn". */
 export function matchPrepositionalPlace(clause, index) {
   const { tokens } = clause;
   const preposition = tokens[index];
-  const isPreposition = [LOCATIVE_PREPOSITIONS, DIRECTION_PREPOSITIONS].some((list) =>
-    list.includes(preposition.normalized),
-  );
-  if (!isPreposition && !preposition.separator.includes('@ ')) return null;
+  if (!PREPOSITIONS.has(preposition.normalized) && !preposition.separator.includes('@ ')) return null;
   const words = readNounPhrase(tokens, index + 1);
   const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));
   return confidence && createPlace(clause, words, confidence, { isDestination: preposition.normalized === 'to' });

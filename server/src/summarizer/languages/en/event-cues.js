@@ -49,11 +49,11 @@ export const EVENT_CUES = {
   hypothetical: parseList('if, unless, in case, might, imagine, wish, would have|be, wouldve, hope|hopefully, one day'),
   personal: parseList(`
     my, i have|had, ive got, i got, im, i am, i cant|wont, we cant|wont, cant make|do|come, we have a|an, weve got, we're at
-    sorry, have to, got a|an, has a|an, have one, mine is
+    sorry, have to, got a|an, has a|an, have one, mine is, we're off
   `),
   task: parseList(`
     ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders, can|could anyone|someone|you, who can
-    need|needs, due, deadline, closes, sign up, register, registration, form|forms, lift, return, hand
+    need|needs, due, deadline, payment, deposit, closes, sign up, register, registration, form|forms, lift, return, hand
   `),
   past: parseList(`
     was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, heard, saw, missed, loved, enjoyed, well done, remember when

@@ -36,6 +36,13 @@ export const NON_EVENT_MARKERS = parseList(
 
 export const AUXILIARIES = parseList('is, are, will, be, being, been, has, have, do, can, all');
 
+/** These tie a thing to the event that it is for: "cake for the party". */
+export const ACCESSORY_MARKERS = parseList('for the|our?');
+/** Things that belong to an event itself, so that changing them changes the event. */
+export const EVENT_ASPECTS = parseList(
+  'date, timing, start, venue, location, place, plan, plans, slot, booking, change, update',
+);
+
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
 

@@ -20,6 +20,10 @@ export const EVENT_NOUNS = {
     movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night
     cleanup, clean up, litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting
     puja|pooja, sangeet, mehndi|mehendi, haldi, iftar, seder, seudah, offsite, function, bake off, time trial|trials, sponsored swim|walk|run|read|silence, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt
+    block party, gender reveal, retirement, first look, nikah|walima, baraat, satsang, garba, havan, annaprashan, wake, shiva
+    confirmation service, christingle, harvest festival, pageant, matinee, talent show, open mic, spelling bee, science night
+    homecoming, pep rally, jamboree, derby, blitz, invitational, triathlon, duathlon, grading, camporee, lock in, residential
+    tailgate, luau, cabaret, ball drop, pub crawl, stay and play, fundraising, walkathon|readathon, rummage|tag|boot sale
     trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting
   `),
   /** Organized events that recur under one name. */
@@ -39,6 +43,7 @@ export const EVENT_NOUNS = {
     appointment|appt, checkup, check up, follow up, consultation|consult, assessment, review, clinic, surgery|operation|op
     procedure, scan|mri|ultrasound|xray, bloods, blood test, chemo, dialysis, physio, therapy, jab|jabs|vaccination|vaccine
     flu nasal? shot|shots|spray, dentist, doctor|gp, optician, audiologist, cardiologist|cardiology, neurologist|neurology
+    biopsy, colonoscopy|endoscopy, echo|ecg, infusion, cataract, memory|hearing|eye test, pre op, orthodontist, vet
     oncologist|oncology, podiatrist|chiropodist, specialist, consultant, surgeon, nurse, discharge, flight|flights, ferry
   `),
   /** Times of day, which name an event when they have a theme: "packing night". */
@@ -48,6 +53,7 @@ export const EVENT_NOUNS = {
     shutoff|shutdown|outage, power|water cut, closure, strike, roadworks, road|building|roof|gas|water|plumbing|electrical work|works, maintenance, repair|repairs, servicing
     inspection, survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
     delivery, painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term, bank holiday
+    audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing, bulk collection|pickup
     early dismissal|finish|release|pickup, late start, winter|spring|fall|christmas|easter break, no school|class|classes|water|power
   `),
 };

@@ -41,7 +41,7 @@ export const HOLIDAY_WORDS = {
     Av: 'אב',
     Elul: 'אלול',
   },
-  eve: 'ערב, בערב',
+  eve: 'ערב, בערב, ארוחת ערב',
   candle: 'נר, נר אחרון',
   lastCandle: 'נר אחרון',
 };

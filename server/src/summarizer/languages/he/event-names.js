@@ -30,6 +30,13 @@ export const BACKGROUND_MARKERS = parseList('לפני, אחרי, לאחר, בז�
 
 export const AUXILIARIES = parseList('יהיה, תהיה, יהיו, היה, להיות');
 
+/** These tie a thing to the event that it is for, as the prefix ל does: "תשלום על הטיול". */
+export const ACCESSORY_MARKERS = parseList('על, עבור, בשביל, של');
+/** Things that belong to an event itself, so that changing them changes the event. */
+export const EVENT_ASPECTS = parseList(
+  'תאריך, מועד, שעה, מקום, מיקום, תוכנית, לו"ז, שינוי, עדכון, חדש, חדשה, ביטול, דחייה, הודיעו',
+);
+
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('אין, לא יהיה|תהיה');
 
