@@ -1,11 +1,10 @@
-import { hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
+import { findPhrase, hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
 import {
   ACTION_TERMINATORS,
   COMPLEMENTIZERS,
   CONJUNCTIONS,
   CURRENCIES,
   DEMONSTRATIVES,
-  IDIOMS,
   MARKERS,
   PRONOUNS,
   TITLE_NOISE,
@@ -42,9 +41,12 @@ export function isAmountAt(tokens, index) {
   const token = tokens[index];
   if (token.kind !== 'number' || token.date) return false;
   const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
-  const isShare = token.text.length > 1 && matchPhraseAt(tokens, index + 1, MARKERS)?.label === 'perPerson';
+  const isShare =
+    token.text.length > 1 && ['perPerson', 'payment'].includes(matchPhraseAt(tokens, index + 1, MARKERS)?.label);
   return isShare || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
 }
+
+export const findAmountIndex = (tokens) => tokens.findIndex((_, index) => isAmountAt(tokens, index));
 
 /** Returns the terms of `tokens` and their numbers, since a payment is often known only by its amount. */
 export function collectLinkTerms(tokens) {
@@ -69,9 +71,9 @@ const hasDate = (tokens) => tokens.some((token) => token.date);
 
 function isAnaphoric(tokens) {
   const termIndex = tokens.findIndex((token) => token.term);
-  if (termIndex === -1) return !tokens.some((_, index) => isAmountAt(tokens, index));
+  if (termIndex === -1) return findAmountIndex(tokens) === -1;
   return (
-    hasPhrase(tokens.slice(0, termIndex), PRONOUNS) ||
+    findPhrase(tokens, PRONOUNS)?.start < termIndex ||
     (termIndex > 1 && matchPhraseAt(tokens, 0, DEMONSTRATIVES) !== null)
   );
 }
@@ -144,12 +146,6 @@ export function readAction(clause, verb, start, end = findObjectEnd(clause.token
     [...tokens, ...continuation.slice(0, findObjectEnd(continuation, 0, verb))],
     verb.lemma ? clause.tokens[start - 1] : null,
   );
-}
-
-/** Tells whether `verb` at `tokens[index]` begins an expression such as "let me know". */
-export function isIdiomAt(tokens, index, verb) {
-  const lemmaToken = { normalized: verb.lemma, forms: [] };
-  return matchPhraseAt([lemmaToken, ...tokens.slice(index + 1, index + MAX_OBJECT_LENGTH)], 0, IDIOMS) !== null;
 }
 
 /** Returns the verb of `action` and those joined to it: "check" and "book" in "check the dates and book". */

@@ -30,7 +30,11 @@ function readItems(spans, start, isListItem) {
 export function readEnumeration(clause) {
   const { sentence, message } = clause;
   const { separator } = clause.tokens.at(-1);
-  let items = readItems(sentence.clauses, clause.index + 1, isItem);
+  let items = readItems(
+    sentence.clauses,
+    clause.index + 1,
+    (next) => isItem(next) && (next.dates.length === 0 || clause.dates.length === 0),
+  );
   if (!separator.includes(':')) {
     const lastIndex = items.findIndex(({ tokens }) => tokens.some((_, index) => isConjunctionAt(tokens, index)));
     items = items.slice(0, lastIndex + 1);

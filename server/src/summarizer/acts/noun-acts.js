@@ -1,6 +1,6 @@
 import { findPhrase, findPhrases, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { createAction, isAmountAt, readAction, STATEMENT } from './action.js';
+import { createAction, findAmountIndex, readAction, STATEMENT } from './action.js';
 import { FILLERS, MARKERS, MODALS, NEED_CUES, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { getTaskNounKind } from './task-nouns.js';
@@ -21,7 +21,7 @@ const isThing = (tokens) =>
 /** "£8 per child to my Monzo", "מקדמה 500 למשפחה" */
 function detectPayment(clause, members, markers) {
   const { tokens } = clause;
-  const amountIndex = tokens.findIndex((_, index) => isAmountAt(tokens, index));
+  const amountIndex = findAmountIndex(tokens);
   if (amountIndex === -1 || tokens.slice(0, amountIndex).some(isPastVerb)) return null;
   const isOwed =
     ['perPerson', 'payment', 'polite', 'reminder'].some((marker) => markers.includes(marker)) ||
@@ -33,9 +33,14 @@ function detectPayment(clause, members, markers) {
 function detectNeed(clause) {
   const { tokens } = clause;
   const cue = findPhrase(tokens, NEED_CUES);
-  if (!cue || (clause.isQuestion && cue.label !== 'loan')) return null;
+  if (!cue || (clause.isQuestion && cue.label !== 'loan' && cue.label !== 'answer')) return null;
   if (cue.label === 'loan') return createAct('volunteerCall', 'loan', readAction(clause, BRING, cue.end));
   if (cue.label === 'reminder') return createAct('request', 'polite', readAction(clause, BRING, cue.end));
+  if (cue.label === 'answer')
+    return (
+      findDeadline(clause.sentence) &&
+      createAct('request', 'polite', readAction(clause, { category: 'contact' }, cue.end))
+    );
   const leadingTokens = tokens.slice(0, cue.start);
   const modals = listLabels(leadingTokens, MODALS);
   if (modals.includes('negation') || modals.includes('hypothetical')) return null;

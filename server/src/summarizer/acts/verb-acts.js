@@ -51,6 +51,7 @@ function matchVerb(context, clause, index) {
     const isRequested =
       SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) || (modals.includes('polite') && subject !== 'speaker');
     if ((verb.isSubordinate && !isRequested) || isNounAt(context, clause, index, verb)) continue;
+    if (context.isHypothetical && verb.tense === 'present') continue;
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
     if (form) return isIdiomAt(clause, index, verb) ? null : { verb, subject, form };
   }

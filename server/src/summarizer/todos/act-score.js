@@ -18,6 +18,7 @@ const DOUBTS = [
 ];
 const DIRECT_FORMS = ['call', 'everyone', 'polite', 'assignment', 'promise', 'claim', 'responsibility'];
 const SUPPLYING_FORMS = ['offer', 'plan', 'jointPlan', 'memberPlan', 'groupPlan', 'need'];
+const PROMISING_FORMS = ['promise', 'offer', 'plan'];
 const SUPPLYING_VERBS = ['bring', 'book', 'prepare', 'register'];
 const DATED_FORMS = ['need', 'neededThing', 'neededHelper', 'requirement', 'bareCall', 'offer'];
 
@@ -30,11 +31,13 @@ function isClearTask({ form, addressee }, features) {
     features.isRequest &&
     hasDeadline &&
     (features.isPolite ||
+      (features.isForEveryone && form !== 'deadline') ||
       features.isPayment ||
       (hasTaskNoun && form !== 'deadline' && form !== 'imperative' && !features.followsQuestion))
   )
     return true;
   if (isAnaphoric || features.announcesEvent) return false;
+  if (features.namesEvent && PROMISING_FORMS.includes(form) && SUPPLYING_VERBS.includes(features.verb)) return true;
   if (DIRECT_FORMS.includes(form) || (form === 'favor' && addressee))
     return features.verb !== 'other' && (hasTaskNoun || (isConcreteVerb && hasDeadline));
   if (!hasTaskNoun) return false;

@@ -1,4 +1,4 @@
-import { DETERMINERS } from '../acts/cues.js';
+import { DETERMINERS, MODALS } from '../acts/cues.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
 import { matchPhraseBefore } from '../text/phrases.js';
 import { listPrecedingSentences } from './context.js';
@@ -13,7 +13,7 @@ const PLURAL_PRONOUN = /^(?:them|em|those|these|אותם|אותן)$/;
 
 const isInflectedVerb = (token) =>
   token.verbs.length > 0 && (token.language === 'he' || token.verbs[0].tense !== 'base');
-const getPrefix = ({ normalized, term }) => (normalized[0] === term[0] ? null : normalized[0]);
+const getPrefix = ({ normalized, term }) => normalized[normalized.indexOf(term.slice(0, -1)) - 1] ?? null;
 
 function continuesNounPhrase(previous, token) {
   const prefix = token.language === 'he' && getPrefix(token);
@@ -26,7 +26,7 @@ function continuesNounPhrase(previous, token) {
 function listNounPhrases(sentence, position, distance, endOffset = sentence.endOffset) {
   const phrases = [];
   sentence.tokens.slice(0, MAX_SCANNED_TOKEN_COUNT).forEach((token, start, tokens) => {
-    if (!token.term || token.endOffset > endOffset) return;
+    if (!token.term || token.endOffset > endOffset || matchPhraseBefore(tokens, start + 1, MODALS)) return;
     const words = phrases.at(-1)?.tokens;
     const continues = start > 0 && words?.at(-1) === tokens[start - 1] && continuesNounPhrase(tokens[start - 1], token);
     if (continues && words.length < MAX_NOUN_PHRASE_LENGTH) words.push(token);
@@ -52,6 +52,7 @@ function getNounPhraseFeatures(
     position,
     distance: Math.log1p(distance),
     isFirst,
+    isPreviousSentence: position !== 'laterSource' && distance === 0,
     opensMessage: isFirst && sentence.index === 0,
     length: String(tokens.length),
     prefix: tokens[0].language === 'he' ? getPrefix(tokens[0]) : null,

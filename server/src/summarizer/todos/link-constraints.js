@@ -1,5 +1,6 @@
-import { isAmountAt } from '../acts/action.js';
+import { findAmountIndex } from '../acts/action.js';
 import { listDueDates } from '../acts/dates.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
 import { DAY_MS } from '../text/time.js';
 import { isPayment, isPlausible } from './todo.js';
 
@@ -9,8 +10,7 @@ const NON_DIGITS = /\D/g;
 
 const areDifferent = (left, right) => Boolean(left && right) && left !== right;
 const getLineIndex = ({ action }) => action.clause.tokens[0].lineIndex;
-const getAmount = ({ action: { tokens } }) =>
-  tokens.find((_, index) => isAmountAt(tokens, index))?.text.replace(NON_DIGITS, '');
+const getAmount = ({ action: { tokens } }) => tokens[findAmountIndex(tokens)]?.text.replace(NON_DIGITS, '');
 const getDeadline = ({ action }) => listDueDates(action.clause).find((date) => date.isDeadline)?.value;
 const isSelfContained = (act) => !act.action.isAnaphoric && act.action.category !== 'statement' && isPlausible(act);
 
@@ -44,10 +44,23 @@ function hasOtherAmount(todo, act) {
   );
 }
 
+function hasOwnAntecedent(store, todo, { clause, tokens }) {
+  const { message, startOffset } = clause;
+  const isSharedSubject =
+    store.measureOverlap(todo, message.terms) + store.measureContextOverlap(todo, message.terms) > 0;
+  const isDefiniteThing = (token, index) =>
+    token.startOffset < startOffset &&
+    getTaskNounKind(token) &&
+    (message.tokens[index - 1]?.normalized === 'the' || token.normalized.startsWith('ה') || todo.assignee);
+  return !isSharedSubject && tokens.length > 0 && !todo.isReleased && message.tokens.slice(0, 6).some(isDefiniteThing);
+}
+
 /** Tells whether the object of `act` is something other than that of `todo`: "I'll order the cake" after cups. */
 function namesOtherThing(store, todo, { type, action, turn }) {
-  if (action.isAnaphoric || todo.assignee === turn.message.sender || store.measureOverlap(todo, action.terms) > 0)
-    return false;
+  // A pronoun stands for a thing in its own message rather than for one in an earlier message.
+  if (action.isAnaphoric)
+    return type === 'commitment' && todo.assignee !== turn.message.sender && hasOwnAntecedent(store, todo, action);
+  if (todo.assignee === turn.message.sender || store.measureOverlap(todo, action.terms) > 0) return false;
   if (type === 'commitment' && todo.assignee && !todo.isReleased) return true;
   const isKnownNoun = action.nounKind === null || action.category === 'pay' || todo.contextTerms.has(action.nounTerm);
   return (
@@ -70,6 +83,10 @@ export function canLink(store, todo, act) {
     const isOutweighed = !isPlausible(todo) && isPlausible(act) && todo.acts[0].type !== 'need';
     return !isOutweighed && !todo.acts.some((other) => areSeparateTasks(other, act));
   }
+  // A member's own promise does not take a task from everyone else.
+  const isGroupTask = todo.score > 0 && todo.acts[0].subject === 'everyone' && !todo.assignee;
+  if (isGroupTask && act.type === 'commitment' && message.sender !== todo.message.sender && !act.action.isAnaphoric)
+    return false;
   const isInvolved = message.sender === todo.assignee || message.sender === todo.message.sender;
   const isReachable =
     store.measureOverlap(todo, act.utterance.passageTerms) > 0 ||

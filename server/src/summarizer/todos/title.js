@@ -1,4 +1,5 @@
-import { DEMONSTRATIVES, FILLERS, LIST_INSTRUCTIONS, PRONOUNS } from '../acts/cues.js';
+import { findAmountIndex, isAmountAt } from '../acts/action.js';
+import { CURRENCIES, DEMONSTRATIVES, FILLERS, LIST_INSTRUCTIONS, PRONOUNS } from '../acts/cues.js';
 import * as en from '../languages/en/todo-title.js';
 import * as he from '../languages/he/todo-title.js';
 import { findBest } from '../text/collections.js';
@@ -12,9 +13,10 @@ const LANGUAGES = { en, he };
 const MAX_OBJECT_LENGTH = 62;
 const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
 /** "Do it" is useless as a title, so any likely noun is better than none. */
-const MIN_NEEDED_NOUN_SCORE = -2;
+const MIN_NEEDED_NOUN_SCORE = -1.5;
 const MIN_HELPFUL_NOUN_SCORE = -0.3;
-const VAGUE_CATEGORIES = ['handle', 'other', 'unlisted'];
+const SUPPLYING_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
+const PARTICLE = /^(?:up|out|in|on|off|over)$/;
 const LOWER_CASE_LETTER = /[a-z]/;
 
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -41,7 +43,8 @@ function chooseVerb(todo, { lemma, category, nounKind, clause }) {
     act.action.terms.length === 0 &&
     act.action.lemma &&
     act.action.clause.language === clause.language &&
-    !VAGUE_CATEGORIES.includes(act.action.category);
+    SUPPLYING_CATEGORIES.includes(act.action.category) &&
+    !act.action.tokens.some((token) => PARTICLE.test(token.normalized));
   if (category === 'pay') return DEFAULT_VERBS.pay;
   const isRequestedDocument = nounKind === 'document' && category !== 'handle' && !todo.assignee;
   return (
@@ -78,6 +81,16 @@ function formatObject({ chat }, act, tokens, antecedent) {
   return [formatWords(tokens.slice(0, start)), noun, formatWords(tokens.slice(end))].join(' ');
 }
 
+/** Returns the amount that the message of a payment gives outside the clause of `act`, or an empty string. */
+function findMissingAmount({ action, turn: { message } }) {
+  if (findAmountIndex(action.tokens) !== -1) return '';
+  const tokens = message.tokens.filter((token) => token.endOffset <= action.clause.endOffset);
+  const index = tokens.findLastIndex((_, position) => isAmountAt(tokens, position));
+  return index === -1
+    ? ''
+    : joinTokens(tokens.slice(index, matchPhraseAt(tokens, index + 1, CURRENCIES)?.end ?? index + 1));
+}
+
 /** Tells whether a title from `action` alone would leave a reader asking "what for?" or "about what?". */
 function needsSubject({ category, nounKind, terms }) {
   return nounKind === null && terms.length <= (category === 'pay' ? 4 : 2);
@@ -88,20 +101,26 @@ function needsSubject({ category, nounKind, terms }) {
  * @returns {{ title: string, source?: object }}
  */
 export function buildTitle(context, todo) {
-  const namingAct = context.model.choose('wording', todo, todo.acts, (other) => getWordingFeatures(todo, other));
+  const namingAct = context.model.choose(
+    'wording',
+    todo,
+    todo.acts.filter((other) => other.score >= Math.min(todo.score - 1, 0)),
+    (other) => getWordingFeatures(todo, other),
+  );
   const act = namingAct ?? todo.acts.find((other) => other.score > 0) ?? getMainAct(todo);
   const { action } = act;
   if (act.form === 'listEntry' && !action.lemma && !action.tokens.some((token) => token.term))
     return { title: capitalize(formatSlotTitle(act)) };
 
   const isVague =
-    action.isAnaphoric ||
+    (action.isAnaphoric && act.form !== 'listEntry') ||
     (needsSubject(action) && (!namingAct || action.category === 'pay' || action.category === 'contact'));
   const noun = isVague
-    ? findAntecedent(context, todo, act, action.terms.length === 0 ? MIN_NEEDED_NOUN_SCORE : MIN_HELPFUL_NOUN_SCORE)
+    ? findAntecedent(context, todo, act, action.isAnaphoric ? MIN_NEEDED_NOUN_SCORE : MIN_HELPFUL_NOUN_SCORE)
     : null;
   const tokens = shortenTokens(removeNoise(action.tokens), noun ? MAX_OBJECT_LENGTH_WITH_SUBJECT : MAX_OBJECT_LENGTH);
   const parts = [chooseVerb(todo, action), formatObject(context, act, tokens, action.isAnaphoric ? noun : null)];
+  if (action.category === 'pay') parts.splice(1, 0, findMissingAmount(act));
   if (noun && !action.isAnaphoric) parts.push(`(${LANGUAGES[action.clause.language].formatSubject(noun.tokens)})`);
   return {
     title: capitalize(parts.join(' ').trim() || action.clause.text),

@@ -31,12 +31,13 @@ export const SUBJECTS = {
 export const MODALS = {
   negation: parseList(`
     not, never, dont, cant, cannot, wont, didnt, doesnt, couldnt, wouldnt, shouldnt, havent, hasnt, isnt, arent, mustnt
-    no need, nobody, no one, unable to, forgot to, used to, had to, meant to, tried to, was, were, did, has anyone|someone
+    let me have|know, no need, nobody, no one, unable to, forgot to, used to, had to, meant to, tried to, was, were, did, has anyone|someone
   `),
   hypothetical: parseList(`
     if, unless, when, whenever, wish, might, may, maybe, why, how, where, what, whether, imagine, one day, someday
     always, usually, sometimes, normally, literally, simply, should have, shouldve, could have, would have, so that
     whats, wheres, hows, do we|i, recommend someone|anyone, know of? someone|anyone, next year|time
+    as|since|while youre|im
   `),
   advice: parseList('should, ought to, try, recommend, suggest, worth, better, best to, feel free to, welcome to'),
   reminder: parseList(`
@@ -73,10 +74,11 @@ export const MODALS = {
 export const NEED_CUES = {
   thing: parseList(`
     need|needs|needed|require|requires, is|are asked for, could do with, could use
-    looking for, wants, they also? want, is|are asking for, has|have asked for, let me have, can i have|get, packing|kit list
+    looking for, wants, they also? want, is|are asking for, has|have asked for, can i have|get, packing|kit list
   `),
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
   reminder: ['dont forget'],
+  answer: parseList('let me|us know|have, need to know'),
   loan: parseList('anyone|someone have|got|own, who has|owns, whos got'),
   helper: parseList('nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on'),
   state: parseList('need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory'),

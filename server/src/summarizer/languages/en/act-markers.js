@@ -64,7 +64,7 @@ export const MARKERS = {
   ),
   beneficiary: parseList('for you|everyone|us|all, you, the group'),
   occasion: parseList(
-    'on the day|night|morning, that day|night|morning, same day, before|by then, beforehand, before we go|fly|leave',
+    'for it, on the day|night|morning, that day|night|morning, same day, before|by then, beforehand, before we go|fly|leave',
   ),
   dayBefore: parseList('day|night|evening before'),
   possessive: ['my'],

@@ -19,6 +19,7 @@ export const TASK_NOUNS = {
     pizza, bread, roll, bun, burger, sausage, meat, chicken, turkey, ham, cheese, dip, soup, pasta, rice, potato, side, starter, lunch, dinner
     breakfast, meal, food, grocery, drink, juice, soda, squash, water, coffee, tea, milk, wine, beer, prosecco, ice, donut, doughnut, bagel
     candy, sweet, chocolate, popcorn, lasagne, lasagna, curry, chili, chilli, casserole, platter, refreshment, watermelon, lemonade, pastry
+    brisket, ribs, wing, taco, quiche, scone, flapjack, trifle, tart, stuffing, gravy, coleslaw, hummus, samosa, biryani, challah, latke
   `),
   supply: parseList(`
     cup, plate, napkin, cutlery, fork, tablecloth, table, chair, gazebo, canopy, tent, cooler, grill, bbq, charcoal, urn, kettle, speaker
@@ -26,6 +27,7 @@ export const TASK_NOUNS = {
     medal, hamper, bag, box, bottle, jar, costume, uniform, kit, jersey, shirt, hoodie, hat, coat, jacket, boot, wellies, shoe, clothes, towel
     blanket, mattress, bedding, sunscreen, torch, flashlight, book, ball, net, cone, bib, ladder, drill, tool, glove, paint, bulb, battery, key
     fob, sign, badge, label, wristband, trailer, van, supply, equipment, medicine, tablet, nappy, diaper, wipe, plant, compost, firewood, helmet
+    barbecue, heater, fridge, freezer, generator, light, tarp, marquee, waterproof, raincoat, swimsuit, goggles, sock, outfit, glue
   `),
   service: parseList(`
     ticket, flight, hotel, room, cabin, villa, campsite, venue, hall, restaurant, bus, minibus, taxi, transfer, train, ferry, reservation

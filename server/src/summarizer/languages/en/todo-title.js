@@ -10,6 +10,7 @@ export const DEFAULT_VERBS = {
   pay: 'pay',
   bring: 'bring',
   send: 'send',
+  contact: 'confirm',
   handle: 'take care of',
 };
 

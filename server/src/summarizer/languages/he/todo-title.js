@@ -10,14 +10,18 @@ export const DEFAULT_VERBS = {
   pay: 'לשלם',
   bring: 'להביא',
   send: 'לשלוח',
+  contact: 'לעדכן',
   handle: 'לארגן',
 };
 
 /** The preposition that an inflected pronoun contains. */
 const PREPOSITIONS_BY_PRONOUN = new Map(
-  Object.entries({ 'עם ': 'איתו איתה איתם', ל: 'לזה אליו אליה אליהם', ב: 'בזה', 'על ': 'על עליו עליהם' }).flatMap(
-    ([preposition, pronouns]) => pronouns.split(' ').map((pronoun) => [pronoun, preposition]),
-  ),
+  Object.entries({
+    'עם ': 'איתו איתה איתם',
+    ל: 'לזה אליו אליה אליהם',
+    ב: 'בזה בו בה בהם',
+    'על ': 'על עליו עליהם',
+  }).flatMap(([preposition, pronouns]) => pronouns.split(' ').map((pronoun) => [pronoun, preposition])),
 );
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'לו', 'לה', 'להם']);
 

@@ -7,11 +7,11 @@ export const DATE_PREPOSITIONS = parseList('ב, ל, ה, מ, עוד, כבר, של
 /** Words that start a reason, a condition or an aside, and so end the description. */
 export const ACTION_TERMINATORS = parseList(`
   אם, כדי, בגלל, כאשר, ברגע, איך, שלא, שיהיה, שיהיו, שנוכל, שאוכל, שנדע, שאדע, שזה, שאף, אני, אנחנו, הוא, היא, יש, אין, תודה, חח, חחח
-  גם ככה, בכל מקרה, ממילא, על הדרך, בדרך חזרה|הביתה|מהעבודה|לעבודה, אחרי העבודה|עבודה, מבטיח, מבטיחה, בלי נדר, מי, טוב, בסדר, סבבה, אף אחד, מישהו, מישהי, שמישהו, זה לא|יהיה|רק|כולל
+  גם ככה, בכל מקרה, ממילא, על הדרך, בדרך חזרה|הביתה|מהעבודה|לעבודה, אחרי העבודה|עבודה, מבטיח, מבטיחה, בלי נדר, מי יכול|יכולה|מתנדב|לוקח|לוקחת|על|עוד|איתי, טוב, בסדר, סבבה, אף אחד, מישהו, מישהי, שמישהו, זה לא|יהיה|רק|כולל
 `);
 
 /** Words that start what is to be asked or checked. */
-export const COMPLEMENTIZERS = parseList('אם, האם, מי, איך, כמה');
+export const COMPLEMENTIZERS = parseList('אם, האם, מי, כמה');
 
 /** Words that a title leaves out. */
 export const TITLE_NOISE = parseList(`
@@ -25,7 +25,7 @@ export const DANGLING_WORDS = parseList('את, של, על, עם, עד, או, ו,
 
 /** Objects that stand for something said earlier. */
 export const PRONOUNS = parseList(
-  'את|על? זה, אותו, אותה, אותם, אותן, בזה, לזה, את שלנו|שלי, אליהם, איתם, אליו, אליה, איתו, איתה, עליו, עליהם',
+  'את|על? זה, אותו, אותה, אותם, אותן, בזה, בו, בה, בהם, עליה, לזה, משהו, את שלנו|שלי, אליהם, איתם, אליו, אליה, איתו, איתה, עליו, עליהם',
 );
 
 /** Words that stand for something said earlier unless a noun follows. */

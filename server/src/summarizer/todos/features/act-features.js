@@ -1,4 +1,4 @@
-import { isAmountAt } from '../../acts/action.js';
+import { findAmountIndex } from '../../acts/action.js';
 import { listDueDates } from '../../acts/dates.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { HOUR_MS } from '../../text/time.js';
@@ -13,14 +13,24 @@ const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'ne
 const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
 const hasLikelyAct = (turn, isKind) =>
   turn.listEntries.length > 0 || turn.acts.some((act) => act.score > 0 && isKind(act));
+const isConcrete = ({ lemma, category }) => lemma !== null && category !== 'other' && category !== 'unlisted';
 const isCommitment = (act) => act.type === 'commitment';
 
 /** Tells whether the member who is to act, or else the sender, comes back to the subject in a later conversation. */
-function isReportedLater({ chat }, { action, addressee, turn: { message } }) {
-  const isReport = (later) => later.sender === (addressee ?? message.sender) && later.timeMs - message.timeMs > HOUR_MS;
-  return action.terms.some((term) =>
-    chat.termIndex.findMessages(term, message.index + 1, message.index + LOOKAHEAD_MESSAGE_COUNT).some(isReport),
-  );
+function isMentionedLater({ chat }, { action, addressee, turn: { message } }) {
+  const isByActor = (later) =>
+    later.sender === (addressee ?? message.sender) && later.timeMs - message.timeMs > HOUR_MS;
+  const endIndex = message.index + LOOKAHEAD_MESSAGE_COUNT;
+  return action.terms.some((term) => chat.termIndex.findMessages(term, message.index + 1, endIndex).some(isByActor));
+}
+
+/** Tells whether the member who is to act soon uses the same verb in the past tense. */
+function isReportedLater({ turns }, { type, action, addressee, turn: { message } }) {
+  const actor = type === 'commitment' ? message.sender : addressee;
+  if (!actor || !isConcrete(action)) return false;
+  const isReport = (turn) =>
+    turn.message.sender === actor && turn.pastVerbs.some((verb) => verb.lemma === action.lemma);
+  return turns.slice(message.index + 1, message.index + LOOKAHEAD_MESSAGE_COUNT / 2).some(isReport);
 }
 
 function getSharedFeatures(context, act, following) {
@@ -34,7 +44,7 @@ function getSharedFeatures(context, act, following) {
     form: act.form,
     isExplicit: EXPLICIT_FORMS.includes(act.form),
     verb: action.category,
-    isConcreteVerb: action.lemma !== null && action.category !== 'other' && action.category !== 'unlisted',
+    isConcreteVerb: isConcrete(action),
     hasTaskNoun: action.nounKind !== null,
     isAnaphoric: action.isAnaphoric,
     isHypothetical: act.isHypothetical,
@@ -43,13 +53,15 @@ function getSharedFeatures(context, act, following) {
     hasNearbyDate: nearbyDates.length > 0,
     hasNearbyDeadline: nearbyDates.some((date) => date.isDeadline),
     announcesEvent: context.occasions.isAnnouncement(action.clause),
-    namesEvent: context.occasions
-      .listUpcoming(message)
-      .some(({ terms }) => action.terms.some((term) => terms.has(term))),
+    namesEvent:
+      (utterance.markers.includes('occasion') && context.occasions.isUnderDiscussion(message)) ||
+      context.occasions.listUpcoming(message).some(({ terms }) => action.terms.some((term) => terms.has(term))),
     isNearEvent: context.occasions.isUnderDiscussion(message),
+    isMentionedLater: isMentionedLater(context, act),
     isReportedLater: isReportedLater(context, act),
-    isImmediate: utterance.markers.includes('immediate'),
-    isJoke: markers.has('joke') || hasMarker(following.slice(0, ADJACENT_TURN_COUNT), 'joke'),
+    isImmediate: utterance.markers.includes('immediate') && dates.length === 0,
+    isJoke: markers.has('joke'),
+    isLaughedAt: hasMarker(following.slice(0, ADJACENT_TURN_COUNT), 'joke'),
     isDismissed: hasMarker(following, 'dismissal') || utterance.markers.includes('cancellation'),
   };
 }
@@ -61,7 +73,7 @@ function getCommitmentFeatures(act, preceding, reactions) {
     isPrivate: act.utterance.markers.includes('private'),
     isExcuse: act.turn.markers.has('refusal'),
     isForSomeone: act.utterance.markers.includes('beneficiary') || act.utterance.addressee !== null,
-    thanksOthers: act.turn.markers.has('thanks'),
+    thanksOthers: act.utterance.markers.includes('thanks'),
     isThanked: hasMarker(reactions, 'thanks'),
     followsRequest: preceding.some((turn) => hasLikelyAct(turn, (other) => !isCommitment(other))),
     followsCommitment: preceding.some((turn) => hasLikelyAct(turn, isCommitment)),
@@ -79,8 +91,7 @@ function getRequestFeatures({ store }, act, preceding, reactions) {
     isForEveryone: act.subject === 'everyone' || markers.has('perPerson') || markers.has('everyone'),
     isPayment:
       action.category === 'pay' &&
-      (markers.has('payment') ||
-        (action.lemma !== null && action.tokens.some((_, index) => isAmountAt(action.tokens, index)))),
+      (markers.has('payment') || (action.lemma !== null && findAmountIndex(action.tokens) !== -1)),
     hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
     isUnaddressed: act.subject === 'listener' && act.addressee === null,
     hasAddressee: act.addressee !== null,
