@@ -114,3 +114,21 @@ test('keeps a cancelled practice apart from the next one', () => {
     [true, false],
   );
 });
+
+test('keeps two events apart that share only a modifier', () => {
+  const events = extractEventsFrom([
+    'The class bake sale is on 20 Nov at 15:15',
+    'There will also be a class picnic, date to be confirmed',
+  ]);
+
+  assert.deepEqual(
+    events.map((event) => event.title),
+    ['Class bake sale', 'Class picnic'],
+  );
+});
+
+test('does not take the time of another subject that follows the announcement', () => {
+  const events = extractEventsFrom([PICNIC, 'The board agreed that quiet hours now start at 10 PM']);
+
+  assert.deepEqual(listStartTimes(events), ['2026-11-14T12:00']);
+});

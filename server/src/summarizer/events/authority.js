@@ -7,6 +7,8 @@ import { isExplicitDay, isVagueDay } from './days.js';
 import { isDefinite } from './keywords.js';
 
 const MAX_ONE_OFF_MOVE_DAYS = 21;
+/** Enough for the verb and the reason of an update. */
+const MAX_UPDATE_TERM_COUNT = 3;
 
 export function isFromOrganizer({ message }, event) {
   return event.organizers.has(message.sender);
@@ -19,6 +21,14 @@ function isAcceptedCounterProposal({ day, anchor, responders, message }, event) 
   return asksOnlyForDay && isSameConversation(event.sources.at(-1).message, message);
 }
 
+/** "It's cancelled" and "make it 7" are about `event`, but "hoodies cancelled" and "quiet hours start at 10" are not. */
+function hasOwnSubject({ act, anchor, time, place }, event) {
+  const clause = anchor.clauses.find(({ dates }) => dates.includes(time)) ?? anchor;
+  const knownTerms = [place, event.place, event.name].flatMap((known) => known?.terms ?? []);
+  const ownTermCount = clause.terms.filter((term) => !knownTerms.includes(term)).length;
+  return ownTermCount > (act === 'cancellation' ? 1 : MAX_UPDATE_TERM_COUNT);
+}
+
 /** Tells whether `mention`, which is about `event`, may set the fields that `event` lacks. */
 export function mayUpdate(mention, event) {
   const { act, isEventCard, day, cues, passageCues } = mention;
@@ -26,8 +36,7 @@ export function mayUpdate(mention, event) {
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
   if (sharesConcept(mention, event)) return true;
-  // "It's cancelled" is about the event, but "hoodies cancelled" is not.
-  if (act === 'cancellation' && mention.anchor.terms.length > 1 && !day) return false;
+  if (!day && (event.isCancelled || hasOwnSubject(mention, event))) return false;
   if (cues.has('confirmation') || (day && cues.has('start'))) return true;
   if (passageCues.has('task') && !(day && cues.has('rescheduling'))) return false;
   return isFromOrganizer(mention, event) || (act !== 'statement' && !cues.has('personal'));

@@ -12,7 +12,7 @@ import { getMatchedPrefix, isJoinedToNext } from './words.js';
  * @property {string} concept Its entry in the word table, which synonyms share, or else its term.
  * @property {'occasion' | 'meeting' | 'activity' | 'appointment' | 'disruption' | 'themed' | 'unlisted'} category
  * @property {boolean} isPredicate
- * @property {boolean} isBackground Only tells when or why something else happens: "before practice".
+ * @property {boolean} isBackground Only describes something else: "before practice", "class picnic".
  * @property {boolean} isNegated As in "no practice tomorrow".
  * @property {string} prefix Its Hebrew prefix.
  * @property {import('../text/spans.js').Span} clause
@@ -47,6 +47,12 @@ function hasTheme({ clause: { tokens }, start, end, prefix }) {
   return Boolean(theme) && !head.date && prefix === '' && isJoinedToNext(left) && isNameWord(theme);
 }
 
+/** Tells whether a noun decides the kind of event whatever comes before it, as in "class picnic". */
+function isStrongNoun({ label }) {
+  const { category, isPredicate } = CONCEPTS.get(label);
+  return !isPredicate && (category === 'occasion' || category === 'meeting');
+}
+
 /** Matches the second noun of "rehearsal for the concert" and "חזרה למופע". */
 function isPurposeOf(previousMatch, { tokens }, start, prefix) {
   if (!previousMatch || CONCEPTS.get(previousMatch.label).isPredicate) return false;
@@ -54,12 +60,13 @@ function isPurposeOf(previousMatch, { tokens }, start, prefix) {
   return tokens[previousMatch.end].normalized === 'for' && start - previousMatch.end <= MAX_PURPOSE_DISTANCE;
 }
 
-function createKeyword(clause, { start, end, label }, previousMatch) {
+function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) {
   const { tokens, dates } = clause;
   const { concept, category, isPredicate } = CONCEPTS.get(label);
   const prefix = getMatchedPrefix(tokens[start], KEYWORDS);
   const hasBackgroundMarker = prefix.includes('מ') || matchPhraseBefore(tokens, start, BACKGROUND_MARKERS) !== null;
-  const isBackground = hasBackgroundMarker || isPurposeOf(previousMatch, clause, start, prefix);
+  const isModifier = clause.language === 'en' && nextMatch?.start === end && isStrongNoun(nextMatch);
+  const isBackground = hasBackgroundMarker || isModifier || isPurposeOf(previousMatch, clause, start, prefix);
   const isNegated = dates.length > 0 && matchPhraseBefore(tokens, start, NEGATIONS) !== null;
   return { concept, category, isPredicate, isBackground, isNegated, prefix, clause, start, end };
 }
@@ -75,7 +82,9 @@ export function findKeywords(sentence) {
   const keywords = [];
   for (const clause of sentence.clauses) {
     const matches = findPhrases(clause.tokens, KEYWORDS);
-    matches.forEach((match, index) => keywords.push(createKeyword(clause, match, matches[index - 1])));
+    matches.forEach((match, index) =>
+      keywords.push(createKeyword(clause, match, matches[index - 1], matches[index + 1])),
+    );
   }
   return keywords.filter(hasEventSense);
 }

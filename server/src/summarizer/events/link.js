@@ -66,7 +66,7 @@ function compareDays(mention, event, isNamed) {
   const mayDiffer = mayChangeDay(mention, event);
   const isOldDay = (day) => (mayDiffer || day.isRejected) && isOnEventDay({ day, date: getDate(day.value) }, event);
   const namesOldDay = mention.otherDays.some(isOldDay);
-  if (!mention.day) return { namesOldDay };
+  if (!mention.day) return { namesOldDay, isOtherDay: mention.isDateOpen && !mayDiffer && mention.act === 'statement' };
 
   const isOnDay = isOnEventDay(mention, event);
   const dayDistance = Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date)));

@@ -30,7 +30,7 @@ export function createMention(passage, chat) {
   const { message } = anchor;
   const act = classifyAct(passage);
   const keyword = selectKeyword(passage, chat.members);
-  const name = keyword && buildName(keyword);
+  const name = keyword && buildName(keyword, chat.members);
   return {
     anchor,
     sentences,

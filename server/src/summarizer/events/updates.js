@@ -11,12 +11,12 @@ import { isSideDay, mayChangeDay, mayChangePlace, mayChangeTime } from './author
 import { CONFIDENCE } from './places/place.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 
-/** Also improves "party" to "Christmas party", which is no reason to cite a message. */
-export function updateName(event, { keyword, name }) {
+/** A later mention with a day also improves "party" to "Christmas party", which is no reason to cite a message. */
+export function updateName(event, { keyword, name, day }) {
   if (!name) return false;
   const wasUnnamed = event.name === null;
   const isSameNoun = keyword?.concept === event.keyword?.concept && !keyword?.isPredicate;
-  if (wasUnnamed || (isSameNoun && event.name.isBare)) Object.assign(event, { keyword, name });
+  if (wasUnnamed || (isSameNoun && day && !event.name.text.includes(' '))) Object.assign(event, { keyword, name });
   return wasUnnamed;
 }
 
@@ -63,7 +63,9 @@ export function updatePlace(event, mention) {
   const { act, day, place } = mention;
   if (!place) return false;
   const isReliable = place.confidence > CONFIDENCE.GUESSED || (act === 'change' && place.isDestination);
-  const isAccepted = event.place ? isReliable && mayReplacePlace(event, mention) : isReliable || day !== null;
+  const isAccepted = event.place
+    ? isReliable && mayReplacePlace(event, mention)
+    : isReliable || day !== null || mention.isDateOpen;
   if (isAccepted) event.place = place;
   return isAccepted;
 }

@@ -24,9 +24,12 @@ export function readName({ clause: { tokens }, start, end }) {
   return tokens.slice(extendLeft(tokens, start, MAX_MODIFIER_COUNT, isModifier), skipComplement(tokens, headEnd));
 }
 
-/** Returns the text of `tokens`, with "flight's" as "flight" and "vs Cobras" as "Game vs Cobras". */
-export function formatName(tokens, { clause, end }) {
+/** Returns the text of `tokens`, with "my flight" as "Dana's flight" and "vs Cobras" as "Game vs Cobras". */
+export function formatName(tokens, { clause, end }, members) {
   const text = sliceText(clause.message, tokens);
+  const isWritersOwn = clause.tokens[clause.tokens.indexOf(tokens[0]) - 1]?.normalized === 'my';
+  const owner = isWritersOwn && members.getFirstName(clause.message.sender);
+  if (owner && !CONTRACTED_VERB.test(tokens[0].text)) return `${owner}'s ${text}`;
   const opening = TITLE_OPENINGS.get(tokens[0].normalized);
   if (opening) return opening + text.slice(tokens[0].text.length);
   return tokens.at(-1) === clause.tokens[end - 1] ? text.replace(CONTRACTED_VERB, '') : text;

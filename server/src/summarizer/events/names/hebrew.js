@@ -1,5 +1,6 @@
 import { FILLERS, TITLE_OPENINGS } from '../../languages/he/event-names.js';
 import { sliceText } from '../../text/spans.js';
+import { matchVenueAt } from '../places/place.js';
 import { extendRight, getHebrewArticle } from '../words.js';
 import { isContentWord, isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
 
@@ -11,7 +12,8 @@ function isModifier(token, previous) {
   // A name can also be a date, as הדלקת נר ראשון is.
   if (token.date)
     return token.date === previous.date && token.kind === 'word' && !DATE_PREPOSITION.test(token.normalized);
-  const followsConstruct = CONSTRUCT_ENDING.test(previous.normalized) && !token.normalized.startsWith('ב');
+  const followsConstruct =
+    CONSTRUCT_ENDING.test(previous.normalized) && !(token.normalized.startsWith('ב') && matchVenueAt([token], 0));
   return followsConstruct ? isContentWord(token) || isNameWord(token) : isNameWord(token);
 }
 

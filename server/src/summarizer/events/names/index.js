@@ -12,12 +12,12 @@ import { readStatement } from './statement.js';
  */
 
 /** Returns the Name that is built around `keyword`. */
-export function buildName(keyword) {
+export function buildName(keyword, members) {
   const keywordTokens = keyword.clause.tokens.slice(keyword.start, keyword.end);
   const { readName, formatName } = keywordTokens[0].language === 'he' ? he : en;
   const tokens = keyword.isPredicate ? readStatement(keyword) : readName(keyword);
   return {
-    text: formatName(tokens, keyword),
+    text: formatName(tokens, keyword, members),
     isBare: tokens.length === keywordTokens.length,
     terms: collectTerms(tokens),
     modifierTerms: collectTerms(tokens.filter((token) => !keywordTokens.includes(token))),

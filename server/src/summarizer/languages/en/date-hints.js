@@ -2,11 +2,16 @@
 
 export const HINT_WORDS = {
   meridiemHint: {
-    am: `breakfast, brekkie, brunch, sunrise, dawn, early start, alarm, wake, bus, coach leaves|departs, drop off, dropoff
-      assembly, hike, parkrun, run, warm up|ups, warmup, warmups, fasting, workmen, builders, movers, skip, roadworks, crew, first thing in? the? morning?`,
-    pm: `dinner, supper, drinks, drink, pint, pints, pub, bar, beer, beers, wine, cocktails, curry, restaurant, table
+    am: `
+      breakfast, brekkie, brunch, sunrise, dawn, early start, alarm, wake, bus, coach leaves|departs, drop off, dropoff
+      assembly, hike, parkrun, run, warm up|ups, warmup, warmups, fasting, workmen, builders, movers, skip, roadworks
+      crew, first thing in? the? morning?
+    `,
+    pm: `
+      dinner, supper, drinks, drink, pint, pints, pub, bar, beer, beers, wine, cocktails, curry, restaurant, table
       reservation, takeaway, meal, quiz, trivia, karaoke, movie, film, cinema, gig, concert, show, theatre, theater
-      disco, party, fireworks, bonfire, bedtime, meeting, agm, zoom, book club, sangeet, poker, after work, doors, night out
-      housewarming, committee, social`,
+      disco, party, fireworks, bonfire, bedtime, meeting, agm, zoom, book club, sangeet, poker, after work, doors
+      night out, housewarming, committee, social
+    `,
   },
 };

@@ -44,10 +44,14 @@ export const DATE_WORDS = {
   dayOffset: {
     '-2': 'day before yesterday',
     '-1': 'yesterday, yesterdays, yday, last night',
-    0: `today, todays, 2day, tdy, tonight|tonights|tonite|2nite|2night, this morning, this afternoon|arvo|aft
-      this evening|eve, this lunchtime, eod, cob, close of business|play`,
-    1: `tomorrow, tomorrows, tommorow, tomorow, tommorrow, tmrw, tmr, tmw, tmrow, tomoz, tomo, tomoro, 2moro
-      2morrow, 2mrw`,
+    0: `
+      today, todays, 2day, tdy, tonight|tonights|tonite|2nite|2night, this morning, this afternoon|arvo|aft
+      this evening|eve, this lunchtime, eod, cob, close of business|play
+    `,
+    1: `
+      tomorrow, tomorrows, tommorow, tomorow, tommorrow, tmrw, tmr, tmw, tmrow, tomoz, tomo, tomoro, 2moro, 2morrow
+      2mrw
+    `,
     2: 'day after tomorrow|tmrw|tmr',
   },
   dayPart: {
@@ -154,22 +158,26 @@ export const DATE_WORDS = {
   ambiguous: 'sun, sat, wed, may, mar, march, shabbat, shabbos',
   nonDatePrefix: 'every, each, happy, merry, since',
   nonDatePhrase: `
-    good morning|afternoon|evening|night, the new year, father christmas, shabbat shalom
-    sunday best|league, saturday night live, sat nav, run|walk|read through, one day, these days, day one
+    good morning|afternoon|evening|night, the new year, father christmas, shabbat shalom, sunday best|league
+    saturday night live, sat nav, run|walk|read through, one day, these days, day one
   `,
   rejection: 'not, instead of, rather than, no longer, cant|couldnt|cannot do|make, originally, isnt',
-  rescheduling: `moved, moves, move, moving, pushed, postponed, rescheduled, changed, shifted, switched, bumped
-    preponed, brought forward, put back, push, delayed, adjourned, deferred, slipped`,
+  rescheduling: `
+    moved, moves, move, moving, pushed, postponed, rescheduled, changed, shifted, switched, bumped, preponed
+    brought forward, put back, push, delayed, adjourned, deferred, slipped
+  `,
   earlier: 'earlier, preponed, brought forward',
   quantityUnit: `
-    of, each, more, different, separate, other, per, apiece, pp, k, x, percent, quid, bucks, pounds, dollars, euro, euros, shekels, nis, ils, usd
-    gbp, eur, rupees, rs, lakh, lakhs, grand, cents, pence, million, kg, kgs, kilo, kilos, g, grams, lb, lbs, oz, ml, l
-    litre, litres, liter, liters, km, kms, mile, miles, m, cm, mm, ft, feet, foot, inch, inches, metres, meters, mph
-    degrees, cup, cups, tsp, tbsp, stars, points, goals, times, people, ppl, kids, children, adults, families, guests
-    players, things, others, out of, off, gb, mb, seconds, secs, sec, a head|person|kid|child|family|piece|pop
+    of, each, more, different, separate, other, per, apiece, pp, k, x, percent, quid, bucks, pounds, dollars, euro
+    euros, shekels, nis, ils, usd, gbp, eur, rupees, rs, lakh, lakhs, grand, cents, pence, million, kg, kgs, kilo, kilos
+    g, grams, lb, lbs, oz, ml, l, litre, litres, liter, liters, km, kms, mile, miles, m, cm, mm, ft, feet, foot, inch
+    inches, metres, meters, mph, degrees, cup, cups, tsp, tbsp, stars, points, goals, times, people, ppl, kids, children
+    adults, families, guests, players, things, others, out of, off, gb, mb, seconds, secs, sec
+    a head|person|kid|child|family|piece|pop
   `,
-  countedNoun:
-    'one, time, birthday, bday, anniversary, century, place, street, avenue, ave, hole, edition, annual, graders',
+  countedNoun: `
+    one, time, birthday, bday, anniversary, century, place, street, avenue, ave, hole, edition, annual, graders
+  `,
   numberLabel: `
     number, room, flat, apt, apartment, unit, floor, level, field, pitch, court, lane, gate, terminal, platform, page
     pages, chapter, question, questions, size, sizes, age, ages, aged, grade, grades, version, ios, score, won, lost

@@ -3,16 +3,17 @@ import { parseList } from '../../text/word-list.js';
 
 export const EVENT_CUES = {
   announcement: parseList(`
-    take|takes|taking place, be|being held, scheduled, save the date, mark your calendar|calendars, diary|diaries, reminder
-    heads up, please note, due to, notice, there will be, therell be, we're having|holding|hosting|doing|throwing|going, hosting
-    we are having|holding|hosting|doing|throwing|going, is|are happening, is on, set for
-    dont forget, 📅, 🗓️, 📆, 📍, 📢, 📣
+    take|takes|taking place, be|being held, scheduled, save the date, mark your calendar|calendars, diary|diaries
+    reminder, heads up, please note, due to, notice, there will be, therell be
+    we're having|holding|hosting|doing|throwing|going, hosting, we are having|holding|hosting|doing|throwing|going
+    is|are happening, is on, set for, dont forget, 📅, 🗓️, 📆, 📍, 📢, 📣
   `),
   start: parseList('start|starts|starting|begin|begins, kickoff, kick|kicks off, ko'),
   invitation: parseList(`
-    invited, invite, invitation, all|everyone|siblings|partners|kids|families|parents are|is? welcome, join us, rsvp, you all
-    come along|round|over|join|to, see you, whole class|team|family|street|building, everyone, all of you|us, residents
-    parents, families, owners, neighbours|neighbors, lets, meet, meeting at|point, we eat, at|in my house|place|room|flat|garden
+    invited, invite, invitation, all|everyone|siblings|partners|kids|families|parents are|is? welcome, join us, rsvp
+    you all, come along|round|over|join|to, see you, whole class|team|family|street|building, everyone, all of you|us
+    residents, parents, families, owners, neighbours|neighbors, lets, meet, meeting at|point, we eat
+    at|in my house|place|room|flat|garden
   `),
   confirmation: parseList(`
     booked, confirmed, reserved, it is, locked in, settled, decided, agreed, official|officially, sorted, got us, fixed
@@ -24,73 +25,81 @@ export const EVENT_CUES = {
   `),
   /** Words that are almost only used of a schedule. */
   rescheduling: parseList(`
-    postponed|postponing|postpone, rescheduled|rescheduling|reschedule, preponed, brought|bringing it? forward, adjourned
-    pushed|pushing|push|put it|us? back, moved|moving|pushed|bumped|shifted|switched|advanced it|us? to, rearranged, rebooked
-    relocated, deferred, new|revised date|time|venue|location|day|plan, change of date|time|venue|location|plan|plans
-    date|time|venue|location|schedule change, correction, lets|and|actually|better make it|that, same time|place|spot|venue|hours
+    postponed|postponing|postpone, rescheduled|rescheduling|reschedule, preponed, brought|bringing it? forward
+    adjourned, pushed|pushing|push|put it|us? back, moved|moving|pushed|bumped|shifted|switched|advanced it|us? to
+    rearranged, rebooked, relocated, deferred, new|revised date|time|venue|location|day|plan
+    change of date|time|venue|location|plan|plans, date|time|venue|location|schedule change, correction
+    lets|and|actually|better make it|that, same time|place|spot|venue|hours
   `),
   /** Words that tell of a change only if the event is named. */
   alteration: parseList(`
-    moved|moving|move|moves, pushed|pushing, bumped, shifted, switched|switching, changed, change|changes, now on|at, instead
-    is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all
+    moved|moving|move|moves, pushed|pushing, bumped, shifted, switched|switching, changed, change|changes, now on|at
+    instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all
   `),
   cancellation: parseList(`
     cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
     not going ahead, wont be happening|running, rained out|off, washed out, abandoned
   `),
   obstacle: parseList(`
-    not available, unavailable, double booked, fully booked, is taken, clash|clashes, didnt show|turn|come, no show, is sick|ill|away
-    off sick, on leave, fell through, couldnt do, he|she|they cant, mix up, messed up, had a cancellation, earlier slot, given us
+    not available, unavailable, double booked, fully booked, is taken, clash|clashes, didnt show|turn|come, no show
+    is sick|ill|away, off sick, on leave, fell through, couldnt do, he|she|they cant, mix up, messed up
+    had a cancellation, earlier slot, given us
   `),
-  denial: parseList(
-    'not|isnt|wasnt|hasnt|never been|being? cancelled|canceled|cancelling|moved|moving|postponed|changed, no change|changes',
-  ),
+  denial: parseList(`
+    not|isnt|wasnt|hasnt|never been|being? cancelled|canceled|cancelling|moved|moving|postponed|changed
+    no change|changes
+  `),
   addition: parseList('another, second, extra, additional, next, also, too, as well'),
   hypothetical: parseList('if, unless, in case, might, imagine, wish, would have|be, wouldve, hope|hopefully, one day'),
   personal: parseList(`
-    my, i have|had, ive got, i got, im, i am, i cant|wont, we cant|wont, cant make|do|come, we have a|an, weve got, we're at
-    sorry, have to, got a|an, has a|an, have one, mine is, we're off
+    my, i have|had, ive got, i got, im, i am, i cant|wont, we cant|wont, cant make|do|come, we have a|an, weve got
+    we're at, sorry, have to, got a|an, has a|an, have one, mine is, we're off
   `),
   task: parseList(`
-    ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders, can|could anyone|someone|you, who can
-    need|needs, due, deadline, payment, deposit, closes, sign up, register, registration, form|forms, lift, return, hand
+    ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders
+    can|could anyone|someone|you, who can, need|needs, due, deadline, payment, deposit, closes, sign up, register
+    registration, form|forms, lift, return, hand
   `),
   past: parseList(`
-    was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, heard, saw, missed, loved, enjoyed, well done, remember when
+    was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, heard, saw, missed, loved, enjoyed
+    well done, remember when
   `),
   routine: parseList('as usual|normal|always, usual time, still on, every, weekly, usually, always'),
   advert: parseList(`
-    forwarded, fwd, discount, coupon, promo, offer, presale, early bird, limited, use code, book|order|call|register|shop now
-    dont miss, free entry|trial|delivery, sale ends, deals, forward this|to, share this|with, for sale, book by, tag a, enrol|enroll now|today
+    forwarded, fwd, discount, coupon, promo, offer, presale, early bird, limited, use code
+    book|order|call|register|shop now, dont miss, free entry|trial|delivery, sale ends, deals, forward this|to
+    share this|with, for sale, book by, tag a, enrol|enroll now|today
   `),
   joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
   /** Marks a time other than the start. */
   sideTime: parseList(`
-    doors, arrive, arrival, be there, there by, warm up|ups, warmup|warmups, call time, set up, setup, back, return|returning
-    pickup, pick up, finish|finishes|finishing, ends|end, done, home by, over by, leave|leaving
+    doors, arrive, arrival, be there, there by, warm up|ups, warmup|warmups, call time, set up, setup, back
+    return|returning, pickup, pick up, finish|finishes|finishing, ends|end, done, home by, over by, leave|leaving
   `),
 };
 
 export const EVENT_REPLIES = {
   agreement: parseList(`
-    yes, yeah, yep, im|we're? in, count me|us in, keen, works, sounds good|great|fun, perfect, great, love it|that|to, deal
-    no problem|worries, ok, sure, fine, suits, up for it, ill|we'll be there, see you, cant wait, coming, definitely, 👍, 🙌, 🎉, ❤️, 👌, 🥳
+    yes, yeah, yep, im|we're? in, count me|us in, keen, works, sounds good|great|fun, perfect, great, love it|that|to
+    deal, no problem|worries, ok, sure, fine, suits, up for it, ill|we'll be there, see you, cant wait, coming
+    definitely, 👍, 🙌, 🎉, ❤️, 👌, 🥳
   `),
-  objection: parseList(
-    'no, nope, nah, cant, cannot, away, busy, clash|clashes, too early|late|soon|far, rather not, pass, not',
-  ),
+  objection: parseList(`
+    no, nope, nah, cant, cannot, away, busy, clash|clashes, too early|late|soon|far, rather not, pass, not
+  `),
 };
 
 /** A clause with a `dateNoun` and a `pending` word, or with an `indefinite` one, leaves the date open. */
 export const OPEN_DATE_WORDS = {
   dateNoun: parseList('date, dates, exact|a|the day'),
   pending: parseList(`
-    to follow|come, to be, will be, yet, soon, shortly, later, not fixed|set|confirmed|decided|known, havent, dont know|have, when i|we
-    once, pending, unknown, waiting, ill|will|we'll confirm|send|share|let|update|announce
+    to follow|come, to be, will be, yet, soon, shortly, later, not fixed|set|confirmed|decided|known, havent
+    dont know|have, when i|we, once, pending, unknown, waiting, ill|will|we'll confirm|send|share|let|update|announce
   `),
-  indefinite: parseList(
-    'date|dates|day still|is? tbc|tbd|tba, day to be confirmed, further notice, indefinitely, a later date, no new? date, sometime|some time? in|after|next',
-  ),
+  indefinite: parseList(`
+    date|dates|day still|is? tbc|tbd|tba, day to be confirmed, further notice, indefinitely, a later date, no new? date
+    sometime|some time? in|after|next
+  `),
 };
 
 /** The labels of the lines of an event card, in lower case. */

@@ -4,69 +4,79 @@ import { parseList } from '../../text/word-list.js';
 export const EVENT_NOUNS = {
   /** One-off occasions. */
   occasion: parseList(`
-    party|bash, birthday|bday, reunion, social
-    celebration, ceremony, reception, wedding, engagement, anniversary, shower, hen|stag do|night|party|weekend, send off
-    bachelor|bachelorette, christening|baptism, communion, bar|bat mitzvah, brit|bris, funeral, memorial, farewell
-    leaving|xmas|christmas|work do, housewarming, graduation, prom, disco, gala, ceilidh, concert|gig, recital, show
-    performance, showcase, nativity, panto|pantomime, musical, carols, carolling|caroling, exhibition, screening, premiere
-    fair|fayre|fete, festival|fest, carnival, parade, bazaar, fundraiser, auction, raffle, quiz|trivia, bingo, karaoke
+    party|bash, birthday|bday, reunion, social, celebration, ceremony, reception, wedding, engagement, anniversary
+    shower, hen|stag do|night|party|weekend, send off, bachelor|bachelorette, christening|baptism, communion
+    bar|bat mitzvah, brit|bris, funeral, memorial, farewell, leaving|xmas|christmas|work do, housewarming, graduation
+    prom, disco, gala, ceilidh, concert|gig, recital, show, performance, showcase, nativity, panto|pantomime, musical
+    carols, carolling|caroling, exhibition, screening, premiere, fair|fayre|fete, festival|fest, carnival, parade
+    bazaar, fundraiser, auction, raffle, quiz|trivia, bingo, karaoke
     bake|cake|yard|garage|jumble|uniform|plant|book sale, food|blood|toy|coat|donation|vaccination|cleanliness drive
     potluck, picnic, barbecue|bbq|cookout|braai|barbie, banquet, feast, bonfire, fireworks, sleepover, playdate
-    trip|outing|excursion|tiyul, tour, retreat, getaway, camp|campout|camping, hike|trek, cruise, weekend away, day|night out
-    tournament|tourney, cup, championship|championships|champs, competition|comp|contest, final|finals, semifinal
-    playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon, regatta, fun run, swim|track meet
-    town hall, open house|day|evening|morning, parents|parent evening|night, hearing, election, awards, prizegiving
+    trip|outing|excursion|tiyul, tour, retreat, getaway, camp|campout|camping, hike|trek, cruise, weekend away
+    day|night out, tournament|tourney, cup, championship|championships|champs, competition|comp|contest, final|finals
+    semifinal, playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon, regatta, fun run
+    swim|track meet, town hall, open house|day|evening|morning, parents|parent evening|night, hearing, election, awards
+    prizegiving
     sports|picture|field|fun|work|moving|pyjama|pajama|jumper|uniform|mufti|book|spirit|grandparents|family|annual day
-    movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night
-    cleanup, clean up, litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting
-    puja|pooja, sangeet, mehndi|mehendi, haldi, iftar, seder, seudah, offsite, function, bake off, time trial|trials, sponsored swim|walk|run|read|silence, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt
-    block party, gender reveal, retirement, first look, nikah|walima, baraat, satsang, garba, havan, annaprashan, wake, shiva
-    confirmation service, christingle, harvest festival, pageant, matinee, talent show, open mic, spelling bee, science night
-    homecoming, pep rally, jamboree, derby, blitz, invitational, triathlon, duathlon, grading, camporee, lock in, residential
-    tailgate, luau, cabaret, ball drop, pub crawl, stay and play, fundraising, walkathon|readathon, rummage|tag|boot sale
-    trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting
+    movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night, cleanup, clean up
+    litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting, puja|pooja, sangeet
+    mehndi|mehendi, haldi, iftar, seder, seudah, offsite, function, bake off, time trial|trials
+    sponsored swim|walk|run|read|silence, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt, block party
+    gender reveal, retirement, first look, nikah|walima, baraat, satsang, garba, havan, annaprashan, wake, shiva
+    confirmation service, christingle, harvest festival, pageant, matinee, talent show, open mic, spelling bee
+    science night, homecoming, pep rally, jamboree, derby, blitz, invitational, triathlon, duathlon, grading, camporee
+    lock in, residential, tailgate, luau, cabaret, ball drop, pub crawl, stay and play, fundraising, walkathon|readathon
+    rummage|tag|boot sale, trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting
   `),
   /** Organized events that recur under one name. */
   meeting: parseList(`
     meeting|agm|egm|sgm|gbm|mtg, meetup, meet up, get together, gathering, coffee morning, book club, workshop, seminar
-    webinar, lecture, conference|conferences, presentation, orientation, induction, briefing, assembly, fitting, exam|exams
+    webinar, lecture, conference|conferences, presentation, orientation, induction, briefing, assembly, fitting
+    exam|exams
   `),
   /** Activities that are as often small talk or routine. */
   activity: parseList(`
-    game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers, talk, call
-    dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
-    movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride, visit, viewing
-    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat
+    game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers
+    talk, call, dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast
+    pizza, cinema, movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride
+    visit, viewing, pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot
+    tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
-    appointment|appt, checkup, check up, follow up, consultation|consult, assessment, review, clinic, surgery|operation|op
-    procedure, scan|mri|ultrasound|xray, bloods, blood test, chemo, dialysis, physio, therapy, jab|jabs|vaccination|vaccine
-    flu nasal? shot|shots|spray, dentist, doctor|gp, optician, audiologist, cardiologist|cardiology, neurologist|neurology
-    biopsy, colonoscopy|endoscopy, echo|ecg, infusion, cataract, memory|hearing|eye test, pre op, orthodontist, vet
-    oncologist|oncology, podiatrist|chiropodist, specialist, consultant, surgeon, nurse, discharge, flight|flights, ferry
+    appointment|appt, checkup, check up, follow up, consultation|consult, assessment, review, clinic
+    surgery|operation|op, procedure, scan|mri|ultrasound|xray, bloods, blood test, chemo, dialysis, physio, therapy
+    jab|jabs|vaccination|vaccine, flu nasal? shot|shots|spray, dentist, doctor|gp, optician, audiologist
+    cardiologist|cardiology, neurologist|neurology, biopsy, colonoscopy|endoscopy, echo|ecg, infusion, cataract
+    memory|hearing|eye test, pre op, orthodontist, vet, oncologist|oncology, podiatrist|chiropodist, specialist
+    consultant, surgeon, nurse, discharge, flight|flights, ferry
   `),
   /** Times of day, which name an event when they have a theme: "packing night". */
   themed: parseList('night, evening, morning, afternoon, day, weekend'),
   /** What members must plan around. */
   disruption: parseList(`
-    shutoff|shutdown|outage, power|water cut, closure, strike, roadworks, road|building|roof|gas|water|plumbing|electrical work|works, maintenance, repair|repairs, servicing
-    inspection, survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
-    delivery, painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term, bank holiday
-    audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing, bulk collection|pickup
-    early dismissal|finish|release|pickup, late start, winter|spring|fall|christmas|easter break, no school|class|classes|water|power
+    shutoff|shutdown|outage, power|water cut, closure, strike, roadworks
+    road|building|roof|gas|water|plumbing|electrical work|works, maintenance, repair|repairs, servicing, inspection
+    survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
+    delivery, painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term
+    bank holiday, audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing
+    bulk collection|pickup, early dismissal|finish|release|pickup, late start, winter|spring|fall|christmas|easter break
+    no school|class|classes|water|power
   `),
 };
 
 /** Verbs that state an event without naming it. The subject and the verb then make the title. */
 export const EVENT_PREDICATES = {
   disruption: parseList(`
-    closed, shut, closing|closes|close|finish|finishes|finishing early, shut|shutting|turned|turning|switched|cut off|down
-    be off|down|unavailable|suspended|interrupted|disconnected|drained, out of service|action|use, break|breaks|breaking up
-    reopens|reopen|reopening, school|nursery|gan|daycare|preschool|term|pool opens|closes|starts|ends|finishes|resumes
+    closed, shut, closing|closes|close|finish|finishes|finishing early
+    shut|shutting|turned|turning|switched|cut off|down
+    be off|down|unavailable|suspended|interrupted|disconnected|drained, out of service|action|use
+    break|breaks|breaking up, reopens|reopen|reopening
+    school|nursery|gan|daycare|preschool|term|pool opens|closes|starts|ends|finishes|resumes
     being power? washed|cleaned|painted|serviced|replaced|resurfaced|repaved|tested|inspected|sprayed|repaired|installed
-    plumber|plumbers, electrician, engineer|technician, inspector|surveyor, contractor|contractors|builders, roofer|roofers
-    movers, painters, exterminator, locksmith, tree surgeon, scaffolders|scaffolding, skip|dumpster arrives|comes
+    plumber|plumbers, electrician, engineer|technician, inspector|surveyor, contractor|contractors|builders
+    roofer|roofers, movers, painters, exterminator, locksmith, tree surgeon, scaffolders|scaffolding
+    skip|dumpster arrives|comes
   `),
   appointment: parseList(`
     land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out
@@ -74,7 +84,7 @@ export const EVENT_PREDICATES = {
   activity: parseList(`
     vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, digging up
   `),
-  occasion: parseList(
-    'celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90',
-  ),
+  occasion: parseList(`
+    celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90
+  `),
 };

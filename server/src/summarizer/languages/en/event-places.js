@@ -2,17 +2,18 @@
 import { parseList } from '../../text/word-list.js';
 
 export const VENUE_NOUNS = parseList(`
-  hall, room, lobby, foyer, lounge, courtyard, yard, backyard, garden, gardens, roof, rooftop, terrace, deck, patio, lawn
-  basement, garage, car park, parking lot, clubhouse, club, centre, center, library, office, studio, auditorium, gym
-  cafeteria, canteen, classroom, playground, school, nursery, preschool, gan, campus, college, academy, church, chapel
-  cathedral, synagogue, shul, temple, mosque, crematorium, cemetery, park, field, fields, pitch, court, courts, ground
-  grounds, oval, stadium, arena, rink, pool, track, complex, pavilion, green, common, beach, lake, river, woods, forest
-  trailhead, farm, orchard, allotment, campsite, campground, zoo, aquarium, museum, gallery, theatre, theater, cinema, mall
-  pub, bar, inn, arms, tavern, brewery, winery, cafe, café, diner, restaurant, bistro, pizzeria, hotel, lodge, resort, barn
-  hospital, clinic, surgery, outpatients, infirmary, airport, terminal, station, gate, gates, entrance, square, dome, alley
-  house, flat, apartment, place, street, st, road, rd, avenue, ave, lane, drive, zoom, teams, google meet, amphitheatre, hut
-  cabin, cottage, chalet, villa, hostel, lot, masjid, gurdwara, shed, boardroom, university
-  care home, wing, block, tower, podium, area, premises, baths, lido, rec, allotments, bridge, corner, blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa, castle, manor
+  hall, room, lobby, foyer, lounge, courtyard, yard, backyard, garden, gardens, roof, rooftop, terrace, deck, patio
+  lawn, basement, garage, car park, parking lot, clubhouse, club, centre, center, library, office, studio, auditorium
+  gym, cafeteria, canteen, classroom, playground, school, nursery, preschool, gan, campus, college, academy, church
+  chapel, cathedral, synagogue, shul, temple, mosque, crematorium, cemetery, park, field, fields, pitch, court, courts
+  ground, grounds, oval, stadium, arena, rink, pool, track, complex, pavilion, green, common, beach, lake, river, woods
+  forest, trailhead, farm, orchard, allotment, campsite, campground, zoo, aquarium, museum, gallery, theatre, theater
+  cinema, mall, pub, bar, inn, arms, tavern, brewery, winery, cafe, café, diner, restaurant, bistro, pizzeria, hotel
+  lodge, resort, barn, hospital, clinic, surgery, outpatients, infirmary, airport, terminal, station, gate, gates
+  entrance, square, dome, alley, house, flat, apartment, place, street, st, road, rd, avenue, ave, lane, drive, zoom
+  teams, google meet, amphitheatre, hut, cabin, cottage, chalet, villa, hostel, lot, masjid, gurdwara, shed, boardroom
+  university, care home, wing, block, tower, podium, area, premises, baths, lido, rec, allotments, bridge, corner
+  blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa, castle, manor
 `);
 
 /** Stop words that can be part of a place. */
@@ -26,7 +27,8 @@ export const PLACE_LABELS = parseList('venue, where, location, place, address');
 
 /** The writer's home. */
 export const OWN_HOME = parseList(`
-  at|round|to|outside mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway, my room|unit|classroom|office
+  at|round|to|outside mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway
+  my room|unit|classroom|office
 `);
 
 /** Words that follow a preposition without being a place. */
