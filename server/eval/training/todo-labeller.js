@@ -1,5 +1,6 @@
 // Derives the right answer to each decision of the to-do model from the labelled to-dos of a chat.
 // An answer is true, false, or null where the labels do not settle it.
+import { getDate } from '../../src/summarizer/dates/wall-clock.js';
 import { findBest } from '../../src/summarizer/text/collections.js';
 
 const isSource = (label, message) => label.sourceRefs.includes(message.index);
@@ -111,6 +112,14 @@ export function createTodoLabeller(labels) {
     restatement: isSameTask,
     progress: isFollowUp,
     reminder: ({ turn }, todo) => isFollowUp({ todo, turn }),
+    postponement(turn, todo) {
+      const label = findTodoLabel(todo);
+      return (
+        Boolean(label?.dueAt) &&
+        isAbout(label, turn.message) &&
+        turn.dueDates.some((date) => getDate(date.value) === getDate(label.dueAt))
+      );
+    },
     acceptance: isVolunteering,
     volunteer: isVolunteering,
     completion: withLabel((label, { turn }) => label.done && turn.message.index >= Math.max(...label.sourceRefs) - 1),

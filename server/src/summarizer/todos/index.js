@@ -1,38 +1,17 @@
 import { analyzeTurn } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
-import { scoreAct } from './act-score.js';
-import { findImpliedAddressee } from './context.js';
 import { buildDetail } from './detail.js';
 import { resolveDueDate } from './due-date.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
-import { linkAct } from './link-acts.js';
-import { linkCancellation } from './link-cancellation.js';
-import { linkListEntries } from './link-lists.js';
-import { linkProgress } from './link-progress.js';
-import { linkReplies } from './link-replies.js';
 import { createModel } from '../text/model.js';
+import { linkTurn } from './link-turn.js';
 import { indexOccasions } from './occasions.js';
 import { buildTitle } from './title.js';
 import { TodoStore } from './todo-store.js';
 import { WEIGHTS } from './weights.js';
 
-/** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
-const MIN_ACT_SCORE = -3;
 /** A missed task costs more than a surplus one, so slightly less than even odds are enough. */
 const MIN_TODO_SCORE = -0.3;
-
-function linkTurn(context, turn) {
-  if (turn.utterances.length === 0) return;
-  linkCancellation(context, turn);
-  if (turn.listEntries.length === 0) linkProgress(context, turn);
-  for (const act of turn.acts) {
-    act.addressee ??= findImpliedAddressee(context, act);
-    scoreAct(context, act);
-    if (act.score >= MIN_ACT_SCORE) linkAct(context, act);
-  }
-  if (turn.listEntries.length > 0) linkListEntries(context, turn);
-  else linkReplies(context, turn);
-}
 
 function isRealTask(context, todo) {
   if (todo.status === 'cancelled') return false;

@@ -40,7 +40,7 @@ export function linkProgress(context, turn) {
     turn.pastVerbs.length > 0 || turn.dueDates.length > 0 || REPORT_MARKERS.some((marker) => markers.has(marker));
   const todos = store.listAssignedTodos(message);
   const maxOverlap = store.measureMaxOverlap(todos, terms);
-  for (const todo of todos) {
+  for (const todo of todos.filter((other) => other.lastMessage !== message)) {
     if (!isReport && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message))) continue;
     const features = getProgressFeatures(context, todo, turn, maxOverlap);
     const minScore =

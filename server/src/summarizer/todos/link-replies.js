@@ -9,8 +9,6 @@ import { acceptTodo } from './transitions.js';
 const MIN_ACCEPTANCE_SCORE = -1;
 const REMINDER_MARKERS = ['reminder', 'extension', 'volunteerCall', 'payment'];
 
-const statesOtherTask = ({ acts }) => acts.some((act) => act.isClear);
-
 /** Gives a member who writes "me too" a copy of the to-do for which another member has just volunteered. */
 function linkJoining({ store }, { message, utterances }, todos) {
   const joined = todos.find((todo) => todo.history.has('volunteered') && isNear(todo, message));
@@ -49,8 +47,9 @@ function linkReminders(context, turn, todos, maxOverlap) {
   let options = todos.filter(
     (todo) => isPlausible(todo) && todo.lastMessage !== message && (isNamed(todo) || (hasCue && isByRequester(todo))),
   );
-  if (turn.acts.length > 0)
-    options = options.filter((todo) => !statesOtherTask(findRelevantUtterance(store, todo, turn)));
+  const hasOtherSubject = ({ acts, sentence }) =>
+    acts.some((act) => act.isClear) || sentence.clauses.some(context.occasions.isAnnouncement);
+  options = options.filter((todo) => !hasOtherSubject(findRelevantUtterance(store, todo, turn)));
   for (const todo of options.filter(isNamed)) todo.promptIndex = message.index;
   while (options.length > 0) {
     const todo = model.choose('reminder', { turn }, options, getFeatures);

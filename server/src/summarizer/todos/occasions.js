@@ -34,6 +34,7 @@ function createOccasion(chat, event) {
   const isInName = (token) =>
     token.term && token.forms.some((form) => form.length >= MIN_NAME_WORD_LENGTH && name.includes(form));
   const keyword = sentences.flatMap(findKeywords).find(({ clause, start }) => isInName(clause.tokens[start]));
+  const terms = sentences.flatMap((sentence) => sentence.tokens.filter(isInName).map((token) => token.term));
   const listDays = (sentence) => sentence.dates.map((date) => getDate(date.value));
   return {
     day,
@@ -41,7 +42,8 @@ function createOccasion(chat, event) {
     category: keyword?.category ?? null,
     lastDay: getDate(event.endAt ?? day),
     statedDays: new Set(sentences.flatMap(listDays)),
-    terms: new Set(sentences.flatMap((sentence) => sentence.tokens.filter(isInName).map((token) => token.term))),
+    terms: new Set(terms),
+    mainTerm: keyword?.clause.tokens[keyword.start].term ?? terms[0],
     messageIndexes: event.sourceRefs.slice(0, MAX_SOURCE_COUNT),
     dateSentence: sentences.find((sentence) => listDays(sentence).includes(day)),
   };

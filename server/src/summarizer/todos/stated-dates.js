@@ -4,6 +4,8 @@ import { listFollowingSentences, listPrecedingSentences } from './context.js';
 import { isPlausible } from './todo.js';
 
 const MAX_SOURCE_COUNT = 8;
+/** A line with more terms than this has a subject of its own, unlike "by Friday please". */
+const MAX_AFTERTHOUGHT_TERM_COUNT = 3;
 const MAX_DATE_COUNT = 12;
 
 /**
@@ -19,7 +21,9 @@ const MAX_DATE_COUNT = 12;
  * @property {boolean} isInOtherAct
  */
 
-const isWithin = (date, span) => date.startOffset < span.endOffset && date.endOffset > span.startOffset;
+function isInAction(date, { clause, tokens }) {
+  return date.endOffset > clause.startOffset && date.startOffset < (tokens.at(-1) ?? clause).endOffset;
+}
 
 function locateDatedSentences(context, todo) {
   const sources = todo.sources.slice(-MAX_SOURCE_COUNT);
@@ -43,23 +47,40 @@ function locateDatedSentences(context, todo) {
   return [...locations.values()];
 }
 
-function readDates({ turns }, todo, { sentence, source, position, distance }) {
+/** Tells whether the dates of a sentence are about something other than when `todo` is due. */
+function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }, otherActs) {
   const { message } = sentence;
+  if (sentence === todo.postponement) return false;
   // A report that the task is done gives the date of its result: "booked for Friday".
-  if (todo.status === 'done' && message.index >= todo.lastMessage.index) return [];
-  const { acts } = turns[message.index].utterances[sentence.index];
+  if (todo.status === 'done' && message.index >= todo.lastMessage.index) return true;
+  if (position === 'after') {
+    const isSameLine = source.message === message && source.tokens[0].lineIndex === sentence.tokens[0].lineIndex;
+    const hasOwnSubject = sentence.terms.length > MAX_AFTERTHOUGHT_TERM_COUNT;
+    if ((!isSameLine && hasOwnSubject) || otherActs.some((act) => act.score > 0 && act.action.lemma)) return true;
+  }
+  if (message.index <= todo.message.index) return false;
+  const { markers } = turns[message.index];
+  const isExcuse =
+    markers.has('refusal') || todo.acts.some((act) => act.turn.message === message && act.type === 'volunteerCall');
+  const isByFormerAssignee = message.sender !== todo.assignee && message.sender !== todo.message.sender;
+  return (isExcuse && isByFormerAssignee) || sentence.clauses.some(occasions.isAnnouncement);
+}
+
+function readDates(context, todo, location) {
+  const { sentence, source, position, distance } = location;
+  const { acts } = context.turns[sentence.message.index].utterances[sentence.index];
   const isOwn = (act) => todo.acts.some(({ action }) => action.clause === act.action.clause);
+  const otherActs = acts.filter((act) => !isOwn(act) && isPlausible(act));
+  if (isIrrelevant(context, todo, location, otherActs)) return [];
   // A list line counts only for its own slot, and in "שני - כוסות" the weekday is a member's name.
   const isUsable = (date) =>
     acts[0]?.form !== 'listEntry' ||
     (position === 'source' && acts[0].action.tokens.some((token) => token.date === date));
   return listDueDates(sentence)
     .filter(isUsable)
-    .flatMap((date) => {
-      const act = acts.find(({ action }) => isWithin(date, action.clause));
-      const isInOwnAct = act !== undefined && isOwn(act);
-      const isInOtherAct = act !== undefined && !isInOwnAct && isPlausible(act);
-      if (isInOtherAct && act.score > 0 && position === 'after') return [];
+    .map((date) => {
+      const isInOwnAct = acts.some((act) => isOwn(act) && isInAction(date, act.action));
+      const isInOtherAct = !isInOwnAct && otherActs.some((act) => isInAction(date, act.action));
       return { date, day: getDate(date.value), sentence, source, position, distance, isInOwnAct, isInOtherAct };
     });
 }
@@ -67,6 +88,7 @@ function readDates({ turns }, todo, { sentence, source, position, distance }) {
 /** Tells whether a date sets a new deadline or makes a new promise, after the message that raised the task. */
 function isRevision({ turns, occasions }, todo, { date, day, sentence, source, position, isInOwnAct }) {
   const { message } = sentence;
+  if (sentence === todo.postponement) return true;
   if (message === todo.message || message !== source.message || position === 'before' || date.kind === 'time')
     return false;
   const { markers } = turns[message.index];

@@ -21,7 +21,7 @@ export class TodoStore {
   #todosByTerm = new Map();
   #todosByMember = new Map();
   #todosByMessage = new Map();
-  #organizers = new Set();
+  #todosByRequester = new Map();
   #chat;
   #occasions;
 
@@ -33,6 +33,7 @@ export class TodoStore {
   add(act) {
     const todo = createTodo(act);
     this.todos.push(todo);
+    if (act.type !== 'commitment' && isPlausible(act)) appendToGroup(this.#todosByRequester, todo.message.sender, todo);
     this.addAct(todo, act);
     return todo;
   }
@@ -42,7 +43,6 @@ export class TodoStore {
       todo.acts.push(act);
       todo.score = Math.max(todo.score, act.score);
     }
-    if (act.type !== 'commitment' && act.score > 0) this.#organizers.add(act.turn.message.sender);
     if (act.type === 'volunteerCall') todo.history.add('called');
     for (const lemma of listLemmas(act.action)) todo.lemmas.add(lemma);
     // Many tasks are "for the party", so the name of an event does not tell them apart.
@@ -84,7 +84,7 @@ export class TodoStore {
   }
 
   hasRaisedTask(sender) {
-    return this.#organizers.has(sender);
+    return listLatest(this.#todosByRequester, sender).some((todo) => todo.score > 0);
   }
 
   isLatest(todo) {
@@ -104,6 +104,7 @@ export class TodoStore {
       if (isLive(todo, message) && !candidates.includes(todo)) candidates.push(todo);
     };
     listLatest(this.#todosByMember, message.sender).forEach(addCandidate);
+    if (message.dates.length > 0) listLatest(this.#todosByRequester, message.sender).forEach(addCandidate);
     for (const term of terms) {
       if (candidates.length < MAX_CANDIDATE_COUNT) listLatest(this.#todosByTerm, term).forEach(addCandidate);
     }

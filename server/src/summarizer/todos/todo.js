@@ -17,6 +17,7 @@ export const NEAR_MESSAGE_COUNT = 6;
  * @property {number} promptIndex The index of the last message in which another member brought it up.
  * @property {Set<'called' | 'volunteered' | 'agreed' | 'refused'>} history
  * @property {object | null} antecedent What the pronoun of its first act stands for.
+ * @property {object | null} postponement The sentence that last moved its due date.
  * @property {object[]} sources The sentences to cite.
  */
 
@@ -37,6 +38,7 @@ export function createTodo(act) {
     promptIndex: -Infinity,
     history: new Set(),
     antecedent: null,
+    postponement: null,
     sources: [],
   };
 }

@@ -25,6 +25,9 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
   return {
     position,
     distance: Math.log1p(distance),
+    isPostponement: sentence === todo.postponement,
+    isBareDate: position === 'after' && sentence.terms.length <= 1,
+    hasRivalInOwnAct: !isInOwnAct && rivals.some((other) => other.isInOwnAct),
     isOnlyTime: date.kind === 'time',
     isInOwnAct,
     isInOtherAct,
@@ -62,6 +65,7 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
   const namesOccasion = ({ terms }) => terms.some((term) => occasion.terms.has(term));
   const ownDates = statedDates.filter((option) => option.position === 'source' && option.date.kind !== 'time');
   const distance = measureDistance(occasion, message);
+  const mentions = context.chat.termIndex.findMessages(occasion.mainTerm, message.index - 75, message.index + 75);
   const daysFromLastMessage = countDaysBetween(todo.lastMessage.sentAt, occasion.day);
   return {
     isOccasion: true,
@@ -80,6 +84,8 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     isNamedInPassage: todo.acts.some(
       ({ utterance, heading }) => namesOccasion({ terms: utterance.passageTerms }) || heading.some(namesOccasion),
     ),
+    isNamedNearby: mentions.some(({ index }) => Math.abs(index - message.index) <= 10),
+    logMentionCount: Math.log1p(mentions.length) / 2,
     isNamedBefore: listPrecedingTurns(context, message).some(namesOccasion),
     logMessageCount: Math.log1p(distance) / 2,
     isNearest: occasions.every((other) => measureDistance(other, message) >= distance),
@@ -96,6 +102,7 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     ),
     hasOwnDeadline: ownDates.some((option) => option.date.isDeadline),
     isActiveOnTheDay: daysFromLastMessage === 0 || daysFromLastMessage === 1,
+    isPostponed: todo.postponement !== null,
     isActiveAfterwards: daysFromLastMessage < 0,
     isDoneEarly: todo.status === 'done' && daysFromLastMessage > 2,
   };

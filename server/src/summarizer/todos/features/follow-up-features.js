@@ -1,10 +1,17 @@
 import { isOffer, listFollowingTurns } from '../context.js';
+import { resolveDueDate } from '../due-date.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
 import { isNear, isPayment, NEAR_MESSAGE_COUNT } from '../todo.js';
 import { getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
 
 const TERSE_TERM_COUNT = 2;
+const SMALL_NUMBER = /^\d\d?$/;
 const LONG_MESSAGE_TERM_COUNT = 15;
+
+const isPrompted = (todo, { message }) => message.index - todo.promptIndex <= NEAR_MESSAGE_COUNT;
+
+/** "Only 7 of 12 so far" */
+const hasTally = ({ message }) => message.tokens.some((token) => !token.date && SMALL_NUMBER.test(token.text));
 
 /** Tells whether `turn` has two of the signs of backing out: a refusal, an excuse, a plea, or a volunteer after it. */
 function isWithdrawal(context, { message, markers, acts }) {
@@ -51,7 +58,7 @@ export function getProgressFeatures(context, todo, turn, maxOverlap) {
   return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
     isAnswer,
     isFirstAnswer: isAnswer && todo.lastMessage.sender !== message.sender,
-    isPrompted: message.index - todo.promptIndex <= NEAR_MESSAGE_COUNT,
+    isPrompted: isPrompted(todo, turn),
     pastVerbSimilarity,
     hasSamePastVerb: pastVerbSimilarity === 1,
     namesVerb: message.tokens.some((token) =>
@@ -84,14 +91,36 @@ export function getReminderFeatures(context, todo, turn, maxOverlap) {
     isRequester,
     isRequesterDate: isRequester && dueDates.length > 0,
     isRequesterCue: isRequester && hasCue && !todo.assignee,
-    isExtension:
-      isRequester && hasCue && features.namesLaterDay && !turn.acts.some((act) => act.score > 0 && act.action.lemma),
-    hasTally:
-      !todo.assignee &&
-      message.tokens.some((token) => token.kind === 'number' && !token.date && token.text.length <= 2),
+    hasTally: !todo.assignee && hasTally(turn),
     isNamedWithCue: features.overlap > 0 && hasCue,
     isStillVacant: features.overlap > 0 && !todo.assignee && todo.history.has('called'),
     isAboutPayment: markers.has('payment') && isPayment(todo),
     hasSamePastVerb: turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) === 1),
+  });
+}
+
+/** Returns the features of the hypothesis that `turn` moves the due date of `todo` to the later day that it names. */
+export function getPostponementFeatures(context, todo, turn, maxOverlap) {
+  const { markers, acts, dueDates } = turn;
+  const statesOtherTask = (act) =>
+    act.score > 0 &&
+    act.action.lemma !== null &&
+    !act.action.isAnaphoric &&
+    context.store.measureOverlap(todo, act.action.terms) === 0;
+  return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
+    isAssigned: todo.assignee !== null,
+    isDueAtEvent: resolveDueDate(context, todo).occasion !== null,
+    isPrompted: isPrompted(todo, turn),
+    hasDeadline: dueDates.some((date) => date.isDeadline),
+    hasExtension: markers.has('extension'),
+    isIncomplete: markers.has('incomplete') || markers.has('reminder') || markers.has('excuse'),
+    hasTally: !todo.assignee && hasTally(turn),
+    isAboutPayment: markers.has('payment') && isPayment(todo),
+    statesOtherTask: acts.some(statesOtherTask),
+    repeatsVerb: acts.some((act) => todo.lemmas.has(act.action.lemma)),
+    isWithdrawal: todo.assignee !== null && isWithdrawal(context, turn),
+    isReport:
+      todo.assignee !== null &&
+      (markers.has('completion') || turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)),
   });
 }

@@ -30,7 +30,8 @@ export function getTimingFeatures(context, todo, message) {
     isDueAroundNow: Math.abs(daysLeft) <= 2,
     isOverdue: daysLeft < -2,
     namesLaterDay:
-      Math.abs(daysLeft) <= 4 &&
+      daysLeft >= -12 &&
+      daysLeft <= 8 &&
       message.dates.some((date) => getDate(date.value) > dueDay && countDaysBetween(dueDay, date.value) <= 21),
     namesDueDay: message.dates.some((date) => getDate(date.value) === dueDay),
   };
