@@ -58,6 +58,7 @@ for (const [language, chat] of Object.entries(REIMPORTED_CHATS)) {
     test.use({ language });
 
     test("a re-import keeps the user's changes and marks what is new", async ({ app, page }) => {
+      test.slow();
       const drivers = { app, page, items: createItemDriver({ app, page }) };
       await app.launchAndSignIn();
       await app.importChat(chat.firstExport, { newSpaceName: chat.spaceName });

@@ -1,3 +1,4 @@
+import { collapseWhiteSpace } from '@tachles/common';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
@@ -42,7 +43,7 @@ export function getFormValues(item) {
  * so unchanged fields are omitted.
  */
 export function getItemChanges(item, values) {
-  const title = values.title.trim();
+  const title = collapseWhiteSpace(values.title);
   return {
     ...(title !== item.title && { title }),
     ...(item.type === 'todo' ? getTodoChanges(item, values) : getEventChanges(item, values)),

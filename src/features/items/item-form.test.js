@@ -14,8 +14,8 @@ describe('getItemChanges', () => {
     expect(editItem(fields, {})).toEqual({});
   });
 
-  test('trims the title', () => {
-    expect(editItem({ title: 'Bring cups' }, { title: ' Bring plates ' })).toEqual({ title: 'Bring plates' });
+  test('trims the title and joins its lines', () => {
+    expect(editItem({ title: 'Bring cups' }, { title: ' Bring\nplates ' })).toEqual({ title: 'Bring plates' });
   });
 
   test('sends both assignment fields when either changes', () => {

@@ -19,12 +19,14 @@ export function formatItemCaption(item, { t, formatters, now, hasDateTile }) {
   }
   if (item.type === 'todo') return '';
 
-  const { poll, sentAt, sourceRefs } = item;
-  return joinDetails([
-    poll && t('items:poll', { voteCount: poll.voteCount, count: poll.totalVoteCount }),
-    item.type === 'topic' && t('common:messageCount', { count: sourceRefs.length }),
-    formatters.formatRelativeDay(sentAt),
-  ]);
+  const participation = formatParticipation(item, t);
+  const day = formatters.formatRelativeDay(item.sentAt, { isMidSentence: participation !== null });
+  return joinDetails([participation, day]);
+}
+
+function formatParticipation({ type, poll, sourceRefs }, t) {
+  if (poll) return t('items:poll', { voteCount: poll.voteCount, count: poll.totalVoteCount });
+  return type === 'topic' ? t('common:messageCount', { count: sourceRefs.length }) : null;
 }
 
 function formatSchedule({ startAt, endAt }, { formatters, now, hasDateTile }) {

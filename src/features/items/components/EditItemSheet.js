@@ -31,7 +31,14 @@ export function EditItemSheet({ item, chat, onSave, onClose }) {
       isDirty={formState.isDirty}
       onClose={onClose}
     >
-      <FormTextField control={control} name="title" label={t('form.title')} rules={titleRules} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('form.title')}
+        rules={titleRules}
+        multiline
+        submitBehavior="blurAndSubmit"
+      />
       {isTodo && <AssigneeField control={control} chat={chat} rules={limitLength(MAX_SENDER_LENGTH)} />}
       <DateTimeField control={control} label={isTodo ? t('form.dueDate') : t('form.date')} />
       {!isTodo && (

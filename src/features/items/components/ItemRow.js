@@ -44,7 +44,7 @@ export const ItemRow = memo(function ItemRow({ item, chat, now, actions, onOpen,
         {!item.dismissed && <PinButton item={item} onPress={() => actions.togglePin(item)} />}
       </View>
       {hasItemButtons(item) && (
-        <View className={joinClassNames('-mt-3 pb-2 pe-4', BUTTON_INSET_CLASSES[leadingKind])}>
+        <View className={joinClassNames('-mt-2.5 pb-1.5 pe-4', BUTTON_INSET_CLASSES[leadingKind])}>
           <ItemButtons item={item} chat={chat} actions={actions} />
         </View>
       )}

@@ -11,7 +11,7 @@ test.each([
   ['Overdue · yesterday', { ...CUPS, dueAt: getDay(-1) }],
   ['Tomorrow 17:00 · Hadar Park', PARTY],
   [
-    'Poll · 14 of 17 votes · Yesterday',
+    'Poll · 14 of 17 votes · yesterday',
     { type: 'decision', title: 'A book', poll: { voteCount: 14, totalVoteCount: 17 } },
   ],
   ['Dana Levi · yesterday', { type: 'question', title: 'Is there school?', askedBy: 'Dana Levi' }],

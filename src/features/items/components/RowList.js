@@ -23,18 +23,21 @@ export function RowList(props) {
   );
 }
 
-/** Drops layout events that arrive after unmounting: FlashList throws if the cell's index no longer exists. */
+/**
+ * Passes a layout event to the cell's latest handler, and drops it after unmounting. An event can arrive after the
+ * list has shrunk, and FlashList throws if the handler's index no longer exists.
+ */
 function Cell({ ref, style, onLayout, children }) {
-  const isMountedRef = useRef(false);
+  const onLayoutRef = useRef(null);
   useLayoutEffect(() => {
-    isMountedRef.current = true;
+    onLayoutRef.current = onLayout;
     return () => {
-      isMountedRef.current = false;
+      onLayoutRef.current = null;
     };
-  }, []);
+  }, [onLayout]);
 
   return (
-    <View ref={ref} style={style} onLayout={(event) => isMountedRef.current && onLayout(event)}>
+    <View ref={ref} style={style} onLayout={(event) => onLayoutRef.current?.(event)}>
       {children}
     </View>
   );

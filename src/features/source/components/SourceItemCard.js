@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@tachles/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,12 +8,16 @@ import { ItemRow } from '../../items/components/ItemRow';
 import { useItemOrigins } from '../../items/use-item-origins';
 import { SourceToolbar } from './SourceToolbar';
 
+/** A topic's row already shows its detail, and a detail that quotes a message is shown in that message. */
+function hasDistinctDetail({ type, title, detail, excerpts }) {
+  const shownTexts = [title, ...excerpts.map((excerpt) => excerpt.text)].map(normalizeSearchText);
+  return type !== 'topic' && !shownTexts.some((text) => text.includes(normalizeSearchText(detail)));
+}
+
 export function SourceItemCard({ item, chat, actions }) {
   const { t } = useTranslation('source');
   const now = useNow();
   const space = useItemOrigins().spacesById.get(item.spaceId);
-  // A topic's row already shows its detail.
-  const hasDetail = item.type !== 'topic' && Boolean(item.detail) && item.detail !== item.title;
 
   return (
     <View className="gap-2">
@@ -21,7 +26,7 @@ export function SourceItemCard({ item, chat, actions }) {
       </Text>
       <RowGroup>
         <ItemRow item={item} chat={chat} space={space} now={now} actions={actions} />
-        {hasDetail && (
+        {hasDistinctDetail(item) && (
           <View className="px-4 py-3">
             <MessageText text={item.detail} color="textMuted" />
           </View>
