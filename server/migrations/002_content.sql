@@ -112,4 +112,4 @@ create index obsolete_items_later_chat_id_idx on obsolete_items (later_chat_id);
 
 -- Down Migration
 
-drop table obsolete_items, items, transcripts, chats, spaces;
+drop table obsolete_items, search_entries, items, transcripts, chats, spaces;
