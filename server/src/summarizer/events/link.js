@@ -105,8 +105,8 @@ function describeUpdate(mention, event) {
 function scoreLink(mention, event) {
   const names = compareNames(mention, event);
   const isNamed = names.sharesConcept || names.sharesModifier;
-  const isRelated = isNamed || isUpdate(mention) || mention.date === event.date || mention.otherDays.length > 0;
-  if (!isRelated && !isInConversation(mention, event)) return 0;
+  const isRelated = isNamed || isUpdate(mention) || mention.date === event.date || isInConversation(mention, event);
+  if (!isRelated) return 0;
   const featureGroups = [
     names,
     compareDays(mention, event, isNamed),

@@ -46,7 +46,7 @@ export function createMention(passage, chat) {
     name,
     date: null,
     time: selectTime(passage),
-    place: selectPlace(passage, name, chat.members),
+    place: act === 'aside' && !day ? null : selectPlace(passage, name, chat.members),
     postponement: act === 'change' && !day ? findPostponement(message.text, anchor.tokens) : null,
     moveDirection: act === 'change' ? findMoveDirection(anchor) : null,
     isDateOpen: (keyword !== null || act === 'change') && !anchor.isQuestion && sentences.some(statesOpenDate),

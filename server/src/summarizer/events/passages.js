@@ -1,4 +1,4 @@
-import { getDate } from '../dates/wall-clock.js';
+import { getDate, getTime } from '../dates/wall-clock.js';
 import { findCues, settlesDate } from './cues.js';
 import { selectDay } from './days.js';
 import { findKeywords } from './keywords.js';
@@ -80,11 +80,17 @@ function mayAddDetails({ sentence, keywords, cues }) {
   );
 }
 
+/** Most sentences with nothing but "today" or "tomorrow" are chatter. */
+function mayDateEvent({ day, cues }) {
+  return day !== null && (day.kind !== 'relative' || getTime(day.value) !== null || cues.has('obstacle'));
+}
+
 /** Groups the `sentences` of a message into Passages: one for each day, then for the details that remain. */
 export function findPassages(sentences) {
   const entries = describeSentences(
     sentences.filter(({ tokens }, index) => index < MAX_SENTENCE_COUNT && tokens.length <= MAX_SENTENCE_LENGTH),
   );
+  if (!entries.some((entry) => mayAddDetails(entry) || mayDateEvent(entry))) return [];
   for (const entry of entries) if (isDayOfReport(entry, entries[entry.index + 1])) entry.day = null;
   const passages = entries.filter(({ day }) => day).map((entry) => createPassage(entry, entries));
   for (const entry of entries) {
