@@ -33,3 +33,4 @@ export const DEMONSTRATIVES = compileTable('DEMONSTRATIVES');
 export const LIST_INSTRUCTIONS = compileTable('LIST_INSTRUCTIONS');
 export const COMPLEMENTIZERS = compileTable('COMPLEMENTIZERS');
 export const AUXILIARIES = compileTable('AUXILIARIES');
+export const QUANTIFIERS = compileTable('QUANTIFIERS');

@@ -2,6 +2,7 @@ import { matchPhraseAt } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
 import { SUBJECTS } from './cues.js';
+import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_ENTRY_LENGTH = 18;
 const MAX_UNSEPARATED_ENTRY_LENGTH = 5;
@@ -77,7 +78,9 @@ function readEntry({ sentence, left, right, sender, isNameFirst }, namedLine) {
 
 function createEntryAct({ sentence, tokens, name }, heading) {
   const verb =
-    tokens.length > 1 && tokens[0].verbs.find((reading) => reading.tense !== 'past' && reading.category !== 'other');
+    tokens.length > 1 &&
+    !getTaskNounKind(tokens[0]) &&
+    tokens[0].verbs.find((reading) => reading.tense !== 'past' && reading.category !== 'other');
   const action = createAction(sentence.clauses[0], verb || { category: 'bring' }, verb ? tokens.slice(1) : tokens);
   return createAct('volunteerCall', 'listEntry', action, { addressee: name, heading });
 }

@@ -22,7 +22,12 @@ const isThing = (tokens) =>
 function detectPayment(clause, members, markers) {
   const { tokens } = clause;
   const amountIndex = findAmountIndex(tokens);
-  if (amountIndex === -1 || tokens.slice(0, amountIndex).some(isPastVerb)) return null;
+  if (
+    amountIndex === -1 ||
+    tokens.slice(0, amountIndex).some(isPastVerb) ||
+    listLabels(tokens.slice(0, amountIndex), MODALS).includes('negation')
+  )
+    return null;
   const isOwed =
     ['perPerson', 'payment', 'polite', 'reminder'].some((marker) => markers.includes(marker)) ||
     clause.message.dates.some((date) => date.isDeadline);

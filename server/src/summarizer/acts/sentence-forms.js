@@ -9,7 +9,7 @@ const ANY_MODAL = ['polite', 'reminder', 'obligation', 'ability', 'future'];
 // prettier-ignore
 const SENTENCE_FORMS = [
   // "Can someone bring…", "מי מביא…", "someone look into it"
-  { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['base'], modals: [...ANY_MODAL, 'advice'] },
+  { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['base', 'present'], modals: [...ANY_MODAL, 'advice'] },
   { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['future'] },
   { name: 'bareCall', type: 'volunteerCall', subjects: ['someone'], tenses: ['base', 'present'] },
 

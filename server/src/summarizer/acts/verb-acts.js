@@ -1,29 +1,35 @@
+import { guessHebrewVerb } from '../languages/he/conjugation.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { AUXILIARIES, IDIOMS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
+import { getTaskNounKind } from './task-nouns.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
 
 const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
+const HEBREW_OBJECT_MARKER = /^(?:את|אות[והםן])$/;
 const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
 const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
 const MAX_SUBJECT_LENGTH = 3;
 const MAX_IDIOM_LENGTH = 5;
 
-/** Returns the readings of a token as a verb. A word right after "I'll" or "can someone" is one even if unlisted. */
-function listVerbReadings(context, token, index) {
-  const isUnlistedVerb =
-    token.verbs.length === 0 &&
-    token.term !== null &&
-    SUBJECTS_OF_UNLISTED_VERBS.includes(context.subject) &&
-    (context.modals.includes('future') || context.modals.includes('ability')) &&
-    index === Math.max(context.subjectEnd, context.modalEnd) &&
-    UNLISTED_VERB.test(token.text);
-  return isUnlistedVerb
-    ? [{ lemma: token.normalized, category: 'unlisted', tense: 'base', subject: null }]
-    : token.verbs;
+/** Returns the readings of a token as a verb. Where only a verb can stand, a word is one even if it is unlisted. */
+function listVerbReadings({ subject, modals, gapLength }, { tokens }, index) {
+  const { verbs, term, text, normalized, language } = tokens[index];
+  if (verbs.length > 0 || !term || gapLength > 0) return verbs;
+  const followsModal =
+    SUBJECTS_OF_UNLISTED_VERBS.includes(subject) && (modals.includes('future') || modals.includes('ability'));
+  if (followsModal && !tokens[index - 1].verbs.length && UNLISTED_VERB.test(text))
+    return [{ lemma: normalized, category: 'unlisted', tense: 'base', subject: null }];
+  const hasObject = language === 'he' && HEBREW_OBJECT_MARKER.test(tokens[index + 1]?.normalized);
+  if (!hasObject || getTaskNounKind(tokens[index])) return verbs;
+  const guess =
+    modals.length > 0 && UNLISTED_VERB.test(text)
+      ? { lemma: normalized, tense: 'base', subject: null }
+      : guessHebrewVerb(normalized);
+  return guess && (subject || guess.subject || modals.length > 0) ? [{ ...guess, category: 'unlisted' }] : verbs;
 }
 
 /** Tells whether a word that could be a verb is a noun here: "Practice is at 7", "anyone with a drill". */
@@ -46,7 +52,7 @@ function matchVerb(context, clause, index) {
   const { modals } = context;
   if (modals.includes('negation')) return null;
   const isInverted = context.subject === 'listener' && context.modalEnd <= context.subjectEnd;
-  for (const verb of listVerbReadings(context, clause.tokens[index], index)) {
+  for (const verb of listVerbReadings(context, clause, index)) {
     const subject = resolveSubject(context, verb);
     const isRequested =
       SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) || (modals.includes('polite') && subject !== 'speaker');

@@ -1,6 +1,6 @@
 import { matchPhraseAt } from '../text/phrases.js';
 import { HEBREW_TEMPORAL_PREFIX } from './action.js';
-import { MODALS, SUBJECTS } from './cues.js';
+import { MODALS, QUANTIFIERS, SUBJECTS } from './cues.js';
 
 /** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
 const MAX_GAP_LENGTH = 5;
@@ -16,7 +16,27 @@ const OPEN_SUBJECTS = ['someone', 'everyone', 'pair'];
  */
 
 export function createVerbContext() {
-  return { subject: null, member: null, modals: [], isHypothetical: false, gapLength: 0, subjectEnd: 0, modalEnd: 0 };
+  return {
+    subject: null,
+    member: null,
+    modals: [],
+    isHypothetical: false,
+    mayBeName: false,
+    gapLength: 0,
+    subjectEnd: 0,
+    modalEnd: 0,
+  };
+}
+
+/** Matches "every violinist" or "כל נגן" at the start of a clause, whatever the group calls its members. */
+function matchQuantifier(context, tokens, index) {
+  const noun = tokens[index + 1];
+  const isMatch =
+    context.subject === null &&
+    noun?.term &&
+    !noun.normalized.startsWith('ה') &&
+    matchPhraseAt(tokens, index, QUANTIFIERS);
+  return isMatch ? { label: 'everyone', end: index + 2 } : null;
 }
 
 function readSubject(context, { label, end }) {
@@ -38,7 +58,8 @@ function readModal(context, { label, end }) {
 export function readCues(context, tokens, index, members) {
   const token = tokens[index];
   if (token.date || token.kind === 'emoji' || (token.kind === 'number' && index === 0)) return true;
-  const subject = index >= context.subjectEnd && matchPhraseAt(tokens, index, SUBJECTS);
+  const subject =
+    index >= context.subjectEnd && (matchPhraseAt(tokens, index, SUBJECTS) ?? matchQuantifier(context, tokens, index));
   // After a noun, "who" starts a relative clause.
   if (subject && !(context.subject === 'other' && token.normalized === 'who')) readSubject(context, subject);
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
@@ -56,6 +77,7 @@ export function skipUnknownWord(context, token) {
   if (HEBREW_TEMPORAL_PREFIX.test(token.normalized)) context.isHypothetical = true;
   // "אני והבנים נקים"
   if (context.subject === 'speaker' && token.normalized.startsWith('ו')) context.subject = 'pair';
+  context.mayBeName = context.subject === null && token.term !== null && !token.normalized.startsWith('ה');
   context.gapLength++;
   if (OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;
   context.subject = 'other';
@@ -67,6 +89,8 @@ export function resolveSubject(context, verb) {
   if (context.subject === 'pair') return 'speaker';
   if (!verb.subject || verb.tense === 'present') return context.subject ?? (verb.subject && 'other');
   if (context.subject === null || context.subject === 'group') return verb.subject;
+  // One unknown word before an imperative is likely to be a nickname: "מישה תוריד את…".
+  if (verb.subject === 'listener' && context.mayBeName) return 'listener';
   const isAmbiguous = verb.tense === 'base' || verb.subject === 'listener' || verb.subject === 'speakers';
   return isAmbiguous ? context.subject : verb.subject;
 }

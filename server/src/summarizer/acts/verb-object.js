@@ -51,7 +51,9 @@ export function readVerbAction(clause, verb, start, end) {
   const isObject = front[0]?.isStopWord
     ? HEBREW_DEFINITE_OBJECT.test(joinWords(front))
     : front.length > 0 && getTaskNounKind(front[0]);
-  return isObject ? createAction(clause, verb, [...front, ...action.tokens], action.verbToken) : action;
+  return isObject && !front.some((token) => token.verbs.length > 0) && verb.tense !== 'base'
+    ? createAction(clause, verb, [...front, ...action.tokens], action.verbToken)
+    : action;
 }
 
 /** Reads "the forms must be signed" and "את הטופס צריך להחזיר" as a verb and its object, and others as statements. */
@@ -65,6 +67,8 @@ export function readRequirement(clause, verb, start, end) {
   const subject = tokens.slice(subjectStart, modal?.start ?? subjectStart);
   const isObjectFirst =
     !matchPhraseAt(tokens, start, DETERMINERS) &&
+    subject.length < MAX_FRONTED_OBJECT_LENGTH &&
+    !(modal && isConjunctionAt(tokens, modal.start)) &&
     (language === 'en' || HEBREW_DEFINITE_OBJECT.test(joinWords(subject)));
   return isObjectFirst
     ? createAction(clause, verb, [...subject, ...tokens.slice(start, end)], tokens[start - 1])

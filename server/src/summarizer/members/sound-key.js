@@ -21,10 +21,11 @@ const SOUNDS = new Map(
     spellings.split(' ').map((spelling) => [spelling, sound]),
   ),
 );
+const DOUBLED_LETTER = /([^e])\1/g;
 const SPELLING = new RegExp([...SOUNDS.keys()].sort((left, right) => right.length - left.length).join('|'), 'g');
 
 /** Returns a key that a name shares with its transliteration: "katya" and "קטיה" both give "kty". */
 export function getSoundKey(name) {
-  const sounds = (name.match(SPELLING) ?? []).map((spelling) => SOUNDS.get(spelling));
-  return sounds.filter((sound, index) => sound !== sounds[index - 1]).join('');
+  const spellings = name.replace(DOUBLED_LETTER, '$1').match(SPELLING) ?? [];
+  return spellings.map((spelling) => SOUNDS.get(spelling)).join('');
 }

@@ -19,6 +19,7 @@ const DOUBTS = [
 const DIRECT_FORMS = ['call', 'everyone', 'polite', 'assignment', 'promise', 'claim', 'responsibility'];
 const SUPPLYING_FORMS = ['offer', 'plan', 'jointPlan', 'memberPlan', 'groupPlan', 'need'];
 const PROMISING_FORMS = ['promise', 'offer', 'plan'];
+const GROUP_FORMS = ['imperative', 'pluralImperative', 'groupPlan'];
 const SUPPLYING_VERBS = ['bring', 'book', 'prepare', 'register'];
 const DATED_FORMS = ['need', 'neededThing', 'neededHelper', 'requirement', 'bareCall', 'offer'];
 
@@ -40,6 +41,14 @@ function isClearTask({ form, addressee }, features) {
   if (features.namesEvent && PROMISING_FORMS.includes(form) && SUPPLYING_VERBS.includes(features.verb)) return true;
   if (DIRECT_FORMS.includes(form) || (form === 'favor' && addressee))
     return features.verb !== 'other' && (hasTaskNoun || (isConcreteVerb && hasDeadline));
+  if (
+    GROUP_FORMS.includes(form) &&
+    features.isForEveryone &&
+    features.hasNearbyDate &&
+    !features.followsQuestion &&
+    (hasTaskNoun || (isConcreteVerb && features.isByOrganizer))
+  )
+    return true;
   if (!hasTaskNoun) return false;
   return (
     (SUPPLYING_FORMS.includes(form) && SUPPLYING_VERBS.includes(features.verb)) ||

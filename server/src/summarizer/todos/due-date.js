@@ -35,7 +35,7 @@ function fromStatedDate({ day, date, sentence, position }) {
     value: hasOwnTime ? date.value : day,
     isDeadline: date.isDeadline,
     occasion: null,
-    source: position === 'earlierMessage' ? null : sentence,
+    source: position === 'earlierMessage' || position === 'sameSubject' ? null : sentence,
   };
 }
 

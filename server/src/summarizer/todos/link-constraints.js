@@ -44,23 +44,22 @@ function hasOtherAmount(todo, act) {
   );
 }
 
-function hasOwnAntecedent(store, todo, { clause, tokens }) {
-  const { message, startOffset } = clause;
-  const isSharedSubject =
-    store.measureOverlap(todo, message.terms) + store.measureContextOverlap(todo, message.terms) > 0;
-  const isDefiniteThing = (token, index) =>
-    token.startOffset < startOffset &&
-    getTaskNounKind(token) &&
-    (message.tokens[index - 1]?.normalized === 'the' || token.normalized.startsWith('ה') || todo.assignee);
-  return !isSharedSubject && tokens.length > 0 && !todo.isReleased && message.tokens.slice(0, 6).some(isDefiniteThing);
+/** Tells whether the message opens with a thing of its own: "The tea towel's here. I'll wrap it". */
+function opensWithOtherThing(store, todo, { terms, tokens }) {
+  const isSharedSubject = store.measureOverlap(todo, terms) + store.measureContextOverlap(todo, terms) > 0;
+  return !isSharedSubject && !todo.isReleased && tokens.slice(0, todo.assignee ? 6 : 2).some(getTaskNounKind);
 }
 
 /** Tells whether the object of `act` is something other than that of `todo`: "I'll order the cake" after cups. */
-function namesOtherThing(store, todo, { type, action, turn }) {
+function namesOtherThing(store, todo, { type, action, turn, utterance }) {
   // A pronoun stands for a thing in its own message rather than for one in an earlier message.
   if (action.isAnaphoric)
-    return type === 'commitment' && todo.assignee !== turn.message.sender && hasOwnAntecedent(store, todo, action);
-  if (todo.assignee === turn.message.sender || store.measureOverlap(todo, action.terms) > 0) return false;
+    return (
+      type === 'commitment' && todo.assignee !== turn.message.sender && opensWithOtherThing(store, todo, turn.message)
+    );
+  if (store.measureOverlap(todo, action.terms) > 0) return false;
+  if (todo.assignee === turn.message.sender)
+    return utterance.markers.includes('addition') && todo.status === 'accepted';
   if (type === 'commitment' && todo.assignee && !todo.isReleased) return true;
   const isKnownNoun = action.nounKind === null || action.category === 'pay' || todo.contextTerms.has(action.nounTerm);
   return (

@@ -1,4 +1,4 @@
-import { isContinuation } from './context.js';
+import { isContinuation, isOffer } from './context.js';
 import { getReminderFeatures, getVolunteerFeatures } from './features/follow-up-features.js';
 import { isInReplyRange } from './link-constraints.js';
 import { findRelevantUtterance } from './relevance.js';
@@ -9,10 +9,15 @@ import { acceptTodo } from './transitions.js';
 const MIN_ACCEPTANCE_SCORE = -1;
 const REMINDER_MARKERS = ['reminder', 'extension', 'volunteerCall', 'payment'];
 
-/** Gives a member who writes "me too" a copy of the to-do for which another member has just volunteered. */
-function linkJoining({ store }, { message, utterances }, todos) {
-  const joined = todos.find((todo) => todo.history.has('volunteered') && isNear(todo, message));
+/** Gives a member who writes "me too" a copy of the to-do that another has just taken. Returns whether it did. */
+export function linkJoining({ store }, turn) {
+  const { message, markers, utterances } = turn;
+  if (!markers.has('joining') && !(markers.has('too') && isOffer(turn))) return false;
+  const isJoined = (todo) =>
+    todo.history.has('volunteered') && todo.assignee !== message.sender && isNear(todo, message);
+  const joined = store.findCandidates(message, []).find(isJoined);
   if (joined) acceptTodo(store, store.add(joined.acts[0]), utterances[0].sentence);
+  return joined !== undefined;
 }
 
 /** Links an explicit acceptance ("me"), or one that is only implied ("we have a spare seat"). */
@@ -42,10 +47,14 @@ function linkReminders(context, turn, todos, maxOverlap) {
   const { message, markers, terms } = turn;
   const hasCue = turn.dueDates.length > 0 || REMINDER_MARKERS.some((marker) => markers.has(marker));
   const isNamed = (todo) => store.measureOverlap(todo, terms) > 0;
+  const hasDeadline = turn.dueDates.some((date) => date.isDeadline);
   const isByRequester = (todo) => todo.message.sender === message.sender || isContinuation(todo.lastMessage, message);
   const getFeatures = (todo) => getReminderFeatures(context, todo, turn, maxOverlap);
   let options = todos.filter(
-    (todo) => isPlausible(todo) && todo.lastMessage !== message && (isNamed(todo) || (hasCue && isByRequester(todo))),
+    (todo) =>
+      isPlausible(todo) &&
+      todo.lastMessage !== message &&
+      (isNamed(todo) || (hasCue && isByRequester(todo)) || (hasDeadline && isNear(todo, message))),
   );
   const hasOtherSubject = ({ acts, sentence }) =>
     acts.some((act) => act.isClear) || sentence.clauses.some(context.occasions.isAnnouncement);
@@ -67,7 +76,6 @@ export function linkReplies(context, turn) {
     .findCandidates(message, terms)
     .filter((todo) => todo.status !== 'done' && todo.assignee !== message.sender && todo.lastMessage !== message);
   const maxOverlap = context.store.measureMaxOverlap(todos, terms);
-  if (turn.markers.has('joining')) linkJoining(context, turn, todos);
   linkVolunteer(context, turn, todos, maxOverlap);
   linkReminders(context, turn, todos, maxOverlap);
 }

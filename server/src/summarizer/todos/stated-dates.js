@@ -6,6 +6,8 @@ import { isPlausible } from './todo.js';
 const MAX_SOURCE_COUNT = 8;
 /** A line with more terms than this has a subject of its own, unlike "by Friday please". */
 const MAX_AFTERTHOUGHT_TERM_COUNT = 3;
+const MAX_SUBJECT_TERM_COUNT = 12;
+const LOOKBEHIND_MESSAGE_COUNT = 30;
 const MAX_DATE_COUNT = 12;
 
 /**
@@ -15,7 +17,7 @@ const MAX_DATE_COUNT = 12;
  * @property {string} day
  * @property {object} sentence
  * @property {object} source The source of the to-do that `sentence` is, or is near.
- * @property {'source' | 'after' | 'before' | 'earlierMessage'} position Where `sentence` is relative to `source`.
+ * @property {'source' | 'after' | 'before' | 'earlierMessage' | 'sameSubject'} position Where `sentence` is relative to `source`.
  * @property {number} distance The number of sentences between the two.
  * @property {boolean} isInOwnAct
  * @property {boolean} isInOtherAct
@@ -23,6 +25,24 @@ const MAX_DATE_COUNT = 12;
 
 function isInAction(date, { clause, tokens }) {
   return date.endOffset > clause.startOffset && date.startOffset < (tokens.at(-1) ?? clause).endOffset;
+}
+
+/** Returns the earlier dated sentences that share a word with the task, nearest first: the event that it may be for. */
+function listSentencesOnSubject({ chat }, { acts: [act], message: { index } }) {
+  const terms = [act.utterance.sentence, ...act.heading]
+    .flatMap((sentence) => sentence.terms)
+    .slice(0, MAX_SUBJECT_TERM_COUNT);
+  const messages = new Set(
+    terms.flatMap((term) => chat.termIndex.findMessages(term, index - LOOKBEHIND_MESSAGE_COUNT, index).slice(-2)),
+  );
+  return [...messages]
+    .filter((message) => message.dates.length > 0 && message.kind === 'text')
+    .sort((left, right) => right.index - left.index)
+    .flatMap((message) =>
+      message.sentences
+        .filter((sentence) => sentence.dates.length > 0 && terms.some((term) => sentence.terms.includes(term)))
+        .slice(0, 2),
+    );
 }
 
 function locateDatedSentences(context, todo) {
@@ -44,6 +64,7 @@ function locateDatedSentences(context, todo) {
     );
     if (source.message === todo.message) addSentences(preceding, source, 'earlierMessage');
   }
+  addSentences(listSentencesOnSubject(context, todo), todo.sources[0], 'sameSubject');
   return [...locations.values()];
 }
 
@@ -62,8 +83,9 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
   const { markers } = turns[message.index];
   const isExcuse =
     markers.has('refusal') || todo.acts.some((act) => act.turn.message === message && act.type === 'volunteerCall');
-  const isByFormerAssignee = message.sender !== todo.assignee && message.sender !== todo.message.sender;
-  return (isExcuse && isByFormerAssignee) || sentence.clauses.some(occasions.isAnnouncement);
+  const isByBystander = message.sender !== todo.assignee && message.sender !== todo.message.sender;
+  const setsDeadline = markers.has('extension') || sentence.dates.some((date) => date.isDeadline);
+  return (isByBystander && (isExcuse || !setsDeadline)) || sentence.clauses.some(occasions.isAnnouncement);
 }
 
 function readDates(context, todo, location) {

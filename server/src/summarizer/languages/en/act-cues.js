@@ -27,6 +27,9 @@ export const SUBJECTS = {
   listener: parseList('you, youll, youre, youd, ye'),
 };
 
+/** Words that make any noun after them mean everyone. */
+export const QUANTIFIERS = parseList('each, every');
+
 /** What the clause says about the action. */
 export const MODALS = {
   negation: parseList(`

@@ -68,6 +68,7 @@ export const MARKERS = {
   ),
   dayBefore: parseList('day|night|evening before'),
   possessive: ['my'],
+  too: parseList('me|us too, help|come too, help|come as well'),
   polite: parseList('please, kindly'),
   private: parseList('for myself, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever'),
   reminder: parseList(`
@@ -75,7 +76,7 @@ export const MARKERS = {
     missing, outstanding, only have|had|got, so far, yet to, if you havent, nudge, chase, closes, left to, of you, to go
   `),
   extension: parseList(`
-    extended, extending, extend, extension, pushed|moved|moving|pushing|changed|bumped back? to, instead, now, new deadline
+    up to, leaving it, extended, extending, extend, extension, pushed|moved|moving|pushing|changed|bumped back? to, instead, now, new deadline
     leave|keep|leaving|keeping it open, brought forward, extra|another|more few? week|day|days|time, give|giving|given us|you|everyone|me
   `),
   payment: parseList(`

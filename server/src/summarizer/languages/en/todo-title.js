@@ -2,11 +2,11 @@
 
 /** The verb of a title whose message has none, by the kind of its task noun or else by its verb category. */
 export const DEFAULT_VERBS = {
-  document: 'provide',
+  document: 'prepare',
   food: 'bring',
   supply: 'bring',
   service: 'arrange',
-  money: 'pay',
+  money: 'take care of',
   pay: 'pay',
   bring: 'bring',
   send: 'send',

@@ -2,14 +2,18 @@ import { PREFIXES, SUFFIXES } from './grammar.js';
 
 const MIN_WORD_LENGTH = 2;
 const MIN_STEM_LENGTH = 2;
-const MIN_BASE_FORM_LENGTH = 3;
+const MIN_ATTESTED_STEM_LENGTH = 3;
 const DEFINITE_PREFIX = /^[וש]?מ?ה(?=...)|^ו(?=...)/;
-const FINAL_LETTER = /[ךםןףץ]$/;
-const REGULAR_LETTERS = { ך: 'כ', ם: 'מ', ן: 'נ', ף: 'פ', ץ: 'צ' };
+const FINAL_LETTERS = 'ךםןףץ';
+const REGULAR_LETTERS = 'כמנפצ';
 
-export function foldFinalLetter(word) {
-  return word.replace(FINAL_LETTER, (letter) => REGULAR_LETTERS[letter]);
+function replaceLastLetter(word, letters, replacements) {
+  const index = letters.indexOf(word.at(-1));
+  return index === -1 ? word : word.slice(0, -1) + replacements[index];
 }
+
+export const foldFinalLetter = (word) => replaceLastLetter(word, FINAL_LETTERS, REGULAR_LETTERS);
+export const restoreFinalLetter = (word) => replaceLastLetter(word, REGULAR_LETTERS, FINAL_LETTERS);
 
 /** Returns `word` followed by each reading of it without a prefix, longest first. */
 export function listPrefixReadings(word) {
@@ -35,9 +39,10 @@ export function createHebrewStemmer(vocabulary) {
   const words = new Set(vocabulary);
   // Nearly any two letters are the stem of some word, so a short form must itself be in the chat.
   const isBaseForm = (form) =>
-    form.length >= MIN_BASE_FORM_LENGTH
-      ? attestedStems.has(removeSuffix(form))
-      : words.has(form) || words.has(`ה${form}`);
+    words.has(form) ||
+    words.has(`ה${form}`) ||
+    (form.length > MIN_WORD_LENGTH && words.has(`ו${form}`)) ||
+    (removeSuffix(form).length >= MIN_ATTESTED_STEM_LENGTH && attestedStems.has(removeSuffix(form)));
 
   return function stemHebrewWord(word) {
     const baseForm = listPrefixReadings(word).slice(1).find(isBaseForm);

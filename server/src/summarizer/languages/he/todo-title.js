@@ -6,7 +6,7 @@ export const DEFAULT_VERBS = {
   food: 'להביא',
   supply: 'להביא',
   service: 'לארגן',
-  money: 'לשלם',
+  money: 'להסדיר',
   pay: 'לשלם',
   bring: 'להביא',
   send: 'לשלוח',

@@ -20,7 +20,7 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
   const { day, date, sentence, source, position, distance, isInOwnAct, isInOtherAct } = statedDate;
   const { message } = sentence;
   const { markers } = turns[message.index];
-  const isBorrowed = position === 'before' || position === 'earlierMessage';
+  const isBorrowed = position !== 'source' && position !== 'after';
   const rivals = statedDates.filter((other) => other.day !== day && other.position === 'source');
   return {
     position,

@@ -35,9 +35,14 @@ function getTurnFeatures(context, todo, { message, terms }, maxOverlap) {
 /** Returns the features of the hypothesis that the sender of `turn` takes `todo`. */
 export function getVolunteerFeatures(context, todo, turn, maxOverlap) {
   const { message, markers } = turn;
-  const isPreviousSpeaker = context.chat.messages[todo.message.index - 1]?.sender === message.sender;
+  const { members, messages } = context.chat;
+  const isPreviousSpeaker = messages[todo.message.index - 1]?.sender === message.sender;
   return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
-    relation: getRelation(todo, message.sender),
+    // A list may name a member who appears in the export only as a phone number.
+    relation:
+      todo.assignee && !members.has(todo.assignee) && !members.getFirstName(message.sender)
+        ? 'vacant'
+        : getRelation(todo, message.sender),
     isRequester: todo.message.sender === message.sender,
     isLatest: context.store.isLatest(todo),
     namesParticipant: namesParticipant(todo, turn),
