@@ -25,8 +25,8 @@ function isMovedToDate({ clause: { tokens }, end }) {
 function isChange({ anchor, sentences, keywords, cues, passageCues }) {
   if (passageCues.has('rescheduling')) return true;
   if (sentences.some(({ dates }) => dates.some((date) => date.isRejected))) return true;
-  if (anchor.tokens.some(isMarkedAsNew) || keywords.some(isMovedToDate)) return true;
-  return cues.has('alteration') && !cues.has('task');
+  if (keywords.some(isMovedToDate)) return true;
+  return !cues.has('task') && (cues.has('alteration') || anchor.tokens.some(isMarkedAsNew));
 }
 
 function isCancellation({ anchor, keywords, cues }) {

@@ -51,7 +51,7 @@ function isLaterStatementByOrganizer(mention, event) {
 function isSubjectOf(date, { keyword, name, cues }, event) {
   if (!keyword || keyword.concept !== event.keyword?.concept || cues.has('addition')) return false;
   const hasSameName = name.modifierTerms.every((term) => event.name.modifierTerms.includes(term));
-  return hasSameName && !keyword.isBackground && keyword.clause.dates.includes(date);
+  return hasSameName && !keyword.isBackground && keyword.clause.dates.some(({ value }) => value === date.value);
 }
 
 /** Tells whether `mention` announces `event` again for another day, which moves it without saying so. */
@@ -65,7 +65,8 @@ function isReannouncement(mention, event) {
     return dayDistance <= MAX_ONE_OFF_MOVE_DAYS && (!name.isBare || isDefinite(keyword));
   }
   if (dayDistance >= DAYS_PER_WEEK || !isFromOrganizer(mention, event)) return false;
-  return keyword.category !== 'activity' || !name.isBare || isSameConversation(lastMessage, message);
+  const isIdentified = keyword.category !== 'activity' || !name.isBare || (isDefinite(keyword) && dayDistance === 1);
+  return isIdentified || isSameConversation(lastMessage, message);
 }
 
 /** Matches an organizer's next message if it gives a reason for a new day, or is nothing but one: "14.12 then". */

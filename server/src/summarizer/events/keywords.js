@@ -53,10 +53,12 @@ function isStrongNoun({ label }) {
   return !isPredicate && (category === 'occasion' || category === 'meeting');
 }
 
-/** Matches the second noun of "rehearsal for the concert" and "חזרה למופע". */
+/** Matches the second noun of "rehearsal for the concert", "חזרה למופע" and "טקס יום הזיכרון". */
 function isPurposeOf(previousMatch, { tokens }, start, prefix) {
   if (!previousMatch || CONCEPTS.get(previousMatch.label).isPredicate) return false;
   if (prefix === 'ל') return start - previousMatch.end <= 1;
+  if (tokens[start].language === 'he')
+    return start === previousMatch.end && CONCEPTS.get(previousMatch.label).category !== 'themed';
   return tokens[previousMatch.end].normalized === 'for' && start - previousMatch.end <= MAX_PURPOSE_DISTANCE;
 }
 

@@ -30,6 +30,7 @@ const LINK_WEIGHTS = {
   isInConversation: 1,
   isUnnamedFollowUp: 2,
   isUpdateByOrganizer: 2,
+  isUpdateWithSharedTerm: 1.5,
   isUpdateOfImminentEvent: 1,
   // Chatter that looks a little like an event must not attract the updates of a real one.
   isUpdateOfDoubtfulEvent: -1.5,
@@ -97,6 +98,7 @@ function describeUpdate(mention, event) {
   const { sentAt } = mention.message;
   return {
     isUpdateByOrganizer: isFromOrganizer(mention, event),
+    isUpdateWithSharedTerm: event.mentions[0].anchor.terms.some((term) => mention.terms.includes(term)),
     isUpdateOfImminentEvent: event.date !== null && countDaysBetween(sentAt, event.date) <= MAX_IMMINENT_DAYS,
     isUpdateOfDoubtfulEvent: event.score < MIN_EVENT_SCORE,
   };

@@ -8,6 +8,7 @@ import { findPlaces } from './places/index.js';
 import { CONFIDENCE } from './places/place.js';
 import { findUnlistedKeywords } from './unlisted-keywords.js';
 
+const MAX_VERB_TO_VENUE_DISTANCE = 4;
 const KEYWORD_RATINGS = {
   occasion: 2,
   meeting: 2,
@@ -56,9 +57,16 @@ export function selectTime({ sentences, day, anchor }) {
   return findBest(candidates, rateTime, -Infinity)?.date ?? null;
 }
 
+/** Matches the second place of "the hall has a leak, so we're moving to the gym". */
+function isNewVenue({ isDestination, sentence, startOffset }) {
+  const precedingTokens = isDestination ? sentence.tokens.filter(({ endOffset }) => endOffset <= startOffset) : [];
+  return hasChangeCue(precedingTokens.slice(-MAX_VERB_TO_VENUE_DISTANCE));
+}
+
 export function selectPlace({ sentences, anchor }, name, members) {
   const places = sentences
     .flatMap((sentence) => findPlaces(sentence, members))
     .filter((place) => !name?.text.startsWith(place.text));
-  return findBest(places, (place) => place.confidence - Number(place.sentence !== anchor), CONFIDENCE.GUESSED);
+  const ratePlace = (place) => place.confidence - Number(place.sentence !== anchor);
+  return places.find(isNewVenue) ?? findBest(places, ratePlace, CONFIDENCE.GUESSED);
 }

@@ -3,6 +3,7 @@ import { extendRight, isCapitalized } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt } from './place.js';
 
 const MAX_MODIFIER_COUNT = 5;
+const VERB_ENDING = /(?:es|ed|ing)$/;
 const PREPOSITIONS = new Set([...LOCATIVE_PREPOSITIONS, ...DIRECTION_PREPOSITIONS]);
 const CONFIRMING_ENDINGS = ['', 'then', 'it is'];
 
@@ -39,6 +40,15 @@ export function matchPrepositionalPlace(clause, index) {
   const words = readNounPhrase(tokens, index + 1);
   const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));
   return confidence && createPlace(clause, words, confidence, { isDestination: preposition.normalized === 'to' });
+}
+
+/** Matches a proper name with a venue noun after a verb: "leaves Ventry pier". */
+export function matchNamedVenue(clause, index) {
+  const { tokens } = clause;
+  if (!tokens[index - 1]?.term || !isCapitalized(tokens[index]) || !VERB_ENDING.test(tokens[index - 1].normalized))
+    return null;
+  const words = readNounPhrase(tokens, index);
+  return hasVenueNoun(words.slice(1)) ? createPlace(clause, words, CONFIDENCE.LIKELY) : null;
 }
 
 /** Tells whether only a date, "then" or "it is" follows `lastWord` in `tokens`. */

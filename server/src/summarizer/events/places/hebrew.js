@@ -2,6 +2,7 @@ import {
   BOOKING_NOUNS,
   HOST_PREPOSITION,
   INCOMPLETE_NOUNS,
+  MOVING_VERBS,
   NEARBY_PREPOSITIONS,
 } from '../../languages/he/event-places.js';
 import { extendRight, getMatchedPrefix } from '../words.js';
@@ -66,6 +67,18 @@ export function matchVenue(clause, index) {
     confidence &&
     createPlace(clause, readNounPhrase(tokens, index, venue.end), confidence, { prefix, isDestination: prefix === 'ל' })
   );
+}
+
+/** Matches any word with the prefix ל after a verb of moving: "המסיבה עוברת למתבן". */
+export function matchUnlistedDestination(clause, index) {
+  const { tokens } = clause;
+  const token = tokens[index];
+  const isDestination = index > 0 && token.normalized.startsWith('ל') && isPlaceWord(token) && token.verbs.length === 0;
+  if (!isDestination || !MOVING_VERBS.includes(tokens[index - 1].normalized)) return null;
+  return createPlace(clause, readNounPhrase(tokens, index, index + 1), CONFIDENCE.GUESSED, {
+    prefix: 'ל',
+    isDestination,
+  });
 }
 
 /** Matches any other word with the prefix ב, beside a date or after a booking. */

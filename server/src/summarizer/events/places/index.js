@@ -36,8 +36,14 @@ function matchOwnHome(clause, index, members) {
 
 // Each is (clause, token index, members) → Place or null.
 const MATCHERS_BY_LANGUAGE = {
-  en: [matchOwnHome, english.matchPrepositionalPlace, english.matchBarePlace],
-  he: [matchOwnHome, hebrew.matchPrepositionalPlace, hebrew.matchVenue, hebrew.matchUnlistedPlace],
+  en: [matchOwnHome, english.matchPrepositionalPlace, english.matchNamedVenue, english.matchBarePlace],
+  he: [
+    matchOwnHome,
+    hebrew.matchPrepositionalPlace,
+    hebrew.matchVenue,
+    hebrew.matchUnlistedDestination,
+    hebrew.matchUnlistedPlace,
+  ],
 };
 
 /** Joins the parts of an address: "Bella Bridal on King Street", "אצלי, דירה 7". `places` are in text order. */

@@ -146,7 +146,8 @@ export const DATE_WORDS = {
   between: 'between, btw, btwn',
   to: 'to, for',
   until: 'until, until about|around, through, thru, up to|until, upto',
-  deadline: 'by, before, until, until about|around, through, due, no|not later than, on or before, latest by',
+  deadline:
+    'by, before, until, until about|around, through, due, no|not later than, on or before, latest by, up to|until',
   before: 'before, prior to',
   after: 'after, from',
   minutesTo: 'to, until',

@@ -27,7 +27,7 @@ export const EVENT_CUES = {
   rescheduling: parseList(`
     postponed|postponing|postpone, rescheduled|rescheduling|reschedule, preponed, brought|bringing it? forward
     adjourned, pushed|pushing|push|put it|us? back, moved|moving|pushed|bumped|shifted|switched|advanced it|us? to
-    rearranged, rebooked, relocated, deferred, new|revised date|time|venue|location|day|plan
+    asked to move|change|push|switch, rearranged, rebooked, relocated, deferred, new|revised date|time|venue|location|day|plan
     change of date|time|venue|location|plan|plans, date|time|venue|location|schedule change, correction
     lets|and|actually|better make it|that, same time|place|spot|venue|hours
   `),
@@ -57,7 +57,7 @@ export const EVENT_CUES = {
   `),
   task: parseList(`
     ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders
-    can|could anyone|someone|you, who can, need|needs, due, deadline, payment, deposit, closes, sign up, register
+    can|could anyone|someone|you, who can, need|needs, due, deadline, payment|payments, deposit, closes, sign up, register
     registration, form|forms, lift, return, hand
   `),
   past: parseList(`

@@ -8,7 +8,7 @@ export const NON_NAME_WORDS = parseList(`
   reminder, update, news, heads, note, remember, forget, dear, hiya, quick, little, big, proper, usual, actual, date
   yay, finally, officially, planned, scheduled, confirmed, upcoming, whole, separately, kindly, unfortunately, sadly
   that, and, starts, start, begins, opens, closes, shuts, ends, due, works, coming, booked, moving, bumped, takes
-  happening, hosting, holding, planning, organising, organizing, adding, miss, enjoy, hate, throwing, running, host
+  happening, hosting, holding, planning, organising, organizing, adding, poll, option, votes, leaves, departs, final, miss, enjoy, hate, throwing, running, host
   hold, attend, join, fancy, sing, long, busy, bad, rough, late, entire, single, best, lovely
 `);
 

@@ -13,7 +13,7 @@ export const EVENT_NOUNS = {
     bake|cake|yard|garage|jumble|uniform|plant|book sale, food|blood|toy|coat|donation|vaccination|cleanliness drive
     potluck, picnic, barbecue|bbq|cookout|braai|barbie, banquet, feast, bonfire, fireworks, sleepover, playdate
     trip|outing|excursion|tiyul, tour, retreat, getaway, camp|campout|camping, hike|trek, cruise, weekend away
-    day|night out, tournament|tourney, cup, championship|championships|champs, competition|comp|contest, final|finals
+    day|night out, tournament|tourney, cup, championship|championships|champs, competition|comp|contest, finals, grand|cup|league final
     semifinal, playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon, regatta, fun run
     swim|track meet, town hall, open house|day|evening|morning, parents|parent evening|night, hearing, election, awards
     prizegiving
@@ -40,7 +40,7 @@ export const EVENT_NOUNS = {
     talk, call, dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast
     pizza, cinema, movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride
     visit, viewing, pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot
-    tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat
+    tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat|boats
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
@@ -60,7 +60,7 @@ export const EVENT_NOUNS = {
     survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
     delivery, painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term
     bank holiday, audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing
-    bulk collection|pickup, early dismissal|finish|release|pickup, late start, winter|spring|fall|christmas|easter break
+    bulk|rubbish|waste collection|pickup, early dismissal|finish|release|pickup, late start, winter|spring|fall|christmas|easter break
     no school|class|classes|water|power
   `),
 };
@@ -82,7 +82,7 @@ export const EVENT_PREDICATES = {
     land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out
   `),
   activity: parseList(`
-    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, digging up
+    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, weekend in, digging up
   `),
   occasion: parseList(`
     celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90
