@@ -123,7 +123,7 @@ export function createTodoLabeller(labels) {
     acceptance: isVolunteering,
     volunteer: isVolunteering,
     completion: withLabel((label, { turn }) => label.done && turn.message.index >= Math.max(...label.sourceRefs) - 1),
-    antecedent: withLabel((label, todo, phrase) => hasKeyword(label, joinTokens(phrase.tokens))),
+    antecedent: withLabel((label, todo, { phrase }) => hasKeyword(label, joinTokens(phrase.tokens))),
     wording: withLabel(
       (label, todo, { action }) =>
         hasKeyword(label, `${action.lemma} ${joinTokens(action.tokens)}`) && !action.isAnaphoric,

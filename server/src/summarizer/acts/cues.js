@@ -34,3 +34,5 @@ export const LIST_INSTRUCTIONS = compileTable('LIST_INSTRUCTIONS');
 export const COMPLEMENTIZERS = compileTable('COMPLEMENTIZERS');
 export const AUXILIARIES = compileTable('AUXILIARIES');
 export const QUANTIFIERS = compileTable('QUANTIFIERS');
+export const PLACE_PREPOSITIONS = compileTable('PLACE_PREPOSITIONS');
+export const PLURAL_PRONOUNS = compileTable('PLURAL_PRONOUNS');

@@ -7,6 +7,8 @@ import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
 const BRING = { category: 'bring' };
+const CONTACT = { category: 'contact' };
+const SEND = { category: 'send' };
 const HANDLE = { category: 'handle' };
 
 const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => match.label);
@@ -34,39 +36,49 @@ function detectPayment(clause, members, markers) {
   return isOwed ? createAct('request', 'payment', readAction(clause, { category: 'pay' }, amountIndex)) : null;
 }
 
-/** "They all need wellies", "still nobody for setup", "צריך מכתב לעירייה" */
-function detectNeed(clause) {
+/** "Need two volunteers for the stall", "helpers needed for the fair", "still nobody for setup" */
+function detectNeededHelper(clause, cue, subject) {
+  const helper = matchPhraseAt(clause.tokens, cue.end, SUBJECTS);
+  if (helper?.label !== 'someone' && subject !== 'someone' && cue.label !== 'helper') return null;
+  const start = helper?.label === 'someone' ? helper.end : cue.end;
+  const keepsPreposition = clause.tokens[start - 1].normalized === 'for';
+  return createAct('volunteerCall', 'neededHelper', readAction(clause, HANDLE, keepsPreposition ? start - 1 : start));
+}
+
+/** "They all need wellies", "צריך מכתב לעירייה", "forms are due Friday" */
+function detectStatedNeed(clause, cue) {
   const { tokens } = clause;
-  const cue = findPhrase(tokens, NEED_CUES);
-  if (!cue || (clause.isQuestion && cue.label !== 'loan' && cue.label !== 'answer')) return null;
-  if (cue.label === 'loan') return createAct('volunteerCall', 'loan', readAction(clause, BRING, cue.end));
-  if (cue.label === 'reminder') return createAct('request', 'polite', readAction(clause, BRING, cue.end));
-  if (cue.label === 'answer')
-    return (
-      findDeadline(clause.sentence) &&
-      createAct('request', 'polite', readAction(clause, { category: 'contact' }, cue.end))
-    );
   const leadingTokens = tokens.slice(0, cue.start);
   const modals = listLabels(leadingTokens, MODALS);
-  if (modals.includes('negation') || modals.includes('hypothetical')) return null;
+  if (clause.isQuestion || modals.includes('negation') || modals.includes('hypothetical')) return null;
   const subject = listLabels(leadingTokens, SUBJECTS).at(-1);
-  if (cue.label === 'state')
-    return createAct(
-      'need',
-      'requirement',
-      readAction(clause, STATEMENT, skipPhrases(tokens, 0, FILLERS), tokens.length),
-      { subject },
-    );
-  if (tokens[cue.end]?.normalized === 'to') return detectDeadline(clause);
-  const helper = matchPhraseAt(tokens, cue.end, SUBJECTS);
-  const isCall = cue.label === 'helper' || helper?.label === 'someone';
-  const action = isCall
-    ? readAction(clause, HANDLE, helper?.end ?? cue.end)
-    : readAction(clause, subject === 'speaker' ? { category: 'send' } : BRING, cue.end);
-  if (isCall) return createAct('volunteerCall', 'neededHelper', action);
-  return action.isAnaphoric && !findDeadline(clause)
-    ? null
-    : createAct('need', cue.label === 'missing' ? 'missingThing' : 'neededThing', action, { subject });
+  if (cue.label === 'state') {
+    const statement = readAction(clause, STATEMENT, skipPhrases(tokens, 0, FILLERS), tokens.length);
+    return createAct('need', 'requirement', statement, { subject });
+  }
+  if (tokens[cue.end]?.normalized === 'to') return null;
+  const helperAct = detectNeededHelper(clause, cue, matchPhraseAt(tokens, 0, SUBJECTS)?.label);
+  const action = readAction(clause, subject === 'speaker' ? SEND : BRING, cue.end);
+  if (helperAct || (action.isAnaphoric && !findDeadline(clause))) return helperAct;
+  return createAct('need', cue.label === 'missing' ? 'missingThing' : 'neededThing', action, { subject });
+}
+
+function detectNeed(clause) {
+  const cue = findPhrase(clause.tokens, NEED_CUES);
+  switch (cue?.label) {
+    case undefined:
+      return null;
+    case 'loan':
+      return createAct('volunteerCall', 'loan', readAction(clause, BRING, cue.end));
+    case 'reminder':
+      return createAct('request', 'polite', readAction(clause, BRING, cue.end));
+    case 'answer':
+      return findDeadline(clause.sentence)
+        ? createAct('request', 'polite', readAction(clause, CONTACT, cue.end))
+        : null;
+    default:
+      return detectStatedNeed(clause, cue);
+  }
 }
 
 /** "I'm on drinks", "תומר, אתם על החלה" */
@@ -84,7 +96,7 @@ function detectResponsibility(clause, members) {
   const owner = cue.label === 'subject' ? pronoun?.label : cue.label;
   if (['speaker', 'speakers', 'opening'].includes(owner)) return createAct('commitment', 'claim', action);
   if (owner === 'someone') return createAct('volunteerCall', 'bareCall', action);
-  return createAct('request', 'responsibility', action, { subject: 'listener' });
+  return createAct('request', 'responsibility', action, { subject: 'listener', addressee: name?.sender });
 }
 
 /** "Ham is on me", "הבשר עליי", "בירות עליך" */

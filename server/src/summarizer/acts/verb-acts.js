@@ -21,7 +21,7 @@ function listVerbReadings({ subject, modals, gapLength }, { tokens }, index) {
   if (verbs.length > 0 || !term || gapLength > 0) return verbs;
   const followsModal =
     SUBJECTS_OF_UNLISTED_VERBS.includes(subject) && (modals.includes('future') || modals.includes('ability'));
-  if (followsModal && !tokens[index - 1].verbs.length && UNLISTED_VERB.test(text))
+  if (followsModal && !tokens[index - 1].date && !getTaskNounKind(tokens[index]) && UNLISTED_VERB.test(text))
     return [{ lemma: normalized, category: 'unlisted', tense: 'base', subject: null }];
   const hasObject = language === 'he' && HEBREW_OBJECT_MARKER.test(tokens[index + 1]?.normalized);
   if (!hasObject || getTaskNounKind(tokens[index])) return verbs;
@@ -55,7 +55,8 @@ function matchVerb(context, clause, index) {
   for (const verb of listVerbReadings(context, clause, index)) {
     const subject = resolveSubject(context, verb);
     const isRequested =
-      SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) || (modals.includes('polite') && subject !== 'speaker');
+      SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) ||
+      ((modals.includes('polite') || modals.includes('obligation')) && subject !== 'speaker');
     if ((verb.isSubordinate && !isRequested) || isNounAt(context, clause, index, verb)) continue;
     if (context.isHypothetical && verb.tense === 'present') continue;
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });

@@ -64,6 +64,8 @@ export function readCues(context, tokens, index, members) {
   if (subject && !(context.subject === 'other' && token.normalized === 'who')) readSubject(context, subject);
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
   if (modal) readModal(context, modal);
+  // Minutes assign a task as "Tom to email the council".
+  if (context.subject === 'member' && token.normalized === 'to') context.modals.push('future');
   if (index < context.subjectEnd || index < context.modalEnd) return true;
 
   const name = (context.subject === null || context.subject === 'member') && members.matchNameAt(tokens, index);

@@ -3,63 +3,61 @@ import { getActFeatures } from './features/act-features.js';
 /** The least log-odds of a clearly worded task. */
 const CLEAR_TASK_SCORE = 1;
 
+/** Features of which any one makes an act unclear, so that the model weighs it. */
+// prettier-ignore
 const DOUBTS = [
-  'isHypothetical',
-  'isJoke',
-  'isAdvert',
-  'isDismissed',
-  'isImmediate',
-  'isPrivate',
-  'isOptional',
-  'isExcuse',
-  'followsAdviceRequest',
-  'thanksOthers',
-  'isAdvice',
+  'isHypothetical', 'isJoke', 'isAdvert', 'isAdvice', 'followsAdviceRequest', 'isDismissed', 'isImmediate', 'isPrivate',
+  'isOptional', 'isExcuse', 'thanksOthers',
 ];
-const DIRECT_FORMS = ['call', 'everyone', 'polite', 'assignment', 'promise', 'claim', 'responsibility'];
-const SUPPLYING_FORMS = ['offer', 'plan', 'jointPlan', 'memberPlan', 'groupPlan', 'need'];
-const PROMISING_FORMS = ['promise', 'offer', 'plan'];
-const GROUP_FORMS = ['imperative', 'pluralImperative', 'groupPlan'];
-const SUPPLYING_VERBS = ['bring', 'book', 'prepare', 'register'];
-const DATED_FORMS = ['need', 'neededThing', 'neededHelper', 'requirement', 'bareCall', 'offer'];
 
-/** Tells whether the wording alone makes `act` a task, so that it needs no support from the conversation. */
-function isClearTask({ form, addressee }, features) {
+const GROUP_IMPERATIVES = ['imperative', 'pluralImperative', 'groupPlan'];
+const NEEDS = ['need', 'neededThing', 'neededHelper', 'requirement'];
+
+/** An act is clearly a task if it has one of the `forms` of a row, all of its `features`, and not its `exception`. */
+// prettier-ignore
+const CLEAR_WORDINGS = [
+  // "Please sign the form", "I'll order the cake", "Tom, could you book the hall?", "Who's getting the card?"
+  { forms: ['call', 'everyone', 'polite', 'assignment', 'promise', 'claim', 'responsibility'], features: ['hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: ['favor'], features: ['hasTaskNoun', 'hasAddressee'], exception: 'isVagueOrEvent' },
+  { forms: ['bareCall'], features: ['hasTaskNoun', 'isConcreteVerb', 'hasQuestionMark'] },
+
+  // "We're bringing chairs", "I'll make a flag for the parade"
+  { forms: ['offer', 'plan', 'jointPlan', 'memberPlan', 'groupPlan', 'need'], features: ['hasTaskNoun', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['promise', 'offer', 'plan'], features: ['namesEvent', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
+
+  // "Kids need a hat tomorrow", "Everyone: check heads tonight"
+  { forms: [...NEEDS, 'bareCall', 'offer', 'plan', 'polite', 'everyone'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'announcesEvent' },
+  { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'hasTaskNoun'], exception: 'followsQuestion' },
+  { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'isConcreteVerb', 'isByOrganizer'], exception: 'followsQuestion' },
+
+  // "…by Friday"
+  { forms: ['call', 'everyone', 'polite', 'assignment', 'favor', 'promise'], features: ['hasDeadline', 'isConcreteVerb'] },
+  { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'polite', 'deadline'], features: ['hasDeadline', 'isPolite'] },
+  { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'everyone'], features: ['hasDeadline', 'isForEveryone'] },
+  { forms: [...NEEDS, 'pluralImperative'], features: ['hasDeadline', 'hasTaskNoun'], exception: 'followsQuestion' },
+
+  // "£8 each to my Monzo", "Venmo me $20 by Friday"
+  { forms: ['payment'], features: ['isPayment', 'isForEveryone'] },
+  { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'hasNearbyDeadline'] },
+
+  // "Tom, can you drive?" "Sure"
+  { forms: ['favor', 'assignment', 'instruction', 'polite'], features: ['isAnswered', 'isConcreteVerb'] },
+  { forms: ['call', 'need'], features: ['isAcceptedAtOnce', 'isConcreteVerb'] },
+];
+
+/** Tells whether the wording makes an act a task, whatever the rest of the conversation is like. */
+function isClearTask(form, features) {
   if (DOUBTS.some((doubt) => features[doubt])) return false;
-  const { hasTaskNoun, isConcreteVerb, isAnaphoric, hasLaterDate, hasDeadline } = features;
-  if (form === 'payment') return features.isPayment && (features.isForEveryone || features.hasNearbyDeadline);
-  if (
-    features.isRequest &&
-    hasDeadline &&
-    (features.isPolite ||
-      (features.isForEveryone && form !== 'deadline') ||
-      features.isPayment ||
-      (hasTaskNoun && form !== 'deadline' && form !== 'imperative' && !features.followsQuestion))
-  )
-    return true;
-  if (isAnaphoric || features.announcesEvent) return false;
-  if (features.namesEvent && PROMISING_FORMS.includes(form) && SUPPLYING_VERBS.includes(features.verb)) return true;
-  if (DIRECT_FORMS.includes(form) || (form === 'favor' && addressee))
-    return features.verb !== 'other' && (hasTaskNoun || (isConcreteVerb && hasDeadline));
-  if (
-    GROUP_FORMS.includes(form) &&
-    features.isForEveryone &&
-    features.hasNearbyDate &&
-    !features.followsQuestion &&
-    (hasTaskNoun || (isConcreteVerb && features.isByOrganizer))
-  )
-    return true;
-  if (!hasTaskNoun) return false;
-  return (
-    (SUPPLYING_FORMS.includes(form) && SUPPLYING_VERBS.includes(features.verb)) ||
-    (DATED_FORMS.includes(form) && hasLaterDate)
+  return CLEAR_WORDINGS.some(
+    (wording) =>
+      wording.forms.includes(form) && wording.features.every((name) => features[name]) && !features[wording.exception],
   );
 }
 
 /** Sets how likely `act` is to state a task. Rules settle the clear cases, and the model weighs the others. */
 export function scoreAct(context, act) {
   const features = getActFeatures(context, act);
-  act.isClear = isClearTask(act, features);
+  act.isClear = isClearTask(act.form, features);
   const score = context.model.score('act', act, features);
   act.score = act.isClear ? Math.max(score, CLEAR_TASK_SCORE) : score;
 }

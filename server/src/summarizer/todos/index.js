@@ -23,7 +23,7 @@ function isRealTask(context, todo) {
 
 function buildTodoItem(context, todo) {
   const dueDate = resolveDueDate(context, todo);
-  const { title, source } = buildTitle(context, todo);
+  const { title, source } = buildTitle(context, todo, dueDate);
   return buildItem({
     type: 'todo',
     title,

@@ -37,6 +37,7 @@ function createOccasion(chat, event) {
   const terms = sentences.flatMap((sentence) => sentence.tokens.filter(isInName).map((token) => token.term));
   const listDays = (sentence) => sentence.dates.map((date) => getDate(date.value));
   return {
+    title: event.title,
     day,
     startAt: event.startAt,
     category: keyword?.category ?? null,

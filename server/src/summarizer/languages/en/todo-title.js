@@ -1,17 +1,20 @@
 // How the words of a message change when they become the title of a to-do.
 
-/** The verb of a title whose message has none, by the kind of its task noun or else by its verb category. */
-export const DEFAULT_VERBS = {
+/** The verb of a title whose message has none. */
+export const VERBS_BY_NOUN_KIND = {
   document: 'prepare',
   food: 'bring',
   supply: 'bring',
   service: 'arrange',
-  money: 'take care of',
+  money: 'sort out',
+};
+export const VERBS_BY_CATEGORY = {
   pay: 'pay',
   bring: 'bring',
   send: 'send',
   contact: 'confirm',
   handle: 'take care of',
+  volunteer: 'volunteer',
 };
 
 const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s)/;
@@ -20,18 +23,21 @@ const POSSESSIVE_ENDING = /['’]s$/;
 const removeCapital = (text) => text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
 
 /** Returns the text of a token of the object. A title has no speaker, so "me" becomes the requester's name. */
-export function rewriteWord({ text, normalized }, { requesterName, isFirst, followsOwnVerb }) {
+export function rewriteWord({ text, normalized }, { requesterName, followsNewVerb }) {
   if (normalized === 'me') return requesterName ?? text;
-  if (normalized === 'my') return requesterName ? `${requesterName}'s` : 'the';
-  if (normalized === 'mine' && requesterName) return `${requesterName}'s`;
-  return isFirst && !followsOwnVerb ? removeCapital(text) : text;
+  if ((normalized === 'my' || normalized === 'mine') && requesterName) return `${requesterName}'s`;
+  if (normalized === 'my') return '';
+  return followsNewVerb ? removeCapital(text) : text;
 }
+
+export const formatSubject = (nouns) =>
+  nouns
+    .map((noun) => noun.text)
+    .join(' ')
+    .replace(POSSESSIVE_ENDING, '');
 
 /** Returns the words that replace a pronoun or a missing object, given the `nouns` that it stands for. */
 export function formatAntecedent(nouns, { isName, isSentenceStart }) {
-  const text = formatSubject(nouns).replace(POSSESSIVE_ENDING, '');
-  if (isName || (INITIAL_CAPITAL.test(text) && !isSentenceStart)) return text;
-  return `the ${removeCapital(text)}`;
+  const text = formatSubject(nouns);
+  return isName || (INITIAL_CAPITAL.test(text) && !isSentenceStart) ? text : `the ${removeCapital(text)}`;
 }
-
-export const formatSubject = (nouns) => nouns.map((noun) => noun.text).join(' ');

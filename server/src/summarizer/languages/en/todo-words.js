@@ -22,6 +22,7 @@ export const TITLE_NOISE = parseList(`
   please, kindly, just, asap, myself, too, also, as well, maybe, possibly, quickly, really, actually, again, now, later, instead
   for me|us, for you, at some point, at the latest, ok, btw, tbh, already, first thing, definitely, from everyone, from all|each of you|us
   on the day|night, before|by then, the day|night before, beforehand, ideally, at least, on priority, everyone, people, guys
+  is|are now? due, covered, fellas, folks, lads
 `);
 
 /** Words that cannot end a title. */
@@ -37,6 +38,10 @@ export const PRONOUNS = parseList(`
 
 /** Words that stand for something said earlier unless a noun follows. */
 export const DEMONSTRATIVES = parseList('that, this, those, these, one, some, her, both');
+
+export const PLURAL_PRONOUNS = parseList('them, em, those, these');
+
+export const PLACE_PREPOSITIONS = parseList('in, at, from, on, near');
 
 /** Words that start a noun phrase. */
 export const DETERMINERS = parseList(

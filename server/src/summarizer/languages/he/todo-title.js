@@ -1,17 +1,20 @@
 // How the words of a message change when they become the title of a to-do.
 
-/** The verb of a title whose message has none, by the kind of its task noun or else by its verb category. */
-export const DEFAULT_VERBS = {
+/** The verb of a title whose message has none. */
+export const VERBS_BY_NOUN_KIND = {
   document: 'להכין',
   food: 'להביא',
   supply: 'להביא',
   service: 'לארגן',
   money: 'להסדיר',
+};
+export const VERBS_BY_CATEGORY = {
   pay: 'לשלם',
   bring: 'להביא',
   send: 'לשלוח',
   contact: 'לעדכן',
   handle: 'לארגן',
+  volunteer: 'להתנדב',
 };
 
 /** The preposition that an inflected pronoun contains. */
@@ -36,16 +39,16 @@ function removePrefixes({ text, normalized, term }) {
 }
 
 /** Returns the text of a token of the object. A title has no speaker, so "לי" takes the requester's name. */
-export function rewriteWord(token, { requesterName, verbTense, isFirst, followsOwnVerb }) {
+export function rewriteWord(token, { requesterName, verbTenses, followsNewVerb }) {
   const { text, normalized } = token;
   if (['לי', 'אליי', 'אלי'].includes(normalized)) return requesterName ? attachPrefix('ל', requesterName) : '';
   if (normalized === 'אצלי' && requesterName) return `אצל ${requesterName}`;
   if (DROPPED_WORDS.has(normalized)) return '';
-  if (isFirst && !followsOwnVerb && token.term) {
+  if (followsNewVerb && token.term) {
     const noun = removePrefixes(token);
     return noun.startsWith('ה') && !token.term.startsWith('ה') ? `את ${noun}` : noun;
   }
-  const coordinatedVerb = normalized.startsWith('ו') && token.verbs.find((verb) => verbTense.includes(verb.tense));
+  const coordinatedVerb = normalized.startsWith('ו') && token.verbs.find((verb) => verbTenses.includes(verb.tense));
   return coordinatedVerb ? `ו${coordinatedVerb.lemma}` : text;
 }
 

@@ -18,6 +18,7 @@ export const TITLE_NOISE = parseList(`
   בבקשה, נא, גם, רק, כבר, עכשיו, דחוף, בהקדם, אולי, בכיף, בשמחה, בעצמי, לנו, לכם, לכן, לך, כולם, שוב, פה, לפה, כאן, כמובן, ברצון רב?, יום לפני|אחרי, על הבוקר
   מכולם, מכם, מכל משפחה|אחד|אחת|ילד|הורה, ממך, במקומי, במקומך, לעצמה, לעצמו, בינתיים
   לכל שחקן|תלמיד|חניך|משתתף, ערב לפני, באותו יום|בוקר|ערב, עד אז, לפני זה, שלפני
+  על עצמו|עצמה, אתה, השבוע, עדיין
 `);
 
 /** Words that cannot end a title. */
@@ -30,6 +31,10 @@ export const PRONOUNS = parseList(
 
 /** Words that stand for something said earlier unless a noun follows. */
 export const DEMONSTRATIVES = parseList('אחד, אחת, כזה, כאלה');
+
+export const PLURAL_PRONOUNS = parseList('אותם, אותן');
+
+export const PLACE_PREPOSITIONS = parseList('ליד, אצל');
 
 /** Words that start a noun phrase. */
 export const DETERMINERS = parseList(

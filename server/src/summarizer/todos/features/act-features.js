@@ -8,6 +8,7 @@ const SHORT_MESSAGE_LENGTH = 7;
 const LONG_MESSAGE_LENGTH = 20;
 const LOOKAHEAD_MESSAGE_COUNT = 120;
 const ADJACENT_TURN_COUNT = 2;
+const SUPPLYING_VERB_CATEGORIES = ['bring', 'book', 'prepare', 'register'];
 const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'need', 'promise', 'offer'];
 
 const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
@@ -45,6 +46,9 @@ function getSharedFeatures(context, act, following) {
     isExplicit: EXPLICIT_FORMS.includes(act.form),
     verb: action.category,
     isConcreteVerb: isConcrete(action),
+    isSupplyingVerb: SUPPLYING_VERB_CATEGORIES.includes(action.category),
+    isVagueOrEvent:
+      action.isAnaphoric || action.category === 'other' || context.occasions.isAnnouncement(action.clause),
     hasTaskNoun: action.nounKind !== null,
     isAnaphoric: action.isAnaphoric,
     isHypothetical: act.isHypothetical,
@@ -100,6 +104,14 @@ function getRequestFeatures({ store }, act, preceding, reactions) {
     isAccepted:
       reactions.some(isOffer) ||
       (act.subject === 'listener' && hasMarker(reactions.slice(0, ADJACENT_TURN_COUNT), 'assent')),
+    isAcceptedAtOnce: reactions
+      .slice(0, ADJACENT_TURN_COUNT)
+      .some(
+        (reaction) =>
+          reaction.markers.has('acceptance') ||
+          reaction.acts.some((other) => isCommitment(other) && other.action.lemma === action.lemma),
+      ),
+    hasQuestionMark: action.clause.hasQuestionMark,
     followsQuestion: preceding
       .slice(0, ADJACENT_TURN_COUNT)
       .some((other) => other.message.sender !== message.sender && other.message.sentences.at(-1).isQuestion),

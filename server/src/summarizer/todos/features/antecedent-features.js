@@ -1,0 +1,58 @@
+import { DETERMINERS, PLACE_PREPOSITIONS, PLURAL_PRONOUNS } from '../../acts/cues.js';
+import { getTaskNounKind } from '../../acts/task-nouns.js';
+import { hasPhrase, matchPhraseBefore } from '../../text/phrases.js';
+import { isInflectedVerb } from '../noun-phrases.js';
+
+const NEARBY_MESSAGE_COUNT = 60;
+const LONG_MESSAGE_LENGTH = 10;
+const FREQUENT_MENTION_COUNT = 3;
+const PLURAL_ENDING = /(?:[^s]s|ים|ות)$/;
+
+/** Returns the Hebrew prefix letter next to the stem of a token, if it has one. */
+const getInnerPrefix = ({ normalized, term }) => normalized[normalized.indexOf(term.slice(0, -1)) - 1];
+
+function getRecurrenceFeatures({ chat, store }, todo, { sentence: { message }, tokens }) {
+  const mentions = tokens
+    .flatMap(({ term }) =>
+      chat.termIndex.findMessages(term, message.index - NEARBY_MESSAGE_COUNT, message.index + NEARBY_MESSAGE_COUNT),
+    )
+    .filter((other) => other !== message);
+  return {
+    recurs: mentions.length > 0,
+    recursOften: mentions.length >= FREQUENT_MENTION_COUNT,
+    recursInSource: mentions.some((other) => store.listTodosCiting(other).includes(todo)),
+    isRepeatedBySender: mentions.some(
+      (other) => other.index > todo.message.index && other.sender === todo.message.sender,
+    ),
+  };
+}
+
+/** Returns the features of the hypothesis that `phrase` is what `act` is about. */
+export function getAntecedentFeatures(context, todo, act, { phrase, position, distance, rank }) {
+  const { sentence, start, tokens } = phrase;
+  const { message } = sentence;
+  const isPlural = tokens.some((token) => PLURAL_ENDING.test(token.normalized));
+  return Object.assign(getRecurrenceFeatures(context, todo, phrase), {
+    position,
+    distance: Math.log1p(distance),
+    isPreviousSentence: position !== 'laterSource' && distance === 0,
+    isFirst: rank === 0,
+    opensMessage: rank === 0 && sentence.index === 0,
+    length: String(tokens.length),
+    prefix: tokens[0].language === 'he' && getInnerPrefix(tokens[0]),
+    hasDeterminer: matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null,
+    isPlace: hasPhrase(sentence.tokens.slice(Math.max(start - 2, 0), start), PLACE_PREPOSITIONS),
+    followsNumber: sentence.tokens[start - 1]?.kind === 'number',
+    isObjectOfTask: context.turns[message.index].acts.some(
+      (other) => other.score > 0 && other.action.tokens.includes(tokens[0]),
+    ),
+    isTaskNoun: tokens.some(getTaskNounKind),
+    isVerb: isInflectedVerb(tokens[0]),
+    mayBeVerb: tokens[0].verbs.length > 0,
+    isName: context.chat.members.matchNameAt(sentence.tokens, start) !== null,
+    isInQuestion: sentence.isQuestion,
+    isBySameSender: message.sender === todo.message.sender,
+    isInLongMessage: message.tokens.length > LONG_MESSAGE_LENGTH,
+    agreement: hasPhrase(act.action.tokens, PLURAL_PRONOUNS) && (isPlural ? 'plural' : 'mismatch'),
+  });
+}

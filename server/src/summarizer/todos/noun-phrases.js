@@ -1,0 +1,35 @@
+import { MODALS } from '../acts/cues.js';
+import { matchPhraseBefore } from '../text/phrases.js';
+
+const MAX_NOUN_PHRASE_LENGTH = 3;
+const MAX_SCANNED_TOKEN_COUNT = 30;
+const HEBREW_VERB_ENDING = /...(?:ו|תי)$/;
+const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]../;
+
+/** @typedef {{ sentence: object, start: number, tokens: object[] }} NounPhrase `start` indexes `sentence.tokens`. */
+
+export function isInflectedVerb({ verbs, language, normalized }) {
+  return language === 'he'
+    ? verbs.length > 0 || HEBREW_VERB_ENDING.test(normalized)
+    : verbs.length > 0 && verbs[0].tense !== 'base';
+}
+
+function continuesNounPhrase(previous, token) {
+  if (previous.separator !== ' ' || isInflectedVerb(previous) || isInflectedVerb(token)) return false;
+  // After a definite Hebrew noun, an indefinite word is the predicate: "הברז דולף".
+  const isPredicate = previous.normalized.startsWith('ה') && !token.normalized.startsWith('ה');
+  return !isPredicate && !HEBREW_PARTICLE.test(token.normalized);
+}
+
+/** Returns the runs of content words in `sentence` before `endOffset`, which stand in for its NounPhrases. */
+export function listNounPhrases(sentence, endOffset = sentence.endOffset) {
+  const phrases = [];
+  sentence.tokens.slice(0, MAX_SCANNED_TOKEN_COUNT).forEach((token, start, tokens) => {
+    if (!token.term || token.endOffset > endOffset || matchPhraseBefore(tokens, start + 1, MODALS)) return;
+    const words = phrases.at(-1)?.tokens;
+    const continues = start > 0 && words?.at(-1) === tokens[start - 1] && continuesNounPhrase(tokens[start - 1], token);
+    if (continues && words.length < MAX_NOUN_PHRASE_LENGTH) words.push(token);
+    else phrases.push({ sentence, start, tokens: [token] });
+  });
+  return phrases;
+}
