@@ -17,13 +17,15 @@ function guessMeridiem(clock, date, { conventions, meridiemHint, today, minuteOf
   return dialTime <= LATEST_DEFAULT_PM ? 'pm' : 'am';
 }
 
-function resolveStart(clock, dayPart, date, context) {
+function resolveStart({ time: clock, dayPart, kind }, date, context) {
   const dialTime = clock.minuteOfDay % NOON;
   const isAfterMidnight =
     dayPart === 'night' && dialTime < END_OF_NIGHT && (clock.isAmbiguous || clock.minuteOfDay < NOON);
-  if (isAfterMidnight) return MINUTES_PER_DAY + dialTime;
+  // "Tonight at 2" is tomorrow, but a calendar date is meant as written.
+  if (isAfterMidnight) return kind === 'calendar' && dialTime > 0 ? dialTime : MINUTES_PER_DAY + dialTime;
   if (!clock.isAmbiguous) return clock.minuteOfDay;
   if (clock.end && !clock.end.isAmbiguous) return dialTime + NOON < clock.end.minuteOfDay ? dialTime + NOON : dialTime;
+  if (dialTime < MINUTES_PER_HOUR) return NOON + dialTime;
   if (dayPart && dayPart !== 'noon') return applyMeridiem(dialTime, dayPart === 'morning' ? 'am' : 'pm');
   return applyMeridiem(dialTime, guessMeridiem(clock, date, context));
 }
@@ -40,8 +42,9 @@ function resolveEnd(end, start) {
  * Returns `{ start, end }` of the `time` of `part`, in minutes after the start of `date`. `end` is null except for
  * a range. `date` is null if the text names no day.
  */
-export function resolveTime({ time, dayPart }, date, context) {
-  const start = resolveStart(time, dayPart, date, context);
+export function resolveTime(part, date, context) {
+  const { time } = part;
+  const start = resolveStart(part, date, context);
   // "Friday at midnight" stays on Friday, as a deadline must.
   return { start: start === MINUTES_PER_DAY ? start - 1 : start, end: time.end ? resolveEnd(time.end, start) : null };
 }

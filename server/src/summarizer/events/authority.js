@@ -109,7 +109,12 @@ export function mayChangeTime(mention, event) {
 
 /** Tells whether the place of `mention` replaces that of `event`. */
 export function mayChangePlace(mention, event) {
-  return mayChangeDay(mention, event) || mention.cues.has('confirmation');
+  const { place, keyword, cues } = mention;
+  const clause = place.sentence.clauses.findLast(({ startOffset }) => startOffset <= place.startOffset);
+  // In "we start at 10, Noa is at the dentist", the place belongs to the reason.
+  const isInReason =
+    clause && clause !== keyword?.clause && clause.dates.length === 0 && clause.terms.length > place.terms.length + 1;
+  return (place.isDestination || !isInReason) && (mayChangeDay(mention, event) || cues.has('confirmation'));
 }
 
 /** Tells whether the day of a change is only its reason or an errand: "Rain on Friday, so the picnic moves indoors". */

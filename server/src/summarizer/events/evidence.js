@@ -37,6 +37,7 @@ const MENTION_WEIGHTS = {
   isRoutine: -1.5,
   isJoke: -1,
   hasLink: -0.5,
+  hasSalesTalk: -2,
   isAdvert: -5,
 };
 
@@ -78,6 +79,8 @@ function isPastReport({ anchor, day, time, cues }) {
 
 function describeWording(mention) {
   const { message, anchor, keyword, act, cues, passageCues } = mention;
+  const messageCues = findCues(message.tokens);
+  const hasLink = message.tokens.some((token) => token.kind === 'url');
   return {
     isEventCard: mention.isEventCard,
     isAnnounced: passageCues.has('announcement') || passageCues.has('start'),
@@ -92,8 +95,9 @@ function describeWording(mention) {
     isPast: isPastReport(mention),
     isRoutine: cues.has('routine'),
     isJoke: passageCues.has('joke'),
-    hasLink: message.tokens.some((token) => token.kind === 'url'),
-    isAdvert: findCues(message.tokens).has('advert'),
+    hasLink,
+    hasSalesTalk: messageCues.has('salesTalk'),
+    isAdvert: messageCues.has('advert') || (hasLink && messageCues.has('salesTalk')),
   };
 }
 

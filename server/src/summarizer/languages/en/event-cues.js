@@ -27,9 +27,10 @@ export const EVENT_CUES = {
   rescheduling: parseList(`
     postponed|postponing|postpone, rescheduled|rescheduling|reschedule, preponed, brought|bringing it? forward
     adjourned, pushed|pushing|push|put it|us? back, moved|moving|pushed|bumped|shifted|switched|advanced it|us? to
-    asked to move|change|push|switch, rearranged, rebooked, relocated, deferred, new|revised date|time|venue|location|day|plan
-    change of date|time|venue|location|plan|plans, date|time|venue|location|schedule change, correction
-    lets|and|actually|better make it|that, same time|place|spot|venue|hours
+    asked to move|change|push|switch, rearranged, rebooked, relocated, deferred
+    new|revised date|time|venue|location|day|plan, change of date|time|venue|location|plan|plans
+    date|time|venue|location|schedule change, correction, lets|and|actually|better make it|that
+    same time|place|spot|venue|hours
   `),
   /** Words that tell of a change only if the event is named. */
   alteration: parseList(`
@@ -57,8 +58,8 @@ export const EVENT_CUES = {
   `),
   task: parseList(`
     ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders
-    can|could anyone|someone|you, who can, need|needs, due, deadline, payment|payments, deposit, closes, sign up, register
-    registration, form|forms, lift, return, hand
+    can|could anyone|someone|you, who can, need|needs, due, deadline, payment|payments, deposit, closes, sign up
+    register, registration, form|forms, lift, return, hand
   `),
   past: parseList(`
     was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, heard, saw, missed, loved, enjoyed
@@ -66,10 +67,11 @@ export const EVENT_CUES = {
   `),
   routine: parseList('as usual|normal|always, usual time, still on, every, weekly, usually, always'),
   advert: parseList(`
-    forwarded, fwd, discount, coupon, promo, offer, presale, early bird, limited, use code
-    book|order|call|register|shop now, dont miss, free entry|trial|delivery, sale ends, deals, forward this|to
-    share this|with, for sale, book by, tag a, enrol|enroll now|today
+    coupon, promo, special|limited offer, offer|sale ends, presale, early bird, use code, free trial|delivery, for sale
+    book|order|call|register|shop|enrol|enroll now, forward this|to, share this|with, tag a
   `),
+  /** Usual in adverts, but a group's own notices have them too. */
+  salesTalk: parseList('forwarded, fwd, discount, limited, dont miss, free entry, deals, book by'),
   joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
   /** Marks a time other than the start. */
   sideTime: parseList(`

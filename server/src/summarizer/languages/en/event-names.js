@@ -8,8 +8,9 @@ export const NON_NAME_WORDS = parseList(`
   reminder, update, news, heads, note, remember, forget, dear, hiya, quick, little, big, proper, usual, actual, date
   yay, finally, officially, planned, scheduled, confirmed, upcoming, whole, separately, kindly, unfortunately, sadly
   that, and, starts, start, begins, opens, closes, shuts, ends, due, works, coming, booked, moving, bumped, takes
-  happening, hosting, holding, planning, organising, organizing, adding, poll, option, votes, leaves, departs, final, miss, enjoy, hate, throwing, running, host
-  hold, attend, join, fancy, sing, long, busy, bad, rough, late, entire, single, best, lovely
+  happening, hosting, holding, planning, organising, organizing, adding, saying, poll, option, votes, leaves, departs
+  final, miss, enjoy, hate, throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late
+  entire, single, best, lovely
 `);
 
 /** Stop words that can be part of a name. */
@@ -33,7 +34,7 @@ export const BACKGROUND_MARKERS = parseList(`
 
 /** After these, a word such as "show" or "class" is no event. */
 export const NON_EVENT_MARKERS = parseList(`
-  i, ill, you, they, will, can, could, would, didnt, dont, doesnt, wont, cant, please, just, whole
+  i, ill, we'll, you, they, will, can, could, would, didnt, dont, doesnt, wont, cant, please, just, whole
 `);
 
 export const AUXILIARIES = parseList('is, are, will, be, being, been, has, have, do, can, all');

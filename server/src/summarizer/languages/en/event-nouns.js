@@ -13,10 +13,10 @@ export const EVENT_NOUNS = {
     bake|cake|yard|garage|jumble|uniform|plant|book sale, food|blood|toy|coat|donation|vaccination|cleanliness drive
     potluck, picnic, barbecue|bbq|cookout|braai|barbie, banquet, feast, bonfire, fireworks, sleepover, playdate
     trip|outing|excursion|tiyul, tour, retreat, getaway, camp|campout|camping, hike|trek, cruise, weekend away
-    day|night out, tournament|tourney, cup, championship|championships|champs, competition|comp|contest, finals, grand|cup|league final
-    semifinal, playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon, regatta, fun run
-    swim|track meet, town hall, open house|day|evening|morning, parents|parent evening|night, hearing, election, awards
-    prizegiving
+    day|night out, tournament|tourney, cup, championship|championships|champs, competition|comp|contest, finals
+    grand|cup|league final, semifinal, playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon
+    regatta, fun run, swim|track meet, town hall, open house|day|evening|morning, parents|parent evening|night, hearing
+    election, awards, prizegiving
     sports|picture|field|fun|work|moving|pyjama|pajama|jumper|uniform|mufti|book|spirit|grandparents|family|annual day
     movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night, cleanup, clean up
     litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting, puja|pooja, sangeet
@@ -25,8 +25,9 @@ export const EVENT_NOUNS = {
     gender reveal, retirement, first look, nikah|walima, baraat, satsang, garba, havan, annaprashan, wake, shiva
     confirmation service, christingle, harvest festival, pageant, matinee, talent show, open mic, spelling bee
     science night, homecoming, pep rally, jamboree, derby, blitz, invitational, triathlon, duathlon, grading, camporee
-    lock in, residential, tailgate, luau, cabaret, ball drop, pub crawl, stay and play, fundraising, walkathon|readathon
-    rummage|tag|boot sale, trick|trunk or treat|treating, secret santa, gift exchange, launch, unveiling, tasting
+    lock in, residential, tailgate, luau, sausage sizzle, cabaret, ball drop, pub crawl, stay and play, fundraising
+    walkathon|readathon, rummage|tag|boot sale, trick|trunk or treat|treating, secret santa, gift exchange, launch
+    unveiling, tasting
   `),
   /** Organized events that recur under one name. */
   meeting: parseList(`
@@ -60,8 +61,8 @@ export const EVENT_NOUNS = {
     survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
     delivery, painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term
     bank holiday, audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing
-    bulk|rubbish|waste collection|pickup, early dismissal|finish|release|pickup, late start, winter|spring|fall|christmas|easter break
-    no school|class|classes|water|power
+    bulk|rubbish|waste collection|pickup, early dismissal|finish|release|pickup, late start
+    winter|spring|fall|christmas|easter break, no school|class|classes|water|power
   `),
 };
 
@@ -82,7 +83,8 @@ export const EVENT_PREDICATES = {
     land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out
   `),
   activity: parseList(`
-    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, weekend in, digging up
+    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, weekend in
+    digging up
   `),
   occasion: parseList(`
     celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90

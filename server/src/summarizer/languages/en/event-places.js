@@ -28,7 +28,7 @@ export const PLACE_LABELS = parseList('venue, where, location, place, address');
 /** The writer's home. */
 export const OWN_HOME = parseList(`
   at|round|to|outside mine|ours, ours, my|our house|place|flat|apartment|home|garden|backyard|yard|driveway
-  my room|unit|classroom|office
+  my front|living|dining? room|unit|classroom|office
 `);
 
 /** Words that follow a preposition without being a place. */
