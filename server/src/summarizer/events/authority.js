@@ -109,12 +109,15 @@ export function mayChangeTime(mention, event) {
 
 /** Tells whether the place of `mention` replaces that of `event`. */
 export function mayChangePlace(mention, event) {
-  const { place, keyword, cues } = mention;
+  const { day, place, keyword, cues } = mention;
   const clause = place.sentence.clauses.findLast(({ startOffset }) => startOffset <= place.startOffset);
   // In "we start at 10, Noa is at the dentist", the place belongs to the reason.
   const isInReason =
     clause && clause !== keyword?.clause && clause.dates.length === 0 && clause.terms.length > place.terms.length + 1;
-  return (place.isDestination || !isInReason) && (mayChangeDay(mention, event) || cues.has('confirmation'));
+  const isRestated = day && clause === keyword?.clause && isSubjectOf(day, mention, event);
+  return (
+    (place.isDestination || !isInReason) && (isRestated || mayChangeDay(mention, event) || cues.has('confirmation'))
+  );
 }
 
 /** Tells whether the day of a change is only its reason or an errand: "Rain on Friday, so the picnic moves indoors". */

@@ -9,6 +9,7 @@ const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 
+const MAX_SETTLING_WORD_COUNT = 3;
 const NO_LABELS = new Set();
 
 function collectLabels(tokens, table) {
@@ -47,7 +48,8 @@ export function isConclusion(clause) {
 /** Matches a `sentence` that ends a discussion with a date: "8:15 then", "אז בשלישי". */
 export function settlesDate({ tokens, terms, dates, isQuestion }) {
   const isMarked = [tokens[0], tokens.at(-1)].some(({ normalized }) => CONCLUSION_WORDS.includes(normalized));
-  return isMarked && dates.length > 0 && terms.length === 0 && !isQuestion;
+  if (!isMarked || dates.length === 0 || terms.length > 0 || isQuestion) return false;
+  return tokens.filter(({ date }) => !date).length <= MAX_SETTLING_WORD_COUNT;
 }
 
 /** Returns 'before' or 'after' if `sentence` brings something forward or postpones it, and otherwise null. */

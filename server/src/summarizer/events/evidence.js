@@ -37,7 +37,6 @@ const MENTION_WEIGHTS = {
   isRoutine: -1.5,
   isJoke: -1,
   hasLink: -0.5,
-  hasSalesTalk: -2,
   isAdvert: -5,
 };
 
@@ -77,10 +76,14 @@ function isPastReport({ anchor, day, time, cues }) {
   return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
 }
 
+function isAdvert({ message, keyword }) {
+  const cues = findCues(message.tokens);
+  const isGroupNotice = cues.has('invitation') || cues.has('confirmation') || keyword?.category === 'disruption';
+  return cues.has('advert') || (cues.has('salesTalk') && !isGroupNotice);
+}
+
 function describeWording(mention) {
   const { message, anchor, keyword, act, cues, passageCues } = mention;
-  const messageCues = findCues(message.tokens);
-  const hasLink = message.tokens.some((token) => token.kind === 'url');
   return {
     isEventCard: mention.isEventCard,
     isAnnounced: passageCues.has('announcement') || passageCues.has('start'),
@@ -95,9 +98,8 @@ function describeWording(mention) {
     isPast: isPastReport(mention),
     isRoutine: cues.has('routine'),
     isJoke: passageCues.has('joke'),
-    hasLink,
-    hasSalesTalk: messageCues.has('salesTalk'),
-    isAdvert: messageCues.has('advert') || (hasLink && messageCues.has('salesTalk')),
+    hasLink: message.tokens.some((token) => token.kind === 'url'),
+    isAdvert: isAdvert(mention),
   };
 }
 

@@ -41,7 +41,7 @@ export const EVENT_NOUNS = {
     talk, call, dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast
     pizza, cinema, movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride
     visit, viewing, pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot
-    tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat|boats
+    swim, setup, setting up, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat|boats
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`

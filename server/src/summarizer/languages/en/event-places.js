@@ -12,8 +12,9 @@ export const VENUE_NOUNS = parseList(`
   lodge, resort, barn, hospital, clinic, surgery, outpatients, infirmary, airport, terminal, station, gate, gates
   entrance, square, dome, alley, house, flat, apartment, place, street, st, road, rd, avenue, ave, lane, drive, zoom
   teams, google meet, amphitheatre, hut, cabin, cottage, chalet, villa, hostel, lot, masjid, gurdwara, shed, boardroom
-  university, care home, wing, block, tower, podium, area, premises, baths, lido, rec, allotments, bridge, corner
-  blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa, castle, manor
+  driveway, lagoon, university, care home, wing, block, tower, podium, area, premises, baths, lido, rec, allotments
+  bridge, corner, blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa
+  castle, manor
 `);
 
 /** Stop words that can be part of a place. */
