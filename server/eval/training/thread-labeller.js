@@ -46,9 +46,9 @@ export function createThreadLabeller(items) {
       if (!topic || countCited(topic, thread) < topic.sourceRefs.length / 2) return false;
       return topic.optional ? null : true;
     },
-    title({ thread, text }) {
+    title({ thread, text, occurrences: [occurrence] }) {
       const topic = findMainTopic(topics, thread);
-      return topic && hasKeyword(topic, text);
+      return topic && hasKeyword(topic, occurrence ? occurrence.message.tokens[occurrence.index].text : text);
     },
     question: ({ sentence }) =>
       isItemSource(questions, sentence, (label) => !label.optional && label.sourceRefs[0] === sentence.message.index),

@@ -3,6 +3,7 @@ import * as he from '../languages/he/decision-cues.js';
 import { compileTables } from '../threads/compile-tables.js';
 
 export const {
+  OWN_VERDICTS,
   DIGRESSIONS,
   VICTORY_TAILS,
   DECISION_CUES,
@@ -10,6 +11,6 @@ export const {
   CONCLUSION_ENDINGS,
   STANCES,
   SURVEY_CUES,
-  AFFIRMATIVE_OPTIONS,
+  YES_NO_OPTIONS,
   ALTERNATIVE_WORDS,
 } = compileTables(en, he);

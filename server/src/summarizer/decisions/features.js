@@ -1,86 +1,72 @@
-import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { DAY_MS } from '../text/time.js';
-import { LAUGHTER } from '../threads/cues.js';
-import { getDelayMs, measureLength } from '../threads/passages.js';
+import { hasPhrase } from '../text/phrases.js';
+import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
+import { measureLength } from '../threads/passages.js';
 import { isNoun } from '../threads/posts.js';
-import { ALTERNATIVE_WORDS, STANCES } from './cues.js';
-import { isAnnouncement } from './statements.js';
+import { ALTERNATIVE_WORDS, OWN_VERDICTS } from './cues.js';
+import { getStance, isAgreement } from './discussion.js';
+import { getForm, listAnnouncingCues } from './statements.js';
 
-const MAX_DISCUSSION_DISTANCE = 10;
-const MAX_REPLY_DISTANCE = 5;
-const MAX_DISCUSSION_DELAY_MS = 2 * DAY_MS;
-const MAX_COUNT = 3;
-const PLUS_ONE = /^\+ ?1\b|^1\+/;
-const FORMS = ['verdict', 'victory', 'choice', 'closure', 'consultation', 'reversal', 'rule', 'outcome'];
+const EXPLICIT_FORMS = ['verdict', 'choice'];
+const MAX_SENDER_COUNT = 3;
+const MIN_SUPPORTER_COUNT = 2;
+const NEAR_POST_COUNT = 5;
+const REACTION_COUNT = 2;
 
-/** @returns {'agreement' | 'objection' | undefined} */
-export function getStance({ message }) {
-  if (PLUS_ONE.test(message.text)) return 'agreement';
-  return message.text.includes('?') ? undefined : matchPhraseAt(message.tokens, 0, STANCES)?.label;
+function countSenders(posts) {
+  return Math.min(new Set(posts.map((post) => post.message.sender)).size, MAX_SENDER_COUNT);
 }
 
-/** Returns the posts shortly before `post`. */
-export function listDiscussion(post, posts) {
-  const { index } = post.message;
-  const preceding = posts.slice(Math.max(index - MAX_DISCUSSION_DISTANCE, 0), index);
-  return preceding.filter((earlier) => getDelayMs(earlier, post) <= MAX_DISCUSSION_DELAY_MS);
-}
-
-/** Returns the posts of other members shortly after `post`, in its thread. */
-export function listReplies({ message }, { posts, getThread }) {
-  return posts
-    .slice(message.index + 1, message.index + 1 + MAX_REPLY_DISTANCE)
-    .filter((reply) => reply.message.sender !== message.sender && getThread(reply.message) === getThread(message));
-}
-
-function countSenders(posts, isMatch) {
-  return Math.min(new Set(posts.filter(isMatch).map((post) => post.message.sender)).size, MAX_COUNT);
-}
-
-export function getForm(statement) {
-  if (isAnnouncement(statement)) return FORMS.find((label) => statement.cues.has(label));
-  return statement.cues.has('proposal') ? 'proposal' : 'conclusion';
-}
-
-/** Returns the features that tell whether `statement`, whose content has `keywords`, settles a choice for the group. */
-export function describeStatement(statement, keywords, conversation, statementsByPost) {
+/** Returns the features of the wording of `statement`, whose content has `keywords`. */
+export function describeWording(statement, keywords) {
   const { sentence, cues, content } = statement;
-  const post = conversation.posts[sentence.message.index];
-  const discussion = listDiscussion(post, conversation.posts);
-  const threadDiscussion = discussion.filter(
-    (earlier) => conversation.getThread(earlier.message) === conversation.getThread(post.message),
-  );
-  const replies = listReplies(post, conversation);
   const form = getForm(statement);
-  const repeatsContent = (other) => keywords.some((keyword) => keyword.kind !== 'name' && other.keywords.has(keyword));
-  const isProposal = (other) => statementsByPost.get(other).some((earlier) => earlier.cues.has('proposal'));
-  const offersChoice = (other) =>
-    other.message.kind === 'poll' || isProposal(other) || hasPhrase(other.message.tokens, ALTERNATIVE_WORDS);
-  const supportCount = countSenders(replies, (reply) => getStance(reply) === 'agreement');
+  const announcingCueCount = listAnnouncingCues(statement).length;
   return {
     form,
-    announcingCueCount: Math.min(FORMS.filter((label) => cues.has(label)).length, 2),
+    isAnnouncement: announcingCueCount > 0,
+    hasSeveralCues: announcingCueCount > 1,
     isConclusion: statement.isConclusion,
     isQuestion: sentence.isQuestion && form !== 'proposal',
     hasDoubt: cues.has('doubt'),
-    isPersonal: cues.has('personal'),
+    isPersonal: cues.has('personal') || hasPhrase(sentence.tokens, OWN_VERDICTS),
+    hasSecondPerson: hasPhrase(content, SECOND_PERSON),
     hasContrast: cues.has('contrast') || cues.has('replacement'),
-    hasLaughter: hasPhrase(post.message.tokens, LAUGHTER),
-    isLaughedAt: replies.slice(0, 2).some((reply) => hasPhrase(reply.message.tokens, LAUGHTER)),
-    messageLength: measureLength(post.message),
+    hasLaughter: hasPhrase(sentence.message.tokens, LAUGHTER),
+    messageLength: measureLength(sentence.message),
     hasNoKeyword: keywords.length === 0,
     hasNoun: keywords.some(isNoun),
-    namesMember: keywords.some((keyword) => keyword.kind === 'name'),
     hasDate: content.some((token) => token.date),
-    echoCount: countSenders(discussion, repeatsContent),
-    repeatsOfferedChoice: discussion.some((earlier) => repeatsContent(earlier) && offersChoice(earlier)),
-    followsOfferedChoice: threadDiscussion.some(offersChoice),
-    priorSupportCount: countSenders(
-      threadDiscussion.slice(-MAX_REPLY_DISTANCE),
-      (earlier) => getStance(earlier) === 'agreement',
-    ),
-    supportCount,
-    isSupportedProposal: form === 'proposal' && supportCount >= 2,
-    isOpposedProposal: form === 'proposal' && replies.some((reply) => getStance(reply) === 'objection'),
   };
+}
+
+/** Returns the features that show a choice being weighed before `statement`, or accepted after it. */
+export function describeDiscussion(statement, keywords, discussion, statementsByPost) {
+  const { preceding, precedingInThread, following, replies } = discussion;
+  const repeatsContent = (post) => keywords.some((keyword) => keyword.kind !== 'name' && post.keywords.has(keyword));
+  const offersChoice = (post) =>
+    post.message.kind === 'poll' ||
+    statementsByPost.get(post).some(({ cues }) => cues.has('proposal')) ||
+    hasPhrase(post.message.tokens, ALTERNATIVE_WORDS);
+  const closesDiscussion = (post) => statementsByPost.get(post).some(({ content }) => content.length === 0);
+  const isProposal = getForm(statement) === 'proposal';
+  const supportCount = countSenders(replies.filter(isAgreement));
+  const isOpposed = replies.some((reply) => getStance(reply) === 'objection');
+  return {
+    echoCount: countSenders(preceding.filter(repeatsContent)),
+    repeatsOfferedChoice: preceding.some((post) => repeatsContent(post) && offersChoice(post)),
+    followsOfferedChoice: precedingInThread.some(offersChoice),
+    priorSupportCount: countSenders(precedingInThread.slice(-NEAR_POST_COUNT).filter(isAgreement)),
+    supportCount,
+    isLaughedAt: replies.slice(0, REACTION_COUNT).some((reply) => hasPhrase(reply.message.tokens, LAUGHTER)),
+    isSupportedProposal: isProposal && !isOpposed && supportCount >= MIN_SUPPORTER_COUNT,
+    isClosedProposal: isProposal && !isOpposed && supportCount > 0 && following.some(closesDiscussion),
+  };
+}
+
+/** Tells the plain cases, which need no discussion around them: "We decided…", or a proposal that several accept. */
+export function isExplicitDecision(features) {
+  const { form, isQuestion, hasDoubt, isPersonal, hasLaughter, isLaughedAt, hasNoKeyword } = features;
+  if (hasLaughter || isLaughedAt || hasNoKeyword) return false;
+  if (features.isSupportedProposal || features.isClosedProposal) return true;
+  return EXPLICIT_FORMS.includes(form) && !isQuestion && !hasDoubt && !isPersonal;
 }

@@ -1,44 +1,56 @@
 import { buildItem } from '../text/build-item.js';
-import { capitalize, formatTokens, quoteSentences } from '../threads/wording.js';
-import { describeStatement, getForm } from './features.js';
+import { capitalize } from '../threads/wording.js';
+import { findDiscussion, isAgreement } from './discussion.js';
+import { describeDiscussion, describeWording, isExplicitDecision } from './features.js';
 import { mergeDecisions } from './merge.js';
 import { readPollDecision } from './polls.js';
-import { listStatements } from './statements.js';
+import { getForm, listStatements } from './statements.js';
+import { writeDetail, writeTitle } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
 
+/** @returns {import('./merge.js').Decision | null} */
 function readStatementDecision(statement, conversation, statementsByPost) {
   const { sentence, content, cues } = statement;
   if (content.length === 0) return null;
   const keywords = [...new Set(content.map(conversation.getKeyword))].filter(Boolean);
-  const features = describeStatement(statement, keywords, conversation, statementsByPost);
-  if (conversation.model.score('decision', statement, features) < MIN_DECISION_SCORE) return null;
+  const discussion = findDiscussion(sentence.message, conversation);
+  const features = {
+    ...describeWording(statement, keywords),
+    ...describeDiscussion(statement, keywords, discussion, statementsByPost),
+  };
+  const score = conversation.model.score('decision', statement, features);
+  const isDecision = score >= MIN_DECISION_SCORE || isExplicitDecision(features);
+  if (!isDecision && (!cues.has('reversal') || cues.has('personal'))) return null;
+
+  const form = getForm(statement);
+  const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
   return {
-    form: getForm(statement),
+    form,
     message: sentence.message,
-    subject: null,
-    outcome: formatTokens(content),
+    title: writeTitle(statement, keywords, discussion, conversation),
+    detail: writeDetail(statement, keywords, discussion, conversation),
     keywords,
-    detail: quoteSentences([sentence], conversation.chat.members),
-    sources: [sentence],
+    sources: agreement ? [sentence, agreement.message] : [sentence],
     poll: null,
+    isTentative: !isDecision,
     change: ['reversal', 'replacement'].find((label) => cues.has(label)),
   };
 }
 
+/**
+ * Returns the choices that the group settled by agreement, by a poll or by an announcement, each in its final state.
+ * @param {import('../threads/index.js').Conversation} conversation
+ */
 export function extractDecisions(conversation) {
   const statementsByPost = new Map(conversation.posts.map((post) => [post, listStatements(post.message)]));
-  const candidates = conversation.posts.flatMap((post) => [
-    readPollDecision(post.message, conversation),
-    ...statementsByPost.get(post).map((statement) => readStatementDecision(statement, conversation, statementsByPost)),
-  ]);
-  return mergeDecisions(candidates.filter(Boolean), conversation).map(({ subject, outcome, detail, sources, poll }) =>
-    buildItem({
-      type: 'decision',
-      title: capitalize(subject ? `${subject}: ${outcome}` : outcome),
-      detail,
-      sources,
-      poll,
-    }),
+  const candidates = conversation.posts.flatMap((post) => {
+    if (post.message.kind === 'poll') return readPollDecision(post.message, conversation);
+    return statementsByPost
+      .get(post)
+      .map((statement) => readStatementDecision(statement, conversation, statementsByPost));
+  });
+  return mergeDecisions(candidates.filter(Boolean), conversation).map(({ title, detail, sources, poll }) =>
+    buildItem({ type: 'decision', title: capitalize(title), detail, sources, poll }),
   );
 }

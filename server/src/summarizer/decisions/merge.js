@@ -5,75 +5,80 @@ const MAX_CONFIRMATION_DELAY_MS = 5 * DAY_MS;
 const MAX_CONFIRMATION_DISTANCE = 60;
 const MAX_ADJACENT_DISTANCE = 15;
 const MAX_LOOKBACK_DECISION_COUNT = 20;
+const MAX_SOURCE_COUNT = 6;
 const MIN_SHARED_KEYWORD_SHARE = 0.5;
 
 /**
  * @typedef {object} Decision
  * @property {string} form 'poll', 'proposal', 'conclusion' or the cue that announced it.
- * @property {object} message Where it was last stated.
- * @property {string | null} subject What it is about, if the chat names that apart from the outcome.
- * @property {string} outcome What was chosen.
- * @property {import('../threads/posts.js').Keyword[]} keywords Those of the outcome.
+ * @property {object} message The one that gives the title.
+ * @property {string} title
+ * @property {import('../threads/posts.js').Keyword[]} keywords Those of what was chosen.
  * @property {string} detail
  * @property {object[]} sources
  * @property {{ voteCount: number, totalVoteCount: number } | null} poll
- * @property {boolean} [isTentative] It is an item only if a later statement confirms it.
+ * @property {import('../threads/posts.js').Keyword[]} [rejectedKeywords] Those of a poll's losing options.
+ * @property {boolean} isTentative It is an item only if it merges with another decision.
  * @property {'reversal' | 'replacement'} [change] The cue that it overrides an earlier decision.
  */
 
-const countShared = (earlier, later) => later.keywords.filter((keyword) => earlier.keywords.includes(keyword)).length;
+const countShared = (earlier, later) =>
+  later.keywords.filter((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)).length;
 const getDistance = (earlier, later) => later.message.index - earlier.message.index;
 
 function isRestatement(earlier, later, { posts, getThread }) {
   const distance = getDistance(earlier, later);
-  if (distance > MAX_CONFIRMATION_DISTANCE || later.message.timeMs - earlier.message.timeMs > MAX_CONFIRMATION_DELAY_MS)
-    return false;
-  if (later.keywords.length === 0)
-    return distance <= MAX_ADJACENT_DISTANCE && getThread(earlier.message) === getThread(later.message);
-  const isOpen = earlier.form === 'poll' || earlier.form === 'proposal';
-  if (isOpen && later.form !== 'poll')
+  const delayMs = later.message.timeMs - earlier.message.timeMs;
+  if (distance > MAX_CONFIRMATION_DISTANCE || delayMs > MAX_CONFIRMATION_DELAY_MS) return false;
+
+  const isVague = !later.keywords.some(isNoun) && later.keywords.length <= 1 && later.form !== 'poll';
+  const isAdjacent = distance <= MAX_ADJACENT_DISTANCE && getThread(earlier.message) === getThread(later.message);
+  if (isVague && isAdjacent && earlier.form === 'poll') return true;
+  // The announcement after a poll can name its subject or any of its options.
+  if (earlier.form === 'poll' && later.form !== 'poll') {
     return later.keywords.some((keyword) => posts[earlier.message.index].keywords.has(keyword));
-  const sharedCount = countShared(earlier, later);
-  return (
-    sharedCount > 0 &&
-    sharedCount >= MIN_SHARED_KEYWORD_SHARE * Math.min(earlier.keywords.length, later.keywords.length)
-  );
+  }
+  const minSharedCount = MIN_SHARED_KEYWORD_SHARE * Math.min(earlier.keywords.length, later.keywords.length);
+  return earlier.title === later.title || countShared(earlier, later) >= Math.max(minSharedCount, 1);
 }
 
 function isOverridden(earlier, later, { posts, getThread }) {
   if (!later.change || getDistance(earlier, later) === 0) return false;
   const { keywords } = posts[later.message.index];
-  if (earlier.keywords.some((keyword) => keywords.has(keyword) && (isNoun(keyword) || later.change === 'reversal')))
-    return true;
-  return later.change === 'reversal' && getThread(earlier.message) === getThread(later.message);
+  const isExplicit = later.change === 'reversal';
+  if (earlier.keywords.some((keyword) => keywords.has(keyword) && (isExplicit || isNoun(keyword)))) return true;
+  const sharesSubject = earlier.keywords.some((keyword) => keywords.has(keyword.subject));
+  return isExplicit && (sharesSubject || getThread(earlier.message) === getThread(later.message));
 }
 
-/** A terse confirmation ("Vouchers win") keeps the fuller wording of the poll that it confirms. */
-function combine(earlier, later) {
-  const sources = [...earlier.sources, ...later.sources];
-  const sharedCount = countShared(earlier, later);
-  const addsNothing = sharedCount === later.keywords.length && (earlier.form === 'poll' || sharedCount === 0);
-  if (addsNothing && !later.change) return { ...earlier, form: later.form, sources, isTentative: false };
-  const confirmsPoll = sharedCount > 0 && !later.change;
-  return {
-    ...later,
-    subject: later.subject ?? earlier.subject,
-    sources,
-    poll: later.poll ?? (confirmsPoll ? earlier.poll : null),
-  };
+/** A confirmation ("Vouchers win") keeps the fuller wording of the poll, unless it names a losing option. */
+function confirmsPoll(earlier, later) {
+  if (!earlier.poll || later.poll || later.change === 'reversal') return false;
+  return countShared(earlier, later) > 0
+    ? !later.change
+    : !later.keywords.some((keyword) => earlier.rejectedKeywords.includes(keyword));
+}
+
+function combineDecisions(earlier, later) {
+  const sources = [...earlier.sources.slice(-MAX_SOURCE_COUNT), ...later.sources];
+  return confirmsPoll(earlier, later)
+    ? { ...earlier, form: later.form, sources, isTentative: false }
+    : { ...later, sources, isTentative: earlier.isTentative && later.isTentative };
 }
 
 /** Merges the statements of one choice, given in chat order, into its final state. */
 export function mergeDecisions(candidates, conversation) {
   const decisions = [];
-  for (const later of candidates) {
+  candidates.forEach((later, index) => {
+    // "So that is £8 each" after a decision is its consequence.
+    if (later.form === 'conclusion' && candidates[index - 1]?.message === later.message) return;
     const earlier = decisions
       .slice(-MAX_LOOKBACK_DECISION_COUNT)
       .findLast(
         (decision) => isOverridden(decision, later, conversation) || isRestatement(decision, later, conversation),
       );
-    if (earlier) decisions[decisions.lastIndexOf(earlier)] = combine(earlier, later);
+    if (earlier) decisions[decisions.lastIndexOf(earlier)] = combineDecisions(earlier, later);
     else decisions.push(later);
-  }
+  });
   return decisions.filter((decision) => !decision.isTentative);
 }

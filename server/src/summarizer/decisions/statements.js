@@ -1,11 +1,13 @@
 import { findPhrases, matchPhraseAt } from '../text/phrases.js';
 import { endsWithConclusion, findContent, findOption } from './content.js';
-import { CONCLUSION_OPENINGS, DECISION_CUES } from './cues.js';
+import { CONCLUSION_OPENINGS, DECISION_CUES, DIGRESSIONS } from './cues.js';
 
-const ANNOUNCING_CUES = ['verdict', 'choice', 'victory', 'outcome', 'rule', 'consultation', 'closure', 'reversal'];
+/** The most explicit first. */
+const ANNOUNCING_CUES = ['verdict', 'victory', 'choice', 'closure', 'consultation', 'reversal', 'rule', 'outcome'];
 /** Cues that can fill a sentence of their own, and the direction in which the decision then lies. */
 const FORWARD_CUES = ['verdict', 'consultation', 'reversal'];
 const BACKWARD_CUES = ['verdict', 'closure', 'proposal'];
+const MAX_CLOSURE_DISTANCE = 2;
 const MAX_SENTENCE_TOKEN_COUNT = 80;
 
 /**
@@ -17,16 +19,27 @@ const MAX_SENTENCE_TOKEN_COUNT = 80;
  * @property {boolean} isConclusion Opens or ends like a summing-up.
  */
 
-export const hasAnyCue = ({ cues }, labels) => labels.some((label) => cues.has(label));
-export const isAnnouncement = (statement) =>
-  hasAnyCue(statement, ANNOUNCING_CUES) && !statement.sentence.hasQuestionMark;
+const hasAnyCue = ({ cues }, labels) => labels.some((label) => cues.has(label));
+const isAnnouncement = (statement) => listAnnouncingCues(statement).length > 0;
+
+export function listAnnouncingCues({ sentence, cues }) {
+  return sentence.hasQuestionMark || cues.size === 0 ? [] : ANNOUNCING_CUES.filter((label) => cues.has(label));
+}
+
+/** Returns the statement's most explicit announcing cue, or else 'proposal' or 'conclusion'. */
+export function getForm(statement) {
+  return listAnnouncingCues(statement)[0] ?? (statement.cues.has('proposal') ? 'proposal' : 'conclusion');
+}
 
 function analyzeSentence(sentence) {
   const { tokens } = sentence;
   const matches = findPhrases(tokens, DECISION_CUES).filter(
     (match) => match.label !== 'victory' || findOption(sentence, match).length > 0,
   );
-  const isConclusion = matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) !== null || endsWithConclusion(tokens);
+  const isConclusion =
+    matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) !== null ||
+    endsWithConclusion(tokens) ||
+    endsWithConclusion(sentence.clauses[0].tokens);
   return { sentence, matches, cues: new Set(matches.map((match) => match.label)), isConclusion, content: [] };
 }
 
@@ -36,9 +49,18 @@ const isCandidate = (statement) =>
 /** Returns the neighbour that a sentence without content announces, as in "Dad and I talked. No fryer." */
 function findAnnouncedNeighbour(statements, index) {
   const statement = statements[index];
-  const [previous, next] = [statements[index - 1], statements[index + 1]];
-  if (hasAnyCue(statement, FORWARD_CUES) && next?.content.length > 0 && !next.cues.has('personal')) return next;
-  return hasAnyCue(statement, BACKWARD_CUES) && previous?.content.length > 0 ? previous : null;
+  const next = statements[index + 1];
+  if (
+    hasAnyCue(statement, FORWARD_CUES) &&
+    next?.content.length > 0 &&
+    !matchPhraseAt(next.sentence.tokens, 0, DIGRESSIONS)
+  )
+    return next;
+  if (!hasAnyCue(statement, BACKWARD_CUES)) return null;
+  const preceding = statements
+    .slice(Math.max(index - MAX_CLOSURE_DISTANCE, 0), index)
+    .filter(({ content }) => content.length > 0);
+  return preceding.findLast(isAnnouncement) ?? preceding.at(-1) ?? null;
 }
 
 /** @returns {Statement[]} */
@@ -51,7 +73,8 @@ export function listStatements(message) {
   for (const statement of statements) statement.content = findContent(statement.sentence, statement.matches);
 
   const kept = statements.filter((statement, index) => {
-    if (statement.content.length > 0) return true;
+    // "The board voted last night" has a date, but no content.
+    if (statement.content.some((token) => !token.date || token.date.value > message.sentAt)) return true;
     const neighbour = findAnnouncedNeighbour(statements, index);
     for (const label of neighbour ? statement.cues : []) neighbour.cues.add(label);
     return !neighbour && hasAnyCue(statement, ['verdict', 'closure']);

@@ -3,10 +3,12 @@ import * as he from '../languages/he/question-cues.js';
 import { compileTables } from '../threads/compile-tables.js';
 
 export const {
+  INVERSIONS,
+  AUXILIARIES,
   INTERROGATIVE_OPENINGS,
   QUESTION_CUES,
   QUESTION_TYPES,
-  QUESTION_PREAMBLES,
+
   ANSWER_CUES,
   ANSWER_OPENINGS,
 } = compileTables(en, he);

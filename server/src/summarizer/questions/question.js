@@ -1,50 +1,79 @@
 import { findBest } from '../text/collections.js';
-import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { findPhrase, findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { collectLabels } from '../threads/compile-tables.js';
-import { LAUGHTER } from '../threads/cues.js';
+import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
 import { measureLength } from '../threads/passages.js';
-import { isNoun } from '../threads/posts.js';
-import { INTERROGATIVE_OPENINGS, QUESTION_CUES, QUESTION_PREAMBLES, QUESTION_TYPES } from './cues.js';
+import { removePreamble } from '../threads/wording.js';
+import { ANSWER_CUES, AUXILIARIES, INTERROGATIVE_OPENINGS, INVERSIONS, QUESTION_CUES, QUESTION_TYPES } from './cues.js';
 
 const MIN_TOKEN_COUNT = 3;
+const COMPLETE_TERM_COUNT = 2;
+const CERTAIN_SIGNS = ['questionMark', 'inversion'];
 const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
 
 /**
  * @typedef {object} Question
  * @property {import('../threads/posts.js').Post} post
- * @property {object} sentence The message's fullest interrogative sentence.
+ * @property {object} sentence The message's main interrogative sentence.
  * @property {object[]} tokens Those of `sentence` after any preamble.
  * @property {Set<string>} cues Labels of QUESTION_CUES.
  * @property {'time' | 'amount' | 'place' | 'person' | 'open' | 'polar'} type
  * @property {import('../threads/posts.js').Keyword[]} keywords
  */
 
-function removePreamble({ tokens }) {
-  return tokens.slice(skipPhrases(tokens, 0, QUESTION_PREAMBLES));
+/** "Can renters come" asks, while "Can bring cups" and "Do not park" only omit their subject. */
+function opensWithInversion(tokens) {
+  const [, subject] = tokens;
+  if (!subject || !matchPhraseAt(tokens, 0, AUXILIARIES)) return false;
+  return Boolean(subject.date || (subject.term && subject.verbs.length === 0) || matchPhraseAt(tokens, 0, INVERSIONS));
 }
 
-function isInterrogative(sentence) {
-  if (sentence.isQuestion) return true;
-  return (
-    sentence.clauses.some(({ tokens }) => {
-      const start = skipPhrases(tokens, 0, QUESTION_PREAMBLES);
-      return matchPhraseAt(tokens, start, INTERROGATIVE_OPENINGS) !== null;
-    }) || collectLabels(sentence.tokens, QUESTION_CUES).has('inquiry')
-  );
+/** Returns the strongest sign that `sentence` is a question, or null if there is none. */
+function findQuestionSign(sentence) {
+  const { tokens, text } = sentence;
+  if (sentence.hasQuestionMark) return 'questionMark';
+  if (tokens.length < MIN_TOKEN_COUNT || text.endsWith('!')) return null;
+  const clauses = sentence.clauses.map(removePreamble);
+  if (clauses.some(opensWithInversion)) return 'inversion';
+  const cues = collectLabels(tokens, QUESTION_CUES);
+  if (cues.has('inquiry')) return 'inquiry';
+  // Whoever types a full stop would also type a question mark.
+  if (text.endsWith('.')) return null;
+  if (sentence.isQuestion || clauses.some((clause) => matchPhraseAt(clause, 0, INTERROGATIVE_OPENINGS)))
+    return 'opening';
+  return cues.has('alternative') && (sentence.language === 'he' || hasPhrase(tokens, INVERSIONS))
+    ? 'alternative'
+    : null;
+}
+
+/** A question word counts only where it asks: not in "a dentist who takes Maccabi". */
+function findQuestionType(sentence, tokens) {
+  const inquiry = findPhrases(tokens, QUESTION_CUES).find((match) => match.label === 'inquiry');
+  const openings = [...sentence.clauses.map(removePreamble), inquiry ? tokens.slice(inquiry.end) : []];
+  const matches = openings.map((opening) => findPhrase(opening, QUESTION_TYPES));
+  return matches.find((match) => match && match.start <= 1)?.label ?? 'polar';
+}
+
+/** Levels off, so that the first complete question of a message wins over its follow-ups. */
+function measureCompleteness({ terms, isQuestion }) {
+  return Math.min(terms.length, COMPLETE_TERM_COUNT) + Number(isQuestion);
 }
 
 /** @returns {Question | null} */
 export function findQuestion(post, { getKeyword }) {
   if (post.message.kind !== 'text') return null;
-  const sentence = findBest(post.message.sentences.filter(isInterrogative), ({ terms }) => terms.length, 0);
-  if (!sentence || sentence.tokens.length < MIN_TOKEN_COUNT || post.message.terms.length === 0) return null;
-  const tokens = removePreamble(sentence);
+  const sentence = findBest(post.message.sentences.filter(findQuestionSign), measureCompleteness, 0);
+  const tokens = sentence ? removePreamble(sentence) : [];
+  if (tokens.length < MIN_TOKEN_COUNT || !tokens.some((token) => token.term)) return null;
+  const cues = collectLabels(sentence.tokens, QUESTION_CUES);
+  const isEcho = sentence.terms.length <= COMPLETE_TERM_COUNT && collectLabels(tokens, ANSWER_CUES).has('echo');
+  if (cues.has('idiom') || isEcho) return null;
   return {
     post,
     sentence,
     tokens,
-    cues: collectLabels(sentence.tokens, QUESTION_CUES),
-    type: findPhrase(tokens, QUESTION_TYPES)?.label ?? 'polar',
+    cues,
+    type: findQuestionType(sentence, tokens),
     keywords: [...new Set(tokens.map(getKeyword))].filter(Boolean),
   };
 }
@@ -57,17 +86,18 @@ export function describeQuestion({ post, sentence, tokens, cues, type, keywords 
   return {
     type,
     ...Object.fromEntries([...cues].map((label) => [`${label}Cue`, true])),
-    hasQuestionMark: sentence.hasQuestionMark,
+    sign: findQuestionSign(sentence),
+    isCertainQuestion: CERTAIN_SIGNS.includes(findQuestionSign(sentence)),
     isUnmarkedWhClause: !sentence.hasQuestionMark && type !== 'polar' && !cues.has('inquiry'),
     isEmphatic: EMPHATIC_PUNCTUATION.test(sentence.text),
+    hasSecondPerson: hasPhrase(tokens, SECOND_PERSON),
     hasLaughter: hasPhrase(message.tokens, LAUGHTER),
     addressesMember: message.text.includes('@') || namesMemberAt(0) || namesMemberAt(tokens.length - 1),
     length: measureLength(sentence),
     keywordCount: Math.log1p(keywords.length),
-    hasNoun: keywords.some(isNoun),
+    hasContext: message.sentences.length > 1,
     hasSubjectNoun: keywords.some((keyword) => keyword.kind === 'subjectNoun'),
     opensPassage: getPassage(message)[0] === post,
     isTakenTodo: items.some((item) => item.assignee || item.assignedToAll),
-    isEventSource: items.some((item) => item.type === 'event'),
   };
 }

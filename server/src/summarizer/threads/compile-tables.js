@@ -1,13 +1,8 @@
-import { compilePhrases, findPhrases } from '../text/phrases.js';
-
-function mergeTables(english, hebrew) {
-  if (Array.isArray(english)) return [...english, ...hebrew];
-  return Object.fromEntries(Object.keys(english).map((label) => [label, [...english[label], ...hebrew[label]]]));
-}
+import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
 
 /** Compiles each table of a language module together with its namesake in the other, since chats mix languages. */
 export function compileTables(en, he) {
-  return Object.fromEntries(Object.keys(en).map((name) => [name, compilePhrases(mergeTables(en[name], he[name]))]));
+  return Object.fromEntries(Object.keys(en).map((name) => [name, compileBilingualPhrases(en[name], he[name])]));
 }
 
 /** Returns the labels of the phrases of `table` that occur in `tokens`. */

@@ -2,7 +2,13 @@ import * as en from '../languages/en/topic-words.js';
 import * as he from '../languages/he/topic-words.js';
 import { compileTables } from './compile-tables.js';
 
-export const { OUTCOME_CUES, SUBJECT_SHIFTS, REPLY_OPENINGS, GREETINGS, NOUN_MARKERS, LAUGHTER } = compileTables(
-  en,
-  he,
-);
+export const {
+  SECOND_PERSON,
+  PREAMBLES,
+  OUTCOME_CUES,
+  SUBJECT_SHIFTS,
+  REPLY_OPENINGS,
+  GREETINGS,
+  NOUN_MARKERS,
+  LAUGHTER,
+} = compileTables(en, he);

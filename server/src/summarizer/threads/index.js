@@ -1,5 +1,6 @@
-import { createModel } from '../todos/model.js';
+import { createModel } from '../text/model.js';
 import { linkPassages } from './link.js';
+import { mergeThreads } from './merge.js';
 import { splitPassages } from './passages.js';
 import { createPosts } from './posts.js';
 import { WEIGHTS } from './weights.js';
@@ -30,7 +31,7 @@ function indexByMessage(groups, getPosts) {
 export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
   const { posts, getKeyword } = createPosts(chat, items);
   const passages = splitPassages(posts, model);
-  const threads = linkPassages(passages, model);
+  const threads = mergeThreads(linkPassages(passages, model));
   const getPassage = indexByMessage(passages, (passage) => passage);
   const getThread = indexByMessage(threads, (thread) => thread.posts);
   return { chat, posts, threads, getKeyword, getPassage, getThread, model };

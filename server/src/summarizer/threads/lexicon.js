@@ -5,7 +5,20 @@ import * as heSubjects from '../languages/he/topic-subjects.js';
 import * as heWords from '../languages/he/topic-words.js';
 
 const MIN_INFLECTED_LENGTH = 3;
-const GENERAL_ENTRY = { lemma: null, subject: null };
+const GENERAL_ENTRY = { lemma: null, subjects: [] };
+/** Broader subjects, for those that one topic often spans. */
+const SUBJECT_FAMILIES = {
+  celebration: ['party', 'birthday', 'holiday', 'drinks'],
+  repairs: ['plumbing', 'roof', 'renovation'],
+  medicine: ['health', 'illness', 'care'],
+  travel: ['trip', 'lodging', 'flight'],
+  driving: ['car', 'parking', 'road'],
+  sport: ['competition', 'training'],
+};
+
+function listSubjects(subject) {
+  return [subject, ...Object.keys(SUBJECT_FAMILIES).filter((family) => SUBJECT_FAMILIES[family].includes(subject))];
+}
 
 // A surplus spelling is harmless, as it never occurs.
 function inflectEnglishWord(word) {
@@ -20,7 +33,7 @@ function inflectHebrewWord(word) {
 
 function listEntries({ SUBJECTS }, { GENERAL_WORDS }, inflectWord) {
   const subjectEntries = Object.entries(SUBJECTS).flatMap(([subject, lemmas]) =>
-    lemmas.flatMap((lemma) => inflectWord(lemma).map((form) => [form, { lemma, subject }])),
+    lemmas.flatMap((lemma) => inflectWord(lemma).map((form) => [form, { lemma, subjects: listSubjects(subject) }])),
   );
   return [...GENERAL_WORDS.flatMap(inflectWord).map((form) => [form, GENERAL_ENTRY]), ...subjectEntries];
 }
@@ -35,7 +48,7 @@ export function findLexiconForm(token) {
   return token.forms.find((form) => ENTRIES.has(form));
 }
 
-/** Returns `{ lemma, subject }` for a subject noun, both null for a general word, and undefined for any other. */
+/** Returns `{ lemma, subjects }` for a subject noun, a null `lemma` for a general word, and undefined for any other. */
 export function findLexiconEntry(token) {
   return ENTRIES.get(findLexiconForm(token));
 }

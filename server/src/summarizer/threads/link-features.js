@@ -19,27 +19,53 @@ function measureOverlap(earlier, later) {
   return { sharedKeywords, wordCosine: getCosine('word'), subjectCosine: getCosine('subject') };
 }
 
+/** Returns the share of the keyword weight of `post` that `thread` already has. */
+function measureCoverage(post, thread) {
+  let coveredWeight = 0;
+  let totalWeight = 1;
+  for (const keyword of post.keywords) {
+    totalWeight += keyword.weight;
+    if (thread.counts.has(keyword)) coveredWeight += keyword.weight;
+  }
+  return coveredWeight / totalWeight;
+}
+
+/** Is high for a word that the two threads repeat and the rest of the chat does not use. */
+function measureExclusivity(keyword, earlier, later) {
+  const count = countPosts(earlier, keyword) + countPosts(later, keyword);
+  return (Math.log(count) * count) / keyword.messageCount;
+}
+
 /** Returns the features that tell whether the thread `later` continues the thread `earlier`. */
 export function describeLink(earlier, later) {
   const { sharedKeywords, wordCosine, subjectCosine } = measureOverlap(earlier, later);
-  const [opening] = later.posts;
-  const preceding = earlier.posts.findLast((post) => post.message.index < opening.message.index);
-  const delayMs = getDelayMs(preceding, opening);
+  const sharedWords = sharedKeywords.filter((keyword) => isNoun(keyword) || keyword.kind === 'other');
   const sharesKind = (kind) => sharedKeywords.some((keyword) => keyword.kind === kind);
+  const [opening] = later.posts;
+  const { index, sender } = opening.message;
+  const preceding = earlier.posts.findLast((post) => post.message.index < index);
+  const delayMs = getDelayMs(preceding, opening);
   return {
     wordSimilarity: Math.sqrt(wordCosine),
     subjectSimilarity: subjectCosine,
-    sharedMainNouns: Number(later.counts.has(earlier.mainNoun)) + Number(earlier.counts.has(later.mainNoun)),
-    opensWithSharedNoun: sharedKeywords.some((keyword) => isNoun(keyword) && opening.keywords.has(keyword)),
+    openingCoverage: measureCoverage(opening, earlier),
+    exclusivity: Math.max(0, ...sharedWords.map((keyword) => measureExclusivity(keyword, earlier, later))),
+    repeatedWordCount: Math.log1p(sharedWords.filter((keyword) => countPosts(earlier, keyword) > 1).length),
+    hasOwnNoun: countPosts(later, later.mainNoun) > 1 && !earlier.counts.has(later.mainNoun),
     sharesTodo: sharesKind('todo'),
     sharesEvent: sharesKind('event'),
+    hasOtherEvent: earlier.eventDays.size > 0 && later.eventDays.size > 0 && !sharesKind('event'),
     sharesDate: sharesKind('date'),
     isOnMentionedDay: earlier.counts.has(opening.day),
     isOnEventDay: earlier.eventDays.has(opening.day),
-    hasSameOpener: earlier.posts[0].message.sender === opening.message.sender,
+    earlierHasItem: earlier.hasItem,
+    opensWithGreeting: opening.isGreeting,
+    hasSameOpener: earlier.posts[0].message.sender === sender,
+    openerActivity: Math.log1p(earlier.senderCounts.get(sender) ?? 0),
     delay: Math.log1p(delayMs / DAY_MS),
-    isNear: delayMs < MAX_NEAR_DELAY_MS && opening.message.index - preceding.message.index <= MAX_NEAR_DISTANCE,
+    isNear: delayMs < MAX_NEAR_DELAY_MS && index - preceding.message.index <= MAX_NEAR_DISTANCE,
     earlierSize: Math.log(earlier.posts.length),
+    earlierPassageCount: Math.log(earlier.passageCount),
     laterSize: Math.log(later.posts.length),
   };
 }

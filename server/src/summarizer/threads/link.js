@@ -3,7 +3,7 @@ import { describeLink } from './link-features.js';
 import { addPassage, createThread } from './thread.js';
 
 /** A missed link costs two half topics, and a wrong one only a few stray messages, so less than even odds suffice. */
-const MIN_LINK_SCORE = -0.75;
+const MIN_LINK_SCORE = -0.6;
 // These two bound the work per passage, whatever the length of the chat.
 const MAX_THREADS_PER_KEYWORD = 4;
 const MAX_CANDIDATE_COUNT = 6;

@@ -2,6 +2,8 @@ import { matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 import { REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 
+/** Linking repairs a surplus boundary but not a missing one, so about one chance in five suffices. */
+const MIN_BOUNDARY_SCORE = -1.4;
 const CONTEXT_POST_COUNT = 8;
 const NEIGHBOUR_COUNT = 3;
 const CONTINUATION_DELAY_MS = 3 * MINUTE_MS;
@@ -13,6 +15,11 @@ const MAX_TOKEN_COUNT = 30;
 /** Returns the time from one post to another. A late delivery can step back in time, which counts as no delay. */
 export function getDelayMs(earlier, later) {
   return Math.max(later.message.timeMs - earlier.message.timeMs, 0);
+}
+
+export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
+  const startIndex = post.message.index + 1;
+  return posts.slice(startIndex, startIndex + maxDistance).filter((later) => getDelayMs(post, later) <= maxDelayMs);
 }
 
 /** Returns a feature that grows with the length of a message or sentence, and levels off. */
@@ -32,16 +39,13 @@ function describeBoundary(posts, index, isInContext) {
   const { sender, tokens } = post.message;
   const previous = posts[index - 1];
   const preceding = posts.slice(Math.max(index - NEIGHBOUR_COUNT, 0), index);
-  const following = posts
-    .slice(index + 1, index + 1 + NEIGHBOUR_COUNT)
-    .filter((next) => getDelayMs(post, next) < LONG_PAUSE_MS);
+  const following = listFollowingPosts(post, posts, NEIGHBOUR_COUNT, LONG_PAUSE_MS);
   const pauseMs = getDelayMs(previous, post);
   const isLink = (keyword) => keyword.kind !== 'name' && keyword.kind !== 'verb' && isInContext(keyword);
   return {
     pause: Math.log1p(Math.min(pauseMs, MAX_PAUSE_MS) / MINUTE_MS),
     followsShortPause: pauseMs >= SHORT_PAUSE_MS,
     followsLongPause: pauseMs >= LONG_PAUSE_MS,
-    length: measureLength(post.message),
     previousLength: measureLength(previous.message),
     continuesOwnMessage: sender === previous.message.sender && pauseMs < CONTINUATION_DELAY_MS,
     isSenderActive: preceding.some((earlier) => earlier.message.sender === sender),
@@ -52,6 +56,16 @@ function describeBoundary(posts, index, isInContext) {
     isFirstGreeting: post.isGreeting && !preceding.some((earlier) => earlier.isGreeting),
     sharesKeyword: hasKeyword(post, isLink),
     hasNewSubject: hasKeyword(post, (keyword) => keyword.kind === 'subject' && !isInContext(keyword)),
+    newKeywordCount: Math.log1p(
+      [...post.keywords].filter((keyword) => keyword.weight > 0 && !isInContext(keyword)).length,
+    ),
+    isTakenUp: hasKeyword(
+      post,
+      (keyword) => !isInContext(keyword) && following.some((next) => next.keywords.has(keyword)),
+    ),
+    followsQuestion: hasQuestion(previous),
+    nextPause: following.length > 0 ? Math.log1p(getDelayMs(post, following[0]) / MINUTE_MS) : 0,
+    isLast: following.length === 0,
     isBridged: following.some((next) => hasKeyword(next, isLink)),
   };
 }
@@ -64,7 +78,7 @@ export function splitPassages(posts, model) {
   posts.forEach((post, index) => {
     const contextStartIndex = Math.max(index - CONTEXT_POST_COUNT, burstStartIndex);
     const isInContext = (keyword) => lastIndexByKeyword.get(keyword) >= contextStartIndex;
-    if (index === 0 || model.score('boundary', post, describeBoundary(posts, index, isInContext)) > 0)
+    if (index === 0 || model.score('boundary', post, describeBoundary(posts, index, isInContext)) > MIN_BOUNDARY_SCORE)
       passages.push([]);
     passages.at(-1).push(post);
 

@@ -3,10 +3,11 @@ import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { GREETINGS, NOUN_MARKERS } from './cues.js';
 import { findLexiconEntry } from './lexicon.js';
 
+const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const HEBREW_ARTICLE = /^ו?ה/;
 /** In a shorter chat, the words of its only topic would count as common. */
 const MIN_CHAT_LENGTH = 150;
-const WEIGHT_BY_KIND = { subjectNoun: 1.5, subject: 1, noun: 1, other: 0.6, name: 0.5, verb: 0.4 };
+const WEIGHT_BY_KIND = { subjectNoun: 1, subject: 1, noun: 1, other: 0.6, name: 0.5, verb: 0.4 };
 
 /**
  * Something that two messages can have in common. There is one object per keyword in a chat.
@@ -14,6 +15,9 @@ const WEIGHT_BY_KIND = { subjectNoun: 1.5, subject: 1, noun: 1, other: 0.6, name
  * @property {'subjectNoun' | 'noun' | 'name' | 'verb' | 'other' | 'subject' | 'date' | 'event' | 'todo'} kind
  * @property {number} weight The higher, the more a match says. It is 0 for dates, events and to-dos.
  * @property {number} messageCount
+ * @property {Keyword | null} subject That of a subject noun.
+ * @property {object | null} item The event or to-do.
+ * @property {Keyword | null} day That of an event.
  */
 
 /**
@@ -34,7 +38,8 @@ function createKeywordTable(chat) {
   const keywordsByWord = new Map();
 
   function intern(id, kind) {
-    if (!keywordsById.has(id)) keywordsById.set(id, { kind, weight: 0, messageCount: 0, item: null, day: null });
+    if (!keywordsById.has(id))
+      keywordsById.set(id, { kind, weight: 0, messageCount: 0, subject: null, item: null, day: null });
     return keywordsById.get(id);
   }
 
@@ -42,11 +47,14 @@ function createKeywordTable(chat) {
     const entry = findLexiconEntry(token);
     if (entry?.lemma === null) return [];
     if (firstNames.has(token.normalized)) return [intern(`name:${token.normalized}`, 'name')];
-    if (entry) return [intern(`lemma:${entry.lemma}`, 'subjectNoun'), intern(`subject:${entry.subject}`, 'subject')];
-    return [intern(token.term, token.verbs.length > 0 ? 'verb' : 'other')];
+    if (!entry) return [intern(token.term, token.verbs.length > 0 ? 'verb' : 'other')];
+    const subjects = entry.subjects.map((subject) => intern(`subject:${subject}`, 'subject'));
+    const noun = intern(`lemma:${entry.lemma}`, 'subjectNoun');
+    noun.subject = subjects[0];
+    return [noun, ...subjects];
   }
 
-  /** Returns the word's own keyword, if it has one, followed by that of its subject. */
+  /** Returns the word's own keyword, if it has one, followed by those of its subjects. */
   function lookUp(token) {
     if (!keywordsByWord.has(token.normalized)) keywordsByWord.set(token.normalized, analyzeWord(token));
     return keywordsByWord.get(token.normalized);
@@ -56,10 +64,18 @@ function createKeywordTable(chat) {
   return { keywordsById, intern, internDay, lookUp };
 }
 
+function isProperNoun(tokens, index) {
+  return (
+    tokens[index - 1]?.kind === 'word' &&
+    tokens[index - 1].separator === ' ' &&
+    CAPITALIZED_WORD.test(tokens[index].text)
+  );
+}
+
 export function isInNounPosition(tokens, index) {
   const token = tokens[index];
   if (token.language === 'he' && token.verbs.length > 0) return false;
-  if (HEBREW_ARTICLE.test(token.normalized)) return true;
+  if (HEBREW_ARTICLE.test(token.normalized) || isProperNoun(tokens, index)) return true;
   return tokens[index - 1]?.separator === ' ' && matchPhraseAt(tokens, index - 1, NOUN_MARKERS) !== null;
 }
 
@@ -81,7 +97,7 @@ function createPost(message, table) {
 
 /**
  * Returns a Post for each message, and `getKeyword(token)`. The messages that one of `items` (events and to-dos)
- * cites share a keyword, which holds the `item` and, for an event, its `day`.
+ * cites share a keyword.
  */
 export function createPosts(chat, items) {
   const table = createKeywordTable(chat);
@@ -90,7 +106,11 @@ export function createPosts(chat, items) {
     const keyword = table.intern(item, item.type);
     keyword.item = item;
     keyword.day = item.startAt ? table.internDay(item.startAt) : null;
-    for (const index of item.sourceRefs) posts[index].keywords.add(keyword);
+    const date = item.startAt ?? item.dueAt;
+    for (const index of item.sourceRefs) {
+      posts[index].keywords.add(keyword);
+      if (date) posts[index].keywords.add(table.internDay(date));
+    }
   }
   for (const post of posts) for (const keyword of post.keywords) keyword.messageCount++;
   for (const keyword of table.keywordsById.values()) {

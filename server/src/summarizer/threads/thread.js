@@ -11,6 +11,8 @@ const NORM_SMOOTHING = 1;
  * @property {Map<import('./posts.js').Keyword, number>} counts The number of posts with each keyword.
  * @property {import('./posts.js').Keyword | null} mainNoun
  * @property {Set<import('./posts.js').Keyword>} eventDays The dates of its events.
+ * @property {Map<string, number>} senderCounts The number of posts by each member.
+ * @property {boolean} hasItem An event or a to-do cites one of its posts.
  * @property {{ word: number, subject: number }} squaredNorms Of the keyword vectors, for cosine similarity.
  */
 
@@ -30,6 +32,7 @@ function addKeyword(thread, keyword) {
   thread.counts.set(keyword, count);
   thread.squaredNorms[getVectorName(keyword)] +=
     weighKeyword(keyword, count) ** 2 - weighKeyword(keyword, count - 1) ** 2;
+  if (keyword.item) thread.hasItem = true;
   if (keyword.day) thread.eventDays.add(keyword.day);
   const { mainNoun } = thread;
   if (isNoun(keyword) && (!mainNoun || count * keyword.weight > countPosts(thread, mainNoun) * mainNoun.weight)) {
@@ -40,17 +43,35 @@ function addKeyword(thread, keyword) {
 export function addPassage(thread, passage) {
   thread.passageCount++;
   for (const post of passage) {
+    const { sender } = post.message;
     thread.posts.push(post);
+    thread.senderCounts.set(sender, (thread.senderCounts.get(sender) ?? 0) + 1);
     for (const keyword of post.keywords) addKeyword(thread, keyword);
   }
   return thread;
+}
+
+/** Moves the posts of `other`, which can interleave with those of `thread`, into `thread`. */
+export function absorbThread(thread, other) {
+  addPassage(thread, other.posts);
+  thread.passageCount += other.passageCount - 1;
+  thread.posts.sort((left, right) => left.message.index - right.message.index);
 }
 
 /** @returns {Thread} */
 export function createThread(passage) {
   const squaredNorms = { word: NORM_SMOOTHING, subject: NORM_SMOOTHING };
   return addPassage(
-    { posts: [], passageCount: 0, counts: new Map(), eventDays: new Set(), mainNoun: null, squaredNorms },
+    {
+      posts: [],
+      passageCount: 0,
+      counts: new Map(),
+      senderCounts: new Map(),
+      eventDays: new Set(),
+      hasItem: false,
+      mainNoun: null,
+      squaredNorms,
+    },
     passage,
   );
 }

@@ -1,6 +1,6 @@
 import { truncateText } from '@tachles/common';
-import { matchPhraseAt } from '../text/phrases.js';
-import { LAUGHTER } from './cues.js';
+import { matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { LAUGHTER, PREAMBLES } from './cues.js';
 
 const MAX_QUOTE_LENGTH = 180;
 const FORMATTING_MARKS = /[*_~]/g;
@@ -9,6 +9,11 @@ const ENDS_WITH_PUNCTUATION = /[.!?…:,]$/;
 
 export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns the tokens of a sentence or clause after openings such as "Hi all, quick question". */
+export function removePreamble({ tokens }) {
+  return tokens.slice(skipPhrases(tokens, 0, PREAMBLES));
 }
 
 const isDecoration = (token) => token.kind === 'emoji' || token.kind === 'url';
@@ -20,14 +25,16 @@ export function formatTokens(tokens) {
   );
   const parts = tokens.slice(0, lastIndex + 1).map((token, index) => {
     if (isDecoration(token)) return ' ';
-    return token.text + (index < lastIndex ? token.separator : CLOSING_MARKS.exec(token.separator)[0]);
+    if (index === lastIndex) return token.text + CLOSING_MARKS.exec(token.separator)[0];
+    // An emoji inside a sentence serves as its comma.
+    return token.text + (tokens[index + 1].kind === 'emoji' ? token.separator.trim() || ',' : token.separator);
   });
   return parts.join('').replace(FORMATTING_MARKS, '').trim();
 }
 
 /** Returns `sentence` with a capital and final punctuation. */
 export function formatSentence(sentence) {
-  const text = truncateText(capitalize(formatTokens(sentence.tokens)), MAX_QUOTE_LENGTH);
+  const text = truncateText(capitalize(formatTokens(removePreamble(sentence))), MAX_QUOTE_LENGTH);
   if (!text || ENDS_WITH_PUNCTUATION.test(text)) return text;
   return text + (sentence.isQuestion ? '?' : '.');
 }

@@ -5,6 +5,7 @@ import { summarizeThread } from './summary.js';
 import { findThreadTitle } from './title.js';
 
 const MIN_POST_COUNT = 5;
+const MAX_SHORT_POST_COUNT = 6;
 const MAX_TOPIC_COUNT = 15;
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_GREETING_SHARE = 0.4;
@@ -25,16 +26,15 @@ function measureRedundancy(thread, largerThreads, model) {
 }
 
 function describeTopic(thread, largerThreads, model) {
-  const keywords = [...thread.counts.keys()];
   const isRepeated = (keyword) => !keyword.item && countPosts(thread, keyword) > 1;
   return {
-    size: Math.log(thread.posts.length / MIN_POST_COUNT),
+    brevity: MIN_POST_COUNT / thread.posts.length,
+    isShort: thread.posts.length <= MAX_SHORT_POST_COUNT,
     passageCount: Math.log(thread.passageCount),
     mainNounCount: Math.log1p(countPosts(thread, thread.mainNoun)),
     cohesion: measureShare(thread, (post) => [...post.keywords].some(isRepeated)),
     opensWithMainNoun: thread.posts[0].keywords.has(thread.mainNoun),
-    hasEvent: keywords.some((keyword) => keyword.kind === 'event'),
-    hasTodo: keywords.some((keyword) => keyword.kind === 'todo'),
+    hasItem: thread.hasItem,
     hasPoll: thread.posts.some((post) => post.message.kind === 'poll'),
     redundancy: measureRedundancy(thread, largerThreads, model),
   };
@@ -57,20 +57,14 @@ function selectThreads({ threads, model }) {
  * @param {object[]} decisions The chat's decisions, which a summary prefers to quote.
  */
 export function extractTopics(conversation, decisions) {
-  const threadsByTitle = new Map();
+  const topicsByTitle = new Map();
   for (const thread of selectThreads(conversation)) {
     const title = findThreadTitle(thread, conversation);
-    if (title && !threadsByTitle.has(title)) threadsByTitle.set(title, thread);
-    if (threadsByTitle.size === MAX_TOPIC_COUNT) break;
+    if (!title || topicsByTitle.has(title.text)) continue;
+    const detail = summarizeThread(thread, title.keywords, conversation, decisions);
+    const sources = thread.posts.map((post) => post.message);
+    topicsByTitle.set(title.text, buildItem({ type: 'topic', title: title.text, detail, sources }));
+    if (topicsByTitle.size === MAX_TOPIC_COUNT) break;
   }
-  return [...threadsByTitle]
-    .sort(([, left], [, right]) => byStartIndex(left, right))
-    .map(([title, thread]) =>
-      buildItem({
-        type: 'topic',
-        title,
-        detail: summarizeThread(thread, conversation, decisions),
-        sources: thread.posts.map((post) => post.message),
-      }),
-    );
+  return [...topicsByTitle.values()].sort((left, right) => left.sourceRefs[0] - right.sourceRefs[0]);
 }

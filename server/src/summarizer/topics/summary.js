@@ -1,25 +1,33 @@
 import { findBest } from '../text/collections.js';
-import { sumWeights } from '../todos/model.js';
+import { sumWeights } from '../text/model.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { GREETINGS, LAUGHTER, OUTCOME_CUES, REPLY_OPENINGS } from '../threads/cues.js';
+import { GREETINGS, LAUGHTER, OUTCOME_CUES, SECOND_PERSON } from '../threads/cues.js';
 import { countPosts } from '../threads/thread.js';
-import { quoteSentences } from '../threads/wording.js';
+import { quoteSentences, removePreamble } from '../threads/wording.js';
 
-const MIN_WORD_COUNT = 4;
-const MIN_MIDDLE_SCORE = 1;
+const MIN_WORD_COUNT = 3;
+const MIN_ENDING_SCORE = 1;
+const MIN_DEVELOPMENT_SCORE = 1.8;
+const MAX_TERSE_WORD_COUNT = 4;
+const LIST_ENTRY = /^\S+(?: \S+){0,2} [-–] /;
+
 /** What makes a sentence worth quoting to someone who did not read the thread. */
 const QUOTE_WEIGHTS = {
-  centrality: 1,
-  isItemSource: 0.8,
-  isDecision: 1,
+  namesSubject: 1.3,
+  centrality: 0.6,
+  isItemSource: 0.7,
+  isDecision: 1.8,
+  isByOpener: 0.5,
   hasFigure: 0.3,
-  isFragment: -2,
-  opensAsReply: -0.5,
-  isGreeting: -1,
+  isInOpeningPost: 0.4,
+  isTerse: -0.6,
+  addressesMember: -0.7,
+  isAside: -1.5,
+  isGreeting: -1.5,
   isJoke: -1,
 };
-const OPENING_WEIGHTS = { score: 1, distance: -1.5 };
-const ENDING_WEIGHTS = { score: 1, progress: 3, hasOutcomeCue: 0.8, isQuestion: -2 };
+const OPENING_WEIGHTS = { score: 0.5, distance: -1.2, namesSubject: 0.7 };
+const ENDING_WEIGHTS = { score: 1, progress: 2.5, hasOutcomeCue: 0.7 };
 
 function isCitedBy(item, { message, startOffset, endOffset }) {
   return item.sourceRanges.some(
@@ -27,57 +35,79 @@ function isCitedBy(item, { message, startOffset, endOffset }) {
   );
 }
 
-/** Returns how much `sentence` uses the words that the thread repeats. */
-function measureCentrality(sentence, thread, getKeyword) {
-  const keywords = [...new Set(sentence.tokens.map(getKeyword))].filter(Boolean);
-  return Math.log1p(
-    keywords.reduce((sum, keyword) => sum + keyword.weight * Math.log1p(countPosts(thread, keyword)) ** 2, 0),
+/** Returns how much a sentence with `keywords` uses the words that the rest of `thread` does. */
+function measureCentrality(keywords, thread) {
+  return Math.log1p(keywords.reduce((sum, keyword) => sum + keyword.weight * Math.log(countPosts(thread, keyword)), 0));
+}
+
+/** A list's heading or entry means little without the rest of the list. */
+function isListLine({ text, tokens }) {
+  return LIST_ENTRY.test(text) || tokens.at(-1).separator.includes(':\n');
+}
+
+function describeSentence(sentence, post, { thread, titleKeywords, centralPassages, decisions, conversation }) {
+  const tokens = removePreamble(sentence);
+  const keywords = [...new Set(tokens.map(conversation.getKeyword))].filter(Boolean);
+  const wordCount = tokens.filter((token) => token.kind === 'word').length;
+  return {
+    namesSubject: keywords.some((keyword) => titleKeywords.includes(keyword)),
+    centrality: measureCentrality(keywords, thread),
+    isItemSource: [...post.keywords].some(({ item }) => item && isCitedBy(item, sentence)),
+    isDecision: decisions.some((decision) => isCitedBy(decision, sentence)),
+    isByOpener: post.message.sender === thread.posts[0].message.sender,
+    hasFigure: tokens.some((token) => token.date || token.kind === 'number'),
+    isAside: !centralPassages.has(conversation.getPassage(post.message)),
+    isFragment: wordCount < MIN_WORD_COUNT || keywords.length === 0 || isListLine(sentence),
+    isTerse: wordCount <= MAX_TERSE_WORD_COUNT,
+    isInOpeningPost: post === thread.posts[0],
+    addressesMember: hasPhrase(tokens, SECOND_PERSON) || keywords.some((keyword) => keyword.kind === 'name'),
+    isGreeting: post.isGreeting && hasPhrase(tokens, GREETINGS),
+    isJoke:
+      hasPhrase(tokens, LAUGHTER) ||
+      matchPhraseAt(conversation.posts[post.message.index + 1]?.message.tokens ?? [], 0, LAUGHTER) !== null,
+    hasOutcomeCue: hasPhrase(tokens, OUTCOME_CUES),
+  };
+}
+
+function listQuotes(thread, titleKeywords, conversation, allDecisions) {
+  // A passage that never names the subject may have been linked by mistake.
+  const centralPosts = thread.posts.filter(
+    (post, index) => index === 0 || titleKeywords.some((keyword) => post.keywords.has(keyword)),
   );
+  const centralPassages = new Set(centralPosts.map((post) => conversation.getPassage(post.message)));
+  const isInThread = (index) => conversation.getThread(conversation.chat.messages[index]) === thread;
+  const decisions = allDecisions.filter((decision) => decision.sourceRefs.some(isInThread));
+  const context = { thread, titleKeywords, centralPassages, decisions, conversation };
+  return thread.posts
+    .filter((post) => post.message.kind === 'text')
+    .flatMap((post) =>
+      post.message.sentences.map((sentence) => ({ sentence, features: describeSentence(sentence, post, context) })),
+    )
+    .filter(({ features }) => !features.isFragment)
+    .map((quote, index) => ({ ...quote, index, score: sumWeights(QUOTE_WEIGHTS, quote.features) }));
 }
 
-function listQuotes(thread, { getKeyword }, decisions) {
-  return thread.posts.flatMap(({ message, keywords }, position) => {
-    if (message.kind !== 'text') return [];
-    const reaction = thread.posts[position + 1]?.message.tokens ?? [];
-    return message.sentences.map((sentence) => {
-      const { tokens } = sentence;
-      const score = sumWeights(QUOTE_WEIGHTS, {
-        centrality: measureCentrality(sentence, thread, getKeyword),
-        isItemSource: [...keywords].some(({ item }) => item && isCitedBy(item, sentence)),
-        isDecision: decisions.some((decision) => isCitedBy(decision, sentence)),
-        hasFigure: tokens.some((token) => token.date || token.kind === 'number'),
-        isFragment:
-          tokens.filter((token) => token.kind === 'word').length < MIN_WORD_COUNT || sentence.terms.length === 0,
-        opensAsReply: matchPhraseAt(tokens, 0, REPLY_OPENINGS) !== null,
-        isGreeting: hasPhrase(tokens, GREETINGS),
-        isJoke: hasPhrase(message.tokens, LAUGHTER) || matchPhraseAt(reaction, 0, LAUGHTER) !== null,
-      });
-      return { sentence, position, score };
-    });
-  });
-}
-
-/** Quotes two or three sentences of `thread`: what came up, the main development, and how it ended. */
-export function summarizeThread(thread, conversation, decisions) {
-  const quotes = listQuotes(thread, conversation, decisions);
-  const scoreOpening = ({ score, position }) => sumWeights(OPENING_WEIGHTS, { score, distance: Math.log1p(position) });
-  const scoreEnding = ({ score, position, sentence }) =>
-    sumWeights(ENDING_WEIGHTS, {
-      score,
-      progress: position / thread.posts.length,
-      hasOutcomeCue: hasPhrase(sentence.tokens, OUTCOME_CUES),
-      isQuestion: sentence.isQuestion,
-    });
-  const differsFrom = (other) => (quote) => quote.sentence.text !== other.sentence.text;
+/** Quotes up to three sentences of `thread`: what came up, the main development, and how it ended. */
+export function summarizeThread(thread, titleKeywords, conversation, decisions) {
+  const quotes = listQuotes(thread, titleKeywords, conversation, decisions);
+  const scoreOpening = ({ features, score, index }) =>
+    sumWeights(OPENING_WEIGHTS, { ...features, score, distance: Math.log1p(index) });
+  const scoreEnding = ({ features, score, index }) =>
+    sumWeights(ENDING_WEIGHTS, { ...features, score, progress: index / quotes.length });
+  const isSameText = (quote, other) => quote.sentence.text === other.sentence.text;
 
   const opening = findBest(quotes, scoreOpening, -Infinity);
-  const laterQuotes = quotes
-    .slice(quotes.indexOf(opening) + 1)
-    .filter((quote) => quote.score > 0)
-    .filter(differsFrom(opening));
-  const ending = findBest(laterQuotes, scoreEnding, -Infinity);
-  const middleQuotes = laterQuotes.slice(0, laterQuotes.indexOf(ending)).filter(differsFrom(ending));
-  const middle = findBest(middleQuotes, (quote) => (quote.sentence.isQuestion ? 0 : quote.score), MIN_MIDDLE_SCORE);
-  const sentences = [opening, middle, ending].filter(Boolean).map((quote) => quote.sentence);
-  return quoteSentences(sentences, conversation.chat.members);
+  const statements = quotes.filter(
+    (quote) => quote.index > opening.index && !quote.sentence.isQuestion && !isSameText(quote, opening),
+  );
+  const strongStatements = statements.filter((quote) => quote.score >= MIN_ENDING_SCORE);
+  const ending =
+    findBest(strongStatements, scoreEnding, -Infinity) ?? findBest(statements, (quote) => quote.score, -Infinity);
+  const others = statements.filter((quote) => !isSameText(quote, ending));
+  const development = findBest(others, (quote) => quote.score, MIN_DEVELOPMENT_SCORE);
+  const selected = [opening, development, ending].filter(Boolean).sort((left, right) => left.index - right.index);
+  return quoteSentences(
+    selected.map((quote) => quote.sentence),
+    conversation.chat.members,
+  );
 }

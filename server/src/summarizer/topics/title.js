@@ -1,88 +1,112 @@
-import { appendToGroup, findBest } from '../text/collections.js';
-import { isNoun } from '../threads/posts.js';
+import { hasPhrase } from '../text/phrases.js';
+import { GREETINGS } from '../threads/cues.js';
+import { isInNounPosition, isNoun } from '../threads/posts.js';
 import { countPosts } from '../threads/thread.js';
-import { capitalize } from '../threads/wording.js';
-import { findNounPhrase, formatPhrase } from './noun-phrases.js';
+import { capitalize, formatTokens, removePreamble } from '../threads/wording.js';
+import { splitPrefix } from '../threads/noun-phrases.js';
+import { listTitleCandidates } from './title-candidates.js';
 
-const TITLE_KINDS = ['subjectNoun', 'noun', 'other'];
-const MAX_CANDIDATE_COUNT = 8;
-const MIN_SECOND_PHRASE_SCORE = -1;
-const HEBREW_START = /^[א-ת]/;
+const MIN_TITLE_SCORE = -2;
+const MIN_CONFIDENT_SCORE = 0;
+const MAX_SECOND_NOUN_DEFICIT = 0.8;
+const MIN_HEADLINE_TOKEN_COUNT = 3;
+const MAX_HEADLINE_TOKEN_COUNT = 9;
+const MAX_HEADLINE_POSITION = 2;
 
-/** Maps each keyword of `thread` to the `{ tokens, index }` of its occurrences. */
-function indexOccurrences(thread, getKeyword) {
-  const occurrences = new Map();
-  for (const { tokens } of thread.posts.map((post) => post.message)) {
-    tokens.forEach((token, index) => appendToGroup(occurrences, getKeyword(token), { tokens, index }));
-  }
-  return occurrences;
-}
-
-/** Returns the phrase in which the thread most often uses a word ("garage door"), or else the word alone. */
-function findUsualPhrase(occurrences, getKeyword) {
-  const phrasesByWords = new Map();
-  for (const phrase of occurrences.map(({ tokens, index }) => findNounPhrase(tokens, index, getKeyword))) {
-    if (phrase) appendToGroup(phrasesByWords, phrase.tokens.map((token) => token.term).join(), phrase);
-  }
-  const countEvidence = (phrases) => phrases.length + Number(phrases.some((phrase) => phrase.isDelimited));
-  // A phrase used once among many mentions names a detail rather than the subject.
-  const phrases = findBest(phrasesByWords.values(), countEvidence, Math.max(2, Math.sqrt(occurrences.length)));
-  if (phrases) return phrases[0].tokens;
-  const { tokens, index } =
-    occurrences.find((occurrence) => !findNounPhrase(occurrence.tokens, occurrence.index, getKeyword)) ??
-    occurrences[0];
-  return [tokens[index]];
-}
-
-function listCandidates(thread, getKeyword) {
-  const occurrences = indexOccurrences(thread, getKeyword);
-  const keywords = [...thread.counts.keys()];
-  const getSalience = (keyword) =>
-    (countPosts(thread, keyword) + Number(thread.posts[0].keywords.has(keyword))) * keyword.weight;
-  const words = keywords
-    .filter((keyword) => TITLE_KINDS.includes(keyword.kind))
-    .sort((left, right) => getSalience(right) - getSalience(left))
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map((keyword) => ({ thread, keyword, text: formatPhrase(findUsualPhrase(occurrences.get(keyword), getKeyword)) }));
-  const events = keywords
-    .filter((keyword) => keyword.kind === 'event')
-    .map((keyword) => ({ thread, keyword, text: keyword.item.title }));
-  return [...events, ...words];
-}
-
-function describeTitle({ thread, keyword, text }, getPassage) {
+function describeTitle({ thread, keyword, occurrences }, getPassage) {
   const posts = thread.posts.filter((post) => post.keywords.has(keyword));
+  const countPassages = (subset) => new Set(subset.map((post) => getPassage(post.message))).size;
   const position = thread.posts.indexOf(posts[0]);
+  const nounUses = occurrences.filter(({ message, index }) => isInNounPosition(message.tokens, index));
   return {
     kind: keyword.kind,
     postCount: Math.log(posts.length),
-    passageShare: new Set(posts.map((post) => getPassage(post.message))).size / thread.passageCount,
+    threadSize: Math.log(thread.posts.length),
+    passageShare: countPassages(posts) / countPassages(thread.posts),
+    passageOpeningCount: Math.log1p(posts.filter((post) => getPassage(post.message)[0] === post).length),
     exclusivity: posts.length / keyword.messageCount,
-    isInOpening: position === 0,
     position: Math.log1p(position),
-    isPhrase: text.includes(' '),
-    isMainNoun: keyword === thread.mainNoun,
+    tokenPosition: Math.log1p(occurrences[0]?.index ?? 0),
+    nounUseCount: Math.log1p(nounUses.length),
+    subjectPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subject) - posts.length, 0)),
+    senderCount: Math.log(new Set(posts.map((post) => post.message.sender)).size),
+    isInPoll: posts.some((post) => post.message.kind === 'poll'),
   };
 }
 
-function joinPhrases(first, second) {
-  if (HEBREW_START.test(first) !== HEBREW_START.test(second)) return first;
-  return HEBREW_START.test(first) ? `${first} ו${second}` : `${first} and ${second}`;
+/** Returns a short opening sentence with one of `keywords`, such as "סבתא החליקה במקלחת", or null. */
+function findHeadline(thread, keywords, getKeyword) {
+  const hasKeyword = (tokens) => tokens.some((token) => keywords.includes(getKeyword(token)));
+  const sentence = thread.posts
+    .slice(0, MAX_HEADLINE_POSITION)
+    .flatMap(({ message }) => (message.kind === 'text' ? message.sentences : []))
+    .find(({ tokens }) => hasKeyword(tokens) && !hasPhrase(tokens, GREETINGS));
+  if (!sentence) return null;
+  const headline = [sentence, ...sentence.clauses]
+    .map(removePreamble)
+    .find(
+      (tokens) =>
+        tokens.length >= MIN_HEADLINE_TOKEN_COUNT && tokens.length <= MAX_HEADLINE_TOKEN_COUNT && hasKeyword(tokens),
+    );
+  return headline ? formatTokens(headline) + (sentence.isQuestion ? '?' : '') : null;
 }
 
-/** Returns a short noun phrase that names the subject of `thread`, or null if it has no noun. */
-export function findThreadTitle(thread, { getKeyword, getPassage, model }) {
-  const [best, ...others] = listCandidates(thread, getKeyword)
+const isRepeated = ({ thread, keyword }) => countPosts(thread, keyword) > 1;
+
+/** Widens a one-word title with the next best noun, if the thread repeats that too: "Flights and passports". */
+function addSecondNoun(best, second) {
+  const [token] = best.tokens;
+  if (best.tokens.length !== 1 || second?.tokens[0]?.language !== token.language) return best.text;
+  if (second.tokens.some((other) => other.term === token.term)) return second.text;
+  const isComparable =
+    second.keyword.kind === 'subjectNoun' && isRepeated(second) && best.score - second.score <= MAX_SECOND_NOUN_DEFICIT;
+  if (!isComparable) return best.text;
+  if (token.language === 'en') return `${best.text} and ${second.text}`;
+  return `${splitPrefix(token).base} ו${second.tokens.length === 1 ? splitPrefix(second.tokens[0]).base : second.text}`;
+}
+
+/** A word that no table knows needs more evidence, since it may not be a noun at all. */
+function canStandAlone(candidate) {
+  const { keyword, score } = candidate;
+  return (
+    keyword.kind === 'event' ||
+    keyword.kind === 'subjectNoun' ||
+    (score >= MIN_CONFIDENT_SCORE && isRepeated(candidate))
+  );
+}
+
+function listKeywords({ thread, keyword, tokens, text }, getKeyword) {
+  if (keyword.kind !== 'event') return tokens.map(getKeyword).filter(Boolean);
+  const words = text.toLowerCase().split(' ');
+  const sourceTokens = thread.posts.flatMap((post) => (post.keywords.has(keyword) ? post.message.tokens : []));
+  return [
+    keyword,
+    ...sourceTokens
+      .filter((token) => token.forms.some((form) => words.includes(form) || words.includes(`ה${form}`)))
+      .map(getKeyword)
+      .filter(Boolean),
+  ];
+}
+
+/** Returns the possible titles of `thread` with their scores, best first. */
+function rankTitleCandidates(thread, { getKeyword, getPassage, model }) {
+  return listTitleCandidates(thread, getKeyword)
     .map((candidate) => ({
       ...candidate,
       score: model.score('title', candidate, describeTitle(candidate, getPassage)),
     }))
     .sort((left, right) => right.score - left.score);
-  if (!best) return null;
-  if (best.text.includes(' ')) return capitalize(best.text);
+}
 
-  const second = others.find(({ keyword, score }) => isNoun(keyword) && score >= MIN_SECOND_PHRASE_SCORE);
-  if (!second) return capitalize(best.text);
-  const containsBest = second.text.toLowerCase().includes(best.text.toLowerCase().replace(/^ה/, ''));
-  return capitalize(containsBest ? second.text : joinPhrases(best.text, second.text));
+/**
+ * Names the subject of `thread` with a noun phrase, or with its opening line if no noun stands out.
+ * @returns {{ text: string, keywords: import('../threads/posts.js').Keyword[] } | null} Null if it has no subject.
+ */
+export function findThreadTitle(thread, conversation) {
+  const { getKeyword } = conversation;
+  const [best, second] = rankTitleCandidates(thread, conversation);
+  if (!best || best.score < MIN_TITLE_SCORE) return null;
+  const headline = canStandAlone(best) ? null : findHeadline(thread, [best.keyword, second?.keyword], getKeyword);
+  if (!headline && !canStandAlone(best) && !(isNoun(best.keyword) && isRepeated(best))) return null;
+  return { text: capitalize(headline ?? addSecondNoun(best, second)), keywords: listKeywords(best, getKeyword) };
 }

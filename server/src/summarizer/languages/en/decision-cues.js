@@ -23,7 +23,7 @@ export const DECISION_CUES = {
   victory: parseList('it is, wins, win, won, has it, have it, takes it, is the winner, wins it'),
   /** States an outcome, and stays in the title. */
   outcome: parseList(`
-    approved, passed, carried, elected, ratified, adopted, rejected, voted down|in, unanimously, finalised, finalized, awarded, signed off
+    approved, passed, carried, elected, ratified, adopted, was|been rejected, voted down|in, unanimously, finalised, finalized, awarded, signed off
     we're|are|we'll|is not? going|go ahead, we're|we'll not? switching|keeping|staying|skipping|dropping|scrapping|splitting|keep|skip|split|scrap|drop
     we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing, we're not
     is|are|be being? replaced, stays, remains, off the table
@@ -64,7 +64,7 @@ export const DECISION_CUES = {
 /** Openings that sum up a discussion. */
 export const CONCLUSION_OPENINGS = parseList(`
   ok, so, right, alright, fine, great, good, grand, cool, perfect, lovely, brilliant, well, then, done, sorted, agreed, deal, sold, yes
-  in that case, fair enough, thats plenty|enough|everyone|clear|that, looks|sounds like, thanks all|everyone, and, also, update
+  in that case, fair enough, thats plenty|enough|everyone|clear|that, looks|sounds like, thanks all|everyone, final, enough, too
 `);
 
 /** Endings that sum up a discussion: "Full passes then", "minibus, done". */
@@ -89,9 +89,9 @@ export const SURVEY_CUES = parseList(`
   headcount, numbers, size, sizes, coming, best, favourite, favorite
 `);
 
-/** Poll options that only accept the poll's question. */
-export const AFFIRMATIVE_OPTIONS = parseList(
-  "yes please?, yeah, yep, sure, im|we're? in, for, agree, approve, in favour|favor",
+/** Poll options that only accept or reject the poll's question. */
+export const YES_NO_OPTIONS = parseList(
+  "yes please?, yeah, yep, sure, im|we're? in, for, agree, approve, in favour|favor, no, nope, against",
 );
 
 export const ALTERNATIVE_WORDS = parseList('or, vs, v, versus, option, options, either');
@@ -105,3 +105,6 @@ export const VICTORY_TAILS = parseList(
 export const DIGRESSIONS = parseList(
   'and|so|but? i|ill|im|ive|please|can|could|who|thanks|sorry|hope, because, as, since, so thats',
 );
+
+/** A verdict in the first person singular is often about the speaker's own life. */
+export const OWN_VERDICTS = parseList('i|ive have? decided');

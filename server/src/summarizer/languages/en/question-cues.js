@@ -6,25 +6,30 @@ export const QUESTION_CUES = {
   inquiry: parseList(`
     anyone|someone here? happen? to? know|knows|remember|remembers|recall|recommend|heard|tried|used|confirm|tell
     any idea|ideas|clue|news|word|update|updates|recommendation|recommendations|recs|suggestions|leads|experience|info
-    do we|you know|have, quick|silly|stupid|dumb|random|serious|one|a? question, just? wondering if|whether|what|when|where|who|how
-    who has|knows|took|borrowed|ended, whos got, who do|should i|we, can|could you? please? advise|clarify, has anyone|someone
+    do we|you know, quick|silly|stupid|dumb|random|serious|one question, does|did anyone, whose is|are, who has my|the|our, anyone got|have, just? wondering if|whether|what|when|where|who|how
+    who knows|took|borrowed|ended, whos got, who do|should i|we, can|could you? please? advise|clarify, has anyone|someone
   `),
+  alternative: parseList('or'),
   group: parseList('anyone, anyones, someone, any of you, you guys|all|lot, we, our, us'),
+  /** Never a real question. */
+  idiom: parseList(`
+    how are you|we|things, hows it|everyone|things|life, whats up|new, who knew|cares, who would have thought, can you believe|imagine
+    is it just me, am i the only, are you kidding|serious|joking|mad, guess what|who|where, remember when, what could possibly? go wrong
+    where does|did the time, whats the point, how cute|dare|cool, what a, what the hell|heck, what on earth, since when
+  `),
+  /** Often not a real question. */
   rhetorical: parseList(`
-    why is|are|do|does|did|would|am|cant|me|oh, who knew|cares|needs|does|even|thought|decided|asked|says|else, anyone else
-    how is it|that|this|he|she, how cute|good|cool|mad|hard|dare|did|are|was|come|old, can you believe|imagine, what the|on|a|even
-    is it just me, am i the only, are you kidding|serious|joking|mad|ok, guess what|who|where, remember when, what could, whats the point
-    isnt it|that|he|she, seriously, really, you know what, can we talk|just, did anyone|you see|watch|hear, what is wrong, so what
-    where does the time, since when, hows, or what, right, eh, innit
+    why is|are|do|does|did|would|am|cant|me|oh, who needs|does|even|thought|decided|asked|says|else, does|did|has? anyone else, just me
+    how is it|that|this|he|she, how good|mad|hard|did|was|come|old, isnt it|that|he|she, seriously, really, you know what
+    can we talk|just, did anyone|you see|watch|hear, what is wrong, or what|else|youll|ill|we'll|something|so|two, right, eh, innit
   `),
   suggestion: parseList(`
-    shall|should we|i, how|what about, what if, why not, why dont we, fancy, up for, whos in|up|coming|around|free, anyone want|wants
+    shall|should we|i, how|what about, what if, why not, why dont we, fancy, up for, whos in|up|coming|around|free, does? anyone want|wants|fancy
     anyone free|around|keen|interested, thoughts, what do you|we think|reckon, any takers|objections, can we please? agree|say
   `),
   request: parseList(
     'can|could|would|will you|someone|anyone|everyone, who can|could|will|wants, any volunteers|chance',
   ),
-  listener: parseList('you, your, youre, yours, youve'),
   immediate: parseList('right now, now, yet, where are, wheres everyone, eta, anyone home|in|up|awake|there|here'),
 };
 
@@ -42,10 +47,11 @@ export const ANSWER_CUES = {
   echo: parseList(`
     following, also|was|been|im wondering|curious, wondering the same, wondering that|this too, same question|q, good|great question|q
     id|would also? like|love|want to know, also like|love|want|need|keen to know, also interested, interested too, bump, bumping
-    was about|going to ask, me too, let me|us know if|when|what
+    was about|going to ask, let me|us know if|when|what
   `),
   ignorance: parseList(`
     no idea|clue, not sure, not a clue, dont know|remember, dunno, idk, ill|will|can|me ask|check|find, not me|mine|ours|here|us
+    me too
   `),
   resolution: parseList(`
     never mind, nevermind, nvm, found it|them|one|out|him|her, sorted, ignore me|that, figured|worked it out, turned up, got it|one|them
@@ -67,15 +73,15 @@ export const ANSWER_OPENINGS = {
   place: parseList('in, at, on, by, behind, next to, under, outside, opposite, near, from, around, about, until'),
 };
 
-/** Openings that add nothing to a question's title. */
-export const QUESTION_PREAMBLES = parseList(`
-  also, and, but, so, oh, ok, um, btw, by the way, ps, sorry, totally|completely? random|unrelated, off topic, separately, anyway
-  a? quick|silly|stupid|dumb|random|serious|boring|genuine|unrelated|one|another? question|q, quick one, while i remember
-  hi|hey|hello|hiya|morning|evening|dear all|everyone|team?, good morning|evening|afternoon all|everyone?, guys, folks, ladies, lads
-`);
-
 /** Openings that make a question of a later clause, or of what follows a preamble, without a question mark. */
 export const INTERROGATIVE_OPENINGS = parseList(`
-  is|are there|we|they, is it|the, do we|they|i, does the|it|anyone, did anyone|we, can we|i|anyone, will there|the, what time
-  what|when|where|how is|are|do|does|did|can|should|will, how much|many|long, whats, wheres, whens, whose, anyone got|have|seen
+  what time, what|when|where|how is|are|do|does|did|can|should|will, how much|many|long, whats, wheres, whens, whose, anyone got|have|seen
+`);
+
+/** Verbs that make a question when they precede their subject. */
+export const AUXILIARIES = parseList('is, are, does, do, did, can, will, has, should, would, whether');
+
+/** An auxiliary before a subject that is not a content word. */
+export const INVERSIONS = parseList(`
+  is|are|does|did|can|will|has|should|would there|it|this|that|the|our|we|they|i|he|she|you|anyone|someone, do we|they|i|you|any|the
 `);

@@ -100,12 +100,21 @@ export const SUBJECTS = {
     logo, suit
   `),
   competition: parseList(`
-    tournament, match, game, league, fixture, championship, competition, playoff, race, marathon, referee, ref, umpire
+    tournament, match, game, league, fixture, championship, competition, playoff, race, marathon, referee, umpire
   `),
   training: parseList('training, practice, pitch, pool, gym, squad'),
   photos: parseList('photographer, photoshoot, yearbook, slideshow, photo'),
   registration: parseList('registration, enrolment, enrollment, application, consent, waiver, membership, form'),
   weather: parseList('weather, rain, snow, storm, forecast, heatwave, frost, grit'),
   screen: parseList('series, episode, finale, movie, film, cinema, spoiler, tv, podcast, novel'),
+  sleep: parseList('nap, bedtime, regression, insomnia, snoring, mattress'),
+  employment: parseList('job, boss, interview, salary, promotion, redundancy, overtime, colleague, cv, strike'),
+  military: parseList('army, miluim, reservist, soldier, deployment'),
+  worship: parseList('church, synagogue, shul, mosque, temple, prayer, minyan, rabbi, vicar, pastor, sermon'),
+  childcare: parseList('nursery, daycare, kindergarten, preschool, creche, gan, playgroup'),
+  behaviour: parseList('bullying, biting, behaviour, behavior, discipline, detention, counsellor, counselor, tantrum'),
+  devices: parseList('smartphone, screentime, tiktok, instagram, roblox, minecraft, xbox, playstation'),
+  belongings: parseList('wallet, purse, backpack, lunchbox, umbrella, glasses, shoe, boots, trainers, wellies'),
+  shopping: parseList('supermarket, costco, amazon, ikea, discount, coupon, subscription'),
   noise: parseList('noise, fireworks, barking, drilling'),
 };

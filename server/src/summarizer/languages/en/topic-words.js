@@ -37,6 +37,7 @@ export const GENERAL_WORDS = parseList(`
   almost, instead, together, anymore, anywhere, somewhere, everywhere, outside, inside, behind, ahead, past, far, close
   twice, pretty, rather, super, least, straight, currently, officially, sadly, unfortunately, usually, sometimes, gentle
   kid, child, children, boy, girl, man, men, woman, lady, lad, guy, mate, friend, family, parent, person, name, hun, babe
+  mum, mom, mam, random, boring, beforehand, afterwards, overnight, online
   home, house, place, side, end, start, top, bottom, front, part, rest, point, idea, plan, question, answer, problem
   issue, reason, case, fact, chance, option, vote, poll, update, reminder, news, note, detail, info, link, list, number
   message, group, chat, life, world, god, sir, madam, ji, mr, mrs, ms, regards, noted, agreed, agree, lmao, ugh, aw, ha
@@ -54,3 +55,12 @@ export const OUTCOME_CUES = parseList(`
   fixed, sorted, done, booked, ordered, confirmed, arrived, found, resolved, repaired, installed, delivered, cancelled, moved, raised
   working, is|are back, update, in the end, turns|turned out, finally, final, all set|good|clear, better, approved, submitted, total
 `);
+
+/** Openings that add nothing to a title. */
+export const PREAMBLES = parseList(`
+  also, and, but, so, oh, ok, um, btw, by the way, ps, really|so? sorry all|everyone|guys?, totally|completely? random|unrelated, off topic, separately, anyway
+  a? quick|silly|stupid|dumb|random|serious|boring|genuine|unrelated|one|another? question|q, quick one, while i remember
+  hi|hey|hello|hiya|morning|evening|dear all|everyone|team?, good morning|evening|afternoon all|everyone?, guys, folks, ladies, lads
+`);
+
+export const SECOND_PERSON = parseList('you, youre, youve, youd');

@@ -1,16 +1,17 @@
 import { foldFinalLetter } from '../languages/he/morphology.js';
-import { findLexiconForm } from '../threads/lexicon.js';
-import { isInNounPosition, isNoun } from '../threads/posts.js';
+import { findLexiconForm } from './lexicon.js';
+import { isInNounPosition, isNoun } from './posts.js';
 
 const MAX_PHRASE_LENGTH = 3;
 const ENGLISH_NON_NOUN = /(?:ly|ed|est)$/;
 const HEBREW_PREFIX_LETTER = /^[ובלמשכ]/;
 const HEBREW_CONSTRUCT_ENDING = /[תי]$/;
 const HEBREW_ARTICLE = 'ה';
-const SHOUTED_WORD = /^[A-Z]{5,}$/;
+const SHOUTED_PHRASE = /^[A-Z ]{5,}$/;
+const HONORIFIC = /^(?:mr|mrs|ms|miss|dr)$/;
 
 /** Splits a Hebrew word into its prefix and the rest. Other words have the prefix ''. */
-function splitPrefix(token) {
+export function splitPrefix(token) {
   const isBase = (form) => foldFinalLetter(form).startsWith(token.term);
   const base = findLexiconForm(token) ?? token.forms.findLast(isBase) ?? token.normalized;
   const prefixLength = token.normalized.length - base.length;
@@ -38,13 +39,25 @@ export function formatPhrase([first, ...rest]) {
   const { prefix, base } = splitPrefix(first);
   const article = prefix.endsWith(HEBREW_ARTICLE) ? HEBREW_ARTICLE : '';
   const words = [article + base, ...rest.map((token) => token.text)];
-  return words.map((word) => (SHOUTED_WORD.test(word) ? word.toLowerCase() : word)).join(' ');
+  return words.join(' ').replace(SHOUTED_PHRASE, (text) => text.toLowerCase());
 }
 
 /** "בטיול השנתי" hides an article that "לאיטום הגג" lacks, and spelling does not tell them apart. */
 function hasHiddenArticle([first, second]) {
   const { prefix, base } = splitPrefix(first);
   return /[בל]$/.test(prefix) && second.normalized.startsWith(HEBREW_ARTICLE) && !HEBREW_CONSTRUCT_ENDING.test(base);
+}
+
+/** English modifiers precede the noun and Hebrew ones follow it. On the other side, only another noun can join. */
+function canExtendPhrase(tokens, index, direction, getKeyword) {
+  const token = tokens[index];
+  if (!token) return false;
+  const [left, right] = direction > 0 ? [tokens[index - 1], token] : [token, tokens[index + 1]];
+  if (!areInOnePhrase(left, right)) return false;
+  if (direction < 0 && HONORIFIC.test(token.normalized)) return true;
+  if (!canJoinPhrase(token, getKeyword)) return false;
+  const isModifierSide = (token.language === 'he') === direction > 0;
+  return isModifierSide || (!token.date && isNoun(getKeyword(token)));
 }
 
 /**
@@ -54,19 +67,12 @@ function hasHiddenArticle([first, second]) {
 export function findNounPhrase(tokens, index, getKeyword) {
   let start = index;
   let end = index + 1;
-  const canExtend = (left, right, added) => added && canJoinPhrase(added, getKeyword) && areInOnePhrase(left, right);
-  const canLead = (token) => token?.language === 'en' || (token && getKeyword(token) && isNoun(getKeyword(token)));
-  while (end - start <= MAX_PHRASE_LENGTH && canExtend(tokens[end - 1], tokens[end], tokens[end])) end++;
-  while (
-    end - start <= MAX_PHRASE_LENGTH &&
-    canLead(tokens[start - 1]) &&
-    canExtend(tokens[start - 1], tokens[start], tokens[start - 1])
-  )
-    start--;
+  while (end - start <= MAX_PHRASE_LENGTH && canExtendPhrase(tokens, end, 1, getKeyword)) end++;
+  while (end - start <= MAX_PHRASE_LENGTH && canExtendPhrase(tokens, start - 1, -1, getKeyword)) start--;
 
   const phrase = tokens.slice(start, end);
   if (phrase.length === 1 || phrase.length > MAX_PHRASE_LENGTH || hasHiddenArticle(phrase)) return null;
-  const hasOnlyNouns = phrase.every((token) => token.date || isNoun(getKeyword(token)));
-  const isConstruct = HEBREW_CONSTRUCT_ENDING.test(phrase[0].normalized) && phrase.length === 2;
-  return { tokens: phrase, isDelimited: hasOnlyNouns || isConstruct || isInNounPosition(tokens, start) };
+  const hasOnlyNouns = phrase.every((token) => !getKeyword(token) || isNoun(getKeyword(token)));
+  const isPair = phrase.length === 2 && (hasOnlyNouns || HEBREW_CONSTRUCT_ENDING.test(phrase[0].normalized));
+  return { tokens: phrase, isDelimited: isPair || isInNounPosition(tokens, start) };
 }

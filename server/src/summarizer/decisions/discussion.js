@@ -1,0 +1,45 @@
+import { matchPhraseAt } from '../text/phrases.js';
+import { DAY_MS, HOUR_MS } from '../text/time.js';
+import { getDelayMs, listFollowingPosts } from '../threads/passages.js';
+import { STANCES } from './cues.js';
+
+const MAX_DISCUSSION_DISTANCE = 10;
+const MAX_DISCUSSION_DELAY_MS = 2 * DAY_MS;
+const MAX_REPLY_DISTANCE = 5;
+const MAX_REPLY_DELAY_MS = 6 * HOUR_MS;
+const MAX_AGREEMENT_TOKEN_COUNT = 10;
+const PLUS_ONE = /^\+ ?1\b|^1\+/;
+
+/**
+ * The posts around a statement.
+ * @typedef {object} Discussion
+ * @property {import('../threads/posts.js').Post} post The statement's own.
+ * @property {import('../threads/posts.js').Post[]} preceding
+ * @property {import('../threads/posts.js').Post[]} precedingInThread
+ * @property {import('../threads/posts.js').Post[]} following
+ * @property {import('../threads/posts.js').Post[]} replies Those of `following` by other members.
+ */
+
+/** @returns {'agreement' | 'objection' | undefined} */
+export function getStance({ message }) {
+  if (PLUS_ONE.test(message.text)) return 'agreement';
+  return message.text.includes('?') ? undefined : matchPhraseAt(message.tokens, 0, STANCES)?.label;
+}
+
+export const isAgreement = (post) =>
+  post.message.tokens.length <= MAX_AGREEMENT_TOKEN_COUNT && getStance(post) === 'agreement';
+
+/** @returns {Discussion} */
+export function findDiscussion({ index, sender }, { posts, getThread }) {
+  const post = posts[index];
+  const preceding = posts
+    .slice(Math.max(index - MAX_DISCUSSION_DISTANCE, 0), index)
+    .filter((earlier) => getDelayMs(earlier, post) <= MAX_DISCUSSION_DELAY_MS);
+  const nextPosts = listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
+  const isInThread = (other) => getThread(other.message) === getThread(post.message);
+  // A question on another subject takes over the "yes" that follows it.
+  const endIndex = nextPosts.findIndex((next) => !isInThread(next) && next.message.text.includes('?'));
+  const following = endIndex === -1 ? nextPosts : nextPosts.slice(0, endIndex);
+  const replies = following.filter((next) => next.message.sender !== sender);
+  return { post, preceding, precedingInThread: preceding.filter(isInThread), following, replies };
+}

@@ -1,0 +1,61 @@
+import { appendToGroup, findBest } from '../text/collections.js';
+import { findPhrases } from '../text/phrases.js';
+import { GREETINGS } from '../threads/cues.js';
+import { countPosts } from '../threads/thread.js';
+import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
+
+const TITLE_KINDS = ['subjectNoun', 'noun', 'other'];
+const MAX_WORD_CANDIDATE_COUNT = 12;
+const MIN_PHRASE_EVIDENCE = 2;
+
+/** Maps each keyword of `thread` to the `{ message, index }` of its tokens outside greetings. */
+function indexOccurrences(thread, getKeyword) {
+  const occurrences = new Map();
+  for (const { message, isGreeting } of thread.posts) {
+    const greetings = isGreeting ? findPhrases(message.tokens, GREETINGS) : [];
+    message.tokens.forEach((token, index) => {
+      const keyword = getKeyword(token);
+      if (!TITLE_KINDS.includes(keyword?.kind) || greetings.some(({ start, end }) => start <= index && index < end))
+        return;
+      appendToGroup(occurrences, keyword, { message, index });
+    });
+  }
+  return occurrences;
+}
+
+/** Returns the tokens of the phrase in which a word most often occurs ("garage door"), or else of the word alone. */
+function findUsualPhrase(occurrences, getKeyword) {
+  const phrases = occurrences.map(({ message, index }) => findNounPhrase(message.tokens, index, getKeyword));
+  const phrasesByTerms = new Map();
+  for (const phrase of phrases.filter(Boolean)) {
+    appendToGroup(phrasesByTerms, phrase.tokens.map((token) => token.term).join(), phrase);
+  }
+  const countEvidence = (uses) => uses.length + Number(uses.some((phrase) => phrase.isDelimited));
+  // A phrase used once among many mentions names a detail rather than the subject.
+  const uses = findBest(
+    phrasesByTerms.values(),
+    countEvidence,
+    Math.max(MIN_PHRASE_EVIDENCE, Math.sqrt(occurrences.length + 1)),
+  );
+  if (uses) return uses[0].tokens;
+  const { message, index } = occurrences[Math.max(phrases.indexOf(null), 0)];
+  return [message.tokens[index]];
+}
+
+/** Returns the possible titles of `thread`: the names of its events, and a phrase for each of its salient words. */
+export function listTitleCandidates(thread, getKeyword) {
+  const occurrencesByKeyword = indexOccurrences(thread, getKeyword);
+  const getSalience = (keyword) =>
+    (countPosts(thread, keyword) + Number(thread.posts[0].keywords.has(keyword))) * keyword.weight;
+  const words = [...occurrencesByKeyword]
+    .sort(([left], [right]) => getSalience(right) - getSalience(left))
+    .slice(0, MAX_WORD_CANDIDATE_COUNT)
+    .map(([keyword, occurrences]) => {
+      const tokens = findUsualPhrase(occurrences, getKeyword);
+      return { thread, keyword, occurrences, tokens, text: formatPhrase(tokens) };
+    });
+  const events = [...thread.counts.keys()]
+    .filter((keyword) => keyword.kind === 'event')
+    .map((keyword) => ({ thread, keyword, occurrences: [], tokens: [], text: keyword.item.title }));
+  return [...events, ...words];
+}

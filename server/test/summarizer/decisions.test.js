@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { extractItems, extractTitles } from '../support/digest-items.js';
+
+const GIFT_POLL = 'POLL:\nTeacher gift\nOPTION: Book vouchers (8 votes)\nOPTION: Hamper (3 votes)';
+
+describe('an announcement', () => {
+  const TITLE_BY_TEXT = {
+    'We decided to repaint the lobby in white': 'Repaint the lobby in white',
+    "Ok, we're going with the blue shirts. I'll order them": 'The blue shirts',
+    'New rule: no phones during practice': 'No phones during practice',
+    "Dad and I talked. The turkey goes in the oven, no fryer. That's final": 'The turkey goes in the oven, no fryer',
+    'The board voted last night. Guest parking moves to the north lot.': 'Guest parking moves to the north lot',
+    'החלטנו שהטיול יהיה בלי טלפונים': 'הטיול יהיה בלי טלפונים',
+    'הוחלט, על האש': 'על האש',
+    'סגרנו על שוקולד ופרחים': 'שוקולד ופרחים',
+    'טוב, הולכים על פיצה 🍕': 'הולכים על פיצה',
+  };
+  for (const [text, title] of Object.entries(TITLE_BY_TEXT)) {
+    test(`"${text}" has the title "${title}"`, () => assert.deepEqual(extractTitles('decision', [text]), [title]));
+  }
+
+  const NON_DECISIONS = [
+    'OK, agreed',
+    'Have we decided on the shirts?',
+    "We haven't decided on the shirts yet",
+    'I decided to cut my hair',
+    'עוד לא החלטנו על המתנה',
+    'החלטתי להתחיל דיאטה',
+  ];
+  for (const text of NON_DECISIONS) {
+    test(`"${text}" is no decision`, () => assert.deepEqual(extractTitles('decision', [text]), []));
+  }
+});
+
+describe('a proposal', () => {
+  test('that several members accept cites the proposal and the agreement', () => {
+    const [decision] = extractItems('decision', [
+      ['Dana', 'Should we get the teacher a spa voucher?'],
+      ['Tom', 'Great idea'],
+      ['Noa', '+1'],
+    ]);
+
+    assert.deepEqual([decision.title, decision.sourceRefs], ['Get the teacher a spa voucher', [0, 1]]);
+  });
+
+  test('that is accepted and declared settled gives the title', () => {
+    const titles = extractTitles('decision', [
+      ['דנה', 'מציעה לקנות לגננת עציץ'],
+      ['תום', 'בעד'],
+      ['דנה', 'אז סגור'],
+    ]);
+
+    assert.deepEqual(titles, ['לקנות לגננת עציץ']);
+  });
+
+  test('that members reject is no decision', () => {
+    const titles = extractTitles('decision', [
+      ['Dana', 'Should we get hoodies?'],
+      ['Tom', 'No'],
+      ['Noa', 'nope'],
+    ]);
+
+    assert.deepEqual(titles, []);
+  });
+});
+
+describe('a poll', () => {
+  test('gives its winner and vote counts', () => {
+    const [decision] = extractItems('decision', [GIFT_POLL]);
+
+    assert.equal(decision.title, 'Teacher gift: Book vouchers');
+    assert.deepEqual(decision.poll, { voteCount: 8, totalVoteCount: 11 });
+  });
+
+  test('and the announcement of its result are one decision', () => {
+    const decisions = extractItems('decision', [GIFT_POLL], ['Vouchers win']);
+
+    assert.deepEqual(
+      decisions.map(({ title, sourceRefs }) => [title, sourceRefs]),
+      [['Teacher gift: Book vouchers', [0, 1]]],
+    );
+  });
+
+  test('loses its vote counts when a losing option is chosen', () => {
+    const decisions = extractItems('decision', [GIFT_POLL], ["We're going with the hamper"]);
+
+    assert.deepEqual(
+      decisions.map(({ title, poll }) => [title, poll]),
+      [['The hamper', null]],
+    );
+  });
+
+  test('with a tie decides nothing', () => {
+    assert.deepEqual(extractTitles('decision', ['POLL:\nGift\nOPTION: Book (3 votes)\nOPTION: Mug (3 votes)']), []);
+  });
+
+  test('on attendance decides nothing', () => {
+    assert.deepEqual(extractTitles('decision', ['סקר:\nמי מגיע?\nאפשרות: מגיע (9 הצבעות)\nאפשרות: לא (2 הצבעות)']), []);
+  });
+});
+
+describe('a reversal', () => {
+  test('replaces the earlier decision and cites both', () => {
+    const decisions = extractItems(
+      'decision',
+      ["We're going with pizza for the party"],
+      ['Change of plan, sushi instead of pizza'],
+    );
+
+    assert.deepEqual(
+      decisions.map(({ title, sourceRefs }) => [title, sourceRefs]),
+      [['Sushi instead of pizza', [0, 1]]],
+    );
+  });
+
+  test('replaces the earlier decision in Hebrew', () => {
+    const titles = extractTitles('decision', ['החלטנו לקנות שובר לספא'], ['בסוף החלטנו לקנות עציץ במקום השובר']);
+
+    assert.deepEqual(titles, ['לקנות עציץ במקום השובר']);
+  });
+
+  test('is not inferred from a second decision on another subject', () => {
+    const titles = extractTitles('decision', ['We decided to buy a bench'], ['We decided to buy a ladder']);
+
+    assert.deepEqual(titles, ['Buy a bench', 'Buy a ladder']);
+  });
+});

@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { extractItems, extractTitles } from '../support/digest-items.js';
+
+const ENGLISH_QUESTION = 'Does anyone know when the library opens?';
+const HEBREW_QUESTION = 'מישהו יודע מתי נפתחת ההרשמה לקייטנה?';
+const CHATTER = [
+  ['Noa', 'my cat just stole a whole sandwich off the table'],
+  ['Ben', 'haha classic'],
+];
+
+describe('an unanswered question', () => {
+  test('says who asked and when', () => {
+    const [{ title, askedBy, askedAt }] = extractItems('question', [['Dana', ENGLISH_QUESTION]]);
+
+    assert.deepEqual([title, askedBy, askedAt], [ENGLISH_QUESTION, 'Dana', '2026-11-02T09:00:00']);
+  });
+
+  const TITLE_BY_TEXT = {
+    'is there parking at the venue': 'Is there parking at the venue?',
+    'Hi all, quick question: is there school on Friday?': 'Is there school on Friday?',
+    'What time does the bus leave?': 'What time does the bus leave?',
+    'תגידו מישהו יודע אם יש צהרון בחנוכה': 'מישהו יודע אם יש צהרון בחנוכה?',
+    'כמה עולה הקייטנה?': 'כמה עולה הקייטנה?',
+  };
+  for (const [text, title] of Object.entries(TITLE_BY_TEXT)) {
+    test(`"${text}" has the title "${title}"`, () => assert.deepEqual(extractTitles('question', [text]), [title]));
+  }
+
+  test('keeps the rest of the message as its detail', () => {
+    const [question] = extractItems('question', [`${ENGLISH_QUESTION} The website is down`]);
+
+    assert.equal(question.detail, 'The website is down.');
+  });
+
+  test('stays open through unrelated chatter', () => {
+    assert.deepEqual(extractTitles('question', [ENGLISH_QUESTION, ...CHATTER]), [ENGLISH_QUESTION]);
+  });
+
+  test('stays open when the answer belongs to a later question', () => {
+    const titles = extractTitles('question', [ENGLISH_QUESTION, ['Tom', 'What time is pickup?'], ['Noa', '16:30']]);
+
+    assert.deepEqual(titles, [ENGLISH_QUESTION]);
+  });
+
+  const NON_ANSWERS = [
+    [ENGLISH_QUESTION, 'following'],
+    [ENGLISH_QUESTION, 'No idea, sorry'],
+    [HEBREW_QUESTION, 'גם אני אשמח לדעת'],
+    [HEBREW_QUESTION, 'מצטרפת לשאלה'],
+  ];
+  for (const [question, reply] of NON_ANSWERS) {
+    test(`stays open after "${reply}"`, () =>
+      assert.deepEqual(extractTitles('question', [question, ['Tom', reply]]), [question]));
+  }
+
+  test('that is asked twice is one item', () => {
+    const questions = extractItems('question', [ENGLISH_QUESTION], [ENGLISH_QUESTION]);
+
+    assert.deepEqual(
+      questions.map((question) => question.sourceRefs),
+      [[0, 1]],
+    );
+  });
+});
+
+describe('a question is closed', () => {
+  test('by a terse answer hours later', () => {
+    assert.deepEqual(extractTitles('question', ['מישהו יודע אם יש חניה באולם?'], [['תום', 'כן']]), []);
+  });
+
+  test('by an answer several messages later', () => {
+    assert.deepEqual(extractTitles('question', [ENGLISH_QUESTION, ...CHATTER, ['Tom', 'The library opens at 9']]), []);
+  });
+
+  test('by an answer that names the asker', () => {
+    assert.deepEqual(extractTitles('question', [ENGLISH_QUESTION, ...CHATTER, ['Tom', 'Dana 9:30 I think']]), []);
+  });
+
+  test('by a statement days later that repeats its words', () => {
+    const titles = extractTitles('question', ['Is there parking at the venue?'], CHATTER, [
+      ['Tom', 'The venue has free parking'],
+    ]);
+
+    assert.deepEqual(titles, []);
+  });
+
+  test('when the asker withdraws it', () => {
+    assert.deepEqual(extractTitles('question', [ENGLISH_QUESTION, 'never mind, found it']), []);
+  });
+});
+
+for (const text of [
+  'How is it November already??',
+  'How are you all?',
+  'Why is it always raining 😂',
+  'מה נשמע חברים?',
+  'מי היה מאמין שכבר חורף?',
+]) {
+  test(`"${text}" is not a real question`, () => assert.deepEqual(extractTitles('question', [text]), []));
+}

@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { extractItems, extractTitles } from '../support/digest-items.js';
+
+const GARAGE_DOOR_REPORT = [
+  ['Marcus', 'The garage door is stuck halfway again'],
+  ['Noreen', 'We paid $900 to fix that door in March'],
+  ['Walt', 'Pull the red cord and push it up'],
+  ['Linda', 'The garage door should still be under warranty'],
+  ['Marcus', 'The spring looks snapped to me'],
+  ['Ray', 'I will call the door company today'],
+];
+const GARAGE_DOOR_REPAIR = [
+  ['Ray', 'The garage door is fixed, new spring and no charge'],
+  ['Marcus', 'Thanks Ray'],
+];
+const LICE_REPORT = [
+  ['שני', 'מצאתי כינים אצל רומי הבוקר'],
+  ['יעל', 'גם אצלנו היו כינים בשבוע שעבר'],
+  ['מיכל', 'איזה תכשיר עובד נגד הכינים?'],
+  ['שני', 'רק מסרק סמיך ומרכך'],
+  ['אבי', 'קנינו מסרק חשמלי והוא מצוין'],
+  ['יעל', 'תודה על העדכון'],
+  ['שני', 'סיימנו טיפול ואין יותר כינים'],
+];
+
+function buildDiscussion(noun) {
+  return ['Ann', 'Ben', 'Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender, index) => [
+    sender,
+    `The ${noun} has ${index + 2} problems`,
+  ]);
+}
+
+test('a thread that resumes days later, after another, is one topic', () => {
+  const topics = extractItems('topic', GARAGE_DOOR_REPORT, LICE_REPORT, GARAGE_DOOR_REPAIR);
+
+  assert.deepEqual(
+    topics.map((topic) => topic.sourceRefs),
+    [
+      [0, 1, 2, 3, 4, 5, 13, 14],
+      [6, 7, 8, 9, 10, 11, 12],
+    ],
+  );
+});
+
+test('the title is the noun phrase that the thread repeats, in its language', () => {
+  assert.deepEqual(extractTitles('topic', GARAGE_DOOR_REPORT, GARAGE_DOOR_REPAIR, LICE_REPORT), [
+    'Garage door',
+    'כינים',
+  ]);
+});
+
+test('the summary starts with what came up', () => {
+  const [topic] = extractItems('topic', GARAGE_DOOR_REPORT, GARAGE_DOOR_REPAIR);
+
+  assert.match(topic.detail, /^Marcus: The garage door is stuck halfway again\. /);
+});
+
+test('the summary ends with the outcome', () => {
+  const [topic] = extractItems('topic', GARAGE_DOOR_REPORT, GARAGE_DOOR_REPAIR);
+
+  assert.match(topic.detail, /The garage door is fixed, new spring and no charge\.$/);
+});
+
+test('fewer than five messages are no topic', () => {
+  assert.deepEqual(extractTitles('topic', GARAGE_DOOR_REPORT.slice(0, 4)), []);
+});
+
+test('a chain of greetings is no topic', () => {
+  const greetings = ['Ann', 'Ben', 'Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, 'Happy birthday Walt!']);
+
+  assert.deepEqual(extractTitles('topic', greetings), []);
+});
+
+test('a long chat gives at most fifteen topics', () => {
+  const nouns =
+    'elevator roof budget fence printer costume hotel lawyer garden parcel puppy choir bike nanny exam raffle boiler landlord'.split(
+      ' ',
+    );
+
+  assert.equal(extractItems('topic', ...nouns.map(buildDiscussion)).length, 15);
+});
