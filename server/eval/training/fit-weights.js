@@ -3,7 +3,7 @@
 const STEP_COUNT = 100;
 const LEARNING_RATE = 0.5;
 const MOMENTUM = 0.8;
-const L2_PENALTY = 2;
+const L2_PENALTY = 4;
 const DECIMAL_PLACES = 2;
 
 /** @typedef {{ features: object, isCorrect: boolean }[]} Example The options of one decision. */

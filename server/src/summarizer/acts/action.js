@@ -13,6 +13,7 @@ import { isConjunctionAt, readEnumeration } from './enumeration.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_LINK_TERM_COUNT = 80;
+const MAX_COMPLEMENTIZER_DISTANCE = 6;
 const MAX_OBJECT_LENGTH = 24;
 const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
@@ -111,9 +112,11 @@ function endsObject(tokens, index) {
 export function findObjectEnd(tokens, start, verb) {
   const maxEnd = Math.min(tokens.length, start + MAX_OBJECT_LENGTH);
   let end = start;
-  // "Check if the hall is free" has a whole clause as its object.
-  if (CLAUSE_TAKING_CATEGORIES.includes(verb.category) && hasPhrase(tokens.slice(start, start + 6), COMPLEMENTIZERS))
-    return maxEnd;
+  // "Check if the hall is free" has a clause as its object, which its "if" and its subject do not end.
+  const complementizer =
+    CLAUSE_TAKING_CATEGORIES.includes(verb.category) &&
+    findPhrase(tokens.slice(start, start + MAX_COMPLEMENTIZER_DISTANCE), COMPLEMENTIZERS);
+  if (complementizer) end = Math.min(start + complementizer.end + 1, maxEnd);
   while (end < maxEnd && !endsObject(tokens, end) && !startsSecondTask(tokens, start, end, verb)) end++;
   return end;
 }

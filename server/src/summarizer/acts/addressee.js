@@ -39,6 +39,11 @@ export function findAddressee(sentence, members) {
 }
 
 function findRequestedMember({ type, form, subject, utterance }, previousUtterance) {
+  const isNamedFamily =
+    subject === 'listeners' &&
+    utterance.addressee?.isTrailing === false &&
+    utterance.sentence.clauses[0].terms.length === 1;
+  if (isNamedFamily) return utterance.addressee.sender;
   if (type === 'volunteerCall' || (GROUP_SUBJECTS.includes(subject) && form !== 'responsibility')) return null;
   const { addressee } = utterance;
   if (addressee && (!addressee.isTrailing || form === 'favor')) return addressee.sender;

@@ -36,3 +36,5 @@ export const AUXILIARIES = compileTable('AUXILIARIES');
 export const QUANTIFIERS = compileTable('QUANTIFIERS');
 export const PLACE_PREPOSITIONS = compileTable('PLACE_PREPOSITIONS');
 export const PLURAL_PRONOUNS = compileTable('PLURAL_PRONOUNS');
+export const PAST_AMOUNT_CUES = compileTable('PAST_AMOUNT_CUES');
+export const OPEN_SLOT_WORDS = compileTable('OPEN_SLOT_WORDS');

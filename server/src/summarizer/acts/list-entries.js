@@ -1,7 +1,7 @@
-import { matchPhraseAt } from '../text/phrases.js';
+import { matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
-import { SUBJECTS } from './cues.js';
+import { OPEN_SLOT_WORDS, SUBJECTS } from './cues.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_ENTRY_LENGTH = 18;
@@ -70,7 +70,7 @@ function parseLine(sentence, members) {
 /** Returns `{ sentence, tokens, name }`. A name that is no member's is read from the column of `namedLine`'s name. */
 function readEntry({ sentence, left, right, sender, isNameFirst }, namedLine) {
   if (sender) return { sentence, tokens: isNameFirst ? right : left, name: sender };
-  if (right.length === 0) return { sentence, tokens: left, name: null };
+  if (skipPhrases(right, 0, OPEN_SLOT_WORDS) === right.length) return { sentence, tokens: left, name: null };
   const [name, tokens] = namedLine?.isNameFirst ? [left, right] : [right, left];
   const isName = namedLine && name.length === 1 && name[0].term && PROPER_NAME.test(name[0].text);
   return isName ? { sentence, tokens, name: name[0].text } : [];

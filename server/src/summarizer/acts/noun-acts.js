@@ -1,14 +1,26 @@
-import { findPhrase, findPhrases, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { createAction, findAmountIndex, readAction, STATEMENT } from './action.js';
-import { FILLERS, MARKERS, MODALS, NEED_CUES, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
+import { createAction, findAmountIndex, findObjectEnd, readAction, STATEMENT } from './action.js';
+import {
+  FILLERS,
+  MARKERS,
+  MODALS,
+  NEED_CUES,
+  OWNERSHIP_PREFIXES,
+  OWNERSHIP_SUFFIXES,
+  PAST_AMOUNT_CUES,
+  SUBJECTS,
+} from './cues.js';
 import { findDeadline } from './dates.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
+const PAYMENT_MARKERS = ['perPerson', 'payment', 'polite', 'reminder'];
+const HEBREW_PLACE_PREFIX = /^[בל]/;
 const BRING = { category: 'bring' };
 const CONTACT = { category: 'contact' };
 const SEND = { category: 'send' };
+const PAY = { category: 'pay' };
 const HANDLE = { category: 'handle' };
 
 const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => match.label);
@@ -22,18 +34,18 @@ const isThing = (tokens) =>
 
 /** "£8 per child to my Monzo", "מקדמה 500 למשפחה" */
 function detectPayment(clause, members, markers) {
-  const { tokens } = clause;
+  const { tokens, sentence, message } = clause;
   const amountIndex = findAmountIndex(tokens);
-  if (
-    amountIndex === -1 ||
-    tokens.slice(0, amountIndex).some(isPastVerb) ||
-    listLabels(tokens.slice(0, amountIndex), MODALS).includes('negation')
-  )
-    return null;
+  if (amountIndex === -1) return null;
+  const leadingTokens = tokens.slice(0, amountIndex);
+  const isReport =
+    leadingTokens.some(isPastVerb) ||
+    hasPhrase(leadingTokens, PAST_AMOUNT_CUES) ||
+    listLabels(leadingTokens, MODALS).includes('negation');
   const isOwed =
-    ['perPerson', 'payment', 'polite', 'reminder'].some((marker) => markers.includes(marker)) ||
-    clause.message.dates.some((date) => date.isDeadline);
-  return isOwed ? createAct('request', 'payment', readAction(clause, { category: 'pay' }, amountIndex)) : null;
+    PAYMENT_MARKERS.some((marker) => markers.includes(marker)) ||
+    message.sentences.slice(sentence.index, sentence.index + 3).some(findDeadline);
+  return isOwed && !isReport ? createAct('request', 'payment', readAction(clause, PAY, amountIndex)) : null;
 }
 
 /** "Need two volunteers for the stall", "helpers needed for the fair", "still nobody for setup" */
@@ -49,7 +61,7 @@ function detectNeededHelper(clause, cue, subject) {
 function detectStatedNeed(clause, cue) {
   const { tokens } = clause;
   const leadingTokens = tokens.slice(0, cue.start);
-  const modals = listLabels(leadingTokens, MODALS);
+  const modals = listLabels(leadingTokens.slice(-2), MODALS);
   if (clause.isQuestion || modals.includes('negation') || modals.includes('hypothetical')) return null;
   const subject = listLabels(leadingTokens, SUBJECTS).at(-1);
   if (cue.label === 'state') {
@@ -123,8 +135,17 @@ function detectClaim(clause, members) {
 /** "Forms due Friday", "אישורים עד מחר" */
 function detectDeadline(clause) {
   if (clause.terms.length === 0 || !findDeadline(clause)) return null;
-  const tokens = clause.tokens.slice(skipPhrases(clause.tokens, 0, MODALS));
-  return createAct('need', 'deadline', createAction(clause, STATEMENT, tokens));
+  const { tokens } = clause;
+  const start = skipPhrases(tokens, 0, MODALS);
+  const end = findObjectEnd(
+    tokens,
+    Math.max(
+      start,
+      tokens.findIndex((token) => token.date),
+    ),
+    STATEMENT,
+  );
+  return createAct('need', 'deadline', createAction(clause, STATEMENT, tokens.slice(start, end)));
 }
 
 /** "אני מים וכוסות", "Fintan - drink" */
@@ -137,6 +158,9 @@ function detectAllocation(clause, members) {
   const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
   const thing = owner ? tokens.slice(owner.end, owner.end + MAX_THING_LENGTH + 1) : [];
   if (!isThing(thing) || !thing.slice(0, thing[0].kind === 'number' ? 2 : 1).some(getTaskNounKind)) return null;
+  // "אנחנו בשער" gives a place, not a thing.
+  if (HEBREW_PLACE_PREFIX.test(thing[0].normalized) && !getTaskNounKind({ ...thing[0], forms: [thing[0].normalized] }))
+    return null;
   const action = createAction(clause, HANDLE, thing);
   return isOwn
     ? createAct('commitment', 'allocation', action)

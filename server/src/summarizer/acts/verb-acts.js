@@ -10,6 +10,7 @@ import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './
 
 const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
 const HEBREW_OBJECT_MARKER = /^(?:את|אות[והםן])$/;
+const HEBREW_OWN_OBJECT = /^(?:לי|לנו|אותי)$/;
 const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
 const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
 const MAX_SUBJECT_LENGTH = 3;
@@ -35,10 +36,28 @@ function listVerbReadings({ subject, modals, gapLength }, { tokens }, index) {
 /** Tells whether a word that could be a verb is a noun here: "Practice is at 7", "anyone with a drill". */
 function isNounAt(context, { tokens }, index, verb) {
   if (context.gapLength > 0)
-    return context.modalEnd !== index && verb.tense !== 'future' && verb.tense !== 'imperative';
+    return (
+      context.modalEnd !== index &&
+      !(verb.tense === 'future' && (verb.isSubordinate || verb.subject || context.subject !== 'someone')) &&
+      verb.subject !== 'listeners'
+    );
   if (context.subject !== null || verb.subject !== null || context.modals.length > 0) return false;
   const nextStopWord = tokens.slice(index + 1, index + 1 + MAX_SUBJECT_LENGTH).find((token) => !token.term);
   return nextStopWord !== undefined && matchPhraseAt([nextStopWord], 0, AUXILIARIES) !== null;
+}
+
+/** Tells whether a Hebrew form is rather the past that is spelled like it: "קבעו לי תור", "נסגר". */
+function isPastAt(context, { tokens }, index, verb) {
+  if (context.subject !== null || context.modals.length > 0) return false;
+  if (verb.subject === 'speakers')
+    return tokens[index].verbs.some(({ tense }) => tense === 'past') && tokens[index + 1]?.normalized !== 'את';
+  return (
+    verb.subject === 'listeners' &&
+    verb.tense === 'base' &&
+    verb.category !== 'send' &&
+    verb.category !== 'pay' &&
+    HEBREW_OWN_OBJECT.test(tokens[index + 1]?.normalized)
+  );
 }
 
 /** Tells whether `verb` begins an expression such as "let me know", which is a task only with a deadline. */
@@ -57,7 +76,12 @@ function matchVerb(context, clause, index) {
     const isRequested =
       SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) ||
       ((modals.includes('polite') || modals.includes('obligation')) && subject !== 'speaker');
-    if ((verb.isSubordinate && !isRequested) || isNounAt(context, clause, index, verb)) continue;
+    if (
+      (verb.isSubordinate && !isRequested) ||
+      isNounAt(context, clause, index, verb) ||
+      isPastAt(context, clause, index, verb)
+    )
+      continue;
     if (context.isHypothetical && verb.tense === 'present') continue;
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
     if (form) return isIdiomAt(clause, index, verb) ? null : { verb, subject, form };

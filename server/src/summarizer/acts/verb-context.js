@@ -4,6 +4,7 @@ import { MODALS, QUANTIFIERS, SUBJECTS } from './cues.js';
 
 /** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
 const MAX_GAP_LENGTH = 5;
+const SEEKING_SUBJECTS = [null, 'speaker', 'speakers'];
 const OPEN_SUBJECTS = ['someone', 'everyone', 'pair'];
 
 /**
@@ -32,7 +33,7 @@ export function createVerbContext() {
 function matchQuantifier(context, tokens, index) {
   const noun = tokens[index + 1];
   const isMatch =
-    context.subject === null &&
+    (context.subject === null || context.modals.includes('polite')) &&
     noun?.term &&
     !noun.normalized.startsWith('ה') &&
     matchPhraseAt(tokens, index, QUANTIFIERS);
@@ -79,6 +80,9 @@ export function skipUnknownWord(context, token) {
   if (HEBREW_TEMPORAL_PREFIX.test(token.normalized)) context.isHypothetical = true;
   // "אני והבנים נקים"
   if (context.subject === 'speaker' && token.normalized.startsWith('ו')) context.subject = 'pair';
+  // "מחפשת משפחה שתיקח"
+  if (token.language === 'he' && context.modals.includes('obligation') && SEEKING_SUBJECTS.includes(context.subject))
+    context.subject = 'someone';
   context.mayBeName = context.subject === null && token.term !== null && !token.normalized.startsWith('ה');
   context.gapLength++;
   if (OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;

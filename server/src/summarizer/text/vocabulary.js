@@ -11,7 +11,9 @@ const MAX_WORD_LENGTH = 40;
 const HEBREW_LETTER = /[א-ת]/;
 const LATIN_LETTER = /[a-z]/;
 const STOP_WORDS = new Set(
-  [...en.STOP_WORDS, ...he.STOP_WORDS.flatMap((word) => [word, `ו${word}`, `ש${word}`])].map(normalizeWord),
+  [...en.STOP_WORDS, ...he.STOP_WORDS.flatMap((word) => [word, `ו${word}`, `ש${word}`])]
+    .map(normalizeWord)
+    .filter((word) => !he.STOP_WORD_EXCEPTIONS.includes(word)),
 );
 
 /**

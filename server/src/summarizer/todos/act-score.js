@@ -19,11 +19,13 @@ const CLEAR_WORDINGS = [
   // "Please sign the form", "I'll order the cake", "Tom, could you book the hall?", "Who's getting the card?"
   { forms: ['call', 'everyone', 'polite', 'assignment', 'promise', 'claim', 'responsibility'], features: ['hasTaskNoun'], exception: 'isVagueOrEvent' },
   { forms: ['favor'], features: ['hasTaskNoun', 'hasAddressee'], exception: 'isVagueOrEvent' },
-  { forms: ['bareCall'], features: ['hasTaskNoun', 'isConcreteVerb', 'hasQuestionMark'] },
+  { forms: ['bareCall'], features: ['hasTaskNoun', 'isErrandVerb', 'hasQuestionMark'] },
 
   // "We're bringing chairs", "I'll make a flag for the parade"
   { forms: ['offer', 'plan', 'jointPlan', 'memberPlan', 'groupPlan', 'need'], features: ['hasTaskNoun', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
   { forms: ['promise', 'offer', 'plan'], features: ['namesEvent', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
+
+  { forms: ['promise', 'offer'], features: ['followsRequest', 'isSupplyingVerb', 'isNearEvent'], exception: 'isVagueOrEvent' },
 
   // "Kids need a hat tomorrow", "Everyone: check heads tonight"
   { forms: [...NEEDS, 'bareCall', 'offer', 'plan', 'polite', 'everyone'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'announcesEvent' },

@@ -12,13 +12,13 @@ import { WEIGHTS } from './weights.js';
 
 /** A missed task costs more than a surplus one, so slightly less than even odds are enough. */
 const MIN_TODO_SCORE = -0.3;
+/** A clearly worded task is dropped only on strong signs that it repeats another. */
+const MIN_CLEAR_TODO_SCORE = -1.2;
 
 function isRealTask(context, todo) {
   if (todo.status === 'cancelled') return false;
   const features = getTodoFeatures(context, todo, resolveDueDate(context, todo));
-  const score = context.model.score('todo', todo, features);
-  // Clear wording in a message about an earlier to-do may only elaborate on that one.
-  return score >= MIN_TODO_SCORE || (features.isClear && !features.isInFollowUp);
+  return context.model.score('todo', todo, features) >= (features.isClear ? MIN_CLEAR_TODO_SCORE : MIN_TODO_SCORE);
 }
 
 function buildTodoItem(context, todo) {

@@ -9,10 +9,14 @@ const CONTEXT_SENTENCE_COUNT = 2;
 const MAX_CONTEXT_TERM_COUNT = 12;
 
 /** Adds a to-do for `act`, known by the terms of its action, of its antecedent and of the sentences before it. */
-function createTodo(context, act) {
+function addTodo(context, act, rivals) {
   const { store } = context;
   const { sentence } = act.utterance;
   const todo = store.add(act);
+  const openRivals = rivals.filter(
+    (rival) => rival.score > 0 && rival.status !== 'done' && rival.message !== todo.message,
+  );
+  todo.resemblance = store.measureMaxOverlap(openRivals, act.action.terms) / Math.max(act.action.terms.length, 1);
   for (const span of [sentence, ...listPrecedingSentences(context, sentence).slice(0, CONTEXT_SENTENCE_COUNT)]) {
     const isRelated = span.message.sender === sentence.message.sender || act.type === 'commitment';
     if (isRelated) store.addTerms(todo, span.terms.slice(0, MAX_CONTEXT_TERM_COUNT), todo.contextTerms);
@@ -33,7 +37,10 @@ function applyCommitment(store, todo, act) {
   )
     return;
   if (todo.acts.some((other) => other.subject === 'everyone' && isOutweighed(other))) return;
-  const needsClearCommitment = markers.has('refusal') || (todo.status === 'accepted' && !todo.isReleased);
+  const needsClearCommitment =
+    markers.has('refusal') ||
+    (!todo.assignee && !todo.history.has('called') && todo.score > 2) ||
+    (todo.status === 'accepted' && !todo.isReleased);
   if (!needsClearCommitment || act.score > 0 || todo.acts.length === 1) acceptTodo(store, todo, act.utterance.sentence);
 }
 
@@ -63,7 +70,7 @@ export function linkAct(context, act) {
   const getFeatures = (todo) => getActLinkFeatures(context, todo, act);
   const linked = model.choose(isCommitment ? 'commitment' : 'restatement', act, candidates, getFeatures);
   if (linked) store.addAct(linked, act);
-  const todo = linked ?? createTodo(context, act);
+  const todo = linked ?? addTodo(context, act, candidates);
 
   if (todo.status === 'done') return;
   if (isCommitment) applyCommitment(store, todo, act);

@@ -29,6 +29,13 @@ function areSeparateTasks(first, second) {
   const haveOtherActors = areDifferent(getActor(first), getActor(second));
   if (haveOtherActors && first.score > 0 && (second.subject === 'everyone' || first.type === 'commitment')) return true;
   if (!isSameLine && second.form === 'call' && first.action.lemma && second.utterance.terms.length > 1) return true;
+  if (
+    first.action.category === 'other' &&
+    first.utterance !== second.utterance &&
+    !first.addressee &&
+    first.type === 'request'
+  )
+    return true;
   if (!isSelfContained(second) || !(first.addressee || isSelfContained(first))) return false;
   if (haveOtherActors || (first.type === 'volunteerCall' && second.type === 'volunteerCall')) return true;
   if (first.action.category === 'pay') return false;
@@ -77,15 +84,18 @@ export function isInReplyRange(todo, message) {
 /** Tells whether `act` can be about `todo` at all. The model chooses among the to-dos for which it can. */
 export function canLink(store, todo, act) {
   const { message, markers } = act.turn;
-  if (todo.status === 'done' && act.type !== 'commitment') return false;
+  if (todo.status === 'done' && (act.type !== 'commitment' || act.score > 0)) return false;
   if (todo.message === message) {
     const isOutweighed = !isPlausible(todo) && isPlausible(act) && todo.acts[0].type !== 'need';
     return !isOutweighed && !todo.acts.some((other) => areSeparateTasks(other, act));
   }
+  if (todo.assignee && todo.score > 0 && act.subject === 'everyone') return false;
   // A member's own promise does not take a task from everyone else.
-  const isGroupTask = todo.score > 0 && todo.acts[0].subject === 'everyone' && !todo.assignee;
+  const isGroupTask =
+    todo.score > 0 && (todo.acts[0].subject === 'everyone' || todo.acts[0].form === 'payment') && !todo.assignee;
   if (isGroupTask && act.type === 'commitment' && message.sender !== todo.message.sender && !act.action.isAnaphoric)
     return false;
+  if (isGroupTask && act.addressee && act.action.category !== 'pay' && act.score > 0) return false;
   const isInvolved = message.sender === todo.assignee || message.sender === todo.message.sender;
   const isReachable =
     store.measureOverlap(todo, act.utterance.passageTerms) > 0 ||

@@ -1,9 +1,11 @@
 import { MODALS } from '../acts/cues.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
 import { matchPhraseBefore } from '../text/phrases.js';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const MAX_SCANNED_TOKEN_COUNT = 30;
 const HEBREW_VERB_ENDING = /...(?:ו|תי)$/;
+const HEBREW_DEFINITE_PREFIX = /^[וש]?ה/;
 const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]../;
 
 /** @typedef {{ sentence: object, start: number, tokens: object[] }} NounPhrase `start` indexes `sentence.tokens`. */
@@ -16,8 +18,10 @@ export function isInflectedVerb({ verbs, language, normalized }) {
 
 function continuesNounPhrase(previous, token) {
   if (previous.separator !== ' ' || isInflectedVerb(previous) || isInflectedVerb(token)) return false;
+  // An English noun phrase ends with its head.
+  if (token.language === 'en') return !getTaskNounKind(previous) || getTaskNounKind(token) !== null;
   // After a definite Hebrew noun, an indefinite word is the predicate: "הברז דולף".
-  const isPredicate = previous.normalized.startsWith('ה') && !token.normalized.startsWith('ה');
+  const isPredicate = HEBREW_DEFINITE_PREFIX.test(previous.normalized) && !token.normalized.startsWith('ה');
   return !isPredicate && !HEBREW_PARTICLE.test(token.normalized);
 }
 

@@ -19,8 +19,14 @@ export function formatObject({ members }, act, tokens, antecedent) {
   const keepsOpening =
     category === 'statement' || act.form === 'neededHelper' || verbToken?.endOffset <= tokens[0]?.startOffset;
   const formatWords = (words) => {
-    const text = joinTokens(words, (token) =>
-      rules.rewriteWord(token, { requesterName, verbTenses, followsNewVerb: token === tokens[0] && !keepsOpening }),
+    const text = joinTokens(words, (token, index) =>
+      rules.rewriteWord(token, {
+        requesterName,
+        verbTenses,
+        followsNewVerb: token === tokens[0] && !keepsOpening,
+        previousWord: words[index - 1]?.normalized,
+        nextWord: words[index + 1]?.normalized,
+      }),
     );
     return isShouted ? text.toLowerCase() : text;
   };

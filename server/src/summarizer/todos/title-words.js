@@ -25,7 +25,7 @@ export function shortenTokens(tokens, maxLength) {
   const kept = tokens.filter(
     ({ text, separator }) => (length += text.length + Math.min(separator.length, 2)) <= maxLength,
   );
-  while (kept.length > 0 && matchPhraseAt(kept, kept.length - 1, DANGLING_WORDS)) kept.pop();
+  while (kept.length > 0 && !kept.at(-1).term && matchPhraseAt(kept, kept.length - 1, DANGLING_WORDS)) kept.pop();
   return kept;
 }
 

@@ -1,4 +1,5 @@
 import { FILLERS, LIST_INSTRUCTIONS } from '../acts/cues.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
 import { findBest } from '../text/collections.js';
 import { hasPhrase, skipPhrases } from '../text/phrases.js';
 import { findAntecedent } from './antecedent.js';
@@ -13,7 +14,6 @@ const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
 const MAX_VAGUE_TERM_COUNT = 2;
 /** "Do it" is useless as a title, so any likely noun is better than none. */
 const MIN_NEEDED_NOUN_SCORE = -1.5;
-const MIN_HELPFUL_NOUN_SCORE = -0.3;
 const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
 
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -40,25 +40,36 @@ function chooseVerb(todo, { form, action: { lemma, category, nounKind, clause } 
     action.clause.language === clause.language &&
     action.isAnaphoric &&
     removeNoise(action.tokens).length <= 1;
-  const isBrought = category === 'bring' && form !== 'listEntry' && nounKind === 'document' && !todo.assignee;
-  return (
-    todo.acts.filter(isPlausible).find(lendsVerb)?.action.lemma ??
-    (isBrought ? null : VERBS_BY_NOUN_KIND[nounKind]) ??
-    VERBS_BY_CATEGORY[category]
+  const isRequestedDocument = form === 'neededThing' && nounKind === 'document' && !todo.assignee;
+  const nounVerb = isRequestedDocument ? VERBS_BY_CATEGORY.provide : VERBS_BY_NOUN_KIND[nounKind];
+  return todo.acts.filter(isPlausible).find(lendsVerb)?.action.lemma ?? nounVerb ?? VERBS_BY_CATEGORY[category];
+}
+
+const hasTaskNoun = (phrase) => phrase.tokens.some(getTaskNounKind);
+
+/** Returns the NounPhrase before the amount that says what a payment is for: "dues" in "dues are £20". */
+function findPurpose({ clause, tokens }) {
+  const isInClause = (phrase) => phrase.tokens[0].startOffset >= clause.startOffset && phrase.tokens.length > 1;
+  const phrases = listNounPhrases(clause.sentence, tokens[0].startOffset).filter(
+    (phrase) => !isInflectedVerb(phrase.tokens[0]),
   );
+  return phrases.findLast(hasTaskNoun) ?? phrases.find(isInClause);
 }
 
 /** Returns the NounPhrase that the title needs, because `act` has a pronoun or leaves a reader asking "what for?". */
 function findSubject(context, todo, act, isNaming) {
-  const { category, isAnaphoric, nounKind, terms, tokens, clause } = act.action;
+  const { category, isAnaphoric, nounKind, terms, clause } = act.action;
   if (act.form === 'listEntry') return null;
   if (isAnaphoric) return findAntecedent(context, todo, act, MIN_NEEDED_NOUN_SCORE);
   if (nounKind) return null;
-  const isPurpose = (phrase) =>
-    phrase.tokens[0].startOffset >= clause.startOffset && !isInflectedVerb(phrase.tokens[0]);
-  const purpose = act.form === 'payment' && listNounPhrases(clause.sentence, tokens[0].startOffset).find(isPurpose);
+  const purpose = act.form === 'payment' && findPurpose(act.action);
   const isVague = category === 'pay' || (terms.length <= MAX_VAGUE_TERM_COUNT && (!isNaming || category === 'contact'));
-  return purpose || (isVague ? findAntecedent(context, todo, act, MIN_HELPFUL_NOUN_SCORE) : null);
+  if (purpose || !isVague) return purpose || null;
+  // A wrong addition misleads more than a missing one.
+  const phrase = findAntecedent(context, todo, act);
+  return phrase && (category !== 'pay' || (hasTaskNoun(phrase) && phrase.sentence.message === clause.message))
+    ? phrase
+    : null;
 }
 
 /**

@@ -8,6 +8,7 @@ export const NEAR_MESSAGE_COUNT = 6;
  * @property {object} lastMessage The latest message about it.
  * @property {import('../acts/index.js').Act[]} acts Every act that states it.
  * @property {number} score The highest score of those acts.
+ * @property {number} resemblance The share of its terms that an earlier, unfinished to-do also has.
  * @property {Set<string>} terms The terms that name it.
  * @property {Set<string>} lemmas Its verbs.
  * @property {Set<string>} contextTerms The other terms of the sentences around it.
@@ -29,6 +30,7 @@ export function createTodo(act) {
     lastMessage: message,
     acts: [],
     score: act.score,
+    resemblance: 0,
     terms: new Set(),
     lemmas: new Set(),
     contextTerms: new Set(),

@@ -14,6 +14,7 @@ export const VERBS_BY_CATEGORY = {
   send: 'send',
   contact: 'confirm',
   handle: 'take care of',
+  provide: 'provide',
   volunteer: 'volunteer',
 };
 
@@ -23,10 +24,12 @@ const POSSESSIVE_ENDING = /['’]s$/;
 const removeCapital = (text) => text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
 
 /** Returns the text of a token of the object. A title has no speaker, so "me" becomes the requester's name. */
-export function rewriteWord({ text, normalized }, { requesterName, followsNewVerb }) {
+export function rewriteWord({ text, normalized, verbs }, { requesterName, followsNewVerb, verbTenses, previousWord }) {
   if (normalized === 'me') return requesterName ?? text;
   if ((normalized === 'my' || normalized === 'mine') && requesterName) return `${requesterName}'s`;
   if (normalized === 'my') return '';
+  const coordinatedVerb = previousWord === 'and' && verbs.find((verb) => verbTenses.includes(verb.tense));
+  if (coordinatedVerb) return coordinatedVerb.lemma;
   return followsNewVerb ? removeCapital(text) : text;
 }
 

@@ -23,6 +23,7 @@ export const TITLE_NOISE = parseList(`
   for me|us, for you, at some point, at the latest, ok, btw, tbh, already, first thing, definitely, from everyone, from all|each of you|us
   on the day|night, before|by then, the day|night before, beforehand, ideally, at least, on priority, everyone, people, guys
   is|are now? due, covered, fellas, folks, lads
+  for it, that morning, in there
 `);
 
 /** Words that cannot end a title. */
@@ -69,3 +70,13 @@ export const IDIOMS = parseList(`
 
 /** Words that tell members how to fill in a list, rather than what it is for. */
 export const LIST_INSTRUCTIONS = parseList('copy, paste, add, your name|names, yourself, sign up, claim, so far');
+
+/** What a list says in place of a name. */
+export const OPEN_SLOT_WORDS = parseList(
+  'tbc, tbd, still? open|needed|free, nobody|anyone yet?, no one yet?, volunteer needed',
+);
+
+/** Words after which an amount is a report, and not a request to pay. */
+export const PAST_AMOUNT_CUES = parseList(
+  'raised, spent, saved, final total, left over, quote, quoted, costs? from, only',
+);

@@ -1,4 +1,5 @@
 // How the words of a message change when they become the title of a to-do.
+import { TASK_NOUNS } from './task-nouns.js';
 
 /** The verb of a title whose message has none. */
 export const VERBS_BY_NOUN_KIND = {
@@ -14,6 +15,7 @@ export const VERBS_BY_CATEGORY = {
   send: 'לשלוח',
   contact: 'לעדכן',
   handle: 'לארגן',
+  provide: 'להביא',
   volunteer: 'להתנדב',
 };
 
@@ -26,27 +28,30 @@ const PREPOSITIONS_BY_PRONOUN = new Map(
     'על ': 'על עליו עליהם',
   }).flatMap(([preposition, pronouns]) => pronouns.split(' ').map((pronoun) => [pronoun, preposition])),
 );
+const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'לו', 'לה', 'להם']);
 
 const attachPrefix = (prefix, text) => (/^[א-ת]/.test(text) ? `${prefix}${text}` : `${prefix}-${text}`);
-const hasPrefix = ({ normalized, term }, prefix) =>
-  normalized.startsWith(prefix) && Boolean(term) && !term.startsWith(prefix);
 
 /** Returns the text of a noun without its prefixes, apart from the definite article. */
-function removePrefixes({ text, normalized, term }) {
-  const prefixLength = Math.max(normalized.indexOf(term.slice(0, -1)), 0);
+function removePrefixes({ text, normalized, term, forms }) {
+  const listedNoun = forms.find((form) => LISTED_NOUNS.has(form));
+  const prefixLength = Math.max(normalized.indexOf(listedNoun ?? term.slice(0, -1)), 0);
   return text.slice(normalized[prefixLength - 1] === 'ה' ? prefixLength - 1 : prefixLength);
 }
 
+const isDefinite = (noun, { term }) =>
+  noun.startsWith('ה') && !LISTED_NOUNS.has(noun) && (noun.startsWith('הה') || !term.startsWith('ה'));
+
 /** Returns the text of a token of the object. A title has no speaker, so "לי" takes the requester's name. */
-export function rewriteWord(token, { requesterName, verbTenses, followsNewVerb }) {
+export function rewriteWord(token, { requesterName, verbTenses, followsNewVerb, nextWord }) {
   const { text, normalized } = token;
   if (['לי', 'אליי', 'אלי'].includes(normalized)) return requesterName ? attachPrefix('ל', requesterName) : '';
   if (normalized === 'אצלי' && requesterName) return `אצל ${requesterName}`;
-  if (DROPPED_WORDS.has(normalized)) return '';
+  if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && nextWord === 'את')) return '';
   if (followsNewVerb && token.term) {
     const noun = removePrefixes(token);
-    return noun.startsWith('ה') && !token.term.startsWith('ה') ? `את ${noun}` : noun;
+    return isDefinite(noun, token) ? `את ${noun}` : noun;
   }
   const coordinatedVerb = normalized.startsWith('ו') && token.verbs.find((verb) => verbTenses.includes(verb.tense));
   return coordinatedVerb ? `ו${coordinatedVerb.lemma}` : text;
@@ -58,7 +63,8 @@ export const formatSubject = ([first, ...others]) =>
 /** Returns the words that replace `pronoun` or a missing object, given the `nouns` that it stands for. */
 export function formatAntecedent(nouns, { pronoun, isName }) {
   const text = formatSubject(nouns);
-  const isDefinite = hasPrefix({ normalized: text, term: nouns[0].term }, 'ה');
-  const preposition = PREPOSITIONS_BY_PRONOUN.get(pronoun) ?? (isDefinite || isName ? 'את ' : '');
-  return preposition.length === 1 ? attachPrefix(preposition, isDefinite ? text.slice(1) : text) : preposition + text;
+  const hasArticle = isDefinite(removePrefixes(nouns[0]), nouns[0]);
+  const needsObjectMarker = isName || nouns.some((noun) => isDefinite(removePrefixes(noun), noun));
+  const preposition = PREPOSITIONS_BY_PRONOUN.get(pronoun) ?? (needsObjectMarker ? 'את ' : '');
+  return preposition.length === 1 ? attachPrefix(preposition, hasArticle ? text.slice(1) : text) : preposition + text;
 }

@@ -6,8 +6,9 @@ export const DATE_PREPOSITIONS = parseList('ב, ל, ה, מ, עוד, כבר, של
 
 /** Words that start a reason, a condition or an aside, and so end the description. */
 export const ACTION_TERMINATORS = parseList(`
-  אם, כדי, בגלל, כאשר, ברגע, איך, שלא, שיהיה, שיהיו, שנוכל, שאוכל, שנדע, שאדע, שזה, שאף, אני, אנחנו, הוא, היא, יש, אין, תודה, חח, חחח
+  אם, כדי, בגלל, כאשר, ברגע, איך, שלא, שיהיה, שיהיו, שנוכל, שאוכל, שנדע, שאדע, שזה, שאף, אני, אנחנו, הוא, היא, יש, אין, ואז, ואל, אל תדאגו|תדאג|תדאגי|תשכחו, חח, חחח
   גם ככה, בכל מקרה, ממילא, על הדרך, בדרך חזרה|הביתה|מהעבודה|לעבודה, אחרי העבודה|עבודה, מבטיח, מבטיחה, בלי נדר, מי יכול|יכולה|מתנדב|לוקח|לוקחת|על|עוד|איתי, טוב, בסדר, סבבה, אף אחד, מישהו, מישהי, שמישהו, זה לא|יהיה|רק|כולל
+  תודה רבה|מראש|לכם|לכולם, ותודה
 `);
 
 /** Words that start what is to be asked or checked. */
@@ -22,7 +23,9 @@ export const TITLE_NOISE = parseList(`
 `);
 
 /** Words that cannot end a title. */
-export const DANGLING_WORDS = parseList('את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא');
+export const DANGLING_WORDS = parseList(`
+  את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא
+`);
 
 /** Objects that stand for something said earlier. */
 export const PRONOUNS = parseList(
@@ -58,3 +61,9 @@ export const IDIOMS = parseList(`
 export const LIST_INSTRUCTIONS = parseList(
   'תעתיקו, העתיקו, להעתיק, תוסיפו, הוסיפו, מוסיף, להוסיף, תשתבצו, השתבצו, תמלאו, תרשמו',
 );
+
+/** What a list says in place of a name. */
+export const OPEN_SLOT_WORDS = parseList('עוד|עדיין? אין עדיין?, עדיין? פנוי|פתוח|חסר, מי, מישהו|מישהי');
+
+/** Words after which an amount is a report, and not a request to pay. */
+export const PAST_AMOUNT_CUES = parseList('נשאר, נשארו, נותרו, עלה, עלתה, עלו, יצא, חסכנו');

@@ -9,6 +9,7 @@ const LONG_MESSAGE_LENGTH = 20;
 const LOOKAHEAD_MESSAGE_COUNT = 120;
 const ADJACENT_TURN_COUNT = 2;
 const SUPPLYING_VERB_CATEGORIES = ['bring', 'book', 'prepare', 'register'];
+const ERRAND_VERB_CATEGORIES = [...SUPPLYING_VERB_CATEGORIES, 'buy', 'transport', 'handle'];
 const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'need', 'promise', 'offer'];
 
 const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
@@ -47,6 +48,7 @@ function getSharedFeatures(context, act, following) {
     verb: action.category,
     isConcreteVerb: isConcrete(action),
     isSupplyingVerb: SUPPLYING_VERB_CATEGORIES.includes(action.category),
+    isErrandVerb: ERRAND_VERB_CATEGORIES.includes(action.category),
     isVagueOrEvent:
       action.isAnaphoric || action.category === 'other' || context.occasions.isAnnouncement(action.clause),
     hasTaskNoun: action.nounKind !== null,

@@ -31,6 +31,7 @@ function getRecurrenceFeatures({ chat, store }, todo, { sentence: { message }, t
 export function getAntecedentFeatures(context, todo, act, { phrase, position, distance, rank }) {
   const { sentence, start, tokens } = phrase;
   const { message } = sentence;
+  const hasDeterminer = matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null;
   const isPlural = tokens.some((token) => PLURAL_ENDING.test(token.normalized));
   return Object.assign(getRecurrenceFeatures(context, todo, phrase), {
     position,
@@ -40,13 +41,14 @@ export function getAntecedentFeatures(context, todo, act, { phrase, position, di
     opensMessage: rank === 0 && sentence.index === 0,
     length: String(tokens.length),
     prefix: tokens[0].language === 'he' && getInnerPrefix(tokens[0]),
-    hasDeterminer: matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null,
+    hasDeterminer,
     isPlace: hasPhrase(sentence.tokens.slice(Math.max(start - 2, 0), start), PLACE_PREPOSITIONS),
     followsNumber: sentence.tokens[start - 1]?.kind === 'number',
     isObjectOfTask: context.turns[message.index].acts.some(
       (other) => other.score > 0 && other.action.tokens.includes(tokens[0]),
     ),
     isTaskNoun: tokens.some(getTaskNounKind),
+    isBareWord: tokens[0].language === 'en' && !tokens.some(getTaskNounKind) && !hasDeterminer,
     isVerb: isInflectedVerb(tokens[0]),
     mayBeVerb: tokens[0].verbs.length > 0,
     isName: context.chat.members.matchNameAt(sentence.tokens, start) !== null,

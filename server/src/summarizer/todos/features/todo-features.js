@@ -8,6 +8,7 @@ const MAX_COUNTED_MESSAGES = 4;
 export function getTodoFeatures({ store }, todo, dueDate) {
   const act = getMainAct(todo);
   const { history } = todo;
+  const { markers } = act.turn;
   const messageCount = new Set(todo.sources.map((sentence) => sentence.message)).size;
   return {
     score: todo.score / 2,
@@ -26,6 +27,11 @@ export function getTodoFeatures({ store }, todo, dueDate) {
     isDueLater: dueDate !== null && !dueDate.occasion && dueDate.day > getDate(todo.message.sentAt),
     hasNoSubject: !todo.antecedent && todo.acts.every(({ action }) => action.terms.length === 0),
     hasOnlyPronouns: todo.acts.every(({ action }) => action.isAnaphoric),
+    isStatement: todo.acts.every(({ action }) => action.category === 'statement'),
+    isInExcuse: markers.has('refusal') || markers.has('excuse'),
+    isInReminder: markers.has('reminder') || markers.has('extension'),
+    isInReport: act.type !== 'commitment' && (markers.has('completion') || act.utterance.pastVerbs.length > 0),
+    resemblesEarlierTodo: todo.resemblance,
     isOutranked: store.listTodosCiting(act.turn.message).some((other) => other.score > todo.score),
     isInFollowUp: store.listTodosCiting(act.turn.message).some((other) => other.message.index < todo.message.index),
   };
@@ -61,6 +67,9 @@ export function getWordingFeatures(todo, act) {
     isFirst: act === todo.acts[0],
     isInFirstMessage: turn.message === todo.message,
     hasVerb: action.lemma !== null,
+    isAfterthought:
+      !action.lemma && todo.acts.some((other) => other.turn === turn && other.action.lemma && other.score > 0),
+    isClear: act.isClear,
     isAnaphoric: action.isAnaphoric,
     hasNoTerms: action.terms.length === 0,
     hasTaskNoun: action.nounKind !== null,
