@@ -7,7 +7,8 @@ import { registerSignInRoutes, registerSignOutRoute, requireSession } from './au
 import { registerChatRoutes } from './chats/routes.js';
 import { registerHealthRoute } from './health/routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
-import { closeConnectionsOnShutdown, disableCaching, ignoreEmptyBody } from './http/hooks.js';
+import { closeConnectionsOnShutdown, disableCaching, encodePayload, ignoreEmptyBody } from './http/hooks.js';
+import { SingleLineLogController } from './http/log-controller.js';
 import { swaggerOptions } from './http/openapi.js';
 import { compileSerializer } from './http/serializer.js';
 import { registerImportRoute } from './imports/routes.js';
@@ -36,6 +37,7 @@ const AUTHENTICATED_ROUTE_PLUGINS = [
 export async function buildApp({ services, logger, rateLimits, trustProxy = false, plugins = [] }) {
   const app = Fastify({
     loggerInstance: logger,
+    logController: new SingleLineLogController(),
     trustProxy,
     requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BODY_BYTES,
@@ -61,6 +63,7 @@ export async function buildApp({ services, logger, rateLimits, trustProxy = fals
   app.addHook('onRequest', ignoreEmptyBody);
   // The plugin's global mode adds route-level hooks, which would run after authentication and miss rejected tokens.
   app.addHook('onRequest', app.rateLimit());
+  app.addHook('onSend', encodePayload);
 
   for (const plugin of PUBLIC_ROUTE_PLUGINS) app.register(plugin, { services });
   app.register(async (scope) => {

@@ -8,6 +8,11 @@ export async function ignoreEmptyBody({ headers }) {
   if (!hasBody) delete headers['content-type'];
 }
 
+/** A string would be scanned once for Content-Length and again by the socket, a tenth of the cost of a digest read. */
+export async function encodePayload(request, reply, payload) {
+  return typeof payload === 'string' ? Buffer.from(payload) : payload;
+}
+
 /** `app.close()` ends only idle connections, and would wait for the keep-alive timeout of one that was in use. */
 export function closeConnectionsOnShutdown(app) {
   let isClosing = false;
