@@ -1,7 +1,8 @@
-import { hasPhrase } from '../text/phrases.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
 import { measureLength } from '../threads/passages.js';
 import { isNoun } from '../threads/posts.js';
+import { removePreamble } from '../threads/wording.js';
 import { ALTERNATIVE_WORDS, OWN_VERDICTS } from './cues.js';
 import { getStance, isAgreement } from './discussion.js';
 import { getForm, listAnnouncingCues } from './statements.js';
@@ -28,7 +29,7 @@ export function describeWording(statement, keywords) {
     isConclusion: statement.isConclusion,
     isQuestion: sentence.isQuestion && form !== 'proposal',
     hasDoubt: cues.has('doubt'),
-    isPersonal: cues.has('personal') || hasPhrase(sentence.tokens, OWN_VERDICTS),
+    isPersonal: cues.has('personal') || matchPhraseAt(removePreamble(sentence), 0, OWN_VERDICTS) !== null,
     hasSecondPerson: hasPhrase(content, SECOND_PERSON),
     hasContrast: cues.has('contrast') || cues.has('replacement'),
     hasLaughter: hasPhrase(sentence.message.tokens, LAUGHTER),

@@ -10,7 +10,7 @@ const MAX_LOOKBACK_QUESTION_COUNT = 20;
 const MAX_TITLE_LENGTH = 110;
 
 function isOpen(question, conversation) {
-  const features = { ...describeQuestion(question, conversation), ...describeAnswers(question, conversation) };
+  const features = Object.assign(describeQuestion(question, conversation), describeAnswers(question, conversation));
   const score = conversation.model.score('question', question, features);
   return (score >= MIN_QUESTION_SCORE || features.isOnlyEchoed) && !features.isPlainlyAnswered;
 }

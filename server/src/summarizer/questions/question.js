@@ -81,13 +81,18 @@ export function findQuestion(post, { getKeyword }) {
 /** Returns the features that tell a real question to the group from banter, a request or an aside to one member. */
 export function describeQuestion({ post, sentence, tokens, cues, type, keywords }, { chat, getPassage }) {
   const { message } = post;
+  const sign = findQuestionSign(sentence);
   const items = [...post.keywords].map((keyword) => keyword.item).filter(Boolean);
   const namesMemberAt = (index) => tokens.length > 0 && chat.members.matchNameAt(tokens, index) !== null;
   return {
     type,
-    ...Object.fromEntries([...cues].map((label) => [`${label}Cue`, true])),
-    sign: findQuestionSign(sentence),
-    isCertainQuestion: CERTAIN_SIGNS.includes(findQuestionSign(sentence)),
+    isInquiry: cues.has('inquiry'),
+    hasAlternative: cues.has('alternative'),
+    isRhetorical: cues.has('rhetorical'),
+    isSuggestion: cues.has('suggestion'),
+    isRequest: cues.has('request'),
+    sign,
+    isCertainQuestion: CERTAIN_SIGNS.includes(sign),
     isUnmarkedWhClause: !sentence.hasQuestionMark && type !== 'polar' && !cues.has('inquiry'),
     isEmphatic: EMPHATIC_PUNCTUATION.test(sentence.text),
     hasSecondPerson: hasPhrase(tokens, SECOND_PERSON),

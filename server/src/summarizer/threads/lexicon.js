@@ -27,6 +27,7 @@ function inflectEnglishWord(word) {
 
 function inflectHebrewWord(word) {
   if (word.length < MIN_INFLECTED_LENGTH) return [word];
+  if (word.endsWith('ת')) return [word, `${word.slice(0, -1)}ות`];
   if (word.endsWith('ה')) return [word, `${word.slice(0, -1)}ת`, `${word.slice(0, -1)}ות`];
   return [word, `${foldFinalLetter(word)}ים`, `${foldFinalLetter(word)}י`];
 }

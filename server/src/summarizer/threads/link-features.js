@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../text/time.js';
 import { getDelayMs } from './passages.js';
 import { isNoun } from './posts.js';
-import { countPosts, getVectorName, weighKeyword } from './thread.js';
+import { countPosts, getVectorName, isRepeated, weighKeyword } from './thread.js';
 
 const MAX_NEAR_DELAY_MS = 2 * HOUR_MS;
 const MAX_NEAR_DISTANCE = 6;
@@ -30,10 +30,14 @@ function measureCoverage(post, thread) {
   return coveredWeight / totalWeight;
 }
 
+/** Returns the share of the chat's mentions of `keyword` that are in the two threads. */
+function measureShare(keyword, earlier, later) {
+  return (countPosts(earlier, keyword) + countPosts(later, keyword)) / Math.max(keyword.messageCount, 1);
+}
+
 /** Is high for a word that the two threads repeat and the rest of the chat does not use. */
 function measureExclusivity(keyword, earlier, later) {
-  const count = countPosts(earlier, keyword) + countPosts(later, keyword);
-  return (Math.log(count) * count) / keyword.messageCount;
+  return Math.log(countPosts(earlier, keyword) + countPosts(later, keyword)) * measureShare(keyword, earlier, later);
 }
 
 /** Returns the features that tell whether the thread `later` continues the thread `earlier`. */
@@ -50,13 +54,16 @@ export function describeLink(earlier, later) {
     subjectSimilarity: subjectCosine,
     openingCoverage: measureCoverage(opening, earlier),
     exclusivity: Math.max(0, ...sharedWords.map((keyword) => measureExclusivity(keyword, earlier, later))),
-    repeatedWordCount: Math.log1p(sharedWords.filter((keyword) => countPosts(earlier, keyword) > 1).length),
+    repeatedWordCount: Math.log1p(sharedWords.filter((keyword) => isRepeated(earlier, keyword)).length),
     hasOwnNoun: countPosts(later, later.mainNoun) > 1 && !earlier.counts.has(later.mainNoun),
     sharesTodo: sharesKind('todo'),
     sharesEvent: sharesKind('event'),
     hasOtherEvent: earlier.eventDays.size > 0 && later.eventDays.size > 0 && !sharesKind('event'),
-    sharesDate: sharesKind('date'),
-    isOnMentionedDay: earlier.counts.has(opening.day),
+    sharedDateShare: Math.max(
+      0,
+      ...sharedKeywords.filter(({ kind }) => kind === 'date').map((date) => measureShare(date, earlier, later)),
+    ),
+    dayMentionShare: measureShare(opening.day, earlier, later),
     isOnEventDay: earlier.eventDays.has(opening.day),
     earlierHasItem: earlier.hasItem,
     opensWithGreeting: opening.isGreeting,

@@ -3,7 +3,8 @@ import { describeLink } from './link-features.js';
 import { addPassage, createThread } from './thread.js';
 
 /** A missed link costs two half topics, and a wrong one only a few stray messages, so less than even odds suffice. */
-const MIN_LINK_SCORE = -0.6;
+const MIN_LINK_SCORE = -0.8;
+const MAX_OPEN_POST_COUNT = 45;
 // These two bound the work per passage, whatever the length of the chat.
 const MAX_THREADS_PER_KEYWORD = 4;
 const MAX_CANDIDATE_COUNT = 6;
@@ -22,6 +23,11 @@ function listCandidates(passageThread, threadsByKeyword) {
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 
+/** A long thread shares some word or date with almost any passage, and would otherwise absorb a busy chat. */
+function canResume(earlier, later) {
+  return earlier.posts.length <= MAX_OPEN_POST_COUNT || later.counts.has(earlier.mainNoun);
+}
+
 function indexThread(threadsByKeyword, thread, keywords) {
   for (const keyword of keywords) {
     const threads = threadsByKeyword.get(keyword);
@@ -37,7 +43,8 @@ export function linkPassages(passages, model) {
   for (const passage of passages) {
     const later = createThread(passage);
     const scoreLink = (earlier) => model.score('link', { earlier, later }, describeLink(earlier, later));
-    const resumedThread = findBest(listCandidates(later, threadsByKeyword), scoreLink, MIN_LINK_SCORE);
+    const candidates = listCandidates(later, threadsByKeyword).filter((earlier) => canResume(earlier, later));
+    const resumedThread = findBest(candidates, scoreLink, MIN_LINK_SCORE);
     if (resumedThread) addPassage(resumedThread, passage);
     else threads.push(later);
     indexThread(threadsByKeyword, resumedThread ?? later, [RECENCY_KEYWORD, ...later.counts.keys()]);

@@ -1,12 +1,12 @@
 import { DAY_MS } from '../text/time.js';
 import { getDelayMs } from './passages.js';
 import { isNoun } from './posts.js';
-import { absorbThread, countPosts } from './thread.js';
+import { absorbThread, isRepeated } from './thread.js';
 
 const MAX_MERGE_DELAY_MS = 21 * DAY_MS;
 
 function listRepeatedNouns(thread) {
-  return [...thread.counts.keys()].filter((keyword) => isNoun(keyword) && countPosts(thread, keyword) > 1);
+  return [...thread.counts.keys()].filter((keyword) => isNoun(keyword) && isRepeated(thread, keyword));
 }
 
 /**
@@ -21,7 +21,9 @@ export function mergeThreads(threads) {
     const sharedNoun = [later.mainNoun, ...nouns].find((noun) => {
       const earlier = latestThreadByNoun.get(noun);
       if (!earlier || getDelayMs(earlier.posts.at(-1), later.posts[0]) > MAX_MERGE_DELAY_MS) return false;
-      return noun === earlier.mainNoun || (noun === later.mainNoun && nouns.includes(noun));
+      return (
+        isRepeated(earlier, noun) && (noun === earlier.mainNoun || (noun === later.mainNoun && nouns.includes(noun)))
+      );
     });
     const thread = sharedNoun ? latestThreadByNoun.get(sharedNoun) : later;
     if (sharedNoun) absorbThread(thread, later);

@@ -2,6 +2,7 @@ import { isNoun } from './posts.js';
 
 /** Added to each squared norm, so that one shared word does not make two very short passages identical. */
 const NORM_SMOOTHING = 1;
+const MIN_REPEATED_POST_SHARE = 0.07;
 
 /**
  * The posts on one subject, in order.
@@ -25,6 +26,11 @@ export function weighKeyword(keyword, count) {
 
 export function countPosts(thread, keyword) {
   return thread.counts.get(keyword) ?? 0;
+}
+
+/** The longer the thread, the more often a keyword must occur to be characteristic of it. */
+export function isRepeated(thread, keyword) {
+  return countPosts(thread, keyword) > Math.max(1, thread.posts.length * MIN_REPEATED_POST_SHARE);
 }
 
 function addKeyword(thread, keyword) {

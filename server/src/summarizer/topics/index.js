@@ -62,7 +62,7 @@ export function extractTopics(conversation, decisions) {
     const title = findThreadTitle(thread, conversation);
     if (!title || topicsByTitle.has(title.text)) continue;
     const detail = summarizeThread(thread, title.keywords, conversation, decisions);
-    const sources = thread.posts.map((post) => post.message);
+    const sources = thread.posts.map((post) => post.message).filter((message) => message.text);
     topicsByTitle.set(title.text, buildItem({ type: 'topic', title: title.text, detail, sources }));
     if (topicsByTitle.size === MAX_TOPIC_COUNT) break;
   }

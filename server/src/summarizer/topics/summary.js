@@ -91,9 +91,9 @@ function listQuotes(thread, titleKeywords, conversation, allDecisions) {
 export function summarizeThread(thread, titleKeywords, conversation, decisions) {
   const quotes = listQuotes(thread, titleKeywords, conversation, decisions);
   const scoreOpening = ({ features, score, index }) =>
-    sumWeights(OPENING_WEIGHTS, { ...features, score, distance: Math.log1p(index) });
+    sumWeights(OPENING_WEIGHTS, { score, namesSubject: features.namesSubject, distance: Math.log1p(index) });
   const scoreEnding = ({ features, score, index }) =>
-    sumWeights(ENDING_WEIGHTS, { ...features, score, progress: index / quotes.length });
+    sumWeights(ENDING_WEIGHTS, { score, hasOutcomeCue: features.hasOutcomeCue, progress: index / quotes.length });
   const isSameText = (quote, other) => quote.sentence.text === other.sentence.text;
 
   const opening = findBest(quotes, scoreOpening, -Infinity);

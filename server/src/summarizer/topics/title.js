@@ -1,7 +1,7 @@
 import { hasPhrase } from '../text/phrases.js';
 import { GREETINGS } from '../threads/cues.js';
 import { isInNounPosition, isNoun } from '../threads/posts.js';
-import { countPosts } from '../threads/thread.js';
+import { countPosts, isRepeated } from '../threads/thread.js';
 import { capitalize, formatTokens, removePreamble } from '../threads/wording.js';
 import { splitPrefix } from '../threads/noun-phrases.js';
 import { listTitleCandidates } from './title-candidates.js';
@@ -11,6 +11,7 @@ const MIN_CONFIDENT_SCORE = 0;
 const MAX_SECOND_NOUN_DEFICIT = 0.8;
 const MIN_HEADLINE_TOKEN_COUNT = 3;
 const MAX_HEADLINE_TOKEN_COUNT = 9;
+const MAX_NAME_WORD_COUNT = 6;
 const MAX_HEADLINE_POSITION = 2;
 
 function describeTitle({ thread, keyword, occurrences }, getPassage) {
@@ -51,7 +52,17 @@ function findHeadline(thread, keywords, getKeyword) {
   return headline ? formatTokens(headline) + (sentence.isQuestion ? '?' : '') : null;
 }
 
-const isRepeated = ({ thread, keyword }) => countPosts(thread, keyword) > 1;
+/** Returns the short event name or poll subject that holds a one-word title: "Gift for Ms Rivera" for "gift". */
+function findFullName({ thread, tokens }, candidates) {
+  if (tokens.length !== 1) return undefined;
+  const eventNames = candidates.filter(({ keyword }) => keyword.kind === 'event').map(({ text }) => text);
+  const pollSubjects = thread.posts
+    .flatMap(({ message }) => (message.kind === 'poll' ? message.sentences.slice(1, 2) : []))
+    .filter((sentence) => !sentence.isQuestion);
+  return [...eventNames, ...pollSubjects.map((sentence) => formatTokens(sentence.tokens))].find(
+    (name) => name.toLowerCase().includes(tokens[0].term) && name.split(' ').length <= MAX_NAME_WORD_COUNT,
+  );
+}
 
 /** Widens a one-word title with the next best noun, if the thread repeats that too: "Flights and passports". */
 function addSecondNoun(best, second) {
@@ -59,19 +70,20 @@ function addSecondNoun(best, second) {
   if (best.tokens.length !== 1 || second?.tokens[0]?.language !== token.language) return best.text;
   if (second.tokens.some((other) => other.term === token.term)) return second.text;
   const isComparable =
-    second.keyword.kind === 'subjectNoun' && isRepeated(second) && best.score - second.score <= MAX_SECOND_NOUN_DEFICIT;
+    second.keyword.kind === 'subjectNoun' &&
+    isRepeated(second.thread, second.keyword) &&
+    best.score - second.score <= MAX_SECOND_NOUN_DEFICIT;
   if (!isComparable) return best.text;
   if (token.language === 'en') return `${best.text} and ${second.text}`;
   return `${splitPrefix(token).base} ו${second.tokens.length === 1 ? splitPrefix(second.tokens[0]).base : second.text}`;
 }
 
 /** A word that no table knows needs more evidence, since it may not be a noun at all. */
-function canStandAlone(candidate) {
-  const { keyword, score } = candidate;
+function canStandAlone({ thread, keyword, score }) {
   return (
     keyword.kind === 'event' ||
     keyword.kind === 'subjectNoun' ||
-    (score >= MIN_CONFIDENT_SCORE && isRepeated(candidate))
+    (score >= MIN_CONFIDENT_SCORE && isRepeated(thread, keyword))
   );
 }
 
@@ -104,9 +116,14 @@ function rankTitleCandidates(thread, { getKeyword, getPassage, model }) {
  */
 export function findThreadTitle(thread, conversation) {
   const { getKeyword } = conversation;
-  const [best, second] = rankTitleCandidates(thread, conversation);
+  const candidates = rankTitleCandidates(thread, conversation);
+  const [best, second] = candidates;
   if (!best || best.score < MIN_TITLE_SCORE) return null;
   const headline = canStandAlone(best) ? null : findHeadline(thread, [best.keyword, second?.keyword], getKeyword);
-  if (!headline && !canStandAlone(best) && !(isNoun(best.keyword) && isRepeated(best))) return null;
-  return { text: capitalize(headline ?? addSecondNoun(best, second)), keywords: listKeywords(best, getKeyword) };
+  if (!headline && !canStandAlone(best) && !(isNoun(best.keyword) && isRepeated(best.thread, best.keyword)))
+    return null;
+  return {
+    text: capitalize(headline ?? findFullName(best, candidates) ?? addSecondNoun(best, second)),
+    keywords: listKeywords(best, getKeyword),
+  };
 }

@@ -13,6 +13,7 @@ export const DECISION_CUES = {
     motion carried|passed|carries|passes, the? majority has? wins|rules|spoken|says, majority has it, clear majority|winner
     the? people|poll|votes|tribe has|have spoken, the? results|votes are in, poll|vote|voting is? closed|result|results|says
     new team|house|club|class|building|group|family? rule|policy|arrangement, the? consensus is?, the? winner is, final answer, sagur
+    and i have? decided|agreed to|that|on?
     we're|we|all are|all? agreed to|that|on?, i|ive have? decided to|that|on?, as per the? majority|poll|vote|votes, by majority|popular vote|demand?
   `),
   /** Names the chosen option, and is left out of the title. */
@@ -34,7 +35,7 @@ export const DECISION_CUES = {
   `),
   /** Reports the talk that led to the decision after it. */
   consultation: parseList(`
-    and i have? talked|discussed|spoke|chatted|agreed|decided, ${DECIDERS} have|has? talked|discussed|met, talked it over|through
+    and i have? talked|discussed|spoke|chatted, ${DECIDERS} have|has? talked|discussed|met, talked it over|through
     after much|some|a? talking|discussing|discussion|consulting|speaking|deliberation|consultation, as agreed|discussed|decided|voted
   `),
   /** Ends the discussion of the decision before it. */

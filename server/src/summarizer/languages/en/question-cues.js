@@ -10,7 +10,6 @@ export const QUESTION_CUES = {
     who knows|took|borrowed|ended, whos got, who do|should i|we, can|could you? please? advise|clarify, has anyone|someone
   `),
   alternative: parseList('or'),
-  group: parseList('anyone, anyones, someone, any of you, you guys|all|lot, we, our, us'),
   /** Never a real question. */
   idiom: parseList(`
     how are you|we|things, hows it|everyone|things|life, whats up|new, who knew|cares, who would have thought, can you believe|imagine
@@ -30,7 +29,6 @@ export const QUESTION_CUES = {
   request: parseList(
     'can|could|would|will you|someone|anyone|everyone, who can|could|will|wants, any volunteers|chance',
   ),
-  immediate: parseList('right now, now, yet, where are, wheres everyone, eta, anyone home|in|up|awake|there|here'),
 };
 
 /** Openings that show what kind of answer fits. */
