@@ -8,7 +8,7 @@ import { createServices } from './services.js';
  * @returns `{ url, services, close }`; `close` waits for the requests in flight.
  */
 export async function startApiServer({ host, port, ...dependencies }) {
-  const executor = startTranscriptExecutor();
+  const executor = await startTranscriptExecutor();
   const services = createServices({ ...dependencies, parseTranscript: executor.parseTranscript });
   const app = await buildApp({ ...dependencies, services });
 

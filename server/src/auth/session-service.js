@@ -4,7 +4,7 @@ import { addMilliseconds, DAY_MS } from '../lib/time.js';
 import { createTokenCodec } from './tokens.js';
 
 /** Counted from the last refresh. */
-export const SESSION_TTL_MS = 90 * DAY_MS;
+const SESSION_TTL_MS = 90 * DAY_MS;
 
 export async function getActiveSession(repositories, sessionId, now) {
   const session = await repositories.sessions.findById(sessionId, now);

@@ -3,7 +3,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import { isEqualInConstantTime } from '../lib/keyed-hash.js';
 import { addMilliseconds, MINUTE_MS } from '../lib/time.js';
 
-export const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
 const JWT_ALGORITHM = 'HS256';
 
 /** Given anything but a CryptoKey, jose imports the key again for every token. */

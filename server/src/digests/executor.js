@@ -19,7 +19,11 @@ const WARM_UP_TASK = {
 
 /** Runs the summarizer on worker threads. Resolves to `{ buildDigest, close }` once each thread has run it. */
 export async function startDigestExecutor(threadCount) {
-  const pool = startThreadPool({ moduleUrl: THREAD_MODULE_URL, threadCount, timeoutMs: DIGEST_TIMEOUT_MS });
-  await Promise.all(Array.from({ length: threadCount }, () => pool.runTask(WARM_UP_TASK)));
+  const pool = await startThreadPool({
+    moduleUrl: THREAD_MODULE_URL,
+    threadCount,
+    timeoutMs: DIGEST_TIMEOUT_MS,
+    warmUpTask: WARM_UP_TASK,
+  });
   return { buildDigest: pool.runTask, close: pool.close };
 }

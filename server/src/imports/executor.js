@@ -7,10 +7,15 @@ const THREAD_MODULE_URL = new URL('./thread.js', import.meta.url);
 
 /**
  * Runs `parseTranscript` on a thread of its own, so that a large upload neither delays other requests nor waits for
- * the summarizer. Returns `{ parseTranscript, close }`.
+ * the summarizer. Resolves to `{ parseTranscript, close }`.
  */
-export function startTranscriptExecutor() {
-  const pool = startThreadPool({ moduleUrl: THREAD_MODULE_URL, threadCount: 1, timeoutMs: PARSE_TIMEOUT_MS });
+export async function startTranscriptExecutor() {
+  const pool = await startThreadPool({
+    moduleUrl: THREAD_MODULE_URL,
+    threadCount: 1,
+    timeoutMs: PARSE_TIMEOUT_MS,
+    warmUpTask: { file: Buffer.from('[]') },
+  });
 
   async function parseTranscript(file, now) {
     const { transcript, error } = await pool.runTask({ file, now });

@@ -6,7 +6,7 @@ const MAX_THREAD_HEAP_MB = 1024;
  * Starts threads that run the `runTask` export of `moduleUrl` off the event loop. A task that exceeds `timeoutMs` or
  * the heap limit is rejected, and its thread is replaced.
  */
-export function startThreadPool({ moduleUrl, threadCount, timeoutMs }) {
+export async function startThreadPool({ moduleUrl, threadCount, timeoutMs, warmUpTask }) {
   const pool = new Piscina({
     filename: moduleUrl.href,
     name: 'runTask',
@@ -14,6 +14,8 @@ export function startThreadPool({ moduleUrl, threadCount, timeoutMs }) {
     maxThreads: threadCount,
     resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MB },
   });
+  // Besides speeding up the first task, this makes `close` safe: Node 20 aborts if a thread ends while loading modules.
+  await Promise.all(Array.from({ length: threadCount }, () => pool.run(warmUpTask)));
   return {
     runTask: (task) => pool.run(task, { signal: AbortSignal.timeout(timeoutMs) }),
     close: () => pool.destroy(),

@@ -1,7 +1,7 @@
 import { addMilliseconds, MINUTE_MS } from '../lib/time.js';
 
 /** Longer than all attempts at one job, so only a lost job or a worker outage reaches it. */
-export const MAX_PROCESSING_MS = 15 * MINUTE_MS;
+const MAX_PROCESSING_MS = 15 * MINUTE_MS;
 const BATCH_SIZE = 100;
 
 /** `deleteBatch` returns its row count. Batches keep each transaction short after a long downtime. */

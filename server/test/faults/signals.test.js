@@ -16,7 +16,7 @@ async function startBlockedJob(deployment) {
   return { client, worker, lock, chatId };
 }
 
-describe('signals', { concurrency: true, timeout: 60_000 }, () => {
+describe('signals', { concurrency: true }, () => {
   test('another worker finishes a Chat once after SIGKILL in mid-job', async (context) => {
     const deployment = await useDeployment(context);
     const { client, worker, lock, chatId } = await startBlockedJob(deployment);
@@ -49,7 +49,8 @@ describe('signals', { concurrency: true, timeout: 60_000 }, () => {
     const exit = api.stop('SIGTERM');
     await api.waitForOutput(/draining/);
 
-    assert.equal((await upload.finish()).status, 202);
+    const { status, headers } = await upload.finish();
+    assert.deepEqual([status, headers.connection], [202, 'close']);
     assert.equal((await exit).exitCode, 0);
   });
 });

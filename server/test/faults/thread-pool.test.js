@@ -6,6 +6,7 @@ const POOL_OPTIONS = {
   threadCount: 1,
   moduleUrl: new URL('../support/faulty-thread.js', import.meta.url),
   timeoutMs: 2000,
+  warmUpTask: {},
 };
 
 for (const [failureMode, expectedError] of [
@@ -13,7 +14,7 @@ for (const [failureMode, expectedError] of [
   ['exit', /exited with code: 1/],
 ]) {
   test(`rejects a task that fails by ${failureMode}, and runs the next one`, async (context) => {
-    const pool = startThreadPool(POOL_OPTIONS);
+    const pool = await startThreadPool(POOL_OPTIONS);
     context.after(pool.close);
 
     await assert.rejects(pool.runTask({ failureMode }), expectedError);

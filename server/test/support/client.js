@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
 /** Resolves to `{ status, headers, body }`. An object `body` is sent as JSON, and a string or FormData as it is. */
-export async function sendRequest(baseUrl, method, path, { body, accessToken, headers } = {}) {
+async function sendRequest(baseUrl, method, path, { body, accessToken, headers } = {}) {
   const isJson = body?.constructor === Object;
   const response = await fetch(baseUrl + path, {
     method,

@@ -6,7 +6,7 @@ import { buildUploadForm, createSpace } from './actions.js';
 
 const FIRST_CHUNK_BYTES = 200;
 
-/** Sends the start of an upload to a new Space. `finish()` sends the rest and resolves to `{ status, body }`. */
+/** Sends the start of an upload to a new Space. `finish()` sends the rest and resolves to the response. */
 export async function startPartialUpload(server, client) {
   const encodedForm = new Response(buildUploadForm({ spaceId: (await createSpace(client)).id }));
   const body = Buffer.from(await encodedForm.arrayBuffer());
@@ -29,7 +29,7 @@ export async function startPartialUpload(server, client) {
     async finish() {
       request.end(body.subarray(FIRST_CHUNK_BYTES));
       const [response] = await responseEvent;
-      return { status: response.statusCode, body: await readJson(response) };
+      return { status: response.statusCode, headers: response.headers, body: await readJson(response) };
     },
   };
 }
