@@ -2,13 +2,13 @@
 // An answer is true, false, or null where the labels do not settle it.
 import { getDate } from '../../src/summarizer/dates/wall-clock.js';
 import { findBest } from '../../src/summarizer/text/collections.js';
+import { isSameLine } from '../../src/summarizer/text/spans.js';
 
 const isSource = (label, message) => label.sourceRefs.includes(message.index);
 const isRelated = (label, message) => label.relatedRefs.includes(message.index);
 const isAbout = (label, message) => isSource(label, message) || isRelated(label, message);
 const hasKeyword = (label, text) => label.keywords.some((keyword) => text.toLowerCase().includes(keyword));
 const joinTokens = (tokens) => tokens.map((token) => token.text + token.separator).join('');
-const getLineIndex = (act) => act.action.clause.tokens[0].lineIndex;
 const isTerse = (act) => ['tersePlan', 'jointPlan', 'deadline', 'allocation'].includes(act.form);
 
 function fitsAssignee(label, act) {
@@ -49,7 +49,7 @@ export function createTodoLabeller(labels) {
   function findActLabel(act) {
     if (!labelsByAct.has(act)) {
       const isInMainLine = (label) =>
-        measureFit(label, act) >= 2 && getLineIndex(findMainAct(label, act.turn)) === getLineIndex(act);
+        measureFit(label, act) >= 2 && isSameLine(findMainAct(label, act.turn).action.clause, act.action.clause);
       labelsByAct.set(
         act,
         findBest(labels.filter(isInMainLine), (label) => measureFit(label, act), 2),

@@ -51,14 +51,13 @@ export const findAmountIndex = (tokens) => tokens.findIndex((_, index) => isAmou
 
 /** Returns the terms of `tokens` and their numbers, since a payment is often known only by its amount. */
 export function collectLinkTerms(tokens) {
-  const terms = new Set();
+  const terms = [];
   for (const token of tokens) {
-    if (terms.size === MAX_LINK_TERM_COUNT) break;
-    if (token.term) terms.add(token.term);
-    else if (token.kind === 'number' && !token.date && token.text.length > 1)
-      terms.add(token.text.replace(CURRENCY_SYMBOL, ''));
+    const isNumber = token.kind === 'number' && !token.date && token.text.length > 1;
+    const term = isNumber ? token.text.replace(CURRENCY_SYMBOL, '') : token.term;
+    if (term && terms.length < MAX_LINK_TERM_COUNT && !terms.includes(term)) terms.push(term);
   }
-  return [...terms];
+  return terms;
 }
 
 /** Returns the index of the verb if "and VERB" in the tense of `verb` starts at `tokens[index]`, else -1. */

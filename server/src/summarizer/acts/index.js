@@ -1,3 +1,4 @@
+import { isSameLine } from '../text/spans.js';
 import { collectLinkTerms } from './action.js';
 import { findAddressee, resolveAudience } from './addressee.js';
 import { listDueDates } from './dates.js';
@@ -35,17 +36,17 @@ import { detectVerbActs } from './verb-acts.js';
 
 /** Bounds the work for one message, far above the longest real rota. */
 const MAX_ACT_COUNT = 100;
-/** Forms whose verb may well be a noun or a participle, so that a reading without a verb is preferred. */
-const TERSE_FORMS = ['tersePlan', 'jointPlan'];
+
+/** Tells whether a reading without a verb is better: the verb may be a participle, or is "leave (it to me)". */
+function isDoubtful({ form, action }) {
+  return form === 'tersePlan' || form === 'jointPlan' || (form === 'imperative' && action.lemma === 'leave');
+}
 
 function detectActs(sentence, members, markers) {
   const acts = [];
   for (const clause of sentence.clauses) {
     const verbActs = detectVerbActs(clause, members);
-    const nounAct =
-      verbActs.every(
-        (act) => TERSE_FORMS.includes(act.form) || (act.form === 'imperative' && act.action.lemma === 'leave'),
-      ) && detectNounAct(clause, members, markers);
+    const nounAct = verbActs.every(isDoubtful) && detectNounAct(clause, members, markers);
     if (nounAct && (verbActs.length === 0 || nounAct.form !== 'deadline')) acts.push(nounAct);
     else acts.push(...verbActs);
   }
@@ -53,10 +54,11 @@ function detectActs(sentence, members, markers) {
 }
 
 /** Returns the terms of `sentence` and of its neighbours in the same line. */
-function listPassageTerms({ message, index, tokens }) {
+function listPassageTerms(sentence) {
+  const { message, index } = sentence;
   const neighbours = message.sentences.slice(Math.max(index - 2, 0), index + 2);
   return collectLinkTerms(
-    neighbours.flatMap((other) => (other.tokens[0].lineIndex === tokens[0].lineIndex ? other.tokens : [])),
+    [].concat(...neighbours.filter((other) => isSameLine(other, sentence)).map((other) => other.tokens)),
   );
 }
 
@@ -68,7 +70,7 @@ function addUtterance(turn, sentence, listActs, members) {
     sentence,
     acts,
     markers,
-    terms: collectLinkTerms(sentence.tokens),
+    terms: sentence.tokens === turn.message.tokens ? turn.terms : collectLinkTerms(sentence.tokens),
     passageTerms: acts.length > 0 ? listPassageTerms(sentence) : [],
     pastVerbs: listPastVerbs(sentence),
     addressee: findAddressee(sentence, members),

@@ -57,7 +57,7 @@ function analyzeMessage(
     clauses: [],
   };
   message.sentences = splitSentences(message);
-  message.clauses = message.sentences.flatMap((sentence) => sentence.clauses);
+  for (const sentence of message.sentences) message.clauses.push(...sentence.clauses);
   return message;
 }
 
@@ -72,7 +72,7 @@ export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportD
     const kind = getMessageKind(text);
     return { index, sender, sentAt, text, kind, tokenTexts: kind === 'placeholder' ? [] : splitTokens(text) };
   });
-  const vocabulary = buildVocabulary(splitMessages.flatMap((message) => message.tokenTexts));
+  const vocabulary = buildVocabulary(splitMessages.map((message) => message.tokenTexts));
   const language = langHint === 'auto' ? detectLanguage(vocabulary.values(), 'en') : langHint;
   const memberNames = [...new Set(rawMessages.map((message) => message.sender))];
   const messages = splitMessages.map((message) =>

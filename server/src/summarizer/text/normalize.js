@@ -1,9 +1,10 @@
 import * as en from '../languages/en/grammar.js';
 import * as he from '../languages/he/grammar.js';
 
+const PLAIN_LETTERS = /^[a-zא-ת]+$/;
 const COMBINING_MARKS = /\p{M}|\p{Emoji_Modifier}/gu;
 const QUOTE_MARKS = /['’‘`´׳״"”]/g;
-const ELONGATED_LETTER = /(\p{L})\1{2,}/gu;
+const ELONGATED_LETTER = /([a-zא-ת])\1{2,}/g;
 const GENDER_SUFFIX = /(?<=[א-ת])[/.](?:ה|ת|י|ות)$/;
 
 const AMBIGUOUS_CONTRACTIONS = new Set(en.AMBIGUOUS_CONTRACTIONS);
@@ -13,10 +14,14 @@ const STANDARD_SPELLINGS = new Map(
   ),
 );
 
+function removeMarks(text) {
+  if (PLAIN_LETTERS.test(text)) return text;
+  const word = text.replace(COMBINING_MARKS, '').replace(QUOTE_MARKS, "'");
+  return AMBIGUOUS_CONTRACTIONS.has(word) ? word : word.replaceAll("'", '').replace(GENDER_SUFFIX, '');
+}
+
 /** Returns the spelling under which tables match `text`: "Plsss" gives "please", "don't" "dont", and ש"ח gives שח. */
 export function normalizeWord(text) {
-  const word = text.toLowerCase().replace(COMBINING_MARKS, '').replace(QUOTE_MARKS, "'");
-  if (AMBIGUOUS_CONTRACTIONS.has(word)) return word;
-  const plainWord = word.replaceAll("'", '').replace(ELONGATED_LETTER, '$1').replace(GENDER_SUFFIX, '');
-  return STANDARD_SPELLINGS.get(plainWord) ?? plainWord;
+  const word = removeMarks(text.toLowerCase()).replace(ELONGATED_LETTER, '$1');
+  return STANDARD_SPELLINGS.get(word) ?? word;
 }

@@ -45,13 +45,13 @@ export function compileBilingualPhrases(english, hebrew, options) {
   return compilePhrases(Object.fromEntries(groups), options);
 }
 
-function findChild(node, { normalized, forms }, table) {
-  let child = node.children.get(normalized);
-  if (table.allowPrefixes) {
-    for (let index = 1; !child && index < forms.length; index++) child = node.children.get(forms[index]);
-  } else if (!child && node === table.root && normalized[0] === HEBREW_CONJUNCTION) {
-    child = node.children.get(forms[1]);
-  }
+function findChild(node, token, table) {
+  const { forms } = token;
+  let child = node.children.get(token.normalized);
+  if (child || forms.length < 2) return child;
+  if (!table.allowPrefixes)
+    return node === table.root && forms[0].startsWith(HEBREW_CONJUNCTION) ? node.children.get(forms[1]) : child;
+  for (let index = 1; !child && index < forms.length; index++) child = node.children.get(forms[index]);
   return child;
 }
 
@@ -106,5 +106,6 @@ export function matchPhraseBefore(tokens, end, table) {
 /** Returns `tokens` without the phrases of `table`. */
 export function removePhrases(tokens, table) {
   const matches = findPhrases(tokens, table);
+  if (matches.length === 0) return tokens;
   return tokens.filter((_, index) => !matches.some(({ start, end }) => index >= start && index < end));
 }

@@ -4,7 +4,7 @@ import { compilePhrases, matchPhraseAt } from './phrases.js';
 
 const SENTENCE_END = /[\n!?…]|\.\S*\s|\.\./;
 const CLAUSE_END = /[,;:()—•|]|\s[-–]|[-–]\s/;
-const CLOSING_PUNCTUATION = /^[.!?…)"”'*]*/;
+const AFTER_CLOSING_PUNCTUATION = /[^.!?…)"”'*]|$/;
 const HEBREW_RELATIVE_OPENING = /^[ול]?(?:מי|מה) ש(?!ם |לומ|עות )/;
 
 const ABBREVIATIONS = new Set(en.ABBREVIATIONS);
@@ -47,13 +47,18 @@ export function sliceText(message, tokens) {
   return tokens.length > 0 ? message.text.slice(tokens[0].startOffset, tokens.at(-1).endOffset) : '';
 }
 
+/** Tells whether two spans start in one line of one message. */
+export function isSameLine(left, right) {
+  return left.message === right.message && left.tokens[0].lineIndex === right.tokens[0].lineIndex;
+}
+
 /** Splits `tokens` between each two neighbours for which `isBoundary(previous, next)` holds. */
 export function splitAtBoundaries(tokens, isBoundary) {
   const groups = [];
   let start = 0;
   for (let end = 1; end <= tokens.length; end++) {
     if (end < tokens.length && !isBoundary(tokens[end - 1], tokens[end])) continue;
-    groups.push(tokens.slice(start, end));
+    groups.push(end - start === tokens.length ? tokens : tokens.slice(start, end));
     start = end;
   }
   return groups;
@@ -72,40 +77,51 @@ function isSentenceBoundary(previous, next) {
 
 function isClauseBoundary(previous, next) {
   if (next.kind === 'emoji' || isInsideDate(previous, next)) return false;
-  return previous.kind === 'emoji' || CLAUSE_CONNECTORS.has(next.normalized) || CLAUSE_END.test(previous.separator);
+  return (
+    previous.kind === 'emoji' ||
+    CLAUSE_CONNECTORS.has(next.normalized) ||
+    (previous.separator !== ' ' && CLAUSE_END.test(previous.separator))
+  );
 }
 
-function createSpan(message, tokens) {
+function collectDates(tokens) {
+  const dates = [];
+  for (const { date } of tokens) if (date && date !== dates.at(-1)) dates.push(date);
+  return dates;
+}
+
+function createSpan(message, tokens, index, sentence = null) {
   const { startOffset } = tokens[0];
   const lastToken = tokens.at(-1);
-  const endOffset = lastToken.endOffset + CLOSING_PUNCTUATION.exec(lastToken.separator)[0].length;
+  const endOffset = lastToken.endOffset + lastToken.separator.search(AFTER_CLOSING_PUNCTUATION);
   const text = message.text.slice(startOffset, endOffset);
-  const hasQuestionMark = tokens.some((token) => token.separator.includes('?'));
+  const hasQuestionMark = tokens.some(({ separator }) => separator !== ' ' && separator.includes('?'));
   const hasQuestionOpening =
     matchPhraseAt(tokens, 0, QUESTION_OPENINGS) !== null && !HEBREW_RELATIVE_OPENING.test(text);
+  // Most messages are one sentence, and most sentences one clause.
+  const parent = sentence ?? message;
   return {
     message,
+    index,
     startOffset,
     endOffset,
     text,
     tokens,
-    terms: collectTerms(tokens),
-    dates: [...new Set(tokens.filter((token) => token.date).map((token) => token.date))],
+    terms: tokens === parent.tokens ? parent.terms : collectTerms(tokens),
+    dates: collectDates(tokens),
     language: detectLanguage(tokens, message.language),
     hasQuestionMark,
     isQuestion: hasQuestionMark || hasQuestionOpening,
-    sentence: null,
-    index: 0,
+    sentence,
     clauses: null,
   };
 }
 
 function createSentence(message, tokens, sentenceIndex) {
-  const sentence = createSpan(message, tokens);
-  const groups = splitAtBoundaries(tokens, isClauseBoundary);
-  sentence.clauses = groups.length === 1 ? [{ ...sentence }] : groups.map((group) => createSpan(message, group));
-  sentence.index = sentenceIndex;
-  sentence.clauses.forEach((clause, index) => Object.assign(clause, { sentence, index }));
+  const sentence = createSpan(message, tokens, sentenceIndex);
+  sentence.clauses = splitAtBoundaries(tokens, isClauseBoundary).map((group, index) =>
+    createSpan(message, group, index, sentence),
+  );
   return sentence;
 }
 

@@ -46,5 +46,5 @@ export function createTokens(text, tokenTexts, vocabulary) {
 /** Returns the Tokens of a `text` that is not part of an analyzed chat. */
 export function tokenize(text) {
   const tokenTexts = splitTokens(text);
-  return createTokens(text, tokenTexts, buildVocabulary(tokenTexts));
+  return createTokens(text, tokenTexts, buildVocabulary([tokenTexts]));
 }

@@ -47,11 +47,14 @@ function isContentWord(word) {
 }
 
 /**
- * Analyzes each distinct string of `tokenTexts` once.
+ * Analyzes each distinct token text once.
  * @returns {Map<string, Word>}
  */
-export function buildVocabulary(tokenTexts) {
-  const vocabulary = new Map([...new Set(tokenTexts)].map((text) => [text, analyzeWord(text)]));
+export function buildVocabulary(tokenTextsByMessage) {
+  const vocabulary = new Map();
+  for (const tokenTexts of tokenTextsByMessage) {
+    for (const text of tokenTexts) if (!vocabulary.has(text)) vocabulary.set(text, analyzeWord(text));
+  }
   const contentWords = [...vocabulary.values()].filter(isContentWord);
   const hebrewWords = contentWords.filter((word) => word.language === 'he').map((word) => word.normalized);
   const stemmers = { en: stemEnglishWord, he: createHebrewStemmer(hebrewWords) };

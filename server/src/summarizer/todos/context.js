@@ -2,7 +2,8 @@ import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 
 const MAX_CONTINUATION_DELAY_MS = 5 * MINUTE_MS;
 const MAX_CONVERSATION_GAP_MS = 6 * HOUR_MS;
-const MAX_TURN_COUNT = 5;
+const PRECEDING_TURN_COUNT = 5;
+const FOLLOWING_TURN_COUNT = 4;
 const MAX_SENTENCE_COUNT = 8;
 
 /** Tells whether `later` continues `earlier`: one sender splitting a thought over several messages. */
@@ -10,31 +11,36 @@ export function isContinuation(earlier, later) {
   return earlier.sender === later.sender && later.timeMs - earlier.timeMs <= MAX_CONTINUATION_DELAY_MS;
 }
 
-function keepSameConversation(turns, message) {
-  return turns.filter(
-    (turn) => turn.utterances.length > 0 && Math.abs(turn.message.timeMs - message.timeMs) <= MAX_CONVERSATION_GAP_MS,
-  );
+/** Returns the turns of the conversation around `message` in one direction (`step` is 1 or -1), nearest first. */
+function listNeighbours(turns, message, step, count) {
+  const neighbours = [];
+  for (let offset = 1; offset <= count; offset++) {
+    const index = message.index + step * offset;
+    if (
+      index < 0 ||
+      index >= turns.length ||
+      Math.abs(turns[index].message.timeMs - message.timeMs) > MAX_CONVERSATION_GAP_MS
+    )
+      break;
+    if (turns[index].utterances.length > 0) neighbours.push(turns[index]);
+  }
+  return neighbours;
 }
 
-/** Returns the turns of the conversation that leads up to `message`, nearest first. */
-export function listPrecedingTurns({ turns }, message) {
-  return keepSameConversation(
-    turns.slice(Math.max(message.index - MAX_TURN_COUNT, 0), message.index),
-    message,
-  ).reverse();
-}
-
-/** Returns the turns of the conversation after `message`, nearest first. */
-export function listFollowingTurns({ turns }, message) {
-  return keepSameConversation(turns.slice(message.index + 1, message.index + MAX_TURN_COUNT), message);
-}
+export const listPrecedingTurns = ({ turns }, message) => listNeighbours(turns, message, -1, PRECEDING_TURN_COUNT);
+export const listFollowingTurns = ({ turns }, message) => listNeighbours(turns, message, 1, FOLLOWING_TURN_COUNT);
 
 /** Returns the sentences that lead up to a sentence, nearest first. */
 export function listPrecedingSentences(context, { message, index }) {
-  const sentences = message.sentences.slice(Math.max(index - MAX_SENTENCE_COUNT, 0), index).reverse();
+  const sentences = [];
+  const addSentencesBefore = (earlier, end) => {
+    for (let position = end - 1; position >= 0 && sentences.length < MAX_SENTENCE_COUNT; position--)
+      sentences.push(earlier[position]);
+  };
+  addSentencesBefore(message.sentences, index);
   for (const turn of listPrecedingTurns(context, message))
-    sentences.push(...turn.message.sentences.slice(-MAX_SENTENCE_COUNT).reverse());
-  return sentences.slice(0, MAX_SENTENCE_COUNT);
+    addSentencesBefore(turn.message.sentences, turn.message.sentences.length);
+  return sentences;
 }
 
 /** Returns the sentences with which the sender of a sentence goes on, nearest first. */

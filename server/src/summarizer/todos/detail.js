@@ -1,4 +1,5 @@
 import { isAmountAt } from '../acts/action.js';
+import { isSameLine } from '../text/spans.js';
 import { isContinuation } from './context.js';
 
 const NEIGHBOUR_SENTENCE_COUNT = 2;
@@ -17,8 +18,7 @@ export function buildDetail({ turns }, todo) {
     turns[message.index].utterances[index].acts.some((act) => act.score > 0);
   const sentences = sources.flatMap((source) => {
     const addsInformation = (sentence) =>
-      hasAmountOrLink(sentence) ||
-      (sentence.terms.length > 1 && sentence.tokens[0].lineIndex === source.tokens[0].lineIndex);
+      hasAmountOrLink(sentence) || (sentence.terms.length > 1 && isSameLine(sentence, source));
     return source.message.sentences
       .slice(Math.max(source.index - NEIGHBOUR_SENTENCE_COUNT, 0), source.index + NEIGHBOUR_SENTENCE_COUNT + 1)
       .filter((sentence) => sentence === source || (addsInformation(sentence) && !statesOtherTask(sentence)));

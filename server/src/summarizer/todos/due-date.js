@@ -1,6 +1,7 @@
 import { addDays, getTime } from '../dates/wall-clock.js';
-import { DAY_MS } from '../text/time.js';
-import { getOccasionFeatures, getStatedDateFeatures } from './features/due-date-features.js';
+import { getDayNumber } from '../text/time.js';
+import { getOccasionFeatures } from './features/occasion-features.js';
+import { getStatedDateFeatures } from './features/stated-date-features.js';
 import { listStatedDates } from './stated-dates.js';
 
 /**
@@ -20,6 +21,7 @@ function fromOccasion(todo, occasion, statedDates) {
   const isMovedLater = occasion.statedDays.size > 1 && occasion.dateSentence?.message.index > todo.message.index;
   return {
     day,
+    dayNumber: getDayNumber(Date.parse(day)),
     value: ownTime && getTime(ownTime.date.value) ? `${day}T${getTime(ownTime.date.value)}` : day,
     isDeadline: false,
     occasion,
@@ -32,6 +34,7 @@ function fromStatedDate({ day, date, sentence, position }) {
   const hasOwnTime = !date.endValue && (position === 'source' || date.isDeadline);
   return {
     day,
+    dayNumber: getDayNumber(Date.parse(day)),
     value: hasOwnTime ? date.value : day,
     isDeadline: date.isDeadline,
     occasion: null,
@@ -53,26 +56,31 @@ function findMovedOccasion(todo, { day, date, sentence }, occasions) {
   );
 }
 
-function chooseDueDate(context, todo) {
-  const statedDates = listStatedDates(context, todo);
-  const occasions = context.occasions.listUpcoming(todo.message);
-  const choice = context.model.choose('dueDate', todo, [...statedDates, ...occasions], (option) =>
-    (option.date ? getStatedDateFeatures : getOccasionFeatures)(context, todo, option, { statedDates, occasions }),
-  );
-  if (!choice) return null;
-  const occasion = choice.date ? findMovedOccasion(todo, choice, occasions) : choice;
-  const dueDate = occasion ? fromOccasion(todo, occasion, statedDates) : fromStatedDate(choice);
-  return { ...dueDate, dayNumber: Date.parse(dueDate.day) / DAY_MS };
+/** Returns the StatedDate that needs no weighing: the only deadline or relative day in the task's own words. */
+function findEvidentDate(statedDates) {
+  const ownDates = statedDates.filter(({ position }) => position === 'source' || position === 'after');
+  const [{ date, isInOwnAct } = {}] = ownDates;
+  return ownDates.length === 1 && isInOwnAct && date.hasDay && (date.isDeadline || date.kind === 'relative')
+    ? ownDates[0]
+    : null;
 }
 
-/**
- * Returns the DueDate of `todo` as far as the chat has been read, or null: a date that its messages state, or the day
- * of the event that it is for. The result is cached until the to-do gets another source.
- */
-export function resolveDueDate(context, todo) {
-  const sourceCount = todo.sources.length;
-  if (context.dueDateCache.get(todo)?.sourceCount !== sourceCount) {
-    context.dueDateCache.set(todo, { sourceCount, dueDate: chooseDueDate(context, todo) });
-  }
-  return context.dueDateCache.get(todo).dueDate;
+/** Returns the DueDate of `todo`, or null: a date that its messages state, or the day of the event that it is for. */
+export function findDueDate(context, todo) {
+  const statedDates = listStatedDates(context, todo);
+  const occasions = context.occasions.listUpcoming(todo.message);
+  const rivals = { statedDates, occasions };
+  const getFeatures = (option) =>
+    (option.date ? getStatedDateFeatures : getOccasionFeatures)(context, todo, option, rivals);
+  const choice =
+    findEvidentDate(statedDates) ?? context.model.choose('dueDate', todo, [...statedDates, ...occasions], getFeatures);
+  if (!choice) return null;
+  const occasion = choice.date ? findMovedOccasion(todo, choice, occasions) : choice;
+  return occasion ? fromOccasion(todo, occasion, statedDates) : fromStatedDate(choice);
+}
+
+/** Returns the DueDate of `todo` as far as the chat has been read. It is kept until a message with a date is cited. */
+export function getCurrentDueDate(context, todo) {
+  if (todo.currentDueDate === undefined) todo.currentDueDate = findDueDate(context, todo);
+  return todo.currentDueDate;
 }

@@ -1,7 +1,7 @@
 import { analyzeTurn } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
 import { buildDetail } from './detail.js';
-import { resolveDueDate } from './due-date.js';
+import { findDueDate } from './due-date.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
 import { createModel } from '../text/model.js';
 import { linkTurn } from './link-turn.js';
@@ -10,19 +10,15 @@ import { buildTitle } from './title.js';
 import { TodoStore } from './todo-store.js';
 import { WEIGHTS } from './weights.js';
 
-/** A missed task costs more than a surplus one, so slightly less than even odds are enough. */
-const MIN_TODO_SCORE = -0.3;
 /** A clearly worded task is dropped only on strong signs that it repeats another. */
 const MIN_CLEAR_TODO_SCORE = -1.2;
 
-function isRealTask(context, todo) {
-  if (todo.status === 'cancelled') return false;
-  const features = getTodoFeatures(context, todo, resolveDueDate(context, todo));
-  return context.model.score('todo', todo, features) >= (features.isClear ? MIN_CLEAR_TODO_SCORE : MIN_TODO_SCORE);
+function isRealTask(context, todo, dueDate) {
+  const features = getTodoFeatures(context, todo, dueDate);
+  return context.model.score('todo', todo, features) >= (features.isClear ? MIN_CLEAR_TODO_SCORE : 0);
 }
 
-function buildTodoItem(context, todo) {
-  const dueDate = resolveDueDate(context, todo);
+function buildTodoItem(context, todo, dueDate) {
   const { title, source } = buildTitle(context, todo, dueDate);
   return buildItem({
     type: 'todo',
@@ -50,8 +46,13 @@ export function extractTodos(chat, events, model = createModel(WEIGHTS)) {
     occasions,
     store: new TodoStore(chat, occasions),
     listLinesByKey: new Map(),
-    dueDateCache: new Map(),
   };
   for (const turn of context.turns) linkTurn(context, turn);
-  return context.store.todos.filter((todo) => isRealTask(context, todo)).map((todo) => buildTodoItem(context, todo));
+
+  const items = [];
+  for (const todo of context.store.todos.filter(({ status }) => status !== 'cancelled')) {
+    const dueDate = findDueDate(context, todo);
+    if (isRealTask(context, todo, dueDate)) items.push(buildTodoItem(context, todo, dueDate));
+  }
+  return items;
 }

@@ -3,6 +3,7 @@ import { findAntecedent } from './antecedent.js';
 import { listPrecedingSentences } from './context.js';
 import { getActLinkFeatures } from './features/act-link-features.js';
 import { canLink } from './link-constraints.js';
+import { isPlausible } from './todo.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
 const CONTEXT_SENTENCE_COUNT = 2;
@@ -21,7 +22,7 @@ function addTodo(context, act, rivals) {
     const isRelated = span.message.sender === sentence.message.sender || act.type === 'commitment';
     if (isRelated) store.addTerms(todo, span.terms.slice(0, MAX_CONTEXT_TERM_COUNT), todo.contextTerms);
   }
-  todo.antecedent = act.action.isAnaphoric ? findAntecedent(context, todo, act) : null;
+  todo.antecedent = act.action.isAnaphoric && isPlausible(act) ? findAntecedent(context, todo, act) : null;
   if (todo.antecedent) store.addTerms(todo, collectLinkTerms(todo.antecedent.tokens));
   return todo;
 }

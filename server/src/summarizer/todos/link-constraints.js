@@ -1,6 +1,7 @@
 import { findAmountIndex } from '../acts/action.js';
 import { listDueDates } from '../acts/dates.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
+import { isSameLine } from '../text/spans.js';
 import { DAY_MS } from '../text/time.js';
 import { isPayment, isPlausible } from './todo.js';
 
@@ -9,7 +10,6 @@ const MAX_REPLY_DELAY_MS = 2 * DAY_MS;
 const NON_DIGITS = /\D/g;
 
 const areDifferent = (left, right) => Boolean(left && right) && left !== right;
-const getLineIndex = ({ action }) => action.clause.tokens[0].lineIndex;
 const getAmount = ({ action: { tokens } }) => tokens[findAmountIndex(tokens)]?.text.replace(NON_DIGITS, '');
 const getDeadline = ({ action }) => listDueDates(action.clause).find((date) => date.isDeadline)?.value;
 const isSelfContained = (act) => !act.action.isAnaphoric && act.action.category !== 'statement' && isPlausible(act);
@@ -25,10 +25,10 @@ function getActor({ type, addressee, turn, isForEveryone }) {
 function areSeparateTasks(first, second) {
   if (areDifferent(first.addressee, second.addressee) || areDifferent(getDeadline(first), getDeadline(second)))
     return true;
-  const isSameLine = getLineIndex(first) === getLineIndex(second);
+  const shareLine = isSameLine(first.action.clause, second.action.clause);
   const haveOtherActors = areDifferent(getActor(first), getActor(second));
   if (haveOtherActors && first.score > 0 && (second.subject === 'everyone' || first.type === 'commitment')) return true;
-  if (!isSameLine && second.form === 'call' && first.action.lemma && second.utterance.terms.length > 1) return true;
+  if (!shareLine && second.form === 'call' && first.action.lemma && second.utterance.terms.length > 1) return true;
   if (
     first.action.category === 'other' &&
     first.utterance !== second.utterance &&
@@ -39,7 +39,7 @@ function areSeparateTasks(first, second) {
   if (!isSelfContained(second) || !(first.addressee || isSelfContained(first))) return false;
   if (haveOtherActors || (first.type === 'volunteerCall' && second.type === 'volunteerCall')) return true;
   if (first.action.category === 'pay') return false;
-  return !isSameLine || (second.utterance !== first.utterance && second.utterance.markers.includes('addition'));
+  return !shareLine || (second.utterance !== first.utterance && second.utterance.markers.includes('addition'));
 }
 
 function hasOtherAmount(todo, act) {

@@ -29,7 +29,7 @@ export function linkPostponement(context, turn) {
         todo.status !== 'done' &&
         isPlausible(todo) &&
         isInCharge(todo) &&
-        getTimingFeatures(context, todo, message).namesLaterDay,
+        getTimingFeatures(context, todo, turn).namesLaterDay,
     );
   const maxOverlap = store.measureMaxOverlap(options, terms);
   const getFeatures = (todo) => getPostponementFeatures(context, todo, turn, maxOverlap);

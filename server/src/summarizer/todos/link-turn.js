@@ -8,7 +8,7 @@ import { linkProgress } from './link-progress.js';
 import { linkJoining, linkReplies } from './link-replies.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
-const MIN_ACT_SCORE = -3;
+const MIN_ACT_SCORE = -2.5;
 
 /** Tells whether `act`, in a message that postpones `todo`, only words the postponement: "I'll wait until Friday". */
 function isPartOfPostponement(store, todo, { isClear, action }) {

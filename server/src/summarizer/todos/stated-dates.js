@@ -1,71 +1,24 @@
 import { listDueDates } from '../acts/dates.js';
 import { getDate } from '../dates/wall-clock.js';
-import { listFollowingSentences, listPrecedingSentences } from './context.js';
+import { isSameLine } from '../text/spans.js';
+import { listDatedSentences } from './dated-sentences.js';
 import { isPlausible } from './todo.js';
 
-const MAX_SOURCE_COUNT = 8;
 /** A line with more terms than this has a subject of its own, unlike "by Friday please". */
 const MAX_AFTERTHOUGHT_TERM_COUNT = 3;
-const MAX_SUBJECT_TERM_COUNT = 12;
-const LOOKBEHIND_MESSAGE_COUNT = 30;
 const MAX_DATE_COUNT = 12;
 
 /**
- * A date in or near the sources of a to-do.
+ * One date of a DatedSentence, with the fields of that.
  * @typedef {object} StatedDate
  * @property {import('../dates/index.js').DateMatch} date
  * @property {string} day
- * @property {object} sentence
- * @property {object} source The source of the to-do that `sentence` is, or is near.
- * @property {'source' | 'after' | 'before' | 'earlierMessage' | 'sameSubject'} position Where `sentence` is relative to `source`.
- * @property {number} distance The number of sentences between the two.
  * @property {boolean} isInOwnAct
  * @property {boolean} isInOtherAct
  */
 
 function isInAction(date, { clause, tokens }) {
   return date.endOffset > clause.startOffset && date.startOffset < (tokens.at(-1) ?? clause).endOffset;
-}
-
-/** Returns the earlier dated sentences that share a word with the task, nearest first: the event that it may be for. */
-function listSentencesOnSubject({ chat }, { acts: [act], message: { index } }) {
-  const terms = [act.utterance.sentence, ...act.heading]
-    .flatMap((sentence) => sentence.terms)
-    .slice(0, MAX_SUBJECT_TERM_COUNT);
-  const messages = new Set(
-    terms.flatMap((term) => chat.termIndex.findMessages(term, index - LOOKBEHIND_MESSAGE_COUNT, index).slice(-2)),
-  );
-  return [...messages]
-    .filter((message) => message.dates.length > 0 && message.kind === 'text')
-    .sort((left, right) => right.index - left.index)
-    .flatMap((message) =>
-      message.sentences
-        .filter((sentence) => sentence.dates.length > 0 && terms.some((term) => sentence.terms.includes(term)))
-        .slice(0, 2),
-    );
-}
-
-function locateDatedSentences(context, todo) {
-  const sources = todo.sources.slice(-MAX_SOURCE_COUNT);
-  const locations = new Map();
-  const addSentences = (sentences, source, position) =>
-    sentences.forEach((sentence, distance) => {
-      if (sentence.dates.length > 0 && !locations.has(sentence))
-        locations.set(sentence, { sentence, source, position, distance });
-    });
-  for (const source of sources) addSentences([source], source, 'source');
-  for (const source of sources) addSentences(listFollowingSentences(context, source), source, 'after');
-  for (const source of sources) {
-    const preceding = listPrecedingSentences(context, source);
-    addSentences(
-      preceding.filter((sentence) => sentence.message === source.message),
-      source,
-      'before',
-    );
-    if (source.message === todo.message) addSentences(preceding, source, 'earlierMessage');
-  }
-  addSentences(listSentencesOnSubject(context, todo), todo.sources[0], 'sameSubject');
-  return [...locations.values()];
 }
 
 /** Tells whether the dates of a sentence are about something other than when `todo` is due. */
@@ -75,9 +28,9 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
   // A report that the task is done gives the date of its result: "booked for Friday".
   if (todo.status === 'done' && message.index >= todo.lastMessage.index) return true;
   if (position === 'after') {
-    const isSameLine = source.message === message && source.tokens[0].lineIndex === sentence.tokens[0].lineIndex;
     const hasOwnSubject = sentence.terms.length > MAX_AFTERTHOUGHT_TERM_COUNT;
-    if ((!isSameLine && hasOwnSubject) || otherActs.some((act) => act.score > 0 && act.action.lemma)) return true;
+    if ((!isSameLine(source, sentence) && hasOwnSubject) || otherActs.some((act) => act.score > 0 && act.action.lemma))
+      return true;
   }
   if (message.index <= todo.message.index) return false;
   const { markers } = turns[message.index];
@@ -108,7 +61,7 @@ function readDates(context, todo, location) {
 }
 
 /** Tells whether a date sets a new deadline or makes a new promise, after the message that raised the task. */
-function isRevision({ turns, occasions }, todo, { date, day, sentence, source, position, isInOwnAct }) {
+function isRevision({ turns }, todo, { date, day, sentence, source, position, isInOwnAct }) {
   const { message } = sentence;
   if (sentence === todo.postponement) return true;
   if (message === todo.message || message !== source.message || position === 'before' || date.kind === 'time')
@@ -116,7 +69,6 @@ function isRevision({ turns, occasions }, todo, { date, day, sentence, source, p
   const { markers } = turns[message.index];
   if (message.sender === todo.assignee && isInOwnAct) return true;
   if (markers.has('refusal') && !markers.has('incomplete')) return false;
-  if (!date.isDeadline && sentence.clauses.some(occasions.isAnnouncement)) return false;
   if (message.sender === todo.assignee) return day > getDate(message.sentAt);
   const isByRequester = message.sender === todo.message.sender && !todo.assignee && day > getDate(message.sentAt);
   return (
@@ -127,7 +79,7 @@ function isRevision({ turns, occasions }, todo, { date, day, sentence, source, p
 
 /** Returns the StatedDates that may be the due date of `todo`. The last revision replaces all dates before it. */
 export function listStatedDates(context, todo) {
-  const statedDates = locateDatedSentences(context, todo).flatMap((location) => readDates(context, todo, location));
+  const statedDates = listDatedSentences(context, todo).flatMap((location) => readDates(context, todo, location));
   const revisions = statedDates.filter((statedDate) => isRevision(context, todo, statedDate));
   const minIndex = Math.max(0, ...revisions.map(({ sentence }) => sentence.message.index));
   return statedDates.filter(({ sentence }) => sentence.message.index >= minIndex).slice(0, MAX_DATE_COUNT);

@@ -69,7 +69,10 @@ export class TodoStore {
 
   cite(todo, sentence) {
     if (todo.sources.at(-1) === sentence) return;
-    if (todo.sources.at(-1)?.message !== sentence.message) appendToGroup(this.#todosByMessage, sentence.message, todo);
+    if (todo.sources.at(-1)?.message !== sentence.message) {
+      appendToGroup(this.#todosByMessage, sentence.message, todo);
+      if (sentence.message.dates.length > 0) todo.currentDueDate = undefined;
+    }
     todo.sources.push(sentence);
     todo.lastMessage = sentence.message;
     this.#recentTodos = [todo, ...this.#recentTodos.filter((other) => other !== todo)].slice(0, MAX_RECENT_TODO_COUNT);
@@ -106,7 +109,8 @@ export class TodoStore {
     listLatest(this.#todosByMember, message.sender).forEach(addCandidate);
     if (message.dates.length > 0) listLatest(this.#todosByRequester, message.sender).forEach(addCandidate);
     for (const term of terms) {
-      if (candidates.length < MAX_CANDIDATE_COUNT) listLatest(this.#todosByTerm, term).forEach(addCandidate);
+      if (this.#todosByTerm.has(term) && candidates.length < MAX_CANDIDATE_COUNT)
+        listLatest(this.#todosByTerm, term).forEach(addCandidate);
     }
     return candidates;
   }

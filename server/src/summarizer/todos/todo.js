@@ -1,5 +1,7 @@
 const MIN_PLAUSIBLE_SCORE = -1;
 export const NEAR_MESSAGE_COUNT = 6;
+const ON_SITE_CATEGORIES = ['bring', 'transport', 'prepare', 'handle', 'other', 'unlisted'];
+const ON_SITE_NOUN_KINDS = ['food', 'supply'];
 
 /**
  * The state of a task, as far as the chat has been read.
@@ -19,6 +21,7 @@ export const NEAR_MESSAGE_COUNT = 6;
  * @property {Set<'called' | 'volunteered' | 'agreed' | 'refused'>} history
  * @property {object | null} antecedent What the pronoun of its first act stands for.
  * @property {object | null} postponement The sentence that last moved its due date.
+ * @property {object | null | undefined} currentDueDate The cache of `getCurrentDueDate`.
  * @property {object[]} sources The sentences to cite.
  */
 
@@ -41,6 +44,7 @@ export function createTodo(act) {
     history: new Set(),
     antecedent: null,
     postponement: null,
+    currentDueDate: undefined,
     sources: [],
   };
 }
@@ -57,3 +61,14 @@ export const isForEveryone = (todo) =>
 
 /** Tells whether `message` is in the same exchange as the last message about `todo`. */
 export const isNear = (todo, message) => message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT;
+
+/** Tells whether `todo` is the kind of task that is done at an event, unlike a booking or a payment. */
+export function isOnSite(todo) {
+  const { category, nounKind } = getMainAct(todo).action;
+  return ON_SITE_CATEGORIES.includes(category) || ON_SITE_NOUN_KINDS.includes(nounKind);
+}
+
+/** Tells whether `todo` says "on the day" or "the night before". */
+export function refersToOccasion(todo) {
+  return todo.acts.some(({ utterance: { markers } }) => markers.includes('occasion') || markers.includes('dayBefore'));
+}

@@ -1,4 +1,5 @@
 import { listDueDates } from '../../acts/dates.js';
+import { isSameLine } from '../../text/spans.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
 import { isNear, isPayment } from '../todo.js';
 import { clampScore, getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
@@ -11,9 +12,7 @@ const getFirstDate = ({ action }) => listDueDates(action.clause)[0]?.value;
 function getContinuationFeatures(previous, act) {
   const [previousDate, date] = [previous, act].map(getFirstDate);
   return {
-    isSameLine:
-      previous.turn === act.turn &&
-      previous.action.clause.tokens[0].lineIndex === act.action.clause.tokens[0].lineIndex,
+    isSameLine: isSameLine(previous.action.clause, act.action.clause),
     startsNewItem: act.utterance !== previous.utterance && act.utterance.markers.includes('addition'),
     haveOwnTaskNouns:
       act.action.nounTerm !== null &&
@@ -32,7 +31,7 @@ export function getActLinkFeatures(context, todo, act) {
   const relation = getRelation(todo, message.sender);
   const features = getProximityFeatures(context, todo, message, action.terms);
   const isClose = isNear(todo, message);
-  const { isOverdue, namesDueDay, namesLaterDay } = getTimingFeatures(context, todo, message);
+  const { isOverdue, namesDueDay, namesLaterDay } = getTimingFeatures(context, todo, turn);
   return Object.assign(features, features.isContinuation && getContinuationFeatures(previous, act), {
     relation,
     isRequester: todo.message.sender === message.sender,

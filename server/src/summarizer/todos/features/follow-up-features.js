@@ -1,5 +1,5 @@
 import { isOffer, listFollowingTurns } from '../context.js';
-import { resolveDueDate } from '../due-date.js';
+import { getCurrentDueDate } from '../due-date.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
 import { isNear, isPayment, NEAR_MESSAGE_COUNT } from '../todo.js';
 import { getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
@@ -22,8 +22,9 @@ function isWithdrawal(context, { message, markers, acts }) {
   return signCount > 1 || (signCount === 1 && listFollowingTurns(context, message).some(isTakeOver));
 }
 
-function getTurnFeatures(context, todo, { message, terms }, maxOverlap) {
-  return Object.assign(getProximityFeatures(context, todo, message, terms), getTimingFeatures(context, todo, message), {
+function getTurnFeatures(context, todo, turn, maxOverlap) {
+  const { message, terms } = turn;
+  return Object.assign(getProximityFeatures(context, todo, message, terms), getTimingFeatures(context, todo, turn), {
     hasBetterMatch: maxOverlap > context.store.measureOverlap(todo, terms),
     isAboutOtherTodo: context.store.isCited(message),
     announcesEvent: message.clauses.some(context.occasions.isAnnouncement),
@@ -114,7 +115,7 @@ export function getPostponementFeatures(context, todo, turn, maxOverlap) {
     context.store.measureOverlap(todo, act.action.terms) === 0;
   return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
     isAssigned: todo.assignee !== null,
-    isDueAtEvent: resolveDueDate(context, todo).occasion !== null,
+    isDueAtEvent: getCurrentDueDate(context, todo).occasion !== null,
     isPrompted: isPrompted(todo, turn),
     hasDeadline: dueDates.some((date) => date.isDeadline),
     hasExtension: markers.has('extension'),

@@ -1,11 +1,22 @@
 import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
-import { DAY_MS, HOUR_MS } from '../../text/time.js';
+import { getDayNumber, HOUR_MS } from '../../text/time.js';
 import { isContinuation } from '../context.js';
-import { resolveDueDate } from '../due-date.js';
-import { isForEveryone } from '../todo.js';
+import { getCurrentDueDate } from '../due-date.js';
+import { isForEveryone, isPlausible } from '../todo.js';
 
 const MAX_OVERLAP = 2;
 const MAX_SCORE = 2;
+const GRACE_DAYS = 2;
+const MAX_POSTPONEMENT_DAYS = 21;
+/** How long before or after its due date a task is usually postponed. */
+const MAX_POSTPONEMENT_NOTICE_DAYS = 10;
+const NO_TIMING = {
+  isDueToday: false,
+  isDueAroundNow: false,
+  isOverdue: false,
+  namesLaterDay: false,
+  namesDueDay: false,
+};
 
 export const clampScore = (score) => Math.max(-MAX_SCORE, Math.min(score, MAX_SCORE)) / MAX_SCORE;
 
@@ -21,19 +32,19 @@ export function namesParticipant(todo, turn) {
   return [todo.message.sender, todo.assignee, todo.lastMessage.sender].some((sender) => turn.addressees.has(sender));
 }
 
-/** Returns how the time of `message`, and the dates in it, relate to the due date of `todo`. */
-export function getTimingFeatures(context, todo, message) {
-  const { day: dueDay, dayNumber } = resolveDueDate(context, todo) ?? {};
-  const daysLeft = dayNumber - Math.floor(message.timeMs / DAY_MS);
+/** Returns how the time of a turn, and the dates in it, relate to the due date of `todo`. */
+export function getTimingFeatures(context, todo, { message, dueDates }) {
+  const dueDate = isPlausible(todo) ? getCurrentDueDate(context, todo) : null;
+  if (!dueDate) return NO_TIMING;
+  const daysLeft = dueDate.dayNumber - getDayNumber(message.timeMs);
+  const isSoonAfter = (date) =>
+    getDate(date.value) > dueDate.day && countDaysBetween(dueDate.day, date.value) <= MAX_POSTPONEMENT_DAYS;
   return {
     isDueToday: daysLeft === 0,
-    isDueAroundNow: Math.abs(daysLeft) <= 2,
-    isOverdue: daysLeft < -2,
-    namesLaterDay:
-      daysLeft >= -12 &&
-      daysLeft <= 8 &&
-      message.dates.some((date) => getDate(date.value) > dueDay && countDaysBetween(dueDay, date.value) <= 21),
-    namesDueDay: message.dates.some((date) => getDate(date.value) === dueDay),
+    isDueAroundNow: Math.abs(daysLeft) <= GRACE_DAYS,
+    isOverdue: daysLeft < -GRACE_DAYS,
+    namesLaterDay: Math.abs(daysLeft) <= MAX_POSTPONEMENT_NOTICE_DAYS && dueDates.some(isSoonAfter),
+    namesDueDay: dueDates.some((date) => getDate(date.value) === dueDate.day),
   };
 }
 

@@ -1,0 +1,56 @@
+import { listFollowingSentences, listPrecedingSentences } from './context.js';
+
+const MAX_SOURCE_COUNT = 8;
+const MAX_SUBJECT_TERM_COUNT = 12;
+const MAX_SUBJECT_SENTENCE_COUNT = 3;
+const LOOKBEHIND_MESSAGE_COUNT = 30;
+
+/**
+ * A sentence with a date, in or near the sources of a to-do.
+ * @typedef {object} DatedSentence
+ * @property {object} sentence
+ * @property {object} source The source that `sentence` is, or is near.
+ * @property {'source' | 'after' | 'before' | 'earlierMessage' | 'sameSubject'} position Where it is relative to `source`.
+ * @property {number} distance The number of sentences between the two.
+ */
+
+/** Returns the earlier dated sentences that share a word with the task, nearest first: the event that it may be for. */
+function listSentencesOnSubject({ chat }, { acts: [act], message }) {
+  const terms = act.utterance.terms
+    .concat(...act.heading.map((sentence) => sentence.terms))
+    .slice(0, MAX_SUBJECT_TERM_COUNT);
+  const isOnSubject = (sentence) => sentence.dates.length > 0 && terms.some((term) => sentence.terms.includes(term));
+  const sentences = [];
+  for (let index = message.index - 1; index >= Math.max(message.index - LOOKBEHIND_MESSAGE_COUNT, 0); index--) {
+    const earlier = chat.messages[index];
+    const sentence = earlier.kind === 'text' && earlier.dates.length > 0 && earlier.sentences.find(isOnSubject);
+    if (sentence) sentences.push(sentence);
+  }
+  return sentences.slice(0, MAX_SUBJECT_SENTENCE_COUNT);
+}
+
+/** Returns the DatedSentences of `todo`, each once, at the position that ties it most closely to a source. */
+export function listDatedSentences(context, todo) {
+  const sources = todo.sources.slice(-MAX_SOURCE_COUNT);
+  const results = [];
+  const addSentence = (sentence, source, position, distance) => {
+    if (sentence.dates.length === 0 || results.some((result) => result.sentence === sentence)) return;
+    results.push({ sentence, source, position, distance });
+  };
+  for (const source of sources) addSentence(source, source, 'source', 0);
+  for (const source of sources) {
+    listFollowingSentences(context, source).forEach((sentence, distance) =>
+      addSentence(sentence, source, 'after', distance),
+    );
+  }
+  for (const source of sources) {
+    listPrecedingSentences(context, source).forEach((sentence, distance) => {
+      if (sentence.message === source.message) addSentence(sentence, source, 'before', distance);
+      else if (source.message === todo.message) addSentence(sentence, source, 'earlierMessage', distance);
+    });
+  }
+  listSentencesOnSubject(context, todo).forEach((sentence, distance) =>
+    addSentence(sentence, sources[0], 'sameSubject', distance),
+  );
+  return results;
+}

@@ -1,0 +1,37 @@
+import { getDate } from '../../dates/wall-clock.js';
+import { isSameLine } from '../../text/spans.js';
+import { isOnSite, refersToOccasion } from '../todo.js';
+
+/** Returns the features of the hypothesis that a StatedDate is the due date of `todo`. */
+export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates, occasions }) {
+  const { day, date, sentence, source, position, distance, isInOwnAct, isInOtherAct } = statedDate;
+  const { message } = sentence;
+  const { markers } = turns[message.index];
+  const isBorrowed = position !== 'source' && position !== 'after';
+  const rivals = statedDates.filter((other) => other.day !== day && other.position === 'source');
+  return {
+    position,
+    distance: Math.log1p(distance),
+    isPostponement: sentence === todo.postponement,
+    isBareDate: position === 'after' && sentence.terms.length <= 1,
+    hasRivalInOwnAct: !isInOwnAct && rivals.some((other) => other.isInOwnAct),
+    isOnlyTime: date.kind === 'time',
+    isInOwnAct,
+    isInOtherAct,
+    isSameLine: position !== 'source' && isSameLine(source, sentence),
+    isDeadline: date.isDeadline && !isBorrowed,
+    isBorrowedDeadline: date.isDeadline && isBorrowed,
+    isByAssignee: message.sender === todo.assignee,
+    isByRequester: message.sender === todo.message.sender,
+    isInFollowUp: message.index > todo.message.index,
+    isExcuse: message.sender !== todo.assignee && (markers.has('refusal') || markers.has('excuse')),
+    isSendingDay: day === getDate(message.sentAt) && !isInOwnAct,
+    hasRival: rivals.length > 0,
+    hasRivalDeadline: !date.isDeadline && rivals.some((other) => other.date.isDeadline),
+    hasLaterDayInFollowUp:
+      message !== todo.message && statedDates.some((other) => other.sentence.message === message && other.day > day),
+    isReferredTo: isBorrowed && refersToOccasion(todo),
+    isEventDay: occasions.some((occasion) => occasion.day === day),
+    isBorrowedOnSite: isBorrowed && isOnSite(todo),
+  };
+}
