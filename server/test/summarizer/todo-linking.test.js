@@ -85,6 +85,20 @@ describe('assignee', () => {
 });
 
 describe('due date', () => {
+  test("differs between this week's rota and the next", () => {
+    const rota = 'Carpool\nThu - Dana\nFri - Tom';
+
+    const todos = extractTodosFrom([
+      ['Dana', rota],
+      ['Tom', rota, '2026-11-10T10:00:00'],
+    ]);
+
+    assert.deepEqual(
+      todos.map((todo) => todo.dueAt),
+      ['2026-11-05', '2026-11-06', '2026-11-12', '2026-11-13'],
+    );
+  });
+
   test('follows an extension, which adds no second to-do', () => {
     const todos = extractTodosFrom([
       ['Dana', 'Please return the consent form by Thursday'],

@@ -2,10 +2,9 @@ import { isSameLine } from '../text/spans.js';
 import { collectLinkTerms } from './action.js';
 import { findAddressee, resolveAudience } from './addressee.js';
 import { listDueDates } from './dates.js';
+import { detectActs } from './detect-acts.js';
 import { detectListEntries } from './list-entries.js';
 import { listMarkers, listPastVerbs } from './markers.js';
-import { detectNounAct } from './noun-acts.js';
-import { detectVerbActs } from './verb-acts.js';
 
 /**
  * What one sentence does in the conversation.
@@ -37,22 +36,6 @@ import { detectVerbActs } from './verb-acts.js';
 /** Bounds the work for one message, far above the longest real rota. */
 const MAX_ACT_COUNT = 100;
 
-/** Tells whether a reading without a verb is better: the verb may be a participle, or is "leave (it to me)". */
-function isDoubtful({ form, action }) {
-  return form === 'tersePlan' || form === 'jointPlan' || (form === 'imperative' && action.lemma === 'leave');
-}
-
-function detectActs(sentence, members, markers) {
-  const acts = [];
-  for (const clause of sentence.clauses) {
-    const verbActs = detectVerbActs(clause, members);
-    const nounAct = verbActs.every(isDoubtful) && detectNounAct(clause, members, markers);
-    if (nounAct && (verbActs.length === 0 || nounAct.form !== 'deadline')) acts.push(nounAct);
-    else acts.push(...verbActs);
-  }
-  return acts;
-}
-
 /** Returns the terms of `sentence` and of its neighbours in the same line. */
 function listPassageTerms(sentence) {
   const { message, index } = sentence;
@@ -65,7 +48,7 @@ function listPassageTerms(sentence) {
 function addUtterance(turn, sentence, listActs, members) {
   const markers = listMarkers(sentence, members);
   const capacity = MAX_ACT_COUNT - turn.acts.length - turn.listEntries.length;
-  const acts = (listActs ?? detectActs(sentence, members, markers)).slice(0, capacity);
+  const acts = (listActs ?? detectActs(sentence, { members, markers })).slice(0, capacity);
   const utterance = {
     sentence,
     acts,

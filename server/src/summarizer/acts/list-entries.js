@@ -1,7 +1,7 @@
 import { matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
-import { OPEN_SLOT_WORDS, SUBJECTS } from './cues.js';
+import { OPEN_SLOT_WORDS, SELF_NAMES } from './cues.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_ENTRY_LENGTH = 18;
@@ -22,10 +22,7 @@ function removeBullets(tokens) {
 /** Returns the sender whom a column names. A little more may follow the name: "Dana (Noa's mum)". */
 function readNameColumn(tokens, message, members) {
   if (tokens.length === 0) return null;
-  const isSelf =
-    tokens.length === 1 &&
-    (tokens[0].normalized === 'me' || matchPhraseAt(tokens, 0, SUBJECTS)?.label.startsWith('speaker'));
-  if (isSelf) return message.sender;
+  if (tokens.length === 1 && matchPhraseAt(tokens, 0, SELF_NAMES)) return message.sender;
   const name = members.matchNameAt(tokens, 0);
   return name && tokens.length - name.end <= MAX_NAME_SUFFIX_LENGTH ? name.sender : null;
 }
@@ -33,9 +30,10 @@ function readNameColumn(tokens, message, members) {
 /** Returns the columns of a short line that has only a space between the name and the thing. */
 function splitAtName(tokens, members) {
   if (tokens.length < 2 || tokens.length > MAX_UNSEPARATED_ENTRY_LENGTH) return null;
-  const nameEnd = members.matchNameAt(tokens, 0)?.end ?? (tokens[0].normalized === 'אני' ? 1 : 0);
+  const nameEnd = (members.matchNameAt(tokens, 0) ?? matchPhraseAt(tokens, 0, SELF_NAMES))?.end ?? 0;
   const index = nameEnd || (members.matchNameAt(tokens, tokens.length - 1) ? tokens.length - 1 : 0);
-  return index > 0 && tokens[nameEnd]?.term ? { left: tokens.slice(0, index), right: tokens.slice(index) } : null;
+  const isThing = tokens[nameEnd]?.term && !tokens[nameEnd].verbs.some((verb) => verb.tense !== 'base');
+  return index > 0 && isThing ? { left: tokens.slice(0, index), right: tokens.slice(index) } : null;
 }
 
 /** Returns the two columns of "Dana - cups", "12-1 Priya" or "speaker -", or null for another kind of line. */

@@ -1,6 +1,7 @@
 import { isAmountAt } from '../acts/action.js';
 import { isSameLine } from '../text/spans.js';
 import { isContinuation } from './context.js';
+import { isLikely } from './todo.js';
 
 const NEIGHBOUR_SENTENCE_COUNT = 2;
 const MAX_SENTENCE_COUNT = 6;
@@ -14,8 +15,7 @@ export function buildDetail({ turns }, todo) {
   const sources = todo.sources
     .filter(({ message }) => isContinuation(todo.message, message))
     .slice(0, MAX_SENTENCE_COUNT);
-  const statesOtherTask = ({ message, index }) =>
-    turns[message.index].utterances[index].acts.some((act) => act.score > 0);
+  const statesOtherTask = ({ message, index }) => turns[message.index].utterances[index].acts.some(isLikely);
   const sentences = sources.flatMap((source) => {
     const addsInformation = (sentence) =>
       hasAmountOrLink(sentence) || (sentence.terms.length > 1 && isSameLine(sentence, source));

@@ -3,9 +3,11 @@ import { findAntecedent } from './antecedent.js';
 import { listPrecedingSentences } from './context.js';
 import { getActLinkFeatures } from './features/act-link-features.js';
 import { canLink } from './link-constraints.js';
-import { isPlausible } from './todo.js';
+import { isLikely, isPlausible } from './todo.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
+/** Above these log-odds, a request that calls for no volunteer is not taken by a doubtful commitment. */
+const FIRM_REQUEST_SCORE = 2;
 const CONTEXT_SENTENCE_COUNT = 2;
 const MAX_CONTEXT_TERM_COUNT = 12;
 
@@ -15,7 +17,7 @@ function addTodo(context, act, rivals) {
   const { sentence } = act.utterance;
   const todo = store.add(act);
   const openRivals = rivals.filter(
-    (rival) => rival.score > 0 && rival.status !== 'done' && rival.message !== todo.message,
+    (rival) => isLikely(rival) && rival.status !== 'done' && rival.message !== todo.message,
   );
   todo.resemblance = store.measureMaxOverlap(openRivals, act.action.terms) / Math.max(act.action.terms.length, 1);
   for (const span of [sentence, ...listPrecedingSentences(context, sentence).slice(0, CONTEXT_SENTENCE_COUNT)]) {
@@ -27,35 +29,37 @@ function addTodo(context, act, rivals) {
   return todo;
 }
 
+/** Tells whether `act` is a side remark in a task for others: "Everyone pay me, I'll send the link". */
+function isSideRemark(todo, act) {
+  const isStrongerRequest = ({ type, score }) => (type === 'request' || type === 'volunteerCall') && score > act.score;
+  const isBySameSender = (other) =>
+    other.turn.message.sender === act.turn.message.sender && !todo.history.has('refused');
+  return todo.acts.filter(isStrongerRequest).some((other) => other.subject === 'everyone' || isBySameSender(other));
+}
+
 function applyCommitment(store, todo, act) {
-  const { message, markers } = act.turn;
-  const isOutweighed = (other) => other.type !== 'need' && other.type !== 'commitment' && other.score > act.score;
-  // "Everyone pay me, I'll leave it open until Friday" stays a task for everyone.
-  if (
-    todo.acts.some(
-      (other) => other.turn.message.sender === message.sender && isOutweighed(other) && !todo.history.has('refused'),
-    )
-  )
-    return;
-  if (todo.acts.some((other) => other.subject === 'everyone' && isOutweighed(other))) return;
-  const needsClearCommitment =
-    markers.has('refusal') ||
-    (!todo.assignee && !todo.history.has('called') && todo.score > 2) ||
-    (todo.status === 'accepted' && !todo.isReleased);
-  if (!needsClearCommitment || act.score > 0 || todo.acts.length === 1) acceptTodo(store, todo, act.utterance.sentence);
+  const isHeld = todo.assignee
+    ? todo.status === 'accepted' && !todo.isReleased
+    : todo.score > FIRM_REQUEST_SCORE && !todo.history.has('called');
+  const isTooWeak = todo.acts.length > 1 && !isLikely(act) && (isHeld || act.turn.markers.has('refusal'));
+  if (!isTooWeak && !isSideRemark(todo, act)) acceptTodo(store, todo, act.utterance.sentence);
 }
 
 function applyRequest(store, todo, act) {
   const { message, utterances } = act.turn;
+  // "We need to book the hall. Any takers?"
   const nextUtterance = utterances[act.utterance.sentence.index + 1];
   if (nextUtterance?.markers.includes('volunteerCall') && nextUtterance.acts.length === 0) todo.history.add('called');
+
   const isMainAct = act.score === todo.score && todo.message === message;
+  const isByAssignee = todo.assignee === message.sender;
   if (act.addressee && act.addressee !== todo.assignee) {
-    const isAvailable = todo.status === 'open' || todo.isReleased || todo.assignee === message.sender;
-    if (isMainAct || (isAvailable && act.score > 0)) store.assign(todo, act.addressee, 'requested');
-  } else if (act.type === 'volunteerCall' && todo.assignee === message.sender && todo.message !== message) {
+    const isAvailable = todo.status === 'open' || todo.isReleased || isByAssignee;
+    if (isMainAct || (isAvailable && isLikely(act))) store.assign(todo, act.addressee, 'requested');
+  } else if (isByAssignee && act.type === 'volunteerCall' && todo.message !== message) {
     releaseTodo(store, todo);
-  } else if (isMainAct && act.type !== 'need' && !act.addressee && todo.assignee === message.sender) {
+  } else if (isByAssignee && isMainAct && act.type !== 'need') {
+    // What looked like the sender's own plan only led up to this request.
     store.assign(todo, null, 'open');
   }
 }

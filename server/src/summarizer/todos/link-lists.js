@@ -1,7 +1,9 @@
 import { sliceText } from '../text/spans.js';
 import { DAY_MS, MINUTE_MS } from '../text/time.js';
 
-const MAX_REPOST_DELAY_MS = 10 * DAY_MS;
+const MAX_REPOST_DELAY_MS = 21 * DAY_MS;
+/** After this, "Mon - Dana" is next week's rota. */
+const MAX_ROTA_REPOST_DELAY_MS = 4 * DAY_MS;
 /** Two members who fill in one slot within this time copied the same version of the list. The first keeps it. */
 const MAX_COLLISION_DELAY_MS = 5 * MINUTE_MS;
 const KEY_TERM_COUNT = 2;
@@ -26,27 +28,31 @@ function addEntry(store, entry) {
   return { todo, names: new Set() };
 }
 
-function fillEntry({ store, chat }, { todo, names }, { addressee: name, turn, utterance }) {
-  const { message } = turn;
+function fillEntry({ store, chat }, { todo, names }, { addressee: name, turn: { message }, utterance }, isRepost) {
   if (!name || names.has(name)) return;
   names.add(name);
-  const isRepost = todo.message !== message;
-  if (isRepost && todo.assignee && message.timeMs - todo.lastMessage.timeMs <= MAX_COLLISION_DELAY_MS) return;
+  if (todo.assignee && message.timeMs - todo.lastMessage.timeMs <= MAX_COLLISION_DELAY_MS) return;
   // A member who adds a name that is no member's has signed with a nickname, a surname or a child's name.
-  const isOwnEntry = name === message.sender || (!chat.members.has(name) && turn.isRepost);
+  const isOwnEntry = name === message.sender || (isRepost && !chat.members.has(name));
   store.assign(todo, isOwnEntry ? message.sender : name, isOwnEntry ? 'accepted' : 'requested');
   store.cite(todo, utterance.sentence);
 }
 
+/** Returns the line of an earlier list that `entry` repeats, or undefined. */
+function findPostedLine({ listLinesByKey }, key, { action, turn }) {
+  const line = listLinesByKey.get(key);
+  const maxDelayMs = action.tokens[0].date?.kind === 'weekday' ? MAX_ROTA_REPOST_DELAY_MS : MAX_REPOST_DELAY_MS;
+  return line && turn.message.timeMs - line.todo.message.timeMs <= maxDelayMs ? line : undefined;
+}
+
 /** Adds a to-do for each new line of a sign-up list, and assigns the lines that a repost fills in. */
-export function linkListEntries(context, turn) {
-  const { store, listLinesByKey } = context;
-  const keys = listEntryKeys(turn.listEntries);
-  const isKnown = (key) =>
-    turn.message.timeMs - listLinesByKey.get(key)?.todo.lastMessage.timeMs <= MAX_REPOST_DELAY_MS;
-  turn.isRepost = keys.some(isKnown);
-  turn.listEntries.forEach((entry, index) => {
-    if (!isKnown(keys[index])) listLinesByKey.set(keys[index], addEntry(store, entry));
-    fillEntry(context, listLinesByKey.get(keys[index]), entry);
+export function linkListEntries(context, { listEntries }) {
+  const keys = listEntryKeys(listEntries);
+  const postedLines = listEntries.map((entry, index) => findPostedLine(context, keys[index], entry));
+  const isRepost = postedLines.some(Boolean);
+  listEntries.forEach((entry, index) => {
+    const line = postedLines[index] ?? addEntry(context.store, entry);
+    context.listLinesByKey.set(keys[index], line);
+    fillEntry(context, line, entry, isRepost);
   });
 }

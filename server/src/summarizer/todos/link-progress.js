@@ -1,7 +1,7 @@
 import { getProgressFeatures } from './features/follow-up-features.js';
-import { isInReplyRange } from './link-constraints.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
+import { isInReplyRange } from './todo.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;

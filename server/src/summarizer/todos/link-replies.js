@@ -1,8 +1,7 @@
 import { isContinuation, isOffer } from './context.js';
 import { getReminderFeatures, getVolunteerFeatures } from './features/follow-up-features.js';
-import { isInReplyRange } from './link-constraints.js';
 import { findRelevantUtterance } from './relevance.js';
-import { isForEveryone, isNear, isPlausible } from './todo.js';
+import { isForEveryone, isInReplyRange, isNear, isPlausible } from './todo.js';
 import { acceptTodo } from './transitions.js';
 
 /** "Me" or "on it" almost always accepts some task, so the best candidate needs less than even odds. */

@@ -2,7 +2,7 @@ import { listDueDates } from '../acts/dates.js';
 import { getDate } from '../dates/wall-clock.js';
 import { isSameLine } from '../text/spans.js';
 import { listDatedSentences } from './dated-sentences.js';
-import { isPlausible } from './todo.js';
+import { isLikely, isPlausible } from './todo.js';
 
 /** A line with more terms than this has a subject of its own, unlike "by Friday please". */
 const MAX_AFTERTHOUGHT_TERM_COUNT = 3;
@@ -29,7 +29,7 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
   if (todo.status === 'done' && message.index >= todo.lastMessage.index) return true;
   if (position === 'after') {
     const hasOwnSubject = sentence.terms.length > MAX_AFTERTHOUGHT_TERM_COUNT;
-    if ((!isSameLine(source, sentence) && hasOwnSubject) || otherActs.some((act) => act.score > 0 && act.action.lemma))
+    if ((!isSameLine(source, sentence) && hasOwnSubject) || otherActs.some((act) => isLikely(act) && act.action.lemma))
       return true;
   }
   if (message.index <= todo.message.index) return false;

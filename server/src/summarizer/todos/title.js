@@ -7,7 +7,7 @@ import { getWordingFeatures } from './features/todo-features.js';
 import { isInflectedVerb, listNounPhrases } from './noun-phrases.js';
 import { formatMissingAmount, formatObject, TITLE_RULES } from './title-object.js';
 import { joinTokens, removeNoise, shortenTokens } from './title-words.js';
-import { getMainAct, isPlausible } from './todo.js';
+import { getMainAct, isLikely, isPlausible } from './todo.js';
 
 const MAX_OBJECT_LENGTH = 62;
 const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
@@ -79,7 +79,7 @@ function findSubject(context, todo, act, isNaming) {
 export function buildTitle(context, todo, dueDate) {
   const wordings = todo.acts.filter((other) => other.score >= Math.min(todo.score - 1, 0));
   const namingAct = context.model.choose('wording', todo, wordings, (other) => getWordingFeatures(todo, other));
-  const act = namingAct ?? todo.acts.find((other) => other.score > 0 && other.action.lemma) ?? getMainAct(todo);
+  const act = namingAct ?? todo.acts.find((other) => isLikely(other) && other.action.lemma) ?? getMainAct(todo);
   const { action } = act;
   if (act.form === 'listEntry' && !action.lemma && !action.tokens.some((token) => token.term)) {
     return { title: capitalize(formatSlotTitle(act)) };

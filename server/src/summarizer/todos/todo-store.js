@@ -1,7 +1,7 @@
 import { listLemmas } from '../acts/action.js';
 import { appendToGroup } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
-import { createTodo, isNear, isPlausible } from './todo.js';
+import { createTodo, isLikely, isNear, isPlausible } from './todo.js';
 
 const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
@@ -83,11 +83,11 @@ export class TodoStore {
   }
 
   isCited(message) {
-    return this.listTodosCiting(message).some((todo) => todo.score > 0);
+    return this.listTodosCiting(message).some(isLikely);
   }
 
   hasRaisedTask(sender) {
-    return listLatest(this.#todosByRequester, sender).some((todo) => todo.score > 0);
+    return listLatest(this.#todosByRequester, sender).some(isLikely);
   }
 
   isLatest(todo) {

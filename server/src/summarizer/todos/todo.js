@@ -1,4 +1,8 @@
+import { DAY_MS } from '../text/time.js';
+
 const MIN_PLAUSIBLE_SCORE = -1;
+const MAX_REPLY_MESSAGE_COUNT = 20;
+const MAX_REPLY_DELAY_MS = 2 * DAY_MS;
 export const NEAR_MESSAGE_COUNT = 6;
 const ON_SITE_CATEGORIES = ['bring', 'transport', 'prepare', 'handle', 'other', 'unlisted'];
 const ON_SITE_NOUN_KINDS = ['food', 'supply'];
@@ -51,6 +55,9 @@ export function createTodo(act) {
 
 export const getMainAct = (todo) => todo.acts.find((act) => act.score === todo.score);
 
+/** Tells whether an act or a to-do is more likely a task than not. */
+export const isLikely = ({ score }) => score > 0;
+
 /** Tells whether an act or a to-do is likely enough to be a task that others may depend on it. */
 export const isPlausible = ({ score }) => score >= MIN_PLAUSIBLE_SCORE;
 
@@ -61,6 +68,12 @@ export const isForEveryone = (todo) =>
 
 /** Tells whether `message` is in the same exchange as the last message about `todo`. */
 export const isNear = (todo, message) => message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT;
+
+/** Tells whether `message` comes soon enough after the last message about `todo` to refer to it without naming it. */
+export function isInReplyRange(todo, message) {
+  const { index, timeMs } = todo.lastMessage;
+  return message.index - index <= MAX_REPLY_MESSAGE_COUNT && message.timeMs - timeMs <= MAX_REPLY_DELAY_MS;
+}
 
 /** Tells whether `todo` is the kind of task that is done at an event, unlike a booking or a payment. */
 export function isOnSite(todo) {

@@ -7,16 +7,18 @@ const RELATED_CATEGORIES = [
   ['contact', 'check', 'book'],
 ];
 const GENERIC_CATEGORIES = ['handle', 'statement'];
+const SAME_CATEGORY_SIMILARITY = 0.7;
+const RELATED_CATEGORY_SIMILARITY = 0.4;
 
-/** Returns how well `verb` fits the wordings of `todo`: 1 for the same verb, down to 0 for an unrelated one. */
-export function measureVerbSimilarity(todo, verb) {
-  if (todo.lemmas.has(verb.lemma)) return 1;
-  const actions = todo.acts.map((act) => act.action);
-  if (verb.category === 'other') return 0;
-  if (actions.some((action) => action.category === verb.category)) return 0.7;
-  const isRelated = ({ category }) =>
-    GENERIC_CATEGORIES.includes(category) ||
-    GENERIC_CATEGORIES.includes(verb.category) ||
-    RELATED_CATEGORIES.some((group) => group.includes(category) && group.includes(verb.category));
-  return actions.some(isRelated) ? 0.4 : 0;
+function areRelated(left, right) {
+  if (GENERIC_CATEGORIES.includes(left) || GENERIC_CATEGORIES.includes(right)) return true;
+  return RELATED_CATEGORIES.some((group) => group.includes(left) && group.includes(right));
+}
+
+/** Returns how well a verb fits the wordings of `todo`: 1 for the same verb, down to 0 for an unrelated one. */
+export function measureVerbSimilarity(todo, { lemma, category }) {
+  if (todo.lemmas.has(lemma)) return 1;
+  if (category === 'other') return 0;
+  if (todo.acts.some(({ action }) => action.category === category)) return SAME_CATEGORY_SIMILARITY;
+  return todo.acts.some(({ action }) => areRelated(action.category, category)) ? RELATED_CATEGORY_SIMILARITY : 0;
 }

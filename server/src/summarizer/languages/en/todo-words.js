@@ -71,6 +71,9 @@ export const IDIOMS = parseList(`
 /** Words that tell members how to fill in a list, rather than what it is for. */
 export const LIST_INSTRUCTIONS = parseList('copy, paste, add, your name|names, yourself, sign up, claim, so far');
 
+/** What the author of a list writes for their own name. */
+export const SELF_NAMES = parseList('me, us');
+
 /** What a list says in place of a name. */
 export const OPEN_SLOT_WORDS = parseList(
   'tbc, tbd, still? open|needed|free, nobody|anyone yet?, no one yet?, volunteer needed',

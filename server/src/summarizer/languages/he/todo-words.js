@@ -62,6 +62,9 @@ export const LIST_INSTRUCTIONS = parseList(
   'תעתיקו, העתיקו, להעתיק, תוסיפו, הוסיפו, מוסיף, להוסיף, תשתבצו, השתבצו, תמלאו, תרשמו',
 );
 
+/** What the author of a list writes for their own name. */
+export const SELF_NAMES = parseList('אני, אנחנו');
+
 /** What a list says in place of a name. */
 export const OPEN_SLOT_WORDS = parseList('עוד|עדיין? אין עדיין?, עדיין? פנוי|פתוח|חסר, מי, מישהו|מישהי');
 

@@ -3,6 +3,7 @@ import { listDueDates } from '../../acts/dates.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { HOUR_MS } from '../../text/time.js';
 import { isOffer, listFollowingTurns, listPrecedingTurns } from '../context.js';
+import { isLikely } from '../todo.js';
 
 const SHORT_MESSAGE_LENGTH = 7;
 const LONG_MESSAGE_LENGTH = 20;
@@ -14,7 +15,7 @@ const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'ne
 
 const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
 const hasLikelyAct = (turn, isKind) =>
-  turn.listEntries.length > 0 || turn.acts.some((act) => act.score > 0 && isKind(act));
+  turn.listEntries.length > 0 || turn.acts.some((act) => isLikely(act) && isKind(act));
 const isConcrete = ({ lemma, category }) => lemma !== null && category !== 'other' && category !== 'unlisted';
 const isCommitment = (act) => act.type === 'commitment';
 

@@ -2,6 +2,7 @@ import { DETERMINERS, PLACE_PREPOSITIONS, PLURAL_PRONOUNS } from '../../acts/cue
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { hasPhrase, matchPhraseBefore } from '../../text/phrases.js';
 import { isInflectedVerb } from '../noun-phrases.js';
+import { isLikely } from '../todo.js';
 
 const NEARBY_MESSAGE_COUNT = 60;
 const LONG_MESSAGE_LENGTH = 10;
@@ -45,7 +46,7 @@ export function getAntecedentFeatures(context, todo, act, { phrase, position, di
     isPlace: hasPhrase(sentence.tokens.slice(Math.max(start - 2, 0), start), PLACE_PREPOSITIONS),
     followsNumber: sentence.tokens[start - 1]?.kind === 'number',
     isObjectOfTask: context.turns[message.index].acts.some(
-      (other) => other.score > 0 && other.action.tokens.includes(tokens[0]),
+      (other) => isLikely(other) && other.action.tokens.includes(tokens[0]),
     ),
     isTaskNoun: tokens.some(getTaskNounKind),
     isBareWord: tokens[0].language === 'en' && !tokens.some(getTaskNounKind) && !hasDeterminer,

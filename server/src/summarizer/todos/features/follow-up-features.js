@@ -1,7 +1,7 @@
 import { isOffer, listFollowingTurns } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
-import { isNear, isPayment, NEAR_MESSAGE_COUNT } from '../todo.js';
+import { isLikely, isNear, isPayment, NEAR_MESSAGE_COUNT } from '../todo.js';
 import { getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
 
 const TERSE_TERM_COUNT = 2;
@@ -109,7 +109,7 @@ export function getReminderFeatures(context, todo, turn, maxOverlap) {
 export function getPostponementFeatures(context, todo, turn, maxOverlap) {
   const { markers, acts, dueDates } = turn;
   const statesOtherTask = (act) =>
-    act.score > 0 &&
+    isLikely(act) &&
     act.action.lemma !== null &&
     !act.action.isAnaphoric &&
     context.store.measureOverlap(todo, act.action.terms) === 0;

@@ -1,7 +1,9 @@
 import { getDate } from '../../dates/wall-clock.js';
-import { getMainAct } from '../todo.js';
+import { getMainAct, isLikely } from '../todo.js';
 
 const MAX_SOURCE_COUNT = 8;
+const LONG_MESSAGE_LENGTH = 20;
+const SMALL_GROUP_SIZE = 9;
 const MAX_COUNTED_MESSAGES = 4;
 
 /** Returns the features that tell whether `todo`, in its final state, belongs in the digest. */
@@ -46,10 +48,10 @@ export function getAudienceFeatures({ chat }, todo, dueDate) {
     verb: act.action.category,
     subject: act.subject,
     noun: act.action.nounKind,
-    isLongMessage: act.turn.message.tokens.length > 20,
+    isLongMessage: act.turn.message.tokens.length > LONG_MESSAGE_LENGTH,
     isCalledFor: todo.history.has('called'),
-    isSmallGroup: chat.members.count <= 9,
-    hasCallAct: todo.acts.some((other) => other.type === 'volunteerCall' && other.score > 0),
+    isSmallGroup: chat.members.count <= SMALL_GROUP_SIZE,
+    hasCallAct: todo.acts.some((other) => other.type === 'volunteerCall' && isLikely(other)),
     hasGroupAct: todo.acts.some((other) => other.isForEveryone),
     mentionsEveryone: markers.has('everyone') || markers.has('perPerson'),
     hasCall: markers.has('volunteerCall'),
@@ -68,7 +70,7 @@ export function getWordingFeatures(todo, act) {
     isInFirstMessage: turn.message === todo.message,
     hasVerb: action.lemma !== null,
     isAfterthought:
-      !action.lemma && todo.acts.some((other) => other.turn === turn && other.action.lemma && other.score > 0),
+      !action.lemma && todo.acts.some((other) => other.turn === turn && other.action.lemma && isLikely(other)),
     isClear: act.isClear,
     isAnaphoric: action.isAnaphoric,
     hasNoTerms: action.terms.length === 0,

@@ -1,0 +1,80 @@
+// Acts that give a thing to a member without naming an action.
+import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { createAct } from './act.js';
+import { createAction, readAction } from './action.js';
+import { FILLERS, MARKERS, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
+import { getTaskNounKind } from './task-nouns.js';
+
+const MAX_THING_LENGTH = 6;
+const HEBREW_PLACE_PREFIX = /^[בל]/;
+const HANDLE = { category: 'handle' };
+
+const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 0;
+
+function isThing(tokens) {
+  if (tokens.length > MAX_THING_LENGTH || tokens.some(isHebrewVerb) || hasPhrase(tokens, SUBJECTS)) return false;
+  return tokens.some((token) => token.term);
+}
+
+/** Tells whether `token` is a task noun without a preposition. "אנחנו בשער" gives a place, not a thing. */
+function isBareTaskNoun(token) {
+  const forms = HEBREW_PLACE_PREFIX.test(token.normalized) ? [token.normalized] : token.forms;
+  return getTaskNounKind({ ...token, forms }) !== null;
+}
+
+/** "I'm on drinks", "תומר, אתם על החלה" */
+export function detectResponsibility(clause, { members }) {
+  const { tokens } = clause;
+  const cue = findPhrase(tokens, OWNERSHIP_PREFIXES);
+  if (!cue) return null;
+  const start = Math.min(skipPhrases(tokens, 0, FILLERS), cue.start);
+  const name = members.matchNameAt(tokens, start);
+  const pronoun = matchPhraseAt(tokens, name?.end ?? start, SUBJECTS);
+  const followsSubject = (pronoun ?? name)?.end >= cue.start;
+  if (cue.label === 'subject' && !followsSubject) return null;
+  const suffix = findPhrase(tokens, OWNERSHIP_SUFFIXES, cue.end);
+  const action = readAction(clause, HANDLE, cue.end, suffix?.start);
+  if (action.isAnaphoric || (cue.label === 'opening' && !suffix)) return null;
+  const owner = cue.label === 'subject' ? pronoun?.label : cue.label;
+  if (['speaker', 'speakers', 'opening'].includes(owner)) return createAct('commitment', 'claim', action);
+  if (owner === 'someone') return createAct('volunteerCall', 'bareCall', action);
+  return createAct('request', 'responsibility', action, { subject: 'listener', addressee: name?.sender });
+}
+
+/** Tells whether `cue`, one of OWNERSHIP_SUFFIXES, is part of a longer expression instead: "קטן עליי", "with me tonight". */
+function isInOtherExpression(tokens, cue) {
+  const isContinued = tokens[cue.end]?.kind === (cue.label === 'final' ? 'word' : 'number');
+  return cue.label === 'closing' || isContinued || matchPhraseAt(tokens, cue.start - 1, MARKERS)?.end > cue.start;
+}
+
+/** "Ham is on me", "הבשר עליי", "בירות עליך" */
+export function detectClaim(clause, { members }) {
+  const { tokens } = clause;
+  const cue = findPhrase(tokens, OWNERSHIP_SUFFIXES, 1);
+  if (!cue || isInOtherExpression(tokens, cue)) return null;
+  const start = Math.min(skipPhrases(tokens, 0, FILLERS), cue.start);
+  const thing = tokens.slice(members.matchNameAt(tokens, start)?.end ?? start, cue.start);
+  if (!isThing(thing)) return null;
+  const action = createAction(clause, HANDLE, thing);
+  // An unlisted word before "אני" is as often the name of whoever asked.
+  action.isAnaphoric ||= cue.label === 'final' && !action.nounKind;
+  return cue.label === 'listener'
+    ? createAct('request', 'responsibility', action, { subject: 'listener' })
+    : createAct('commitment', 'claim', action);
+}
+
+/** "אני מים וכוסות", "Tom - drinks" */
+export function detectAllocation(clause, { members }) {
+  const { tokens } = clause.sentence;
+  const start = skipPhrases(tokens.slice(0, MAX_THING_LENGTH), 0, FILLERS);
+  if (clause.index > 0 || start === tokens.length) return null;
+  const pronoun = matchPhraseAt(tokens, start, SUBJECTS);
+  const isOwn = pronoun?.label.startsWith('speaker') && clause.language === 'he';
+  const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
+  const thing = owner ? tokens.slice(owner.end, owner.end + MAX_THING_LENGTH + 1) : [];
+  if (!isThing(thing) || !isBareTaskNoun(thing.find((token) => token.kind !== 'number'))) return null;
+  const action = createAction(clause, HANDLE, thing);
+  return isOwn
+    ? createAct('commitment', 'allocation', action)
+    : createAct('request', 'allocation', action, { addressee: owner.sender });
+}
