@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { files } from './files';
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -67,4 +67,14 @@ test('removing an upload part that is already deleted does not throw', async () 
   files.deleteTemporaryFiles();
 
   expect(remove).not.toThrow();
+});
+
+test('deleteTemporaryFiles does not throw when a deletion fails', async () => {
+  await files.createUploadPart('[]');
+  const deleteSpy = jest.spyOn(Directory.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('EBUSY');
+  });
+
+  expect(files.deleteTemporaryFiles).not.toThrow();
+  expect(deleteSpy).toHaveBeenCalled();
 });

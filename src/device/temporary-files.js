@@ -22,5 +22,9 @@ export function deleteTemporaryFiles() {
 }
 
 export function deleteIfExists(fileOrDirectory) {
-  if (fileOrDirectory.exists) fileOrDirectory.delete();
+  try {
+    if (fileOrDirectory.exists) fileOrDirectory.delete();
+  } catch {
+    // A failed deletion must not fail start-up, sign-out or an upload. The next launch tries again.
+  }
 }
