@@ -8,7 +8,7 @@ import { getLanguageDirection } from './languages';
 
 const DAYS_PER_WEEK = 7;
 /** Beyond this distance from today, a day and month alone are ambiguous. */
-const MAX_YEARLESS_DAY_OFFSET = 270;
+export const MAX_YEARLESS_DAY_OFFSET = 270;
 const ADJACENT_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 /** parseISO reads a string without an offset as local time, which is what a wall-clock string needs. */

@@ -1,4 +1,5 @@
 import { isolateText, joinDetails } from '../../i18n/bidi';
+import { MAX_YEARLESS_DAY_OFFSET } from '../../i18n/formatters';
 import { hasTime, parseWallClock } from '../../lib/wall-clock';
 import { getDayOffset } from './item-dates';
 
@@ -34,8 +35,9 @@ function formatSchedule({ startAt, endAt }, { formatters, now, hasDateTile }) {
   if (isMultiDay) {
     return joinDetails([formatters.formatPeriod(startAt, endAt), hasTime(startAt) && formatters.formatTime(startAt)]);
   }
-  // Beside a date tile the weekday is enough, except for the days that have a name, such as "Tomorrow".
-  const isWeekdayEnough = hasDateTile && Math.abs(getDayOffset(startAt, now)) > 1;
+  // Beside a date tile the weekday is enough, except for a day that has a name ("Tomorrow") or needs its year.
+  const dayDistance = Math.abs(getDayOffset(startAt, now));
+  const isWeekdayEnough = hasDateTile && dayDistance > 1 && dayDistance <= MAX_YEARLESS_DAY_OFFSET;
   const day = isWeekdayEnough ? formatters.formatWeekday(startAt) : formatters.formatRelativeDay(startAt);
   return hasTime(startAt) ? `${day} ${formatters.formatTimeRange(startAt, endAt)}` : day;
 }
