@@ -23,17 +23,29 @@ export function RowGroup({ children, ...props }) {
 }
 
 /** One row of a RowGroup, for virtualized lists, whose rows have no common parent. */
-export function GroupedRow({ isFirst, isLast, isHighlighted = false, className, ...props }) {
+export function GroupedRow({ isFirst, isLast, isHighlighted = false, className, children, ...props }) {
   return (
     <View
       className={joinClassNames(
-        'overflow-hidden',
-        isHighlighted ? 'bg-accent-muted' : 'bg-surface',
+        'overflow-hidden bg-surface',
         isFirst ? 'rounded-t-card' : DIVIDER_CLASSES,
         isLast && 'rounded-b-card',
         className,
       )}
       {...props}
-    />
+    >
+      {isHighlighted && <RowHighlight />}
+      {children}
+    </View>
+  );
+}
+
+/** The tint is translucent, because buttons and tags in the row have its full colour. */
+function RowHighlight() {
+  return (
+    <View testID="row-highlight" className="absolute inset-0 flex-row">
+      <View className="w-1.5 bg-accent" />
+      <View className="flex-1 bg-accent-muted opacity-40" />
+    </View>
   );
 }

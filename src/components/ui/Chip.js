@@ -23,7 +23,8 @@ export function Chip({ label, isSelected = false, icon, emoji, count, role = 'ra
     >
       <View
         className={joinClassNames(
-          'min-h-10 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-1',
+          'min-h-10 flex-row items-center justify-center gap-1.5 rounded-full py-1',
+          role === 'tab' ? 'px-3' : 'px-3.5',
           isSelected ? 'bg-inverse' : 'bg-surface-muted',
         )}
       >

@@ -31,7 +31,7 @@ export function Notice({ icon, message, tone = 'neutral', action, className }) {
           role={isAlert ? 'alert' : undefined}
           variant="caption"
           color={color}
-          className={joinClassNames('shrink grow basis-40', !isPlain && 'py-3')}
+          className={joinClassNames('shrink grow basis-32', !isPlain && 'py-3')}
         >
           {message}
         </Text>

@@ -12,7 +12,7 @@ export function TabStrip({ tabs, value, onChange, className }) {
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-2 px-screen"
+        contentContainerClassName="grow gap-1.5 px-screen"
       >
         {tabs.map((tab) => (
           <Chip

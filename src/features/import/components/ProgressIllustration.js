@@ -37,7 +37,9 @@ function MarkedLine({ isHighlighted, className }) {
           <View className="h-5 rounded-md bg-accent" />
         </Animated.View>
       </View>
-      <View className={joinClassNames('mx-1.5 h-2 rounded-full', isHighlighted ? 'bg-on-accent' : 'bg-border')} />
+      <View
+        className={joinClassNames('mx-1.5 h-2 rounded-full', isHighlighted ? 'bg-on-accent opacity-40' : 'bg-border')}
+      />
     </View>
   );
 }
