@@ -3,13 +3,14 @@ import { AppState } from 'react-native';
 
 import { loadSession } from './features/auth/session';
 import { removeExpiredRecords } from './features/chats/chat-cache';
+import { createPendingExport } from './features/import/pending-export';
 import { createApiClient } from './lib/api-client';
 import { loadChangeQueue } from './lib/change-queue';
 import { startClock } from './lib/clock';
 import { selectIsOnline, startConnectivityMonitor } from './lib/connectivity';
+import { isExpired } from './lib/expiry';
 import { createHttpClient } from './lib/http-client';
 import { createQueryClient } from './lib/query-client';
-import { queryKeys } from './lib/query-keys';
 import { startQueryPersistence } from './lib/query-persistence';
 import { loadSettings } from './lib/settings';
 import { subscribeToValue } from './lib/store';
@@ -25,19 +26,20 @@ export async function startServices({ device, apiUrl, httpAdapter }) {
   const persistence = startQueryPersistence(queryClient, device.storage);
   const changeQueue = await loadChangeQueue({
     storage: device.storage,
-    sendEntry: ({ itemId, changes }) => api.patch(`/items/${itemId}`, changes),
-    onEntryRejected: () => queryClient.invalidateQueries({ queryKey: queryKeys.itemLists }),
+    sendEntry: ({ path, changes }) => api.patch(path, changes),
   });
+  const pendingExport = createPendingExport(device.incomingShare);
 
   function handleUserChange(userId) {
     queryClient.removeQueries();
     device.files.deleteTemporaryFiles();
     changeQueue.setActiveUser(userId);
+    if (userId) pendingExport.discardUnlessOwnedBy(userId);
   }
 
   function handleClockTick(now) {
     removeExpiredRecords(queryClient, now);
-    changeQueue.removeExpiredEntries(now);
+    changeQueue.removeEntries((entry) => isExpired(entry.expiresAt, now));
     changeQueue.flush();
   }
 
@@ -72,7 +74,7 @@ export async function startServices({ device, apiUrl, httpAdapter }) {
     queryClient.clear();
   }
 
-  return { api, changeQueue, clock, connectivity, queryClient, session, settings, stop };
+  return { api, changeQueue, clock, connectivity, pendingExport, queryClient, session, settings, stop };
 }
 
 function selectUserId(sessionState) {

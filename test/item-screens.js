@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { formatDayOffset } from '../e2e/support/exports';
@@ -36,10 +36,6 @@ export function createFailingAdapter(urlPattern) {
     isFailing = false;
   }
   return { httpAdapter, recover };
-}
-
-export async function pressByRole(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 /** Returns queries scoped to the item row whose title is `title`. */

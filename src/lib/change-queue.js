@@ -1,12 +1,13 @@
-import { isExpired } from './expiry';
 import { readJson, writeJson } from './json-storage';
 
 /**
  * @typedef {object} QueueEntry
- * @property {string} itemId
- * @property {string} lineageId
- * @property {string} expiresAt The item's expiry time.
- * @property {import('./api-types').components['schemas']['ItemChanges']} changes
+ * @property {string} path The API path of the item or Chat to patch.
+ * @property {object} changes The request body.
+ * @property {string} [lineageId] Present for an item.
+ * @property {string} chatId
+ * @property {string} spaceId
+ * @property {string} expiresAt The expiry time of the item or Chat.
  */
 
 const CHANGE_QUEUE_STORAGE_KEY = 'changeQueue.v1';
@@ -15,14 +16,15 @@ const CHANGE_QUEUE_STORAGE_KEY = 'changeQueue.v1';
 const PERMANENT_ERROR_CODES = ['not_found', 'invalid_request'];
 
 /**
- * Loads the stored queue of item changes (pins, ticks, edits, dismissals) that the server has not confirmed.
+ * Loads the stored queue of changes (pins, ticks, edits, dismissals, `selfSender`) that the server has not confirmed.
  * The queue belongs to one user. It outlives that user's session, and is discarded when another user signs in.
  */
-export async function loadChangeQueue({ storage, sendEntry, onEntryRejected }) {
+export async function loadChangeQueue({ storage, sendEntry }) {
   let { ownerId = null, entries = [] } = (await readJson(storage, CHANGE_QUEUE_STORAGE_KEY)) ?? {};
   let isOwnerSignedIn = false;
   let lastFlush = Promise.resolve();
   const recordings = new Set();
+  const listeners = new Set();
 
   function saveEntries(nextEntries) {
     entries = nextEntries;
@@ -39,7 +41,7 @@ export async function loadChangeQueue({ storage, sendEntry, onEntryRejected }) {
       );
       if (error && !PERMANENT_ERROR_CODES.includes(error.code)) return;
       await saveEntries(entries.filter((queuedEntry) => queuedEntry !== entry));
-      if (error) onEntryRejected(entry);
+      listeners.forEach((listener) => listener({ entry, error }));
     }
   }
 
@@ -77,10 +79,15 @@ export async function loadChangeQueue({ storage, sendEntry, onEntryRejected }) {
     return saveEntries([]);
   }
 
-  async function removeExpiredEntries(now) {
-    const unexpiredEntries = entries.filter((entry) => !isExpired(entry.expiresAt, now));
-    if (unexpiredEntries.length < entries.length) await saveEntries(unexpiredEntries);
+  async function removeEntries(shouldRemove) {
+    if (entries.some(shouldRemove)) await saveEntries(entries.filter((entry) => !shouldRemove(entry)));
   }
 
-  return { enqueue, flush, recordEntriesDuring, setActiveUser, removeExpiredEntries, clear: () => saveEntries([]) };
+  /** Calls `listener({ entry, error })` when the server confirms an entry (`error` is null) or permanently rejects it. */
+  function subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  }
+
+  return { enqueue, flush, recordEntriesDuring, setActiveUser, removeEntries, subscribe, clear: () => saveEntries([]) };
 }

@@ -2,17 +2,16 @@ import { createStorage } from '../../dev/device/stand-ins';
 import { ApiError } from './api-error';
 import { loadChangeQueue } from './change-queue';
 
-const PIN = { itemId: 'a', lineageId: 'a', expiresAt: '2027-02-01T00:00:00.000Z', changes: { pinned: true } };
+const PIN = { path: '/items/a', changes: { pinned: true } };
 const UNPIN = { ...PIN, changes: { pinned: false } };
 
 const rejectWithCode = (code) => () => Promise.reject(new ApiError(code, `code ${code}`));
 
 async function startQueue({ storage = createStorage(new Map()), userId = 'user-1', send = async () => {} } = {}) {
   const sendEntry = jest.fn(send);
-  const onEntryRejected = jest.fn();
-  const queue = await loadChangeQueue({ storage, sendEntry, onEntryRejected });
+  const queue = await loadChangeQueue({ storage, sendEntry });
   await queue.setActiveUser(userId);
-  return { queue, storage, sendEntry, onEntryRejected, getSentEntries: () => sendEntry.mock.calls.flat() };
+  return { queue, storage, sendEntry, getSentEntries: () => sendEntry.mock.calls.flat() };
 }
 
 async function storeUnsentEntries(entries, errorCode = 'offline') {
@@ -41,12 +40,14 @@ test.each(['offline', 'timeout', 'unauthorized', 'too_many_requests', 'internal_
 );
 
 test('an entry whose item is gone does not block the next', async () => {
-  const { queue, storage, sendEntry, onEntryRejected } = await startQueue();
+  const { queue, storage, sendEntry } = await startQueue();
+  const errorCodes = [];
+  queue.subscribe(({ error }) => errorCodes.push(error?.code ?? null));
   sendEntry.mockImplementationOnce(rejectWithCode('not_found'));
 
   await Promise.all([queue.enqueue(PIN), queue.enqueue(UNPIN)]);
 
-  expect(onEntryRejected.mock.calls).toEqual([[PIN]]);
+  expect(errorCodes).toEqual(['not_found', null]);
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
@@ -68,12 +69,13 @@ test('discards the entries when another user signs in', async () => {
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
-test('removes the entry of an expired item from storage', async () => {
-  const { queue, storage } = await storeUnsentEntries([PIN]);
+test('a removed entry is not sent after a restart', async () => {
+  const { queue, storage } = await storeUnsentEntries([PIN, UNPIN]);
+  await queue.removeEntries((entry) => entry.changes.pinned);
 
-  await queue.removeExpiredEntries(new Date('2027-02-01T00:00:00.000Z'));
+  const { getSentEntries } = await startQueue({ storage });
 
-  expect(await storage.getAllKeys()).toEqual([]);
+  expect(getSentEntries()).toEqual([UNPIN]);
 });
 
 test('reports an entry that was queued and confirmed during a request', async () => {

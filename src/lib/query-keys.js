@@ -1,4 +1,5 @@
 export const queryKeys = {
+  profile: ['profile'],
   spaces: ['spaces'],
   chats: ['chats'],
   chatStatus: (chatId) => ['chatStatus', chatId],

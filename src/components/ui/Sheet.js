@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { Button } from './Button';
+import { DiscardPrompt } from './DiscardPrompt';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './sheet-context';
 import { SheetModal } from './SheetModal';
-import { Text } from './Text';
 import { UserText } from './UserText';
 
 /** A bottom sheet that is open while mounted. With `isDirty`, it asks before it calls `onClose`. */
@@ -42,18 +41,5 @@ export function Sheet({ title, isDirty = false, onClose, children }) {
         </View>
       </View>
     </SheetModal>
-  );
-}
-
-function DiscardPrompt({ onDiscard, onKeepEditing }) {
-  const { t } = useTranslation('common');
-  return (
-    <View className="gap-2">
-      <Text color="textMuted" className="mb-2 px-1">
-        {t('discard.message')}
-      </Text>
-      <Button label={t('discard.confirm')} variant="danger" onPress={onDiscard} />
-      <Button label={t('discard.keepEditing')} variant="secondary" onPress={onKeepEditing} />
-    </View>
   );
 }

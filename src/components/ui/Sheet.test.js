@@ -61,6 +61,16 @@ test('exposes no English accessibility label in Hebrew', async () => {
   expect(screen.queryAllByLabelText(/[a-z]/i)).toHaveLength(0);
 });
 
+test('hides the screen, but not itself, from TalkBack', async () => {
+  const isHiddenFromTalkBack = (element) =>
+    element !== null &&
+    (element.props.importantForAccessibility === 'no-hide-descendants' || isHiddenFromTalkBack(element.parent));
+  await renderSheet();
+
+  expect(isHiddenFromTalkBack(screen.getByTestId('component-root', { includeHiddenElements: true }))).toBe(true);
+  expect(isHiddenFromTalkBack(screen.getByText('Content'))).toBe(false);
+});
+
 describe('with unsaved changes', () => {
   test('closes only after the discard is confirmed', async () => {
     const { onClose } = await renderSheet({ isDirty: true });

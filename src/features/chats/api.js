@@ -1,11 +1,12 @@
-import { useMutation, useQueries, useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 
 import { ApiError, ignoreNotFound } from '../../lib/api-error';
 import { isExpired } from '../../lib/expiry';
 import { toQueryState } from '../../lib/query-client';
 import { queryKeys } from '../../lib/query-keys';
 import { useServices } from '../../lib/services-context';
-import { removeCachedChats, saveCachedChat, updateChatDependents } from './chat-cache';
+import { useExclusiveMutation } from '../../lib/use-exclusive-mutation';
+import { applySelfSenderEntries, removeCachedChats, saveCachedChat, updateChatDependents } from './chat-cache';
 
 /** @typedef {import('../../lib/api-types').components['schemas']['Chat']} Chat */
 
@@ -16,10 +17,12 @@ function isInProgress(chat) {
   return chat.status !== 'done' && chat.status !== 'failed';
 }
 
-function buildChatListQuery({ api, queryClient }) {
+function buildChatListQuery({ api, changeQueue, queryClient }) {
   async function fetchChats() {
-    const response = await api.get('/chats');
-    const chats = response.chats.filter((chat) => !isExpired(chat.summaryExpiresAt, new Date()));
+    const { response, entries } = await changeQueue.recordEntriesDuring(() => api.get('/chats'));
+    const chats = response.chats
+      .filter((chat) => !isExpired(chat.summaryExpiresAt, new Date()))
+      .map((chat) => applySelfSenderEntries(chat, entries));
     updateChatDependents(queryClient, chats);
     return chats;
   }
@@ -27,14 +30,15 @@ function buildChatListQuery({ api, queryClient }) {
 }
 
 /** Polls one Chat until it is done or failed, and writes each answer to the list that screens read. */
-function buildChatStatusQuery({ api, queryClient }, chatId) {
+function buildChatStatusQuery({ api, changeQueue, queryClient }, chatId) {
   async function fetchChat() {
-    const chat = await api.get(`/chats/${chatId}`).catch(ignoreNotFound);
+    const requestChat = () => api.get(`/chats/${chatId}`).catch(ignoreNotFound);
+    const { response: chat, entries } = await changeQueue.recordEntriesDuring(requestChat);
     if (!chat || isExpired(chat.summaryExpiresAt, new Date())) {
       removeCachedChats(queryClient, ({ id }) => id === chatId);
       return null;
     }
-    saveCachedChat(queryClient, chat);
+    saveCachedChat(queryClient, applySelfSenderEntries(chat, entries));
     return chat;
   }
   return { queryKey: queryKeys.chatStatus(chatId), queryFn: fetchChat, staleTime: POLL_INTERVAL_MS, gcTime: 0 };
@@ -75,7 +79,7 @@ export function useChat(chatId) {
 /** Variable: the Chat's id. */
 export function useDeleteChat() {
   const { api, changeQueue, queryClient } = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: async (chatId) => {
       // Queued changes to this Chat's items also apply to the matching items of its other imports.
       await changeQueue.flush();
@@ -84,6 +88,7 @@ export function useDeleteChat() {
     onSuccess: (_response, chatId) => {
       removeCachedChats(queryClient, ({ id }) => id === chatId);
       queryClient.invalidateQueries({ queryKey: queryKeys.chats });
+      changeQueue.removeEntries((entry) => entry.chatId === chatId);
     },
   });
 }
@@ -91,20 +96,19 @@ export function useDeleteChat() {
 /** Variable: the id of a failed Chat. */
 export function useRetryChat() {
   const { api, queryClient } = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (chatId) => api.post(`/chats/${chatId}/retry`),
     onSuccess: (chat) => saveCachedChat(queryClient, chat),
   });
 }
 
-/** Variables: `{ id, selfSender }`, where a null `selfSender` skips the question. */
+/** @returns {(chat: Chat, selfSender: string | null) => void} Applies and queues the answer; null skips the question. */
 export function useSetSelfSender() {
-  const { api, queryClient } = useServices();
-  return useMutation({
-    mutationFn: ({ id, selfSender }) => api.patch(`/chats/${id}`, { selfSender }),
-    onSuccess: (chat) => {
-      saveCachedChat(queryClient, chat);
-      queryClient.invalidateQueries({ queryKey: queryKeys.chats });
-    },
-  });
+  const { changeQueue, queryClient } = useServices();
+  return (chat, selfSender) => {
+    const { id: chatId, spaceId, summaryExpiresAt: expiresAt } = chat;
+    const entry = { path: `/chats/${chatId}`, changes: { selfSender }, chatId, spaceId, expiresAt };
+    saveCachedChat(queryClient, applySelfSenderEntries(chat, [entry]));
+    changeQueue.enqueue(entry);
+  };
 }

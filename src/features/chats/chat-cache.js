@@ -3,6 +3,12 @@ import { setLocalQueryData } from '../../lib/query-client';
 import { queryKeys } from '../../lib/query-keys';
 import { removeCachedItems } from '../items/item-cache';
 
+/** Returns `chat` with the last `selfSender` that the queue `entries` hold for it, if any. */
+export function applySelfSenderEntries(chat, entries) {
+  const entry = entries.findLast(({ chatId, changes }) => chatId === chat.id && 'selfSender' in changes);
+  return entry ? { ...chat, ...entry.changes, isSelfSenderAnswered: true } : chat;
+}
+
 /** Adds `chat` to the cached list of Chats, or replaces its entry. */
 export function saveCachedChat(queryClient, chat) {
   updateCachedChats(queryClient, (chats) => {

@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useDevice } from '../../lib/device-context';
 import { queryKeys } from '../../lib/query-keys';
 import { useServices } from '../../lib/services-context';
+import { useExclusiveMutation } from '../../lib/use-exclusive-mutation';
 
 /**
  * Uploads parsed messages and resolves with `{ chatId }`.
@@ -27,12 +26,18 @@ export function useUploadChat() {
     }
   }
 
-  return useMutation({
+  function refetchLists() {
+    queryClient.invalidateQueries({ queryKey: queryKeys.spaces });
+    return queryClient.invalidateQueries({ queryKey: queryKeys.chats });
+  }
+
+  return useExclusiveMutation({
     mutationFn: uploadChat,
-    onSuccess: () => {
-      queryClient.invalidateQueries({ queryKey: queryKeys.spaces });
-      // The mutation waits for this, so that Processing opens with the new Chat already cached.
-      return queryClient.invalidateQueries({ queryKey: queryKeys.chats });
+    // The mutation waits for this, so that Processing opens with the new Chat already cached.
+    onSuccess: refetchLists,
+    onError: () => {
+      // The Chat exists if only the response was lost, and the Space may have been deleted on another phone.
+      refetchLists();
     },
   });
 }

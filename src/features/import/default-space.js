@@ -1,11 +1,3 @@
-import { normalizeName } from '@tachles/common';
-
-/** Returns the finished Chats that an import named `title` would follow, in the order of `chats`. */
-export function findEarlierImports(chats, title) {
-  const normalizedTitle = normalizeName(title);
-  return chats.filter((chat) => chat.status === 'done' && normalizeName(chat.title) === normalizedTitle);
-}
-
 /**
  * Returns the first of these that exists: the requested Space, the Space of the latest earlier import, the last used
  * Space, the first Space. Returns null when `spaces` is empty.

@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useDevice } from '../../lib/device-context';
-import { toWallClock } from '../../lib/wall-clock';
-import { readExport } from './read-export';
+import { useServices } from '../../lib/services-context';
+import { readSelection } from './read-selection';
 import { usePendingShareEffect } from './use-pending-share';
 
 /**
@@ -10,18 +10,19 @@ import { usePendingShareEffect } from './use-pending-share';
  * Returns `{ pickFile, readId, isReading, chatExport, error }`, where at most one of the last three is set.
  */
 export function useChatExport() {
-  const { files, incomingShare } = useDevice();
-  const [state, setState] = useState(() => ({ isReading: incomingShare.isPending() }));
-  const latestReadIdRef = useRef(0);
+  const { files } = useDevice();
+  const { pendingExport } = useServices();
+  const [state, setState] = useState(() => ({ isReading: pendingExport.isPending() }));
+  const latestReadRef = useRef(null);
   const isPickerOpenRef = useRef(false);
 
-  async function readSelection(getSelection) {
-    latestReadIdRef.current += 1;
-    const readId = latestReadIdRef.current;
+  async function showReadResult(readResult) {
+    const readId = (latestReadRef.current?.readId ?? 0) + 1;
+    latestReadRef.current = { readId, readResult };
     setState({ isReading: true });
-    const result = await readAndRelease(getSelection);
+    const { chatExport, error } = await readResult;
     // A share can arrive while an earlier file is still being read.
-    if (readId === latestReadIdRef.current) setState({ ...result, readId });
+    if (readId === latestReadRef.current.readId) setState({ chatExport, error, readId });
   }
 
   async function pickFile() {
@@ -30,7 +31,7 @@ export function useChatExport() {
     isPickerOpenRef.current = true;
     try {
       const selection = await files.pickExport();
-      if (selection) readSelection(() => selection);
+      if (selection) showReadResult(readSelection(() => selection));
     } catch (error) {
       setState({ error });
     } finally {
@@ -38,16 +39,22 @@ export function useChatExport() {
     }
   }
 
-  usePendingShareEffect(() => readSelection(incomingShare.takeSelection));
+  usePendingShareEffect(() => showReadResult(pendingExport.takeExport()));
+  useSuspendOnSessionExpiry(latestReadRef);
 
   return { ...state, pickFile };
 }
 
-async function readAndRelease(getSelection) {
-  try {
-    const { files, release } = await getSelection();
-    return { chatExport: await readExport(files, toWallClock(new Date())).finally(release) };
-  } catch (error) {
-    return { error };
-  }
+/** The file's copy is already deleted, so the export would be lost when an expired session unmounts Import. */
+function useSuspendOnSessionExpiry(latestReadRef) {
+  const { pendingExport, session } = useServices();
+  const suspendIfExpired = useEffectEvent((userId) => {
+    const latestRead = latestReadRef.current;
+    if (latestRead && session.store.getState().isExpired) pendingExport.suspendImport(userId, latestRead.readResult);
+  });
+
+  useEffect(() => {
+    const userId = session.store.getState().user?.id;
+    return () => suspendIfExpired(userId);
+  }, [session]);
 }

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { buildExportFile } from '../../../test/build-export-file';
+import { pressButton } from '../../../test/interactions';
 import { createAccount, nodeHttpAdapter, renderApp } from '../../../test/render-app';
 import { loadSettings } from '../../lib/settings';
 
@@ -13,7 +14,6 @@ beforeEach(async () => {
   space = await account.createSpace();
 });
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const listChats = async () => (await account.api.get('/chats')).chats;
 const findDigest = () => screen.findByRole('heading', { name: /^Events/ });
 const createTimeoutError = () => new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
@@ -67,6 +67,15 @@ test('a retry after a lost response makes one Chat', async () => {
 
   await findDigest();
   expect(await listChats()).toHaveLength(1);
+});
+
+test('Home counts a Chat whose upload response was lost', async () => {
+  await startImport(dropResponse);
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('1 chat · updated today')).toBeOnTheScreen();
 });
 
 test('a retry with another name says that the first attempt arrived', async () => {

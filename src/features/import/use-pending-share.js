@@ -1,14 +1,14 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
-import { useDevice } from '../../lib/device-context';
+import { useServices } from '../../lib/services-context';
 
 const IMPORT_PATH = '/import';
 
-/** Calls `onShare` when another app's share is waiting, at mount or later. */
+/** Calls `onShare` when a share or an interrupted import is waiting, at mount or later. */
 export function usePendingShareEffect(onShare) {
-  const { incomingShare } = useDevice();
-  const isPending = useSyncExternalStore(incomingShare.subscribe, incomingShare.isPending);
+  const { pendingExport } = useServices();
+  const isPending = useSyncExternalStore(pendingExport.subscribe, pendingExport.isPending);
   const handleShare = useEffectEvent(onShare);
 
   useEffect(() => {

@@ -10,6 +10,12 @@ function createDeviceWithShare() {
   return device;
 }
 
+async function signIn(email) {
+  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  fireEvent.changeText(await screen.findByLabelText('Code'), await testServer.waitForCode(email));
+}
+
 test('a share that launches the app opens Import, and its copy is deleted', async () => {
   const { device } = await renderApp({ account: await createAccount(), device: createDeviceWithShare() });
 
@@ -39,14 +45,34 @@ test('a second share replaces the export without stacking another Import', async
 });
 
 test('a share waits through sign-in', async () => {
-  const email = 'share@example.com';
   await renderApp({ device: createDeviceWithShare() });
 
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
-  fireEvent.changeText(await screen.findByLabelText('Code'), await testServer.waitForCode(email));
+  await signIn('share@example.com');
 
   expect(await screen.findByDisplayValue('Class 3B')).toBeOnTheScreen();
+});
+
+describe('when the session turns out to have expired', () => {
+  let account;
+
+  beforeEach(async () => {
+    account = await createAccount();
+    await account.api.post('/auth/sign-out', {});
+    await renderApp({ account, device: createDeviceWithShare() });
+  });
+
+  test('Import reopens after the same user signs in', async () => {
+    await signIn(account.email);
+
+    expect(await screen.findByDisplayValue('Class 3B')).toBeOnTheScreen();
+  });
+
+  test('another user does not get the export', async () => {
+    await signIn('other@example.com');
+
+    await screen.findByText('Create your first Space');
+    expect(screen.queryByDisplayValue('Class 3B')).toBeNull();
+  });
 });
 
 test('a share without a file says so and offers the picker', async () => {

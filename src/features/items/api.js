@@ -79,12 +79,10 @@ export function useUpdateItem() {
   const { changeQueue, queryClient } = useServices();
   return useCallback(
     (item, changes) => {
-      const entry = { itemId: item.id, lineageId: item.lineageId, expiresAt: item.expiresAt, changes };
+      const { id, lineageId, chatId, spaceId, expiresAt } = item;
+      const entry = { path: `/items/${id}`, changes, lineageId, chatId, spaceId, expiresAt };
       updateCachedItems(queryClient, entry);
-      changeQueue.enqueue(entry).then(() => {
-        // Each Chat carries its counts of undismissed items.
-        if ('dismissed' in changes) queryClient.invalidateQueries({ queryKey: queryKeys.chats });
-      });
+      changeQueue.enqueue(entry);
     },
     [changeQueue, queryClient],
   );

@@ -2,6 +2,7 @@
  * @typedef {object} ItemSection
  * @property {string} key
  * @property {string} [label] Shown above the card, with the item count.
+ * @property {number} [count] Replaces the item count, which otherwise includes the folded items.
  * @property {object[]} items
  * @property {object[]} [foldedItems] Hidden behind a fold row until the section is expanded.
  * @property {'earlier' | 'dismissed'} [foldReason] Selects the fold row's text.
@@ -15,14 +16,14 @@
  */
 export function buildListRows(sections, isExpanded) {
   return sections.flatMap((section) => {
-    const { key, label, items, foldedItems = [] } = section;
+    const { key, label, items, foldedItems = [], count = items.length + foldedItems.length } = section;
     const cardRows = buildCardRows(section, isExpanded(section)).map((row, index, rows) => ({
       ...row,
       isFirst: index === 0,
       isLast: index === rows.length - 1,
     }));
     if (!label) return cardRows;
-    return [{ kind: 'label', key: `${key}:label`, label, count: items.length + foldedItems.length }, ...cardRows];
+    return [{ kind: 'label', key: `${key}:label`, label, count }, ...cardRows];
   });
 }
 

@@ -19,7 +19,7 @@ export function useItemCommands(item, chat, actions) {
     edit: buildCommand(isEditable(item), t('common:edit'), Pencil, actions.openEditor),
     calendar: buildCommand(isScheduled(item), t('actions.addToCalendar'), CalendarPlus, actions.addToCalendar),
     calendarFile: buildCommand(isScheduled(item), t('actions.shareCalendarFile'), FileDown, actions.shareCalendarFile),
-    share: buildCommand(true, t('actions.share'), Share, actions.shareItem),
+    share: buildCommand(Boolean(chat), t('actions.share'), Share, actions.shareItem),
     dismiss: buildCommand(!item.dismissed, t('actions.dismiss'), EyeOff, actions.dismissItem),
     restore: buildCommand(item.dismissed, t('actions.restore'), Undo2, actions.restoreItem),
   };

@@ -1,9 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { ignoreNotFound } from '../../lib/api-error';
 import { toQueryState } from '../../lib/query-client';
 import { queryKeys } from '../../lib/query-keys';
 import { useServices } from '../../lib/services-context';
+import { useExclusiveMutation } from '../../lib/use-exclusive-mutation';
 import { removeCachedChats } from '../chats/chat-cache';
 
 /** @typedef {import('../../lib/api-types').components['schemas']['Space']} Space */
@@ -18,7 +19,7 @@ export function useSpaces() {
 /** Variables: `{ name, emoji }`. Resolves with the new Space. */
 export function useCreateSpace() {
   const { api, queryClient } = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: ({ name, emoji }) => api.post('/spaces', { name, emoji }),
     onSuccess: (space) => {
       queryClient.setQueryData(queryKeys.spaceItems(space.id), []);
@@ -30,7 +31,7 @@ export function useCreateSpace() {
 /** Variables: `{ id, name, emoji }`. */
 export function useUpdateSpace() {
   const { api, queryClient } = useServices();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: ({ id, name, emoji }) => api.patch(`/spaces/${id}`, { name, emoji }),
     onSuccess: (updatedSpace) => {
       const replaceSpace = (space) => (space.id === updatedSpace.id ? updatedSpace : space);
@@ -41,13 +42,16 @@ export function useUpdateSpace() {
 
 /** Variable: the Space's id. */
 export function useDeleteSpace() {
-  const { api, queryClient } = useServices();
-  return useMutation({
+  const { api, changeQueue, queryClient } = useServices();
+  return useExclusiveMutation({
     mutationFn: (spaceId) => api.delete(`/spaces/${spaceId}`).catch(ignoreNotFound),
     onSuccess: (_response, spaceId) => {
       updateCachedSpaces(queryClient, (spaces) => spaces.filter((space) => space.id !== spaceId));
       queryClient.removeQueries({ queryKey: queryKeys.spaceItems(spaceId) });
       removeCachedChats(queryClient, (chat) => chat.spaceId === spaceId);
+      // This discards a response in flight, which would restore the deleted Chats.
+      queryClient.invalidateQueries({ queryKey: queryKeys.chats });
+      changeQueue.removeEntries((entry) => entry.spaceId === spaceId);
     },
   });
 }

@@ -16,5 +16,5 @@ export function useTodoSections(todos, filter) {
     filter === 'done'
       ? [{ key: 'done', items: [...todos].sort(compareLatestFirst) }]
       : groupTodosByDueDate(todos, now, firstWeekday);
-  return groups.map((group) => ({ ...group, label: t(`groups.${group.key}`) }));
+  return groups.map((group) => ({ ...group, label: t(`groups.${group.key}`), count: group.items.length }));
 }

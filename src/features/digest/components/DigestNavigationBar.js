@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,9 +19,9 @@ export function DigestNavigationBar({ chat, items }) {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const menuActions = [
-    { label: t('chats:reimport'), icon: RefreshCw, onPress: () => router.push(`/import?spaceId=${chat.spaceId}`) },
+    { label: t('chats:reimport'), icon: RefreshCw, onPress: () => router.navigate(`/import?spaceId=${chat.spaceId}`) },
     { label: t('selfSender.title'), icon: UserCheck, onPress: () => setOpenSheet('selfSender') },
-    { label: t('chats:deletion.action'), icon: Trash2, isDanger: true, onPress: () => setOpenSheet('delete') },
+    { label: t('chats:deletion.action'), icon: Trash, isDanger: true, onPress: () => setOpenSheet('delete') },
   ];
 
   return (

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipGroup, ErrorNotice, Sheet, Text, TextField } from '../../../components/ui';
+import { Button, Chip, ChipGroup, Sheet, Text, TextField } from '../../../components/ui';
 import { useSetSelfSender } from '../../chats/api';
 import { filterSenders } from '../../items/assignees';
 
@@ -22,10 +22,13 @@ export function SelfSenderSheet({ chat, onClose }) {
 function SenderPicker({ chat, onSaved }) {
   const { t } = useTranslation('digest');
   const [query, setQuery] = useState('');
-  const { mutate, isPending, variables, error } = useSetSelfSender();
-  const saveSelfSender = (selfSender) => mutate({ id: chat.id, selfSender }, { onSuccess: onSaved });
-  const selectedSender = isPending ? variables.selfSender : chat.selfSender;
+  const setSelfSender = useSetSelfSender();
   const senders = filterSenders(chat.senders, query);
+
+  function saveSelfSender(selfSender) {
+    setSelfSender(chat, selfSender);
+    onSaved();
+  }
 
   return (
     <>
@@ -44,23 +47,17 @@ function SenderPicker({ chat, onSaved }) {
           onChangeText={setQuery}
         />
       )}
-      <ErrorNotice error={error} />
       <ChipGroup label={t('selfSender.title')}>
         {senders.slice(0, MAX_LISTED_SENDER_COUNT).map((sender) => (
           <Chip
             key={sender}
             label={sender}
-            isSelected={sender === selectedSender}
+            isSelected={sender === chat.selfSender}
             onPress={() => saveSelfSender(sender)}
           />
         ))}
       </ChipGroup>
-      <Button
-        label={t('selfSender.none')}
-        variant="secondary"
-        isLoading={isPending && selectedSender === null}
-        onPress={() => saveSelfSender(null)}
-      />
+      <Button label={t('selfSender.none')} variant="secondary" onPress={() => saveSelfSender(null)} />
     </>
   );
 }

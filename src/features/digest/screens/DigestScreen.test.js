@@ -1,13 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createFailingAdapter,
-  findRow,
-  getDay,
-  pressByRole,
-  renderDigest,
-  seedChat,
-} from '../../../../test/item-screens';
+import { pressButton, pressByRole } from '../../../../test/interactions';
+import { createFailingAdapter, findRow, getDay, renderDigest, seedChat } from '../../../../test/item-screens';
 import { renderApp } from '../../../../test/render-app';
 
 const CUPS = { type: 'todo', title: 'Bring cups', assignee: 'Tom' };
@@ -45,7 +39,7 @@ test('past events are folded until their row is pressed', async () => {
   await screen.findByText('Class party');
   expect(screen.queryByText('Meeting 9')).toBeNull();
 
-  await pressByRole('button', 'Show 2 earlier');
+  await pressButton('Show 2 earlier');
 
   expect(await screen.findByText('Meeting 9')).toBeOnTheScreen();
 });
@@ -60,7 +54,7 @@ test('uses the Hebrew dual form for two folded items', async () => {
 test('shares the digest as text', async () => {
   const { device } = await renderDigest({ items: [CUPS] });
 
-  await pressByRole('button', 'Share digest');
+  await pressButton('Share digest');
 
   await waitFor(() => expect(device.calls.sharedTexts).toEqual([expect.stringContaining('Bring cups')]));
 });
@@ -69,9 +63,9 @@ test('deletes the Chat after confirmation and leaves the screen', async () => {
   const { account, getPathname } = await renderDigest({ items: [CUPS] });
   await screen.findByText('Bring cups');
 
-  await pressByRole('button', 'More actions');
-  await pressByRole('button', 'Delete chat');
-  await pressByRole('button', 'Delete');
+  await pressButton('More actions');
+  await pressButton('Delete chat');
+  await pressButton('Delete');
 
   await waitFor(() => expect(getPathname()).toBe('/'));
   expect(await account.api.get('/chats')).toEqual({ chats: [] });
@@ -92,7 +86,7 @@ test('Retry loads the items after a server error', async () => {
   await screen.findByText("Couldn't load this");
 
   recover();
-  await pressByRole('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findByText('Bring cups')).toBeOnTheScreen();
 });
@@ -103,6 +97,16 @@ describe('after a re-import', () => {
     const { chat } = await account.importChat({ spaceId: space.id, items });
     await renderApp({ account, url: `/chats/${chat.id}` });
   }
+
+  test('the earlier digest links to the newer one', async () => {
+    const { account, space, chat } = await seedChat({ items: [CUPS] });
+    await account.importChat({ spaceId: space.id, items: [CUPS, PARTY] });
+    await renderApp({ account, url: `/chats/${chat.id}` });
+
+    await pressButton('Open it');
+
+    expect(await screen.findByText('Class party')).toBeOnTheScreen();
+  });
 
   test('the filter shows only items marked New or Changed', async () => {
     const addedTodo = { type: 'todo', title: 'Order the cake', sourceRefs: [1] };

@@ -3,7 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NavigationBar, Notice, PageTitle, ScrollScreen } from '../../../components/ui';
+import { DiscardGuard, NavigationBar, Notice, PageTitle, ScrollScreen } from '../../../components/ui';
 import { SpaceSheet } from '../../spaces/components/SpaceSheet';
 import { useExportUpload } from '../use-export-upload';
 import { useImportForm } from '../use-import-form';
@@ -51,6 +51,7 @@ export function ImportForm({ chatExport, requestedSpaceId, onChangeFile }) {
       />
       <LanguagePicker value={fields.langHint} onChange={form.setLangHint} />
       <RetentionNote />
+      <DiscardGuard isDirty={form.isTitleEdited} />
       {spaceSheet && <SpaceSheet onSaved={handleSpaceSaved} onClose={() => setSpaceSheet(null)} />}
     </ScrollScreen>
   );

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildExportFile } from '../../../../test/build-export-file';
+import { pressButton } from '../../../../test/interactions';
 import { createAccount, renderApp } from '../../../../test/render-app';
 
 let account;
@@ -11,7 +12,6 @@ beforeEach(async () => {
   account = await createAccount();
 });
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 const findSelectedChip = (name) => screen.findByRole('radio', { name, checked: true });
 const listChats = async () => (await account.api.get('/chats')).chats;
 const findDigest = () => screen.findByRole('heading', { name: /^Events/ });
@@ -95,6 +95,26 @@ describe('with a valid export', () => {
 
     await findDigest();
     expect(await listChats()).toMatchObject([{ title: 'Parents', spaceId: space.id, messageCount: 3 }]);
+  });
+
+  test('asks before Back discards an edited name', async () => {
+    await renderWithPickedFile(buildExportFile());
+    fireEvent.changeText(await screen.findByLabelText('Chat name'), 'Parents');
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(await screen.findByLabelText('Chat name')).toHaveDisplayValue('Parents');
+  });
+
+  test('leaves once discarding the edited name is confirmed', async () => {
+    await renderWithPickedFile(buildExportFile());
+    fireEvent.changeText(await screen.findByLabelText('Chat name'), 'Parents');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Create your first Space')).toBeOnTheScreen();
   });
 
   test('requires a name when the file gives none', async () => {

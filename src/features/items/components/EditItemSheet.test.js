@@ -1,19 +1,20 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { getDay, pressByRole, renderDigest } from '../../../../test/item-screens';
+import { pressButton, pressByRole } from '../../../../test/interactions';
+import { getDay, renderDigest } from '../../../../test/item-screens';
 
 const CUPS = { type: 'todo', title: 'Bring cups', assignee: 'Tom', dueAt: getDay(2) };
 
 async function openEditor(item) {
   const view = await renderDigest({ items: [item], selfSender: 'Maya Cohen' });
   fireEvent(await screen.findByText(item.title), 'longPress');
-  await pressByRole('button', 'Edit');
+  await pressButton('Edit');
   await screen.findByLabelText('Title');
   return view;
 }
 
 async function expectSavedItem({ fetchItems }, expectedFields) {
-  await pressByRole('button', 'Save');
+  await pressButton('Save');
   await waitFor(async () => expect(await fetchItems()).toMatchObject([expectedFields]));
 }
 
@@ -22,7 +23,7 @@ test("saves a to-do's title, assignee and due date", async () => {
 
   fireEvent.changeText(screen.getByLabelText('Title'), 'Bring plates');
   fireEvent.changeText(screen.getByLabelText('Who'), 'Grandma');
-  await pressByRole('button', /^Due date/);
+  await pressButton(/^Due date/);
   fireEvent(screen.getByTestId('date-picker'), 'change', new Date('2030-05-06T12:00'));
 
   await expectSavedItem(view, { title: 'Bring plates', assignee: 'Grandma', dueAt: '2030-05-06' });
@@ -43,7 +44,7 @@ test.each([
 test('removes a due date', async () => {
   const view = await openEditor(CUPS);
 
-  await pressByRole('button', 'Remove the date');
+  await pressButton('Remove the date');
 
   await expectSavedItem(view, { dueAt: null });
 });
@@ -51,10 +52,10 @@ test('removes a due date', async () => {
 test('"Set date" gives an undated event a date, a time and a place', async () => {
   const view = await renderDigest({ items: [{ type: 'event', title: 'Trip' }] });
 
-  await pressByRole('button', 'Set date: Trip');
-  await pressByRole('button', 'Date, No date');
+  await pressButton('Set date: Trip');
+  await pressButton('Date, No date');
   fireEvent(screen.getByTestId('date-picker'), 'change', new Date('2030-05-06T12:00'));
-  await pressByRole('button', 'Time, No time');
+  await pressButton('Time, No time');
   fireEvent(screen.getByTestId('time-picker'), 'change', new Date('2030-05-06T08:30'));
   fireEvent.changeText(screen.getByLabelText('Place'), 'Science Museum');
 
@@ -64,7 +65,7 @@ test('"Set date" gives an undated event a date, a time and a place', async () =>
 test('cancelling the picker leaves the date empty', async () => {
   await openEditor({ ...CUPS, dueAt: null });
 
-  await pressByRole('button', 'Due date, No date');
+  await pressButton('Due date, No date');
   fireEvent(screen.getByTestId('date-picker'), 'dismiss');
 
   expect(await screen.findByRole('button', { name: 'Due date, No date' })).toBeOnTheScreen();
@@ -77,7 +78,7 @@ test.each([
   await openEditor(CUPS);
 
   fireEvent.changeText(screen.getByLabelText('Title'), title);
-  await pressByRole('button', 'Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });

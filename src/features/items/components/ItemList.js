@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GroupedRow, SectionLabel, Text } from '../../../components/ui';
+import { GroupedRow, RowList, SectionLabel, Text } from '../../../components/ui';
 import { useNow } from '../../../lib/use-now';
 import { openSource } from '../item-routes';
 import { useItemActions } from '../use-item-actions';
@@ -10,7 +10,6 @@ import { useListRows } from '../use-list-rows';
 import { FoldRow } from './FoldRow';
 import { ItemRow } from './ItemRow';
 import { ItemSheet } from './ItemSheet';
-import { RowList } from './RowList';
 
 /** The focused item's position in the viewport, from 0 (top) to 1 (bottom). */
 const FOCUSED_VIEW_POSITION = 0.3;

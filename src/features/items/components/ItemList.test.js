@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getDay, pressByRole, renderDigest, seedChat } from '../../../../test/item-screens';
+import { pressButton } from '../../../../test/interactions';
+import { getDay, renderDigest, seedChat } from '../../../../test/item-screens';
 import { renderApp } from '../../../../test/render-app';
 import { ItemSummary } from './ItemSummary';
 
@@ -27,7 +28,7 @@ test('one pin re-renders one row', async () => {
   await screen.findByText('Task 20');
   ItemSummary.mockClear();
 
-  await pressByRole('button', 'Pin: Task 3');
+  await pressButton('Pin: Task 3');
   await screen.findByLabelText('Unpin: Task 3');
   await waitFor(async () => expect((await fetchItems()).some((item) => item.pinned)).toBe(true));
 
@@ -41,4 +42,5 @@ test('the itemId parameter unfolds and scrolls to a distant item', async () => {
   await renderApp({ account, url: `/chats/${chat.id}?itemId=${id}` });
 
   expect(await screen.findByText('Task 100')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('row-highlight')).toHaveLength(1);
 });

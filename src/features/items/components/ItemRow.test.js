@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { findRow, getDay, pressByRole, renderDigest } from '../../../../test/item-screens';
+import { pressButton, pressByRole } from '../../../../test/interactions';
+import { findRow, getDay, renderDigest } from '../../../../test/item-screens';
 
 const CUPS = { type: 'todo', title: 'Bring cups' };
 const PARTY = { type: 'event', title: 'Class party', startAt: `${getDay(1)}T17:00`, place: 'Hadar Park' };
@@ -34,7 +35,7 @@ test('the checkbox saves the done state and plays a haptic', async () => {
 test('the pin saves its state and plays a haptic', async () => {
   const { device, fetchItems } = await renderDigest({ items: [CUPS] });
 
-  await pressByRole('button', 'Pin: Bring cups');
+  await pressButton('Pin: Bring cups');
 
   await waitFor(async () => expect(await fetchItems()).toMatchObject([{ pinned: true }]));
   expect(device.calls.haptics).toHaveLength(1);
@@ -44,7 +45,7 @@ describe('Add to calendar', () => {
   test('opens the prefilled event form', async () => {
     const { device } = await renderDigest({ items: [PARTY] });
 
-    await pressByRole('button', 'Add to calendar: Class party');
+    await pressButton('Add to calendar: Class party');
 
     expect(device.calls.calendarEvents).toMatchObject([{ title: 'Class party', location: 'Hadar Park' }]);
   });
@@ -66,7 +67,7 @@ describe('Add to calendar', () => {
   test('is offered for a pinned to-do that expires before its date', async () => {
     await renderDigest({ items: [{ ...CUPS, dueAt: getDay(45) }] });
 
-    await pressByRole('button', 'Pin: Bring cups');
+    await pressButton('Pin: Bring cups');
 
     expect(await screen.findByText(/^Expires on .*, before its date/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Add to calendar: Bring cups' })).toBeEnabled();
@@ -77,7 +78,7 @@ describe('dismissal', () => {
   async function dismissTodo() {
     const view = await renderDigest({ items: [CUPS] });
     fireEvent(await screen.findByText('Bring cups'), 'longPress');
-    await pressByRole('button', 'Dismiss');
+    await pressButton('Dismiss');
     await screen.findByText('Show 1 dismissed');
     return view;
   }
@@ -92,7 +93,7 @@ describe('dismissal', () => {
   test('is reverted by Undo', async () => {
     await dismissTodo();
 
-    await pressByRole('button', 'Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByRole('checkbox', { name: 'Bring cups' })).toBeOnTheScreen();
   });
@@ -100,8 +101,8 @@ describe('dismissal', () => {
   test('is reverted later from the Dismissed section', async () => {
     await dismissTodo();
 
-    await pressByRole('button', 'Show 1 dismissed');
-    await pressByRole('button', 'Restore: Bring cups');
+    await pressButton('Show 1 dismissed');
+    await pressButton('Restore: Bring cups');
 
     expect(await screen.findByRole('checkbox', { name: 'Bring cups' })).toBeOnTheScreen();
   });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { getDay, pressByRole, seedChat } from '../../../../test/item-screens';
+import { pressByRole } from '../../../../test/interactions';
+import { getDay, seedChat } from '../../../../test/item-screens';
 import { renderApp } from '../../../../test/render-app';
 
 const PARTY = { type: 'event', title: 'Class party', startAt: getDay(10) };

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { pressByRole } from '../../../../test/item-screens';
+import { pressButton } from '../../../../test/interactions';
 import { createAccount, renderApp } from '../../../../test/render-app';
 
 async function createSpaceWithPins(account, name, titles) {
@@ -28,7 +28,7 @@ test('unpinning the last item shows the empty state', async () => {
   await createSpaceWithPins(account, 'School', ['The gift is a book']);
   await renderApp({ account, url: '/pinned' });
 
-  await pressByRole('button', 'Unpin: The gift is a book');
+  await pressButton('Unpin: The gift is a book');
 
   expect(await screen.findByText('Pin items to keep them here')).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ test('the strip on Home shows five pins, and "See all" lists every one', async (
 
   const strip = within(await screen.findByTestId('pinned-strip'));
   expect(strip.getAllByText(/^Decision [A-G]$/)).toHaveLength(5);
-  await pressByRole('button', 'See all');
+  await pressButton('See all');
 
   expect(await screen.findAllByTestId('item-row')).toHaveLength(7);
 });
@@ -55,7 +55,7 @@ test("the strip in one Space opens another Space's pinned item", async () => {
   const otherSpace = await account.createSpace({ name: 'Building' });
   await renderApp({ account, url: `/spaces/${otherSpace.id}` });
 
-  await pressByRole('button', /The gift is a book/);
+  await pressButton(/The gift is a book/);
 
   expect(await screen.findByText('Source of this decision')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createFailingAdapter, pressByRole, seedChat } from '../../../../test/item-screens';
+import { pressByRole } from '../../../../test/interactions';
+import { createFailingAdapter, seedChat } from '../../../../test/item-screens';
 import { buildMessages, renderApp } from '../../../../test/render-app';
 
 const UPLOAD = {

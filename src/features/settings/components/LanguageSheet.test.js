@@ -1,9 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createMemoryDevice } from '../../../../dev/device/memory-device';
+import { pressButton } from '../../../../test/interactions';
 import { createAccount, renderApp } from '../../../../test/render-app';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function selectLanguage(name, { systemLanguage = 'en' } = {}) {
   const device = createMemoryDevice({ locale: { getSystemLanguage: () => systemLanguage } });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
+import { pressButton } from '../../../../test/interactions';
 import { createAccount, nodeHttpAdapter, renderApp } from '../../../../test/render-app';
 
 let account;
@@ -9,7 +10,6 @@ beforeEach(async () => {
 });
 
 const renderSettings = (options) => renderApp({ account, url: '/settings', ...options });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function selectTheme(name) {
   fireEvent.press(screen.getByRole('radio', { name }));

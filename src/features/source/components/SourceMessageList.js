@@ -4,10 +4,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LoadingState, Notice } from '../../../components/ui';
+import { LoadingState, Notice, RowList } from '../../../components/ui';
 import { useIsOnline } from '../../../lib/connectivity';
 import { useNow } from '../../../lib/use-now';
-import { RowList } from '../../items/components/RowList';
 import { useSource } from '../api';
 import { buildSourceRows, selectSourceMessages } from '../source-rows';
 import { SourceRow } from './SourceRow';

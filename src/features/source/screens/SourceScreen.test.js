@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createFailingAdapter, getDay, pressByRole, renderDigest, seedChat } from '../../../../test/item-screens';
+import { pressButton } from '../../../../test/interactions';
+import { createFailingAdapter, getDay, renderDigest, seedChat } from '../../../../test/item-screens';
 import { buildMessages, renderApp, testServer } from '../../../../test/render-app';
 
 const HOUR_MS = 3_600_000;
@@ -57,7 +58,7 @@ test.each([
 ])('"%s" passes a dated to-do to the device', async (name, callsKey) => {
   const { device } = await renderSource();
 
-  await pressByRole('button', name);
+  await pressButton(name);
 
   await waitFor(() => expect(JSON.stringify(device.calls[callsKey])).toContain('Bring cups'));
 });
@@ -91,7 +92,7 @@ test('Retry replaces the excerpts with the conversation after a server error', a
   await screen.findByText(/^Couldn't load the conversation/);
 
   recover();
-  await pressByRole('button', 'Retry');
+  await pressButton('Retry');
 
   expect(await screen.findAllByTestId('context-message')).toHaveLength(4);
 });

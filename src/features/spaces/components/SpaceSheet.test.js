@@ -1,8 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressButton } from '../../../../test/interactions';
 import { createAccount, renderApp } from '../../../../test/render-app';
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function enterNewSpaceName(account, name) {
   await renderApp({ account });
@@ -19,6 +18,17 @@ test('creates a Space with the trimmed name and the chosen emoji', async () => {
 
   expect(await screen.findByText('0 chats · updated today')).toBeOnTheScreen();
   expect((await account.api.get('/spaces')).spaces).toMatchObject([{ name: 'School', emoji: '🎒' }]);
+});
+
+test('a double tap on Save closes the sheet without a duplicate-name error', async () => {
+  await enterNewSpaceName(await createAccount(), 'School');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  expect(await screen.findByText('0 chats · updated today')).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('rejects a name of only spaces and direction marks', async () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressButton } from '../../../../test/interactions';
 import { createAccount, renderApp, testServer } from '../../../../test/render-app';
 
 let account;
@@ -13,7 +14,6 @@ beforeEach(async () => {
 });
 
 const renderSpace = () => renderApp({ account, url: `/spaces/${spaceId}` });
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('shows the expiry and item counts of a Chat', async () => {
   await account.importChat({ spaceId });

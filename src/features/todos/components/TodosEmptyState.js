@@ -8,7 +8,7 @@ export function TodosEmptyState({ items, filter }) {
   const { t } = useTranslation('todos');
   const hasTodos = items.some((item) => item.type === 'todo' && !item.dismissed);
   const reason = hasTodos ? filter : 'noTodos';
-  const importAction = { label: t('common:importChat'), onPress: () => router.push('/import') };
+  const importAction = { label: t('common:importChat'), onPress: () => router.navigate('/import') };
 
   return (
     <EmptyState

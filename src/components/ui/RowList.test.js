@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Text } from 'react-native';
 
-import { renderComponent } from '../../../../test/render-component';
+import { renderComponent } from '../../../test/render-component';
 import { RowList } from './RowList';
 
 const ROWS = ['first', 'second', 'third'].map((key) => ({ key, kind: 'text' }));

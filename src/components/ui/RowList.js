@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import { useScrollProps } from '../../../components/ui';
-import { useRefresh } from '../../../lib/use-refresh';
+import { useRefresh } from '../../lib/use-refresh';
+import { useScrollProps } from './use-scroll-props';
 
-/** FlashList otherwise follows the first visible row to its new offset when a filter replaces the data. */
+/** FlashList otherwise follows the first visible row when the data changes, which hides rows inserted above it. */
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** A screen's virtualized list of `{ key, kind }` rows, with margins and pull to refresh. Takes FlashList's props. */
