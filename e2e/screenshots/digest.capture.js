@@ -30,7 +30,7 @@ test('Digest and its sheets', async ({ app, page, demo, server, language, captur
   for (const [name, search] of Object.entries(searchByName)) {
     await page.goto(chatPath + search);
     await rows.first().waitFor();
-    await captureScreen(name);
+    await captureScreen(name, { scrollsToEnd: name === 'digest-end' });
   }
 
   await app.pressButton('common:more');
@@ -66,7 +66,7 @@ test('events that need attention', async ({ app, page, demo, server, language, c
 
   await page.goto(`${chatPath}?itemId=${dismissedEvent.id}`);
   await app.getText(app.translate('items:actions.restore')).waitFor();
-  await captureScreen('digest-dismissed');
+  await captureScreen('digest-dismissed', { scrollsToEnd: true });
 });
 
 test('Digest of a re-import', async ({ app, page, language, captureScreen }) => {
@@ -76,9 +76,13 @@ test('Digest of a re-import', async ({ app, page, language, captureScreen }) => 
   await captureScreen('digest-first-import');
 
   await app.pressButton('digest:selfSender.skip');
+  const firstDigestUrl = page.url();
   await app.importChat(secondExport, { spaceName });
   await createItemDriver({ app, page }).selectFilter('digest:filters.updated');
   await captureScreen('digest-updated');
+  await page.goto(firstDigestUrl);
+  await app.getByRole('button', 'digest:superseded.action').waitFor();
+  await captureScreen('digest-superseded');
 });
 
 test('Digest without items', async ({ app, page, demo, server, captureScreen }) => {

@@ -38,6 +38,9 @@ test('a first import, of a long chat without a name', async ({ app, captureScree
   await captureScreen('import-first');
   await app.pressButton('import:form.summarize');
   await captureScreen('import-name-required');
+  await app.getByRole('textbox', 'import:form.name').fill('3B');
+  await app.pressButton('common:back');
+  await captureScreen('import-discard');
 });
 
 test('a re-import and its upload', async ({ app, demo: _demo, page, server, language, captureScreen }) => {

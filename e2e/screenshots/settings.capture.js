@@ -24,5 +24,5 @@ test('Settings', async ({ app, language, captureScreen }) => {
   }
 
   await app.setAirplaneMode(true);
-  await captureScreen('settings-offline');
+  await captureScreen('settings-offline', { scrollsToEnd: true });
 });

@@ -8,10 +8,12 @@ test('Home without Spaces', async ({ app, page, server, language, captureScreen 
   await app.launchAndSignIn();
   await captureScreen('home-loading');
 
+  await app.setServerReachable(false);
   await (await pendingRoute).abort();
   await captureScreen('home-offline');
 
   await page.route(spacesUrl, (route) => route.fulfill({ status: 500, json: { code: 'internal_error' } }));
+  await app.setServerReachable(true);
   await page.reload();
   await expect(app.getByRole('heading', 'common:loadFailed')).toBeVisible();
   await captureScreen('home-error');
