@@ -37,5 +37,6 @@ export const PRONOUNS = compileTable('PRONOUNS');
 export const QUANTIFIERS = compileTable('QUANTIFIERS');
 export const REPLIES = compileTable('REPLIES');
 export const SELF_NAMES = compileTable('SELF_NAMES');
+export const SENDER_PRONOUNS = compileTable('SENDER_PRONOUNS');
 export const SUBJECTS = compileTable('SUBJECTS');
 export const TITLE_NOISE = compileTable('TITLE_NOISE');

@@ -18,7 +18,9 @@ const NEEDS = ['need', 'neededThing', 'neededHelper', 'requirement'];
 const CLEAR_WORDINGS = [
   // "Please sign the form", "I'll order the cake", "Tom, could you book the hall?", "Who's getting the card?"
   { forms: ['call', 'everyone', 'polite', 'assignment', 'promise', 'claim', 'responsibility'], features: ['hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: GROUP_IMPERATIVES, features: ['hasTaskNoun', 'isPolite'], exception: 'isUnaddressed' },
   { forms: ['favor'], features: ['hasTaskNoun', 'hasAddressee'], exception: 'isVagueOrEvent' },
+  { forms: ['call'], features: ['seeksVolunteer', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
   { forms: ['bareCall'], features: ['hasTaskNoun', 'isErrandVerb', 'hasQuestionMark'] },
 
   // "We're bringing chairs", "I'll make a flag for the parade"
@@ -28,17 +30,23 @@ const CLEAR_WORDINGS = [
   { forms: ['promise', 'offer'], features: ['followsRequest', 'isSupplyingVerb', 'isNearEvent'], exception: 'isVagueOrEvent' },
 
   // "Kids need a hat tomorrow", "Everyone: check heads tonight"
-  { forms: [...NEEDS, 'bareCall', 'offer', 'plan', 'polite', 'everyone'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'announcesEvent' },
+  { forms: [...NEEDS, 'bareCall', 'offer', 'polite', 'everyone'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'announcesEvent' },
+  { forms: ['plan'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'isVagueOrEvent' },
+  { forms: ['neededHelper'], features: ['hasLaterDate'] },
+  { forms: ['promise'], features: ['hasLaterDate', 'isConcreteVerb', 'isAnaphoric'], exception: 'isJoint' },
+  { forms: ['pluralImperative'], features: ['isForSender', 'hasTaskNoun'], exception: 'followsQuestion' },
   { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'hasTaskNoun'], exception: 'followsQuestion' },
   { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'isConcreteVerb', 'isByOrganizer'], exception: 'followsQuestion' },
 
   // "…by Friday"
   { forms: ['call', 'everyone', 'polite', 'assignment', 'favor', 'promise'], features: ['hasDeadline', 'isConcreteVerb'] },
-  { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'polite', 'deadline'], features: ['hasDeadline', 'isPolite'] },
+  { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'deadline'], features: ['hasDeadline', 'isPolite'] },
+  { forms: ['polite'], features: ['hasDeadline'] },
   { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'everyone'], features: ['hasDeadline', 'isForEveryone'] },
   { forms: [...NEEDS, 'pluralImperative'], features: ['hasDeadline', 'hasTaskNoun'], exception: 'followsQuestion' },
 
   // "£8 each to my Monzo", "Venmo me $20 by Friday"
+  { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'isForSender'] },
   { forms: ['payment'], features: ['isPayment', 'isForEveryone'] },
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'hasNearbyDeadline'] },
 

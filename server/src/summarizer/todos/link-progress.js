@@ -5,6 +5,7 @@ import { isInReplyRange } from './todo.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;
+const MIN_PROGRESS_SCORE = -0.3;
 /** A missed withdrawal leaves the wrong assignee and a duplicate to-do, so it needs less than even odds. */
 const MIN_WITHDRAWAL_SCORE = -1;
 const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse', 'volunteerCall'];
@@ -44,7 +45,9 @@ export function linkProgress(context, turn) {
     if (!isReport && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message))) continue;
     const features = getProgressFeatures(context, todo, turn, maxOverlap);
     const minScore =
-      features.isWithdrawal && !features.hasBetterMatch && !features.isAboutOtherTodo ? MIN_WITHDRAWAL_SCORE : 0;
+      features.isWithdrawal && !features.hasBetterMatch && !features.isAboutOtherTodo
+        ? MIN_WITHDRAWAL_SCORE
+        : MIN_PROGRESS_SCORE;
     if (model.score('progress', { todo, turn }, features) > minScore) applyProgress(context, todo, turn, features);
   }
 }

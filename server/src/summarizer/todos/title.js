@@ -13,7 +13,8 @@ const MAX_OBJECT_LENGTH = 62;
 const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
 const MAX_VAGUE_TERM_COUNT = 2;
 /** "Do it" is useless as a title, so any likely noun is better than none. */
-const MIN_NEEDED_NOUN_SCORE = -1.5;
+const MIN_ONLY_NOUN_SCORE = -3;
+const MIN_PRONOUN_SCORE = -1.5;
 const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
 
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -60,7 +61,8 @@ function findPurpose({ clause, tokens }) {
 function findSubject(context, todo, act, isNaming) {
   const { category, isAnaphoric, nounKind, terms, clause } = act.action;
   if (act.form === 'listEntry') return null;
-  if (isAnaphoric) return findAntecedent(context, todo, act, MIN_NEEDED_NOUN_SCORE);
+  if (isAnaphoric)
+    return findAntecedent(context, todo, act, terms.length === 0 ? MIN_ONLY_NOUN_SCORE : MIN_PRONOUN_SCORE);
   if (nounKind) return null;
   const purpose = act.form === 'payment' && findPurpose(act.action);
   const isVague = category === 'pay' || (terms.length <= MAX_VAGUE_TERM_COUNT && (!isNaming || category === 'contact'));

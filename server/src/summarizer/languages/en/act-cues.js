@@ -101,8 +101,8 @@ export const OWNERSHIP_PREFIXES = {
 /** Phrases after a thing that give it to the speaker or the listener. A `final` one must end its clause. */
 export const OWNERSHIP_SUFFIXES = {
   speaker: parseList('is|are on me|us, is|are my|our department|job|treat|responsibility'),
-  final: parseList('on|from|with me|us, is|are mine|me|us'),
-  closing: ['to me|us'],
+  final: parseList('on|from me|us, is|are mine|me|us'),
+  closing: ['to|with me|us'],
   listener: parseList('is|are on you, is|are yours, is|are your job|department|responsibility'),
 };
 

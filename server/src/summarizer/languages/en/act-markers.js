@@ -69,6 +69,7 @@ export const MARKERS = {
   dayBefore: parseList('day|night|evening before'),
   possessive: ['my'],
   too: parseList('me|us too, help|come too, help|come as well'),
+  recruitment: parseList('looking for, a volunteer, need someone'),
   polite: parseList('please, kindly'),
   private: parseList('for myself, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever'),
   reminder: parseList(`

@@ -40,6 +40,8 @@ export const PRONOUNS = parseList(`
 /** Words that stand for something said earlier unless a noun follows. */
 export const DEMONSTRATIVES = parseList('that, this, those, these, one, some, her, both');
 
+export const SENDER_PRONOUNS = ['me'];
+
 export const PLURAL_PRONOUNS = parseList('them, em, those, these');
 
 export const PLACE_PREPOSITIONS = parseList('in, at, from, on, near');

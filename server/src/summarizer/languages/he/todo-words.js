@@ -35,6 +35,8 @@ export const PRONOUNS = parseList(
 /** Words that stand for something said earlier unless a noun follows. */
 export const DEMONSTRATIVES = parseList('אחד, אחת, כזה, כאלה');
 
+export const SENDER_PRONOUNS = parseList('לי, אליי, אלי');
+
 export const PLURAL_PRONOUNS = parseList('אותם, אותן');
 
 export const PLACE_PREPOSITIONS = parseList('ליד, אצל');

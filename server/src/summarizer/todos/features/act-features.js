@@ -1,6 +1,8 @@
 import { findAmountIndex } from '../../acts/action.js';
+import { SENDER_PRONOUNS } from '../../acts/cues.js';
 import { listDueDates } from '../../acts/dates.js';
 import { getDate } from '../../dates/wall-clock.js';
+import { matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
 import { isOffer, listFollowingTurns, listPrecedingTurns } from '../context.js';
 import { isLikely } from '../todo.js';
@@ -51,10 +53,13 @@ function getSharedFeatures(context, act, following) {
     isSupplyingVerb: SUPPLYING_VERB_CATEGORIES.includes(action.category),
     isErrandVerb: ERRAND_VERB_CATEGORIES.includes(action.category),
     isVagueOrEvent:
-      action.isAnaphoric || action.category === 'other' || context.occasions.isAnnouncement(action.clause),
+      action.isAnaphoric ||
+      (action.lemma !== null && !isConcrete(action)) ||
+      context.occasions.isAnnouncement(action.clause),
     hasTaskNoun: action.nounKind !== null,
     isAnaphoric: action.isAnaphoric,
-    isHypothetical: act.isHypothetical,
+    // "If you haven't paid, please do" is a real request.
+    isHypothetical: act.isHypothetical && act.form !== 'polite',
     hasLaterDate: dates.some((date) => getDate(date.value) > getDate(message.sentAt)),
     hasDeadline: dates.some((date) => date.isDeadline),
     hasNearbyDate: nearbyDates.length > 0,
@@ -99,6 +104,8 @@ function getRequestFeatures({ store }, act, preceding, reactions) {
     isPayment:
       action.category === 'pay' &&
       (markers.has('payment') || (action.lemma !== null && findAmountIndex(action.tokens) !== -1)),
+    isForSender: matchPhraseAt(action.tokens, 0, SENDER_PRONOUNS) !== null,
+    seeksVolunteer: utterance.markers.includes('recruitment'),
     hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
     isUnaddressed: act.subject === 'listener' && act.addressee === null,
     hasAddressee: act.addressee !== null,
