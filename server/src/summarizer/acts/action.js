@@ -18,6 +18,8 @@ const MAX_OBJECT_LENGTH = 24;
 const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
+const HEBREW_PURPOSE_PREFIX = /^[לו]/;
+const ENGLISH_PURPOSE_WORD = /^(?:and|to)$/;
 const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
 export const HEBREW_TEMPORAL_PREFIX = /^כש../;
 
@@ -83,6 +85,7 @@ function hasImpliedObject({ lemma, category }, verbToken, tokens) {
   if (verbToken?.language !== 'he') return false;
   if (verbToken.normalized.startsWith(lemma.slice(0, -1)) && verbToken.normalized.length > lemma.length) return true;
   const words = tokens.filter((token) => token.term);
+  if (words.length === 1 && words[0].verbs.length > 0 && words[0].normalized.startsWith('ו')) return true;
   return (
     TRANSITIVE_CATEGORIES.includes(category) &&
     words.length <= 2 &&
@@ -120,10 +123,25 @@ export function findObjectEnd(tokens, start, verb) {
   return end;
 }
 
+/** Returns the category of the verb that gives a verb of motion its purpose: "come early and put", "לנסוע לקחת". */
+function findPurposeCategory({ category }, tokens) {
+  if (category !== 'other') return undefined;
+  const isPurpose = (token, index) =>
+    token.verbs.length > 0 &&
+    (token.language === 'he'
+      ? HEBREW_PURPOSE_PREFIX.test(token.normalized)
+      : ENGLISH_PURPOSE_WORD.test(tokens[index - 1]?.normalized));
+  return tokens.find(isPurpose)?.verbs[0].category;
+}
+
 /** @returns {Action} */
 export function createAction(clause, verb, tokens, verbToken = null) {
-  const { lemma = null, category } = verb;
-  const lacksObject = isAnaphoric(removePhrases(tokens, TITLE_NOISE)) || hasImpliedObject(verb, verbToken, tokens);
+  const { lemma = null } = verb;
+  const category = findPurposeCategory(verb, tokens) ?? verb.category;
+  const lacksObject =
+    isAnaphoric(removePhrases(tokens, TITLE_NOISE)) ||
+    hasImpliedObject(verb, verbToken, tokens) ||
+    (category !== verb.category && hasPhrase(tokens, PRONOUNS));
   const noun = tokens.find(getTaskNounKind);
   return {
     lemma,

@@ -57,7 +57,7 @@ export function detectClaim(clause, { members }) {
   if (!isThing(thing)) return null;
   const action = createAction(clause, HANDLE, thing);
   // An unlisted word before "אני" is as often the name of whoever asked.
-  action.isAnaphoric ||= cue.label === 'final' && !action.nounKind;
+  action.isAnaphoric ||= cue.label === 'final' && !action.nounKind && thing.length === 1 && clause.language === 'he';
   return cue.label === 'listener'
     ? createAct('request', 'responsibility', action, { subject: 'listener' })
     : createAct('commitment', 'claim', action);

@@ -10,6 +10,7 @@ import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './
 
 const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
 const HEBREW_OBJECT_MARKER = /^(?:את|אות[והםן])$/;
+const HEBREW_OWN_FUTURE = /^א(?!ו|מור)...(?!.*ת$)/;
 const HEBREW_OWN_OBJECT = /^(?:לי|לנו|אותי)$/;
 const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
 const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
@@ -17,7 +18,7 @@ const MAX_SUBJECT_LENGTH = 3;
 const MAX_IDIOM_LENGTH = 5;
 
 /** Returns the readings of a token as a verb. Where only a verb can stand, a word is one even if it is unlisted. */
-function listVerbReadings({ subject, modals, gapLength }, { tokens }, index) {
+function listVerbReadings({ subject, modals, gapLength }, { tokens, dates }, index) {
   const { verbs, term, text, normalized, language } = tokens[index];
   if (verbs.length > 0 || !term || gapLength > 0) return verbs;
   const followsModal =
@@ -25,7 +26,8 @@ function listVerbReadings({ subject, modals, gapLength }, { tokens }, index) {
   if (followsModal && !tokens[index - 1].date && !getTaskNounKind(tokens[index]) && UNLISTED_VERB.test(text))
     return [{ lemma: normalized, category: 'unlisted', tense: 'base', subject: null }];
   const hasObject = language === 'he' && HEBREW_OBJECT_MARKER.test(tokens[index + 1]?.normalized);
-  if (!hasObject || getTaskNounKind(tokens[index])) return verbs;
+  const isDatedPromise = subject === 'speaker' && dates.length > 0 && HEBREW_OWN_FUTURE.test(normalized);
+  if (!(hasObject || isDatedPromise) || getTaskNounKind(tokens[index])) return verbs;
   const guess =
     modals.length > 0 && UNLISTED_VERB.test(text)
       ? { lemma: normalized, tense: 'base', subject: null }

@@ -21,11 +21,13 @@ const SOUNDS = new Map(
     spellings.split(' ').map((spelling) => [spelling, sound]),
   ),
 );
+/** Hebrew may or may not write it: עמרי and עומר both start with "o". */
+const INITIAL_VOWEL = /^(?:[aeiou]+|[אע][וי]?)/;
 const DOUBLED_LETTER = /([^e])\1/g;
 const SPELLING = new RegExp([...SOUNDS.keys()].sort((left, right) => right.length - left.length).join('|'), 'g');
 
 /** Returns a key that a name shares with its transliteration: "katya" and "קטיה" both give "kty". */
 export function getSoundKey(name) {
-  const spellings = name.replace(DOUBLED_LETTER, '$1').match(SPELLING) ?? [];
-  return spellings.map((spelling) => SOUNDS.get(spelling)).join('');
+  const spellings = name.replace(INITIAL_VOWEL, '').replace(DOUBLED_LETTER, '$1').match(SPELLING) ?? [];
+  return (INITIAL_VOWEL.test(name) ? 'a' : '') + spellings.map((spelling) => SOUNDS.get(spelling)).join('');
 }

@@ -1,7 +1,7 @@
 import { findAmountIndex } from '../acts/action.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
 import { areSeparateTasks, isSelfContained } from './separate-tasks.js';
-import { isInReplyRange, isLikely, isPayment, isPlausible } from './todo.js';
+import { isInReplyRange, isLikely, isNear, isPayment, isPlausible } from './todo.js';
 
 const NON_DIGITS = /\D/g;
 /** How many words can hold the subject of a message. More are read before a task is taken from its assignee. */
@@ -34,10 +34,24 @@ function namesOtherThing(store, todo, { type, action, turn: { message }, utteran
   return hasNewNoun && todo.acts.some((other) => other.action.nounKind || (!isCommitment && isSelfContained(other)));
 }
 
+/** Tells whether `act` is a different errand for a task that stays with its assignee: "I'll buy you the fabric". */
+function isHelpBeside(todo, { type, action, turn }) {
+  const isTaken = todo.status === 'accepted' && !todo.isReleased && todo.assignee !== turn.message.sender;
+  return (
+    type === 'commitment' &&
+    isTaken &&
+    isNear(todo, turn.message) &&
+    action.lemma !== null &&
+    action.category !== 'handle' &&
+    !todo.lemmas.has(action.lemma) &&
+    turn.markers.has('beneficiary')
+  );
+}
+
 /** A task for everyone and a task for one member stay apart, even when they are about the same thing. */
 function hasOtherAudience(todo, act) {
   if (!isLikely(todo)) return false;
-  if (todo.assignee) return act.subject === 'everyone';
+  if (todo.assignee) return act.subject === 'everyone' || isHelpBeside(todo, act);
   const [{ subject, form }] = todo.acts;
   if (subject !== 'everyone' && form !== 'payment') return false;
   if (act.type === 'commitment') return act.turn.message.sender !== todo.message.sender && !act.action.isAnaphoric;

@@ -38,7 +38,10 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
     markers.has('refusal') || todo.acts.some((act) => act.turn.message === message && act.type === 'volunteerCall');
   const isByBystander = message.sender !== todo.assignee && message.sender !== todo.message.sender;
   const setsDeadline = markers.has('extension') || sentence.dates.some((date) => date.isDeadline);
-  return (isByBystander && (isExcuse || !setsDeadline)) || sentence.clauses.some(occasions.isAnnouncement);
+  return (
+    (isByBystander && (isExcuse || !setsDeadline || otherActs.length > 0)) ||
+    sentence.clauses.some(occasions.isAnnouncement)
+  );
 }
 
 function readDates(context, todo, location) {

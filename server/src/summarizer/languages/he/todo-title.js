@@ -49,6 +49,7 @@ export function rewriteWord(token, { requesterName, verbTenses, followsNewVerb, 
   if (['לי', 'אליי', 'אלי'].includes(normalized)) return requesterName ? attachPrefix('ל', requesterName) : '';
   if (normalized === 'אצלי' && requesterName) return `אצל ${requesterName}`;
   if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && nextWord === 'את')) return '';
+  if (followsNewVerb && normalized === 'ואת') return 'את';
   if (followsNewVerb && token.term) {
     const noun = removePrefixes(token);
     return isDefinite(noun, token) ? `את ${noun}` : noun;
