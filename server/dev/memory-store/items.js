@@ -4,12 +4,16 @@ function listUserItems({ items }, userId, now) {
   return selectRows(items, (item) => item.userId === userId && item.expiresAt > now);
 }
 
+function hasLowerRank(item, otherItem) {
+  return item.isPartial === otherItem.isPartial ? item.chatPeriodEnd < otherItem.chatPeriodEnd : item.isPartial;
+}
+
 /** `items` is in insertion order, which breaks ties as sequence_number does. */
 function selectLatestVersions(items) {
   const latestByLineage = new Map();
   for (const item of items) {
     const latest = latestByLineage.get(item.lineageId);
-    if (!latest || item.chatPeriodEnd >= latest.chatPeriodEnd) latestByLineage.set(item.lineageId, item);
+    if (!latest || !hasLowerRank(item, latest)) latestByLineage.set(item.lineageId, item);
   }
   return items.filter((item) => latestByLineage.get(item.lineageId) === item);
 }
@@ -34,9 +38,8 @@ export function createItemRepository(tables) {
       listCurrentItems(tables, userId, now).filter((item) => item.spaceId === spaceId),
     listLatestVersions: async (userId, chatIds, now) =>
       selectLatestVersions(filterItems(userId, now, (item) => chatIds.includes(item.chatId))),
-    async updateLineageOverrides(userId, lineageId, overrides, now) {
-      const versions = filterItems(userId, now, (item) => item.lineageId === lineageId);
-      for (const { id } of versions) updateRow(tables.items, id, { overrides });
+    async updateOverrides(userId, items) {
+      for (const { id, overrides } of items) updateRow(tables.items, id, { overrides });
     },
     async markObsolete(userId, lineageIds, laterChatId, now) {
       for (const { id } of filterItems(userId, now, (item) => lineageIds.includes(item.lineageId))) {

@@ -29,7 +29,7 @@ function computeJaccardIndex(firstSet, secondSet) {
 function scoreSharedSources(entry, previous) {
   const titleSimilarity = computeJaccardIndex(entry.titleWords, previous.titleWords);
   // A reply to one task can start another, which must not inherit the first one's done or dismissed flag.
-  if (titleSimilarity === 0 && entry.item.sourceHashes[0] !== previous.item.sourceHashes[0]) return 0;
+  if (entry.type === 'todo' && titleSimilarity === 0 && entry.firstHash !== previous.firstHash) return 0;
   return computeJaccardIndex(entry.hashes, previous.hashes) + titleSimilarity * TITLE_WEIGHT;
 }
 
@@ -52,7 +52,7 @@ function matchIdenticalItems(items, previousItems) {
   return new Map(pairs.filter(([, previousItem]) => previousItem !== undefined));
 }
 
-function buildEntry(item) {
+function buildEntry(item, messageHashes) {
   const title = normalizeSearchText(item.extracted.title);
   return {
     item,
@@ -60,15 +60,15 @@ function buildEntry(item) {
     title,
     titleWords: new Set(title.split(' ')),
     hashes: new Set(item.sourceHashes),
+    firstHash: item.sourceHashes.find((hash) => messageHashes.has(hash)),
     sentAtMs: Date.parse(`${item.sentAt}Z`),
   };
 }
 
-function listScoredPairs(items, previousItems, { listKeys, scorePair }) {
-  const candidatesByKey = groupByKeys(previousItems.map(buildEntry), listKeys);
+function listScoredPairs(entries, previousEntries, { listKeys, scorePair }) {
+  const candidatesByKey = groupByKeys(previousEntries, listKeys);
   const listCandidates = (key) => candidatesByKey.get(key)?.slice(0, MAX_CANDIDATES_PER_KEY) ?? [];
-  return items
-    .map(buildEntry)
+  return entries
     .flatMap((entry) =>
       Array.from(new Set(listKeys(entry).flatMap(listCandidates)), (previous) => ({
         item: entry.item,
@@ -80,15 +80,20 @@ function listScoredPairs(items, previousItems, { listKeys, scorePair }) {
     .sort((first, second) => second.score - first.score);
 }
 
-/** Returns a one-to-one Map from each matched member of `items` to its version in `previousItems`. */
-export function matchItems(items, previousItems) {
+/**
+ * Returns a one-to-one Map from each matched member of `items` to its version in `previousItems`.
+ * `messageHashes` is the Set of the messages in the export of `items`.
+ */
+export function matchItems(items, previousItems, messageHashes) {
   const matches = matchIdenticalItems(items, previousItems);
   const matchedItems = new Set([...matches].flat());
   const isUnmatched = (item) => !matchedItems.has(item);
+  const listUnmatchedEntries = (candidates) =>
+    candidates.filter(isUnmatched).map((item) => buildEntry(item, messageHashes));
   for (const rule of SIMILARITY_RULES) {
-    const candidates = previousItems.filter(isUnmatched);
-    if (candidates.length === 0) break;
-    for (const { item, previousItem } of listScoredPairs(items.filter(isUnmatched), candidates, rule)) {
+    const previousEntries = listUnmatchedEntries(previousItems);
+    if (previousEntries.length === 0) break;
+    for (const { item, previousItem } of listScoredPairs(listUnmatchedEntries(items), previousEntries, rule)) {
       if (!isUnmatched(item) || !isUnmatched(previousItem)) continue;
       matches.set(item, previousItem);
       matchedItems.add(item).add(previousItem);

@@ -3,19 +3,21 @@ import { insertRecords } from '../database/rows.js';
 // In these fragments $1 is the user id and $2 the current time.
 export const RESPONSE_COLUMNS =
   'id, lineage_id, chat_id, space_id, type, sent_at, change, expires_at, extracted, overrides';
+const VERSION_COLUMNS = `${RESPONSE_COLUMNS}, chat_period_end, source_hashes`;
 const FROM_USER_ITEMS = 'from items where user_id = $1 and expires_at > $2';
 export const SELECT_USER_ITEMS = `select ${RESPONSE_COLUMNS} ${FROM_USER_ITEMS}`;
 
 const IS_LATEST_VERSION = `not exists (
   select from items as later
   where later.lineage_id = items.lineage_id and later.expires_at > $2
-    and (later.chat_period_end, later.sequence_number) > (items.chat_period_end, items.sequence_number))`;
+    and (not later.is_partial, later.chat_period_end, later.sequence_number)
+      > (not items.is_partial, items.chat_period_end, items.sequence_number))`;
 
 /** An obsolete item stays current while it has changes by the user. */
 export const IS_CURRENT = `${IS_LATEST_VERSION}
   and not exists (select from obsolete_items where item_id = items.id and items.overrides = '{}')`;
 
-const INSERT_COLUMNS = `${RESPONSE_COLUMNS}, user_id, chat_period_end, source_ranges, source_hashes`;
+const INSERT_COLUMNS = `${VERSION_COLUMNS}, user_id, source_ranges, is_partial`;
 
 export function createItemRepository(database) {
   return {
@@ -24,7 +26,7 @@ export function createItemRepository(database) {
     },
 
     findById(userId, itemId, now) {
-      const sql = `select ${RESPONSE_COLUMNS}, source_ranges ${FROM_USER_ITEMS} and id = $3`;
+      const sql = `select ${VERSION_COLUMNS}, source_ranges ${FROM_USER_ITEMS} and id = $3`;
       return database.queryRow(sql, [userId, now, itemId]);
     },
 
@@ -34,7 +36,8 @@ export function createItemRepository(database) {
     },
 
     listByLineage(userId, lineageId, now) {
-      return database.queryRows(`${SELECT_USER_ITEMS} and lineage_id = $3`, [userId, now, lineageId]);
+      const sql = `select ${VERSION_COLUMNS} ${FROM_USER_ITEMS} and lineage_id = $3`;
+      return database.queryRows(sql, [userId, now, lineageId]);
     },
 
     listCurrentBySpace(userId, spaceId, now) {
@@ -45,15 +48,19 @@ export function createItemRepository(database) {
     /** Returns the latest version of every item in these Chats, including obsolete items. */
     listLatestVersions(userId, chatIds, now) {
       return database.queryRows(
-        `select ${RESPONSE_COLUMNS}, chat_period_end, source_hashes ${FROM_USER_ITEMS}
+        `select ${VERSION_COLUMNS} ${FROM_USER_ITEMS}
          and chat_id = any($3) and ${IS_LATEST_VERSION} order by sequence_number`,
         [userId, now, chatIds],
       );
     },
 
-    updateLineageOverrides(userId, lineageId, overrides, now) {
-      const sql = 'update items set overrides = $4 where user_id = $1 and expires_at > $2 and lineage_id = $3';
-      return database.execute(sql, [userId, now, lineageId, overrides]);
+    /** Each item has `id` and `overrides`. */
+    updateOverrides(userId, items) {
+      return database.execute(
+        `update items set overrides = edits.overrides from unnest($2::uuid[], $3::jsonb[]) as edits (id, overrides)
+         where user_id = $1 and items.id = edits.id`,
+        [userId, items.map(({ id }) => id), items.map(({ overrides }) => overrides)],
+      );
     },
 
     /** Marks every version, so that deleting the Chat of the latest one does not expose an earlier one. */

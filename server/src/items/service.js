@@ -2,7 +2,7 @@ import { buildSearchText } from '@tachles/common';
 import { getOwnChat } from '../chats/service.js';
 import { requireRecord } from '../lib/api-error.js';
 import { getOwnSpace } from '../spaces/service.js';
-import { applyOverrides, mergeOverrides } from './overrides.js';
+import { applyOverrides, mergeOverrides, propagateOverrides } from './overrides.js';
 import { selectSourceMessages } from './source.js';
 
 export function toItemResponse(item) {
@@ -35,9 +35,11 @@ export function createItemService({ repositories, clock }) {
       const now = clock.now();
       const item = await getOwnItem(transaction, userId, itemId, now);
       const overrides = mergeOverrides(item, changes);
-      // A change that was queued offline can address a version that a re-import has since superseded.
-      await transaction.items.updateLineageOverrides(userId, item.lineageId, overrides, now);
-      const versions = await transaction.items.listByLineage(userId, item.lineageId, now);
+      const versions = (await transaction.items.listByLineage(userId, item.lineageId, now)).map((version) => ({
+        ...version,
+        overrides: propagateOverrides(version, item, overrides),
+      }));
+      await transaction.items.updateOverrides(userId, versions);
       const entries = versions.map((version) => ({ ...version, searchText: buildSearchText(applyOverrides(version)) }));
       await transaction.search.upsertEntries(userId, entries);
       return toItemResponse({ ...item, overrides });

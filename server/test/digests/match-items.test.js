@@ -7,8 +7,8 @@ function buildItem(title, sourceHashes, fields) {
 }
 
 /** Returns, for each of `items`, the title of its previous version or null. */
-function getMatchedTitles(items, previousItems) {
-  const matches = matchItems(items, previousItems);
+function getMatchedTitles(items, previousItems, messageHashes = ['a', 'b', 'c']) {
+  const matches = matchItems(items, previousItems, new Set(messageHashes));
   return items.map((item) => matches.get(item)?.extracted.title ?? null);
 }
 
@@ -20,6 +20,18 @@ test('matches an item that gained a source message and another title', () => {
 
 test("treats a task that starts in another task's reply as new", () => {
   assert.deepEqual(getMatchedTitles([buildItem('Buy ice', ['b'])], [buildItem('Bring cups', ['a', 'b'])]), [null]);
+});
+
+test('matches a reworded task whose first message precedes the export', () => {
+  const titles = getMatchedTitles([buildItem('Get mugs', ['b'])], [buildItem('Bring cups', ['a', 'b'])], ['b']);
+
+  assert.deepEqual(titles, ['Bring cups']);
+});
+
+test('matches a reworded topic by any shared message', () => {
+  const buildTopic = (title, sourceHashes) => buildItem(title, sourceHashes, { type: 'topic' });
+
+  assert.deepEqual(getMatchedTitles([buildTopic('Gift', ['b'])], [buildTopic('Party', ['a', 'b'])]), ['Party']);
 });
 
 test('does not match items of different types', () => {
@@ -58,7 +70,7 @@ for (const [description, getTitle] of [
   test(`matches 1,000 ${description} tasks of one message one to one`, () => {
     const buildItems = () => Array.from({ length: 1000 }, (_, index) => buildItem(getTitle(index), ['a']));
 
-    const matches = matchItems(buildItems(), buildItems());
+    const matches = matchItems(buildItems(), buildItems(), new Set(['a']));
 
     assert.equal(new Set(matches.values()).size, 1000);
   });

@@ -1,36 +1,22 @@
 import assert from 'node:assert/strict';
-import { beforeEach, test } from 'node:test';
+import { test } from 'node:test';
 import { DAY_MS, HOUR_MS } from '../../src/lib/time.js';
-import { createSpace, getTitles, listChatItems, listSpaceItems, searchTitles, updateItem } from '../support/actions.js';
+import { createSpace, getTitles, listChatItems, searchTitles, updateItem } from '../support/actions.js';
 import { assertProperties } from '../support/assertions.js';
 import { describeEachBackend } from '../support/fixture.js';
-import { buildMessages } from '../support/messages.js';
-
-const LONG_EXPORT = buildMessages([
-  'Who can bring cups?',
-  'The party is on 3 May',
-  'Is there parking?',
-  'The party moved to 4 May. There is parking.',
-  'Please pay 20',
-]);
-const SHORT_EXPORT = LONG_EXPORT.slice(0, 3);
-
-const CUPS = { type: 'todo', title: 'Bring cups', sourceRefs: [0] };
-const PARTY = { type: 'event', title: 'Party', startAt: '2030-05-03', sourceRefs: [1] };
-const PARKING = { type: 'question', title: 'Is there parking?', sourceRefs: [2] };
-const MOVED_PARTY = { ...PARTY, startAt: '2030-05-04', sourceRefs: [1, 3] };
-const PAYMENT = { type: 'todo', title: 'Pay 20', sourceRefs: [4] };
+import {
+  CUPS,
+  LONG_EXPORT,
+  MOVED_PARTY,
+  PARKING,
+  PARTY,
+  PAYMENT,
+  SHORT_EXPORT,
+  useReimportSpace,
+} from '../support/reimport.js';
 
 describeEachBackend('re-import', (fixture) => {
-  let spaceId;
-
-  beforeEach(async () => {
-    spaceId = (await createSpace(fixture.client)).id;
-  });
-
-  const importExport = (messages, items, upload) => fixture.importItems(items, { spaceId, messages, ...upload });
-  const listCurrentItems = () => listSpaceItems(fixture.client, spaceId);
-  const deleteChat = (chat) => fixture.client.delete(`/chats/${chat.id}`);
+  const { importExport, listCurrentItems, deleteChat } = useReimportSpace(fixture);
   const getChanges = (chat) => chat.items.map((item) => item.change);
 
   test('marks changed and new items after the first transcript has expired', async () => {
@@ -42,6 +28,40 @@ describeEachBackend('re-import', (fixture) => {
 
     assert.equal(chat.isReimport, true);
     assert.deepEqual(getChanges(chat), [null, 'changed', 'new']);
+  });
+
+  test('does not mark a difference that no new message explains', async () => {
+    await importExport(SHORT_EXPORT, [CUPS]);
+
+    const chat = await importExport(LONG_EXPORT, [{ ...CUPS, title: 'Bring the cups', dueAt: '2030-05-04' }]);
+
+    assert.deepEqual(getChanges(chat), [null]);
+  });
+
+  test('marks a to-do whose due date moved with an event', async () => {
+    await importExport(SHORT_EXPORT, [{ ...CUPS, dueAt: '2030-05-03' }, PARTY]);
+
+    const chat = await importExport(LONG_EXPORT, [{ ...CUPS, dueAt: '2030-05-04' }, MOVED_PARTY]);
+
+    assert.deepEqual(getChanges(chat), ['changed', 'changed']);
+  });
+
+  test('keeps the complete version current until it is deleted, when the export lacks its first message', async () => {
+    const olderChat = await importExport(LONG_EXPORT.slice(0, 4), [{ ...MOVED_PARTY, place: 'Gym' }]);
+
+    const newerChat = await importExport(LONG_EXPORT.slice(3), [{ ...MOVED_PARTY, title: 'Event', sourceRefs: [0] }]);
+
+    assert.deepEqual(await listCurrentItems(), olderChat.items);
+    await deleteChat(olderChat);
+    assert.deepEqual(await listCurrentItems(), newerChat.items);
+  });
+
+  test('hides nothing when the export has no newer message', async () => {
+    await importExport(SHORT_EXPORT, [PARKING]);
+
+    await importExport(SHORT_EXPORT.slice(1), []);
+
+    assert.deepEqual(getTitles(await listCurrentItems()), ['Is there parking?']);
   });
 
   test('shows each item once, and keeps the older digest whole', async () => {
