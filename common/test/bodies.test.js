@@ -18,6 +18,9 @@ const DROPPED_ENTRIES = [
   '🗓 Updated Fair: day two',
   `${RLM}שם הקבוצה "טיול" השתנה על ידי דנה ועכשיו היא נקראת "טיול: צפון".`,
   'Dana: 🗓 האירוע "יריד" עודכן',
+  `Dana: ${LRM}Dana changed the group name to “We meet @ 5”`,
+  `Dana: ${RLM}דנה יצא/ה מהקבוצה.`,
+  'Dana: Kit list.pdf (file attached)\nKit list',
   `Dana: ${LRM}Dana pinned a message.`,
   `Dana: ${LRM}Dana updated Winter fair.`,
   `Dana: ${LRM}Video call, ${LRM}2 min`,
@@ -62,6 +65,11 @@ const TEXT_BY_BODY = {
   [`${LRM}EVENT: Fair`]: 'EVENT: Fair',
   [`${RLM}מיקום: https://maps.google.com/?q=32.1,34.8`]: 'מיקום: https://maps.google.com/?q=32.1,34.8',
   'This message was deleted by mistake, sorry': 'This message was deleted by mistake, sorry',
+  [`${LRM}Please sign the form`]: 'Please sign the form',
+  [`${LRM}נא להביא כובע`]: 'נא להביא כובע',
+  [`${RLM}אם הילד/ה יצא/ה מוקדם, נא לעדכן`]: 'אם הילד/ה יצא/ה מוקדם, נא לעדכן',
+  'Sign the form by Friday (file attached)': 'Sign the form by Friday (file attached)',
+  'נא לחתום על הטופס (קובץ מצורף)': 'נא לחתום על הטופס (קובץ מצורף)',
   'Use <b> for bold': 'Use <b> for bold',
   'a\0b \ud83d': 'ab \ufffd',
 };
@@ -96,6 +104,14 @@ test('restores a name that contains a colon', async () => {
     { sender: 'Plumber: Avi', text: 'Bye' },
   ]);
 });
+
+for (const heading of ['Reminder', 'הורים יקרים']) {
+  test(`keeps the heading "${heading}" that starts every message of a sender`, async () => {
+    const [message] = await parseEntries(`Ann: ${heading}: a`, `Ann: ${heading}: b`, `Ann: ${heading}: c`);
+
+    assert.deepEqual(message, { sender: 'Ann', text: `${heading}: a` });
+  });
+}
 
 test('keeps a label that starts only some messages of a sender', async () => {
   const [message] = await parseEntries('Ann: Note: a', 'Ann: Note: b', 'Ann: Note: c', 'Ann: Thanks');

@@ -2,6 +2,7 @@ import { MAX_MESSAGE_LENGTH } from '../limits.js';
 import { removeBidiControls, sanitizeText } from '../text.js';
 import { hasCancellationWording } from './event-notices.js';
 import * as markers from './markers.js';
+import { CONVERSATION_WORDS } from './member-words.js';
 import { memoize } from './memoize.js';
 import { compileTemplates, joinTemplates } from './templates.js';
 
@@ -30,7 +31,11 @@ const EDIT_MARKER = new RegExp(`[\\u200e\\u200f]?${joinTemplates(markers.EDIT_MA
 const TIMER_NOTICE_ENDING = new RegExp(`${joinTemplates(markers.TIMER_NOTICE_ENDINGS)}$`);
 const CONTENT_LABEL = new RegExp(`^${joinTemplates(markers.CONTENT_LABELS)}`);
 /** No notice holds a line break, a link or a mention, or ends in a question mark. */
-const MEMBER_CONTENT = /\n|https?:\/\/|@|\?$/;
+const MEMBER_CONTENT = /\n|https?:\/\/|@\S|\?$/;
+const UNQUOTED_CONVERSATION_WORD = new RegExp(`^[^"“]*\\b${joinTemplates(CONVERSATION_WORDS)}\\b`, 'i');
+const HEBREW_WITHOUT_LATIN = /^(?=.*[א-ת])[^A-Za-z]*$/;
+/** A placeholder, one word or an extension. Members also type "(file attached)", after a sentence. */
+const NAMES_FILE = /^<|^\S+ \(|\.\w{2,5} \(/;
 
 export function isEncryptionNotice(body) {
   return ENCRYPTION_NOTICE.test(cleanText(body));
@@ -69,11 +74,20 @@ function removeMarkup(editedBody) {
 
 /** iOS gives notices a sender, and sets them off with a direction mark. */
 function isMarkedNotice(body, text) {
-  const hasNoticeForm =
-    body.startsWith(LEFT_TO_RIGHT_MARK) ||
-    body.startsWith(RIGHT_TO_LEFT_NOTICE_PREFIX) ||
-    (body.startsWith(RIGHT_TO_LEFT_MARK) && RIGHT_TO_LEFT_NOTICE.test(text));
-  return hasNoticeForm && !CONTENT_LABEL.test(text) && !MEMBER_CONTENT.test(text) && !hasCancellationWording(text);
+  return (
+    hasNoticeForm(body, text) &&
+    !CONTENT_LABEL.test(text) &&
+    !MEMBER_CONTENT.test(text) &&
+    !hasCancellationWording(text)
+  );
+}
+
+/** A single mark also starts dictated and pasted messages, so the wording decides. */
+function hasNoticeForm(body, text) {
+  if (body.startsWith(RIGHT_TO_LEFT_NOTICE_PREFIX)) return true;
+  if (body.startsWith(RIGHT_TO_LEFT_MARK)) return RIGHT_TO_LEFT_NOTICE.test(text);
+  if (!body.startsWith(LEFT_TO_RIGHT_MARK)) return false;
+  return HEBREW_WITHOUT_LATIN.test(text) ? RIGHT_TO_LEFT_NOTICE.test(text) : !UNQUOTED_CONVERSATION_WORD.test(text);
 }
 
 /** Returns null if `body` does not end in a marked placeholder. */
@@ -95,6 +109,7 @@ function removeLeadingPlaceholder(body) {
   const text = body.startsWith(markers.FORWARDED_PREFIX) ? body.slice(markers.FORWARDED_PREFIX.length) : body;
   const attachment = ATTACHMENT_LINE.exec(text);
   if (!attachment) return text.replace(LEADING_PLACEHOLDER, '').trimStart();
+  if (!NAMES_FILE.test(attachment[0])) return text;
   // Android repeats the name of a document, with or without its extension, in place of a caption.
   const caption = text.slice(attachment[0].length).trimStart();
   return text.startsWith(caption) ? '' : caption;

@@ -2,8 +2,10 @@ import { MAX_SENDER_LENGTH } from '../limits.js';
 import { truncateText } from '../text.js';
 import { createBodyParser } from './bodies.js';
 import { CONTENT_LABELS } from './markers.js';
+import { HEADING_WORDS } from './member-words.js';
 
 const LEADING_LABEL = /^[^\n:]{1,25}:(?= |$)/;
+const WORD_SEPARATOR = /\P{L}+/u;
 const MIN_MESSAGE_COUNT = 3;
 const LOWER_CASE_CONTENT_LABELS = new Set(CONTENT_LABELS.map((label) => label.toLowerCase()));
 
@@ -40,5 +42,8 @@ async function findNameEndings(messages, scheduler) {
 }
 
 function isNameEnding({ label, messageCount }) {
-  return Boolean(label) && messageCount >= MIN_MESSAGE_COUNT && !LOWER_CASE_CONTENT_LABELS.has(label.toLowerCase());
+  if (!label || messageCount < MIN_MESSAGE_COUNT) return false;
+  const lowerCaseLabel = label.toLowerCase();
+  const isHeading = lowerCaseLabel.split(WORD_SEPARATOR).some((word) => HEADING_WORDS.has(word));
+  return !isHeading && !LOWER_CASE_CONTENT_LABELS.has(lowerCaseLabel);
 }

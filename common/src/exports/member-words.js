@@ -1,0 +1,27 @@
+// Words that members type and that WhatsApp's own strings and contact names do not contain.
+
+/** Absent from every English notice, outside a quoted group name. */
+export const CONVERSATION_WORDS = [
+  'please',
+  'pls',
+  'thanks',
+  'we',
+  'I will',
+  'I can',
+  "I'll",
+  'I’ll',
+  'bring',
+  'pay',
+  'today',
+  'tonight',
+  'tomorrow',
+];
+
+/** Headings and greetings that precede a colon at the start of a message, in lower case. */
+export const HEADING_WORDS = new Set(
+  `reminder note update important urgent notice announcement attention fyi homework question today tomorrow
+  dear hi hello parents everyone all
+  תזכורת עדכון חשוב דחוף הודעה שאלה שימו לידיעתכם שיעורי היום מחר למחר שלום היי בוקר הורים דיירים שכנים חברים`.split(
+    /\s+/,
+  ),
+);
