@@ -33,7 +33,7 @@ function readStatementDecision(statement, conversation, statementsByPost) {
     keywords,
     sources: agreement ? [sentence, agreement.message] : [sentence],
     poll: null,
-    isTentative: !isDecision,
+    isTentative: !isDecision || (form === 'reversal' && !features.hasSeveralCues),
     change: ['reversal', 'replacement'].find((label) => cues.has(label)),
   };
 }

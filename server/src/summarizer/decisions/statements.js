@@ -8,6 +8,7 @@ const ANNOUNCING_CUES = ['verdict', 'victory', 'choice', 'closure', 'consultatio
 const FORWARD_CUES = ['verdict', 'consultation', 'reversal'];
 const BACKWARD_CUES = ['verdict', 'closure', 'proposal'];
 const MAX_CLOSURE_DISTANCE = 2;
+const MAX_SENTENCE_COUNT = 100;
 const MAX_SENTENCE_TOKEN_COUNT = 80;
 
 /**
@@ -31,11 +32,15 @@ export function getForm(statement) {
   return listAnnouncingCues(statement)[0] ?? (statement.cues.has('proposal') ? 'proposal' : 'conclusion');
 }
 
+function isCueInPosition(sentence, match) {
+  if (match.label === 'victory') return findOption(sentence, match).length > 0;
+  // At the end of a sentence, "מקובל?" proposes while "מקובל" agrees.
+  return match.label !== 'proposal' || match.end < sentence.tokens.length || sentence.hasQuestionMark;
+}
+
 function analyzeSentence(sentence) {
   const { tokens } = sentence;
-  const matches = findPhrases(tokens, DECISION_CUES).filter(
-    (match) => match.label !== 'victory' || findOption(sentence, match).length > 0,
-  );
+  const matches = findPhrases(tokens, DECISION_CUES).filter((match) => isCueInPosition(sentence, match));
   const isConclusion =
     matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) !== null ||
     endsWithConclusion(tokens) ||
@@ -63,9 +68,14 @@ function findAnnouncedNeighbour(statements, index) {
   return preceding.findLast(isAnnouncement) ?? preceding.at(-1) ?? null;
 }
 
+/** A message of more sentences is a pasted document, and comparing each with its discussion would be slow. */
+export function isReadable({ kind, sentences }) {
+  return kind === 'text' && sentences.length <= MAX_SENTENCE_COUNT;
+}
+
 /** @returns {Statement[]} */
 export function listStatements(message) {
-  if (message.kind !== 'text') return [];
+  if (!isReadable(message)) return [];
   const statements = message.sentences
     .filter(({ tokens }) => tokens.length <= MAX_SENTENCE_TOKEN_COUNT)
     .map(analyzeSentence);

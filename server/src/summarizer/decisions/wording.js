@@ -3,10 +3,11 @@ import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 import { formatTokens, quoteSentences } from '../threads/wording.js';
 import { formatContent } from './content.js';
 import { ALTERNATIVE_WORDS, CONCLUSION_OPENINGS } from './cues.js';
+import { isReadable } from './statements.js';
 
 const MIN_QUOTE_TOKEN_COUNT = 4;
 
-const listSentences = (posts) => posts.flatMap(({ message }) => (message.kind === 'text' ? message.sentences : []));
+const listSentences = (posts) => posts.flatMap(({ message }) => (isReadable(message) ? message.sentences : []));
 
 /** Returns the fuller name that the discussion gave to a one-word option: "קיבוץ דפנה" for "דפנה". */
 function findFullName(keyword, sentences, getKeyword) {
@@ -35,8 +36,6 @@ export function writeDetail({ sentence }, keywords, { post, precedingInThread },
   const earlierSentences = (proposal ? sentences.slice(0, sentences.indexOf(proposal)) : sentences).filter(
     ({ message }) => getPassage(message) === passage,
   );
-  const issue =
-    earlierSentences.find(({ isQuestion, tokens }) => isQuestion || hasPhrase(tokens, ALTERNATIVE_WORDS)) ??
-    earlierSentences[0];
+  const issue = earlierSentences.find(({ isQuestion, tokens }) => isQuestion || hasPhrase(tokens, ALTERNATIVE_WORDS));
   return quoteSentences([issue, proposal, sentence].filter(Boolean), chat.members);
 }

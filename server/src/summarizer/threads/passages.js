@@ -2,8 +2,8 @@ import { matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 import { REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 
-/** Linking repairs a surplus boundary but not a missing one, so about one chance in five suffices. */
-const MIN_BOUNDARY_SCORE = -1.4;
+/** Linking repairs a surplus boundary but not a missing one, so about one chance in three suffices. */
+const MIN_BOUNDARY_SCORE = -0.8;
 const CONTEXT_POST_COUNT = 8;
 const NEIGHBOUR_COUNT = 3;
 const CONTINUATION_DELAY_MS = 3 * MINUTE_MS;

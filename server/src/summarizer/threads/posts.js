@@ -114,7 +114,8 @@ export function createPosts(chat, items) {
   }
   for (const post of posts) for (const keyword of post.keywords) keyword.messageCount++;
   for (const keyword of table.keywordsById.values()) {
-    const rarity = 1 - Math.log(Math.max(keyword.messageCount, 1)) / Math.log(Math.max(posts.length, MIN_CHAT_LENGTH));
+    const rarity =
+      1 - Math.log(Math.max(keyword.messageCount, 1)) / Math.log(Math.max(posts.length, MIN_CHAT_LENGTH) + 1);
     keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
   }
   return { posts, getKeyword: (token) => (token.term && table.lookUp(token)[0]) || null };

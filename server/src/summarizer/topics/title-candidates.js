@@ -1,6 +1,7 @@
 import { appendToGroup, findBest } from '../text/collections.js';
 import { findPhrases } from '../text/phrases.js';
 import { GREETINGS } from '../threads/cues.js';
+import { isInNounPosition } from '../threads/posts.js';
 import { countPosts } from '../threads/thread.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 
@@ -43,7 +44,7 @@ function findUsualPhrase(occurrences, getKeyword) {
 }
 
 /** Returns the possible titles of `thread`: the names of its events, and a phrase for each of its salient words. */
-export function listTitleCandidates(thread, getKeyword) {
+function listTitleCandidates(thread, getKeyword) {
   const occurrencesByKeyword = indexOccurrences(thread, getKeyword);
   const getSalience = (keyword) =>
     (countPosts(thread, keyword) + Number(thread.posts[0].keywords.has(keyword))) * keyword.weight;
@@ -58,4 +59,35 @@ export function listTitleCandidates(thread, getKeyword) {
     .filter((keyword) => keyword.kind === 'event')
     .map((keyword) => ({ thread, keyword, occurrences: [], tokens: [], text: keyword.item.title }));
   return [...events, ...words];
+}
+
+function describeTitle({ thread, keyword, occurrences }, getPassage) {
+  const posts = thread.posts.filter((post) => post.keywords.has(keyword));
+  const countPassages = (subset) => new Set(subset.map((post) => getPassage(post.message))).size;
+  const position = thread.posts.indexOf(posts[0]);
+  const nounUses = occurrences.filter(({ message, index }) => isInNounPosition(message.tokens, index));
+  return {
+    kind: keyword.kind,
+    postCount: Math.log(posts.length),
+    threadSize: Math.log(thread.posts.length),
+    passageShare: countPassages(posts) / countPassages(thread.posts),
+    passageOpeningCount: Math.log1p(posts.filter((post) => getPassage(post.message)[0] === post).length),
+    exclusivity: posts.length / keyword.messageCount,
+    position: Math.log1p(position),
+    tokenPosition: Math.log1p(occurrences[0]?.index ?? 0),
+    nounUseCount: Math.log1p(nounUses.length),
+    subjectPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subject) - posts.length, 0)),
+    senderCount: Math.log(new Set(posts.map((post) => post.message.sender)).size),
+    isInPoll: posts.some((post) => post.message.kind === 'poll'),
+  };
+}
+
+/** Returns the possible titles of `thread` with their scores, best first. */
+function rankTitleCandidates(thread, { getKeyword, getPassage, model }) {
+  return listTitleCandidates(thread, getKeyword)
+    .map((candidate) => ({
+      ...candidate,
+      score: model.score('title', candidate, describeTitle(candidate, getPassage)),
+    }))
+    .sort((left, right) => right.score - left.score);
 }

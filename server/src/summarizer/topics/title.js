@@ -1,10 +1,11 @@
 import { hasPhrase } from '../text/phrases.js';
+import { tokenize } from '../text/tokens.js';
 import { GREETINGS } from '../threads/cues.js';
-import { isInNounPosition, isNoun } from '../threads/posts.js';
-import { countPosts, isRepeated } from '../threads/thread.js';
+import { isNoun } from '../threads/posts.js';
+import { isRepeated } from '../threads/thread.js';
 import { capitalize, formatTokens, removePreamble } from '../threads/wording.js';
 import { splitPrefix } from '../threads/noun-phrases.js';
-import { listTitleCandidates } from './title-candidates.js';
+import { rankTitleCandidates } from './title-candidates.js';
 
 const MIN_TITLE_SCORE = -2;
 const MIN_CONFIDENT_SCORE = 0;
@@ -13,27 +14,6 @@ const MIN_HEADLINE_TOKEN_COUNT = 3;
 const MAX_HEADLINE_TOKEN_COUNT = 9;
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_HEADLINE_POSITION = 2;
-
-function describeTitle({ thread, keyword, occurrences }, getPassage) {
-  const posts = thread.posts.filter((post) => post.keywords.has(keyword));
-  const countPassages = (subset) => new Set(subset.map((post) => getPassage(post.message))).size;
-  const position = thread.posts.indexOf(posts[0]);
-  const nounUses = occurrences.filter(({ message, index }) => isInNounPosition(message.tokens, index));
-  return {
-    kind: keyword.kind,
-    postCount: Math.log(posts.length),
-    threadSize: Math.log(thread.posts.length),
-    passageShare: countPassages(posts) / countPassages(thread.posts),
-    passageOpeningCount: Math.log1p(posts.filter((post) => getPassage(post.message)[0] === post).length),
-    exclusivity: posts.length / keyword.messageCount,
-    position: Math.log1p(position),
-    tokenPosition: Math.log1p(occurrences[0]?.index ?? 0),
-    nounUseCount: Math.log1p(nounUses.length),
-    subjectPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subject) - posts.length, 0)),
-    senderCount: Math.log(new Set(posts.map((post) => post.message.sender)).size),
-    isInPoll: posts.some((post) => post.message.kind === 'poll'),
-  };
-}
 
 /** Returns a short opening sentence with one of `keywords`, such as "סבתא החליקה במקלחת", or null. */
 function findHeadline(thread, keywords, getKeyword) {
@@ -87,27 +67,14 @@ function canStandAlone({ thread, keyword, score }) {
   );
 }
 
+/** Returns the keywords of a candidate's words. An event's name is plain text, so they come from its sources. */
 function listKeywords({ thread, keyword, tokens, text }, getKeyword) {
   if (keyword.kind !== 'event') return tokens.map(getKeyword).filter(Boolean);
-  const words = text.toLowerCase().split(' ');
-  const sourceTokens = thread.posts.flatMap((post) => (post.keywords.has(keyword) ? post.message.tokens : []));
-  return [
-    keyword,
-    ...sourceTokens
-      .filter((token) => token.forms.some((form) => words.includes(form) || words.includes(`ה${form}`)))
-      .map(getKeyword)
-      .filter(Boolean),
-  ];
-}
-
-/** Returns the possible titles of `thread` with their scores, best first. */
-function rankTitleCandidates(thread, { getKeyword, getPassage, model }) {
-  return listTitleCandidates(thread, getKeyword)
-    .map((candidate) => ({
-      ...candidate,
-      score: model.score('title', candidate, describeTitle(candidate, getPassage)),
-    }))
-    .sort((left, right) => right.score - left.score);
+  const nameForms = tokenize(text).flatMap((token) => token.forms);
+  const nameTokens = thread.posts
+    .flatMap((post) => (post.keywords.has(keyword) ? post.message.tokens : []))
+    .filter((token) => token.forms.some((form) => nameForms.includes(form)));
+  return [keyword, ...nameTokens.map(getKeyword).filter(Boolean)];
 }
 
 /**
@@ -120,8 +87,8 @@ export function findThreadTitle(thread, conversation) {
   const [best, second] = candidates;
   if (!best || best.score < MIN_TITLE_SCORE) return null;
   const headline = canStandAlone(best) ? null : findHeadline(thread, [best.keyword, second?.keyword], getKeyword);
-  if (!headline && !canStandAlone(best) && !(isNoun(best.keyword) && isRepeated(best.thread, best.keyword)))
-    return null;
+  const isRepeatedNoun = isNoun(best.keyword) && isRepeated(thread, best.keyword);
+  if (!headline && !canStandAlone(best) && !isRepeatedNoun) return null;
   return {
     text: capitalize(headline ?? findFullName(best, candidates) ?? addSecondNoun(best, second)),
     keywords: listKeywords(best, getKeyword),

@@ -31,7 +31,7 @@ export const DECISION_CUES = {
   `),
   rule: parseList(`
     from now|here on, from today|now, going forward, henceforth, effective, with immediate? effect, starting now|today, as of, in future
-    until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, banned, mandatory, compulsory, no exceptions, the rule is
+    until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, is|are now|officially? banned, mandatory, compulsory, no exceptions, the rule is
   `),
   /** Reports the talk that led to the decision after it. */
   consultation: parseList(`
@@ -57,6 +57,7 @@ export const DECISION_CUES = {
   /** Shows that nothing is settled yet. */
   doubt: parseList(`
     if, unless, maybe, might, probably, whether, once, when, havent, hasnt, not yet, yet, undecided, need|needs a|to, tbc, tbd, hope, wish
+    lets not push|get|go|start|pretend, lets see|hope|face|be
   `),
   personal: parseList('i, im, ive, my, me, he, hes, she, shes, his, her'),
   contrast: parseList('no, not, only, each, for all|everyone, per'),
