@@ -4,6 +4,7 @@ export { getTitleFromFileName, selectChatEntryName } from './exports/file-names.
 export { parseExport } from './exports/parse-export.js';
 export { parsePoll } from './exports/polls.js';
 export { selectRecentMessages } from './exports/recent-messages.js';
+export { mergeRanges } from './ranges.js';
 export { findSearchMatches } from './search/matches.js';
 export { normalizeSearchText } from './search/normalize.js';
 export { buildSearchText, getSearchTermSets } from './search/terms.js';

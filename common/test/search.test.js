@@ -26,6 +26,16 @@ const TITLE_BY_QUERY = {
   'ביה"ס': 'נפגשים בביה״ס',
   המסיבה: 'מסיבת חנוכה',
   'ב-17:00': 'האימון בשעה 17:00',
+  'cups, plates?': 'Plates and cups',
+  "St. Mary's": 'St Marys',
+  parties: 'Class party',
+  '₪50': 'לשלם 50 ש"ח',
+  'ב17:00': 'האימון ב-17:00',
+  בzoom: 'פגישה ב-Zoom',
+  מסיבת: 'המסיבה מחר',
+  התשלומים: 'תשלום לטיול',
+  עוגה: 'עוגת יום הולדת',
+  הוועד: 'ועד בית',
   בלו: 'לקנות בלונים',
   ביטל: 'לדבר עם אביטל',
 };
@@ -68,6 +78,10 @@ test('highlights a word together with its niqqud', () => {
 
 test('highlights the stem under another prefix', () => {
   assert.deepEqual(getHighlights('יוצאים לטיול', 'הטיול'), ['טיול']);
+});
+
+test('highlights the singular of a plural query', () => {
+  assert.deepEqual(getHighlights('Bring a cup', 'cups'), ['cup']);
 });
 
 test('highlight ranges are ordered, non-empty and inside the text', () => {

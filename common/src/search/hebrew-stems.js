@@ -14,8 +14,10 @@ const PREFIXES = ['', 'ו']
 const STARTS_WITH_VOWEL = /^ו(?!ו|עד|ידאו|ילונ|יזה|רוד)/;
 /** Three-letter words with these initials (שבת, מים, כסף) are almost never prefixed. */
 const SHORT_ROOT_WORD = /^[משכ]..$/;
-/** The feminine ending changes in the construct and the plural: מסיבה, מסיבת, מסיבות. */
-const FEMININE_WORD = /^(.{4,})ה$/;
+/** The ending changes in the construct and the plural: מסיבה, מסיבת, מסיבות. Shorter stems match unrelated words. */
+const INFLECTED_WORD = /^(.{4,}?)(?:ה|ות|ת|ימ)$/;
+/** An initial ו is doubled after a prefix: ועד, הוועד. */
+const DOUBLED_VAV = /^וו/;
 
 export function isHebrewPrefix(word) {
   return PREFIXES.includes(word);
@@ -23,7 +25,7 @@ export function isHebrewPrefix(word) {
 
 /** Returns the part of a normalized query word that stays the same under any prefix. */
 export function getQueryStem(word) {
-  return removePrefix(word).replace(FEMININE_WORD, '$1');
+  return removePrefix(word).replace(DOUBLED_VAV, 'ו').replace(INFLECTED_WORD, '$1');
 }
 
 function removePrefix(word) {

@@ -1,3 +1,4 @@
+import { mergeRanges } from '../ranges.js';
 import { foldCharacters } from './normalize.js';
 import { parseQuery } from './terms.js';
 
@@ -7,11 +8,16 @@ const ENDS_AT_STEM_START = /(?:^|[^א-ת])[ובלהמשכ]*$/;
 /** Returns the sorted, disjoint `{ startOffset, endOffset }` ranges of `text` that match a word of `query`. */
 export function findSearchMatches(text, query) {
   const { foldedText, sourceOffsets } = foldWithOffsets(text);
-  const foldedRanges = parseQuery(query).flatMap(({ word, stem }) => [
+  const foldedRanges = parseQuery(query).flatMap((queryWord) => findWordRanges(foldedText, queryWord));
+  return mergeRanges(foldedRanges.map((range) => mapToSourceRange(range, sourceOffsets)));
+}
+
+function findWordRanges(foldedText, { word, stem, fallbackTerm }) {
+  const ranges = [
     ...findOccurrences(foldedText, word),
     ...findOccurrences(foldedText, stem).filter(({ startOffset }) => isStemStart(foldedText, startOffset)),
-  ]);
-  return mergeRanges(foldedRanges.map((range) => mapToSourceRange(range, sourceOffsets)));
+  ];
+  return ranges.length > 0 ? ranges : findOccurrences(foldedText, fallbackTerm);
 }
 
 /** `sourceOffsets[i]` is the offset in `text` of the character that produced `foldedText[i]`. */
@@ -45,17 +51,4 @@ function findOccurrences(text, term) {
 
 function isStemStart(text, offset) {
   return ENDS_AT_STEM_START.test(text.slice(Math.max(0, offset - PREFIX_CONTEXT_LENGTH), offset));
-}
-
-function mergeRanges(ranges) {
-  const mergedRanges = [];
-  for (const range of ranges.sort((first, second) => first.startOffset - second.startOffset)) {
-    const previousRange = mergedRanges[mergedRanges.length - 1];
-    if (previousRange && range.startOffset <= previousRange.endOffset) {
-      previousRange.endOffset = Math.max(previousRange.endOffset, range.endOffset);
-    } else {
-      mergedRanges.push(range);
-    }
-  }
-  return mergedRanges;
 }

@@ -3,7 +3,11 @@ import { getQueryStem, isHebrewPrefix, listStemCandidates } from './hebrew-stems
 import { normalizeSearchText } from './normalize.js';
 
 const HEBREW_WORDS = /[א-ת]+/g;
-const HEBREW_QUERY_WORD = /^\(?([א-ת]+)[.,:!?)]*$/;
+const HEBREW_WORD = /^[א-ת]+$/;
+const OUTER_PUNCTUATION = /^[\p{P}\p{Sc}]+|[\p{P}\p{Sc}]+$/gu;
+const HEBREW_LETTER_BEFORE_LATIN_OR_DIGIT = /[א-ת](?=[a-z\d])/g;
+/** An English plural, or a Hebrew feminine or plural ending, after three letters or more. */
+const WORD_WITH_SUFFIX = /^(.{3,}?)(?:ies|s|ה|ות|ת|ימ)$/;
 
 /**
  * Returns the text that search terms are matched against: the item's distinct normalized words, and each Hebrew word
@@ -16,17 +20,28 @@ export function buildSearchText({ title, detail, place, assignee, excerpts = [] 
   return ` ${[...new Set([...text.split(' '), ...stems])].join(' ')}`;
 }
 
-/** Splits a query into `{ word, stem }` pairs, both normalized. Only a Hebrew word has a stem other than itself. */
+function splitQueryWords(text) {
+  const words = text
+    .replace(HEBREW_LETTER_BEFORE_LATIN_OR_DIGIT, '$& ')
+    .split(' ')
+    .map((word) => word.replace(OUTER_PUNCTUATION, ''))
+    .filter(Boolean);
+  // The prefix of "ב-17:00" or "ב17:00" is a separate word by now.
+  return words.filter((word, index) => !isHebrewPrefix(word) || index === words.length - 1);
+}
+
+/**
+ * Splits a query into normalized `{ word, stem, fallbackTerm }` records. Only a Hebrew word has a stem other than
+ * itself. `fallbackTerm` is the word without its suffix, for a query that otherwise has no match.
+ */
 export function parseQuery(query) {
   const text = normalizeSearchText(query);
   if (text.length < MIN_SEARCH_QUERY_LENGTH) return [];
-  const words = text.split(' ');
-  // A hyphenated prefix, as in "ב-17:00", is a separate word after normalization.
-  const contentWords = words.filter((word, index) => !isHebrewPrefix(word) || index === words.length - 1);
-  return contentWords.map((word) => {
-    const hebrewWord = HEBREW_QUERY_WORD.exec(word)?.[1];
-    return { word, stem: hebrewWord ? getQueryStem(hebrewWord) : word };
-  });
+  return splitQueryWords(text).map((word) => ({
+    word,
+    stem: HEBREW_WORD.test(word) ? getQueryStem(word) : word,
+    fallbackTerm: word.replace(WORD_WITH_SUFFIX, '$1'),
+  }));
 }
 
 /**
@@ -36,8 +51,7 @@ export function parseQuery(query) {
 export function getSearchTermSets(query) {
   const queryWords = parseQuery(query);
   if (queryWords.length === 0) return [];
-  const literalTerms = queryWords.map(({ word }) => word);
-  if (queryWords.every(({ word, stem }) => stem === word)) return [literalTerms];
   const stemTerms = queryWords.map(({ word, stem }) => (stem === word ? word : ` ${stem}`));
-  return [stemTerms, literalTerms];
+  const fallbackTerms = queryWords.map(({ fallbackTerm }) => fallbackTerm);
+  return stemTerms.every((term, index) => term === fallbackTerms[index]) ? [stemTerms] : [stemTerms, fallbackTerms];
 }

@@ -1,17 +1,10 @@
+import { mergeRanges } from '@tachles/common';
+
 const NEIGHBOUR_COUNT = 2;
 
 /** Returns the sorted, disjoint `{ startOffset, endOffset }` ranges that `sourceRanges` cites in one message. */
 export function getHighlights(sourceRanges, messageIndex) {
-  const ranges = sourceRanges
-    .filter((range) => range.messageIndex === messageIndex)
-    .sort((first, second) => first.startOffset - second.startOffset);
-  const highlights = [];
-  for (const { startOffset, endOffset } of ranges) {
-    const previous = highlights.at(-1);
-    if (previous && startOffset <= previous.endOffset) previous.endOffset = Math.max(previous.endOffset, endOffset);
-    else highlights.push({ startOffset, endOffset });
-  }
-  return highlights;
+  return mergeRanges(sourceRanges.filter((range) => range.messageIndex === messageIndex));
 }
 
 /** Returns the cited messages and up to NEIGHBOUR_COUNT messages on each side of them, by index. */
