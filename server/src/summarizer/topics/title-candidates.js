@@ -83,7 +83,7 @@ function describeTitle({ thread, keyword, occurrences }, getPassage) {
 }
 
 /** Returns the possible titles of `thread` with their scores, best first. */
-function rankTitleCandidates(thread, { getKeyword, getPassage, model }) {
+export function rankTitleCandidates(thread, { getKeyword, getPassage, model }) {
   return listTitleCandidates(thread, getKeyword)
     .map((candidate) => ({
       ...candidate,
