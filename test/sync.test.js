@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { pressButton, pressByRole } from './interactions';
@@ -69,6 +69,20 @@ test('a launch shows the display name that another phone saved', async () => {
   await renderApp({ account });
 
   expect(await screen.findByText(/, Maya$/)).toBeOnTheScreen();
+});
+
+test("a dismissal that syncs late updates the Chat's counts", async () => {
+  const { httpAdapter, recover } = createFailingAdapter(/^\/items\//);
+  await renderDigest({ items: [...items, { type: 'todo', title: 'Order the cake' }] }, { httpAdapter });
+  fireEvent(await screen.findByText('Bring cups'), 'longPress');
+  await pressButton('Dismiss');
+  await pullToRefresh();
+  recover();
+
+  await pressByRole('checkbox', 'Order the cake');
+  for (const name of ['Back', /^School/]) await pressButton(name);
+
+  expect(await screen.findByText('1 to-do')).toBeOnTheScreen();
 });
 
 test('a change that the server rejects is reported', async () => {

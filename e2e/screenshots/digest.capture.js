@@ -122,4 +122,7 @@ test('Source', async ({ app, page, demo, server, language, captureScreen }) => {
   await app.setServerReachable(true);
   await app.advanceClock(25 * HOUR_MS);
   await captureSource('source-expired');
+  await page.goto(`${chatPath}/items/${crypto.randomUUID()}`);
+  await expect(app.getByRole('heading', 'source:missing.title')).toBeVisible();
+  await captureScreen('source-missing');
 });

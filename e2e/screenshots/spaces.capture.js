@@ -48,8 +48,10 @@ test('Home and Space detail', async ({ app, page, demo, language, captureScreen 
   await captureScreen('chat-delete');
   await app.pressButton('common:cancel');
 
-  await app.getByRole('tab', 'spaces:tabs.event').click();
-  await captureScreen('space-events');
+  for (const type of ['event', 'todo', 'decision', 'question', 'topic']) {
+    await app.getByRole('tab', `spaces:tabs.${type}`).click();
+    await captureScreen(`space-${type}s`);
+  }
 
   await app.pressButton('spaces:edit');
   await page.getByRole('radio', { name: '🎓' }).click();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../i18n/locale-context';
 import { useNow } from '../../lib/use-now';
-import { filterTodos } from './todo-filters';
+import { filterTodos, findChatNeedingSelfSender } from './todo-filters';
 import { getTodoHeadline } from './todo-groups';
 import { useTodoItems } from './use-todo-items';
 
@@ -15,5 +15,6 @@ export function useTodoHeadline() {
   if (!query.data) return null;
 
   const { key, count } = getTodoHeadline(filterTodos(query.data, 'mine', chatsById), now, firstWeekday);
+  if (key === 'none' && findChatNeedingSelfSender(query.data, chatsById)) return t('headline.unidentified');
   return t(`headline.${key}`, { count });
 }

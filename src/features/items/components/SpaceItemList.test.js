@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressByRole } from '../../../../test/interactions';
-import { getDay, seedChat } from '../../../../test/item-screens';
+import { createFailingAdapter, getDay, seedChat } from '../../../../test/item-screens';
 import { renderApp } from '../../../../test/render-app';
 
 const PARTY = { type: 'event', title: 'Class party', startAt: getDay(10) };
@@ -25,4 +25,15 @@ test('a type without items shows its empty state', async () => {
   await pressByRole('tab', 'Decisions');
 
   expect(await screen.findByText('No decisions yet')).toBeOnTheScreen();
+});
+
+test("an item's menu omits Share, which names the Chat, when the Chats fail to load", async () => {
+  const { account, space } = await seedChat({ items: [{ type: 'todo', title: 'Bring cups' }] });
+  await renderApp({ account, url: `/spaces/${space.id}`, httpAdapter: createFailingAdapter(/^\/chats$/).httpAdapter });
+  await pressByRole('tab', 'To-dos');
+
+  fireEvent(await screen.findByText('Bring cups'), 'longPress');
+
+  await screen.findByRole('button', { name: 'Dismiss' });
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 });

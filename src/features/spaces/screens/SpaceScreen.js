@@ -48,7 +48,8 @@ function SpaceContent({ space, onEdit }) {
   return (
     <Screen
       header={<SpaceHeader space={space} tab={tab} onTabChange={setTab} onEdit={onEdit} />}
-      floatingButton={<FloatingButton icon={Plus} label={t('importHere')} onPress={openImport} />}
+      // In the other tabs it would cover the pins.
+      floatingButton={tab === CHATS_TAB && <FloatingButton icon={Plus} label={t('importHere')} onPress={openImport} />}
     >
       {tab === CHATS_TAB ? (
         <ChatList spaceId={space.id} footer={pinnedStrip} onImport={openImport} />

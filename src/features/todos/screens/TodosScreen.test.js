@@ -96,3 +96,13 @@ test.each([
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
+
+test("Home's headline does not claim that nothing is due before the user has picked a name", async () => {
+  const { account } = await seedChat({
+    items: [{ type: 'todo', title: 'Bring cups', assignee: 'Tom', dueAt: getDay(0) }],
+  });
+
+  await renderApp({ account });
+
+  expect(await screen.findByText('Pick your name to see your to-dos')).toBeOnTheScreen();
+});
