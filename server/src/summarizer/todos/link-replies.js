@@ -68,13 +68,31 @@ function linkReminders(context, turn, todos, maxOverlap) {
   }
 }
 
+function listTodosOfOthers({ store }, { message, terms }) {
+  const isOfOther = (todo) =>
+    todo.status !== 'done' && todo.assignee !== message.sender && todo.lastMessage !== message;
+  return store.findCandidates(message, terms).filter(isOfOther);
+}
+
+/** Links the "Me!" of "Me! I'll bring my own kit", so that what follows can be read as part of the accepted task. */
+export function linkOpeningAcceptance(context, turn) {
+  const [{ markers, sentence }] = turn.utterances;
+  const [firstAct] = turn.acts;
+  if (
+    !firstAct ||
+    !markers.includes('acceptance') ||
+    firstAct.form === 'claim' ||
+    firstAct.action.clause === sentence.clauses[0]
+  )
+    return;
+  const todos = listTodosOfOthers(context, turn).filter((todo) => !todo.assignee || todo.isReleased);
+  linkVolunteer(context, turn, todos, context.store.measureMaxOverlap(todos, turn.terms));
+}
+
 /** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */
 export function linkReplies(context, turn) {
-  const { message, terms } = turn;
-  const todos = context.store
-    .findCandidates(message, terms)
-    .filter((todo) => todo.status !== 'done' && todo.assignee !== message.sender && todo.lastMessage !== message);
-  const maxOverlap = context.store.measureMaxOverlap(todos, terms);
+  const todos = listTodosOfOthers(context, turn);
+  const maxOverlap = context.store.measureMaxOverlap(todos, turn.terms);
   linkVolunteer(context, turn, todos, maxOverlap);
   linkReminders(context, turn, todos, maxOverlap);
 }

@@ -5,7 +5,7 @@ import { linkCancellation } from './link-cancellation.js';
 import { linkListEntries } from './link-lists.js';
 import { linkPostponement } from './link-postponement.js';
 import { linkProgress } from './link-progress.js';
-import { linkJoining, linkReplies } from './link-replies.js';
+import { linkJoining, linkOpeningAcceptance, linkReplies } from './link-replies.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
 const MIN_ACT_SCORE = -2.5;
@@ -32,6 +32,7 @@ export function linkTurn(context, turn) {
   if (linkJoining(context, turn)) return;
   const postponed = linkPostponement(context, turn);
   linkProgress(context, turn);
+  linkOpeningAcceptance(context, turn);
   for (const act of acts) {
     if (!postponed || !isPartOfPostponement(context.store, postponed, act)) linkAct(context, act);
   }

@@ -14,6 +14,7 @@ export const SUBJECTS = {
     someone else?, anyone else?, who else?, whos, wholl, one|any|either|some|two of you|us|the|ye, whoever
     a|one|another|two|three|2|3|4|5|6|four|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers
     a family|person, volunteer|volunteers needed|wanted|required, a few|couple of? people|parents|volunteers|helpers
+    one|another|two|three|four|2|3|4 more? family|families|person|people|adult|adults|mums|moms|mothers|dads|fathers|hands
   `),
   everyone: parseList(`
     everyone else?, every one, you all|lot|guys|each, all|each|both of you|us, we all|each, they do? all

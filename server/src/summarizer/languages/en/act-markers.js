@@ -4,7 +4,7 @@ import { parseList } from '../../text/word-list.js';
 /** Phrases that count only as a whole clause, apart from names, dates and emoji. */
 export const REPLIES = {
   acceptance: parseList(`
-    me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, 🙋, 🙋‍♀️, 🙋‍♂️, ✋, i|we have one|some, ive|weve got one|some
+    me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, im going to, 🙋, 🙋‍♀️, 🙋‍♂️, ✋, i|we have one|some, ive|weve got one|some
   `),
   joining: parseList('me|us too|also, me as well, and me, i|we can too|also, i can as well, so can i, i can help too'),
   assent: parseList(`
@@ -25,7 +25,7 @@ export const MARKERS = {
   acceptance: parseList(`
     im? on it, will|can do, leave it|that|them|this with|to me|us, put me|us down, sign me|us up, count me|us in, happy to help?
     i|ive|we|weve got it|this|that|you, i volunteer, consider it done, give it here, my turn, im your man|woman|guy|girl
-    ill do, works for me|us, im going to, dibs, i can do, allow me, im free|around|available|off, i|we have a|one? spare? seat|seats|room|space
+    works for me|us, dibs, allow me, im free|around|available|off, i|we have a|one? spare? seat|seats|room|space
   `),
   volunteerCall: parseList(`
     any volunteers|volunteer|takers|offers, volunteers, anyone, whos on it|this|that, whos up for it|this|that, up for grabs

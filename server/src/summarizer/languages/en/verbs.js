@@ -10,7 +10,10 @@ export const VERBS = {
     take took taken, drive drove driven, collect, fetch, pick, grab, walk, escort, accompany, chaperone, ferry, tow
   `),
   buy: parseList('buy bought, get got gotten, order, purchase, source, shop, restock, acquire, preorder, stock, top'),
-  book: parseList('book, reserve, rent, hire, schedule, rebook, reschedule, cancel, renew, secure, extend'),
+  book: parseList(`
+    book, reserve, rent, hire, schedule, rebook, reschedule, cancel, renew, secure, extend
+    block
+  `),
   pay: parseList(`
     pay paid, transfer, venmo, zelle, paypal, revolut, etransfer, gpay, reimburse, refund, repay repaid, settle, chip
     deposit, wire, remit, invoice, bank
@@ -30,6 +33,7 @@ export const VERBS = {
     sew sewed sewn, knit, wrap, laminate, photocopy, copy, draw drew drawn, compile, edit, translate, record, film
     photograph, decorate, cut cut, roast, grill, whip, mock, assemble, frame, engrave, redo redid redone, hem, iron
     chop, ice, stitch, alter, finalise, finalize, collate, proofread proofread, freeze froze frozen, defrost
+    slice, peel, marinate, smoke, fry, butter
   `),
   register: parseList(`
     sign, fill, complete, register, enrol, enroll, rsvp, confirm, vote, apply, reply, respond, enter, add, update
@@ -42,6 +46,7 @@ export const VERBS = {
     hoover, vacuum, scrub, strip, drain, bleed bled, seal, tighten, connect, disconnect, unplug, fold, stack, tie, spray
     pop, stick stuck, throw threw thrown, chuck, bung, swap, dispose, recycle, refill, pump, pin, tape, dismantle
     strim, stuff, polish, oil, sand, varnish, dust, mop, jetwash, descale, vacate, sharpen, inflate, erect
+    restore, wheel, lay laid, rehang rehung, repaint, rewire
   `),
   check: parseList(`
     check, find found, look, compare, price, research, measure, count, review, verify, test, inspect, investigate
