@@ -4,7 +4,7 @@ import { normalizeSearchText } from './normalize.js';
 
 const HEBREW_WORDS = /[א-ת]+/g;
 const HEBREW_WORD = /^[א-ת]+$/;
-const OUTER_PUNCTUATION = /^[\p{P}\p{Sc}]+|[\p{P}\p{Sc}]+$/gu;
+const OUTER_PUNCTUATION = /^[(\p{Sc}]+|[.,:;!?…)\p{Sc}]+$/gu;
 const HEBREW_LETTER_BEFORE_LATIN_OR_DIGIT = /[א-ת](?=[a-z\d])/g;
 /** An English plural, or a Hebrew feminine or plural ending, after three letters or more. */
 const WORD_WITH_SUFFIX = /^(.{3,}?)(?:ies|s|ה|ות|ת|ימ)$/;
