@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const DEFAULT_TIMEOUT_MS = 30_000;
+/** Only a failing test waits this long, so it allows for a heavily loaded machine. */
+const DEFAULT_TIMEOUT_MS = 180_000;
 const DEFAULT_INTERVAL_MS = 20;
 
 /** Polls `getValue` and resolves to its first truthy result. `description` names the condition in a timeout error. */

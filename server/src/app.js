@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
@@ -7,7 +6,7 @@ import { registerSignInRoutes, registerSignOutRoute, requireSession } from './au
 import { registerChatRoutes } from './chats/routes.js';
 import { registerHealthRoute } from './health/routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
-import { closeConnectionsOnShutdown, disableCaching, encodePayload, ignoreEmptyBody } from './http/hooks.js';
+import { closeConnectionsOnShutdown, encodePayload, ignoreEmptyBody, setSecurityHeaders } from './http/hooks.js';
 import { SingleLineLogController } from './http/log-controller.js';
 import { swaggerOptions } from './http/openapi.js';
 import { compileSerializer } from './http/serializer.js';
@@ -52,14 +51,13 @@ export async function buildApp({ services, logger, rateLimits, trustProxy = fals
 
   for (const [plugin, options] of plugins) await app.register(plugin, options);
   await app.register(swagger, swaggerOptions);
-  await app.register(helmet);
   await app.register(rateLimit, {
     global: false,
     max: rateLimits.requestsPerIpPerMinute,
     timeWindow: MINUTE_MS,
     errorResponseBuilder: (request, { max }) => new ApiError('too_many_requests', `more than ${max} requests a minute`),
   });
-  app.addHook('onRequest', disableCaching);
+  app.addHook('onRequest', setSecurityHeaders);
   app.addHook('onRequest', ignoreEmptyBody);
   // The plugin's global mode adds route-level hooks, which would run after authentication and miss rejected tokens.
   app.addHook('onRequest', app.rateLimit());

@@ -35,7 +35,7 @@ export function createSessionRepository(database) {
 
     findById(sessionId, now) {
       const sql = 'select id, user_id, generation from sessions where id = $1 and expires_at > $2';
-      return database.queryRow(sql, [sessionId, now]);
+      return database.queryRow(sql, [sessionId, now], 'findSession');
     },
 
     /** Has no effect unless `generation` is the session's current one. */

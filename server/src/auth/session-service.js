@@ -16,9 +16,9 @@ export function createSessionService({ repositories, clock, computeHash }) {
   const tokenCodec = createTokenCodec({ computeHash, clock });
   const getNextExpiry = () => addMilliseconds(clock.now(), SESSION_TTL_MS);
 
-  async function issueTokens(session) {
+  function issueTokens(session) {
     return {
-      accessToken: await tokenCodec.encodeAccessToken(session),
+      accessToken: tokenCodec.encodeAccessToken(session),
       refreshToken: tokenCodec.encodeRefreshToken(session),
     };
   }
@@ -31,7 +31,7 @@ export function createSessionService({ repositories, clock, computeHash }) {
 
   /** Reads the session on every call, so that sign-out and deletion take effect before `accessToken` expires. */
   async function authenticateToken(accessToken) {
-    const sessionId = await tokenCodec.decodeAccessToken(accessToken);
+    const sessionId = tokenCodec.decodeAccessToken(accessToken);
     if (!sessionId) throw new ApiError('unauthorized', 'the access token is missing, invalid or expired');
     return getActiveSession(repositories, sessionId, clock.now());
   }

@@ -1,35 +1,28 @@
-import { subtle } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import { isEqualInConstantTime } from '../lib/keyed-hash.js';
-import { addMilliseconds, MINUTE_MS } from '../lib/time.js';
+import { SECOND_MS } from '../lib/time.js';
 
-const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_TTL_SECONDS = 15 * 60;
 const JWT_ALGORITHM = 'HS256';
 
-/** Given anything but a CryptoKey, jose imports the key again for every token. */
-function importSigningKey(encodedKey) {
-  const keyBytes = Buffer.from(encodedKey, 'base64url');
-  return subtle.importKey('raw', keyBytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
-}
-
 export function createTokenCodec({ computeHash, clock }) {
-  const signingKey = importSigningKey(computeHash('signingKey', JWT_ALGORITHM));
+  const key = computeHash('signingKey', JWT_ALGORITHM);
+  const signJwt = createSigner({ key, algorithm: JWT_ALGORITHM, noTimestamp: true });
+  // The verifier would compare `exp` with the system time, so decodeAccessToken compares it with `clock`.
+  const verifyJwt = createVerifier({ key, algorithms: [JWT_ALGORITHM], ignoreExpiration: true });
+  const getEpochSeconds = () => Math.floor(clock.now().getTime() / SECOND_MS);
 
-  async function encodeAccessToken(session) {
-    return new SignJWT({ sid: session.id })
-      .setProtectedHeader({ alg: JWT_ALGORITHM })
-      .setExpirationTime(addMilliseconds(clock.now(), ACCESS_TOKEN_TTL_MS))
-      .sign(await signingKey);
+  function encodeAccessToken(session) {
+    return signJwt({ sid: session.id, exp: getEpochSeconds() + ACCESS_TOKEN_TTL_SECONDS });
   }
 
   /** Returns the session id, or null if `token` is invalid or expired. */
-  async function decodeAccessToken(token) {
+  function decodeAccessToken(token) {
     try {
-      const options = { algorithms: [JWT_ALGORITHM], currentDate: clock.now() };
-      const { payload } = await jwtVerify(token, await signingKey, options);
-      return payload.sid;
+      const { sid, exp } = verifyJwt(token);
+      return exp > getEpochSeconds() ? sid : null;
     } catch (error) {
-      if (error instanceof errors.JOSEError) return null;
+      if (error instanceof TokenError) return null;
       throw error;
     }
   }

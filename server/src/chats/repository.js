@@ -1,26 +1,26 @@
 import { insertRecords } from '../database/rows.js';
 
+const COLUMNS = `id, user_id, space_id, idempotency_key, content_hash, title, normalized_title, lang_hint,
+  date_order, time_zone, period_start, period_end, message_count, is_truncated, senders, self_sender,
+  is_self_sender_answered, is_reimport, status, queued_at, created_at, transcript_expires_at, summary_expires_at`;
+
 /** $1 is the user id and $2 the current time. `item_counts` omits the types that have no item. */
 const SELECT_USER_CHATS = `
-  select chats.*, (
+  select ${COLUMNS}, (
     select coalesce(json_object_agg(type, item_count), '{}') from (
       select type, count(*) as item_count from items where chat_id = chats.id and not is_dismissed group by type
     ) as counts
   ) as item_counts
   from chats where user_id = $1 and summary_expires_at > $2`;
 
-const INSERT_COLUMNS = `id, user_id, space_id, idempotency_key, content_hash, title, normalized_title, lang_hint,
-  date_order, time_zone, period_start, period_end, message_count, is_truncated, senders, self_sender,
-  is_self_sender_answered, is_reimport, status, queued_at, created_at, transcript_expires_at, summary_expires_at`;
-
 export function createChatRepository(database) {
   return {
     insert(chat) {
-      return insertRecords(database, 'chats', INSERT_COLUMNS, [chat]);
+      return insertRecords(database, 'chats', COLUMNS, [chat]);
     },
 
     findById(userId, chatId, now) {
-      return database.queryRow(`${SELECT_USER_CHATS} and id = $3`, [userId, now, chatId]);
+      return database.queryRow(`${SELECT_USER_CHATS} and id = $3`, [userId, now, chatId], 'findChat');
     },
 
     findByIdempotencyKey(userId, idempotencyKey) {

@@ -1,5 +1,13 @@
-export async function disableCaching(request, reply) {
-  reply.header('cache-control', 'no-store');
+/** The API serves only JSON, so the policy allows no resources or framing. */
+const SECURITY_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
+export async function setSecurityHeaders(request, reply) {
+  reply.headers(SECURITY_HEADERS);
 }
 
 /** axios sets a Content-Type on a POST without data, and Fastify would reject the request as unparsable. */

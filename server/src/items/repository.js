@@ -32,7 +32,7 @@ export function createItemRepository(database) {
 
     listByChat(userId, chatId, now) {
       const sql = `${SELECT_USER_ITEMS} and chat_id = $3 order by sequence_number`;
-      return database.queryRows(sql, [userId, now, chatId]);
+      return database.queryRows(sql, [userId, now, chatId], 'listChatItems');
     },
 
     listByLineage(userId, lineageId, now) {

@@ -1,6 +1,8 @@
 import { Piscina } from 'piscina';
 
 const MAX_THREAD_HEAP_MB = 1024;
+/** The summarizer allocates many short-lived objects, which a larger young generation collects less often. */
+const MAX_YOUNG_GENERATION_MB = 64;
 
 /**
  * Starts threads that run the `runTask` export of `moduleUrl` off the event loop. A task that exceeds `timeoutMs` or
@@ -12,7 +14,7 @@ export async function startThreadPool({ moduleUrl, threadCount, timeoutMs, warmU
     name: 'runTask',
     minThreads: threadCount,
     maxThreads: threadCount,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MB },
+    resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MB, maxYoungGenerationSizeMb: MAX_YOUNG_GENERATION_MB },
   });
   // Besides speeding up the first task, this makes `close` safe: Node 20 aborts if a thread ends while loading modules.
   await Promise.all(Array.from({ length: threadCount }, () => pool.run(warmUpTask)));

@@ -46,3 +46,20 @@ describe('dropped PostgreSQL connections', () => {
     assert.equal((await listChatItems(fixture.client, chatId)).length, 6);
   });
 });
+
+describe('blocked transactions', () => {
+  const fixture = useServer('PostgreSQL');
+
+  test('do not delay a status poll', async () => {
+    const { id: chatId, spaceId } = await importChat(fixture.client);
+    const lock = await lockTable(fixture.databaseUrl, 'transcripts');
+    const uploads = Array.from({ length: 20 }, () => uploadChat(fixture.client, { spaceId }));
+    await lock.waitForInsert();
+
+    const response = await fixture.client.get(`/chats/${chatId}`);
+    await lock.release();
+    await Promise.all(uploads);
+
+    assert.equal(response.status, 200);
+  });
+});

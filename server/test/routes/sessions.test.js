@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { decodeJwt, UnsecuredJWT } from 'jose';
+import { createDecoder, createSigner } from 'fast-jwt';
 import { DAY_MS, MINUTE_MS } from '../../src/lib/time.js';
 import { assertError, createClient, getBody, signIn } from '../support/client.js';
 import { describeEachBackend } from '../support/fixture.js';
@@ -8,6 +8,7 @@ import { describeEachBackend } from '../support/fixture.js';
 describeEachBackend('sessions', (fixture) => {
   const postRefreshToken = (refreshToken) => fixture.anonymousClient.post('/auth/refresh', { refreshToken });
   const getUser = (accessToken) => createClient(fixture.server.url, { accessToken }).get('/me');
+  const getClaims = () => createDecoder()(fixture.client.session.accessToken);
 
   test('replaces an access token that expired after 15 minutes', async () => {
     fixture.server.clock.advance(15 * MINUTE_MS);
@@ -19,9 +20,13 @@ describeEachBackend('sessions', (fixture) => {
   });
 
   test('rejects an unsigned access token', async () => {
-    const unsignedToken = new UnsecuredJWT(decodeJwt(fixture.client.session.accessToken)).encode();
+    const unsignedToken = createSigner({ algorithm: 'none' })(getClaims());
 
     assertError(await getUser(unsignedToken), 401, 'unauthorized');
+  });
+
+  test('rejects an access token signed with another key', async () => {
+    assertError(await getUser(createSigner({ key: 'other' })(getClaims())), 401, 'unauthorized');
   });
 
   test('rejects each kind of token in the role of the other', async () => {

@@ -9,7 +9,6 @@ import { waitUntil } from '../../dev/wait-until.js';
 
 const SERVER_DIRECTORY = new URL('../..', import.meta.url);
 export const LISTENING_URL = /listening at (http:\/\/[\d.]+:\d+)/;
-const OUTPUT_TIMEOUT_MS = 120_000;
 const UNREACHABLE_RATE_LIMIT = '1000000000';
 
 /** Runs a script of the server with only the variables in `environment`. */
@@ -26,8 +25,7 @@ export function spawnScript(scriptPath, environment) {
 
   const waitForExit = async () => ({ exitCode: (await closed)[0], output });
   return {
-    waitForOutput: (pattern) =>
-      waitUntil(`${scriptPath} prints ${pattern}`, () => matchOutput(pattern), { timeoutMs: OUTPUT_TIMEOUT_MS }),
+    waitForOutput: (pattern) => waitUntil(`${scriptPath} prints ${pattern}`, () => matchOutput(pattern)),
     waitForExit,
     stop(signal) {
       child.kill(signal);
