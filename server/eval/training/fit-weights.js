@@ -8,9 +8,16 @@ const DECIMAL_PLACES = 2;
 
 /** @typedef {{ features: object, isCorrect: boolean }[]} Example The options of one decision. */
 
+/** Returns the `[name, value]` pairs of `features` and of nested Features, without the values that count as 0. */
+function listActiveFeatures(features) {
+  return Object.entries(features)
+    .filter(([, value]) => value)
+    .flatMap(([name, value]) => (typeof value === 'object' ? listActiveFeatures(value) : [[name, value]]));
+}
+
 /** Returns `features` as parallel arrays of parameter indexes and values, and registers new parameters. */
 function encodeOption({ features, isCorrect }, indexesByPath) {
-  const entries = Object.entries({ bias: true, ...features }).filter(([, value]) => value);
+  const entries = listActiveFeatures({ bias: true, features });
   const indexes = entries.map(([name, value]) => {
     const path = typeof value === 'string' ? `${name}/${value}` : name;
     if (!indexesByPath.has(path)) indexesByPath.set(path, indexesByPath.size);

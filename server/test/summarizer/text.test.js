@@ -63,10 +63,12 @@ describe('phrases', () => {
   });
 
   test('accepts a Hebrew prefix only when the table allows it', () => {
+    const exactTable = compilePhrases(['מסיבה']);
+    const prefixTable = compilePhrases(['מסיבה'], { allowPrefixes: true });
     const tokens = tokenize('למסיבה');
 
-    assert.equal(findPhrase(tokens, compilePhrases(['מסיבה'])), null);
-    assert.equal(findPhrase(tokens, compilePhrases(['מסיבה'], { allowPrefixes: true })).end, 1);
+    assert.equal(findPhrase(tokens, exactTable), null);
+    assert.equal(findPhrase(tokens, prefixTable).end, 1);
   });
 });
 

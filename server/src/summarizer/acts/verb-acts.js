@@ -1,5 +1,5 @@
 import { guessHebrewVerb } from '../languages/he/conjugation.js';
-import { matchPhraseAt } from '../text/phrases.js';
+import { matchPhraseAs, matchPhraseAt } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { AUXILIARIES, IDIOMS } from './cues.js';
 import { findDeadline } from './dates.js';
@@ -15,7 +15,6 @@ const HEBREW_OWN_OBJECT = /^(?:לי|לנו|אותי)$/;
 const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
 const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
 const MAX_SUBJECT_LENGTH = 3;
-const MAX_IDIOM_LENGTH = 5;
 
 /** Returns the readings of a token as a verb. Where only a verb can stand, a word is one even if it is unlisted. */
 function listVerbReadings({ subject, modals, gapLength }, { tokens, dates }, index) {
@@ -64,8 +63,8 @@ function isPastAt(context, { tokens }, index, verb) {
 
 /** Tells whether `verb` begins an expression such as "let me know", which is a task only with a deadline. */
 function isIdiomAt(clause, index, verb) {
-  const words = [{ normalized: verb.lemma, forms: [] }, ...clause.tokens.slice(index + 1, index + MAX_IDIOM_LENGTH)];
-  return matchPhraseAt(words, 0, IDIOMS) !== null && !(verb.category === 'contact' && findDeadline(clause));
+  const isIdiom = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOMS) !== null;
+  return isIdiom && !(verb.category === 'contact' && findDeadline(clause));
 }
 
 /** Returns `{ verb, subject, form }` if `clause.tokens[index]` is the verb of a task in `context`, or null. */

@@ -1,5 +1,5 @@
 import { detectLanguage } from '../text/spans.js';
-import { tokenize } from '../text/tokens.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { createLexemes } from './lexemes.js';
 import { CONVENTIONS_BY_LANGUAGE, hasDateWord } from './lexicon.js';
 import { mergeParts } from './merge.js';
@@ -91,7 +91,7 @@ function createDateMatch(part, previousPart, context) {
  * @returns {DateMatch[]} In text order.
  */
 export function findDates(text, options) {
-  const tokens = options.tokens ?? tokenize(text);
+  const tokens = options.tokens ?? tokenizeWithoutTerms(text);
   if (!hasDateWord(tokens)) return [];
   const lexemes = createLexemes(text, tokens);
   const context = createContext(text, tokens, lexemes, options);

@@ -4,7 +4,7 @@ import * as en from '../languages/en/date-words.js';
 import * as heHints from '../languages/he/date-hints.js';
 import * as heHolidays from '../languages/he/date-holidays.js';
 import * as he from '../languages/he/date-words.js';
-import { compilePhrases, matchPhraseAt } from '../text/phrases.js';
+import { compilePhrases, getMatchedPrefix, matchPhraseAt } from '../text/phrases.js';
 import { parseList } from '../text/word-list.js';
 
 /**
@@ -87,9 +87,7 @@ export function getPrefixTags(letter) {
 export function matchDatePhrase(tokens, start) {
   const match = matchPhraseAt(tokens, start, PHRASES);
   if (!match) return null;
-  const { normalized, forms } = tokens[start];
-  const firstWord = forms.find((form) => PHRASES.root.children.has(form));
-  return { tags: TAGS_BY_PHRASE.get(match.label), prefix: normalized.slice(0, -firstWord.length), end: match.end };
+  return { tags: TAGS_BY_PHRASE.get(match.label), prefix: getMatchedPrefix(tokens[start], PHRASES), end: match.end };
 }
 
 /** Tells cheaply whether `tokens` can hold a date at all, which most messages cannot. */

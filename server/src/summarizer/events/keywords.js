@@ -2,9 +2,15 @@ import * as enNames from '../languages/en/event-names.js';
 import * as en from '../languages/en/event-nouns.js';
 import * as heNames from '../languages/he/event-names.js';
 import * as he from '../languages/he/event-nouns.js';
-import { compileBilingualPhrases, compilePhrases, findPhrases, matchPhraseBefore } from '../text/phrases.js';
+import {
+  compileBilingualPhrases,
+  compilePhrases,
+  findPhrases,
+  getMatchedPrefix,
+  matchPhraseBefore,
+} from '../text/phrases.js';
 import { isNameWord } from './names/name-words.js';
-import { getMatchedPrefix, isJoinedToNext } from './words.js';
+import { isJoinedToNext } from './words.js';
 
 /**
  * The words that name or state an event.

@@ -9,12 +9,6 @@ export function isCapitalized(token) {
   return CAPITALIZED.test(token.text);
 }
 
-/** Returns the Hebrew prefix that `token` has if it is the first word of a phrase of the compiled `table`. */
-export function getMatchedPrefix({ normalized, forms }, table) {
-  const word = forms.find((form) => table.root.children.has(form)) ?? normalized;
-  return normalized.slice(0, normalized.length - word.length);
-}
-
 /** Returns ה if a noun that loses its `prefix` still needs the article, as באולם החדש does for its adjective. */
 export function getHebrewArticle(prefix, nextToken) {
   return prefix !== '' && HEBREW_DEFINITE_ADJECTIVE.test(nextToken?.normalized ?? '') ? 'ה' : '';

@@ -1,6 +1,6 @@
 import * as en from '../languages/en/names.js';
 import * as he from '../languages/he/names.js';
-import { tokenize } from '../text/tokens.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
 
 export const POSSESSIVE = /['’]s$/;
 const NAME_END = /[(,|]|\s[-–]/;
@@ -22,7 +22,7 @@ function isAfterName(token, previous) {
  *   "Mike", and those of "Coach" and "Ross".
  */
 export function parseDisplayName(sender) {
-  const tokens = tokenize(sender);
+  const tokens = tokenizeWithoutTerms(sender);
   const start = tokens.findIndex((token) => token.kind === 'word');
   if (start === -1) return { tokens, firstName: undefined, otherNames: [] };
   const end = tokens.findIndex((token, index) => index > start && isAfterName(token, tokens[index - 1]));

@@ -87,14 +87,16 @@ export function buildMembers(senders) {
   const candidateCache = new Map();
 
   function getCandidates(token) {
-    const name = token.normalized;
-    if (!candidateCache.has(token.text)) {
-      const candidates =
+    let candidates = candidateCache.get(token.text);
+    if (!candidates) {
+      const name = token.normalized;
+      candidates =
         listCandidates(index, token, name) ??
-        (HEBREW_CONJUNCTION.test(name) && listCandidates(index, token, name.slice(1)));
-      candidateCache.set(token.text, candidates || []);
+        (HEBREW_CONJUNCTION.test(name) ? listCandidates(index, token, name.slice(1)) : undefined) ??
+        [];
+      candidateCache.set(token.text, candidates);
     }
-    return candidateCache.get(token.text);
+    return candidates;
   }
 
   return {

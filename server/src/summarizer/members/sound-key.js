@@ -28,6 +28,8 @@ const SPELLING = new RegExp([...SOUNDS.keys()].sort((left, right) => right.lengt
 
 /** Returns a key that a name shares with its transliteration: "katya" and "קטיה" both give "kty". */
 export function getSoundKey(name) {
-  const spellings = name.replace(INITIAL_VOWEL, '').replace(DOUBLED_LETTER, '$1').match(SPELLING) ?? [];
-  return (INITIAL_VOWEL.test(name) ? 'a' : '') + spellings.map((spelling) => SOUNDS.get(spelling)).join('');
+  const rest = name.replace(INITIAL_VOWEL, '');
+  let key = rest === name ? '' : 'a';
+  for (const spelling of rest.replace(DOUBLED_LETTER, '$1').match(SPELLING) ?? []) key += SOUNDS.get(spelling);
+  return key;
 }

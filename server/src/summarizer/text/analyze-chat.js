@@ -1,12 +1,12 @@
 import { inferDateOrder } from '../dates/date-order.js';
 import { findDates } from '../dates/index.js';
 import { buildMembers } from '../members/index.js';
+import { internString } from './intern.js';
 import { getMessageKind } from './message-kind.js';
 import { collectTerms, detectLanguage, splitSentences } from './spans.js';
 import { buildTermIndex } from './term-index.js';
-import { splitTokens } from './token-patterns.js';
 import { createTokens } from './tokens.js';
-import { buildVocabulary } from './vocabulary.js';
+import { analyzeWords } from './vocabulary.js';
 
 /**
  * @typedef {object} AnalyzedMessage
@@ -35,16 +35,20 @@ function attachDates(tokens, dates) {
   }
 }
 
-function analyzeMessage(
-  { index, sender, sentAt, text, kind, tokenTexts },
-  { vocabulary, language, dateOrder, memberNames },
-) {
-  const tokens = createTokens(text, tokenTexts, vocabulary);
+function listClauses(sentences) {
+  if (sentences.length === 1) return sentences[0].clauses;
+  const clauses = [];
+  for (const sentence of sentences) for (const clause of sentence.clauses) clauses.push(clause);
+  return clauses;
+}
+
+function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { language, dateOrder, memberNames }) {
+  const tokens = createTokens(text, words);
   const dates = findDates(text, { sentAt, dateOrder, tokens, memberNames });
   attachDates(tokens, dates);
   const message = {
     index,
-    sender,
+    sender: internString(sender),
     sentAt,
     timeMs: Date.parse(`${sentAt}Z`),
     text,
@@ -57,7 +61,7 @@ function analyzeMessage(
     clauses: [],
   };
   message.sentences = splitSentences(message);
-  for (const sentence of message.sentences) message.clauses.push(...sentence.clauses);
+  message.clauses = listClauses(message.sentences);
   return message;
 }
 
@@ -68,15 +72,15 @@ function analyzeMessage(
  */
 export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportDateOrder, timeZone = 'UTC' } = {}) {
   const dateOrder = inferDateOrder(rawMessages, exportDateOrder);
-  const splitMessages = rawMessages.map(({ sender, sentAt, text }, index) => {
-    const kind = getMessageKind(text);
-    return { index, sender, sentAt, text, kind, tokenTexts: kind === 'placeholder' ? [] : splitTokens(text) };
-  });
-  const vocabulary = buildVocabulary(splitMessages.map((message) => message.tokenTexts));
-  const language = langHint === 'auto' ? detectLanguage(vocabulary.values(), 'en') : langHint;
-  const memberNames = [...new Set(rawMessages.map((message) => message.sender))];
-  const messages = splitMessages.map((message) =>
-    analyzeMessage(message, { vocabulary, language, dateOrder, memberNames }),
+  const kinds = rawMessages.map(({ text }) => getMessageKind(text));
+  const { wordsByText, vocabulary } = analyzeWords(
+    rawMessages.map(({ text }, index) => (kinds[index] === 'placeholder' ? '' : text)),
+  );
+  const language = langHint === 'auto' ? detectLanguage(vocabulary, 'en') : langHint;
+  const memberNames = [...new Set(rawMessages.map((message) => message.sender))].map(internString);
+  const settings = { language, dateOrder, memberNames };
+  const messages = rawMessages.map((message, index) =>
+    analyzeMessage(message, { index, kind: kinds[index], words: wordsByText[index] }, settings),
   );
   return {
     messages,

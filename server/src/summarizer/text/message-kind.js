@@ -3,12 +3,12 @@ const KIND_PATTERNS = Object.entries({
   event: /^(?:EVENT|אירוע):/,
   location: /^(?:location|מיקום): https?:/im,
   placeholder: /^(?:<[^<>\n]+>|This message was deleted\.?|ה?הודעה ה?זו נמחקה\.?)$/,
-});
+}).map(([kind, pattern]) => ({ kind, pattern }));
 
 /**
  * Tells what a member typed from what WhatsApp generated.
  * @returns {'text' | 'poll' | 'event' | 'location' | 'placeholder'}
  */
 export function getMessageKind(text) {
-  return KIND_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'text';
+  return KIND_PATTERNS.find(({ pattern }) => pattern.test(text))?.kind ?? 'text';
 }

@@ -1,16 +1,27 @@
 import { findBest } from './collections.js';
 
-/** @typedef {Record<string, boolean | number | string | null>} Features A string value selects one weight of a group. */
+/**
+ * A string value selects one weight of a group. Nested Features count as if they were at the top level, so that
+ * decisions can share features without copying them.
+ * @typedef {Record<string, boolean | number | string | null | Features>} Features
+ */
 
-/** Returns the weighted sum of `features`. */
-export function sumWeights(weights, features) {
-  let sum = weights.bias ?? 0;
+function addWeights(initialSum, weights, features) {
+  let sum = initialSum;
   for (const name in features) {
     const value = features[name];
     if (!value) continue;
-    sum += typeof value === 'string' ? (weights[name]?.[value] ?? 0) : (weights[name] ?? 0) * value;
+    if (value === true) sum += weights[name] ?? 0;
+    else if (typeof value === 'number') sum += (weights[name] ?? 0) * value;
+    else if (typeof value === 'string') sum += weights[name]?.[value] ?? 0;
+    else sum = addWeights(sum, weights, value);
   }
   return sum;
+}
+
+/** Returns the weighted sum of `features`. */
+export function sumWeights(weights, features) {
+  return addWeights(weights.bias ?? 0, weights, features);
 }
 
 /**

@@ -1,7 +1,7 @@
 import * as en from '../languages/en/grammar.js';
 import * as he from '../languages/he/grammar.js';
 
-const PLAIN_LETTERS = /^[a-zא-ת]+$/;
+const MARK_OR_ELONGATION = /[^a-zא-ת]|(.)\1\1/;
 const COMBINING_MARKS = /\p{M}|\p{Emoji_Modifier}/gu;
 const QUOTE_MARKS = /['’‘`´׳״"”]/g;
 const ELONGATED_LETTER = /([a-zא-ת])\1{2,}/g;
@@ -15,13 +15,13 @@ const STANDARD_SPELLINGS = new Map(
 );
 
 function removeMarks(text) {
-  if (PLAIN_LETTERS.test(text)) return text;
   const word = text.replace(COMBINING_MARKS, '').replace(QUOTE_MARKS, "'");
   return AMBIGUOUS_CONTRACTIONS.has(word) ? word : word.replaceAll("'", '').replace(GENDER_SUFFIX, '');
 }
 
 /** Returns the spelling under which tables match `text`: "Plsss" gives "please", "don't" "dont", and ש"ח gives שח. */
 export function normalizeWord(text) {
-  const word = removeMarks(text.toLowerCase()).replace(ELONGATED_LETTER, '$1');
+  let word = text.toLowerCase();
+  if (MARK_OR_ELONGATION.test(word)) word = removeMarks(word).replace(ELONGATED_LETTER, '$1');
   return STANDARD_SPELLINGS.get(word) ?? word;
 }

@@ -1,32 +1,35 @@
 import { normalizeWord } from './normalize.js';
 import { splitTokens } from './token-patterns.js';
+import { getWordId, registerWord, UNLISTED_WORD_ID } from './word-ids.js';
 
-const HEBREW_CONJUNCTION = 'ו';
 const MAX_LOOKBEHIND_TOKEN_COUNT = 4;
 
 /** @typedef {{ start: number, end: number, label: string | true }} PhraseMatch Token indexes; `end` is exclusive. */
 
-const createNode = () => ({ children: new Map(), label: null });
+const createNode = () => ({ children: null, label: null });
 
-function addWord(parent, word) {
-  return splitTokens(word).reduce((node, tokenText) => {
-    const key = normalizeWord(tokenText);
-    if (!node.children.has(key)) node.children.set(key, createNode());
-    return node.children.get(key);
-  }, parent);
+function addChild(node, wordId) {
+  node.children ??= new Map();
+  if (!node.children.has(wordId)) node.children.set(wordId, createNode());
+  return node.children.get(wordId);
 }
+
+/** Returns the word ids of one alternative of a phrase, which may be several tokens: "sign-up". */
+const registerTokens = (text) => splitTokens(text).map((tokenText) => registerWord(normalizeWord(tokenText)));
 
 function addPhrase(root, phrase, label) {
   let nodes = [root];
   for (const slot of phrase.split(' ')) {
-    const children = nodes.flatMap((node) => slot.split('|').map((word) => addWord(node, word)));
+    const alternatives = slot.split('|').map(registerTokens);
+    const children = nodes.flatMap((node) => alternatives.map((wordIds) => wordIds.reduce(addChild, node)));
     nodes = slot.endsWith('?') ? [...nodes, ...children] : children;
   }
   for (const node of nodes) node.label ??= label;
 }
 
 /**
- * Compiles phrases into a trie over tokens. In a phrase, `can|could` lists alternatives and `please?` is optional.
+ * Compiles phrases into a trie over word ids. In a phrase, `can|could` lists alternatives and `please?` is optional.
+ * A table matches only tokens that are created after it, so compile it when its module loads.
  * @param {string[] | Record<string, string[]>} phrases A list, or lists by the label that a match reports.
  * @param {{ allowPrefixes?: boolean }} options `allowPrefixes` accepts any Hebrew prefix on any word, which suits
  *   nouns. Without it only ו is accepted, on the first word.
@@ -35,7 +38,11 @@ export function compilePhrases(phrases, { allowPrefixes = false } = {}) {
   const root = createNode();
   const groups = Array.isArray(phrases) ? [[true, phrases]] : Object.entries(phrases);
   for (const [label, group] of groups) group.forEach((phrase) => addPhrase(root, phrase, label));
-  return { root, allowPrefixes };
+  // Nearly every lookup fails at the first word, and an array tells that faster than the Map.
+  const firstWordIds = [...(root.children?.keys() ?? [])];
+  const isFirstWord = new Uint8Array(Math.max(UNLISTED_WORD_ID, ...firstWordIds) + 1);
+  for (const wordId of firstWordIds) isFirstWord[wordId] = 1;
+  return { root, isFirstWord, allowPrefixes };
 }
 
 /** Compiles the English and the Hebrew version of a table into one, since chats mix the languages. */
@@ -45,26 +52,55 @@ export function compileBilingualPhrases(english, hebrew, options) {
   return compilePhrases(Object.fromEntries(groups), options);
 }
 
-function findChild(node, token, table) {
-  const { forms } = token;
-  let child = node.children.get(token.normalized);
-  if (child || forms.length < 2) return child;
-  if (!table.allowPrefixes)
-    return node === table.root && forms[0].startsWith(HEBREW_CONJUNCTION) ? node.children.get(forms[1]) : child;
-  for (let index = 1; !child && index < forms.length; index++) child = node.children.get(forms[index]);
+function getFirstNode({ root, isFirstWord }, wordId) {
+  return wordId < isFirstWord.length && isFirstWord[wordId] ? root.children.get(wordId) : undefined;
+}
+
+function findUnprefixedChild(node, { unprefixedIds }) {
+  let child;
+  for (let index = 0; !child && index < unprefixedIds.length; index++) child = node.children.get(unprefixedIds[index]);
   return child;
+}
+
+function findFirstNode(token, table) {
+  return (
+    getFirstNode(table, token.wordId) ??
+    (table.allowPrefixes ? findUnprefixedChild(table.root, token) : getFirstNode(table, token.conjunctId))
+  );
+}
+
+function findChild(node, token, table) {
+  return node.children.get(token.wordId) ?? (table.allowPrefixes ? findUnprefixedChild(node, token) : undefined);
+}
+
+/** Returns the longest PhraseMatch that continues from `firstNode`, the node of `tokens[start]`, or null. */
+function completePhrase(tokens, start, table, firstNode) {
+  let match = null;
+  for (let node = firstNode, end = start + 1; node; end++) {
+    if (node.label) match = { start, end, label: node.label };
+    node = node.children && end < tokens.length ? findChild(node, tokens[end], table) : undefined;
+  }
+  return match;
 }
 
 /** Returns the longest PhraseMatch of `table` that begins at `tokens[start]`, or null. */
 export function matchPhraseAt(tokens, start, table) {
-  let match = null;
-  let node = table.root;
-  for (let index = start; index < tokens.length; index++) {
-    node = findChild(node, tokens[index], table);
-    if (!node) break;
-    if (node.label) match = { start, end: index + 1, label: node.label };
-  }
-  return match;
+  if (start >= tokens.length) return null;
+  const firstNode = findFirstNode(tokens[start], table);
+  return firstNode ? completePhrase(tokens, start, table, firstNode) : null;
+}
+
+/** Like `matchPhraseAt`, but reads `tokens[start]` as the normalized `word`, such as the lemma of a verb. */
+export function matchPhraseAs(word, tokens, start, table) {
+  const firstNode = getFirstNode(table, getWordId(word));
+  return firstNode ? completePhrase(tokens, start, table, firstNode) : null;
+}
+
+/** Returns the Hebrew prefix that `token` has if it is the first word of a phrase of `table`. */
+export function getMatchedPrefix({ normalized, forms, wordId }, table) {
+  if (forms.length === 1 || getFirstNode(table, wordId)) return '';
+  const word = forms.find((form) => getFirstNode(table, getWordId(form))) ?? normalized;
+  return normalized.slice(0, normalized.length - word.length);
 }
 
 /** Returns the first PhraseMatch of `table` in `tokens` at or after `fromIndex`, or null. */

@@ -1,12 +1,12 @@
 import { appendToGroup } from './collections.js';
 
-/** Returns the index of the first of `entries` (sorted by `index`) whose `index` is at least `minIndex`. */
-function findLowerBound(entries, minIndex) {
+/** Returns the index of the first of the ascending `numbers` that is at least `minimum`. */
+function findLowerBound(numbers, minimum) {
   let low = 0;
-  let high = entries.length;
+  let high = numbers.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (entries[middle].index < minIndex) low = middle + 1;
+    if (numbers[middle] < minimum) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -14,19 +14,22 @@ function findLowerBound(entries, minIndex) {
 
 /** Builds an inverted index from each term to the `messages` that contain it. */
 export function buildTermIndex(messages) {
-  const messagesByTerm = new Map();
+  const messageIndexesByTerm = new Map();
   for (const message of messages) {
-    for (const term of message.terms) appendToGroup(messagesByTerm, term, message);
+    for (const term of message.terms) appendToGroup(messageIndexesByTerm, term, message.index);
   }
-  const countMessages = (term) => messagesByTerm.get(term)?.length ?? 0;
+  const countMessages = (term) => messageIndexesByTerm.get(term)?.length ?? 0;
 
   return {
     countMessages,
 
     /** Returns the messages with `term` whose index is in [startIndex, endIndex), in order. */
     findMessages(term, startIndex = 0, endIndex = messages.length) {
-      const matches = messagesByTerm.get(term) ?? [];
-      return matches.slice(findLowerBound(matches, startIndex), findLowerBound(matches, endIndex));
+      const indexes = messageIndexesByTerm.get(term) ?? [];
+      const matches = [];
+      let position = findLowerBound(indexes, startIndex);
+      while (position < indexes.length && indexes[position] < endIndex) matches.push(messages[indexes[position++]]);
+      return matches;
     },
 
     /** Returns the inverse document frequency of `term`: the rarer, the higher. */

@@ -1,10 +1,9 @@
 import { splitTokens } from './token-patterns.js';
-import { buildVocabulary } from './vocabulary.js';
+import { analyzeWord, analyzeWords } from './vocabulary.js';
 
 /**
  * One occurrence of a Word, with the fields of that Word. Punctuation is not a token.
  * @typedef {object} Token
- * @property {string} text As written.
  * @property {number} startOffset
  * @property {number} endOffset
  * @property {number} lineIndex Counts the lines that have a token.
@@ -12,39 +11,52 @@ import { buildVocabulary } from './vocabulary.js';
  * @property {object | null} date The result of `findDates` that covers the token. Such a token has no `term`.
  */
 
-/** Builds the Tokens of `text` from its `tokenTexts`, which `vocabulary` has analyzed. */
-export function createTokens(text, tokenTexts, vocabulary) {
-  const tokens = [];
+/** Names each field, since a spread of `word` is several times slower. */
+function createToken(word, startOffset, lineIndex) {
+  return {
+    text: word.text,
+    kind: word.kind,
+    normalized: word.normalized,
+    language: word.language,
+    forms: word.forms,
+    wordId: word.wordId,
+    unprefixedIds: word.unprefixedIds,
+    conjunctId: word.conjunctId,
+    verbs: word.verbs,
+    isStopWord: word.isStopWord,
+    term: word.term,
+    startOffset,
+    endOffset: startOffset + word.text.length,
+    lineIndex,
+    separator: '',
+    date: null,
+  };
+}
+
+/** Builds the Tokens of `text` from its `words`. */
+export function createTokens(text, words) {
   let previous = null;
-  for (const tokenText of tokenTexts) {
-    const { kind, normalized, language, forms, verbs, isStopWord, term } = vocabulary.get(tokenText);
-    const startOffset = text.indexOf(tokenText, previous?.endOffset);
-    const endOffset = startOffset + tokenText.length;
-    if (previous) previous.separator = text.slice(previous.endOffset, startOffset);
-    const lineIndex = previous ? previous.lineIndex + Number(previous.separator.includes('\n')) : 0;
-    previous = {
-      text: tokenText,
-      kind,
-      normalized,
-      language,
-      forms,
-      verbs,
-      isStopWord,
-      term,
-      startOffset,
-      endOffset,
-      lineIndex,
-      separator: '',
-      date: null,
-    };
-    tokens.push(previous);
-  }
+  const tokens = words.map((word) => {
+    const startOffset = text.indexOf(word.text, previous?.endOffset ?? 0);
+    let lineIndex = 0;
+    if (previous) {
+      const separator = text.slice(previous.endOffset, startOffset);
+      previous.separator = separator;
+      lineIndex = previous.lineIndex + (separator !== ' ' && separator.includes('\n') ? 1 : 0);
+    }
+    previous = createToken(word, startOffset, lineIndex);
+    return previous;
+  });
   if (previous) previous.separator = text.slice(previous.endOffset);
   return tokens;
 }
 
 /** Returns the Tokens of a `text` that is not part of an analyzed chat. */
 export function tokenize(text) {
-  const tokenTexts = splitTokens(text);
-  return createTokens(text, tokenTexts, buildVocabulary([tokenTexts]));
+  return createTokens(text, analyzeWords([text]).wordsByText[0]);
+}
+
+/** Like `tokenize`, but faster, as it leaves every `term` null. */
+export function tokenizeWithoutTerms(text) {
+  return createTokens(text, splitTokens(text).map(analyzeWord));
 }

@@ -4,7 +4,8 @@ import { conjugateHebrewVerb } from '../languages/he/conjugation.js';
 import * as he from '../languages/he/verbs.js';
 import { appendToGroup } from './collections.js';
 
-const NO_READINGS = Object.freeze([]);
+const NO_READINGS = [];
+const HEBREW_VERB_PREFIXES = ['ו', 'ש'];
 const HEBREW_CONJUNCTION = /^ו/;
 const HEBREW_SUBORDINATOR = /^ו?ש/;
 
@@ -44,6 +45,7 @@ const READINGS = indexBySpelling([
 
 /** Returns every VerbReading of a normalized word. Only its context tells whether the word is a verb. */
 export function findVerbReadings(word) {
+  if (!HEBREW_VERB_PREFIXES.includes(word[0])) return READINGS.get(word) ?? NO_READINGS;
   const readings = READINGS.get(word) ?? READINGS.get(word.replace(HEBREW_CONJUNCTION, ''));
   if (readings) return readings;
   const subordinateReadings = READINGS.get(word.replace(HEBREW_SUBORDINATOR, ''));

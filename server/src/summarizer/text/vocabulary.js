@@ -2,12 +2,16 @@ import * as en from '../languages/en/grammar.js';
 import { stemEnglishWord } from '../languages/en/morphology.js';
 import * as he from '../languages/he/grammar.js';
 import { createHebrewStemmer, listPrefixReadings } from '../languages/he/morphology.js';
+import { internString } from './intern.js';
 import { normalizeWord } from './normalize.js';
-import { getTokenKind } from './token-patterns.js';
+import { getTokenKind, splitTokens } from './token-patterns.js';
 import { findVerbReadings } from './verbs.js';
+import { getWordId, UNLISTED_WORD_ID } from './word-ids.js';
 
 /** Longer runs of letters are noise, and are not analyzed. */
 const MAX_WORD_LENGTH = 40;
+const HEBREW_CONJUNCTION = 'ו';
+const NO_WORD_IDS = [];
 const HEBREW_LETTER = /[א-ת]/;
 const LATIN_LETTER = /[a-z]/;
 const STOP_WORDS = new Set(
@@ -18,10 +22,14 @@ const STOP_WORDS = new Set(
 
 /**
  * @typedef {object} Word
+ * @property {string} text As written.
  * @property {'word' | 'number' | 'emoji' | 'url'} kind
  * @property {string} normalized See `normalizeWord`.
  * @property {'en' | 'he' | null} language
  * @property {string[]} forms `normalized`, then each reading of it without a Hebrew prefix.
+ * @property {number} wordId The id of `normalized` in the phrase tables.
+ * @property {number[]} unprefixedIds The ids of the other `forms`.
+ * @property {number} conjunctId The id of the word after its prefix ו, if it has that.
  * @property {import('./verbs.js').VerbReading[]} verbs
  * @property {boolean} isStopWord
  * @property {string | null} term The stem of a content word; null for a stop word and for other kinds.
@@ -33,31 +41,58 @@ function detectWordLanguage(normalized) {
   return LATIN_LETTER.test(normalized) ? 'en' : null;
 }
 
-function analyzeWord(text) {
+/** Returns the Word of one token, without its `term`, which depends on the other words of the chat. */
+export function analyzeWord(text) {
   const kind = getTokenKind(text);
   const normalized = normalizeWord(text);
   const language = kind === 'word' ? detectWordLanguage(normalized) : null;
   const forms = language === 'he' ? listPrefixReadings(normalized) : [normalized];
-  const verbs = findVerbReadings(normalized);
-  return { kind, normalized, language, forms, verbs, isStopWord: STOP_WORDS.has(normalized), term: null };
+  const unprefixedIds = forms.length > 1 ? forms.slice(1).map(getWordId) : NO_WORD_IDS;
+  return {
+    text,
+    kind,
+    normalized,
+    language,
+    forms,
+    wordId: getWordId(normalized),
+    unprefixedIds,
+    conjunctId: forms.length > 1 && normalized[0] === HEBREW_CONJUNCTION ? unprefixedIds[0] : UNLISTED_WORD_ID,
+    verbs: findVerbReadings(normalized),
+    isStopWord: STOP_WORDS.has(normalized),
+    term: null,
+  };
 }
 
 function isContentWord(word) {
   return word.language !== null && word.normalized.length > 1 && !word.isStopWord;
 }
 
-/**
- * Analyzes each distinct token text once.
- * @returns {Map<string, Word>}
- */
-export function buildVocabulary(tokenTextsByMessage) {
-  const vocabulary = new Map();
-  for (const tokenTexts of tokenTextsByMessage) {
-    for (const text of tokenTexts) if (!vocabulary.has(text)) vocabulary.set(text, analyzeWord(text));
-  }
-  const contentWords = [...vocabulary.values()].filter(isContentWord);
+function assignTerms(words) {
+  const contentWords = words.filter(isContentWord);
   const hebrewWords = contentWords.filter((word) => word.language === 'he').map((word) => word.normalized);
-  const stemmers = { en: stemEnglishWord, he: createHebrewStemmer(hebrewWords) };
-  for (const word of contentWords) word.term = stemmers[word.language](word.normalized);
-  return vocabulary;
+  const stemHebrewWord = createHebrewStemmer(hebrewWords);
+  for (const word of contentWords) {
+    word.term = internString((word.language === 'he' ? stemHebrewWord : stemEnglishWord)(word.normalized));
+  }
+  for (const word of words) word.normalized = word.forms[0] = internString(word.normalized);
+}
+
+/**
+ * Splits each of `texts` into Words, and analyzes each distinct one once.
+ * @returns {{ wordsByText: Word[][], vocabulary: Word[] }}
+ */
+export function analyzeWords(texts) {
+  const wordsBySpelling = new Map();
+  function getWord(spelling) {
+    let word = wordsBySpelling.get(spelling);
+    if (!word) {
+      word = analyzeWord(spelling);
+      wordsBySpelling.set(spelling, word);
+    }
+    return word;
+  }
+  const wordsByText = texts.map((text) => splitTokens(text).map(getWord));
+  const vocabulary = [...wordsBySpelling.values()];
+  assignTerms(vocabulary);
+  return { wordsByText, vocabulary };
 }

@@ -56,12 +56,11 @@ const CLEAR_WORDINGS = [
 ];
 
 /** Tells whether the wording makes an act a task, whatever the rest of the conversation is like. */
-function isClearTask(form, features) {
-  if (DOUBTS.some((doubt) => features[doubt])) return false;
-  return CLEAR_WORDINGS.some(
-    (wording) =>
-      wording.forms.includes(form) && wording.features.every((name) => features[name]) && !features[wording.exception],
-  );
+function isClearTask(form, { shared, specific }) {
+  const hasFeature = (name) => shared[name] ?? specific[name];
+  const isMatch = ({ forms, features, exception }) =>
+    forms.includes(form) && features.every(hasFeature) && !(exception && hasFeature(exception));
+  return CLEAR_WORDINGS.some(isMatch) && !DOUBTS.some(hasFeature);
 }
 
 /** Sets how likely `act` is to state a task. Rules settle the clear cases, and the model weighs the others. */

@@ -45,7 +45,7 @@ export function linkProgress(context, turn) {
     if (!isReport && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message))) continue;
     const features = getProgressFeatures(context, todo, turn, maxOverlap);
     const minScore =
-      features.isWithdrawal && !features.hasBetterMatch && !features.isAboutOtherTodo
+      features.isWithdrawal && !features.turn.hasBetterMatch && !features.turn.isAboutOtherTodo
         ? MIN_WITHDRAWAL_SCORE
         : MIN_PROGRESS_SCORE;
     if (model.score('progress', { todo, turn }, features) > minScore) applyProgress(context, todo, turn, features);

@@ -5,7 +5,8 @@ import {
   MOVING_VERBS,
   NEARBY_PREPOSITIONS,
 } from '../../languages/he/event-places.js';
-import { extendRight, getMatchedPrefix } from '../words.js';
+import { getMatchedPrefix } from '../../text/phrases.js';
+import { extendRight } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
 
 const MAX_MODIFIER_COUNT = 4;

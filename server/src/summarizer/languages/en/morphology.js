@@ -1,12 +1,12 @@
 const MIN_STEM_LENGTH = 3;
 const PLURAL_SUFFIX = /(?<![su])s$/;
-const VERB_SUFFIX = /(?<=[aeiouy].*)(?:ing|(?<!e)ed)$/;
+const VERB_SUFFIX = /(?=ing$|(?<!e)ed$)(?<=[aeiouy].*)/;
 const FINAL_VOWEL = /(?:ie|e|y|i)$/;
 const DOUBLED_CONSONANT = /(?<=([^aeiou]))\1$/;
 
 function removeSuffix(word, suffixPattern) {
-  const stem = word.replace(suffixPattern, '');
-  return stem.length >= MIN_STEM_LENGTH ? stem : word;
+  const stemLength = word.search(suffixPattern);
+  return stemLength >= MIN_STEM_LENGTH ? word.slice(0, stemLength) : word;
 }
 
 /** Returns a key that the inflections of `word` share: "baking", "baked" and "bakes" all give "bak". */

@@ -1,11 +1,23 @@
+import { appendToGroup } from '../../text/collections.js';
 import { PREFIXES, SUFFIXES } from './grammar.js';
 
 const MIN_WORD_LENGTH = 2;
 const MIN_STEM_LENGTH = 2;
 const MIN_ATTESTED_STEM_LENGTH = 3;
 const DEFINITE_PREFIX = /^[וש]?מ?ה(?=...)|^ו(?=...)/;
+const ARTICLE_OR_CONJUNCTION = /^(?:ה|ו...)/;
 const FINAL_LETTERS = 'ךםןףץ';
 const REGULAR_LETTERS = 'כמנפצ';
+
+/** Groups `affixes` by their letter at `letterIndex`, so that a word is compared only with those that can fit. */
+function groupByLetter(affixes, letterIndex) {
+  const groups = new Map();
+  for (const affix of affixes) appendToGroup(groups, affix.at(letterIndex).charCodeAt(0), affix);
+  return groups;
+}
+
+const PREFIXES_BY_FIRST_CODE = groupByLetter(PREFIXES, 0);
+const SUFFIXES_BY_LAST_CODE = groupByLetter(SUFFIXES, -1);
 
 function replaceLastLetter(word, letters, replacements) {
   const index = letters.indexOf(word.at(-1));
@@ -17,14 +29,18 @@ export const restoreFinalLetter = (word) => replaceLastLetter(word, REGULAR_LETT
 
 /** Returns `word` followed by each reading of it without a prefix, longest first. */
 export function listPrefixReadings(word) {
-  const prefixes = PREFIXES.filter(
-    (prefix) => word.startsWith(prefix) && word.length - prefix.length >= MIN_WORD_LENGTH,
-  );
-  return [word, ...prefixes.map((prefix) => word.slice(prefix.length))];
+  const readings = [word];
+  for (const prefix of PREFIXES_BY_FIRST_CODE.get(word.charCodeAt(0)) ?? []) {
+    if (word.length - prefix.length >= MIN_WORD_LENGTH && word.startsWith(prefix))
+      readings.push(word.slice(prefix.length));
+  }
+  return readings;
 }
 
 function removeSuffix(word) {
-  const suffix = SUFFIXES.find((ending) => word.endsWith(ending) && word.length - ending.length >= MIN_STEM_LENGTH);
+  const suffix = SUFFIXES_BY_LAST_CODE.get(word.charCodeAt(word.length - 1))?.find(
+    (ending) => word.length - ending.length >= MIN_STEM_LENGTH && word.endsWith(ending),
+  );
   return foldFinalLetter(suffix ? word.slice(0, -suffix.length) : word);
 }
 
@@ -33,19 +49,23 @@ function removeSuffix(word) {
  * a prefix is removed only if `vocabulary` also has the remainder on its own or with the definite article.
  */
 export function createHebrewStemmer(vocabulary) {
-  const attestedStems = new Set(
-    vocabulary.flatMap((word) => [word, word.replace(DEFINITE_PREFIX, '')].map(removeSuffix)),
-  );
-  const words = new Set(vocabulary);
+  const attestedForms = new Set(vocabulary);
+  const attestedStems = new Set();
+  for (const word of vocabulary) {
+    attestedStems.add(removeSuffix(word));
+    if (DEFINITE_PREFIX.test(word)) attestedStems.add(removeSuffix(word.replace(DEFINITE_PREFIX, '')));
+    if (ARTICLE_OR_CONJUNCTION.test(word)) attestedForms.add(word.slice(1));
+  }
+
   // Nearly any two letters are the stem of some word, so a short form must itself be in the chat.
-  const isBaseForm = (form) =>
-    words.has(form) ||
-    words.has(`ה${form}`) ||
-    (form.length > MIN_WORD_LENGTH && words.has(`ו${form}`)) ||
-    (removeSuffix(form).length >= MIN_ATTESTED_STEM_LENGTH && attestedStems.has(removeSuffix(form)));
+  function isBaseForm(form) {
+    if (attestedForms.has(form)) return true;
+    const stem = removeSuffix(form);
+    return stem.length >= MIN_ATTESTED_STEM_LENGTH && attestedStems.has(stem);
+  }
 
   return function stemHebrewWord(word) {
-    const baseForm = listPrefixReadings(word).slice(1).find(isBaseForm);
+    const baseForm = listPrefixReadings(word).find((form, index) => index > 0 && isBaseForm(form));
     return baseForm ? stemHebrewWord(baseForm) : removeSuffix(word);
   };
 }

@@ -42,9 +42,8 @@ function getSharedFeatures(context, act, following) {
   const { action, utterance } = act;
   const { message, markers } = act.turn;
   const dates = listDueDates(action.clause);
-  const nearbyDates = message.sentences
-    .slice(utterance.sentence.index, utterance.sentence.index + 2)
-    .flatMap(listDueDates);
+  const nextSentence = message.sentences[utterance.sentence.index + 1];
+  const nearbyDates = [...listDueDates(utterance.sentence), ...(nextSentence ? listDueDates(nextSentence) : [])];
   return {
     form: act.form,
     isExplicit: EXPLICIT_FORMS.includes(act.form),
@@ -142,10 +141,10 @@ export function getActFeatures(context, act) {
   const preceding = listPrecedingTurns(context, message);
   const following = listFollowingTurns(context, message);
   const reactions = following.filter((turn) => turn.message.sender !== message.sender);
-  return Object.assign(
-    getSharedFeatures(context, act, following),
-    isCommitment(act)
+  return {
+    shared: getSharedFeatures(context, act, following),
+    specific: isCommitment(act)
       ? getCommitmentFeatures(act, preceding, reactions)
       : getRequestFeatures(context, act, preceding, reactions),
-  );
+  };
 }

@@ -29,10 +29,12 @@ export function getActLinkFeatures(context, todo, act) {
   const { message, markers } = turn;
   const previous = todo.acts.at(-1);
   const relation = getRelation(todo, message.sender);
-  const features = getProximityFeatures(context, todo, message, action.terms);
+  const proximity = getProximityFeatures(context, todo, message, action.terms);
   const isClose = isNear(todo, message);
   const { isOverdue, namesDueDay, namesLaterDay } = getTimingFeatures(context, todo, turn);
-  return Object.assign(features, features.isContinuation && getContinuationFeatures(previous, act), {
+  return {
+    proximity,
+    continuation: proximity.isContinuation && getContinuationFeatures(previous, act),
     relation,
     isRequester: todo.message.sender === message.sender,
     isLatest: context.store.isLatest(todo),
@@ -49,11 +51,11 @@ export function getActLinkFeatures(context, todo, act) {
     followsNeed: isClose && previous.type === 'need',
     verbSimilarity: measureVerbSimilarity(todo, action),
     isSameVerb: action.lemma !== null && todo.acts.some((other) => other.action.lemma === action.lemma),
-    coverage: features.overlap / Math.max(action.terms.length, 1),
+    coverage: proximity.overlap / Math.max(action.terms.length, 1),
     passageOverlap: previous.turn !== turn && Math.min(context.store.measureOverlap(todo, utterance.passageTerms), 1),
     isNearAnaphora: isClose && action.isAnaphoric,
     isNearVagueVerb: isClose && VAGUE_CATEGORIES.includes(action.category),
-    hasOtherTaskNoun: action.nounTerm !== null && features.overlap === 0 && !previous.action.isAnaphoric,
+    hasOtherTaskNoun: action.nounTerm !== null && proximity.overlap === 0 && !previous.action.isAnaphoric,
     areBothPayments: (action.category === 'pay' || utterance.markers.includes('payment')) && isPayment(todo),
     hasOtherAudience:
       act.type === 'volunteerCall' ? relation === 'everyone' : act.isForEveryone && todo.assignee !== null,
@@ -63,5 +65,5 @@ export function getActLinkFeatures(context, todo, act) {
       (markers.has('refusal') || markers.has('excuse')),
     isReminder: todo.message !== message && (markers.has('reminder') || markers.has('extension')),
     hasAcceptance: markers.has('acceptance') || markers.has('assent'),
-  });
+  };
 }

@@ -12,12 +12,22 @@ const PLURAL_ENDING = /(?:[^s]s|ים|ות)$/;
 /** Returns the Hebrew prefix letter next to the stem of a token, if it has one. */
 const getInnerPrefix = ({ normalized, term }) => normalized[normalized.indexOf(term.slice(0, -1)) - 1];
 
-function getRecurrenceFeatures({ chat, store }, todo, { sentence: { message }, tokens }) {
-  const mentions = tokens
-    .flatMap(({ term }) =>
-      chat.termIndex.findMessages(term, message.index - NEARBY_MESSAGE_COUNT, message.index + NEARBY_MESSAGE_COUNT),
-    )
-    .filter((other) => other !== message);
+/** Returns the other messages nearby that have a word of a NounPhrase, once for each such word. */
+function listMentions({ termIndex }, { sentence: { message }, tokens }) {
+  const mentions = [];
+  for (const { term } of tokens) {
+    const nearby = termIndex.findMessages(
+      term,
+      message.index - NEARBY_MESSAGE_COUNT,
+      message.index + NEARBY_MESSAGE_COUNT,
+    );
+    for (const other of nearby) if (other !== message) mentions.push(other);
+  }
+  return mentions;
+}
+
+function getRecurrenceFeatures({ chat, store }, todo, phrase) {
+  const mentions = listMentions(chat, phrase);
   return {
     recurs: mentions.length > 0,
     recursOften: mentions.length >= FREQUENT_MENTION_COUNT,
@@ -33,8 +43,10 @@ export function getAntecedentFeatures(context, todo, act, { phrase, position, di
   const { sentence, start, tokens } = phrase;
   const { message } = sentence;
   const hasDeterminer = matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null;
+  const isTaskNoun = tokens.some(getTaskNounKind);
   const isPlural = tokens.some((token) => PLURAL_ENDING.test(token.normalized));
-  return Object.assign(getRecurrenceFeatures(context, todo, phrase), {
+  return {
+    recurrence: getRecurrenceFeatures(context, todo, phrase),
     position,
     distance: Math.log1p(distance),
     isPreviousSentence: position !== 'laterSource' && distance === 0,
@@ -48,8 +60,8 @@ export function getAntecedentFeatures(context, todo, act, { phrase, position, di
     isObjectOfTask: context.turns[message.index].acts.some(
       (other) => isLikely(other) && other.action.tokens.includes(tokens[0]),
     ),
-    isTaskNoun: tokens.some(getTaskNounKind),
-    isBareWord: tokens[0].language === 'en' && !tokens.some(getTaskNounKind) && !hasDeterminer,
+    isTaskNoun,
+    isBareWord: tokens[0].language === 'en' && !isTaskNoun && !hasDeterminer,
     isVerb: isInflectedVerb(tokens[0]),
     mayBeVerb: tokens[0].verbs.length > 0,
     isName: context.chat.members.matchNameAt(sentence.tokens, start) !== null,
@@ -57,5 +69,5 @@ export function getAntecedentFeatures(context, todo, act, { phrase, position, di
     isBySameSender: message.sender === todo.message.sender,
     isInLongMessage: message.tokens.length > LONG_MESSAGE_LENGTH,
     agreement: hasPhrase(act.action.tokens, PLURAL_PRONOUNS) && (isPlural ? 'plural' : 'mismatch'),
-  });
+  };
 }

@@ -24,13 +24,15 @@ function isWithdrawal(context, { message, markers, acts }) {
 
 function getTurnFeatures(context, todo, turn, maxOverlap) {
   const { message, terms } = turn;
-  return Object.assign(getProximityFeatures(context, todo, message, terms), getTimingFeatures(context, todo, turn), {
+  return {
+    proximity: getProximityFeatures(context, todo, message, terms),
+    timing: getTimingFeatures(context, todo, turn),
     hasBetterMatch: maxOverlap > context.store.measureOverlap(todo, terms),
     isAboutOtherTodo: context.store.isCited(message),
     announcesEvent: message.clauses.some(context.occasions.isAnnouncement),
     isQuestion: message.sentences[0].isQuestion,
     isLongMessage: terms.length >= LONG_MESSAGE_TERM_COUNT,
-  });
+  };
 }
 
 /** Returns the features of the hypothesis that the sender of `turn` takes `todo`. */
@@ -38,7 +40,8 @@ export function getVolunteerFeatures(context, todo, turn, maxOverlap) {
   const { message, markers } = turn;
   const { members, messages } = context.chat;
   const isPreviousSpeaker = messages[todo.message.index - 1]?.sender === message.sender;
-  return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
+  return {
+    turn: getTurnFeatures(context, todo, turn, maxOverlap),
     // A list may name a member who appears in the export only as a phone number.
     relation:
       todo.assignee && !members.has(todo.assignee) && !members.getFirstName(message.sender)
@@ -53,7 +56,7 @@ export function getVolunteerFeatures(context, todo, turn, maxOverlap) {
     hasAssent: markers.has('assent'),
     isExcuse: markers.has('refusal') || markers.has('excuse'),
     hasThanks: markers.has('thanks'),
-  });
+  };
 }
 
 /** Returns the features of the hypothesis that `turn`, by the assignee of `todo`, answers it or reports on it. */
@@ -61,7 +64,8 @@ export function getProgressFeatures(context, todo, turn, maxOverlap) {
   const { message, markers, pastVerbs } = turn;
   const pastVerbSimilarity = pastVerbs.reduce((best, verb) => Math.max(best, measureVerbSimilarity(todo, verb)), 0);
   const isAnswer = todo.status === 'requested' && isNear(todo, message);
-  return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
+  return {
+    turn: getTurnFeatures(context, todo, turn, maxOverlap),
     isAnswer,
     isFirstAnswer: isAnswer && todo.lastMessage.sender !== message.sender,
     isPrompted: isPrompted(todo, turn),
@@ -83,26 +87,28 @@ export function getProgressFeatures(context, todo, turn, maxOverlap) {
     isIncomplete: markers.has('incomplete'),
     hasRefusal: markers.has('refusal'),
     hasExcuse: markers.has('excuse'),
-  });
+  };
 }
 
 /** Returns the features of the hypothesis that `turn` reminds others of `todo`, or adds to what was said about it. */
 export function getReminderFeatures(context, todo, turn, maxOverlap) {
   const { message, markers, dueDates } = turn;
   const isRequester = todo.message.sender === message.sender;
-  const features = getTurnFeatures(context, todo, turn, maxOverlap);
+  const turnFeatures = getTurnFeatures(context, todo, turn, maxOverlap);
+  const isNamed = turnFeatures.proximity.overlap > 0;
   const hasCue = markers.has('reminder') || markers.has('extension') || dueDates.some((date) => date.isDeadline);
-  return Object.assign(features, {
+  return {
+    turn: turnFeatures,
     relation: getRelation(todo, message.sender),
     isRequester,
     isRequesterDate: isRequester && dueDates.length > 0,
     isRequesterCue: isRequester && hasCue && !todo.assignee,
     hasTally: !todo.assignee && hasTally(turn),
-    isNamedWithCue: features.overlap > 0 && hasCue,
-    isStillVacant: features.overlap > 0 && !todo.assignee && todo.history.has('called'),
+    isNamedWithCue: isNamed && hasCue,
+    isStillVacant: isNamed && !todo.assignee && todo.history.has('called'),
     isAboutPayment: markers.has('payment') && isPayment(todo),
     hasSamePastVerb: turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) === 1),
-  });
+  };
 }
 
 /** Returns the features of the hypothesis that `turn` moves the due date of `todo` to the later day that it names. */
@@ -113,7 +119,8 @@ export function getPostponementFeatures(context, todo, turn, maxOverlap) {
     act.action.lemma !== null &&
     !act.action.isAnaphoric &&
     context.store.measureOverlap(todo, act.action.terms) === 0;
-  return Object.assign(getTurnFeatures(context, todo, turn, maxOverlap), {
+  return {
+    turn: getTurnFeatures(context, todo, turn, maxOverlap),
     isAssigned: todo.assignee !== null,
     isDueAtEvent: getCurrentDueDate(context, todo).occasion !== null,
     isPrompted: isPrompted(todo, turn),
@@ -128,5 +135,5 @@ export function getPostponementFeatures(context, todo, turn, maxOverlap) {
     isReport:
       todo.assignee !== null &&
       (markers.has('completion') || turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)),
-  });
+  };
 }
