@@ -1,6 +1,7 @@
 import { inferDateOrder } from '../dates/date-order.js';
 import { findDates } from '../dates/index.js';
 import { buildMembers } from '../members/index.js';
+import { flatMapArray, mapArray } from './collections.js';
 import { internString } from './intern.js';
 import { getMessageKind } from './message-kind.js';
 import { collectTerms, detectLanguage, splitSentences } from './spans.js';
@@ -35,13 +36,6 @@ function attachDates(tokens, dates) {
   }
 }
 
-function listClauses(sentences) {
-  if (sentences.length === 1) return sentences[0].clauses;
-  const clauses = [];
-  for (const sentence of sentences) for (const clause of sentence.clauses) clauses.push(clause);
-  return clauses;
-}
-
 function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { language, dateOrder, memberNames }) {
   const tokens = createTokens(text, words);
   const dates = findDates(text, { sentAt, dateOrder, tokens, memberNames });
@@ -61,7 +55,7 @@ function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { lang
     clauses: [],
   };
   message.sentences = splitSentences(message);
-  message.clauses = listClauses(message.sentences);
+  message.clauses = flatMapArray(message.sentences, (sentence) => sentence.clauses);
   return message;
 }
 
@@ -79,7 +73,7 @@ export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportD
   const language = langHint === 'auto' ? detectLanguage(vocabulary, 'en') : langHint;
   const memberNames = [...new Set(rawMessages.map((message) => message.sender))].map(internString);
   const settings = { language, dateOrder, memberNames };
-  const messages = rawMessages.map((message, index) =>
+  const messages = mapArray(rawMessages, (message, index) =>
     analyzeMessage(message, { index, kind: kinds[index], words: wordsByText[index] }, settings),
   );
   return {

@@ -5,6 +5,23 @@ export function appendToGroup(groups, key, value) {
   else groups.set(key, [value]);
 }
 
+/**
+ * Like `values.map`, for an array that hot code reads. V8's own `map` changes the internal kind of its result once its
+ * caller is optimized, which discards the optimized code of every reader.
+ */
+export function mapArray(values, getResult) {
+  const results = [];
+  for (let index = 0; index < values.length; index++) results.push(getResult(values[index], index));
+  return results;
+}
+
+/** Like `values.flatMap`, but several times faster. `listResults` must return an array. */
+export function flatMapArray(values, listResults) {
+  const results = [];
+  for (const value of values) for (const result of listResults(value)) results.push(result);
+  return results;
+}
+
 /** Returns the first of `values` with the highest score, or null if no score reaches `minScore`. */
 export function findBest(values, getScore, minScore) {
   let best = null;

@@ -1,5 +1,6 @@
 import * as en from '../languages/en/grammar.js';
 import * as he from '../languages/he/grammar.js';
+import { mapArray } from './collections.js';
 import { compilePhrases, matchPhraseAt } from './phrases.js';
 
 const SENTENCE_END = /[\n!?…]|\.\S*\s|\.\./;
@@ -119,7 +120,7 @@ function createSpan(message, tokens, index, sentence = null) {
 
 function createSentence(message, tokens, sentenceIndex) {
   const sentence = createSpan(message, tokens, sentenceIndex);
-  sentence.clauses = splitAtBoundaries(tokens, isClauseBoundary).map((group, index) =>
+  sentence.clauses = mapArray(splitAtBoundaries(tokens, isClauseBoundary), (group, index) =>
     createSpan(message, group, index, sentence),
   );
   return sentence;
@@ -127,7 +128,7 @@ function createSentence(message, tokens, sentenceIndex) {
 
 /** Splits `message` into sentences at line ends and final punctuation, and those into clauses. */
 export function splitSentences(message) {
-  return splitAtBoundaries(message.tokens, isSentenceBoundary).map((tokens, index) =>
+  return mapArray(splitAtBoundaries(message.tokens, isSentenceBoundary), (tokens, index) =>
     createSentence(message, tokens, index),
   );
 }

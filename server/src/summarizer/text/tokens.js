@@ -1,3 +1,4 @@
+import { mapArray } from './collections.js';
 import { splitTokens } from './token-patterns.js';
 import { analyzeWord, analyzeWords } from './vocabulary.js';
 
@@ -35,18 +36,18 @@ function createToken(word, startOffset, lineIndex) {
 
 /** Builds the Tokens of `text` from its `words`. */
 export function createTokens(text, words) {
+  const tokens = [];
   let previous = null;
-  const tokens = words.map((word) => {
+  let lineIndex = 0;
+  for (const word of words) {
     const startOffset = text.indexOf(word.text, previous?.endOffset ?? 0);
-    let lineIndex = 0;
     if (previous) {
-      const separator = text.slice(previous.endOffset, startOffset);
-      previous.separator = separator;
-      lineIndex = previous.lineIndex + (separator !== ' ' && separator.includes('\n') ? 1 : 0);
+      previous.separator = text.slice(previous.endOffset, startOffset);
+      if (previous.separator !== ' ' && previous.separator.includes('\n')) lineIndex++;
     }
     previous = createToken(word, startOffset, lineIndex);
-    return previous;
-  });
+    tokens.push(previous);
+  }
   if (previous) previous.separator = text.slice(previous.endOffset);
   return tokens;
 }
@@ -58,5 +59,5 @@ export function tokenize(text) {
 
 /** Like `tokenize`, but faster, as it leaves every `term` null. */
 export function tokenizeWithoutTerms(text) {
-  return createTokens(text, splitTokens(text).map(analyzeWord));
+  return createTokens(text, mapArray(splitTokens(text), analyzeWord));
 }

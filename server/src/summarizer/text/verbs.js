@@ -2,7 +2,7 @@ import { conjugateEnglishVerb } from '../languages/en/morphology.js';
 import * as en from '../languages/en/verbs.js';
 import { conjugateHebrewVerb } from '../languages/he/conjugation.js';
 import * as he from '../languages/he/verbs.js';
-import { appendToGroup } from './collections.js';
+import { appendToGroup, mapArray } from './collections.js';
 
 const NO_READINGS = [];
 const HEBREW_VERB_PREFIXES = ['ו', 'ש'];
@@ -18,13 +18,17 @@ const HEBREW_SUBORDINATOR = /^ו?ש/;
  * @property {boolean} isSubordinate Has the Hebrew prefix ש.
  */
 
+function createReading({ lemma, category, tense, subject }, isSubordinate) {
+  return { lemma, category, tense, subject, isSubordinate };
+}
+
 function listReadings(verbsByCategory, conjugate) {
   return Object.entries(verbsByCategory).flatMap(([category, rows]) =>
     rows.flatMap((row) => {
       const principalParts = row.split(' ');
       return conjugate(principalParts).map(({ spellings, tense, subject = null }) => ({
         spellings: new Set(spellings),
-        reading: { lemma: principalParts[0], category, tense, subject, isSubordinate: false },
+        reading: createReading({ lemma: principalParts[0], category, tense, subject }, false),
       }));
     }),
   );
@@ -49,5 +53,5 @@ export function findVerbReadings(word) {
   const readings = READINGS.get(word) ?? READINGS.get(word.replace(HEBREW_CONJUNCTION, ''));
   if (readings) return readings;
   const subordinateReadings = READINGS.get(word.replace(HEBREW_SUBORDINATOR, ''));
-  return subordinateReadings?.map((reading) => ({ ...reading, isSubordinate: true })) ?? NO_READINGS;
+  return subordinateReadings ? mapArray(subordinateReadings, (reading) => createReading(reading, true)) : NO_READINGS;
 }

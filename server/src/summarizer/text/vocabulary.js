@@ -2,6 +2,7 @@ import * as en from '../languages/en/grammar.js';
 import { stemEnglishWord } from '../languages/en/morphology.js';
 import * as he from '../languages/he/grammar.js';
 import { createHebrewStemmer, listPrefixReadings } from '../languages/he/morphology.js';
+import { mapArray } from './collections.js';
 import { internString } from './intern.js';
 import { normalizeWord } from './normalize.js';
 import { getTokenKind, splitTokens } from './token-patterns.js';
@@ -47,7 +48,7 @@ export function analyzeWord(text) {
   const normalized = normalizeWord(text);
   const language = kind === 'word' ? detectWordLanguage(normalized) : null;
   const forms = language === 'he' ? listPrefixReadings(normalized) : [normalized];
-  const unprefixedIds = forms.length > 1 ? forms.slice(1).map(getWordId) : NO_WORD_IDS;
+  const unprefixedIds = forms.length > 1 ? mapArray(forms.slice(1), getWordId) : NO_WORD_IDS;
   return {
     text,
     kind,
@@ -91,7 +92,7 @@ export function analyzeWords(texts) {
     }
     return word;
   }
-  const wordsByText = texts.map((text) => splitTokens(text).map(getWord));
+  const wordsByText = texts.map((text) => mapArray(splitTokens(text), getWord));
   const vocabulary = [...wordsBySpelling.values()];
   assignTerms(vocabulary);
   return { wordsByText, vocabulary };
