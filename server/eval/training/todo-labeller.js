@@ -112,7 +112,7 @@ export function createTodoLabeller(labels) {
     restatement: isSameTask,
     progress: isFollowUp,
     reminder: ({ turn }, todo) => isFollowUp({ todo, turn }),
-    postponement(turn, todo) {
+    reschedule(turn, todo) {
       const label = findTodoLabel(todo);
       return (
         Boolean(label?.dueAt) &&

@@ -6,15 +6,17 @@ import {
   CURRENCIES,
   DEMONSTRATIVES,
   MARKERS,
+  PREPOSITIONS,
   PRONOUNS,
   TITLE_NOISE,
 } from './cues.js';
 import { isConjunctionAt, readEnumeration } from './enumeration.js';
-import { getTaskNounKind } from './task-nouns.js';
+import { getImpliedLemma, getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_LINK_TERM_COUNT = 80;
 const MAX_COMPLEMENTIZER_DISTANCE = 6;
 const MAX_OBJECT_LENGTH = 24;
+const MAX_ADVERBIAL_LENGTH = 2;
 const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
@@ -80,18 +82,26 @@ function isAnaphoric(tokens) {
   );
 }
 
-/** Hebrew leaves out an object that is known ("אביא לטיול"), or attaches it to the verb ("להחזירו"). */
+function hasPrepositionPrefix(token) {
+  const { normalized, term } = token;
+  if (!HEBREW_PREPOSITION_PREFIX.test(normalized) || isUnprefixedTaskNoun(token)) return false;
+  return term[0] !== normalized[0] || normalized.startsWith('מה') || getTaskNounKind(token) !== null;
+}
+
+/** Tells whether a known object is left out ("אביא לטיול", "I'll pick up from the shop") or is a suffix ("להחזירו"). */
 function hasImpliedObject({ lemma, category }, verbToken, tokens) {
-  if (verbToken?.language !== 'he') return false;
+  if (!verbToken) return false;
+  const isTransitive = TRANSITIVE_CATEGORIES.includes(category);
+  const start = tokens.findIndex((token) => !token.date);
+  const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, PREPOSITIONS) !== null;
+  if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;
   if (verbToken.normalized.startsWith(lemma.slice(0, -1)) && verbToken.normalized.length > lemma.length) return true;
   const words = tokens.filter((token) => token.term);
   if (words.length === 1 && words[0].verbs.length > 0 && words[0].normalized.startsWith('ו')) return true;
+  if (!isTransitive || words.length === 0 || tokens.some((token) => token.normalized === 'את')) return false;
+  const hasLaterObject = words.slice(1).some(isUnprefixedTaskNoun);
   return (
-    TRANSITIVE_CATEGORIES.includes(category) &&
-    words.length <= 2 &&
-    words.length > 0 &&
-    HEBREW_PREPOSITION_PREFIX.test(words[0].normalized) &&
-    words[0].term[0] !== words[0].normalized[0]
+    startsWithPreposition || (words.length <= MAX_ADVERBIAL_LENGTH && hasPrepositionPrefix(words[0]) && !hasLaterObject)
   );
 }
 
@@ -126,6 +136,9 @@ export function findObjectEnd(tokens, start, verb) {
 /** Returns the category of the verb that gives a verb of motion its purpose: "come early and put", "לנסוע לקחת". */
 function findPurposeCategory({ category }, tokens) {
   if (category !== 'other') return undefined;
+  // "להגיע עם כובע"
+  if (tokens.some((token, index) => tokens[index - 1]?.normalized === 'עם' && getTaskNounKind(token) === 'supply'))
+    return 'bring';
   const isPurpose = (token, index) =>
     token.verbs.length > 0 &&
     (token.language === 'he'
@@ -168,9 +181,12 @@ export function readAction(clause, verb, start, end = findObjectEnd(clause.token
   );
 }
 
-/** Returns the verb of `action` and those joined to it: "check" and "book" in "check the dates and book". */
+/**
+ * Returns the verb of `action` and those joined to it: "check" and "book" in "check the dates and book".
+ * Without a verb, returns those that its nouns imply.
+ */
 export function listLemmas({ lemma, verbToken, tokens }) {
-  if (!lemma) return [];
+  if (!lemma) return tokens.map(getImpliedLemma).filter(Boolean);
   const tense = verbToken?.verbs[0]?.tense;
   const verbIndexes = tokens.map((_, index) => findCoordinatedVerb(tokens, index, { tense }));
   return [lemma, ...verbIndexes.filter((index) => index !== -1).map((index) => tokens[index].verbs[0].lemma)];

@@ -1,23 +1,25 @@
 import { findPhrases, skipPhrases } from '../text/phrases.js';
+import { isSameLine } from '../text/spans.js';
 import { FILLERS, MARKERS } from './cues.js';
+import { isMention, matchPersonAt } from './people.js';
 
-const MENTION_PREFIX = /@~?\s?$/;
 const GROUP_SUBJECTS = ['everyone', 'group', 'listeners'];
 const GROUP_FORMS = ['payment', 'polite'];
-const MAX_MENTION_PREFIX_LENGTH = 3;
 
-function findMention({ tokens, message }, members) {
-  if (!message.text.includes('@')) return null;
-  const index = tokens.findIndex(({ startOffset }) =>
-    MENTION_PREFIX.test(message.text.slice(Math.max(startOffset - MAX_MENTION_PREFIX_LENGTH, 0), startOffset)),
-  );
-  return index === -1 ? null : members.matchNameAt(tokens, index);
+function findMention(sentence, members) {
+  const { tokens, message } = sentence;
+  const index = message.text.includes('@') ? tokens.findIndex((token) => isMention(message, token)) : -1;
+  return index === -1 ? null : matchPersonAt(sentence, index, members);
 }
 
 function findLeadingName({ clauses }, members) {
-  for (const { tokens } of clauses) {
+  for (const clause of clauses) {
+    const { tokens } = clause;
     const start = skipPhrases(tokens, 0, FILLERS);
-    const name = start < tokens.length && !tokens[start].date && members.matchNameAt(tokens, start);
+    if (start === tokens.length || tokens[start].date) continue;
+    // Someone who never writes is more often talked about than addressed, so the name must stand alone.
+    const isVocative = clause.index === 0 && start === tokens.length - 1;
+    const name = isVocative ? matchPersonAt(clause, start, members) : members.matchNameAt(tokens, start);
     if (name) return name;
   }
   return null;
@@ -47,7 +49,9 @@ function findRequestedMember({ type, form, subject, utterance }, previousUtteran
   if (type === 'volunteerCall' || (GROUP_SUBJECTS.includes(subject) && form !== 'responsibility')) return null;
   const { addressee } = utterance;
   if (addressee && (!addressee.isTrailing || form === 'favor')) return addressee.sender;
-  return previousUtterance?.addressee?.isTrailing === false ? previousUtterance.addressee.sender : null;
+  if (previousUtterance?.addressee?.isTrailing !== false || utterance.markers.includes('everyone')) return null;
+  const isOwnLine = previousUtterance.acts.length > 0 && !isSameLine(previousUtterance.sentence, utterance.sentence);
+  return isOwnLine ? null : previousUtterance.addressee.sender;
 }
 
 /** Sets whom `act` asks: a member named in its clause, its sentence or the sentence before, or the whole group. */

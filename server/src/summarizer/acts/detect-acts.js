@@ -1,5 +1,5 @@
-import { detectDeadline, detectNeed, detectPayment } from './need-acts.js';
-import { detectAllocation, detectClaim, detectResponsibility } from './ownership-acts.js';
+import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectRequestedThing } from './need-acts.js';
+import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
 import { detectVerbActs } from './verb-acts.js';
 
 const STATEMENT_DETECTORS = [
@@ -7,6 +7,8 @@ const STATEMENT_DETECTORS = [
   detectNeed,
   detectResponsibility,
   detectClaim,
+  detectListedThing,
+  detectRequestedThing,
   detectDeadline,
   detectAllocation,
 ];
@@ -25,14 +27,17 @@ function isDoubtful({ form, action }) {
   return form === 'tersePlan' || form === 'jointPlan' || (form === 'imperative' && action.lemma === 'leave');
 }
 
+function detectClauseActs(clause, context) {
+  const delivery = detectDelivery(clause);
+  if (delivery) return [delivery];
+  const verbActs = detectVerbActs(clause, context.members);
+  const verblessAct = verbActs.every(isDoubtful) && detectVerblessAct(clause, context);
+  return verblessAct && (verbActs.length === 0 || verblessAct.form !== 'deadline') ? [verblessAct] : verbActs;
+}
+
 /** Returns the Acts of `sentence`. `context` has the chat's `members` and the sentence's `markers`. */
 export function detectActs(sentence, context) {
   const acts = [];
-  for (const clause of sentence.clauses) {
-    const verbActs = detectVerbActs(clause, context.members);
-    const verblessAct = verbActs.every(isDoubtful) && detectVerblessAct(clause, context);
-    if (verblessAct && (verbActs.length === 0 || verblessAct.form !== 'deadline')) acts.push(verblessAct);
-    else acts.push(...verbActs);
-  }
+  for (const clause of sentence.clauses) acts.push(...detectClauseActs(clause, context));
   return acts;
 }

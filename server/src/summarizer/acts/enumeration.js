@@ -1,10 +1,20 @@
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { splitAtBoundaries } from '../text/spans.js';
 import { ACTION_TERMINATORS, CONJUNCTIONS, MODALS, SUBJECTS } from './cues.js';
+import { isFirstName } from './people.js';
+import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_ITEM_TERM_COUNT = 5;
 const MAX_ITEM_COUNT = 8;
 const ITEM_SEPARATOR = /[,:\n+]/;
+const LIST_MARKER = /(?:^|\n) *(?:(\d\d?)[.)]|[-–•*▪☐⬜]\uFE0F?) +$/;
+const MAX_LIST_MARKER_LENGTH = 8;
+
+/** Returns the number of the list item that `clause` opens, an empty string for a bullet, or null for neither. */
+export function getListMarker({ message, startOffset }) {
+  const match = LIST_MARKER.exec(message.text.slice(Math.max(startOffset - MAX_LIST_MARKER_LENGTH, 0), startOffset));
+  return match ? (match[1] ?? '') : null;
+}
 
 export function isConjunctionAt(tokens, index) {
   const { normalized, term } = tokens[index];
@@ -12,8 +22,9 @@ export function isConjunctionAt(tokens, index) {
 }
 
 function isItem({ tokens, terms }) {
-  if (terms.length === 0 || terms.length > MAX_ITEM_TERM_COUNT) return false;
+  if (terms.length === 0 || terms.length > MAX_ITEM_TERM_COUNT || isFirstName(tokens[0])) return false;
   if (tokens[0].verbs.some((verb) => verb.subject !== null && verb.tense !== 'present')) return false;
+  if (tokens[1]?.language === 'he' && tokens[1].verbs.length > 0 && !getTaskNounKind(tokens[0])) return false;
   if (isConjunctionAt(tokens, 0))
     return !tokens.slice(0, 2).some((token) => token.verbs.length > 0) && !hasPhrase(tokens, SUBJECTS);
   return ![SUBJECTS, MODALS, ACTION_TERMINATORS].some((table) => matchPhraseAt(tokens, 0, table));

@@ -4,7 +4,7 @@ import { findAddressee, resolveAudience } from './addressee.js';
 import { listDueDates } from './dates.js';
 import { detectActs } from './detect-acts.js';
 import { detectListEntries } from './list-entries.js';
-import { listMarkers, listPastVerbs } from './markers.js';
+import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
 
 /**
  * What one sentence does in the conversation.
@@ -31,6 +31,7 @@ import { listMarkers, listPastVerbs } from './markers.js';
  * @property {object[]} pastVerbs
  * @property {Set<string>} addressees
  * @property {object[]} dueDates
+ * @property {string[]} concepts See `listConcepts`.
  */
 
 /** Bounds the work for one message, far above the longest real rota. */
@@ -81,6 +82,7 @@ export function analyzeTurn(message, members) {
     terms,
     pastVerbs: [],
     addressees: new Set(),
+    concepts: [],
     dueDates: listDueDates({ dates: message.dates, message }),
   };
   if (message.kind !== 'text') return turn;
@@ -88,5 +90,6 @@ export function analyzeTurn(message, members) {
   for (const sentence of message.sentences) {
     addUtterance(turn, sentence, listActsBySentence.get(sentence), members);
   }
+  turn.concepts = listConcepts(message.tokens, turn.markers.has('payment'));
   return turn;
 }

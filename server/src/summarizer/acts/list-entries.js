@@ -1,7 +1,9 @@
 import { matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { sliceText } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
 import { OPEN_SLOT_WORDS, SELF_NAMES } from './cues.js';
+import { matchPersonAt } from './people.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_ENTRY_LENGTH = 18;
@@ -12,7 +14,7 @@ const MIN_ENTRY_COUNT = 2;
 const COLUMN_SEPARATOR = /^[^\n]*?(?:[:=→—]| [-–]|[-–]\s)/;
 const TRAILING_DASH = /^ *[-–]$/;
 const ORDINAL_SEPARATOR = /^[.)]/;
-const PROPER_NAME = /^(?:[A-Z][a-z]+|[א-ת]+)$/;
+const PROPER_NAME = /^(?:[A-Z][a-z]+(?: [A-Z][a-z]*)?|(?:משפחת )?[א-ת]+)$/;
 
 function removeBullets(tokens) {
   const isOrdinal = tokens[0].kind === 'number' && !tokens[0].date && ORDINAL_SEPARATOR.test(tokens[0].separator);
@@ -23,7 +25,7 @@ function removeBullets(tokens) {
 function readNameColumn(tokens, message, members) {
   if (tokens.length === 0) return null;
   if (tokens.length === 1 && matchPhraseAt(tokens, 0, SELF_NAMES)) return message.sender;
-  const name = members.matchNameAt(tokens, 0);
+  const name = matchPersonAt({ tokens, message }, 0, members);
   return name && tokens.length - name.end <= MAX_NAME_SUFFIX_LENGTH ? name.sender : null;
 }
 
@@ -70,8 +72,8 @@ function readEntry({ sentence, left, right, sender, isNameFirst }, namedLine) {
   if (sender) return { sentence, tokens: isNameFirst ? right : left, name: sender };
   if (skipPhrases(right, 0, OPEN_SLOT_WORDS) === right.length) return { sentence, tokens: left, name: null };
   const [name, tokens] = namedLine?.isNameFirst ? [left, right] : [right, left];
-  const isName = namedLine && name.length === 1 && name[0].term && PROPER_NAME.test(name[0].text);
-  return isName ? { sentence, tokens, name: name[0].text } : [];
+  const text = sliceText(sentence.message, name);
+  return namedLine && name.at(-1)?.term && PROPER_NAME.test(text) ? { sentence, tokens, name: text } : [];
 }
 
 function createEntryAct({ sentence, tokens, name }, heading) {

@@ -1,5 +1,6 @@
 import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { FILLERS, ADDITIONS, MARKERS, MODALS, REPLIES } from './cues.js';
+import { getImpliedLemma, hasActionNoun } from './task-nouns.js';
 
 /** Returns the labels of REPLIES if `clause` consists of nothing else, apart from names, dates, fillers and emoji. */
 function listReplyLabels({ tokens }, members) {
@@ -15,10 +16,17 @@ function listReplyLabels({ tokens }, members) {
   return labels;
 }
 
+/** "לא נעבור", "לא אספיק" */
+function hasNegatedPlan({ tokens }) {
+  const isOwnFuture = ({ tense, subject }) => tense === 'future' && subject !== null;
+  return tokens.some((token, index) => token.normalized === 'לא' && tokens[index + 1]?.verbs.some(isOwnFuture));
+}
+
 /** Returns the labels of MARKERS and REPLIES that apply to `sentence`. */
 export function listMarkers(sentence, members) {
   const isAddition = sentence.text.startsWith('ו') || matchPhraseAt(sentence.tokens, 0, ADDITIONS);
   const labels = isAddition ? ['addition'] : [];
+  if (sentence.language === 'he' && hasNegatedPlan(sentence)) labels.push('excuse');
   for (const clause of sentence.clauses) {
     for (const match of findPhrases(clause.tokens, MARKERS)) labels.push(match.label);
     if (!clause.hasQuestionMark) labels.push(...listReplyLabels(clause, members));
@@ -34,4 +42,14 @@ export function listPastVerbs({ tokens }) {
     if (verb && matchPhraseBefore(tokens, index, MODALS)?.label !== 'negation') pastVerbs.push(verb);
   });
   return pastVerbs;
+}
+
+/** Returns the keys that wordings with no word in common share: "drivers" and "drive", or "Venmo" and "paid". */
+export function listConcepts(tokens, isAboutPayment) {
+  const concepts = isAboutPayment ? ['#payment'] : [];
+  for (const token of tokens) {
+    const lemma = token.verbs.find(hasActionNoun)?.lemma ?? getImpliedLemma(token);
+    if (lemma && !concepts.includes(`#${lemma}`)) concepts.push(`#${lemma}`);
+  }
+  return concepts;
 }

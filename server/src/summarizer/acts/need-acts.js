@@ -1,15 +1,19 @@
 // Acts that ask for money, a thing or a helper without naming an action.
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { isSameLine } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction, findAmountIndex, findObjectEnd, readAction, STATEMENT } from './action.js';
 import { FILLERS, MODALS, NEED_CUES, PAST_AMOUNT_CUES, SUBJECTS } from './cues.js';
 import { findDeadline } from './dates.js';
+import { getListMarker, isConjunctionAt } from './enumeration.js';
+import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 
 const PAYMENT_MARKERS = ['perPerson', 'payment', 'polite', 'reminder'];
-/** How many sentences, from the one with the amount, may hold the deadline of a payment. */
-const PAYMENT_SENTENCE_COUNT = 3;
+/** How many sentences, from the one with an amount or a thing, may hold its deadline. */
+const DEADLINE_SENTENCE_COUNT = 3;
 const BRING = { category: 'bring' };
 const CONTACT = { category: 'contact' };
+const HANDLE = { category: 'handle' };
 const PAY = { category: 'pay' };
 const SEND = { category: 'send' };
 
@@ -28,21 +32,24 @@ export function detectPayment(clause, { markers }) {
     listLabels(leadingTokens, MODALS).includes('negation');
   const isOwed =
     PAYMENT_MARKERS.some((marker) => markers.includes(marker)) ||
-    message.sentences.slice(sentence.index, sentence.index + PAYMENT_SENTENCE_COUNT).some(findDeadline);
+    message.sentences.slice(sentence.index, sentence.index + DEADLINE_SENTENCE_COUNT).some(findDeadline);
   return isOwed && !isReport ? createAct('request', 'payment', readAction(clause, PAY, amountIndex)) : null;
 }
 
 /** "Need two volunteers for the stall", "helpers needed for the fair", "still nobody for setup" */
 function detectNeededHelper(clause, cue, subject) {
-  const helper = matchPhraseAt(clause.tokens, cue.end, SUBJECTS);
+  const { tokens } = clause;
+  const helper =
+    matchPhraseAt(tokens, cue.end, SUBJECTS) ?? matchPhraseAt(tokens, skipPhrases(tokens, cue.end, FILLERS), SUBJECTS);
   if (helper?.label !== 'someone' && subject !== 'someone' && cue.label !== 'helper') return null;
-  const start = helper?.label === 'someone' ? helper.end : cue.end;
-  const keepsPreposition = clause.tokens[start - 1].normalized === 'for';
-  return createAct(
-    'volunteerCall',
-    'neededHelper',
-    readAction(clause, { category: 'handle' }, keepsPreposition ? start - 1 : start),
-  );
+  const helperEnd = helper?.label === 'someone' ? helper.end : cue.end;
+  // The helpers' role gives the verb: "two drivers", "שני הורים מלווים".
+  const roleIndex = tokens.slice(0, helperEnd + 1).findLastIndex(getImpliedLemma);
+  const start = Math.max(helperEnd, roleIndex + 1);
+  const verb = roleIndex === -1 ? HANDLE : { ...HANDLE, lemma: getImpliedLemma(tokens[roleIndex]) };
+  const keepsPreposition = tokens[start - 1].normalized === 'for';
+  const action = readAction(clause, verb, keepsPreposition ? start - 1 : start);
+  return createAct('volunteerCall', 'neededHelper', action);
 }
 
 /** "They all need wellies", "צריך מכתב לעירייה", "forms are due Friday" */
@@ -90,4 +97,28 @@ export function detectDeadline(clause) {
   const dateIndex = tokens.findIndex((token) => token.date);
   const end = findObjectEnd(tokens, Math.max(start, dateIndex), STATEMENT);
   return createAct('need', 'deadline', createAction(clause, STATEMENT, tokens.slice(start, end)));
+}
+
+/** "2. A passport photo, on a white background. By Friday" */
+export function detectListedThing(clause) {
+  const { tokens, sentence, message } = clause;
+  if (!tokens[0].lineIndex || getListMarker(clause) === null) return null;
+  const hasDeadline = message.sentences
+    .slice(sentence.index, sentence.index + DEADLINE_SENTENCE_COUNT)
+    .some((other) => isSameLine(other, sentence) && findDeadline(other));
+  const startsWithThing = tokens.slice(0, 2).some(getTaskNounKind);
+  return hasDeadline && startsWithThing ? createAct('need', 'neededThing', readAction(clause, BRING, 0)) : null;
+}
+
+/** "Shin guards and water please" */
+export function detectRequestedThing(clause, { markers }) {
+  const { tokens } = clause;
+  if (!markers.includes('polite') || matchPhraseAt(tokens, tokens.length - 1, MODALS)?.label !== 'polite') return null;
+  const isNounList = tokens
+    .slice(0, -1)
+    .every((token, index) => token.term || token.date || isConjunctionAt(tokens, index));
+  const hasSupply = tokens.some((token) => ['supply', 'food'].includes(getTaskNounKind(token)));
+  return isNounList && hasSupply && clause.terms.length > 1
+    ? createAct('need', 'neededThing', readAction(clause, BRING, 0), { subject: 'group' })
+    : null;
 }

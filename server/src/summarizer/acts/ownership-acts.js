@@ -2,12 +2,14 @@
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { createAction, readAction } from './action.js';
-import { FILLERS, MARKERS, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
-import { getTaskNounKind } from './task-nouns.js';
+import { DELIVERY_CUES, FILLERS, MARKERS, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
+import { findDeadline, listDueDates } from './dates.js';
+import { getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
 const HEBREW_PLACE_PREFIX = /^[בל]/;
 const HANDLE = { category: 'handle' };
+const PREPARE = { category: 'prepare' };
 
 const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 0;
 
@@ -18,8 +20,7 @@ function isThing(tokens) {
 
 /** Tells whether `token` is a task noun without a preposition. "אנחנו בשער" gives a place, not a thing. */
 function isBareTaskNoun(token) {
-  const forms = HEBREW_PLACE_PREFIX.test(token.normalized) ? [token.normalized] : token.forms;
-  return getTaskNounKind({ ...token, forms }) !== null;
+  return HEBREW_PLACE_PREFIX.test(token.normalized) ? isUnprefixedTaskNoun(token) : getTaskNounKind(token) !== null;
 }
 
 /** "I'm on drinks", "תומר, אתם על החלה" */
@@ -77,4 +78,15 @@ export function detectAllocation(clause, { members }) {
   return isOwn
     ? createAct('commitment', 'allocation', action)
     : createAct('request', 'allocation', action, { addressee: owner.sender });
+}
+
+/** "You'll have it by Sunday", "תהיה טיוטה עד רביעי" */
+export function detectDelivery(clause) {
+  if (clause.isQuestion || listDueDates(clause).length === 0) return null;
+  const cue = findPhrase(clause.tokens, DELIVERY_CUES);
+  if (!cue || (cue.label === 'weak' && !findDeadline(clause))) return null;
+  if (clause.tokens.slice(0, cue.start).some((token) => token.term)) return null;
+  const action = readAction(clause, PREPARE, cue.end);
+  action.isAnaphoric ||= !action.nounKind;
+  return createAct('commitment', 'delivery', action);
 }

@@ -1,14 +1,44 @@
 import { stemEnglishWord } from '../languages/en/morphology.js';
 import * as en from '../languages/en/task-nouns.js';
+import { foldFinalLetter } from '../languages/he/morphology.js';
 import * as he from '../languages/he/task-nouns.js';
 
-const listEntries = (nounsByKind, getKey) =>
-  Object.entries(nounsByKind).flatMap(([kind, nouns]) => nouns.map((noun) => [getKey(noun), kind]));
+const MIN_INFLECTED_NOUN_LENGTH = 4;
 
-const KINDS = new Map([...listEntries(en.TASK_NOUNS, stemEnglishWord), ...listEntries(he.TASK_NOUNS, (noun) => noun)]);
+/** Returns the regular plural and construct forms of `noun`: חולצה gives חולצות and חולצת. */
+function inflectHebrewNoun(noun) {
+  if (noun.length < MIN_INFLECTED_NOUN_LENGTH) return [];
+  if (noun.endsWith('ים')) return noun.length > MIN_INFLECTED_NOUN_LENGTH ? [noun.slice(0, -1)] : [];
+  return noun.endsWith('ה') ? ['ות', 'ת'].map((ending) => noun.slice(0, -1) + ending) : [`${foldFinalLetter(noun)}ים`];
+}
+
+/** Maps each English stem and Hebrew spelling of the two tables to its label. A listed spelling overrides a derived one. */
+function indexNouns(englishTable, hebrewTable) {
+  const listEntries = (table, listKeys) =>
+    Object.entries(table).flatMap(([label, nouns]) => nouns.flatMap(listKeys).map((key) => [key, label]));
+  return new Map([
+    ...listEntries(englishTable, (noun) => stemEnglishWord(noun)),
+    ...listEntries(hebrewTable, inflectHebrewNoun),
+    ...listEntries(hebrewTable, (noun) => noun),
+  ]);
+}
+
+const KINDS = indexNouns(en.TASK_NOUNS, he.TASK_NOUNS);
+const LEMMAS = indexNouns(en.ACTION_NOUNS, he.ACTION_NOUNS);
+const IMPLIED_LEMMAS = new Set(LEMMAS.values());
+
+function findLabel(index, { term, language, forms }) {
+  if (!term) return null;
+  return index.get(language === 'he' ? forms.find((form) => index.has(form)) : term) ?? null;
+}
 
 /** Returns the kind ('document', 'food'…) of a token that is a task noun, or null. */
-export function getTaskNounKind({ term, language, forms }) {
-  if (!term) return null;
-  return KINDS.get(language === 'he' ? forms.find((form) => KINDS.has(form)) : term) ?? null;
-}
+export const getTaskNounKind = (token) => findLabel(KINDS, token);
+
+/** Returns the verb that a noun such as "drivers" or "הסעה" implies, or null. */
+export const getImpliedLemma = (token) => findLabel(LEMMAS, token);
+
+export const hasActionNoun = (verb) => IMPLIED_LEMMAS.has(verb.lemma);
+
+/** Tells whether a Hebrew token is a task noun as it stands: בלונים is one, and בשער is not. */
+export const isUnprefixedTaskNoun = (token) => KINDS.has(token.normalized);

@@ -1,38 +1,15 @@
-import { guessHebrewVerb } from '../languages/he/conjugation.js';
 import { matchPhraseAs, matchPhraseAt } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { AUXILIARIES, IDIOMS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
-import { getTaskNounKind } from './task-nouns.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
+import { listVerbReadings } from './verb-readings.js';
 
-const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
-const HEBREW_OBJECT_MARKER = /^(?:את|אות[והםן])$/;
-const HEBREW_OWN_FUTURE = /^א(?!ו|מור)...(?!.*ת$)/;
 const HEBREW_OWN_OBJECT = /^(?:לי|לנו|אותי)$/;
-const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
 const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
 const MAX_SUBJECT_LENGTH = 3;
-
-/** Returns the readings of a token as a verb. Where only a verb can stand, a word is one even if it is unlisted. */
-function listVerbReadings({ subject, modals, gapLength }, { tokens, dates }, index) {
-  const { verbs, term, text, normalized, language } = tokens[index];
-  if (verbs.length > 0 || !term || gapLength > 0) return verbs;
-  const followsModal =
-    SUBJECTS_OF_UNLISTED_VERBS.includes(subject) && (modals.includes('future') || modals.includes('ability'));
-  if (followsModal && !tokens[index - 1].date && !getTaskNounKind(tokens[index]) && UNLISTED_VERB.test(text))
-    return [{ lemma: normalized, category: 'unlisted', tense: 'base', subject: null }];
-  const hasObject = language === 'he' && HEBREW_OBJECT_MARKER.test(tokens[index + 1]?.normalized);
-  const isDatedPromise = subject === 'speaker' && dates.length > 0 && HEBREW_OWN_FUTURE.test(normalized);
-  if (!(hasObject || isDatedPromise) || getTaskNounKind(tokens[index])) return verbs;
-  const guess =
-    modals.length > 0 && UNLISTED_VERB.test(text)
-      ? { lemma: normalized, tense: 'base', subject: null }
-      : guessHebrewVerb(normalized);
-  return guess && (subject || guess.subject || modals.length > 0) ? [{ ...guess, category: 'unlisted' }] : verbs;
-}
 
 /** Tells whether a word that could be a verb is a noun here: "Practice is at 7", "anyone with a drill". */
 function isNounAt(context, { tokens }, index, verb) {
@@ -96,7 +73,7 @@ export function detectVerbActs(clause, members) {
   const acts = [];
   let context = createVerbContext();
   for (let index = 0; index < tokens.length; index++) {
-    if (readCues(context, tokens, index, members)) continue;
+    if (readCues(context, clause, index, members)) continue;
     const match = matchVerb(context, clause, index);
     if (!match) {
       skipUnknownWord(context, tokens[index]);
@@ -109,7 +86,9 @@ export function detectVerbActs(clause, members) {
     const action = readFormAction(clause, verb, index + 1, excludeVocative(tokens, index + 1, end, members));
     acts.push(createAct(form.type, form.name, action, { subject, addressee, modals, isHypothetical }));
     index = end - 1;
-    context = createVerbContext();
+    // "I'll call today and send the list tomorrow"
+    const sharesSubject = tokens[end]?.normalized === 'and' && tokens[end + 1]?.verbs.length > 0;
+    if (!sharesSubject) context = createVerbContext();
   }
   return acts;
 }

@@ -1,6 +1,7 @@
 import { matchPhraseAt } from '../text/phrases.js';
 import { HEBREW_TEMPORAL_PREFIX } from './action.js';
 import { MODALS, QUANTIFIERS, SUBJECTS } from './cues.js';
+import { matchPersonAt } from './people.js';
 
 /** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
 const MAX_GAP_LENGTH = 5;
@@ -40,6 +41,15 @@ function matchQuantifier(context, tokens, index) {
   return isMatch ? { label: 'everyone', end: index + 2 } : null;
 }
 
+/** Matches "את" where it is the pronoun and not the object marker: "את מביאה". */
+function matchFemininePronoun(context, tokens, index) {
+  const isMatch =
+    tokens[index].normalized === 'את' &&
+    context.subject !== 'other' &&
+    tokens[index + 1]?.verbs.some(({ tense }) => tense === 'present' || tense === 'imperative');
+  return isMatch ? { label: 'listener', end: index + 1 } : null;
+}
+
 function readSubject(context, { label, end }) {
   context.subjectEnd = end;
   const isIncluded = OPEN_SUBJECTS.includes(context.subject) && (label === 'listener' || label === 'group');
@@ -55,12 +65,16 @@ function readModal(context, { label, end }) {
   else if (label !== 'filler') context.modals.push(label);
 }
 
-/** Reads the cues that start at `tokens[index]` into `context`. Returns whether the token is part of a cue. */
-export function readCues(context, tokens, index, members) {
+/** Reads the cues that start at `clause.tokens[index]` into `context`. Returns whether the token is part of a cue. */
+export function readCues(context, clause, index, members) {
+  const { tokens } = clause;
   const token = tokens[index];
   if (token.date || token.kind === 'emoji' || (token.kind === 'number' && index === 0)) return true;
   const subject =
-    index >= context.subjectEnd && (matchPhraseAt(tokens, index, SUBJECTS) ?? matchQuantifier(context, tokens, index));
+    index >= context.subjectEnd &&
+    (matchPhraseAt(tokens, index, SUBJECTS) ??
+      matchQuantifier(context, tokens, index) ??
+      matchFemininePronoun(context, tokens, index));
   // After a noun, "who" starts a relative clause.
   if (subject && !(context.subject === 'other' && token.normalized === 'who')) readSubject(context, subject);
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
@@ -69,7 +83,7 @@ export function readCues(context, tokens, index, members) {
   if (context.subject === 'member' && token.normalized === 'to') context.modals.push('future');
   if (index < context.subjectEnd || index < context.modalEnd) return true;
 
-  const name = (context.subject === null || context.subject === 'member') && members.matchNameAt(tokens, index);
+  const name = (context.subject === null || context.subject === 'member') && matchPersonAt(clause, index, members);
   if (!name) return false;
   Object.assign(context, { subject: 'member', member: context.member ?? name.sender, subjectEnd: name.end });
   return true;

@@ -32,7 +32,12 @@ const CLEAR_WORDINGS = [
   // "Kids need a hat tomorrow", "Everyone: check heads tonight"
   { forms: [...NEEDS, 'bareCall', 'offer', 'polite', 'everyone'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'announcesEvent' },
   { forms: ['plan'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'isVagueOrEvent' },
+  { forms: ['need'], features: ['hasLaterDate', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['requirement', 'groupPlan'], features: ['isForEveryone', 'followsDate', 'hasKnownNoun'] },
+  { forms: ['imperative'], features: ['isReminder', 'hasTaskNoun', 'hasNearbyDate'] },
+  { forms: ['neededThing'], features: ['isPolite', 'hasTaskNoun', 'isNearEvent'] },
   { forms: ['neededHelper'], features: ['hasLaterDate'] },
+  { forms: ['neededHelper'], features: ['isConcreteVerb', 'isNearEvent'] },
   { forms: ['promise'], features: ['hasLaterDate', 'isConcreteVerb', 'isAnaphoric'], exception: 'isJoint' },
   { forms: ['pluralImperative'], features: ['isForSender', 'hasTaskNoun'], exception: 'followsQuestion' },
   { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'hasTaskNoun'], exception: 'followsQuestion' },
@@ -50,9 +55,16 @@ const CLEAR_WORDINGS = [
   { forms: ['payment'], features: ['isPayment', 'isForEveryone'] },
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'hasNearbyDeadline'] },
 
+  // "1. Book the bus", "Update the website by Friday"
+  { forms: [...NEEDS, 'imperative'], features: ['isListItem', 'isConcreteVerb'] },
+  { forms: ['neededThing'], features: ['isListItem', 'hasTaskNoun'] },
+  { forms: ['imperative', 'duty'], features: ['hasDeadline', 'hasTaskNoun', 'isConcreteVerb'], exception: 'followsQuestion' },
+
   // "Tom, can you drive?" "Sure"
+  { forms: ['imperative', 'memberPlan'], features: ['isAnswered', 'isConcreteVerb', 'hasKnownNoun'] },
   { forms: ['favor', 'assignment', 'instruction', 'polite'], features: ['isAnswered', 'isConcreteVerb'] },
-  { forms: ['call', 'need'], features: ['isAcceptedAtOnce', 'isConcreteVerb'] },
+  { forms: ['call', 'need', 'neededHelper'], features: ['isAcceptedAtOnce', 'isConcreteVerb'] },
+  { forms: ['bareCall'], features: ['isAcceptedAtOnce', 'isConcreteVerb', 'hasQuestionMark'] },
 ];
 
 /** Tells whether the wording makes an act a task, whatever the rest of the conversation is like. */

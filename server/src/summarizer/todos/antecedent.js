@@ -1,8 +1,13 @@
+import { DETERMINERS, PERSONAL_PRONOUNS, RELATIVES } from '../acts/cues.js';
+import { matchPersonAt } from '../acts/people.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
+import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { listPrecedingSentences } from './context.js';
 import { getAntecedentFeatures } from './features/antecedent-features.js';
-import { listNounPhrases } from './noun-phrases.js';
+import { HEBREW_DEFINITE_PREFIX, isInflectedVerb, listNounPhrases } from './noun-phrases.js';
 
 const MAX_SOURCE_COUNT = 6;
+const CAPITALIZED = /^[A-Z][a-z]/;
 
 function listOptions(context, todo, { clause, verbToken, tokens }) {
   const { sentence, message } = clause;
@@ -19,6 +24,25 @@ function listOptions(context, todo, { clause, verbToken, tokens }) {
   return options;
 }
 
+/** Tells whether a phrase is surely a noun, and a person if `action` has "him" or "her". A wrong noun is worse than none. */
+function canStandFor({ members, termIndex }, action, { sentence, start, tokens }) {
+  const [head] = tokens;
+  const isPerson = matchPersonAt(sentence, start, members) !== null || CAPITALIZED.test(head.text);
+  if (hasPhrase(action.tokens, PERSONAL_PRONOUNS))
+    return (
+      isPerson || tokens.some((token) => getTaskNounKind(token) === 'service' || matchPhraseAt([token], 0, RELATIVES))
+    );
+  if (tokens.some(getTaskNounKind)) return true;
+  if (isInflectedVerb(head)) return false;
+  return (
+    isPerson ||
+    tokens.length > 1 ||
+    HEBREW_DEFINITE_PREFIX.test(head.normalized) ||
+    matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null ||
+    termIndex.countMessages(head.term) > 1
+  );
+}
+
 /** Returns the NounPhrase that the pronoun or missing object of `act` stands for, if one reaches `minScore`, or null. */
 export function findAntecedent(context, todo, act, minScore) {
   const { action, addressee } = act;
@@ -30,5 +54,6 @@ export function findAntecedent(context, todo, act, minScore) {
     ({ phrase: { tokens } }) => !tokens.some(isInAct) && !isAddressee(tokens),
   );
   const getFeatures = (option) => getAntecedentFeatures(context, todo, act, option);
-  return context.model.choose('antecedent', todo, options, getFeatures, minScore)?.phrase ?? null;
+  const candidates = options.filter(({ phrase }) => canStandFor(context.chat, action, phrase));
+  return context.model.choose('antecedent', todo, candidates, getFeatures, minScore)?.phrase ?? null;
 }

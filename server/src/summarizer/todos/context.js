@@ -59,7 +59,9 @@ export function isOffer({ markers, acts }) {
 
 /** Returns whom a "you" without a name means: the previous speaker if they answer, or else whoever agrees at once. */
 export function findImpliedAddressee(context, { type, subject, form, isForEveryone, turn: { message } }) {
-  if (type !== 'request' || subject !== 'listener' || (isForEveryone && message.language === 'en')) return null;
+  const hasListener =
+    subject === 'listener' || (form === 'imperative' && message.language === 'en' && message.sentences.length === 1);
+  if (type !== 'request' || !hasListener || (isForEveryone && message.language === 'en')) return null;
   const isByOther = (turn) => turn.message.sender !== message.sender;
   const previousSpeaker = listPrecedingTurns(context, message).find(isByOther)?.message.sender;
   const agrees = (reply) => reply.markers.has('assent') || isOffer(reply);
@@ -68,4 +70,10 @@ export function findImpliedAddressee(context, { type, subject, form, isForEveryo
     (reply) => reply.message.sender === previousSpeaker && (agrees(reply) || form === 'favor'),
   );
   return (answer ?? (replies[0]?.markers.has('assent') ? replies[0] : null))?.message.sender ?? null;
+}
+
+/** Tells whether the message after `message` is thanks from `sender`. */
+export function isThankedBy(context, message, sender) {
+  const [next] = listFollowingTurns(context, message);
+  return next?.message.sender === sender && sender !== message.sender && next.markers.has('thanks');
 }

@@ -1,8 +1,13 @@
-import { addDays, getTime } from '../dates/wall-clock.js';
+import { getDate, getTime } from '../dates/wall-clock.js';
 import { getDayNumber } from '../text/time.js';
+import { listDueDateOptions } from './due-date-options.js';
 import { getOccasionFeatures } from './features/occasion-features.js';
 import { getStatedDateFeatures } from './features/stated-date-features.js';
 import { listStatedDates } from './stated-dates.js';
+import { isListed, refersToOccasion } from './todo.js';
+
+/** "On the day" or "the night before" promises that there is a date, so the best one needs less than even odds. */
+const MIN_REFERRED_DATE_SCORE = -2;
 
 /**
  * @typedef {object} DueDate
@@ -14,69 +19,76 @@ import { listStatedDates } from './stated-dates.js';
  * @property {object | null} source The sentence to cite for it.
  */
 
-function fromOccasion(todo, occasion, statedDates) {
-  const isDayBefore = todo.acts.some((act) => act.utterance.markers.includes('dayBefore'));
-  const day = isDayBefore ? addDays(occasion.day, -1) : occasion.day;
+function createDueDate(value, { isDeadline = false, occasion = null, source = null } = {}) {
+  const day = getDate(value);
+  return { day, dayNumber: getDayNumber(Date.parse(day)), value, isDeadline, occasion, source };
+}
+
+function fromOccasion(todo, { day, occasion }, statedDates) {
   const ownTime = statedDates.findLast(({ date, position }) => !date.hasDay && position === 'source' && !date.endValue);
-  const isMovedLater = occasion.statedDays.size > 1 && occasion.dateSentence?.message.index > todo.message.index;
-  return {
-    day,
-    dayNumber: getDayNumber(Date.parse(day)),
-    value: ownTime && getTime(ownTime.date.value) ? `${day}T${getTime(ownTime.date.value)}` : day,
-    isDeadline: false,
+  const time = ownTime && getTime(ownTime.date.value);
+  const isMovedLater = occasion.formerDays.size > 0 && occasion.dateSentence.message.index > todo.message.index;
+  return createDueDate(time ? `${day}T${time}` : day, {
     occasion,
     source: isMovedLater ? occasion.dateSentence : null,
-  };
+  });
 }
 
-function fromStatedDate({ day, date, sentence, position }) {
+function fromStatedDate({ day, statedDate: { date, sentence, position } }) {
   // A task has a time only when it states its own, not when it borrows the day of something else.
-  const hasOwnTime = !date.endValue && (position === 'source' || date.isDeadline);
-  return {
-    day,
-    dayNumber: getDayNumber(Date.parse(day)),
-    value: hasOwnTime ? date.value : day,
-    isDeadline: date.isDeadline,
-    occasion: null,
-    source: position === 'earlierMessage' || position === 'sameSubject' ? null : sentence,
-  };
+  const time = !date.endValue && (position === 'source' || date.isDeadline) && getTime(date.value);
+  const source = position === 'earlierMessage' || position === 'sameSubject' ? null : sentence;
+  return createDueDate(time ? `${day}T${time}` : day, { isDeadline: date.isDeadline, source });
 }
 
-/** Returns the event that was on the day of `statedDate` and has since moved: a task for it moves with it. */
-function findMovedOccasion(todo, { day, date, sentence }, occasions) {
-  if (date.isDeadline && date.hasDay) return undefined;
-  const isOpenAt = (message) =>
-    message.index > sentence.message.index && (todo.status !== 'done' || message.index < todo.lastMessage.index);
-  return occasions.find(
-    (occasion) =>
-      occasion.day !== day &&
-      occasion.statedDays.has(day) &&
-      occasion.dateSentence &&
-      isOpenAt(occasion.dateSentence.message),
+/** "I'll call on my lunch break" names no day, and means the day on which it is sent. */
+function fromSendingDay(todo) {
+  const promise = todo.acts.findLast(
+    (act) => act.type === 'commitment' && act.utterance.markers.includes('laterToday'),
   );
+  return promise ? createDueDate(getDate(promise.turn.message.sentAt)) : null;
 }
 
-/** Returns the StatedDate that needs no weighing: the only deadline or relative day in the task's own words. */
-function findEvidentDate(statedDates) {
-  const ownDates = statedDates.filter(({ position }) => position === 'source' || position === 'after');
-  const [{ date, isInOwnAct } = {}] = ownDates;
-  return ownDates.length === 1 && isInOwnAct && date.hasDay && (date.isDeadline || date.kind === 'relative')
-    ? ownDates[0]
-    : null;
+/** Returns the option that needs no weighing: a list's deadline, or the task's only deadline or relative day. */
+function findEvidentOption(todo, options) {
+  const isListDeadline = ({ statedDate }) =>
+    statedDate?.position === 'before' &&
+    statedDate.date.isDeadline &&
+    statedDate.sentence.tokens.at(-1).separator.includes(':');
+  const ownOptions = options.filter(
+    ({ statedDate }) => statedDate?.position === 'source' || statedDate?.position === 'after',
+  );
+  if (ownOptions.length === 0) return isListed(todo) ? options.find(isListDeadline) : null;
+  const { date, isInOwnAct } = ownOptions[0].statedDate;
+  const isEvident = isInOwnAct && date.hasDay && (date.isDeadline || date.kind === 'relative');
+  return ownOptions.length === 1 && isEvident ? ownOptions[0] : null;
+}
+
+/** Tasks are mostly reported done on their due day. */
+function compareCompletionDay({ lastMessage }, day) {
+  const completionDay = getDate(lastMessage.sentAt);
+  if (completionDay === day) return 'onTheDay';
+  return completionDay < day ? 'early' : 'late';
 }
 
 /** Returns the DueDate of `todo`, or null: a date that its messages state, or the day of the event that it is for. */
 export function findDueDate(context, todo) {
-  const statedDates = listStatedDates(context, todo);
-  const occasions = context.occasions.listUpcoming(todo.message);
-  const rivals = { statedDates, occasions };
-  const getFeatures = (option) =>
-    (option.date ? getStatedDateFeatures : getOccasionFeatures)(context, todo, option, rivals);
-  const choice =
-    findEvidentDate(statedDates) ?? context.model.choose('dueDate', todo, [...statedDates, ...occasions], getFeatures);
-  if (!choice) return null;
-  const occasion = choice.date ? findMovedOccasion(todo, choice, occasions) : choice;
-  return occasion ? fromOccasion(todo, occasion, statedDates) : fromStatedDate(choice);
+  const rivals = {
+    statedDates: listStatedDates(context, todo),
+    occasions: context.occasions.listUpcoming(todo.message),
+  };
+  const options = listDueDateOptions(todo, rivals);
+  const getFeatures = ({ day, statedDate, occasion }) => ({
+    origin: statedDate
+      ? getStatedDateFeatures(context, todo, statedDate, rivals)
+      : getOccasionFeatures(context, todo, occasion, rivals),
+    completion: todo.status === 'done' && compareCompletionDay(todo, day),
+  });
+  const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : 0;
+  const option =
+    findEvidentOption(todo, options) ?? context.model.choose('dueDate', todo, options, getFeatures, minScore);
+  if (!option) return fromSendingDay(todo);
+  return option.occasion ? fromOccasion(todo, option, rivals.statedDates) : fromStatedDate(option);
 }
 
 /** Returns the DueDate of `todo` as far as the chat has been read. It is kept until a message with a date is cited. */

@@ -6,6 +6,7 @@ import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.j
 import { createModel } from '../text/model.js';
 import { linkTurn } from './link-turn.js';
 import { indexOccasions } from './occasions.js';
+import { indexTaskDensity } from './task-density.js';
 import { buildTitle } from './title.js';
 import { TodoStore } from './todo-store.js';
 import { WEIGHTS } from './weights.js';
@@ -15,7 +16,16 @@ const MIN_CLEAR_TODO_SCORE = -1.2;
 
 function isRealTask(context, todo, dueDate) {
   const features = getTodoFeatures(context, todo, dueDate);
-  return context.model.score('todo', todo, features) >= (features.isClear ? MIN_CLEAR_TODO_SCORE : 0);
+  const score = context.model.score('todo', todo, features);
+  const isTakenUp = todo.acts[0].isClear && (todo.history.has('volunteered') || todo.history.has('agreed'));
+  return isTakenUp || score >= (features.isClear ? MIN_CLEAR_TODO_SCORE : 0);
+}
+
+function isAssignedToAll(context, todo, dueDate) {
+  const features = getAudienceFeatures(context, todo, dueDate);
+  // "We need to renew the insurance" takes one person.
+  if (features.isErrand && !features.mentionsEveryone && !features.isLongMessage) return false;
+  return context.model.score('audience', todo, features) > 0;
 }
 
 function buildTodoItem(context, todo, dueDate) {
@@ -26,8 +36,7 @@ function buildTodoItem(context, todo, dueDate) {
     detail: buildDetail(context, todo),
     sources: [...todo.sources, source, dueDate?.source].filter(Boolean),
     assignee: todo.assignee,
-    assignedToAll:
-      !todo.assignee && context.model.score('audience', todo, getAudienceFeatures(context, todo, dueDate)) > 0,
+    assignedToAll: !todo.assignee && isAssignedToAll(context, todo, dueDate),
     dueAt: dueDate?.value ?? null,
     done: todo.status === 'done',
   });
@@ -39,10 +48,12 @@ function buildTodoItem(context, todo, dueDate) {
  */
 export function extractTodos(chat, events, model = createModel(WEIGHTS)) {
   const occasions = indexOccasions(chat, events);
+  const turns = chat.messages.map((message) => analyzeTurn(message, chat.members));
   const context = {
     chat,
     model,
-    turns: chat.messages.map((message) => analyzeTurn(message, chat.members)),
+    turns,
+    measureTaskDensity: indexTaskDensity(turns),
     occasions,
     store: new TodoStore(chat, occasions),
     listLinesByKey: new Map(),

@@ -2,24 +2,26 @@ import { collectLinkTerms } from '../acts/action.js';
 import { findAntecedent } from './antecedent.js';
 import { listPrecedingSentences } from './context.js';
 import { getActLinkFeatures } from './features/act-link-features.js';
+import { findExcusedTodos, isEvidentHandOver } from './hand-over.js';
 import { canLink } from './link-constraints.js';
+import { findRelevantUtterance } from './relevance.js';
 import { isLikely, isPlausible } from './todo.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
 /** Above these log-odds, a request that calls for no volunteer is not taken by a doubtful commitment. */
 const FIRM_REQUEST_SCORE = 2;
+/** "I'll do it" makes a poor to-do of its own, so it needs less than even odds to join another. */
+const MIN_ANAPHORIC_LINK_SCORE = -1;
+/** "In my place" is always about an earlier task. */
+const MIN_SUBSTITUTION_LINK_SCORE = -3;
 const CONTEXT_SENTENCE_COUNT = 2;
 const MAX_CONTEXT_TERM_COUNT = 12;
 
 /** Adds a to-do for `act`, known by the terms of its action, of its antecedent and of the sentences before it. */
-function addTodo(context, act, rivals) {
+function addTodo(context, act) {
   const { store } = context;
   const { sentence } = act.utterance;
   const todo = store.add(act);
-  const openRivals = rivals.filter(
-    (rival) => isLikely(rival) && rival.status !== 'done' && rival.message !== todo.message,
-  );
-  todo.resemblance = store.measureMaxOverlap(openRivals, act.action.terms) / Math.max(act.action.terms.length, 1);
   for (const span of [sentence, ...listPrecedingSentences(context, sentence).slice(0, CONTEXT_SENTENCE_COUNT)]) {
     const isRelated = span.message.sender === sentence.message.sender || act.type === 'commitment';
     if (isRelated) store.addTerms(todo, span.terms.slice(0, MAX_CONTEXT_TERM_COUNT), todo.contextTerms);
@@ -41,11 +43,15 @@ function applyCommitment(store, todo, act) {
   const isHeld = todo.assignee
     ? todo.status === 'accepted' && !todo.isReleased
     : todo.score > FIRM_REQUEST_SCORE && !todo.history.has('called');
-  const isTooWeak = todo.acts.length > 1 && !isLikely(act) && (isHeld || act.turn.markers.has('refusal'));
+  const isTooWeak =
+    todo.acts.length > 1 &&
+    !isLikely(act) &&
+    !act.turn.markers.has('acceptance') &&
+    (isHeld || act.turn.markers.has('refusal'));
   if (!isTooWeak && !isSideRemark(todo, act)) acceptTodo(store, todo, act.utterance.sentence);
 }
 
-function applyRequest(store, todo, act) {
+function applyRequest({ store, chat }, todo, act) {
   const { message, utterances } = act.turn;
   // "We need to book the hall. Any takers?"
   const nextUtterance = utterances[act.utterance.sentence.index + 1];
@@ -55,7 +61,10 @@ function applyRequest(store, todo, act) {
   const isByAssignee = todo.assignee === message.sender;
   if (act.addressee && act.addressee !== todo.assignee) {
     const isAvailable = todo.status === 'open' || todo.isReleased || isByAssignee;
-    if (isMainAct || (isAvailable && isLikely(act))) store.assign(todo, act.addressee, 'requested');
+    if (!isMainAct && !(isAvailable && isLikely(act))) return;
+    store.assign(todo, act.addressee, 'requested');
+    // The name may belong to a member who is saved under another, and who is about to answer.
+    todo.isReleased = !chat.members.has(act.addressee);
   } else if (isByAssignee && act.type === 'volunteerCall' && todo.message !== message) {
     releaseTodo(store, todo);
   } else if (isByAssignee && isMainAct && act.type !== 'need') {
@@ -64,20 +73,36 @@ function applyRequest(store, todo, act) {
   }
 }
 
+function getMinLinkScore(act) {
+  if (act.utterance.markers.includes('substitution')) return MIN_SUBSTITUTION_LINK_SCORE;
+  return act.type === 'commitment' && act.action.isAnaphoric && act.action.category === 'handle'
+    ? MIN_ANAPHORIC_LINK_SCORE
+    : 0;
+}
+
 /** Links `act` to the to-do that it accepts or restates, or adds a to-do for it. */
 export function linkAct(context, act) {
   const { store, model } = context;
-  const { message } = act.turn;
+  const { message, concepts } = act.turn;
   const isCommitment = act.type === 'commitment';
-  const candidates = store
-    .findCandidates(message, act.utterance.passageTerms)
-    .filter((todo) => canLink(store, todo, act));
-  const getFeatures = (todo) => getActLinkFeatures(context, todo, act);
-  const linked = model.choose(isCommitment ? 'commitment' : 'restatement', act, candidates, getFeatures);
+  const excuses = isCommitment && isPlausible(act) ? findExcusedTodos(context, message) : new Map();
+  const related = store.findCandidates(message, [...act.utterance.passageTerms, ...concepts]);
+  const candidates = [...new Set([...related, ...excuses.keys()])].filter((todo) =>
+    canLink(store, todo, act, excuses.has(todo)),
+  );
+  const getFeatures = (todo) => getActLinkFeatures(context, todo, act, excuses.has(todo));
+  const decision = isCommitment ? 'commitment' : 'restatement';
+  const linked =
+    model.choose(decision, act, candidates, getFeatures, getMinLinkScore(act)) ??
+    candidates.find((todo) => excuses.has(todo) && isEvidentHandOver(todo, act));
+  if (excuses.has(linked)) {
+    store.cite(linked, findRelevantUtterance(store, linked, excuses.get(linked)).sentence);
+    linked.isReleased = true;
+  }
   if (linked) store.addAct(linked, act);
-  const todo = linked ?? addTodo(context, act, candidates);
+  const todo = linked ?? addTodo(context, act);
 
   if (todo.status === 'done') return;
   if (isCommitment) applyCommitment(store, todo, act);
-  else applyRequest(store, todo, act);
+  else applyRequest(context, todo, act);
 }

@@ -1,7 +1,7 @@
 import { findAmountIndex } from '../acts/action.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
 import { areSeparateTasks, isSelfContained } from './separate-tasks.js';
-import { isInReplyRange, isLikely, isNear, isPayment, isPlausible } from './todo.js';
+import { isForEveryone, isInReplyRange, isLikely, isNear, isPlausible, sharesConcept } from './todo.js';
 
 const NON_DIGITS = /\D/g;
 /** How many words can hold the subject of a message. More are read before a task is taken from its assignee. */
@@ -51,29 +51,34 @@ function isHelpBeside(todo, { type, action, turn }) {
 /** A task for everyone and a task for one member stay apart, even when they are about the same thing. */
 function hasOtherAudience(todo, act) {
   if (!isLikely(todo)) return false;
-  if (todo.assignee) return act.subject === 'everyone' || isHelpBeside(todo, act);
-  const [{ subject, form }] = todo.acts;
-  if (subject !== 'everyone' && form !== 'payment') return false;
-  if (act.type === 'commitment') return act.turn.message.sender !== todo.message.sender && !act.action.isAnaphoric;
+  if (todo.assignee)
+    return act.subject === 'everyone' || (act.form === 'payment' && act.isClear) || isHelpBeside(todo, act);
+  const isForAll = (other) =>
+    other.isForEveryone && (other.subject === 'everyone' || other.action.category === 'pay' || !other.action.lemma);
+  if (todo.history.has('called') || !todo.acts.some(isForAll)) return false;
+  if (act.type === 'commitment') return act.turn.message.sender !== todo.message.sender;
   return act.addressee !== null && act.action.category !== 'pay' && isLikely(act);
 }
 
 /** An act refers to a task by naming it, by following it closely, or by coming from someone involved in it. */
 function canReferTo(store, todo, act) {
-  const { message, markers } = act.turn;
+  const { message } = act.turn;
   if (store.measureOverlap(todo, act.utterance.passageTerms) > 0) return true;
   if (isInReplyRange(todo, message)) return isPlausible(todo) || act.type === 'commitment';
   const isInvolved = message.sender === todo.assignee || message.sender === todo.message.sender;
-  return isPlausible(todo) && isInvolved && (!isSelfContained(act) || (isPayment(todo) && markers.has('payment')));
+  const signs = [isInvolved, !isSelfContained(act), sharesConcept(todo, act.turn)];
+  return isPlausible(todo) && signs.filter(Boolean).length > 1;
 }
 
 /** Tells whether `act` can be about `todo` at all. The model chooses among the to-dos for which it can. */
-export function canLink(store, todo, act) {
+export function canLink(store, todo, act, followsExcuse) {
   if (todo.status === 'done' && (act.type !== 'commitment' || isLikely(act))) return false;
   if (todo.message === act.turn.message) {
     const isOutweighed = !isPlausible(todo) && isPlausible(act) && todo.acts[0].type !== 'need';
     return !isOutweighed && !todo.acts.some((other) => areSeparateTasks(other, act));
   }
+  const mayBeHandOver = followsExcuse || act.utterance.markers.includes('substitution');
+  if (mayBeHandOver && !act.action.nounKind) return isPlausible(todo) && !isForEveryone(todo);
   return (
     canReferTo(store, todo, act) &&
     !hasOtherAudience(todo, act) &&

@@ -1,21 +1,34 @@
 import { getProgressFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
-import { isInReplyRange } from './todo.js';
+import { isInReplyRange, isLikely, isVacant } from './todo.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;
 const MIN_PROGRESS_SCORE = -0.3;
 /** A missed withdrawal leaves the wrong assignee and a duplicate to-do, so it needs less than even odds. */
 const MIN_WITHDRAWAL_SCORE = -1;
-const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse', 'volunteerCall'];
+const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse', 'volunteerCall', 'substitution'];
+
+/** "Done ✅" or "booked!" from a member with one task. */
+const isBareCompletion = ({ isOnlyTask, isBareReport }) => isOnlyTask && isBareReport;
+
+/** Tells whether the features leave no doubt that a turn is about the task. */
+function isEvidentProgress(features) {
+  const { isFirstAnswer, hasAssent, hasRefusal, isOnlyTask, isPrompted, isIncomplete, hasPromise } = features;
+  return (
+    (isFirstAnswer && (hasAssent || hasRefusal)) ||
+    (isOnlyTask && isPrompted && isIncomplete && hasPromise) ||
+    isBareCompletion(features)
+  );
+}
 
 function isReportedDone({ model }, todo, turn, utterance, features) {
   const hasEvidence = features.hasCompletion || features.hasResult || features.hasPastVerb;
   const hasDoubt = features.isWithdrawal && !features.hasSamePastVerb && !features.hasCompletion;
   if (!hasEvidence || hasDoubt || utterance.markers.includes('incomplete') || utterance.sentence.hasQuestionMark)
     return false;
-  return model.score('completion', { todo, turn }, features) >= MIN_COMPLETION_SCORE;
+  return isBareCompletion(features) || model.score('completion', { todo, turn }, features) >= MIN_COMPLETION_SCORE;
 }
 
 function applyProgress(context, todo, turn, features) {
@@ -43,11 +56,33 @@ export function linkProgress(context, turn) {
   const maxOverlap = store.measureMaxOverlap(todos, terms);
   for (const todo of todos.filter((other) => other.lastMessage !== message)) {
     if (!isReport && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message))) continue;
-    const features = getProgressFeatures(context, todo, turn, maxOverlap);
+    const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
+    const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });
     const minScore =
       features.isWithdrawal && !features.turn.hasBetterMatch && !features.turn.isAboutOtherTodo
         ? MIN_WITHDRAWAL_SCORE
         : MIN_PROGRESS_SCORE;
-    if (model.score('progress', { todo, turn }, features) > minScore) applyProgress(context, todo, turn, features);
+    if (model.score('progress', { todo, turn }, features) > minScore || (isLikely(todo) && isEvidentProgress(features)))
+      applyProgress(context, todo, turn, features);
   }
+}
+
+/** Links "I fixed the gate" to the one of `todos` that nobody was known to have taken. Returns whether it did. */
+export function linkUnannouncedCompletion({ store }, turn, todos) {
+  for (const { pastVerbs, terms, markers, sentence } of turn.utterances) {
+    if (pastVerbs.length === 0 || sentence.isQuestion || markers.includes('incomplete')) continue;
+    const isReported = (todo) =>
+      isVacant(todo) &&
+      isLikely(todo) &&
+      (todo.history.has('called') || todo.isReleased) &&
+      pastVerbs.some((verb) => todo.lemmas.has(verb.lemma)) &&
+      store.measureOverlap(todo, terms) >= 1;
+    const todo = todos.find(isReported);
+    if (!todo) continue;
+    if (todo.status === 'requested') store.cite(todo, sentence);
+    else acceptTodo(store, todo, sentence);
+    todo.status = 'done';
+    return true;
+  }
+  return false;
 }

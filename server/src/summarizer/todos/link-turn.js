@@ -3,16 +3,22 @@ import { findImpliedAddressee } from './context.js';
 import { linkAct } from './link-acts.js';
 import { linkCancellation } from './link-cancellation.js';
 import { linkListEntries } from './link-lists.js';
-import { linkPostponement } from './link-postponement.js';
 import { linkProgress } from './link-progress.js';
-import { linkJoining, linkOpeningAcceptance, linkReplies } from './link-replies.js';
+import { linkItemNumber, linkJoining, linkOpeningAcceptance, linkReplies } from './link-replies.js';
+import { linkReschedule } from './link-reschedule.js';
+import { isPayment } from './todo.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
 const MIN_ACT_SCORE = -2.5;
 
-/** Tells whether `act`, in a message that postpones `todo`, only words the postponement: "I'll wait until Friday". */
-function isPartOfPostponement(store, todo, { isClear, action }) {
-  return !isClear || !action.lemma || store.measureOverlap(todo, action.terms) > 0;
+/** Tells whether `act`, in a message that reschedules `todo`, only words the new date: "I'll wait until Friday". */
+function isPartOfReschedule(store, todo, { isClear, form, action }) {
+  const isOwnTask =
+    (isClear || form === 'call') && (action.lemma !== null || (form === 'neededThing' && action.nounKind !== null));
+  if (form === 'payment') return isPayment(todo);
+  return (
+    !isOwnTask || (action.isAnaphoric && todo.lemmas.has(action.lemma)) || store.measureOverlap(todo, action.terms) > 0
+  );
 }
 
 /** Applies one message to the to-dos in `context.store`. */
@@ -29,12 +35,12 @@ export function linkTurn(context, turn) {
     linkListEntries(context, turn);
     return;
   }
-  if (linkJoining(context, turn)) return;
-  const postponed = linkPostponement(context, turn);
+  if (linkJoining(context, turn) || linkItemNumber(context, turn)) return;
+  const rescheduled = linkReschedule(context, turn);
   linkProgress(context, turn);
   linkOpeningAcceptance(context, turn);
   for (const act of acts) {
-    if (!postponed || !isPartOfPostponement(context.store, postponed, act)) linkAct(context, act);
+    if (!rescheduled || !isPartOfReschedule(context.store, rescheduled, act)) linkAct(context, act);
   }
   linkReplies(context, turn);
 }

@@ -5,7 +5,7 @@ import { matchPhraseBefore } from '../text/phrases.js';
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const MAX_SCANNED_TOKEN_COUNT = 30;
 const HEBREW_VERB_ENDING = /...(?:ו|תי)$/;
-const HEBREW_DEFINITE_PREFIX = /^[וש]?ה/;
+export const HEBREW_DEFINITE_PREFIX = /^[וש]?ה/;
 const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]../;
 
 /** @typedef {{ sentence: object, start: number, tokens: object[] }} NounPhrase `start` indexes `sentence.tokens`. */

@@ -1,13 +1,17 @@
-import { getDate, getTime } from '../dates/wall-clock.js';
+import { addDays, getDate, getTime, getWeekday } from '../dates/wall-clock.js';
 import { findKeywords } from '../events/keywords.js';
 import { getDayNumber } from '../text/time.js';
+import { getMainAct, isOnSite, refersToOccasion } from './todo.js';
 
+export const WEEK_DAY_COUNT = 7;
 const MIN_NAME_WORD_LENGTH = 3;
 const MAX_UPCOMING_COUNT = 6;
 const MAX_SCANNED_COUNT = 50;
 const MAX_SOURCE_COUNT = 12;
+const ADVANCE_VERB_CATEGORIES = ['book', 'check', 'contact', 'pay'];
+const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
 /** How many messages before and after an event's own messages its preparations are usually discussed. */
-export const DISCUSSION_LENGTH = 15;
+const DISCUSSION_LENGTH = 15;
 
 /**
  * An event of the digest, as something that a task can be for.
@@ -18,7 +22,7 @@ export const DISCUSSION_LENGTH = 15;
  * @property {number} dayNumber
  * @property {string} lastDay
  * @property {number} expiryMs When it stops being upcoming.
- * @property {Set<string>} statedDays Every day that its messages name, including those it was moved from.
+ * @property {Set<string>} formerDays The days that its messages name before the final one: those it was moved from.
  * @property {Set<string>} terms Those of its name and place.
  * @property {string | undefined} mainTerm
  * @property {number[]} messageIndexes
@@ -44,6 +48,8 @@ function createOccasion(chat, event) {
   const keyword = sentences.flatMap(findKeywords).find(({ clause, start }) => isInName(clause.tokens[start]));
   const terms = sentences.flatMap((sentence) => sentence.tokens.filter(isInName).map((token) => token.term));
   const listDays = (sentence) => sentence.dates.map((date) => getDate(date.value));
+  const dateSentence = sentences.find((sentence) => listDays(sentence).includes(day));
+  const earlierSentences = sentences.filter(({ message }) => message.index < dateSentence?.message.index);
   return {
     title: event.title,
     day,
@@ -51,18 +57,42 @@ function createOccasion(chat, event) {
     expiryMs: Date.parse(`${day}T${getTime(event.startAt) ?? '23:59'}Z`),
     category: keyword?.category ?? null,
     lastDay: getDate(event.endAt ?? day),
-    statedDays: new Set(sentences.flatMap(listDays)),
+    formerDays: new Set(earlierSentences.flatMap(listDays)),
     terms: new Set(terms),
     mainTerm: keyword?.clause.tokens[keyword.start].term ?? terms[0],
     messageIndexes: event.sourceRefs.slice(0, MAX_SOURCE_COUNT),
-    dateSentence: sentences.find((sentence) => listDays(sentence).includes(day)),
+    dateSentence,
   };
 }
 
 /** Returns how many messages lie between `message` and the nearest about `occasion`. Later ones count double. */
-export function measureOccasionDistance({ messageIndexes }, message) {
+function measureOccasionDistance({ messageIndexes }, message) {
   const getDistance = (index) => (index <= message.index ? message.index - index : 2 * (index - message.index));
   return messageIndexes.reduce((min, index) => Math.min(min, getDistance(index)), Infinity);
+}
+
+/** Returns the number of days, 0 to 6, from `day` until the weekday of `otherDay`. */
+export const countDaysToWeekday = (day, otherDay) =>
+  (getWeekday(otherDay) - getWeekday(day) + WEEK_DAY_COUNT) % WEEK_DAY_COUNT;
+
+/** Returns the day of `occasion` that a task names by its weekday alone ("Friday dinner" on a trip), or undefined. */
+export function findStatedWeekday(occasion, statedDates) {
+  return statedDates
+    .filter(
+      ({ position, date }) => position === 'source' && !date.isDeadline && ['weekday', 'period'].includes(date.kind),
+    )
+    .map(({ day }) => addDays(occasion.day, countDaysToWeekday(occasion.day, day)))
+    .find((day) => day <= occasion.lastDay);
+}
+
+/** Tells whether `todo` can be for `occasion`. Unless it says so, no phone call is, and no food is for a check-up. */
+export function canBeFor(todo, occasion) {
+  const { category, nounKind } = getMainAct(todo).action;
+  const isUnsuited =
+    (ADVANCE_VERB_CATEGORIES.includes(category) && !isOnSite(todo)) ||
+    (nounKind === 'food' && UNCATERED_CATEGORIES.includes(occasion.category));
+  const namesOccasion = ({ utterance }) => utterance.passageTerms.some((term) => occasion.terms.has(term));
+  return !isUnsuited || refersToOccasion(todo) || todo.acts.some(namesOccasion);
 }
 
 /** Returns the most recently announced of `occasions` (latest first) that have not passed, nearest first. */

@@ -1,9 +1,12 @@
 import { findDeadline } from '../acts/dates.js';
+import { getListMarker } from '../acts/enumeration.js';
 import { isSameLine } from '../text/spans.js';
 import { isLikely, isPlausible } from './todo.js';
 
 const areDifferent = (left, right) => Boolean(left && right) && left !== right;
 const getDeadline = ({ action }) => findDeadline(action.clause)?.value;
+const getOwnDay = ({ action }) => action.tokens.find((token) => token.date?.hasDay)?.date.value;
+const getSentenceDay = ({ utterance }) => utterance.sentence.dates.find((date) => date.hasDay)?.value;
 const shareLine = (first, second) => isSameLine(first.action.clause, second.action.clause);
 
 /** Tells whether `act` names its own object, and so can be understood without another act. */
@@ -41,9 +44,13 @@ function changesSubject(first, second) {
 
 /** Tells whether two acts of one message are clearly two tasks, rather than a task and its elaboration. */
 export function areSeparateTasks(first, second) {
+  if (second.isClear && getListMarker(second.action.clause) !== null) return true;
   if (areInConflict(first, second) || changesSubject(first, second)) return true;
   if (!isSelfContained(second) || !(first.addressee || isSelfContained(first))) return false;
   if (haveOtherActors(first, second) || (first.type === 'volunteerCall' && second.type === 'volunteerCall'))
+    return true;
+  if (first.action.clause === second.action.clause && areDifferent(getOwnDay(first), getOwnDay(second))) return true;
+  if (second.action.lemma && second.action.nounKind && areDifferent(getSentenceDay(first), getSentenceDay(second)))
     return true;
   // How to pay often takes a line of its own.
   if (first.action.category === 'pay') return false;

@@ -24,7 +24,7 @@ function isInAction(date, { clause, tokens }) {
 /** Tells whether the dates of a sentence are about something other than when `todo` is due. */
 function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }, otherActs) {
   const { message } = sentence;
-  if (sentence === todo.postponement) return false;
+  if (sentence === todo.reschedule) return false;
   // A report that the task is done gives the date of its result: "booked for Friday".
   if (todo.status === 'done' && message.index >= todo.lastMessage.index) return true;
   if (position === 'after') {
@@ -47,7 +47,8 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
 function readDates(context, todo, location) {
   const { sentence, source, position, distance } = location;
   const { acts } = context.turns[sentence.message.index].utterances[sentence.index];
-  const isOwn = (act) => todo.acts.some(({ action }) => action.clause === act.action.clause);
+  const isOwn = (act) =>
+    todo.acts.some(({ action }) => action.clause === act.action.clause && action.verbToken === act.action.verbToken);
   const otherActs = acts.filter((act) => !isOwn(act) && isPlausible(act));
   if (isIrrelevant(context, todo, location, otherActs)) return [];
   // A list line counts only for its own slot, and in "שני - כוסות" the weekday is a member's name.
@@ -57,8 +58,9 @@ function readDates(context, todo, location) {
   return listDueDates(sentence)
     .filter(isUsable)
     .map((date) => {
-      const isInOwnAct = acts.some((act) => isOwn(act) && isInAction(date, act.action));
-      const isInOtherAct = !isInOwnAct && otherActs.some((act) => isInAction(date, act.action));
+      const datedAct = acts.find((act) => isInAction(date, act.action));
+      const isInOwnAct = datedAct !== undefined && isOwn(datedAct);
+      const isInOtherAct = otherActs.includes(datedAct);
       return { date, day: getDate(date.value), sentence, source, position, distance, isInOwnAct, isInOtherAct };
     });
 }
@@ -66,7 +68,7 @@ function readDates(context, todo, location) {
 /** Tells whether a date sets a new deadline or makes a new promise, after the message that raised the task. */
 function isRevision({ turns }, todo, { date, day, sentence, source, position, isInOwnAct }) {
   const { message } = sentence;
-  if (sentence === todo.postponement) return true;
+  if (sentence === todo.reschedule) return true;
   if (message === todo.message || message !== source.message || position === 'before' || date.kind === 'time')
     return false;
   const { markers } = turns[message.index];

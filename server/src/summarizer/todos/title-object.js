@@ -1,5 +1,6 @@
 import { findAmountIndex, isAmountAt } from '../acts/action.js';
 import { CURRENCIES, DEMONSTRATIVES, PRONOUNS } from '../acts/cues.js';
+import { isFirstName } from '../acts/people.js';
 import * as en from '../languages/en/todo-title.js';
 import * as he from '../languages/he/todo-title.js';
 import { findPhrase, matchPhraseAt } from '../text/phrases.js';
@@ -32,10 +33,15 @@ export function formatObject({ members }, act, tokens, antecedent) {
   };
   if (!antecedent) return formatWords(tokens);
 
-  const { start, end } = findPhrase(tokens, PRONOUNS) ?? findPhrase(tokens, DEMONSTRATIVES) ?? { start: 0, end: 0 };
+  // A missing object follows the last verb: "לקפוץ לחנות ולהביא".
+  const finalVerb = clause.language === 'he' ? tokens.at(-1)?.verbs[0] : undefined;
+  const gapIndex = finalVerb ? tokens.length : 0;
+  const { start, end } = findPhrase(tokens, PRONOUNS) ??
+    findPhrase(tokens, DEMONSTRATIVES) ?? { start: gapIndex, end: gapIndex };
   const noun = rules.formatAntecedent(antecedent.tokens, {
     pronoun: end > start ? tokens[start].normalized : null,
-    isName: members.matchNameAt(antecedent.tokens, 0) !== null,
+    lemma: (finalVerb ?? act.action).lemma,
+    isName: isFirstName(antecedent.tokens[0]) || members.matchNameAt(antecedent.tokens, 0) !== null,
     isSentenceStart: antecedent.start === 0,
   });
   return [formatWords(tokens.slice(0, start)), noun, formatWords(tokens.slice(end))].join(' ');

@@ -15,6 +15,7 @@ const MAX_VAGUE_TERM_COUNT = 2;
 /** "Do it" is useless as a title, so any likely noun is better than none. */
 const MIN_ONLY_NOUN_SCORE = -3;
 const MIN_PRONOUN_SCORE = -1.5;
+const ASIDE_SCORE_MARGIN = 2;
 const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
 
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
@@ -46,6 +47,12 @@ function chooseVerb(todo, { form, action: { lemma, category, nounKind, clause } 
   return todo.acts.filter(isPlausible).find(lendsVerb)?.action.lemma ?? nounVerb ?? VERBS_BY_CATEGORY[category];
 }
 
+/** "Friday dinner" in a list */
+const isNamedByDay = ({ form, action }) =>
+  form === 'listEntry' &&
+  action.terms.length === 1 &&
+  action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
+
 const hasTaskNoun = (phrase) => phrase.tokens.some(getTaskNounKind);
 
 /** Returns the NounPhrase before the amount that says what a payment is for: "dues" in "dues are £20". */
@@ -74,12 +81,19 @@ function findSubject(context, todo, act, isNaming) {
     : null;
 }
 
+/** Tells whether `act` only comments on a much likelier act of its message: "I'll drive her, and say it's for a prize". */
+function isAside(todo, act) {
+  const outranks = (other) =>
+    other.turn === act.turn && other.action.lemma !== null && other.score > act.score + ASIDE_SCORE_MARGIN;
+  return act.action.nounKind === null && act.form !== 'payment' && todo.acts.some(outranks);
+}
+
 /**
  * Returns a title that stands alone, as a verb and its object, and the sentence from which it takes a noun, if any.
  * @returns {{ title: string, source?: object }}
  */
 export function buildTitle(context, todo, dueDate) {
-  const wordings = todo.acts.filter((other) => other.score >= Math.min(todo.score - 1, 0));
+  const wordings = todo.acts.filter((other) => other.score >= Math.min(todo.score - 1, 0) && !isAside(todo, other));
   const namingAct = context.model.choose('wording', todo, wordings, (other) => getWordingFeatures(todo, other));
   const act = namingAct ?? todo.acts.find((other) => isLikely(other) && other.action.lemma) ?? getMainAct(todo);
   const { action } = act;
@@ -90,7 +104,7 @@ export function buildTitle(context, todo, dueDate) {
   const subject = findSubject(context, todo, act, namingAct !== null);
   const isInline = action.isAnaphoric && action.category !== 'statement' && action.category !== 'pay';
   const tokens = shortenTokens(
-    removeNoise(action.tokens),
+    isNamedByDay(act) ? action.tokens : removeNoise(action.tokens),
     subject ? MAX_OBJECT_LENGTH_WITH_SUBJECT : MAX_OBJECT_LENGTH,
   );
   const parts = [

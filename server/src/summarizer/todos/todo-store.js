@@ -1,4 +1,5 @@
 import { listLemmas } from '../acts/action.js';
+import { listConcepts } from '../acts/markers.js';
 import { appendToGroup } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { createTodo, isLikely, isNear, isPlausible } from './todo.js';
@@ -52,6 +53,7 @@ export class TodoStore {
     );
     this.addTerms(todo, ownTerms.length > 0 ? ownTerms : act.action.terms);
     this.addTerms(todo, act.action.terms, todo.contextTerms);
+    this.addTerms(todo, listConcepts(act.action.clause.tokens, act.action.category === 'pay'), todo.contextTerms);
     this.cite(todo, act.action.clause.sentence);
   }
 

@@ -1,3 +1,4 @@
+import { getListMarker } from '../acts/enumeration.js';
 import { DAY_MS } from '../text/time.js';
 
 const MIN_PLAUSIBLE_SCORE = -1;
@@ -5,6 +6,7 @@ const MAX_REPLY_MESSAGE_COUNT = 20;
 const MAX_REPLY_DELAY_MS = 2 * DAY_MS;
 export const NEAR_MESSAGE_COUNT = 6;
 const ON_SITE_CATEGORIES = ['bring', 'transport', 'prepare', 'handle', 'other', 'unlisted'];
+const OCCASION_MARKERS = ['occasion', 'dayBefore', 'weekBefore'];
 const ON_SITE_NOUN_KINDS = ['food', 'supply'];
 
 /**
@@ -14,17 +16,16 @@ const ON_SITE_NOUN_KINDS = ['food', 'supply'];
  * @property {object} lastMessage The latest message about it.
  * @property {import('../acts/index.js').Act[]} acts Every act that states it.
  * @property {number} score The highest score of those acts.
- * @property {number} resemblance The share of its terms that an earlier, unfinished to-do also has.
  * @property {Set<string>} terms The terms that name it.
  * @property {Set<string>} lemmas Its verbs.
  * @property {Set<string>} contextTerms The other terms of the sentences around it.
  * @property {'open' | 'requested' | 'accepted' | 'done' | 'cancelled'} status
  * @property {string | null} assignee
- * @property {boolean} isReleased The assignee has backed out, and nobody has taken over yet.
+ * @property {boolean} isReleased Another member may take over: the assignee has backed out, or never writes.
  * @property {number} promptIndex The index of the last message in which another member brought it up.
  * @property {Set<'called' | 'volunteered' | 'agreed' | 'refused'>} history
  * @property {object | null} antecedent What the pronoun of its first act stands for.
- * @property {object | null} postponement The sentence that last moved its due date.
+ * @property {object | null} reschedule The sentence that last moved its due date.
  * @property {object | null | undefined} currentDueDate The cache of `getCurrentDueDate`.
  * @property {object[]} sources The sentences to cite.
  */
@@ -37,7 +38,6 @@ export function createTodo(act) {
     lastMessage: message,
     acts: [],
     score: act.score,
-    resemblance: 0,
     terms: new Set(),
     lemmas: new Set(),
     contextTerms: new Set(),
@@ -47,7 +47,7 @@ export function createTodo(act) {
     promptIndex: -Infinity,
     history: new Set(),
     antecedent: null,
-    postponement: null,
+    reschedule: null,
     currentDueDate: undefined,
     sources: [],
   };
@@ -61,10 +61,16 @@ export const isLikely = ({ score }) => score > 0;
 /** Tells whether an act or a to-do is likely enough to be a task that others may depend on it. */
 export const isPlausible = ({ score }) => score >= MIN_PLAUSIBLE_SCORE;
 
+export const hasMarker = (todo, marker) => todo.acts.some((act) => act.utterance.markers.includes(marker));
+
+export const isListed = ({ acts: [act] }) => act.form === 'listEntry' || getListMarker(act.action.clause) !== null;
+
 export const isPayment = (todo) => todo.acts.some((act) => act.action.category === 'pay');
 
 export const isForEveryone = (todo) =>
   !todo.assignee && !todo.history.has('called') && todo.acts.some((act) => act.isForEveryone);
+
+export const isVacant = (todo) => todo.isReleased || (!todo.assignee && !isForEveryone(todo));
 
 /** Tells whether `message` is in the same exchange as the last message about `todo`. */
 export const isNear = (todo, message) => message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT;
@@ -83,5 +89,7 @@ export function isOnSite(todo) {
 
 /** Tells whether `todo` says "on the day" or "the night before". */
 export function refersToOccasion(todo) {
-  return todo.acts.some(({ utterance: { markers } }) => markers.includes('occasion') || markers.includes('dayBefore'));
+  return OCCASION_MARKERS.some((marker) => hasMarker(todo, marker));
 }
+
+export const sharesConcept = (todo, { concepts }) => concepts.some((concept) => todo.contextTerms.has(concept));

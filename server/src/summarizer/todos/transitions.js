@@ -1,18 +1,33 @@
 import { createAction } from '../acts/action.js';
 import { splitEnumeration } from '../acts/enumeration.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
+
+/** Returns `act` with only `items` as its object. An item may bring its own verb: "and order the cake". */
+function narrowAct(act, items) {
+  const { action } = act;
+  const tokens = items.flat().filter((token, index) => index > 0 || token.normalized !== 'and');
+  const verb = action.lemma && !getTaskNounKind(tokens[0]) && tokens[0].verbs.find(({ tense }) => tense === 'base');
+  return {
+    ...act,
+    action: verb
+      ? createAction(action.clause, verb, tokens.slice(1), action.verbToken)
+      : createAction(action.clause, action, tokens, action.verbToken),
+  };
+}
 
 /** When a member takes only some of "cups, plates and a cake", leaves the other items open as a to-do of their own. */
 function splitOffUnclaimedItems(store, todo, { terms }) {
   const [act] = todo.acts;
-  if (act.type !== 'need' || act.action.lemma || todo.assignee) return;
+  if (act.type !== 'need' || todo.assignee) return;
   const items = splitEnumeration(act.action.tokens);
   const claimedItems = items.filter((item) => item.some((token) => terms.includes(token.term)));
-  if (claimedItems.length === 0 || claimedItems.length === items.length) return;
-  const narrowAct = (keptItems) => ({ ...act, action: createAction(act.action.clause, act.action, keptItems.flat()) });
-  const remainder = store.add(narrowAct(items.filter((item) => !claimedItems.includes(item))));
+  const otherItems = items.filter((item) => !claimedItems.includes(item));
+  if (claimedItems.length === 0 || otherItems.length === 0) return;
+  if (act.action.lemma && !otherItems.flat().some(getTaskNounKind)) return;
+  const remainder = store.add(narrowAct(act, otherItems));
   remainder.history.add('called');
   remainder.terms.forEach((term) => todo.terms.delete(term));
-  todo.acts[0] = narrowAct(claimedItems);
+  todo.acts[0] = narrowAct(act, claimedItems);
 }
 
 /** Gives `todo` to the sender of `sentence`. */

@@ -3,7 +3,7 @@ import { parseList } from '../../text/word-list.js';
 
 const MEMBERS =
   'parents|families|owners|residents|tenants|members|players|kids|children|students|pupils|guests|households|neighbours|' +
-  'neighbors|flats|units|swimmers|girls|boys|volunteers|drivers|staff|adults|dancers|singers|runners|participants|holders';
+  'neighbors|flats|units|swimmers|girls|boys|volunteers|drivers|staff|adults|dancers|singers|runners|participants|holders|cars';
 const MEMBER =
   'parent|family|owner|resident|tenant|member|player|kid|child|student|pupil|guest|household|house|flat|unit|' +
   'apartment|swimmer|girl|boy|person|couple|dancer|singer|runner|participant|one|car';
@@ -50,8 +50,9 @@ export const MODALS = {
   polite: parseList(`
     please, kindly, any chance, would|do you mind, mind, if you|someone|everyone|anyone could, go ahead and
     need|want|like|ask|asking|request|requesting|remind|urge that? you|everyone|all|someone|people|parents|families
-    is|are kindly? asked|requested|required|expected|reminded to, requested|asked to, request to, be a love|dear|star and
-    might|may|can|could i ask you|everyone|someone|people, be great|good|lovely|helpful|amazing if, grateful|appreciate it? if, hoping
+    is|are kindly? asked|requested|required|expected|reminded to, requested|asked to, request to
+    be a love|dear|star and, might|may|can|could i ask you|everyone|someone|people
+    be great|good|lovely|helpful|amazing if, grateful|appreciate it? if, hoping, you promised to, you said youd
   `),
   obligation: parseList(`
     need|needs|have|has|got to, must, gotta, need, needs, needed, could do with, looking for, is|are to, time to, lets
@@ -66,19 +67,20 @@ export const MODALS = {
     ok|alright|good|down to, be ok|alright to
   `),
   filler: parseList(`
-    and, also, just, so, but, then, now, ok, right, oh, ah, well, yes, yeah, yep, sure, fine, grand, great, cool, sorry, hi, hey
-    hello, morning, evening, dear, anyway, actually, really, still, definitely, probably, possibly, quickly, happily, gladly
-    first, finally, lastly, plus, btw, fyi, ps, nb, to, is, are, am, be, there, either, at least, otherwise, urgently, def
-    try and|to, go|come and, thanks, no worries|problem|prob|probs, of course, in that case, alright, easily, totally, as well
-    lol, haha, ugh, omg, yay, wow, um, hmm, ya, yup, k, perfect, brilliant, awesome, lovely, good, relax, honestly, gang, asap
+    and, also, just, so, but, then, now, ok, right, oh, ah, well, yes, yeah, yep, sure, fine, grand, great, cool
+    sorry, hi, hey, hello, morning, evening, dear, anyway, actually, really, still, definitely, probably, possibly
+    quickly, happily, gladly, first, finally, lastly, plus, btw, fyi, ps, nb, to, is, are, am, be, there, either
+    at least, otherwise, urgently, def, try and|to, go|come and, thanks, no worries|problem|prob|probs, of course
+    in that case, alright, easily, totally, as well, lol, haha, ugh, omg, yay, wow, um, hmm, ya, yup, k, perfect
+    brilliant, awesome, lovely, good, relax, honestly, gang, asap, todo
   `),
 };
 
 /** Phrases that ask for a thing, a helper or a state of affairs, rather than for an action. */
 export const NEED_CUES = {
   thing: parseList(`
-    need|needs|needed|require|requires, is|are asked for, could do with, could use
-    looking for, wants, they also? want, is|are asking for, has|have asked for, can i have|get, packing|kit list
+    need|needs|needed|require|requires, is|are asked for, could do with, could use, looking for, wants
+    they also? want, is|are asking for, has|have asked for, can i have|get, packing|kit list, could also do with
   `),
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
   reminder: ['dont forget'],
@@ -105,6 +107,14 @@ export const OWNERSHIP_SUFFIXES = {
   final: parseList('on|from me|us, is|are mine|me|us'),
   closing: ['to|with me|us'],
   listener: parseList('is|are on you, is|are yours, is|are your job|department|responsibility'),
+};
+
+/** Phrases that promise a result. They count with a date, and a `weak` one only with a deadline. */
+export const DELIVERY_CUES = {
+  firm: parseList(`
+    youll have, you will have, itll|theyll|will be ready|done|finished|sorted|sent|up, itll|theyll|will be with you
+  `),
+  weak: parseList('itll|theyll be'),
 };
 
 /** Words which show that the words before them are a subject. */

@@ -4,13 +4,15 @@ import { parseList } from '../../text/word-list.js';
 /** Phrases that count only as a whole clause, apart from names, dates and emoji. */
 export const REPLIES = {
   acceptance: parseList(`
-    me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, im going to, 🙋, 🙋‍♀️, 🙋‍♂️, ✋, i|we have one|some, ive|weve got one|some
+    me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, im going to, 🙋, 🙋‍♀️, 🙋‍♂️, ✋
+    i|we have one|some, ive|weve got one|some, we are, im in, ill go
   `),
   joining: parseList('me|us too|also, me as well, and me, i|we can too|also, i can as well, so can i, i can help too'),
   assent: parseList(`
-    yes, yeah, yep, yup, ya, ye, aye, ok, k, sure, sure thing, fine, fair, of course, ofc, no problem|prob|probs|worries|bother, np
-    absolutely, definitely, certainly, course, deal, noted, roger, got it, gotcha, grand, alright, go on then, yes boss|sir|maam
-    sounds good, say less, you got it, you bet, righto, yessir, okey dokey, if i must, done deal, right you are, 👍, 👌, 🫡, 💪
+    yes, yeah, yep, yup, ya, ye, aye, ok, k, sure, sure thing, fine, fair, of course, ofc
+    no problem|prob|probs|worries|bother, np, absolutely, definitely, certainly, course, deal, noted, roger, got it
+    gotcha, grand, alright, go on then, yes boss|sir|maam, sounds good, say less, you got it, you bet, righto
+    yessir, okey dokey, if i must, done deal, right you are, 👍, 👌, 🫡, 💪, youre right, perfect, great, yes please
   `),
   refusal: parseList('no, nope, nah, not me|it, pass, no way|chance, absolutely not'),
 };
@@ -23,21 +25,26 @@ export const ADDITIONS = parseList(
 /** Phrases that count anywhere in a clause. */
 export const MARKERS = {
   acceptance: parseList(`
-    im? on it, will|can do, leave it|that|them|this with|to me|us, put me|us down, sign me|us up, count me|us in, happy to help?
-    i|ive|we|weve got it|this|that|you, i volunteer, consider it done, give it here, my turn, im your man|woman|guy|girl
-    works for me|us, dibs, allow me, im free|around|available|off, i|we have a|one? spare? seat|seats|room|space
+    im? on it, will|can do, leave it|that|them|this with|to me|us, put me|us down, sign me|us up, count me|us in
+    happy to help?, i|ive|we|weve got it|this|that|you, i volunteer, consider it done, give it here, my turn
+    im your man|woman|guy|girl, works for me|us, dibs, allow me, im free|around|available|off
+    i|we have a|one? spare? seat|seats|room|space, im wfh|passing, im working from home, i go|drive past
+    ill be home
   `),
   volunteerCall: parseList(`
     any volunteers|volunteer|takers|offers, volunteers, anyone, whos on it|this|that, whos up for it|this|that, up for grabs
     still need|needs|looking
   `),
   refusal: parseList(`
-    cant, cannot, no way, can not, can no longer, unable, wont be able|there|here|around, wont make, not able, not going to make|manage|work|be
-    rather not, no can do, bail, pull|drop|back|pulling|dropping out, cover for me, count me out, afraid not, someone else
+    cant, cannot, no way, can not, can no longer, unable, wont be able|there|here|around, wont make, not able
+    not going to make|manage|work|be, rather not, no can do, bail, pull|drop|back|pulling|dropping out, cover for me
+    count me out, afraid not, someone else, back|backing out, wont get|manage, have to cancel|pass
   `),
   excuse: parseList(`
-    im|we're away|out|sick|ill|stuck|working|abroad|travelling|traveling, out of town, double booked, dont|not have, swap, take over
-    unfortunately, sorry, apologies, ugh, bad news, come|came down with, broke down, called in, something came up, problem, emergency, in hospital, a fever, broken, broke, dont kill|hate me, on shift|call|nights
+    im|we're away|out|sick|ill|stuck|working|abroad|travelling|traveling, out of town, double booked, dont|not have
+    swap, take over, unfortunately, sorry, apologies, ugh, bad news, come|came down with, broke down, called in
+    something came up, problem, emergency, in hospital, a fever, broken, broke, dont kill|hate me
+    on shift|call|nights, rostered, flu, covid, in the shop, flat tyre|tire, migraine, work trip
   `),
   cancellation: parseList(`
     never mind, nevermind, nvm, scratch|scrap|forget|cancel|ignore|skip that|it|the|this|my|about, no need, not needed|necessary|required
@@ -58,6 +65,15 @@ export const MARKERS = {
     is|are|its|theyre|we're now|all|officially? in|up|down|here|out|on|at|by|with|home|gone|back|ours|live|there|fixed|working
     in the|my|your car|boot|trunk|fridge|freezer|bag|post|mail|garage|inbox
   `),
+  substitution: parseList(`
+    in my|your|his|her place, instead of me|you|him|her, cover for? me|you|him|her, take over, swap
+    step|fill|stand in for
+  `),
+  possession: parseList('i|we have, ive|weve|i|we got, mine, ours'),
+  laterToday: parseList(`
+    on|at my? lunch break, on my lunch|break, at lunchtime, after work|lunch, after my|this meeting|shift|call
+    on my|the way home
+  `),
   self: parseList('i, im, ive, me, we, weve, us, mine, ours'),
   everyone: parseList(
     'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families|cars|kids|children|residents|owners|players|members, hi|hello|dear|morning all|parents|families|everyone, your child|childs|kid|kids',
@@ -67,7 +83,7 @@ export const MARKERS = {
     'for it, on the day|night|morning, that day|night|morning, same day, before|by then, beforehand, before we go|fly|leave',
   ),
   dayBefore: parseList('day|night|evening before'),
-  possessive: ['my'],
+  weekBefore: parseList('a|the week before|ahead|earlier'),
   too: parseList('me|us too, help|come too, help|come as well'),
   recruitment: parseList('looking for, a volunteer, need someone'),
   polite: parseList('please, kindly'),
@@ -77,8 +93,10 @@ export const MARKERS = {
     missing, outstanding, only have|had|got, so far, yet to, if you havent, nudge, chase, closes, left to, of you, to go
   `),
   extension: parseList(`
-    up to, leaving it, extended, extending, extend, extension, pushed|moved|moving|pushing|changed|bumped back? to, instead, now, new deadline
-    leave|keep|leaving|keeping it open, brought forward, extra|another|more few? week|day|days|time, give|giving|given us|you|everyone|me
+    up to, leaving it, extended, extending, extend, extension, pushed|moved|moving|pushing|changed|bumped back? to
+    instead, now, new deadline, leave|keep|leaving|keeping it open, brought forward
+    extra|another|more few? week|day|days|time, give|giving|given us|you|everyone|me, open until, youve got until
+    you have until, pushed, is fine for, stragglers
   `),
   payment: parseList(`
     venmo, paypal, zelle, monzo, revolut, gpay, upi, paytm, etransfer, cashapp, parentpay, bank details|transfer, account, cash, deposit

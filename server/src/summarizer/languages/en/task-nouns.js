@@ -3,37 +3,87 @@ import { parseList } from '../../text/word-list.js';
 /** Things that the tasks of a group are often about, in the singular. A clause with one is likelier to be a task. */
 export const TASK_NOUNS = {
   document: parseList(`
-    form, slip, consent, waiver, release, permit, licence, license, certificate, passport, visa, id, application, contract, lease, letter
-    email, invoice, receipt, quote, bid, estimate, report, agenda, spreadsheet, sheet, list, rota, roster, schedule, survey, poll, petition
-    proxy, policy, insurance, claim, prescription, referral, document, paperwork, copy, scan, signature, notice, flyer, poster, leaflet
-    invite, invitation, programme, program, newsletter, budget, statement, photo, picture, pic, video, slideshow, playlist, album, link
-    detail, size, number, choice, allergy, availability, rsvp, registration, entry, signup, homework, speech, menu, itinerary, complaint
-    draft, reading, headcount, declaration, nomination, ballot, portal, website, questionnaire, summary, slide, address
+    form, slip, consent, waiver, release, permit, licence, license, certificate, passport, visa, id, application
+    contract, lease, letter, email, invoice, receipt, quote, bid, estimate, report, agenda, spreadsheet, sheet, list
+    rota, roster, schedule, survey, poll, petition, proxy, policy, insurance, claim, prescription, referral
+    document, paperwork, copy, scan, signature, notice, flyer, poster, leaflet, invite, invitation, programme
+    program, newsletter, budget, statement, photo, picture, pic, video, slideshow, playlist, album, link, detail
+    size, number, choice, allergy, availability, rsvp, registration, entry, signup, homework, speech, menu
+    itinerary, complaint, draft, reading, headcount, declaration, nomination, ballot, portal, website, questionnaire
+    summary, slide, address, agreement, affidavit, warranty, proof, permission, authorisation, authorization
+    proposal, presentation, deck, memo, timetable, timesheet, worksheet, essay, assignment, script, quiz, toast
+    lyrics, logo, brochure, pamphlet, handout, headshot, recording, pdf, doc, grant, appeal, objection, password
+    recipe, measurement, preference
   `),
   money: parseList(`
-    deposit, balance, fee, subs, dues, payment, money, cash, rent, bill, float, coin, cheque, refund, donation, contribution, kitty
-    membership, maintenance, instalment, installment, levy, voucher, subscription, tuition, fare
+    deposit, balance, fee, subs, dues, payment, money, cash, rent, bill, float, coin, cheque, refund, donation
+    contribution, kitty, membership, maintenance, instalment, installment, levy, voucher, subscription, tuition
+    fare, tax, fund, expense, reimbursement, premium, mortgage, envelope
   `),
   food: parseList(`
-    cake, cupcake, cookie, biscuit, brownie, muffin, pie, dessert, pudding, snack, crisp, chip, fruit, orange, veg, vegetable, salad, sandwich
-    pizza, bread, roll, bun, burger, sausage, meat, chicken, turkey, ham, cheese, dip, soup, pasta, rice, potato, side, starter, lunch, dinner
-    breakfast, meal, food, grocery, drink, juice, soda, squash, water, coffee, tea, milk, wine, beer, prosecco, ice, donut, doughnut, bagel
-    candy, sweet, chocolate, popcorn, lasagne, lasagna, curry, chili, chilli, casserole, platter, refreshment, watermelon, lemonade, pastry
-    brisket, ribs, wing, taco, quiche, scone, flapjack, trifle, tart, stuffing, gravy, coleslaw, hummus, samosa, biryani, challah, latke
+    cake, cupcake, cookie, biscuit, brownie, muffin, pie, dessert, pudding, snack, crisp, chip, fruit, orange, veg
+    vegetable, salad, sandwich, pizza, bread, roll, bun, burger, sausage, meat, chicken, turkey, ham, cheese, dip
+    soup, pasta, rice, potato, side, starter, lunch, dinner, breakfast, meal, food, grocery, drink, juice, soda
+    squash, water, coffee, tea, milk, wine, beer, prosecco, ice, donut, doughnut, bagel, candy, sweet, chocolate
+    popcorn, lasagne, lasagna, curry, chili, chilli, casserole, platter, refreshment, watermelon, lemonade, pastry
+    brisket, ribs, wing, taco, quiche, scone, flapjack, trifle, tart, stuffing, gravy, coleslaw, hummus, samosa
+    biryani, challah, latke, egg, flour, sugar, cream, yogurt, jam, honey, cereal, pancake, waffle, croissant
+    baguette, loaf, loaves, pita, tortilla, cracker, pretzel, nut, marshmallow, apple, banana, grape, berry
+    strawberry, melon, lemon, tomato, cucumber, carrot, onion, corn, bean, olive, pickle, sauce, ketchup, mustard
+    salsa, guacamole, steak, bacon, lamb, beef, pork, fish, salmon, tuna, hotdog, kebab, sushi, stew, noodle
+    dumpling, cheesecake, pavlova, crumble, popsicle, lolly, appetizer, nibbles, champagne, cider, gin, vodka
+    whisky, mixer, coke, cocoa, booze
   `),
   supply: parseList(`
-    cup, plate, napkin, cutlery, fork, tablecloth, table, chair, gazebo, canopy, tent, cooler, grill, bbq, charcoal, urn, kettle, speaker
-    projector, microphone, mic, cable, charger, laptop, balloon, decoration, banner, bunting, candle, flower, card, gift, present, prize, trophy
-    medal, hamper, bag, box, bottle, jar, costume, uniform, kit, jersey, shirt, hoodie, hat, coat, jacket, boot, wellies, shoe, clothes, towel
-    blanket, mattress, bedding, sunscreen, torch, flashlight, book, ball, net, cone, bib, ladder, drill, tool, glove, paint, bulb, battery, key
-    fob, sign, badge, label, wristband, trailer, van, supply, equipment, medicine, tablet, nappy, diaper, wipe, plant, compost, firewood, helmet
-    barbecue, heater, fridge, freezer, generator, light, tarp, marquee, waterproof, raincoat, swimsuit, goggles, sock, outfit, glue
+    cup, plate, napkin, cutlery, fork, tablecloth, table, chair, gazebo, canopy, tent, cooler, grill, bbq, charcoal
+    urn, kettle, speaker, projector, microphone, mic, cable, charger, laptop, balloon, decoration, banner, bunting
+    candle, flower, card, gift, present, prize, trophy, medal, hamper, bag, box, bottle, jar, costume, uniform, kit
+    jersey, shirt, hoodie, hat, coat, jacket, boot, wellies, shoe, clothes, towel, blanket, mattress, bedding
+    sunscreen, torch, flashlight, book, ball, net, cone, bib, ladder, drill, tool, glove, paint, bulb, battery, key
+    fob, sign, badge, label, wristband, trailer, van, supply, equipment, medicine, tablet, nappy, diaper, wipe
+    plant, compost, firewood, helmet, barbecue, heater, fridge, freezer, generator, light, tarp, marquee, waterproof
+    raincoat, swimsuit, goggles, sock, outfit, glue, bowl, tray, pot, pan, knife, spoon, straw, jug, mug, flask
+    thermos, foil, tissue, soap, detergent, bucket, broom, hose, wheelbarrow, spade, hammer, screwdriver, rope
+    ribbon, fabric, cloth, cardboard, paper, pen, pencil, marker, crayon, scissors, sticker, notebook, folder
+    binder, backpack, lunchbox, apron, cap, vest, scarf, trousers, shorts, tights, pyjamas, pajamas, trainers
+    sneakers, cleats, umbrella, pillow, mat, lantern, stove, propane, adapter, printer, toner, ink, screen, tripod
+    headphones, guitar, whistle, racket, flag, streamer, confetti, pinata, toy, stroller, pram, wheelchair
+    medication, inhaler, extinguisher, seed, soil, salt
   `),
   service: parseList(`
-    ticket, flight, hotel, room, cabin, villa, campsite, venue, hall, restaurant, bus, minibus, taxi, transfer, train, ferry, reservation
-    booking, appointment, lift, ride, pickup, carpool, shift, slot, stall, duty, plumber, electrician, engineer, technician, contractor, handyman
-    cleaner, gardener, locksmith, roofer, caterer, photographer, dj, entertainer, magician, florist, bakery, vendor, supplier, landlord, agent
-    council, office, bank, lawyer, solicitor, doctor, gp, dentist, clinic, pharmacy, chemist, airport, station, principal, league, company
-    boiler, gutter, roof, fence, gate, elevator, bin, lock, pump, alarm, camera, meter, leak, drain, hedge, lawn, garage, skip, inspection
+    ticket, flight, hotel, room, cabin, villa, campsite, venue, hall, restaurant, bus, minibus, taxi, transfer
+    train, ferry, reservation, booking, appointment, lift, ride, pickup, carpool, shift, slot, stall, duty, plumber
+    electrician, engineer, technician, contractor, handyman, cleaner, gardener, locksmith, roofer, caterer
+    photographer, dj, entertainer, magician, florist, bakery, vendor, supplier, landlord, agent, council, office
+    bank, lawyer, solicitor, doctor, gp, dentist, clinic, pharmacy, chemist, airport, station, principal, league
+    company, boiler, gutter, roof, fence, gate, elevator, bin, lock, pump, alarm, camera, meter, leak, drain, hedge
+    lawn, garage, skip, inspection, driver, lifeguard, babysitter, sitter, carer, nurse, vet, mechanic, builder
+    carpenter, painter, surveyor, inspector, architect, accountant, notary, insurer, exterminator, mover, butcher
+    band, airbnb, hostel, accommodation, shuttle, delivery, vaccination, checkup
   `),
+  // Other concrete nouns. They are no sign of a task, but a pronoun can stand for one.
+  thing: parseList(`
+    door, window, blind, curtain, wall, ceiling, stairs, rail, hinge, shelf, shelves, cupboard, cabinet, wardrobe
+    drawer, bed, sofa, couch, desk, bench, rug, carpet, mirror, lamp, socket, timer, tap, faucet, sink, toilet
+    shower, pipe, radiator, oven, dishwasher, dryer, machine, microwave, tv, router, wifi, filter, detector, buzzer
+    intercom, panel, mailbox, rubbish, trash, garbage, tree, branch, shed, sandbox, stage, backdrop, prop, car
+    truck, tractor, bike, scooter, tyre, tire, fuel, dog, cat, rabbit, hamster, cage, laundry, furniture, piano
+    dress, suit, ring, necklace, wallet, song, music, story, project, app
+  `),
+};
+
+/** Nouns for an action or for whoever does it, by its verb. */
+export const ACTION_NOUNS = {
+  drive: parseList('driver, drivers, ride, rides, lifts, carpool'),
+  chaperone: parseList('chaperone, chaperones'),
+  collect: parseList('pickup, pickups'),
+  bake: parseList('baker, bakers'),
+  marshal: parseList('marshal, marshals'),
+  referee: parseList('referee, referees'),
+  book: parseList('booking, reservation'),
+  register: parseList('registration, registrations'),
+  sign: parseList('signature, signatures'),
+  enter: parseList('entry, entries'),
+  translate: parseList('translation, translator'),
+  apply: parseList('application, applications'),
 };

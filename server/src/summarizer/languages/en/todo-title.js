@@ -14,6 +14,7 @@ export const VERBS_BY_CATEGORY = {
   send: 'send',
   contact: 'confirm',
   handle: 'take care of',
+  prepare: 'prepare',
   provide: 'provide',
   volunteer: 'volunteer',
 };

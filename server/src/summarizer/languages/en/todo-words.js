@@ -42,9 +42,15 @@ export const DEMONSTRATIVES = parseList('that, this, those, these, one, some, he
 
 export const SENDER_PRONOUNS = ['me'];
 
-export const PLURAL_PRONOUNS = parseList('them, em, those, these');
+/** Pronouns that stand only for a person. */
+export const PERSONAL_PRONOUNS = parseList('him, her');
 
-export const PLACE_PREPOSITIONS = parseList('in, at, from, on, near');
+export const RELATIVES = parseList(`
+  mum, mom, mam, mother, dad, father, gran, granny, grandma, nan, nana, grandad, grandpa, brother, sister, cousin
+  aunt, aunty, auntie, uncle, son, daughter, husband, wife, friend, neighbour, neighbor, teacher
+`);
+
+export const PLURAL_PRONOUNS = parseList('them, em, those, these');
 
 /** Words that start a noun phrase. */
 export const DETERMINERS = parseList(
@@ -86,3 +92,9 @@ export const OPEN_SLOT_WORDS = parseList(
 export const PAST_AMOUNT_CUES = parseList(
   'raised, spent, saved, final total, left over, quote, quoted, costs? from, only',
 );
+
+/** Words after which a verb has no direct object. */
+export const PREPOSITIONS = parseList('up|off? from|at|via|online');
+
+/** Words after a weekday that make it the one before an event. */
+export const PRECEDING_WORDS = ['before'];

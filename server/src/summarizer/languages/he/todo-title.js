@@ -15,19 +15,28 @@ export const VERBS_BY_CATEGORY = {
   send: 'לשלוח',
   contact: 'לעדכן',
   handle: 'לארגן',
+  prepare: 'להכין',
   provide: 'להביא',
   volunteer: 'להתנדב',
 };
 
+const invertTable = (table) =>
+  new Map(Object.entries(table).flatMap(([value, keys]) => keys.split(' ').map((key) => [key, value])));
+
 /** The preposition that an inflected pronoun contains. */
-const PREPOSITIONS_BY_PRONOUN = new Map(
-  Object.entries({
-    'עם ': 'איתו איתה איתם',
-    ל: 'לזה אליו אליה אליהם',
-    ב: 'בזה בו בה בהם',
-    'על ': 'על עליו עליהם',
-  }).flatMap(([preposition, pronouns]) => pronouns.split(' ').map((pronoun) => [pronoun, preposition])),
-);
+const PREPOSITIONS_BY_PRONOUN = invertTable({
+  'עם ': 'איתו איתה איתם',
+  ל: 'לזה אליו אליה אליהם',
+  ב: 'בזה בו בה בהם',
+  'על ': 'על עליו עליה עליהם',
+});
+/** The preposition that a verb takes before its object. */
+const PREPOSITIONS_BY_VERB = invertTable({
+  'עם ': 'לדבר לשוחח להתייעץ להתמקח להתחשבן להיפגש',
+  ל: 'להתקשר לצלצל לטלפן לדאוג להירשם להתחפש לעזור לקפוץ לגשת להודיע לענות להגיע לבוא ללכת לנסוע להצטרף להיכנס',
+  ב: 'לטפל להשתמש להציץ לעיין להצטייד להשתתף',
+  'על ': 'לחתום לשמור להשגיח לעבור לפקח לדווח לערער להתלונן לשבת',
+});
 const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'לו', 'לה', 'להם']);
 
@@ -47,6 +56,7 @@ const isDefinite = (noun, { term }) =>
 export function rewriteWord(token, { requesterName, verbTenses, followsNewVerb, nextWord }) {
   const { text, normalized } = token;
   if (['לי', 'אליי', 'אלי'].includes(normalized)) return requesterName ? attachPrefix('ל', requesterName) : '';
+  if (normalized === 'אותי' && requesterName) return `את ${requesterName}`;
   if (normalized === 'אצלי' && requesterName) return `אצל ${requesterName}`;
   if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && nextWord === 'את')) return '';
   if (followsNewVerb && normalized === 'ואת') return 'את';
@@ -62,10 +72,11 @@ export const formatSubject = ([first, ...others]) =>
   [removePrefixes(first), ...others.map((noun) => noun.text)].join(' ');
 
 /** Returns the words that replace `pronoun` or a missing object, given the `nouns` that it stands for. */
-export function formatAntecedent(nouns, { pronoun, isName }) {
+export function formatAntecedent(nouns, { pronoun, lemma, isName }) {
   const text = formatSubject(nouns);
   const hasArticle = isDefinite(removePrefixes(nouns[0]), nouns[0]);
   const needsObjectMarker = isName || nouns.some((noun) => isDefinite(removePrefixes(noun), noun));
-  const preposition = PREPOSITIONS_BY_PRONOUN.get(pronoun) ?? (needsObjectMarker ? 'את ' : '');
+  const preposition =
+    PREPOSITIONS_BY_PRONOUN.get(pronoun) ?? PREPOSITIONS_BY_VERB.get(lemma) ?? (needsObjectMarker ? 'את ' : '');
   return preposition.length === 1 ? attachPrefix(preposition, hasArticle ? text.slice(1) : text) : preposition + text;
 }

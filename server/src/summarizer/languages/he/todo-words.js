@@ -16,10 +16,10 @@ export const COMPLEMENTIZERS = parseList('אם, האם, מי, כמה');
 
 /** Words that a title leaves out. */
 export const TITLE_NOISE = parseList(`
-  בבקשה, נא, גם, רק, כבר, עכשיו, דחוף, בהקדם, אולי, בכיף, בשמחה, בעצמי, לנו, לכם, לכן, לך, כולם, שוב, פה, לפה, כאן, כמובן, ברצון רב?, יום לפני|אחרי, על הבוקר
-  מכולם, מכם, מכל משפחה|אחד|אחת|ילד|הורה, ממך, במקומי, במקומך, לעצמה, לעצמו, בינתיים
-  לכל שחקן|תלמיד|חניך|משתתף, ערב לפני, באותו יום|בוקר|ערב, עד אז, לפני זה, שלפני
-  על עצמו|עצמה, אתה, השבוע, עדיין
+  בבקשה, נא, גם, רק, כבר, עכשיו, דחוף, בהקדם, אולי, בכיף, בשמחה, בעצמי, לנו, לכם, לכן, לך, כולם, שוב, פה, לפה, כאן
+  כמובן, ברצון רב?, יום לפני|אחרי, על הבוקר, מכולם, מכם, מכל משפחה|אחד|אחת|ילד|הורה, ממך, במקומי, במקומך, לעצמה
+  לעצמו, בינתיים, לכל שחקן|תלמיד|חניך|משתתף, ערב לפני, באותו יום|בוקר|ערב, עד אז, לפני זה, שלפני, על עצמו|עצמה, אתה
+  השבוע, עדיין, במקומו, במקומה, פליז, עוד היום, מכולכם, מכולן, בעצם
 `);
 
 /** Words that cannot end a title. */
@@ -37,9 +37,12 @@ export const DEMONSTRATIVES = parseList('אחד, אחת, כזה, כאלה');
 
 export const SENDER_PRONOUNS = parseList('לי, אליי, אלי');
 
-export const PLURAL_PRONOUNS = parseList('אותם, אותן');
+/** Pronouns that stand only for a person. Hebrew has none. */
+export const PERSONAL_PRONOUNS = [];
 
-export const PLACE_PREPOSITIONS = parseList('ליד, אצל');
+export const RELATIVES = parseList('אמא, אבא, סבא, סבתא, דודה, ההורים, לאמא, לאבא, לסבא, לסבתא');
+
+export const PLURAL_PRONOUNS = parseList('אותם, אותן');
 
 /** Words that start a noun phrase. */
 export const DETERMINERS = parseList(
@@ -53,11 +56,11 @@ export const CURRENCIES = parseList('שח, שקל, שקלים, יורו, דול�
 
 /** Expressions that look like an action and are not one. A verb stands for all its inflections. */
 export const IDIOMS = parseList(`
-  לשים לב, לעשות חיים|טובה|כיף|סדר|רושם, לשמור על עצמך|עצמכם|עצמכן, לקחת בחשבון|אוויר|זמן, לתת צאנס|לזה|בראש, למסור דש|לו|לה, לעדכן אותי|אותנו|אתכם
-  לשלוח חיבוק|נשיקות|אהבה, לפנות אליי|אלי, לדבר איתי, להרים ידיים|כוסית, לעבור לגור|דירה, לראות, לשמוע, לחשוב, להפסיק, לחכות, להמשיך
-  לאכול, לשתות, למכור, להסתכל, לספר, לקבל, להחזיק אצבעות|מעמד, להיות בסדר|בקשר|חזקה|חזק|בריאים|בריא|טוב|כיף, לסמן וי
-  להביא את עצמי, להביא מצב רוח, לקחת חלק, להגיע באיחור, לרשום אותי
-  לקחת יום? חופש, לתת לכם|לכן עד
+  לשים לב, לעשות חיים|טובה|כיף|סדר|רושם, לשמור על עצמך|עצמכם|עצמכן, לקחת בחשבון|אוויר|זמן, לתת צאנס|לזה|בראש
+  למסור דש|לו|לה, לעדכן אותי|אותנו|אתכם, לשלוח חיבוק|נשיקות|אהבה, לפנות אליי|אלי, לדבר איתי, להרים ידיים|כוסית
+  לעבור לגור|דירה, לראות, לשמוע, לחשוב, להפסיק, לחכות, להמשיך, לאכול, לשתות, למכור, להסתכל, לספר, לקבל
+  להחזיק אצבעות|מעמד, להיות בסדר|בקשר|חזקה|חזק|בריאים|בריא|טוב|כיף, לסמן וי, להביא את עצמי, להביא מצב רוח, לקחת חלק
+  להגיע באיחור, לרשום אותי, לקחת יום? חופש, לתת לכם|לכן עד, לעשות חשבון|צחוק
 `);
 
 /** Words that tell members how to fill in a list, rather than what it is for. */
@@ -73,3 +76,9 @@ export const OPEN_SLOT_WORDS = parseList('עוד|עדיין? אין עדיין?,
 
 /** Words after which an amount is a report, and not a request to pay. */
 export const PAST_AMOUNT_CUES = parseList('נשאר, נשארו, נותרו, עלה, עלתה, עלו, יצא, חסכנו');
+
+/** Words after which a verb has no direct object. Hebrew has more of them as prefixes. */
+export const PREPOSITIONS = parseList('אצל, עם, דרך, ליד, אחרי, לפני, עד, בשביל, מול, אונליין, מראש');
+
+/** Words after a weekday that make it the one before an event. */
+export const PRECEDING_WORDS = ['שלפני'];

@@ -1,10 +1,11 @@
 import { findAmountIndex } from '../../acts/action.js';
 import { SENDER_PRONOUNS } from '../../acts/cues.js';
 import { listDueDates } from '../../acts/dates.js';
+import { getListMarker } from '../../acts/enumeration.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
-import { isOffer, listFollowingTurns, listPrecedingTurns } from '../context.js';
+import { isContinuation, isOffer, listFollowingTurns, listPrecedingTurns } from '../context.js';
 import { isLikely } from '../todo.js';
 
 const SHORT_MESSAGE_LENGTH = 7;
@@ -19,6 +20,7 @@ const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marke
 const hasLikelyAct = (turn, isKind) =>
   turn.listEntries.length > 0 || turn.acts.some((act) => isLikely(act) && isKind(act));
 const isConcrete = ({ lemma, category }) => lemma !== null && category !== 'other' && category !== 'unlisted';
+const haveSameVerb = (left, right) => left.action.lemma !== null && left.action.lemma === right.action.lemma;
 const isCommitment = (act) => act.type === 'commitment';
 
 /** Tells whether the member who is to act, or else the sender, comes back to the subject in a later conversation. */
@@ -38,12 +40,22 @@ function isReportedLater({ turns }, { type, action, addressee, turn: { message }
   return turns.slice(message.index + 1, message.index + LOOKAHEAD_MESSAGE_COUNT / 2).some(isReport);
 }
 
+/** Returns the due dates of `sentence` and of the sender's next sentence, which may open `nextTurn`. */
+function listNearbyDates(sentence, nextTurn) {
+  const { message, index } = sentence;
+  const isContinued = nextTurn !== undefined && isContinuation(message, nextTurn.message);
+  const next = message.sentences[index + 1] ?? (isContinued ? nextTurn.message.sentences[0] : null);
+  return next ? [...listDueDates(sentence), ...listDueDates(next)] : listDueDates(sentence);
+}
+
 function getSharedFeatures(context, act, following) {
   const { action, utterance } = act;
   const { message, markers } = act.turn;
   const dates = listDueDates(action.clause);
-  const nextSentence = message.sentences[utterance.sentence.index + 1];
-  const nearbyDates = [...listDueDates(utterance.sentence), ...(nextSentence ? listDueDates(nextSentence) : [])];
+  const nearbyDates = listNearbyDates(utterance.sentence, following[0]);
+  const namesEvent =
+    (utterance.markers.includes('occasion') && context.occasions.isUnderDiscussion(message)) ||
+    context.occasions.listUpcoming(message).some(({ terms }) => action.terms.some((term) => terms.has(term)));
   return {
     form: act.form,
     isExplicit: EXPLICIT_FORMS.includes(act.form),
@@ -55,7 +67,10 @@ function getSharedFeatures(context, act, following) {
       action.isAnaphoric ||
       (action.lemma !== null && !isConcrete(action)) ||
       context.occasions.isAnnouncement(action.clause),
-    hasTaskNoun: action.nounKind !== null,
+    hasTaskNoun: action.nounKind !== null && action.nounKind !== 'thing',
+    hasKnownNoun: action.nounKind !== null,
+    isListItem: message.sentences.length > 1 && getListMarker(action.clause) !== null,
+    taskDensity: context.measureTaskDensity(message),
     isAnaphoric: action.isAnaphoric,
     // "If you haven't paid, please do" is a real request.
     isHypothetical: act.isHypothetical && act.form !== 'polite',
@@ -64,15 +79,14 @@ function getSharedFeatures(context, act, following) {
     hasNearbyDate: nearbyDates.length > 0,
     hasNearbyDeadline: nearbyDates.some((date) => date.isDeadline),
     announcesEvent: context.occasions.isAnnouncement(action.clause),
-    namesEvent:
-      (utterance.markers.includes('occasion') && context.occasions.isUnderDiscussion(message)) ||
-      context.occasions.listUpcoming(message).some(({ terms }) => action.terms.some((term) => terms.has(term))),
+    namesEvent,
+    isUndatedForEvent: namesEvent && nearbyDates.length === 0,
+    followsDate: utterance.sentence.index > 0 && message.sentences[utterance.sentence.index - 1].dates.length > 0,
     isNearEvent: context.occasions.isUnderDiscussion(message),
     isMentionedLater: isMentionedLater(context, act),
     isReportedLater: isReportedLater(context, act),
     isImmediate: utterance.markers.includes('immediate') && dates.length === 0,
     isJoke: markers.has('joke'),
-    isLaughedAt: hasMarker(following.slice(0, ADJACENT_TURN_COUNT), 'joke'),
     isDismissed: hasMarker(following, 'dismissal') || utterance.markers.includes('cancellation'),
   };
 }
@@ -80,24 +94,29 @@ function getSharedFeatures(context, act, following) {
 function getCommitmentFeatures(act, preceding, reactions) {
   return {
     isJoint: act.subject === 'speakers',
-    isOwnAffair: act.utterance.markers.includes('possessive'),
     isPrivate: act.utterance.markers.includes('private'),
     isExcuse: act.turn.markers.has('refusal'),
     isForSomeone: act.utterance.markers.includes('beneficiary') || act.utterance.addressee !== null,
     thanksOthers: act.utterance.markers.includes('thanks'),
+    isApproved: hasMarker(reactions.slice(0, 1), 'assent'),
     isThanked: hasMarker(reactions, 'thanks'),
     followsRequest: preceding.some((turn) => hasLikelyAct(turn, (other) => !isCommitment(other))),
+    repeatsRequestedVerb: preceding.some((turn) =>
+      turn.acts.some((other) => !isCommitment(other) && haveSameVerb(other, act)),
+    ),
     followsCommitment: preceding.some((turn) => hasLikelyAct(turn, isCommitment)),
   };
 }
 
-function getRequestFeatures({ store }, act, preceding, reactions) {
+function getRequestFeatures({ store, chat }, act, preceding, reactions) {
   const { action, utterance, turn } = act;
   const { message, markers } = turn;
   const answer = reactions.find((reaction) => reaction.message.sender === act.addressee);
   return {
     isRequest: true,
     isAdvice: act.modals.includes('advice'),
+    isReminder: markers.has('reminder'),
+    isAskedByName: act.addressee !== null && action.clause.hasQuestionMark,
     isPolite: utterance.markers.includes('polite'),
     isForEveryone: act.subject === 'everyone' || markers.has('perPerson') || markers.has('everyone'),
     isPayment:
@@ -108,6 +127,7 @@ function getRequestFeatures({ store }, act, preceding, reactions) {
     hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
     isUnaddressed: act.subject === 'listener' && act.addressee === null,
     hasAddressee: act.addressee !== null,
+    isForNonMember: act.addressee !== null && !chat.members.has(act.addressee),
     isAnswered:
       answer !== undefined && (isOffer(answer) || answer.markers.has('assent') || answer.markers.has('refusal')),
     isAccepted:
@@ -118,7 +138,7 @@ function getRequestFeatures({ store }, act, preceding, reactions) {
       .some(
         (reaction) =>
           reaction.markers.has('acceptance') ||
-          reaction.acts.some((other) => isCommitment(other) && other.action.lemma === action.lemma),
+          reaction.acts.some((other) => isCommitment(other) && haveSameVerb(other, act)),
       ),
     hasQuestionMark: action.clause.hasQuestionMark,
     followsQuestion: preceding

@@ -1,7 +1,7 @@
 import { listDueDates } from '../../acts/dates.js';
 import { isSameLine } from '../../text/spans.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
-import { isNear, isPayment } from '../todo.js';
+import { isNear, isPayment, sharesConcept } from '../todo.js';
 import { clampScore, getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
 
 const VAGUE_CATEGORIES = ['handle', 'other', 'statement'];
@@ -18,35 +18,40 @@ function getContinuationFeatures(previous, act) {
       act.action.nounTerm !== null &&
       previous.action.nounTerm !== null &&
       act.action.nounTerm !== previous.action.nounTerm,
-    hasOtherDate: Boolean(date && previousDate) && date !== previousDate,
     addsDate: Boolean(date) && !previousDate,
   };
 }
 
 /** Returns the features of the hypothesis that `act` restates or accepts `todo`. */
-export function getActLinkFeatures(context, todo, act) {
+export function getActLinkFeatures(context, todo, act, followsExcuse) {
   const { action, turn, utterance } = act;
   const { message, markers } = turn;
   const previous = todo.acts.at(-1);
   const relation = getRelation(todo, message.sender);
   const proximity = getProximityFeatures(context, todo, message, action.terms);
   const isClose = isNear(todo, message);
-  const { isOverdue, namesDueDay, namesLaterDay } = getTimingFeatures(context, todo, turn);
+  const { isOverdue, namesDueDay } = getTimingFeatures(context, todo, turn);
   return {
     proximity,
     continuation: proximity.isContinuation && getContinuationFeatures(previous, act),
     relation,
     isRequester: todo.message.sender === message.sender,
     isLatest: context.store.isLatest(todo),
-    isDone: todo.status === 'done',
     isOverdue,
-    namesDueDay: todo.message !== message && namesDueDay,
-    isExtension:
+    followsExcuse,
+    hasOtherVerb:
+      previous.turn !== turn &&
+      !VAGUE_CATEGORIES.includes(action.category) &&
+      measureVerbSimilarity(todo, action) === 0,
+    sharesConcept: todo.message !== message && sharesConcept(todo, turn),
+    isShortfall:
+      act.form === 'missingThing' &&
       todo.message !== message &&
-      namesLaterDay &&
       todo.message.sender === message.sender &&
-      (act.score < 0 || action.isAnaphoric || !action.lemma),
+      !todo.assignee,
+    namesDueDay: todo.message !== message && namesDueDay,
     namesParticipant: namesParticipant(todo, turn),
+    latestActScore: context.store.isLatest(todo) && clampScore(act.score),
     actScore: clampScore(act.score),
     followsNeed: isClose && previous.type === 'need',
     verbSimilarity: measureVerbSimilarity(todo, action),
@@ -63,7 +68,6 @@ export function getActLinkFeatures(context, todo, act) {
     isHandOver:
       (relation === 'own' || relation === 'asked' || todo.lastMessage === message) &&
       (markers.has('refusal') || markers.has('excuse')),
-    isReminder: todo.message !== message && (markers.has('reminder') || markers.has('extension')),
     hasAcceptance: markers.has('acceptance') || markers.has('assent'),
   };
 }

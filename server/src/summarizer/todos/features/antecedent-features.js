@@ -1,12 +1,22 @@
-import { DETERMINERS, PLACE_PREPOSITIONS, PLURAL_PRONOUNS } from '../../acts/cues.js';
+import { DETERMINERS, PLURAL_PRONOUNS, RELATIVES } from '../../acts/cues.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { hasPhrase, matchPhraseBefore } from '../../text/phrases.js';
 import { isInflectedVerb } from '../noun-phrases.js';
-import { isLikely } from '../todo.js';
 
 const NEARBY_MESSAGE_COUNT = 60;
 const LONG_MESSAGE_LENGTH = 10;
-const FREQUENT_MENTION_COUNT = 3;
+/** The kinds of task noun that are usual objects for a verb category. */
+const OBJECT_KINDS = {
+  book: ['service'],
+  bring: ['supply', 'food'],
+  buy: ['supply', 'food', 'thing'],
+  contact: ['service'],
+  maintain: ['thing', 'service', 'supply'],
+  prepare: ['document', 'food'],
+  register: ['document'],
+  send: ['document'],
+  transport: ['supply', 'food'],
+};
 const PLURAL_ENDING = /(?:[^s]s|ים|ות)$/;
 
 /** Returns the Hebrew prefix letter next to the stem of a token, if it has one. */
@@ -30,7 +40,6 @@ function getRecurrenceFeatures({ chat, store }, todo, phrase) {
   const mentions = listMentions(chat, phrase);
   return {
     recurs: mentions.length > 0,
-    recursOften: mentions.length >= FREQUENT_MENTION_COUNT,
     recursInSource: mentions.some((other) => store.listTodosCiting(other).includes(todo)),
     isRepeatedBySender: mentions.some(
       (other) => other.index > todo.message.index && other.sender === todo.message.sender,
@@ -55,18 +64,16 @@ export function getAntecedentFeatures(context, todo, act, { phrase, position, di
     length: String(tokens.length),
     prefix: tokens[0].language === 'he' && getInnerPrefix(tokens[0]),
     hasDeterminer,
-    isPlace: hasPhrase(sentence.tokens.slice(Math.max(start - 2, 0), start), PLACE_PREPOSITIONS),
-    followsNumber: sentence.tokens[start - 1]?.kind === 'number',
-    isObjectOfTask: context.turns[message.index].acts.some(
-      (other) => isLikely(other) && other.action.tokens.includes(tokens[0]),
-    ),
     isTaskNoun,
+    isInTodo: todo.sources.includes(sentence),
+    fitsVerb: tokens.some((token) => OBJECT_KINDS[act.action.category]?.includes(getTaskNounKind(token))),
+    isPassenger: act.action.category === 'transport' && hasPhrase(tokens, RELATIVES),
+    isEventName: context.occasions.listUpcoming(message).some(({ terms }) => terms.has(tokens[0].term)),
     isBareWord: tokens[0].language === 'en' && !isTaskNoun && !hasDeterminer,
     isVerb: isInflectedVerb(tokens[0]),
     mayBeVerb: tokens[0].verbs.length > 0,
     isName: context.chat.members.matchNameAt(sentence.tokens, start) !== null,
     isInQuestion: sentence.isQuestion,
-    isBySameSender: message.sender === todo.message.sender,
     isInLongMessage: message.tokens.length > LONG_MESSAGE_LENGTH,
     agreement: hasPhrase(act.action.tokens, PLURAL_PRONOUNS) && (isPlural ? 'plural' : 'mismatch'),
   };

@@ -1,10 +1,13 @@
-import { isOffer, listFollowingTurns } from '../context.js';
+import { MINUTE_MS } from '../../text/time.js';
+import { isOffer, isThankedBy, listFollowingTurns } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
-import { isLikely, isNear, isPayment, NEAR_MESSAGE_COUNT } from '../todo.js';
+import { isLikely, isNear, NEAR_MESSAGE_COUNT, sharesConcept } from '../todo.js';
 import { getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
 
-const TERSE_TERM_COUNT = 2;
+const MAX_BARE_REPORT_LENGTH = 3;
+/** Sooner than this after a request, "done" may only mean "agreed". */
+const MIN_COMPLETION_DELAY_MS = 5 * MINUTE_MS;
 const SMALL_NUMBER = /^\d\d?$/;
 const LONG_MESSAGE_TERM_COUNT = 15;
 
@@ -15,6 +18,7 @@ const hasTally = ({ message }) => message.tokens.some((token) => !token.date && 
 
 /** Tells whether `turn` has two of the signs of backing out: a refusal, an excuse, a plea, or a volunteer after it. */
 function isWithdrawal(context, { message, markers, acts }) {
+  if (markers.has('substitution') && !isOffer({ markers, acts })) return true;
   const asksForHelp =
     markers.has('volunteerCall') || acts.some((act) => act.type === 'volunteerCall' || act.form === 'favor');
   const signCount = [markers.has('refusal'), markers.has('excuse'), asksForHelp].filter(Boolean).length;
@@ -28,8 +32,8 @@ function getTurnFeatures(context, todo, turn, maxOverlap) {
     proximity: getProximityFeatures(context, todo, message, terms),
     timing: getTimingFeatures(context, todo, turn),
     hasBetterMatch: maxOverlap > context.store.measureOverlap(todo, terms),
+    sharesConcept: sharesConcept(todo, turn),
     isAboutOtherTodo: context.store.isCited(message),
-    announcesEvent: message.clauses.some(context.occasions.isAnnouncement),
     isQuestion: message.sentences[0].isQuestion,
     isLongMessage: terms.length >= LONG_MESSAGE_TERM_COUNT,
   };
@@ -47,26 +51,28 @@ export function getVolunteerFeatures(context, todo, turn, maxOverlap) {
       todo.assignee && !members.has(todo.assignee) && !members.getFirstName(message.sender)
         ? 'vacant'
         : getRelation(todo, message.sender),
-    isRequester: todo.message.sender === message.sender,
     isLatest: context.store.isLatest(todo),
     namesParticipant: namesParticipant(todo, turn),
     isAskedWithoutName:
       todo.acts[0].subject === 'listener' && !todo.assignee && (isPreviousSpeaker || markers.has('assent')),
+    isThanked: isThankedBy(context, message, todo.message.sender),
     mentionsSelf: markers.has('self'),
+    offersNamedThing: markers.has('self') && context.store.measureOverlap(todo, turn.terms) > 0,
     hasAssent: markers.has('assent'),
     isExcuse: markers.has('refusal') || markers.has('excuse'),
-    hasThanks: markers.has('thanks'),
   };
 }
 
 /** Returns the features of the hypothesis that `turn`, by the assignee of `todo`, answers it or reports on it. */
-export function getProgressFeatures(context, todo, turn, maxOverlap) {
+export function getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask }) {
   const { message, markers, pastVerbs } = turn;
   const pastVerbSimilarity = pastVerbs.reduce((best, verb) => Math.max(best, measureVerbSimilarity(todo, verb)), 0);
   const isAnswer = todo.status === 'requested' && isNear(todo, message);
+  const mayBeAssent = isAnswer && message.timeMs - todo.lastMessage.timeMs < MIN_COMPLETION_DELAY_MS;
   return {
     turn: getTurnFeatures(context, todo, turn, maxOverlap),
     isAnswer,
+    isOnlyTask,
     isFirstAnswer: isAnswer && todo.lastMessage.sender !== message.sender,
     isPrompted: isPrompted(todo, turn),
     pastVerbSimilarity,
@@ -78,7 +84,10 @@ export function getProgressFeatures(context, todo, turn, maxOverlap) {
     ),
     isWithdrawal: isWithdrawal(context, turn),
     hasPastVerb: pastVerbs.length > 0,
-    isTerseReport: turn.terms.length <= TERSE_TERM_COUNT && (pastVerbSimilarity > 0 || markers.has('completion')),
+    isBareReport:
+      turn.terms.length <= 1 &&
+      message.tokens.length <= MAX_BARE_REPORT_LENGTH &&
+      (pastVerbSimilarity === 1 || (markers.has('completion') && context.store.isLatest(todo) && !mayBeAssent)),
     hasDate: turn.dueDates.length > 0,
     hasAssent: todo.status === 'requested' && (markers.has('assent') || markers.has('acceptance')),
     hasCompletion: markers.has('completion'),
@@ -101,37 +110,38 @@ export function getReminderFeatures(context, todo, turn, maxOverlap) {
     turn: turnFeatures,
     relation: getRelation(todo, message.sender),
     isRequester,
-    isRequesterDate: isRequester && dueDates.length > 0,
     isRequesterCue: isRequester && hasCue && !todo.assignee,
     hasTally: !todo.assignee && hasTally(turn),
-    isNamedWithCue: isNamed && hasCue,
     isStillVacant: isNamed && !todo.assignee && todo.history.has('called'),
-    isAboutPayment: markers.has('payment') && isPayment(todo),
     hasSamePastVerb: turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) === 1),
   };
 }
 
-/** Returns the features of the hypothesis that `turn` moves the due date of `todo` to the later day that it names. */
-export function getPostponementFeatures(context, todo, turn, maxOverlap) {
-  const { markers, acts, dueDates } = turn;
+/** Returns the features of the hypothesis that the dated `sentence` of `turn` sets a new due date for `todo`. */
+export function getRescheduleFeatures(context, todo, turn, { sentence, maxOverlap }) {
+  const { message, markers, acts, dueDates } = turn;
+  const { store } = context;
   const statesOtherTask = (act) =>
     isLikely(act) &&
     act.action.lemma !== null &&
     !act.action.isAnaphoric &&
-    context.store.measureOverlap(todo, act.action.terms) === 0;
+    store.measureOverlap(todo, act.action.terms) === 0;
+  const dueDate = getCurrentDueDate(context, todo);
+  const hasDeadline = dueDates.some((date) => date.isDeadline);
   return {
     turn: getTurnFeatures(context, todo, turn, maxOverlap),
-    isAssigned: todo.assignee !== null,
-    isDueAtEvent: getCurrentDueDate(context, todo).occasion !== null,
-    isPrompted: isPrompted(todo, turn),
-    hasDeadline: dueDates.some((date) => date.isDeadline),
+    relation: getRelation(todo, message.sender),
+    isByBystander: message.sender !== todo.assignee && message.sender !== todo.message.sender,
+    isUndated: dueDate === null,
+    isDueAtEvent: Boolean(dueDate?.occasion),
+    isNamedBesideDate: store.measureOverlap(todo, sentence.terms) > 0,
+    hasDeadline,
     hasExtension: markers.has('extension'),
     isIncomplete: markers.has('incomplete') || markers.has('reminder') || markers.has('excuse'),
     hasTally: !todo.assignee && hasTally(turn),
-    isAboutPayment: markers.has('payment') && isPayment(todo),
     statesOtherTask: acts.some(statesOtherTask),
-    repeatsVerb: acts.some((act) => todo.lemmas.has(act.action.lemma)),
-    isWithdrawal: todo.assignee !== null && isWithdrawal(context, turn),
+    repeatsVerb: acts.some((act) => todo.lemmas.has(act.action.lemma) || act.form === 'delivery'),
+    isWithdrawal: todo.assignee === message.sender && isWithdrawal(context, turn),
     isReport:
       todo.assignee !== null &&
       (markers.has('completion') || turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)),

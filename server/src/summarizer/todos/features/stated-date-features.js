@@ -1,4 +1,3 @@
-import { getDate } from '../../dates/wall-clock.js';
 import { isSameLine } from '../../text/spans.js';
 import { isOnSite, refersToOccasion } from '../todo.js';
 
@@ -12,7 +11,6 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
   return {
     position,
     distance: Math.log1p(distance),
-    isPostponement: sentence === todo.postponement,
     isBareDate: position === 'after' && sentence.terms.length <= 1,
     hasRivalInOwnAct: !isInOwnAct && rivals.some((other) => other.isInOwnAct),
     isOnlyTime: date.kind === 'time',
@@ -22,11 +20,8 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
     isDeadline: date.isDeadline && !isBorrowed,
     isBorrowedDeadline: date.isDeadline && isBorrowed,
     isByAssignee: message.sender === todo.assignee,
-    isByRequester: message.sender === todo.message.sender,
     isInFollowUp: message.index > todo.message.index,
     isExcuse: message.sender !== todo.assignee && (markers.has('refusal') || markers.has('excuse')),
-    isSendingDay: day === getDate(message.sentAt) && !isInOwnAct,
-    hasRival: rivals.length > 0,
     hasRivalDeadline: !date.isDeadline && rivals.some((other) => other.date.isDeadline),
     hasLaterDayInFollowUp:
       message !== todo.message && statedDates.some((other) => other.sentence.message === message && other.day > day),

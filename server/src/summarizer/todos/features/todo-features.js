@@ -1,40 +1,40 @@
 import { getDate } from '../../dates/wall-clock.js';
-import { getMainAct, isLikely } from '../todo.js';
+import { getMainAct, isLikely, isListed } from '../todo.js';
 
 const MAX_SOURCE_COUNT = 8;
 const LONG_MESSAGE_LENGTH = 20;
 const SMALL_GROUP_SIZE = 9;
+const ERRAND_CATEGORIES = ['book', 'buy', 'check', 'contact', 'maintain', 'prepare', 'transport'];
+/** Above these log-odds a task is surely worded as one, and the only doubt is whether it is a repeat. */
+const CERTAIN_SCORE = 2;
 const MAX_COUNTED_MESSAGES = 4;
 
 /** Returns the features that tell whether `todo`, in its final state, belongs in the digest. */
-export function getTodoFeatures({ store }, todo, dueDate) {
+export function getTodoFeatures({ store, measureTaskDensity }, todo, dueDate) {
   const act = getMainAct(todo);
   const { history } = todo;
   const { markers } = act.turn;
   const messageCount = new Set(todo.sources.map((sentence) => sentence.message)).size;
   return {
     score: todo.score / 2,
+    excessScore: Math.max(todo.score - CERTAIN_SCORE, 0) / 2,
     isClear: todo.acts.some((other) => other.isClear),
+    taskDensity: measureTaskDensity(todo.message),
     form: act.form,
     status: `${act.type}.${todo.status}`,
     messageCount: String(Math.min(messageCount, MAX_COUNTED_MESSAGES)),
     hasSeveralActs: todo.acts.length > 1,
     isVolunteeredFor: history.has('volunteered'),
-    isAgreedTo: history.has('agreed'),
-    isRefused: history.has('refused'),
     isCalledFor: history.has('called'),
     isDone: todo.status === 'done',
     hasStatedDate: dueDate !== null && !dueDate.occasion,
     isSupplyForEvent: Boolean(dueDate?.occasion) && (act.action.nounKind !== null || act.action.category === 'bring'),
     isDueLater: dueDate !== null && !dueDate.occasion && dueDate.day > getDate(todo.message.sentAt),
     hasNoSubject: !todo.antecedent && todo.acts.every(({ action }) => action.terms.length === 0),
-    hasOnlyPronouns: todo.acts.every(({ action }) => action.isAnaphoric),
     isStatement: todo.acts.every(({ action }) => action.category === 'statement'),
-    isInExcuse: markers.has('refusal') || markers.has('excuse'),
     isInReminder: markers.has('reminder') || markers.has('extension'),
     isInReport: act.type !== 'commitment' && (markers.has('completion') || act.utterance.pastVerbs.length > 0),
-    resemblesEarlierTodo: todo.resemblance,
-    isOutranked: store.listTodosCiting(act.turn.message).some((other) => other.score > todo.score),
+    isOutranked: !isListed(todo) && store.listTodosCiting(act.turn.message).some((other) => other.score > todo.score),
     isInFollowUp: store.listTodosCiting(act.turn.message).some((other) => other.message.index < todo.message.index),
   };
 }
@@ -47,14 +47,13 @@ export function getAudienceFeatures({ chat }, todo, dueDate) {
     form: act.form,
     verb: act.action.category,
     subject: act.subject,
-    noun: act.action.nounKind,
     isLongMessage: act.turn.message.tokens.length > LONG_MESSAGE_LENGTH,
     isCalledFor: todo.history.has('called'),
     isSmallGroup: chat.members.count <= SMALL_GROUP_SIZE,
+    isErrand: ERRAND_CATEGORIES.includes(act.action.category) && !todo.acts.some((other) => other.isForEveryone),
     hasCallAct: todo.acts.some((other) => other.type === 'volunteerCall' && isLikely(other)),
     hasGroupAct: todo.acts.some((other) => other.isForEveryone),
     mentionsEveryone: markers.has('everyone') || markers.has('perPerson'),
-    hasCall: markers.has('volunteerCall'),
     hasDeadline: Boolean(dueDate?.isDeadline),
   };
 }
@@ -64,7 +63,11 @@ export function getWordingFeatures(todo, act) {
   const { action, turn } = act;
   const otherSources = todo.sources.slice(0, MAX_SOURCE_COUNT).filter((source) => source.message !== turn.message);
   return {
-    score: act.score / 2,
+    scoreDeficit: Math.min(todo.score - act.score, 2 * CERTAIN_SCORE) / 2,
+    verb: action.category,
+    isReply: todo.acts.some(
+      (other) => other.turn.message.index < turn.message.index && other.action.lemma !== null && isLikely(other),
+    ),
     type: act.type,
     isFirst: act === todo.acts[0],
     isInFirstMessage: turn.message === todo.message,

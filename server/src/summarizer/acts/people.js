@@ -1,0 +1,25 @@
+import * as en from '../languages/en/first-names.js';
+import * as he from '../languages/he/first-names.js';
+
+const FIRST_NAMES = new Set([...en.FIRST_NAMES, ...he.FIRST_NAMES]);
+const MENTION_PREFIX = /(?:^|\s)@~?\s?$/;
+const MAX_MENTION_PREFIX_LENGTH = 4;
+const POSSESSIVE_ENDING = /['’]s$/;
+
+export const isFirstName = ({ normalized, text }) => FIRST_NAMES.has(normalized) && !POSSESSIVE_ENDING.test(text);
+
+export function isMention({ text }, { startOffset }) {
+  return MENTION_PREFIX.test(text.slice(Math.max(startOffset - MAX_MENTION_PREFIX_LENGTH, 0), startOffset));
+}
+
+/**
+ * Returns `{ sender, end }` for the person whose name starts at `span.tokens[index]`, or null. For someone who never
+ * writes, `sender` is the name as written.
+ */
+export function matchPersonAt({ tokens, message }, index, members) {
+  const token = tokens[index];
+  const member = members.matchNameAt(tokens, index);
+  if (member || !token.term) return member;
+  const isName = isFirstName(token) || (message.text[token.startOffset - 1] === '@' && isMention(message, token));
+  return isName ? { sender: token.text, end: index + 1 } : null;
+}

@@ -1,0 +1,43 @@
+import { guessHebrewVerb } from '../languages/he/conjugation.js';
+import { findVerbReadings } from '../text/verbs.js';
+import { getTaskNounKind } from './task-nouns.js';
+
+const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
+const HEBREW_OBJECT_MARKER = /^(?:את|אות[והםן])$/;
+const HEBREW_OWN_FUTURE = /^א(?!ו|מור)...(?!.*ת$)/;
+const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
+const HEBREW_SHORT_IMPERATIVE = /^(?:..+י|קח|תן|שים)$/;
+const THIRD_PERSON_SUBJECTS = ['member', 'everyone'];
+
+/** Returns the readings of forms that are verbs only after their subject: "Tom brings", "נועה קחי". */
+function listDependentReadings(subject, { normalized, language }) {
+  if (language === 'en' && THIRD_PERSON_SUBJECTS.includes(subject) && normalized.endsWith('s')) {
+    return findVerbReadings(normalized.slice(0, -1))
+      .filter(({ tense, category }) => tense === 'base' && category !== 'other')
+      .map((verb) => ({ ...verb, tense: 'present' }));
+  }
+  if (subject !== 'member' || !HEBREW_SHORT_IMPERATIVE.test(normalized)) return [];
+  return findVerbReadings(`ת${normalized.replace(/^ה/, '')}`).filter(({ tense }) => tense === 'imperative');
+}
+
+/** Returns the readings of a token as a verb. Where only a verb can stand, a word is one even if it is unlisted. */
+export function listVerbReadings({ subject, modals, gapLength }, { tokens, dates }, index) {
+  const { verbs, term, text, normalized, language } = tokens[index];
+  if (verbs.length > 0 || gapLength > 0) return verbs;
+  const dependentReadings = subject ? listDependentReadings(subject, tokens[index]) : verbs;
+  if (dependentReadings.length > 0 || !term) return dependentReadings;
+  const followsModal =
+    SUBJECTS_OF_UNLISTED_VERBS.includes(subject) && (modals.includes('future') || modals.includes('ability'));
+  if (followsModal && !tokens[index - 1].date && !getTaskNounKind(tokens[index]) && UNLISTED_VERB.test(text))
+    return [{ lemma: normalized, category: 'unlisted', tense: 'base', subject: null }];
+  const hasObject = language === 'he' && HEBREW_OBJECT_MARKER.test(tokens[index + 1]?.normalized);
+  const isDatedPromise = subject === 'speaker' && dates.length > 0 && HEBREW_OWN_FUTURE.test(normalized);
+  if (!(hasObject || isDatedPromise) || getTaskNounKind(tokens[index])) return verbs;
+  const guess =
+    modals.length > 0 && UNLISTED_VERB.test(text)
+      ? { lemma: normalized, tense: 'base', subject: null }
+      : guessHebrewVerb(normalized);
+  // After "מי שעוד לא" comes a past form, which can look like a present one.
+  if (subject === 'everyone' && guess?.tense === 'present') return verbs;
+  return guess && (subject || guess.subject || modals.length > 0) ? [{ ...guess, category: 'unlisted' }] : verbs;
+}

@@ -1,0 +1,81 @@
+import { findDeadline, listDueDates } from '../acts/dates.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
+import { getDate } from '../dates/wall-clock.js';
+import { getCurrentDueDate } from './due-date.js';
+import { getRescheduleFeatures } from './features/follow-up-features.js';
+import { getTimingFeatures } from './features/link-features.js';
+import { isForEveryone, isLikely, isNear, isPlausible, sharesConcept } from './todo.js';
+
+/** A missed change leaves a wrong date and often a duplicate to-do, so it needs less than even odds. */
+const MIN_RESCHEDULE_SCORE = -0.7;
+const MAX_BARE_DEADLINE_TERM_COUNT = 2;
+
+/** Tells whether a turn says little but a deadline: "the deadline is now Sunday", "צריכה את זה עד חמישי". */
+function isBareDeadline({ message, terms, acts, markers }, sentence) {
+  const statesTask = ({ type, action }) => type === 'commitment' || (action.lemma !== null && action.terms.length > 0);
+  return (
+    (findDeadline(sentence) !== undefined || (markers.has('extension') && markers.has('reminder'))) &&
+    terms.length <= MAX_BARE_DEADLINE_TERM_COUNT &&
+    !sentence.isQuestion &&
+    !markers.has('excuse') &&
+    !markers.has('refusal') &&
+    !acts.some(statesTask) &&
+    !message.tokens.some(getTaskNounKind)
+  );
+}
+
+/** Tells whether a bare deadline follows `todo`, or its assignee reports a delay when it is due. */
+function isEvidentReschedule(context, todo, turn, sentence) {
+  const { message, markers, acts } = turn;
+  if (todo.assignee === message.sender) {
+    const isDelay = markers.has('incomplete') || acts.some((act) => act.form === 'delivery');
+    return isDelay && isLikely(todo) && getTimingFeatures(context, todo, turn).isDueAroundNow;
+  }
+  const isRecipient = todo.message.sender === message.sender || acts.some((act) => act.form === 'neededThing');
+  return isRecipient && context.store.isLatest(todo) && isBareDeadline(turn, sentence);
+}
+
+/** Tells whether the sender of `turn` may set the date of `todo`, and names a fitting one in `sentence`. */
+function canReschedule(context, todo, turn, sentence) {
+  if (todo.status === 'done' || !isPlausible(todo)) return false;
+  const { message, terms, acts } = turn;
+  if (acts.some((act) => act.isClear && act.addressee && act.addressee !== todo.assignee)) return false;
+  const isNamed = context.store.measureOverlap(todo, terms) > 0;
+  const isInCharge =
+    (todo.assignee ?? todo.message.sender) === message.sender ||
+    (isForEveryone(todo) && (isNamed || sharesConcept(todo, turn)));
+  if (isInCharge && getTimingFeatures(context, todo, turn).namesLaterDay) return true;
+
+  const deadline = !acts.some((act) => act.isClear && act.action.nounKind) && findDeadline(sentence);
+  const isRequester = todo.message.sender === message.sender;
+  const isRecipient = todo.assignee !== null && isNear(todo, message) && acts.some((act) => act.type !== 'commitment');
+  if (!deadline || !(isRecipient || (isRequester && (isNamed || isNear(todo, message))))) return false;
+  return getCurrentDueDate(context, todo)?.day !== getDate(deadline.value);
+}
+
+/**
+ * Links a message that sets or moves the due date of a task: "you have until Monday", "will be Friday now". Returns the
+ * to-do, or null.
+ */
+export function linkReschedule(context, turn) {
+  const { store, model, occasions } = context;
+  const { message, terms, concepts } = turn;
+  if (turn.dueDates.length === 0) return null;
+  const givesNewDate = (sentence) =>
+    listDueDates(sentence).length > 0 && !sentence.clauses.some(occasions.isAnnouncement);
+  const sentences = message.sentences.filter(givesNewDate);
+  const sentence = sentences.findLast(findDeadline) ?? sentences.at(-1);
+  if (!sentence) return null;
+
+  const options = store
+    .findCandidates(message, [...terms, ...concepts])
+    .filter((todo) => canReschedule(context, todo, turn, sentence));
+  const rivals = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
+  const getFeatures = (todo) => getRescheduleFeatures(context, todo, turn, rivals);
+  const isEvident = (todo) => isEvidentReschedule(context, todo, turn, sentence);
+  const todo = model.choose('reschedule', turn, options, getFeatures, MIN_RESCHEDULE_SCORE) ?? options.find(isEvident);
+  if (!todo) return null;
+  todo.reschedule = sentence;
+  store.cite(todo, sentence);
+  return todo;
+}
