@@ -3,7 +3,7 @@
 const STEP_COUNT = 100;
 const LEARNING_RATE = 0.5;
 const MOMENTUM = 0.8;
-const L2_PENALTY = 4;
+const DEFAULT_L2_PENALTY = 4;
 const DECIMAL_PLACES = 2;
 
 /** @typedef {{ features: object, isCorrect: boolean }[]} Example The options of one decision. */
@@ -55,10 +55,10 @@ function addGradient(gradient, parameters, options) {
 }
 
 /** Minimizes the penalized loss with AdaGrad and momentum. The first parameter is the bias, which has no penalty. */
-function optimize(examples, parameterCount) {
+function optimize(examples, parameterCount, l2Penalty) {
   const [parameters, velocity, squaredGradient] = [0, 1, 2].map(() => new Float64Array(parameterCount));
   for (let step = 0; step < STEP_COUNT; step++) {
-    const gradient = parameters.map((parameter, index) => (index === 0 ? 0 : L2_PENALTY * parameter));
+    const gradient = parameters.map((parameter, index) => (index === 0 ? 0 : l2Penalty * parameter));
     for (const options of examples) addGradient(gradient, parameters, options);
     gradient.forEach((value, index) => {
       squaredGradient[index] += value ** 2;
@@ -70,10 +70,10 @@ function optimize(examples, parameterCount) {
 }
 
 /** Returns the weights, in the shape that `sumWeights` reads, that best explain `examples`. */
-export function fitWeights(examples) {
+export function fitWeights(examples, l2Penalty = DEFAULT_L2_PENALTY) {
   const indexesByPath = new Map();
   const encoded = examples.map((options) => options.map((option) => encodeOption(option, indexesByPath)));
-  const parameters = optimize(encoded, indexesByPath.size);
+  const parameters = optimize(encoded, indexesByPath.size, l2Penalty);
   const weights = {};
   for (const path of [...indexesByPath.keys()].sort()) {
     const [name, value] = path.split('/');

@@ -37,7 +37,7 @@ export function createThreadLabeller(items) {
   );
   return {
     boundary: (post) => isBoundary(topics, post.message),
-    link({ earlier, later }) {
+    link(later, earlier) {
       const [earlierTopic, laterTopic] = [earlier, later].map((thread) => findMainTopic(topics, thread));
       return earlierTopic || laterTopic ? earlierTopic === laterTopic : null;
     },

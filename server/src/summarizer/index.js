@@ -22,7 +22,7 @@ export function summarize(messages, langHint, options) {
     ...events,
     ...todos,
     ...decisions,
-    ...extractQuestions(conversation),
+    ...extractQuestions(conversation, decisions),
     ...extractTopics(conversation, decisions),
   ];
 }

@@ -7,13 +7,17 @@ const GIFT_POLL = 'POLL:\nTeacher gift\nOPTION: Book vouchers (8 votes)\nOPTION:
 describe('an announcement', () => {
   const TITLE_BY_TEXT = {
     'We decided to repaint the lobby in white': 'Repaint the lobby in white',
-    "Ok, we're going with the blue shirts. I'll order them": 'The blue shirts',
+    "Ok, we're going with the blue shirts. I'll order them": 'Going with the blue shirts',
     'New rule: no phones during practice': 'No phones during practice',
     "Dad and I talked. The turkey goes in the oven, no fryer. That's final": 'The turkey goes in the oven, no fryer',
     'The board voted last night. Guest parking moves to the north lot.': 'Guest parking moves to the north lot',
+    'From now on pickup is at the back gate': 'From now on pickup is at the back gate',
+    "It's final, we are buying the red kit": 'We are buying the red kit',
+    'מעכשיו האיסוף מהשער האחורי': 'מעכשיו האיסוף מהשער האחורי',
+    'זה סופי, קונים את המדים האדומים': 'קונים את המדים האדומים',
     'החלטנו שהטיול יהיה בלי טלפונים': 'הטיול יהיה בלי טלפונים',
     'הוחלט, על האש': 'על האש',
-    'סגרנו על שוקולד ופרחים': 'שוקולד ופרחים',
+    'סגרנו על שוקולד ופרחים': 'הולכים על שוקולד ופרחים',
     'טוב, הולכים על פיצה 🍕': 'הולכים על פיצה',
   };
   for (const [text, title] of Object.entries(TITLE_BY_TEXT)) {
@@ -33,7 +37,33 @@ describe('an announcement', () => {
   }
 });
 
+describe('a bare option follows the question that it answers', () => {
+  const CASES = [
+    ['Hotel or Airbnb?', "Let's go with Airbnb", 'Hotel or Airbnb? Airbnb'],
+    ['להזמין פיצה או סושי?', 'החלטנו על פיצה', 'להזמין פיצה או סושי? פיצה'],
+  ];
+  for (const [question, announcement, title] of CASES) {
+    test(title, () => assert.deepEqual(extractTitles('decision', [question, ['Tom', announcement]]), [title]));
+  }
+});
+
 describe('a proposal', () => {
+  test('is accepted by a bare "ok"', () => {
+    const titles = extractTitles('decision', ["Let's chip in $10 each", ['Tom', 'ok'], ['Noa', '👍']]);
+
+    assert.deepEqual(titles, ['Chip in $10 each']);
+  });
+
+  test('gives the title, rather than the question that asked for it', () => {
+    const titles = extractTitles('decision', [
+      ['Joe', 'What should we get grandma?'],
+      ['Amy', 'How about a photo album?'],
+      ['Mom', "Good idea, let's do that"],
+    ]);
+
+    assert.deepEqual(titles, ['What should we get grandma? A photo album']);
+  });
+
   test('that several members accept cites the proposal and the agreement', () => {
     const [decision] = extractItems('decision', [
       ['Dana', 'Should we get the teacher a spa voucher?'],
@@ -87,7 +117,7 @@ describe('a poll', () => {
 
     assert.deepEqual(
       decisions.map(({ title, poll }) => [title, poll]),
-      [['The hamper', null]],
+      [['Going with the hamper', null]],
     );
   });
 

@@ -126,3 +126,36 @@ describe('a proposal', () => {
     assert.deepEqual([event.title, event.sourceRefs], ['Holiday potluck', [0, 1]]);
   });
 });
+
+describe('a plainly worded chat', () => {
+  const CASES = [
+    [['The party is on Friday'], 'Party', '2026-11-06'],
+    [['ביום ראשון אין גן'], 'אין גן', '2026-11-08'],
+    [['What time does the game start on Saturday?', ['Tom', '10am']], 'Game', '2026-11-07T10:00'],
+    [['באיזו שעה המשחק בשבת?', ['תום', 'ב-10 בבוקר']], 'משחק', '2026-11-07T10:00'],
+    [['is the nursery closed at all?', ['Tom', 'Yep closed on 6 December']], 'Nursery closed', '2026-12-06'],
+    [['פיקניק בשבת ב-12:00 בפארק הלאומי'], 'פיקניק בפארק הלאומי', '2026-11-07T12:00'],
+    [['בואו ניפגש ביום חמישי ב-18:00 בקפה לנדוור'], 'מפגש בקפה לנדוור', '2026-11-05T18:00'],
+    [['Xray is good. They want him back there 26 Jan at 11.15'], 'Xray: They want him back there', '2027-01-26T11:15'],
+  ];
+  for (const [lines, title, startAt] of CASES) {
+    test(`"${lines[0]}" gives "${title}"`, () => {
+      const events = extractEventsFrom(lines);
+
+      assert.deepEqual(
+        events.map((event) => [event.title, event.startAt]),
+        [[title, startAt]],
+      );
+    });
+  }
+});
+
+describe('a private plan is no event', () => {
+  const TEXTS = [
+    "I have a wedding on Saturday 14 Nov at 7pm in Brighton so can't make it",
+    "Going to my sister's birthday party on Friday at 8pm at the Crown",
+    'יש לי חתונה ב-14.11 ב-19:00 בחיפה',
+    'לא נגיע, בר מצווה של אחיין ביום חמישי ב-19:00',
+  ];
+  for (const text of TEXTS) test(text, () => assert.deepEqual(extractEventsFrom([text]), []));
+});

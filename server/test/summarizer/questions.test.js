@@ -21,6 +21,8 @@ describe('an unanswered question', () => {
     'Hi all, quick question: is there school on Friday?': 'Is there school on Friday?',
     'What time does the bus leave?': 'What time does the bus leave?',
     'תגידו מישהו יודע אם יש צהרון בחנוכה': 'מישהו יודע אם יש צהרון בחנוכה?',
+    'What time do they get back?': 'What time do they get back?',
+    'צריך ויזה?': 'צריך ויזה?',
     'כמה עולה הקייטנה?': 'כמה עולה הקייטנה?',
   };
   for (const [text, title] of Object.entries(TITLE_BY_TEXT)) {
@@ -46,6 +48,11 @@ describe('an unanswered question', () => {
   const NON_ANSWERS = [
     [ENGLISH_QUESTION, 'following'],
     [ENGLISH_QUESTION, 'No idea, sorry'],
+    ['Is Uncle Bob coming?', "I'll bring a salad"],
+    ['Who is the referee?', 'We decided to buy the red kit'],
+    ['What time do they get back?', 'Also, the concert is on 22 November at 4pm'],
+    ['מישהו מכיר רופא שיניים טוב?', 'לא לשכוח, פיקניק בשבת ב-12:00'],
+    [HEBREW_QUESTION, 'גם אותנו מעניין'],
     [HEBREW_QUESTION, 'גם אני אשמח לדעת'],
     [HEBREW_QUESTION, 'מצטרפת לשאלה'],
   ];
@@ -83,6 +90,14 @@ describe('a question is closed', () => {
     ]);
 
     assert.deepEqual(titles, []);
+  });
+
+  test('by an answer inside a greeting', () => {
+    assert.deepEqual(extractTitles('question', ['Do parents go on the trip?', ['Tom', 'Welcome! No, just staff']]), []);
+  });
+
+  test('by a suggestion, if it asks what to choose', () => {
+    assert.deepEqual(extractTitles('question', ['מה נקנה לסבתא?', ['תום', 'אולי אלבום תמונות?'], 'כן']), []);
   });
 
   test('when the asker withdraws it', () => {

@@ -50,6 +50,12 @@ test('the title is the noun phrase that the thread repeats, in its language', ()
   ]);
 });
 
+test('the title is the phrase that introduced a noun, although later messages shorten it', () => {
+  const titles = extractTitles('topic', [['Josh', 'The metal gate was open again'], ...buildDiscussion('gate')]);
+
+  assert.deepEqual(titles, ['Metal gate']);
+});
+
 test('the summary starts with what came up', () => {
   const [topic] = extractItems('topic', GARAGE_DOOR_REPORT, GARAGE_DOOR_REPAIR);
 

@@ -1,6 +1,6 @@
 import { matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS, HOUR_MS } from '../text/time.js';
-import { getDelayMs, listFollowingPosts } from '../threads/passages.js';
+import { getDelayMs, listFollowingPosts } from '../threads/posts.js';
 import { STANCES } from './cues.js';
 
 const MAX_DISCUSSION_DISTANCE = 10;
@@ -23,20 +23,22 @@ const PLUS_ONE = /^\+ ?1\b|^1\+/;
 /** @returns {'agreement' | 'objection' | undefined} */
 export function getStance({ message }) {
   if (PLUS_ONE.test(message.text)) return 'agreement';
-  return message.text.includes('?') ? undefined : matchPhraseAt(message.tokens, 0, STANCES)?.label;
+  const match = message.text.includes('?') ? null : matchPhraseAt(message.tokens, 0, STANCES);
+  if (match?.label !== 'assent') return match?.label;
+  return match.end === message.tokens.length ? 'agreement' : undefined;
 }
 
 export const isAgreement = (post) =>
   post.message.tokens.length <= MAX_AGREEMENT_TOKEN_COUNT && getStance(post) === 'agreement';
 
 /** @returns {Discussion} */
-export function findDiscussion({ index, sender }, { posts, getThread }) {
+export function findDiscussion({ index, sender }, { posts }) {
   const post = posts[index];
   const preceding = posts
     .slice(Math.max(index - MAX_DISCUSSION_DISTANCE, 0), index)
     .filter((earlier) => getDelayMs(earlier, post) <= MAX_DISCUSSION_DELAY_MS);
   const nextPosts = listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
-  const isInThread = (other) => getThread(other.message) === getThread(post.message);
+  const isInThread = (other) => other.thread === post.thread;
   // A question on another subject takes over the "yes" that follows it.
   const endIndex = nextPosts.findIndex((next) => !isInThread(next) && next.message.text.includes('?'));
   const following = endIndex === -1 ? nextPosts : nextPosts.slice(0, endIndex);

@@ -1,13 +1,13 @@
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
 import { measureLength } from '../threads/passages.js';
-import { isNoun } from '../threads/posts.js';
+import { isNoun } from '../threads/keywords.js';
 import { removePreamble } from '../threads/wording.js';
 import { ALTERNATIVE_WORDS, OWN_VERDICTS } from './cues.js';
 import { getStance, isAgreement } from './discussion.js';
 import { getForm, listAnnouncingCues } from './statements.js';
 
-const EXPLICIT_FORMS = ['verdict', 'choice'];
+const EXPLICIT_FORMS = ['verdict', 'choice', 'policy'];
 const MAX_SENDER_COUNT = 3;
 const MIN_SUPPORTER_COUNT = 2;
 const NEAR_POST_COUNT = 5;
@@ -43,7 +43,8 @@ export function describeWording(statement, keywords) {
 /** Returns the features that show a choice being weighed before `statement`, or accepted after it. */
 export function describeDiscussion(statement, keywords, discussion, statementsByPost) {
   const { preceding, precedingInThread, following, replies } = discussion;
-  const repeatsContent = (post) => keywords.some((keyword) => keyword.kind !== 'name' && post.keywords.has(keyword));
+  const repeatsContent = (post) =>
+    keywords.some((keyword) => keyword.kind !== 'name' && post.keywords.includes(keyword));
   const offersChoice = (post) =>
     post.message.kind === 'poll' ||
     statementsByPost.get(post).some(({ cues }) => cues.has('proposal')) ||
@@ -68,6 +69,7 @@ export function describeDiscussion(statement, keywords, discussion, statementsBy
 export function isExplicitDecision(features) {
   const { form, isQuestion, hasDoubt, isPersonal, hasLaughter, isLaughedAt, hasNoKeyword } = features;
   if (hasLaughter || isLaughedAt || hasNoKeyword) return false;
-  if (features.isSupportedProposal || features.isClosedProposal) return true;
+  // An accepted proposal with a date is an event.
+  if (features.isSupportedProposal || features.isClosedProposal) return !features.hasDate;
   return EXPLICIT_FORMS.includes(form) && !isQuestion && !hasDoubt && !isPersonal;
 }

@@ -5,7 +5,7 @@ import { describeDiscussion, describeWording, isExplicitDecision } from './featu
 import { mergeDecisions } from './merge.js';
 import { readPollDecision } from './polls.js';
 import { getForm, listStatements } from './statements.js';
-import { writeDetail, writeTitle } from './wording.js';
+import { writeDecision } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
 
@@ -13,7 +13,7 @@ const MIN_DECISION_SCORE = -0.5;
 function readStatementDecision(statement, conversation, statementsByPost) {
   const { sentence, content, cues } = statement;
   if (content.length === 0) return null;
-  const keywords = [...new Set(content.map(conversation.getKeyword))].filter(Boolean);
+  const keywords = conversation.listKeywords(content);
   const discussion = findDiscussion(sentence.message, conversation);
   const features = {
     ...describeWording(statement, keywords),
@@ -23,13 +23,14 @@ function readStatementDecision(statement, conversation, statementsByPost) {
   const isDecision = score >= MIN_DECISION_SCORE || isExplicitDecision(features);
   if (!isDecision && (!cues.has('reversal') || cues.has('personal'))) return null;
 
+  const { title, detail } = writeDecision(statement, keywords, discussion, conversation);
   const form = getForm(statement);
   const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
   return {
     form,
     message: sentence.message,
-    title: writeTitle(statement, keywords, discussion, conversation),
-    detail: writeDetail(statement, keywords, discussion, conversation),
+    title,
+    detail,
     keywords,
     sources: agreement ? [sentence, agreement.message] : [sentence],
     poll: null,

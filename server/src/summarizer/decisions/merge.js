@@ -1,5 +1,5 @@
 import { DAY_MS } from '../text/time.js';
-import { isNoun } from '../threads/posts.js';
+import { isNoun } from '../threads/keywords.js';
 
 const MAX_CONFIRMATION_DELAY_MS = 5 * DAY_MS;
 const MAX_CONFIRMATION_DISTANCE = 60;
@@ -13,11 +13,11 @@ const MIN_SHARED_KEYWORD_SHARE = 0.5;
  * @property {string} form 'poll', 'proposal', 'conclusion' or the cue that announced it.
  * @property {object} message The one that gives the title.
  * @property {string} title
- * @property {import('../threads/posts.js').Keyword[]} keywords Those of what was chosen.
+ * @property {import('../threads/keywords.js').Keyword[]} keywords Those of what was chosen.
  * @property {string} detail
  * @property {object[]} sources
  * @property {{ voteCount: number, totalVoteCount: number } | null} poll
- * @property {import('../threads/posts.js').Keyword[]} [rejectedKeywords] Those of a poll's losing options.
+ * @property {import('../threads/keywords.js').Keyword[]} [rejectedKeywords] Those of a poll's losing options.
  * @property {boolean} isTentative It is an item only if it merges with another decision.
  * @property {'reversal' | 'replacement'} [change] The cue that it overrides an earlier decision.
  */
@@ -26,29 +26,30 @@ const countShared = (earlier, later) =>
   later.keywords.filter((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)).length;
 const getDistance = (earlier, later) => later.message.index - earlier.message.index;
 
-function isRestatement(earlier, later, { posts, getThread }) {
+function isRestatement(earlier, later, { posts }) {
   const distance = getDistance(earlier, later);
   const delayMs = later.message.timeMs - earlier.message.timeMs;
   if (distance > MAX_CONFIRMATION_DISTANCE || delayMs > MAX_CONFIRMATION_DELAY_MS) return false;
 
   const isVague = !later.keywords.some(isNoun) && later.keywords.length <= 1 && later.form !== 'poll';
-  const isAdjacent = distance <= MAX_ADJACENT_DISTANCE && getThread(earlier.message) === getThread(later.message);
+  const isAdjacent =
+    distance <= MAX_ADJACENT_DISTANCE && posts[earlier.message.index].thread === posts[later.message.index].thread;
   if (isVague && isAdjacent && earlier.form === 'poll') return true;
   // The announcement after a poll can name its subject or any of its options.
   if (earlier.form === 'poll' && later.form !== 'poll') {
-    return later.keywords.some((keyword) => posts[earlier.message.index].keywords.has(keyword));
+    return later.keywords.some((keyword) => posts[earlier.message.index].keywords.includes(keyword));
   }
   const minSharedCount = MIN_SHARED_KEYWORD_SHARE * Math.min(earlier.keywords.length, later.keywords.length);
   return earlier.title === later.title || countShared(earlier, later) >= Math.max(minSharedCount, 1);
 }
 
-function isOverridden(earlier, later, { posts, getThread }) {
+function isOverridden(earlier, later, { posts }) {
   if (!later.change || getDistance(earlier, later) === 0) return false;
   const { keywords } = posts[later.message.index];
   const isExplicit = later.change === 'reversal';
-  if (earlier.keywords.some((keyword) => keywords.has(keyword) && (isExplicit || isNoun(keyword)))) return true;
-  const sharesSubject = earlier.keywords.some((keyword) => keywords.has(keyword.subject));
-  return isExplicit && (sharesSubject || getThread(earlier.message) === getThread(later.message));
+  if (earlier.keywords.some((keyword) => keywords.includes(keyword) && (isExplicit || isNoun(keyword)))) return true;
+  const sharesSubject = earlier.keywords.some((keyword) => keywords.includes(keyword.subjects[0]));
+  return isExplicit && (sharesSubject || posts[earlier.message.index].thread === posts[later.message.index].thread);
 }
 
 /** A confirmation ("Vouchers win") keeps the fuller wording of the poll, unless it names a losing option. */

@@ -1,9 +1,20 @@
+import { QUESTION_TYPES } from '../questions/cues.js';
 import { findPhrases, matchPhraseAt } from '../text/phrases.js';
 import { endsWithConclusion, findContent, findOption } from './content.js';
 import { CONCLUSION_OPENINGS, DECISION_CUES, DIGRESSIONS } from './cues.js';
 
 /** The most explicit first. */
-const ANNOUNCING_CUES = ['verdict', 'victory', 'choice', 'closure', 'consultation', 'reversal', 'rule', 'outcome'];
+const ANNOUNCING_CUES = [
+  'verdict',
+  'victory',
+  'choice',
+  'closure',
+  'consultation',
+  'reversal',
+  'policy',
+  'rule',
+  'outcome',
+];
 /** Cues that can fill a sentence of their own, and the direction in which the decision then lies. */
 const FORWARD_CUES = ['verdict', 'consultation', 'reversal'];
 const BACKWARD_CUES = ['verdict', 'closure', 'proposal'];
@@ -34,6 +45,8 @@ export function getForm(statement) {
 
 function isCueInPosition(sentence, match) {
   if (match.label === 'victory') return findOption(sentence, match).length > 0;
+  // "What should we buy?" asks for a proposal.
+  if (match.label === 'proposal' && match.start > 0 && matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)) return false;
   // At the end of a sentence, "מקובל?" proposes while "מקובל" agrees.
   return match.label !== 'proposal' || match.end < sentence.tokens.length || sentence.hasQuestionMark;
 }

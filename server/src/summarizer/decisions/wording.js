@@ -1,11 +1,17 @@
-import { hasPhrase, skipPhrases } from '../text/phrases.js';
-import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
-import { formatTokens, quoteSentences } from '../threads/wording.js';
+import { ARTICLES } from '../languages/en/event-names.js';
+import { QUESTION_TYPES } from '../questions/cues.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { findNounPhrase, formatPhrase, splitPrefix } from '../threads/noun-phrases.js';
+import { isInNounPosition } from '../threads/posts.js';
+import { capitalize, formatSentence, quoteSentences, removePreamble } from '../threads/wording.js';
 import { formatContent } from './content.js';
-import { ALTERNATIVE_WORDS, CONCLUSION_OPENINGS } from './cues.js';
+import { ALTERNATIVE_WORDS, DECISION_CUES } from './cues.js';
 import { isReadable } from './statements.js';
 
-const MIN_QUOTE_TOKEN_COUNT = 4;
+const MIN_QUOTE_TOKEN_COUNT = 3;
+const MAX_OPTION_TOKEN_COUNT = 3;
+const MAX_QUESTION_LENGTH = 60;
+const CHOICE_LABELS = { en: 'Going with', he: 'הולכים על' };
 
 const listSentences = (posts) => posts.flatMap(({ message }) => (isReadable(message) ? message.sentences : []));
 
@@ -19,23 +25,51 @@ function findFullName(keyword, sentences, getKeyword) {
   return phrase ? formatPhrase(phrase.tokens) : null;
 }
 
-/** Returns what was decided. A single word gets its full name, or else keeps its announcement: "Castle it is". */
-export function writeTitle(statement, [keyword], { precedingInThread }, { getKeyword }) {
-  const { sentence, content } = statement;
-  if (content.length > 1) return formatContent(statement);
-  const { tokens } = sentence.clauses.find((clause) => clause.tokens.includes(content[0]));
-  const start = Math.min(skipPhrases(tokens, 0, CONCLUSION_OPENINGS), tokens.indexOf(content[0]));
-  return findFullName(keyword, listSentences(precedingInThread), getKeyword) ?? formatTokens(tokens.slice(start));
-}
-
-/** Quotes the sentences that posed the choice, first named the chosen option, and settled it. */
-export function writeDetail({ sentence }, keywords, { post, precedingInThread }, { chat, getKeyword, getPassage }) {
+/** Returns the sentences of the thread that posed the choice and that first named the chosen option. */
+function findBackground(keywords, { post, precedingInThread }, { getKeyword, posts }) {
   const sentences = listSentences(precedingInThread).filter(({ tokens }) => tokens.length >= MIN_QUOTE_TOKEN_COUNT);
   const proposal = sentences.find(({ tokens }) => tokens.some((token) => keywords.includes(getKeyword(token))));
-  const passage = getPassage((proposal ?? post).message);
-  const earlierSentences = (proposal ? sentences.slice(0, sentences.indexOf(proposal)) : sentences).filter(
-    ({ message }) => getPassage(message) === passage,
-  );
-  const issue = earlierSentences.find(({ isQuestion, tokens }) => isQuestion || hasPhrase(tokens, ALTERNATIVE_WORDS));
-  return quoteSentences([issue, proposal, sentence].filter(Boolean), chat.members);
+  const { passage } = posts[(proposal ?? post).message.index];
+  const issue = (proposal ? sentences.slice(0, sentences.indexOf(proposal)) : sentences)
+    .filter(({ message }) => posts[message.index].passage === passage)
+    .find(({ isQuestion, tokens }) => isQuestion || hasPhrase(tokens, ALTERNATIVE_WORDS));
+  return [issue, proposal].filter(Boolean);
+}
+
+/** Tells whether `sentence` is a short question that an option can answer: "Hotel or Airbnb?", "What do we buy?". */
+function asksForOption({ isQuestion, text, tokens }) {
+  if (!isQuestion || text.length > MAX_QUESTION_LENGTH) return false;
+  const opening = removePreamble({ tokens });
+  const isOpenQuestion =
+    matchPhraseAt(opening, 0, QUESTION_TYPES)?.label === 'open' && !matchPhraseAt(opening, 0, DECISION_CUES);
+  return isOpenQuestion || hasPhrase(tokens, ALTERNATIVE_WORDS);
+}
+
+const isBareOption = ({ content, cues }) =>
+  content.length <= MAX_OPTION_TOKEN_COUNT &&
+  !['contrast', 'outcome', 'rule', 'policy'].some((cue) => cues.has(cue)) &&
+  content.every(({ verbs }, index) => verbs.length === 0 || isInNounPosition(content, index));
+
+function opensNounPhrase(token) {
+  return token.term ? ['', 'ה'].includes(splitPrefix(token).prefix) : ARTICLES.includes(token.normalized);
+}
+
+/** A bare option says too little, so it follows the question that it answers, or else a phrase such as "Going with". */
+function writeTitle(statement, [keyword], background, getKeyword) {
+  if (!isBareOption(statement)) return formatContent(statement);
+  const fullName = statement.content.length === 1 ? findFullName(keyword, background, getKeyword) : null;
+  const option = fullName ?? formatContent(statement);
+  const question = background.findLast(asksForOption);
+  if (question) return `${formatSentence(question)} ${capitalize(option)}`;
+  const [first] = statement.content;
+  return opensNounPhrase(first) ? `${CHOICE_LABELS[first.language]} ${option}` : option;
+}
+
+/** Returns the `title` of the decision in `statement`, and a `detail` that quotes how the group reached it. */
+export function writeDecision(statement, keywords, discussion, conversation) {
+  const background = findBackground(keywords, discussion, conversation);
+  return {
+    title: writeTitle(statement, keywords, background, conversation.getKeyword),
+    detail: quoteSentences([...background, statement.sentence], conversation.chat.members),
+  };
 }

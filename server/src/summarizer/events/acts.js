@@ -1,6 +1,7 @@
 import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
+import { opensWithInversion } from '../questions/inversion.js';
 import { compileBilingualPhrases, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
 import { findCues } from './cues.js';
 
@@ -65,7 +66,7 @@ function leavesEventAsItIs({ anchor, keywords, cues }) {
 export function classifyAct(passage) {
   const { anchor, cues } = passage;
   const isConfirmed = cues.has('confirmation');
-  const isTentative = anchor.isQuestion || cues.has('proposal');
+  const isTentative = anchor.isQuestion || opensWithInversion(anchor.tokens) || cues.has('proposal');
   if (anchor.message.kind === 'poll' || (isTentative && !isConfirmed)) return 'proposal';
   if (isCancellation(passage)) return leavesEventAsItIs(passage) ? 'aside' : 'cancellation';
   if (isChange(passage)) return leavesEventAsItIs(passage) ? 'aside' : 'change';

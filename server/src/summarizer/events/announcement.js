@@ -19,15 +19,36 @@ function suppliesDay(leadIn, mention) {
   return leadIn.day !== null && !leadIn.keyword && leadIn.message.index >= mention.message.index - 1;
 }
 
+/** Matches "What time is the game on Saturday?" right before "10am". */
+function suppliesNameAndDay({ keyword, day, anchor, message }, mention) {
+  const isOnlyTime = mention.time && !mention.day && !mention.keyword && mention.act === 'statement';
+  return Boolean(isOnlyTime && keyword && day) && anchor.isQuestion && message.index === mention.message.index - 1;
+}
+
+/** Matches "Is the pool closed?" before "Closed from Sunday", which omits its subject. */
+function suppliesSubject({ keyword, name }, mention) {
+  return (
+    Boolean(mention.name?.isBare && mention.day) &&
+    keyword?.concept === mention.keyword.concept &&
+    keyword.isPredicate &&
+    !name.isBare
+  );
+}
+
+/** Returns `mention` with the fields that `leadIn` supplies, or null if it supplies none. */
+function completeMention(mention, leadIn) {
+  const { keyword, name, day, date } = leadIn;
+  if (suppliesName(leadIn, mention) || suppliesSubject(leadIn, mention)) return { ...mention, keyword, name };
+  if (suppliesDay(leadIn, mention)) return { ...mention, day, date };
+  return suppliesNameAndDay(leadIn, mention) ? { ...mention, keyword, name, day, date, isAnswer: true } : null;
+}
+
 /** Returns the EventState that `mention` announces, alone or with one of the earlier `unlinkedMentions`, or null. */
 export function startEvent(mention, unlinkedMentions) {
   const leadIn = unlinkedMentions
     .slice(-MAX_LEAD_IN_COUNT)
-    .filter(({ message }) => isSameConversation(message, mention.message))
-    .findLast((candidate) => suppliesName(candidate, mention) || suppliesDay(candidate, mention));
-  const supplied =
-    leadIn && (mention.day ? { keyword: leadIn.keyword, name: leadIn.name } : { day: leadIn.day, date: leadIn.date });
-  const announcement = supplied ? { ...mention, ...supplied } : mention;
+    .findLast((earlier) => isSameConversation(earlier.message, mention.message) && completeMention(mention, earlier));
+  const announcement = leadIn ? completeMention(mention, leadIn) : mention;
   if ((!announcement.day && !mention.isDateOpen) || scoreMention(announcement) < MIN_CANDIDATE_SCORE) return null;
 
   const event = createEvent(announcement);

@@ -5,7 +5,7 @@ import { compileBilingualPhrases, findPhrase, findPhrases } from '../text/phrase
 const CUES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
 const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
 const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS, { allowPrefixes: true });
-
+const PRIVATE_PLAN_CUES = compileBilingualPhrases(en.PRIVATE_PLAN_CUES, he.PRIVATE_PLAN_CUES);
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 
@@ -33,6 +33,10 @@ export function statesOpenDate(sentence) {
     const labels = collectLabels(tokens, OPEN_DATE_WORDS);
     return labels.has('indefinite') || (labels.has('dateNoun') && labels.has('pending'));
   });
+}
+
+export function statesPrivatePlan({ tokens }) {
+  return findPhrase(tokens, PRIVATE_PLAN_CUES) !== null;
 }
 
 export function hasChangeCue(tokens) {

@@ -1,6 +1,6 @@
 import { getDate } from '../dates/wall-clock.js';
 import { sumWeights } from '../text/model.js';
-import { findCues } from './cues.js';
+import { findCues, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { CONFIDENCE } from './places/place.js';
 
@@ -13,6 +13,7 @@ const MENTION_WEIGHTS = {
   category: { occasion: 3, meeting: 3, disruption: 3, themed: 2, activity: 2, appointment: 1.5, unlisted: 1 },
   isNamedElsewhere: -0.5,
   isNameInBackground: -1.5,
+  isPlainStatement: 1.5,
 
   hasExplicitDay: 2,
   hasQualifiedWeekday: 1.5,
@@ -24,6 +25,7 @@ const MENTION_WEIGHTS = {
   hasPlace: 1,
 
   isEventCard: 20,
+  isAnswer: 1,
   isAnnounced: 1,
   invitesGroup: 0.5,
   isConfirmed: 1.5,
@@ -32,6 +34,7 @@ const MENTION_WEIGHTS = {
   isQuestion: -1,
   isHypothetical: -1,
   isPersonal: -1.5,
+  isPrivatePlan: -3,
   isTask: -1.5,
   isPast: -1.5,
   isRoutine: -1.5,
@@ -49,10 +52,22 @@ const RESPONSE_WEIGHTS = {
   isRejectedProposal: -10,
 };
 
-function describeName({ keyword, anchor }) {
-  if (!keyword) return {};
-  const { category, isBackground, clause } = keyword;
-  return { category, isNamedElsewhere: clause.sentence !== anchor, isNameInBackground: isBackground };
+/** Matches a sentence of nothing but a name and a day: "The party is on Friday", "ביום ראשון אין גן". */
+function isPlainStatement({ act, anchor, keyword, name, day, time }) {
+  if (act !== 'statement' || !name || time || keyword.isBackground || !keyword.clause.dates.includes(day)) return false;
+  const hasQuestion = anchor.message.sentences.some((sentence) => sentence.isQuestion);
+  return !hasQuestion && anchor.dates.length === 1 && anchor.terms.every((term) => name.terms.includes(term));
+}
+
+function describeName(mention) {
+  if (!mention.keyword) return {};
+  const { category, isBackground, clause } = mention.keyword;
+  return {
+    category,
+    isNamedElsewhere: clause.sentence !== mention.anchor,
+    isNameInBackground: isBackground,
+    isPlainStatement: isPlainStatement(mention),
+  };
 }
 
 function describeDetails({ day, time, place, message, isDateOpen }) {
@@ -86,6 +101,7 @@ function describeWording(mention) {
   const { message, anchor, keyword, act, cues, passageCues } = mention;
   return {
     isEventCard: mention.isEventCard,
+    isAnswer: mention.isAnswer,
     isAnnounced: passageCues.has('announcement') || passageCues.has('start'),
     invitesGroup: passageCues.has('invitation'),
     isConfirmed: passageCues.has('confirmation'),
@@ -94,6 +110,7 @@ function describeWording(mention) {
     isQuestion: anchor.isQuestion,
     isHypothetical: cues.has('hypothetical'),
     isPersonal: cues.has('personal'),
+    isPrivatePlan: act !== 'change' && !passageCues.has('invitation') && statesPrivatePlan(anchor),
     isTask: cues.has('task'),
     isPast: isPastReport(mention),
     isRoutine: cues.has('routine'),

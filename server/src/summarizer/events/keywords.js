@@ -10,6 +10,7 @@ import {
   matchPhraseBefore,
 } from '../text/phrases.js';
 import { isNameWord } from './names/name-words.js';
+import { matchVenueAt } from './places/place.js';
 import { isJoinedToNext } from './words.js';
 
 /**
@@ -80,8 +81,10 @@ function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) 
 }
 
 function hasEventSense(keyword) {
-  const { category, isPredicate, clause, start } = keyword;
+  const { category, isPredicate, clause, start, prefix } = keyword;
   if (category === 'themed') return hasTheme(keyword);
+  // In "ניפגש בקפה לנדוור", the noun is the venue.
+  if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;
   return isPredicate || !enNames.NON_EVENT_MARKERS.includes(clause.tokens[start - 1]?.normalized);
 }
 

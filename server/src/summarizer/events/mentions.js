@@ -21,6 +21,7 @@ import { selectKeyword, selectPlace, selectTime } from './select.js';
  * @property {boolean} isDateOpen Says that the date is still to be set.
  * @property {{ accepting: string[], objecting: string[] } | null} responders The senders who answer a proposal.
  * @property {string} [description] The item's detail, for a message that WhatsApp formatted.
+ * @property {boolean} [isAnswer] Gives the time that the previous message asked for.
  * @property {boolean} [isEventCard] Is a WhatsApp event or its cancellation notice, so `name` is exact.
  */
 

@@ -7,6 +7,8 @@ import { trimStatement } from './names/statement.js';
 const LANGUAGES = { en, he };
 const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
 const MAX_PLACE_LENGTH_IN_TITLE = 30;
+const MIN_QUOTE_TOKEN_COUNT = 4;
+const MAX_QUOTE_TOKEN_COUNT = 8;
 const MAX_RATED_TERM_COUNT = 2;
 /** One term in the sentence with the day, or two in a sentence beside it. */
 const MIN_STATEMENT_RATING = 2;
@@ -15,12 +17,15 @@ export function toSentenceCase(text) {
   return text.charAt(0).toUpperCase() + (SHOUTED_TEXT.test(text) ? text.slice(1).toLowerCase() : text.slice(1));
 }
 
-/** Splits `clause` into the runs of words that are neither a date nor in `place`. */
+/** Splits `clause` into the runs of words that are neither a date nor in `place`. A holiday can be the subject. */
 function listStatements(clause, place) {
   const isInPlace = (token) =>
     place?.sentence === clause.sentence && token.endOffset > place.startOffset && token.endOffset <= place.endOffset;
   const isOmitted = (token) =>
-    token.date !== null || token.kind === 'emoji' || token.kind === 'url' || isInPlace(token);
+    (token.date !== null && token.date.kind !== 'holiday') ||
+    token.kind === 'emoji' ||
+    token.kind === 'url' ||
+    isInPlace(token);
   return splitAtBoundaries(clause.tokens, (previous, next) => isOmitted(previous) || isOmitted(next))
     .filter((tokens, index, runs) => !isOmitted(tokens[0]) && !(index > 0 && isInPlace(runs[index - 1][0])))
     .map((tokens) => ({ clause, tokens: trimStatement(tokens) }));
@@ -37,12 +42,24 @@ function describeMention({ anchor, sentences, day, message }, place) {
   return statement && sliceText(message, statement.tokens);
 }
 
-/** Returns the title of an EventState. A single noun such as "Drinks" gets its place, to tell the event from others. */
+/** Returns what the sentence with the day says, if the name comes from another: "They want him back there". */
+function quoteAnchor({ anchor, day, keyword, message }) {
+  const clause = anchor.clauses.find(({ dates }) => dates.includes(day));
+  if (!clause || keyword?.clause.message !== message || keyword.clause.sentence === anchor) return null;
+  const tokens = clause.tokens.filter(({ endOffset }) => endOffset <= day.startOffset);
+  return tokens.length >= MIN_QUOTE_TOKEN_COUNT && tokens.length <= MAX_QUOTE_TOKEN_COUNT
+    ? sliceText(message, tokens)
+    : null;
+}
+
+/** Returns the title of an EventState. A single noun such as "Drinks" gets its place or what is said of it. */
 export function buildTitle({ name, place, mentions: [announcement] }) {
   if (announcement.isEventCard) return name.text;
   const description = name ? name.text.includes(' ') && name.text : describeMention(announcement, place);
   if (description) return toSentenceCase(description);
   const { UNNAMED_EVENT, formatNameAtPlace } = LANGUAGES[announcement.anchor.language];
   const noun = name?.text ?? UNNAMED_EVENT;
-  return toSentenceCase(place?.text.length <= MAX_PLACE_LENGTH_IN_TITLE ? formatNameAtPlace(noun, place) : noun);
+  if (place?.text.length <= MAX_PLACE_LENGTH_IN_TITLE) return toSentenceCase(formatNameAtPlace(noun, place));
+  const quote = quoteAnchor(announcement);
+  return toSentenceCase(quote ? `${noun}: ${quote}` : noun);
 }

@@ -1,18 +1,25 @@
 import { buildItem } from '../text/build-item.js';
 import { capitalize, formatSentence, formatTokens } from '../threads/wording.js';
-import { describeAnswers, measureOverlap } from './answers.js';
-import { describeQuestion, findQuestion } from './question.js';
+import { isOnlyEchoed, isPlainlyAnswered } from './answers.js';
+import { describeQuestion, isPlainlyOpen } from './features.js';
+import { findQuestion } from './question.js';
+import { findReplies, measureOverlap } from './replies.js';
 
 /** A missed question costs a reader more than one that turns out to be answered. */
 const MIN_QUESTION_SCORE = -0.9;
+/** The weights are fitted to long chats, where most questions that nobody replies to are banter. */
+const MAX_SHORT_CHAT_LENGTH = 40;
 const MIN_REPEAT_OVERLAP = 0.7;
 const MAX_LOOKBACK_QUESTION_COUNT = 20;
 const MAX_TITLE_LENGTH = 110;
 
-function isOpen(question, conversation) {
-  const features = Object.assign(describeQuestion(question, conversation), describeAnswers(question, conversation));
-  const score = conversation.model.score('question', question, features);
-  return (score >= MIN_QUESTION_SCORE || features.isOnlyEchoed) && !features.isPlainlyAnswered;
+function isOpen(question, conversation, decisionIndexes) {
+  const { chat, posts, model } = conversation;
+  const replies = findReplies(question, conversation, decisionIndexes);
+  if (isPlainlyAnswered(question, replies, chat.members)) return false;
+  const features = describeQuestion(question, replies, chat.members);
+  if (model.score('question', question, features) >= MIN_QUESTION_SCORE || isOnlyEchoed(replies)) return true;
+  return posts.length <= MAX_SHORT_CHAT_LENGTH && isPlainlyOpen(features);
 }
 
 /** Groups the times that one question was asked. */
@@ -57,10 +64,12 @@ function buildQuestionItem(repeats) {
 /**
  * Returns the real questions to the group that nobody answered.
  * @param {import('../threads/index.js').Conversation} conversation
+ * @param {object[]} decisions The chat's decisions, which answer only a question about what to choose.
  */
-export function extractQuestions(conversation) {
+export function extractQuestions(conversation, decisions) {
+  const decisionIndexes = new Set(decisions.flatMap((decision) => decision.sourceRefs));
   const questions = conversation.posts
     .map((post) => findQuestion(post, conversation))
-    .filter((question) => question && isOpen(question, conversation));
+    .filter((question) => question && isOpen(question, conversation, decisionIndexes));
   return groupRepeats(questions).map(buildQuestionItem);
 }

@@ -1,15 +1,20 @@
 import { findBest } from '../text/collections.js';
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { collectLabels } from '../threads/compile-tables.js';
-import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
-import { measureLength } from '../threads/passages.js';
 import { removePreamble } from '../threads/wording.js';
-import { ANSWER_CUES, AUXILIARIES, INTERROGATIVE_OPENINGS, INVERSIONS, QUESTION_CUES, QUESTION_TYPES } from './cues.js';
+import {
+  ANSWER_CUES,
+  IMPERSONAL_OPENINGS,
+  INTERROGATIVE_OPENINGS,
+  INVERSIONS,
+  QUESTION_CUES,
+  QUESTION_TYPES,
+} from './cues.js';
+import { opensWithInversion } from './inversion.js';
 
 const MIN_TOKEN_COUNT = 3;
 const COMPLETE_TERM_COUNT = 2;
-const CERTAIN_SIGNS = ['questionMark', 'inversion'];
-const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
+const FACT_TYPES = ['time', 'amount', 'place'];
 
 /**
  * @typedef {object} Question
@@ -17,16 +22,11 @@ const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
  * @property {object} sentence The message's main interrogative sentence.
  * @property {object[]} tokens Those of `sentence` after any preamble.
  * @property {Set<string>} cues Labels of QUESTION_CUES.
+ * @property {string} sign See `findQuestionSign`.
+ * @property {boolean} asksForChoice Asks what the group should do, rather than for a fact.
  * @property {'time' | 'amount' | 'place' | 'person' | 'open' | 'polar'} type
- * @property {import('../threads/posts.js').Keyword[]} keywords
+ * @property {import('../threads/keywords.js').Keyword[]} keywords
  */
-
-/** "Can renters come" asks, while "Can bring cups" and "Do not park" only omit their subject. */
-function opensWithInversion(tokens) {
-  const [, subject] = tokens;
-  if (!subject || !matchPhraseAt(tokens, 0, AUXILIARIES)) return false;
-  return Boolean(subject.date || (subject.term && subject.verbs.length === 0) || matchPhraseAt(tokens, 0, INVERSIONS));
-}
 
 /** Returns the strongest sign that `sentence` is a question, or null if there is none. */
 function findQuestionSign(sentence) {
@@ -59,12 +59,25 @@ function measureCompleteness({ terms, isQuestion }) {
   return Math.min(terms.length, COMPLETE_TERM_COUNT) + Number(isQuestion);
 }
 
+/** Without a content word, only a complete question such as "What time do they get back?" is clear on its own. */
+function isSelfContained({ hasQuestionMark }, tokens, type) {
+  if (!tokens.some((token) => token.term)) return FACT_TYPES.includes(type) && tokens.length >= MIN_TOKEN_COUNT;
+  // Hebrew needs no auxiliary, subject or article: "צריך ויזה?".
+  const isShortForm = hasQuestionMark && matchPhraseAt(tokens, 0, IMPERSONAL_OPENINGS) !== null;
+  return tokens.length >= MIN_TOKEN_COUNT || isShortForm;
+}
+
+const isJointFutureVerb = ({ verbs }) =>
+  verbs.some(({ subject, tense }) => subject === 'speakers' && tense === 'future');
+
 /** @returns {Question | null} */
-export function findQuestion(post, { getKeyword }) {
+export function findQuestion(post, { listKeywords }) {
   if (post.message.kind !== 'text') return null;
   const sentence = findBest(post.message.sentences.filter(findQuestionSign), measureCompleteness, 0);
-  const tokens = sentence ? removePreamble(sentence) : [];
-  if (tokens.length < MIN_TOKEN_COUNT || !tokens.some((token) => token.term)) return null;
+  if (!sentence) return null;
+  const tokens = removePreamble(sentence);
+  const type = findQuestionType(sentence, tokens);
+  if (!isSelfContained(sentence, tokens, type)) return null;
   const cues = collectLabels(sentence.tokens, QUESTION_CUES);
   const isEcho = sentence.terms.length <= COMPLETE_TERM_COUNT && collectLabels(tokens, ANSWER_CUES).has('echo');
   if (cues.has('idiom') || isEcho) return null;
@@ -73,36 +86,9 @@ export function findQuestion(post, { getKeyword }) {
     sentence,
     tokens,
     cues,
-    type: findQuestionType(sentence, tokens),
-    keywords: [...new Set(tokens.map(getKeyword))].filter(Boolean),
-  };
-}
-
-/** Returns the features that tell a real question to the group from banter, a request or an aside to one member. */
-export function describeQuestion({ post, sentence, tokens, cues, type, keywords }, { chat, getPassage }) {
-  const { message } = post;
-  const sign = findQuestionSign(sentence);
-  const items = [...post.keywords].map((keyword) => keyword.item).filter(Boolean);
-  const namesMemberAt = (index) => tokens.length > 0 && chat.members.matchNameAt(tokens, index) !== null;
-  return {
+    sign: findQuestionSign(sentence),
     type,
-    isInquiry: cues.has('inquiry'),
-    hasAlternative: cues.has('alternative'),
-    isRhetorical: cues.has('rhetorical'),
-    isSuggestion: cues.has('suggestion'),
-    isRequest: cues.has('request'),
-    sign,
-    isCertainQuestion: CERTAIN_SIGNS.includes(sign),
-    isUnmarkedWhClause: !sentence.hasQuestionMark && type !== 'polar' && !cues.has('inquiry'),
-    isEmphatic: EMPHATIC_PUNCTUATION.test(sentence.text),
-    hasSecondPerson: hasPhrase(tokens, SECOND_PERSON),
-    hasLaughter: hasPhrase(message.tokens, LAUGHTER),
-    addressesMember: message.text.includes('@') || namesMemberAt(0) || namesMemberAt(tokens.length - 1),
-    length: measureLength(sentence),
-    keywordCount: Math.log1p(keywords.length),
-    hasContext: message.sentences.length > 1,
-    hasSubjectNoun: keywords.some((keyword) => keyword.kind === 'subjectNoun'),
-    opensPassage: getPassage(message)[0] === post,
-    isTakenTodo: items.some((item) => item.assignee || item.assignedToAll),
+    asksForChoice: cues.has('suggestion') || tokens.some(isJointFutureVerb),
+    keywords: listKeywords(tokens),
   };
 }

@@ -1,6 +1,6 @@
 import { createModel } from '../text/model.js';
+import { createKeywordTable } from './keywords.js';
 import { linkPassages } from './link.js';
-import { mergeThreads } from './merge.js';
 import { splitPassages } from './passages.js';
 import { createPosts } from './posts.js';
 import { WEIGHTS } from './weights.js';
@@ -11,17 +11,10 @@ import { WEIGHTS } from './weights.js';
  * @property {object} chat
  * @property {import('./posts.js').Post[]} posts One for each message, at the message's index.
  * @property {import('./thread.js').Thread[]} threads
- * @property {(token: object) => import('./posts.js').Keyword | null} getKeyword
- * @property {(message: object) => import('./posts.js').Post[]} getPassage
- * @property {(message: object) => import('./thread.js').Thread} getThread
+ * @property {(token: object) => import('./keywords.js').Keyword | null} getKeyword
+ * @property {(tokens: object[]) => import('./keywords.js').Keyword[]} listKeywords The distinct keywords of `tokens`.
  * @property {object} model Scores named features.
  */
-
-function indexByMessage(groups, getPosts) {
-  const groupsByMessage = new Map();
-  for (const group of groups) for (const post of getPosts(group)) groupsByMessage.set(post.message, group);
-  return (message) => groupsByMessage.get(message);
-}
 
 /**
  * Separates the threads of `chat`, also where they interleave or resume days later.
@@ -29,10 +22,10 @@ function indexByMessage(groups, getPosts) {
  * @returns {Conversation}
  */
 export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
-  const { posts, getKeyword } = createPosts(chat, items);
-  const passages = splitPassages(posts, model);
-  const threads = mergeThreads(linkPassages(passages, model));
-  const getPassage = indexByMessage(passages, (passage) => passage);
-  const getThread = indexByMessage(threads, (thread) => thread.posts);
-  return { chat, posts, threads, getKeyword, getPassage, getThread, model };
+  const keywordTable = createKeywordTable(chat);
+  const posts = createPosts(chat.messages, items, keywordTable);
+  const threads = linkPassages(splitPassages(posts, model), model);
+  const { getKeyword } = keywordTable;
+  const listKeywords = (tokens) => [...new Set(tokens.map(getKeyword))].filter(Boolean);
+  return { chat, posts, threads, getKeyword, listKeywords, model };
 }

@@ -1,22 +1,40 @@
-import { DAY_MS, HOUR_MS } from '../text/time.js';
-import { getDelayMs } from './passages.js';
-import { isNoun } from './posts.js';
-import { countPosts, getVectorName, isRepeated, weighKeyword } from './thread.js';
+import { DAY_MS, getDayNumber, HOUR_MS } from '../text/time.js';
+import { isNoun } from './keywords.js';
+import { getDelayMs } from './posts.js';
+import { countPosts, isRepeated } from './thread.js';
 
 const MAX_NEAR_DELAY_MS = 2 * HOUR_MS;
 const MAX_NEAR_DISTANCE = 6;
 
+/** Returns the share of the chat's mentions of `keyword` that are in the two threads. */
+function measureShare(keyword, earlier, later) {
+  return (countPosts(earlier, keyword) + countPosts(later, keyword)) / Math.max(keyword.messageCount, 1);
+}
+
+/** Sums up the shared keywords. `exclusivity` is high for words that no third thread uses. */
 function measureOverlap(earlier, later) {
-  const sharedKeywords = [];
-  const products = { word: 0, subject: 0 };
-  later.counts.forEach((count, keyword) => {
+  const overlap = {
+    wordProduct: 0,
+    subjectProduct: 0,
+    exclusivity: 0,
+    repeatedCount: 0,
+    dateShare: 0,
+    hasEvent: false,
+  };
+  later.counts.forEach((laterCount, keyword) => {
     const earlierCount = countPosts(earlier, keyword);
     if (earlierCount === 0) return;
-    sharedKeywords.push(keyword);
-    products[getVectorName(keyword)] += weighKeyword(keyword, count) * weighKeyword(keyword, earlierCount);
+    const { kind, weight, messageCount } = keyword;
+    const product = weight * weight * Math.sqrt(earlierCount * laterCount);
+    if (kind === 'subject') overlap.subjectProduct += product;
+    else overlap.wordProduct += product;
+    if (kind === 'event') overlap.hasEvent = true;
+    if (kind === 'date') overlap.dateShare = Math.max(overlap.dateShare, measureShare(keyword, earlier, later));
+    if (!isNoun(keyword) && kind !== 'other') return;
+    overlap.exclusivity += (weight * earlierCount) / (messageCount - laterCount);
+    if (isRepeated(earlier, keyword)) overlap.repeatedCount++;
   });
-  const getCosine = (name) => products[name] / Math.sqrt(earlier.squaredNorms[name] * later.squaredNorms[name]);
-  return { sharedKeywords, wordCosine: getCosine('word'), subjectCosine: getCosine('subject') };
+  return overlap;
 }
 
 /** Returns the share of the keyword weight of `post` that `thread` already has. */
@@ -30,49 +48,47 @@ function measureCoverage(post, thread) {
   return coveredWeight / totalWeight;
 }
 
-/** Returns the share of the chat's mentions of `keyword` that are in the two threads. */
-function measureShare(keyword, earlier, later) {
-  return (countPosts(earlier, keyword) + countPosts(later, keyword)) / Math.max(keyword.messageCount, 1);
-}
-
-/** Is high for a word that the two threads repeat and the rest of the chat does not use. */
-function measureExclusivity(keyword, earlier, later) {
-  return Math.log(countPosts(earlier, keyword) + countPosts(later, keyword)) * measureShare(keyword, earlier, later);
+/** Returns when `post` was sent relative to the events of a thread, or null if it has none. */
+function getEventTiming(post, { eventDayNumbers }) {
+  if (eventDayNumbers.length === 0) return null;
+  const dayNumber = getDayNumber(post.message.timeMs);
+  if (eventDayNumbers.includes(dayNumber)) return 'sameDay';
+  if (eventDayNumbers.includes(dayNumber - 1) || eventDayNumbers.includes(dayNumber + 1)) return 'adjacentDay';
+  return eventDayNumbers.some((eventDayNumber) => eventDayNumber > dayNumber) ? 'before' : 'after';
 }
 
 /** Returns the features that tell whether the thread `later` continues the thread `earlier`. */
 export function describeLink(earlier, later) {
-  const { sharedKeywords, wordCosine, subjectCosine } = measureOverlap(earlier, later);
-  const sharedWords = sharedKeywords.filter((keyword) => isNoun(keyword) || keyword.kind === 'other');
-  const sharesKind = (kind) => sharedKeywords.some((keyword) => keyword.kind === kind);
-  const [opening] = later.posts;
+  const overlap = measureOverlap(earlier, later);
+  const opening = later.posts[0];
   const { index, sender } = opening.message;
   const preceding = earlier.posts.findLast((post) => post.message.index < index);
+  const distance = index - preceding.message.index;
   const delayMs = getDelayMs(preceding, opening);
   return {
-    wordSimilarity: Math.sqrt(wordCosine),
-    subjectSimilarity: subjectCosine,
+    wordSimilarity: Math.sqrt(overlap.wordProduct / Math.sqrt(earlier.squaredWordNorm * later.squaredWordNorm)),
+    subjectSimilarity: overlap.subjectProduct / Math.sqrt(earlier.squaredSubjectNorm * later.squaredSubjectNorm),
     openingCoverage: measureCoverage(opening, earlier),
-    exclusivity: Math.max(0, ...sharedWords.map((keyword) => measureExclusivity(keyword, earlier, later))),
-    repeatedWordCount: Math.log1p(sharedWords.filter((keyword) => isRepeated(earlier, keyword)).length),
-    hasOwnNoun: countPosts(later, later.mainNoun) > 1 && !earlier.counts.has(later.mainNoun),
-    sharesTodo: sharesKind('todo'),
-    sharesEvent: sharesKind('event'),
-    hasOtherEvent: earlier.eventDays.size > 0 && later.eventDays.size > 0 && !sharesKind('event'),
-    sharedDateShare: Math.max(
-      0,
-      ...sharedKeywords.filter(({ kind }) => kind === 'date').map((date) => measureShare(date, earlier, later)),
-    ),
+    exclusivity: Math.log1p(overlap.exclusivity),
+    repeatedWordCount: Math.log1p(overlap.repeatedCount),
+    openingSharesItem: opening.keywords.some((keyword) => keyword.item && earlier.counts.has(keyword)),
+    sharesEvent: overlap.hasEvent,
+    hasOtherEvent: earlier.eventDayNumbers.length > 0 && later.eventDayNumbers.length > 0 && !overlap.hasEvent,
+    sharedDateShare: overlap.dateShare,
     dayMentionShare: measureShare(opening.day, earlier, later),
-    isOnEventDay: earlier.eventDays.has(opening.day),
-    earlierHasItem: earlier.hasItem,
-    opensWithGreeting: opening.isGreeting,
+    eventTiming: getEventTiming(opening, earlier),
     hasSameOpener: earlier.posts[0].message.sender === sender,
     openerActivity: Math.log1p(earlier.senderCounts.get(sender) ?? 0),
     delay: Math.log1p(delayMs / DAY_MS),
-    isNear: delayMs < MAX_NEAR_DELAY_MS && index - preceding.message.index <= MAX_NEAR_DISTANCE,
+    isNear: delayMs < MAX_NEAR_DELAY_MS && distance <= MAX_NEAR_DISTANCE,
+    continuationProbability: distance === 1 ? 1 / (1 + Math.exp(opening.boundaryScore)) : 0,
+    earlierHasItem: earlier.hasItem,
     earlierSize: Math.log(earlier.posts.length),
     earlierPassageCount: Math.log(earlier.passageCount),
     laterSize: Math.log(later.posts.length),
+    laterNorm: Math.log(later.squaredWordNorm),
+    laterGreetingShare: later.greetingCount / later.posts.length,
+    newItemType: opening.newItemType,
+    opensWithQuestion: opening.hasQuestion,
   };
 }

@@ -1,13 +1,12 @@
-import { findBest } from '../text/collections.js';
 import { describeLink } from './link-features.js';
 import { addPassage, createThread } from './thread.js';
 
 /** A missed link costs two half topics, and a wrong one only a few stray messages, so less than even odds suffice. */
-const MIN_LINK_SCORE = -0.8;
+const MIN_LINK_SCORE = -0.6;
 const MAX_OPEN_POST_COUNT = 45;
 // These two bound the work per passage, whatever the length of the chat.
-const MAX_THREADS_PER_KEYWORD = 4;
-const MAX_CANDIDATE_COUNT = 6;
+const MAX_THREADS_PER_KEYWORD = 2;
+const MAX_CANDIDATE_COUNT = 4;
 /** Stands for "any keyword" in the index, so that the latest threads are always candidates. */
 const RECENCY_KEYWORD = { weight: 0.5 };
 
@@ -42,9 +41,9 @@ export function linkPassages(passages, model) {
   const threadsByKeyword = new Map();
   for (const passage of passages) {
     const later = createThread(passage);
-    const scoreLink = (earlier) => model.score('link', { earlier, later }, describeLink(earlier, later));
     const candidates = listCandidates(later, threadsByKeyword).filter((earlier) => canResume(earlier, later));
-    const resumedThread = findBest(candidates, scoreLink, MIN_LINK_SCORE);
+    const getFeatures = (earlier) => describeLink(earlier, later);
+    const resumedThread = model.choose('link', later, candidates, getFeatures, MIN_LINK_SCORE);
     if (resumedThread) addPassage(resumedThread, passage);
     else threads.push(later);
     indexThread(threadsByKeyword, resumedThread ?? later, [RECENCY_KEYWORD, ...later.counts.keys()]);

@@ -1,6 +1,7 @@
 import { foldFinalLetter } from '../languages/he/morphology.js';
+import { isNoun } from './keywords.js';
 import { findLexiconForm } from './lexicon.js';
-import { isInNounPosition, isNoun } from './posts.js';
+import { isInNounPosition } from './posts.js';
 
 const MAX_PHRASE_LENGTH = 3;
 const ENGLISH_NON_NOUN = /(?:ly|ed|est)$/;

@@ -1,28 +1,25 @@
-import { isNoun } from './posts.js';
+import { getDate } from '../dates/wall-clock.js';
+import { getDayNumber } from '../text/time.js';
+import { isNoun } from './keywords.js';
 
 /** Added to each squared norm, so that one shared word does not make two very short passages identical. */
 const NORM_SMOOTHING = 1;
 const MIN_REPEATED_POST_SHARE = 0.07;
 
 /**
- * The posts on one subject, in order.
+ * The posts on one subject, in order. Its vector has `weight * sqrt(count)` for each keyword.
  * @typedef {object} Thread
  * @property {import('./posts.js').Post[]} posts
  * @property {number} passageCount
- * @property {Map<import('./posts.js').Keyword, number>} counts The number of posts with each keyword.
- * @property {import('./posts.js').Keyword | null} mainNoun
- * @property {Set<import('./posts.js').Keyword>} eventDays The dates of its events.
+ * @property {Map<import('./keywords.js').Keyword, number>} counts The number of posts with each keyword.
+ * @property {import('./keywords.js').Keyword | null} mainNoun
+ * @property {number[]} eventDayNumbers The days of its events.
  * @property {Map<string, number>} senderCounts The number of posts by each member.
+ * @property {number} greetingCount
  * @property {boolean} hasItem An event or a to-do cites one of its posts.
- * @property {{ word: number, subject: number }} squaredNorms Of the keyword vectors, for cosine similarity.
+ * @property {number} squaredWordNorm Of the vector of its words, for cosine similarity.
+ * @property {number} squaredSubjectNorm Of the vector of its subjects.
  */
-
-export const getVectorName = (keyword) => (keyword.kind === 'subject' ? 'subject' : 'word');
-
-/** Returns the TF-IDF weight of a keyword that is in `count` posts of a thread. */
-export function weighKeyword(keyword, count) {
-  return count === 0 ? 0 : keyword.weight * (1 + Math.log(count));
-}
 
 export function countPosts(thread, keyword) {
   return thread.counts.get(keyword) ?? 0;
@@ -34,14 +31,15 @@ export function isRepeated(thread, keyword) {
 }
 
 function addKeyword(thread, keyword) {
+  const { kind, weight, item } = keyword;
   const count = countPosts(thread, keyword) + 1;
   thread.counts.set(keyword, count);
-  thread.squaredNorms[getVectorName(keyword)] +=
-    weighKeyword(keyword, count) ** 2 - weighKeyword(keyword, count - 1) ** 2;
-  if (keyword.item) thread.hasItem = true;
-  if (keyword.day) thread.eventDays.add(keyword.day);
+  if (kind === 'subject') thread.squaredSubjectNorm += weight * weight;
+  else thread.squaredWordNorm += weight * weight;
+  if (item) thread.hasItem = true;
+  if (item?.startAt && count === 1) thread.eventDayNumbers.push(getDayNumber(Date.parse(getDate(item.startAt))));
   const { mainNoun } = thread;
-  if (isNoun(keyword) && (!mainNoun || count * keyword.weight > countPosts(thread, mainNoun) * mainNoun.weight)) {
+  if (isNoun(keyword) && (!mainNoun || count * weight > countPosts(thread, mainNoun) * mainNoun.weight)) {
     thread.mainNoun = keyword;
   }
 }
@@ -50,34 +48,28 @@ export function addPassage(thread, passage) {
   thread.passageCount++;
   for (const post of passage) {
     const { sender } = post.message;
+    post.thread = thread;
     thread.posts.push(post);
     thread.senderCounts.set(sender, (thread.senderCounts.get(sender) ?? 0) + 1);
+    if (post.isGreeting) thread.greetingCount++;
     for (const keyword of post.keywords) addKeyword(thread, keyword);
   }
-  return thread;
-}
-
-/** Moves the posts of `other`, which can interleave with those of `thread`, into `thread`. */
-export function absorbThread(thread, other) {
-  addPassage(thread, other.posts);
-  thread.passageCount += other.passageCount - 1;
-  thread.posts.sort((left, right) => left.message.index - right.message.index);
 }
 
 /** @returns {Thread} */
 export function createThread(passage) {
-  const squaredNorms = { word: NORM_SMOOTHING, subject: NORM_SMOOTHING };
-  return addPassage(
-    {
-      posts: [],
-      passageCount: 0,
-      counts: new Map(),
-      senderCounts: new Map(),
-      eventDays: new Set(),
-      hasItem: false,
-      mainNoun: null,
-      squaredNorms,
-    },
-    passage,
-  );
+  const thread = {
+    posts: [],
+    passageCount: 0,
+    counts: new Map(),
+    mainNoun: null,
+    eventDayNumbers: [],
+    senderCounts: new Map(),
+    greetingCount: 0,
+    hasItem: false,
+    squaredWordNorm: NORM_SMOOTHING,
+    squaredSubjectNorm: NORM_SMOOTHING,
+  };
+  addPassage(thread, passage);
+  return thread;
 }

@@ -47,16 +47,16 @@ function isListLine({ text, tokens }) {
 
 function describeSentence(sentence, post, { thread, titleKeywords, centralPassages, decisions, conversation }) {
   const tokens = removePreamble(sentence);
-  const keywords = [...new Set(tokens.map(conversation.getKeyword))].filter(Boolean);
+  const keywords = conversation.listKeywords(tokens);
   const wordCount = tokens.filter((token) => token.kind === 'word').length;
   return {
     namesSubject: keywords.some((keyword) => titleKeywords.includes(keyword)),
     centrality: measureCentrality(keywords, thread),
-    isItemSource: [...post.keywords].some(({ item }) => item && isCitedBy(item, sentence)),
+    isItemSource: post.keywords.some(({ item }) => item && isCitedBy(item, sentence)),
     isDecision: decisions.some((decision) => isCitedBy(decision, sentence)),
     isByOpener: post.message.sender === thread.posts[0].message.sender,
     hasFigure: tokens.some((token) => token.date || token.kind === 'number'),
-    isAside: !centralPassages.has(conversation.getPassage(post.message)),
+    isAside: !centralPassages.has(post.passage),
     isFragment: wordCount < MIN_WORD_COUNT || keywords.length === 0 || isListLine(sentence),
     isTerse: wordCount <= MAX_TERSE_WORD_COUNT,
     isInOpeningPost: post === thread.posts[0],
@@ -72,10 +72,10 @@ function describeSentence(sentence, post, { thread, titleKeywords, centralPassag
 function listQuotes(thread, titleKeywords, conversation, allDecisions) {
   // A passage that never names the subject may have been linked by mistake.
   const centralPosts = thread.posts.filter(
-    (post, index) => index === 0 || titleKeywords.some((keyword) => post.keywords.has(keyword)),
+    (post, index) => index === 0 || titleKeywords.some((keyword) => post.keywords.includes(keyword)),
   );
-  const centralPassages = new Set(centralPosts.map((post) => conversation.getPassage(post.message)));
-  const isInThread = (index) => conversation.getThread(conversation.chat.messages[index]) === thread;
+  const centralPassages = new Set(centralPosts.map((post) => post.passage));
+  const isInThread = (index) => conversation.posts[index].thread === thread;
   const decisions = allDecisions.filter((decision) => decision.sourceRefs.some(isInThread));
   const context = { thread, titleKeywords, centralPassages, decisions, conversation };
   return thread.posts

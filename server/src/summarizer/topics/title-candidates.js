@@ -6,7 +6,7 @@ import { countPosts } from '../threads/thread.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 
 const TITLE_KINDS = ['subjectNoun', 'noun', 'other'];
-const MAX_WORD_CANDIDATE_COUNT = 12;
+const MAX_WORD_CANDIDATE_COUNT = 6;
 const MIN_PHRASE_EVIDENCE = 2;
 
 /** Maps each keyword of `thread` to the `{ message, index }` of its tokens outside greetings. */
@@ -39,6 +39,8 @@ function findUsualPhrase(occurrences, getKeyword) {
     Math.max(MIN_PHRASE_EVIDENCE, Math.sqrt(occurrences.length + 1)),
   );
   if (uses) return uses[0].tokens;
+  // Later mentions shorten the phrase that introduced the subject: "lift passes", then "the passes".
+  if (phrases[0]?.isDelimited) return phrases[0].tokens;
   const { message, index } = occurrences[Math.max(phrases.indexOf(null), 0)];
   return [message.tokens[index]];
 }
@@ -47,7 +49,7 @@ function findUsualPhrase(occurrences, getKeyword) {
 function listTitleCandidates(thread, getKeyword) {
   const occurrencesByKeyword = indexOccurrences(thread, getKeyword);
   const getSalience = (keyword) =>
-    (countPosts(thread, keyword) + Number(thread.posts[0].keywords.has(keyword))) * keyword.weight;
+    (countPosts(thread, keyword) + Number(thread.posts[0].keywords.includes(keyword))) * keyword.weight;
   const words = [...occurrencesByKeyword]
     .sort(([left], [right]) => getSalience(right) - getSalience(left))
     .slice(0, MAX_WORD_CANDIDATE_COUNT)
@@ -61,33 +63,32 @@ function listTitleCandidates(thread, getKeyword) {
   return [...events, ...words];
 }
 
-function describeTitle({ thread, keyword, occurrences }, getPassage) {
-  const posts = thread.posts.filter((post) => post.keywords.has(keyword));
-  const countPassages = (subset) => new Set(subset.map((post) => getPassage(post.message))).size;
+function describeTitle({ thread, keyword, occurrences }) {
+  const posts = thread.posts.filter((post) => post.keywords.includes(keyword));
   const position = thread.posts.indexOf(posts[0]);
   const nounUses = occurrences.filter(({ message, index }) => isInNounPosition(message.tokens, index));
   return {
     kind: keyword.kind,
     postCount: Math.log(posts.length),
     threadSize: Math.log(thread.posts.length),
-    passageShare: countPassages(posts) / countPassages(thread.posts),
-    passageOpeningCount: Math.log1p(posts.filter((post) => getPassage(post.message)[0] === post).length),
+    passageShare: new Set(posts.map((post) => post.passage)).size / thread.passageCount,
+    passageOpeningCount: Math.log1p(posts.filter((post) => post.passage[0] === post).length),
     exclusivity: posts.length / keyword.messageCount,
     position: Math.log1p(position),
     tokenPosition: Math.log1p(occurrences[0]?.index ?? 0),
     nounUseCount: Math.log1p(nounUses.length),
-    subjectPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subject) - posts.length, 0)),
+    subjectPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subjects[0]) - posts.length, 0)),
     senderCount: Math.log(new Set(posts.map((post) => post.message.sender)).size),
     isInPoll: posts.some((post) => post.message.kind === 'poll'),
   };
 }
 
 /** Returns the possible titles of `thread` with their scores, best first. */
-export function rankTitleCandidates(thread, { getKeyword, getPassage, model }) {
+export function rankTitleCandidates(thread, { getKeyword, model }) {
   return listTitleCandidates(thread, getKeyword)
     .map((candidate) => ({
       ...candidate,
-      score: model.score('title', candidate, describeTitle(candidate, getPassage)),
+      score: model.score('title', candidate, describeTitle(candidate)),
     }))
     .sort((left, right) => right.score - left.score);
 }

@@ -1,7 +1,7 @@
 import { hasPhrase } from '../text/phrases.js';
 import { tokenize } from '../text/tokens.js';
 import { GREETINGS } from '../threads/cues.js';
-import { isNoun } from '../threads/posts.js';
+import { isNoun } from '../threads/keywords.js';
 import { isRepeated } from '../threads/thread.js';
 import { capitalize, formatTokens, removePreamble } from '../threads/wording.js';
 import { splitPrefix } from '../threads/noun-phrases.js';
@@ -9,27 +9,27 @@ import { rankTitleCandidates } from './title-candidates.js';
 
 const MIN_TITLE_SCORE = -2;
 const MIN_CONFIDENT_SCORE = 0;
+const MIN_SINGLE_WORD_SCORE = 1;
 const MAX_SECOND_NOUN_DEFICIT = 0.8;
 const MIN_HEADLINE_TOKEN_COUNT = 3;
-const MAX_HEADLINE_TOKEN_COUNT = 9;
+const MAX_HEADLINE_TOKEN_COUNT = 10;
 const MAX_NAME_WORD_COUNT = 6;
-const MAX_HEADLINE_POSITION = 2;
+const MAX_HEADLINE_POSITION = 3;
 
-/** Returns a short opening sentence with one of `keywords`, such as "סבתא החליקה במקלחת", or null. */
-function findHeadline(thread, keywords, getKeyword) {
-  const hasKeyword = (tokens) => tokens.some((token) => keywords.includes(getKeyword(token)));
-  const sentence = thread.posts
+/** Returns each sentence or clause at the start of `thread` that is short enough for a title. */
+function listHeadlines(thread, { listKeywords }) {
+  return thread.posts
+    .filter(({ message }) => message.kind === 'text')
     .slice(0, MAX_HEADLINE_POSITION)
-    .flatMap(({ message }) => (message.kind === 'text' ? message.sentences : []))
-    .find(({ tokens }) => hasKeyword(tokens) && !hasPhrase(tokens, GREETINGS));
-  if (!sentence) return null;
-  const headline = [sentence, ...sentence.clauses]
-    .map(removePreamble)
-    .find(
-      (tokens) =>
-        tokens.length >= MIN_HEADLINE_TOKEN_COUNT && tokens.length <= MAX_HEADLINE_TOKEN_COUNT && hasKeyword(tokens),
-    );
-  return headline ? formatTokens(headline) + (sentence.isQuestion ? '?' : '') : null;
+    .flatMap(({ message }) => message.sentences)
+    .filter(({ tokens }) => !hasPhrase(tokens, GREETINGS))
+    .flatMap((sentence) => [sentence, ...sentence.clauses])
+    .map((span) => ({ tokens: removePreamble(span), isQuestion: span.isQuestion }))
+    .filter(({ tokens }) => tokens.length >= MIN_HEADLINE_TOKEN_COUNT && tokens.length <= MAX_HEADLINE_TOKEN_COUNT)
+    .map(({ tokens, isQuestion }) => ({
+      text: capitalize(formatTokens(tokens)) + (isQuestion ? '?' : ''),
+      keywords: listKeywords(tokens),
+    }));
 }
 
 /** Returns the short event name or poll subject that holds a one-word title: "Gift for Ms Rivera" for "gift". */
@@ -68,29 +68,33 @@ function canStandAlone({ thread, keyword, score }) {
 }
 
 /** Returns the keywords of a candidate's words. An event's name is plain text, so they come from its sources. */
-function listKeywords({ thread, keyword, tokens, text }, getKeyword) {
-  if (keyword.kind !== 'event') return tokens.map(getKeyword).filter(Boolean);
+function listTitleKeywords({ thread, keyword, tokens, text }, { listKeywords }) {
+  if (keyword.kind !== 'event') return listKeywords(tokens);
   const nameForms = tokenize(text).flatMap((token) => token.forms);
   const nameTokens = thread.posts
-    .flatMap((post) => (post.keywords.has(keyword) ? post.message.tokens : []))
+    .flatMap((post) => (post.keywords.includes(keyword) ? post.message.tokens : []))
     .filter((token) => token.forms.some((form) => nameForms.includes(form)));
-  return [keyword, ...nameTokens.map(getKeyword).filter(Boolean)];
+  return [keyword, ...listKeywords(nameTokens)];
 }
 
 /**
- * Names the subject of `thread` with a noun phrase, or with its opening line if no noun stands out.
- * @returns {{ text: string, keywords: import('../threads/posts.js').Keyword[] } | null} Null if it has no subject.
+ * Names the subject of `thread` with a noun phrase, or with an opening line if no noun says enough.
+ * @returns {{ text: string, keywords: import('../threads/keywords.js').Keyword[] } | null} Null if it has no subject.
  */
 export function findThreadTitle(thread, conversation) {
-  const { getKeyword } = conversation;
   const candidates = rankTitleCandidates(thread, conversation);
   const [best, second] = candidates;
-  if (!best || best.score < MIN_TITLE_SCORE) return null;
-  const headline = canStandAlone(best) ? null : findHeadline(thread, [best.keyword, second?.keyword], getKeyword);
-  const isRepeatedNoun = isNoun(best.keyword) && isRepeated(thread, best.keyword);
-  if (!headline && !canStandAlone(best) && !isRepeatedNoun) return null;
-  return {
-    text: capitalize(headline ?? findFullName(best, candidates) ?? addSecondNoun(best, second)),
-    keywords: listKeywords(best, getKeyword),
-  };
+  if (!best) return null;
+  const text = capitalize(findFullName(best, candidates) ?? addSecondNoun(best, second));
+  const phrase = { text, keywords: listTitleKeywords(best, conversation) };
+  const isPlausible = best.score >= MIN_TITLE_SCORE;
+  const isSubject = isPlausible && canStandAlone(best);
+  if (isSubject && (text.includes(' ') || best.score >= MIN_SINGLE_WORD_SCORE)) return phrase;
+
+  const headlines = listHeadlines(thread, conversation);
+  const findHeadline = (candidate) => headlines.find(({ keywords }) => keywords.includes(candidate?.keyword));
+  const isRepeatedNoun = isPlausible && isNoun(best.keyword) && isRepeated(thread, best.keyword);
+  if (isSubject || isRepeatedNoun) return findHeadline(best) ?? phrase;
+  const isInformative = ({ keywords }) => keywords.length > 1 && keywords.some(isNoun);
+  return findHeadline(best) ?? findHeadline(second) ?? headlines.find(isInformative) ?? null;
 }

@@ -9,6 +9,7 @@ const MAX_STATEMENT_LENGTH = 9;
 const AUXILIARIES = new Set([...en.AUXILIARIES, ...he.AUXILIARIES]);
 
 function canEndStatement(token) {
+  if (en.SEQUENCE_ADVERBS.includes(token.normalized)) return false;
   return !token.isStopWord || isNameWord(token) || (token.verbs.length > 0 && !AUXILIARIES.has(token.normalized));
 }
 

@@ -6,6 +6,7 @@ import {
   NEARBY_PREPOSITIONS,
 } from '../../languages/he/event-places.js';
 import { getMatchedPrefix } from '../../text/phrases.js';
+import { isContentWord } from '../names/name-words.js';
 import { extendRight } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
 
@@ -34,6 +35,7 @@ function isModifier(token, previous) {
   if (date || normalized.startsWith('ו')) return false;
   if (!isPlaceWord(token)) return needsName(previous) && normalized.startsWith('ה');
   if (previous.normalized === POSSESSIVE || matchVenueAt([token], 0)) return true;
+  if (token.term && !isContentWord(token) && !needsName(previous) && !normalized.startsWith('ה')) return false;
   return verbs.length === 0 && (needsName(previous) || !PHRASE_START.test(normalized));
 }
 

@@ -10,6 +10,7 @@ import { getHebrewArticle } from '../words.js';
  * @property {string} text
  * @property {string | null} host The member whose home it is.
  * @property {boolean} isDestination Follows "to", as a new venue does.
+ * @property {boolean} hasAddedArticle `text` starts with the ה that a Hebrew preposition had absorbed.
  * @property {string[]} terms
  * @property {number} confidence A value of CONFIDENCE.
  * @property {import('../../text/spans.js').Span} sentence
@@ -41,6 +42,17 @@ export function isPlaceWord({ date, normalized, term, text }) {
 export function createPlace({ message, sentence }, tokens, confidence, { prefix = '', isDestination = false } = {}) {
   const startOffset = tokens[0].startOffset + prefix.length;
   const { endOffset } = tokens.at(-1);
-  const text = getHebrewArticle(prefix, tokens[1]) + message.text.slice(startOffset, endOffset);
-  return { text, terms: collectTerms(tokens), confidence, isDestination, host: null, sentence, startOffset, endOffset };
+  const article = getHebrewArticle(prefix, tokens[1]);
+  const text = article + message.text.slice(startOffset, endOffset);
+  return {
+    text,
+    terms: collectTerms(tokens),
+    confidence,
+    isDestination,
+    hasAddedArticle: article !== '',
+    host: null,
+    sentence,
+    startOffset,
+    endOffset,
+  };
 }

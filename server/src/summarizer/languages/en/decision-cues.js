@@ -8,7 +8,7 @@ export const DECISION_CUES = {
   /** Introduces what was decided, and is left out of the title. */
   verdict: parseList(`
     the? ${DECIDERS} has|have? all|also|now|unanimously? decided|agreed|voted|resolved|settled|chosen|chose|opted|ruled to|that|on|for?
-    it is|was decided|agreed|resolved|settled to|that?, its|thats been? decided|agreed|settled|official|unanimous to|that?
+    it is|was decided|agreed|resolved|settled to|that?, its|thats been? decided|agreed|settled|official|unanimous to|that?, its final
     it has been decided|agreed|resolved to|that?, the? final|executive? decision is|made|taken? to|that?, the? verdict is?, decided
     motion carried|passed|carries|passes, the? majority has? wins|rules|spoken|says, majority has it, clear majority|winner
     the? people|poll|votes|tribe has|have spoken, the? results|votes are in, poll|vote|voting is? closed|result|results|says
@@ -29,8 +29,10 @@ export const DECISION_CUES = {
     we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing, we're not
     is|are|be being? replaced, stays, remains, off the table
   `),
+  /** Opens a standing rule beyond doubt. */
+  policy: parseList('from now|here on, going forward, henceforth'),
   rule: parseList(`
-    from now|here on, from today|now, going forward, henceforth, effective, with immediate? effect, starting now|today, as of, in future
+    from today|now, effective, with immediate? effect, starting now|today, as of, in future
     until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, is|are now|officially? banned, mandatory, compulsory, no exceptions, the rule is
   `),
   /** Reports the talk that led to the decision after it. */
@@ -41,7 +43,7 @@ export const DECISION_CUES = {
   /** Ends the discussion of the decision before it. */
   closure: parseList(`
     thats final|that, is final, not up for discussion|debate, not a debate|discussion, end of discussion|story|debate, no arguments|debate
-    case|matter|subject|discussion|topic is? closed, non negotiable, done deal, locked in, settled, 🔨
+    case|matter|subject|discussion|topic is? closed, non negotiable, done deal, locked in, settled, agreed, lets do that|it, 🔨
   `),
   /** Withdraws an earlier decision, and is left out of the title. */
   reversal: parseList(`
@@ -66,7 +68,7 @@ export const DECISION_CUES = {
 /** Openings that sum up a discussion. */
 export const CONCLUSION_OPENINGS = parseList(`
   ok, so, right, alright, fine, great, good, grand, cool, perfect, lovely, brilliant, well, then, done, sorted, agreed, deal, sold, yes
-  in that case, fair enough, thats plenty|enough|everyone|clear|that, looks|sounds like, thanks all|everyone, final, enough, too
+  good|great idea, in that case, fair enough, thats plenty|enough|everyone|clear|that, looks|sounds like, thanks all|everyone, final, enough, too
 `);
 
 /** Endings that sum up a discussion: "Full passes then", "minibus, done". */
@@ -80,6 +82,8 @@ export const STANCES = {
     love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections, in favour|favor, do it, go for it
     perfect, support, 👍, 👌, 💯, 🙌
   `),
+  /** These agree only as a whole message. */
+  assent: parseList('ok, sure, fine, great, me too'),
   objection: parseList(
     'no, nope, nah, i? disagree, absolutely|please|rather not, not sure|keen|for|a, veto, bad idea, 👎',
   ),

@@ -71,7 +71,7 @@ export const EVENT_CUES = {
     book|order|call|register|shop|enrol|enroll now, forward this|to, share this|with, tag a
   `),
   /** Usual in adverts, but a group's own notices have them too. */
-  salesTalk: parseList('forwarded, fwd, discount, limited, dont miss, free entry, deals, book by'),
+  salesTalk: parseList('forwarded, fwd, fw, discount, limited, dont miss, free entry, deals, book by'),
   joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
   /** Marks a time other than the start. */
   sideTime: parseList(`
@@ -79,6 +79,14 @@ export const EVENT_CUES = {
     return|returning, pickup, pick up, finish|finishes|finishing, ends|end, done, home by, over by, leave|leaving
   `),
 };
+
+/** Excuses, and other signs that only the writer will attend. */
+export const PRIVATE_PLAN_CUES = parseList(`
+  i|we cant|cannot|wont make|come|join|attend, cant make it|that, wont be there|coming|around, ill|we'll be late|away
+  ill|we'll miss, i have|got a|an|my, ive got a|an|my, count me|us out, im going|off|flying to a|an|my, im at a|an|my
+  my sisters|brothers|cousins|friends|nieces|nephews|colleagues|bosss|wifes|husbands, for|at work
+  with my wife|husband|sister|brother|boss|parents|friend|friends|girlfriend|boyfriend
+`);
 
 export const EVENT_REPLIES = {
   agreement: parseList(`

@@ -10,11 +10,14 @@ export const NON_NAME_WORDS = parseList(`
   that, and, starts, start, begins, opens, closes, shuts, ends, due, works, coming, booked, moving, bumped, takes
   happening, hosting, holding, planning, organising, organizing, adding, saying, poll, option, votes, leaves, departs
   final, miss, enjoy, hate, throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late
-  entire, single, best, lovely
+  entire, single, best, lovely, second, third
 `);
 
 /** Stop words that can be part of a name. */
 export const NAME_MODIFIERS = parseList('away, last, first');
+
+/** These do not end a title, as they would in "sending an inspector first". */
+export const SEQUENCE_ADVERBS = parseList('first, last');
 
 /** Words that join a name to what tells it from others of its kind: "trip to the zoo". */
 export const NAME_CONNECTORS = parseList('to, with, vs, v, versus, against, for, of');
@@ -71,6 +74,7 @@ export const TITLE_OPENINGS = new Map([
   ['lands', 'Landing'],
   ['discharging', 'Discharge'],
   ['discharged', 'Discharge'],
+  ['celebrate', 'Celebration'],
   ['table', 'Meal'],
 ]);
 

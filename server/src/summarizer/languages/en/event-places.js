@@ -34,6 +34,7 @@ export const OWN_HOME = parseList(`
 
 /** Words that follow a preposition without being a place. */
 export const NON_PLACES = parseList(`
+  leaves, departs
   same, usual, first, second, third, take, english, hebrew, spanish, french, january, february, march, april, may, june
   july, august, september, october, november, december, jan, feb, sept, oct, nov, dec, christmas, easter, year, whatsapp
 `);

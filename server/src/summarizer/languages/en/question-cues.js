@@ -8,8 +8,12 @@ export const QUESTION_CUES = {
     any idea|ideas|clue|news|word|update|updates|recommendation|recommendations|recs|suggestions|leads|experience|info
     do we|you know, quick|silly|stupid|dumb|random|serious|one question, does|did anyone, whose is|are, who has my|the|our, anyone got|have, just? wondering if|whether|what|when|where|who|how
     who knows|took|borrowed|ended, whos got, who do|should i|we, can|could you? please? advise|clarify, has anyone|someone
+    not sure if we|they|there|theres, kindly|please confirm|advise|clarify whether, dont suppose anyone
+    looking for a? recommendation|recommendations, need a? recommendation|recommendations, who owns
   `),
   alternative: parseList('or'),
+  /** Offers no second option. */
+  tag: parseList('or not'),
   /** Never a real question. */
   idiom: parseList(`
     how are you|we|things, hows it|everyone|things|life, whats up|new, who knew|cares, who would have thought, can you believe|imagine
@@ -61,13 +65,15 @@ export const ANSWER_CUES = {
 /** Openings of an answer. */
 export const ANSWER_OPENINGS = {
   polar: parseList(`
-    yes, yeah, yep, yup, ya, ye, aye, no, nope, nah, sure, of course, course, definitely, absolutely, correct, not yet|really|anymore
+    yes, yeah, yep, yup, ya, ye, aye, no, nope, nah, sure, of course, course, definitely, absolutely, correct, not yet|really|anymore|just
     only, both, either, always, never, should be, i|dont think so, afraid so|not, probably, usually, apparently, depends
   `),
   statement: parseList(
     'it, its, they, theyre, he, hes, she, shes, there, theres, thats, i think|believe|heard, pretty sure',
   ),
   person: parseList('me, mine, ours, us, i|we do|did|have|am|are|can|use|used|went, ive, weve, try, ask, call, use'),
+  /** Opens a new matter, despite its first word. */
+  reminder: parseList('from now on, by the way'),
   place: parseList('in, at, on, by, behind, next to, under, outside, opposite, near, from, around, about, until'),
 };
 
@@ -83,3 +89,9 @@ export const AUXILIARIES = parseList('is, are, does, do, did, can, will, has, sh
 export const INVERSIONS = parseList(`
   is|are|does|did|can|will|has|should|would there|it|this|that|the|our|we|they|i|he|she|you|anyone|someone, do we|they|i|you|any|the
 `);
+
+/** An English question has a subject. */
+export const IMPERSONAL_OPENINGS = [];
+
+/** A question about one of these follows up on the message before it. */
+export const THIRD_PERSON = parseList('he, hes, she, shes, that, this');

@@ -75,6 +75,12 @@ export const EVENT_CUES = {
   `),
 };
 
+/** Excuses, and other signs that only the writer will attend. */
+export const PRIVATE_PLAN_CUES = parseList(`
+  לא אוכל|נוכל|אגיע|נגיע|אהיה|נהיה, אני|אנחנו לא יכול|יכולה|יכולים|מגיע|מגיעה|מגיעים, אאחר, נאחר, יש לי, מהעבודה, בעבודה
+  של|עם אחותי|אחי|גיסתי|גיסי|חמותי|אחיין|אחיינית|אשתי|בעלי, של בן|בת דוד|דודה, הבית שלו|שלה, דייט
+`);
+
 export const EVENT_REPLIES = {
   agreement: parseList(`
     כן, אוקיי, בסדר, אין בעיה, בעד, מתאים, סגור, מעולה, אחלה, סבבה, יאללה, בכיף, בשמחה, ברור, לגמרי, מאושר

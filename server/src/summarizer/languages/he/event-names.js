@@ -9,7 +9,7 @@ export const NON_NAME_WORDS = parseList(`
   עוברת, זז, זזה, בוטל, בוטלה, מבוטל, מבוטלת, הבא, הבאה, סגור, סופי, סופית, כרגיל, תזכורת, עדכון, חובה, מתוכנן, מתוכננת
   צפויה, תאריך, התאריך, מועד, שמח, נעים, מקסים, נפלא, מהמם, ארוך, עמוס, קשה, שלם, אחרון, חדש, רגיל, לידיעתכם, בנוסף
   הועבר, כזכור, סקר, אפשרות, הצבעות, סוגרים, סגרנו, סגרתי, שריינתי, נעשה, עושות, קבענו, קבעתי, הזמנתי, תיאמתי, מזכירה
-  מזכיר, בסוף, הזיז, הזיזה, הזיזו, זזו, ביקש, ביקשה, הודיע, הודיעה
+  מזכיר, בסוף, הזיז, הזיזה, הזיזו, זזו, ביקש, ביקשה, הודיע, הודיעה, דעתכם, דעתכן, אומרים, אומרות, זמני, בואו
 `);
 
 /** Words of names that look like a verb or like the start of another phrase. */
@@ -27,7 +27,9 @@ export const NAME_CONNECTORS = parseList('של, עם, נגד, מול, אצל');
 export const FILLERS = parseList('הבא, הבאה, הקרוב, הקרובה, שלנו, קטן, קטנה');
 
 /** After these, an event noun is only the time or the reason for something else. */
-export const BACKGROUND_MARKERS = parseList('לפני, אחרי, לאחר, בזמן, במהלך, מאז, עד, בגלל, עקב, בשל, בעקבות, לרגל');
+export const BACKGROUND_MARKERS = parseList(
+  'לפני, אחרי, לאחר, בזמן, במהלך, מאז, עד, בגלל, עקב, בשל, בעקבות, לרגל, בלי',
+);
 
 export const AUXILIARIES = parseList('יהיה, תהיה, יהיו, היה, להיות');
 
@@ -71,9 +73,11 @@ const JOURNEYS = parseList('נסיעה, טיסה, טיול, מסע');
 const LEADING_PREPOSITION = /^(?:אצל|ליד|מול|על|מאחורי) /;
 const LEADING_HEBREW_LETTER = /^[א-ת]/;
 
-export function formatNameAtPlace(name, { text, host, isDestination }) {
+export function formatNameAtPlace(name, { text, host, isDestination, hasAddedArticle }) {
   if (host) return `${name} אצל ${host}`;
   if (LEADING_PREPOSITION.test(text)) return `${name} ${text}`;
   const prefix = isDestination && JOURNEYS.includes(name) ? 'ל' : 'ב';
-  return LEADING_HEBREW_LETTER.test(text) ? `${name} ${prefix}${text}` : `${name} ${prefix}-${text}`;
+  return LEADING_HEBREW_LETTER.test(text)
+    ? `${name} ${prefix}${text.slice(Number(hasAddedArticle))}`
+    : `${name} ${prefix}-${text}`;
 }

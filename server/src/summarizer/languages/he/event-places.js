@@ -31,7 +31,7 @@ export const BOOKING_NOUNS = parseList('שולחן, מקום, מקומות, חד
 export const MOVING_VERBS = parseList('עובר, עוברת, עוברים, יעבור, תעבור, הועברה');
 /** Venue nouns that a name follows. */
 export const INCOMPLETE_NOUNS = parseList(`
-  רחוב, קיבוץ, מושב, כפר, נחל, עין, גני, אולמי, יער, פארק, חוף, הר, מלון, צומת, כיכר, תיכון, קניון, שער
+  רחוב, קיבוץ, מושב, כפר, נחל, עין, גני, אולמי, יער, פארק, חוף, הר, מלון, צומת, כיכר, תיכון, קניון, שער, קפה
 `);
 export const PLACE_LABELS = parseList('מקום, המקום, מיקום, המיקום, איפה, כתובת, הכתובת');
 

@@ -1,0 +1,79 @@
+import { matchPhraseAt } from '../text/phrases.js';
+import { DAY_MS } from '../text/time.js';
+import { collectLabels } from '../threads/compile-tables.js';
+import { SUBJECT_SHIFTS } from '../threads/cues.js';
+import { listFollowingPosts } from '../threads/posts.js';
+import { ANSWER_CUES, ANSWER_OPENINGS } from './cues.js';
+
+const MAX_REPLY_DISTANCE = 8;
+const MAX_REPLY_DELAY_MS = DAY_MS;
+const MAX_LATE_ANSWER_DISTANCE = 60;
+const MAX_LATE_ANSWER_DELAY_MS = 7 * DAY_MS;
+/** A longer message that says "not sure" or "good question" usually goes on to answer. */
+const MAX_CUE_MESSAGE_TOKEN_COUNT = 12;
+
+/**
+ * The posts after a question.
+ * @typedef {object} Replies
+ * @property {import('../threads/posts.js').Post[]} following The next few.
+ * @property {import('../threads/posts.js').Post[]} statements Those of `following` in which others state something.
+ * @property {import('../threads/posts.js').Post[]} direct Those of `statements` before the subject changes.
+ * @property {import('../threads/posts.js').Post[]} late The statements of the next days that repeat a keyword.
+ */
+
+/** Returns the share of the question's keyword weight that `post` repeats. */
+export function measureOverlap({ keywords }, post) {
+  let sharedWeight = 0;
+  let totalWeight = 0;
+  for (const keyword of keywords) {
+    totalWeight += keyword.weight;
+    if (post.keywords.includes(keyword)) sharedWeight += keyword.weight;
+  }
+  return sharedWeight && sharedWeight / totalWeight;
+}
+
+/** Returns the labels of ANSWER_CUES in `post`. A long post has none. */
+export function findAnswerCues({ message: { tokens } }) {
+  return collectLabels(tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT ? tokens : [], ANSWER_CUES);
+}
+
+/** The second sentence counts too, as in "Welcome! No, just staff". */
+export function saysYesOrNo({ message: { sentences } }) {
+  return sentences.some(
+    ({ tokens }, index) => index <= 1 && matchPhraseAt(tokens, 0, ANSWER_OPENINGS)?.label === 'polar',
+  );
+}
+
+function isNonAnswer(post) {
+  const cues = findAnswerCues(post);
+  return cues.has('echo') || cues.has('ignorance');
+}
+
+function isStatement(post) {
+  const isOnlyQuestion = post.hasQuestion && post.message.sentences.every((sentence) => sentence.isQuestion);
+  return !isOnlyQuestion && !isNonAnswer(post);
+}
+
+/** Tells whether `post` turns from `question` to another matter, which takes over the replies that follow. */
+function changesSubject(question, post, decisionIndexes) {
+  const { index, tokens, sentences } = post.message;
+  if (sentences[0]?.isQuestion) return !isNonAnswer(post);
+  if (question.asksForChoice || question.cues.has('request') || saysYesOrNo(post)) return false;
+  const isNews = post.newItemType || decisionIndexes.has(index) || matchPhraseAt(tokens, 0, SUBJECT_SHIFTS);
+  const isShared = (keyword) =>
+    keyword.kind !== 'verb' && keyword.kind !== 'subject' && post.keywords.includes(keyword);
+  return Boolean(isNews) && !question.post.keywords.some(isShared);
+}
+
+/** @returns {Replies} */
+export function findReplies(question, { posts }, decisionIndexes) {
+  const following = listFollowingPosts(question.post, posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
+  const reactions = following.filter(({ message }) => message.sender !== question.post.message.sender);
+  const statements = reactions.filter(isStatement);
+  const endIndex = reactions.find((post) => changesSubject(question, post, decisionIndexes))?.message.index ?? Infinity;
+  const direct = statements.filter((post) => post.message.index < endIndex && (!post.isGreeting || saysYesOrNo(post)));
+  const late = listFollowingPosts(question.post, posts, MAX_LATE_ANSWER_DISTANCE, MAX_LATE_ANSWER_DELAY_MS).filter(
+    (post) => measureOverlap(question, post) > 0 && isStatement(post),
+  );
+  return { following, statements, direct, late };
+}
