@@ -28,7 +28,10 @@ export const testServer = {
 
 beforeAll(async () => {
   serverProcess = fork(join(__dirname, 'server-process.mjs'));
-  testServer.url = await readResult();
+  const earlyExit = once(serverProcess, 'exit').then(([exitCode]) => {
+    throw new Error(`server-process.mjs ended with exitCode ${exitCode} before it was listening`);
+  });
+  testServer.url = await Promise.race([readResult(), earlyExit]);
 });
 afterEach(() => sendCommand('reset'));
 afterAll(() => serverProcess.disconnect());

@@ -3,6 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderComponent } from '../../../test/render-component';
 import { showToast } from './ToastHost';
 
+// With real timers, a frame of the toast's animation can fire outside act().
+jest.useFakeTimers();
+
 test('shows the message', async () => {
   await renderComponent(null);
 
