@@ -10,6 +10,7 @@ const PHONE_SUFFIX_LENGTH = 7;
 const NON_DIGITS = /\D/g;
 const HEBREW_CONJUNCTION = /^[וש].../;
 const DIMINUTIVE_SUFFIX = /(?<=...)(?:s|y|ie|י|וש|לה)$/;
+const NO_MEMBERS = [];
 const NICKNAME_GROUPS = [...en.NICKNAME_GROUPS, ...he.NICKNAME_GROUPS].map((group) => group.split(' '));
 
 /**
@@ -45,7 +46,7 @@ function indexMembers(senders) {
   return { members, index };
 }
 
-/** Returns the members saved under a short form of the capitalized name `token`: "kev" for "Kevin". */
+/** Returns the members saved under a short form of a capitalized Word: "kev" for "Kevin". */
 function findShortenedName(index, { text, normalized }) {
   if (text[0] === normalized[0]) return undefined;
   return (
@@ -54,22 +55,28 @@ function findShortenedName(index, { text, normalized }) {
   );
 }
 
-/** Returns the members whom `token` may name, trying the most reliable kind of match first. */
-function listCandidates(index, token, name) {
-  if (token.kind === 'number')
+/** Returns the members whom `word` may name, trying the most reliable kind of match first. */
+function listCandidates(index, word, name) {
+  if (word.kind === 'number')
     return name.length >= PHONE_SUFFIX_LENGTH ? index.phone.get(getPhoneSuffix(name)) : undefined;
-  if (POSSESSIVE.test(token.text)) return undefined;
+  if (POSSESSIVE.test(word.text)) return undefined;
   if (index.firstName.has(name)) return index.firstName.get(name);
-  if (token.isStopWord || !token.language || token.verbs.length > 0) return undefined;
+  if (word.isStopWord || !word.language || word.verbs.length > 0) return undefined;
   const baseName = name.replace(DIMINUTIVE_SUFFIX, '');
   const candidates =
     index.alias.get(name) ??
     index.firstName.get(baseName) ??
     index.alias.get(baseName) ??
-    findShortenedName(index, token);
-  if (candidates || index[token.language].size === 0) return candidates;
+    findShortenedName(index, word);
+  if (candidates || index[word.language].size === 0) return candidates;
   const soundKey = getSoundKey(name);
-  return soundKey.length >= MIN_SOUND_KEY_LENGTH ? index[token.language].get(soundKey) : undefined;
+  return soundKey.length >= MIN_SOUND_KEY_LENGTH ? index[word.language].get(soundKey) : undefined;
+}
+
+function findNamedMembers(index, word) {
+  const name = word.normalized;
+  const members = listCandidates(index, word, name);
+  return members ?? (HEBREW_CONJUNCTION.test(name) ? listCandidates(index, word, name.slice(1)) : undefined);
 }
 
 /** Returns the index after the words of `member`'s display name that continue from `tokens[start]`. */
@@ -80,44 +87,47 @@ function findNameEnd(member, tokens, start) {
   return end;
 }
 
-/** Builds the directory that resolves first names, nicknames, mentions and transliterations to `senders`. */
-export function buildMembers(senders) {
-  const { members, index } = indexMembers(senders);
-  const membersBySender = new Map(members.map((member) => [member.sender, member]));
-  const candidateCache = new Map();
+function matchLongestName(members, tokens, start) {
+  let best = null;
+  let isAmbiguous = false;
+  for (const member of members) {
+    const end = findNameEnd(member, tokens, start);
+    if (best && (end < best.end || member.sender === best.sender)) continue;
+    isAmbiguous = end === best?.end;
+    best = { sender: member.sender, end };
+  }
+  return isAmbiguous ? null : best;
+}
 
-  function getCandidates(token) {
-    let candidates = candidateCache.get(token.text);
-    if (!candidates) {
-      const name = token.normalized;
-      candidates =
-        listCandidates(index, token, name) ??
-        (HEBREW_CONJUNCTION.test(name) ? listCandidates(index, token, name.slice(1)) : undefined) ??
-        [];
-      candidateCache.set(token.text, candidates);
-    }
-    return candidates;
+/** Resolves first names, nicknames, mentions and transliterations to the `senders` of one chat. */
+class MemberDirectory {
+  #index;
+  #membersBySender;
+
+  constructor(senders) {
+    const { members, index } = indexMembers(senders);
+    this.#index = index;
+    this.#membersBySender = new Map(members.map((member) => [member.sender, member]));
+    this.count = members.length;
   }
 
-  return {
-    count: members.length,
-    has: (sender) => membersBySender.has(sender),
-    getFirstName: (sender) => membersBySender.get(sender)?.firstName ?? null,
+  has(sender) {
+    return this.#membersBySender.has(sender);
+  }
 
-    /**
-     * Returns `{ sender, end }` for the member whose name starts at `tokens[start]`, or null if there is none or
-     * several fit equally. Many names are also common words, so call it only where the grammar allows a name.
-     */
-    matchNameAt(tokens, start) {
-      let best = null;
-      let isAmbiguous = false;
-      for (const member of getCandidates(tokens[start])) {
-        const end = findNameEnd(member, tokens, start);
-        if (best && (end < best.end || member.sender === best.sender)) continue;
-        isAmbiguous = end === best?.end;
-        best = { sender: member.sender, end };
-      }
-      return isAmbiguous ? null : best;
-    },
-  };
+  getFirstName(sender) {
+    return this.#membersBySender.get(sender)?.firstName ?? null;
+  }
+
+  /**
+   * Returns `{ sender, end }` for the member whose name starts at `tokens[start]`, or null if there is none or
+   * several fit equally. Many names are also common words, so call it only where the grammar allows a name.
+   */
+  matchNameAt(tokens, start) {
+    const { word } = tokens[start];
+    word.namedMembers ??= findNamedMembers(this.#index, word) ?? NO_MEMBERS;
+    return word.namedMembers === NO_MEMBERS ? null : matchLongestName(word.namedMembers, tokens, start);
+  }
 }
+
+export const buildMembers = (senders) => new MemberDirectory(senders);

@@ -23,13 +23,14 @@ const SOUNDS = new Map(
 );
 /** Hebrew may or may not write it: עמרי and עומר both start with "o". */
 const INITIAL_VOWEL = /^(?:[aeiou]+|[אע][וי]?)/;
-const DOUBLED_LETTER = /([^e])\1/g;
+const REPEATED_LETTER = /([^e])(?=\1)/g;
 const SPELLING = new RegExp([...SOUNDS.keys()].sort((left, right) => right.length - left.length).join('|'), 'g');
 
 /** Returns a key that a name shares with its transliteration: "katya" and "קטיה" both give "kty". */
 export function getSoundKey(name) {
-  const rest = name.replace(INITIAL_VOWEL, '');
-  let key = rest === name ? '' : 'a';
-  for (const spelling of rest.replace(DOUBLED_LETTER, '$1').match(SPELLING) ?? []) key += SOUNDS.get(spelling);
+  const startsWithVowel = INITIAL_VOWEL.test(name);
+  const letters = (startsWithVowel ? name.replace(INITIAL_VOWEL, '') : name).replace(REPEATED_LETTER, '');
+  let key = startsWithVowel ? 'a' : '';
+  for (const spelling of letters.match(SPELLING) ?? []) key += SOUNDS.get(spelling);
   return key;
 }

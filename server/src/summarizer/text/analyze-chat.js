@@ -2,10 +2,9 @@ import { inferDateOrder } from '../dates/date-order.js';
 import { findDates } from '../dates/index.js';
 import { buildMembers } from '../members/index.js';
 import { flatMapArray, mapArray } from './collections.js';
-import { internString } from './intern.js';
 import { getMessageKind } from './message-kind.js';
 import { collectTerms, detectLanguage, splitSentences } from './spans.js';
-import { buildTermIndex } from './term-index.js';
+import { TermIndex } from './term-index.js';
 import { createTokens } from './tokens.js';
 import { analyzeWords } from './vocabulary.js';
 
@@ -42,7 +41,7 @@ function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { lang
   attachDates(tokens, dates);
   const message = {
     index,
-    sender: internString(sender),
+    sender,
     sentAt,
     timeMs: Date.parse(`${sentAt}Z`),
     text,
@@ -62,7 +61,7 @@ function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { lang
 /**
  * Runs the analysis that all extractors share. `chat.messages[i].index` is `i`.
  * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, members: object,
- *   termIndex: object }}
+ *   termIndex: TermIndex }}
  */
 export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportDateOrder, timeZone = 'UTC' } = {}) {
   const dateOrder = inferDateOrder(rawMessages, exportDateOrder);
@@ -71,7 +70,7 @@ export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportD
     rawMessages.map(({ text }, index) => (kinds[index] === 'placeholder' ? '' : text)),
   );
   const language = langHint === 'auto' ? detectLanguage(vocabulary, 'en') : langHint;
-  const memberNames = [...new Set(rawMessages.map((message) => message.sender))].map(internString);
+  const memberNames = [...new Set(rawMessages.map((message) => message.sender))];
   const settings = { language, dateOrder, memberNames };
   const messages = mapArray(rawMessages, (message, index) =>
     analyzeMessage(message, { index, kind: kinds[index], words: wordsByText[index] }, settings),
@@ -82,6 +81,6 @@ export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportD
     dateOrder,
     timeZone,
     members: buildMembers(memberNames),
-    termIndex: buildTermIndex(messages),
+    termIndex: new TermIndex(messages),
   };
 }

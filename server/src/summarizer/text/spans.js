@@ -91,16 +91,33 @@ function collectDates(tokens) {
   return dates;
 }
 
-function createSpan(message, tokens, index, sentence = null) {
+const isBeforeQuestionMark = ({ separator }) => separator !== ' ' && separator.includes('?');
+
+/** Returns the fields of a Span that depend only on its `tokens`. */
+function analyzeTokens(message, tokens) {
   const { startOffset } = tokens[0];
   const lastToken = tokens.at(-1);
   const endOffset = lastToken.endOffset + lastToken.separator.search(AFTER_CLOSING_PUNCTUATION);
   const text = message.text.slice(startOffset, endOffset);
-  const hasQuestionMark = tokens.some(({ separator }) => separator !== ' ' && separator.includes('?'));
+  const hasQuestionMark = tokens.some(isBeforeQuestionMark);
   const hasQuestionOpening =
     matchPhraseAt(tokens, 0, QUESTION_OPENINGS) !== null && !HEBREW_RELATIVE_OPENING.test(text);
-  // Most messages are one sentence, and most sentences one clause.
-  const parent = sentence ?? message;
+  const isWholeMessage = tokens === message.tokens;
+  return {
+    startOffset,
+    endOffset,
+    text,
+    tokens,
+    terms: isWholeMessage ? message.terms : collectTerms(tokens),
+    dates: collectDates(tokens),
+    language: isWholeMessage ? message.language : detectLanguage(tokens, message.language),
+    hasQuestionMark,
+    isQuestion: hasQuestionMark || hasQuestionOpening,
+  };
+}
+
+function createSpan(message, sentence, index, analysis) {
+  const { startOffset, endOffset, text, tokens, terms, dates, language, hasQuestionMark, isQuestion } = analysis;
   return {
     message,
     index,
@@ -108,20 +125,22 @@ function createSpan(message, tokens, index, sentence = null) {
     endOffset,
     text,
     tokens,
-    terms: tokens === parent.tokens ? parent.terms : collectTerms(tokens),
-    dates: collectDates(tokens),
-    language: detectLanguage(tokens, message.language),
+    terms,
+    dates,
+    language,
     hasQuestionMark,
-    isQuestion: hasQuestionMark || hasQuestionOpening,
+    isQuestion,
     sentence,
     clauses: null,
   };
 }
 
 function createSentence(message, tokens, sentenceIndex) {
-  const sentence = createSpan(message, tokens, sentenceIndex);
+  const analysis = analyzeTokens(message, tokens);
+  const sentence = createSpan(message, null, sentenceIndex, analysis);
+  // Most sentences are one clause.
   sentence.clauses = mapArray(splitAtBoundaries(tokens, isClauseBoundary), (group, index) =>
-    createSpan(message, group, index, sentence),
+    createSpan(message, sentence, index, group === tokens ? analysis : analyzeTokens(message, group)),
   );
   return sentence;
 }

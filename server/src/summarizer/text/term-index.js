@@ -12,29 +12,29 @@ function findLowerBound(numbers, minimum) {
   return low;
 }
 
-/** Builds an inverted index from each term to the `messages` that contain it. */
-export function buildTermIndex(messages) {
-  const messageIndexesByTerm = new Map();
-  for (const message of messages) {
-    for (const term of message.terms) appendToGroup(messageIndexesByTerm, term, message.index);
+/** An inverted index from each term to the `messages` that contain it. */
+export class TermIndex {
+  #messages;
+  #messageIndexesByTerm = new Map();
+
+  constructor(messages) {
+    this.#messages = messages;
+    for (const { terms, index } of messages) {
+      for (const term of terms) appendToGroup(this.#messageIndexesByTerm, term, index);
+    }
   }
-  const countMessages = (term) => messageIndexesByTerm.get(term)?.length ?? 0;
 
-  return {
-    countMessages,
+  countMessages(term) {
+    return this.#messageIndexesByTerm.get(term)?.length ?? 0;
+  }
 
-    /** Returns the messages with `term` whose index is in [startIndex, endIndex), in order. */
-    findMessages(term, startIndex = 0, endIndex = messages.length) {
-      const indexes = messageIndexesByTerm.get(term) ?? [];
-      const matches = [];
-      let position = findLowerBound(indexes, startIndex);
-      while (position < indexes.length && indexes[position] < endIndex) matches.push(messages[indexes[position++]]);
-      return matches;
-    },
-
-    /** Returns the inverse document frequency of `term`: the rarer, the higher. */
-    getWeight(term) {
-      return Math.log((messages.length + 1) / Math.max(countMessages(term), 1));
-    },
-  };
+  /** Returns the messages with `term` whose index is in [startIndex, endIndex), in order. */
+  findMessages(term, startIndex, endIndex) {
+    const matches = [];
+    const indexes = this.#messageIndexesByTerm.get(term);
+    if (!indexes) return matches;
+    let position = findLowerBound(indexes, startIndex);
+    while (position < indexes.length && indexes[position] < endIndex) matches.push(this.#messages[indexes[position++]]);
+    return matches;
+  }
 }

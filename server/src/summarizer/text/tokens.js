@@ -5,6 +5,7 @@ import { analyzeWord, analyzeWords } from './vocabulary.js';
 /**
  * One occurrence of a Word, with the fields of that Word. Punctuation is not a token.
  * @typedef {object} Token
+ * @property {import('./vocabulary.js').Word} word
  * @property {number} startOffset
  * @property {number} endOffset
  * @property {number} lineIndex Counts the lines that have a token.
@@ -15,6 +16,7 @@ import { analyzeWord, analyzeWords } from './vocabulary.js';
 /** Names each field, since a spread of `word` is several times slower. */
 function createToken(word, startOffset, lineIndex) {
   return {
+    word,
     text: word.text,
     kind: word.kind,
     normalized: word.normalized,

@@ -3,11 +3,10 @@ import { stemEnglishWord } from '../languages/en/morphology.js';
 import * as he from '../languages/he/grammar.js';
 import { createHebrewStemmer, listPrefixReadings } from '../languages/he/morphology.js';
 import { mapArray } from './collections.js';
-import { internString } from './intern.js';
 import { normalizeWord } from './normalize.js';
 import { getTokenKind, splitTokens } from './token-patterns.js';
 import { findVerbReadings } from './verbs.js';
-import { getWordId, UNLISTED_WORD_ID } from './word-ids.js';
+import { getWordId, registerWord, UNLISTED_WORD_ID } from './word-ids.js';
 
 /** Longer runs of letters are noise, and are not analyzed. */
 const MAX_WORD_LENGTH = 40;
@@ -15,13 +14,15 @@ const HEBREW_CONJUNCTION = 'ו';
 const NO_WORD_IDS = [];
 const HEBREW_LETTER = /[א-ת]/;
 const LATIN_LETTER = /[a-z]/;
-const STOP_WORDS = new Set(
+const STOP_WORD_IDS = new Set(
   [...en.STOP_WORDS, ...he.STOP_WORDS.flatMap((word) => [word, `ו${word}`, `ש${word}`])]
     .map(normalizeWord)
-    .filter((word) => !he.STOP_WORD_EXCEPTIONS.includes(word)),
+    .filter((word) => !he.STOP_WORD_EXCEPTIONS.includes(word))
+    .map(registerWord),
 );
 
 /**
+ * One distinct spelling in one chat.
  * @typedef {object} Word
  * @property {string} text As written.
  * @property {'word' | 'number' | 'emoji' | 'url'} kind
@@ -34,6 +35,7 @@ const STOP_WORDS = new Set(
  * @property {import('./verbs.js').VerbReading[]} verbs
  * @property {boolean} isStopWord
  * @property {string | null} term The stem of a content word; null for a stop word and for other kinds.
+ * @property {object[] | null} namedMembers The members whom it may name. The member directory sets it on first use.
  */
 
 function detectWordLanguage(normalized) {
@@ -48,6 +50,7 @@ export function analyzeWord(text) {
   const normalized = normalizeWord(text);
   const language = kind === 'word' ? detectWordLanguage(normalized) : null;
   const forms = language === 'he' ? listPrefixReadings(normalized) : [normalized];
+  const wordId = getWordId(normalized);
   const unprefixedIds = forms.length > 1 ? mapArray(forms.slice(1), getWordId) : NO_WORD_IDS;
   return {
     text,
@@ -55,12 +58,13 @@ export function analyzeWord(text) {
     normalized,
     language,
     forms,
-    wordId: getWordId(normalized),
+    wordId,
     unprefixedIds,
     conjunctId: forms.length > 1 && normalized[0] === HEBREW_CONJUNCTION ? unprefixedIds[0] : UNLISTED_WORD_ID,
     verbs: findVerbReadings(normalized),
-    isStopWord: STOP_WORDS.has(normalized),
+    isStopWord: STOP_WORD_IDS.has(wordId),
     term: null,
+    namedMembers: null,
   };
 }
 
@@ -70,12 +74,11 @@ function isContentWord(word) {
 
 function assignTerms(words) {
   const contentWords = words.filter(isContentWord);
-  const hebrewWords = contentWords.filter((word) => word.language === 'he').map((word) => word.normalized);
-  const stemHebrewWord = createHebrewStemmer(hebrewWords);
+  const hebrewWords = contentWords.filter((word) => word.language === 'he');
+  const stemHebrewWord = createHebrewStemmer(mapArray(hebrewWords, (word) => word.normalized));
   for (const word of contentWords) {
-    word.term = internString((word.language === 'he' ? stemHebrewWord : stemEnglishWord)(word.normalized));
+    word.term = word.language === 'he' ? stemHebrewWord(word.forms) : stemEnglishWord(word.normalized);
   }
-  for (const word of words) word.normalized = word.forms[0] = internString(word.normalized);
 }
 
 /**

@@ -1,6 +1,5 @@
 import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
-import { appendToGroup } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { createTodo, isLikely, isNear, isPlausible } from './todo.js';
 
@@ -14,6 +13,7 @@ const MAX_ACT_COUNT = 8;
 /** A term that occurs in at most this share of the messages counts in full. So does any term of a very short chat. */
 const RARE_TERM_SHARE = 1 / 30;
 const RARE_TERM_MESSAGE_COUNT = 5;
+const NO_TODOS = [];
 
 /** Holds the to-dos of a chat, indexed by recency, term and member, so that no lookup scans them all. */
 export class TodoStore {
@@ -34,7 +34,7 @@ export class TodoStore {
   add(act) {
     const todo = createTodo(act);
     this.todos.push(todo);
-    if (act.type !== 'commitment' && isPlausible(act)) appendToGroup(this.#todosByRequester, todo.message.sender, todo);
+    if (act.type !== 'commitment' && isPlausible(act)) addLatest(this.#todosByRequester, todo.message.sender, todo);
     this.addAct(todo, act);
     return todo;
   }
@@ -59,20 +59,20 @@ export class TodoStore {
 
   addTerms(todo, terms, termSet = todo.terms) {
     for (const term of terms) {
-      if (!todo.terms.has(term) && !todo.contextTerms.has(term)) appendToGroup(this.#todosByTerm, term, todo);
+      if (!todo.terms.has(term) && !todo.contextTerms.has(term)) addLatest(this.#todosByTerm, term, todo);
       termSet.add(term);
     }
   }
 
   assign(todo, assignee, status) {
-    if (!listLatest(this.#todosByMember, assignee).includes(todo)) appendToGroup(this.#todosByMember, assignee, todo);
+    if (!listLatest(this.#todosByMember, assignee).includes(todo)) addLatest(this.#todosByMember, assignee, todo);
     Object.assign(todo, { assignee, status, isReleased: false });
   }
 
   cite(todo, sentence) {
     if (todo.sources.at(-1) === sentence) return;
     if (todo.sources.at(-1)?.message !== sentence.message) {
-      appendToGroup(this.#todosByMessage, sentence.message, todo);
+      addLatest(this.#todosByMessage, sentence.message, todo);
       if (sentence.message.dates.length > 0) todo.currentDueDate = undefined;
     }
     todo.sources.push(sentence);
@@ -104,15 +104,14 @@ export class TodoStore {
 
   /** Returns the to-dos that `message` may be about: the recent ones, its sender's, and those with one of `terms`. */
   findCandidates(message, terms) {
-    const candidates = this.#recentTodos.filter((todo) => isLive(todo, message));
-    const addCandidate = (todo) => {
-      if (isLive(todo, message) && !candidates.includes(todo)) candidates.push(todo);
-    };
-    listLatest(this.#todosByMember, message.sender).forEach(addCandidate);
-    if (message.dates.length > 0) listLatest(this.#todosByRequester, message.sender).forEach(addCandidate);
+    const candidates = [];
+    addCandidates(candidates, this.#recentTodos, message);
+    addCandidates(candidates, listLatest(this.#todosByMember, message.sender), message);
+    if (message.dates.length > 0)
+      addCandidates(candidates, listLatest(this.#todosByRequester, message.sender), message);
     for (const term of terms) {
-      if (this.#todosByTerm.has(term) && candidates.length < MAX_CANDIDATE_COUNT)
-        listLatest(this.#todosByTerm, term).forEach(addCandidate);
+      if (candidates.length < MAX_CANDIDATE_COUNT)
+        addCandidates(candidates, listLatest(this.#todosByTerm, term), message);
     }
     return candidates;
   }
@@ -142,8 +141,19 @@ export class TodoStore {
   }
 }
 
+/** Adds `todo` to the latest to-dos that `index` keeps for `key`. An array that a caller holds does not change. */
+function addLatest(index, key, todo) {
+  const todos = [todo];
+  for (const earlier of listLatest(index, key)) if (todos.length < MAX_TODO_COUNT_PER_KEY) todos.push(earlier);
+  index.set(key, todos);
+}
+
 function listLatest(index, key) {
-  return index.get(key)?.slice(-MAX_TODO_COUNT_PER_KEY).reverse() ?? [];
+  return index.get(key) ?? NO_TODOS;
+}
+
+function addCandidates(candidates, todos, message) {
+  for (const todo of todos) if (isLive(todo, message) && !candidates.includes(todo)) candidates.push(todo);
 }
 
 /** An unlikely to-do that nobody takes up at once is forgotten. */

@@ -64,8 +64,8 @@ export function createHebrewStemmer(vocabulary) {
     return stem.length >= MIN_ATTESTED_STEM_LENGTH && attestedStems.has(stem);
   }
 
-  return function stemHebrewWord(word) {
-    const baseForm = listPrefixReadings(word).find((form, index) => index > 0 && isBaseForm(form));
-    return baseForm ? stemHebrewWord(baseForm) : removeSuffix(word);
+  return function stemHebrewWord(prefixReadings) {
+    const baseForm = prefixReadings.find((form, index) => index > 0 && isBaseForm(form));
+    return baseForm ? stemHebrewWord(listPrefixReadings(baseForm)) : removeSuffix(prefixReadings[0]);
   };
 }
