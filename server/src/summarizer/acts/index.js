@@ -1,3 +1,4 @@
+import { flatMapArray } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
 import { collectLinkTerms } from './action.js';
 import { findAddressee, resolveAudience } from './addressee.js';
@@ -41,9 +42,7 @@ const MAX_ACT_COUNT = 100;
 function listPassageTerms(sentence) {
   const { message, index } = sentence;
   const neighbours = message.sentences.slice(Math.max(index - 2, 0), index + 2);
-  return collectLinkTerms(
-    [].concat(...neighbours.filter((other) => isSameLine(other, sentence)).map((other) => other.tokens)),
-  );
+  return collectLinkTerms(flatMapArray(neighbours, (other) => (isSameLine(other, sentence) ? other.tokens : [])));
 }
 
 function addUtterance(turn, sentence, listActs, members) {
@@ -60,7 +59,8 @@ function addUtterance(turn, sentence, listActs, members) {
     addressee: findAddressee(sentence, members),
   };
   for (const act of acts) {
-    Object.assign(act, { turn, utterance });
+    act.turn = turn;
+    act.utterance = utterance;
     resolveAudience(act, turn.utterances.at(-1));
     (act.form === 'listEntry' ? turn.listEntries : turn.acts).push(act);
   }

@@ -15,6 +15,7 @@ const COLUMN_SEPARATOR = /^[^\n]*?(?:[:=→—]| [-–]|[-–]\s)/;
 const TRAILING_DASH = /^ *[-–]$/;
 const ORDINAL_SEPARATOR = /^[.)]/;
 const PROPER_NAME = /^(?:[A-Z][a-z]+(?: [A-Z][a-z]*)?|(?:משפחת )?[א-ת]+)$/;
+const NO_LIST = new Map();
 
 function removeBullets(tokens) {
   const isOrdinal = tokens[0].kind === 'number' && !tokens[0].date && ORDINAL_SEPARATOR.test(tokens[0].separator);
@@ -91,13 +92,13 @@ function createEntryAct({ sentence, tokens, name }, heading) {
  * @returns {Map<object, import('./act.js').Act[]>}
  */
 export function detectListEntries(message, members) {
-  if (!message.tokens.at(-1)?.lineIndex) return new Map();
+  if (!message.tokens.at(-1)?.lineIndex) return NO_LIST;
   const lines = message.sentences.flatMap((sentence) => parseLine(sentence, members));
   const namedLine = lines.find((line) => line.sender);
   // In a list of names that await a thing ("Tom -"), an open line is a name too, even if it is no member's.
   const listsNames = lines.some((line) => line.sender && line.right.length === 0);
   const entries = lines.flatMap((line) => readEntry(line, namedLine)).filter((entry) => entry.name || !listsNames);
-  if (entries.length < MIN_ENTRY_COUNT) return new Map();
+  if (entries.length < MIN_ENTRY_COUNT) return NO_LIST;
 
   const { index, tokens } = entries[0].sentence;
   const heading = message.sentences

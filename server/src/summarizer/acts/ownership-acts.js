@@ -72,7 +72,8 @@ export function detectAllocation(clause, { members }) {
   const pronoun = matchPhraseAt(tokens, start, SUBJECTS);
   const isOwn = pronoun?.label.startsWith('speaker') && clause.language === 'he';
   const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
-  const thing = owner ? tokens.slice(owner.end, owner.end + MAX_THING_LENGTH + 1) : [];
+  if (!owner) return null;
+  const thing = tokens.slice(owner.end, owner.end + MAX_THING_LENGTH + 1);
   if (!isThing(thing) || !isBareTaskNoun(thing.find((token) => token.kind !== 'number'))) return null;
   const action = createAction(clause, HANDLE, thing);
   return isOwn

@@ -29,7 +29,12 @@ const IMPLIED_LEMMAS = new Set(LEMMAS.values());
 
 function findLabel(index, { term, language, forms }) {
   if (!term) return null;
-  return index.get(language === 'he' ? forms.find((form) => index.has(form)) : term) ?? null;
+  if (language !== 'he') return index.get(term) ?? null;
+  for (const form of forms) {
+    const label = index.get(form);
+    if (label) return label;
+  }
+  return null;
 }
 
 /** Returns the kind ('document', 'food'…) of a token that is a task noun, or null. */

@@ -1,3 +1,4 @@
+import { flatMapArray } from '../text/collections.js';
 import { listFollowingSentences, listPrecedingSentences } from './context.js';
 
 const MAX_SOURCE_COUNT = 8;
@@ -16,17 +17,16 @@ const LOOKBEHIND_MESSAGE_COUNT = 30;
 
 /** Returns the earlier dated sentences that share a word with the task, nearest first: the event that it may be for. */
 function listSentencesOnSubject({ chat }, { acts: [act], message }) {
-  const terms = act.utterance.terms
-    .concat(...act.heading.map((sentence) => sentence.terms))
-    .slice(0, MAX_SUBJECT_TERM_COUNT);
+  const terms = flatMapArray([act.utterance, ...act.heading], (span) => span.terms).slice(0, MAX_SUBJECT_TERM_COUNT);
   const isOnSubject = (sentence) => sentence.dates.length > 0 && terms.some((term) => sentence.terms.includes(term));
   const sentences = [];
   for (let index = message.index - 1; index >= Math.max(message.index - LOOKBEHIND_MESSAGE_COUNT, 0); index--) {
     const earlier = chat.messages[index];
     const sentence = earlier.kind === 'text' && earlier.dates.length > 0 && earlier.sentences.find(isOnSubject);
     if (sentence) sentences.push(sentence);
+    if (sentences.length === MAX_SUBJECT_SENTENCE_COUNT) break;
   }
-  return sentences.slice(0, MAX_SUBJECT_SENTENCE_COUNT);
+  return sentences;
 }
 
 /** Returns the DatedSentences of `todo`, each once, at the position that ties it most closely to a source. */

@@ -1,9 +1,10 @@
 import { analyzeTurn } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
+import { mapArray } from '../text/collections.js';
+import { createModel } from '../text/model.js';
 import { buildDetail } from './detail.js';
 import { findDueDate } from './due-date.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
-import { createModel } from '../text/model.js';
 import { linkTurn } from './link-turn.js';
 import { indexOccasions } from './occasions.js';
 import { indexTaskDensity } from './task-density.js';
@@ -13,6 +14,7 @@ import { WEIGHTS } from './weights.js';
 
 /** A clearly worded task is dropped only on strong signs that it repeats another. */
 const MIN_CLEAR_TODO_SCORE = -1.2;
+const TRAINED_MODEL = createModel(WEIGHTS);
 
 function isRealTask(context, todo, dueDate) {
   const features = getTodoFeatures(context, todo, dueDate);
@@ -46,9 +48,9 @@ function buildTodoItem(context, todo, dueDate) {
  * Returns the to-do items of `chat`. It reads the messages once, in order, and keeps the state of every task.
  * A task for one of the digest's `events` is due on that event's day.
  */
-export function extractTodos(chat, events, model = createModel(WEIGHTS)) {
+export function extractTodos(chat, events, model = TRAINED_MODEL) {
   const occasions = indexOccasions(chat, events);
-  const turns = chat.messages.map((message) => analyzeTurn(message, chat.members));
+  const turns = mapArray(chat.messages, (message) => analyzeTurn(message, chat.members));
   const context = {
     chat,
     model,

@@ -109,7 +109,7 @@ function linkReminders(context, turn, todos, maxOverlap) {
 function listTodosOfOthers({ store }, { message, terms, concepts }) {
   const isOfOther = (todo) =>
     todo.status !== 'done' && todo.assignee !== message.sender && todo.lastMessage !== message;
-  return store.findCandidates(message, terms.concat(concepts)).filter(isOfOther);
+  return store.findCandidates(message, [...terms, ...concepts]).filter(isOfOther);
 }
 
 /** Links the "Me!" of "Me! I'll bring my own kit", so that what follows can be read as part of the accepted task. */

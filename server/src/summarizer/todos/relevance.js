@@ -16,6 +16,7 @@ const REPLY_MARKERS = [
 
 /** Returns the utterance of `turn` that says most about `todo`. */
 export function findRelevantUtterance(store, todo, turn) {
+  if (turn.utterances.length === 1) return turn.utterances[0];
   const isReply = ({ markers, pastVerbs }) =>
     pastVerbs.length > 0 || markers.some((marker) => REPLY_MARKERS.includes(marker));
   const getRelevance = (utterance) =>

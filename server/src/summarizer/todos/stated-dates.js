@@ -1,5 +1,6 @@
 import { listDueDates } from '../acts/dates.js';
 import { getDate } from '../dates/wall-clock.js';
+import { flatMapArray } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
 import { listDatedSentences } from './dated-sentences.js';
 import { isLikely, isPlausible } from './todo.js';
@@ -84,7 +85,7 @@ function isRevision({ turns }, todo, { date, day, sentence, source, position, is
 
 /** Returns the StatedDates that may be the due date of `todo`. The last revision replaces all dates before it. */
 export function listStatedDates(context, todo) {
-  const statedDates = listDatedSentences(context, todo).flatMap((location) => readDates(context, todo, location));
+  const statedDates = flatMapArray(listDatedSentences(context, todo), (location) => readDates(context, todo, location));
   const revisions = statedDates.filter((statedDate) => isRevision(context, todo, statedDate));
   const minIndex = Math.max(0, ...revisions.map(({ sentence }) => sentence.message.index));
   return statedDates.filter(({ sentence }) => sentence.message.index >= minIndex).slice(0, MAX_DATE_COUNT);
