@@ -1,3 +1,4 @@
+import { mapArray } from '../text/collections.js';
 import { detectLanguage } from '../text/spans.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { createLexemes } from './lexemes.js';
@@ -96,6 +97,9 @@ export function findDates(text, options) {
   const lexemes = createLexemes(text, tokens);
   const context = createContext(text, tokens, lexemes, options);
   const parts = shareWeeks(mergeParts(findParts(lexemes, context)), text).filter(isDate);
+  if (parts.length === 0) return [];
   const resolvedParts = shareDays(resolveDays(parts, context), text);
-  return resolvedParts.map((part, index) => createDateMatch(part, resolvedParts[index - 1], context));
+  return mapArray(resolvedParts, (part, index) =>
+    createDateMatch(part, index > 0 ? resolvedParts[index - 1] : null, context),
+  );
 }

@@ -40,8 +40,10 @@ Object.assign(BOUNDARY, { previous: BOUNDARY, next: BOUNDARY, preceding: BOUNDAR
 
 export const isDigits = (lexeme) => lexeme.token.kind === 'number';
 
-function getTokenTags({ kind, text }) {
-  if (kind !== 'number') return HEBREW_NUMERAL.test(text) ? HEBREW_NUMERAL_TAGS : NO_TAGS;
+function getTokenTags({ kind, text, normalized }) {
+  // Normalizing removes the geresh of a Hebrew numeral.
+  if (kind !== 'number')
+    return text.length > normalized.length && HEBREW_NUMERAL.test(text) ? HEBREW_NUMERAL_TAGS : NO_TAGS;
   if (!INTEGER.test(text)) return DIGIT_GROUP_TAGS;
   const cardinal = Number(text);
   if (!tagsByInteger.has(cardinal)) tagsByInteger.set(cardinal, createTags({ cardinal }));

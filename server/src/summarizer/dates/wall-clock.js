@@ -1,21 +1,39 @@
 // Arithmetic on wall-clock strings: '2026-11-05', '2026-11-05T08:00' and '2026-11-05T08:00:00'.
 // They have no time zone, so they are computed as UTC, where every day has 24 hours.
+import { DAY_MS } from '../text/time.js';
 
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const DAYS_PER_WEEK = 7;
 export const WEEKDAYS = { SUNDAY: 0, MONDAY: 1, TUESDAY: 2, WEDNESDAY: 3, THURSDAY: 4, FRIDAY: 5, SATURDAY: 6 };
 
-const MS_PER_MINUTE = 60_000;
-const MS_PER_DAY = MINUTES_PER_DAY * MS_PER_MINUTE;
+const MONTHS_PER_YEAR = 12;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
+const ZERO_CHAR_CODE = '0'.charCodeAt(0);
+const EPOCH_WEEKDAY = WEEKDAYS.THURSDAY;
 
-const padNumber = (number, length = 2) => String(number).padStart(length, '0');
+/** Chats name the same few hundred days again and again. */
+const datesByDayNumber = new Map();
 
-function formatDate(utcDate) {
-  const year = padNumber(utcDate.getUTCFullYear(), 4);
-  return `${year}-${padNumber(utcDate.getUTCMonth() + 1)}-${padNumber(utcDate.getUTCDate())}`;
+const padNumber = (number) => String(number).padStart(2, '0');
+const getModulo = (dividend, divisor) => ((dividend % divisor) + divisor) % divisor;
+
+/** Like `Number(value.slice(start, end))`, without the substring. */
+function parseDigits(value, start, end) {
+  let number = 0;
+  for (let index = start; index < end; index++) number = number * 10 + value.charCodeAt(index) - ZERO_CHAR_CODE;
+  return number;
+}
+
+/** Returns the days since 1970. A `month` or `day` out of range carries over. */
+const computeDayNumber = (year, month, day) => Date.UTC(year, month - 1, day) / DAY_MS;
+
+function formatDayNumber(dayNumber) {
+  if (!datesByDayNumber.has(dayNumber)) {
+    datesByDayNumber.set(dayNumber, getDate(new Date(dayNumber * DAY_MS).toISOString()));
+  }
+  return datesByDayNumber.get(dayNumber);
 }
 
 /** Returns the 'YYYY-MM-DD' part of `value`. */
@@ -30,46 +48,49 @@ export function getTime(value) {
 
 /** Returns `{ year, month, day }`, with January as month 1. */
 export function getDateFields(value) {
-  return { year: Number(value.slice(0, 4)), month: Number(value.slice(5, 7)), day: Number(value.slice(8, 10)) };
+  return { year: parseDigits(value, 0, 4), month: parseDigits(value, 5, 7), day: parseDigits(value, 8, 10) };
 }
 
-function getMidnightMs(value) {
+/** Returns the days from 1970 to the date of `value`. */
+export function parseDayNumber(value) {
   const { year, month, day } = getDateFields(value);
-  return Date.UTC(year, month - 1, day);
+  return computeDayNumber(year, month, day);
 }
 
 /** Returns the minutes since midnight, or null if `value` has no time. */
 export function getMinuteOfDay(value) {
   const time = getTime(value);
-  return time && Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
+  return time && parseDigits(time, 0, 2) * MINUTES_PER_HOUR + parseDigits(time, 3, 5);
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(value) {
-  return new Date(getMidnightMs(value)).getUTCDay();
+  return getModulo(parseDayNumber(value) + EPOCH_WEEKDAY, DAYS_PER_WEEK);
 }
 
 /** Returns the date, or null if the calendar has no such day. */
 export function createDate(year, month, day) {
-  const utcDate = new Date(Date.UTC(year, month - 1, day));
-  return utcDate.getUTCMonth() === month - 1 && utcDate.getUTCDate() === day ? formatDate(utcDate) : null;
+  const dayNumber = computeDayNumber(year, month, day);
+  const isInMonth = Number.isInteger(day) && day >= 1 && dayNumber < computeDayNumber(year, month + 1, 1);
+  return isInMonth && month >= 1 && month <= MONTHS_PER_YEAR ? formatDayNumber(dayNumber) : null;
 }
 
 /** Returns the date and time that is `minuteOfDay` minutes after the start of `date`, which may be on another day. */
 export function createDateTime(date, minuteOfDay) {
-  const utcDate = new Date(getMidnightMs(date) + minuteOfDay * MS_PER_MINUTE);
-  return `${formatDate(utcDate)}T${padNumber(utcDate.getUTCHours())}:${padNumber(utcDate.getUTCMinutes())}`;
+  const minutes = Math.floor(getModulo(minuteOfDay, MINUTES_PER_DAY));
+  const time = `${padNumber(Math.floor(minutes / MINUTES_PER_HOUR))}:${padNumber(minutes % MINUTES_PER_HOUR)}`;
+  return `${addDays(date, minuteOfDay / MINUTES_PER_DAY)}T${time}`;
 }
 
-/** Returns a date without a time. */
+/** Returns a date without a time. A fractional `dayCount` is rounded down. */
 export function addDays(value, dayCount) {
-  return formatDate(new Date(getMidnightMs(value) + dayCount * MS_PER_DAY));
+  return formatDayNumber(parseDayNumber(value) + Math.floor(dayCount));
 }
 
 /** Returns the last day of the month that is `monthOffset` months after the month of `value`. */
 export function getEndOfMonth(value, monthOffset = 0) {
   const { year, month } = getDateFields(value);
-  return formatDate(new Date(Date.UTC(year, month + monthOffset, 0)));
+  return formatDayNumber(computeDayNumber(year, month + monthOffset + 1, 0));
 }
 
 /** Returns the same day of a later month, or that month's last day if it is shorter. */
@@ -102,7 +123,7 @@ export function getWeekdayOfMonth(value, weekday, occurrence) {
 
 /** Returns the number of calendar days from `from` to `to`, which is negative if `to` is earlier. */
 export function countDaysBetween(from, to) {
-  return (getMidnightMs(to) - getMidnightMs(from)) / MS_PER_DAY;
+  return parseDayNumber(to) - parseDayNumber(from);
 }
 
 /** Returns the wall-clock date and time that the instant `epochMs` has in the IANA zone `timeZone`. */

@@ -1,6 +1,6 @@
 import * as en from '../languages/en/decision-cues.js';
 import * as he from '../languages/he/decision-cues.js';
-import { compileTables } from '../threads/compile-tables.js';
+import { compileTables } from '../text/cue-tables.js';
 
 export const {
   OWN_VERDICTS,

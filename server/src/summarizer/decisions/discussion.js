@@ -1,6 +1,6 @@
 import { matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS, HOUR_MS } from '../text/time.js';
-import { getDelayMs, listFollowingPosts } from '../threads/posts.js';
+import { listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
 import { STANCES } from './cues.js';
 
 const MAX_DISCUSSION_DISTANCE = 10;
@@ -34,9 +34,7 @@ export const isAgreement = (post) =>
 /** @returns {Discussion} */
 export function findDiscussion({ index, sender }, { posts }) {
   const post = posts[index];
-  const preceding = posts
-    .slice(Math.max(index - MAX_DISCUSSION_DISTANCE, 0), index)
-    .filter((earlier) => getDelayMs(earlier, post) <= MAX_DISCUSSION_DELAY_MS);
+  const preceding = listPrecedingPosts(post, posts, MAX_DISCUSSION_DISTANCE, MAX_DISCUSSION_DELAY_MS);
   const nextPosts = listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
   const isInThread = (other) => other.thread === post.thread;
   // A question on another subject takes over the "yes" that follows it.

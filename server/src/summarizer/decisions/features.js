@@ -41,15 +41,15 @@ export function describeWording(statement, keywords) {
 }
 
 /** Returns the features that show a choice being weighed before `statement`, or accepted after it. */
-export function describeDiscussion(statement, keywords, discussion, statementsByPost) {
+export function describeDiscussion(statement, keywords, discussion, statementsByIndex) {
   const { preceding, precedingInThread, following, replies } = discussion;
   const repeatsContent = (post) =>
     keywords.some((keyword) => keyword.kind !== 'name' && post.keywords.includes(keyword));
   const offersChoice = (post) =>
     post.message.kind === 'poll' ||
-    statementsByPost.get(post).some(({ cues }) => cues.has('proposal')) ||
+    statementsByIndex[post.message.index].some(({ cues }) => cues.has('proposal')) ||
     hasPhrase(post.message.tokens, ALTERNATIVE_WORDS);
-  const closesDiscussion = (post) => statementsByPost.get(post).some(({ content }) => content.length === 0);
+  const closesDiscussion = (post) => statementsByIndex[post.message.index].some(({ content }) => content.length === 0);
   const isProposal = getForm(statement) === 'proposal';
   const supportCount = countSenders(replies.filter(isAgreement));
   const isOpposed = replies.some((reply) => getStance(reply) === 'objection');
@@ -66,10 +66,10 @@ export function describeDiscussion(statement, keywords, discussion, statementsBy
 }
 
 /** Tells the plain cases, which need no discussion around them: "We decided…", or a proposal that several accept. */
-export function isExplicitDecision(features) {
-  const { form, isQuestion, hasDoubt, isPersonal, hasLaughter, isLaughedAt, hasNoKeyword } = features;
-  if (hasLaughter || isLaughedAt || hasNoKeyword) return false;
+export function isExplicitDecision({ wording, discussion }) {
+  const { form, isQuestion, hasDoubt, isPersonal, hasLaughter, hasNoKeyword, hasDate } = wording;
+  if (hasLaughter || discussion.isLaughedAt || hasNoKeyword) return false;
   // An accepted proposal with a date is an event.
-  if (features.isSupportedProposal || features.isClosedProposal) return !features.hasDate;
+  if (discussion.isSupportedProposal || discussion.isClosedProposal) return !hasDate;
   return EXPLICIT_FORMS.includes(form) && !isQuestion && !hasDoubt && !isPersonal;
 }

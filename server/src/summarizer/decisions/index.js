@@ -1,30 +1,30 @@
 import { buildItem } from '../text/build-item.js';
+import { flatMapArray, mapArray } from '../text/collections.js';
 import { capitalize } from '../threads/wording.js';
 import { findDiscussion, isAgreement } from './discussion.js';
 import { describeDiscussion, describeWording, isExplicitDecision } from './features.js';
 import { mergeDecisions } from './merge.js';
 import { readPollDecision } from './polls.js';
-import { getForm, listStatements } from './statements.js';
+import { listStatements } from './statements.js';
 import { writeDecision } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
 
 /** @returns {import('./merge.js').Decision | null} */
-function readStatementDecision(statement, conversation, statementsByPost) {
+function readStatementDecision(statement, conversation, statementsByIndex) {
   const { sentence, content, cues } = statement;
-  if (content.length === 0) return null;
   const keywords = conversation.listKeywords(content);
+  // Without a cue or a keyword, "ok, see you at 5" is only an acknowledgement.
+  if (content.length === 0 || (keywords.length === 0 && cues.size === 0)) return null;
   const discussion = findDiscussion(sentence.message, conversation);
-  const features = {
-    ...describeWording(statement, keywords),
-    ...describeDiscussion(statement, keywords, discussion, statementsByPost),
-  };
+  const wording = describeWording(statement, keywords);
+  const features = { wording, discussion: describeDiscussion(statement, keywords, discussion, statementsByIndex) };
   const score = conversation.model.score('decision', statement, features);
   const isDecision = score >= MIN_DECISION_SCORE || isExplicitDecision(features);
   if (!isDecision && (!cues.has('reversal') || cues.has('personal'))) return null;
 
+  const { form, hasSeveralCues } = wording;
   const { title, detail } = writeDecision(statement, keywords, discussion, conversation);
-  const form = getForm(statement);
   const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
   return {
     form,
@@ -34,7 +34,7 @@ function readStatementDecision(statement, conversation, statementsByPost) {
     keywords,
     sources: agreement ? [sentence, agreement.message] : [sentence],
     poll: null,
-    isTentative: !isDecision || (form === 'reversal' && !features.hasSeveralCues),
+    isTentative: !isDecision || (form === 'reversal' && !hasSeveralCues),
     change: ['reversal', 'replacement'].find((label) => cues.has(label)),
   };
 }
@@ -44,13 +44,14 @@ function readStatementDecision(statement, conversation, statementsByPost) {
  * @param {import('../threads/index.js').Conversation} conversation
  */
 export function extractDecisions(conversation) {
-  const statementsByPost = new Map(conversation.posts.map((post) => [post, listStatements(post.message)]));
-  const candidates = conversation.posts.flatMap((post) => {
-    if (post.message.kind === 'poll') return readPollDecision(post.message, conversation);
-    return statementsByPost
-      .get(post)
-      .map((statement) => readStatementDecision(statement, conversation, statementsByPost));
-  });
+  const { messages } = conversation.chat;
+  const statementsByIndex = mapArray(messages, listStatements);
+  const readDecision = (statement) => readStatementDecision(statement, conversation, statementsByIndex);
+  const candidates = flatMapArray(messages, (message) =>
+    message.kind === 'poll'
+      ? [readPollDecision(message, conversation)]
+      : mapArray(statementsByIndex[message.index], readDecision),
+  );
   return mergeDecisions(candidates.filter(Boolean), conversation).map(({ title, detail, sources, poll }) =>
     buildItem({ type: 'decision', title: capitalize(title), detail, sources, poll }),
   );

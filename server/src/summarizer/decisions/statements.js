@@ -1,4 +1,5 @@
 import { QUESTION_TYPES } from '../questions/cues.js';
+import { mapArray } from '../text/collections.js';
 import { findPhrases, matchPhraseAt } from '../text/phrases.js';
 import { endsWithConclusion, findContent, findOption } from './content.js';
 import { CONCLUSION_OPENINGS, DECISION_CUES, DIGRESSIONS } from './cues.js';
@@ -51,14 +52,21 @@ function isCueInPosition(sentence, match) {
   return match.label !== 'proposal' || match.end < sentence.tokens.length || sentence.hasQuestionMark;
 }
 
+function isConclusion({ tokens, clauses }) {
+  if (matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) || endsWithConclusion(tokens)) return true;
+  return clauses.length > 1 && endsWithConclusion(clauses[0].tokens);
+}
+
+/** Tells cheaply whether `sentence` can be a statement, which most cannot. */
+function mayBeStatement(sentence) {
+  const isStatementCue = ({ label }) => label === 'proposal' || ANNOUNCING_CUES.includes(label);
+  return isConclusion(sentence) || findPhrases(sentence.tokens, DECISION_CUES).some(isStatementCue);
+}
+
 function analyzeSentence(sentence) {
-  const { tokens } = sentence;
-  const matches = findPhrases(tokens, DECISION_CUES).filter((match) => isCueInPosition(sentence, match));
-  const isConclusion =
-    matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) !== null ||
-    endsWithConclusion(tokens) ||
-    endsWithConclusion(sentence.clauses[0].tokens);
-  return { sentence, matches, cues: new Set(matches.map((match) => match.label)), isConclusion, content: [] };
+  const matches = findPhrases(sentence.tokens, DECISION_CUES).filter((match) => isCueInPosition(sentence, match));
+  const cues = new Set(mapArray(matches, (match) => match.label));
+  return { sentence, matches, cues, isConclusion: isConclusion(sentence), content: findContent(sentence, matches) };
 }
 
 const isCandidate = (statement) =>
@@ -88,12 +96,9 @@ export function isReadable({ kind, sentences }) {
 
 /** @returns {Statement[]} */
 export function listStatements(message) {
-  if (!isReadable(message)) return [];
-  const statements = message.sentences
-    .filter(({ tokens }) => tokens.length <= MAX_SENTENCE_TOKEN_COUNT)
-    .map(analyzeSentence);
-  if (!statements.some(isCandidate)) return [];
-  for (const statement of statements) statement.content = findContent(statement.sentence, statement.matches);
+  if (!isReadable(message) || !message.sentences.some(mayBeStatement)) return [];
+  const sentences = message.sentences.filter(({ tokens }) => tokens.length <= MAX_SENTENCE_TOKEN_COUNT);
+  const statements = mapArray(sentences, analyzeSentence);
 
   const kept = statements.filter((statement, index) => {
     // "The board voted last night" has a date, but no content.

@@ -54,7 +54,7 @@ function isAboutAccessory({ clause: { tokens }, start, prefix }) {
   return Boolean(noun?.term) && !hasPhrase([noun], EVENT_ASPECTS);
 }
 
-function leavesEventAsItIs({ anchor, keywords, cues }) {
+function isEventUnaffected({ anchor, keywords, cues }) {
   const isOnlyAccessory = keywords.length > 0 && keywords.every(isAboutAccessory);
   return isOnlyAccessory || cues.has('denial') || isConditional(anchor);
 }
@@ -68,7 +68,7 @@ export function classifyAct(passage) {
   const isConfirmed = cues.has('confirmation');
   const isTentative = anchor.isQuestion || opensWithInversion(anchor.tokens) || cues.has('proposal');
   if (anchor.message.kind === 'poll' || (isTentative && !isConfirmed)) return 'proposal';
-  if (isCancellation(passage)) return leavesEventAsItIs(passage) ? 'aside' : 'cancellation';
-  if (isChange(passage)) return leavesEventAsItIs(passage) ? 'aside' : 'change';
+  if (isCancellation(passage)) return isEventUnaffected(passage) ? 'aside' : 'cancellation';
+  if (isChange(passage)) return isEventUnaffected(passage) ? 'aside' : 'change';
   return isAside(anchor, cues) && !isConfirmed ? 'aside' : 'statement';
 }

@@ -1,6 +1,7 @@
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compileBilingualPhrases, findPhrase, findPhrases } from '../text/phrases.js';
+import { collectLabels } from '../text/cue-tables.js';
+import { compileBilingualPhrases, findPhrase, hasPhrase } from '../text/phrases.js';
 
 const CUES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
 const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
@@ -10,12 +11,6 @@ const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRE
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 
 const MAX_SETTLING_WORD_COUNT = 3;
-const NO_LABELS = new Set();
-
-function collectLabels(tokens, table) {
-  const matches = findPhrases(tokens, table);
-  return matches.length > 0 ? new Set(matches.map((match) => match.label)) : NO_LABELS;
-}
 
 /** Returns the set of keys of EVENT_CUES that occur in `tokens`. */
 export function findCues(tokens) {
@@ -36,7 +31,7 @@ export function statesOpenDate(sentence) {
 }
 
 export function statesPrivatePlan({ tokens }) {
-  return findPhrase(tokens, PRIVATE_PLAN_CUES) !== null;
+  return hasPhrase(tokens, PRIVATE_PLAN_CUES);
 }
 
 export function hasChangeCue(tokens) {
@@ -51,9 +46,9 @@ export function isConclusion(clause) {
 
 /** Matches a `sentence` that ends a discussion with a date: "8:15 then", "אז בשלישי". */
 export function settlesDate({ tokens, terms, dates, isQuestion }) {
+  if (dates.length === 0 || terms.length > 0 || isQuestion) return false;
   const isMarked = [tokens[0], tokens.at(-1)].some(({ normalized }) => CONCLUSION_WORDS.includes(normalized));
-  if (!isMarked || dates.length === 0 || terms.length > 0 || isQuestion) return false;
-  return tokens.filter(({ date }) => !date).length <= MAX_SETTLING_WORD_COUNT;
+  return isMarked && tokens.filter(({ date }) => !date).length <= MAX_SETTLING_WORD_COUNT;
 }
 
 /** Returns 'before' or 'after' if `sentence` brings something forward or postpones it, and otherwise null. */

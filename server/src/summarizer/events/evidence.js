@@ -60,7 +60,7 @@ function isPlainStatement({ act, anchor, keyword, name, day, time }) {
 }
 
 function describeName(mention) {
-  if (!mention.keyword) return {};
+  if (!mention.keyword) return null;
   const { category, isBackground, clause } = mention.keyword;
   return {
     category,
@@ -121,8 +121,11 @@ function describeWording(mention) {
 }
 
 export function scoreMention(mention) {
-  const featureGroups = [describeName(mention), describeDetails(mention), describeWording(mention)];
-  return featureGroups.reduce((score, features) => score + sumWeights(MENTION_WEIGHTS, features), 0);
+  return sumWeights(MENTION_WEIGHTS, {
+    name: describeName(mention),
+    details: describeDetails(mention),
+    wording: describeWording(mention),
+  });
 }
 
 /** Returns the score of `event` once the whole chat has been read. */

@@ -93,11 +93,17 @@ export function findKeywords(sentence) {
   const keywords = [];
   for (const clause of sentence.clauses) {
     const matches = findPhrases(clause.tokens, KEYWORDS);
-    matches.forEach((match, index) =>
-      keywords.push(createKeyword(clause, match, matches[index - 1], matches[index + 1])),
-    );
+    for (let index = 0; index < matches.length; index++) {
+      const keyword = createKeyword(
+        clause,
+        matches[index],
+        index > 0 ? matches[index - 1] : null,
+        matches.at(index + 1),
+      );
+      if (hasEventSense(keyword)) keywords.push(keyword);
+    }
   }
-  return keywords.filter(hasEventSense);
+  return keywords;
 }
 
 /** Tells whether `keyword` refers to something known: "the party", "המסיבה". */

@@ -46,24 +46,29 @@ function isInConversation({ message }, event) {
   return lastMessage === message ? event.isCancelled : isSameConversation(lastMessage, message);
 }
 
+const getModifierTerms = (event) => event.name?.modifierTerms ?? event.mentions[0].anchor.terms;
+
+function sharesModifier({ terms, keyword }, event) {
+  const headTerm = event.name && keyword?.clause.tokens[keyword.start].term;
+  return getModifierTerms(event).some((term) => term !== headTerm && terms.includes(term));
+}
+
 function compareNames(mention, event) {
   const { terms, name, keyword } = mention;
-  const eventModifiers = event.name?.modifierTerms ?? event.mentions[0].anchor.terms;
-  const headTerm = event.name && keyword?.clause.tokens[keyword.start].term;
-  const sharesModifier = eventModifiers.some((term) => term !== headTerm && terms.includes(term));
+  const hasSharedModifier = sharesModifier(mention, event);
   const hasOwnModifier = name?.modifierTerms.length > 0 && !keyword?.isBackground;
   return {
     sharesConcept: sharesConcept(mention, event),
     sharesHeadNoun: keyword !== null && keyword.concept === event.keyword?.concept,
-    sharesModifier,
+    sharesModifier: hasSharedModifier,
     sharesPlace: event.place?.terms.some((term) => terms.includes(term)),
     hasOtherConcept: hasOtherConcept(mention, event),
-    hasOtherModifier: hasOwnModifier && eventModifiers.length > 0 && !sharesModifier,
+    hasOtherModifier: hasOwnModifier && getModifierTerms(event).length > 0 && !hasSharedModifier,
   };
 }
 
 function compareDays(mention, event, isNamed) {
-  if (!event.date) return {};
+  if (!event.date) return null;
   const mayDiffer = mayChangeDay(mention, event);
   const isOldDay = (day) => (mayDiffer || day.isRejected) && isOnEventDay({ day, date: getDate(day.value) }, event);
   const namesOldDay = mention.otherDays.some(isOldDay);
@@ -81,20 +86,20 @@ function compareDays(mention, event, isNamed) {
 }
 
 function compareTimes(mention, event) {
-  if (!mention.time || !event.time || event.endDate) return {};
+  if (!mention.time || !event.time || event.endDate) return null;
   const isSameTime = readTime(mention.time, event.time).start === event.time.start;
   return { isSameTime, isOtherTime: !isSameTime && !mayChangeTime(mention, event) };
 }
 
 function describeConversation(mention, event) {
-  if (!isInConversation(mention, event)) return {};
+  if (!isInConversation(mention, event)) return null;
   const { keyword, day } = mention;
   const hasCompatibleDay = isUpdate(mention) || !day || !event.date || mayChangeDay(mention, event);
   return { isInConversation: true, isUnnamedFollowUp: (!keyword || keyword.isBackground) && hasCompatibleDay };
 }
 
 function describeUpdate(mention, event) {
-  if (!isUpdate(mention)) return {};
+  if (!isUpdate(mention)) return null;
   const { sentAt } = mention.message;
   return {
     isUpdateByOrganizer: isFromOrganizer(mention, event),
@@ -105,18 +110,16 @@ function describeUpdate(mention, event) {
 }
 
 function scoreLink(mention, event) {
-  const names = compareNames(mention, event);
-  const isNamed = names.sharesConcept || names.sharesModifier;
-  const isRelated = isNamed || isUpdate(mention) || mention.date === event.date || isInConversation(mention, event);
+  const isNamed = sharesConcept(mention, event) || sharesModifier(mention, event);
+  const isRelated = isNamed || mention.date === event.date || isInConversation(mention, event) || isUpdate(mention);
   if (!isRelated) return 0;
-  const featureGroups = [
-    names,
-    compareDays(mention, event, isNamed),
-    compareTimes(mention, event),
-    describeConversation(mention, event),
-    describeUpdate(mention, event),
-  ];
-  return featureGroups.reduce((score, features) => score + sumWeights(LINK_WEIGHTS, features), 0);
+  return sumWeights(LINK_WEIGHTS, {
+    names: compareNames(mention, event),
+    days: compareDays(mention, event, isNamed),
+    times: compareTimes(mention, event),
+    conversation: describeConversation(mention, event),
+    update: describeUpdate(mention, event),
+  });
 }
 
 function findLikeliestEvent(mention, events) {

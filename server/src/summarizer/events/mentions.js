@@ -1,4 +1,5 @@
 import { findPostponement } from '../dates/postponement.js';
+import { flatMapArray } from '../text/collections.js';
 import { classifyAct } from './acts.js';
 import { findResponders } from './conversation.js';
 import { findMoveDirection, statesOpenDate } from './cues.js';
@@ -20,18 +21,13 @@ import { selectKeyword, selectPlace, selectTime } from './select.js';
  * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
  * @property {{ accepting: string[], objecting: string[] } | null} responders The senders who answer a proposal.
- * @property {string} [description] The item's detail, for a message that WhatsApp formatted.
- * @property {boolean} [isAnswer] Gives the time that the previous message asked for.
- * @property {boolean} [isEventCard] Is a WhatsApp event or its cancellation notice, so `name` is exact.
+ * @property {string | null} description The item's detail, for a message that WhatsApp formatted.
+ * @property {boolean} isAnswer Gives the time that the previous message asked for.
+ * @property {boolean} isEventCard Is a WhatsApp event or its cancellation notice, so `name` is exact.
  */
 
-/** @returns {Mention} */
-export function createMention(passage, chat) {
-  const { anchor, sentences, day, otherDays, keywords, cues, passageCues } = passage;
-  const { message } = anchor;
-  const act = classifyAct(passage);
-  const keyword = selectKeyword(passage, chat.members);
-  const name = keyword && buildName(keyword, chat.members);
+/** Returns a Mention of `passage` that states nothing but its day. */
+export function createBlankMention({ anchor, sentences, day, otherDays, keywords, cues, passageCues }) {
   return {
     anchor,
     sentences,
@@ -40,17 +36,38 @@ export function createMention(passage, chat) {
     keywords,
     cues,
     passageCues,
-    message,
-    terms: sentences.flatMap(({ terms }) => terms),
-    act,
-    keyword,
-    name,
+    message: anchor.message,
+    terms: flatMapArray(sentences, ({ terms }) => terms),
+    act: 'statement',
+    keyword: null,
+    name: null,
     date: null,
-    time: selectTime(passage),
-    place: act === 'aside' && !day ? null : selectPlace(passage, name, chat.members),
-    postponement: act === 'change' && !day ? findPostponement(message.text, anchor.tokens) : null,
-    moveDirection: act === 'change' ? findMoveDirection(anchor) : null,
-    isDateOpen: (keyword !== null || act === 'change') && !anchor.isQuestion && sentences.some(statesOpenDate),
-    responders: act === 'proposal' ? findResponders(message, chat) : null,
+    time: null,
+    place: null,
+    postponement: null,
+    moveDirection: null,
+    isDateOpen: false,
+    responders: null,
+    description: null,
+    isAnswer: false,
+    isEventCard: false,
   };
+}
+
+/** @returns {Mention} */
+export function createMention(passage, chat) {
+  const mention = createBlankMention(passage);
+  const { anchor, sentences, day, message } = mention;
+  const act = classifyAct(passage);
+  mention.act = act;
+  mention.keyword = selectKeyword(passage, chat.members);
+  mention.name = mention.keyword && buildName(mention.keyword, chat.members);
+  mention.time = selectTime(passage);
+  mention.isDateOpen =
+    (mention.keyword !== null || act === 'change') && !anchor.isQuestion && sentences.some(statesOpenDate);
+  if (day || act !== 'aside') mention.place = selectPlace(passage, mention.name, chat.members);
+  if (act === 'change' && !day) mention.postponement = findPostponement(message.text, anchor.tokens);
+  if (act === 'change') mention.moveDirection = findMoveDirection(anchor);
+  if (act === 'proposal') mention.responders = findResponders(message, chat);
+  return mention;
 }

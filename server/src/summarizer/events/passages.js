@@ -1,4 +1,5 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
+import { flatMapArray, mapArray } from '../text/collections.js';
 import { findCues, settlesDate } from './cues.js';
 import { selectDay } from './days.js';
 import { findKeywords } from './keywords.js';
@@ -25,8 +26,8 @@ const UPDATE_CUES = ['confirmation', 'rescheduling', 'alteration', 'cancellation
 
 function describeSentences(sentences) {
   let paragraphIndex = 0;
-  return sentences.map((sentence, index) => {
-    const separator = sentences[index - 1]?.tokens.at(-1).separator;
+  return mapArray(sentences, (sentence, index) => {
+    const separator = index > 0 && sentences[index - 1].tokens.at(-1).separator;
     if (separator && (LIST_NUMBER.test(sentence.text) || PARAGRAPH_BREAK.test(separator))) paragraphIndex++;
     const cues = settlesDate(sentence)
       ? new Set([...findCues(sentence.tokens), 'confirmation'])
@@ -44,8 +45,10 @@ function isDayOfReport({ day, sentence }, nextEntry) {
 function listNeighbours(anchor, entries, step) {
   const neighbours = [];
   while (neighbours.length < MAX_SENTENCE_DISTANCE) {
-    const entry = entries[anchor.index + step * (neighbours.length + 1)];
-    if (!entry || (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? ''))) break;
+    const index = anchor.index + step * (neighbours.length + 1);
+    if (index < 0 || index >= entries.length) break;
+    const entry = entries[index];
+    if (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? '')) break;
     // An invitation often has its name in a paragraph of its own, above the date.
     const mayBeHeading = step === -1 && [anchor, ...neighbours].every(({ keywords }) => keywords.length === 0);
     if (entry.paragraphIndex !== anchor.paragraphIndex && !mayBeHeading) break;
@@ -57,17 +60,17 @@ function listNeighbours(anchor, entries, step) {
 function createPassage(anchor, entries) {
   const passageEntries = [anchor, ...listNeighbours(anchor, entries, -1), ...listNeighbours(anchor, entries, 1)];
   passageEntries.sort((left, right) => Math.abs(left.index - anchor.index) - Math.abs(right.index - anchor.index));
-  const nearbyDates = entries
-    .slice(Math.max(anchor.index - 1, 0), anchor.index + 2)
-    .flatMap(({ sentence }) => sentence.dates);
+  const nearbyEntries = entries.slice(Math.max(anchor.index - 1, 0), anchor.index + 2);
+  const nearbyDates = flatMapArray(nearbyEntries, ({ sentence }) => sentence.dates);
   return {
     anchor: anchor.sentence,
-    sentences: passageEntries.map(({ sentence }) => sentence),
+    sentences: mapArray(passageEntries, ({ sentence }) => sentence),
     day: anchor.day,
     otherDays: nearbyDates.filter((date) => date.hasDay && date !== anchor.day),
-    keywords: passageEntries.flatMap(({ keywords }) => keywords),
+    keywords: flatMapArray(passageEntries, ({ keywords }) => keywords),
     cues: anchor.cues,
-    passageCues: passageEntries.length === 1 ? anchor.cues : new Set(passageEntries.flatMap(({ cues }) => [...cues])),
+    passageCues:
+      passageEntries.length === 1 ? anchor.cues : new Set(flatMapArray(passageEntries, ({ cues }) => [...cues])),
   };
 }
 
@@ -92,7 +95,8 @@ export function findPassages(sentences) {
   );
   if (!entries.some((entry) => mayAddDetails(entry) || mayDateEvent(entry))) return [];
   for (const entry of entries) if (isDayOfReport(entry, entries[entry.index + 1])) entry.day = null;
-  const passages = entries.filter(({ day }) => day).map((entry) => createPassage(entry, entries));
+  const datedEntries = entries.filter(({ day }) => day);
+  const passages = mapArray(datedEntries, (entry) => createPassage(entry, entries));
   for (const entry of entries) {
     const isCovered = passages.some((passage) => passage.sentences.includes(entry.sentence));
     if (!isCovered && mayAddDetails(entry)) passages.push(createPassage(entry, entries));

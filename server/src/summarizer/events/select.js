@@ -1,6 +1,6 @@
 // Chooses among the several nouns, times and places that a Passage may have.
 import { getTime } from '../dates/wall-clock.js';
-import { findBest } from '../text/collections.js';
+import { findBest, flatMapArray } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { findCues, hasChangeCue, isConclusion } from './cues.js';
 import { isStartDate } from './days.js';
@@ -49,12 +49,12 @@ export function selectKeyword(passage, members) {
 /** Prefers the start to other times, as in "doors 6:30, show at 7". */
 export function selectTime({ sentences, day, anchor }) {
   if (day && getTime(day.value)) return day;
-  const candidates = sentences
-    .flatMap((sentence) => sentence.clauses)
-    .flatMap((clause) => clause.dates.map((date) => ({ date, clause })))
-    .filter(({ date }) => getTime(date.value) && isStartDate(date, anchor.message));
-  const rateTime = ({ clause }) => Number(isConclusion(clause)) - 2 * Number(findCues(clause.tokens).has('sideTime'));
-  return findBest(candidates, rateTime, -Infinity)?.date ?? null;
+  const isStartTime = (date) => getTime(date.value) !== null && isStartDate(date, anchor.message);
+  const clauses = flatMapArray(sentences, (sentence) => sentence.clauses).filter(({ dates }) =>
+    dates.some(isStartTime),
+  );
+  const rateClause = (clause) => Number(isConclusion(clause)) - 2 * Number(findCues(clause.tokens).has('sideTime'));
+  return findBest(clauses, rateClause, -Infinity)?.dates.find(isStartTime) ?? null;
 }
 
 /** Matches the second place of "the hall has a leak, so we're moving to the gym". */
@@ -64,9 +64,9 @@ function isNewVenue({ isDestination, sentence, startOffset }) {
 }
 
 export function selectPlace({ sentences, anchor }, name, members) {
-  const places = sentences
-    .flatMap((sentence) => findPlaces(sentence, members))
-    .filter((place) => !name?.text.startsWith(place.text));
+  const places = flatMapArray(sentences, (sentence) => findPlaces(sentence, members)).filter(
+    (place) => !name?.text.startsWith(place.text),
+  );
   const ratePlace = (place) => place.confidence - Number(place.sentence !== anchor);
   return places.find(isNewVenue) ?? findBest(places, ratePlace, CONFIDENCE.GUESSED);
 }

@@ -2,6 +2,7 @@ import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { findBest } from '../text/collections.js';
 import { sliceText, splitAtBoundaries } from '../text/spans.js';
+import { capitalize } from '../threads/wording.js';
 import { trimStatement } from './names/statement.js';
 
 const LANGUAGES = { en, he };
@@ -14,7 +15,7 @@ const MAX_RATED_TERM_COUNT = 2;
 const MIN_STATEMENT_RATING = 2;
 
 export function toSentenceCase(text) {
-  return text.charAt(0).toUpperCase() + (SHOUTED_TEXT.test(text) ? text.slice(1).toLowerCase() : text.slice(1));
+  return capitalize(SHOUTED_TEXT.test(text) ? text.toLowerCase() : text);
 }
 
 /** Splits `clause` into the runs of words that are neither a date nor in `place`. A holiday can be the subject. */

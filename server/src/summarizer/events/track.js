@@ -1,4 +1,5 @@
 import { countDaysBetween, getDate } from '../dates/wall-clock.js';
+import { flatMapArray, mapArray } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { startEvent } from './announcement.js';
 import { mayUpdate } from './authority.js';
@@ -19,7 +20,8 @@ const MAX_REVIVAL_DAYS = 7;
 
 function findMentions(message, chat) {
   return (
-    readWhatsAppMessage(message, chat) ?? findPassages(message.sentences).map((passage) => createMention(passage, chat))
+    readWhatsAppMessage(message, chat) ??
+    mapArray(findPassages(message.sentences), (passage) => createMention(passage, chat))
   );
 }
 
@@ -31,10 +33,10 @@ function followEvent(mention, openEvents) {
   return event;
 }
 
-function isOpen({ date, endDate, isCancelled, keyword, score, mentions }, { sentAt, timeMs }) {
+function isOpen({ date, endDate, isCancelled, keyword, score, mentions }, today, timeMs) {
   if (score < MIN_EVENT_SCORE && timeMs - mentions.at(-1).message.timeMs > DOUBTFUL_EVENT_TIMEOUT_MS) return false;
-  if (date === null || (endDate ?? date) >= getDate(sentAt)) return true;
-  return isCancelled && keyword?.category !== 'activity' && countDaysBetween(date, sentAt) <= MAX_REVIVAL_DAYS;
+  if (date === null || (endDate ?? date) >= today) return true;
+  return isCancelled && keyword?.category !== 'activity' && countDaysBetween(date, today) <= MAX_REVIVAL_DAYS;
 }
 
 /** Reads `chat` in order, and returns the final EventState of every candidate event. */
@@ -43,8 +45,10 @@ export function trackEvents(chat) {
   const unlinkedMentions = [];
   // The events that have not happened yet, most recently mentioned first.
   let openEvents = [];
-  for (const mention of chat.messages.flatMap((message) => findMentions(message, chat))) {
-    openEvents = openEvents.filter((event) => isOpen(event, mention.message));
+  for (const mention of flatMapArray(chat.messages, (message) => findMentions(message, chat))) {
+    const { sentAt, timeMs } = mention.message;
+    const today = getDate(sentAt);
+    openEvents = openEvents.filter((event) => isOpen(event, today, timeMs));
     Object.assign(mention, resolveDayInContext(mention, chat, openEvents));
     const event = followEvent(mention, openEvents) ?? startEvent(mention, unlinkedMentions);
     if (event) {

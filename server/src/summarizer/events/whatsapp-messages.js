@@ -7,7 +7,7 @@ import { findBest } from '../text/collections.js';
 import { collectTerms } from '../text/spans.js';
 import { splitTokens } from '../text/token-patterns.js';
 import { findKeywords } from './keywords.js';
-import { createMention } from './mentions.js';
+import { createBlankMention, createMention } from './mentions.js';
 import { findPassages } from './passages.js';
 import { CONFIDENCE } from './places/place.js';
 
@@ -46,29 +46,15 @@ function createStructuredMention(message, nameText, fields) {
   const keywords = message.sentences
     .flatMap(findKeywords)
     .filter(({ clause, start }) => terms.includes(clause.tokens[start].term));
-  return {
-    anchor: message.sentences[0],
-    sentences: message.sentences,
-    day: null,
-    otherDays: [],
-    terms,
-    date: null,
-    keywords,
-    message,
-    act: 'statement',
-    keyword: keywords[0] ?? null,
-    name: nameText && { text: nameText, isBare: false, terms, modifierTerms: terms },
-    time: null,
-    place: null,
-    postponement: null,
-    moveDirection: null,
-    isDateOpen: false,
-    responders: null,
-    description: '',
-    cues: new Set(['confirmation']),
-    passageCues: new Set(),
-    ...fields,
-  };
+  const { sentences } = message;
+  const cues = new Set(['confirmation']);
+  const passage = { anchor: sentences[0], sentences, day: null, otherDays: [], keywords, cues, passageCues: new Set() };
+  const name = nameText && { text: nameText, isBare: false, terms, modifierTerms: terms };
+  return Object.assign(
+    createBlankMention(passage),
+    { terms, keyword: keywords[0] ?? null, name, description: '' },
+    fields,
+  );
 }
 
 function readEventCard(message, { timeZone }) {

@@ -6,7 +6,7 @@ const HEBREW_DEFINITE_ADJECTIVE = /^ה(?:.{3,}ית?|(?:חדש|יש[ןנ]|גדו�
 const TITLE_ABBREVIATION = /^(?:St|Dr|Mrs?|Ms|Mt|vs)$/;
 
 export function isCapitalized(token) {
-  return CAPITALIZED.test(token.text);
+  return token.text !== token.normalized && CAPITALIZED.test(token.text);
 }
 
 /** Returns ה if a noun that loses its `prefix` still needs the article, as באולם החדש does for its adjective. */

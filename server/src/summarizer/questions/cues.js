@@ -1,6 +1,6 @@
 import * as en from '../languages/en/question-cues.js';
 import * as he from '../languages/he/question-cues.js';
-import { compileTables } from '../threads/compile-tables.js';
+import { compileTables } from '../text/cue-tables.js';
 
 export const {
   INVERSIONS,

@@ -15,7 +15,7 @@ const DISQUALIFYING_FEATURES = [
   'isEmphatic',
   'hasLaughter',
   'isRequest',
-  'isTakenTodo',
+  'isAssignedTodo',
   'asksForChoice',
 ];
 const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
@@ -67,7 +67,7 @@ export function describeQuestion(question, { following, statements, direct, late
     keywordCount: Math.log1p(keywords.length),
     hasContext: message.sentences.length > 1,
     hasSubjectNoun: keywords.some((keyword) => keyword.kind === 'subjectNoun'),
-    isTakenTodo: post.keywords.some(({ item }) => item?.assignee || item?.assignedToAll),
+    isAssignedTodo: post.keywords.some(({ item }) => item?.assignee || item?.assignedToAll),
     isFollowedByTodo: following[0]?.newItemType === 'todo',
     firstReplyForm: first ? getAnswerForm(question, first, members) : 'none',
     promptness: first ? measurePromptness(post, first) : 0,

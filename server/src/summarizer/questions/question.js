@@ -1,6 +1,6 @@
-import { findBest } from '../text/collections.js';
-import { findPhrase, findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { collectLabels } from '../threads/compile-tables.js';
+import { findBest, mapArray } from '../text/collections.js';
+import { collectLabels } from '../text/cue-tables.js';
+import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { removePreamble } from '../threads/wording.js';
 import {
   ANSWER_CUES,
@@ -33,7 +33,7 @@ function findQuestionSign(sentence) {
   const { tokens, text } = sentence;
   if (sentence.hasQuestionMark) return 'questionMark';
   if (tokens.length < MIN_TOKEN_COUNT || text.endsWith('!')) return null;
-  const clauses = sentence.clauses.map(removePreamble);
+  const clauses = mapArray(sentence.clauses, removePreamble);
   if (clauses.some(opensWithInversion)) return 'inversion';
   const cues = collectLabels(tokens, QUESTION_CUES);
   if (cues.has('inquiry')) return 'inquiry';
@@ -46,12 +46,16 @@ function findQuestionSign(sentence) {
     : null;
 }
 
+function matchQuestionType(tokens, start) {
+  return (matchPhraseAt(tokens, start, QUESTION_TYPES) ?? matchPhraseAt(tokens, start + 1, QUESTION_TYPES))?.label;
+}
+
 /** A question word counts only where it asks: not in "a dentist who takes Maccabi". */
 function findQuestionType(sentence, tokens) {
+  const clauseType = mapArray(sentence.clauses, (clause) => matchQuestionType(removePreamble(clause), 0)).find(Boolean);
+  if (clauseType) return clauseType;
   const inquiry = findPhrases(tokens, QUESTION_CUES).find((match) => match.label === 'inquiry');
-  const openings = [...sentence.clauses.map(removePreamble), inquiry ? tokens.slice(inquiry.end) : []];
-  const matches = openings.map((opening) => findPhrase(opening, QUESTION_TYPES));
-  return matches.find((match) => match && match.start <= 1)?.label ?? 'polar';
+  return (inquiry && matchQuestionType(tokens, inquiry.end)) ?? 'polar';
 }
 
 /** Levels off, so that the first complete question of a message wins over its follow-ups. */

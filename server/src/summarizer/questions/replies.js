@@ -1,8 +1,8 @@
+import { collectLabels } from '../text/cue-tables.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
-import { collectLabels } from '../threads/compile-tables.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
-import { listFollowingPosts } from '../threads/posts.js';
+import { getDelayMs, listFollowingPosts } from '../threads/posts.js';
 import { ANSWER_CUES, ANSWER_OPENINGS } from './cues.js';
 
 const MAX_REPLY_DISTANCE = 8;
@@ -65,6 +65,20 @@ function changesSubject(question, post, decisionIndexes) {
   return Boolean(isNews) && !question.post.keywords.some(isShared);
 }
 
+function listLateStatements({ post, keywords }) {
+  const isInRange = (later) =>
+    later.message.index - post.message.index <= MAX_LATE_ANSWER_DISTANCE &&
+    getDelayMs(post, later) <= MAX_LATE_ANSWER_DELAY_MS;
+  const statements = [];
+  for (const { posts } of keywords) {
+    const startIndex = posts.indexOf(post) + 1;
+    for (let index = startIndex; startIndex > 0 && index < posts.length && isInRange(posts[index]); index++) {
+      if (!statements.includes(posts[index]) && isStatement(posts[index])) statements.push(posts[index]);
+    }
+  }
+  return statements;
+}
+
 /** @returns {Replies} */
 export function findReplies(question, { posts }, decisionIndexes) {
   const following = listFollowingPosts(question.post, posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
@@ -72,8 +86,5 @@ export function findReplies(question, { posts }, decisionIndexes) {
   const statements = reactions.filter(isStatement);
   const endIndex = reactions.find((post) => changesSubject(question, post, decisionIndexes))?.message.index ?? Infinity;
   const direct = statements.filter((post) => post.message.index < endIndex && (!post.isGreeting || saysYesOrNo(post)));
-  const late = listFollowingPosts(question.post, posts, MAX_LATE_ANSWER_DISTANCE, MAX_LATE_ANSWER_DELAY_MS).filter(
-    (post) => measureOverlap(question, post) > 0 && isStatement(post),
-  );
-  return { following, statements, direct, late };
+  return { following, statements, direct, late: listLateStatements(question) };
 }

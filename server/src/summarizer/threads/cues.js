@@ -1,6 +1,6 @@
 import * as en from '../languages/en/topic-words.js';
 import * as he from '../languages/he/topic-words.js';
-import { compileTables } from './compile-tables.js';
+import { compileTables } from '../text/cue-tables.js';
 
 export const {
   SECOND_PERSON,

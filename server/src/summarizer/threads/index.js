@@ -25,7 +25,6 @@ export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
   const keywordTable = createKeywordTable(chat);
   const posts = createPosts(chat.messages, items, keywordTable);
   const threads = linkPassages(splitPassages(posts, model), model);
-  const { getKeyword } = keywordTable;
-  const listKeywords = (tokens) => [...new Set(tokens.map(getKeyword))].filter(Boolean);
+  const { getKeyword, listKeywords } = keywordTable;
   return { chat, posts, threads, getKeyword, listKeywords, model };
 }

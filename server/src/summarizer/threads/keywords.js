@@ -1,4 +1,5 @@
 import { getDate } from '../dates/wall-clock.js';
+import { mapArray } from '../text/collections.js';
 import { findLexiconEntry } from './lexicon.js';
 
 /** In a shorter chat, the words of its only topic would count as common. */
@@ -10,7 +11,7 @@ const WEIGHT_BY_KIND = { subjectNoun: 1, subject: 1, noun: 1, other: 0.6, name: 
  * @typedef {object} Keyword
  * @property {'subjectNoun' | 'noun' | 'name' | 'verb' | 'other' | 'subject' | 'date' | 'event' | 'todo'} kind
  * @property {number} weight The higher, the more a match says. It is 0 for dates, events and to-dos.
- * @property {number} messageCount
+ * @property {import('./posts.js').Post[]} posts Those that have it. For a word they are in chat order.
  * @property {Keyword[]} subjects Those of a subject noun, the narrowest first.
  * @property {object | null} item The event or to-do.
  */
@@ -19,7 +20,7 @@ export const isNoun = (keyword) => keyword.kind === 'subjectNoun' || keyword.kin
 
 /** @returns {Keyword} */
 export function createKeyword(kind, item = null) {
-  return { kind, weight: 0, messageCount: 0, subjects: [], item };
+  return { kind, weight: 0, posts: [], subjects: [], item };
 }
 
 /** Returns the table that interns the Keywords of the words and days of `chat`. */
@@ -44,23 +45,27 @@ export function createKeywordTable({ messages, members }) {
     return noun;
   }
 
-  return {
-    /** Returns null for a stop word, a general word and any token that is not a word. */
-    getKeyword(token) {
-      if (!token.term) return null;
-      const keyword = keywordsByWord.get(token.normalized);
-      if (keyword !== undefined) return keyword;
-      keywordsByWord.set(token.normalized, analyzeWord(token));
-      return keywordsByWord.get(token.normalized);
-    },
+  /** Returns null for a stop word, a general word and any token that is not a word. */
+  function getKeyword(token) {
+    if (!token.term) return null;
+    let keyword = keywordsByWord.get(token.normalized);
+    if (keyword === undefined) {
+      keyword = analyzeWord(token);
+      keywordsByWord.set(token.normalized, keyword);
+    }
+    return keyword;
+  }
 
+  return {
+    getKeyword,
+    listKeywords: (tokens) => [...new Set(mapArray(tokens, getKeyword))].filter(Boolean),
     getDayKeyword: (wallClock) => internKeyword(getDate(wallClock), 'date'),
 
-    /** Sets each `weight`. Every `messageCount` must be final. */
+    /** Sets each `weight`. Every post must have its keywords. */
     assignWeights() {
       const maxLogCount = Math.log(Math.max(messages.length, MIN_CHAT_LENGTH) + 1);
       for (const keyword of keywordsById.values()) {
-        const rarity = 1 - Math.log(Math.max(keyword.messageCount, 1)) / maxLogCount;
+        const rarity = 1 - Math.log(Math.max(keyword.posts.length, 1)) / maxLogCount;
         keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
       }
     },

@@ -8,7 +8,7 @@ const MAX_NEAR_DISTANCE = 6;
 
 /** Returns the share of the chat's mentions of `keyword` that are in the two threads. */
 function measureShare(keyword, earlier, later) {
-  return (countPosts(earlier, keyword) + countPosts(later, keyword)) / Math.max(keyword.messageCount, 1);
+  return (countPosts(earlier, keyword) + countPosts(later, keyword)) / Math.max(keyword.posts.length, 1);
 }
 
 /** Sums up the shared keywords. `exclusivity` is high for words that no third thread uses. */
@@ -24,14 +24,14 @@ function measureOverlap(earlier, later) {
   later.counts.forEach((laterCount, keyword) => {
     const earlierCount = countPosts(earlier, keyword);
     if (earlierCount === 0) return;
-    const { kind, weight, messageCount } = keyword;
+    const { kind, weight, posts } = keyword;
     const product = weight * weight * Math.sqrt(earlierCount * laterCount);
     if (kind === 'subject') overlap.subjectProduct += product;
     else overlap.wordProduct += product;
     if (kind === 'event') overlap.hasEvent = true;
     if (kind === 'date') overlap.dateShare = Math.max(overlap.dateShare, measureShare(keyword, earlier, later));
     if (!isNoun(keyword) && kind !== 'other') return;
-    overlap.exclusivity += (weight * earlierCount) / (messageCount - laterCount);
+    overlap.exclusivity += (weight * earlierCount) / (posts.length - laterCount);
     if (isRepeated(earlier, keyword)) overlap.repeatedCount++;
   });
   return overlap;

@@ -1,3 +1,4 @@
+import { createKeyword } from './keywords.js';
 import { describeLink } from './link-features.js';
 import { addPassage, createThread } from './thread.js';
 
@@ -8,18 +9,20 @@ const MAX_OPEN_POST_COUNT = 45;
 const MAX_THREADS_PER_KEYWORD = 2;
 const MAX_CANDIDATE_COUNT = 4;
 /** Stands for "any keyword" in the index, so that the latest threads are always candidates. */
-const RECENCY_KEYWORD = { weight: 0.5 };
+const RECENCY_KEYWORD = { ...createKeyword('other'), weight: 0.5 };
 
-function listCandidates(passageThread, threadsByKeyword) {
+/** Returns the threads that share the most keyword weight with `later`, or that name the day on which it was sent. */
+function listCandidates(later, keywords, threadsByKeyword) {
   const overlaps = new Map();
-  for (const keyword of [RECENCY_KEYWORD, passageThread.posts[0].day, ...passageThread.counts.keys()]) {
-    for (const thread of threadsByKeyword.get(keyword) ?? []) {
-      overlaps.set(thread, (overlaps.get(thread) ?? 0) + (keyword.weight || 1));
-    }
-  }
-  return [...overlaps.keys()]
-    .sort((left, right) => overlaps.get(right) - overlaps.get(left))
-    .slice(0, MAX_CANDIDATE_COUNT);
+  const addOverlaps = (keyword) =>
+    threadsByKeyword
+      .get(keyword)
+      ?.forEach((thread) => overlaps.set(thread, (overlaps.get(thread) ?? 0) + (keyword.weight || 1)));
+  keywords.forEach(addOverlaps);
+  addOverlaps(later.posts[0].day);
+  const candidates = [...overlaps.keys()].filter((earlier) => canResume(earlier, later));
+  if (candidates.length <= MAX_CANDIDATE_COUNT) return candidates;
+  return candidates.sort((left, right) => overlaps.get(right) - overlaps.get(left)).slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** A long thread shares some word or date with almost any passage, and would otherwise absorb a busy chat. */
@@ -41,12 +44,13 @@ export function linkPassages(passages, model) {
   const threadsByKeyword = new Map();
   for (const passage of passages) {
     const later = createThread(passage);
-    const candidates = listCandidates(later, threadsByKeyword).filter((earlier) => canResume(earlier, later));
+    const keywords = [RECENCY_KEYWORD, ...later.counts.keys()];
+    const candidates = listCandidates(later, keywords, threadsByKeyword);
     const getFeatures = (earlier) => describeLink(earlier, later);
     const resumedThread = model.choose('link', later, candidates, getFeatures, MIN_LINK_SCORE);
     if (resumedThread) addPassage(resumedThread, passage);
     else threads.push(later);
-    indexThread(threadsByKeyword, resumedThread ?? later, [RECENCY_KEYWORD, ...later.counts.keys()]);
+    indexThread(threadsByKeyword, resumedThread ?? later, keywords);
   }
   return threads;
 }

@@ -1,7 +1,7 @@
 import { matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 import { REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
-import { getDelayMs, listFollowingPosts } from './posts.js';
+import { getDelayMs, listFollowingPosts, listPrecedingPosts } from './posts.js';
 
 /** Linking repairs a surplus boundary but not a missing one, so low odds suffice. */
 const MIN_BOUNDARY_SCORE = -1.5;
@@ -20,7 +20,7 @@ export function measureLength({ tokens }) {
 function describeBoundary(post, posts, isInContext) {
   const { index, sender, tokens, sentences } = post.message;
   const previous = posts[index - 1];
-  const preceding = posts.slice(Math.max(index - NEIGHBOUR_COUNT, 0), index);
+  const preceding = listPrecedingPosts(post, posts, NEIGHBOUR_COUNT, Infinity);
   const following = listFollowingPosts(post, posts, NEIGHBOUR_COUNT, LONG_PAUSE_MS);
   const pauseMs = getDelayMs(previous, post);
   const newKeywords = post.keywords.filter((keyword) => !isInContext(keyword));

@@ -1,4 +1,5 @@
 import { getDate } from '../dates/wall-clock.js';
+import { mapArray } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { GREETINGS, NOUN_MARKERS } from './cues.js';
 import { createKeyword } from './keywords.js';
@@ -27,6 +28,12 @@ export function getDelayMs(earlier, later) {
   return Math.max(later.message.timeMs - earlier.message.timeMs, 0);
 }
 
+export function listPrecedingPosts(post, posts, maxDistance, maxDelayMs) {
+  let startIndex = Math.max(post.message.index - maxDistance, 0);
+  while (getDelayMs(posts[startIndex], post) > maxDelayMs) startIndex++;
+  return posts.slice(startIndex, post.message.index);
+}
+
 export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
   const startIndex = post.message.index + 1;
   let endIndex = Math.min(startIndex + maxDistance, posts.length);
@@ -34,25 +41,20 @@ export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
   return posts.slice(startIndex, endIndex);
 }
 
-function isProperNoun(tokens, index) {
-  return (
-    tokens[index - 1]?.kind === 'word' &&
-    tokens[index - 1].separator === ' ' &&
-    CAPITALIZED_WORD.test(tokens[index].text)
-  );
-}
-
 export function isInNounPosition(tokens, index) {
   const token = tokens[index];
   if (token.language === 'he' && token.verbs.length > 0) return false;
-  if (HEBREW_ARTICLE.test(token.normalized) || isProperNoun(tokens, index)) return true;
-  return tokens[index - 1]?.separator === ' ' && matchPhraseAt(tokens, index - 1, NOUN_MARKERS) !== null;
+  if (token.language === 'he' && HEBREW_ARTICLE.test(token.normalized)) return true;
+  if (index === 0 || tokens[index - 1].separator !== ' ') return false;
+  const isProperNoun =
+    token.language === 'en' && tokens[index - 1].kind === 'word' && CAPITALIZED_WORD.test(token.text);
+  return isProperNoun || matchPhraseAt(tokens, index - 1, NOUN_MARKERS) !== null;
 }
 
-function addKeyword({ keywords }, keyword) {
-  if (keywords.includes(keyword)) return;
-  keywords.push(keyword);
-  keyword.messageCount++;
+function addKeyword(post, keyword) {
+  if (post.keywords.includes(keyword)) return;
+  post.keywords.push(keyword);
+  keyword.posts.push(post);
 }
 
 function createPost(message, { getKeyword, getDayKeyword }) {
@@ -84,7 +86,7 @@ function createPost(message, { getKeyword, getDayKeyword }) {
 
 /** Returns a Post for each of `messages`. Those that one of `items` (events and to-dos) cites share a keyword. */
 export function createPosts(messages, items, keywordTable) {
-  const posts = messages.map((message) => createPost(message, keywordTable));
+  const posts = mapArray(messages, (message) => createPost(message, keywordTable));
   for (const item of items) {
     const keyword = createKeyword(item.type, item);
     const date = item.startAt ?? item.dueAt;

@@ -1,5 +1,4 @@
-import { getDate } from '../dates/wall-clock.js';
-import { getDayNumber } from '../text/time.js';
+import { parseDayNumber } from '../dates/wall-clock.js';
 import { isNoun } from './keywords.js';
 
 /** Added to each squared norm, so that one shared word does not make two very short passages identical. */
@@ -37,7 +36,7 @@ function addKeyword(thread, keyword) {
   if (kind === 'subject') thread.squaredSubjectNorm += weight * weight;
   else thread.squaredWordNorm += weight * weight;
   if (item) thread.hasItem = true;
-  if (item?.startAt && count === 1) thread.eventDayNumbers.push(getDayNumber(Date.parse(getDate(item.startAt))));
+  if (item?.startAt && count === 1) thread.eventDayNumbers.push(parseDayNumber(item.startAt));
   const { mainNoun } = thread;
   if (isNoun(keyword) && (!mainNoun || count * weight > countPosts(thread, mainNoun) * mainNoun.weight)) {
     thread.mainNoun = keyword;

@@ -13,7 +13,8 @@ export function capitalize(text) {
 
 /** Returns the tokens of a sentence or clause after openings such as "Hi all, quick question". */
 export function removePreamble({ tokens }) {
-  return tokens.slice(skipPhrases(tokens, 0, PREAMBLES));
+  const start = skipPhrases(tokens, 0, PREAMBLES);
+  return start === 0 ? tokens : tokens.slice(start);
 }
 
 const isDecoration = (token) => token.kind === 'emoji' || token.kind === 'url';

@@ -45,10 +45,13 @@ function isListLine({ text, tokens }) {
   return LIST_ENTRY.test(text) || tokens.at(-1).separator.includes(':\n');
 }
 
+/** Returns the features of `sentence`, or null if it is a fragment that cannot be quoted. */
 function describeSentence(sentence, post, { thread, titleKeywords, centralPassages, decisions, conversation }) {
   const tokens = removePreamble(sentence);
-  const keywords = conversation.listKeywords(tokens);
   const wordCount = tokens.filter((token) => token.kind === 'word').length;
+  if (wordCount < MIN_WORD_COUNT || isListLine(sentence)) return null;
+  const keywords = conversation.listKeywords(tokens);
+  if (keywords.length === 0) return null;
   return {
     namesSubject: keywords.some((keyword) => titleKeywords.includes(keyword)),
     centrality: measureCentrality(keywords, thread),
@@ -57,7 +60,6 @@ function describeSentence(sentence, post, { thread, titleKeywords, centralPassag
     isByOpener: post.message.sender === thread.posts[0].message.sender,
     hasFigure: tokens.some((token) => token.date || token.kind === 'number'),
     isAside: !centralPassages.has(post.passage),
-    isFragment: wordCount < MIN_WORD_COUNT || keywords.length === 0 || isListLine(sentence),
     isTerse: wordCount <= MAX_TERSE_WORD_COUNT,
     isInOpeningPost: post === thread.posts[0],
     addressesMember: hasPhrase(tokens, SECOND_PERSON) || keywords.some((keyword) => keyword.kind === 'name'),
@@ -78,13 +80,15 @@ function listQuotes(thread, titleKeywords, conversation, allDecisions) {
   const isInThread = (index) => conversation.posts[index].thread === thread;
   const decisions = allDecisions.filter((decision) => decision.sourceRefs.some(isInThread));
   const context = { thread, titleKeywords, centralPassages, decisions, conversation };
-  return thread.posts
-    .filter((post) => post.message.kind === 'text')
-    .flatMap((post) =>
-      post.message.sentences.map((sentence) => ({ sentence, features: describeSentence(sentence, post, context) })),
-    )
-    .filter(({ features }) => !features.isFragment)
-    .map((quote, index) => ({ ...quote, index, score: sumWeights(QUOTE_WEIGHTS, quote.features) }));
+  const quotes = [];
+  for (const post of thread.posts.filter(({ message }) => message.kind === 'text')) {
+    for (const sentence of post.message.sentences) {
+      const features = describeSentence(sentence, post, context);
+      if (features)
+        quotes.push({ sentence, features, index: quotes.length, score: sumWeights(QUOTE_WEIGHTS, features) });
+    }
+  }
+  return quotes;
 }
 
 /** Quotes up to three sentences of `thread`: what came up, the main development, and how it ended. */

@@ -73,7 +73,7 @@ function describeTitle({ thread, keyword, occurrences }) {
     threadSize: Math.log(thread.posts.length),
     passageShare: new Set(posts.map((post) => post.passage)).size / thread.passageCount,
     passageOpeningCount: Math.log1p(posts.filter((post) => post.passage[0] === post).length),
-    exclusivity: posts.length / keyword.messageCount,
+    exclusivity: posts.length / keyword.posts.length,
     position: Math.log1p(position),
     tokenPosition: Math.log1p(occurrences[0]?.index ?? 0),
     nounUseCount: Math.log1p(nounUses.length),

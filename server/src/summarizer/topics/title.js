@@ -1,5 +1,5 @@
 import { hasPhrase } from '../text/phrases.js';
-import { tokenize } from '../text/tokens.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { GREETINGS } from '../threads/cues.js';
 import { isNoun } from '../threads/keywords.js';
 import { isRepeated } from '../threads/thread.js';
@@ -70,7 +70,7 @@ function canStandAlone({ thread, keyword, score }) {
 /** Returns the keywords of a candidate's words. An event's name is plain text, so they come from its sources. */
 function listTitleKeywords({ thread, keyword, tokens, text }, { listKeywords }) {
   if (keyword.kind !== 'event') return listKeywords(tokens);
-  const nameForms = tokenize(text).flatMap((token) => token.forms);
+  const nameForms = tokenizeWithoutTerms(text).flatMap((token) => token.forms);
   const nameTokens = thread.posts
     .flatMap((post) => (post.keywords.includes(keyword) ? post.message.tokens : []))
     .filter((token) => token.forms.some((form) => nameForms.includes(form)));

@@ -45,8 +45,8 @@ export function matchPrepositionalPlace(clause, index) {
 /** Matches a proper name with a venue noun after a verb: "leaves Ventry pier". */
 export function matchNamedVenue(clause, index) {
   const { tokens } = clause;
-  if (!tokens[index - 1]?.term || !isCapitalized(tokens[index]) || !VERB_ENDING.test(tokens[index - 1].normalized))
-    return null;
+  const verb = index > 0 ? tokens[index - 1] : null;
+  if (!verb?.term || !isCapitalized(tokens[index]) || !VERB_ENDING.test(verb.normalized)) return null;
   const words = readNounPhrase(tokens, index);
   return hasVenueNoun(words.slice(1)) ? createPlace(clause, words, CONFIDENCE.LIKELY) : null;
 }
