@@ -1,6 +1,6 @@
 -- Up Migration
 
--- A version from an export that lacks the item's first message and adds no message to it.
+-- A version from an export that lacks some of the item's context and adds no message to it.
 -- It ranks below every other version of its lineage.
 alter table items add column is_partial boolean not null default false;
 

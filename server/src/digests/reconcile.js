@@ -4,42 +4,32 @@ import { applyOverrides, inheritOverrides } from '../items/overrides.js';
 import { hasNewMessages, listDifferentFields } from '../items/versions.js';
 import { matchItems } from './match-items.js';
 
-const getDatePart = (wallClock) => wallClock.split('T')[0];
-
-/** Returns the dates to which new messages moved an event. `matches` maps each item to its previous version. */
-function listMovedEventDates(matches) {
-  const isMoved = ([item, previousItem]) =>
-    item.extracted.startAt &&
-    hasNewMessages(item, previousItem) &&
-    listDifferentFields(item, previousItem).includes('startAt');
-  return [...matches].filter(isMoved).map(([item]) => getDatePart(item.extracted.startAt));
-}
-
-/** Extraction depends on the surrounding messages, so a difference counts only if a new message explains it. */
-function hasChanged(item, previousItem, movedEventDates) {
+/** Extraction depends on the surrounding messages, so a difference counts only if a new message can explain it. */
+function hasChanged(item, previousItem, events) {
   const differentFields = listDifferentFields(item, previousItem);
   if (hasNewMessages(item, previousItem)) return item.type === 'topic' || differentFields.length > 0;
   // A to-do that is due at an event moves with it, without citing the message that moved it.
-  const { dueAt } = item.extracted;
-  return differentFields.includes('dueAt') && dueAt !== null && movedEventDates.includes(getDatePart(dueAt));
+  return differentFields.includes('dueAt') && events.some((event) => event.sentAt > previousItem.chatPeriodEnd);
 }
 
-/** True if the export starts after the item's first message and adds none, so `previousItem` is more complete. */
+/** True if `item` adds no message to `previousItem`, and lacks its first message or the event that gave its due date. */
 function isPartialVersion(item, previousItem, chat) {
+  if (hasNewMessages(item, previousItem)) return false;
   const [firstExcerpt] = previousItem.extracted.excerpts;
-  return firstExcerpt.sentAt < chat.periodStart && !hasNewMessages(item, previousItem);
+  return firstExcerpt.sentAt < chat.periodStart || item.extracted.dueAt !== previousItem.extracted.dueAt;
 }
 
 /** Returns the fields that depend on `previousItem`, which is undefined for an item that has no earlier version. */
-function buildLineageFields(item, previousItem, chat, movedEventDates) {
+function buildLineageFields(item, previousItem, chat, events) {
   if (!previousItem) {
     return { lineageId: randomUUID(), overrides: {}, change: chat.isReimport ? 'new' : null, isPartial: false };
   }
+  const isChanged = hasChanged(item, previousItem, events);
   return {
     lineageId: previousItem.lineageId,
     overrides: inheritOverrides(item, previousItem),
-    change: hasChanged(item, previousItem, movedEventDates) ? 'changed' : null,
-    isPartial: isPartialVersion(item, previousItem, chat),
+    change: isChanged ? 'changed' : null,
+    isPartial: !isChanged && isPartialVersion(item, previousItem, chat),
   };
 }
 
@@ -75,14 +65,14 @@ export function reconcileDigest(chat, digest, previousItems) {
   const messageHashes = new Set(digest.messageHashes);
   const matches = matchItems(digest.items, previousItems, messageHashes);
   const matchedPreviousItems = new Set(matches.values());
-  const movedEventDates = listMovedEventDates(matches);
+  const events = digest.items.filter(({ type }) => type === 'event');
   const isObsolete = (previousItem) =>
     !matchedPreviousItems.has(previousItem) &&
     previousItem.chatPeriodEnd < chat.periodEnd &&
     previousItem.sourceHashes.every((hash) => messageHashes.has(hash));
   return {
     items: digest.items.map((item) =>
-      buildVersion(item, chat, buildLineageFields(item, matches.get(item), chat, movedEventDates)),
+      buildVersion(item, chat, buildLineageFields(item, matches.get(item), chat, events)),
     ),
     obsoleteLineageIds: previousItems.filter(isObsolete).map((previousItem) => previousItem.lineageId),
   };

@@ -56,6 +56,14 @@ describeEachBackend('re-import', (fixture) => {
     assert.deepEqual(await listCurrentItems(), newerChat.items);
   });
 
+  test('keeps a due date that differs without a new message', async () => {
+    const olderChat = await importExport(SHORT_EXPORT, [{ ...CUPS, dueAt: '2030-05-03' }]);
+
+    await importExport(LONG_EXPORT, [CUPS]);
+
+    assert.deepEqual(await listCurrentItems(), olderChat.items);
+  });
+
   test('hides nothing when the export has no newer message', async () => {
     await importExport(SHORT_EXPORT, [PARKING]);
 
