@@ -155,7 +155,7 @@ export function createAction(clause, verb, tokens, verbToken = null) {
     isAnaphoric(removePhrases(tokens, TITLE_NOISE)) ||
     hasImpliedObject(verb, verbToken, tokens) ||
     (category !== verb.category && hasPhrase(tokens, PRONOUNS));
-  const noun = tokens.find(getTaskNounKind);
+  const noun = tokens.find((token) => ![null, 'thing'].includes(getTaskNounKind(token)));
   return {
     lemma,
     category,

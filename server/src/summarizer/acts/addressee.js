@@ -4,6 +4,7 @@ import { FILLERS, MARKERS } from './cues.js';
 import { isMention, matchPersonAt } from './people.js';
 
 const GROUP_SUBJECTS = ['everyone', 'group', 'listeners'];
+const GROUP_VERB_CATEGORIES = ['register', 'pay', 'send', 'bring'];
 const GROUP_FORMS = ['payment', 'polite'];
 
 function findMention(sentence, members) {
@@ -54,6 +55,16 @@ function findRequestedMember({ type, form, subject, utterance }, previousUtteran
   return isOwnLine ? null : previousUtterance.addressee.sender;
 }
 
+/** "הורים יקרים, יש לחתום על האישור" */
+function isGroupNotice({ type, action, turn }) {
+  return (
+    type === 'need' &&
+    action.lemma !== null &&
+    GROUP_VERB_CATEGORIES.includes(action.category) &&
+    (turn.markers.has('everyone') || turn.markers.has('reminder'))
+  );
+}
+
 /** Sets whom `act` asks: a member named in its clause, its sentence or the sentence before, or the whole group. */
 export function resolveAudience(act, previousUtterance) {
   if (act.type === 'commitment') {
@@ -67,6 +78,7 @@ export function resolveAudience(act, previousUtterance) {
     act.type !== 'volunteerCall' &&
     (GROUP_SUBJECTS.includes(act.subject) ||
       GROUP_FORMS.includes(act.form) ||
+      isGroupNotice(act) ||
       findPhrases(act.action.tokens, MARKERS).some(
         ({ label }) => label === 'perPerson' || (label === 'everyone' && !act.action.lemma),
       ));

@@ -1,5 +1,5 @@
 import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { FILLERS, ADDITIONS, MARKERS, MODALS, REPLIES } from './cues.js';
+import { FILLERS, ADDITIONS, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
 import { getImpliedLemma, hasActionNoun } from './task-nouns.js';
 
 /** Returns the labels of REPLIES if `clause` consists of nothing else, apart from names, dates, fillers and emoji. */
@@ -22,10 +22,15 @@ function hasNegatedPlan({ tokens }) {
   return tokens.some((token, index) => token.normalized === 'לא' && tokens[index + 1]?.verbs.some(isOwnFuture));
 }
 
+/** "Who?", "מי?" */
+const isBareCall = ({ tokens, hasQuestionMark }) =>
+  hasQuestionMark && tokens.length === 1 && matchPhraseAt(tokens, 0, SUBJECTS)?.label === 'someone';
+
 /** Returns the labels of MARKERS and REPLIES that apply to `sentence`. */
 export function listMarkers(sentence, members) {
   const isAddition = sentence.text.startsWith('ו') || matchPhraseAt(sentence.tokens, 0, ADDITIONS);
   const labels = isAddition ? ['addition'] : [];
+  if (isBareCall(sentence)) labels.push('volunteerCall');
   if (sentence.language === 'he' && hasNegatedPlan(sentence)) labels.push('excuse');
   for (const clause of sentence.clauses) {
     for (const match of findPhrases(clause.tokens, MARKERS)) labels.push(match.label);

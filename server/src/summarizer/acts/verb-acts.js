@@ -1,6 +1,6 @@
 import { matchPhraseAs, matchPhraseAt } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { AUXILIARIES, IDIOMS } from './cues.js';
+import { AUXILIARIES, IDIOMS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
@@ -40,6 +40,13 @@ function isPastAt(context, { tokens }, index, verb) {
 
 /** Tells whether `verb` begins an expression such as "let me know", which is a task only with a deadline. */
 function isIdiomAt(clause, index, verb) {
+  // "Count me in", "תרשמי אותי"
+  if (
+    verb.subject !== 'speaker' &&
+    verb.tense !== 'present' &&
+    matchPhraseAt(clause.tokens, index, MARKERS)?.label === 'acceptance'
+  )
+    return true;
   const isIdiom = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOMS) !== null;
   return isIdiom && !(verb.category === 'contact' && findDeadline(clause));
 }

@@ -27,6 +27,7 @@ const CLEAR_WORDINGS = [
   { forms: ['offer', 'plan', 'jointPlan', 'memberPlan', 'groupPlan', 'need'], features: ['hasTaskNoun', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
   { forms: ['promise', 'offer', 'plan'], features: ['namesEvent', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
 
+  { forms: ['promise', 'offer', 'plan', 'jointPlan'], features: ['repeatsRequestedVerb', 'followsRequest', 'isConcreteVerb'] },
   { forms: ['promise', 'offer'], features: ['followsRequest', 'isSupplyingVerb', 'isNearEvent'], exception: 'isVagueOrEvent' },
 
   // "Kids need a hat tomorrow", "Everyone: check heads tonight"
@@ -37,6 +38,9 @@ const CLEAR_WORDINGS = [
   { forms: ['imperative'], features: ['isReminder', 'hasTaskNoun', 'hasNearbyDate'] },
   { forms: ['neededThing'], features: ['isPolite', 'hasTaskNoun', 'isNearEvent'] },
   { forms: ['neededHelper'], features: ['hasLaterDate'] },
+  { forms: ['promise'], features: ['hasLaterDate', 'isErrandVerb'], exception: 'isJoint' },
+  { forms: ['delivery'], features: ['hasDeadline'] },
+  { forms: ['offer'], features: ['hasTaskNoun', 'isErrandVerb', 'isApproved'] },
   { forms: ['neededHelper'], features: ['isConcreteVerb', 'isNearEvent'] },
   { forms: ['promise'], features: ['hasLaterDate', 'isConcreteVerb', 'isAnaphoric'], exception: 'isJoint' },
   { forms: ['pluralImperative'], features: ['isForSender', 'hasTaskNoun'], exception: 'followsQuestion' },

@@ -1,26 +1,35 @@
 import { listPrecedingTurns } from './context.js';
-import { isLikely } from './todo.js';
+import { findRelevantUtterance } from './relevance.js';
+import { isLikely, isPlausible } from './todo.js';
+import { releaseTodo } from './transitions.js';
 import { measureVerbSimilarity } from './verb-similarity.js';
 
 const EXCUSE_MARKERS = ['refusal', 'excuse', 'substitution', 'volunteerCall'];
+const MAX_EXCUSE_DISTANCE = 2;
 
 /**
- * Returns the unfinished to-dos whose assignee has just made an excuse, each with the turn that has it. An excuse
- * seldom names its task, so it is often understood only when `message` offers to take over.
- * @returns {Map<import('./todo.js').Todo, import('../acts/index.js').Turn>}
+ * Releases and returns the to-do that a bare "I'll take her" takes from a member who has just made an excuse, or returns
+ * null. An excuse seldom names its task, so it is often understood only from the offer after it.
  */
-export function findExcusedTodos(context, message) {
-  const turnsByTodo = new Map();
-  for (const turn of listPrecedingTurns(context, message)) {
-    if (turn.message.sender === message.sender || !EXCUSE_MARKERS.some((marker) => turn.markers.has(marker))) continue;
-    for (const todo of context.store.listAssignedTodos(turn.message)) {
-      if (todo.lastMessage.index < turn.message.index) turnsByTodo.set(todo, turn);
-    }
-  }
-  return turnsByTodo;
-}
-
-/** Tells whether `act`, after an excuse for `todo`, names no task of its own and has a verb that fits: "I'll take her". */
-export function isEvidentHandOver(todo, { action }) {
-  return isLikely(todo) && action.terms.length === 0 && measureVerbSimilarity(todo, action) > 0;
+export function releaseExcusedTodo(context, act) {
+  const { store } = context;
+  const { type, action, turn } = act;
+  if (type !== 'commitment' || action.terms.length > 0 || !isPlausible(act)) return null;
+  const isExcuse = ({ message, markers }) =>
+    message.sender !== turn.message.sender && EXCUSE_MARKERS.some((marker) => markers.has(marker));
+  const excuse = listPrecedingTurns(context, turn.message).slice(0, MAX_EXCUSE_DISTANCE).find(isExcuse);
+  if (!excuse) return null;
+  const todo = [...store.listTodosCiting(excuse.message), ...store.listAssignedTodos(excuse.message)].find(
+    (other) =>
+      isLikely(other) &&
+      other.message !== excuse.message &&
+      other.status !== 'done' &&
+      other.status !== 'cancelled' &&
+      measureVerbSimilarity(other, action) > 0,
+  );
+  if (!todo) return null;
+  if (todo.lastMessage.index < excuse.message.index)
+    store.cite(todo, findRelevantUtterance(store, todo, excuse).sentence);
+  releaseTodo(store, todo);
+  return todo;
 }

@@ -7,20 +7,20 @@ import { findDueDate } from './due-date.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
 import { linkTurn } from './link-turn.js';
 import { indexOccasions } from './occasions.js';
-import { indexTaskDensity } from './task-density.js';
 import { buildTitle } from './title.js';
 import { TodoStore } from './todo-store.js';
 import { WEIGHTS } from './weights.js';
 
-/** A clearly worded task is dropped only on strong signs that it repeats another. */
-const MIN_CLEAR_TODO_SCORE = -1.2;
+/** The model expects replies and reports, for which a short chat has no room, so clear wording counts for more there. */
+const MIN_CLEAR_TODO_SCORES = { shortChat: -2, longChat: -0.2 };
+const MAX_SHORT_CHAT_LENGTH = 50;
 const TRAINED_MODEL = createModel(WEIGHTS);
 
 function isRealTask(context, todo, dueDate) {
   const features = getTodoFeatures(context, todo, dueDate);
-  const score = context.model.score('todo', todo, features);
-  const isTakenUp = todo.acts[0].isClear && (todo.history.has('volunteered') || todo.history.has('agreed'));
-  return isTakenUp || score >= (features.isClear ? MIN_CLEAR_TODO_SCORE : 0);
+  const { shortChat, longChat } = MIN_CLEAR_TODO_SCORES;
+  const minClearScore = context.turns.length <= MAX_SHORT_CHAT_LENGTH ? shortChat : longChat;
+  return context.model.score('todo', todo, features) >= (features.isClear ? minClearScore : 0);
 }
 
 function isAssignedToAll(context, todo, dueDate) {
@@ -55,7 +55,6 @@ export function extractTodos(chat, events, model = TRAINED_MODEL) {
     chat,
     model,
     turns,
-    measureTaskDensity: indexTaskDensity(turns),
     occasions,
     store: new TodoStore(chat, occasions),
     listLinesByKey: new Map(),

@@ -2,9 +2,8 @@ import { collectLinkTerms } from '../acts/action.js';
 import { findAntecedent } from './antecedent.js';
 import { listPrecedingSentences } from './context.js';
 import { getActLinkFeatures } from './features/act-link-features.js';
-import { findExcusedTodos, isEvidentHandOver } from './hand-over.js';
+import { releaseExcusedTodo } from './hand-over.js';
 import { canLink } from './link-constraints.js';
-import { findRelevantUtterance } from './relevance.js';
 import { isLikely, isPlausible } from './todo.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
@@ -85,20 +84,13 @@ export function linkAct(context, act) {
   const { store, model } = context;
   const { message, concepts } = act.turn;
   const isCommitment = act.type === 'commitment';
-  const excuses = isCommitment && isPlausible(act) ? findExcusedTodos(context, message) : new Map();
-  const related = store.findCandidates(message, [...act.utterance.passageTerms, ...concepts]);
-  const candidates = [...new Set([...related, ...excuses.keys()])].filter((todo) =>
-    canLink(store, todo, act, excuses.has(todo)),
-  );
-  const getFeatures = (todo) => getActLinkFeatures(context, todo, act, excuses.has(todo));
+  const candidates = store
+    .findCandidates(message, act.utterance.passageTerms.concat(concepts))
+    .filter((todo) => canLink(store, todo, act));
+  const getFeatures = (todo) => getActLinkFeatures(context, todo, act);
   const decision = isCommitment ? 'commitment' : 'restatement';
   const linked =
-    model.choose(decision, act, candidates, getFeatures, getMinLinkScore(act)) ??
-    candidates.find((todo) => excuses.has(todo) && isEvidentHandOver(todo, act));
-  if (excuses.has(linked)) {
-    store.cite(linked, findRelevantUtterance(store, linked, excuses.get(linked)).sentence);
-    linked.isReleased = true;
-  }
+    model.choose(decision, act, candidates, getFeatures, getMinLinkScore(act)) ?? releaseExcusedTodo(context, act);
   if (linked) store.addAct(linked, act);
   const todo = linked ?? addTodo(context, act);
 

@@ -24,14 +24,29 @@ function opensWithOtherThing(store, todo, { sender, terms, tokens }) {
 }
 
 /** Tells whether the object of `act` is something other than that of `todo`: "I'll order the cake" after cups. */
-function namesOtherThing(store, todo, { type, action, turn: { message }, utterance }) {
+function namesOtherThing(store, todo, { type, action, turn, utterance }) {
+  const { message } = turn;
   const isCommitment = type === 'commitment';
-  if (action.isAnaphoric) return isCommitment && opensWithOtherThing(store, todo, message);
+  const isHeldByOther =
+    isCommitment &&
+    todo.assignee !== null &&
+    todo.assignee !== message.sender &&
+    !todo.isReleased &&
+    !(todo.status === 'requested' && todo.lemmas.has(action.lemma));
+  if (action.isAnaphoric) {
+    const isOtherErrand =
+      action.category !== 'handle' && !todo.lemmas.has(action.lemma) && store.measureOverlap(todo, message.terms) === 0;
+    return (isHeldByOther && isOtherErrand) || (isCommitment && opensWithOtherThing(store, todo, message));
+  }
   if (store.measureOverlap(todo, action.terms) > 0) return false;
   if (todo.assignee === message.sender) return todo.status === 'accepted' && utterance.markers.includes('addition');
-  if (isCommitment && todo.assignee && !todo.isReleased) return true;
+  if (isHeldByOther) return true;
   const hasNewNoun = action.nounKind !== null && action.category !== 'pay' && !todo.contextTerms.has(action.nounTerm);
-  return hasNewNoun && todo.acts.some((other) => other.action.nounKind || (!isCommitment && isSelfContained(other)));
+  return (
+    hasNewNoun &&
+    !(isCommitment && sharesConcept(todo, turn)) &&
+    todo.acts.some((other) => other.action.nounKind || (!isCommitment && isSelfContained(other)))
+  );
 }
 
 /** Tells whether `act` is a different errand for a task that stays with its assignee: "I'll buy you the fabric". */
@@ -64,21 +79,25 @@ function hasOtherAudience(todo, act) {
 function canReferTo(store, todo, act) {
   const { message } = act.turn;
   if (store.measureOverlap(todo, act.utterance.passageTerms) > 0) return true;
-  if (isInReplyRange(todo, message)) return isPlausible(todo) || act.type === 'commitment';
-  const isInvolved = message.sender === todo.assignee || message.sender === todo.message.sender;
+  if (isInReplyRange(todo, message)) {
+    const awaitsOffer = todo.assignee === message.sender || ['need', 'volunteerCall'].includes(todo.acts[0].type);
+    return isPlausible(todo) || (act.type === 'commitment' && awaitsOffer);
+  }
+  const isInvolved =
+    message.sender === todo.assignee || (message.sender === todo.message.sender && act.type !== 'commitment');
   const signs = [isInvolved, !isSelfContained(act), sharesConcept(todo, act.turn)];
   return isPlausible(todo) && signs.filter(Boolean).length > 1;
 }
 
 /** Tells whether `act` can be about `todo` at all. The model chooses among the to-dos for which it can. */
-export function canLink(store, todo, act, followsExcuse) {
+export function canLink(store, todo, act) {
   if (todo.status === 'done' && (act.type !== 'commitment' || isLikely(act))) return false;
   if (todo.message === act.turn.message) {
     const isOutweighed = !isPlausible(todo) && isPlausible(act) && todo.acts[0].type !== 'need';
     return !isOutweighed && !todo.acts.some((other) => areSeparateTasks(other, act));
   }
-  const mayBeHandOver = followsExcuse || act.utterance.markers.includes('substitution');
-  if (mayBeHandOver && !act.action.nounKind) return isPlausible(todo) && !isForEveryone(todo);
+  if (act.utterance.markers.includes('substitution') && !act.action.nounKind)
+    return isPlausible(todo) && !isForEveryone(todo);
   return (
     canReferTo(store, todo, act) &&
     !hasOtherAudience(todo, act) &&

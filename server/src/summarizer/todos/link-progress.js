@@ -13,13 +13,19 @@ const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse
 /** "Done ✅" or "booked!" from a member with one task. */
 const isBareCompletion = ({ isOnlyTask, isBareReport }) => isOnlyTask && isBareReport;
 
+function isEvidentWithdrawal({ isWithdrawal, hasRefusal, turn: { proximity, timing, hasBetterMatch, sharesConcept } }) {
+  const isAboutTask = proximity.overlap > 0 || sharesConcept || timing.isDueAroundNow || timing.namesDueDay;
+  return isWithdrawal && hasRefusal && isAboutTask && !hasBetterMatch;
+}
+
 /** Tells whether the features leave no doubt that a turn is about the task. */
 function isEvidentProgress(features) {
   const { isFirstAnswer, hasAssent, hasRefusal, isOnlyTask, isPrompted, isIncomplete, hasPromise } = features;
   return (
     (isFirstAnswer && (hasAssent || hasRefusal)) ||
     (isOnlyTask && isPrompted && isIncomplete && hasPromise) ||
-    isBareCompletion(features)
+    isBareCompletion(features) ||
+    isEvidentWithdrawal(features)
   );
 }
 

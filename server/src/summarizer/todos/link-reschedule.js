@@ -38,8 +38,13 @@ function isEvidentReschedule(context, todo, turn, sentence) {
 /** Tells whether the sender of `turn` may set the date of `todo`, and names a fitting one in `sentence`. */
 function canReschedule(context, todo, turn, sentence) {
   if (todo.status === 'done' || !isPlausible(todo)) return false;
-  const { message, terms, acts } = turn;
-  if (acts.some((act) => act.isClear && act.addressee && act.addressee !== todo.assignee)) return false;
+  const { message, terms, acts, markers } = turn;
+  if (acts.some((act) => isLikely(act) && act.addressee && act.addressee !== todo.assignee)) return false;
+  const isRefusal =
+    markers.has('refusal') &&
+    !markers.has('incomplete') &&
+    !acts.some((act) => act.type === 'commitment' && isLikely(act));
+  if (isRefusal && todo.assignee === message.sender) return false;
   const isNamed = context.store.measureOverlap(todo, terms) > 0;
   const isInCharge =
     (todo.assignee ?? todo.message.sender) === message.sender ||

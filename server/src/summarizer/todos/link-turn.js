@@ -9,7 +9,7 @@ import { linkReschedule } from './link-reschedule.js';
 import { isPayment } from './todo.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
-const MIN_ACT_SCORE = -2.5;
+const MIN_ACT_SCORE = -2.2;
 
 /** Tells whether `act`, in a message that reschedules `todo`, only words the new date: "I'll wait until Friday". */
 function isPartOfReschedule(store, todo, { isClear, form, action }) {

@@ -15,6 +15,8 @@ export const SUBJECTS = {
     a|one|another|two|three|2|3|4|5|6|four|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers
     a family|person, volunteer|volunteers needed|wanted|required, a few|couple of? people|parents|volunteers|helpers
     one|another|two|three|four|2|3|4 more? family|families|person|people|adult|adults|mums|moms|mothers|dads|fathers|hands
+    a strong|tall|kind|handy|willing person|soul|volunteer|parent
+    one|any of you strong|lovely|kind|handy|tall people|lot|folks|souls
   `),
   everyone: parseList(`
     everyone else?, every one, you all|lot|guys|each, all|each|both of you|us, we all|each, they do? all
@@ -55,8 +57,8 @@ export const MODALS = {
     be great|good|lovely|helpful|amazing if, grateful|appreciate it? if, hoping, you promised to, you said youd
   `),
   obligation: parseList(`
-    need|needs|have|has|got to, must, gotta, need, needs, needed, could do with, looking for, is|are to, time to, lets
-    youd|had better, is|are supposed|meant to
+    need|needs|have|has|got to, must, gotta, need, needs, needed, could do with, looking for, is|are to, time to
+    lets, youd|had better, is|are supposed|meant to, could also|really do with
   `),
   future: parseList(`
     will, ill, we'll, youll, wholl, he'll, she'll, shall, going to, gonna, imma, let me, lemme, plan|planning|promise|aim to

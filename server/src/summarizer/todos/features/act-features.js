@@ -2,6 +2,7 @@ import { findAmountIndex } from '../../acts/action.js';
 import { SENDER_PRONOUNS } from '../../acts/cues.js';
 import { listDueDates } from '../../acts/dates.js';
 import { getListMarker } from '../../acts/enumeration.js';
+import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
@@ -67,10 +68,9 @@ function getSharedFeatures(context, act, following) {
       action.isAnaphoric ||
       (action.lemma !== null && !isConcrete(action)) ||
       context.occasions.isAnnouncement(action.clause),
-    hasTaskNoun: action.nounKind !== null && action.nounKind !== 'thing',
-    hasKnownNoun: action.nounKind !== null,
+    hasTaskNoun: action.nounKind !== null,
+    hasKnownNoun: action.nounKind !== null || action.tokens.some(getTaskNounKind),
     isListItem: message.sentences.length > 1 && getListMarker(action.clause) !== null,
-    taskDensity: context.measureTaskDensity(message),
     isAnaphoric: action.isAnaphoric,
     // "If you haven't paid, please do" is a real request.
     isHypothetical: act.isHypothetical && act.form !== 'polite',

@@ -23,7 +23,7 @@ function getContinuationFeatures(previous, act) {
 }
 
 /** Returns the features of the hypothesis that `act` restates or accepts `todo`. */
-export function getActLinkFeatures(context, todo, act, followsExcuse) {
+export function getActLinkFeatures(context, todo, act) {
   const { action, turn, utterance } = act;
   const { message, markers } = turn;
   const previous = todo.acts.at(-1);
@@ -38,7 +38,6 @@ export function getActLinkFeatures(context, todo, act, followsExcuse) {
     isRequester: todo.message.sender === message.sender,
     isLatest: context.store.isLatest(todo),
     isOverdue,
-    followsExcuse,
     hasOtherVerb:
       previous.turn !== turn &&
       !VAGUE_CATEGORIES.includes(action.category) &&
@@ -58,6 +57,7 @@ export function getActLinkFeatures(context, todo, act, followsExcuse) {
     isSameVerb: action.lemma !== null && todo.acts.some((other) => other.action.lemma === action.lemma),
     coverage: proximity.overlap / Math.max(action.terms.length, 1),
     passageOverlap: previous.turn !== turn && Math.min(context.store.measureOverlap(todo, utterance.passageTerms), 1),
+    isNearSameVerb: isClose && previous.type !== 'commitment' && todo.lemmas.has(action.lemma),
     isNearAnaphora: isClose && action.isAnaphoric,
     isNearVagueVerb: isClose && VAGUE_CATEGORIES.includes(action.category),
     hasOtherTaskNoun: action.nounTerm !== null && proximity.overlap === 0 && !previous.action.isAnaphoric,

@@ -10,7 +10,7 @@ const CERTAIN_SCORE = 2;
 const MAX_COUNTED_MESSAGES = 4;
 
 /** Returns the features that tell whether `todo`, in its final state, belongs in the digest. */
-export function getTodoFeatures({ store, measureTaskDensity }, todo, dueDate) {
+export function getTodoFeatures({ store }, todo, dueDate) {
   const act = getMainAct(todo);
   const { history } = todo;
   const { markers } = act.turn;
@@ -19,7 +19,6 @@ export function getTodoFeatures({ store, measureTaskDensity }, todo, dueDate) {
     score: todo.score / 2,
     excessScore: Math.max(todo.score - CERTAIN_SCORE, 0) / 2,
     isClear: todo.acts.some((other) => other.isClear),
-    taskDensity: measureTaskDensity(todo.message),
     form: act.form,
     status: `${act.type}.${todo.status}`,
     messageCount: String(Math.min(messageCount, MAX_COUNTED_MESSAGES)),
