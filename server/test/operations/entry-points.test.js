@@ -2,17 +2,14 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
-import { createTemporaryDatabase } from '../../dev/harness.js';
 import { listChats, listSpaceItems } from '../support/actions.js';
 import { assertError, createClient, generateEmail, getBody, signIn } from '../support/client.js';
 import { LISTENING_URL, spawnScript, useDeployment } from '../support/deployment.js';
 
-async function startDevScript(context, scriptPath, environment) {
-  const child = spawnScript(scriptPath, { HOST: '127.0.0.1', PORT: '0', ...environment });
-  context.after(() => child.stop('SIGKILL'));
-  const [, url] = await child.waitForOutput(LISTENING_URL);
+async function startDevScript(deployment, scriptPath) {
+  const child = await deployment.startProcess(scriptPath, LISTENING_URL, { HOST: '127.0.0.1', TOKEN_SECRET: '' });
   const waitForCode = async (email) => (await child.waitForOutput(new RegExp(`code for ${email}: (\\d+)`)))[1];
-  return { ...child, url, mailer: { waitForCode } };
+  return { ...child, mailer: { waitForCode } };
 }
 
 /** Returns the port of a TCP server that closes every connection. */
@@ -71,14 +68,13 @@ test('the API limits each client behind a loopback proxy separately', async (con
 });
 
 test('dev/index.js creates the database, seeds the demo account and keeps sessions across a restart', async (context) => {
-  const database = await createTemporaryDatabase();
-  await database.drop();
-  context.after(database.drop);
-  const firstServer = await startDevScript(context, 'dev/index.js', { DATABASE_URL: database.url });
+  const deployment = await useDeployment(context);
+  await deployment.dropDatabase();
+  const firstServer = await startDevScript(deployment, 'dev/index.js');
   const { session } = await signIn(firstServer, 'demo@example.com');
   await firstServer.stop('SIGTERM');
 
-  const secondServer = await startDevScript(context, 'dev/index.js', { DATABASE_URL: database.url });
+  const secondServer = await startDevScript(deployment, 'dev/index.js');
 
   const client = createClient(secondServer.url, session);
   const chats = await listChats(client);
@@ -89,7 +85,8 @@ test('dev/index.js creates the database, seeds the demo account and keeps sessio
 });
 
 test('dev/memory.js expires the demo Chats when its clock is advanced', async (context) => {
-  const client = await signIn(await startDevScript(context, 'dev/memory.js'), 'demo@example.com');
+  const server = await startDevScript(await useDeployment(context), 'dev/memory.js');
+  const client = await signIn(server, 'demo@example.com');
   assert.notDeepEqual(await listChats(client), []);
 
   getBody(await client.post('/dev/clock?hours=720'));

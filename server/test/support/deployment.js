@@ -63,10 +63,12 @@ export async function createDeployment() {
 
   return {
     databaseUrl: database.url,
+    dropDatabase: database.drop,
     startProcess,
     startApi: (settings) => startProcess('src/index.js', LISTENING_URL, settings),
     startWorker: (settings) => startProcess('src/worker.js', /worker started/, settings),
     async close() {
+      // A running process would reconnect and prevent the drop.
       await Promise.all(children.map((child) => child.stop('SIGKILL')));
       await Promise.all([mailServer.close(), database.drop(), rm(temporaryDirectory, { recursive: true })]);
     },
