@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { analyzeChat } from '../../src/summarizer/text/analyze-chat.js';
 import { buildItem } from '../../src/summarizer/text/build-item.js';
-import { compilePhrases, findPhrase } from '../../src/summarizer/text/phrases.js';
+import { sumWeights } from '../../src/summarizer/text/model.js';
+import { compilePhrases, findPhrase, getMatchedPrefix, matchPhraseAs } from '../../src/summarizer/text/phrases.js';
 import { tokenize } from '../../src/summarizer/text/tokens.js';
 import { buildMessages } from '../support/messages.js';
 
@@ -69,6 +70,33 @@ describe('phrases', () => {
 
     assert.equal(findPhrase(tokens, exactTable), null);
     assert.equal(findPhrase(tokens, prefixTable).end, 1);
+  });
+
+  test('accepts the conjunction ו on the first word only', () => {
+    const table = compilePhrases(['אני אביא']);
+
+    assert.equal(findPhrase(tokenize('ואני אביא'), table).end, 2);
+    assert.equal(findPhrase(tokenize('אני ואביא'), table), null);
+  });
+
+  test('reports the prefix that a match skipped', () => {
+    const table = compilePhrases(['מסיבה'], { allowPrefixes: true });
+
+    assert.equal(getMatchedPrefix(tokenize('ולמסיבה')[0], table), 'ול');
+  });
+
+  test('matches with a substitute for the first word', () => {
+    const table = compilePhrases(['take care']);
+
+    assert.deepEqual(matchPhraseAs('take', tokenize('I took care'), 1, table), { start: 1, end: 3, label: true });
+  });
+});
+
+describe('sumWeights', () => {
+  test('counts nested features as if they were at the top level', () => {
+    const weights = { bias: 1, isNear: 2, overlap: 4, form: { call: 8 } };
+
+    assert.equal(sumWeights(weights, { isNear: true, shared: { overlap: 0.5, wording: { form: 'call' } } }), 13);
   });
 });
 

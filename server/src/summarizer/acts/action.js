@@ -64,6 +64,12 @@ export function collectLinkTerms(tokens) {
   return terms;
 }
 
+/** Like `collectLinkTerms` for a message or a sentence, whose own `terms` are usually the same. */
+export function getSpanLinkTerms({ tokens, terms }) {
+  const isSame = terms.length <= MAX_LINK_TERM_COUNT && !tokens.some((token) => token.kind === 'number');
+  return isSame ? terms : collectLinkTerms(tokens);
+}
+
 /** Returns the index of the verb if "and VERB" in the tense of `verb` starts at `tokens[index]`, else -1. */
 function findCoordinatedVerb(tokens, index, verb) {
   if (!isConjunctionAt(tokens, index)) return -1;

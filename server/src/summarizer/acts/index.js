@@ -1,6 +1,6 @@
 import { flatMapArray } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
-import { collectLinkTerms } from './action.js';
+import { collectLinkTerms, getSpanLinkTerms } from './action.js';
 import { findAddressee, resolveAudience } from './addressee.js';
 import { listDueDates } from './dates.js';
 import { detectActs } from './detect-acts.js';
@@ -30,7 +30,7 @@ import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
  * @property {Set<string>} markers
  * @property {string[]} terms
  * @property {object[]} pastVerbs
- * @property {Set<string>} addressees
+ * @property {string[]} addressees
  * @property {object[]} dueDates
  * @property {string[]} concepts See `listConcepts`.
  */
@@ -53,7 +53,7 @@ function addUtterance(turn, sentence, listActs, members) {
     sentence,
     acts,
     markers,
-    terms: sentence.tokens === turn.message.tokens ? turn.terms : collectLinkTerms(sentence.tokens),
+    terms: getSpanLinkTerms(sentence),
     passageTerms: acts.length > 0 ? listPassageTerms(sentence) : [],
     pastVerbs: listPastVerbs(sentence),
     addressee: findAddressee(sentence, members),
@@ -67,12 +67,12 @@ function addUtterance(turn, sentence, listActs, members) {
   turn.utterances.push(utterance);
   for (const marker of utterance.markers) turn.markers.add(marker);
   for (const verb of utterance.pastVerbs) if (!turn.pastVerbs.includes(verb)) turn.pastVerbs.push(verb);
-  if (utterance.addressee) turn.addressees.add(utterance.addressee.sender);
+  if (utterance.addressee) turn.addressees.push(utterance.addressee.sender);
 }
 
 /** @returns {Turn} */
 export function analyzeTurn(message, members) {
-  const terms = collectLinkTerms(message.tokens);
+  const terms = getSpanLinkTerms(message);
   const turn = {
     message,
     utterances: [],
@@ -81,7 +81,7 @@ export function analyzeTurn(message, members) {
     markers: new Set(),
     terms,
     pastVerbs: [],
-    addressees: new Set(),
+    addressees: [],
     concepts: [],
     dueDates: listDueDates({ dates: message.dates, message }),
   };

@@ -46,7 +46,7 @@ function indexMembers(senders) {
   return { members, index };
 }
 
-/** Returns the members saved under a short form of a capitalized Word: "kev" for "Kevin". */
+/** Returns the members saved under a short form of the capitalized name `token`: "kev" for "Kevin". */
 function findShortenedName(index, { text, normalized }) {
   if (text[0] === normalized[0]) return undefined;
   return (
@@ -55,28 +55,28 @@ function findShortenedName(index, { text, normalized }) {
   );
 }
 
-/** Returns the members whom `word` may name, trying the most reliable kind of match first. */
-function listCandidates(index, word, name) {
-  if (word.kind === 'number')
+/** Returns the members whom `token` may name, trying the most reliable kind of match first. */
+function listCandidates(index, token, name) {
+  if (token.kind === 'number')
     return name.length >= PHONE_SUFFIX_LENGTH ? index.phone.get(getPhoneSuffix(name)) : undefined;
-  if (POSSESSIVE.test(word.text)) return undefined;
+  if (POSSESSIVE.test(token.text)) return undefined;
   if (index.firstName.has(name)) return index.firstName.get(name);
-  if (word.isStopWord || !word.language || word.verbs.length > 0) return undefined;
+  if (token.isStopWord || !token.language || token.verbs.length > 0) return undefined;
   const baseName = name.replace(DIMINUTIVE_SUFFIX, '');
   const candidates =
     index.alias.get(name) ??
     index.firstName.get(baseName) ??
     index.alias.get(baseName) ??
-    findShortenedName(index, word);
-  if (candidates || index[word.language].size === 0) return candidates;
+    findShortenedName(index, token);
+  if (candidates || index[token.language].size === 0) return candidates;
   const soundKey = getSoundKey(name);
-  return soundKey.length >= MIN_SOUND_KEY_LENGTH ? index[word.language].get(soundKey) : undefined;
+  return soundKey.length >= MIN_SOUND_KEY_LENGTH ? index[token.language].get(soundKey) : undefined;
 }
 
-function findNamedMembers(index, word) {
-  const name = word.normalized;
-  const members = listCandidates(index, word, name);
-  return members ?? (HEBREW_CONJUNCTION.test(name) ? listCandidates(index, word, name.slice(1)) : undefined);
+function findNamedMembers(index, token) {
+  const name = token.normalized;
+  const members = listCandidates(index, token, name);
+  return members ?? (HEBREW_CONJUNCTION.test(name) ? listCandidates(index, token, name.slice(1)) : undefined);
 }
 
 /** Returns the index after the words of `member`'s display name that continue from `tokens[start]`. */
@@ -125,7 +125,7 @@ class MemberDirectory {
    */
   matchNameAt(tokens, start) {
     const { word } = tokens[start];
-    word.namedMembers ??= findNamedMembers(this.#index, word) ?? NO_MEMBERS;
+    word.namedMembers ??= findNamedMembers(this.#index, tokens[start]) ?? NO_MEMBERS;
     return word.namedMembers === NO_MEMBERS ? null : matchLongestName(word.namedMembers, tokens, start);
   }
 }

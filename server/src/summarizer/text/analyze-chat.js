@@ -53,8 +53,9 @@ function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { lang
     sentences: [],
     clauses: [],
   };
-  message.sentences = splitSentences(message);
-  message.clauses = flatMapArray(message.sentences, (sentence) => sentence.clauses);
+  const sentences = splitSentences(message);
+  message.sentences = sentences;
+  message.clauses = sentences.length === 1 ? sentences[0].clauses : flatMapArray(sentences, ({ clauses }) => clauses);
   return message;
 }
 
@@ -69,7 +70,8 @@ export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportD
   const { wordsByText, vocabulary } = analyzeWords(
     rawMessages.map(({ text }, index) => (kinds[index] === 'placeholder' ? '' : text)),
   );
-  const language = langHint === 'auto' ? detectLanguage(vocabulary, 'en') : langHint;
+  const spellings = mapArray(vocabulary, (word) => word.spelling);
+  const language = langHint === 'auto' ? detectLanguage(spellings, 'en') : langHint;
   const memberNames = [...new Set(rawMessages.map((message) => message.sender))];
   const settings = { language, dateOrder, memberNames };
   const messages = mapArray(rawMessages, (message, index) =>

@@ -10,6 +10,8 @@ export function appendToGroup(groups, key, value) {
  * caller is optimized, which discards the optimized code of every reader.
  */
 export function mapArray(values, getResult) {
+  // The first `push` reserves 17 elements, and most messages have one sentence of one clause.
+  if (values.length === 1) return [getResult(values[0], 0)];
   const results = [];
   for (let index = 0; index < values.length; index++) results.push(getResult(values[index], index));
   return results;

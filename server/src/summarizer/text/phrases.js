@@ -1,30 +1,45 @@
+import { flatMapArray } from './collections.js';
 import { normalizeWord } from './normalize.js';
 import { splitTokens } from './token-patterns.js';
-import { getWordId, registerWord, UNLISTED_WORD_ID } from './word-ids.js';
+import { getWordId, registerWord, UNLISTED_WORD_ID, WORD_ID_LIMIT } from './word-ids.js';
 
+const ROOT_NODE = 0;
 const MAX_LOOKBEHIND_TOKEN_COUNT = 4;
 
 /** @typedef {{ start: number, end: number, label: string | true }} PhraseMatch Token indexes; `end` is exclusive. */
 
-const createNode = () => ({ children: null, label: null });
+/**
+ * A trie over word ids. A node is an index into `labels`.
+ * @typedef {object} PhraseTable
+ * @property {(string | true | null)[]} labels The label of the phrase that ends at each node.
+ * @property {Map<number, number>} nodesByEdge See `getEdgeKey`.
+ * @property {Uint8Array} isFirstWord By word id. Nearly every match fails here, which is faster than in the Map.
+ * @property {boolean} allowPrefixes
+ */
 
-function addChild(node, wordId) {
-  node.children ??= new Map();
-  if (!node.children.has(wordId)) node.children.set(wordId, createNode());
-  return node.children.get(wordId);
+const getEdgeKey = (parentNode, wordId) => parentNode * WORD_ID_LIMIT + wordId;
+
+function addChild({ labels, nodesByEdge }, parentNode, wordId) {
+  const edgeKey = getEdgeKey(parentNode, wordId);
+  if (!nodesByEdge.has(edgeKey)) {
+    nodesByEdge.set(edgeKey, labels.length);
+    labels.push(null);
+  }
+  return nodesByEdge.get(edgeKey);
 }
 
 /** Returns the word ids of one alternative of a phrase, which may be several tokens: "sign-up". */
 const registerTokens = (text) => splitTokens(text).map((tokenText) => registerWord(normalizeWord(tokenText)));
 
-function addPhrase(root, phrase, label) {
-  let nodes = [root];
+function addPhrase(table, phrase, label) {
+  const addPath = (startNode, wordIds) => wordIds.reduce((node, wordId) => addChild(table, node, wordId), startNode);
+  let nodes = [ROOT_NODE];
   for (const slot of phrase.split(' ')) {
     const alternatives = slot.split('|').map(registerTokens);
-    const children = nodes.flatMap((node) => alternatives.map((wordIds) => wordIds.reduce(addChild, node)));
+    const children = flatMapArray(nodes, (node) => alternatives.map((wordIds) => addPath(node, wordIds)));
     nodes = slot.endsWith('?') ? [...nodes, ...children] : children;
   }
-  for (const node of nodes) node.label ??= label;
+  for (const node of nodes) table.labels[node] ??= label;
 }
 
 /**
@@ -33,16 +48,18 @@ function addPhrase(root, phrase, label) {
  * @param {string[] | Record<string, string[]>} phrases A list, or lists by the label that a match reports.
  * @param {{ allowPrefixes?: boolean }} options `allowPrefixes` accepts any Hebrew prefix on any word, which suits
  *   nouns. Without it only ו is accepted, on the first word.
+ * @returns {PhraseTable}
  */
 export function compilePhrases(phrases, { allowPrefixes = false } = {}) {
-  const root = createNode();
+  const labels = [null];
+  const nodesByEdge = new Map();
   const groups = Array.isArray(phrases) ? [[true, phrases]] : Object.entries(phrases);
-  for (const [label, group] of groups) group.forEach((phrase) => addPhrase(root, phrase, label));
-  // Nearly every lookup fails at the first word, and an array tells that faster than the Map.
-  const firstWordIds = [...(root.children?.keys() ?? [])];
+  for (const [label, group] of groups) group.forEach((phrase) => addPhrase({ labels, nodesByEdge }, phrase, label));
+  // The key of an edge from the root equals its word id.
+  const firstWordIds = [...nodesByEdge.keys()].filter((edgeKey) => edgeKey < WORD_ID_LIMIT);
   const isFirstWord = new Uint8Array(Math.max(UNLISTED_WORD_ID, ...firstWordIds) + 1);
   for (const wordId of firstWordIds) isFirstWord[wordId] = 1;
-  return { root, isFirstWord, allowPrefixes };
+  return { labels, nodesByEdge, isFirstWord, allowPrefixes };
 }
 
 /** Compiles the English and the Hebrew version of a table into one, since chats mix the languages. */
@@ -52,33 +69,43 @@ export function compileBilingualPhrases(english, hebrew, options) {
   return compilePhrases(Object.fromEntries(groups), options);
 }
 
-function getFirstNode({ root, isFirstWord }, wordId) {
-  return wordId < isFirstWord.length && isFirstWord[wordId] ? root.children.get(wordId) : undefined;
+function getChild(table, node, wordId) {
+  return table.nodesByEdge.get(getEdgeKey(node, wordId));
 }
 
-function findUnprefixedChild(node, { unprefixedIds }) {
+function getFirstNode(table, wordId) {
+  return wordId < table.isFirstWord.length && table.isFirstWord[wordId]
+    ? getChild(table, ROOT_NODE, wordId)
+    : undefined;
+}
+
+function findUnprefixedChild(table, node, { unprefixedIds }) {
   let child;
-  for (let index = 0; !child && index < unprefixedIds.length; index++) child = node.children.get(unprefixedIds[index]);
+  for (let index = 0; !child && index < unprefixedIds.length; index++)
+    child = getChild(table, node, unprefixedIds[index]);
   return child;
 }
 
-function findFirstNode(token, table) {
+function findFirstNode(table, token) {
   return (
     getFirstNode(table, token.wordId) ??
-    (table.allowPrefixes ? findUnprefixedChild(table.root, token) : getFirstNode(table, token.conjunctId))
+    (table.allowPrefixes ? findUnprefixedChild(table, ROOT_NODE, token) : getFirstNode(table, token.conjunctId))
   );
 }
 
-function findChild(node, token, table) {
-  return node.children.get(token.wordId) ?? (table.allowPrefixes ? findUnprefixedChild(node, token) : undefined);
+function findChild(table, node, token) {
+  return (
+    getChild(table, node, token.wordId) ?? (table.allowPrefixes ? findUnprefixedChild(table, node, token) : undefined)
+  );
 }
 
 /** Returns the longest PhraseMatch that continues from `firstNode`, the node of `tokens[start]`, or null. */
 function completePhrase(tokens, start, table, firstNode) {
   let match = null;
   for (let node = firstNode, end = start + 1; node; end++) {
-    if (node.label) match = { start, end, label: node.label };
-    node = node.children && end < tokens.length ? findChild(node, tokens[end], table) : undefined;
+    const label = table.labels[node];
+    if (label) match = { start, end, label };
+    node = end < tokens.length ? findChild(table, node, tokens[end]) : undefined;
   }
   return match;
 }
@@ -86,7 +113,7 @@ function completePhrase(tokens, start, table, firstNode) {
 /** Returns the longest PhraseMatch of `table` that begins at `tokens[start]`, or null. */
 export function matchPhraseAt(tokens, start, table) {
   if (start >= tokens.length) return null;
-  const firstNode = findFirstNode(tokens[start], table);
+  const firstNode = findFirstNode(table, tokens[start]);
   return firstNode ? completePhrase(tokens, start, table, firstNode) : null;
 }
 

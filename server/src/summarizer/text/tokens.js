@@ -1,9 +1,9 @@
 import { mapArray } from './collections.js';
 import { splitTokens } from './token-patterns.js';
-import { analyzeWord, analyzeWords } from './vocabulary.js';
+import { analyzeWords, createWord } from './vocabulary.js';
 
 /**
- * One occurrence of a Word, with the fields of that Word. Punctuation is not a token.
+ * One occurrence of a Word, with its `text`, its `term` and the fields of its Spelling. Punctuation is not a token.
  * @typedef {object} Token
  * @property {import('./vocabulary.js').Word} word
  * @property {number} startOffset
@@ -13,20 +13,21 @@ import { analyzeWord, analyzeWords } from './vocabulary.js';
  * @property {object | null} date The result of `findDates` that covers the token. Such a token has no `term`.
  */
 
-/** Names each field, since a spread of `word` is several times slower. */
+/** Names each field, since a spread of `spelling` is several times slower. */
 function createToken(word, startOffset, lineIndex) {
+  const { spelling } = word;
   return {
     word,
     text: word.text,
-    kind: word.kind,
-    normalized: word.normalized,
-    language: word.language,
-    forms: word.forms,
-    wordId: word.wordId,
-    unprefixedIds: word.unprefixedIds,
-    conjunctId: word.conjunctId,
-    verbs: word.verbs,
-    isStopWord: word.isStopWord,
+    kind: spelling.kind,
+    normalized: spelling.normalized,
+    language: spelling.language,
+    forms: spelling.forms,
+    wordId: spelling.wordId,
+    unprefixedIds: spelling.unprefixedIds,
+    conjunctId: spelling.conjunctId,
+    verbs: spelling.verbs,
+    isStopWord: spelling.isStopWord,
     term: word.term,
     startOffset,
     endOffset: startOffset + word.text.length,
@@ -61,5 +62,5 @@ export function tokenize(text) {
 
 /** Like `tokenize`, but faster, as it leaves every `term` null. */
 export function tokenizeWithoutTerms(text) {
-  return createTokens(text, mapArray(splitTokens(text), analyzeWord));
+  return createTokens(text, mapArray(splitTokens(text), createWord));
 }

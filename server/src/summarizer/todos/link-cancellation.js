@@ -26,7 +26,7 @@ export function linkCancellation({ store }, turn) {
       isNear: !isGroupTask && isNear(todo, message),
       isUnlikely: todo.score < 0,
       isInvolved: message.sender === todo.assignee || message.sender === todo.message.sender,
-      namesAssignee: turn.addressees.has(todo.assignee),
+      namesAssignee: turn.addressees.includes(todo.assignee),
     });
   };
   const candidates = store

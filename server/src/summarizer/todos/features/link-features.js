@@ -29,7 +29,9 @@ export function getRelation(todo, sender) {
 }
 
 export function namesParticipant(todo, turn) {
-  return [todo.message.sender, todo.assignee, todo.lastMessage.sender].some((sender) => turn.addressees.has(sender));
+  return [todo.message.sender, todo.assignee, todo.lastMessage.sender].some((sender) =>
+    turn.addressees.includes(sender),
+  );
 }
 
 /** Returns how the time of a turn, and the dates in it, relate to the due date of `todo`. */
