@@ -15,6 +15,8 @@ describe('an announcement', () => {
     "It's final, we are buying the red kit": 'We are buying the red kit',
     'מעכשיו האיסוף מהשער האחורי': 'מעכשיו האיסוף מהשער האחורי',
     'זה סופי, קונים את המדים האדומים': 'קונים את המדים האדומים',
+    'The committee approved the new intercom': 'The committee approved the new intercom',
+    'בחרנו בספק השני': 'בחרנו בספק השני',
     'החלטנו שהטיול יהיה בלי טלפונים': 'הטיול יהיה בלי טלפונים',
     'הוחלט, על האש': 'על האש',
     'סגרנו על שוקולד ופרחים': 'הולכים על שוקולד ופרחים',

@@ -130,6 +130,8 @@ describe('a proposal', () => {
 describe('a plainly worded chat', () => {
   const CASES = [
     [['The party is on Friday'], 'Party', '2026-11-06'],
+    [['The end of year show is on 15 Dec at 6pm'], 'End of year show', '2026-12-15T18:00'],
+    [['המעלית לא תעבוד מחר בין 8:00 ל-14:00'], 'המעלית לא תעבוד', '2026-11-04T08:00'],
     [['ביום ראשון אין גן'], 'אין גן', '2026-11-08'],
     [['What time does the game start on Saturday?', ['Tom', '10am']], 'Game', '2026-11-07T10:00'],
     [['באיזו שעה המשחק בשבת?', ['תום', 'ב-10 בבוקר']], 'משחק', '2026-11-07T10:00'],

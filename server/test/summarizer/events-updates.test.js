@@ -132,3 +132,19 @@ test('does not take the time of another subject that follows the announcement', 
 
   assert.deepEqual(listStartTimes(events), ['2026-11-14T12:00']);
 });
+
+test('takes the place from the answer to a bare "Where?"', () => {
+  const [event] = extractEventsFrom(['Parents meeting on Thursday at 8pm', ['Tom', 'Where?'], 'In the library']);
+
+  assert.equal(event.place, 'Library');
+});
+
+test('keeps its day when the organizer answers a question about another date', () => {
+  const events = extractEventsFrom([
+    'The team meeting is on 9 Nov at 2pm',
+    ['Tom', 'When does the contract start?'],
+    'December 1',
+  ]);
+
+  assert.deepEqual(listStartTimes(events), ['2026-11-09T14:00']);
+});

@@ -48,6 +48,7 @@ describe('an unanswered question', () => {
   const NON_ANSWERS = [
     [ENGLISH_QUESTION, 'following'],
     [ENGLISH_QUESTION, 'No idea, sorry'],
+    ['Is there a dress code?', 'Thanks!'],
     ['Is Uncle Bob coming?', "I'll bring a salad"],
     ['Who is the referee?', 'We decided to buy the red kit'],
     ['What time do they get back?', 'Also, the concert is on 22 November at 4pm'],
@@ -98,6 +99,10 @@ describe('a question is closed', () => {
 
   test('by a suggestion, if it asks what to choose', () => {
     assert.deepEqual(extractTitles('question', ['מה נקנה לסבתא?', ['תום', 'אולי אלבום תמונות?'], 'כן']), []);
+  });
+
+  test('by a reply that opens with one of its options', () => {
+    assert.deepEqual(extractTitles('question', ['כביש 6 או החוף?', ['תום', '6 בלי לחשוב']]), []);
   });
 
   test('when the asker withdraws it', () => {

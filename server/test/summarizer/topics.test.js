@@ -56,6 +56,12 @@ test('the title is the phrase that introduced a noun, although later messages sh
   assert.deepEqual(titles, ['Metal gate']);
 });
 
+test('the title is the subject that the opening message states', () => {
+  const titles = extractTitles('topic', [['Josh', 'Regarding the gift for the coach'], ...buildDiscussion('bike')]);
+
+  assert.deepEqual(titles, ['Gift for the coach']);
+});
+
 test('the summary starts with what came up', () => {
   const [topic] = extractItems('topic', GARAGE_DOOR_REPORT, GARAGE_DOOR_REPAIR);
 

@@ -7,7 +7,7 @@ import { ALTERNATIVE_WORDS, OWN_VERDICTS } from './cues.js';
 import { getStance, isAgreement } from './discussion.js';
 import { getForm, listAnnouncingCues } from './statements.js';
 
-const EXPLICIT_FORMS = ['verdict', 'choice', 'policy'];
+const EXPLICIT_FORMS = ['verdict', 'choice', 'ruling'];
 const MAX_SENDER_COUNT = 3;
 const MIN_SUPPORTER_COUNT = 2;
 const NEAR_POST_COUNT = 5;

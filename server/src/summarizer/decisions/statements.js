@@ -12,13 +12,14 @@ const ANNOUNCING_CUES = [
   'closure',
   'consultation',
   'reversal',
-  'policy',
+  'ruling',
   'rule',
   'outcome',
 ];
 /** Cues that can fill a sentence of their own, and the direction in which the decision then lies. */
 const FORWARD_CUES = ['verdict', 'consultation', 'reversal'];
 const BACKWARD_CUES = ['verdict', 'closure', 'proposal'];
+const MIN_RULING_TOKEN_COUNT = 3;
 const MAX_CLOSURE_DISTANCE = 2;
 const MAX_SENTENCE_COUNT = 100;
 const MAX_SENTENCE_TOKEN_COUNT = 80;
@@ -46,6 +47,8 @@ export function getForm(statement) {
 
 function isCueInPosition(sentence, match) {
   if (match.label === 'victory') return findOption(sentence, match).length > 0;
+  if (match.label === 'ruling')
+    return match.start === 0 || sentence.tokens.length - (match.end - match.start) >= MIN_RULING_TOKEN_COUNT;
   // "What should we buy?" asks for a proposal.
   if (match.label === 'proposal' && match.start > 0 && matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)) return false;
   // At the end of a sentence, "מקובל?" proposes while "מקובל" agrees.

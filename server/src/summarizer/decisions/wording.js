@@ -47,7 +47,7 @@ function asksForOption({ isQuestion, text, tokens }) {
 
 const isBareOption = ({ content, cues }) =>
   content.length <= MAX_OPTION_TOKEN_COUNT &&
-  !['contrast', 'outcome', 'rule', 'policy'].some((cue) => cues.has(cue)) &&
+  !['contrast', 'outcome', 'rule', 'ruling'].some((cue) => cues.has(cue)) &&
   content.every(({ verbs }, index) => verbs.length === 0 || isInNounPosition(content, index));
 
 function opensNounPhrase(token) {

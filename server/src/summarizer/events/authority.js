@@ -42,7 +42,9 @@ export function mayUpdate(mention, event) {
   return isFromOrganizer(mention, event) || (act !== 'statement' && !cues.has('personal'));
 }
 
+/** The answer to "When does the contract start?" does not count, since it is about the contract. */
 function isLaterStatementByOrganizer(mention, event) {
+  if (mention.precedingQuestion?.type === 'time' && mention.precedingQuestion.hasSubject) return false;
   const isInNewMessage = event.sources.at(-1)?.message !== mention.message;
   return mention.act === 'statement' && isInNewMessage && isFromOrganizer(mention, event);
 }

@@ -1,3 +1,5 @@
+import { QUESTION_TYPES } from '../questions/cues.js';
+import { matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
 import { findReplyCues } from './cues.js';
 
@@ -11,6 +13,14 @@ export function isSameConversation(earlierMessage, laterMessage) {
     laterMessage.index - earlierMessage.index <= MAX_CONVERSATION_MESSAGES &&
     laterMessage.timeMs - earlierMessage.timeMs <= MAX_CONVERSATION_DELAY_MS
   );
+}
+
+/** Returns `{ type, hasSubject }` for the question that another member asked right before `message`, or null. */
+export function findPrecedingQuestion({ index, sender }, chat) {
+  const previous = index > 0 ? chat.messages[index - 1] : null;
+  const sentence = previous?.sentences.at(-1);
+  if (!sentence?.isQuestion || previous.sender === sender) return null;
+  return { type: matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)?.label, hasSubject: sentence.terms.length > 0 };
 }
 
 /** Returns `{ accepting, objecting }`: the members who agree or object right after `message`. */

@@ -1,7 +1,7 @@
 import { findPostponement } from '../dates/postponement.js';
 import { flatMapArray } from '../text/collections.js';
 import { classifyAct } from './acts.js';
-import { findResponders } from './conversation.js';
+import { findPrecedingQuestion, findResponders } from './conversation.js';
 import { findMoveDirection, statesOpenDate } from './cues.js';
 import { buildName } from './names/index.js';
 import { selectKeyword, selectPlace, selectTime } from './select.js';
@@ -21,6 +21,7 @@ import { selectKeyword, selectPlace, selectTime } from './select.js';
  * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
  * @property {{ accepting: string[], objecting: string[] } | null} responders The senders who answer a proposal.
+ * @property {object | null} precedingQuestion See `findPrecedingQuestion`.
  * @property {string | null} description The item's detail, for a message that WhatsApp formatted.
  * @property {boolean} isAnswer Gives the time that the previous message asked for.
  * @property {boolean} isEventCard Is a WhatsApp event or its cancellation notice, so `name` is exact.
@@ -48,6 +49,7 @@ export function createBlankMention({ anchor, sentences, day, otherDays, keywords
     moveDirection: null,
     isDateOpen: false,
     responders: null,
+    precedingQuestion: null,
     description: null,
     isAnswer: false,
     isEventCard: false,
@@ -62,6 +64,7 @@ export function createMention(passage, chat) {
   mention.act = act;
   mention.keyword = selectKeyword(passage, chat.members);
   mention.name = mention.keyword && buildName(mention.keyword, chat.members);
+  mention.precedingQuestion = findPrecedingQuestion(message, chat);
   mention.time = selectTime(passage);
   mention.isDateOpen =
     (mention.keyword !== null || act === 'change') && !anchor.isQuestion && sentences.some(statesOpenDate);

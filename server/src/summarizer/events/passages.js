@@ -88,18 +88,22 @@ function mayDateEvent({ day, cues }) {
   return day !== null && (day.kind !== 'relative' || getTime(day.value) !== null || cues.has('obstacle'));
 }
 
-/** Groups the `sentences` of a message into Passages: one for each day, then for the details that remain. */
-export function findPassages(sentences) {
+/**
+ * Groups the `sentences` of a message into Passages: one for each day, then for the details that remain.
+ * `isDetailRequested` tells that any sentence may add a detail, as an answer to "Where?" does.
+ */
+export function findPassages(sentences, isDetailRequested = false) {
+  const hasDetails = (entry) => isDetailRequested || mayAddDetails(entry);
   const entries = describeSentences(
     sentences.filter(({ tokens }, index) => index < MAX_SENTENCE_COUNT && tokens.length <= MAX_SENTENCE_LENGTH),
   );
-  if (!entries.some((entry) => mayAddDetails(entry) || mayDateEvent(entry))) return [];
+  if (!entries.some((entry) => hasDetails(entry) || mayDateEvent(entry))) return [];
   for (const entry of entries) if (isDayOfReport(entry, entries[entry.index + 1])) entry.day = null;
   const datedEntries = entries.filter(({ day }) => day);
   const passages = mapArray(datedEntries, (entry) => createPassage(entry, entries));
   for (const entry of entries) {
     const isCovered = passages.some((passage) => passage.sentences.includes(entry.sentence));
-    if (!isCovered && mayAddDetails(entry)) passages.push(createPassage(entry, entries));
+    if (!isCovered && hasDetails(entry)) passages.push(createPassage(entry, entries));
   }
   return passages;
 }

@@ -3,6 +3,7 @@ import { flatMapArray, mapArray } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { startEvent } from './announcement.js';
 import { mayUpdate } from './authority.js';
+import { findPrecedingQuestion } from './conversation.js';
 import { resolveDayInContext } from './date-context.js';
 import { applyMention } from './event-state.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
@@ -19,10 +20,11 @@ const DOUBTFUL_EVENT_TIMEOUT_MS = 7 * DAY_MS;
 const MAX_REVIVAL_DAYS = 7;
 
 function findMentions(message, chat) {
-  return (
-    readWhatsAppMessage(message, chat) ??
-    mapArray(findPassages(message.sentences), (passage) => createMention(passage, chat))
-  );
+  const formattedMentions = readWhatsAppMessage(message, chat);
+  if (formattedMentions) return formattedMentions;
+  const question = findPrecedingQuestion(message, chat);
+  const passages = findPassages(message.sentences, question?.type === 'place' && !question.hasSubject);
+  return mapArray(passages, (passage) => createMention(passage, chat));
 }
 
 function followEvent(mention, openEvents) {

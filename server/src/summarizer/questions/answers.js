@@ -40,6 +40,14 @@ function isPlainAnswer(question, post, members) {
   return isRelated && getAnswerForm(question, post, members) === 'fitting';
 }
 
+/** Matches a terse `reply` of the fitting form, and one that opens with an option that `question` offered. */
+function isDirectAnswer(question, reply, members) {
+  if (isTerse(reply) && getAnswerForm(question, reply, members) === 'fitting') return true;
+  const [opening] = reply.message.tokens;
+  if (!question.cues.has('alternative') || !opening || opening.isStopWord) return false;
+  return question.tokens.some(({ forms }) => forms.includes(opening.normalized));
+}
+
 /** Matches "How about a photo album?" after "What should we get?". */
 function isAnsweredBySuggestion({ asksForChoice, type, cues }, [next]) {
   const asksForOption = cues.has('alternative') || (asksForChoice && type !== 'polar');
@@ -49,7 +57,7 @@ function isAnsweredBySuggestion({ asksForChoice, type, cues }, [next]) {
 
 /** Tells the cases that need no model: a terse or restating answer, a suggestion, or "never mind" from the asker. */
 export function isPlainlyAnswered(question, { following, statements, direct: [first], late }, members) {
-  if (first && isTerse(first) && getAnswerForm(question, first, members) === 'fitting') return true;
+  if (first && isDirectAnswer(question, first, members)) return true;
   const ownPost = following.find(({ message }) => message.sender === question.post.message.sender);
   if (ownPost && findAnswerCues(ownPost).has('resolution')) return true;
   const isAnswer = (post) => isPlainAnswer(question, post, members);

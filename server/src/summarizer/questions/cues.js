@@ -10,6 +10,7 @@ export const {
   QUESTION_TYPES,
   IMPERSONAL_OPENINGS,
   THIRD_PERSON,
+  COURTESIES,
   ANSWER_CUES,
   ANSWER_OPENINGS,
 } = compileTables(en, he);

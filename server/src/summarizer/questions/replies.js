@@ -3,7 +3,7 @@ import { matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
 import { getDelayMs, listFollowingPosts } from '../threads/posts.js';
-import { ANSWER_CUES, ANSWER_OPENINGS } from './cues.js';
+import { ANSWER_CUES, ANSWER_OPENINGS, COURTESIES } from './cues.js';
 
 const MAX_REPLY_DISTANCE = 8;
 const MAX_REPLY_DELAY_MS = DAY_MS;
@@ -46,7 +46,9 @@ export function saysYesOrNo({ message: { sentences } }) {
 
 function isNonAnswer(post) {
   const cues = findAnswerCues(post);
-  return cues.has('echo') || cues.has('ignorance');
+  const { tokens } = post.message;
+  const isCourtesy = matchPhraseAt(tokens, 0, COURTESIES)?.end === tokens.length;
+  return isCourtesy || cues.has('echo') || cues.has('ignorance');
 }
 
 function isStatement(post) {

@@ -1,9 +1,15 @@
+import { DAY_MS } from '../text/time.js';
 import { createKeyword } from './keywords.js';
 import { describeLink } from './link-features.js';
+import { getDelayMs } from './posts.js';
 import { addPassage, createThread } from './thread.js';
 
 /** A missed link costs two half topics, and a wrong one only a few stray messages, so less than even odds suffice. */
 const MIN_LINK_SCORE = -0.6;
+/** That of a busy week in the chats to which the weights are fitted. */
+const USUAL_WEEKLY_PASSAGE_COUNT = 20;
+const BUSY_CHAT_PENALTY = 2;
+const WEEK_MS = 7 * DAY_MS;
 const MAX_OPEN_POST_COUNT = 45;
 // These two bound the work per passage, whatever the length of the chat.
 const MAX_THREADS_PER_KEYWORD = 2;
@@ -38,16 +44,23 @@ function indexThread(threadsByKeyword, thread, keywords) {
   }
 }
 
+/** The more passages a week has, the likelier one of them resembles another by chance. */
+function getMinLinkScore(weeklyPassageCount) {
+  return MIN_LINK_SCORE + BUSY_CHAT_PENALTY * Math.log(Math.max(weeklyPassageCount / USUAL_WEEKLY_PASSAGE_COUNT, 1));
+}
+
 /** Adds each passage to the earlier thread that it most likely resumes, or starts a thread with it. */
 export function linkPassages(passages, model) {
   const threads = [];
   const threadsByKeyword = new Map();
-  for (const passage of passages) {
+  let weekStartIndex = 0;
+  for (const [index, passage] of passages.entries()) {
+    while (getDelayMs(passages[weekStartIndex][0], passage[0]) > WEEK_MS) weekStartIndex++;
     const later = createThread(passage);
     const keywords = [RECENCY_KEYWORD, ...later.counts.keys()];
     const candidates = listCandidates(later, keywords, threadsByKeyword);
     const getFeatures = (earlier) => describeLink(earlier, later);
-    const resumedThread = model.choose('link', later, candidates, getFeatures, MIN_LINK_SCORE);
+    const resumedThread = model.choose('link', later, candidates, getFeatures, getMinLinkScore(index - weekStartIndex));
     if (resumedThread) addPassage(resumedThread, passage);
     else threads.push(later);
     indexThread(threadsByKeyword, resumedThread ?? later, keywords);

@@ -1,6 +1,6 @@
-import { hasPhrase } from '../text/phrases.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
-import { GREETINGS } from '../threads/cues.js';
+import { GREETINGS, SUBJECT_MARKERS } from '../threads/cues.js';
 import { isNoun } from '../threads/keywords.js';
 import { isRepeated } from '../threads/thread.js';
 import { capitalize, formatTokens, removePreamble } from '../threads/wording.js';
@@ -12,7 +12,7 @@ const MIN_CONFIDENT_SCORE = 0;
 const MIN_SINGLE_WORD_SCORE = 1;
 const MAX_SECOND_NOUN_DEFICIT = 0.8;
 const MIN_HEADLINE_TOKEN_COUNT = 3;
-const MAX_HEADLINE_TOKEN_COUNT = 10;
+const MAX_HEADLINE_LENGTH = 56;
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_HEADLINE_POSITION = 3;
 
@@ -25,11 +25,23 @@ function listHeadlines(thread, { listKeywords }) {
     .filter(({ tokens }) => !hasPhrase(tokens, GREETINGS))
     .flatMap((sentence) => [sentence, ...sentence.clauses])
     .map((span) => ({ tokens: removePreamble(span), isQuestion: span.isQuestion }))
-    .filter(({ tokens }) => tokens.length >= MIN_HEADLINE_TOKEN_COUNT && tokens.length <= MAX_HEADLINE_TOKEN_COUNT)
+    .filter(({ tokens }) => tokens.length >= MIN_HEADLINE_TOKEN_COUNT)
     .map(({ tokens, isQuestion }) => ({
       text: capitalize(formatTokens(tokens)) + (isQuestion ? '?' : ''),
       keywords: listKeywords(tokens),
-    }));
+    }))
+    .filter(({ text }) => text.length <= MAX_HEADLINE_LENGTH);
+}
+
+/** Returns the subject that the opening post states outright, as in "Regarding the teacher's gift", or null. */
+function findStatedSubject({ posts: [{ message }] }, { listKeywords }) {
+  for (const tokens of message.clauses.map(removePreamble)) {
+    const subject = tokens.slice(matchPhraseAt(tokens, 0, SUBJECT_MARKERS)?.end ?? tokens.length);
+    const keywords = listKeywords(subject);
+    if (keywords.length > 0 && subject.length <= MAX_NAME_WORD_COUNT)
+      return { text: capitalize(formatTokens(subject)), keywords };
+  }
+  return null;
 }
 
 /** Returns the short event name or poll subject that holds a one-word title: "Gift for Ms Rivera" for "gift". */
@@ -89,7 +101,10 @@ export function findThreadTitle(thread, conversation) {
   const phrase = { text, keywords: listTitleKeywords(best, conversation) };
   const isPlausible = best.score >= MIN_TITLE_SCORE;
   const isSubject = isPlausible && canStandAlone(best);
-  if (isSubject && (text.includes(' ') || best.score >= MIN_SINGLE_WORD_SCORE)) return phrase;
+  if (isSubject && text.includes(' ')) return phrase;
+  const statedSubject = findStatedSubject(thread, conversation);
+  if (statedSubject) return statedSubject;
+  if (isSubject && best.score >= MIN_SINGLE_WORD_SCORE) return phrase;
 
   const headlines = listHeadlines(thread, conversation);
   const findHeadline = (candidate) => headlines.find(({ keywords }) => keywords.includes(candidate?.keyword));

@@ -1,9 +1,11 @@
-import { COMPOUND_HEADS, TITLE_OPENINGS } from '../../languages/en/event-names.js';
+import { COMPOUND_HEADS, COMPOUND_OPENINGS, TITLE_OPENINGS } from '../../languages/en/event-names.js';
+import { compilePhrases, matchPhraseBefore } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
 import { extendLeft, extendRight } from '../words.js';
 import { isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
 
 const VERB_OR_ADVERB_ENDING = /(?:s|ed|ing|ly|st)$/;
+const COMPOUND_OPENING_PHRASES = compilePhrases(COMPOUND_OPENINGS);
 const CONTRACTED_VERB = /['’]s$/;
 
 /** Also accepts the "7" of "7th", the "1" of "KS1" and the "up" of "check-up". */
@@ -21,7 +23,9 @@ function isCompoundHead(token, previous) {
 /** Returns the tokens of the noun phrase around a Keyword: "Ollie's 7th birthday party". */
 export function readName({ clause: { tokens }, start, end }) {
   const headEnd = extendRight(tokens, end, MAX_MODIFIER_COUNT, isCompoundHead);
-  return tokens.slice(extendLeft(tokens, start, MAX_MODIFIER_COUNT, isModifier), skipComplement(tokens, headEnd));
+  const modifierStart = extendLeft(tokens, start, MAX_MODIFIER_COUNT, isModifier);
+  const opening = modifierStart < start ? matchPhraseBefore(tokens, modifierStart, COMPOUND_OPENING_PHRASES) : null;
+  return tokens.slice(opening?.start ?? modifierStart, skipComplement(tokens, headEnd));
 }
 
 /** Returns the text of `tokens`, with "my flight" as "Dana's flight" and "vs Cobras" as "Game vs Cobras". */

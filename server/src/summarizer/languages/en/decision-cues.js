@@ -29,8 +29,8 @@ export const DECISION_CUES = {
     we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing, we're not
     is|are|be being? replaced, stays, remains, off the table
   `),
-  /** Opens a standing rule beyond doubt. */
-  policy: parseList('from now|here on, going forward, henceforth'),
+  /** Marks a decision beyond doubt, and stays in the title. */
+  ruling: parseList(`from now|here on, going forward, henceforth, committee|board|pta|trustees has|have? approved`),
   rule: parseList(`
     from today|now, effective, with immediate? effect, starting now|today, as of, in future
     until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, is|are now|officially? banned, mandatory, compulsory, no exceptions, the rule is

@@ -10,7 +10,7 @@ export const NON_NAME_WORDS = parseList(`
   that, and, starts, start, begins, opens, closes, shuts, ends, due, works, coming, booked, moving, bumped, takes
   happening, hosting, holding, planning, organising, organizing, adding, saying, poll, option, votes, leaves, departs
   final, miss, enjoy, hate, throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late
-  entire, single, best, lovely, second, third
+  entire, single, best, lovely, second, third, wait
 `);
 
 /** Stop words that can be part of a name. */
@@ -28,6 +28,9 @@ export const COMPOUND_HEADS = parseList(`
   concert, rehearsal, show, game, match, final, tournament, appointment, appt, visit, call, trip, camp, day, night
   evening, morning, weekend
 `);
+
+/** The first words of a modifier such as "end of year". */
+export const COMPOUND_OPENINGS = parseList('end|start of, back to');
 
 /** After these, an event noun is only the time or the reason for something else. */
 export const BACKGROUND_MARKERS = parseList(`

@@ -84,7 +84,7 @@ export const EVENT_PREDICATES = {
   `),
   activity: parseList(`
     vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, weekend in
-    digging up
+    digging up, we leave
   `),
   occasion: parseList(`
     celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90

@@ -9,7 +9,7 @@ export const QUESTION_CUES = {
     do we|you know, quick|silly|stupid|dumb|random|serious|one question, does|did anyone, whose is|are, who has my|the|our, anyone got|have, just? wondering if|whether|what|when|where|who|how
     who knows|took|borrowed|ended, whos got, who do|should i|we, can|could you? please? advise|clarify, has anyone|someone
     not sure if we|they|there|theres, kindly|please confirm|advise|clarify whether, dont suppose anyone
-    looking for a? recommendation|recommendations, need a? recommendation|recommendations, who owns
+    looking for a? recommendation|recommendations, need a? recommendation|recommendations
   `),
   alternative: parseList('or'),
   /** Offers no second option. */
@@ -95,3 +95,8 @@ export const IMPERSONAL_OPENINGS = [];
 
 /** A question about one of these follows up on the message before it. */
 export const THIRD_PERSON = parseList('he, hes, she, shes, that, this');
+
+/** As a whole message, these answer nothing. */
+export const COURTESIES = parseList(
+  'thanks all|everyone?, thank you all|everyone?, see you all? there|then|soon?, bye, lol, haha',
+);

@@ -11,6 +11,9 @@ export const SUBJECT_SHIFTS = parseList(`
   good morning|evening|afternoon, does|has|did|is|can anyone, anyone know|have|got|else, right, ok so|next
 `);
 
+/** Openings that are followed by the name of the subject. */
+export const SUBJECT_MARKERS = parseList('re|regarding the?, about the, as for the?');
+
 /** Openings that continue what was just said. */
 export const REPLY_OPENINGS = parseList(`
   yes, yeah, yep, yup, ya, ye, no, nope, nah, not, ok, sure, fine, same, me, mine, ours, us, agreed, agree, exactly, true

@@ -79,3 +79,6 @@ export const IMPERSONAL_OPENINGS = parseList('צריך, צריכים, חייבי
 
 /** A question about one of these follows up on the message before it. */
 export const THIRD_PERSON = parseList('הוא, היא, הם, זה, זאת, אותם, אותו, אותה');
+
+/** As a whole message, these answer nothing. */
+export const COURTESIES = parseList('תודה רבה|לכולם?, נתראה שם?, ביי, חח, חחח');

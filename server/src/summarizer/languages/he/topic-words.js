@@ -8,6 +8,9 @@ export const SUBJECT_SHIFTS = parseList(`
   שכנים, דיירים, משפחה, היי, שלום, בוקר|ערב|שבוע טוב, צהריים טובים, מישהו, מישהי, למישהו, למישהי, יש למישהו|למישהי
 `);
 
+/** Openings that are followed by the name of the subject. */
+export const SUBJECT_MARKERS = parseList('לגבי, בעניין, בנושא, לעניין');
+
 /** Openings that continue what was just said. */
 export const REPLY_OPENINGS = parseList(`
   כן, לא, אוקיי, בסדר, סבבה, סגור, ברור, בטח, נכון, בדיוק, לגמרי, מסכים, מסכימה, בעד, גם, אני, אנחנו, אצלי, אצלנו, שלי
