@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import fc from 'fast-check';
 import { analyzeChat } from '../../src/summarizer/text/analyze-chat.js';
 import { buildItem } from '../../src/summarizer/text/build-item.js';
 import { sumWeights } from '../../src/summarizer/text/model.js';
+import { normalizeWord } from '../../src/summarizer/text/normalize.js';
 import { compilePhrases, findPhrase, getMatchedPrefix, matchPhraseAs } from '../../src/summarizer/text/phrases.js';
 import { tokenize } from '../../src/summarizer/text/tokens.js';
 import { buildMessages } from '../support/messages.js';
@@ -11,6 +13,16 @@ const analyzeMessage = (text, langHint = 'auto') => analyzeChat(buildMessages([t
 const listField = (values, field) => values.map((value) => value[field]);
 
 describe('tokens', () => {
+  test('normalizes listed and unlisted words alike', () => {
+    const fragment = fc.constantFrom(' ', ' ', 'Pls', 'tmrw', 'the', 'zq', 's', '’', 'מחר', 'ו', 'ה', '"', '7');
+    const isNormalized = (token) => token.normalized === normalizeWord(token.text);
+
+    fc.assert(
+      fc.property(fc.string({ unit: fragment }), (text) => tokenize(text).every(isNormalized)),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+
   test('keeps amounts, times, links and abbreviations whole', () => {
     const tokens = tokenize('£12.50 ב17:30 ש"ח https://example.com/a?b=1');
 

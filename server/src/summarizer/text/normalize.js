@@ -1,5 +1,6 @@
 import * as en from '../languages/en/grammar.js';
 import * as he from '../languages/he/grammar.js';
+import { registerWord } from './word-ids.js';
 
 const MARK_OR_ELONGATION = /[^a-zא-ת]|(.)\1\1/;
 const COMBINING_MARKS = /\p{M}|\p{Emoji_Modifier}/gu;
@@ -13,6 +14,11 @@ const STANDARD_SPELLINGS = new Map(
     variants.map((variant) => [variant, standard]),
   ),
 );
+// With the variants listed, a plain word that has no id is known to be normalized.
+for (const variant of STANDARD_SPELLINGS.keys()) registerWord(variant);
+
+/** Tells whether `text` has only lower-case Latin or Hebrew letters, and none of them three times in a row. */
+export const isPlainWord = (text) => !MARK_OR_ELONGATION.test(text);
 
 function removeMarks(text) {
   const word = text.replace(COMBINING_MARKS, '').replace(QUOTE_MARKS, "'");
@@ -22,6 +28,6 @@ function removeMarks(text) {
 /** Returns the spelling under which tables match `text`: "Plsss" gives "please", "don't" "dont", and ש"ח gives שח. */
 export function normalizeWord(text) {
   let word = text.toLowerCase();
-  if (MARK_OR_ELONGATION.test(word)) word = removeMarks(word).replace(ELONGATED_LETTER, '$1');
+  if (!isPlainWord(word)) word = removeMarks(word).replace(ELONGATED_LETTER, '$1');
   return STANDARD_SPELLINGS.get(word) ?? word;
 }

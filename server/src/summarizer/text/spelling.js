@@ -2,7 +2,7 @@ import * as en from '../languages/en/grammar.js';
 import * as he from '../languages/he/grammar.js';
 import { listPrefixReadings } from '../languages/he/morphology.js';
 import { mapArray } from './collections.js';
-import { normalizeWord } from './normalize.js';
+import { isPlainWord, normalizeWord } from './normalize.js';
 import { getTokenKind } from './token-patterns.js';
 import { findVerbReadings } from './verbs.js';
 import { getListedWord, getWordId, registerWord, UNLISTED_WORD_ID } from './word-ids.js';
@@ -43,12 +43,9 @@ function detectWordLanguage(normalized) {
   return LATIN_LETTER.test(normalized) ? 'en' : null;
 }
 
-function analyzeSpelling(text) {
-  const kind = getTokenKind(text);
-  const normalized = normalizeWord(text);
+function createSpelling(kind, normalized, wordId) {
   const language = kind === 'word' ? detectWordLanguage(normalized) : null;
   const forms = language === 'he' ? listPrefixReadings(normalized) : [normalized];
-  const wordId = getWordId(normalized);
   const unprefixedIds = forms.length > 1 ? mapArray(forms.slice(1), getWordId) : NO_WORD_IDS;
   return {
     kind,
@@ -58,15 +55,23 @@ function analyzeSpelling(text) {
     wordId,
     unprefixedIds,
     conjunctId: forms.length > 1 && normalized[0] === HEBREW_CONJUNCTION ? unprefixedIds[0] : UNLISTED_WORD_ID,
-    verbs: findVerbReadings(normalized),
+    verbs: findVerbReadings(normalized, wordId),
     isStopWord: STOP_WORD_IDS.has(wordId),
   };
 }
 
+function analyzeSpelling(text) {
+  const normalized = normalizeWord(text);
+  return createSpelling(getTokenKind(text), normalized, getWordId(normalized));
+}
+
 /** Returns the Spelling of a token. Most tokens are words of the tables, each of which is analyzed only once. */
 export function getSpelling(text) {
-  const wordId = getWordId(text.toLowerCase());
-  if (wordId === UNLISTED_WORD_ID) return analyzeSpelling(text);
+  const lowerCaseText = text.toLowerCase();
+  const wordId = getWordId(lowerCaseText);
+  if (wordId === UNLISTED_WORD_ID) {
+    return isPlainWord(lowerCaseText) ? createSpelling('word', lowerCaseText, wordId) : analyzeSpelling(text);
+  }
   let spelling = listedSpellingsById.get(wordId);
   if (!spelling) {
     spelling = analyzeSpelling(getListedWord(wordId));

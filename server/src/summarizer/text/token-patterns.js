@@ -4,7 +4,6 @@ const NUMBER = /[£$€₪₹]?\d+(?:[.:/]\d+|,\d{3}(?!\d))*[%₪€$]?/u;
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’‘`´׳״"”]\p{L}+)*(?:(?<=[א-ת])(?:['׳’]|[/.](?:ות|[התי])(?!\p{L})))?/u;
 const EMOJI = /(?:\p{Extended_Pictographic}|✓)(?:\p{Emoji_Modifier}|\uFE0F|\u200D\p{Extended_Pictographic})*/u;
 
-const PLAIN_WORD = /^[A-Za-zא-ת]+$/;
 const TOKEN = new RegExp([LINK, NUMBER, EMOJI, WORD].map((pattern) => pattern.source).join('|'), 'gu');
 const KIND_PATTERNS = Object.entries({ url: LINK, number: NUMBER, emoji: EMOJI }).map(([kind, pattern]) => ({
   kind,
@@ -18,6 +17,5 @@ export function splitTokens(text) {
 
 /** @returns {'url' | 'number' | 'emoji' | 'word'} */
 export function getTokenKind(tokenText) {
-  if (PLAIN_WORD.test(tokenText)) return 'word';
   return KIND_PATTERNS.find(({ pattern }) => pattern.test(tokenText))?.kind ?? 'word';
 }

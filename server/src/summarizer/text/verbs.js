@@ -3,9 +3,9 @@ import * as en from '../languages/en/verbs.js';
 import { conjugateHebrewVerb } from '../languages/he/conjugation.js';
 import * as he from '../languages/he/verbs.js';
 import { appendToGroup, mapArray } from './collections.js';
+import { getWordId, registerWord } from './word-ids.js';
 
 const NO_READINGS = [];
-const HEBREW_VERB_PREFIXES = ['ו', 'ש'];
 const HEBREW_CONJUNCTION = /^ו/;
 const HEBREW_SUBORDINATOR = /^ו?ש/;
 
@@ -34,24 +34,27 @@ function listReadings(verbsByCategory, conjugate) {
   );
 }
 
-function indexBySpelling(entries) {
-  const readingsBySpelling = new Map();
+function indexByWordId(entries) {
+  const readingsByWordId = new Map();
   for (const { spellings, reading } of entries) {
-    for (const spelling of spellings) appendToGroup(readingsBySpelling, spelling, reading);
+    for (const spelling of spellings) appendToGroup(readingsByWordId, registerWord(spelling), reading);
   }
-  return readingsBySpelling;
+  return readingsByWordId;
 }
 
-const READINGS = indexBySpelling([
+const READINGS = indexByWordId([
   ...listReadings(en.VERBS, conjugateEnglishVerb),
   ...listReadings(he.VERBS, conjugateHebrewVerb),
 ]);
 
+function findUnprefixedReadings(word, prefixPattern) {
+  return prefixPattern.test(word) ? READINGS.get(getWordId(word.replace(prefixPattern, ''))) : undefined;
+}
+
 /** Returns every VerbReading of a normalized word. Only its context tells whether the word is a verb. */
-export function findVerbReadings(word) {
-  if (!HEBREW_VERB_PREFIXES.includes(word[0])) return READINGS.get(word) ?? NO_READINGS;
-  const readings = READINGS.get(word) ?? READINGS.get(word.replace(HEBREW_CONJUNCTION, ''));
+export function findVerbReadings(word, wordId = getWordId(word)) {
+  const readings = READINGS.get(wordId) ?? findUnprefixedReadings(word, HEBREW_CONJUNCTION);
   if (readings) return readings;
-  const subordinateReadings = READINGS.get(word.replace(HEBREW_SUBORDINATOR, ''));
+  const subordinateReadings = findUnprefixedReadings(word, HEBREW_SUBORDINATOR);
   return subordinateReadings ? mapArray(subordinateReadings, (reading) => createReading(reading, true)) : NO_READINGS;
 }
