@@ -152,6 +152,10 @@ describe('a plainly worded chat', () => {
   }
 });
 
+test('a published timetable is no event', () => {
+  assert.deepEqual(extractEventsFrom(['זמני השבת פרשת ויצא\nהדלקת נרות 16:15\nצאת השבת 17:17']), []);
+});
+
 describe('a private plan is no event', () => {
   const TEXTS = [
     "I have a wedding on Saturday 14 Nov at 7pm in Brighton so can't make it",

@@ -13,4 +13,5 @@ export const {
   SURVEY_CUES,
   YES_NO_OPTIONS,
   ALTERNATIVE_WORDS,
+  OPTION_QUESTIONS,
 } = compileTables(en, he);

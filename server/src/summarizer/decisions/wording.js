@@ -1,11 +1,10 @@
 import { ARTICLES } from '../languages/en/event-names.js';
-import { QUESTION_TYPES } from '../questions/cues.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { findNounPhrase, formatPhrase, splitPrefix } from '../threads/noun-phrases.js';
 import { isInNounPosition } from '../threads/posts.js';
 import { capitalize, formatSentence, quoteSentences, removePreamble } from '../threads/wording.js';
 import { formatContent } from './content.js';
-import { ALTERNATIVE_WORDS, DECISION_CUES } from './cues.js';
+import { ALTERNATIVE_WORDS, OPTION_QUESTIONS } from './cues.js';
 import { isReadable } from './statements.js';
 
 const MIN_QUOTE_TOKEN_COUNT = 3;
@@ -39,10 +38,9 @@ function findBackground(keywords, { post, precedingInThread }, { getKeyword, pos
 /** Tells whether `sentence` is a short question that an option can answer: "Hotel or Airbnb?", "What do we buy?". */
 function asksForOption({ isQuestion, text, tokens }) {
   if (!isQuestion || text.length > MAX_QUESTION_LENGTH) return false;
-  const opening = removePreamble({ tokens });
-  const isOpenQuestion =
-    matchPhraseAt(opening, 0, QUESTION_TYPES)?.label === 'open' && !matchPhraseAt(opening, 0, DECISION_CUES);
-  return isOpenQuestion || hasPhrase(tokens, ALTERNATIVE_WORDS);
+  return (
+    matchPhraseAt(removePreamble({ tokens }), 0, OPTION_QUESTIONS) !== null || hasPhrase(tokens, ALTERNATIVE_WORDS)
+  );
 }
 
 const isBareOption = ({ content, cues }) =>

@@ -40,7 +40,7 @@ const MENTION_WEIGHTS = {
   isRoutine: -1.5,
   isJoke: -1,
   hasLink: -0.5,
-  isAdvert: -5,
+  isBroadcast: -5,
 };
 
 /** How the rest of the chat responds to a candidate. */
@@ -91,10 +91,10 @@ function isPastReport({ anchor, day, time, cues }) {
   return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
 }
 
-function isAdvert({ message, keyword }) {
+function isBroadcast({ message, keyword }) {
   const cues = findCues(message.tokens);
   const isGroupNotice = cues.has('invitation') || cues.has('confirmation') || keyword?.category === 'disruption';
-  return cues.has('advert') || (cues.has('salesTalk') && !isGroupNotice);
+  return cues.has('advert') || ((cues.has('salesTalk') || cues.has('timetable')) && !isGroupNotice);
 }
 
 function describeWording(mention) {
@@ -116,7 +116,7 @@ function describeWording(mention) {
     isRoutine: cues.has('routine'),
     isJoke: passageCues.has('joke'),
     hasLink: message.tokens.some((token) => token.kind === 'url'),
-    isAdvert: isAdvert(mention),
+    isBroadcast: isBroadcast(mention),
   };
 }
 

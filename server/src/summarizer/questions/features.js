@@ -32,7 +32,11 @@ function measureMaxOverlap(question, posts) {
 }
 
 /** Returns the features that tell a real question to the group from banter, and whether `replies` answer it. */
-export function describeQuestion(question, { following, statements, direct, late }, members) {
+export function describeQuestion(
+  question,
+  { following, statements, direct, late },
+  { chat: { members }, banterLevel },
+) {
   const { post, sentence, tokens, cues, sign, type, keywords } = question;
   const { message } = post;
   const [first, ...others] = direct;
@@ -43,6 +47,7 @@ export function describeQuestion(question, { following, statements, direct, late
   const isPromptFit = (reply) =>
     getDelayMs(post, reply) < MAX_SILENCE_MS && getAnswerForm(question, reply, members) === 'fitting';
   return {
+    banterLevel,
     type,
     isInquiry: cues.has('inquiry'),
     hasAlternative: cues.has('alternative'),

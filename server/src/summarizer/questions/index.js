@@ -17,7 +17,7 @@ function isOpen(question, conversation, decisionIndexes) {
   const { chat, posts, model } = conversation;
   const replies = findReplies(question, conversation, decisionIndexes);
   if (isPlainlyAnswered(question, replies, chat.members)) return false;
-  const features = describeQuestion(question, replies, chat.members);
+  const features = describeQuestion(question, replies, conversation);
   if (model.score('question', question, features) >= MIN_QUESTION_SCORE || isOnlyEchoed(replies)) return true;
   return posts.length <= MAX_SHORT_CHAT_LENGTH && isPlainlyOpen(features);
 }

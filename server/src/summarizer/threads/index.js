@@ -5,6 +5,10 @@ import { splitPassages } from './passages.js';
 import { createPosts } from './posts.js';
 import { WEIGHTS } from './weights.js';
 
+const USUAL_MESSAGES_PER_ITEM = 10;
+/** Keeps a short chat from counting as banter. */
+const PRIOR_MESSAGE_COUNT = 40;
+
 /**
  * A chat divided by subject. Decisions, open questions and topics are read from it.
  * @typedef {object} Conversation
@@ -13,6 +17,7 @@ import { WEIGHTS } from './weights.js';
  * @property {import('./thread.js').Thread[]} threads
  * @property {(token: object) => import('./keywords.js').Keyword | null} getKeyword
  * @property {(tokens: object[]) => import('./keywords.js').Keyword[]} listKeywords The distinct keywords of `tokens`.
+ * @property {number} banterLevel 0 for a chat with the usual share of events and to-dos, and higher with fewer.
  * @property {object} model Scores named features.
  */
 
@@ -26,5 +31,8 @@ export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
   const posts = createPosts(chat.messages, items, keywordTable);
   const threads = linkPassages(splitPassages(posts, model), model);
   const { getKeyword, listKeywords } = keywordTable;
-  return { chat, posts, threads, getKeyword, listKeywords, model };
+  const banterLevel = Math.log(
+    (posts.length + PRIOR_MESSAGE_COUNT) / (items.length * USUAL_MESSAGES_PER_ITEM + PRIOR_MESSAGE_COUNT),
+  );
+  return { chat, posts, threads, banterLevel: Math.max(banterLevel, 0), getKeyword, listKeywords, model };
 }

@@ -19,18 +19,26 @@ function listCandidates(threads) {
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 
+/** Returns the threads that are topics, the most coherent first. */
+function rankThreads({ threads, model }) {
+  return listCandidates(threads)
+    .map((thread, index, candidates) => ({
+      thread,
+      score: model.score('topic', thread, describeTopic(thread, candidates.slice(0, index), model)),
+    }))
+    .filter(({ score }) => score >= MIN_TOPIC_SCORE)
+    .sort((left, right) => right.score - left.score)
+    .map(({ thread }) => thread);
+}
+
 /**
- * Returns the largest coherent threads as topics, in order of their first message.
+ * Returns the most coherent of the large threads as topics, in order of their first message.
  * @param {import('../threads/index.js').Conversation} conversation
  * @param {object[]} decisions The chat's decisions, which a summary prefers to quote.
  */
 export function extractTopics(conversation, decisions) {
-  const { threads, model } = conversation;
-  const candidates = listCandidates(threads);
   const topicsByTitle = new Map();
-  for (const [rank, thread] of candidates.entries()) {
-    const features = describeTopic(thread, candidates.slice(0, rank), model);
-    if (model.score('topic', thread, features) < MIN_TOPIC_SCORE) continue;
+  for (const thread of rankThreads(conversation)) {
     const title = findThreadTitle(thread, conversation);
     if (!title || topicsByTitle.has(title.text)) continue;
     const detail = summarizeThread(thread, title.keywords, conversation, decisions);

@@ -114,3 +114,8 @@ export const DIGRESSIONS = parseList(
 
 /** A verdict in the first person singular is often about the speaker's own life. */
 export const OWN_VERDICTS = parseList('i|ive have? decided');
+
+/** Openings of a question that the name of an option answers. */
+export const OPTION_QUESTIONS = parseList(
+  'which, what|where|how|who should|shall|do|are|will we, what colour|color|kind|theme',
+);

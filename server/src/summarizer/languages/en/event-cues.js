@@ -72,6 +72,8 @@ export const EVENT_CUES = {
   `),
   /** Usual in adverts, but a group's own notices have them too. */
   salesTalk: parseList('forwarded, fwd, fw, discount, limited, dont miss, free entry, deals, book by'),
+  /** Published times that nobody attends. */
+  timetable: parseList('shabbat|shabbos|prayer|tide times'),
   joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
   /** Marks a time other than the start. */
   sideTime: parseList(`

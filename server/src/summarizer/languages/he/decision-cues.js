@@ -75,3 +75,8 @@ export const DIGRESSIONS = parseList('אז? אני, זה, כי, בגלל, תוד
 
 /** A verdict in the first person singular is often about the speaker's own life. */
 export const OWN_VERDICTS = parseList('החלטתי');
+
+/** Openings of a question that the name of an option answers. */
+export const OPTION_QUESTIONS = parseList(
+  'איזה, איזו, באיזה, לאן, מה|איפה קונים|נקנה|עושים|נעשה|מזמינים|נזמין|אוכלים|נאכל',
+);

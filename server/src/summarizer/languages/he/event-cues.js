@@ -67,6 +67,7 @@ export const EVENT_CUES = {
   `),
   /** Usual in adverts, but a group's own notices have them too. */
   salesTalk: parseList('הנחה, מספר המקומות, לפרטים, אל תפספסו, שתפו, מכירת, חינם'),
+  timetable: parseList('זמני כניסת? השבת|שבת|החג'),
   joke: parseList('חח, חחח, סתם, צוחק|צוחקת'),
   /** Marks a time other than the start. */
   sideTime: parseList(`
