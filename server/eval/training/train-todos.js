@@ -5,6 +5,9 @@ import { createTodoLabeller } from './todo-labeller.js';
 
 const ROUND_COUNT = 3;
 const CERTAIN_SCORE = 2;
+const L2_PENALTY = 2;
+/** How many times an example of a set counts. The dev sets are small, but their wording is the least formulaic. */
+const WEIGHTS_BY_SET = { dev: 3, 'dev-sparse': 3 };
 
 /** Returns a model that answers from the labels, for the first round, when there are no weights yet. */
 function createOracle(labeller) {
@@ -47,14 +50,16 @@ function collectExamples({ chat, events, labels }, weights) {
 const isSettled = (options) => options.length > 0 && options.every((option) => option.isCorrect !== null);
 
 /**
- * Returns the weights of the to-do model for `corpus`, a list of `{ chat, events, labels }`. Each round learns from
+ * Returns the weights of the to-do model for `corpus`, a list of `{ setName, chat, events, labels }`. Each round learns from
  * the states that the previous round's weights lead to, so the model also sees the results of its own mistakes.
  */
 export function trainTodoWeights(corpus) {
   let weights = null;
   for (let round = 0; round < ROUND_COUNT; round++) {
-    const runs = corpus.map((entry) => collectExamples(entry, weights));
-    const fitDecision = (decision) => fitWeights(runs.flatMap((run) => run[decision]).filter(isSettled));
+    const runs = corpus.flatMap((entry) =>
+      Array(WEIGHTS_BY_SET[entry.setName] ?? 1).fill(collectExamples(entry, weights)),
+    );
+    const fitDecision = (decision) => fitWeights(runs.flatMap((run) => run[decision]).filter(isSettled), L2_PENALTY);
     weights = Object.fromEntries(Object.keys(runs[0]).map((decision) => [decision, fitDecision(decision)]));
   }
   return weights;

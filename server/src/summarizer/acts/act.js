@@ -13,6 +13,7 @@
  * @property {import('./index.js').Turn} turn
  * @property {import('./index.js').Utterance} utterance
  * @property {number} score The log-odds that it does state a task. Set when it is linked.
+ * @property {number} modelScore `score` before clear wording raises it.
  * @property {boolean} isClear Its wording alone makes it a task. Set with `score`.
  */
 
@@ -36,6 +37,7 @@ export function createAct(
     turn: null,
     utterance: null,
     score: -Infinity,
+    modelScore: 0,
     isClear: false,
   };
 }

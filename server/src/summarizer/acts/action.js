@@ -20,6 +20,7 @@ const MAX_ADVERBIAL_LENGTH = 2;
 const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
+const HEBREW_REFLEXIVE_INFINITIVE = /^לה(?:ת(?!ק)|צט)/;
 const HEBREW_PURPOSE_PREFIX = /^[לו]/;
 const ENGLISH_PURPOSE_WORD = /^(?:and|to)$/;
 const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
@@ -97,7 +98,7 @@ function hasPrepositionPrefix(token) {
 /** Tells whether a known object is left out ("אביא לטיול", "I'll pick up from the shop") or is a suffix ("להחזירו"). */
 function hasImpliedObject({ lemma, category }, verbToken, tokens) {
   if (!verbToken) return false;
-  const isTransitive = TRANSITIVE_CATEGORIES.includes(category);
+  const isTransitive = TRANSITIVE_CATEGORIES.includes(category) && !HEBREW_REFLEXIVE_INFINITIVE.test(lemma);
   const start = tokens.findIndex((token) => !token.date);
   const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, PREPOSITIONS) !== null;
   if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;

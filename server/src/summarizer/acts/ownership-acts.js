@@ -35,7 +35,7 @@ export function detectResponsibility(clause, { members }) {
   if (cue.label === 'subject' && !followsSubject) return null;
   const suffix = findPhrase(tokens, OWNERSHIP_SUFFIXES, cue.end);
   const action = readAction(clause, HANDLE, cue.end, suffix?.start);
-  if (action.isAnaphoric || (cue.label === 'opening' && !suffix)) return null;
+  if (action.isAnaphoric || (cue.label === 'opening' && !(suffix && tokens[cue.end].normalized === 'the'))) return null;
   const owner = cue.label === 'subject' ? pronoun?.label : cue.label;
   if (['speaker', 'speakers', 'opening'].includes(owner)) return createAct('commitment', 'claim', action);
   if (owner === 'someone') return createAct('volunteerCall', 'bareCall', action);

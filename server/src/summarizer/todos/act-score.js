@@ -36,6 +36,9 @@ const CLEAR_WORDINGS = [
   { forms: ['need'], features: ['hasLaterDate', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
   { forms: ['requirement', 'groupPlan'], features: ['isForEveryone', 'followsDate', 'hasKnownNoun'] },
   { forms: ['imperative'], features: ['isReminder', 'hasTaskNoun', 'hasNearbyDate'] },
+  { forms: ['neededThing'], features: ['isForEveryone', 'hasTaskNoun', 'isNearEvent'] },
+  { forms: ['polite', 'everyone'], features: ['isConcreteVerb', 'isNearEvent'], exception: 'isVagueOrEvent' },
+  { forms: ['offer'], features: ['isErrandVerb', 'hasTaskNoun', 'isNearEvent'], exception: 'isVagueOrEvent' },
   { forms: ['neededThing'], features: ['isPolite', 'hasTaskNoun', 'isNearEvent'] },
   { forms: ['neededHelper'], features: ['hasLaterDate'] },
   { forms: ['promise'], features: ['hasLaterDate', 'isErrandVerb'], exception: 'isJoint' },
@@ -51,6 +54,9 @@ const CLEAR_WORDINGS = [
   { forms: ['call', 'everyone', 'polite', 'assignment', 'favor', 'promise'], features: ['hasDeadline', 'isConcreteVerb'] },
   { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'deadline'], features: ['hasDeadline', 'isPolite'] },
   { forms: ['polite'], features: ['hasDeadline'] },
+  { forms: ['imperative'], features: ['hasDeadline', 'isSupplyingVerb'], exception: 'isUnaddressed' },
+  { forms: ['pluralImperative'], features: ['hasNearbyDeadline', 'isSupplyingVerb'], exception: 'followsQuestion' },
+  { forms: ['neededThing'], features: ['hasNearbyDeadline', 'hasTaskNoun'], exception: 'followsQuestion' },
   { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'everyone'], features: ['hasDeadline', 'isForEveryone'] },
   { forms: [...NEEDS, 'pluralImperative'], features: ['hasDeadline', 'hasTaskNoun'], exception: 'followsQuestion' },
 
@@ -84,5 +90,6 @@ export function scoreAct(context, act) {
   const features = getActFeatures(context, act);
   act.isClear = isClearTask(act.form, features);
   const score = context.model.score('act', act, features);
+  act.modelScore = score;
   act.score = act.isClear ? Math.max(score, CLEAR_TASK_SCORE) : score;
 }

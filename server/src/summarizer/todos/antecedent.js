@@ -27,13 +27,15 @@ function listOptions(context, todo, { clause, verbToken, tokens }) {
 /** Tells whether a phrase is surely a noun, and a person if `action` has "him" or "her". A wrong noun is worse than none. */
 function canStandFor({ members, termIndex }, action, { sentence, start, tokens }) {
   const [head] = tokens;
-  const isPerson = matchPersonAt(sentence, start, members) !== null || CAPITALIZED.test(head.text);
+  const isPerson = matchPersonAt(sentence, start, members) !== null || (start > 0 && CAPITALIZED.test(head.text));
   if (hasPhrase(action.tokens, PERSONAL_PRONOUNS))
     return (
       isPerson || tokens.some((token) => getTaskNounKind(token) === 'service' || matchPhraseAt([token], 0, RELATIVES))
     );
+  if (isInflectedVerb(head) && head.language === 'en') return false;
   if (tokens.some(getTaskNounKind)) return true;
-  if (isInflectedVerb(head)) return false;
+  if (isInflectedVerb(head) || (head.verbs.length > 0 && !matchPhraseBefore(sentence.tokens, start, DETERMINERS)))
+    return false;
   return (
     isPerson ||
     tokens.length > 1 ||

@@ -59,9 +59,12 @@ function findEvidentOption(todo, options) {
     ({ statedDate }) => statedDate?.position === 'source' || statedDate?.position === 'after',
   );
   if (ownOptions.length === 0) return isListed(todo) ? options.find(isListDeadline) : null;
-  const { date, isInOwnAct } = ownOptions[0].statedDate;
+  const { date, sentence, isInOwnAct } = ownOptions[0].statedDate;
   const isEvident = isInOwnAct && date.hasDay && (date.isDeadline || date.kind === 'relative');
-  return ownOptions.length === 1 && isEvident ? ownOptions[0] : null;
+  // "I'll order it tonight, it should be here on Friday"
+  const isRemark = ({ statedDate }) =>
+    statedDate.sentence === sentence && !statedDate.isInOwnAct && !statedDate.date.isDeadline;
+  return isEvident && ownOptions.slice(1).every(isRemark) ? ownOptions[0] : null;
 }
 
 /** Tasks are mostly reported done on their due day. */

@@ -24,14 +24,22 @@ function isBareDeadline({ message, terms, acts, markers }, sentence) {
   );
 }
 
-/** Tells whether a bare deadline follows `todo`, or its assignee reports a delay when it is due. */
+/** Tells whether a bare deadline follows `todo`, or it is delayed or extended around its due date. */
 function isEvidentReschedule(context, todo, turn, sentence) {
   const { message, markers, acts } = turn;
   if (todo.assignee === message.sender) {
     const isDelay = markers.has('incomplete') || acts.some((act) => act.form === 'delivery');
     return isDelay && isLikely(todo) && getTimingFeatures(context, todo, turn).isDueAroundNow;
   }
-  const isRecipient = todo.message.sender === message.sender || acts.some((act) => act.form === 'neededThing');
+  const isRequester = todo.message.sender === message.sender;
+  const isExtension =
+    isRequester &&
+    isForEveryone(todo) &&
+    isLikely(todo) &&
+    findDeadline(sentence) &&
+    !acts.some((act) => isLikely(act) && act.form !== 'missingThing');
+  if (isExtension && getTimingFeatures(context, todo, turn).isDueAroundNow) return true;
+  const isRecipient = isRequester || acts.some((act) => act.form === 'neededThing');
   return isRecipient && context.store.isLatest(todo) && isBareDeadline(turn, sentence);
 }
 

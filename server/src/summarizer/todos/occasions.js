@@ -92,6 +92,7 @@ export function canBeFor(todo, occasion) {
     (ADVANCE_VERB_CATEGORIES.includes(category) && !isOnSite(todo)) ||
     (nounKind === 'food' && UNCATERED_CATEGORIES.includes(occasion.category));
   const namesOccasion = ({ utterance }) => utterance.passageTerms.some((term) => occasion.terms.has(term));
+  if (todo.acts.some(({ turn }) => turn.markers.has('unhurried') && turn.dueDates.length === 0)) return false;
   return !isUnsuited || refersToOccasion(todo) || todo.acts.some(namesOccasion);
 }
 

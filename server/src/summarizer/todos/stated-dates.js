@@ -22,6 +22,18 @@ function isInAction(date, { clause, tokens }) {
   return date.endOffset > clause.startOffset && date.startOffset < (tokens.at(-1) ?? clause).endOffset;
 }
 
+const isActOf = (todo, act) =>
+  todo.acts.some(({ action }) => action.clause === act.action.clause && action.verbToken === act.action.verbToken);
+
+/** Tells whether another task is stated after `source`, up to and including `sentence` of `turn`. */
+function followsOtherTask(turn, todo, source, sentence) {
+  const startIndex = source.message === sentence.message ? source.index + 1 : 0;
+  const isBetween = ({ index }) => index >= startIndex && index <= sentence.index;
+  return turn.acts.some(
+    (act) => isLikely(act) && act.action.lemma && isBetween(act.utterance.sentence) && !isActOf(todo, act),
+  );
+}
+
 /** Tells whether the dates of a sentence are about something other than when `todo` is due. */
 function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }, otherActs) {
   const { message } = sentence;
@@ -30,7 +42,10 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
   if (todo.status === 'done' && message.index >= todo.lastMessage.index) return true;
   if (position === 'after') {
     const hasOwnSubject = sentence.terms.length > MAX_AFTERTHOUGHT_TERM_COUNT;
-    if ((!isSameLine(source, sentence) && hasOwnSubject) || otherActs.some((act) => isLikely(act) && act.action.lemma))
+    if (
+      (!isSameLine(source, sentence) && hasOwnSubject) ||
+      followsOtherTask(turns[message.index], todo, source, sentence)
+    )
       return true;
   }
   if (message.index <= todo.message.index) return false;
@@ -48,8 +63,7 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
 function readDates(context, todo, location) {
   const { sentence, source, position, distance } = location;
   const { acts } = context.turns[sentence.message.index].utterances[sentence.index];
-  const isOwn = (act) =>
-    todo.acts.some(({ action }) => action.clause === act.action.clause && action.verbToken === act.action.verbToken);
+  const isOwn = (act) => isActOf(todo, act);
   const otherActs = acts.filter((act) => !isOwn(act) && isPlausible(act));
   if (isIrrelevant(context, todo, location, otherActs)) return [];
   // A list line counts only for its own slot, and in "שני - כוסות" the weekday is a member's name.

@@ -49,7 +49,8 @@ function chooseVerb(todo, { form, action: { lemma, category, nounKind, clause } 
 
 /** "Friday dinner" in a list */
 const isNamedByDay = ({ form, action }) =>
-  form === 'listEntry' &&
+  action.lemma === null &&
+  ['listEntry', 'claim'].includes(form) &&
   action.terms.length === 1 &&
   action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
 
@@ -83,6 +84,8 @@ function findSubject(context, todo, act, isNaming) {
 
 /** Tells whether `act` only comments on a much likelier act of its message: "I'll drive her, and say it's for a prize". */
 function isAside(todo, act) {
+  const isFullWording = (other) => other.isClear && other.action.category !== 'statement' && !other.action.isAnaphoric;
+  if (act.action.category === 'statement') return todo.acts.some(isFullWording);
   const outranks = (other) =>
     other.turn === act.turn && other.action.lemma !== null && other.score > act.score + ASIDE_SCORE_MARGIN;
   return act.action.nounKind === null && act.form !== 'payment' && todo.acts.some(outranks);

@@ -20,8 +20,7 @@ export const SUBJECTS = {
   `),
   everyone: parseList(`
     everyone else?, every one, you all|lot|guys|each, all|each|both of you|us, we all|each, they do? all
-    all the? ${MEMBERS}, each|every ${MEMBER}
-    anyone|those who, those of you, anyone whos
+    all the? ${MEMBERS}, each|every ${MEMBER}, anyone|those who, those of you, anyone whos, theyll all?
   `),
   group: parseList(`the? ${MEMBERS}, all, people, folks, guys, team, ladies, lads, your child|kid|son|daughter`),
   speaker: parseList("i, ill, im, id, ive, imma, let me, lemme, we'll, put|sign me|us down|up"),

@@ -5,7 +5,7 @@ import { parseList } from '../../text/word-list.js';
 export const REPLIES = {
   acceptance: parseList(`
     me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, im going to, 🙋, 🙋‍♀️, 🙋‍♂️, ✋
-    i|we have one|some, ive|weve got one|some, we are, im in, ill go
+    i|we have one|some, ive|weve got one|some, we are, im in, ill go, go on then
   `),
   joining: parseList('me|us too|also, me as well, and me, i|we can too|also, i can as well, so can i, i can help too'),
   assent: parseList(`
@@ -74,6 +74,10 @@ export const MARKERS = {
     on|at my? lunch break, on my lunch|break, at lunchtime, after work|lunch, after my|this meeting|shift|call
     on my|the way home
   `),
+  unhurried: parseList(`
+    no rush|hurry, not urgent, at some point, whenever, when you get a chance|minute|moment, when you can
+    eventually
+  `),
   self: parseList('i, im, ive, me, we, weve, us, mine, ours'),
   everyone: parseList(
     'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families|cars|kids|children|residents|owners|players|members, hi|hello|dear|morning all|parents|families|everyone, your child|childs|kid|kids',
@@ -123,8 +127,11 @@ export const MARKERS = {
   dismissal: parseList(
     'wrong chat|group|window|thread|number|person, meant for, not for here|you, fake, hoax, snopes, spam, not your',
   ),
-  // Listed only so that "cant" in them is not read as a refusal.
-  exclamation: parseList('cant wait|believe|feel|stop|thank|imagine|remember|even|breathe|move|see|hear'),
+  // Listed only so that a word in them is not read as another marker.
+  neutral: parseList(`
+    cant wait|believe|feel|stop|thank|imagine|remember|even|breathe|move|see|hear
+    bake|cake|yard|garage|book|plant|jumble|uniform|rummage sale
+  `),
   thanks: parseList(
     'thanks, thank you, ta, cheers, legend, lifesaver, star, hero, angel, owe you, youre the best, 🙏, ⭐, 🙌',
   ),

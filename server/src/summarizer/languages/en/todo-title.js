@@ -20,6 +20,7 @@ export const VERBS_BY_CATEGORY = {
 };
 
 const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s)/;
+const POSSESSIVE_NAME = /^[A-Z]\w*['’]s /;
 const POSSESSIVE_ENDING = /['’]s$/;
 
 const removeCapital = (text) => text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
@@ -43,5 +44,7 @@ export const formatSubject = (nouns) =>
 /** Returns the words that replace a pronoun or a missing object, given the `nouns` that it stands for. */
 export function formatAntecedent(nouns, { isName, isSentenceStart }) {
   const text = formatSubject(nouns);
-  return isName || (INITIAL_CAPITAL.test(text) && !isSentenceStart) ? text : `the ${removeCapital(text)}`;
+  return isName || POSSESSIVE_NAME.test(text) || (INITIAL_CAPITAL.test(text) && !isSentenceStart)
+    ? text
+    : `the ${removeCapital(text)}`;
 }

@@ -19,11 +19,11 @@ export const COMPLEMENTIZERS = parseList('if, whether, how many|much');
 
 /** Words that a title leaves out. */
 export const TITLE_NOISE = parseList(`
-  please, kindly, just, asap, myself, too, also, as well, maybe, possibly, quickly, really, actually, again, now, later, instead
-  for me|us, for you, at some point, at the latest, ok, btw, tbh, already, first thing, definitely, from everyone, from all|each of you|us
-  on the day|night, before|by then, the day|night before, beforehand, ideally, at least, on priority, everyone, people, guys
-  is|are now? due, covered, fellas, folks, lads
-  for it, that morning, in there
+  please, kindly, just, asap, myself, too, also, as well, maybe, possibly, quickly, really, actually, again, now
+  later, instead, for me|us, for you, at some point, at the latest, ok, btw, tbh, already, first thing, definitely
+  from everyone, from all|each of you|us, on the day|night, before|by then, the day|night before, beforehand
+  ideally, at least, on priority, everyone, people, guys, is|are now? due, covered, fellas, folks, lads, for it
+  that morning, in there, a|the week before, this week
 `);
 
 /** Words that cannot end a title. */

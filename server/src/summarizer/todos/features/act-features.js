@@ -18,6 +18,8 @@ const ERRAND_VERB_CATEGORIES = [...SUPPLYING_VERB_CATEGORIES, 'buy', 'transport'
 const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'need', 'promise', 'offer'];
 
 const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
+const countMarkers = ({ utterances }, marker) =>
+  utterances.reduce((count, { markers }) => count + markers.filter((other) => other === marker).length, 0);
 const hasLikelyAct = (turn, isKind) =>
   turn.listEntries.length > 0 || turn.acts.some((act) => isLikely(act) && isKind(act));
 const isConcrete = ({ lemma, category }) => lemma !== null && category !== 'other' && category !== 'unlisted';
@@ -149,7 +151,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
     isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
     isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,
     isAdvert:
-      markers.has('advert') ||
+      countMarkers(turn, 'advert') > Number(store.hasRaisedTask(message.sender)) ||
       (message.tokens[0].kind === 'emoji' && act.form.endsWith('mperative') && !store.hasRaisedTask(message.sender)),
     isOptional: utterance.markers.includes('optional'),
   };

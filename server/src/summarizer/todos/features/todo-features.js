@@ -18,6 +18,7 @@ export function getTodoFeatures({ store }, todo, dueDate) {
   return {
     score: todo.score / 2,
     excessScore: Math.max(todo.score - CERTAIN_SCORE, 0) / 2,
+    scoreRaise: act.isClear && (act.score - act.modelScore) / 2,
     isClear: todo.acts.some((other) => other.isClear),
     form: act.form,
     status: `${act.type}.${todo.status}`,
@@ -78,6 +79,9 @@ export function getWordingFeatures(todo, act) {
     hasNoTerms: action.terms.length === 0,
     hasTaskNoun: action.nounKind !== null,
     isPayment: act.form === 'payment',
+    isShare: act.form === 'payment' && act.utterance.markers.includes('perPerson'),
+    hasDate: action.clause.dates.length > 0,
+    isBareImperative: act.form === 'imperative' && act.addressee === null,
     recurs: otherSources.some((source) => action.terms.some((term) => source.terms.includes(term))),
   };
 }
