@@ -19,10 +19,12 @@ async function writeWeights(modelName, weights) {
 }
 
 const modelNames = process.argv.length > 2 ? process.argv.slice(2) : ['todos', 'threads'];
-const corpus = TRAINING_SETS.flatMap(loadChatSet).map(({ messages, items }) => {
-  const chat = analyzeChat(messages, 'auto');
-  return { chat, events: extractEvents(chat), labels: items };
-});
+const corpus = TRAINING_SETS.flatMap((setName) =>
+  loadChatSet(setName).map(({ messages, items }) => {
+    const chat = analyzeChat(messages, 'auto');
+    return { setName, chat, events: extractEvents(chat), labels: items };
+  }),
+);
 
 const todoWeights = modelNames.includes('todos') ? trainTodoWeights(corpus) : CURRENT_TODO_WEIGHTS;
 if (modelNames.includes('todos')) await writeWeights('todos', todoWeights);

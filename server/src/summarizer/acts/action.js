@@ -2,6 +2,7 @@ import { findPhrase, hasPhrase, matchPhraseAt, removePhrases } from '../text/phr
 import {
   ACTION_TERMINATORS,
   COMPLEMENTIZERS,
+  COMPOUNDS,
   CONJUNCTIONS,
   CURRENCIES,
   DEMONSTRATIVES,
@@ -104,7 +105,8 @@ function hasImpliedObject({ lemma, category }, verbToken, tokens) {
   if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;
   if (verbToken.normalized.startsWith(lemma.slice(0, -1)) && verbToken.normalized.length > lemma.length) return true;
   const words = tokens.filter((token) => token.term);
-  if (words.length === 1 && words[0].verbs.length > 0 && words[0].normalized.startsWith('ו')) return true;
+  const endsWithVerb = words.at(-1)?.verbs.length > 0 && words.at(-1).normalized.startsWith('ו');
+  if (endsWithVerb && (words.length === 1 || (words.length === 2 && words[0].normalized.startsWith('ל')))) return true;
   if (!isTransitive || words.length === 0 || tokens.some((token) => token.normalized === 'את')) return false;
   const hasLaterObject = words.slice(1).some(isUnprefixedTaskNoun);
   return (
@@ -124,7 +126,8 @@ function endsObject(tokens, index) {
   const token = tokens[index];
   if (token.date) return false;
   if (token.kind === 'emoji' || token.kind === 'url' || HEBREW_TEMPORAL_PREFIX.test(token.normalized)) return true;
-  return token.separator !== '-' && matchPhraseAt(tokens, index, ACTION_TERMINATORS) !== null;
+  if (token.separator === '-' || !matchPhraseAt(tokens, index, ACTION_TERMINATORS)) return false;
+  return index === 0 || !matchPhraseAt(tokens, index - 1, COMPOUNDS);
 }
 
 /** Returns the index in `tokens` after the object that begins at `start`. */
@@ -158,9 +161,10 @@ function findPurposeCategory({ category }, tokens) {
 export function createAction(clause, verb, tokens, verbToken = null) {
   const { lemma = null } = verb;
   const category = findPurposeCategory(verb, tokens) ?? verb.category;
+  const words = removePhrases(tokens, TITLE_NOISE);
   const lacksObject =
-    isAnaphoric(removePhrases(tokens, TITLE_NOISE)) ||
-    hasImpliedObject(verb, verbToken, tokens) ||
+    isAnaphoric(words) ||
+    hasImpliedObject(verb, verbToken, words) ||
     (category !== verb.category && hasPhrase(tokens, PRONOUNS));
   const noun = tokens.find((token) => ![null, 'thing'].includes(getTaskNounKind(token)));
   return {

@@ -1,13 +1,14 @@
-import { matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { sliceText } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
-import { OPEN_SLOT_WORDS, SELF_NAMES } from './cues.js';
+import { OPEN_SLOT_WORDS, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
 import { matchPersonAt } from './people.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_ENTRY_LENGTH = 18;
 const MAX_UNSEPARATED_ENTRY_LENGTH = 5;
+const MAX_BARE_ENTRY_LENGTH = 6;
 const MAX_NAME_SUFFIX_LENGTH = 2;
 const MAX_HEADING_SENTENCE_COUNT = 3;
 const MIN_ENTRY_COUNT = 2;
@@ -61,7 +62,12 @@ function splitColumns(sentence, members) {
 
 function parseLine(sentence, members) {
   const columns = splitColumns(sentence, members);
-  if (!columns) return [];
+  // "All by Friday" is the deadline of the list.
+  if (
+    !columns ||
+    (columns.right.length === 0 && sentence.dates.some((date) => date.isDeadline) && sentence.terms.length === 0)
+  )
+    return [];
   const [leftSender, rightSender] = [columns.left, columns.right].map((tokens) =>
     readNameColumn(tokens, sentence.message, members),
   );
@@ -75,6 +81,40 @@ function readEntry({ sentence, left, right, sender, isNameFirst }, namedLine) {
   const [name, tokens] = namedLine?.isNameFirst ? [left, right] : [right, left];
   const text = sliceText(sentence.message, name);
   return namedLine && name.at(-1)?.term && PROPER_NAME.test(text) ? { sentence, tokens, name: text } : [];
+}
+
+function readColumnEntries(message, members) {
+  const lines = message.sentences.flatMap((sentence) => parseLine(sentence, members));
+  const namedLine = lines.find((line) => line.sender);
+  // In a list of names that await a thing ("Tom -"), an open line is a name too, even if it is no member's.
+  const listsNames = lines.some((line) => line.sender && line.right.length === 0);
+  return lines.flatMap((line) => readEntry(line, namedLine)).filter((entry) => entry.name || !listsNames);
+}
+
+/** Tells whether `sentence` is a line that only names a thing. */
+function isBareEntry({ tokens, terms, dates, isQuestion }) {
+  const hasVerb = tokens.some(
+    (token) => token.verbs.length > 0 && !getTaskNounKind(token) && (token === tokens[0] || token.language === 'he'),
+  );
+  return terms.length > 0 && tokens.length <= MAX_BARE_ENTRY_LENGTH && dates.length === 0 && !isQuestion && !hasVerb;
+}
+
+/** Returns the lines under a heading such as "Still open:" or "חלוקה". */
+function readBareEntries({ sentences }) {
+  const heading = sentences
+    .slice(0, MAX_HEADING_SENTENCE_COUNT)
+    .findLast(({ tokens }) => hasPhrase(tokens, SIGN_UP_HEADINGS));
+  if (!heading) return [];
+  const lines = sentences.filter(
+    ({ tokens, terms }) => tokens[0].lineIndex > heading.tokens[0].lineIndex && terms.length > 0,
+  );
+  const end = lines.findIndex((line) => !isBareEntry(line));
+  const entries = (end === -1 ? lines : lines.slice(0, end)).map((sentence) => ({
+    sentence,
+    tokens: removeBullets(sentence.tokens),
+    name: null,
+  }));
+  return entries.some(({ tokens }) => tokens.some(getTaskNounKind)) ? entries : [];
 }
 
 function createEntryAct({ sentence, tokens, name }, heading) {
@@ -93,11 +133,8 @@ function createEntryAct({ sentence, tokens, name }, heading) {
  */
 export function detectListEntries(message, members) {
   if (!message.tokens.at(-1)?.lineIndex) return NO_LIST;
-  const lines = message.sentences.flatMap((sentence) => parseLine(sentence, members));
-  const namedLine = lines.find((line) => line.sender);
-  // In a list of names that await a thing ("Tom -"), an open line is a name too, even if it is no member's.
-  const listsNames = lines.some((line) => line.sender && line.right.length === 0);
-  const entries = lines.flatMap((line) => readEntry(line, namedLine)).filter((entry) => entry.name || !listsNames);
+  const columnEntries = readColumnEntries(message, members);
+  const entries = columnEntries.length >= MIN_ENTRY_COUNT ? columnEntries : readBareEntries(message);
   if (entries.length < MIN_ENTRY_COUNT) return NO_LIST;
 
   const { index, tokens } = entries[0].sentence;

@@ -20,6 +20,7 @@ function isNounAt(context, { tokens }, index, verb) {
       verb.subject !== 'listeners'
     );
   if (context.subject !== null || verb.subject !== null || context.modals.length > 0) return false;
+  if (matchPhraseAt(tokens, index + 1, AUXILIARIES)) return true;
   const nextStopWord = tokens.slice(index + 1, index + 1 + MAX_SUBJECT_LENGTH).find((token) => !token.term);
   return nextStopWord !== undefined && matchPhraseAt([nextStopWord], 0, AUXILIARIES) !== null;
 }
@@ -67,7 +68,12 @@ function matchVerb(context, clause, index) {
       isPastAt(context, clause, index, verb)
     )
       continue;
-    if (context.isHypothetical && verb.tense === 'present') continue;
+    // "מי שלא שולח…" is a warning.
+    if (
+      verb.tense === 'present' &&
+      (context.isHypothetical || (index > 0 && clause.tokens[index - 1].normalized === 'שלא'))
+    )
+      continue;
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
     if (form) return isIdiomAt(clause, index, verb) ? null : { verb, subject, form };
   }

@@ -36,7 +36,7 @@ function matchQuantifier(context, tokens, index) {
   const isMatch =
     (context.subject === null || context.modals.includes('polite')) &&
     noun?.term &&
-    !noun.normalized.startsWith('ה') &&
+    (!noun.normalized.startsWith('ה') || tokens[index + 2]?.verbs[0]?.tense === 'base') &&
     matchPhraseAt(tokens, index, QUANTIFIERS);
   return isMatch ? { label: 'everyone', end: index + 2 } : null;
 }

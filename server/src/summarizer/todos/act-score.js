@@ -54,6 +54,8 @@ const CLEAR_WORDINGS = [
   { forms: ['call', 'everyone', 'polite', 'assignment', 'favor', 'promise'], features: ['hasDeadline', 'isConcreteVerb'] },
   { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'deadline'], features: ['hasDeadline', 'isPolite'] },
   { forms: ['polite'], features: ['hasDeadline'] },
+  { forms: ['deadline'], features: ['hasTaskNoun', 'isForSender'] },
+  { forms: ['deadline'], features: ['hasTaskNoun', 'isForEveryone'] },
   { forms: ['imperative'], features: ['hasDeadline', 'isSupplyingVerb'], exception: 'isUnaddressed' },
   { forms: ['pluralImperative'], features: ['hasNearbyDeadline', 'isSupplyingVerb'], exception: 'followsQuestion' },
   { forms: ['neededThing'], features: ['hasNearbyDeadline', 'hasTaskNoun'], exception: 'followsQuestion' },

@@ -5,6 +5,8 @@ const MAX_CONVERSATION_GAP_MS = 6 * HOUR_MS;
 const PRECEDING_TURN_COUNT = 5;
 const FOLLOWING_TURN_COUNT = 4;
 const MAX_SENTENCE_COUNT = 8;
+/** Among so few members, a bare "buy milk" is meant for one of them. */
+const MAX_PRIVATE_CHAT_SIZE = 3;
 
 /** Tells whether `later` continues `earlier`: one sender splitting a thought over several messages. */
 export function isContinuation(earlier, later) {
@@ -60,7 +62,7 @@ export function isOffer({ markers, acts }) {
 /** Returns whom a "you" without a name means: the previous speaker if they answer, or else whoever agrees at once. */
 export function findImpliedAddressee(context, { type, subject, form, isForEveryone, turn: { message } }) {
   const hasListener =
-    subject === 'listener' || (form === 'imperative' && message.language === 'en' && message.sentences.length === 1);
+    subject === 'listener' || (form === 'imperative' && context.chat.members.count <= MAX_PRIVATE_CHAT_SIZE);
   if (type !== 'request' || !hasListener || (isForEveryone && message.language === 'en')) return null;
   const isByOther = (turn) => turn.message.sender !== message.sender;
   const previousSpeaker = listPrecedingTurns(context, message).find(isByOther)?.message.sender;

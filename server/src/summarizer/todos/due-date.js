@@ -1,10 +1,11 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
 import { getDayNumber } from '../text/time.js';
 import { listDueDateOptions } from './due-date-options.js';
+import { findEvidentOption } from './evident-due-date.js';
 import { getOccasionFeatures } from './features/occasion-features.js';
 import { getStatedDateFeatures } from './features/stated-date-features.js';
 import { listStatedDates } from './stated-dates.js';
-import { isListed, refersToOccasion } from './todo.js';
+import { refersToOccasion } from './todo.js';
 
 /** "On the day" or "the night before" promises that there is a date, so the best one needs less than even odds. */
 const MIN_REFERRED_DATE_SCORE = -2;
@@ -47,24 +48,6 @@ function fromSendingDay(todo) {
     (act) => act.type === 'commitment' && act.utterance.markers.includes('laterToday'),
   );
   return promise ? createDueDate(getDate(promise.turn.message.sentAt)) : null;
-}
-
-/** Returns the option that needs no weighing: a list's deadline, or the task's only deadline or relative day. */
-function findEvidentOption(todo, options) {
-  const isListDeadline = ({ statedDate }) =>
-    statedDate?.position === 'before' &&
-    statedDate.date.isDeadline &&
-    statedDate.sentence.tokens.at(-1).separator.includes(':');
-  const ownOptions = options.filter(
-    ({ statedDate }) => statedDate?.position === 'source' || statedDate?.position === 'after',
-  );
-  if (ownOptions.length === 0) return isListed(todo) ? options.find(isListDeadline) : null;
-  const { date, sentence, isInOwnAct } = ownOptions[0].statedDate;
-  const isEvident = isInOwnAct && date.hasDay && (date.isDeadline || date.kind === 'relative');
-  // "I'll order it tonight, it should be here on Friday"
-  const isRemark = ({ statedDate }) =>
-    statedDate.sentence === sentence && !statedDate.isInOwnAct && !statedDate.date.isDeadline;
-  return isEvident && ownOptions.slice(1).every(isRemark) ? ownOptions[0] : null;
 }
 
 /** Tasks are mostly reported done on their due day. */

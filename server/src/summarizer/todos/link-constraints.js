@@ -1,7 +1,8 @@
 import { findAmountIndex } from '../acts/action.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
+import { isContinuation } from './context.js';
 import { areSeparateTasks, isSelfContained } from './separate-tasks.js';
-import { isForEveryone, isInReplyRange, isLikely, isNear, isPlausible, sharesConcept } from './todo.js';
+import { isForEveryone, isInReplyRange, isLikely, isNear, isPayment, isPlausible, sharesConcept } from './todo.js';
 
 const NON_DIGITS = /\D/g;
 /** How many words can hold the subject of a message. More are read before a task is taken from its assignee. */
@@ -70,7 +71,7 @@ function hasOtherAudience(todo, act) {
     return act.subject === 'everyone' || (act.form === 'payment' && act.isClear) || isHelpBeside(todo, act);
   const isForAll = (other) =>
     other.isForEveryone && (other.subject === 'everyone' || other.action.category === 'pay' || !other.action.lemma);
-  if (todo.history.has('called') || !todo.acts.some(isForAll)) return false;
+  if (todo.history.has('called') || !(todo.reschedule || todo.acts.some(isForAll))) return false;
   if (act.type === 'commitment') return act.turn.message.sender !== todo.message.sender;
   return act.addressee !== null && act.action.category !== 'pay' && isLikely(act);
 }
@@ -96,6 +97,13 @@ export function canLink(store, todo, act) {
     const isOutweighed = !isPlausible(todo) && isPlausible(act) && todo.acts[0].type !== 'need';
     return !isOutweighed && !todo.acts.some((other) => areSeparateTasks(other, act));
   }
+  if (
+    act.form === 'payment' &&
+    isLikely(act) &&
+    !isPayment(todo) &&
+    !isContinuation(todo.lastMessage, act.turn.message)
+  )
+    return false;
   if (act.utterance.markers.includes('substitution') && !act.action.nounKind)
     return isPlausible(todo) && !isForEveryone(todo);
   return (

@@ -24,21 +24,30 @@ function isBareDeadline({ message, terms, acts, markers }, sentence) {
   );
 }
 
+/** Tells whether the assignee of a task gives a new day for it: "not yet, Monday", "the clues will be tomorrow". */
+function isDelay({ markers, acts, pastVerbs }, sentence, isNamed) {
+  if (markers.has('incomplete') || acts.some((act) => act.form === 'delivery')) return true;
+  if (markers.has('completion') || sentence.isQuestion || pastVerbs.length > 0) return false;
+  return isNamed || (sentence.terms.length === 0 && sentence.index > 0);
+}
+
+/** Tells whether a turn gives a group more time: "only 8 so far, you have until Monday". */
+function isExtension({ message, acts }, sentence, isNamed) {
+  const statesTask = (act) => isLikely(act) && act.form !== 'missingThing';
+  const hasOtherSubject =
+    !isNamed && (sentence.terms.length > MAX_BARE_DEADLINE_TERM_COUNT || message.tokens.some(getTaskNounKind));
+  return findDeadline(sentence) !== undefined && !acts.some(statesTask) && !hasOtherSubject;
+}
+
 /** Tells whether a bare deadline follows `todo`, or it is delayed or extended around its due date. */
 function isEvidentReschedule(context, todo, turn, sentence) {
-  const { message, markers, acts } = turn;
-  if (todo.assignee === message.sender) {
-    const isDelay = markers.has('incomplete') || acts.some((act) => act.form === 'delivery');
-    return isDelay && isLikely(todo) && getTimingFeatures(context, todo, turn).isDueAroundNow;
-  }
+  const { message, terms, acts } = turn;
+  const isNamed = context.store.measureOverlap(todo, terms) > 0;
+  const isDue = isLikely(todo) && getTimingFeatures(context, todo, turn).isDueAroundNow;
+  if (todo.assignee === message.sender) return isDue && isDelay(turn, sentence, isNamed);
   const isRequester = todo.message.sender === message.sender;
-  const isExtension =
-    isRequester &&
-    isForEveryone(todo) &&
-    isLikely(todo) &&
-    findDeadline(sentence) &&
-    !acts.some((act) => isLikely(act) && act.form !== 'missingThing');
-  if (isExtension && getTimingFeatures(context, todo, turn).isDueAroundNow) return true;
+  if (isDue && isRequester && isForEveryone(todo) && isExtension(turn, sentence, isNamed || sharesConcept(todo, turn)))
+    return true;
   const isRecipient = isRequester || acts.some((act) => act.form === 'neededThing');
   return isRecipient && context.store.isLatest(todo) && isBareDeadline(turn, sentence);
 }

@@ -4,8 +4,9 @@ import { linkAct } from './link-acts.js';
 import { linkCancellation } from './link-cancellation.js';
 import { linkListEntries } from './link-lists.js';
 import { linkProgress } from './link-progress.js';
-import { linkItemNumber, linkJoining, linkOpeningAcceptance, linkReplies } from './link-replies.js';
+import { linkOpeningAcceptance, linkReplies } from './link-replies.js';
 import { linkReschedule } from './link-reschedule.js';
+import { linkItemNumber, linkJoining } from './link-volunteers.js';
 import { isPayment } from './todo.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */

@@ -19,7 +19,8 @@ export function isInflectedVerb({ verbs, language, normalized }) {
 function continuesNounPhrase(previous, token) {
   if (previous.separator !== ' ' || isInflectedVerb(previous) || isInflectedVerb(token)) return false;
   // An English noun phrase ends with its head.
-  if (token.language === 'en') return !getTaskNounKind(previous) || getTaskNounKind(token) !== null;
+  if (token.language === 'en')
+    return [null, 'thing'].includes(getTaskNounKind(previous)) || getTaskNounKind(token) !== null;
   // After a definite Hebrew noun, an indefinite word is the predicate: "הברז דולף".
   const isPredicate = HEBREW_DEFINITE_PREFIX.test(previous.normalized) && !token.normalized.startsWith('ה');
   return !isPredicate && !HEBREW_PARTICLE.test(token.normalized);

@@ -1,20 +1,14 @@
 import { FILLERS, LIST_INSTRUCTIONS } from '../acts/cues.js';
-import { getTaskNounKind } from '../acts/task-nouns.js';
 import { findBest } from '../text/collections.js';
 import { hasPhrase, skipPhrases } from '../text/phrases.js';
-import { findAntecedent } from './antecedent.js';
 import { getWordingFeatures } from './features/todo-features.js';
-import { isInflectedVerb, listNounPhrases } from './noun-phrases.js';
 import { formatMissingAmount, formatObject, TITLE_RULES } from './title-object.js';
+import { findSubject } from './title-subject.js';
 import { joinTokens, removeNoise, shortenTokens } from './title-words.js';
 import { getMainAct, isLikely, isPlausible } from './todo.js';
 
 const MAX_OBJECT_LENGTH = 62;
 const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
-const MAX_VAGUE_TERM_COUNT = 2;
-/** "Do it" is useless as a title, so any likely noun is better than none. */
-const MIN_ONLY_NOUN_SCORE = -3;
-const MIN_PRONOUN_SCORE = -1.5;
 const ASIDE_SCORE_MARGIN = 2;
 const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
 
@@ -53,34 +47,6 @@ const isNamedByDay = ({ form, action }) =>
   ['listEntry', 'claim'].includes(form) &&
   action.terms.length === 1 &&
   action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
-
-const hasTaskNoun = (phrase) => phrase.tokens.some(getTaskNounKind);
-
-/** Returns the NounPhrase before the amount that says what a payment is for: "dues" in "dues are £20". */
-function findPurpose({ clause, tokens }) {
-  const isInClause = (phrase) => phrase.tokens[0].startOffset >= clause.startOffset && phrase.tokens.length > 1;
-  const phrases = listNounPhrases(clause.sentence, tokens[0].startOffset).filter(
-    (phrase) => !isInflectedVerb(phrase.tokens[0]),
-  );
-  return phrases.findLast(hasTaskNoun) ?? phrases.find(isInClause);
-}
-
-/** Returns the NounPhrase that the title needs, because `act` has a pronoun or leaves a reader asking "what for?". */
-function findSubject(context, todo, act, isNaming) {
-  const { category, isAnaphoric, nounKind, terms, clause } = act.action;
-  if (act.form === 'listEntry') return null;
-  if (isAnaphoric)
-    return findAntecedent(context, todo, act, terms.length === 0 ? MIN_ONLY_NOUN_SCORE : MIN_PRONOUN_SCORE);
-  if (nounKind) return null;
-  const purpose = act.form === 'payment' && findPurpose(act.action);
-  const isVague = category === 'pay' || (terms.length <= MAX_VAGUE_TERM_COUNT && (!isNaming || category === 'contact'));
-  if (purpose || !isVague) return purpose || null;
-  // A wrong addition misleads more than a missing one.
-  const phrase = findAntecedent(context, todo, act);
-  return phrase && (category !== 'pay' || (hasTaskNoun(phrase) && phrase.sentence.message === clause.message))
-    ? phrase
-    : null;
-}
 
 /** Tells whether `act` only comments on a much likelier act of its message: "I'll drive her, and say it's for a prize". */
 function isAside(todo, act) {

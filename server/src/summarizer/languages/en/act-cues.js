@@ -119,4 +119,7 @@ export const DELIVERY_CUES = {
 };
 
 /** Words which show that the words before them are a subject. */
-export const AUXILIARIES = parseList('is, are, was, were, has, will, isnt, wasnt');
+export const AUXILIARIES = parseList(`
+  is, are, was, were, has, will, isnt, wasnt, leaves, starts, begins, ends, opens, closes, arrives, says, goes
+  comes, needs, costs
+`);

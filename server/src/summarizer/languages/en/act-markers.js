@@ -5,7 +5,7 @@ import { parseList } from '../../text/word-list.js';
 export const REPLIES = {
   acceptance: parseList(`
     me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, im going to, 🙋, 🙋‍♀️, 🙋‍♂️, ✋
-    i|we have one|some, ive|weve got one|some, we are, im in, ill go, go on then
+    i|we have one|some, ive|weve got one|some, we are, im in, ill go, go on then, go on
   `),
   joining: parseList('me|us too|also, me as well, and me, i|we can too|also, i can as well, so can i, i can help too'),
   assent: parseList(`

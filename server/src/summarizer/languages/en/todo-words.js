@@ -98,3 +98,15 @@ export const PREPOSITIONS = parseList('up|off? from|at|via|online');
 
 /** Words after a weekday that make it the one before an event. */
 export const PRECEDING_WORDS = ['before'];
+
+/** Words above a list of bare things that make each a task for one member. */
+export const SIGN_UP_HEADINGS = parseList(`
+  jobs, still open|uncovered|unclaimed|needed, claim, sign up, up for grabs, your name|names
+  add yourself|yourselves, whos doing|bringing|taking what, pick|take one
+`);
+
+/** Compounds whose last word would otherwise end a description. */
+export const COMPOUNDS = [];
+
+/** Words that make the event after them a deadline. */
+export const DEADLINE_PREPOSITIONS = parseList('before, by, in time for');

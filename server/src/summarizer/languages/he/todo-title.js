@@ -38,13 +38,17 @@ const PREPOSITIONS_BY_VERB = invertTable({
   'על ': 'לחתום לשמור להשגיח לעבור לפקח לדווח לערער להתלונן לשבת',
 });
 const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
+/** These are more often the first letter of another noun: מספרים is not מ + ספרים. */
+const AMBIGUOUS_PREFIX = /^[משכ]$/;
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'לו', 'לה', 'להם']);
 
 const attachPrefix = (prefix, text) => (/^[א-ת]/.test(text) ? `${prefix}${text}` : `${prefix}-${text}`);
 
 /** Returns the text of a noun without its prefixes, apart from the definite article. */
 function removePrefixes({ text, normalized, term, forms }) {
-  const listedNoun = forms.find((form) => LISTED_NOUNS.has(form));
+  const listedNoun = forms.find(
+    (form) => LISTED_NOUNS.has(form) && !AMBIGUOUS_PREFIX.test(normalized.slice(0, -form.length)),
+  );
   const prefixLength = Math.max(normalized.indexOf(listedNoun ?? term.slice(0, -1)), 0);
   return text.slice(normalized[prefixLength - 1] === 'ה' ? prefixLength - 1 : prefixLength);
 }

@@ -6,9 +6,11 @@ export const DATE_PREPOSITIONS = parseList('ב, ל, ה, מ, עוד, כבר, של
 
 /** Words that start a reason, a condition or an aside, and so end the description. */
 export const ACTION_TERMINATORS = parseList(`
-  אם, כדי, בגלל, כאשר, ברגע, איך, שלא, שיהיה, שיהיו, שנוכל, שאוכל, שנדע, שאדע, שזה, שאף, אני, אנחנו, הוא, היא, יש, אין, ואז, ואל, אל תדאגו|תדאג|תדאגי|תשכחו, חח, חחח
-  גם ככה, בכל מקרה, ממילא, על הדרך, בדרך חזרה|הביתה|מהעבודה|לעבודה, אחרי העבודה|עבודה, מבטיח, מבטיחה, בלי נדר, מי יכול|יכולה|מתנדב|לוקח|לוקחת|על|עוד|איתי, טוב, בסדר, סבבה, אף אחד, מישהו, מישהי, שמישהו, זה לא|יהיה|רק|כולל
-  תודה רבה|מראש|לכם|לכולם, ותודה
+  אם, כדי, בגלל, כאשר, ברגע, איך, שלא, שיהיה, שיהיו, שנוכל, שאוכל, שנדע, שאדע, שזה, שאף, אני, אנחנו, הוא, היא, יש
+  אין, ואז, ואל, אל תדאגו|תדאג|תדאגי|תשכחו, חח, חחח, גם ככה, בכל מקרה, ממילא, על הדרך
+  בדרך חזרה|הביתה|מהעבודה|לעבודה, אחרי העבודה|עבודה, מבטיח, מבטיחה, בלי נדר
+  מי יכול|יכולה|מתנדב|לוקח|לוקחת|על|עוד|איתי, טוב, בסדר, סבבה, אף אחד, מישהו, מישהי, שמישהו, זה לא|יהיה|רק|כולל
+  תודה רבה|מראש|לכם|לכולם, ותודה, לא משחק|יוצא|עולה|נכנס|משתתף|יוכל
 `);
 
 /** Words that start what is to be asked or checked. */
@@ -82,3 +84,15 @@ export const PREPOSITIONS = parseList('אצל, עם, דרך, ליד, אחרי, �
 
 /** Words after a weekday that make it the one before an event. */
 export const PRECEDING_WORDS = ['שלפני'];
+
+/** Words above a list of bare things that make each a task for one member. */
+export const SIGN_UP_HEADINGS = parseList(`
+  חלוקה, חלוקת, שפתוח, עדיין פתוח, נשאר, שנשאר, שחסר, מי לוקח|לוקחת|מביא|מביאה מה, תשתבצו, השתבצו, תבחרו, תוסיפו שם
+  תפקידים
+`);
+
+/** Compounds whose last word would otherwise end a description. */
+export const COMPOUNDS = ['צק|הצק אין'];
+
+/** Words that make the event after them a deadline. */
+export const DEADLINE_PREPOSITIONS = parseList('עד, לפני');

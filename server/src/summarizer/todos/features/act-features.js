@@ -4,7 +4,7 @@ import { listDueDates } from '../../acts/dates.js';
 import { getListMarker } from '../../acts/enumeration.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { getDate } from '../../dates/wall-clock.js';
-import { matchPhraseAt } from '../../text/phrases.js';
+import { hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
 import { isContinuation, isOffer, listFollowingTurns, listPrecedingTurns } from '../context.js';
 import { isLikely } from '../todo.js';
@@ -124,7 +124,10 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
     isPayment:
       action.category === 'pay' &&
       (markers.has('payment') || (action.lemma !== null && findAmountIndex(action.tokens) !== -1)),
-    isForSender: matchPhraseAt(action.tokens, 0, SENDER_PRONOUNS) !== null,
+    isForSender:
+      act.form === 'deadline'
+        ? hasPhrase(action.tokens, SENDER_PRONOUNS)
+        : matchPhraseAt(action.tokens, 0, SENDER_PRONOUNS) !== null,
     seeksVolunteer: utterance.markers.includes('recruitment'),
     hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
     isUnaddressed: act.subject === 'listener' && act.addressee === null,

@@ -9,7 +9,7 @@ const MAX_SCORE = 2;
 const GRACE_DAYS = 2;
 const MAX_POSTPONEMENT_DAYS = 21;
 /** How long before or after its due date a task is usually postponed. */
-const MAX_POSTPONEMENT_NOTICE_DAYS = 10;
+const MAX_POSTPONEMENT_NOTICE_DAYS = 14;
 const NO_TIMING = {
   isDueToday: false,
   isDueAroundNow: false,

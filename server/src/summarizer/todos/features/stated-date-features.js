@@ -19,6 +19,7 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
     isSameLine: position !== 'source' && isSameLine(source, sentence),
     isDeadline: date.isDeadline && !isBorrowed,
     isBorrowedDeadline: date.isDeadline && isBorrowed,
+    isDeadlineOfSameThing: date.isDeadline && isBorrowed && sentence.terms.some((term) => todo.terms.has(term)),
     isByAssignee: message.sender === todo.assignee,
     isInFollowUp: message.index > todo.message.index,
     isExcuse: message.sender !== todo.assignee && (markers.has('refusal') || markers.has('excuse')),

@@ -79,6 +79,7 @@ export function getWordingFeatures(todo, act) {
     hasNoTerms: action.terms.length === 0,
     hasTaskNoun: action.nounKind !== null,
     isPayment: act.form === 'payment',
+    isClaim: act.form === 'claim',
     isShare: act.form === 'payment' && act.utterance.markers.includes('perPerson'),
     hasDate: action.clause.dates.length > 0,
     isBareImperative: act.form === 'imperative' && act.addressee === null,

@@ -1,0 +1,45 @@
+import { DEADLINE_PREPOSITIONS } from '../acts/cues.js';
+import { getListMarker } from '../acts/enumeration.js';
+import { hasPhrase } from '../text/phrases.js';
+import { isListed } from './todo.js';
+
+/** How many tokens before the name of an event can hold its preposition: "before the annual meeting". */
+const MAX_PREPOSITION_DISTANCE = 3;
+
+const hasPosition = (position) => (option) => option.statedDate?.position === position;
+
+/** Tells whether an option is a deadline in the heading or the last line of a list: "All by Friday". */
+function isListDeadline({ statedDate }) {
+  if (!statedDate?.date.isDeadline || statedDate.sentence.message !== statedDate.source.message) return false;
+  const { sentence, position } = statedDate;
+  const { message, index, tokens, terms } = sentence;
+  if (position === 'before') return tokens.at(-1).separator.includes(':') || tokens[0].lineIndex === 0;
+  const isOwnLine = message.sentences[index - 1].tokens[0].lineIndex < tokens[0].lineIndex;
+  return isOwnLine && getListMarker(sentence) === null && terms.length <= 1;
+}
+
+/** Tells whether an option is the event in "before the meeting" or "עד האסיפה". */
+function isDeadlineEvent(todo, { statedDate, occasion }) {
+  const isDeadline = (token, index, tokens) =>
+    occasion.terms.has(token.term) &&
+    hasPhrase(tokens.slice(Math.max(index - MAX_PREPOSITION_DISTANCE, 0), index), DEADLINE_PREPOSITIONS);
+  return !statedDate && todo.acts.some(({ action }) => action.clause.tokens.some(isDeadline));
+}
+
+/** Returns the only deadline or relative day among the dates that a task states itself. */
+function findOwnDate(todo, options) {
+  const [first, ...others] = [...options.filter(hasPosition('source')), ...options.filter(hasPosition('after'))];
+  const { date, sentence, isInOwnAct } = first.statedDate;
+  const isFirm =
+    date.isDeadline || date.kind === 'relative' || (todo.acts[0].form === 'listEntry' && date.kind !== 'weekday');
+  // "I'll order it tonight, it should be here on Friday"
+  const isRemark = ({ statedDate }) =>
+    statedDate.sentence === sentence && !statedDate.isInOwnAct && !statedDate.date.isDeadline;
+  return isInOwnAct && date.hasDay && isFirm && others.every(isRemark) ? first : undefined;
+}
+
+/** Returns the DueDateOption of `todo` that needs no weighing, or undefined. */
+export function findEvidentOption(todo, options) {
+  if (options.some(hasPosition('source'))) return findOwnDate(todo, options);
+  return (isListed(todo) && options.find(isListDeadline)) || options.find((option) => isDeadlineEvent(todo, option));
+}

@@ -1,0 +1,97 @@
+import { getListMarker } from '../acts/enumeration.js';
+import { isOffer, isThankedBy } from './context.js';
+import { getVolunteerFeatures } from './features/follow-up-features.js';
+import { findRelevantUtterance } from './relevance.js';
+import { isInReplyRange, isNear, isPlausible, isVacant } from './todo.js';
+import { acceptTodo } from './transitions.js';
+
+/** "Me" or "on it" almost always accepts some task, so the best candidate needs less than even odds. */
+const MIN_ACCEPTANCE_SCORE = -1;
+const MAX_BARE_CLAIM_LENGTH = 2;
+const MAX_NAME_TERM_COUNT = 2;
+const MAX_CLAIM_TERM_COUNT = 5;
+const ITEM_NUMBER = /^[1-9]$/;
+const DOUBT_MARKERS = ['refusal', 'excuse', 'incomplete', 'volunteerCall', 'joke'];
+
+/** Gives a member who writes "me too" a copy of the to-do that another has just taken. Returns whether it did. */
+export function linkJoining({ store }, turn) {
+  const { message, markers, utterances } = turn;
+  if (!markers.has('joining') && !(markers.has('too') && isOffer(turn))) return false;
+  const isJoined = (todo) =>
+    todo.history.has('volunteered') && todo.assignee !== message.sender && isNear(todo, message);
+  const joined = store.findCandidates(message, []).find(isJoined);
+  if (joined)
+    acceptTodo(
+      store,
+      store.add(joined.acts.find((act) => act.type === 'volunteerCall') ?? joined.acts[0]),
+      utterances[0].sentence,
+    );
+  return joined !== undefined;
+}
+
+/** Links "I'll take 1" or "2 שלי" to that item of a numbered list. Returns whether it did. */
+export function linkItemNumber({ store }, turn) {
+  const { message, markers } = turn;
+  const [{ tokens, sentence }] = message.clauses;
+  const isClaim = markers.has('possession') || turn.acts[0]?.type === 'commitment' || markers.has('acceptance');
+  if (!isClaim || tokens.some((token) => token.term && token.verbs.length === 0)) return false;
+  const numbers = tokens.filter((token) => !token.date && ITEM_NUMBER.test(token.text)).map((token) => token.text);
+  if (numbers.length === 0) return false;
+  const isClaimed = (todo) => !todo.assignee && numbers.includes(getListMarker(todo.acts[0].action.clause));
+  const todos = store.findCandidates(message, []).filter(isClaimed);
+  for (const todo of todos) acceptTodo(store, todo, sentence);
+  return todos.length > 0;
+}
+
+/** Tells whether `turn` is short and plain enough to claim a needed thing by naming it: "bread's mine", "צידנית יש לי". */
+function mayClaimByName({ message, markers, terms }) {
+  if (DOUBT_MARKERS.some((marker) => markers.has(marker)) || message.sentences[0].isQuestion) return false;
+  const mentionsSelf = markers.has('possession') || markers.has('self');
+  return mentionsSelf ? terms.length <= MAX_CLAIM_TERM_COUNT : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
+}
+
+/** Tells whether `turn` answers a call at once and is thanked for it: "I'm home that day" "Legend". */
+function isThankedOffer(context, todo, { message, markers }) {
+  const isDirectAnswer = todo.history.has('called') && todo.lastMessage.index === message.index - 1;
+  const isDoubtful = DOUBT_MARKERS.some((marker) => markers.has(marker));
+  return isDirectAnswer && !isDoubtful && isThankedBy(context, message, todo.lastMessage.sender);
+}
+
+/** Links an explicit acceptance ("me"), or one that is only implied ("we have a spare seat"), to one of `todos`. */
+export function linkVolunteer(context, turn, todos, maxOverlap) {
+  const { store, model } = context;
+  const { message, markers, terms } = turn;
+  if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
+  const isNamed = (todo) => store.measureOverlap(todo, terms) > 0;
+  const mayBeOffer =
+    markers.has('self') || markers.has('possession') || markers.has('assent') || turn.dueDates.length > 0;
+  const vacancies = todos.filter((todo) => isVacant(todo) && isPlausible(todo) && isInReplyRange(todo, message));
+  const getFeatures = (todo) => getVolunteerFeatures(context, todo, turn, maxOverlap);
+  const isEvident = (todo) =>
+    todo.message.sender !== message.sender &&
+    ((isNamed(todo) && mayClaimByName(turn)) || isThankedOffer(context, todo, turn));
+  const chosen = markers.has('acceptance')
+    ? model.choose(
+        'acceptance',
+        turn,
+        todos.filter((todo) => isInReplyRange(todo, message) || isNamed(todo)),
+        getFeatures,
+        MIN_ACCEPTANCE_SCORE,
+      )
+    : model.choose('volunteer', turn, mayBeOffer ? vacancies : vacancies.filter(isNamed), getFeatures);
+  const todo = chosen ?? vacancies.find(isEvident);
+  if (todo) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
+}
+
+/** Reads a bare "Kim?" as asking that member to take the task that has just been left open. */
+export function linkNomination({ store, chat }, { message, utterances }) {
+  const utterance = utterances.at(-1);
+  const { addressee, sentence, terms, acts } = utterance;
+  if (!addressee || !sentence.hasQuestionMark || acts.length > 0 || terms.length > MAX_NAME_TERM_COUNT) return;
+  const isJustLeftOpen = (todo) =>
+    isVacant(todo) && isPlausible(todo) && todo.status !== 'done' && message.index - todo.lastMessage.index <= 1;
+  const todo = chat.members.has(addressee.sender) && store.findCandidates(message, []).find(isJustLeftOpen);
+  if (!todo || todo.lastMessage.sender === addressee.sender) return;
+  store.assign(todo, addressee.sender, 'requested');
+  store.cite(todo, sentence);
+}

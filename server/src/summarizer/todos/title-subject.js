@@ -1,0 +1,55 @@
+import { getTaskNounKind } from '../acts/task-nouns.js';
+import { isSameLine } from '../text/spans.js';
+import { findAntecedent } from './antecedent.js';
+import { HEBREW_DEFINITE_PREFIX, isInflectedVerb, listNounPhrases } from './noun-phrases.js';
+
+const MAX_VAGUE_TERM_COUNT = 2;
+/** "Do it" is useless as a title, so any likely noun is better than none. */
+const MIN_ONLY_NOUN_SCORE = -3;
+const MIN_PRONOUN_SCORE = -1.5;
+
+const hasTaskNoun = (phrase) => phrase.tokens.some(getTaskNounKind);
+
+/** Returns the NounPhrase before the amount that says what a payment is for: "dues" in "dues are £20". */
+function findPurpose({ clause, tokens }) {
+  const isInClause = (phrase) => phrase.tokens[0].startOffset >= clause.startOffset && phrase.tokens.length > 1;
+  const phrases = listNounPhrases(clause.sentence, tokens[0].startOffset).filter(
+    (phrase) => !isInflectedVerb(phrase.tokens[0]),
+  );
+  return phrases.findLast(hasTaskNoun) ?? phrases.find(isInClause);
+}
+
+/** Returns the thing that the later sources of `todo` call it by, if they repeat no word of `act`. */
+function findRecurringPhrase({ members }, todo, { action }) {
+  const { message, sentence } = action.clause;
+  const laterSources = todo.sources.filter((source) => source.message.index > message.index);
+  const recurs = (term) => laterSources.some((source) => source.terms.includes(term));
+  if (laterSources.length === 0 || action.terms.some(recurs)) return null;
+  const isRecurringNoun = (token) => token.verbs.length === 0 && recurs(token.term) && !members.matchNameAt([token], 0);
+  const isNounPhrase = (phrase) => hasTaskNoun(phrase) || HEBREW_DEFINITE_PREFIX.test(phrase.tokens[0].normalized);
+  return (
+    message.sentences
+      .slice(Math.max(sentence.index - 1, 0), sentence.index + 2)
+      .filter((other) => isSameLine(other, sentence))
+      .flatMap((other) => listNounPhrases(other))
+      .find((phrase) => isNounPhrase(phrase) && phrase.tokens.some(isRecurringNoun)) ?? null
+  );
+}
+
+/** Returns the NounPhrase that the title needs, because `act` has a pronoun or leaves a reader asking "what for?". */
+export function findSubject(context, todo, act, isNaming) {
+  const { category, isAnaphoric, nounKind, terms, clause } = act.action;
+  if (act.form === 'listEntry') return null;
+  if (isAnaphoric)
+    return findAntecedent(context, todo, act, terms.length === 0 ? MIN_ONLY_NOUN_SCORE : MIN_PRONOUN_SCORE);
+  const recurringPhrase = category === 'pay' ? null : findRecurringPhrase(context.chat, todo, act);
+  if (nounKind || recurringPhrase) return recurringPhrase;
+  const purpose = act.form === 'payment' && findPurpose(act.action);
+  const isVague = category === 'pay' || (terms.length <= MAX_VAGUE_TERM_COUNT && (!isNaming || category === 'contact'));
+  if (purpose || !isVague) return purpose || null;
+  // A wrong addition misleads more than a missing one.
+  const phrase = findAntecedent(context, todo, act);
+  return phrase && (category !== 'pay' || (hasTaskNoun(phrase) && phrase.sentence.message === clause.message))
+    ? phrase
+    : null;
+}
