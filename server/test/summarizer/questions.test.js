@@ -105,6 +105,20 @@ describe('a question is closed', () => {
     assert.deepEqual(extractTitles('question', ['כביש 6 או החוף?', ['תום', '6 בלי לחשוב']]), []);
   });
 
+  test("by a reply that ends with the asker's name", () => {
+    assert.deepEqual(
+      extractTitles('question', ['Has anyone got a green bottle?', ['Tom', 'Saw one on the wall Dana']]),
+      [],
+    );
+  });
+
+  test('by a longer reply that opens with yes', () => {
+    assert.deepEqual(
+      extractTitles('question', ['Has anyone seen my reading glasses?', ['Tom', "Yes, they're on your head"]]),
+      [],
+    );
+  });
+
   test('when the asker withdraws it', () => {
     assert.deepEqual(extractTitles('question', [ENGLISH_QUESTION, 'never mind, found it']), []);
   });

@@ -40,12 +40,22 @@ function isPlainAnswer(question, post, members) {
   return isRelated && getAnswerForm(question, post, members) === 'fitting';
 }
 
-/** Matches a terse `reply` of the fitting form, and one that opens with an option that `question` offered. */
-function isDirectAnswer(question, reply, members) {
-  if (isTerse(reply) && getAnswerForm(question, reply, members) === 'fitting') return true;
+/** Tells whether `reply` opens with an option of `question`, or with yes or no if it offers none. */
+function opensWithChoice({ post, tokens, cues, type }, reply) {
+  if (!cues.has('alternative')) return type === 'polar' && reply.passage === post.passage && saysYesOrNo(reply);
   const [opening] = reply.message.tokens;
-  if (!question.cues.has('alternative') || !opening || opening.isStopWord) return false;
-  return question.tokens.some(({ forms }) => forms.includes(opening.normalized));
+  return !opening.isStopWord && tokens.some(({ forms }) => forms.includes(opening.normalized));
+}
+
+/** Matches a first `reply` that is terse and fits, opens with a choice, or ends with the asker's name. */
+function isDirectAnswer(question, reply, members) {
+  const { tokens } = reply.message;
+  if (tokens.length === 0) return false;
+  return (
+    (isTerse(reply) && getAnswerForm(question, reply, members) === 'fitting') ||
+    opensWithChoice(question, reply) ||
+    members.matchNameAt(tokens, tokens.length - 1)?.sender === question.post.message.sender
+  );
 }
 
 /** Matches "How about a photo album?" after "What should we get?". */

@@ -5,7 +5,7 @@ import { measureLength } from '../threads/passages.js';
 import { getDelayMs } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
 import { getAnswerForm, isTerse } from './answers.js';
-import { THIRD_PERSON } from './cues.js';
+import { INVERSIONS, THIRD_PERSON } from './cues.js';
 import { opensWithInversion } from './inversion.js';
 import { findAnswerCues, measureOverlap } from './replies.js';
 
@@ -29,6 +29,14 @@ function measurePromptness(post, reply) {
 
 function measureMaxOverlap(question, posts) {
   return posts.reduce((maxOverlap, post) => Math.max(maxOverlap, measureOverlap(question, post)), 0);
+}
+
+/** Matches "we have a tree?", which expresses surprise. Hebrew has no other word order for questions. */
+function isDeclarative({ sentence, tokens, type, cues }) {
+  if (sentence.language !== 'en' || type !== 'polar' || cues.size > 0) return false;
+  return (
+    !hasPhrase(tokens, INVERSIONS) && !sentence.clauses.some((clause) => opensWithInversion(removePreamble(clause)))
+  );
 }
 
 /** Returns the features that tell a real question to the group from banter, and whether `replies` answer it. */
@@ -60,11 +68,7 @@ export function describeQuestion(
     isEmphatic: EMPHATIC_PUNCTUATION.test(sentence.text),
     hasSecondPerson: hasPhrase(tokens, SECOND_PERSON),
     hasThirdPerson: hasPhrase(tokens.slice(0, SUBJECT_TOKEN_COUNT), THIRD_PERSON),
-    isDeclarative:
-      sentence.language === 'en' &&
-      type === 'polar' &&
-      cues.size === 0 &&
-      !sentence.clauses.some((clause) => opensWithInversion(removePreamble(clause))),
+    isDeclarative: isDeclarative(question),
     asksForChoice: question.asksForChoice,
     hasLaughter: hasPhrase(message.tokens, LAUGHTER),
     addressesMember: message.text.includes('@') || namesMemberAt(0) || namesMemberAt(tokens.length - 1),

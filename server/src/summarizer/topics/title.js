@@ -44,15 +44,16 @@ function findStatedSubject({ posts: [{ message }] }, { listKeywords }) {
   return null;
 }
 
-/** Returns the short event name or poll subject that holds a one-word title: "Gift for Ms Rivera" for "gift". */
-function findFullName({ thread, tokens }, candidates) {
-  if (tokens.length !== 1) return undefined;
+/** Returns the short event name or poll subject that holds the words of a title: "Gift for Ms Rivera" for "gift". */
+function findFullName({ thread, tokens, text: phrase }, candidates) {
+  if (tokens.length === 0) return undefined;
+  const words = tokens.length === 1 ? tokens[0].term : phrase.toLowerCase();
   const eventNames = candidates.filter(({ keyword }) => keyword.kind === 'event').map(({ text }) => text);
   const pollSubjects = thread.posts
     .flatMap(({ message }) => (message.kind === 'poll' ? message.sentences.slice(1, 2) : []))
     .filter((sentence) => !sentence.isQuestion);
   return [...eventNames, ...pollSubjects.map((sentence) => formatTokens(sentence.tokens))].find(
-    (name) => name.toLowerCase().includes(tokens[0].term) && name.split(' ').length <= MAX_NAME_WORD_COUNT,
+    (name) => name.toLowerCase().includes(words) && name.split(' ').length <= MAX_NAME_WORD_COUNT,
   );
 }
 

@@ -17,12 +17,12 @@ export const QUESTION_CUES = {
   /** Never a real question. */
   idiom: parseList(`
     how are you|we|things, hows it|everyone|things|life, whats up|new, who knew|cares, who would have thought, can you believe|imagine
-    is it just me, am i the only, are you kidding|serious|joking|mad, guess what|who|where, remember when, what could possibly? go wrong
+    just me, am i the only, are you kidding|serious|joking|mad, guess what|who|where, remember when, what could possibly? go wrong
     where does|did the time, whats the point, how cute|dare|cool, what a, what the hell|heck, what on earth, since when
   `),
   /** Often not a real question. */
   rhetorical: parseList(`
-    why is|are|do|does|did|would|am|cant|me|oh, who needs|does|even|thought|decided|asked|says|else, does|did|has? anyone else, just me
+    why is|are|do|does|did|would|am|cant|me|oh, who needs|does|even|thought|decided|asked|says|else, does|did|has? anyone else
     how is it|that|this|he|she, how good|mad|hard|did|was|come|old, isnt it|that|he|she, seriously, really, you know what
     can we talk|just, did anyone|you see|watch|hear, what is wrong, or what|else|youll|ill|we'll|something|so|two, right, eh, innit
   `),
