@@ -1,3 +1,4 @@
+import { appendToGroup } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { createKeyword } from './keywords.js';
 import { describeLink } from './link-features.js';
@@ -20,12 +21,11 @@ const RECENCY_KEYWORD = { ...createKeyword('other'), weight: 0.5 };
 /** Returns the threads that share the most keyword weight with `later`, or that name the day on which it was sent. */
 function listCandidates(later, keywords, threadsByKeyword) {
   const overlaps = new Map();
-  const addOverlaps = (keyword) =>
-    threadsByKeyword
-      .get(keyword)
-      ?.forEach((thread) => overlaps.set(thread, (overlaps.get(thread) ?? 0) + (keyword.weight || 1)));
-  keywords.forEach(addOverlaps);
-  addOverlaps(later.posts[0].day);
+  for (const keyword of [...keywords, later.posts[0].day]) {
+    // Dates and items have no weight of their own.
+    const weight = keyword.weight || 1;
+    threadsByKeyword.get(keyword)?.forEach((thread) => overlaps.set(thread, (overlaps.get(thread) ?? 0) + weight));
+  }
   const candidates = [...overlaps.keys()].filter((earlier) => canResume(earlier, later));
   if (candidates.length <= MAX_CANDIDATE_COUNT) return candidates;
   return candidates.sort((left, right) => overlaps.get(right) - overlaps.get(left)).slice(0, MAX_CANDIDATE_COUNT);
@@ -39,8 +39,9 @@ function canResume(earlier, later) {
 function indexThread(threadsByKeyword, thread, keywords) {
   for (const keyword of keywords) {
     const threads = threadsByKeyword.get(keyword);
-    if (!threads) threadsByKeyword.set(keyword, [thread]);
-    else if (!threads.includes(thread) && threads.push(thread) > MAX_THREADS_PER_KEYWORD) threads.shift();
+    if (threads?.includes(thread)) continue;
+    if (threads?.length === MAX_THREADS_PER_KEYWORD) threads.shift();
+    appendToGroup(threadsByKeyword, keyword, thread);
   }
 }
 

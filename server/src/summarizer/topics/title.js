@@ -11,7 +11,7 @@ const MIN_TITLE_SCORE = -2;
 const MIN_CONFIDENT_SCORE = 0;
 const MIN_SINGLE_WORD_SCORE = 1;
 const MAX_SECOND_NOUN_DEFICIT = 0.8;
-const MIN_HEADLINE_TOKEN_COUNT = 3;
+const MIN_HEADLINE_WORD_COUNT = 3;
 const MAX_HEADLINE_LENGTH = 56;
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_HEADLINE_POSITION = 3;
@@ -25,7 +25,7 @@ function listHeadlines(thread, { listKeywords }) {
     .filter(({ tokens }) => !hasPhrase(tokens, GREETINGS))
     .flatMap((sentence) => [sentence, ...sentence.clauses])
     .map((span) => ({ tokens: removePreamble(span), isQuestion: span.isQuestion }))
-    .filter(({ tokens }) => tokens.length >= MIN_HEADLINE_TOKEN_COUNT)
+    .filter(({ tokens }) => tokens.filter(({ kind }) => kind === 'word').length >= MIN_HEADLINE_WORD_COUNT)
     .map(({ tokens, isQuestion }) => ({
       text: capitalize(formatTokens(tokens)) + (isQuestion ? '?' : ''),
       keywords: listKeywords(tokens),
