@@ -22,6 +22,7 @@ const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
 const HEBREW_REFLEXIVE_INFINITIVE = /^לה(?:ת(?!ק)|צט)/;
+const TALLY_WORD = /^(?:of|מתוך)$/;
 const HEBREW_PURPOSE_PREFIX = /^[לו]/;
 const ENGLISH_PURPOSE_WORD = /^(?:and|to)$/;
 const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
@@ -47,6 +48,7 @@ export const STATEMENT = { category: 'statement' };
 export function isAmountAt(tokens, index) {
   const token = tokens[index];
   if (token.kind !== 'number' || token.date) return false;
+  if (index > 1 && tokens[index - 2].kind === 'number' && TALLY_WORD.test(tokens[index - 1].normalized)) return false;
   const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
   const isShare =
     token.text.length > 1 && ['perPerson', 'payment'].includes(matchPhraseAt(tokens, index + 1, MARKERS)?.label);

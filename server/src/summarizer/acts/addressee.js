@@ -48,8 +48,10 @@ function findRequestedMember({ type, form, subject, utterance }, previousUtteran
     utterance.sentence.clauses[0].terms.length === 1;
   if (isNamedFamily) return utterance.addressee.sender;
   if (type === 'volunteerCall' || (GROUP_SUBJECTS.includes(subject) && form !== 'responsibility')) return null;
-  const { addressee } = utterance;
-  if (addressee && (!addressee.isTrailing || form === 'favor')) return addressee.sender;
+  const { addressee, sentence } = utterance;
+  const isAfterDate = Boolean(sentence.tokens.at(-2)?.date);
+  if (addressee && (!addressee.isTrailing || form === 'favor' || (subject === 'listener' && isAfterDate)))
+    return addressee.sender;
   if (previousUtterance?.addressee?.isTrailing !== false || utterance.markers.includes('everyone')) return null;
   const isOwnLine = previousUtterance.acts.length > 0 && !isSameLine(previousUtterance.sentence, utterance.sentence);
   return isOwnLine ? null : previousUtterance.addressee.sender;

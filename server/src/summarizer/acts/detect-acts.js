@@ -1,14 +1,15 @@
+import { findDeadline } from './dates.js';
 import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectRequestedThing } from './need-acts.js';
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
 import { detectVerbActs } from './verb-acts.js';
 
 const STATEMENT_DETECTORS = [
   detectPayment,
+  detectRequestedThing,
   detectNeed,
   detectResponsibility,
   detectClaim,
   detectListedThing,
-  detectRequestedThing,
   detectDeadline,
   detectAllocation,
 ];
@@ -22,8 +23,10 @@ function detectVerblessAct(clause, context) {
   return null;
 }
 
-/** Tells whether a reading without a verb is better: the verb may be a participle, or is "leave (it to me)". */
+/** Tells whether a reading without a verb is better: a participle, "leave (it to me)", "(tell me) who's coming". */
 function isDoubtful({ form, action }) {
+  if (form === 'call' || form === 'bareCall')
+    return action.category === 'other' && findDeadline(action.clause) !== undefined;
   return form === 'tersePlan' || form === 'jointPlan' || (form === 'imperative' && action.lemma === 'leave');
 }
 
@@ -35,7 +38,10 @@ function detectClauseActs(clause, context) {
   return verblessAct && (verbActs.length === 0 || verblessAct.form !== 'deadline') ? [verblessAct] : verbActs;
 }
 
-/** Returns the Acts of `sentence`. `context` has the chat's `members` and the sentence's `markers`. */
+/**
+ * Returns the Acts of `sentence`. `context` has the chat's `members`, the sentence's `markers`, and the `offerer` who
+ * has just asked what to bring, if any.
+ */
 export function detectActs(sentence, context) {
   const acts = [];
   for (const clause of sentence.clauses) acts.push(...detectClauseActs(clause, context));

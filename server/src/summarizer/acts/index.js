@@ -45,10 +45,10 @@ function listPassageTerms(sentence) {
   return collectLinkTerms(flatMapArray(neighbours, (other) => (isSameLine(other, sentence) ? other.tokens : [])));
 }
 
-function addUtterance(turn, sentence, listActs, members) {
+function addUtterance(turn, sentence, listActs, { members, offerer }) {
   const markers = listMarkers(sentence, members);
   const capacity = MAX_ACT_COUNT - turn.acts.length - turn.listEntries.length;
-  const acts = (listActs ?? detectActs(sentence, { members, markers })).slice(0, capacity);
+  const acts = (listActs ?? detectActs(sentence, { members, markers, offerer })).slice(0, capacity);
   const utterance = {
     sentence,
     acts,
@@ -70,8 +70,7 @@ function addUtterance(turn, sentence, listActs, members) {
   if (utterance.addressee) turn.addressees.push(utterance.addressee.sender);
 }
 
-/** @returns {Turn} */
-export function analyzeTurn(message, members) {
+function analyzeTurn(message, context) {
   const terms = getSpanLinkTerms(message);
   const turn = {
     message,
@@ -86,10 +85,21 @@ export function analyzeTurn(message, members) {
     dueDates: listDueDates({ dates: message.dates, message }),
   };
   if (message.kind !== 'text') return turn;
-  const listActsBySentence = detectListEntries(message, members);
+  const listActsBySentence = detectListEntries(message, context.members);
   for (const sentence of message.sentences) {
-    addUtterance(turn, sentence, listActsBySentence.get(sentence), members);
+    addUtterance(turn, sentence, listActsBySentence.get(sentence), context);
   }
   turn.concepts = listConcepts(message.tokens, turn.markers.has('payment'));
   return turn;
+}
+
+/** @returns {Turn[]} */
+export function analyzeTurns({ messages, members }) {
+  const turns = [];
+  for (const message of messages) {
+    const previous = turns.at(-1);
+    const followsOffer = previous?.markers.has('openOffer') && previous.message.sender !== message.sender;
+    turns.push(analyzeTurn(message, { members, offerer: followsOffer ? previous.message.sender : null }));
+  }
+  return turns;
 }

@@ -2,13 +2,15 @@ import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { sliceText } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
-import { OPEN_SLOT_WORDS, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
+import { OPEN_SLOT_WORDS, RELATIVES, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
 import { matchPersonAt } from './people.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_ENTRY_LENGTH = 18;
 const MAX_UNSEPARATED_ENTRY_LENGTH = 5;
 const MAX_BARE_ENTRY_LENGTH = 6;
+/** "אבא של נועם" */
+const MAX_RELATIVE_NAME_LENGTH = 4;
 const MAX_NAME_SUFFIX_LENGTH = 2;
 const MAX_HEADING_SENTENCE_COUNT = 3;
 const MIN_ENTRY_COUNT = 2;
@@ -28,7 +30,9 @@ function readNameColumn(tokens, message, members) {
   if (tokens.length === 0) return null;
   if (tokens.length === 1 && matchPhraseAt(tokens, 0, SELF_NAMES)) return message.sender;
   const name = matchPersonAt({ tokens, message }, 0, members);
-  return name && tokens.length - name.end <= MAX_NAME_SUFFIX_LENGTH ? name.sender : null;
+  return name && (tokens.length - name.end <= MAX_NAME_SUFFIX_LENGTH || tokens[name.end - 1].separator.includes('('))
+    ? name.sender
+    : null;
 }
 
 /** Returns the columns of a short line that has only a space between the name and the thing. */
@@ -80,7 +84,8 @@ function readEntry({ sentence, left, right, sender, isNameFirst }, namedLine) {
   if (skipPhrases(right, 0, OPEN_SLOT_WORDS) === right.length) return { sentence, tokens: left, name: null };
   const [name, tokens] = namedLine?.isNameFirst ? [left, right] : [right, left];
   const text = sliceText(sentence.message, name);
-  return namedLine && name.at(-1)?.term && PROPER_NAME.test(text) ? { sentence, tokens, name: text } : [];
+  const isName = PROPER_NAME.test(text) || (name.length <= MAX_RELATIVE_NAME_LENGTH && hasPhrase(name, RELATIVES));
+  return namedLine && name.at(-1)?.term && isName ? { sentence, tokens, name: text } : [];
 }
 
 function readColumnEntries(message, members) {

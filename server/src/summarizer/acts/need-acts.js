@@ -3,17 +3,20 @@ import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '
 import { isSameLine } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction, findAmountIndex, findObjectEnd, readAction, STATEMENT } from './action.js';
-import { FILLERS, MODALS, NEED_CUES, PAST_AMOUNT_CUES, SUBJECTS } from './cues.js';
+import { FILLERS, MODALS, NEED_CUES, PAST_AMOUNT_CUES, REQUEST_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline } from './dates.js';
-import { getListMarker, isConjunctionAt } from './enumeration.js';
+import { getListMarker } from './enumeration.js';
 import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 
 const PAYMENT_MARKERS = ['perPerson', 'payment', 'polite', 'reminder'];
 /** How many sentences, from the one with an amount or a thing, may hold its deadline. */
 const DEADLINE_SENTENCE_COUNT = 3;
+const MAX_THING_LIST_LENGTH = 12;
+const BROUGHT_NOUN_KINDS = ['supply', 'food'];
 const BRING = { category: 'bring' };
 const CONTACT = { category: 'contact' };
 const HANDLE = { category: 'handle' };
+const MAKE_SURE = { lemma: 'make sure', category: 'handle' };
 const PAY = { category: 'pay' };
 const SEND = { category: 'send' };
 
@@ -39,10 +42,11 @@ export function detectPayment(clause, { markers }) {
 /** "Need two volunteers for the stall", "helpers needed for the fair", "still nobody for setup" */
 function detectNeededHelper(clause, cue, subject) {
   const { tokens } = clause;
-  const helper =
-    matchPhraseAt(tokens, cue.end, SUBJECTS) ?? matchPhraseAt(tokens, skipPhrases(tokens, cue.end, FILLERS), SUBJECTS);
-  if (helper?.label !== 'someone' && subject !== 'someone' && cue.label !== 'helper') return null;
-  const helperEnd = helper?.label === 'someone' ? helper.end : cue.end;
+  const helper = [cue.end, skipPhrases(tokens, cue.end, FILLERS), cue.start]
+    .map((index) => matchPhraseAt(tokens, index, SUBJECTS))
+    .find((match) => match?.label === 'someone' && match.end >= cue.end);
+  if (!helper && subject !== 'someone' && cue.label !== 'helper') return null;
+  const helperEnd = helper?.end ?? cue.end;
   // The helpers' role gives the verb: "two drivers", "שני הורים מלווים".
   const roleIndex = tokens.slice(0, helperEnd + 1).findLastIndex(getImpliedLemma);
   const start = Math.max(helperEnd, roleIndex + 1);
@@ -70,6 +74,13 @@ function detectStatedNeed(clause, cue) {
   return createAct('need', cue.label === 'missing' ? 'missingThing' : 'neededThing', action, { subject });
 }
 
+/** "Make sure your child has a hat", "I'll make sure the invoice gets paid" */
+function detectAssurance(clause, cue) {
+  const action = readAction(clause, MAKE_SURE, cue.end);
+  const isOwn = listLabels(clause.tokens.slice(0, cue.start), SUBJECTS).at(-1) === 'speaker';
+  return isOwn ? createAct('commitment', 'promise', action) : createAct('request', 'polite', action);
+}
+
 /** Dispatches on the kind of NEED_CUES phrase in `clause`. */
 export function detectNeed(clause) {
   const cue = findPhrase(clause.tokens, NEED_CUES);
@@ -80,6 +91,8 @@ export function detectNeed(clause) {
       return createAct('volunteerCall', 'loan', readAction(clause, BRING, cue.end));
     case 'reminder':
       return createAct('request', 'polite', readAction(clause, BRING, cue.end));
+    case 'assurance':
+      return detectAssurance(clause, cue);
     case 'answer':
       return findDeadline(clause.sentence)
         ? createAct('request', 'polite', readAction(clause, CONTACT, cue.end))
@@ -110,15 +123,22 @@ export function detectListedThing(clause) {
   return hasDeadline && startsWithThing ? createAct('need', 'neededThing', readAction(clause, BRING, 0)) : null;
 }
 
-/** "Shin guards and water please" */
-export function detectRequestedThing(clause, { markers }) {
-  const { tokens } = clause;
-  if (!markers.includes('polite') || matchPhraseAt(tokens, tokens.length - 1, MODALS)?.label !== 'polite') return null;
-  const isNounList = tokens
-    .slice(0, -1)
-    .every((token, index) => token.term || token.date || isConjunctionAt(tokens, index));
-  const hasSupply = tokens.some((token) => ['supply', 'food'].includes(getTaskNounKind(token)));
-  return isNounList && hasSupply && clause.terms.length > 1
-    ? createAct('need', 'neededThing', readAction(clause, BRING, 0), { subject: 'group' })
-    : null;
+/** "Shin guards and water please", or "a salad" in answer to "what can I bring?" */
+export function detectRequestedThing(clause, { offerer }) {
+  const { sentence } = clause;
+  const { tokens } = sentence;
+  if (clause !== sentence.clauses.at(-1) || tokens.length > MAX_THING_LIST_LENGTH) return null;
+  const hasSuffix = matchPhraseAt(tokens, tokens.length - 1, REQUEST_SUFFIXES) !== null;
+  if (!offerer && !(hasSuffix && sentence.terms.length > 1)) return null;
+  const things = hasSuffix ? tokens.slice(0, -1) : tokens;
+  const isNounList =
+    things.some((token) => BROUGHT_NOUN_KINDS.includes(getTaskNounKind(token))) &&
+    !things.some((token) => token.language === 'he' && token.verbs.length > 0 && !getTaskNounKind(token)) &&
+    !hasPhrase(things, SUBJECTS) &&
+    listLabels(things, MODALS).every((label) => label === 'filler');
+  if (!isNounList) return null;
+  const action = createAction(clause, BRING, things);
+  return offerer
+    ? createAct('request', 'responsibility', action, { subject: 'listener', addressee: offerer })
+    : createAct('need', 'neededThing', action, { subject: 'everyone' });
 }

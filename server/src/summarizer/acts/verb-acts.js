@@ -1,6 +1,6 @@
 import { matchPhraseAs, matchPhraseAt } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { AUXILIARIES, IDIOMS, MARKERS } from './cues.js';
+import { AUXILIARIES, IDIOM_EXCEPTIONS, IDIOMS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
@@ -49,7 +49,7 @@ function isIdiomAt(clause, index, verb) {
   )
     return true;
   const isIdiom = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOMS) !== null;
-  return isIdiom && !(verb.category === 'contact' && findDeadline(clause));
+  return isIdiom && !(['contact', 'send'].includes(verb.category) && findDeadline(clause));
 }
 
 /** Returns `{ verb, subject, form }` if `clause.tokens[index]` is the verb of a task in `context`, or null. */
@@ -61,6 +61,7 @@ function matchVerb(context, clause, index) {
     const subject = resolveSubject(context, verb);
     const isRequested =
       SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) ||
+      (subject === 'member' && modals.includes('advice') && clause.isQuestion) ||
       ((modals.includes('polite') || modals.includes('obligation')) && subject !== 'speaker');
     if (
       (verb.isSubordinate && !isRequested) ||
@@ -75,7 +76,10 @@ function matchVerb(context, clause, index) {
     )
       continue;
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
-    if (form) return isIdiomAt(clause, index, verb) ? null : { verb, subject, form };
+    if (!form) continue;
+    const category = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOM_EXCEPTIONS)?.label;
+    if (category) return { verb: { ...verb, category }, subject, form };
+    return isIdiomAt(clause, index, verb) ? null : { verb, subject, form };
   }
   return null;
 }

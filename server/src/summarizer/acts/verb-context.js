@@ -6,6 +6,7 @@ import { matchPersonAt } from './people.js';
 /** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
 const MAX_GAP_LENGTH = 5;
 const SEEKING_SUBJECTS = [null, 'speaker', 'speakers'];
+const HEBREW_THIRD_PARTY = /^מ(?!כ|מך|מי|ההורים|הדיירים|השכנים|אוד)/;
 const OPEN_SUBJECTS = ['someone', 'everyone', 'pair'];
 
 /**
@@ -24,6 +25,7 @@ export function createVerbContext() {
     modals: [],
     isHypothetical: false,
     mayBeName: false,
+    hasListener: false,
     gapLength: 0,
     subjectEnd: 0,
     modalEnd: 0,
@@ -50,12 +52,19 @@ function matchFemininePronoun(context, tokens, index) {
   return isMatch ? { label: 'listener', end: index + 1 } : null;
 }
 
+/** Tells whether "אבקש" promises to ask someone else ("אבקש מהרופאה"), instead of asking the group ("אבקש מכולם"). */
+function asksThirdParty(tokens, index) {
+  if (tokens[index].normalized !== 'אבקש' || index + 1 === tokens.length) return false;
+  return HEBREW_THIRD_PARTY.test(tokens[index + 1].normalized);
+}
+
 function readSubject(context, { label, end }) {
   context.subjectEnd = end;
   const isIncluded = OPEN_SUBJECTS.includes(context.subject) && (label === 'listener' || label === 'group');
   if (isIncluded) return;
   if (context.subject !== null && label === 'speaker') context.modals = [];
   context.subject = label;
+  context.hasListener ||= label === 'listener';
   context.gapLength = 0;
 }
 
@@ -78,7 +87,7 @@ export function readCues(context, clause, index, members) {
   // After a noun, "who" starts a relative clause.
   if (subject && !(context.subject === 'other' && token.normalized === 'who')) readSubject(context, subject);
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
-  if (modal) readModal(context, modal);
+  if (modal && !asksThirdParty(tokens, index)) readModal(context, modal);
   // Minutes assign a task as "Tom to email the council".
   if (context.subject === 'member' && token.normalized === 'to') context.modals.push('future');
   if (index < context.subjectEnd || index < context.modalEnd) return true;
@@ -110,7 +119,7 @@ export function resolveSubject(context, verb) {
   if (!verb.subject || verb.tense === 'present') return context.subject ?? (verb.subject && 'other');
   if (context.subject === null || context.subject === 'group') return verb.subject;
   // One unknown word before an imperative is likely to be a nickname: "מישה תוריד את…".
-  if (verb.subject === 'listener' && context.mayBeName) return 'listener';
+  if (verb.subject === 'listener' && (context.mayBeName || context.hasListener)) return 'listener';
   const isAmbiguous = verb.tense === 'base' || verb.subject === 'listener' || verb.subject === 'speakers';
   return isAmbiguous ? context.subject : verb.subject;
 }

@@ -3,6 +3,7 @@ import { findVerbReadings } from '../text/verbs.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
+const HEBREW_INFINITIVE = /^לה[א-ת]{3,}(?<!ים|ות|ה)$/;
 const HEBREW_OBJECT_MARKER = /^(?:את|אות[והםן])$/;
 const HEBREW_OWN_FUTURE = /^א(?!ו|מור)...(?!.*ת$)/;
 const SUBJECTS_OF_UNLISTED_VERBS = ['speaker', 'someone', 'listener', 'everyone'];
@@ -28,7 +29,10 @@ export function listVerbReadings({ subject, modals, gapLength }, { tokens, dates
   if (dependentReadings.length > 0 || !term) return dependentReadings;
   const followsModal =
     SUBJECTS_OF_UNLISTED_VERBS.includes(subject) && (modals.includes('future') || modals.includes('ability'));
-  if (followsModal && !tokens[index - 1].date && !getTaskNounKind(tokens[index]) && UNLISTED_VERB.test(text))
+  const isInfinitive =
+    (followsModal && !tokens[index - 1].date && UNLISTED_VERB.test(text)) ||
+    (modals.includes('obligation') && HEBREW_INFINITIVE.test(normalized));
+  if (isInfinitive && !getTaskNounKind(tokens[index]))
     return [{ lemma: normalized, category: 'unlisted', tense: 'base', subject: null }];
   const hasObject = language === 'he' && HEBREW_OBJECT_MARKER.test(tokens[index + 1]?.normalized);
   const isDatedPromise = subject === 'speaker' && dates.length > 0 && HEBREW_OWN_FUTURE.test(normalized);

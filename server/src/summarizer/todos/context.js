@@ -62,7 +62,8 @@ export function isOffer({ markers, acts }) {
 /** Returns whom a "you" without a name means: the previous speaker if they answer, or else whoever agrees at once. */
 export function findImpliedAddressee(context, { type, subject, form, isForEveryone, turn: { message } }) {
   const hasListener =
-    subject === 'listener' || (form === 'imperative' && context.chat.members.count <= MAX_PRIVATE_CHAT_SIZE);
+    subject === 'listener' ||
+    (form === 'imperative' && message.language === 'en' && context.chat.members.count <= MAX_PRIVATE_CHAT_SIZE);
   if (type !== 'request' || !hasListener || (isForEveryone && message.language === 'en')) return null;
   const isByOther = (turn) => turn.message.sender !== message.sender;
   const previousSpeaker = listPrecedingTurns(context, message).find(isByOther)?.message.sender;

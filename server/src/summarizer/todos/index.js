@@ -1,6 +1,5 @@
-import { analyzeTurn } from '../acts/index.js';
+import { analyzeTurns } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
-import { mapArray } from '../text/collections.js';
 import { createModel } from '../text/model.js';
 import { buildDetail } from './detail.js';
 import { findDueDate } from './due-date.js';
@@ -50,7 +49,7 @@ function buildTodoItem(context, todo, dueDate) {
  */
 export function extractTodos(chat, events, model = TRAINED_MODEL) {
   const occasions = indexOccasions(chat, events);
-  const turns = mapArray(chat.messages, (message) => analyzeTurn(message, chat.members));
+  const turns = analyzeTurns(chat);
   const context = {
     chat,
     model,

@@ -76,14 +76,23 @@ function hasOtherAudience(todo, act) {
   return act.addressee !== null && act.action.category !== 'pay' && isLikely(act);
 }
 
+/** Tells whether `act` can show that a doubtful `todo` was meant: it continues it, or takes up a need or a request. */
+function canConfirm(todo, { type, turn: { message } }) {
+  if (isContinuation(todo.lastMessage, message) || ['need', 'volunteerCall'].includes(todo.acts[0].type)) return true;
+  return (
+    todo.acts[0].type === 'request' &&
+    (type === 'commitment'
+      ? todo.assignee === message.sender || isPlausible(todo)
+      : todo.message.sender === message.sender)
+  );
+}
+
 /** An act refers to a task by naming it, by following it closely, or by coming from someone involved in it. */
 function canReferTo(store, todo, act) {
   const { message } = act.turn;
+  if (!isLikely(todo) && !canConfirm(todo, act)) return false;
   if (store.measureOverlap(todo, act.utterance.passageTerms) > 0) return true;
-  if (isInReplyRange(todo, message)) {
-    const awaitsOffer = todo.assignee === message.sender || ['need', 'volunteerCall'].includes(todo.acts[0].type);
-    return isPlausible(todo) || (act.type === 'commitment' && awaitsOffer);
-  }
+  if (isInReplyRange(todo, message)) return isPlausible(todo) || act.type === 'commitment';
   const isInvolved =
     message.sender === todo.assignee || (message.sender === todo.message.sender && act.type !== 'commitment');
   const signs = [isInvolved, !isSelfContained(act), sharesConcept(todo, act.turn)];

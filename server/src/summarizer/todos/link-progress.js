@@ -37,6 +37,9 @@ function isReportedDone({ model }, todo, turn, utterance, features) {
   return isBareCompletion(features) || model.score('completion', { todo, turn }, features) >= MIN_COMPLETION_SCORE;
 }
 
+const isReport = ({ pastVerbs, dueDates, markers }) =>
+  pastVerbs.length > 0 || dueDates.length > 0 || REPORT_MARKERS.some((marker) => markers.has(marker));
+
 function applyProgress(context, todo, turn, features) {
   const { store } = context;
   const utterance = findRelevantUtterance(store, todo, turn);
@@ -44,7 +47,8 @@ function applyProgress(context, todo, turn, features) {
   const isAssent = isAsked && (turn.markers.has('assent') || turn.markers.has('acceptance'));
   // "Can't today, I'll do it on Monday" is a delay, not a refusal.
   const isDelay = features.hasDate && (features.hasPromise || features.isIncomplete);
-  store.cite(todo, utterance.sentence);
+  const isNews = isReport(turn) || isAsked || turn.acts.some(isLikely);
+  if (isNews) store.cite(todo, utterance.sentence);
   if (isReportedDone(context, todo, turn, utterance, features)) todo.status = 'done';
   else if (isAssent || isDelay) acceptTodo(store, todo, utterance.sentence);
   else if (features.hasRefusal && (isAsked || features.isWithdrawal)) releaseTodo(store, todo);
@@ -55,13 +59,12 @@ function applyProgress(context, todo, turn, features) {
 /** Links what the sender of `turn` says about their own tasks: "sure", "can't", "not yet", "done". */
 export function linkProgress(context, turn) {
   const { store, model } = context;
-  const { message, markers, terms } = turn;
-  const isReport =
-    turn.pastVerbs.length > 0 || turn.dueDates.length > 0 || REPORT_MARKERS.some((marker) => markers.has(marker));
+  const { message, terms } = turn;
   const todos = store.listAssignedTodos(message);
   const maxOverlap = store.measureMaxOverlap(todos, terms);
   for (const todo of todos.filter((other) => other.lastMessage !== message)) {
-    if (!isReport && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message))) continue;
+    if (!isReport(turn) && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message)))
+      continue;
     const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
     const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });
     const minScore =

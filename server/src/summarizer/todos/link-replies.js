@@ -25,11 +25,19 @@ function linkReminders(context, turn, todos, maxOverlap) {
         (hasDeadline && isNear(todo, message))),
   );
   const hasOtherSubject = ({ acts, sentence }) =>
-    acts.some((act) => act.isClear) || sentence.clauses.some(context.occasions.isAnnouncement);
+    acts.some((act) => act.isClear && act.action.category !== 'statement') ||
+    sentence.clauses.some(context.occasions.isAnnouncement);
   options = options.filter((todo) => !hasOtherSubject(findRelevantUtterance(store, todo, turn)));
   for (const todo of options.filter(isNamed)) todo.promptIndex = message.index;
+  const isRenewedCall = (todo) =>
+    markers.has('volunteerCall') &&
+    !todo.assignee &&
+    todo.history.has('called') &&
+    isByRequester(todo) &&
+    store.measureOverlap(todo, terms) >= 1 &&
+    !store.isCited(message);
   while (options.length > 0) {
-    const todo = model.choose('reminder', { turn }, options, getFeatures);
+    const todo = model.choose('reminder', { turn }, options, getFeatures) ?? options.find(isRenewedCall);
     if (!todo) return;
     store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
     if (markers.has('volunteerCall')) todo.history.add('called');

@@ -32,11 +32,12 @@ function isDelay({ markers, acts, pastVerbs }, sentence, isNamed) {
 }
 
 /** Tells whether a turn gives a group more time: "only 8 so far, you have until Monday". */
-function isExtension({ message, acts }, sentence, isNamed) {
+function isExtension({ message, acts, markers }, sentence, isNamed) {
   const statesTask = (act) => isLikely(act) && act.form !== 'missingThing';
   const hasOtherSubject =
     !isNamed && (sentence.terms.length > MAX_BARE_DEADLINE_TERM_COUNT || message.tokens.some(getTaskNounKind));
-  return findDeadline(sentence) !== undefined && !acts.some(statesTask) && !hasOtherSubject;
+  const setsDeadline = findDeadline(sentence) !== undefined || markers.has('reminder');
+  return setsDeadline && !acts.some(statesTask) && !hasOtherSubject;
 }
 
 /** Tells whether a bare deadline follows `todo`, or it is delayed or extended around its due date. */

@@ -6,7 +6,7 @@ import { isInReplyRange, isNear, isPlausible, isVacant } from './todo.js';
 import { acceptTodo } from './transitions.js';
 
 /** "Me" or "on it" almost always accepts some task, so the best candidate needs less than even odds. */
-const MIN_ACCEPTANCE_SCORE = -1;
+const MIN_ACCEPTANCE_SCORE = -0.6;
 const MAX_BARE_CLAIM_LENGTH = 2;
 const MAX_NAME_TERM_COUNT = 2;
 const MAX_CLAIM_TERM_COUNT = 5;

@@ -41,7 +41,9 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
   // A report that the task is done gives the date of its result: "booked for Friday".
   if (todo.status === 'done' && message.index >= todo.lastMessage.index) return true;
   if (position === 'after') {
-    const hasOwnSubject = sentence.terms.length > MAX_AFTERTHOUGHT_TERM_COUNT;
+    const hasOwnSubject =
+      sentence.terms.length > MAX_AFTERTHOUGHT_TERM_COUNT ||
+      (message !== source.message && !sentence.dates.some((date) => date.isDeadline) && sentence.terms.length > 0);
     if (
       (!isSameLine(source, sentence) && hasOwnSubject) ||
       followsOtherTask(turns[message.index], todo, source, sentence)

@@ -1,5 +1,6 @@
 import { findAmountIndex, isAmountAt } from '../acts/action.js';
 import { CURRENCIES, DEMONSTRATIVES, PRONOUNS } from '../acts/cues.js';
+import { isConjunctionAt } from '../acts/enumeration.js';
 import { isFirstName } from '../acts/people.js';
 import * as en from '../languages/en/todo-title.js';
 import * as he from '../languages/he/todo-title.js';
@@ -18,7 +19,9 @@ export function formatObject({ members }, act, tokens, antecedent) {
   const requesterName = act.type === 'commitment' ? null : members.getFirstName(clause.message.sender);
   const verbTenses = verbToken?.verbs.map((verb) => verb.tense) ?? [];
   const keepsOpening =
-    category === 'statement' || act.form === 'neededHelper' || verbToken?.endOffset <= tokens[0]?.startOffset;
+    category === 'statement' ||
+    act.form === 'neededHelper' ||
+    (verbToken?.endOffset <= tokens[0]?.startOffset && !(isConjunctionAt(tokens, 0) && tokens[0].verbs.length === 0));
   const formatWords = (words) => {
     const text = joinTokens(words, (token, index) =>
       rules.rewriteWord(token, {

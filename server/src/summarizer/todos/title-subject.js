@@ -1,4 +1,6 @@
+import { GENERIC_SUBJECTS } from '../acts/cues.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
+import { skipPhrases } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { findAntecedent } from './antecedent.js';
 import { HEBREW_DEFINITE_PREFIX, isInflectedVerb, listNounPhrases } from './noun-phrases.js';
@@ -36,8 +38,7 @@ function findRecurringPhrase({ members }, todo, { action }) {
   );
 }
 
-/** Returns the NounPhrase that the title needs, because `act` has a pronoun or leaves a reader asking "what for?". */
-export function findSubject(context, todo, act, isNaming) {
+function findCandidate(context, todo, act, isNaming) {
   const { category, isAnaphoric, nounKind, terms, clause } = act.action;
   if (act.form === 'listEntry') return null;
   if (isAnaphoric)
@@ -52,4 +53,12 @@ export function findSubject(context, todo, act, isNaming) {
   return phrase && (category !== 'pay' || (hasTaskNoun(phrase) && phrase.sentence.message === clause.message))
     ? phrase
     : null;
+}
+
+/** Returns the NounPhrase that the title needs, because `act` has a pronoun or leaves a reader asking "what for?". */
+export function findSubject(context, todo, act, isNaming) {
+  const phrase = findCandidate(context, todo, act, isNaming);
+  const isGeneric =
+    phrase && !act.action.isAnaphoric && skipPhrases(phrase.tokens, 0, GENERIC_SUBJECTS) === phrase.tokens.length;
+  return isGeneric ? null : phrase;
 }

@@ -9,6 +9,7 @@ import { getMainAct, isLikely, isPlausible } from './todo.js';
 
 const MAX_OBJECT_LENGTH = 62;
 const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
+const MAX_BARE_NOUN_LENGTH = 3;
 const ASIDE_SCORE_MARGIN = 2;
 const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
 
@@ -24,12 +25,15 @@ function formatSlotTitle({ heading, action }) {
   return [joinTokens(subject), joinTokens(action.tokens)].filter(Boolean).join(': ');
 }
 
+const isBareNoun = (tokens) => tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every((token) => token.term);
+
 /** Returns the verb of `act`. Where it has none ("we need a letter"), another act may lend one ("I'll write it"). */
-function chooseVerb(todo, { form, action: { lemma, category, nounKind, clause } }) {
-  if (lemma || category === 'statement') return lemma ?? '';
-  const { VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND } = TITLE_RULES[clause.language];
+function chooseVerb(todo, { form, action: { lemma, category, nounKind, clause } }, tokens) {
+  const { VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND, VERBS_FOR_DUE_NOUNS, formatVerb } = TITLE_RULES[clause.language];
+  if (lemma) return formatVerb(lemma, tokens);
+  if (category === 'statement') return (isBareNoun(tokens) && VERBS_FOR_DUE_NOUNS[nounKind]) || '';
   if (form === 'neededHelper') return VERBS_BY_CATEGORY.volunteer;
-  if (category !== 'bring' && category !== 'handle') return VERBS_BY_CATEGORY[category];
+  if (form === 'polite' || (category !== 'bring' && category !== 'handle')) return VERBS_BY_CATEGORY[category];
   const lendsVerb = ({ action }) =>
     action.lemma &&
     LENDABLE_VERB_CATEGORIES.includes(action.category) &&
@@ -77,7 +81,7 @@ export function buildTitle(context, todo, dueDate) {
     subject ? MAX_OBJECT_LENGTH_WITH_SUBJECT : MAX_OBJECT_LENGTH,
   );
   const parts = [
-    chooseVerb(todo, act),
+    chooseVerb(todo, act, tokens),
     formatMissingAmount(action),
     formatObject(context.chat, act, tokens, isInline ? subject : null),
   ];

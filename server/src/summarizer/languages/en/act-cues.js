@@ -85,10 +85,14 @@ export const NEED_CUES = {
   `),
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
   reminder: ['dont forget'],
+  assurance: ['make sure'],
   answer: parseList('let me|us know|have, need to know'),
   loan: parseList('anyone|someone have|got|own, who has|owns, whos got'),
   helper: parseList('nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on'),
-  state: parseList('need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory'),
+  state: parseList(`
+    need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory
+    deadline for|to
+  `),
 };
 
 /** Phrases before a thing that give it to the speaker, the listener or the subject: "Dana is in charge of music". */
@@ -123,3 +127,6 @@ export const AUXILIARIES = parseList(`
   is, are, was, were, has, will, isnt, wasnt, leaves, starts, begins, ends, opens, closes, arrives, says, goes
   comes, needs, costs
 `);
+
+/** Words after bare things that ask everyone for them. */
+export const REQUEST_SUFFIXES = parseList('please, essential');

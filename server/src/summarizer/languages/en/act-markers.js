@@ -78,6 +78,7 @@ export const MARKERS = {
     no rush|hurry, not urgent, at some point, whenever, when you get a chance|minute|moment, when you can
     eventually
   `),
+  openOffer: parseList('what can|shall|should i|we bring, can|shall|should i|we bring anything'),
   self: parseList('i, im, ive, me, we, weve, us, mine, ours'),
   everyone: parseList(
     'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families|cars|kids|children|residents|owners|players|members, hi|hello|dear|morning all|parents|families|everyone, your child|childs|kid|kids',
@@ -121,9 +122,10 @@ export const MARKERS = {
     book|order|call|register now, shameless plug, all your groups|contacts|friends, everyone you know, early bird
     fw, free entry|gift|trial|delivery, get a|in|one free, presale, masterclass, webinar, half price, while stocks last, hurry
   `),
-  optional: parseList(
-    'no pressure|obligation, if you want|like|fancy, if interested, if anyone wants|is|fancies, optional',
-  ),
+  optional: parseList(`
+    no pressure|obligation, if you want|like|fancy, if interested, if anyone wants|is|fancies, optional
+    how|what about, what if
+  `),
   dismissal: parseList(
     'wrong chat|group|window|thread|number|person, meant for, not for here|you, fake, hoax, snopes, spam, not your',
   ),

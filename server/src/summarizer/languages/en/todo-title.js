@@ -8,6 +8,8 @@ export const VERBS_BY_NOUN_KIND = {
   service: 'arrange',
   money: 'sort out',
 };
+/** For "forms are due on Friday". */
+export const VERBS_FOR_DUE_NOUNS = { document: 'hand in', money: 'pay' };
 export const VERBS_BY_CATEGORY = {
   pay: 'pay',
   bring: 'bring',
@@ -19,6 +21,7 @@ export const VERBS_BY_CATEGORY = {
   volunteer: 'volunteer',
 };
 
+const ACRONYM_VERBS = ['rsvp', 'dm', 'pm', 'eft', 'bacs'];
 const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s)/;
 const POSSESSIVE_NAME = /^[A-Z]\w*['’]s /;
 const POSSESSIVE_ENDING = /['’]s$/;
@@ -34,6 +37,8 @@ export function rewriteWord({ text, normalized, verbs }, { requesterName, follow
   if (coordinatedVerb) return coordinatedVerb.lemma;
   return followsNewVerb ? removeCapital(text) : text;
 }
+
+export const formatVerb = (lemma) => (ACRONYM_VERBS.includes(lemma) ? lemma.toUpperCase() : lemma);
 
 export const formatSubject = (nouns) =>
   nouns

@@ -28,7 +28,8 @@ export const TITLE_NOISE = parseList(`
 
 /** Words that cannot end a title. */
 export const DANGLING_WORDS = parseList(`
-  and, or, to, for, by, at, of, with, from, the, a, an, before, until, is, are, that, but, so, my, your, our, their, after, about
+  and, or, to, for, by, at, of, with, from, the, a, an, before, until, is, are, that, but, so, my, your, our, their
+  after, about, right
 `);
 
 /** Objects that stand for something said earlier. */
@@ -110,3 +111,17 @@ export const COMPOUNDS = [];
 
 /** Words that make the event after them a deadline. */
 export const DEADLINE_PREPOSITIONS = parseList('before, by, in time for');
+
+/** Actions that begin like one of IDIOMS, by their verb category. */
+export const IDIOM_EXCEPTIONS = {
+  check: parseList(`
+    see if|whether, check out the
+  `),
+  handle: parseList(`
+    take care of, see to|about, stop by|at, wait in, pass on the, note down, make it myself, take that one
+    get back to the
+  `),
+};
+
+/** Words that add nothing to a title as its subject. */
+export const GENERIC_SUBJECTS = parseList('payment, money, due, cost, total, price, amount');

@@ -9,6 +9,8 @@ export const VERBS_BY_NOUN_KIND = {
   service: 'לארגן',
   money: 'להסדיר',
 };
+/** For "אישורים עד שישי". */
+export const VERBS_FOR_DUE_NOUNS = { document: 'להגיש', money: 'לשלם' };
 export const VERBS_BY_CATEGORY = {
   pay: 'לשלם',
   bring: 'להביא',
@@ -40,6 +42,7 @@ const PREPOSITIONS_BY_VERB = invertTable({
 const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
 /** These are more often the first letter of another noun: מספרים is not מ + ספרים. */
 const AMBIGUOUS_PREFIX = /^[משכ]$/;
+const HEDGING_VERBS = ['לנסות', 'להשתדל'];
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'לו', 'לה', 'להם']);
 
 const attachPrefix = (prefix, text) => (/^[א-ת]/.test(text) ? `${prefix}${text}` : `${prefix}-${text}`);
@@ -71,6 +74,9 @@ export function rewriteWord(token, { requesterName, verbTenses, followsNewVerb, 
   const coordinatedVerb = normalized.startsWith('ו') && token.verbs.find((verb) => verbTenses.includes(verb.tense));
   return coordinatedVerb ? `ו${coordinatedVerb.lemma}` : text;
 }
+
+/** Leaves out a verb that only hedges the next one: "לנסות להשיג". */
+export const formatVerb = (lemma, [next]) => (HEDGING_VERBS.includes(lemma) && next?.verbs.length > 0 ? '' : lemma);
 
 export const formatSubject = ([first, ...others]) =>
   [removePrefixes(first), ...others.map((noun) => noun.text)].join(' ');

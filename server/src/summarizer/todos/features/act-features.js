@@ -75,7 +75,7 @@ function getSharedFeatures(context, act, following) {
     isListItem: message.sentences.length > 1 && getListMarker(action.clause) !== null,
     isAnaphoric: action.isAnaphoric,
     // "If you haven't paid, please do" is a real request.
-    isHypothetical: act.isHypothetical && act.form !== 'polite',
+    isHypothetical: act.isHypothetical && act.form !== 'polite' && !(act.addressee && act.subject === 'listener'),
     hasLaterDate: dates.some((date) => getDate(date.value) > getDate(message.sentAt)),
     hasDeadline: dates.some((date) => date.isDeadline),
     hasNearbyDate: nearbyDates.length > 0,
@@ -100,6 +100,9 @@ function getCommitmentFeatures(act, preceding, reactions) {
     isExcuse: act.turn.markers.has('refusal'),
     isForSomeone: act.utterance.markers.includes('beneficiary') || act.utterance.addressee !== null,
     thanksOthers: act.utterance.markers.includes('thanks'),
+    isAddressed: preceding
+      .slice(0, ADJACENT_TURN_COUNT)
+      .some((turn) => turn.addressees.includes(act.turn.message.sender)),
     isApproved: hasMarker(reactions.slice(0, 1), 'assent'),
     isThanked: hasMarker(reactions, 'thanks'),
     followsRequest: preceding.some((turn) => hasLikelyAct(turn, (other) => !isCommitment(other))),

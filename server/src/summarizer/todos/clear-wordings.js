@@ -1,0 +1,83 @@
+/** Features of which any one makes an act unclear, so that the model weighs it. */
+// prettier-ignore
+const DOUBTS = [
+  'isHypothetical', 'isJoke', 'isAdvert', 'isAdvice', 'followsAdviceRequest', 'isDismissed', 'isImmediate', 'isPrivate',
+  'isOptional', 'isExcuse', 'thanksOthers',
+];
+
+const GROUP_IMPERATIVES = ['imperative', 'pluralImperative', 'groupPlan'];
+const NEEDS = ['need', 'neededThing', 'neededHelper', 'requirement'];
+
+/** An act is clearly a task if it has one of the `forms` of a row, all of its `features`, and not its `exception`. */
+// prettier-ignore
+const CLEAR_WORDINGS = [
+  // "Please sign the form", "I'll order the cake", "Tom, could you book the hall?", "Who's getting the card?"
+  { forms: ['call', 'everyone', 'polite', 'assignment', 'promise', 'claim', 'responsibility'], features: ['hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: GROUP_IMPERATIVES, features: ['hasTaskNoun', 'isPolite'], exception: 'isUnaddressed' },
+  { forms: ['favor'], features: ['hasTaskNoun', 'hasAddressee'], exception: 'isVagueOrEvent' },
+  { forms: ['call'], features: ['seeksVolunteer', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['call'], features: ['hasQuestionMark', 'isErrandVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['bareCall'], features: ['hasTaskNoun', 'isErrandVerb', 'hasQuestionMark'] },
+
+  // "We're bringing chairs", "I'll make a flag for the parade", "They'll need a raincoat"
+  { forms: ['offer', 'plan', 'jointPlan', 'memberPlan', 'groupPlan', 'need'], features: ['hasTaskNoun', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['promise', 'offer', 'plan'], features: ['namesEvent', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['promise', 'offer'], features: ['isNearEvent', 'followsRequest', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['offer'], features: ['isNearEvent', 'isErrandVerb', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: ['polite', 'everyone'], features: ['isNearEvent', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['neededThing'], features: ['isNearEvent', 'isForEveryone', 'hasTaskNoun'] },
+  { forms: ['neededHelper'], features: ['isNearEvent', 'isConcreteVerb'] },
+
+  // "Kids need a hat tomorrow", "Everyone: check heads tonight"
+  { forms: [...NEEDS, 'bareCall', 'offer', 'polite', 'everyone'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'announcesEvent' },
+  { forms: ['need', 'offer'], features: ['hasLaterDate', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['neededHelper', 'responsibility'], features: ['hasLaterDate'] },
+  { forms: ['polite'], features: ['hasLaterDate'], exception: 'isVagueOrEvent' },
+  { forms: ['polite', 'assignment'], features: ['hasNearbyDate', 'isConcreteVerb'], exception: 'announcesEvent' },
+  { forms: ['imperative'], features: ['hasLaterDate', 'isSupplyingVerb'], exception: 'announcesEvent' },
+  { forms: ['promise'], features: ['hasLaterDate', 'isConcreteVerb'], exception: 'isJoint' },
+  { forms: ['plan'], features: ['hasTaskNoun', 'hasNearbyDate'], exception: 'isVagueOrEvent' },
+  { forms: ['requirement', 'groupPlan'], features: ['isForEveryone', 'followsDate', 'hasKnownNoun'] },
+  { forms: ['imperative'], features: ['isReminder', 'hasTaskNoun', 'hasNearbyDate'] },
+  { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'hasTaskNoun'], exception: 'followsQuestion' },
+  { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'isConcreteVerb', 'isByOrganizer'], exception: 'followsQuestion' },
+
+  // "…by Friday"
+  { forms: ['polite', 'delivery'], features: ['hasDeadline'] },
+  { forms: ['call', 'everyone', 'assignment', 'favor', 'promise'], features: ['hasDeadline', 'isConcreteVerb'] },
+  { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'deadline'], features: ['hasDeadline', 'isPolite'] },
+  { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'everyone'], features: ['hasDeadline', 'isForEveryone'] },
+  { forms: [...NEEDS, 'pluralImperative'], features: ['hasNearbyDeadline', 'hasTaskNoun'], exception: 'followsQuestion' },
+  { forms: ['pluralImperative'], features: ['hasNearbyDeadline', 'isSupplyingVerb'], exception: 'followsQuestion' },
+  { forms: ['promise'], features: ['hasDeadline', 'hasTaskNoun'] },
+  { forms: ['imperative', 'duty'], features: ['hasDeadline', 'hasTaskNoun', 'isConcreteVerb'], exception: 'followsQuestion' },
+  { forms: ['deadline'], features: ['hasTaskNoun', 'isForEveryone'] },
+
+  // "£8 each to my Monzo", "Venmo me $20 by Friday", "Forms to me by Monday"
+  { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'isForSender'] },
+  { forms: ['payment'], features: ['isPayment', 'isForEveryone'] },
+  { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'hasNearbyDeadline'] },
+  { forms: ['pluralImperative', 'deadline'], features: ['isForSender', 'hasTaskNoun'], exception: 'followsQuestion' },
+
+  // "1. Book the bus"
+  { forms: [...NEEDS, 'imperative'], features: ['isListItem', 'isConcreteVerb'] },
+  { forms: ['neededThing'], features: ['isListItem', 'hasTaskNoun'] },
+
+  // "Tom, can you drive?" "Sure", "Any news, Mo?" "Calling him today"
+  { forms: ['favor', 'assignment', 'instruction', 'polite'], features: ['isAnswered', 'isConcreteVerb'] },
+  { forms: ['imperative', 'memberPlan'], features: ['isAnswered', 'isConcreteVerb', 'hasKnownNoun'] },
+  { forms: ['call', 'need', 'neededHelper'], features: ['isAcceptedAtOnce', 'isConcreteVerb'] },
+  { forms: ['offer'], features: ['isApproved', 'hasTaskNoun', 'isErrandVerb'] },
+  { forms: ['need'], features: ['isAcceptedAtOnce', 'hasTaskNoun'] },
+  { forms: ['bareCall'], features: ['isAcceptedAtOnce', 'isConcreteVerb', 'hasQuestionMark'] },
+  { forms: ['promise', 'offer', 'plan', 'jointPlan'], features: ['repeatsRequestedVerb', 'followsRequest', 'isConcreteVerb'] },
+  { forms: ['promise', 'plan', 'tersePlan'], features: ['isAddressed', 'hasNearbyDate', 'isConcreteVerb'] },
+];
+
+/** Tells whether the wording makes an act a task, whatever the rest of the conversation is like. */
+export function isClearTask(form, { shared, specific }) {
+  const hasFeature = (name) => shared[name] ?? specific[name];
+  const isMatch = ({ forms, features, exception }) =>
+    forms.includes(form) && features.every(hasFeature) && !(exception && hasFeature(exception));
+  return CLEAR_WORDINGS.some(isMatch) && !DOUBTS.some(hasFeature);
+}
