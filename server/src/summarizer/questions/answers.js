@@ -59,9 +59,9 @@ function isDirectAnswer(question, reply, members) {
 }
 
 /** Matches "How about a photo album?" after "What should we get?". */
-function isAnsweredBySuggestion({ asksForChoice, type, cues }, [next]) {
+function isAnsweredBySuggestion({ post, asksForChoice, type, cues }, [next]) {
   const asksForOption = cues.has('alternative') || (asksForChoice && type !== 'polar');
-  if (!asksForOption || !next) return false;
+  if (!asksForOption || next?.passage !== post.passage) return false;
   return matchPhraseAt(next.message.tokens, 0, QUESTION_CUES)?.label === 'suggestion';
 }
 

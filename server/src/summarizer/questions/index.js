@@ -5,8 +5,8 @@ import { describeQuestion, isPlainlyOpen } from './features.js';
 import { findQuestion } from './question.js';
 import { findReplies, measureOverlap } from './replies.js';
 
-/** A missed question costs a reader more than one that turns out to be answered. */
-const MIN_QUESTION_SCORE = -0.9;
+/** A missed question costs a reader more than one that turns out to be answered, so less than even odds suffice. */
+const MIN_SCORE_BY_LANGUAGE = { en: -1.3, he: -0.4 };
 /** The weights are fitted to long chats, where most questions that nobody replies to are banter. */
 const MAX_SHORT_CHAT_LENGTH = 40;
 const MIN_REPEAT_OVERLAP = 0.7;
@@ -18,7 +18,9 @@ function isOpen(question, conversation, decisionIndexes) {
   const replies = findReplies(question, conversation, decisionIndexes);
   if (isPlainlyAnswered(question, replies, chat.members)) return false;
   const features = describeQuestion(question, replies, conversation);
-  if (model.score('question', question, features) >= MIN_QUESTION_SCORE || isOnlyEchoed(replies)) return true;
+  // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
+  const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + conversation.banterLevel);
+  if (model.score('question', question, features) >= minScore || isOnlyEchoed(replies)) return true;
   return posts.length <= MAX_SHORT_CHAT_LENGTH && isPlainlyOpen(features);
 }
 

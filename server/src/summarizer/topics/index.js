@@ -6,7 +6,7 @@ import { findThreadTitle } from './title.js';
 const MAX_TOPIC_COUNT = 15;
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_GREETING_SHARE = 0.4;
-const MIN_TOPIC_SCORE = -0.5;
+const MIN_TOPIC_SCORE = -0.1;
 
 /** Returns the threads that may be topics, the largest first. */
 function listCandidates(threads) {
