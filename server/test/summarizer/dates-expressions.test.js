@@ -77,6 +77,12 @@ describe('periods and holidays', () => {
   testExpressions([
     ['by the end of the month', '2026-11-30'],
     ['by end of week', '2026-11-06'],
+    ['by EOD Friday', '2026-11-06'],
+    ['by Friday EOD', '2026-11-06'],
+    ['by end of day tomorrow', '2026-11-04'],
+    ['later this week', '2026-11-06'],
+    ['עוד השבוע', '2026-11-06'],
+    ['עד ערב שבועות', '2027-06-10'],
     ['this weekend', '2026-11-07'],
     ['before Thanksgiving', '2026-11-26'],
     ['on Good Friday', '2027-03-26'],
@@ -153,3 +159,7 @@ describe('text that only looks like a date', () => {
     });
   }
 });
+
+for (const text of ['Wednesday at the latest', 'ברביעי לכל המאוחר']) {
+  test(`"${text}" is a deadline`, () => assert.equal(findDates(text, { sentAt: SENT_AT })[0].isDeadline, true));
+}

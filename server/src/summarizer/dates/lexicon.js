@@ -17,6 +17,8 @@ import { parseList } from '../text/word-list.js';
  * @property {number} [durationCount] A count that only a duration can have: "a couple of".
  * @property {number} [hourFraction] In minutes.
  * @property {'am' | 'pm'} [meridiemHint] The half of the day in which the named activity usually happens.
+ * @property {true} [endOfDay] Means today, unless a day follows: "EOD Friday".
+ * @property {true} [trailingDeadline] Makes a deadline of the date before it: "at the latest".
  * @property {true} [ambiguous] Often no date ("sat", "may"), so it needs support from its context.
  * @property {true} [nonDatePrefix] What follows is a habit or a greeting: "every", "happy".
  * @property {true} [nonDatePhrase] Hides the date word inside it: "sat nav".

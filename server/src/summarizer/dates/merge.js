@@ -58,7 +58,12 @@ export function mergeParts(parts) {
   const merged = [];
   for (const part of parts) {
     const previous = merged.at(-1);
-    if (previous && isAdjacent(previous.last, part.first) && !hasConflict(previous, part)) {
+    const followsPrevious = previous && isAdjacent(previous.last, part.first);
+    if (followsPrevious && previous.isEndOfDay && (part.day || part.weekday)) {
+      merged[merged.length - 1] = { ...part, first: previous.first, isCertain: true };
+    } else if (followsPrevious && part.isEndOfDay && (previous.day || previous.weekday)) {
+      previous.last = part.last;
+    } else if (followsPrevious && !hasConflict(previous, part)) {
       merged[merged.length - 1] = mergePair(previous, part);
     } else if (!part.isSuffixOnly) {
       merged.push(part);

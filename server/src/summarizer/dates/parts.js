@@ -20,6 +20,7 @@ import { getIntroducer } from './surroundings.js';
  * @property {import('./lexemes.js').Lexeme} last
  * @property {boolean} isCertain False if the part is a date only when merged with another.
  * @property {boolean} [isSuffixOnly] May only be merged into the part before it.
+ * @property {boolean} [isEndOfDay] Its `day` is today, unless an adjacent part names one.
  * @property {boolean} [isDeadline] Set by merging, for "tomorrow by 5".
  * @property {{ kind: string, dates: string[], endDate?: string }} [day] `dates` has the likeliest reading first.
  * @property {{ value: number, shift: number | null, isWeekLater: boolean, mayBeToday: boolean }} [weekday]

@@ -39,7 +39,7 @@ function resolveDay(part, context) {
     date: date && part.offset ? addDuration(date, part.offset) : date,
     endDate: part.day?.endDate ?? null,
     kind: getKind(part),
-    isDeadline: Boolean(part.isDeadline) || isIntroducedBy(part.first, 'deadline'),
+    isDeadline: Boolean(part.isDeadline || last.next.tags.trailingDeadline) || isIntroducedBy(part.first, 'deadline'),
     isRejected: Boolean(isOldDate) || isIntroducedBy(part.first, 'rejection'),
   };
 }

@@ -23,6 +23,7 @@ const MENTION_WEIGHTS = {
   isToday: -2,
   hasTime: 2.5,
   hasPlace: 1,
+  isHostedByWriter: 1,
 
   isEventCard: 20,
   isAnswer: 1,
@@ -80,6 +81,7 @@ function describeDetails({ day, time, place, message, isDateOpen }) {
     isToday: day && getDate(day.value) === getDate(message.sentAt),
     hasTime: time !== null,
     hasPlace: place?.confidence >= CONFIDENCE.LIKELY,
+    isHostedByWriter: Boolean(time && place?.host),
   };
 }
 

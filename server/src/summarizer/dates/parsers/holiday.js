@@ -21,7 +21,7 @@ export function parseHoliday(first, { today }) {
   const { previous } = first;
   const isHebrewModifier = name.token.language === 'he' && previous !== BOUNDARY && !isDatePreposition(previous);
   // שבועות is also "weeks".
-  const isPluralUnit = durationUnit && (name.next !== BOUNDARY || !previous.tags.on);
+  const isPluralUnit = durationUnit && !first.tags.eve && (name.next !== BOUNDARY || !previous.tags.on);
   if (isHebrewModifier || isPluralUnit || !isPhraseEnd(name)) return null;
 
   const dayOffset = first.tags.eve ? -1 : 0;

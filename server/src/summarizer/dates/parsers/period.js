@@ -43,7 +43,9 @@ export function parsePeriodEdge(first, context) {
   const { shift, last } = parseShift(periodStart, noun);
   const unit = noun.tags.dayOffset === 0 ? 'day' : noun.tags.durationUnit;
   if (unit === 'month') return createPeriodPart(first, last, getUpcomingMonthEdge(edge, today));
-  if (unit === 'day' && edge === 'end' && !getIntroducer(first).tags.at) return createPeriodPart(first, last, today);
+  if (unit === 'day' && edge === 'end' && !getIntroducer(first).tags.at) {
+    return { ...createPeriodPart(first, last, today), isEndOfDay: true };
+  }
   const isSpecific = shift !== null || periodStart !== first.next || isDatePreposition(first.previous);
   if (unit !== 'week' || edge === 'middle' || !isSpecific) return null;
   return createPeriodPart(first, last, getWeekEdge(edge, shift, context));

@@ -4,9 +4,10 @@ import { addDays } from '../wall-clock.js';
 
 /** Parses "today", "tonight", "the day after tomorrow" or "מחרתיים". */
 export function parseRelativeDay(first, { today }) {
-  const { dayOffset, dayPart } = first.tags;
+  const { dayOffset, dayPart, endOfDay } = first.tags;
   if (dayOffset === undefined) return null;
   const part = { first, last: first, isCertain: true, day: { kind: 'relative', dates: [addDays(today, dayOffset)] } };
+  if (endOfDay) return { ...part, isEndOfDay: true };
   return dayPart ? { ...part, dayPart } : part;
 }
 
