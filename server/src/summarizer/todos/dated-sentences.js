@@ -18,7 +18,11 @@ const LOOKBEHIND_MESSAGE_COUNT = 30;
 /** Returns the earlier dated sentences that share a word with the task, nearest first: the event that it may be for. */
 function listSentencesOnSubject({ chat }, { acts: [act], message }) {
   const terms = flatMapArray([act.utterance, ...act.heading], (span) => span.terms).slice(0, MAX_SUBJECT_TERM_COUNT);
-  const isOnSubject = (sentence) => sentence.dates.length > 0 && terms.some((term) => sentence.terms.includes(term));
+  const mayBeForHoliday = act.form === 'listEntry' || act.turn.markers.has('holiday');
+  const isOnSubject = (sentence) =>
+    sentence.dates.length > 0 &&
+    (terms.some((term) => sentence.terms.includes(term)) ||
+      (mayBeForHoliday && sentence.dates.some((date) => date.kind === 'holiday')));
   const sentences = [];
   for (let index = message.index - 1; index >= Math.max(message.index - LOOKBEHIND_MESSAGE_COUNT, 0); index--) {
     const earlier = chat.messages[index];

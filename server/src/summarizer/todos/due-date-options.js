@@ -1,8 +1,8 @@
 import { PRECEDING_WORDS } from '../acts/cues.js';
 import { addDays } from '../dates/wall-clock.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import { canBeFor, countDaysToWeekday, findStatedWeekday, WEEK_DAY_COUNT } from './occasions.js';
-import { hasMarker } from './todo.js';
+import { canBeFor, countDaysToWeekday, findStatedWeekday, namesOccasion, WEEK_DAY_COUNT } from './occasions.js';
+import { getMainAct, hasMarker, isInAdvance } from './todo.js';
 
 /**
  * A day on which a to-do may be due. It has both a `statedDate` and an `occasion` where an event has moved from that date.
@@ -18,11 +18,19 @@ function getLeadDayCount(todo) {
 }
 
 /** Returns the event that was on the day of `statedDate` and has since moved: a task for it moves with it. */
-function findMovedOccasion(todo, { day, date, sentence }, occasions) {
+function findMovedOccasion(todo, { day, date, sentence, position }, occasions) {
   if (date.isDeadline && date.hasDay) return undefined;
+  // "I'll buy it tomorrow" keeps its day, even if an event happened to be on it.
+  const isOwnPlan =
+    position === 'source' && date.hasDay && (isInAdvance(todo) || getMainAct(todo).action.category === 'buy');
   const isOpenAt = (message) =>
     message.index > sentence.message.index && (todo.status !== 'done' || message.index < todo.lastMessage.index);
-  return occasions.find((occasion) => occasion.formerDays.has(day) && isOpenAt(occasion.dateSentence.message));
+  return occasions.find(
+    (occasion) =>
+      occasion.formerDays.has(day) &&
+      (!isOwnPlan || namesOccasion(todo, occasion)) &&
+      isOpenAt(occasion.dateSentence.message),
+  );
 }
 
 /** Resolves "the Friday before" or "עד שישי שלפני" against the nearest later event. Returns null for another date. */
@@ -50,5 +58,8 @@ export function listDueDateOptions(todo, { statedDates, occasions }) {
     statedDate: null,
     occasion,
   });
-  return [...statedDates.map(fromStatedDate), ...suitedOccasions.map(fromOccasion)];
+  // "Book a table for the party" is not due on the day of the party.
+  const isSuited = ({ position, date }) => position === 'source' || position === 'after' || date.isDeadline;
+  const suitedDates = isInAdvance(todo) ? statedDates.filter(isSuited) : statedDates;
+  return [...suitedDates.map(fromStatedDate), ...suitedOccasions.map(fromOccasion)];
 }

@@ -1,10 +1,6 @@
-import { DEADLINE_PREPOSITIONS } from '../acts/cues.js';
 import { getListMarker } from '../acts/enumeration.js';
-import { hasPhrase } from '../text/phrases.js';
+import { isDueBefore } from './occasions.js';
 import { isListed } from './todo.js';
-
-/** How many tokens before the name of an event can hold its preposition: "before the annual meeting". */
-const MAX_PREPOSITION_DISTANCE = 3;
 
 const hasPosition = (position) => (option) => option.statedDate?.position === position;
 
@@ -16,14 +12,6 @@ function isListDeadline({ statedDate }) {
   if (position === 'before') return tokens.at(-1).separator.includes(':') || tokens[0].lineIndex === 0;
   const isOwnLine = message.sentences[index - 1].tokens[0].lineIndex < tokens[0].lineIndex;
   return isOwnLine && getListMarker(sentence) === null && terms.length <= 1;
-}
-
-/** Tells whether an option is the event in "before the meeting" or "עד האסיפה". */
-function isDeadlineEvent(todo, { statedDate, occasion }) {
-  const isDeadline = (token, index, tokens) =>
-    occasion.terms.has(token.term) &&
-    hasPhrase(tokens.slice(Math.max(index - MAX_PREPOSITION_DISTANCE, 0), index), DEADLINE_PREPOSITIONS);
-  return !statedDate && todo.acts.some(({ action }) => action.clause.tokens.some(isDeadline));
 }
 
 /** Returns the only deadline or relative day among the dates that a task states itself. */
@@ -41,5 +29,8 @@ function findOwnDate(todo, options) {
 /** Returns the DueDateOption of `todo` that needs no weighing, or undefined. */
 export function findEvidentOption(todo, options) {
   if (options.some(hasPosition('source'))) return findOwnDate(todo, options);
-  return (isListed(todo) && options.find(isListDeadline)) || options.find((option) => isDeadlineEvent(todo, option));
+  return (
+    (isListed(todo) && options.find(isListDeadline)) ||
+    options.find(({ statedDate, occasion }) => !statedDate && isDueBefore(todo, occasion))
+  );
 }

@@ -1,6 +1,8 @@
+import { PRONOUNS } from '../acts/cues.js';
 import { findDeadline, listDueDates } from '../acts/dates.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
 import { getDate } from '../dates/wall-clock.js';
+import { hasPhrase } from '../text/phrases.js';
 import { getCurrentDueDate } from './due-date.js';
 import { getRescheduleFeatures } from './features/follow-up-features.js';
 import { getTimingFeatures } from './features/link-features.js';
@@ -8,6 +10,7 @@ import { isForEveryone, isLikely, isNear, isPlausible, sharesConcept } from './t
 
 /** A missed change leaves a wrong date and often a duplicate to-do, so it needs less than even odds. */
 const MIN_RESCHEDULE_SCORE = -0.7;
+const MAX_ANSWER_DISTANCE = 2;
 const MAX_BARE_DEADLINE_TERM_COUNT = 2;
 
 /** Tells whether a turn says little but a deadline: "the deadline is now Sunday", "צריכה את זה עד חמישי". */
@@ -40,6 +43,19 @@ function isExtension({ message, acts, markers }, sentence, isNamed) {
   return setsDeadline && !acts.some(statesTask) && !hasOtherSubject;
 }
 
+/** Tells whether a turn answers the assignee's offer with a deadline: "Great, Kim, get it to him by Friday". */
+function isDeadlineForAssignee(todo, { message, acts, addressees }, sentence) {
+  const { assignee, lastMessage } = todo;
+  const followsOffer =
+    isLikely(todo) && lastMessage.sender === assignee && message.index - lastMessage.index <= MAX_ANSWER_DISTANCE;
+  const isAddressed =
+    addressees.includes(assignee) || acts.some((act) => act.action.lemma && hasPhrase(act.action.tokens, PRONOUNS));
+  const hasOtherSubject =
+    sentence.tokens.some(getTaskNounKind) ||
+    acts.some((act) => act.isForEveryone || act.type === 'commitment' || (act.action.lemma && !act.action.isAnaphoric));
+  return followsOffer && isAddressed && findDeadline(sentence) !== undefined && !hasOtherSubject;
+}
+
 /** Tells whether a bare deadline follows `todo`, or it is delayed or extended around its due date. */
 function isEvidentReschedule(context, todo, turn, sentence) {
   const { message, terms, acts } = turn;
@@ -49,6 +65,7 @@ function isEvidentReschedule(context, todo, turn, sentence) {
   const isRequester = todo.message.sender === message.sender;
   if (isDue && isRequester && isForEveryone(todo) && isExtension(turn, sentence, isNamed || sharesConcept(todo, turn)))
     return true;
+  if (isDeadlineForAssignee(todo, turn, sentence)) return true;
   const isRecipient = isRequester || acts.some((act) => act.form === 'neededThing');
   return isRecipient && context.store.isLatest(todo) && isBareDeadline(turn, sentence);
 }
@@ -62,7 +79,10 @@ function canReschedule(context, todo, turn, sentence) {
     markers.has('refusal') &&
     !markers.has('incomplete') &&
     !acts.some((act) => act.type === 'commitment' && isLikely(act));
-  if (isRefusal && todo.assignee === message.sender) return false;
+  const isCompletion =
+    !markers.has('incomplete') && !acts.some(isLikely) && turn.pastVerbs.some((verb) => todo.lemmas.has(verb.lemma));
+  if ((isRefusal || isCompletion) && todo.assignee === message.sender) return false;
+  if (todo.assignee && acts.some((act) => act.isClear && act.isForEveryone)) return false;
   const isNamed = context.store.measureOverlap(todo, terms) > 0;
   const isInCharge =
     (todo.assignee ?? todo.message.sender) === message.sender ||

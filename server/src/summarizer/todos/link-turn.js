@@ -17,9 +17,7 @@ function isPartOfReschedule(store, todo, { isClear, form, action }) {
   const isOwnTask =
     (isClear || form === 'call') && (action.lemma !== null || (form === 'neededThing' && action.nounKind !== null));
   if (form === 'payment') return isPayment(todo);
-  return (
-    !isOwnTask || (action.isAnaphoric && todo.lemmas.has(action.lemma)) || store.measureOverlap(todo, action.terms) > 0
-  );
+  return !isOwnTask || (action.isAnaphoric && form !== 'call') || store.measureOverlap(todo, action.terms) > 0;
 }
 
 /** Applies one message to the to-dos in `context.store`. */

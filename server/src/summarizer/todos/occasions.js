@@ -1,14 +1,17 @@
+import { DEADLINE_PREPOSITIONS } from '../acts/cues.js';
 import { addDays, getDate, getTime, getWeekday } from '../dates/wall-clock.js';
 import { findKeywords } from '../events/keywords.js';
+import { hasPhrase } from '../text/phrases.js';
 import { getDayNumber } from '../text/time.js';
-import { getMainAct, isOnSite, refersToOccasion } from './todo.js';
+import { getMainAct, isInAdvance, refersToOccasion } from './todo.js';
 
 export const WEEK_DAY_COUNT = 7;
 const MIN_NAME_WORD_LENGTH = 3;
 const MAX_UPCOMING_COUNT = 6;
 const MAX_SCANNED_COUNT = 50;
 const MAX_SOURCE_COUNT = 12;
-const ADVANCE_VERB_CATEGORIES = ['book', 'check', 'contact', 'pay'];
+/** How many tokens before the name of an event can hold its preposition: "before the annual meeting". */
+const MAX_PREPOSITION_DISTANCE = 3;
 const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
 /** How many messages before and after an event's own messages its preparations are usually discussed. */
 const DISCUSSION_LENGTH = 15;
@@ -21,6 +24,7 @@ const DISCUSSION_LENGTH = 15;
  * @property {string} day Its final date.
  * @property {number} dayNumber
  * @property {string} lastDay
+ * @property {boolean} isHoliday
  * @property {number} expiryMs When it stops being upcoming.
  * @property {Set<string>} formerDays The days that its messages name before the final one: those it was moved from.
  * @property {Set<string>} terms Those of its name and place.
@@ -56,6 +60,7 @@ function createOccasion(chat, event) {
     dayNumber: getDayNumber(Date.parse(day)),
     expiryMs: Date.parse(`${day}T${getTime(event.startAt) ?? '23:59'}Z`),
     category: keyword?.category ?? null,
+    isHoliday: sentences.some(({ dates }) => dates.some((date) => date.kind === 'holiday')),
     lastDay: getDate(event.endAt ?? day),
     formerDays: new Set(earlierSentences.flatMap(listDays)),
     terms: new Set(terms),
@@ -85,15 +90,31 @@ export function findStatedWeekday(occasion, statedDates) {
     .find((day) => day <= occasion.lastDay);
 }
 
-/** Tells whether `todo` can be for `occasion`. Unless it says so, no phone call is, and no food is for a check-up. */
+/** Tells whether the sentences around an act of `todo`, or its list's heading, name `occasion`. */
+export function namesOccasion(todo, occasion) {
+  const isNamedIn = (terms) => terms.some((term) => occasion.terms.has(term));
+  return todo.acts.some(
+    ({ utterance, heading, turn }) =>
+      isNamedIn(utterance.passageTerms) ||
+      heading.some(({ terms }) => isNamedIn(terms)) ||
+      (occasion.isHoliday && turn.markers.has('holiday')),
+  );
+}
+
+/** Tells whether `todo` has `occasion` as its deadline: "before the meeting", "עד האסיפה". */
+export function isDueBefore(todo, occasion) {
+  const isDeadline = (token, index, tokens) =>
+    occasion.terms.has(token.term) &&
+    hasPhrase(tokens.slice(Math.max(index - MAX_PREPOSITION_DISTANCE, 0), index), DEADLINE_PREPOSITIONS);
+  return todo.acts.some(({ action }) => action.clause.tokens.some(isDeadline));
+}
+
+/** Tells whether `todo` can be due at `occasion`. Unless it says so, no booking is, and no food is for a check-up. */
 export function canBeFor(todo, occasion) {
-  const { category, nounKind } = getMainAct(todo).action;
-  const isUnsuited =
-    (ADVANCE_VERB_CATEGORIES.includes(category) && !isOnSite(todo)) ||
-    (nounKind === 'food' && UNCATERED_CATEGORIES.includes(occasion.category));
-  const namesOccasion = ({ utterance }) => utterance.passageTerms.some((term) => occasion.terms.has(term));
   if (todo.acts.some(({ turn }) => turn.markers.has('unhurried') && turn.dueDates.length === 0)) return false;
-  return !isUnsuited || refersToOccasion(todo) || todo.acts.some(namesOccasion);
+  if (isInAdvance(todo)) return isDueBefore(todo, occasion);
+  const isUncatered = getMainAct(todo).action.nounKind === 'food' && UNCATERED_CATEGORIES.includes(occasion.category);
+  return !isUncatered || refersToOccasion(todo) || namesOccasion(todo, occasion);
 }
 
 /** Returns the most recently announced of `occasions` (latest first) that have not passed, nearest first. */

@@ -30,7 +30,11 @@ function followsOtherTask(turn, todo, source, sentence) {
   const startIndex = source.message === sentence.message ? source.index + 1 : 0;
   const isBetween = ({ index }) => index >= startIndex && index <= sentence.index;
   return turn.acts.some(
-    (act) => isLikely(act) && act.action.lemma && isBetween(act.utterance.sentence) && !isActOf(todo, act),
+    (act) =>
+      isLikely(act) &&
+      (act.action.lemma || (act.isClear && act.action.nounKind)) &&
+      isBetween(act.utterance.sentence) &&
+      !isActOf(todo, act),
   );
 }
 
@@ -51,6 +55,11 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
       return true;
   }
   if (message.index <= todo.message.index) return false;
+  if (
+    otherActs.some((act) => act.isClear && !act.action.isAnaphoric) &&
+    !todo.acts.some((act) => act.utterance.sentence === sentence)
+  )
+    return true;
   const { markers } = turns[message.index];
   const isExcuse =
     markers.has('refusal') || todo.acts.some((act) => act.turn.message === message && act.type === 'volunteerCall');
@@ -83,9 +92,10 @@ function readDates(context, todo, location) {
 }
 
 /** Tells whether a date sets a new deadline or makes a new promise, after the message that raised the task. */
-function isRevision({ turns }, todo, { date, day, sentence, source, position, isInOwnAct }) {
+function isRevision({ turns }, todo, { date, day, sentence, source, position, isInOwnAct, isInOtherAct }) {
   const { message } = sentence;
   if (sentence === todo.reschedule) return true;
+  if (isInOtherAct) return false;
   if (message === todo.message || message !== source.message || position === 'before' || date.kind === 'time')
     return false;
   const { markers } = turns[message.index];

@@ -19,7 +19,7 @@ export function formatObject({ members }, act, tokens, antecedent) {
   const requesterName = act.type === 'commitment' ? null : members.getFirstName(clause.message.sender);
   const verbTenses = verbToken?.verbs.map((verb) => verb.tense) ?? [];
   const keepsOpening =
-    category === 'statement' ||
+    (category === 'statement' && clause.language === 'he') ||
     act.form === 'neededHelper' ||
     (verbToken?.endOffset <= tokens[0]?.startOffset && !(isConjunctionAt(tokens, 0) && tokens[0].verbs.length === 0));
   const formatWords = (words) => {

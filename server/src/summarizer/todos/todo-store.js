@@ -75,6 +75,7 @@ export class TodoStore {
       addLatest(this.#todosByMessage, sentence.message, todo);
       if (sentence.message.dates.length > 0) todo.currentDueDate = undefined;
     }
+    if (sentence.dates.length > 0) todo.currentDueDate = undefined;
     todo.sources.push(sentence);
     todo.lastMessage = sentence.message;
     this.#recentTodos = [todo, ...this.#recentTodos.filter((other) => other !== todo)].slice(0, MAX_RECENT_TODO_COUNT);

@@ -6,6 +6,7 @@ const MAX_REPLY_MESSAGE_COUNT = 20;
 const MAX_REPLY_DELAY_MS = 2 * DAY_MS;
 export const NEAR_MESSAGE_COUNT = 6;
 const ON_SITE_CATEGORIES = ['bring', 'transport', 'prepare', 'handle', 'other', 'unlisted'];
+const ADVANCE_CATEGORIES = ['book', 'check', 'contact', 'pay'];
 const OCCASION_MARKERS = ['occasion', 'dayBefore', 'weekBefore'];
 const ON_SITE_NOUN_KINDS = ['food', 'supply'];
 
@@ -89,7 +90,15 @@ export function isOnSite(todo) {
 
 /** Tells whether `todo` says "on the day" or "the night before". */
 export function refersToOccasion(todo) {
-  return OCCASION_MARKERS.some((marker) => hasMarker(todo, marker));
+  const [{ form, turn }] = todo.acts;
+  return (
+    OCCASION_MARKERS.some((marker) => hasMarker(todo, marker)) || (form === 'listEntry' && turn.markers.has('occasion'))
+  );
 }
 
 export const sharesConcept = (todo, { concepts }) => concepts.some((concept) => todo.contextTerms.has(concept));
+
+/** Tells whether `todo` is done ahead of any event that it serves, as a booking or a phone call is. */
+export function isInAdvance(todo) {
+  return ADVANCE_CATEGORIES.includes(getMainAct(todo).action.category) && !isOnSite(todo) && !refersToOccasion(todo);
+}

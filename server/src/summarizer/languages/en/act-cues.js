@@ -119,7 +119,7 @@ export const DELIVERY_CUES = {
   firm: parseList(`
     youll have, you will have, itll|theyll|will be ready|done|finished|sorted|sent|up, itll|theyll|will be with you
   `),
-  weak: parseList('itll|theyll be'),
+  weak: ['itll be'],
 };
 
 /** Words which show that the words before them are a subject. */

@@ -79,6 +79,7 @@ export const MARKERS = {
     eventually
   `),
   openOffer: parseList('what can|shall|should i|we bring, can|shall|should i|we bring anything'),
+  holiday: ['the holiday'],
   self: parseList('i, im, ive, me, we, weve, us, mine, ours'),
   everyone: parseList(
     'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families|cars|kids|children|residents|owners|players|members, hi|hello|dear|morning all|parents|families|everyone, your child|childs|kid|kids',

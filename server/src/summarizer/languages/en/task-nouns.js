@@ -32,7 +32,7 @@ export const TASK_NOUNS = {
     strawberry, melon, lemon, tomato, cucumber, carrot, onion, corn, bean, olive, pickle, sauce, ketchup, mustard
     salsa, guacamole, steak, bacon, lamb, beef, pork, fish, salmon, tuna, hotdog, kebab, sushi, stew, noodle
     dumpling, cheesecake, pavlova, crumble, popsicle, lolly, appetizer, nibbles, champagne, cider, gin, vodka
-    whisky, mixer, coke, cocoa, booze
+    whisky, mixer, coke, cocoa, booze, dish
   `),
   supply: parseList(`
     cup, plate, napkin, cutlery, fork, tablecloth, table, chair, gazebo, canopy, tent, cooler, grill, bbq, charcoal

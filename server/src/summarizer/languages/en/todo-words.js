@@ -8,10 +8,11 @@ export const DATE_PREPOSITIONS = parseList(
 
 /** Words that start a reason, a condition or an aside, and so end the description. */
 export const ACTION_TERMINATORS = parseList(`
-  if, when, whenever, once, as i|im|we|you|they|it|its|she|he|the|there|soon|promised|discussed|always|usual, since, while, which, or we|it|they|you|she|he|ill|we'll|else, and i|ill|im|we|we'll|you|it|its|they|ive
-  then, cause, i, ill, im, ive, its, we'll, thats, theyre, theres, thanks, thank you, lol, haha, though, anyway, obvs, obviously
+  if, when, whenever, once, as i|im|we|you|they|it|its|she|he|the|there|soon|promised|discussed|always|usual, since
+  while, which, or we|it|they|you|she|he|ill|we'll|else, and i|ill|im|we|we'll|you|it|its|they|ive, then, cause, i
+  ill, im, ive, its, we'll, thats, theyre, theres, thanks, thank you, lol, haha, though, anyway, obvs, obviously
   on my|the way, after work|school|lunch|dinner, swear, promise, no problem|worries|bother, x, xx
-  and someone|everyone
+  and someone|everyone, or theyll
 `);
 
 /** Words that start what is to be asked or checked. */

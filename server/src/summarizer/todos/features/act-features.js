@@ -119,7 +119,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
   const answer = reactions.find((reaction) => reaction.message.sender === act.addressee);
   return {
     isRequest: true,
-    isAdvice: act.modals.includes('advice'),
+    isAdvice: act.modals.includes('advice') && act.type !== 'volunteerCall' && act.addressee === null,
     isReminder: markers.has('reminder'),
     isAskedByName: act.addressee !== null && action.clause.hasQuestionMark,
     isPolite: utterance.markers.includes('polite'),

@@ -1,6 +1,6 @@
 import { getDayNumber } from '../../text/time.js';
 import { listPrecedingTurns } from '../context.js';
-import { findStatedWeekday } from '../occasions.js';
+import { findStatedWeekday, namesOccasion } from '../occasions.js';
 import { getMainAct, isOnSite, refersToOccasion } from '../todo.js';
 
 const NEARBY_MESSAGE_COUNT = 10;
@@ -29,6 +29,7 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     isRescheduled: todo.reschedule !== null,
     // The event
     category: occasion.category,
+    suppliedCategory: ['food', 'supply'].includes(action.nounKind) && (occasion.category ?? 'none'),
     isMultiDay: occasion.lastDay > occasion.day,
     isPartOfOther: occasions.some((other) => other.day < occasion.day && other.lastDay >= occasion.day),
     isLast: occasions.every((other) => other.dayNumber <= occasion.dayNumber),
@@ -43,9 +44,7 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
         !occasion.terms.has(other.mainTerm) &&
         acts.some(({ turn }) => turn.terms.includes(other.mainTerm)),
     ),
-    isNamedInPassage: acts.some(
-      ({ utterance, heading }) => isNamedIn(utterance.passageTerms) || heading.some(({ terms }) => isNamedIn(terms)),
-    ),
+    isNamedInPassage: namesOccasion(todo, occasion),
     isNamedBefore: listPrecedingTurns(context, message).some(({ terms }) => isNamedIn(terms)),
     isNamedNearby: mentions.length > 0,
     // Where the two are in the chat
@@ -53,7 +52,6 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     isAnnouncedLater: occasion.messageIndexes[0] > message.index,
     isActiveOnTheDay: daysAfterLastMessage === 0 || daysAfterLastMessage === 1,
     isActiveAfterwards: daysAfterLastMessage < 0,
-    isDoneEarly: todo.status === 'done' && daysAfterLastMessage > 2,
     // The dates that the task states itself
     hasOtherStatedDay: !ownDates.every(isOccasionDay),
     hasStatedWeekday: findStatedWeekday(occasion, statedDates) !== undefined,
