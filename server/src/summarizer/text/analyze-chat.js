@@ -17,7 +17,7 @@ import { analyzeWords } from './vocabulary.js';
  * @property {string} text
  * @property {'text' | 'poll' | 'event' | 'location' | 'placeholder'} kind A placeholder has no tokens.
  * @property {'en' | 'he'} language
- * @property {Token[]} tokens
+ * @property {import('./tokens.js').Token[]} tokens
  * @property {string[]} terms
  * @property {object[]} dates The results of `findDates`.
  * @property {import('./spans.js').Span[]} sentences
@@ -35,9 +35,15 @@ function attachDates(tokens, dates) {
   }
 }
 
-function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { language, dateOrder, memberNames }) {
-  const tokens = createTokens(text, words);
-  const dates = findDates(text, { sentAt, dateOrder, tokens, memberNames });
+function tokenizeMessages(rawMessages) {
+  const kinds = mapArray(rawMessages, ({ text }) => getMessageKind(text));
+  const typedTexts = mapArray(rawMessages, ({ text }, index) => (kinds[index] === 'placeholder' ? '' : text));
+  const { wordsByText, vocabulary } = analyzeWords(typedTexts);
+  const tokensByMessage = mapArray(typedTexts, (text, index) => createTokens(text, wordsByText[index]));
+  return { kinds, tokensByMessage, spellings: mapArray(vocabulary, (word) => word.spelling) };
+}
+
+function analyzeMessage({ sender, sentAt, text }, { index, kind, tokens, dates }, defaultLanguage) {
   attachDates(tokens, dates);
   const message = {
     index,
@@ -46,7 +52,7 @@ function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { lang
     timeMs: Date.parse(`${sentAt}Z`),
     text,
     kind,
-    language: detectLanguage(tokens, language),
+    language: detectLanguage(tokens, defaultLanguage),
     tokens,
     terms: collectTerms(tokens),
     dates,
@@ -66,17 +72,17 @@ function analyzeMessage({ sender, sentAt, text }, { index, kind, words }, { lang
  */
 export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportDateOrder, timeZone = 'UTC' } = {}) {
   const dateOrder = inferDateOrder(rawMessages, exportDateOrder);
-  const kinds = rawMessages.map(({ text }) => getMessageKind(text));
-  const { wordsByText, vocabulary } = analyzeWords(
-    rawMessages.map(({ text }, index) => (kinds[index] === 'placeholder' ? '' : text)),
-  );
-  const spellings = mapArray(vocabulary, (word) => word.spelling);
+  const { kinds, tokensByMessage, spellings } = tokenizeMessages(rawMessages);
   const language = langHint === 'auto' ? detectLanguage(spellings, 'en') : langHint;
   const memberNames = [...new Set(rawMessages.map((message) => message.sender))];
-  const settings = { language, dateOrder, memberNames };
-  const messages = mapArray(rawMessages, (message, index) =>
-    analyzeMessage(message, { index, kind: kinds[index], words: wordsByText[index] }, settings),
+  // One pass for each step is measurably faster than one pass for all.
+  const datesByMessage = mapArray(rawMessages, ({ text, sentAt }, index) =>
+    findDates(text, { sentAt, dateOrder, tokens: tokensByMessage[index], memberNames }),
   );
+  const messages = mapArray(rawMessages, (message, index) => {
+    const parts = { index, kind: kinds[index], tokens: tokensByMessage[index], dates: datesByMessage[index] };
+    return analyzeMessage(message, parts, language);
+  });
   return {
     messages,
     language,

@@ -20,7 +20,7 @@ const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTIO
  * @property {number} startOffset
  * @property {number} endOffset
  * @property {string} text
- * @property {import('./analyze-chat.js').Token[]} tokens
+ * @property {import('./tokens.js').Token[]} tokens
  * @property {string[]} terms
  * @property {object[]} dates The results of `findDates` that start inside the span.
  * @property {'en' | 'he'} language
