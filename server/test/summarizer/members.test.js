@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildMembers } from '../../src/summarizer/members/index.js';
-import { tokenize } from '../../src/summarizer/text/tokens.js';
+import { tokenizeWithoutTerms } from '../../src/summarizer/text/tokens.js';
 
 const members = buildMembers([
   'Rebecca Hall',
@@ -28,14 +28,14 @@ const CASES = [
 
 for (const [description, text, sender] of CASES) {
   test(`resolves ${description}`, () => {
-    assert.equal(members.matchNameAt(tokenize(text), 0).sender, sender);
+    assert.equal(members.matchNameAt(tokenizeWithoutTerms(text), 0).sender, sender);
   });
 }
 
 test('does not choose between two members with one first name', () => {
-  assert.equal(members.matchNameAt(tokenize('Jen can you'), 0), null);
+  assert.equal(members.matchNameAt(tokenizeWithoutTerms('Jen can you'), 0), null);
 });
 
 test("does not take a child's name for the parent's", () => {
-  assert.equal(members.matchNameAt(tokenize('נועם'), 0), null);
+  assert.equal(members.matchNameAt(tokenizeWithoutTerms('נועם'), 0), null);
 });

@@ -6,10 +6,10 @@ import { buildItem } from '../../src/summarizer/text/build-item.js';
 import { sumWeights } from '../../src/summarizer/text/model.js';
 import { normalizeWord } from '../../src/summarizer/text/normalize.js';
 import { compilePhrases, findPhrase, getMatchedPrefix, matchPhraseAs } from '../../src/summarizer/text/phrases.js';
-import { tokenize } from '../../src/summarizer/text/tokens.js';
 import { buildMessages } from '../support/messages.js';
 
 const analyzeMessage = (text, langHint = 'auto') => analyzeChat(buildMessages([text]), langHint).messages[0];
+const tokenize = (text) => analyzeMessage(text).tokens;
 const listField = (values, field) => values.map((value) => value[field]);
 
 describe('tokens', () => {

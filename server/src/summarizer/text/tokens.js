@@ -1,6 +1,6 @@
 import { mapArray } from './collections.js';
 import { splitTokens } from './token-patterns.js';
-import { analyzeWords, createWord } from './vocabulary.js';
+import { createWord } from './vocabulary.js';
 
 /**
  * One occurrence of a Word, with its `text`, its `term` and the fields of its Spelling. Punctuation is not a token.
@@ -55,12 +55,7 @@ export function createTokens(text, words) {
   return tokens;
 }
 
-/** Returns the Tokens of a `text` that is not part of an analyzed chat. */
-export function tokenize(text) {
-  return createTokens(text, analyzeWords([text]).wordsByText[0]);
-}
-
-/** Like `tokenize`, but faster, as it leaves every `term` null. */
+/** Returns the Tokens of a `text` that is not part of an analyzed chat. Every `term` is null. */
 export function tokenizeWithoutTerms(text) {
   return createTokens(text, mapArray(splitTokens(text), createWord));
 }

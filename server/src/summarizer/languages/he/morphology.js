@@ -47,6 +47,7 @@ function removeSuffix(word) {
 /**
  * Returns a stemmer for the words of one chat. Spelling cannot tell a prefix from a first letter (ב+לון, בלון), so
  * a prefix is removed only if `vocabulary` also has the remainder on its own or with the definite article.
+ * @returns {(prefixReadings: string[]) => string} Takes the result of `listPrefixReadings`.
  */
 export function createHebrewStemmer(vocabulary) {
   const attestedForms = new Set(vocabulary);
