@@ -119,7 +119,7 @@ export function detectListedThing(clause) {
   const hasDeadline = message.sentences
     .slice(sentence.index, sentence.index + DEADLINE_SENTENCE_COUNT)
     .some((other) => isSameLine(other, sentence) && findDeadline(other));
-  const startsWithThing = tokens.slice(0, 2).some(getTaskNounKind);
+  const startsWithThing = clause.terms.length > 1 && tokens.slice(0, 2).some(getTaskNounKind);
   return hasDeadline && startsWithThing ? createAct('need', 'neededThing', readAction(clause, BRING, 0)) : null;
 }
 

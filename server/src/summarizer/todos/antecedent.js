@@ -57,5 +57,8 @@ export function findAntecedent(context, todo, act, minScore) {
   );
   const getFeatures = (option) => getAntecedentFeatures(context, todo, act, option);
   const candidates = options.filter(({ phrase }) => canStandFor(context.chat, action, phrase));
-  return context.model.choose('antecedent', todo, candidates, getFeatures, minScore)?.phrase ?? null;
+  const isInMessage = ({ phrase }) => phrase.sentence.message === action.clause.message;
+  const hasOwnNoun = candidates.some((option) => isInMessage(option) && option.phrase.tokens.some(getTaskNounKind));
+  const nearest = hasOwnNoun && act.type !== 'commitment' ? candidates.filter(isInMessage) : candidates;
+  return context.model.choose('antecedent', todo, nearest, getFeatures, minScore)?.phrase ?? null;
 }

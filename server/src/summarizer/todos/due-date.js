@@ -7,6 +7,8 @@ import { getStatedDateFeatures } from './features/stated-date-features.js';
 import { listStatedDates } from './stated-dates.js';
 import { refersToOccasion } from './todo.js';
 
+/** The log of the odds of an undated task in the dev sets (15%) over those in all training examples (9%). */
+const MIN_DATE_SCORE = 0.55;
 /** "On the day" or "the night before" promises that there is a date, so the best one needs less than even odds. */
 const MIN_REFERRED_DATE_SCORE = -2;
 
@@ -70,7 +72,7 @@ export function findDueDate(context, todo) {
       : getOccasionFeatures(context, todo, occasion, rivals),
     completion: todo.status === 'done' && compareCompletionDay(todo, day),
   });
-  const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : 0;
+  const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   const option =
     findEvidentOption(todo, options) ?? context.model.choose('dueDate', todo, options, getFeatures, minScore);
   if (!option) return fromSendingDay(todo);

@@ -2,6 +2,7 @@ import { collectLinkTerms } from '../acts/action.js';
 import { findAntecedent } from './antecedent.js';
 import { listPrecedingSentences } from './context.js';
 import { getActLinkFeatures } from './features/act-link-features.js';
+import { isStale } from './features/link-features.js';
 import { releaseExcusedTodo } from './hand-over.js';
 import { canLink } from './link-constraints.js';
 import { isLikely, isPlausible } from './todo.js';
@@ -79,14 +80,24 @@ function getMinLinkScore(act) {
     : 0;
 }
 
+function listCandidates(context, act) {
+  const { store } = context;
+  const { turn, utterance, action } = act;
+  const isLinkable = (todo) => canLink(store, todo, act) && !isStale(context, todo, turn);
+  // In "I'll file the claim, it'll be in by Sunday", the pronoun stands for the task of its own message.
+  const continuesTask = (other) => other.turn === turn && other.type === act.type && isLikely(other);
+  const ownTodos = action.isAnaphoric
+    ? store.listTodosCiting(turn.message).filter((todo) => todo.acts.some(continuesTask))
+    : [];
+  if (ownTodos.length > 0) return ownTodos.filter(isLinkable);
+  return store.findCandidates(turn.message, [...utterance.passageTerms, ...turn.concepts]).filter(isLinkable);
+}
+
 /** Links `act` to the to-do that it accepts or restates, or adds a to-do for it. */
 export function linkAct(context, act) {
   const { store, model } = context;
-  const { message, concepts } = act.turn;
   const isCommitment = act.type === 'commitment';
-  const candidates = store
-    .findCandidates(message, act.utterance.passageTerms.concat(concepts))
-    .filter((todo) => canLink(store, todo, act));
+  const candidates = listCandidates(context, act);
   const getFeatures = (todo) => getActLinkFeatures(context, todo, act);
   const decision = isCommitment ? 'commitment' : 'restatement';
   const linked =

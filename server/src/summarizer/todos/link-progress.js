@@ -1,4 +1,5 @@
 import { getProgressFeatures } from './features/follow-up-features.js';
+import { isStale } from './features/link-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 import { isInReplyRange, isLikely, isVacant } from './todo.js';
@@ -64,6 +65,13 @@ export function linkProgress(context, turn) {
   const maxOverlap = store.measureMaxOverlap(todos, terms);
   for (const todo of todos.filter((other) => other.lastMessage !== message)) {
     if (!isReport(turn) && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message)))
+      continue;
+    if (
+      turn.pastVerbs.length === 0 &&
+      !turn.markers.has('completion') &&
+      turn.dueDates.length === 0 &&
+      isStale(context, todo, turn)
+    )
       continue;
     const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
     const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });

@@ -27,7 +27,8 @@ export function linkTurn(context, turn) {
     act.addressee ??= findImpliedAddressee(context, act);
     scoreAct(context, act);
   }
-  const acts = turn.acts.filter((act) => act.score >= MIN_ACT_SCORE);
+  // A request for a loan is a task only once someone answers it.
+  const acts = turn.acts.filter((act) => act.score >= MIN_ACT_SCORE || act.form === 'loan');
   linkCancellation(context, turn);
   if (turn.listEntries.length > 0) {
     for (const act of acts) linkAct(context, act);

@@ -13,20 +13,27 @@ const MAX_CLAIM_TERM_COUNT = 5;
 const ITEM_NUMBER = /^[1-9]$/;
 const DOUBT_MARKERS = ['refusal', 'excuse', 'incomplete', 'volunteerCall', 'joke'];
 
+const findCall = (todo) => todo.acts.find((act) => act.type === 'volunteerCall');
+
+/** Tells whether `turn` is a further offer for a call such as "we need two drivers". */
+function isFurtherOffer(store, todo, { markers, acts }) {
+  if (!findCall(todo)?.utterance.markers.includes('severalHelpers') || todo.isReleased || !todo.assignee) return false;
+  const repeatsVerb = acts.some((act) => act.type === 'commitment' && todo.lemmas.has(act.action.lemma));
+  return repeatsVerb || (markers.has('acceptance') && acts.length === 0 && store.isLatest(todo));
+}
+
 /** Gives a member who writes "me too" a copy of the to-do that another has just taken. Returns whether it did. */
 export function linkJoining({ store }, turn) {
   const { message, markers, utterances } = turn;
-  if (!markers.has('joining') && !(markers.has('too') && isOffer(turn))) return false;
+  if (!markers.has('joining') && !isOffer(turn)) return false;
+  const isExplicit = markers.has('joining') || markers.has('too');
   const isJoined = (todo) =>
-    todo.history.has('volunteered') && todo.assignee !== message.sender && isNear(todo, message);
-  const joined = store.findCandidates(message, []).find(isJoined);
-  if (joined)
-    acceptTodo(
-      store,
-      store.add(joined.acts.find((act) => act.type === 'volunteerCall') ?? joined.acts[0]),
-      utterances[0].sentence,
-    );
-  return joined !== undefined;
+    todo.history.has('volunteered') &&
+    ((isExplicit && isNear(todo, message)) || (isInReplyRange(todo, message) && isFurtherOffer(store, todo, turn)));
+  const joined = store.findCandidates(message, []).filter(isJoined);
+  if (joined.length === 0 || joined.some((todo) => todo.assignee === message.sender)) return false;
+  acceptTodo(store, store.add(findCall(joined[0]) ?? joined[0].acts[0]), utterances[0].sentence);
+  return true;
 }
 
 /** Links "I'll take 1" or "2 שלי" to that item of a numbered list. Returns whether it did. */

@@ -82,7 +82,7 @@ function readDates(context, todo, location) {
     acts[0]?.form !== 'listEntry' ||
     (position === 'source' && acts[0].action.tokens.some((token) => token.date === date));
   return listDueDates(sentence)
-    .filter(isUsable)
+    .filter((date) => isUsable(date) && date.value >= getDate(todo.message.sentAt))
     .map((date) => {
       const datedAct = acts.find((act) => isInAction(date, act.action));
       const isInOwnAct = datedAct !== undefined && isOwn(datedAct);

@@ -1,6 +1,6 @@
-import { GENERIC_SUBJECTS } from '../acts/cues.js';
+import { GENERIC_SUBJECTS, PRONOUNS } from '../acts/cues.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
-import { skipPhrases } from '../text/phrases.js';
+import { hasPhrase, skipPhrases } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { findAntecedent } from './antecedent.js';
 import { HEBREW_DEFINITE_PREFIX, isInflectedVerb, listNounPhrases } from './noun-phrases.js';
@@ -9,6 +9,7 @@ const MAX_VAGUE_TERM_COUNT = 2;
 /** "Do it" is useless as a title, so any likely noun is better than none. */
 const MIN_ONLY_NOUN_SCORE = -3;
 const MIN_PRONOUN_SCORE = -1.5;
+const MIN_OMITTED_OBJECT_SCORE = -0.7;
 
 const hasTaskNoun = (phrase) => phrase.tokens.some(getTaskNounKind);
 
@@ -38,11 +39,15 @@ function findRecurringPhrase({ members }, todo, { action }) {
   );
 }
 
+function getMinAntecedentScore({ terms, tokens }) {
+  if (terms.length === 0) return MIN_ONLY_NOUN_SCORE;
+  return hasPhrase(tokens, PRONOUNS) ? MIN_PRONOUN_SCORE : MIN_OMITTED_OBJECT_SCORE;
+}
+
 function findCandidate(context, todo, act, isNaming) {
   const { category, isAnaphoric, nounKind, terms, clause } = act.action;
   if (act.form === 'listEntry') return null;
-  if (isAnaphoric)
-    return findAntecedent(context, todo, act, terms.length === 0 ? MIN_ONLY_NOUN_SCORE : MIN_PRONOUN_SCORE);
+  if (isAnaphoric) return findAntecedent(context, todo, act, getMinAntecedentScore(act.action));
   const recurringPhrase = category === 'pay' ? null : findRecurringPhrase(context.chat, todo, act);
   if (nounKind || recurringPhrase) return recurringPhrase;
   const purpose = act.form === 'payment' && findPurpose(act.action);

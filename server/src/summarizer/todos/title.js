@@ -87,8 +87,13 @@ export function buildTitle(context, todo, dueDate) {
   ];
   if (subject && !isInline) parts.push(`(${TITLE_RULES[action.clause.language].formatSubject(subject.tokens)})`);
   else if (!subject && action.terms.length === 0 && dueDate?.occasion) parts.push(`(${dueDate.occasion.title})`);
+  // A message about another task would mislead as a source.
+  const isSubjectCited =
+    subject &&
+    !namingAct &&
+    !context.store.listTodosCiting(subject.sentence.message).some((other) => other !== todo && isLikely(other));
   return {
     title: capitalize(parts.join(' ').trim() || action.clause.text),
-    source: namingAct ? undefined : subject?.sentence,
+    source: isSubjectCited ? subject.sentence : undefined,
   };
 }

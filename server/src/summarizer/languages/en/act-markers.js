@@ -80,6 +80,9 @@ export const MARKERS = {
   `),
   openOffer: parseList('what can|shall|should i|we bring, can|shall|should i|we bring anything'),
   holiday: ['the holiday'],
+  severalHelpers: parseList(`
+    two|three|four|few|2|3|4|5 more? parents|drivers|helpers|chaperones|cars|families|adults|people
+  `),
   self: parseList('i, im, ive, me, we, weve, us, mine, ours'),
   everyone: parseList(
     'everyone, everyones, you all, all|each of you|us, every family|child|kid|player|household, all parents|families|cars|kids|children|residents|owners|players|members, hi|hello|dear|morning all|parents|families|everyone, your child|childs|kid|kids',

@@ -2,7 +2,7 @@ import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
 import { getDayNumber, HOUR_MS } from '../../text/time.js';
 import { isContinuation } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
-import { isForEveryone, isPlausible } from '../todo.js';
+import { isForEveryone, isPlausible, sharesConcept } from '../todo.js';
 
 const MAX_OVERLAP = 2;
 const MAX_SCORE = 2;
@@ -66,4 +66,10 @@ export function getProximityFeatures({ store }, todo, message, terms) {
     unnamedDistance: overlap === 0 && distance,
     isContinuation: isContinuation(todo.lastMessage, message),
   };
+}
+
+/** Tells whether `todo` is so long overdue that `turn` would have to name it to be about it, and does not. */
+export function isStale(context, todo, turn) {
+  const isNamed = context.store.measureOverlap(todo, turn.terms) > 0 || sharesConcept(todo, turn);
+  return !isNamed && todo.lastMessage !== turn.message && getTimingFeatures(context, todo, turn).isOverdue;
 }

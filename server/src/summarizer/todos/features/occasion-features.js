@@ -48,6 +48,7 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     isNamedBefore: listPrecedingTurns(context, message).some(({ terms }) => isNamedIn(terms)),
     isNamedNearby: mentions.length > 0,
     // Where the two are in the chat
+    isInSameMessage: occasion.messageIndexes.includes(message.index),
     isNearest: occasion === occasions[0],
     isAnnouncedLater: occasion.messageIndexes[0] > message.index,
     isActiveOnTheDay: daysAfterLastMessage === 0 || daysAfterLastMessage === 1,
