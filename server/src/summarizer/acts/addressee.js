@@ -5,7 +5,7 @@ import { isMention, matchPersonAt } from './people.js';
 
 const GROUP_SUBJECTS = ['everyone', 'group', 'listeners'];
 const GROUP_VERB_CATEGORIES = ['register', 'pay', 'send', 'bring'];
-const GROUP_FORMS = ['payment', 'polite'];
+const GROUP_FORMS = ['payment', 'polite', 'invitation'];
 
 function findMention(sentence, members) {
   const { tokens, message } = sentence;

@@ -27,7 +27,13 @@ function detectVerblessAct(clause, context) {
 function isDoubtful({ form, action }) {
   if (form === 'call' || form === 'bareCall')
     return action.category === 'other' && findDeadline(action.clause) !== undefined;
-  return form === 'tersePlan' || form === 'jointPlan' || (form === 'imperative' && action.lemma === 'leave');
+  return (
+    (action.lemma === 'להיות' && form === 'promise') ||
+    form === 'tersePlan' ||
+    form === 'invitation' ||
+    form === 'jointPlan' ||
+    (form === 'imperative' && action.lemma === 'leave')
+  );
 }
 
 function detectClauseActs(clause, context) {

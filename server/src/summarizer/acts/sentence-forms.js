@@ -40,6 +40,9 @@ const SENTENCE_FORMS = [
   { name: 'need', type: 'need', subjects: ['speakers', NO_SUBJECT], tenses: ['base'], modals: ['obligation'], isQuestion: false },
   { name: 'requirement', type: 'need', subjects: ['other', NO_SUBJECT, 'member'], tenses: ['base', 'present', 'past'], modals: ['obligation'], isQuestion: false },
 
+  // "מוזמנים להשתבץ…"
+  { name: 'invitation', type: 'request', subjects: [NO_SUBJECT], tenses: ['base'], modals: ['advice'], isQuestion: false },
+
   // "Sign the form…", "תביאו…", "תביאי…"
   { name: 'pluralImperative', type: 'request', subjects: ['listeners'], tenses: ['imperative', 'base'] },
   { name: 'imperative', type: 'request', subjects: ['listener'], tenses: ['imperative'] },

@@ -85,7 +85,10 @@ export function readCues(context, clause, index, members) {
       matchQuantifier(context, tokens, index) ??
       matchFemininePronoun(context, tokens, index));
   // After a noun, "who" starts a relative clause.
-  if (subject && !(context.subject === 'other' && token.normalized === 'who')) readSubject(context, subject);
+  const isRelativePronoun = context.subject === 'other' && token.normalized === 'who';
+  // "אני אתן"
+  const isVerb = context.subject === 'speaker' && token.normalized === 'אתן';
+  if (subject && !isRelativePronoun && !isVerb) readSubject(context, subject);
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
   if (modal && !asksThirdParty(tokens, index)) readModal(context, modal);
   // Minutes assign a task as "Tom to email the council".

@@ -11,13 +11,15 @@ const HEBREW_SHORT_IMPERATIVE = /^(?:..+י|קח|תן|שים)$/;
 const THIRD_PERSON_SUBJECTS = ['member', 'everyone'];
 
 /** Returns the readings of forms that are verbs only after their subject: "Tom brings", "נועה קחי". */
-function listDependentReadings(subject, { normalized, language }) {
+function listDependentReadings(subject, { normalized, language }, dates) {
   if (language === 'en' && THIRD_PERSON_SUBJECTS.includes(subject) && normalized.endsWith('s')) {
     return findVerbReadings(normalized.slice(0, -1))
       .filter(({ tense, category }) => tense === 'base' && category !== 'other')
       .map((verb) => ({ ...verb, tense: 'present' }));
   }
-  if (subject !== 'member' || !HEBREW_SHORT_IMPERATIVE.test(normalized)) return [];
+  // The masculine imperative is spelled like the past (שלח), so it needs a deadline.
+  const isImperative = HEBREW_SHORT_IMPERATIVE.test(normalized) || dates.some((date) => date.isDeadline);
+  if (subject !== 'member' || !isImperative) return [];
   return findVerbReadings(`ת${normalized.replace(/^ה/, '')}`).filter(({ tense }) => tense === 'imperative');
 }
 
@@ -25,7 +27,7 @@ function listDependentReadings(subject, { normalized, language }) {
 export function listVerbReadings({ subject, modals, gapLength }, { tokens, dates }, index) {
   const { verbs, term, text, normalized, language } = tokens[index];
   if (verbs.length > 0 || gapLength > 0) return verbs;
-  const dependentReadings = subject ? listDependentReadings(subject, tokens[index]) : verbs;
+  const dependentReadings = subject ? listDependentReadings(subject, tokens[index], dates) : verbs;
   if (dependentReadings.length > 0 || !term) return dependentReadings;
   const followsModal =
     SUBJECTS_OF_UNLISTED_VERBS.includes(subject) && (modals.includes('future') || modals.includes('ability'));

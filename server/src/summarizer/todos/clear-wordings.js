@@ -16,6 +16,8 @@ const CLEAR_WORDINGS = [
   { forms: GROUP_IMPERATIVES, features: ['hasTaskNoun', 'isPolite'], exception: 'isUnaddressed' },
   { forms: ['favor'], features: ['hasTaskNoun', 'hasAddressee'], exception: 'isVagueOrEvent' },
   { forms: ['call'], features: ['seeksVolunteer', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['need', 'requirement'], features: ['hasCall', 'isConcreteVerb'] },
+  { forms: ['missingThing', 'neededThing'], features: ['hasCall', 'hasTaskNoun'] },
   { forms: ['call'], features: ['hasQuestionMark', 'isErrandVerb'], exception: 'isVagueOrEvent' },
   { forms: ['bareCall'], features: ['hasTaskNoun', 'isErrandVerb', 'hasQuestionMark'] },
 
@@ -36,7 +38,9 @@ const CLEAR_WORDINGS = [
   { forms: ['polite', 'assignment'], features: ['hasNearbyDate', 'isConcreteVerb'], exception: 'announcesEvent' },
   { forms: ['imperative'], features: ['hasLaterDate', 'isSupplyingVerb'], exception: 'announcesEvent' },
   { forms: ['promise'], features: ['hasLaterDate', 'isConcreteVerb'], exception: 'isJoint' },
-  { forms: ['plan'], features: ['hasTaskNoun', 'hasNearbyDate'], exception: 'isVagueOrEvent' },
+  { forms: ['pluralImperative'], features: ['hasLaterDate', 'isErrandVerb'], exception: 'followsQuestion' },
+  { forms: ['tersePlan'], features: ['hasLaterDate', 'isConcreteVerb', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: ['plan', 'need'], features: ['hasTaskNoun', 'hasNearbyDate'], exception: 'isVagueOrEvent' },
   { forms: ['requirement', 'groupPlan'], features: ['isForEveryone', 'followsDate', 'hasKnownNoun'] },
   { forms: ['imperative'], features: ['isReminder', 'hasTaskNoun', 'hasNearbyDate'] },
   { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'hasTaskNoun'], exception: 'followsQuestion' },
@@ -44,7 +48,7 @@ const CLEAR_WORDINGS = [
 
   // "…by Friday"
   { forms: ['polite', 'delivery'], features: ['hasDeadline'] },
-  { forms: ['call', 'everyone', 'assignment', 'favor', 'promise'], features: ['hasDeadline', 'isConcreteVerb'] },
+  { forms: ['call', 'everyone', 'assignment', 'favor', 'promise', 'invitation'], features: ['hasDeadline', 'isConcreteVerb'] },
   { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'deadline'], features: ['hasDeadline', 'isPolite'] },
   { forms: [...NEEDS, ...GROUP_IMPERATIVES, 'everyone'], features: ['hasDeadline', 'isForEveryone'] },
   { forms: [...NEEDS, 'pluralImperative'], features: ['hasNearbyDeadline', 'hasTaskNoun'], exception: 'followsQuestion' },
@@ -56,6 +60,8 @@ const CLEAR_WORDINGS = [
   // "£8 each to my Monzo", "Venmo me $20 by Friday", "Forms to me by Monday"
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'isForSender'] },
   { forms: ['payment'], features: ['isPayment', 'isForEveryone'] },
+  { forms: ['payment'], features: ['isPayment', 'isPolite'] },
+  { forms: ['payment'], features: ['isPayment', 'hasAddressee'] },
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'hasNearbyDeadline'] },
   { forms: ['pluralImperative', 'deadline'], features: ['isForSender', 'hasTaskNoun'], exception: 'followsQuestion' },
 

@@ -88,7 +88,9 @@ export const NEED_CUES = {
   assurance: ['make sure'],
   answer: parseList('let me|us know|have, need to know'),
   loan: parseList('anyone|someone have|got|own, who has|owns, whos got'),
-  helper: parseList('nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on'),
+  helper: parseList(`
+    nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on, need some? help, need a hand
+  `),
   state: parseList(`
     need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory
     deadline for|to

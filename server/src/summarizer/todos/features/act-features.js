@@ -1,6 +1,6 @@
 import { findAmountIndex } from '../../acts/action.js';
 import { SENDER_PRONOUNS } from '../../acts/cues.js';
-import { listDueDates } from '../../acts/dates.js';
+import { findDeadline, listDueDates } from '../../acts/dates.js';
 import { getListMarker } from '../../acts/enumeration.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { getDate } from '../../dates/wall-clock.js';
@@ -119,7 +119,11 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
   const answer = reactions.find((reaction) => reaction.message.sender === act.addressee);
   return {
     isRequest: true,
-    isAdvice: act.modals.includes('advice') && act.type !== 'volunteerCall' && act.addressee === null,
+    isAdvice:
+      act.modals.includes('advice') &&
+      act.type !== 'volunteerCall' &&
+      act.addressee === null &&
+      !findDeadline(action.clause),
     isReminder: markers.has('reminder'),
     isAskedByName: act.addressee !== null && action.clause.hasQuestionMark,
     isPolite: utterance.markers.includes('polite'),
