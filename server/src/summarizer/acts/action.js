@@ -23,6 +23,9 @@ const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
 const HEBREW_REFLEXIVE_INFINITIVE = /^לה(?:ת(?!ק)|צט)/;
 const TALLY_WORD = /^(?:of|מתוך)$/;
+const HEBREW_OBJECT_MARKER = /^(?:את|אותי|אותנו|אותך|אתכם)$/;
+const HEBREW_TEMPORAL_PREPOSITION = /^(?:לפני|אחרי)$/;
+const HEBREW_SUBORDINATE_VERB = /^ש[הינתא].../;
 const HEBREW_PURPOSE_PREFIX = /^[לו]/;
 const ENGLISH_PURPOSE_WORD = /^(?:and|to)$/;
 const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
@@ -109,10 +112,12 @@ function hasImpliedObject({ lemma, category }, verbToken, tokens) {
   const words = tokens.filter((token) => token.term);
   const endsWithVerb = words.at(-1)?.verbs.length > 0 && words.at(-1).normalized.startsWith('ו');
   if (endsWithVerb && (words.length === 1 || (words.length === 2 && words[0].normalized.startsWith('ל')))) return true;
-  if (!isTransitive || words.length === 0 || tokens.some((token) => token.normalized === 'את')) return false;
+  if (!isTransitive || words.length === 0 || tokens.some((token) => HEBREW_OBJECT_MARKER.test(token.normalized)))
+    return false;
   const hasLaterObject = words.slice(1).some(isUnprefixedTaskNoun);
   return (
-    startsWithPreposition || (words.length <= MAX_ADVERBIAL_LENGTH && hasPrepositionPrefix(words[0]) && !hasLaterObject)
+    !hasLaterObject &&
+    (startsWithPreposition || (words.length <= MAX_ADVERBIAL_LENGTH && hasPrepositionPrefix(words[0])))
   );
 }
 
@@ -128,6 +133,11 @@ function endsObject(tokens, index) {
   const token = tokens[index];
   if (token.date) return false;
   if (token.kind === 'emoji' || token.kind === 'url' || HEBREW_TEMPORAL_PREFIX.test(token.normalized)) return true;
+  if (
+    HEBREW_TEMPORAL_PREPOSITION.test(token.normalized) &&
+    HEBREW_SUBORDINATE_VERB.test(tokens.at(index + 1)?.normalized)
+  )
+    return true;
   if (token.separator === '-' || !matchPhraseAt(tokens, index, ACTION_TERMINATORS)) return false;
   return index === 0 || !matchPhraseAt(tokens, index - 1, COMPOUNDS);
 }
@@ -141,6 +151,8 @@ export function findObjectEnd(tokens, start, verb) {
     CLAUSE_TAKING_CATEGORIES.includes(verb.category) &&
     findPhrase(tokens.slice(start, start + MAX_COMPLEMENTIZER_DISTANCE), COMPLEMENTIZERS);
   if (complementizer) end = Math.min(start + complementizer.end + 1, maxEnd);
+  // "תדאגו שיהיה להם כובע"
+  else if (verb.lemma === 'לדאוג' && start < maxEnd && tokens[start].normalized.startsWith('ש')) end++;
   while (end < maxEnd && !endsObject(tokens, end) && !startsSecondTask(tokens, start, end, verb)) end++;
   return end;
 }

@@ -2,7 +2,7 @@ import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { sliceText } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
-import { OPEN_SLOT_WORDS, RELATIVES, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
+import { MODALS, OPEN_SLOT_WORDS, RELATIVES, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
 import { matchPersonAt } from './people.js';
 import { getTaskNounKind } from './task-nouns.js';
 
@@ -122,6 +122,9 @@ function readBareEntries({ sentences }) {
   return entries.some(({ tokens }) => tokens.some(getTaskNounKind)) ? entries : [];
 }
 
+/** "Ben - not the guitar" is a joke. */
+const isTaskEntry = ({ tokens }) => tokens.length > 0 && matchPhraseAt(tokens, 0, MODALS)?.label !== 'negation';
+
 function createEntryAct({ sentence, tokens, name }, heading) {
   const verb =
     tokens.length > 1 &&
@@ -148,6 +151,6 @@ export function detectListEntries(message, members) {
     .filter((sentence) => sentence.tokens[0].lineIndex === tokens[0].lineIndex - 1);
   return new Map([
     ...heading.map((sentence) => [sentence, []]),
-    ...entries.map((entry) => [entry.sentence, entry.tokens.length > 0 ? [createEntryAct(entry, heading)] : []]),
+    ...entries.map((entry) => [entry.sentence, isTaskEntry(entry) ? [createEntryAct(entry, heading)] : []]),
   ]);
 }

@@ -74,7 +74,8 @@ export function findDueDate(context, todo) {
   });
   const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   const option =
-    findEvidentOption(todo, options) ?? context.model.choose('dueDate', todo, options, getFeatures, minScore);
+    findEvidentOption(todo, options) ??
+    context.model.choose('dueDate', todo, options, getFeatures, minScore, ({ day }) => day);
   if (!option) return fromSendingDay(todo);
   return option.occasion ? fromOccasion(todo, option, rivals.statedDates) : fromStatedDate(option);
 }

@@ -82,7 +82,7 @@ function canReschedule(context, todo, turn, sentence) {
   const isCompletion =
     !markers.has('incomplete') && !acts.some(isLikely) && turn.pastVerbs.some((verb) => todo.lemmas.has(verb.lemma));
   if ((isRefusal || isCompletion) && todo.assignee === message.sender) return false;
-  if (todo.assignee && acts.some((act) => act.isClear && act.isForEveryone)) return false;
+  if (todo.assignee && acts.some((act) => act.isForEveryone && (act.isClear || act.form === 'payment'))) return false;
   const isNamed = context.store.measureOverlap(todo, terms) > 0;
   const isInCharge =
     (todo.assignee ?? todo.message.sender) === message.sender ||

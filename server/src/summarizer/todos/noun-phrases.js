@@ -1,6 +1,7 @@
 import { MODALS } from '../acts/cues.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
 import { matchPhraseBefore } from '../text/phrases.js';
+import { findVerbReadings } from '../text/verbs.js';
 
 const MAX_NOUN_PHRASE_LENGTH = 3;
 const MAX_SCANNED_TOKEN_COUNT = 30;
@@ -10,9 +11,11 @@ const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]../;
 
 /** @typedef {{ sentence: object, start: number, tokens: object[] }} NounPhrase `start` indexes `sentence.tokens`. */
 
+const isSecondPersonPast = (word) => word.endsWith('ת') && findVerbReadings(`${word}י`).length > 0;
+
 export function isInflectedVerb({ verbs, language, normalized }) {
   return language === 'he'
-    ? verbs.length > 0 || HEBREW_VERB_ENDING.test(normalized)
+    ? verbs.length > 0 || HEBREW_VERB_ENDING.test(normalized) || isSecondPersonPast(normalized)
     : verbs.length > 0 && verbs[0].tense !== 'base';
 }
 

@@ -1,10 +1,11 @@
-import { GENERIC_SUBJECTS, PRONOUNS } from '../acts/cues.js';
+import { GENERIC_SUBJECTS, NON_ANAPHORIC_OBJECTS, PRONOUNS } from '../acts/cues.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
 import { hasPhrase, skipPhrases } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { findAntecedent } from './antecedent.js';
 import { HEBREW_DEFINITE_PREFIX, isInflectedVerb, listNounPhrases } from './noun-phrases.js';
 
+const PURPOSE_NOUN_KINDS = ['money', 'service', 'supply', 'food'];
 const MAX_VAGUE_TERM_COUNT = 2;
 /** "Do it" is useless as a title, so any likely noun is better than none. */
 const MIN_ONLY_NOUN_SCORE = -3;
@@ -46,7 +47,7 @@ function getMinAntecedentScore({ terms, tokens }) {
 
 function findCandidate(context, todo, act, isNaming) {
   const { category, isAnaphoric, nounKind, terms, clause } = act.action;
-  if (act.form === 'listEntry') return null;
+  if (act.form === 'listEntry' || hasPhrase(act.action.tokens, NON_ANAPHORIC_OBJECTS)) return null;
   if (isAnaphoric) return findAntecedent(context, todo, act, getMinAntecedentScore(act.action));
   const recurringPhrase = category === 'pay' ? null : findRecurringPhrase(context.chat, todo, act);
   if (nounKind || recurringPhrase) return recurringPhrase;
@@ -55,7 +56,10 @@ function findCandidate(context, todo, act, isNaming) {
   if (purpose || !isVague) return purpose || null;
   // A wrong addition misleads more than a missing one.
   const phrase = findAntecedent(context, todo, act);
-  return phrase && (category !== 'pay' || (hasTaskNoun(phrase) && phrase.sentence.message === clause.message))
+  return phrase &&
+    (category !== 'pay' ||
+      (phrase.tokens.some((token) => PURPOSE_NOUN_KINDS.includes(getTaskNounKind(token))) &&
+        isSameLine(phrase.sentence, clause)))
     ? phrase
     : null;
 }

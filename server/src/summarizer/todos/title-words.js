@@ -1,4 +1,5 @@
 import { DANGLING_WORDS, DATE_PREPOSITIONS, TITLE_NOISE } from '../acts/cues.js';
+import { isConjunctionAt } from '../acts/enumeration.js';
 import { matchPhraseAt, matchPhraseBefore, removePhrases } from '../text/phrases.js';
 
 const LINE_BREAK_AND_BULLET = /\s*\n[\s\S]*/;
@@ -25,6 +26,11 @@ export function shortenTokens(tokens, maxLength) {
   const kept = tokens.filter(
     ({ text, separator }) => (length += text.length + Math.min(separator.length, 2)) <= maxLength,
   );
+  // Half an item ("a hat and food for") reads worse than none.
+  const lastItemStart = kept.findLastIndex(
+    (_, index) => index > 0 && (isConjunctionAt(kept, index) || kept[index - 1].separator.includes(',')),
+  );
+  if (kept.length < tokens.length && lastItemStart > kept.length / 2) kept.length = lastItemStart;
   while (kept.length > 0 && !kept.at(-1).term && matchPhraseAt(kept, kept.length - 1, DANGLING_WORDS)) kept.pop();
   return kept;
 }

@@ -126,3 +126,9 @@ export const IDIOM_EXCEPTIONS = {
 
 /** Words that add nothing to a title as its subject. */
 export const GENERIC_SUBJECTS = parseList('payment, money, due, cost, total, price, amount');
+
+/** Words after which a noun is a place, and not what a pronoun stands for. */
+export const PLACE_PREPOSITIONS = ['in|at|from the|my|our|your'];
+
+/** Objects that have no noun, and that no earlier noun can replace. */
+export const NON_ANAPHORIC_OBJECTS = parseList('first|second|last|other one, nothing, everything');

@@ -43,7 +43,7 @@ const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
 /** These are more often the first letter of another noun: מספרים is not מ + ספרים. */
 const AMBIGUOUS_PREFIX = /^[משכ]$/;
 const HEDGING_VERBS = ['לנסות', 'להשתדל'];
-const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'לו', 'לה', 'להם']);
+const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'שלהם', 'לו', 'לה', 'להם']);
 
 const attachPrefix = (prefix, text) => (/^[א-ת]/.test(text) ? `${prefix}${text}` : `${prefix}-${text}`);
 

@@ -21,12 +21,12 @@ export const TITLE_NOISE = parseList(`
   בבקשה, נא, גם, רק, כבר, עכשיו, דחוף, בהקדם, אולי, בכיף, בשמחה, בעצמי, לנו, לכם, לכן, לך, כולם, שוב, פה, לפה, כאן
   כמובן, ברצון רב?, יום לפני|אחרי, על הבוקר, מכולם, מכם, מכל משפחה|אחד|אחת|ילד|הורה, ממך, במקומי, במקומך, לעצמה
   לעצמו, בינתיים, לכל שחקן|תלמיד|חניך|משתתף, ערב לפני, באותו יום|בוקר|ערב, עד אז, לפני זה, שלפני, על עצמו|עצמה, אתה
-  השבוע, עדיין, במקומו, במקומה, פליז, עוד היום, מכולכם, מכולן, בעצם, מתישהו, נכון
+  השבוע, עדיין, במקומו, במקומה, פליז, עוד היום, מכולכם, מכולן, בעצם, מתישהו, נכון, לכל ילד, במקום זה
 `);
 
 /** Words that cannot end a title. */
 export const DANGLING_WORDS = parseList(`
-  את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא
+  את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא, לכל
 `);
 
 /** Objects that stand for something said earlier. */
@@ -108,4 +108,12 @@ export const IDIOM_EXCEPTIONS = {
 };
 
 /** Words that add nothing to a title as its subject. */
-export const GENERIC_SUBJECTS = parseList('תשלום, התשלום, כסף, הכסף, סכום, הסכום, עלות, העלות, מחיר, המחיר, לדעת');
+export const GENERIC_SUBJECTS = parseList(`
+  תשלום, התשלום, כסף, הכסף, סכום, הסכום, עלות, העלות, מחיר, המחיר, לדעת, הנה, הלינק, הקישור
+`);
+
+/** Words after which a noun is a place, and not what a pronoun stands for. */
+export const PLACE_PREPOSITIONS = parseList('ליד, אצל');
+
+/** Objects that have no noun, and that no earlier noun can replace. */
+export const NON_ANAPHORIC_OBJECTS = parseList('אותנו, אתכם, אותך');

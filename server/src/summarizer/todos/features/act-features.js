@@ -130,7 +130,9 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
     isForEveryone: act.subject === 'everyone' || markers.has('perPerson') || markers.has('everyone'),
     isPayment:
       action.category === 'pay' &&
-      (markers.has('payment') || (action.lemma !== null && findAmountIndex(action.tokens) !== -1)),
+      (markers.has('payment') ||
+        (markers.has('perPerson') && findDeadline(action.clause) !== undefined) ||
+        (action.lemma !== null && findAmountIndex(action.tokens) !== -1)),
     isForSender:
       act.form === 'deadline'
         ? hasPhrase(action.tokens, SENDER_PRONOUNS)
