@@ -125,13 +125,18 @@ export const DATE_WORDS = {
     minute: 'minute, minutes, min, mins',
     hour: 'hour, hours, hr, hrs, h',
     day: 'day, days',
-    week: 'week, weeks, wk, wks',
+    week: 'later|sometime this week, week, weeks, wk, wks',
     fortnight: 'fortnight, fortnights',
     month: 'month, months, month end, eom',
     year: 'year, years, yrs',
   },
   weekend: 'weekend, wknd, wkend, week end',
-  periodEdge: { start: 'start, beginning', middle: 'middle, mid', end: 'end, month end, eom' },
+  periodEdge: {
+    start: 'start, beginning',
+    middle: 'middle, mid',
+    end: 'end, month end, eom, later|sometime this week',
+  },
+  endOfDay: 'eod, cob, close of business|play',
   shift: { '-1': 'last, previous, this past', 0: 'this, current, this? coming|upcoming', 1: 'next, nxt, following' },
   trailingShift: { 2: 'after next' },
 
@@ -146,6 +151,7 @@ export const DATE_WORDS = {
   between: 'between, btw, btwn',
   to: 'to, for',
   until: 'until, until about|around, through, thru, up to|until, upto',
+  trailingDeadline: 'at the very? latest',
   deadline:
     'by, before, until, until about|around, through, due, no|not later than, on or before, latest by, up to|until',
   before: 'before, prior to',
