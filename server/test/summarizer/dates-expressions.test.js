@@ -81,6 +81,7 @@ describe('periods and holidays', () => {
     ['by Friday EOD', '2026-11-06'],
     ['by end of day tomorrow', '2026-11-04'],
     ['later this week', '2026-11-06'],
+    ['עד העשירי', '2026-11-10'],
     ['עוד השבוע', '2026-11-06'],
     ['עד ערב שבועות', '2027-06-10'],
     ['this weekend', '2026-11-07'],

@@ -9,7 +9,9 @@ const MAX_LOW_ORDINAL = 6;
 /** Hebrew marks the day with the article, as in ה-20. Without it, ב-29 is a day only because it is no hour. */
 function hasHebrewDayForm(first, day) {
   const { tags, token } = first.previous;
-  if (!isDigits(first)) return tags.the && !day.isOrdinal;
+  // The low ordinals are also weekdays, which leaves forms such as עד העשירי.
+  const isOrdinalDeadline = day.value > MAX_LOW_ORDINAL && getIntroducer(first).tags.deadline;
+  if (!isDigits(first)) return tags.the && (!day.isOrdinal || isOrdinalDeadline);
   if (tags.the) return first.gap !== ' ' || token.text === 'ה';
   return day.value > MAX_HOUR && (tags.on || (tags.to && followsRescheduling(first)));
 }
