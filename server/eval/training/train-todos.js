@@ -34,9 +34,9 @@ function collectExamples({ chat, events, labels }, weights) {
       record(decision, subject, [null], () => features);
       return model.score(decision, subject, features);
     },
-    choose(decision, subject, options, getFeatures, ...settings) {
+    choose(decision, subject, options, getFeatures, minScore) {
       record(decision, subject, options, getFeatures);
-      return model.choose(decision, subject, options, getFeatures, ...settings);
+      return model.choose(decision, subject, options, getFeatures, minScore);
     },
   });
   const todos = [...examplesByDecision.todo.keys()];

@@ -50,8 +50,10 @@ export function readVerbAction(clause, verb, start, end) {
   const front = [SUBJECTS, MODALS].reduce(removePhrases, tokens.slice(frontStart, start - 1));
   const isObject = front[0]?.isStopWord
     ? HEBREW_DEFINITE_OBJECT.test(joinWords(front))
-    : front.length > 0 && getTaskNounKind(front[0]);
-  return isObject && !front.some((token) => token.verbs.length > 0) && verb.tense !== 'base'
+    : front.length > 0 &&
+      (getTaskNounKind(front[0]) ||
+        (action.tokens.length === 0 && front.length > 1 && front.every((token) => token.term)));
+  return isObject && !front.some((token) => token.verbs.length > 0 && !getTaskNounKind(token)) && verb.tense !== 'base'
     ? createAction(clause, verb, [...front, ...action.tokens], action.verbToken)
     : action;
 }

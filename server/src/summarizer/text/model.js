@@ -24,14 +24,6 @@ export function sumWeights(weights, features) {
   return addWeights(weights.bias ?? 0, weights, features);
 }
 
-function chooseByOutcome(options, getScore, minScore, getOutcome) {
-  const entries = options.map((option) => ({ option, outcome: getOutcome(option), odds: Math.exp(getScore(option)) }));
-  const sumOdds = ({ outcome }) =>
-    entries.reduce((sum, other) => sum + (other.outcome === outcome ? other.odds : 0), 0);
-  entries.sort((left, right) => right.odds - left.odds);
-  return findBest(entries, sumOdds, Math.exp(minScore))?.option ?? null;
-}
-
 /**
  * Creates the linear model that settles the decisions that rules leave open. `weightsByDecision` has one set of
  * weights for each kind of decision. Training wraps these two methods to record their arguments; `subject` tells it
@@ -43,15 +35,8 @@ export function createModel(weightsByDecision) {
     /** Returns the log-odds that the answer to a yes-or-no decision is yes. */
     score,
 
-    /**
-     * Returns the likeliest of `options`, or null if none reaches the log-odds `minScore`. With `getOutcome`, options
-     * that lead to the same outcome pool their odds.
-     */
-    choose(decision, subject, options, getFeatures, minScore = 0, getOutcome = null) {
-      const getScore = (option) => score(decision, subject, getFeatures(option));
-      return getOutcome
-        ? chooseByOutcome(options, getScore, minScore, getOutcome)
-        : findBest(options, getScore, minScore);
-    },
+    /** Returns the likeliest of `options`, or null if none reaches the log-odds `minScore`. */
+    choose: (decision, subject, options, getFeatures, minScore = 0) =>
+      findBest(options, (option) => score(decision, subject, getFeatures(option)), minScore),
   };
 }

@@ -24,6 +24,8 @@ function isUnlistedNoun({ members, termIndex }, action, phrase) {
   const [head] = tokens;
   if (matchPhraseBefore(sentence.tokens, start, DETERMINERS)) return true;
   if (head.verbs.length > 0) return false;
+  // An English pronoun for a person is one of PERSONAL_PRONOUNS.
+  if (isFirstName(head) && head.language === 'en') return false;
   if (isPerson(members, phrase) || HEBREW_DEFINITE_PREFIX.test(head.normalized)) return true;
   return sentence.message === action.clause.message && (tokens.length > 1 || termIndex.countMessages(head.term) > 1);
 }

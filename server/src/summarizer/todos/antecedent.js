@@ -22,11 +22,11 @@ function listOptions(context, todo, { clause, verbToken, tokens }) {
 
 /** Returns the NounPhrase that the pronoun or missing object of `act` stands for, if one reaches `minScore`, or null. */
 export function findAntecedent(context, todo, act, minScore) {
-  const { action, addressee } = act;
+  const { action, addressee, utterance } = act;
   const isInAct = (token) =>
     action.terms.includes(token.term) || token.verbs.some((verb) => verb.lemma === action.lemma);
-  const isAddressee = (tokens) =>
-    addressee !== null && context.chat.members.matchNameAt(tokens, 0)?.sender === addressee;
+  const addressees = [addressee, utterance.addressee?.sender].filter(Boolean);
+  const isAddressee = (tokens) => addressees.includes(context.chat.members.matchNameAt(tokens, 0)?.sender);
   const options = listOptions(context, todo, action).filter(
     ({ phrase: { tokens } }) => !tokens.some(isInAct) && !isAddressee(tokens),
   );

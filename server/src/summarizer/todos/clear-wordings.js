@@ -32,7 +32,7 @@ const CLEAR_WORDINGS = [
 
   // "Kids need a hat tomorrow", "Everyone: check heads tonight"
   { forms: [...NEEDS, 'bareCall', 'offer', 'polite', 'everyone'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'announcesEvent' },
-  { forms: ['need', 'offer'], features: ['hasLaterDate', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['need', 'offer', 'plan'], features: ['hasLaterDate', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
   { forms: ['neededHelper', 'responsibility'], features: ['hasLaterDate'] },
   { forms: ['polite'], features: ['hasLaterDate'], exception: 'isVagueOrEvent' },
   { forms: ['polite', 'assignment'], features: ['hasNearbyDate', 'isConcreteVerb'], exception: 'announcesEvent' },
@@ -77,6 +77,7 @@ const CLEAR_WORDINGS = [
   { forms: ['need'], features: ['isAcceptedAtOnce', 'hasTaskNoun'] },
   { forms: ['bareCall'], features: ['isAcceptedAtOnce', 'isConcreteVerb', 'hasQuestionMark'] },
   { forms: ['promise', 'offer', 'plan', 'jointPlan'], features: ['repeatsRequestedVerb', 'followsRequest', 'isConcreteVerb'] },
+  { forms: ['promise', 'plan', 'tersePlan', 'imperative'], features: ['isReportedLater', 'isSupplyingVerb'] },
   { forms: ['promise', 'plan', 'tersePlan'], features: ['isAddressed', 'hasNearbyDate', 'isConcreteVerb'] },
 ];
 

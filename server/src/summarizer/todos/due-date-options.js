@@ -12,6 +12,8 @@ import { getMainAct, hasMarker, isInAdvance } from './todo.js';
  * @property {import('./occasions.js').Occasion | null} occasion
  */
 
+const isOwnDate = ({ position, date }) => position === 'source' || position === 'after' || date.isDeadline;
+
 function getLeadDayCount(todo) {
   if (hasMarker(todo, 'weekBefore')) return WEEK_DAY_COUNT;
   return hasMarker(todo, 'dayBefore') ? 1 : 0;
@@ -50,7 +52,9 @@ export function listDueDateOptions(todo, { statedDates, occasions }) {
   const getDueDay = ({ day }) => (leadDayCount > 0 ? addDays(day, -leadDayCount) : day);
   const fromStatedDate = (statedDate) => {
     const occasion = findMovedOccasion(todo, statedDate, suitedOccasions) ?? null;
-    const day = occasion ? getDueDay(occasion) : (resolveWeekdayBefore(statedDate, occasions) ?? statedDate.day);
+    // "The day before" counts from a date that the task only borrows.
+    const eventDate = occasion ?? (isOwnDate(statedDate) ? null : statedDate);
+    const day = eventDate ? getDueDay(eventDate) : (resolveWeekdayBefore(statedDate, occasions) ?? statedDate.day);
     return { day, statedDate, occasion };
   };
   const fromOccasion = (occasion) => ({
@@ -59,7 +63,6 @@ export function listDueDateOptions(todo, { statedDates, occasions }) {
     occasion,
   });
   // "Book a table for the party" is not due on the day of the party.
-  const isSuited = ({ position, date }) => position === 'source' || position === 'after' || date.isDeadline;
-  const suitedDates = isInAdvance(todo) ? statedDates.filter(isSuited) : statedDates;
+  const suitedDates = isInAdvance(todo) ? statedDates.filter(isOwnDate) : statedDates;
   return [...suitedDates.map(fromStatedDate), ...suitedOccasions.map(fromOccasion)];
 }

@@ -74,8 +74,7 @@ export function findDueDate(context, todo) {
   });
   const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   const option =
-    findEvidentOption(todo, options) ??
-    context.model.choose('dueDate', todo, options, getFeatures, minScore, ({ day }) => day);
+    findEvidentOption(todo, options) ?? context.model.choose('dueDate', todo, options, getFeatures, minScore);
   if (!option) return fromSendingDay(todo);
   return option.occasion ? fromOccasion(todo, option, rivals.statedDates) : fromStatedDate(option);
 }

@@ -57,6 +57,12 @@ function mayClaimByName({ message, markers, terms }) {
   return mentionsSelf ? terms.length <= MAX_CLAIM_TERM_COUNT : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
 }
 
+/** Tells whether `turn` is little more than "me", and `todo` is the latest call. */
+function isBareAcceptance(store, todo, { message, markers }) {
+  const isBare = markers.has('acceptance') && message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
+  return isBare && todo.history.has('called') && store.isLatest(todo) && isNear(todo, message);
+}
+
 /** Tells whether `turn` answers a call at once and is thanked for it: "I'm home that day" "Legend". */
 function isThankedOffer(context, todo, { message, markers }) {
   const isDirectAnswer = todo.history.has('called') && todo.lastMessage.index === message.index - 1;
@@ -76,7 +82,9 @@ export function linkVolunteer(context, turn, todos, maxOverlap) {
   const getFeatures = (todo) => getVolunteerFeatures(context, todo, turn, maxOverlap);
   const isEvident = (todo) =>
     todo.message.sender !== message.sender &&
-    ((isNamed(todo) && mayClaimByName(turn)) || isThankedOffer(context, todo, turn));
+    ((isNamed(todo) && mayClaimByName(turn)) ||
+      isBareAcceptance(store, todo, turn) ||
+      isThankedOffer(context, todo, turn));
   const chosen = markers.has('acceptance')
     ? model.choose(
         'acceptance',

@@ -1,5 +1,5 @@
 import { MODALS } from '../acts/cues.js';
-import { getTaskNounKind } from '../acts/task-nouns.js';
+import { getTaskNounKind, isUnprefixedTaskNoun } from '../acts/task-nouns.js';
 import { matchPhraseBefore } from '../text/phrases.js';
 import { findVerbReadings } from '../text/verbs.js';
 
@@ -7,6 +7,7 @@ const MAX_NOUN_PHRASE_LENGTH = 3;
 const MAX_SCANNED_TOKEN_COUNT = 30;
 const HEBREW_VERB_ENDING = /...(?:ו|תי)$/;
 export const HEBREW_DEFINITE_PREFIX = /^[וש]?ה/;
+const HEBREW_CONSTRUCT_ENDING = /(?<!ו)ת$/;
 const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]../;
 
 /** @typedef {{ sentence: object, start: number, tokens: object[] }} NounPhrase `start` indexes `sentence.tokens`. */
@@ -26,7 +27,13 @@ function continuesNounPhrase(previous, token) {
     return [null, 'thing'].includes(getTaskNounKind(previous)) || getTaskNounKind(token) !== null;
   // After a definite Hebrew noun, an indefinite word is the predicate: "הברז דולף".
   const isPredicate = HEBREW_DEFINITE_PREFIX.test(previous.normalized) && !token.normalized.startsWith('ה');
-  return !isPredicate && !HEBREW_PARTICLE.test(token.normalized);
+  // "בתיקים טופס" is a place and then an object.
+  const followsPlace =
+    previous.normalized.startsWith('ב') &&
+    !isUnprefixedTaskNoun(previous) &&
+    !HEBREW_CONSTRUCT_ENDING.test(previous.normalized) &&
+    isUnprefixedTaskNoun(token);
+  return !isPredicate && !followsPlace && !HEBREW_PARTICLE.test(token.normalized);
 }
 
 /** Returns the runs of content words in `sentence` before `endOffset`, which stand in for its NounPhrases. */

@@ -112,6 +112,8 @@ export function isDueBefore(todo, occasion) {
 /** Tells whether `todo` can be due at `occasion`. Unless it says so, no booking is, and no food is for a check-up. */
 export function canBeFor(todo, occasion) {
   if (todo.acts.some(({ turn }) => turn.markers.has('unhurried') && turn.dueDates.length === 0)) return false;
+  // "Booked for the 14th" announces the result of the task.
+  if (todo.status === 'done' && occasion.messageIndexes[0] >= todo.lastMessage.index) return false;
   if (isInAdvance(todo)) return isDueBefore(todo, occasion);
   const isUncatered = getMainAct(todo).action.nounKind === 'food' && UNCATERED_CATEGORIES.includes(occasion.category);
   return !isUncatered || refersToOccasion(todo) || namesOccasion(todo, occasion);

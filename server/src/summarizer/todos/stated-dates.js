@@ -85,7 +85,10 @@ function readDates(context, todo, location) {
     .filter((date) => isUsable(date) && date.value >= getDate(todo.message.sentAt))
     .map((date) => {
       const datedAct = acts.find((act) => isInAction(date, act.action));
-      const isInOwnAct = datedAct !== undefined && isOwn(datedAct);
+      const isInOwnAct =
+        datedAct !== undefined &&
+        isOwn(datedAct) &&
+        (date.isDeadline || datedAct.action.category !== 'statement' || datedAct === todo.acts[0]);
       const isInOtherAct = otherActs.includes(datedAct);
       return { date, day: getDate(date.value), sentence, source, position, distance, isInOwnAct, isInOtherAct };
     });

@@ -45,29 +45,37 @@ function getMinAntecedentScore({ terms, tokens }) {
   return hasPhrase(tokens, PRONOUNS) ? MIN_PRONOUN_SCORE : MIN_OMITTED_OBJECT_SCORE;
 }
 
-function findCandidate(context, todo, act, isNaming) {
-  const { category, isAnaphoric, nounKind, terms, clause } = act.action;
-  if (act.form === 'listEntry' || hasPhrase(act.action.tokens, NON_ANAPHORIC_OBJECTS)) return null;
-  if (isAnaphoric) return findAntecedent(context, todo, act, getMinAntecedentScore(act.action));
-  const recurringPhrase = category === 'pay' ? null : findRecurringPhrase(context.chat, todo, act);
-  if (nounKind || recurringPhrase) return recurringPhrase;
-  const purpose = act.form === 'payment' && findPurpose(act.action);
-  const isVague = category === 'pay' || (terms.length <= MAX_VAGUE_TERM_COUNT && (!isNaming || category === 'contact'));
-  if (purpose || !isVague) return purpose || null;
-  // A wrong addition misleads more than a missing one.
-  const phrase = findAntecedent(context, todo, act);
-  return phrase &&
-    (category !== 'pay' ||
-      (phrase.tokens.some((token) => PURPOSE_NOUN_KINDS.includes(getTaskNounKind(token))) &&
-        isSameLine(phrase.sentence, clause)))
-    ? phrase
-    : null;
+/** Returns the NounPhrase that replaces the pronoun or the missing object of `act` in a title, or null. */
+export function findObject(context, todo, act) {
+  const { category, isAnaphoric, tokens } = act.action;
+  const isReplaceable =
+    isAnaphoric &&
+    category !== 'statement' &&
+    (category !== 'pay' || (tokens.length === 1 && hasPhrase(tokens, PRONOUNS))) &&
+    act.form !== 'listEntry';
+  if (!isReplaceable || hasPhrase(tokens, NON_ANAPHORIC_OBJECTS)) return null;
+  return findAntecedent(context, todo, act, getMinAntecedentScore(act.action));
 }
 
-/** Returns the NounPhrase that the title needs, because `act` has a pronoun or leaves a reader asking "what for?". */
+function findPaymentSubject(context, todo, act) {
+  if (act.action.nounKind) return null;
+  const purpose = act.form === 'payment' && findPurpose(act.action);
+  if (purpose) return purpose;
+  const phrase = findAntecedent(context, todo, act);
+  const isPurpose = phrase?.tokens.some((token) => PURPOSE_NOUN_KINDS.includes(getTaskNounKind(token)));
+  return isPurpose && isSameLine(phrase.sentence, act.action.clause) ? phrase : null;
+}
+
+function findTaskSubject(context, todo, act, isNaming) {
+  const { category, isAnaphoric, nounKind, terms } = act.action;
+  const isVague = !nounKind && terms.length <= MAX_VAGUE_TERM_COUNT && (!isNaming || category === 'contact');
+  const needsAntecedent = isVague && (!isAnaphoric || category === 'statement');
+  return findRecurringPhrase(context.chat, todo, act) ?? (needsAntecedent ? findAntecedent(context, todo, act) : null);
+}
+
+/** Returns the NounPhrase that a title adds in parentheses, because `act` leaves a reader asking "what for?", or null. */
 export function findSubject(context, todo, act, isNaming) {
-  const phrase = findCandidate(context, todo, act, isNaming);
-  const isGeneric =
-    phrase && !act.action.isAnaphoric && skipPhrases(phrase.tokens, 0, GENERIC_SUBJECTS) === phrase.tokens.length;
-  return isGeneric ? null : phrase;
+  if (act.form === 'listEntry') return null;
+  const phrase = (act.action.category === 'pay' ? findPaymentSubject : findTaskSubject)(context, todo, act, isNaming);
+  return phrase && skipPhrases(phrase.tokens, 0, GENERIC_SUBJECTS) < phrase.tokens.length ? phrase : null;
 }

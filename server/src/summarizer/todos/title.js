@@ -3,7 +3,7 @@ import { findBest } from '../text/collections.js';
 import { hasPhrase, skipPhrases } from '../text/phrases.js';
 import { getWordingFeatures } from './features/todo-features.js';
 import { formatMissingAmount, formatObject, TITLE_RULES } from './title-object.js';
-import { findSubject } from './title-subject.js';
+import { findObject, findSubject } from './title-subject.js';
 import { joinTokens, removeNoise, shortenTokens } from './title-words.js';
 import { getMainAct, isLikely, isPlausible } from './todo.js';
 
@@ -52,13 +52,29 @@ const isNamedByDay = ({ form, action }) =>
   action.terms.length === 1 &&
   action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
 
+const isShare = ({ form, utterance }) => form === 'payment' && utterance.markers.includes('perPerson');
+
 /** Tells whether `act` only comments on a much likelier act of its message: "I'll drive her, and say it's for a prize". */
 function isAside(todo, act) {
   const isFullWording = (other) => other.isClear && other.action.category !== 'statement' && !other.action.isAnaphoric;
   if (act.action.category === 'statement') return todo.acts.some(isFullWording);
+  // "It was £80, so £10 each"
+  if (act.form === 'payment') return !isShare(act) && todo.acts.some(isShare);
   const outranks = (other) =>
     other.turn === act.turn && other.action.lemma !== null && other.score > act.score + ASIDE_SCORE_MARGIN;
-  return act.action.nounKind === null && act.form !== 'payment' && todo.acts.some(outranks);
+  return act.action.nounKind === null && todo.acts.some(outranks);
+}
+
+/** Returns the act that best says what `todo` is about, or null if none does. */
+function chooseNamingAct({ model }, todo) {
+  const wordings = todo.acts.filter((act) => act.score >= Math.min(todo.score - 1, 0) && !isAside(todo, act));
+  return model.choose('wording', todo, wordings, (act) => getWordingFeatures(todo, act));
+}
+
+/** Returns the sentence of `phrase`, unless its message is about another task and would mislead as a source. */
+function findCitableSentence({ store }, todo, { sentence }) {
+  const isOfOtherTask = store.listTodosCiting(sentence.message).some((other) => other !== todo && isLikely(other));
+  return isOfOtherTask ? undefined : sentence;
 }
 
 /**
@@ -66,34 +82,29 @@ function isAside(todo, act) {
  * @returns {{ title: string, source?: object }}
  */
 export function buildTitle(context, todo, dueDate) {
-  const wordings = todo.acts.filter((other) => other.score >= Math.min(todo.score - 1, 0) && !isAside(todo, other));
-  const namingAct = context.model.choose('wording', todo, wordings, (other) => getWordingFeatures(todo, other));
+  const namingAct = chooseNamingAct(context, todo);
   const act = namingAct ?? todo.acts.find((other) => isLikely(other) && other.action.lemma) ?? getMainAct(todo);
   const { action } = act;
   if (act.form === 'listEntry' && !action.lemma && !action.tokens.some((token) => token.term)) {
     return { title: capitalize(formatSlotTitle(act)) };
   }
 
-  const subject = findSubject(context, todo, act, namingAct !== null);
-  const isInline = action.isAnaphoric && action.category !== 'statement' && action.category !== 'pay';
+  const object = findObject(context, todo, act);
+  const subject = object ? null : findSubject(context, todo, act, namingAct !== null);
+  const phrase = object ?? subject;
   const tokens = shortenTokens(
     isNamedByDay(act) ? action.tokens : removeNoise(action.tokens),
-    subject ? MAX_OBJECT_LENGTH_WITH_SUBJECT : MAX_OBJECT_LENGTH,
+    phrase ? MAX_OBJECT_LENGTH_WITH_SUBJECT : MAX_OBJECT_LENGTH,
   );
   const parts = [
     chooseVerb(todo, act, tokens),
     formatMissingAmount(action),
-    formatObject(context.chat, act, tokens, isInline ? subject : null),
+    formatObject(context.chat, act, tokens, object),
   ];
-  if (subject && !isInline) parts.push(`(${TITLE_RULES[action.clause.language].formatSubject(subject.tokens)})`);
-  else if (!subject && action.terms.length === 0 && dueDate?.occasion) parts.push(`(${dueDate.occasion.title})`);
-  // A message about another task would mislead as a source.
-  const isSubjectCited =
-    subject &&
-    !namingAct &&
-    !context.store.listTodosCiting(subject.sentence.message).some((other) => other !== todo && isLikely(other));
+  if (subject) parts.push(`(${TITLE_RULES[action.clause.language].formatSubject(subject.tokens)})`);
+  else if (!object && action.terms.length === 0 && dueDate?.occasion) parts.push(`(${dueDate.occasion.title})`);
   return {
     title: capitalize(parts.join(' ').trim() || action.clause.text),
-    source: isSubjectCited ? subject.sentence : undefined,
+    source: phrase && !namingAct ? findCitableSentence(context, todo, phrase) : undefined,
   };
 }

@@ -80,7 +80,6 @@ export function getWordingFeatures(todo, act) {
     hasTaskNoun: action.nounKind !== null,
     isPayment: act.form === 'payment',
     isClaim: act.form === 'claim',
-    isShare: act.form === 'payment' && act.utterance.markers.includes('perPerson'),
     hasDate: action.clause.dates.length > 0,
     isBareImperative: act.form === 'imperative' && act.addressee === null,
     recurs: otherSources.some((source) => action.terms.some((term) => source.terms.includes(term))),
