@@ -1,34 +1,18 @@
 import { findPhrase, hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
-import {
-  ACTION_TERMINATORS,
-  COMPLEMENTIZERS,
-  COMPOUNDS,
-  CONJUNCTIONS,
-  CURRENCIES,
-  DEMONSTRATIVES,
-  MARKERS,
-  PREPOSITIONS,
-  PRONOUNS,
-  TITLE_NOISE,
-} from './cues.js';
+import { CURRENCY_SYMBOL } from './amounts.js';
+import { hasImpliedObject, isAnaphoric } from './anaphora.js';
+import { ACTION_TERMINATORS, COMPLEMENTIZERS, COMPOUNDS, CONJUNCTIONS, PRONOUNS, TITLE_NOISE } from './cues.js';
 import { isConjunctionAt, readEnumeration } from './enumeration.js';
 import { getImpliedLemma, getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_LINK_TERM_COUNT = 80;
 const MAX_COMPLEMENTIZER_DISTANCE = 6;
 const MAX_OBJECT_LENGTH = 24;
-const MAX_ADVERBIAL_LENGTH = 2;
-const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
-const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
-const HEBREW_REFLEXIVE_INFINITIVE = /^לה(?:ת(?!ק)|צט)/;
-const TALLY_WORD = /^(?:of|מתוך)$/;
-const HEBREW_OBJECT_MARKER = /^(?:את|אותי|אותנו|אותך|אתכם)$/;
 const HEBREW_TEMPORAL_PREPOSITION = /^(?:לפני|אחרי)$/;
 const HEBREW_SUBORDINATE_VERB = /^ש[הינתא].../;
 const HEBREW_PURPOSE_PREFIX = /^[לו]/;
 const ENGLISH_PURPOSE_WORD = /^(?:and|to)$/;
-const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
 export const HEBREW_TEMPORAL_PREFIX = /^כש../;
 
 /** Stands in for the verb of an Action that has none and gets none. */
@@ -47,18 +31,6 @@ export const STATEMENT = { category: 'statement' };
  * @property {boolean} isAnaphoric The object is a pronoun or is missing.
  * @property {object} clause
  */
-
-export function isAmountAt(tokens, index) {
-  const token = tokens[index];
-  if (token.kind !== 'number' || token.date) return false;
-  if (index > 1 && tokens[index - 2].kind === 'number' && TALLY_WORD.test(tokens[index - 1].normalized)) return false;
-  const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
-  const isShare =
-    token.text.length > 1 && ['perPerson', 'payment'].includes(matchPhraseAt(tokens, index + 1, MARKERS)?.label);
-  return isShare || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
-}
-
-export const findAmountIndex = (tokens) => tokens.findIndex((_, index) => isAmountAt(tokens, index));
 
 /** Returns the terms of `tokens` and their numbers, since a payment is often known only by its amount. */
 export function collectLinkTerms(tokens) {
@@ -85,41 +57,6 @@ function findCoordinatedVerb(tokens, index, verb) {
 }
 
 const hasDate = (tokens) => tokens.some((token) => token.date);
-
-function isAnaphoric(tokens) {
-  const termIndex = tokens.findIndex((token) => token.term);
-  if (termIndex === -1) return findAmountIndex(tokens) === -1;
-  return (
-    findPhrase(tokens, PRONOUNS)?.start < termIndex ||
-    (termIndex > 1 && matchPhraseAt(tokens, 0, DEMONSTRATIVES) !== null)
-  );
-}
-
-function hasPrepositionPrefix(token) {
-  const { normalized, term } = token;
-  if (!HEBREW_PREPOSITION_PREFIX.test(normalized) || isUnprefixedTaskNoun(token)) return false;
-  return term[0] !== normalized[0] || normalized.startsWith('מה') || getTaskNounKind(token) !== null;
-}
-
-/** Tells whether a known object is left out ("אביא לטיול", "I'll pick up from the shop") or is a suffix ("להחזירו"). */
-function hasImpliedObject({ lemma, category }, verbToken, tokens) {
-  if (!verbToken) return false;
-  const isTransitive = TRANSITIVE_CATEGORIES.includes(category) && !HEBREW_REFLEXIVE_INFINITIVE.test(lemma);
-  const start = tokens.findIndex((token) => !token.date);
-  const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, PREPOSITIONS) !== null;
-  if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;
-  if (verbToken.normalized.startsWith(lemma.slice(0, -1)) && verbToken.normalized.length > lemma.length) return true;
-  const words = tokens.filter((token) => token.term);
-  const endsWithVerb = words.at(-1)?.verbs.length > 0 && words.at(-1).normalized.startsWith('ו');
-  if (endsWithVerb && (words.length === 1 || (words.length === 2 && words[0].normalized.startsWith('ל')))) return true;
-  if (!isTransitive || words.length === 0 || tokens.some((token) => HEBREW_OBJECT_MARKER.test(token.normalized)))
-    return false;
-  const hasLaterObject = words.slice(1).some(isUnprefixedTaskNoun);
-  return (
-    !hasLaterObject &&
-    (startsWithPreposition || (words.length <= MAX_ADVERBIAL_LENGTH && hasPrepositionPrefix(words[0])))
-  );
-}
 
 /** "Sign the form and return it" is one task, and "book the hall today and order the cake by Friday" is two. */
 function startsSecondTask(tokens, start, index, verb) {

@@ -2,7 +2,8 @@
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { createAct } from './act.js';
-import { createAction, findAmountIndex, findObjectEnd, readAction, STATEMENT } from './action.js';
+import { createAction, findObjectEnd, readAction, STATEMENT } from './action.js';
+import { findAmountIndex } from './amounts.js';
 import { FILLERS, MODALS, NEED_CUES, PAST_AMOUNT_CUES, REQUEST_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { getListMarker } from './enumeration.js';

@@ -42,7 +42,10 @@ export function detectResponsibility(clause, { members }) {
   return createAct('request', 'responsibility', action, { subject: 'listener', addressee: name?.sender });
 }
 
-/** Tells whether `cue`, one of OWNERSHIP_SUFFIXES, is part of a longer expression instead: "קטן עליי", "with me tonight". */
+/**
+ * Tells whether `cue`, one of OWNERSHIP_SUFFIXES, is part of a longer expression instead: "קטן עליי", "with me
+ * tonight".
+ */
 function isInOtherExpression(tokens, cue) {
   const isContinued = tokens[cue.end]?.kind === (cue.label === 'final' ? 'word' : 'number');
   return cue.label === 'closing' || isContinued || matchPhraseAt(tokens, cue.start - 1, MARKERS)?.end > cue.start;

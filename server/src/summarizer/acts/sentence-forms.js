@@ -4,7 +4,8 @@ const ANY_MODAL = ['polite', 'reminder', 'obligation', 'ability', 'future'];
 
 /**
  * The sentence forms that state a task, in order of precedence. A form applies when the verb has one of its `tenses`
- * and one of its `subjects`, follows one of its `modals` (if given), and the clause agrees with `isQuestion` (if given).
+ * and one of its `subjects`, follows one of its `modals` (if given), and the clause agrees with `isQuestion` (if
+ * given).
  */
 // prettier-ignore
 const SENTENCE_FORMS = [

@@ -12,7 +12,9 @@ function inflectHebrewNoun(noun) {
   return noun.endsWith('ה') ? ['ות', 'ת'].map((ending) => noun.slice(0, -1) + ending) : [`${foldFinalLetter(noun)}ים`];
 }
 
-/** Maps each English stem and Hebrew spelling of the two tables to its label. A listed spelling overrides a derived one. */
+/**
+ * Maps each English stem and Hebrew spelling of the two tables to its label. A listed spelling overrides a derived one.
+ */
 function indexNouns(englishTable, hebrewTable) {
   const listEntries = (table, listKeys) =>
     Object.entries(table).flatMap(([label, nouns]) => nouns.flatMap(listKeys).map((key) => [key, label]));

@@ -18,7 +18,9 @@ function startsPredicate(tokens, index) {
   );
 }
 
-/** Returns the index after the object that begins at `start`. "…and Tom will" or "ואחזיר" starts another member's task. */
+/**
+ * Returns the index after the object that begins at `start`. "…and Tom will" or "ואחזיר" starts another member's task.
+ */
 export function findActEnd(tokens, start, verb, members) {
   const end = findObjectEnd(tokens, start, verb);
   for (let index = start + 1; index < end - 1; index++) {

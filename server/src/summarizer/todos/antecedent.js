@@ -20,7 +20,9 @@ function listOptions(context, todo, { clause, verbToken, tokens }) {
   return options;
 }
 
-/** Returns the NounPhrase that the pronoun or missing object of `act` stands for, if one reaches `minScore`, or null. */
+/**
+ * Returns the NounPhrase that the pronoun or missing object of `act` stands for, if one reaches `minScore`, or null.
+ */
 export function findAntecedent(context, todo, act, minScore) {
   const { action, addressee, utterance } = act;
   const isInAct = (token) =>

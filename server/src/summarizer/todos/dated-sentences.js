@@ -11,7 +11,8 @@ const LOOKBEHIND_MESSAGE_COUNT = 30;
  * @typedef {object} DatedSentence
  * @property {object} sentence
  * @property {object} source The source that `sentence` is, or is near.
- * @property {'source' | 'after' | 'before' | 'earlierMessage' | 'sameSubject'} position Where it is relative to `source`.
+ * @property {'source' | 'after' | 'before' | 'earlierMessage' | 'sameSubject'} position Where it is relative to
+ * `source`.
  * @property {number} distance The number of sentences between the two.
  */
 

@@ -1,4 +1,4 @@
-import { isAmountAt } from '../acts/action.js';
+import { isAmountAt } from '../acts/amounts.js';
 import { isSameLine } from '../text/spans.js';
 import { isContinuation } from './context.js';
 import { isLikely } from './todo.js';

@@ -5,7 +5,8 @@ import { canBeFor, countDaysToWeekday, findStatedWeekday, namesOccasion, WEEK_DA
 import { getMainAct, hasMarker, isInAdvance } from './todo.js';
 
 /**
- * A day on which a to-do may be due. It has both a `statedDate` and an `occasion` where an event has moved from that date.
+ * A day on which a to-do may be due. It has both a `statedDate` and an `occasion` where an event has moved from that
+ * date.
  * @typedef {object} DueDateOption
  * @property {string} day
  * @property {import('./stated-dates.js').StatedDate | null} statedDate
@@ -45,7 +46,9 @@ function resolveWeekdayBefore({ day, date, sentence }, occasions) {
   return occasion ? addDays(occasion.day, -(countDaysToWeekday(day, occasion.day) || WEEK_DAY_COUNT)) : null;
 }
 
-/** Returns a DueDateOption for each of `statedDates`, and for each of the upcoming `occasions` that `todo` can be for. */
+/**
+ * Returns a DueDateOption for each of `statedDates`, and for each of the upcoming `occasions` that `todo` can be for.
+ */
 export function listDueDateOptions(todo, { statedDates, occasions }) {
   const suitedOccasions = occasions.filter((occasion) => canBeFor(todo, occasion));
   const leadDayCount = getLeadDayCount(todo);

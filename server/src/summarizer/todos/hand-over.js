@@ -8,8 +8,8 @@ const EXCUSE_MARKERS = ['refusal', 'excuse', 'substitution', 'volunteerCall'];
 const MAX_EXCUSE_DISTANCE = 2;
 
 /**
- * Releases and returns the to-do that a bare "I'll take her" takes from a member who has just made an excuse, or returns
- * null. An excuse seldom names its task, so it is often understood only from the offer after it.
+ * Releases and returns the to-do that a bare "I'll take her" takes from a member who has just made an excuse, or
+ * returns null. An excuse seldom names its task, so it is often understood only from the offer after it.
  */
 export function releaseExcusedTodo(context, act) {
   const { store } = context;

@@ -10,8 +10,10 @@ import { buildTitle } from './title.js';
 import { TodoStore } from './todo-store.js';
 import { WEIGHTS } from './weights.js';
 
-/** The model expects replies and reports, for which a short chat has no room, so clear wording counts for more there. */
-const MIN_CLEAR_TODO_SCORES = { shortChat: -2.5, longChat: -0.2 };
+/**
+ * The model expects replies and reports, for which a short chat has no room, so clear wording counts for more there.
+ */
+const MIN_CLEAR_TODO_SCORES = { shortChat: -2.5, longChat: -0.5 };
 const MAX_SHORT_CHAT_LENGTH = 50;
 const TRAINED_MODEL = createModel(WEIGHTS);
 

@@ -5,13 +5,15 @@ import { getActLinkFeatures } from './features/act-link-features.js';
 import { isStale } from './features/link-features.js';
 import { releaseExcusedTodo } from './hand-over.js';
 import { canLink } from './link-constraints.js';
-import { isLikely, isPlausible } from './todo.js';
+import { isLikely, isNear, isPlausible } from './todo.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
 /** Above these log-odds, a request that calls for no volunteer is not taken by a doubtful commitment. */
 const FIRM_REQUEST_SCORE = 2;
-/** "I'll do it" makes a poor to-do of its own, so it needs less than even odds to join another. */
-const MIN_ANAPHORIC_LINK_SCORE = -1;
+/** A wrong link loses a task, and a missed one only repeats it. */
+const MIN_LINK_SCORE = 0.4;
+/** An answer such as "I'll do it" makes a poor to-do of its own, so it needs less than even odds to join another. */
+const MIN_ANSWER_LINK_SCORE = -1;
 /** "In my place" is always about an earlier task. */
 const MIN_SUBSTITUTION_LINK_SCORE = -3;
 const CONTEXT_SENTENCE_COUNT = 2;
@@ -73,11 +75,17 @@ function applyRequest({ store, chat }, todo, act) {
   }
 }
 
-function getMinLinkScore(act) {
+function getMinLinkScore(act, candidates) {
   if (act.utterance.markers.includes('substitution')) return MIN_SUBSTITUTION_LINK_SCORE;
-  return act.type === 'commitment' && act.action.isAnaphoric && act.action.category === 'handle'
-    ? MIN_ANAPHORIC_LINK_SCORE
-    : 0;
+  const {
+    type,
+    action,
+    turn: { message },
+  } = act;
+  const isJustAsked = (todo) =>
+    todo.assignee === message.sender && todo.message.sender !== message.sender && isNear(todo, message);
+  const isAnswer = (action.isAnaphoric && action.category === 'handle') || candidates.some(isJustAsked);
+  return type === 'commitment' && isAnswer ? MIN_ANSWER_LINK_SCORE : MIN_LINK_SCORE;
 }
 
 function listCandidates(context, act) {
@@ -101,7 +109,8 @@ export function linkAct(context, act) {
   const getFeatures = (todo) => getActLinkFeatures(context, todo, act);
   const decision = isCommitment ? 'commitment' : 'restatement';
   const linked =
-    model.choose(decision, act, candidates, getFeatures, getMinLinkScore(act)) ?? releaseExcusedTodo(context, act);
+    model.choose(decision, act, candidates, getFeatures, getMinLinkScore(act, candidates)) ??
+    releaseExcusedTodo(context, act);
   if (linked) store.addAct(linked, act);
   const todo = linked ?? addTodo(context, act);
 

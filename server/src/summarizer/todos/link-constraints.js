@@ -1,4 +1,4 @@
-import { findAmountIndex } from '../acts/action.js';
+import { findAmountIndex } from '../acts/amounts.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
 import { isContinuation } from './context.js';
 import { areSeparateTasks, isSelfContained } from './separate-tasks.js';
@@ -17,7 +17,9 @@ function namesOtherAmount(todo, act) {
   return knownAmounts.length > 0 && !knownAmounts.includes(amount);
 }
 
-/** Tells whether a message opens with a thing of its own, for its pronoun to stand for: "The cake's here. I'll cut it". */
+/**
+ * Tells whether a message opens with a thing of its own, for its pronoun to stand for: "The cake's here. I'll cut it".
+ */
 function opensWithOtherThing(store, todo, { sender, terms, tokens }) {
   const isSharedSubject = store.measureOverlap(todo, terms) + store.measureContextOverlap(todo, terms) > 0;
   if (isSharedSubject || todo.isReleased || todo.assignee === sender) return false;

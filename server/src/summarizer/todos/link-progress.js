@@ -2,11 +2,11 @@ import { getProgressFeatures } from './features/follow-up-features.js';
 import { isStale } from './features/link-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
-import { isInReplyRange, isLikely, isVacant } from './todo.js';
+import { getMainAct, isInReplyRange, isLikely, isVacant } from './todo.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;
-const MIN_PROGRESS_SCORE = -0.3;
+const MIN_PROGRESS_SCORE = 0.1;
 /** A missed withdrawal leaves the wrong assignee and a duplicate to-do, so it needs less than even odds. */
 const MIN_WITHDRAWAL_SCORE = -1;
 const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse', 'volunteerCall', 'substitution'];
@@ -32,7 +32,8 @@ function isEvidentProgress(features) {
 
 function isReportedDone({ model }, todo, turn, utterance, features) {
   const hasEvidence = features.hasCompletion || features.hasResult || features.hasPastVerb;
-  const hasDoubt = features.isWithdrawal && !features.hasSamePastVerb && !features.hasCompletion;
+  const isStillPromised = utterance.acts.some((act) => act.form === 'promise' && todo.lemmas.has(act.action.lemma));
+  const hasDoubt = (features.isWithdrawal || isStillPromised) && !features.hasSamePastVerb && !features.hasCompletion;
   if (!hasEvidence || hasDoubt || utterance.markers.includes('incomplete') || utterance.sentence.hasQuestionMark)
     return false;
   return isBareCompletion(features) || model.score('completion', { todo, turn }, features) >= MIN_COMPLETION_SCORE;
@@ -57,22 +58,21 @@ function applyProgress(context, todo, turn, features) {
   else if (isAsked && features.hasDate) acceptTodo(store, todo, utterance.sentence);
 }
 
+function canBeAbout(context, todo, turn, maxOverlap) {
+  const { message, pastVerbs, dueDates, markers } = turn;
+  if (todo.lastMessage === message) return false;
+  if (pastVerbs.length > 0 || dueDates.length > 0 || markers.has('completion')) return true;
+  const mayBeAnswer = todo.status === 'requested' && isInReplyRange(todo, message);
+  return (isReport(turn) || maxOverlap > 0 || mayBeAnswer) && !isStale(context, todo, turn);
+}
+
 /** Links what the sender of `turn` says about their own tasks: "sure", "can't", "not yet", "done". */
 export function linkProgress(context, turn) {
   const { store, model } = context;
   const { message, terms } = turn;
   const todos = store.listAssignedTodos(message);
   const maxOverlap = store.measureMaxOverlap(todos, terms);
-  for (const todo of todos.filter((other) => other.lastMessage !== message)) {
-    if (!isReport(turn) && maxOverlap === 0 && !(todo.status === 'requested' && isInReplyRange(todo, message)))
-      continue;
-    if (
-      turn.pastVerbs.length === 0 &&
-      !turn.markers.has('completion') &&
-      turn.dueDates.length === 0 &&
-      isStale(context, todo, turn)
-    )
-      continue;
+  for (const todo of todos.filter((other) => canBeAbout(context, other, turn, maxOverlap))) {
     const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
     const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });
     const minScore =
@@ -92,7 +92,7 @@ export function linkUnannouncedCompletion({ store }, turn, todos) {
       isVacant(todo) &&
       isLikely(todo) &&
       (todo.history.has('called') || todo.isReleased) &&
-      pastVerbs.some((verb) => todo.lemmas.has(verb.lemma)) &&
+      pastVerbs.some((verb) => verb.lemma === getMainAct(todo).action.lemma) &&
       store.measureOverlap(todo, terms) >= 1;
     const todo = todos.find(isReported);
     if (!todo) continue;

@@ -50,7 +50,9 @@ export function linkItemNumber({ store }, turn) {
   return todos.length > 0;
 }
 
-/** Tells whether `turn` is short and plain enough to claim a needed thing by naming it: "bread's mine", "צידנית יש לי". */
+/**
+ * Tells whether `turn` is short and plain enough to claim a needed thing by naming it: "bread's mine", "צידנית יש לי".
+ */
 function mayClaimByName({ message, markers, terms }) {
   if (DOUBT_MARKERS.some((marker) => markers.has(marker)) || message.sentences[0].isQuestion) return false;
   const mentionsSelf = markers.has('possession') || markers.has('self');

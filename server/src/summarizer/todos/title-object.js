@@ -1,4 +1,4 @@
-import { findAmountIndex, isAmountAt } from '../acts/action.js';
+import { findAmountIndex, isAmountAt } from '../acts/amounts.js';
 import { CURRENCIES, DEMONSTRATIVES, PRONOUNS } from '../acts/cues.js';
 import { isConjunctionAt } from '../acts/enumeration.js';
 import { isFirstName } from '../acts/people.js';
@@ -11,7 +11,9 @@ const LOWER_CASE_LETTER = /[a-z]/;
 
 export const TITLE_RULES = { en, he };
 
-/** Returns `tokens`, the object of `act`, as title text, with `antecedent` in place of a pronoun or a missing object. */
+/**
+ * Returns `tokens`, the object of `act`, as title text, with `antecedent` in place of a pronoun or a missing object.
+ */
 export function formatObject({ members }, act, tokens, antecedent) {
   const { clause, verbToken, category } = act.action;
   const rules = TITLE_RULES[clause.language];

@@ -73,7 +73,9 @@ function findTaskSubject(context, todo, act, isNaming) {
   return findRecurringPhrase(context.chat, todo, act) ?? (needsAntecedent ? findAntecedent(context, todo, act) : null);
 }
 
-/** Returns the NounPhrase that a title adds in parentheses, because `act` leaves a reader asking "what for?", or null. */
+/**
+ * Returns the NounPhrase that a title adds in parentheses, because `act` leaves a reader asking "what for?", or null.
+ */
 export function findSubject(context, todo, act, isNaming) {
   if (act.form === 'listEntry') return null;
   const phrase = (act.action.category === 'pay' ? findPaymentSubject : findTaskSubject)(context, todo, act, isNaming);

@@ -54,7 +54,9 @@ const isNamedByDay = ({ form, action }) =>
 
 const isShare = ({ form, utterance }) => form === 'payment' && utterance.markers.includes('perPerson');
 
-/** Tells whether `act` only comments on a much likelier act of its message: "I'll drive her, and say it's for a prize". */
+/**
+ * Tells whether `act` only comments on a much likelier act of its message: "I'll drive her, and say it's for a prize".
+ */
 function isAside(todo, act) {
   const isFullWording = (other) => other.isClear && other.action.category !== 'statement' && !other.action.isAnaphoric;
   if (act.action.category === 'statement') return todo.acts.some(isFullWording);

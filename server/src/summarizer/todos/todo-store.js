@@ -71,11 +71,8 @@ export class TodoStore {
 
   cite(todo, sentence) {
     if (todo.sources.at(-1) === sentence) return;
-    if (todo.sources.at(-1)?.message !== sentence.message) {
-      addLatest(this.#todosByMessage, sentence.message, todo);
-      if (sentence.message.dates.length > 0) todo.currentDueDate = undefined;
-    }
-    if (sentence.dates.length > 0) todo.currentDueDate = undefined;
+    if (todo.sources.at(-1)?.message !== sentence.message) addLatest(this.#todosByMessage, sentence.message, todo);
+    if (sentence.message.dates.length > 0) todo.currentDueDate = undefined;
     todo.sources.push(sentence);
     todo.lastMessage = sentence.message;
     this.#recentTodos = [todo, ...this.#recentTodos.filter((other) => other !== todo)].slice(0, MAX_RECENT_TODO_COUNT);

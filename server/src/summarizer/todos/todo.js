@@ -24,7 +24,7 @@ const ON_SITE_NOUN_KINDS = ['food', 'supply'];
  * @property {string | null} assignee
  * @property {boolean} isReleased Another member may take over: the assignee has backed out, or never writes.
  * @property {number} promptIndex The index of the last message in which another member brought it up.
- * @property {Set<'called' | 'volunteered' | 'agreed' | 'refused'>} history
+ * @property {Set<'called' | 'volunteered' | 'refused'>} history
  * @property {object | null} antecedent What the pronoun of its first act stands for.
  * @property {object | null} reschedule The sentence that last moved its due date.
  * @property {object | null | undefined} currentDueDate The cache of `getCurrentDueDate`.

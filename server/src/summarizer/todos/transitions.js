@@ -34,7 +34,7 @@ function splitOffUnclaimedItems(store, todo, { terms }) {
 export function acceptTodo(store, todo, sentence) {
   const { sender } = sentence.message;
   splitOffUnclaimedItems(store, todo, sentence.message);
-  if (todo.message.sender !== sender) todo.history.add(todo.assignee === sender ? 'agreed' : 'volunteered');
+  if (todo.message.sender !== sender && todo.assignee !== sender) todo.history.add('volunteered');
   store.assign(todo, sender, 'accepted');
   store.cite(todo, sentence);
 }

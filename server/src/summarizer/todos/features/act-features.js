@@ -1,4 +1,4 @@
-import { findAmountIndex } from '../../acts/action.js';
+import { findAmountIndex } from '../../acts/amounts.js';
 import { SENDER_PRONOUNS } from '../../acts/cues.js';
 import { findDeadline, listDueDates } from '../../acts/dates.js';
 import { getListMarker } from '../../acts/enumeration.js';

@@ -1,0 +1,18 @@
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { CURRENCIES, MARKERS } from './cues.js';
+
+export const CURRENCY_SYMBOL = /[£$€₪₹]/g;
+const TALLY_WORD = /^(?:of|מתוך)$/;
+
+export function isAmountAt(tokens, index) {
+  const token = tokens[index];
+  if (token.kind !== 'number' || token.date) return false;
+  // "21 of 29 paid"
+  if (index > 1 && tokens[index - 2].kind === 'number' && TALLY_WORD.test(tokens[index - 1].normalized)) return false;
+  const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
+  const isShare =
+    token.text.length > 1 && ['perPerson', 'payment'].includes(matchPhraseAt(tokens, index + 1, MARKERS)?.label);
+  return isShare || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
+}
+
+export const findAmountIndex = (tokens) => tokens.findIndex((_, index) => isAmountAt(tokens, index));

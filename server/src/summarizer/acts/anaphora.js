@@ -1,0 +1,46 @@
+import { findPhrase, matchPhraseAt } from '../text/phrases.js';
+import { findAmountIndex } from './amounts.js';
+import { DEMONSTRATIVES, PREPOSITIONS, PRONOUNS } from './cues.js';
+import { getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
+
+const MAX_ADVERBIAL_LENGTH = 2;
+const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
+const HEBREW_REFLEXIVE_INFINITIVE = /^לה(?:ת(?!ק)|צט)/;
+const HEBREW_OBJECT_MARKER = /^(?:את|אותי|אותנו|אותך|אתכם)$/;
+const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
+
+/** Tells whether the object in `tokens` is a pronoun or has no noun. */
+export function isAnaphoric(tokens) {
+  const termIndex = tokens.findIndex((token) => token.term);
+  if (termIndex === -1) return findAmountIndex(tokens) === -1;
+  return (
+    findPhrase(tokens, PRONOUNS)?.start < termIndex ||
+    (termIndex > 1 && matchPhraseAt(tokens, 0, DEMONSTRATIVES) !== null)
+  );
+}
+
+function hasPrepositionPrefix(token) {
+  const { normalized, term } = token;
+  if (!HEBREW_PREPOSITION_PREFIX.test(normalized) || isUnprefixedTaskNoun(token)) return false;
+  return term[0] !== normalized[0] || normalized.startsWith('מה') || getTaskNounKind(token) !== null;
+}
+
+/** Tells whether a known object is left out ("אביא לטיול", "I'll pick up from the shop") or is a suffix ("להחזירו"). */
+export function hasImpliedObject({ lemma, category }, verbToken, tokens) {
+  if (!verbToken) return false;
+  const isTransitive = TRANSITIVE_CATEGORIES.includes(category) && !HEBREW_REFLEXIVE_INFINITIVE.test(lemma);
+  const start = tokens.findIndex((token) => !token.date);
+  const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, PREPOSITIONS) !== null;
+  if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;
+  if (verbToken.normalized.startsWith(lemma.slice(0, -1)) && verbToken.normalized.length > lemma.length) return true;
+  const words = tokens.filter((token) => token.term);
+  const endsWithVerb = words.at(-1)?.verbs.length > 0 && words.at(-1).normalized.startsWith('ו');
+  if (endsWithVerb && (words.length === 1 || (words.length === 2 && words[0].normalized.startsWith('ל')))) return true;
+  if (!isTransitive || words.length === 0 || tokens.some((token) => HEBREW_OBJECT_MARKER.test(token.normalized)))
+    return false;
+  const hasLaterObject = words.slice(1).some(isUnprefixedTaskNoun);
+  return (
+    !hasLaterObject &&
+    (startsWithPreposition || (words.length <= MAX_ADVERBIAL_LENGTH && hasPrepositionPrefix(words[0])))
+  );
+}
