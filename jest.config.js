@@ -19,4 +19,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { testTimeout: 120_000, projects: [createProject('ios'), createProject('android')] };
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 120_000,
+  // Each test file loads React Native again, so a worker is restarted before it exhausts its heap.
+  workerIdleMemoryLimit: '1500MB',
+};
