@@ -3,7 +3,7 @@ import { CURRENCY_SYMBOL } from './amounts.js';
 import { hasImpliedObject, isAnaphoric } from './anaphora.js';
 import { ACTION_TERMINATORS, COMPLEMENTIZERS, COMPOUNDS, CONJUNCTIONS, PRONOUNS, TITLE_NOISE } from './cues.js';
 import { isConjunctionAt, readEnumeration } from './enumeration.js';
-import { getImpliedLemma, getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
+import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 
 const MAX_LINK_TERM_COUNT = 80;
 const MAX_COMPLEMENTIZER_DISTANCE = 6;

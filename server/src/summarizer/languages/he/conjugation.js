@@ -49,7 +49,7 @@ export function conjugateHebrewVerb([infinitive, future, present, past, passive]
 /** The shapes of the forms that can state a task. The first group of each is the future stem. */
 const VERB_SHAPES = [
   { pattern: /^ו?ת(.{3,})ו$/, tense: 'imperative', subject: 'listeners' },
-  { pattern: /^ו?א(.{3,})$/, tense: 'future', subject: 'speaker' },
+  { pattern: /^ו?א(.{3,})(?<!ת|תי|נו)$/, tense: 'future', subject: 'speaker' },
   { pattern: /^[וש]?[ית](.{3,}?)[יו]?$/, tense: 'future', subject: null },
   { pattern: /^מ(.{3,}?)[תה]?$/, tense: 'present', subject: null },
 ];
