@@ -12,3 +12,13 @@ input:focus,
 textarea:focus {
   outline: none;
 }
+
+/* In a wide window the app keeps the width of a large phone. */
+#root {
+  max-width: 430px;
+  margin-inline: auto;
+}
+
+body {
+  background: #cfd2c4;
+}
