@@ -129,6 +129,7 @@ for (const text of [
   'How are you all?',
   'Why is it always raining 😂',
   'מה נשמע חברים?',
+  'ראיתם בכמה נמכרה הדירה?',
   'מי היה מאמין שכבר חורף?',
 ]) {
   test(`"${text}" is not a real question`, () => assert.deepEqual(extractTitles('question', [text]), []));
