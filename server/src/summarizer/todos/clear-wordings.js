@@ -65,6 +65,10 @@ const CLEAR_WORDINGS = [
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'hasNearbyDeadline'] },
   { forms: ['pluralImperative', 'deadline'], features: ['isForSender', 'hasTaskNoun'], exception: 'followsQuestion' },
 
+  // "Please move your cars", "Everyone needs to pay $50"
+  { forms: ['polite', 'everyone'], features: ['isInShortChat', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['assignment', 'instruction', 'favor', ...GROUP_IMPERATIVES], features: ['isInShortChat', 'isPayment'] },
+
   // "1. Book the bus"
   { forms: [...NEEDS, 'imperative'], features: ['isListItem', 'isConcreteVerb'] },
   { forms: ['neededThing'], features: ['isListItem', 'hasTaskNoun'] },

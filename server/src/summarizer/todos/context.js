@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 
 const MAX_CONTINUATION_DELAY_MS = 5 * MINUTE_MS;
+const MAX_SHORT_CHAT_LENGTH = 50;
 const MAX_CONVERSATION_GAP_MS = 6 * HOUR_MS;
 const PRECEDING_TURN_COUNT = 5;
 const FOLLOWING_TURN_COUNT = 4;
@@ -80,3 +81,6 @@ export function isThankedBy(context, message, sender) {
   const [next] = listFollowingTurns(context, message);
   return next?.message.sender === sender && sender !== message.sender && next.markers.has('thanks');
 }
+
+/** A short chat has no room for the replies and reports that the model expects, so wording counts for more. */
+export const isShortChat = ({ turns }) => turns.length <= MAX_SHORT_CHAT_LENGTH;

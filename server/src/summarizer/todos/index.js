@@ -1,6 +1,7 @@
 import { analyzeTurns } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
 import { createModel } from '../text/model.js';
+import { isShortChat } from './context.js';
 import { buildDetail } from './detail.js';
 import { findDueDate } from './due-date.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
@@ -10,17 +11,14 @@ import { buildTitle } from './title.js';
 import { TodoStore } from './todo-store.js';
 import { WEIGHTS } from './weights.js';
 
-/**
- * The model expects replies and reports, for which a short chat has no room, so clear wording counts for more there.
- */
-const MIN_CLEAR_TODO_SCORES = { shortChat: -2.5, longChat: -0.5 };
-const MAX_SHORT_CHAT_LENGTH = 50;
+/** The least log-odds at which a clearly worded to-do is kept. */
+const MIN_CLEAR_TODO_SCORES = { shortChat: -3, longChat: -0.5 };
 const TRAINED_MODEL = createModel(WEIGHTS);
 
 function isRealTask(context, todo, dueDate) {
   const features = getTodoFeatures(context, todo, dueDate);
   const { shortChat, longChat } = MIN_CLEAR_TODO_SCORES;
-  const minClearScore = context.turns.length <= MAX_SHORT_CHAT_LENGTH ? shortChat : longChat;
+  const minClearScore = isShortChat(context) ? shortChat : longChat;
   return context.model.score('todo', todo, features) >= (features.isClear ? minClearScore : 0);
 }
 

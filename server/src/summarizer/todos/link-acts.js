@@ -1,8 +1,9 @@
 import { collectLinkTerms } from '../acts/action.js';
+import { DAY_MS } from '../text/time.js';
 import { findAntecedent } from './antecedent.js';
 import { listPrecedingSentences } from './context.js';
 import { getActLinkFeatures } from './features/act-link-features.js';
-import { isStale } from './features/link-features.js';
+import { getTimingFeatures, isStale } from './features/link-features.js';
 import { releaseExcusedTodo } from './hand-over.js';
 import { canLink } from './link-constraints.js';
 import { isLikely, isNear, isPlausible } from './todo.js';
@@ -88,10 +89,23 @@ function getMinLinkScore(act, candidates) {
   return type === 'commitment' && isAnswer ? MIN_ANSWER_LINK_SCORE : MIN_LINK_SCORE;
 }
 
+/** Tells whether `act` promises, for a new day, what another member took on for a day that has long passed. */
+function isNewOccurrence(context, todo, { type, turn }) {
+  const isHeldByOther = todo.status === 'accepted' && !todo.isReleased && todo.assignee !== turn.message.sender;
+  return (
+    type === 'commitment' &&
+    isHeldByOther &&
+    turn.dueDates.length > 0 &&
+    turn.message.timeMs - todo.lastMessage.timeMs > DAY_MS &&
+    getTimingFeatures(context, todo, turn).isOverdue
+  );
+}
+
 function listCandidates(context, act) {
   const { store } = context;
   const { turn, utterance, action } = act;
-  const isLinkable = (todo) => canLink(store, todo, act) && !isStale(context, todo, turn);
+  const isLinkable = (todo) =>
+    canLink(store, todo, act) && !isStale(context, todo, turn) && !isNewOccurrence(context, todo, act);
   // In "I'll file the claim, it'll be in by Sunday", the pronoun stands for the task of its own message.
   const continuesTask = (other) => other.turn === turn && other.type === act.type && isLikely(other);
   const ownTodos = action.isAnaphoric

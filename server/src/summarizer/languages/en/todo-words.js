@@ -72,6 +72,7 @@ export const IDIOMS = parseList(`
   get back to, get over|used|lost|ready|there|home|going, get some rest|sleep, look forward|at that|at this|at us|at you|like|who|what
   hang on|in, bring it on, make it|sense|do, tell me about it, tell me|you, call it, check it|this out, check out, give up, pass on, do not, do you|we|i|they
   take that|a bow|a guess, mind you, send help|love|hugs|pics|photos, give him|her|them my|our|a love|hug|kiss|best, do my|your|our best, drive safe|safely|carefully
+  give|send my|our love|regards|best
   find attached, please note, note, see, enjoy, imagine, guess, trust, ignore, think, say, kill, die, cry, steal, marry, quit, miss, win, lose, pray
   be late|fine|ok|honest|careful|good|nice|aware|back|home|away|quiet, have a good|great|lovely|nice|safe|wonderful, have fun, wait, listen, stop, give me a|until
   warn you, hear, notice, do that i

@@ -6,7 +6,7 @@ import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { getDate } from '../../dates/wall-clock.js';
 import { hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
-import { isContinuation, isOffer, listFollowingTurns, listPrecedingTurns } from '../context.js';
+import { isContinuation, isOffer, isShortChat, listFollowingTurns, listPrecedingTurns } from '../context.js';
 import { isLikely } from '../todo.js';
 
 const SHORT_MESSAGE_LENGTH = 7;
@@ -88,6 +88,7 @@ function getSharedFeatures(context, act, following) {
     isMentionedLater: isMentionedLater(context, act),
     isReportedLater: isReportedLater(context, act),
     isImmediate: utterance.markers.includes('immediate') && dates.length === 0,
+    isInShortChat: isShortChat(context),
     isJoke: markers.has('joke'),
     isDismissed: hasMarker(following, 'dismissal') || utterance.markers.includes('cancellation'),
   };
