@@ -13,11 +13,17 @@ const MAX_COMPLEMENT_DISTANCE = 3;
 const LEADING_CUES = ['verdict', 'choice', 'reversal', 'proposal'];
 const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש(?!ל[יוהךנכ]|ל$)..)/;
+const DIGIT = /\d/;
 const HEBREW_CONJUNCTION = /^ו(?!ו|עד)/;
 
 const isContentToken = (token) => Boolean(token.term || token.date) || token.kind === 'number';
 const hasContent = (tokens) => tokens.some(isContentToken);
 const removeEmoji = (tokens) => tokens.filter((token) => token.kind !== 'emoji');
+
+/** Matches "£5 per family", which has no keyword. */
+export function statesAmount(tokens) {
+  return tokens.some((token) => token.term) && tokens.some(({ text, date }) => !date && DIGIT.test(text));
+}
 
 export function endsWithConclusion(tokens) {
   const lastIndex = tokens.findLastIndex((token) => token.kind !== 'emoji');

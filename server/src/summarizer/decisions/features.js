@@ -2,7 +2,9 @@ import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
 import { measureLength } from '../threads/passages.js';
 import { isNoun } from '../threads/keywords.js';
+import { isCitedByEvent } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
+import { statesAmount } from './content.js';
 import { ALTERNATIVE_WORDS, OWN_VERDICTS } from './cues.js';
 import { getStance, isAgreement } from './discussion.js';
 import { getForm, listAnnouncingCues } from './statements.js';
@@ -59,6 +61,7 @@ export function describeDiscussion(statement, keywords, discussion, statementsBy
     followsOfferedChoice: precedingInThread.some(offersChoice),
     priorSupportCount: countSenders(precedingInThread.slice(-NEAR_POST_COUNT).filter(isAgreement)),
     supportCount,
+    isOpposed,
     isLaughedAt: replies.slice(0, REACTION_COUNT).some((reply) => hasPhrase(reply.message.tokens, LAUGHTER)),
     isSupportedProposal: isProposal && !isOpposed && supportCount >= MIN_SUPPORTER_COUNT,
     isClosedProposal: isProposal && !isOpposed && supportCount > 0 && following.some(closesDiscussion),
@@ -72,4 +75,20 @@ export function isExplicitDecision({ wording, discussion }) {
   // An accepted proposal with a date is an event.
   if (discussion.isSupportedProposal || discussion.isClosedProposal) return !hasDate;
   return EXPLICIT_FORMS.includes(form) && !isQuestion && !hasDoubt && !isPersonal;
+}
+
+/** Matches what suffices in a short chat: a proposal that one member accepts, a rule, or a summing-up of the replies. */
+export function isLikelyDecision({ wording, discussion }, { content }, post) {
+  const { form, isQuestion, isConclusion, hasDoubt, isPersonal, hasLaughter, hasNoKeyword, hasDate } = wording;
+  const { isLaughedAt, isOpposed, supportCount, priorSupportCount, echoCount, followsOfferedChoice } = discussion;
+  if (hasLaughter || isLaughedAt || isQuestion || hasDoubt || isOpposed || isCitedByEvent(post)) return false;
+  if (hasNoKeyword && !statesAmount(content)) return false;
+  const followsDiscussion = priorSupportCount > 0 || followsOfferedChoice;
+  if (form === 'proposal') return !hasDate && (supportCount > 0 || (isConclusion && !post.hasQuestion));
+  if (isPersonal) return false;
+  if (form === 'rule') return true;
+  if (hasDate) return false;
+  return form === 'conclusion'
+    ? followsDiscussion && (echoCount > 0 || hasNoKeyword)
+    : followsDiscussion || echoCount > 0;
 }

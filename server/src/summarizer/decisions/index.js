@@ -1,8 +1,12 @@
 import { buildItem } from '../text/build-item.js';
 import { flatMapArray, mapArray } from '../text/collections.js';
+import { matchPhraseAt } from '../text/phrases.js';
+import { isShortChat } from '../threads/posts.js';
 import { capitalize } from '../threads/wording.js';
+import { statesAmount } from './content.js';
+import { SUBSTITUTION_ENDINGS } from './cues.js';
 import { findDiscussion, isAgreement } from './discussion.js';
-import { describeDiscussion, describeWording, isExplicitDecision } from './features.js';
+import { describeDiscussion, describeWording, isExplicitDecision, isLikelyDecision } from './features.js';
 import { mergeDecisions } from './merge.js';
 import { readPollDecision } from './polls.js';
 import { listStatements } from './statements.js';
@@ -14,14 +18,18 @@ const MIN_DECISION_SCORE = -0.5;
 function readStatementDecision(statement, conversation, statementsByIndex) {
   const { sentence, content, cues } = statement;
   const keywords = conversation.listKeywords(content);
-  // Without a cue or a keyword, "ok, see you at 5" is only an acknowledgement.
-  if (content.length === 0 || (keywords.length === 0 && cues.size === 0)) return null;
+  // Without a cue, a keyword or an amount, "ok, see you at 5" is only an acknowledgement.
+  if (content.length === 0 || (keywords.length === 0 && cues.size === 0 && !statesAmount(content))) return null;
   const discussion = findDiscussion(sentence.message, conversation);
   const wording = describeWording(statement, keywords);
   const features = { wording, discussion: describeDiscussion(statement, keywords, discussion, statementsByIndex) };
   const score = conversation.model.score('decision', statement, features);
-  const isDecision = score >= MIN_DECISION_SCORE || isExplicitDecision(features);
-  if (!isDecision && (!cues.has('reversal') || cues.has('personal'))) return null;
+  const isDecision =
+    score >= MIN_DECISION_SCORE ||
+    isExplicitDecision(features) ||
+    (isShortChat(conversation.posts) && isLikelyDecision(features, statement, discussion.post));
+  const mayOverride = cues.has('reversal') || (cues.has('replacement') && cues.has('outcome') && !sentence.isQuestion);
+  if (!isDecision && (!mayOverride || cues.has('personal'))) return null;
 
   const { form, hasSeveralCues } = wording;
   const { title, detail } = writeDecision(statement, keywords, discussion, conversation);
@@ -34,7 +42,9 @@ function readStatementDecision(statement, conversation, statementsByIndex) {
     keywords,
     sources: agreement ? [sentence, agreement.message] : [sentence],
     poll: null,
+    amountUnit: keywords.length === 0 && statesAmount(content) ? content.findLast((token) => token.term).term : null,
     isTentative: !isDecision || (form === 'reversal' && !hasSeveralCues),
+    replacesPrevious: content.length > 1 && matchPhraseAt(content, content.length - 1, SUBSTITUTION_ENDINGS) !== null,
     change: ['reversal', 'replacement'].find((label) => cues.has(label)),
   };
 }

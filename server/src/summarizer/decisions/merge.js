@@ -3,6 +3,7 @@ import { isNoun } from '../threads/keywords.js';
 
 const MAX_CONFIRMATION_DELAY_MS = 5 * DAY_MS;
 const MAX_CONFIRMATION_DISTANCE = 60;
+const MAX_RECENT_DISTANCE = 10;
 const MAX_ADJACENT_DISTANCE = 15;
 const MAX_LOOKBACK_DECISION_COUNT = 20;
 const MAX_SOURCE_COUNT = 6;
@@ -19,6 +20,8 @@ const MIN_SHARED_KEYWORD_SHARE = 0.5;
  * @property {{ voteCount: number, totalVoteCount: number } | null} poll
  * @property {import('../threads/keywords.js').Keyword[]} [rejectedKeywords] Those of a poll's losing options.
  * @property {boolean} isTentative It is an item only if it merges with another decision.
+ * @property {string | null} [amountUnit] The last term of a decision that is only an amount: "£5 per family".
+ * @property {boolean} [replacesPrevious] Ends with one of SUBSTITUTION_ENDINGS.
  * @property {'reversal' | 'replacement'} [change] The cue that it overrides an earlier decision.
  */
 
@@ -30,6 +33,7 @@ function isRestatement(earlier, later, { posts }) {
   const distance = getDistance(earlier, later);
   const delayMs = later.message.timeMs - earlier.message.timeMs;
   if (distance > MAX_CONFIRMATION_DISTANCE || delayMs > MAX_CONFIRMATION_DELAY_MS) return false;
+  if (later.amountUnit && later.amountUnit === earlier.amountUnit && distance <= MAX_RECENT_DISTANCE) return true;
 
   const isVague = !later.keywords.some(isNoun) && later.keywords.length <= 1 && later.form !== 'poll';
   const isAdjacent =
@@ -47,7 +51,10 @@ function isOverridden(earlier, later, { posts }) {
   if (!later.change || getDistance(earlier, later) === 0) return false;
   const { keywords } = posts[later.message.index];
   const isExplicit = later.change === 'reversal';
-  if (earlier.keywords.some((keyword) => keywords.includes(keyword) && (isExplicit || isNoun(keyword)))) return true;
+  const isRecent = getDistance(earlier, later) <= MAX_RECENT_DISTANCE;
+  if (isRecent && later.replacesPrevious && !later.isTentative) return true;
+  const identifiesDecision = (keyword) => isExplicit || isNoun(keyword) || (isRecent && keyword.kind !== 'verb');
+  if (earlier.keywords.some((keyword) => keywords.includes(keyword) && identifiesDecision(keyword))) return true;
   const sharesSubject = earlier.keywords.some((keyword) => keywords.includes(keyword.subjects[0]));
   return isExplicit && (sharesSubject || posts[earlier.message.index].thread === posts[later.message.index].thread);
 }

@@ -62,18 +62,24 @@ function isConclusion({ tokens, clauses }) {
 
 /** Tells cheaply whether `sentence` can be a statement, which most cannot. */
 function mayBeStatement(sentence) {
-  const isStatementCue = ({ label }) => label === 'proposal' || ANNOUNCING_CUES.includes(label);
+  const isStatementCue = ({ label }) => label === 'proposal' || label === 'plan' || ANNOUNCING_CUES.includes(label);
   return isConclusion(sentence) || findPhrases(sentence.tokens, DECISION_CUES).some(isStatementCue);
 }
 
 function analyzeSentence(sentence) {
   const matches = findPhrases(sentence.tokens, DECISION_CUES).filter((match) => isCueInPosition(sentence, match));
   const cues = new Set(mapArray(matches, (match) => match.label));
+  if (sentence.hasQuestionMark && matches[0]?.label === 'plan' && matches[0].start === 0) cues.add('proposal');
+  if (cues.has('plan') && cues.has('replacement') && !cues.has('proposal')) cues.add('outcome');
   return { sentence, matches, cues, isConclusion: isConclusion(sentence), content: findContent(sentence, matches) };
 }
 
 const isCandidate = (statement) =>
   statement.isConclusion || statement.cues.has('proposal') || isAnnouncement(statement);
+
+/** Matches "Scrap that, the minibus is too expensive", which leaves the new choice to the next sentence. */
+const isReasonForReversal = (statement) =>
+  statement.cues.has('reversal') && statement.cues.has('obstacle') && listAnnouncingCues(statement).length === 1;
 
 /** Returns the neighbour that a sentence without content announces, as in "Dad and I talked. No fryer." */
 function findAnnouncedNeighbour(statements, index) {
@@ -104,6 +110,11 @@ export function listStatements(message) {
   const statements = mapArray(sentences, analyzeSentence);
 
   const kept = statements.filter((statement, index) => {
+    const next = statements[index + 1];
+    if (next && isReasonForReversal(statement) && findAnnouncedNeighbour(statements, index) === next) {
+      next.cues.add('reversal');
+      return false;
+    }
     // "The board voted last night" has a date, but no content.
     if (statement.content.some((token) => !token.date || token.date.value > message.sentAt)) return true;
     const neighbour = findAnnouncedNeighbour(statements, index);

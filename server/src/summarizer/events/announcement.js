@@ -2,7 +2,7 @@ import { isSameConversation } from './conversation.js';
 import { createEvent } from './event-state.js';
 import { MIN_CANDIDATE_SCORE, scoreMention } from './evidence.js';
 
-const MAX_LEAD_IN_COUNT = 3;
+const MAX_LEAD_IN_COUNT = 5;
 
 /** Matches "Are we doing the potluck?" before "12/12, 6pm". */
 function suppliesName(leadIn, mention) {
@@ -43,13 +43,20 @@ function completeMention(mention, leadIn) {
   return suppliesNameAndDay(leadIn, mention) ? { ...mention, keyword, name, day, date, isAnswer: true } : null;
 }
 
+/** Matches "Movie night Friday?" before "yes!". A later message can then add the time. */
+function isAcceptedProposal({ keyword, responders }) {
+  if (!keyword || keyword.isBackground || keyword.category === 'unlisted' || !responders) return false;
+  return responders.accepting.length > 1 && responders.objecting.length === 0;
+}
+
 /** Returns the EventState that `mention` announces, alone or with one of the earlier `unlinkedMentions`, or null. */
 export function startEvent(mention, unlinkedMentions) {
   const leadIn = unlinkedMentions
     .slice(-MAX_LEAD_IN_COUNT)
     .findLast((earlier) => isSameConversation(earlier.message, mention.message) && completeMention(mention, earlier));
   const announcement = leadIn ? completeMention(mention, leadIn) : mention;
-  if ((!announcement.day && !mention.isDateOpen) || scoreMention(announcement) < MIN_CANDIDATE_SCORE) return null;
+  if (!announcement.day && !mention.isDateOpen) return null;
+  if (scoreMention(announcement) < MIN_CANDIDATE_SCORE && !isAcceptedProposal(mention)) return null;
 
   const event = createEvent(announcement);
   if (leadIn) event.sources.unshift(leadIn);

@@ -14,16 +14,27 @@ export function isFromOrganizer({ message }, event) {
   return event.organizers.has(message.sender);
 }
 
-/** Matches "can we do Saturday?" if the organizer of `event` answers "sure". */
-function isAcceptedCounterProposal({ day, anchor, responders, message }, event) {
-  if (!responders?.accepting.includes(event.mentions[0].message.sender)) return false;
-  const asksOnlyForDay = anchor.clauses.some(({ dates, terms }) => dates.includes(day) && terms.length === 0);
-  return asksOnlyForDay && isSameConversation(event.sources.at(-1).message, message);
+/** Matches "can we do Saturday?" and "can we do 8 instead?" if the organizer accepts it, or asks and several accept. */
+function isAcceptedCounterProposal({ day, time, anchor, responders, message }, event) {
+  if (!responders) return false;
+  const { accepting, objecting } = responders;
+  const organizer = event.mentions[0].message.sender;
+  const isAccepted =
+    message.sender === organizer ? accepting.length > 1 && objecting.length === 0 : accepting.includes(organizer);
+  if (!isAccepted) return false;
+  const asksOnlyForDate = anchor.clauses.some(
+    ({ dates, terms, tokens }) => dates.includes(day ?? time) && terms.length <= Number(hasChangeCue(tokens)),
+  );
+  return asksOnlyForDate && isSameConversation(event.sources.at(-1).message, message);
 }
 
 /** "It's cancelled" and "make it 7" are about `event`, but "hoodies cancelled" and "quiet hours start at 10" are not. */
 function hasOwnSubject({ act, anchor, time, place }, event) {
-  const clause = anchor.clauses.find(({ dates }) => dates.includes(time)) ?? anchor;
+  const statesUpdate = ({ dates, tokens }) =>
+    dates.includes(time) ||
+    (act === 'cancellation' && findCues(tokens).has('cancellation')) ||
+    (place?.isDestination && hasChangeCue(tokens));
+  const clause = anchor.clauses.find(statesUpdate) ?? anchor;
   const knownTerms = [place, event.place, event.name].flatMap((known) => known?.terms ?? []);
   const ownTermCount = clause.terms.filter((term) => !knownTerms.includes(term)).length;
   return ownTermCount > (act === 'cancellation' ? 1 : MAX_UPDATE_TERM_COUNT);
@@ -36,6 +47,7 @@ export function mayUpdate(mention, event) {
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
   if (sharesConcept(mention, event)) return true;
+  if (act === 'change' && mention.isDateOpen && isFromOrganizer(mention, event)) return true;
   if (!day && (event.isCancelled || hasOwnSubject(mention, event))) return false;
   if (cues.has('confirmation') || (day && cues.has('start'))) return true;
   if (passageCues.has('task') && !(day && cues.has('rescheduling'))) return false;
@@ -104,6 +116,7 @@ export function mayChangeDay(mention, event) {
 export function mayChangeTime(mention, event) {
   const { time, cues, anchor } = mention;
   if (mayChangeDay(mention, event) || cues.has('confirmation')) return true;
+  if (mention.act === 'proposal') return isAcceptedCounterProposal(mention, event);
   if (mention.act !== 'statement' || cues.has('sideTime')) return false;
   if (cues.has('start') || isSubjectOf(time, mention, event)) return true;
   return anchor.terms.length === 0 && isLaterStatementByOrganizer(mention, event);

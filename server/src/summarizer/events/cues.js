@@ -39,15 +39,17 @@ export function hasChangeCue(tokens) {
   return cues.has('rescheduling') || cues.has('alteration');
 }
 
+export const isConclusionWord = (token) => CONCLUSION_WORDS.includes(token?.normalized);
+
 /** Tells whether `clause` states the outcome of its sentence: "7 was full, so we're on at 8". */
 export function isConclusion(clause) {
-  return clause !== clause.sentence.clauses[0] && CONCLUSION_WORDS.includes(clause.tokens[0].normalized);
+  return clause !== clause.sentence.clauses[0] && isConclusionWord(clause.tokens[0]);
 }
 
 /** Matches a `sentence` that ends a discussion with a date: "8:15 then", "אז בשלישי". */
 export function settlesDate({ tokens, terms, dates, isQuestion }) {
   if (dates.length === 0 || terms.length > 0 || isQuestion) return false;
-  const isMarked = [tokens[0], tokens.at(-1)].some(({ normalized }) => CONCLUSION_WORDS.includes(normalized));
+  const isMarked = [tokens[0], tokens.at(-1)].some(isConclusionWord);
   return isMarked && tokens.filter(({ date }) => !date).length <= MAX_SETTLING_WORD_COUNT;
 }
 

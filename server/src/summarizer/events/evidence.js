@@ -48,16 +48,25 @@ const MENTION_WEIGHTS = {
 const RESPONSE_WEIGHTS = {
   isNamedAgain: 0.5,
   isNamedByOthers: 0.5,
+  isCancelledByName: 0.5,
   isAcceptedProposal: 1,
   isUnansweredProposal: -2,
   isRejectedProposal: -10,
 };
 
+const isDisruptionPredicate = (keyword) => keyword?.category === 'disruption' && keyword.isPredicate;
+
 /** Matches a sentence of nothing but a name and a day: "The party is on Friday", "ביום ראשון אין גן". */
 function isPlainStatement({ act, anchor, keyword, name, day, time }) {
   if (act !== 'statement' || !name || time || keyword.isBackground || !keyword.clause.dates.includes(day)) return false;
   const hasQuestion = anchor.message.sentences.some((sentence) => sentence.isQuestion);
-  return !hasQuestion && anchor.dates.length === 1 && anchor.terms.every((term) => name.terms.includes(term));
+  // A disruption usually comes with its reason: "The pool is closed on Friday because of a leak".
+  const statesDisruption = isDisruptionPredicate(keyword) && day.kind === 'weekday' && !name.isBare;
+  return (
+    !hasQuestion &&
+    anchor.dates.length === 1 &&
+    (statesDisruption || anchor.terms.every((term) => name.terms.includes(term)))
+  );
 }
 
 function describeName(mention) {
@@ -86,8 +95,10 @@ function describeDetails({ day, time, place, message, isDateOpen }) {
 }
 
 /** In "saw it on Sunday" the weekday is the last one, although the date stage reads it as the next. */
-function isPastReport({ anchor, day, time, cues }) {
+function isPastReport({ anchor, day, time, cues, keyword }) {
   if (cues.has('past')) return true;
+  // In "the pool is closed on Friday", the verb is a participle.
+  if (isDisruptionPredicate(keyword)) return false;
   if (day?.kind !== 'weekday' || time || cues.has('confirmation') || cues.has('rescheduling')) return false;
   const clause = anchor.clauses.find((candidate) => candidate.dates.includes(day));
   return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
@@ -142,6 +153,7 @@ export function scoreEvent(event) {
   const responseScore = sumWeights(RESPONSE_WEIGHTS, {
     isNamedAgain: repeats.length > 0,
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
+    isCancelledByName: repeats.some(({ act }) => act === 'cancellation'),
     isAcceptedProposal: netAgreement > 1,
     isUnansweredProposal: netAgreement === 0,
     isRejectedProposal: netAgreement < 0,

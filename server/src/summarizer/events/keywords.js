@@ -9,6 +9,7 @@ import {
   getMatchedPrefix,
   matchPhraseBefore,
 } from '../text/phrases.js';
+import { isConclusionWord } from './cues.js';
 import { isNameWord } from './names/name-words.js';
 import { matchVenueAt } from './places/place.js';
 import { isJoinedToNext } from './words.js';
@@ -20,7 +21,7 @@ import { isJoinedToNext } from './words.js';
  * @property {'occasion' | 'meeting' | 'activity' | 'appointment' | 'disruption' | 'themed' | 'unlisted'} category
  * @property {boolean} isPredicate
  * @property {boolean} isBackground Only describes something else: "before practice", "class picnic".
- * @property {boolean} isNegated As in "no practice tomorrow".
+ * @property {boolean} isNegated As in "no practice tomorrow" and "so no quiz".
  * @property {string} prefix Its Hebrew prefix.
  * @property {import('../text/spans.js').Span} clause
  * @property {number} start Index into `clause.tokens`.
@@ -76,7 +77,8 @@ function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) 
   const hasBackgroundMarker = prefix.includes('מ') || matchPhraseBefore(tokens, start, BACKGROUND_MARKERS) !== null;
   const isModifier = clause.language === 'en' && nextMatch?.start === end && isStrongNoun(nextMatch);
   const isBackground = hasBackgroundMarker || isModifier || isPurposeOf(previousMatch, clause, start, prefix);
-  const isNegated = dates.length > 0 && matchPhraseBefore(tokens, start, NEGATIONS) !== null;
+  const negation = matchPhraseBefore(tokens, start, NEGATIONS);
+  const isNegated = negation !== null && (dates.length > 0 || isConclusionWord(tokens[negation.start - 1]));
   return { concept, category, isPredicate, isBackground, isNegated, prefix, clause, start, end };
 }
 

@@ -44,15 +44,18 @@ function isPlainAnswer(question, post, members) {
 function opensWithChoice({ post, tokens, cues, type }, reply) {
   if (!cues.has('alternative')) return type === 'polar' && reply.passage === post.passage && saysYesOrNo(reply);
   const [opening] = reply.message.tokens;
-  return !opening.isStopWord && tokens.some(({ forms }) => forms.includes(opening.normalized));
+  const mayBeOption = !opening.isStopWord || reply.message.tokens.length === 1;
+  return mayBeOption && tokens.some(({ forms }) => forms.includes(opening.normalized));
 }
+
+const namesOption = (question, reply) => question.cues.has('alternative') && measureOverlap(question, reply) > 0;
 
 /** Matches a first `reply` that is terse and fits, opens with a choice, or ends with the asker's name. */
 function isDirectAnswer(question, reply, members) {
   const { tokens } = reply.message;
   if (tokens.length === 0) return false;
   return (
-    (isTerse(reply) && getAnswerForm(question, reply, members) === 'fitting') ||
+    (isTerse(reply) && (getAnswerForm(question, reply, members) === 'fitting' || namesOption(question, reply))) ||
     opensWithChoice(question, reply) ||
     members.matchNameAt(tokens, tokens.length - 1)?.sender === question.post.message.sender
   );

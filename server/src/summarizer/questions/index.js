@@ -1,4 +1,5 @@
 import { buildItem } from '../text/build-item.js';
+import { isShortChat } from '../threads/posts.js';
 import { capitalize, formatSentence, formatTokens } from '../threads/wording.js';
 import { isOnlyEchoed, isPlainlyAnswered } from './answers.js';
 import { describeQuestion, isPlainlyOpen } from './features.js';
@@ -7,8 +8,6 @@ import { findReplies, measureOverlap } from './replies.js';
 
 /** A missed question costs a reader more than one that turns out to be answered, so less than even odds suffice. */
 const MIN_SCORE_BY_LANGUAGE = { en: -1.3, he: -0.4 };
-/** The weights are fitted to long chats, where most questions that nobody replies to are banter. */
-const MAX_SHORT_CHAT_LENGTH = 40;
 const MIN_REPEAT_OVERLAP = 0.7;
 const MAX_LOOKBACK_QUESTION_COUNT = 20;
 const MAX_TITLE_LENGTH = 110;
@@ -21,7 +20,7 @@ function isOpen(question, conversation, decisionIndexes) {
   // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
   const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + conversation.banterLevel);
   if (model.score('question', question, features) >= minScore || isOnlyEchoed(replies)) return true;
-  return posts.length <= MAX_SHORT_CHAT_LENGTH && isPlainlyOpen(features);
+  return isShortChat(posts) && isPlainlyOpen(features);
 }
 
 /** Groups the times that one question was asked. */

@@ -14,6 +14,7 @@ import { opensWithInversion } from './inversion.js';
 
 const MIN_TOKEN_COUNT = 3;
 const COMPLETE_TERM_COUNT = 2;
+const HEBREW_DEFINITE_NOUN = /^ה../;
 const FACT_TYPES = ['time', 'amount', 'place'];
 
 /**
@@ -66,8 +67,13 @@ function measureCompleteness({ terms, isQuestion }) {
 /** Without a content word, only a complete question such as "What time do they get back?" is clear on its own. */
 function isSelfContained({ hasQuestionMark }, tokens, type) {
   if (!tokens.some((token) => token.term)) return FACT_TYPES.includes(type) && tokens.length >= MIN_TOKEN_COUNT;
-  // Hebrew needs no auxiliary, subject or article: "צריך ויזה?".
-  const isShortForm = hasQuestionMark && matchPhraseAt(tokens, 0, IMPERSONAL_OPENINGS) !== null;
+  // Hebrew needs no auxiliary, subject or copula: "צריך ויזה?", "הצהרון פתוח?".
+  const isNominalSentence =
+    tokens.length > 1 &&
+    HEBREW_DEFINITE_NOUN.test(tokens[0].normalized) &&
+    !HEBREW_DEFINITE_NOUN.test(tokens[1].normalized) &&
+    tokens.every((token) => token.term);
+  const isShortForm = hasQuestionMark && (isNominalSentence || matchPhraseAt(tokens, 0, IMPERSONAL_OPENINGS) !== null);
   return tokens.length >= MIN_TOKEN_COUNT || isShortForm;
 }
 

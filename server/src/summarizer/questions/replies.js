@@ -2,7 +2,7 @@ import { collectLabels } from '../text/cue-tables.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
-import { getDelayMs, listFollowingPosts } from '../threads/posts.js';
+import { getDelayMs, isCitedByEvent, listFollowingPosts } from '../threads/posts.js';
 import { ANSWER_CUES, ANSWER_OPENINGS, COURTESIES } from './cues.js';
 
 const MAX_REPLY_DISTANCE = 8;
@@ -56,12 +56,28 @@ function isStatement(post) {
   return !isOnlyQuestion && !isNonAnswer(post);
 }
 
+/** Matches "It's Wednesday, not Tuesday" after a `question` that is about neither a time nor a place. */
+function isUnrequestedEventUpdate({ type, sentence }, post) {
+  if (type === 'time' || type === 'place' || sentence.dates.length > 0) return false;
+  return post.message.dates.length > 0 && isCitedByEvent(post);
+}
+
+/** Matches "They start on Monday" after "When can they start?": a date with no term that `question` lacks. */
+function givesRequestedTime({ type, sentence }, { message: { dates, sentences } }) {
+  return type === 'time' && dates.length > 0 && sentences[0].terms.every((term) => sentence.terms.includes(term));
+}
+
 /** Tells whether `post` turns from `question` to another matter, which takes over the replies that follow. */
 function changesSubject(question, post, decisionIndexes) {
   const { index, tokens, sentences } = post.message;
   if (sentences[0]?.isQuestion) return !isNonAnswer(post);
   if (question.asksForChoice || question.cues.has('request') || saysYesOrNo(post)) return false;
-  const isNews = post.newItemType || decisionIndexes.has(index) || matchPhraseAt(tokens, 0, SUBJECT_SHIFTS);
+  if (givesRequestedTime(question, post)) return false;
+  const isNews =
+    post.newItemType ||
+    decisionIndexes.has(index) ||
+    isUnrequestedEventUpdate(question, post) ||
+    matchPhraseAt(tokens, 0, SUBJECT_SHIFTS);
   const isShared = (keyword) =>
     keyword.kind !== 'verb' && keyword.kind !== 'subject' && post.keywords.includes(keyword);
   return Boolean(isNews) && !question.post.keywords.some(isShared);

@@ -8,6 +8,7 @@ const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const HEBREW_ARTICLE = /^ו?ה/;
 /** Bounds the work for a pasted document. */
 const MAX_WORD_KEYWORD_COUNT = 100;
+const MAX_SHORT_CHAT_LENGTH = 40;
 
 /**
  * A message with what it is about.
@@ -22,6 +23,11 @@ const MAX_WORD_KEYWORD_COUNT = 100;
  * @property {Post[]} passage Set by `splitPassages`.
  * @property {import('./thread.js').Thread} thread Set by `linkPassages`.
  */
+
+/** The weights are fitted to long chats, where most proposals and unanswered questions are banter. */
+export const isShortChat = (posts) => posts.length <= MAX_SHORT_CHAT_LENGTH;
+
+export const isCitedByEvent = ({ keywords }) => keywords.some(({ item }) => item?.type === 'event');
 
 /** Returns the time from one post to another. A late delivery can step back in time, which counts as no delay. */
 export function getDelayMs(earlier, later) {

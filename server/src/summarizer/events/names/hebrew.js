@@ -5,6 +5,8 @@ import { extendRight, getHebrewArticle } from '../words.js';
 import { isContentWord, isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
 
 const DATE_PREPOSITION = /^[במ]|^יום$/;
+const DAY_NOUN = 'יום';
+const BIRTHDAY_ENDING = /ולדת$/;
 const CONSTRUCT_ENDING = /[^וי]ת$|[נמ]י$/;
 
 /** A construct form such as מסיבת must be followed by a noun, whatever that noun looks like. */
@@ -12,9 +14,12 @@ function isModifier(token, previous) {
   // A name can also be a date, as הדלקת נר ראשון is.
   if (token.date)
     return token.date === previous.date && token.kind === 'word' && !DATE_PREPOSITION.test(token.normalized);
+  if (token.kind === 'number' && BIRTHDAY_ENDING.test(previous.normalized)) return true;
   const followsConstruct =
     CONSTRUCT_ENDING.test(previous.normalized) && !(token.normalized.startsWith('ב') && matchVenueAt([token], 0));
-  return followsConstruct ? isContentWord(token) || isNameWord(token) : isNameWord(token);
+  return followsConstruct
+    ? token.normalized === DAY_NOUN || isContentWord(token) || isNameWord(token)
+    : isNameWord(token);
 }
 
 /** Returns the tokens of the noun phrase that starts at a Keyword: "מסיבת חנוכה של הכיתה". */

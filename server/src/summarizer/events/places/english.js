@@ -1,4 +1,9 @@
-import { DETERMINERS, DIRECTION_PREPOSITIONS, LOCATIVE_PREPOSITIONS } from '../../languages/en/event-places.js';
+import {
+  DETERMINERS,
+  DIRECTION_PREPOSITIONS,
+  LOCATIVE_PREPOSITIONS,
+  VENUE_SUBJECTS,
+} from '../../languages/en/event-places.js';
 import { extendRight, isCapitalized } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt } from './place.js';
 
@@ -40,6 +45,15 @@ export function matchPrepositionalPlace(clause, index) {
   const words = readNounPhrase(tokens, index + 1);
   const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));
   return confidence && createPlace(clause, words, confidence, { isDestination: preposition.normalized === 'to' });
+}
+
+/** Matches the name in "the new venue is The Orangery". */
+export function matchPredicativePlace(clause, index) {
+  const { tokens } = clause;
+  if (tokens[index].normalized !== 'is' || !VENUE_SUBJECTS.includes(tokens[index - 1]?.normalized)) return null;
+  const words = readNounPhrase(tokens, index + 1);
+  const isPlace = words.some(isCapitalized) || hasVenueNoun(words);
+  return isPlace ? createPlace(clause, words, CONFIDENCE.LABELLED, { isDestination: true }) : null;
 }
 
 /** Matches a proper name with a venue noun after a verb: "leaves Ventry pier". */

@@ -36,7 +36,13 @@ function matchOwnHome(clause, index, members) {
 
 // Each is (clause, token index, members) → Place or null.
 const MATCHERS_BY_LANGUAGE = {
-  en: [matchOwnHome, english.matchPrepositionalPlace, english.matchNamedVenue, english.matchBarePlace],
+  en: [
+    matchOwnHome,
+    english.matchPrepositionalPlace,
+    english.matchPredicativePlace,
+    english.matchNamedVenue,
+    english.matchBarePlace,
+  ],
   he: [
     matchOwnHome,
     hebrew.matchPrepositionalPlace,

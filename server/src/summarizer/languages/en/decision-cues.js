@@ -1,7 +1,8 @@
 // Cues for proposing, supporting and settling a choice. See text/phrases.js for the syntax.
 import { parseList } from '../../text/word-list.js';
 
-const DECIDERS = 'we|weve|committee|board|school|club|council|pta|management|trustees|everyone|majority|coaches|team';
+const DECIDERS =
+  'we|weve|committee|board|school|club|council|pta|management|trustees|everyone|majority|coach|coaches|team|teacher|principal|landlord|residents';
 
 /** Phrases that count anywhere in a sentence. The longest match wins. */
 export const DECISION_CUES = {
@@ -15,6 +16,7 @@ export const DECISION_CUES = {
     new team|house|club|class|building|group|family? rule|policy|arrangement, the? consensus is?, the? winner is, final answer, sagur
     and i have? decided|agreed to|that|on?
     we're|we|all are|all? agreed to|that|on?, i|ive have? decided to|that|on?, as per the? majority|poll|vote|votes, by majority|popular vote|demand?
+    the? majority wants|want|prefers|prefer|picked, most people voted for, most of you|us voted for
   `),
   /** Names the chosen option, and is left out of the title. */
   choice: parseList(`
@@ -28,6 +30,10 @@ export const DECISION_CUES = {
     we're|are|we'll|is not? going|go ahead, we're|we'll not? switching|keeping|staying|skipping|dropping|scrapping|splitting|keep|skip|split|scrap|drop
     we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing, we're not
     is|are|be being? replaced, stays, remains, off the table
+  `),
+  /** A joint action. It is a proposal as a question, and an outcome beside a `replacement` cue. */
+  plan: parseList(`
+    we'll do|get|take|use|order|buy|hire|rent|switch, we're getting|taking|using|ordering|buying|hiring|renting
   `),
   /** Marks a decision beyond doubt, and stays in the title. */
   ruling: parseList(`from now|here on, going forward, henceforth, committee|board|pta|trustees has|have? approved`),
@@ -48,18 +54,28 @@ export const DECISION_CUES = {
   /** Withdraws an earlier decision, and is left out of the title. */
   reversal: parseList(`
     change of plan|plans|heart, changed our|my mind|minds, scrap|scratch|forget that, on second thought|thoughts
-    u turn, reversed, reversing, overruled, new plan, plan b
+    u turn, reversed, reversing, overruled, new plan, plan b, slight|small change of plan|plans
+    ignore|disregard my last, second thoughts, rethink
+  `),
+  /** Gives the reason for a reversal, rather than the new choice. */
+  obstacle: parseList(`
+    too expensive|pricey|dear|far|small|big|late|early|much|risky|complicated, sold out, out of stock, fully booked
+    not|isnt|arent available, unavailable, fell through, pulled|backed out, over budget, doesnt|wont work|fit
   `),
   replacement: parseList('instead, after all, back to, rather than, actually, switch|switching|changed|changing to'),
   proposal: parseList(`
     can|could we all|please|just? agree|say|do|make|keep|skip|go|stick|not, shall|should we, i say|vote|propose|suggest|reckon, my vote
     how|what about, what if we, why dont we, lets, we should|could, proposal, suggestion, any objections, all in favour|favor
-    everyone|all ok|happy|good with, what do you|we all? think|reckon, thoughts
+    everyone|all ok|happy|good with, what do you|we all? think|reckon, thoughts, i think we need|ought to, we ought to
+    id suggest|say|propose|recommend, how do we|you|people feel about, is everyone ok|happy|fine with|if, ok if we
+    anyone object|mind
   `),
   /** Shows that nothing is settled yet. */
   doubt: parseList(`
     if, unless, maybe, might, probably, whether, once, when, havent, hasnt, not yet, yet, undecided, need|needs a|to, tbc, tbd, hope, wish
-    lets not push|get|go|start|pretend, lets see|hope|face|be
+    lets not push|get|go|start|pretend, lets see|hope|face|be, lets go team|guys|girls|boys|lads|ladies|everyone|people
+    lets talk|discuss|think|wait|decide|check|ask|chat|pray|win|smash|enjoy|revisit, lets not forget|argue|panic|fight
+    lets have fun
   `),
   personal: parseList('i, im, ive, my, me, he, hes, she, shes, his, her'),
   contrast: parseList('no, not, only, each, for all|everyone, per'),
@@ -74,13 +90,18 @@ export const CONCLUSION_OPENINGS = parseList(`
 /** Endings that sum up a discussion: "Full passes then", "minibus, done". */
 export const CONCLUSION_ENDINGS = parseList('then, so, done, sorted, agreed, final');
 
+/** Endings of a choice that replaces the previous one without naming it. */
+export const SUBSTITUTION_ENDINGS = parseList('instead');
+
 /** Openings of a reply that takes a side. */
 export const STANCES = {
   agreement: parseList(`
     i|totally|fully? agree|agreed, god|oh|omg? yes, yeah, yep, yup, ya, same, seconded, thirded, second that|this, deal, sold, definitely
     absolutely, fine|ok|good|works by|with|for me|us, sounds good|great|fair|sensible|perfect, good|great|brilliant|lovely idea|plan|shout|call
     love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections, in favour|favor, do it, go for it
-    perfect, support, 👍, 👌, 💯, 🙌
+    perfect, support, 👍, 👌, 💯, 🙌, works for me|us, that works, suits me|us, count me|us in, im ok|fine|good|happy with
+    good with that|this, sounds like a plan, good thinking, why not, lets do it|that, im for|down, on board, yes please
+    exactly
   `),
   /** These agree only as a whole message. */
   assent: parseList('ok, sure, fine, great, me too'),

@@ -6,14 +6,14 @@ export const EVENT_CUES = {
     take|takes|taking place, be|being held, scheduled, save the date, mark your calendar|calendars, diary|diaries
     reminder, heads up, please note, due to, notice, there will be, therell be
     we're having|holding|hosting|doing|throwing|going, hosting, we are having|holding|hosting|doing|throwing|going
-    is|are happening, is on, set for, dont forget, 📅, 🗓️, 📆, 📍, 📢, 📣
+    is|are happening, is on, set for, dont forget, 📅, 🗓️, 📆, 📍, 📢, 📣, out of order
   `),
   start: parseList('start|starts|starting|begin|begins, kickoff, kick|kicks off, ko'),
   invitation: parseList(`
     invited, invite, invitation, all|everyone|siblings|partners|kids|families|parents are|is? welcome, join us, rsvp
     you all, come along|round|over|join|to, see you, whole class|team|family|street|building, everyone, all of you|us
     residents, parents, families, owners, neighbours|neighbors, lets, meet, meeting at|point, we eat
-    at|in my house|place|room|flat|garden
+    at|in my house|place|room|flat|garden, my place
   `),
   confirmation: parseList(`
     booked, confirmed, reserved, it is, locked in, settled, decided, agreed, official|officially, sorted, got us, fixed
@@ -39,12 +39,15 @@ export const EVENT_CUES = {
   `),
   cancellation: parseList(`
     cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
-    not going ahead, wont be happening|running, rained out|off, washed out, abandoned
+    not going ahead, wont be happening|running, rained out|off, washed out, abandoned, call|calls it|this? off
+    no longer happening|on|running, isnt|arent happening|running, isnt|arent going ahead, wont go|be going? ahead
+    wont happen, will not happen, not|wont take|taking place, cancellation of, snowed off|out, pulling the plug, axed
   `),
   obstacle: parseList(`
     not available, unavailable, double booked, fully booked, is taken, clash|clashes, didnt show|turn|come, no show
     is sick|ill|away, off sick, on leave, fell through, couldnt do, he|she|they cant, mix up, messed up
-    had a cancellation, earlier slot, given us
+    had a cancellation, earlier slot, given us, is flooded|waterlogged|frozen|locked|occupied, has a leak
+    being renovated|refurbished
   `),
   denial: parseList(`
     not|isnt|wasnt|hasnt|never been|being? cancelled|canceled|cancelling|moved|moving|postponed|changed
@@ -59,7 +62,7 @@ export const EVENT_CUES = {
   task: parseList(`
     ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders
     can|could anyone|someone|you, who can, need|needs, due, deadline, payment|payments, deposit, closes, sign up
-    register, registration, form|forms, lift, return, hand
+    register, registration, form|forms, a lift, lift to|from|home|back, return, hand
   `),
   past: parseList(`
     was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, heard, saw, missed, loved, enjoyed

@@ -41,7 +41,9 @@ export const EVENT_NOUNS = {
     talk, call, dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast
     pizza, cinema, movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride
     visit, viewing, pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot
-    swim, setup, setting up, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat|boats
+    swim, setup, setting up, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat|boats, poker
+    padel, tennis, badminton, pickleball, pilates, zumba, climbing, laser tag, board games, five a side
+    kayaking|canoeing, theatre|theater, sushi, tapas, happy hour
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
@@ -77,7 +79,7 @@ export const EVENT_PREDICATES = {
     being power? washed|cleaned|painted|serviced|replaced|resurfaced|repaved|tested|inspected|sprayed|repaired|installed
     plumber|plumbers, electrician, engineer|technician, inspector|surveyor, contractor|contractors|builders
     roofer|roofers, movers, painters, exterminator, locksmith, tree surgeon, scaffolders|scaffolding
-    skip|dumpster arrives|comes
+    skip|dumpster arrives|comes, out of order, water|power|electricity|gas|heating|internet|wifi is|goes|going? off
   `),
   appointment: parseList(`
     land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out

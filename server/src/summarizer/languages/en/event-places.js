@@ -25,6 +25,8 @@ export const DIRECTION_PREPOSITIONS = parseList('round, on, to, from, by, got, h
 /** The words after which any proper name is a place. */
 export const LOCATIVE_PREPOSITIONS = parseList('at, in, outside, booked');
 export const PLACE_LABELS = parseList('venue, where, location, place, address');
+/** The nouns after which "is" introduces the place. */
+export const VENUE_SUBJECTS = parseList('venue, location, address');
 
 /** The writer's home. */
 export const OWN_HOME = parseList(`

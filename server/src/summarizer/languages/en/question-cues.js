@@ -97,6 +97,8 @@ export const IMPERSONAL_OPENINGS = [];
 export const THIRD_PERSON = parseList('he, hes, she, shes, that, this');
 
 /** As a whole message, these answer nothing. */
-export const COURTESIES = parseList(
-  'thanks all|everyone?, thank you all|everyone?, see you all? there|then|soon?, bye, lol, haha',
-);
+export const COURTESIES = parseList(`
+  thanks all|everyone?, thank you all|everyone?, see you all? there|then|soon?, bye, lol, haha, cant wait, so? excited
+  exciting, yay, woohoo, wow, nice, lovely, looking forward to? it?, noted, got it, good luck|night, congrats
+  congratulations, well done, have fun, enjoy, 🎉, 🥳, 😂, 🤣, 😍, ❤️, 🙏, 👏, 🤷, 🤔
+`);

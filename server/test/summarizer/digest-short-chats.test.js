@@ -1,0 +1,167 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { extractItems } from '../support/digest-items.js';
+
+/** Returns `field` of each item of `type`. Each of `lines` has the format "sender> text". */
+function extractField(type, field, lines) {
+  const messages = lines.map((line) => line.split('> '));
+  return extractItems(type, messages).map((item) => item[field]);
+}
+
+/** Defines one test for each of `rows`, which is `[title, lines, expected]`. */
+function defineTests(type, field, rows) {
+  for (const [title, lines, expected] of rows) {
+    test(title, () => assert.deepEqual(extractField(type, field, lines), expected));
+  }
+}
+
+describe('the start of an event', () => {
+  defineTests('event', 'startAt', [
+    [
+      'is the day that follows a rejected one',
+      [
+        'Dana> Drinks Thursday?',
+        "Tom> can't Thursday",
+        'Dana> Friday then?',
+        'Tom> Friday works',
+        'Dana> Great, Friday 8pm at the Red Lion',
+      ],
+      ['2026-11-06T20:00'],
+    ],
+    ['is read from an outage', ['Dana> The lift will be out of order on Wednesday 9-12'], ['2026-11-04T09:00']],
+    ['is read from a Hebrew outage', ['Dana> מחר אין מים בין 10 ל-14'], ['2026-11-03T10:00']],
+    ['is read from a closure with a reason', ['Dana> The pool is closed on Friday because of a leak'], ['2026-11-06']],
+    [
+      'moves to an hour that the organizer accepts',
+      ['Dana> Book club is on the 12th at 7:30', 'Maya> Can we do 8 instead?', 'Dana> sure'],
+      ['2026-11-12T20:00'],
+    ],
+    [
+      'moves to a day that the organizer asks for and several accept',
+      ['Dana> Movie night Friday at 8pm', 'Dana> Something came up, can we do Saturday?', 'Tom> sure', 'Maya> fine'],
+      ['2026-11-07T20:00'],
+    ],
+    [
+      'gets its time after an accepted proposal',
+      ['Dana> ערב סרט בחמישי?', 'Tom> כן!', 'Maya> אני בפנים', 'Dana> ב-21:00 אצלי'],
+      ['2026-11-05T21:00'],
+    ],
+    [
+      'is null after a postponement without a date',
+      ['Dana> Residents meeting 10 Nov 8pm', "Dana> OK let's postpone, I'll send a new date"],
+      [null],
+    ],
+  ]);
+});
+
+describe('a cancellation', () => {
+  defineTests('event', 'cancelled', [
+    ['is read from "call off"', ['Dana> BBQ at ours Saturday 4pm!', 'Dana> We have to call off the BBQ'], [true]],
+    [
+      'needs no name after its reason',
+      ['Dana> BBQ at ours Saturday 4pm!', 'Dana> Kids have a stomach bug, have to cancel'],
+      [true],
+    ],
+    [
+      'is read from a negated name in a conclusion',
+      ['Dana> החידון ביום חמישי ב-20:00', 'Dana> המתנ"ס סגור אז לא יהיה חידון'],
+      [true],
+    ],
+    [
+      'shows an activity of the same day',
+      ['Dana> Yoga tonight at 7 in the studio', 'Dana> Sorry all, no yoga tonight'],
+      [true],
+    ],
+  ]);
+});
+
+describe('the place of an event', () => {
+  defineTests('event', 'place', [
+    [
+      'changes after "new venue is"',
+      ['Dana> Baby shower Sunday 22nd, 11am, Rose Cafe', 'Dana> Rose Cafe is fully booked, new venue is The Orangery'],
+      ['Orangery'],
+    ],
+    [
+      'changes after an obstacle',
+      ['Dana> אימון ביום רביעי ב-17:00 באולם הספורט', 'Dana> האולם מוצף אז ברביעי נתאמן בפארק הירקון'],
+      ['פארק הירקון'],
+    ],
+  ]);
+});
+
+describe('the title of a Hebrew birthday', () => {
+  defineTests('event', 'title', [
+    ['has the age', ['Dana> יום הולדת 80 לסבתא ב-21.11 ב-13:00'], ['יום הולדת 80 לסבתא']],
+    ['continues after a construct form', ['Dana> ארוחת יום הולדת לאמא בשבת באחת אצלנו'], ['ארוחת יום הולדת לאמא']],
+  ]);
+});
+
+describe('a decision in a short chat', () => {
+  defineTests('decision', 'title', [
+    [
+      'is a proposal that one member accepts',
+      ["Dana> Let's split the bill equally", 'Tom> sounds good'],
+      ['Split the bill equally'],
+    ],
+    [
+      'is an accepted question in the future tense',
+      ['Dana> נעשה גמד וענק?', 'Tom> כן!', 'Maya> ברור'],
+      ['נעשה גמד וענק'],
+    ],
+    [
+      'is a summing-up of the replies',
+      ['Dana> What should we get Coach Mike?', 'Tom> maybe a gift card', 'Ben> +1', 'Dana> ok gift card then'],
+      ['What should we get Coach Mike? Gift card'],
+    ],
+    ['is not a cheer', ['Dana> lets go team!!', 'Tom> 👍'], []],
+    ['is not an accepted guess', ['Dana> אולי זה הבלמים', 'Tom> כן'], []],
+    [
+      'has the last agreed amount',
+      ['Dana> I suggest £10 per family', 'Tom> perfect', 'Ben> a bit much', "Dana> OK let's make it £5 per family"],
+      ['Make it £5 per family'],
+    ],
+    [
+      'is replaced by a plan that names it',
+      ["Dana> We're going with the blue shirts", "Dana> Blue is sold out so we'll do green instead"],
+      ["Blue is sold out so we'll do green instead"],
+    ],
+    [
+      'is replaced by a choice that ends with "instead"',
+      ['Dana> הולכים על המסעדה האיטלקית', 'Dana> נלך על התאילנדית במקום'],
+      ['הולכים על התאילנדית במקום'],
+    ],
+    [
+      'is not the reason for a reversal',
+      ['Dana> We decided to rent a minibus', "Dana> Scrap that, minibus is too expensive. We'll take our own cars"],
+      ["We'll take our own cars"],
+    ],
+  ]);
+});
+
+describe('a question in a short chat', () => {
+  defineTests('question', 'title', [
+    ['stays open after an exclamation', ['Maya> Are kids invited?', "Tom> can't wait"], ['Are kids invited?']],
+    [
+      'stays open after an unrelated event update',
+      [
+        'Dana> Parents evening is next Tuesday at 6pm',
+        'Maya> Do we need to book a slot?',
+        "Dana> My mistake, it's Wednesday not Tuesday",
+      ],
+      ['Do we need to book a slot?'],
+    ],
+    ['can be a Hebrew noun and its predicate', ['Maya> הצהרון פתוח?'], ['הצהרון פתוח?']],
+    ['is answered by an option that is a stop word', ['Maya> home or away kit?', 'Dana> away'], []],
+    [
+      'is answered by a terse reply that names an option',
+      ['Ben> Is lunch provided or do we pack?', 'Dana> packed lunch'],
+      [],
+    ],
+    [
+      'is answered by a date that starts an event',
+      ['Ben> When can they start?', 'Dana> They start on Monday the 16th at 8am'],
+      [],
+    ],
+  ]);
+});
