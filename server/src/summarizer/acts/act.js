@@ -9,7 +9,8 @@
  * @property {boolean} isHypothetical
  * @property {string | null} addressee Who is asked: a sender, or in a list a name as written.
  * @property {boolean} isForEveryone
- * @property {object[]} heading The sentences that introduce the list, for a list entry.
+ * @property {object[]} heading The sentences or clauses that introduce the list, for a list entry.
+ * @property {string | null} rotaDay The date of its slot, for an entry of a rota.
  * @property {import('./index.js').Turn} turn
  * @property {import('./index.js').Utterance} utterance
  * @property {number} score The log-odds that it does state a task. Set when it is linked.
@@ -22,7 +23,7 @@ export function createAct(
   type,
   form,
   action,
-  { subject = null, modals = [], isHypothetical = false, addressee = null, heading = [] } = {},
+  { subject = null, modals = [], isHypothetical = false, addressee = null, heading = [], rotaDay = null } = {},
 ) {
   return {
     type,
@@ -34,6 +35,7 @@ export function createAct(
     addressee,
     isForEveryone: false,
     heading,
+    rotaDay,
     turn: null,
     utterance: null,
     score: -Infinity,

@@ -1,3 +1,4 @@
+import { detectClosingDate } from './closing-dates.js';
 import { findDeadline } from './dates.js';
 import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectRequestedThing } from './need-acts.js';
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
@@ -37,8 +38,8 @@ function isDoubtful({ form, action }) {
 }
 
 function detectClauseActs(clause, context) {
-  const delivery = detectDelivery(clause);
-  if (delivery) return [delivery];
+  const datedAct = detectDelivery(clause) ?? detectClosingDate(clause, context);
+  if (datedAct) return [datedAct];
   const verbActs = detectVerbActs(clause, context.members);
   const verblessAct = verbActs.every(isDoubtful) && detectVerblessAct(clause, context);
   return verblessAct && (verbActs.length === 0 || verblessAct.form !== 'deadline') ? [verblessAct] : verbActs;

@@ -2,8 +2,9 @@ import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { sliceText } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
-import { MODALS, OPEN_SLOT_WORDS, RELATIVES, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
-import { matchPersonAt } from './people.js';
+import { MODALS, NON_TASK_HEADINGS, OPEN_SLOT_WORDS, RELATIVES, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
+import { matchPersonAt, PROPER_NAME } from './people.js';
+import { detectRotaEntries } from './rota-entries.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_ENTRY_LENGTH = 18;
@@ -17,7 +18,6 @@ const MIN_ENTRY_COUNT = 2;
 const COLUMN_SEPARATOR = /^[^\n]*?(?:[:=→—]| [-–]|[-–]\s)/;
 const TRAILING_DASH = /^ *[-–]$/;
 const ORDINAL_SEPARATOR = /^[.)]/;
-const PROPER_NAME = /^(?:[A-Z][a-z]+(?: [A-Z][a-z]*)?|(?:משפחת )?[א-ת]+)$/;
 const NO_LIST = new Map();
 
 function removeBullets(tokens) {
@@ -134,12 +134,7 @@ function createEntryAct({ sentence, tokens, name }, heading) {
   return createAct('volunteerCall', 'listEntry', action, { addressee: name, heading });
 }
 
-/**
- * Reads `message` as a sign-up list. Returns the acts of each sentence that belongs to the list: one for an entry, and
- * none for the line that introduces it ("copy and add your name").
- * @returns {Map<object, import('./act.js').Act[]>}
- */
-export function detectListEntries(message, members) {
+function detectLineEntries(message, members) {
   if (!message.tokens.at(-1)?.lineIndex) return NO_LIST;
   const columnEntries = readColumnEntries(message, members);
   const entries = columnEntries.length >= MIN_ENTRY_COUNT ? columnEntries : readBareEntries(message);
@@ -149,8 +144,34 @@ export function detectListEntries(message, members) {
   const heading = message.sentences
     .slice(Math.max(index - MAX_HEADING_SENTENCE_COUNT, 0), index)
     .filter((sentence) => sentence.tokens[0].lineIndex === tokens[0].lineIndex - 1);
+  const isCalendar =
+    heading.some((sentence) => hasPhrase(sentence.tokens, NON_TASK_HEADINGS)) &&
+    entries.every((entry) => entry.tokens.every((token) => token.date));
+  if (isCalendar) return NO_LIST;
   return new Map([
     ...heading.map((sentence) => [sentence, []]),
     ...entries.map((entry) => [entry.sentence, isTaskEntry(entry) ? [createEntryAct(entry, heading)] : []]),
   ]);
+}
+
+function groupRotaEntries(entries) {
+  const actsBySentence = new Map(entries[0].heading.map(({ sentence }) => [sentence, []]));
+  for (const entry of entries) {
+    const { sentence } = entry.action.clause;
+    if (!actsBySentence.has(sentence)) actsBySentence.set(sentence, []);
+    actsBySentence.get(sentence).push(entry);
+  }
+  return actsBySentence;
+}
+
+/**
+ * Reads `message` as a sign-up list or a rota. Returns the acts of each sentence that belongs to the list: one for each
+ * entry, and none for the line that introduces it ("copy and add your name").
+ * @returns {Map<object, import('./act.js').Act[]>}
+ */
+export function detectListEntries(message, members) {
+  const actsBySentence = detectLineEntries(message, members);
+  const rotaEntries = detectRotaEntries(message, members);
+  const isRota = rotaEntries.length > 0 && rotaEntries.length > [...actsBySentence.values()].flat().length;
+  return isRota ? groupRotaEntries(rotaEntries) : actsBySentence;
 }

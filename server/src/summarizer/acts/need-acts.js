@@ -19,6 +19,7 @@ const CONTACT = { category: 'contact' };
 const HANDLE = { category: 'handle' };
 const MAKE_SURE = { lemma: 'make sure', category: 'handle' };
 const PAY = { category: 'pay' };
+const RETURN = { lemma: 'return', category: 'send' };
 const SEND = { category: 'send' };
 
 const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => match.label);
@@ -82,6 +83,14 @@ function detectAssurance(clause, cue) {
   return isOwn ? createAct('commitment', 'promise', action) : createAct('request', 'polite', action);
 }
 
+/** "Library books are due back on Monday" */
+function detectReturn(clause, cue) {
+  const { tokens } = clause;
+  const subject = tokens.slice(skipPhrases(tokens, 0, MODALS), cue.start);
+  const action = createAction(clause, RETURN, [...subject, ...tokens.slice(cue.end)]);
+  return clause.isQuestion ? null : createAct('need', 'requirement', action);
+}
+
 /** Dispatches on the kind of NEED_CUES phrase in `clause`. */
 export function detectNeed(clause) {
   const cue = findPhrase(clause.tokens, NEED_CUES);
@@ -94,6 +103,8 @@ export function detectNeed(clause) {
       return createAct('request', 'polite', readAction(clause, BRING, cue.end));
     case 'assurance':
       return detectAssurance(clause, cue);
+    case 'dueBack':
+      return detectReturn(clause, cue);
     case 'answer':
       return findDeadline(clause.sentence)
         ? createAct('request', 'polite', readAction(clause, CONTACT, cue.end))

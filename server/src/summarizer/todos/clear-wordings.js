@@ -8,7 +8,10 @@ const DOUBTS = [
 const GROUP_IMPERATIVES = ['imperative', 'pluralImperative', 'groupPlan'];
 const NEEDS = ['need', 'neededThing', 'neededHelper', 'requirement'];
 
-/** An act is clearly a task if it has one of the `forms` of a row, all of its `features`, and not its `exception`. */
+/**
+ * An act is clearly a task if it has one of the `forms` of a row, all of its `features`, its `verb` category (if given),
+ * and not its `exception`.
+ */
 // prettier-ignore
 const CLEAR_WORDINGS = [
   // "Please sign the form", "I'll order the cake", "Tom, could you book the hall?", "Who's getting the card?"
@@ -57,6 +60,9 @@ const CLEAR_WORDINGS = [
   { forms: ['imperative', 'duty'], features: ['hasDeadline', 'hasTaskNoun', 'isConcreteVerb'], exception: 'followsQuestion' },
   { forms: ['deadline'], features: ['hasTaskNoun', 'isForEveryone'] },
 
+  // "Registration closes Thursday"
+  { forms: ['closingDate'], features: [] },
+
   // "£8 each to my Monzo", "Venmo me $20 by Friday", "Forms to me by Monday"
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'isForSender'] },
   { forms: ['payment'], features: ['isPayment', 'isForEveryone'] },
@@ -65,7 +71,11 @@ const CLEAR_WORDINGS = [
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'hasNearbyDeadline'] },
   { forms: ['pluralImperative', 'deadline'], features: ['isForSender', 'hasTaskNoun'], exception: 'followsQuestion' },
 
-  // "Please move your cars", "Everyone needs to pay $50"
+  // "Please move your cars", "Everyone needs to pay $50", "Please RSVP"
+  { forms: ['polite', 'everyone'], features: ['isInShortChat'], verb: 'register' },
+  { forms: ['polite', 'everyone'], features: ['isInShortChat'], verb: 'pay' },
+  { forms: GROUP_IMPERATIVES, features: ['isInShortChat', 'isPolite'], verb: 'register' },
+  { forms: ['pluralImperative'], features: ['isInShortChat', 'hasTaskNoun'], verb: 'register', exception: 'followsQuestion' },
   { forms: ['polite', 'everyone'], features: ['isInShortChat', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
   { forms: ['assignment', 'instruction', 'favor', ...GROUP_IMPERATIVES], features: ['isInShortChat', 'isPayment'] },
 
@@ -88,7 +98,7 @@ const CLEAR_WORDINGS = [
 /** Tells whether the wording makes an act a task, whatever the rest of the conversation is like. */
 export function isClearTask(form, { shared, specific }) {
   const hasFeature = (name) => shared[name] ?? specific[name];
-  const isMatch = ({ forms, features, exception }) =>
-    forms.includes(form) && features.every(hasFeature) && !(exception && hasFeature(exception));
+  const isMatch = ({ forms, features, verb = shared.verb, exception }) =>
+    forms.includes(form) && verb === shared.verb && features.every(hasFeature) && !(exception && hasFeature(exception));
   return CLEAR_WORDINGS.some(isMatch) && !DOUBTS.some(hasFeature);
 }

@@ -1,11 +1,11 @@
-import { getDate, getTime } from '../dates/wall-clock.js';
+import { getDate, getTime, getWeekdayOnOrAfter, WEEKDAYS } from '../dates/wall-clock.js';
 import { getDayNumber } from '../text/time.js';
 import { listDueDateOptions } from './due-date-options.js';
 import { findEvidentOption } from './evident-due-date.js';
 import { getOccasionFeatures } from './features/occasion-features.js';
 import { getStatedDateFeatures } from './features/stated-date-features.js';
 import { listStatedDates } from './stated-dates.js';
-import { refersToOccasion } from './todo.js';
+import { isPlausible, refersToOccasion } from './todo.js';
 
 /** The log of the odds of an undated task in the dev sets (15%) over those in all training examples (9%). */
 const MIN_DATE_SCORE = 0.55;
@@ -52,6 +52,18 @@ function fromSendingDay(todo) {
   return promise ? createDueDate(getDate(promise.turn.message.sentAt)) : null;
 }
 
+/** "This week" means by Friday. Returns null if `option` is earlier than that, or is a date that the task states. */
+function fromCurrentWeek(todo, option) {
+  const act = todo.acts.findLast((other) => other.utterance.markers.includes('thisWeek') && isPlausible(other));
+  // "I can't make it this week, can someone else?"
+  if (!act || act.turn.markers.has('refusal')) return null;
+  const { sentAt, index } = act.turn.message;
+  const friday = getWeekdayOnOrAfter(getDate(sentAt), WEEKDAYS.FRIDAY);
+  const { position, date, sentence } = option?.statedDate ?? {};
+  const isStated = position === 'source' || date?.isDeadline || sentence?.message.index > index;
+  return isStated || option?.day <= friday ? null : createDueDate(friday, { isDeadline: true });
+}
+
 /** Tasks are mostly reported done on their due day. */
 function compareCompletionDay({ lastMessage }, day) {
   const completionDay = getDate(lastMessage.sentAt);
@@ -61,6 +73,8 @@ function compareCompletionDay({ lastMessage }, day) {
 
 /** Returns the DueDate of `todo`, or null: a date that its messages state, or the day of the event that it is for. */
 export function findDueDate(context, todo) {
+  const [{ rotaDay }] = todo.acts;
+  if (rotaDay && !todo.reschedule) return createDueDate(rotaDay);
   const rivals = {
     statedDates: listStatedDates(context, todo),
     occasions: context.occasions.listUpcoming(todo.message),
@@ -75,6 +89,8 @@ export function findDueDate(context, todo) {
   const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   const option =
     findEvidentOption(todo, options) ?? context.model.choose('dueDate', todo, options, getFeatures, minScore);
+  const weekEnd = fromCurrentWeek(todo, option);
+  if (weekEnd) return weekEnd;
   if (!option) return fromSendingDay(todo);
   return option.occasion ? fromOccasion(todo, option, rivals.statedDates) : fromStatedDate(option);
 }

@@ -19,7 +19,10 @@ function findOwnDate(todo, options) {
   const [first, ...others] = [...options.filter(hasPosition('source')), ...options.filter(hasPosition('after'))];
   const { date, sentence, isInOwnAct } = first.statedDate;
   const isFirm =
-    date.isDeadline || date.kind === 'relative' || (todo.acts[0].form === 'listEntry' && date.kind !== 'weekday');
+    date.isDeadline ||
+    date.kind === 'relative' ||
+    todo.acts.some((act) => act.form === 'closingDate') ||
+    (todo.acts[0].form === 'listEntry' && date.kind !== 'weekday');
   // "I'll order it tonight, it should be here on Friday"
   const isRemark = ({ statedDate }) =>
     statedDate.sentence === sentence && !statedDate.isInOwnAct && !statedDate.date.isDeadline;

@@ -13,13 +13,22 @@ import { WEIGHTS } from './weights.js';
 
 /** The least log-odds at which a clearly worded to-do is kept. */
 const MIN_CLEAR_TODO_SCORES = { shortChat: -3, longChat: -0.5 };
+/** In a short chat, a clear act of these forms needs no date or reply. */
+const GROUP_REQUEST_FORMS = ['polite', 'everyone', 'pluralImperative', 'closingDate'];
 const TRAINED_MODEL = createModel(WEIGHTS);
+
+const isClearRequest = ({ isClear, form, utterance }) =>
+  isClear && (GROUP_REQUEST_FORMS.includes(form) || (form === 'imperative' && utterance.markers.includes('polite')));
+
+function getMinTodoScore(context, todo, { isClear }) {
+  if (!isClear) return 0;
+  if (!isShortChat(context)) return MIN_CLEAR_TODO_SCORES.longChat;
+  return todo.acts.some(isClearRequest) ? -Infinity : MIN_CLEAR_TODO_SCORES.shortChat;
+}
 
 function isRealTask(context, todo, dueDate) {
   const features = getTodoFeatures(context, todo, dueDate);
-  const { shortChat, longChat } = MIN_CLEAR_TODO_SCORES;
-  const minClearScore = isShortChat(context) ? shortChat : longChat;
-  return context.model.score('todo', todo, features) >= (features.isClear ? minClearScore : 0);
+  return context.model.score('todo', todo, features) >= getMinTodoScore(context, todo, features);
 }
 
 function isAssignedToAll(context, todo, dueDate) {

@@ -13,7 +13,7 @@ import { acceptTodo, releaseTodo } from './transitions.js';
 const FIRM_REQUEST_SCORE = 2;
 /** A wrong link loses a task, and a missed one only repeats it. */
 const MIN_LINK_SCORE = 0.4;
-/** An answer such as "I'll do it" makes a poor to-do of its own, so it needs less than even odds to join another. */
+/** "I'll do it" or a closing date makes a poor to-do of its own, so it needs less than even odds to join another. */
 const MIN_ANSWER_LINK_SCORE = -1;
 /** "In my place" is always about an earlier task. */
 const MIN_SUBSTITUTION_LINK_SCORE = -3;
@@ -86,7 +86,7 @@ function getMinLinkScore(act, candidates) {
   const isJustAsked = (todo) =>
     todo.assignee === message.sender && todo.message.sender !== message.sender && isNear(todo, message);
   const isAnswer = (action.isAnaphoric && action.category === 'handle') || candidates.some(isJustAsked);
-  return type === 'commitment' && isAnswer ? MIN_ANSWER_LINK_SCORE : MIN_LINK_SCORE;
+  return (type === 'commitment' && isAnswer) || act.form === 'closingDate' ? MIN_ANSWER_LINK_SCORE : MIN_LINK_SCORE;
 }
 
 /** Tells whether `act` promises, for a new day, what another member took on for a day that has long passed. */

@@ -8,6 +8,8 @@ import { isLikely, isPlausible } from './todo.js';
 /** A line with more terms than this has a subject of its own, unlike "by Friday please". */
 const MAX_AFTERTHOUGHT_TERM_COUNT = 3;
 const MAX_DATE_COUNT = 12;
+/** The forms of acts whose action holds every date of the sentence that applies to them. */
+const SELF_DATED_FORMS = ['listEntry', 'closingDate'];
 
 /**
  * One date of a DatedSentence, with the fields of that.
@@ -78,9 +80,11 @@ function readDates(context, todo, location) {
   const otherActs = acts.filter((act) => !isOwn(act) && isPlausible(act));
   if (isIrrelevant(context, todo, location, otherActs)) return [];
   // A list line counts only for its own slot, and in "שני - כוסות" the weekday is a member's name.
+  const mainAct = acts.find(isOwn) ?? acts[0];
+  const isInMainAct = (date) => mainAct.action.tokens.some((token) => token.date === date);
   const isUsable = (date) =>
-    acts[0]?.form !== 'listEntry' ||
-    (position === 'source' && acts[0].action.tokens.some((token) => token.date === date));
+    !SELF_DATED_FORMS.includes(mainAct?.form) ||
+    ((position === 'source' || mainAct.form === 'closingDate') && isInMainAct(date));
   return listDueDates(sentence)
     .filter((date) => isUsable(date) && date.value >= getDate(todo.message.sentAt))
     .map((date) => {

@@ -28,6 +28,7 @@ export function formatObject({ members }, act, tokens, antecedent) {
     const text = joinTokens(words, (token, index) =>
       rules.rewriteWord(token, {
         requesterName,
+        lemma: act.action.lemma,
         verbTenses,
         followsNewVerb: token === tokens[0] && !keepsOpening,
         previousWord: words[index - 1]?.normalized,

@@ -1,6 +1,6 @@
-import { DANGLING_WORDS, DATE_PREPOSITIONS, TITLE_NOISE } from '../acts/cues.js';
+import { COMPOUNDS, DANGLING_WORDS, DATE_PREPOSITIONS, TITLE_NOISE } from '../acts/cues.js';
 import { isConjunctionAt } from '../acts/enumeration.js';
-import { matchPhraseAt, matchPhraseBefore, removePhrases } from '../text/phrases.js';
+import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 
 const LINE_BREAK_AND_BULLET = /\s*\n[\s\S]*/;
 const FORMATTING_MARKS = /[*_~?!]/g;
@@ -15,9 +15,10 @@ export function removeNoise(tokens) {
     const start = matchPhraseBefore(tokens, index, DATE_PREPOSITIONS)?.start ?? index;
     tokens.slice(start, index + 1).forEach((other) => removed.add(other));
   });
-  return removePhrases(tokens, TITLE_NOISE).filter(
-    (token) => !removed.has(token) && token.kind !== 'emoji' && token.kind !== 'url',
-  );
+  for (const { start, end } of findPhrases(tokens, TITLE_NOISE)) {
+    if (!matchPhraseBefore(tokens, end, COMPOUNDS)) tokens.slice(start, end).forEach((token) => removed.add(token));
+  }
+  return tokens.filter((token) => !removed.has(token) && token.kind !== 'emoji' && token.kind !== 'url');
 }
 
 /** Returns the first of `tokens` that fit in `maxLength` characters and end on a meaningful word. */

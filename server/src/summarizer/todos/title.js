@@ -1,6 +1,7 @@
-import { FILLERS, LIST_INSTRUCTIONS } from '../acts/cues.js';
+import { FILLERS, LIST_INSTRUCTIONS, ROTA_HEADINGS } from '../acts/cues.js';
 import { findBest } from '../text/collections.js';
 import { hasPhrase, skipPhrases } from '../text/phrases.js';
+import { listPrecedingSentences } from './context.js';
 import { getWordingFeatures } from './features/todo-features.js';
 import { formatMissingAmount, formatObject, TITLE_RULES } from './title-object.js';
 import { findObject, findSubject } from './title-subject.js';
@@ -11,18 +12,24 @@ const MAX_OBJECT_LENGTH = 62;
 const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
 const MAX_BARE_NOUN_LENGTH = 3;
 const ASIDE_SCORE_MARGIN = 2;
+const HEBREW_CONJUNCTION = /^ו/;
 const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
 
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** "Snack schedule: 10/17", for a list line that is only a date or a time. */
-function formatSlotTitle({ heading, action }) {
-  const clauses = heading.flatMap((sentence) => sentence.clauses).filter((clause) => clause.terms.length > 0);
+function formatSlotTitle(context, { heading, action }) {
+  const namesRota = ({ tokens }) => hasPhrase(tokens, ROTA_HEADINGS);
+  const spans =
+    heading.length > 0
+      ? heading
+      : listPrecedingSentences(context, action.clause.message.sentences[0]).filter(namesRota);
+  const clauses = spans.flatMap((span) => span.clauses ?? span).filter((clause) => clause.terms.length > 0);
   const descriptions = clauses.filter((clause) => !hasPhrase(clause.tokens, LIST_INSTRUCTIONS));
   const tokens =
     findBest(descriptions.length > 0 ? descriptions : clauses, (clause) => clause.terms.length, 0)?.tokens ?? [];
   const subject = shortenTokens(removeNoise(tokens.slice(skipPhrases(tokens, 0, FILLERS))), MAX_OBJECT_LENGTH);
-  return [joinTokens(subject), joinTokens(action.tokens)].filter(Boolean).join(': ');
+  return [joinTokens(subject), joinTokens(action.tokens).replace(HEBREW_CONJUNCTION, '')].filter(Boolean).join(': ');
 }
 
 const isBareNoun = (tokens) => tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every((token) => token.term);
@@ -87,8 +94,8 @@ export function buildTitle(context, todo, dueDate) {
   const namingAct = chooseNamingAct(context, todo);
   const act = namingAct ?? todo.acts.find((other) => isLikely(other) && other.action.lemma) ?? getMainAct(todo);
   const { action } = act;
-  if (act.form === 'listEntry' && !action.lemma && !action.tokens.some((token) => token.term)) {
-    return { title: capitalize(formatSlotTitle(act)) };
+  if (act.rotaDay || (act.form === 'listEntry' && !action.lemma && !action.tokens.some((token) => token.term))) {
+    return { title: capitalize(formatSlotTitle(context, act)) };
   }
 
   const object = findObject(context, todo, act);

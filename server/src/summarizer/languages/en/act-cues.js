@@ -87,6 +87,7 @@ export const NEED_CUES = {
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
   reminder: ['dont forget'],
   assurance: ['make sure'],
+  dueBack: parseList('is|are? due back'),
   answer: parseList('let me|us know|have, need to know'),
   loan: parseList('anyone|someone have|got|own, who has|owns, whos got'),
   helper: parseList(`
@@ -133,3 +134,26 @@ export const AUXILIARIES = parseList(`
 
 /** Words after bare things that ask everyone for them. */
 export const REQUEST_SUFFIXES = parseList('please, essential');
+
+/** Phrases that state a closing date, after (`suffix`) or before (`prefix`) the action that closes. */
+export const CLOSING_CUES = {
+  suffix: parseList('will? close|end, closes, ends, is|are closing|ending, is|are|stays? open until|till, deadline is'),
+  prefix: parseList('last|final|closing day|date|chance to|for, deadline|cutoff to|for'),
+};
+
+/** Nouns for an action that has a closing date, by its verb. */
+export const CLOSING_NOUNS = {
+  register: parseList('registration, registrations, enrolment, enrollment'),
+  'sign up': parseList('sign up|ups, signup, signups'),
+  apply: parseList('application, applications'),
+  enter: parseList('entry, entries'),
+  book: parseList('booking, bookings'),
+  order: parseList('orders, ordering'),
+  vote: parseList('voting'),
+  pay: parseList('payment, payments'),
+  rsvp: parseList('rsvp, rsvps'),
+  submit: parseList('submission, submissions'),
+};
+
+/** Words that end the object of an action with a closing date. */
+export const CLOSING_OBJECT_TERMINATORS = parseList('is, are, was, has, will be, open, opens, opened, extended');

@@ -74,6 +74,9 @@ export const MARKERS = {
     on|at my? lunch break, on my lunch|break, at lunchtime, after work|lunch, after my|this meeting|shift|call
     on my|the way home
   `),
+  thisWeek: ['this week'],
+  // Longer phrases in which those words set no deadline.
+  otherWeek: parseList('all|away|off|busy this week'),
   unhurried: parseList(`
     no rush|hurry, not urgent, at some point, whenever, when you get a chance|minute|moment, when you can
     eventually
@@ -117,7 +120,7 @@ export const MARKERS = {
   `),
   immediate: parseList(`
     right now, im|we're outside|here|downstairs|late, on my way, omw, min|mins|minutes away|out|late, a sec|second|minute|min, blocking
-    in 2|5|10|15|20 min|mins|minutes, let|buzz me|us in, the door, coming now|down|up, save me|us, real quick
+    in 2|5|10|15|20 min|mins|minutes, let|buzz me|us in, at|open|get|answer|hold|unlock the door, coming now|down|up, save me|us, real quick
   `),
   joke: parseList('lol, lmao, haha, hahaha, jk, kidding, i swear, lottery, 😂, 🤣, 💀, 😜, 😈, 😭, 🙃, 😆, 😉, 😏'),
   advert: parseList(`

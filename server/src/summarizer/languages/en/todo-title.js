@@ -22,20 +22,35 @@ export const VERBS_BY_CATEGORY = {
 };
 
 const ACRONYM_VERBS = ['rsvp', 'dm', 'pm', 'eft', 'bacs'];
+/** The preposition that a verb takes before an event or an activity. */
+const PREPOSITIONS_BY_VERB = {
+  rsvp: 'to',
+  reply: 'to',
+  respond: 'to',
+  register: 'for',
+  'sign up': 'for',
+  apply: 'for',
+  vote: 'on',
+};
 const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s)/;
 const POSSESSIVE_NAME = /^[A-Z]\w*['’]s /;
 const POSSESSIVE_ENDING = /['’]s$/;
 
 const removeCapital = (text) => text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
 
+const addPreposition = (lemma, text) => [PREPOSITIONS_BY_VERB[lemma], text].filter(Boolean).join(' ');
+
 /** Returns the text of a token of the object. A title has no speaker, so "me" becomes the requester's name. */
-export function rewriteWord({ text, normalized, verbs }, { requesterName, followsNewVerb, verbTenses, previousWord }) {
+export function rewriteWord(
+  { text, normalized, verbs },
+  { requesterName, lemma, followsNewVerb, verbTenses, previousWord },
+) {
   if (normalized === 'me') return requesterName ?? text;
   if ((normalized === 'my' || normalized === 'mine') && requesterName) return `${requesterName}'s`;
   if (normalized === 'my') return '';
   const coordinatedVerb = previousWord === 'and' && verbs.find((verb) => verbTenses.includes(verb.tense));
   if (coordinatedVerb) return coordinatedVerb.lemma;
-  return followsNewVerb ? removeCapital(text) : text;
+  return followsNewVerb ? addPreposition(lemma, removeCapital(text)) : text;
 }
 
 export const formatVerb = (lemma) => (ACRONYM_VERBS.includes(lemma) ? lemma.toUpperCase() : lemma);
@@ -47,9 +62,8 @@ export const formatSubject = (nouns) =>
     .replace(POSSESSIVE_ENDING, '');
 
 /** Returns the words that replace a pronoun or a missing object, given the `nouns` that it stands for. */
-export function formatAntecedent(nouns, { isName, isSentenceStart }) {
+export function formatAntecedent(nouns, { lemma, isName, isSentenceStart }) {
   const text = formatSubject(nouns);
-  return isName || POSSESSIVE_NAME.test(text) || (INITIAL_CAPITAL.test(text) && !isSentenceStart)
-    ? text
-    : `the ${removeCapital(text)}`;
+  const isProperNoun = isName || POSSESSIVE_NAME.test(text) || (INITIAL_CAPITAL.test(text) && !isSentenceStart);
+  return addPreposition(lemma, isProperNoun ? text : `the ${removeCapital(text)}`);
 }

@@ -68,6 +68,7 @@ export const CURRENCIES = parseList(
 
 /** Expressions that look like an action and are not one. */
 export const IDIOMS = parseList(`
+  pay close|special? attention, pay it forward, pay your|our? respects
   let me|us|you|everyone|them all? know, keep you|me|us|everyone all? posted|updated, take care, take it easy, take your time, get well
   get back to, get over|used|lost|ready|there|home|going, get some rest|sleep, look forward|at that|at this|at us|at you|like|who|what
   hang on|in, bring it on, make it|sense|do, tell me about it, tell me|you, call it, check it|this out, check out, give up, pass on, do not, do you|we|i|they
@@ -133,3 +134,14 @@ export const PLACE_PREPOSITIONS = ['in|at|from the|my|our|your'];
 
 /** Objects that have no noun, and that no earlier noun can replace. */
 export const NON_ANAPHORIC_OBJECTS = parseList('first|second|last|other one, nothing, everything');
+
+/** Words that make names by day a rota. */
+export const ROTA_HEADINGS = parseList(
+  'rota, roster, rotation, turns, duty, duties, school run, drop off|offs, cleaning, watering',
+);
+
+/** Headings under which names by day are no tasks. */
+export const NON_TASK_HEADINGS = parseList('birthdays, anniversaries, absences, days off, on leave, arrivals');
+
+/** Words that `findDates` does not read as a weekday on their own, by that weekday. */
+export const AMBIGUOUS_WEEKDAYS = { Sunday: ['sun'], Monday: ['mon'], Wednesday: ['wed'], Saturday: ['sat'] };

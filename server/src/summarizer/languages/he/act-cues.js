@@ -94,6 +94,7 @@ export const NEED_CUES = {
     לא לשכוח, אל תשכחו, אל תשכח|תשכחי
   `),
   assurance: [],
+  dueBack: [],
   answer: ['צריך|צריכה|צריכים|חייב|חייבת לדעת'],
   loan: parseList('יש למישהו|למישהי, למישהו|למישהי|למי יש'),
   helper: parseList(`
@@ -139,3 +140,30 @@ export const AUXILIARIES = parseList('היה, היתה, הייתה, יהיה, י
 
 /** Words after bare things that ask everyone for them. */
 export const REQUEST_SUFFIXES = parseList('בבקשה, חובה');
+
+/** Phrases that state a closing date, after (`suffix`) or before (`prefix`) the action that closes. */
+export const CLOSING_CUES = {
+  suffix: parseList(`
+    נסגר, נסגרת, נסגרים, נסגרות, ייסגר, יסגר, תיסגר, תסגר, ייסגרו, מסתיים, מסתיימת, יסתיים, תסתיים, נגמרת, ננעלת
+    פתוח|פתוחה|פתוחות רק? עד
+  `),
+  prefix: parseList(`
+    יום|תאריך|מועד אחרון, היום|התאריך|המועד האחרון, הזדמנות אחרונה, ההזדמנות האחרונה, דדליין, הדדליין
+  `),
+};
+
+/** Nouns for an action that has a closing date, without a prefix, by its verb. */
+export const CLOSING_NOUNS = {
+  להירשם: parseList('הרשמה, הרשמות, רישום'),
+  להגיש: parseList('הגשה, הגשת, הגשות'),
+  להזמין: parseList('הזמנה, הזמנת, הזמנות'),
+  להצביע: parseList('הצבעה'),
+  לשלם: parseList('תשלום, גבייה, גביה'),
+  להחזיר: parseList('החזרה, החזרת'),
+  למלא: parseList('מילוי'),
+};
+
+/** Words that end the object of an action with a closing date. */
+export const CLOSING_OBJECT_TERMINATORS = parseList(
+  'הוא, היא, זה, יהיה, נפתח, נפתחה, נפתחת, תיפתח, ייפתח, הוארך, הוארכה',
+);

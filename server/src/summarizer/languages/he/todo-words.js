@@ -93,7 +93,7 @@ export const SIGN_UP_HEADINGS = parseList(`
 `);
 
 /** Compounds whose last word would otherwise end a description. */
-export const COMPOUNDS = ['צק|הצק אין'];
+export const COMPOUNDS = ['צק|הצק אין', 'פרשת|לפרשת|בפרשת השבוע'];
 
 /** Words that make the event after them a deadline. */
 export const DEADLINE_PREPOSITIONS = parseList('עד, לפני');
@@ -118,3 +118,12 @@ export const PLACE_PREPOSITIONS = parseList('ליד, אצל');
 
 /** Objects that have no noun, and that no earlier noun can replace. */
 export const NON_ANAPHORIC_OBJECTS = parseList('אותנו, אתכם, אותך');
+
+/** Words that make names by day a rota. */
+export const ROTA_HEADINGS = parseList('תורנות, תורנויות, התורנויות, תורנים, תורני, סבב, סידור, חלוקה, משמרות');
+
+/** Headings under which names by day are no tasks. */
+export const NON_TASK_HEADINGS = parseList('ימי הולדת|ההולדת|חופש, חופשות, היעדרויות, נחיתות');
+
+/** Words that `findDates` does not read as a weekday on their own, by that weekday. */
+export const AMBIGUOUS_WEEKDAYS = { Sunday: ['ראשון|בראשון'], Monday: ['שני|בשני'], Wednesday: [], Saturday: ['שבת'] };
