@@ -18,6 +18,20 @@ function defineTests(type, field, rows) {
 describe('the start of an event', () => {
   defineTests('event', 'startAt', [
     [
+      'moves after "need to push it"',
+      ['Dana> Housewarming on the 14th at 7pm', 'Dana> Sorry, need to push it to the 21st'],
+      ['2026-11-21T19:00'],
+    ],
+    ["is read from a tradesperson's visit", ['Dana> Window cleaners are coming on Thursday'], ['2026-11-05']],
+    [
+      'is corrected by "make that"',
+      ['Dana> Meeting on Tuesday at 9:30', 'Dana> actually make that 10'],
+      ['2026-11-03T10:00'],
+    ],
+    ['is corrected by "בעצם"', ['Dana> ישיבת צוות בשלישי ב-9:30', 'Dana> בעצם ב-10'], ['2026-11-03T10:00']],
+    ['is read from a bake sale, which is no advert', ['Dana> מכירת עוגות ביום שישי ב-12 בחצר'], ['2026-11-06T12:00']],
+    ['is read from a building inspection', ['Dana> בדיקת גלאי עשן ביום חמישי ב-11:00'], ['2026-11-05T11:00']],
+    [
       'is the day that follows a rejected one',
       [
         'Dana> Drinks Thursday?',
@@ -56,6 +70,18 @@ describe('the start of an event', () => {
 
 describe('a cancellation', () => {
   defineTests('event', 'cancelled', [
+    [
+      'links "game" to the name of a sport',
+      ['Dana> Football Saturday 9am Mill Lane', 'Dana> Pitch is waterlogged, game cancelled'],
+      [true],
+    ],
+    [
+      "is not a guest's excuse",
+      ['Dana> BBQ at ours Saturday 4pm!', 'Tom> Kids have a stomach bug, have to cancel'],
+      [false],
+    ],
+    ["is not a guest's Hebrew excuse", ['Dana> פיקניק בשבת ב-12:00', 'Tom> נאלצים לוותר על הפיקניק'], [false]],
+    ["is not one member's absence", ['Dana> Quiz on Thursday at 8', 'Tom> Working late so no quiz for me'], [false]],
     ['is read from "call off"', ['Dana> BBQ at ours Saturday 4pm!', 'Dana> We have to call off the BBQ'], [true]],
     [
       'needs no name after its reason',
@@ -77,6 +103,7 @@ describe('a cancellation', () => {
 
 describe('the place of an event', () => {
   defineTests('event', 'place', [
+    ['is a Hebrew address in its own sentence', ['Dana> חנוכת בית ב-14.11 ב-19:00! רחוב הרצל 22'], ['רחוב הרצל 22']],
     [
       'changes after "new venue is"',
       ['Dana> Baby shower Sunday 22nd, 11am, Rose Cafe', 'Dana> Rose Cafe is fully booked, new venue is The Orangery'],
@@ -90,15 +117,26 @@ describe('the place of an event', () => {
   ]);
 });
 
-describe('the title of a Hebrew birthday', () => {
+describe('the title of a Hebrew event', () => {
   defineTests('event', 'title', [
-    ['has the age', ['Dana> יום הולדת 80 לסבתא ב-21.11 ב-13:00'], ['יום הולדת 80 לסבתא']],
+    ['keeps the day that names a meal', ['Dana> ארוחת שישי אצל אמא ב-19:00'], ['ארוחת שישי אצל אמא']],
+    ['has the age of a birthday', ['Dana> יום הולדת 80 לסבתא ב-21.11 ב-13:00'], ['יום הולדת 80 לסבתא']],
     ['continues after a construct form', ['Dana> ארוחת יום הולדת לאמא בשבת באחת אצלנו'], ['ארוחת יום הולדת לאמא']],
   ]);
 });
 
 describe('a decision in a short chat', () => {
   defineTests('decision', 'title', [
+    [
+      'is not a pronoun and a verb',
+      ['Dana> Should we cancel the newsletter?', 'Tom> no I like it', 'Maya> keep it', 'Dana> ok it stays'],
+      [],
+    ],
+    [
+      'omits the Hebrew "that" of a proposal',
+      ['Dana> אפשר להסכים שהשנה בלי מתנות?', 'Tom> מסכים', 'Maya> כן'],
+      ['השנה בלי מתנות'],
+    ],
     [
       'is a proposal that one member accepts',
       ["Dana> Let's split the bill equally", 'Tom> sounds good'],
@@ -141,6 +179,12 @@ describe('a decision in a short chat', () => {
 
 describe('a question in a short chat', () => {
   defineTests('question', 'title', [
+    [
+      'stays open after an acknowledged promise to check',
+      ['Ben> Do they do gluten free?', "Dana> I'll check", 'Tom> great'],
+      ['Do they do gluten free?'],
+    ],
+    ['is not an accepted proposal', ['Dana> Can we all agree no gifts this year?', 'Tom> agreed', 'Maya> yes'], []],
     ['stays open after an exclamation', ['Maya> Are kids invited?', "Tom> can't wait"], ['Are kids invited?']],
     [
       'stays open after an unrelated event update',

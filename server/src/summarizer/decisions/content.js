@@ -112,9 +112,10 @@ export function findContent(sentence, matches) {
 export function formatContent({ sentence, content, cues }) {
   const [first] = content;
   const previous = sentence.tokens[sentence.tokens.indexOf(first) - 1];
-  const followsVerdict = cues.has('verdict') && previous?.separator === ' ' && !previous.isStopWord;
+  const followsCue =
+    (cues.has('verdict') || cues.has('proposal')) && previous?.separator === ' ' && !previous.isStopWord;
   const hasParticle =
-    HEBREW_CONJUNCTION.test(first.normalized) || (followsVerdict && COMPLEMENTIZER.test(first.normalized));
+    HEBREW_CONJUNCTION.test(first.normalized) || (followsCue && COMPLEMENTIZER.test(first.normalized));
   const text = formatTokens(content);
   return hasParticle && findLexiconForm(first) !== first.normalized ? text.replace(/^(?:that |.)/, '') : text;
 }

@@ -87,7 +87,8 @@ export function isLikelyDecision({ wording, discussion }, { content }, post) {
   if (form === 'proposal') return !hasDate && (supportCount > 0 || (isConclusion && !post.hasQuestion));
   if (isPersonal) return false;
   if (form === 'rule') return true;
-  if (hasDate) return false;
+  // "It stays" says nothing outside the chat.
+  if (hasDate || (form === 'outcome' && content.filter((token) => token.term).length <= 1)) return false;
   return form === 'conclusion'
     ? followsDiscussion && (echoCount > 0 || hasNoKeyword)
     : followsDiscussion || echoCount > 0;

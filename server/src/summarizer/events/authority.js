@@ -29,10 +29,13 @@ function isAcceptedCounterProposal({ day, time, anchor, responders, message }, e
 }
 
 /** "It's cancelled" and "make it 7" are about `event`, but "hoodies cancelled" and "quiet hours start at 10" are not. */
-function hasOwnSubject({ act, anchor, time, place }, event) {
+function hasOwnSubject(mention, event) {
+  const { act, anchor, time, place } = mention;
+  // From a guest, "kids are sick, have to cancel" is an excuse.
+  const mayCancel = act === 'cancellation' && isFromOrganizer(mention, event);
   const statesUpdate = ({ dates, tokens }) =>
     dates.includes(time) ||
-    (act === 'cancellation' && findCues(tokens).has('cancellation')) ||
+    (mayCancel && findCues(tokens).has('cancellation')) ||
     (place?.isDestination && hasChangeCue(tokens));
   const clause = anchor.clauses.find(statesUpdate) ?? anchor;
   const knownTerms = [place, event.place, event.name].flatMap((known) => known?.terms ?? []);

@@ -1,8 +1,16 @@
 // Compares what a mention calls an event with what a known event is called.
+import * as en from '../languages/en/event-nouns.js';
+import * as he from '../languages/he/event-nouns.js';
+
+const SPORTS = new Set([...en.SPORTS, ...he.SPORTS]);
+const GAME_CONCEPTS = [en.GAME_CONCEPT, he.GAME_CONCEPT];
 
 const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
 
+const isSport = (keyword) => SPORTS.has(keyword?.clause.tokens[keyword.start].normalized);
+
 function isNounOf(event, { concept, clause, end }) {
+  if (GAME_CONCEPTS.includes(concept) && isSport(event.keyword)) return true;
   return concept === event.keyword?.concept || event.name.terms.includes(clause.tokens[end - 1].term);
 }
 

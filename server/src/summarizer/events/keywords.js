@@ -78,7 +78,8 @@ function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) 
   const isModifier = clause.language === 'en' && nextMatch?.start === end && isStrongNoun(nextMatch);
   const isBackground = hasBackgroundMarker || isModifier || isPurposeOf(previousMatch, clause, start, prefix);
   const negation = matchPhraseBefore(tokens, start, NEGATIONS);
-  const isNegated = negation !== null && (dates.length > 0 || isConclusionWord(tokens[negation.start - 1]));
+  const isNegated =
+    negation !== null && (dates.length > 0 || (end === tokens.length && isConclusionWord(tokens[negation.start - 1])));
   return { concept, category, isPredicate, isBackground, isNegated, prefix, clause, start, end };
 }
 

@@ -14,6 +14,9 @@ const MAX_TITLE_LENGTH = 110;
 
 function isOpen(question, conversation, decisionIndexes) {
   const { chat, posts, model } = conversation;
+  const { index, sentences } = question.post.message;
+  const isAcceptedProposal = sentences.length === 1 && decisionIndexes.has(index);
+  if (isAcceptedProposal) return false;
   const replies = findReplies(question, conversation, decisionIndexes);
   if (isPlainlyAnswered(question, replies, chat.members)) return false;
   const features = describeQuestion(question, replies, conversation);

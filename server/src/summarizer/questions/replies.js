@@ -51,6 +51,12 @@ function isNonAnswer(post) {
   return isCourtesy || cues.has('echo') || cues.has('ignorance');
 }
 
+/** Matches "great" after "I'll check". */
+function acknowledgesNonAnswer(post, previous) {
+  if (!previous || post.message.tokens.length > 1) return false;
+  return findAnswerCues(post).has('thanks') && findAnswerCues(previous).has('ignorance');
+}
+
 function isStatement(post) {
   const isOnlyQuestion = post.hasQuestion && post.message.sentences.every((sentence) => sentence.isQuestion);
   return !isOnlyQuestion && !isNonAnswer(post);
@@ -101,7 +107,9 @@ function listLateStatements({ post, keywords }) {
 export function findReplies(question, { posts }, decisionIndexes) {
   const following = listFollowingPosts(question.post, posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
   const reactions = following.filter(({ message }) => message.sender !== question.post.message.sender);
-  const statements = reactions.filter(isStatement);
+  const statements = reactions.filter(
+    (post, index) => isStatement(post) && !acknowledgesNonAnswer(post, reactions[index - 1]),
+  );
   const endIndex = reactions.find((post) => changesSubject(question, post, decisionIndexes))?.message.index ?? Infinity;
   const direct = statements.filter((post) => post.message.index < endIndex && (!post.isGreeting || saysYesOrNo(post)));
   return { following, statements, direct, late: listLateStatements(question) };

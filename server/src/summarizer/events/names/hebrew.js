@@ -6,14 +6,17 @@ import { isContentWord, isNameWord, MAX_MODIFIER_COUNT, skipComplement } from '.
 
 const DATE_PREPOSITION = /^[במ]|^יום$/;
 const DAY_NOUN = 'יום';
+const MEAL_CONSTRUCT = 'ארוחת';
 const BIRTHDAY_ENDING = /ולדת$/;
 const CONSTRUCT_ENDING = /[^וי]ת$|[נמ]י$/;
 
 /** A construct form such as מסיבת must be followed by a noun, whatever that noun looks like. */
 function isModifier(token, previous) {
-  // A name can also be a date, as הדלקת נר ראשון is.
-  if (token.date)
-    return token.date === previous.date && token.kind === 'word' && !DATE_PREPOSITION.test(token.normalized);
+  // A name can also be a date, as הדלקת נר ראשון is, or end with one, as ארוחת שישי does.
+  if (token.date) {
+    const continuesName = token.date === previous.date || previous.forms.includes(MEAL_CONSTRUCT);
+    return continuesName && token.kind === 'word' && !DATE_PREPOSITION.test(token.normalized);
+  }
   if (token.kind === 'number' && BIRTHDAY_ENDING.test(previous.normalized)) return true;
   const followsConstruct =
     CONSTRUCT_ENDING.test(previous.normalized) && !(token.normalized.startsWith('ב') && matchVenueAt([token], 0));

@@ -62,7 +62,9 @@ export function matchVenue(clause, index) {
   if (!venue) return null;
   const prefix = getMatchedPrefix(tokens[index], VENUE_NOUNS);
   const followsDate = Boolean(tokens[index - 1]?.date);
-  const isListed = prefix === '' && index === 0 && (sentence.clauses.length > 1 || tokens[0].lineIndex > 0);
+  const isAddress = sentence.index > 0 && tokens.at(-1).kind === 'number' && needsName(tokens[0]);
+  const isListed =
+    prefix === '' && index === 0 && (isAddress || sentence.clauses.length > 1 || tokens[0].lineIndex > 0);
   const isCertain = isListed || (followsDate && ['', 'מ', 'מה'].includes(prefix));
   const guess = venue.label === 'locality' ? CONFIDENCE.GUESSED : null;
   const confidence = isCertain ? CONFIDENCE.CERTAIN : (CONFIDENCE_BY_PREFIX[prefix] ?? guess);

@@ -140,7 +140,7 @@ export const DATE_WORDS = {
   shift: { '-1': 'last, previous, this past', 0: 'this, current, this? coming|upcoming', 1: 'next, nxt, following' },
   trailingShift: { 2: 'after next' },
 
-  at: 'at, around, at|for|by about|around|approx|approximately|like|roughly, make it, can|could we do, say, before at',
+  at: 'at, around, at|for|by about|around|approx|approximately|like|roughly, make it|that, can|could we do, say, before at',
   on: 'on',
   in: 'in',
   within: 'in, within, in about|around|just|like|exactly',

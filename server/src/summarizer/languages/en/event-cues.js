@@ -30,7 +30,8 @@ export const EVENT_CUES = {
     asked to move|change|push|switch, rearranged, rebooked, relocated, deferred
     new|revised date|time|venue|location|day|plan, change of date|time|venue|location|plan|plans
     date|time|venue|location|schedule change, correction, lets|and|actually|better make it|that
-    same time|place|spot|venue|hours
+    same time|place|spot|venue|hours, need|needs to move|push|shift|switch it|this
+    need|needs to postpone|reschedule|rearrange
   `),
   /** Words that tell of a change only if the event is named. */
   alteration: parseList(`
@@ -42,6 +43,7 @@ export const EVENT_CUES = {
     not going ahead, wont be happening|running, rained out|off, washed out, abandoned, call|calls it|this? off
     no longer happening|on|running, isnt|arent happening|running, isnt|arent going ahead, wont go|be going? ahead
     wont happen, will not happen, not|wont take|taking place, cancellation of, snowed off|out, pulling the plug, axed
+    need|needs to cancel
   `),
   obstacle: parseList(`
     not available, unavailable, double booked, fully booked, is taken, clash|clashes, didnt show|turn|come, no show

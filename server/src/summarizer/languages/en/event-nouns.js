@@ -1,6 +1,13 @@
 // Names of events. The alternatives within one entry are synonyms, so a later mention may use any of them.
 import { parseList } from '../../text/word-list.js';
 
+export const GAME_CONCEPT = 'game|match|fixture|friendly';
+/** A later mention may call an event with one of these names by GAME_CONCEPT. */
+export const SPORTS = parseList(`
+  football, footy, soccer, rugby, cricket, netball, basketball, baseball, softball, hockey
+  volleyball, tennis, padel, poker
+`);
+
 export const EVENT_NOUNS = {
   /** One-off occasions. */
   occasion: parseList(`
@@ -37,7 +44,7 @@ export const EVENT_NOUNS = {
   `),
   /** Activities that are as often small talk or routine. */
   activity: parseList(`
-    game|match|fixture|friendly, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers
+    ${GAME_CONCEPT}, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers
     talk, call, dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast
     pizza, cinema, movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride
     visit, viewing, pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot
@@ -80,6 +87,7 @@ export const EVENT_PREDICATES = {
     plumber|plumbers, electrician, engineer|technician, inspector|surveyor, contractor|contractors|builders
     roofer|roofers, movers, painters, exterminator, locksmith, tree surgeon, scaffolders|scaffolding
     skip|dumpster arrives|comes, out of order, water|power|electricity|gas|heating|internet|wifi is|goes|going? off
+    window|gutter|carpet cleaner|cleaners, gardener|gardeners|landscapers, handyman, glazier, decorators, meter reader
   `),
   appointment: parseList(`
     land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out
