@@ -1,5 +1,5 @@
-/** Less than a frame at 60 Hz. */
-const TIME_SLICE_MS = 10;
+/** Too short to delay a tap noticeably. On a phone each yield waits for the next frame, so shorter slices mostly idle. */
+const TIME_SLICE_MS = 25;
 const ITERATIONS_PER_CLOCK_READ = 64;
 
 /** Returns loops that share the UI thread by yielding to the event loop every TIME_SLICE_MS. */
