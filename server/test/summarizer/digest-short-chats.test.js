@@ -103,6 +103,16 @@ describe('a cancellation', () => {
 
 describe('the place of an event', () => {
   defineTests('event', 'place', [
+    [
+      'changes where the organizer says the group will be',
+      ['Dana> Choir practice Thursday 7pm at the church', "Dana> Heating's broken so we'll be at the school"],
+      ['School'],
+    ],
+    [
+      'does not change where a guest will be',
+      ['Dana> Choir practice Thursday 7pm at the church', "Tom> Sam fell so we'll be at the hospital"],
+      ['Church'],
+    ],
     ['is a Hebrew address in its own sentence', ['Dana> חנוכת בית ב-14.11 ב-19:00! רחוב הרצל 22'], ['רחוב הרצל 22']],
     [
       'changes after "new venue is"',
@@ -117,8 +127,9 @@ describe('the place of an event', () => {
   ]);
 });
 
-describe('the title of a Hebrew event', () => {
+describe('the title of an event', () => {
   defineTests('event', 'title', [
+    ['has both nouns of "class photos"', ['Dana> Class photos are on Tuesday 10th at 9am'], ['Class photos']],
     ['keeps the day that names a meal', ['Dana> ארוחת שישי אצל אמא ב-19:00'], ['ארוחת שישי אצל אמא']],
     ['has the age of a birthday', ['Dana> יום הולדת 80 לסבתא ב-21.11 ב-13:00'], ['יום הולדת 80 לסבתא']],
     ['continues after a construct form', ['Dana> ארוחת יום הולדת לאמא בשבת באחת אצלנו'], ['ארוחת יום הולדת לאמא']],

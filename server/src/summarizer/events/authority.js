@@ -128,6 +128,7 @@ export function mayChangeTime(mention, event) {
 /** Tells whether the place of `mention` replaces that of `event`. */
 export function mayChangePlace(mention, event) {
   const { day, place, keyword, cues } = mention;
+  if (cues.has('relocation') && !mention.time && isLaterStatementByOrganizer(mention, event)) return true;
   const clause = place.sentence.clauses.findLast(({ startOffset }) => startOffset <= place.startOffset);
   // In "we start at 10, Noa is at the dentist", the place belongs to the reason.
   const isInReason =

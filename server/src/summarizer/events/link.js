@@ -37,7 +37,8 @@ const LINK_WEIGHTS = {
 };
 
 function isUpdate({ act, passageCues }) {
-  return act === 'change' || act === 'cancellation' || (act === 'statement' && passageCues.has('obstacle'));
+  if (act === 'statement') return passageCues.has('obstacle') || passageCues.has('relocation');
+  return act === 'change' || act === 'cancellation';
 }
 
 function isInConversation({ message }, event) {

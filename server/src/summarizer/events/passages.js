@@ -22,7 +22,7 @@ const MAX_SENTENCE_COUNT = 80;
 const MAX_SENTENCE_LENGTH = 120;
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
-const UPDATE_CUES = ['confirmation', 'rescheduling', 'alteration', 'cancellation'];
+const UPDATE_CUES = ['confirmation', 'rescheduling', 'alteration', 'relocation', 'cancellation'];
 
 function describeSentences(sentences) {
   let paragraphIndex = 0;

@@ -38,6 +38,10 @@ export const EVENT_CUES = {
     moved|moving|move|moves, pushed|pushing, bumped, shifted, switched|switching, changed, change|changes, now on|at
     instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all
   `),
+  /** Introduces a new place, if an organizer writes it. */
+  relocation: parseList(
+    "so we'll be at|in, we'll meet|train|play|rehearse|practice at|in, we'll hold|do|have it at|in",
+  ),
   cancellation: parseList(`
     cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
     not going ahead, wont be happening|running, rained out|off, washed out, abandoned, call|calls it|this? off

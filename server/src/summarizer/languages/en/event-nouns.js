@@ -50,7 +50,7 @@ export const EVENT_NOUNS = {
     visit, viewing, pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot
     swim, setup, setting up, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat|boats, poker
     padel, tennis, badminton, pickleball, pilates, zumba, climbing, laser tag, board games, five a side
-    kayaking|canoeing, theatre|theater, sushi, tapas, happy hour
+    kayaking|canoeing, theatre|theater, sushi, tapas, happy hour, class photo|photos|pictures
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
