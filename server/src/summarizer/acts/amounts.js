@@ -3,10 +3,11 @@ import { CURRENCIES, MARKERS } from './cues.js';
 
 export const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const TALLY_WORD = /^(?:of|מתוך)$/;
+const BANKNOTE_NAMES = ['fiver', 'tenner'];
 
 export function isAmountAt(tokens, index) {
   const token = tokens[index];
-  if (token.kind !== 'number' || token.date) return false;
+  if (token.kind !== 'number' || token.date) return BANKNOTE_NAMES.includes(token.normalized);
   // "21 of 29 paid"
   if (index > 1 && tokens[index - 2].kind === 'number' && TALLY_WORD.test(tokens[index - 1].normalized)) return false;
   const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);

@@ -1,6 +1,13 @@
 import { detectClosingDate } from './closing-dates.js';
 import { findDeadline } from './dates.js';
-import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectRequestedThing } from './need-acts.js';
+import {
+  detectDeadline,
+  detectListedThing,
+  detectNeed,
+  detectPayment,
+  detectRequestedThing,
+  detectReturnedDocument,
+} from './need-acts.js';
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
 import { detectVerbActs } from './verb-acts.js';
 
@@ -11,6 +18,7 @@ const STATEMENT_DETECTORS = [
   detectResponsibility,
   detectClaim,
   detectListedThing,
+  detectReturnedDocument,
   detectDeadline,
   detectAllocation,
 ];

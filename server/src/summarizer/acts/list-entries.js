@@ -101,7 +101,9 @@ function isBareEntry({ tokens, terms, dates, isQuestion }) {
   const hasVerb = tokens.some(
     (token) => token.verbs.length > 0 && !getTaskNounKind(token) && (token === tokens[0] || token.language === 'he'),
   );
-  return terms.length > 0 && tokens.length <= MAX_BARE_ENTRY_LENGTH && dates.length === 0 && !isQuestion && !hasVerb;
+  // "Friday dinner" is a thing.
+  const isDated = dates.length > 0 && !(dates[0].kind === 'weekday' && getTaskNounKind(tokens.at(-1)) === 'food');
+  return terms.length > 0 && tokens.length <= MAX_BARE_ENTRY_LENGTH && !isDated && !isQuestion && !hasVerb;
 }
 
 /** Returns the lines under a heading such as "Still open:" or "חלוקה". */

@@ -2,6 +2,9 @@ import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.j
 import { FILLERS, ADDITIONS, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
 import { getImpliedLemma, hasActionNoun } from './task-nouns.js';
 
+/** "Tarp's down", "the ad's up" */
+const CONTRACTED_RESULT = /['’]s(?<!\b(?:he|she|who|what|that|there)..) (?:up|in|down|live|out|here|back)\b/i;
+
 /** Returns the labels of REPLIES if `clause` consists of nothing else, apart from names, dates, fillers and emoji. */
 function listReplyLabels({ tokens }, members) {
   const labels = [];
@@ -30,6 +33,7 @@ const isBareCall = ({ tokens, hasQuestionMark }) =>
 export function listMarkers(sentence, members) {
   const isAddition = sentence.text.startsWith('ו') || matchPhraseAt(sentence.tokens, 0, ADDITIONS);
   const labels = isAddition ? ['addition'] : [];
+  if (sentence.language === 'en' && CONTRACTED_RESULT.test(sentence.text)) labels.push('result');
   if (isBareCall(sentence)) labels.push('volunteerCall');
   if (sentence.language === 'he' && hasNegatedPlan(sentence)) labels.push('excuse');
   for (const clause of sentence.clauses) {

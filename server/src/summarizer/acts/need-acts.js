@@ -4,8 +4,8 @@ import { isSameLine } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction, findObjectEnd, readAction, STATEMENT } from './action.js';
 import { findAmountIndex } from './amounts.js';
-import { FILLERS, MODALS, NEED_CUES, PAST_AMOUNT_CUES, REQUEST_SUFFIXES, SUBJECTS } from './cues.js';
-import { findDeadline } from './dates.js';
+import { AUXILIARIES, FILLERS, MODALS, NEED_CUES, PAST_AMOUNT_CUES, REQUEST_SUFFIXES, SUBJECTS } from './cues.js';
+import { findDeadline, listDueDates } from './dates.js';
 import { getListMarker } from './enumeration.js';
 import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 
@@ -69,7 +69,8 @@ function detectStatedNeed(clause, cue) {
     const statement = readAction(clause, STATEMENT, skipPhrases(tokens, 0, FILLERS), tokens.length);
     return createAct('need', 'requirement', statement, { subject });
   }
-  if (tokens[cue.end]?.normalized === 'to') return null;
+  // "Need to go", "the kit list is online"
+  if (tokens[cue.end]?.normalized === 'to' || matchPhraseAt(tokens, cue.end, AUXILIARIES)) return null;
   const helperAct = detectNeededHelper(clause, cue, matchPhraseAt(tokens, 0, SUBJECTS)?.label);
   const action = readAction(clause, subject === 'speaker' ? SEND : BRING, cue.end);
   if (helperAct || (action.isAnaphoric && !findDeadline(clause))) return helperAct;
@@ -112,6 +113,19 @@ export function detectNeed(clause) {
     default:
       return detectStatedNeed(clause, cue);
   }
+}
+
+/** "Medical form back to the office this Friday" */
+export function detectReturnedDocument(clause) {
+  const { tokens } = clause;
+  if (!listDueDates(clause).some((date) => date.hasDay)) return null;
+  const index = tokens.findIndex((token) => token.normalized === 'back');
+  const subject = tokens.slice(0, Math.max(index, 0));
+  const isDocument =
+    index > 0 &&
+    getTaskNounKind(subject.at(-1)) === 'document' &&
+    subject.every((token) => token.term && !isPastVerb(token));
+  return isDocument ? detectReturn(clause, { start: index, end: index + 1 }) : null;
 }
 
 /** "Forms due Friday", "אישורים עד מחר" */

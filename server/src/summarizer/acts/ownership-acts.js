@@ -8,6 +8,7 @@ import { getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
 const HEBREW_PLACE_PREFIX = /^[בל]/;
+const HEBREW_PAST_STATE = /^(?:היה|היי?תה|היו|נגמר[הו]?)$/;
 const HANDLE = { category: 'handle' };
 const PREPARE = { category: 'prepare' };
 
@@ -15,7 +16,7 @@ const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 
 
 function isThing(tokens) {
   if (tokens.length > MAX_THING_LENGTH || tokens.some(isHebrewVerb) || hasPhrase(tokens, SUBJECTS)) return false;
-  return tokens.some((token) => token.term);
+  return tokens.some((token) => token.term) && !tokens.some((token) => HEBREW_PAST_STATE.test(token.normalized));
 }
 
 /** Tells whether `token` is a task noun without a preposition. "אנחנו בשער" gives a place, not a thing. */

@@ -19,6 +19,7 @@ const CLEAR_WORDINGS = [
   { forms: GROUP_IMPERATIVES, features: ['hasTaskNoun', 'isPolite'], exception: 'isUnaddressed' },
   { forms: ['favor'], features: ['hasTaskNoun', 'hasAddressee'], exception: 'isVagueOrEvent' },
   { forms: ['call'], features: ['seeksVolunteer', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['call'], features: ['precedesCall'] },
   { forms: ['need', 'requirement'], features: ['hasCall', 'isConcreteVerb'] },
   { forms: ['missingThing', 'neededThing'], features: ['hasCall', 'hasTaskNoun'] },
   { forms: ['call'], features: ['hasQuestionMark', 'isErrandVerb'], exception: 'isVagueOrEvent' },
@@ -45,6 +46,8 @@ const CLEAR_WORDINGS = [
   { forms: ['tersePlan'], features: ['hasLaterDate', 'isConcreteVerb', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
   { forms: ['plan', 'need'], features: ['hasTaskNoun', 'hasNearbyDate'], exception: 'isVagueOrEvent' },
   { forms: ['requirement', 'groupPlan'], features: ['isForEveryone', 'followsDate', 'hasKnownNoun'] },
+  { forms: ['requirement'], features: ['isPolite', 'followsDate'] },
+  { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasTaskNoun'], verb: 'bring', exception: 'followsQuestion' },
   { forms: ['imperative'], features: ['isReminder', 'hasTaskNoun', 'hasNearbyDate'] },
   { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'hasTaskNoun'], exception: 'followsQuestion' },
   { forms: GROUP_IMPERATIVES, features: ['isForEveryone', 'hasNearbyDate', 'isConcreteVerb', 'isByOrganizer'], exception: 'followsQuestion' },
@@ -79,6 +82,9 @@ const CLEAR_WORDINGS = [
   { forms: ['polite', 'everyone'], features: ['isInShortChat', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
   { forms: ['assignment', 'instruction', 'favor', ...GROUP_IMPERATIVES], features: ['isInShortChat', 'isPayment'] },
 
+  // "את הבשר אני מביא"
+  { forms: ['promise', 'plan'], features: ['hasFrontedObject', 'isErrandVerb'] },
+
   // "1. Book the bus"
   { forms: [...NEEDS, 'imperative'], features: ['isListItem', 'isConcreteVerb'] },
   { forms: ['neededThing'], features: ['isListItem', 'hasTaskNoun'] },
@@ -88,6 +94,7 @@ const CLEAR_WORDINGS = [
   { forms: ['imperative', 'memberPlan'], features: ['isAnswered', 'isConcreteVerb', 'hasKnownNoun'] },
   { forms: ['call', 'need', 'neededHelper'], features: ['isAcceptedAtOnce', 'isConcreteVerb'] },
   { forms: ['offer'], features: ['isApproved', 'hasTaskNoun', 'isErrandVerb'] },
+  { forms: ['offer'], features: ['isApprovedProposal', 'isConcreteVerb'] },
   { forms: ['need'], features: ['isAcceptedAtOnce', 'hasTaskNoun'] },
   { forms: ['bareCall'], features: ['isAcceptedAtOnce', 'isConcreteVerb', 'hasQuestionMark'] },
   { forms: ['promise', 'offer', 'plan', 'jointPlan'], features: ['repeatsRequestedVerb', 'followsRequest', 'isConcreteVerb'] },

@@ -42,6 +42,13 @@ function isReportedDone({ model }, todo, turn, utterance, features) {
 const isReport = ({ pastVerbs, dueDates, markers }) =>
   pastVerbs.length > 0 || dueDates.length > 0 || REPORT_MARKERS.some((marker) => markers.has(marker));
 
+/** Tells whether anything but its time connects `turn` to `todo`. "We danced until two" after the party is chatter. */
+function hasLinkEvidence(todo, { markers, acts }, { turn: { proximity, sharesConcept }, pastVerbSimilarity, hasDate }) {
+  const isNamed = proximity.overlap > 0 || sharesConcept || pastVerbSimilarity > 0;
+  const hasReportMarker = REPORT_MARKERS.some((marker) => markers.has(marker));
+  return isNamed || hasReportMarker || hasDate || todo.status === 'requested' || acts.some(isLikely);
+}
+
 function applyProgress(context, todo, turn, features) {
   const { store } = context;
   const utterance = findRelevantUtterance(store, todo, turn);
@@ -75,6 +82,7 @@ export function linkProgress(context, turn) {
   for (const todo of todos.filter((other) => canBeAbout(context, other, turn, maxOverlap))) {
     const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
     const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });
+    if (!hasLinkEvidence(todo, turn, features)) continue;
     const minScore =
       features.isWithdrawal && !features.turn.hasBetterMatch && !features.turn.isAboutOtherTodo
         ? MIN_WITHDRAWAL_SCORE

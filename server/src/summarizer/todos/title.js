@@ -80,10 +80,11 @@ function chooseNamingAct({ model }, todo) {
   return model.choose('wording', todo, wordings, (act) => getWordingFeatures(todo, act));
 }
 
-/** Returns the sentence of `phrase`, unless its message is about another task and would mislead as a source. */
-function findCitableSentence({ store }, todo, { sentence }) {
+/** Returns the sentence of `phrase`, unless its message is a mere remark or is about another task. */
+function findCitableSentence({ store, turns }, todo, { sentence }) {
   const isOfOtherTask = store.listTodosCiting(sentence.message).some((other) => other !== todo && isLikely(other));
-  return isOfOtherTask ? undefined : sentence;
+  const isRemark = !sentence.isQuestion && turns[sentence.message.index].acts.length === 0;
+  return isOfOtherTask || isRemark ? undefined : sentence;
 }
 
 /**

@@ -23,7 +23,7 @@ export const SUBJECTS = {
     all the? ${MEMBERS}, each|every ${MEMBER}, anyone|those who, those of you, anyone whos, theyll all?
   `),
   group: parseList(`the? ${MEMBERS}, all, people, folks, guys, team, ladies, lads, your child|kid|son|daughter`),
-  speaker: parseList("i, ill, im, id, ive, imma, let me, lemme, we'll, put|sign me|us down|up"),
+  speaker: parseList("i, ill, im, id, ive, imma, let me, lemme, we'll, put|sign me|us down|up, shall i, want me to"),
   pair: parseList('me and, my husband|wife|partner|hubby'),
   speakers: parseList("we, we're, we'd, weve, lets, let us"),
   listener: parseList('you, youll, youre, youd, ye'),
@@ -64,6 +64,7 @@ export const MODALS = {
     will, ill, we'll, youll, wholl, he'll, she'll, shall, going to, gonna, imma, let me, lemme, plan|planning|promise|aim to
     has|have? kindly? offered|agreed|volunteered|promised to, is|are|am|im|youre down to, volunteer to
   `),
+  proposal: parseList('shall i, want me to'),
   ability: parseList(`
     can, could, would, be? able|willing|happy|glad|free|available|around|keen to, want|wants|like|love to, wanna, fancy, up for
     ok|alright|good|down to, be ok|alright to
@@ -95,7 +96,7 @@ export const NEED_CUES = {
   `),
   state: parseList(`
     need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory
-    deadline for|to
+    deadline for|to, awaits|awaiting your? signature|approval, is|are waiting for your signature|signatures|approval
   `),
 };
 

@@ -7,12 +7,14 @@ export const REPLIES = {
     me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, im going to, 🙋, 🙋‍♀️, 🙋‍♂️, ✋
     i|we have one|some, ive|weve got one|some, we are, im in, ill go, go on then, go on
   `),
+  retraction: parseList('oops|whoops sorry?, oh sorry'),
   joining: parseList('me|us too|also, me as well, and me, i|we can too|also, i can as well, so can i, i can help too'),
   assent: parseList(`
     yes, yeah, yep, yup, ya, ye, aye, ok, k, sure, sure thing, fine, fair, of course, ofc
     no problem|prob|probs|worries|bother, np, absolutely, definitely, certainly, course, deal, noted, roger, got it
     gotcha, grand, alright, go on then, yes boss|sir|maam, sounds good, say less, you got it, you bet, righto
     yessir, okey dokey, if i must, done deal, right you are, 👍, 👌, 🫡, 💪, youre right, perfect, great, yes please
+    please do
   `),
   refusal: parseList('no, nope, nah, not me|it, pass, no way|chance, absolutely not'),
 };
@@ -78,7 +80,7 @@ export const MARKERS = {
   // Longer phrases in which those words set no deadline.
   otherWeek: parseList('all|away|off|busy this week'),
   unhurried: parseList(`
-    no rush|hurry, not urgent, at some point, whenever, when you get a chance|minute|moment, when you can
+    no rush|hurry, not urgent, at some point, whenever, when you get a chance|minute|moment|sec|second|min, when you can
     eventually
   `),
   openOffer: parseList('what can|shall|should i|we bring, can|shall|should i|we bring anything'),

@@ -117,6 +117,7 @@ export const DEADLINE_PREPOSITIONS = parseList('before, by, in time for');
 
 /** Actions that begin like one of IDIOMS, by their verb category. */
 export const IDIOM_EXCEPTIONS = {
+  contact: parseList('have a quiet|quick? word|chat with'),
   check: parseList(`
     see if|whether, check out the
   `),

@@ -3,6 +3,7 @@ import { parseList } from '../../text/word-list.js';
 
 /** Phrases that count only as a whole clause, apart from names, dates and emoji. */
 export const REPLIES = {
+  retraction: parseList('אופס סליחה?, אוי סליחה, טעות, סליחה בטעות'),
   joining: parseList(
     'גם אני|אנחנו יכול|יכולה|יכולים|אשמח?, אני|אנחנו גם יכול|יכולה?, ואני, אני? מצטרף|מצטרפת, תרשמי|תרשמו גם אותי',
   ),

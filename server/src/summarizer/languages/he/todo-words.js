@@ -64,6 +64,7 @@ export const IDIOMS = parseList(`
   לעבור לגור|דירה, לראות, לשמוע, לחשוב, להפסיק, לחכות, להמשיך, לאכול, לשתות, למכור, להסתכל, לספר, לקבל
   להחזיק אצבעות|מעמד, להיות בסדר|בקשר|חזקה|חזק|בריאים|בריא|טוב|כיף, לסמן וי, להביא את עצמי, להביא מצב רוח, לקחת חלק
   להגיע באיחור, לרשום אותי, לקחת יום? חופש, לתת לכם|לכן עד, לעשות חשבון|צחוק, להאריך אחרון
+  לתת מזומן|צק, לפתוח מסעדה|עסק|סטארטאפ, להביא תירוצים|תיאבון|אנרגיות|חיוך
 `);
 
 /** Words that tell members how to fill in a list, rather than what it is for. */
@@ -100,6 +101,7 @@ export const DEADLINE_PREPOSITIONS = parseList('עד, לפני');
 
 /** Actions that begin like one of IDIOMS, by their verb category. */
 export const IDIOM_EXCEPTIONS = {
+  contact: parseList('לחזור אליהם|אליו|אליה'),
   check: parseList(`
     להסתכל על זה, לקבל הצעה|הצעת|הצעות|אישור, לקבל עוד שתי
   `),

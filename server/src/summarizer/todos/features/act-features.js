@@ -13,8 +13,10 @@ const SHORT_MESSAGE_LENGTH = 7;
 const LONG_MESSAGE_LENGTH = 20;
 const LOOKAHEAD_MESSAGE_COUNT = 120;
 const ADJACENT_TURN_COUNT = 2;
+const MAX_RETRACTION_LENGTH = 2;
 const SUPPLYING_VERB_CATEGORIES = ['bring', 'book', 'prepare', 'register'];
 const ERRAND_VERB_CATEGORIES = [...SUPPLYING_VERB_CATEGORIES, 'buy', 'transport', 'handle'];
+const APPROVAL_MARKERS = ['assent', 'polite', 'thanks'];
 const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'need', 'promise', 'offer'];
 
 const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
@@ -49,6 +51,16 @@ function listNearbyDates(sentence, nextTurn) {
   const isContinued = nextTurn !== undefined && isContinuation(message, nextTurn.message);
   const next = message.sentences[index + 1] ?? (isContinued ? nextTurn.message.sentences[0] : null);
   return next ? [...listDueDates(sentence), ...listDueDates(next)] : listDueDates(sentence);
+}
+
+/** Tells whether `act` is called off, or was sent to the wrong chat, for which the sender's bare "oops" is enough. */
+function isDismissed({ utterance, turn }, following) {
+  const [next] = following;
+  const isRetracted =
+    next?.markers.has('retraction') &&
+    next.message.tokens.length <= MAX_RETRACTION_LENGTH &&
+    isContinuation(turn.message, next.message);
+  return isRetracted || hasMarker(following, 'dismissal') || utterance.markers.includes('cancellation');
 }
 
 function getSharedFeatures(context, act, following) {
@@ -90,13 +102,14 @@ function getSharedFeatures(context, act, following) {
     isImmediate: utterance.markers.includes('immediate') && dates.length === 0,
     isInShortChat: isShortChat(context),
     isJoke: markers.has('joke'),
-    isDismissed: hasMarker(following, 'dismissal') || utterance.markers.includes('cancellation'),
+    isDismissed: isDismissed(act, following),
   };
 }
 
 function getCommitmentFeatures(act, preceding, reactions) {
   return {
     isJoint: act.subject === 'speakers',
+    hasFrontedObject: act.action.tokens[0]?.startOffset < act.action.verbToken?.startOffset,
     isPrivate: act.utterance.markers.includes('private'),
     isExcuse: act.turn.markers.has('refusal'),
     isForSomeone: act.utterance.markers.includes('beneficiary') || act.utterance.addressee !== null,
@@ -105,6 +118,8 @@ function getCommitmentFeatures(act, preceding, reactions) {
       .slice(0, ADJACENT_TURN_COUNT)
       .some((turn) => turn.addressees.includes(act.turn.message.sender)),
     isApproved: hasMarker(reactions.slice(0, 1), 'assent'),
+    isApprovedProposal:
+      act.modals.includes('proposal') && APPROVAL_MARKERS.some((marker) => hasMarker(reactions.slice(0, 1), marker)),
     isThanked: hasMarker(reactions, 'thanks'),
     followsRequest: preceding.some((turn) => hasLikelyAct(turn, (other) => !isCommitment(other))),
     repeatsRequestedVerb: preceding.some((turn) =>
@@ -140,6 +155,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
         : matchPhraseAt(action.tokens, 0, SENDER_PRONOUNS) !== null,
     seeksVolunteer: utterance.markers.includes('recruitment'),
     hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
+    precedesCall: turn.utterances[utterance.sentence.index + 1]?.markers.includes('volunteerCall') ?? false,
     isUnaddressed: act.subject === 'listener' && act.addressee === null,
     hasAddressee: act.addressee !== null,
     isForNonMember: act.addressee !== null && !chat.members.has(act.addressee),
