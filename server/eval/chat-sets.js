@@ -8,8 +8,8 @@ const SUMMARIZER_PATH = join(import.meta.dirname, '../src/summarizer/index.js');
 
 /** The sets whose text and errors may be read, and to which weights are fitted. */
 export const TRAINING_SETS = ['dev', 'dev-sparse', 'extra', 'extra-sparse'];
-/** Short, telegraphic chats. Fitting weights to them lowers the figures on the other sets. */
-export const STRESS_SETS = ['extra-terse'];
+/** Telegraphic and obliquely worded chats. Fitting weights to them lowers the figures on the other sets. */
+export const STRESS_SETS = ['extra-terse', 'extra-oblique'];
 /** The sets of which only the totals are read. */
 export const VALIDATION_SETS = ['validation', 'validation-sparse'];
 
