@@ -20,6 +20,8 @@ function isOpen(question, conversation, decisionIndexes) {
   const replies = findReplies(question, conversation, decisionIndexes);
   if (isPlainlyAnswered(question, replies, chat.members)) return false;
   const features = describeQuestion(question, replies, conversation);
+  // "How is it November already??"
+  if (features.isRhetorical && features.isEmphatic) return false;
   // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
   const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + conversation.banterLevel);
   if (model.score('question', question, features) >= minScore || isOnlyEchoed(replies)) return true;
