@@ -17,7 +17,7 @@ function toSourceRange(source) {
 }
 
 /** Sorts `ranges`, and merges those that overlap or are one character apart. */
-function mergeRanges(ranges) {
+function mergeSourceRanges(ranges) {
   const merged = [];
   ranges.sort((left, right) => left.messageIndex - right.messageIndex || left.startOffset - right.startOffset);
   for (const range of ranges) {
@@ -36,7 +36,7 @@ function mergeRanges(ranges) {
  * and with repeats. Other fields are copied to the item.
  */
 export function buildItem({ type, title, detail = '', sources, ...fields }) {
-  const sourceRanges = mergeRanges(sources.map(toSourceRange));
+  const sourceRanges = mergeSourceRanges(sources.map(toSourceRange));
   return {
     type,
     title: formatField(title, MAX_ITEM_TITLE_LENGTH),

@@ -1,6 +1,6 @@
-export const MINUTE_MS = 60 * 1000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS } from '../../lib/time.js';
+
+export { DAY_MS, HOUR_MS, MINUTE_MS } from '../../lib/time.js';
 
 /** Returns the days since 1970, which compare and subtract faster than date strings. */
 export const getDayNumber = (timeMs) => Math.floor(timeMs / DAY_MS);

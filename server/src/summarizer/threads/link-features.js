@@ -12,7 +12,7 @@ function measureShare(keyword, earlier, later) {
 }
 
 /** Sums up the shared keywords. `exclusivity` is high for words that no third thread uses. */
-function measureOverlap(earlier, later) {
+function sumSharedKeywords(earlier, later) {
   const overlap = {
     wordProduct: 0,
     subjectProduct: 0,
@@ -59,7 +59,7 @@ function getEventTiming(post, { eventDayNumbers }) {
 
 /** Returns the features that tell whether the thread `later` continues the thread `earlier`. */
 export function describeLink(earlier, later) {
-  const overlap = measureOverlap(earlier, later);
+  const overlap = sumSharedKeywords(earlier, later);
   const opening = later.posts[0];
   const { index, sender } = opening.message;
   const preceding = earlier.posts.findLast((post) => post.message.index < index);
