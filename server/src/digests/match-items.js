@@ -1,5 +1,6 @@
 import { normalizeSearchText } from '@tachles/common';
 import { HOUR_MS } from '../lib/time.js';
+import { getWordSet } from './words.js';
 
 const MAX_TIME_ZONE_SHIFT_MS = 14 * HOUR_MS;
 /** Bounds the pair count when thousands of items share a message or a title. */
@@ -9,21 +10,23 @@ const TITLE_WEIGHT = 2;
 
 /** Each rule pairs items that share a key and have a positive score, best score first. */
 const SIMILARITY_RULES = [
-  // A shared source message. Titles distinguish the items of a message that has several.
-  {
-    listKeys: ({ type, hashes }) => [...hashes].map((hash) => `${type}:${hash}`),
-    scorePair: scoreSharedSources,
-  },
-  // A renamed contact or another time zone on the phone changes the hashes, but not the title.
-  {
-    listKeys: ({ type, title }) => [`${type}:${title}`],
-    scorePair: (entry, previous) => MAX_TIME_ZONE_SHIFT_MS - Math.abs(entry.sentAtMs - previous.sentAtMs),
-  },
+  // Titles distinguish the items of a message that has several.
+  { listKeys: listSourceKeys, scorePair: scoreSharedSources },
+  // A renamed contact or another time zone on the phone changes the hashes, but not the text.
+  { listKeys: listTextKeys, scorePair: scoreSharedText },
 ];
+
+function listSourceKeys({ type, hashes }) {
+  return [...hashes].map((hash) => `${type}:${hash}`);
+}
+
+function listTextKeys({ type, title, firstText }) {
+  return [`${type}:title:${title}`, `${type}:message:${firstText}`];
+}
 
 function computeJaccardIndex(firstSet, secondSet) {
   const sharedCount = [...firstSet].filter((value) => secondSet.has(value)).length;
-  return sharedCount / (firstSet.size + secondSet.size - sharedCount);
+  return sharedCount === 0 ? 0 : sharedCount / (firstSet.size + secondSet.size - sharedCount);
 }
 
 function scoreSharedSources(entry, previous) {
@@ -31,6 +34,16 @@ function scoreSharedSources(entry, previous) {
   // A reply to one task can start another, which must not inherit the first one's done or dismissed flag.
   if (entry.type === 'todo' && titleSimilarity === 0 && entry.firstHash !== previous.firstHash) return 0;
   return computeJaccardIndex(entry.hashes, previous.hashes) + titleSimilarity * TITLE_WEIGHT;
+}
+
+function scoreSharedText(entry, previous) {
+  const proximity = 1 - Math.abs(entry.firstSentAtMs - previous.firstSentAtMs) / MAX_TIME_ZONE_SHIFT_MS;
+  return proximity * computeJaccardIndex(entry.titleWords, previous.titleWords);
+}
+
+/** A message belongs to one topic, but can hold several items of another type. */
+function scoreMerge(entry, previous) {
+  return Number(entry.type === 'topic' || [...previous.titleWords].every((word) => entry.titleWords.has(word)));
 }
 
 function groupByKeys(values, listKeys) {
@@ -53,15 +66,16 @@ function matchIdenticalItems(items, previousItems) {
 }
 
 function buildEntry(item, messageHashes) {
-  const title = normalizeSearchText(item.extracted.title);
+  const { title, excerpts } = item.extracted;
   return {
     item,
     type: item.type,
-    title,
-    titleWords: new Set(title.split(' ')),
+    title: normalizeSearchText(title),
+    titleWords: getWordSet(title),
     hashes: new Set(item.sourceHashes),
     firstHash: item.sourceHashes.find((hash) => messageHashes.has(hash)),
-    sentAtMs: Date.parse(`${item.sentAt}Z`),
+    firstText: excerpts[0].text,
+    firstSentAtMs: Date.parse(`${excerpts[0].sentAt}Z`),
   };
 }
 
@@ -100,4 +114,14 @@ export function matchItems(items, previousItems, messageHashes) {
     }
   }
   return matches;
+}
+
+/** Returns the Set of the `previousItems` that share a message with one of `items` and would duplicate it. */
+export function findMergedItems(items, previousItems, messageHashes) {
+  if (previousItems.length === 0) return new Set();
+  const buildEntries = (candidates) => candidates.map((item) => buildEntry(item, messageHashes));
+  const rule = { listKeys: listSourceKeys, scorePair: scoreMerge };
+  return new Set(
+    listScoredPairs(buildEntries(items), buildEntries(previousItems), rule).map((pair) => pair.previousItem),
+  );
 }

@@ -1,22 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { buildSearchText } from '@tachles/common';
 import { applyOverrides, inheritOverrides } from '../items/overrides.js';
-import { hasNewMessages, listDifferentFields } from '../items/versions.js';
-import { matchItems } from './match-items.js';
-
-/** Extraction depends on the surrounding messages, so a difference counts only if a new message can explain it. */
-function hasChanged(item, previousItem, events) {
-  const differentFields = listDifferentFields(item, previousItem);
-  if (hasNewMessages(item, previousItem)) return item.type === 'topic' || differentFields.length > 0;
-  // A to-do that is due at an event moves with it, without citing the message that moved it.
-  return differentFields.includes('dueAt') && events.some((event) => event.sentAt > previousItem.chatPeriodEnd);
-}
+import { hasNewMessages } from '../items/versions.js';
+import { hasChanged } from './changes.js';
+import { findMergedItems, matchItems } from './match-items.js';
 
 /** True if `item` adds no message to `previousItem`, and lacks its first message or the event that gave its due date. */
 function isPartialVersion(item, previousItem, chat) {
   if (hasNewMessages(item, previousItem)) return false;
-  const [firstExcerpt] = previousItem.extracted.excerpts;
-  return firstExcerpt.sentAt < chat.periodStart || item.extracted.dueAt !== previousItem.extracted.dueAt;
+  const { excerpts, dueAt } = previousItem.extracted;
+  return excerpts[0].sentAt < chat.periodStart || (dueAt !== null && dueAt !== item.extracted.dueAt);
 }
 
 /** Returns the fields that depend on `previousItem`, which is undefined for an item that has no earlier version. */
@@ -57,23 +50,35 @@ function buildVersion(item, chat, { lineageId, overrides, change, isPartial }) {
 }
 
 /**
+ * True if the absence of `previousItem` from the digest of `chat` shows that it is outdated, as an answered question is.
+ * It never does for a to-do: the summarizer can miss one in a longer export, so only the user removes it.
+ */
+function isOutdated(previousItem, chat, messageHashes) {
+  return (
+    previousItem.type !== 'todo' &&
+    previousItem.chatPeriodEnd < chat.periodEnd &&
+    previousItem.sourceHashes.every((hash) => messageHashes.has(hash))
+  );
+}
+
+/**
  * Links a digest to `previousItems`, the latest versions in the related Chats.
- * @returns `{ items, obsoleteLineageIds }`: the records to insert for `chat`, and the previous items that the summarizer
- *   no longer reports after reading their source messages and newer ones, such as a question that was answered.
+ * @returns `{ items, obsoleteLineageIds }`: the records to insert for `chat`, and the previous items that have no new
+ *   version because they are outdated or were merged into another item.
  */
 export function reconcileDigest(chat, digest, previousItems) {
   const messageHashes = new Set(digest.messageHashes);
   const matches = matchItems(digest.items, previousItems, messageHashes);
-  const matchedPreviousItems = new Set(matches.values());
+  const matchedItems = new Set(matches.values());
+  const absentItems = previousItems.filter((item) => !matchedItems.has(item) && item.chatPeriodEnd <= chat.periodEnd);
+  const mergedItems = findMergedItems(digest.items, absentItems, messageHashes);
   const events = digest.items.filter(({ type }) => type === 'event');
-  const isObsolete = (previousItem) =>
-    !matchedPreviousItems.has(previousItem) &&
-    previousItem.chatPeriodEnd < chat.periodEnd &&
-    previousItem.sourceHashes.every((hash) => messageHashes.has(hash));
   return {
     items: digest.items.map((item) =>
       buildVersion(item, chat, buildLineageFields(item, matches.get(item), chat, events)),
     ),
-    obsoleteLineageIds: previousItems.filter(isObsolete).map((previousItem) => previousItem.lineageId),
+    obsoleteLineageIds: absentItems
+      .filter((item) => mergedItems.has(item) || isOutdated(item, chat, messageHashes))
+      .map((item) => item.lineageId),
   };
 }

@@ -1,16 +1,6 @@
 // Comparisons between two versions of one item, from different imports of a group.
 
-const COMPARED_FIELDS = [
-  'title',
-  'startAt',
-  'endAt',
-  'place',
-  'cancelled',
-  'assignee',
-  'assignedToAll',
-  'dueAt',
-  'done',
-];
+const COMPARED_FIELDS = ['startAt', 'endAt', 'place', 'cancelled', 'assignee', 'assignedToAll', 'dueAt', 'done'];
 
 /** True if `item` cites a message sent after the export of `previousItem`. Android times have no seconds, so they tie. */
 export function hasNewMessages(item, previousItem) {

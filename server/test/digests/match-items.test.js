@@ -2,8 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { matchItems } from '../../src/digests/match-items.js';
 
-function buildItem(title, sourceHashes, fields) {
-  return { type: 'todo', sentAt: '2026-11-03T08:00:00', extracted: { title }, sourceHashes, ...fields };
+/** `sentAt` and `text` are those of the first source message. */
+function buildItem(
+  title,
+  sourceHashes,
+  { type = 'todo', sentAt = '2026-11-03T08:00:00', text = sourceHashes[0] } = {},
+) {
+  return { type, extracted: { title, excerpts: [{ sentAt, text }] }, sourceHashes };
 }
 
 /** Returns, for each of `items`, the title of its previous version or null. */
@@ -51,10 +56,35 @@ test('distinguishes the tasks of one message by title', () => {
   assert.deepEqual(getMatchedTitles(items, previousItems), ['Bring plates', null, 'Bring cups']);
 });
 
+for (const [difference, previousTitles, titles] of [
+  ['punctuation', ['Bring cups', 'Bring plates'], ['Bring plates, paper', 'Bring cups, large']],
+  ['Hebrew prefixes', ['להביא כוסות', 'להביא צלחות'], ['להביא את הצלחות', 'להביא את הכוסות']],
+]) {
+  test(`distinguishes the reworded tasks of one message despite ${difference}`, () => {
+    const buildTasks = (taskTitles) => taskTitles.map((title) => buildItem(title, ['a']));
+
+    assert.deepEqual(getMatchedTitles(buildTasks(titles), buildTasks(previousTitles)), previousTitles.toReversed());
+  });
+}
+
+test('matches reworded tasks by the text of their first message when the hashes changed', () => {
+  const text = 'We need cups and plates';
+  const previousItems = [buildItem('Cups', ['a'], { text }), buildItem('Plates', ['a'], { text })];
+  const items = [buildItem('Bring plates', ['b'], { text }), buildItem('Bring cups', ['b'], { text })];
+
+  assert.deepEqual(getMatchedTitles(items, previousItems, ['b']), ['Plates', 'Cups']);
+});
+
 test('matches by title when a renamed contact or another time zone changed the hashes', () => {
   const item = buildItem('Bring cups', ['b'], { sentAt: '2026-11-03T01:00:00' });
 
   assert.deepEqual(getMatchedTitles([item], [buildItem('Bring cups', ['a'])]), ['Bring cups']);
+});
+
+test('does not match different tasks whose first messages have the same text', () => {
+  const item = buildItem('Buy ice', ['b'], { text: 'I will' });
+
+  assert.deepEqual(getMatchedTitles([item], [buildItem('Bring cups', ['a'], { text: 'I will' })]), [null]);
 });
 
 test('treats the same request on the next day as a new task', () => {

@@ -15,8 +15,7 @@ const CONFLICTS = [
 ];
 
 describeEachBackend('edits and re-import', (fixture) => {
-  const { importExport, listCurrentItems, deleteChat } = useReimportSpace(fixture);
-  const importItem = async (messages, item) => (await importExport(messages, [item])).items[0];
+  const { importExport, importItem, listCurrentItems, deleteChat } = useReimportSpace(fixture);
   const importAndEdit = async (item, edit) => updateItem(fixture.client, await importItem(SHORT_EXPORT, item), edit);
 
   for (const { item, edit, update } of CONFLICTS) {

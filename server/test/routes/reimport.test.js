@@ -64,6 +64,31 @@ describeEachBackend('re-import', (fixture) => {
     assert.deepEqual(await listCurrentItems(), olderChat.items);
   });
 
+  test('takes a due date that the earlier version lacks', async () => {
+    await importExport(SHORT_EXPORT, [CUPS]);
+
+    const newerChat = await importExport(LONG_EXPORT, [{ ...CUPS, dueAt: '2030-05-03' }]);
+
+    assert.deepEqual(await listCurrentItems(), newerChat.items);
+  });
+
+  test('keeps a to-do that the longer export no longer yields', async () => {
+    const olderChat = await importExport(SHORT_EXPORT, [CUPS]);
+
+    await importExport(LONG_EXPORT, []);
+
+    assert.deepEqual(await listCurrentItems(), olderChat.items);
+  });
+
+  test('keeps a to-do when the longer export yields only another task of its message', async () => {
+    const tasks = ['Bring cups to the party', 'Bring ice to the party'].map((title) => ({ ...CUPS, title }));
+    await importExport(SHORT_EXPORT, tasks);
+
+    await importExport(LONG_EXPORT, tasks.slice(1));
+
+    assert.deepEqual(getTitles(await listCurrentItems()), ['Bring cups to the party', 'Bring ice to the party']);
+  });
+
   test('hides nothing when the export has no newer message', async () => {
     await importExport(SHORT_EXPORT, [PARKING]);
 

@@ -25,8 +25,10 @@ export function useReimportSpace(fixture) {
     spaceId = (await createSpace(fixture.client)).id;
   });
 
+  const importExport = (messages, items, upload) => fixture.importItems(items, { spaceId, messages, ...upload });
   return {
-    importExport: (messages, items, upload) => fixture.importItems(items, { spaceId, messages, ...upload }),
+    importExport,
+    importItem: async (messages, item) => (await importExport(messages, [item])).items[0],
     listCurrentItems: () => listSpaceItems(fixture.client, spaceId),
     deleteChat: (chat) => fixture.client.delete(`/chats/${chat.id}`),
   };
