@@ -130,3 +130,9 @@ describe('buildItem', () => {
     assert.equal(item.title, `${'🎉'.repeat(59)}…`);
   });
 });
+
+test('keeps one line of a detail for each element of an array', () => {
+  const item = buildItem({ type: 'topic', title: 'Cups', detail: ['Dana: who has\ncups?', 'Tom:  me'], sources: [] });
+
+  assert.equal(item.detail, 'Dana: who has cups?\nTom: me');
+});

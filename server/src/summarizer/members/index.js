@@ -11,7 +11,7 @@ const NON_DIGITS = /\D/g;
 const HEBREW_CONJUNCTION = /^[וש].../;
 const DIMINUTIVE_SUFFIX = /(?<=...)(?:s|y|ie|י|וש|לה)$/;
 const NO_MEMBERS = [];
-const NICKNAME_GROUPS = [...en.NICKNAME_GROUPS, ...he.NICKNAME_GROUPS].map((group) => group.split(' '));
+const NICKNAMES_BY_NAME = indexNicknames([...en.NICKNAME_GROUPS, ...he.NICKNAME_GROUPS]);
 
 /**
  * @typedef {object} Member
@@ -21,8 +21,16 @@ const NICKNAME_GROUPS = [...en.NICKNAME_GROUPS, ...he.NICKNAME_GROUPS].map((grou
 
 const getPhoneSuffix = (text) => text.replace(NON_DIGITS, '').slice(-PHONE_SUFFIX_LENGTH);
 
+function indexNicknames(groups) {
+  const nicknamesByName = new Map();
+  for (const names of groups.map((group) => group.split(' '))) {
+    for (const name of names) nicknamesByName.set(name, [...(nicknamesByName.get(name) ?? []), ...names]);
+  }
+  return nicknamesByName;
+}
+
 function listNicknames({ normalized: name, language }) {
-  const nicknames = NICKNAME_GROUPS.filter((group) => group.includes(name)).flat();
+  const nicknames = [...(NICKNAMES_BY_NAME.get(name) ?? [])];
   if (language === 'he') return [...nicknames, name.replace(DIMINUTIVE_SUFFIX, '')];
   for (let length = MIN_SHORT_NAME_LENGTH; length < name.length; length++) nicknames.push(name.slice(0, length));
   return nicknames;

@@ -5,10 +5,17 @@ import {
   sanitizeText,
   truncateText,
 } from '@tachles/common';
+import { mapArray, removeDuplicates } from './collections.js';
 
 /** Returns `text` as one storable line of at most `maxLength` code units. */
 export function formatField(text, maxLength) {
   return truncateText(collapseWhiteSpace(sanitizeText(text)), maxLength);
+}
+
+/** Returns `detail`, which is one line or an array of lines, as storable text. */
+function formatDetail(detail) {
+  const lines = Array.isArray(detail) ? detail : [detail];
+  return truncateText(sanitizeText(lines.map(collapseWhiteSpace).join('\n')), MAX_ITEM_DETAIL_LENGTH);
 }
 
 function toSourceRange(source) {
@@ -40,8 +47,8 @@ export function buildItem({ type, title, detail = '', sources, ...fields }) {
   return {
     type,
     title: formatField(title, MAX_ITEM_TITLE_LENGTH),
-    detail: formatField(detail, MAX_ITEM_DETAIL_LENGTH),
-    sourceRefs: [...new Set(sourceRanges.map((range) => range.messageIndex))],
+    detail: formatDetail(detail),
+    sourceRefs: removeDuplicates(mapArray(sourceRanges, (range) => range.messageIndex)),
     sourceRanges,
     ...fields,
   };

@@ -1,3 +1,6 @@
+/** Up to this length, searching an array is faster than building a Set. */
+const MAX_LINEAR_SEARCH_LENGTH = 16;
+
 /** Appends `value` to the array that `groups` holds for `key`. */
 export function appendToGroup(groups, key, value) {
   const group = groups.get(key);
@@ -35,4 +38,11 @@ export function findBest(values, getScore, minScore) {
     bestScore = score;
   }
   return best;
+}
+
+/** Returns the distinct `values` in order: `values` itself if it is short and has no duplicate. */
+export function removeDuplicates(values) {
+  const isDistinct =
+    values.length <= MAX_LINEAR_SEARCH_LENGTH && values.every((value, index) => values.indexOf(value) === index);
+  return isDistinct ? values : [...new Set(values)];
 }

@@ -3,6 +3,7 @@ import { normalizeWord } from './normalize.js';
 import { splitTokens } from './token-patterns.js';
 import { getWordId, registerWord, UNLISTED_WORD_ID, WORD_ID_LIMIT } from './word-ids.js';
 
+/** Is no node's child, so it also stands for a missing child. */
 const ROOT_NODE = 0;
 const MAX_LOOKBEHIND_TOKEN_COUNT = 4;
 
@@ -13,7 +14,8 @@ const MAX_LOOKBEHIND_TOKEN_COUNT = 4;
  * @typedef {object} PhraseTable
  * @property {(string | true | null)[]} labels The label of the phrase that ends at each node.
  * @property {Map<number, number>} nodesByEdge See `getEdgeKey`.
- * @property {Uint8Array} isFirstWord By word id. Nearly every match fails here, which is faster than in the Map.
+ * @property {Uint32Array} firstNodes The root's children by word id. Nearly every match fails here, which is faster
+ *   than in the Map.
  * @property {boolean} allowPrefixes
  */
 
@@ -57,9 +59,9 @@ export function compilePhrases(phrases, { allowPrefixes = false } = {}) {
   for (const [label, group] of groups) group.forEach((phrase) => addPhrase({ labels, nodesByEdge }, phrase, label));
   // The key of an edge from the root equals its word id.
   const firstWordIds = [...nodesByEdge.keys()].filter((edgeKey) => edgeKey < WORD_ID_LIMIT);
-  const isFirstWord = new Uint8Array(Math.max(UNLISTED_WORD_ID, ...firstWordIds) + 1);
-  for (const wordId of firstWordIds) isFirstWord[wordId] = 1;
-  return { labels, nodesByEdge, isFirstWord, allowPrefixes };
+  const firstNodes = new Uint32Array(Math.max(UNLISTED_WORD_ID, ...firstWordIds) + 1);
+  for (const wordId of firstWordIds) firstNodes[wordId] = nodesByEdge.get(wordId);
+  return { labels, nodesByEdge, firstNodes, allowPrefixes };
 }
 
 /** Compiles the English and the Hebrew version of a table into one, since chats mix the languages. */
@@ -70,33 +72,25 @@ export function compileBilingualPhrases(english, hebrew, options) {
 }
 
 function getChild(table, node, wordId) {
-  return table.nodesByEdge.get(getEdgeKey(node, wordId));
+  return wordId === UNLISTED_WORD_ID ? ROOT_NODE : (table.nodesByEdge.get(getEdgeKey(node, wordId)) ?? ROOT_NODE);
 }
 
-function getFirstNode(table, wordId) {
-  return wordId < table.isFirstWord.length && table.isFirstWord[wordId]
-    ? getChild(table, ROOT_NODE, wordId)
-    : undefined;
+const getFirstNode = ({ firstNodes }, wordId) => (wordId < firstNodes.length ? firstNodes[wordId] : ROOT_NODE);
+
+function findFirstNode(table, { wordId, unprefixedIds, conjunctId }) {
+  let node = getFirstNode(table, wordId);
+  if (node || unprefixedIds.length === 0) return node;
+  if (!table.allowPrefixes) return getFirstNode(table, conjunctId);
+  for (let index = 0; !node && index < unprefixedIds.length; index++) node = getFirstNode(table, unprefixedIds[index]);
+  return node;
 }
 
-function findUnprefixedChild(table, node, { unprefixedIds }) {
-  let child;
-  for (let index = 0; !child && index < unprefixedIds.length; index++)
-    child = getChild(table, node, unprefixedIds[index]);
-  return child;
-}
-
-function findFirstNode(table, token) {
-  return (
-    getFirstNode(table, token.wordId) ??
-    (table.allowPrefixes ? findUnprefixedChild(table, ROOT_NODE, token) : getFirstNode(table, token.conjunctId))
-  );
-}
-
-function findChild(table, node, token) {
-  return (
-    getChild(table, node, token.wordId) ?? (table.allowPrefixes ? findUnprefixedChild(table, node, token) : undefined)
-  );
+function findChild(table, parentNode, { wordId, unprefixedIds }) {
+  let node = getChild(table, parentNode, wordId);
+  if (!table.allowPrefixes) return node;
+  for (let index = 0; !node && index < unprefixedIds.length; index++)
+    node = getChild(table, parentNode, unprefixedIds[index]);
+  return node;
 }
 
 /** Returns the longest PhraseMatch that continues from `firstNode`, the node of `tokens[start]`, or null. */
@@ -105,7 +99,7 @@ function completePhrase(tokens, start, table, firstNode) {
   for (let node = firstNode, end = start + 1; node; end++) {
     const label = table.labels[node];
     if (label) match = { start, end, label };
-    node = end < tokens.length ? findChild(table, node, tokens[end]) : undefined;
+    node = end < tokens.length ? findChild(table, node, tokens[end]) : ROOT_NODE;
   }
   return match;
 }
@@ -133,7 +127,8 @@ export function getMatchedPrefix({ normalized, forms, wordId }, table) {
 /** Returns the first PhraseMatch of `table` in `tokens` at or after `fromIndex`, or null. */
 export function findPhrase(tokens, table, fromIndex = 0) {
   for (let start = fromIndex; start < tokens.length; start++) {
-    const match = matchPhraseAt(tokens, start, table);
+    const firstNode = findFirstNode(table, tokens[start]);
+    const match = firstNode ? completePhrase(tokens, start, table, firstNode) : null;
     if (match) return match;
   }
   return null;

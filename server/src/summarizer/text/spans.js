@@ -1,7 +1,8 @@
 import * as en from '../languages/en/grammar.js';
 import * as he from '../languages/he/grammar.js';
-import { mapArray } from './collections.js';
+import { mapArray, removeDuplicates } from './collections.js';
 import { compilePhrases, matchPhraseAt } from './phrases.js';
+import { registerWord } from './word-ids.js';
 
 const SENTENCE_END = /[\n!?…]|\.\S*\s|\.\./;
 const CLAUSE_END = /[,;:()—•|]|\s[-–]|[-–]\s/;
@@ -9,7 +10,7 @@ const AFTER_CLOSING_PUNCTUATION = /[^.!?…)"”'*]|$/;
 const HEBREW_RELATIVE_OPENING = /^[ול]?(?:מי|מה) ש(?!ם |לומ|עות )/;
 
 const ABBREVIATIONS = new Set(en.ABBREVIATIONS);
-const CLAUSE_CONNECTORS = new Set([...en.CLAUSE_CONNECTORS, ...he.CLAUSE_CONNECTORS]);
+const CLAUSE_CONNECTOR_IDS = new Set([...en.CLAUSE_CONNECTORS, ...he.CLAUSE_CONNECTORS].map(registerWord));
 const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTION_OPENINGS]);
 
 /**
@@ -30,9 +31,9 @@ const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTIO
 
 /** Returns the distinct terms of `tokens`. */
 export function collectTerms(tokens) {
-  const terms = new Set();
-  for (const token of tokens) if (token.term) terms.add(token.term);
-  return [...terms];
+  const terms = [];
+  for (const { term } of tokens) if (term) terms.push(term);
+  return removeDuplicates(terms);
 }
 
 /** Returns the language of most of `tokens`, or `defaultLanguage` on a tie. */
@@ -80,7 +81,7 @@ function isClauseBoundary(previous, next) {
   if (next.kind === 'emoji' || isInsideDate(previous, next)) return false;
   return (
     previous.kind === 'emoji' ||
-    CLAUSE_CONNECTORS.has(next.normalized) ||
+    CLAUSE_CONNECTOR_IDS.has(next.wordId) ||
     (previous.separator !== ' ' && CLAUSE_END.test(previous.separator))
   );
 }
@@ -109,7 +110,7 @@ function analyzeTokens(message, tokens) {
     text,
     tokens,
     terms: isWholeMessage ? message.terms : collectTerms(tokens),
-    dates: collectDates(tokens),
+    dates: message.dates.length === 0 ? message.dates : collectDates(tokens),
     language: isWholeMessage ? message.language : detectLanguage(tokens, message.language),
     hasQuestionMark,
     isQuestion: hasQuestionMark || hasQuestionOpening,

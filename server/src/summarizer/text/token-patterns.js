@@ -3,8 +3,10 @@ const NUMBER = /[£$€₪₹]?\d+(?:[.:/]\d+|,\d{3}(?!\d))*[%₪€$]?/u;
 /** Includes inner quote marks (don't, ש"ח), a closing geresh (ג׳) and a gender suffix (מתנדב/ת). */
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’‘`´׳״"”]\p{L}+)*(?:(?<=[א-ת])(?:['׳’]|[/.](?:ות|[התי])(?!\p{L})))?/u;
 const EMOJI = /(?:\p{Extended_Pictographic}|✓)(?:\p{Emoji_Modifier}|\uFE0F|\u200D\p{Extended_Pictographic})*/u;
+/** The commonest kind of WORD. Trying it first halves the time of splitting. */
+const SIMPLE_WORD = /[A-Za-zא-ת]+(?=[ ,!?\n]|\. |$)/u;
 
-const TOKEN = new RegExp([LINK, NUMBER, EMOJI, WORD].map((pattern) => pattern.source).join('|'), 'gu');
+const TOKEN = new RegExp([SIMPLE_WORD, LINK, NUMBER, EMOJI, WORD].map((pattern) => pattern.source).join('|'), 'gu');
 const KIND_PATTERNS = Object.entries({ url: LINK, number: NUMBER, emoji: EMOJI }).map(([kind, pattern]) => ({
   kind,
   pattern: new RegExp(`^(?:${pattern.source})`, 'u'),
