@@ -17,12 +17,15 @@ const MIN_DAYS_TO_NEXT_WEEKDAY = 2;
 const UPCOMING_MONTH_OFFSETS = [0, 1, 2, 3];
 
 /** Returns the date of `month` and `day` in `year`, or in the year that a writer means on `today`; null if invalid. */
-export function resolveMonthDay({ year, month, day }, today) {
+export function resolveMonthDay(year, month, day, today) {
   if (year) return createDate(year, month, day);
   const currentYear = getDateFields(today).year;
   const earliestDate = addDays(today, -MAX_DAYS_IN_PAST);
-  const dates = [currentYear - 1, currentYear, currentYear + 1].map((candidate) => createDate(candidate, month, day));
-  return dates.find((date) => date !== null && date >= earliestDate) ?? null;
+  for (let candidateYear = getDateFields(earliestDate).year; candidateYear <= currentYear + 1; candidateYear++) {
+    const date = createDate(candidateYear, month, day);
+    if (date !== null && date >= earliestDate) return date;
+  }
+  return null;
 }
 
 /** Returns the next few dates, from `today` on, that are the `day` of their month. */

@@ -1,6 +1,8 @@
 import { listNumericReadings } from './parsers/numeric-date.js';
 import { countDaysBetween, getDate } from './wall-clock.js';
 
+/** Is several times faster than NUMERIC_DATE on the many messages that have neither. */
+const NUMBER_PAIR = /\d[./]\d/;
 /** A dotted pair counts only if it cannot be a time of the 12-hour clock. */
 const NUMERIC_DATE = /(?<![\w/.$£€])(?:\d{1,2}\/\d{1,2}(?:\/\d{2,4})?|(?:1[3-9]|[23]\d)\.\d{1,2})(?![\w/])/g;
 const FRACTION_OR_RATING = /^(?:[1-3]\/[2-5]|(?:\d|1[01])\/10|24\/7)$/;
@@ -19,6 +21,7 @@ function isPlausible(date, today) {
 export function inferDateOrder(messages, defaultOrder = 'dayFirst') {
   let dayFirstLead = 0;
   for (const { text, sentAt } of messages) {
+    if (!NUMBER_PAIR.test(text)) continue;
     for (const dateText of text.match(NUMERIC_DATE) ?? []) {
       if (FRACTION_OR_RATING.test(dateText)) continue;
       const today = getDate(sentAt);

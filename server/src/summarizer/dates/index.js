@@ -4,7 +4,7 @@ import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { createLexemes } from './lexemes.js';
 import { CONVENTIONS_BY_LANGUAGE, hasDateWord } from './lexicon.js';
 import { mergeParts } from './merge.js';
-import { findParts, isDate } from './parts.js';
+import { findParts } from './parsers/index.js';
 import { resolveTime } from './resolve-time.js';
 import { resolveDays } from './resolve.js';
 import { shareDays, shareWeeks } from './share.js';
@@ -39,6 +39,13 @@ function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', 
     meridiemHint: lexemes.find((lexeme) => lexeme.tags.meridiemHint)?.tags.meridiemHint,
     adjacentPart: null,
   };
+}
+
+/** Rejects a merged `part` that is still uncertain, or is a habit or a greeting: "every Monday", "happy Friday". */
+function isDate(part) {
+  const introducer = getIntroducer(part.first);
+  const isHabit = introducer.tags.nonDatePrefix || introducer.previous.tags.pluralWeekday !== undefined;
+  return part.isCertain && (part.day?.kind === 'calendar' || !isHabit);
 }
 
 function getStartOffset({ first }, previousPart) {

@@ -1,4 +1,5 @@
-import { createTags, getPrefixTags, matchDatePhrase, NO_TAGS } from './lexicon.js';
+import { getMatchedPrefix, matchPhraseAt } from '../text/phrases.js';
+import { createTags, DATE_PHRASES, getPhraseTags, NO_TAGS } from './lexicon.js';
 
 /**
  * The unit that date parsers read: a phrase of the lexicon, a Hebrew prefix letter, or any other token. Splitting off
@@ -52,34 +53,43 @@ function getTokenTags({ kind, text, normalized }) {
 
 function isJoined(left, right) {
   if (left.token.kind === 'emoji' || right.token.kind === 'emoji') return false;
-  if (right.gap === '-' && isDigits(left) && isDigits(right)) return false;
-  return right.gap === ' ' || JOINING_GAP.test(right.gap);
+  const { gap } = right;
+  if (gap === ' ' || gap === '') return true;
+  return !(gap === '-' && isDigits(left) && isDigits(right)) && JOINING_GAP.test(gap);
 }
 
-function appendLexeme(lexemes, lexeme) {
-  const last = lexemes.at(-1);
-  lexemes.push(lexeme);
-  if (!last) return;
+/** Returns a new Lexeme that is linked after `last`. */
+function appendLexeme(last, tags, token, endOffset, gap) {
+  const lexeme = createLexeme(tags, token, endOffset, gap, BOUNDARY);
+  if (last === BOUNDARY) return lexeme;
   last.following = lexeme;
   lexeme.preceding = last;
-  if (!isJoined(last, lexeme)) return;
-  last.next = lexeme;
-  lexeme.previous = last;
+  if (isJoined(last, lexeme)) {
+    last.next = lexeme;
+    lexeme.previous = last;
+  }
+  return lexeme;
 }
 
-/** Returns the linked Lexemes of `text`, whose Tokens are `tokens`. */
+/** Links the Lexemes of `text`, whose Tokens are `tokens`. Returns those with tags; the others are only neighbours. */
 export function createLexemes(text, tokens) {
   const lexemes = [];
+  let last = BOUNDARY;
   for (let index = 0; index < tokens.length;) {
     const token = tokens[index];
+    const match = matchPhraseAt(tokens, index, DATE_PHRASES);
     let gap = index > 0 ? tokens[index - 1].separator : text.slice(0, token.startOffset);
-    const { tags, prefix = '', end = index + 1 } = matchDatePhrase(tokens, index) ?? { tags: getTokenTags(token) };
-    for (const letter of prefix) {
-      appendLexeme(lexemes, createLexeme(getPrefixTags(letter), token, token.endOffset, gap, BOUNDARY));
-      gap = '';
+    if (match && token.language === 'he') {
+      for (const letter of getMatchedPrefix(token, DATE_PHRASES)) {
+        last = appendLexeme(last, getPhraseTags(letter), token, token.endOffset, gap);
+        if (last.tags !== NO_TAGS) lexemes.push(last);
+        gap = '';
+      }
     }
-    appendLexeme(lexemes, createLexeme(tags, token, tokens[end - 1].endOffset, gap, BOUNDARY));
-    index = end;
+    const tags = match ? getPhraseTags(match.label) : getTokenTags(token);
+    index = match ? match.end : index + 1;
+    last = appendLexeme(last, tags, token, tokens[index - 1].endOffset, gap);
+    if (tags !== NO_TAGS) lexemes.push(last);
   }
   return lexemes;
 }

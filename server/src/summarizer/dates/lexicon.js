@@ -4,7 +4,7 @@ import * as en from '../languages/en/date-words.js';
 import * as heHints from '../languages/he/date-hints.js';
 import * as heHolidays from '../languages/he/date-holidays.js';
 import * as he from '../languages/he/date-words.js';
-import { compilePhrases, getMatchedPrefix, matchPhraseAt } from '../text/phrases.js';
+import { compilePhrases, hasPhrase } from '../text/phrases.js';
 import { parseList } from '../text/word-list.js';
 
 /**
@@ -69,32 +69,29 @@ function indexTagsByPhrase() {
 }
 
 const TAGS_BY_PHRASE = indexTagsByPhrase();
-const PHRASES = compilePhrases(Object.fromEntries([...TAGS_BY_PHRASE.keys()].map((phrase) => [phrase, [phrase]])), {
+const PHRASES = [...TAGS_BY_PHRASE.keys()];
+
+/** The label of a match is the phrase as its table spells it. */
+export const DATE_PHRASES = compilePhrases(Object.fromEntries(PHRASES.map((phrase) => [phrase, [phrase]])), {
   allowPrefixes: true,
 });
-
-const CORE_PHRASES = new Set(
-  [...TAGS_BY_PHRASE].filter(([, tags]) => hasAnyTag(tags, CORE_TAGS)).map(([phrase]) => phrase),
+const CORE_PHRASES = compilePhrases(
+  PHRASES.filter((phrase) => hasAnyTag(getPhraseTags(phrase), CORE_TAGS)),
+  { allowPrefixes: true },
 );
 
 export function hasAnyTag(tags, tagNames) {
   return tagNames.some((tag) => tags[tag] !== undefined);
 }
 
-export function getPrefixTags(letter) {
-  return TAGS_BY_PHRASE.get(letter) ?? NO_TAGS;
+/** Returns the Tags of a label of DATE_PHRASES, or of a Hebrew prefix letter. */
+export function getPhraseTags(phrase) {
+  return TAGS_BY_PHRASE.get(phrase) ?? NO_TAGS;
 }
 
-/** Returns `{ tags, prefix, end }` for the longest date phrase at `tokens[start]`, or null. `end` is exclusive. */
-export function matchDatePhrase(tokens, start) {
-  const match = matchPhraseAt(tokens, start, PHRASES);
-  if (!match) return null;
-  return { tags: TAGS_BY_PHRASE.get(match.label), prefix: getMatchedPrefix(tokens[start], PHRASES), end: match.end };
-}
+const isNumber = (token) => token.kind === 'number';
 
 /** Tells cheaply whether `tokens` can hold a date at all, which most messages cannot. */
 export function hasDateWord(tokens) {
-  return tokens.some(
-    (token, index) => token.kind === 'number' || CORE_PHRASES.has(matchPhraseAt(tokens, index, PHRASES)?.label),
-  );
+  return tokens.some(isNumber) || hasPhrase(tokens, CORE_PHRASES);
 }

@@ -5,17 +5,17 @@ import { followsRescheduling, getIntroducer, isIntroducedBy } from './surroundin
 import { getDateFields, getWeekday, getWeekdayOnOrAfter, getWeekdayOnOrBefore } from './wall-clock.js';
 
 /** In "the 24th and 26th of March" and "from the 3rd to 7 May", the month of `nextPart` is also that of `part`. */
-function takeMonthOf(nextPart, part) {
-  if (part.day?.kind !== 'dayOfMonth' || nextPart?.day?.kind !== 'calendar') return part;
+function inheritMonth(part, nextPart) {
+  if (part.day?.kind !== 'dayOfMonth' || nextPart.day?.kind !== 'calendar') return;
   const connector = part.last.following;
-  if (connector !== nextPart.first && connector !== getIntroducer(nextPart.first)) return part;
+  if (connector !== nextPart.first && connector !== getIntroducer(nextPart.first)) return;
   const date = getDayOfMonthBefore(getDateFields(part.day.dates[0]).day, nextPart.day.dates[0]);
-  return date && !followsRescheduling(part.first) ? { ...part, day: { kind: 'calendar', dates: [date] } } : part;
+  if (date && !followsRescheduling(part.first)) part.day = { kind: 'calendar', dates: [date], endDate: null };
 }
 
 function resolveBaseDate({ day, weekday, week }, context) {
   if (weekday && week && (!day || day.kind === 'duration')) return getWeekdayInWeek(weekday.value, week.shift, context);
-  if (day) return day.dates.find((date) => getWeekday(date) === weekday?.value) ?? day.dates[0];
+  if (day) return (weekday && day.dates.find((date) => getWeekday(date) === weekday.value)) ?? day.dates[0];
   return weekday ? resolveWeekday(weekday, context) : null;
 }
 
@@ -26,22 +26,14 @@ function getKind({ day, weekday, week }) {
 }
 
 function resolveDay(part, context) {
+  const { first, last } = part;
   const date = resolveBaseDate(part, context);
-  const isOldDate = isIntroducedBy(part.first, 'from') && part.last.next.tags.to && followsRescheduling(part.first);
-  const { first, last, day, weekday, time, dayPart } = part;
-  return {
-    first,
-    last,
-    day,
-    weekday,
-    time,
-    dayPart,
-    date: date && part.offset ? addDuration(date, part.offset) : date,
-    endDate: part.day?.endDate ?? null,
-    kind: getKind(part),
-    isDeadline: Boolean(part.isDeadline || last.next.tags.trailingDeadline) || isIntroducedBy(part.first, 'deadline'),
-    isRejected: Boolean(isOldDate) || isIntroducedBy(part.first, 'rejection'),
-  };
+  const isOldDate = last.next.tags.to && isIntroducedBy(first, 'from') && followsRescheduling(first);
+  part.date = date && part.offset ? addDuration(date, part.offset) : date;
+  part.endDate = part.day?.endDate ?? null;
+  part.kind = getKind(part);
+  part.isDeadline ||= Boolean(last.next.tags.trailingDeadline) || isIntroducedBy(first, 'deadline');
+  part.isRejected = Boolean(isOldDate) || isIntroducedBy(first, 'rejection');
 }
 
 /** A weekday on either side of a range is placed by the date on the other: "Fri to Sun 15 Nov", "Fri-Sun 13-15 Nov". */
@@ -65,7 +57,9 @@ function joinDayRanges(parts) {
   return joined;
 }
 
-/** Adds `date`, `endDate`, `kind`, `isDeadline` and `isRejected` to merged `parts`. `date` is null for a lone time. */
+/** Sets `date`, `endDate`, `kind`, `isDeadline` and `isRejected` of merged `parts`. Returns them with ranges joined. */
 export function resolveDays(parts, context) {
-  return joinDayRanges(parts.map((part, index) => resolveDay(takeMonthOf(parts[index + 1], part), context)));
+  for (let index = 1; index < parts.length; index++) inheritMonth(parts[index - 1], parts[index]);
+  for (const part of parts) resolveDay(part, context);
+  return parts.length > 1 ? joinDayRanges(parts) : parts;
 }

@@ -8,19 +8,19 @@ function isInSameSentence(left, right, text) {
   return end - start <= MAX_DISTANCE_IN_CHARACTERS && !SENTENCE_END.test(text.slice(start, end));
 }
 
-/** Gives the weekday of "next week we have a trip, on Wednesday" the week before it. */
+/** Gives the weekday of "next week we have a trip, on Wednesday" the week before it. Updates and returns `parts`. */
 export function shareWeeks(parts, text) {
-  return parts.map((part, index) => {
+  for (let index = 1; index < parts.length; index++) {
     const previous = parts[index - 1];
-    const isLoneWeek = previous?.week && !previous.weekday && !previous.day;
-    return isLoneWeek && part.weekday && !part.week && isInSameSentence(previous, part, text)
-      ? { ...part, week: previous.week }
-      : part;
-  });
+    const part = parts[index];
+    const isLoneWeek = previous.week && !previous.weekday && !previous.day;
+    if (isLoneWeek && part.weekday && isInSameSentence(previous, part, text)) part.week ??= previous.week;
+  }
+  return parts;
 }
 
 /** Returns `{ day, isSameSentence }` for the lone time `part`. `day` is null if the text has none for it. */
-function findDayOf(part, lastDay, nextPart, text) {
+function findDayOfTime(part, lastDay, nextPart, text) {
   if (lastDay && isInSameSentence(lastDay, part, text)) return { day: lastDay, isSameSentence: true };
   const isBeforeDay = nextPart?.date && !nextPart.time && isInSameSentence(part, nextPart, text);
   return isBeforeDay ? { day: nextPart, isSameSentence: true } : { day: lastDay, isSameSentence: false };
@@ -31,6 +31,7 @@ function findDayOf(part, lastDay, nextPart, text) {
  * the pub from 7" the day also takes the time, so that both parts have the whole value. Updates and returns `parts`.
  */
 export function shareDays(parts, text) {
+  if (parts.length === 1) return parts;
   const validParts = parts.filter((part) => !part.isRejected);
   let lastDay = null;
   for (const [index, part] of validParts.entries()) {
@@ -38,7 +39,7 @@ export function shareDays(parts, text) {
       lastDay = part;
       continue;
     }
-    const { day, isSameSentence } = findDayOf(part, lastDay, validParts[index + 1], text);
+    const { day, isSameSentence } = findDayOfTime(part, lastDay, validParts[index + 1], text);
     if (!day) continue;
     Object.assign(part, { date: day.date, kind: day.kind, dayPart: part.dayPart ?? day.dayPart });
     const isStartOfDay = isSameSentence && !day.time && !day.isDeadline && !part.isDeadline;

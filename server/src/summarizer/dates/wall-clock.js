@@ -8,9 +8,14 @@ export const DAYS_PER_WEEK = 7;
 export const WEEKDAYS = { SUNDAY: 0, MONDAY: 1, TUESDAY: 2, WEDNESDAY: 3, THURSDAY: 4, FRIDAY: 5, SATURDAY: 6 };
 
 const MONTHS_PER_YEAR = 12;
+const DAYS_PER_COMMON_YEAR = 365;
+const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
+const FEBRUARY_INDEX = 1;
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:MM'.length;
 const ZERO_CHAR_CODE = '0'.charCodeAt(0);
+const EPOCH_YEAR = 1970;
+const LEAP_YEARS_BEFORE_EPOCH = 477;
 const EPOCH_WEEKDAY = WEEKDAYS.THURSDAY;
 
 /** Chats name the same few hundred days again and again. */
@@ -26,14 +31,24 @@ function parseDigits(value, start, end) {
   return number;
 }
 
-/** Returns the days since 1970. A `month` or `day` out of range carries over. */
-const computeDayNumber = (year, month, day) => Date.UTC(year, month - 1, day) / DAY_MS;
+/** Counts the leap years from year 1 to `year`. */
+const countLeapYears = (year) => Math.floor(year / 4) - Math.floor(year / 100) + Math.floor(year / 400);
+
+/** Returns the days since 1970, several times faster than `Date.UTC`. A `month` or `day` out of range carries over. */
+function computeDayNumber(year, month, day) {
+  const monthIndex = getModulo(month - 1, MONTHS_PER_YEAR);
+  const fullYear = year + Math.floor((month - 1) / MONTHS_PER_YEAR);
+  const leapDayCount = countLeapYears(monthIndex > FEBRUARY_INDEX ? fullYear : fullYear - 1) - LEAP_YEARS_BEFORE_EPOCH;
+  return (fullYear - EPOCH_YEAR) * DAYS_PER_COMMON_YEAR + leapDayCount + DAYS_BEFORE_MONTH[monthIndex] + day - 1;
+}
 
 function formatDayNumber(dayNumber) {
-  if (!datesByDayNumber.has(dayNumber)) {
-    datesByDayNumber.set(dayNumber, getDate(new Date(dayNumber * DAY_MS).toISOString()));
+  let date = datesByDayNumber.get(dayNumber);
+  if (!date) {
+    date = getDate(new Date(dayNumber * DAY_MS).toISOString());
+    datesByDayNumber.set(dayNumber, date);
   }
-  return datesByDayNumber.get(dayNumber);
+  return date;
 }
 
 /** Returns the 'YYYY-MM-DD' part of `value`. */

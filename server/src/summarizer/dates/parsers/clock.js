@@ -10,6 +10,7 @@ import { parseNumber } from './number.js';
  * @property {boolean} isAmbiguous Could be in either half of the day.
  * @property {'colon' | 'marked' | 'dot' | 'words' | 'bare'} notation `marked` has "pm", "o'clock" or "noon".
  * @property {import('../lexemes.js').Lexeme} last
+ * @property {Clock | null} end The end of a range that starts at this time.
  */
 
 export const NOON = MINUTES_PER_DAY / 2;
@@ -22,6 +23,10 @@ const MAX_HOUR = 23;
 const MAX_AMBIGUOUS_HOUR = 12;
 const HALF_HOUR = 30;
 
+export function createClock(minuteOfDay, isAmbiguous, notation, last) {
+  return { minuteOfDay, isAmbiguous, notation, last, end: null };
+}
+
 /** Returns the time in the `meridiem` half of the day that a 12-hour clock shows as `minuteOfDay`. */
 export function applyMeridiem(minuteOfDay, meridiem) {
   return (minuteOfDay % NOON) + (meridiem === 'pm' ? NOON : 0);
@@ -29,26 +34,22 @@ export function applyMeridiem(minuteOfDay, meridiem) {
 
 function parseDigitalTime(first) {
   const { text } = first.token;
-  const match = DIGITAL_TIME.exec(text) ?? (first.next.tags.meridiem && COMPACT_TIME.exec(text));
+  const match = first.tags.digitGroup ? DIGITAL_TIME.exec(text) : first.next.tags.meridiem && COMPACT_TIME.exec(text);
   if (!match) return null;
   const [, hour, separator, minute] = match;
-  return {
-    minuteOfDay: Number(hour) * MINUTES_PER_HOUR + Number(minute),
-    isAmbiguous: Number(hour) <= MAX_AMBIGUOUS_HOUR && !hour.startsWith('0'),
-    notation: separator === ':' ? 'colon' : 'dot',
-    last: first,
-  };
+  const minuteOfDay = Number(hour) * MINUTES_PER_HOUR + Number(minute);
+  const isAmbiguous = Number(hour) <= MAX_AMBIGUOUS_HOUR && !hour.startsWith('0');
+  return createClock(minuteOfDay, isAmbiguous, separator === ':' ? 'colon' : 'dot', first);
 }
 
 function parseHour(first) {
   const { namedHour, nonHour } = first.tags;
-  if (namedHour)
-    return { minuteOfDay: namedHour * MINUTES_PER_HOUR, isAmbiguous: false, notation: 'marked', last: first };
+  if (namedHour) return createClock(namedHour * MINUTES_PER_HOUR, false, 'marked', first);
   const number = parseNumber(first);
   if (!number || number.isOrdinal || nonHour || number.value < 1 || number.value > MAX_HOUR) return null;
   const { value, last } = number;
   if (value === MAX_AMBIGUOUS_HOUR && last.next.tags.namedHour) return parseHour(last.next);
-  return { minuteOfDay: value * MINUTES_PER_HOUR, isAmbiguous: value <= MAX_AMBIGUOUS_HOUR, notation: 'bare', last };
+  return createClock(value * MINUTES_PER_HOUR, value <= MAX_AMBIGUOUS_HOUR, 'bare', last);
 }
 
 /** Parses "quarter", "twenty" or "20 minutes" into `{ value, last }`. */
@@ -64,7 +65,7 @@ function parseMinutes(first) {
 
 function addMinutes(hour, minuteCount, last) {
   const notation = hour.notation === 'bare' ? 'words' : hour.notation;
-  return { minuteOfDay: hour.minuteOfDay + minuteCount, isAmbiguous: hour.isAmbiguous, notation, last };
+  return createClock(hour.minuteOfDay + minuteCount, hour.isAmbiguous, notation, last);
 }
 
 /** Parses "quarter to eight", "20 past 3", "half 7" or "עשרה לעשר". */
@@ -95,7 +96,7 @@ function parseHourThenMinutes(first) {
 
 function parseClockSuffix(clock) {
   const { next } = clock.last;
-  return next.tags.clockSuffix ? { ...clock, notation: 'marked', last: next } : clock;
+  return next.tags.clockSuffix ? createClock(clock.minuteOfDay, clock.isAmbiguous, 'marked', next) : clock;
 }
 
 function parseMeridiem(clock) {
@@ -103,7 +104,7 @@ function parseMeridiem(clock) {
   if (!next.tags.meridiem) return clock;
   const isTwentyFourHour = clock.minuteOfDay >= NOON + MINUTES_PER_HOUR;
   const minuteOfDay = isTwentyFourHour ? clock.minuteOfDay : applyMeridiem(clock.minuteOfDay, next.tags.meridiem);
-  return { minuteOfDay, isAmbiguous: false, notation: 'marked', last: next };
+  return createClock(minuteOfDay, false, 'marked', next);
 }
 
 /** Returns the Clock that could start at `first`, or null. Whether it is a time depends on its context. */

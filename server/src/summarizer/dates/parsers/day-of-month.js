@@ -1,5 +1,6 @@
 import { listUpcomingDaysOfMonth } from '../calendar.js';
 import { BOUNDARY, isDigits } from '../lexemes.js';
+import { createDatePart } from '../part.js';
 import { followsRescheduling, getIntroducer, isDatePreposition, isPhraseEnd, skipTag } from '../surroundings.js';
 import { parseDayNumber } from './named-date.js';
 
@@ -32,12 +33,8 @@ function modifiesNoun({ value, last }) {
 export function parseDayOfMonth(first, { today, adjacentPart }) {
   const day = parseDayNumber(first);
   if (!day) return null;
-  const createPart = (last, isCertain) => ({
-    first,
-    last,
-    isCertain,
-    day: { kind: 'dayOfMonth', dates: listUpcomingDaysOfMonth(day.value, today) },
-  });
+  const createPart = (last, isCertain) =>
+    createDatePart(first, last, 'dayOfMonth', listUpcomingDaysOfMonth(day.value, today), isCertain);
   const isIntroduced = Boolean(first.previous.tags.the) || isDatePreposition(first.previous);
   const noun = day.last.next.tags.of ? skipTag(day.last.next.next, 'the') : BOUNDARY;
   // After another word, as in "משלמים 20 לחודש", it is a monthly amount.

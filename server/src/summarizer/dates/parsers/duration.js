@@ -1,3 +1,4 @@
+import { createDatePart, createPart } from '../part.js';
 import { isPhraseEnd } from '../surroundings.js';
 import {
   addDays,
@@ -9,6 +10,7 @@ import {
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
 } from '../wall-clock.js';
+import { createClock } from './clock.js';
 import { parseNumber } from './number.js';
 
 const MINUTES_BY_UNIT = { minute: 1, hour: MINUTES_PER_HOUR };
@@ -27,9 +29,10 @@ function parseCount(first) {
 
 /** Parses "3 days", "half an hour" or "שבוע וחצי" into `{ count, unit, last }`. */
 export function parseDuration(first) {
-  const { count, unitLexeme } = parseCount(first) ?? {};
-  const unit = unitLexeme?.tags.durationUnit;
+  const amount = parseCount(first);
+  const unit = amount?.unitLexeme.tags.durationUnit;
   if (!unit) return null;
+  const { count, unitLexeme } = amount;
   const fraction = unitLexeme.next.tags.and && unitLexeme.next.next.tags.hourFraction;
   if (fraction) return { count: count + fraction / MINUTES_PER_HOUR, unit, last: unitLexeme.next.next };
   return { count, unit, last: unitLexeme };
@@ -47,17 +50,15 @@ export function addDuration(date, { count, unit }) {
   return addMonths(date, Math.trunc(count * MONTHS_BY_UNIT[unit]));
 }
 
-function resolveFromNow({ count, unit }, { today, minuteOfDay }) {
-  if (!(unit in MINUTES_BY_UNIT)) {
-    const day = { kind: 'duration', dates: [addDuration(today, { count, unit })] };
-    // "Thursday in two weeks" is the Thursday of that week.
-    return unit === 'week' && Number.isInteger(count) ? { day, week: { shift: count } } : { day };
-  }
-  const dateTime = createDateTime(today, minuteOfDay + countMinutes({ count, unit }));
-  return {
-    day: { kind: 'duration', dates: [getDate(dateTime)] },
-    time: { minuteOfDay: getMinuteOfDay(dateTime), isAmbiguous: false },
-  };
+/** Fills the slots of `part` with the moment that is `duration` after the message. */
+function fillFromNow(part, duration, { today, minuteOfDay }) {
+  const { count, unit } = duration;
+  const hasTime = unit in MINUTES_BY_UNIT;
+  const value = hasTime ? createDateTime(today, minuteOfDay + countMinutes(duration)) : addDuration(today, duration);
+  part.day = { kind: 'duration', dates: [getDate(value)], endDate: null };
+  if (hasTime) part.time = createClock(getMinuteOfDay(value), false, 'marked', part.last);
+  // "Thursday in two weeks" is the Thursday of that week.
+  if (unit === 'week' && Number.isInteger(count)) part.week = { shift: count };
 }
 
 /** Parses "in 3 days", "two weeks from now", "a week ago" or "בעוד שבועיים". */
@@ -72,8 +73,9 @@ export function parseDurationFromNow(first, context) {
   if (!hasSuffix && !within && !isHebrewAgo) return null;
   const count = isHebrewAgo || next.tags.ago ? -duration.count : duration.count;
   const last = hasSuffix ? next : duration.last;
-  const isCertain = !duration.last.tags.dayNoun || isPhraseEnd(last);
-  return { first, last, isCertain, ...resolveFromNow({ count, unit: duration.unit }, context) };
+  const part = createPart(first, last, !duration.last.tags.dayNoun || isPhraseEnd(last));
+  fillFromNow(part, { count, unit: duration.unit }, context);
+  return part;
 }
 
 /** Parses the first half of "a week from Friday", "two days before Christmas" or "שבוע אחרי פסח". */
@@ -86,10 +88,7 @@ export function parseDayOffset(first) {
   const isBritishWeek =
     DAYS_BY_UNIT[unit] >= DAYS_PER_WEEK && last.token.language === 'en' && (on || dayOffset !== undefined);
   if (!before && !after && !isBritishWeek) return null;
-  return {
-    first,
-    last: dayOffset === undefined ? last.next : last,
-    isCertain: false,
-    offset: { count: before ? -count : count, unit },
-  };
+  const part = createPart(first, dayOffset === undefined ? last.next : last, false);
+  part.offset = { count: before ? -count : count, unit };
+  return part;
 }

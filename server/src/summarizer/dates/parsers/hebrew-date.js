@@ -1,4 +1,5 @@
 import { getHebrewDate } from '../holidays.js';
+import { createDatePart } from '../part.js';
 import { skipTag } from '../surroundings.js';
 import { getDateFields } from '../wall-clock.js';
 
@@ -20,5 +21,5 @@ export function parseHebrewDate(first, { today }) {
   const date = [year, year + 1]
     .map((candidate) => getHebrewDate(month, day, candidate))
     .find((value) => value >= today);
-  return date ? { first, last: name, isCertain: true, day: { kind: 'calendar', dates: [date] } } : null;
+  return date ? createDatePart(first, name, 'calendar', [date]) : null;
 }

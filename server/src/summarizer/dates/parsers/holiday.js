@@ -1,5 +1,6 @@
 import { getHolidayDate } from '../holidays.js';
 import { BOUNDARY } from '../lexemes.js';
+import { createDatePart } from '../part.js';
 import { isDatePreposition, isPhraseEnd, skipTag } from '../surroundings.js';
 import { addDays, getDateFields } from '../wall-clock.js';
 import { parseNumber, parseYearAfter } from './number.js';
@@ -29,7 +30,7 @@ export function parseHoliday(first, { today }) {
   const date = year
     ? addDays(getHolidayDate(holiday, year.value), dayOffset)
     : getUpcomingDate(holiday, dayOffset, today);
-  return { first, last: year?.last ?? name, isCertain: true, day: { kind: 'holiday', dates: [date] } };
+  return createDatePart(first, year?.last ?? name, 'holiday', [date]);
 }
 
 /** Parses "נר שלישי" or "third candle". The first candle is lit on the evening before Hanukkah's first day. */
@@ -40,6 +41,7 @@ export function parseHanukkahCandle(first, { today }) {
   if (!number?.value || number.value > HANUKKAH_CANDLE_COUNT) return null;
   const last = first.tags.candle ? number.last : number.last.next;
   if (!first.tags.candle && !(number.isOrdinal && last.tags.candle)) return null;
-  const date = getUpcomingDate('hanukkah', number.value - 2, today);
-  return { first, last, isCertain: true, day: { kind: 'calendar', dates: [date] }, dayPart: 'evening' };
+  const part = createDatePart(first, last, 'calendar', [getUpcomingDate('hanukkah', number.value - 2, today)]);
+  part.dayPart = 'evening';
+  return part;
 }

@@ -1,5 +1,6 @@
 import { getDayOfMonthBefore, resolveMonthDay } from '../calendar.js';
 import { BOUNDARY, isDigits } from '../lexemes.js';
+import { createDatePart } from '../part.js';
 import { isPhraseEnd, isQuantity, skipTag } from '../surroundings.js';
 import { addMonths, getDateFields, setDayOfMonth } from '../wall-clock.js';
 import { parseNumber, parseYearAfter } from './number.js';
@@ -35,10 +36,10 @@ export function parseDayThenMonth(first, context) {
   const { next } = day.last;
   const name = skipTag(skipTag(day.isOrdinal && next.tags.durationUnit === 'day' ? next.next : next, 'of'), 'the');
   const month = parseMonth(name, context);
-  const date = month && resolveMonthDay({ ...month, day: day.value }, context.today);
+  const date = month && resolveMonthDay(month.year, month.month, day.value, context.today);
   const isModalVerb = name.tags.ambiguous && !day.isOrdinal && name.token.text === 'may' && name.next !== BOUNDARY;
   if (!date || isModalVerb) return null;
-  return { first, last: month.last, isCertain: true, day: { kind: 'calendar', dates: [date] } };
+  return createDatePart(first, month.last, 'calendar', [date]);
 }
 
 /** Parses "March 5", "Mar. 5th, 2027" or "Nov 7-8". */
@@ -53,14 +54,12 @@ export function parseMonthThenDay(first, context) {
   const isRange = endDay?.value > day.value && !endDay.last.next.tags.meridiem && !endDay.last.next.tags.month;
   const { last } = isRange ? endDay : day;
   const year = parseYearAfter(last);
-  const date = resolveMonthDay({ year: year?.value, month, day: day.value }, context.today);
+  const date = resolveMonthDay(year?.value, month, day.value, context.today);
   if (!date) return null;
-  return {
-    first,
-    last: year?.last ?? last,
-    isCertain: !ambiguous || isDigits(dayStart) || isPhraseEnd(last),
-    day: { kind: 'calendar', dates: [date], endDate: isRange ? setDayOfMonth(date, endDay.value) : null },
-  };
+  const isCertain = !ambiguous || isDigits(dayStart) || isPhraseEnd(last);
+  const part = createDatePart(first, year?.last ?? last, 'calendar', [date], isCertain);
+  if (isRange) part.day.endDate = setDayOfMonth(date, endDay.value);
+  return part;
 }
 
 /** Returns a parser for ranges such as "23-30 Jan", whose month only `parseEnd` finds, on the second day. */
@@ -71,6 +70,9 @@ export function createDayRangeParser(parseEnd) {
     if (!end) return null;
     const [endDate] = end.day.dates;
     const date = getDayOfMonthBefore(startDay.value, endDate);
-    return date && { first, last: end.last, isCertain: true, day: { kind: 'calendar', dates: [date], endDate } };
+    if (!date) return null;
+    const part = createDatePart(first, end.last, 'calendar', [date]);
+    part.day.endDate = endDate;
+    return part;
   };
 }

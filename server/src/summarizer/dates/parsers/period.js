@@ -1,4 +1,5 @@
 import { getWeekdayInWeek, resolveMonthDay } from '../calendar.js';
+import { createDatePart, createPart } from '../part.js';
 import { getIntroducer, isDatePreposition, skipTag } from '../surroundings.js';
 import { addMonths, getEndOfMonth, getWeekdayOnOrAfter, setDayOfMonth, WEEKDAYS } from '../wall-clock.js';
 import { parseMonth } from './named-date.js';
@@ -6,12 +7,7 @@ import { parseShift, skipShift } from './shift.js';
 
 const MIDDLE_OF_MONTH = 15;
 
-const createPeriodPart = (first, last, date) => ({
-  first,
-  last,
-  isCertain: true,
-  day: { kind: 'period', dates: [date] },
-});
+const createPeriodPart = (first, last, date) => createDatePart(first, last, 'period', [date]);
 
 function getMonthEdge(edge, dateInMonth) {
   return edge === 'end'
@@ -37,14 +33,14 @@ export function parsePeriodEdge(first, context) {
   const periodStart = first.tags.durationUnit ? first : skipTag(skipTag(first.next, 'of'), 'the');
   const month = parseMonth(periodStart, context);
   if (month)
-    return createPeriodPart(first, month.last, getMonthEdge(edge, resolveMonthDay({ ...month, day: 1 }, today)));
+    return createPeriodPart(first, month.last, getMonthEdge(edge, resolveMonthDay(month.year, month.month, 1, today)));
 
   const noun = skipShift(periodStart);
   const { shift, last } = parseShift(periodStart, noun);
   const unit = noun.tags.dayOffset === 0 ? 'day' : noun.tags.durationUnit;
   if (unit === 'month') return createPeriodPart(first, last, getUpcomingMonthEdge(edge, today));
   if (unit === 'day' && edge === 'end' && !getIntroducer(first).tags.at) {
-    return { ...createPeriodPart(first, last, today), isEndOfDay: true };
+    return Object.assign(createPeriodPart(first, last, today), { isEndOfDay: true });
   }
   const isSpecific = shift !== null || periodStart !== first.next || isDatePreposition(first.previous);
   if (unit !== 'week' || edge === 'middle' || !isSpecific) return null;
@@ -67,5 +63,7 @@ export function parseWeek(first) {
   if (noun.tags.durationUnit !== 'week' || noun.tags.dual) return null;
   const { shift, last } = parseShift(first, noun);
   if (shift === null && !first.previous.tags.the) return null;
-  return { first, last, isCertain: false, week: { shift: shift ?? 0 } };
+  const part = createPart(first, last, false);
+  part.week = { shift: shift ?? 0 };
+  return part;
 }

@@ -1,4 +1,5 @@
 import { BOUNDARY } from '../lexemes.js';
+import { createDatePart, createPart } from '../part.js';
 import { getIntroducer, isDatePreposition, isPhraseEnd } from '../surroundings.js';
 import { addDays } from '../wall-clock.js';
 
@@ -6,9 +7,10 @@ import { addDays } from '../wall-clock.js';
 export function parseRelativeDay(first, { today }) {
   const { dayOffset, dayPart, endOfDay } = first.tags;
   if (dayOffset === undefined) return null;
-  const part = { first, last: first, isCertain: true, day: { kind: 'relative', dates: [addDays(today, dayOffset)] } };
-  if (endOfDay) return { ...part, isEndOfDay: true };
-  return dayPart ? { ...part, dayPart } : part;
+  const part = createDatePart(first, first, 'relative', [addDays(today, dayOffset)]);
+  part.isEndOfDay = Boolean(endOfDay);
+  part.dayPart = dayPart ?? null;
+  return part;
 }
 
 /** Parses "morning" or "בערב". Alone, it is a date only as in "I'll call in the morning". */
@@ -18,13 +20,9 @@ export function parseDayPart(first) {
   const introducer = getIntroducer(first);
   const isHebrewAdverb = first.token.language === 'he' && (dayPart !== 'noon' || isDatePreposition(introducer));
   const isAdverbial = isHebrewAdverb || introducer.tags.in || introducer.tags.deadline;
+  const part = createPart(first, first, Boolean(isAdverbial) && dayPart !== 'night' && isPhraseEnd(first));
+  part.dayPart = dayPart;
   // In "quiz night Friday" and "coffee morning at 9", the word belongs to the name before it.
-  const isInCompound = !isAdverbial && introducer !== BOUNDARY && !isDatePreposition(introducer);
-  return {
-    first,
-    last: first,
-    isCertain: Boolean(isAdverbial) && dayPart !== 'night' && isPhraseEnd(first),
-    isSuffixOnly: isInCompound,
-    dayPart,
-  };
+  part.isSuffixOnly = !isAdverbial && introducer !== BOUNDARY && !isDatePreposition(introducer);
+  return part;
 }

@@ -1,4 +1,5 @@
 import { BOUNDARY, isDigits } from '../lexemes.js';
+import { createPart } from '../part.js';
 import { followsRescheduling, isDatePreposition, isPhraseEnd, isQuantity, skipTag } from '../surroundings.js';
 import { MINUTE_STEP, parseClock } from './clock.js';
 import { parseNumericDate } from './numeric-date.js';
@@ -45,9 +46,9 @@ function rateBareHour(first, last, isRange, context) {
 /** Returns 'certain', 'possible' (a time only beside a day), or null for a number with no sign of being a time. */
 function rateTime(first, start, end, context) {
   const { last } = end ?? start;
-  const notations = [start.notation, end?.notation];
-  if (notations.includes('marked') || first.tags.clockNoun) return 'certain';
-  if (notations.includes('colon')) return first.previous.tags.numberLabel ? 'possible' : 'certain';
+  const hasNotation = (notation) => start.notation === notation || end?.notation === notation;
+  if (hasNotation('marked') || first.tags.clockNoun) return 'certain';
+  if (hasNotation('colon')) return first.previous.tags.numberLabel ? 'possible' : 'certain';
   if (isQuantity(first, last)) return null;
   if (start.notation === 'bare' && end?.notation !== 'dot') return rateBareHour(first, last, end !== null, context);
   if (isDatePreposition(first.previous) || isFollowedByDayPart(last)) return 'certain';
@@ -65,5 +66,8 @@ export function parseTime(first, context) {
   const end = rangeEnd && (rangeEnd.notation !== 'bare' || isPhraseEnd(rangeEnd.last)) ? rangeEnd : null;
   const rating = rateTime(first, start, end, context);
   if (!rating) return null;
-  return { first, last: (end ?? start).last, isCertain: rating === 'certain', time: { ...start, end } };
+  start.end = end;
+  const part = createPart(first, (end ?? start).last, rating === 'certain');
+  part.time = start;
+  return part;
 }

@@ -1,4 +1,5 @@
 import { resolveMonthDay } from '../calendar.js';
+import { createDatePart } from '../part.js';
 import { skipTag } from '../surroundings.js';
 import { getWeekdayOfMonth } from '../wall-clock.js';
 import { parseMonth } from './named-date.js';
@@ -33,7 +34,7 @@ export function parseWeekdayOfMonth(first, context) {
   const monthStart = skipTag(last.next.next, 'the');
   const month = parseMonth(monthStart, context);
   if (!month && monthStart.tags.durationUnit !== 'month') return null;
-  const dateInMonth = month ? resolveMonthDay({ ...month, day: 1 }, context.today) : context.today;
+  const dateInMonth = month ? resolveMonthDay(month.year, month.month, 1, context.today) : context.today;
   const date = getWeekdayOfMonth(dateInMonth, name.tags.weekday, occurrence.value);
-  return { first, last: month?.last ?? monthStart, isCertain: true, day: { kind: 'calendar', dates: [date] } };
+  return createDatePart(first, month?.last ?? monthStart, 'calendar', [date]);
 }

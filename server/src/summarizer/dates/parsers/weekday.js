@@ -1,4 +1,5 @@
 import { BOUNDARY, isDigits } from '../lexemes.js';
+import { createPart } from '../part.js';
 import { followsRescheduling, isDatePreposition, isPhraseEnd, skipTag } from '../surroundings.js';
 import { parseShift, skipShift } from './shift.js';
 
@@ -39,11 +40,9 @@ export function parseWeekday(first, context) {
   const { shift, last } = parseShift(first, name);
   // In British and Irish English, "Monday week" is a week after the coming Monday.
   const isWeekLater = last.next.token.normalized === 'week' && isPhraseEnd(last.next);
-  return {
-    first,
-    last: isWeekLater ? last.next : last,
-    isCertain: !name.tags.ambiguous || first !== last || hasWeekdayContext(name, context),
-    weekday: { value, shift, isWeekLater, mayBeToday: Boolean(name.tags.dayPart) },
-    ...(name.tags.dayPart && { dayPart: name.tags.dayPart }),
-  };
+  const isCertain = !name.tags.ambiguous || first !== last || hasWeekdayContext(name, context);
+  const part = createPart(first, isWeekLater ? last.next : last, isCertain);
+  part.weekday = { value, shift, isWeekLater, mayBeToday: Boolean(name.tags.dayPart) };
+  part.dayPart = name.tags.dayPart ?? null;
+  return part;
 }
