@@ -31,12 +31,12 @@ const END_OF_MORNING = 11 * MINUTES_PER_HOUR;
 function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', memberNames = [] }) {
   return {
     text,
+    lexemes,
     today: getDate(sentAt),
     minuteOfDay: getMinuteOfDay(sentAt),
     dateOrder,
     memberNames,
     conventions: CONVENTIONS_BY_LANGUAGE[detectLanguage(tokens, 'en')],
-    meridiemHint: lexemes.find((lexeme) => lexeme.tags.meridiemHint)?.tags.meridiemHint,
     adjacentPart: null,
   };
 }

@@ -41,14 +41,19 @@ Object.assign(BOUNDARY, { previous: BOUNDARY, next: BOUNDARY, preceding: BOUNDAR
 
 export const isDigits = (lexeme) => lexeme.token.kind === 'number';
 
-function getTokenTags({ kind, text, normalized }) {
-  // Normalizing removes the geresh of a Hebrew numeral.
-  if (kind !== 'number')
-    return text.length > normalized.length && HEBREW_NUMERAL.test(text) ? HEBREW_NUMERAL_TAGS : NO_TAGS;
+function getNumberTags(text) {
   if (!INTEGER.test(text)) return DIGIT_GROUP_TAGS;
   const cardinal = Number(text);
   if (!tagsByInteger.has(cardinal)) tagsByInteger.set(cardinal, createTags({ cardinal }));
   return tagsByInteger.get(cardinal);
+}
+
+/** Returns the Tags of a `token` that starts no phrase. */
+function getTokenTags({ kind, language, text, normalized }) {
+  if (kind === 'number') return getNumberTags(text);
+  // Normalizing removes the geresh of a Hebrew numeral.
+  const isHebrewNumeral = language === 'he' && text.length > normalized.length && HEBREW_NUMERAL.test(text);
+  return isHebrewNumeral ? HEBREW_NUMERAL_TAGS : NO_TAGS;
 }
 
 function isJoined(left, right) {

@@ -9,10 +9,11 @@ const LATEST_HINTED_PM = 9 * MINUTES_PER_HOUR;
 const EARLIEST_DIGITAL_AM = 6 * MINUTES_PER_HOUR;
 const END_OF_NIGHT = 5 * MINUTES_PER_HOUR;
 
-function guessMeridiem(clock, date, { conventions, meridiemHint, today, minuteOfDay }) {
+function guessMeridiem(clock, date, { conventions, lexemes, today, minuteOfDay }) {
   const dialTime = clock.minuteOfDay % NOON;
   if (conventions.usesTwentyFourHourClock && clock.notation === 'colon' && dialTime >= EARLIEST_DIGITAL_AM) return 'am';
   if (date === today && dialTime + MINUTES_PER_HOUR < minuteOfDay && dialTime <= LATEST_HINTED_PM) return 'pm';
+  const meridiemHint = lexemes.find((lexeme) => lexeme.tags.meridiemHint)?.tags.meridiemHint;
   if (meridiemHint && dialTime >= EARLIEST_HINTED_AM && dialTime <= LATEST_HINTED_PM) return meridiemHint;
   return dialTime <= LATEST_DEFAULT_PM ? 'pm' : 'am';
 }

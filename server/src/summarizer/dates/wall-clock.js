@@ -74,8 +74,8 @@ export function parseDayNumber(value) {
 
 /** Returns the minutes since midnight, or null if `value` has no time. */
 export function getMinuteOfDay(value) {
-  const time = getTime(value);
-  return time && parseDigits(time, 0, 2) * MINUTES_PER_HOUR + parseDigits(time, 3, 5);
+  if (value.length < DATE_TIME_LENGTH) return null;
+  return parseDigits(value, 11, 13) * MINUTES_PER_HOUR + parseDigits(value, 14, 16);
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */
