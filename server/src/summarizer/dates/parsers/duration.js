@@ -1,4 +1,4 @@
-import { createDatePart, createPart } from '../part.js';
+import { createPart } from '../part.js';
 import { isPhraseEnd } from '../surroundings.js';
 import {
   addDays,
