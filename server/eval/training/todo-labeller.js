@@ -121,7 +121,6 @@ export function createTodoLabeller(labels) {
       );
     },
     acceptance: isVolunteering,
-    volunteer: isVolunteering,
     completion: withLabel((label, { turn }) => label.done && turn.message.index >= Math.max(...label.sourceRefs) - 1),
     antecedent: withLabel((label, todo, { phrase }) => hasKeyword(label, joinTokens(phrase.tokens))),
     wording: withLabel(

@@ -1,5 +1,7 @@
 import { appendToGroup } from './collections.js';
 
+const NO_INDEXES = [];
+
 /** Returns the index of the first of the ascending `numbers` that is at least `minimum`. */
 function findLowerBound(numbers, minimum) {
   let low = 0;
@@ -28,11 +30,20 @@ export class TermIndex {
     return this.#messageIndexesByTerm.get(term)?.length ?? 0;
   }
 
+  /** Tells whether a message with `term`, whose index is in [startIndex, endIndex), satisfies `isMatch`. */
+  hasMessage(term, startIndex, endIndex, isMatch = Boolean) {
+    const indexes = this.#messageIndexesByTerm.get(term) ?? NO_INDEXES;
+    let position = findLowerBound(indexes, startIndex);
+    while (position < indexes.length && indexes[position] < endIndex) {
+      if (isMatch(this.#messages[indexes[position++]])) return true;
+    }
+    return false;
+  }
+
   /** Returns the messages with `term` whose index is in [startIndex, endIndex), in order. */
   findMessages(term, startIndex, endIndex) {
     const matches = [];
-    const indexes = this.#messageIndexesByTerm.get(term);
-    if (!indexes) return matches;
+    const indexes = this.#messageIndexesByTerm.get(term) ?? NO_INDEXES;
     let position = findLowerBound(indexes, startIndex);
     while (position < indexes.length && indexes[position] < endIndex) matches.push(this.#messages[indexes[position++]]);
     return matches;

@@ -1,3 +1,5 @@
+import { appendToGroup } from '../text/collections.js';
+
 /** Features of which any one makes an act unclear, so that the model weighs it. */
 // prettier-ignore
 const DOUBTS = [
@@ -102,10 +104,15 @@ const CLEAR_WORDINGS = [
   { forms: ['promise', 'plan', 'tersePlan'], features: ['isAddressed', 'hasNearbyDate', 'isConcreteVerb'] },
 ];
 
+const CLEAR_WORDINGS_BY_FORM = new Map();
+for (const { forms, features, verb = null, exception = null } of CLEAR_WORDINGS) {
+  for (const form of forms) appendToGroup(CLEAR_WORDINGS_BY_FORM, form, { features, verb, exception });
+}
+
 /** Tells whether the wording makes an act a task, whatever the rest of the conversation is like. */
 export function isClearTask(form, { shared, specific }) {
   const hasFeature = (name) => shared[name] ?? specific[name];
-  const isMatch = ({ forms, features, verb = shared.verb, exception }) =>
-    forms.includes(form) && verb === shared.verb && features.every(hasFeature) && !(exception && hasFeature(exception));
-  return CLEAR_WORDINGS.some(isMatch) && !DOUBTS.some(hasFeature);
+  const isMatch = ({ features, verb, exception }) =>
+    (!verb || verb === shared.verb) && features.every(hasFeature) && !(exception && hasFeature(exception));
+  return (CLEAR_WORDINGS_BY_FORM.get(form)?.some(isMatch) ?? false) && !DOUBTS.some(hasFeature);
 }

@@ -17,7 +17,8 @@ const LOOKBEHIND_MESSAGE_COUNT = 30;
  */
 
 /** Returns the earlier dated sentences that share a word with the task, nearest first: the event that it may be for. */
-function listSentencesOnSubject({ chat }, { acts: [act], message }) {
+function listSentencesOnSubject({ chat }, { acts, message }) {
+  const act = acts[0];
   const terms = flatMapArray([act.utterance, ...act.heading], (span) => span.terms).slice(0, MAX_SUBJECT_TERM_COUNT);
   const mayBeForHoliday = act.form === 'listEntry' || act.turn.markers.has('holiday');
   const isOnSubject = (sentence) =>
@@ -27,7 +28,7 @@ function listSentencesOnSubject({ chat }, { acts: [act], message }) {
   const sentences = [];
   for (let index = message.index - 1; index >= Math.max(message.index - LOOKBEHIND_MESSAGE_COUNT, 0); index--) {
     const earlier = chat.messages[index];
-    const sentence = earlier.kind === 'text' && earlier.dates.length > 0 && earlier.sentences.find(isOnSubject);
+    const sentence = earlier.dates.length > 0 && earlier.kind === 'text' && earlier.sentences.find(isOnSubject);
     if (sentence) sentences.push(sentence);
     if (sentences.length === MAX_SUBJECT_SENTENCE_COUNT) break;
   }

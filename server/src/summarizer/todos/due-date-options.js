@@ -1,7 +1,15 @@
 import { PRECEDING_WORDS } from '../acts/cues.js';
 import { addDays } from '../dates/wall-clock.js';
+import { mapArray } from '../text/collections.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import { canBeFor, countDaysToWeekday, findStatedWeekday, namesOccasion, WEEK_DAY_COUNT } from './occasions.js';
+import {
+  canBeFor,
+  countDaysToWeekday,
+  findStatedWeekday,
+  listOccasionReferences,
+  namesOccasion,
+  WEEK_DAY_COUNT,
+} from './occasions.js';
 import { getMainAct, hasMarker, isInAdvance } from './todo.js';
 
 /**
@@ -10,14 +18,16 @@ import { getMainAct, hasMarker, isInAdvance } from './todo.js';
  * @typedef {object} DueDateOption
  * @property {string} day
  * @property {import('./stated-dates.js').StatedDate | null} statedDate
- * @property {import('./occasions.js').Occasion | null} occasion
+ * @property {import('./occasion-index.js').Occasion | null} occasion
+ * @property {import('./occasions.js').OccasionReference | null} reference Of an option without a `statedDate`.
  */
 
 const isOwnDate = ({ position, date }) => position === 'source' || position === 'after' || date.isDeadline;
 
-function getLeadDayCount(todo) {
-  if (hasMarker(todo, 'weekBefore')) return WEEK_DAY_COUNT;
-  return hasMarker(todo, 'dayBefore') ? 1 : 0;
+/** Returns the day on which `todo` is due for an event on `eventDay`. */
+function getDueDay(todo, eventDay) {
+  if (hasMarker(todo, 'weekBefore')) return addDays(eventDay, -WEEK_DAY_COUNT);
+  return hasMarker(todo, 'dayBefore') ? addDays(eventDay, -1) : eventDay;
 }
 
 /** Returns the event that was on the day of `statedDate` and has since moved: a task for it moves with it. */
@@ -31,6 +41,7 @@ function findMovedOccasion(todo, { day, date, sentence, position }, occasions) {
   return occasions.find(
     (occasion) =>
       occasion.formerDays.has(day) &&
+      canBeFor(todo, occasion) &&
       (!isOwnPlan || namesOccasion(todo, occasion)) &&
       isOpenAt(occasion.dateSentence.message),
   );
@@ -46,26 +57,24 @@ function resolveWeekdayBefore({ day, date, sentence }, occasions) {
   return occasion ? addDays(occasion.day, -(countDaysToWeekday(day, occasion.day) || WEEK_DAY_COUNT)) : null;
 }
 
-/**
- * Returns a DueDateOption for each of `statedDates`, and for each of the upcoming `occasions` that `todo` can be for.
- */
-export function listDueDateOptions(todo, { statedDates, occasions }) {
-  const suitedOccasions = occasions.filter((occasion) => canBeFor(todo, occasion));
-  const leadDayCount = getLeadDayCount(todo);
-  const getDueDay = ({ day }) => (leadDayCount > 0 ? addDays(day, -leadDayCount) : day);
-  const fromStatedDate = (statedDate) => {
-    const occasion = findMovedOccasion(todo, statedDate, suitedOccasions) ?? null;
-    // "The day before" counts from a date that the task only borrows.
-    const eventDate = occasion ?? (isOwnDate(statedDate) ? null : statedDate);
-    const day = eventDate ? getDueDay(eventDate) : (resolveWeekdayBefore(statedDate, occasions) ?? statedDate.day);
-    return { day, statedDate, occasion };
-  };
-  const fromOccasion = (occasion) => ({
-    day: findStatedWeekday(occasion, statedDates) ?? getDueDay(occasion),
-    statedDate: null,
-    occasion,
-  });
+/** Returns a DueDateOption for each of `statedDates` that suits `todo`. */
+export function listStatedOptions(todo, { statedDates, occasions }) {
   // "Book a table for the party" is not due on the day of the party.
-  const suitedDates = isInAdvance(todo) ? statedDates.filter(isOwnDate) : statedDates;
-  return [...suitedDates.map(fromStatedDate), ...suitedOccasions.map(fromOccasion)];
+  const suitedDates = statedDates.filter((statedDate) => isOwnDate(statedDate) || !isInAdvance(todo));
+  return mapArray(suitedDates, (statedDate) => {
+    const occasion = findMovedOccasion(todo, statedDate, occasions) ?? null;
+    // "The day before" counts from a date that the task only borrows.
+    const eventDay = occasion?.day ?? (isOwnDate(statedDate) ? null : statedDate.day);
+    const day = eventDay ? getDueDay(todo, eventDay) : (resolveWeekdayBefore(statedDate, occasions) ?? statedDate.day);
+    return { day, statedDate, occasion, reference: null };
+  });
+}
+
+/** Returns a DueDateOption for each upcoming event that `todo` can be for. */
+export function listOccasionOptions(context, todo, rivals) {
+  return mapArray(listOccasionReferences(context, todo, rivals), (reference) => {
+    const { occasion } = reference;
+    const day = findStatedWeekday(occasion, rivals.statedDates) ?? getDueDay(todo, occasion.day);
+    return { day, statedDate: null, occasion, reference };
+  });
 }

@@ -1,7 +1,7 @@
 import { getDate, getTime, getWeekdayOnOrAfter, WEEKDAYS } from '../dates/wall-clock.js';
 import { getDayNumber } from '../text/time.js';
-import { listDueDateOptions } from './due-date-options.js';
-import { findEvidentOption } from './evident-due-date.js';
+import { listOccasionOptions, listStatedOptions } from './due-date-options.js';
+import { findEvidentOccasionOption, findEvidentStatedOption } from './evident-due-date.js';
 import { getOccasionFeatures } from './features/occasion-features.js';
 import { getStatedDateFeatures } from './features/stated-date-features.js';
 import { listStatedDates } from './stated-dates.js';
@@ -18,7 +18,7 @@ const MIN_REFERRED_DATE_SCORE = -2;
  * @property {number} dayNumber Days since 1970, for fast comparisons.
  * @property {string} value The day, with a time if the task states its own.
  * @property {boolean} isDeadline
- * @property {import('./occasions.js').Occasion | null} occasion The event from which the day is taken.
+ * @property {import('./occasion-index.js').Occasion | null} occasion The event from which the day is taken.
  * @property {object | null} source The sentence to cite for it.
  */
 
@@ -71,24 +71,33 @@ function compareCompletionDay({ lastMessage }, day) {
   return completionDay < day ? 'early' : 'late';
 }
 
-/** Returns the DueDate of `todo`, or null: a date that its messages state, or the day of the event that it is for. */
-export function findDueDate(context, todo) {
-  const [{ rotaDay }] = todo.acts;
-  if (rotaDay && !todo.reschedule) return createDueDate(rotaDay);
-  const rivals = {
-    statedDates: listStatedDates(context, todo),
-    occasions: context.occasions.listUpcoming(todo.message),
-  };
-  const options = listDueDateOptions(todo, rivals);
-  const getFeatures = ({ day, statedDate, occasion }) => ({
+function chooseOption(context, todo, rivals) {
+  const statedOptions = listStatedOptions(todo, rivals);
+  const evidentOption = findEvidentStatedOption(todo, statedOptions);
+  if (evidentOption) return evidentOption;
+  const occasionOptions = listOccasionOptions(context, todo, rivals);
+  const getFeatures = ({ day, statedDate, reference }) => ({
     origin: statedDate
       ? getStatedDateFeatures(context, todo, statedDate, rivals)
-      : getOccasionFeatures(context, todo, occasion, rivals),
+      : getOccasionFeatures(context, todo, reference, rivals),
     completion: todo.status === 'done' && compareCompletionDay(todo, day),
   });
   const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
-  const option =
-    findEvidentOption(todo, options) ?? context.model.choose('dueDate', todo, options, getFeatures, minScore);
+  return (
+    findEvidentOccasionOption(todo, statedOptions, occasionOptions) ??
+    context.model.choose('dueDate', todo, [...statedOptions, ...occasionOptions], getFeatures, minScore)
+  );
+}
+
+/** Returns the DueDate of `todo`, or null: a date that its messages state, or the day of the event that it is for. */
+function findDueDate(context, todo) {
+  const { rotaDay } = todo.acts[0];
+  if (rotaDay && !todo.reschedule) return createDueDate(rotaDay);
+  const rivals = {
+    statedDates: listStatedDates(context, todo),
+    occasions: context.occasions.listNearest(todo.message),
+  };
+  const option = chooseOption(context, todo, rivals);
   const weekEnd = fromCurrentWeek(todo, option);
   if (weekEnd) return weekEnd;
   if (!option) return fromSendingDay(todo);
@@ -97,6 +106,11 @@ export function findDueDate(context, todo) {
 
 /** Returns the DueDate of `todo` as far as the chat has been read. It is kept until a message with a date is cited. */
 export function getCurrentDueDate(context, todo) {
-  if (todo.currentDueDate === undefined) todo.currentDueDate = findDueDate(context, todo);
-  return todo.currentDueDate;
+  todo.dueDateCache ??= { dueDate: findDueDate(context, todo), revision: todo.revision };
+  return todo.dueDateCache.dueDate;
+}
+
+/** Returns the DueDate of `todo` after its last change. */
+export function getFinalDueDate(context, todo) {
+  return todo.dueDateCache?.revision === todo.revision ? todo.dueDateCache.dueDate : findDueDate(context, todo);
 }

@@ -2,11 +2,11 @@ import { getListMarker } from '../acts/enumeration.js';
 import { isDueBefore } from './occasions.js';
 import { isListed } from './todo.js';
 
-const hasPosition = (position) => (option) => option.statedDate?.position === position;
+const hasPosition = (position) => (option) => option.statedDate.position === position;
 
 /** Tells whether an option is a deadline in the heading or the last line of a list: "All by Friday". */
 function isListDeadline({ statedDate }) {
-  if (!statedDate?.date.isDeadline || statedDate.sentence.message !== statedDate.source.message) return false;
+  if (!statedDate.date.isDeadline || statedDate.sentence.message !== statedDate.source.message) return false;
   const { sentence, position } = statedDate;
   const { message, index, tokens, terms } = sentence;
   if (position === 'before') return tokens.at(-1).separator.includes(':') || tokens[0].lineIndex === 0;
@@ -29,11 +29,14 @@ function findOwnDate(todo, options) {
   return isInOwnAct && date.hasDay && isFirm && others.every(isRemark) ? first : undefined;
 }
 
-/** Returns the DueDateOption of `todo` that needs no weighing, or undefined. */
-export function findEvidentOption(todo, options) {
-  if (options.some(hasPosition('source'))) return findOwnDate(todo, options);
-  return (
-    (isListed(todo) && options.find(isListDeadline)) ||
-    options.find(({ statedDate, occasion }) => !statedDate && isDueBefore(todo, occasion))
-  );
+/** Returns the one of the `statedOptions` of `todo` that needs no weighing, or undefined. */
+export function findEvidentStatedOption(todo, statedOptions) {
+  if (statedOptions.some(hasPosition('source'))) return findOwnDate(todo, statedOptions);
+  return statedOptions.find((option) => isListed(todo) && isListDeadline(option));
+}
+
+/** Returns the option for the event that a to-do without a date of its own has as its deadline, or undefined. */
+export function findEvidentOccasionOption(todo, statedOptions, occasionOptions) {
+  if (statedOptions.some(hasPosition('source'))) return undefined;
+  return occasionOptions.find(({ reference, occasion }) => reference.isNamedInPassage && isDueBefore(todo, occasion));
 }

@@ -1,13 +1,15 @@
 import { analyzeTurns } from '../acts/index.js';
 import { buildItem } from '../text/build-item.js';
+import { appendToGroup } from '../text/collections.js';
 import { createModel } from '../text/model.js';
 import { isShortChat } from './context.js';
 import { buildDetail } from './detail.js';
-import { findDueDate } from './due-date.js';
+import { getFinalDueDate } from './due-date.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
 import { linkTurn } from './link-turn.js';
-import { indexOccasions } from './occasions.js';
+import { OccasionIndex } from './occasion-index.js';
 import { buildTitle } from './title.js';
+import { isPlausible } from './todo.js';
 import { TodoStore } from './todo-store.js';
 import { WEIGHTS } from './weights.js';
 
@@ -52,12 +54,23 @@ function buildTodoItem(context, todo, dueDate) {
   });
 }
 
+function indexMessagesByPastVerb(turns) {
+  const messagesByLemma = new Map();
+  for (const { pastVerbs, message } of turns) {
+    for (const { lemma } of pastVerbs) appendToGroup(messagesByLemma, lemma, message);
+  }
+  return messagesByLemma;
+}
+
+/** An implausible to-do needs a second message to support it. */
+const mayBeRealTask = (todo) => todo.status !== 'cancelled' && (isPlausible(todo) || todo.lastMessage !== todo.message);
+
 /**
  * Returns the to-do items of `chat`. It reads the messages once, in order, and keeps the state of every task.
  * A task for one of the digest's `events` is due on that event's day.
  */
 export function extractTodos(chat, events, model = TRAINED_MODEL) {
-  const occasions = indexOccasions(chat, events);
+  const occasions = new OccasionIndex(chat, events);
   const turns = analyzeTurns(chat);
   const context = {
     chat,
@@ -65,13 +78,14 @@ export function extractTodos(chat, events, model = TRAINED_MODEL) {
     turns,
     occasions,
     store: new TodoStore(chat, occasions),
+    messagesByPastVerb: indexMessagesByPastVerb(turns),
     listLinesByKey: new Map(),
   };
   for (const turn of context.turns) linkTurn(context, turn);
 
   const items = [];
-  for (const todo of context.store.todos.filter(({ status }) => status !== 'cancelled')) {
-    const dueDate = findDueDate(context, todo);
+  for (const todo of context.store.todos.filter(mayBeRealTask)) {
+    const dueDate = getFinalDueDate(context, todo);
     if (isRealTask(context, todo, dueDate)) items.push(buildTodoItem(context, todo, dueDate));
   }
   return items;

@@ -3,7 +3,7 @@ import { DAY_MS } from '../text/time.js';
 import { findAntecedent } from './antecedent.js';
 import { listPrecedingSentences } from './context.js';
 import { getActLinkFeatures } from './features/act-link-features.js';
-import { getTimingFeatures, isStale } from './features/link-features.js';
+import { isOverdue, isStale } from './features/link-features.js';
 import { releaseExcusedTodo } from './hand-over.js';
 import { canLink } from './link-constraints.js';
 import { isLikely, isNear, isPlausible } from './todo.js';
@@ -97,7 +97,7 @@ function isNewOccurrence(context, todo, { type, turn }) {
     isHeldByOther &&
     turn.dueDates.length > 0 &&
     turn.message.timeMs - todo.lastMessage.timeMs > DAY_MS &&
-    getTimingFeatures(context, todo, turn).isOverdue
+    isOverdue(context, todo, turn.message)
   );
 }
 

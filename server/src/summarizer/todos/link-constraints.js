@@ -89,14 +89,19 @@ function canConfirm(todo, { type, turn: { message } }) {
   );
 }
 
+const namesSameObject = (store, todo, { nounTerm, terms, lemma }) =>
+  todo.terms.has(nounTerm) || (todo.lemmas.has(lemma) && store.measureOverlap(todo, terms) > 0) || store.isLatest(todo);
+
 /** An act refers to a task by naming it, by following it closely, or by coming from someone involved in it. */
 function canReferTo(store, todo, act) {
   const { message } = act.turn;
   if (!isLikely(todo) && !canConfirm(todo, act)) return false;
-  if (store.measureOverlap(todo, act.utterance.passageTerms) > 0) return true;
-  if (isInReplyRange(todo, message)) return isPlausible(todo) || act.type === 'commitment';
+  const overlap = store.measureOverlap(todo, act.utterance.passageTerms);
+  if (isInReplyRange(todo, message)) return overlap > 0 || isPlausible(todo) || act.type === 'commitment';
   const isInvolved =
     message.sender === todo.assignee || (message.sender === todo.message.sender && act.type !== 'commitment');
+  // Long after a task, one shared word from a bystander is a coincidence, unless it is the object of the act.
+  if (overlap > 1 || (overlap > 0 && (isInvolved || namesSameObject(store, todo, act.action)))) return true;
   const signs = [isInvolved, !isSelfContained(act), sharesConcept(todo, act.turn)];
   return isPlausible(todo) && signs.filter(Boolean).length > 1;
 }

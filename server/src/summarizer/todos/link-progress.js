@@ -2,7 +2,8 @@ import { getProgressFeatures } from './features/follow-up-features.js';
 import { isStale } from './features/link-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
-import { getMainAct, isInReplyRange, isLikely, isVacant } from './todo.js';
+import { getMainAct, isInReplyRange, isLikely, isOfOther, isVacant, sharesConcept } from './todo.js';
+import { measureVerbSimilarity } from './verb-similarity.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;
@@ -43,10 +44,17 @@ const isReport = ({ pastVerbs, dueDates, markers }) =>
   pastVerbs.length > 0 || dueDates.length > 0 || REPORT_MARKERS.some((marker) => markers.has(marker));
 
 /** Tells whether anything but its time connects `turn` to `todo`. "We danced until two" after the party is chatter. */
-function hasLinkEvidence(todo, { markers, acts }, { turn: { proximity, sharesConcept }, pastVerbSimilarity, hasDate }) {
-  const isNamed = proximity.overlap > 0 || sharesConcept || pastVerbSimilarity > 0;
-  const hasReportMarker = REPORT_MARKERS.some((marker) => markers.has(marker));
-  return isNamed || hasReportMarker || hasDate || todo.status === 'requested' || acts.some(isLikely);
+function hasLinkEvidence(store, todo, turn) {
+  const { markers, acts, terms, pastVerbs, dueDates } = turn;
+  return (
+    dueDates.length > 0 ||
+    todo.status === 'requested' ||
+    acts.some(isLikely) ||
+    REPORT_MARKERS.some((marker) => markers.has(marker)) ||
+    store.measureOverlap(todo, terms) > 0 ||
+    sharesConcept(todo, turn) ||
+    pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)
+  );
 }
 
 function applyProgress(context, todo, turn, features) {
@@ -67,7 +75,7 @@ function applyProgress(context, todo, turn, features) {
 
 function canBeAbout(context, todo, turn, maxOverlap) {
   const { message, pastVerbs, dueDates, markers } = turn;
-  if (todo.lastMessage === message) return false;
+  if (todo.lastMessage === message || !hasLinkEvidence(context.store, todo, turn)) return false;
   if (pastVerbs.length > 0 || dueDates.length > 0 || markers.has('completion')) return true;
   const mayBeAnswer = todo.status === 'requested' && isInReplyRange(todo, message);
   return (isReport(turn) || maxOverlap > 0 || mayBeAnswer) && !isStale(context, todo, turn);
@@ -78,11 +86,11 @@ export function linkProgress(context, turn) {
   const { store, model } = context;
   const { message, terms } = turn;
   const todos = store.listAssignedTodos(message);
+  if (todos.length === 0) return;
   const maxOverlap = store.measureMaxOverlap(todos, terms);
   for (const todo of todos.filter((other) => canBeAbout(context, other, turn, maxOverlap))) {
     const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
     const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });
-    if (!hasLinkEvidence(todo, turn, features)) continue;
     const minScore =
       features.isWithdrawal && !features.turn.hasBetterMatch && !features.turn.isAboutOtherTodo
         ? MIN_WITHDRAWAL_SCORE
@@ -92,17 +100,18 @@ export function linkProgress(context, turn) {
   }
 }
 
-/** Links "I fixed the gate" to the one of `todos` that nobody was known to have taken. Returns whether it did. */
-export function linkUnannouncedCompletion({ store }, turn, todos) {
+/** Links "I fixed the gate" to a task that nobody was known to have taken. Returns whether it did. */
+export function linkUnannouncedCompletion({ store }, turn) {
   for (const { pastVerbs, terms, markers, sentence } of turn.utterances) {
     if (pastVerbs.length === 0 || sentence.isQuestion || markers.includes('incomplete')) continue;
     const isReported = (todo) =>
+      isOfOther(todo, turn.message) &&
       isVacant(todo) &&
       isLikely(todo) &&
       (todo.history.has('called') || todo.isReleased) &&
       pastVerbs.some((verb) => verb.lemma === getMainAct(todo).action.lemma) &&
       store.measureOverlap(todo, terms) >= 1;
-    const todo = todos.find(isReported);
+    const todo = store.listNamedTodos(turn.message, terms).find(isReported);
     if (!todo) continue;
     if (todo.status === 'requested') store.cite(todo, sentence);
     else acceptTodo(store, todo, sentence);

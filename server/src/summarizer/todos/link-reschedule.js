@@ -23,7 +23,7 @@ function hasOtherPurpose(todo, { message, acts, markers, pastVerbs }) {
 
 /** Tells whether the sender of `turn` may set the date of `todo`, and names a fitting one in `sentence`. */
 function canReschedule(context, todo, turn, sentence) {
-  if (todo.status === 'done' || !isPlausible(todo) || hasOtherPurpose(todo, turn)) return false;
+  if (todo.status === 'done' || !isPlausible(todo)) return false;
   const { message, terms, acts } = turn;
   const isNamed = context.store.measureOverlap(todo, terms) > 0;
   const isInCharge =
@@ -54,7 +54,7 @@ export function linkReschedule(context, turn) {
 
   const options = store
     .findCandidates(message, [...terms, ...concepts])
-    .filter((todo) => canReschedule(context, todo, turn, sentence));
+    .filter((todo) => canReschedule(context, todo, turn, sentence) && !hasOtherPurpose(todo, turn));
   const rivals = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
   const getFeatures = (todo) => getRescheduleFeatures(context, todo, turn, rivals);
   const isEvident = (todo) => isEvidentReschedule(context, todo, turn, sentence);

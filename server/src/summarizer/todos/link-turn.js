@@ -3,10 +3,16 @@ import { findImpliedAddressee } from './context.js';
 import { linkAct } from './link-acts.js';
 import { linkCancellation } from './link-cancellation.js';
 import { linkListEntries } from './link-lists.js';
-import { linkProgress } from './link-progress.js';
-import { linkOpeningAcceptance, linkReplies } from './link-replies.js';
+import { linkProgress, linkUnannouncedCompletion } from './link-progress.js';
+import { linkReminders } from './link-reminders.js';
 import { linkReschedule } from './link-reschedule.js';
-import { linkItemNumber, linkJoining } from './link-volunteers.js';
+import {
+  linkItemNumber,
+  linkJoining,
+  linkNomination,
+  linkOpeningAcceptance,
+  linkVolunteer,
+} from './link-volunteers.js';
 import { isPayment } from './todo.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
@@ -18,6 +24,14 @@ function isPartOfReschedule(store, todo, { isClear, form, action }) {
     (isClear || form === 'call') && (action.lemma !== null || (form === 'neededThing' && action.nounKind !== null));
   if (form === 'payment') return isPayment(todo);
   return !isOwnTask || (action.isAnaphoric && form !== 'call') || store.measureOverlap(todo, action.terms) > 0;
+}
+
+/** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */
+function linkReplies(context, turn) {
+  if (linkUnannouncedCompletion(context, turn)) return;
+  linkVolunteer(context, turn);
+  linkReminders(context, turn);
+  linkNomination(context, turn);
 }
 
 /** Applies one message to the to-dos in `context.store`. */

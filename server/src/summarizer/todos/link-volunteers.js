@@ -2,7 +2,7 @@ import { getListMarker } from '../acts/enumeration.js';
 import { isOffer, isThankedBy } from './context.js';
 import { getVolunteerFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
-import { isInReplyRange, isNear, isPlausible, isVacant } from './todo.js';
+import { isInReplyRange, isNear, isOfOther, isPlausible, isVacant } from './todo.js';
 import { acceptTodo } from './transitions.js';
 
 /** "Me" or "on it" almost always accepts some task, so the best candidate needs less than even odds. */
@@ -39,9 +39,10 @@ export function linkJoining({ store }, turn) {
 /** Links "I'll take 1" or "2 שלי" to that item of a numbered list. Returns whether it did. */
 export function linkItemNumber({ store }, turn) {
   const { message, markers } = turn;
-  const [{ tokens, sentence }] = message.clauses;
   const isClaim = markers.has('possession') || turn.acts[0]?.type === 'commitment' || markers.has('acceptance');
-  if (!isClaim || tokens.some((token) => token.term && token.verbs.length === 0)) return false;
+  if (!isClaim) return false;
+  const { tokens, sentence } = message.clauses[0];
+  if (tokens.some((token) => token.term && token.verbs.length === 0)) return false;
   const numbers = tokens.filter((token) => !token.date && ITEM_NUMBER.test(token.text)).map((token) => token.text);
   if (numbers.length === 0) return false;
   const isClaimed = (todo) => !todo.assignee && numbers.includes(getListMarker(todo.acts[0].action.clause));
@@ -72,32 +73,52 @@ function isThankedOffer(context, todo, { message, markers }) {
   return isDirectAnswer && !isDoubtful && isThankedBy(context, message, todo.lastMessage.sender);
 }
 
-/** Links an explicit acceptance ("me"), or one that is only implied ("we have a spare seat"), to one of `todos`. */
-export function linkVolunteer(context, turn, todos, maxOverlap) {
+/** Returns the to-do that the "me" of `turn` accepts, among those that satisfy `isAvailable`, or null. */
+function chooseAcceptedTodo(context, turn, isAvailable) {
   const { store, model } = context;
-  const { message, markers, terms } = turn;
-  if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
-  const isNamed = (todo) => store.measureOverlap(todo, terms) > 0;
-  const mayBeOffer =
-    markers.has('self') || markers.has('possession') || markers.has('assent') || turn.dueDates.length > 0;
-  const vacancies = todos.filter((todo) => isVacant(todo) && isPlausible(todo) && isInReplyRange(todo, message));
+  const todos = store.listTodosOfOthers(turn).filter(isAvailable);
+  const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
+  const options = todos.filter(
+    (todo) => isInReplyRange(todo, turn.message) || store.measureOverlap(todo, turn.terms) > 0,
+  );
   const getFeatures = (todo) => getVolunteerFeatures(context, todo, turn, maxOverlap);
-  const isEvident = (todo) =>
+  return model.choose('acceptance', turn, options, getFeatures, MIN_ACCEPTANCE_SCORE);
+}
+
+/** Returns the vacant to-do that `turn` takes without a doubt, or undefined. */
+function findClaimedTodo(context, turn) {
+  const { store } = context;
+  const { message, terms } = turn;
+  const isVacancy = (todo) =>
+    isInReplyRange(todo, message) &&
+    isOfOther(todo, message) &&
     todo.message.sender !== message.sender &&
-    ((isNamed(todo) && mayClaimByName(turn)) ||
-      isBareAcceptance(store, todo, turn) ||
-      isThankedOffer(context, todo, turn));
-  const chosen = markers.has('acceptance')
-    ? model.choose(
-        'acceptance',
-        turn,
-        todos.filter((todo) => isInReplyRange(todo, message) || isNamed(todo)),
-        getFeatures,
-        MIN_ACCEPTANCE_SCORE,
-      )
-    : model.choose('volunteer', turn, mayBeOffer ? vacancies : vacancies.filter(isNamed), getFeatures);
-  const todo = chosen ?? vacancies.find(isEvident);
+    isPlausible(todo) &&
+    isVacant(todo);
+  const isClaimed = (todo) =>
+    (store.measureOverlap(todo, terms) > 0 && mayClaimByName(turn)) ||
+    isBareAcceptance(store, todo, turn) ||
+    isThankedOffer(context, todo, turn);
+  return store.findRecentTodo(message, (todo) => isVacancy(todo) && isClaimed(todo));
+}
+
+/** Links an explicit acceptance ("me"), or one that is only implied ("we have a spare seat"), to a task of others. */
+export function linkVolunteer(context, turn, isAvailable = Boolean) {
+  const { store } = context;
+  const { message, markers } = turn;
+  if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
+  const accepted = markers.has('acceptance') ? chooseAcceptedTodo(context, turn, isAvailable) : null;
+  const todo = accepted ?? findClaimedTodo(context, turn);
   if (todo) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
+}
+
+/** Links the "Me!" of "Me! I'll bring my own kit", so that what follows can be read as part of the accepted task. */
+export function linkOpeningAcceptance(context, turn) {
+  if (turn.acts.length === 0) return;
+  const { markers, sentence } = turn.utterances[0];
+  const { form, action } = turn.acts[0];
+  if (!markers.includes('acceptance') || form === 'claim' || action.clause === sentence.clauses[0]) return;
+  linkVolunteer(context, turn, (todo) => !todo.assignee || todo.isReleased);
 }
 
 /** Reads a bare "Kim?" as asking that member to take the task that has just been left open. */
@@ -107,7 +128,7 @@ export function linkNomination({ store, chat }, { message, utterances }) {
   if (!addressee || !sentence.hasQuestionMark || acts.length > 0 || terms.length > MAX_NAME_TERM_COUNT) return;
   const isJustLeftOpen = (todo) =>
     isVacant(todo) && isPlausible(todo) && todo.status !== 'done' && message.index - todo.lastMessage.index <= 1;
-  const todo = chat.members.has(addressee.sender) && store.findCandidates(message, []).find(isJustLeftOpen);
+  const todo = chat.members.has(addressee.sender) && store.findRecentTodo(message, isJustLeftOpen);
   if (!todo || todo.lastMessage.sender === addressee.sender) return;
   store.assign(todo, addressee.sender, 'requested');
   store.cite(todo, sentence);

@@ -1,7 +1,7 @@
 import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
 import { DAY_MS } from '../text/time.js';
-import { createTodo, isLikely, isNear, isPlausible } from './todo.js';
+import { createTodo, isLikely, isNear, isOfOther, isPlausible } from './todo.js';
 
 const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
@@ -47,9 +47,8 @@ export class TodoStore {
     if (act.type === 'volunteerCall') todo.history.add('called');
     for (const lemma of listLemmas(act.action)) todo.lemmas.add(lemma);
     // Many tasks are "for the party", so the name of an event does not tell them apart.
-    const occasions = this.#occasions.listUpcoming(act.turn.message);
     const ownTerms = act.action.terms.filter(
-      (term) => term === act.action.nounTerm || !occasions.some(({ terms }) => terms.has(term)),
+      (term) => term === act.action.nounTerm || !this.#occasions.isUpcomingName(term, act.turn.message),
     );
     this.addTerms(todo, ownTerms.length > 0 ? ownTerms : act.action.terms);
     this.addTerms(todo, act.action.terms, todo.contextTerms);
@@ -66,15 +65,20 @@ export class TodoStore {
 
   assign(todo, assignee, status) {
     if (!listLatest(this.#todosByMember, assignee).includes(todo)) addLatest(this.#todosByMember, assignee, todo);
-    Object.assign(todo, { assignee, status, isReleased: false });
+    todo.assignee = assignee;
+    todo.status = status;
+    todo.isReleased = false;
+    todo.revision++;
   }
 
   cite(todo, sentence) {
+    todo.revision++;
     if (todo.sources.at(-1) === sentence) return;
     if (todo.sources.at(-1)?.message !== sentence.message) addLatest(this.#todosByMessage, sentence.message, todo);
-    if (sentence.message.dates.length > 0) todo.currentDueDate = undefined;
+    if (sentence.message.dates.length > 0) todo.dueDateCache = null;
     todo.sources.push(sentence);
     todo.lastMessage = sentence.message;
+    if (this.#recentTodos[0] === todo) return;
     this.#recentTodos = [todo, ...this.#recentTodos.filter((other) => other !== todo)].slice(0, MAX_RECENT_TODO_COUNT);
   }
 
@@ -100,6 +104,11 @@ export class TodoStore {
     return listLatest(this.#todosByMember, message.sender).filter(isAssigned);
   }
 
+  /** Returns the latest of the recent to-dos that is live at `message` and satisfies `isMatch`, or undefined. */
+  findRecentTodo(message, isMatch) {
+    return this.#recentTodos.find((todo) => isLive(todo, message) && isMatch(todo));
+  }
+
   /** Returns the to-dos that `message` may be about: the recent ones, its sender's, and those with one of `terms`. */
   findCandidates(message, terms) {
     const candidates = [];
@@ -107,11 +116,17 @@ export class TodoStore {
     addCandidates(candidates, listLatest(this.#todosByMember, message.sender), message);
     if (message.dates.length > 0)
       addCandidates(candidates, listLatest(this.#todosByRequester, message.sender), message);
-    for (const term of terms) {
-      if (candidates.length < MAX_CANDIDATE_COUNT)
-        addCandidates(candidates, listLatest(this.#todosByTerm, term), message);
-    }
-    return candidates;
+    return this.#addNamedTodos(candidates, message, terms);
+  }
+
+  /** Returns the to-dos that are live at `message` and have one of `terms`. */
+  listNamedTodos(message, terms) {
+    return this.#addNamedTodos([], message, terms);
+  }
+
+  /** Returns the candidates for `turn` that are tasks of other members than its sender. */
+  listTodosOfOthers({ message, terms, concepts }) {
+    return this.findCandidates(message, [...terms, ...concepts]).filter((todo) => isOfOther(todo, message));
   }
 
   /** Returns how much of the name of `todo` is in `terms`: 1 for each rare shared term, less for a common one. */
@@ -130,6 +145,14 @@ export class TodoStore {
     for (const term of terms)
       if (todo.contextTerms.has(term) && !todo.terms.has(term)) overlap += this.#getRarity(term);
     return overlap;
+  }
+
+  #addNamedTodos(candidates, message, terms) {
+    for (const term of terms) {
+      if (candidates.length < MAX_CANDIDATE_COUNT)
+        addCandidates(candidates, listLatest(this.#todosByTerm, term), message);
+    }
+    return candidates;
   }
 
   #getRarity(term) {

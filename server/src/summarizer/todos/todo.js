@@ -23,11 +23,11 @@ const ON_SITE_NOUN_KINDS = ['food', 'supply'];
  * @property {'open' | 'requested' | 'accepted' | 'done' | 'cancelled'} status
  * @property {string | null} assignee
  * @property {boolean} isReleased Another member may take over: the assignee has backed out, or never writes.
- * @property {number} promptIndex The index of the last message in which another member brought it up.
  * @property {Set<'called' | 'volunteered' | 'refused'>} history
  * @property {object | null} antecedent What the pronoun of its first act stands for.
  * @property {object | null} reschedule The sentence that last moved its due date.
- * @property {object | null | undefined} currentDueDate The cache of `getCurrentDueDate`.
+ * @property {number} revision Counts its citations and assignments.
+ * @property {{ dueDate: object | null, revision: number } | null} dueDateCache See `getCurrentDueDate`.
  * @property {object[]} sources The sentences to cite.
  */
 
@@ -45,11 +45,11 @@ export function createTodo(act) {
     status: 'open',
     assignee: null,
     isReleased: false,
-    promptIndex: -Infinity,
     history: new Set(),
     antecedent: null,
     reschedule: null,
-    currentDueDate: undefined,
+    revision: 0,
+    dueDateCache: null,
     sources: [],
   };
 }
@@ -73,6 +73,10 @@ export const isForEveryone = (todo) =>
 
 export const isVacant = (todo) => todo.isReleased || (!todo.assignee && !isForEveryone(todo));
 
+/** Tells whether `todo` is unfinished, is not the task of the sender of `message`, and does not cite `message` yet. */
+export const isOfOther = (todo, message) =>
+  todo.status !== 'done' && todo.assignee !== message.sender && todo.lastMessage !== message;
+
 /** Tells whether `message` is in the same exchange as the last message about `todo`. */
 export const isNear = (todo, message) => message.index - todo.lastMessage.index <= NEAR_MESSAGE_COUNT;
 
@@ -90,10 +94,9 @@ export function isOnSite(todo) {
 
 /** Tells whether `todo` says "on the day" or "the night before". */
 export function refersToOccasion(todo) {
-  const [{ form, turn }] = todo.acts;
-  return (
-    OCCASION_MARKERS.some((marker) => hasMarker(todo, marker)) || (form === 'listEntry' && turn.markers.has('occasion'))
-  );
+  const { form, turn } = todo.acts[0];
+  if (form === 'listEntry' && turn.markers.has('occasion')) return true;
+  return todo.acts.some(({ utterance }) => utterance.markers.some((marker) => OCCASION_MARKERS.includes(marker)));
 }
 
 export const sharesConcept = (todo, { concepts }) => concepts.some((concept) => todo.contextTerms.has(concept));

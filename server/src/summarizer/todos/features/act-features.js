@@ -33,16 +33,16 @@ function isMentionedLater({ chat }, { action, addressee, turn: { message } }) {
   const isByActor = (later) =>
     later.sender === (addressee ?? message.sender) && later.timeMs - message.timeMs > HOUR_MS;
   const endIndex = message.index + LOOKAHEAD_MESSAGE_COUNT;
-  return action.terms.some((term) => chat.termIndex.findMessages(term, message.index + 1, endIndex).some(isByActor));
+  return action.terms.some((term) => chat.termIndex.hasMessage(term, message.index + 1, endIndex, isByActor));
 }
 
 /** Tells whether the member who is to act soon uses the same verb in the past tense. */
-function isReportedLater({ turns }, { type, action, addressee, turn: { message } }) {
+function isReportedLater({ messagesByPastVerb }, { type, action, addressee, turn: { message } }) {
   const actor = type === 'commitment' ? message.sender : addressee;
   if (!actor || !isConcrete(action)) return false;
-  const isReport = (turn) =>
-    turn.message.sender === actor && turn.pastVerbs.some((verb) => verb.lemma === action.lemma);
-  return turns.slice(message.index + 1, message.index + LOOKAHEAD_MESSAGE_COUNT / 2).some(isReport);
+  const isReport = ({ index, sender }) =>
+    index > message.index && index < message.index + LOOKAHEAD_MESSAGE_COUNT / 2 && sender === actor;
+  return messagesByPastVerb.get(action.lemma)?.some(isReport) ?? false;
 }
 
 /** Returns the due dates of `sentence` and of the sender's next sentence, which may open `nextTurn`. */
@@ -68,9 +68,10 @@ function getSharedFeatures(context, act, following) {
   const { message, markers } = act.turn;
   const dates = listDueDates(action.clause);
   const nearbyDates = listNearbyDates(utterance.sentence, following[0]);
+  const announcesEvent = context.occasions.isAnnouncement(action.clause);
   const namesEvent =
     (utterance.markers.includes('occasion') && context.occasions.isUnderDiscussion(message)) ||
-    context.occasions.listUpcoming(message).some(({ terms }) => action.terms.some((term) => terms.has(term)));
+    action.terms.some((term) => context.occasions.isUpcomingName(term, message));
   return {
     form: act.form,
     isExplicit: EXPLICIT_FORMS.includes(act.form),
@@ -78,10 +79,7 @@ function getSharedFeatures(context, act, following) {
     isConcreteVerb: isConcrete(action),
     isSupplyingVerb: SUPPLYING_VERB_CATEGORIES.includes(action.category),
     isErrandVerb: ERRAND_VERB_CATEGORIES.includes(action.category),
-    isVagueOrEvent:
-      action.isAnaphoric ||
-      (action.lemma !== null && !isConcrete(action)) ||
-      context.occasions.isAnnouncement(action.clause),
+    isVagueOrEvent: action.isAnaphoric || (action.lemma !== null && !isConcrete(action)) || announcesEvent,
     hasTaskNoun: action.nounKind !== null,
     hasKnownNoun: action.nounKind !== null || action.tokens.some(getTaskNounKind),
     isListItem: message.sentences.length > 1 && getListMarker(action.clause) !== null,
@@ -92,7 +90,7 @@ function getSharedFeatures(context, act, following) {
     hasDeadline: dates.some((date) => date.isDeadline),
     hasNearbyDate: nearbyDates.length > 0,
     hasNearbyDeadline: nearbyDates.some((date) => date.isDeadline),
-    announcesEvent: context.occasions.isAnnouncement(action.clause),
+    announcesEvent,
     namesEvent,
     isUndatedForEvent: namesEvent && nearbyDates.length === 0,
     followsDate: utterance.sentence.index > 0 && message.sentences[utterance.sentence.index - 1].dates.length > 0,
@@ -133,6 +131,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
   const { action, utterance, turn } = act;
   const { message, markers } = turn;
   const answer = reactions.find((reaction) => reaction.message.sender === act.addressee);
+  const isByOrganizer = store.hasRaisedTask(message.sender);
   return {
     isRequest: true,
     isAdvice:
@@ -176,12 +175,12 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
       .slice(0, ADJACENT_TURN_COUNT)
       .some((other) => other.message.sender !== message.sender && other.message.sentences.at(-1).isQuestion),
     followsAdviceRequest: hasMarker(preceding, 'adviceRequest'),
-    isByOrganizer: store.hasRaisedTask(message.sender),
+    isByOrganizer,
     isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
     isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,
     isAdvert:
-      countMarkers(turn, 'advert') > Number(store.hasRaisedTask(message.sender)) ||
-      (message.tokens[0].kind === 'emoji' && act.form.endsWith('mperative') && !store.hasRaisedTask(message.sender)),
+      countMarkers(turn, 'advert') > Number(isByOrganizer) ||
+      (message.tokens[0].kind === 'emoji' && act.form.endsWith('mperative') && !isByOrganizer),
     isOptional: utterance.markers.includes('optional'),
   };
 }

@@ -2,7 +2,14 @@ import { listDueDates } from '../../acts/dates.js';
 import { isSameLine } from '../../text/spans.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
 import { isNear, isPayment, sharesConcept } from '../todo.js';
-import { clampScore, getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
+import {
+  clampScore,
+  getProximityFeatures,
+  getRelation,
+  isOverdue,
+  namesDueDay,
+  namesParticipant,
+} from './link-features.js';
 
 const VAGUE_CATEGORIES = ['handle', 'other', 'statement'];
 
@@ -30,30 +37,28 @@ export function getActLinkFeatures(context, todo, act) {
   const relation = getRelation(todo, message.sender);
   const proximity = getProximityFeatures(context, todo, message, action.terms);
   const isClose = isNear(todo, message);
-  const { isOverdue, namesDueDay } = getTimingFeatures(context, todo, turn);
+  const isLatest = context.store.isLatest(todo);
+  const verbSimilarity = measureVerbSimilarity(todo, action);
   return {
     proximity,
     continuation: proximity.isContinuation && getContinuationFeatures(previous, act),
     relation,
     isRequester: todo.message.sender === message.sender,
-    isLatest: context.store.isLatest(todo),
-    isOverdue,
-    hasOtherVerb:
-      previous.turn !== turn &&
-      !VAGUE_CATEGORIES.includes(action.category) &&
-      measureVerbSimilarity(todo, action) === 0,
+    isLatest,
+    isOverdue: isOverdue(context, todo, message),
+    hasOtherVerb: previous.turn !== turn && !VAGUE_CATEGORIES.includes(action.category) && verbSimilarity === 0,
     sharesConcept: todo.message !== message && sharesConcept(todo, turn),
     isShortfall:
       act.form === 'missingThing' &&
       todo.message !== message &&
       todo.message.sender === message.sender &&
       !todo.assignee,
-    namesDueDay: todo.message !== message && namesDueDay,
+    namesDueDay: todo.message !== message && namesDueDay(context, todo, turn),
     namesParticipant: namesParticipant(todo, turn),
-    latestActScore: context.store.isLatest(todo) && clampScore(act.score),
+    latestActScore: isLatest && clampScore(act.score),
     actScore: clampScore(act.score),
     followsNeed: isClose && previous.type === 'need',
-    verbSimilarity: measureVerbSimilarity(todo, action),
+    verbSimilarity,
     isSameVerb: action.lemma !== null && todo.acts.some((other) => other.action.lemma === action.lemma),
     coverage: proximity.overlap / Math.max(action.terms.length, 1),
     passageOverlap: previous.turn !== turn && Math.min(context.store.measureOverlap(todo, utterance.passageTerms), 1),

@@ -11,7 +11,15 @@ const MIN_COMPLETION_DELAY_MS = 5 * MINUTE_MS;
 const SMALL_NUMBER = /^\d\d?$/;
 const LONG_MESSAGE_TERM_COUNT = 15;
 
-const isPrompted = (todo, { message }) => message.index - todo.promptIndex <= NEAR_MESSAGE_COUNT;
+/** Tells whether another member has just brought up `todo` again. */
+function isPrompted({ turns, store }, todo, { message }) {
+  const startIndex = Math.max(message.index - NEAR_MESSAGE_COUNT, todo.lastMessage.index);
+  const isPrompt = (turn) =>
+    turn.message.sender !== message.sender &&
+    store.measureOverlap(todo, turn.terms) > 0 &&
+    !todo.acts.some((act) => act.turn === turn);
+  return turns.slice(startIndex, message.index).some(isPrompt);
+}
 
 /** "Only 7 of 12 so far" */
 const hasTally = ({ message }) => message.tokens.some((token) => !token.date && SMALL_NUMBER.test(token.text));
@@ -74,7 +82,7 @@ export function getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTas
     isAnswer,
     isOnlyTask,
     isFirstAnswer: isAnswer && todo.lastMessage.sender !== message.sender,
-    isPrompted: isPrompted(todo, turn),
+    isPrompted: isPrompted(context, todo, turn),
     pastVerbSimilarity,
     hasSamePastVerb: pastVerbSimilarity === 1,
     namesVerb: message.tokens.some((token) =>

@@ -34,19 +34,35 @@ export function namesParticipant(todo, turn) {
   );
 }
 
-/** Returns how the time of a turn, and the dates in it, relate to the due date of `todo`. */
-export function getTimingFeatures(context, todo, { message, dueDates }) {
-  const dueDate = isPlausible(todo) ? getCurrentDueDate(context, todo) : null;
+/** Returns the DueDate of a plausible `todo`, or null. Others are not worth the search. */
+const getKnownDueDate = (context, todo) => (isPlausible(todo) ? getCurrentDueDate(context, todo) : null);
+
+/** Tells whether `message` is sent more than GRACE_DAYS after the due date of `todo`. */
+export function isOverdue(context, todo, message) {
+  const graceStart = getDayNumber(message.timeMs) - GRACE_DAYS;
+  // No task is due before it is raised.
+  return getDayNumber(todo.message.timeMs) < graceStart && getKnownDueDate(context, todo)?.dayNumber < graceStart;
+}
+
+/** Tells whether a turn has a date on the due day of `todo`. */
+export function namesDueDay(context, todo, { dueDates }) {
+  return dueDates.some((date) => getDate(date.value) === getKnownDueDate(context, todo)?.day);
+}
+
+/** Returns how the time of `turn`, and the dates in it, relate to the due date of `todo`. */
+export function getTimingFeatures(context, todo, turn) {
+  const dueDate = getKnownDueDate(context, todo);
   if (!dueDate) return NO_TIMING;
+  const { message, dueDates } = turn;
   const daysLeft = dueDate.dayNumber - getDayNumber(message.timeMs);
   const isSoonAfter = (date) =>
     getDate(date.value) > dueDate.day && countDaysBetween(dueDate.day, date.value) <= MAX_POSTPONEMENT_DAYS;
   return {
     isDueToday: daysLeft === 0,
     isDueAroundNow: Math.abs(daysLeft) <= GRACE_DAYS,
-    isOverdue: daysLeft < -GRACE_DAYS,
+    isOverdue: isOverdue(context, todo, message),
     namesLaterDay: Math.abs(daysLeft) <= MAX_POSTPONEMENT_NOTICE_DAYS && dueDates.some(isSoonAfter),
-    namesDueDay: dueDates.some((date) => getDate(date.value) === dueDate.day),
+    namesDueDay: namesDueDay(context, todo, turn),
   };
 }
 
@@ -71,5 +87,5 @@ export function getProximityFeatures({ store }, todo, message, terms) {
 /** Tells whether `todo` is so long overdue that `turn` would have to name it to be about it, and does not. */
 export function isStale(context, todo, turn) {
   const isNamed = context.store.measureOverlap(todo, turn.terms) > 0 || sharesConcept(todo, turn);
-  return !isNamed && todo.lastMessage !== turn.message && getTimingFeatures(context, todo, turn).isOverdue;
+  return !isNamed && todo.lastMessage !== turn.message && isOverdue(context, todo, turn.message);
 }

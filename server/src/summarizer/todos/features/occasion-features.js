@@ -1,23 +1,14 @@
 import { getDayNumber } from '../../text/time.js';
-import { listPrecedingTurns } from '../context.js';
-import { findStatedWeekday, namesOccasion } from '../occasions.js';
+import { findStatedWeekday, isImminent } from '../occasions.js';
 import { getMainAct, isOnSite, refersToOccasion } from '../todo.js';
 
-const NEARBY_MESSAGE_COUNT = 10;
-
-/** Returns the features of the hypothesis that `todo` is for `occasion`, and is due on its day. */
-export function getOccasionFeatures(context, todo, occasion, { statedDates, occasions }) {
+/** Returns the features of the hypothesis that `todo` is for the event of an OccasionReference, and due on its day. */
+export function getOccasionFeatures(context, todo, reference, { statedDates, occasions }) {
+  const { occasion, isNamedInPassage, isNamedBefore, isNamedNearby } = reference;
   const { message, acts } = todo;
   const { type, action } = getMainAct(todo);
-  const isNamedIn = (terms) => terms.some((term) => occasion.terms.has(term));
   const ownDates = statedDates.filter(({ position, date }) => position === 'source' && date.kind !== 'time');
   const isOccasionDay = ({ day }) => day === occasion.day || occasion.formerDays.has(day);
-  const mentions = context.chat.termIndex.findMessages(
-    occasion.mainTerm,
-    message.index - NEARBY_MESSAGE_COUNT,
-    message.index + NEARBY_MESSAGE_COUNT,
-  );
-  const daysAfterLastMessage = occasion.dayNumber - getDayNumber(todo.lastMessage.timeMs);
   return {
     // The task
     isOccasion: true,
@@ -31,7 +22,7 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     category: occasion.category,
     suppliedCategory: ['food', 'supply'].includes(action.nounKind) && (occasion.category ?? 'none'),
     isMultiDay: occasion.lastDay > occasion.day,
-    isPartOfOther: occasions.some((other) => other.day < occasion.day && other.lastDay >= occasion.day),
+    isPartOfOther: occasions.some((other) => other.dayNumber < occasion.dayNumber && other.lastDay >= occasion.day),
     isLast: occasions.every((other) => other.dayNumber <= occasion.dayNumber),
     isAnnouncedBySender: context.chat.messages[occasion.messageIndexes[0]].sender === message.sender,
     logDaysAhead: Math.log1p(occasion.dayNumber - getDayNumber(message.timeMs)) / 2,
@@ -40,19 +31,19 @@ export function getOccasionFeatures(context, todo, occasion, { statedDates, occa
     isNamedInObject: acts.some((act) => act.action.terms.includes(occasion.mainTerm)),
     namesOtherOccasion: occasions.some(
       (other) =>
-        other.day !== occasion.day &&
+        other.dayNumber !== occasion.dayNumber &&
         !occasion.terms.has(other.mainTerm) &&
         acts.some(({ turn }) => turn.terms.includes(other.mainTerm)),
     ),
-    isNamedInPassage: namesOccasion(todo, occasion),
-    isNamedBefore: listPrecedingTurns(context, message).some(({ terms }) => isNamedIn(terms)),
-    isNamedNearby: mentions.length > 0,
+    isNamedInPassage,
+    isNamedBefore,
+    isNamedNearby,
     // Where the two are in the chat
     isInSameMessage: occasion.messageIndexes.includes(message.index),
     isNearest: occasion === occasions[0],
     isAnnouncedLater: occasion.messageIndexes[0] > message.index,
-    isActiveOnTheDay: daysAfterLastMessage === 0 || daysAfterLastMessage === 1,
-    isActiveAfterwards: daysAfterLastMessage < 0,
+    isActiveOnTheDay: isImminent(occasion, todo.lastMessage),
+    isActiveAfterwards: occasion.dayNumber < getDayNumber(todo.lastMessage.timeMs),
     // The dates that the task states itself
     hasOtherStatedDay: !ownDates.every(isOccasionDay),
     hasStatedWeekday: findStatedWeekday(occasion, statedDates) !== undefined,

@@ -1,0 +1,55 @@
+import { isContinuation } from './context.js';
+import { getReminderFeatures } from './features/follow-up-features.js';
+import { findRelevantUtterance } from './relevance.js';
+import { isInReplyRange, isNear, isPlausible, sharesConcept } from './todo.js';
+
+const REMINDER_MARKERS = ['reminder', 'extension', 'volunteerCall', 'payment'];
+
+const isByRequester = (todo, message) =>
+  todo.message.sender === message.sender || isContinuation(todo.lastMessage, message);
+
+/** Returns the tasks of others that `turn` names, or that its sender raised, unless it is about something else. */
+function listRemindedTodos({ store, occasions }, turn, hasMarker) {
+  const { message, terms, dueDates } = turn;
+  const hasDeadline = dueDates.some((date) => date.isDeadline);
+  const isConnected = (todo) =>
+    store.measureOverlap(todo, terms) > 0 ||
+    (hasDeadline && isNear(todo, message)) ||
+    (isByRequester(todo, message) &&
+      (hasMarker || hasDeadline || isInReplyRange(todo, message) || sharesConcept(todo, turn)));
+  const hasOtherSubject = ({ acts, sentence }) =>
+    acts.some((act) => act.isClear && act.action.category !== 'statement') ||
+    sentence.clauses.some(occasions.isAnnouncement);
+  if (turn.utterances.every(hasOtherSubject)) return [];
+  return store
+    .listTodosOfOthers(turn)
+    .filter(
+      (todo) => isPlausible(todo) && isConnected(todo) && !hasOtherSubject(findRelevantUtterance(store, todo, turn)),
+    );
+}
+
+/** Links reminders, extensions and afterthoughts. One message may have them for several tasks. */
+export function linkReminders(context, turn) {
+  const { store, model } = context;
+  const { message, markers, terms, dueDates } = turn;
+  const hasMarker = REMINDER_MARKERS.some((marker) => markers.has(marker));
+  if (!hasMarker && dueDates.length === 0) return;
+
+  let options = listRemindedTodos(context, turn, hasMarker);
+  const maxOverlap = store.measureMaxOverlap(options, terms);
+  const getFeatures = (todo) => getReminderFeatures(context, todo, turn, maxOverlap);
+  const isRenewedCall = (todo) =>
+    markers.has('volunteerCall') &&
+    !todo.assignee &&
+    todo.history.has('called') &&
+    isByRequester(todo, message) &&
+    store.measureOverlap(todo, terms) >= 1 &&
+    !store.isCited(message);
+  while (options.length > 0) {
+    const todo = model.choose('reminder', { turn }, options, getFeatures) ?? options.find(isRenewedCall);
+    if (!todo) return;
+    store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
+    if (markers.has('volunteerCall')) todo.history.add('called');
+    options = options.filter((option) => option !== todo && store.measureOverlap(option, terms) > 0);
+  }
+}

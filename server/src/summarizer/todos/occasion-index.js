@@ -1,0 +1,139 @@
+import { getDate, getTime } from '../dates/wall-clock.js';
+import { findKeywords } from '../events/keywords.js';
+import { flatMapArray } from '../text/collections.js';
+import { getDayNumber } from '../text/time.js';
+
+const MIN_NAME_WORD_LENGTH = 3;
+const MAX_UPCOMING_COUNT = 6;
+const MAX_SOURCE_COUNT = 12;
+/** How many messages after an event's own messages its preparations are usually discussed. */
+const DISCUSSION_LENGTH = 15;
+/** How many messages before its announcement a task can already be for an event. */
+const MAX_LEAD_MESSAGE_COUNT = 30;
+
+/**
+ * An event of the digest, as something that a task can be for.
+ * @typedef {object} Occasion
+ * @property {string} title
+ * @property {string | null} category That of its Keyword.
+ * @property {string} day Its final date.
+ * @property {number} dayNumber
+ * @property {string} lastDay
+ * @property {boolean} isHoliday
+ * @property {number} expiryMs When it stops being upcoming.
+ * @property {Set<string>} formerDays The days that its messages name before the final one: those it was moved from.
+ * @property {Set<string>} terms Those of its name and place.
+ * @property {string | undefined} mainTerm
+ * @property {number[]} messageIndexes
+ * @property {object | undefined} dateSentence The first sentence that gives the final date.
+ */
+
+function listCitedSentences(chat, { sourceRanges }) {
+  return flatMapArray(sourceRanges.slice(0, MAX_SOURCE_COUNT), ({ messageIndex, startOffset, endOffset }) =>
+    chat.messages[messageIndex].sentences.filter(
+      (sentence) => sentence.startOffset < endOffset && sentence.endOffset > startOffset,
+    ),
+  );
+}
+
+function createOccasion(chat, event) {
+  const day = getDate(event.startAt);
+  const name = `${event.title} ${event.place ?? ''}`.toLowerCase();
+  const sentences = listCitedSentences(chat, event);
+  const isInName = (token) =>
+    token.term && token.forms.some((form) => form.length >= MIN_NAME_WORD_LENGTH && name.includes(form));
+  const keyword = flatMapArray(sentences, findKeywords).find(({ clause, start }) => isInName(clause.tokens[start]));
+  const terms = flatMapArray(sentences, (sentence) => sentence.tokens.filter(isInName)).map((token) => token.term);
+  const listDays = (sentence) => sentence.dates.map((date) => getDate(date.value));
+  const dateSentence = sentences.find((sentence) => listDays(sentence).includes(day));
+  const earlierSentences = sentences.filter(({ message }) => message.index < dateSentence?.message.index);
+  return {
+    title: event.title,
+    day,
+    dayNumber: getDayNumber(Date.parse(day)),
+    expiryMs: Date.parse(`${day}T${getTime(event.startAt) ?? '23:59'}Z`),
+    category: keyword?.category ?? null,
+    isHoliday: sentences.some(({ dates }) => dates.some((date) => date.kind === 'holiday')),
+    lastDay: getDate(event.endAt ?? day),
+    formerDays: new Set(flatMapArray(earlierSentences, listDays)),
+    terms: new Set(terms),
+    mainTerm: keyword?.clause.tokens[keyword.start].term ?? terms[0],
+    messageIndexes: event.sourceRefs.slice(0, MAX_SOURCE_COUNT),
+    dateSentence,
+  };
+}
+
+/** Returns how many messages lie between `message` and the nearest about `occasion`. Later ones count double. */
+function measureOccasionDistance({ messageIndexes }, message) {
+  const getDistance = (index) => (index <= message.index ? message.index - index : 2 * (index - message.index));
+  return messageIndexes.reduce((min, index) => Math.min(min, getDistance(index)), Infinity);
+}
+
+/**
+ * Returns, by message index, the most recently announced of `occasions` that have not passed. `occasions` is in the
+ * order of announcement. Messages share one array until an event is announced or passes.
+ */
+function listUpcomingByMessage(messages, occasions) {
+  let announcedCount = 0;
+  let pending = [];
+  let upcoming = [];
+  return messages.map(({ index, timeMs }) => {
+    const previousCount = announcedCount;
+    while (occasions[announcedCount]?.messageIndexes[0] <= index + MAX_LEAD_MESSAGE_COUNT)
+      pending.push(occasions[announcedCount++]);
+    const isUpcoming = (occasion) => occasion.expiryMs >= timeMs;
+    if (announcedCount > previousCount || !upcoming.every(isUpcoming)) {
+      pending = pending.filter(isUpcoming);
+      upcoming = pending.slice(-MAX_UPCOMING_COUNT).reverse();
+    }
+    return upcoming;
+  });
+}
+
+/** Indexes the dated `events` of the digest by the messages around them. */
+export class OccasionIndex {
+  #dateSentences;
+  #nameTerms;
+  #upcomingByMessage;
+  #isDiscussedByMessage;
+
+  constructor(chat, events) {
+    const occasions = events
+      .filter((event) => event.startAt && !event.cancelled)
+      .map((event) => createOccasion(chat, event))
+      .reverse()
+      .sort((left, right) => left.messageIndexes[0] - right.messageIndexes[0]);
+    this.#dateSentences = new Set(occasions.map((occasion) => occasion.dateSentence));
+    this.#nameTerms = new Set(flatMapArray(occasions, (occasion) => [...occasion.terms]));
+    this.#upcomingByMessage = listUpcomingByMessage(chat.messages, occasions);
+    this.#isDiscussedByMessage = new Array(chat.messages.length).fill(false);
+    for (const index of flatMapArray(occasions, (occasion) => occasion.messageIndexes)) {
+      this.#isDiscussedByMessage.fill(true, index, index + DISCUSSION_LENGTH);
+    }
+  }
+
+  /** Tells whether `clause` has a date and is in the sentence that gives the final date of an event. */
+  isAnnouncement = (clause) => clause.dates.length > 0 && this.#dateSentences.has(clause.sentence);
+
+  isUnderDiscussion(message) {
+    return this.#isDiscussedByMessage[message.index];
+  }
+
+  /** Returns the Occasions that are upcoming at `message`, the last announced first. */
+  listUpcoming(message) {
+    return this.#upcomingByMessage[message.index];
+  }
+
+  /** Like `listUpcoming`, but the one whose messages are nearest to `message` is first. */
+  listNearest(message) {
+    return this.listUpcoming(message)
+      .map((occasion) => ({ occasion, distance: measureOccasionDistance(occasion, message) }))
+      .sort((left, right) => left.distance - right.distance)
+      .map(({ occasion }) => occasion);
+  }
+
+  /** Tells whether `term` is in the name of an event that is upcoming at `message`. */
+  isUpcomingName(term, message) {
+    return this.#nameTerms.has(term) && this.listUpcoming(message).some(({ terms }) => terms.has(term));
+  }
+}
