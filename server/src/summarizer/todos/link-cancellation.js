@@ -14,6 +14,7 @@ const CANCELLATION_WEIGHTS = {
 
 /** Cancels the to-do to which "never mind" or "no need" in `turn` refers. */
 export function linkCancellation({ store }, turn) {
+  if (!turn.markers.has('cancellation')) return;
   const { message } = turn;
   const utterance = turn.utterances.find(
     ({ markers, sentence }) => markers.includes('cancellation') && !sentence.isQuestion,

@@ -55,9 +55,9 @@ export function linkItemNumber({ store }, turn) {
  * Tells whether `turn` is short and plain enough to claim a needed thing by naming it: "bread's mine", "צידנית יש לי".
  */
 function mayClaimByName({ message, markers, terms }) {
-  if (DOUBT_MARKERS.some((marker) => markers.has(marker)) || message.sentences[0].isQuestion) return false;
   const mentionsSelf = markers.has('possession') || markers.has('self');
-  return mentionsSelf ? terms.length <= MAX_CLAIM_TERM_COUNT : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
+  const isShort = mentionsSelf ? terms.length <= MAX_CLAIM_TERM_COUNT : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
+  return isShort && !message.sentences[0].isQuestion && !DOUBT_MARKERS.some((marker) => markers.has(marker));
 }
 
 /** Tells whether `turn` is little more than "me", and `todo` is the latest call. */
@@ -88,7 +88,9 @@ function chooseAcceptedTodo(context, turn, isAvailable) {
 /** Returns the vacant to-do that `turn` takes without a doubt, or undefined. */
 function findClaimedTodo(context, turn) {
   const { store } = context;
-  const { message, terms } = turn;
+  const { message, markers, terms } = turn;
+  const mayBeClaim = terms.length > 0 && mayClaimByName(turn);
+  if (!mayBeClaim && !markers.has('acceptance') && store.lastCitedIndex < message.index - 1) return undefined;
   const isVacancy = (todo) =>
     isInReplyRange(todo, message) &&
     isOfOther(todo, message) &&
@@ -96,7 +98,7 @@ function findClaimedTodo(context, turn) {
     isPlausible(todo) &&
     isVacant(todo);
   const isClaimed = (todo) =>
-    (store.measureOverlap(todo, terms) > 0 && mayClaimByName(turn)) ||
+    (mayBeClaim && store.measureOverlap(todo, terms) > 0) ||
     isBareAcceptance(store, todo, turn) ||
     isThankedOffer(context, todo, turn);
   return store.findRecentTodo(message, (todo) => isVacancy(todo) && isClaimed(todo));

@@ -18,10 +18,12 @@ const NO_TODOS = [];
 /** Holds the to-dos of a chat, indexed by recency, term and member, so that no lookup scans them all. */
 export class TodoStore {
   todos = [];
+  /** The index of the latest message that a to-do cites. */
+  lastCitedIndex = -1;
   #recentTodos = [];
   #todosByTerm = new Map();
   #todosByMember = new Map();
-  #todosByMessage = new Map();
+  #todosByMessageIndex = new Map();
   #todosByRequester = new Map();
   #chat;
   #occasions;
@@ -74,16 +76,18 @@ export class TodoStore {
   cite(todo, sentence) {
     todo.revision++;
     if (todo.sources.at(-1) === sentence) return;
-    if (todo.sources.at(-1)?.message !== sentence.message) addLatest(this.#todosByMessage, sentence.message, todo);
+    if (todo.sources.at(-1)?.message !== sentence.message)
+      addLatest(this.#todosByMessageIndex, sentence.message.index, todo);
     if (sentence.message.dates.length > 0) todo.dueDateCache = null;
     todo.sources.push(sentence);
     todo.lastMessage = sentence.message;
+    this.lastCitedIndex = Math.max(this.lastCitedIndex, sentence.message.index);
     if (this.#recentTodos[0] === todo) return;
     this.#recentTodos = [todo, ...this.#recentTodos.filter((other) => other !== todo)].slice(0, MAX_RECENT_TODO_COUNT);
   }
 
   listTodosCiting(message) {
-    return listLatest(this.#todosByMessage, message);
+    return listLatest(this.#todosByMessageIndex, message.index);
   }
 
   isCited(message) {
@@ -164,9 +168,8 @@ export class TodoStore {
 
 /** Adds `todo` to the latest to-dos that `index` keeps for `key`. An array that a caller holds does not change. */
 function addLatest(index, key, todo) {
-  const todos = [todo];
-  for (const earlier of listLatest(index, key)) if (todos.length < MAX_TODO_COUNT_PER_KEY) todos.push(earlier);
-  index.set(key, todos);
+  const earlierTodos = index.get(key);
+  index.set(key, earlierTodos ? [todo].concat(earlierTodos.slice(0, MAX_TODO_COUNT_PER_KEY - 1)) : [todo]);
 }
 
 function listLatest(index, key) {
