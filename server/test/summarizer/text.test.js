@@ -136,3 +136,12 @@ test('keeps one line of a detail for each element of an array', () => {
 
   assert.equal(item.detail, 'Dana: who has cups?\nTom: me');
 });
+
+test('ends a sentence after an ordinal that is spelled like an abbreviation', () => {
+  const { sentences } = analyzeMessage('Forms by the 21st. Meet at St. Mary');
+
+  assert.deepEqual(
+    sentences.map(({ text }) => text),
+    ['Forms by the 21st.', 'Meet at St. Mary'],
+  );
+});

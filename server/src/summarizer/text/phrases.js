@@ -118,10 +118,10 @@ export function matchPhraseAs(word, tokens, start, table) {
 }
 
 /** Returns the Hebrew prefix that `token` has if it is the first word of a phrase of `table`. */
-export function getMatchedPrefix({ normalized, forms, wordId }, table) {
+export function getMatchedPrefix({ normalized, forms, wordId, unprefixedIds }, table) {
   if (forms.length === 1 || getFirstNode(table, wordId)) return '';
-  const word = forms.find((form) => getFirstNode(table, getWordId(form))) ?? normalized;
-  return normalized.slice(0, normalized.length - word.length);
+  const formIndex = unprefixedIds.findIndex((unprefixedId) => getFirstNode(table, unprefixedId)) + 1;
+  return normalized.slice(0, normalized.length - forms[formIndex].length);
 }
 
 /** Returns the first PhraseMatch of `table` in `tokens` at or after `fromIndex`, or null. */

@@ -5,6 +5,7 @@ import { compilePhrases, matchPhraseAt } from './phrases.js';
 import { registerWord } from './word-ids.js';
 
 const SENTENCE_END = /[\n!?…]|\.\S*\s|\.\./;
+const DIGIT = /\d/;
 const CLAUSE_END = /[,;:()—•|]|\s[-–]|[-–]\s/;
 const AFTER_CLOSING_PUNCTUATION = /[^.!?…)"”'*]|$/;
 const HEBREW_RELATIVE_OPENING = /^[ול]?(?:מי|מה) ש(?!ם |לומ|עות )/;
@@ -70,11 +71,16 @@ function isInsideDate(previous, next) {
   return previous.date !== null && previous.date === next.date;
 }
 
-function isSentenceBoundary(previous, next) {
+/** The "st" of "21st" is none. */
+function isAbbreviation({ normalized, startOffset }, text) {
+  return ABBREVIATIONS.has(normalized) && !DIGIT.test(text.charAt(startOffset - 1));
+}
+
+function isSentenceBoundary(previous, next, text) {
   if (previous.separator === ' ') return false;
   if (previous.lineIndex !== next.lineIndex) return true;
   if (isInsideDate(previous, next)) return false;
-  return SENTENCE_END.test(previous.separator) && !ABBREVIATIONS.has(previous.normalized);
+  return SENTENCE_END.test(previous.separator) && !isAbbreviation(previous, text);
 }
 
 function isClauseBoundary(previous, next) {
@@ -148,7 +154,8 @@ function createSentence(message, tokens, sentenceIndex) {
 
 /** Splits `message` into sentences at line ends and final punctuation, and those into clauses. */
 export function splitSentences(message) {
-  return mapArray(splitAtBoundaries(message.tokens, isSentenceBoundary), (tokens, index) =>
-    createSentence(message, tokens, index),
+  const groups = splitAtBoundaries(message.tokens, (previous, next) =>
+    isSentenceBoundary(previous, next, message.text),
   );
+  return mapArray(groups, (tokens, index) => createSentence(message, tokens, index));
 }

@@ -12,6 +12,7 @@ const MAX_WORD_LENGTH = 40;
 const HEBREW_CONJUNCTION = 'ו';
 const NO_WORD_IDS = [];
 const HEBREW_LETTER = /[א-ת]/;
+const ONLY_HEBREW_LETTERS = /^[א-ת]+$/;
 const LATIN_LETTER = /[a-z]/;
 const STOP_WORD_IDS = new Set(
   [...en.STOP_WORDS, ...he.STOP_WORDS.flatMap((word) => [word, `ו${word}`, `ש${word}`])]
@@ -67,7 +68,8 @@ function analyzeSpelling(text) {
 
 /** Returns the Spelling of a token. Most tokens are words of the tables, each of which is analyzed only once. */
 export function getSpelling(text) {
-  const lowerCaseText = text.toLowerCase();
+  // Lower-casing a Hebrew word changes nothing, and is slow.
+  const lowerCaseText = ONLY_HEBREW_LETTERS.test(text) ? text : text.toLowerCase();
   const wordId = getWordId(lowerCaseText);
   if (wordId === UNLISTED_WORD_ID) {
     return isPlainWord(lowerCaseText) ? createSpelling('word', lowerCaseText, wordId) : analyzeSpelling(text);
