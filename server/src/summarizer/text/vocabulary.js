@@ -1,5 +1,5 @@
 import { stemEnglishWord } from '../languages/en/morphology.js';
-import { createHebrewStemmer } from '../languages/he/morphology.js';
+import { stemHebrewWords } from '../languages/he/morphology.js';
 import { mapArray } from './collections.js';
 import { getSpelling } from './spelling.js';
 import { splitTokens } from './token-patterns.js';
@@ -25,11 +25,9 @@ function isContentWord({ spelling }) {
 function assignTerms(words) {
   const contentWords = words.filter(isContentWord);
   const hebrewWords = contentWords.filter(({ spelling }) => spelling.language === 'he');
-  const stemHebrewWord = createHebrewStemmer(mapArray(hebrewWords, ({ spelling }) => spelling.normalized));
-  for (const word of contentWords) {
-    const { language, forms, normalized } = word.spelling;
-    word.term = language === 'he' ? stemHebrewWord(forms) : stemEnglishWord(normalized);
-  }
+  const hebrewStems = stemHebrewWords(mapArray(hebrewWords, ({ spelling }) => spelling.forms));
+  hebrewWords.forEach((word, index) => (word.term = hebrewStems[index]));
+  for (const word of contentWords) word.term ??= stemEnglishWord(word.spelling.normalized);
 }
 
 /**

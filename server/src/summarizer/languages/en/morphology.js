@@ -1,17 +1,31 @@
 const MIN_STEM_LENGTH = 3;
-const PLURAL_SUFFIX = /(?<![su])s$/;
-const VERB_SUFFIX = /(?=ing$|(?<!e)ed$)(?<=[aeiouy].*)/;
-const FINAL_VOWEL = /(?:ie|e|y|i)$/;
-const DOUBLED_CONSONANT = /(?<=([^aeiou]))\1$/;
+const VOWEL = /[aeiouy]/;
 
-function removeSuffix(word, suffixPattern) {
-  const stemLength = word.search(suffixPattern);
-  return stemLength >= MIN_STEM_LENGTH ? word.slice(0, stemLength) : word;
+const removeLetters = (word, count) => (word.length - count >= MIN_STEM_LENGTH ? word.slice(0, -count) : word);
+
+function removePluralSuffix(word) {
+  return word.endsWith('s') && !word.endsWith('ss') && !word.endsWith('us') ? removeLetters(word, 1) : word;
+}
+
+function removeVerbSuffix(word) {
+  const suffix = word.endsWith('ing') ? 'ing' : 'ed';
+  if (!word.endsWith(suffix) || word.endsWith('eed')) return word;
+  const stem = removeLetters(word, suffix.length);
+  return VOWEL.test(stem) ? stem : word;
+}
+
+function removeFinalVowel(word) {
+  if (word.endsWith('ie')) return removeLetters(word, 2);
+  return 'eiy'.includes(word.at(-1)) ? removeLetters(word, 1) : word;
+}
+
+function removeDoubledConsonant(word) {
+  return word.at(-1) === word.at(-2) && !'aeiou'.includes(word.at(-1)) ? removeLetters(word, 1) : word;
 }
 
 /** Returns a key that the inflections of `word` share: "baking", "baked" and "bakes" all give "bak". */
 export function stemEnglishWord(word) {
-  return [PLURAL_SUFFIX, VERB_SUFFIX, FINAL_VOWEL, DOUBLED_CONSONANT].reduce(removeSuffix, word);
+  return removeDoubledConsonant(removeFinalVowel(removeVerbSuffix(removePluralSuffix(word))));
 }
 
 /** Returns the possible spellings of `base` with "ed" or "ing". A surplus spelling is harmless, as it never occurs. */

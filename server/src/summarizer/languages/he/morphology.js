@@ -1,4 +1,4 @@
-import { appendToGroup } from '../../text/collections.js';
+import { appendToGroup, mapArray } from '../../text/collections.js';
 import { PREFIXES, SUFFIXES } from './grammar.js';
 
 const MIN_WORD_LENGTH = 2;
@@ -45,28 +45,36 @@ function removeSuffix(word) {
 }
 
 /**
- * Returns a stemmer for the words of one chat. Spelling cannot tell a prefix from a first letter (ב+לון, בלון), so
- * a prefix is removed only if `vocabulary` also has the remainder on its own or with the definite article.
- * @returns {(prefixReadings: string[]) => string} Takes the result of `listPrefixReadings`.
+ * Returns the stem of each word of one chat. Spelling cannot tell a prefix from a first letter (ב+לון, בלון), so a
+ * prefix is removed only if the chat also has the remainder on its own or with the definite article.
+ * @param {string[][]} readingsByWord The result of `listPrefixReadings` for each distinct word.
  */
-export function createHebrewStemmer(vocabulary) {
-  const attestedForms = new Set(vocabulary);
+export function stemHebrewWords(readingsByWord) {
+  const attestedForms = new Set();
   const attestedStems = new Set();
-  for (const word of vocabulary) {
-    attestedStems.add(removeSuffix(word));
+  const prefixedStems = mapArray(readingsByWord, (readings) => {
+    const word = readings[0];
+    const stem = removeSuffix(word);
+    attestedForms.add(word);
+    attestedStems.add(stem);
+    if (readings.length === 1) return stem;
     if (DEFINITE_PREFIX.test(word)) attestedStems.add(removeSuffix(word.replace(DEFINITE_PREFIX, '')));
-    if (ARTICLE_OR_CONJUNCTION.test(word)) attestedForms.add(word.slice(1));
-  }
+    if (ARTICLE_OR_CONJUNCTION.test(word)) attestedForms.add(readings[1]);
+    return stem;
+  });
 
   // Nearly any two letters are the stem of some word, so a short form must itself be in the chat.
-  function isBaseForm(form) {
+  function isBaseForm(form, index) {
+    if (index === 0) return false;
     if (attestedForms.has(form)) return true;
     const stem = removeSuffix(form);
     return stem.length >= MIN_ATTESTED_STEM_LENGTH && attestedStems.has(stem);
   }
 
-  return function stemHebrewWord(prefixReadings) {
-    const baseForm = prefixReadings.find((form, index) => index > 0 && isBaseForm(form));
-    return baseForm ? stemHebrewWord(listPrefixReadings(baseForm)) : removeSuffix(prefixReadings[0]);
-  };
+  function findUnprefixedStem(readings) {
+    const baseForm = readings.find(isBaseForm);
+    return baseForm && (findUnprefixedStem(listPrefixReadings(baseForm)) ?? removeSuffix(baseForm));
+  }
+
+  return mapArray(readingsByWord, (readings, index) => findUnprefixedStem(readings) ?? prefixedStems[index]);
 }
