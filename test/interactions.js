@@ -8,3 +8,7 @@ export async function pressByRole(role, name) {
 export function pressButton(name) {
   return pressByRole('button', name);
 }
+
+export async function enterText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -24,8 +24,11 @@ export function createPendingExport(incomingShare) {
       return readSelection(incomingShare.takeSelection);
     },
 
-    /** Keeps `readResult`, a promise from `readSelection`, until `userId` signs in again. */
-    suspendImport: (userId, readResult) => store.setState({ suspendedImport: { userId, readResult } }),
+    getSuspendedDraft: () => store.getState().suspendedImport?.draft,
+
+    /** Keeps `draft` and `readResult`, a promise from `readSelection`, until `userId` signs in again. */
+    suspendImport: ({ userId, readResult, draft }) =>
+      store.setState({ suspendedImport: { userId, readResult, draft } }),
 
     discardUnlessOwnedBy(userId) {
       if (store.getState().suspendedImport?.userId !== userId) discardSuspendedImport();

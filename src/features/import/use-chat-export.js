@@ -8,8 +8,9 @@ import { usePendingShareEffect } from './use-pending-share';
 /**
  * Reads the export that the user picks or shares, and deletes the app's copy of it.
  * Returns `{ pickFile, readId, isReading, chatExport, error }`, where at most one of the last three is set.
+ * If the session expires, the export and `draft` are kept for the next sign-in.
  */
-export function useChatExport() {
+export function useChatExport(draft) {
   const { files } = useDevice();
   const { pendingExport } = useServices();
   const [state, setState] = useState(() => ({ isReading: pendingExport.isPending() }));
@@ -40,17 +41,17 @@ export function useChatExport() {
   }
 
   usePendingShareEffect(() => showReadResult(pendingExport.takeExport()));
-  useSuspendOnSessionExpiry(latestReadRef);
+  useSuspendOnSessionExpiry(latestReadRef, draft);
 
   return { ...state, pickFile };
 }
 
 /** The file's copy is already deleted, so the export would be lost when an expired session unmounts Import. */
-function useSuspendOnSessionExpiry(latestReadRef) {
+function useSuspendOnSessionExpiry(latestReadRef, draft) {
   const { pendingExport, session } = useServices();
   const suspendIfExpired = useEffectEvent((userId) => {
-    const latestRead = latestReadRef.current;
-    if (latestRead && session.store.getState().isExpired) pendingExport.suspendImport(userId, latestRead.readResult);
+    const readResult = latestReadRef.current?.readResult;
+    if (readResult && session.store.getState().isExpired) pendingExport.suspendImport({ userId, readResult, draft });
   });
 
   useEffect(() => {

@@ -6,32 +6,41 @@ import { findImportsByTitle } from '../chats/chat-imports';
 import { useSpaces } from '../spaces/api';
 import { selectSpaceId } from './default-space';
 
-/** Holds the chat name, Space and language hint. Until the user chooses a Space, it follows the chat name. */
-export function useImportForm({ detectedTitle, requestedSpaceId }) {
+/**
+ * Returns the upload's fields: the values of `draft`, completed with defaults. Until the user chooses a Space, it
+ * follows the chat name.
+ */
+export function useImportForm({ detectedTitle, draft, onDraftChange }) {
   const { settings } = useSettings();
   const spacesQuery = useSpaces();
   const { data: chats = [] } = useChats();
+  const defaultTitle = detectedTitle ?? '';
   const { control, formState, handleSubmit, setValue } = useForm({
-    defaultValues: { title: detectedTitle ?? '', requestedSpaceId, langHint: 'auto' },
+    defaultValues: { title: draft.title || defaultTitle },
   });
-  const values = useWatch({ control });
+  const { isSubmitted } = formState;
+  const title = useWatch({ control, name: 'title' });
 
-  const earlierImports = findImportsByTitle(chats, values.title);
+  const earlierImports = findImportsByTitle(chats, title);
   const spaceId = selectSpaceId({
     spaces: spacesQuery.data ?? [],
-    requestedSpaceId: values.requestedSpaceId,
+    requestedSpaceId: draft.spaceId,
     earlierImports,
     lastSpaceId: settings.lastSpaceId,
   });
 
+  function setTitle(nextTitle) {
+    setValue('title', nextTitle, { shouldValidate: isSubmitted });
+    onDraftChange({ title: nextTitle === defaultTitle ? null : nextTitle });
+  }
+
   return {
     control,
     handleSubmit,
+    setTitle,
     spacesQuery,
-    fields: { title: values.title.trim(), spaceId, langHint: values.langHint },
-    isTitleEdited: Boolean(formState.dirtyFields.title),
+    fields: { title: title.trim(), spaceId, langHint: draft.langHint },
+    isTitleEdited: title !== defaultTitle,
     isReimport: earlierImports.some((chat) => chat.spaceId === spaceId),
-    setSpaceId: (id) => setValue('requestedSpaceId', id),
-    setLangHint: (langHint) => setValue('langHint', langHint),
   };
 }

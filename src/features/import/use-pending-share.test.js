@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../../dev/device/memory-device';
 import { buildExportFile } from '../../../test/build-export-file';
+import { enterText, pressButton } from '../../../test/interactions';
 import { createAccount, renderApp, testServer } from '../../../test/render-app';
 
 function createDeviceWithShare() {
@@ -42,6 +43,30 @@ test('a second share replaces the export without stacking another Import', async
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
   expect(getPathname()).toBe('/');
+});
+
+test('a second share keeps an edited name', async () => {
+  const { device } = await renderApp({ account: await createAccount(), device: createDeviceWithShare() });
+  await enterText('Chat name', 'Parents');
+
+  act(() => device.incomingShare.receiveFiles([buildExportFile({ messageCount: 5 })]));
+  await screen.findByText('5 messages');
+
+  expect(screen.getByLabelText('Chat name')).toHaveDisplayValue('Parents');
+});
+
+test('an edited name is restored after the session expires during the upload', async () => {
+  const account = await createAccount();
+  await account.createSpace();
+  await renderApp({ account, device: createDeviceWithShare() });
+  await screen.findByRole('radio', { name: 'School' });
+  await enterText('Chat name', 'Parents');
+  await account.api.post('/auth/sign-out', {});
+
+  await pressButton('Summarize');
+  await signIn(account.email);
+
+  expect(await screen.findByDisplayValue('Parents')).toBeOnTheScreen();
 });
 
 test('a share waits through sign-in', async () => {

@@ -3,11 +3,21 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipGroup, ErrorNotice, FormTextField, Notice, SectionLabel, Text } from '../../../components/ui';
+import {
+  Chip,
+  ChipGroup,
+  ErrorNotice,
+  FormTextField,
+  Notice,
+  SectionLabel,
+  Text,
+  TextButton,
+} from '../../../components/ui';
 
 const LANGUAGE_HINTS = ['auto', 'he', 'en'];
 
-export function ChatNameField({ control, isDetected }) {
+/** An edited name stays when the file changes, so the field offers `detectedTitle`, which may be another chat's. */
+export function ChatNameField({ control, detectedTitle, isEdited, onChange }) {
   const { t } = useTranslation('import');
   const rules = {
     validate: (title) => normalizeName(title) !== '' || t('form.nameRequired'),
@@ -23,9 +33,18 @@ export function ChatNameField({ control, isDetected }) {
         label={t('form.name')}
         isLabelHidden
         placeholder={t('form.namePlaceholder')}
-        hint={isDetected ? undefined : t('form.nameHint')}
+        hint={detectedTitle ? undefined : t('form.nameHint')}
         returnKeyType="done"
+        onChangeText={onChange}
       />
+      {detectedTitle !== null && isEdited && (
+        <TextButton
+          label={t('form.useDetectedName', { title: detectedTitle })}
+          color="accentText"
+          className="-mb-2 self-start px-1"
+          onPress={() => onChange(detectedTitle)}
+        />
+      )}
     </>
   );
 }

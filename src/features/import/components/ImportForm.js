@@ -12,9 +12,9 @@ import { ChatNameField, LanguagePicker, SpacePicker } from './ImportFields';
 import { ImportFooter } from './ImportFooter';
 import { ProgressView } from './ProgressView';
 
-export function ImportForm({ chatExport, requestedSpaceId, onChangeFile }) {
+export function ImportForm({ chatExport, draft, onDraftChange, onChangeFile }) {
   const { t } = useTranslation('import');
-  const form = useImportForm({ detectedTitle: chatExport.title, requestedSpaceId });
+  const form = useImportForm({ detectedTitle: chatExport.title, draft, onDraftChange });
   const { startUpload, isUploading, error } = useExportUpload(chatExport);
   const [spaceSheet, setSpaceSheet] = useState(null);
   const { fields, spacesQuery } = form;
@@ -25,7 +25,7 @@ export function ImportForm({ chatExport, requestedSpaceId, onChangeFile }) {
   }
 
   function handleSpaceSaved(space) {
-    form.setSpaceId(space.id);
+    onDraftChange({ spaceId: space.id });
     if (spaceSheet.uploadsOnSave) startUpload({ ...fields, spaceId: space.id });
   }
 
@@ -41,15 +41,20 @@ export function ImportForm({ chatExport, requestedSpaceId, onChangeFile }) {
     <ScrollScreen header={<NavigationBar />} footer={footer} hasOfflineBanner={false}>
       <PageTitle eyebrow={t('eyebrow')} title={t('form.title')} />
       <ExportCard chatExport={chatExport} onChangeFile={onChangeFile} />
-      <ChatNameField control={form.control} isDetected={chatExport.title !== null} />
+      <ChatNameField
+        control={form.control}
+        detectedTitle={chatExport.title}
+        isEdited={form.isTitleEdited}
+        onChange={form.setTitle}
+      />
       <SpacePicker
         query={spacesQuery}
         value={fields.spaceId}
         isReimport={form.isReimport}
-        onChange={form.setSpaceId}
+        onChange={(spaceId) => onDraftChange({ spaceId })}
         onCreate={() => setSpaceSheet({ uploadsOnSave: false })}
       />
-      <LanguagePicker value={fields.langHint} onChange={form.setLangHint} />
+      <LanguagePicker value={fields.langHint} onChange={(langHint) => onDraftChange({ langHint })} />
       <RetentionNote />
       <DiscardGuard isDirty={form.isTitleEdited} />
       {spaceSheet && <SpaceSheet onSaved={handleSpaceSaved} onClose={() => setSpaceSheet(null)} />}

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildExportFile } from '../../../../test/build-export-file';
-import { pressButton } from '../../../../test/interactions';
+import { enterText, pressButton, pressByRole } from '../../../../test/interactions';
 import { createAccount, renderApp } from '../../../../test/render-app';
 
 let account;
@@ -155,5 +155,44 @@ describe('with a valid export', () => {
     await renderWithPickedFile(buildExportFile(), `/import?spaceId=${space.id}`);
 
     expect(await findSelectedChip('School')).toBeOnTheScreen();
+  });
+});
+
+describe('after "Change file"', () => {
+  async function changeFile(device) {
+    device.files.setPickedFile(buildExportFile({ title: 'Maple Court', messageCount: 5 }));
+    await pressButton('Change file');
+    await screen.findByText('5 messages');
+  }
+
+  async function editNameAndChangeFile() {
+    const device = await renderWithPickedFile(buildExportFile());
+    await enterText('Chat name', 'Parents');
+    await changeFile(device);
+  }
+
+  test('an edited name stays', async () => {
+    await editNameAndChangeFile();
+
+    expect(screen.getByLabelText('Chat name')).toHaveDisplayValue('Parents');
+  });
+
+  test("a button replaces the edited name with the new file's", async () => {
+    await editNameAndChangeFile();
+
+    await pressButton('Use the name in the file: Maple Court');
+
+    expect(await screen.findByDisplayValue('Maple Court')).toBeOnTheScreen();
+  });
+
+  test.each(['School', 'עברית'])('the choice %s stays', async (chipName) => {
+    await account.createSpace({ name: 'School' });
+    await account.createSpace({ name: 'Building' });
+    const device = await renderWithPickedFile(buildExportFile());
+    await pressByRole('radio', chipName);
+
+    await changeFile(device);
+
+    expect(screen.getByRole('radio', { name: chipName })).toBeChecked();
   });
 });
