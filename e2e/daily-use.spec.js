@@ -72,5 +72,20 @@ for (const [language, chat] of Object.entries(REIMPORTED_CHATS)) {
       await expectChangeMarks(drivers, chat);
       await expectNoDuplicates(drivers, chat);
     });
+
+    test("a Space's tab scrolls into view when it is selected", async ({ app, page }) => {
+      await page.setViewportSize({ width: 320, height: 640 });
+      await app.launchAndSignIn();
+      await app.pressButton('common:newSpace');
+      await app.saveSpace(chat.spaceName);
+      await app.getText(chat.spaceName).click();
+
+      for (const tabName of ['topic', 'chats']) {
+        const tab = app.getByRole('tab', `spaces:tabs.${tabName}`);
+        // Unlike `click`, this does not scroll the tab into view first.
+        await tab.dispatchEvent('click');
+        await expect(tab).toBeInViewport({ ratio: 1 });
+      }
+    });
   });
 }
