@@ -8,32 +8,31 @@ import { buildCalendarFile } from './calendar-file';
 
 /** Returns stable `addToCalendar(item, chat)` and `shareCalendarFile(item, chat)`, which show their own errors. */
 export function useCalendarActions() {
-  const { calendar, sharing } = useDevice();
+  const { calendar, locale, sharing } = useDevice();
   const { t } = useTranslation('calendar');
-  const isFormOpenRef = useRef(false);
+  const isDialogOpenRef = useRef(false);
 
   return useMemo(() => {
-    async function shareCalendarFile(item, chat) {
+    const shareFile = (event) => sharing.shareCalendarFile(buildCalendarFile(event, new Date()));
+    const openFormOrShareFile = (event) => calendar.openEventForm(event).catch(() => shareFile(event));
+
+    async function exportItem(item, chat, openDialog) {
+      // The system rejects a second form or share sheet, which a double tap would request.
+      if (isDialogOpenRef.current) return;
+      isDialogOpenRef.current = true;
       try {
-        await sharing.shareCalendarFile(buildCalendarFile(buildCalendarEvent(item, chat.timeZone), new Date()));
+        // A Space lists its items even when the Chats have not loaded.
+        await openDialog(buildCalendarEvent(item, chat?.timeZone ?? locale.getTimeZone()));
       } catch {
         showToast({ message: t('failed'), tone: 'danger' });
-      }
-    }
-
-    async function addToCalendar(item, chat) {
-      // iOS rejects a second form, so a double tap would also start the fallback.
-      if (isFormOpenRef.current) return;
-      isFormOpenRef.current = true;
-      try {
-        await calendar.openEventForm(buildCalendarEvent(item, chat.timeZone));
-      } catch {
-        await shareCalendarFile(item, chat);
       } finally {
-        isFormOpenRef.current = false;
+        isDialogOpenRef.current = false;
       }
     }
 
-    return { addToCalendar, shareCalendarFile };
-  }, [calendar, sharing, t]);
+    return {
+      addToCalendar: (item, chat) => exportItem(item, chat, openFormOrShareFile),
+      shareCalendarFile: (item, chat) => exportItem(item, chat, shareFile),
+    };
+  }, [calendar, locale, sharing, t]);
 }
