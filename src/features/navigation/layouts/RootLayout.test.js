@@ -1,7 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createMemoryDevice } from '../../../../dev/device/memory-device';
-import { createAccount, renderApp } from '../../../../test/render-app';
+import { pressButton } from '../../../../test/interactions';
+import { createAccount, nodeHttpAdapter, renderApp } from '../../../../test/render-app';
 
 test('sends a signed-out user from a protected route to Sign-in', async () => {
   await renderApp({ url: '/settings' });
@@ -36,16 +37,34 @@ test('starts in the system language even if the reload fails', async () => {
   expect(await screen.findByRole('button', { name: 'המשך' })).toBeOnTheScreen();
 });
 
-test('recovers from a rendering error on Retry', async () => {
-  const errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const device = createMemoryDevice();
-  jest.spyOn(device.splash, 'hide').mockImplementationOnce(() => {
-    throw new Error('hide failed');
+describe('Retry on the crash screen', () => {
+  let errorSpy;
+
+  beforeEach(() => {
+    errorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
   });
-  await renderApp({ device });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  afterEach(() => errorSpy.mockRestore());
 
-  expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
-  errorSpy.mockRestore();
+  test('recovers from a transient error', async () => {
+    const device = createMemoryDevice();
+    jest.spyOn(device.splash, 'hide').mockImplementationOnce(() => {
+      throw new Error('hide failed');
+    });
+    await renderApp({ device });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+  });
+
+  test('recovers from a malformed response that was cached', async () => {
+    const spacesAdapter = jest.fn(nodeHttpAdapter).mockResolvedValueOnce({ status: 200, data: { spaces: [null] } });
+    const httpAdapter = (config) => (config.url === '/spaces' ? spacesAdapter(config) : nodeHttpAdapter(config));
+    await renderApp({ account: await createAccount(), httpAdapter });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Create your first Space')).toBeOnTheScreen();
+  });
 });
