@@ -49,6 +49,29 @@ test('Digest and its sheets', async ({ app, page, demo, server, language, captur
   await captureScreen('edit-todo');
 });
 
+test('each item type in Digest and Source', async ({ page, demo, server, language, captureScreen }) => {
+  const { chatPath, items } = await loadDemoChat({ demo, server, language });
+  const findItemId = (type) => items.find((item) => item.type === type).id;
+
+  await page.goto(`${chatPath}?itemId=${findItemId('decision')}`);
+  await page.getByTestId('row-highlight').waitFor();
+  await captureScreen('digest-decisions');
+
+  for (const type of ['event', 'decision', 'question', 'topic']) {
+    await page.goto(`${chatPath}/items/${findItemId(type)}`);
+    await page.getByTestId('cited-message').first().waitFor();
+    await captureScreen(`source-${type}`);
+  }
+});
+
+test('Digest of a chat in the other language', async ({ page, demo, server, language, captureScreen }) => {
+  const { chatPath } = await loadDemoChat({ demo, server, language: language === 'he' ? 'en' : 'he' });
+  await page.goto(chatPath);
+  await page.getByTestId('item-row').first().waitFor();
+  await captureScreen('digest-other-language');
+  await captureScreen('digest-other-language-end', { scrollsToEnd: true });
+});
+
 test('events that need attention', async ({ app, page, demo, server, language, captureScreen }) => {
   const { chatPath, items, updateItem } = await loadDemoChat({ demo, server, language });
   const [distantEvent, undatedEvent, dismissedEvent] = items.filter((item) => item.startAt && !item.cancelled);

@@ -22,6 +22,18 @@ test.each([
   expect((await findRow(item.title)).getByText(expected)).toBeOnTheScreen();
 });
 
+test("a topic's row gives each name and quote its own direction", async () => {
+  await renderDigest({
+    items: [{ type: 'topic', title: 'The gate', detail: 'Dana: It is stuck.\nTom: הטכנאי בדרך.' }],
+  });
+
+  const row = await findRow('The gate');
+
+  expect(row.getAllByTestId('quote')).toHaveLength(2);
+  expect(row.getByText('Tom')).toHaveStyle({ writingDirection: 'ltr' });
+  expect(row.getByText('הטכנאי בדרך.')).toHaveStyle({ writingDirection: 'rtl' });
+});
+
 test('the checkbox saves the done state and plays a haptic', async () => {
   const { device, fetchItems } = await renderDigest({ items: [CUPS] });
 

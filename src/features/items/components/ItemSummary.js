@@ -1,4 +1,3 @@
-import { findSearchMatches } from '@tachles/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,30 +7,21 @@ import { useFormatters } from '../../../i18n/use-formatters';
 import { formatItemCaption } from '../item-labels';
 import { findMatchSnippet } from '../match-snippet';
 import { ItemTags } from './ItemTags';
+import { ItemTitle } from './ItemTitle';
+import { QuoteList } from './QuoteList';
 
 const SNIPPET_LINE_COUNT = 3;
-
-function findHighlights(text, searchQuery) {
-  return searchQuery ? findSearchMatches(text, searchQuery) : [];
-}
 
 /** An item's text and tags. `space` adds the line that names its Chat, and `searchQuery` highlights the matches. */
 export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }) {
   const { t } = useTranslation('items');
   const formatters = useFormatters();
   const caption = formatItemCaption(item, { t, formatters, now, hasDateTile });
-  const isStruckThrough = item.done || item.cancelled;
 
   return (
     <View className="flex-1 gap-0.5">
-      <UserText
-        text={item.title}
-        highlights={findHighlights(item.title, searchQuery)}
-        variant="row"
-        color={isStruckThrough || item.dismissed ? 'textMuted' : 'text'}
-        className={isStruckThrough ? 'line-through' : 'no-underline'}
-      />
-      <ItemDescription item={item} searchQuery={searchQuery} />
+      <ItemTitle item={item} searchQuery={searchQuery} variant="row" />
+      <ItemDescription item={item} chat={chat} searchQuery={searchQuery} />
       {caption !== '' && (
         <Text variant="caption" color="textMuted">
           {caption}
@@ -47,9 +37,9 @@ export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }
   );
 }
 
-function ItemDescription({ item, searchQuery }) {
+function ItemDescription({ item, chat, searchQuery }) {
   const snippet = searchQuery ? findMatchSnippet(item, searchQuery) : null;
   if (snippet) return <UserText {...snippet} color="textMuted" numberOfLines={SNIPPET_LINE_COUNT} />;
   if (item.type !== 'topic' || !item.detail) return null;
-  return <UserText text={item.detail} highlights={findHighlights(item.detail, searchQuery)} color="textMuted" />;
+  return <QuoteList detail={item.detail} senders={chat?.senders} searchQuery={searchQuery} />;
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, joinClassNames, Text, Touchable, UserText } from '../../../components/ui';
+import { Icon, joinClassNames, Text, Touchable } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/use-formatters';
+import { ItemTitle } from '../../items/components/ItemTitle';
 import { getItemDate, isExpiringBeforeDate } from '../../items/item-dates';
 import { formatSpaceLabel } from '../../items/item-labels';
 import { openSource } from '../../items/item-routes';
@@ -16,7 +17,6 @@ export function PinnedCard({ item, space, isAccented }) {
   const { formatDate, formatRelativeDayTime } = useFormatters();
   const date = getItemDate(item);
   const caption = date ? formatRelativeDayTime(date) : t(`items:types.${item.type}`);
-  const isStruckThrough = item.done || item.cancelled;
 
   return (
     <Touchable
@@ -30,13 +30,7 @@ export function PinnedCard({ item, space, isAccented }) {
         </Text>
       </View>
       <View className="grow gap-1">
-        <UserText
-          text={item.title}
-          variant="heading"
-          color={isStruckThrough ? 'textMuted' : 'text'}
-          className={isStruckThrough ? 'line-through' : 'no-underline'}
-          numberOfLines={TITLE_LINE_COUNT}
-        />
+        <ItemTitle item={item} variant="heading" numberOfLines={TITLE_LINE_COUNT} />
         {isExpiringBeforeDate(item) && (
           <Text variant="caption" color="danger">
             {t('expiresEarly', { date: formatDate(item.expiresAt) })}

@@ -2,9 +2,10 @@ import { normalizeSearchText } from '@tachles/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MessageText, RowGroup, Text } from '../../../components/ui';
+import { RowGroup, Text } from '../../../components/ui';
 import { useNow } from '../../../lib/use-now';
 import { ItemRow } from '../../items/components/ItemRow';
+import { QuoteList } from '../../items/components/QuoteList';
 import { useItemOrigins } from '../../items/use-item-origins';
 import { SourceToolbar } from './SourceToolbar';
 
@@ -27,8 +28,8 @@ export function SourceItemCard({ item, chat, actions }) {
       <RowGroup>
         <ItemRow item={item} chat={chat} space={space} now={now} actions={actions} />
         {hasDistinctDetail(item) && (
-          <View className="px-4 py-3">
-            <MessageText text={item.detail} color="textMuted" />
+          <View className="px-4 py-1.5">
+            <QuoteList detail={item.detail} senders={chat.senders} />
           </View>
         )}
         <SourceToolbar item={item} chat={chat} actions={actions} />
