@@ -92,8 +92,11 @@ function createRelativeFormatters({ t, getDayOffset, formatDate, formatDay, form
 
 function createRangeFormatters({ direction, formatDate, formatTime }) {
   return {
+    /** `end` is null or a wall-clock string, and is omitted unless it has a time. */
     formatTimeRange(start, end) {
-      return end ? isolateText(`${formatTime(start)}–${formatTime(end)}`, direction) : formatTime(start);
+      return end && hasTime(end)
+        ? isolateText(`${formatTime(start)}–${formatTime(end)}`, direction)
+        : formatTime(start);
     },
     formatPeriod(start, end) {
       const isSingleDay = differenceInCalendarDays(toDate(start), toDate(end)) === 0;

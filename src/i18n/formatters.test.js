@@ -79,6 +79,10 @@ test.each([
   expect(english.formatExpiry(date.toISOString())).toBe(expected);
 });
 
+test('omits the end of a time range when it has no time', () => {
+  expect(english.formatTimeRange('2027-01-22T10:00', '2027-01-22')).toBe('10:00');
+});
+
 test('keeps a Hebrew time range left-to-right', () => {
   expect(hebrew.formatTimeRange('2027-01-22T10:00', '2027-01-22T12:00')).toBe('\u206610:00–12:00\u2069');
 });
