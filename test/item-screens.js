@@ -43,3 +43,7 @@ export async function findRow(title) {
   await screen.findByText(title);
   return within(screen.getAllByTestId('item-row').find((row) => within(row).queryByText(title)));
 }
+
+export function findDigest() {
+  return screen.findByRole('heading', { name: /^Events/ });
+}

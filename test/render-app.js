@@ -20,14 +20,19 @@ export const nodeHttpAdapter = nodeAxios.getAdapter('http');
  * Renders the whole app at `url` against `testServer`, signed in as `account` if one is given.
  * To restart the app, call `unmount` and render again with the same `device` and no `account`.
  */
-export async function renderApp({ account, url = '/', language, device = createMemoryDevice(), ...options } = {}) {
-  const { apiUrl = testServer.url, httpAdapter = nodeHttpAdapter } = options;
+export async function renderApp({
+  account,
+  url = '/',
+  language,
+  device = createMemoryDevice(),
+  httpAdapter = nodeHttpAdapter,
+} = {}) {
   if (account) await storeSession(device, account);
   if (language) await storeLanguage(device, language);
 
   function Wrapper({ children }) {
     return (
-      <ServicesProvider device={device} apiUrl={apiUrl} httpAdapter={httpAdapter}>
+      <ServicesProvider device={device} apiUrl={testServer.url} httpAdapter={httpAdapter}>
         {children}
       </ServicesProvider>
     );

@@ -4,7 +4,7 @@ import { parse } from 'date-fns/parse';
 const PATTERN_BY_MODE = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const INPUT_STYLE = { padding: 12, border: '1px solid gray', borderRadius: 14, font: '16px system-ui' };
 
-export function BrowserDateTimePicker({ mode, value, onChange, language, colorScheme, label }) {
+export function BrowserDateTimePicker({ mode, value, onChange, localeTag, colorScheme, label }) {
   const pattern = PATTERN_BY_MODE[mode];
 
   function handleChange({ target }) {
@@ -17,7 +17,7 @@ export function BrowserDateTimePicker({ mode, value, onChange, language, colorSc
       aria-label={label}
       data-testid={`${mode}-picker`}
       defaultValue={format(value, pattern)}
-      lang={language}
+      lang={localeTag}
       onChange={handleChange}
       style={{ ...INPUT_STYLE, colorScheme }}
       type={mode}

@@ -21,16 +21,17 @@ const locale = {
   getFirstWeekday: () => (new Intl.Locale(navigator.language).getWeekInfo?.().firstDay ?? 0) % DAYS_PER_WEEK,
 };
 
-/** The device for the browser preview. Playwright plays the system through `window.tachlesDevice`. */
+/** The device for the browser preview. Playwright simulates system events through `window.tachlesDevice`. */
 export function createBrowserDevice() {
   const systemStore = createLocalStore('system:');
   const calls = { calendarEvents: [], sharedTexts: [], sharedFiles: [] };
   const { connectivity, setAirplaneMode } = createNetwork(systemStore);
-  const { incomingShare, shareFiles, shareFilesAtNextLaunch } = createShareTarget(systemStore);
+  const incomingShare = createIncomingShare();
   const layout = createLayout(systemStore, () => window.location.reload());
 
   document.documentElement.dir = layout.isRtl() ? 'rtl' : 'ltr';
-  window.tachlesDevice = { calls, setAirplaneMode, shareFiles, shareFilesAtNextLaunch };
+  listenForDroppedFiles(incomingShare.receiveFiles);
+  window.tachlesDevice = { calls, setAirplaneMode, shareFiles: incomingShare.receiveFiles };
 
   return {
     ...createOutputs(calls),
@@ -74,19 +75,6 @@ function createNetwork(systemStore) {
     reportState();
   }
   return { connectivity, setAirplaneMode };
-}
-
-/** Both share functions take `{ name, content }[]`, where `content` is a string or an array of bytes. */
-function createShareTarget(systemStore) {
-  const incomingShare = createIncomingShare(() => systemStore.delete('launchShare'));
-  const launchShare = systemStore.get('launchShare');
-  if (launchShare) incomingShare.receiveFiles(JSON.parse(launchShare));
-  listenForDroppedFiles(incomingShare.receiveFiles);
-  return {
-    incomingShare,
-    shareFiles: incomingShare.receiveFiles,
-    shareFilesAtNextLaunch: (files) => systemStore.set('launchShare', JSON.stringify(files)),
-  };
 }
 
 function createOutputs(calls) {

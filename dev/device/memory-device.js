@@ -20,8 +20,8 @@ const DEFAULT_LOCALE = {
 
 /**
  * The device for Jest. `overrides` replaces single functions: `{ locale: { getSystemLanguage: () => 'he' } }`.
- * A test plays the system through `connectivity.setConnected`, `incomingShare.receiveFiles` and `files.setPickedFile`,
- * and reads what the app did from `calls`.
+ * A test simulates system events with `connectivity.setConnected`, `incomingShare.receiveFiles` and
+ * `files.setPickedFile`, and reads what the app did from `calls`.
  */
 export function createMemoryDevice(overrides = {}) {
   const calls = {
@@ -76,6 +76,6 @@ function createFiles(calls, onRelease) {
 }
 
 /** A test picks with `fireEvent(screen.getByTestId('date-picker'), 'change', date)`. */
-function MemoryDateTimePicker({ mode, value, onChange, onDismiss }) {
-  return <View testID={`${mode}-picker`} value={value} onChange={onChange} onDismiss={onDismiss} />;
+function MemoryDateTimePicker({ mode, ...props }) {
+  return <View testID={`${mode}-picker`} {...props} />;
 }

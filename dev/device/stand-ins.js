@@ -49,7 +49,7 @@ export function createLayout(store, onReload) {
   };
 }
 
-/** `setConnected` plays the system's part. */
+/** `setConnected` simulates a network change. */
 export function createConnectivity(isInitiallyConnected) {
   const state = createObservable(isInitiallyConnected);
   return {
@@ -61,7 +61,7 @@ export function createConnectivity(isInitiallyConnected) {
   };
 }
 
-/** `receiveFiles([{ name, content }])` plays the system's part. */
+/** `receiveFiles([{ name, content }])` simulates a share from another app. */
 export function createIncomingShare(onRelease) {
   const pendingFiles = createObservable(null);
   return {

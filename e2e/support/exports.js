@@ -1,4 +1,7 @@
-import { addDays, addMinutes, format, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { format } from 'date-fns/format';
+import { set } from 'date-fns/set';
 
 /** Returns the local date `dayOffset` days from today in the date-fns `pattern`. */
 export function formatDayOffset(dayOffset, pattern) {

@@ -12,12 +12,12 @@ const IOS_STYLE = { alignSelf: 'center' };
  */
 export const DateTimePicker = Platform.select({ ios: InlinePicker, android: DialogPicker });
 
-function InlinePicker({ mode, value, onChange, language, colorScheme, label }) {
+function InlinePicker({ mode, value, onChange, localeTag, colorScheme, label }) {
   return (
     <NativeDateTimePicker
       accessibilityLabel={label}
       display={IOS_DISPLAY_BY_MODE[mode]}
-      locale={language}
+      locale={localeTag}
       mode={mode}
       onValueChange={(_event, date) => onChange(date)}
       style={IOS_STYLE}

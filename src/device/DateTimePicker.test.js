@@ -18,19 +18,19 @@ function buildProps() {
     value,
     onChange: jest.fn(),
     onDismiss: jest.fn(),
-    language: 'he',
+    localeTag: 'he-IL',
     colorScheme: 'dark',
     label: 'Date',
   };
 }
 
 function defineInlineTests() {
-  test("shows a calendar in the app's language and theme", () => {
+  test("shows a calendar in the app's locale and theme", () => {
     render(<DateTimePicker {...buildProps()} />);
 
     expect(screen.getByLabelText('Date').props).toMatchObject({
       display: 'inline',
-      locale: 'he',
+      locale: 'he-IL',
       themeVariant: 'dark',
     });
   });

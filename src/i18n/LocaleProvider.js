@@ -32,7 +32,10 @@ function LanguageProvider({ language, todayMs, children }) {
   const localeTag = buildLocaleTag(language, device.locale.getLanguageTag());
 
   const i18n = useMemo(() => createI18n(language), [language]);
-  const locale = useMemo(() => ({ language, isRtl, firstWeekday }), [language, isRtl, firstWeekday]);
+  const locale = useMemo(
+    () => ({ language, localeTag, isRtl, layoutDirection: isRtl ? 'rtl' : 'ltr', firstWeekday }),
+    [language, localeTag, isRtl, firstWeekday],
+  );
   const formatters = useMemo(
     () => createFormatters({ i18n, localeTag, uses24HourClock, today: new Date(todayMs) }),
     [i18n, localeTag, uses24HourClock, todayMs],

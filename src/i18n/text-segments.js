@@ -2,6 +2,12 @@ import { ATOMIC_RUNS, getTextDirection, ISOLATE_INITIATORS, ISOLATE_TERMINATOR }
 
 /** @typedef {{ startOffset: number, endOffset: number }} Range */
 
+/** @returns {Range} The first occurrence of `substring`, which `text` must contain. */
+export function findRange(text, substring) {
+  const startOffset = text.indexOf(substring);
+  return { startOffset, endOffset: startOffset + substring.length };
+}
+
 /**
  * Splits `text` into lines, each with the part of `highlights` that it contains, in offsets relative to the line.
  * @param {Range[]} highlights

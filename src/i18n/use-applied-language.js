@@ -6,7 +6,7 @@ import { getLanguageDirection, resolveLanguage } from './languages';
 import { syncLayoutDirection } from './layout-direction';
 
 /**
- * Returns the language to render. It trails the setting until the layout direction matches, so Hebrew never appears
+ * Returns the language to render. It follows the setting only once the layout direction matches, so Hebrew never appears
  * in a left-to-right layout before the reload. It is null while a start-up reload is pending.
  */
 export function useAppliedLanguage() {

@@ -32,7 +32,7 @@ function isTimeout({ code, config }) {
   return TIMEOUT_ERROR_CODES.includes(code) || Date.now() >= config?.deadlineMs;
 }
 
-/** A rejection handler for DELETE calls: a record that is already gone counts as deleted. */
+/** A rejection handler that resolves a 'not_found' error to undefined and rethrows any other. */
 export function ignoreNotFound(error) {
   if (error.code !== 'not_found') throw error;
 }

@@ -15,3 +15,13 @@ export function parseWallClock(wallClock) {
 export function hasTime(wallClock) {
   return wallClock.includes('T');
 }
+
+export function removeTime(wallClock) {
+  return wallClock.split('T')[0];
+}
+
+/** Wall-clock strings sort chronologically by code unit, and a bare date precedes the times of its day. */
+export function compareWallClocks(first, second) {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

@@ -3,10 +3,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import nodeAxios from 'axios/dist/node/axios.cjs';
 
+import { addMinutes } from 'date-fns/addMinutes';
+import { setHours } from 'date-fns/setHours';
+import { startOfYesterday } from 'date-fns/startOfYesterday';
 import { toWallClock } from '../../src/lib/wall-clock';
 import { testServer } from './test-server';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 20;
 const DEFAULT_LINES = [
   ['Dana Levi', 'Who can bring cups on Friday?'],
@@ -16,10 +18,8 @@ const DEFAULT_LINES = [
 
 /** Builds messages from `[sender, text]` pairs, a minute apart from 08:00 yesterday. */
 export function buildMessages(lines) {
-  const startDate = new Date();
-  startDate.setDate(startDate.getDate() - 1);
-  startDate.setHours(8, 0, 0, 0);
-  const getSentAt = (index) => toWallClock(new Date(startDate.getTime() + index * MINUTE_MS));
+  const startDate = setHours(startOfYesterday(), 8);
+  const getSentAt = (index) => toWallClock(addMinutes(startDate, index));
   return lines.map(([sender, text], index) => ({ index, sender, sentAt: getSentAt(index), text }));
 }
 
@@ -45,6 +45,10 @@ export async function createAccount({ email = `${randomUUID()}@example.com` } = 
 
   function createSpace({ name = 'School', emoji = '🎒' } = {}) {
     return api.post('/spaces', { name, emoji });
+  }
+
+  async function listChats() {
+    return (await api.get('/chats')).chats;
   }
 
   /** Resolves with the Chat's id as soon as the upload is accepted. */
@@ -76,5 +80,5 @@ export async function createAccount({ email = `${randomUUID()}@example.com` } = 
     return { chat, items: (await api.get(`/chats/${chat.id}/items`)).items };
   }
 
-  return { email, user, tokens, api, createSpace, uploadChat, importChat };
+  return { email, user, tokens, api, createSpace, listChats, uploadChat, importChat };
 }

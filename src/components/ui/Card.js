@@ -23,16 +23,14 @@ export function RowGroup({ children, ...props }) {
 }
 
 /** One row of a RowGroup, for virtualized lists, whose rows have no common parent. */
-export function GroupedRow({ isFirst, isLast, isHighlighted = false, className, children, ...props }) {
+export function GroupedRow({ isFirst, isLast, isHighlighted = false, children }) {
   return (
     <View
       className={joinClassNames(
         'overflow-hidden bg-surface',
         isFirst ? 'rounded-t-card' : DIVIDER_CLASSES,
         isLast && 'rounded-b-card',
-        className,
       )}
-      {...props}
     >
       {isHighlighted && <RowHighlight />}
       {children}

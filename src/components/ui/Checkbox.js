@@ -5,13 +5,13 @@ import { joinClassNames } from './class-names';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export function Checkbox({ isChecked, label, className, ...props }) {
+export function Checkbox({ isChecked, label, ...props }) {
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      className={joinClassNames('size-touch items-center justify-center', className)}
+      className="size-touch items-center justify-center"
       {...props}
     >
       <CheckMark isChecked={isChecked} />

@@ -6,9 +6,9 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { UserText } from './UserText';
 
-const STATE_PROP_NAMES = { radio: 'aria-checked', checkbox: 'aria-checked', tab: 'aria-selected' };
+const STATE_PROP_NAMES = { radio: 'aria-checked', tab: 'aria-selected' };
 
-export function Chip({ label, isSelected = false, icon, emoji, count, role = 'radio', className, ...props }) {
+export function Chip({ label, isSelected = false, icon, emoji, count, role = 'radio', ...props }) {
   const color = isSelected ? 'onInverse' : 'text';
   const text = typeof count === 'number' ? `${label} ${count}` : label;
   const stateProps = role in STATE_PROP_NAMES && { [STATE_PROP_NAMES[role]]: isSelected };
@@ -17,7 +17,7 @@ export function Chip({ label, isSelected = false, icon, emoji, count, role = 'ra
     <Touchable
       role={role}
       aria-label={text}
-      className={joinClassNames('min-h-touch min-w-touch max-w-full justify-center', className)}
+      className="min-h-touch min-w-touch max-w-full justify-center"
       {...stateProps}
       {...props}
     >

@@ -10,10 +10,10 @@ function getBorderClass({ error, isFocused }) {
 }
 
 /** The label, frame and error or hint that TextField and FieldButton share. */
-export function Field({ label, isLabelHidden, error, hint, isFocused, className, children }) {
+export function Field({ label, isLabelHidden, error, hint, isFocused, children }) {
   useAnnouncement(error);
   return (
-    <View className={joinClassNames('gap-1.5', className)}>
+    <View className="gap-1.5">
       {!isLabelHidden && <FieldLabel label={label} />}
       <View
         className={joinClassNames(

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { joinClassNames } from './class-names';
 import { Chevron, Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,14 +21,13 @@ export function ListRow({
   trailing,
   isDanger,
   hasChevron,
-  className,
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
   const color = getTitleColor({ disabled: props.disabled, isDanger });
 
   return (
-    <Container className={joinClassNames('min-h-14 flex-row items-center gap-3 px-4 py-3', className)} {...props}>
+    <Container className="min-h-14 flex-row items-center gap-3 px-4 py-3" {...props}>
       {icon && <Icon icon={icon} color={color} isMirrored={isIconMirrored} />}
       {leading}
       <View className="flex-1 gap-0.5">

@@ -9,12 +9,12 @@ import { UserText } from './UserText';
 const BLANK_LINE = ' ';
 
 /** A chat message whose lines each have their own direction and alignment. A line without letters follows the message. */
-export function MessageText({ text, highlights = [], className, ...textProps }) {
-  const layoutDirection = useLocale().isRtl ? 'rtl' : 'ltr';
+export function MessageText({ text, highlights = [] }) {
+  const { layoutDirection } = useLocale();
   const messageDirection = getTextDirection(text) ?? layoutDirection;
 
   return (
-    <View className={className}>
+    <View>
       {splitLines(text, highlights).map((line, index) => {
         const direction = getTextDirection(line.text) ?? messageDirection;
         return (
@@ -24,7 +24,6 @@ export function MessageText({ text, highlights = [], className, ...textProps }) 
             highlights={line.highlights}
             direction={direction}
             align={direction === layoutDirection ? 'start' : 'end'}
-            {...textProps}
           />
         );
       })}

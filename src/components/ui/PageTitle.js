@@ -4,9 +4,9 @@ import { joinClassNames } from './class-names';
 import { Text } from './Text';
 import { UserText } from './UserText';
 
-export function PageTitle({ eyebrow, title, subtitle, leading, numberOfLines, className }) {
+export function PageTitle({ eyebrow, title, subtitle, leading, numberOfLines }) {
   return (
-    <View className={joinClassNames('flex-row items-center gap-3 py-2', !leading && 'px-1', className)}>
+    <View className={joinClassNames('flex-row items-center gap-3 py-2', !leading && 'px-1')}>
       {leading}
       <View className="flex-1 gap-1">
         {Boolean(eyebrow) && (

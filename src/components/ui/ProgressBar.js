@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { joinClassNames } from './class-names';
-
 /** Fills from the start of the layout. `progress` is between 0 and 1. Reanimated honours reduced motion. */
-export function ProgressBar({ progress, label, className }) {
+export function ProgressBar({ progress, label }) {
   const percent = Math.round(progress * 100);
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }), [percent]);
   return (
@@ -15,7 +13,7 @@ export function ProgressBar({ progress, label, className }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className={joinClassNames('flex-row overflow-hidden rounded-full bg-surface-muted', className)}
+      className="flex-row overflow-hidden rounded-full bg-surface-muted"
     >
       <Animated.View style={fillStyle}>
         <View className="h-1.5 rounded-full bg-inverse" />

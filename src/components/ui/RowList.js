@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { useRefresh } from '../../lib/use-refresh';
+import { useMountedCallback } from './use-mounted-callback';
 import { useScrollProps } from './use-scroll-props';
 
 /** FlashList otherwise follows the first visible row when the data changes, which hides rows inserted above it. */
@@ -28,16 +28,9 @@ export function RowList(props) {
  * list has shrunk, and FlashList throws if the handler's index no longer exists.
  */
 function Cell({ ref, style, onLayout, children }) {
-  const onLayoutRef = useRef(null);
-  useLayoutEffect(() => {
-    onLayoutRef.current = onLayout;
-    return () => {
-      onLayoutRef.current = null;
-    };
-  }, [onLayout]);
-
+  const handleLayout = useMountedCallback(onLayout);
   return (
-    <View ref={ref} style={style} onLayout={(event) => onLayoutRef.current?.(event)}>
+    <View ref={ref} style={style} onLayout={handleLayout}>
       {children}
     </View>
   );

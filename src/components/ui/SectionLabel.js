@@ -1,14 +1,13 @@
 import { View } from 'react-native';
 
 import { joinDetails } from '../../i18n/bidi';
-import { joinClassNames } from './class-names';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
 /** The heading of a section. A `count` of zero is not shown. */
-export function SectionLabel({ label, count, action, className }) {
+export function SectionLabel({ label, count, action }) {
   return (
-    <View className={joinClassNames('-mb-1 mt-2 min-h-touch flex-row flex-wrap items-center gap-x-3 px-1', className)}>
+    <View className="-mb-1 mt-2 min-h-touch flex-row flex-wrap items-center gap-x-3 px-1">
       <Text role="heading" variant="section" color="accentText" className="max-w-full grow py-2">
         {joinDetails([label, count])}
       </Text>

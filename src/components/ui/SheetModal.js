@@ -8,6 +8,7 @@ import { useBottomMargin } from './insets';
 import { RegisterSheetContext } from './sheet-context';
 import { hideToast } from './ToastHost';
 import { useBackHandler } from './use-back-handler';
+import { useMountedCallback } from './use-mounted-callback';
 
 const styles = StyleSheet.create({ overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' } });
 
@@ -42,6 +43,7 @@ function Backdrop({ onPress, ...props }) {
  */
 export function SheetModal({ isSwipeEnabled, onRequestClose, onSwipeClose, children }) {
   const modalRef = usePresentedModal();
+  // The modal outlives this component by its closing animation, when a late call would close the sheet that replaced it.
   const requestClose = useMountedCallback(onRequestClose);
   const handleDismiss = useMountedCallback(onSwipeClose);
   const topInset = useSafeAreaInsets().top + tokens.spacing.screen;
@@ -88,19 +90,4 @@ function usePresentedModal() {
     };
   }, []);
   return modalRef;
-}
-
-/**
- * Returns a stable function that calls the latest `callback`, and does nothing after unmounting. The modal outlives
- * this component by its closing animation, and a late `onDismiss` would otherwise close the sheet that replaced it.
- */
-function useMountedCallback(callback) {
-  const callbackRef = useRef(null);
-  useLayoutEffect(() => {
-    callbackRef.current = callback;
-    return () => {
-      callbackRef.current = null;
-    };
-  });
-  return useCallback(() => callbackRef.current?.(), []);
 }

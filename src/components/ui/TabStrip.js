@@ -3,10 +3,9 @@ import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip } from './Chip';
-import { joinClassNames } from './class-names';
 
 /** A scrolling row of tabs that extends through the screen margin. A pressed tab scrolls to the centre. */
-export function TabStrip({ tabs, value, onChange, className }) {
+export function TabStrip({ tabs, value, onChange }) {
   const scrollViewRef = useRef(null);
   const viewportWidthRef = useRef(0);
   const tabCentersRef = useRef({});
@@ -28,7 +27,7 @@ export function TabStrip({ tabs, value, onChange, className }) {
   }
 
   return (
-    <View className={joinClassNames('-mx-screen', className)}>
+    <View className="-mx-screen">
       <ScrollView
         ref={scrollViewRef}
         horizontal

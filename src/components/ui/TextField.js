@@ -42,7 +42,7 @@ function useInputStyle({ value, placeholder = '', direction }) {
 }
 
 /** A labelled input whose direction and font follow its value, unless `direction` fixes the former. */
-export function TextField({ label, isLabelHidden, error, hint, icon, trailing, className, ...inputProps }) {
+export function TextField({ label, isLabelHidden, error, hint, icon, trailing, ...inputProps }) {
   const { value = '', direction, style, onFocus, onBlur, ...nativeProps } = inputProps;
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -60,14 +60,7 @@ export function TextField({ label, isLabelHidden, error, hint, icon, trailing, c
   }
 
   return (
-    <Field
-      label={label}
-      isLabelHidden={isLabelHidden}
-      error={error}
-      hint={hint}
-      isFocused={isFocused}
-      className={className}
-    >
+    <Field label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} isFocused={isFocused}>
       {icon && (
         <View className="-me-1 ps-3.5">
           <Icon icon={icon} color="textMuted" />

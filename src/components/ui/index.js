@@ -39,6 +39,7 @@ export { TextField } from './TextField';
 export { Tile } from './Tile';
 export { showToast } from './ToastHost';
 export { Touchable } from './Touchable';
+export { useAnnouncement } from './use-announcement';
 export { useBackHandler } from './use-back-handler';
 export { UserText } from './UserText';
 export { Wordmark } from './Wordmark';

@@ -1,4 +1,5 @@
-import { compareLatestFirst, foldItems, ITEM_TYPES } from '../items/item-order';
+import { compareLatestFirst, foldItems } from '../items/item-order';
+import { ITEM_TYPES } from '../items/item-types';
 
 /** Returns the undismissed items that a re-import added or changed. */
 export function selectUpdatedItems(items) {

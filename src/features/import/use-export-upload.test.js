@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
-import { buildExportFile } from '../../../test/build-export-file';
+import { buildRepeatedExport } from '../../../test/build-repeated-export';
 import { pressButton } from '../../../test/interactions';
+import { findDigest } from '../../../test/item-screens';
 import { createAccount, nodeHttpAdapter, renderApp } from '../../../test/render-app';
 import { loadSettings } from '../../lib/settings';
 
@@ -14,8 +15,6 @@ beforeEach(async () => {
   space = await account.createSpace();
 });
 
-const listChats = async () => (await account.api.get('/chats')).chats;
-const findDigest = () => screen.findByRole('heading', { name: /^Events/ });
 const createTimeoutError = () => new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);
 
 /** Presses Summarize. `firstUploadAdapter` handles the first upload, and the server every other request. */
@@ -23,7 +22,7 @@ async function startImport(firstUploadAdapter = nodeHttpAdapter) {
   const uploadAdapter = jest.fn(nodeHttpAdapter).mockImplementationOnce(firstUploadAdapter);
   const httpAdapter = (config) => (config.method === 'post' ? uploadAdapter(config) : nodeHttpAdapter(config));
   const view = await renderApp({ account, url: '/import', httpAdapter });
-  view.device.files.setPickedFile(buildExportFile());
+  view.device.files.setPickedFile(buildRepeatedExport());
   await pressButton('Pick file');
   await pressButton('Summarize');
   return view;
@@ -66,7 +65,7 @@ test('a retry after a lost response makes one Chat', async () => {
   await pressButton('Retry');
 
   await findDigest();
-  expect(await listChats()).toHaveLength(1);
+  expect(await account.listChats()).toHaveLength(1);
 });
 
 test('Home counts a Chat whose upload response was lost', async () => {
@@ -86,7 +85,7 @@ test('a retry with another name says that the first attempt arrived', async () =
   await pressButton('Retry');
 
   expect(await screen.findByText(/^Your earlier attempt did arrive/)).toBeOnTheScreen();
-  expect(await listChats()).toMatchObject([{ title: 'Class 3B' }]);
+  expect(await account.listChats()).toMatchObject([{ title: 'Class 3B' }]);
 });
 
 test("shows the server's refusal", async () => {
@@ -102,7 +101,7 @@ test('finishes an upload after the user leaves, without navigating', async () =>
 
   await waitFor(async () => expect(await getLastSpaceId(device)).toBe(space.id));
 
-  expect(await listChats()).toHaveLength(1);
+  expect(await account.listChats()).toHaveLength(1);
   expect(getPathname()).toBe('/');
 });
 

@@ -1,20 +1,20 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../../dev/device/memory-device';
-import { buildExportFile } from '../../../test/build-export-file';
+import { buildRepeatedExport } from '../../../test/build-repeated-export';
 import { enterText, pressButton } from '../../../test/interactions';
 import { createAccount, renderApp, testServer } from '../../../test/render-app';
 
 function createDeviceWithShare() {
   const device = createMemoryDevice();
-  device.incomingShare.receiveFiles([buildExportFile()]);
+  device.incomingShare.receiveFiles([buildRepeatedExport()]);
   return device;
 }
 
 async function signIn(email) {
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
+  await enterText('Email', email);
   fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
-  fireEvent.changeText(await screen.findByLabelText('Code'), await testServer.waitForCode(email));
+  await enterText('Code', await testServer.waitForCode(email));
 }
 
 test('a share that launches the app opens Import, and its copy is deleted', async () => {
@@ -27,7 +27,7 @@ test('a share that launches the app opens Import, and its copy is deleted', asyn
 test('a share to the running app opens Import above the current screen', async () => {
   const { device, getPathname } = await renderApp({ account: await createAccount(), url: '/pinned' });
 
-  act(() => device.incomingShare.receiveFiles([buildExportFile()]));
+  act(() => device.incomingShare.receiveFiles([buildRepeatedExport()]));
   await screen.findByDisplayValue('Class 3B');
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
@@ -38,7 +38,7 @@ test('a second share replaces the export without stacking another Import', async
   const { device, getPathname } = await renderApp({ account: await createAccount(), device: createDeviceWithShare() });
   await screen.findByDisplayValue('Class 3B');
 
-  act(() => device.incomingShare.receiveFiles([buildExportFile({ title: 'Maple Court' })]));
+  act(() => device.incomingShare.receiveFiles([buildRepeatedExport({ title: 'Maple Court' })]));
   await screen.findByDisplayValue('Maple Court');
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 
@@ -49,7 +49,7 @@ test('a second share keeps an edited name', async () => {
   const { device } = await renderApp({ account: await createAccount(), device: createDeviceWithShare() });
   await enterText('Chat name', 'Parents');
 
-  act(() => device.incomingShare.receiveFiles([buildExportFile({ messageCount: 5 })]));
+  act(() => device.incomingShare.receiveFiles([buildRepeatedExport({ messageCount: 5 })]));
   await screen.findByText('5 messages');
 
   expect(screen.getByLabelText('Chat name')).toHaveDisplayValue('Parents');

@@ -4,16 +4,12 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { hasTime, parseWallClock } from '../../lib/wall-clock';
+import { hasTime, parseWallClock, removeTime } from '../../lib/wall-clock';
 import { getDayOffset, getItemDate } from './item-dates';
 
 const DAY_FORMAT = 'yyyy-MM-dd';
 const DAY_AND_TIME_FORMAT = "yyyy-MM-dd'T'HH:mm";
 const DEFAULT_TIME = '09:00';
-
-export function removeTime(wallClock) {
-  return wallClock.slice(0, DAY_FORMAT.length);
-}
 
 /** Returns the wall-clock string that a picker in `mode` starts at: `value`, completed with today or a default time. */
 export function getInitialPickerValue(value, mode, now) {

@@ -25,8 +25,12 @@ export function formatItemCaption(item, { t, formatters, now, hasDateTile }) {
   return joinDetails([participation, day]);
 }
 
+export function formatPollResult({ voteCount, totalVoteCount }, t) {
+  return t('items:poll', { voteCount, count: totalVoteCount });
+}
+
 function formatParticipation({ type, poll, sourceRefs }, t) {
-  if (poll) return t('items:poll', { voteCount: poll.voteCount, count: poll.totalVoteCount });
+  if (poll) return formatPollResult(poll, t);
   return type === 'topic' ? t('common:messageCount', { count: sourceRefs.length }) : null;
 }
 

@@ -1,7 +1,6 @@
+import { compareWallClocks } from '../../lib/wall-clock';
 import { getDayOffset, getItemDate, isLongPastDue, isPastEvent } from './item-dates';
-
-/** The order of a digest's sections. */
-export const ITEM_TYPES = ['event', 'todo', 'decision', 'question', 'topic'];
+import { ITEM_TYPES } from './item-types';
 
 /** A decision, question or topic is past once its last message is older than this. */
 const MAX_INACTIVE_DAYS = 30;
@@ -12,12 +11,6 @@ const MIN_FOLDED_COUNT = 2;
 
 export function isDone(item) {
   return Boolean(item.done);
-}
-
-/** Wall-clock strings sort chronologically by code unit, and a bare date precedes the times of its day. */
-function compareWallClocks(first, second) {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
 }
 
 /** Orders dated items by ascending date, followed by undated items by descending message time. */

@@ -4,6 +4,9 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 
+/** The order of a digest's sections. */
+export const ITEM_TYPES = ['event', 'todo', 'decision', 'question', 'topic'];
+
 export const ITEM_TYPE_ICONS = {
   event: Calendar,
   todo: CircleCheck,

@@ -21,7 +21,7 @@ test('joins the lines of a matching excerpt', () => {
   expect(findMatchSnippet(item, '4471').text).toBe('Hi all the code is 4471');
 });
 
-test('trims a long lead-in at a word boundary', () => {
+test('trims long leading context at a word boundary', () => {
   const item = buildItem({ detail: 'Good morning everyone, after a long talk with the school we meet at the gate' });
 
   expect(findMatchSnippet(item, 'gate').text).toBe('…the school we meet at the gate');

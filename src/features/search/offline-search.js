@@ -1,4 +1,5 @@
 import { buildSearchText, getSearchTermSets, MAX_SEARCH_RESULT_COUNT } from '@tachles/common';
+import { compareWallClocks } from '../../lib/wall-clock';
 
 // Normalizing is the costly part of a search, and an unchanged item keeps its identity between keystrokes.
 const searchTextByItem = new WeakMap();
@@ -8,9 +9,8 @@ function getSearchText(item) {
   return searchTextByItem.get(item);
 }
 
-function compareNewestFirst(left, right) {
-  if (left.sentAt !== right.sentAt) return left.sentAt > right.sentAt ? -1 : 1;
-  return left.id < right.id ? -1 : 1;
+function compareNewestFirst(first, second) {
+  return compareWallClocks(second.sentAt, first.sentAt) || (first.id < second.id ? -1 : 1);
 }
 
 /** Returns the undismissed `items` that `GET /search` returns for `query`, in the same order. */

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useIsOnline } from '../../lib/connectivity';
 import { useSettings } from '../../lib/settings';
-import { useSession } from '../auth/session-context';
+import { useSession } from '../auth/use-session';
 import { useUpdateProfile } from './api';
 
 /**

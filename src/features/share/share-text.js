@@ -1,12 +1,12 @@
 // Builds messages in WhatsApp's markup. Dates are absolute and people are named, because others read them later.
 import { joinDetails } from '../../i18n/bidi';
-import { hasTime } from '../../lib/wall-clock';
+import { hasTime, removeTime } from '../../lib/wall-clock';
 import { buildDigestSections } from '../digest/digest-sections';
+import { formatPollResult } from '../items/item-labels';
 import { applyDirection, isolateOpposingText } from './message-direction';
 
 const SECTION_EMOJI = { event: '📅', todo: '📝', decision: '🤝', question: '❓', topic: '💬' };
 const INDENT = '    ';
-const DATE_LENGTH = 'yyyy-MM-dd'.length;
 
 /** @typedef {{ t: Function, formatters: object, direction: 'ltr' | 'rtl' }} ShareContext */
 
@@ -73,7 +73,7 @@ function describeItem(item, context) {
     case 'todo':
       return joinDetails([isolate(getAssigneeName(item, t)), item.dueAt && formatDayTime(item.dueAt, context)]);
     case 'decision':
-      return item.poll && t('items:poll', { voteCount: item.poll.voteCount, count: item.poll.totalVoteCount });
+      return item.poll && formatPollResult(item.poll, t);
     case 'question':
       return joinDetails([isolate(item.askedBy), item.askedAt && formatters.formatDate(item.askedAt)]);
     default:
@@ -89,7 +89,7 @@ function getAssigneeName({ assignee, assignedToAll, done }, t) {
 function formatEventTime({ startAt, endAt }, context) {
   const { t, formatters } = context;
   if (!startAt) return t('items:dateUnclear');
-  if (endAt && endAt.slice(0, DATE_LENGTH) !== startAt.slice(0, DATE_LENGTH)) {
+  if (endAt && removeTime(endAt) !== removeTime(startAt)) {
     return `${formatDayTime(startAt, context)} – ${formatDayTime(endAt, context)}`;
   }
   if (!endAt || !hasTime(startAt) || !hasTime(endAt)) return formatDayTime(startAt, context);

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createMemoryDevice } from '../../../dev/device/memory-device';
-import { createAccount, renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/interactions';
+import { seedChat } from '../../../test/item-screens';
+import { renderApp } from '../../../test/render-app';
 
 async function shareItem(device) {
-  const account = await createAccount();
-  const spaceId = (await account.createSpace()).id;
-  const { chat, items } = await account.importChat({ spaceId, items: [{ type: 'todo', title: 'Bring cups' }] });
+  const { account, chat, items } = await seedChat({ items: [{ type: 'todo', title: 'Bring cups' }] });
   await renderApp({ account, device, url: `/chats/${chat.id}/items/${items[0].id}` });
-  fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 }
 
 test("hands an item's text to the share sheet", async () => {

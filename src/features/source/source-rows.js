@@ -8,8 +8,8 @@ import { parseWallClock } from '../../lib/wall-clock';
  * "day" row precedes the first message of each day.
  */
 export function buildSourceRows(messages) {
-  return messages.flatMap((message, position) => {
-    const previousMessage = messages[position - 1];
+  return messages.flatMap((message, arrayIndex) => {
+    const previousMessage = messages[arrayIndex - 1];
     const omittedCount = previousMessage ? message.index - previousMessage.index - 1 : 0;
     const rows = [];
     if (omittedCount > 0) rows.push({ kind: 'gap', key: `gap:${message.index}`, count: omittedCount });

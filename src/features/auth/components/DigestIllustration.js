@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, CheckMark, Icon, Tag, TagRow, Text, UserText } from '../../../components/ui';
+import { findRange } from '../../../i18n/text-segments';
 import { useFormatters } from '../../../i18n/use-formatters';
 
 const REQUEST_SENT_AT = '2026-01-01T08:12';
@@ -60,7 +61,6 @@ function SampleConversation() {
 
 function SampleMessage({ sender, sentAt, text, highlight }) {
   const { formatTime } = useFormatters();
-  const startOffset = text.indexOf(highlight);
   return (
     <Card className="me-9 gap-0.5 px-4 py-2.5">
       <View className="flex-row justify-between">
@@ -71,7 +71,7 @@ function SampleMessage({ sender, sentAt, text, highlight }) {
           {formatTime(sentAt)}
         </Text>
       </View>
-      <UserText text={text} highlights={[{ startOffset, endOffset: startOffset + highlight.length }]} />
+      <UserText text={text} highlights={[findRange(text, highlight)]} />
     </Card>
   );
 }

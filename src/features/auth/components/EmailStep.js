@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { IconButton, Notice, ScrollScreen, Text, Wordmark } from '../../../components/ui';
 import { LanguageSheet } from '../../settings/components/LanguageSheet';
-import { useSession } from '../session-context';
+import { useSession } from '../use-session';
 import { DigestIllustration } from './DigestIllustration';
 import { EmailForm } from './EmailForm';
 

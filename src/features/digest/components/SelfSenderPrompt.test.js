@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, pressByRole } from '../../../../test/interactions';
+import { enterText, pressButton, pressByRole } from '../../../../test/interactions';
 import { findRow, renderDigest } from '../../../../test/item-screens';
 import { buildMessages } from '../../../../test/render-app';
 
@@ -39,7 +39,7 @@ test('a sender beyond the listed ones is found by typing', async () => {
   await renderDigest({ items, messages });
 
   await pressButton('Pick my name');
-  fireEvent.changeText(await screen.findByLabelText('Find your name'), '99');
+  await enterText('Find your name', '99');
 
   expect(screen.getByRole('radio')).toHaveAccessibleName('Parent 99');
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text, Touchable } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useNow } from '../../../lib/use-now';
-import { useSession } from '../../auth/session-context';
+import { useSession } from '../../auth/use-session';
 import { useTodoHeadline } from '../../todos/use-todo-headline';
 import { getDayPeriod } from '../day-period';
 

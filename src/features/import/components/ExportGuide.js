@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { Chip, ChipGroup, RowGroup, SectionLabel, Text, UserText } from '../../../components/ui';
+import { findRange } from '../../../i18n/text-segments';
 
 const PLATFORMS = ['ios', 'android'];
 const STEPS = ['open', 'export', 'media', 'share'];
@@ -39,13 +40,12 @@ export function ExportGuide() {
 
 /** `target`, the part of `text` that names what to tap, is highlighted. */
 function GuideStep({ number, text, target }) {
-  const startOffset = text.indexOf(target);
   return (
     <View accessible className="min-h-14 flex-row items-center gap-3 px-4 py-3">
       <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-surface-muted">
         <Text variant="tag">{number}</Text>
       </View>
-      <UserText text={text} highlights={[{ startOffset, endOffset: startOffset + target.length }]} className="flex-1" />
+      <UserText text={text} highlights={[findRange(text, target)]} className="flex-1" />
     </View>
   );
 }

@@ -3,8 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text } from '../../../components/ui';
-import { useAnnouncement } from '../../../components/ui/use-announcement';
+import { Icon, Text, useAnnouncement } from '../../../components/ui';
 import { useErrorMessage } from '../../../i18n/use-error-message';
 
 /** The server refuses an upload with these codes too, so the `errors` namespace has their titles. */

@@ -3,8 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Icon, joinClassNames, RowGroup, Text } from '../../../components/ui';
-import { useAnnouncement } from '../../../components/ui/use-announcement';
+import { Icon, joinClassNames, RowGroup, Text, useAnnouncement } from '../../../components/ui';
 import { useTheme } from '../../../theme/theme-context';
 
 const STEPS = ['uploading', 'reading', 'summarizing', 'done'];

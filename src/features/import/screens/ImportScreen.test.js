@@ -2,8 +2,9 @@ import { MAX_EXPORT_BYTES } from '@tachles/common';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { buildExportFile } from '../../../../test/build-export-file';
+import { buildRepeatedExport } from '../../../../test/build-repeated-export';
 import { enterText, pressButton, pressByRole } from '../../../../test/interactions';
+import { findDigest } from '../../../../test/item-screens';
 import { createAccount, renderApp } from '../../../../test/render-app';
 
 let account;
@@ -13,8 +14,6 @@ beforeEach(async () => {
 });
 
 const findSelectedChip = (name) => screen.findByRole('radio', { name, checked: true });
-const listChats = async () => (await account.api.get('/chats')).chats;
-const findDigest = () => screen.findByRole('heading', { name: /^Events/ });
 
 async function renderWithPickedFile(file, url = '/import') {
   const { device } = await renderApp({ account, url });
@@ -51,7 +50,7 @@ describe('before a file is picked', () => {
 test.each([
   ['Not a chat export', () => ({ name: 'list.txt', content: 'Milk, eggs' })],
   ['File too large (max 5 MB)', () => ({ name: 'chat.txt', content: new Uint8Array(MAX_EXPORT_BYTES + 1) })],
-  ['No messages in the last 90 days', () => buildExportFile({ ageDays: 800 })],
+  ['No messages in the last 90 days', () => buildRepeatedExport({ ageDays: 800 })],
   ["Couldn't open this file", () => ({ name: 'chat.zip', content: 'PK\x03\x04' })],
 ])('a refused file shows "%s" and its copy is deleted', async (expectedMessage, buildFile) => {
   const device = await renderWithPickedFile(buildFile());
@@ -62,20 +61,20 @@ test.each([
 
 describe('with a valid export', () => {
   test('shows the detected name and message count', async () => {
-    await renderWithPickedFile(buildExportFile());
+    await renderWithPickedFile(buildRepeatedExport());
 
     expect(await screen.findByText('3 messages')).toBeOnTheScreen();
     expect(screen.getByLabelText('Chat name')).toHaveDisplayValue('Class 3B');
   });
 
   test('says when only the latest messages will be sent', async () => {
-    await renderWithPickedFile(buildExportFile({ messageCount: 4001 }));
+    await renderWithPickedFile(buildRepeatedExport({ messageCount: 4001 }));
 
     expect(await screen.findByText(/will cover its latest 4,000 messages/)).toBeOnTheScreen();
   });
 
   test('keeps the export when the picker is cancelled', async () => {
-    const device = await renderWithPickedFile(buildExportFile());
+    const device = await renderWithPickedFile(buildRepeatedExport());
     const changeButton = await screen.findByRole('button', { name: 'Change file' });
     device.files.setPickedFile(null);
 
@@ -87,19 +86,19 @@ describe('with a valid export', () => {
   test('uploads with the edited name into the chosen Space, and opens the digest', async () => {
     const space = await account.createSpace({ name: 'School' });
     await account.createSpace({ name: 'Building' });
-    await renderWithPickedFile(buildExportFile());
+    await renderWithPickedFile(buildRepeatedExport());
 
-    fireEvent.changeText(await screen.findByLabelText('Chat name'), ' Parents ');
+    await enterText('Chat name', ' Parents ');
     fireEvent.press(await screen.findByRole('radio', { name: 'School' }));
     await pressButton('Summarize');
 
     await findDigest();
-    expect(await listChats()).toMatchObject([{ title: 'Parents', spaceId: space.id, messageCount: 3 }]);
+    expect(await account.listChats()).toMatchObject([{ title: 'Parents', spaceId: space.id, messageCount: 3 }]);
   });
 
   test('asks before Back discards an edited name', async () => {
-    await renderWithPickedFile(buildExportFile());
-    fireEvent.changeText(await screen.findByLabelText('Chat name'), 'Parents');
+    await renderWithPickedFile(buildRepeatedExport());
+    await enterText('Chat name', 'Parents');
 
     await pressButton('Back');
     await pressButton('Keep editing');
@@ -108,8 +107,8 @@ describe('with a valid export', () => {
   });
 
   test('leaves once discarding the edited name is confirmed', async () => {
-    await renderWithPickedFile(buildExportFile());
-    fireEvent.changeText(await screen.findByLabelText('Chat name'), 'Parents');
+    await renderWithPickedFile(buildRepeatedExport());
+    await enterText('Chat name', 'Parents');
 
     await pressButton('Back');
     await pressButton('Discard');
@@ -119,19 +118,19 @@ describe('with a valid export', () => {
 
   test('requires a name when the file gives none', async () => {
     await account.createSpace();
-    await renderWithPickedFile(buildExportFile({ title: null }));
+    await renderWithPickedFile(buildRepeatedExport({ title: null }));
 
     await pressButton('Summarize');
 
     expect(await screen.findByText('Enter a name for this chat')).toBeOnTheScreen();
-    expect(await listChats()).toEqual([]);
+    expect(await account.listChats()).toEqual([]);
   });
 
   test('asks a user without Spaces to create one, then uploads into it', async () => {
-    await renderWithPickedFile(buildExportFile());
+    await renderWithPickedFile(buildRepeatedExport());
 
     await pressButton('Summarize');
-    fireEvent.changeText(await screen.findByLabelText('Name'), 'School');
+    await enterText('Name', 'School');
     await pressButton('Save');
 
     await findDigest();
@@ -142,7 +141,7 @@ describe('with a valid export', () => {
     await account.importChat({ spaceId: (await account.createSpace({ name: 'School' })).id, title: 'Class 3B' });
     await account.createSpace({ name: 'Building' });
 
-    await renderWithPickedFile(buildExportFile());
+    await renderWithPickedFile(buildRepeatedExport());
 
     expect(await findSelectedChip('School')).toBeOnTheScreen();
     expect(screen.getByText(/^Imported here before/)).toBeOnTheScreen();
@@ -152,7 +151,7 @@ describe('with a valid export', () => {
     const space = await account.createSpace({ name: 'School' });
     await account.createSpace({ name: 'Building' });
 
-    await renderWithPickedFile(buildExportFile(), `/import?spaceId=${space.id}`);
+    await renderWithPickedFile(buildRepeatedExport(), `/import?spaceId=${space.id}`);
 
     expect(await findSelectedChip('School')).toBeOnTheScreen();
   });
@@ -160,13 +159,13 @@ describe('with a valid export', () => {
 
 describe('after "Change file"', () => {
   async function changeFile(device) {
-    device.files.setPickedFile(buildExportFile({ title: 'Maple Court', messageCount: 5 }));
+    device.files.setPickedFile(buildRepeatedExport({ title: 'Maple Court', messageCount: 5 }));
     await pressButton('Change file');
     await screen.findByText('5 messages');
   }
 
   async function editNameAndChangeFile() {
-    const device = await renderWithPickedFile(buildExportFile());
+    const device = await renderWithPickedFile(buildRepeatedExport());
     await enterText('Chat name', 'Parents');
     await changeFile(device);
   }
@@ -188,7 +187,7 @@ describe('after "Change file"', () => {
   test.each(['School', 'עברית'])('the choice %s stays', async (chipName) => {
     await account.createSpace({ name: 'School' });
     await account.createSpace({ name: 'Building' });
-    const device = await renderWithPickedFile(buildExportFile());
+    const device = await renderWithPickedFile(buildRepeatedExport());
     await pressByRole('radio', chipName);
 
     await changeFile(device);

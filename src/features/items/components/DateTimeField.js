@@ -10,9 +10,9 @@ import { useLocale } from '../../../i18n/locale-context';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { useDevice } from '../../../lib/device-context';
 import { useNow } from '../../../lib/use-now';
-import { hasTime, parseWallClock } from '../../../lib/wall-clock';
+import { hasTime, parseWallClock, removeTime } from '../../../lib/wall-clock';
 import { useTheme } from '../../../theme/theme-context';
-import { applyPickedDate, getInitialPickerValue, removeTime } from '../item-form';
+import { applyPickedDate, getInitialPickerValue } from '../item-form';
 
 /** Edits the form's `date`, a wall-clock string or null. The time field appears once there is a day. */
 export function DateTimeField({ control, label }) {
@@ -86,7 +86,7 @@ function usePicker(value, onChange) {
 
 function Picker({ value, ...props }) {
   const { DateTimePicker } = useDevice();
-  const { language } = useLocale();
+  const { localeTag } = useLocale();
   const { colorScheme } = useTheme();
-  return <DateTimePicker {...props} value={parseWallClock(value)} language={language} colorScheme={colorScheme} />;
+  return <DateTimePicker {...props} value={parseWallClock(value)} localeTag={localeTag} colorScheme={colorScheme} />;
 }

@@ -62,6 +62,14 @@ test('"Set date" gives an undated event a date, a time and a place', async () =>
   await expectSavedItem(view, { startAt: '2030-05-06T08:30', allDay: false, place: 'Science Museum' });
 });
 
+test("the picker gets the phone's region, which sets its hour cycle and first weekday", async () => {
+  await openEditor(CUPS);
+
+  await pressButton(/^Due date/);
+
+  expect(screen.getByTestId('date-picker')).toHaveProp('localeTag', 'en-GB');
+});
+
 test('cancelling the picker leaves the date empty', async () => {
   await openEditor({ ...CUPS, dueAt: null });
 

@@ -10,7 +10,7 @@ import { useStableDoneState } from '../use-stable-done-state';
 import { ItemList } from './ItemList';
 
 /** The items of one type across a Space's Chats. */
-export function SpaceItemList({ spaceId, type, header, footer }) {
+export function SpaceItemList({ spaceId, type, footer }) {
   const { t } = useTranslation('items');
   const now = useNow();
   const itemsQuery = useSpaceItems(spaceId);
@@ -31,7 +31,6 @@ export function SpaceItemList({ spaceId, type, header, footer }) {
   return (
     <ItemList
       sections={sections}
-      header={header}
       footer={footer}
       placeholder={placeholder}
       showsOrigin

@@ -7,7 +7,7 @@ import { useLocale } from '../../../i18n/locale-context';
 import { useDevice } from '../../../lib/device-context';
 import { FONT_ASSETS } from '../../../theme/fonts';
 import { useTheme } from '../../../theme/theme-context';
-import { useSession } from '../../auth/session-context';
+import { useSession } from '../../auth/use-session';
 import { useStackOptions } from '../use-stack-options';
 
 export function RootLayout() {
@@ -24,7 +24,7 @@ export function RootLayout() {
 function RootStack() {
   const { splash } = useDevice();
   const { user } = useSession();
-  const { isRtl } = useLocale();
+  const { layoutDirection } = useLocale();
   const navigationTheme = useNavigationTheme();
   const screenOptions = useStackOptions();
 
@@ -35,7 +35,7 @@ function RootStack() {
 
   return (
     <ThemeProvider value={navigationTheme}>
-      <LocaleProvider direction={isRtl ? 'rtl' : 'ltr'}>
+      <LocaleProvider direction={layoutDirection}>
         <Stack screenOptions={screenOptions}>
           <Stack.Protected guard={Boolean(user)}>
             <Stack.Screen name="(app)" />

@@ -3,7 +3,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ScrollScreen } from '../../../components/ui';
-import { useSession } from '../../auth/session-context';
+import { useSession } from '../../auth/use-session';
 
 export function NotFoundScreen() {
   const { t } = useTranslation('common');

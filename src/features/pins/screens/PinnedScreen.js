@@ -14,7 +14,7 @@ import { selectPinnedItems } from '../pinned-items';
 export function PinnedScreen() {
   const { t } = useTranslation('pins');
   const now = useNow();
-  const { isRtl } = useLocale();
+  const { layoutDirection } = useLocale();
   const itemsQuery = useAllItems();
   const { data: spaces = [] } = useSpaces();
   const { isListedAsDone, retainDoneState } = useStableDoneState();
@@ -23,7 +23,7 @@ export function PinnedScreen() {
   return (
     <Screen>
       <ItemList
-        sections={groupItemsBySpace(pinnedItems, spaces, isRtl ? 'rtl' : 'ltr')}
+        sections={groupItemsBySpace(pinnedItems, spaces, layoutDirection)}
         header={<PageTitle eyebrow={t('eyebrow')} title={t('title')} />}
         placeholder={
           <QueryState query={itemsQuery}>

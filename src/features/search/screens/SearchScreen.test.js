@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressByRole } from '../../../../test/interactions';
+import { enterText, pressByRole } from '../../../../test/interactions';
 import { createFailingAdapter, seedChat } from '../../../../test/item-screens';
 import { buildMessages, renderApp } from '../../../../test/render-app';
 
@@ -21,7 +21,7 @@ async function renderSearch(renderOptions) {
 }
 
 async function enterQuery(query) {
-  fireEvent.changeText(await screen.findByLabelText('Search all chats'), query);
+  await enterText('Search all chats', query);
 }
 
 test('groups results by item type', async () => {

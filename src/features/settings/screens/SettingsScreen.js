@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PageTitle, ScrollScreen } from '../../../components/ui';
-import { useSession } from '../../auth/session-context';
+import { useSession } from '../../auth/use-session';
 import { AccountSection } from '../components/AccountSection';
 import { DisplaySection } from '../components/DisplaySection';
 import { PrivacySection } from '../components/PrivacySection';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { pressButton } from '../../../../test/interactions';
+import { enterText, pressButton } from '../../../../test/interactions';
 import { createAccount, nodeHttpAdapter, renderApp } from '../../../../test/render-app';
 
 let account;
@@ -20,7 +20,7 @@ test('greets the user by the saved display name', async () => {
   await renderSettings();
 
   await pressButton(/Add your name/);
-  fireEvent.changeText(await screen.findByLabelText('Name (optional)'), 'Maya ');
+  await enterText('Name (optional)', 'Maya ');
   await pressButton('Save');
   fireEvent.press(await screen.findByRole('tab', { name: 'Home' }));
 
@@ -60,6 +60,16 @@ test('signs out after confirmation', async () => {
   await pressButton('Yes, sign out');
 
   expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+test('signing out deletes the temporary files', async () => {
+  const { device } = await renderSettings();
+  device.calls.temporaryFileDeletionCount = 0;
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  await waitFor(() => expect(device.calls.temporaryFileDeletionCount).toBe(1));
 });
 
 test('deletes all data and signs out', async () => {

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { pressButton } from '../../../../test/interactions';
 import { createFailingAdapter, getDay, renderDigest, seedChat } from '../../../../test/item-screens';
 import { buildMessages, renderApp, testServer } from '../../../../test/render-app';
 
-const HOUR_MS = 3_600_000;
 const UPLOAD = {
   messages: buildMessages([
     ['Dana Levi', 'Good morning!\nWho can bring cups?'],
@@ -66,7 +66,7 @@ test.each([
 test('shows the excerpts after the transcript has expired', async () => {
   await renderDigest(UPLOAD);
   const title = await screen.findByText('Bring cups');
-  await testServer.advanceClock(25 * HOUR_MS);
+  await testServer.advanceClock(hoursToMilliseconds(25));
 
   fireEvent.press(title);
 

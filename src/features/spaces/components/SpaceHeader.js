@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton, NavigationBar, PageTitle, TabStrip, Tile } from '../../../components/ui';
+import { ITEM_TYPES } from '../../items/item-types';
 import { useSpaceSummary } from '../use-space-summary';
 
 export const CHATS_TAB = 'chats';
-/** Every tab but the first is an item type. */
-const TABS = [CHATS_TAB, 'event', 'todo', 'decision', 'question', 'topic'];
+const TABS = [CHATS_TAB, ...ITEM_TYPES];
 
 export function SpaceHeader({ space, tab, onTabChange, onEdit }) {
   const { t } = useTranslation('spaces');

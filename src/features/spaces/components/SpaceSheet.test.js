@@ -1,12 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton } from '../../../../test/interactions';
+import { enterText, pressButton } from '../../../../test/interactions';
 import { createAccount, renderApp } from '../../../../test/render-app';
 
 async function enterNewSpaceName(account, name) {
   await renderApp({ account });
   await pressButton('New Space');
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await enterText('Name', name);
 }
 
 test('creates a Space with the trimmed name and the chosen emoji', async () => {

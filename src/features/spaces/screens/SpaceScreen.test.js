@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressButton } from '../../../../test/interactions';
+import { enterText, pressButton } from '../../../../test/interactions';
 import { createAccount, renderApp, testServer } from '../../../../test/render-app';
 
 let account;
@@ -108,7 +108,7 @@ test('renames the Space', async () => {
   await renderSpace();
 
   await pressButton('Edit Space');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Kindergarten');
+  await enterText('Name', 'Kindergarten');
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: 'Kindergarten' })).toBeOnTheScreen();
