@@ -9,7 +9,8 @@ BackHandler.addEventListener = () => ({ remove() {} });
 
 // ScrollView's scrollTo calls this. In a right-to-left layout a phone counts the offset from the left edge, whereas a
 // browser counts it from the right edge, as a negative number.
+const { scroll } = Element.prototype;
 Element.prototype.scroll = function scrollFromLeftEdge({ left, ...options }) {
   const leftEdgeOffset = getComputedStyle(this).direction === 'rtl' ? this.clientWidth - this.scrollWidth : 0;
-  this.scrollTo({ ...options, left: leftEdgeOffset + left });
+  scroll.call(this, { ...options, left: leftEdgeOffset + left });
 };
