@@ -3,6 +3,7 @@ import { joinDetails } from '../../i18n/bidi';
 import { hasTime, removeTime } from '../../lib/wall-clock';
 import { buildDigestSections } from '../digest/digest-sections';
 import { formatPollResult } from '../items/item-labels';
+import { splitQuotes } from '../items/quotes';
 import { applyDirection, isolateOpposingText } from './message-direction';
 
 const SECTION_EMOJI = { event: '📅', todo: '📝', decision: '🤝', question: '❓', topic: '💬' };
@@ -20,7 +21,7 @@ export function buildDigestText({ chat, items, now }, context) {
   const header = [formatHeading(chat.title, direction), applyDirection(t('share:period', { period }), direction)];
   const sections = buildDigestSections(items, now)
     .filter((section) => section.items.length > 0)
-    .map((section) => buildSectionLines(section, context));
+    .map((section) => buildSectionLines(section, chat, context));
   const body = sections.length > 0 ? sections : [[t('share:empty')]];
   return [header, ...body].map((lines) => lines.join('\n')).join('\n\n');
 }
@@ -30,20 +31,20 @@ export function buildItemText({ item, chat }, context) {
   const { t, direction } = context;
   const origin = t('share:origin', { title: isolateOpposingText(chat.title, direction) });
   const facts = joinDetails([item.done && t('share:done'), describeItem(item, context)]);
-  const bodyLines = [facts, ...splitDetail(item, direction)].filter(Boolean);
+  const bodyLines = [facts, ...buildDetailLines(item, chat, direction)].filter(Boolean);
   const directedLines = bodyLines.map((line) => applyDirection(line, direction));
   return [formatHeading(item.title, direction), ...directedLines, '', origin].join('\n');
 }
 
-function buildSectionLines({ key, items }, context) {
+function buildSectionLines({ key, items }, chat, context) {
   const heading = `${SECTION_EMOJI[key]} *${context.t(`common:itemTypes.${key}`)}*`;
-  return [heading, ...items.flatMap((item) => buildEntryLines(item, context))];
+  return [heading, ...items.flatMap((item) => buildEntryLines(item, chat, context))];
 }
 
-function buildEntryLines(item, context) {
+function buildEntryLines(item, chat, context) {
   const { direction } = context;
   const titleLine = `${getBullet(item)} ${isolateOpposingText(item.title, direction)}`;
-  const bodyLines = item.type === 'topic' ? splitDetail(item, direction) : [describeItem(item, context)];
+  const bodyLines = item.type === 'topic' ? buildDetailLines(item, chat, direction) : [describeItem(item, context)];
   const lines = [titleLine, ...bodyLines.filter(Boolean).map((line) => INDENT + line)];
   return lines.map((line) => applyDirection(line, direction));
 }
@@ -59,9 +60,12 @@ function getBullet(item) {
   return item.cancelled ? '❌' : '•';
 }
 
-function splitDetail({ title, detail }, direction) {
-  if (!detail || detail === title) return [];
-  return detail.split('\n').map((line) => isolateOpposingText(line, direction));
+function buildDetailLines({ title, detail }, { senders }, direction) {
+  if (detail === title) return [];
+  const isolate = (text) => isolateOpposingText(text, direction);
+  return splitQuotes(detail, senders).map(({ speaker, text }) =>
+    speaker === null ? isolate(text) : `${isolate(speaker)}: ${isolate(text)}`,
+  );
 }
 
 function describeItem(item, context) {

@@ -5,7 +5,12 @@ import { getLanguageDirection } from '../../i18n/languages';
 import { buildDigestText, buildItemText } from './share-text';
 
 const NOW = new Date('2027-01-13T09:00');
-const CHAT = { title: 'Class 3B', periodStart: '2026-12-14T08:00:00', periodEnd: '2027-01-13T08:00:00' };
+const CHAT = {
+  title: 'Class 3B',
+  senders: ['רונית כהן', '+972 55-555-0142'],
+  periodStart: '2026-12-14T08:00:00',
+  periodEnd: '2027-01-13T08:00:00',
+};
 const [LRM, RLM, LRI, RLI, PDI] = '\u200e\u200f\u2066\u2067\u2069';
 
 function createContext(language, localeTag) {
@@ -92,6 +97,15 @@ describe('buildDigestText', () => {
     ['a Hebrew title in English', ENGLISH, 'להביא כוסות!', `${LRM}⬜ ${RLI}להביא כוסות!${PDI}`],
   ])('keeps the direction of the line for %s', (_description, context, title, expectedLine) => {
     expect(getDigestLines([{ title }], context)).toContain(expectedLine);
+  });
+
+  test("puts each of a topic's quotes on its own line, and isolates its speaker and text separately", () => {
+    const topic = { type: 'topic', title: 'השער', detail: '+972 55-555-0142: השער תקוע. רונית: On it!' };
+
+    expect(getDigestLines([topic], HEBREW).slice(-2)).toEqual([
+      `    ${LRI}+972 55-555-0142${PDI}: השער תקוע.`,
+      `    רונית: ${LRI}On it!${PDI}`,
+    ]);
   });
 
   test('isolates a phone number in Hebrew', () => {
