@@ -43,6 +43,13 @@ test('a first import, of a long chat without a name', async ({ app, captureScree
   await captureScreen('import-discard');
 });
 
+test('an edited name', async ({ app, language, captureScreen }) => {
+  await app.launchAndSignIn();
+  await app.shareFile(buildFile(language));
+  await app.getByRole('textbox', 'import:form.name').fill('3B');
+  await captureScreen('import-name-edited');
+});
+
 test('a re-import and its upload', async ({ app, demo: _demo, page, server, language, captureScreen }) => {
   await app.shareFile(buildFile(language));
   await captureScreen('import-ready');

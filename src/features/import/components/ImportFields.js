@@ -1,9 +1,11 @@
 import { MAX_CHAT_TITLE_LENGTH, normalizeName } from '@tachles/common';
+import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   Chip,
   ChipGroup,
   ErrorNotice,
@@ -11,7 +13,6 @@ import {
   Notice,
   SectionLabel,
   Text,
-  TextButton,
 } from '../../../components/ui';
 
 const LANGUAGE_HINTS = ['auto', 'he', 'en'];
@@ -38,10 +39,12 @@ export function ChatNameField({ control, detectedTitle, isEdited, onChange }) {
         onChangeText={onChange}
       />
       {detectedTitle !== null && isEdited && (
-        <TextButton
+        <Button
           label={t('form.useDetectedName', { title: detectedTitle })}
-          color="accentText"
-          className="-mb-2 self-start px-1"
+          icon={FileText}
+          size="small"
+          variant="secondary"
+          className="-mb-2 mt-1"
           onPress={() => onChange(detectedTitle)}
         />
       )}

@@ -179,7 +179,7 @@ describe('after "Change file"', () => {
   test("a button replaces the edited name with the new file's", async () => {
     await editNameAndChangeFile();
 
-    await pressButton('Use the name in the file: Maple Court');
+    await pressButton('Use “Maple Court”');
 
     expect(await screen.findByDisplayValue('Maple Court')).toBeOnTheScreen();
   });
