@@ -68,6 +68,8 @@ function PinButton({ item, onPress }) {
       variant="plain"
       color={item.pinned ? 'text' : 'textMuted'}
       fill={item.pinned ? 'accent' : undefined}
+      // A topic's row is tall, so its pin stays beside the title.
+      className={item.type === 'topic' ? 'self-start' : 'self-center'}
       onPress={onPress}
     />
   );

@@ -2,21 +2,27 @@ import { View } from 'react-native';
 import { splitQuotes } from '../quotes';
 import { SearchableText } from './SearchableText';
 
-/** The quotes of an item's `detail`. A name has its own line, since its direction may differ from its quote's. */
+/** An item's `detail`, as quotes and as plain lines for the text that has no speaker. */
 export function QuoteList({ detail, senders = [], searchQuery }) {
   return (
     <View className="gap-2 py-1.5">
-      {splitQuotes(detail, senders).map(({ speaker, text }, index) => (
-        <View key={index} testID="quote" className="flex-row gap-2.5">
-          <View className="w-[3px] rounded-full bg-border" />
-          <View className="flex-1">
-            {speaker !== null && (
-              <SearchableText text={speaker} searchQuery={searchQuery} variant="tag" color="textMuted" />
-            )}
-            <SearchableText text={text} searchQuery={searchQuery} />
-          </View>
-        </View>
+      {splitQuotes(detail, senders).map((quote, index) => (
+        <Quote key={index} {...quote} searchQuery={searchQuery} />
       ))}
+    </View>
+  );
+}
+
+/** The name has its own line, since its direction may differ from that of `text`. */
+function Quote({ speaker, text, searchQuery }) {
+  if (speaker === null) return <SearchableText text={text} searchQuery={searchQuery} />;
+  return (
+    <View testID="quote" className="flex-row gap-2.5">
+      <View className="w-[3px] rounded-full bg-border" />
+      <View className="flex-1">
+        <SearchableText text={speaker} searchQuery={searchQuery} variant="tag" color="textMuted" />
+        <SearchableText text={text} searchQuery={searchQuery} color="textMuted" />
+      </View>
     </View>
   );
 }
