@@ -27,7 +27,9 @@ function isChange({ anchor, sentences, keywords, cues, passageCues }) {
   if (passageCues.has('rescheduling')) return true;
   if (sentences.some(({ dates }) => dates.some((date) => date.isRejected))) return true;
   if (keywords.some(isMovedToDate)) return true;
-  return !cues.has('task') && (cues.has('alteration') || anchor.tokens.some(isMarkedAsNew));
+  return (
+    !cues.has('task') && (cues.has('alteration') || (anchor.dates.length > 0 && anchor.tokens.some(isMarkedAsNew)))
+  );
 }
 
 function isCancellation({ anchor, keywords, cues }) {

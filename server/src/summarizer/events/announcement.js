@@ -1,6 +1,9 @@
-import { isSameConversation } from './conversation.js';
+import { flatMapArray } from '../text/collections.js';
+import { listPrecedingMessages } from './conversation.js';
+import { isExplicitDay } from './days.js';
 import { createEvent } from './event-state.js';
 import { MIN_CANDIDATE_SCORE, scoreMention } from './evidence.js';
+import { addPlace } from './mentions.js';
 
 const MAX_LEAD_IN_COUNT = 5;
 
@@ -49,13 +52,30 @@ function isAcceptedProposal({ keyword, responders }) {
   return responders.accepting.length > 1 && responders.objecting.length === 0;
 }
 
-/** Returns the EventState that `mention` announces, alone or with one of the earlier `unlinkedMentions`, or null. */
-export function startEvent(mention, unlinkedMentions) {
-  const leadIn = unlinkedMentions
+/** A weekday with neither a name nor a time announces nothing. */
+function mayAnnounce({ day, keyword, time, isDateOpen }) {
+  return day ? Boolean(keyword || time || isExplicitDay(day) || day.endValue) : isDateOpen;
+}
+
+/** Returns the latest mention of the conversation that supplies what `mention` lacks, or undefined. */
+function findLeadIn(mention, chat, readMentions) {
+  const { day, time, name, keyword, message } = mention;
+  if (day && (name ? !(name.isBare && keyword?.isPredicate) : !time && !isExplicitDay(day))) return undefined;
+  const mentions = flatMapArray([...listPrecedingMessages(message, chat).slice(day ? 0 : -1), message], readMentions);
+  return mentions
+    .slice(0, mentions.indexOf(mention))
+    .filter(({ isLinked }) => !isLinked)
     .slice(-MAX_LEAD_IN_COUNT)
-    .findLast((earlier) => isSameConversation(earlier.message, mention.message) && completeMention(mention, earlier));
+    .findLast((earlier) => completeMention(mention, earlier));
+}
+
+/** Returns the EventState that `mention` announces, alone or with an earlier mention, or null. */
+export function startEvent(mention, chat, readMentions) {
+  if (!mention.day && !mention.time && !mention.isDateOpen) return null;
+  const leadIn = findLeadIn(mention, chat, readMentions);
   const announcement = leadIn ? completeMention(mention, leadIn) : mention;
-  if (!announcement.day && !mention.isDateOpen) return null;
+  if (!mayAnnounce(announcement)) return null;
+  addPlace(announcement, chat.members);
   if (scoreMention(announcement) < MIN_CANDIDATE_SCORE && !isAcceptedProposal(mention)) return null;
 
   const event = createEvent(announcement);

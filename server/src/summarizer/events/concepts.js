@@ -14,6 +14,12 @@ function isNounOf(event, { concept, clause, end }) {
   return concept === event.keyword?.concept || event.name.terms.includes(clause.tokens[end - 1].term);
 }
 
+/** Returns every term and concept by which a mention can name `event`. */
+export function listNameKeys({ keyword, name, mentions }) {
+  const { terms } = name ?? mentions[0].anchor;
+  return keyword ? [...terms, keyword.concept, ...(isSport(keyword) ? GAME_CONCEPTS : [])] : terms;
+}
+
 /** Tells whether `mention` uses the noun in the name of `event`, or a synonym. */
 export function sharesConcept({ keyword, keywords, terms }, event) {
   if (!event.name) return false;

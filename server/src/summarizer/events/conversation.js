@@ -23,6 +23,12 @@ export function findPrecedingQuestion({ index, sender }, chat) {
   return { type: matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)?.label, hasSubject: sentence.terms.length > 0 };
 }
 
+/** Tells whether `message` follows a bare "Where?". */
+export function isAnswerAboutPlace(message, chat) {
+  const question = findPrecedingQuestion(message, chat);
+  return question?.type === 'place' && !question.hasSubject;
+}
+
 /** Returns `{ accepting, objecting }`: the members who agree or object right after `message`. */
 export function findResponders(message, chat) {
   const responders = { accepting: [], objecting: [] };

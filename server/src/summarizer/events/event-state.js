@@ -27,7 +27,9 @@ export function applyMention(event, mention) {
   const isChanged = withdrawEvent(event, mention) || updateFields(event, mention);
   const isConfirmation = event.isProposal && mention.act !== 'proposal';
   if (isConfirmation) event.isProposal = false;
-  event.score = Math.max(event.score, scoreMention({ ...mention, keyword: mention.keyword ?? event.keyword }));
+  if (mention.day || mention.time || isChanged) {
+    event.score = Math.max(event.score, scoreMention({ ...mention, keyword: mention.keyword ?? event.keyword }));
+  }
   if (!isChanged && !isConfirmation) return;
 
   event.sources.push(mention);

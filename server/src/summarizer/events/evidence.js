@@ -8,6 +8,8 @@ import { CONFIDENCE } from './places/place.js';
 export const MIN_CANDIDATE_SCORE = 2.5;
 export const MIN_EVENT_SCORE = 4.5;
 
+const LINK = /https?:|www\./;
+
 /** The evidence for and against a mention being the announcement of a group event. */
 const MENTION_WEIGHTS = {
   category: { occasion: 3, meeting: 3, disruption: 3, themed: 2, activity: 2, appointment: 1.5, unlisted: 1 },
@@ -128,7 +130,7 @@ function describeWording(mention) {
     isPast: isPastReport(mention),
     isRoutine: cues.has('routine'),
     isJoke: passageCues.has('joke'),
-    hasLink: message.tokens.some((token) => token.kind === 'url'),
+    hasLink: LINK.test(message.text),
     isBroadcast: isBroadcast(mention),
   };
 }

@@ -42,9 +42,9 @@ const CONCEPTS = new Map(
     ...listConcepts(tables.EVENT_PREDICATES, true),
   ]),
 );
-const KEYWORDS = compilePhrases(Object.fromEntries([...CONCEPTS.keys()].map((concept) => [concept, [concept]])), {
-  allowPrefixes: true,
-});
+/** The phrases of each concept, by that concept. */
+export const CONCEPT_PHRASES = Object.fromEntries([...CONCEPTS.keys()].map((concept) => [concept, [concept]]));
+const KEYWORDS = compilePhrases(CONCEPT_PHRASES, { allowPrefixes: true });
 const BACKGROUND_MARKERS = compileBilingualPhrases(enNames.BACKGROUND_MARKERS, heNames.BACKGROUND_MARKERS);
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 

@@ -9,6 +9,7 @@ import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
 const MAX_IMMINENT_DAYS = 3;
+const MAX_CONVERSATION_EVENT_COUNT = 3;
 
 /** The evidence for and against a mention being about a known event. */
 const LINK_WEIGHTS = {
@@ -111,12 +112,10 @@ function describeUpdate(mention, event) {
 }
 
 function scoreLink(mention, event) {
-  const isNamed = sharesConcept(mention, event) || sharesModifier(mention, event);
-  const isRelated = isNamed || mention.date === event.date || isInConversation(mention, event) || isUpdate(mention);
-  if (!isRelated) return 0;
+  const names = compareNames(mention, event);
   return sumWeights(LINK_WEIGHTS, {
-    names: compareNames(mention, event),
-    days: compareDays(mention, event, isNamed),
+    names,
+    days: compareDays(mention, event, names.sharesConcept || names.sharesModifier),
     times: compareTimes(mention, event),
     conversation: describeConversation(mention, event),
     update: describeUpdate(mention, event),
@@ -127,9 +126,25 @@ function findLikeliestEvent(mention, events) {
   return findBest(events, (event) => scoreLink(mention, event), MIN_LINK_SCORE);
 }
 
-/** Returns the one of `events` that `mention` is about, or null. On a tie, the earlier in `events` wins. */
-export function findLinkedEvent(mention, events) {
-  if (!mention.isEventCard) return findLikeliestEvent(mention, events);
+/** Returns the open events that `mention` has a name, a day, a conversation or an organizer in common with. */
+function listRelatedEvents(mention, openEvents) {
+  const isUpdateMention = isUpdate(mention);
+  // The old day of a move, or its nearness, can identify any event.
+  if (isUpdateMention && mention.anchor.dates.length > 0) return openEvents.events;
+  const namedEvents = openEvents.listNamedEvents(mention);
+  return openEvents.events.filter(
+    (event, index) =>
+      namedEvents.includes(event) ||
+      (mention.date !== null && mention.date === event.date) ||
+      (index < MAX_CONVERSATION_EVENT_COUNT && isInConversation(mention, event)) ||
+      (isUpdateMention && isFromOrganizer(mention, event)),
+  );
+}
+
+/** Returns the one of `openEvents` that `mention` is about, or null. On a tie, the one mentioned last wins. */
+export function findLinkedEvent(mention, openEvents) {
+  if (!mention.isEventCard) return findLikeliestEvent(mention, listRelatedEvents(mention, openEvents));
+  const { events } = openEvents;
   // Two cards are two events. A cancellation notice has no day, and repeats the name of its card.
   const getCardName = (event) => event.mentions.find(({ isEventCard }) => isEventCard)?.name.text;
   const cardEvent = mention.day ? null : events.find((event) => getCardName(event) === mention.name.text);

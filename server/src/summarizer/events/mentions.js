@@ -16,7 +16,8 @@ import { selectKeyword, selectPlace, selectTime } from './select.js';
  * @property {import('./names/index.js').Name | null} name
  * @property {string | null} date What `day` stands for. See `resolveDayInContext`.
  * @property {import('../dates/index.js').DateMatch | null} time The match that has the time of day.
- * @property {import('./places/place.js').Place | null} place
+ * @property {import('./places/place.js').Place | null} place See `addPlace`.
+ * @property {boolean} isPlaceRead
  * @property {number | null} postponement In minutes, for "pushed back a week".
  * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
@@ -24,6 +25,7 @@ import { selectKeyword, selectPlace, selectTime } from './select.js';
  * @property {object | null} precedingQuestion See `findPrecedingQuestion`.
  * @property {string | null} description The item's detail, for a message that WhatsApp formatted.
  * @property {boolean} isAnswer Gives the time that the previous message asked for.
+ * @property {boolean} isLinked Is known to be about a candidate event.
  * @property {boolean} isEventCard Is a WhatsApp event or its cancellation notice, so `name` is exact.
  */
 
@@ -38,13 +40,14 @@ export function createBlankMention({ anchor, sentences, day, otherDays, keywords
     cues,
     passageCues,
     message: anchor.message,
-    terms: flatMapArray(sentences, ({ terms }) => terms),
+    terms: sentences.length === 1 ? anchor.terms : flatMapArray(sentences, ({ terms }) => terms),
     act: 'statement',
     keyword: null,
     name: null,
     date: null,
     time: null,
     place: null,
+    isPlaceRead: false,
     postponement: null,
     moveDirection: null,
     isDateOpen: false,
@@ -52,8 +55,15 @@ export function createBlankMention({ anchor, sentences, day, otherDays, keywords
     precedingQuestion: null,
     description: null,
     isAnswer: false,
+    isLinked: false,
     isEventCard: false,
   };
+}
+
+/** Reads the place of `mention`. That is costly, so for most mentions it waits until they prove to be about an event. */
+export function addPlace(mention, members) {
+  if (!mention.isPlaceRead) mention.place = selectPlace(mention, members);
+  mention.isPlaceRead = true;
 }
 
 /** @returns {Mention} */
@@ -68,7 +78,7 @@ export function createMention(passage, chat) {
   mention.time = selectTime(passage);
   mention.isDateOpen =
     (mention.keyword !== null || act === 'change') && !anchor.isQuestion && sentences.some(statesOpenDate);
-  if (day || act !== 'aside') mention.place = selectPlace(passage, mention.name, chat.members);
+  if (day && mention.keyword) addPlace(mention, chat.members);
   if (act === 'change' && !day) mention.postponement = findPostponement(message.text, anchor.tokens);
   if (act === 'change') mention.moveDirection = findMoveDirection(anchor);
   if (act === 'proposal') mention.responders = findResponders(message, chat);

@@ -22,7 +22,7 @@ const MAX_SENTENCE_COUNT = 80;
 const MAX_SENTENCE_LENGTH = 120;
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
-const UPDATE_CUES = ['confirmation', 'rescheduling', 'alteration', 'relocation', 'cancellation'];
+const UPDATE_CUES = new Set(['confirmation', 'rescheduling', 'alteration', 'relocation', 'cancellation']);
 
 function describeSentences(sentences) {
   let paragraphIndex = 0;
@@ -44,22 +44,30 @@ function isDayOfReport({ day, sentence }, nextEntry) {
 /** Returns the entries on one side of `anchor`, up to another day or the end of the paragraph. `step` is 1 or -1. */
 function listNeighbours(anchor, entries, step) {
   const neighbours = [];
+  // An invitation often has its name in a paragraph of its own, above the date.
+  let mayBeHeading = step === -1 && anchor.keywords.length === 0;
   while (neighbours.length < MAX_SENTENCE_DISTANCE) {
     const index = anchor.index + step * (neighbours.length + 1);
     if (index < 0 || index >= entries.length) break;
     const entry = entries[index];
     if (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? '')) break;
-    // An invitation often has its name in a paragraph of its own, above the date.
-    const mayBeHeading = step === -1 && [anchor, ...neighbours].every(({ keywords }) => keywords.length === 0);
     if (entry.paragraphIndex !== anchor.paragraphIndex && !mayBeHeading) break;
     neighbours.push(entry);
+    mayBeHeading &&= entry.keywords.length === 0;
   }
   return neighbours;
 }
 
+/** Returns `anchor` and its neighbours, nearest first. */
+function listPassageEntries(anchor, entries) {
+  if (entries.length === 1) return entries;
+  return [anchor]
+    .concat(listNeighbours(anchor, entries, -1), listNeighbours(anchor, entries, 1))
+    .sort((left, right) => Math.abs(left.index - anchor.index) - Math.abs(right.index - anchor.index));
+}
+
 function createPassage(anchor, entries) {
-  const passageEntries = [anchor, ...listNeighbours(anchor, entries, -1), ...listNeighbours(anchor, entries, 1)];
-  passageEntries.sort((left, right) => Math.abs(left.index - anchor.index) - Math.abs(right.index - anchor.index));
+  const passageEntries = listPassageEntries(anchor, entries);
   const nearbyEntries = entries.slice(Math.max(anchor.index - 1, 0), anchor.index + 2);
   const nearbyDates = flatMapArray(nearbyEntries, ({ sentence }) => sentence.dates);
   return {
@@ -69,18 +77,14 @@ function createPassage(anchor, entries) {
     otherDays: nearbyDates.filter((date) => date.hasDay && date !== anchor.day),
     keywords: flatMapArray(passageEntries, ({ keywords }) => keywords),
     cues: anchor.cues,
-    passageCues:
-      passageEntries.length === 1 ? anchor.cues : new Set(flatMapArray(passageEntries, ({ cues }) => [...cues])),
+    passageCues: passageEntries.reduce((all, { cues }) => (cues.isSubsetOf(all) ? all : all.union(cues)), anchor.cues),
   };
 }
 
 /** Tells whether a sentence without a day may still add to an event: "the party", "7pm", "Cafeteria it is". */
 function mayAddDetails({ sentence, keywords, cues }) {
-  return (
-    keywords.length > 0 ||
-    sentence.dates.some(({ kind }) => kind === 'time') ||
-    UPDATE_CUES.some((cue) => cues.has(cue))
-  );
+  if (keywords.length > 0 || sentence.dates.some(({ kind }) => kind === 'time')) return true;
+  return !cues.isDisjointFrom(UPDATE_CUES);
 }
 
 /** Most sentences with nothing but "today" or "tomorrow" are chatter. */

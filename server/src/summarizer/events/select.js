@@ -63,7 +63,7 @@ function isNewVenue({ isDestination, sentence, startOffset }) {
   return hasChangeCue(precedingTokens.slice(-MAX_VERB_TO_VENUE_DISTANCE));
 }
 
-export function selectPlace({ sentences, anchor }, name, members) {
+export function selectPlace({ sentences, anchor, name }, members) {
   const places = flatMapArray(sentences, (sentence) => findPlaces(sentence, members)).filter(
     (place) => !name?.text.startsWith(place.text),
   );

@@ -52,7 +52,7 @@ function createStructuredMention(message, nameText, fields) {
   const name = nameText && { text: nameText, isBare: false, terms, modifierTerms: terms };
   return Object.assign(
     createBlankMention(passage),
-    { terms, keyword: keywords[0] ?? null, name, description: '' },
+    { terms, keyword: keywords[0] ?? null, name, description: '', isPlaceRead: true },
     fields,
   );
 }

@@ -38,29 +38,28 @@ function ratePrepositionalPlace(preposition, words, followsDate) {
 }
 
 /** Matches "in the main hall" and "at Jump Barn". */
-export function matchPrepositionalPlace(clause, index) {
+function matchPrepositionalPlace(clause, index) {
   const { tokens } = clause;
   const preposition = tokens[index];
-  if (!PREPOSITIONS.has(preposition.normalized) && !preposition.separator.includes('@ ')) return null;
   const words = readNounPhrase(tokens, index + 1);
   const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));
   return confidence && createPlace(clause, words, confidence, { isDestination: preposition.normalized === 'to' });
 }
 
 /** Matches the name in "the new venue is The Orangery". */
-export function matchPredicativePlace(clause, index) {
+function matchPredicativePlace(clause, index) {
   const { tokens } = clause;
-  if (tokens[index].normalized !== 'is' || !VENUE_SUBJECTS.includes(tokens[index - 1]?.normalized)) return null;
+  if (!VENUE_SUBJECTS.includes(tokens[index - 1]?.normalized)) return null;
   const words = readNounPhrase(tokens, index + 1);
   const isPlace = words.some(isCapitalized) || hasVenueNoun(words);
   return isPlace ? createPlace(clause, words, CONFIDENCE.LABELLED, { isDestination: true }) : null;
 }
 
 /** Matches a proper name with a venue noun after a verb: "leaves Ventry pier". */
-export function matchNamedVenue(clause, index) {
+function matchNamedVenue(clause, index) {
   const { tokens } = clause;
-  const verb = index > 0 ? tokens[index - 1] : null;
-  if (!verb?.term || !isCapitalized(tokens[index]) || !VERB_ENDING.test(verb.normalized)) return null;
+  const verb = tokens[index - 1];
+  if (!verb.term || !VERB_ENDING.test(verb.normalized)) return null;
   const words = readNounPhrase(tokens, index);
   return hasVenueNoun(words.slice(1)) ? createPlace(clause, words, CONFIDENCE.LIKELY) : null;
 }
@@ -82,11 +81,20 @@ function rateBarePlace({ tokens, sentence }, words, hasArticle) {
 }
 
 /** Matches a place without a preposition, after a comma or a date: "16th, 8pm, the Plough". */
-export function matchBarePlace(clause, index) {
+function matchBarePlace(clause, index) {
   const { tokens } = clause;
-  if (index > 0 && !tokens[index - 1].date) return null;
   const words = readNounPhrase(tokens, index);
   if (words.length === 0 || words[0].verbs.some((verb) => verb.tense !== 'base')) return null;
   const confidence = rateBarePlace(clause, words, words[0] !== tokens[index]);
   return confidence && createPlace(clause, words, confidence);
+}
+
+/** Returns the Place that `clause.tokens[index]` starts or introduces, or null. */
+export function matchPlaceAt(clause, index) {
+  const token = clause.tokens[index];
+  if (PREPOSITIONS.has(token.normalized) || token.separator.includes('@ '))
+    return matchPrepositionalPlace(clause, index);
+  if (index === 0 || clause.tokens[index - 1].date) return token.date ? null : matchBarePlace(clause, index);
+  if (token.normalized === 'is') return matchPredicativePlace(clause, index);
+  return isCapitalized(token) ? matchNamedVenue(clause, index) : null;
 }

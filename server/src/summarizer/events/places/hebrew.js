@@ -46,7 +46,7 @@ function readNounPhrase(tokens, start, nounEnd) {
 }
 
 /** Matches "אצל סבתא", "על הגג" and "ליד השער". */
-export function matchPrepositionalPlace(clause, index) {
+function matchPrepositionalPlace(clause, index) {
   const { tokens } = clause;
   const { normalized } = tokens[index];
   const isHost = normalized === HOST_PREPOSITION;
@@ -56,10 +56,9 @@ export function matchPrepositionalPlace(clause, index) {
 }
 
 /** Matches "בלובי", a place that stands alone ("ברביעי, אולם רמז"), and a starting point ("בשבע מרחבת המתנ״ס"). */
-export function matchVenue(clause, index) {
+function matchVenue(clause, index, venue) {
   const { tokens, sentence } = clause;
-  const venue = tokens[index].language === 'he' && isPlaceWord(tokens[index]) && matchVenueAt(tokens, index);
-  if (!venue) return null;
+  if (!isPlaceWord(tokens[index])) return null;
   const prefix = getMatchedPrefix(tokens[index], VENUE_NOUNS);
   const followsDate = Boolean(tokens[index - 1]?.date);
   const isAddress = sentence.index > 0 && tokens.at(-1).kind === 'number' && needsName(tokens[0]);
@@ -75,10 +74,10 @@ export function matchVenue(clause, index) {
 }
 
 /** Matches any word with the prefix ל after a verb of moving: "המסיבה עוברת למתבן". */
-export function matchUnlistedDestination(clause, index) {
+function matchUnlistedDestination(clause, index) {
   const { tokens } = clause;
   const token = tokens[index];
-  const isDestination = index > 0 && token.normalized.startsWith('ל') && isPlaceWord(token) && token.verbs.length === 0;
+  const isDestination = index > 0 && isPlaceWord(token) && token.verbs.length === 0;
   if (!isDestination || !MOVING_VERBS.includes(tokens[index - 1].normalized)) return null;
   return createPlace(clause, readNounPhrase(tokens, index, index + 1), CONFIDENCE.GUESSED, {
     prefix: 'ל',
@@ -87,11 +86,10 @@ export function matchUnlistedDestination(clause, index) {
 }
 
 /** Matches any other word with the prefix ב, beside a date or after a booking. */
-export function matchUnlistedPlace(clause, index) {
+function matchUnlistedPlace(clause, index) {
   const { tokens } = clause;
   const token = tokens[index];
-  const isLocative = token.normalized.startsWith(LOCATIVE_PREFIX) && token.forms.length > 1;
-  if (!isLocative || !isPlaceWord(token) || token.verbs.length > 0 || matchVenueAt(tokens, index)) return null;
+  if (token.forms.length === 1 || !isPlaceWord(token) || token.verbs.length > 0) return null;
   const previous = tokens[index - 1];
   const followsBooking = BOOKING_NOUNS.includes(previous?.normalized);
   if (!followsBooking && !previous?.date && !tokens[index + 1]?.date) return null;
@@ -100,4 +98,15 @@ export function matchUnlistedPlace(clause, index) {
   const words = isRestOfClause ? tokens.slice(index) : readNounPhrase(tokens, index, index + 1);
   const confidence = followsBooking || previous?.date ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
   return createPlace(clause, words, confidence, { prefix: LOCATIVE_PREFIX });
+}
+
+/** Returns the Place that `clause.tokens[index]` starts, or null. */
+export function matchPlaceAt(clause, index) {
+  const { date, isStopWord, language, normalized } = clause.tokens[index];
+  if (date || language !== 'he') return null;
+  if (isStopWord || NEARBY_PREPOSITIONS.includes(normalized)) return matchPrepositionalPlace(clause, index);
+  const venue = matchVenueAt(clause.tokens, index);
+  if (venue) return matchVenue(clause, index, venue);
+  if (normalized.startsWith(LOCATIVE_PREFIX)) return matchUnlistedPlace(clause, index);
+  return normalized.startsWith('ל') ? matchUnlistedDestination(clause, index) : null;
 }

@@ -1,12 +1,13 @@
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
-import { compilePhrases, matchPhraseAt } from '../../text/phrases.js';
+import { compilePhrases, findPhrase } from '../../text/phrases.js';
 import * as english from './english.js';
 import * as hebrew from './hebrew.js';
 import { CONFIDENCE, createPlace } from './place.js';
 
 const ADDRESS_SEPARATOR = /^(?:,? (?:(?:in|on|at|by|near|behind) (?:the )?|(?:של[הו] )?ב)?)?$/;
 const LOCATION_PIN = '📍';
+const LABEL_SIGN = /:|📍/u;
 const MAX_LABELLED_PLACE_LENGTH = 10;
 
 const OWN_HOME = compilePhrases([...en.OWN_HOME, ...he.OWN_HOME]);
@@ -16,6 +17,7 @@ const isLabel = (token) => LABELS.has(token.normalized) && token.separator.inclu
 
 /** Matches "Venue: …" and "📍 …", which run to the end of the sentence. */
 function matchLabelledPlace(sentence) {
+  if (!LABEL_SIGN.test(sentence.text)) return null;
   const start = sentence.tokens.findLastIndex((token) => token.text === LOCATION_PIN || isLabel(token)) + 1;
   if (start === 0) return null;
   const rest = sentence.tokens.slice(start, start + MAX_LABELLED_PLACE_LENGTH);
@@ -25,32 +27,15 @@ function matchLabelledPlace(sentence) {
 }
 
 /** Matches "at ours" and "אצלי". */
-function matchOwnHome(clause, index, members) {
-  const match = matchPhraseAt(clause.tokens, index, OWN_HOME);
-  if (!match || (index > 0 && clause.tokens[index].normalized === 'ours' && !clause.tokens[index - 1].date))
-    return null;
+function findOwnHome(clause, members) {
+  const match = findPhrase(clause.tokens, OWN_HOME);
+  if (!match) return null;
+  const { start, end } = match;
+  if (start > 0 && clause.tokens[start].normalized === 'ours' && !clause.tokens[start - 1].date) return null;
   const { sender } = clause.message;
-  const place = createPlace(clause, clause.tokens.slice(index, match.end), CONFIDENCE.LIKELY);
+  const place = createPlace(clause, clause.tokens.slice(start, end), CONFIDENCE.LIKELY);
   return { ...place, host: members.getFirstName(sender) ?? sender };
 }
-
-// Each is (clause, token index, members) → Place or null.
-const MATCHERS_BY_LANGUAGE = {
-  en: [
-    matchOwnHome,
-    english.matchPrepositionalPlace,
-    english.matchPredicativePlace,
-    english.matchNamedVenue,
-    english.matchBarePlace,
-  ],
-  he: [
-    matchOwnHome,
-    hebrew.matchPrepositionalPlace,
-    hebrew.matchVenue,
-    hebrew.matchUnlistedDestination,
-    hebrew.matchUnlistedPlace,
-  ],
-};
 
 /** Joins the parts of an address: "Bella Bridal on King Street", "אצלי, דירה 7". `places` are in text order. */
 function joinAdjacentPlaces(places, { text }) {
@@ -75,13 +60,15 @@ export function findPlaces(sentence, members) {
   if (labelledPlace) return [labelledPlace];
   const places = [];
   for (const clause of sentence.clauses) {
+    const { matchPlaceAt } = clause.language === 'he' ? hebrew : english;
+    const ownHome = findOwnHome(clause, members);
+    if (ownHome) places.push(ownHome);
     for (let index = 0; index < clause.tokens.length; index++) {
-      for (const matchPlace of MATCHERS_BY_LANGUAGE[clause.language]) {
-        const place = matchPlace(clause, index, members);
-        if (place) places.push(place);
-      }
+      const place = matchPlaceAt(clause, index);
+      if (place) places.push(place);
     }
   }
+  if (places.length < 2) return places;
   places.sort((left, right) => left.startOffset - right.startOffset);
   return joinAdjacentPlaces(places, sentence.message);
 }
