@@ -73,13 +73,13 @@ describe('title and place', () => {
       'Bella Bridal on King Street',
     ],
     ['Committee meeting on the 10th at 8pm at mine', 'Committee meeting', 'At mine (Dana)'],
-    ['The hackathon will be on 14 Nov at 10am in the library', 'Hackathon at the library', 'Library'],
-    ['The pool will be closed on 16 November', 'Pool will be closed', null],
+    ['The hackathon will be on 14 Nov at 10am in the library', 'Hackathon in the library', 'Library'],
+    ['The pool will be closed on 16 November', 'Pool closed', null],
     ['Harvest supper\nWhen: 14 Nov, 7pm\nWhere: Old Mill, Bridge End', 'Harvest supper', 'Old Mill, Bridge End'],
     ['מוזמנים למסיבת חנוכה ביום שלישי 8.12 ב-17:00 באולם הספורט', 'מסיבת חנוכה', 'אולם הספורט'],
     ['נצא לטיול השנתי ב-17.11 ב-8:00', 'הטיול השנתי', null],
     ['ישיבת ועד ביום שני ב-20:30 אצלי', 'ישיבת ועד', 'אצלי (Dana)'],
-    ['לאבא יש תור לקרדיולוג ב-18.11 ב-10:40 בבילינסון', 'תור לקרדיולוג', 'בילינסון'],
+    ['לאבא יש תור לקרדיולוג ב-18.11 ב-10:40 בבילינסון', 'תור לקרדיולוג של אבא', 'בילינסון'],
     ['נפגשים בשבת ב-10:00 בפארק הירקון', 'מפגש בפארק הירקון', 'פארק הירקון'],
   ];
   for (const [text, title, place] of rows) {
@@ -133,14 +133,14 @@ describe('a plainly worded chat', () => {
     [['The end of year show is on 15 Dec at 6pm'], 'End of year show', '2026-12-15T18:00'],
     [['המעלית לא תעבוד מחר בין 8:00 ל-14:00'], 'המעלית לא תעבוד', '2026-11-04T08:00'],
     [[['דנה', 'שישי אצלנו ב7']], 'מפגש אצל דנה', '2026-11-06T19:00'],
-    [['ביום שלישי 10.11 שוטפים את החניון', 'השטיפה נדחתה לחמישי'], 'שטיפה', '2026-11-12'],
+    [['ביום שלישי 10.11 שוטפים את החניון', 'השטיפה נדחתה לחמישי'], 'שטיפת החניון', '2026-11-12'],
     [['ביום ראשון אין גן'], 'אין גן', '2026-11-08'],
     [['What time does the game start on Saturday?', ['Tom', '10am']], 'Game', '2026-11-07T10:00'],
     [['באיזו שעה המשחק בשבת?', ['תום', 'ב-10 בבוקר']], 'משחק', '2026-11-07T10:00'],
     [['is the nursery closed at all?', ['Tom', 'Yep closed on 6 December']], 'Nursery closed', '2026-12-06'],
     [['פיקניק בשבת ב-12:00 בפארק הלאומי'], 'פיקניק בפארק הלאומי', '2026-11-07T12:00'],
     [['בואו ניפגש ביום חמישי ב-18:00 בקפה לנדוור'], 'מפגש בקפה לנדוור', '2026-11-05T18:00'],
-    [['Xray is good. They want him back there 26 Jan at 11.15'], 'Xray: They want him back there', '2027-01-26T11:15'],
+    [['Xray is good. They want him back there 26 Jan at 11.15'], 'Follow-up appointment', '2027-01-26T11:15'],
   ];
   for (const [lines, title, startAt] of CASES) {
     test(`"${lines[0]}" gives "${title}"`, () => {

@@ -6,8 +6,14 @@ import { followsRescheduling } from './surroundings.js';
 function parseAmount(first) {
   const weekShift = parseWeek(first)?.week.shift;
   if (weekShift > 0) return { count: weekShift, unit: 'week' };
-  const { to, within, the, nonDatePrefix } = first.previous.tags;
-  return first.token.date || to || within || the || nonDatePrefix ? null : parseDuration(first);
+  const { to, within, the, same, nonDatePrefix } = first.previous.tags;
+  return first.token.date || to || within || the || same || nonDatePrefix ? null : parseDuration(first);
+}
+
+/** Parses "half an hour later" or "שעה קודם". */
+function parseComparison(first) {
+  const duration = parseDuration(first);
+  return duration?.last.next.tags.laterTime || duration?.last.next.tags.earlier ? duration : null;
 }
 
 /**
@@ -16,7 +22,8 @@ function parseAmount(first) {
  */
 export function findPostponement(text, tokens) {
   const lexemes = createLexemes(text, tokens);
-  const duration = lexemes.filter(followsRescheduling).map(parseAmount).find(Boolean);
+  const duration =
+    lexemes.filter(followsRescheduling).map(parseAmount).find(Boolean) ?? lexemes.map(parseComparison).find(Boolean);
   const minuteCount = duration && countMinutes(duration);
   if (!minuteCount) return null;
   return lexemes.some((lexeme) => lexeme.tags.earlier) ? -minuteCount : minuteCount;

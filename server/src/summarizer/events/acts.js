@@ -1,10 +1,16 @@
 import { getTime } from '../dates/wall-clock.js';
+import * as enCues from '../languages/en/event-cues.js';
 import * as en from '../languages/en/event-names.js';
+import * as heCues from '../languages/he/event-cues.js';
 import * as he from '../languages/he/event-names.js';
 import { opensWithInversion } from '../questions/inversion.js';
-import { compileBilingualPhrases, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
-import { findCues } from './cues.js';
+import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
+import { findCues, findLeadingCues, hasChangeCue, isPlanQuestioned } from './cues.js';
+import { isNameWord, MAX_MODIFIER_COUNT } from './names/name-words.js';
+import { extendRight } from './words.js';
 
+const WITHDRAWAL_VERBS = compileBilingualPhrases(enCues.WITHDRAWAL_VERBS, heCues.WITHDRAWAL_VERBS);
+const NEGATIONS = new Set([...enCues.VERB_NEGATIONS, ...heCues.VERB_NEGATIONS]);
 const ACCESSORY_MARKERS = compileBilingualPhrases(en.ACCESSORY_MARKERS, he.ACCESSORY_MARKERS);
 const EVENT_ASPECTS = compileBilingualPhrases(en.EVENT_ASPECTS, he.EVENT_ASPECTS, { allowPrefixes: true });
 
@@ -12,7 +18,7 @@ const EVENT_ASPECTS = compileBilingualPhrases(en.EVENT_ASPECTS, he.EVENT_ASPECTS
 function isMarkedAsNew(token, index, tokens) {
   if (!token.date) return false;
   const [previous, next] = [tokens[index - 1]?.normalized, tokens[index + 1]?.normalized];
-  if (previous === 'now' || next === 'now') return true;
+  if (previous === 'now' || next === 'now' || next === 'actually') return true;
   const isLoneTime = getTime(token.date.value) !== null && !token.date.endValue && token.date.kind !== 'calendar';
   return isLoneTime && token.kind === 'number' && (previous === 'ל' || (previous === 'to' && !tokens[index - 1].date));
 }
@@ -23,13 +29,35 @@ function isMovedToDate({ clause: { tokens }, end }) {
   return Boolean(verb?.term && preposition?.normalized === 'to' && object?.date);
 }
 
-function isChange({ anchor, sentences, keywords, cues, passageCues }) {
+function isChange({ anchor, sentences, keywords, day, bareHour, cues, passageCues }) {
   if (passageCues.has('rescheduling')) return true;
   if (sentences.some(({ dates }) => dates.some((date) => date.isRejected))) return true;
   if (keywords.some(isMovedToDate)) return true;
+  const isAlteredBesideAnchor = ({ clause }) => clause.sentence !== anchor && hasChangeCue(clause.tokens);
+  if (passageCues.has('alteration') && keywords.some(isAlteredBesideAnchor)) return true;
   return (
-    !cues.has('task') && (cues.has('alteration') || (anchor.dates.length > 0 && anchor.tokens.some(isMarkedAsNew)))
+    !cues.has('task') &&
+    (cues.has('alteration') ||
+      (bareHour !== null && !day) ||
+      (anchor.dates.length > 0 && anchor.tokens.some(isMarkedAsNew)))
   );
+}
+
+/** Matches "let's skip the barbecue", "מוותרים על הפיקניק" and "forget it", but not "let's skip the cake". */
+function isWithdrawal({ anchor, keywords }) {
+  return anchor.clauses.some((clause) => {
+    const verb = findPhrase(clause.tokens, WITHDRAWAL_VERBS);
+    if (!verb || NEGATIONS.has(clause.tokens[verb.start - 1]?.normalized)) return false;
+    const objectIndex = clause.tokens.findIndex((token, index) => index >= verb.end && token.term !== null);
+    if (objectIndex === -1) return true;
+    const objectEnd =
+      clause.language === 'he'
+        ? objectIndex + 1
+        : extendRight(clause.tokens, objectIndex + 1, MAX_MODIFIER_COUNT, isNameWord);
+    return keywords.some(
+      (keyword) => keyword.clause === clause && keyword.start < objectEnd && keyword.end >= objectEnd,
+    );
+  });
 }
 
 function isCancellation({ anchor, keywords, cues }) {
@@ -41,12 +69,9 @@ function isConditional({ clauses }) {
   return findCues(clauses[0].tokens).has('hypothetical');
 }
 
-/** An excuse after the date does not count: "rehearsal at 8:45, I have bedtime first". */
-function isAside({ clauses, dates }, cues) {
-  const hasAsideCue = (labels) => labels.has('task') || labels.has('personal');
-  if (!hasAsideCue(cues) || dates.length === 0) return hasAsideCue(cues);
-  const dateClauseIndex = clauses.findLastIndex((clause) => clause.dates.length > 0);
-  return clauses.slice(0, dateClauseIndex + 1).some(({ tokens }) => hasAsideCue(findCues(tokens)));
+function isAside(anchor, cues) {
+  const leadingCues = findLeadingCues(anchor, cues);
+  return leadingCues.has('task') || leadingCues.has('personal');
 }
 
 /** Matches "the payment for the trip" and "העוגה למסיבה", where what moves or is cancelled is not the event. */
@@ -58,19 +83,25 @@ function isAboutAccessory({ clause: { tokens }, start, prefix }) {
 
 function isEventUnaffected({ anchor, keywords, cues }) {
   const isOnlyAccessory = keywords.length > 0 && keywords.every(isAboutAccessory);
-  return isOnlyAccessory || cues.has('denial') || isConditional(anchor);
+  // The comma of "לא, נדחתה" ends the negation.
+  const isDenied = cues.has('denial') && anchor.clauses.some(({ tokens }) => findCues(tokens).has('denial'));
+  return isOnlyAccessory || isDenied || isConditional(anchor);
 }
+
+export const isCalledOff = (act) => act === 'cancellation' || act === 'withdrawal';
 
 /**
  * Tells what `passage` does. An aside is about a task, the writer's own plans or what might happen.
- * @returns {'proposal' | 'cancellation' | 'change' | 'aside' | 'statement'}
+ * A withdrawal cancels an event only if it comes from its organizer.
+ * @returns {'proposal' | 'cancellation' | 'withdrawal' | 'change' | 'aside' | 'statement'}
  */
 export function classifyAct(passage) {
   const { anchor, cues } = passage;
   const isConfirmed = cues.has('confirmation');
-  const isTentative = anchor.isQuestion || opensWithInversion(anchor.tokens) || cues.has('proposal');
+  const isTentative = isPlanQuestioned(anchor) || opensWithInversion(anchor.tokens) || cues.has('proposal');
   if (anchor.message.kind === 'poll' || (isTentative && !isConfirmed)) return 'proposal';
   if (isCancellation(passage)) return isEventUnaffected(passage) ? 'aside' : 'cancellation';
+  if (isWithdrawal(passage)) return isConditional(anchor) ? 'aside' : 'withdrawal';
   if (isChange(passage)) return isEventUnaffected(passage) ? 'aside' : 'change';
   return isAside(anchor, cues) && !isConfirmed ? 'aside' : 'statement';
 }

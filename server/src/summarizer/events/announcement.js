@@ -1,15 +1,23 @@
 import { flatMapArray } from '../text/collections.js';
 import { listPrecedingMessages } from './conversation.js';
+import { statesPrivatePlan } from './cues.js';
 import { isExplicitDay } from './days.js';
 import { createEvent } from './event-state.js';
 import { MIN_CANDIDATE_SCORE, scoreMention } from './evidence.js';
 import { addPlace } from './mentions.js';
+import { isOneWord } from './names/index.js';
+import { findClauseOf } from './times.js';
 
 const MAX_LEAD_IN_COUNT = 5;
+/** A day in a clause with more terms belongs to what those say. */
+const MAX_BARE_DATE_TERM_COUNT = 1;
 
 /** Matches "Are we doing the potluck?" before "12/12, 6pm". */
 function suppliesName(leadIn, mention) {
   if (mention.name || !mention.day || (!mention.time && mention.day.kind !== 'calendar')) return false;
+  if (mention.act === 'aside' || (mention.act === 'change' && !mention.time) || statesPrivatePlan(mention.anchor))
+    return false;
+  if (!mention.time && findClauseOf(mention.day, mention.message).terms.length > MAX_BARE_DATE_TERM_COUNT) return false;
   const { keyword, act, cues, message } = leadIn;
   if (!keyword || keyword.isBackground || keyword.isPredicate || keyword.category === 'unlisted') return false;
   const isPlan = act === 'statement' && (cues.has('announcement') || message.sender === mention.message.sender);
@@ -31,7 +39,8 @@ function suppliesNameAndDay({ keyword, day, anchor, message }, mention) {
 /** Matches "Is the pool closed?" before "Closed from Sunday", which omits its subject. */
 function suppliesSubject({ keyword, name }, mention) {
   return (
-    Boolean(mention.name?.isBare && mention.day) &&
+    Boolean(mention.name && mention.day) &&
+    isOneWord(mention.name) &&
     keyword?.concept === mention.keyword.concept &&
     keyword.isPredicate &&
     !name.isBare
@@ -48,8 +57,7 @@ function completeMention(mention, leadIn) {
 
 /** Matches "Movie night Friday?" before "yes!". A later message can then add the time. */
 function isAcceptedProposal({ keyword, responders }) {
-  if (!keyword || keyword.isBackground || keyword.category === 'unlisted' || !responders) return false;
-  return responders.accepting.length > 1 && responders.objecting.length === 0;
+  return Boolean(keyword && !keyword.isBackground && responders?.isAccepted);
 }
 
 /** A weekday with neither a name nor a time announces nothing. */

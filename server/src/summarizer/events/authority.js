@@ -1,10 +1,13 @@
 // Decides which mentions may change an event. Most are only about getting there or what to bring.
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates/wall-clock.js';
+import { flatMapArray } from '../text/collections.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
-import { findCues, hasChangeCue, isConclusion } from './cues.js';
+import { findCues, hasChangeCue, isConclusion, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDefinite } from './keywords.js';
+import { resolveNear } from './schedule.js';
+import { findClauseOf, findDateRole } from './times.js';
 
 const MAX_ONE_OFF_MOVE_DAYS = 21;
 /** Enough for the verb and the reason of an update. */
@@ -15,17 +18,13 @@ export function isFromOrganizer({ message }, event) {
 }
 
 /** Matches "can we do Saturday?" and "can we do 8 instead?" if the organizer accepts it, or asks and several accept. */
-function isAcceptedCounterProposal({ day, time, anchor, responders, message }, event) {
-  if (!responders) return false;
-  const { accepting, objecting } = responders;
+function isAcceptedCounterProposal({ day, time, responders, message }, event) {
+  if (!responders || !(day ?? time)) return false;
   const organizer = event.mentions[0].message.sender;
-  const isAccepted =
-    message.sender === organizer ? accepting.length > 1 && objecting.length === 0 : accepting.includes(organizer);
-  if (!isAccepted) return false;
-  const asksOnlyForDate = anchor.clauses.some(
-    ({ dates, terms, tokens }) => dates.includes(day ?? time) && terms.length <= Number(hasChangeCue(tokens)),
-  );
-  return asksOnlyForDate && isSameConversation(event.sources.at(-1).message, message);
+  if (message.sender === organizer ? !responders.isAccepted : !responders.accepting.includes(organizer)) return false;
+  const { terms, tokens } = findClauseOf(day ?? time, message);
+  const asksOnlyForDate = terms.length <= Number(hasChangeCue(tokens));
+  return asksOnlyForDate && (!day || isSameConversation(event.sources.at(-1).message, message));
 }
 
 /** "It's cancelled" and "make it 7" are about `event`, but "hoodies cancelled" and "quiet hours start at 10" are not. */
@@ -33,14 +32,20 @@ function hasOwnSubject(mention, event) {
   const { act, anchor, time, place } = mention;
   // From a guest, "kids are sick, have to cancel" is an excuse.
   const mayCancel = act === 'cancellation' && isFromOrganizer(mention, event);
-  const statesUpdate = ({ dates, tokens }) =>
-    dates.includes(time) ||
-    (mayCancel && findCues(tokens).has('cancellation')) ||
-    (place?.isDestination && hasChangeCue(tokens));
-  const clause = anchor.clauses.find(statesUpdate) ?? anchor;
+  const statesUpdate = (clause) =>
+    (time && findClauseOf(time, anchor.message) === clause) ||
+    (mayCancel && findCues(clause.tokens).has('cancellation')) ||
+    (place?.isDestination && hasChangeCue(clause.tokens));
+  const clause = flatMapArray(mention.sentences, ({ clauses }) => clauses).find(statesUpdate) ?? anchor;
   const knownTerms = [place, event.place, event.name].flatMap((known) => known?.terms ?? []);
   const ownTermCount = clause.terms.filter((term) => !knownTerms.includes(term)).length;
-  return ownTermCount > (act === 'cancellation' ? 1 : MAX_UPDATE_TERM_COUNT);
+  return ownTermCount > (act === 'cancellation' || time?.kind === 'bareHour' ? 1 : MAX_UPDATE_TERM_COUNT);
+}
+
+/** "Forget it" is about `event` only while that is a proposal under discussion. */
+function mayWithdraw(mention, event) {
+  if (mention.message.sender !== event.mentions[0].message.sender) return false;
+  return sharesConcept(mention, event) || mention.day !== null || event.isProposal;
 }
 
 /** Tells whether `mention`, which is about `event`, may set the fields that `event` lacks. */
@@ -49,6 +54,8 @@ export function mayUpdate(mention, event) {
   if (isEventCard || isAcceptedCounterProposal(mention, event)) return true;
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
+  if (act === 'withdrawal') return mayWithdraw(mention, event);
+  if (!isFromOrganizer(mention, event) && statesPrivatePlan(mention.keyword?.clause ?? mention.anchor)) return false;
   if (sharesConcept(mention, event)) return true;
   if (act === 'change' && mention.isDateOpen && isFromOrganizer(mention, event)) return true;
   if (!day && (event.isCancelled || hasOwnSubject(mention, event))) return false;
@@ -66,17 +73,19 @@ function isLaterStatementByOrganizer(mention, event) {
 
 /** Tells whether `mention` has `event` as the subject of its `date`: "the rehearsal is on Tuesday". */
 function isSubjectOf(date, { keyword, name, cues }, event) {
-  if (!keyword || keyword.concept !== event.keyword?.concept || cues.has('addition')) return false;
+  if (!keyword || !event.name || cues.has('addition')) return false;
+  const isShortName = keyword.category === 'unlisted' && event.name.terms.includes(keyword.concept);
+  if (keyword.concept !== event.keyword?.concept && !isShortName) return false;
   const hasSameName = name.modifierTerms.every((term) => event.name.modifierTerms.includes(term));
   return hasSameName && !keyword.isBackground && keyword.clause.dates.some(({ value }) => value === date.value);
 }
 
 /** Tells whether `mention` announces `event` again for another day, which moves it without saying so. */
 function isReannouncement(mention, event) {
-  const { day, date, keyword, name, place, message } = mention;
+  const { day, keyword, name, place, message } = mention;
   const lastMessage = event.sources.at(-1).message;
   if (day.kind === 'relative' || lastMessage === message || !isSubjectOf(day, mention, event)) return false;
-  const dayDistance = Math.abs(countDaysBetween(event.date, date));
+  const dayDistance = Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date)));
   const hasOtherPlace = place && event.place && !place.terms.some((term) => event.place.terms.includes(term));
   if (keyword.category === 'occasion' && isExplicitDay(day) && !hasOtherPlace) {
     return dayDistance <= MAX_ONE_OFF_MOVE_DAYS && (!name.isBare || isDefinite(keyword));
@@ -117,12 +126,16 @@ export function mayChangeDay(mention, event) {
 
 /** Tells whether the time of `mention` replaces that of `event`. */
 export function mayChangeTime(mention, event) {
-  const { time, cues, anchor } = mention;
+  const { time, cues, anchor, message } = mention;
   if (mayChangeDay(mention, event) || cues.has('confirmation')) return true;
   if (mention.act === 'proposal') return isAcceptedCounterProposal(mention, event);
-  if (mention.act !== 'statement' || cues.has('sideTime')) return false;
-  if (cues.has('start') || isSubjectOf(time, mention, event)) return true;
-  return anchor.terms.length === 0 && isLaterStatementByOrganizer(mention, event);
+  const role = findDateRole(time, message);
+  if (mention.act !== 'statement' || role === 'arrival') return false;
+  if (cues.has('obstacle') && isConclusion(findClauseOf(time, message))) return true;
+  if (cues.has('start') || role === 'start' || isSubjectOf(time, mention, event)) return true;
+  // A reminder can list the time apart from the name: "Fair tomorrow! 12 o'clock in the hall".
+  const { terms } = mention.keyword?.concept === event.keyword?.concept ? findClauseOf(time, message) : anchor;
+  return terms.every((term) => mention.place?.terms.includes(term)) && isLaterStatementByOrganizer(mention, event);
 }
 
 /** Tells whether the place of `mention` replaces that of `event`. */
@@ -133,7 +146,7 @@ export function mayChangePlace(mention, event) {
   // In "we start at 10, Noa is at the dentist", the place belongs to the reason.
   const isInReason =
     clause && clause !== keyword?.clause && clause.dates.length === 0 && clause.terms.length > place.terms.length + 1;
-  const isRestated = day && clause === keyword?.clause && isSubjectOf(day, mention, event);
+  const isRestated = clause === keyword?.clause && (day ? isSubjectOf(day, mention, event) : cues.has('obstacle'));
   return (
     (place.isDestination || !isInReason) && (isRestated || mayChangeDay(mention, event) || cues.has('confirmation'))
   );

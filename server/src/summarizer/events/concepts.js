@@ -7,6 +7,11 @@ const GAME_CONCEPTS = [en.GAME_CONCEPT, he.GAME_CONCEPT];
 
 const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
 
+/** Matches a missing keyword, and one that fits any event: "meet", "יוצאים". */
+export function isGeneric(keyword) {
+  return !keyword || keyword.isBackground || (keyword.isPredicate && keyword.category === 'activity');
+}
+
 const isSport = (keyword) => SPORTS.has(keyword?.clause.tokens[keyword.start].normalized);
 
 function isNounOf(event, { concept, clause, end }) {

@@ -1,3 +1,4 @@
+import { getDate } from '../dates/wall-clock.js';
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
@@ -7,6 +8,7 @@ const MAX_CONVERSATION_MESSAGES = 10;
 /** Long enough for an evening's question to be answered the next morning. */
 const MAX_CONVERSATION_DELAY_MS = 16 * HOUR_MS;
 const MAX_REPLY_COUNT = 5;
+const MAX_CLASH_DISTANCE = 3;
 
 export function isSameConversation(earlierMessage, laterMessage) {
   return (
@@ -23,22 +25,54 @@ export function findPrecedingQuestion({ index, sender }, chat) {
   return { type: matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)?.label, hasSubject: sentence.terms.length > 0 };
 }
 
-/** Tells whether `message` follows a bare "Where?". */
-export function isAnswerAboutPlace(message, chat) {
+/** Returns 'time' if `message` follows a question about one, 'place' if it follows a bare "Where?", or else null. */
+export function findAskedDetail(message, chat) {
   const question = findPrecedingQuestion(message, chat);
-  return question?.type === 'place' && !question.hasSubject;
+  return question?.type === 'time' || (question?.type === 'place' && !question.hasSubject) ? question.type : null;
 }
 
-/** Returns `{ accepting, objecting }`: the members who agree or object right after `message`. */
+function listFollowingMessages(message, chat) {
+  return chat.messages
+    .slice(message.index + 1, message.index + 1 + MAX_REPLY_COUNT)
+    .filter((laterMessage) => isSameConversation(message, laterMessage));
+}
+
+/** Returns `{ sender, cues }` for each message that another member writes right after `message`. */
+function listReplies(message, chat) {
+  return listFollowingMessages(message, chat)
+    .filter(({ sender }) => sender !== message.sender)
+    .map(({ sender, tokens }) => ({ sender, cues: findReplyCues(tokens) }));
+}
+
+/** Returns `{ accepting, objecting, isAccepted }`: who agrees or objects right after `message`, and the outcome. */
 export function findResponders(message, chat) {
-  const responders = { accepting: [], objecting: [] };
-  for (const reply of chat.messages.slice(message.index + 1, message.index + 1 + MAX_REPLY_COUNT)) {
-    if (reply.sender === message.sender || !isSameConversation(message, reply)) continue;
-    const cues = findReplyCues(reply.tokens);
-    if (cues.has('objection')) responders.objecting.push(reply.sender);
-    else if (cues.has('agreement')) responders.accepting.push(reply.sender);
+  const accepting = [];
+  const objecting = [];
+  for (const { sender, cues } of listReplies(message, chat)) {
+    if (cues.has('objection')) objecting.push(sender);
+    else if (cues.has('agreement')) accepting.push(sender);
   }
-  return responders;
+  // One acceptance is enough if the proposer takes it as settled: "Great".
+  const isAcknowledged = ({ sender, tokens }) => sender === message.sender && findReplyCues(tokens).has('agreement');
+  const isSupported =
+    accepting.length > 1 ||
+    (accepting.length === 1 && listFollowingMessages(message, chat).slice(1).some(isAcknowledged));
+  return { accepting, objecting, isAccepted: isSupported && objecting.length === 0 };
+}
+
+/** Members say "enjoy!" of a plan that they have no part in. */
+export function isWishedWell(message, chat) {
+  return listReplies(message, chat).some(({ cues }) => cues.has('wish'));
+}
+
+/** Tells whether another member named the date of `day` just before `message`. */
+export function repeatsDay(day, message, chat) {
+  return listPrecedingMessages(message, chat)
+    .slice(-MAX_CLASH_DISTANCE)
+    .some(
+      ({ sender, dates }) =>
+        sender !== message.sender && dates.some(({ value }) => getDate(value) === getDate(day.value)),
+    );
 }
 
 /** Returns the earlier messages of the conversation that `message` belongs to. */

@@ -1,13 +1,15 @@
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { collectLabels } from '../text/cue-tables.js';
-import { compileBilingualPhrases, findPhrase, hasPhrase } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 
 const CUES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
 const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
 const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS, { allowPrefixes: true });
 const PRIVATE_PLAN_CUES = compileBilingualPhrases(en.PRIVATE_PLAN_CUES, he.PRIVATE_PLAN_CUES);
+const FOLLOW_UP_QUESTIONS = compileBilingualPhrases(en.FOLLOW_UP_QUESTIONS, he.FOLLOW_UP_QUESTIONS);
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
+const ONE_WORD_ACCEPTANCES = [...en.ONE_WORD_ACCEPTANCES, ...he.ONE_WORD_ACCEPTANCES];
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 
 const MAX_SETTLING_WORD_COUNT = 3;
@@ -17,9 +19,27 @@ export function findCues(tokens) {
   return collectLabels(tokens, CUES);
 }
 
+/**
+ * Returns those of the `cues` of `sentence` that are not in a clause after its last date. Such a clause is a remark
+ * on the plan: "rehearsal at 8:45, I have bedtime first".
+ */
+export function findLeadingCues({ clauses, tokens }, cues) {
+  const nextIndex = cues.size > 0 ? clauses.findLastIndex(({ dates }) => dates.length > 0) + 1 : 0;
+  if (nextIndex === 0 || nextIndex === clauses.length) return cues;
+  return findCues(tokens.slice(0, tokens.indexOf(clauses[nextIndex].tokens[0])));
+}
+
+/** Matches "Picnic on Sunday?", but not "The scan is on Monday, who can drive?". */
+export function isPlanQuestioned({ isQuestion, clauses }) {
+  if (!isQuestion) return false;
+  const { index, tokens, dates } = clauses.find((clause) => clause.isQuestion) ?? clauses[0];
+  return index === 0 || dates.length > 0 || !matchPhraseAt(tokens, 0, FOLLOW_UP_QUESTIONS);
+}
+
 /** Returns the set of keys of EVENT_REPLIES that occur in `tokens`. */
 export function findReplyCues(tokens) {
-  return collectLabels(tokens, REPLIES);
+  const isAcceptance = tokens.length === 1 && ONE_WORD_ACCEPTANCES.includes(tokens[0].normalized);
+  return isAcceptance ? new Set(['agreement']) : collectLabels(tokens, REPLIES);
 }
 
 /** Tells whether `sentence` says that a date is still to be set: "date to follow", "עוד אין תאריך". */

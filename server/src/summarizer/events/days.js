@@ -22,7 +22,8 @@ export const isVagueDay = ({ kind }) => kind === 'period' || kind === 'holiday' 
 export function isStartDate(date, message) {
   const isMomentsAway =
     date.kind === 'duration' && getTime(date.value) !== null && getDate(date.value) === getDate(message.sentAt);
-  if (isMomentsAway) return false;
+  const isPostponement = date.kind === 'duration' && message.text.endsWith('later', date.endOffset);
+  if (isMomentsAway || isPostponement) return false;
   return !date.isDeadline && !date.isRejected && getDate(date.value) >= getDate(message.sentAt);
 }
 

@@ -25,7 +25,7 @@ const updateFields = (event, mention) => FIELD_UPDATES.filter((update) => update
 /** Takes from `mention` what `event` lacks and what `mention` changes. */
 export function applyMention(event, mention) {
   const isChanged = withdrawEvent(event, mention) || updateFields(event, mention);
-  const isConfirmation = event.isProposal && mention.act !== 'proposal';
+  const isConfirmation = event.isProposal && mention.act !== 'proposal' && !event.isCancelled;
   if (isConfirmation) event.isProposal = false;
   if (mention.day || mention.time || isChanged) {
     event.score = Math.max(event.score, scoreMention({ ...mention, keyword: mention.keyword ?? event.keyword }));

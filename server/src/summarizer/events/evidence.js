@@ -1,7 +1,11 @@
 import { getDate } from '../dates/wall-clock.js';
 import { sumWeights } from '../text/model.js';
-import { findCues, statesPrivatePlan } from './cues.js';
+import { collectTerms } from '../text/spans.js';
+import { isWishedWell } from './conversation.js';
+import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
+import { isDisruptionPredicate } from './keywords.js';
+import { isContentWord } from './names/name-words.js';
 import { CONFIDENCE } from './places/place.js';
 
 /** A mention with this score starts a candidate, which must reach MIN_EVENT_SCORE by the end of the chat. */
@@ -15,7 +19,8 @@ const MENTION_WEIGHTS = {
   category: { occasion: 3, meeting: 3, disruption: 3, themed: 2, activity: 2, appointment: 1.5, unlisted: 1 },
   isNamedElsewhere: -0.5,
   isNameInBackground: -1.5,
-  isPlainStatement: 1.5,
+  plainStatement: { allDay: 1.5, timed: 1 },
+  owner: { elder: 1, other: -2 },
 
   hasExplicitDay: 2,
   hasQualifiedWeekday: 1.5,
@@ -38,37 +43,41 @@ const MENTION_WEIGHTS = {
   isHypothetical: -1,
   isPersonal: -1.5,
   isPrivatePlan: -3,
+  isComplaint: -1.5,
+  isClash: -2,
+  isWithdrawal: -3,
   isTask: -1.5,
   isPast: -1.5,
   isRoutine: -1.5,
   isJoke: -1,
+  isOnScreen: -3,
   hasLink: -0.5,
-  isBroadcast: -5,
+  isBroadcast: -6,
 };
 
 /** How the rest of the chat responds to a candidate. */
 const RESPONSE_WEIGHTS = {
   isNamedAgain: 0.5,
   isNamedByOthers: 0.5,
-  isCancelledByName: 0.5,
-  isAcceptedProposal: 1,
+  isCancelledByName: 1,
+  isWishedWell: -2.5,
+  isAcceptedProposal: 2,
   isUnansweredProposal: -2,
   isRejectedProposal: -10,
 };
 
-const isDisruptionPredicate = (keyword) => keyword?.category === 'disruption' && keyword.isPredicate;
-
-/** Matches a sentence of nothing but a name and a day: "The party is on Friday", "ביום ראשון אין גן". */
-function isPlainStatement({ act, anchor, keyword, name, day, time }) {
-  if (act !== 'statement' || !name || time || keyword.isBackground || !keyword.clause.dates.includes(day)) return false;
-  const hasQuestion = anchor.message.sentences.some((sentence) => sentence.isQuestion);
+/** Matches a clause of nothing but a name and a day: "The party is on Friday", "ביום ראשון אין גן". */
+function isPlainStatement({ act, anchor, keyword, name, day, place, cues }) {
+  if (act === 'proposal' || act === 'aside' || cues.has('personal') || cues.has('past')) return false;
+  if (!keyword || keyword.isBackground || keyword.prefix === 'ל') return false;
+  const { clause, category } = keyword;
+  if (!clause.dates.includes(day) || anchor.message.sentences.some(isPlanQuestioned)) return false;
   // A disruption usually comes with its reason: "The pool is closed on Friday because of a leak".
-  const statesDisruption = isDisruptionPredicate(keyword) && day.kind === 'weekday' && !name.isBare;
-  return (
-    !hasQuestion &&
-    anchor.dates.length === 1 &&
-    (statesDisruption || anchor.terms.every((term) => name.terms.includes(term)))
-  );
+  if (category === 'disruption' && !name.isBare && !isVagueDay(day)) return true;
+  // Any word can be an unlisted name, as in "All sorted, ready tomorrow at 2".
+  if (category === 'unlisted' && anchor.message.clauses.find(({ terms }) => terms.length > 0) !== clause) return false;
+  const terms = act === 'change' ? collectTerms(clause.tokens.filter(isContentWord)) : clause.terms;
+  return terms.length > 0 && terms.every((term) => name.terms.includes(term) || place?.terms.includes(term));
 }
 
 function describeName(mention) {
@@ -78,7 +87,8 @@ function describeName(mention) {
     category,
     isNamedElsewhere: clause.sentence !== mention.anchor,
     isNameInBackground: isBackground,
-    isPlainStatement: isPlainStatement(mention),
+    plainStatement: isPlainStatement(mention) && (mention.time ? 'timed' : 'allDay'),
+    owner: mention.name?.owner && (mention.name.owner.isElder ? 'elder' : 'other'),
   };
 }
 
@@ -97,7 +107,7 @@ function describeDetails({ day, time, place, message, isDateOpen }) {
 }
 
 /** In "saw it on Sunday" the weekday is the last one, although the date stage reads it as the next. */
-function isPastReport({ anchor, day, time, cues, keyword }) {
+function isPastReport({ anchor, day, time, keyword }, cues) {
   if (cues.has('past')) return true;
   // In "the pool is closed on Friday", the verb is a participle.
   if (isDisruptionPredicate(keyword)) return false;
@@ -113,7 +123,8 @@ function isBroadcast({ message, keyword }) {
 }
 
 function describeWording(mention) {
-  const { message, anchor, keyword, act, cues, passageCues } = mention;
+  const { message, anchor, keyword, act, passageCues } = mention;
+  const cues = findLeadingCues(anchor, mention.cues);
   return {
     isEventCard: mention.isEventCard,
     isAnswer: mention.isAnswer,
@@ -122,13 +133,17 @@ function describeWording(mention) {
     isConfirmed: passageCues.has('confirmation'),
     isChange: act === 'change',
     isCancellation: act === 'cancellation' && keyword !== null,
-    isQuestion: anchor.isQuestion,
+    isQuestion: isPlanQuestioned(anchor),
     isHypothetical: cues.has('hypothetical'),
     isPersonal: cues.has('personal'),
-    isPrivatePlan: act !== 'change' && !passageCues.has('invitation') && statesPrivatePlan(anchor),
+    isPrivatePlan: act !== 'change' && !mention.cues.has('invitation') && statesPrivatePlan(anchor),
+    isComplaint: act === 'statement' && passageCues.has('complaint'),
+    isClash: mention.isClash,
+    isWithdrawal: act === 'withdrawal',
     isTask: cues.has('task'),
-    isPast: isPastReport(mention),
+    isPast: isPastReport(mention, cues),
     isRoutine: cues.has('routine'),
+    isOnScreen: passageCues.has('screen') && !mention.place?.host && !passageCues.has('invitation'),
     isJoke: passageCues.has('joke'),
     hasLink: LINK.test(message.text),
     isBroadcast: isBroadcast(mention),
@@ -143,20 +158,25 @@ export function scoreMention(mention) {
   });
 }
 
+const countNetAgreement = ({ responders }) => responders && responders.accepting.length - responders.objecting.length;
+
 /** Returns the score of `event` once the whole chat has been read. */
-export function scoreEvent(event) {
+export function scoreEvent(event, chat) {
   const [announcement] = event.sources;
   const repeats = event.mentions.filter(
     ({ message, keywords }) =>
       message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
   );
-  const { responders } = event.sources.at(-1);
-  const netAgreement = event.isProposal ? responders.accepting.length - responders.objecting.length : null;
+  if (event.isProposal && event.isCancelled) return 0;
+  const netAgreement = event.isProposal ? countNetAgreement(event.sources.at(-1)) : null;
   const responseScore = sumWeights(RESPONSE_WEIGHTS, {
     isNamedAgain: repeats.length > 0,
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
-    isCancelledByName: repeats.some(({ act }) => act === 'cancellation'),
-    isAcceptedProposal: netAgreement > 1,
+    isCancelledByName: event.isCancelled && repeats.length > 0,
+    isWishedWell: !announcement.passageCues.has('invitation') && isWishedWell(announcement.message, chat),
+    isAcceptedProposal:
+      event.name !== null &&
+      event.sources.some((source) => source.responders?.isAccepted || countNetAgreement(source) > 1),
     isUnansweredProposal: netAgreement === 0,
     isRejectedProposal: netAgreement < 0,
   });

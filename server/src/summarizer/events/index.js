@@ -5,6 +5,6 @@ import { trackEvents } from './track.js';
 /** Returns the event items of `chat`, each in its final state. */
 export function extractEvents(chat) {
   return trackEvents(chat)
-    .filter((event) => scoreEvent(event) >= MIN_EVENT_SCORE)
-    .map(buildEventItem);
+    .filter((event) => scoreEvent(event, chat) >= MIN_EVENT_SCORE)
+    .map((event) => buildEventItem(event, chat));
 }

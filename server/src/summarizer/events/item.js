@@ -1,6 +1,7 @@
 import { MAX_PLACE_LENGTH } from '@tachles/common';
 import { addDays, createDateTime } from '../dates/wall-clock.js';
 import { buildItem, formatField } from '../text/build-item.js';
+import { isCalledOff } from './acts.js';
 import { buildTitle, toSentenceCase } from './title.js';
 
 const UNPUNCTUATED_END = /[\p{L}\d)]$/u;
@@ -27,7 +28,7 @@ function quoteMention(mention) {
 
 /** Starts at the last change, since what was written before it no longer holds. */
 function buildDetail({ sources }) {
-  const lastChangeIndex = sources.findLastIndex(({ act }) => act === 'change' || act === 'cancellation');
+  const lastChangeIndex = sources.findLastIndex(({ act }) => act === 'change' || isCalledOff(act));
   const typedSources = sources.slice(Math.max(lastChangeIndex, 0)).filter(({ message }) => message.kind !== 'poll');
   return [...new Set(typedSources.map((source) => source.description ?? quoteMention(source)))].join(' ');
 }
@@ -44,14 +45,15 @@ function getEndAt({ date, endDate, time }) {
 }
 
 /** Returns the digest item for the final EventState `event`. */
-export function buildEventItem(event) {
+export function buildEventItem(event, chat) {
   const { date, endDate, time, place } = event;
   const hasTime = date !== null && time !== null;
+  const { title, sentences } = buildTitle(event, chat);
   return buildItem({
     type: 'event',
-    title: buildTitle(event),
+    title,
     detail: buildDetail(event),
-    sources: event.sources.flatMap(listKeySentences),
+    sources: [...sentences, ...event.sources.flatMap(listKeySentences)],
     startAt: hasTime ? createDateTime(date, time.start) : date,
     endAt: hasTime && time.end !== null ? getEndAt(event) : endDate,
     allDay: date !== null && !hasTime,

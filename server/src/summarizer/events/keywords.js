@@ -7,12 +7,14 @@ import {
   compilePhrases,
   findPhrases,
   getMatchedPrefix,
+  matchPhraseAs,
+  matchPhraseAt,
   matchPhraseBefore,
 } from '../text/phrases.js';
 import { isConclusionWord } from './cues.js';
 import { isNameWord } from './names/name-words.js';
 import { matchVenueAt } from './places/place.js';
-import { isJoinedToNext } from './words.js';
+import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
 
 /**
  * The words that name or state an event.
@@ -28,7 +30,10 @@ import { isJoinedToNext } from './words.js';
  * @property {number} end Exclusive.
  */
 
+const CONTRACTION = /['’]s\b/;
 const MAX_PURPOSE_DISTANCE = 3;
+/** In "tickets for the show", the second noun is the event. */
+export const BOOKING_CONCEPTS = [...en.BOOKING_CONCEPTS, ...he.BOOKING_CONCEPTS];
 
 function listConcepts(table, isPredicate) {
   return Object.entries(table).flatMap(([category, entries]) =>
@@ -39,13 +44,16 @@ function listConcepts(table, isPredicate) {
 const CONCEPTS = new Map(
   [en, he].flatMap((tables) => [
     ...listConcepts(tables.EVENT_NOUNS, false),
+    ...listConcepts({ appointment: tables.PRACTITIONERS }, false),
     ...listConcepts(tables.EVENT_PREDICATES, true),
+    ...listConcepts({ disruption: tables.VISITORS }, true),
   ]),
 );
 /** The phrases of each concept, by that concept. */
 export const CONCEPT_PHRASES = Object.fromEntries([...CONCEPTS.keys()].map((concept) => [concept, [concept]]));
 const KEYWORDS = compilePhrases(CONCEPT_PHRASES, { allowPrefixes: true });
 const BACKGROUND_MARKERS = compileBilingualPhrases(enNames.BACKGROUND_MARKERS, heNames.BACKGROUND_MARKERS);
+const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRENCES);
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 
 /** "Night" names an event only with a theme, which English puts before it and Hebrew after: "packing night". */
@@ -61,25 +69,37 @@ function isStrongNoun({ label }) {
   return !isPredicate && (category === 'occasion' || category === 'meeting');
 }
 
-/** Matches the second noun of "rehearsal for the concert", "חזרה למופע" and "טקס יום הזיכרון". */
+/** Matches the second noun of "rehearsal for the concert", "closed for training", "חזרה למופע" and "טקס יום הזיכרון". */
 function isPurposeOf(previousMatch, { tokens }, start, prefix) {
-  if (!previousMatch || CONCEPTS.get(previousMatch.label).isPredicate) return false;
+  if (!previousMatch || BOOKING_CONCEPTS.includes(previousMatch.label)) return false;
+  const previous = CONCEPTS.get(previousMatch.label);
+  if (previous.isPredicate) {
+    return (
+      isDisruptionPredicate(previous) &&
+      tokens.slice(previousMatch.end, start).some(({ normalized }) => normalized === 'for')
+    );
+  }
   if (prefix === 'ל') return start - previousMatch.end <= 1;
-  if (tokens[start].language === 'he')
-    return start === previousMatch.end && CONCEPTS.get(previousMatch.label).category !== 'themed';
+  if (tokens[start].language === 'he') return start === previousMatch.end && previous.category !== 'themed';
   return tokens[previousMatch.end].normalized === 'for' && start - previousMatch.end <= MAX_PURPOSE_DISTANCE;
 }
 
+/** Without a date or a conclusion, "no party" is more often a wish or a remark than a cancellation. */
+function hasNegation({ tokens, dates, sentence }, start, end) {
+  const negation = matchPhraseBefore(tokens, start, NEGATIONS);
+  if (!negation || dates.length > 0) return negation !== null;
+  if (matchPhraseAt(tokens, end, OCCURRENCES)) return true;
+  return end === tokens.length && (sentence.dates.length > 0 || isConclusionWord(tokens[negation.start - 1]));
+}
+
 function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) {
-  const { tokens, dates } = clause;
+  const { tokens } = clause;
   const { concept, category, isPredicate } = CONCEPTS.get(label);
   const prefix = getMatchedPrefix(tokens[start], KEYWORDS);
   const hasBackgroundMarker = prefix.includes('מ') || matchPhraseBefore(tokens, start, BACKGROUND_MARKERS) !== null;
   const isModifier = clause.language === 'en' && nextMatch?.start === end && isStrongNoun(nextMatch);
   const isBackground = hasBackgroundMarker || isModifier || isPurposeOf(previousMatch, clause, start, prefix);
-  const negation = matchPhraseBefore(tokens, start, NEGATIONS);
-  const isNegated =
-    negation !== null && (dates.length > 0 || (end === tokens.length && isConclusionWord(tokens[negation.start - 1])));
+  const isNegated = hasNegation(clause, start, end);
   return { concept, category, isPredicate, isBackground, isNegated, prefix, clause, start, end };
 }
 
@@ -91,11 +111,23 @@ function hasEventSense(keyword) {
   return isPredicate || !enNames.NON_EVENT_MARKERS.includes(clause.tokens[start - 1]?.normalized);
 }
 
+/** Also matches a noun with a contracted verb: "the party's on Friday". */
+function findMatches({ tokens, text }) {
+  const matches = findPhrases(tokens, KEYWORDS);
+  if (!CONTRACTION.test(text)) return matches;
+  tokens.forEach(({ text: word, normalized }, index) => {
+    if (!POSSESSIVE_ENDING.test(word) || matches.some(({ start, end }) => start <= index && index < end)) return;
+    const match = matchPhraseAs(normalized.slice(0, -1), tokens, index, KEYWORDS);
+    if (match && !matches.some(({ start }) => start > index && start < match.end)) matches.push(match);
+  });
+  return matches.sort((left, right) => left.start - right.start);
+}
+
 /** Returns the Keywords of `sentence` that the word tables list, in order. */
 export function findKeywords(sentence) {
   const keywords = [];
   for (const clause of sentence.clauses) {
-    const matches = findPhrases(clause.tokens, KEYWORDS);
+    const matches = findMatches(clause);
     for (let index = 0; index < matches.length; index++) {
       const keyword = createKeyword(
         clause,
@@ -113,3 +145,5 @@ export function findKeywords(sentence) {
 export function isDefinite({ prefix, clause, start }) {
   return prefix.endsWith('ה') || clause.tokens[start - 1]?.normalized === 'the';
 }
+
+export const isDisruptionPredicate = (keyword) => keyword?.category === 'disruption' && keyword.isPredicate;

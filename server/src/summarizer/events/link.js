@@ -1,14 +1,16 @@
 import { countDaysBetween, DAYS_PER_WEEK, getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
+import { isCalledOff } from './acts.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
-import { hasOtherConcept, sharesConcept } from './concepts.js';
+import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
 const MAX_IMMINENT_DAYS = 3;
+const MAX_USUAL_MOVE_MINUTES = 120;
 const MAX_CONVERSATION_EVENT_COUNT = 3;
 
 /** The evidence for and against a mention being about a known event. */
@@ -27,19 +29,31 @@ const LINK_WEIGHTS = {
   movesToNearbyDay: 3,
   isSameTime: 1,
   isOtherTime: -1,
+  namesOldTime: 2,
+  movesToNearbyTime: 1,
 
   isInConversation: 1,
   isUnnamedFollowUp: 2,
   isUpdateByOrganizer: 2,
+  isUpdateOfOnlyEvent: 1,
   isUpdateWithSharedTerm: 1.5,
   isUpdateOfImminentEvent: 1,
   // Chatter that looks a little like an event must not attract the updates of a real one.
   isUpdateOfDoubtfulEvent: -1.5,
 };
 
-function isUpdate({ act, passageCues }) {
+function isUpdate({ act, passageCues, day, time, responders }) {
+  if (act === 'proposal') return !day && time !== null && responders.accepting.length > 0;
+  if (act === 'statement' && time && passageCues.has('start')) return !day || day.kind === 'relative';
   if (act === 'statement') return passageCues.has('obstacle') || passageCues.has('relocation');
-  return act === 'change' || act === 'cancellation';
+  return act === 'change' || isCalledOff(act);
+}
+
+function isBackedByOrganizer(mention, event) {
+  return (
+    isFromOrganizer(mention, event) ||
+    Boolean(mention.responders?.accepting.some((sender) => event.organizers.has(sender)))
+  );
 }
 
 function isInConversation({ message }, event) {
@@ -88,42 +102,52 @@ function compareDays(mention, event, isNamed) {
 }
 
 function compareTimes(mention, event) {
-  if (!mention.time || !event.time || event.endDate) return null;
-  const isSameTime = readTime(mention.time, event.time).start === event.time.start;
-  return { isSameTime, isOtherTime: !isSameTime && !mayChangeTime(mention, event) };
+  const { time, message } = mention;
+  if (!time || !event.time || (event.endDate && mention.act !== 'change')) return null;
+  const countMinutesApart = (date) => Math.abs(readTime(date, event).start - event.time.start);
+  const isOldTime = (date) => date !== time && date.kind === 'time' && countMinutesApart(date) === 0;
+  const distance = countMinutesApart(time);
+  return {
+    isSameTime: distance === 0,
+    isOtherTime: distance > 0 && !mayChangeTime(mention, event),
+    namesOldTime: isUpdate(mention) && message.dates.some(isOldTime),
+    movesToNearbyTime: mention.act === 'change' && !mention.day && distance <= MAX_USUAL_MOVE_MINUTES,
+  };
 }
 
 function describeConversation(mention, event) {
   if (!isInConversation(mention, event)) return null;
   const { keyword, day } = mention;
   const hasCompatibleDay = isUpdate(mention) || !day || !event.date || mayChangeDay(mention, event);
-  return { isInConversation: true, isUnnamedFollowUp: (!keyword || keyword.isBackground) && hasCompatibleDay };
+  return { isInConversation: true, isUnnamedFollowUp: isGeneric(keyword) && hasCompatibleDay };
 }
 
-function describeUpdate(mention, event) {
+function describeUpdate(mention, event, isOnlyEvent) {
   if (!isUpdate(mention)) return null;
   const { sentAt } = mention.message;
   return {
-    isUpdateByOrganizer: isFromOrganizer(mention, event),
+    isUpdateByOrganizer: isBackedByOrganizer(mention, event),
+    isUpdateOfOnlyEvent:
+      isOnlyEvent && isGeneric(mention.keyword) && (mention.act !== 'statement' || mention.cues.has('start')),
     isUpdateWithSharedTerm: event.mentions[0].anchor.terms.some((term) => mention.terms.includes(term)),
     isUpdateOfImminentEvent: event.date !== null && countDaysBetween(sentAt, event.date) <= MAX_IMMINENT_DAYS,
     isUpdateOfDoubtfulEvent: event.score < MIN_EVENT_SCORE,
   };
 }
 
-function scoreLink(mention, event) {
+function scoreLink(mention, event, isOnlyEvent) {
   const names = compareNames(mention, event);
   return sumWeights(LINK_WEIGHTS, {
     names,
     days: compareDays(mention, event, names.sharesConcept || names.sharesModifier),
     times: compareTimes(mention, event),
     conversation: describeConversation(mention, event),
-    update: describeUpdate(mention, event),
+    update: describeUpdate(mention, event, isOnlyEvent),
   });
 }
 
 function findLikeliestEvent(mention, events) {
-  return findBest(events, (event) => scoreLink(mention, event), MIN_LINK_SCORE);
+  return findBest(events, (event) => scoreLink(mention, event, events.length === 1), MIN_LINK_SCORE);
 }
 
 /** Returns the open events that `mention` has a name, a day, a conversation or an organizer in common with. */
@@ -137,7 +161,7 @@ function listRelatedEvents(mention, openEvents) {
       namedEvents.includes(event) ||
       (mention.date !== null && mention.date === event.date) ||
       (index < MAX_CONVERSATION_EVENT_COUNT && isInConversation(mention, event)) ||
-      (isUpdateMention && isFromOrganizer(mention, event)),
+      (isUpdateMention && isBackedByOrganizer(mention, event)),
   );
 }
 

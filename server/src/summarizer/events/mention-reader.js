@@ -1,12 +1,12 @@
 import { mapArray } from '../text/collections.js';
-import { isAnswerAboutPlace } from './conversation.js';
+import { findAskedDetail } from './conversation.js';
 import { resolveDayInContext } from './date-context.js';
 import { createMention } from './mentions.js';
 import { findPassages } from './passages.js';
 import { readWhatsAppMessage } from './whatsapp-messages.js';
 
 function readTypedMessage(message, chat) {
-  const passages = findPassages(message.sentences, isAnswerAboutPlace(message, chat));
+  const passages = findPassages(message.sentences, findAskedDetail(message, chat));
   return mapArray(passages, (passage) => createMention(passage, chat));
 }
 

@@ -1,10 +1,11 @@
 import { findPostponement } from '../dates/postponement.js';
 import { flatMapArray } from '../text/collections.js';
 import { classifyAct } from './acts.js';
-import { findPrecedingQuestion, findResponders } from './conversation.js';
+import { findPrecedingQuestion, findResponders, repeatsDay } from './conversation.js';
 import { findMoveDirection, statesOpenDate } from './cues.js';
 import { buildName } from './names/index.js';
-import { selectKeyword, selectPlace, selectTime } from './select.js';
+import { selectKeyword, selectPlace } from './select.js';
+import { selectTime } from './times.js';
 
 /**
  * What one Passage says about an event. It also has the fields of that Passage.
@@ -25,6 +26,7 @@ import { selectKeyword, selectPlace, selectTime } from './select.js';
  * @property {object | null} precedingQuestion See `findPrecedingQuestion`.
  * @property {string | null} description The item's detail, for a message that WhatsApp formatted.
  * @property {boolean} isAnswer Gives the time that the previous message asked for.
+ * @property {boolean} isClash Answers another member's date with something else on that day.
  * @property {boolean} isLinked Is known to be about a candidate event.
  * @property {boolean} isEventCard Is a WhatsApp event or its cancellation notice, so `name` is exact.
  */
@@ -55,6 +57,7 @@ export function createBlankMention({ anchor, sentences, day, otherDays, keywords
     precedingQuestion: null,
     description: null,
     isAnswer: false,
+    isClash: false,
     isLinked: false,
     isEventCard: false,
   };
@@ -79,8 +82,12 @@ export function createMention(passage, chat) {
   mention.isDateOpen =
     (mention.keyword !== null || act === 'change') && !anchor.isQuestion && sentences.some(statesOpenDate);
   if (day && mention.keyword) addPlace(mention, chat.members);
-  if (act === 'change' && !day) mention.postponement = findPostponement(message.text, anchor.tokens);
-  if (act === 'change') mention.moveDirection = findMoveDirection(anchor);
+  if (day && !mention.time && mention.keyword?.category !== 'disruption')
+    mention.isClash = repeatsDay(day, message, chat);
+  if (act === 'change') {
+    mention.postponement = findPostponement(message.text, anchor.tokens);
+    mention.moveDirection = findMoveDirection(anchor);
+  }
   if (act === 'proposal') mention.responders = findResponders(message, chat);
   return mention;
 }

@@ -1,5 +1,6 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
 import { flatMapArray, mapArray } from '../text/collections.js';
+import { findBareHour } from './bare-hours.js';
 import { findCues, settlesDate } from './cues.js';
 import { selectDay } from './days.js';
 import { findKeywords } from './keywords.js';
@@ -7,10 +8,11 @@ import { findKeywords } from './keywords.js';
 /**
  * The sentences of one message that are about one event.
  * @typedef {object} Passage
- * @property {import('../text/spans.js').Span} anchor The sentence with the day, or else with a keyword or a time.
+ * @property {import('../text/spans.js').Span} anchor The sentence with the day, or else with a time or a keyword.
  * @property {import('../text/spans.js').Span[]} sentences Nearest to `anchor` first, starting with it.
  * @property {import('../dates/index.js').DateMatch | null} day
  * @property {import('../dates/index.js').DateMatch[]} otherDays Those in and beside `anchor`, such as an old date.
+ * @property {import('../dates/index.js').DateMatch | null} bareHour See `findBareHour`.
  * @property {import('./keywords.js').Keyword[]} keywords In the order of `sentences`.
  * @property {Set<string>} cues Of `anchor`.
  * @property {Set<string>} passageCues Of all `sentences`.
@@ -24,15 +26,24 @@ const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
 const UPDATE_CUES = new Set(['confirmation', 'rescheduling', 'alteration', 'relocation', 'cancellation']);
 
-function describeSentences(sentences) {
+function describeSentences(sentences, isTimeAsked) {
   let paragraphIndex = 0;
   return mapArray(sentences, (sentence, index) => {
     const separator = index > 0 && sentences[index - 1].tokens.at(-1).separator;
     if (separator && (LIST_NUMBER.test(sentence.text) || PARAGRAPH_BREAK.test(separator))) paragraphIndex++;
+    const bareHour = findBareHour(sentence, isTimeAsked);
     const cues = settlesDate(sentence)
       ? new Set([...findCues(sentence.tokens), 'confirmation'])
       : findCues(sentence.tokens);
-    return { sentence, index, paragraphIndex, day: selectDay(sentence), keywords: findKeywords(sentence), cues };
+    return {
+      sentence,
+      index,
+      paragraphIndex,
+      day: selectDay(sentence),
+      bareHour,
+      keywords: findKeywords(sentence),
+      cues,
+    };
   });
 }
 
@@ -74,6 +85,7 @@ function createPassage(anchor, entries) {
     anchor: anchor.sentence,
     sentences: mapArray(passageEntries, ({ sentence }) => sentence),
     day: anchor.day,
+    bareHour: passageEntries.find(({ bareHour }) => bareHour)?.bareHour ?? null,
     otherDays: nearbyDates.filter((date) => date.hasDay && date !== anchor.day),
     keywords: flatMapArray(passageEntries, ({ keywords }) => keywords),
     cues: anchor.cues,
@@ -81,10 +93,11 @@ function createPassage(anchor, entries) {
   };
 }
 
+const statesTime = ({ sentence, bareHour }) => bareHour !== null || sentence.dates.some(({ kind }) => kind === 'time');
+
 /** Tells whether a sentence without a day may still add to an event: "the party", "7pm", "Cafeteria it is". */
-function mayAddDetails({ sentence, keywords, cues }) {
-  if (keywords.length > 0 || sentence.dates.some(({ kind }) => kind === 'time')) return true;
-  return !cues.isDisjointFrom(UPDATE_CUES);
+function mayAddDetails(entry) {
+  return entry.keywords.length > 0 || statesTime(entry) || !entry.cues.isDisjointFrom(UPDATE_CUES);
 }
 
 /** Most sentences with nothing but "today" or "tomorrow" are chatter. */
@@ -94,18 +107,19 @@ function mayDateEvent({ day, cues }) {
 
 /**
  * Groups the `sentences` of a message into Passages: one for each day, then for the details that remain.
- * `isDetailRequested` tells that any sentence may add a detail, as an answer to "Where?" does.
+ * `askedDetail` is 'time' or 'place' if the message answers a question about one. Any sentence can be a place.
  */
-export function findPassages(sentences, isDetailRequested = false) {
-  const hasDetails = (entry) => isDetailRequested || mayAddDetails(entry);
+export function findPassages(sentences, askedDetail = null) {
+  const hasDetails = (entry) => askedDetail === 'place' || mayAddDetails(entry);
   const entries = describeSentences(
     sentences.filter(({ tokens }, index) => index < MAX_SENTENCE_COUNT && tokens.length <= MAX_SENTENCE_LENGTH),
+    askedDetail === 'time',
   );
   if (!entries.some((entry) => hasDetails(entry) || mayDateEvent(entry))) return [];
   for (const entry of entries) if (isDayOfReport(entry, entries[entry.index + 1])) entry.day = null;
   const datedEntries = entries.filter(({ day }) => day);
   const passages = mapArray(datedEntries, (entry) => createPassage(entry, entries));
-  for (const entry of entries) {
+  for (const entry of entries.filter(statesTime).concat(entries)) {
     const isCovered = passages.some((passage) => passage.sentences.includes(entry.sentence));
     if (!isCovered && hasDetails(entry)) passages.push(createPassage(entry, entries));
   }

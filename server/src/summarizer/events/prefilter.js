@@ -3,7 +3,8 @@ import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { compilePhrases, findPhrase } from '../text/phrases.js';
-import { isAnswerAboutPlace } from './conversation.js';
+import { findBareHour, mayHaveBareHour } from './bare-hours.js';
+import { findAskedDetail } from './conversation.js';
 import { isExplicitDay, isStartDate } from './days.js';
 import { CONCEPT_PHRASES } from './keywords.js';
 
@@ -14,7 +15,11 @@ const TRIGGERS = compilePhrases(
   {
     update: listPhrases('EVENT_CUES', ['rescheduling', 'relocation', 'cancellation']),
     ...CONCEPT_PHRASES,
-    possibleUpdate: listPhrases('EVENT_CUES', ['confirmation', 'alteration', 'obstacle']),
+    possibleUpdate: [
+      ...listPhrases('EVENT_CUES', ['confirmation', 'alteration', 'obstacle']),
+      ...en.WITHDRAWAL_VERBS,
+      ...he.WITHDRAWAL_VERBS,
+    ],
     openDate: listPhrases('OPEN_DATE_WORDS', ['dateNoun', 'indefinite']),
   },
   { allowPrefixes: true },
@@ -44,5 +49,7 @@ export function mayMentionEvent(message, openEvents, chat) {
   if (kind !== 'text' || tokens.at(-1).kind === 'url') return true;
   const startDates = dates.length > 0 ? dates.filter((date) => isStartDate(date, message)) : dates;
   if (startDates.some(isPreciseDate) || hasRelevantTrigger(message, startDates.length > 0, openEvents)) return true;
-  return openEvents.getPlannedEvent(message) !== null && (startDates.length > 0 || isAnswerAboutPlace(message, chat));
+  if (mayHaveBareHour(message) && message.sentences.some((sentence) => findBareHour(sentence, false))) return true;
+  if (!openEvents.getPlannedEvent(message)) return false;
+  return startDates.length > 0 || findAskedDetail(message, chat) !== null;
 }

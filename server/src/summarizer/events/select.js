@@ -1,13 +1,14 @@
-// Chooses among the several nouns, times and places that a Passage may have.
-import { getTime } from '../dates/wall-clock.js';
+// Chooses among the several nouns and places that a Passage may have.
 import { findBest, flatMapArray } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
-import { findCues, hasChangeCue, isConclusion } from './cues.js';
-import { isStartDate } from './days.js';
+import { hasChangeCue } from './cues.js';
+import { BOOKING_CONCEPTS } from './keywords.js';
 import { findPlaces } from './places/index.js';
 import { CONFIDENCE } from './places/place.js';
 import { findUnlistedKeywords } from './unlisted-keywords.js';
+import { isCapitalized, POSSESSIVE_ENDING } from './words.js';
 
+const PROPER_NAME_ENDING = / \p{Lu}\S*$/u;
 const MAX_VERB_TO_VENUE_DISTANCE = 4;
 const KEYWORD_RATINGS = {
   occasion: 2,
@@ -24,18 +25,27 @@ const KEYWORD_WEIGHTS = {
   isBeforeAnchor: 0.5,
   isRescheduled: 3,
   hasPreposition: -0.4,
-  isPredicate: -1.2,
+  isPredicate: -1.3,
+  isBusinessName: -1,
+  isBooking: -0.5,
   isBackground: -3,
 };
 
-function rateKeyword({ category, isPredicate, isBackground, prefix, clause, end }, { anchor, day }) {
+/** Matches "Marco's Pizza". */
+function isBusinessName(tokens, index) {
+  return index > 0 && isCapitalized(tokens[index]) && POSSESSIVE_ENDING.test(tokens[index - 1].text);
+}
+
+function rateKeyword({ concept, category, isPredicate, isBackground, prefix, clause, start, end }, { anchor, day }) {
   const contextRating = sumWeights(KEYWORD_WEIGHTS, {
     isInAnchor: clause.sentence === anchor,
     isInDayClause: clause.dates.includes(day),
     isBeforeAnchor: clause.startOffset < anchor.startOffset,
     isRescheduled: category !== 'unlisted' && hasChangeCue(clause.tokens.slice(end)),
     hasPreposition: /[בל]/.test(prefix),
-    isPredicate: isPredicate && category !== 'occasion',
+    isPredicate,
+    isBooking: BOOKING_CONCEPTS.includes(concept),
+    isBusinessName: category === 'activity' && isBusinessName(clause.tokens, start),
     isBackground,
   });
   return KEYWORD_RATINGS[category] + contextRating;
@@ -43,18 +53,15 @@ function rateKeyword({ category, isPredicate, isBackground, prefix, clause, end 
 
 export function selectKeyword(passage, members) {
   const keywords = [...passage.keywords, ...findUnlistedKeywords(passage, members)];
-  return findBest(keywords, (keyword) => rateKeyword(keyword, passage), -Infinity);
-}
-
-/** Prefers the start to other times, as in "doors 6:30, show at 7". */
-export function selectTime({ sentences, day, anchor }) {
-  if (day && getTime(day.value)) return day;
-  const isStartTime = (date) => getTime(date.value) !== null && isStartDate(date, anchor.message);
-  const clauses = flatMapArray(sentences, (sentence) => sentence.clauses).filter(({ dates }) =>
-    dates.some(isStartTime),
+  // In "Can we make it 2? We have swimming", the noun is an excuse.
+  const { anchor } = passage;
+  const isExcuse = ({ category, clause }) =>
+    anchor.isQuestion && category === 'activity' && clause.startOffset > anchor.endOffset;
+  return findBest(
+    keywords.filter((keyword) => !isExcuse(keyword)),
+    (keyword) => rateKeyword(keyword, passage),
+    -Infinity,
   );
-  const rateClause = (clause) => Number(isConclusion(clause)) - 2 * Number(findCues(clause.tokens).has('sideTime'));
-  return findBest(clauses, rateClause, -Infinity)?.dates.find(isStartTime) ?? null;
 }
 
 /** Matches the second place of "the hall has a leak, so we're moving to the gym". */
@@ -63,10 +70,25 @@ function isNewVenue({ isDestination, sentence, startOffset }) {
   return hasChangeCue(precedingTokens.slice(-MAX_VERB_TO_VENUE_DISTANCE));
 }
 
-export function selectPlace({ sentences, anchor, name }, members) {
-  const places = flatMapArray(sentences, (sentence) => findPlaces(sentence, members)).filter(
-    (place) => !name?.text.startsWith(place.text),
+/** Matches the start of "book club" and "school fair", which only looks like a place. */
+function isPartOfName({ text, startOffset, endOffset }, { keyword, name }) {
+  if (!name?.text.toLowerCase().startsWith(text.toLowerCase())) return false;
+  const keywordOffset = keyword.clause.tokens[keyword.start].endOffset;
+  return !PROPER_NAME_ENDING.test(text) || (keywordOffset > startOffset && keywordOffset <= endOffset);
+}
+
+/** Matches "Boots need to be in school by Friday" beside an announcement. */
+const isAboutErrand = ({ dates }) => dates.some((date) => date.isDeadline && date.hasDay);
+
+export function selectPlace(mention, members) {
+  const { sentences, anchor, act } = mention;
+  const places = flatMapArray(
+    sentences.filter((sentence) => sentence === anchor || !isAboutErrand(sentence)),
+    (sentence) => findPlaces(sentence, members, (place) => isPartOfName(place, mention)),
   );
   const ratePlace = (place) => place.confidence - Number(place.sentence !== anchor);
-  return places.find(isNewVenue) ?? findBest(places, ratePlace, CONFIDENCE.GUESSED);
+  return (
+    places.find((place) => (act === 'change' || place.sentence === anchor) && isNewVenue(place)) ??
+    findBest(places, ratePlace, CONFIDENCE.GUESSED)
+  );
 }

@@ -1,17 +1,21 @@
 import * as en from '../languages/en/event-names.js';
+import * as enNouns from '../languages/en/event-nouns.js';
 import * as he from '../languages/he/event-names.js';
+import * as heNouns from '../languages/he/event-nouns.js';
 import { findBest } from '../text/collections.js';
 import { sliceText, splitAtBoundaries } from '../text/spans.js';
 import { capitalize } from '../threads/wording.js';
+import { findNameInContext } from './names/context.js';
+import { isOneWord } from './names/index.js';
+import { findBirthday } from './names/people.js';
 import { trimStatement } from './names/statement.js';
 
 const LANGUAGES = { en, he };
+const PARTY_CONCEPTS = new Set([...enNouns.PARTY_CONCEPTS, ...heNouns.PARTY_CONCEPTS]);
 const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
 const MAX_PLACE_LENGTH_IN_TITLE = 30;
-const MIN_QUOTE_TOKEN_COUNT = 4;
-const MAX_QUOTE_TOKEN_COUNT = 8;
 const MAX_RATED_TERM_COUNT = 2;
-/** One term in the sentence with the day, or two in a sentence beside it. */
+/** One term in the sentence with the day, or two in a sentence before it. */
 const MIN_STATEMENT_RATING = 2;
 
 export function toSentenceCase(text) {
@@ -34,7 +38,10 @@ function listStatements(clause, place) {
 
 /** Returns the words that best say what happens in a mention without a name, or null. */
 function describeMention({ anchor, sentences, day, message }, place) {
-  const statements = sentences.flatMap(({ clauses }) => clauses).flatMap((clause) => listStatements(clause, place));
+  const statements = sentences
+    .filter(({ startOffset }) => startOffset <= anchor.startOffset)
+    .flatMap(({ clauses }) => clauses)
+    .flatMap((clause) => listStatements(clause, place));
   const rateStatement = ({ clause, tokens }) => {
     const termCount = Math.min(tokens.filter((token) => token.term).length, MAX_RATED_TERM_COUNT);
     return termCount * (1 + Number(clause.sentence === anchor) + Number(clause.dates.includes(day)));
@@ -43,24 +50,36 @@ function describeMention({ anchor, sentences, day, message }, place) {
   return statement && sliceText(message, statement.tokens);
 }
 
-/** Returns what the sentence with the day says, if the name comes from another: "They want him back there". */
-function quoteAnchor({ anchor, day, keyword, message }) {
-  const clause = anchor.clauses.find(({ dates }) => dates.includes(day));
-  if (!clause || keyword?.clause.message !== message || keyword.clause.sentence === anchor) return null;
-  const tokens = clause.tokens.filter(({ endOffset }) => endOffset <= day.startOffset);
-  return tokens.length >= MIN_QUOTE_TOKEN_COUNT && tokens.length <= MAX_QUOTE_TOKEN_COUNT
-    ? sliceText(message, tokens)
-    : null;
+/** Matches a name that says no more than "party" or "bowling", and a missing one. */
+function mayBeBirthday({ keyword, name }) {
+  if (!keyword || keyword.category === 'unlisted') return true;
+  if (keyword.category === 'activity') return name.isBare;
+  return (
+    keyword.category === 'occasion' && (keyword.isPredicate || (name.isBare && PARTY_CONCEPTS.has(keyword.concept)))
+  );
 }
 
-/** Returns the title of an EventState. A single noun such as "Drinks" gets its place or what is said of it. */
-export function buildTitle({ name, place, mentions: [announcement] }) {
-  if (announcement.isEventCard) return name.text;
-  const description = name ? name.text.includes(' ') && name.text : describeMention(announcement, place);
-  if (description) return toSentenceCase(description);
-  const { UNNAMED_EVENT, formatNameAtPlace } = LANGUAGES[announcement.anchor.language];
-  const noun = name?.text ?? UNNAMED_EVENT;
-  if (place?.text.length <= MAX_PLACE_LENGTH_IN_TITLE) return toSentenceCase(formatNameAtPlace(noun, place));
-  const quote = quoteAnchor(announcement);
-  return toSentenceCase(quote ? `${noun}: ${quote}` : noun);
+/** A single noun such as "Drinks" gets its place. */
+function formatTitle(name, { place, endDate, mentions: [announcement] }) {
+  const description = name ? !isOneWord(name) && name.text : describeMention(announcement, place);
+  if (description) return description;
+  const { UNNAMED_EVENT, UNNAMED_STAY, formatNameAtPlace } = LANGUAGES[announcement.anchor.language];
+  const noun = name?.text ?? (endDate ? UNNAMED_STAY : UNNAMED_EVENT);
+  return place?.text.length <= MAX_PLACE_LENGTH_IN_TITLE ? formatNameAtPlace(noun, place) : noun;
+}
+
+/** Returns the `title` of an EventState, and the `sentences` outside its sources that the title is taken from. */
+export function buildTitle(event, chat) {
+  const [{ isEventCard, anchor }] = event.mentions;
+  if (isEventCard) return { title: event.name.text, sentences: [] };
+  const birthday = mayBeBirthday(event) && findBirthday(event.sources[0].message, chat.members);
+  if (birthday) {
+    const title = LANGUAGES[anchor.language].formatBirthday(birthday.person, birthday.age);
+    return { title: toSentenceCase(title), sentences: [birthday.sentence] };
+  }
+  const context = findNameInContext(event, chat);
+  return {
+    title: toSentenceCase(formatTitle((context ?? event).name, event)),
+    sentences: context ? [context.keyword.clause.sentence] : [],
+  };
 }

@@ -1,7 +1,7 @@
 // No table lists every event, so the grammar around a day can also mark a name.
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
-import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
 import { hasChangeCue } from './cues.js';
 import { isNameWord } from './names/name-words.js';
 import { extendLeft, extendRight } from './words.js';
@@ -9,6 +9,7 @@ import { extendLeft, extendRight } from './words.js';
 const MAX_SUBJECT_LENGTH = 3;
 
 const SCHEDULING_VERBS = compileBilingualPhrases(en.SCHEDULING_VERBS, he.SCHEDULING_VERBS);
+const HOSTING_VERBS = compileBilingualPhrases(en.HOSTING_VERBS, he.HOSTING_VERBS);
 const NAME_INTRODUCERS = compileBilingualPhrases(en.NAME_INTRODUCERS, he.NAME_INTRODUCERS);
 
 const continuesName = (token, previous) => isNameWord(token) || (previous.separator === '-' && !token.date);
@@ -61,10 +62,26 @@ function findHeading(sentence, members) {
   return isHeading ? createKeyword(clause, name, members) : null;
 }
 
+/** Matches the object of "we're hosting Friendsgiving". */
+function findHostedEvent(sentence, members) {
+  const verb = findPhrase(sentence.tokens, HOSTING_VERBS);
+  const object = verb && sentence.tokens[verb.end];
+  if (!object || !isNameWord(object)) return null;
+  const clause = sentence.clauses.find(({ tokens }) => tokens.includes(object));
+  const start = clause.tokens.indexOf(object);
+  return createKeyword(
+    clause,
+    { start, end: extendRight(clause.tokens, start + 1, MAX_SUBJECT_LENGTH, continuesName) },
+    members,
+  );
+}
+
 /** Returns the Keywords that the position of a word in `passage` suggests. */
 export function findUnlistedKeywords({ anchor, sentences, day }, members) {
   if (!day) return [];
   const precedingSentences = sentences.filter((sentence) => sentence.startOffset < anchor.startOffset);
-  const headings = precedingSentences.map((sentence) => findHeading(sentence, members));
-  return [findSubject(anchor, day, members), ...headings].filter(Boolean);
+  const headings = precedingSentences.map(
+    (sentence) => findHeading(sentence, members) ?? findHostedEvent(sentence, members),
+  );
+  return [findHostedEvent(anchor, members) ?? findSubject(anchor, day, members), ...headings].filter(Boolean);
 }

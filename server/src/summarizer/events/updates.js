@@ -6,17 +6,25 @@ import {
   getDate,
   getMinuteOfDay,
   MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
 } from '../dates/wall-clock.js';
+import { isCalledOff } from './acts.js';
 import { isSideDay, mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
+import { findEndDate, findEndTime } from './ends.js';
+import { isDisruptionPredicate } from './keywords.js';
+import { isOneWord } from './names/index.js';
 import { CONFIDENCE } from './places/place.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
+import { findDateRole } from './times.js';
+
+const MAX_BARE_HOUR_CHANGE_MINUTES = 3 * MINUTES_PER_HOUR;
 
 /** A later mention with a day also improves "party" to "Christmas party", which is no reason to cite a message. */
 export function updateName(event, { keyword, name, day }) {
   if (!name) return false;
   const wasUnnamed = event.name === null;
   const isSameNoun = keyword?.concept === event.keyword?.concept && !keyword?.isPredicate;
-  if (wasUnnamed || (isSameNoun && day && !event.name.text.includes(' '))) Object.assign(event, { keyword, name });
+  if (wasUnnamed || (isSameNoun && day && isOneWord(event.name))) Object.assign(event, { keyword, name });
   return wasUnnamed;
 }
 
@@ -26,25 +34,35 @@ export function updateDay(event, mention) {
   if (event.date && (!mayChangeDay(mention, event) || isSideDay(mention))) return false;
   const extraDayCount = day.endValue ? countDaysBetween(day.value, day.endValue) : 0;
   event.date = resolveNear(mention, event.date);
-  event.endDate = extraDayCount > 0 ? addDays(event.date, extraDayCount) : null;
+  event.endDate = extraDayCount > 0 ? addDays(event.date, extraDayCount) : findEndDate(mention, event.date);
   event.isCancelled = false;
   return true;
+}
+
+/** Matches "we'll be back at 4". חזרה is both a return and a rehearsal, so it counts only if it does not name `event`. */
+function statesOnlyEnd({ time, message, keyword }, event) {
+  const role = findDateRole(time, message);
+  return role === 'end' || (role === 'return' && keyword?.concept !== event.keyword?.concept);
 }
 
 export function updateTime(event, mention) {
   const { day, time } = mention;
   if (!time || (event.time && !mayChangeTime(mention, event))) return false;
   if (day && resolveNear(mention, event.date) !== event.date && !isSideDay(mention)) return false;
-  const newTime = readTime(time, event.time);
+  if (event.mentions[0] !== mention && statesOnlyEnd(mention, event)) return false;
+  const newTime = readTime(time, event);
   if (newTime.start === event.time?.start) return false;
-  event.time = newTime;
+  // A bare number far from the old time is a count or a price.
+  if (time.kind === 'bareHour' && Math.abs(newTime.start - event.time?.start) > MAX_BARE_HOUR_CHANGE_MINUTES)
+    return false;
+  event.time = { start: newTime.start, end: newTime.end ?? findEndTime(mention, newTime.start) };
   return true;
 }
 
-export function applyPostponement(event, { postponement, time }) {
+export function applyPostponement(event, { postponement, day, time }) {
   if (!postponement || !event.date) return false;
   const isWithinDay = Math.abs(postponement) < MINUTES_PER_DAY;
-  if (isWithinDay && (time || !event.time)) return false;
+  if (isWithinDay ? time || !event.time : day) return false;
   const startAt = createDateTime(event.date, (event.time?.start ?? 0) + postponement);
   event.endDate &&= addDays(event.endDate, countDaysBetween(event.date, startAt));
   event.date = getDate(startAt);
@@ -62,6 +80,8 @@ function mayReplacePlace(event, mention) {
 export function updatePlace(event, mention) {
   const { act, day, place } = mention;
   if (!place) return false;
+  // In "the class is cancelled, I'm in Leeds", the place belongs to the reason.
+  if (isCalledOff(act) && mention.keyword?.clause.endOffset < place.startOffset) return false;
   const isReliable = place.confidence > CONFIDENCE.GUESSED || (act === 'change' && place.isDestination);
   const isAccepted = event.place
     ? isReliable && mayReplacePlace(event, mention)
@@ -74,8 +94,10 @@ export function updatePlace(event, mention) {
 export function withdrawEvent(event, mention) {
   const { act, day, isDateOpen, passageCues } = mention;
   if (day && !isOnEventDay(mention, event) && mayChangeDay(mention, event)) return false;
+  // In "buses cancelled, school is closed", the closure is not what is cancelled.
+  if (isDisruptionPredicate(mention.keyword) && event.mentions[0] === mention) return false;
   const isPostponed = isDateOpen && passageCues.has('rescheduling');
-  if (act === 'cancellation') event.isCancelled = true;
+  if (isCalledOff(act)) event.isCancelled = true;
   else if (isPostponed) Object.assign(event, { date: null, endDate: null, time: null });
-  return act === 'cancellation' || isPostponed;
+  return isCalledOff(act) || isPostponed;
 }

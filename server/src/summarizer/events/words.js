@@ -1,5 +1,8 @@
 // Helpers for reading noun phrases, which names and places share.
 
+/** Also matches a contracted "is". */
+export const POSSESSIVE_ENDING = /['’]s$/;
+
 const CAPITALIZED = /^\p{Lu}/u;
 const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;
 const HEBREW_DEFINITE_ADJECTIVE = /^ה(?:.{3,}ית?|(?:חדש|יש[ןנ]|גדול|קט[ןנ]|ראשו[ןנ]|אחרו[ןנ]|קבוע)ה?|משותפ?[ףת])$/;

@@ -1,40 +1,79 @@
-import { COMPOUND_HEADS, COMPOUND_OPENINGS, TITLE_OPENINGS } from '../../languages/en/event-names.js';
-import { compilePhrases, matchPhraseBefore } from '../../text/phrases.js';
+import {
+  COMPOUND_HEADS,
+  COMPOUND_OPENINGS,
+  formatOwnedName,
+  HEADLINE_OMISSIONS,
+  NON_EVENT_MARKERS,
+  TITLE_NOUNS,
+} from '../../languages/en/event-names.js';
+import { compilePhrases, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
-import { extendLeft, extendRight } from '../words.js';
+import { extendLeft, extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 import { isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
 
 const VERB_OR_ADVERB_ENDING = /(?:s|ed|ing|ly|st)$/;
 const COMPOUND_OPENING_PHRASES = compilePhrases(COMPOUND_OPENINGS);
-const CONTRACTED_VERB = /['’]s$/;
+const TITLE_NOUN_PHRASES = compilePhrases(TITLE_NOUNS);
+const VERB_MARKERS = [...NON_EVENT_MARKERS, 'to', 'we', 'lets', 'should', 'anyone', 'someone'];
+const HEADLINE_WORDS = new Map([['wont', 'not']]);
+/** The "vs" of a game whose opponent is not named. */
+const DANGLING_CONNECTOR = / vs(?=$| (?:at|in|on|away|home)\b)/;
 
-/** Also accepts the "7" of "7th", the "1" of "KS1" and the "up" of "check-up". */
+/** Also accepts the "7" of "7th", the "1" of "KS1", and the "up" of "check-up" and "Step Up". */
 function isModifier(token, previous) {
   const isInCompound = token.kind === 'number' || ['-', ''].includes(token.separator) || previous?.separator === '-';
-  return isNameWord(token) || (isInCompound && !token.date && token.kind !== 'emoji');
+  const isInProperName =
+    isCapitalized(token) && previous && isCapitalized(previous) && isNameWord(previous) && !token.date;
+  return isNameWord(token) || isInProperName || (isInCompound && !token.date && token.kind !== 'emoji');
 }
 
 /** Accepts the "party" of "birthday party", and any other word that does not look like a verb or an adverb. */
 function isCompoundHead(token, previous) {
+  if (POSSESSIVE_ENDING.test(previous.text) && !COMPOUND_HEADS.includes(token.normalized)) return false;
   if (COMPOUND_HEADS.includes(token.normalized) || previous.separator === '-') return !token.date;
   return isNameWord(token) && token.verbs.length === 0 && !VERB_OR_ADVERB_ENDING.test(token.normalized);
+}
+
+/** Matches the "sort" of "I'll sort dinner". */
+function isVerbAt(tokens, index) {
+  return VERB_MARKERS.includes(tokens[index - 1]?.normalized) && tokens[index].verbs.length > 0;
 }
 
 /** Returns the tokens of the noun phrase around a Keyword: "Ollie's 7th birthday party". */
 export function readName({ clause: { tokens }, start, end }) {
   const headEnd = extendRight(tokens, end, MAX_MODIFIER_COUNT, isCompoundHead);
-  const modifierStart = extendLeft(tokens, start, MAX_MODIFIER_COUNT, isModifier);
+  const phraseStart = extendLeft(tokens, start, MAX_MODIFIER_COUNT, isModifier);
+  const modifierStart = phraseStart + Number(phraseStart < start && isVerbAt(tokens, phraseStart));
   const opening = modifierStart < start ? matchPhraseBefore(tokens, modifierStart, COMPOUND_OPENING_PHRASES) : null;
   return tokens.slice(opening?.start ?? modifierStart, skipComplement(tokens, headEnd));
 }
 
+/** Joins `tokens` as a headline: "Water will be OFF" gives "Water off". */
+function formatHeadline(tokens) {
+  return tokens
+    .filter(({ normalized }) => !HEADLINE_OMISSIONS.includes(normalized))
+    .map(({ text, normalized, isStopWord, separator }, index, words) => {
+      const word = HEADLINE_WORDS.get(normalized) ?? (isStopWord ? text.toLowerCase() : text);
+      return index < words.length - 1 ? word + separator : word;
+    })
+    .join('');
+}
+
+/** Replaces the verb that opens `tokens` by its noun: "fly to Rome" gives "Flight to Rome". Returns null if none does. */
+function formatWithTitleNoun(tokens, { clause, start }) {
+  const match = tokens[0] === clause.tokens[start] && matchPhraseAt(tokens, 0, TITLE_NOUN_PHRASES);
+  if (!match) return null;
+  const rest = sliceText(clause.message, tokens.slice(match.end));
+  return `${match.label} ${rest}`.trim().replace(DANGLING_CONNECTOR, '');
+}
+
 /** Returns the text of `tokens`, with "my flight" as "Dana's flight" and "vs Cobras" as "Game vs Cobras". */
-export function formatName(tokens, { clause, end }, members) {
-  const text = sliceText(clause.message, tokens);
+export function formatName(tokens, keyword, members) {
+  const { clause, end, isPredicate } = keyword;
+  const text =
+    formatWithTitleNoun(tokens, keyword) ?? (isPredicate ? formatHeadline(tokens) : sliceText(clause.message, tokens));
   const isWritersOwn = clause.tokens[clause.tokens.indexOf(tokens[0]) - 1]?.normalized === 'my';
   const owner = isWritersOwn && members.getFirstName(clause.message.sender);
-  if (owner && !CONTRACTED_VERB.test(tokens[0].text)) return `${owner}'s ${text}`;
-  const opening = TITLE_OPENINGS.get(tokens[0].normalized);
-  if (opening) return opening + text.slice(tokens[0].text.length);
-  return tokens.at(-1) === clause.tokens[end - 1] ? text.replace(CONTRACTED_VERB, '') : text;
+  if (owner && !POSSESSIVE_ENDING.test(tokens[0].text)) return formatOwnedName(text, owner);
+  return tokens.at(-1) === clause.tokens[end - 1] ? text.replace(POSSESSIVE_ENDING, '') : text;
 }

@@ -1,4 +1,5 @@
-import { FILLERS, TITLE_OPENINGS } from '../../languages/he/event-names.js';
+import { FILLERS, TITLE_NOUNS } from '../../languages/he/event-names.js';
+import { compilePhrases, matchPhraseAt } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
 import { matchVenueAt } from '../places/place.js';
 import { extendRight, getHebrewArticle } from '../words.js';
@@ -10,9 +11,12 @@ const MEAL_CONSTRUCT = 'ארוחת';
 const BIRTHDAY_ENDING = /ולדת$/;
 const CONSTRUCT_ENDING = /[^וי]ת$|[נמ]י$/;
 
+const TITLE_NOUN_PHRASES = compilePhrases(TITLE_NOUNS, { allowPrefixes: true });
+
 /** A construct form such as מסיבת must be followed by a noun, whatever that noun looks like. */
 function isModifier(token, previous) {
   // A name can also be a date, as הדלקת נר ראשון is, or end with one, as ארוחת שישי does.
+  if (token.date?.kind === 'holiday' && token.normalized === DAY_NOUN) return true;
   if (token.date) {
     const continuesName = token.date === previous.date || previous.forms.includes(MEAL_CONSTRUCT);
     return continuesName && token.kind === 'word' && !DATE_PREPOSITION.test(token.normalized);
@@ -34,10 +38,10 @@ export function readName({ clause, start, end }) {
 }
 
 /** Returns the text of `tokens`, with ולמסיבת as מסיבת and נוסעים as נסיעה. */
-export function formatName(tokens, { clause, start, prefix }) {
-  const [head, ...modifiers] = tokens;
+export function formatName(tokens, { clause, start, prefix, category }) {
+  const [head] = tokens;
   if (head !== clause.tokens[start]) return sliceText(clause.message, tokens);
-  const noun = head.text.slice(prefix.length);
-  const opening = TITLE_OPENINGS.get(noun) ?? getHebrewArticle(prefix, modifiers[0]) + noun;
-  return [opening, ...modifiers.map((token) => token.text)].join(' ');
+  const match = category === 'unlisted' ? null : matchPhraseAt(tokens, 0, TITLE_NOUN_PHRASES);
+  const noun = match?.label ?? getHebrewArticle(prefix, tokens[1]) + head.text.slice(prefix.length);
+  return [noun, ...tokens.slice(match?.end ?? 1).map((token) => token.text)].join(' ');
 }

@@ -1,6 +1,11 @@
+import * as enNames from '../../languages/en/event-names.js';
+import * as enNouns from '../../languages/en/event-nouns.js';
+import * as heNames from '../../languages/he/event-names.js';
+import * as heNouns from '../../languages/he/event-nouns.js';
 import { collectTerms } from '../../text/spans.js';
-import * as en from './english.js';
-import * as he from './hebrew.js';
+import * as english from './english.js';
+import * as hebrew from './hebrew.js';
+import { findOwner } from './people.js';
 import { readStatement } from './statement.js';
 
 /**
@@ -9,17 +14,37 @@ import { readStatement } from './statement.js';
  * @property {boolean} isBare Has nothing but the keyword.
  * @property {string[]} terms
  * @property {string[]} modifierTerms Without those of the keyword.
+ * @property {{ text: string, isElder: boolean } | null} owner See `findOwner`.
  */
+
+const VISITORS = new Set([...enNouns.VISITORS, ...heNouns.VISITORS]);
+const PRACTITIONERS = new Set([...enNouns.PRACTITIONERS, ...heNouns.PRACTITIONERS]);
+
+/** A person is no event, so "plumber" becomes "plumber visit". */
+function addEventNoun(text, concept, wording) {
+  if (VISITORS.has(concept)) return wording.formatVisit(text);
+  return PRACTITIONERS.has(concept) ? wording.formatAppointment(text) : text;
+}
 
 /** Returns the Name that is built around `keyword`. */
 export function buildName(keyword, members) {
-  const keywordTokens = keyword.clause.tokens.slice(keyword.start, keyword.end);
-  const { readName, formatName } = keywordTokens[0].language === 'he' ? he : en;
-  const tokens = keyword.isPredicate ? readStatement(keyword) : readName(keyword);
+  const { clause, start, end, concept, isPredicate } = keyword;
+  const keywordTokens = clause.tokens.slice(start, end);
+  const isHebrew = keywordTokens[0].language === 'he';
+  const { readName, formatName } = isHebrew ? hebrew : english;
+  const wording = isHebrew ? heNames : enNames;
+  const tokens = isPredicate && !VISITORS.has(concept) ? readStatement(keyword) : readName(keyword);
+  const isHead = isHebrew || tokens.at(-1) === keywordTokens.at(-1);
+  const phrase = formatName(tokens, keyword, members);
+  const text = isHead ? addEventNoun(phrase, concept, wording) : phrase;
+  const owner = findOwner(clause.tokens, clause.tokens.indexOf(tokens[0]));
   return {
-    text: formatName(tokens, keyword, members),
+    text: owner ? wording.formatOwnedName(text, owner.text) : text,
     isBare: tokens.length === keywordTokens.length,
     terms: collectTerms(tokens),
     modifierTerms: collectTerms(tokens.filter((token) => !keywordTokens.includes(token))),
+    owner,
   };
 }
+
+export const isOneWord = (name) => !name.text.includes(' ');

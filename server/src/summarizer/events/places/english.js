@@ -4,12 +4,13 @@ import {
   LOCATIVE_PREPOSITIONS,
   VENUE_SUBJECTS,
 } from '../../languages/en/event-places.js';
-import { extendRight, isCapitalized } from '../words.js';
+import { extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt } from './place.js';
 
 const MAX_MODIFIER_COUNT = 5;
 const VERB_ENDING = /(?:es|ed|ing)$/;
 const PREPOSITIONS = new Set([...LOCATIVE_PREPOSITIONS, ...DIRECTION_PREPOSITIONS]);
+const CLAUSE_OPENERS = ['ok', 'so', 'right', 'fine', 'and'];
 const CONFIRMING_ENDINGS = ['', 'then', 'it is'];
 
 const hasVenueNoun = (words) => words.some((word, index) => matchVenueAt(words, index));
@@ -31,6 +32,7 @@ function ratePrepositionalPlace(preposition, words, followsDate) {
   const isLocative = isAt || LOCATIVE_PREPOSITIONS.includes(preposition.normalized);
   if (hasVenueNoun(words)) return isLocative || followsDate ? CONFIDENCE.CERTAIN : CONFIDENCE.GUESSED;
   if (words.every((word) => word.kind === 'number')) return null;
+  if (isLocative && words[0].normalized === 'number') return CONFIDENCE.LIKELY;
   if (isLocative && words.some(isCapitalized)) return CONFIDENCE.CERTAIN;
   if (followsDate && preposition.normalized !== 'to') return CONFIDENCE.LIKELY;
   const isFullName = words.length > 1 && words.every(isCapitalized);
@@ -42,26 +44,31 @@ function matchPrepositionalPlace(clause, index) {
   const { tokens } = clause;
   const preposition = tokens[index];
   const words = readNounPhrase(tokens, index + 1);
+  // "A restaurant" tells nobody where to go.
+  if (words.length === 1 && tokens[index + 1].normalized === 'a') return null;
   const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));
   return confidence && createPlace(clause, words, confidence, { isDestination: preposition.normalized === 'to' });
 }
 
-/** Matches the name in "the new venue is The Orangery". */
+/** Matches the name in "the new venue is The Orangery" and "venue will be the terrace". */
 function matchPredicativePlace(clause, index) {
   const { tokens } = clause;
-  if (!VENUE_SUBJECTS.includes(tokens[index - 1]?.normalized)) return null;
+  if (!VENUE_SUBJECTS.includes(tokens[index - (tokens[index].normalized === 'be' ? 2 : 1)]?.normalized)) return null;
   const words = readNounPhrase(tokens, index + 1);
   const isPlace = words.some(isCapitalized) || hasVenueNoun(words);
   return isPlace ? createPlace(clause, words, CONFIDENCE.LABELLED, { isDestination: true }) : null;
 }
 
-/** Matches a proper name with a venue noun after a verb: "leaves Ventry pier". */
+/** Matches a proper name with a venue noun: "leaves Ventry pier", "the Wildwood Farm trip". */
 function matchNamedVenue(clause, index) {
   const { tokens } = clause;
-  const verb = tokens[index - 1];
-  if (!verb.term || !VERB_ENDING.test(verb.normalized)) return null;
-  const words = readNounPhrase(tokens, index);
-  return hasVenueNoun(words.slice(1)) ? createPlace(clause, words, CONFIDENCE.LIKELY) : null;
+  const previous = tokens[index - 1];
+  const followsVerb = previous.term !== null && VERB_ENDING.test(previous.normalized);
+  const followsArticle = previous.normalized === 'the' && !PREPOSITIONS.has(tokens[index - 2]?.normalized);
+  const words = followsVerb || followsArticle ? readNounPhrase(tokens, index) : [];
+  if (!hasVenueNoun(words.slice(1))) return null;
+  if (followsVerb) return createPlace(clause, words, CONFIDENCE.LIKELY);
+  return words.every(isCapitalized) ? createPlace(clause, words, CONFIDENCE.GUESSED) : null;
 }
 
 /** Tells whether only a date, "then" or "it is" follows `lastWord` in `tokens`. */
@@ -77,7 +84,8 @@ function rateBarePlace({ tokens, sentence }, words, hasArticle) {
   const isProperName = words.every(isCapitalized);
   if (isAlone && (isVenue || (isProperName && hasArticle && followsDate))) return CONFIDENCE.LIKELY;
   if (isVenue) return followsDate || words.length > 1 ? CONFIDENCE.GUESSED : null;
-  return isProperName && followsDate && (isAlone || words.length > 1) ? CONFIDENCE.GUESSED : null;
+  const isBusiness = sentence.dates.length > 0 && words.some(({ text }) => POSSESSIVE_ENDING.test(text));
+  return isProperName && (followsDate || isBusiness) && (isAlone || words.length > 1) ? CONFIDENCE.GUESSED : null;
 }
 
 /** Matches a place without a preposition, after a comma or a date: "16th, 8pm, the Plough". */
@@ -94,7 +102,8 @@ export function matchPlaceAt(clause, index) {
   const token = clause.tokens[index];
   if (PREPOSITIONS.has(token.normalized) || token.separator.includes('@ '))
     return matchPrepositionalPlace(clause, index);
-  if (index === 0 || clause.tokens[index - 1].date) return token.date ? null : matchBarePlace(clause, index);
-  if (token.normalized === 'is') return matchPredicativePlace(clause, index);
+  const opensClause = index === 0 || (index === 1 && CLAUSE_OPENERS.includes(clause.tokens[0].normalized));
+  if (opensClause || clause.tokens[index - 1].date) return token.date ? null : matchBarePlace(clause, index);
+  if (token.normalized === 'is' || token.normalized === 'be') return matchPredicativePlace(clause, index);
   return isCapitalized(token) ? matchNamedVenue(clause, index) : null;
 }

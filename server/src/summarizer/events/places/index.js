@@ -31,7 +31,9 @@ function findOwnHome(clause, members) {
   const match = findPhrase(clause.tokens, OWN_HOME);
   if (!match) return null;
   const { start, end } = match;
-  if (start > 0 && clause.tokens[start].normalized === 'ours' && !clause.tokens[start - 1].date) return null;
+  // In "ours are on Friday" and "we lost ours", the pronoun is no place.
+  const standsAlone = clause.tokens.every((token, index) => index === start || token.date || token.kind === 'emoji');
+  if (clause.tokens[start].normalized === 'ours' && !standsAlone && !clause.tokens[start - 1]?.date) return null;
   const { sender } = clause.message;
   const place = createPlace(clause, clause.tokens.slice(start, end), CONFIDENCE.LIKELY);
   return { ...place, host: members.getFirstName(sender) ?? sender };
@@ -54,8 +56,8 @@ function joinAdjacentPlaces(places, { text }) {
   return joined;
 }
 
-/** Returns the candidate Places of `sentence`, in text order. */
-export function findPlaces(sentence, members) {
+/** Returns the candidate Places of `sentence`, in text order, without those that `isExcluded`. */
+export function findPlaces(sentence, members, isExcluded) {
   const labelledPlace = matchLabelledPlace(sentence);
   if (labelledPlace) return [labelledPlace];
   const places = [];
@@ -65,7 +67,7 @@ export function findPlaces(sentence, members) {
     if (ownHome) places.push(ownHome);
     for (let index = 0; index < clause.tokens.length; index++) {
       const place = matchPlaceAt(clause, index);
-      if (place) places.push(place);
+      if (place && !isExcluded(place)) places.push(place);
     }
   }
   if (places.length < 2) return places;

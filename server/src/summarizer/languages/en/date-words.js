@@ -173,6 +173,7 @@ export const DATE_WORDS = {
     moved, moves, move, moving, pushed, postponed, rescheduled, changed, shifted, switched, bumped, preponed
     brought forward, put back, push, delayed, adjourned, deferred, slipped
   `,
+  laterTime: 'later',
   earlier: 'earlier, preponed, brought forward',
   quantityUnit: `
     of, each, more, different, separate, other, per, apiece, pp, k, x, percent, quid, bucks, pounds, dollars, euro

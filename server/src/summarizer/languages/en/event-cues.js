@@ -22,6 +22,7 @@ export const EVENT_CUES = {
   proposal: parseList(`
     how|what about, shall|should|could|can we, we could|should, was thinking, thinking, maybe, perhaps, propose, suggest
     anyone|who fancy|fancies|want|wants|free|keen|interested, anyone|whos up for, would|does that|it work|suit, possibly
+    idea
   `),
   /** Words that are almost only used of a schedule. */
   rescheduling: parseList(`
@@ -31,17 +32,20 @@ export const EVENT_CUES = {
     new|revised date|time|venue|location|day|plan, change of date|time|venue|location|plan|plans
     date|time|venue|location|schedule change, correction, lets|and|actually|better make it|that
     same time|place|spot|venue|hours, need|needs to move|push|shift|switch it|this
-    need|needs to postpone|reschedule|rearrange
+    need|needs to postpone|reschedule|rearrange, i? got that|it wrong, wrong date|day|time
   `),
   /** Words that tell of a change only if the event is named. */
   alteration: parseList(`
     moved|moving|move|moves, pushed|pushing, bumped, shifted, switched|switching, changed, change|changes, now on|at
-    instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all
+    instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all, is|its back on
+    later|earlier than, hour|hours|minutes|mins later|earlier, retimed, didnt have the
+    can only come|do|make|give|take|have|fit, only gave|got, switch, a bit later|earlier
   `),
   /** Introduces a new place, if an organizer writes it. */
-  relocation: parseList(
-    "so we'll be at|in, we'll meet|train|play|rehearse|practice at|in, we'll hold|do|have it at|in",
-  ),
+  relocation: parseList(`
+    so we'll be at|in, we'll meet|train|play|rehearse|practice at|in, we'll hold|do|have it at|in
+    lets hold|do|have it at|in
+  `),
   cancellation: parseList(`
     cancelled|canceled|cancelling|canceling|cancel, called|calling it? off, is|its off, not happening|running, scrapped
     not going ahead, wont be happening|running, rained out|off, washed out, abandoned, call|calls it|this? off
@@ -53,7 +57,7 @@ export const EVENT_CUES = {
     not available, unavailable, double booked, fully booked, is taken, clash|clashes, didnt show|turn|come, no show
     is sick|ill|away, off sick, on leave, fell through, couldnt do, he|she|they cant, mix up, messed up
     had a cancellation, earlier slot, given us, is flooded|waterlogged|frozen|locked|occupied, has a leak
-    being renovated|refurbished
+    being renovated|refurbished, was|is|were|are full, sold out, nothing at, no table|tables|room|space|slots
   `),
   denial: parseList(`
     not|isnt|wasnt|hasnt|never been|being? cancelled|canceled|cancelling|moved|moving|postponed|changed
@@ -68,7 +72,8 @@ export const EVENT_CUES = {
   task: parseList(`
     ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders
     can|could anyone|someone|you, who can, need|needs, due, deadline, payment|payments, deposit, closes, sign up
-    register, registration, form|forms, a lift, lift to|from|home|back, return, hand
+    register, registration, form|forms, a lift, lift to|from|home|back, return, hand, cutoff|cut-off, looking for
+    entries close, rsvp by, on sale, booking|bookings open|opens
   `),
   past: parseList(`
     was, were, had, went, thanks|thank you? for, last year|time|week|month, ago, heard, saw, missed, loved, enjoyed
@@ -77,17 +82,25 @@ export const EVENT_CUES = {
   routine: parseList('as usual|normal|always, usual time, still on, every, weekly, usually, always'),
   advert: parseList(`
     coupon, promo, special|limited offer, offer|sale ends, presale, early bird, use code, free trial|delivery, for sale
-    book|order|call|register|shop|enrol|enroll now, forward this|to, share this|with, tag a
+    book|order|call|register|shop|enrol|enroll now, forward this|to, share this|with, tag a, get|win a free
   `),
   /** Usual in adverts, but a group's own notices have them too. */
   salesTalk: parseList('forwarded, fwd, fw, discount, limited, dont miss, free entry, deals, book by'),
   /** Published times that nobody attends. */
-  timetable: parseList('shabbat|shabbos|prayer|tide times'),
+  timetable: parseList(`
+    shabbat|shabbos|prayer|tide times, clocks go|change
+  `),
+  /** What is watched at home. */
+  screen: parseList(
+    'on tv|telly|sky, on the telly, netflix, bbc|itv|espn|hbo, episode, new season|series of, streaming',
+  ),
   joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
-  /** Marks a time other than the start. */
-  sideTime: parseList(`
-    doors, arrive, arrival, be there, there by, warm up|ups, warmup|warmups, call time, set up, setup, back
-    return|returning, pickup, pick up, finish|finishes|finishing, ends|end, done, home by, over by, leave|leaving
+  /** A sigh goes with the writer's own obligations. */
+  complaint: parseList('ugh|urgh|argh, fml, dreading, wish me luck, pray for me, 😩, 😫, 😭, 🙄, 😬'),
+  /** Phrases that contain a cue without its meaning. */
+  idiom: parseList(`
+    no need, my mistake|bad|apologies, sorry all|everyone|folks|for, thank you all, hand in hand
+    great|good|lovely|brilliant|no idea, drop off now|is|time
   `),
 };
 
@@ -96,8 +109,23 @@ export const PRIVATE_PLAN_CUES = parseList(`
   i|we cant|cannot|wont make|come|join|attend, cant make it|that, wont be there|coming|around, ill|we'll be late|away
   ill|we'll miss, i have|got a|an|my, ive got a|an|my, count me|us out, im going|off|flying to a|an|my, im at a|an|my
   my sisters|brothers|cousins|friends|nieces|nephews|colleagues|bosss|wifes|husbands, for|at work
-  with my wife|husband|sister|brother|boss|parents|friend|friends|girlfriend|boyfriend
+  with my wife|husband|sister|brother|boss|parents|friend|friends|girlfriend|boyfriend, im in, i am in, we are in|away
+  we're away, we leave for, cant do, we're at a|an, i have to be, my husband|wife|son|daughter|boss|kids has|have
+  date night, off to see|watch|a|an, with the|my in-laws|inlaws
 `);
+
+/** From an organizer these call an event off, and from a guest they only decline it. */
+export const WITHDRAWAL_VERBS = parseList(`
+  skip|skipping, scrap|scrapping, shelve|shelving, ditch|ditching, forget about?, never mind, rain check on?
+  give|giving up on, bail|bailing on, not doing|having|hosting, cant host, have to cancel, lets leave|drop|park
+`);
+
+/** After an announcement, these open a question that does not put it in doubt. */
+export const FOLLOW_UP_QUESTIONS = parseList(
+  'who|whos, can|could|would|is|does anyone|someone, can|could you|one, any volunteers|takers, are you',
+);
+
+export const VERB_NEGATIONS = parseList('not, dont, never, wont, cant');
 
 export const EVENT_REPLIES = {
   agreement: parseList(`
@@ -105,10 +133,16 @@ export const EVENT_REPLIES = {
     deal, no problem|worries, ok, sure, fine, suits, up for it, ill|we'll be there, see you, cant wait, coming
     definitely, 👍, 🙌, 🎉, ❤️, 👌, 🥳
   `),
+  wish: parseList(`
+    enjoy, have fun, have a great|lovely|good|brilliant time|one|trip, jealous, lucky you, safe travels|trip|flight
+  `),
   objection: parseList(`
     no, nope, nah, cant, cannot, away, busy, clash|clashes, too early|late|soon|far, rather not, pass, not
   `),
 };
+
+/** Words that accept a proposal if they are the whole reply. */
+export const ONE_WORD_ACCEPTANCES = parseList('in, me');
 
 /** A clause with a `dateNoun` and a `pending` word, or with an `indefinite` one, leaves the date open. */
 export const OPEN_DATE_WORDS = {
@@ -119,7 +153,8 @@ export const OPEN_DATE_WORDS = {
   `),
   indefinite: parseList(`
     date|dates|day still|is? tbc|tbd|tba, day to be confirmed, further notice, indefinitely, a later date, no new? date
-    sometime|some time? in|after|next
+    sometime|some time? in|after|next, details to follow|come, more details soon, not sure when
+    ill|will|we'll? let you know when
   `),
 };
 

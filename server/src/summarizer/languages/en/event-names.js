@@ -10,7 +10,8 @@ export const NON_NAME_WORDS = parseList(`
   that, and, starts, start, begins, opens, closes, shuts, ends, due, works, coming, booked, moving, bumped, takes
   happening, hosting, holding, planning, organising, organizing, adding, saying, poll, option, votes, leaves, departs
   final, miss, enjoy, hate, throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late
-  entire, single, best, lovely, second, third, wait
+  entire, single, best, lovely, second, third, wait, wins, price, cost, deadline, idea, annoying, stupid, exciting
+  amazing, brilliant, boring, moved, postponed, rescheduled, cancelled, canceled
 `);
 
 /** Stop words that can be part of a name. */
@@ -20,13 +21,16 @@ export const NAME_MODIFIERS = parseList('away, last, first');
 export const SEQUENCE_ADVERBS = parseList('first, last');
 
 /** Words that join a name to what tells it from others of its kind: "trip to the zoo". */
-export const NAME_CONNECTORS = parseList('to, with, vs, v, versus, against, for, of');
+export const NAME_CONNECTORS = parseList(`
+  to, with, vs, v, versus, against, for, of, about
+`);
 
 /** Nouns that may follow an event noun within one name: "birthday party", "quiz night". */
 export const COMPOUND_HEADS = parseList(`
   party, dinner, lunch, brunch, breakfast, drinks, meal, ceremony, reception, celebration, meeting, session, service
   concert, rehearsal, show, game, match, final, tournament, appointment, appt, visit, call, trip, camp, day, night
-  evening, morning, weekend
+  evening, morning, weekend, photos, photo, pictures, practice, training, talk, test, walk, run, lesson, class, sale
+  fair, club, tour, drive, dance, swim, check, trials, finals, awards, prayers, tea
 `);
 
 /** The first words of a modifier such as "end of year". */
@@ -35,7 +39,7 @@ export const COMPOUND_OPENINGS = parseList('end|start of, back to');
 /** After these, an event noun is only the time or the reason for something else. */
 export const BACKGROUND_MARKERS = parseList(`
   before|after|during|since|until|from|with the|a|an|our|his|her? kids|school|other?, because of the|a|an?
-  due to the|a|an?
+  due to the|a|an?, this, every
 `);
 
 /** After these, a word such as "show" or "class" is no event. */
@@ -54,11 +58,18 @@ export const EVENT_ASPECTS = parseList(`
 
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
+/** These say which occurrence is cancelled without giving its date. */
+export const OCCURRENCES = parseList('this|next week|month|year|time, after all');
 
 /** What may come before a name at the start of a clause. */
 export const NAME_INTRODUCERS = parseList(`
   the, a, an, our, and, also, so, ok, theres, there is, i|ive|we|weve? booked
 `);
+
+/** The object of these is an event. */
+export const HOSTING_VERBS = parseList(
+  "hosting|holding|throwing|organising|organizing a|an|the|our?, we're|are having a|an|the|our?",
+);
 
 /** What stands between the name of an event and its date. */
 export const SCHEDULING_VERBS = parseList(`
@@ -67,26 +78,66 @@ export const SCHEDULING_VERBS = parseList(`
   is|are|has|have? been? scheduled|set|booked|confirmed|planned|fixed for?
 `);
 
-/** How a title opens where the chat has only a verb, a preposition or a booking. */
-export const TITLE_OPENINGS = new Map([
-  ['vs', 'Game vs'],
-  ['versus', 'Game vs'],
-  ['against', 'Game against'],
-  ['v', 'Match v'],
-  ['land', 'Landing'],
-  ['lands', 'Landing'],
-  ['discharging', 'Discharge'],
-  ['discharged', 'Discharge'],
-  ['celebrate', 'Celebration'],
-  ['table', 'Meal'],
-]);
+/** The noun of a title for an event that the chat refers to by a verb, a preposition or a booking. */
+export const TITLE_NOUNS = {
+  'Game vs': parseList("vs|versus|against, at? home|away to, we|we're|are play|playing against|vs|v?"),
+  'Match v': parseList('v'),
+  Match: parseList('kickoff|ko'),
+  Landing: parseList('land|lands'),
+  Flight: parseList('fly|flies|flying in|out?'),
+  Discharge: parseList('discharging|discharged'),
+  'Follow-up appointment': parseList('want|wants him|her back, to see him|her again'),
+  Celebration: parseList('celebrate'),
+  Wedding: parseList('getting married, tying the knot'),
+  'Meet-up': parseList('meet up?'),
+  'Break up for the holidays': parseList('break|breaks|breaking up'),
+  Meal: parseList('table'),
+  Departure: parseList('we leave'),
+  Training: parseList('we train'),
+  Rehearsal: parseList("we|we're|are rehearse|rehearsing"),
+  Performance: parseList("we|we're|are perform|performing|singing"),
+};
+
+/** A headline omits these: "Pool closed", "Coach from the gate". */
+export const HEADLINE_OMISSIONS = parseList('is, are, will, be, been, has, have, leaves, departs, leaving');
+
+/** What stands between a person and their event: "Dad has a scan". */
+export const OWNERSHIP_VERBS = parseList('has got? a|an|the|his|her?, got a|an|the|his|her?');
+/** Relatives whose plans concern the whole family. */
+export const ELDERS = parseList(`
+  mum, mom, mam, mummy, mama, mother, dad, daddy, papa, father, grandma, granny, gran, nan, nana, nanna, grandpa
+  grandad, granddad, bubbe, zayde, savta, saba, amma, appa
+`);
+
+/** What stands between a person and their age. After `weak` words, only a known first name is a person. */
+export const AGE_MARKERS = { strong: parseList('is|are|be? turning, turns|turn'), weak: parseList('is, will be') };
+export const SELF_WORDS = parseList('i, im');
 
 export const UNNAMED_EVENT = 'Get-together';
+/** For an event of several days. */
+export const UNNAMED_STAY = 'Stay';
 
-const TRAILING_DETERMINER = /\b(?:the|our|a) $/i;
+const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
+const ORDINAL_SUFFIXES = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
+const JOURNEY = /^(?:trip|outing|excursion|flight|ferry|coach|bus|minibus|train|taxi|shuttle|boat|departure)$/i;
+const PLACE_INTRODUCTION = /(?:\b(in|on|by|outside|from|to|at|leaves) )?(\b(?:the|our|a) )?$/i;
 
+export const formatVisit = (visitor) => `${visitor} visit`;
+export const formatAppointment = (practitioner) => `${practitioner} appointment`;
+export const formatOwnedName = (name, owner) => `${owner}'s ${name}`;
+
+export function formatBirthday(person, age) {
+  return formatOwnedName(`${age}${ORDINAL_SUFFIXES[ORDINAL_RULES.select(age)]} birthday party`, person);
+}
+
+/** Keeps the preposition that the chat has, except that only a journey goes to a place. */
 export function formatNameAtPlace(name, { text, host, sentence, startOffset }) {
-  if (host) return `${name} at ${host}'s`;
-  const hasDeterminer = TRAILING_DETERMINER.test(sentence.message.text.slice(sentence.startOffset, startOffset));
-  return hasDeterminer ? `${name} at the ${text}` : `${name} at ${text}`;
+  const precedingText = sentence.message.text.slice(sentence.startOffset, startOffset);
+  const [, introducer, determiner] = PLACE_INTRODUCTION.exec(precedingText.toLowerCase());
+  const writtenPreposition = introducer === 'leaves' ? 'from' : introducer;
+  const preposition = JOURNEY.test(name)
+    ? (writtenPreposition ?? 'to')
+    : (writtenPreposition !== 'to' && writtenPreposition) || 'at';
+  if (host) return `${name} ${preposition === 'from' ? preposition : 'at'} ${host}'s`;
+  return `${name} ${preposition} ${determiner ? 'the ' : ''}${text}`;
 }

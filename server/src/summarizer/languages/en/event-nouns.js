@@ -8,10 +8,16 @@ export const SPORTS = parseList(`
   volleyball, tennis, padel, poker
 `);
 
+/** Nouns that may stand for a birthday party. */
+export const PARTY_CONCEPTS = parseList('party|bash, birthday|bday, celebration');
+
+/** What is booked for an event stands for it, if nothing else names it. */
+export const BOOKING_CONCEPTS = parseList('tickets, table');
+
 export const EVENT_NOUNS = {
   /** One-off occasions. */
   occasion: parseList(`
-    party|bash, birthday|bday, reunion, social, celebration, ceremony, reception, wedding, engagement, anniversary
+    ${PARTY_CONCEPTS}, reunion, social, ceremony, reception, wedding, engagement, anniversary
     shower, hen|stag do|night|party|weekend, send off, bachelor|bachelorette, christening|baptism, communion
     bar|bat mitzvah, brit|bris, funeral, memorial, farewell, leaving|xmas|christmas|work do, housewarming, graduation
     prom, disco, gala, ceilidh, concert|gig, recital, show, performance, showcase, nativity, panto|pantomime, musical
@@ -34,32 +40,37 @@ export const EVENT_NOUNS = {
     science night, homecoming, pep rally, jamboree, derby, blitz, invitational, triathlon, duathlon, grading, camporee
     lock in, residential, tailgate, luau, sausage sizzle, cabaret, ball drop, pub crawl, stay and play, fundraising
     walkathon|readathon, rummage|tag|boot sale, trick|trunk or treat|treating, secret santa, gift exchange, launch
-    unveiling, tasting
+    unveiling, tasting, christmas|xmas|season breakup, oneg, shabbaton, melave malka, simchat bat, aufruf
+    sheva brachot|brachos, megillah reading, stone setting, levaya, away day, hackathon, team building, induction day
+    school|class play, ball, soiree, housecooling, sendoff, tea party, cook off, charity walk|run|ride, work party
+    big|deep|spring clean, photo day, coffee and cake, meet and greet, show and tell
   `),
   /** Organized events that recur under one name. */
   meeting: parseList(`
     meeting|agm|egm|sgm|gbm|mtg, meetup, meet up, get together, gathering, coffee morning, book club, workshop, seminar
     webinar, lecture, conference|conferences, presentation, orientation, induction, briefing, assembly, fitting
-    exam|exams
+    exam|exams, all hands, kickoff|kick off meeting|call, retro|retrospective, standup, shiur, course
+    info|information session|evening|night, q&a, ptm, masterclass
+    sprint|quarterly|budget|annual|strategy|roadmap planning
   `),
   /** Activities that are as often small talk or routine. */
   activity: parseList(`
-    ${GAME_CONCEPT}, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers
-    talk, call, dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast
-    pizza, cinema, movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride
-    visit, viewing, pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, meet, trot
-    swim, setup, setting up, tickets, table, candles, walkthrough, run through, thanksgiving, spa, boat|boats, poker
-    padel, tennis, badminton, pickleball, pilates, zumba, climbing, laser tag, board games, five a side
-    kayaking|canoeing, theatre|theater, sushi, tapas, happy hour, class photo|photos|pictures
+    ${GAME_CONCEPT}, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers, talk, call
+    dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
+    movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride, visit, viewing
+    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, trot, swim, setup
+    setting up, candles, walkthrough, run through, thanksgiving, spa, boat|boats, badminton, pickleball, pilates, zumba
+    climbing, laser tag, board games, kayaking|canoeing, theatre|theater, sushi, tapas, happy hour
+    class photo|photos|pictures, check in, minyan, havdalah, mincha, maariv, shacharit|shacharis, bible study, sync
+    nets, tutorial, ${SPORTS}, 5|6|7|five|six|seven a side, ballet, judo, karate, taekwondo, gymnastics, choir
+    orchestra, scouts|cubs|beavers|brownies|guides, playgroup, chess, parkrun, bootcamp, ${BOOKING_CONCEPTS}
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
     appointment|appt, checkup, check up, follow up, consultation|consult, assessment, review, clinic
     surgery|operation|op, procedure, scan|mri|ultrasound|xray, bloods, blood test, chemo, dialysis, physio, therapy
-    jab|jabs|vaccination|vaccine, flu nasal? shot|shots|spray, dentist, doctor|gp, optician, audiologist
-    cardiologist|cardiology, neurologist|neurology, biopsy, colonoscopy|endoscopy, echo|ecg, infusion, cataract
-    memory|hearing|eye test, pre op, orthodontist, vet, oncologist|oncology, podiatrist|chiropodist, specialist
-    consultant, surgeon, nurse, discharge, flight|flights, ferry
+    flu nasal? shot|shots|spray, biopsy, colonoscopy|endoscopy, echo|ecg, infusion, cataract, memory|hearing|eye test
+    pre op, discharge, flight|flights, ferry, jab|jabs|vaccination|vaccinations|vaccine|vaccines|immunisations
   `),
   /** Times of day, which name an event when they have a theme: "packing night". */
   themed: parseList('night, evening, morning, afternoon, day, weekend'),
@@ -71,9 +82,28 @@ export const EVENT_NOUNS = {
     delivery, painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term
     bank holiday, audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing
     bulk|rubbish|waste collection|pickup, early dismissal|finish|release|pickup, late start
-    winter|spring|fall|christmas|easter break, no school|class|classes|water|power
+    winter|spring|fall|christmas|easter break
+    no school|class|classes|water|power|nursery|daycare|preschool|kindergarten|electricity|heating|gas|parking
+    no hot water, teacher|staff training day, school|summer|easter|christmas holidays, last|first day of school|term
+    safety|gas|fire|meter|alarm check|checks, removal van
   `),
 };
+
+/** People whose coming is the event. */
+export const VISITORS = parseList(`
+  plumber|plumbers, electrician, engineer|technician|tech, inspector|surveyor|assessor, contractor|contractors|builders
+  roofer|roofers, painters|painter, exterminator, locksmith, tree surgeon|surgeons, scaffolders, handyman, glazier
+  window|gutter|carpet cleaner|cleaners, gardener|gardeners|landscapers, decorators, meter reader, installer|installers
+  fitter|fitters, repairman, carpenter|joiner, valuer|appraiser, chimney sweep, estate agent, auditor|auditors
+  gas|boiler|lift|elevator|cable|internet|alarm|pool|pest|repair man|guy|guys|people
+`);
+
+/** People who stand for an appointment with them. */
+export const PRACTITIONERS = parseList(`
+  dentist, doctor|gp, optician, audiologist, cardiologist|cardiology, neurologist|neurology, orthodontist, vet
+  oncologist|oncology, podiatrist|chiropodist, specialist, consultant, surgeon, nurse, midwife, dermatologist
+  paediatrician|pediatrician, hygienist, solicitor|lawyer|notary
+`);
 
 /** Verbs that state an event without naming it. The subject and the verb then make the title. */
 export const EVENT_PREDICATES = {
@@ -81,22 +111,29 @@ export const EVENT_PREDICATES = {
     closed, shut, closing|closes|close|finish|finishes|finishing early
     shut|shutting|turned|turning|switched|cut off|down
     be off|down|unavailable|suspended|interrupted|disconnected|drained, out of service|action|use
-    break|breaks|breaking up, reopens|reopen|reopening
-    school|nursery|gan|daycare|preschool|term|pool opens|closes|starts|ends|finishes|resumes
-    being power? washed|cleaned|painted|serviced|replaced|resurfaced|repaved|tested|inspected|sprayed|repaired|installed
-    plumber|plumbers, electrician, engineer|technician, inspector|surveyor, contractor|contractors|builders
-    roofer|roofers, movers, painters, exterminator, locksmith, tree surgeon, scaffolders|scaffolding
-    skip|dumpster arrives|comes, out of order, water|power|electricity|gas|heating|internet|wifi is|goes|going? off
-    window|gutter|carpet cleaner|cleaners, gardener|gardeners|landscapers, handyman, glazier, decorators, meter reader
+    break|breaks|breaking up, reopens|reopen|reopening, skip|dumpster arrives|comes, out of order
+    water|power|electricity|gas|heating|internet|wifi is|goes|going? off, scaffolding, movers
+    wont|not be? working|operating, be blocked|offline|inaccessible|locked, lets|let out early, dismissed early
+    back to|at school|nursery
+    be|being|getting power? washed|cleaned|painted|repainted|serviced|replaced|resurfaced|repaved|tested|inspected
+    be|being|getting sprayed|repaired|installed|fumigated|sealed|pruned|upgraded|refurbished|flushed
+    school|nursery|gan|daycare|preschool|term|pool|office opens|closes|shuts|starts|ends|finishes|resumes
+    water|power|electricity|gas|heating|internet|wifi is|will be? out
+    coming to fix|repair|clean|replace|install|service|inspect|measure|check
   `),
   appointment: parseList(`
-    land|lands|landing, fly|flies|flying in|out, discharged|discharging, coming|comes home, moves|moving in|out
+    land|lands|landing, discharged|discharging, coming|comes home, moves|moving in|out
+    fly|flies|flying in|out|home|back?, want|wants him|her back, to see him|her again
   `),
   activity: parseList(`
-    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, off to, weekend in
-    digging up, we leave
+    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, weekend in, digging up
+    we leave, we|we're|are play|playing, coach|bus|minibus|train|taxi|shuttle leaves|departs|goes|leaving
+    we|we're|are train|rehearse|rehearsing|perform|performing|singing
+    collecting|removing|replacing|resurfacing|repaving|servicing|inspecting|installing|draining|fumigating the, meet
+    bin|bins|rubbish|trash|garbage|recycling are|is|will? be|being? collected, kickoff|ko
   `),
   occasion: parseList(`
-    celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90
+    celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90, getting married
+    tying the knot
   `),
 };

@@ -14,11 +14,14 @@ export const VENUE_NOUNS = parseList(`
   teams, google meet, amphitheatre, hut, cabin, cottage, chalet, villa, hostel, lot, masjid, gurdwara, shed, boardroom
   driveway, lagoon, university, care home, wing, block, tower, podium, area, premises, baths, lido, rec, allotments
   bridge, corner, blacktop, quad, marina, pier, boathouse, reserve, plaza, grill, kitchen, bakery, shop, salon, spa
-  castle, manor
+  castle, manor, steps, clubrooms, beit midrash, sanctuary, bandstand, ct, crescent, boulevard, blvd, offices, astro
+  dojo, bowl, stables, vineyard, harbour|harbor, wharf, quay, chambers, suite, annex
 `);
 
 /** Stop words that can be part of a place. */
-export const PLACE_MODIFIERS = parseList('back, great');
+export const PLACE_MODIFIERS = parseList(`
+  back, great, lot
+`);
 export const DETERMINERS = parseList('the, a, our');
 /** The words after which a venue noun may be the place. */
 export const DIRECTION_PREPOSITIONS = parseList('round, on, to, from, by, got, have, off, near, behind, under');
@@ -36,7 +39,8 @@ export const OWN_HOME = parseList(`
 
 /** Words that follow a preposition without being a place. */
 export const NON_PLACES = parseList(`
-  leaves, departs
-  same, usual, first, second, third, take, english, hebrew, spanish, french, january, february, march, april, may, june
-  july, august, september, october, november, december, jan, feb, sept, oct, nov, dec, christmas, easter, year, whatsapp
+  leaves, departs, same, usual, first, second, third, take, english, hebrew, spanish, french, january, february, march
+  april, may, june, july, august, september, october, november, december, jan, feb, sept, oct, nov, dec, christmas
+  easter, year, whatsapp, door, moment, least, latest, earliest, weekend, advance, person, total, case, touch, charge
+  mind, general, fact, full, uniform, costume, bags, diary, diaries, calendar
 `);

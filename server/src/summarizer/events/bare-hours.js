@@ -1,0 +1,67 @@
+// The date stage reads a number as a time only beside a preposition or a day. A group that plans an event omits both.
+import { applyMeridiem } from '../dates/parsers/clock.js';
+import { createDateTime, getDate, MINUTES_PER_HOUR } from '../dates/wall-clock.js';
+import * as en from '../languages/en/event-times.js';
+import * as he from '../languages/he/event-times.js';
+import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+
+const DIGIT = /\d/;
+const HOUR = /^([1-9]|1\d|2[0-3])(?:\.([0-5][05]))?$/;
+const HOURS_PER_HALF_DAY = 12;
+const EARLIEST_MORNING_HOUR = 8;
+
+const HOUR_INTRODUCERS = compileBilingualPhrases(en.HOUR_INTRODUCERS, he.HOUR_INTRODUCERS);
+const HOUR_FOLLOWERS = compileBilingualPhrases(en.HOUR_FOLLOWERS, he.HOUR_FOLLOWERS);
+const RANGE_WORDS = new Set([...en.RANGE_WORDS, ...he.RANGE_WORDS]);
+
+export const mayHaveBareHour = ({ text }) => DIGIT.test(text);
+
+/** Matches a clause such as "4 to 9". */
+const isHourRange = (tokens) =>
+  tokens.length === 3 && RANGE_WORDS.has(tokens[1].normalized) && HOUR.test(tokens[2].text);
+
+function isBareHour({ tokens, sentence }, index, isTimeAsked) {
+  if (tokens[index].date || !HOUR.test(tokens[index].text)) return false;
+  if (matchPhraseAt(tokens, index + 1, HOUR_FOLLOWERS)) return true;
+  // A noun after the number makes it a count.
+  if (tokens[index + 1]?.term) return false;
+  if (index > 0) return matchPhraseBefore(tokens, index, HOUR_INTRODUCERS) !== null;
+  return isTimeAsked || (sentence.dates.length > 0 && isHourRange(tokens));
+}
+
+/** Returns the minute of the day that an hour stands for: from 8 in the morning until before 8 in the evening. */
+function parseHour({ text }) {
+  const [, hour, minute = 0] = HOUR.exec(text);
+  const isMorning = Number(hour) >= EARLIEST_MORNING_HOUR && Number(hour) < HOURS_PER_HALF_DAY;
+  return applyMeridiem(Number(hour) * MINUTES_PER_HOUR + Number(minute), isMorning ? 'am' : 'pm');
+}
+
+function createDateMatch(token, { tokens, message }) {
+  const toValue = (minuteOfDay) => createDateTime(getDate(message.sentAt), minuteOfDay);
+  const start = parseHour(token);
+  const end = isHourRange(tokens) ? parseHour(tokens[2]) : null;
+  return {
+    value: toValue(start),
+    endValue: end && toValue(end > start ? end : applyMeridiem(end, 'pm')),
+    startOffset: token.startOffset,
+    endOffset: token.endOffset,
+    kind: 'bareHour',
+    hasDay: false,
+    isDeadline: false,
+    isRejected: false,
+    isMeridiemGuessed: Number.parseInt(token.text) <= HOURS_PER_HALF_DAY,
+  };
+}
+
+/**
+ * Returns a DateMatch for "make it 8", "8 then" or "אז 21" in `sentence`, or null.
+ * With `isTimeAsked`, a number that opens a clause is enough.
+ */
+export function findBareHour(sentence, isTimeAsked) {
+  if (!mayHaveBareHour(sentence)) return null;
+  for (const clause of sentence.clauses) {
+    const token = clause.tokens.find(({ kind }, index) => kind === 'number' && isBareHour(clause, index, isTimeAsked));
+    if (token) return createDateMatch(token, clause);
+  }
+  return null;
+}

@@ -1,0 +1,54 @@
+// The person whose event it is: "Dad has a scan", "Ellie is turning 6".
+import * as en from '../../languages/en/event-names.js';
+import * as enNames from '../../languages/en/first-names.js';
+import * as he from '../../languages/he/event-names.js';
+import * as heNames from '../../languages/he/first-names.js';
+import { compileBilingualPhrases, findPhrases, matchPhraseBefore } from '../../text/phrases.js';
+import { sliceText } from '../../text/spans.js';
+import { isCapitalized, POSSESSIVE_ENDING } from '../words.js';
+
+const AGE = /^\d{1,2}$/;
+const DATIVE_PREFIX = /^ו?ל/;
+
+const FIRST_NAMES = new Set([...enNames.FIRST_NAMES, ...heNames.FIRST_NAMES]);
+const ELDERS = new Set([...en.ELDERS, ...he.ELDERS]);
+const SELF_WORDS = new Set([...en.SELF_WORDS, ...he.SELF_WORDS]);
+const OWNERSHIP_VERBS = compileBilingualPhrases(en.OWNERSHIP_VERBS, he.OWNERSHIP_VERBS);
+const AGE_MARKERS = compileBilingualPhrases(en.AGE_MARKERS, he.AGE_MARKERS);
+
+/** Returns `{ text, isElder }` for the person who has the event whose name starts at `tokens[start]`, or null. */
+export function findOwner(tokens, start) {
+  const verb = matchPhraseBefore(tokens, start, OWNERSHIP_VERBS);
+  if (!verb || verb.start === 0) return null;
+  const text = tokens[verb.start - 1].text.replace(DATIVE_PREFIX, '').replace(POSSESSIVE_ENDING, '');
+  const isElder = ELDERS.has(text.toLowerCase());
+  return isElder || FIRST_NAMES.has(text.toLowerCase()) ? { text, isElder } : null;
+}
+
+/** Returns the one or two names that end at `tokens[index]`: "Ava and Ben", "נועם ויונתן". */
+function readNames({ tokens, message }, index) {
+  const isAfterAnd = tokens[index - 1]?.normalized === 'and';
+  const otherIndex = isAfterAnd ? index - 2 : index - Number(tokens[index].normalized.startsWith('ו'));
+  const start = tokens[otherIndex]?.term ? otherIndex : index;
+  return sliceText(message, tokens.slice(start, index + 1)).replace(POSSESSIVE_ENDING, '');
+}
+
+function readCelebrant(clause, { start, label }, members) {
+  const token = clause.tokens[start - 1];
+  if (!token) return null;
+  if (label === 'strong' && SELF_WORDS.has(token.normalized)) return members.getFirstName(clause.message.sender);
+  const mayBeName = label === 'strong' && token.term !== null && (token.language === 'he' || isCapitalized(token));
+  return mayBeName || FIRST_NAMES.has(token.normalized) ? readNames(clause, start - 1) : null;
+}
+
+/** Returns `{ person, age, sentence }` if `message` says that someone reaches an age, and otherwise null. */
+export function findBirthday(message, members) {
+  for (const clause of message.clauses) {
+    for (const marker of findPhrases(clause.tokens, AGE_MARKERS)) {
+      const ageToken = clause.tokens[marker.end];
+      const person = ageToken && AGE.test(ageToken.text) && readCelebrant(clause, marker, members);
+      if (person) return { person, age: Number(ageToken.text), sentence: clause.sentence };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,55 @@
+// Chooses the time at which an event starts among the several that an announcement may give.
+import { getTime } from '../dates/wall-clock.js';
+import * as en from '../languages/en/event-times.js';
+import * as he from '../languages/he/event-times.js';
+import { findBest, flatMapArray } from '../text/collections.js';
+import { sumWeights } from '../text/model.js';
+import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
+import { hasChangeCue, isConclusion } from './cues.js';
+import { isStartDate } from './days.js';
+
+const DATE_ROLES = compileBilingualPhrases(en.DATE_ROLES, he.DATE_ROLES);
+/** How many tokens can lie between a date and the words that give its role: "back at school by 3". */
+const MAX_ROLE_DISTANCE = 2;
+
+const TIME_WEIGHTS = {
+  role: { start: 2, arrival: -2, end: -4, return: -4 },
+  isWithDay: 1.5,
+  isConclusion: 1,
+  isNew: 1,
+};
+
+/** Returns the clause of `message` in which `date` starts. */
+export function findClauseOf(date, { clauses }) {
+  return clauses.findLast(({ startOffset }) => startOffset <= date.startOffset) ?? clauses[0];
+}
+
+/** Returns the key of DATE_ROLES that the words beside `date` give it, or null. */
+export function findDateRole(date, message) {
+  const { tokens } = findClauseOf(date, message);
+  const start = tokens.findIndex(({ endOffset }) => endOffset > date.startOffset);
+  const end = tokens.findLastIndex(({ startOffset }) => startOffset < date.endOffset) + 1;
+  const matches = findPhrases(tokens, DATE_ROLES);
+  // In "10am kick off" the role follows the time, but in "Saturday 9 kick off 10" it belongs to the next one.
+  const following = matches.find((match) => match.start === end && !tokens[match.end]?.date);
+  const preceding = matches.findLast((match) => match.start <= start && start - match.end <= MAX_ROLE_DISTANCE);
+  return (following ?? preceding)?.label ?? null;
+}
+
+export const isEndRole = (role) => role === 'end' || role === 'return';
+
+/** Returns the DateMatch with the start time of a Passage, as the second of "doors 6:30, show at 7", or null. */
+export function selectTime({ sentences, day, bareHour, anchor: { message } }) {
+  const times = flatMapArray(sentences, ({ dates }) => dates).filter(
+    (date) => getTime(date.value) !== null && isStartDate(date, message),
+  );
+  if (bareHour) times.push(bareHour);
+  const rateTime = (time) =>
+    sumWeights(TIME_WEIGHTS, {
+      role: findDateRole(time, message),
+      isWithDay: time === day,
+      isConclusion: isConclusion(findClauseOf(time, message)),
+      isNew: (time === bareHour && !day) || hasChangeCue(findClauseOf(time, message).tokens),
+    });
+  return times.length > 1 ? findBest(times, rateTime, -Infinity) : (times[0] ?? null);
+}
