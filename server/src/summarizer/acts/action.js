@@ -75,7 +75,13 @@ function endsObject(tokens, index) {
     HEBREW_SUBORDINATE_VERB.test(tokens.at(index + 1)?.normalized)
   )
     return true;
-  if (token.separator === '-' || !matchPhraseAt(tokens, index, ACTION_TERMINATORS)) return false;
+  // In "its own", "its" is not "it's".
+  if (
+    token.separator === '-' ||
+    tokens[index + 1]?.normalized === 'own' ||
+    !matchPhraseAt(tokens, index, ACTION_TERMINATORS)
+  )
+    return false;
   return index === 0 || !matchPhraseAt(tokens, index - 1, COMPOUNDS);
 }
 

@@ -3,6 +3,7 @@ import { CURRENCIES, MARKERS } from './cues.js';
 
 export const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const TALLY_WORD = /^(?:of|מתוך)$/;
+const SHARE_WORD = /^(?:מכל|לכל)$/;
 const BANKNOTE_NAMES = ['fiver', 'tenner'];
 
 export function isAmountAt(tokens, index) {
@@ -12,7 +13,9 @@ export function isAmountAt(tokens, index) {
   if (index > 1 && tokens[index - 2].kind === 'number' && TALLY_WORD.test(tokens[index - 1].normalized)) return false;
   const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
   const isShare =
-    token.text.length > 1 && ['perPerson', 'payment'].includes(matchPhraseAt(tokens, index + 1, MARKERS)?.label);
+    token.text.length > 1 &&
+    (['perPerson', 'payment'].includes(matchPhraseAt(tokens, index + 1, MARKERS)?.label) ||
+      SHARE_WORD.test(tokens[index + 1]?.normalized));
   return isShare || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
 }
 

@@ -19,10 +19,16 @@ export function isAnaphoric(tokens) {
   );
 }
 
-function hasPrepositionPrefix(token) {
+/** Tells whether a Hebrew content word starts with ל, ב or מ as a preposition. */
+export function hasPrepositionPrefix(token) {
   const { normalized, term } = token;
   if (!HEBREW_PREPOSITION_PREFIX.test(normalized) || isUnprefixedTaskNoun(token)) return false;
   return term[0] !== normalized[0] || normalized.startsWith('מה') || getTaskNounKind(token) !== null;
+}
+
+/** "להחזירו" */
+export function hasObjectSuffix(lemma, { normalized, language }) {
+  return language === 'he' && normalized.length > lemma.length && normalized.startsWith(lemma.slice(0, -1));
 }
 
 /** Tells whether a known object is left out ("אביא לטיול", "I'll pick up from the shop") or is a suffix ("להחזירו"). */
@@ -32,7 +38,7 @@ export function hasImpliedObject({ lemma, category }, verbToken, tokens) {
   const start = tokens.findIndex((token) => !token.date);
   const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, PREPOSITIONS) !== null;
   if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;
-  if (verbToken.normalized.startsWith(lemma.slice(0, -1)) && verbToken.normalized.length > lemma.length) return true;
+  if (hasObjectSuffix(lemma, verbToken)) return true;
   const words = tokens.filter((token) => token.term);
   const endsWithVerb = words.at(-1)?.verbs.length > 0 && words.at(-1).normalized.startsWith('ו');
   if (endsWithVerb && (words.length === 1 || (words.length === 2 && words[0].normalized.startsWith('ל')))) return true;

@@ -17,6 +17,7 @@ import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
  * @property {string[]} passageTerms Also those of the sentences beside it.
  * @property {object[]} pastVerbs
  * @property {{ sender: string, isTrailing: boolean } | null} addressee
+ * @property {object[] | null} nounPhrases Set when the search for an antecedent first needs them.
  */
 
 /**
@@ -57,6 +58,7 @@ function addUtterance(turn, sentence, listActs, { members, offerer }) {
     passageTerms: acts.length > 0 ? listPassageTerms(sentence) : [],
     pastVerbs: listPastVerbs(sentence),
     addressee: findAddressee(sentence, members),
+    nounPhrases: null,
   };
   for (const act of acts) {
     act.turn = turn;

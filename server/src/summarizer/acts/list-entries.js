@@ -5,7 +5,7 @@ import { createAction } from './action.js';
 import { MODALS, NON_TASK_HEADINGS, OPEN_SLOT_WORDS, RELATIVES, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
 import { matchPersonAt, PROPER_NAME } from './people.js';
 import { detectRotaEntries } from './rota-entries.js';
-import { getTaskNounKind } from './task-nouns.js';
+import { getTaskNounKind, isEmptyObjectAt } from './task-nouns.js';
 
 const MAX_ENTRY_LENGTH = 18;
 const MAX_UNSEPARATED_ENTRY_LENGTH = 5;
@@ -124,8 +124,9 @@ function readBareEntries({ sentences }) {
   return entries.some(({ tokens }) => tokens.some(getTaskNounKind)) ? entries : [];
 }
 
-/** "Ben - not the guitar" is a joke. */
-const isTaskEntry = ({ tokens }) => tokens.length > 0 && matchPhraseAt(tokens, 0, MODALS)?.label !== 'negation';
+/** "Ben - not the guitar" and "Ben - charm" are jokes. */
+const isTaskEntry = ({ tokens }) =>
+  tokens.length > 0 && matchPhraseAt(tokens, 0, MODALS)?.label !== 'negation' && !isEmptyObjectAt(tokens, 0);
 
 function createEntryAct({ sentence, tokens, name }, heading) {
   const verb =

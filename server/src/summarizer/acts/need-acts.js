@@ -13,6 +13,7 @@ const PAYMENT_MARKERS = ['perPerson', 'payment', 'polite', 'reminder'];
 /** How many sentences, from the one with an amount or a thing, may hold its deadline. */
 const DEADLINE_SENTENCE_COUNT = 3;
 const MAX_THING_LIST_LENGTH = 12;
+const NON_OBJECT_OPENING = /^(?:at|until)$/;
 const BROUGHT_NOUN_KINDS = ['supply', 'food'];
 const BRING = { category: 'bring' };
 const CONTACT = { category: 'contact' };
@@ -67,13 +68,17 @@ function detectStatedNeed(clause, cue) {
   const subject = listLabels(leadingTokens, SUBJECTS).at(-1);
   if (cue.label === 'state') {
     const statement = readAction(clause, STATEMENT, skipPhrases(tokens, 0, FILLERS), tokens.length);
+    // "One of us has to be there"
+    if (subject === 'someone') return createAct('volunteerCall', 'neededHelper', statement);
     return createAct('need', 'requirement', statement, { subject });
   }
   // "Need to go", "the kit list is online"
   if (tokens[cue.end]?.normalized === 'to' || matchPhraseAt(tokens, cue.end, AUXILIARIES)) return null;
   const helperAct = detectNeededHelper(clause, cue, matchPhraseAt(tokens, 0, SUBJECTS)?.label);
+  // "Needed at the hall" and "need until Monday" name no thing.
+  if (helperAct || NON_OBJECT_OPENING.test(tokens[cue.end]?.normalized)) return helperAct;
   const action = readAction(clause, subject === 'speaker' ? SEND : BRING, cue.end);
-  if (helperAct || (action.isAnaphoric && !findDeadline(clause))) return helperAct;
+  if (action.isAnaphoric && !findDeadline(clause)) return null;
   return createAct('need', cue.label === 'missing' ? 'missingThing' : 'neededThing', action, { subject });
 }
 

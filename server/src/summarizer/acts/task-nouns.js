@@ -3,6 +3,9 @@ import * as en from '../languages/en/task-nouns.js';
 import { foldFinalLetter } from '../languages/he/morphology.js';
 import * as he from '../languages/he/task-nouns.js';
 
+const EMPTY_OBJECT = /^(?:nothing|nobody|nowhere|כלום)$/;
+/** "my good vibes" */
+const MAX_QUALITY_LENGTH = 3;
 const MIN_INFLECTED_NOUN_LENGTH = 4;
 
 /** Returns the regular plural and construct forms of `noun`: חולצה gives חולצות and חולצת. */
@@ -27,6 +30,12 @@ function indexNouns(englishTable, hebrewTable) {
 
 const KINDS = indexNouns(en.TASK_NOUNS, he.TASK_NOUNS);
 const LEMMAS = indexNouns(en.ACTION_NOUNS, he.ACTION_NOUNS);
+const CLASS_INDEXES = Object.fromEntries(
+  Object.keys(en.NOUN_CLASSES).map((name) => [
+    name,
+    indexNouns({ [name]: en.NOUN_CLASSES[name] }, { [name]: he.NOUN_CLASSES[name] }),
+  ]),
+);
 const IMPLIED_LEMMAS = new Set(LEMMAS.values());
 
 function findLabel(index, { term, language, forms }) {
@@ -44,6 +53,21 @@ export const getTaskNounKind = (token) => findLabel(KINDS, token);
 
 /** Returns the verb that a noun such as "drivers" or "הסעה" implies, or null. */
 export const getImpliedLemma = (token) => findLabel(LEMMAS, token);
+
+/** Tells whether a token is a noun of `className`, a key of NOUN_CLASSES. */
+export const hasNounClass = (token, className) => findLabel(CLASS_INDEXES[className], token) !== null;
+
+/** Tells whether the object at `tokens[start]` is "nothing" or a quality such as "charm", which makes no task. */
+export function isEmptyObjectAt(tokens, start) {
+  if (EMPTY_OBJECT.test(tokens[start]?.normalized)) return true;
+  const end = Math.min(tokens.length, start + MAX_QUALITY_LENGTH);
+  for (let index = start; index < end; index++) {
+    // "Energy drinks" are a thing.
+    if (tokens[index].term)
+      return hasNounClass(tokens[index], 'abstract') && !tokens.slice(index + 1).some(getTaskNounKind);
+  }
+  return false;
+}
 
 export const hasActionNoun = (verb) => IMPLIED_LEMMAS.has(verb.lemma);
 

@@ -3,16 +3,20 @@ import { createAct } from './act.js';
 import { AUXILIARIES, IDIOM_EXCEPTIONS, IDIOMS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
+import { isEmptyObjectAt } from './task-nouns.js';
 import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
 import { listVerbReadings } from './verb-readings.js';
 
 const HEBREW_OWN_OBJECT = /^(?:לי|לנו|אותי)$/;
+const EXASPERATED_ENDING = /\?[?!]+$/;
 const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
 const MAX_SUBJECT_LENGTH = 3;
 
 /** Tells whether a word that could be a verb is a noun here: "Practice is at 7", "anyone with a drill". */
 function isNounAt(context, { tokens }, index, verb) {
+  // In "העוגה אצלם", the word is a preposition.
+  if (context.subject === 'other' && tokens[index].normalized === 'אצלם') return true;
   if (context.gapLength > 0)
     return (
       context.modalEnd !== index &&
@@ -48,8 +52,14 @@ function isIdiomAt(clause, index, verb) {
     matchPhraseAt(clause.tokens, index, MARKERS)?.label === 'acceptance'
   )
     return true;
+  if (isEmptyObjectAt(clause.tokens, index + 1)) return true;
   const isIdiom = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOMS) !== null;
   return isIdiom && !(['contact', 'send'].includes(verb.category) && findDeadline(clause));
+}
+
+/** "Who's drilling at midnight?!" asks who is doing something, and not who will. */
+function isComplaint({ tokens, text }, verbIndex) {
+  return EXASPERATED_ENDING.test(text) && tokens.slice(verbIndex + 1).every((token) => !token.term);
 }
 
 /** Returns `{ verb, subject, form }` if `clause.tokens[index]` is the verb of a task in `context`, or null. */
@@ -76,7 +86,7 @@ function matchVerb(context, clause, index) {
     )
       continue;
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
-    if (!form) continue;
+    if (!form || (form.name === 'bareCall' && isComplaint(clause, index))) continue;
     const category = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOM_EXCEPTIONS)?.label;
     if (category) return { verb: { ...verb, category }, subject, form };
     return isIdiomAt(clause, index, verb) ? null : { verb, subject, form };

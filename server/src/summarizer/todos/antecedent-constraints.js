@@ -1,45 +1,91 @@
-import { DETERMINERS, PERSONAL_PRONOUNS, PLACE_PREPOSITIONS, RELATIVES, SUBJECTS } from '../acts/cues.js';
-import { isFirstName, matchPersonAt } from '../acts/people.js';
-import { getTaskNounKind, isUnprefixedTaskNoun } from '../acts/task-nouns.js';
-import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { HEBREW_DEFINITE_PREFIX, isInflectedVerb } from './noun-phrases.js';
+import { RELATIVES } from '../acts/cues.js';
+import { matchPhraseAt } from '../text/phrases.js';
+import { FAMILY_NAMES } from './title-cues.js';
 
 const CAPITALIZED = /^[A-Z][a-z]/;
-/** Hebrew pronouns do not tell a person from a thing, but these verbs do. */
-const VERBS_WITH_PERSONAL_OBJECTS = ['להסיע', 'לשאול', 'לתזכר', 'ליידע'];
+/** The kinds of task noun that the verbs of each of OBJECT_CLASSES take. They also take unlisted nouns. */
+const KINDS_BY_OBJECT_CLASS = {
+  booking: ['service', 'supply', 'food'],
+  document: ['document', 'supply', 'thing'],
+  fixture: ['thing', 'supply', 'service'],
+  food: ['food'],
+};
+/** A person or an organization is booked, paid or looked for, but not bought or printed. */
+const CATEGORIES_WITH_PERSONAL_OBJECTS = ['book', 'pay', 'check', 'handle', 'register', 'contact'];
+const CATEGORIES_WITH_PASSENGERS = ['transport', 'bring'];
+const SINGULAR_CLASSES = ['thing', 'man', 'woman', 'masculine', 'feminine'];
+const GENDERS_BY_PRONOUN_CLASS = { man: 'man', masculine: 'man', woman: 'woman', feminine: 'woman' };
 
-function isPerson(members, { sentence, start, tokens }) {
-  const isName = matchPersonAt(sentence, start, members) !== null || (start > 0 && CAPITALIZED.test(tokens[0].text));
-  return isName || hasPhrase(tokens, RELATIVES);
+export const isPerson = ({ referent }) => referent === 'name' || referent === 'person';
+
+const isInanimate = ({ pronounClass }) => pronounClass === 'thing' || pronounClass === 'anyThing';
+
+/** Tells whether `gap` can stand only for a person. */
+export function requiresPerson(gap) {
+  const { pronounClass, objectClass } = gap;
+  return pronounClass === 'man' || pronounClass === 'woman' || (objectClass === 'passenger' && !isInanimate(gap));
 }
 
-function isPlace({ sentence, start, tokens: [head] }) {
-  const hasPlacePrefix = head.normalized.startsWith('ב') && !isUnprefixedTaskNoun(head) && !isFirstName(head);
-  return hasPlacePrefix || matchPhraseBefore(sentence.tokens, start, PLACE_PREPOSITIONS) !== null;
+/** Tells whether `gap` stands for someone who is taken somewhere. */
+export const requiresPassenger = (gap) => requiresPerson(gap) && CATEGORIES_WITH_PASSENGERS.includes(gap.verb.category);
+
+/** Tells whether `phrase` may be a name that no table lists, as the subject of "Yaya has the dentist" is. */
+function mayBeName({ start, head, kind, sentence, isPlural, tokens }) {
+  const isSubject = start === 0 && ['is', 'has', 'needs'].includes(sentence.tokens[tokens.length]?.normalized);
+  return isSubject && kind === null && head.verbs.length === 0 && !isPlural;
 }
 
-/** Tells whether a phrase without a listed noun is still likely to be a noun. */
-function isUnlistedNoun({ members, termIndex }, action, phrase) {
-  const { sentence, start, tokens } = phrase;
-  const [head] = tokens;
-  if (matchPhraseBefore(sentence.tokens, start, DETERMINERS)) return true;
-  if (head.verbs.length > 0) return false;
-  // An English pronoun for a person is one of PERSONAL_PRONOUNS.
-  if (isFirstName(head) && head.language === 'en') return false;
-  if (isPerson(members, phrase) || HEBREW_DEFINITE_PREFIX.test(head.normalized)) return true;
-  return sentence.message === action.clause.message && (tokens.length > 1 || termIndex.countMessages(head.term) > 1);
+/** Tells whether `phrase` is likely to be a noun phrase, and not a verb or an adjective that no table lists. */
+export function isLikelyNoun({ termIndex }, phrase, message) {
+  const { sentence, tokens, head, kind, referent, hasDeterminer } = phrase;
+  if (hasDeterminer || referent !== 'thing') return true;
+  // "It books out"
+  if (['it', 'he', 'she'].includes(sentence.tokens[phrase.start - 1]?.normalized)) return false;
+  if (kind !== null) return true;
+  if (tokens[0].verbs.length > 0) return false;
+  return sentence.message === message && (tokens.length > 1 || termIndex.countMessages(head.term) > 1);
 }
 
-/** Tells whether the pronoun or missing object of `action` can stand for `phrase`. A wrong noun is worse than none. */
-export function canStandFor(chat, action, phrase) {
-  const { tokens } = phrase;
-  if (matchPhraseAt(tokens, 0, SUBJECTS)?.label === 'someone') return false;
-  if (hasPhrase(action.tokens, PERSONAL_PRONOUNS) || VERBS_WITH_PERSONAL_OBJECTS.includes(action.lemma))
-    return (
-      isPerson(chat.members, phrase) ||
-      (action.category === 'contact' && tokens.some((token) => getTaskNounKind(token) === 'service'))
-    );
-  if (action.isAnaphoric && isPlace(phrase)) return false;
-  if (isInflectedVerb(tokens[0])) return tokens[0].language === 'he' && getTaskNounKind(tokens[0]) !== null;
-  return tokens.some(getTaskNounKind) || isUnlistedNoun(chat, action, phrase);
+function agreesWithPronoun({ pronounClass, verb }, { head, isPlural }) {
+  // In "do it", the pronoun is the whole task.
+  if (pronounClass === null || (pronounClass === 'thing' && verb.category === 'handle')) return true;
+  const gender = matchPhraseAt([head], 0, FAMILY_NAMES)?.label;
+  if (gender) return gender === GENDERS_BY_PRONOUN_CLASS[pronounClass];
+  return !isPlural || !SINGULAR_CLASSES.includes(pronounClass);
+}
+
+/** A doctor or a driver is mentioned beside a lift, but is not who gets it. */
+function mayBePassenger({ referent, isPlural, head }) {
+  return referent === 'name' || (referent === 'person' && (isPlural || matchPhraseAt([head], 0, RELATIVES) !== null));
+}
+
+/** A business that no table lists is known by opening its sentence: "חדר הבריחה ניצח". */
+function mayBeCounterpart(phrase) {
+  const { referent, kind, start, tokens } = phrase;
+  return referent !== 'thing' || mayBeName(phrase) || (kind === null && start === 0 && tokens.length > 1);
+}
+
+/** Tells whether the verb of `gap` can act on `phrase`, which is a thing. */
+function canTakeThing({ verb, objectClass }, { kind, isPlace, followsPreposition, head }) {
+  // A noun after a preposition is more often the occasion or the time: "אוכל למסיבה".
+  const isAdverbial =
+    followsPreposition && (verb.category === 'handle' || (kind === null && head.normalized.startsWith('ל')));
+  if (isPlace || isAdverbial) return false;
+  return kind === null || (KINDS_BY_OBJECT_CLASS[objectClass]?.includes(kind) ?? true);
+}
+
+/** Tells whether the pronoun and the verb of `gap` can both take `phrase`. A wrong noun is worse than none. */
+export function canFillGap(gap, phrase) {
+  const { verb, pronounClass, objectClass } = gap;
+  if (!agreesWithPronoun(gap, phrase)) return false;
+  if (requiresPerson(gap)) {
+    const isUnlistedName = mayBeName(phrase) && CAPITALIZED.test(phrase.head.text);
+    return isUnlistedName || (requiresPassenger(gap) ? mayBePassenger(phrase) : isPerson(phrase));
+  }
+  if (objectClass === 'counterpart' && !isInanimate(gap)) return mayBeCounterpart(phrase);
+  if (phrase.referent === 'thing') return canTakeThing(gap, phrase);
+  if (phrase.isPlace || (isPerson(phrase) && isInanimate(gap))) return false;
+  const isPassenger =
+    pronounClass !== null && CATEGORIES_WITH_PASSENGERS.includes(verb.category) && mayBePassenger(phrase);
+  return isPassenger || CATEGORIES_WITH_PERSONAL_OBJECTS.includes(verb.category);
 }

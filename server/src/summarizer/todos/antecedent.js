@@ -1,38 +1,110 @@
-import { canStandFor } from './antecedent-constraints.js';
+import { MODALS, QUANTIFIERS } from '../acts/cues.js';
+import { findBest } from '../text/collections.js';
+import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { canFillGap, isLikelyNoun } from './antecedent-constraints.js';
+import { findGap } from './antecedent-gap.js';
 import { listPrecedingSentences } from './context.js';
 import { getAntecedentFeatures } from './features/antecedent-features.js';
 import { listNounPhrases } from './noun-phrases.js';
+import { FAMILY_NAMES } from './title-cues.js';
+import { removeNoise } from './title-words.js';
 
 const MAX_SOURCE_COUNT = 6;
+const MAX_RELATIVE_DISTANCE = 100;
+/** A reply with one of these is about its writer's circumstances, and not about the task. */
+const DIGRESSION_MARKERS = ['refusal', 'excuse'];
 
-function listOptions(context, todo, { clause, verbToken, tokens }) {
+function isDigression({ turns }, { message, tokens }) {
+  const { markers } = turns[message.index];
+  const isNegated = tokens[0].normalized === 'no' || matchPhraseAt(tokens, 0, MODALS)?.label === 'negation';
+  return isNegated || DIGRESSION_MARKERS.some((marker) => markers.has(marker));
+}
+
+/** Returns the NounPhrases around `act` for which `isCandidate` holds, each with its position. */
+function listOptions(context, todo, { action }, isCandidate) {
+  const { clause, verbToken, tokens } = action;
   const { sentence, message } = clause;
   const options = [];
-  const addOptions = (source, position, distance, endOffset) =>
-    listNounPhrases(source, endOffset).forEach((phrase, rank) => options.push({ phrase, position, distance, rank }));
+  const addOptions = (source, position, distance, endOffset = Infinity) =>
+    listNounPhrases(context, source).forEach((phrase, rank) => {
+      if (phrase.head.endOffset <= endOffset && isCandidate(phrase)) options.push({ phrase, position, distance, rank });
+    });
   addOptions(sentence, 'sameSentence', 0, (verbToken ?? tokens[0] ?? clause).startOffset);
   listPrecedingSentences(context, sentence).forEach((earlier, distance) =>
     addOptions(earlier, earlier.message === message ? 'sameMessage' : 'earlierMessage', distance),
   );
   for (const source of todo.sources.slice(0, MAX_SOURCE_COUNT)) {
-    if (source.message.index > message.index) addOptions(source, 'laterSource', 0);
+    if (source.message.index > message.index && !isDigression(context, source)) addOptions(source, 'laterSource', 0);
   }
   return options;
 }
 
-/**
- * Returns the NounPhrase that the pronoun or missing object of `act` stands for, if one reaches `minScore`, or null.
- */
-export function findAntecedent(context, todo, act, minScore) {
-  const { action, addressee, utterance } = act;
-  const isInAct = (token) =>
-    action.terms.includes(token.term) || token.verbs.some((verb) => verb.lemma === action.lemma);
-  const addressees = [addressee, utterance.addressee?.sender].filter(Boolean);
-  const isAddressee = (tokens) => addressees.includes(context.chat.members.matchNameAt(tokens, 0)?.sender);
-  const options = listOptions(context, todo, action).filter(
-    ({ phrase: { tokens } }) => !tokens.some(isInAct) && !isAddressee(tokens),
+/** Tells whether `phrase` repeats a word of `act`, or names whoever is to act. */
+function isPartOfAct({ members }, { action, addressee, utterance, subject }, phrase) {
+  const { tokens, head, referent, sentence } = phrase;
+  if (tokens.some((token) => action.terms.includes(token.term))) return true;
+  if (action.lemma !== null && head.verbs[0]?.lemma === action.lemma) return true;
+  if (subject === 'everyone' && matchPhraseBefore(sentence.tokens, phrase.start, QUANTIFIERS)) return true;
+  const sender = referent === 'name' && members.matchNameAt(tokens, 0)?.sender;
+  return Boolean(sender) && (sender === addressee || sender === utterance.addressee?.sender);
+}
+
+/** A thing is named in full once ("photo books"), and by its head after that ("books"). */
+function findFullestMention(phrase, options) {
+  const isFuller = ({ phrase: other, position }) =>
+    position !== 'laterSource' &&
+    other.head.term === phrase.head.term &&
+    other.tokens.length > 1 &&
+    !other.followsPreposition;
+  return (phrase.tokens.length === 1 && options.find(isFuller)?.phrase) || phrase;
+}
+
+function chooseNounPhrase(context, { todo, act, gap }, isAllowed, minScore) {
+  const { chat, model } = context;
+  const isCandidate = (phrase) =>
+    isAllowed(phrase) && isLikelyNoun(chat, phrase, act.turn.message) && !isPartOfAct(chat, act, phrase);
+  const options = listOptions(context, todo, act, isCandidate);
+  const search = { todo, act, gap, options };
+  const best = model.choose(
+    'antecedent',
+    todo,
+    options,
+    (option) => getAntecedentFeatures(context, search, option),
+    minScore,
   );
-  const getFeatures = (option) => getAntecedentFeatures(context, todo, act, option);
-  const candidates = options.filter(({ phrase }) => canStandFor(context.chat, action, phrase));
-  return context.model.choose('antecedent', todo, candidates, getFeatures, minScore)?.phrase ?? null;
+  return best && findFullestMention(best.phrase, options);
+}
+
+/** Returns the NounPhrase that `gap` in the words of `act` stands for, if one reaches the log-odds `minScore`, or null. */
+export function findGapFiller(context, { todo, act, gap }, minScore) {
+  return chooseNounPhrase(context, { todo, act, gap }, (phrase) => canFillGap(gap, phrase), minScore);
+}
+
+/** Returns the NounPhrase that `act` is about, if one that `isAllowed` reaches the log-odds `minScore`, or null. */
+export function findSubjectPhrase(context, { todo, act }, isAllowed, minScore) {
+  return chooseNounPhrase(context, { todo, act, gap: null }, isAllowed, minScore);
+}
+
+/** Returns the NounPhrase that the pronoun or the missing object of `act` more likely stands for than not, or null. */
+export function findAntecedent(context, todo, act) {
+  const gap = findGap(act.action, removeNoise(act.action.tokens));
+  return gap
+    ? findGapFiller(context, { todo, act, gap }, 0)
+    : findSubjectPhrase(context, { todo, act }, (phrase) => !phrase.isPlace, 0);
+}
+
+/** Returns the "Dad" or "סבתא" nearest to `message` that can fill `gap`, or null. A family rarely repeats it. */
+export function findDiscussedRelative(context, { index }, gap) {
+  const isDiscussed = (phrase) =>
+    matchPhraseAt(phrase.tokens, 0, FAMILY_NAMES) &&
+    phrase.tokens.length === 1 &&
+    !phrase.hasDeterminer &&
+    context.chat.termIndex.countMessages(phrase.head.term) > 1 &&
+    canFillGap(gap, phrase);
+  const mentions = context.turns
+    .slice(Math.max(index - MAX_RELATIVE_DISTANCE, 0), index + MAX_RELATIVE_DISTANCE)
+    .filter(({ message }) => hasPhrase(message.tokens, FAMILY_NAMES))
+    .flatMap(({ utterances }) => utterances.flatMap(({ sentence }) => listNounPhrases(context, sentence)))
+    .filter(isDiscussed);
+  return findBest(mentions, ({ sentence }) => -Math.abs(sentence.message.index - index), -Infinity);
 }

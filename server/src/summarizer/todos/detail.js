@@ -1,5 +1,6 @@
 import { isAmountAt } from '../acts/amounts.js';
-import { isSameLine } from '../text/spans.js';
+import { flatMapArray, removeDuplicates } from '../text/collections.js';
+import { isSameLine, splitAtBoundaries } from '../text/spans.js';
 import { isContinuation } from './context.js';
 import { isLikely } from './todo.js';
 
@@ -10,24 +11,42 @@ const FINAL_PUNCTUATION = /[.!?…:]$/;
 const hasAmountOrLink = ({ tokens }) =>
   tokens.some((token, index) => token.kind === 'url' || isAmountAt(tokens, index));
 
-/** Returns the sentences in which `todo` was raised, with the amount, link or condition that stands beside them. */
-export function buildDetail({ turns }, todo) {
+const compareSentences = (left, right) => left.message.index - right.message.index || left.index - right.index;
+
+/** Returns `source` with the sentences beside it that give its amount, link or condition. */
+function listRelatedSentences({ turns }, source) {
+  const { message, index } = source;
+  const addsInformation = (sentence) =>
+    (sentence.terms.length > 1 && isSameLine(sentence, source)) || hasAmountOrLink(sentence);
+  const statesOtherTask = (sentence) => turns[message.index].utterances[sentence.index].acts.some(isLikely);
+  return message.sentences
+    .slice(Math.max(index - NEIGHBOUR_SENTENCE_COUNT, 0), index + NEIGHBOUR_SENTENCE_COUNT + 1)
+    .filter((sentence) => sentence === source || (addsInformation(sentence) && !statesOtherTask(sentence)));
+}
+
+/** Returns the text of `sentence` with an ending that separates it from the next. */
+function punctuate({ text, tokens }) {
+  const { kind, separator } = tokens.at(-1);
+  if (FINAL_PUNCTUATION.test(text) || kind === 'url' || kind === 'emoji') return text;
+  return text + (separator.includes(':') ? ':' : '.');
+}
+
+const joinSentences = (sentences) => [...sentences.slice(0, -1).map(punctuate), sentences.at(-1).text].join(' ');
+
+/**
+ * Returns the sentences in which `todo` was raised, and the `background` sentences that its title relies on. If several
+ * members wrote them, each member's are a line after their name.
+ */
+export function buildDetail(context, todo, background) {
   const sources = todo.sources
     .filter(({ message }) => isContinuation(todo.message, message))
     .slice(0, MAX_SENTENCE_COUNT);
-  const statesOtherTask = ({ message, index }) => turns[message.index].utterances[index].acts.some(isLikely);
-  const sentences = sources.flatMap((source) => {
-    const addsInformation = (sentence) =>
-      hasAmountOrLink(sentence) || (sentence.terms.length > 1 && isSameLine(sentence, source));
-    return source.message.sentences
-      .slice(Math.max(source.index - NEIGHBOUR_SENTENCE_COUNT, 0), source.index + NEIGHBOUR_SENTENCE_COUNT + 1)
-      .filter((sentence) => sentence === source || (addsInformation(sentence) && !statesOtherTask(sentence)));
+  const related = flatMapArray(sources, (source) => listRelatedSentences(context, source));
+  const sentences = removeDuplicates([...related, ...background]).sort(compareSentences);
+  const quotes = splitAtBoundaries(sentences, (previous, next) => previous.message.sender !== next.message.sender);
+  if (quotes.length <= 1) return quotes.map(joinSentences);
+  return quotes.map((quote) => {
+    const { sender } = quote[0].message;
+    return `${context.chat.members.getFirstName(sender) ?? sender}: ${joinSentences(quote)}`;
   });
-  const endsCleanly = ({ text, tokens }) =>
-    FINAL_PUNCTUATION.test(text) || ['url', 'emoji'].includes(tokens.at(-1).kind);
-  return [...new Set(sentences)]
-    .map((sentence, index, all) =>
-      endsCleanly(sentence) || index === all.length - 1 ? sentence.text : `${sentence.text}.`,
-    )
-    .join(' ');
 }

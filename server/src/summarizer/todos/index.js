@@ -40,12 +40,11 @@ function isAssignedToAll(context, todo, dueDate) {
   return context.model.score('audience', todo, features) > 0;
 }
 
-function buildTodoItem(context, todo, dueDate) {
-  const { title, source } = buildTitle(context, todo, dueDate);
+function buildTodoItem(context, todo, dueDate, { title, background, source }) {
   return buildItem({
     type: 'todo',
     title,
-    detail: buildDetail(context, todo),
+    detail: buildDetail(context, todo, background),
     sources: [...todo.sources, source, dueDate?.source].filter(Boolean),
     assignee: todo.assignee,
     assignedToAll: !todo.assignee && isAssignedToAll(context, todo, dueDate),
@@ -86,7 +85,8 @@ export function extractTodos(chat, events, model = TRAINED_MODEL) {
   const items = [];
   for (const todo of context.store.todos.filter(mayBeRealTask)) {
     const dueDate = getFinalDueDate(context, todo);
-    if (isRealTask(context, todo, dueDate)) items.push(buildTodoItem(context, todo, dueDate));
+    const wording = isRealTask(context, todo, dueDate) && buildTitle(context, todo, dueDate);
+    if (wording) items.push(buildTodoItem(context, todo, dueDate, wording));
   }
   return items;
 }

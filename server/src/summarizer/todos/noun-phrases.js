@@ -1,50 +1,205 @@
-import { MODALS } from '../acts/cues.js';
-import { getTaskNounKind, isUnprefixedTaskNoun } from '../acts/task-nouns.js';
-import { matchPhraseBefore } from '../text/phrases.js';
+import { hasPrepositionPrefix } from '../acts/anaphora.js';
+import { AUXILIARIES, CURRENCIES, DETERMINERS, MODALS, RELATIVES, SUBJECTS } from '../acts/cues.js';
+import { isConjunctionAt } from '../acts/enumeration.js';
+import { isFirstName, matchPersonAt } from '../acts/people.js';
+import { getTaskNounKind, hasNounClass, isUnprefixedTaskNoun } from '../acts/task-nouns.js';
+import { matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { findVerbReadings } from '../text/verbs.js';
+import {
+  COMPLEMENT_PREPOSITIONS,
+  DESCRIPTION_OPENINGS,
+  FAMILY_NAMES,
+  HONORIFICS,
+  PLACE_PREPOSITIONS,
+  PREDICATES,
+  PREPOSITIONS,
+} from './title-cues.js';
 
-const MAX_NOUN_PHRASE_LENGTH = 3;
+const MAX_LENGTHS = { en: 4, he: 3 };
 const MAX_SCANNED_TOKEN_COUNT = 30;
+const MAX_CONJUNCTION_DISTANCE = 3;
+const CAPITALIZED = /^[A-Z][a-z]/;
+const ENGLISH_PLURAL_ENDING = /[^su'’]s$|^(?:children|people)$/i;
+const ENGLISH_PAST_ENDING = /...(?<!e)ed$/;
+const HEBREW_PLURAL_ENDING = /(?:ים|ות)$/;
+const HEBREW_PLURAL_CONSTRUCT_ENDING = /(?:ים|ות|י)$/;
 const HEBREW_VERB_ENDING = /...(?:ו|תי)$/;
-export const HEBREW_DEFINITE_PREFIX = /^[וש]?ה/;
+const HEBREW_DEFINITE_PREFIX = /^[וש]?מ?ה/;
+const HEBREW_PREPOSITION_PREFIX = /^[בל]/;
 const HEBREW_CONSTRUCT_ENDING = /(?<!ו)ת$/;
-const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]../;
+const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]..|^מה../;
 
-/** @typedef {{ sentence: object, start: number, tokens: object[] }} NounPhrase `start` indexes `sentence.tokens`. */
+/**
+ * A run of content words, which stands in for a parsed noun phrase.
+ * @typedef {object} NounPhrase
+ * @property {object} sentence
+ * @property {number} start Indexes `sentence.tokens`.
+ * @property {object[]} tokens
+ * @property {object} head The last token in English, the first in Hebrew.
+ * @property {string | null} kind The kind of its task noun.
+ * @property {'name' | 'person' | 'organization' | 'thing'} referent A name is a person's or, if unknown, may be.
+ * @property {boolean} hasDeterminer Includes the Hebrew article.
+ * @property {boolean} followsPreposition
+ * @property {boolean} isPlace
+ * @property {boolean} isPlural
+ */
 
 const isSecondPersonPast = (word) => word.endsWith('ת') && findVerbReadings(`${word}י`).length > 0;
 
-export function isInflectedVerb({ verbs, language, normalized }) {
-  return language === 'he'
-    ? verbs.length > 0 || HEBREW_VERB_ENDING.test(normalized) || isSecondPersonPast(normalized)
-    : verbs.length > 0 && verbs[0].tense !== 'base';
+function isInflectedVerb(token) {
+  const { verbs, language, normalized } = token;
+  if (language !== 'he') return verbs.length > 0 ? verbs[0].tense !== 'base' : ENGLISH_PAST_ENDING.test(normalized);
+  const hasVerbForm = verbs.length > 0 || HEBREW_VERB_ENDING.test(normalized) || isSecondPersonPast(normalized);
+  return hasVerbForm && !isUnprefixedTaskNoun(token) && !hasNounClass(token, 'person');
 }
 
-function continuesNounPhrase(previous, token) {
-  if (previous.separator !== ' ' || isInflectedVerb(previous) || isInflectedVerb(token)) return false;
+/** Tells whether `tokens[index]` is a unit ("£5 per child") or describes whoever is addressed ("אתה היחיד"). */
+function isDescriptionAt(tokens, index) {
+  const isPriceUnit = tokens[index - 1]?.normalized === 'a' && tokens[index - 2]?.kind === 'number';
+  return isPriceUnit || matchPhraseBefore(tokens, index, DESCRIPTION_OPENINGS) !== null;
+}
+
+/** Tells whether `tokens[index]` stands between a determiner and a noun, as in "the folding chairs". */
+function isModifierAt(tokens, index) {
+  const { language, separator } = tokens[index];
+  return (
+    language === 'en' && separator === ' ' && tokens[index + 1]?.term && matchPhraseBefore(tokens, index, DETERMINERS)
+  );
+}
+
+function isNounAt(tokens, index) {
+  const token = tokens[index];
+  if (!token.term || matchPhraseAt(tokens, index, CURRENCIES) || isDescriptionAt(tokens, index)) return false;
+  if (isInflectedVerb(token) || matchPhraseAt(tokens, index, PREDICATES)) return Boolean(isModifierAt(tokens, index));
+  return !matchPhraseBefore(tokens, index + 1, MODALS);
+}
+
+/** Tells whether the noun `tokens[index]` is in the phrase of the noun before it. */
+function continuesNounPhrase(tokens, index, members) {
+  const previous = tokens[index - 1];
+  const token = tokens[index];
+  if (previous.separator !== ' ' && previous.separator !== '-') return false;
   // An English noun phrase ends with its head.
-  if (token.language === 'en')
-    return [null, 'thing'].includes(getTaskNounKind(previous)) || getTaskNounKind(token) !== null;
+  if (token.language === 'en') {
+    if (getTaskNounKind(token)) return true;
+    if (CAPITALIZED.test(token.text) || members.matchNameAt(tokens, index)) return CAPITALIZED.test(previous.text);
+    const endsPhrase = token.separator !== ' ' || matchPhraseAt(tokens, index + 1, AUXILIARIES) !== null;
+    return endsPhrase || (getTaskNounKind(previous) ?? 'thing') === 'thing';
+  }
+  if (isFirstName(previous) || matchPhraseAt(tokens, index - 1, FAMILY_NAMES)) return false;
   // After a definite Hebrew noun, an indefinite word is the predicate: "הברז דולף".
   const isPredicate = HEBREW_DEFINITE_PREFIX.test(previous.normalized) && !token.normalized.startsWith('ה');
   // "בתיקים טופס" is a place and then an object.
-  const followsPlace =
-    previous.normalized.startsWith('ב') &&
+  const followsAdverbial =
+    HEBREW_PREPOSITION_PREFIX.test(previous.normalized) &&
     !isUnprefixedTaskNoun(previous) &&
     !HEBREW_CONSTRUCT_ENDING.test(previous.normalized) &&
     isUnprefixedTaskNoun(token);
-  return !isPredicate && !followsPlace && !HEBREW_PARTICLE.test(token.normalized);
+  return !isPredicate && !followsAdverbial && !HEBREW_PARTICLE.test(token.normalized);
 }
 
-/** Returns the runs of content words in `sentence` before `endOffset`, which stand in for its NounPhrases. */
-export function listNounPhrases(sentence, endOffset = sentence.endOffset) {
+function hasPlacePrefix(token) {
+  return token.normalized.startsWith('ב') && !isUnprefixedTaskNoun(token) && !isFirstName(token);
+}
+
+function classifyReferent(sentence, start, head, members) {
+  const { tokens } = sentence;
+  if (
+    matchPhraseBefore(tokens, start, HONORIFICS) ||
+    (head !== tokens[start] && matchPhraseAt(tokens, start, HONORIFICS))
+  )
+    return 'name';
+  if (matchPhraseAt([head], 0, FAMILY_NAMES)) return 'name';
+  if (hasNounClass(head, 'person') || matchPhraseAt([head], 0, RELATIVES)) return 'person';
+  if (hasNounClass(head, 'organization')) return 'organization';
+  if (getTaskNounKind(head)) return 'thing';
+  const isProperNoun = head !== tokens[0] && CAPITALIZED.test(head.text);
+  return isProperNoun || matchPersonAt(sentence, start, members) ? 'name' : 'thing';
+}
+
+function hasPluralEnding({ language, normalized, text }, phraseLength) {
+  if (language === 'en') return ENGLISH_PLURAL_ENDING.test(text);
+  return (phraseLength > 1 ? HEBREW_PLURAL_CONSTRUCT_ENDING : HEBREW_PLURAL_ENDING).test(normalized);
+}
+
+/** @returns {NounPhrase} */
+function createNounPhrase(sentence, start, end, members) {
+  const tokens = sentence.tokens.slice(start, end);
+  const isHebrew = tokens[0].language === 'he';
+  const head = isHebrew ? tokens[0] : tokens.at(-1);
+  const referent = classifyReferent(sentence, start, head, members);
+  const determiner =
+    matchPhraseBefore(sentence.tokens, start, DETERMINERS) ?? matchPhraseAt(sentence.tokens, start, DETERMINERS);
+  return {
+    sentence,
+    start,
+    tokens,
+    head,
+    kind: getTaskNounKind(head) ?? getTaskNounKind(isHebrew ? tokens.at(-1) : tokens[0]),
+    referent,
+    hasDeterminer: determiner !== null || HEBREW_DEFINITE_PREFIX.test(head.normalized),
+    followsPreposition:
+      matchPhraseBefore(sentence.tokens, determiner?.start ?? start, PREPOSITIONS) !== null ||
+      (isHebrew && hasPrepositionPrefix(head)),
+    isPlace:
+      (referent !== 'name' && hasPlacePrefix(head)) ||
+      matchPhraseBefore(sentence.tokens, start, PLACE_PREPOSITIONS) !== null,
+    isPlural: referent !== 'name' && hasPluralEnding(head, tokens.length),
+  };
+}
+
+function readNounPhrases(sentence, members) {
+  const { tokens } = sentence;
+  const maxEnd = Math.min(tokens.length, MAX_SCANNED_TOKEN_COUNT);
   const phrases = [];
-  sentence.tokens.slice(0, MAX_SCANNED_TOKEN_COUNT).forEach((token, start, tokens) => {
-    if (!token.term || token.endOffset > endOffset || matchPhraseBefore(tokens, start + 1, MODALS)) return;
-    const words = phrases.at(-1)?.tokens;
-    const continues = start > 0 && words?.at(-1) === tokens[start - 1] && continuesNounPhrase(tokens[start - 1], token);
-    if (continues && words.length < MAX_NOUN_PHRASE_LENGTH) words.push(token);
-    else phrases.push({ sentence, start, tokens: [token] });
-  });
+  for (let start = 0; start < maxEnd; start++) {
+    if (!isNounAt(tokens, start) || matchPhraseAt(tokens, start, SUBJECTS)?.label === 'someone') continue;
+    const limit = Math.min(maxEnd, start + MAX_LENGTHS[tokens[start].language]);
+    let end = start + 1;
+    while (end < limit && isNounAt(tokens, end) && continuesNounPhrase(tokens, end, members)) end++;
+    phrases.push(createNounPhrase(sentence, start, end, members));
+    start = end - 1;
+  }
   return phrases;
+}
+
+/** Returns the NounPhrases of `sentence`. The result must not be modified. */
+export function listNounPhrases({ chat, turns }, sentence) {
+  const utterance = turns[sentence.message.index].utterances[sentence.index];
+  return (utterance.nounPhrases ??= readNounPhrases(sentence, chat.members));
+}
+
+const getEnd = ({ start, tokens }) => start + tokens.length;
+
+function areCoordinated(first, second) {
+  if (!first?.kind || !second?.kind || second.start - getEnd(first) > MAX_CONJUNCTION_DISTANCE) return false;
+  const link = first.sentence.tokens.slice(getEnd(first) - 1, second.start + 1);
+  const isUnbroken = link
+    .slice(0, -1)
+    .every(({ separator }, index) => separator === ' ' && (index === 0 || link[index].verbs.length === 0));
+  return isUnbroken && link.some((_, index) => index > 0 && isConjunctionAt(link, index));
+}
+
+/**
+ * Returns the tokens of `phrase` with the words that complete it: "Mr Lee", "consent for the trip". For a plural
+ * pronoun, they include a coordinated phrase: "a hat and a scarf".
+ */
+export function expandNounPhrase(context, phrase, isPlural = false) {
+  const { tokens } = phrase.sentence;
+  const phrases = listNounPhrases(context, phrase.sentence);
+  let first = phrases.indexOf(phrase);
+  let last = first;
+  const link = matchPhraseAt(tokens, getEnd(phrase), COMPLEMENT_PREPOSITIONS);
+  const needsComplement = phrase.kind === 'document' || hasNounClass(phrase.head, 'relational');
+  if (
+    needsComplement &&
+    link &&
+    link.end === phrases[last + 1]?.start &&
+    phrases[last + 1].tokens.at(-1).separator !== '-'
+  )
+    last++;
+  if (isPlural && areCoordinated(phrases[last], phrases[last + 1])) last++;
+  else if (isPlural && areCoordinated(phrases[first - 1], phrase)) first--;
+  const { start } = matchPhraseBefore(tokens, phrases[first].start, HONORIFICS) ?? phrases[first];
+  return tokens.slice(start, getEnd(phrases[last]));
 }

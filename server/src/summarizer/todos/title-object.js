@@ -1,64 +1,64 @@
-import { findAmountIndex, isAmountAt } from '../acts/amounts.js';
-import { CURRENCIES, DEMONSTRATIVES, PRONOUNS } from '../acts/cues.js';
 import { isConjunctionAt } from '../acts/enumeration.js';
-import { isFirstName } from '../acts/people.js';
 import * as en from '../languages/en/todo-title.js';
 import * as he from '../languages/he/todo-title.js';
-import { findPhrase, matchPhraseAt } from '../text/phrases.js';
+import { requiresPerson } from './antecedent-constraints.js';
+import { listPrecedingTurns } from './context.js';
+import { expandNounPhrase } from './noun-phrases.js';
 import { joinTokens } from './title-words.js';
 
 const LOWER_CASE_LETTER = /[a-z]/;
 
 export const TITLE_RULES = { en, he };
 
+/** Returns the member whom the "you" of a commitment means. */
+function findListener(context, todo, { utterance, turn: { message } }) {
+  const isByOther = (other) => other.message.sender !== message.sender;
+  return utterance.addressee?.sender ?? [todo, ...listPrecedingTurns(context, message)].find(isByOther)?.message.sender;
+}
+
 /**
- * Returns `tokens`, the object of `act`, as title text, with `antecedent` in place of a pronoun or a missing object.
+ * Returns `tokens`, the object of `act`, as the text that follows `verb`, with the NounPhrase `filler` in its `gap`.
  */
-export function formatObject({ members }, act, tokens, antecedent) {
+export function formatObject(context, todo, { act, tokens, gap, filler }, verb) {
+  const { members } = context.chat;
   const { clause, verbToken, category } = act.action;
   const rules = TITLE_RULES[clause.language];
   const isShouted = clause.language === 'en' && !LOWER_CASE_LETTER.test(clause.text);
-  const requesterName = act.type === 'commitment' ? null : members.getFirstName(clause.message.sender);
-  const verbTenses = verbToken?.verbs.map((verb) => verb.tense) ?? [];
+  const isCommitment = act.type === 'commitment';
   const keepsOpening =
-    (category === 'statement' && clause.language === 'he') ||
+    (category === 'statement' && !verb) ||
     act.form === 'neededHelper' ||
+    (filler && gap.start === 0) ||
     (verbToken?.endOffset <= tokens[0]?.startOffset && !(isConjunctionAt(tokens, 0) && tokens[0].verbs.length === 0));
-  const formatWords = (words) => {
-    const text = joinTokens(words, (token, index) =>
-      rules.rewriteWord(token, {
-        requesterName,
-        lemma: act.action.lemma,
-        verbTenses,
-        followsNewVerb: token === tokens[0] && !keepsOpening,
-        previousWord: words[index - 1]?.normalized,
-        nextWord: words[index + 1]?.normalized,
-      }),
+  const wording = {
+    verb,
+    isCommitment,
+    isForEveryone: act.isForEveryone,
+    writerName: members.getFirstName(clause.message.sender),
+    listenerName: isCommitment ? members.getFirstName(findListener(context, todo, act)) : null,
+    verbTenses: verbToken?.verbs.map(({ tense }) => tense) ?? [],
+  };
+  const formatWords = (start, end) => {
+    const text = joinTokens(tokens.slice(start, end), (_, offset) =>
+      start + offset === 0 && !keepsOpening
+        ? rules.rewriteFirstWord(tokens, wording)
+        : rules.rewriteWord(tokens, start + offset, wording),
     );
     return isShouted ? text.toLowerCase() : text;
   };
-  if (!antecedent) return formatWords(tokens);
+  if (!filler) return formatWords(0);
 
-  // A missing object follows the last verb: "לקפוץ לחנות ולהביא".
-  const finalVerb = clause.language === 'he' ? tokens.at(-1)?.verbs[0] : undefined;
-  const gapIndex = finalVerb ? tokens.length : 0;
-  const { start, end } = findPhrase(tokens, PRONOUNS) ??
-    findPhrase(tokens, DEMONSTRATIVES) ?? { start: gapIndex, end: gapIndex };
-  const noun = rules.formatAntecedent(antecedent.tokens, {
-    pronoun: end > start ? tokens[start].normalized : null,
-    lemma: (finalVerb ?? act.action).lemma,
-    isName: isFirstName(antecedent.tokens[0]) || members.matchNameAt(antecedent.tokens, 0) !== null,
-    isSentenceStart: antecedent.start === 0,
+  const nouns = expandNounPhrase(context, filler, gap.pronounClass === 'plural');
+  const noun = rules.formatAntecedent(nouns, {
+    pronoun: gap.end > gap.start ? tokens[gap.start].normalized : null,
+    previousWord: tokens[gap.start - 1]?.normalized,
+    verb: gap.verb.lemma ?? verb,
+    isName:
+      filler.referent === 'name' ||
+      (filler.referent === 'thing' && (requiresPerson(gap) || gap.objectClass === 'counterpart')),
+    isBare: filler.kind === null && !filler.hasDeterminer && filler.referent === 'thing',
+    isListed: filler.kind !== null,
+    isSentenceStart: filler.start === 0,
   });
-  return [formatWords(tokens.slice(0, start)), noun, formatWords(tokens.slice(end))].join(' ');
-}
-
-/** Returns the amount that the message of a payment gives before the clause of `action`, or an empty string. */
-export function formatMissingAmount({ category, tokens, clause }) {
-  if (category !== 'pay' || findAmountIndex(tokens) !== -1) return '';
-  const earlier = clause.message.tokens.filter((token) => token.endOffset <= clause.endOffset);
-  const index = earlier.findLastIndex((_, position) => isAmountAt(earlier, position));
-  return index === -1
-    ? ''
-    : joinTokens(earlier.slice(index, matchPhraseAt(earlier, index + 1, CURRENCIES)?.end ?? index + 1));
+  return [formatWords(0, gap.start), noun, formatWords(gap.end)].join(' ');
 }

@@ -1,24 +1,56 @@
-import { COMPOUNDS, DANGLING_WORDS, DATE_PREPOSITIONS, TITLE_NOISE } from '../acts/cues.js';
+import { COMPOUNDS, DANGLING_WORDS, DATE_PREPOSITIONS, DETERMINERS, TITLE_NOISE } from '../acts/cues.js';
 import { isConjunctionAt } from '../acts/enumeration.js';
-import { findPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
+import { findPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { isPrepositionAt } from './antecedent-gap.js';
+import { ADVERBIALS, PARTICLES, REMARK_OPENINGS } from './title-cues.js';
 
 const LINE_BREAK_AND_BULLET = /\s*\n[\s\S]*/;
 const FORMATTING_MARKS = /[*_~?!]/g;
 const UNCLOSED_PARENTHESIS = /\([^)]*$/;
 const UNOPENED_PARENTHESIS = /^([^(]*)\)/;
+const HEBREW_PRESENT_PLURAL = /^מ(?:ת|שת|סת)...+(?:ים|ות)$/;
+const PAUSE = /[,.]/;
+
+/** Matches a word of TITLE_NOISE, but not in "the day before the fair", "85 people" or "פרשת השבוע". */
+function matchNoiseAt(tokens, index) {
+  const match = matchPhraseAt(tokens, index, ADVERBIALS) ?? matchPhraseAt(tokens, index, TITLE_NOISE);
+  if (!match || matchPhraseBefore(tokens, match.end, COMPOUNDS)) return null;
+  const isPreposition = tokens[match.end - 1].normalized === 'before' && matchPhraseAt(tokens, match.end, DETERMINERS);
+  const isCounted = tokens[index].normalized === 'people' && tokens[index - 1]?.kind === 'number';
+  return isPreposition || isCounted ? null : match;
+}
+
+/** Tells whether `tokens[index]` is the preposition of a date. In "hand it in by Friday", the date has its own. */
+function introducesDate(tokens, index) {
+  const next = tokens[matchPhraseAt(tokens, index, DATE_PREPOSITIONS)?.end];
+  if (!next?.date) return false;
+  return !(matchPhraseAt(tokens, index, PARTICLES) && isPrepositionAt(tokens, index + 1));
+}
+
+/** Tells whether a new remark starts at `tokens[index]`, after a date: "by Friday, photos are fine". */
+function resumesAfterDate(tokens, index) {
+  const previous = tokens[index - 1];
+  const token = tokens[index];
+  if (!previous?.date || isPrepositionAt(tokens, index) || isConjunctionAt(tokens, index)) return false;
+  const isPresentVerb = HEBREW_PRESENT_PLURAL.test(token.normalized) && !getTaskNounKind(token);
+  return isPresentVerb || PAUSE.test(previous.separator);
+}
 
 /** Returns `tokens` without what the fields of the to-do already say, or what only a conversation needs. */
 export function removeNoise(tokens) {
-  const removed = new Set();
-  tokens.forEach((token, index) => {
-    if (!token.date) return;
-    const start = matchPhraseBefore(tokens, index, DATE_PREPOSITIONS)?.start ?? index;
-    tokens.slice(start, index + 1).forEach((other) => removed.add(other));
-  });
-  for (const { start, end } of findPhrases(tokens, TITLE_NOISE)) {
-    if (!matchPhraseBefore(tokens, end, COMPOUNDS)) tokens.slice(start, end).forEach((token) => removed.add(token));
+  const end = findPhrase(tokens, REMARK_OPENINGS)?.start ?? tokens.length;
+  const kept = [];
+  for (let index = 0; index < end; index++) {
+    const token = tokens[index];
+    const noise = matchNoiseAt(tokens, index);
+    if (noise) index = noise.end - 1;
+    if (noise || token.date || token.kind === 'emoji' || token.kind === 'url' || introducesDate(tokens, index))
+      continue;
+    if (resumesAfterDate(tokens, index) && kept.some(({ term }) => term)) break;
+    kept.push(token);
   }
-  return tokens.filter((token) => !removed.has(token) && token.kind !== 'emoji' && token.kind !== 'url');
+  return kept;
 }
 
 /** Returns the first of `tokens` that fit in `maxLength` characters and end on a meaningful word. */
@@ -28,10 +60,12 @@ export function shortenTokens(tokens, maxLength) {
     ({ text, separator }) => (length += text.length + Math.min(separator.length, 2)) <= maxLength,
   );
   // Half an item ("a hat and food for") reads worse than none.
-  const lastItemStart = kept.findLastIndex(
-    (_, index) => index > 0 && (isConjunctionAt(kept, index) || kept[index - 1].separator.includes(',')),
-  );
-  if (kept.length < tokens.length && lastItemStart > kept.length / 2) kept.length = lastItemStart;
+  const startsPhrase = (_, index) =>
+    index > kept.length / 2 &&
+    index <= kept.length &&
+    (isConjunctionAt(tokens, index) || isPrepositionAt(tokens, index) || tokens[index - 1].separator.includes(','));
+  const lastPhraseStart = kept.length < tokens.length ? tokens.findLastIndex(startsPhrase) : -1;
+  if (lastPhraseStart !== -1) kept.length = lastPhraseStart;
   while (kept.length > 0 && !kept.at(-1).term && matchPhraseAt(kept, kept.length - 1, DANGLING_WORDS)) kept.pop();
   return kept;
 }

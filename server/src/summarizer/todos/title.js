@@ -1,83 +1,40 @@
-import { FILLERS, LIST_INSTRUCTIONS, ROTA_HEADINGS } from '../acts/cues.js';
-import { findBest } from '../text/collections.js';
-import { hasPhrase, skipPhrases } from '../text/phrases.js';
+import { collapseWhiteSpace, MAX_ITEM_TITLE_LENGTH } from '@tachles/common';
 import { listPrecedingSentences } from './context.js';
-import { getWordingFeatures } from './features/todo-features.js';
-import { formatMissingAmount, formatObject, TITLE_RULES } from './title-object.js';
-import { findObject, findSubject } from './title-subject.js';
-import { joinTokens, removeNoise, shortenTokens } from './title-words.js';
-import { getMainAct, isLikely, isPlausible } from './todo.js';
+import { chooseNamingAct, hasSpecificVerb } from './title-act.js';
+import { chooseDraft } from './title-draft.js';
+import { formatListLine, hasNamedList, listHeadingSpans } from './title-heading.js';
+import { formatObject, TITLE_RULES } from './title-object.js';
+import { findPaymentSubject, formatMissingAmount } from './title-payment.js';
+import { findTaskSubject, formatSubject, needsSubject } from './title-subject.js';
+import { isLikely } from './todo.js';
 
-const MAX_OBJECT_LENGTH = 62;
-const MAX_OBJECT_LENGTH_WITH_SUBJECT = 40;
-const MAX_BARE_NOUN_LENGTH = 3;
-const ASIDE_SCORE_MARGIN = 2;
-const HEBREW_CONJUNCTION = /^ו/;
-const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
+const MIN_BACKGROUND_TERM_COUNT = 3;
 
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** "Snack schedule: 10/17", for a list line that is only a date or a time. */
-function formatSlotTitle(context, { heading, action }) {
-  const namesRota = ({ tokens }) => hasPhrase(tokens, ROTA_HEADINGS);
-  const spans =
-    heading.length > 0
-      ? heading
-      : listPrecedingSentences(context, action.clause.message.sentences[0]).filter(namesRota);
-  const clauses = spans.flatMap((span) => span.clauses ?? span).filter((clause) => clause.terms.length > 0);
-  const descriptions = clauses.filter((clause) => !hasPhrase(clause.tokens, LIST_INSTRUCTIONS));
-  const tokens =
-    findBest(descriptions.length > 0 ? descriptions : clauses, (clause) => clause.terms.length, 0)?.tokens ?? [];
-  const subject = shortenTokens(removeNoise(tokens.slice(skipPhrases(tokens, 0, FILLERS))), MAX_OBJECT_LENGTH);
-  return [joinTokens(subject), joinTokens(action.tokens).replace(HEBREW_CONJUNCTION, '')].filter(Boolean).join(': ');
+/** Tells whether `act` is a line of a list that is only a date or a time. */
+function isSlot({ rotaDay, form, action }) {
+  return rotaDay !== null || (form === 'listEntry' && !action.lemma && !action.tokens.some((token) => token.term));
 }
 
-const isBareNoun = (tokens) => tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every((token) => token.term);
-
-/** Returns the verb of `act`. Where it has none ("we need a letter"), another act may lend one ("I'll write it"). */
-function chooseVerb(todo, { form, action: { lemma, category, nounKind, clause } }, tokens) {
-  const { VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND, VERBS_FOR_DUE_NOUNS, formatVerb } = TITLE_RULES[clause.language];
-  if (lemma) return formatVerb(lemma, tokens);
-  if (category === 'statement') return (isBareNoun(tokens) && VERBS_FOR_DUE_NOUNS[nounKind]) || '';
-  if (form === 'neededHelper') return VERBS_BY_CATEGORY.volunteer;
-  if (form === 'polite' || (category !== 'bring' && category !== 'handle')) return VERBS_BY_CATEGORY[category];
-  const lendsVerb = ({ action }) =>
-    action.lemma &&
-    LENDABLE_VERB_CATEGORIES.includes(action.category) &&
-    action.clause.language === clause.language &&
-    action.isAnaphoric &&
-    removeNoise(action.tokens).length <= 1;
-  const isRequestedDocument = form === 'neededThing' && nounKind === 'document' && !todo.assignee;
-  const nounVerb = isRequestedDocument ? VERBS_BY_CATEGORY.provide : VERBS_BY_NOUN_KIND[nounKind];
-  return todo.acts.filter(isPlausible).find(lendsVerb)?.action.lemma ?? nounVerb ?? VERBS_BY_CATEGORY[category];
+/** Tells whether `draft` is a line of a list that its heading explains better than a supplied verb would. */
+function needsHeading(context, { act, verb }) {
+  if (act.form !== 'listEntry' || act.action.lemma) return false;
+  return (verb === null || (!act.addressee && act.action.nounKind === 'service')) && hasNamedList(context, act);
 }
 
-/** "Friday dinner" in a list */
-const isNamedByDay = ({ form, action }) =>
-  action.lemma === null &&
-  ['listEntry', 'claim'].includes(form) &&
-  action.terms.length === 1 &&
-  action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
+/** Tells whether `draft` is as empty as "do it" or "go there". */
+const isEmpty = ({ act, tokens, filler }) =>
+  act.action.lemma !== null && !hasSpecificVerb(act) && !filler && tokens.every((token) => token.isStopWord);
 
-const isShare = ({ form, utterance }) => form === 'payment' && utterance.markers.includes('perPerson');
-
-/**
- * Tells whether `act` only comments on a much likelier act of its message: "I'll drive her, and say it's for a prize".
- */
-function isAside(todo, act) {
-  const isFullWording = (other) => other.isClear && other.action.category !== 'statement' && !other.action.isAnaphoric;
-  if (act.action.category === 'statement') return todo.acts.some(isFullWording);
-  // "It was £80, so £10 each"
-  if (act.form === 'payment') return !isShare(act) && todo.acts.some(isShare);
-  const outranks = (other) =>
-    other.turn === act.turn && other.action.lemma !== null && other.score > act.score + ASIDE_SCORE_MARGIN;
-  return act.action.nounKind === null && todo.acts.some(outranks);
-}
-
-/** Returns the act that best says what `todo` is about, or null if none does. */
-function chooseNamingAct({ model }, todo) {
-  const wordings = todo.acts.filter((act) => act.score >= Math.min(todo.score - 1, 0) && !isAside(todo, act));
-  return model.choose('wording', todo, wordings, (act) => getWordingFeatures(todo, act));
+function formatTask(context, todo, draft) {
+  const { act, tokens, isPayment } = draft;
+  const verb = draft.verb ?? TITLE_RULES[act.action.clause.language].NEUTRAL_VERB;
+  const amount = isPayment ? formatMissingAmount(act.action) : '';
+  const object = formatObject(context, todo, draft, verb);
+  // "Venmo Dana $20", but "pay $20 to Dana"
+  const parts = tokens[0]?.normalized === 'me' && tokens.length === 1 ? [verb, object, amount] : [verb, amount, object];
+  return capitalize(collapseWhiteSpace(parts.join(' ')) || act.action.clause.text);
 }
 
 /** Returns the sentence of `phrase`, unless its message is a mere remark or is about another task. */
@@ -87,34 +44,46 @@ function findCitableSentence({ store, turns }, todo, { sentence }) {
   return isOfOtherTask || isRemark ? undefined : sentence;
 }
 
+/** Returns the sentences that a reader needs to understand `act`. `explanation` is one that the title draws on. */
+function listBackground(context, act, explanation) {
+  const { sentence } = act.utterance;
+  if (act.form === 'listEntry') return listHeadingSpans(context, act).map((span) => span.sentence ?? span);
+  return explanation && explanation.message.index <= sentence.message.index ? [explanation, sentence] : [sentence];
+}
+
+function buildListTitle(context, act, tokens) {
+  return { title: capitalize(formatListLine(context, act, tokens)), background: listBackground(context, act) };
+}
+
+/** Returns the last substantial sentence before a `draft` that no noun or event explains, or undefined. */
+function findLeadUp(context, draft) {
+  if (!needsSubject(context.chat, draft)) return undefined;
+  const isSubstantial = ({ terms }) => terms.length >= MIN_BACKGROUND_TERM_COUNT;
+  return listPrecedingSentences(context, draft.act.utterance.sentence).find(isSubstantial);
+}
+
 /**
- * Returns a title that stands alone, as a verb and its object, and the sentence from which it takes a noun, if any.
- * @returns {{ title: string, source?: object }}
+ * Returns a title that stands alone: a verb, its object and, where those leave it open, the subject in parentheses.
+ * `background` holds the sentences that it relies on, and `source` is one that the to-do should also cite.
+ * Returns null if nothing tells what is to be done.
+ * @returns {{ title: string, background: object[], source?: object } | null}
  */
 export function buildTitle(context, todo, dueDate) {
   const namingAct = chooseNamingAct(context, todo);
-  const act = namingAct ?? todo.acts.find((other) => isLikely(other) && other.action.lemma) ?? getMainAct(todo);
-  const { action } = act;
-  if (act.rotaDay || (act.form === 'listEntry' && !action.lemma && !action.tokens.some((token) => token.term))) {
-    return { title: capitalize(formatSlotTitle(context, act)) };
-  }
+  const [firstAct] = todo.acts;
+  if (isSlot(firstAct) && !(namingAct && hasSpecificVerb(namingAct)))
+    return buildListTitle(context, firstAct, firstAct.action.tokens);
+  const draft = chooseDraft(context, todo, namingAct);
+  if (needsHeading(context, draft)) return buildListTitle(context, draft.act, draft.tokens);
 
-  const object = findObject(context, todo, act);
-  const subject = object ? null : findSubject(context, todo, act, namingAct !== null);
-  const phrase = object ?? subject;
-  const tokens = shortenTokens(
-    isNamedByDay(act) ? action.tokens : removeNoise(action.tokens),
-    phrase ? MAX_OBJECT_LENGTH_WITH_SUBJECT : MAX_OBJECT_LENGTH,
-  );
-  const parts = [
-    chooseVerb(todo, act, tokens),
-    formatMissingAmount(action),
-    formatObject(context.chat, act, tokens, object),
-  ];
-  if (subject) parts.push(`(${TITLE_RULES[action.clause.language].formatSubject(subject.tokens)})`);
-  else if (!object && action.terms.length === 0 && dueDate?.occasion) parts.push(`(${dueDate.occasion.title})`);
+  const task = formatTask(context, todo, draft);
+  const subject = (draft.isPayment ? findPaymentSubject : findTaskSubject)(context, todo, draft, dueDate);
+  if (!subject && isEmpty(draft)) return null;
+  const title = subject ? `${task} ${formatSubject(context, draft, subject)}` : task;
+  const phrase = draft.filler ?? (subject?.sentence && subject);
   return {
-    title: capitalize(parts.join(' ').trim() || action.clause.text),
+    title: title.length <= MAX_ITEM_TITLE_LENGTH ? title : task,
+    background: listBackground(context, draft.act, phrase?.sentence ?? (!subject && findLeadUp(context, draft))),
     source: phrase && !namingAct ? findCitableSentence(context, todo, phrase) : undefined,
   };
 }

@@ -68,7 +68,10 @@ export const TASK_NOUNS = {
     shower, pipe, radiator, oven, dishwasher, dryer, machine, microwave, tv, router, wifi, filter, detector, buzzer
     intercom, panel, mailbox, rubbish, trash, garbage, tree, branch, shed, sandbox, stage, backdrop, prop, car
     truck, tractor, bike, scooter, tyre, tire, fuel, dog, cat, rabbit, hamster, cage, laundry, furniture, piano
-    dress, suit, ring, necklace, wallet, song, music, story, project, app
+    dress, suit, ring, necklace, wallet, song, music, story, project, app, jumper, sweater, cardigan, fleece, blazer, skirt
+    veil, sash, wig, mask, glasses, latch, padlock, bell, bannister, pothole, streetlight, tank, engine, motor, mower
+    trampoline, canoe, kayak, boat, caravan, cot, crib, armchair, recliner, stool, easel, whiteboard, noticeboard
+    keyboard, amp, violin, drum, puzzle, nit, lice, mice, mould, mold, chick, snail, chalet, cottage, apartment
   `),
 };
 
@@ -86,4 +89,47 @@ export const ACTION_NOUNS = {
   enter: parseList('entry, entries'),
   translate: parseList('translation, translator'),
   apply: parseList('application, applications'),
+};
+
+/** Classes of noun that cut across the kinds of TASK_NOUNS. A noun may be in several. */
+export const NOUN_CLASSES = {
+  // People who are known by their role.
+  person: parseList(`
+    plumber, electrician, engineer, technician, contractor, handyman, cleaner, gardener, locksmith, roofer, caterer
+    photographer, dj, entertainer, magician, florist, vendor, supplier, landlord, landlady, agent, lawyer, solicitor
+    doctor, gp, dentist, principal, driver, lifeguard, babysitter, sitter, carer, nurse, vet, mechanic, builder
+    carpenter, painter, surveyor, inspector, architect, accountant, notary, exterminator, mover, butcher, baker
+    tailor, owner, manager, boss, coach, teacher, tutor, instructor, caretaker, janitor, secretary, treasurer
+    councillor, mayor, rep, vicar, priest, rabbi, imam, headteacher, receptionist, therapist, physio, nanny, guy
+    lady, colleague, tenant, kid, child, children, baby, boy, girl, twin, guest, family, parent, resident, member
+  `),
+  organization: parseList(`
+    company, firm, council, office, bank, school, nursery, club, league, association, committee, board, agency
+    clinic, hospital, surgery, pharmacy, chemist, bakery, shop, store, restaurant, pub, cafe, hotel, hostel, venue
+    hall, campsite, garage, airline, insurer, police, library, museum, church, centre, center, department
+    management, embassy, charity, gym, studio, depot, city, municipality
+  `),
+  // Documents that another party issues, so that a member gets them and does not write them.
+  issued: parseList(`
+    quote, bid, estimate, permit, licence, license, visa, passport, certificate, prescription, referral, insurance
+    permission, approval, signature, warranty, number
+  `),
+  // Nouns that leave a reader asking "of what?" or "for what?".
+  relational: parseList(`
+    box, slot, spot, place, space, list, sheet, spreadsheet, file, link, form, change, quote, bid, estimate, price
+    rate, number, size, name, claim, order, detail, date, choice, answer, reply, request, application, complaint
+    booking, reservation, appointment, repair, shift, turn, rest, half, part, copy, headcount, shortlist, option
+    question, portal, app, site, website, paperwork, unit, job, lift, ride, deposit, balance, head, home
+  `),
+  // Qualities, which only a joke offers to bring.
+  abstract: parseList(`
+    charisma, charm, vibe, enthusiasm, energy, appetite, attitude, personality, wit, humour, humor, banter, sarcasm
+    drama, chaos, patience, courage, optimism, positivity, wisdom, glamour, gossip, craic, joy, luck, morale
+    presence, smile, excuse, sympathy, dignity, sanity, revenge, glory, sunshine
+  `),
+  // How or how much is paid, rather than for what.
+  paymentDetail: parseList(`
+    payment, money, due, cost, total, price, amount, account, cash, cheque, transfer, bank, link, refund, envelope
+    receipt, reference
+  `),
 };

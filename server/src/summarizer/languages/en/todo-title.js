@@ -1,8 +1,10 @@
 // How the words of a message change when they become the title of a to-do.
+import { parseList } from '../../text/word-list.js';
 
 /** The verb of a title whose message has none. */
 export const VERBS_BY_NOUN_KIND = {
   document: 'prepare',
+  issued: 'get',
   food: 'bring',
   supply: 'bring',
   service: 'arrange',
@@ -15,12 +17,18 @@ export const VERBS_BY_CATEGORY = {
   bring: 'bring',
   send: 'send',
   contact: 'confirm',
-  handle: 'take care of',
+  deliver: 'get',
   prepare: 'prepare',
   provide: 'provide',
   volunteer: 'volunteer',
 };
+/** Fits any noun. */
+export const NEUTRAL_VERB = 'take care of';
 
+/** To "do" one of these is to go there and back. */
+const ERRAND_DESTINATIONS = parseList(
+  'airport, station, chemist, pharmacy, bank, supermarket, bakery, school, tip, dump',
+);
 const ACRONYM_VERBS = ['rsvp', 'dm', 'pm', 'eft', 'bacs'];
 /** The preposition that a verb takes before an event or an activity. */
 const PREPOSITIONS_BY_VERB = {
@@ -34,26 +42,47 @@ const PREPOSITIONS_BY_VERB = {
 };
 const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s)/;
 const POSSESSIVE_NAME = /^[A-Z]\w*['’]s /;
+const POSSESSOR = /['’]s$|^(?:mum|mom|dad|brother|sister|husband|wife|friend)s?$/;
+const DETERMINER = /^(?:own|every|each)$/;
 const POSSESSIVE_ENDING = /['’]s$/;
 
 const removeCapital = (text) => text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
 
 const addPreposition = (lemma, text) => [PREPOSITIONS_BY_VERB[lemma], text].filter(Boolean).join(' ');
 
-/** Returns the text of a token of the object. A title has no speaker, so "me" becomes the requester's name. */
-export function rewriteWord(
-  { text, normalized, verbs },
-  { requesterName, lemma, followsNewVerb, verbTenses, previousWord },
-) {
-  if (normalized === 'me') return requesterName ?? text;
-  if ((normalized === 'my' || normalized === 'mine') && requesterName) return `${requesterName}'s`;
-  if (normalized === 'my') return '';
-  const coordinatedVerb = previousWord === 'and' && verbs.find((verb) => verbTenses.includes(verb.tense));
-  if (coordinatedVerb) return coordinatedVerb.lemma;
-  return followsNewVerb ? addPreposition(lemma, removeCapital(text)) : text;
+function rewritePossessive(next, { isCommitment, writerName }) {
+  const needsOwner = !isCommitment || next?.normalized === 'own' || POSSESSOR.test(next?.text);
+  if (!needsOwner) return 'the';
+  return writerName ? `${writerName}'s` : 'my';
+}
+
+/** Returns the text of `tokens[index]` in the object. A title has no writer, so "me" and "you" become names. */
+export function rewriteWord(tokens, index, wording) {
+  const { isCommitment, isForEveryone, writerName, listenerName, verbTenses } = wording;
+  const { text, normalized, verbs } = tokens[index];
+  if (normalized === 'my') return rewritePossessive(tokens[index + 1], wording);
+  if (normalized === 'me') return writerName ?? text;
+  if (normalized === 'mine' && writerName && !isCommitment) return `${writerName}'s`;
+  if (normalized === 'you' && tokens[index + 1]?.normalized !== 'all') return listenerName ?? text;
+  if (normalized === 'yours' && listenerName) return `${listenerName}'s`;
+  // A second "their" can be the child's.
+  if (isForEveryone && index === tokens.findIndex((token) => token.normalized === 'their')) return 'your';
+  if (wording.verb === 'do' && tokens.length === 2 && ERRAND_DESTINATIONS.includes(normalized)) return `${text} run`;
+  if (isForEveryone && normalized === 'its') return 'your';
+  const isCoordinated = tokens[index - 1]?.normalized === 'and';
+  return (isCoordinated && verbs.find((verb) => verbTenses.includes(verb.tense))?.lemma) || text;
+}
+
+/** Like `rewriteWord` for the first of `tokens`, where the message does not have it right after the title's verb. */
+export function rewriteFirstWord(tokens, wording) {
+  const text = rewriteWord(tokens, 0, wording);
+  return addPreposition(wording.verb, text === tokens[0].text ? removeCapital(text) : text);
 }
 
 export const formatVerb = (lemma) => (ACRONYM_VERBS.includes(lemma) ? lemma.toUpperCase() : lemma);
+
+/** Returns the name of an event as what a helper is needed for. */
+export const formatDestination = (name) => `for ${name}`;
 
 export const formatSubject = (nouns) =>
   nouns
@@ -62,8 +91,10 @@ export const formatSubject = (nouns) =>
     .replace(POSSESSIVE_ENDING, '');
 
 /** Returns the words that replace a pronoun or a missing object, given the `nouns` that it stands for. */
-export function formatAntecedent(nouns, { lemma, isName, isSentenceStart }) {
+export function formatAntecedent(nouns, { verb, previousWord, isName, isBare, isSentenceStart }) {
   const text = formatSubject(nouns);
-  const isProperNoun = isName || POSSESSIVE_NAME.test(text) || (INITIAL_CAPITAL.test(text) && !isSentenceStart);
-  return addPreposition(lemma, isProperNoun ? text : `the ${removeCapital(text)}`);
+  const isProperNoun =
+    isName || POSSESSIVE_NAME.test(text) || (isBare && (!isSentenceStart || text === text.toLowerCase()));
+  if (isProperNoun) return addPreposition(verb, text);
+  return DETERMINER.test(previousWord) ? removeCapital(text) : addPreposition(verb, `the ${removeCapital(text)}`);
 }

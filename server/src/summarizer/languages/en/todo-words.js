@@ -44,15 +44,10 @@ export const DEMONSTRATIVES = parseList('that, this, those, these, one, some, he
 
 export const SENDER_PRONOUNS = ['me'];
 
-/** Pronouns that stand only for a person. */
-export const PERSONAL_PRONOUNS = parseList('him, her');
-
 export const RELATIVES = parseList(`
   mum, mom, mam, mother, dad, father, gran, granny, grandma, nan, nana, grandad, grandpa, brother, sister, cousin
   aunt, aunty, auntie, uncle, son, daughter, husband, wife, friend, neighbour, neighbor, teacher
 `);
-
-export const PLURAL_PRONOUNS = parseList('them, em, those, these');
 
 /** Words that start a noun phrase. */
 export const DETERMINERS = parseList(
@@ -126,15 +121,6 @@ export const IDIOM_EXCEPTIONS = {
     get back to the
   `),
 };
-
-/** Words that add nothing to a title as its subject. */
-export const GENERIC_SUBJECTS = parseList('payment, money, due, cost, total, price, amount');
-
-/** Words after which a noun is a place, and not what a pronoun stands for. */
-export const PLACE_PREPOSITIONS = ['in|at|from the|my|our|your'];
-
-/** Objects that have no noun, and that no earlier noun can replace. */
-export const NON_ANAPHORIC_OBJECTS = parseList('first|second|last|other one, nothing, everything');
 
 /** Words that make names by day a rota. */
 export const ROTA_HEADINGS = parseList(

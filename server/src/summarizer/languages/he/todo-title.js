@@ -4,6 +4,7 @@ import { TASK_NOUNS } from './task-nouns.js';
 /** The verb of a title whose message has none. */
 export const VERBS_BY_NOUN_KIND = {
   document: 'להכין',
+  issued: 'להשיג',
   food: 'להביא',
   supply: 'להביא',
   service: 'לארגן',
@@ -16,11 +17,13 @@ export const VERBS_BY_CATEGORY = {
   bring: 'להביא',
   send: 'לשלוח',
   contact: 'לעדכן',
-  handle: 'לארגן',
+  deliver: 'להעביר',
   prepare: 'להכין',
   provide: 'להביא',
   volunteer: 'להתנדב',
 };
+/** Fits any noun. */
+export const NEUTRAL_VERB = 'לדאוג';
 
 const invertTable = (table) =>
   new Map(Object.entries(table).flatMap(([value, keys]) => keys.split(' ').map((key) => [key, value])));
@@ -39,9 +42,13 @@ const PREPOSITIONS_BY_VERB = invertTable({
   ב: 'לטפל להשתמש להציץ לעיין להצטייד להשתתף',
   'על ': 'לחתום לשמור להשגיח לעבור לפקח לדווח לערער להתלונן לשבת',
 });
+/** The pronouns for the writer of a message and for its reader, with the preposition that each contains. */
+const WRITER_PRONOUNS = invertTable({ ל: 'לי אליי אלי', 'את ': 'אותי', 'אצל ': 'אצלי' });
+const LISTENER_PRONOUNS = invertTable({ ל: 'אליך אלייך', 'את ': 'אותך', 'עם ': 'איתך' });
 const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
 /** These are more often the first letter of another noun: מספרים is not מ + ספרים. */
 const AMBIGUOUS_PREFIX = /^[משכ]$/;
+const PRONOUN_WITH_OBJECT_MARKER = /^(?:את|אות.)$/;
 const HEDGING_VERBS = ['לנסות', 'להשתדל'];
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'שלהם', 'לו', 'לה', 'להם']);
 
@@ -56,37 +63,77 @@ function removePrefixes({ text, normalized, term, forms }) {
   return text.slice(normalized[prefixLength - 1] === 'ה' ? prefixLength - 1 : prefixLength);
 }
 
-const isDefinite = (noun, { term }) =>
-  noun.startsWith('ה') && !LISTED_NOUNS.has(noun) && (noun.startsWith('הה') || !term.startsWith('ה'));
+function hasArticle(token) {
+  const noun = removePrefixes(token);
+  return noun.startsWith('ה') && !LISTED_NOUNS.has(noun) && (noun.startsWith('הה') || !token.term.startsWith('ה'));
+}
 
-/** Returns the text of a token of the object. A title has no speaker, so "לי" takes the requester's name. */
-export function rewriteWord(token, { requesterName, verbTenses, followsNewVerb, nextWord }) {
-  const { text, normalized } = token;
-  if (['לי', 'אליי', 'אלי'].includes(normalized)) return requesterName ? attachPrefix('ל', requesterName) : '';
-  if (normalized === 'אותי' && requesterName) return `את ${requesterName}`;
-  if (normalized === 'אצלי' && requesterName) return `אצל ${requesterName}`;
-  if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && nextWord === 'את')) return '';
-  if (followsNewVerb && normalized === 'ואת') return 'את';
-  if (followsNewVerb && token.term) {
-    const noun = removePrefixes(token);
-    return isDefinite(noun, token) ? `את ${noun}` : noun;
-  }
-  const coordinatedVerb = normalized.startsWith('ו') && token.verbs.find((verb) => verbTenses.includes(verb.tense));
-  return coordinatedVerb ? `ו${coordinatedVerb.lemma}` : text;
+/** Returns `text` after the `preposition` or the object marker that its verb needs. */
+function addPreposition(preposition, text, { hasArticle, needsObjectMarker }) {
+  if (!preposition) return needsObjectMarker ? `את ${text}` : text;
+  return preposition.length === 1 ? attachPrefix(preposition, hasArticle ? text.slice(1) : text) : preposition + text;
+}
+
+/** Returns a pronoun such as "לי" as its preposition and `name`. Without a name, a title reads best without it. */
+function replacePronoun(preposition, name) {
+  return name ? addPreposition(preposition, name, {}) : '';
+}
+
+const followsPause = (tokens, index) => index > 0 && tokens[index].startOffset > tokens[index - 1].endOffset + 1;
+
+/** Returns the text of `tokens[index]` in the object. A title has no writer, so "לי" and "אליך" take names. */
+export function rewriteWord(tokens, index, { isCommitment, isForEveryone, writerName, listenerName, verbTenses }) {
+  const { text, normalized, verbs, forms } = tokens[index];
+  if (WRITER_PRONOUNS.has(normalized))
+    return replacePronoun(WRITER_PRONOUNS.get(normalized), isCommitment && normalized === 'לי' ? null : writerName);
+  if (LISTENER_PRONOUNS.has(normalized) && listenerName)
+    return replacePronoun(LISTENER_PRONOUNS.get(normalized), listenerName);
+  if (isForEveryone && (normalized === 'שלו' || normalized === 'שלה')) return 'שלכם';
+  if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && tokens[index + 1]?.normalized === 'את')) return '';
+  // "ואורז" is rice, and a second imperative often has no ו.
+  const isCoordinated = normalized.startsWith('ו')
+    ? !LISTED_NOUNS.has(forms[1])
+    : followsPause(tokens, index) &&
+      verbs[0]?.tense === 'imperative' &&
+      !verbs[0].isSubordinate &&
+      !LISTED_NOUNS.has(normalized);
+  const verb = isCoordinated && verbs.find(({ tense }) => verbTenses.includes(tense));
+  return verb ? `ו${verb.lemma}` : text;
+}
+
+/** Like `rewriteWord` for the first of `tokens`, where the message does not have it right after the title's verb. */
+export function rewriteFirstWord(tokens, wording) {
+  const [first, second] = tokens;
+  if (first.kind === 'number') return addPreposition(PREPOSITIONS_BY_VERB.get(wording.verb), first.text, {});
+  if (!first.term) return first.normalized === 'ואת' ? 'את' : rewriteWord(tokens, 0, wording);
+  // A construct phrase has the article on its second word: "ארוחת הבוקר".
+  const isDefiniteConstruct =
+    first.separator === ' ' &&
+    second?.normalized.startsWith('ה') &&
+    (first.normalized.endsWith('ת') ? !first.normalized.endsWith('ות') : LISTED_NOUNS.has(second.normalized.slice(1)));
+  return addPreposition(PREPOSITIONS_BY_VERB.get(wording.verb), removePrefixes(first), {
+    hasArticle: hasArticle(first),
+    needsObjectMarker: hasArticle(first) || isDefiniteConstruct,
+  });
 }
 
 /** Leaves out a verb that only hedges the next one: "לנסות להשיג". */
 export const formatVerb = (lemma, [next]) => (HEDGING_VERBS.includes(lemma) && next?.verbs.length > 0 ? '' : lemma);
 
+/** Returns the name of an event as a destination, or null where its ה may or may not be the article. */
+export const formatDestination = (name) => (name.startsWith('ה') ? null : attachPrefix('ל', name));
+
 export const formatSubject = ([first, ...others]) =>
   [removePrefixes(first), ...others.map((noun) => noun.text)].join(' ');
 
 /** Returns the words that replace `pronoun` or a missing object, given the `nouns` that it stands for. */
-export function formatAntecedent(nouns, { pronoun, lemma, isName }) {
-  const text = formatSubject(nouns);
-  const hasArticle = isDefinite(removePrefixes(nouns[0]), nouns[0]);
-  const needsObjectMarker = isName || nouns.some((noun) => isDefinite(removePrefixes(noun), noun));
-  const preposition =
-    PREPOSITIONS_BY_PRONOUN.get(pronoun) ?? PREPOSITIONS_BY_VERB.get(lemma) ?? (needsObjectMarker ? 'את ' : '');
-  return preposition.length === 1 ? attachPrefix(preposition, hasArticle ? text.slice(1) : text) : preposition + text;
+export function formatAntecedent(nouns, { pronoun, verb, isName, isListed }) {
+  // A pronoun is definite, and a single noun takes the article without any other change.
+  const addsArticle =
+    PRONOUN_WITH_OBJECT_MARKER.test(pronoun) && nouns.length === 1 && isListed && !isName && !hasArticle(nouns[0]);
+  const preposition = PREPOSITIONS_BY_PRONOUN.get(pronoun) ?? PREPOSITIONS_BY_VERB.get(verb);
+  return addPreposition(preposition, (addsArticle ? 'ה' : '') + formatSubject(nouns), {
+    hasArticle: addsArticle || hasArticle(nouns[0]),
+    needsObjectMarker: isName || addsArticle || nouns.some(hasArticle),
+  });
 }

@@ -39,12 +39,7 @@ export const DEMONSTRATIVES = parseList('אחד, אחת, כזה, כאלה');
 
 export const SENDER_PRONOUNS = parseList('לי, אליי, אלי');
 
-/** Pronouns that stand only for a person. Hebrew has none. */
-export const PERSONAL_PRONOUNS = [];
-
 export const RELATIVES = parseList('אמא, אבא, סבא, סבתא, דודה, ההורים, לאמא, לאבא, לסבא, לסבתא');
-
-export const PLURAL_PRONOUNS = parseList('אותם, אותן');
 
 /** Words that start a noun phrase. */
 export const DETERMINERS = parseList(
@@ -109,17 +104,6 @@ export const IDIOM_EXCEPTIONS = {
     לחכות לטכנאי|לשליח, לעשות סדר במחסן|במקלט, לשבת על זה
   `),
 };
-
-/** Words that add nothing to a title as its subject. */
-export const GENERIC_SUBJECTS = parseList(`
-  תשלום, התשלום, כסף, הכסף, סכום, הסכום, עלות, העלות, מחיר, המחיר, לדעת, הנה, הלינק, הקישור
-`);
-
-/** Words after which a noun is a place, and not what a pronoun stands for. */
-export const PLACE_PREPOSITIONS = parseList('ליד, אצל');
-
-/** Objects that have no noun, and that no earlier noun can replace. */
-export const NON_ANAPHORIC_OBJECTS = parseList('אותנו, אתכם, אותך');
 
 /** Words that make names by day a rota. */
 export const ROTA_HEADINGS = parseList('תורנות, תורנויות, התורנויות, תורנים, תורני, סבב, סידור, חלוקה, משמרות');

@@ -1,10 +1,10 @@
-import { DETERMINERS, PLURAL_PRONOUNS, RELATIVES } from '../../acts/cues.js';
-import { getTaskNounKind } from '../../acts/task-nouns.js';
-import { hasPhrase, matchPhraseBefore } from '../../text/phrases.js';
-import { isInflectedVerb } from '../noun-phrases.js';
+import { hasNounClass } from '../../acts/task-nouns.js';
+import { isSameLine } from '../../text/spans.js';
+import { isPerson } from '../antecedent-constraints.js';
 
 const NEARBY_MESSAGE_COUNT = 60;
 const LONG_MESSAGE_LENGTH = 10;
+const MAX_COUNTED_LENGTH = 3;
 /** The kinds of task noun that are usual objects for a verb category. */
 const OBJECT_KINDS = {
   book: ['service'],
@@ -17,64 +17,75 @@ const OBJECT_KINDS = {
   send: ['document'],
   transport: ['supply', 'food'],
 };
-const PLURAL_ENDING = /(?:[^s]s|ים|ות)$/;
+const HEBREW_FEMININE_ENDING = /[הת]$/;
 
 /** Returns the Hebrew prefix letter next to the stem of a token, if it has one. */
 const getInnerPrefix = ({ normalized, term }) => normalized[normalized.indexOf(term.slice(0, -1)) - 1];
 
-/** Returns the other messages nearby that have a word of a NounPhrase, once for each such word. */
-function listMentions({ termIndex }, { sentence: { message }, tokens }) {
-  const mentions = [];
-  for (const { term } of tokens) {
-    const nearby = termIndex.findMessages(
-      term,
+/** Checks the agreement that `canFillGap` cannot require, as a list is plural and an ending may mislead. */
+function agreesWithPronoun({ isPlural, head, referent }, pronounClass) {
+  if (pronounClass === 'plural') return isPlural || referent === 'organization';
+  if (referent === 'name' || (pronounClass !== 'masculine' && pronounClass !== 'feminine')) return true;
+  return HEBREW_FEMININE_ENDING.test(head.normalized) === (pronounClass === 'feminine');
+}
+
+/** Returns the features of the hypothesis that `phrase` is what `act`, with its Gap if it has one, is about. */
+export function getAntecedentFeatures(
+  context,
+  { todo, act: { action }, gap, options },
+  { phrase, position, distance, rank },
+) {
+  const { sentence, tokens, head, kind, hasDeterminer } = phrase;
+  const { message } = sentence;
+  const { category } = gap?.verb ?? action;
+
+  const isInOtherSource = ({ term }) =>
+    todo.sources.some((source) => source.message !== message && source.message.terms.includes(term));
+  return {
+    recurs: context.chat.termIndex.hasMessage(
+      head.term,
       message.index - NEARBY_MESSAGE_COUNT,
       message.index + NEARBY_MESSAGE_COUNT,
-    );
-    for (const other of nearby) if (other !== message) mentions.push(other);
-  }
-  return mentions;
-}
-
-function getRecurrenceFeatures({ chat, store }, todo, phrase) {
-  const mentions = listMentions(chat, phrase);
-  return {
-    recurs: mentions.length > 0,
-    recursInSource: mentions.some((other) => store.listTodosCiting(other).includes(todo)),
-    isRepeatedBySender: mentions.some(
-      (other) => other.index > todo.message.index && other.sender === todo.message.sender,
+      (other) => other !== message,
     ),
-  };
-}
-
-/** Returns the features of the hypothesis that `phrase` is what `act` is about. */
-export function getAntecedentFeatures(context, todo, act, { phrase, position, distance, rank }) {
-  const { sentence, start, tokens } = phrase;
-  const { message } = sentence;
-  const hasDeterminer = matchPhraseBefore(sentence.tokens, start, DETERMINERS) !== null;
-  const isTaskNoun = tokens.some(getTaskNounKind);
-  const isPlural = tokens.some((token) => PLURAL_ENDING.test(token.normalized));
-  return {
-    recurrence: getRecurrenceFeatures(context, todo, phrase),
+    isRepeatedBySender: context.chat.termIndex.hasMessage(
+      head.term,
+      todo.message.index + 1,
+      todo.message.index + NEARBY_MESSAGE_COUNT,
+      (later) => later.sender === todo.message.sender,
+    ),
+    recursInSource: tokens.some(isInOtherSource),
+    salience: Math.log(options.filter((other) => other.phrase.head.term === head.term).length),
+    sharesVerb: position !== 'sameSentence' && sentence.tokens.some(({ verbs }) => verbs[0]?.lemma === action.lemma),
     position,
     distance: Math.log1p(distance),
-    isPreviousSentence: position !== 'laterSource' && distance === 0,
+    isInOtherLine: position === 'sameMessage' && !isSameLine(sentence, action.clause),
+    isInAdjacentClause:
+      position === 'sameSentence' &&
+      head.startOffset >= sentence.clauses[Math.max(action.clause.index - 1, 0)].startOffset,
     isFirst: rank === 0,
     opensMessage: rank === 0 && sentence.index === 0,
-    length: String(tokens.length),
-    prefix: tokens[0].language === 'he' && getInnerPrefix(tokens[0]),
+    opensReport: rank === 0 && todo.status === 'done' && position === 'laterSource' && message === todo.lastMessage,
+    length: String(Math.min(tokens.length, MAX_COUNTED_LENGTH)),
+    prefix: head.language === 'he' && getInnerPrefix(head),
     hasDeterminer,
-    isTaskNoun,
+    isRelational: hasNounClass(head, 'relational'),
+    followsPreposition: phrase.followsPreposition,
+    isPlace: phrase.isPlace,
+    isTaskNoun: kind !== null,
+    isTakenByOther:
+      position === 'earlierMessage' &&
+      context.store
+        .listTodosCiting(message)
+        .some((other) => other !== todo && other.assignee && other.terms.has(head.term)),
     isInTodo: todo.sources.includes(sentence),
-    fitsVerb: tokens.some((token) => OBJECT_KINDS[act.action.category]?.includes(getTaskNounKind(token))),
-    isPassenger: act.action.category === 'transport' && hasPhrase(tokens, RELATIVES),
-    isEventName: context.occasions.listUpcoming(message).some(({ terms }) => terms.has(tokens[0].term)),
-    isBareWord: tokens[0].language === 'en' && !isTaskNoun && !hasDeterminer,
-    isVerb: isInflectedVerb(tokens[0]),
-    mayBeVerb: tokens[0].verbs.length > 0,
-    isName: context.chat.members.matchNameAt(sentence.tokens, start) !== null,
-    isInQuestion: sentence.isQuestion,
+    fitsVerb: OBJECT_KINDS[category]?.includes(kind) ?? false,
+    isPassenger: category === 'transport' && isPerson(phrase),
+    isEventName: context.occasions.isUpcomingName(head.term, message),
+    isBareWord: kind === null && !hasDeterminer && phrase.referent === 'thing',
+    mayBeVerb: head.verbs.length > 0,
+    referent: phrase.referent,
     isInLongMessage: message.tokens.length > LONG_MESSAGE_LENGTH,
-    agreement: hasPhrase(act.action.tokens, PLURAL_PRONOUNS) && (isPlural ? 'plural' : 'mismatch'),
+    agreement: gap?.pronounClass && (agreesWithPronoun(phrase, gap.pronounClass) ? 'match' : 'mismatch'),
   };
 }

@@ -1,0 +1,96 @@
+import { DETERMINERS } from '../acts/cues.js';
+import { isConjunctionAt } from '../acts/enumeration.js';
+import { matchPhraseAt } from '../text/phrases.js';
+import { requiresPassenger } from './antecedent-constraints.js';
+import { findGap, isPrepositionAt } from './antecedent-gap.js';
+import { findDiscussedRelative, findGapFiller } from './antecedent.js';
+import { chooseVerbAct, hasSpecificVerb } from './title-act.js';
+import { chooseVerb } from './title-verb.js';
+import { removeNoise, shortenTokens } from './title-words.js';
+import { isPayment } from './todo.js';
+
+const MAX_OBJECT_LENGTH = 66;
+/** "Fix it" is useless as a title, so a noun that the verb can take needs less than even odds. */
+const MIN_PRONOUN_SCORE = -1.6;
+const MIN_OMITTED_OBJECT_SCORE = -1;
+/** "Send it to me" beside an amount is a payment. */
+const TRANSFER_CATEGORIES = ['send', 'bring'];
+
+/**
+ * The words from which a title is made.
+ * @typedef {object} Draft
+ * @property {import('../acts/act.js').Act} act
+ * @property {string | null} verb See `chooseVerb`.
+ * @property {object[]} tokens The words after the verb.
+ * @property {import('./antecedent-gap.js').Gap | null} gap
+ * @property {import('./noun-phrases.js').NounPhrase | null} filler What `gap` stands for.
+ * @property {boolean} isPayment
+ */
+
+/** Returns the length of the name that opens "Dana your bike has to go", or 0. In "Dana has to go" it is the subject. */
+function measureLeadingVocative(members, { addressee, action }, tokens) {
+  const name = action.category === 'statement' && members.matchNameAt(tokens, 0);
+  if (!name || name.sender !== addressee) return 0;
+  return tokens[name.end]?.term || matchPhraseAt(tokens, name.end, DETERMINERS) ? name.end : 0;
+}
+
+/** Tells whether a commitment ends with the name of whoever it answers: "I'll do the hall Karen". */
+function hasTrailingVocative(members, { type }, tokens) {
+  const index = tokens.length - 1;
+  const { term, text, normalized, language, verbs } = tokens[index - 1];
+  if (type !== 'commitment' || language !== 'en' || !term || text !== normalized) return false;
+  const followsVerb =
+    index > 1 && verbs.length > 0 && (isConjunctionAt(tokens, index - 2) || isPrepositionAt(tokens, index - 2));
+  return !followsVerb && members.matchNameAt(tokens, index) !== null;
+}
+
+function removeVocative({ members }, act, tokens) {
+  if (tokens.length < 2) return tokens;
+  return hasTrailingVocative(members, act, tokens)
+    ? tokens.slice(0, -1)
+    : tokens.slice(measureLeadingVocative(members, act, tokens));
+}
+
+/** "Friday dinner" in a list */
+const isNamedByDay = ({ form, action }) =>
+  action.lemma === null &&
+  (form === 'listEntry' || form === 'claim') &&
+  action.terms.length === 1 &&
+  action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
+
+function findFiller(context, todo, act, gap) {
+  const isNeeded = gap.end > gap.start || act.action.terms.length === 0;
+  const minScore = isNeeded ? MIN_PRONOUN_SCORE : MIN_OMITTED_OBJECT_SCORE;
+  const relative = requiresPassenger(gap) ? findDiscussedRelative(context, act.turn.message, gap) : null;
+  return findGapFiller(context, { todo, act, gap }, relative ? 0 : minScore) ?? relative;
+}
+
+/** @returns {Draft} */
+function createDraft(context, todo, act) {
+  const { action } = act;
+  const words = isNamedByDay(act) ? action.tokens : removeVocative(context.chat, act, removeNoise(action.tokens));
+  const tokens = shortenTokens(words, MAX_OBJECT_LENGTH);
+  const gap = act.form === 'listEntry' ? null : findGap(action, tokens);
+  return {
+    act,
+    verb: chooseVerb(todo, act, tokens),
+    tokens,
+    gap,
+    filler: gap && findFiller(context, todo, act, gap),
+    isPayment:
+      action.category === 'pay' ||
+      (action.isAnaphoric && TRANSFER_CATEGORIES.includes(action.category) && isPayment(todo)),
+  };
+}
+
+/**
+ * Returns the Draft for the title of `todo`. A `namingAct` without a verb ("the gutters are overdue") gives way to an
+ * act whose verb takes its noun ("I'll clear them").
+ */
+export function chooseDraft(context, todo, namingAct) {
+  if (!namingAct) return createDraft(context, todo, chooseVerbAct(todo));
+  const verbAct = (namingAct.action.category === 'statement' || namingAct.form === 'allocation') && chooseVerbAct(todo);
+  const draft = verbAct && hasSpecificVerb(verbAct) && createDraft(context, todo, verbAct);
+  const takesNoun = draft && namingAct.action.terms.includes(draft.filler?.head.term);
+  return takesNoun ? draft : createDraft(context, todo, namingAct);
+}

@@ -1,0 +1,74 @@
+import { findAmountIndex, isAmountAt } from '../acts/amounts.js';
+import { CURRENCIES, MARKERS } from '../acts/cues.js';
+import { hasNounClass } from '../acts/task-nouns.js';
+import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { findSubjectPhrase } from './antecedent.js';
+import { listNounPhrases } from './noun-phrases.js';
+import { PURPOSE_PREPOSITIONS } from './title-cues.js';
+import { findNamedOccasion, isInOtherTask } from './title-subject.js';
+import { joinTokens } from './title-words.js';
+
+const MIN_PURPOSE_SCORE = -0.5;
+
+/** Returns the amount that the message of a payment gives before the end of its clause, unless `action` has it. */
+export function formatMissingAmount({ tokens, clause }) {
+  if (findAmountIndex(tokens) !== -1) return '';
+  const earlier = clause.message.tokens.filter((token) => token.endOffset <= clause.endOffset);
+  const start = earlier.findLastIndex((_, index) => isAmountAt(earlier, index));
+  if (start === -1) return '';
+  const end = matchPhraseAt(earlier, start + 1, CURRENCIES)?.end ?? start + 1;
+  const share = matchPhraseAt(earlier, end, MARKERS);
+  return joinTokens(earlier.slice(start, share?.label === 'perPerson' ? share.end : end));
+}
+
+/** Tells whether `phrase` can be what a payment is for, unlike "my card", "the total" or a member. */
+function mayBePurpose(phrase) {
+  const { sentence, start, tokens, head, referent, kind } = phrase;
+  if (referent === 'name' || phrase.isPlace || sentence.tokens[start - 1]?.normalized === 'my') return false;
+  const isPaymentApp = kind === null && matchPhraseAt(tokens, 0, MARKERS)?.label === 'payment';
+  return tokens.length > 1 || !(isPaymentApp || hasNounClass(head, 'paymentDetail'));
+}
+
+/** Returns the phrase before the amount that names it: "dues" in "dues are £20". */
+function findAmountName(context, { clause, tokens }) {
+  const phrases = listNounPhrases(context, clause.sentence).filter(
+    (phrase) => phrase.head.endOffset <= tokens[0].startOffset && mayBePurpose(phrase),
+  );
+  const isSubject = ({ sentence, start, tokens: words, followsPreposition, head }) =>
+    head.startOffset >= clause.startOffset &&
+    !followsPreposition &&
+    (head.language === 'he'
+      ? words.length > 1
+      : ['is', 'are'].includes(sentence.tokens[start + words.length].normalized));
+  return (
+    phrases.findLast(({ kind, referent }) => kind !== 'document' && (kind || referent === 'organization')) ??
+    phrases.find(isSubject)
+  );
+}
+
+/** Returns the phrase after "for the" or "על" in the sources of `todo`: "still to pay for the coach". */
+function findStatedPurpose(context, todo) {
+  const isStated = (phrase) =>
+    matchPhraseBefore(phrase.sentence.tokens, phrase.start, PURPOSE_PREPOSITIONS) &&
+    phrase.hasDeterminer &&
+    mayBePurpose(phrase);
+  return todo.sources.flatMap((source) => listNounPhrases(context, source)).find(isStated);
+}
+
+/** Returns the NounPhrase or the occasion that a payment is for, unless its `tokens` say so, or null. */
+export function findPaymentSubject(context, todo, { act, tokens, filler }) {
+  const namesPurpose = (phrase) => phrase.kind !== null && tokens.includes(phrase.head) && mayBePurpose(phrase);
+  const isComplete =
+    filler ||
+    hasPhrase(tokens, PURPOSE_PREPOSITIONS) ||
+    listNounPhrases(context, act.utterance.sentence).some(namesPurpose);
+  if (isComplete) return null;
+  const isAllowed = (phrase) =>
+    phrase.kind !== null && phrase.kind !== 'document' && mayBePurpose(phrase) && !isInOtherTask(context, todo, phrase);
+  return (
+    (act.form === 'payment' ? findAmountName(context, act.action) : null) ??
+    findStatedPurpose(context, todo) ??
+    findNamedOccasion(context, act) ??
+    findSubjectPhrase(context, { todo, act }, isAllowed, MIN_PURPOSE_SCORE)
+  );
+}

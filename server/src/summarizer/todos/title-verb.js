@@ -1,0 +1,112 @@
+import { OWNERSHIP_PREFIXES, PRONOUNS, SENDER_PRONOUNS } from '../acts/cues.js';
+import { isConjunctionAt } from '../acts/enumeration.js';
+import { getTaskNounKind, hasNounClass } from '../acts/task-nouns.js';
+import { findPhrase, matchPhraseAt } from '../text/phrases.js';
+import { isPrepositionAt } from './antecedent-gap.js';
+import { PARTICLES } from './title-cues.js';
+import { TITLE_RULES } from './title-object.js';
+import { removeNoise } from './title-words.js';
+import { isPlausible } from './todo.js';
+
+const MAX_BARE_NOUN_LENGTH = 3;
+const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
+const BROUGHT_KINDS = ['food', 'supply'];
+
+/** Returns the head of the first listed thing in `tokens`: "pickup" in "popcorn machine pickup at school". */
+function findHeadNoun(tokens) {
+  let head;
+  for (const [index, token] of tokens.entries()) {
+    if (
+      (index > 0 && isPrepositionAt(tokens, index) && (head || token.normalized !== 'of')) ||
+      (head && isConjunctionAt(tokens, index))
+    )
+      break;
+    if (getTaskNounKind(token)) head = token;
+    if (head && (head.language === 'he' || token.separator !== ' ')) break;
+  }
+  return head;
+}
+
+/** Returns the key of VERBS_BY_NOUN_KIND for the first listed thing in `tokens`, or null. */
+function classifyThing(tokens) {
+  const head = findHeadNoun(tokens);
+  if (!head) return null;
+  if (hasNounClass(head, 'issued')) return 'issued';
+  return getTaskNounKind(head);
+}
+
+/** Tells whether the other lines of the list of `act` are mostly things to bring, so that an unlisted one is too. */
+function isInPackingList({ form, turn }) {
+  if (form !== 'listEntry') return false;
+  const kinds = turn.listEntries.map(({ action }) => classifyThing(action.tokens)).filter(Boolean);
+  return kinds.length > 0 && kinds.filter((kind) => BROUGHT_KINDS.includes(kind)).length > kinds.length / 2;
+}
+
+/** Tells whether a noun in `tokens` is followed by the state that it must reach: "forms signed", "posters up". */
+function statesResult(tokens) {
+  const isResult = (token, index) =>
+    token.language === 'en' &&
+    tokens[index - 1]?.term &&
+    !tokens[index + 1]?.term &&
+    (token.verbs[0]?.tense === 'past' || (index === tokens.length - 1 && matchPhraseAt(tokens, index, PARTICLES)));
+  return tokens.some(isResult);
+}
+
+/** Returns the verb for a statement that is only a thing and where or when it is due, or an empty string. */
+function chooseStatementVerb({ VERBS_BY_CATEGORY, VERBS_FOR_DUE_NOUNS }, { nounKind }, tokens) {
+  if (tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every((token) => token.term))
+    return VERBS_FOR_DUE_NOUNS[nounKind] ?? '';
+  // "Receipts to me"
+  const isDelivery =
+    matchPhraseAt(tokens, tokens.length - 1, SENDER_PRONOUNS) &&
+    tokens.at(-2)?.normalized === 'to' &&
+    tokens.slice(1, -2).every((token, index) => token.term || matchPhraseAt(tokens, index + 1, PARTICLES));
+  return nounKind && isDelivery ? VERBS_BY_CATEGORY.deliver : '';
+}
+
+/** Returns the verb of a reply such as "I'll write it", which says what to do with a thing that is only named. */
+function findLentVerb(todo, language) {
+  const lendsVerb = ({ action }) =>
+    action.lemma &&
+    LENDABLE_VERB_CATEGORIES.includes(action.category) &&
+    action.clause.language === language &&
+    action.isAnaphoric &&
+    removeNoise(action.tokens).every(
+      (_, index, tokens) =>
+        tokens.length === 1 && (tokens[0].language === 'he' || matchPhraseAt(tokens, index, PRONOUNS)),
+    );
+  return todo.acts.filter(isPlausible).find(lendsVerb)?.action.lemma;
+}
+
+/** Returns the verb that certainly fits the thing in `tokens`, or null. */
+function chooseVerbForThing({ VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND }, todo, act, tokens) {
+  const { form, action } = act;
+  const kind = classifyThing(tokens);
+  if (statesResult(tokens)) return BROUGHT_KINDS.includes(kind) ? VERBS_BY_CATEGORY.bring : VERBS_BY_CATEGORY.deliver;
+  // "Leave the table to me" may be about booking one.
+  const isLeftToWriter = form === 'claim' && findPhrase(action.clause.tokens, OWNERSHIP_PREFIXES)?.label === 'opening';
+  if (BROUGHT_KINDS.includes(kind)) return isLeftToWriter ? null : VERBS_BY_NOUN_KIND[kind];
+  if (action.category === 'send') return VERBS_BY_CATEGORY.send;
+  const isAskedOfAll = form === 'neededThing' && !todo.assignee;
+  if (isAskedOfAll && (kind === 'document' || kind === 'issued')) return VERBS_BY_CATEGORY.provide;
+  if (kind in VERBS_BY_NOUN_KIND) return VERBS_BY_NOUN_KIND[kind];
+  if (form === 'loan' || act.isForEveryone || isInPackingList(act)) return VERBS_BY_CATEGORY.bring;
+  return form === 'neededThing' ? VERBS_BY_NOUN_KIND.issued : null;
+}
+
+/**
+ * Returns the verb that a title puts before `tokens`, the object of `act`: the writer's own, or one that certainly
+ * fits. Returns an empty string if they need none, and null if no verb is certain.
+ */
+export function chooseVerb(todo, act, tokens) {
+  const { form, action } = act;
+  const { lemma, category, clause } = action;
+  const rules = TITLE_RULES[clause.language];
+  if (lemma) return rules.formatVerb(lemma, tokens);
+  if (category === 'statement') return chooseStatementVerb(rules, action, tokens);
+  if (form === 'neededHelper') return rules.VERBS_BY_CATEGORY.volunteer;
+  // "It'll be in your inbox by Friday"
+  if (form === 'delivery' && tokens.length > 0 && isPrepositionAt(tokens, 0)) return rules.VERBS_BY_CATEGORY.deliver;
+  if (form === 'polite' || !['bring', 'handle', 'send'].includes(category)) return rules.VERBS_BY_CATEGORY[category];
+  return findLentVerb(todo, clause.language) ?? chooseVerbForThing(rules, todo, act, tokens);
+}
