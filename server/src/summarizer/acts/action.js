@@ -6,6 +6,7 @@ import { isConjunctionAt, readEnumeration } from './enumeration.js';
 import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 
 const MAX_LINK_TERM_COUNT = 80;
+const DIGIT = /\d/;
 const MAX_COMPLEMENTIZER_DISTANCE = 6;
 const MAX_OBJECT_LENGTH = 24;
 const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
@@ -32,20 +33,21 @@ export const STATEMENT = { category: 'statement' };
  * @property {object} clause
  */
 
+const isLinkNumber = ({ kind, date, text }) => kind === 'number' && !date && text.length > 1;
+
 /** Returns the terms of `tokens` and their numbers, since a payment is often known only by its amount. */
 export function collectLinkTerms(tokens) {
   const terms = [];
   for (const token of tokens) {
-    const isNumber = token.kind === 'number' && !token.date && token.text.length > 1;
-    const term = isNumber ? token.text.replace(CURRENCY_SYMBOL, '') : token.term;
+    const term = isLinkNumber(token) ? token.text.replace(CURRENCY_SYMBOL, '') : token.term;
     if (term && terms.length < MAX_LINK_TERM_COUNT && !terms.includes(term)) terms.push(term);
   }
   return terms;
 }
 
 /** Like `collectLinkTerms` for a message or a sentence, whose own `terms` are usually the same. */
-export function getSpanLinkTerms({ tokens, terms }) {
-  const isSame = terms.length <= MAX_LINK_TERM_COUNT && !tokens.some((token) => token.kind === 'number');
+export function getSpanLinkTerms({ text, tokens, terms }) {
+  const isSame = terms.length <= MAX_LINK_TERM_COUNT && !(DIGIT.test(text) && tokens.some(isLinkNumber));
   return isSame ? terms : collectLinkTerms(tokens);
 }
 
@@ -66,13 +68,20 @@ function startsSecondTask(tokens, start, index, verb) {
   return objects.every((object) => hasDate(object) && !isAnaphoric(object) && object.some((token) => token.term));
 }
 
+/** "כשאגיע", "לפני שייגמר" */
+function startsTemporalClause(tokens, index) {
+  const { normalized } = tokens[index];
+  if (HEBREW_TEMPORAL_PREFIX.test(normalized)) return true;
+  return HEBREW_TEMPORAL_PREPOSITION.test(normalized) && HEBREW_SUBORDINATE_VERB.test(tokens[index + 1]?.normalized);
+}
+
 function endsObject(tokens, index) {
   const token = tokens[index];
   if (token.date) return false;
-  if (token.kind === 'emoji' || token.kind === 'url' || HEBREW_TEMPORAL_PREFIX.test(token.normalized)) return true;
   if (
-    HEBREW_TEMPORAL_PREPOSITION.test(token.normalized) &&
-    HEBREW_SUBORDINATE_VERB.test(tokens.at(index + 1)?.normalized)
+    token.kind === 'emoji' ||
+    token.kind === 'url' ||
+    (token.language === 'he' && startsTemporalClause(tokens, index))
   )
     return true;
   // In "its own", "its" is not "it's".
@@ -114,6 +123,8 @@ function findPurposeCategory({ category }, tokens) {
   return tokens.find(isPurpose)?.verbs[0].category;
 }
 
+const isTaskSignal = (token) => (getTaskNounKind(token) ?? 'thing') !== 'thing';
+
 /** @returns {Action} */
 export function createAction(clause, verb, tokens, verbToken = null) {
   const { lemma = null } = verb;
@@ -123,7 +134,7 @@ export function createAction(clause, verb, tokens, verbToken = null) {
     isAnaphoric(words) ||
     hasImpliedObject(verb, verbToken, words) ||
     (category !== verb.category && hasPhrase(tokens, PRONOUNS));
-  const noun = tokens.find((token) => ![null, 'thing'].includes(getTaskNounKind(token)));
+  const noun = tokens.find(isTaskSignal);
   return {
     lemma,
     category,
@@ -144,7 +155,7 @@ export function readAction(clause, verb, start, end = findObjectEnd(clause.token
   return createAction(
     clause,
     verb,
-    [...tokens, ...continuation.slice(0, findObjectEnd(continuation, 0, verb))],
+    continuation.length > 0 ? [...tokens, ...continuation.slice(0, findObjectEnd(continuation, 0, verb))] : tokens,
     verb.lemma ? clause.tokens[start - 1] : null,
   );
 }
@@ -155,7 +166,10 @@ export function readAction(clause, verb, start, end = findObjectEnd(clause.token
  */
 export function listLemmas({ lemma, verbToken, tokens }) {
   if (!lemma) return tokens.map(getImpliedLemma).filter(Boolean);
-  const tense = verbToken?.verbs[0]?.tense;
-  const verbIndexes = tokens.map((_, index) => findCoordinatedVerb(tokens, index, { tense }));
-  return [lemma, ...verbIndexes.filter((index) => index !== -1).map((index) => tokens[index].verbs[0].lemma)];
+  const lemmas = [lemma];
+  for (let index = 0; verbToken?.verbs.length > 0 && index < tokens.length; index++) {
+    const verbIndex = findCoordinatedVerb(tokens, index, verbToken.verbs[0]);
+    if (verbIndex !== -1) lemmas.push(tokens[verbIndex].verbs[0].lemma);
+  }
+  return lemmas;
 }

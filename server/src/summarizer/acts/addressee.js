@@ -26,8 +26,10 @@ function findLeadingName({ clauses }, members) {
   return null;
 }
 
+const hasTerm = (token) => token.term !== null;
+
 function findTrailingName({ tokens }, members) {
-  const index = tokens.findLastIndex((token) => token.term);
+  const index = tokens.findLastIndex(hasTerm);
   return index === -1 ? null : members.matchNameAt(tokens, index);
 }
 

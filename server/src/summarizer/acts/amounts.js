@@ -4,11 +4,10 @@ import { CURRENCIES, MARKERS } from './cues.js';
 export const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const TALLY_WORD = /^(?:of|מתוך)$/;
 const SHARE_WORD = /^(?:מכל|לכל)$/;
-const BANKNOTE_NAMES = ['fiver', 'tenner'];
 
 export function isAmountAt(tokens, index) {
   const token = tokens[index];
-  if (token.kind !== 'number' || token.date) return BANKNOTE_NAMES.includes(token.normalized);
+  if (token.kind !== 'number' || token.date) return token.normalized === 'fiver' || token.normalized === 'tenner';
   // "21 of 29 paid"
   if (index > 1 && tokens[index - 2].kind === 'number' && TALLY_WORD.test(tokens[index - 1].normalized)) return false;
   const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
@@ -19,4 +18,7 @@ export function isAmountAt(tokens, index) {
   return isShare || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
 }
 
-export const findAmountIndex = (tokens) => tokens.findIndex((_, index) => isAmountAt(tokens, index));
+export function findAmountIndex(tokens) {
+  for (let index = 0; index < tokens.length; index++) if (isAmountAt(tokens, index)) return index;
+  return -1;
+}

@@ -10,6 +10,8 @@ const en = { ...enCues, ...enMarkers, ...enWords };
 const he = { ...heCues, ...heMarkers, ...heWords };
 
 const compileTable = (name) => compileBilingualPhrases(en[name], he[name]);
+const compileUnion = (...names) =>
+  compilePhrases(names.flatMap((name) => [en[name], he[name]].flatMap(Object.values).flat()));
 
 export const ACTION_TERMINATORS = compileTable('ACTION_TERMINATORS');
 export const ADDITIONS = compileTable('ADDITIONS');
@@ -53,3 +55,7 @@ export const SENDER_PRONOUNS = compileTable('SENDER_PRONOUNS');
 export const SIGN_UP_HEADINGS = compileTable('SIGN_UP_HEADINGS');
 export const SUBJECTS = compileTable('SUBJECTS');
 export const TITLE_NOISE = compileTable('TITLE_NOISE');
+
+// Unions of tables, with which one scan shows that a text has none of their phrases.
+export const VERB_CUES = compileUnion('SUBJECTS', 'MODALS');
+export const VERBLESS_CUES = compileUnion('NEED_CUES', 'OWNERSHIP_PREFIXES', 'OWNERSHIP_SUFFIXES');

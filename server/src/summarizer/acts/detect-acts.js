@@ -1,4 +1,7 @@
+import { flatMapArray } from '../text/collections.js';
+import { hasPhrase } from '../text/phrases.js';
 import { detectClosingDate } from './closing-dates.js';
+import { VERBLESS_CUES } from './cues.js';
 import { findDeadline } from './dates.js';
 import {
   detectDeadline,
@@ -11,25 +14,21 @@ import {
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
 import { detectVerbActs } from './verb-acts.js';
 
-const STATEMENT_DETECTORS = [
-  detectPayment,
-  detectRequestedThing,
-  detectNeed,
-  detectResponsibility,
-  detectClaim,
-  detectListedThing,
-  detectReturnedDocument,
-  detectDeadline,
-  detectAllocation,
-];
-const QUESTION_DETECTORS = [detectNeed, detectResponsibility, detectClaim, detectDeadline];
+function detectCuedAct(clause, context) {
+  if (!hasPhrase(clause.tokens, VERBLESS_CUES)) return null;
+  return detectNeed(clause) ?? detectResponsibility(clause, context) ?? detectClaim(clause, context);
+}
 
 function detectVerblessAct(clause, context) {
-  for (const detectAct of clause.isQuestion ? QUESTION_DETECTORS : STATEMENT_DETECTORS) {
-    const act = detectAct(clause, context);
-    if (act) return act;
-  }
-  return null;
+  if (clause.isQuestion) return detectCuedAct(clause, context) ?? detectDeadline(clause);
+  return (
+    detectPayment(clause, context) ??
+    detectRequestedThing(clause, context) ??
+    detectCuedAct(clause, context) ??
+    detectListedThing(clause) ??
+    (clause.dates.length > 0 ? (detectReturnedDocument(clause) ?? detectDeadline(clause)) : null) ??
+    detectAllocation(clause, context)
+  );
 }
 
 /** Tells whether a reading without a verb is better: a participle, "leave (it to me)", "(tell me) who's coming". */
@@ -58,7 +57,7 @@ function detectClauseActs(clause, context) {
  * has just asked what to bring, if any.
  */
 export function detectActs(sentence, context) {
-  const acts = [];
-  for (const clause of sentence.clauses) acts.push(...detectClauseActs(clause, context));
-  return acts;
+  const { clauses } = sentence;
+  if (clauses.length === 1) return detectClauseActs(clauses[0], context);
+  return flatMapArray(clauses, (clause) => detectClauseActs(clause, context));
 }

@@ -17,8 +17,9 @@ export function getListMarker({ message, startOffset }) {
 }
 
 export function isConjunctionAt(tokens, index) {
-  const { normalized, term } = tokens[index];
-  return (normalized.startsWith('ו') && !term?.startsWith('ו')) || matchPhraseAt(tokens, index, CONJUNCTIONS) !== null;
+  const { normalized, term, language } = tokens[index];
+  const hasPrefix = language === 'he' && normalized[0] === 'ו' && term?.[0] !== 'ו';
+  return hasPrefix || matchPhraseAt(tokens, index, CONJUNCTIONS) !== null;
 }
 
 function isItem({ tokens, terms }) {
@@ -41,6 +42,7 @@ function readItems(spans, start, isListItem) {
 export function readEnumeration(clause) {
   const { sentence, message } = clause;
   const { separator } = clause.tokens.at(-1);
+  if (clause === sentence.clauses.at(-1) && !separator.includes(':')) return [];
   let items = readItems(
     sentence.clauses,
     clause.index + 1,

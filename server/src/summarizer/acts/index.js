@@ -1,4 +1,4 @@
-import { flatMapArray } from '../text/collections.js';
+import { flatMapArray, mapArray, removeDuplicates } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
 import { collectLinkTerms, getSpanLinkTerms } from './action.js';
 import { findAddressee, resolveAudience } from './addressee.js';
@@ -38,59 +38,80 @@ import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
 
 /** Bounds the work for one message, far above the longest real rota. */
 const MAX_ACT_COUNT = 100;
+/** Most messages have no value of a kind, so they share these. */
+const NONE = [];
+const NO_MARKERS = new Set();
 
 /** Returns the terms of `sentence` and of its neighbours in the same line. */
 function listPassageTerms(sentence) {
   const { message, index } = sentence;
+  if (message.sentences.length === 1) return getSpanLinkTerms(sentence);
   const neighbours = message.sentences.slice(Math.max(index - 2, 0), index + 2);
-  return collectLinkTerms(flatMapArray(neighbours, (other) => (isSameLine(other, sentence) ? other.tokens : [])));
+  return collectLinkTerms(flatMapArray(neighbours, (other) => (isSameLine(other, sentence) ? other.tokens : NONE)));
 }
 
-function addUtterance(turn, sentence, listActs, { members, offerer }) {
+function addActs(turn, utterance, previousUtterance) {
+  for (const act of utterance.acts) {
+    act.turn = turn;
+    act.utterance = utterance;
+    resolveAudience(act, previousUtterance);
+    if (act.form === 'listEntry') turn.listEntries = [...turn.listEntries, act];
+    else turn.acts = [...turn.acts, act];
+  }
+}
+
+/** Adds what `utterance` does to what its `turn` does. */
+function addUtterance(turn, utterance, previousUtterance) {
+  const { acts, markers, pastVerbs, addressee } = utterance;
+  if (acts.length > 0) addActs(turn, utterance, previousUtterance);
+  if (markers.length > 0 && turn.markers === NO_MARKERS) turn.markers = new Set();
+  for (const marker of markers) turn.markers.add(marker);
+  if (pastVerbs.length > 0)
+    turn.pastVerbs = turn.pastVerbs === NONE ? pastVerbs : removeDuplicates([...turn.pastVerbs, ...pastVerbs]);
+  if (addressee && !turn.addressees.includes(addressee.sender))
+    turn.addressees = [...turn.addressees, addressee.sender];
+}
+
+/** @returns {Utterance} */
+function analyzeSentence(turn, sentence, listActs, { members, offerer }) {
   const markers = listMarkers(sentence, members);
   const capacity = MAX_ACT_COUNT - turn.acts.length - turn.listEntries.length;
-  const acts = (listActs ?? detectActs(sentence, { members, markers, offerer })).slice(0, capacity);
-  const utterance = {
+  const acts = listActs ?? detectActs(sentence, { members, markers, offerer });
+  return {
     sentence,
-    acts,
+    acts: acts.length > capacity ? acts.slice(0, capacity) : acts,
     markers,
-    terms: getSpanLinkTerms(sentence),
-    passageTerms: acts.length > 0 ? listPassageTerms(sentence) : [],
+    terms: sentence.tokens === turn.message.tokens ? turn.terms : getSpanLinkTerms(sentence),
+    passageTerms: acts.length > 0 && capacity > 0 ? listPassageTerms(sentence) : NONE,
     pastVerbs: listPastVerbs(sentence),
     addressee: findAddressee(sentence, members),
     nounPhrases: null,
   };
-  for (const act of acts) {
-    act.turn = turn;
-    act.utterance = utterance;
-    resolveAudience(act, turn.utterances.at(-1));
-    (act.form === 'listEntry' ? turn.listEntries : turn.acts).push(act);
-  }
-  turn.utterances.push(utterance);
-  for (const marker of utterance.markers) turn.markers.add(marker);
-  for (const verb of utterance.pastVerbs) if (!turn.pastVerbs.includes(verb)) turn.pastVerbs.push(verb);
-  if (utterance.addressee) turn.addressees.push(utterance.addressee.sender);
 }
 
 function analyzeTurn(message, context) {
-  const terms = getSpanLinkTerms(message);
   const turn = {
     message,
-    utterances: [],
-    acts: [],
-    listEntries: [],
-    markers: new Set(),
-    terms,
-    pastVerbs: [],
-    addressees: [],
-    concepts: [],
+    utterances: NONE,
+    acts: NONE,
+    listEntries: NONE,
+    markers: NO_MARKERS,
+    terms: getSpanLinkTerms(message),
+    pastVerbs: NONE,
+    addressees: NONE,
+    concepts: NONE,
     dueDates: listDueDates({ dates: message.dates, message }),
   };
   if (message.kind !== 'text') return turn;
   const listActsBySentence = detectListEntries(message, context.members);
-  for (const sentence of message.sentences) {
-    addUtterance(turn, sentence, listActsBySentence.get(sentence), context);
-  }
+  let previousUtterance;
+  turn.utterances = mapArray(message.sentences, (sentence) => {
+    const listActs = listActsBySentence.size > 0 ? listActsBySentence.get(sentence) : undefined;
+    const utterance = analyzeSentence(turn, sentence, listActs, context);
+    addUtterance(turn, utterance, previousUtterance);
+    previousUtterance = utterance;
+    return utterance;
+  });
   turn.concepts = listConcepts(message.tokens, turn.markers.has('payment'));
   return turn;
 }

@@ -71,8 +71,9 @@ export function detectClaim(clause, { members }) {
 /** "אני מים וכוסות", "Tom - drinks" */
 export function detectAllocation(clause, { members }) {
   const { tokens } = clause.sentence;
+  if (clause.index > 0 || !tokens.some(getTaskNounKind)) return null;
   const start = skipPhrases(tokens.slice(0, MAX_THING_LENGTH), 0, FILLERS);
-  if (clause.index > 0 || start === tokens.length) return null;
+  if (start === tokens.length) return null;
   const pronoun = matchPhraseAt(tokens, start, SUBJECTS);
   const isOwn = pronoun?.label.startsWith('speaker') && clause.language === 'he';
   const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
@@ -87,9 +88,9 @@ export function detectAllocation(clause, { members }) {
 
 /** "You'll have it by Sunday", "תהיה טיוטה עד רביעי" */
 export function detectDelivery(clause) {
-  if (clause.isQuestion || listDueDates(clause).length === 0) return null;
+  if (clause.isQuestion || clause.dates.length === 0) return null;
   const cue = findPhrase(clause.tokens, DELIVERY_CUES);
-  if (!cue || (cue.label === 'weak' && !findDeadline(clause))) return null;
+  if (!cue || listDueDates(clause).length === 0 || (cue.label === 'weak' && !findDeadline(clause))) return null;
   if (clause.tokens.slice(0, cue.start).some((token) => token.term)) return null;
   const action = readAction(clause, PREPARE, cue.end);
   action.isAnaphoric ||= !action.nounKind;

@@ -1,3 +1,5 @@
+import { appendToGroup } from '../text/collections.js';
+
 const NO_SUBJECT = null;
 const ASKING_MODALS = ['polite', 'reminder'];
 const ANY_MODAL = ['polite', 'reminder', 'obligation', 'ability', 'future'];
@@ -51,6 +53,9 @@ const SENTENCE_FORMS = [
   { name: 'imperative', type: 'request', subjects: ['member', NO_SUBJECT], tenses: ['base'], modals: [] },
 ];
 
+const FORMS_BY_TENSE = new Map();
+for (const form of SENTENCE_FORMS) for (const tense of form.tenses) appendToGroup(FORMS_BY_TENSE, tense, form);
+
 function hasModals(form, modals) {
   if (!form.modals) return true;
   return form.modals.length === 0 ? modals.length === 0 : form.modals.some((modal) => modals.includes(modal));
@@ -58,9 +63,10 @@ function hasModals(form, modals) {
 
 /** Returns the first sentence form that fits a verb, or undefined. */
 export function findSentenceForm({ subject, tense, modals, isQuestion }) {
-  return SENTENCE_FORMS.find(
+  // Most verbs follow an unknown word, and every form for those has a modal.
+  if (subject === 'other' && modals.length === 0) return undefined;
+  return FORMS_BY_TENSE.get(tense).find(
     (form) =>
-      form.tenses.includes(tense) &&
       (!form.subjects || form.subjects.includes(subject)) &&
       (form.isQuestion ?? isQuestion) === isQuestion &&
       hasModals(form, modals),

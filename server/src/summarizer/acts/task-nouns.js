@@ -16,46 +16,68 @@ function inflectHebrewNoun(noun) {
 }
 
 /**
- * Maps each English stem and Hebrew spelling of the two tables to its label. A listed spelling overrides a derived one.
+ * What the noun tables say about a word.
+ * @typedef {object} TaskNoun
+ * @property {string | null} kind A key of TASK_NOUNS.
+ * @property {string | null} lemma A key of ACTION_NOUNS.
+ * @property {string[]} classes Keys of NOUN_CLASSES.
  */
-function indexNouns(englishTable, hebrewTable) {
-  const listEntries = (table, listKeys) =>
-    Object.entries(table).flatMap(([label, nouns]) => nouns.flatMap(listKeys).map((key) => [key, label]));
-  return new Map([
-    ...listEntries(englishTable, (noun) => stemEnglishWord(noun)),
-    ...listEntries(hebrewTable, inflectHebrewNoun),
-    ...listEntries(hebrewTable, (noun) => noun),
-  ]);
+
+const UNLISTED_NOUN = { kind: null, lemma: null, classes: [] };
+
+/** Returns `[key, label]` for each English stem and Hebrew spelling of a table, the listed spellings first. */
+function listEntries(tableName) {
+  const listKeys = (table, getKeys) =>
+    Object.entries(table)
+      .reverse()
+      .flatMap(([label, nouns]) => nouns.flatMap(getKeys).map((key) => [key, label]));
+  return [
+    ...listKeys(en[tableName], (noun) => stemEnglishWord(noun)),
+    ...listKeys(he[tableName], (noun) => noun),
+    ...listKeys(he[tableName], inflectHebrewNoun),
+  ];
 }
 
-const KINDS = indexNouns(en.TASK_NOUNS, he.TASK_NOUNS);
-const LEMMAS = indexNouns(en.ACTION_NOUNS, he.ACTION_NOUNS);
-const CLASS_INDEXES = Object.fromEntries(
-  Object.keys(en.NOUN_CLASSES).map((name) => [
-    name,
-    indexNouns({ [name]: en.NOUN_CLASSES[name] }, { [name]: he.NOUN_CLASSES[name] }),
-  ]),
-);
-const IMPLIED_LEMMAS = new Set(LEMMAS.values());
-
-function findLabel(index, { term, language, forms }) {
-  if (!term) return null;
-  if (language !== 'he') return index.get(term) ?? null;
-  for (const form of forms) {
-    const label = index.get(form);
-    if (label) return label;
-  }
-  return null;
+/** Returns a TaskNoun with the labels of both. Where they conflict, `first` wins. */
+function mergeNouns(first, second) {
+  if (first === UNLISTED_NOUN) return second;
+  return {
+    kind: first.kind ?? second.kind,
+    lemma: first.lemma ?? second.lemma,
+    classes: [...first.classes, ...second.classes],
+  };
 }
+
+function indexNouns() {
+  const nounsByKey = new Map();
+  const addNoun = (key, labels) =>
+    nounsByKey.set(key, mergeNouns(nounsByKey.get(key) ?? UNLISTED_NOUN, { ...UNLISTED_NOUN, ...labels }));
+  for (const [key, kind] of listEntries('TASK_NOUNS')) addNoun(key, { kind });
+  for (const [key, lemma] of listEntries('ACTION_NOUNS')) addNoun(key, { lemma });
+  for (const [key, className] of listEntries('NOUN_CLASSES')) addNoun(key, { classes: [className] });
+  return nounsByKey;
+}
+
+const NOUNS_BY_KEY = indexNouns();
+const IMPLIED_LEMMAS = new Set([...Object.keys(en.ACTION_NOUNS), ...Object.keys(he.ACTION_NOUNS)]);
+
+function lookUpNoun({ term, language, forms }) {
+  if (language !== 'he') return NOUNS_BY_KEY.get(term) ?? UNLISTED_NOUN;
+  const addForm = (noun, form) => (NOUNS_BY_KEY.has(form) ? mergeNouns(noun, NOUNS_BY_KEY.get(form)) : noun);
+  return forms.reduce(addForm, UNLISTED_NOUN);
+}
+
+/** @returns {TaskNoun} */
+const getNoun = (token) => (token.term ? (token.word.taskNoun ??= lookUpNoun(token)) : UNLISTED_NOUN);
 
 /** Returns the kind ('document', 'food'…) of a token that is a task noun, or null. */
-export const getTaskNounKind = (token) => findLabel(KINDS, token);
+export const getTaskNounKind = (token) => getNoun(token).kind;
 
 /** Returns the verb that a noun such as "drivers" or "הסעה" implies, or null. */
-export const getImpliedLemma = (token) => findLabel(LEMMAS, token);
+export const getImpliedLemma = (token) => getNoun(token).lemma;
 
 /** Tells whether a token is a noun of `className`, a key of NOUN_CLASSES. */
-export const hasNounClass = (token, className) => findLabel(CLASS_INDEXES[className], token) !== null;
+export const hasNounClass = (token, className) => getNoun(token).classes.includes(className);
 
 /** Tells whether the object at `tokens[start]` is "nothing" or a quality such as "charm", which makes no task. */
 export function isEmptyObjectAt(tokens, start) {
@@ -72,4 +94,4 @@ export function isEmptyObjectAt(tokens, start) {
 export const hasActionNoun = (verb) => IMPLIED_LEMMAS.has(verb.lemma);
 
 /** Tells whether a Hebrew token is a task noun as it stands: בלונים is one, and בשער is not. */
-export const isUnprefixedTaskNoun = (token) => KINDS.has(token.normalized);
+export const isUnprefixedTaskNoun = (token) => Boolean(NOUNS_BY_KEY.get(token.normalized)?.kind);

@@ -4,7 +4,7 @@ import { AUXILIARIES, IDIOM_EXCEPTIONS, IDIOMS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
 import { isEmptyObjectAt } from './task-nouns.js';
-import { createVerbContext, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
+import { createVerbContext, isUnknownWordAt, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
 import { listVerbReadings } from './verb-readings.js';
 
@@ -65,9 +65,10 @@ function isComplaint({ tokens, text }, verbIndex) {
 /** Returns `{ verb, subject, form }` if `clause.tokens[index]` is the verb of a task in `context`, or null. */
 function matchVerb(context, clause, index) {
   const { modals } = context;
-  if (modals.includes('negation')) return null;
+  const readings = listVerbReadings(context, clause, index);
+  if (readings.length === 0 || modals.includes('negation')) return null;
   const isInverted = context.subject === 'listener' && context.modalEnd <= context.subjectEnd;
-  for (const verb of listVerbReadings(context, clause, index)) {
+  for (const verb of readings) {
     const subject = resolveSubject(context, verb);
     const isRequested =
       SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) ||
@@ -100,8 +101,9 @@ export function detectVerbActs(clause, members) {
   const acts = [];
   let context = createVerbContext();
   for (let index = 0; index < tokens.length; index++) {
-    if (readCues(context, clause, index, members)) continue;
-    const match = matchVerb(context, clause, index);
+    const isUnknown = isUnknownWordAt(context, tokens, index);
+    if (!isUnknown && readCues(context, clause, index, members)) continue;
+    const match = !isUnknown && matchVerb(context, clause, index);
     if (!match) {
       skipUnknownWord(context, tokens[index]);
       continue;

@@ -1,12 +1,13 @@
 import { matchPhraseAt } from '../text/phrases.js';
 import { HEBREW_TEMPORAL_PREFIX } from './action.js';
-import { MODALS, QUANTIFIERS, SUBJECTS } from './cues.js';
+import { MODALS, QUANTIFIERS, SUBJECTS, VERB_CUES } from './cues.js';
 import { matchPersonAt } from './people.js';
 
 /** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
 const MAX_GAP_LENGTH = 5;
 const SEEKING_SUBJECTS = [null, 'speaker', 'speakers'];
 const HEBREW_THIRD_PARTY = /^מ(?!כ|מך|מי|ההורים|הדיירים|השכנים|אוד)/;
+const NO_MODALS = [];
 const OPEN_SUBJECTS = ['someone', 'everyone', 'pair'];
 
 /**
@@ -22,7 +23,7 @@ export function createVerbContext() {
   return {
     subject: null,
     member: null,
-    modals: [],
+    modals: NO_MODALS,
     isHypothetical: false,
     mayBeName: false,
     hasListener: false,
@@ -62,16 +63,20 @@ function readSubject(context, { label, end }) {
   context.subjectEnd = end;
   const isIncluded = OPEN_SUBJECTS.includes(context.subject) && (label === 'listener' || label === 'group');
   if (isIncluded) return;
-  if (context.subject !== null && label === 'speaker') context.modals = [];
+  if (context.subject !== null && label === 'speaker') context.modals = NO_MODALS;
   context.subject = label;
   context.hasListener ||= label === 'listener';
   context.gapLength = 0;
 }
 
+function addModal(context, label) {
+  if (!context.modals.includes(label)) context.modals = [...context.modals, label];
+}
+
 function readModal(context, { label, end }) {
   context.modalEnd = end;
   if (label === 'hypothetical') context.isHypothetical = true;
-  else if (label !== 'filler') context.modals.push(label);
+  else if (label !== 'filler') addModal(context, label);
 }
 
 /** Reads the cues that start at `clause.tokens[index]` into `context`. Returns whether the token is part of a cue. */
@@ -92,7 +97,7 @@ export function readCues(context, clause, index, members) {
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
   if (modal && !asksThirdParty(tokens, index)) readModal(context, modal);
   // Minutes assign a task as "Tom to email the council".
-  if (context.subject === 'member' && token.normalized === 'to') context.modals.push('future');
+  if (context.subject === 'member' && token.normalized === 'to') addModal(context, 'future');
   if (index < context.subjectEnd || index < context.modalEnd) return true;
 
   const name = (context.subject === null || context.subject === 'member') && matchPersonAt(clause, index, members);
@@ -101,19 +106,32 @@ export function readCues(context, clause, index, members) {
   return true;
 }
 
+function skipHebrewWord(context, { normalized }) {
+  if (HEBREW_TEMPORAL_PREFIX.test(normalized)) context.isHypothetical = true;
+  // "אני והבנים נקים"
+  if (context.subject === 'speaker' && normalized.startsWith('ו')) context.subject = 'pair';
+  // "מחפשת משפחה שתיקח"
+  if (context.modals.includes('obligation') && SEEKING_SUBJECTS.includes(context.subject)) context.subject = 'someone';
+}
+
 /** Records a word that is neither a cue nor the verb of a task. */
 export function skipUnknownWord(context, token) {
-  if (HEBREW_TEMPORAL_PREFIX.test(token.normalized)) context.isHypothetical = true;
-  // "אני והבנים נקים"
-  if (context.subject === 'speaker' && token.normalized.startsWith('ו')) context.subject = 'pair';
-  // "מחפשת משפחה שתיקח"
-  if (token.language === 'he' && context.modals.includes('obligation') && SEEKING_SUBJECTS.includes(context.subject))
-    context.subject = 'someone';
+  if (token.language === 'he') skipHebrewWord(context, token);
   context.mayBeName = context.subject === null && token.term !== null && !token.normalized.startsWith('ה');
   context.gapLength++;
-  if (OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;
+  if (context.subject !== 'other' && OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH)
+    return;
   context.subject = 'other';
-  context.modals = [];
+  context.modals = NO_MODALS;
+}
+
+/** Tells whether `tokens[index]` is a further unknown word, which most are. That is faster than reading it. */
+export function isUnknownWordAt({ subject, modals, subjectEnd, modalEnd }, tokens, index) {
+  const { verbs, date, kind } = tokens[index];
+  const followsUnknownWord = subject === 'other' && modals.length === 0 && index >= subjectEnd && index >= modalEnd;
+  return (
+    followsUnknownWord && verbs.length === 0 && !date && kind === 'word' && !matchPhraseAt(tokens, index, VERB_CUES)
+  );
 }
 
 /** Returns the subject of `verb`: the one that its inflection implies, unless `context` contradicts it. */

@@ -11,11 +11,12 @@ import { splitTokens } from './token-patterns.js';
  * @property {import('./spelling.js').Spelling} spelling
  * @property {string | null} term The stem of a content word; null for a stop word and for other kinds.
  * @property {object[] | null} namedMembers The members whom it may name. The member directory sets it on first use.
+ * @property {object | null} taskNoun What the noun tables say about it. `acts/task-nouns.js` sets it on first use.
  */
 
 /** Returns a Word without its `term`, which depends on the other words of the chat. */
 export function createWord(text) {
-  return { text, spelling: getSpelling(text), term: null, namedMembers: null };
+  return { text, spelling: getSpelling(text), term: null, namedMembers: null, taskNoun: null };
 }
 
 function isContentWord({ spelling }) {
