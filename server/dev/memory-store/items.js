@@ -41,7 +41,8 @@ export function createItemRepository(tables) {
     async updateOverrides(userId, items) {
       for (const { id, overrides } of items) updateRow(tables.items, id, { overrides });
     },
-    async markObsolete(userId, lineageIds, laterChatId, now) {
+    async markObsolete(userId, items, laterChatId, now) {
+      const lineageIds = items.map(({ lineageId }) => lineageId);
       for (const { id } of filterItems(userId, now, (item) => lineageIds.includes(item.lineageId))) {
         tables.obsoleteItems.set(`${id}:${laterChatId}`, { itemId: id, laterChatId });
       }

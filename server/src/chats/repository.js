@@ -35,7 +35,7 @@ export function createChatRepository(database) {
     /** Returns the other Chats with this title in this Space, newest first. */
     listRelated({ id, userId, spaceId, normalizedTitle }, now) {
       return database.queryRows(
-        `select id, status, period_end, self_sender, is_self_sender_answered from chats
+        `select id, status, period_start, period_end, self_sender, is_self_sender_answered from chats
          where user_id = $1 and summary_expires_at > $2 and space_id = $3 and normalized_title = $4 and id <> $5
          order by created_at desc, id`,
         [userId, now, spaceId, normalizedTitle, id],

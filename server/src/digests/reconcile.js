@@ -3,7 +3,8 @@ import { buildSearchText } from '@tachles/common';
 import { applyOverrides, inheritOverrides } from '../items/overrides.js';
 import { hasNewMessages } from '../items/versions.js';
 import { hasChanged } from './changes.js';
-import { findMergedItems, matchItems } from './match-items.js';
+import { matchItems } from './match-items.js';
+import { selectObsoleteItems } from './obsolete-items.js';
 
 /** True if `item` adds no message to `previousItem`, and lacks its first message or the event that gave its due date. */
 function isPartialVersion(item, previousItem, chat) {
@@ -50,35 +51,19 @@ function buildVersion(item, chat, { lineageId, overrides, change, isPartial }) {
 }
 
 /**
- * True if the absence of `previousItem` from the digest of `chat` shows that it is outdated, as an answered question is.
- * It never does for a to-do: the summarizer can miss one in a longer export, so only the user removes it.
- */
-function isOutdated(previousItem, chat, messageHashes) {
-  return (
-    previousItem.type !== 'todo' &&
-    previousItem.chatPeriodEnd < chat.periodEnd &&
-    previousItem.sourceHashes.every((hash) => messageHashes.has(hash))
-  );
-}
-
-/**
  * Links a digest to `previousItems`, the latest versions in the related Chats.
- * @returns `{ items, obsoleteLineageIds }`: the records to insert for `chat`, and the previous items that have no new
- *   version because they are outdated or were merged into another item.
+ * @returns `{ items, obsoleteItems }`: the records to insert for `chat`, and the previous items to hide.
  */
 export function reconcileDigest(chat, digest, previousItems) {
   const messageHashes = new Set(digest.messageHashes);
   const matches = matchItems(digest.items, previousItems, messageHashes);
   const matchedItems = new Set(matches.values());
-  const absentItems = previousItems.filter((item) => !matchedItems.has(item) && item.chatPeriodEnd <= chat.periodEnd);
-  const mergedItems = findMergedItems(digest.items, absentItems, messageHashes);
+  const unmatchedItems = previousItems.filter((item) => !matchedItems.has(item));
   const events = digest.items.filter(({ type }) => type === 'event');
   return {
     items: digest.items.map((item) =>
       buildVersion(item, chat, buildLineageFields(item, matches.get(item), chat, events)),
     ),
-    obsoleteLineageIds: absentItems
-      .filter((item) => mergedItems.has(item) || isOutdated(item, chat, messageHashes))
-      .map((item) => item.lineageId),
+    obsoleteItems: selectObsoleteItems(unmatchedItems, chat, digest.items, messageHashes),
   };
 }

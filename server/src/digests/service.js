@@ -1,4 +1,5 @@
 import { IN_PROGRESS_STATUSES } from '../chats/schemas.js';
+import { selectAlreadyOutdatedItems } from './obsolete-items.js';
 import { reconcileDigest } from './reconcile.js';
 
 async function saveDigest(transaction, chat, digest, now) {
@@ -10,10 +11,15 @@ async function saveDigest(transaction, chat, digest, now) {
 
   const relatedChatIds = relatedChats.map(({ id }) => id);
   const previousItems = await transaction.items.listLatestVersions(userId, relatedChatIds, now);
-  const { items, obsoleteLineageIds } = reconcileDigest({ ...chat, ...changes }, digest, previousItems);
+  const { items, obsoleteItems } = reconcileDigest({ ...chat, ...changes }, digest, previousItems);
   await transaction.items.insertMany(items);
   await transaction.search.upsertEntries(userId, items);
-  await transaction.items.markObsolete(userId, obsoleteLineageIds, chatId, now);
+  await transaction.items.markObsolete(userId, obsoleteItems, chatId, now);
+
+  const laterChat = relatedChats.find(({ periodEnd }) => periodEnd > chat.periodEnd);
+  if (!laterChat) return;
+  const outdatedItems = selectAlreadyOutdatedItems(items, laterChat, previousItems);
+  await transaction.items.markObsolete(userId, outdatedItems, laterChat.id, now);
 }
 
 export function createDigestService({ repositories, clock, logger, buildDigest }) {

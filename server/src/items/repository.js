@@ -63,11 +63,12 @@ export function createItemRepository(database) {
       );
     },
 
-    /** Marks every version, so that deleting the Chat of the latest one does not expose an earlier one. */
-    markObsolete(userId, lineageIds, laterChatId, now) {
+    /** Marks every version of `items`, so that deleting the Chat of the latest one does not expose an earlier one. */
+    markObsolete(userId, items, laterChatId, now) {
       return database.execute(
-        `insert into obsolete_items (item_id, later_chat_id) select id, $4 ${FROM_USER_ITEMS} and lineage_id = any($3)`,
-        [userId, now, lineageIds, laterChatId],
+        `insert into obsolete_items (item_id, later_chat_id) select id, $4 ${FROM_USER_ITEMS} and lineage_id = any($3)
+         on conflict do nothing`,
+        [userId, now, items.map(({ lineageId }) => lineageId), laterChatId],
       );
     },
   };

@@ -216,6 +216,23 @@ describeEachBackend('re-import', (fixture) => {
     assert.deepEqual(await listCurrentItems(), recentChat.items);
   });
 
+  test('keeps an answered question hidden when the old export is imported again', async () => {
+    await importExport(SHORT_EXPORT, [PARKING]);
+    await importExport(LONG_EXPORT, []);
+
+    await importExport(SHORT_EXPORT, [PARKING]);
+
+    assert.deepEqual(await listCurrentItems(), []);
+  });
+
+  test('shows a question of an old export that precedes the recent one', async () => {
+    await importExport(LONG_EXPORT.slice(4), []);
+
+    await importExport(SHORT_EXPORT, [PARKING]);
+
+    assert.deepEqual(getTitles(await listCurrentItems()), ['Is there parking?']);
+  });
+
   test('treats another title or another Space as a first import', async () => {
     await importExport(SHORT_EXPORT, [CUPS]);
     const otherSpace = await createSpace(fixture.client);
