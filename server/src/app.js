@@ -6,10 +6,11 @@ import { registerSignInRoutes, registerSignOutRoute, requireSession } from './au
 import { registerChatRoutes } from './chats/routes.js';
 import { registerHealthRoute } from './health/routes.js';
 import { handleError, handleUnknownRoute } from './http/error-handler.js';
-import { closeConnectionsOnShutdown, encodePayload, ignoreEmptyBody, setSecurityHeaders } from './http/hooks.js';
+import { encodePayload, ignoreEmptyBody, setSecurityHeaders } from './http/hooks.js';
 import { SingleLineLogController } from './http/log-controller.js';
 import { swaggerOptions } from './http/openapi.js';
 import { compileSerializer } from './http/serializer.js';
+import { closeConnectionsOnShutdown } from './http/shutdown.js';
 import { registerImportRoute } from './imports/routes.js';
 import { registerItemRoutes } from './items/routes.js';
 import { ApiError } from './lib/api-error.js';

@@ -20,14 +20,3 @@ export async function ignoreEmptyBody({ headers }) {
 export async function encodePayload(request, reply, payload) {
   return typeof payload === 'string' ? Buffer.from(payload) : payload;
 }
-
-/** `app.close()` ends only idle connections, and would wait for the keep-alive timeout of one that was in use. */
-export function closeConnectionsOnShutdown(app) {
-  let isClosing = false;
-  app.addHook('preClose', async () => {
-    isClosing = true;
-  });
-  app.addHook('onSend', async (request, reply) => {
-    if (isClosing) reply.header('connection', 'close');
-  });
-}

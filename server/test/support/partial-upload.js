@@ -6,7 +6,12 @@ import { buildUploadForm, createSpace } from './actions.js';
 
 const FIRST_CHUNK_BYTES = 200;
 
-/** Sends the start of an upload to a new Space. `finish()` sends the rest and resolves to the response. */
+async function readResponse(request) {
+  const [response] = await once(request, 'response');
+  return { status: response.statusCode, headers: response.headers, body: await readJson(response) };
+}
+
+/** Sends the start of an upload to a new Space. `finish()` sends the rest and returns the promise `response`. */
 export async function startPartialUpload(server, client) {
   const encodedForm = new Response(buildUploadForm({ spaceId: (await createSpace(client)).id }));
   const body = Buffer.from(await encodedForm.arrayBuffer());
@@ -21,15 +26,16 @@ export async function startPartialUpload(server, client) {
       expect: '100-continue',
     },
   });
-  const responseEvent = once(request, 'response');
+  const response = readResponse(request);
   await once(request, 'continue');
   request.write(body.subarray(0, FIRST_CHUNK_BYTES));
 
   return {
-    async finish() {
+    response,
+    abort: () => request.destroy(),
+    finish() {
       request.end(body.subarray(FIRST_CHUNK_BYTES));
-      const [response] = await responseEvent;
-      return { status: response.statusCode, headers: response.headers, body: await readJson(response) };
+      return response;
     },
   };
 }
