@@ -12,6 +12,16 @@ export class ConfigError extends Error {
 const requiredSchema = z.string('is not set');
 const integerSchema = z.coerce.number('must be a number').int().nonnegative();
 const portSchema = integerSchema.max(65535);
+/** Fastify rejects a range that contains every address. */
+const cidrSchema = z.union([z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0'), 'must not contain /0');
+const proxySchema = z.union(
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), cidrSchema],
+  'must list IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
+);
+const proxyListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()))
+  .pipe(z.array(proxySchema));
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: requiredSchema.pipe(z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' })),
@@ -35,7 +45,7 @@ export const apiSettingsSchema = databaseSettingsSchema
     MAIL_FROM: requiredSchema,
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(3000),
-    TRUST_PROXY: z.string().default('loopback'),
+    TRUST_PROXY: proxyListSchema.default(['loopback']),
     WORKER_CONCURRENCY: integerSchema.default(DEFAULT_WORKER_CONCURRENCY),
     REQUESTS_PER_IP_PER_MINUTE: integerSchema.min(1).default(DEFAULT_RATE_LIMITS.requestsPerIpPerMinute),
     CODES_PER_IP_PER_HOUR: integerSchema.min(1).default(DEFAULT_RATE_LIMITS.codesPerIpPerHour),
