@@ -17,7 +17,8 @@ function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-function runMaintenanceStatement(databaseUrl, sql, values) {
+/** Runs `sql` on the server of `databaseUrl`, outside that database. */
+export function runMaintenanceStatement(databaseUrl, sql, values) {
   const maintenanceUrl = replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE_NAME);
   return runWithClient(maintenanceUrl, (client) => client.query(sql, values));
 }
@@ -27,13 +28,18 @@ function createDatabase(databaseUrl, databaseName) {
   return runMaintenanceStatement(databaseUrl, sql);
 }
 
-/** Ends only this role's connections: `with (force)` fails for an ordinary role while autovacuum is connected. */
-async function dropDatabase(databaseUrl, databaseName) {
-  await runMaintenanceStatement(
+/** Terminates this role's connections to `databaseName`. */
+export function terminateConnections(databaseUrl, databaseName) {
+  return runMaintenanceStatement(
     databaseUrl,
     'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
     [databaseName],
   );
+}
+
+async function dropDatabase(databaseUrl, databaseName) {
+  // `with (force)` fails for an ordinary role while autovacuum is connected.
+  await terminateConnections(databaseUrl, databaseName);
   await runMaintenanceStatement(databaseUrl, `drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }
 

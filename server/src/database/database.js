@@ -9,8 +9,8 @@ const TRANSACTION_POOL_SIZE = 4;
 const IDLE_CONNECTION_TIMEOUT_MS = 60 * SECOND_MS;
 export const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
 const QUERY_TIMEOUT_MS = 60 * SECOND_MS;
-/** SQLSTATE classes: connection exception, insufficient resources, operator intervention. */
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+/** Connection exception, rejected credentials, missing database, no resources, connections disabled, shutdown. */
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|53|55000|57)/;
 
 /** Socket errors and timeouts are not DatabaseErrors, because they do not come from the server. */
 function rethrowDriverError(error) {

@@ -3,8 +3,9 @@ import { describe, test } from 'node:test';
 import { waitUntil } from '../../dev/wait-until.js';
 import { createSpace, importChat, listChatItems, listChats, uploadChat, waitForChat } from '../support/actions.js';
 import { assertError, getBody } from '../support/client.js';
-import { dropConnections, lockTable } from '../support/database.js';
+import { dropConnections, lockTable, runDuringOutage } from '../support/database.js';
 import { useServer } from '../support/fixture.js';
+import { createLogRecorder } from '../support/log-recorder.js';
 
 describe('dropped PostgreSQL connections', () => {
   const fixture = useServer('PostgreSQL');
@@ -44,6 +45,28 @@ describe('dropped PostgreSQL connections', () => {
 
     assert.equal((await waitForChat(fixture.client, chatId)).status, 'done');
     assert.equal((await listChatItems(fixture.client, chatId)).length, 6);
+  });
+});
+
+describe('a database that refuses connections', () => {
+  const log = createLogRecorder();
+  const fixture = useServer('PostgreSQL', { logger: log.logger });
+
+  for (const path of ['/health', '/chats']) {
+    test(`fails GET ${path} with service_unavailable`, async () => {
+      const response = await runDuringOutage(fixture.databaseUrl, () => fixture.client.get(path));
+
+      assertError(response, 503, 'service_unavailable');
+    });
+  }
+
+  test('does not stop the workers from finishing an import after it recovers', async () => {
+    await runDuringOutage(fixture.databaseUrl, () => {
+      log.entries.length = 0;
+      return log.waitForEntry({ msg: 'job queue error' });
+    });
+
+    assert.equal((await importChat(fixture.client)).status, 'done');
   });
 });
 

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { waitUntil } from '../../dev/wait-until.js';
 import { importChat, searchTitles, uploadChat } from '../support/actions.js';
 import { assertError, signIn } from '../support/client.js';
-import { findTablesContaining, queryRows } from '../support/database.js';
+import { queryRows, runDuringOutage } from '../support/database.js';
 import { useServer } from '../support/fixture.js';
 import { createLogRecorder } from '../support/log-recorder.js';
 import { buildMessages } from '../support/messages.js';
@@ -59,6 +58,13 @@ describe('private text', () => {
     assertNoMarker([log.entries, response.body]);
   });
 
+  test('is not logged from a search that fails', async () => {
+    const response = await runDuringOutage(fixture.databaseUrl, () => fixture.client.get(`/search?q=${MARKER}`));
+
+    assertError(response, 503, 'service_unavailable');
+    assertNoMarker(log.entries);
+  });
+
   test('reaches no log and no job row from a summarizer error that quotes the chat', async () => {
     fixture.summarize = ([{ text }]) => {
       throw new Error(`cannot parse ${text}\n    at ${text}`, { cause: text });
@@ -68,8 +74,5 @@ describe('private text', () => {
 
     assert.equal(chat.status, 'failed');
     assertNoMarker([log.entries, await queryRows(fixture.databaseUrl, 'select * from pgboss.job')]);
-    await fixture.client.delete(`/chats/${chat.id}`);
-    const findTables = () => findTablesContaining(fixture.databaseUrl, chat.id);
-    await waitUntil('the dead letter is deleted', async () => (await findTables()).length === 0);
   });
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { waitUntil } from '../../dev/wait-until.js';
 import { createSpace, importChat, uploadChat } from '../support/actions.js';
 import { assertError, getBody, signIn } from '../support/client.js';
 import { findTablesContaining } from '../support/database.js';
@@ -48,6 +49,16 @@ describe('deletion', () => {
       assert.deepEqual(await findTables(chatId, MARKER), []);
     });
   }
+
+  test('leaves no dead letter of a deleted Chat that had failed', async () => {
+    fixture.summarize = () => Promise.reject(new Error('summarizer failure'));
+    const chat = await importChat(fixture.client);
+    assert.equal(chat.status, 'failed');
+
+    await fixture.client.delete(`/chats/${chat.id}`);
+
+    await waitUntil('no row contains the chat id', async () => (await findTables(chat.id)).length === 0);
+  });
 
   test('leaves only a blank account after deleting all data', async () => {
     const chat = await importChat(fixture.client, MARKED_UPLOAD);

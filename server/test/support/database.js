@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { runMaintenanceStatement, terminateConnections } from '../../dev/databases.js';
 import { waitUntil } from '../../dev/wait-until.js';
 import { runWithClient } from '../../src/database/migrations.js';
 
@@ -55,4 +56,19 @@ export function dropConnections(databaseUrl) {
        and pid <> pg_backend_pid() and application_name <> $1`,
     [LOCK_HOLDER_NAME, TERMINATION_TIMEOUT_MS],
   );
+}
+
+/** Runs `callback` while the database of `databaseUrl` has no connections and refuses new ones. */
+export async function runDuringOutage(databaseUrl, callback) {
+  const { database: databaseName } = new pg.Client(databaseUrl);
+  const allowConnections = (isAllowed) =>
+    runMaintenanceStatement(databaseUrl, `alter database ${databaseName} allow_connections ${isAllowed}`);
+  await allowConnections(false);
+  try {
+    const isDisconnected = async () => (await terminateConnections(databaseUrl, databaseName)).rowCount === 0;
+    await waitUntil('every connection has ended', isDisconnected);
+    return await callback();
+  } finally {
+    await allowConnections(true);
+  }
 }
