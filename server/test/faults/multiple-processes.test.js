@@ -10,6 +10,7 @@ import { createDeployment } from '../support/deployment.js';
 describe('two API processes and two workers', () => {
   let deployment;
   let apis;
+  let workers;
 
   before(async () => {
     deployment = await createDeployment();
@@ -17,6 +18,7 @@ describe('two API processes and two workers', () => {
     // Starting together also makes them race to migrate the empty database.
     const processes = await Promise.all([startApi(), startApi(), deployment.startWorker(), deployment.startWorker()]);
     apis = processes.slice(0, 2);
+    workers = processes.slice(2);
   });
 
   after(() => deployment.close());
@@ -47,6 +49,7 @@ describe('two API processes and two workers', () => {
     );
     assert.ok(expectedItemCount > 0);
     assert.deepEqual(outcomes, [{ status: 'done', item_count: expectedItemCount, chat_count: 200 }]);
+    await Promise.all(workers.map((worker) => worker.waitForOutput(/chat summarized/)));
   });
 
   test('create one Chat from retries of one upload', async () => {

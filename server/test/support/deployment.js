@@ -1,38 +1,13 @@
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createTemporaryDatabase, startMailServer } from '../../dev/harness.js';
-import { waitUntil } from '../../dev/wait-until.js';
+import { spawnCommand, spawnScript } from './processes.js';
 
-const SERVER_DIRECTORY = new URL('../..', import.meta.url);
 export const LISTENING_URL = /listening at (http:\/\/[\d.]+:\d+)/;
+export const WORKER_STARTED = /worker started/;
 const UNREACHABLE_RATE_LIMIT = '1000000000';
-
-/** Runs a script of the server with only the variables in `environment`. */
-export function spawnScript(scriptPath, environment) {
-  const child = spawn(process.execPath, [scriptPath], { cwd: SERVER_DIRECTORY, env: environment });
-  const closed = once(child, 'close');
-  let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
-
-  function matchOutput(pattern) {
-    if (child.exitCode !== null && !pattern.test(output)) throw new Error(`${scriptPath} exited: ${output}`);
-    return output.match(pattern);
-  }
-
-  const waitForExit = async () => ({ exitCode: (await closed)[0], output });
-  return {
-    waitForOutput: (pattern) => waitUntil(`${scriptPath} prints ${pattern}`, () => matchOutput(pattern)),
-    waitForExit,
-    stop(signal) {
-      child.kill(signal);
-      return waitForExit();
-    },
-  };
-}
 
 /** Provides a temporary database and SMTP server, on which `startApi` and `startWorker` run the production entry points. */
 export async function createDeployment() {
@@ -54,19 +29,27 @@ export async function createDeployment() {
   };
   const children = [];
 
-  async function startProcess(scriptPath, readyPattern, settings) {
-    const child = spawnScript(scriptPath, { ...environment, ...settings });
+  async function registerChild(child, readyPattern) {
     children.push(child);
     const [, url] = await child.waitForOutput(readyPattern);
     return { ...child, url, mailer: mailServer };
+  }
+
+  function startProcess(scriptPath, readyPattern, settings) {
+    return registerChild(spawnScript(scriptPath, { ...environment, ...settings }), readyPattern);
+  }
+
+  function startCommand(command, directory, readyPattern, settings) {
+    return registerChild(spawnCommand(command, directory, { ...environment, ...settings }), readyPattern);
   }
 
   return {
     databaseUrl: database.url,
     dropDatabase: database.drop,
     startProcess,
+    startCommand,
     startApi: (settings) => startProcess('src/index.js', LISTENING_URL, settings),
-    startWorker: (settings) => startProcess('src/worker.js', /worker started/, settings),
+    startWorker: (settings) => startProcess('src/worker.js', WORKER_STARTED, settings),
     async close() {
       // A running process would reconnect and prevent the drop.
       await Promise.all(children.map((child) => child.stop('SIGKILL')));
