@@ -60,13 +60,15 @@ export function mayUpdate(mention, event) {
   if (act === 'change' && mention.isDateOpen && isFromOrganizer(mention, event)) return true;
   if (!day && (event.isCancelled || hasOwnSubject(mention, event))) return false;
   if (cues.has('confirmation') || (day && cues.has('start'))) return true;
+  if (day && isExplicitDay(day) && passageCues.has('confirmation') && !hasFirmDay(event)) return true;
   if (passageCues.has('task') && !(day && cues.has('rescheduling'))) return false;
   return isFromOrganizer(mention, event) || (act !== 'statement' && !cues.has('personal'));
 }
 
 /** The answer to "When does the contract start?" does not count, since it is about the contract. */
 function isLaterStatementByOrganizer(mention, event) {
-  if (mention.precedingQuestion?.type === 'time' && mention.precedingQuestion.hasSubject) return false;
+  const askedTerms = mention.keyword ? [] : (mention.precedingQuestion?.terms ?? []);
+  if (askedTerms.length > 0 && !askedTerms.some((term) => event.name?.terms.includes(term))) return false;
   const isInNewMessage = event.sources.at(-1)?.message !== mention.message;
   return mention.act === 'statement' && isInNewMessage && isFromOrganizer(mention, event);
 }

@@ -2,7 +2,7 @@ import { getDate } from '../dates/wall-clock.js';
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
-import { findReplyCues } from './cues.js';
+import { asksAboutPlans, findReplyCues } from './cues.js';
 
 const MAX_CONVERSATION_MESSAGES = 10;
 /** Long enough for an evening's question to be answered the next morning. */
@@ -17,18 +17,20 @@ export function isSameConversation(earlierMessage, laterMessage) {
   );
 }
 
-/** Returns `{ type, hasSubject }` for the question that another member asked right before `message`, or null. */
+/** Returns `{ type, terms }` for the question that another member asked right before `message`, or null. */
 export function findPrecedingQuestion({ index, sender }, chat) {
   const previous = index > 0 ? chat.messages[index - 1] : null;
   const sentence = previous?.sentences.at(-1);
   if (!sentence?.isQuestion || previous.sender === sender) return null;
-  return { type: matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)?.label, hasSubject: sentence.terms.length > 0 };
+  return { type: matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)?.label, terms: sentence.terms };
 }
 
 /** Returns 'time' if `message` follows a question about one, 'place' if it follows a bare "Where?", or else null. */
 export function findAskedDetail(message, chat) {
   const question = findPrecedingQuestion(message, chat);
-  return question?.type === 'time' || (question?.type === 'place' && !question.hasSubject) ? question.type : null;
+  return question?.type === 'time' || (question?.type === 'place' && question.terms.length === 0)
+    ? question.type
+    : null;
 }
 
 function listFollowingMessages(message, chat) {
@@ -60,9 +62,13 @@ export function findResponders(message, chat) {
   return { accepting, objecting, isAccepted: isSupported && objecting.length === 0 };
 }
 
-/** Members say "enjoy!" of a plan that they have no part in. */
-export function isWishedWell(message, chat) {
-  return listReplies(message, chat).some(({ cues }) => cues.has('wish'));
+/** Matches an answer to "What's everyone up to?", and a `message` to which the others reply "enjoy!". */
+export function isSmallTalk(message, chat) {
+  const isInquiry = (earlier) => earlier.sender !== message.sender && asksAboutPlans(earlier);
+  return (
+    listPrecedingMessages(message, chat).slice(-MAX_REPLY_COUNT).some(isInquiry) ||
+    listReplies(message, chat).some(({ cues }) => cues.has('wish'))
+  );
 }
 
 /** Tells whether another member named the date of `day` just before `message`. */

@@ -8,6 +8,7 @@ const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
 const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS, { allowPrefixes: true });
 const PRIVATE_PLAN_CUES = compileBilingualPhrases(en.PRIVATE_PLAN_CUES, he.PRIVATE_PLAN_CUES);
 const FOLLOW_UP_QUESTIONS = compileBilingualPhrases(en.FOLLOW_UP_QUESTIONS, he.FOLLOW_UP_QUESTIONS);
+const PLAN_INQUIRIES = compileBilingualPhrases(en.PLAN_INQUIRIES, he.PLAN_INQUIRIES);
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
 const ONE_WORD_ACCEPTANCES = [...en.ONE_WORD_ACCEPTANCES, ...he.ONE_WORD_ACCEPTANCES];
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
@@ -52,6 +53,10 @@ export function statesOpenDate(sentence) {
 
 export function statesPrivatePlan({ tokens }) {
   return hasPhrase(tokens, PRIVATE_PLAN_CUES);
+}
+
+export function asksAboutPlans({ tokens }) {
+  return hasPhrase(tokens, PLAN_INQUIRIES);
 }
 
 export function hasChangeCue(tokens) {

@@ -1,7 +1,7 @@
 import { getDate } from '../dates/wall-clock.js';
 import { sumWeights } from '../text/model.js';
 import { collectTerms } from '../text/spans.js';
-import { isWishedWell } from './conversation.js';
+import { isSmallTalk } from './conversation.js';
 import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDisruptionPredicate } from './keywords.js';
@@ -60,7 +60,7 @@ const RESPONSE_WEIGHTS = {
   isNamedAgain: 0.5,
   isNamedByOthers: 0.5,
   isCancelledByName: 1,
-  isWishedWell: -2.5,
+  isSmallTalk: -2.5,
   isAcceptedProposal: 2,
   isUnansweredProposal: -2,
   isRejectedProposal: -10,
@@ -88,9 +88,11 @@ function describeName(mention) {
     isNamedElsewhere: clause.sentence !== mention.anchor,
     isNameInBackground: isBackground,
     plainStatement: isPlainStatement(mention) && (mention.time ? 'timed' : 'allDay'),
-    owner: mention.name?.owner && (mention.name.owner.isElder ? 'elder' : 'other'),
+    owner: mention.name?.owner && (mention.name.owner.elderGender ? 'elder' : 'other'),
   };
 }
+
+const isLikely = (place) => place?.confidence >= CONFIDENCE.LIKELY;
 
 function describeDetails({ day, time, place, message, isDateOpen }) {
   return {
@@ -101,7 +103,7 @@ function describeDetails({ day, time, place, message, isDateOpen }) {
     isDateOpen: isDateOpen && !day,
     isToday: day && getDate(day.value) === getDate(message.sentAt),
     hasTime: time !== null,
-    hasPlace: place?.confidence >= CONFIDENCE.LIKELY,
+    hasPlace: isLikely(place),
     isHostedByWriter: Boolean(time && place?.host),
   };
 }
@@ -143,7 +145,7 @@ function describeWording(mention) {
     isTask: cues.has('task'),
     isPast: isPastReport(mention, cues),
     isRoutine: cues.has('routine'),
-    isOnScreen: passageCues.has('screen') && !mention.place?.host && !passageCues.has('invitation'),
+    isOnScreen: passageCues.has('screen') && !isLikely(mention.place) && !passageCues.has('invitation'),
     isJoke: passageCues.has('joke'),
     hasLink: LINK.test(message.text),
     isBroadcast: isBroadcast(mention),
@@ -173,7 +175,7 @@ export function scoreEvent(event, chat) {
     isNamedAgain: repeats.length > 0,
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
     isCancelledByName: event.isCancelled && repeats.length > 0,
-    isWishedWell: !announcement.passageCues.has('invitation') && isWishedWell(announcement.message, chat),
+    isSmallTalk: !announcement.passageCues.has('invitation') && isSmallTalk(announcement.message, chat),
     isAcceptedProposal:
       event.name !== null &&
       event.sources.some((source) => source.responders?.isAccepted || countNetAgreement(source) > 1),

@@ -1,4 +1,5 @@
 // Chooses among the several nouns and places that a Passage may have.
+import { getTime } from '../dates/wall-clock.js';
 import { findBest, flatMapArray } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { hasChangeCue } from './cues.js';
@@ -24,6 +25,8 @@ const KEYWORD_WEIGHTS = {
   isInDayClause: 1.2,
   isBeforeAnchor: 0.5,
   isRescheduled: 3,
+  // In "They are replacing the valve on Monday. Water will be off from 9", the outage is what members plan around.
+  isTimedDisruption: 1.8,
   hasPreposition: -0.4,
   isPredicate: -1.3,
   isBusinessName: -1,
@@ -42,6 +45,11 @@ function rateKeyword({ concept, category, isPredicate, isBackground, prefix, cla
     isInDayClause: clause.dates.includes(day),
     isBeforeAnchor: clause.startOffset < anchor.startOffset,
     isRescheduled: category !== 'unlisted' && hasChangeCue(clause.tokens.slice(end)),
+    isTimedDisruption:
+      category === 'disruption' &&
+      isPredicate &&
+      clause.sentence !== anchor &&
+      clause.dates.some(({ value }) => getTime(value)),
     hasPreposition: /[בל]/.test(prefix),
     isPredicate,
     isBooking: BOOKING_CONCEPTS.includes(concept),

@@ -2,52 +2,21 @@ import * as en from '../languages/en/event-names.js';
 import * as enNouns from '../languages/en/event-nouns.js';
 import * as he from '../languages/he/event-names.js';
 import * as heNouns from '../languages/he/event-nouns.js';
-import { findBest } from '../text/collections.js';
-import { sliceText, splitAtBoundaries } from '../text/spans.js';
 import { capitalize } from '../threads/wording.js';
-import { findNameInContext } from './names/context.js';
+import { findNameInContext, listEarlierMessages } from './names/context.js';
+import { describeMention } from './names/description.js';
 import { isOneWord } from './names/index.js';
-import { findBirthday } from './names/people.js';
-import { trimStatement } from './names/statement.js';
+import { findBirthday, findPronounOwner } from './names/people.js';
 
 const LANGUAGES = { en, he };
 const PARTY_CONCEPTS = new Set([...enNouns.PARTY_CONCEPTS, ...heNouns.PARTY_CONCEPTS]);
 const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
+const PARTICLE_ENDING = / (?:up|in|out|through)$/;
+const PROPER_NOUN = /^[A-Z][a-z]+$/;
 const MAX_PLACE_LENGTH_IN_TITLE = 30;
-const MAX_RATED_TERM_COUNT = 2;
-/** One term in the sentence with the day, or two in a sentence before it. */
-const MIN_STATEMENT_RATING = 2;
 
 export function toSentenceCase(text) {
   return capitalize(SHOUTED_TEXT.test(text) ? text.toLowerCase() : text);
-}
-
-/** Splits `clause` into the runs of words that are neither a date nor in `place`. A holiday can be the subject. */
-function listStatements(clause, place) {
-  const isInPlace = (token) =>
-    place?.sentence === clause.sentence && token.endOffset > place.startOffset && token.endOffset <= place.endOffset;
-  const isOmitted = (token) =>
-    (token.date !== null && token.date.kind !== 'holiday') ||
-    token.kind === 'emoji' ||
-    token.kind === 'url' ||
-    isInPlace(token);
-  return splitAtBoundaries(clause.tokens, (previous, next) => isOmitted(previous) || isOmitted(next))
-    .filter((tokens, index, runs) => !isOmitted(tokens[0]) && !(index > 0 && isInPlace(runs[index - 1][0])))
-    .map((tokens) => ({ clause, tokens: trimStatement(tokens) }));
-}
-
-/** Returns the words that best say what happens in a mention without a name, or null. */
-function describeMention({ anchor, sentences, day, message }, place) {
-  const statements = sentences
-    .filter(({ startOffset }) => startOffset <= anchor.startOffset)
-    .flatMap(({ clauses }) => clauses)
-    .flatMap((clause) => listStatements(clause, place));
-  const rateStatement = ({ clause, tokens }) => {
-    const termCount = Math.min(tokens.filter((token) => token.term).length, MAX_RATED_TERM_COUNT);
-    return termCount * (1 + Number(clause.sentence === anchor) + Number(clause.dates.includes(day)));
-  };
-  const statement = findBest(statements, rateStatement, MIN_STATEMENT_RATING);
-  return statement && sliceText(message, statement.tokens);
 }
 
 /** Matches a name that says no more than "party" or "bowling", and a missing one. */
@@ -59,27 +28,53 @@ function mayBeBirthday({ keyword, name }) {
   );
 }
 
-/** A single noun such as "Drinks" gets its place. */
-function formatTitle(name, { place, endDate, mentions: [announcement] }) {
-  const description = name ? !isOneWord(name) && name.text : describeMention(announcement, place);
-  if (description) return description;
-  const { UNNAMED_EVENT, UNNAMED_STAY, formatNameAtPlace } = LANGUAGES[announcement.anchor.language];
-  const noun = name?.text ?? (endDate ? UNNAMED_STAY : UNNAMED_EVENT);
+/** Matches "drinks" and "check in", which need their place to be told from others. */
+const isSingleNoun = (name) => isOneWord(name) || (name.isBare && PARTICLE_ENDING.test(name.text));
+
+function formatAtPlace(noun, { place, mentions: [{ anchor }] }) {
+  const { formatNameAtPlace } = LANGUAGES[anchor.language];
   return place?.text.length <= MAX_PLACE_LENGTH_IN_TITLE ? formatNameAtPlace(noun, place) : noun;
+}
+
+function formatUnnamedEvent(event) {
+  const [announcement] = event.mentions;
+  const { UNNAMED_EVENT, UNNAMED_STAY } = LANGUAGES[announcement.anchor.language];
+  return (
+    describeMention(announcement, event.place) ?? formatAtPlace(event.endDate ? UNNAMED_STAY : UNNAMED_EVENT, event)
+  );
+}
+
+function formatNamedEvent({ keyword, name }, event, chat) {
+  const { message, language } = keyword.clause;
+  // Only a chat about someone's care can leave out who that is.
+  const earlierMessages = keyword.category === 'appointment' ? listEarlierMessages(message, chat) : [];
+  const isPersonal = keyword.category === 'appointment' || PARTY_CONCEPTS.has(keyword.concept);
+  const owner = isPersonal && !name.owner && findPronounOwner(keyword, earlierMessages);
+  if (owner && !name.text.includes(owner.text)) return LANGUAGES[language].formatOwnedName(name.text, owner.text);
+  const isDestination = keyword.category === 'unlisted' && event.endDate && PROPER_NOUN.test(name.text) && !event.place;
+  if (isDestination) return en.formatTrip(name.text);
+  return isSingleNoun(name) ? formatAtPlace(name.text, event) : name.text;
+}
+
+/** Returns the `{ keyword, name }` of `event`, or of a later source if its own name is only its venue, or undefined. */
+function selectOwnName(event) {
+  return [event, ...event.sources].find(({ keyword, name }) => keyword && name.text !== event.place?.text);
 }
 
 /** Returns the `title` of an EventState, and the `sentences` outside its sources that the title is taken from. */
 export function buildTitle(event, chat) {
-  const [{ isEventCard, anchor }] = event.mentions;
-  if (isEventCard) return { title: event.name.text, sentences: [] };
+  const [{ anchor }] = event.mentions;
+  if (event.sources.some(({ isEventCard, name }) => isEventCard && name === event.name))
+    return { title: event.name.text, sentences: [] };
   const birthday = mayBeBirthday(event) && findBirthday(event.sources[0].message, chat.members);
   if (birthday) {
     const title = LANGUAGES[anchor.language].formatBirthday(birthday.person, birthday.age);
     return { title: toSentenceCase(title), sentences: [birthday.sentence] };
   }
   const context = findNameInContext(event, chat);
+  const naming = context ?? selectOwnName(event);
   return {
-    title: toSentenceCase(formatTitle((context ?? event).name, event)),
+    title: toSentenceCase(naming ? formatNamedEvent(naming, event, chat) : formatUnnamedEvent(event)),
     sentences: context ? [context.keyword.clause.sentence] : [],
   };
 }

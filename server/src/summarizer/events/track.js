@@ -1,5 +1,7 @@
 import { startEvent } from './announcement.js';
 import { mayUpdate } from './authority.js';
+import { sharesConcept } from './concepts.js';
+import { isExplicitDay } from './days.js';
 import { applyMention } from './event-state.js';
 import { findLinkedEvent } from './link.js';
 import { createMentionReader } from './mention-reader.js';
@@ -7,11 +9,18 @@ import { addPlace } from './mentions.js';
 import { OpenEvents } from './open-events.js';
 import { mayMentionEvent } from './prefilter.js';
 
+/** Matches "the bus leaves on Friday at 6" for a trip on Friday. */
+function isOtherAnnouncement(mention, event) {
+  const { act, day, time, keyword } = mention;
+  return act === 'statement' && Boolean(day && time && keyword) && isExplicitDay(day) && !sharesConcept(mention, event);
+}
+
 function followEvent(mention, openEvents, members) {
   const event = findLinkedEvent(mention, openEvents);
   if (!event) return null;
   if (mention.act !== 'aside') addPlace(mention, members);
   if (mayUpdate(mention, event)) applyMention(event, mention);
+  else if (isOtherAnnouncement(mention, event)) return null;
   event.mentions.push(mention);
   return event;
 }

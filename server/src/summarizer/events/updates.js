@@ -40,7 +40,9 @@ export function updateDay(event, mention) {
 }
 
 /** Matches "we'll be back at 4". חזרה is both a return and a rehearsal, so it counts only if it does not name `event`. */
-function statesOnlyEnd({ time, message, keyword }, event) {
+function statesOnlyEnd({ day, time, message, keyword }, event) {
+  // An early finish and a collection are events of their own.
+  if (event.mentions[0].time === time && (time === day || keyword?.clause.dates.includes(time))) return false;
   const role = findDateRole(time, message);
   return role === 'end' || (role === 'return' && keyword?.concept !== event.keyword?.concept);
 }
@@ -49,7 +51,7 @@ export function updateTime(event, mention) {
   const { day, time } = mention;
   if (!time || (event.time && !mayChangeTime(mention, event))) return false;
   if (day && resolveNear(mention, event.date) !== event.date && !isSideDay(mention)) return false;
-  if (event.mentions[0] !== mention && statesOnlyEnd(mention, event)) return false;
+  if (statesOnlyEnd(mention, event)) return false;
   const newTime = readTime(time, event);
   if (newTime.start === event.time?.start) return false;
   // A bare number far from the old time is a count or a price.

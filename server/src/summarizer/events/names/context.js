@@ -11,7 +11,8 @@ const MAX_LOOKBACK_MESSAGE_COUNT = 60;
 const MAX_LOOKBACK_MS = 14 * DAY_MS;
 const NAMING_CATEGORIES = ['occasion', 'meeting', 'disruption'];
 
-function listEarlierMessages({ index, timeMs }, chat) {
+/** Returns `message` and the recent ones before it. */
+export function listEarlierMessages({ index, timeMs }, chat) {
   return chat.messages
     .slice(Math.max(index - MAX_LOOKBACK_MESSAGE_COUNT, 0), index + 1)
     .filter((message) => timeMs - message.timeMs <= MAX_LOOKBACK_MS);
@@ -34,8 +35,12 @@ function findLastName(messages, members, isAccepted) {
 }
 
 /** Matches "family meeting" for an event that is announced as "the meeting". */
-function findFullerName({ keyword: { concept }, name: { terms }, date, mentions: [{ message }] }, chat) {
-  const messages = listEarlierMessages(message, chat).filter((earlier) => earlier.terms.includes(terms[0]));
+function findFullerName({ keyword: { concept, category }, name: { terms }, date, mentions: [{ message }] }, chat) {
+  // A group has many games and dinners, so an older one is probably another.
+  const isRecent = (earlier) => NAMING_CATEGORIES.includes(category) || isSameConversation(earlier, message);
+  const messages = listEarlierMessages(message, chat).filter(
+    (earlier) => isRecent(earlier) && earlier.terms.includes(terms[0]),
+  );
   return findLastName(
     messages,
     chat.members,
@@ -68,5 +73,5 @@ export function findNameInContext(event, chat) {
   const { keyword, name } = event;
   if (!keyword || keyword.category === 'unlisted') return findMissingName(event, chat);
   const isSingleNoun = !keyword.isPredicate && isOneWord(name);
-  return isSingleNoun && NAMING_CATEGORIES.includes(keyword.category) ? findFullerName(event, chat) : null;
+  return isSingleNoun ? findFullerName(event, chat) : null;
 }

@@ -69,10 +69,11 @@ function formatWithTitleNoun(tokens, { clause, start }) {
 
 /** Returns the text of `tokens`, with "my flight" as "Dana's flight" and "vs Cobras" as "Game vs Cobras". */
 export function formatName(tokens, keyword, members) {
-  const { clause, end, isPredicate } = keyword;
+  const { clause, end, category, isPredicate } = keyword;
   const text =
     formatWithTitleNoun(tokens, keyword) ?? (isPredicate ? formatHeadline(tokens) : sliceText(clause.message, tokens));
-  const isWritersOwn = clause.tokens[clause.tokens.indexOf(tokens[0]) - 1]?.normalized === 'my';
+  const previousWord = clause.tokens[clause.tokens.indexOf(tokens[0]) - 1]?.normalized;
+  const isWritersOwn = previousWord === 'my' || (previousWord === 'i' && category === 'appointment');
   const owner = isWritersOwn && members.getFirstName(clause.message.sender);
   if (owner && !POSSESSIVE_ENDING.test(tokens[0].text)) return formatOwnedName(text, owner);
   return tokens.at(-1) === clause.tokens[end - 1] ? text.replace(POSSESSIVE_ENDING, '') : text;

@@ -14,7 +14,7 @@ import { readStatement } from './statement.js';
  * @property {boolean} isBare Has nothing but the keyword.
  * @property {string[]} terms
  * @property {string[]} modifierTerms Without those of the keyword.
- * @property {{ text: string, isElder: boolean } | null} owner See `findOwner`.
+ * @property {{ text: string, elderGender: string | null } | null} owner See `findOwner`.
  */
 
 const VISITORS = new Set([...enNouns.VISITORS, ...heNouns.VISITORS]);

@@ -3,26 +3,53 @@ import * as en from '../../languages/en/event-names.js';
 import * as enNames from '../../languages/en/first-names.js';
 import * as he from '../../languages/he/event-names.js';
 import * as heNames from '../../languages/he/first-names.js';
-import { compileBilingualPhrases, findPhrases, matchPhraseBefore } from '../../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, findPhrases, matchPhraseBefore } from '../../text/phrases.js';
+import { flatMapArray } from '../../text/collections.js';
 import { sliceText } from '../../text/spans.js';
 import { isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 
+const MAX_PRONOUN_DISTANCE = 2;
 const AGE = /^\d{1,2}$/;
 const DATIVE_PREFIX = /^ו?ל/;
 
 const FIRST_NAMES = new Set([...enNames.FIRST_NAMES, ...heNames.FIRST_NAMES]);
-const ELDERS = new Set([...en.ELDERS, ...he.ELDERS]);
+const GENDERS_BY_ELDER = new Map(
+  [en, he].flatMap(({ ELDERS }) =>
+    Object.entries(ELDERS).flatMap(([gender, words]) => words.map((word) => [word, gender])),
+  ),
+);
+const PRONOUNS = compileBilingualPhrases(en.PRONOUNS, he.PRONOUNS);
 const SELF_WORDS = new Set([...en.SELF_WORDS, ...he.SELF_WORDS]);
 const OWNERSHIP_VERBS = compileBilingualPhrases(en.OWNERSHIP_VERBS, he.OWNERSHIP_VERBS);
 const AGE_MARKERS = compileBilingualPhrases(en.AGE_MARKERS, he.AGE_MARKERS);
 
-/** Returns `{ text, isElder }` for the person who has the event whose name starts at `tokens[start]`, or null. */
+/** Returns `{ text, elderGender }` if `token` names a person, and otherwise null. */
+function readPerson(token) {
+  const readings = [token.text.replace(POSSESSIVE_ENDING, ''), token.text.replace(DATIVE_PREFIX, '')];
+  const text = readings.find((word) => GENDERS_BY_ELDER.has(word.toLowerCase()) || FIRST_NAMES.has(word.toLowerCase()));
+  return text ? { text, elderGender: GENDERS_BY_ELDER.get(text.toLowerCase()) ?? null } : null;
+}
+
+/** Returns the person who has the event whose name starts at `tokens[start]`, or null. */
 export function findOwner(tokens, start) {
   const verb = matchPhraseBefore(tokens, start, OWNERSHIP_VERBS);
-  if (!verb || verb.start === 0) return null;
-  const text = tokens[verb.start - 1].text.replace(DATIVE_PREFIX, '').replace(POSSESSIVE_ENDING, '');
-  const isElder = ELDERS.has(text.toLowerCase());
-  return isElder || FIRST_NAMES.has(text.toLowerCase()) ? { text, isElder } : null;
+  return verb?.start > 0 ? readPerson(tokens[verb.start - 1]) : null;
+}
+
+/**
+ * Returns the person whom the pronoun beside `keyword` stands for, as in "his check-up", or null. That is the only
+ * person whom its message names before it, or else the elder of that gender whom `earlierMessages` name last.
+ */
+export function findPronounOwner({ clause: { tokens, message }, start, end }, earlierMessages) {
+  const pronoun = findPhrase(tokens.slice(Math.max(start - MAX_PRONOUN_DISTANCE, 0), end + 1), PRONOUNS);
+  if (!pronoun) return null;
+  const precedingTokens = message.tokens.slice(0, message.tokens.indexOf(tokens[start]));
+  const people = precedingTokens.map(readPerson).filter(Boolean);
+  if (people.length === 1 && (people[0].elderGender ?? pronoun.label) === pronoun.label) return people[0];
+  const elder = flatMapArray(earlierMessages, (earlier) => earlier.tokens).findLast(
+    (token) => token.term && readPerson(token)?.elderGender === pronoun.label,
+  );
+  return elder ? readPerson(elder) : null;
 }
 
 /** Returns the one or two names that end at `tokens[index]`: "Ava and Ben", "נועם ויונתן". */

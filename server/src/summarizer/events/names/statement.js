@@ -6,6 +6,8 @@ import { isContentWord, isNameWord } from './name-words.js';
 
 const MAX_SIDE_LENGTH = 6;
 const MAX_STATEMENT_LENGTH = 9;
+/** The number or letter of "block 4" and "מעלית ב'". */
+const LABEL = /^(?:\d+|[B-H]|[א-ה]['׳])$/;
 const AUXILIARIES = new Set([...en.AUXILIARIES, ...he.AUXILIARIES]);
 
 function canEndStatement(token) {
@@ -24,7 +26,7 @@ export function trimStatement(tokens) {
 /** Returns the tokens of the subject, the predicate Keyword and its object. */
 export function readStatement({ clause: { tokens }, start, end }) {
   const isInSubject = (token) =>
-    !token.date && (isContentWord(token) || token.kind === 'number' || AUXILIARIES.has(token.normalized));
+    !token.date && (isContentWord(token) || LABEL.test(token.text) || AUXILIARIES.has(token.normalized));
   const isInObject = (token) => !token.date && token.kind !== 'emoji' && token.normalized !== 'and';
   const subject = tokens.slice(extendLeft(tokens, start, MAX_SIDE_LENGTH, isInSubject), start);
   const object = tokens.slice(end, extendRight(tokens, end, MAX_SIDE_LENGTH, isInObject));

@@ -11,9 +11,11 @@ import { extendRight } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
 
 const MAX_MODIFIER_COUNT = 4;
+const MAX_ANSWER_LENGTH = 2;
 const POSSESSIVE = 'של';
 const LOCATIVE_PREFIX = 'ב';
 const PHRASE_START = /^[בולש]|^מה/;
+const NAME_START = /^(?:ה|ב[ןתר]$)/;
 const CONSTRUCT_ENDING = /[^ו]ת$/;
 
 const CONFIDENCE_BY_PREFIX = {
@@ -33,7 +35,7 @@ function isModifier(token, previous) {
   const { normalized, verbs, date } = token;
   if (normalized === POSSESSIVE) return true;
   if (date || normalized.startsWith('ו')) return false;
-  if (!isPlaceWord(token)) return needsName(previous) && normalized.startsWith('ה');
+  if (!isPlaceWord(token)) return needsName(previous) && NAME_START.test(normalized);
   if (previous.normalized === POSSESSIVE || matchVenueAt([token], 0)) return true;
   if (token.term && !isContentWord(token) && !needsName(previous) && !normalized.startsWith('ה')) return false;
   return verbs.length === 0 && (needsName(previous) || !PHRASE_START.test(normalized));
@@ -85,18 +87,19 @@ function matchUnlistedDestination(clause, index) {
   });
 }
 
-/** Matches any other word with the prefix ב, beside a date or after a booking. */
+/** Matches any other word with the prefix ב, beside a date, after a booking or as a whole answer. */
 function matchUnlistedPlace(clause, index) {
   const { tokens } = clause;
   const token = tokens[index];
   if (token.forms.length === 1 || !isPlaceWord(token) || token.verbs.length > 0) return null;
   const previous = tokens[index - 1];
   const followsBooking = BOOKING_NOUNS.includes(previous?.normalized);
-  if (!followsBooking && !previous?.date && !tokens[index + 1]?.date) return null;
+  const isWholeAnswer = token === clause.message.tokens[0] && clause.message.tokens.length <= MAX_ANSWER_LENGTH;
+  if (!followsBooking && !isWholeAnswer && !previous?.date && !tokens[index + 1]?.date) return null;
   // The name of a restaurant can have any words, as "דג על הגדה" does.
   const isRestOfClause = followsBooking && tokens.length - index <= MAX_MODIFIER_COUNT && !tokens.at(-1).date;
   const words = isRestOfClause ? tokens.slice(index) : readNounPhrase(tokens, index, index + 1);
-  const confidence = followsBooking || previous?.date ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
+  const confidence = followsBooking || isWholeAnswer || previous?.date ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
   return createPlace(clause, words, confidence, { prefix: LOCATIVE_PREFIX });
 }
 

@@ -91,9 +91,12 @@ export const EVENT_CUES = {
     shabbat|shabbos|prayer|tide times, clocks go|change
   `),
   /** What is watched at home. */
-  screen: parseList(
-    'on tv|telly|sky, on the telly, netflix, bbc|itv|espn|hbo, episode, new season|series of, streaming',
-  ),
+  screen: parseList(`
+    on tv|telly|sky, on the telly, netflix, bbc|itv|espn|hbo, episode, new season|series of, streaming
+    arsenal|spurs|chelsea|liverpool|everton|barca|barcelona|madrid|lakers|yankees|knicks|celtics v|vs
+    v|vs arsenal|spurs|chelsea|liverpool|everton|barca|barcelona|madrid|lakers|yankees|knicks|celtics
+    premier|champions league, super bowl, world cup|series, six nations, grand prix, eurovision, strictly, the oscars
+  `),
   joke: parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 🙃, 😆'),
   /** A sigh goes with the writer's own obligations. */
   complaint: parseList('ugh|urgh|argh, fml, dreading, wish me luck, pray for me, 😩, 😫, 😭, 🙄, 😬'),
@@ -111,7 +114,14 @@ export const PRIVATE_PLAN_CUES = parseList(`
   my sisters|brothers|cousins|friends|nieces|nephews|colleagues|bosss|wifes|husbands, for|at work
   with my wife|husband|sister|brother|boss|parents|friend|friends|girlfriend|boyfriend, im in, i am in, we are in|away
   we're away, we leave for, cant do, we're at a|an, i have to be, my husband|wife|son|daughter|boss|kids has|have
-  date night, off to see|watch|a|an, with the|my in-laws|inlaws
+  date night, off to see|watch|a|an, with the|my in-laws|inlaws, my driving|theory test
+  my exam|exams|interview|appraisal|shift|haircut|viva, so we cant
+`);
+
+/** Small talk to which each member answers with a plan of their own. */
+export const PLAN_INQUIRIES = parseList(`
+  everyone|you|people all? up to, any|anyones|everyones|weekend|your plans, plans for|this the? weekend
+  whats|is|are everyone|you all? doing
 `);
 
 /** From an organizer these call an event off, and from a guest they only decline it. */

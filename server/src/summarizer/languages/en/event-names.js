@@ -83,15 +83,14 @@ export const TITLE_NOUNS = {
   'Game vs': parseList("vs|versus|against, at? home|away to, we|we're|are play|playing against|vs|v?"),
   'Match v': parseList('v'),
   Match: parseList('kickoff|ko'),
-  Landing: parseList('land|lands'),
-  Flight: parseList('fly|flies|flying in|out?'),
-  Discharge: parseList('discharging|discharged'),
-  'Follow-up appointment': parseList('want|wants him|her back, to see him|her again'),
+  landing: parseList('land|lands'),
+  flight: parseList('fly|flies|flying in|out?'),
+  'discharge from hospital': parseList('discharging|discharged'),
+  'follow-up appointment': parseList('want|wants him|her back, to see him|her again'),
   Celebration: parseList('celebrate'),
   Wedding: parseList('getting married, tying the knot'),
   'Meet-up': parseList('meet up?'),
   'Break up for the holidays': parseList('break|breaks|breaking up'),
-  Meal: parseList('table'),
   Departure: parseList('we leave'),
   Training: parseList('we train'),
   Rehearsal: parseList("we|we're|are rehearse|rehearsing"),
@@ -102,16 +101,22 @@ export const TITLE_NOUNS = {
 export const HEADLINE_OMISSIONS = parseList('is, are, will, be, been, has, have, leaves, departs, leaving');
 
 /** What stands between a person and their event: "Dad has a scan". */
-export const OWNERSHIP_VERBS = parseList('has got? a|an|the|his|her?, got a|an|the|his|her?');
+export const OWNERSHIP_VERBS = parseList(
+  'has got? a|an|the|his|her?, got a|an|the|his|her?, is? seeing|having a|an|the|his|her?, sees a|the|his|her',
+);
 /** Relatives whose plans concern the whole family. */
-export const ELDERS = parseList(`
-  mum, mom, mam, mummy, mama, mother, dad, daddy, papa, father, grandma, granny, gran, nan, nana, nanna, grandpa
-  grandad, granddad, bubbe, zayde, savta, saba, amma, appa
-`);
+export const ELDERS = {
+  female: parseList('mum, mom, mam, mummy, mama, grandma, granny, gran, nan, nana, nanna, bubbe, savta, amma'),
+  male: parseList('dad, daddy, papa, grandpa, grandad, granddad, zayde, saba, appa'),
+};
+export const PRONOUNS = { female: parseList('she, her'), male: parseList('he, him, his') };
 
 /** What stands between a person and their age. After `weak` words, only a known first name is a person. */
 export const AGE_MARKERS = { strong: parseList('is|are|be? turning, turns|turn'), weak: parseList('is, will be') };
 export const SELF_WORDS = parseList('i, im');
+
+/** What follows these is the purpose of a gathering: "we'll plan the menu". */
+export const PURPOSE_OPENINGS = parseList("we'll, we will|can, lets, to");
 
 export const UNNAMED_EVENT = 'Get-together';
 /** For an event of several days. */
@@ -122,6 +127,8 @@ const ORDINAL_SUFFIXES = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
 const JOURNEY = /^(?:trip|outing|excursion|flight|ferry|coach|bus|minibus|train|taxi|shuttle|boat|departure)$/i;
 const PLACE_INTRODUCTION = /(?:\b(in|on|by|outside|from|to|at|leaves) )?(\b(?:the|our|a) )?$/i;
 
+export const formatPurpose = (action) => `${UNNAMED_EVENT} to ${action}`;
+export const formatTrip = (destination) => `${destination} trip`;
 export const formatVisit = (visitor) => `${visitor} visit`;
 export const formatAppointment = (practitioner) => `${practitioner} appointment`;
 export const formatOwnedName = (name, owner) => `${owner}'s ${name}`;

@@ -17,19 +17,18 @@ export const BOOKING_CONCEPTS = parseList('tickets, table');
 export const EVENT_NOUNS = {
   /** One-off occasions. */
   occasion: parseList(`
-    ${PARTY_CONCEPTS}, reunion, social, ceremony, reception, wedding, engagement, anniversary
-    shower, hen|stag do|night|party|weekend, send off, bachelor|bachelorette, christening|baptism, communion
-    bar|bat mitzvah, brit|bris, funeral, memorial, farewell, leaving|xmas|christmas|work do, housewarming, graduation
-    prom, disco, gala, ceilidh, concert|gig, recital, show, performance, showcase, nativity, panto|pantomime, musical
-    carols, carolling|caroling, exhibition, screening, premiere, fair|fayre|fete, festival|fest, carnival, parade
-    bazaar, fundraiser, auction, raffle, quiz|trivia, bingo, karaoke
-    bake|cake|yard|garage|jumble|uniform|plant|book sale, food|blood|toy|coat|donation|vaccination|cleanliness drive
-    potluck, picnic, barbecue|bbq|cookout|braai|barbie, banquet, feast, bonfire, fireworks, sleepover, playdate
-    trip|outing|excursion|tiyul, tour, retreat, getaway, camp|campout|camping, hike|trek, cruise, weekend away
-    day|night out, tournament|tourney, cup, championship|championships|champs, competition|comp|contest, finals
-    grand|cup|league final, semifinal, playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon
-    regatta, fun run, swim|track meet, town hall, open house|day|evening|morning, parents|parent evening|night, hearing
-    election, awards, prizegiving
+    ${PARTY_CONCEPTS}, reunion, social, ceremony, reception, wedding, engagement, anniversary, shower
+    hen|stag do|night|party|weekend, send off, bachelor|bachelorette, christening|baptism, communion, bar|bat mitzvah
+    brit|bris, funeral, memorial, farewell, leaving|xmas|christmas|work do, housewarming, graduation, prom, disco, gala
+    ceilidh, concert|gig, recital, show, performance, showcase, nativity, panto|pantomime, musical, carols
+    carolling|caroling, exhibition, screening, premiere, fair|fayre|fete, festival|fest, carnival, parade, bazaar
+    fundraiser, auction, raffle, quiz|trivia, bingo, karaoke, bake|cake|yard|garage|jumble|uniform|plant|book sale
+    food|blood|toy|coat|donation|vaccination|cleanliness drive, potluck, picnic, barbecue|bbq|cookout|braai|barbie
+    banquet, feast, bonfire, fireworks, sleepover, playdate, trip|outing|excursion|tiyul, tour, retreat, getaway
+    camp|campout|camping, hike|trek, cruise, weekend away, day|night out, tournament|tourney, cup
+    championship|championships|champs, competition|comp|contest, finals, grand|cup|league final, semifinal
+    playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon, regatta, fun run, swim|track meet
+    town hall, open house|day|evening|morning, parents|parent evening|night, hearing, election, awards, prizegiving
     sports|picture|field|fun|work|moving|pyjama|pajama|jumper|uniform|mufti|book|spirit|grandparents|family|annual day
     movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night, cleanup, clean up
     litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting, puja|pooja, sangeet
@@ -43,7 +42,8 @@ export const EVENT_NOUNS = {
     unveiling, tasting, christmas|xmas|season breakup, oneg, shabbaton, melave malka, simchat bat, aufruf
     sheva brachot|brachos, megillah reading, stone setting, levaya, away day, hackathon, team building, induction day
     school|class play, ball, soiree, housecooling, sendoff, tea party, cook off, charity walk|run|ride, work party
-    big|deep|spring clean, photo day, coffee and cake, meet and greet, show and tell
+    big|deep|spring clean, photo day, coffee and cake, meet and greet, show and tell, qualifier|qualifiers
+    regionals|nationals|counties
   `),
   /** Organized events that recur under one name. */
   meeting: parseList(`
@@ -119,7 +119,7 @@ export const EVENT_PREDICATES = {
     be|being|getting sprayed|repaired|installed|fumigated|sealed|pruned|upgraded|refurbished|flushed
     school|nursery|gan|daycare|preschool|term|pool|office opens|closes|shuts|starts|ends|finishes|resumes
     water|power|electricity|gas|heating|internet|wifi is|will be? out
-    coming to fix|repair|clean|replace|install|service|inspect|measure|check
+    coming to fix|repair|clean|replace|install|service|inspect|measure|check, under maintenance|repair|renovation
   `),
   appointment: parseList(`
     land|lands|landing, discharged|discharging, coming|comes home, moves|moving in|out

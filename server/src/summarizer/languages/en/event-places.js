@@ -42,5 +42,5 @@ export const NON_PLACES = parseList(`
   leaves, departs, same, usual, first, second, third, take, english, hebrew, spanish, french, january, february, march
   april, may, june, july, august, september, october, november, december, jan, feb, sept, oct, nov, dec, christmas
   easter, year, whatsapp, door, moment, least, latest, earliest, weekend, advance, person, total, case, touch, charge
-  mind, general, fact, full, uniform, costume, bags, diary, diaries, calendar
+  mind, fact, full, uniform, costume, bags, diary, diaries, calendar
 `);

@@ -104,7 +104,8 @@ export const TITLE_NOUNS = {
 /** What stands between a person and their event: "לאבא יש תור". */
 export const OWNERSHIP_VERBS = parseList('יש, יהיה, תהיה, נקבע, נקבעה');
 /** Relatives whose plans concern the whole family. */
-export const ELDERS = parseList('אמא, אימא, אבא, סבא, סבתא');
+export const ELDERS = { female: parseList('אמא, אימא, סבתא'), male: parseList('אבא, סבא') };
+export const PRONOUNS = { female: parseList('לה, שלה'), male: parseList('לו, שלו') };
 
 /** What stands between a person and their age. After `weak` words, only a known first name is a person. */
 export const AGE_MARKERS = { strong: parseList('בן|בת, חוגג|חוגגת|חוגגים|חוגגות'), weak: parseList('כבר') };
