@@ -1,4 +1,6 @@
 export * from './limits.js';
+export { addDays, createDate, getDate, getDateFields, getEndOfMonth, parseDayNumber } from './dates.js';
+export { parseDigits } from './digits.js';
 export { getCancelledEventName } from './exports/event-notices.js';
 export { getTitleFromFileName, selectChatEntryName } from './exports/file-names.js';
 export { parseExport } from './exports/parse-export.js';

@@ -1,13 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getCancelledEventName, parsePoll } from '../src/index.js';
-import { LRM, parseLines, PDF, RLE, RLM } from './helpers.js';
-
-/** Parses entries given as the text after their headers. */
-async function parseEntries(...contents) {
-  const { messages } = await parseLines([...contents, 'Tom: End'].map((content) => `23.11.2026, 9:00 - ${content}`));
-  return messages.slice(0, -1).map(({ sender, text }) => ({ sender, text }));
-}
+import { LRM, parseEntries, PDF, RLE, RLM } from './helpers.js';
 
 const DROPPED_ENTRIES = [
   'Dana created the group “Trip: maybe.”',

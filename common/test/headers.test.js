@@ -94,6 +94,32 @@ test('keeps a typed schedule line with other punctuation in its message', async 
   assert.deepEqual(await parseField('text', lines), ['Plan\n25.11.26 18:00 - Party: at ours']);
 });
 
+test('keeps a line with a day period in its message if the file has a 24-hour clock', async () => {
+  const lines = ['23/11/2026, 09:00 - Dana: Plan', '25/11/2026, 6:00 pm - Party: at ours'];
+
+  assert.deepEqual(await parseField('text', lines), ['Plan\n25/11/2026, 6:00 pm - Party: at ours']);
+});
+
+test('keeps a message of many thousand lines whole', async () => {
+  const text = Array(5000).fill('cups').join('\n');
+
+  const texts = await parseField('text', [`23/11/2026, 09:00 - Dana: ${text}`, '23/11/2026, 09:05 - Tom: OK']);
+
+  assert.deepEqual(texts, [text, 'OK']);
+});
+
+test('tells apart senders whose names differ in one letter', async () => {
+  const senders = ['Dana', 'Dina', 'Dana', 'Dani'];
+
+  assert.deepEqual(
+    await parseField(
+      'sender',
+      senders.map((sender) => `23/11/2026, 09:00 - ${sender}: Hi`),
+    ),
+    senders,
+  );
+});
+
 test('keeps future messages at the end of the file', async () => {
   assert.deepEqual(await parseDates(['23/12/2026', '23/01/2027']), ['2026-12-23', '2027-01-23']);
 });
@@ -118,6 +144,12 @@ for (const [name, lineEnds] of Object.entries({ CR: ['\r', '\r'], mixed: ['\r\n'
 test('rejects a log whose lines have no sender', async () => {
   await assert.rejects(parseLines(['2026-11-03 08:12 - Server started']), { code: 'not_chat_export' });
 });
+
+for (const text of ['3/11.26, 08:12 - Dana: Hi', 'Title\r3/11/26, 08:12 - Dana: Hi\n']) {
+  test(`rejects ${JSON.stringify(text)}, which only resembles a header`, async () => {
+    await assert.rejects(parseLines([text]), { code: 'not_chat_export' });
+  });
+}
 
 test('rejects an empty file', async () => {
   await assert.rejects(parseLines([]), { code: 'not_chat_export' });

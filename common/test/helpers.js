@@ -17,3 +17,9 @@ export async function parseField(fieldName, lines) {
   const { messages } = await parseLines(lines);
   return messages.map((message) => message[fieldName]);
 }
+
+/** Parses entries given as the text after their headers. */
+export async function parseEntries(...contents) {
+  const { messages } = await parseLines([...contents, 'Tom: End'].map((content) => `23.11.2026, 9:00 - ${content}`));
+  return messages.slice(0, -1).map(({ sender, text }) => ({ sender, text }));
+}

@@ -1,44 +1,47 @@
 import { MAX_SENDER_LENGTH } from '../limits.js';
 import { truncateText } from '../text.js';
 import { createBodyParser } from './bodies.js';
+import { HEADING_WORDS } from './heading-words.js';
 import { CONTENT_LABELS } from './markers.js';
-import { HEADING_WORDS } from './member-words.js';
 
 const LEADING_LABEL = /^[^\n:]{1,25}:(?= |$)/;
 const WORD_SEPARATOR = /\P{L}+/u;
 const MIN_MESSAGE_COUNT = 3;
 const LOWER_CASE_CONTENT_LABELS = new Set(CONTENT_LABELS.map((label) => label.toLowerCase()));
 
+/**
+ * @typedef {{ label: string | null, messageCount: number }} LabelTally Of one sender. `label` starts each of the
+ *   messages so far, colon included.
+ */
+
+export const createLabelTally = () => ({ label: null, messageCount: 0 });
+
+export function tallyMessage(tally, text) {
+  if (tally.messageCount === 0) tally.label = LEADING_LABEL.exec(text)?.[0] ?? null;
+  else if (tally.label && !text.startsWith(tally.label)) tally.label = null;
+  tally.messageCount += 1;
+}
+
 /** Repairs a name such as "Plumber: Avi", whose second half starts every message of the apparent sender. */
-export async function restoreColonNames(messages, scheduler) {
-  const nameEndings = await findNameEndings(messages, scheduler);
+export async function restoreColonNames(messages, talliesBySender, scheduler) {
+  const splitNames = [...talliesBySender].filter(([, tally]) => isNameEnding(tally));
+  const nameEndings = new Map(splitNames.map(([sender, { label }]) => [sender, label]));
   if (nameEndings.size === 0) return messages;
 
   const parseBody = createBodyParser();
   const restoredMessages = [];
-  await scheduler.forEach(messages, ({ sender, sentAt, text }) => {
+  await scheduler.runSteps(messages.length, (index) => {
+    const { sender, sentAt, text } = messages[index];
     const ending = nameEndings.get(sender);
     const message = { index: restoredMessages.length, sender, sentAt, text };
     if (ending) {
       message.sender = truncateText(`${sender}: ${ending.slice(0, -1)}`, MAX_SENDER_LENGTH);
-      message.text = parseBody(text.slice(ending.length));
+      message.text = parseBody(text.slice(ending.length).trim());
     }
     if (message.text) restoredMessages.push(message);
+    return index + 1;
   });
   return restoredMessages;
-}
-
-/** Maps each sender whose messages all start with one label to that label, colon included. */
-async function findNameEndings(messages, scheduler) {
-  const candidates = new Map();
-  await scheduler.forEach(messages, ({ sender, text }) => {
-    const candidate = candidates.get(sender);
-    if (!candidate) candidates.set(sender, { label: LEADING_LABEL.exec(text)?.[0], messageCount: 1 });
-    else if (candidate.label && text.startsWith(candidate.label)) candidate.messageCount += 1;
-    else candidate.label = undefined;
-  });
-  const names = [...candidates].filter(([, candidate]) => isNameEnding(candidate));
-  return new Map(names.map(([sender, { label }]) => [sender, label]));
 }
 
 function isNameEnding({ label, messageCount }) {

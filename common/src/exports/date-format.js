@@ -1,7 +1,6 @@
-import { addDays } from './calendar.js';
+import { addDaysToDateTime } from '../dates.js';
 import { detectFieldOrder, parseHeaderDate } from './header-date.js';
-import { matchHeader } from './headers.js';
-import { memoizeLast } from './memoize.js';
+import { createHeader, MAX_HEADER_LENGTH, sliceLines } from './headers.js';
 
 /** The exporting phone can be in a time zone ahead of the importing one. */
 const MAX_CLOCK_SKEW_DAYS = 1;
@@ -16,16 +15,18 @@ const HEBREW_LETTER = /[א-ת]/;
 export async function detectDateFormat(text, { format, now, scheduler }) {
   const headers = await sampleHeaders(text, format, scheduler);
   const dateTexts = headers.map((header) => header.dateText);
-  const latestSentAt = addDays(now, MAX_CLOCK_SKEW_DAYS);
-  const suggestsDayFirst = headers.some((header) => header.dateText.includes('.') || HEBREW_LETTER.test(header.text));
+  const latestSentAt = addDaysToDateTime(now, MAX_CLOCK_SKEW_DAYS);
+  const suggestsDayFirst = headers.some(
+    (header) => header.dateText.includes('.') || HEBREW_LETTER.test(header.trailingPeriod),
+  );
   const fieldOrder = detectFieldOrder([...new Set(dateTexts)], { latestSentAt, suggestsDayFirst });
 
   // A future date before the end of the file was typed by a member. At the end, a clock may be wrong instead.
   const endsInPast = parseHeaderDate(dateTexts[dateTexts.length - 1], fieldOrder) <= latestSentAt;
-  const parseDate = memoizeLast((dateText) => {
+  function parseDate(dateText) {
     const date = parseHeaderDate(dateText, fieldOrder);
     return endsInPast && date > latestSentAt ? null : date;
-  });
+  }
   return { dateOrder: fieldOrder === 'dayFirst' ? 'dayFirst' : 'monthFirst', parseDate };
 }
 
@@ -34,11 +35,14 @@ async function sampleHeaders(text, format, scheduler) {
   const intervalLength = Math.floor(text.length / SAMPLE_COUNT);
   const lastIntervalOffset = text.length - intervalLength;
   const headers = [];
-  await scheduler.forEachLine(text, (offset) => {
-    const header = matchHeader(text, offset, format);
-    if (!header) return offset;
+  await scheduler.runSteps(text.length, (offset) => {
+    // Successive slices overlap, so that a header that one cuts is whole in the next.
+    const match = format.pattern.exec(sliceLines(text, offset, offset + 2 * MAX_HEADER_LENGTH, format));
+    if (!match) return offset + MAX_HEADER_LENGTH;
+    const header = createHeader(match, 1, format);
     if (header.dateText !== headers[headers.length - 1]?.dateText) headers.push(header);
-    return Math.max(offset, Math.min(offset + intervalLength, lastIntervalOffset));
+    const headerOffset = offset + match.index;
+    return Math.max(headerOffset + header.text.length, Math.min(headerOffset + intervalLength, lastIntervalOffset));
   });
   return headers;
 }

@@ -1,25 +1,44 @@
-import { parseHeaderTime } from './header-time.js';
-import { matchHeader } from './headers.js';
+import { createSentAtParser } from './header-time.js';
+import { createHeader, sliceLines } from './headers.js';
 
-/** Calls `visitEntry(sentAt, content)` for each message or notice. `content` is the raw text after its header. */
+/** One `split` is much faster than a match for each line, but cannot yield, so it gets a chunk of the text at a time. */
+const MIN_CHUNK_LENGTH = 4096;
+
+/** Calls `visitEntry(sentAt, senderLabel, rawBody)` for each message or notice. */
 export async function forEachEntry(text, { format, parseDate, scheduler }, visitEntry) {
+  const { pattern, groupCount, lineBreak } = format;
   const usesCrlf = text.includes('\r\n');
+  const parseSentAt = createSentAtParser(format, parseDate);
   let entrySentAt = '';
-  let contentOffset = 0;
+  let senderLabel = '';
+  let body = '';
 
-  await scheduler.forEachLine(text, (offset) => {
-    const header = matchHeader(text, offset, format);
-    const date = header && parseDate(header.dateText);
-    const time = date && parseHeaderTime(header);
-    if (!time) return offset;
-    const sentAt = date + time;
+  function readHeader(header, followingText) {
+    const sentAt = parseSentAt(header);
     // iOS ends a message with CRLF and breaks lines inside it with LF, so an older header after LF was pasted.
-    if (usesCrlf && text[offset - 2] !== '\r' && sentAt < entrySentAt) return offset;
-
-    if (entrySentAt) visitEntry(entrySentAt, text.slice(contentOffset, offset));
+    if (!sentAt || (usesCrlf && body[body.length - 1] !== '\r' && sentAt < entrySentAt)) {
+      body += lineBreak + header.text + followingText;
+      return;
+    }
+    if (entrySentAt) visitEntry(entrySentAt, senderLabel, body);
     entrySentAt = sentAt;
-    contentOffset = offset + header.text.length;
-    return contentOffset;
+    senderLabel = header.senderLabel;
+    body = followingText;
+  }
+
+  function readChunk(chunk) {
+    const parts = chunk.split(pattern);
+    body += parts[0];
+    for (let index = 1; index < parts.length; index += groupCount + 1) {
+      readHeader(createHeader(parts, index, format), parts[index + groupCount]);
+    }
+  }
+
+  await scheduler.runSteps(text.length, (offset) => {
+    const breakOffset = text.indexOf(lineBreak, offset + MIN_CHUNK_LENGTH);
+    const endOffset = breakOffset === -1 ? text.length : breakOffset;
+    readChunk(sliceLines(text, offset, endOffset, format));
+    return endOffset;
   });
-  if (entrySentAt) visitEntry(entrySentAt, text.slice(contentOffset));
+  if (entrySentAt) visitEntry(entrySentAt, senderLabel, body);
 }

@@ -1,8 +1,7 @@
-import { ATTRIBUTED_EVENT_CANCELLATIONS, EVENT_CANCELLATIONS } from './markers.js';
+import { ATTRIBUTED_EVENT_CANCELLATIONS, EVENT_CANCELLATIONS, EXPORTING_MEMBER } from './notice-templates.js';
 import { normalizeSender } from './senders.js';
-import { compileTemplates } from './templates.js';
+import { compileTemplates, getWildcardValues } from './templates.js';
 
-const EXPORTING_MEMBER = 'You';
 const CANCELLATION = compileTemplates(EVENT_CANCELLATIONS);
 const ATTRIBUTED_CANCELLATION = compileTemplates(ATTRIBUTED_EVENT_CANCELLATIONS);
 
@@ -18,8 +17,4 @@ export function getCancelledEventName({ sender, text }) {
   const [actor, attributedName] = getWildcardValues(ATTRIBUTED_CANCELLATION, text);
   if (!attributedName) return null;
   return actor === EXPORTING_MEMBER || normalizeSender(actor) === sender ? attributedName : null;
-}
-
-function getWildcardValues(pattern, text) {
-  return pattern.exec(text)?.slice(1).filter(Boolean) ?? [];
 }

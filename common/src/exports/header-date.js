@@ -1,5 +1,6 @@
+import { parseDayNumber } from '../dates.js';
+import { DIGIT, parseDigits } from '../digits.js';
 import { buildIsoDate } from './calendar.js';
-import { DIGIT, parseDigits } from './digits.js';
 
 const NUMBERS = new RegExp(`${DIGIT}+`, 'g');
 const MAX_DAY_OF_MONTH = 31;
@@ -33,7 +34,7 @@ export function detectFieldOrder(dateTexts, { latestSentAt, suggestsDayFirst }) 
 }
 
 function parseFields(dateText) {
-  return dateText.match(NUMBERS).map(parseDigits);
+  return dateText.match(NUMBERS).map((field) => parseDigits(field));
 }
 
 function isYearFirst(fieldLists) {
@@ -52,11 +53,11 @@ function isYearFirst(fieldLists) {
 /** Returns the evidence against reading the dates in `fieldOrder`, strongest kind first. */
 function listPenalties(dateTexts, fieldOrder, { latestSentAt, isUnconventional }) {
   const dates = dateTexts.map((dateText) => parseHeaderDate(dateText, fieldOrder)).filter(Boolean);
-  const timestamps = dates.map((date) => Date.parse(date));
+  const dayNumbers = dates.map(parseDayNumber);
   const impossibleCount = dateTexts.length - dates.length;
   const futureCount = dates.filter((date) => date > latestSentAt).length;
   const backwardStepCount = dates.filter((date, index) => index > 0 && date < dates[index - 1]).length;
-  const spanMs = dates.length >= MIN_DATE_COUNT_FOR_SPAN ? Math.max(...timestamps) - Math.min(...timestamps) : 0;
-  const ageMs = Date.parse(latestSentAt) - Math.max(...timestamps);
-  return [impossibleCount, futureCount, backwardStepCount, Number(isUnconventional), spanMs, ageMs];
+  const spanDays = dates.length >= MIN_DATE_COUNT_FOR_SPAN ? Math.max(...dayNumbers) - Math.min(...dayNumbers) : 0;
+  const ageDays = parseDayNumber(latestSentAt) - Math.max(...dayNumbers);
+  return [impossibleCount, futureCount, backwardStepCount, Number(isUnconventional), spanDays, ageDays];
 }

@@ -1,10 +1,4 @@
-// The strings that WhatsApp itself writes into an export, without direction marks. `*` stands for text within a line.
-
-export const ENCRYPTION_NOTICES = [
-  'Messages and calls are end-to-end encrypted.*',
-  'Messages to this group are now secured with end-to-end encryption.*',
-  'ההודעות והשיחות מוצפנות מקצה לקצה*',
-];
+// The placeholders and labels that WhatsApp writes into a member's message. `*` stands for text within a line.
 
 /** Whole bodies that carry nothing a member wrote, on any platform. */
 export const EMPTY_BODIES = [
@@ -27,92 +21,6 @@ export const EMPTY_BODIES = [
   'בהמתנה להודעה זו',
   'בהמתנה להודעה זו.*',
 ];
-
-/** Endings of the timer notices, which on Android have a sender and no direction mark. */
-export const TIMER_NOTICE_ENDINGS = ['. Change timer', '. Change timer.', '. Tap to change.', '. לשינוי הטיימר'];
-
-/** Phrases that show the text before a colon to be part of a notice rather than a sender. */
-export const SENDERLESS_NOTICE_PHRASES = [
-  ' created group ',
-  ' created the group ',
-  ' changed the group ',
-  ' changed the subject ',
-  ' changed the settings',
-  ' changed this group',
-  ' added ',
-  ' removed ',
-  ' in the community',
-  'הקבוצה "',
-  'שינית את ',
-  'צירף/ה את ',
-  'צירפת את ',
-  ' על ידי ',
-];
-
-/**
- * Hebrew iOS notices. Their leading right-to-left mark does not identify them, because dictated and pasted messages
- * start with the same mark.
- */
-export const RIGHT_TO_LEFT_NOTICES = [
-  'הקבוצה "*" נוצרה על ידי *',
-  'יצרת את הקבוצה*',
-  '* יצר/ה את הקבוצה*',
-  '* צירף/ה *',
-  'צורפת על ידי *',
-  'צירפת את *.',
-  '* צורפו.',
-  '* צורף/ה*',
-  '* הצטרף/ה *',
-  'הצטרפת לקבוצה באמצעות *',
-  '* יצא/ה',
-  '* יצא/ה מהקבוצה',
-  '* יצא/ה מהקהילה',
-  '* עזב/ה',
-  '* עזב/ה את הקבוצה',
-  'יצאת מהקבוצה',
-  '* הוסר/ה*',
-  '* הסיר/ה *',
-  'הסרת את *.',
-  '* שינה/תה *',
-  'שם הקבוצה * על ידי *',
-  'תמונת הקבוצה * על ידי *',
-  'תיאור הקבוצה * על ידי *',
-  'הגדרות הקבוצה שונו על ידי *',
-  'שינית את * הקבוצה*',
-  'הקבוצה עכשיו בניהולך',
-  'הודעה הוצמדה על ידי *',
-  'הצמדְת הודעה',
-  'הצמדת הודעה',
-  'ההודעות הנעלמות * על ידי *',
-  'הטיימר של ההודעות עודכן *',
-  'כיבית את ההודעות הנעלמות*',
-  'הפעלת את ההודעות הנעלמות*',
-  'עדכנת את הגדרות הטיימר*',
-  'קוד האבטחה * השתנה*',
-  'מספר הטלפון של * השתנה*',
-  'שיחה קולית',
-  'שיחה קולית, *',
-  'שיחה קולית שלא נענתה*',
-  'שיחת וידאו',
-  'שיחת וידאו, *',
-  'שיחת וידאו שלא נענתה*',
-  'הוספת אפשרות לסקר',
-  '* הוסיף/ה *',
-  'האירוע "*" עודכן*',
-  'עדכנת את האירוע "*"',
-];
-
-/** The first wildcard is the event's name. */
-export const EVENT_CANCELLATIONS = [
-  '🗓 Canceled *',
-  '🗓 Cancelled *',
-  '🗓 האירוע "*" בוטל',
-  'האירוע "*" בוטל על ידי *',
-  'ביטלת את האירוע "*"',
-];
-/** The wildcards are the member who acted and the event's name. */
-export const ATTRIBUTED_EVENT_CANCELLATIONS = ['* canceled *.', '* cancelled *.'];
-export const EVENT_UPDATES = ['🗓 Updated *', '🗓 האירוע "*" עודכן'];
 
 /** Placeholders at the start of a body, on Android and desktop. A caption can follow. */
 export const LEADING_PLACEHOLDERS = [
@@ -163,6 +71,18 @@ export const TRAILING_PLACEHOLDERS = [
   'GIF הושמט',
   'כרטיס איש קשר הושמט',
   'הערת הווידאו לא נכללה בשיתוף',
+  'Bild weggelassen',
+  'Video weggelassen',
+  'Audio weggelassen',
+  'Sticker weggelassen',
+  'imagen omitida',
+  'video omitido',
+  'audio omitido',
+  'sticker omitido',
+  'image absente',
+  'immagine omessa',
+  'изображение отсутствует',
+  'لم يتم إدراج الصورة',
   '<attached: *>',
   '<מצורף: *>',
 ];
@@ -172,5 +92,5 @@ export const EDIT_MARKERS = ['<This message was edited>', '<ההודעה נער�
 
 export const POLL_LABELS = ['POLL:', 'סקר:'];
 export const POLL_OPTION_LABELS = ['OPTION:', 'אפשרות:'];
-/** Starts of the polls, events and locations that iOS marks like notices. */
-export const CONTENT_LABELS = [...POLL_LABELS, 'EVENT:', 'אירוע:', 'Location:', 'מיקום:', 'live location shared'];
+/** The labels that start a poll, an event or a location. */
+export const CONTENT_LABELS = [...POLL_LABELS, 'EVENT:', 'אירוע:', 'Location:', 'מיקום:'];

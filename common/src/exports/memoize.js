@@ -1,19 +1,27 @@
-/** Caches a one-argument function that never returns undefined. */
+const CHAR_CODE_COUNT = 2 ** 16;
+
+/** Tells most strings apart at a fraction of the cost of hashing them. */
+const getFingerprint = (text) => text.length * CHAR_CODE_COUNT + (text ? text.charCodeAt(text.length >> 1) : 0);
+
+/** Caches a function of one string. */
 export function memoize(compute) {
-  const cache = new Map();
+  const entriesByKey = new Map();
+  const lastEntriesByFingerprint = new Map();
   return (key) => {
-    let value = cache.get(key);
-    if (value === undefined) {
-      value = compute(key);
-      cache.set(key, value);
+    const fingerprint = getFingerprint(key);
+    let entry = lastEntriesByFingerprint.get(fingerprint);
+    if (!entry || entry.key !== key) {
+      if (!entriesByKey.has(key)) entriesByKey.set(key, { key, value: compute(key) });
+      entry = entriesByKey.get(key);
+      lastEntriesByFingerprint.set(fingerprint, entry);
     }
-    return value;
+    return entry.value;
   };
 }
 
-/** Caches only the latest result of a one-argument function, which is cheaper than hashing a key that repeats. */
+/** Caches only the latest result of a function of one non-empty string, which is cheaper than hashing a key that repeats. */
 export function memoizeLast(compute) {
-  let lastKey;
+  let lastKey = '';
   let lastValue;
   return (key) => {
     if (key !== lastKey) [lastKey, lastValue] = [key, compute(key)];

@@ -1,5 +1,5 @@
+import { addDaysToDateTime } from '../dates.js';
 import { MAX_MESSAGE_AGE_DAYS, MAX_MESSAGE_COUNT } from '../limits.js';
-import { addDays } from './calendar.js';
 import { ExportError } from './export-error.js';
 
 /**
@@ -7,7 +7,7 @@ import { ExportError } from './export-error.js';
  * `now` is a wall-clock string. `isTruncated` is true only when the count limit removed messages.
  */
 export function selectRecentMessages(messages, now) {
-  const cutoff = addDays(now, -MAX_MESSAGE_AGE_DAYS);
+  const cutoff = addDaysToDateTime(now, -MAX_MESSAGE_AGE_DAYS);
   const recentMessages = messages.filter((message) => message.sentAt >= cutoff);
   if (recentMessages.length === 0) {
     throw new ExportError('no_recent_messages', `none of ${messages.length} messages has sentAt >= ${cutoff}`);

@@ -1,22 +1,3 @@
-// Words that members type and that WhatsApp's own strings and contact names do not contain.
-
-/** Absent from every English notice, outside a quoted group name. */
-export const CONVERSATION_WORDS = [
-  'please',
-  'pls',
-  'thanks',
-  'we',
-  'I will',
-  'I can',
-  "I'll",
-  'I’ll',
-  'bring',
-  'pay',
-  'today',
-  'tonight',
-  'tomorrow',
-];
-
 /** Headings and greetings that precede a colon at the start of a message, in lower case. */
 export const HEADING_WORDS = new Set(
   `reminder note update important urgent notice announcement attention fyi homework question today tomorrow

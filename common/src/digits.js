@@ -5,12 +5,15 @@ export const DIGIT = '[0-9٠-٩۰-۹]';
 const DIGIT_VALUE_MASK = 0xf;
 const DIGITS = new RegExp(DIGIT, 'g');
 
-export function parseDigits(text) {
+/** Returns the number that the DIGITs of `text` spell from `startOffset` to `endOffset`. */
+export function parseDigits(text, startOffset = 0, endOffset = text.length) {
   let value = 0;
-  for (let index = 0; index < text.length; index += 1) value = value * 10 + (text.charCodeAt(index) & DIGIT_VALUE_MASK);
+  for (let offset = startOffset; offset < endOffset; offset += 1) {
+    value = value * 10 + (text.charCodeAt(offset) & DIGIT_VALUE_MASK);
+  }
   return value;
 }
 
 export function convertDigitsToAscii(text) {
-  return text.replace(DIGITS, parseDigits);
+  return text.replace(DIGITS, (digit) => parseDigits(digit));
 }

@@ -1,0 +1,67 @@
+import { createBodyParser } from './bodies.js';
+import { createLabelTally, restoreColonNames, tallyMessage } from './colon-names.js';
+import { forEachEntry } from './entries.js';
+import { memoize } from './memoize.js';
+import { isEncryptionNotice, isMarkedNotice, parseNoticeBody, startsWithMark } from './notices.js';
+import { parseSender } from './senders.js';
+
+/**
+ * @typedef {{ index: number, sender: string, sentAt: string, text: string }} Message `sentAt` is a wall-clock string.
+ */
+
+/** The sender of a kept notice that names none. */
+const SYSTEM_SENDER = 'WhatsApp';
+/** The encryption notice is among the first entries of an export. */
+const OPENING_ENTRY_COUNT = 5;
+
+/**
+ * Returns the entries of `text` that a digest needs. `chatName` is the sender that iOS gives the encryption notice:
+ * the group, or the other person of a one-to-one chat.
+ *
+ * @returns {Promise<{ messages: Message[], isChat: boolean, chatName: string | null }>}
+ */
+export async function readMessages(text, options) {
+  const parseBody = createBodyParser();
+  const messages = [];
+  const talliesBySender = new Map();
+  let entryCount = 0;
+  let hasEncryptionNotice = false;
+  let chatName = null;
+  let isGroup = true;
+
+  const findMember = memoize((senderLabel) => {
+    const sender = parseSender(senderLabel);
+    if (!sender) return null;
+    if (!talliesBySender.has(sender)) talliesBySender.set(sender, createLabelTally());
+    return { sender, tally: talliesBySender.get(sender) };
+  });
+
+  function readMemberText(sender, body) {
+    const memberText = parseBody(body);
+    if (!memberText) return '';
+    if (memberText.length === body.length || !startsWithMark(body)) {
+      if (sender === chatName) isGroup = false;
+      return memberText;
+    }
+    const isFromGroup = isGroup && sender === chatName;
+    return isMarkedNotice({ body, text: memberText, sender, isFromGroup }) ? '' : memberText;
+  }
+
+  await forEachEntry(text, options, (sentAt, senderLabel, rawBody) => {
+    const member = findMember(senderLabel);
+    const messageText = member ? readMemberText(member.sender, rawBody.trim()) : parseNoticeBody(senderLabel + rawBody);
+    entryCount += 1;
+    if (messageText) {
+      messages.push({ index: messages.length, sender: member?.sender ?? SYSTEM_SENDER, sentAt, text: messageText });
+      if (member) tallyMessage(member.tally, messageText);
+    } else if (entryCount <= OPENING_ENTRY_COUNT && isEncryptionNotice(rawBody)) {
+      hasEncryptionNotice = true;
+      if (member) chatName ??= member.sender;
+    }
+  });
+  return {
+    messages: await restoreColonNames(messages, talliesBySender, options.scheduler),
+    isChat: hasEncryptionNotice || talliesBySender.size > 0,
+    chatName,
+  };
+}
