@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { databaseSettingsSchema, readSettings } from '../src/config.js';
-import { runWithClient } from '../src/database/migrations.js';
+import { runWithClient } from '../src/database/client.js';
 
 const MAINTENANCE_DATABASE_NAME = 'postgres';
 const MISSING_DATABASE_SQLSTATE = '3D000';

@@ -60,8 +60,8 @@ export async function seedDemoAccount({ services, clock }) {
   const { id: userId } = await services.users.findOrCreateUser(DEMO_EMAIL);
   const samples = buildSampleExports(clock.now());
   const sampleChats = await listSampleChats(services, userId);
-  const isFresh = (chat) => chat.status === 'done' && clock.now() - chat.createdAt < MIN_REFRESH_INTERVAL_MS;
-  if (sampleChats.filter(isFresh).length === samples.length) return;
+  const isUpToDate = (chat) => chat.status === 'done' && clock.now() - chat.createdAt < MIN_REFRESH_INTERVAL_MS;
+  if (sampleChats.filter(isUpToDate).length === samples.length) return;
 
   await services.users.updateUser(userId, { displayName: DEMO_DISPLAY_NAME });
   for (const chat of sampleChats) await services.chats.deleteChat(userId, chat.id);

@@ -1,10 +1,10 @@
+import { DEFAULT_PORT } from '../src/config.js';
 import { createLogger } from '../src/lib/logger.js';
 import { runMain, waitForShutdownSignal } from '../src/lib/process.js';
 import { DEFAULT_RATE_LIMITS } from '../src/rate-limits/service.js';
 import { DEMO_EMAIL, seedDemoAccount } from './demo-account.js';
 import { terminalMailer } from './mailers.js';
 
-const DEFAULT_PORT = 3000;
 /** Every interface, so that a phone on the same network can connect. */
 const DEFAULT_HOST = '0.0.0.0';
 

@@ -8,7 +8,7 @@ import { createJobHandlers } from './services.js';
 
 /**
  * Starts what API and worker processes share: the migrated database, the job queue and its workers. With a
- * `workerConcurrency` of 0 the process summarizes nothing but still sweeps, so retention survives a worker outage.
+ * `workerConcurrency` of 0 the process summarizes nothing but still sweeps, so retention continues without workers.
  * @returns `{ repositories, sweepExpired, close }`; `close` waits for the running jobs.
  */
 export async function startBackend({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DEFAULT_RATE_LIMITS } from './rate-limits/service.js';
 
+export const DEFAULT_PORT = 3000;
 export const DEFAULT_WORKER_CONCURRENCY = 2;
 const MIN_TOKEN_SECRET_LENGTH = 32;
 
@@ -44,7 +45,7 @@ export const apiSettingsSchema = databaseSettingsSchema
     SMTP_PASSWORD: z.string().optional(),
     MAIL_FROM: requiredSchema,
     HOST: z.string().default('127.0.0.1'),
-    PORT: portSchema.default(3000),
+    PORT: portSchema.default(DEFAULT_PORT),
     TRUST_PROXY: proxyListSchema.default(['loopback']),
     WORKER_CONCURRENCY: integerSchema.default(DEFAULT_WORKER_CONCURRENCY),
     REQUESTS_PER_IP_PER_MINUTE: integerSchema.min(1).default(DEFAULT_RATE_LIMITS.requestsPerIpPerMinute),
@@ -60,6 +61,6 @@ export function readSettings(schema, environment) {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const { data: settings, error } = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (!error) return settings;
-  const problems = error.issues.map(({ path, message }) => `${path[0]} ${message}`);
-  throw new ConfigError(`Invalid settings: ${problems.join('; ')}`);
+  const errorMessages = error.issues.map(({ path, message }) => `${path[0]} ${message}`);
+  throw new ConfigError(`Invalid settings: ${errorMessages.join('; ')}`);
 }

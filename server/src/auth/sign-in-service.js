@@ -41,7 +41,7 @@ export function createSignInService(dependencies) {
 
   async function verifyCode({ email, code }) {
     const hashes = hashCredentials(email, code);
-    // The attempt is committed before the comparison, so concurrent guesses cannot exceed the limit.
+    // The attempt is committed before the comparison, so concurrent attempts cannot exceed the limit.
     const attemptCount = await repositories.signInCodes.recordAttempt(hashes.emailHash, clock.now());
     if (attemptCount > MAX_ATTEMPTS_PER_CODE) {
       throw new ApiError('too_many_attempts', `attemptCount ${attemptCount} exceeds ${MAX_ATTEMPTS_PER_CODE}`);

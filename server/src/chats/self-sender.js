@@ -1,4 +1,4 @@
-const MAX_REMEMBERED_NAME_COUNT = 20;
+const MAX_STORED_NAME_COUNT = 20;
 
 /** Related Chats are imports of one group: they have the same title in the same Space. */
 export function areChatsRelated(firstChat, secondChat) {
@@ -6,12 +6,12 @@ export function areChatsRelated(firstChat, secondChat) {
 }
 
 /**
- * Returns `{ selfSender, isSelfSenderAnswered }` for a new Chat. The answer in a related Chat, even a skip, outranks
- * `rememberedNames`, because another member of this group can have a name that the user has elsewhere.
+ * Returns `{ selfSender, isSelfSenderAnswered }` for a new Chat. The answer in a related Chat, even a skip, takes
+ * precedence over `storedNames`, because another member of this group can have a name that the user has elsewhere.
  */
-export function inferSelfSender(senders, relatedChats, rememberedNames) {
+export function inferSelfSender(senders, relatedChats, storedNames) {
   const relatedAnswers = relatedChats.filter((chat) => chat.isSelfSenderAnswered).map((chat) => chat.selfSender);
-  const answer = [...relatedAnswers, ...rememberedNames].find((name) => name === null || senders.includes(name));
+  const answer = [...relatedAnswers, ...storedNames].find((name) => name === null || senders.includes(name));
   return { selfSender: answer ?? null, isSelfSenderAnswered: answer !== undefined };
 }
 
@@ -23,7 +23,7 @@ export function selectChatsForAnswer(chats, answeredChat, selfSender) {
 }
 
 /** Removes `previousName`, because a changed answer means that it was wrong. `name` is null for a skip. */
-export function replaceRememberedName(rememberedNames, previousName, name) {
-  const otherNames = rememberedNames.filter((candidate) => candidate !== previousName && candidate !== name);
-  return name === null ? otherNames : [name, ...otherNames].slice(0, MAX_REMEMBERED_NAME_COUNT);
+export function replaceStoredName(storedNames, previousName, name) {
+  const otherNames = storedNames.filter((candidate) => candidate !== previousName && candidate !== name);
+  return name === null ? otherNames : [name, ...otherNames].slice(0, MAX_STORED_NAME_COUNT);
 }

@@ -1,6 +1,6 @@
 import { ITEM_TYPES } from '../items/schemas.js';
 import { ApiError, requireRecord } from '../lib/api-error.js';
-import { replaceRememberedName, selectChatsForAnswer } from './self-sender.js';
+import { replaceStoredName, selectChatsForAnswer } from './self-sender.js';
 
 export async function getOwnChat(repositories, userId, chatId, now) {
   return requireRecord(await repositories.chats.findById(userId, chatId, now), 'chat', chatId);
@@ -34,7 +34,7 @@ export function createChatService({ repositories, clock }) {
       const chatIds = selectChatsForAnswer(chats, chat, selfSender).map(({ id }) => id);
       await transaction.chats.setSelfSender(userId, chatIds, selfSender);
       const user = await transaction.users.findById(userId);
-      const selfSenders = replaceRememberedName(user.selfSenders, chat.selfSender, selfSender);
+      const selfSenders = replaceStoredName(user.selfSenders, chat.selfSender, selfSender);
       await transaction.users.update(userId, { selfSenders });
       return toChatResponse({ ...chat, selfSender, isSelfSenderAnswered: true });
     });

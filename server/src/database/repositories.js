@@ -1,5 +1,7 @@
-import { createSessionRepository, createSignInCodeRepository } from '../auth/repository.js';
-import { createChatRepository, createTranscriptRepository } from '../chats/repository.js';
+import { createSessionRepository } from '../auth/session-repository.js';
+import { createSignInCodeRepository } from '../auth/sign-in-code-repository.js';
+import { createChatRepository } from '../chats/repository.js';
+import { createTranscriptRepository } from '../chats/transcript-repository.js';
 import { createItemRepository } from '../items/repository.js';
 import { createJobRepository } from '../jobs/repository.js';
 import { createRateLimitCounterRepository } from '../rate-limits/repository.js';

@@ -11,8 +11,8 @@ function findStartOffset(text, highlights) {
   const { startOffset } = highlights[0];
   const { endOffset } = highlights.at(-1);
   if (endOffset < MAX_EXCERPT_LENGTH) return 0;
-  const spareLength = MAX_EXCERPT_LENGTH - (endOffset - startOffset) - 2 * ELLIPSIS.length;
-  const contextOffset = startOffset - Math.max(0, Math.min(spareLength, MAX_LEADING_CONTEXT_LENGTH, startOffset));
+  const remainingLength = MAX_EXCERPT_LENGTH - (endOffset - startOffset) - 2 * ELLIPSIS.length;
+  const contextOffset = startOffset - Math.max(0, Math.min(remainingLength, MAX_LEADING_CONTEXT_LENGTH, startOffset));
   const wordOffset = text.slice(contextOffset, startOffset).search(WORD_START);
   return wordOffset === -1 ? startOffset : contextOffset + wordOffset;
 }

@@ -8,7 +8,7 @@ const EDITABLE_FIELDS_BY_TYPE = {
   todo: [...COMMON_EDITABLE_FIELDS, ...ASSIGNMENT_FIELDS, 'dueAt', 'done'],
   event: [...COMMON_EDITABLE_FIELDS, ...SCHEDULE_FIELDS, 'place'],
 };
-/** A later message about one of these outranks the user's edit. Pins, ticks, dismissals and titles always carry over. */
+/** A later message about one of these replaces the user's edit. Overrides of other fields are always inherited. */
 const SUPERSEDABLE_FIELDS = [...ASSIGNMENT_FIELDS, ...SCHEDULE_FIELDS, 'dueAt', 'place'];
 
 function filterFields(values, isKept) {

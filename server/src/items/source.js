@@ -1,16 +1,18 @@
 import { mergeRanges } from '@tachles/common';
 
-const NEIGHBOUR_COUNT = 2;
+const CONTEXT_MESSAGE_COUNT = 2;
 
 /** Returns the sorted, disjoint `{ startOffset, endOffset }` ranges that `sourceRanges` cites in one message. */
 export function getHighlights(sourceRanges, messageIndex) {
   return mergeRanges(sourceRanges.filter((range) => range.messageIndex === messageIndex));
 }
 
-/** Returns the cited messages and up to NEIGHBOUR_COUNT messages on each side of them, by index. */
+/** Returns the cited messages and up to CONTEXT_MESSAGE_COUNT messages on each side of them, by index. */
 export function selectSourceMessages(messages, sourceRefs, sourceRanges) {
   const selectedMessages = new Set(
-    sourceRefs.flatMap((index) => messages.slice(Math.max(0, index - NEIGHBOUR_COUNT), index + NEIGHBOUR_COUNT + 1)),
+    sourceRefs.flatMap((index) =>
+      messages.slice(Math.max(0, index - CONTEXT_MESSAGE_COUNT), index + CONTEXT_MESSAGE_COUNT + 1),
+    ),
   );
   return [...selectedMessages].map((message) => ({
     ...message,

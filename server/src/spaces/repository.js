@@ -1,6 +1,10 @@
+import { insertRecords } from '../database/rows.js';
+
+const COLUMNS = 'id, user_id, name, normalized_name, emoji, created_at, updated_at';
+
 /** $1 is the user id and $2 the current time. */
 const SELECT_USER_SPACES = `
-  select spaces.*,
+  select ${COLUMNS},
     (select count(*)::integer from chats where space_id = spaces.id and summary_expires_at > $2) as chat_count
   from spaces where user_id = $1`;
 
@@ -14,12 +18,8 @@ export function createSpaceRepository(database) {
       return database.queryRow(`${SELECT_USER_SPACES} and id = $3`, [userId, now, spaceId]);
     },
 
-    insert({ id, userId, name, normalizedName, emoji, createdAt, updatedAt }) {
-      return database.execute(
-        `insert into spaces (id, user_id, name, normalized_name, emoji, created_at, updated_at)
-         values ($1, $2, $3, $4, $5, $6, $7)`,
-        [id, userId, name, normalizedName, emoji, createdAt, updatedAt],
-      );
+    insert(space) {
+      return insertRecords(database, 'spaces', COLUMNS, [space]);
     },
 
     update({ id, userId, name, normalizedName, emoji, updatedAt }) {

@@ -3,7 +3,7 @@ import { requireRecord } from '../lib/api-error.js';
 
 const DEFAULT_PROFILE = { displayName: '', locale: 'system', theme: 'system', selfSenders: [] };
 
-async function eraseUserData(transaction, userId) {
+async function deleteUserRecords(transaction, userId) {
   await transaction.sessions.deleteByUser(userId);
   await transaction.jobs.deleteByChats(await transaction.chats.deleteByUser(userId));
   await transaction.spaces.deleteByUser(userId);
@@ -25,12 +25,12 @@ export function createUserService({ repositories, clock }) {
     },
 
     deleteUserData(userId) {
-      return repositories.runUserTransaction(userId, (transaction) => eraseUserData(transaction, userId));
+      return repositories.runUserTransaction(userId, (transaction) => deleteUserRecords(transaction, userId));
     },
 
     requestAccountDeletion(userId) {
       return repositories.runUserTransaction(userId, async (transaction) => {
-        await eraseUserData(transaction, userId);
+        await deleteUserRecords(transaction, userId);
         await transaction.users.update(userId, { deletionRequestedAt: clock.now() });
       });
     },

@@ -42,7 +42,7 @@ describe('signals', { concurrency: true }, () => {
     assert.equal(getBody(await client.get(`/chats/${chatId}`)).status, 'done');
   });
 
-  test('an API process answers an upload in flight after SIGTERM, and closes its keep-alive connection', async (context) => {
+  test('an API process completes an upload in flight after SIGTERM, and closes its keep-alive connection', async (context) => {
     const api = await (await useDeployment(context)).startApi();
     const upload = await startPartialUpload(api, await signIn(api));
 

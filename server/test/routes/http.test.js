@@ -16,7 +16,7 @@ describeEachBackend('HTTP', (fixture) => {
     assert.equal(headers.get('cache-control'), 'no-store');
   });
 
-  test('answers an unknown route with not_found', async () => {
+  test('responds to an unknown route with not_found', async () => {
     assertError(await fixture.client.get('/unknown'), 404, 'not_found');
   });
 

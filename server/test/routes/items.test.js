@@ -90,7 +90,7 @@ describeEachBackend('items', (fixture) => {
     });
   }
 
-  test('returns the cited messages with two neighbours on each side', async () => {
+  test('returns the cited messages with two context messages on each side', async () => {
     const item = await importItem(
       { ...TODO, sourceRefs: [1, 2, 10] },
       { messages: buildMessages(Array(12).fill('Hi')) },

@@ -64,7 +64,7 @@ describeEachBackend('edits and re-import', (fixture) => {
     assertProperties((await listCurrentItems())[0], { startAt: '2030-05-04', place: 'Gym' });
   });
 
-  test('an edit of the new version survives the next import', async () => {
+  test('an edit of the new version persists after the next import', async () => {
     await importAndEdit(PARTY, { startAt: '2030-05-02' });
     const newerItem = await importItem(LONG_EXPORT.slice(0, 4), MOVED_PARTY);
     await updateItem(fixture.client, newerItem, { startAt: '2030-05-05' });

@@ -113,7 +113,7 @@ describeEachBackend('re-import', (fixture) => {
     assert.deepEqual(getTitles(await listCurrentItems()), ['Bring cups', 'Party']);
   });
 
-  test("carries over the user's changes without marking the item changed", async () => {
+  test("inherits the user's changes without marking the item changed", async () => {
     const changes = { pinned: true, done: true, dismissed: true, title: 'Bring mugs', assignee: 'Noa' };
     await updateItem(fixture.client, (await importExport(SHORT_EXPORT, [CUPS])).items[0], changes);
 
@@ -122,7 +122,7 @@ describeEachBackend('re-import', (fixture) => {
     assertProperties(items[0], { ...changes, change: null });
   });
 
-  test('finds a carried-over title', async () => {
+  test('finds an inherited title', async () => {
     await updateItem(fixture.client, (await importExport(SHORT_EXPORT, [CUPS])).items[0], { title: 'Bring mugs' });
 
     await importExport(LONG_EXPORT, [CUPS]);

@@ -62,7 +62,7 @@ describeEachBackend('selfSender', (fixture) => {
     assertProperties(await reloadChat(firstChat), ANSWERED_AS_NOA);
   });
 
-  test('forgets a name that the user replaced', async () => {
+  test('does not apply a name that the user replaced', async () => {
     const chat = await importChat(fixture.client);
     await setSelfSender(chat, 'Tom');
     await setSelfSender(chat, 'Noa');

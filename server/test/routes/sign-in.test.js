@@ -95,7 +95,7 @@ function defineTests(fixture) {
     assert.deepEqual(countStatuses(responses), { 200: 1, 400: 3 });
   });
 
-  test('admits five of many concurrent guesses, and then refuses the right code', async () => {
+  test('allows five of many concurrent attempts, and then refuses the right code', async () => {
     const { email, code } = await startSignIn();
 
     const responses = await Promise.all(Array.from({ length: 30 }, () => verifyCode(email, WRONG_CODE)));

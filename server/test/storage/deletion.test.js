@@ -71,7 +71,7 @@ describe('deletion', () => {
     assert.deepEqual(await findTables(fixture.client.session.user.id), ['users']);
   });
 
-  test('erases the account and its address at the sweep after a deletion request', async () => {
+  test('deletes the account and its address at the sweep after a deletion request', async () => {
     const { id, email } = fixture.client.session.user;
     await importChat(fixture.client);
 

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import { runMaintenanceStatement, terminateConnections } from '../../dev/databases.js';
 import { waitUntil } from '../../dev/wait-until.js';
-import { runWithClient } from '../../src/database/migrations.js';
+import { runWithClient } from '../../src/database/client.js';
 
 const LOCK_HOLDER_NAME = 'table-lock';
 const TERMINATION_TIMEOUT_MS = 5000;

@@ -7,7 +7,7 @@ import { spawnCommand, spawnScript } from './processes.js';
 
 export const LISTENING_URL = /listening at (http:\/\/[\d.]+:\d+)/;
 export const WORKER_STARTED = /worker started/;
-const UNREACHABLE_RATE_LIMIT = '1000000000';
+const UNLIMITED_RATE = '1000000000';
 
 /** Provides a temporary database and SMTP server, on which `startApi` and `startWorker` run the production entry points. */
 export async function createDeployment() {
@@ -24,8 +24,8 @@ export async function createDeployment() {
     MAIL_FROM: 'no-reply@example.com',
     NODE_EXTRA_CA_CERTS: certificatePath,
     PORT: '0',
-    REQUESTS_PER_IP_PER_MINUTE: UNREACHABLE_RATE_LIMIT,
-    CODES_PER_IP_PER_HOUR: UNREACHABLE_RATE_LIMIT,
+    REQUESTS_PER_IP_PER_MINUTE: UNLIMITED_RATE,
+    CODES_PER_IP_PER_HOUR: UNLIMITED_RATE,
   };
   const children = [];
 

@@ -64,14 +64,14 @@ export function describeEachBackend(suiteName, defineTests, serverOptions) {
 
 /** Blocks the fixture's summarizer. `started` resolves when a job reaches it, and `release()` lets the job finish. */
 export function blockSummarizer(fixture) {
-  const gate = {};
-  const released = new Promise((resolve) => (gate.release = resolve));
-  gate.started = new Promise((resolve) => {
+  const barrier = {};
+  const released = new Promise((resolve) => (barrier.release = resolve));
+  barrier.started = new Promise((resolve) => {
     fixture.summarize = async (messages) => {
       resolve();
       await released;
       return summarizeFake(messages);
     };
   });
-  return gate;
+  return barrier;
 }
