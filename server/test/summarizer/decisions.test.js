@@ -119,7 +119,7 @@ describe('a poll', () => {
 
     assert.deepEqual(
       decisions.map(({ title, poll }) => [title, poll]),
-      [['Going with the hamper', null]],
+      [['Teacher gift: The hamper', null]],
     );
   });
 
@@ -142,7 +142,7 @@ describe('a reversal', () => {
 
     assert.deepEqual(
       decisions.map(({ title, sourceRefs }) => [title, sourceRefs]),
-      [['Sushi instead of pizza', [0, 1]]],
+      [['Party: Sushi instead of pizza', [0, 1]]],
     );
   });
 

@@ -139,9 +139,9 @@ describe('the title of an event', () => {
 describe('a decision in a short chat', () => {
   defineTests('decision', 'title', [
     [
-      'is not a pronoun and a verb',
+      'follows its question if it is a pronoun and a verb',
       ['Dana> Should we cancel the newsletter?', 'Tom> no I like it', 'Maya> keep it', 'Dana> ok it stays'],
-      [],
+      ['Should we cancel the newsletter? It stays'],
     ],
     [
       'omits the Hebrew "that" of a proposal',
@@ -204,7 +204,7 @@ describe('a question in a short chat', () => {
         'Maya> Do we need to book a slot?',
         "Dana> My mistake, it's Wednesday not Tuesday",
       ],
-      ['Do we need to book a slot?'],
+      ['Parents evening: Do we need to book a slot?'],
     ],
     ['can be a Hebrew noun and its predicate', ['Maya> הצהרון פתוח?'], ['הצהרון פתוח?']],
     ['is answered by an option that is a stop word', ['Maya> home or away kit?', 'Dana> away'], []],

@@ -1,14 +1,19 @@
-import { matchPhraseAt } from '../text/phrases.js';
+import { isSuggestion } from '../questions/answers.js';
+import { findPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { DAY_MS, HOUR_MS } from '../text/time.js';
+import { PREAMBLES } from '../threads/cues.js';
 import { listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
-import { STANCES } from './cues.js';
+import { ALTERNATIVE_WORDS, OPTION_QUESTIONS, STANCES } from './cues.js';
 
 const MAX_DISCUSSION_DISTANCE = 10;
 const MAX_DISCUSSION_DELAY_MS = 2 * DAY_MS;
 const MAX_REPLY_DISTANCE = 5;
 const MAX_REPLY_DELAY_MS = 6 * HOUR_MS;
 const MAX_AGREEMENT_TOKEN_COUNT = 10;
+const MAX_UNMARKED_QUESTION_TOKEN_COUNT = 10;
+const MIN_REPLY_COUNT = 2;
 const PLUS_ONE = /^\+ ?1\b|^1\+/;
+const NON_DIGITS = /\D/g;
 
 /**
  * The posts around a statement.
@@ -20,26 +25,68 @@ const PLUS_ONE = /^\+ ?1\b|^1\+/;
  * @property {import('../threads/posts.js').Post[]} replies Those of `following` by other members.
  */
 
+function matchWholeClause({ tokens }) {
+  const match = matchPhraseAt(tokens, 0, STANCES);
+  return match?.end === tokens.length ? match : null;
+}
+
 /** @returns {'agreement' | 'objection' | undefined} */
-export function getStance({ message }) {
-  if (PLUS_ONE.test(message.text)) return 'agreement';
-  const match = message.text.includes('?') ? null : matchPhraseAt(message.tokens, 0, STANCES);
-  if (match?.label !== 'assent') return match?.label;
-  return match.end === message.tokens.length ? 'agreement' : undefined;
+export function getStance({ message: { text, tokens, clauses } }) {
+  if (tokens[0]?.kind === 'number' && PLUS_ONE.test(text)) return 'agreement';
+  const match = matchPhraseAt(tokens, 0, STANCES) ?? (clauses.length === 2 ? matchWholeClause(clauses[1]) : null);
+  if (!match || text.includes('?')) return undefined;
+  if (match.label !== 'assent') return match.label;
+  return match.end === tokens.length ? 'agreement' : undefined;
 }
 
 export const isAgreement = (post) =>
   post.message.tokens.length <= MAX_AGREEMENT_TOKEN_COUNT && getStance(post) === 'agreement';
 
+export const isNumber = (token) => token.kind === 'number';
+
+/** Tells whether two tokens are one number, as "10" and "£10" are. */
+export const isSameNumber = (left, right) =>
+  isNumber(left) && isNumber(right) && left.text.replace(NON_DIGITS, '') === right.text.replace(NON_DIGITS, '');
+
+/** Tells whether an option can answer `sentence`: "Hotel or Airbnb", "What do we buy?". */
+export function asksForOption({ isQuestion, tokens }) {
+  if (!isQuestion && tokens.length > MAX_UNMARKED_QUESTION_TOKEN_COUNT) return false;
+  if (matchPhraseAt(tokens, skipPhrases(tokens, 0, PREAMBLES), OPTION_QUESTIONS)) return true;
+  const match = findPhrase(tokens, ALTERNATIVE_WORDS, 1);
+  return match?.label === 'conjunction' && match.end < tokens.length;
+}
+
+/** Returns the set of posts in which a member who asked for an option writes again after several replies. */
+export function collectAskerReturns(posts) {
+  const returns = new Set();
+  posts.forEach(({ message }, index) => {
+    if (!message.sentences.some(asksForOption)) return;
+    const following = listFollowingPosts(posts[index], posts, MAX_DISCUSSION_DISTANCE, MAX_DISCUSSION_DELAY_MS);
+    returns.add(following.slice(MIN_REPLY_COUNT).find((next) => next.message.sender === message.sender));
+  });
+  return returns;
+}
+
+/** Tells whether `post` repeats a term or a number of the posts just before it, as any summing-up does. */
+export function repeatsDiscussion(post, posts) {
+  const { terms, tokens } = post.message;
+  const number = tokens.find(isNumber);
+  if (terms.length === 0 && !number) return false;
+  const isRepeated = (term) => terms.includes(term);
+  return listPrecedingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DISCUSSION_DELAY_MS).some(
+    ({ message }) =>
+      message.terms.some(isRepeated) || (number && message.tokens.some((token) => isSameNumber(token, number))),
+  );
+}
+
 /** @returns {Discussion} */
-export function findDiscussion({ index, sender }, { posts }) {
-  const post = posts[index];
+export function findDiscussion(post, posts) {
   const preceding = listPrecedingPosts(post, posts, MAX_DISCUSSION_DISTANCE, MAX_DISCUSSION_DELAY_MS);
   const nextPosts = listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
   const isInThread = (other) => other.thread === post.thread;
-  // A question on another subject takes over the "yes" that follows it.
-  const endIndex = nextPosts.findIndex((next) => !isInThread(next) && next.message.text.includes('?'));
+  // A question on another subject, or another suggestion, takes over the "yes" that follows it.
+  const endIndex = nextPosts.findIndex((next) => next.hasQuestion && (!isInThread(next) || isSuggestion(next)));
   const following = endIndex === -1 ? nextPosts : nextPosts.slice(0, endIndex);
-  const replies = following.filter((next) => next.message.sender !== sender);
+  const replies = following.filter((next) => next.message.sender !== post.message.sender);
   return { post, preceding, precedingInThread: preceding.filter(isInThread), following, replies };
 }

@@ -1,95 +1,155 @@
+import { isSuggestion } from '../questions/answers.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { collectTerms } from '../text/spans.js';
+import { HOUR_MS } from '../text/time.js';
 import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
-import { measureLength } from '../threads/passages.js';
 import { isNoun } from '../threads/keywords.js';
-import { isCitedByEvent } from '../threads/posts.js';
+import { measureLength } from '../threads/passages.js';
+import { getDelayMs, isCitedByEvent } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
 import { statesAmount } from './content.js';
-import { ALTERNATIVE_WORDS, OWN_VERDICTS } from './cues.js';
-import { getStance, isAgreement } from './discussion.js';
-import { getForm, listAnnouncingCues } from './statements.js';
+import { ALTERNATIVE_WORDS, NEGATIONS, OWN_VERDICTS } from './cues.js';
+import { getStance, isAgreement, isNumber, isSameNumber } from './discussion.js';
+import { listAnnouncingCues } from './statements.js';
 
 const EXPLICIT_FORMS = ['verdict', 'choice', 'ruling'];
 const MAX_SENDER_COUNT = 3;
 const MIN_SUPPORTER_COUNT = 2;
-const NEAR_POST_COUNT = 5;
+const NEAR_POST_COUNT = 6;
+const MAX_NEAR_DELAY_MS = 18 * HOUR_MS;
 const REACTION_COUNT = 2;
+const MAX_VOTE_TOKEN_COUNT = 5;
 
 function countSenders(posts) {
+  if (posts.length <= 1) return posts.length;
   return Math.min(new Set(posts.map((post) => post.message.sender)).size, MAX_SENDER_COUNT);
 }
 
+const hasProposal = ({ message }, statementsByIndex) =>
+  statementsByIndex[message.index].some(({ cues }) => cues.has('proposal'));
+const isOwnVerdict = (sentence) => matchPhraseAt(removePreamble(sentence), 0, OWN_VERDICTS) !== null;
+const hasLaughter = (post) => hasPhrase(post.message.tokens, LAUGHTER);
+
 /** Returns the features of the wording of `statement`, whose content has `keywords`. */
-export function describeWording(statement, keywords) {
-  const { sentence, cues, content } = statement;
-  const form = getForm(statement);
-  const announcingCueCount = listAnnouncingCues(statement).length;
+export function describeWording(statement, keywords, post) {
+  const { sentence, cues, content, conclusion } = statement;
+  const announcingCues = listAnnouncingCues(statement);
+  const form = announcingCues[0] ?? (cues.has('proposal') ? 'proposal' : 'conclusion');
   return {
     form,
-    isAnnouncement: announcingCueCount > 0,
-    hasSeveralCues: announcingCueCount > 1,
-    isConclusion: statement.isConclusion,
+    isAnnouncement: announcingCues.length > 0,
+    hasSeveralCues: announcingCues.length > 1,
+    isConclusion: conclusion !== null,
+    conclusion,
     isQuestion: sentence.isQuestion && form !== 'proposal',
     hasDoubt: cues.has('doubt'),
-    isPersonal: cues.has('personal') || matchPhraseAt(removePreamble(sentence), 0, OWN_VERDICTS) !== null,
+    isPersonal: cues.has('personal') || isOwnVerdict(sentence),
     hasSecondPerson: hasPhrase(content, SECOND_PERSON),
     hasContrast: cues.has('contrast') || cues.has('replacement'),
-    hasLaughter: hasPhrase(sentence.message.tokens, LAUGHTER),
+    hasLaughter: hasLaughter(post),
     messageLength: measureLength(sentence.message),
-    hasNoKeyword: keywords.length === 0,
+    hasNoKeyword: keywords.length === 0 && !statesAmount(content),
     hasNoun: keywords.some(isNoun),
-    hasDate: content.some((token) => token.date),
+    hasDate: content.some(({ date }) => date && date.kind !== 'time'),
+    isEventDate: isCitedByEvent(post) && content.some((token) => token.date),
   };
 }
 
-/** Returns the features that show a choice being weighed before `statement`, or accepted after it. */
-export function describeDiscussion(statement, keywords, discussion, statementsByIndex) {
-  const { preceding, precedingInThread, following, replies } = discussion;
-  const repeatsContent = (post) =>
-    keywords.some((keyword) => keyword.kind !== 'name' && post.keywords.includes(keyword));
-  const offersChoice = (post) =>
-    post.message.kind === 'poll' ||
-    statementsByIndex[post.message.index].some(({ cues }) => cues.has('proposal')) ||
-    hasPhrase(post.message.tokens, ALTERNATIVE_WORDS);
-  const closesDiscussion = (post) => statementsByIndex[post.message.index].some(({ content }) => content.length === 0);
-  const isProposal = getForm(statement) === 'proposal';
-  const supportCount = countSenders(replies.filter(isAgreement));
-  const isOpposed = replies.some((reply) => getStance(reply) === 'objection');
+/** Returns the features that show a choice being weighed before `statement`. */
+export function describeDeliberation({ content, cues }, keywords, discussion, statementsByIndex) {
+  const { post, preceding, precedingInThread } = discussion;
+  const number = content.find(isNumber);
+  const terms = collectTerms(content);
+  const isOption = (token) => (token.term ? terms.includes(token.term) : number && isSameNumber(token, number));
+  const isRepeated = (keyword) => keyword.kind !== 'name' && keywords.includes(keyword);
+  const namesOption = ({ tokens, terms }) =>
+    tokens.length <= MAX_VOTE_TOKEN_COUNT && tokens.filter(isOption).length >= Math.max(terms.length - 1, 1);
+  const isVote = (earlier) =>
+    earlier.message.sender !== post.message.sender &&
+    earlier.message.clauses.some(namesOption) &&
+    (!earlier.hasQuestion || isSuggestion(earlier));
+  const offersChoice = (earlier) =>
+    earlier.message.kind === 'poll' ||
+    hasProposal(earlier, statementsByIndex) ||
+    hasPhrase(earlier.message.tokens, ALTERNATIVE_WORDS);
+  const isRestrictive = cues.has('contrast') || hasPhrase(content, NEGATIONS);
+  const isSupport = (earlier) => isAgreement(earlier) || (isRestrictive && getStance(earlier) === 'objection');
+  const echoes = preceding.filter((earlier) => earlier.keywords.some(isRepeated));
+  const near = preceding.slice(-NEAR_POST_COUNT).filter((earlier) => getDelayMs(earlier, post) <= MAX_NEAR_DELAY_MS);
   return {
-    echoCount: countSenders(preceding.filter(repeatsContent)),
-    repeatsOfferedChoice: preceding.some((post) => repeatsContent(post) && offersChoice(post)),
+    echoCount: countSenders(echoes),
+    voteCount: countSenders(near.filter(isVote)),
+    priorSupportCount: countSenders(near.filter(isSupport)),
+    repeatsOfferedChoice: echoes.some(offersChoice),
     followsOfferedChoice: precedingInThread.some(offersChoice),
-    priorSupportCount: countSenders(precedingInThread.slice(-NEAR_POST_COUNT).filter(isAgreement)),
+    followsOwnQuestion: near
+      .slice(0, -MIN_SUPPORTER_COUNT)
+      .some(
+        (earlier) => earlier.message.sender === post.message.sender && (earlier.hasQuestion || offersChoice(earlier)),
+      ),
+  };
+}
+
+/** Returns the features that show how the members took a statement of `form`. */
+export function describeReception(form, keywords, { following, replies }, statementsByIndex) {
+  const closesDiscussion = (post) => statementsByIndex[post.message.index].some(({ content }) => content.length === 0);
+  const isCounterProposal = (post) =>
+    hasProposal(post, statementsByIndex) && !keywords.some((keyword) => post.keywords.includes(keyword));
+  const supportCount = countSenders(replies.filter((reply) => isAgreement(reply) && !isCounterProposal(reply)));
+  const isOpposed = replies.some((reply) => getStance(reply) === 'objection');
+  const isAccepted = form === 'proposal' && !isOpposed && supportCount > 0;
+  return {
     supportCount,
     isOpposed,
-    isLaughedAt: replies.slice(0, REACTION_COUNT).some((reply) => hasPhrase(reply.message.tokens, LAUGHTER)),
-    isSupportedProposal: isProposal && !isOpposed && supportCount >= MIN_SUPPORTER_COUNT,
-    isClosedProposal: isProposal && !isOpposed && supportCount > 0 && following.some(closesDiscussion),
+    isLaughedAt: replies.slice(0, REACTION_COUNT).some(hasLaughter),
+    isSupportedProposal: isAccepted && supportCount >= MIN_SUPPORTER_COUNT,
+    isClosedProposal: isAccepted && following.some(closesDiscussion),
   };
 }
 
-/** Tells the plain cases, which need no discussion around them: "We decided…", or a proposal that several accept. */
-export function isExplicitDecision({ wording, discussion }) {
+/** Matches "I decided to cut my hair", which nobody discussed. */
+export function isPrivateDecision({ sentence }, { deliberation }) {
+  return deliberation.echoCount === 0 && !deliberation.followsOfferedChoice && isOwnVerdict(sentence);
+}
+
+/** Matches a summing-up that repeats the option which several members named or accepted. */
+function concludesVote({ wording, deliberation }) {
+  const { voteCount, priorSupportCount, repeatsOfferedChoice, followsOwnQuestion } = deliberation;
+  if (wording.hasDate || wording.isEventDate || !(wording.isConclusion || wording.isAnnouncement)) return false;
+  const namesOption =
+    voteCount > 0 ? followsOwnQuestion || repeatsOfferedChoice : followsOwnQuestion && repeatsOfferedChoice;
+  return namesOption && voteCount + priorSupportCount >= MIN_SUPPORTER_COUNT;
+}
+
+/** Tells the plain cases, which need no model: "We decided…", a proposal that several accept, or a vote's result. */
+export function isExplicitDecision(features) {
+  const { wording, reception } = features;
   const { form, isQuestion, hasDoubt, isPersonal, hasLaughter, hasNoKeyword, hasDate } = wording;
-  if (hasLaughter || discussion.isLaughedAt || hasNoKeyword) return false;
+  if (hasLaughter || reception.isLaughedAt) return false;
+  if (hasNoKeyword) return !isQuestion && !hasDoubt && concludesVote(features);
   // An accepted proposal with a date is an event.
-  if (discussion.isSupportedProposal || discussion.isClosedProposal) return !hasDate;
-  return EXPLICIT_FORMS.includes(form) && !isQuestion && !hasDoubt && !isPersonal;
+  if (reception.isSupportedProposal || reception.isClosedProposal) return !hasDate && !wording.isEventDate;
+  return (
+    !isQuestion &&
+    !hasDoubt &&
+    !isPersonal &&
+    (EXPLICIT_FORMS.includes(form) || wording.hasSeveralCues || concludesVote(features))
+  );
 }
 
 /** Matches what suffices in a short chat: a proposal that one member accepts, a rule, or a summing-up of the replies. */
-export function isLikelyDecision({ wording, discussion }, { content }, post) {
+export function isLikelyDecision({ wording, deliberation, reception }) {
   const { form, isQuestion, isConclusion, hasDoubt, isPersonal, hasLaughter, hasNoKeyword, hasDate } = wording;
-  const { isLaughedAt, isOpposed, supportCount, priorSupportCount, echoCount, followsOfferedChoice } = discussion;
-  if (hasLaughter || isLaughedAt || isQuestion || hasDoubt || isOpposed || isCitedByEvent(post)) return false;
-  if (hasNoKeyword && !statesAmount(content)) return false;
-  const followsDiscussion = priorSupportCount > 0 || followsOfferedChoice;
-  if (form === 'proposal') return !hasDate && (supportCount > 0 || (isConclusion && !post.hasQuestion));
+  const { priorSupportCount, echoCount, voteCount, followsOfferedChoice, followsOwnQuestion } = deliberation;
+  const { isLaughedAt, isOpposed, supportCount } = reception;
+  if (hasLaughter || isLaughedAt || isQuestion || hasDoubt || isOpposed) return false;
+  if (form === 'rule') return !isPersonal && !hasNoKeyword;
+  if (wording.isEventDate || (hasNoKeyword && voteCount === 0)) return false;
+  const followsDiscussion = priorSupportCount > 0 || followsOfferedChoice || followsOwnQuestion;
+  const isEchoed = echoCount + voteCount > 0;
+  if (form === 'proposal') return !hasDate && (supportCount > 0 || (isConclusion && followsDiscussion));
   if (isPersonal) return false;
-  if (form === 'rule') return true;
-  // "It stays" says nothing outside the chat.
-  if (hasDate || (form === 'outcome' && content.filter((token) => token.term).length <= 1)) return false;
-  return form === 'conclusion'
-    ? followsDiscussion && (echoCount > 0 || hasNoKeyword)
-    : followsDiscussion || echoCount > 0;
+  if (wording.hasSeveralCues) return true;
+  if (hasDate) return false;
+  return form === 'conclusion' ? followsDiscussion && isEchoed : followsDiscussion || isEchoed;
 }

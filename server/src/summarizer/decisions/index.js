@@ -1,50 +1,68 @@
 import { buildItem } from '../text/build-item.js';
-import { flatMapArray, mapArray } from '../text/collections.js';
-import { matchPhraseAt } from '../text/phrases.js';
+import { mapArray } from '../text/collections.js';
+import { hasPhrase } from '../text/phrases.js';
 import { isShortChat } from '../threads/posts.js';
-import { capitalize } from '../threads/wording.js';
-import { statesAmount } from './content.js';
-import { SUBSTITUTION_ENDINGS } from './cues.js';
-import { findDiscussion, isAgreement } from './discussion.js';
-import { describeDiscussion, describeWording, isExplicitDecision, isLikelyDecision } from './features.js';
+import { opensWithSpeaker } from './content.js';
+import { OBJECT_PRONOUNS } from './cues.js';
+import { collectAskerReturns, findDiscussion, isAgreement } from './discussion.js';
+import {
+  describeDeliberation,
+  describeReception,
+  describeWording,
+  isExplicitDecision,
+  isLikelyDecision,
+  isPrivateDecision,
+} from './features.js';
 import { mergeDecisions } from './merge.js';
-import { readPollDecision } from './polls.js';
+import { readPollDecision, writePollDecision } from './polls.js';
 import { listStatements } from './statements.js';
+import { findSubject } from './subject.js';
 import { writeDecision } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
 
-/** @returns {import('./merge.js').Decision | null} */
-function readStatementDecision(statement, conversation, statementsByIndex) {
-  const { sentence, content, cues } = statement;
-  const keywords = conversation.listKeywords(content);
-  // Without a cue, a keyword or an amount, "ok, see you at 5" is only an acknowledgement.
-  if (content.length === 0 || (keywords.length === 0 && cues.size === 0 && !statesAmount(content))) return null;
-  const discussion = findDiscussion(sentence.message, conversation);
-  const wording = describeWording(statement, keywords);
-  const features = { wording, discussion: describeDiscussion(statement, keywords, discussion, statementsByIndex) };
-  const score = conversation.model.score('decision', statement, features);
-  const isDecision =
-    score >= MIN_DECISION_SCORE ||
-    isExplicitDecision(features) ||
-    (isShortChat(conversation.posts) && isLikelyDecision(features, statement, discussion.post));
-  const mayOverride = cues.has('reversal') || (cues.has('replacement') && cues.has('outcome') && !sentence.isQuestion);
-  if (!isDecision && (!mayOverride || cues.has('personal'))) return null;
+/** Tells whether a statement that is no decision on its own can still replace an earlier one. */
+function mayOverride({ cues, sentence }) {
+  if (cues.has('personal') || sentence.isQuestion) return false;
+  return cues.has('reversal') || (cues.has('replacement') && cues.has('outcome'));
+}
 
-  const { form, hasSeveralCues } = wording;
-  const { title, detail } = writeDecision(statement, keywords, discussion, conversation);
+/** @returns {import('./merge.js').Decision | null} */
+function readStatementDecision(statement, post, conversation, statementsByIndex) {
+  const { posts, model } = conversation;
+  const { sentence, content, cues } = statement;
+  // "Ok I'll do the cups" is a to-do.
+  if (content.length === 0 || opensWithSpeaker(content)) return null;
+  const keywords = conversation.listKeywords(content);
+  const discussion = findDiscussion(post, posts);
+  const wording = describeWording(statement, keywords, post);
+  const { form, hasSeveralCues, hasNoKeyword } = wording;
+  // "So Friday at 4 in the park" belongs to an event.
+  if (form === 'conclusion' && wording.isEventDate) return null;
+  const features = {
+    banterLevel: conversation.banterLevel,
+    wording,
+    deliberation: describeDeliberation(statement, keywords, discussion, statementsByIndex),
+    reception: describeReception(form, keywords, discussion, statementsByIndex),
+  };
+  if (isPrivateDecision(statement, features)) return null;
+  const isDecision =
+    model.score('decision', statement, features) >= MIN_DECISION_SCORE ||
+    isExplicitDecision(features) ||
+    (isShortChat(posts) && isLikelyDecision(features));
+  if (!isDecision && !mayOverride(statement)) return null;
+
+  const hasPronoun = keywords.length <= 1 && hasPhrase(content, OBJECT_PRONOUNS);
+  const subject = findSubject(sentence, content, discussion, conversation);
   const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
   return {
     form,
-    message: sentence.message,
-    title,
-    detail,
+    discussion,
+    statement,
     keywords,
+    subject,
     sources: agreement ? [sentence, agreement.message] : [sentence],
-    poll: null,
-    amountUnit: keywords.length === 0 && statesAmount(content) ? content.findLast((token) => token.term).term : null,
-    isTentative: !isDecision || (form === 'reversal' && !hasSeveralCues),
-    replacesPrevious: content.length > 1 && matchPhraseAt(content, content.length - 1, SUBSTITUTION_ENDINGS) !== null,
+    isTentative: !isDecision || (form === 'reversal' && !hasSeveralCues) || ((hasNoKeyword || hasPronoun) && !subject),
     change: ['reversal', 'replacement'].find((label) => cues.has(label)),
   };
 }
@@ -54,15 +72,17 @@ function readStatementDecision(statement, conversation, statementsByIndex) {
  * @param {import('../threads/index.js').Conversation} conversation
  */
 export function extractDecisions(conversation) {
-  const { messages } = conversation.chat;
-  const statementsByIndex = mapArray(messages, listStatements);
-  const readDecision = (statement) => readStatementDecision(statement, conversation, statementsByIndex);
-  const candidates = flatMapArray(messages, (message) =>
-    message.kind === 'poll'
-      ? [readPollDecision(message, conversation)]
-      : mapArray(statementsByIndex[message.index], readDecision),
-  );
-  return mergeDecisions(candidates.filter(Boolean), conversation).map(({ title, detail, sources, poll }) =>
-    buildItem({ type: 'decision', title: capitalize(title), detail, sources, poll }),
-  );
+  const { posts } = conversation;
+  const askerReturns = collectAskerReturns(posts);
+  const statementsByIndex = mapArray(posts, (post) => listStatements(post, conversation, askerReturns.has(post)));
+  const candidates = [];
+  posts.forEach((post, index) => {
+    if (post.message.kind === 'poll') candidates.push(readPollDecision(post, conversation));
+    for (const statement of statementsByIndex[index])
+      candidates.push(readStatementDecision(statement, post, conversation, statementsByIndex));
+  });
+  return mergeDecisions(candidates.filter(Boolean)).map((decision) => {
+    const fields = decision.statement ? writeDecision(decision, conversation) : writePollDecision(decision);
+    return buildItem({ type: 'decision', poll: null, ...fields });
+  });
 }

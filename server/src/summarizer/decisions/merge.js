@@ -1,10 +1,18 @@
+import { collectLabels } from '../text/cue-tables.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { isNoun } from '../threads/keywords.js';
+import { getDelayMs } from '../threads/posts.js';
+import { statesAmount } from './content.js';
+import { ALL_CUES, NEGATIONS, SUBSTITUTION_ENDINGS } from './cues.js';
+import { findStatedSubject, hasPredicate } from './subject.js';
 
+const WEAK_FORMS = ['conclusion', 'rule'];
 const MAX_CONFIRMATION_DELAY_MS = 5 * DAY_MS;
 const MAX_CONFIRMATION_DISTANCE = 60;
 const MAX_RECENT_DISTANCE = 10;
 const MAX_ADJACENT_DISTANCE = 15;
+const MAX_OBSTACLE_DISTANCE = 4;
 const MAX_LOOKBACK_DECISION_COUNT = 20;
 const MAX_SOURCE_COUNT = 6;
 const MIN_SHARED_KEYWORD_SHARE = 0.5;
@@ -12,79 +20,128 @@ const MIN_SHARED_KEYWORD_SHARE = 0.5;
 /**
  * @typedef {object} Decision
  * @property {string} form 'poll', 'proposal', 'conclusion' or the cue that announced it.
- * @property {object} message The one that gives the title.
- * @property {string} title
+ * @property {import('./discussion.js').Discussion} discussion
  * @property {import('../threads/keywords.js').Keyword[]} keywords Those of what was chosen.
- * @property {string} detail
+ * @property {import('./subject.js').Subject | null} subject
  * @property {object[]} sources
- * @property {{ voteCount: number, totalVoteCount: number } | null} poll
- * @property {import('../threads/keywords.js').Keyword[]} [rejectedKeywords] Those of a poll's losing options.
  * @property {boolean} isTentative It is an item only if it merges with another decision.
- * @property {string | null} [amountUnit] The last term of a decision that is only an amount: "£5 per family".
- * @property {boolean} [replacesPrevious] Ends with one of SUBSTITUTION_ENDINGS.
- * @property {'reversal' | 'replacement'} [change] The cue that it overrides an earlier decision.
+ * @property {import('./statements.js').Statement} [statement] Absent for a poll.
+ * @property {'reversal' | 'replacement'} [change] The statement's cue that it overrides an earlier decision.
+ * @property {{ text: string, voteCount: number }[]} [options] A poll's options, the winner first.
+ * @property {string} [outcome] A poll's winner as a title has it.
+ * @property {import('../threads/keywords.js').Keyword[]} [rejectedKeywords] Those of a poll's losing options.
  */
 
+const getPost = (decision) => decision.discussion.post;
+const getDistance = (earlier, later) => getPost(later).message.index - getPost(earlier).message.index;
+const isSameThread = (earlier, later) => getPost(earlier).thread === getPost(later).thread;
+const isAmount = ({ statement }) => Boolean(statement) && statesAmount(statement.content);
 const countShared = (earlier, later) =>
   later.keywords.filter((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)).length;
-const getDistance = (earlier, later) => later.message.index - earlier.message.index;
 
-function isRestatement(earlier, later, { posts }) {
-  const distance = getDistance(earlier, later);
-  const delayMs = later.message.timeMs - earlier.message.timeMs;
-  if (distance > MAX_CONFIRMATION_DISTANCE || delayMs > MAX_CONFIRMATION_DELAY_MS) return false;
-  if (later.amountUnit && later.amountUnit === earlier.amountUnit && distance <= MAX_RECENT_DISTANCE) return true;
-
-  const isVague = !later.keywords.some(isNoun) && later.keywords.length <= 1 && later.form !== 'poll';
-  const isAdjacent =
-    distance <= MAX_ADJACENT_DISTANCE && posts[earlier.message.index].thread === posts[later.message.index].thread;
-  if (isVague && isAdjacent && earlier.form === 'poll') return true;
-  // The announcement after a poll can name its subject or any of its options.
-  if (earlier.form === 'poll' && later.form !== 'poll') {
-    return later.keywords.some((keyword) => posts[earlier.message.index].keywords.includes(keyword));
-  }
-  const minSharedCount = MIN_SHARED_KEYWORD_SHARE * Math.min(earlier.keywords.length, later.keywords.length);
-  return earlier.title === later.title || countShared(earlier, later) >= Math.max(minSharedCount, 1);
+/** Tells whether `later` sums up the discussion of the proposal `earlier`, in whatever words. */
+function concludesProposal(earlier, later) {
+  const { post, preceding } = later.discussion;
+  if (earlier.form !== 'proposal' || !later.statement?.conclusion || getPost(earlier).passage !== post.passage)
+    return false;
+  const index = preceding.indexOf(getPost(earlier));
+  return index !== -1 && !preceding.slice(index + 1).some(({ hasQuestion }) => hasQuestion);
 }
 
-function isOverridden(earlier, later, { posts }) {
-  if (!later.change || getDistance(earlier, later) === 0) return false;
-  const { keywords } = posts[later.message.index];
+function isRestatement(earlier, later) {
+  const distance = getDistance(earlier, later);
+  if (distance > MAX_CONFIRMATION_DISTANCE) return false;
+  if (getDelayMs(getPost(earlier), getPost(later)) > MAX_CONFIRMATION_DELAY_MS) return false;
+  if (earlier.form === 'poll' && later.form !== 'poll') {
+    const isVague = !later.keywords.some(isNoun) && later.keywords.length <= 1;
+    if (isVague && distance <= MAX_ADJACENT_DISTANCE && isSameThread(earlier, later)) return true;
+    // The announcement after a poll can name its subject or any of its options.
+    return later.keywords.some((keyword) => getPost(earlier).keywords.includes(keyword));
+  }
+  if (distance > 0 && distance <= MAX_RECENT_DISTANCE) {
+    if (concludesProposal(earlier, later)) return true;
+    if (isAmount(earlier) && isAmount(later) && !later.keywords.some(isNoun)) return true;
+  }
+  const minSharedCount = MIN_SHARED_KEYWORD_SHARE * Math.min(earlier.keywords.length, later.keywords.length);
+  return countShared(earlier, later) >= Math.max(minSharedCount, 1);
+}
+
+/** Matches "Luigi's is fully booked" shortly before `later`, where `earlier` chose Luigi's. */
+function followsObstacle(earlier, { discussion: { post, preceding } }) {
+  return [...preceding.slice(-MAX_OBSTACLE_DISTANCE), post].some(
+    ({ message, keywords }) =>
+      message.index > getPost(earlier).message.index &&
+      keywords.some((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)) &&
+      collectLabels(message.tokens, ALL_CUES).has('obstacle'),
+  );
+}
+
+/** Tells whether `later` names another option for the question that `earlier` answered. */
+function answersSameQuestion(earlier, later) {
+  const sentence = later.subject?.sentence;
+  return Boolean(sentence) && sentence === earlier.subject?.sentence && !hasPredicate(later.statement.content);
+}
+
+function isOverridden(earlier, later) {
+  const distance = getDistance(earlier, later);
+  if (!later.statement || distance === 0) return false;
+  const isNear = distance <= MAX_CONFIRMATION_DISTANCE;
+  if (isNear && (followsObstacle(earlier, later) || answersSameQuestion(earlier, later))) return true;
+  if (!later.change) return false;
+
+  const { keywords } = getPost(later);
+  const { content } = later.statement;
   const isExplicit = later.change === 'reversal';
-  const isRecent = getDistance(earlier, later) <= MAX_RECENT_DISTANCE;
-  if (isRecent && later.replacesPrevious && !later.isTentative) return true;
+  const isRecent = distance <= MAX_RECENT_DISTANCE;
+  const omitsOldOption = later.form === 'choice' || matchPhraseAt(content, content.length - 1, SUBSTITUTION_ENDINGS);
+  if (isRecent && omitsOldOption && !later.isTentative) return true;
   const identifiesDecision = (keyword) => isExplicit || isNoun(keyword) || (isRecent && keyword.kind !== 'verb');
   if (earlier.keywords.some((keyword) => keywords.includes(keyword) && identifiesDecision(keyword))) return true;
   const sharesSubject = earlier.keywords.some((keyword) => keywords.includes(keyword.subjects[0]));
-  return isExplicit && (sharesSubject || posts[earlier.message.index].thread === posts[later.message.index].thread);
+  return isExplicit && (sharesSubject || isSameThread(earlier, later));
 }
 
 /** A confirmation ("Vouchers win") keeps the fuller wording of the poll, unless it names a losing option. */
 function confirmsPoll(earlier, later) {
-  if (!earlier.poll || later.poll || later.change === 'reversal') return false;
-  return countShared(earlier, later) > 0
-    ? !later.change
-    : !later.keywords.some((keyword) => earlier.rejectedKeywords.includes(keyword));
+  if (!earlier.options || later.options) return false;
+  if (countShared(earlier, later) > 0) return !later.change;
+  return !isOverridden(earlier, later) && !later.keywords.some((keyword) => earlier.rejectedKeywords.includes(keyword));
+}
+
+/** "Done, fortnightly" keeps the fuller wording of "Shall we move to fortnightly meetings?". */
+function abbreviatesStatement(earlier, later) {
+  if (!earlier.statement || !later.statement || later.change || isAmount(later)) return false;
+  const [wasNegative, isNegative] = [earlier, later].map(({ statement }) => hasPhrase(statement.content, NEGATIONS));
+  return (
+    wasNegative === isNegative &&
+    later.statement.content.length <= earlier.statement.content.length &&
+    later.keywords.every((keyword) => earlier.keywords.includes(keyword))
+  );
 }
 
 function combineDecisions(earlier, later) {
-  const sources = [...earlier.sources.slice(-MAX_SOURCE_COUNT), ...later.sources];
-  return confirmsPoll(earlier, later)
-    ? { ...earlier, form: later.form, sources, isTentative: false }
-    : { ...later, sources, isTentative: earlier.isTentative && later.isTentative };
+  // Once a proposal is confirmed, the reply that accepted it adds nothing.
+  const earlierSources = earlier.form === 'proposal' ? [earlier.statement.sentence] : earlier.sources;
+  const sources = [...earlierSources.slice(-MAX_SOURCE_COUNT), ...later.sources];
+  if (confirmsPoll(earlier, later) || abbreviatesStatement(earlier, later))
+    return { ...earlier, form: later.form, sources, isTentative: false };
+  const isTentative = earlier.isTentative && later.isTentative;
+  const subject =
+    earlier.subject ??
+    (earlier.statement && findStatedSubject(earlier.statement, countShared(earlier, later) > 0)) ??
+    later.subject;
+  return { ...later, subject, sources, isTentative };
 }
 
 /** Merges the statements of one choice, given in chat order, into its final state. */
-export function mergeDecisions(candidates, conversation) {
+export function mergeDecisions(candidates) {
   const decisions = [];
   candidates.forEach((later, index) => {
     // "So that is £8 each" after a decision is its consequence.
-    if (later.form === 'conclusion' && candidates[index - 1]?.message === later.message) return;
+    if (WEAK_FORMS.includes(later.form) && index > 0 && getDistance(candidates[index - 1], later) === 0) return;
     const earlier = decisions
       .slice(-MAX_LOOKBACK_DECISION_COUNT)
-      .findLast(
-        (decision) => isOverridden(decision, later, conversation) || isRestatement(decision, later, conversation),
-      );
+      .findLast((decision) => isOverridden(decision, later) || isRestatement(decision, later));
     if (earlier) decisions[decisions.lastIndexOf(earlier)] = combineDecisions(earlier, later);
     else decisions.push(later);
   });

@@ -2,7 +2,10 @@ import { parsePoll } from '@tachles/common';
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { formatTokens } from '../threads/wording.js';
-import { YES_NO_OPTIONS, SURVEY_CUES } from './cues.js';
+import { SURVEY_CUES, VOTING_INSTRUCTIONS, YES_NO_OPTIONS } from './cues.js';
+import { findDiscussion } from './discussion.js';
+import { findSubject } from './subject.js';
+import { formatOutcome } from './wording.js';
 
 const MIN_VOTE_COUNT = 2;
 /** WhatsApp's own limit. */
@@ -15,13 +18,35 @@ function findTokens(message, text) {
   );
 }
 
+/** Returns `tokens` without clauses such as "(one vote per flat)", unless nothing else is left. */
+function removeInstructions(tokens, { clauses }) {
+  const instructions = clauses.filter((clause) => hasPhrase(clause.tokens, VOTING_INSTRUCTIONS));
+  const rest = tokens.filter((token) => !instructions.some((clause) => clause.tokens.includes(token)));
+  return rest.length > 0 ? rest : tokens;
+}
+
+/** Returns the poll's question as a Subject. One without a keyword, such as "Where?", gets the discussion's label. */
+function readSubject(questionTokens, isYesOrNo, winnerTokens, discussion, conversation) {
+  const { message } = discussion.post;
+  const tokens = removeInstructions(questionTokens, message);
+  const isQuestion =
+    isYesOrNo ||
+    tokens.some((token) => token.separator.includes('?')) ||
+    matchPhraseAt(tokens, 0, QUESTION_TYPES) !== null;
+  const isVague = conversation.listKeywords(tokens).every((keyword) => keyword.kind === 'verb');
+  const context = isVague ? findSubject(message, winnerTokens, discussion, conversation) : null;
+  const parts = [context?.isQuestion === false && context.text, formatTokens(tokens)].filter(Boolean);
+  return parts.length > 0 ? { text: parts.join(': '), isQuestion, sentence: null } : null;
+}
+
 /**
  * Returns the decision that a poll with a clear winner makes, or null. A poll that collects answers, such as who is
  * coming, decides nothing.
  * @returns {import('./merge.js').Decision | null}
  */
-export function readPollDecision(message, { getKeyword }) {
-  const poll = message.kind === 'poll' && parsePoll(message.text);
+export function readPollDecision(post, conversation) {
+  const { message } = post;
+  const poll = parsePoll(message.text);
   if (!poll || poll.options.length > MAX_OPTION_COUNT) return null;
   const options = poll.options.toSorted((left, right) => right.voteCount - left.voteCount);
   const [winner, runnerUp] = options;
@@ -30,19 +55,30 @@ export function readPollDecision(message, { getKeyword }) {
   const questionTokens = findTokens(message, poll.question);
   const [winnerTokens, ...loserTokens] = options.map(({ text }) => findTokens(message, `: ${text} (`));
   const isYesOrNo = matchPhraseAt(winnerTokens, 0, YES_NO_OPTIONS)?.end === winnerTokens.length;
-  const isQuestion =
-    isYesOrNo || poll.question.includes('?') || matchPhraseAt(questionTokens, 0, QUESTION_TYPES) !== null;
-  const outcome = formatTokens(winnerTokens) || winner.text;
-  const subject = formatTokens(questionTokens);
+  const keywords = conversation.listKeywords(isYesOrNo ? questionTokens : winnerTokens);
+  const discussion = findDiscussion(post, conversation.posts);
   return {
     form: 'poll',
-    message,
-    title: subject ? `${subject}${isQuestion ? '?' : ':'} ${outcome}` : outcome,
-    detail: options.map((option) => `${option.text} (${option.voteCount})`).join(' · '),
-    keywords: (isYesOrNo ? questionTokens : winnerTokens).map(getKeyword).filter(Boolean),
-    rejectedKeywords: loserTokens.flat().map(getKeyword).filter(Boolean),
+    discussion,
+    options,
+    keywords,
+    rejectedKeywords: conversation.listKeywords(loserTokens.flat()),
+    subject: readSubject(questionTokens, isYesOrNo, winnerTokens, discussion, conversation),
+    outcome: formatTokens(winnerTokens) || winner.text,
     sources: [message],
-    poll: { voteCount: winner.voteCount, totalVoteCount: options.reduce((sum, option) => sum + option.voteCount, 0) },
     isTentative: hasPhrase(questionTokens, SURVEY_CUES),
+  };
+}
+
+/** Returns the `title`, `detail`, `sources` and `poll` of a decision that a poll made. */
+export function writePollDecision({ subject, outcome, options, sources }) {
+  return {
+    sources,
+    title: subject ? formatOutcome(subject, outcome) : outcome,
+    detail: options.map((option) => `${option.text} (${option.voteCount})`).join(' · '),
+    poll: {
+      voteCount: options[0].voteCount,
+      totalVoteCount: options.reduce((sum, option) => sum + option.voteCount, 0),
+    },
   };
 }

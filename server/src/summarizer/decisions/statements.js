@@ -1,8 +1,9 @@
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { mapArray } from '../text/collections.js';
-import { findPhrases, matchPhraseAt } from '../text/phrases.js';
-import { endsWithConclusion, findContent, findOption } from './content.js';
-import { CONCLUSION_OPENINGS, DECISION_CUES, DIGRESSIONS } from './cues.js';
+import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { endsClause, endsWithConclusion, findContent, findOption, opensClause } from './content.js';
+import { ALL_CUES, CONCLUSION_OPENINGS, DECISION_CUES, DIGRESSIONS, NEGATIONS, PROVISIONS } from './cues.js';
+import { repeatsDiscussion } from './discussion.js';
 
 /** The most explicit first. */
 const ANNOUNCING_CUES = [
@@ -15,6 +16,7 @@ const ANNOUNCING_CUES = [
   'ruling',
   'rule',
   'outcome',
+  'news',
 ];
 /** Cues that can fill a sentence of their own, and the direction in which the decision then lies. */
 const FORWARD_CUES = ['verdict', 'consultation', 'reversal'];
@@ -23,74 +25,100 @@ const MIN_RULING_TOKEN_COUNT = 3;
 const MAX_CLOSURE_DISTANCE = 2;
 const MAX_SENTENCE_COUNT = 100;
 const MAX_SENTENCE_TOKEN_COUNT = 80;
+const NO_STATEMENTS = [];
 
 /**
  * A sentence that may announce or propose a decision.
  * @typedef {object} Statement
  * @property {object} sentence
- * @property {Set<string>} cues Labels of DECISION_CUES, including those of a neighbour such as "That's final."
+ * @property {Set<string>} cues Labels of ALL_CUES, including those of a neighbour such as "That's final."
  * @property {object[]} content The tokens that say what is decided. Empty for a bare "Agreed, that's settled".
- * @property {boolean} isConclusion Opens or ends like a summing-up.
+ * @property {string | null} conclusion How it sums up: a label of CONCLUSION_OPENINGS, 'ending' or 'unmarked'.
  */
 
-const hasAnyCue = ({ cues }, labels) => labels.some((label) => cues.has(label));
-const isAnnouncement = (statement) => listAnnouncingCues(statement).length > 0;
+const hasAnyCue = ({ cues }, labels) => cues.size > 0 && labels.some((label) => cues.has(label));
+const isAnnouncement = (statement) => !statement.sentence.hasQuestionMark && hasAnyCue(statement, ANNOUNCING_CUES);
 
 export function listAnnouncingCues({ sentence, cues }) {
   return sentence.hasQuestionMark || cues.size === 0 ? [] : ANNOUNCING_CUES.filter((label) => cues.has(label));
 }
 
-/** Returns the statement's most explicit announcing cue, or else 'proposal' or 'conclusion'. */
-export function getForm(statement) {
-  return listAnnouncingCues(statement)[0] ?? (statement.cues.has('proposal') ? 'proposal' : 'conclusion');
-}
-
 function isCueInPosition(sentence, match) {
-  if (match.label === 'victory') return findOption(sentence, match).length > 0;
-  if (match.label === 'ruling')
-    return match.start === 0 || sentence.tokens.length - (match.end - match.start) >= MIN_RULING_TOKEN_COUNT;
-  // "What should we buy?" asks for a proposal.
-  if (match.label === 'proposal' && match.start > 0 && matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)) return false;
-  // At the end of a sentence, "מקובל?" proposes while "מקובל" agrees.
-  return match.label !== 'proposal' || match.end < sentence.tokens.length || sentence.hasQuestionMark;
+  const { tokens, hasQuestionMark } = sentence;
+  const { label, start, end } = match;
+  const isNegated = start > 0 && tokens[start - 1].separator === ' ' && matchPhraseAt(tokens, start - 1, NEGATIONS);
+  const followsQuestionWord = start > 0 && matchPhraseAt(tokens, 0, QUESTION_TYPES) !== null && sentence.isQuestion;
+  switch (label) {
+    case 'verdict':
+    case 'choice':
+      return !isNegated && !(followsQuestionWord && !opensClause(sentence, match));
+    case 'victory':
+      return findOption(sentence, match).length > 0;
+    case 'closure':
+      return !isNegated && (opensClause(sentence, match) || endsClause(sentence, match));
+    case 'reversal':
+      // "עזבו" reverses only on its own; in a clause it means "they left".
+      return !isNegated && (end - start > 1 || endsClause(sentence, match));
+    case 'minutes':
+    case 'onset':
+      return opensClause(sentence, match);
+    case 'outcome':
+      // "We're not going" decides, unlike "we're not in a film".
+      return !matchPhraseAt(tokens, end - 1, NEGATIONS) || tokens[end]?.verbs.length > 0;
+    case 'ruling':
+      return start === 0 || tokens.length - (end - start) >= MIN_RULING_TOKEN_COUNT;
+    case 'proposal':
+      // "What should we buy?" asks for a proposal. At the end of a sentence, "מקובל?" proposes while "מקובל" agrees.
+      return !followsQuestionWord && (end < tokens.length || hasQuestionMark);
+    default:
+      return true;
+  }
 }
 
-function isConclusion({ tokens, clauses }) {
-  if (matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) || endsWithConclusion(tokens)) return true;
-  return clauses.length > 1 && endsWithConclusion(clauses[0].tokens);
+function findConclusion({ tokens, clauses }) {
+  if (endsWithConclusion(tokens) || (clauses.length > 1 && endsWithConclusion(clauses[0].tokens))) return 'ending';
+  return matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS)?.label ?? null;
 }
 
-/** Tells cheaply whether `sentence` can be a statement, which most cannot. */
-function mayBeStatement(sentence) {
-  const isStatementCue = ({ label }) => label === 'proposal' || label === 'plan' || ANNOUNCING_CUES.includes(label);
-  return isConclusion(sentence) || findPhrases(sentence.tokens, DECISION_CUES).some(isStatementCue);
+/** Gives the cue 'outcome' to a plan that sums up, replaces another or follows a consultation. */
+function markSettledPlan({ cues, conclusion, content }) {
+  if (cues.size === 0 || cues.has('proposal')) return;
+  const isSettled = cues.has('consultation')
+    ? cues.has('plan') || hasPhrase(content, PROVISIONS)
+    : cues.has('plan') && (conclusion !== null || cues.has('replacement'));
+  if (isSettled) cues.add('outcome');
 }
 
 function analyzeSentence(sentence) {
-  const matches = findPhrases(sentence.tokens, DECISION_CUES).filter((match) => isCueInPosition(sentence, match));
-  const cues = new Set(mapArray(matches, (match) => match.label));
-  if (sentence.hasQuestionMark && matches[0]?.label === 'plan' && matches[0].start === 0) cues.add('proposal');
-  if (cues.has('plan') && cues.has('replacement') && !cues.has('proposal')) cues.add('outcome');
-  return { sentence, matches, cues, isConclusion: isConclusion(sentence), content: findContent(sentence, matches) };
+  const matches = findPhrases(sentence.tokens, ALL_CUES).filter((match) => isCueInPosition(sentence, match));
+  const cues = new Set();
+  for (const { label } of matches) cues.add(label === 'onset' ? 'rule' : label);
+  const conclusion = findConclusion(sentence);
+  const opensWithPlan = matches[0]?.label === 'plan' && matches[0].start === 0;
+  // "Agreed?" asks for agreement.
+  if (sentence.hasQuestionMark && (opensWithPlan || cues.delete('closure'))) cues.add('proposal');
+  const statement = { sentence, cues, conclusion, content: findContent(sentence, matches) };
+  markSettledPlan(statement);
+  return statement;
 }
 
 const isCandidate = (statement) =>
-  statement.isConclusion || statement.cues.has('proposal') || isAnnouncement(statement);
+  statement.conclusion !== null || statement.cues.has('proposal') || isAnnouncement(statement);
 
 /** Matches "Scrap that, the minibus is too expensive", which leaves the new choice to the next sentence. */
 const isReasonForReversal = (statement) =>
   statement.cues.has('reversal') && statement.cues.has('obstacle') && listAnnouncingCues(statement).length === 1;
 
+const canBeAnnounced = (statement) =>
+  statement?.content.some((token) => token.term || token.date) &&
+  !matchPhraseAt(statement.sentence.tokens, 0, DIGRESSIONS);
+
 /** Returns the neighbour that a sentence without content announces, as in "Dad and I talked. No fryer." */
 function findAnnouncedNeighbour(statements, index) {
   const statement = statements[index];
   const next = statements[index + 1];
-  if (
-    hasAnyCue(statement, FORWARD_CUES) &&
-    next?.content.length > 0 &&
-    !matchPhraseAt(next.sentence.tokens, 0, DIGRESSIONS)
-  )
-    return next;
+  const pointsForward = hasAnyCue(statement, FORWARD_CUES) || (index === 0 && statement.conclusion !== null);
+  if (pointsForward && canBeAnnounced(next)) return next;
   if (!hasAnyCue(statement, BACKWARD_CUES)) return null;
   const preceding = statements
     .slice(Math.max(index - MAX_CLOSURE_DISTANCE, 0), index)
@@ -98,28 +126,61 @@ function findAnnouncedNeighbour(statements, index) {
   return preceding.findLast(isAnnouncement) ?? preceding.at(-1) ?? null;
 }
 
+/** Moves the cues of a sentence that only announces its neighbour to that neighbour. Returns whether it did. */
+function transferCues(statements, index) {
+  const statement = statements[index];
+  const { content, cues, sentence } = statement;
+  if (isReasonForReversal(statement) && canBeAnnounced(statements[index + 1])) {
+    statements[index + 1].cues.add('reversal');
+    return true;
+  }
+  // "The board voted last night" has a date, but no content.
+  if (content.some((token) => !token.date || token.date.value > sentence.message.sentAt)) return false;
+  statement.content = [];
+  const neighbour = findAnnouncedNeighbour(statements, index);
+  if (!neighbour) return false;
+  for (const label of cues) neighbour.cues.add(label);
+  neighbour.conclusion ??= statement.conclusion;
+  markSettledPlan(neighbour);
+  return true;
+}
+
+/** Gives the cue 'verdict' to each line after the heading of a meeting's minutes that is neither a task nor a report. */
+function markMinutes(statements, members) {
+  const headingIndex = statements.findIndex(({ cues }) => cues.has('minutes'));
+  if (headingIndex === -1) return;
+  for (const statement of statements.slice(headingIndex)) {
+    const { content, cues } = statement;
+    if (content.length === 0 || members.matchNameAt(content, 0)) continue;
+    if (isAnnouncement(statement) || hasPhrase(content, PROVISIONS) || matchPhraseAt(content, 0, NEGATIONS))
+      cues.add('verdict').add('minutes');
+  }
+}
+
 /** A message of more sentences is a pasted document, and comparing each with its discussion would be slow. */
 export function isReadable({ kind, sentences }) {
   return kind === 'text' && sentences.length <= MAX_SENTENCE_COUNT;
 }
 
-/** @returns {Statement[]} */
-export function listStatements(message) {
-  if (!isReadable(message) || !message.sentences.some(mayBeStatement)) return [];
+/**
+ * @param {boolean} followsOwnQuestion Whether the sender of `post` asked for a choice, and others have replied. Then
+ *   its first sentence can sum up without any cue.
+ * @returns {Statement[]}
+ */
+export function listStatements(post, { posts, chat }, followsOwnQuestion) {
+  const { message } = post;
+  if (!isReadable(message)) return NO_STATEMENTS;
+  if (!hasPhrase(message.tokens, DECISION_CUES)) {
+    const maySumUp = followsOwnQuestion || message.sentences.some(findConclusion);
+    if (!maySumUp || !repeatsDiscussion(post, posts)) return NO_STATEMENTS;
+  }
   const sentences = message.sentences.filter(({ tokens }) => tokens.length <= MAX_SENTENCE_TOKEN_COUNT);
   const statements = mapArray(sentences, analyzeSentence);
-
-  const kept = statements.filter((statement, index) => {
-    const next = statements[index + 1];
-    if (next && isReasonForReversal(statement) && findAnnouncedNeighbour(statements, index) === next) {
-      next.cues.add('reversal');
-      return false;
-    }
-    // "The board voted last night" has a date, but no content.
-    if (statement.content.some((token) => !token.date || token.date.value > message.sentAt)) return true;
-    const neighbour = findAnnouncedNeighbour(statements, index);
-    for (const label of neighbour ? statement.cues : []) neighbour.cues.add(label);
-    return !neighbour && hasAnyCue(statement, ['verdict', 'closure']);
-  });
-  return kept.filter(isCandidate);
+  if (followsOwnQuestion && statements.length > 0) statements[0].conclusion ??= 'unmarked';
+  markMinutes(statements, chat.members);
+  return statements
+    .filter((_, index) => !transferCues(statements, index))
+    .filter((statement) =>
+      statement.content.length > 0 ? isCandidate(statement) : hasAnyCue(statement, ['verdict', 'closure']),
+    );
 }

@@ -1,36 +1,75 @@
-import { matchPhraseAt } from '../text/phrases.js';
-import { ANSWER_OPENINGS, QUESTION_CUES } from './cues.js';
-import { findAnswerCues, measureOverlap, saysYesOrNo } from './replies.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { HOUR_MS } from '../text/time.js';
+import { isNoun } from '../threads/keywords.js';
+import { getDelayMs } from '../threads/posts.js';
+import {
+  ANSWER_OPENINGS,
+  BACK_REFERENCES,
+  DETAIL_NOUNS,
+  NUMBER_WORDS,
+  QUESTION_CUES,
+  QUESTION_TYPES,
+  WHEREABOUTS,
+} from './cues.js';
+import { isInquiry } from './question.js';
+import { findAnswerCues, measureOverlap, saysYesOrNo, skipCourtesies } from './replies.js';
 
 const MIN_ANSWER_OVERLAP = 0.5;
 const MIN_RESTATEMENT_OVERLAP = 0.8;
 const MAX_TERSE_TOKEN_COUNT = 4;
+const MAX_GUESS_TOKEN_COUNT = 2;
+/** A phone number, a contact card or a link. */
+const CONTACT_DETAILS = /\d{3}[- ]?\d{3}[- ]?\d{3}|\.vcf|https?:/;
+const MAX_TERSE_ANSWER_DELAY_MS = 6 * HOUR_MS;
 const HEBREW_LOCATIVE_PREFIX = 'ב';
 
-export const isTerse = ({ message }) => message.tokens.length <= MAX_TERSE_TOKEN_COUNT;
+export const isTerse = ({ tokens }) => tokens.length <= MAX_TERSE_TOKEN_COUNT;
 
-// Each is ({ post, opening, start, cues }) → boolean. `start` is the index of the first word after any name.
-const FIT_TESTS_BY_TYPE = {
-  polar: ({ post, opening, cues }) => (opening === 'person' && !cues.has('alternative')) || saysYesOrNo(post),
-  open: ({ opening }) => opening === 'person' || opening === 'polar',
-  place: ({ post: { message }, start }) =>
-    message.kind === 'location' || message.tokens[start]?.normalized.startsWith(HEBREW_LOCATIVE_PREFIX),
-  amount: ({ post: { message } }) => message.tokens.some((token) => token.kind === 'number'),
-  time: ({ post: { message } }) => message.tokens.some((token) => token.kind === 'number' || token.date),
-};
+const hasNumber = ({ tokens }) => tokens.some((token) => token.kind === 'number') || hasPhrase(tokens, NUMBER_WORDS);
 
-/** Returns how `post` opens: 'fitting' if as `question` requires, such as with a time for "when". */
-export function getAnswerForm({ type, cues }, post, members) {
+function statesPlace({ kind, tokens }, start) {
+  return (
+    kind === 'location' ||
+    tokens[start]?.normalized.startsWith(HEBREW_LOCATIVE_PREFIX) ||
+    hasPhrase(tokens, WHEREABOUTS)
+  );
+}
+
+/** `opening` is the label of ANSWER_OPENINGS at `start`, the index of the first word after any name or courtesy. */
+function fitsQuestion({ type, cues }, post, opening, start) {
   const { message } = post;
-  if (message.tokens.length === 0) return 'other';
-  const start = members.matchNameAt(message.tokens, 0)?.end ?? 0;
-  const opening = matchPhraseAt(message.tokens, start, ANSWER_OPENINGS)?.label;
-  if (opening === type || FIT_TESTS_BY_TYPE[type]?.({ post, opening, start, cues })) return 'fitting';
-  return opening ? 'responsive' : 'other';
+  if ((type !== 'polar' || isInquiry(cues)) && CONTACT_DETAILS.test(message.text)) return true;
+  if (cues.has('search') && (opening === 'place' || statesPlace(message, start))) return true;
+  switch (type) {
+    case 'polar':
+      return (opening === 'person' && !cues.has('alternative')) || saysYesOrNo(post);
+    case 'open':
+      return opening === 'person' || opening === 'polar';
+    case 'person':
+      return opening === 'person' || start > 0;
+    case 'place':
+      return opening === 'place' || statesPlace(message, start);
+    case 'amount':
+      return hasNumber(message);
+    default:
+      return message.dates.length > 0 || hasNumber(message);
+  }
+}
+
+/** Matches a Hebrew verb that tells one person what to do. */
+const isAdvice = (token) => token?.verbs.some(({ subject }) => subject === 'listener');
+
+/** Returns how `post` is worded: 'fitting' if as `question` requires, such as with a time for "when". */
+export function getAnswerForm(question, post, members) {
+  const { tokens } = post.message;
+  const start = skipCourtesies(tokens, members);
+  const opening = matchPhraseAt(tokens, start, ANSWER_OPENINGS)?.label ?? (isAdvice(tokens[start]) ? 'person' : null);
+  if (fitsQuestion(question, post, opening, start)) return 'fitting';
+  return (opening && opening !== 'existential') || hasPhrase(tokens, BACK_REFERENCES) ? 'responsive' : 'other';
 }
 
 /** Tells whether `post` answers `question` beyond doubt, wherever it stands. */
-function isPlainAnswer(question, post, members) {
+export function isPlainAnswer(question, post, members) {
   const { sender, tokens } = post.message;
   const asker = question.post.message.sender;
   const overlap = measureOverlap(question, post);
@@ -44,40 +83,66 @@ function isPlainAnswer(question, post, members) {
 function opensWithChoice({ post, tokens, cues, type }, reply) {
   if (!cues.has('alternative')) return type === 'polar' && reply.passage === post.passage && saysYesOrNo(reply);
   const [opening] = reply.message.tokens;
-  const mayBeOption = !opening.isStopWord || reply.message.tokens.length === 1;
+  const mayBeOption = !opening.isStopWord || reply.message.terms.length === 0;
   return mayBeOption && tokens.some(({ forms }) => forms.includes(opening.normalized));
 }
 
-const namesOption = (question, reply) => question.cues.has('alternative') && measureOverlap(question, reply) > 0;
+function isTerseAnswer(question, reply, members) {
+  const opensTersely =
+    question.type !== 'polar' && reply.passage === question.post.passage && isTerse(reply.message.clauses[0]);
+  if (!isTerse(reply.message) && !opensTersely) return false;
+  if (question.cues.has('alternative') && measureOverlap(question, reply) > 0) return true;
+  const mayBeNews = reply.keywords.some(isNoun) && getDelayMs(question.post, reply) > MAX_TERSE_ANSWER_DELAY_MS;
+  return !mayBeNews && getAnswerForm(question, reply, members) === 'fitting';
+}
 
-/** Matches a first `reply` that is terse and fits, opens with a choice, or ends with the asker's name. */
+/** Matches "Siblings are welcome" after "Can we bring siblings?". */
+function repeatsSubject({ keywords }, reply) {
+  const isSubject = ({ kind }) => kind !== 'verb';
+  return (
+    keywords.some(isSubject) && keywords.every((keyword) => !isSubject(keyword) || reply.keywords.includes(keyword))
+  );
+}
+
+/** Matches a first `reply` that is terse and fits, opens with a choice, repeats the subject or names the asker. */
 function isDirectAnswer(question, reply, members) {
   const { tokens } = reply.message;
   if (tokens.length === 0) return false;
   return (
-    (isTerse(reply) && (getAnswerForm(question, reply, members) === 'fitting' || namesOption(question, reply))) ||
     opensWithChoice(question, reply) ||
+    isTerseAnswer(question, reply, members) ||
+    repeatsSubject(question, reply) ||
     members.matchNameAt(tokens, tokens.length - 1)?.sender === question.post.message.sender
   );
 }
 
-/** Matches "How about a photo album?" after "What should we get?". */
+/** Matches "How about a photo album?" and "Flowers?". */
+export function isSuggestion({ hasQuestion, message: { tokens, terms } }) {
+  if (!hasQuestion) return false;
+  if (tokens.length > MAX_GUESS_TOKEN_COUNT) return matchPhraseAt(tokens, 0, QUESTION_CUES)?.label === 'suggestion';
+  return terms.length > 0 && !matchPhraseAt(tokens, 0, QUESTION_TYPES) && !matchPhraseAt(tokens, 0, DETAIL_NOUNS);
+}
+
 function isAnsweredBySuggestion({ post, asksForChoice, type, cues }, [next]) {
-  const asksForOption = cues.has('alternative') || (asksForChoice && type !== 'polar');
-  if (!asksForOption || next?.passage !== post.passage) return false;
-  return matchPhraseAt(next.message.tokens, 0, QUESTION_CUES)?.label === 'suggestion';
+  if (!next || next.message.sender === post.message.sender || !isSuggestion(next)) return false;
+  return cues.has('alternative') || (type !== 'polar' && (asksForChoice || isTerse(next.message)));
+}
+
+/** Tells whether the asker's next post withdraws the question, or thanks a member who has just replied. */
+function isClosedByAsker({ post }, { following, statements }) {
+  const ownPost = following.find(({ message }) => message.sender === post.message.sender);
+  if (!ownPost) return false;
+  const cues = findAnswerCues(ownPost);
+  return cues.has('resolution') || (cues.has('thanks') && following[0] === statements[0] && following[1] === ownPost);
 }
 
 /** Tells the cases that need no model: a terse or restating answer, a suggestion, or "never mind" from the asker. */
-export function isPlainlyAnswered(question, { following, statements, direct: [first], late }, members) {
-  if (first && isDirectAnswer(question, first, members)) return true;
-  const ownPost = following.find(({ message }) => message.sender === question.post.message.sender);
-  if (ownPost && findAnswerCues(ownPost).has('resolution')) return true;
-  const isAnswer = (post) => isPlainAnswer(question, post, members);
-  return isAnsweredBySuggestion(question, following) || statements.some(isAnswer) || late.some(isAnswer);
-}
-
-/** Tells whether the only reaction is "following" or the like, which shows that the question is real. */
-export function isOnlyEchoed({ following: [next], direct }) {
-  return direct.length === 0 && Boolean(next) && findAnswerCues(next).has('echo');
+export function isPlainlyAnswered(question, replies, members) {
+  const { following, statements, direct } = replies;
+  return (
+    (direct.length > 0 && isDirectAnswer(question, direct[0], members)) ||
+    isClosedByAsker(question, replies) ||
+    isAnsweredBySuggestion(question, following) ||
+    statements.some((post) => isPlainAnswer(question, post, members))
+  );
 }

@@ -2,11 +2,12 @@ import { hasPhrase } from '../text/phrases.js';
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
 import { measureLength } from '../threads/passages.js';
-import { getDelayMs } from '../threads/posts.js';
+import { getDelayMs, listPrecedingPosts } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
 import { getAnswerForm, isTerse } from './answers.js';
-import { INVERSIONS, THIRD_PERSON } from './cues.js';
+import { INVERSIONS, NEWS_CUES, PRACTICAL_CUES, THIRD_PERSON, UNSPECIFIED_ADDRESSEES } from './cues.js';
 import { opensWithInversion } from './inversion.js';
+import { isEmphatic, isInquiry } from './question.js';
 import { findAnswerCues, measureOverlap } from './replies.js';
 
 const CERTAIN_SIGNS = ['questionMark', 'inversion'];
@@ -18,9 +19,11 @@ const DISQUALIFYING_FEATURES = [
   'isAssignedTodo',
   'asksForChoice',
 ];
-const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
 const SUBJECT_TOKEN_COUNT = 3;
+const NEIGHBOUR_COUNT = 3;
 const MAX_SILENCE_MS = 3 * HOUR_MS;
+const MIN_BOUNDARY_SCORE = -4;
+const MAX_BOUNDARY_SCORE = 2;
 const PROMPT_DELAY_MS = 5 * MINUTE_MS;
 
 function measurePromptness(post, reply) {
@@ -31,6 +34,8 @@ function measureMaxOverlap(question, posts) {
   return posts.reduce((maxOverlap, post) => Math.max(maxOverlap, measureOverlap(question, post)), 0);
 }
 
+const sharesKeyword = (left, right) => left.keywords.some((keyword) => right.keywords.includes(keyword));
+
 /** Matches "we have a tree?", which expresses surprise. Hebrew has no other word order for questions. */
 function isDeclarative({ sentence, tokens, type, cues }) {
   if (sentence.language !== 'en' || type !== 'polar' || cues.size > 0) return false;
@@ -39,33 +44,28 @@ function isDeclarative({ sentence, tokens, type, cues }) {
   );
 }
 
-/** Returns the features that tell a real question to the group from banter, and whether `replies` answer it. */
-export function describeQuestion(
-  question,
-  { following, statements, direct, late },
-  { chat: { members }, banterLevel },
-) {
+/** Returns the features that tell a real question to the group from banter. */
+export function describeQuestion(question, { chat: { members }, banterLevel, posts, getKeyword }) {
   const { post, sentence, tokens, cues, sign, type, keywords } = question;
   const { message } = post;
-  const [first, ...others] = direct;
-  const followUp = following.find(
-    ({ message: { sender, index } }) => sender === message.sender && index > statements[0]?.message.index,
-  );
+  const preceding = listPrecedingPosts(post, posts, NEIGHBOUR_COUNT, HOUR_MS);
+  const hasKeyword = (span) => span.tokens.some(getKeyword);
   const namesMemberAt = (index) => members.matchNameAt(tokens, index) !== null;
-  const isPromptFit = (reply) =>
-    getDelayMs(post, reply) < MAX_SILENCE_MS && getAnswerForm(question, reply, members) === 'fitting';
   return {
     banterLevel,
+    language: sentence.language,
     type,
-    isInquiry: cues.has('inquiry'),
+    isInquiry: isInquiry(cues),
+    asksAnyone: hasPhrase(tokens, UNSPECIFIED_ADDRESSEES),
+    isPractical: hasPhrase(tokens, PRACTICAL_CUES),
     hasAlternative: cues.has('alternative'),
     isEitherOrQuestion: cues.has('alternative') && CERTAIN_SIGNS.includes(sign) && !question.asksForChoice,
     isRhetorical: cues.has('rhetorical'),
     isRequest: cues.has('request'),
     sign,
-    isCertainQuestion: CERTAIN_SIGNS.includes(sign),
-    isUnmarkedWhClause: !sentence.hasQuestionMark && type !== 'polar' && !cues.has('inquiry'),
-    isEmphatic: EMPHATIC_PUNCTUATION.test(sentence.text),
+    isCertainQuestion: CERTAIN_SIGNS.includes(sign) || sign === 'inquiry',
+    isUnmarkedWhClause: !sentence.hasQuestionMark && type !== 'polar' && !isInquiry(cues),
+    isEmphatic: isEmphatic(sentence),
     hasSecondPerson: hasPhrase(tokens, SECOND_PERSON),
     hasThirdPerson: hasPhrase(tokens.slice(0, SUBJECT_TOKEN_COUNT), THIRD_PERSON),
     isDeclarative: isDeclarative(question),
@@ -74,24 +74,69 @@ export function describeQuestion(
     addressesMember: message.text.includes('@') || namesMemberAt(0) || namesMemberAt(tokens.length - 1),
     length: measureLength(sentence),
     keywordCount: Math.log1p(keywords.length),
-    hasContext: message.sentences.length > 1,
     hasSubjectNoun: keywords.some((keyword) => keyword.kind === 'subjectNoun'),
     isAssignedTodo: post.keywords.some(({ item }) => item?.assignee || item?.assignedToAll),
-    isFollowedByTodo: following[0]?.newItemType === 'todo',
-    firstReplyForm: first ? getAnswerForm(question, first, members) : 'none',
-    promptness: first ? measurePromptness(post, first) : 0,
-    isFirstReplyInPassage: first?.passage === post.passage,
-    isFirstReplyTerse: Boolean(first) && isTerse(first),
-    indirectPromptness: !first && statements.length > 0 ? measurePromptness(post, statements[0]) : 0,
-    laterReplyFits: others.some(isPromptFit),
+    opensTodo: post.newItemType === 'todo',
+    hasName: keywords.some((keyword) => keyword.kind === 'name'),
+    hasPreamble: tokens.length < sentence.tokens.length,
+    hasSeveralClauses: sentence.clauses.length > 1 && sentence.clauses.filter(hasKeyword).length > 1,
+    followsOwnSentence: message.sentences.some((other) => other.index < sentence.index && hasKeyword(other)),
+    precedesOwnSentence: sentence.index < message.sentences.length - 1,
+    repeatsPrecedingPost: preceding.some((earlier) => sharesKeyword(question, earlier)),
+    followsAnnouncement: preceding.some((earlier) => earlier.newItemType !== null),
+    isAskerActive: preceding.some((earlier) => earlier.message.sender === message.sender),
+  };
+}
+
+function describeFirstReply(question, reply, members) {
+  const { post, type, cues } = question;
+  const firstReplyForm = getAnswerForm(question, reply, members);
+  return {
+    firstReplyForm,
+    lacksExpectedForm: firstReplyForm === 'other' && (type === 'polar' || isInquiry(cues)),
+    boundaryScore: Math.min(Math.max(reply.boundaryScore, MIN_BOUNDARY_SCORE), MAX_BOUNDARY_SCORE),
+    promptness: measurePromptness(post, reply),
+    isFirstReplyInPassage: reply.passage === post.passage,
+    isFirstReplyTerse: isTerse(reply.message),
+    firstReplyTellsNews: hasPhrase(reply.message.tokens, NEWS_CUES),
+    firstReplySharesKeyword: sharesKeyword(post, reply),
+  };
+}
+
+/** Returns the features that tell whether the Replies to `question`, or the `lateStatements`, answer it. */
+export function describeReplies(question, { following, statements, direct }, lateStatements, members) {
+  const { post } = question;
+  const [next] = following;
+  const followUp = following.find(
+    ({ message: { sender, index } }) => sender === post.message.sender && index > statements[0]?.message.index,
+  );
+  const isLaterFit = (reply, index) =>
+    index > 0 && getDelayMs(post, reply) < MAX_SILENCE_MS && getAnswerForm(question, reply, members) === 'fitting';
+  return {
+    firstReply: direct.length > 0 ? describeFirstReply(question, direct[0], members) : null,
+    indirectPromptness: direct.length === 0 && statements.length > 0 ? measurePromptness(post, statements[0]) : 0,
+    replyCount: Math.log1p(direct.filter((reply) => reply.passage === post.passage).length),
+    laterReplyFits: direct.some(isLaterFit),
     replyOverlap: Math.sqrt(measureMaxOverlap(question, statements)),
-    lateOverlap: measureMaxOverlap(question, late),
+    lateOverlap: measureMaxOverlap(question, lateStatements),
+    isFollowedByTodo: next?.newItemType === 'todo',
+    isEchoed: Boolean(next) && findAnswerCues(next).has('echo'),
+    isLaughedAt: next?.message.terms.length === 0 && hasPhrase(next.message.tokens, LAUGHTER),
     askerThanks: Boolean(followUp) && findAnswerCues(followUp).has('thanks'),
     askerContinues: followUp?.passage === post.passage,
   };
 }
 
-/** Tells whether a question has no reply, and nothing in its wording suggests a joke, a request or a proposal. */
-export function isPlainlyOpen(features) {
-  return features.firstReplyForm === 'none' && !DISQUALIFYING_FEATURES.some((name) => features[name]);
+/** Tells whether the first reply, if there is one, has nothing in common with an answer. */
+export function lacksAnswer({ firstReply, laterReplyFits, askerContinues }) {
+  if (!firstReply) return true;
+  const { firstReplyForm, firstReplyTellsNews, firstReplySharesKeyword } = firstReply;
+  return (
+    firstReplyForm === 'other' && firstReplyTellsNews && !firstReplySharesKeyword && !laterReplyFits && !askerContinues
+  );
+}
+
+/** Tells whether nothing in the `wording` of a question suggests a joke, a request or a proposal. */
+export function isPlainQuestion(wording) {
+  return !DISQUALIFYING_FEATURES.some((name) => wording[name]);
 }

@@ -1,31 +1,37 @@
 import { buildItem } from '../text/build-item.js';
 import { isShortChat } from '../threads/posts.js';
-import { capitalize, formatSentence, formatTokens } from '../threads/wording.js';
-import { isOnlyEchoed, isPlainlyAnswered } from './answers.js';
-import { describeQuestion, isPlainlyOpen } from './features.js';
+import { isPlainAnswer, isPlainlyAnswered } from './answers.js';
+import { describeQuestion, describeReplies, isPlainQuestion, lacksAnswer } from './features.js';
 import { findQuestion } from './question.js';
-import { findReplies, measureOverlap } from './replies.js';
+import { asksAboutAnnouncement } from './referents.js';
+import { findReplies, listLateStatements, measureOverlap } from './replies.js';
+import { writeQuestion } from './wording.js';
 
 /** A missed question costs a reader more than one that turns out to be answered, so less than even odds suffice. */
-const MIN_SCORE_BY_LANGUAGE = { en: -1.3, he: -0.4 };
+const MIN_SCORE_BY_LANGUAGE = { en: -0.8, he: -0.4 };
 const MIN_REPEAT_OVERLAP = 0.7;
 const MAX_LOOKBACK_QUESTION_COUNT = 20;
-const MAX_TITLE_LENGTH = 110;
 
-function isOpen(question, conversation, decisionIndexes) {
-  const { chat, posts, model } = conversation;
-  const { index, sentences } = question.post.message;
-  const isAcceptedProposal = sentences.length === 1 && decisionIndexes.has(index);
-  if (isAcceptedProposal) return false;
-  const replies = findReplies(question, conversation, decisionIndexes);
-  if (isPlainlyAnswered(question, replies, chat.members)) return false;
-  const features = describeQuestion(question, replies, conversation);
-  // "How is it November already??"
-  if (features.isRhetorical && features.isEmphatic) return false;
+function isOpen(question, conversation, replyContext) {
+  const { posts, model, banterLevel } = conversation;
+  const { members } = replyContext;
+  // The next post answers most questions, and then the later ones need no reading.
+  if (isPlainlyAnswered(question, findReplies(question, replyContext, 1), members)) return false;
+  const replies = findReplies(question, replyContext);
+  if (isPlainlyAnswered(question, replies, members)) return false;
+  const lateStatements = listLateStatements(question, members);
+  if (lateStatements.some((post) => isPlainAnswer(question, post, members))) return false;
+
+  const wording = describeQuestion(question, conversation);
+  const reception = describeReplies(question, replies, lateStatements, members);
   // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
-  const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + conversation.banterLevel);
-  if (model.score('question', question, features) >= minScore || isOnlyEchoed(replies)) return true;
-  return isShortChat(posts) && isPlainlyOpen(features);
+  const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + banterLevel);
+  if (model.score('question', question, { wording, reception }) >= minScore) return true;
+  if (!lacksAnswer(reception) || reception.isLaughedAt) return false;
+  // "Following" shows that a question is real.
+  return (
+    reception.isEchoed || (isPlainQuestion(wording) && (isShortChat(posts) || asksAboutAnnouncement(question, posts)))
+  );
 }
 
 /** Groups the times that one question was asked. */
@@ -44,24 +50,13 @@ function groupRepeats(questions) {
   return groups;
 }
 
-/** Returns the question's tokens. A long one starts at its interrogative clause. */
-function selectTitleTokens({ sentence, tokens }) {
-  if (sentence.text.length <= MAX_TITLE_LENGTH) return tokens;
-  const clause = sentence.clauses.find(({ isQuestion, terms }) => isQuestion && terms.length > 1);
-  return tokens.slice(Math.max(tokens.indexOf(clause?.tokens[0]), 0));
-}
-
-function buildQuestionItem(repeats) {
+function buildQuestionItem(repeats, conversation) {
   const [question] = repeats;
-  const { sender, sentAt, sentences } = question.post.message;
-  const titleTokens = selectTitleTokens(question);
-  const isInTitle = (sentence) => sentence === question.sentence && titleTokens.length === question.tokens.length;
-  const context = sentences.filter((sentence) => !isInTitle(sentence) && sentence.terms.length > 0);
+  const { sender, sentAt } = question.post.message;
   return buildItem({
     type: 'question',
-    title: `${capitalize(formatTokens(titleTokens))}?`,
-    detail: context.map(formatSentence).join(' '),
-    sources: repeats.map(({ sentence }) => sentence),
+    ...writeQuestion(question, conversation),
+    sources: repeats.flatMap(({ premise, sentence }) => (premise ? [premise, sentence] : [sentence])),
     askedBy: sender,
     askedAt: sentAt,
   });
@@ -73,9 +68,21 @@ function buildQuestionItem(repeats) {
  * @param {object[]} decisions The chat's decisions, which answer only a question about what to choose.
  */
 export function extractQuestions(conversation, decisions) {
-  const decisionIndexes = new Set(decisions.flatMap((decision) => decision.sourceRefs));
-  const questions = conversation.posts
-    .map((post) => findQuestion(post, conversation))
-    .filter((question) => question && isOpen(question, conversation, decisionIndexes));
-  return groupRepeats(questions).map(buildQuestionItem);
+  const { posts, chat } = conversation;
+  const decisionRanges = decisions.flatMap((decision) => decision.sourceRanges);
+  const decisionIndexes = new Set(decisionRanges.map((range) => range.messageIndex));
+  const isDecided = ({ message, startOffset }) =>
+    decisionIndexes.has(message.index) &&
+    decisionRanges.some(
+      (range) =>
+        range.messageIndex === message.index && range.startOffset <= startOffset && startOffset < range.endOffset,
+    );
+  const replyContext = { posts, members: chat.members, decisionIndexes };
+  const questions = [];
+  for (const post of posts) {
+    const question = findQuestion(post, conversation);
+    if (question && !isDecided(question.sentence) && isOpen(question, conversation, replyContext))
+      questions.push(question);
+  }
+  return groupRepeats(questions).map((repeats) => buildQuestionItem(repeats, conversation));
 }

@@ -1,27 +1,33 @@
-import { findBest, mapArray } from '../text/collections.js';
 import { collectLabels } from '../text/cue-tables.js';
-import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { removePreamble } from '../threads/wording.js';
+import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { LAUGHTER, PREAMBLES } from '../threads/cues.js';
 import {
   ANSWER_CUES,
+  DETAIL_NOUNS,
+  EXASPERATIONS,
   IMPERSONAL_OPENINGS,
   INTERROGATIVE_OPENINGS,
   INVERSIONS,
+  LEAD_INS,
+  PRACTICAL_CUES,
   QUESTION_CUES,
   QUESTION_TYPES,
+  UNMARKED_QUESTION_CUES,
 } from './cues.js';
-import { opensWithInversion } from './inversion.js';
+import { hasInversionAt } from './inversion.js';
+import { FACT_TYPES, findAnnouncement, findPremise } from './referents.js';
 
 const MIN_TOKEN_COUNT = 3;
 const COMPLETE_TERM_COUNT = 2;
 const HEBREW_DEFINITE_NOUN = /^ה../;
-const FACT_TYPES = ['time', 'amount', 'place'];
+const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
 
 /**
  * @typedef {object} Question
  * @property {import('../threads/posts.js').Post} post
  * @property {object} sentence The message's main interrogative sentence.
  * @property {object[]} tokens Those of `sentence` after any preamble.
+ * @property {object | null} premise The sentence before it, if the question refers to that.
  * @property {Set<string>} cues Labels of QUESTION_CUES.
  * @property {string} sign See `findQuestionSign`.
  * @property {boolean} asksForChoice Asks what the group should do, rather than for a fact.
@@ -29,22 +35,31 @@ const FACT_TYPES = ['time', 'amount', 'place'];
  * @property {import('../threads/keywords.js').Keyword[]} keywords
  */
 
+export const isEmphatic = ({ text }) => EMPHATIC_PUNCTUATION.test(text);
+
+export const isInquiry = (cues) => cues.has('inquiry') || cues.has('search');
+
+const skipPreamble = (tokens, start = 0) => skipPhrases(tokens, start, PREAMBLES);
+
 /** Returns the strongest sign that `sentence` is a question, or null if there is none. */
 function findQuestionSign(sentence) {
-  const { tokens, text } = sentence;
+  const { tokens, text, clauses } = sentence;
   if (sentence.hasQuestionMark) return 'questionMark';
-  if (tokens.length < MIN_TOKEN_COUNT || text.endsWith('!')) return null;
-  const clauses = mapArray(sentence.clauses, removePreamble);
-  if (clauses.some(opensWithInversion)) return 'inversion';
+  if (tokens.length === 1) return null;
+  let hasOpening = sentence.isQuestion;
+  for (const clause of clauses) {
+    const start = skipPreamble(clause.tokens);
+    if (hasInversionAt(clause.tokens, start)) return text.endsWith('!') ? null : 'inversion';
+    hasOpening ||= matchPhraseAt(clause.tokens, start, INTERROGATIVE_OPENINGS) !== null;
+  }
+  if (!(hasOpening || hasPhrase(tokens, UNMARKED_QUESTION_CUES)) || text.endsWith('!')) return null;
   const cues = collectLabels(tokens, QUESTION_CUES);
-  if (cues.has('inquiry')) return 'inquiry';
+  if (isInquiry(cues)) return 'inquiry';
   // Whoever types a full stop would also type a question mark.
   if (text.endsWith('.')) return null;
-  if (sentence.isQuestion || clauses.some((clause) => matchPhraseAt(clause, 0, INTERROGATIVE_OPENINGS)))
-    return 'opening';
-  return cues.has('alternative') && (sentence.language === 'he' || hasPhrase(tokens, INVERSIONS))
-    ? 'alternative'
-    : null;
+  if (hasOpening) return 'opening';
+  const mayAsk = sentence.language === 'he' ? clauses.length === 1 : hasPhrase(tokens, INVERSIONS);
+  return mayAsk && cues.has('alternative') ? 'alternative' : null;
 }
 
 function matchQuestionType(tokens, start) {
@@ -52,11 +67,14 @@ function matchQuestionType(tokens, start) {
 }
 
 /** A question word counts only where it asks: not in "a dentist who takes Maccabi". */
-function findQuestionType(sentence, tokens) {
-  const clauseType = mapArray(sentence.clauses, (clause) => matchQuestionType(removePreamble(clause), 0)).find(Boolean);
-  if (clauseType) return clauseType;
-  const inquiry = findPhrases(tokens, QUESTION_CUES).find((match) => match.label === 'inquiry');
-  return (inquiry && matchQuestionType(tokens, inquiry.end)) ?? 'polar';
+function findQuestionType(sentence, cues) {
+  for (const { tokens } of sentence.clauses) {
+    const type = matchQuestionType(tokens, skipPreamble(tokens));
+    if (type) return type;
+  }
+  if (!cues.has('inquiry')) return 'polar';
+  const inquiry = findPhrases(sentence.tokens, QUESTION_CUES).findLast((match) => match.label === 'inquiry');
+  return matchQuestionType(sentence.tokens, inquiry.end) ?? 'polar';
 }
 
 /** Levels off, so that the first complete question of a message wins over its follow-ups. */
@@ -64,41 +82,91 @@ function measureCompleteness({ terms, isQuestion }) {
   return Math.min(terms.length, COMPLETE_TERM_COUNT) + Number(isQuestion);
 }
 
-/** Without a content word, only a complete question such as "What time do they get back?" is clear on its own. */
-function isSelfContained({ hasQuestionMark }, tokens, type) {
-  if (!tokens.some((token) => token.term)) return FACT_TYPES.includes(type) && tokens.length >= MIN_TOKEN_COUNT;
-  // Hebrew needs no auxiliary, subject or copula: "צריך ויזה?", "הצהרון פתוח?".
-  const isNominalSentence =
-    tokens.length > 1 &&
-    HEBREW_DEFINITE_NOUN.test(tokens[0].normalized) &&
-    !HEBREW_DEFINITE_NOUN.test(tokens[1].normalized) &&
-    tokens.every((token) => token.term);
-  const isShortForm = hasQuestionMark && (isNominalSentence || matchPhraseAt(tokens, 0, IMPERSONAL_OPENINGS) !== null);
-  return tokens.length >= MIN_TOKEN_COUNT || isShortForm;
+function findMainQuestion({ sentences }) {
+  let best = null;
+  for (const sentence of sentences) {
+    if (findQuestionSign(sentence) && (!best || measureCompleteness(sentence) > measureCompleteness(best)))
+      best = sentence;
+  }
+  return best;
 }
 
-const isJointFutureVerb = ({ verbs }) =>
-  verbs.some(({ subject, tense }) => subject === 'speakers' && tense === 'future');
+/** Matches "which terminal", and Hebrew, which needs no auxiliary, subject or copula: "צריך ויזה?", "הצהרון פתוח?". */
+function isTwoWordQuestion({ hasQuestionMark }, tokens, type) {
+  const [first, second] = tokens;
+  if (!second?.term) return false;
+  if (type !== 'polar' && !first.term) return true;
+  const isNominalSentence =
+    first.term && HEBREW_DEFINITE_NOUN.test(first.normalized) && !HEBREW_DEFINITE_NOUN.test(second.normalized);
+  return hasQuestionMark && Boolean(isNominalSentence || matchPhraseAt(tokens, 0, IMPERSONAL_OPENINGS));
+}
+
+/** Without a content word, only a complete question such as "What time do they get back?" is clear on its own. */
+function isSelfContained(sentence, tokens, type) {
+  if (tokens.length < MIN_TOKEN_COUNT) return isTwoWordQuestion(sentence, tokens, type);
+  return FACT_TYPES.includes(type) || tokens.some((token) => token.term);
+}
+
+/** Matches "What time?" and "Dress code?", which make sense only after an announcement. */
+function asksForDetail(tokens, type) {
+  return FACT_TYPES.includes(type) || findPhrase(tokens, DETAIL_NOUNS)?.end === tokens.length;
+}
+
+/** Matches a set phrase ("How are you?"), and a complaint or a joke by its wording or by the `next` post's reaction. */
+function isRhetorical(sentence, cues, next) {
+  if (cues.has('idiom')) return true;
+  if (isInquiry(cues)) return false;
+  const { tokens } = sentence;
+  const reaction = next?.message.terms.length === 0 ? next.message.tokens : [];
+  if (!cues.has('rhetorical')) return hasPhrase(reaction, LAUGHTER) && !hasPhrase(tokens, PRACTICAL_CUES);
+  const drawsEmoji = reaction[0]?.kind === 'emoji';
+  return drawsEmoji || isEmphatic(sentence) || hasPhrase(tokens, EXASPERATIONS) || hasPhrase(tokens, LAUGHTER);
+}
+
+/** Matches "Was wondering the same?" and "no idea whose it is". */
+function isReaction({ terms, tokens, hasQuestionMark }) {
+  if (terms.length > COMPLETE_TERM_COUNT) return false;
+  const cues = collectLabels(tokens, ANSWER_CUES);
+  return cues.has('echo') || (cues.has('ignorance') && !hasQuestionMark);
+}
+
+function removeLeadIn(tokens) {
+  const start = skipPreamble(
+    tokens,
+    skipPhrases(tokens, skipPreamble(tokens, skipPhrases(tokens, 0, LEAD_INS)), LEAD_INS),
+  );
+  return start === 0 ? tokens : tokens.slice(start);
+}
+
+const isJointFuture = ({ subject, tense }) => subject === 'speakers' && tense === 'future';
+const isJointFutureVerb = ({ verbs }) => verbs.length > 0 && verbs.some(isJointFuture);
 
 /** @returns {Question | null} */
-export function findQuestion(post, { listKeywords }) {
-  if (post.message.kind !== 'text') return null;
-  const sentence = findBest(post.message.sentences.filter(findQuestionSign), measureCompleteness, 0);
+export function findQuestion(post, { posts, listKeywords }) {
+  const sentence = post.message.kind === 'text' ? findMainQuestion(post.message) : null;
   if (!sentence) return null;
-  const tokens = removePreamble(sentence);
-  const type = findQuestionType(sentence, tokens);
-  if (!isSelfContained(sentence, tokens, type)) return null;
   const cues = collectLabels(sentence.tokens, QUESTION_CUES);
-  const isEcho = sentence.terms.length <= COMPLETE_TERM_COUNT && collectLabels(tokens, ANSWER_CUES).has('echo');
-  if (cues.has('idiom') || isEcho) return null;
+  const tokens = removeLeadIn(sentence.tokens);
+  if (tokens.length === 0 || isReaction(sentence) || isRhetorical(sentence, cues, posts[post.message.index + 1]))
+    return null;
+
+  const type = findQuestionType(sentence, cues);
+  const keywords = listKeywords(tokens);
+  const premise = findPremise(sentence, tokens, keywords);
+  const isClear =
+    isSelfContained(sentence, tokens, type) ||
+    (premise !== null && (isInquiry(cues) || (type !== 'polar' && tokens.length > 1))) ||
+    (asksForDetail(tokens, type) && findAnnouncement(post, posts) !== null);
+  if (!isClear) return null;
   return {
     post,
     sentence,
     tokens,
+    premise,
     cues,
     sign: findQuestionSign(sentence),
     type,
-    asksForChoice: cues.has('suggestion') || tokens.some(isJointFutureVerb),
-    keywords: listKeywords(tokens),
+    asksForChoice: cues.has('suggestion') || (sentence.language === 'he' && tokens.some(isJointFutureVerb)),
+    keywords: premise && keywords.length === 0 ? listKeywords(premise.tokens) : keywords,
   };
 }

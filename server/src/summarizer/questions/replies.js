@@ -1,9 +1,9 @@
 import { collectLabels } from '../text/cue-tables.js';
-import { matchPhraseAt } from '../text/phrases.js';
+import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
 import { getDelayMs, isCitedByEvent, listFollowingPosts } from '../threads/posts.js';
-import { ANSWER_CUES, ANSWER_OPENINGS, COURTESIES } from './cues.js';
+import { ANSWER_CUES, ANSWER_EMOJI, ANSWER_OPENINGS, BACK_REFERENCES, COURTESIES } from './cues.js';
 
 const MAX_REPLY_DISTANCE = 8;
 const MAX_REPLY_DELAY_MS = DAY_MS;
@@ -11,6 +11,8 @@ const MAX_LATE_ANSWER_DISTANCE = 60;
 const MAX_LATE_ANSWER_DELAY_MS = 7 * DAY_MS;
 /** A longer message that says "not sure" or "good question" usually goes on to answer. */
 const MAX_CUE_MESSAGE_TOKEN_COUNT = 12;
+const MAX_EXISTENTIAL_TOKEN_COUNT = 3;
+const NO_TOKENS = [];
 
 /**
  * The posts after a question.
@@ -18,7 +20,6 @@ const MAX_CUE_MESSAGE_TOKEN_COUNT = 12;
  * @property {import('../threads/posts.js').Post[]} following The next few.
  * @property {import('../threads/posts.js').Post[]} statements Those of `following` in which others state something.
  * @property {import('../threads/posts.js').Post[]} direct Those of `statements` before the subject changes.
- * @property {import('../threads/posts.js').Post[]} late The statements of the next days that repeat a keyword.
  */
 
 /** Returns the share of the question's keyword weight that `post` repeats. */
@@ -34,32 +35,55 @@ export function measureOverlap({ keywords }, post) {
 
 /** Returns the labels of ANSWER_CUES in `post`. A long post has none. */
 export function findAnswerCues({ message: { tokens } }) {
-  return collectLabels(tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT ? tokens : [], ANSWER_CUES);
+  return collectLabels(tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT ? tokens : NO_TOKENS, ANSWER_CUES);
+}
+
+function opensWithYesOrNo({ tokens, clauses }) {
+  const label = matchPhraseAt(tokens, 0, ANSWER_OPENINGS)?.label;
+  // "יש" answers, while "יש שליח בלובי" tells something new.
+  return label === 'polar' || (label === 'existential' && clauses[0].tokens.length <= MAX_EXISTENTIAL_TOKEN_COUNT);
 }
 
 /** The second sentence counts too, as in "Welcome! No, just staff". */
 export function saysYesOrNo({ message: { sentences } }) {
-  return sentences.some(
-    ({ tokens }, index) => index <= 1 && matchPhraseAt(tokens, 0, ANSWER_OPENINGS)?.label === 'polar',
-  );
+  return sentences.some((sentence, index) => index <= 1 && opensWithYesOrNo(sentence));
 }
 
-function isNonAnswer(post) {
+/** Returns the index of the first of `tokens` that is no courtesy, name or decorative emoji. */
+export function skipCourtesies(tokens, members) {
+  let index = skipPhrases(tokens, 0, COURTESIES);
+  while (index < tokens.length) {
+    const isDecoration = tokens[index].kind === 'emoji' && (index > 0 || !matchPhraseAt(tokens, 0, ANSWER_EMOJI));
+    const end = isDecoration ? index + 1 : members.matchNameAt(tokens, index)?.end;
+    if (end === undefined) break;
+    index = skipPhrases(tokens, end, COURTESIES);
+  }
+  return index;
+}
+
+/** Matches "Thanks Dana 🙏", but not a bare name or "👍", which can answer. */
+function isCourtesy({ tokens }, members) {
+  if (tokens.length === 0 || skipCourtesies(tokens, members) < tokens.length) return false;
+  return members.matchNameAt(tokens, 0)?.end !== tokens.length;
+}
+
+/** "Not sure, but I think it's at 5" goes on to answer. */
+function isNonAnswer(post, members) {
   const cues = findAnswerCues(post);
-  const { tokens } = post.message;
-  const isCourtesy = matchPhraseAt(tokens, 0, COURTESIES)?.end === tokens.length;
-  return isCourtesy || cues.has('echo') || cues.has('ignorance');
+  return ((cues.has('echo') || cues.has('ignorance')) && !cues.has('guess')) || isCourtesy(post.message, members);
 }
 
 /** Matches "great" after "I'll check". */
 function acknowledgesNonAnswer(post, previous) {
-  if (!previous || post.message.tokens.length > 1) return false;
+  if (post.message.tokens.length > 1) return false;
   return findAnswerCues(post).has('thanks') && findAnswerCues(previous).has('ignorance');
 }
 
-function isStatement(post) {
-  const isOnlyQuestion = post.hasQuestion && post.message.sentences.every((sentence) => sentence.isQuestion);
-  return !isOnlyQuestion && !isNonAnswer(post);
+const isOnlyQuestion = (post) => post.hasQuestion && post.message.sentences.every((sentence) => sentence.isQuestion);
+
+function isOnlyGreeting(question, post) {
+  const givesTime = question.type === 'time' && post.message.dates.length > 0;
+  return post.isGreeting && !givesTime && !saysYesOrNo(post) && measureOverlap(question, post) === 0;
 }
 
 /** Matches "It's Wednesday, not Tuesday" after a `question` that is about neither a time nor a place. */
@@ -76,20 +100,26 @@ function givesRequestedTime({ type, sentence }, { message: { dates, sentences } 
 /** Tells whether `post` turns from `question` to another matter, which takes over the replies that follow. */
 function changesSubject(question, post, decisionIndexes) {
   const { index, tokens, sentences } = post.message;
-  if (sentences[0]?.isQuestion) return !isNonAnswer(post);
-  if (question.asksForChoice || question.cues.has('request') || saysYesOrNo(post)) return false;
-  if (givesRequestedTime(question, post)) return false;
+  if (sentences[0]?.isQuestion) return !saysYesOrNo(post);
   const isNews =
     post.newItemType ||
     decisionIndexes.has(index) ||
     isUnrequestedEventUpdate(question, post) ||
     matchPhraseAt(tokens, 0, SUBJECT_SHIFTS);
+  if (!isNews || question.asksForChoice || question.cues.has('request') || saysYesOrNo(post)) return false;
+  const offersHelp = post.keywords.some(({ item }) => item?.assignee === post.message.sender);
+  if (
+    (offersHelp && (question.cues.has('search') || hasPhrase(tokens, BACK_REFERENCES))) ||
+    givesRequestedTime(question, post)
+  )
+    return false;
   const isShared = (keyword) =>
     keyword.kind !== 'verb' && keyword.kind !== 'subject' && post.keywords.includes(keyword);
-  return Boolean(isNews) && !question.post.keywords.some(isShared);
+  return !question.post.keywords.some(isShared);
 }
 
-function listLateStatements({ post, keywords }) {
+/** Returns the statements of the next days that repeat a keyword of the question. */
+export function listLateStatements({ post, keywords }, members) {
   const isInRange = (later) =>
     later.message.index - post.message.index <= MAX_LATE_ANSWER_DISTANCE &&
     getDelayMs(post, later) <= MAX_LATE_ANSWER_DELAY_MS;
@@ -97,20 +127,28 @@ function listLateStatements({ post, keywords }) {
   for (const { posts } of keywords) {
     const startIndex = posts.indexOf(post) + 1;
     for (let index = startIndex; startIndex > 0 && index < posts.length && isInRange(posts[index]); index++) {
-      if (!statements.includes(posts[index]) && isStatement(posts[index])) statements.push(posts[index]);
+      const later = posts[index];
+      if (!statements.includes(later) && !isOnlyQuestion(later) && !isNonAnswer(later, members)) statements.push(later);
     }
   }
   return statements;
 }
 
-/** @returns {Replies} */
-export function findReplies(question, { posts }, decisionIndexes) {
-  const following = listFollowingPosts(question.post, posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
-  const reactions = following.filter(({ message }) => message.sender !== question.post.message.sender);
-  const statements = reactions.filter(
-    (post, index) => isStatement(post) && !acknowledgesNonAnswer(post, reactions[index - 1]),
-  );
-  const endIndex = reactions.find((post) => changesSubject(question, post, decisionIndexes))?.message.index ?? Infinity;
-  const direct = statements.filter((post) => post.message.index < endIndex && (!post.isGreeting || saysYesOrNo(post)));
-  return { following, statements, direct, late: listLateStatements(question) };
+/**
+ * @param {{ posts: object[], members: object, decisionIndexes: Set<number> }} context
+ * @returns {Replies}
+ */
+export function findReplies(question, { posts, members, decisionIndexes }, maxDistance = MAX_REPLY_DISTANCE) {
+  const following = listFollowingPosts(question.post, posts, maxDistance, MAX_REPLY_DELAY_MS);
+  const statements = [];
+  const direct = [];
+  let isOnSubject = true;
+  for (const post of following) {
+    if (post.message.sender === question.post.message.sender || isNonAnswer(post, members)) continue;
+    isOnSubject &&= !changesSubject(question, post, decisionIndexes);
+    if (isOnlyQuestion(post) || acknowledgesNonAnswer(post, posts[post.message.index - 1])) continue;
+    statements.push(post);
+    if (isOnSubject && !isOnlyGreeting(question, post)) direct.push(post);
+  }
+  return { following, statements, direct };
 }

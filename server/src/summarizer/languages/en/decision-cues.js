@@ -1,55 +1,82 @@
 // Cues for proposing, supporting and settling a choice. See text/phrases.js for the syntax.
 import { parseList } from '../../text/word-list.js';
 
-const DECIDERS =
-  'we|weve|committee|board|school|club|council|pta|management|trustees|everyone|majority|coach|coaches|team|teacher|principal|landlord|residents';
+const AUTHORITIES =
+  'committee|board|school|club|council|pta|management|trustees|governors|leaders|organisers|organizers|coach|coaches|teacher|teachers|head|principal|landlord|manager|staff';
+const ACTIONS = 'keep|skip|not|drop|stop|ban|switch|make|scrap|split|leave|use';
+const DECIDERS = `${AUTHORITIES}|we|weve|everyone|majority|team|group|class|residents|parents|members|owners`;
 
 /** Phrases that count anywhere in a sentence. The longest match wins. */
 export const DECISION_CUES = {
   /** Introduces what was decided, and is left out of the title. */
   verdict: parseList(`
-    the? ${DECIDERS} has|have? all|also|now|unanimously? decided|agreed|voted|resolved|settled|chosen|chose|opted|ruled to|that|on|for?
-    it is|was decided|agreed|resolved|settled to|that?, its|thats been? decided|agreed|settled|official|unanimous to|that?, its final
+    the? ${DECIDERS} has|have? all|also|now|finally|unanimously? decided|agreed|voted|resolved|settled|chosen|chose|opted|ruled to|that|on|for?
+    it is|was decided|agreed|resolved|settled to|that?, its|thats been? decided|agreed|settled|unanimous to|that?, its final
     it has been decided|agreed|resolved to|that?, the? final|executive? decision is|made|taken? to|that?, the? verdict is?, decided
     motion carried|passed|carries|passes, the? majority has? wins|rules|spoken|says, majority has it, clear majority|winner
     the? people|poll|votes|tribe has|have spoken, the? results|votes are in, poll|vote|voting is? closed|result|results|says
     new team|house|club|class|building|group|family? rule|policy|arrangement, the? consensus is?, the? winner is, final answer, sagur
-    and i have? decided|agreed to|that|on?
+    and i have? decided|agreed to|that|on?, resolved|agreed|voted unanimously to|that|on|for?, sounds|looks|seems unanimous
     we're|we|all are|all? agreed to|that|on?, i|ive have? decided to|that|on?, as per the? majority|poll|vote|votes, by majority|popular vote|demand?
-    the? majority wants|want|prefers|prefer|picked, most people voted for, most of you|us voted for
+    the? majority wants|want|prefers|prefer|picked, most people voted for, most of you|us voted for, the? ayes have it
+    most of you|us prefer|want, thats a|the majority, thats what we'll do
+    no objections so|then, thats passed|carried|approved, voted to, has|have ruled on it|this|that, the? consensus seems to be
   `),
+  /** Introduces a decision or any other news, and is left out of the title. */
+  news: parseList(
+    'its official, it is official, thats the plan, the plan is to?, im calling it, most people prefer|want',
+  ),
   /** Names the chosen option, and is left out of the title. */
   choice: parseList(`
-    we're|we'll|lets? going|go|sticking|stick with, we are|will going|go|sticking|stick with, we're|we'll|lets going|go for, settled on
+    we're|we'll|lets? going|go|sticking|stick with, we are|will going|go|sticking|stick with, we're|we'll|lets going|go for
+    settled|landed on, weve gone with|for, lets|we'll|we're stick|sticking to
   `),
   /** Follows the chosen option, and is left out of the title. */
-  victory: parseList('it is, wins, win, won, has it, have it, takes it, is the winner, wins it'),
+  victory: parseList(`
+    it is, it shall|will be, wins, win, won, has it, have it, takes it, is the winner, wins it, gets the nod, carries the day
+  `),
   /** States an outcome, and stays in the title. */
   outcome: parseList(`
     approved, passed, carried, elected, ratified, adopted, was|been rejected, voted down|in, unanimously, finalised, finalized, awarded, signed off
     we're|are|we'll|is not? going|go ahead, we're|we'll not? switching|keeping|staying|skipping|dropping|scrapping|splitting|keep|skip|split|scrap|drop
-    we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing, we're not
-    is|are|be being? replaced, stays, remains, off the table
+    we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing, we're not, we wont, we will|are not
+    is|are|be being? replaced, stays, remains, off the table, we went with|for, we|weve have? picked|selected
   `),
-  /** A joint action. It is a proposal as a question, and an outcome beside a `replacement` cue. */
+  /** A joint action. It is a proposal as a question, and an outcome in a summing-up or beside a `replacement` cue. */
   plan: parseList(`
-    we'll do|get|take|use|order|buy|hire|rent|switch, we're getting|taking|using|ordering|buying|hiring|renting
+    we'll do|get|take|use|order|buy|hire|rent|switch|have|go|book|make|move|leave
+    we will do|get|take|use|order|buy|hire|rent|have|go|book|make|move|leave
+    we're getting|taking|using|ordering|buying|hiring|renting|having|booking|moving
+    we are getting|taking|using|ordering|buying|hiring|renting|having|booking|moving|doing
   `),
   /** Marks a decision beyond doubt, and stays in the title. */
-  ruling: parseList(`from now|here on, going forward, henceforth, committee|board|pta|trustees has|have? approved`),
+  ruling: parseList(`
+    from now|here on, going forward, henceforth, ${AUTHORITIES} has|have? approved|rejected|banned|vetoed
+    effective now|immediately, with immediate effect, is|are now|officially banned|prohibited|forbidden|mandatory|compulsory
+    no longer be? allowed|permitted, with effect from, effective from
+  `),
+  /** Counts as a `rule` where it opens a clause, unlike in "photos from today". */
+  onset: parseList(
+    'from today|now|tomorrow, from next week|month|term|year|season, starting now|today|tomorrow|next, as of',
+  ),
   rule: parseList(`
-    from today|now, effective, with immediate? effect, starting now|today, as of, in future
-    until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, is|are now|officially? banned, mandatory, compulsory, no exceptions, the rule is
+    effective, with effect, in future
+    until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, is|are banned, mandatory, compulsory
+    no exceptions|warnings, the rule is
   `),
   /** Reports the talk that led to the decision after it. */
   consultation: parseList(`
     and i have? talked|discussed|spoke|chatted, ${DECIDERS} have|has? talked|discussed|met, talked it over|through
     after much|some|a? talking|discussing|discussion|consulting|speaking|deliberation|consultation, as agreed|discussed|decided|voted
+    i|${DECIDERS} have|has? had a chat|talk|think|vote, spoke|spoken|talked|checked to|with the? ${AUTHORITIES}
+    the? vote|poll was|went|ended|came, based on the|your? vote|poll|votes|feedback|replies|responses, following the|your|our? vote|poll|feedback|discussion
+    thanks for all? the|your feedback|votes|input|replies|thoughts|responses, thanks for voting
   `),
   /** Ends the discussion of the decision before it. */
   closure: parseList(`
     thats final|that, is final, not up for discussion|debate, not a debate|discussion, end of discussion|story|debate, no arguments|debate
-    case|matter|subject|discussion|topic is? closed, non negotiable, done deal, locked in, settled, agreed, lets do that|it, 🔨
+    case|matter|subject|discussion|topic is? closed, non negotiable, done deal, locked in?, lock it in, settled, agreed, lets do that|it, 🔨
+    not debating|discussing it|this, thats the end of it|that, that is the end of it|that, that settles it
   `),
   /** Withdraws an earlier decision, and is left out of the title. */
   reversal: parseList(`
@@ -57,38 +84,75 @@ export const DECISION_CUES = {
     u turn, reversed, reversing, overruled, new plan, plan b, slight|small change of plan|plans
     ignore|disregard my last, second thoughts, rethink
   `),
+  proposal: parseList(`
+    can|could we all|please|just? agree|say|do|go|stick|${ACTIONS}, shall|should we
+    i say|vote|propose|suggest|reckon, my vote, how|what about, what if we, why dont we, why not just, lets, we should|could
+    proposal, proposing, suggestion, any objections, all in favour|favor, what do you|we all? think|reckon, thoughts
+    is|are? everyone|all|you|we all? ok|happy|good|fine|cool with|if|to, i think we need|ought to, we ought to, may i suggest|propose
+    id suggest|say|propose|recommend, how do we|you|people feel about, ok if we, anyone object|mind if?, any objections to|if
+    sound good|ok|fair, all agree, do we all? want to?, would everyone be ok|happy with|if|to
+  `),
+  /** Heads the report of a meeting, whose lines are its decisions. */
+  minutes: parseList(`
+    meeting|agm? minutes, quick|meeting|agm? recap|summary|results|outcome|outcomes|decisions, meeting notes, notes|headlines|takeaways from
+    for those|anyone who missed|couldnt|werent|wasnt, update from the|tonights|todays meeting|agm|committee|board, the upshot
+  `),
+};
+
+/** The last word of a `proposal` cue that belongs to the title: "Can we skip presents?". */
+export const PROPOSED_ACTIONS = [ACTIONS];
+
+/** Phrases that qualify a statement but do not make one. */
+export const QUALIFYING_CUES = {
   /** Gives the reason for a reversal, rather than the new choice. */
   obstacle: parseList(`
-    too expensive|pricey|dear|far|small|big|late|early|much|risky|complicated, sold out, out of stock, fully booked
-    not|isnt|arent available, unavailable, fell through, pulled|backed out, over budget, doesnt|wont work|fit
+    too expensive|pricey|dear|far|small|big|late|early|much|risky|complicated, sold out, out of stock, fully|all|double booked
+    not|isnt|arent available|free|possible, unavailable, fell|fallen through, pulled|backed|ran|run out, over budget, booked up|out
+    doesnt|wont work|fit|deliver, is|are|was|were|has shut|closed|full|cancelled|discontinued, cant take|fit|do|deliver, none left
   `),
   replacement: parseList('instead, after all, back to, rather than, actually, switch|switching|changed|changing to'),
-  proposal: parseList(`
-    can|could we all|please|just? agree|say|do|make|keep|skip|go|stick|not, shall|should we, i say|vote|propose|suggest|reckon, my vote
-    how|what about, what if we, why dont we, lets, we should|could, proposal, suggestion, any objections, all in favour|favor
-    everyone|all ok|happy|good with, what do you|we all? think|reckon, thoughts, i think we need|ought to, we ought to
-    id suggest|say|propose|recommend, how do we|you|people feel about, is everyone ok|happy|fine with|if, ok if we
-    anyone object|mind
-  `),
   /** Shows that nothing is settled yet. */
   doubt: parseList(`
     if, unless, maybe, might, probably, whether, once, when, havent, hasnt, not yet, yet, undecided, need|needs a|to, tbc, tbd, hope, wish
     lets not push|get|go|start|pretend, lets see|hope|face|be, lets go team|guys|girls|boys|lads|ladies|everyone|people
-    lets talk|discuss|think|wait|decide|check|ask|chat|pray|win|smash|enjoy|revisit, lets not forget|argue|panic|fight
+    lets talk|discuss|think|wait|decide|check|ask|chat|pray|win|smash|enjoy|revisit|vote|sleep|park, lets not forget|argue|panic|fight
     lets have fun
   `),
-  personal: parseList('i, im, ive, my, me, he, hes, she, shes, his, her'),
-  contrast: parseList('no, not, only, each, for all|everyone, per'),
+  personal: parseList('i, im, ive, ill, my, me, he, hes, she, shes, his, her'),
+  contrast: parseList('no, not, only, each, for all|everyone, per, max, once|twice a'),
 };
 
-/** Openings that sum up a discussion. */
-export const CONCLUSION_OPENINGS = parseList(`
-  ok, so, right, alright, fine, great, good, grand, cool, perfect, lovely, brilliant, well, then, done, sorted, agreed, deal, sold, yes
-  good|great idea, in that case, fair enough, thats plenty|enough|everyone|clear|that, looks|sounds like, thanks all|everyone, final, enough, too
+/** Makes a line of a meeting's minutes a decision, unlike a task or a report. */
+export const PROVISIONS = parseList(`
+  go|goes|going up|down|from|ahead, rise|rises|increase|increases|drops|moves|changes|switches to|by|from, stay|remain, frozen, capped
+  will rise|increase|stay|remain|move|change|cost, is|are now, raised|reduced|lowered|limited|extended to, set at, voted, banned
+  scrapped, dropped, rejected, chosen, appointed, instead, only, keeping, switching, hiring, replacing
 `);
 
+/** These end the report of a consultation where no comma does. */
+export const MAIN_CLAUSE_OPENINGS = parseList("and, we, we'll, we're, weve");
+
+/** These deny a cue that follows them, and open a prohibition or a rejected option. */
+export const NEGATIONS = parseList('no, not, never, nothing, nothings, havent, hasnt, isnt');
+
+/** Openings that can sum up a discussion. */
+export const CONCLUSION_OPENINGS = {
+  approval: parseList(`
+    done, sorted, agreed, deal, sold, settled, final, good|great idea|call|shout, love it, fair enough, in that case, go on then
+    thats plenty|enough|everyone|everybody|clear|that|sensible, that is sensible, looks|sounds|seems like its?, enough, same again
+  `),
+  summary: parseList('ok, k, so, right, righto, alright, alrighty, fine, well, then'),
+  reaction: parseList(`
+    great, good, grand, cool, bet, nice, amazing, super, perfect, lovely, brilliant, brill, awesome, sweet, fab, excellent, yes, yep, thanks all|everyone, too
+  `),
+};
+
 /** Endings that sum up a discussion: "Full passes then", "minibus, done". */
-export const CONCLUSION_ENDINGS = parseList('then, so, done, sorted, agreed, final');
+export const CONCLUSION_ENDINGS = {
+  particle: parseList('then, so'),
+  /** Needs punctuation before it, unlike in "the kits are done". */
+  remark: parseList('done, sorted, agreed, final, sold'),
+};
 
 /** Endings of a choice that replaces the previous one without naming it. */
 export const SUBSTITUTION_ENDINGS = parseList('instead');
@@ -96,18 +160,20 @@ export const SUBSTITUTION_ENDINGS = parseList('instead');
 /** Openings of a reply that takes a side. */
 export const STANCES = {
   agreement: parseList(`
-    i|totally|fully? agree|agreed, god|oh|omg? yes, yeah, yep, yup, ya, same, seconded, thirded, second that|this, deal, sold, definitely
-    absolutely, fine|ok|good|works by|with|for me|us, sounds good|great|fair|sensible|perfect, good|great|brilliant|lovely idea|plan|shout|call
-    love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections, in favour|favor, do it, go for it
-    perfect, support, 👍, 👌, 💯, 🙌, works for me|us, that works, suits me|us, count me|us in, im ok|fine|good|happy with
+    i|totally|fully|completely? agree|agreed, god|oh|omg|ooh|hell? yes, yeah, yep, yup, ya, aye, same, seconded, thirded, deal, sold, definitely
+    absolutely, fine|ok|good|works|grand by|with|for me|us, sounds good|great|fair|sensible|perfect|lovely|fine|reasonable
+    good|great|brilliant|lovely|fab|excellent|nice idea|plan|shout|call|suggestion, i? second that|this|it, defo, for sure
+    oh? i? love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections, in favour|favor, do it, go for it
+    perfect, i|fully? support, 👍, 👌, 💯, 🙌, ✅, works for me|us, that works, suits me|us, count me|us in, im ok|fine|good|happy with
     good with that|this, sounds like a plan, good thinking, why not, lets do it|that, im for|down, on board, yes please
-    exactly
+    oh? thats|much better, even better, none from me|us, exactly, no problem|complaints, thats fair|fine, hear hear, about time, please do
   `),
   /** These agree only as a whole message. */
-  assent: parseList('ok, sure, fine, great, me too'),
-  objection: parseList(
-    'no, nope, nah, i? disagree, absolutely|please|rather not, not sure|keen|for|a, veto, bad idea, 👎',
-  ),
+  assent: parseList('ok, sure, fine, great, grand, cool, me too, works, in, down, please, lovely, brilliant, 100%'),
+  objection: parseList(`
+    no, nope, nah, i? disagree, absolutely|please|rather|definitely not, id rather, not sure|keen|for|a|really, veto, bad idea, 👎
+    too expensive|pricey|far|much|late|early, hard no|pass, im against
+  `),
 };
 
 /** Words of a poll that collects each member's own answer rather than a choice for the group. */
@@ -116,27 +182,69 @@ export const SURVEY_CUES = parseList(`
   headcount, numbers, size, sizes, coming, best, favourite, favorite
 `);
 
+/** Words of a poll's question that only tell how to vote. */
+export const VOTING_INSTRUCTIONS = parseList(`
+  vote, votes, voting, poll, closes, pick|choose|select|tick one|two|all|any|up, be honest, last chance, round|take 2|two
+`);
+
 /** Poll options that only accept or reject the poll's question. */
 export const YES_NO_OPTIONS = parseList(
   "yes please?, yeah, yep, sure, im|we're? in, for, agree, approve, in favour|favor, no, nope, against",
 );
 
-export const ALTERNATIVE_WORDS = parseList('or, vs, v, versus, option, options, either');
+export const ALTERNATIVE_WORDS = {
+  conjunction: parseList('or, vs, v, versus'),
+  noun: parseList('option, options, either'),
+};
 
-/** What can follow a `victory` cue in its clause. */
-export const VICTORY_TAILS = parseList(
-  'then, so, by, with, and, folks, everyone, guys, hands down, easily, the vote|poll',
+/** What can follow a `victory` or a `closure` cue in its clause. */
+export const CUE_TAILS = parseList(
+  'then, so, by, with, and, there, folks, everyone, guys, hands down, easily, the vote|poll',
 );
 
 /** Openings of a clause that leaves the decision for its reason or for a task. */
-export const DIGRESSIONS = parseList(
-  'and|so|but? i|ill|im|ive|please|can|could|who|thanks|sorry|hope, because, as, since, so thats',
-);
+export const DIGRESSIONS = parseList(`
+  and|so|but? i|ill|im|ive|please|can|could|who|thanks|sorry|hope, because, as, since, so thats, otherwise
+  its, it was|would, thats, that was|way, nobody reads|uses|wants|likes, no one, we'd, not enough, too expensive|far|pricey, much cheaper|easier
+`);
 
 /** A verdict in the first person singular is often about the speaker's own life. */
 export const OWN_VERDICTS = parseList('i|ive have? decided');
 
 /** Openings of a question that the name of an option answers. */
-export const OPTION_QUESTIONS = parseList(
-  'which, what|where|how|who should|shall|do|are|will we, what colour|color|kind|theme',
-);
+export const OPTION_QUESTIONS = parseList(`
+  which, what|where|how|who should|shall|do|are|will|can we, what colour|color|kind|theme|time|day|size|name, how much|many|often
+  what|where we, where to|for, who speaks|leads|runs|chairs, what happens to
+`);
+
+/** Openings of a yes-or-no question about what the group will do. */
+export const JOINT_QUESTIONS = parseList('do|are|should|shall|will|can|could we');
+
+/** Openings that are followed by the subject of a choice. */
+export const SUBJECT_INTRODUCERS = parseList(`
+  re|regarding|about|for the|our?, as for the|our?, what about the|our, what are|do|shall|should we do|doing about|for|with the|our?
+  any|two|three|some? ideas|options|suggestions|thoughts|quotes|preferences|preference for|on|about the|our|a?
+  we? still? need a|an, we? still? need|have to decide|choose|pick|agree|sort on|out? the|our|a?, time to choose|pick the|our|a?
+`);
+
+/** Nouns that name what a choice is for, rather than one of its options. */
+export const CHOICE_SUBJECTS = parseList(`
+  gift, gifts, present, presents, pressie, collection, prize, prizes, theme, venue, location, destination, route, accommodation
+  transport, transfers, travel, menu, food, catering, lunch, dinner, breakfast, dessert, drinks, snacks, cake, music, song, film, movie
+  entertainment, activity, outing, trip, party, fundraiser, costume, costumes, outfits, uniform, kit, shirts, hoodies, colour, color
+  design, logo, name, topic, format, budget, fees, policy, supplier, contractor, decorations, reunion, assembly, santa
+`);
+
+/** Words of a heading that only say that there is a choice: "Gift ideas?". */
+export const HEADING_FILLERS = parseList('ideas, idea, options, suggestions, thoughts, quotes, time, question, anyone');
+
+/** These make a clause a sentence rather than a noun phrase. */
+export const PREDICATE_WORDS = parseList(`
+  is, are, was, were, be, will, has, have, had, does, did, can, should, must, get, gets, go, goes, stay, stays, need, needs
+  i, im, ill, ive, we, we're, we'll, weve, you, he, she, they, it, its, thats, theres, lets, what, who, how, where, when, which
+`);
+
+/** A decision with one of these refers to the question that it answers. */
+export const OBJECT_PRONOUNS = parseList('it, them, both');
+
+export const SPEAKER_PRONOUNS = parseList('i, im, ive, ill, id, my, mine');

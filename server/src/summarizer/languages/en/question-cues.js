@@ -6,10 +6,16 @@ export const QUESTION_CUES = {
   inquiry: parseList(`
     anyone|someone here? happen? to? know|knows|remember|remembers|recall|recommend|heard|tried|used|confirm|tell
     any idea|ideas|clue|news|word|update|updates|recommendation|recommendations|recs|suggestions|leads|experience|info
-    do we|you know, quick|silly|stupid|dumb|random|serious|one question, does|did anyone, whose is|are, who has my|the|our, anyone got|have, just? wondering if|whether|what|when|where|who|how
-    who knows|took|borrowed|ended, whos got, who do|should i|we, can|could you? please? advise|clarify, has anyone|someone
+    do we|you know, quick|silly|stupid|dumb|random|serious|one question, does|did anyone, just? wondering if|whether|what|when|where|who|how
+    who knows, who do|should i|we, can|could you? please? advise|clarify, has anyone|someone
     not sure if we|they|there|theres, kindly|please confirm|advise|clarify whether, dont suppose anyone
+    wondering if|whether anyone|someone|we|there, anyone any, has it been decided|confirmed
     looking for a? recommendation|recommendations, need a? recommendation|recommendations
+  `),
+  /** Looks for a thing or for its owner. */
+  search: parseList(`
+    whose is|are, who has my|the|our, whos got, who took|borrowed|ended|owns|left|lost, anyone got|have|seen|found|missing|lost
+    does|did|has|is anyone|someone have|got|seen|find|found|take|taken|grab|pick|picked|end|ended|leave|left|lose|lost|missing
   `),
   alternative: parseList('or'),
   /** Offers no second option. */
@@ -18,7 +24,8 @@ export const QUESTION_CUES = {
   idiom: parseList(`
     how are you|we|things, hows it|everyone|things|life, whats up|new, who knew|cares, who would have thought, can you believe|imagine
     just me, am i the only, are you kidding|serious|joking|mad, guess what|who|where, remember when, what could possibly? go wrong
-    where does|did the time, whats the point, how cute|dare|cool, what a, what the hell|heck, what on earth, since when
+    where does|did|has the|this time|year|summer|week|weekend|term, whats the point, how cute|dare|cool, what a, what the hell|heck, what on earth, since when
+    how is everyone, how was your|everyones, what are the odds|chances, asking for a friend, why do|did i even? bother, you ok, is it friday yet
   `),
   /** Often not a real question. */
   rhetorical: parseList(`
@@ -29,11 +36,17 @@ export const QUESTION_CUES = {
   suggestion: parseList(`
     shall|should we|i, how|what about, what if, why not, why dont we, fancy, up for, whos in|up|coming|around|free, does? anyone want|wants|fancy
     anyone free|around|keen|interested, thoughts, what do you|we think|reckon, any takers|objections, can we please? agree|say
+    everyone|all|you ok|happy|good|fine|cool with|if
   `),
   request: parseList(
     'can|could|would|will you|someone|anyone|everyone, who can|could|will|wants, any volunteers|chance',
   ),
 };
+
+/** Beside a `rhetorical` cue, these make a complaint or a joke: "Why is it always me". */
+export const EXASPERATIONS = parseList(
+  'even, ever, always, already, so much|many|hard|long|bad|cold|hot|expensive, like this',
+);
 
 /** Openings that show what kind of answer fits. */
 export const QUESTION_TYPES = {
@@ -49,37 +62,47 @@ export const ANSWER_CUES = {
   echo: parseList(`
     following, also|was|been|im wondering|curious, wondering the same, wondering that|this too, same question|q, good|great question|q
     id|would also? like|love|want to know, also like|love|want|need|keen to know, also interested, interested too, bump, bumping
-    was about|going to ask, let me|us know if|when|what
+    was just? about|going to ask, came here to ask, would be good|useful|handy to know, need to know this? too, ditto, let me|us know if|when|what
   `),
   ignorance: parseList(`
     no idea|clue, not sure, not a clue, dont know|remember, dunno, idk, ill|will|can|me ask|check|find, not me|mine|ours|here|us
-    me too
+    me too|neither, havent heard|seen, no clue, cant remember|help, wish i knew, will find out, who knows, not got it, sorry no
   `),
+  /** Goes on to answer after all. */
+  guess: parseList('i think|believe|reckon|assume, probably, pretty sure, usually, but its|try|last|maybe'),
   resolution: parseList(`
     never mind, nevermind, nvm, found it|them|one|out|him|her, sorted, ignore me|that, figured|worked it out, turned up, got it|one|them
-    wrong chat|group, answered my own, solved
+    wrong chat|group, answered my own, solved, panic over, all good now, just seen|saw the, found the|my
   `),
-  thanks: parseList('thanks, thank you, ta, cheers, perfect, great, brilliant, lifesaver, phew, ah, ok, 🙏, 👍'),
+  thanks: parseList(
+    'thanks, thank you, ta, cheers, perfect, great, brilliant, lifesaver, legend, star, bless you, amazing, fab, phew, ah, ok, 🙏, 👍',
+  ),
 };
 
 /** Openings of an answer. */
 export const ANSWER_OPENINGS = {
   polar: parseList(`
-    yes, yeah, yep, yup, ya, ye, aye, no, nope, nah, sure, of course, course, definitely, absolutely, correct, not yet|really|anymore|just
-    only, both, either, always, never, should be, i|dont think so, afraid so|not, probably, usually, apparently, depends
+    yes, yeah, yep, yup, ya, ye, aye, no, nope, nah, sure, of course, course, definitely, absolutely, correct, not
+    only, both, either, always, never, should be, i|dont think|believe so, i dont think so, doubt it, indeed, afraid so|not, probably, usually, apparently, depends
   `),
+  /** Says yes or no only in a short clause. */
+  existential: parseList('just, nothing, none'),
   statement: parseList(
     'it, its, they, theyre, he, hes, she, shes, there, theres, thats, i think|believe|heard, pretty sure',
   ),
-  person: parseList('me, mine, ours, us, i|we do|did|have|am|are|can|use|used|went, ive, weve, try, ask, call, use'),
+  person: parseList(
+    'me, mine, ours, us, i|we do|did|have|am|are|can|use|used|went, ive, weve, try, ask, call, use, got a|one|some, have a|one',
+  ),
   /** Opens a new matter, despite its first word. */
   reminder: parseList('from now on, by the way'),
-  place: parseList('in, at, on, by, behind, next to, under, outside, opposite, near, from, around, about, until'),
+  place: parseList(
+    'in, at, on, by, behind, next to, under, outside, opposite, near, from, around, about, until, same, usual',
+  ),
 };
 
 /** Openings that make a question of a later clause, or of what follows a preamble, without a question mark. */
 export const INTERROGATIVE_OPENINGS = parseList(`
-  what time, what|when|where|how is|are|do|does|did|can|should|will, how much|many|long, whats, wheres, whens, whose, anyone got|have|seen
+  what time, which one|way, what|when|where|how is|are|do|does|did|can|should|will, how much|many|long, whats, wheres, whens, whose, anyone got|have|seen
 `);
 
 /** Verbs that make a question when they precede their subject. */
@@ -90,15 +113,84 @@ export const INVERSIONS = parseList(`
   is|are|does|did|can|will|has|should|would there|it|this|that|the|our|we|they|i|he|she|you|anyone|someone, do we|they|i|you|any|the
 `);
 
+/** These ask only if a verb follows their subject. */
+export const AMBIGUOUS_INVERSIONS = { pronoun: ['did it|that|this'], determiner: ['did the|our'] };
+
 /** An English question has a subject. */
 export const IMPERSONAL_OPENINGS = [];
 
 /** A question about one of these follows up on the message before it. */
 export const THIRD_PERSON = parseList('he, hes, she, shes, that, this');
 
-/** As a whole message, these answer nothing. */
+/** A message of only these, names and emoji answers nothing. */
 export const COURTESIES = parseList(`
-  thanks all|everyone?, thank you all|everyone?, see you all? there|then|soon?, bye, lol, haha, cant wait, so? excited
-  exciting, yay, woohoo, wow, nice, lovely, looking forward to? it?, noted, got it, good luck|night, congrats
-  congratulations, well done, have fun, enjoy, 🎉, 🥳, 😂, 🤣, 😍, ❤️, 🙏, 👏, 🤷, 🤔
+  thanks|cheers|ta a|so? lot|much|million? all|everyone|guys|both|again?, thank you so|very? much? all|everyone|both?, many thanks
+  thanks for asking|organising|organizing|sorting|sharing this|that|it?, thanks for the update|reminder|info|heads up?
+  see you all? there|then|soon|tomorrow?, bye, lol, haha, hahaha, lmao, cant wait, so? excited, exciting, yay, woohoo, wow, omg, ugh, aw
+  nice, lovely, amazing, fab, oh no|dear|good|wow|god|bless, looking forward to? it?, noted with? thanks?, got it, good luck|night, congrats
+  congratulations, well done, have fun, enjoy, happy birthday, good? morning all|everyone?, x, xx, count me|us in, im|we're in
+  we'll|ill be there
 `);
+
+/** Emoji that can answer a question on their own. */
+export const ANSWER_EMOJI = parseList('👍, 👎, 👌, ✅, ❌, 🙋, 🙋‍♀️, 🙋‍♂️, ✋, 👆, ☝️');
+
+/** Words by which a reply refers to the question or turns to the asker. */
+export const BACK_REFERENCES = parseList(`
+  it, them, one, ones, both, either, neither, mine, ours, yours, spare, you, youre, youll, your, same, usual, last year|time, please
+`);
+
+export const NUMBER_WORDS = parseList(
+  'two, three, four, five, six, seven, eight, nine, ten, twelve, fifteen, twenty, thirty, forty, fifty, hundred, fiver, tenner, free',
+);
+
+/** Words that say where something is. */
+export const WHEREABOUTS = parseList(`
+  on|in|at|by|behind|under|outside|opposite|near the|my, on top of, next to, lost property, upstairs, downstairs, come round|over|up|down
+`);
+
+/** Words of a question about rules and arrangements, which is seldom a joke. */
+export const PRACTICAL_CUES = parseList(`
+  allowed, permitted, permission, need, needed, required, have|has|supposed|meant|expected to, included, include, includes, provided
+  cover, covers, still on|running|happening|open, deadline, due, next week|month|term|year|season, this term|year|season
+  parking, wheelchair, accessible, refund, discount, register, sign up, book, cost, cash, is|are|will there
+`);
+
+export const UNSPECIFIED_ADDRESSEES = parseList('anyone, anyones, anybodys, someone, any, anywhere');
+
+/** Words by which a message tells its own news. */
+export const NEWS_CUES = parseList(
+  'my, our, just, today, tonight, this morning, currently, guess, reminder, im, sorry to, unrelated, also, paid, sent',
+);
+
+/** Openings that only lead to the question, beyond PREAMBLES. */
+export const LEAD_INS = parseList(`
+  real|serious|honest|daft|last|final|newbie q|question, out of interest|curiosity, just checking|curious, just to check|confirm
+  sorry if i|ive missed it|this, sorry if this|its has? been asked|covered|answered, apologies, remind me, can i just? ask|check
+`);
+
+/** Nouns that ask for a detail on their own: "Dress code?". */
+export const DETAIL_NOUNS = parseList(`
+  siblings, cash, dress code, address, postcode, location, price, cost, deadline, parking, link, bank|payment details, start|finish|end? time, age limit
+`);
+
+/** A short question with one of these is about the event or the task that was just announced. */
+export const LOGISTICS_WORDS = {
+  todo: parseList('pay, cash, card, transfer, deadline, link, online, details, per, how much'),
+  event: parseList(`
+  parking, park, siblings, kids, children, partners, parents, dogs, guests, invited, welcome, allowed, bring, wear, uniform, kit, dress
+  cost, price, free, tickets, book, slot, lunch, food, provided, included, start, starts, finish, finishes, end, ends
+  back, meet, meeting, address, postcode, location, entrance, gate, room, terminal, platform, pitch, rain, rains
+  accessible, wheelchair, indoors, outdoors, compulsory, optional
+`),
+};
+
+/** These refer to a thing or a place that was mentioned before, unless a noun precedes them. */
+export const ANAPHORS = {
+  thing: parseList('it, its, they, them, is|was|does|will|for|about that|this'),
+  place: parseList('there'),
+  none: parseList(`
+    is|are|was|were|will|isnt|would there, there is|are|was|will, is it ok|possible|true|worth|too|just|me
+    is|was|for|about this week|year|term|month|weekend|morning|evening
+  `),
+};

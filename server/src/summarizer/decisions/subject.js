@@ -1,0 +1,171 @@
+// Finds what a choice was about, which the statement of its result often leaves out.
+import { findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { collectTerms } from '../text/spans.js';
+import { HOUR_MS } from '../text/time.js';
+import { findLexiconEntry } from '../threads/lexicon.js';
+import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
+import { getDelayMs } from '../threads/posts.js';
+import { formatTokens, removePreamble } from '../threads/wording.js';
+import {
+  ALTERNATIVE_WORDS,
+  CHOICE_SUBJECTS,
+  DECISION_CUES,
+  HEADING_FILLERS,
+  JOINT_QUESTIONS,
+  NEGATIONS,
+  PREDICATE_WORDS,
+  STANCES,
+  SUBJECT_INTRODUCERS,
+} from './cues.js';
+import { asksForOption } from './discussion.js';
+import { isReadable } from './statements.js';
+
+const MAX_LABEL_TOKEN_COUNT = 7;
+const MAX_PLAIN_HEADING_TERM_COUNT = 2;
+const HEADING_END = /:|\s[-–]/;
+const MIN_QUESTION_TOKEN_COUNT = 3;
+const MAX_QUESTION_LENGTH = 64;
+/** How far the post that raises a choice can be from the first that names the chosen option. */
+const MAX_ISSUE_DISTANCE = 4;
+const MAX_TERSE_TOKEN_COUNT = 5;
+const MAX_PAUSE_MS = 3 * HOUR_MS;
+
+/**
+ * @typedef {object} Subject
+ * @property {string} text A noun phrase, or a question without its question mark.
+ * @property {boolean} isQuestion
+ * @property {object} sentence The one that states it.
+ */
+
+/** Tells whether `tokens` have a subject pronoun or a finite verb, unlike a noun phrase. */
+export function hasPredicate(tokens) {
+  const isFiniteHebrewVerb = ({ language, verbs }) => language === 'he' && verbs.some(({ subject }) => subject);
+  return hasPhrase(tokens, PREDICATE_WORDS) || tokens.some(isFiniteHebrewVerb);
+}
+
+const isSpecific = (token) => token.term && findLexiconEntry(token)?.lemma !== null;
+
+/** Returns the text of `tokens` if they are a short noun phrase, or else null. */
+function formatLabel(tokens) {
+  const start = tokens.findIndex((token) => token.term || token.date);
+  const end = tokens.findLastIndex(
+    (token, index) => !token.isStopWord && !matchPhraseAt(tokens, index, HEADING_FILLERS),
+  );
+  const phrase = tokens.slice(start, end + 1);
+  const isNounPhrase =
+    !hasPredicate(tokens) && ![ALTERNATIVE_WORDS, NEGATIONS, DECISION_CUES].some((table) => hasPhrase(tokens, table));
+  if (!isNounPhrase || phrase.length > MAX_LABEL_TOKEN_COUNT || !phrase.some(isSpecific)) return null;
+  const [first] = phrase;
+  return formatTokens(first.term ? phrase.with(0, { ...first, text: formatPhrase([first]) }) : phrase);
+}
+
+/** Returns the words after "Regarding" or "Any ideas for". */
+function findIntroducedLabel({ clauses }) {
+  for (const clause of clauses) {
+    const tokens = removePreamble(clause);
+    const match = matchPhraseAt(tokens, 0, SUBJECT_INTRODUCERS);
+    if (match) return formatLabel(tokens.slice(match.end));
+  }
+  return null;
+}
+
+/** Returns the noun phrase that heads a message, as in "Class assembly. Vikings or Romans?" and "Gift ideas?". */
+function findHeading(sentence, members) {
+  const { message } = sentence;
+  const clause = message.clauses.find((candidate) => candidate.terms.length > 0);
+  if (clause?.sentence !== sentence) return null;
+  const tokens = removePreamble(clause);
+  if (
+    tokens.length === 0 ||
+    tokens[0].verbs.some(({ tense }) => tense === 'past') ||
+    matchPhraseAt(tokens, 0, STANCES) ||
+    members.matchNameAt(tokens, 0)
+  )
+    return null;
+  const headsQuestion =
+    !clause.hasQuestionMark && sentence.clauses.at(-1) === clause && message.sentences.some(asksForOption);
+  const isPlainHeading =
+    clause.terms.length <= MAX_PLAIN_HEADING_TERM_COUNT && (headsQuestion || HEADING_END.test(tokens.at(-1).separator));
+  return isPlainHeading || hasPhrase(tokens, CHOICE_SUBJECTS) ? formatLabel(tokens) : null;
+}
+
+/** Returns the phrase around a noun such as "gift" or "menu" in a question or a list of options. */
+function findChoiceNoun({ tokens, isQuestion }, getKeyword) {
+  const match = findPhrase(tokens, CHOICE_SUBJECTS);
+  if (!match || !tokens[match.start].term || !(isQuestion || hasPhrase(tokens, ALTERNATIVE_WORDS))) return null;
+  return formatPhrase(findNounPhrase(tokens, match.start, getKeyword)?.tokens ?? [tokens[match.start]]);
+}
+
+/** Matches "Do we tip the driver?" and "נותנים טיפ לנהג?". */
+function isJointQuestion(sentence) {
+  const tokens = removePreamble(sentence);
+  if (tokens.length < MIN_QUESTION_TOKEN_COUNT) return false;
+  const opensWithJointVerb = tokens[0].verbs.some(({ subject }) => subject === 'speakers');
+  const isQuestion = sentence.language === 'en' || sentence.hasQuestionMark;
+  return isQuestion && (opensWithJointVerb || matchPhraseAt(tokens, 0, JOINT_QUESTIONS) !== null);
+}
+
+/** Returns the text of a question from its last colon, or null if that is too long for a title. */
+function formatQuestion(sentence) {
+  const tokens = removePreamble(sentence);
+  const text = formatTokens(tokens.slice(tokens.findLastIndex(({ separator }) => separator.includes(': ')) + 1));
+  return text && text.length <= MAX_QUESTION_LENGTH ? text : null;
+}
+
+/** A terse post or a proposal replies to the one before it, even where it opens a passage. */
+function isContinuedBy(post, next) {
+  const isReply = next.message.tokens.length <= MAX_TERSE_TOKEN_COUNT || hasPhrase(next.message.tokens, DECISION_CUES);
+  return post.thread === next.thread || (isReply && getDelayMs(post, next) <= MAX_PAUSE_MS);
+}
+
+/** Returns the posts that can have raised the choice, the nearest to its first mention first. */
+function listIssuePosts(optionTerms, { post, preceding }) {
+  const posts = [...preceding, post];
+  const isOption = (term) => optionTerms.includes(term);
+  const mentionIndex = posts.findIndex((earlier) => earlier === post || earlier.message.terms.some(isOption));
+  let start = mentionIndex;
+  const minStart = Math.max(mentionIndex - MAX_ISSUE_DISTANCE, 0);
+  while (start > minStart && isContinuedBy(posts[start - 1], posts[start])) start--;
+  return posts.slice(start, mentionIndex + 1).reverse();
+}
+
+/**
+ * Returns the Subject that a statement gives to one that confirms or replaces it: its own question, or "summer trip"
+ * in "Cornwall for the summer trip".
+ */
+export function findStatedSubject({ sentence, content }, isConfirmed) {
+  const match = findPhrase(content, SUBJECT_INTRODUCERS, 1) ?? findPhrase(content, CHOICE_SUBJECTS, 1);
+  const label = match && formatLabel(content.slice(match.start));
+  if (label) return { text: label, isQuestion: false, sentence };
+  if (!isConfirmed || !sentence.hasQuestionMark || content[0].verbs.length === 0) return null;
+  return { text: formatTokens(removePreamble(sentence)), isQuestion: true, sentence };
+}
+
+/**
+ * Returns the subject of the choice that `source`, a sentence or a poll, settles with the option `optionTokens`.
+ * @param {import('./discussion.js').Discussion} discussion
+ * @returns {Subject | null}
+ */
+export function findSubject(source, optionTokens, discussion, { getKeyword, chat }) {
+  const nouns = optionTokens.filter((token) => getKeyword(token) && getKeyword(token).kind !== 'verb');
+  const optionTerms = collectTerms(nouns.length > 0 ? nouns : optionTokens);
+  const sentences = listIssuePosts(optionTerms, discussion)
+    .flatMap(({ message }) => (isReadable(message) ? message.sentences : []))
+    .filter(({ message, index }) => message !== source.message || index < source.index);
+  const opensWithOption = ({ clauses }) =>
+    optionTerms.length > 0 && optionTerms.every((term) => clauses[0].terms.includes(term));
+  for (const sentence of sentences) {
+    const label =
+      findIntroducedLabel(sentence) ?? (opensWithOption(sentence) ? null : findHeading(sentence, chat.members));
+    if (label) return { text: label, isQuestion: false, sentence };
+    const question = asksForOption(sentence) ? formatQuestion(sentence) : null;
+    if (question) return { text: question, isQuestion: true, sentence };
+  }
+  for (const sentence of sentences) {
+    const question = isJointQuestion(sentence) ? formatQuestion(sentence) : null;
+    if (question) return { text: question, isQuestion: true, sentence };
+    const noun = findChoiceNoun(sentence, getKeyword);
+    if (noun) return { text: noun, isQuestion: false, sentence };
+  }
+  return null;
+}

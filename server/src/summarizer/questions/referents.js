@@ -1,0 +1,101 @@
+// Finds what a question is about when it does not say so itself.
+import { collectLabels } from '../text/cue-tables.js';
+import { findPhrases, matchPhraseAt } from '../text/phrases.js';
+import { HOUR_MS } from '../text/time.js';
+import { SUBJECT_SHIFTS } from '../threads/cues.js';
+import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
+import { isInNounPosition, listPrecedingPosts } from '../threads/posts.js';
+import { removePreamble } from '../threads/wording.js';
+import { ANAPHORS, LOGISTICS_WORDS } from './cues.js';
+
+const MAX_ANNOUNCEMENT_DISTANCE = 4;
+const MAX_ANTECEDENT_DISTANCE = 8;
+const MAX_DELAY_MS = 12 * HOUR_MS;
+/** With more keywords, a question names its own subject. */
+const MAX_VAGUE_KEYWORD_COUNT = 3;
+const MAX_REACTION_TERM_COUNT = 2;
+const MAX_SUBJECT_INDEX = 2;
+const DEFINITE_OPENING = /^(?:the$|ה)/;
+export const FACT_TYPES = ['time', 'amount', 'place'];
+
+const getItem = ({ keywords }) => keywords.find(({ item }) => item)?.item ?? null;
+
+/** Tells whether `tokens` have a "there", or an "it" or "they" with no noun before it. */
+function hasDanglingAnaphor(tokens) {
+  const nounIndex = tokens.findIndex(
+    ({ term, verbs }, index) => term && (verbs.length === 0 || isInNounPosition(tokens, index)),
+  );
+  return findPhrases(tokens, ANAPHORS).some(
+    ({ label, start }) => label === 'place' || (label === 'thing' && (nounIndex === -1 || start < nounIndex)),
+  );
+}
+
+/** Returns the sentence that the question `sentence` depends on, as in "Found a coat. Whose is it?", or null. */
+export function findPremise(sentence, tokens, keywords) {
+  if (sentence.index === 0 || keywords.length > MAX_VAGUE_KEYWORD_COUNT) return null;
+  const previous = sentence.message.sentences[sentence.index - 1];
+  if (previous.terms.length < MAX_REACTION_TERM_COUNT || previous.hasQuestionMark) return null;
+  return keywords.length <= 1 || hasDanglingAnaphor(tokens) ? previous : null;
+}
+
+/** Returns the event or to-do that was announced just before `post`, with only reactions and questions since. */
+export function findAnnouncement(post, posts) {
+  const statement = listPrecedingPosts(post, posts, MAX_ANNOUNCEMENT_DISTANCE, MAX_DELAY_MS).findLast(
+    (earlier) => getItem(earlier) || (!earlier.hasQuestion && earlier.message.terms.length > MAX_REACTION_TERM_COUNT),
+  );
+  const item = statement && getItem(statement);
+  return item && (item.type === 'event' || item.assignedToAll) ? item : null;
+}
+
+/** Tells whether `question` asks for a practical detail of `item` without naming it: "Is there parking?". */
+function asksAboutItem({ sentence, tokens, keywords, cues, type }, item) {
+  if (keywords.length > MAX_VAGUE_KEYWORD_COUNT || cues.has('search')) return false;
+  const hasPreamble = tokens.length < sentence.tokens.length;
+  if (hasPreamble && matchPhraseAt(sentence.tokens, 0, SUBJECT_SHIFTS)) return false;
+  const itemTypes = collectLabels(tokens, LOGISTICS_WORDS);
+  return (keywords.length === 0 && FACT_TYPES.includes(type)) || itemTypes.has('todo') || itemTypes.has(item.type);
+}
+
+/** Returns the subject of a message that opens with a definite one, as in "The new bench has arrived". */
+function findMainNoun(message, getKeyword) {
+  const tokens = removePreamble(message);
+  const index = tokens.findIndex(getKeyword);
+  if (index === -1 || index > MAX_SUBJECT_INDEX || !DEFINITE_OPENING.test(tokens[0].normalized)) return null;
+  if (tokens[index].language === 'he' && (index > 0 || tokens[index].verbs.length > 0)) return null;
+  return formatPhrase(findNounPhrase(tokens, index, getKeyword)?.tokens ?? [tokens[index]]);
+}
+
+/** Returns the event of the question's thread, or else the thing with which its passage opened. */
+function findAntecedent({ post }, { posts, getKeyword }) {
+  const event = listPrecedingPosts(post, posts, MAX_ANTECEDENT_DISTANCE, MAX_DELAY_MS)
+    .filter(({ thread }) => thread === post.thread)
+    .map(getItem)
+    .findLast((item) => item?.type === 'event');
+  if (event) return event.title;
+  const statement = listPrecedingPosts(post, posts, MAX_ANNOUNCEMENT_DISTANCE, HOUR_MS).findLast(
+    ({ message }) => message.terms.length >= MAX_REACTION_TERM_COUNT,
+  );
+  const opensPassage = statement && statement.passage[0] === statement && !statement.hasQuestion;
+  return opensPassage ? findMainNoun(statement.message, getKeyword) : null;
+}
+
+/** Tells whether `question` asks for a practical detail of what was just announced. */
+export function asksAboutAnnouncement(question, posts) {
+  const item = findAnnouncement(question.post, posts);
+  return item !== null && asksAboutItem(question, item);
+}
+
+function findReferentName(question, conversation) {
+  const { post, tokens, keywords } = question;
+  const item = findAnnouncement(post, conversation.posts);
+  if (item && asksAboutItem(question, item)) return item.title;
+  if (keywords.length > MAX_VAGUE_KEYWORD_COUNT || !hasDanglingAnaphor(tokens)) return null;
+  return item?.type === 'event' ? item.title : findAntecedent(question, conversation);
+}
+
+/** Returns the name of what `question` refers to in earlier messages, or null if it needs none or has none. */
+export function findReferent(question, conversation) {
+  const name = findReferentName(question, conversation);
+  const isInName = ({ term, verbs }) => term && verbs.length === 0 && name.toLowerCase().includes(term);
+  return name && !question.tokens.some(isInName) ? name : null;
+}

@@ -1,0 +1,43 @@
+import { capitalize, formatSentence, formatTokens } from '../threads/wording.js';
+import { hasConjunction } from './conjunction.js';
+import { resolvePersonalPronoun } from './persons.js';
+import { findReferent } from './referents.js';
+
+const MAX_TITLE_LENGTH = 110;
+
+/** Returns the question's tokens. A long one starts at its interrogative clause. */
+function selectTitleTokens({ sentence, tokens }) {
+  if (sentence.text.length <= MAX_TITLE_LENGTH) return tokens;
+  const clause = sentence.clauses.find(({ isQuestion, terms }) => isQuestion && terms.length > 1);
+  return tokens.slice(Math.max(tokens.indexOf(clause?.tokens[0]), 0));
+}
+
+/** Writes `tokens` without the Hebrew "and" that joined them to an earlier message. */
+function formatQuestion(tokens) {
+  const text = `${capitalize(formatTokens(tokens))}?`;
+  return hasConjunction(tokens[0]) ? text.replace(/^ו/, '') : text;
+}
+
+/** Returns the text that a reader needs before `question`: its premise, or the name of what it refers to. */
+function writeIntroduction(question, conversation) {
+  if (question.premise) return formatSentence(question.premise);
+  const referent = findReferent(question, conversation);
+  return referent && `${capitalize(referent)}:`;
+}
+
+/**
+ * Returns a `title` for `question` that is clear outside the chat, and the rest of its message as the `detail`.
+ * @param {import('./question.js').Question} question
+ */
+export function writeQuestion(question, conversation) {
+  const { post, sentence, premise } = question;
+  const tokens = selectTitleTokens(question);
+  const resolvedTokens = premise ? tokens : resolvePersonalPronoun(tokens, post, conversation);
+  const text = formatQuestion(resolvedTokens);
+  const introduction = resolvedTokens === tokens ? writeIntroduction(question, conversation) : null;
+  const isIntroduced = Boolean(introduction) && introduction.length + text.length < MAX_TITLE_LENGTH;
+  const isInTitle = (other) =>
+    other === sentence ? tokens.length === question.tokens.length : other === premise && isIntroduced;
+  const context = post.message.sentences.filter((other) => !isInTitle(other) && other.terms.length > 0);
+  return { title: isIntroduced ? `${introduction} ${text}` : text, detail: context.map(formatSentence).join(' ') };
+}
