@@ -6,6 +6,7 @@ import { createEvent } from './event-state.js';
 import { MIN_CANDIDATE_SCORE, scoreMention } from './evidence.js';
 import { addPlace } from './mentions.js';
 import { isOneWord } from './names/index.js';
+import { mayNameEvent } from './prefilter.js';
 import { findClauseOf } from './times.js';
 
 const MAX_LEAD_IN_COUNT = 5;
@@ -69,7 +70,10 @@ function mayAnnounce({ day, keyword, time, isDateOpen }) {
 function findLeadIn(mention, chat, readMentions) {
   const { day, time, name, keyword, message } = mention;
   if (day && (name ? !(name.isBare && keyword?.isPredicate) : !time && !isExplicitDay(day))) return undefined;
-  const mentions = flatMapArray([...listPrecedingMessages(message, chat).slice(day ? 0 : -1), message], readMentions);
+  const earlierMessages = day
+    ? listPrecedingMessages(message, chat).filter(mayNameEvent)
+    : listPrecedingMessages(message, chat, 1).filter(({ dates }) => dates.length > 0);
+  const mentions = flatMapArray([...earlierMessages, message], readMentions);
   return mentions
     .slice(0, mentions.indexOf(mention))
     .filter(({ isLinked }) => !isLinked)

@@ -5,7 +5,7 @@ import * as en from '../languages/en/event-times.js';
 import * as he from '../languages/he/event-times.js';
 import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 
-const DIGIT = /\d/;
+const SMALL_NUMBER = /(?:^|\s)\d\d?(?![\w:/-])/;
 const HOUR = /^([1-9]|1\d|2[0-3])(?:\.([0-5][05]))?$/;
 const HOURS_PER_HALF_DAY = 12;
 const EARLIEST_MORNING_HOUR = 8;
@@ -14,7 +14,7 @@ const HOUR_INTRODUCERS = compileBilingualPhrases(en.HOUR_INTRODUCERS, he.HOUR_IN
 const HOUR_FOLLOWERS = compileBilingualPhrases(en.HOUR_FOLLOWERS, he.HOUR_FOLLOWERS);
 const RANGE_WORDS = new Set([...en.RANGE_WORDS, ...he.RANGE_WORDS]);
 
-export const mayHaveBareHour = ({ text }) => DIGIT.test(text);
+export const mayHaveBareHour = ({ text }) => SMALL_NUMBER.test(text);
 
 /** Matches a clause such as "4 to 9". */
 const isHourRange = (tokens) =>

@@ -66,24 +66,22 @@ export function findResponders(message, chat) {
 export function isSmallTalk(message, chat) {
   const isInquiry = (earlier) => earlier.sender !== message.sender && asksAboutPlans(earlier);
   return (
-    listPrecedingMessages(message, chat).slice(-MAX_REPLY_COUNT).some(isInquiry) ||
+    listPrecedingMessages(message, chat, MAX_REPLY_COUNT).some(isInquiry) ||
     listReplies(message, chat).some(({ cues }) => cues.has('wish'))
   );
 }
 
 /** Tells whether another member named the date of `day` just before `message`. */
 export function repeatsDay(day, message, chat) {
-  return listPrecedingMessages(message, chat)
-    .slice(-MAX_CLASH_DISTANCE)
-    .some(
-      ({ sender, dates }) =>
-        sender !== message.sender && dates.some(({ value }) => getDate(value) === getDate(day.value)),
-    );
+  return listPrecedingMessages(message, chat, MAX_CLASH_DISTANCE).some(
+    ({ sender, dates }) =>
+      sender !== message.sender && dates.some(({ value }) => getDate(value) === getDate(day.value)),
+  );
 }
 
 /** Returns the earlier messages of the conversation that `message` belongs to. */
-export function listPrecedingMessages(message, chat) {
-  return chat.messages
-    .slice(Math.max(message.index - MAX_CONVERSATION_MESSAGES, 0), message.index)
-    .filter((earlierMessage) => isSameConversation(earlierMessage, message));
+export function listPrecedingMessages(message, { messages }, maxCount = MAX_CONVERSATION_MESSAGES) {
+  let start = Math.max(message.index - maxCount, 0);
+  while (!isSameConversation(messages[start], message)) start++;
+  return messages.slice(start, message.index);
 }

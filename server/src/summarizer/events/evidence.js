@@ -165,6 +165,8 @@ const countNetAgreement = ({ responders }) => responders && responders.accepting
 /** Returns the score of `event` once the whole chat has been read. */
 export function scoreEvent(event, chat) {
   const [announcement] = event.sources;
+  // No reply outweighs a full announcement.
+  if (!event.isProposal && event.score + RESPONSE_WEIGHTS.isSmallTalk >= MIN_EVENT_SCORE) return event.score;
   const repeats = event.mentions.filter(
     ({ message, keywords }) =>
       message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),

@@ -57,10 +57,12 @@ const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRE
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 
 /** "Night" names an event only with a theme, which English puts before it and Hebrew after: "packing night". */
-function hasTheme({ clause: { tokens }, start, end, prefix }) {
+export function lacksTheme(tokens, { start, end, label }) {
+  if (CONCEPTS.get(label)?.category !== 'themed') return false;
   const head = tokens[start];
-  const [left, theme] = head.language === 'he' ? [head, tokens[end]] : [tokens[start - 1], tokens[start - 1]];
-  return Boolean(theme) && !head.date && prefix === '' && isJoinedToNext(left) && isNameWord(theme);
+  const theme = head.language === 'he' ? tokens[end] : tokens[start - 1];
+  if (!theme || head.date || getMatchedPrefix(head, KEYWORDS) !== '') return true;
+  return !isJoinedToNext(head.language === 'he' ? head : theme) || !isNameWord(theme);
 }
 
 /** Tells whether a noun decides the kind of event whatever comes before it, as in "class picnic". */
@@ -104,8 +106,8 @@ function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) 
 }
 
 function hasEventSense(keyword) {
-  const { category, isPredicate, clause, start, prefix } = keyword;
-  if (category === 'themed') return hasTheme(keyword);
+  const { concept, category, isPredicate, clause, start, end, prefix } = keyword;
+  if (category === 'themed') return !lacksTheme(clause.tokens, { start, end, label: concept });
   // In "ניפגש בקפה לנדוור", the noun is the venue.
   if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;
   return isPredicate || !enNames.NON_EVENT_MARKERS.includes(clause.tokens[start - 1]?.normalized);

@@ -1,4 +1,4 @@
-import { countDaysBetween, DAYS_PER_WEEK, getDate } from '../dates/wall-clock.js';
+import { countDaysBetween, DAYS_PER_WEEK, getDate, getMinuteOfDay } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { isCalledOff } from './acts.js';
@@ -150,18 +150,26 @@ function findLikeliestEvent(mention, events) {
   return findBest(events, (event) => scoreLink(mention, event, events.length === 1), MIN_LINK_SCORE);
 }
 
+/** Anyone's update can identify an event by its old day or time, or by moving it a few days. */
+function hasNearbyDate({ message, day, passageCues }, { date, time }) {
+  const maxDistance = day && passageCues.has('rescheduling') ? DAYS_PER_WEEK : 0;
+  return message.dates.some(({ value, hasDay }) =>
+    hasDay
+      ? date !== null && Math.abs(countDaysBetween(date, value)) <= maxDistance
+      : getMinuteOfDay(value) === time?.start,
+  );
+}
+
 /** Returns the open events that `mention` has a name, a day, a conversation or an organizer in common with. */
 function listRelatedEvents(mention, openEvents) {
   const isUpdateMention = isUpdate(mention);
-  // The old day of a move, or its nearness, can identify any event.
-  if (isUpdateMention && mention.anchor.dates.length > 0) return openEvents.events;
   const namedEvents = openEvents.listNamedEvents(mention);
   return openEvents.events.filter(
     (event, index) =>
       namedEvents.includes(event) ||
       (mention.date !== null && mention.date === event.date) ||
       (index < MAX_CONVERSATION_EVENT_COUNT && isInConversation(mention, event)) ||
-      (isUpdateMention && isBackedByOrganizer(mention, event)),
+      (isUpdateMention && (isBackedByOrganizer(mention, event) || hasNearbyDate(mention, event))),
   );
 }
 

@@ -55,15 +55,14 @@ export class OpenEvents {
     return event && isSameConversation(event.sources.at(-1).message, message) ? event : null;
   }
 
-  /** Tells whether the term or concept `key` names an open event. */
-  hasNameKey(key) {
-    return this.#eventsByNameKey.get(key)?.length > 0;
+  /** Returns the open events whose name has the term or the concept `key`. */
+  listByNameKey(key) {
+    return this.#eventsByNameKey.get(key) ?? NO_EVENTS;
   }
 
   /** Returns the events that a term or a keyword of `mention` names, with repeats. */
   listNamedEvents({ terms, keywords }) {
-    const listEvents = (key) => this.#eventsByNameKey.get(key) ?? NO_EVENTS;
-    return flatMapArray(terms, listEvents).concat(flatMapArray(keywords, ({ concept }) => listEvents(concept)));
+    return flatMapArray(terms.concat(keywords.map(({ concept }) => concept)), (key) => this.listByNameKey(key));
   }
 
   #close(event) {

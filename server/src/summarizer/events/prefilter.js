@@ -2,11 +2,13 @@
 import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compilePhrases, findPhrase } from '../text/phrases.js';
+import { compilePhrases, findPhrases, hasPhrase } from '../text/phrases.js';
 import { findBareHour, mayHaveBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
 import { isExplicitDay, isStartDate } from './days.js';
-import { CONCEPT_PHRASES } from './keywords.js';
+import { MIN_EVENT_SCORE } from './evidence.js';
+import { CONCEPT_PHRASES, lacksTheme } from './keywords.js';
+import { CONFIDENCE } from './places/place.js';
 
 const listPhrases = (tableName, keys) => keys.flatMap((key) => [...en[tableName][key], ...he[tableName][key]]);
 
@@ -25,20 +27,40 @@ const TRIGGERS = compilePhrases(
   { allowPrefixes: true },
 );
 
-const isPreciseDate = (date) => isExplicitDay(date) || date.endValue !== null || getTime(date.value) !== null;
+const NO_TRIGGERS = [];
 
-function hasRelevantTrigger(message, hasStartDate, openEvents) {
-  const { tokens } = message;
-  for (let match = findPhrase(tokens, TRIGGERS); match; match = findPhrase(tokens, TRIGGERS, match.end)) {
-    const { label } = match;
-    if (hasStartDate || label === 'update' || label === 'openDate' || openEvents.hasNameKey(label)) return true;
-    const plannedEvent = openEvents.getPlannedEvent(message);
-    const isPossibleUpdate = label === 'possibleUpdate';
-    if (plannedEvent && (isPossibleUpdate || !plannedEvent.name)) return true;
-    const terms = isPossibleUpdate ? message.terms : [tokens[match.end - 1].term];
-    if (terms.some((term) => openEvents.hasNameKey(term))) return true;
+/** Returns the PhraseMatches of TRIGGERS, without "Friday night" and "good morning". */
+function findTriggers({ tokens }) {
+  if (!hasPhrase(tokens, TRIGGERS)) return NO_TRIGGERS;
+  return findPhrases(tokens, TRIGGERS).filter((match) => !lacksTheme(tokens, match));
+}
+
+const isQuestion = ({ sentences }) => sentences.some((sentence) => sentence.isQuestion);
+const isPreciseDate = (date) => isExplicitDay(date) || Boolean(date.endValue ?? getTime(date.value));
+
+/** Only such an event gains from a message that does no more than name it. */
+const isIncomplete = ({ place, isProposal, score }) =>
+  isProposal || score < MIN_EVENT_SCORE || !place || place.confidence === CONFIDENCE.GUESSED;
+
+/** Tells whether a trigger in a `message` without a date can concern one of `openEvents`. */
+function isRelevantTrigger({ label, end }, message, openEvents) {
+  if (label === 'update' || label === 'openDate') return true;
+  const plannedEvent = openEvents.getPlannedEvent(message);
+  if (label === 'possibleUpdate') {
+    return plannedEvent !== null || message.terms.some((term) => openEvents.listByNameKey(term).length > 0);
   }
-  return false;
+  if (plannedEvent?.name === null) return true;
+  const events = openEvents.listByNameKey(label).concat(openEvents.listByNameKey(message.tokens[end - 1].term));
+  return events.some(isIncomplete) || (events.length > 0 && isQuestion(message));
+}
+
+/** Tells whether `message` gives a time or a place that the planning of an event has led up to. */
+function mayAddDetail(message, hasStartDate, openEvents, chat) {
+  if (mayHaveBareHour(message) && message.sentences.some((sentence) => findBareHour(sentence, false))) return true;
+  const organizers = openEvents.getPlannedEvent(message)?.organizers;
+  if (!organizers) return false;
+  if (!organizers.has(message.sender)) return hasStartDate && isQuestion(message);
+  return hasStartDate || findAskedDetail(message, chat) !== null;
 }
 
 /** Tells whether `message` may announce an event, or name or update one of `openEvents`. */
@@ -48,8 +70,12 @@ export function mayMentionEvent(message, openEvents, chat) {
   // A shared place ends with its link.
   if (kind !== 'text' || tokens.at(-1).kind === 'url') return true;
   const startDates = dates.length > 0 ? dates.filter((date) => isStartDate(date, message)) : dates;
-  if (startDates.some(isPreciseDate) || hasRelevantTrigger(message, startDates.length > 0, openEvents)) return true;
-  if (mayHaveBareHour(message) && message.sentences.some((sentence) => findBareHour(sentence, false))) return true;
-  if (!openEvents.getPlannedEvent(message)) return false;
-  return startDates.length > 0 || findAskedDetail(message, chat) !== null;
+  if (startDates.some(isPreciseDate)) return true;
+  const triggers = findTriggers(message);
+  if (triggers.some((trigger) => startDates.length > 0 || isRelevantTrigger(trigger, message, openEvents))) return true;
+  return mayAddDetail(message, startDates.length > 0, openEvents, chat);
+}
+
+export function mayNameEvent(message) {
+  return findTriggers(message).some(({ label }) => label in CONCEPT_PHRASES);
 }

@@ -15,10 +15,14 @@ function isOtherAnnouncement(mention, event) {
   return act === 'statement' && Boolean(day && time && keyword) && isExplicitDay(day) && !sharesConcept(mention, event);
 }
 
+function mayGivePlace({ act, responders }, event) {
+  return act === 'proposal' ? event.isProposal || responders.accepting.length > 0 : act !== 'aside';
+}
+
 function followEvent(mention, openEvents, members) {
   const event = findLinkedEvent(mention, openEvents);
   if (!event) return null;
-  if (mention.act !== 'aside') addPlace(mention, members);
+  if (mayGivePlace(mention, event)) addPlace(mention, members);
   if (mayUpdate(mention, event)) applyMention(event, mention);
   else if (isOtherAnnouncement(mention, event)) return null;
   event.mentions.push(mention);
