@@ -9,5 +9,6 @@ export { selectRecentMessages } from './exports/recent-messages.js';
 export { mergeRanges } from './ranges.js';
 export { findSearchMatches } from './search/matches.js';
 export { normalizeSearchText } from './search/normalize.js';
-export { buildSearchText, getSearchTermSets } from './search/terms.js';
+export { buildSearchText } from './search/search-text.js';
+export { filterByTermSets, getSearchTermSets } from './search/terms.js';
 export { collapseWhiteSpace, isValidEmail, normalizeName, sanitizeText, truncateText } from './text.js';

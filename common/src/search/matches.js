@@ -1,4 +1,5 @@
 import { mergeRanges } from '../ranges.js';
+import { joinCompounds, listInnerHyphenOffsets, listJoinedCompounds } from './compounds.js';
 import { foldCharacters } from './normalize.js';
 import { parseQuery } from './terms.js';
 
@@ -7,9 +8,29 @@ const ENDS_AT_STEM_START = /(?:^|[^א-ת])[ובלהמשכ]*$/;
 
 /** Returns the sorted, disjoint `{ startOffset, endOffset }` ranges of `text` that match a word of `query`. */
 export function findSearchMatches(text, query) {
-  const { foldedText, sourceOffsets } = foldWithOffsets(text);
-  const foldedRanges = parseQuery(query).flatMap((queryWord) => findWordRanges(foldedText, queryWord));
-  return mergeRanges(foldedRanges.map((range) => mapToSourceRange(range, sourceOffsets)));
+  const queryWords = listHighlightWords(query);
+  const ranges = listFoldings(text).flatMap(({ foldedText, sourceOffsets }) =>
+    queryWords
+      .flatMap((queryWord) => findWordRanges(foldedText, queryWord))
+      .map((range) => mapToSourceRange(range, sourceOffsets)),
+  );
+  return mergeRanges(ranges);
+}
+
+/** "e-mail" highlights "email" and "mail", but not every "e". */
+function listHighlightWords(query) {
+  const compoundWords = listJoinedCompounds(foldCharacters(query)).flatMap(parseQuery);
+  const queryWords = parseQuery(query).filter(({ word }) => word.length > 1 || compoundWords.length === 0);
+  return [...queryWords, ...compoundWords];
+}
+
+/** Returns `text` folded with its compounds as written and, if it has any, with them joined. */
+function listFoldings(text) {
+  const folding = foldWithOffsets(text);
+  const hyphenOffsets = listInnerHyphenOffsets(folding.foldedText);
+  if (hyphenOffsets.length === 0) return [folding];
+  const sourceOffsets = folding.sourceOffsets.filter((_, offset) => !hyphenOffsets.includes(offset));
+  return [folding, { foldedText: joinCompounds(folding.foldedText), sourceOffsets }];
 }
 
 function findWordRanges(foldedText, { word, stem, fallbackTerm }) {

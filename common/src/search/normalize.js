@@ -2,7 +2,9 @@ import { collapseWhiteSpace, sanitizeText } from '../text.js';
 
 /** Combining marks (niqqud, accents), format characters, quote marks, geresh and gershayim. */
 const IGNORED_CHARACTERS = /[\p{M}\p{Cf}'"`‘’‚“”„′«»׳״]/gu;
-const SEPARATORS = /[\s\p{Pd}]/gu;
+const HYPHENS = /[\u2010\u05be]/g;
+/** White space, and any dash but the hyphen. */
+const SEPARATORS = /(?!-)[\s\p{Pd}]/gu;
 const FINAL_LETTERS = /[ךםןףץς]/g;
 const BASE_LETTER_BY_FINAL_LETTER = { ך: 'כ', ם: 'מ', ן: 'נ', ף: 'פ', ץ: 'צ', ς: 'σ' };
 
@@ -12,10 +14,11 @@ export function foldCharacters(text) {
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTERS, '')
+    .replace(HYPHENS, '-')
     .replace(SEPARATORS, ' ')
     .replace(FINAL_LETTERS, (letter) => BASE_LETTER_BY_FINAL_LETTER[letter]);
 }
 
 export function normalizeSearchText(text) {
-  return collapseWhiteSpace(foldCharacters(text));
+  return collapseWhiteSpace(foldCharacters(text).replaceAll('-', ' '));
 }

@@ -1,24 +1,12 @@
 import { MIN_SEARCH_QUERY_LENGTH } from '../limits.js';
-import { getQueryStem, isHebrewPrefix, listStemCandidates } from './hebrew-stems.js';
-import { normalizeSearchText } from './normalize.js';
+import { getQueryStem, isHebrewPrefix } from './hebrew-stems.js';
+import { foldCharacters, normalizeSearchText } from './normalize.js';
 
-const HEBREW_WORDS = /[א-ת]+/g;
 const HEBREW_WORD = /^[א-ת]+$/;
 const OUTER_PUNCTUATION = /^[(\p{Sc}]+|[.,:;!?…)\p{Sc}]+$/gu;
 const HEBREW_LETTER_BEFORE_LATIN_OR_DIGIT = /[א-ת](?=[a-z\d])/g;
 /** An English plural, or a Hebrew feminine or plural ending, after three letters or more. */
 const WORD_WITH_SUFFIX = /^(.{3,}?)(?:ies|s|ה|ות|ת|ימ)$/;
-
-/**
- * Returns the text that search terms are matched against: the item's distinct normalized words, and each Hebrew word
- * again without its possible prefixes. A space precedes every entry, so a term can require the start of a word.
- */
-export function buildSearchText({ title, detail, place, assignee, excerpts = [] }) {
-  const fields = [title, detail, place, assignee, ...excerpts.map((excerpt) => excerpt.text)];
-  const text = normalizeSearchText(fields.filter(Boolean).join(' '));
-  const stems = (text.match(HEBREW_WORDS) ?? []).flatMap(listStemCandidates);
-  return ` ${[...new Set([...text.split(' '), ...stems])].join(' ')}`;
-}
 
 function splitQueryWords(text) {
   const words = text
@@ -44,14 +32,24 @@ export function parseQuery(query) {
   }));
 }
 
-/**
- * Returns alternative term sets in order of preference, or `[]` for a query below the minimum length. An item matches
- * a set when every term, leading space included, is a substring of its search text. Use the first set that has hits.
- */
+/** Returns one or two alternative sets with a term for each query word, or `[]` for a query below the minimum length. */
 export function getSearchTermSets(query) {
   const queryWords = parseQuery(query);
   if (queryWords.length === 0) return [];
-  const stemTerms = queryWords.map(({ word, stem }) => (stem === word ? word : ` ${stem}`));
+  const foldedQuery = foldCharacters(query);
+  // A stem must start a word, unless it follows a hyphen that the item may omit.
+  const stemTerms = queryWords.map(({ word, stem }) =>
+    stem === word || foldedQuery.includes(`-${word}`) ? stem : ` ${stem}`,
+  );
   const fallbackTerms = queryWords.map(({ fallbackTerm }) => fallbackTerm);
   return stemTerms.every((term, index) => term === fallbackTerms[index]) ? [stemTerms] : [stemTerms, fallbackTerms];
+}
+
+/** Returns the `items` that match the first of `termSets` that has hits: their search text contains each of its terms. */
+export function filterByTermSets(items, termSets, getSearchText) {
+  for (const terms of termSets) {
+    const matches = items.filter((item) => terms.every((term) => getSearchText(item).includes(term)));
+    if (matches.length > 0) return matches;
+  }
+  return [];
 }

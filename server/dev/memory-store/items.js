@@ -1,3 +1,4 @@
+import { filterByTermSets } from '@tachles/common';
 import { compareValues, selectRows, updateRow } from './tables.js';
 
 function listUserItems({ items }, userId, now) {
@@ -55,9 +56,12 @@ export function createSearchRepository(tables) {
     async upsertEntries(userId, items) {
       for (const { id, searchText } of items) updateRow(tables.items, id, { searchText });
     },
-    listMatches: async (userId, terms, limit, now) =>
-      listCurrentItems(tables, userId, now)
-        .filter((item) => !item.overrides.dismissed && terms.every((term) => item.searchText.includes(term)))
+    listMatches: async (userId, termSets, limit, now) =>
+      filterByTermSets(
+        listCurrentItems(tables, userId, now).filter((item) => !item.overrides.dismissed),
+        termSets,
+        (item) => item.searchText,
+      )
         .sort((first, second) => compareValues(second.sentAt, first.sentAt) || compareValues(first.id, second.id))
         .slice(0, limit),
   };

@@ -4,11 +4,10 @@ import { toItemResponse } from '../items/service.js';
 export function createSearchService({ repositories, clock }) {
   return {
     async searchItems(userId, query) {
-      for (const terms of getSearchTermSets(query)) {
-        const items = await repositories.search.listMatches(userId, terms, MAX_SEARCH_RESULT_COUNT, clock.now());
-        if (items.length > 0) return items.map(toItemResponse);
-      }
-      return [];
+      const termSets = getSearchTermSets(query);
+      if (termSets.length === 0) return [];
+      const items = await repositories.search.listMatches(userId, termSets, MAX_SEARCH_RESULT_COUNT, clock.now());
+      return items.map(toItemResponse);
     },
   };
 }

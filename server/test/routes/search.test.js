@@ -12,6 +12,9 @@ const EQUIVALENT_TEXTS = [
   ['a final letter', 'תשלום', 'תשלומים לוועד'],
   ['niqqud', 'שלום', 'שָׁלוֹם כיתה א'],
   ['quote marks', 'ביה"ס', 'אסיפה בביה״ס'],
+  ['a hyphen in the text', 'email', 'Send an e-mail'],
+  ['a hyphen in the query', 'e-mail', 'Send an email'],
+  ['a plural ending in the query', 'parties', 'Class party'],
   ['NUL in the query', 'vou\0cher', 'Buy a voucher'],
 ];
 
@@ -38,6 +41,31 @@ describeEachBackend('search', (fixture) => {
     await fixture.importItems([{ title: 'Buy red balloons' }, { title: 'Buy napkins' }]);
 
     assert.deepEqual(await findTitles('balloons buy'), ['Buy red balloons']);
+  });
+
+  test('omits the singular if the plural has a match', async () => {
+    await fixture.importItems([{ title: 'Bring hats' }, { title: 'Open the hatch' }]);
+
+    assert.deepEqual(await findTitles('hats'), ['Bring hats']);
+  });
+
+  test('finds the singular if every match of the plural is dismissed', async () => {
+    const { items } = await fixture.importItems([{ title: 'Bring hats' }, { title: 'Return the hat' }]);
+
+    await updateItem(fixture.client, items[0], { dismissed: true });
+
+    assert.deepEqual(await findTitles('hats'), ['Return the hat']);
+  });
+
+  test('finds a plural that is older than 100 matches of the singular', async () => {
+    const messages = buildMessages(Array(120).fill('Hi'));
+    const items = messages.map(({ index }) => ({
+      title: index % 110 === 0 ? `Hats ${index}` : `Hat ${index}`,
+      sourceRefs: [index],
+    }));
+    await fixture.importItems(items, { messages });
+
+    assert.deepEqual(await findTitles('hats'), ['Hats 110', 'Hats 0']);
   });
 
   test('treats SQL wildcards as text', async () => {

@@ -1,13 +1,6 @@
 // Arithmetic on wall-clock strings: '2026-11-05', '2026-11-05T08:00' and '2026-11-05T08:00:00'.
 // They have no time zone, so they are computed as UTC, where every day has 24 hours.
-import {
-  addDays,
-  createDate,
-  getDateFields,
-  getEndOfMonth,
-  parseDayNumber,
-  parseDigits,
-} from '@tachles/common';
+import { addDays, createDate, getDateFields, getEndOfMonth, parseDayNumber, parseDigits } from '@tachles/common';
 
 export { addDays, createDate, getDate, getDateFields, getEndOfMonth, parseDayNumber } from '@tachles/common';
 
