@@ -1,9 +1,10 @@
-import { findPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { findPhrase, hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { ADDITIONS, FILLERS, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
 import { getImpliedLemma, hasActionNoun } from './task-nouns.js';
 
 /** "Tarp's down", "the ad's up" */
 const CONTRACTED_RESULT = /['’]s(?<!\b(?:he|she|who|what|that|there)..) (?:up|in|down|live|out|here|back)\b/i;
+const MAX_NAMED_REPLY_LENGTH = 6;
 /** Most texts have no value of a kind, so they share one array. */
 const NONE = [];
 
@@ -12,7 +13,9 @@ function listReplyLabels({ tokens }, members) {
   let labels = NONE;
   for (let index = 0; index < tokens.length;) {
     const reply = matchPhraseAt(tokens, index, REPLIES);
-    const match = reply ?? matchPhraseAt(tokens, index, FILLERS) ?? members.matchNameAt(tokens, index);
+    const mayBeReply = labels !== NONE || (tokens.length <= MAX_NAMED_REPLY_LENGTH && hasPhrase(tokens, REPLIES));
+    const match =
+      reply ?? matchPhraseAt(tokens, index, FILLERS) ?? (mayBeReply ? members.matchNameAt(tokens, index) : null);
     if (!match && !tokens[index].date && tokens[index].kind !== 'emoji')
       return labels.includes('assent') ? ['assent'] : NONE;
     if (reply && !labels.includes(reply.label)) labels = [...labels, reply.label];

@@ -6,7 +6,7 @@ import { findSentenceForm } from './sentence-forms.js';
 import { isEmptyObjectAt } from './task-nouns.js';
 import { createVerbContext, isUnknownWordAt, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
-import { listVerbReadings } from './verb-readings.js';
+import { listVerbReadings, mayHaveVerb } from './verb-readings.js';
 
 const HEBREW_OWN_OBJECT = /^(?:לי|לנו|אותי)$/;
 const EXASPERATED_ENDING = /\?[?!]+$/;
@@ -99,6 +99,7 @@ function matchVerb(context, clause, index) {
 export function detectVerbActs(clause, members) {
   const { tokens } = clause;
   const acts = [];
+  if (!mayHaveVerb(clause)) return acts;
   let context = createVerbContext();
   for (let index = 0; index < tokens.length; index++) {
     const isUnknown = isUnknownWordAt(context, tokens, index);

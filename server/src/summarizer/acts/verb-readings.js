@@ -47,3 +47,8 @@ export function listVerbReadings({ subject, modals, gapLength }, { tokens, dates
   if (subject === 'everyone' && guess?.tense === 'present') return verbs;
   return guess && (subject || guess.subject || modals.length > 0) ? [{ ...guess, category: 'unlisted' }] : verbs;
 }
+
+/** Tells whether `listVerbReadings` can find a verb in `clause`. A verb that no table lists needs a word beside it. */
+export function mayHaveVerb({ tokens }) {
+  return tokens[0].verbs.length > 0 || (tokens.length > 1 && tokens[1].kind !== 'emoji');
+}

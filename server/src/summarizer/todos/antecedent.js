@@ -10,6 +10,9 @@ import { FAMILY_NAMES } from './title-cues.js';
 import { removeNoise } from './title-words.js';
 
 const MAX_SOURCE_COUNT = 6;
+/** A phrase beyond the nearest sentences hardly ever scores higher than this, so a stricter search skips them. */
+const MAX_DISTANT_SCORE = -0.4;
+const NEAR_SENTENCE_COUNT = 4;
 const MAX_RELATIVE_DISTANCE = 100;
 /** A reply with one of these is about its writer's circumstances, and not about the task. */
 const DIGRESSION_MARKERS = ['refusal', 'excuse'];
@@ -21,7 +24,7 @@ function isDigression({ turns }, { message, tokens }) {
 }
 
 /** Returns the NounPhrases around `act` for which `isCandidate` holds, each with its position. */
-function listOptions(context, todo, { action }, isCandidate) {
+function listOptions(context, { todo, act: { action } }, isCandidate, maxDistance) {
   const { clause, verbToken, tokens } = action;
   const { sentence, message } = clause;
   const options = [];
@@ -30,9 +33,11 @@ function listOptions(context, todo, { action }, isCandidate) {
       if (phrase.head.endOffset <= endOffset && isCandidate(phrase)) options.push({ phrase, position, distance, rank });
     });
   addOptions(sentence, 'sameSentence', 0, (verbToken ?? tokens[0] ?? clause).startOffset);
-  listPrecedingSentences(context, sentence).forEach((earlier, distance) =>
-    addOptions(earlier, earlier.message === message ? 'sameMessage' : 'earlierMessage', distance),
-  );
+  listPrecedingSentences(context, sentence)
+    .slice(0, maxDistance)
+    .forEach((earlier, distance) =>
+      addOptions(earlier, earlier.message === message ? 'sameMessage' : 'earlierMessage', distance),
+    );
   for (const source of todo.sources.slice(0, MAX_SOURCE_COUNT)) {
     if (source.message.index > message.index && !isDigression(context, source)) addOptions(source, 'laterSource', 0);
   }
@@ -63,7 +68,12 @@ function chooseNounPhrase(context, { todo, act, gap }, isAllowed, minScore) {
   const { chat, model } = context;
   const isCandidate = (phrase) =>
     isAllowed(phrase) && isLikelyNoun(chat, phrase, act.turn.message) && !isPartOfAct(chat, act, phrase);
-  const options = listOptions(context, todo, act, isCandidate);
+  const options = listOptions(
+    context,
+    { todo, act },
+    isCandidate,
+    minScore > MAX_DISTANT_SCORE ? NEAR_SENTENCE_COUNT : Infinity,
+  );
   const search = { todo, act, gap, options };
   const best = model.choose(
     'antecedent',

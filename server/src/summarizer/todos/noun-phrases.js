@@ -102,18 +102,17 @@ function hasPlacePrefix(token) {
   return token.normalized.startsWith('ב') && !isUnprefixedTaskNoun(token) && !isFirstName(token);
 }
 
-function classifyReferent(sentence, start, head, members) {
+function classifyReferent(sentence, start, headIndex, members) {
   const { tokens } = sentence;
-  if (
-    matchPhraseBefore(tokens, start, HONORIFICS) ||
-    (head !== tokens[start] && matchPhraseAt(tokens, start, HONORIFICS))
-  )
-    return 'name';
-  if (matchPhraseAt([head], 0, FAMILY_NAMES)) return 'name';
-  if (hasNounClass(head, 'person') || matchPhraseAt([head], 0, RELATIVES)) return 'person';
+  const head = tokens[headIndex];
+  const hasHonorific =
+    (start > 0 && matchPhraseAt(tokens, start - 1, HONORIFICS)) ||
+    (headIndex > start && matchPhraseAt(tokens, start, HONORIFICS));
+  if (hasHonorific || matchPhraseAt(tokens, headIndex, FAMILY_NAMES)) return 'name';
+  if (hasNounClass(head, 'person') || matchPhraseAt(tokens, headIndex, RELATIVES)) return 'person';
   if (hasNounClass(head, 'organization')) return 'organization';
   if (getTaskNounKind(head)) return 'thing';
-  const isProperNoun = head !== tokens[0] && CAPITALIZED.test(head.text);
+  const isProperNoun = headIndex > 0 && CAPITALIZED.test(head.text);
   return isProperNoun || matchPersonAt(sentence, start, members) ? 'name' : 'thing';
 }
 
@@ -127,7 +126,7 @@ function createNounPhrase(sentence, start, end, members) {
   const tokens = sentence.tokens.slice(start, end);
   const isHebrew = tokens[0].language === 'he';
   const head = isHebrew ? tokens[0] : tokens.at(-1);
-  const referent = classifyReferent(sentence, start, head, members);
+  const referent = classifyReferent(sentence, start, isHebrew ? start : end - 1, members);
   const determiner =
     matchPhraseBefore(sentence.tokens, start, DETERMINERS) ?? matchPhraseAt(sentence.tokens, start, DETERMINERS);
   return {

@@ -7,6 +7,7 @@ import { ADVERBIALS, PARTICLES, REMARK_OPENINGS } from './title-cues.js';
 
 const LINE_BREAK_AND_BULLET = /\s*\n[\s\S]*/;
 const FORMATTING_MARKS = /[*_~?!]/g;
+const PARENTHESIS = /[()]/;
 const UNCLOSED_PARENTHESIS = /\([^)]*$/;
 const UNOPENED_PARENTHESIS = /^([^(]*)\)/;
 const HEBREW_PRESENT_PLURAL = /^מ(?:ת|שת|סת)...+(?:ים|ות)$/;
@@ -23,8 +24,8 @@ function matchNoiseAt(tokens, index) {
 
 /** Tells whether `tokens[index]` is the preposition of a date. In "hand it in by Friday", the date has its own. */
 function introducesDate(tokens, index) {
-  const next = tokens[matchPhraseAt(tokens, index, DATE_PREPOSITIONS)?.end];
-  if (!next?.date) return false;
+  const preposition = matchPhraseAt(tokens, index, DATE_PREPOSITIONS);
+  if (!preposition || !tokens[preposition.end]?.date) return false;
   return !(matchPhraseAt(tokens, index, PARTICLES) && isPrepositionAt(tokens, index + 1));
 }
 
@@ -72,16 +73,17 @@ export function shortenTokens(tokens, maxLength) {
 
 function getSeparator(token, next) {
   if (!next) return '';
+  if (token.separator === ' ') return ' ';
   const isAdjacent = next.startOffset === token.endOffset + token.separator.length;
   return isAdjacent ? token.separator.replace(LINE_BREAK_AND_BULLET, ', ').replace(FORMATTING_MARKS, '') : ' ';
 }
 
 /** Joins `tokens` with their original punctuation. `getText` may rewrite each one. */
 export function joinTokens(tokens, getText = (token) => token.text) {
-  return tokens
-    .map((token, index) => getText(token, index) + getSeparator(token, tokens[index + 1]))
-    .join('')
-    .replace(UNOPENED_PARENTHESIS, '$1')
-    .replace(UNCLOSED_PARENTHESIS, '$&)')
-    .trim();
+  let text = '';
+  for (let index = 0; index < tokens.length; index++)
+    text += getText(tokens[index], index) + getSeparator(tokens[index], tokens[index + 1]);
+  return (
+    PARENTHESIS.test(text) ? text.replace(UNOPENED_PARENTHESIS, '$1').replace(UNCLOSED_PARENTHESIS, '$&)') : text
+  ).trim();
 }
