@@ -85,6 +85,8 @@ export function canFillGap(gap, phrase) {
   if (objectClass === 'counterpart' && !isInanimate(gap)) return mayBeCounterpart(phrase);
   if (phrase.referent === 'thing') return canTakeThing(gap, phrase);
   if (phrase.isPlace || (isPerson(phrase) && isInanimate(gap))) return false;
+  // A name beside a missing object is whoever is addressed.
+  if (phrase.referent === 'name' && gap.end === gap.start && phrase.head.language === 'he') return false;
   const isPassenger =
     pronounClass !== null && CATEGORIES_WITH_PASSENGERS.includes(verb.category) && mayBePassenger(phrase);
   return isPassenger || CATEGORIES_WITH_PERSONAL_OBJECTS.includes(verb.category);

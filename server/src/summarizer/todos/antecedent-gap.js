@@ -118,6 +118,9 @@ function findPronounGap(tokens, phrase, followsObject) {
   return null;
 }
 
+const isHebrewAdverbial = (token) =>
+  token.language === 'he' && (!token.term || token.verbs.length > 0 || hasPrepositionPrefix(token));
+
 /** Returns the Gap in `tokens`, the words after the verb of `action`, or null if they have none. */
 export function findGap(action, tokens) {
   if (action.category === 'statement') return null;
@@ -134,7 +137,11 @@ export function findGap(action, tokens) {
   // "Book your own"
   if (tokens.at(-1)?.normalized === 'own') return createGap(tokens, last, { start: last.end, end: last.end });
   const isOmitted =
-    !hasObject && (action.isAnaphoric || (phrases.length > 1 && !action.nounKind) || tokens.length === 0);
+    !hasObject &&
+    (action.isAnaphoric ||
+      (phrases.length > 1 && !action.nounKind) ||
+      tokens.length === 0 ||
+      (action.category === 'bring' && tokens.every(isHebrewAdverbial)));
   if (!isOmitted || INTRANSITIVE_CATEGORIES.includes(last.verb.category)) return null;
   const index = skipParticles(tokens, last);
   const gap = createGap(tokens, last, { start: index, end: index });

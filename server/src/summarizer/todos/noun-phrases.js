@@ -170,6 +170,15 @@ export function listNounPhrases({ chat, turns }, sentence) {
 
 const getEnd = ({ start, tokens }) => start + tokens.length;
 
+/** Tells whether `next` says what `phrase` is of or for: "consent for the trip", "כרטיסים להצגה". */
+function isComplement(phrase, next) {
+  const { sentence, kind, head, tokens } = phrase;
+  if (!next || next.tokens.at(-1).separator === '-' || tokens.at(-1).separator !== ' ') return false;
+  if (kind !== 'document' && kind !== 'service' && !hasNounClass(head, 'relational')) return false;
+  if (next.start === getEnd(phrase)) return next.head.normalized.startsWith('ל') && next.kind !== null;
+  return matchPhraseAt(sentence.tokens, getEnd(phrase), COMPLEMENT_PREPOSITIONS)?.end === next.start;
+}
+
 function areCoordinated(first, second) {
   if (!first?.kind || !second?.kind || second.start - getEnd(first) > MAX_CONJUNCTION_DISTANCE) return false;
   const link = first.sentence.tokens.slice(getEnd(first) - 1, second.start + 1);
@@ -188,15 +197,7 @@ export function expandNounPhrase(context, phrase, isPlural = false) {
   const phrases = listNounPhrases(context, phrase.sentence);
   let first = phrases.indexOf(phrase);
   let last = first;
-  const link = matchPhraseAt(tokens, getEnd(phrase), COMPLEMENT_PREPOSITIONS);
-  const needsComplement = phrase.kind === 'document' || hasNounClass(phrase.head, 'relational');
-  if (
-    needsComplement &&
-    link &&
-    link.end === phrases[last + 1]?.start &&
-    phrases[last + 1].tokens.at(-1).separator !== '-'
-  )
-    last++;
+  if (isComplement(phrase, phrases[last + 1])) last++;
   if (isPlural && areCoordinated(phrases[last], phrases[last + 1])) last++;
   else if (isPlural && areCoordinated(phrases[first - 1], phrase)) first--;
   const { start } = matchPhraseBefore(tokens, phrases[first].start, HONORIFICS) ?? phrases[first];

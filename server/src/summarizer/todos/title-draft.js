@@ -7,12 +7,13 @@ import { findDiscussedRelative, findGapFiller } from './antecedent.js';
 import { chooseVerbAct, hasSpecificVerb } from './title-act.js';
 import { chooseVerb } from './title-verb.js';
 import { removeNoise, shortenTokens } from './title-words.js';
-import { isPayment } from './todo.js';
+import { isLikely, isPayment } from './todo.js';
 
 const MAX_OBJECT_LENGTH = 66;
 /** "Fix it" is useless as a title, so a noun that the verb can take needs less than even odds. */
 const MIN_PRONOUN_SCORE = -1.6;
-const MIN_OMITTED_OBJECT_SCORE = -1;
+const MIN_OMITTED_OBJECT_SCORE = -0.7;
+const MAX_TERSE_TERM_COUNT = 3;
 /** "Send it to me" beside an amount is a payment. */
 const TRANSFER_CATEGORIES = ['send', 'bring'];
 
@@ -59,7 +60,7 @@ const isNamedByDay = ({ form, action }) =>
   action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
 
 function findFiller(context, todo, act, gap) {
-  const isNeeded = gap.end > gap.start || act.action.terms.length === 0;
+  const isNeeded = act.action.terms.length <= (gap.end > gap.start ? MAX_TERSE_TERM_COUNT : 0);
   const minScore = isNeeded ? MIN_PRONOUN_SCORE : MIN_OMITTED_OBJECT_SCORE;
   const relative = requiresPassenger(gap) ? findDiscussedRelative(context, act.turn.message, gap) : null;
   return findGapFiller(context, { todo, act, gap }, relative ? 0 : minScore) ?? relative;
@@ -83,12 +84,21 @@ function createDraft(context, todo, act) {
   };
 }
 
+/** Returns the Draft for a `todo` whose acts all name their subject poorly. */
+function chooseFallbackDraft(context, todo) {
+  const draft = createDraft(context, todo, chooseVerbAct(todo));
+  if (draft.filler || draft.isPayment || draft.tokens.some(({ term }) => term)) return draft;
+  const namesSomething = (act) => isLikely(act) && !act.action.isAnaphoric;
+  const act = todo.acts.find(namesSomething);
+  return act ? createDraft(context, todo, act) : draft;
+}
+
 /**
  * Returns the Draft for the title of `todo`. A `namingAct` without a verb ("the gutters are overdue") gives way to an
  * act whose verb takes its noun ("I'll clear them").
  */
 export function chooseDraft(context, todo, namingAct) {
-  if (!namingAct) return createDraft(context, todo, chooseVerbAct(todo));
+  if (!namingAct) return chooseFallbackDraft(context, todo);
   const verbAct = (namingAct.action.category === 'statement' || namingAct.form === 'allocation') && chooseVerbAct(todo);
   const draft = verbAct && hasSpecificVerb(verbAct) && createDraft(context, todo, verbAct);
   const takesNoun = draft && namingAct.action.terms.includes(draft.filler?.head.term);

@@ -9,11 +9,14 @@ const MAX_HEADING_LENGTH = 50;
 const HEBREW_CONJUNCTION = /^ו/;
 
 /** Returns the sentences or clauses that introduce the list of `act`, a list entry. */
-export function listHeadingSpans(context, { heading, action }) {
+function listHeadingSpans(context, { heading, action }) {
   if (heading.length > 0) return heading;
   const namesRota = ({ tokens }) => hasPhrase(tokens, ROTA_HEADINGS);
   return listPrecedingSentences(context, action.clause.message.sentences[0]).filter(namesRota);
 }
+
+export const listHeadingSentences = (context, act) =>
+  listHeadingSpans(context, act).map((span) => span.sentence ?? span);
 
 /** A heading is its first clause, unless that only tells members how to fill in the list. */
 function scoreHeadingClause({ tokens, index }) {

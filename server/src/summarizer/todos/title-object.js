@@ -48,7 +48,11 @@ export function formatObject(context, todo, { act, tokens, gap, filler }, verb) 
   };
   if (!filler) return formatWords(0);
 
-  const nouns = expandNounPhrase(context, filler, gap.pronounClass === 'plural');
+  const nouns = expandNounPhrase(
+    context,
+    filler,
+    gap.pronounClass === 'plural' || (gap.end === gap.start && filler.sentence === clause.sentence && filler.isPlural),
+  );
   const noun = rules.formatAntecedent(nouns, {
     pronoun: gap.end > gap.start ? tokens[gap.start].normalized : null,
     previousWord: tokens[gap.start - 1]?.normalized,

@@ -2,6 +2,7 @@ import { findAmountIndex, isAmountAt } from '../acts/amounts.js';
 import { CURRENCIES, MARKERS } from '../acts/cues.js';
 import { hasNounClass } from '../acts/task-nouns.js';
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { isSameLine } from '../text/spans.js';
 import { findSubjectPhrase } from './antecedent.js';
 import { listNounPhrases } from './noun-phrases.js';
 import { PURPOSE_PREPOSITIONS } from './title-cues.js';
@@ -9,6 +10,7 @@ import { findNamedOccasion, isInOtherTask } from './title-subject.js';
 import { joinTokens } from './title-words.js';
 
 const MIN_PURPOSE_SCORE = -0.5;
+const COPULAS = ['is', 'are'];
 
 /** Returns the amount that the message of a payment gives before the end of its clause, unless `action` has it. */
 export function formatMissingAmount({ tokens, clause }) {
@@ -29,21 +31,30 @@ function mayBePurpose(phrase) {
   return tokens.length > 1 || !(isPaymentApp || hasNounClass(head, 'paymentDetail'));
 }
 
+function isEnglishSubject({ sentence, start, tokens, followsPreposition, referent }) {
+  return (
+    referent === 'thing' && !followsPreposition && COPULAS.includes(sentence.tokens[start + tokens.length]?.normalized)
+  );
+}
+
 /** Returns the phrase before the amount that names it: "dues" in "dues are £20". */
 function findAmountName(context, { clause, tokens }) {
   const phrases = listNounPhrases(context, clause.sentence).filter(
     (phrase) => phrase.head.endOffset <= tokens[0].startOffset && mayBePurpose(phrase),
   );
-  const isSubject = ({ sentence, start, tokens: words, followsPreposition, head }) =>
-    head.startOffset >= clause.startOffset &&
-    !followsPreposition &&
-    (head.language === 'he'
-      ? words.length > 1
-      : ['is', 'are'].includes(sentence.tokens[start + words.length].normalized));
-  return (
-    phrases.findLast(({ kind, referent }) => kind !== 'document' && (kind || referent === 'organization')) ??
-    phrases.find(isSubject)
-  );
+  const isListed = ({ kind, referent }) => (kind ? kind !== 'document' : referent === 'organization');
+  const isHebrewSubject = (phrase) =>
+    phrase.head.language === 'he' && phrase.tokens.length > 1 && !phrase.followsPreposition;
+  const isSubject = (phrase) =>
+    phrase.head.startOffset >= clause.startOffset && (isEnglishSubject(phrase) || isHebrewSubject(phrase));
+  return phrases.findLast(isListed) ?? phrases.find(isSubject);
+}
+
+/** Returns the subject of the sentence before a payment in its line: "The frame is ordered. £5 each please". */
+function findOpeningSubject(context, { utterance: { sentence } }) {
+  const previous = sentence.message.sentences[sentence.index - 1];
+  if (!previous || !isSameLine(previous, sentence)) return undefined;
+  return listNounPhrases(context, previous).find((phrase) => isEnglishSubject(phrase) && mayBePurpose(phrase));
 }
 
 /** Returns the phrase after "for the" or "על" in the sources of `todo`: "still to pay for the coach". */
@@ -69,6 +80,7 @@ export function findPaymentSubject(context, todo, { act, tokens, filler }) {
     (act.form === 'payment' ? findAmountName(context, act.action) : null) ??
     findStatedPurpose(context, todo) ??
     findNamedOccasion(context, act) ??
+    findOpeningSubject(context, act) ??
     findSubjectPhrase(context, { todo, act }, isAllowed, MIN_PURPOSE_SCORE)
   );
 }

@@ -5,9 +5,17 @@ import { isSameLine } from '../text/spans.js';
 import { isPerson, requiresPerson } from './antecedent-constraints.js';
 import { findChainedVerb, isPrepositionAt, lacksDirectObject } from './antecedent-gap.js';
 import { findSubjectPhrase } from './antecedent.js';
+import { listPrecedingSentences } from './context.js';
 import { expandNounPhrase, listNounPhrases } from './noun-phrases.js';
 import { hasLightVerb } from './title-act.js';
-import { FAMILY_NAMES, OCCASION_REFERENCES, OUTWARD_REFERENCES, QUANTITIES } from './title-cues.js';
+import {
+  FAMILY_NAMES,
+  FAULTS,
+  OCCASION_REFERENCES,
+  OUTWARD_REFERENCES,
+  PLACE_PREPOSITIONS,
+  QUANTITIES,
+} from './title-cues.js';
 import { TITLE_RULES } from './title-object.js';
 import { isLikely } from './todo.js';
 
@@ -17,7 +25,8 @@ const MIN_MISSING_NOUN_SCORE = -0.25;
 const MIN_SUBJECT_SCORE = 0.3;
 const PARAGRAPH_BREAK = /\n\s*\n/;
 const TRANSITIVE_CATEGORIES = ['bring', 'buy', 'send', 'prepare', 'maintain', 'check'];
-const ARRANGING_CATEGORIES = ['book', 'register'];
+const FIXTURE_KINDS = ['thing', 'supply', 'service'];
+const REGISTRATION_LEMMAS = ['register', 'enrol', 'enroll', 'להירשם', 'לרשום'];
 const SELF_EXPLANATORY_KINDS = ['food', 'supply', 'document'];
 
 /** Returns the upcoming event that the paragraph of `act` names, at or shortly before its sentence, or undefined. */
@@ -51,7 +60,11 @@ function hasBareQuantity(tokens) {
 /** Tells whether the title still lacks the noun that its verb acts on. */
 function lacksNoun({ act: { action }, tokens, gap, filler }) {
   if (gap) return !filler;
-  const isBare = action.lemma !== null && action.terms.length <= 1 && TRANSITIVE_CATEGORIES.includes(action.category);
+  const isBare =
+    action.lemma !== null &&
+    action.lemma !== 'look' &&
+    action.terms.length <= 1 &&
+    TRANSITIVE_CATEGORIES.includes(action.category);
   return hasBareQuantity(tokens) || (isBare && lacksDirectObject(action, tokens));
 }
 
@@ -68,8 +81,13 @@ function isVague(chat, { act: { action }, tokens, gap, filler, verb }) {
   if (verb === null && action.terms.length === 1) return true;
   const isInformative = (_, index, words) => isInformativeAt(chat, words, index);
   if (filler && !isPerson(filler) && !requiresPerson(gap) && filler.tokens.some(isInformative)) return false;
-  if (SELF_EXPLANATORY_KINDS.includes(action.nounKind) && tokens.some(isInformative)) return false;
-  return !tokens.some(isInformative) || hasLightVerb(action) || hasPhrase(tokens, OUTWARD_REFERENCES);
+  const informativeCount = tokens.filter(isInformative).length;
+  if (informativeCount === 0) return true;
+  if (SELF_EXPLANATORY_KINDS.includes(action.nounKind)) return false;
+  // "Register on the school site" says where, but not for what.
+  const lacksPurpose =
+    REGISTRATION_LEMMAS.includes(action.lemma) && matchPhraseAt(tokens, 0, PLACE_PREPOSITIONS) !== null;
+  return lacksPurpose || hasLightVerb(action) || (informativeCount === 1 && hasPhrase(tokens, OUTWARD_REFERENCES));
 }
 
 /** Returns the thing that the later sources of `todo` call it by, if they repeat no word of `act`. */
@@ -98,8 +116,18 @@ function findServedOccasion({ occasions }, { act: { action, turn, form }, verb }
     return upcoming.find(({ day }) => day === dueDate?.day);
   const isRecent = (index) => index <= message.index && message.index - index <= MAX_DISCUSSION_DISTANCE;
   const isArrangement =
-    verb === null || ARRANGING_CATEGORIES.includes(action.category) || action.tokens[0]?.normalized === 'us';
+    verb === null ||
+    action.category === 'book' ||
+    REGISTRATION_LEMMAS.includes(action.lemma) ||
+    action.tokens[0]?.normalized === 'us';
   return isArrangement ? upcoming.find(({ messageIndexes }) => messageIndexes.some(isRecent)) : undefined;
+}
+
+/** Returns the thing that the sentences before `act` report as faulty: "the boiler is leaking". */
+function findFaultyThing(context, { utterance }) {
+  const report = listPrecedingSentences(context, utterance.sentence).find(({ tokens }) => hasPhrase(tokens, FAULTS));
+  const isFixture = ({ kind, referent, isPlace }) => FIXTURE_KINDS.includes(kind) && referent === 'thing' && !isPlace;
+  return report && listNounPhrases(context, report).find(isFixture);
 }
 
 /** Tells whether `phrase` is in the wording of a task other than `todo`. */
@@ -119,6 +147,7 @@ export function findTaskSubject(context, todo, draft, dueDate) {
   const isAllowed = (phrase) =>
     phrase.head.term !== filler?.head.term &&
     phrase.referent !== 'name' &&
+    !phrase.isPlace &&
     (phrase.kind !== null || phrase.hasDeterminer) &&
     phrase.tokens.some((_, index) => isInformativeAt(context.chat, phrase.tokens, index)) &&
     !isInOtherTask(context, todo, phrase);
@@ -127,7 +156,14 @@ export function findTaskSubject(context, todo, draft, dueDate) {
   const isNew = related && ![...draft.tokens, ...(filler?.tokens ?? [])].some(({ term }) => term === related.mainTerm);
   const occasion = isNew ? related : null;
   const lacksThing = lacksNoun(draft) && !(gap && requiresPerson(gap));
-  return lacksThing ? (findPhrase(MIN_MISSING_NOUN_SCORE) ?? occasion) : (occasion ?? findPhrase(MIN_SUBJECT_SCORE));
+  const subject = lacksThing
+    ? (findPhrase(MIN_MISSING_NOUN_SCORE) ?? occasion)
+    : (occasion ?? findPhrase(MIN_SUBJECT_SCORE));
+  if (subject) return subject;
+  const faultyThing = findFaultyThing(context, act);
+  return faultyThing && isAllowed(faultyThing) && !act.action.terms.includes(faultyThing.head.term)
+    ? faultyThing
+    : null;
 }
 
 /** Returns the words that add `subject`, a NounPhrase or an occasion, to the end of a title. */

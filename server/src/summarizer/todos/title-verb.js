@@ -82,7 +82,8 @@ function findLentVerb(todo, language) {
 function chooseVerbForThing({ VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND }, todo, act, tokens) {
   const { form, action } = act;
   const kind = classifyThing(tokens);
-  if (statesResult(tokens)) return BROUGHT_KINDS.includes(kind) ? VERBS_BY_CATEGORY.bring : VERBS_BY_CATEGORY.deliver;
+  if (statesResult(tokens))
+    return tokens.at(-1).normalized === 'back' ? VERBS_BY_CATEGORY.bring : VERBS_BY_CATEGORY.deliver;
   // "Leave the table to me" may be about booking one.
   const isLeftToWriter = form === 'claim' && findPhrase(action.clause.tokens, OWNERSHIP_PREFIXES)?.label === 'opening';
   if (BROUGHT_KINDS.includes(kind)) return isLeftToWriter ? null : VERBS_BY_NOUN_KIND[kind];

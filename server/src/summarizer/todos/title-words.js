@@ -46,6 +46,8 @@ export function removeNoise(tokens) {
     const token = tokens[index];
     const noise = matchNoiseAt(tokens, index);
     if (noise) index = noise.end - 1;
+    // A link takes in the full stop that ends its sentence.
+    if (token.kind === 'url' && token.text.endsWith('.') && index < end - 1) kept.length = 0;
     if (noise || token.date || token.kind === 'emoji' || token.kind === 'url' || introducesDate(tokens, index))
       continue;
     if (resumesAfterDate(tokens, index) && kept.some(({ term }) => term)) break;
@@ -54,6 +56,8 @@ export function removeNoise(tokens) {
   return kept;
 }
 
+const startsItem = (tokens, index) => isConjunctionAt(tokens, index) || tokens[index - 1].separator.includes(',');
+
 /** Returns the first of `tokens` that fit in `maxLength` characters and end on a meaningful word. */
 export function shortenTokens(tokens, maxLength) {
   let length = 0;
@@ -61,19 +65,19 @@ export function shortenTokens(tokens, maxLength) {
     ({ text, separator }) => (length += text.length + Math.min(separator.length, 2)) <= maxLength,
   );
   // Half an item ("a hat and food for") reads worse than none.
-  const startsPhrase = (_, index) =>
-    index > kept.length / 2 &&
-    index <= kept.length &&
-    (isConjunctionAt(tokens, index) || isPrepositionAt(tokens, index) || tokens[index - 1].separator.includes(','));
-  const lastPhraseStart = kept.length < tokens.length ? tokens.findLastIndex(startsPhrase) : -1;
-  if (lastPhraseStart !== -1) kept.length = lastPhraseStart;
+  const findLastBoundary = (isBoundary) =>
+    tokens.findLastIndex((_, index) => index > kept.length / 2 && index <= kept.length && isBoundary(tokens, index));
+  if (kept.length < tokens.length)
+    kept.length = [startsItem, isPrepositionAt].map(findLastBoundary).find((index) => index !== -1) ?? kept.length;
   while (kept.length > 0 && !kept.at(-1).term && matchPhraseAt(kept, kept.length - 1, DANGLING_WORDS)) kept.pop();
   return kept;
 }
 
-function getSeparator(token, next) {
+function getSeparator(token, next, isNextLast) {
   if (!next) return '';
-  if (token.separator === ' ') return ' ';
+  // A list writes "posters, up by Friday" for "posters up".
+  const precedesResult = isNextLast && next.language === 'en' && (next.isStopWord || next.verbs[0]?.tense === 'past');
+  if (token.separator === ' ' || (precedesResult && token.separator === ', ')) return ' ';
   const isAdjacent = next.startOffset === token.endOffset + token.separator.length;
   return isAdjacent ? token.separator.replace(LINE_BREAK_AND_BULLET, ', ').replace(FORMATTING_MARKS, '') : ' ';
 }
@@ -82,7 +86,7 @@ function getSeparator(token, next) {
 export function joinTokens(tokens, getText = (token) => token.text) {
   let text = '';
   for (let index = 0; index < tokens.length; index++)
-    text += getText(tokens[index], index) + getSeparator(tokens[index], tokens[index + 1]);
+    text += getText(tokens[index], index) + getSeparator(tokens[index], tokens[index + 1], index === tokens.length - 2);
   return (
     PARENTHESIS.test(text) ? text.replace(UNOPENED_PARENTHESIS, '$1').replace(UNCLOSED_PARENTHESIS, '$&)') : text
   ).trim();

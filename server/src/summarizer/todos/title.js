@@ -1,14 +1,12 @@
 import { collapseWhiteSpace, MAX_ITEM_TITLE_LENGTH } from '@tachles/common';
-import { listPrecedingSentences } from './context.js';
 import { chooseNamingAct, hasSpecificVerb } from './title-act.js';
+import { listBackground } from './title-background.js';
 import { chooseDraft } from './title-draft.js';
-import { formatListLine, hasNamedList, listHeadingSpans } from './title-heading.js';
+import { formatListLine, hasNamedList, listHeadingSentences } from './title-heading.js';
 import { formatObject, TITLE_RULES } from './title-object.js';
 import { findPaymentSubject, formatMissingAmount } from './title-payment.js';
-import { findTaskSubject, formatSubject, needsSubject } from './title-subject.js';
+import { findTaskSubject, formatSubject } from './title-subject.js';
 import { isLikely } from './todo.js';
-
-const MIN_BACKGROUND_TERM_COUNT = 3;
 
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -44,22 +42,8 @@ function findCitableSentence({ store, turns }, todo, { sentence }) {
   return isOfOtherTask || isRemark ? undefined : sentence;
 }
 
-/** Returns the sentences that a reader needs to understand `act`. `explanation` is one that the title draws on. */
-function listBackground(context, act, explanation) {
-  const { sentence } = act.utterance;
-  if (act.form === 'listEntry') return listHeadingSpans(context, act).map((span) => span.sentence ?? span);
-  return explanation && explanation.message.index <= sentence.message.index ? [explanation, sentence] : [sentence];
-}
-
 function buildListTitle(context, act, tokens) {
-  return { title: capitalize(formatListLine(context, act, tokens)), background: listBackground(context, act) };
-}
-
-/** Returns the last substantial sentence before a `draft` that no noun or event explains, or undefined. */
-function findLeadUp(context, draft) {
-  if (!needsSubject(context.chat, draft)) return undefined;
-  const isSubstantial = ({ terms }) => terms.length >= MIN_BACKGROUND_TERM_COUNT;
-  return listPrecedingSentences(context, draft.act.utterance.sentence).find(isSubstantial);
+  return { title: capitalize(formatListLine(context, act, tokens)), background: listHeadingSentences(context, act) };
 }
 
 /**
@@ -83,7 +67,7 @@ export function buildTitle(context, todo, dueDate) {
   const phrase = draft.filler ?? (subject?.sentence && subject);
   return {
     title: title.length <= MAX_ITEM_TITLE_LENGTH ? title : task,
-    background: listBackground(context, draft.act, phrase?.sentence ?? (!subject && findLeadUp(context, draft))),
+    background: listBackground(context, draft, subject),
     source: phrase && !namingAct ? findCitableSentence(context, todo, phrase) : undefined,
   };
 }

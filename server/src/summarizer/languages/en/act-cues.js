@@ -13,6 +13,7 @@ export const SUBJECTS = {
   someone: parseList(`
     someone else?, anyone else?, who else?, whos, wholl, one|any|either|some|two of you|us|the|ye, whoever
     a|one|another|two|three|2|3|4|5|6|four|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers
+    a|one|another|two|three|2|3|4|some|any more? parent|adult helper|helpers|volunteer|volunteers
     a family|person, volunteer|volunteers needed|wanted|required, a few|couple of? people|parents|volunteers|helpers
     one|another|two|three|four|2|3|4 more? family|families|person|people|adult|adults|mums|moms|mothers|dads|fathers|hands
     a strong|tall|kind|handy|willing person|soul|volunteer|parent

@@ -120,6 +120,7 @@ export const NOUN_CLASSES = {
     rate, number, size, name, claim, order, detail, date, choice, answer, reply, request, application, complaint
     booking, reservation, appointment, repair, shift, turn, rest, half, part, copy, headcount, shortlist, option
     question, portal, app, site, website, paperwork, unit, job, lift, ride, deposit, balance, head, home
+    allergy, availability, preference
   `),
   // Qualities, which only a joke offers to bring.
   abstract: parseList(`

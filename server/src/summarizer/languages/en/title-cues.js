@@ -3,7 +3,7 @@ import { parseList } from '../../text/word-list.js';
 
 /** Words that start a remark after the task. */
 export const REMARK_OPENINGS = parseList(`
-  or we|it|they|you|she|he|else|youre|youll|its|theyre|dont, or the, before it|they, now the|that, we're, youre
+  or we|it|they|you|she|he|else|youre|youll|he'll|she'll|its|theyre|dont, or the, before it|they, now the|that, we're, youre
   by the way, for sure, though, and dont, in case, to be honest, or whatever
 `);
 
@@ -62,6 +62,13 @@ export const PREDICATES = parseList(`
   dead, wrong, missing, cheap, cheaper, expensive, better, worse, enough, first, instead, together, tho, incl, pp
   win, wins, won, lost, works, sounds, seems, costs, closes, opens, starts, ends, runs, arrives, leaks, broke, fell
   leaves, means, speaks, returns, stays, takes, gives, puts, keeps, far, complete, safe, live
+`);
+
+/** Words that report a fault, which a task soon after is likely to be about. */
+export const FAULTS = parseList(`
+  broken, broke, leaking, leaks, dripping, stuck, jammed, blocked, clogged, cracked, smashed, snapped, loose, faulty
+  damaged, flooded, overflowing, blown, has died, not|stopped|isnt working, doesnt|wont work|close|shut|lock|open|start
+  out of order, nits, lice
 `);
 
 /** Words after which a noun is a unit or a description, and names nothing. */

@@ -41,6 +41,7 @@ const PREPOSITIONS_BY_VERB = {
   vote: 'on',
 };
 const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s)/;
+const WORD_INITIAL = /(?<=^| )[a-z]/g;
 const POSSESSIVE_NAME = /^[A-Z]\w*['’]s /;
 const POSSESSOR = /['’]s$|^(?:mum|mom|dad|brother|sister|husband|wife|friend)s?$/;
 const DETERMINER = /^(?:own|every|each)$/;
@@ -95,6 +96,7 @@ export function formatAntecedent(nouns, { verb, previousWord, isName, isBare, is
   const text = formatSubject(nouns);
   const isProperNoun =
     isName || POSSESSIVE_NAME.test(text) || (isBare && (!isSentenceStart || text === text.toLowerCase()));
-  if (isProperNoun) return addPreposition(verb, text);
+  if (isProperNoun)
+    return addPreposition(verb, isName ? text.replace(WORD_INITIAL, (letter) => letter.toUpperCase()) : text);
   return DETERMINER.test(previousWord) ? removeCapital(text) : addPreposition(verb, `the ${removeCapital(text)}`);
 }

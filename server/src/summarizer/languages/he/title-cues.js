@@ -64,6 +64,13 @@ export const PREDICATES = parseList(`
   שנה, שעה, די
 `);
 
+/** Words that report a fault, which a task soon after is likely to be about. */
+export const FAULTS = parseList(`
+  שבור, שבורה, נשבר, נשברה, נוזל, נוזלת, דולף, דולפת, מטפטף, מטפטפת, תקוע, תקועה, נתקע, נתקעה, סתום, סתומה, סדוק
+  שרוף, שרופה, נשרף, נשרפה, מקולקל, מקולקלת, התקלקל, התקלקלה, תקול, תקולה, רופף, מתנדנד, הוצף, מוצף, כינים
+  לא עובד|עובדת|נסגר|נסגרת|ננעל|ננעלת|נדלק|נדלקת, הפסיק|הפסיקה לעבוד
+`);
+
 /** Words after which a noun is a unit or a description, and names nothing. */
 export const DESCRIPTION_OPENINGS = parseList('מכל, לכל, אתה');
 

@@ -47,8 +47,10 @@ const WRITER_PRONOUNS = invertTable({ ל: 'לי אליי אלי', 'את ': 'או
 const LISTENER_PRONOUNS = invertTable({ ל: 'אליך אלייך', 'את ': 'אותך', 'עם ': 'איתך' });
 const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
 /** These are more often the first letter of another noun: מספרים is not מ + ספרים. */
-const AMBIGUOUS_PREFIX = /^[משכ]$/;
+const AMBIGUOUS_PREFIX = /^[מכ]$/;
 const PRONOUN_WITH_OBJECT_MARKER = /^(?:את|אות.)$/;
+/** "הצגה", "הדלקת נרות" */
+const NOUN_WITH_INITIAL_HE = /^ה(?:פנינג|\S+[הת])(?: |$)/;
 const HEDGING_VERBS = ['לנסות', 'להשתדל'];
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'שלהם', 'לו', 'לה', 'להם']);
 
@@ -121,7 +123,9 @@ export function rewriteFirstWord(tokens, wording) {
 export const formatVerb = (lemma, [next]) => (HEDGING_VERBS.includes(lemma) && next?.verbs.length > 0 ? '' : lemma);
 
 /** Returns the name of an event as a destination, or null where its ה may or may not be the article. */
-export const formatDestination = (name) => (name.startsWith('ה') ? null : attachPrefix('ל', name));
+export function formatDestination(name) {
+  return NOUN_WITH_INITIAL_HE.test(name) ? null : attachPrefix('ל', name.replace(/^ה/, ''));
+}
 
 export const formatSubject = ([first, ...others]) =>
   [removePrefixes(first), ...others.map((noun) => noun.text)].join(' ');

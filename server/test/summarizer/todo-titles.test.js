@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { extractTodosFrom } from '../support/todos.js';
+
+const HEBREW_LETTER = /[א-ת]/;
+
+/** Returns the to-dos of `texts`, which Dana and Tom, or רונית and יוסי, write in turn. */
+function extractFromDialogue(texts) {
+  const senders = HEBREW_LETTER.test(texts[0]) ? ['רונית', 'יוסי'] : ['Dana', 'Tom'];
+  return extractTodosFrom([[senders[1], '👋'], ...texts.map((text, index) => [senders[index % 2], text])]);
+}
+
+const listTitles = (texts) => extractFromDialogue(texts).map(({ title }) => title);
+
+/** Adds a test for each `[name, texts, expectedTitle]`. */
+function testTitles(cases) {
+  for (const [name, texts, expected] of cases) test(name, () => assert.deepEqual(listTitles(texts), [expected]));
+}
+
+describe('a pronoun in a title', () => {
+  testTitles([
+    ['"it" is not a person', ['Found the scarf, Poppy had it on. I will bring it tomorrow'], 'Bring the scarf'],
+    ['"it" is not a plural', ["The tent is under some boxes. I'll bring it tomorrow"], 'Bring the tent'],
+    [
+      '"him" keeps its honorific',
+      ["Mr Okafor has no phone. I'll tell him about the bins tomorrow"],
+      'Tell Mr Okafor about the bins',
+    ],
+    [
+      'a passenger is not the doctor',
+      ['Grandma has to see the dentist. Can someone drive her on Friday?'],
+      'Drive Grandma',
+    ],
+    ['whoever is rung is not a thing', ["The council sent a letter. I'll ring them tomorrow"], 'Ring the council'],
+    [
+      '"them" is both of two things',
+      ["We have a gazebo and a cooler. I'll bring them on Friday"],
+      'Bring the gazebo and a cooler',
+    ],
+    [
+      'follows a second verb',
+      ['The banners arrived. Tom, can you come early and hang them on Friday?'],
+      'Come early and hang the banners',
+    ],
+    [
+      '"your own" takes the noun',
+      ['Tickets are on sale. Everyone please buy your own by Friday'],
+      'Buy your own tickets',
+    ],
+    [
+      '"you" is whoever is answered',
+      ['My car is in the garage', "I'll drive you to the station tomorrow"],
+      'Drive Dana to the station',
+    ],
+    ['"their" is the reader\'s', ['Can everyone label their coat by Friday please'], 'Label your coat'],
+    ['אותו makes a noun definite', ['יש לי מקרן. אני אביא אותו מחר'], 'להביא את המקרן'],
+    ['a name takes את', ['סבתא בלי רכב. מי יכול להסיע אותה מחר?'], 'להסיע את סבתא'],
+    ['אלייך is whoever is answered', ['יש לי שאלה על הטופס', 'אני אתקשר אלייך מחר'], 'להתקשר לרונית'],
+    ['a suffix is an object', ['חילקתי היום שאלון. נא להחזירו מלא עד יום חמישי'], 'להחזיר שאלון מלא'],
+  ]);
+});
+
+describe('a verb that the writer did not use', () => {
+  testTitles([
+    ['is "get" before a participle', ['We need the waivers signed by Friday please'], 'Get the waivers signed'],
+    ['is "bring" for a thing that the writer needs', ['Tom, I need your ladder by Friday please'], 'Bring your ladder'],
+    ['is neutral where a thing may be booked', ['Leave the tent to me'], 'Take care of the tent'],
+    ['takes its own preposition', ['מי דואג למה?', 'המוזיקה עליי, עד יום חמישי'], 'לדאוג למוזיקה'],
+    ['takes את before a definite construct', ['ארוחת הצהריים עליי'], 'להביא את ארוחת הצהריים'],
+  ]);
+
+  test('is "get" for a document that others issue', () => {
+    const titles = listTitles(['Jobs:\nTom - two quotes for the fence\nDana - cups']);
+
+    assert.deepEqual(titles, ['Get two quotes for the fence', 'Bring cups']);
+  });
+
+  test('gives way to the heading of a list of unknown things', () => {
+    const titles = listTitles(['Quiz rounds\nGeography - Tom\nCinema - Dana']);
+
+    assert.deepEqual(titles, ['Quiz rounds: Geography', 'Quiz rounds: Cinema']);
+  });
+
+  test('is "bring" for an unknown thing in a list of food', () => {
+    const titles = listTitles(['Picnic\nTom - salad\nDana - kombucha']);
+
+    assert.deepEqual(titles, ['Bring salad', 'Bring kombucha']);
+  });
+});
+
+describe('the words of a title', () => {
+  testTitles([
+    ['leave out a threat', ["Please return the key by Friday or you're paying for a new lock"], 'Return the key'],
+    ['leave out whoever is addressed', ['So much to do', "I'll print the programme Dana"], 'Print the programme'],
+    ['keep a particle before a deadline', ["I'll hand the form in by Friday"], 'Hand the form in'],
+    ['keep a counted noun', ["I'll book a room for 12 people tomorrow"], 'Book a room for 12 people'],
+    ['keep a noun that is spelled like a verb', ['אני מביאה מחר עוף ואורז'], 'להביא עוף ואורז'],
+    [
+      'come from a verb rather than a statement',
+      ['The gutters are overdue', "I'll clear them on Friday"],
+      'Clear the gutters',
+    ],
+  ]);
+});
+
+describe('the subject of a title', () => {
+  testTitles([
+    [
+      'is the event of a vague noun',
+      ['The school concert is on Friday 20th at 6pm. Please fill in the sheet by Monday'],
+      'Fill in the sheet (School concert)',
+    ],
+    ['is what a bare quantity counts', ["We're out of batteries. I'll buy a few tomorrow"], 'Buy a few (batteries)'],
+    ['is the thing that is faulty', ['המעלית שוב תקועה', 'אני אפתח קריאה מחר'], 'לפתוח קריאה (המעלית)'],
+    ['is what a payment is for', ['The wreath is ordered. £6 each by Friday please'], 'Pay £6 each (wreath)'],
+    ['is not the means of payment', ["It's all on my card. £6 each by Friday please"], 'Pay £6 each'],
+  ]);
+});
+
+describe('a wording that names no task', () => {
+  const CASES = ["We'll get nothing by Friday", "I'll bring the enthusiasm tomorrow", 'מי מנסר בשבת בשמונה???'];
+  for (const text of CASES) test(text, () => assert.deepEqual(listTitles([text]), []));
+});
+
+describe('the detail of a to-do', () => {
+  test('has the heading of a list', () => {
+    const [todo] = extractFromDialogue(['Picnic list:\nTom - salad\nDana - juice']);
+
+    assert.equal(todo.detail, 'Picnic list: Tom - salad');
+  });
+
+  test('quotes the member who named the thing', () => {
+    const [todo] = extractFromDialogue(['The projector is still at my office', "I'll collect it tomorrow"]);
+
+    assert.equal(todo.detail, "Dana: The projector is still at my office\nTom: I'll collect it tomorrow");
+  });
+});
