@@ -1,3 +1,5 @@
+import { appendToGroup } from '../text/collections.js';
+
 /** The Latin and Hebrew spellings of each sound. Letters that one script often leaves unwritten (a, e, h, א) have none. */
 const SPELLINGS_BY_SOUND = {
   d: 'd ד',
@@ -16,21 +18,33 @@ const SPELLINGS_BY_SOUND = {
   z: 'tz ts z ז צ ץ',
 };
 
-const SOUNDS = new Map(
-  Object.entries(SPELLINGS_BY_SOUND).flatMap(([sound, spellings]) =>
-    spellings.split(' ').map((spelling) => [spelling, sound]),
-  ),
-);
 /** Hebrew may or may not write it: עמרי and עומר both start with "o". */
 const INITIAL_VOWEL = /^(?:[aeiou]+|[אע][וי]?)/;
-const REPEATED_LETTER = /([^e])(?=\1)/g;
-const SPELLING = new RegExp([...SOUNDS.keys()].sort((left, right) => right.length - left.length).join('|'), 'g');
+
+/** Returns `{ spelling, sound }` entries by the character code that they start with, the longest spelling first. */
+function indexSounds() {
+  const entries = Object.entries(SPELLINGS_BY_SOUND)
+    .flatMap(([sound, spellings]) => spellings.split(' ').map((spelling) => ({ spelling, sound })))
+    .sort((left, right) => right.spelling.length - left.spelling.length);
+  const entriesByCode = new Map();
+  for (const entry of entries) appendToGroup(entriesByCode, entry.spelling.charCodeAt(0), entry);
+  return entriesByCode;
+}
+
+const SOUNDS_BY_FIRST_CODE = indexSounds();
 
 /** Returns a key that a name shares with its transliteration: "katya" and "קטיה" both give "kty". */
 export function getSoundKey(name) {
-  const startsWithVowel = INITIAL_VOWEL.test(name);
-  const letters = (startsWithVowel ? name.replace(INITIAL_VOWEL, '') : name).replace(REPEATED_LETTER, '');
-  let key = startsWithVowel ? 'a' : '';
-  for (const spelling of letters.match(SPELLING) ?? []) key += SOUNDS.get(spelling);
+  let offset = INITIAL_VOWEL.exec(name)?.[0].length ?? 0;
+  let key = offset > 0 ? 'a' : '';
+  const isAtOffset = ({ spelling }) => spelling.length === 1 || name.startsWith(spelling, offset);
+  while (offset < name.length) {
+    const code = name.charCodeAt(offset);
+    const entry = SOUNDS_BY_FIRST_CODE.get(code)?.find(isAtOffset);
+    const length = entry?.spelling.length ?? 1;
+    const isRepeatedLetter = length === 1 && offset + 1 < name.length && code === name.charCodeAt(offset + 1);
+    if (entry && !isRepeatedLetter) key += entry.sound;
+    offset += length;
+  }
   return key;
 }

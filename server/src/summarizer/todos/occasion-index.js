@@ -40,8 +40,8 @@ function createOccasion(chat, event) {
   const day = getDate(event.startAt);
   const name = `${event.title} ${event.place ?? ''}`.toLowerCase();
   const sentences = listCitedSentences(chat, event);
-  const isInName = (token) =>
-    token.term && token.forms.some((form) => form.length >= MIN_NAME_WORD_LENGTH && name.includes(form));
+  const isNamePart = (word) => word.length >= MIN_NAME_WORD_LENGTH && name.includes(word);
+  const isInName = ({ term, forms }) => term && (isNamePart(term) || forms.some(isNamePart));
   const keyword = flatMapArray(sentences, findKeywords).find(({ clause, start }) => isInName(clause.tokens[start]));
   const terms = flatMapArray(sentences, (sentence) => sentence.tokens.filter(isInName)).map((token) => token.term);
   const listDays = (sentence) => sentence.dates.map((date) => getDate(date.value));
