@@ -167,3 +167,21 @@ describe('a private plan is no event', () => {
   ];
   for (const text of TEXTS) test(text, () => assert.deepEqual(extractEventsFrom([text]), []));
 });
+
+describe('small talk about a plan is no event', () => {
+  const linesByKind = {
+    'an answer to a question about plans': ["What's everyone up to?", ['Tom', 'Half marathon on Sunday at 9']],
+    'a plan that the others only wish well': ['Theatre on Saturday at 7.30', ['Tom', 'Enjoy!']],
+    'a clash with a suggested day': ['Is the 11th any good?', ['Tom', 'Work do on the 11th 😩']],
+    'a televised game': ['Arsenal v Spurs on Sunday at 4.30'],
+  };
+  for (const [kind, lines] of Object.entries(linesByKind)) {
+    test(kind, () => assert.deepEqual(extractEventsFrom(lines), []));
+  }
+});
+
+test('a question after an announcement does not make it a proposal', () => {
+  const events = extractEventsFrom(['Mum has a scan on Monday at 2.15, can anyone take her?']);
+
+  assert.deepEqual(listStartTimes(events), ['2026-11-09T14:15']);
+});

@@ -148,3 +148,26 @@ test('keeps its day when the organizer answers a question about another date', (
 
   assert.deepEqual(listStartTimes(events), ['2026-11-09T14:00']);
 });
+
+describe('giving an event up', () => {
+  const rows = [
+    ['cancels it if the organizer does', PICNIC, "We'll have to skip the picnic", 'Dana', true],
+    ['cancels it in Hebrew', MEETING, 'מוותרים על האסיפה', 'Dana', true],
+    ['only declines it if a guest does', MEETING, 'אנחנו נוותר על האסיפה', 'Tom', false],
+    ['differs from giving up a part of it', PICNIC, "Let's skip the picnic blankets", 'Dana', false],
+    ['can be denied', MEETING, 'לא מוותרים על האסיפה', 'Dana', false],
+  ];
+  for (const [behaviour, announcement, text, sender, isCancelled] of rows) {
+    test(behaviour, () => assert.equal(extractAfter(announcement, text, sender)[0].cancelled, isCancelled));
+  }
+});
+
+test('links the noun of an event that was announced with a verb', () => {
+  const [event] = extractAfter('We play Riverside on 14 Nov at 10', 'The game is cancelled', 'Tom');
+
+  assert.equal(event.cancelled, true);
+});
+
+test('reads an event noun with a contracted verb', () => {
+  assert.equal(extractAfter(PICNIC, "Picnic's been moved to the scout hut", 'Tom')[0].place, 'Scout hut');
+});

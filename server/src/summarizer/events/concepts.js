@@ -1,9 +1,4 @@
 // Compares what a mention calls an event with what a known event is called.
-import * as en from '../languages/en/event-nouns.js';
-import * as he from '../languages/he/event-nouns.js';
-
-const SPORTS = new Set([...en.SPORTS, ...he.SPORTS]);
-const GAME_CONCEPTS = [en.GAME_CONCEPT, he.GAME_CONCEPT];
 
 const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
 
@@ -12,17 +7,13 @@ export function isGeneric(keyword) {
   return !keyword || keyword.isBackground || (keyword.isPredicate && keyword.category === 'activity');
 }
 
-const isSport = (keyword) => SPORTS.has(keyword?.clause.tokens[keyword.start].normalized);
-
-function isNounOf(event, { concept, clause, end }) {
-  if (GAME_CONCEPTS.includes(concept) && isSport(event.keyword)) return true;
-  return concept === event.keyword?.concept || event.name.terms.includes(clause.tokens[end - 1].term);
+function isNounOf({ name }, { concept, clause, end }) {
+  return name.concepts.includes(concept) || name.terms.includes(clause.tokens[end - 1].term);
 }
 
 /** Returns every term and concept by which a mention can name `event`. */
-export function listNameKeys({ keyword, name, mentions }) {
-  const { terms } = name ?? mentions[0].anchor;
-  return keyword ? [...terms, keyword.concept, ...(isSport(keyword) ? GAME_CONCEPTS : [])] : terms;
+export function listNameKeys({ name, mentions }) {
+  return name ? name.terms.concat(name.concepts) : mentions[0].anchor.terms;
 }
 
 /** Tells whether `mention` uses the noun in the name of `event`, or a synonym. */

@@ -21,11 +21,12 @@ export function findCues(tokens) {
 }
 
 /**
- * Returns those of the `cues` of `sentence` that are not in a clause after its last date. Such a clause is a remark
- * on the plan: "rehearsal at 8:45, I have bedtime first".
+ * Returns those of the `cues` of `sentence` that are not in a clause after its last date other than a deadline.
+ * Such a clause is a remark on the plan: "rehearsal at 8:45, I have bedtime first".
  */
 export function findLeadingCues({ clauses, tokens }, cues) {
-  const nextIndex = cues.size > 0 ? clauses.findLastIndex(({ dates }) => dates.length > 0) + 1 : 0;
+  const nextIndex =
+    cues.size > 0 ? clauses.findLastIndex(({ dates }) => dates.some((date) => !date.isDeadline)) + 1 : 0;
   if (nextIndex === 0 || nextIndex === clauses.length) return cues;
   return findCues(tokens.slice(0, tokens.indexOf(clauses[nextIndex].tokens[0])));
 }

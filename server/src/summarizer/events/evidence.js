@@ -1,7 +1,6 @@
 import { getDate } from '../dates/wall-clock.js';
 import { sumWeights } from '../text/model.js';
 import { collectTerms } from '../text/spans.js';
-import { isSmallTalk } from './conversation.js';
 import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDisruptionPredicate } from './keywords.js';
@@ -55,17 +54,6 @@ const MENTION_WEIGHTS = {
   isBroadcast: -6,
 };
 
-/** How the rest of the chat responds to a candidate. */
-const RESPONSE_WEIGHTS = {
-  isNamedAgain: 0.5,
-  isNamedByOthers: 0.5,
-  isCancelledByName: 1,
-  isSmallTalk: -2.5,
-  isAcceptedProposal: 2,
-  isUnansweredProposal: -2,
-  isRejectedProposal: -10,
-};
-
 /** Matches a clause of nothing but a name and a day: "The party is on Friday", "ביום ראשון אין גן". */
 function isPlainStatement({ act, anchor, keyword, name, day, place, cues }) {
   if (act === 'proposal' || act === 'aside' || cues.has('personal') || cues.has('past')) return false;
@@ -76,7 +64,8 @@ function isPlainStatement({ act, anchor, keyword, name, day, place, cues }) {
   if (category === 'disruption' && !name.isBare && !isVagueDay(day)) return true;
   // Any word can be an unlisted name, as in "All sorted, ready tomorrow at 2".
   if (category === 'unlisted' && anchor.message.clauses.find(({ terms }) => terms.length > 0) !== clause) return false;
-  const terms = act === 'change' ? collectTerms(clause.tokens.filter(isContentWord)) : clause.terms;
+  const terms =
+    act === 'change' || category === 'disruption' ? collectTerms(clause.tokens.filter(isContentWord)) : clause.terms;
   return terms.length > 0 && terms.every((term) => name.terms.includes(term) || place?.terms.includes(term));
 }
 
@@ -158,31 +147,4 @@ export function scoreMention(mention) {
     details: describeDetails(mention),
     wording: describeWording(mention),
   });
-}
-
-const countNetAgreement = ({ responders }) => responders && responders.accepting.length - responders.objecting.length;
-
-/** Returns the score of `event` once the whole chat has been read. */
-export function scoreEvent(event, chat) {
-  const [announcement] = event.sources;
-  // No reply outweighs a full announcement.
-  if (!event.isProposal && event.score + RESPONSE_WEIGHTS.isSmallTalk >= MIN_EVENT_SCORE) return event.score;
-  const repeats = event.mentions.filter(
-    ({ message, keywords }) =>
-      message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
-  );
-  if (event.isProposal && event.isCancelled) return 0;
-  const netAgreement = event.isProposal ? countNetAgreement(event.sources.at(-1)) : null;
-  const responseScore = sumWeights(RESPONSE_WEIGHTS, {
-    isNamedAgain: repeats.length > 0,
-    isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
-    isCancelledByName: event.isCancelled && repeats.length > 0,
-    isSmallTalk: !announcement.passageCues.has('invitation') && isSmallTalk(announcement.message, chat),
-    isAcceptedProposal:
-      event.name !== null &&
-      event.sources.some((source) => source.responders?.isAccepted || countNetAgreement(source) > 1),
-    isUnansweredProposal: netAgreement === 0,
-    isRejectedProposal: netAgreement < 0,
-  });
-  return event.score + responseScore;
 }

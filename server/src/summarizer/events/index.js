@@ -1,5 +1,6 @@
-import { MIN_EVENT_SCORE, scoreEvent } from './evidence.js';
+import { MIN_EVENT_SCORE } from './evidence.js';
 import { buildEventItem } from './item.js';
+import { scoreEvent } from './responses.js';
 import { trackEvents } from './track.js';
 
 /** Returns the event items of `chat`, each in its final state. */

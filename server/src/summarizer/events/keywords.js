@@ -143,6 +143,11 @@ export function findKeywords(sentence) {
   return keywords;
 }
 
+/** Returns the concept of the one-word `noun`, or null. */
+export function findConcept(noun) {
+  return matchPhraseAs(noun.toLowerCase(), [], 0, KEYWORDS)?.label ?? null;
+}
+
 /** Tells whether `keyword` refers to something known: "the party", "המסיבה". */
 export function isDefinite({ prefix, clause, start }) {
   return prefix.endsWith('ה') || clause.tokens[start - 1]?.normalized === 'the';

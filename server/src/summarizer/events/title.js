@@ -1,15 +1,12 @@
 import * as en from '../languages/en/event-names.js';
-import * as enNouns from '../languages/en/event-nouns.js';
 import * as he from '../languages/he/event-names.js';
-import * as heNouns from '../languages/he/event-nouns.js';
 import { capitalize } from '../threads/wording.js';
 import { findNameInContext, listEarlierMessages } from './names/context.js';
 import { describeMention } from './names/description.js';
-import { isOneWord } from './names/index.js';
+import { isOneWord, PARTY_CONCEPTS } from './names/index.js';
 import { findBirthday, findPronounOwner } from './names/people.js';
 
 const LANGUAGES = { en, he };
-const PARTY_CONCEPTS = new Set([...enNouns.PARTY_CONCEPTS, ...heNouns.PARTY_CONCEPTS]);
 const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
 const PARTICLE_ENDING = / (?:up|in|out|through)$/;
 const PROPER_NOUN = /^[A-Z][a-z]+$/;
@@ -24,7 +21,8 @@ function mayBeBirthday({ keyword, name }) {
   if (!keyword || keyword.category === 'unlisted') return true;
   if (keyword.category === 'activity') return name.isBare;
   return (
-    keyword.category === 'occasion' && (keyword.isPredicate || (name.isBare && PARTY_CONCEPTS.has(keyword.concept)))
+    keyword.category === 'occasion' &&
+    (keyword.isPredicate || (name.isBare && PARTY_CONCEPTS.includes(keyword.concept)))
   );
 }
 
@@ -48,7 +46,7 @@ function formatNamedEvent({ keyword, name }, event, chat) {
   const { message, language } = keyword.clause;
   // Only a chat about someone's care can leave out who that is.
   const earlierMessages = keyword.category === 'appointment' ? listEarlierMessages(message, chat) : [];
-  const isPersonal = keyword.category === 'appointment' || PARTY_CONCEPTS.has(keyword.concept);
+  const isPersonal = keyword.category === 'appointment' || PARTY_CONCEPTS.includes(keyword.concept);
   const owner = isPersonal && !name.owner && findPronounOwner(keyword, earlierMessages);
   if (owner && !name.text.includes(owner.text)) return LANGUAGES[language].formatOwnedName(name.text, owner.text);
   const isDestination = keyword.category === 'unlisted' && event.endDate && PROPER_NOUN.test(name.text) && !event.place;

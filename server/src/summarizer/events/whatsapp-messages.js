@@ -49,7 +49,8 @@ function createStructuredMention(message, nameText, fields) {
   const { sentences } = message;
   const cues = new Set(['confirmation']);
   const passage = { anchor: sentences[0], sentences, day: null, otherDays: [], keywords, cues, passageCues: new Set() };
-  const name = nameText && { text: nameText, isBare: false, terms, modifierTerms: terms, owner: null };
+  const concepts = keywords.map(({ concept }) => concept);
+  const name = nameText && { text: nameText, isBare: false, terms, modifierTerms: terms, concepts, owner: null };
   return Object.assign(
     createBlankMention(passage),
     { terms, keyword: keywords[0] ?? null, name, description: '', isPlaceRead: true },

@@ -7,7 +7,7 @@ import { isContentWord, isNameWord, MAX_MODIFIER_COUNT, skipComplement } from '.
 
 const DATE_PREPOSITION = /^[במ]|^יום$/;
 const DAY_NOUN = 'יום';
-const MEAL_CONSTRUCT = 'ארוחת';
+const CONSTRUCTS_BEFORE_DAY = ['ארוחת', 'סעודת', 'ליל'];
 const BIRTHDAY_ENDING = /ולדת$/;
 const CONSTRUCT_ENDING = /[^וי]ת$|[נמ]י$/;
 
@@ -18,7 +18,8 @@ function isModifier(token, previous) {
   // A name can also be a date, as הדלקת נר ראשון is, or end with one, as ארוחת שישי does.
   if (token.date?.kind === 'holiday' && token.normalized === DAY_NOUN) return true;
   if (token.date) {
-    const continuesName = token.date === previous.date || previous.forms.includes(MEAL_CONSTRUCT);
+    const continuesName =
+      token.date === previous.date || previous.forms.some((form) => CONSTRUCTS_BEFORE_DAY.includes(form));
     return continuesName && token.kind === 'word' && !DATE_PREPOSITION.test(token.normalized);
   }
   if (token.kind === 'number' && BIRTHDAY_ENDING.test(previous.normalized)) return true;

@@ -3,6 +3,7 @@ import * as enNouns from '../../languages/en/event-nouns.js';
 import * as heNames from '../../languages/he/event-names.js';
 import * as heNouns from '../../languages/he/event-nouns.js';
 import { collectTerms } from '../../text/spans.js';
+import { findConcept } from '../keywords.js';
 import * as english from './english.js';
 import * as hebrew from './hebrew.js';
 import { findOwner } from './people.js';
@@ -14,11 +15,22 @@ import { readStatement } from './statement.js';
  * @property {boolean} isBare Has nothing but the keyword.
  * @property {string[]} terms
  * @property {string[]} modifierTerms Without those of the keyword.
+ * @property {string[]} concepts Those of the nouns by which a later mention may call the event.
  * @property {{ text: string, elderGender: string | null } | null} owner See `findOwner`.
  */
 
 const VISITORS = new Set([...enNouns.VISITORS, ...heNouns.VISITORS]);
 const PRACTITIONERS = new Set([...enNouns.PRACTITIONERS, ...heNouns.PRACTITIONERS]);
+const SPORTS = new Set([...enNouns.SPORTS, ...heNouns.SPORTS]);
+const GAME_CONCEPTS = [enNouns.GAME_CONCEPT, heNouns.GAME_CONCEPT];
+export const PARTY_CONCEPTS = [...enNouns.PARTY_CONCEPTS, ...heNouns.PARTY_CONCEPTS];
+
+/** Football is also "the game", a birthday is "the party", and "we fly" is "the flight" that opens its `phrase`. */
+function listConcepts({ concept, isPredicate }, phrase) {
+  if (SPORTS.has(concept)) return [concept, ...GAME_CONCEPTS];
+  if (PARTY_CONCEPTS.includes(concept)) return PARTY_CONCEPTS;
+  return isPredicate ? [concept, findConcept(phrase.split(' ', 1)[0]) ?? concept] : [concept];
+}
 
 /** A person is no event, so "plumber" becomes "plumber visit". */
 function addEventNoun(text, concept, wording) {
@@ -43,6 +55,7 @@ export function buildName(keyword, members) {
     isBare: tokens.length === keywordTokens.length,
     terms: collectTerms(tokens),
     modifierTerms: collectTerms(tokens.filter((token) => !keywordTokens.includes(token))),
+    concepts: listConcepts(keyword, phrase),
     owner,
   };
 }

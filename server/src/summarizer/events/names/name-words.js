@@ -1,5 +1,6 @@
 import * as en from '../../languages/en/event-names.js';
 import * as he from '../../languages/he/event-names.js';
+import { FIRST_NAMES } from '../../languages/he/first-names.js';
 import { extendRight, isCapitalized } from '../words.js';
 
 export const MAX_MODIFIER_COUNT = 4;
@@ -7,6 +8,7 @@ export const MAX_MODIFIER_COUNT = 4;
 const MAX_COMPLEMENT_MODIFIER_COUNT = 2;
 const HEBREW_PHRASE_START = /^[בוש]|^מה/;
 
+const HEBREW_FIRST_NAMES = new Set(FIRST_NAMES);
 const mergeWords = (listName) => new Set([...en[listName], ...he[listName]]);
 const ARTICLES = mergeWords('ARTICLES');
 const NON_NAME_WORDS = mergeWords('NON_NAME_WORDS');
@@ -23,7 +25,8 @@ export function isNameWord(token) {
   const { date, normalized, language, verbs } = token;
   if (NAME_MODIFIERS.has(normalized)) return date === null;
   if (!isContentWord(token)) return false;
-  if (language === 'he') return verbs.length === 0 && !HEBREW_PHRASE_START.test(normalized);
+  if (language === 'he')
+    return verbs.length === 0 && (!HEBREW_PHRASE_START.test(normalized) || HEBREW_FIRST_NAMES.has(normalized));
   return verbs.length === 0 || verbs.some((verb) => verb.tense !== 'past');
 }
 

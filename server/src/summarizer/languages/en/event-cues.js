@@ -1,5 +1,8 @@
 // Phrases that tell whether a sentence with a date announces an event. The longest match wins.
 import { parseList } from '../../text/word-list.js';
+import { ELDERS } from './event-names.js';
+
+const ELDER_ALTERNATIVES = [...ELDERS.female, ...ELDERS.male].join('|');
 
 export const EVENT_CUES = {
   announcement: parseList(`
@@ -103,7 +106,8 @@ export const EVENT_CUES = {
   /** Phrases that contain a cue without its meaning. */
   idiom: parseList(`
     no need, my mistake|bad|apologies, sorry all|everyone|folks|for, thank you all, hand in hand
-    great|good|lovely|brilliant|no idea, drop off now|is|time
+    great|good|lovely|brilliant|no idea, drop off now|is|time, at|after|before pickup|dropoff
+    at|after|before pick|drop up|off, ${ELDER_ALTERNATIVES} has got? a|an
   `),
 };
 

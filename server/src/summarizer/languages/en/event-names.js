@@ -11,7 +11,7 @@ export const NON_NAME_WORDS = parseList(`
   happening, hosting, holding, planning, organising, organizing, adding, saying, poll, option, votes, leaves, departs
   final, miss, enjoy, hate, throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late
   entire, single, best, lovely, second, third, wait, wins, price, cost, deadline, idea, annoying, stupid, exciting
-  amazing, brilliant, boring, moved, postponed, rescheduled, cancelled, canceled
+  amazing, brilliant, boring, moved, postponed, rescheduled, cancelled, canceled, arriving, arrives
 `);
 
 /** Stop words that can be part of a name. */

@@ -4,12 +4,14 @@ import { parseList } from '../../text/word-list.js';
 export const GAME_CONCEPT = 'game|match|fixture|friendly';
 /** A later mention may call an event with one of these names by GAME_CONCEPT. */
 export const SPORTS = parseList(`
-  football, footy, soccer, rugby, cricket, netball, basketball, baseball, softball, hockey
-  volleyball, tennis, padel, poker
+  football, footy, soccer, rugby, cricket, netball, basketball, baseball, softball, hockey, volleyball, tennis, padel
+  poker, cup tie
 `);
 
 /** Nouns that may stand for a birthday party. */
-export const PARTY_CONCEPTS = parseList('party|bash, birthday|bday, celebration');
+export const PARTY_CONCEPTS = parseList(`
+  party|bash, birthday|bday, celebration, 40th|50th|60th|65th|70th|75th|80th|85th|90th|100th
+`);
 
 /** What is booked for an event stands for it, if nothing else names it. */
 export const BOOKING_CONCEPTS = parseList('tickets, table');

@@ -1,0 +1,42 @@
+// Settles, once the whole chat has been read, whether a candidate is an event.
+import { sumWeights } from '../text/model.js';
+import { isSmallTalk } from './conversation.js';
+import { MIN_EVENT_SCORE } from './evidence.js';
+
+/** How the rest of the chat responds to a candidate. */
+const RESPONSE_WEIGHTS = {
+  isNamedAgain: 0.5,
+  isNamedByOthers: 0.5,
+  isCancelledByName: 1,
+  isSmallTalk: -2.5,
+  isAcceptedProposal: 2,
+  isUnansweredProposal: -2,
+  isRejectedProposal: -10,
+};
+
+const countNetAgreement = ({ responders }) => responders && responders.accepting.length - responders.objecting.length;
+
+/** Returns the score of `event` once the whole chat has been read. */
+export function scoreEvent(event, chat) {
+  const [announcement] = event.sources;
+  // No reply outweighs a full announcement.
+  if (!event.isProposal && event.score + RESPONSE_WEIGHTS.isSmallTalk >= MIN_EVENT_SCORE) return event.score;
+  const repeats = event.mentions.filter(
+    ({ message, keywords }) =>
+      message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
+  );
+  if (event.isProposal && event.isCancelled) return 0;
+  const netAgreement = event.isProposal ? countNetAgreement(event.sources.at(-1)) : null;
+  const responseScore = sumWeights(RESPONSE_WEIGHTS, {
+    isNamedAgain: repeats.length > 0,
+    isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
+    isCancelledByName: event.isCancelled && repeats.length > 0,
+    isSmallTalk: !announcement.passageCues.has('invitation') && isSmallTalk(announcement.message, chat),
+    isAcceptedProposal:
+      event.name !== null &&
+      event.sources.some((source) => source.responders?.isAccepted || countNetAgreement(source) > 1),
+    isUnansweredProposal: netAgreement === 0,
+    isRejectedProposal: netAgreement < 0,
+  });
+  return event.score + responseScore;
+}
