@@ -6,20 +6,20 @@ import { lockTable } from '../support/database.js';
 import { useDeployment } from '../support/deployment.js';
 import { startPartialUpload } from '../support/partial-upload.js';
 
-/** Starts an API and a worker, and blocks the worker's job after it inserts the items and before it commits. */
-async function startBlockedJob(deployment) {
-  const [api, worker] = await Promise.all([deployment.startApi({ WORKER_CONCURRENCY: '0' }), deployment.startWorker()]);
-  const client = await signIn(api);
-  const lock = await lockTable(deployment.databaseUrl, 'obsolete_items');
+/** Uploads a Chat, locks `tableName`, and starts the worker that takes the job. */
+async function startJobWithLockedTable(deployment, tableName) {
+  const client = await signIn(await deployment.startApi({ WORKER_CONCURRENCY: '0' }));
   const { chatId } = getBody(await uploadChat(client));
-  await lock.waitForInsert();
-  return { client, worker, lock, chatId };
+  const lock = await lockTable(deployment.databaseUrl, tableName);
+  return { client, worker: await deployment.startWorker(), lock, chatId };
 }
 
 describe('signals', { concurrency: true }, () => {
   test('another worker finishes a Chat once after SIGKILL in mid-job', async (context) => {
     const deployment = await useDeployment(context);
-    const { client, worker, lock, chatId } = await startBlockedJob(deployment);
+    const { client, worker, lock, chatId } = await startJobWithLockedTable(deployment, 'obsolete_items');
+    // The job has inserted its items and not committed them.
+    await lock.waitForInsert();
 
     await worker.stop('SIGKILL');
     await lock.release();
@@ -32,7 +32,9 @@ describe('signals', { concurrency: true }, () => {
   });
 
   test('a worker finishes its running job after SIGTERM', async (context) => {
-    const { client, worker, lock, chatId } = await startBlockedJob(await useDeployment(context));
+    const { client, worker, lock, chatId } = await startJobWithLockedTable(await useDeployment(context), 'chats');
+    // The job's first statement, so it still needs the summarizer's threads and new connections.
+    await lock.waitForStatement('update chats set status = $4,');
 
     const exit = worker.stop('SIGTERM');
     await worker.waitForOutput(/draining/);

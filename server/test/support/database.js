@@ -29,20 +29,22 @@ export function findTablesContaining(databaseUrl, ...texts) {
   });
 }
 
-/** Blocks writes to a table until `release()`. `waitForInsert()` resolves once an insert is blocked. */
+/** Blocks writes to a table until `release()`. `waitForStatement(prefix)` resolves once such a write is blocked. */
 export async function lockTable(databaseUrl, tableName) {
   const client = new pg.Client({ connectionString: databaseUrl, application_name: LOCK_HOLDER_NAME });
   await client.connect();
   await client.query(`begin; lock table ${tableName} in share mode`);
 
-  async function isInsertBlocked() {
+  async function isBlocked(statementPrefix) {
     const sql = `select from pg_stat_activity
       where datname = current_database() and wait_event_type = 'Lock' and query like $1`;
-    return (await queryRows(databaseUrl, sql, [`insert into ${tableName} %`])).length > 0;
+    return (await queryRows(databaseUrl, sql, [`${statementPrefix} %`])).length > 0;
   }
 
+  const waitForStatement = (prefix) => waitUntil(`"${prefix}" is blocked`, () => isBlocked(prefix));
   return {
-    waitForInsert: () => waitUntil(`an insert into ${tableName} is blocked`, isInsertBlocked),
+    waitForStatement,
+    waitForInsert: () => waitForStatement(`insert into ${tableName}`),
     release: () => client.end(),
   };
 }
