@@ -79,6 +79,8 @@ function detectStatedNeed(clause, cue) {
   if (helperAct || NON_OBJECT_OPENING.test(tokens[cue.end]?.normalized)) return helperAct;
   const action = readAction(clause, subject === 'speaker' ? SEND : BRING, cue.end);
   if (action.isAnaphoric && !findDeadline(clause)) return null;
+  // "נשארו 200 שקל" is a balance.
+  if (tokens[cue.start].normalized.includes('נשאר') && findAmountIndex(action.tokens) !== -1) return null;
   return createAct('need', cue.label === 'missing' ? 'missingThing' : 'neededThing', action, { subject });
 }
 

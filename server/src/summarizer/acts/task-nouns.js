@@ -12,6 +12,7 @@ const MIN_INFLECTED_NOUN_LENGTH = 4;
 function inflectHebrewNoun(noun) {
   if (noun.length < MIN_INFLECTED_NOUN_LENGTH) return [];
   if (noun.endsWith('ים')) return noun.length > MIN_INFLECTED_NOUN_LENGTH ? [noun.slice(0, -1)] : [];
+  if (noun.endsWith('ת') && !noun.endsWith('ות')) return [`${noun.slice(0, -1)}ות`];
   return noun.endsWith('ה') ? ['ות', 'ת'].map((ending) => noun.slice(0, -1) + ending) : [`${foldFinalLetter(noun)}ים`];
 }
 

@@ -61,8 +61,9 @@ function mayBePassenger({ referent, isPlural, head }) {
 
 /** A business that no table lists is known by opening its sentence: "חדר הבריחה ניצח". */
 function mayBeCounterpart(phrase) {
-  const { referent, kind, start, tokens } = phrase;
-  return referent !== 'thing' || mayBeName(phrase) || (kind === null && start === 0 && tokens.length > 1);
+  const { referent, kind, start, tokens, hasDeterminer, head } = phrase;
+  const opensSentence = head.language === 'en' ? start <= 2 && hasDeterminer : start === 0 && tokens.length > 1;
+  return referent !== 'thing' || mayBeName(phrase) || (kind === null && opensSentence);
 }
 
 /** Tells whether the verb of `gap` can act on `phrase`, which is a thing. */

@@ -1,4 +1,5 @@
 import { MODALS, QUANTIFIERS } from '../acts/cues.js';
+import { getImpliedLemma } from '../acts/task-nouns.js';
 import { findBest } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { canFillGap, isLikelyNoun } from './antecedent-constraints.js';
@@ -8,6 +9,7 @@ import { getAntecedentFeatures } from './features/antecedent-features.js';
 import { listNounPhrases } from './noun-phrases.js';
 import { FAMILY_NAMES } from './title-cues.js';
 import { removeNoise } from './title-words.js';
+import { isLikely } from './todo.js';
 
 const MAX_SOURCE_COUNT = 6;
 /** A phrase beyond the nearest sentences hardly ever scores higher than this, so a stricter search skips them. */
@@ -17,8 +19,10 @@ const MAX_RELATIVE_DISTANCE = 100;
 /** A reply with one of these is about its writer's circumstances, and not about the task. */
 const DIGRESSION_MARKERS = ['refusal', 'excuse'];
 
-function isDigression({ turns }, { message, tokens }) {
-  const { markers } = turns[message.index];
+function isDigression({ turns }, { message, tokens, index }) {
+  const { markers, utterances } = turns[message.index];
+  if (utterances[index].acts.some((act) => act.type === 'request' && isLikely(act) && !act.action.isAnaphoric))
+    return true;
   const isNegated = tokens[0].normalized === 'no' || matchPhraseAt(tokens, 0, MODALS)?.label === 'negation';
   return isNegated || DIGRESSION_MARKERS.some((marker) => markers.has(marker));
 }
@@ -48,7 +52,7 @@ function listOptions(context, { todo, act: { action } }, isCandidate, maxDistanc
 function isPartOfAct({ members }, { action, addressee, utterance, subject }, phrase) {
   const { tokens, head, referent, sentence } = phrase;
   if (tokens.some((token) => action.terms.includes(token.term))) return true;
-  if (action.lemma !== null && head.verbs[0]?.lemma === action.lemma) return true;
+  if (action.lemma !== null && (head.verbs[0]?.lemma ?? getImpliedLemma(head)) === action.lemma) return true;
   if (subject === 'everyone' && matchPhraseBefore(sentence.tokens, phrase.start, QUANTIFIERS)) return true;
   const sender = referent === 'name' && members.matchNameAt(tokens, 0)?.sender;
   return Boolean(sender) && (sender === addressee || sender === utterance.addressee?.sender);

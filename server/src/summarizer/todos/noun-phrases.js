@@ -20,6 +20,7 @@ const MAX_SCANNED_TOKEN_COUNT = 30;
 const MAX_CONJUNCTION_DISTANCE = 3;
 const CAPITALIZED = /^[A-Z][a-z]/;
 const ENGLISH_PLURAL_ENDING = /[^su'’]s$|^(?:children|people)$/i;
+const POSSESSIVE_ENDING = /['’]s$/;
 const ENGLISH_PAST_ENDING = /...(?<!e)ed$/;
 const HEBREW_PLURAL_ENDING = /(?:ים|ות)$/;
 const HEBREW_PLURAL_CONSTRUCT_ENDING = /(?:ים|ות|י)$/;
@@ -81,6 +82,8 @@ function continuesNounPhrase(tokens, index, members) {
   if (previous.separator !== ' ' && previous.separator !== '-') return false;
   // An English noun phrase ends with its head.
   if (token.language === 'en') {
+    // In "the owner's number", a pronoun may stand for either.
+    if (hasNounClass(previous, 'person') && POSSESSIVE_ENDING.test(previous.text)) return false;
     if (getTaskNounKind(token)) return true;
     if (CAPITALIZED.test(token.text) || members.matchNameAt(tokens, index)) return CAPITALIZED.test(previous.text);
     const endsPhrase = token.separator !== ' ' || matchPhraseAt(tokens, index + 1, AUXILIARIES) !== null;

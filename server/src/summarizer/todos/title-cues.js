@@ -4,6 +4,7 @@ import { compileTables } from '../text/cue-tables.js';
 
 export const {
   ADVERBIALS,
+  CLAUSE_SIGNS,
   COMPLEMENT_PREPOSITIONS,
   COUNTERPART_PRONOUNS,
   DESCRIPTION_OPENINGS,

@@ -1,10 +1,12 @@
-import { DETERMINERS } from '../acts/cues.js';
+import { DETERMINERS, RELATIVES } from '../acts/cues.js';
 import { isConjunctionAt } from '../acts/enumeration.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import { requiresPassenger } from './antecedent-constraints.js';
+import { requiresPassenger, requiresPerson } from './antecedent-constraints.js';
 import { findGap, isPrepositionAt } from './antecedent-gap.js';
 import { findDiscussedRelative, findGapFiller } from './antecedent.js';
 import { chooseVerbAct, hasSpecificVerb } from './title-act.js';
+import { quoteClause, rewordAct } from './title-rewording.js';
 import { chooseVerb } from './title-verb.js';
 import { removeNoise, shortenTokens } from './title-words.js';
 import { isLikely, isPayment } from './todo.js';
@@ -12,6 +14,8 @@ import { isLikely, isPayment } from './todo.js';
 const MAX_OBJECT_LENGTH = 66;
 /** "Fix it" is useless as a title, so a noun that the verb can take needs less than even odds. */
 const MIN_PRONOUN_SCORE = -1.6;
+/** Few nouns are people, so one that is has little competition. */
+const MIN_PERSON_SCORE = -2.6;
 const MIN_OMITTED_OBJECT_SCORE = -0.7;
 const MAX_TERSE_TERM_COUNT = 3;
 /** "Send it to me" beside an amount is a payment. */
@@ -35,14 +39,20 @@ function measureLeadingVocative(members, { addressee, action }, tokens) {
   return tokens[name.end]?.term || matchPhraseAt(tokens, name.end, DETERMINERS) ? name.end : 0;
 }
 
-/** Tells whether a commitment ends with the name of whoever it answers: "I'll do the hall Karen". */
+/** Tells whether a commitment ends with whoever it answers: "I'll do the hall Karen", "I'll take you aunty". */
 function hasTrailingVocative(members, { type }, tokens) {
   const index = tokens.length - 1;
   const { term, text, normalized, language, verbs } = tokens[index - 1];
-  if (type !== 'commitment' || language !== 'en' || !term || text !== normalized) return false;
+  if (type !== 'commitment' || language !== 'en' || text !== normalized) return false;
+  if (!members.matchNameAt(tokens, index) && !matchPhraseAt(tokens, index, RELATIVES)) return false;
+  if (!term)
+    return (
+      normalized === 'you' ||
+      (['up', 'out', 'back'].includes(normalized) && tokens.some((token) => token.normalized === 'you'))
+    );
   const followsVerb =
     index > 1 && verbs.length > 0 && (isConjunctionAt(tokens, index - 2) || isPrepositionAt(tokens, index - 2));
-  return !followsVerb && members.matchNameAt(tokens, index) !== null;
+  return !followsVerb && (members.matchNameAt(tokens, index) !== null || getTaskNounKind(tokens[index - 1]) !== null);
 }
 
 function removeVocative({ members }, act, tokens) {
@@ -61,15 +71,19 @@ const isNamedByDay = ({ form, action }) =>
 
 function findFiller(context, todo, act, gap) {
   const isNeeded = act.action.terms.length <= (gap.end > gap.start ? MAX_TERSE_TERM_COUNT : 0);
-  const minScore = isNeeded ? MIN_PRONOUN_SCORE : MIN_OMITTED_OBJECT_SCORE;
+  const minPronounScore = requiresPerson(gap) ? MIN_PERSON_SCORE : MIN_PRONOUN_SCORE;
+  const minScore = isNeeded ? minPronounScore : MIN_OMITTED_OBJECT_SCORE;
   const relative = requiresPassenger(gap) ? findDiscussedRelative(context, act.turn.message, gap) : null;
   return findGapFiller(context, { todo, act, gap }, relative ? 0 : minScore) ?? relative;
 }
 
 /** @returns {Draft} */
-function createDraft(context, todo, act) {
+function createDraft(context, todo, detectedAct) {
+  const act = rewordAct(detectedAct);
   const { action } = act;
-  const words = isNamedByDay(act) ? action.tokens : removeVocative(context.chat, act, removeNoise(action.tokens));
+  const words = isNamedByDay(act)
+    ? action.tokens
+    : removeVocative(context.chat, act, removeNoise(action.tokens, action.lemma));
   const tokens = shortenTokens(words, MAX_OBJECT_LENGTH);
   const gap = act.form === 'listEntry' ? null : findGap(action, tokens);
   return {
@@ -90,7 +104,11 @@ function chooseFallbackDraft(context, todo) {
   if (draft.filler || draft.isPayment || draft.tokens.some(({ term }) => term)) return draft;
   const namesSomething = (act) => isLikely(act) && !act.action.isAnaphoric;
   const act = todo.acts.find(namesSomething);
-  return act ? createDraft(context, todo, act) : draft;
+  if (act) return createDraft(context, todo, act);
+  // "Still nobody for pickup" says more than "Collect".
+  const isImplied =
+    draft.act.form === 'neededHelper' && draft.act.action.verbToken?.verbs.length === 0 && draft.gap !== null;
+  return isImplied ? createDraft(context, todo, quoteClause(draft.act)) : draft;
 }
 
 /**

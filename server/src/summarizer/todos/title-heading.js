@@ -40,7 +40,8 @@ function listHeadingTokens(context, act) {
 export function hasNamedList(context, act) {
   const tokens = listHeadingTokens(context, act);
   const stopWords = tokens.filter(({ isStopWord }) => isStopWord);
-  return Boolean(tokens[0]?.term) && !hasPhrase(stopWords, SUBJECTS) && !hasPhrase(stopWords, PRONOUNS);
+  const opensWithNoun = Boolean(tokens[0]?.term) && tokens[0].verbs[0]?.tense !== 'past';
+  return opensWithNoun && !hasPhrase(stopWords, SUBJECTS) && !hasPhrase(stopWords, PRONOUNS);
 }
 
 /** Returns `tokens`, a line of the list of `act`, after the heading: "Snack schedule: 10/17". */

@@ -10,6 +10,12 @@ const LOWER_CASE_LETTER = /[a-z]/;
 
 export const TITLE_RULES = { en, he };
 
+/** Returns the tenses in which a further verb continues `verbToken`. An unlisted Hebrew verb is guessed from a future. */
+function listTenses(verbToken) {
+  if (!verbToken) return [];
+  return verbToken.verbs.length > 0 ? verbToken.verbs.map(({ tense }) => tense) : ['future'];
+}
+
 /** Returns the member whom the "you" of a commitment means. */
 function findListener(context, todo, { utterance, turn: { message } }) {
   const isByOther = (other) => other.message.sender !== message.sender;
@@ -36,7 +42,7 @@ export function formatObject(context, todo, { act, tokens, gap, filler }, verb) 
     isForEveryone: act.isForEveryone,
     writerName: members.getFirstName(clause.message.sender),
     listenerName: isCommitment ? members.getFirstName(findListener(context, todo, act)) : null,
-    verbTenses: verbToken?.verbs.map(({ tense }) => tense) ?? [],
+    verbTenses: listTenses(verbToken),
   };
   const formatWords = (start, end) => {
     const text = joinTokens(tokens.slice(start, end), (_, offset) =>
@@ -59,7 +65,9 @@ export function formatObject(context, todo, { act, tokens, gap, filler }, verb) 
     verb: gap.verb.lemma ?? verb,
     isName:
       filler.referent === 'name' ||
-      (filler.referent === 'thing' && (requiresPerson(gap) || gap.objectClass === 'counterpart')),
+      (filler.referent === 'thing' &&
+        !filler.hasDeterminer &&
+        (requiresPerson(gap) || gap.objectClass === 'counterpart')),
     isBare: filler.kind === null && !filler.hasDeterminer && filler.referent === 'thing',
     isListed: filler.kind !== null,
     isSentenceStart: filler.start === 0,

@@ -59,7 +59,8 @@ function chooseStatementVerb({ VERBS_BY_CATEGORY, VERBS_FOR_DUE_NOUNS }, { nounK
   // "Receipts to me"
   const isDelivery =
     matchPhraseAt(tokens, tokens.length - 1, SENDER_PRONOUNS) &&
-    tokens.at(-2)?.normalized === 'to' &&
+    (tokens.at(-2)?.normalized === 'to' ||
+      (tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.at(-1).normalized !== 'לי' && tokens[0].language === 'he')) &&
     tokens.slice(1, -2).every((token, index) => token.term || matchPhraseAt(tokens, index + 1, PARTICLES));
   return nounKind && isDelivery ? VERBS_BY_CATEGORY.deliver : '';
 }

@@ -22,25 +22,46 @@ function matchNoiseAt(tokens, index) {
   return isPreposition || isCounted ? null : match;
 }
 
-/** Tells whether `tokens[index]` is the preposition of a date. In "hand it in by Friday", the date has its own. */
-function introducesDate(tokens, index) {
-  const preposition = matchPhraseAt(tokens, index, DATE_PREPOSITIONS);
-  if (!preposition || !tokens[preposition.end]?.date) return false;
-  return !(matchPhraseAt(tokens, index, PARTICLES) && isPrepositionAt(tokens, index + 1));
+/** Tells whether `tokens[index]` is a particle of the verb `lemma`: "hand it in by Friday", "put it on Friday". */
+function isParticleAt(tokens, index, lemma) {
+  const { normalized } = tokens[index];
+  if (!matchPhraseAt(tokens, index, PARTICLES)) return false;
+  if (isPrepositionAt(tokens, index + 1)) return true;
+  if (normalized === 'in')
+    return (
+      tokens[index + 1].date.hasDay &&
+      tokens[index + 1].kind === 'word' &&
+      !matchPhraseAt(tokens, index + 1, DETERMINERS)
+    );
+  const namesPosition = (_, other) =>
+    other !== index && (isPrepositionAt(tokens, other) || matchPhraseAt(tokens, other, PARTICLES));
+  return normalized === 'on' && lemma === 'put' && !tokens.some(namesPosition);
 }
 
-/** Tells whether a new remark starts at `tokens[index]`, after a date: "by Friday, photos are fine". */
+function introducesDate(tokens, index, lemma) {
+  const preposition = matchPhraseAt(tokens, index, DATE_PREPOSITIONS);
+  return preposition !== null && Boolean(tokens[preposition.end]?.date) && !isParticleAt(tokens, index, lemma);
+}
+
+/** Tells whether a remark starts at `tokens[index]`, after a date: "by Friday, photos are fine", "by 5 or no lunch". */
 function resumesAfterDate(tokens, index) {
   const previous = tokens[index - 1];
   const token = tokens[index];
   if (!previous?.date || isPrepositionAt(tokens, index) || isConjunctionAt(tokens, index)) return false;
-  const isPresentVerb = HEBREW_PRESENT_PLURAL.test(token.normalized) && !getTaskNounKind(token);
-  return isPresentVerb || PAUSE.test(previous.separator);
+  if (PAUSE.test(previous.separator) || token.normalized === 'or') return true;
+  // An English object never follows the date, but a Hebrew one often does.
+  const isRemark = token.language === 'en' ? token.term !== null : HEBREW_PRESENT_PLURAL.test(token.normalized);
+  return isRemark && !getTaskNounKind(token);
 }
 
-/** Returns `tokens` without what the fields of the to-do already say, or what only a conversation needs. */
-export function removeNoise(tokens) {
-  const end = findPhrase(tokens, REMARK_OPENINGS)?.start ?? tokens.length;
+function findRemarkStart(tokens) {
+  const remark = findPhrase(tokens, REMARK_OPENINGS);
+  return remark && !matchPhraseBefore(tokens, remark.end, COMPOUNDS) ? remark.start : tokens.length;
+}
+
+/** Returns `tokens`, the words after the verb `lemma`, without dates and what only a conversation needs. */
+export function removeNoise(tokens, lemma = null) {
+  const end = findRemarkStart(tokens);
   const kept = [];
   for (let index = 0; index < end; index++) {
     const token = tokens[index];
@@ -48,9 +69,10 @@ export function removeNoise(tokens) {
     if (noise) index = noise.end - 1;
     // A link takes in the full stop that ends its sentence.
     if (token.kind === 'url' && token.text.endsWith('.') && index < end - 1) kept.length = 0;
-    if (noise || token.date || token.kind === 'emoji' || token.kind === 'url' || introducesDate(tokens, index))
+    if (noise || token.date || token.kind === 'emoji' || token.kind === 'url' || introducesDate(tokens, index, lemma))
       continue;
-    if (resumesAfterDate(tokens, index) && kept.some(({ term }) => term)) break;
+    if (resumesAfterDate(tokens, index) && (token.language === 'en' ? kept.length > 0 : kept.some(({ term }) => term)))
+      break;
     kept.push(token);
   }
   return kept;

@@ -126,7 +126,7 @@ export const NOUN_CLASSES = {
   abstract: parseList(`
     charisma, charm, vibe, enthusiasm, energy, appetite, attitude, personality, wit, humour, humor, banter, sarcasm
     drama, chaos, patience, courage, optimism, positivity, wisdom, glamour, gossip, craic, joy, luck, morale
-    presence, smile, excuse, sympathy, dignity, sanity, revenge, glory, sunshine
+    presence, smile, excuse, sympathy, dignity, sanity, revenge, glory, sunshine, opinion
   `),
   // How or how much is paid, rather than for what.
   paymentDetail: parseList(`

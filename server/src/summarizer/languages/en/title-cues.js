@@ -4,8 +4,11 @@ import { parseList } from '../../text/word-list.js';
 /** Words that start a remark after the task. */
 export const REMARK_OPENINGS = parseList(`
   or we|it|they|you|she|he|else|youre|youll|he'll|she'll|its|theyre|dont, or the, before it|they, now the|that, we're, youre
-  by the way, for sure, though, and dont, in case, to be honest, or whatever
+  by the way, for sure, though, and dont, in case, to be honest, or whatever, will|would|can|could you|ye
 `);
+
+/** Words that show the start of a clause inside an object, so that its verb was misread. */
+export const CLAUSE_SIGNS = parseList('must, has|needs to, they|he|she|we need|needs|have|has');
 
 /** Words that only say when or how gladly, in addition to TITLE_NOISE. */
 export const ADVERBIALS = parseList(`
@@ -72,7 +75,9 @@ export const FAULTS = parseList(`
 `);
 
 /** Words after which a noun is a unit or a description, and names nothing. */
-export const DESCRIPTION_OPENINGS = parseList('per, youre|im the|a|an?');
+export const DESCRIPTION_OPENINGS = parseList(
+  'per, youre|im the|a|an?, its, thats, theyre, been, too, very, really, quite',
+);
 
 /** Words between a payment and what it is for. */
 export const PURPOSE_PREPOSITIONS = parseList('for|toward|towards the|a|an|our|this');

@@ -33,6 +33,10 @@ const ACRONYM_VERBS = ['rsvp', 'dm', 'pm', 'eft', 'bacs'];
 /** The preposition that a verb takes before an event or an activity. */
 const PREPOSITIONS_BY_VERB = {
   rsvp: 'to',
+  speak: 'to',
+  talk: 'to',
+  complain: 'about',
+  deal: 'with',
   reply: 'to',
   respond: 'to',
   register: 'for',
@@ -64,7 +68,8 @@ export function rewriteWord(tokens, index, wording) {
   if (normalized === 'my') return rewritePossessive(tokens[index + 1], wording);
   if (normalized === 'me') return writerName ?? text;
   if (normalized === 'mine' && writerName && !isCommitment) return `${writerName}'s`;
-  if (normalized === 'you' && tokens[index + 1]?.normalized !== 'all') return listenerName ?? text;
+  if (normalized === 'you' && tokens[index + 1]?.normalized !== 'all' && tokens[index - 1]?.normalized !== 'thank')
+    return listenerName ?? text;
   if (normalized === 'yours' && listenerName) return `${listenerName}'s`;
   // A second "their" can be the child's.
   if (isForEveryone && index === tokens.findIndex((token) => token.normalized === 'their')) return 'your';

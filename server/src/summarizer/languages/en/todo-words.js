@@ -3,7 +3,7 @@ import { parseList } from '../../text/word-list.js';
 
 /** Words that a title loses together with the date after them. */
 export const DATE_PREPOSITIONS = parseList(
-  'on, at, for, in, from, the, this, around, about, first thing, sometime, of, or',
+  'on, at, for, in, from, the, this, around, about, first thing, sometime, of, or, over, during',
 );
 
 /** Words that start a reason, a condition or an aside, and so end the description. */
@@ -21,7 +21,7 @@ export const COMPLEMENTIZERS = parseList('if, whether, how many|much');
 /** Words that a title leaves out. */
 export const TITLE_NOISE = parseList(`
   please, kindly, just, asap, myself, too, also, as well, maybe, possibly, quickly, really, actually, again, now
-  later, instead, for me|us, for you, at some point, at the latest, ok, btw, tbh, already, first thing, definitely
+  later, instead, for me|us|you all?, at some point, at the latest, ok, btw, tbh, already, first thing, definitely
   from everyone, from all|each of you|us, on the day|night, before|by then, the day|night before, beforehand
   ideally, at least, on priority, everyone, people, guys, is|are now? due, covered, fellas, folks, lads, for it
   that morning, in there, a|the week before, this week
@@ -30,7 +30,7 @@ export const TITLE_NOISE = parseList(`
 /** Words that cannot end a title. */
 export const DANGLING_WORDS = parseList(`
   and, or, to, for, by, at, of, with, from, the, a, an, before, until, is, are, that, but, so, my, your, our, their
-  after, about, right
+  after, about, right, closes
 `);
 
 /** Objects that stand for something said earlier. */
@@ -105,7 +105,7 @@ export const SIGN_UP_HEADINGS = parseList(`
 `);
 
 /** Compounds whose last word would otherwise end a description. */
-export const COMPOUNDS = [];
+export const COMPOUNDS = ['a|the thank you'];
 
 /** Words that make the event after them a deadline. */
 export const DEADLINE_PREPOSITIONS = parseList('before, by, in time for');

@@ -7,8 +7,11 @@ export const REMARK_OPENINGS = parseList(`
   כרגיל
 `);
 
+/** Words that show the start of a clause inside an object, so that its verb was misread. */
+export const CLAUSE_SIGNS = [];
+
 /** Words that only say when or how gladly, in addition to TITLE_NOISE. */
-export const ADVERBIALS = parseList('ממני, אצלך, לאותו יום|ערב, לכל המאוחר, בהזדמנות, תכף');
+export const ADVERBIALS = parseList('ממני, אצלך, לאותו יום|ערב, לכל המאוחר, לא יאוחר, בהזדמנות, תכף');
 
 /** Hebrew has more of them as prefixes. */
 export const PREPOSITIONS = parseList(`

@@ -1,4 +1,5 @@
 // How the words of a message change when they become the title of a to-do.
+import { parseList } from '../../text/word-list.js';
 import { TASK_NOUNS } from './task-nouns.js';
 
 /** The verb of a title whose message has none. */
@@ -50,7 +51,11 @@ const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
 const AMBIGUOUS_PREFIX = /^[מכ]$/;
 const PRONOUN_WITH_OBJECT_MARKER = /^(?:את|אות.)$/;
 /** "הצגה", "הדלקת נרות" */
-const NOUN_WITH_INITIAL_HE = /^ה(?:פנינג|\S+[הת])(?: |$)/;
+const EVENT_WITH_INITIAL_HE = /^ה(?:פנינג|\S+[הת])(?: |$)/;
+const NOUNS_WITH_INITIAL_HE = parseList(`
+  הגנה, הסבר, הורים, הולדת, החלפה, האפלה, היכרות, הדרכה, השתתפות, הנחה, הליכה, הצלה, המלצה, הפתעה, החייאה, הוראות
+  הנחיות, הערכה, הודעה, התנצלות, התרמה, הוקרה, הצטיינות, התחשבנות, הרצאה, הופעה, הצגה, הדבקה, הקרנה, היגדים
+`);
 const HEDGING_VERBS = ['לנסות', 'להשתדל'];
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'שלהם', 'לו', 'לה', 'להם']);
 
@@ -67,7 +72,12 @@ function removePrefixes({ text, normalized, term, forms }) {
 
 function hasArticle(token) {
   const noun = removePrefixes(token);
-  return noun.startsWith('ה') && !LISTED_NOUNS.has(noun) && (noun.startsWith('הה') || !token.term.startsWith('ה'));
+  return (
+    noun.startsWith('ה') &&
+    !LISTED_NOUNS.has(noun) &&
+    !NOUNS_WITH_INITIAL_HE.includes(noun) &&
+    (noun.startsWith('הה') || !token.term.startsWith('ה'))
+  );
 }
 
 /** Returns `text` after the `preposition` or the object marker that its verb needs. */
@@ -124,7 +134,7 @@ export const formatVerb = (lemma, [next]) => (HEDGING_VERBS.includes(lemma) && n
 
 /** Returns the name of an event as a destination, or null where its ה may or may not be the article. */
 export function formatDestination(name) {
-  return NOUN_WITH_INITIAL_HE.test(name) ? null : attachPrefix('ל', name.replace(/^ה/, ''));
+  return EVENT_WITH_INITIAL_HE.test(name) ? null : attachPrefix('ל', name.replace(/^ה/, ''));
 }
 
 export const formatSubject = ([first, ...others]) =>

@@ -26,7 +26,7 @@ export const TITLE_NOISE = parseList(`
 
 /** Words that cannot end a title. */
 export const DANGLING_WORDS = parseList(`
-  את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא, לכל
+  את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא, לכל, כולל, מול, אצל, בשביל, ליד, כמו, ולא
 `);
 
 /** Objects that stand for something said earlier. */
@@ -89,7 +89,12 @@ export const SIGN_UP_HEADINGS = parseList(`
 `);
 
 /** Compounds whose last word would otherwise end a description. */
-export const COMPOUNDS = ['צק|הצק אין', 'פרשת|לפרשת|בפרשת השבוע'];
+export const COMPOUNDS = [
+  'צק|הצק אין',
+  'פרשת|לפרשת|בפרשת השבוע',
+  'בעל פה',
+  'מילות|מילת|מכתב|מכתבי|כרטיס|כרטיסי|מתנת|שי|נאום|זר תודה',
+];
 
 /** Words that make the event after them a deadline. */
 export const DEADLINE_PREPOSITIONS = parseList('עד, לפני');

@@ -1,0 +1,61 @@
+// Readings of an act that make a better title than the one by which it was detected.
+import { createAction, STATEMENT } from '../acts/action.js';
+import { COMPLEMENTIZERS, DETERMINERS, FILLERS } from '../acts/cues.js';
+import { getTaskNounKind } from '../acts/task-nouns.js';
+import { guessHebrewVerb } from '../languages/he/conjugation.js';
+import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { isPrepositionAt } from './antecedent-gap.js';
+import { CLAUSE_SIGNS, PREDICATES } from './title-cues.js';
+
+const CONTRACTED_COPULA = /['’]s$/;
+const RELATIVE_PRONOUN = /^(?:that|who|what|which|whatever|anything|everything)$/;
+const MAX_CLAUSE_SIGN_INDEX = 1;
+const MIN_SUBJECT_TERM_COUNT = 2;
+
+/** Returns the verb that opens the thing of a verbless `action`: "in charge of getting the key", "הורה שיסתובב". */
+function findOpeningVerb({ form, action: { tokens, category } }) {
+  const [first] = tokens;
+  if (tokens.length < 2 || category === 'statement' || category === 'contact') return undefined;
+  if (first.language === 'en') {
+    const takesObject =
+      matchPhraseAt(tokens, 1, DETERMINERS) || (first.verbs[0]?.category === 'register' && isPrepositionAt(tokens, 1));
+    return takesObject && first.separator === ' ' ? first.verbs.find(({ tense }) => tense !== 'past') : undefined;
+  }
+  if (form !== 'neededHelper' || !first.normalized.startsWith('שי') || getTaskNounKind(first)) return undefined;
+  const guess = first.verbs[0] ?? guessHebrewVerb(first.normalized);
+  return guess && { category: 'unlisted', ...guess };
+}
+
+/** Tells whether the word that `action` takes for its verb is part of a subject: "anyone going away must…". */
+function isMisread({ tokens, verbToken, clause, category, terms }) {
+  if (category === 'other' && terms.length === 0) {
+    const subjectTerms = clause.tokens.filter(({ term, startOffset }) => term && startOffset < verbToken?.startOffset);
+    return !clause.isQuestion && subjectTerms.some(getTaskNounKind) && subjectTerms.length >= MIN_SUBJECT_TERM_COUNT;
+  }
+  const sign = findPhrase(tokens, CLAUSE_SIGNS);
+  if (sign?.start <= MAX_CLAUSE_SIGN_INDEX)
+    return (
+      category !== 'contact' && !RELATIVE_PRONOUN.test(tokens[0].normalized) && !hasPhrase(tokens, COMPLEMENTIZERS)
+    );
+  // "Paint tin's empty"
+  return (
+    Boolean(tokens.at(-2)?.term) &&
+    CONTRACTED_COPULA.test(tokens.at(-2).text) &&
+    matchPhraseAt(tokens, tokens.length - 1, PREDICATES) !== null
+  );
+}
+
+/** Returns `act` as a statement of its whole clause, in the writer's own words. */
+export function quoteClause(act) {
+  const { clause } = act.action;
+  const tokens = clause.tokens.slice(skipPhrases(clause.tokens, 0, FILLERS));
+  return { ...act, action: createAction(clause, STATEMENT, tokens) };
+}
+
+/** Returns `act`, or a copy whose action reads better as a title. */
+export function rewordAct(act) {
+  const { lemma, clause, tokens } = act.action;
+  if (lemma) return isMisread(act.action) ? quoteClause(act) : act;
+  const verb = findOpeningVerb(act);
+  return verb ? { ...act, action: createAction(clause, verb, tokens.slice(1), tokens[0]) } : act;
+}
