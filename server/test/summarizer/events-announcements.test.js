@@ -185,3 +185,15 @@ test('a question after an announcement does not make it a proposal', () => {
 
   assert.deepEqual(listStartTimes(events), ['2026-11-09T14:15']);
 });
+
+test('two events in one sentence each keep their own time and place', () => {
+  const events = extractEventsFrom(['Dress rehearsal on 8 Dec, concert on 10 Dec at 6pm in the church']);
+
+  assert.deepEqual(
+    events.map(({ startAt, place }) => [startAt, place]),
+    [
+      ['2026-12-08', null],
+      ['2026-12-10T18:00', 'Church'],
+    ],
+  );
+});

@@ -1,4 +1,5 @@
 import { flatMapArray } from '../text/collections.js';
+import { findClauseOf } from './clauses.js';
 import { listPrecedingMessages } from './conversation.js';
 import { statesPrivatePlan } from './cues.js';
 import { isExplicitDay } from './days.js';
@@ -7,7 +8,6 @@ import { MIN_CANDIDATE_SCORE, scoreMention } from './evidence.js';
 import { addPlace } from './mentions.js';
 import { isOneWord } from './names/index.js';
 import { mayNameEvent } from './prefilter.js';
-import { findClauseOf } from './times.js';
 
 const MAX_LEAD_IN_COUNT = 5;
 /** A day in a clause with more terms belongs to what those say. */

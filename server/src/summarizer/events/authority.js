@@ -1,13 +1,14 @@
 // Decides which mentions may change an event. Most are only about getting there or what to bring.
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { flatMapArray } from '../text/collections.js';
+import { findClauseOf } from './clauses.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
 import { findCues, hasChangeCue, isConclusion, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDefinite } from './keywords.js';
 import { resolveNear } from './schedule.js';
-import { findClauseOf, findDateRole } from './times.js';
+import { findDateRole } from './times.js';
 
 const MAX_ONE_OFF_MOVE_DAYS = 21;
 /** Enough for the verb and the reason of an update. */

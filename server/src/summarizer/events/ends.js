@@ -1,8 +1,9 @@
 // Reads an end that is stated apart from the start: "leaves at 9, back by 3".
 import { addDays, countDaysBetween, getDate, getMinuteOfDay } from '../dates/wall-clock.js';
+import { findClauseOf } from './clauses.js';
 import { findCues } from './cues.js';
 import { resolveNear } from './schedule.js';
-import { findClauseOf, findDateRole, isEndRole } from './times.js';
+import { findDateRole, isEndRole } from './times.js';
 
 const MAX_DURATION_DAYS = 31;
 

@@ -1,3 +1,4 @@
+import { getTime } from '../dates/wall-clock.js';
 import * as enNames from '../languages/en/event-names.js';
 import * as en from '../languages/en/event-nouns.js';
 import * as heNames from '../languages/he/event-names.js';
@@ -110,6 +111,11 @@ function hasEventSense(keyword) {
   if (category === 'themed') return !lacksTheme(clause.tokens, { start, end, label: concept });
   // In "ניפגש בקפה לנדוור", the noun is the venue.
   if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;
+  // In "in the market square", it is part of the venue.
+  if (category === 'activity' && clause.tokens[start - 2]?.normalized === 'in' && matchVenueAt(clause.tokens, end))
+    return false;
+  // "Zara turns 5 on the 20th" gives her birthday, not the day of her party.
+  if (concept === en.AGE_CONCEPT && clause.dates.some(({ value }) => !getTime(value))) return false;
   return isPredicate || !enNames.NON_EVENT_MARKERS.includes(clause.tokens[start - 1]?.normalized);
 }
 

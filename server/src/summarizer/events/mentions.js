@@ -32,11 +32,12 @@ import { selectTime } from './times.js';
  */
 
 /** Returns a Mention of `passage` that states nothing but its day. */
-export function createBlankMention({ anchor, sentences, day, otherDays, keywords, cues, passageCues }) {
+export function createBlankMention({ anchor, sentences, day, foreignClauses, otherDays, keywords, cues, passageCues }) {
   return {
     anchor,
     sentences,
     day,
+    foreignClauses,
     otherDays,
     keywords,
     cues,

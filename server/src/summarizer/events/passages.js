@@ -2,7 +2,7 @@ import { getDate, getTime } from '../dates/wall-clock.js';
 import { flatMapArray, mapArray } from '../text/collections.js';
 import { findBareHour } from './bare-hours.js';
 import { findCues, settlesDate } from './cues.js';
-import { selectDay } from './days.js';
+import { isExplicitDay, isStartDate, selectDay } from './days.js';
 import { findKeywords } from './keywords.js';
 
 /**
@@ -13,6 +13,7 @@ import { findKeywords } from './keywords.js';
  * @property {import('../dates/index.js').DateMatch | null} day
  * @property {import('../dates/index.js').DateMatch[]} otherDays Those in and beside `anchor`, such as an old date.
  * @property {import('../dates/index.js').DateMatch | null} bareHour See `findBareHour`.
+ * @property {import('../text/spans.js').Span[]} foreignClauses Those of `anchor` that announce another event.
  * @property {import('./keywords.js').Keyword[]} keywords In the order of `sentences`.
  * @property {Set<string>} cues Of `anchor`.
  * @property {Set<string>} passageCues Of all `sentences`.
@@ -22,6 +23,7 @@ const MAX_SENTENCE_DISTANCE = 3;
 /** What goes beyond these limits is a pasted document rather than an announcement. */
 const MAX_SENTENCE_COUNT = 80;
 const MAX_SENTENCE_LENGTH = 120;
+const NO_CLAUSES = [];
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
 const UPDATE_CUES = new Set(['confirmation', 'rescheduling', 'alteration', 'relocation', 'cancellation']);
@@ -86,11 +88,32 @@ function createPassage(anchor, entries) {
     sentences: mapArray(passageEntries, ({ sentence }) => sentence),
     day: anchor.day,
     bareHour: passageEntries.find(({ bareHour }) => bareHour)?.bareHour ?? null,
+    foreignClauses: NO_CLAUSES,
     otherDays: nearbyDates.filter((date) => date.hasDay && date !== anchor.day),
     keywords: flatMapArray(passageEntries, ({ keywords }) => keywords),
     cues: anchor.cues,
     passageCues: passageEntries.reduce((all, { cues }) => (cues.isSubsetOf(all) ? all : all.union(cues)), anchor.cues),
   };
+}
+
+/** Returns one Passage for each event of "rehearsal on the 8th, show on the 10th", and otherwise `passage` alone. */
+function splitByClause(passage) {
+  const { anchor, keywords, cues } = passage;
+  if (anchor.dates.length < 2 || keywords.length < 2 || !cues.isDisjointFrom(UPDATE_CUES)) return [passage];
+  const parts = anchor.clauses
+    .map((clause) => ({
+      clause,
+      day: clause.dates.find((date) => isExplicitDay(date) && isStartDate(date, anchor.message)),
+      keywords: keywords.filter((keyword) => keyword.clause === clause && !keyword.isBackground),
+    }))
+    .filter((part) => part.day && part.keywords.length > 0);
+  if (new Set(parts.map(({ day }) => getDate(day.value))).size < 2) return [passage];
+  const clauses = parts.map(({ clause }) => clause);
+  return parts.map(({ clause, ...fields }) => ({
+    ...passage,
+    ...fields,
+    foreignClauses: clauses.filter((other) => other !== clause),
+  }));
 }
 
 const statesTime = ({ sentence, bareHour }) => bareHour !== null || sentence.dates.some(({ kind }) => kind === 'time');
@@ -118,7 +141,7 @@ export function findPassages(sentences, askedDetail = null) {
   if (!entries.some((entry) => hasDetails(entry) || mayDateEvent(entry))) return [];
   for (const entry of entries) if (isDayOfReport(entry, entries[entry.index + 1])) entry.day = null;
   const datedEntries = entries.filter(({ day }) => day);
-  const passages = mapArray(datedEntries, (entry) => createPassage(entry, entries));
+  const passages = flatMapArray(datedEntries, (entry) => splitByClause(createPassage(entry, entries)));
   for (const entry of entries.filter(statesTime).concat(entries)) {
     const isCovered = passages.some((passage) => passage.sentences.includes(entry.sentence));
     if (!isCovered && hasDetails(entry)) passages.push(createPassage(entry, entries));

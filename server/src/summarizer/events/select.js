@@ -2,6 +2,7 @@
 import { getTime } from '../dates/wall-clock.js';
 import { findBest, flatMapArray } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
+import { isInClauses } from './clauses.js';
 import { hasChangeCue } from './cues.js';
 import { BOOKING_CONCEPTS } from './keywords.js';
 import { findPlaces } from './places/index.js';
@@ -92,7 +93,12 @@ export function selectPlace(mention, members) {
   const { sentences, anchor, act } = mention;
   const places = flatMapArray(
     sentences.filter((sentence) => sentence === anchor || !isAboutErrand(sentence)),
-    (sentence) => findPlaces(sentence, members, (place) => isPartOfName(place, mention)),
+    (sentence) =>
+      findPlaces(
+        sentence,
+        members,
+        (place) => isPartOfName(place, mention) || isInClauses(place, mention.foreignClauses),
+      ),
   );
   const ratePlace = (place) => place.confidence - Number(place.sentence !== anchor);
   return (

@@ -5,6 +5,7 @@ import * as he from '../languages/he/event-times.js';
 import { findBest, flatMapArray } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
+import { findClauseOf, isInClauses } from './clauses.js';
 import { hasChangeCue, isConclusion } from './cues.js';
 import { isStartDate } from './days.js';
 
@@ -18,11 +19,6 @@ const TIME_WEIGHTS = {
   isConclusion: 1,
   isNew: 1,
 };
-
-/** Returns the clause of `message` in which `date` starts. */
-export function findClauseOf(date, { clauses }) {
-  return clauses.findLast(({ startOffset }) => startOffset <= date.startOffset) ?? clauses[0];
-}
 
 /** Returns the key of DATE_ROLES that the words beside `date` give it, or null. */
 export function findDateRole(date, message) {
@@ -39,9 +35,9 @@ export function findDateRole(date, message) {
 export const isEndRole = (role) => role === 'end' || role === 'return';
 
 /** Returns the DateMatch with the start time of a Passage, as the second of "doors 6:30, show at 7", or null. */
-export function selectTime({ sentences, day, bareHour, anchor: { message } }) {
+export function selectTime({ sentences, day, bareHour, foreignClauses, anchor: { message } }) {
   const times = flatMapArray(sentences, ({ dates }) => dates).filter(
-    (date) => getTime(date.value) !== null && isStartDate(date, message),
+    (date) => getTime(date.value) !== null && isStartDate(date, message) && !isInClauses(date, foreignClauses),
   );
   if (bareHour) times.push(bareHour);
   const rateTime = (time) =>

@@ -3,10 +3,11 @@ import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { compileBilingualPhrases, findPhrase, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
 import { hasChangeCue } from './cues.js';
-import { isNameWord } from './names/name-words.js';
+import { isNameWord, skipComplement } from './names/name-words.js';
 import { extendLeft, extendRight } from './words.js';
 
 const MAX_SUBJECT_LENGTH = 3;
+const VENUE_PREPOSITIONS = ['at', 'in'];
 
 const SCHEDULING_VERBS = compileBilingualPhrases(en.SCHEDULING_VERBS, he.SCHEDULING_VERBS);
 const HOSTING_VERBS = compileBilingualPhrases(en.HOSTING_VERBS, he.HOSTING_VERBS);
@@ -32,20 +33,27 @@ function createKeyword(clause, { start, end }, members) {
   return { concept: head.term, ...fields, clause, start: headIndex, end: headIndex + 1 };
 }
 
+/** Matches "is on Friday" and "is at the club" at `tokens[index]`. */
+function isScheduled(tokens, index) {
+  const next = tokens[matchPhraseAt(tokens, index, SCHEDULING_VERBS)?.end];
+  return next !== undefined && (next.date !== null || VENUE_PREPOSITIONS.includes(next.normalized));
+}
+
 /** Matches the subject of "the seudah will be on `day`" and "ראיון איתו `day`". */
 function findSubject(sentence, day, members) {
   const clause = sentence.clauses.find(({ dates }) => dates.includes(day));
   const { tokens, language } = clause;
   const dayIndex = tokens.findIndex((token) => token.date === day);
   const verb = matchPhraseBefore(tokens, dayIndex, SCHEDULING_VERBS);
+  const name = findOpeningName(tokens);
+  if (isScheduled(tokens, skipComplement(tokens, name.end))) return createKeyword(clause, name, members);
   if (verb) {
     const start = extendLeft(tokens, verb.start, MAX_SUBJECT_LENGTH, isNameWord);
     return createKeyword(clause, { start, end: verb.start }, members);
   }
   // In "הלשכה הזיזה ל-4.11", the subject is who moved the event.
   if (hasChangeCue(tokens.slice(0, dayIndex))) return null;
-  const name = findOpeningName(tokens);
-  const isBeforeVenue = ['at', 'in'].includes(tokens[name.end]?.normalized);
+  const isBeforeVenue = VENUE_PREPOSITIONS.includes(tokens[name.end]?.normalized);
   const isBesideDay = language === 'he' ? dayIndex - name.start <= MAX_SUBJECT_LENGTH : name.end === dayIndex;
   return isBesideDay || isBeforeVenue ? createKeyword(clause, name, members) : null;
 }

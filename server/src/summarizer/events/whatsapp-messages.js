@@ -48,7 +48,16 @@ function createStructuredMention(message, nameText, fields) {
     .filter(({ clause, start }) => terms.includes(clause.tokens[start].term));
   const { sentences } = message;
   const cues = new Set(['confirmation']);
-  const passage = { anchor: sentences[0], sentences, day: null, otherDays: [], keywords, cues, passageCues: new Set() };
+  const passage = {
+    anchor: sentences[0],
+    sentences,
+    day: null,
+    foreignClauses: [],
+    otherDays: [],
+    keywords,
+    cues,
+    passageCues: new Set(),
+  };
   const concepts = keywords.map(({ concept }) => concept);
   const name = nameText && { text: nameText, isBare: false, terms, modifierTerms: terms, concepts, owner: null };
   return Object.assign(

@@ -9,6 +9,9 @@ import { buildName, isOneWord } from './index.js';
 
 const MAX_LOOKBACK_MESSAGE_COUNT = 60;
 const MAX_LOOKBACK_MS = 14 * DAY_MS;
+/** These bound the work for each event. */
+const MAX_READ_MESSAGE_COUNT = 11;
+const MAX_READ_KEYWORD_COUNT = 4;
 const NAMING_CATEGORIES = ['occasion', 'meeting', 'disruption'];
 
 /** Returns `message` and the recent ones before it. */
@@ -25,13 +28,14 @@ function isAboutGroupPlan({ clause }) {
 
 /** Returns `{ keyword, name }` for the last noun in `messages` that `isAccepted`, or null. */
 function findLastName(messages, members, isAccepted) {
-  const keywords = flatMapArray(messages, ({ sentences }) => flatMapArray(sentences, findKeywords));
-  return (
-    keywords
-      .filter((keyword) => !keyword.isPredicate && isAboutGroupPlan(keyword))
-      .map((keyword) => ({ keyword, name: buildName(keyword, members) }))
-      .findLast(isAccepted) ?? null
-  );
+  for (const { sentences } of messages.slice(-MAX_READ_MESSAGE_COUNT).reverse()) {
+    for (const keyword of flatMapArray(sentences, findKeywords).slice(-MAX_READ_KEYWORD_COUNT).reverse()) {
+      if (keyword.isPredicate || !isAboutGroupPlan(keyword)) continue;
+      const naming = { keyword, name: buildName(keyword, members) };
+      if (isAccepted(naming)) return naming;
+    }
+  }
+  return null;
 }
 
 /** Matches "family meeting" for an event that is announced as "the meeting". */

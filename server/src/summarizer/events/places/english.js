@@ -45,7 +45,7 @@ function matchPrepositionalPlace(clause, index) {
   const preposition = tokens[index];
   const words = readNounPhrase(tokens, index + 1);
   // "From the office:" names the source of a notice.
-  if (index === 0 && preposition.normalized === 'from' && words.at(-1)?.separator.includes(':')) return null;
+  if (preposition.normalized === 'from' && words.at(-1)?.separator.includes(':')) return null;
   // "A restaurant" tells nobody where to go.
   if (words.length === 1 && tokens[index + 1].normalized === 'a') return null;
   const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));

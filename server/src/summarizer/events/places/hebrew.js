@@ -15,6 +15,7 @@ const MAX_ANSWER_LENGTH = 2;
 const POSSESSIVE = 'של';
 const LOCATIVE_PREFIX = 'ב';
 const PHRASE_START = /^[בולש]|^מה/;
+const CONSTRUCT_PLURAL = /(?:אולמי|גני)$/;
 const NAME_START = /^(?:ה|ב[ןתר]$)/;
 const CONSTRUCT_ENDING = /[^ו]ת$/;
 
@@ -34,7 +35,7 @@ function needsName(token) {
 function isModifier(token, previous) {
   const { normalized, verbs, date } = token;
   if (normalized === POSSESSIVE) return true;
-  if (date || normalized.startsWith('ו')) return false;
+  if (date || (normalized.startsWith('ו') && !CONSTRUCT_PLURAL.test(previous.normalized))) return false;
   if (!isPlaceWord(token)) return needsName(previous) && NAME_START.test(normalized);
   if (previous.normalized === POSSESSIVE || matchVenueAt([token], 0)) return true;
   if (token.term && !isContentWord(token) && !needsName(previous) && !normalized.startsWith('ה')) return false;

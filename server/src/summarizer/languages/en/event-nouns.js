@@ -2,6 +2,7 @@
 import { parseList } from '../../text/word-list.js';
 
 export const GAME_CONCEPT = 'game|match|fixture|friendly';
+export const AGE_CONCEPT = 'turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90';
 /** A later mention may call an event with one of these names by GAME_CONCEPT. */
 export const SPORTS = parseList(`
   football, footy, soccer, rugby, cricket, netball, basketball, baseball, softball, hockey, volleyball, tennis, padel
@@ -45,7 +46,7 @@ export const EVENT_NOUNS = {
     sheva brachot|brachos, megillah reading, stone setting, levaya, away day, hackathon, team building, induction day
     school|class play, ball, soiree, housecooling, sendoff, tea party, cook off, charity walk|run|ride, work party
     big|deep|spring clean, photo day, coffee and cake, meet and greet, show and tell, qualifier|qualifiers
-    regionals|nationals|counties
+    regionals|nationals|counties, meet the teacher|teachers, lights switch on
   `),
   /** Organized events that recur under one name. */
   meeting: parseList(`
@@ -135,7 +136,6 @@ export const EVENT_PREDICATES = {
     bin|bins|rubbish|trash|garbage|recycling are|is|will? be|being? collected, kickoff|ko
   `),
   occasion: parseList(`
-    celebrate|celebrating, turning|turns 1|2|3|4|5|6|7|8|9|10|11|12|13|16|18|21|30|40|50|60|70|80|90, getting married
-    tying the knot
+    celebrate|celebrating, getting married, tying the knot, ${AGE_CONCEPT}
   `),
 };
