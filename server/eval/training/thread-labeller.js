@@ -1,5 +1,7 @@
 // Derives the right answer to each decision of the thread model from the labels of a chat.
 // An answer is true, false, or null where the labels do not settle it.
+import { foldFinalLetter } from '../../src/summarizer/languages/he/morphology.js';
+import { tokenizeWithoutTerms } from '../../src/summarizer/text/tokens.js';
 
 const CONTEXT_MESSAGE_COUNT = 3;
 const MIN_ASIDE_TOKEN_COUNT = 4;
@@ -13,6 +15,15 @@ const countCited = (label, thread) => thread.posts.filter((post) => cites(label,
 function findMainTopic(topics, thread) {
   const [topic] = topics.toSorted((left, right) => countCited(right, thread) - countCited(left, thread));
   return topic && countCited(topic, thread) >= thread.posts.length / 2 ? topic : null;
+}
+
+/** Tells whether `words` name `topic`. A keyword that its title lacks may name only a detail of it. */
+function namesTopic(topic, words) {
+  const titleForms = tokenizeWithoutTerms(topic.title).flatMap(({ forms }) => forms);
+  const isInTitle = ({ term, forms, isStopWord }) =>
+    !isStopWord && titleForms.some((form) => forms.includes(form) || (term && foldFinalLetter(form).startsWith(term)));
+  if (words.some(isInTitle)) return true;
+  return words.some(({ text }) => hasKeyword(topic, text)) ? null : false;
 }
 
 function isBoundary(topics, { index, tokens }) {
@@ -46,9 +57,13 @@ export function createThreadLabeller(items) {
       if (!topic || countCited(topic, thread) < topic.sourceRefs.length / 2) return false;
       return topic.optional ? null : true;
     },
-    title({ thread, text, occurrences: [occurrence] }) {
+    title(thread, { keyword, occurrences: [occurrence] }) {
       const topic = findMainTopic(topics, thread);
-      return topic && hasKeyword(topic, occurrence ? occurrence.message.tokens[occurrence.index].text : text);
+      if (!topic) return null;
+      return namesTopic(
+        topic,
+        occurrence ? [occurrence.tokens[occurrence.index]] : tokenizeWithoutTerms(keyword.item.title),
+      );
     },
     question: ({ sentence }) =>
       isItemSource(questions, sentence, (label) => !label.optional && label.sourceRefs[0] === sentence.message.index),

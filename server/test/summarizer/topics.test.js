@@ -62,16 +62,58 @@ test('the title is the subject that the opening message states', () => {
   assert.deepEqual(titles, ['Gift for the coach']);
 });
 
-test('the summary starts with what came up', () => {
-  const [topic] = extractItems('topic', GARAGE_DOOR_REPORT, GARAGE_DOOR_REPAIR);
+test('the title has the complement that introduced a single noun', () => {
+  const titles = extractTitles('topic', [
+    ['Josh', 'Who is doing the poster for the concert?'],
+    ...buildDiscussion('poster'),
+  ]);
 
-  assert.match(topic.detail, /^Marcus: The garage door is stuck halfway again\. /);
+  assert.deepEqual(titles, ['Poster for the concert']);
 });
 
-test('the summary ends with the outcome', () => {
-  const [topic] = extractItems('topic', GARAGE_DOOR_REPORT, GARAGE_DOOR_REPAIR);
+test('a single noun keeps its article', () => {
+  assert.deepEqual(extractTitles('topic', buildDiscussion('printer')), ['The printer']);
+});
 
-  assert.match(topic.detail, /The garage door is fixed, new spring and no charge\.$/);
+test('the title is the question of the poll that has the repeated noun', () => {
+  const poll = 'POLL:\nLeaving present\nOPTION: Hamper (5 votes)\nOPTION: Plant (1 vote)';
+
+  assert.deepEqual(extractTitles('topic', [['Josh', poll], ...buildDiscussion('hamper')]), ['Leaving present']);
+});
+
+test('a Hebrew title has no preposition, and restores the article that it hid', () => {
+  const titles = extractTitles('topic', [
+    ['גל', 'יש תקלה במעלית החדשה'],
+    ...['דנה', 'רון', 'טל', 'אבי', 'שיר', 'יעל'].map((sender, index) => [sender, `המעלית נעצרה בקומה ${index + 2}`]),
+  ]);
+
+  assert.deepEqual(titles, ['המעלית החדשה']);
+});
+
+test('a thread with several words of one field, none of them repeated, is named after the field', () => {
+  const titles = extractTitles('topic', [
+    ['Ann', 'It is absolutely pouring outside'],
+    ['Ben', 'We just had thunder over our street'],
+    ['Cy', 'Only 4 degrees on my balcony'],
+    ['Di', 'Hail the size of peas here'],
+    ['Ed', 'Stay indoors if you can'],
+    ['Flo', 'So windy that my bins left'],
+    ['Gus', 'Should be sunny by the weekend'],
+  ]);
+
+  assert.deepEqual(titles, ['The weather']);
+});
+
+test('a thread without a noun is no topic', () => {
+  const remarks = ['Guess what', 'No way', 'I know', 'Since when', 'Ages ago', 'Unbelievable', 'Told you so'];
+
+  assert.deepEqual(
+    extractTitles(
+      'topic',
+      remarks.map((text, index) => [index % 2 ? 'Ann' : 'Ben', text]),
+    ),
+    [],
+  );
 });
 
 test('fewer than five messages are no topic', () => {

@@ -5,8 +5,8 @@ import { compileTables } from '../text/cue-tables.js';
 export const {
   SECOND_PERSON,
   PREAMBLES,
-  OUTCOME_CUES,
   SUBJECT_SHIFTS,
+  DIGRESSION_OPENINGS,
   SUBJECT_MARKERS,
   REPLY_OPENINGS,
   GREETINGS,

@@ -13,6 +13,7 @@ const PRIOR_MESSAGE_COUNT = 40;
  * A chat divided by subject. Decisions, open questions and topics are read from it.
  * @typedef {object} Conversation
  * @property {object} chat
+ * @property {object[]} items The chat's events and to-dos.
  * @property {import('./posts.js').Post[]} posts One for each message, at the message's index.
  * @property {import('./thread.js').Thread[]} threads
  * @property {(token: object) => import('./keywords.js').Keyword | null} getKeyword
@@ -34,5 +35,5 @@ export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
   const banterLevel = Math.log(
     (posts.length + PRIOR_MESSAGE_COUNT) / (items.length * USUAL_MESSAGES_PER_ITEM + PRIOR_MESSAGE_COUNT),
   );
-  return { chat, posts, threads, banterLevel: Math.max(banterLevel, 0), getKeyword, listKeywords, model };
+  return { chat, items, posts, threads, banterLevel: Math.max(banterLevel, 0), getKeyword, listKeywords, model };
 }

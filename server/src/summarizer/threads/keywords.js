@@ -1,48 +1,73 @@
-import { getDate } from '../dates/wall-clock.js';
-import { mapArray } from '../text/collections.js';
 import { findLexiconEntry } from './lexicon.js';
 
 /** In a shorter chat, the words of its only topic would count as common. */
 const MIN_CHAT_LENGTH = 150;
 const WEIGHT_BY_KIND = { subjectNoun: 1, subject: 1, noun: 1, other: 0.6, name: 0.5, verb: 0.4 };
+// Shared, and never modified.
+const NO_KEYWORDS = [];
+const NO_THREADS = [];
 
 /**
  * Something that two messages can have in common. There is one object per keyword in a chat.
  * @typedef {object} Keyword
  * @property {'subjectNoun' | 'noun' | 'name' | 'verb' | 'other' | 'subject' | 'date' | 'event' | 'todo'} kind
+ * @property {string | number | null} name A word's stem, a subject's name or a date's day number.
  * @property {number} weight The higher, the more a match says. It is 0 for dates, events and to-dos.
  * @property {import('./posts.js').Post[]} posts Those that have it. For a word they are in chat order.
  * @property {Keyword[]} subjects Those of a subject noun, the narrowest first.
  * @property {object | null} item The event or to-do.
+ * @property {Keyword[]} titleWords The words of an event's title, its head noun first.
+ * @property {number} lastPostIndex Of the latest post with it that `splitPassages` has read.
+ * @property {import('./thread.js').Thread[]} recentThreads The latest with it that `linkPassages` has built.
  */
 
 export const isNoun = (keyword) => keyword.kind === 'subjectNoun' || keyword.kind === 'noun';
 
 /** @returns {Keyword} */
-export function createKeyword(kind, item = null) {
-  return { kind, weight: 0, posts: [], subjects: [], item };
+export function createKeyword(kind, name, item = null) {
+  return {
+    kind,
+    name,
+    weight: 0,
+    posts: [],
+    subjects: NO_KEYWORDS,
+    item,
+    titleWords: NO_KEYWORDS,
+    lastPostIndex: -1,
+    recentThreads: NO_THREADS,
+  };
 }
 
 /** Returns the table that interns the Keywords of the words and days of `chat`. */
 export function createKeywordTable({ messages, members }) {
   const senders = new Set(messages.map((message) => message.sender));
   const firstNames = new Set([...senders].map((sender) => members.getFirstName(sender)?.toLowerCase()));
-  const keywordsById = new Map();
+  const memberKeywords = new Map();
+  const termKeywords = new Map();
+  const lemmaKeywords = new Map();
+  const subjectKeywords = new Map();
+  const dayKeywords = new Map();
   const keywordsByWord = new Map();
+  const allKeywords = [];
 
-  function internKeyword(id, kind) {
-    if (!keywordsById.has(id)) keywordsById.set(id, createKeyword(kind));
-    return keywordsById.get(id);
+  function internKeyword(keywordsByName, name, kind) {
+    let keyword = keywordsByName.get(name);
+    if (!keyword) {
+      keyword = createKeyword(kind, name);
+      keywordsByName.set(name, keyword);
+      allKeywords.push(keyword);
+    }
+    return keyword;
   }
 
   function analyzeWord(token) {
     const entry = findLexiconEntry(token);
     if (entry?.lemma === null) return null;
-    if (firstNames.has(token.normalized)) return internKeyword(`name:${token.normalized}`, 'name');
-    if (!entry) return internKeyword(token.term, token.verbs.length > 0 ? 'verb' : 'other');
-    const noun = internKeyword(`lemma:${entry.lemma}`, 'subjectNoun');
-    noun.subjects = entry.subjects.map((subject) => internKeyword(`subject:${subject}`, 'subject'));
-    return noun;
+    if (firstNames.has(token.normalized)) return internKeyword(memberKeywords, token.normalized, 'name');
+    if (!entry) return internKeyword(termKeywords, token.term, token.verbs.length > 0 ? 'verb' : 'other');
+    const keyword = internKeyword(lemmaKeywords, entry.lemma, entry.isNoun ? 'subjectNoun' : 'other');
+    keyword.subjects = entry.subjects.map((subject) => internKeyword(subjectKeywords, subject, 'subject'));
+    return keyword;
   }
 
   /** Returns null for a stop word, a general word and any token that is not a word. */
@@ -56,15 +81,24 @@ export function createKeywordTable({ messages, members }) {
     return keyword;
   }
 
+  function listKeywords(tokens) {
+    const keywords = [];
+    for (const token of tokens) {
+      const keyword = getKeyword(token);
+      if (keyword && !keywords.includes(keyword)) keywords.push(keyword);
+    }
+    return keywords;
+  }
+
   return {
     getKeyword,
-    listKeywords: (tokens) => [...new Set(mapArray(tokens, getKeyword))].filter(Boolean),
-    getDayKeyword: (wallClock) => internKeyword(getDate(wallClock), 'date'),
+    listKeywords,
+    getDayKeyword: (dayNumber) => internKeyword(dayKeywords, dayNumber, 'date'),
 
     /** Sets each `weight`. Every post must have its keywords. */
     assignWeights() {
       const maxLogCount = Math.log(Math.max(messages.length, MIN_CHAT_LENGTH) + 1);
-      for (const keyword of keywordsById.values()) {
+      for (const keyword of allKeywords) {
         const rarity = 1 - Math.log(Math.max(keyword.posts.length, 1)) / maxLogCount;
         keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
       }

@@ -5,7 +5,7 @@ import * as heSubjects from '../languages/he/topic-subjects.js';
 import * as heWords from '../languages/he/topic-words.js';
 
 const MIN_INFLECTED_LENGTH = 3;
-const GENERAL_ENTRY = { lemma: null, subjects: [] };
+const GENERAL_ENTRY = { lemma: null, subjects: [], isNoun: false };
 /** Broader subjects, for those that one topic often spans. */
 const SUBJECT_FAMILIES = {
   celebration: ['party', 'birthday', 'holiday', 'drinks'],
@@ -21,22 +21,33 @@ function listSubjects(subject) {
 }
 
 // A surplus spelling is harmless, as it never occurs.
-function inflectEnglishWord(word) {
+export function inflectEnglishWord(word) {
   return [word, `${word}s`, word.replace(/y$/, 'ie').replace(/(?<=ch|sh|s|x)$/, 'e') + 's'];
 }
 
-function inflectHebrewWord(word) {
+export function inflectHebrewWord(word) {
   if (word.length < MIN_INFLECTED_LENGTH) return [word];
   if (word.endsWith('ת')) return [word, `${word.slice(0, -1)}ות`];
   if (word.endsWith('ה')) return [word, `${word.slice(0, -1)}ת`, `${word.slice(0, -1)}ות`];
   return [word, `${foldFinalLetter(word)}ים`, `${foldFinalLetter(word)}י`];
 }
 
-function listEntries({ SUBJECTS }, { GENERAL_WORDS }, inflectWord) {
-  const subjectEntries = Object.entries(SUBJECTS).flatMap(([subject, lemmas]) =>
-    lemmas.flatMap((lemma) => inflectWord(lemma).map((form) => [form, { lemma, subjects: listSubjects(subject) }])),
+function listSubjectEntries(lemmasBySubject, isNoun, inflectWord) {
+  return Object.entries(lemmasBySubject).flatMap(([subject, lemmas]) =>
+    lemmas.flatMap((lemma) => {
+      const entry = { lemma, subjects: listSubjects(subject), isNoun };
+      return inflectWord(lemma).map((form) => [form, entry]);
+    }),
   );
-  return [...GENERAL_WORDS.flatMap(inflectWord).map((form) => [form, GENERAL_ENTRY]), ...subjectEntries];
+}
+
+/** A later entry for a spelling replaces an earlier one. */
+function listEntries({ SUBJECTS, SUBJECT_HINTS }, { GENERAL_WORDS }, inflectWord) {
+  return [
+    ...listSubjectEntries(SUBJECT_HINTS, false, inflectWord),
+    ...GENERAL_WORDS.flatMap(inflectWord).map((form) => [form, GENERAL_ENTRY]),
+    ...listSubjectEntries(SUBJECTS, true, inflectWord),
+  ];
 }
 
 const ENTRIES = new Map([
@@ -49,7 +60,7 @@ export function findLexiconForm(token) {
   return token.forms.find((form) => ENTRIES.has(form));
 }
 
-/** Returns `{ lemma, subjects }` for a subject noun, a null `lemma` for a general word, and undefined for any other. */
+/** Returns `{ lemma, subjects, isNoun }` for a word of a subject, a null `lemma` for a general word, or else undefined. */
 export function findLexiconEntry(token) {
-  return ENTRIES.get(findLexiconForm(token));
+  return ENTRIES.get(token.forms.length === 1 ? token.normalized : findLexiconForm(token));
 }

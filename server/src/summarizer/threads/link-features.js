@@ -1,4 +1,4 @@
-import { DAY_MS, getDayNumber, HOUR_MS } from '../text/time.js';
+import { DAY_MS, HOUR_MS } from '../text/time.js';
 import { isNoun } from './keywords.js';
 import { getDelayMs } from './posts.js';
 import { countPosts, isRepeated } from './thread.js';
@@ -20,6 +20,8 @@ function sumSharedKeywords(earlier, later) {
     repeatedCount: 0,
     dateShare: 0,
     hasEvent: false,
+    hasTodo: false,
+    hasEventDay: false,
   };
   later.counts.forEach((laterCount, keyword) => {
     const earlierCount = countPosts(earlier, keyword);
@@ -29,7 +31,11 @@ function sumSharedKeywords(earlier, later) {
     if (kind === 'subject') overlap.subjectProduct += product;
     else overlap.wordProduct += product;
     if (kind === 'event') overlap.hasEvent = true;
-    if (kind === 'date') overlap.dateShare = Math.max(overlap.dateShare, measureShare(keyword, earlier, later));
+    if (kind === 'todo') overlap.hasTodo = true;
+    if (kind === 'date') {
+      overlap.dateShare = Math.max(overlap.dateShare, measureShare(keyword, earlier, later));
+      overlap.hasEventDay ||= earlier.eventDayNumbers.includes(keyword.name);
+    }
     if (!isNoun(keyword) && kind !== 'other') return;
     overlap.exclusivity += (weight * earlierCount) / (posts.length - laterCount);
     if (isRepeated(earlier, keyword)) overlap.repeatedCount++;
@@ -41,7 +47,7 @@ function sumSharedKeywords(earlier, later) {
 function measureCoverage(post, thread) {
   let coveredWeight = 0;
   let totalWeight = 1;
-  for (const keyword of post.keywords) {
+  for (const keyword of post.threadKeywords) {
     totalWeight += keyword.weight;
     if (thread.counts.has(keyword)) coveredWeight += keyword.weight;
   }
@@ -49,9 +55,8 @@ function measureCoverage(post, thread) {
 }
 
 /** Returns when `post` was sent relative to the events of a thread, or null if it has none. */
-function getEventTiming(post, { eventDayNumbers }) {
+function getEventTiming({ day: { name: dayNumber } }, { eventDayNumbers }) {
   if (eventDayNumbers.length === 0) return null;
-  const dayNumber = getDayNumber(post.message.timeMs);
   if (eventDayNumbers.includes(dayNumber)) return 'sameDay';
   if (eventDayNumbers.includes(dayNumber - 1) || eventDayNumbers.includes(dayNumber + 1)) return 'adjacentDay';
   return eventDayNumbers.some((eventDayNumber) => eventDayNumber > dayNumber) ? 'before' : 'after';
@@ -60,9 +65,9 @@ function getEventTiming(post, { eventDayNumbers }) {
 /** Returns the features that tell whether the thread `later` continues the thread `earlier`. */
 export function describeLink(earlier, later) {
   const overlap = sumSharedKeywords(earlier, later);
-  const opening = later.posts[0];
-  const { index, sender } = opening.message;
-  const preceding = earlier.posts.findLast((post) => post.message.index < index);
+  const opening = later.posts.find(({ sentences }) => sentences.length > 0) ?? later.posts[0];
+  const { index, sender } = later.posts[0].message;
+  const preceding = earlier.posts.findLast((post) => post.message.index <= index);
   const distance = index - preceding.message.index;
   const delayMs = getDelayMs(preceding, opening);
   return {
@@ -71,9 +76,12 @@ export function describeLink(earlier, later) {
     openingCoverage: measureCoverage(opening, earlier),
     exclusivity: Math.log1p(overlap.exclusivity),
     repeatedWordCount: Math.log1p(overlap.repeatedCount),
-    openingSharesItem: opening.keywords.some((keyword) => keyword.item && earlier.counts.has(keyword)),
+    openingSharesItem: opening.threadKeywords.some((keyword) => keyword.item && earlier.counts.has(keyword)),
     sharesEvent: overlap.hasEvent,
     hasOtherEvent: earlier.eventDayNumbers.length > 0 && later.eventDayNumbers.length > 0 && !overlap.hasEvent,
+    sharesTodo: overlap.hasTodo,
+    namesEventDay: overlap.hasEventDay,
+    opensWithMainNoun: opening.threadKeywords.includes(earlier.mainNoun),
     sharedDateShare: overlap.dateShare,
     dayMentionShare: measureShare(opening.day, earlier, later),
     eventTiming: getEventTiming(opening, earlier),
@@ -81,10 +89,10 @@ export function describeLink(earlier, later) {
     openerActivity: Math.log1p(earlier.senderCounts.get(sender) ?? 0),
     delay: Math.log1p(delayMs / DAY_MS),
     isNear: delayMs < MAX_NEAR_DELAY_MS && distance <= MAX_NEAR_DISTANCE,
-    continuationProbability: distance === 1 ? 1 / (1 + Math.exp(opening.boundaryScore)) : 0,
+    continuationProbability: distance === 1 ? 1 / (1 + Math.exp(later.posts[0].boundaryScore)) : 0,
     earlierHasItem: earlier.hasItem,
     earlierSize: Math.log(earlier.posts.length),
-    earlierPassageCount: Math.log(earlier.passageCount),
+    earlierPassageCount: Math.log(earlier.passages.length),
     laterSize: Math.log(later.posts.length),
     laterNorm: Math.log(later.squaredWordNorm),
     laterGreetingShare: later.greetingCount / later.posts.length,

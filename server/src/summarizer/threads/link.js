@@ -1,4 +1,3 @@
-import { appendToGroup } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { createKeyword } from './keywords.js';
 import { describeLink } from './link-features.js';
@@ -12,36 +11,46 @@ const USUAL_WEEKLY_PASSAGE_COUNT = 20;
 const BUSY_CHAT_PENALTY = 2;
 const WEEK_MS = 7 * DAY_MS;
 const MAX_OPEN_POST_COUNT = 45;
-// These two bound the work per passage, whatever the length of the chat.
-const MAX_THREADS_PER_KEYWORD = 2;
+/** Bounds the work per passage, whatever the length of the chat. */
 const MAX_CANDIDATE_COUNT = 4;
-/** Stands for "any keyword" in the index, so that the latest threads are always candidates. */
-const RECENCY_KEYWORD = { ...createKeyword('other'), weight: 0.5 };
+const RECENCY_WEIGHT = 0.5;
 
 /** Returns the threads that share the most keyword weight with `later`, or that name the day on which it was sent. */
-function listCandidates(later, keywords, threadsByKeyword) {
-  const overlaps = new Map();
-  for (const keyword of [...keywords, later.posts[0].day]) {
-    // Dates and items have no weight of their own.
-    const weight = keyword.weight || 1;
-    threadsByKeyword.get(keyword)?.forEach((thread) => overlaps.set(thread, (overlaps.get(thread) ?? 0) + weight));
+function listCandidates(later, keywords) {
+  const threads = [];
+  const overlaps = [];
+  for (const { recentThreads, weight } of keywords.concat(later.posts[0].day)) {
+    for (const thread of recentThreads) {
+      let index = threads.indexOf(thread);
+      if (index === -1 && !canResume(thread, later)) continue;
+      if (index === -1) index = threads.push(thread) - 1;
+      // Dates and items have no weight of their own.
+      overlaps[index] = (index < overlaps.length ? overlaps[index] : 0) + (weight || 1);
+    }
   }
-  const candidates = [...overlaps.keys()].filter((earlier) => canResume(earlier, later));
-  if (candidates.length <= MAX_CANDIDATE_COUNT) return candidates;
-  return candidates.sort((left, right) => overlaps.get(right) - overlaps.get(left)).slice(0, MAX_CANDIDATE_COUNT);
+  if (threads.length <= MAX_CANDIDATE_COUNT) return threads;
+  const candidates = [];
+  while (candidates.length < MAX_CANDIDATE_COUNT) {
+    const index = overlaps.indexOf(Math.max(...overlaps));
+    candidates.push(threads[index]);
+    overlaps[index] = 0;
+  }
+  return candidates;
 }
 
 /** A long thread shares some word or date with almost any passage, and would otherwise absorb a busy chat. */
 function canResume(earlier, later) {
+  // A digression does not resume the thread that it leaves.
+  if (earlier.posts.at(-1).message.index >= later.posts[0].message.index) return false;
   return earlier.posts.length <= MAX_OPEN_POST_COUNT || later.counts.has(earlier.mainNoun);
 }
 
-function indexThread(threadsByKeyword, thread, keywords) {
+/** Keeps `thread` and the one before it as the recent threads of each of `keywords`. */
+function indexThread(thread, keywords) {
   for (const keyword of keywords) {
-    const threads = threadsByKeyword.get(keyword);
-    if (threads?.includes(thread)) continue;
-    if (threads?.length === MAX_THREADS_PER_KEYWORD) threads.shift();
-    appendToGroup(threadsByKeyword, keyword, thread);
+    const { recentThreads } = keyword;
+    if (recentThreads.length === 0) keyword.recentThreads = [thread];
+    else if (!recentThreads.includes(thread)) keyword.recentThreads = [recentThreads.at(-1), thread];
   }
 }
 
@@ -53,18 +62,20 @@ function getMinLinkScore(weeklyPassageCount) {
 /** Adds each passage to the earlier thread that it most likely resumes, or starts a thread with it. */
 export function linkPassages(passages, model) {
   const threads = [];
-  const threadsByKeyword = new Map();
+  // Every passage has this keyword, so that the latest threads are always candidates.
+  const recencyKeyword = createKeyword('other', null);
+  recencyKeyword.weight = RECENCY_WEIGHT;
   let weekStartIndex = 0;
   for (const [index, passage] of passages.entries()) {
     while (getDelayMs(passages[weekStartIndex][0], passage[0]) > WEEK_MS) weekStartIndex++;
     const later = createThread(passage);
-    const keywords = [RECENCY_KEYWORD, ...later.counts.keys()];
-    const candidates = listCandidates(later, keywords, threadsByKeyword);
+    const keywords = [recencyKeyword, ...later.counts.keys()];
+    const candidates = listCandidates(later, keywords);
     const getFeatures = (earlier) => describeLink(earlier, later);
     const resumedThread = model.choose('link', later, candidates, getFeatures, getMinLinkScore(index - weekStartIndex));
     if (resumedThread) addPassage(resumedThread, passage);
     else threads.push(later);
-    indexThread(threadsByKeyword, resumedThread ?? later, keywords);
+    indexThread(resumedThread ?? later, keywords);
   }
   return threads;
 }

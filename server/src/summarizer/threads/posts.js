@@ -1,7 +1,10 @@
-import { getDate } from '../dates/wall-clock.js';
+import { parseDayNumber } from '../dates/wall-clock.js';
 import { mapArray } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { getDayNumber } from '../text/time.js';
 import { GREETINGS, NOUN_MARKERS } from './cues.js';
+import { findDigression, isCitedBy } from './digressions.js';
+import { listNameKeywords } from './event-names.js';
 import { createKeyword } from './keywords.js';
 
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
@@ -15,6 +18,9 @@ const MAX_SHORT_CHAT_LENGTH = 40;
  * @typedef {object} Post
  * @property {import('../text/analyze-chat.js').AnalyzedMessage} message
  * @property {import('./keywords.js').Keyword[]} keywords Distinct.
+ * @property {import('../text/spans.js').Span[]} sentences Those of the message, without its digression.
+ * @property {import('./keywords.js').Keyword[]} threadKeywords Those of `sentences`.
+ * @property {Post | null} digression A second announcement in the message, which belongs to another thread.
  * @property {import('./keywords.js').Keyword} day The date on which it was sent.
  * @property {boolean} isGreeting
  * @property {boolean} hasQuestion
@@ -28,6 +34,9 @@ const MAX_SHORT_CHAT_LENGTH = 40;
 export const isShortChat = (posts) => posts.length <= MAX_SHORT_CHAT_LENGTH;
 
 export const isCitedByEvent = ({ keywords }) => keywords.some(({ item }) => item?.type === 'event');
+
+/** Returns the events and to-dos that cite a post. */
+const listItems = ({ keywords }) => keywords.filter(({ item }) => item).map(({ item }) => item);
 
 /** Returns the time from one post to another. A late delivery can step back in time, which counts as no delay. */
 export function getDelayMs(earlier, later) {
@@ -57,18 +66,24 @@ export function isInNounPosition(tokens, index) {
   return isProperNoun || matchPhraseAt(tokens, index - 1, NOUN_MARKERS) !== null;
 }
 
+/** Posts get their keywords in chat order, so `post` has `keyword` already only if it is its last post. */
 function addKeyword(post, keyword) {
-  if (post.keywords.includes(keyword)) return;
+  if (keyword.posts.at(-1) === post) return;
   post.keywords.push(keyword);
   keyword.posts.push(post);
 }
 
 function createPost(message, { getKeyword, getDayKeyword }) {
-  const { tokens, sentences, dates, sentAt } = message;
+  const { tokens, sentences, dates, timeMs } = message;
+  const dayNumber = getDayNumber(timeMs);
+  const keywords = [];
   const post = {
     message,
-    keywords: [],
-    day: getDayKeyword(sentAt),
+    keywords,
+    sentences,
+    threadKeywords: keywords,
+    digression: null,
+    day: getDayKeyword(dayNumber),
     isGreeting: hasPhrase(tokens, GREETINGS),
     hasQuestion: sentences.some((sentence) => sentence.isQuestion),
     newItemType: null,
@@ -85,23 +100,48 @@ function createPost(message, { getKeyword, getDayKeyword }) {
     if (mayBeNoun && isInNounPosition(tokens, index)) keyword.kind = 'noun';
   }
   for (const { kind, value } of dates) {
-    if (kind !== 'time' && getDate(value) > getDate(sentAt)) addKeyword(post, getDayKeyword(value));
+    const namedDayNumber = kind === 'time' ? dayNumber : parseDayNumber(value);
+    if (namedDayNumber > dayNumber) addKeyword(post, getDayKeyword(namedDayNumber));
   }
   return post;
+}
+
+/** Returns the keywords of `post` that come from `sentences`. */
+function selectKeywords(post, sentences, { listKeywords, getDayKeyword }) {
+  const words = listKeywords(sentences.flatMap(({ tokens }) => tokens));
+  const days = sentences.flatMap(({ dates }) => dates).map(({ value }) => getDayKeyword(parseDayNumber(value)));
+  const keywords = new Set([...words, ...words.flatMap(({ subjects }) => subjects), ...days]);
+  return post.keywords.filter((keyword) =>
+    keyword.item ? sentences.some((sentence) => isCitedBy(keyword.item, sentence)) : keywords.has(keyword),
+  );
+}
+
+/** A message with two announcements would otherwise join their threads into one. */
+function separateDigression(post, keywordTable) {
+  const firstSentence = findDigression(post.message, listItems(post));
+  if (!firstSentence) return;
+  const sentences = post.sentences.slice(firstSentence.index);
+  const keywords = selectKeywords(post, sentences, keywordTable);
+  post.digression = { ...post, sentences, keywords, threadKeywords: keywords };
+  post.sentences = post.sentences.slice(0, firstSentence.index);
+  post.threadKeywords = selectKeywords(post, post.sentences, keywordTable);
 }
 
 /** Returns a Post for each of `messages`. Those that one of `items` (events and to-dos) cites share a keyword. */
 export function createPosts(messages, items, keywordTable) {
   const posts = mapArray(messages, (message) => createPost(message, keywordTable));
   for (const item of items) {
-    const keyword = createKeyword(item.type, item);
+    const keyword = createKeyword(item.type, null, item);
+    if (item.type === 'event') keyword.titleWords = listNameKeywords(item, messages, keywordTable.listKeywords);
     const date = item.startAt ?? item.dueAt;
+    const day = date && keywordTable.getDayKeyword(parseDayNumber(date));
     posts[item.sourceRefs[0]].newItemType ??= item.type;
     for (const index of item.sourceRefs) {
       addKeyword(posts[index], keyword);
-      if (date) addKeyword(posts[index], keywordTable.getDayKeyword(date));
+      if (day && !posts[index].keywords.includes(day)) addKeyword(posts[index], day);
     }
   }
+  for (const post of posts) if (post.newItemType && post.sentences.length > 1) separateDigression(post, keywordTable);
   keywordTable.assignWeights();
   return posts;
 }

@@ -9,7 +9,7 @@ const MIN_REPEATED_POST_SHARE = 0.07;
  * The posts on one subject, in order. Its vector has `weight * sqrt(count)` for each keyword.
  * @typedef {object} Thread
  * @property {import('./posts.js').Post[]} posts
- * @property {number} passageCount
+ * @property {import('./posts.js').Post[][]} passages
  * @property {Map<import('./keywords.js').Keyword, number>} counts The number of posts with each keyword.
  * @property {import('./keywords.js').Keyword | null} mainNoun
  * @property {number[]} eventDayNumbers The days of its events.
@@ -44,14 +44,14 @@ function addKeyword(thread, keyword) {
 }
 
 export function addPassage(thread, passage) {
-  thread.passageCount++;
+  thread.passages.push(passage);
   for (const post of passage) {
     const { sender } = post.message;
     post.thread = thread;
     thread.posts.push(post);
     thread.senderCounts.set(sender, (thread.senderCounts.get(sender) ?? 0) + 1);
     if (post.isGreeting) thread.greetingCount++;
-    for (const keyword of post.keywords) addKeyword(thread, keyword);
+    for (const keyword of post.threadKeywords) addKeyword(thread, keyword);
   }
 }
 
@@ -59,7 +59,7 @@ export function addPassage(thread, passage) {
 export function createThread(passage) {
   const thread = {
     posts: [],
-    passageCount: 0,
+    passages: [],
     counts: new Map(),
     mainNoun: null,
     eventDayNumbers: [],

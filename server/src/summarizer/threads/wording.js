@@ -5,6 +5,7 @@ import { LAUGHTER, PREAMBLES } from './cues.js';
 const MAX_QUOTE_LENGTH = 180;
 const FORMATTING_MARKS = /[*_~]/g;
 const CLOSING_MARKS = /^[)"”]*/;
+const KISSES = /^xx?$/;
 const ENDS_WITH_PUNCTUATION = /[.!?…:,]$/;
 
 export function capitalize(text) {
@@ -22,7 +23,7 @@ const isDecoration = (token) => token.kind === 'emoji' || token.kind === 'url';
 /** Returns `tokens` as written, without emoji, links, formatting marks, and final punctuation or laughter. */
 export function formatTokens(tokens) {
   const lastIndex = tokens.findLastIndex(
-    (token, index) => !isDecoration(token) && !matchPhraseAt(tokens, index, LAUGHTER),
+    (token, index) => !isDecoration(token) && !KISSES.test(token.normalized) && !matchPhraseAt(tokens, index, LAUGHTER),
   );
   const parts = tokens.slice(0, lastIndex + 1).map((token, index) => {
     if (isDecoration(token)) return ' ';

@@ -7,8 +7,13 @@ export const MIN_POST_COUNT = 5;
 const MAX_SHORT_POST_COUNT = 6;
 const MIN_EXCLUSIVE_SHARE = 0.7;
 const UNRELATED_LINK_SCORE = -4;
+/** Threads with more messages than this between them are not compared, which bounds the work in a long chat. */
+const MAX_THREAD_DISTANCE = 150;
 
 const getStartIndex = (thread) => thread.posts[0].message.index;
+const getEndIndex = (thread) => thread.posts.at(-1).message.index;
+const areNear = (left, right) =>
+  Math.max(getStartIndex(left) - getEndIndex(right), getStartIndex(right) - getEndIndex(left)) <= MAX_THREAD_DISTANCE;
 
 /** Returns how much `thread` looks like a detached part of one of `largerThreads`. */
 function measureRedundancy(thread, largerThreads, model) {
@@ -21,30 +26,28 @@ function measureRedundancy(thread, largerThreads, model) {
 
 /** Returns the features that tell whether `thread` is one whole topic, apart from those of `largerThreads`. */
 export function describeTopic(thread, largerThreads, model) {
-  const { posts, counts, mainNoun } = thread;
-  const isRecurring = (keyword) => !keyword.item && countPosts(thread, keyword) > 1;
-  const isRecurringSubject = (keyword) => (isNoun(keyword) || keyword.kind === 'subject') && isRecurring(keyword);
+  const { posts, passages, counts, mainNoun } = thread;
+  const neighbours = largerThreads.filter((other) => areNear(thread, other));
+  const recurringKeywords = [];
+  counts.forEach((count, keyword) => {
+    if (count > 1 && !keyword.item) recurringKeywords.push(keyword);
+  });
+  const isRecurring = (keyword) => recurringKeywords.includes(keyword);
   const isExclusiveNoun = (keyword) =>
     isNoun(keyword) && countPosts(thread, keyword) > MIN_EXCLUSIVE_SHARE * keyword.posts.length;
-  const countPostsWith = (isMatch) => posts.filter((post) => post.keywords.some(isMatch)).length;
-  const recurringKeywords = [...counts.keys()].filter(isRecurring);
   const recurringDays = recurringKeywords.filter(({ kind }) => kind === 'date');
   return {
     brevity: MIN_POST_COUNT / posts.length,
     isShort: posts.length <= MAX_SHORT_POST_COUNT,
-    passageCount: Math.log(thread.passageCount),
-    longestPassageLength: Math.log(Math.max(...posts.map((post) => post.passage.length))),
-    senderCount: Math.log(thread.senderCounts.size),
-    nounPostCount: Math.log1p(countPostsWith(isRecurringSubject)),
+    passageCount: Math.log(passages.length),
+    longestPassageLength: Math.log(Math.max(...passages.map((passage) => passage.length))),
     exclusiveNounCount: Math.log1p(recurringKeywords.filter(isExclusiveNoun).length),
-    cohesion: countPostsWith(isRecurring) / posts.length,
+    cohesion: posts.filter((post) => post.keywords.some(isRecurring)).length / posts.length,
     opensWithMainNoun: posts[0].keywords.includes(mainNoun),
+    resumesItem: posts[0].keywords.some(({ item }) => item && item.sourceRefs[0] < getStartIndex(thread)),
     hasItem: thread.hasItem,
     hasPoll: posts.some((post) => post.message.kind === 'poll'),
-    sharesMainNoun: largerThreads.some(
-      (other) => countPosts(other, mainNoun) > 1 || countPosts(thread, other.mainNoun) > 1,
-    ),
-    sharesDay: largerThreads.some((other) => recurringDays.some((day) => other.counts.has(day))),
-    redundancy: measureRedundancy(thread, largerThreads, model),
+    sharesDay: neighbours.some((other) => recurringDays.some((day) => other.counts.has(day))),
+    redundancy: measureRedundancy(thread, neighbours, model),
   };
 }

@@ -1,12 +1,30 @@
 import { buildItem } from '../text/build-item.js';
+import { appendToGroup } from '../text/collections.js';
 import { describeTopic, MIN_POST_COUNT } from './features.js';
-import { summarizeThread } from './summary.js';
-import { findThreadTitle } from './title.js';
+import { collectPassages, isSameSubject } from './follow-ups.js';
+import { findSubject } from './subject.js';
+import { summarizePassages } from './summary.js';
 
 const MAX_TOPIC_COUNT = 15;
+/** A few subjects turn out to have no summary. */
+const MAX_SUBJECT_COUNT = 17;
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_GREETING_SHARE = 0.4;
-const MIN_TOPIC_SCORE = -0.1;
+const MIN_TOPIC_SCORE = -0.5;
+
+/**
+ * A Conversation with `listItems`, which returns the events, to-dos and decisions that cite a post.
+ * @typedef {import('../threads/index.js').Conversation & { listItems: (post: object) => object[] }} TopicContext
+ */
+
+/** @returns {TopicContext} */
+function createContext(conversation, decisions) {
+  const itemsByIndex = new Map();
+  for (const item of [...conversation.items, ...decisions]) {
+    for (const index of item.sourceRefs) appendToGroup(itemsByIndex, index, item);
+  }
+  return { ...conversation, listItems: ({ message }) => itemsByIndex.get(message.index) ?? [] };
+}
 
 /** Returns the threads that may be topics, the largest first. */
 function listCandidates(threads) {
@@ -31,19 +49,44 @@ function rankThreads({ threads, model }) {
     .map(({ thread }) => thread);
 }
 
+/** Returns `{ subject, threads }` for each subject that `threads` have, in their order. */
+function groupBySubject(threads, context) {
+  const groups = [];
+  for (const thread of threads) {
+    const subject = findSubject(thread, context);
+    if (!subject) continue;
+    const group = groups.find((other) => isSameSubject(other.subject, subject));
+    if (!group) groups.push({ subject, threads: [thread] });
+    else {
+      group.threads.push(thread);
+      if (subject.event) group.subject = subject;
+    }
+    if (groups.length === MAX_SUBJECT_COUNT) break;
+  }
+  return groups;
+}
+
 /**
- * Returns the most coherent of the large threads as topics, in order of their first message.
+ * Returns the most coherent of the large threads as topics, in order of their first message. A thread is left out if no
+ * noun phrase names its subject, or if it says too little about that.
  * @param {import('../threads/index.js').Conversation} conversation
- * @param {object[]} decisions The chat's decisions, which a summary prefers to quote.
+ * @param {object[]} decisions The chat's decisions, with which a summary can end.
  */
 export function extractTopics(conversation, decisions) {
+  const context = createContext(conversation, decisions);
+  const groups = groupBySubject(rankThreads(conversation), context);
+  const usedThreads = new Set(groups.flatMap(({ threads }) => threads));
   const topicsByTitle = new Map();
-  for (const thread of rankThreads(conversation)) {
-    const title = findThreadTitle(thread, conversation);
-    if (!title || topicsByTitle.has(title.text)) continue;
-    const detail = summarizeThread(thread, title.keywords, conversation, decisions);
-    const sources = thread.posts.map((post) => post.message).filter((message) => message.text);
-    topicsByTitle.set(title.text, buildItem({ type: 'topic', title: title.text, detail, sources }));
+  for (const group of groups) {
+    const { title } = group.subject;
+    const passages = collectPassages(group, usedThreads, conversation.posts);
+    const detail = !topicsByTitle.has(title) && summarizePassages(passages, group.subject, context);
+    if (!detail) continue;
+    const sources = passages
+      .flat()
+      .map((post) => post.message)
+      .filter((message) => message.text);
+    topicsByTitle.set(title, buildItem({ type: 'topic', title, detail, sources }));
     if (topicsByTitle.size === MAX_TOPIC_COUNT) break;
   }
   return [...topicsByTitle.values()].sort((left, right) => left.sourceRefs[0] - right.sourceRefs[0]);

@@ -1,117 +1,164 @@
-import { findBest } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
-import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { GREETINGS, LAUGHTER, OUTCOME_CUES, SECOND_PERSON } from '../threads/cues.js';
-import { countPosts } from '../threads/thread.js';
-import { quoteSentences, removePreamble } from '../threads/wording.js';
+import { findBest, flatMapArray } from '../text/collections.js';
+import { isShortChat } from '../threads/posts.js';
+import {
+  createQuoteLine,
+  createStateLine,
+  findDecisionEnding,
+  findEventEnding,
+  findEventReport,
+  findOutcomeReport,
+  findPlanEnding,
+  findTodoEnding,
+} from './endings.js';
+import { writeLines } from './lines.js';
+import { listOutdatedDates } from './outdated-dates.js';
+import { createQuote } from './quotes.js';
+import { findRelevantParts, namesSubject } from './relevance.js';
 
-const MIN_WORD_COUNT = 3;
-const MIN_ENDING_SCORE = 1;
-const MIN_DEVELOPMENT_SCORE = 1.8;
-const MAX_TERSE_WORD_COUNT = 4;
-const LIST_ENTRY = /^\S+(?: \S+){0,2} [-–] /;
+const MIN_LINE_COUNT = 2;
+const MAX_LINE_COUNT = 3;
+const MIN_OPENING_SCORE = 0.3;
+const MIN_LEAD_IN_SCORE = 1;
+const INTRODUCTION_BONUS = 3;
+const OPENING_DELAY_PENALTY = 2;
+const MIN_EVENT_DETAIL_SCORE = 1.5;
+// A second line is needed, and a third must be worth its space.
+const MIN_SECOND_LINE_SCORE = 0.6;
+const MIN_THIRD_LINE_SCORE = 2.6;
+const MIN_NAMING_COUNT = 3;
+/** In messages, of which one that names the subject counts twice. */
+const MIN_CHATTER_SIZE = 11;
+const EVENT_DETAIL_TIES = ['name', 'event', 'continuation', 'preparation'];
 
-/** What makes a sentence worth quoting to someone who did not read the thread. */
-const QUOTE_WEIGHTS = {
-  namesSubject: 1.3,
-  centrality: 0.6,
-  isItemSource: 0.7,
-  isDecision: 1.8,
-  isByOpener: 0.5,
-  hasFigure: 0.3,
-  isInOpeningPost: 0.4,
-  isTerse: -0.6,
-  addressesMember: -0.7,
-  isAside: -1.5,
-  isGreeting: -1.5,
-  isJoke: -1,
-};
-const OPENING_WEIGHTS = { score: 0.5, distance: -1.2, namesSubject: 0.7 };
-const ENDING_WEIGHTS = { score: 1, progress: 2.5, hasOutcomeCue: 0.7 };
-
-function isCitedBy(item, { message, startOffset, endOffset }) {
-  return item.sourceRanges.some(
-    (range) => range.messageIndex === message.index && range.startOffset < endOffset && startOffset < range.endOffset,
-  );
-}
-
-/** Returns how much a sentence with `keywords` uses the words that the rest of `thread` does. */
-function measureCentrality(keywords, thread) {
-  return Math.log1p(keywords.reduce((sum, keyword) => sum + keyword.weight * Math.log(countPosts(thread, keyword)), 0));
-}
-
-/** A list's heading or entry means little without the rest of the list. */
-function isListLine({ text, tokens }) {
-  return LIST_ENTRY.test(text) || tokens.at(-1).separator.includes(':\n');
-}
-
-/** Returns the features of `sentence`, or null if it is a fragment that cannot be quoted. */
-function describeSentence(sentence, post, { thread, titleKeywords, centralPassages, decisions, conversation }) {
-  const tokens = removePreamble(sentence);
-  const wordCount = tokens.filter((token) => token.kind === 'word').length;
-  if (wordCount < MIN_WORD_COUNT || isListLine(sentence)) return null;
-  const keywords = conversation.listKeywords(tokens);
-  if (keywords.length === 0) return null;
-  return {
-    namesSubject: keywords.some((keyword) => titleKeywords.includes(keyword)),
-    centrality: measureCentrality(keywords, thread),
-    isItemSource: post.keywords.some(({ item }) => item && isCitedBy(item, sentence)),
-    isDecision: decisions.some((decision) => isCitedBy(decision, sentence)),
-    isByOpener: post.message.sender === thread.posts[0].message.sender,
-    hasFigure: tokens.some((token) => token.date || token.kind === 'number'),
-    isAside: !centralPassages.has(post.passage),
-    isTerse: wordCount <= MAX_TERSE_WORD_COUNT,
-    isInOpeningPost: post === thread.posts[0],
-    addressesMember: hasPhrase(tokens, SECOND_PERSON) || keywords.some((keyword) => keyword.kind === 'name'),
-    isGreeting: post.isGreeting && hasPhrase(tokens, GREETINGS),
-    isJoke:
-      hasPhrase(tokens, LAUGHTER) ||
-      matchPhraseAt(conversation.posts[post.message.index + 1]?.message.tokens ?? [], 0, LAUGHTER) !== null,
-    hasOutcomeCue: hasPhrase(tokens, OUTCOME_CUES),
+/** Returns the quote that brings the subject up: the first that names it, unless a later one is much clearer. */
+function findOpening(quotes, event) {
+  const candidates = quotes.filter(({ mention, score }) => namesSubject(mention) && score >= MIN_OPENING_SCORE);
+  const isIntroduction = ({ mention: { tie, items, post }, features }, index) =>
+    event
+      ? tie === 'name' && items.includes(event) && event.sourceRefs[0] === post.message.index
+      : index === 0 && features.opensPassage;
+  const scoreOpening = (quote) => {
+    const index = candidates.indexOf(quote);
+    return (
+      quote.score + (isIntroduction(quote, index) ? INTRODUCTION_BONUS : 0) - OPENING_DELAY_PENALTY * Math.sqrt(index)
+    );
   };
+  return findBest(candidates, scoreOpening, -Infinity);
 }
 
-function listQuotes(thread, titleKeywords, conversation, allDecisions) {
-  // A passage that never names the subject may have been linked by mistake.
-  const centralPosts = thread.posts.filter(
-    (post, index) => index === 0 || titleKeywords.some((keyword) => post.keywords.includes(keyword)),
-  );
-  const centralPassages = new Set(centralPosts.map((post) => post.passage));
-  const isInThread = (index) => conversation.posts[index].thread === thread;
-  const decisions = allDecisions.filter((decision) => decision.sourceRefs.some(isInThread));
-  const context = { thread, titleKeywords, centralPassages, decisions, conversation };
-  const quotes = [];
-  for (const post of thread.posts.filter(({ message }) => message.kind === 'text')) {
-    for (const sentence of post.message.sentences) {
-      const features = describeSentence(sentence, post, context);
-      if (features)
-        quotes.push({ sentence, features, index: quotes.length, score: sumWeights(QUOTE_WEIGHTS, features) });
-    }
-  }
-  return quotes;
+function addLine(lines, line) {
+  if (line && lines.length < MAX_LINE_COUNT) lines.push(line);
 }
 
-/** Quotes up to three sentences of `thread`: what came up, the main development, and how it ended. */
-export function summarizeThread(thread, titleKeywords, conversation, decisions) {
-  const quotes = listQuotes(thread, titleKeywords, conversation, decisions);
-  const scoreOpening = ({ features, score, index }) =>
-    sumWeights(OPENING_WEIGHTS, { score, namesSubject: features.namesSubject, distance: Math.log1p(index) });
-  const scoreEnding = ({ features, score, index }) =>
-    sumWeights(ENDING_WEIGHTS, { score, hasOutcomeCue: features.hasOutcomeCue, progress: index / quotes.length });
-  const isSameText = (quote, other) => quote.sentence.text === other.sentence.text;
+/** Returns the `quotes` that are not among `lines`, and that no state in `lines` sums up. */
+function listUnused(quotes, lines) {
+  const covers = (line, quote) => line.quote === quote || line.items.some((item) => quote.mention.items.includes(item));
+  return quotes.filter((quote) => !lines.some((line) => covers(line, quote)));
+}
 
-  const opening = findBest(quotes, scoreOpening, -Infinity);
-  const statements = quotes.filter(
-    (quote) => quote.index > opening.index && !quote.sentence.isQuestion && !isSameText(quote, opening),
+/** Returns the Line of the best of `quotes` that says something new and keeps the summary short, or null. */
+function findDevelopment(quotes, lines, minScore) {
+  const isNew = (keyword) => !lines.some(({ quote }) => quote?.mention.keywords.includes(keyword));
+  const isQuoted = (post) => lines.some(({ quote }) => quote?.mention.post === post);
+  const sentenceCount = lines.reduce((count, { quote }) => count + (quote?.sentences.length ?? 1), 0);
+  const candidates = listUnused(quotes, lines).filter(
+    ({ mention: { keywords, tie, post, excerpt }, sentences, features }) =>
+      (lines.length < MIN_LINE_COUNT || sentenceCount + sentences.length <= MAX_LINE_COUNT) &&
+      (!excerpt.isQuestion || features.isGroupRequest) &&
+      (tie === 'continuation' ? isQuoted(post) : !features.hasDanglingPronoun || tie === 'reply') &&
+      (features.hasFigure || keywords.some(isNew)),
   );
-  const strongStatements = statements.filter((quote) => quote.score >= MIN_ENDING_SCORE);
-  const ending =
-    findBest(strongStatements, scoreEnding, -Infinity) ?? findBest(statements, (quote) => quote.score, -Infinity);
-  const others = statements.filter((quote) => !isSameText(quote, ending));
-  const development = findBest(others, (quote) => quote.score, MIN_DEVELOPMENT_SCORE);
-  const selected = [opening, development, ending].filter(Boolean).sort((left, right) => left.index - right.index);
-  return quoteSentences(
-    selected.map((quote) => quote.sentence),
-    conversation.chat.members,
+  return createQuoteLine(findBest(candidates, ({ score }) => score, minScore));
+}
+
+/** Adds what became of an event, and then what members must know or do for it. */
+function addEventLines(lines, material) {
+  const { event, quotes } = material;
+  addLine(lines, findEventEnding(material));
+  addLine(lines, findDecisionEnding(material));
+  if (event.cancelled) return;
+  addLine(lines, findEventReport(listUnused(quotes, lines), event));
+  const isShort = lines.length < MIN_LINE_COUNT;
+  const details = quotes.filter(
+    ({ mention: { tie, post }, features }) =>
+      EVENT_DETAIL_TIES.includes(tie) &&
+      (features.isGroupRequest || (isShort && post === material.opening.mention.post)),
   );
+  addLine(lines, findDevelopment(details, lines, MIN_EVENT_DETAIL_SCORE));
+  if (lines.length < MIN_LINE_COUNT) addLine(lines, findTodoEnding(material));
+  if (lines.length < MIN_LINE_COUNT && event.startAt) addLine(lines, createStateLine('scheduled', [event]));
+}
+
+/** Adds how a matter other than an event ended, and then its main development. */
+function addMatterLines(lines, material) {
+  const { quotes } = material;
+  const openingLineCount = lines.length;
+  addLine(lines, findDecisionEnding(material));
+  addLine(lines, findOutcomeReport(listUnused(quotes, lines)));
+  if (lines.length === openingLineCount) addLine(lines, findPlanEnding(material) ?? findTodoEnding(material));
+  if (lines.length < MIN_LINE_COUNT) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
+  addLine(
+    lines,
+    findDevelopment(
+      quotes.filter(({ features }) => features.raisesItem),
+      lines,
+      MIN_THIRD_LINE_SCORE,
+    ),
+  );
+}
+
+const getOffset = ({ quote }) => quote?.mention.excerpt.startOffset ?? 0;
+const compareLines = (left, right) => left.index - right.index || getOffset(left) - getOffset(right);
+
+/** Returns the Lines of the summary: the opening after any `leadIn`, and the rest in chat order. */
+function selectLines(material, leadIn) {
+  const { opening } = material;
+  // A lead-in and a decision say all that the poll between them does.
+  const isOpeningRedundant = leadIn && opening.mention.post.message.kind === 'poll' && findDecisionEnding(material);
+  const firstLines = [leadIn, !isOpeningRedundant && opening].filter(Boolean).map(createQuoteLine);
+  const lines = [...firstLines];
+  if (material.event) addEventLines(lines, material);
+  else addMatterLines(lines, material);
+  return [...firstLines, ...lines.slice(firstLines.length).sort(compareLines)];
+}
+
+/** Tells whether a subject of which no item came was discussed, and not only joked about. */
+function isSustained(passages, mentions, posts) {
+  const namingCount = new Set(mentions.filter(namesSubject).map(({ post }) => post)).size;
+  const postCount = passages.reduce((count, { length }) => count + length, 0);
+  return isShortChat(posts) || namingCount >= MIN_NAMING_COUNT || postCount + namingCount >= MIN_CHATTER_SIZE;
+}
+
+/**
+ * Says in two or three lines what came up about `subject` in `passages`, and how it ended.
+ * @param {import('./subject.js').Subject} subject
+ * @param {import('./index.js').TopicContext} context
+ * @returns {string[] | null} Null if they say too little about `subject`.
+ */
+export function summarizePassages(passages, subject, context) {
+  const { mentions, leadIn, items } = findRelevantParts(passages, subject, context);
+  if (items.length === 0 && !isSustained(passages, mentions, context.posts)) return null;
+  const opener = (leadIn ?? mentions[0])?.post.message.sender;
+  const outdatedDates = flatMapArray(items, (item) => listOutdatedDates(item, context.chat.messages));
+  const toQuote = (mention) => createQuote(mention, opener, outdatedDates, context);
+  const quotes = mentions.map(toQuote).filter(Boolean);
+  const opening = findOpening(quotes, subject.event);
+  if (!opening) return null;
+
+  // Without an item, the rest of the opening message would not show that anyone took the subject up.
+  const canFollow = ({ mention }) => items.length > 0 || mention.post !== opening.mention.post;
+  const material = {
+    event: subject.event,
+    items,
+    opening,
+    quotes: quotes.slice(quotes.indexOf(opening) + 1).filter(canFollow),
+  };
+  // An event is often proposed in the passage that ends by announcing it.
+  const isProposal = ({ mention: { tie, post } }) =>
+    tie === 'name' &&
+    post.passage === opening.mention.post.passage &&
+    post.message.index < opening.mention.post.message.index;
+  const leadInQuote = subject.event ? quotes.find(isProposal) : leadIn && toQuote(leadIn);
+  const lines = selectLines(material, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null);
+  return lines.length >= MIN_LINE_COUNT ? writeLines(lines, subject.title, context.chat) : null;
 }

@@ -1,94 +1,125 @@
-import { appendToGroup, findBest } from '../text/collections.js';
-import { findPhrases } from '../text/phrases.js';
-import { GREETINGS } from '../threads/cues.js';
-import { isInNounPosition } from '../threads/posts.js';
+import { restoreFinalLetter } from '../languages/he/morphology.js';
+import { flatMapArray, removeDuplicates } from '../text/collections.js';
+import { matchPhraseBefore } from '../text/phrases.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { countPosts } from '../threads/thread.js';
-import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
+import { CIRCUMSTANCE_PREPOSITIONS } from './cues.js';
+import { isListEntry } from './excerpts.js';
+import { findCompound } from './title-phrases.js';
+import { isNounPhrase } from './title.js';
+import { classifyWord, isUsedAsVerb, isProperNoun, isUsedAsNoun, mayBeNoun } from './word-classes.js';
 
-const TITLE_KINDS = ['subjectNoun', 'noun', 'other'];
+const WORD_KINDS = ['subjectNoun', 'noun', 'other'];
+const HEBREW_CIRCUMSTANCE_PREFIX = /[במ]/;
 const MAX_WORD_CANDIDATE_COUNT = 6;
-const MIN_PHRASE_EVIDENCE = 2;
+const MAX_OCCURRENCE_COUNT = 6;
+const MIN_REPEAT_COUNT = 3;
+const OPENING_BONUS = 0.5;
+const MAX_HEADING_TOKEN_COUNT = 4;
 
-/** Maps each keyword of `thread` to the `{ message, index }` of its tokens outside greetings. */
-function indexOccurrences(thread, getKeyword) {
-  const occurrences = new Map();
-  for (const { message, isGreeting } of thread.posts) {
-    const greetings = isGreeting ? findPhrases(message.tokens, GREETINGS) : [];
-    message.tokens.forEach((token, index) => {
-      const keyword = getKeyword(token);
-      if (!TITLE_KINDS.includes(keyword?.kind) || greetings.some(({ start, end }) => start <= index && index < end))
-        return;
-      appendToGroup(occurrences, keyword, { message, index });
-    });
-  }
-  return occurrences;
+/**
+ * A noun or an event that may be the subject of a thread.
+ * @typedef {object} Candidate
+ * @property {import('../threads/thread.js').Thread} thread
+ * @property {import('../threads/keywords.js').Keyword} keyword
+ * @property {import('../threads/posts.js').Post[]} posts Those of the thread that have the keyword.
+ * @property {{ tokens: object[], index: number }[]} occurrences In the first few of `posts`. An event has none.
+ * @property {string | null} wordClass See `classifyWord`.
+ * @property {number} itemTitleCount Of the thread's items whose title has the word.
+ * @property {boolean} isInDecision One of those items is a decision.
+ */
+
+function createCandidate(keyword, { thread, typedPosts, items, getKeyword }) {
+  const posts = typedPosts.filter((post) => post.threadKeywords.includes(keyword));
+  const findOccurrence = ({ message: { tokens } }) => ({
+    tokens,
+    index: tokens.findIndex((token) => getKeyword(token) === keyword),
+  });
+  const occurrences = keyword.item ? [] : posts.slice(0, MAX_OCCURRENCE_COUNT).map(findOccurrence);
+  const words = occurrences.map(({ tokens, index }) => tokens[index]);
+  const wordClass = words.map((word) => classifyWord(word).wordClass).find(Boolean) ?? null;
+  const stems = words.length > 0 ? [words[0].term, restoreFinalLetter(words[0].term)] : [];
+  const titledItems = items.filter(({ title }) => stems.some((stem) => title.toLowerCase().includes(stem)));
+  const isInDecision = titledItems.some(({ type }) => type === 'decision');
+  return { thread, keyword, posts, occurrences, wordClass, itemTitleCount: titledItems.length, isInDecision };
 }
 
-/** Returns the tokens of the phrase in which a word most often occurs ("garage door"), or else of the word alone. */
-function findUsualPhrase(occurrences, getKeyword) {
-  const phrases = occurrences.map(({ message, index }) => findNounPhrase(message.tokens, index, getKeyword));
-  const phrasesByTerms = new Map();
-  for (const phrase of phrases.filter(Boolean)) {
-    appendToGroup(phrasesByTerms, phrase.tokens.map((token) => token.term).join(), phrase);
-  }
-  const countEvidence = (uses) => uses.length + Number(uses.some((phrase) => phrase.isDelimited));
-  // A phrase used once among many mentions names a detail rather than the subject.
-  const uses = findBest(
-    phrasesByTerms.values(),
-    countEvidence,
-    Math.max(MIN_PHRASE_EVIDENCE, Math.sqrt(occurrences.length + 1)),
-  );
-  if (uses) return uses[0].tokens;
-  // Later mentions shorten the phrase that introduced the subject: "lift passes", then "the passes".
-  if (phrases[0]?.isDelimited) return phrases[0].tokens;
-  const { message, index } = occurrences[Math.max(phrases.indexOf(null), 0)];
-  return [message.tokens[index]];
+/** A word that no table knows must be used as a noun. Most English words that a thread repeats are nouns too. */
+function isNounCandidate({ wordClass, occurrences, itemTitleCount }) {
+  if (wordClass) return wordClass === 'noun' && !occurrences.every(({ tokens, index }) => isUsedAsVerb(tokens, index));
+  const isRepeatedWord = (token) =>
+    token.language === 'en' && occurrences.length + itemTitleCount >= MIN_REPEAT_COUNT && mayBeNoun(token);
+  return occurrences.some(({ tokens, index }) => isUsedAsNoun(tokens, index) || isRepeatedWord(tokens[index]));
 }
 
-/** Returns the possible titles of `thread`: the names of its events, and a phrase for each of its salient words. */
-function listTitleCandidates(thread, getKeyword) {
-  const occurrencesByKeyword = indexOccurrences(thread, getKeyword);
-  const getSalience = (keyword) =>
-    (countPosts(thread, keyword) + Number(thread.posts[0].keywords.includes(keyword))) * keyword.weight;
-  const words = [...occurrencesByKeyword]
-    .sort(([left], [right]) => getSalience(right) - getSalience(left))
-    .slice(0, MAX_WORD_CANDIDATE_COUNT)
-    .map(([keyword, occurrences]) => {
-      const tokens = findUsualPhrase(occurrences, getKeyword);
-      return { thread, keyword, occurrences, tokens, text: formatPhrase(tokens) };
-    });
+/** Returns the words that `thread` repeats, opens with or raises an item with, and its subject nouns, the most salient first. */
+function listSalientWords({ counts }, typedPosts) {
+  const keyPosts = typedPosts.filter((post, index) => index === 0 || post.newItemType);
+  const words = [];
+  counts.forEach((count, keyword) => {
+    if (!WORD_KINDS.includes(keyword.kind)) return;
+    const useCount =
+      count +
+      Number(keyPosts.some(({ keywords }) => keywords.includes(keyword))) +
+      OPENING_BONUS * Number(typedPosts[0].keywords.includes(keyword));
+    if (useCount > 1 || keyword.kind === 'subjectNoun') words.push({ keyword, salience: useCount * keyword.weight });
+  });
+  return words.sort((left, right) => right.salience - left.salience).map(({ keyword }) => keyword);
+}
+
+/**
+ * Returns the Candidates of `thread`: its events whose names are noun phrases, and its most salient nouns.
+ * @param {import('./index.js').TopicContext} context
+ */
+export function listCandidates(thread, { getKeyword, listItems }) {
+  // Each copy of a sign-up list would count its entries again.
+  const typedPosts = thread.posts.filter(({ sentences }) => sentences.length > 0 && !isListEntry(sentences[0]));
+  if (typedPosts.length === 0) return [];
+  const items = removeDuplicates(flatMapArray(thread.posts, listItems));
+  const toCandidate = (keyword) => createCandidate(keyword, { thread, typedPosts, items, getKeyword });
   const events = [...thread.counts.keys()]
-    .filter((keyword) => keyword.kind === 'event')
-    .map((keyword) => ({ thread, keyword, occurrences: [], tokens: [], text: keyword.item.title }));
-  return [...events, ...words];
+    .filter(({ kind, item }) => kind === 'event' && isNounPhrase(tokenizeWithoutTerms(item.title)))
+    .map(toCandidate)
+    .filter(({ posts }) => posts.length > 0);
+  const nouns = listSalientWords(thread, typedPosts).values().map(toCandidate).filter(isNounCandidate);
+  return [...events, ...nouns.take(MAX_WORD_CANDIDATE_COUNT)];
 }
 
-function describeTitle({ thread, keyword, occurrences }) {
-  const posts = thread.posts.filter((post) => post.keywords.includes(keyword));
-  const position = thread.posts.indexOf(posts[0]);
-  const nounUses = occurrences.filter(({ message, index }) => isInNounPosition(message.tokens, index));
+function isCircumstance({ tokens, index }) {
+  const { start } = findCompound(tokens, index);
+  return (
+    HEBREW_CIRCUMSTANCE_PREFIX.test(classifyWord(tokens[start]).prefix) ||
+    matchPhraseBefore(tokens, start, CIRCUMSTANCE_PREPOSITIONS) !== null
+  );
+}
+
+function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitleCount, isInDecision }) {
+  const [{ tokens, index }] = occurrences;
+  const clause = posts[0].message.clauses.find(({ endOffset }) => endOffset > tokens[index].startOffset);
   return {
-    kind: keyword.kind,
-    postCount: Math.log(posts.length),
-    threadSize: Math.log(thread.posts.length),
-    passageShare: new Set(posts.map((post) => post.passage)).size / thread.passageCount,
-    passageOpeningCount: Math.log1p(posts.filter((post) => post.passage[0] === post).length),
-    exclusivity: posts.length / keyword.posts.length,
-    position: Math.log1p(position),
-    tokenPosition: Math.log1p(occurrences[0]?.index ?? 0),
-    nounUseCount: Math.log1p(nounUses.length),
-    subjectPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subjects[0]) - posts.length, 0)),
-    senderCount: Math.log(new Set(posts.map((post) => post.message.sender)).size),
-    isInPoll: posts.some((post) => post.message.kind === 'poll'),
+    wordClass,
+    isProperNoun: isProperNoun(tokens, index),
+    isCircumstance: isCircumstance(occurrences[0]),
+    isInHeading: clause.tokens.length <= MAX_HEADING_TOKEN_COUNT && posts[0].passage[0] === posts[0],
+    isInQuestion: clause.sentence.isQuestion,
+    isUsedOnce: posts.length === 1,
+    itemTitleCount: Math.log1p(itemTitleCount),
+    isInDecision,
+    tokenPosition: Math.log1p(index),
+    fieldPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subjects[0]) - posts.length, 0)),
   };
 }
 
-/** Returns the possible titles of `thread` with their scores, best first. */
-export function rankTitleCandidates(thread, { getKeyword, model }) {
-  return listTitleCandidates(thread, getKeyword)
-    .map((candidate) => ({
-      ...candidate,
-      score: model.score('title', candidate, describeTitle(candidate)),
-    }))
-    .sort((left, right) => right.score - left.score);
+/** Returns the features that tell whether `candidate` is what its thread is about. */
+export function describeCandidate(candidate) {
+  const { thread, keyword, posts } = candidate;
+  return {
+    word: keyword.item ? null : describeWord(candidate),
+    kind: keyword.kind,
+    postCount: Math.log(posts.length),
+    passageShare: new Set(posts.map((post) => post.passage)).size / thread.passages.length,
+    passageOpeningCount: Math.log1p(posts.filter((post) => post.passage[0] === post).length),
+    position: Math.log1p(thread.posts.indexOf(posts[0])),
+    senderCount: Math.log(new Set(posts.map((post) => post.message.sender)).size),
+  };
 }

@@ -118,3 +118,27 @@ export const SUBJECTS = {
   shopping: parseList('supermarket, costco, amazon, ikea, discount, coupon, subscription'),
   noise: parseList('noise, fireworks, barking, drilling'),
 };
+
+/** Words that show the subject of a passage without naming it. */
+export const SUBJECT_HINTS = {
+  competition: parseList(`
+    score, scored, goal, goalie, keeper, striker, kicker, quarterback, penalty, offside, ref, halftime, kickoff, header
+    touchdown, innings, wicket, batting, birdie, putt, equaliser, relegation, relegated, defence, defense, semi, nil
+  `),
+  weather: parseList(`
+    degrees, freezing, raining, rained, snowing, snowed, sunny, windy, thunder, lightning, hail, pouring, humid, blizzard
+    shovel, snowblower, plow, monsoon, fog, icy
+  `),
+  health: parseList(`
+    pain, ache, hurts, sore, swollen, sprained, painkiller, ibuprofen, paracetamol, cholesterol, diabetes, stitches, bloods
+  `),
+  illness: parseList('sick, poorly, vomiting, coughing, contagious, symptom, calpol, tylenol, norovirus'),
+  meal: parseList(
+    'dough, garlic, onion, flour, sauce, spice, fryer, marinade, leftovers, ingredient, delicious, tasty',
+  ),
+  screen: parseList('ep, subtitles, cliffhanger, binge, binged, actor, actress, sequel, plotline'),
+  sleep: parseList('sleep, sleeping, slept, asleep, awake, woke, waking'),
+  road: parseList('motorway, highway, freeway, junction, roundabout, commute, gridlock, lorry, diversion, bump'),
+  employment: parseList('appraisal, resign, resigned, hr, layoff, recruiter, payslip'),
+  security: parseList('stolen, burgled, burglar, thieves, padlock, intruder, vandalism'),
+};

@@ -11,6 +11,13 @@ export const SUBJECT_SHIFTS = parseList(`
   good morning|evening|afternoon, does|has|did|is|can anyone, anyone know|have|got|else, right, ok so|next
 `);
 
+/** Openings with which a message turns to its next announcement. */
+export const DIGRESSION_OPENINGS = parseList(`
+  and? also|separately|secondly|lastly|finally|meanwhile, btw, by the way, totally|completely? unrelated, in other news, ps
+  on another|a different|separate? note, and? one more|other|last thing, and? another|second thing, in addition
+  while|whilst i|we're|im remember|here|have, before i forget
+`);
+
 /** Openings that are followed by the name of the subject. */
 export const SUBJECT_MARKERS = parseList('re|regarding the?, about the, as for the?');
 
@@ -52,12 +59,6 @@ export const GENERAL_WORDS = parseList(`
 export const NOUN_MARKERS = parseList('the, a, an, our, my, your, his, their, this, about, for, of, re, any, some');
 
 export const LAUGHTER = parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀, 😜, 😭, 🙃, 😆, 😉, 😍, 😱');
-
-/** Words that report how a matter ended. */
-export const OUTCOME_CUES = parseList(`
-  fixed, sorted, done, booked, ordered, confirmed, arrived, found, resolved, repaired, installed, delivered, cancelled, moved, raised
-  working, is|are back, update, in the end, turns|turned out, finally, final, all set|good|clear, better, approved, submitted, total
-`);
 
 /** Openings that add nothing to a title. */
 export const PREAMBLES = parseList(`

@@ -1,0 +1,78 @@
+// The words from which the title of a topic is built, besides the nouns of topic-subjects.js and task-nouns.js.
+import { parseList } from '../../text/word-list.js';
+
+/** Nouns that can head a title but belong to no one subject. Plurals match too. */
+export const NOUNS = parseList(`
+  coach, volunteer, bug, stomach, admission, lobby, hallway, stairwell, basement, attic, loft, kitchen, bathroom, balcony, porch, patio
+  courtyard, entrance, corridor, curb, kerb, alley, path, park, field, court, apartment, flat, unit, plot, greenhouse
+  shop, store, market, cafe, canteen, university, college, campus, lake, river, mountain, island, village, bridge
+  smell, smoke, fire, gas, oil, damage, repair, accident, crash, breakdown, closure, delay, shortage, scam, hoax, rumour
+  rule, ban, deadline, theme, design, colour, color, craft, art, science, history, dance, drama, chess, swimming, football
+  soccer, tennis, golf, cricket, rugby, netball, hockey, basketball, season, term, semester, holiday, activity, award
+  weed, manure, bonfire, harvest, bird, snake, spider, ant, bee, rooster, snail, slug, lizard, magpie, squirrel, horse
+  tooth, teeth, hair, haircut, eye, ear, leg, arm, shoulder, blood, diet, blazer, phone, computer, tablet, remote, radio
+  code, signal, account, loan, price, cost, quote, offer, order, pass, lounge, dome, van, storage, rental, sleepover
+  wheel, show, closet, monitor, button, sensor, newsletter, visit, draw, swap, campaign
+`);
+
+/** Nouns for the people and setting of any group, which can only complete another noun: "gift for the kids". */
+export const GENERAL_NOUNS = parseList(`
+  night, evening, morning, weekend, day, kid, child, children, boy, girl, parent, family, mum, mom, dad, grandma, grandpa
+  house, list, group, plan, number, man, lady, people, area, side, front, back, line, idea, shot, aunty, uncle, ma, mam, mama, nan, nana, nonna, papa
+  school, class, classroom, teacher, headteacher, club, team, manager, captain, helper, staff, board, treasurer, council
+  gan, vaad, committee, building, block, street, office, company, neighbour, neighbor, owner
+`);
+
+/** Adjectives that tell one thing from another, unlike those that only judge it ("lovely"). */
+export const ADJECTIVES = parseList(`
+  new, old, annual, weekly, monthly, extra, spare, final, main, missing, lost, broken, stolen, leaking, blocked, faulty
+  shared, communal, public, private, local, national, general, special, medical, dental, legal, electric, electrical
+  indoor, outdoor, overnight, online, secret, spring, summer, autumn, winter, hot, cold, framed, printed, packed, stray
+  late, early, wooden, plastic, metal, junior, senior, musical, mobile, emergency, temporary, abandoned, wild
+`);
+
+/** Words that tie a noun to the one that specifies it: "collection for Mrs Holloway". */
+export const COMPLEMENT_PREPOSITIONS = parseList('for|of|at|in|on|from|vs|against the|our?');
+
+export const HONORIFICS = parseList('mr, mrs, ms, miss, dr');
+
+export const SUBJECT_PRONOUNS = parseList("i, ill, we, we'll, he, she, they, who, someone, anyone");
+
+/** Words that make a clause of a phrase. */
+export const CLAUSE_WORDS = parseList(`
+  i, im, ive, ill, we, we're, we'll, weve, you, youre, he, hes, she, shes, they, theyre, it, its, theres, thats, me, him
+  them, is, are, was, were, be, been, being, will, wont, would, has, have, had, does, did, dont, can, cant, could, should
+  not, who, what, when, where, which, why, how, opens, closes, starts, ends, leaves, arrives, comes, turns, turning
+`);
+
+/** The title of a thread that uses several words of one subject of topic-subjects.js and repeats none of them. */
+export const SUBJECT_TITLES = {
+  gift: 'The gift',
+  baby: 'The baby',
+  meal: 'Food and meals',
+  lodging: 'A place to stay',
+  flight: 'Travel arrangements',
+  transport: 'Transport arrangements',
+  road: 'Roads and traffic',
+  car: 'Car trouble',
+  money: 'Costs and payments',
+  tenancy: 'Rent and housing',
+  plumbing: 'Plumbing problems',
+  security: 'Security concerns',
+  cleaning: 'The cleaning',
+  health: 'Health concerns',
+  illness: 'Illness and remedies',
+  schoolwork: 'Schoolwork and tests',
+  clothing: 'Clothes and outfits',
+  competition: 'The game',
+  weather: 'The weather',
+  screen: 'TV and films',
+  sleep: 'Sleep problems',
+  employment: 'Work and jobs',
+  military: 'Army service',
+};
+
+/** Words after which a noun says where or how something happened, rather than what. */
+export const CIRCUMSTANCE_PREPOSITIONS = parseList(
+  'in|at|on|from|near|by|behind|outside|inside|under|into|like|with|to the|a|an|my|our|his|her|your?',
+);

@@ -1,0 +1,115 @@
+import { getDate } from '../dates/wall-clock.js';
+import { findBest } from '../text/collections.js';
+import { collectLabels } from '../text/cue-tables.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
+import { QUOTE_CUES } from './cues.js';
+import { statesFinalDay } from './outdated-dates.js';
+import { namesSubject } from './relevance.js';
+
+const MIN_REPORT_SCORE = 0.9;
+const MIN_EVENT_REPORT_SCORE = 2.7;
+const OUTCOME_BONUS = 2;
+const MIN_CHANGE_SCORE = 2;
+
+/**
+ * One line of a summary: a `quote`, or the final `state` of `items`.
+ * @typedef {object} Line
+ * @property {number} index Of the message at which it belongs.
+ * @property {import('./quotes.js').Quote} [quote]
+ * @property {'decided' | 'scheduled' | 'moved' | 'cancelled' | 'planned' | 'assigned' | 'done'} [state]
+ * @property {object[]} items Those whose state it gives.
+ */
+
+/**
+ * What the lines of a summary are chosen from.
+ * @typedef {object} Material
+ * @property {object | null} event The subject, if that is an event.
+ * @property {object[]} items Those that are about the subject.
+ * @property {import('./quotes.js').Quote} opening
+ * @property {import('./quotes.js').Quote[]} quotes Those after the opening.
+ */
+
+/** Returns null without a `quote`. */
+export const createQuoteLine = (quote) =>
+  quote ? { index: quote.mention.post.message.index, quote, items: [] } : null;
+
+export const createStateLine = (state, items) => ({ index: items[0].sourceRefs.at(-1), state, items });
+
+const completesTodo = ({ items, post }) =>
+  items.some(({ done, sourceRefs }) => done && sourceRefs.at(-1) === post.message.index);
+const isNamedIn = (quotes, item) =>
+  quotes.some(({ mention }) => mention.tie === 'name' && mention.items.includes(item));
+
+/** Returns the Line that says what became of the event, or null if the opening already says so. */
+export function findEventEnding({ event, opening, quotes }) {
+  if (event.cancelled) return createStateLine('cancelled', [event]);
+  if (!event.startAt) return null;
+  const isChange = ({ mention, isMove }) =>
+    isMove && mention.items.includes(event) && mention.post !== opening.mention.post;
+  const change = quotes.findLast((quote) => isChange(quote) && quote.tokens.some(({ date }) => date));
+  if (!change) return statesFinalDay(opening.tokens, event) ? null : createStateLine('scheduled', [event]);
+  // The member's own words often give the reason too.
+  const isClear =
+    change.mention.tie === 'name' && change.score >= MIN_CHANGE_SCORE && statesFinalDay(change.tokens, event);
+  return isClear ? { ...createQuoteLine(change), items: [event] } : createStateLine('moved', [event]);
+}
+
+/** Returns the Line of the decision on the subject, or null if there is none or the opening states it. */
+export function findDecisionEnding({ items, opening, quotes }) {
+  const { items: openingItems, excerpt, post } = opening.mention;
+  const isStated = (item) =>
+    openingItems.includes(item) && !excerpt.isQuestion && item.sourceRefs.at(-1) === post.message.index;
+  const decisions = items.filter((item) => item.type === 'decision' && !isStated(item));
+  const decision = decisions.findLast((item) => isNamedIn([opening, ...quotes], item)) ?? decisions[0];
+  return decision ? { ...createStateLine('decided', [decision]), index: decision.sourceRefs[0] } : null;
+}
+
+/** Returns the Line that best tells how an event went. The errands before it are not how it ended. */
+export function findEventReport(quotes, { startAt }) {
+  const isReport = ({ mention: { tie, post, excerpt }, isOutcome }) =>
+    !excerpt.isQuestion && (tie === 'aftermath' ? isOutcome : tie === 'name' && post.message.sentAt > startAt);
+  const scoreReport = ({ score, isOutcome }) => score + (isOutcome ? OUTCOME_BONUS : 0);
+  return createQuoteLine(findBest(quotes.filter(isReport), scoreReport, MIN_EVENT_REPORT_SCORE));
+}
+
+function reportsOutcome({ mention, tokens, isOutcome, score }) {
+  if (score < MIN_REPORT_SCORE || mention.excerpt.isQuestion) return false;
+  const hasCue = isOutcome && mention.post.newItemType !== 'todo';
+  if (mention.tie !== 'name' && mention.tie !== 'field') return hasCue && completesTodo(mention);
+  return hasCue || (completesTodo(mention) && tokens.some(({ verbs }) => verbs.length > 0));
+}
+
+/** Returns the Line in which a member reports that the matter was settled, or null. */
+export function findOutcomeReport(quotes) {
+  const reports = quotes.filter(reportsOutcome);
+  return createQuoteLine(reports.findLast(({ mention }) => namesSubject(mention)) ?? reports.at(-1));
+}
+
+/** Returns the Line of the event that came of the matter, such as a repair visit, or null. */
+export function findPlanEnding({ items, opening }) {
+  const isPlan = (item) => item.startAt && !item.cancelled && !statesFinalDay(opening.tokens, item);
+  const event = items.findLast(isPlan);
+  return event ? createStateLine('planned', [event]) : null;
+}
+
+/** A title such as "Ask" or "Send it back" needs the messages around it. */
+function isSelfContained({ title }) {
+  const tokens = tokenizeWithoutTerms(title);
+  return tokens.length > 1 && !collectLabels(tokens, QUOTE_CUES).has('pronoun');
+}
+
+/** Returns the Line that says who took the to-do that the thread says most about, or the entries of its sign-up list. */
+export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
+  const isStated = (item) =>
+    mention.items.includes(item) && item.assignee === mention.post.message.sender && !item.done;
+  const isForEvent = (item) =>
+    isNamedIn(quotes, item) || (item.dueAt && event.startAt?.startsWith(getDate(item.dueAt)));
+  const todos = items.filter(
+    (item) => item.assignee && isSelfContained(item) && !isStated(item) && (!event || isForEvent(item)),
+  );
+  const todo = findBest(todos, ({ sourceRefs }) => sourceRefs.length, 0);
+  if (!todo) return null;
+  const entries = todos.filter(({ sourceRefs }) => sourceRefs[0] === mention.post.message.index);
+  if (entries.some(({ assignee }) => assignee !== entries[0].assignee)) return createStateLine('assigned', entries);
+  return createStateLine(todo.done ? 'done' : 'assigned', [todo]);
+}

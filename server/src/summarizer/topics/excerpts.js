@@ -1,0 +1,73 @@
+import { parsePoll } from '@tachles/common';
+import { matchPhraseAt } from '../text/phrases.js';
+import { isSameLine } from '../text/spans.js';
+import { DIGRESSION_OPENINGS } from '../threads/cues.js';
+import { QUOTE_CUES } from './cues.js';
+
+const MAX_FRAGMENT_TOKEN_COUNT = 4;
+const MAX_JOINED_LENGTH = 160;
+const LIST_ENTRY = /^\S+(?: \S+){0,3} [-–](?:\s|$)/;
+const LIST_HEADING_END = /:\s*\n/;
+
+/**
+ * The least part of a message that can be read alone: a sentence, or two if one of them leans on the other.
+ * @typedef {object} Excerpt
+ * @property {import('../text/analyze-chat.js').AnalyzedMessage} message
+ * @property {import('../text/spans.js').Span[]} sentences
+ * @property {object[]} tokens
+ * @property {number} startOffset
+ * @property {number} endOffset
+ * @property {boolean} isQuestion Ends with a question, or is a poll.
+ */
+
+const hasSeveralLines = ({ tokens }) => tokens.at(-1).lineIndex > 0;
+const isFragment = ({ tokens }) => tokens.length <= MAX_FRAGMENT_TOKEN_COUNT;
+const opensWithPronoun = ({ tokens }) => matchPhraseAt(tokens, 0, QUOTE_CUES)?.label === 'pronoun';
+
+export const hasFigure = (tokens) => tokens.some(({ date, kind }) => date || kind === 'number');
+
+/** Tells whether `sentence` is a line such as "Dana - cups". */
+export function isListEntry({ message, text, tokens }) {
+  return hasSeveralLines(message) && LIST_ENTRY.test(text + tokens.at(-1).separator);
+}
+
+/** A heading needs what follows it, a bare figure what precedes it, and a pronoun its antecedent. */
+function canJoin(first, second, isCentral) {
+  if (!isSameLine(first, second) || second.endOffset - first.startOffset > MAX_JOINED_LENGTH) return false;
+  const isDependent = opensWithPronoun(second) || (isFragment(second) && hasFigure(second.tokens));
+  if (!isDependent && (!isFragment(first) || isCentral(second))) return false;
+  return isCentral(first) && !matchPhraseAt(second.tokens, 0, DIGRESSION_OPENINGS);
+}
+
+function createExcerpt(sentences) {
+  const [{ message, tokens, startOffset }] = sentences;
+  const { endOffset, isQuestion } = sentences.at(-1);
+  return {
+    message,
+    sentences,
+    tokens: sentences.length === 1 ? tokens : sentences.flatMap((sentence) => sentence.tokens),
+    startOffset,
+    endOffset,
+    isQuestion: isQuestion || message.kind === 'poll',
+  };
+}
+
+/** A list's heading or entry means little without the rest of the list. */
+export function isListLine({ message, sentences, tokens }) {
+  return message.kind !== 'poll' && (isListEntry(sentences[0]) || LIST_HEADING_END.test(tokens.at(-1).separator));
+}
+
+/**
+ * Returns the Excerpts of `post`. A poll is one.
+ * @param {(sentence: object) => boolean} isCentral Only a sentence that passes this is joined to the next.
+ */
+export function listExcerpts({ message, sentences }, isCentral) {
+  if (message.kind === 'poll') return parsePoll(message.text) ? [createExcerpt(message.sentences)] : [];
+  if (message.kind !== 'text') return [];
+  const excerpts = [];
+  for (let start = 0; start < sentences.length; start += excerpts.at(-1).sentences.length) {
+    const isJoined = start + 1 < sentences.length && canJoin(sentences[start], sentences[start + 1], isCentral);
+    excerpts.push(createExcerpt(sentences.slice(start, start + (isJoined ? 2 : 1))));
+  }
+  return excerpts;
+}

@@ -1,0 +1,94 @@
+import { parsePoll, truncateText } from '@tachles/common';
+import { getDate, getTime } from '../dates/wall-clock.js';
+import { capitalize, formatSentence } from '../threads/wording.js';
+import { STATE_TEMPLATES } from './cues.js';
+
+const DAY_FIELDS = { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' };
+const MAX_POLL_LENGTH = 160;
+/** "Subject: Outcome" or "Question? Outcome", with any remark in brackets left out of the subject. */
+const DECISION_PARTS = /^(.+?)(?: \(.*\))?[:?] (.+)$/;
+const ENDS_WITH_PUNCTUATION = /[.!?…]$/;
+const OPENING_MARKS = ['@', '"', '“', '('];
+const FINAL_MARKS = /[?:!.\s]+$/;
+const FINAL_FULL_STOP = /\.$/;
+
+function createFormats(locale) {
+  return {
+    day: new Intl.DateTimeFormat(locale, DAY_FIELDS),
+    dayAndTime: new Intl.DateTimeFormat(locale, { ...DAY_FIELDS, hour: 'numeric', minute: '2-digit' }),
+  };
+}
+
+const FORMATS = { he: createFormats('he'), dayFirst: createFormats('en-GB'), monthFirst: createFormats('en-US') };
+const NAME_LIST_FORMATS = { en: new Intl.ListFormat('en-GB'), he: new Intl.ListFormat('he') };
+
+const getName = (sender, members) => members.getFirstName(sender) ?? sender;
+const addFullStop = (text) => (ENDS_WITH_PUNCTUATION.test(text) ? text : `${text}.`);
+
+function formatWallClock(value, language, dateOrder) {
+  const formats = FORMATS[language] ?? FORMATS[dateOrder];
+  const time = getTime(value);
+  return (time ? formats.dayAndTime : formats.day).format(Date.parse(`${getDate(value)}T${time ?? '00:00'}Z`));
+}
+
+/** Omits the subject of a decision if `precedingText` has it, and avoids a second colon after the line's label. */
+function formatItemTitle({ type, title }, precedingText) {
+  const [, subject, outcome] = (type === 'decision' && DECISION_PARTS.exec(title)) || [];
+  return subject && precedingText.toLowerCase().includes(subject.toLowerCase()) ? outcome : title.replace(': ', ' – ');
+}
+
+function writeState({ state, items }, precedingText, language, { dateOrder, members }) {
+  const [item] = items;
+  const names = items.filter(({ assignee }) => assignee).map(({ assignee }) => getName(assignee, members));
+  return STATE_TEMPLATES[language][state]({
+    title: items.length === 1 ? formatItemTitle(item, precedingText) : '',
+    names: NAME_LIST_FORMATS[language].format(new Set(names)),
+    start: item.startAt && formatWallClock(item.startAt, language, dateOrder),
+  });
+}
+
+function writePoll({ text }) {
+  const { question, options } = parsePoll(text);
+  const choices = options.map((option) => option.text).join(' / ');
+  return truncateText(`${capitalize(question).replace(FINAL_MARKS, '')}: ${choices}?`, MAX_POLL_LENGTH);
+}
+
+/** Adds the marks that `formatSentence` omits: one before the first word, and an exclamation mark. */
+function writeSentence(sentence, message) {
+  const { tokens } = sentence;
+  const mark = message.text[tokens[0].startOffset - 1];
+  const text = (OPENING_MARKS.includes(mark) ? mark : '') + formatSentence(sentence);
+  return tokens.at(-1).separator.startsWith('!') ? text.replace(FINAL_FULL_STOP, '!') : text;
+}
+
+function writeQuote({
+  sentences,
+  mention: {
+    post: { message },
+  },
+}) {
+  return message.kind === 'poll'
+    ? writePoll(message)
+    : sentences.map((sentence) => writeSentence(sentence, message)).join(' ');
+}
+
+/**
+ * Returns the text of a summary's `lines`. A quote follows its speaker's name, so that "I" and "my" make sense, and
+ * quotes from one message share a line.
+ * @param {import('./endings.js').Line[]} lines The first is a quote.
+ */
+export function writeLines(lines, title, chat) {
+  const getMessage = (line) => line?.quote?.mention.post.message;
+  const { language } = getMessage(lines[0]);
+  const texts = [];
+  lines.forEach((line, index) => {
+    const message = getMessage(line);
+    const text = addFullStop(
+      message ? writeQuote(line.quote) : writeState(line, [title, ...texts].join('\n'), language, chat),
+    );
+    if (!message) texts.push(text);
+    else if (message === getMessage(lines[index - 1])) texts.push(`${texts.pop()} ${text}`);
+    else texts.push(`${getName(message.sender, chat.members)}: ${text}`);
+  });
+  return texts;
+}

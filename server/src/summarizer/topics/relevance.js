@@ -1,0 +1,168 @@
+import { getDate, getTime } from '../dates/wall-clock.js';
+import { matchPhraseAt } from '../text/phrases.js';
+import { isSameLine } from '../text/spans.js';
+import { HOUR_MS } from '../text/time.js';
+import { DIGRESSION_OPENINGS } from '../threads/cues.js';
+import { isCitedBy } from '../threads/digressions.js';
+import { isNoun } from '../threads/keywords.js';
+import { isListLine, listExcerpts } from './excerpts.js';
+import { hasOutcomeCue } from './outcomes.js';
+
+const MAX_LEAD_IN_DISTANCE = 6;
+const MAX_REQUEST_DISTANCE = 6;
+const MAX_REPLY_DISTANCE = 12;
+// Members say how an event went on its day or the next.
+const MIN_AFTERMATH_DELAY_MS = HOUR_MS;
+const MAX_AFTERMATH_DELAY_MS = 30 * HOUR_MS;
+
+/**
+ * An Excerpt, and what shows that it is about the subject of its thread.
+ * @typedef {object} Mention
+ * @property {import('./excerpts.js').Excerpt} excerpt
+ * @property {import('../threads/posts.js').Post} post
+ * @property {import('../threads/keywords.js').Keyword[]} keywords
+ * @property {object[]} items The events, to-dos and decisions that cite it.
+ * @property {number} distance In messages, from the one that named the subject in its discussion. 0 if none did.
+ * @property {Tie | null} tie
+ */
+
+/**
+ * - name: it names the subject.
+ * - event: it is a source of the subject's event.
+ * - continuation: it continues a line with either of these ties.
+ * - preparation: it raises a to-do for the event.
+ * - aftermath: it was sent soon after the event.
+ * - field: it has a word of the subject's field, in a discussion that named the subject.
+ * - reply: it follows the message that first raised the subject, and no item has come of that yet.
+ * - item: it is a source of an item that is about the subject.
+ * @typedef {'name' | 'event' | 'continuation' | 'preparation' | 'aftermath' | 'field' | 'reply' | 'item'} Tie
+ */
+
+export const namesSubject = (mention) => mention?.tie === 'name' || mention?.tie === 'event';
+
+const hasAny = (keywords, targets) =>
+  keywords.some((keyword) => targets.includes(keyword) || targets.includes(keyword.subjects[0]));
+
+/** Returns NaN if there is no start. An all-day event counts as starting at noon. */
+function getStartMs(event) {
+  if (!event?.startAt) return NaN;
+  return Date.parse(`${getDate(event.startAt)}T${getTime(event.startAt) ?? '12:00'}Z`);
+}
+
+function isAftermath({ message }, { startMs }) {
+  return message.timeMs >= startMs + MIN_AFTERMATH_DELAY_MS && message.timeMs <= startMs + MAX_AFTERMATH_DELAY_MS;
+}
+
+/** Tells whether `post` raises a to-do for `event`: one due on its day, or one for everyone in its announcement. */
+function isPreparation({ assignedToAll, sourceRefs: [index], dueAt }, post, event) {
+  if (index !== post.message.index || !dueAt || !event?.startAt) return false;
+  return (
+    getDate(dueAt) === getDate(event.startAt) ||
+    (assignedToAll && index === event.sourceRefs[0] && dueAt < event.startAt)
+  );
+}
+
+function findTie({ excerpt, post, keywords, items, distance }, reader) {
+  const { subject, discussion } = reader;
+  const isEventSource = items.includes(subject.event);
+  if (subject.event && !isEventSource && items.some(({ type }) => type === 'event')) return null;
+  if (hasAny(keywords, subject.keywords)) return 'name';
+  if (isEventSource) return 'event';
+  if (matchPhraseAt(excerpt.tokens, 0, DIGRESSION_OPENINGS)) return null;
+  const previous = reader.mentions.at(-1);
+  const canContinue = namesSubject(previous) || previous?.tie === 'continuation';
+  if (canContinue && isSameLine(previous.excerpt, excerpt)) return 'continuation';
+  if (items.some((item) => isPreparation(item, post, subject.event))) return 'preparation';
+  const namesPastEvent = post.message.timeMs > reader.startMs && hasAny(keywords, subject.modifiers);
+  if (namesPastEvent || isAftermath(post, reader)) return 'aftermath';
+  if (!discussion) return null;
+  if (distance === 0) return !subject.event && isListLine(excerpt) ? 'continuation' : null;
+  if (hasAny(keywords, reader.fields)) return 'field';
+  return discussion.isOpen && distance <= MAX_REPLY_DISTANCE ? 'reply' : null;
+}
+
+/** Rules out most posts before their sentences are read. */
+function mayHaveTie(post, reader) {
+  const { subject, discussion } = reader;
+  return (
+    discussion?.isOpen ||
+    isAftermath(post, reader) ||
+    post.keywords.some((keyword) => subject.keywords.includes(keyword) || reader.fields.includes(keyword))
+  );
+}
+
+function readPost(post, reader, { listItems, listKeywords }) {
+  const postItems = listItems(post);
+  if (postItems.length === 0 && !mayHaveTie(post, reader)) return;
+  const { subject, mentions } = reader;
+  const isCentral = ({ tokens }) =>
+    hasAny(listKeywords(tokens), subject.keywords) || (isAftermath(post, reader) && hasOutcomeCue(tokens));
+  for (const excerpt of listExcerpts(post, isCentral)) {
+    const items = postItems.filter((item) => isCitedBy(item, excerpt));
+    const distance = reader.discussion ? post.message.index - reader.discussion.startIndex : 0;
+    const mention = { excerpt, post, keywords: listKeywords(excerpt.tokens), items, distance, tie: null };
+    mention.tie = findTie(mention, reader);
+    if (namesSubject(mention))
+      reader.discussion ??= { startIndex: post.message.index, isOpen: !mentions.some(namesSubject) };
+    mentions.push(mention);
+  }
+  const isReply = post.message.index > reader.discussion?.startIndex;
+  if (isReply && postItems.some((item) => item !== subject.event)) reader.discussion.isOpen = false;
+}
+
+/** Returns the Mentions of `passages`. Some have no tie. */
+function readPassages(passages, subject, context) {
+  const fields = [...subject.modifiers, ...subject.keywords.flatMap(({ subjects }) => subjects.slice(0, 1))];
+  const reader = { subject, fields, startMs: getStartMs(subject.event), mentions: [], discussion: null };
+  let endIndex = 0;
+  for (const passage of passages) {
+    // Passages are split at low odds, so one discussion can span several.
+    const continuesDiscussion = passage[0].message.index === endIndex && passage[0].boundaryScore < 0;
+    if (!continuesDiscussion) reader.discussion = null;
+    for (const post of passage) readPost(post, reader, context);
+    endIndex = passage.at(-1).message.index + 1;
+  }
+  return reader.mentions;
+}
+
+/** A request is often put to the group in the middle of other talk, so a reply must follow closely. */
+function canRaiseItem({ tie, post, distance }) {
+  if (tie === 'reply') return distance <= MAX_REQUEST_DISTANCE && post.passage[0] !== post;
+  return tie !== null && tie !== 'aftermath';
+}
+
+/** Tells whether `mention` shows that one of its items is about the subject that `first` raised. */
+function tiesItem(mention, item, first, { event }) {
+  if (namesSubject(mention)) return true;
+  if (item.type !== 'decision') return item.sourceRefs[0] === mention.post.message.index && canRaiseItem(mention);
+  if (mention.tie === 'aftermath') return mention.distance > 0;
+  const isOfferedOption = (keyword) =>
+    (keyword.kind === 'noun' || keyword.kind === 'other') && first.post.threadKeywords.includes(keyword);
+  return mention.tie !== null || (!event && mention.post !== first.post && mention.keywords.some(isOfferedOption));
+}
+
+/** Returns the Mention that opens the passage of `first`, if the subject came up in reply to it. */
+function findLeadIn({ post: { passage, message } }, { listKeywords }) {
+  const post = passage.find(({ sentences }) => sentences.length > 0);
+  const distance = message.index - post.message.index;
+  if (distance === 0 || distance > MAX_LEAD_IN_DISTANCE) return undefined;
+  return listExcerpts(post, () => false)
+    .map((excerpt) => ({ excerpt, post, keywords: listKeywords(excerpt.tokens), items: [], distance: 0, tie: null }))
+    .find(({ keywords }) => keywords.some(isNoun));
+}
+
+/**
+ * Separates what `passages` say about `subject` from their asides and from passages that were linked by mistake.
+ * @param {import('./index.js').TopicContext} context
+ * @returns {{ mentions: Mention[], leadIn: Mention | undefined, items: object[] }} In chat order.
+ */
+export function findRelevantParts(passages, subject, context) {
+  const mentions = readPassages(passages, subject, context);
+  const first = mentions.find(namesSubject);
+  if (!first) return { mentions: [], leadIn: undefined, items: [] };
+  const items = new Set();
+  for (const mention of mentions)
+    for (const item of mention.items) if (tiesItem(mention, item, first, subject)) items.add(item);
+  for (const mention of mentions) if (mention.items.some((item) => items.has(item))) mention.tie ??= 'item';
+  return { mentions: mentions.filter(({ tie }) => tie), leadIn: findLeadIn(first, context), items: [...items] };
+}

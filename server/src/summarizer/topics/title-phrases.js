@@ -1,0 +1,157 @@
+import { matchPhraseAt } from '../text/phrases.js';
+import { splitPrefix } from '../threads/noun-phrases.js';
+import { isInNounPosition } from '../threads/posts.js';
+import { COMPLEMENT_PREPOSITIONS, HONORIFICS } from './cues.js';
+import { classifyWord, isConstructForm, isProperNoun, mayBeNoun } from './word-classes.js';
+
+const MAX_COMPOUND_LENGTH = 3;
+const ENGLISH_INFLECTION = /(?:s|ing|en|y)$/;
+const DEMONSTRATIVE = /^(?:that|these|those)$/;
+const POSSESSIVE = /['’]s$/;
+const HEBREW_ARTICLE = 'ה';
+/** These prepositions absorb the article, so the noun may be definite. */
+const HEBREW_PREPOSITION = /[בל]$/;
+const DESIGNATOR = /^(?:\d{1,2}|[א-ט])$/;
+const SHOUTED_WORD = /\b[A-Z]{4,}\b/g;
+
+const isNounClass = ({ wordClass }) => wordClass === 'noun' || wordClass === 'generalNoun';
+const isDefinite = ({ prefix }) => prefix.endsWith(HEBREW_ARTICLE);
+const mayBeSingularNoun = (token) => mayBeNoun(token) && !ENGLISH_INFLECTION.test(token.normalized);
+const isPlainWord = ({ kind, date }) => kind === 'word' && (!date || date.kind === 'holiday');
+
+/** Returns the Hebrew prefix of `token`, by the word tables if they know it. */
+export function getPrefix(token) {
+  const reading = classifyWord(token);
+  return reading.wordClass ? reading.prefix : splitPrefix(token).prefix;
+}
+
+function areAdjacent(left, right) {
+  if (!left || !right || left.language !== right.language) return false;
+  return (left.separator === ' ' || left.separator === '-') && isPlainWord(left) && isPlainWord(right);
+}
+
+function isEnglishModifier(tokens, index) {
+  const token = tokens[index];
+  if (matchPhraseAt(tokens, index, HONORIFICS)) return true;
+  if (token.isStopWord) return false;
+  if (token.date || POSSESSIVE.test(token.text)) return true;
+  // After a determiner, any word before a noun modifies it: "the check engine light".
+  if (isInNounPosition(tokens, index)) return true;
+  return classifyWord(token).wordClass
+    ? token.verbs.length === 0
+    : mayBeSingularNoun(token) && (index === 0 || DEMONSTRATIVE.test(tokens[index - 1].normalized));
+}
+
+function isEnglishHead(tokens, index) {
+  const token = tokens[index];
+  if (!isNounClass(classifyWord(token))) {
+    // An unlisted word is the head if a determiner or a name comes before it, and the phrase ends after it.
+    const endsPhrase = token.separator !== ' ' || !tokens[index + 1]?.term;
+    return endsPhrase && isInNounPosition(tokens, index - 1) && mayBeSingularNoun(token);
+  }
+  // A noun that is also a verb ends a phrase only where no object follows it.
+  const hasObject =
+    token.separator === ' ' &&
+    index + 2 < tokens.length &&
+    isInNounPosition(tokens, index + 2) &&
+    !matchPhraseAt(tokens, index + 1, COMPLEMENT_PREPOSITIONS);
+  return token.verbs.length === 0 || !hasObject;
+}
+
+/** A noun takes an adjective that agrees with it in definiteness, or, if it has no article, another noun. */
+function isHebrewPair(left, right) {
+  const [head, modifier] = [classifyWord(left), classifyWord(right)];
+  if (!isNounClass(head) || right.isStopWord || !['', HEBREW_ARTICLE].includes(getPrefix(right))) return false;
+  if (modifier.wordClass === 'adjective')
+    return isDefinite(head) === isDefinite(modifier) || HEBREW_PREPOSITION.test(head.prefix);
+  if (isDefinite(head) || (/(?:ים|ה)$/.test(head.base) && !isDefinite(modifier))) return false;
+  return isConstructForm(left)
+    ? isNounClass(modifier) || mayBeNoun(right)
+    : isNounClass(modifier) && right.verbs.length === 0;
+}
+
+function canPrepend(tokens, index) {
+  const token = tokens[index];
+  if (!areAdjacent(token, tokens[index + 1])) return false;
+  if (token.language === 'en') return isEnglishModifier(tokens, index);
+  // After a place, the next noun usually starts another phrase: "מצאתי בתיק כריך".
+  const isPlace = classifyWord(token).prefix.endsWith('ב') && !isConstructForm(token);
+  return !isPlace && token.verbs.length === 0 && isHebrewPair(token, tokens[index + 1]);
+}
+
+function canAppend(tokens, index) {
+  if (!areAdjacent(tokens[index - 1], tokens[index])) return false;
+  return tokens[index].language === 'en'
+    ? isEnglishHead(tokens, index)
+    : isHebrewPair(tokens[index - 1], tokens[index]);
+}
+
+/** Returns `{ start, end }` of the nouns and adjectives around the noun `tokens[index]`: "side gate", "בדיקה רפואית". */
+export function findCompound(tokens, index) {
+  let start = index;
+  let end = index + 1;
+  while (end - start < MAX_COMPOUND_LENGTH && canAppend(tokens, end)) end++;
+  while (end - start < MAX_COMPOUND_LENGTH && canPrepend(tokens, start - 1)) start--;
+  return { start, end };
+}
+
+/** Returns the end of the noun phrase that starts at `tokens[start]`, or null if none does. */
+function findObjectEnd(tokens, start, isName) {
+  for (
+    let index = start;
+    index < start + MAX_COMPOUND_LENGTH && areAdjacent(tokens[index - 1], tokens[index]);
+    index++
+  ) {
+    const token = tokens[index];
+    if (!token.isStopWord && (isNounClass(classifyWord(token)) || isProperNoun(tokens, index) || isName(token))) {
+      const compound = findCompound(tokens, index);
+      return compound.start <= start ? compound.end : null;
+    }
+  }
+  return null;
+}
+
+/** Tells whether `token` is a Hebrew noun with a preposition: the second word of "מבחן בחשבון". */
+function isHebrewComplement(token) {
+  const reading = classifyWord(token);
+  return (
+    reading.prefix.length === 1 &&
+    HEBREW_PREPOSITION.test(reading.prefix) &&
+    isNounClass(reading) &&
+    token.verbs.length === 0
+  );
+}
+
+/** Returns the end of the complement that starts at `tokens[start]`, as in "gift for the coach", or else `start`. */
+export function findComplementEnd(tokens, start, isName) {
+  if (!areAdjacent(tokens[start - 1], tokens[start])) return start;
+  const preposition = matchPhraseAt(tokens, start, COMPLEMENT_PREPOSITIONS);
+  const end = preposition
+    ? findObjectEnd(tokens, preposition.end, isName)
+    : isHebrewComplement(tokens[start]) && findCompound(tokens, start).end;
+  if (!end) return start;
+  // A number or a letter completes the name of a place: "room 12", "כיתה א".
+  const next = tokens[end - 1].separator === ' ' ? tokens[end] : undefined;
+  return next && !next.date && (next.separator !== '' || end + 1 === tokens.length) && DESIGNATOR.test(next.normalized)
+    ? end + 1
+    : end;
+}
+
+/** Writes the first word of a phrase without its Hebrew preposition, which can hide an article: "לטיול השנתי". */
+function formatHead([head, next]) {
+  const prefix = getPrefix(head);
+  const modifier = next && classifyWord(next);
+  const hasArticle = isDefinite({ prefix }) || (modifier?.wordClass === 'adjective' && isDefinite(modifier));
+  return (hasArticle ? HEBREW_ARTICLE : '') + head.text.slice(prefix.length);
+}
+
+/** Writes the noun phrase `tokens` for use in a title. */
+export function formatNounPhrase(tokens) {
+  const words = tokens.map((token, index) =>
+    index === 0 ? formatHead(tokens) : tokens[index - 1].separator + token.text,
+  );
+  return words
+    .join('')
+    .replace(POSSESSIVE, '')
+    .replace(SHOUTED_WORD, (word) => word.toLowerCase());
+}
