@@ -66,6 +66,14 @@ test('keeps one 5 MB message whole', async () => {
   assert.equal(messages[0].text.length, MAX_EXPORT_BYTES);
 });
 
+test('keeps 100,000 pasted older entries in one message', async () => {
+  const pastedText = '\n22.11.2026, 9:00 - Tom: Hi'.repeat(100_000);
+
+  const { messages } = await parseExport(`${HEADER}Dana: Look${pastedText}\r\n`, { now: NOW });
+
+  assert.equal(messages.length, 1);
+});
+
 for (const character of ['1', ' ', '\0', '\n']) {
   test(`rejects 5 MB of ${JSON.stringify(character)}`, async () => {
     await assert.rejects(parseExport(character.repeat(MAX_EXPORT_BYTES), { now: NOW }), { code: 'not_chat_export' });

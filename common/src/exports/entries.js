@@ -12,25 +12,34 @@ export async function forEachEntry(text, { format, parseDate, scheduler }, visit
   let entrySentAt = '';
   let senderLabel = '';
   let body = '';
+  let endsWithCr = false;
 
-  function readHeader(header, followingText) {
+  function appendToBody(fragment) {
+    body += fragment;
+    // Reading `body` itself would copy it after each append.
+    if (usesCrlf && fragment) endsWithCr = fragment[fragment.length - 1] === '\r';
+  }
+
+  function readHeader(header) {
     const sentAt = parseSentAt(header);
     // iOS ends a message with CRLF and breaks lines inside it with LF, so an older header after LF was pasted.
-    if (!sentAt || (usesCrlf && body[body.length - 1] !== '\r' && sentAt < entrySentAt)) {
-      body += lineBreak + header.text + followingText;
+    if (!sentAt || (usesCrlf && !endsWithCr && sentAt < entrySentAt)) {
+      appendToBody(lineBreak + header.text);
       return;
     }
     if (entrySentAt) visitEntry(entrySentAt, senderLabel, body);
     entrySentAt = sentAt;
     senderLabel = header.senderLabel;
-    body = followingText;
+    body = '';
+    endsWithCr = false;
   }
 
   function readChunk(chunk) {
     const parts = chunk.split(pattern);
-    body += parts[0];
+    appendToBody(parts[0]);
     for (let index = 1; index < parts.length; index += groupCount + 1) {
-      readHeader(createHeader(parts, index, format), parts[index + groupCount]);
+      readHeader(createHeader(parts, index, format));
+      appendToBody(parts[index + groupCount]);
     }
   }
 

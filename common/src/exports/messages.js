@@ -39,7 +39,7 @@ export async function readMessages(text, options) {
   function readMemberText(sender, body) {
     const memberText = parseBody(body);
     if (!memberText) return '';
-    if (memberText.length === body.length || !startsWithMark(body)) {
+    if (!startsWithMark(body)) {
       if (sender === chatName) isGroup = false;
       return memberText;
     }

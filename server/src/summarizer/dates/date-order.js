@@ -1,7 +1,7 @@
 import { listNumericReadings } from './parsers/numeric-date.js';
 import { countDaysBetween, getDate } from './wall-clock.js';
 
-/** Is several times faster than NUMERIC_DATE on the many messages that have neither. */
+/** Is several times faster than NUMERIC_DATE on the many messages without a numeric date. */
 const NUMBER_PAIR = /\d[./]\d/;
 /** A dotted pair counts only if it cannot be a time of the 12-hour clock. */
 const NUMERIC_DATE = /(?<![\w/.$£€])(?:\d{1,2}\/\d{1,2}(?:\/\d{2,4})?|(?:1[3-9]|[23]\d)\.\d{1,2})(?![\w/])/g;

@@ -1,5 +1,5 @@
 // Arithmetic on wall-clock strings: '2026-11-05', '2026-11-05T08:00' and '2026-11-05T08:00:00'.
-// They have no time zone, so they are computed as UTC, where every day has 24 hours.
+// They have no time zone. The export parser shares the functions on whole days.
 import { addDays, createDate, getDateFields, getEndOfMonth, parseDayNumber, parseDigits } from '@tachles/common';
 
 export { addDays, createDate, getDate, getDateFields, getEndOfMonth, parseDayNumber } from '@tachles/common';
@@ -35,8 +35,8 @@ export function getWeekday(value) {
 /** Returns the date and time that is `minuteOfDay` minutes after the start of `date`, which may be on another day. */
 export function createDateTime(date, minuteOfDay) {
   const minutes = Math.floor(getModulo(minuteOfDay, MINUTES_PER_DAY));
-  const time = `${formatTwoDigits(Math.floor(minutes / MINUTES_PER_HOUR))}:${formatTwoDigits(minutes % MINUTES_PER_HOUR)}`;
-  return `${addDays(date, minuteOfDay / MINUTES_PER_DAY)}T${time}`;
+  const hour = formatTwoDigits(Math.floor(minutes / MINUTES_PER_HOUR));
+  return `${addDays(date, minuteOfDay / MINUTES_PER_DAY)}T${hour}:${formatTwoDigits(minutes % MINUTES_PER_HOUR)}`;
 }
 
 /** Returns the same day of a later month, or that month's last day if it is shorter. */

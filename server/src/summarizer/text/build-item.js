@@ -2,10 +2,14 @@ import {
   collapseWhiteSpace,
   MAX_ITEM_DETAIL_LENGTH,
   MAX_ITEM_TITLE_LENGTH,
+  mergeRanges,
   sanitizeText,
   truncateText,
 } from '@tachles/common';
 import { mapArray, removeDuplicates } from './collections.js';
+
+/** Sentences with one space between them make one source range. */
+const MAX_RANGE_GAP = 1;
 
 /** Returns `text` as one storable line of at most `maxLength` code units. */
 export function formatField(text, maxLength) {
@@ -23,27 +27,12 @@ function toSourceRange(source) {
   return { messageIndex: source.message.index, startOffset: source.startOffset, endOffset: source.endOffset };
 }
 
-/** Sorts `ranges`, and merges those that overlap or are one character apart. */
-function mergeSourceRanges(ranges) {
-  const merged = [];
-  ranges.sort((left, right) => left.messageIndex - right.messageIndex || left.startOffset - right.startOffset);
-  for (const range of ranges) {
-    const previous = merged.at(-1);
-    if (previous?.messageIndex === range.messageIndex && range.startOffset <= previous.endOffset + 1) {
-      previous.endOffset = Math.max(previous.endOffset, range.endOffset);
-    } else {
-      merged.push(range);
-    }
-  }
-  return merged;
-}
-
 /**
  * Builds a digest item within the length limits. `sources` holds analyzed messages, sentences or clauses, in any order
  * and with repeats. Other fields are copied to the item.
  */
 export function buildItem({ type, title, detail = '', sources, ...fields }) {
-  const sourceRanges = mergeSourceRanges(sources.map(toSourceRange));
+  const sourceRanges = mergeRanges(sources.map(toSourceRange), MAX_RANGE_GAP);
   return {
     type,
     title: formatField(title, MAX_ITEM_TITLE_LENGTH),

@@ -2,7 +2,7 @@ import { listUpcomingDaysOfMonth } from '../calendar.js';
 import { BOUNDARY, isDigits } from '../lexemes.js';
 import { createDatePart } from '../part.js';
 import { followsRescheduling, getIntroducer, isDatePreposition, isPhraseEnd, skipTag } from '../surroundings.js';
-import { parseDayNumber } from './named-date.js';
+import { parseDayNumeral } from './named-date.js';
 
 const MAX_HOUR = 23;
 const MAX_LOW_ORDINAL = 6;
@@ -31,20 +31,20 @@ function modifiesNoun({ value, last }) {
 
 /** Parses a day without the name of its month: "the 14th", "ה-20" or "10 לחודש". */
 export function parseDayOfMonth(first, { today, adjacentPart }) {
-  const day = parseDayNumber(first);
+  const day = parseDayNumeral(first);
   if (!day) return null;
-  const createPart = (last, isCertain) =>
+  const createDayPart = (last, isCertain) =>
     createDatePart(first, last, 'dayOfMonth', listUpcomingDaysOfMonth(day.value, today), isCertain);
   const isIntroduced = Boolean(first.previous.tags.the) || isDatePreposition(first.previous);
   const noun = day.last.next.tags.of ? skipTag(day.last.next.next, 'the') : BOUNDARY;
   // After another word, as in "משלמים 20 לחודש", it is a monthly amount.
   const startsPhrase = isIntroduced || first.previous === BOUNDARY || adjacentPart;
-  if (noun.tags.durationUnit === 'month' && startsPhrase) return createPart(noun, true);
+  if (noun.tags.durationUnit === 'month' && startsPhrase) return createDayPart(noun, true);
 
   if (!hasDayForm(first, day)) return null;
   const isUnlikely = modifiesNoun(day) || (!isDigits(first) && !isIntroduced);
-  if (isUnlikely) return adjacentPart?.weekday ? createPart(day.last, false) : null;
+  if (isUnlikely) return adjacentPart?.weekday ? createDayPart(day.last, false) : null;
   // "The first" and "my 30th" are rarely dates, but "on the first" and "the 14th" are.
   const isCertain = isDigits(first) ? isIntroduced : day.isOrdinal && isDatePreposition(getIntroducer(first));
-  return createPart(day.last, isCertain);
+  return createDayPart(day.last, isCertain);
 }

@@ -10,7 +10,7 @@ import { parseShift, skipShift } from './shift.js';
 const MAX_DAY_OF_MONTH = 31;
 const ABBREVIATION_GAP = /^(?:\. ?|\/)$/;
 
-export function parseDayNumber(first) {
+export function parseDayNumeral(first) {
   const number = parseNumber(first);
   return number?.value >= 1 && number.value <= MAX_DAY_OF_MONTH ? number : null;
 }
@@ -31,7 +31,7 @@ export function parseMonth(first, { today }) {
 
 /** Parses "5 March", "the fifth of next month" or "חמישה במרץ". */
 export function parseDayThenMonth(first, context) {
-  const day = parseDayNumber(first);
+  const day = parseDayNumeral(first);
   if (!day || first.previous.tags.numberLabel) return null;
   const { next } = day.last;
   const name = skipTag(skipTag(day.isOrdinal && next.tags.durationUnit === 'day' ? next.next : next, 'of'), 'the');
@@ -47,10 +47,10 @@ export function parseMonthThenDay(first, context) {
   const { month, ambiguous } = first.tags;
   if (!month) return null;
   const dayStart = ABBREVIATION_GAP.test(first.following.gap) ? first.following : skipTag(first.next, 'the');
-  const day = parseDayNumber(dayStart);
+  const day = parseDayNumeral(dayStart);
   if (!day || isQuantity(dayStart, day.last) || day.last.next.tags.meridiem) return null;
 
-  const endDay = parseDayNumber(findRangeEnd(first, day.last));
+  const endDay = parseDayNumeral(findRangeEnd(first, day.last));
   const isRange = endDay?.value > day.value && !endDay.last.next.tags.meridiem && !endDay.last.next.tags.month;
   const { last } = isRange ? endDay : day;
   const year = parseYearAfter(last);
@@ -65,7 +65,7 @@ export function parseMonthThenDay(first, context) {
 /** Returns a parser for ranges such as "23-30 Jan", whose month only `parseEnd` finds, on the second day. */
 export function createDayRangeParser(parseEnd) {
   return function parseDayRange(first, context) {
-    const startDay = isDigits(first) && parseDayNumber(first);
+    const startDay = isDigits(first) && parseDayNumeral(first);
     const end = startDay && parseEnd(findRangeEnd(first, startDay.last), context);
     if (!end) return null;
     const [endDate] = end.day.dates;
