@@ -4,7 +4,8 @@ import { createServer } from 'node:net';
 import { test } from 'node:test';
 import { listChats, listSpaceItems } from '../support/actions.js';
 import { assertError, createClient, generateEmail, getBody, signIn } from '../support/client.js';
-import { LISTENING_URL, spawnScript, useDeployment } from '../support/deployment.js';
+import { LISTENING_URL, useDeployment } from '../support/deployment.js';
+import { spawnScript } from '../support/processes.js';
 
 async function startDevScript(deployment, scriptPath) {
   const child = await deployment.startProcess(scriptPath, LISTENING_URL, { HOST: '127.0.0.1', TOKEN_SECRET: '' });
