@@ -6,6 +6,7 @@ import * as he from '../languages/he/task-nouns.js';
 const EMPTY_OBJECT = /^(?:nothing|nobody|nowhere|כלום)$/;
 /** "my good vibes" */
 const MAX_QUALITY_LENGTH = 3;
+const SHORT_WORD_WITH_AMBIGUOUS_PREFIX = /^[משכ]..$/;
 const MIN_INFLECTED_NOUN_LENGTH = 4;
 
 /** Returns the regular plural and construct forms of `noun`: חולצה gives חולצות and חולצת. */
@@ -64,6 +65,8 @@ const IMPLIED_LEMMAS = new Set([...Object.keys(en.ACTION_NOUNS), ...Object.keys(
 
 function lookUpNoun({ term, language, forms }) {
   if (language !== 'he') return NOUNS_BY_KEY.get(term) ?? UNLISTED_NOUN;
+  // A short word is rarely a prefix and a two-letter noun: מתה is not מ + תה.
+  if (SHORT_WORD_WITH_AMBIGUOUS_PREFIX.test(forms[0])) return NOUNS_BY_KEY.get(forms[0]) ?? UNLISTED_NOUN;
   const addForm = (noun, form) => (NOUNS_BY_KEY.has(form) ? mergeNouns(noun, NOUNS_BY_KEY.get(form)) : noun);
   return forms.reduce(addForm, UNLISTED_NOUN);
 }

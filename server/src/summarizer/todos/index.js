@@ -8,9 +8,9 @@ import { getFinalDueDate } from './due-date.js';
 import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
 import { linkTurn } from './link-turn.js';
 import { OccasionIndex } from './occasion-index.js';
-import { buildTitle } from './title.js';
-import { isPlausible } from './todo.js';
+import { buildTitle } from './titles/index.js';
 import { TodoStore } from './todo-store.js';
+import { isPlausible } from './todo.js';
 import { WEIGHTS } from './weights.js';
 
 /** The least log-odds at which a clearly worded to-do is kept. */

@@ -1,6 +1,6 @@
 import { collectLinkTerms } from '../acts/action.js';
 import { DAY_MS } from '../text/time.js';
-import { findAntecedent } from './antecedent.js';
+import { findAntecedent } from './antecedents/index.js';
 import { listPrecedingSentences } from './context.js';
 import { getActLinkFeatures } from './features/act-link-features.js';
 import { isOverdue, isStale } from './features/link-features.js';

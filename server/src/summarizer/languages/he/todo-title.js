@@ -91,25 +91,26 @@ function replacePronoun(preposition, name) {
   return name ? addPreposition(preposition, name, {}) : '';
 }
 
-const followsPause = (tokens, index) => index > 0 && tokens[index].startOffset > tokens[index - 1].endOffset + 1;
+/** "ואורז" is rice, and a second imperative often has a comma or a date in place of its ו. */
+function isCoordinatedVerbAt(tokens, index) {
+  const { normalized, verbs, startOffset } = tokens[index];
+  if (verbs.length === 0 || LISTED_NOUNS.has(normalized.replace(/^ו/, ''))) return false;
+  if (normalized.startsWith('ו')) return true;
+  const followsPause = index > 0 && startOffset > tokens[index - 1].endOffset + 1;
+  return followsPause && verbs[0].tense === 'imperative' && !verbs[0].isSubordinate;
+}
 
 /** Returns the text of `tokens[index]` in the object. A title has no writer, so "לי" and "אליך" take names. */
 export function rewriteWord(tokens, index, { isCommitment, isForEveryone, writerName, listenerName, verbTenses }) {
-  const { text, normalized, verbs, forms } = tokens[index];
+  const { text, normalized, verbs } = tokens[index];
   if (WRITER_PRONOUNS.has(normalized))
     return replacePronoun(WRITER_PRONOUNS.get(normalized), isCommitment && normalized === 'לי' ? null : writerName);
   if (LISTENER_PRONOUNS.has(normalized) && listenerName)
     return replacePronoun(LISTENER_PRONOUNS.get(normalized), listenerName);
   if (isForEveryone && (normalized === 'שלו' || normalized === 'שלה')) return 'שלכם';
+  if (normalized === 'שלי' && writerName && tokens[index - 1]?.term === null) return `של ${writerName}`;
   if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && tokens[index + 1]?.normalized === 'את')) return '';
-  // "ואורז" is rice, and a second imperative often has no ו.
-  const isCoordinated = normalized.startsWith('ו')
-    ? !LISTED_NOUNS.has(forms[1])
-    : followsPause(tokens, index) &&
-      verbs[0]?.tense === 'imperative' &&
-      !verbs[0].isSubordinate &&
-      !LISTED_NOUNS.has(normalized);
-  const verb = isCoordinated && verbs.find(({ tense }) => verbTenses.includes(tense));
+  const verb = isCoordinatedVerbAt(tokens, index) && verbs.find(({ tense }) => verbTenses.includes(tense));
   return verb ? `ו${verb.lemma}` : text;
 }
 

@@ -1,6 +1,6 @@
 import { hasNounClass } from '../../acts/task-nouns.js';
 import { isSameLine } from '../../text/spans.js';
-import { isPerson } from '../antecedent-constraints.js';
+import { isPerson } from '../antecedents/constraints.js';
 
 const NEARBY_MESSAGE_COUNT = 60;
 const LONG_MESSAGE_LENGTH = 10;

@@ -1,9 +1,9 @@
-import { COMPOUNDS, DANGLING_WORDS, DATE_PREPOSITIONS, DETERMINERS, TITLE_NOISE } from '../acts/cues.js';
-import { isConjunctionAt } from '../acts/enumeration.js';
-import { getTaskNounKind } from '../acts/task-nouns.js';
-import { findPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { isPrepositionAt } from './antecedent-gap.js';
-import { ADVERBIALS, PARTICLES, REMARK_OPENINGS } from './title-cues.js';
+import { COMPOUNDS, DANGLING_WORDS, DATE_PREPOSITIONS, DETERMINERS, TITLE_NOISE } from '../../acts/cues.js';
+import { isConjunctionAt } from '../../acts/enumeration.js';
+import { getTaskNounKind } from '../../acts/task-nouns.js';
+import { findPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
+import { isPrepositionAt } from '../antecedents/verb-phrases.js';
+import { ADVERBIALS, PARTICLES, QUANTITIES, REMARK_OPENINGS } from '../title-cues.js';
 
 const LINE_BREAK_AND_BULLET = /\s*\n[\s\S]*/;
 const FORMATTING_MARKS = /[*_~?!]/g;
@@ -19,20 +19,21 @@ function matchNoiseAt(tokens, index) {
   if (!match || matchPhraseBefore(tokens, match.end, COMPOUNDS)) return null;
   const isPreposition = tokens[match.end - 1].normalized === 'before' && matchPhraseAt(tokens, match.end, DETERMINERS);
   const isCounted = tokens[index].normalized === 'people' && tokens[index - 1]?.kind === 'number';
-  return isPreposition || isCounted ? null : match;
+  const joinsNouns = index > 0 && tokens[index].normalized === 'וגם' && tokens[match.end]?.verbs.length === 0;
+  return isPreposition || isCounted || joinsNouns ? null : match;
 }
+
+const isQuantifiedAt = (tokens, index) =>
+  [DETERMINERS, QUANTITIES].some((table) => matchPhraseAt(tokens, index, table));
 
 /** Tells whether `tokens[index]` is a particle of the verb `lemma`: "hand it in by Friday", "put it on Friday". */
 function isParticleAt(tokens, index, lemma) {
   const { normalized } = tokens[index];
   if (!matchPhraseAt(tokens, index, PARTICLES)) return false;
   if (isPrepositionAt(tokens, index + 1)) return true;
-  if (normalized === 'in')
-    return (
-      tokens[index + 1].date.hasDay &&
-      tokens[index + 1].kind === 'word' &&
-      !matchPhraseAt(tokens, index + 1, DETERMINERS)
-    );
+  // "In" is the preposition of "in May" and "in a week", but not of "in Monday".
+  const { date, kind } = tokens[index + 1];
+  if (normalized === 'in') return date.hasDay && kind === 'word' && !isQuantifiedAt(tokens, index + 1);
   const namesPosition = (_, other) =>
     other !== index && (isPrepositionAt(tokens, other) || matchPhraseAt(tokens, other, PARTICLES));
   return normalized === 'on' && lemma === 'put' && !tokens.some(namesPosition);
@@ -95,11 +96,12 @@ export function shortenTokens(tokens, maxLength) {
   return kept;
 }
 
+const isResult = ({ language, isStopWord, verbs }) => language === 'en' && (isStopWord || verbs[0]?.tense === 'past');
+
 function getSeparator(token, next, isNextLast) {
   if (!next) return '';
   // A list writes "posters, up by Friday" for "posters up".
-  const precedesResult = isNextLast && next.language === 'en' && (next.isStopWord || next.verbs[0]?.tense === 'past');
-  if (token.separator === ' ' || (precedesResult && token.separator === ', ')) return ' ';
+  if (token.separator === ' ' || (token.separator === ', ' && isNextLast && isResult(next))) return ' ';
   const isAdjacent = next.startOffset === token.endOffset + token.separator.length;
   return isAdjacent ? token.separator.replace(LINE_BREAK_AND_BULLET, ', ').replace(FORMATTING_MARKS, '') : ' ';
 }

@@ -1,16 +1,16 @@
-import { isConjunctionAt } from '../acts/enumeration.js';
-import * as en from '../languages/en/todo-title.js';
-import * as he from '../languages/he/todo-title.js';
-import { requiresPerson } from './antecedent-constraints.js';
-import { listPrecedingTurns } from './context.js';
-import { expandNounPhrase } from './noun-phrases.js';
-import { joinTokens } from './title-words.js';
+import { isConjunctionAt } from '../../acts/enumeration.js';
+import * as en from '../../languages/en/todo-title.js';
+import * as he from '../../languages/he/todo-title.js';
+import { requiresPerson } from '../antecedents/constraints.js';
+import { expandNounPhrase } from '../antecedents/expansion.js';
+import { listPrecedingTurns } from '../context.js';
+import { joinTokens } from './words.js';
 
 const LOWER_CASE_LETTER = /[a-z]/;
 
 export const TITLE_RULES = { en, he };
 
-/** Returns the tenses in which a further verb continues `verbToken`. An unlisted Hebrew verb is guessed from a future. */
+/** Returns the tenses of a verb that is coordinated with `verbToken`. An unlisted Hebrew verb is in the future. */
 function listTenses(verbToken) {
   if (!verbToken) return [];
   return verbToken.verbs.length > 0 ? verbToken.verbs.map(({ tense }) => tense) : ['future'];
@@ -22,10 +22,26 @@ function findListener(context, todo, { utterance, turn: { message } }) {
   return utterance.addressee?.sender ?? [todo, ...listPrecedingTurns(context, message)].find(isByOther)?.message.sender;
 }
 
-/**
- * Returns `tokens`, the object of `act`, as the text that follows `verb`, with the NounPhrase `filler` in its `gap`.
- */
-export function formatObject(context, todo, { act, tokens, gap, filler }, verb) {
+/** Returns the words that fill the gap of a Draft, with the article and the preposition that `verb` needs. */
+function formatFiller(context, { act, tokens, gap, filler }, verb) {
+  const { language, sentence } = act.action.clause;
+  const isPronoun = gap.end > gap.start;
+  const mayBeSeveral = isPronoun ? gap.pronounClass === 'plural' : filler.isPlural && filler.sentence === sentence;
+  const isBare = filler.kind === null && !filler.hasDeterminer && filler.referent === 'thing';
+  return TITLE_RULES[language].formatAntecedent(expandNounPhrase(context, filler, mayBeSeveral), {
+    pronoun: isPronoun ? tokens[gap.start].normalized : null,
+    previousWord: tokens[gap.start - 1]?.normalized,
+    verb: gap.verb.lemma ?? verb,
+    isName: filler.referent === 'name' || (isBare && (requiresPerson(gap) || gap.objectClass === 'counterpart')),
+    isBare,
+    isListed: filler.kind !== null,
+    isSentenceStart: filler.start === 0,
+  });
+}
+
+/** Returns the text that follows `verb` in the title of `draft`. */
+export function formatObject(context, todo, draft, verb) {
+  const { act, tokens, gap, filler } = draft;
   const { members } = context.chat;
   const { clause, verbToken, category } = act.action;
   const rules = TITLE_RULES[clause.language];
@@ -53,24 +69,5 @@ export function formatObject(context, todo, { act, tokens, gap, filler }, verb) 
     return isShouted ? text.toLowerCase() : text;
   };
   if (!filler) return formatWords(0);
-
-  const nouns = expandNounPhrase(
-    context,
-    filler,
-    gap.pronounClass === 'plural' || (gap.end === gap.start && filler.sentence === clause.sentence && filler.isPlural),
-  );
-  const noun = rules.formatAntecedent(nouns, {
-    pronoun: gap.end > gap.start ? tokens[gap.start].normalized : null,
-    previousWord: tokens[gap.start - 1]?.normalized,
-    verb: gap.verb.lemma ?? verb,
-    isName:
-      filler.referent === 'name' ||
-      (filler.referent === 'thing' &&
-        !filler.hasDeterminer &&
-        (requiresPerson(gap) || gap.objectClass === 'counterpart')),
-    isBare: filler.kind === null && !filler.hasDeterminer && filler.referent === 'thing',
-    isListed: filler.kind !== null,
-    isSentenceStart: filler.start === 0,
-  });
-  return [formatWords(0, gap.start), noun, formatWords(gap.end)].join(' ');
+  return [formatWords(0, gap.start), formatFiller(context, draft, verb), formatWords(gap.end)].join(' ');
 }

@@ -1,13 +1,14 @@
-import { findAmountIndex, isAmountAt } from '../acts/amounts.js';
-import { CURRENCIES, MARKERS } from '../acts/cues.js';
-import { hasNounClass } from '../acts/task-nouns.js';
-import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { isSameLine } from '../text/spans.js';
-import { findSubjectPhrase } from './antecedent.js';
-import { listNounPhrases } from './noun-phrases.js';
-import { PURPOSE_PREPOSITIONS } from './title-cues.js';
-import { findNamedOccasion, isInOtherTask } from './title-subject.js';
-import { joinTokens } from './title-words.js';
+import { findAmountIndex, isAmountAt } from '../../acts/amounts.js';
+import { CURRENCIES, MARKERS } from '../../acts/cues.js';
+import { hasNounClass } from '../../acts/task-nouns.js';
+import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
+import { isSameLine } from '../../text/spans.js';
+import { findSubjectPhrase } from '../antecedents/index.js';
+import { listNounPhrases } from '../antecedents/noun-phrases.js';
+import { PURPOSE_PREPOSITIONS } from '../title-cues.js';
+import { findNamedOccasion } from './occasion.js';
+import { isInOtherTask } from './subject.js';
+import { joinTokens } from './words.js';
 
 const MIN_PURPOSE_SCORE = -0.5;
 const COPULAS = ['is', 'are'];

@@ -1,12 +1,12 @@
 import { collapseWhiteSpace, MAX_ITEM_TITLE_LENGTH } from '@tachles/common';
-import { chooseNamingAct, hasSpecificVerb } from './title-act.js';
-import { listBackground } from './title-background.js';
-import { chooseDraft } from './title-draft.js';
-import { formatListLine, hasNamedList, listHeadingSentences } from './title-heading.js';
-import { formatObject, TITLE_RULES } from './title-object.js';
-import { findPaymentSubject, formatMissingAmount } from './title-payment.js';
-import { findTaskSubject, formatSubject } from './title-subject.js';
-import { isLikely } from './todo.js';
+import { isLikely } from '../todo.js';
+import { listBackground } from './background.js';
+import { chooseDraft } from './draft.js';
+import { formatListLine, hasNamedList, listHeadingSentences } from './heading.js';
+import { chooseNamingAct, hasSpecificVerb } from './naming-act.js';
+import { formatObject, TITLE_RULES } from './object.js';
+import { findPaymentSubject, formatMissingAmount } from './payment.js';
+import { findTaskSubject, formatSubject } from './subject.js';
 
 const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 

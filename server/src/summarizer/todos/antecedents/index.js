@@ -1,15 +1,15 @@
-import { MODALS, QUANTIFIERS } from '../acts/cues.js';
-import { getImpliedLemma } from '../acts/task-nouns.js';
-import { findBest } from '../text/collections.js';
-import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { canFillGap, isLikelyNoun } from './antecedent-constraints.js';
-import { findGap } from './antecedent-gap.js';
-import { listPrecedingSentences } from './context.js';
-import { getAntecedentFeatures } from './features/antecedent-features.js';
+import { MODALS, QUANTIFIERS } from '../../acts/cues.js';
+import { getImpliedLemma } from '../../acts/task-nouns.js';
+import { findBest } from '../../text/collections.js';
+import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
+import { listPrecedingSentences } from '../context.js';
+import { getAntecedentFeatures } from '../features/antecedent-features.js';
+import { FAMILY_NAMES } from '../title-cues.js';
+import { removeNoise } from '../titles/words.js';
+import { isLikely } from '../todo.js';
+import { canFillGap, isLikelyNoun } from './constraints.js';
+import { findGap } from './gap.js';
 import { listNounPhrases } from './noun-phrases.js';
-import { FAMILY_NAMES } from './title-cues.js';
-import { removeNoise } from './title-words.js';
-import { isLikely } from './todo.js';
 
 const MAX_SOURCE_COUNT = 6;
 /** A phrase beyond the nearest sentences hardly ever scores higher than this, so a stricter search skips them. */
@@ -34,7 +34,10 @@ function listOptions(context, { todo, act: { action } }, isCandidate, maxDistanc
   const options = [];
   const addOptions = (source, position, distance, endOffset = Infinity) =>
     listNounPhrases(context, source).forEach((phrase, rank) => {
-      if (phrase.head.endOffset <= endOffset && isCandidate(phrase)) options.push({ phrase, position, distance, rank });
+      // A report names its task first, and then goes on to other things.
+      const isAfterthought = position === 'laterSource' && rank > 0 && phrase.kind === null;
+      if (phrase.head.endOffset <= endOffset && !isAfterthought && isCandidate(phrase))
+        options.push({ phrase, position, distance, rank });
     });
   addOptions(sentence, 'sameSentence', 0, (verbToken ?? tokens[0] ?? clause).startOffset);
   listPrecedingSentences(context, sentence)

@@ -1,14 +1,15 @@
-import { OWNERSHIP_PREFIXES, PRONOUNS, SENDER_PRONOUNS } from '../acts/cues.js';
-import { isConjunctionAt } from '../acts/enumeration.js';
-import { getTaskNounKind, hasNounClass } from '../acts/task-nouns.js';
-import { findPhrase, matchPhraseAt } from '../text/phrases.js';
-import { isPrepositionAt } from './antecedent-gap.js';
-import { PARTICLES } from './title-cues.js';
-import { TITLE_RULES } from './title-object.js';
-import { removeNoise } from './title-words.js';
-import { isPlausible } from './todo.js';
+import { OWNERSHIP_PREFIXES, PRONOUNS, SENDER_PRONOUNS } from '../../acts/cues.js';
+import { isConjunctionAt } from '../../acts/enumeration.js';
+import { getTaskNounKind, hasNounClass } from '../../acts/task-nouns.js';
+import { findPhrase, hasPhrase, matchPhraseAt } from '../../text/phrases.js';
+import { isPrepositionAt } from '../antecedents/verb-phrases.js';
+import { PARTICLES } from '../title-cues.js';
+import { isPlausible } from '../todo.js';
+import { TITLE_RULES } from './object.js';
+import { removeNoise } from './words.js';
 
 const MAX_BARE_NOUN_LENGTH = 3;
+const MAX_SAMPLED_ENTRY_COUNT = 12;
 const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
 const BROUGHT_KINDS = ['food', 'supply'];
 
@@ -16,11 +17,9 @@ const BROUGHT_KINDS = ['food', 'supply'];
 function findHeadNoun(tokens) {
   let head;
   for (const [index, token] of tokens.entries()) {
-    if (
-      (index > 0 && isPrepositionAt(tokens, index) && (head || token.normalized !== 'of')) ||
-      (head && isConjunctionAt(tokens, index))
-    )
-      break;
+    // In "a dozen of those rolls", the head follows the preposition.
+    const startsAdverbial = index > 0 && isPrepositionAt(tokens, index) && (head || token.normalized !== 'of');
+    if (startsAdverbial || (head && isConjunctionAt(tokens, index))) break;
     if (getTaskNounKind(token)) head = token;
     if (head && (head.language === 'he' || token.separator !== ' ')) break;
   }
@@ -38,7 +37,10 @@ function classifyThing(tokens) {
 /** Tells whether the other lines of the list of `act` are mostly things to bring, so that an unlisted one is too. */
 function isInPackingList({ form, turn }) {
   if (form !== 'listEntry') return false;
-  const kinds = turn.listEntries.map(({ action }) => classifyThing(action.tokens)).filter(Boolean);
+  const kinds = turn.listEntries
+    .slice(0, MAX_SAMPLED_ENTRY_COUNT)
+    .map(({ action }) => classifyThing(action.tokens))
+    .filter(Boolean);
   return kinds.length > 0 && kinds.filter((kind) => BROUGHT_KINDS.includes(kind)).length > kinds.length / 2;
 }
 
@@ -52,17 +54,27 @@ function statesResult(tokens) {
   return tokens.some(isResult);
 }
 
+/** "Receipts back to me", "קבלות אליי" */
+function isThingForWriter(tokens) {
+  const recipient = tokens.at(-1);
+  if (!matchPhraseAt([recipient], 0, SENDER_PRONOUNS)) return false;
+  if (recipient.language === 'he') return tokens.length <= MAX_BARE_NOUN_LENGTH && recipient.normalized !== 'לי';
+  const isNounOrParticle = (token) => token.term || matchPhraseAt([token], 0, PARTICLES);
+  return tokens.at(-2)?.normalized === 'to' && tokens.slice(1, -2).every(isNounOrParticle);
+}
+
 /** Returns the verb for a statement that is only a thing and where or when it is due, or an empty string. */
 function chooseStatementVerb({ VERBS_BY_CATEGORY, VERBS_FOR_DUE_NOUNS }, { nounKind }, tokens) {
   if (tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every((token) => token.term))
     return VERBS_FOR_DUE_NOUNS[nounKind] ?? '';
-  // "Receipts to me"
-  const isDelivery =
-    matchPhraseAt(tokens, tokens.length - 1, SENDER_PRONOUNS) &&
-    (tokens.at(-2)?.normalized === 'to' ||
-      (tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.at(-1).normalized !== 'לי' && tokens[0].language === 'he')) &&
-    tokens.slice(1, -2).every((token, index) => token.term || matchPhraseAt(tokens, index + 1, PARTICLES));
-  return nounKind && isDelivery ? VERBS_BY_CATEGORY.deliver : '';
+  return nounKind && isThingForWriter(tokens) ? VERBS_BY_CATEGORY.deliver : '';
+}
+
+/** Tells whether `action` is a verb with at most a pronoun. An English particle would change its meaning. */
+function isBareVerb({ tokens, isAnaphoric }) {
+  if (!isAnaphoric) return false;
+  const words = removeNoise(tokens);
+  return words.length === 0 || (words.length === 1 && (words[0].language === 'he' || hasPhrase(words, PRONOUNS)));
 }
 
 /** Returns the verb of a reply such as "I'll write it", which says what to do with a thing that is only named. */
@@ -71,11 +83,7 @@ function findLentVerb(todo, language) {
     action.lemma &&
     LENDABLE_VERB_CATEGORIES.includes(action.category) &&
     action.clause.language === language &&
-    action.isAnaphoric &&
-    removeNoise(action.tokens).every(
-      (_, index, tokens) =>
-        tokens.length === 1 && (tokens[0].language === 'he' || matchPhraseAt(tokens, index, PRONOUNS)),
-    );
+    isBareVerb(action);
   return todo.acts.filter(isPlausible).find(lendsVerb)?.action.lemma;
 }
 

@@ -1,23 +1,20 @@
-import { hasPrepositionPrefix } from '../acts/anaphora.js';
-import { AUXILIARIES, CURRENCIES, DETERMINERS, MODALS, RELATIVES, SUBJECTS } from '../acts/cues.js';
-import { isConjunctionAt } from '../acts/enumeration.js';
-import { isFirstName, matchPersonAt } from '../acts/people.js';
-import { getTaskNounKind, hasNounClass, isUnprefixedTaskNoun } from '../acts/task-nouns.js';
-import { matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { findVerbReadings } from '../text/verbs.js';
+import { hasPrepositionPrefix } from '../../acts/anaphora.js';
+import { AUXILIARIES, CURRENCIES, DETERMINERS, MODALS, RELATIVES, SUBJECTS } from '../../acts/cues.js';
+import { isFirstName, matchPersonAt } from '../../acts/people.js';
+import { getTaskNounKind, hasNounClass, isUnprefixedTaskNoun } from '../../acts/task-nouns.js';
+import { matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
+import { findVerbReadings } from '../../text/verbs.js';
 import {
-  COMPLEMENT_PREPOSITIONS,
   DESCRIPTION_OPENINGS,
   FAMILY_NAMES,
   HONORIFICS,
   PLACE_PREPOSITIONS,
   PREDICATES,
   PREPOSITIONS,
-} from './title-cues.js';
+} from '../title-cues.js';
 
 const MAX_LENGTHS = { en: 4, he: 3 };
 const MAX_SCANNED_TOKEN_COUNT = 30;
-const MAX_CONJUNCTION_DISTANCE = 3;
 const CAPITALIZED = /^[A-Z][a-z]/;
 const ENGLISH_PLURAL_ENDING = /[^su'’]s$|^(?:children|people)$/i;
 const POSSESSIVE_ENDING = /['’]s$/;
@@ -169,40 +166,4 @@ function readNounPhrases(sentence, members) {
 export function listNounPhrases({ chat, turns }, sentence) {
   const utterance = turns[sentence.message.index].utterances[sentence.index];
   return (utterance.nounPhrases ??= readNounPhrases(sentence, chat.members));
-}
-
-const getEnd = ({ start, tokens }) => start + tokens.length;
-
-/** Tells whether `next` says what `phrase` is of or for: "consent for the trip", "כרטיסים להצגה". */
-function isComplement(phrase, next) {
-  const { sentence, kind, head, tokens } = phrase;
-  if (!next || next.tokens.at(-1).separator === '-' || tokens.at(-1).separator !== ' ') return false;
-  if (kind !== 'document' && kind !== 'service' && !hasNounClass(head, 'relational')) return false;
-  if (next.start === getEnd(phrase)) return next.head.normalized.startsWith('ל') && next.kind !== null;
-  return matchPhraseAt(sentence.tokens, getEnd(phrase), COMPLEMENT_PREPOSITIONS)?.end === next.start;
-}
-
-function areCoordinated(first, second) {
-  if (!first?.kind || !second?.kind || second.start - getEnd(first) > MAX_CONJUNCTION_DISTANCE) return false;
-  const link = first.sentence.tokens.slice(getEnd(first) - 1, second.start + 1);
-  const isUnbroken = link
-    .slice(0, -1)
-    .every(({ separator }, index) => separator === ' ' && (index === 0 || link[index].verbs.length === 0));
-  return isUnbroken && link.some((_, index) => index > 0 && isConjunctionAt(link, index));
-}
-
-/**
- * Returns the tokens of `phrase` with the words that complete it: "Mr Lee", "consent for the trip". For a plural
- * pronoun, they include a coordinated phrase: "a hat and a scarf".
- */
-export function expandNounPhrase(context, phrase, isPlural = false) {
-  const { tokens } = phrase.sentence;
-  const phrases = listNounPhrases(context, phrase.sentence);
-  let first = phrases.indexOf(phrase);
-  let last = first;
-  if (isComplement(phrase, phrases[last + 1])) last++;
-  if (isPlural && areCoordinated(phrases[last], phrases[last + 1])) last++;
-  else if (isPlural && areCoordinated(phrases[first - 1], phrase)) first--;
-  const { start } = matchPhraseBefore(tokens, phrases[first].start, HONORIFICS) ?? phrases[first];
-  return tokens.slice(start, getEnd(phrases[last]));
 }

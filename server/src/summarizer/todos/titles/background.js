@@ -1,6 +1,6 @@
-import { listPrecedingSentences } from './context.js';
-import { listHeadingSentences } from './title-heading.js';
-import { needsSubject } from './title-subject.js';
+import { listPrecedingSentences } from '../context.js';
+import { listHeadingSentences } from './heading.js';
+import { needsSubject } from './vagueness.js';
 
 const MIN_LEAD_UP_TERM_COUNT = 3;
 /** A longer message explains itself. */

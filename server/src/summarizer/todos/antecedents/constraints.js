@@ -1,6 +1,6 @@
-import { RELATIVES } from '../acts/cues.js';
-import { matchPhraseAt } from '../text/phrases.js';
-import { FAMILY_NAMES } from './title-cues.js';
+import { RELATIVES } from '../../acts/cues.js';
+import { matchPhraseAt } from '../../text/phrases.js';
+import { FAMILY_NAMES } from '../title-cues.js';
 
 const CAPITALIZED = /^[A-Z][a-z]/;
 /** The kinds of task noun that the verbs of each of OBJECT_CLASSES take. They also take unlisted nouns. */
@@ -43,7 +43,9 @@ export function isLikelyNoun({ termIndex }, phrase, message) {
   if (['it', 'he', 'she'].includes(sentence.tokens[phrase.start - 1]?.normalized)) return false;
   if (kind !== null) return true;
   if (tokens[0].verbs.length > 0) return false;
-  return sentence.message === message && (tokens.length > 1 || termIndex.countMessages(head.term) > 1);
+  // A lone word inside a sentence is more often an adjective or a verb.
+  const isTopic = phrase.start === 0 && termIndex.countMessages(head.term) > 1;
+  return sentence.message === message && (tokens.length > 1 || isTopic);
 }
 
 function agreesWithPronoun({ pronounClass, verb }, { head, isPlural }) {

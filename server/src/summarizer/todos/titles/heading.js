@@ -1,9 +1,9 @@
-import { FILLERS, LIST_INSTRUCTIONS, PRONOUNS, ROTA_HEADINGS, SIGN_UP_HEADINGS, SUBJECTS } from '../acts/cues.js';
-import { findBest } from '../text/collections.js';
-import { hasPhrase, removePhrases, skipPhrases } from '../text/phrases.js';
-import { listPrecedingSentences } from './context.js';
-import { LIST_OPENINGS } from './title-cues.js';
-import { joinTokens, removeNoise, shortenTokens } from './title-words.js';
+import { FILLERS, LIST_INSTRUCTIONS, PRONOUNS, ROTA_HEADINGS, SIGN_UP_HEADINGS, SUBJECTS } from '../../acts/cues.js';
+import { findBest } from '../../text/collections.js';
+import { hasPhrase, removePhrases, skipPhrases } from '../../text/phrases.js';
+import { listPrecedingSentences } from '../context.js';
+import { LIST_OPENINGS } from '../title-cues.js';
+import { joinTokens, removeNoise, shortenTokens } from './words.js';
 
 const MAX_HEADING_LENGTH = 50;
 const HEBREW_CONJUNCTION = /^ו/;

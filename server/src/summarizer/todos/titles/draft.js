@@ -1,22 +1,28 @@
-import { DETERMINERS, RELATIVES } from '../acts/cues.js';
-import { isConjunctionAt } from '../acts/enumeration.js';
-import { getTaskNounKind } from '../acts/task-nouns.js';
-import { matchPhraseAt } from '../text/phrases.js';
-import { requiresPassenger, requiresPerson } from './antecedent-constraints.js';
-import { findGap, isPrepositionAt } from './antecedent-gap.js';
-import { findDiscussedRelative, findGapFiller } from './antecedent.js';
-import { chooseVerbAct, hasSpecificVerb } from './title-act.js';
-import { quoteClause, rewordAct } from './title-rewording.js';
-import { chooseVerb } from './title-verb.js';
-import { removeNoise, shortenTokens } from './title-words.js';
-import { isLikely, isPayment } from './todo.js';
+import { DETERMINERS, RELATIVES } from '../../acts/cues.js';
+import { isConjunctionAt } from '../../acts/enumeration.js';
+import { getTaskNounKind } from '../../acts/task-nouns.js';
+import { matchPhraseAt } from '../../text/phrases.js';
+import { requiresPassenger, requiresPerson } from '../antecedents/constraints.js';
+import { findGap } from '../antecedents/gap.js';
+import { findDiscussedRelative, findGapFiller } from '../antecedents/index.js';
+import { isPrepositionAt } from '../antecedents/verb-phrases.js';
+import { isLikely, isPayment } from '../todo.js';
+import { chooseVerbAct, hasSpecificVerb } from './naming-act.js';
+import { quoteClause, rewordAct } from './rewording.js';
+import { chooseVerb } from './verb.js';
+import { removeNoise, shortenTokens } from './words.js';
 
 const MAX_OBJECT_LENGTH = 66;
-/** "Fix it" is useless as a title, so a noun that the verb can take needs less than even odds. */
-const MIN_PRONOUN_SCORE = -1.6;
-/** Few nouns are people, so one that is has little competition. */
-const MIN_PERSON_SCORE = -2.6;
-const MIN_OMITTED_OBJECT_SCORE = -0.7;
+/** The least log-odds at which a noun fills a gap. */
+const MIN_FILLER_SCORES = {
+  request: -0.3,
+  // A reply more often leaves out what has just been said.
+  reply: -0.7,
+  // "Fix it" is useless as a title.
+  terse: -1.6,
+  // Few nouns are people, so one that is has little competition.
+  person: -2.6,
+};
 const MAX_TERSE_TERM_COUNT = 3;
 /** "Send it to me" beside an amount is a payment. */
 const TRANSFER_CATEGORIES = ['send', 'bring'];
@@ -69,12 +75,16 @@ const isNamedByDay = ({ form, action }) =>
   action.terms.length === 1 &&
   action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
 
+function getMinFillerScore({ type, action }, gap) {
+  const isPronoun = gap.end > gap.start;
+  if (action.terms.length > (isPronoun ? MAX_TERSE_TERM_COUNT : 0))
+    return type === 'commitment' ? MIN_FILLER_SCORES.reply : MIN_FILLER_SCORES.request;
+  return requiresPerson(gap) ? MIN_FILLER_SCORES.person : MIN_FILLER_SCORES.terse;
+}
+
 function findFiller(context, todo, act, gap) {
-  const isNeeded = act.action.terms.length <= (gap.end > gap.start ? MAX_TERSE_TERM_COUNT : 0);
-  const minPronounScore = requiresPerson(gap) ? MIN_PERSON_SCORE : MIN_PRONOUN_SCORE;
-  const minScore = isNeeded ? minPronounScore : MIN_OMITTED_OBJECT_SCORE;
   const relative = requiresPassenger(gap) ? findDiscussedRelative(context, act.turn.message, gap) : null;
-  return findGapFiller(context, { todo, act, gap }, relative ? 0 : minScore) ?? relative;
+  return findGapFiller(context, { todo, act, gap }, relative ? 0 : getMinFillerScore(act, gap)) ?? relative;
 }
 
 /** @returns {Draft} */

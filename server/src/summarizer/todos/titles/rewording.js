@@ -1,11 +1,11 @@
 // Readings of an act that make a better title than the one by which it was detected.
-import { createAction, STATEMENT } from '../acts/action.js';
-import { COMPLEMENTIZERS, DETERMINERS, FILLERS } from '../acts/cues.js';
-import { getTaskNounKind } from '../acts/task-nouns.js';
-import { guessHebrewVerb } from '../languages/he/conjugation.js';
-import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
-import { isPrepositionAt } from './antecedent-gap.js';
-import { CLAUSE_SIGNS, PREDICATES } from './title-cues.js';
+import { createAction, STATEMENT } from '../../acts/action.js';
+import { COMPLEMENTIZERS, DETERMINERS, FILLERS } from '../../acts/cues.js';
+import { getTaskNounKind } from '../../acts/task-nouns.js';
+import { guessHebrewVerb } from '../../languages/he/conjugation.js';
+import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../../text/phrases.js';
+import { isPrepositionAt } from '../antecedents/verb-phrases.js';
+import { CLAUSE_SIGNS, PREDICATES } from '../title-cues.js';
 
 const CONTRACTED_COPULA = /['’]s$/;
 const RELATIVE_PRONOUN = /^(?:that|who|what|which|whatever|anything|everything)$/;

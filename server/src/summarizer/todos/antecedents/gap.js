@@ -1,0 +1,97 @@
+import { hasObjectSuffix, hasPrepositionPrefix } from '../../acts/anaphora.js';
+import { DEMONSTRATIVES, DETERMINERS, PRONOUNS } from '../../acts/cues.js';
+import { isFirstName } from '../../acts/people.js';
+import { matchPhraseAs, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
+import { COUNTERPART_PRONOUNS, OBJECT_CLASSES, PREPOSITIONS, PRONOUN_CLASSES } from '../title-cues.js';
+import { findChainedVerb, hasDirectObject, skipParticles, splitVerbPhrases } from './verb-phrases.js';
+
+const INTRANSITIVE_CATEGORIES = ['other', 'pay'];
+const PERSONAL_CLASSES = ['man', 'woman'];
+const INDIRECT_OBJECT_CLASSES = [...PERSONAL_CLASSES, 'plural', null];
+
+/**
+ * The pronoun or the missing object in the words of an action.
+ * @typedef {object} Gap
+ * @property {number} start
+ * @property {number} end Equals `start` for a missing object.
+ * @property {{ lemma: string | null, category: string }} verb The verb that governs it.
+ * @property {string | null} pronounClass A label of PRONOUN_CLASSES.
+ * @property {string | null} objectClass A label of OBJECT_CLASSES.
+ */
+
+/** Matches a pronoun, but not the same word before a noun: "her coat", "משהו קטן". */
+function matchPronounAt(tokens, index) {
+  const pronoun = matchPhraseAt(tokens, index, PRONOUNS);
+  if (pronoun && tokens[index].normalized !== 'משהו') return pronoun;
+  const match = pronoun ?? matchPhraseAt(tokens, index, DEMONSTRATIVES);
+  if (!match || tokens[match.end]?.term || tokens[match.end]?.normalized === 'of') return null;
+  // "A big one", "כל אחד"
+  const isModified = index > 0 && tokens[index - 1].term !== null && !findChainedVerb(tokens, index - 1);
+  return isModified || tokens[index - 1]?.normalized.endsWith('כל') ? null : match;
+}
+
+/** Tells whether a pronoun is whoever is dealt with, whatever the verb: "give them a call", "לסגור איתו". */
+function isCounterpart(tokens, { start, end }, pronounClass) {
+  if (tokens[start].language === 'he') return matchPhraseAt(tokens, start, COUNTERPART_PRONOUNS) !== null;
+  return INDIRECT_OBJECT_CLASSES.includes(pronounClass) && matchPhraseAt(tokens, end, DETERMINERS) !== null;
+}
+
+/** @returns {Gap} */
+function createGap(tokens, { verb, start: objectStart }, { start, end }) {
+  const isPronoun = end > start;
+  const pronounClass = (isPronoun && matchPhraseAt(tokens, start, PRONOUN_CLASSES)?.label) || null;
+  const objectClass =
+    isPronoun && isCounterpart(tokens, { start, end }, pronounClass)
+      ? 'counterpart'
+      : (matchPhraseAs(verb.lemma, tokens, objectStart - 1, OBJECT_CLASSES)?.label ?? null);
+  return { start, end, verb, pronounClass, objectClass };
+}
+
+/** Returns the Gap of the first pronoun in `phrase` that no noun before it in `tokens` can stand for, or null. */
+function findPronounGap(tokens, phrase, followsObject) {
+  let followsNoun = followsObject;
+  for (let index = phrase.start; index < phrase.end; index++) {
+    const pronoun = matchPronounAt(tokens, index);
+    if (pronoun) {
+      const gap = createGap(tokens, phrase, pronoun);
+      // "At yours" is a place.
+      const isPlace = gap.pronounClass === null && matchPhraseBefore(tokens, index, PREPOSITIONS) !== null;
+      if (PERSONAL_CLASSES.includes(gap.pronounClass)) return tokens.slice(0, index).some(isFirstName) ? null : gap;
+      return followsNoun || isPlace ? null : gap;
+    }
+    followsNoun ||= tokens[index].term !== null;
+  }
+  return null;
+}
+
+const isHebrewAdverbial = (token) =>
+  token.language === 'he' && (!token.term || token.verbs.length > 0 || hasPrepositionPrefix(token));
+
+/** Tells whether an action without a direct object leaves one out, unlike "register on the site". */
+function impliesObject({ isAnaphoric, nounKind, category }, tokens, verbPhrases) {
+  if (isAnaphoric || tokens.length === 0) return true;
+  return (verbPhrases.length > 1 && !nounKind) || (category === 'bring' && tokens.every(isHebrewAdverbial));
+}
+
+/** Returns the Gap in `tokens`, the words after the verb of `action`, or null if they have none. */
+export function findGap(action, tokens) {
+  if (action.category === 'statement') return null;
+  const phrases = splitVerbPhrases(action, tokens);
+  if (action.verbToken && hasObjectSuffix(action.lemma, action.verbToken))
+    return createGap(tokens, phrases[0], { start: 0, end: 0 });
+  let hasObject = false;
+  for (const phrase of phrases) {
+    const gap = findPronounGap(tokens, phrase, hasObject);
+    if (gap) return gap;
+    hasObject ||= hasDirectObject(tokens, phrase);
+  }
+  const last = phrases.at(-1);
+  // "Book your own"
+  if (tokens.at(-1)?.normalized === 'own') return createGap(tokens, last, { start: last.end, end: last.end });
+  if (hasObject || !impliesObject(action, tokens, phrases) || INTRANSITIVE_CATEGORIES.includes(last.verb.category))
+    return null;
+  const index = skipParticles(tokens, last);
+  const gap = createGap(tokens, last, { start: index, end: index });
+  // A call to drive or to escort needs no passenger.
+  return gap.objectClass === 'none' || gap.objectClass === 'passenger' ? null : gap;
+}

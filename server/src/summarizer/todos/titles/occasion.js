@@ -1,0 +1,39 @@
+import { isRegistration } from './vagueness.js';
+
+const MAX_OCCASION_DISTANCE = 4;
+const MAX_DISCUSSION_DISTANCE = 10;
+const PARAGRAPH_BREAK = /\n\s*\n/;
+
+/** Returns the upcoming event that the paragraph of `act` names, at or shortly before its sentence, or undefined. */
+export function findNamedOccasion({ occasions }, { utterance: { sentence } }) {
+  const { message, index } = sentence;
+  const upcoming = occasions.listUpcoming(message);
+  for (const earlier of message.sentences.slice(Math.max(index - MAX_OCCASION_DISTANCE, 0), index + 1).reverse()) {
+    if (PARAGRAPH_BREAK.test(message.text.slice(earlier.endOffset, sentence.startOffset))) break;
+    const occasion = upcoming.find(
+      ({ mainTerm, dateSentence }) => dateSentence === earlier || earlier.terms.includes(mainTerm),
+    );
+    if (occasion) return occasion;
+  }
+  return undefined;
+}
+
+/** Returns the event that a task serves: the one that dates it, or the one that a lift or a booking is for. */
+function findServedOccasion({ occasions }, { act: { action, turn, form }, verb }, dueDate) {
+  if (dueDate?.occasion) return dueDate.occasion;
+  const { message } = turn;
+  const upcoming = occasions.listNearest(message);
+  if (action.category === 'transport' || form === 'neededHelper')
+    return upcoming.find(({ day }) => day === dueDate?.day);
+  const isRecent = (index) => index <= message.index && message.index - index <= MAX_DISCUSSION_DISTANCE;
+  const isArrangement =
+    verb === null || action.category === 'book' || isRegistration(action) || action.tokens[0]?.normalized === 'us';
+  return isArrangement ? upcoming.find(({ messageIndexes }) => messageIndexes.some(isRecent)) : undefined;
+}
+
+/** Returns the event that the task of `draft` is for, unless the draft already names it, or undefined. */
+export function findRelatedOccasion(context, draft, dueDate) {
+  const occasion = findNamedOccasion(context, draft.act) ?? findServedOccasion(context, draft, dueDate);
+  const namesOccasion = ({ term }) => term === occasion?.mainTerm;
+  return draft.tokens.some(namesOccasion) || draft.filler?.tokens.some(namesOccasion) ? undefined : occasion;
+}

@@ -1,0 +1,83 @@
+import { hasPhrase } from '../../text/phrases.js';
+import { isSameLine } from '../../text/spans.js';
+import { requiresPerson } from '../antecedents/constraints.js';
+import { expandNounPhrase } from '../antecedents/expansion.js';
+import { findSubjectPhrase } from '../antecedents/index.js';
+import { listNounPhrases } from '../antecedents/noun-phrases.js';
+import { listPrecedingSentences } from '../context.js';
+import { FAULTS, OCCASION_REFERENCES } from '../title-cues.js';
+import { isLikely } from '../todo.js';
+import { TITLE_RULES } from './object.js';
+import { findNamedOccasion, findRelatedOccasion } from './occasion.js';
+import { isInformativeAt, lacksNoun, needsSubject } from './vagueness.js';
+
+const MIN_MISSING_NOUN_SCORE = -0.25;
+const MIN_SUBJECT_SCORE = 0.3;
+const FIXTURE_KINDS = ['thing', 'supply', 'service'];
+
+/** Returns the thing that the later sources of `todo` call it by, if they repeat no word of `act`. */
+function findRecurringPhrase(context, todo, { action }) {
+  const { message, sentence } = action.clause;
+  const laterSources = todo.sources.filter((source) => source.message.index > message.index);
+  const recurs = (term) => laterSources.some((source) => source.terms.includes(term));
+  if (laterSources.length === 0 || action.terms.some(recurs)) return undefined;
+  const isRecurringNoun = (token) => token.verbs.length === 0 && recurs(token.term);
+  return message.sentences
+    .slice(Math.max(sentence.index - 1, 0), sentence.index + 1)
+    .filter((other) => isSameLine(other, sentence) && other.terms.some(recurs))
+    .flatMap((other) => listNounPhrases(context, other))
+    .find(
+      ({ kind, hasDeterminer, referent, tokens }) =>
+        (kind || hasDeterminer) && referent !== 'name' && tokens.some(isRecurringNoun),
+    );
+}
+
+/** Returns the thing that the sentences before `act` report as faulty: "the boiler is leaking". */
+function findFaultyThing(context, { utterance }) {
+  const report = listPrecedingSentences(context, utterance.sentence).find(({ tokens }) => hasPhrase(tokens, FAULTS));
+  const isFixture = ({ kind, referent, isPlace }) => FIXTURE_KINDS.includes(kind) && referent === 'thing' && !isPlace;
+  return report && listNounPhrases(context, report).find(isFixture);
+}
+
+/** Tells whether `phrase` is in the wording of a task other than `todo`. */
+export function isInOtherTask({ turns }, todo, { sentence, head }) {
+  const { acts } = turns[sentence.message.index].utterances[sentence.index];
+  return acts.some((act) => isLikely(act) && !todo.acts.includes(act) && act.action.tokens.includes(head));
+}
+
+/** Tells whether `phrase` is surely a noun, and tells a reader something that `draft` does not. */
+function canBeSubject(context, todo, { act, filler }, phrase) {
+  const { head, tokens, kind, hasDeterminer, referent, isPlace } = phrase;
+  if (referent === 'name' || isPlace || head.term === filler?.head.term || act.action.terms.includes(head.term))
+    return false;
+  const isNoun = kind !== null || (hasDeterminer && context.chat.termIndex.countMessages(head.term) > 1);
+  const isInformative = (_, index) => isInformativeAt(context.chat, tokens, index);
+  return isNoun && tokens.some(isInformative) && !isInOtherTask(context, todo, phrase);
+}
+
+/** Returns the NounPhrase or the occasion that says what a task is about, if its `draft` does not, or null. */
+export function findTaskSubject(context, todo, draft, dueDate) {
+  const { act, gap, filler } = draft;
+  if (hasPhrase(act.action.tokens, OCCASION_REFERENCES)) return findNamedOccasion(context, act) ?? null;
+  if (!needsSubject(context.chat, draft)) return filler ? null : (findRecurringPhrase(context, todo, act) ?? null);
+
+  const isAllowed = (phrase) => canBeSubject(context, todo, draft, phrase);
+  const findPhrase = (minScore) => findSubjectPhrase(context, { todo, act }, isAllowed, minScore);
+  const occasion = findRelatedOccasion(context, draft, dueDate);
+  const lacksThing = lacksNoun(draft) && !(gap && requiresPerson(gap));
+  const subject = lacksThing
+    ? (findPhrase(MIN_MISSING_NOUN_SCORE) ?? occasion)
+    : (occasion ?? findPhrase(MIN_SUBJECT_SCORE));
+  if (subject) return subject;
+  const faultyThing = findFaultyThing(context, act);
+  return faultyThing && isAllowed(faultyThing) ? faultyThing : null;
+}
+
+/** Returns the words that add `subject`, a NounPhrase or an occasion, to the end of a title. */
+export function formatSubject(context, { act, tokens }, subject) {
+  if (subject.sentence)
+    return `(${TITLE_RULES[subject.head.language].formatSubject(expandNounPhrase(context, subject))})`;
+  const lacksDestination = act.form === 'neededHelper' && tokens.length === 0;
+  const { formatDestination } = TITLE_RULES[act.action.clause.language];
+  return (lacksDestination && formatDestination(subject.title)) || `(${subject.title})`;
+}
