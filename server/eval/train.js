@@ -32,7 +32,7 @@ if (modelNames.includes('todos')) await writeWeights('todos', todoWeights);
 if (modelNames.includes('threads')) {
   const addLinkItems = (entry) => ({
     ...entry,
-    linkItems: [...entry.events, ...extractTodos(entry.chat, entry.events, createModel(todoWeights))],
+    linkItems: [...entry.events, ...extractTodos(entry.chat, entry.events, createModel(todoWeights)).todos],
   });
   await writeWeights('threads', trainThreadWeights(corpus.map(addLinkItems)));
 }

@@ -12,6 +12,8 @@ function hashMessage({ sender, sentAt, text }) {
   return hash('sha256', identity, 'base64url').slice(0, MESSAGE_HASH_LENGTH);
 }
 
+const isCancelledTodo = (candidate) => candidate?.type === 'todo' && candidate.cancelled === true;
+
 function buildItem({ type, sourceRanges, ...fields }, messages, messageHashes) {
   const { sourceRefs } = fields;
   const extracted = { ...fields, excerpts: buildExcerpts(messages, sourceRefs, sourceRanges) };
@@ -27,18 +29,22 @@ function buildItem({ type, sourceRanges, ...fields }, messages, messageHashes) {
 
 /**
  * Returns `buildDigest`, the CPU-bound part of a job. It performs no I/O, so it can run on a worker thread.
- * `buildDigest` resolves to `{ items, messageHashes, invalidItemCount }`.
+ * `buildDigest` resolves to `{ items, cancelledTodos, messageHashes, invalidItemCount }`. `cancelledTodos` are not
+ * stored: they only identify the to-dos of earlier imports that the group has since called off.
  */
 export function createDigestBuilder(summarize) {
   return async function buildDigest({ messagesJson, langHint, dateOrder, timeZone }) {
     const messages = JSON.parse(messagesJson);
     const messageHashes = messages.map(hashMessage);
-    const candidates = await summarize(messages, langHint, { dateOrder, timeZone });
-    const validItems = candidates.map((candidate) => validateSummarizerItem(candidate, messages)).filter(Boolean);
-    return {
-      items: validItems.map((item) => buildItem(item, messages, messageHashes)),
-      messageHashes,
-      invalidItemCount: candidates.length - validItems.length,
-    };
+    const candidates = await summarize(messages, langHint, { dateOrder, timeZone, includeCancelledTodos: true });
+    const buildValidItems = (someCandidates) =>
+      someCandidates
+        .map((candidate) => validateSummarizerItem(candidate, messages))
+        .filter(Boolean)
+        .map((item) => buildItem(item, messages, messageHashes));
+    const items = buildValidItems(candidates.filter((candidate) => !isCancelledTodo(candidate)));
+    const cancelledTodos = buildValidItems(candidates.filter(isCancelledTodo));
+    const invalidItemCount = candidates.length - items.length - cancelledTodos.length;
+    return { items, cancelledTodos, messageHashes, invalidItemCount };
   };
 }

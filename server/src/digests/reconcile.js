@@ -64,6 +64,6 @@ export function reconcileDigest(chat, digest, previousItems) {
     items: digest.items.map((item) =>
       buildVersion(item, chat, buildLineageFields(item, matches.get(item), chat, events)),
     ),
-    obsoleteItems: selectObsoleteItems(unmatchedItems, chat, digest.items, messageHashes),
+    obsoleteItems: selectObsoleteItems(unmatchedItems, chat, digest, messageHashes),
   };
 }

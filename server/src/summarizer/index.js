@@ -10,17 +10,19 @@ import { extractTopics } from './topics/index.js';
  * Extracts the digest items of a chat. Pure: the result depends only on the arguments.
  * @param {{ index: number, sender: string, sentAt: string, text: string }[]} messages Indexed from 0.
  * @param {'auto' | 'he' | 'en'} langHint The language of text that does not show its own.
- * @param {{ dateOrder?: 'dayFirst' | 'monthFirst', timeZone?: string }} [options]
+ * @param {{ dateOrder?: 'dayFirst' | 'monthFirst', timeZone?: string, includeCancelledTodos?: boolean }} [options]
+ *   With `includeCancelledTodos`, a task that was called off is a to-do with `cancelled: true` instead of no item.
  */
 export function summarize(messages, langHint, options) {
   const chat = analyzeChat(messages, langHint, options);
   const events = extractEvents(chat);
-  const todos = extractTodos(chat, events);
+  const { todos, cancelledTodos } = extractTodos(chat, events);
   const conversation = analyzeConversation(chat, [...events, ...todos]);
   const decisions = extractDecisions(conversation);
   return [
     ...events,
     ...todos,
+    ...(options?.includeCancelledTodos ? cancelledTodos.map((todo) => ({ ...todo, cancelled: true })) : []),
     ...decisions,
     ...extractQuestions(conversation, decisions),
     ...extractTopics(conversation, decisions),

@@ -54,7 +54,11 @@ describeEachBackend('imports', (fixture) => {
 
     await importChat(fixture.client, { langHint: 'he', dateOrder: 'monthFirst', timeZone: 'UTC' });
 
-    const expectedArguments = [SAMPLE_MESSAGES, 'he', { dateOrder: 'monthFirst', timeZone: 'UTC' }];
+    const expectedArguments = [
+      SAMPLE_MESSAGES,
+      'he',
+      { dateOrder: 'monthFirst', timeZone: 'UTC', includeCancelledTodos: true },
+    ];
     assert.deepEqual(fixture.summarize.mock.calls[0].arguments, expectedArguments);
   });
 

@@ -80,6 +80,14 @@ describeEachBackend('re-import', (fixture) => {
     assert.deepEqual(await listCurrentItems(), olderChat.items);
   });
 
+  test('hides a to-do that the longer export calls off', async () => {
+    await importExport(SHORT_EXPORT, [CUPS]);
+
+    await importExport(LONG_EXPORT, [{ ...CUPS, cancelled: true }]);
+
+    assert.deepEqual(await listCurrentItems(), []);
+  });
+
   test('keeps a to-do when the longer export yields only another task of its message', async () => {
     const tasks = ['Bring cups to the party', 'Bring ice to the party'].map((title) => ({ ...CUPS, title }));
     await importExport(SHORT_EXPORT, tasks);
