@@ -54,6 +54,7 @@ describe('a pronoun in a title', () => {
     ],
     ['"their" is the reader\'s', ['Can everyone label their coat by Friday please'], 'Label your coat'],
     ['אותו makes a noun definite', ['יש לי מקרן. אני אביא אותו מחר'], 'להביא את המקרן'],
+    ['a noun keeps what it is of', ['יש לי צילום של החוזה. אני אשלח אותו מחר'], 'לשלוח צילום של החוזה'],
     ['a name takes את', ['סבתא בלי רכב. מי יכול להסיע אותה מחר?'], 'להסיע את סבתא'],
     ['אלייך is whoever is answered', ['יש לי שאלה על הטופס', 'אני אתקשר אלייך מחר'], 'להתקשר לרונית'],
     ['a suffix is an object', ['חילקתי היום שאלון. נא להחזירו מלא עד יום חמישי'], 'להחזיר שאלון מלא'],
@@ -93,6 +94,18 @@ describe('the words of a title', () => {
     ['leave out a threat', ["Please return the key by Friday or you're paying for a new lock"], 'Return the key'],
     ['leave out whoever is addressed', ['So much to do', "I'll print the programme Dana"], 'Print the programme'],
     ['keep a particle before a deadline', ["I'll hand the form in by Friday"], 'Hand the form in'],
+    ['keep a particle before a day', ["I'll put the order in Monday"], 'Put the order in'],
+    ['leave out a tag question', ['Tom bring the cooler on Friday will you'], 'Bring the cooler'],
+    [
+      'start with the verb inside a duty',
+      ["Tom you're in charge of printing the tickets by Friday"],
+      'Print the tickets',
+    ],
+    [
+      'are the whole clause if its verb is misread',
+      ['Anyone bringing guests must pay the fee by Friday'],
+      'Anyone bringing guests must pay the fee',
+    ],
     ['keep a counted noun', ["I'll book a room for 12 people tomorrow"], 'Book a room for 12 people'],
     ['keep a noun that is spelled like a verb', ['אני מביאה מחר עוף ואורז'], 'להביא עוף ואורז'],
     [
@@ -113,6 +126,11 @@ describe('the subject of a title', () => {
     ['is what a bare quantity counts', ["We're out of batteries. I'll buy a few tomorrow"], 'Buy a few (batteries)'],
     ['is the thing that is faulty', ['המעלית שוב תקועה', 'אני אפתח קריאה מחר'], 'לפתוח קריאה (המעלית)'],
     ['is what a payment is for', ['The wreath is ordered. £6 each by Friday please'], 'Pay £6 each (wreath)'],
+    [
+      'is the heading of the message',
+      ['Hoodies. Everyone please send me your size by Friday'],
+      'Send Dana your size (Hoodies)',
+    ],
     ['is not the means of payment', ["It's all on my card. £6 each by Friday please"], 'Pay £6 each'],
   ]);
 });

@@ -38,7 +38,7 @@ export const MODALS = {
   negation: parseList(`
     not, never, dont, cant, cannot, wont, didnt, doesnt, couldnt, wouldnt, shouldnt, havent, hasnt, isnt, arent
     mustnt, let me have|know, no need, nobody, no one, unable to, forgot to, used to, had to, meant to, tried to
-    was, were, did, has anyone|someone, wont be
+    was, were, did, has anyone|someone, wont be, or you|youll get|lose|miss
   `),
   hypothetical: parseList(`
     if, unless, when, whenever, wish, might, may, maybe, why, how, where, what, whether, imagine, one day, someday

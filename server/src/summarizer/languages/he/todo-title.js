@@ -63,6 +63,7 @@ const attachPrefix = (prefix, text) => (/^[א-ת]/.test(text) ? `${prefix}${text
 
 /** Returns the text of a noun without its prefixes, apart from the definite article. */
 function removePrefixes({ text, normalized, term, forms }) {
+  if (!term) return text;
   const listedNoun = forms.find(
     (form) => LISTED_NOUNS.has(form) && !AMBIGUOUS_PREFIX.test(normalized.slice(0, -form.length)),
   );
@@ -71,6 +72,7 @@ function removePrefixes({ text, normalized, term, forms }) {
 }
 
 function hasArticle(token) {
+  if (!token.term) return false;
   const noun = removePrefixes(token);
   return (
     noun.startsWith('ה') &&
@@ -146,9 +148,12 @@ export function formatAntecedent(nouns, { pronoun, verb, isName, isListed }) {
   // A pronoun is definite, and a single noun takes the article without any other change.
   const addsArticle =
     PRONOUN_WITH_OBJECT_MARKER.test(pronoun) && nouns.length === 1 && isListed && !isName && !hasArticle(nouns[0]);
+  // "צילום של הדרכון" is indefinite.
+  const linkIndex = nouns.findIndex(({ term }) => !term);
+  const headWords = linkIndex === -1 ? nouns : nouns.slice(0, linkIndex);
   const preposition = PREPOSITIONS_BY_PRONOUN.get(pronoun) ?? PREPOSITIONS_BY_VERB.get(verb);
   return addPreposition(preposition, (addsArticle ? 'ה' : '') + formatSubject(nouns), {
     hasArticle: addsArticle || hasArticle(nouns[0]),
-    needsObjectMarker: isName || addsArticle || nouns.some(hasArticle),
+    needsObjectMarker: isName || addsArticle || headWords.some(hasArticle),
   });
 }

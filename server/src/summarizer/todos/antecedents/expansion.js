@@ -1,3 +1,4 @@
+import { COMPOUNDS } from '../../acts/cues.js';
 import { isConjunctionAt } from '../../acts/enumeration.js';
 import { hasNounClass } from '../../acts/task-nouns.js';
 import { matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
@@ -39,5 +40,6 @@ export function expandNounPhrase(context, phrase, isPlural = false) {
   if (isPlural && areCoordinated(phrases[last], phrases[last + 1])) last++;
   else if (isPlural && areCoordinated(phrases[first - 1], phrase)) first--;
   const { start } = matchPhraseBefore(tokens, phrases[first].start, HONORIFICS) ?? phrases[first];
-  return tokens.slice(start, getEnd(phrases[last]));
+  const end = getEnd(phrases[last]);
+  return tokens.slice(start, matchPhraseAt(tokens, end - 1, COMPOUNDS)?.end ?? end);
 }

@@ -113,7 +113,10 @@ function classifyReferent(sentence, start, headIndex, members) {
   if (hasNounClass(head, 'organization')) return 'organization';
   if (getTaskNounKind(head)) return 'thing';
   const isProperNoun = headIndex > 0 && CAPITALIZED.test(head.text);
-  return isProperNoun || matchPersonAt(sentence, start, members) ? 'name' : 'thing';
+  // "Robin I've got one"
+  const isVocative =
+    start === 0 && head.language === 'en' && headIndex === 0 && matchPhraseAt(tokens, 1, SUBJECTS)?.label === 'speaker';
+  return isProperNoun || isVocative || matchPersonAt(sentence, start, members) ? 'name' : 'thing';
 }
 
 function hasPluralEnding({ language, normalized, text }, phraseLength) {

@@ -23,8 +23,10 @@ export function hasLightVerb({ lemma, tokens, terms }) {
 export function hasSpecificVerb({ action, utterance }) {
   const { lemma, category, tokens, isAnaphoric } = action;
   if (lemma === null || category === 'other' || hasLightVerb(action)) return false;
-  const isSubstitution = isAnaphoric && utterance.markers.includes('substitution');
-  return !isSubstitution && matchPhraseAs(lemma, tokens, -1, OBJECT_CLASSES)?.label !== 'none';
+  if (!isAnaphoric) return true;
+  return (
+    !utterance.markers.includes('substitution') && matchPhraseAs(lemma, tokens, -1, OBJECT_CLASSES)?.label !== 'none'
+  );
 }
 
 /**

@@ -7,7 +7,7 @@ import { findSubjectPhrase } from '../antecedents/index.js';
 import { listNounPhrases } from '../antecedents/noun-phrases.js';
 import { PURPOSE_PREPOSITIONS } from '../title-cues.js';
 import { findNamedOccasion } from './occasion.js';
-import { isInOtherTask } from './subject.js';
+import { findHeadingPhrase, isInOtherTask } from './subject.js';
 import { joinTokens } from './words.js';
 
 const MIN_PURPOSE_SCORE = -0.5;
@@ -75,11 +75,13 @@ export function findPaymentSubject(context, todo, { act, tokens, filler }) {
     hasPhrase(tokens, PURPOSE_PREPOSITIONS) ||
     listNounPhrases(context, act.utterance.sentence).some(namesPurpose);
   if (isComplete) return null;
+  const heading = findHeadingPhrase(context, act);
   const isAllowed = (phrase) =>
     phrase.kind !== null && phrase.kind !== 'document' && mayBePurpose(phrase) && !isInOtherTask(context, todo, phrase);
   return (
     (act.form === 'payment' ? findAmountName(context, act.action) : null) ??
     findStatedPurpose(context, todo) ??
+    (heading && mayBePurpose(heading) ? heading : null) ??
     findNamedOccasion(context, act) ??
     findOpeningSubject(context, act) ??
     findSubjectPhrase(context, { todo, act }, isAllowed, MIN_PURPOSE_SCORE)

@@ -21,6 +21,8 @@ function findOpeningVerb({ form, action: { tokens, category } }) {
       matchPhraseAt(tokens, 1, DETERMINERS) || (first.verbs[0]?.category === 'register' && isPrepositionAt(tokens, 1));
     return takesObject && first.separator === ' ' ? first.verbs.find(({ tense }) => tense !== 'past') : undefined;
   }
+  const infinitive = first.verbs.find(({ lemma }) => lemma === first.normalized);
+  if (infinitive && !getTaskNounKind(first)) return infinitive;
   if (form !== 'neededHelper' || !first.normalized.startsWith('שי') || getTaskNounKind(first)) return undefined;
   const guess = first.verbs[0] ?? guessHebrewVerb(first.normalized);
   return guess && { category: 'unlisted', ...guess };

@@ -13,6 +13,7 @@ import { isInformativeAt, lacksNoun, needsSubject } from './vagueness.js';
 
 const MIN_MISSING_NOUN_SCORE = -0.25;
 const MIN_SUBJECT_SCORE = 0.3;
+const MAX_HEADING_LENGTH = 3;
 const FIXTURE_KINDS = ['thing', 'supply', 'service'];
 
 /** Returns the thing that the later sources of `todo` call it by, if they repeat no word of `act`. */
@@ -30,6 +31,15 @@ function findRecurringPhrase(context, todo, { action }) {
       ({ kind, hasDeterminer, referent, tokens }) =>
         (kind || hasDeterminer) && referent !== 'name' && tokens.some(isRecurringNoun),
     );
+}
+
+/** Returns the bare noun phrase that heads the line of `act`: "Reports. Everyone's by Friday please". */
+export function findHeadingPhrase(context, { utterance: { sentence } }) {
+  const heading = sentence.message.sentences.find((other) => isSameLine(other, sentence));
+  if (heading === sentence || heading.tokens.length > MAX_HEADING_LENGTH) return undefined;
+  const [phrase] = listNounPhrases(context, heading);
+  const isNoun = phrase && (phrase.kind !== null || phrase.isPlural) && phrase.referent === 'thing';
+  return isNoun && phrase.tokens.length === heading.tokens.length ? phrase : undefined;
 }
 
 /** Returns the thing that the sentences before `act` report as faulty: "the boiler is leaking". */
@@ -60,6 +70,10 @@ export function findTaskSubject(context, todo, draft, dueDate) {
   const { act, gap, filler } = draft;
   if (hasPhrase(act.action.tokens, OCCASION_REFERENCES)) return findNamedOccasion(context, act) ?? null;
   if (!needsSubject(context.chat, draft)) return filler ? null : (findRecurringPhrase(context, todo, act) ?? null);
+
+  const heading = findHeadingPhrase(context, act);
+  if (heading && heading.head.term !== filler?.head.term && !act.action.terms.includes(heading.head.term))
+    return heading;
 
   const isAllowed = (phrase) => canBeSubject(context, todo, draft, phrase);
   const findPhrase = (minScore) => findSubjectPhrase(context, { todo, act }, isAllowed, minScore);

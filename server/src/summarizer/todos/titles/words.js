@@ -3,7 +3,7 @@ import { isConjunctionAt } from '../../acts/enumeration.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { findPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { isPrepositionAt } from '../antecedents/verb-phrases.js';
-import { ADVERBIALS, PARTICLES, QUANTITIES, REMARK_OPENINGS } from '../title-cues.js';
+import { ADVERBIALS, PARTICLES, REMARK_OPENINGS } from '../title-cues.js';
 
 const LINE_BREAK_AND_BULLET = /\s*\n[\s\S]*/;
 const FORMATTING_MARKS = /[*_~?!]/g;
@@ -23,25 +23,23 @@ function matchNoiseAt(tokens, index) {
   return isPreposition || isCounted || joinsNouns ? null : match;
 }
 
-const isQuantifiedAt = (tokens, index) =>
-  [DETERMINERS, QUANTITIES].some((table) => matchPhraseAt(tokens, index, table));
-
-/** Tells whether `tokens[index]` is a particle of the verb `lemma`: "hand it in by Friday", "put it on Friday". */
+/** Tells whether `tokens[index]`, before a date, belongs to the verb `lemma`: "hand it in Friday", "put it on Friday". */
 function isParticleAt(tokens, index, lemma) {
-  const { normalized } = tokens[index];
-  if (!matchPhraseAt(tokens, index, PARTICLES)) return false;
+  const { normalized, language } = tokens[index];
+  const date = tokens[index + 1]?.date;
+  if (!date || language !== 'en' || tokens[index - 1]?.date || !matchPhraseAt(tokens, index, PARTICLES)) return false;
   if (isPrepositionAt(tokens, index + 1)) return true;
-  // "In" is the preposition of "in May" and "in a week", but not of "in Monday".
-  const { date, kind } = tokens[index + 1];
-  if (normalized === 'in') return date.hasDay && kind === 'word' && !isQuantifiedAt(tokens, index + 1);
+  if (normalized === 'in') return date.kind === 'weekday' || (date.hasDay && !tokens[index].date);
   const namesPosition = (_, other) =>
     other !== index && (isPrepositionAt(tokens, other) || matchPhraseAt(tokens, other, PARTICLES));
   return normalized === 'on' && lemma === 'put' && !tokens.some(namesPosition);
 }
 
-function introducesDate(tokens, index, lemma) {
+/** Tells whether `tokens[index]` is part of a date or is its preposition. */
+function isDateWordAt(tokens, index, lemma) {
   const preposition = matchPhraseAt(tokens, index, DATE_PREPOSITIONS);
-  return preposition !== null && Boolean(tokens[preposition.end]?.date) && !isParticleAt(tokens, index, lemma);
+  const isInDate = tokens[index].date || (preposition && tokens[preposition.end]?.date);
+  return Boolean(isInDate) && !isParticleAt(tokens, index, lemma);
 }
 
 /** Tells whether a remark starts at `tokens[index]`, after a date: "by Friday, photos are fine", "by 5 or no lunch". */
@@ -70,8 +68,7 @@ export function removeNoise(tokens, lemma = null) {
     if (noise) index = noise.end - 1;
     // A link takes in the full stop that ends its sentence.
     if (token.kind === 'url' && token.text.endsWith('.') && index < end - 1) kept.length = 0;
-    if (noise || token.date || token.kind === 'emoji' || token.kind === 'url' || introducesDate(tokens, index, lemma))
-      continue;
+    if (noise || token.kind === 'emoji' || token.kind === 'url' || isDateWordAt(tokens, index, lemma)) continue;
     if (resumesAfterDate(tokens, index) && (token.language === 'en' ? kept.length > 0 : kept.some(({ term }) => term)))
       break;
     kept.push(token);
