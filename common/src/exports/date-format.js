@@ -36,7 +36,7 @@ async function sampleHeaders(text, format, scheduler) {
   const lastIntervalOffset = text.length - intervalLength;
   const headers = [];
   await scheduler.runSteps(text.length, (offset) => {
-    // Successive slices overlap, so that a header that one cuts is whole in the next.
+    // Successive slices overlap, so a header that crosses the end of one is whole in the next.
     const match = format.pattern.exec(sliceLines(text, offset, offset + 2 * MAX_HEADER_LENGTH, format));
     if (!match) return offset + MAX_HEADER_LENGTH;
     const header = createHeader(match, 1, format);

@@ -1,8 +1,8 @@
 import { createSentAtParser } from './header-time.js';
 import { createHeader, sliceLines } from './headers.js';
 
-/** One `split` is much faster than a match for each line, but cannot yield, so it gets a chunk of the text at a time. */
-const MIN_CHUNK_LENGTH = 4096;
+/** One `split` is faster than a match for each line, but cannot yield, so it gets one chunk at a time. */
+const MIN_CHUNK_LENGTH = 16 * 1024;
 
 /** Calls `visitEntry(sentAt, senderLabel, rawBody)` for each message or notice. */
 export async function forEachEntry(text, { format, parseDate, scheduler }, visitEntry) {

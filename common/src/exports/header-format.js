@@ -9,11 +9,11 @@ import { escapeRegExp } from './templates.js';
  * @property {RegExp} pattern Matches a line break and a header, which is its first group.
  * @property {string} lineBreak
  * @property {number} groupCount
- * @property {Record<string, number>} groupIndexes Of each field of a Header, counted from the first group; -1 if absent.
+ * @property {Record<string, number>} groupIndexes By field, counted from the first group; -1 if absent.
  * @property {boolean} hasIsoClock The clock has 24 hours, ASCII digits and colons.
  */
 
-// Regular expression sources. Those that every header runs avoid counted quantifiers, which are slower.
+// Regular expression sources. Those in every header avoid counted quantifiers, which are slower.
 const ASCII_DIGIT = '\\d';
 const ISO_HOUR = '(?:[01]?\\d|2[0-3])';
 const SPACE = '[ \\u00a0\\u202f]';

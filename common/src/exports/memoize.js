@@ -19,7 +19,7 @@ export function memoize(compute) {
   };
 }
 
-/** Caches only the latest result of a function of one non-empty string, which is cheaper than hashing a key that repeats. */
+/** Caches only the latest result of a function of one non-empty string, for keys that come in runs. */
 export function memoizeLast(compute) {
   let lastKey = '';
   let lastValue;

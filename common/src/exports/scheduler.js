@@ -1,4 +1,4 @@
-/** Too short to delay a tap noticeably. On a phone each yield waits for the next frame, so shorter slices mostly idle. */
+/** Too short to delay a tap noticeably. On a phone each yield waits for a frame, so shorter slices mostly idle. */
 const TIME_SLICE_MS = 25;
 
 /** Lets the loops of one task share the UI thread, by yielding to the event loop every TIME_SLICE_MS. */

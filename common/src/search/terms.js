@@ -32,7 +32,7 @@ export function parseQuery(query) {
   }));
 }
 
-/** Returns one or two alternative sets with a term for each query word, or `[]` for a query below the minimum length. */
+/** Returns one or two alternative sets with a term for each query word, or `[]` for a query that is too short. */
 export function getSearchTermSets(query) {
   const queryWords = parseQuery(query);
   if (queryWords.length === 0) return [];
@@ -45,7 +45,7 @@ export function getSearchTermSets(query) {
   return stemTerms.every((term, index) => term === fallbackTerms[index]) ? [stemTerms] : [stemTerms, fallbackTerms];
 }
 
-/** Returns the `items` that match the first of `termSets` that has hits: their search text contains each of its terms. */
+/** Returns the `items` whose search text contains every term of a set, for the first of `termSets` that has any. */
 export function filterByTermSets(items, termSets, getSearchText) {
   for (const terms of termSets) {
     const matches = items.filter((item) => terms.every((term) => getSearchText(item).includes(term)));

@@ -9,8 +9,8 @@ function getSharedTerm(term, fallbackTerm) {
 
 export function createSearchRepository(database) {
   /**
-   * Returns the newest current, undismissed items that contain all `terms` or all `fallbackTerms`, each with `hasTerms`.
-   * With `lastItem` of an earlier result, continues after it.
+   * Returns the newest current, undismissed items that contain all `terms` or all `fallbackTerms`. `hasTerms` tells
+   * which. With the `lastItem` of an earlier result, continues after it.
    */
   function listCandidates({ userId, now, limit, terms, fallbackTerms = terms, lastItem }) {
     const values = [userId, now, limit];

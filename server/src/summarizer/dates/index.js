@@ -1,15 +1,15 @@
 import { mapArray } from '../text/collections.js';
 import { detectLanguage } from '../text/spans.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
+import { createDateMatch } from './date-match.js';
 import { createLexemes } from './lexemes.js';
 import { CONVENTIONS_BY_LANGUAGE, hasDateWord } from './lexicon.js';
 import { mergeParts } from './merge.js';
 import { findParts } from './parsers/index.js';
-import { resolveTime } from './resolve-time.js';
 import { resolveDays } from './resolve.js';
 import { shareDays, shareWeeks } from './share.js';
-import { getIntroducer, isDatePreposition } from './surroundings.js';
-import { addDays, createDateTime, getDate, getMinuteOfDay, MINUTES_PER_HOUR } from './wall-clock.js';
+import { getIntroducer } from './surroundings.js';
+import { getDate, getMinuteOfDay } from './wall-clock.js';
 
 /**
  * @typedef {object} DateMatch
@@ -25,8 +25,6 @@ import { addDays, createDateTime, getDate, getMinuteOfDay, MINUTES_PER_HOUR } fr
  * @property {boolean} isRejected Follows "not" or "instead of", or is the old date of a move.
  * @property {boolean} isMeridiemGuessed The text does not say which half of the day the time is in.
  */
-
-const END_OF_MORNING = 11 * MINUTES_PER_HOUR;
 
 function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', memberNames = [] }) {
   return {
@@ -46,46 +44,6 @@ function isDate(part) {
   const introducer = getIntroducer(part.first);
   const isHabit = introducer.tags.nonDatePrefix || introducer.previous.tags.pluralWeekday !== undefined;
   return part.isCertain && (part.day?.kind === 'calendar' || !isHabit);
-}
-
-function getStartOffset({ first }, previousPart) {
-  const introducer = getIntroducer(first);
-  // The ב of יום ב may already end the previous match.
-  if (introducer === previousPart?.last || first.previous === previousPart?.last) return first.token.startOffset;
-  // A separate "to" or "for" belongs to the verb before it.
-  const belongsToVerb = introducer.tags.to && introducer.token.text.length > 1;
-  if (introducer.tags.in || (isDatePreposition(introducer) && !belongsToVerb)) return introducer.token.startOffset;
-  return (first.previous.tags.the ? first.previous : first).token.startOffset;
-}
-
-/** Includes the closing parenthesis of "Friday (8th)". */
-function getEndOffset({ first, last }, text) {
-  const isUnclosed = text[last.endOffset] === ')' && text.slice(first.endOffset, last.endOffset).includes('(');
-  return isUnclosed ? last.endOffset + 1 : last.endOffset;
-}
-
-/** Returns today, or tomorrow if the time of `part` is well past. */
-function getImpliedDate(part, time, { today, minuteOfDay }) {
-  const isPast = time
-    ? time.start + MINUTES_PER_HOUR < minuteOfDay
-    : part.dayPart === 'morning' && minuteOfDay > END_OF_MORNING;
-  return isPast ? addDays(today, 1) : today;
-}
-
-function createDateMatch(part, previousPart, context) {
-  const time = part.time ? resolveTime(part, part.date, context) : null;
-  const date = part.date ?? getImpliedDate(part, time, context);
-  return {
-    value: time ? createDateTime(date, time.start) : date,
-    endValue: time?.end ? createDateTime(part.endDate ?? date, time.end) : part.endDate,
-    startOffset: getStartOffset(part, previousPart),
-    endOffset: getEndOffset(part, context.text),
-    kind: part.kind,
-    hasDay: Boolean(part.day || part.weekday),
-    isDeadline: part.isDeadline,
-    isRejected: part.isRejected,
-    isMeridiemGuessed: Boolean(part.time?.isAmbiguous) && !part.dayPart,
-  };
 }
 
 /**

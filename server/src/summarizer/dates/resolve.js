@@ -57,7 +57,7 @@ function joinDayRanges(parts) {
   return joined;
 }
 
-/** Sets `date`, `endDate`, `kind`, `isDeadline` and `isRejected` of merged `parts`. Returns them with ranges joined. */
+/** Sets the fields of merged `parts` from `date` to `isRejected`, and returns the parts with ranges joined. */
 export function resolveDays(parts, context) {
   for (let index = 1; index < parts.length; index++) inheritMonth(parts[index - 1], parts[index]);
   for (const part of parts) resolveDay(part, context);
