@@ -70,9 +70,12 @@ export function describeLink(earlier, later) {
   const preceding = earlier.posts.findLast((post) => post.message.index <= index);
   const distance = index - preceding.message.index;
   const delayMs = getDelayMs(preceding, opening);
+  const subjectSimilarity = overlap.subjectProduct / Math.sqrt(earlier.squaredSubjectNorm * later.squaredSubjectNorm);
   return {
     wordSimilarity: Math.sqrt(overlap.wordProduct / Math.sqrt(earlier.squaredWordNorm * later.squaredWordNorm)),
-    subjectSimilarity: overlap.subjectProduct / Math.sqrt(earlier.squaredSubjectNorm * later.squaredSubjectNorm),
+    subjectSimilarity,
+    // Talk of a game or a series returns in other words, while two tasks of one field are often unrelated.
+    chatterSimilarity: earlier.hasItem || later.hasItem ? 0 : subjectSimilarity,
     openingCoverage: measureCoverage(opening, earlier),
     exclusivity: Math.log1p(overlap.exclusivity),
     repeatedWordCount: Math.log1p(overlap.repeatedCount),

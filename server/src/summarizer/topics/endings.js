@@ -64,12 +64,13 @@ export function findDecisionEnding({ items, opening, quotes }) {
   return decision ? { ...createStateLine('decided', [decision]), index: decision.sourceRefs[0] } : null;
 }
 
-/** Returns the Line that best tells how an event went. The errands before it are not how it ended. */
+/** Returns the Line that tells how an event went. The errands before it are not how it ended. */
 export function findEventReport(quotes, { startAt }) {
   const isReport = ({ mention: { tie, post, excerpt }, isOutcome }) =>
     !excerpt.isQuestion && (tie === 'aftermath' ? isOutcome : tie === 'name' && post.message.sentAt > startAt);
   const scoreReport = ({ score, isOutcome }) => score + (isOutcome ? OUTCOME_BONUS : 0);
-  return createQuoteLine(findBest(quotes.filter(isReport), scoreReport, MIN_EVENT_REPORT_SCORE));
+  const reports = quotes.filter((quote) => isReport(quote) && scoreReport(quote) >= MIN_EVENT_REPORT_SCORE);
+  return createQuoteLine(reports.findLast(({ isOutcome }) => isOutcome) ?? reports[0]);
 }
 
 function reportsOutcome({ mention, tokens, isOutcome, score }) {

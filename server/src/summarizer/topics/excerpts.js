@@ -1,10 +1,12 @@
 import { parsePoll } from '@tachles/common';
-import { matchPhraseAt } from '../text/phrases.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
-import { DIGRESSION_OPENINGS } from '../threads/cues.js';
+import { DIGRESSION_OPENINGS, GREETINGS } from '../threads/cues.js';
+import { removePreamble } from '../threads/wording.js';
 import { QUOTE_CUES } from './cues.js';
 
 const MAX_FRAGMENT_TOKEN_COUNT = 4;
+const MIN_BACKGROUND_TERM_COUNT = 2;
 const MAX_JOINED_LENGTH = 160;
 const LIST_ENTRY = /^\S+(?: \S+){0,3} [-–](?:\s|$)/;
 const LIST_HEADING_END = /:\s*\n/;
@@ -31,12 +33,20 @@ export function isListEntry({ message, text, tokens }) {
   return hasSeveralLines(message) && LIST_ENTRY.test(text + tokens.at(-1).separator);
 }
 
-/** A heading needs what follows it, a bare figure what precedes it, and a pronoun its antecedent. */
+/** Tells whether `sentence` gives the background to what follows, unlike "Hi all!" and "Great, thanks.". */
+function isBackground(sentence) {
+  const termCount = removePreamble(sentence).filter(({ term }) => term).length;
+  return sentence.index === 0 && termCount >= MIN_BACKGROUND_TERM_COUNT && !hasPhrase(sentence.tokens, GREETINGS);
+}
+
+/** A heading needs what follows it, a bare figure or a fragment what precedes it, and a pronoun its antecedent. */
 function canJoin(first, second, isCentral) {
   if (!isSameLine(first, second) || second.endOffset - first.startOffset > MAX_JOINED_LENGTH) return false;
-  const isDependent = opensWithPronoun(second) || (isFragment(second) && hasFigure(second.tokens));
-  if (!isDependent && (!isFragment(first) || isCentral(second))) return false;
-  return isCentral(first) && !matchPhraseAt(second.tokens, 0, DIGRESSION_OPENINGS);
+  if (matchPhraseAt(second.tokens, 0, DIGRESSION_OPENINGS)) return false;
+  const hasPronoun = opensWithPronoun(second);
+  if (!hasPronoun && !isFragment(first) && !isFragment(second)) return false;
+  if (!isCentral(first)) return (hasPronoun || isFragment(second)) && isBackground(first) && isCentral(second);
+  return hasPronoun || (isFragment(second) && hasFigure(second.tokens)) || (isFragment(first) && !isCentral(second));
 }
 
 function createExcerpt(sentences) {

@@ -1,41 +1,67 @@
+import { flatMapArray } from '../text/collections.js';
+import { countPosts } from '../threads/thread.js';
 import { hasOutcomeCue } from './outcomes.js';
 
-/** A later mention of a noun that is further away than this is likely to be about another thing of that kind. */
+/** A mention of a noun that is more messages away than this is likely to be about another thing of that kind. */
 const MAX_DISTANCE = 150;
+/** A group returns to these for weeks, each time in other words. */
+const RECURRING_FIELDS = ['competition', 'screen', 'sleep'];
+
+/**
+ * The threads that have one subject, the most coherent first.
+ * @typedef {{ subject: import('./subject.js').Subject, threads: import('../threads/thread.js').Thread[] }} Group
+ */
 
 const getStartIndex = ([post]) => post.message.index;
 
-/** Tells whether two Subjects are the same event or the same thing. */
-export function isSameSubject(left, right) {
-  if (left.event && right.event) return left.event === right.event;
-  const [thing, other] = left.event ? [right, left] : [left, right];
-  return other.event ? other.keywords.includes(thing.keywords[0]) : other.keywords[0] === thing.keywords[0];
+/** Returns the field of `subject` if `thread` is small talk of a recurring kind. */
+function findRecurringField({ keywords: [keyword] }, thread) {
+  const field = keyword?.subjects[0] ?? keyword;
+  return !thread.hasItem && field?.kind === 'subject' && RECURRING_FIELDS.includes(field.name) ? field : null;
 }
 
-/** Returns the thread that announces the event of `subject`, and the later threads that open with its outcome. */
-function listFollowUps(thread, { keywords, modifiers, event }, posts) {
-  const isFollowUp = (post) =>
+/** Tells whether `thread`, which is about `subject`, is about the same event or thing as `group`. */
+export function belongsToGroup(thread, subject, group) {
+  if (subject.event && group.subject.event) return subject.event === group.subject.event;
+  const field = findRecurringField(subject, thread);
+  if (field && field === findRecurringField(group.subject, group.threads[0])) return true;
+  return subject.keywords[0] === group.subject.keywords[0];
+}
+
+/** Returns the posts that open a later, smaller thread by telling how `subject` ended. */
+function listReports(thread, { keywords, modifiers, event }) {
+  const isReport = (post) =>
     post.message.index > getStartIndex(thread.posts) &&
-    post.message.index < thread.posts.at(-1).message.index + MAX_DISTANCE &&
+    post.thread.posts.length < thread.posts.length &&
+    (!event || post.message.sentAt > event.startAt) &&
     post.thread.posts.find(({ sentences }) => sentences.length > 0) === post &&
     hasOutcomeCue(post.message.tokens);
-  const isAfterEvent = ({ message }) => !event || message.sentAt > event.startAt;
-  const names = event ? [...keywords, ...modifiers] : keywords.slice(0, 1);
-  const reports = names.flatMap((keyword) => keyword.posts.filter((post) => isAfterEvent(post) && isFollowUp(post)));
-  const announcement = event && posts[event.sourceRefs[0]];
-  const openings = announcement && !announcement.digression ? [announcement, ...reports] : reports;
-  return openings.map((post) => post.thread);
+  return flatMapArray(event ? [...keywords, ...modifiers] : keywords.slice(0, 1), ({ posts }) =>
+    posts.filter(isReport),
+  );
+}
+
+/** Returns the threads that linking missed: an event's announcement, a report of the outcome, or more of the same talk. */
+function listFollowUps({ subject, threads: [thread] }, posts) {
+  const announcement = subject.event && posts[subject.event.sourceRefs[0]];
+  const field = findRecurringField(subject, thread);
+  const isSameTalk = (post) => !post.thread.hasItem && countPosts(post.thread, field) > 1;
+  const isNear = ({ message: { index } }) =>
+    index > getStartIndex(thread.posts) - MAX_DISTANCE && index < thread.posts.at(-1).message.index + MAX_DISTANCE;
+  return [
+    ...(announcement && !announcement.digression ? [announcement] : []),
+    ...listReports(thread, subject).filter(isNear),
+    ...(field?.posts.filter((post) => isNear(post) && isSameTalk(post)) ?? []),
+  ].map((post) => post.thread);
 }
 
 /**
- * Returns the passages of a topic in chat order: those of its `threads`, and of the small threads that linking missed,
- * which often tell how the matter ended.
- * @param {Set<object>} usedThreads Those that belong to a topic already. The small threads are added to it.
+ * Returns the passages of the threads of `group` and of their follow-ups, in chat order.
+ * @param {Set<object>} usedThreads Those that belong to a topic already. The follow-ups are added to it.
  */
-export function collectPassages({ threads, subject }, usedThreads, posts) {
-  const followUps = new Set(listFollowUps(threads[0], subject, posts)).difference(usedThreads);
+export function collectPassages(group, usedThreads, posts) {
+  const followUps = new Set(listFollowUps(group, posts)).difference(usedThreads);
   for (const thread of followUps) usedThreads.add(thread);
-  return [...threads, ...followUps]
-    .flatMap(({ passages }) => passages)
-    .sort((left, right) => getStartIndex(left) - getStartIndex(right));
+  const passages = flatMapArray([...group.threads, ...followUps], (thread) => thread.passages);
+  return passages.sort((left, right) => getStartIndex(left) - getStartIndex(right));
 }

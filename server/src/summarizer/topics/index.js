@@ -1,7 +1,7 @@
 import { buildItem } from '../text/build-item.js';
 import { appendToGroup } from '../text/collections.js';
 import { describeTopic, MIN_POST_COUNT } from './features.js';
-import { collectPassages, isSameSubject } from './follow-ups.js';
+import { belongsToGroup, collectPassages } from './follow-ups.js';
 import { findSubject } from './subject.js';
 import { summarizePassages } from './summary.js';
 
@@ -49,13 +49,13 @@ function rankThreads({ threads, model }) {
     .map(({ thread }) => thread);
 }
 
-/** Returns `{ subject, threads }` for each subject that `threads` have, in their order. */
+/** Returns a Group for each subject that `threads` have, in their order. */
 function groupBySubject(threads, context) {
   const groups = [];
   for (const thread of threads) {
     const subject = findSubject(thread, context);
     if (!subject) continue;
-    const group = groups.find((other) => isSameSubject(other.subject, subject));
+    const group = groups.find((other) => belongsToGroup(thread, subject, other));
     if (!group) groups.push({ subject, threads: [thread] });
     else {
       group.threads.push(thread);

@@ -6,9 +6,11 @@ import { STATE_TEMPLATES } from './cues.js';
 const DAY_FIELDS = { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' };
 const MAX_POLL_LENGTH = 160;
 /** "Subject: Outcome" or "Question? Outcome", with any remark in brackets left out of the subject. */
-const DECISION_PARTS = /^(.+?)(?: \(.*\))?[:?] (.+)$/;
+const LEADING_SUBJECT = /^(?<subject>.+?)(?: \(.*\))?[:?] (?<rest>.+)$/;
+/** "Task (Subject)". */
+const TRAILING_SUBJECT = /^(?<rest>.+) \((?<subject>[^(]+)\)$/;
 const ENDS_WITH_PUNCTUATION = /[.!?…]$/;
-const OPENING_MARKS = ['@', '"', '“', '('];
+const CLOSING_MARKS = { '"': '"', '“': '”', '(': ')' };
 const FINAL_MARKS = /[?:!.\s]+$/;
 const FINAL_FULL_STOP = /\.$/;
 
@@ -31,10 +33,10 @@ function formatWallClock(value, language, dateOrder) {
   return (time ? formats.dayAndTime : formats.day).format(Date.parse(`${getDate(value)}T${time ?? '00:00'}Z`));
 }
 
-/** Omits the subject of a decision if `precedingText` has it, and avoids a second colon after the line's label. */
-function formatItemTitle({ type, title }, precedingText) {
-  const [, subject, outcome] = (type === 'decision' && DECISION_PARTS.exec(title)) || [];
-  return subject && precedingText.toLowerCase().includes(subject.toLowerCase()) ? outcome : title.replace(': ', ' – ');
+/** Omits the subject of a title if `precedingText` has it, and avoids a second colon after the line's label. */
+function formatItemTitle({ title }, precedingText) {
+  const { subject, rest } = (LEADING_SUBJECT.exec(title) ?? TRAILING_SUBJECT.exec(title))?.groups ?? {};
+  return subject && precedingText.toLowerCase().includes(subject.toLowerCase()) ? rest : title.replace(': ', ' – ');
 }
 
 function writeState({ state, items }, precedingText, language, { dateOrder, members }) {
@@ -53,11 +55,12 @@ function writePoll({ text }) {
   return truncateText(`${capitalize(question).replace(FINAL_MARKS, '')}: ${choices}?`, MAX_POLL_LENGTH);
 }
 
-/** Adds the marks that `formatSentence` omits: one before the first word, and an exclamation mark. */
+/** Adds the marks that `formatSentence` omits: the @ of a mention, an opening quote or bracket, and an exclamation mark. */
 function writeSentence(sentence, message) {
   const { tokens } = sentence;
+  const words = formatSentence(sentence);
   const mark = message.text[tokens[0].startOffset - 1];
-  const text = (OPENING_MARKS.includes(mark) ? mark : '') + formatSentence(sentence);
+  const text = mark === '@' || (mark in CLOSING_MARKS && words.includes(CLOSING_MARKS[mark])) ? mark + words : words;
   return tokens.at(-1).separator.startsWith('!') ? text.replace(FINAL_FULL_STOP, '!') : text;
 }
 

@@ -42,20 +42,25 @@ export function listOutdatedDates(item, messages) {
   });
 }
 
-/**
- * Returns the tokens of `sentence` without `outdatedDates` and without a later clause that only gave one ("starts at
- * 9"). Returns none if the sentence says nothing without them: "The party is".
- */
+/** Tells whether `words` end in one that needs the date that followed it: "The party is". */
+function needsDate(words) {
+  return words.at(-1).isStopWord || matchPhraseBefore(words, words.length, QUOTE_CUES)?.label === 'scheduling';
+}
+
+/** Returns the tokens of `clause` without `outdatedDates`, or null if it says nothing without them. */
+function removeFromClause({ tokens, index }, outdatedDates) {
+  const rest = tokens.filter(({ date }) => !outdatedDates.includes(date));
+  const words = rest.filter(isWord);
+  if (rest.length === tokens.length || words.length === 0) return rest;
+  if (index > 0 && words.length < MIN_CLAUSE_WORD_COUNT) return null;
+  if (words.at(-1) === tokens.findLast(isWord) && rest.at(-1) === tokens.at(-1)) return rest;
+  return needsDate(words) ? null : rest.with(-1, { ...rest.at(-1), separator: tokens.at(-1).separator });
+}
+
+/** Returns the tokens of a sentence without `outdatedDates`, or none if its main clause only gave such a date. */
 export function removeOutdatedDates({ tokens, clauses, dates }, outdatedDates) {
   if (!dates.some((date) => outdatedDates.includes(date))) return tokens;
-  const remaining = flatMapArray(clauses, (clause) => {
-    const rest = clause.tokens.filter(({ date }) => !outdatedDates.includes(date));
-    const isRemnant = rest.length < Math.min(clause.tokens.length, MIN_CLAUSE_WORD_COUNT);
-    return isRemnant && clause.index > 0 ? [] : rest;
-  });
-  const words = remaining.filter(isWord);
-  if (words.length < MIN_SENTENCE_WORD_COUNT) return [];
-  const lastWord = words.at(-1);
-  const needsDate = lastWord.isStopWord || matchPhraseBefore(words, words.length, QUOTE_CUES)?.label === 'scheduling';
-  return needsDate && lastWord !== tokens.findLast(isWord) ? [] : remaining;
+  const remainders = clauses.map((clause) => removeFromClause(clause, outdatedDates));
+  const remaining = remainders[0] ? remainders.filter(Boolean).flat() : [];
+  return remaining.filter(isWord).length >= MIN_SENTENCE_WORD_COUNT ? remaining : [];
 }

@@ -8,7 +8,6 @@ import { DEPENDENT_OPENINGS, INTERJECTIONS, QUOTE_CUES } from './cues.js';
 import { hasFigure, isListLine } from './excerpts.js';
 import { hasOutcomeCue } from './outcomes.js';
 import { removeOutdatedDates } from './outdated-dates.js';
-import { getPrefix } from './title-phrases.js';
 import { classifyWord, isProperNoun } from './word-classes.js';
 
 const MIN_WORD_COUNT = 2;
@@ -77,10 +76,8 @@ function removeOpening(sentence) {
   const end = matchPhraseAt(tokens, 0, INTERJECTIONS)?.end;
   const [first, ...rest] = end && tokens[end - 1].separator !== ' ' ? tokens.slice(end) : tokens;
   if (!first) return [];
-  const hasConjunction =
-    first.normalized.startsWith('ו') &&
-    (first.isStopWord || first.verbs.length > 0 || getPrefix(first) !== '') &&
-    first.normalized[1] !== 'ו';
+  const isKnownWord = first.isStopWord || first.verbs.length > 0 || classifyWord(first).prefix !== '';
+  const hasConjunction = first.normalized.startsWith(isKnownWord ? 'ו' : 'וה');
   return [hasConjunction ? { ...first, text: first.text.slice(1) } : first, ...rest];
 }
 
@@ -101,7 +98,7 @@ export function createQuote(mention, opener, outdatedDates, { posts, getKeyword 
       tokens: removeOpening({ tokens: removeOutdatedDates(sentence, outdatedDates) }),
       isQuestion: sentence.isQuestion,
     }))
-    .filter((sentence) => sentence.tokens.length > 0);
+    .filter((sentence) => sentence.tokens.some(({ kind }) => kind === 'word' || kind === 'number'));
   const tokens = sentences.flatMap((sentence) => sentence.tokens);
   const wordCount = tokens.filter(isWord).length;
   if (wordCount < MIN_WORD_COUNT) return null;
@@ -111,6 +108,7 @@ export function createQuote(mention, opener, outdatedDates, { posts, getKeyword 
   const opensPassage = post.passage.find(({ message }) => message.tokens.length > 0) === post;
   const isAdvice = items.length === 0 && (cues.has('advice') || isImperative(tokens[0]));
   const isPromptReply = tie === 'reply' && mention.distance <= MAX_PROMPT_DISTANCE;
+  const hasVocative = [tokens[0], tokens.at(-1)].some((token) => getKeyword(token)?.kind === 'name');
   const isLaughedAt = matchPhraseAt(posts[index + 1]?.message.tokens ?? [], 0, LAUGHTER) !== null;
   const features = {
     tie,
@@ -126,7 +124,7 @@ export function createQuote(mention, opener, outdatedDates, { posts, getKeyword 
     isAdvice,
     isTerse: wordCount <= MAX_TERSE_WORD_COUNT && !isOutcome,
     isCut: excerpt.endOffset - excerpt.startOffset > MAX_UNCUT_LENGTH,
-    addressesMember: cues.has('listener') && !cues.has('group') && !isAdvice,
+    addressesMember: !isAdvice && items.length === 0 && (hasVocative || (cues.has('listener') && !cues.has('group'))),
     isThanks: cues.has('thanks'),
     isGreeting: post.isGreeting && items.length === 0 && hasPhrase(tokens, GREETINGS),
     isPromptReply,

@@ -1,10 +1,12 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
+import { collectLabels } from '../text/cue-tables.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
 import { DIGRESSION_OPENINGS } from '../threads/cues.js';
 import { isCitedBy } from '../threads/digressions.js';
 import { isNoun } from '../threads/keywords.js';
+import { QUOTE_CUES } from './cues.js';
 import { isListLine, listExcerpts } from './excerpts.js';
 import { hasOutcomeCue } from './outcomes.js';
 
@@ -141,14 +143,22 @@ function tiesItem(mention, item, first, { event }) {
   return mention.tie !== null || (!event && mention.post !== first.post && mention.keywords.some(isOfferedOption));
 }
 
-/** Returns the Mention that opens the passage of `first`, if the subject came up in reply to it. */
-function findLeadIn({ post: { passage, message } }, { listKeywords }) {
+/**
+ * Returns the Mention that opens the passage of `first`, if the subject came up in reply to it. It must pose a question
+ * or a problem, or share a word with `mentions`, and must not belong to another item.
+ */
+function findLeadIn({ post: { passage, message } }, mentions, { listKeywords, listItems }) {
   const post = passage.find(({ sentences }) => sentences.length > 0);
   const distance = message.index - post.message.index;
-  if (distance === 0 || distance > MAX_LEAD_IN_DISTANCE) return undefined;
+  if (distance === 0 || distance > MAX_LEAD_IN_DISTANCE || listItems(post).length > 0) return undefined;
+  const isShared = (keyword) =>
+    isNoun(keyword) && mentions.some((mention) => hasAny(mention.keywords, [keyword, ...keyword.subjects]));
+  const leadsIn = ({ excerpt, keywords }) =>
+    keywords.some(isShared) ||
+    (keywords.some(isNoun) && (excerpt.isQuestion || collectLabels(excerpt.tokens, QUOTE_CUES).has('problem')));
   return listExcerpts(post, () => false)
     .map((excerpt) => ({ excerpt, post, keywords: listKeywords(excerpt.tokens), items: [], distance: 0, tie: null }))
-    .find(({ keywords }) => keywords.some(isNoun));
+    .find(leadsIn);
 }
 
 /**
@@ -164,5 +174,6 @@ export function findRelevantParts(passages, subject, context) {
   for (const mention of mentions)
     for (const item of mention.items) if (tiesItem(mention, item, first, subject)) items.add(item);
   for (const mention of mentions) if (mention.items.some((item) => items.has(item))) mention.tie ??= 'item';
-  return { mentions: mentions.filter(({ tie }) => tie), leadIn: findLeadIn(first, context), items: [...items] };
+  const tied = mentions.filter(({ tie }) => tie);
+  return { mentions: tied, leadIn: findLeadIn(first, tied, context), items: [...items] };
 }

@@ -8,10 +8,11 @@ import { formatNounPhrase } from './title-phrases.js';
 import { buildNounTitle, findHeading } from './title.js';
 import { isListedNoun } from './word-classes.js';
 
-const MIN_LIKELY_SCORE = -0.7;
+const MIN_LIKELY_SCORE = -1.2;
 const MIN_SUPPORTED_SCORE = -3;
-const MAX_OPENING_POST_COUNT = 5;
-const MIN_DOMINANT_COUNT = 4;
+const MAX_OPENING_POST_COUNT = 7;
+const MIN_DOMINANT_SENDER_COUNT = 3;
+const MIN_DOMINANT_USE_COUNT = 4;
 const MIN_FIELD_WORD_COUNT = 3;
 
 /**
@@ -27,8 +28,14 @@ function createEventSubject({ item: event, titleWords }) {
   return { title: event.title, keywords: titleWords.slice(0, 1), modifiers: titleWords.slice(1), event };
 }
 
+/** A sentence names the subject with `keyword`, or with a noun of the phrase `tokens`. */
+function createNounSubject(title, keyword, tokens, listKeywords) {
+  const nouns = listKeywords(removeComplement(tokens).filter(isListedNoun));
+  return { title, keywords: [keyword, ...nouns], modifiers: [], event: null };
+}
+
 /** Returns the Subject of a thread that uses several words of one field, such as "rain", "degrees" and "forecast". */
-function findFieldSubject(thread) {
+function findFieldSubject(thread, minWordCount, { listKeywords }) {
   const openingPosts = thread.passages[0].slice(0, MAX_OPENING_POST_COUNT);
   const titles = SUBJECT_TITLES[openingPosts[0].message.language];
   const fields = flatMapArray(openingPosts, ({ threadKeywords }) => threadKeywords).filter(
@@ -36,35 +43,36 @@ function findFieldSubject(thread) {
   );
   const words = fields.length > 0 ? [...thread.counts.keys()].filter(({ subjects }) => subjects.length > 0) : [];
   const countWords = (field) => words.filter(({ subjects }) => subjects[0] === field).length;
-  const field = findBest(fields, countWords, MIN_FIELD_WORD_COUNT);
+  const field = findBest(fields, countWords, minWordCount);
   if (!field) return null;
   const heading = findHeading(
     thread,
     thread.posts.filter(({ keywords }) => keywords.includes(field)),
   );
-  return {
-    title: heading ? capitalize(formatNounPhrase(heading)) : titles[field.name],
-    keywords: [field],
-    modifiers: [],
-    event: null,
-  };
+  if (heading) return createNounSubject(capitalize(formatNounPhrase(heading)), field, heading, listKeywords);
+  return createNounSubject(titles[field.name], field, [], listKeywords);
 }
 
 /** A word that is used once may name only a detail, unless the thread acts on it. */
 const isSupported = ({ keyword, posts, itemTitleCount }) => keyword.item || posts.length > 1 || itemTitleCount > 0;
 
-/** Tells whether the thread both repeats a noun and acts on it. */
-const isDominant = ({ posts, itemTitleCount }) =>
-  posts.length > 1 && itemTitleCount > 0 && posts.length + itemTitleCount >= MIN_DOMINANT_COUNT;
+/** Tells whether several members take a noun up, or the thread both repeats it and acts on it. */
+function isDominant({ keyword, posts, itemTitleCount }) {
+  if (keyword.item || posts.length === 1) return false;
+  const senderCount = new Set(posts.map(({ message }) => message.sender)).size;
+  return (
+    senderCount >= MIN_DOMINANT_SENDER_COUNT ||
+    (itemTitleCount > 0 && posts.length + itemTitleCount >= MIN_DOMINANT_USE_COUNT)
+  );
+}
 
 /** Returns the likeliest of `candidates`, or null if even that one is too doubtful. A field is the next best subject. */
 function chooseCandidate(thread, candidates, hasField, model) {
   const choose = (options, minScore) => model.choose('title', thread, options, describeCandidate, minScore);
-  if (candidates.some(isDominant)) return choose(candidates.filter(isSupported), -Infinity);
-  return (
-    choose(candidates, MIN_LIKELY_SCORE) ??
-    (hasField ? null : choose(candidates.filter(isSupported), MIN_SUPPORTED_SCORE))
-  );
+  const supported = candidates.filter(isSupported);
+  const canRival = (other) => other.keyword.item || other.posts[0].passage[0] === other.posts[0] || isDominant(other);
+  if (candidates.some(isDominant)) return choose(supported.filter(canRival), -Infinity);
+  return choose(candidates, MIN_LIKELY_SCORE) ?? (hasField ? null : choose(supported, MIN_SUPPORTED_SCORE));
 }
 
 /**
@@ -73,14 +81,15 @@ function chooseCandidate(thread, candidates, hasField, model) {
  */
 export function findSubject(thread, context) {
   const candidates = listCandidates(thread, context);
-  const fieldSubject = findFieldSubject(thread);
+  const fieldSubject = findFieldSubject(thread, MIN_FIELD_WORD_COUNT, context);
   const best = chooseCandidate(thread, candidates, fieldSubject !== null, context.model);
-  if (!best) return fieldSubject;
+  if (!best) return fieldSubject ?? findFieldSubject(thread, MIN_FIELD_WORD_COUNT - 1, context);
   const event = best.keyword.item ? best : candidates.find(({ keyword }) => keyword.titleWords.includes(best.keyword));
   if (event) return createEventSubject(event.keyword);
 
   const { title, tokens } = buildNounTitle(best, candidates, context);
-  if (fieldSubject && best.posts.length === 1 && tokens.length === 1) return fieldSubject;
-  const nouns = context.listKeywords(removeComplement(tokens).filter(isListedNoun));
-  return { title, keywords: [best.keyword, ...nouns], modifiers: [], event: null };
+  // A bare noun that is used once, or that a decision passed over, is only one of the things that came up.
+  const isDetail = tokens.length === 1 && (best.posts.length === 1 || best.decisionRole === 'omitted');
+  if (fieldSubject && isDetail) return fieldSubject;
+  return createNounSubject(title, best.keyword, tokens, context.listKeywords);
 }

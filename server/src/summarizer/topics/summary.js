@@ -1,4 +1,5 @@
-import { findBest, flatMapArray } from '../text/collections.js';
+import { findBest, flatMapArray, removeDuplicates } from '../text/collections.js';
+import { sumWeights } from '../text/model.js';
 import { isShortChat } from '../threads/posts.js';
 import {
   createQuoteLine,
@@ -19,30 +20,33 @@ const MIN_LINE_COUNT = 2;
 const MAX_LINE_COUNT = 3;
 const MIN_OPENING_SCORE = 0.3;
 const MIN_LEAD_IN_SCORE = 1;
-const INTRODUCTION_BONUS = 3;
-const OPENING_DELAY_PENALTY = 2;
+const OPENING_WEIGHTS = { score: 1, isIntroduction: 3, postDelay: -1, quoteDelay: -1 };
 const MIN_EVENT_DETAIL_SCORE = 1.5;
 // A second line is needed, and a third must be worth its space.
-const MIN_SECOND_LINE_SCORE = 0.6;
+const MIN_SECOND_LINE_SCORE = 0.3;
 const MIN_THIRD_LINE_SCORE = 2.6;
 const MIN_NAMING_COUNT = 3;
 /** In messages, of which one that names the subject counts twice. */
 const MIN_CHATTER_SIZE = 11;
+const MAX_CHATTER_DISTANCE = 15;
+const MIN_CLEAR_SCORE = 2.2;
 const EVENT_DETAIL_TIES = ['name', 'event', 'continuation', 'preparation'];
 
 /** Returns the quote that brings the subject up: the first that names it, unless a later one is much clearer. */
 function findOpening(quotes, event) {
   const candidates = quotes.filter(({ mention, score }) => namesSubject(mention) && score >= MIN_OPENING_SCORE);
-  const isIntroduction = ({ mention: { tie, items, post }, features }, index) =>
+  const posts = removeDuplicates(candidates.map(({ mention }) => mention.post));
+  const isIntroduction = ({ mention: { tie, items, post }, features }) =>
     event
       ? tie === 'name' && items.includes(event) && event.sourceRefs[0] === post.message.index
-      : index === 0 && features.opensPassage;
-  const scoreOpening = (quote) => {
-    const index = candidates.indexOf(quote);
-    return (
-      quote.score + (isIntroduction(quote, index) ? INTRODUCTION_BONUS : 0) - OPENING_DELAY_PENALTY * Math.sqrt(index)
-    );
-  };
+      : post === posts[0] && features.opensPassage;
+  const scoreOpening = (quote) =>
+    sumWeights(OPENING_WEIGHTS, {
+      score: quote.score,
+      isIntroduction: isIntroduction(quote),
+      postDelay: Math.sqrt(posts.indexOf(quote.mention.post)),
+      quoteDelay: Math.sqrt(candidates.indexOf(quote)),
+    });
   return findBest(candidates, scoreOpening, -Infinity);
 }
 
@@ -66,6 +70,8 @@ function findDevelopment(quotes, lines, minScore) {
       (lines.length < MIN_LINE_COUNT || sentenceCount + sentences.length <= MAX_LINE_COUNT) &&
       (!excerpt.isQuestion || features.isGroupRequest) &&
       (tie === 'continuation' ? isQuoted(post) : !features.hasDanglingPronoun || tie === 'reply') &&
+      // A request that has no word of the subject, such as "65 each please", says too little as the only development.
+      (tie !== 'item' || lines.length >= MIN_LINE_COUNT) &&
       (features.hasFigure || keywords.some(isNew)),
   );
   return createQuoteLine(findBest(candidates, ({ score }) => score, minScore));
@@ -77,7 +83,8 @@ function addEventLines(lines, material) {
   addLine(lines, findEventEnding(material));
   addLine(lines, findDecisionEnding(material));
   if (event.cancelled) return;
-  addLine(lines, findEventReport(listUnused(quotes, lines), event));
+  const isWorthLine = ({ isOutcome }) => isOutcome || lines.length < MIN_LINE_COUNT;
+  addLine(lines, findEventReport(listUnused(quotes, lines).filter(isWorthLine), event));
   const isShort = lines.length < MIN_LINE_COUNT;
   const details = quotes.filter(
     ({ mention: { tie, post }, features }) =>
@@ -95,7 +102,20 @@ function addMatterLines(lines, material) {
   const openingLineCount = lines.length;
   addLine(lines, findDecisionEnding(material));
   addLine(lines, findOutcomeReport(listUnused(quotes, lines)));
-  if (lines.length === openingLineCount) addLine(lines, findPlanEnding(material) ?? findTodoEnding(material));
+  if (lines.length === openingLineCount) {
+    // A to-do that has no word of the subject may be an aside, so a clear remark on the subject comes before it.
+    const onSubject = quotes.filter(({ mention }) => mention.tie === 'name' || mention.tie === 'field');
+    const namedItems = material.items.filter((item) =>
+      [material.opening, ...onSubject].some(({ mention }) => mention.items.includes(item)),
+    );
+    addLine(
+      lines,
+      findPlanEnding(material) ??
+        findTodoEnding({ ...material, items: namedItems }) ??
+        findDevelopment(onSubject, lines, MIN_CLEAR_SCORE) ??
+        findTodoEnding(material),
+    );
+  }
   if (lines.length < MIN_LINE_COUNT) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
   addLine(
     lines,
@@ -122,11 +142,16 @@ function selectLines(material, leadIn) {
   return [...firstLines, ...lines.slice(firstLines.length).sort(compareLines)];
 }
 
-/** Tells whether a subject of which no item came was discussed, and not only joked about. */
-function isSustained(passages, mentions, posts) {
+/** Tells whether the subject was acted on or discussed at length, and not only joked about. */
+function isSubstantial(passages, { mentions, items }, { posts }) {
   const namingCount = new Set(mentions.filter(namesSubject).map(({ post }) => post)).size;
   const postCount = passages.reduce((count, { length }) => count + length, 0);
-  return isShortChat(posts) || namingCount >= MIN_NAMING_COUNT || postCount + namingCount >= MIN_CHATTER_SIZE;
+  return (
+    items.length > 0 ||
+    isShortChat(posts) ||
+    namingCount >= MIN_NAMING_COUNT ||
+    postCount + namingCount >= MIN_CHATTER_SIZE
+  );
 }
 
 /**
@@ -136,8 +161,9 @@ function isSustained(passages, mentions, posts) {
  * @returns {string[] | null} Null if they say too little about `subject`.
  */
 export function summarizePassages(passages, subject, context) {
-  const { mentions, leadIn, items } = findRelevantParts(passages, subject, context);
-  if (items.length === 0 && !isSustained(passages, mentions, context.posts)) return null;
+  const parts = findRelevantParts(passages, subject, context);
+  if (!isSubstantial(passages, parts, context)) return null;
+  const { mentions, leadIn, items } = parts;
   const opener = (leadIn ?? mentions[0])?.post.message.sender;
   const outdatedDates = flatMapArray(items, (item) => listOutdatedDates(item, context.chat.messages));
   const toQuote = (mention) => createQuote(mention, opener, outdatedDates, context);
@@ -145,8 +171,11 @@ export function summarizePassages(passages, subject, context) {
   const opening = findOpening(quotes, subject.event);
   if (!opening) return null;
 
-  // Without an item, the rest of the opening message would not show that anyone took the subject up.
-  const canFollow = ({ mention }) => items.length > 0 || mention.post !== opening.mention.post;
+  // Without an item, only a reply shows that anyone took the subject up, and a later mention may be of another thing.
+  const canFollow = ({ mention: { post }, isOutcome }) => {
+    const distance = post.message.index - opening.mention.post.message.index;
+    return items.length > 0 || (distance > 0 && (distance <= MAX_CHATTER_DISTANCE || isOutcome));
+  };
   const material = {
     event: subject.event,
     items,

@@ -11,10 +11,12 @@ import { classifyWord, isUsedAsVerb, isProperNoun, isUsedAsNoun, mayBeNoun } fro
 
 const WORD_KINDS = ['subjectNoun', 'noun', 'other'];
 const HEBREW_CIRCUMSTANCE_PREFIX = /[במ]/;
+/** The question in "Hotel or hostel? Hostel" names the rejected option too. */
+const OFFERED_CHOICE = /^[^?]* (?:or|או) [^?]*\? /;
 const MAX_WORD_CANDIDATE_COUNT = 6;
-const MAX_OCCURRENCE_COUNT = 6;
+const MAX_OCCURRENCE_COUNT = 8;
 const MIN_REPEAT_COUNT = 3;
-const OPENING_BONUS = 0.5;
+const OPENING_BONUS = 1.5;
 const MAX_HEADING_TOKEN_COUNT = 4;
 
 /**
@@ -22,30 +24,56 @@ const MAX_HEADING_TOKEN_COUNT = 4;
  * @typedef {object} Candidate
  * @property {import('../threads/thread.js').Thread} thread
  * @property {import('../threads/keywords.js').Keyword} keyword
- * @property {import('../threads/posts.js').Post[]} posts Those of the thread that have the keyword.
- * @property {{ tokens: object[], index: number }[]} occurrences In the first few of `posts`. An event has none.
+ * @property {import('../threads/posts.js').Post[]} posts Those of the thread that have the keyword; for a word, the first few.
+ * @property {{ tokens: object[], index: number }[]} occurrences One in each of `posts`. An event has none.
  * @property {string | null} wordClass See `classifyWord`.
  * @property {number} itemTitleCount Of the thread's items whose title has the word.
- * @property {boolean} isInDecision One of those items is a decision.
+ * @property {'named' | 'omitted' | null} decisionRole In the titles of the thread's decisions, if it has any.
  */
 
-function createCandidate(keyword, { thread, typedPosts, items, getKeyword }) {
-  const posts = typedPosts.filter((post) => post.threadKeywords.includes(keyword));
-  const findOccurrence = ({ message: { tokens } }) => ({
-    tokens,
-    index: tokens.findIndex((token) => getKeyword(token) === keyword),
-  });
-  const occurrences = keyword.item ? [] : posts.slice(0, MAX_OCCURRENCE_COUNT).map(findOccurrence);
+const isDecision = ({ type }) => type === 'decision';
+
+/** An entry of a sign-up list is a detail, and each copy of the list would count it again. */
+function findOccurrence(post, keyword, getKeyword) {
+  const isUse = (token) => getKeyword(token) === keyword;
+  const sentence = post.sentences.find((other) => other.tokens.some(isUse) && !isListEntry(other));
+  const { tokens } = post.message;
+  return sentence && { post, tokens, index: tokens.indexOf(sentence.tokens.find(isUse)) };
+}
+
+function createWordCandidate(thread, keyword, items, getKeyword) {
+  const occurrences = thread.posts
+    .filter((post) => post.threadKeywords.includes(keyword))
+    .slice(0, MAX_OCCURRENCE_COUNT)
+    .map((post) => findOccurrence(post, keyword, getKeyword))
+    .filter(Boolean);
   const words = occurrences.map(({ tokens, index }) => tokens[index]);
-  const wordClass = words.map((word) => classifyWord(word).wordClass).find(Boolean) ?? null;
   const stems = words.length > 0 ? [words[0].term, restoreFinalLetter(words[0].term)] : [];
-  const titledItems = items.filter(({ title }) => stems.some((stem) => title.toLowerCase().includes(stem)));
-  const isInDecision = titledItems.some(({ type }) => type === 'decision');
-  return { thread, keyword, posts, occurrences, wordClass, itemTitleCount: titledItems.length, isInDecision };
+  const titledItems = items.filter(({ title }) =>
+    stems.some((stem) => title.replace(OFFERED_CHOICE, '').toLowerCase().includes(stem)),
+  );
+  return {
+    thread,
+    keyword,
+    posts: occurrences.map(({ post }) => post),
+    occurrences,
+    wordClass: words.map((word) => classifyWord(word).wordClass).find(Boolean) ?? null,
+    itemTitleCount: titledItems.length,
+    decisionRole: items.some(isDecision) ? (titledItems.some(isDecision) ? 'named' : 'omitted') : null,
+  };
+}
+
+function createEventCandidate(thread, keyword) {
+  const posts = thread.posts.filter(
+    ({ threadKeywords }) => threadKeywords.includes(keyword) || threadKeywords.includes(keyword.titleWords[0]),
+  );
+  return { thread, keyword, posts, occurrences: [], wordClass: null, itemTitleCount: 0, decisionRole: null };
 }
 
 /** A word that no table knows must be used as a noun. Most English words that a thread repeats are nouns too. */
 function isNounCandidate({ wordClass, occurrences, itemTitleCount }) {
+  // A reply of one word cannot open a summary.
+  if (occurrences.every(({ tokens }) => tokens.length === 1)) return false;
   if (wordClass) return wordClass === 'noun' && !occurrences.every(({ tokens, index }) => isUsedAsVerb(tokens, index));
   const isRepeatedWord = (token) =>
     token.language === 'en' && occurrences.length + itemTitleCount >= MIN_REPEAT_COUNT && mayBeNoun(token);
@@ -53,15 +81,14 @@ function isNounCandidate({ wordClass, occurrences, itemTitleCount }) {
 }
 
 /** Returns the words that `thread` repeats, opens with or raises an item with, and its subject nouns, the most salient first. */
-function listSalientWords({ counts }, typedPosts) {
-  const keyPosts = typedPosts.filter((post, index) => index === 0 || post.newItemType);
+function listSalientWords({ counts, posts }) {
+  const openingKeywords = posts.find(({ sentences }) => sentences.length > 0)?.keywords ?? [];
+  const itemKeywords = flatMapArray(posts, ({ newItemType, keywords }) => (newItemType ? keywords : []));
   const words = [];
   counts.forEach((count, keyword) => {
     if (!WORD_KINDS.includes(keyword.kind)) return;
     const useCount =
-      count +
-      Number(keyPosts.some(({ keywords }) => keywords.includes(keyword))) +
-      OPENING_BONUS * Number(typedPosts[0].keywords.includes(keyword));
+      count + (openingKeywords.includes(keyword) ? OPENING_BONUS : Number(itemKeywords.includes(keyword)));
     if (useCount > 1 || keyword.kind === 'subjectNoun') words.push({ keyword, salience: useCount * keyword.weight });
   });
   return words.sort((left, right) => right.salience - left.salience).map(({ keyword }) => keyword);
@@ -72,19 +99,18 @@ function listSalientWords({ counts }, typedPosts) {
  * @param {import('./index.js').TopicContext} context
  */
 export function listCandidates(thread, { getKeyword, listItems }) {
-  // Each copy of a sign-up list would count its entries again.
-  const typedPosts = thread.posts.filter(({ sentences }) => sentences.length > 0 && !isListEntry(sentences[0]));
-  if (typedPosts.length === 0) return [];
   const items = removeDuplicates(flatMapArray(thread.posts, listItems));
-  const toCandidate = (keyword) => createCandidate(keyword, { thread, typedPosts, items, getKeyword });
   const events = [...thread.counts.keys()]
     .filter(({ kind, item }) => kind === 'event' && isNounPhrase(tokenizeWithoutTerms(item.title)))
-    .map(toCandidate)
-    .filter(({ posts }) => posts.length > 0);
-  const nouns = listSalientWords(thread, typedPosts).values().map(toCandidate).filter(isNounCandidate);
+    .map((keyword) => createEventCandidate(thread, keyword));
+  const nouns = listSalientWords(thread)
+    .values()
+    .map((keyword) => createWordCandidate(thread, keyword, items, getKeyword))
+    .filter(isNounCandidate);
   return [...events, ...nouns.take(MAX_WORD_CANDIDATE_COUNT)];
 }
 
+/** Tells whether an occurrence of a noun says where or how something happened, rather than what. */
 function isCircumstance({ tokens, index }) {
   const { start } = findCompound(tokens, index);
   return (
@@ -93,18 +119,19 @@ function isCircumstance({ tokens, index }) {
   );
 }
 
-function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitleCount, isInDecision }) {
+function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitleCount, decisionRole }) {
   const [{ tokens, index }] = occurrences;
   const clause = posts[0].message.clauses.find(({ endOffset }) => endOffset > tokens[index].startOffset);
   return {
     wordClass,
     isProperNoun: isProperNoun(tokens, index),
     isCircumstance: isCircumstance(occurrences[0]),
+    isAlwaysCircumstance: occurrences.every(isCircumstance),
     isInHeading: clause.tokens.length <= MAX_HEADING_TOKEN_COUNT && posts[0].passage[0] === posts[0],
     isInQuestion: clause.sentence.isQuestion,
     isUsedOnce: posts.length === 1,
     itemTitleCount: Math.log1p(itemTitleCount),
-    isInDecision,
+    decisionRole,
     tokenPosition: Math.log1p(index),
     fieldPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subjects[0]) - posts.length, 0)),
   };
@@ -116,6 +143,8 @@ export function describeCandidate(candidate) {
   return {
     word: keyword.item ? null : describeWord(candidate),
     kind: keyword.kind,
+    isAnnouncedHere: posts.some(({ message }) => message.index === keyword.item?.sourceRefs[0]),
+    eventPostCount: keyword.item && Math.log(posts.length),
     postCount: Math.log(posts.length),
     passageShare: new Set(posts.map((post) => post.passage)).size / thread.passages.length,
     passageOpeningCount: Math.log1p(posts.filter((post) => post.passage[0] === post).length),

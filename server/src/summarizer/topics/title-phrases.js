@@ -1,18 +1,18 @@
 import { matchPhraseAt } from '../text/phrases.js';
 import { splitPrefix } from '../threads/noun-phrases.js';
 import { isInNounPosition } from '../threads/posts.js';
-import { COMPLEMENT_PREPOSITIONS, HONORIFICS } from './cues.js';
+import { CLAUSE_WORDS, COMPLEMENT_PREPOSITIONS, HONORIFICS } from './cues.js';
 import { classifyWord, isConstructForm, isProperNoun, mayBeNoun } from './word-classes.js';
 
 const MAX_COMPOUND_LENGTH = 3;
-const ENGLISH_INFLECTION = /(?:s|ing|en|y)$/;
-const DEMONSTRATIVE = /^(?:that|these|those)$/;
-const POSSESSIVE = /['’]s$/;
+const ENGLISH_INFLECTION = /(?:s|ing|en)$/;
+const POSSESSIVE = /(?<!else|ever|one|body)['’]s$/;
 const HEBREW_ARTICLE = 'ה';
 /** These prepositions absorb the article, so the noun may be definite. */
 const HEBREW_PREPOSITION = /[בל]$/;
 const DESIGNATOR = /^(?:\d{1,2}|[א-ט])$/;
-const SHOUTED_WORD = /\b[A-Z]{4,}\b/g;
+/** A shorter word in capitals, on its own, is an abbreviation. */
+const SHOUTED_WORDS = /\b[A-Z]{4,}(?: [A-Z]+)*\b/g;
 
 const isNounClass = ({ wordClass }) => wordClass === 'noun' || wordClass === 'generalNoun';
 const isDefinite = ({ prefix }) => prefix.endsWith(HEBREW_ARTICLE);
@@ -37,9 +37,10 @@ function isEnglishModifier(tokens, index) {
   if (token.date || POSSESSIVE.test(token.text)) return true;
   // After a determiner, any word before a noun modifies it: "the check engine light".
   if (isInNounPosition(tokens, index)) return true;
-  return classifyWord(token).wordClass
-    ? token.verbs.length === 0
-    : mayBeSingularNoun(token) && (index === 0 || DEMONSTRATIVE.test(tokens[index - 1].normalized));
+  if (classifyWord(token).wordClass) return token.verbs.length === 0;
+  const mayFollowAsVerb =
+    index > 0 && (tokens[index - 1].normalized === 'to' || matchPhraseAt(tokens, index - 1, CLAUSE_WORDS));
+  return mayBeSingularNoun(token) && !mayFollowAsVerb;
 }
 
 function isEnglishHead(tokens, index) {
@@ -53,6 +54,8 @@ function isEnglishHead(tokens, index) {
   const hasObject =
     token.separator === ' ' &&
     index + 2 < tokens.length &&
+    !tokens[index + 2].date &&
+    classifyWord(tokens[index + 2]).wordClass !== 'generalNoun' &&
     isInNounPosition(tokens, index + 2) &&
     !matchPhraseAt(tokens, index + 1, COMPLEMENT_PREPOSITIONS);
   return token.verbs.length === 0 || !hasObject;
@@ -65,18 +68,18 @@ function isHebrewPair(left, right) {
   if (modifier.wordClass === 'adjective')
     return isDefinite(head) === isDefinite(modifier) || HEBREW_PREPOSITION.test(head.prefix);
   if (isDefinite(head) || (/(?:ים|ה)$/.test(head.base) && !isDefinite(modifier))) return false;
-  return isConstructForm(left)
-    ? isNounClass(modifier) || mayBeNoun(right)
-    : isNounClass(modifier) && right.verbs.length === 0;
+  if (isConstructForm(left)) return isNounClass(modifier) || right.verbs.length === 0;
+  return isNounClass(modifier) && right.verbs.length === 0;
 }
 
 function canPrepend(tokens, index) {
   const token = tokens[index];
   if (!areAdjacent(token, tokens[index + 1])) return false;
   if (token.language === 'en') return isEnglishModifier(tokens, index);
-  // After a place, the next noun usually starts another phrase: "מצאתי בתיק כריך".
-  const isPlace = classifyWord(token).prefix.endsWith('ב') && !isConstructForm(token);
-  return !isPlace && token.verbs.length === 0 && isHebrewPair(token, tokens[index + 1]);
+  // After a verb and a place, the next noun is the verb's object: "מצאתי בתיק כריך".
+  const precedesObject =
+    tokens[index - 1]?.verbs.length > 0 && classifyWord(token).prefix.endsWith('ב') && !isConstructForm(token);
+  return !precedesObject && token.verbs.length === 0 && isHebrewPair(token, tokens[index + 1]);
 }
 
 function canAppend(tokens, index) {
@@ -153,5 +156,5 @@ export function formatNounPhrase(tokens) {
   return words
     .join('')
     .replace(POSSESSIVE, '')
-    .replace(SHOUTED_WORD, (word) => word.toLowerCase());
+    .replace(SHOUTED_WORDS, (word) => word.toLowerCase());
 }

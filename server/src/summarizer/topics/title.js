@@ -2,10 +2,12 @@ import { getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
+import { findVerbReadings } from '../text/verbs.js';
 import { SUBJECT_MARKERS } from '../threads/cues.js';
 import { isRepeated } from '../threads/thread.js';
 import { capitalize, removePreamble } from '../threads/wording.js';
 import { CLAUSE_WORDS } from './cues.js';
+import { isListEntry } from './excerpts.js';
 import { findComplementEnd, findCompound, formatNounPhrase, getPrefix } from './title-phrases.js';
 import { classifyWord, isConstructForm, isListedNoun } from './word-classes.js';
 
@@ -13,25 +15,38 @@ const MAX_WORD_COUNT = 7;
 const MAX_OCCASION_WORD_COUNT = 4;
 /** Any occasion has these sides, so a noun of theirs says little without the occasion. */
 const GENERIC_FIELDS = ['meal', 'drinks', 'clothing', 'transport', 'car', 'money', 'gift', 'photos', 'party'];
+const CHOICE_WORDS = ['or', 'או'];
+const THIRD_PERSON_ENDING = /(?<=o|sh|ch)es$|s$/;
 const HEBREW_PLURAL = /(?:ים|ות)$/;
 const CAPITAL_BEFORE_LOWER_CASE = /^[A-Z](?=[a-z])/;
 
 const decapitalize = (text) => text.replace(CAPITAL_BEFORE_LOWER_CASE, (letter) => letter.toLowerCase());
 const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 0 && !classifyWord(token).wordClass;
 
-/** Tells whether `tokens`, a name or heading that no rule here has built, are a short noun phrase. */
-export function isNounPhrase(tokens, maxWordCount = MAX_WORD_COUNT) {
-  return (
-    tokens.length > 0 && tokens.length <= maxWordCount && !hasPhrase(tokens, CLAUSE_WORDS) && !isHebrewVerb(tokens[0])
-  );
+/** The verb table has no third person, so "goes" is found by its base form. */
+function isEnglishVerb(token, index) {
+  const base = token.normalized.replace(THIRD_PERSON_ENDING, '');
+  return index > 0 && base !== token.normalized && !classifyWord(token).wordClass && findVerbReadings(base).length > 0;
 }
 
-/** Returns the tokens that may state the subject of `post`: a poll's question, or what follows "Regarding". */
+/** Tells whether `tokens`, a name or heading that no rule here has built, are a short noun phrase. */
+export function isNounPhrase(tokens, maxWordCount = MAX_WORD_COUNT) {
+  if (tokens.length === 0 || tokens.length > maxWordCount) return false;
+  return !hasPhrase(tokens, CLAUSE_WORDS) && !isHebrewVerb(tokens[0]) && !tokens.some(isEnglishVerb);
+}
+
+/** Returns the tokens that may state the subject of `post`: a poll's question, a list's heading or what follows "Regarding". */
 function listHeadings({ message, sentences }) {
   if (message.kind === 'poll') return sentences.slice(1, 2).map(({ clauses }) => clauses[0].tokens);
-  return sentences
-    .flatMap(({ clauses }) => clauses.map(removePreamble))
-    .map((tokens) => tokens.slice(matchPhraseAt(tokens, 0, SUBJECT_MARKERS)?.end ?? tokens.length));
+  const listStart = sentences.findIndex(isListEntry);
+  const clauses = (listStart > 0 ? sentences.slice(0, listStart) : sentences).flatMap((sentence) =>
+    sentence.clauses.map(removePreamble),
+  );
+  if (listStart > 0)
+    return clauses
+      .filter((tokens) => tokens.every(({ verbs, date, kind }) => kind === 'word' && verbs.length === 0 && !date))
+      .reverse();
+  return clauses.map((tokens) => tokens.slice(matchPhraseAt(tokens, 0, SUBJECT_MARKERS)?.end ?? tokens.length));
 }
 
 /** Returns the tokens of the subject that the opening post of `thread`, or a poll among `posts`, states outright. */
@@ -47,30 +62,38 @@ function scoreWordForm(token) {
   return Number(getPrefix(token).endsWith('ה') || HEBREW_PLURAL.test(token.normalized));
 }
 
-/** Returns the compound that the noun heads in several of `occurrences`, or else the one that introduced it. */
-function findUsualCompound(occurrences) {
-  const compounds = occurrences.map(({ tokens, index }) => {
-    const { start, end } = findCompound(tokens, index);
-    const words = tokens.slice(start, end);
-    const isHead = words.length > 1 && index === (tokens[index].language === 'he' ? start : end - 1);
-    return { words, key: isHead ? words.map(({ term }) => term).join() : null };
-  });
-  const isUsual = ({ key }, index) => key && compounds.findLastIndex((other) => other.key === key) > index;
-  return (compounds.find(isUsual) ?? compounds[0]).words;
+function describeCompound({ tokens, index }) {
+  const { start, end } = findCompound(tokens, index);
+  const words = tokens.slice(start, end);
+  const isHead = index === (tokens[index].language === 'he' ? start : end - 1);
+  const hasOtherNoun = words.some((word) => word !== tokens[index] && classifyWord(word).wordClass !== 'adjective');
+  return { words, isHead, hasOtherNoun, key: words.map(({ term }) => term).join() };
 }
 
-/** Later mentions shorten the phrase that introduced a noun: "lift passes", then "the passes". */
+/** Returns the first use of a noun with its adjectives and complement. After an adjective, only "for" or "to" adds much. */
+function addComplement({ tokens, index }, { words }, getKeyword) {
+  const end = index + words.length;
+  if (words.length > 1 && !tokens[end]?.normalized.startsWith('ל')) return words;
+  return tokens.slice(
+    index,
+    findComplementEnd(tokens, end, (token) => getKeyword(token)?.kind === 'name'),
+  );
+}
+
+/**
+ * Returns the fullest name of a noun: the compound that the thread repeats, or else the phrase that introduced the noun,
+ * which later mentions shorten ("lift passes", then "the passes"), or else a later compound of known nouns.
+ */
 function findFullPhrase({ occurrences }, getKeyword) {
-  const compound = findUsualCompound(occurrences);
-  const [{ tokens, index }] = occurrences;
-  // A second noun specifies a noun well enough, and after an adjective only "for" or "to" adds to it.
-  const isOpen =
-    compound[0] === tokens[index] && compound.slice(1).every((token) => classifyWord(token).wordClass === 'adjective');
-  if (!isOpen || (compound.length > 1 && !tokens[index + compound.length]?.normalized.startsWith('ל'))) return compound;
-  const end = findComplementEnd(tokens, index + compound.length, (token) => getKeyword(token)?.kind === 'name');
-  if (end > index + 1) return tokens.slice(index, end);
-  const words = occurrences.map((occurrence) => occurrence.tokens[occurrence.index]);
-  return [findBest(words, scoreWordForm, -Infinity)];
+  const compounds = occurrences.map(describeCompound);
+  const headed = compounds.filter(({ words, isHead }) => isHead && words.length > 1);
+  const repeated = headed.find(({ key }, index) => headed.findLastIndex((other) => other.key === key) > index);
+  const [first] = compounds;
+  if (repeated && repeated !== first) return repeated.words;
+  const introduction = first.hasOtherNoun ? first.words : addComplement(occurrences[0], first, getKeyword);
+  if (introduction.length > 1) return introduction;
+  const forms = occurrences.map(({ tokens, index }) => tokens[index]);
+  return headed.find(({ words }) => words.every(isListedNoun))?.words ?? [findBest(forms, scoreWordForm, -Infinity)];
 }
 
 /** Returns the event on whose day several to-dos of a thread are due, if there is exactly one. */
@@ -96,8 +119,19 @@ function findSibling(candidate, candidates) {
   );
 }
 
+/** Returns the choice in which a noun is the second option, as in "band or DJ", or null. */
+function formatChoice({ tokens, index }) {
+  if (!CHOICE_WORDS.includes(tokens[index - 1]?.normalized) || !tokens[index - 2] || !isListedNoun(tokens[index - 2]))
+    return null;
+  const { start } = findCompound(tokens, index - 2);
+  const options = [tokens.slice(start, index - 1), [tokens[index]]].map(formatNounPhrase);
+  return options.join(` ${tokens[index - 1].normalized} `);
+}
+
 /** Says more than the bare `noun` of `candidate` does: "Flights and passports", "Annual Day: costumes", "The dog". */
 function widenNoun(noun, candidate, candidates, { getKeyword, items }) {
+  const choice = formatChoice(candidate.occurrences[0]);
+  if (choice) return choice;
   const text = decapitalize(formatNounPhrase([noun]));
   const sibling = findSibling(candidate, candidates);
   const phrase = sibling ? findFullPhrase(sibling, getKeyword) : [];

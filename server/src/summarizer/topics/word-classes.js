@@ -14,11 +14,11 @@ import { SUBJECT_PRONOUNS } from './cues.js';
 
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const ENGLISH_NON_NOUN = /(?:ly|ed|est)$/;
-const ENGLISH_AUXILIARY = /^(?:is|are|was|were|has)$/;
+const AFTER_ENGLISH_SUBJECT = /^(?:is|are|was|were|has|have|at)$/;
 /** Many past verbs start with the letter of the article: הודיעה, התחלנו. */
 const HEBREW_PAST_SHAPE = /^ו?ה(?:ת.{3}[הו]?|.{1,2}י.[הו]?|ו.{3}[הו]?)$|(?:תי|נו|תם)$/;
 const HEBREW_ADJECTIVE_ENDINGS = ['ה', 'ת', 'ים', 'ות'];
-const FIRST_NAMES = new Set(enNames.FIRST_NAMES);
+const NON_SUBJECTS = new Set([...enNames.FIRST_NAMES, ...en.NON_SUBJECTS]);
 const UNKNOWN_WORD = { wordClass: null, prefix: '', base: '' };
 
 const inflectNouns = (english, hebrew) => [
@@ -71,7 +71,7 @@ export function isProperNoun(tokens, index) {
 /** Tells whether nothing rules out that `token`, which no table lists as a noun, is one. */
 export function mayBeNoun(token) {
   const { term, verbs, language, normalized } = token;
-  const isOtherWord = verbs.length > 0 || findLexiconEntry(token) !== undefined || FIRST_NAMES.has(normalized);
+  const isOtherWord = verbs.length > 0 || findLexiconEntry(token) !== undefined || NON_SUBJECTS.has(normalized);
   return term !== null && !isOtherWord && (language === 'he' || !ENGLISH_NON_NOUN.test(normalized));
 }
 
@@ -101,6 +101,6 @@ export function isUsedAsNoun(tokens, index) {
   if (HEBREW_PAST_SHAPE.test(tokens[index].normalized)) return matchPhraseBefore(tokens, index, NOUN_MARKERS) !== null;
   const next = index === 0 && tokens[0].separator === ' ' ? tokens[1] : undefined;
   const precedesVerb =
-    next?.language === 'en' && (ENGLISH_AUXILIARY.test(next.normalized) || next.verbs[0]?.tense === 'past');
+    next?.language === 'en' && (AFTER_ENGLISH_SUBJECT.test(next.normalized) || next.verbs[0]?.tense === 'past');
   return precedesVerb || isInNounPosition(tokens, index);
 }

@@ -124,6 +124,7 @@ export const SUBJECT_HINTS = {
   competition: parseList(`
     score, scored, goal, goalie, keeper, striker, kicker, quarterback, penalty, offside, ref, halftime, kickoff, header
     touchdown, innings, wicket, batting, birdie, putt, equaliser, relegation, relegated, defence, defense, semi, nil
+    yarder, fumble, interception, inning, pitcher, homer, bowler, lbw, scrum, putter, backswing, fairway, bogey, par, derby
   `),
   weather: parseList(`
     degrees, freezing, raining, rained, snowing, snowed, sunny, windy, thunder, lightning, hail, pouring, humid, blizzard
@@ -136,7 +137,9 @@ export const SUBJECT_HINTS = {
   meal: parseList(
     'dough, garlic, onion, flour, sauce, spice, fryer, marinade, leftovers, ingredient, delicious, tasty',
   ),
-  screen: parseList('ep, subtitles, cliffhanger, binge, binged, actor, actress, sequel, plotline'),
+  screen: parseList(
+    'ep, subtitles, cliffhanger, binge, binged, actor, actress, sequel, watching, plotline, documentary, sitcom',
+  ),
   sleep: parseList('sleep, sleeping, slept, asleep, awake, woke, waking'),
   road: parseList('motorway, highway, freeway, junction, roundabout, commute, gridlock, lorry, diversion, bump'),
   employment: parseList('appraisal, resign, resigned, hr, layoff, recruiter, payslip'),

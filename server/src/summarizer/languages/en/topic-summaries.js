@@ -17,9 +17,13 @@ export const QUOTE_CUES = {
   `),
   /** Says nothing without the date that follows it. */
   scheduling: parseList('take|takes place, held, scheduled, planned, starts, start, coming, happening, due, set'),
+  problem: parseList(`
+    again, another, broken, broke, stuck, leaking, missing, stolen, flooded, blocked, damaged, fell, slipped, hurt, nearly
+    almost, missed, problem, complaint, dangerous, unsafe, in hospital, sad|bad news, leaving, retiring
+  `),
   /** Exaggerates or fantasizes. */
   joke: parseList(`
-    kill, killing, murder, die, dying, prison, jail, divorce, kidney, lottery, i swear, if i win, pray for, rip, ghost
+    kill, killing, murder, die, dying, prison, jail, divorce, kidney, lottery, i swear, if i win|won|was|were, one day, like i|im, pray for, rip, ghost
     for mayor|president, legend, hero, genius, goat, my soul, my life, will to live, officially old, of the year, sue
   `),
   /** Matters only for the next few minutes. */

@@ -18,7 +18,7 @@ export const NOUNS = parseList(`
 /** Nouns for the people and setting of any group, which can only complete another noun: "gift for the kids". */
 export const GENERAL_NOUNS = parseList(`
   night, evening, morning, weekend, day, kid, child, children, boy, girl, parent, family, mum, mom, dad, grandma, grandpa
-  house, list, group, plan, number, man, lady, people, area, side, front, back, line, idea, shot, aunty, uncle, ma, mam, mama, nan, nana, nonna, papa
+  house, list, group, plan, number, man, lady, people, area, side, front, line, idea, shot, aunty, uncle, ma, mam, mama, nan, nana, nonna, papa
   school, class, classroom, teacher, headteacher, club, team, manager, captain, helper, staff, board, treasurer, council
   gan, vaad, committee, building, block, street, office, company, neighbour, neighbor, owner
 `);
@@ -42,7 +42,7 @@ export const SUBJECT_PRONOUNS = parseList("i, ill, we, we'll, he, she, they, who
 export const CLAUSE_WORDS = parseList(`
   i, im, ive, ill, we, we're, we'll, weve, you, youre, he, hes, she, shes, they, theyre, it, its, theres, thats, me, him
   them, is, are, was, were, be, been, being, will, wont, would, has, have, had, does, did, dont, can, cant, could, should
-  not, who, what, when, where, which, why, how, opens, closes, starts, ends, leaves, arrives, comes, turns, turning
+  not, who, what, when, where, which, why, how, ends, leaves, leave, arrive, turning
 `);
 
 /** The title of a thread that uses several words of one subject of topic-subjects.js and repeats none of them. */
@@ -76,3 +76,13 @@ export const SUBJECT_TITLES = {
 export const CIRCUMSTANCE_PREPOSITIONS = parseList(
   'in|at|on|from|near|by|behind|outside|inside|under|into|like|with|to the|a|an|my|our|his|her|your?',
 );
+
+/** Words that have a capital or start a sentence like a noun, but name no subject. See also first-names.js. */
+export const NON_SUBJECTS = parseList(`
+  monday, tuesday, wednesday, thursday, friday, saturday, sunday, january, february, march, april, may, june, july, august
+  september, october, november, december
+  archie, alfie, freddie, teddy, ollie, oliver, oscar, theo, leo, noah, liam, owen, ethan, mason, logan, lucas, luca, finn
+  harry, henry, charlie, george, jack, jacob, arthur, hugo, max, eddie, danny, tommy, billy, gary, ken, aiden, dylan
+  evie, isla, ava, mia, ella, ellie, lily, poppy, daisy, freya, ruby, ivy, willow, nora, emma, olivia, amelia, sophie
+  sophia, chloe, grace, maya, zoe, harper, charlotte, isabella, lucy, molly, millie, rosie
+`);

@@ -32,6 +32,7 @@ export const REPLY_OPENINGS = parseList(`
 export const GREETINGS = parseList(`
   happy|merry birthday|bday|anniversary|christmas|xmas|new|holidays|thanksgiving|easter|diwali|hanukkah|chanukah|halloween
   happy mothers|fathers|friday|monday|weekend, hbd, hb, many happy returns, congrats, congratulations, mazal|mazel tov
+  happy holi|pongal|onam|navratri|purim|passover|pesach|lunar|valentines|friendship|independence|nowruz, ramadan kareem|mubarak
   good morning|night|luck, gm, get well, feel better, best wishes, well done, welcome, shabbat shalom, chag sameach
   eid mubarak, sorry for your loss, condolences, rip, thinking of you, safe travels|trip|flight|home, same to you
 `);
