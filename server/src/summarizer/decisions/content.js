@@ -1,15 +1,16 @@
 // Separates what was decided from the words that announce it.
 import { findPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { PREAMBLES } from '../threads/cues.js';
-import { findLexiconForm } from '../threads/lexicon.js';
+import { findLexiconEntry, findLexiconForm } from '../threads/lexicon.js';
 import {
+  ASIDES,
   CONCLUSION_ENDINGS,
   CONCLUSION_OPENINGS,
   CUE_TAILS,
   DIGRESSIONS,
   MAIN_CLAUSE_OPENINGS,
   PROPOSED_ACTIONS,
-  SPEAKER_PRONOUNS,
+  VERDICT_CONNECTORS,
 } from './cues.js';
 
 const MAX_OPTION_TOKEN_COUNT = 7;
@@ -33,6 +34,9 @@ const hasContent = (tokens) => tokens.some(isContentToken);
 const removeDecorations = (tokens) =>
   tokens.some(isDecoration) ? tokens.filter((token) => !isDecoration(token)) : tokens;
 
+/** Matches a content word that is not as general as "thing" or "good". */
+export const isSpecific = (token) => token.term !== null && findLexiconEntry(token)?.lemma !== null;
+
 /** Matches "that", and a Hebrew word with the prefix ש. */
 export function isComplementizer(token) {
   return COMPLEMENTIZER.test(token.normalized) && findLexiconForm(token) !== token.normalized;
@@ -43,7 +47,8 @@ export function statesAmount(tokens) {
   return tokens.length > 1 && tokens.some(({ text, date }) => !date && DIGIT.test(text));
 }
 
-export const opensWithSpeaker = (tokens) => matchPhraseAt(tokens, 0, SPEAKER_PRONOUNS) !== null;
+/** Matches "I'll do the cups" and "thanks Avi", which decide nothing for the group. */
+export const isAside = (tokens) => matchPhraseAt(tokens, 0, ASIDES) !== null;
 
 export function endsWithConclusion(tokens) {
   let lastIndex = tokens.length - 1;
@@ -88,10 +93,12 @@ export function findOption(sentence, match) {
 
 /** Returns the index at which the text announced by `match` starts. */
 function findContentStart(tokens, { start, end, label }) {
-  // An optional word after punctuation belongs to the content, as in "הוחלט, על האש".
+  // An optional word after punctuation belongs to the content, as in "מה דעתכם, על האש?".
   if (end - start > 1 && tokens[end - 2].separator !== ' ') return end - 1;
   if (label === 'proposal' && matchPhraseAt(tokens, end - 1, PROPOSED_ACTIONS)) return end - 1;
-  if (label !== 'verdict' || tokens[end - 1].isStopWord) return end;
+  if (label !== 'verdict' || tokens[end - 1].separator !== ' ') return end;
+  if (matchPhraseAt(tokens, end, VERDICT_CONNECTORS)) return end + 1;
+  if (tokens[end - 1].isStopWord) return end;
   const limit = Math.min(end + MAX_COMPLEMENT_DISTANCE, tokens.length);
   for (let index = end; index < limit && tokens[index - 1].separator === ' '; index++) {
     if (isComplementizer(tokens[index])) return index;
@@ -122,8 +129,8 @@ function removeAnnouncement(sentence, matches) {
     }
   }
   // In "I have decided and I won't argue", the decision is in another sentence.
-  const isAside = tokens[start]?.normalized === 'and' && matchPhraseAt(tokens, start, DIGRESSIONS);
-  const lastPiece = isAside ? [] : trimConclusionWords(tokens.slice(start));
+  const isDigression = tokens[start]?.normalized === 'and' && matchPhraseAt(tokens, start, DIGRESSIONS);
+  const lastPiece = isDigression ? [] : trimConclusionWords(tokens.slice(start));
   if (matches.at(-1)?.label === 'proposal' && hasContent(lastPiece)) return lastPiece;
   // The text before the first cue is the last resort.
   pieces.push(lastPiece);

@@ -1,10 +1,12 @@
 import * as en from '../languages/en/decision-cues.js';
 import * as he from '../languages/he/decision-cues.js';
+import { removeOptionalEnds } from '../questions/optional-words.js';
 import { compileTables } from '../text/cue-tables.js';
 import { compileBilingualPhrases } from '../text/phrases.js';
 
 export const {
   DECISION_CUES,
+  VERDICT_CONNECTORS,
   PROPOSED_ACTIONS,
   PROVISIONS,
   MAIN_CLAUSE_OPENINGS,
@@ -26,7 +28,8 @@ export const {
   HEADING_FILLERS,
   PREDICATE_WORDS,
   OBJECT_PRONOUNS,
-  SPEAKER_PRONOUNS,
+  ASIDES,
+  CONGRATULATIONS,
 } = compileTables(en, he);
 
 /** One table, so that the qualifying "let's see" wins over the proposing "let's". */
@@ -36,3 +39,17 @@ export const ALL_CUES = compileBilingualPhrases(
 );
 
 export const CHOICE_SUBJECTS = compileBilingualPhrases(en.CHOICE_SUBJECTS, he.CHOICE_SUBJECTS, { allowPrefixes: true });
+
+function listTriggers({ DECISION_CUES: cues, CONCLUSION_OPENINGS: openings, CONCLUSION_ENDINGS: endings, ...tables }) {
+  const { proposal, victory, outcome, plan, news, ...announcements } = cues;
+  return {
+    announcement: removeOptionalEnds(Object.values(announcements).flat()),
+    proposal: removeOptionalEnds(proposal),
+    result: [victory, outcome, plan, news].flat(),
+    conclusion: [openings.summary, openings.approval, endings.particle, endings.remark].flat(),
+    alternative: Object.values(tables.ALTERNATIVE_WORDS).flat(),
+  };
+}
+
+/** All that can make a message relevant to a decision, so that one pass over its tokens excludes most messages. */
+export const TRIGGERS = compileBilingualPhrases(listTriggers(en), listTriggers(he));

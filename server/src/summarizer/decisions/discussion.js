@@ -11,7 +11,6 @@ const MAX_REPLY_DISTANCE = 5;
 const MAX_REPLY_DELAY_MS = 6 * HOUR_MS;
 const MAX_AGREEMENT_TOKEN_COUNT = 10;
 const MAX_UNMARKED_QUESTION_TOKEN_COUNT = 10;
-const MIN_REPLY_COUNT = 2;
 const PLUS_ONE = /^\+ ?1\b|^1\+/;
 const NON_DIGITS = /\D/g;
 
@@ -54,29 +53,6 @@ export function asksForOption({ isQuestion, tokens }) {
   if (matchPhraseAt(tokens, skipPhrases(tokens, 0, PREAMBLES), OPTION_QUESTIONS)) return true;
   const match = findPhrase(tokens, ALTERNATIVE_WORDS, 1);
   return match?.label === 'conjunction' && match.end < tokens.length;
-}
-
-/** Returns the set of posts in which a member who asked for an option writes again after several replies. */
-export function collectAskerReturns(posts) {
-  const returns = new Set();
-  posts.forEach(({ message }, index) => {
-    if (!message.sentences.some(asksForOption)) return;
-    const following = listFollowingPosts(posts[index], posts, MAX_DISCUSSION_DISTANCE, MAX_DISCUSSION_DELAY_MS);
-    returns.add(following.slice(MIN_REPLY_COUNT).find((next) => next.message.sender === message.sender));
-  });
-  return returns;
-}
-
-/** Tells whether `post` repeats a term or a number of the posts just before it, as any summing-up does. */
-export function repeatsDiscussion(post, posts) {
-  const { terms, tokens } = post.message;
-  const number = tokens.find(isNumber);
-  if (terms.length === 0 && !number) return false;
-  const isRepeated = (term) => terms.includes(term);
-  return listPrecedingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DISCUSSION_DELAY_MS).some(
-    ({ message }) =>
-      message.terms.some(isRepeated) || (number && message.tokens.some((token) => isSameNumber(token, number))),
-  );
 }
 
 /** @returns {Discussion} */

@@ -8,11 +8,12 @@ import { measureLength } from '../threads/passages.js';
 import { getDelayMs, isCitedByEvent } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
 import { statesAmount } from './content.js';
-import { ALTERNATIVE_WORDS, NEGATIONS, OWN_VERDICTS } from './cues.js';
+import { CONGRATULATIONS, NEGATIONS, OWN_VERDICTS } from './cues.js';
 import { getStance, isAgreement, isNumber, isSameNumber } from './discussion.js';
 import { listAnnouncingCues } from './statements.js';
 
 const EXPLICIT_FORMS = ['verdict', 'choice', 'ruling'];
+const WEAK_FORMS = ['proposal', 'conclusion', 'outcome'];
 const MAX_SENDER_COUNT = 3;
 const MIN_SUPPORTER_COUNT = 2;
 const NEAR_POST_COUNT = 6;
@@ -25,9 +26,9 @@ function countSenders(posts) {
   return Math.min(new Set(posts.map((post) => post.message.sender)).size, MAX_SENDER_COUNT);
 }
 
-const hasProposal = ({ message }, statementsByIndex) =>
-  statementsByIndex[message.index].some(({ cues }) => cues.has('proposal'));
 const isOwnVerdict = (sentence) => matchPhraseAt(removePreamble(sentence), 0, OWN_VERDICTS) !== null;
+const citesSentence = ({ sourceRanges: [range] }, { message, endOffset }) =>
+  range.messageIndex === message.index && range.startOffset < endOffset;
 const hasLaughter = (post) => hasPhrase(post.message.tokens, LAUGHTER);
 
 /** Returns the features of the wording of `statement`, whose content has `keywords`. */
@@ -49,6 +50,7 @@ export function describeWording(statement, keywords, post) {
     hasLaughter: hasLaughter(post),
     messageLength: measureLength(sentence.message),
     hasNoKeyword: keywords.length === 0 && !statesAmount(content),
+    isTodo: post.keywords.some(({ item }) => item?.type === 'todo' && citesSentence(item, sentence)),
     hasNoun: keywords.some(isNoun),
     hasDate: content.some(({ date }) => date && date.kind !== 'time'),
     isEventDate: isCitedByEvent(post) && content.some((token) => token.date),
@@ -56,22 +58,21 @@ export function describeWording(statement, keywords, post) {
 }
 
 /** Returns the features that show a choice being weighed before `statement`. */
-export function describeDeliberation({ content, cues }, keywords, discussion, statementsByIndex) {
+export function describeDeliberation({ content, cues }, keywords, discussion, offers) {
   const { post, preceding, precedingInThread } = discussion;
   const number = content.find(isNumber);
   const terms = collectTerms(content);
   const isOption = (token) => (token.term ? terms.includes(token.term) : number && isSameNumber(token, number));
   const isRepeated = (keyword) => keyword.kind !== 'name' && keywords.includes(keyword);
   const namesOption = ({ tokens, terms }) =>
-    tokens.length <= MAX_VOTE_TOKEN_COUNT && tokens.filter(isOption).length >= Math.max(terms.length - 1, 1);
+    tokens.length <= MAX_VOTE_TOKEN_COUNT &&
+    tokens.some(isOption) &&
+    tokens.filter(isOption).length >= Math.max(terms.length - 1, 1);
   const isVote = (earlier) =>
     earlier.message.sender !== post.message.sender &&
     earlier.message.clauses.some(namesOption) &&
     (!earlier.hasQuestion || isSuggestion(earlier));
-  const offersChoice = (earlier) =>
-    earlier.message.kind === 'poll' ||
-    hasProposal(earlier, statementsByIndex) ||
-    hasPhrase(earlier.message.tokens, ALTERNATIVE_WORDS);
+  const offersChoice = (earlier) => offers.has(earlier);
   const isRestrictive = cues.has('contrast') || hasPhrase(content, NEGATIONS);
   const isSupport = (earlier) => isAgreement(earlier) || (isRestrictive && getStance(earlier) === 'objection');
   const echoes = preceding.filter((earlier) => earlier.keywords.some(isRepeated));
@@ -91,10 +92,9 @@ export function describeDeliberation({ content, cues }, keywords, discussion, st
 }
 
 /** Returns the features that show how the members took a statement of `form`. */
-export function describeReception(form, keywords, { following, replies }, statementsByIndex) {
-  const closesDiscussion = (post) => statementsByIndex[post.message.index].some(({ content }) => content.length === 0);
-  const isCounterProposal = (post) =>
-    hasProposal(post, statementsByIndex) && !keywords.some((keyword) => post.keywords.includes(keyword));
+export function describeReception(form, keywords, { following, replies }, { statementsByPost, offers }) {
+  const closesDiscussion = (post) => statementsByPost.get(post)?.some(({ content }) => content.length === 0);
+  const isCounterProposal = (post) => offers.has(post) && !keywords.some((keyword) => post.keywords.includes(keyword));
   const supportCount = countSenders(replies.filter((reply) => isAgreement(reply) && !isCounterProposal(reply)));
   const isOpposed = replies.some((reply) => getStance(reply) === 'objection');
   const isAccepted = form === 'proposal' && !isOpposed && supportCount > 0;
@@ -107,9 +107,19 @@ export function describeReception(form, keywords, { following, replies }, statem
   };
 }
 
-/** Matches "I decided to cut my hair", which nobody discussed. */
-export function isPrivateDecision({ sentence }, { deliberation }) {
-  return deliberation.echoCount === 0 && !deliberation.followsOfferedChoice && isOwnVerdict(sentence);
+/** Matches "I decided to cut my hair", a joke and a member's news, none of which the group discussed. */
+export function isPrivateDecision({ sentence }, { replies }, { deliberation, reception }) {
+  if (deliberation.echoCount > 0 || deliberation.followsOfferedChoice) return false;
+  const congratulates = ({ message }) => hasPhrase(message.tokens, CONGRATULATIONS);
+  return reception.isLaughedAt || isOwnVerdict(sentence) || replies.slice(0, REACTION_COUNT).some(congratulates);
+}
+
+/** Tells whether a statement announces a decision by its wording, or else takes up what others said or accept. */
+export function hasEvidence({ wording, deliberation, reception }) {
+  if (!WEAK_FORMS.includes(wording.form) || wording.conclusion === 'approval') return true;
+  return (
+    deliberation.echoCount + deliberation.voteCount > 0 || (wording.form === 'proposal' && reception.supportCount > 0)
+  );
 }
 
 /** Matches a summing-up that repeats the option which several members named or accepted. */

@@ -1,23 +1,24 @@
 import { buildItem } from '../text/build-item.js';
-import { mapArray } from '../text/collections.js';
+import { flatMapArray } from '../text/collections.js';
 import { hasPhrase } from '../text/phrases.js';
 import { isShortChat } from '../threads/posts.js';
-import { opensWithSpeaker } from './content.js';
+import { findCandidates } from './candidates.js';
+import { isAside } from './content.js';
 import { OBJECT_PRONOUNS } from './cues.js';
-import { collectAskerReturns, findDiscussion, isAgreement } from './discussion.js';
+import { findDiscussion, isAgreement } from './discussion.js';
 import {
   describeDeliberation,
   describeReception,
   describeWording,
+  hasEvidence,
   isExplicitDecision,
   isLikelyDecision,
   isPrivateDecision,
 } from './features.js';
 import { mergeDecisions } from './merge.js';
 import { readPollDecision, writePollDecision } from './polls.js';
-import { listStatements } from './statements.js';
 import { findSubject } from './subject.js';
-import { writeDecision } from './wording.js';
+import { isVague, writeDecision } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
 
@@ -28,11 +29,10 @@ function mayOverride({ cues, sentence }) {
 }
 
 /** @returns {import('./merge.js').Decision | null} */
-function readStatementDecision(statement, post, conversation, statementsByIndex) {
+function readStatementDecision(statement, post, conversation, candidates) {
   const { posts, model } = conversation;
   const { sentence, content, cues } = statement;
-  // "Ok I'll do the cups" is a to-do.
-  if (content.length === 0 || opensWithSpeaker(content)) return null;
+  if (content.length === 0 || isAside(content)) return null;
   const keywords = conversation.listKeywords(content);
   const discussion = findDiscussion(post, posts);
   const wording = describeWording(statement, keywords, post);
@@ -42,18 +42,21 @@ function readStatementDecision(statement, post, conversation, statementsByIndex)
   const features = {
     banterLevel: conversation.banterLevel,
     wording,
-    deliberation: describeDeliberation(statement, keywords, discussion, statementsByIndex),
-    reception: describeReception(form, keywords, discussion, statementsByIndex),
+    deliberation: describeDeliberation(statement, keywords, discussion, candidates.offers),
+    reception: describeReception(form, keywords, discussion, candidates),
   };
-  if (isPrivateDecision(statement, features)) return null;
+  if (isPrivateDecision(statement, discussion, features)) return null;
   const isDecision =
-    model.score('decision', statement, features) >= MIN_DECISION_SCORE ||
+    (hasEvidence(features) && model.score('decision', statement, features) >= MIN_DECISION_SCORE) ||
     isExplicitDecision(features) ||
     (isShortChat(posts) && isLikelyDecision(features));
   if (!isDecision && !mayOverride(statement)) return null;
 
   const hasPronoun = keywords.length <= 1 && hasPhrase(content, OBJECT_PRONOUNS);
-  const subject = findSubject(sentence, content, discussion, conversation);
+  const subject =
+    isVague(statement, keywords) || form === 'proposal'
+      ? findSubject(sentence, content, discussion, conversation)
+      : null;
   const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
   return {
     form,
@@ -72,16 +75,13 @@ function readStatementDecision(statement, post, conversation, statementsByIndex)
  * @param {import('../threads/index.js').Conversation} conversation
  */
 export function extractDecisions(conversation) {
-  const { posts } = conversation;
-  const askerReturns = collectAskerReturns(posts);
-  const statementsByIndex = mapArray(posts, (post) => listStatements(post, conversation, askerReturns.has(post)));
-  const candidates = [];
-  posts.forEach((post, index) => {
-    if (post.message.kind === 'poll') candidates.push(readPollDecision(post, conversation));
-    for (const statement of statementsByIndex[index])
-      candidates.push(readStatementDecision(statement, post, conversation, statementsByIndex));
-  });
-  return mergeDecisions(candidates.filter(Boolean)).map((decision) => {
+  const candidates = findCandidates(conversation);
+  const decisions = flatMapArray([...candidates.statementsByPost], ([post, statements]) =>
+    post.message.kind === 'poll'
+      ? [readPollDecision(post, conversation)]
+      : statements.map((statement) => readStatementDecision(statement, post, conversation, candidates)),
+  );
+  return mergeDecisions(decisions.filter(Boolean)).map((decision) => {
     const fields = decision.statement ? writeDecision(decision, conversation) : writePollDecision(decision);
     return buildItem({ type: 'decision', poll: null, ...fields });
   });

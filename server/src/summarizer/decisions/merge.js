@@ -50,7 +50,6 @@ function concludesProposal(earlier, later) {
 
 function isRestatement(earlier, later) {
   const distance = getDistance(earlier, later);
-  if (distance > MAX_CONFIRMATION_DISTANCE) return false;
   if (getDelayMs(getPost(earlier), getPost(later)) > MAX_CONFIRMATION_DELAY_MS) return false;
   if (earlier.form === 'poll' && later.form !== 'poll') {
     const isVague = !later.keywords.some(isNoun) && later.keywords.length <= 1;
@@ -82,12 +81,16 @@ function answersSameQuestion(earlier, later) {
   return Boolean(sentence) && sentence === earlier.subject?.sentence && !hasPredicate(later.statement.content);
 }
 
+/** Tells whether `later` takes the place of `earlier` without saying so. */
+function isReplaced(earlier, later) {
+  if (!later.statement || getDistance(earlier, later) === 0) return false;
+  return followsObstacle(earlier, later) || answersSameQuestion(earlier, later);
+}
+
+/** Tells whether the cue in `later.change` refers to `earlier`. */
 function isOverridden(earlier, later) {
   const distance = getDistance(earlier, later);
-  if (!later.statement || distance === 0) return false;
-  const isNear = distance <= MAX_CONFIRMATION_DISTANCE;
-  if (isNear && (followsObstacle(earlier, later) || answersSameQuestion(earlier, later))) return true;
-  if (!later.change) return false;
+  if (distance === 0) return false;
 
   const { keywords } = getPost(later);
   const { content } = later.statement;
@@ -101,11 +104,20 @@ function isOverridden(earlier, later) {
   return isExplicit && (sharesSubject || isSameThread(earlier, later));
 }
 
+function isSameChoice(earlier, later) {
+  const isNear = getDistance(earlier, later) <= MAX_CONFIRMATION_DISTANCE;
+  return (
+    (later.change && isOverridden(earlier, later)) ||
+    (isNear && (isReplaced(earlier, later) || isRestatement(earlier, later)))
+  );
+}
+
 /** A confirmation ("Vouchers win") keeps the fuller wording of the poll, unless it names a losing option. */
 function confirmsPoll(earlier, later) {
   if (!earlier.options || later.options) return false;
   if (countShared(earlier, later) > 0) return !later.change;
-  return !isOverridden(earlier, later) && !later.keywords.some((keyword) => earlier.rejectedKeywords.includes(keyword));
+  if (later.change === 'reversal' || isReplaced(earlier, later)) return false;
+  return !later.keywords.some((keyword) => earlier.rejectedKeywords.includes(keyword));
 }
 
 /** "Done, fortnightly" keeps the fuller wording of "Shall we move to fortnightly meetings?". */
@@ -139,9 +151,7 @@ export function mergeDecisions(candidates) {
   candidates.forEach((later, index) => {
     // "So that is £8 each" after a decision is its consequence.
     if (WEAK_FORMS.includes(later.form) && index > 0 && getDistance(candidates[index - 1], later) === 0) return;
-    const earlier = decisions
-      .slice(-MAX_LOOKBACK_DECISION_COUNT)
-      .findLast((decision) => isOverridden(decision, later) || isRestatement(decision, later));
+    const earlier = decisions.slice(-MAX_LOOKBACK_DECISION_COUNT).findLast((decision) => isSameChoice(decision, later));
     if (earlier) decisions[decisions.lastIndexOf(earlier)] = combineDecisions(earlier, later);
     else decisions.push(later);
   });

@@ -1,9 +1,8 @@
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { mapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { endsClause, endsWithConclusion, findContent, findOption, opensClause } from './content.js';
-import { ALL_CUES, CONCLUSION_OPENINGS, DECISION_CUES, DIGRESSIONS, NEGATIONS, PROVISIONS } from './cues.js';
-import { repeatsDiscussion } from './discussion.js';
+import { endsClause, endsWithConclusion, findContent, findOption, isSpecific, opensClause } from './content.js';
+import { ALL_CUES, CONCLUSION_OPENINGS, DIGRESSIONS, NEGATIONS, PROVISIONS } from './cues.js';
 
 /** The most explicit first. */
 const ANNOUNCING_CUES = [
@@ -25,7 +24,6 @@ const MIN_RULING_TOKEN_COUNT = 3;
 const MAX_CLOSURE_DISTANCE = 2;
 const MAX_SENTENCE_COUNT = 100;
 const MAX_SENTENCE_TOKEN_COUNT = 80;
-const NO_STATEMENTS = [];
 
 /**
  * A sentence that may announce or propose a decision.
@@ -75,7 +73,7 @@ function isCueInPosition(sentence, match) {
   }
 }
 
-function findConclusion({ tokens, clauses }) {
+export function findConclusion({ tokens, clauses }) {
   if (endsWithConclusion(tokens) || (clauses.length > 1 && endsWithConclusion(clauses[0].tokens))) return 'ending';
   return matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS)?.label ?? null;
 }
@@ -135,7 +133,12 @@ function transferCues(statements, index) {
     return true;
   }
   // "The board voted last night" has a date, but no content.
-  if (content.some((token) => !token.date || token.date.value > sentence.message.sentAt)) return false;
+  const hasContent = content.some((token) => !token.date || token.date.value > sentence.message.sentAt);
+  const isVagueLeadIn =
+    cues.has('verdict') &&
+    index < statements.length - 1 &&
+    !content.some((token) => isSpecific(token) || token.kind === 'number' || token.date);
+  if (hasContent && !isVagueLeadIn) return false;
   statement.content = [];
   const neighbour = findAnnouncedNeighbour(statements, index);
   if (!neighbour) return false;
@@ -163,21 +166,15 @@ export function isReadable({ kind, sentences }) {
 }
 
 /**
- * @param {boolean} followsOwnQuestion Whether the sender of `post` asked for a choice, and others have replied. Then
+ * @param {boolean} followsOwnQuestion Whether the sender of `message` asked for a choice, and others have replied. Then
  *   its first sentence can sum up without any cue.
  * @returns {Statement[]}
  */
-export function listStatements(post, { posts, chat }, followsOwnQuestion) {
-  const { message } = post;
-  if (!isReadable(message)) return NO_STATEMENTS;
-  if (!hasPhrase(message.tokens, DECISION_CUES)) {
-    const maySumUp = followsOwnQuestion || message.sentences.some(findConclusion);
-    if (!maySumUp || !repeatsDiscussion(post, posts)) return NO_STATEMENTS;
-  }
+export function listStatements(message, members, followsOwnQuestion) {
   const sentences = message.sentences.filter(({ tokens }) => tokens.length <= MAX_SENTENCE_TOKEN_COUNT);
   const statements = mapArray(sentences, analyzeSentence);
   if (followsOwnQuestion && statements.length > 0) statements[0].conclusion ??= 'unmarked';
-  markMinutes(statements, chat.members);
+  markMinutes(statements, members);
   return statements
     .filter((_, index) => !transferCues(statements, index))
     .filter((statement) =>

@@ -1,8 +1,8 @@
 // Finds what a choice was about, which the statement of its result often leaves out.
-import { findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { flatMapArray } from '../text/collections.js';
+import { findPhrase, getMatchedPrefix, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
-import { findLexiconEntry } from '../threads/lexicon.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 import { getDelayMs } from '../threads/posts.js';
 import { formatTokens, removePreamble } from '../threads/wording.js';
@@ -17,6 +17,7 @@ import {
   STANCES,
   SUBJECT_INTRODUCERS,
 } from './cues.js';
+import { isSpecific } from './content.js';
 import { asksForOption } from './discussion.js';
 import { isReadable } from './statements.js';
 
@@ -28,6 +29,7 @@ const MAX_QUESTION_LENGTH = 64;
 /** How far the post that raises a choice can be from the first that names the chosen option. */
 const MAX_ISSUE_DISTANCE = 4;
 const MAX_TERSE_TOKEN_COUNT = 5;
+const MAX_PURPOSE_DISTANCE = 3;
 const MAX_PAUSE_MS = 3 * HOUR_MS;
 
 /**
@@ -43,8 +45,6 @@ export function hasPredicate(tokens) {
   return hasPhrase(tokens, PREDICATE_WORDS) || tokens.some(isFiniteHebrewVerb);
 }
 
-const isSpecific = (token) => token.term && findLexiconEntry(token)?.lemma !== null;
-
 /** Returns the text of `tokens` if they are a short noun phrase, or else null. */
 function formatLabel(tokens) {
   const start = tokens.findIndex((token) => token.term || token.date);
@@ -56,7 +56,8 @@ function formatLabel(tokens) {
     !hasPredicate(tokens) && ![ALTERNATIVE_WORDS, NEGATIONS, DECISION_CUES].some((table) => hasPhrase(tokens, table));
   if (!isNounPhrase || phrase.length > MAX_LABEL_TOKEN_COUNT || !phrase.some(isSpecific)) return null;
   const [first] = phrase;
-  return formatTokens(first.term ? phrase.with(0, { ...first, text: formatPhrase([first]) }) : phrase);
+  const text = formatTokens(phrase);
+  return first.term ? formatPhrase([first]) + text.slice(first.text.length) : text;
 }
 
 /** Returns the words after "Regarding" or "Any ideas for". */
@@ -89,11 +90,18 @@ function findHeading(sentence, members) {
   return isPlainHeading || hasPhrase(tokens, CHOICE_SUBJECTS) ? formatLabel(tokens) : null;
 }
 
-/** Returns the phrase around a noun such as "gift" or "menu" in a question or a list of options. */
+/** Matches "for the party" and "למסיבה" at the noun `tokens[index]`. */
+function statesPurpose(tokens, index) {
+  if (tokens[index].language === 'he') return getMatchedPrefix(tokens[index], CHOICE_SUBJECTS) === 'ל';
+  return tokens.slice(Math.max(index - MAX_PURPOSE_DISTANCE, 0), index).some(({ normalized }) => normalized === 'for');
+}
+
+/** Returns the phrase around a noun such as "gift" or "menu" in a question, a list of options or a purpose. */
 function findChoiceNoun({ tokens, isQuestion }, getKeyword) {
-  const match = findPhrase(tokens, CHOICE_SUBJECTS);
-  if (!match || !tokens[match.start].term || !(isQuestion || hasPhrase(tokens, ALTERNATIVE_WORDS))) return null;
-  return formatPhrase(findNounPhrase(tokens, match.start, getKeyword)?.tokens ?? [tokens[match.start]]);
+  const index = findPhrase(tokens, CHOICE_SUBJECTS)?.start;
+  if (!tokens[index]?.term || !(isQuestion || statesPurpose(tokens, index) || hasPhrase(tokens, ALTERNATIVE_WORDS)))
+    return null;
+  return formatPhrase(findNounPhrase(tokens, index, getKeyword)?.tokens ?? [tokens[index]]);
 }
 
 /** Matches "Do we tip the driver?" and "נותנים טיפ לנהג?". */
@@ -114,8 +122,9 @@ function formatQuestion(sentence) {
 
 /** A terse post or a proposal replies to the one before it, even where it opens a passage. */
 function isContinuedBy(post, next) {
+  if (post.thread === next.thread) return true;
   const isReply = next.message.tokens.length <= MAX_TERSE_TOKEN_COUNT || hasPhrase(next.message.tokens, DECISION_CUES);
-  return post.thread === next.thread || (isReply && getDelayMs(post, next) <= MAX_PAUSE_MS);
+  return isReply && getDelayMs(post, next) <= MAX_PAUSE_MS;
 }
 
 /** Returns the posts that can have raised the choice, the nearest to its first mention first. */
@@ -149,9 +158,9 @@ export function findStatedSubject({ sentence, content }, isConfirmed) {
 export function findSubject(source, optionTokens, discussion, { getKeyword, chat }) {
   const nouns = optionTokens.filter((token) => getKeyword(token) && getKeyword(token).kind !== 'verb');
   const optionTerms = collectTerms(nouns.length > 0 ? nouns : optionTokens);
-  const sentences = listIssuePosts(optionTerms, discussion)
-    .flatMap(({ message }) => (isReadable(message) ? message.sentences : []))
-    .filter(({ message, index }) => message !== source.message || index < source.index);
+  const sentences = flatMapArray(listIssuePosts(optionTerms, discussion), ({ message }) =>
+    isReadable(message) ? message.sentences : [],
+  ).filter(({ message, index }) => message !== source.message || index < source.index);
   const opensWithOption = ({ clauses }) =>
     optionTerms.length > 0 && optionTerms.every((term) => clauses[0].terms.includes(term));
   for (const sentence of sentences) {

@@ -24,12 +24,14 @@ const INNER_CONCLUSION = / (?:then|so)(?=,)/;
 
 /** Returns the first sentence of the thread that named the chosen option. */
 function findFirstMention(keywords, { precedingInThread }, getKeyword) {
-  return precedingInThread
-    .flatMap(({ message }) => (isReadable(message) ? message.sentences : []))
-    .find(
-      ({ tokens }) =>
-        tokens.length >= MIN_QUOTE_TOKEN_COUNT && tokens.some((token) => keywords.includes(getKeyword(token))),
-    );
+  const isOption = (keyword) => keywords.includes(keyword);
+  const namesOption = ({ tokens }) =>
+    tokens.length >= MIN_QUOTE_TOKEN_COUNT && tokens.some((token) => isOption(getKeyword(token)));
+  for (const { message, keywords: postKeywords } of precedingInThread) {
+    const sentence = postKeywords.some(isOption) && isReadable(message) && message.sentences.find(namesOption);
+    if (sentence) return sentence;
+  }
+  return null;
 }
 
 /** Returns the fuller name that `mention` gave to a one-word option: "קיבוץ דפנה" for "דפנה". */
@@ -39,13 +41,22 @@ function findFullName(keyword, { tokens }, getKeyword) {
   return phrase?.isDelimited ? formatPhrase(phrase.tokens) : null;
 }
 
+/** Matches the ל of "יש רוב למיניבוס". */
+function followsMajority({ tokens }, token) {
+  return (
+    splitPrefix(token).prefix === 'ל' &&
+    token.verbs.length === 0 &&
+    tokens.some(({ normalized }) => normalized === 'רוב')
+  );
+}
+
 /** Tells whether the first word of a statement's content has the "that" or "and" that joined it to the announcement. */
 function opensWithParticle({ sentence, content: [first], cues }) {
   const previous = sentence.tokens[sentence.tokens.indexOf(first) - 1];
   const followsCue =
     (cues.has('verdict') || cues.has('proposal')) && previous?.separator === ' ' && !previous.isStopWord;
   if (isComplementizer(first) && (followsCue || first.verbs.some((verb) => verb.isSubordinate))) return true;
-  return hasConjunction(first);
+  return hasConjunction(first) || (followsCue && followsMajority(sentence, first));
 }
 
 function formatContent(statement, post, conversation) {
@@ -85,10 +96,9 @@ export function formatOutcome({ text, isQuestion }, outcome) {
   return `${capitalize(text)}${isQuestion ? '?' : ':'} ${capitalize(outcome)}`;
 }
 
-function needsSubject({ statement, keywords, subject }, outcome) {
+/** Tells whether `statement`, whose content has `keywords`, is unclear without its subject. */
+export function isVague(statement, keywords) {
   const { content, cues } = statement;
-  const isRedundant = outcome.toLowerCase().includes(subject.text.toLowerCase());
-  if (isRedundant || formatOutcome(subject, outcome).length > MAX_TITLE_LENGTH) return false;
   if (isBareOption(statement) || hasPhrase(content, OBJECT_PRONOUNS)) return true;
   const keywordCount = keywords.filter((keyword) => keyword.kind !== 'verb').length;
   const isRule = cues.has('ruling') || cues.has('minutes') || matchPhraseAt(content, 0, NEGATIONS) !== null;
@@ -96,6 +106,11 @@ function needsSubject({ statement, keywords, subject }, outcome) {
   if (!hasPredicate(content)) return keywordCount <= MAX_FRAGMENT_KEYWORD_COUNT;
   const opensWithNoun = opensNounPhrase(content[0]) && content[0].verbs.length === 0;
   return !opensWithNoun && keywordCount <= MAX_SENTENCE_KEYWORD_COUNT;
+}
+
+function needsSubject({ statement, keywords, subject }, outcome) {
+  const isRedundant = outcome.toLowerCase().includes(subject.text.toLowerCase());
+  return !isRedundant && formatOutcome(subject, outcome).length <= MAX_TITLE_LENGTH && isVague(statement, keywords);
 }
 
 /** Returns "Going with pizza". The option keeps its capital unless it is known to be a common noun. */

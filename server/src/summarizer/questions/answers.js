@@ -6,13 +6,14 @@ import {
   ANSWER_OPENINGS,
   BACK_REFERENCES,
   DETAIL_NOUNS,
+  NEWS_CUES,
   NUMBER_WORDS,
   QUESTION_CUES,
   QUESTION_TYPES,
   WHEREABOUTS,
 } from './cues.js';
 import { isInquiry } from './question.js';
-import { findAnswerCues, measureOverlap, saysYesOrNo, skipCourtesies } from './replies.js';
+import { addressesAsker, findAnswerCues, measureOverlap, saysYesOrNo, skipCourtesies } from './replies.js';
 
 const MIN_ANSWER_OVERLAP = 0.5;
 const MIN_RESTATEMENT_OVERLAP = 0.8;
@@ -20,6 +21,7 @@ const MAX_TERSE_TOKEN_COUNT = 4;
 const MAX_GUESS_TOKEN_COUNT = 2;
 /** A phone number, a contact card or a link. */
 const CONTACT_DETAILS = /\d{3}[- ]?\d{3}[- ]?\d{3}|\.vcf|https?:/;
+const MAX_SUGGESTION_DELAY_MS = 2 * HOUR_MS;
 const MAX_TERSE_ANSWER_DELAY_MS = 6 * HOUR_MS;
 const HEBREW_LOCATIVE_PREFIX = 'ב';
 
@@ -59,23 +61,34 @@ function fitsQuestion({ type, cues }, post, opening, start) {
 /** Matches a Hebrew verb that tells one person what to do. */
 const isAdvice = (token) => token?.verbs.some(({ subject }) => subject === 'listener');
 
+/** Returns the label of ANSWER_OPENINGS at `start`, with 'person' for advice, or null for "I have the van today". */
+function findOpening(question, post, start) {
+  const { tokens, clauses } = post.message;
+  const label = matchPhraseAt(tokens, start, ANSWER_OPENINGS)?.label;
+  if (label === 'advice' || isAdvice(tokens[start])) return 'person';
+  if (label !== 'person' && label !== 'existential') return label;
+  const isOnSubject =
+    clauses[0].terms.length <= 1 || measureOverlap(question, post) > 0 || hasPhrase(tokens, BACK_REFERENCES);
+  return isOnSubject ? label : null;
+}
+
 /** Returns how `post` is worded: 'fitting' if as `question` requires, such as with a time for "when". */
 export function getAnswerForm(question, post, members) {
   const { tokens } = post.message;
   const start = skipCourtesies(tokens, members);
-  const opening = matchPhraseAt(tokens, start, ANSWER_OPENINGS)?.label ?? (isAdvice(tokens[start]) ? 'person' : null);
+  const opening = findOpening(question, post, start);
   if (fitsQuestion(question, post, opening, start)) return 'fitting';
-  return (opening && opening !== 'existential') || hasPhrase(tokens, BACK_REFERENCES) ? 'responsive' : 'other';
+  return opening || hasPhrase(tokens, BACK_REFERENCES) ? 'responsive' : 'other';
 }
 
 /** Tells whether `post` answers `question` beyond doubt, wherever it stands. */
 export function isPlainAnswer(question, post, members) {
-  const { sender, tokens } = post.message;
-  const asker = question.post.message.sender;
   const overlap = measureOverlap(question, post);
-  if (overlap >= MIN_RESTATEMENT_OVERLAP && question.keywords.length > 1 && sender !== asker) return true;
-  const isRelated =
-    overlap >= MIN_ANSWER_OVERLAP || (tokens.length > 0 && members.matchNameAt(tokens, 0)?.sender === asker);
+  const isByAsker = post.message.sender === question.post.message.sender;
+  if (overlap >= MIN_RESTATEMENT_OVERLAP && question.keywords.length > 1 && !isByAsker) return true;
+  const isNext = post.message.index === question.post.message.index + 1;
+  if (isNext && !isByAsker && repeatsSubject(question, post)) return true;
+  const isRelated = overlap >= MIN_ANSWER_OVERLAP || addressesAsker(question, post, members);
   return isRelated && getAnswerForm(question, post, members) === 'fitting';
 }
 
@@ -90,7 +103,7 @@ function opensWithChoice({ post, tokens, cues, type }, reply) {
 function isTerseAnswer(question, reply, members) {
   const opensTersely =
     question.type !== 'polar' && reply.passage === question.post.passage && isTerse(reply.message.clauses[0]);
-  if (!isTerse(reply.message) && !opensTersely) return false;
+  if (!isTerse(reply.message) && !opensTersely && !CONTACT_DETAILS.test(reply.message.text)) return false;
   if (question.cues.has('alternative') && measureOverlap(question, reply) > 0) return true;
   const mayBeNews = reply.keywords.some(isNoun) && getDelayMs(question.post, reply) > MAX_TERSE_ANSWER_DELAY_MS;
   return !mayBeNews && getAnswerForm(question, reply, members) === 'fitting';
@@ -104,11 +117,20 @@ function repeatsSubject({ keywords }, reply) {
   );
 }
 
+/** Matches a `reply` on the same subject, after which the asker writes again or which takes up a casual question. */
+function isExchange({ post, sign }, reply) {
+  const { passage, message } = post;
+  if (reply.passage !== passage) return false;
+  if (passage[passage.indexOf(reply) + 1]?.message.sender === message.sender) return true;
+  return (sign === 'opening' || post.newItemType === 'todo') && !hasPhrase(reply.message.tokens, NEWS_CUES);
+}
+
 /** Matches a first `reply` that is terse and fits, opens with a choice, repeats the subject or names the asker. */
-function isDirectAnswer(question, reply, members) {
+export function isDirectAnswer(question, reply, members) {
   const { tokens } = reply.message;
   if (tokens.length === 0) return false;
   return (
+    isExchange(question, reply) ||
     opensWithChoice(question, reply) ||
     isTerseAnswer(question, reply, members) ||
     repeatsSubject(question, reply) ||
@@ -125,6 +147,7 @@ export function isSuggestion({ hasQuestion, message: { tokens, terms } }) {
 
 function isAnsweredBySuggestion({ post, asksForChoice, type, cues }, [next]) {
   if (!next || next.message.sender === post.message.sender || !isSuggestion(next)) return false;
+  if (getDelayMs(post, next) > MAX_SUGGESTION_DELAY_MS) return false;
   return cues.has('alternative') || (type !== 'polar' && (asksForChoice || isTerse(next.message)));
 }
 

@@ -2,6 +2,7 @@ import * as en from '../languages/en/question-cues.js';
 import * as he from '../languages/he/question-cues.js';
 import { compileTables } from '../text/cue-tables.js';
 import { compilePhrases } from '../text/phrases.js';
+import { removeOptionalEnds } from './optional-words.js';
 
 export const {
   INVERSIONS,
@@ -29,7 +30,9 @@ export const {
   ANSWER_OPENINGS,
 } = compileTables(en, he);
 
-/** The QUESTION_CUES that can make a question of a sentence without a question mark. */
-export const UNMARKED_QUESTION_CUES = compilePhrases(
-  [en, he].flatMap(({ QUESTION_CUES: { inquiry, search, alternative } }) => [...inquiry, ...search, ...alternative]),
-);
+function listUnmarkedSigns({ QUESTION_CUES: { inquiry, search, alternative }, ...tables }) {
+  return [inquiry, search, alternative, tables.INVERSIONS, tables.INTERROGATIVE_OPENINGS].flat();
+}
+
+/** All that can make a question without a question mark, so that one pass over its tokens excludes most messages. */
+export const UNMARKED_SIGNS = compilePhrases(removeOptionalEnds([en, he].flatMap(listUnmarkedSigns)));

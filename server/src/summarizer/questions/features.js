@@ -52,7 +52,8 @@ export function describeQuestion(question, { chat: { members }, banterLevel, pos
   const hasKeyword = (span) => span.tokens.some(getKeyword);
   const namesMemberAt = (index) => members.matchNameAt(tokens, index) !== null;
   return {
-    banterLevel,
+    // "Does anyone know…" is in earnest even in a chat of jokes.
+    banterLevel: isInquiry(cues) ? 0 : banterLevel,
     language: sentence.language,
     type,
     isInquiry: isInquiry(cues),
@@ -80,7 +81,8 @@ export function describeQuestion(question, { chat: { members }, banterLevel, pos
     hasName: keywords.some((keyword) => keyword.kind === 'name'),
     hasPreamble: tokens.length < sentence.tokens.length,
     hasSeveralClauses: sentence.clauses.length > 1 && sentence.clauses.filter(hasKeyword).length > 1,
-    followsOwnSentence: message.sentences.some((other) => other.index < sentence.index && hasKeyword(other)),
+    followsOwnSentence:
+      !isInquiry(cues) && message.sentences.some((other) => other.index < sentence.index && hasKeyword(other)),
     precedesOwnSentence: sentence.index < message.sentences.length - 1,
     repeatsPrecedingPost: preceding.some((earlier) => sharesKeyword(question, earlier)),
     followsAnnouncement: preceding.some((earlier) => earlier.newItemType !== null),
@@ -93,7 +95,7 @@ function describeFirstReply(question, reply, members) {
   const firstReplyForm = getAnswerForm(question, reply, members);
   return {
     firstReplyForm,
-    lacksExpectedForm: firstReplyForm === 'other' && (type === 'polar' || isInquiry(cues)),
+    lacksExpectedForm: firstReplyForm === 'other' && (type === 'polar' || (type !== 'open' && isInquiry(cues))),
     boundaryScore: Math.min(Math.max(reply.boundaryScore, MIN_BOUNDARY_SCORE), MAX_BOUNDARY_SCORE),
     promptness: measurePromptness(post, reply),
     isFirstReplyInPassage: reply.passage === post.passage,
@@ -127,13 +129,13 @@ export function describeReplies(question, { following, statements, direct }, lat
   };
 }
 
-/** Tells whether the first reply, if there is one, has nothing in common with an answer. */
-export function lacksAnswer({ firstReply, laterReplyFits, askerContinues }) {
+/** Tells whether the first reply to a question of `type`, if there is one, has nothing in common with an answer. */
+export function lacksAnswer(type, { firstReply, laterReplyFits, askerContinues }) {
   if (!firstReply) return true;
-  const { firstReplyForm, firstReplyTellsNews, firstReplySharesKeyword } = firstReply;
-  return (
-    firstReplyForm === 'other' && firstReplyTellsNews && !firstReplySharesKeyword && !laterReplyFits && !askerContinues
-  );
+  const { firstReplyForm, firstReplyTellsNews, firstReplySharesKeyword, isFirstReplyInPassage } = firstReply;
+  if (firstReplyForm !== 'other' || firstReplySharesKeyword || laterReplyFits || askerContinues) return false;
+  // Any wording can answer "how" or "why".
+  return firstReplyTellsNews || (type !== 'open' && !isFirstReplyInPassage && !firstReply.isFirstReplyTerse);
 }
 
 /** Tells whether nothing in the `wording` of a question suggests a joke, a request or a proposal. */

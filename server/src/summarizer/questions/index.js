@@ -1,6 +1,6 @@
 import { buildItem } from '../text/build-item.js';
 import { isShortChat } from '../threads/posts.js';
-import { isPlainAnswer, isPlainlyAnswered } from './answers.js';
+import { isDirectAnswer, isPlainAnswer, isPlainlyAnswered } from './answers.js';
 import { describeQuestion, describeReplies, isPlainQuestion, lacksAnswer } from './features.js';
 import { findQuestion } from './question.js';
 import { asksAboutAnnouncement } from './referents.js';
@@ -13,10 +13,11 @@ const MIN_REPEAT_OVERLAP = 0.7;
 const MAX_LOOKBACK_QUESTION_COUNT = 20;
 
 function isOpen(question, conversation, replyContext) {
-  const { posts, model, banterLevel } = conversation;
+  const { posts, model } = conversation;
   const { members } = replyContext;
   // The next post answers most questions, and then the later ones need no reading.
-  if (isPlainlyAnswered(question, findReplies(question, replyContext, 1), members)) return false;
+  const [nextReply] = findReplies(question, replyContext, 1).direct;
+  if (nextReply && isDirectAnswer(question, nextReply, members)) return false;
   const replies = findReplies(question, replyContext);
   if (isPlainlyAnswered(question, replies, members)) return false;
   const lateStatements = listLateStatements(question, members);
@@ -25,9 +26,9 @@ function isOpen(question, conversation, replyContext) {
   const wording = describeQuestion(question, conversation);
   const reception = describeReplies(question, replies, lateStatements, members);
   // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
-  const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + banterLevel);
+  const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + wording.banterLevel);
   if (model.score('question', question, { wording, reception }) >= minScore) return true;
-  if (!lacksAnswer(reception) || reception.isLaughedAt) return false;
+  if (!lacksAnswer(question.type, reception) || reception.isLaughedAt) return false;
   // "Following" shows that a question is real.
   return (
     reception.isEchoed || (isPlainQuestion(wording) && (isShortChat(posts) || asksAboutAnnouncement(question, posts)))

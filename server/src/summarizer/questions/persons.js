@@ -28,7 +28,8 @@ function listPersons(tokens, gender, members) {
       index += tokenCount - 1;
     } else if (isFirstName(token) && !members.matchNameAt(tokens, index)) {
       // A member's name is more often an address than a mention.
-      names.push(token.text);
+      const hasSecondName = token.separator === ' ' && index + 1 < tokens.length && isFirstName(tokens[index + 1]);
+      names.push(hasSecondName ? `${token.text} ${tokens[++index].text}` : token.text);
     }
   }
   return names;

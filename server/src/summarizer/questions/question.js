@@ -12,7 +12,7 @@ import {
   PRACTICAL_CUES,
   QUESTION_CUES,
   QUESTION_TYPES,
-  UNMARKED_QUESTION_CUES,
+  UNMARKED_SIGNS,
 } from './cues.js';
 import { hasInversionAt } from './inversion.js';
 import { FACT_TYPES, findAnnouncement, findPremise } from './referents.js';
@@ -45,14 +45,13 @@ const skipPreamble = (tokens, start = 0) => skipPhrases(tokens, start, PREAMBLES
 function findQuestionSign(sentence) {
   const { tokens, text, clauses } = sentence;
   if (sentence.hasQuestionMark) return 'questionMark';
-  if (tokens.length === 1) return null;
+  if (tokens.length === 1 || text.endsWith('!')) return null;
   let hasOpening = sentence.isQuestion;
   for (const clause of clauses) {
     const start = skipPreamble(clause.tokens);
-    if (hasInversionAt(clause.tokens, start)) return text.endsWith('!') ? null : 'inversion';
+    if (hasInversionAt(clause.tokens, start)) return 'inversion';
     hasOpening ||= matchPhraseAt(clause.tokens, start, INTERROGATIVE_OPENINGS) !== null;
   }
-  if (!(hasOpening || hasPhrase(tokens, UNMARKED_QUESTION_CUES)) || text.endsWith('!')) return null;
   const cues = collectLabels(tokens, QUESTION_CUES);
   if (isInquiry(cues)) return 'inquiry';
   // Whoever types a full stop would also type a question mark.
@@ -80,6 +79,13 @@ function findQuestionType(sentence, cues) {
 /** Levels off, so that the first complete question of a message wins over its follow-ups. */
 function measureCompleteness({ terms, isQuestion }) {
   return Math.min(terms.length, COMPLETE_TERM_COUNT) + Number(isQuestion);
+}
+
+function mayHaveQuestion({ hasQuestion, message: { kind, tokens } }) {
+  return (
+    kind === 'text' &&
+    (hasQuestion || hasPhrase(tokens, UNMARKED_SIGNS) || hasInversionAt(tokens, skipPreamble(tokens)))
+  );
 }
 
 function findMainQuestion({ sentences }) {
@@ -143,7 +149,7 @@ const isJointFutureVerb = ({ verbs }) => verbs.length > 0 && verbs.some(isJointF
 
 /** @returns {Question | null} */
 export function findQuestion(post, { posts, listKeywords }) {
-  const sentence = post.message.kind === 'text' ? findMainQuestion(post.message) : null;
+  const sentence = mayHaveQuestion(post) ? findMainQuestion(post.message) : null;
   if (!sentence) return null;
   const cues = collectLabels(sentence.tokens, QUESTION_CUES);
   const tokens = removeLeadIn(sentence.tokens);

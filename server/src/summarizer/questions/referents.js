@@ -1,8 +1,8 @@
 // Finds what a question is about when it does not say so itself.
 import { collectLabels } from '../text/cue-tables.js';
-import { findPhrases, matchPhraseAt } from '../text/phrases.js';
+import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
-import { SUBJECT_SHIFTS } from '../threads/cues.js';
+import { GREETINGS, SUBJECT_SHIFTS } from '../threads/cues.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 import { isInNounPosition, listPrecedingPosts } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
@@ -33,9 +33,15 @@ function hasDanglingAnaphor(tokens) {
 /** Returns the sentence that the question `sentence` depends on, as in "Found a coat. Whose is it?", or null. */
 export function findPremise(sentence, tokens, keywords) {
   if (sentence.index === 0 || keywords.length > MAX_VAGUE_KEYWORD_COUNT) return null;
-  const previous = sentence.message.sentences[sentence.index - 1];
-  if (previous.terms.length < MAX_REACTION_TERM_COUNT || previous.hasQuestionMark) return null;
-  return keywords.length <= 1 || hasDanglingAnaphor(tokens) ? previous : null;
+  if (keywords.length > 1 && !hasDanglingAnaphor(tokens)) return null;
+  const premise = sentence.message.sentences
+    .slice(0, sentence.index)
+    .findLast((earlier) => !matchPhraseAt(earlier.tokens, 0, ANAPHORS));
+  return premise?.terms.length >= MAX_REACTION_TERM_COUNT &&
+    !premise.hasQuestionMark &&
+    !hasPhrase(premise.tokens, GREETINGS)
+    ? premise
+    : null;
 }
 
 /** Returns the event or to-do that was announced just before `post`, with only reactions and questions since. */

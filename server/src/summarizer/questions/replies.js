@@ -6,12 +6,14 @@ import { getDelayMs, isCitedByEvent, listFollowingPosts } from '../threads/posts
 import { ANSWER_CUES, ANSWER_EMOJI, ANSWER_OPENINGS, BACK_REFERENCES, COURTESIES } from './cues.js';
 
 const MAX_REPLY_DISTANCE = 8;
+const MAX_DIRECT_REPLY_COUNT = 3;
 const MAX_REPLY_DELAY_MS = DAY_MS;
 const MAX_LATE_ANSWER_DISTANCE = 60;
 const MAX_LATE_ANSWER_DELAY_MS = 7 * DAY_MS;
 /** A longer message that says "not sure" or "good question" usually goes on to answer. */
 const MAX_CUE_MESSAGE_TOKEN_COUNT = 12;
 const MAX_EXISTENTIAL_TOKEN_COUNT = 3;
+const ECHO_CUES = new Set(['echo']);
 const NO_TOKENS = [];
 
 /**
@@ -19,7 +21,8 @@ const NO_TOKENS = [];
  * @typedef {object} Replies
  * @property {import('../threads/posts.js').Post[]} following The next few.
  * @property {import('../threads/posts.js').Post[]} statements Those of `following` in which others state something.
- * @property {import('../threads/posts.js').Post[]} direct Those of `statements` before the subject changes.
+ *   After a change of subject, only the first and those that refer to the question.
+ * @property {import('../threads/posts.js').Post[]} direct The first of `statements` before the subject changes.
  */
 
 /** Returns the share of the question's keyword weight that `post` repeats. */
@@ -33,8 +36,16 @@ export function measureOverlap({ keywords }, post) {
   return sharedWeight && sharedWeight / totalWeight;
 }
 
+export function addressesAsker({ post }, { message: { tokens } }, members) {
+  return tokens.length > 0 && members.matchNameAt(tokens, 0)?.sender === post.message.sender;
+}
+
+const refersToQuestion = (question, post, members) =>
+  measureOverlap(question, post) > 0 || addressesAsker(question, post, members);
+
 /** Returns the labels of ANSWER_CUES in `post`. A long post has none. */
-export function findAnswerCues({ message: { tokens } }) {
+export function findAnswerCues({ message: { text, tokens } }) {
+  if (text === '+1') return ECHO_CUES;
   return collectLabels(tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT ? tokens : NO_TOKENS, ANSWER_CUES);
 }
 
@@ -79,7 +90,10 @@ function acknowledgesNonAnswer(post, previous) {
   return findAnswerCues(post).has('thanks') && findAnswerCues(previous).has('ignorance');
 }
 
-const isOnlyQuestion = (post) => post.hasQuestion && post.message.sentences.every((sentence) => sentence.isQuestion);
+/** "מה-6" only looks like a question word. */
+const isAsking = ({ isQuestion, hasQuestionMark, tokens }) =>
+  hasQuestionMark || (isQuestion && !tokens[0].separator.includes('-'));
+const isOnlyQuestion = (post) => post.hasQuestion && post.message.sentences.every(isAsking);
 
 function isOnlyGreeting(question, post) {
   const givesTime = question.type === 'time' && post.message.dates.length > 0;
@@ -100,7 +114,7 @@ function givesRequestedTime({ type, sentence }, { message: { dates, sentences } 
 /** Tells whether `post` turns from `question` to another matter, which takes over the replies that follow. */
 function changesSubject(question, post, decisionIndexes) {
   const { index, tokens, sentences } = post.message;
-  if (sentences[0]?.isQuestion) return !saysYesOrNo(post);
+  if (post.hasQuestion && isAsking(sentences[0])) return !saysYesOrNo(post);
   const isNews =
     post.newItemType ||
     decisionIndexes.has(index) ||
@@ -144,11 +158,14 @@ export function findReplies(question, { posts, members, decisionIndexes }, maxDi
   const direct = [];
   let isOnSubject = true;
   for (const post of following) {
-    if (post.message.sender === question.post.message.sender || isNonAnswer(post, members)) continue;
+    if (post.message.sender === question.post.message.sender) continue;
+    const isIrrelevant = !isOnSubject && statements.length > 0 && !refersToQuestion(question, post, members);
+    if (isIrrelevant || isNonAnswer(post, members)) continue;
     isOnSubject &&= !changesSubject(question, post, decisionIndexes);
     if (isOnlyQuestion(post) || acknowledgesNonAnswer(post, posts[post.message.index - 1])) continue;
     statements.push(post);
     if (isOnSubject && !isOnlyGreeting(question, post)) direct.push(post);
+    isOnSubject &&= direct.length < MAX_DIRECT_REPLY_COUNT;
   }
   return { following, statements, direct };
 }

@@ -2,24 +2,26 @@
 import { parseList } from '../../text/word-list.js';
 
 const AUTHORITIES =
-  'committee|board|school|club|council|pta|management|trustees|governors|leaders|organisers|organizers|coach|coaches|teacher|teachers|head|principal|landlord|manager|staff';
+  'committee|board|school|club|council|pta|management|trustees|governors|leaders|organisers|organizers|coach|coaches|teacher|teachers|head|principal|landlord|manager|staff|league';
 const ACTIONS = 'keep|skip|not|drop|stop|ban|switch|make|scrap|split|leave|use';
+const DECIDING_VERBS = 'decided|agreed|voted|resolved|settled|chosen|chose|opted|ruled';
 const DECIDERS = `${AUTHORITIES}|we|weve|everyone|majority|team|group|class|residents|parents|members|owners`;
 
 /** Phrases that count anywhere in a sentence. The longest match wins. */
 export const DECISION_CUES = {
   /** Introduces what was decided, and is left out of the title. */
   verdict: parseList(`
-    the? ${DECIDERS} has|have? all|also|now|finally|unanimously? decided|agreed|voted|resolved|settled|chosen|chose|opted|ruled to|that|on|for?
-    it is|was decided|agreed|resolved|settled to|that?, its|thats been? decided|agreed|settled|unanimous to|that?, its final
-    it has been decided|agreed|resolved to|that?, the? final|executive? decision is|made|taken? to|that?, the? verdict is?, decided
+    ${DECIDERS} has|have? ${DECIDING_VERBS}
+    we|weve|has|have all|also|now|finally|unanimously ${DECIDING_VERBS}
+    it is|was decided|agreed|resolved|settled, its|thats been? decided|agreed|settled|unanimous, its final
+    it has been decided|agreed|resolved, the? final|executive? decision is|made|taken?, the? verdict is?, decided
     motion carried|passed|carries|passes, the? majority has? wins|rules|spoken|says, majority has it, clear majority|winner
     the? people|poll|votes|tribe has|have spoken, the? results|votes are in, poll|vote|voting is? closed|result|results|says
     new team|house|club|class|building|group|family? rule|policy|arrangement, the? consensus is?, the? winner is, final answer, sagur
-    and i have? decided|agreed to|that|on?, resolved|agreed|voted unanimously to|that|on|for?, sounds|looks|seems unanimous
-    we're|we|all are|all? agreed to|that|on?, i|ive have? decided to|that|on?, as per the? majority|poll|vote|votes, by majority|popular vote|demand?
+    and i have? decided|agreed, resolved|agreed|voted unanimously, sounds|looks|seems unanimous
+    we're|we|all are|all? agreed, i|ive have? decided, as per the? majority|poll|vote|votes, by majority|popular vote|demand?
     the? majority wants|want|prefers|prefer|picked, most people voted for, most of you|us voted for, the? ayes have it
-    most of you|us prefer|want, thats a|the majority, thats what we'll do
+    most of you|us prefer|want, thats a|the majority, thats what we'll do, as agreed|decided|voted, to confirm what we discussed|agreed|decided
     no objections so|then, thats passed|carried|approved, voted to, has|have ruled on it|this|that, the? consensus seems to be
   `),
   /** Introduces a decision or any other news, and is left out of the title. */
@@ -51,7 +53,7 @@ export const DECISION_CUES = {
   `),
   /** Marks a decision beyond doubt, and stays in the title. */
   ruling: parseList(`
-    from now|here on, going forward, henceforth, ${AUTHORITIES} has|have? approved|rejected|banned|vetoed
+    from now|here on, going forward, henceforth, we|weve|${AUTHORITIES} has|have? approved|rejected|banned|vetoed
     effective now|immediately, with immediate effect, is|are now|officially banned|prohibited|forbidden|mandatory|compulsory
     no longer be? allowed|permitted, with effect from, effective from
   `),
@@ -67,7 +69,7 @@ export const DECISION_CUES = {
   /** Reports the talk that led to the decision after it. */
   consultation: parseList(`
     and i have? talked|discussed|spoke|chatted, ${DECIDERS} have|has? talked|discussed|met, talked it over|through
-    after much|some|a? talking|discussing|discussion|consulting|speaking|deliberation|consultation, as agreed|discussed|decided|voted
+    after much|some|a? talking|discussing|discussion|consulting|speaking|deliberation|consultation, as discussed
     i|${DECIDERS} have|has? had a chat|talk|think|vote, spoke|spoken|talked|checked to|with the? ${AUTHORITIES}
     the? vote|poll was|went|ended|came, based on the|your? vote|poll|votes|feedback|replies|responses, following the|your|our? vote|poll|feedback|discussion
     thanks for all? the|your feedback|votes|input|replies|thoughts|responses, thanks for voting
@@ -90,7 +92,7 @@ export const DECISION_CUES = {
     proposal, proposing, suggestion, any objections, all in favour|favor, what do you|we all? think|reckon, thoughts
     is|are? everyone|all|you|we all? ok|happy|good|fine|cool with|if|to, i think we need|ought to, we ought to, may i suggest|propose
     id suggest|say|propose|recommend, how do we|you|people feel about, ok if we, anyone object|mind if?, any objections to|if
-    sound good|ok|fair, all agree, do we all? want to?, would everyone be ok|happy with|if|to
+    sound good|ok|fair, all agree, thinking we should|could|just?, objections, do we all? want to?, would everyone be ok|happy with|if|to
   `),
   /** Heads the report of a meeting, whose lines are its decisions. */
   minutes: parseList(`
@@ -98,6 +100,9 @@ export const DECISION_CUES = {
     for those|anyone who missed|couldnt|werent|wasnt, update from the|tonights|todays meeting|agm|committee|board, the upshot
   `),
 };
+
+/** Joins a `verdict` cue to what was decided. */
+export const VERDICT_CONNECTORS = parseList('to, that, on, for');
 
 /** The last word of a `proposal` cue that belongs to the title: "Can we skip presents?". */
 export const PROPOSED_ACTIONS = [ACTIONS];
@@ -116,7 +121,7 @@ export const QUALIFYING_CUES = {
     if, unless, maybe, might, probably, whether, once, when, havent, hasnt, not yet, yet, undecided, need|needs a|to, tbc, tbd, hope, wish
     lets not push|get|go|start|pretend, lets see|hope|face|be, lets go team|guys|girls|boys|lads|ladies|everyone|people
     lets talk|discuss|think|wait|decide|check|ask|chat|pray|win|smash|enjoy|revisit|vote|sleep|park, lets not forget|argue|panic|fight
-    lets have fun
+    lets have fun, we should all|really|totally|definitely
   `),
   personal: parseList('i, im, ive, ill, my, me, he, hes, she, shes, his, her'),
   contrast: parseList('no, not, only, each, for all|everyone, per, max, once|twice a'),
@@ -124,7 +129,7 @@ export const QUALIFYING_CUES = {
 
 /** Makes a line of a meeting's minutes a decision, unlike a task or a report. */
 export const PROVISIONS = parseList(`
-  go|goes|going up|down|from|ahead, rise|rises|increase|increases|drops|moves|changes|switches to|by|from, stay|remain, frozen, capped
+  go|goes|going up|down|from|ahead, rise|rises|increase|increases|drop|drops|move|moves|change|changes|switch|switches to|by|from, stay|remain, frozen, capped
   will rise|increase|stay|remain|move|change|cost, is|are now, raised|reduced|lowered|limited|extended to, set at, voted, banned
   scrapped, dropped, rejected, chosen, appointed, instead, only, keeping, switching, hiring, replacing
 `);
@@ -141,7 +146,7 @@ export const CONCLUSION_OPENINGS = {
     done, sorted, agreed, deal, sold, settled, final, good|great idea|call|shout, love it, fair enough, in that case, go on then
     thats plenty|enough|everyone|everybody|clear|that|sensible, that is sensible, looks|sounds|seems like its?, enough, same again
   `),
-  summary: parseList('ok, k, so, right, righto, alright, alrighty, fine, well, then'),
+  summary: parseList('just so you|everyone know|knows, ok, k, so, right, righto, alright, alrighty, fine, well, then'),
   reaction: parseList(`
     great, good, grand, cool, bet, nice, amazing, super, perfect, lovely, brilliant, brill, awesome, sweet, fab, excellent, yes, yep, thanks all|everyone, too
   `),
@@ -166,7 +171,7 @@ export const STANCES = {
     oh? i? love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections, in favour|favor, do it, go for it
     perfect, i|fully? support, 👍, 👌, 💯, 🙌, ✅, works for me|us, that works, suits me|us, count me|us in, im ok|fine|good|happy with
     good with that|this, sounds like a plan, good thinking, why not, lets do it|that, im for|down, on board, yes please
-    oh? thats|much better, even better, none from me|us, exactly, no problem|complaints, thats fair|fine, hear hear, about time, please do
+    oh? thats|much better, even better, none from me|us, no|nope|nah sounds|all|thats good|fine|great, exactly, no problem|complaints, thats fair|fine, hear hear, about time, please do
   `),
   /** These agree only as a whole message. */
   assent: parseList('ok, sure, fine, great, grand, cool, me too, works, in, down, please, lovely, brilliant, 100%'),
@@ -205,16 +210,16 @@ export const CUE_TAILS = parseList(
 /** Openings of a clause that leaves the decision for its reason or for a task. */
 export const DIGRESSIONS = parseList(`
   and|so|but? i|ill|im|ive|please|can|could|who|thanks|sorry|hope, because, as, since, so thats, otherwise
-  its, it was|would, thats, that was|way, nobody reads|uses|wants|likes, no one, we'd, not enough, too expensive|far|pricey, much cheaper|easier
+  its, it was|would, thats, that was|way, nobody reads|uses|wants|likes, no one, we'd, congrats, congratulations, well done, not enough, too expensive|far|pricey, much cheaper|easier
 `);
 
-/** A verdict in the first person singular is often about the speaker's own life. */
-export const OWN_VERDICTS = parseList('i|ive have? decided');
+/** A verdict that opens like this is often about the speaker's own life. */
+export const OWN_VERDICTS = parseList('i|ive have? decided, my');
 
 /** Openings of a question that the name of an option answers. */
 export const OPTION_QUESTIONS = parseList(`
   which, what|where|how|who should|shall|do|are|will|can we, what colour|color|kind|theme|time|day|size|name, how much|many|often
-  what|where we, where to|for, who speaks|leads|runs|chairs, what happens to
+  what|where we, where to|for, who should|will be, who speaks|leads|runs|chairs, what happens to
 `);
 
 /** Openings of a yes-or-no question about what the group will do. */
@@ -247,4 +252,10 @@ export const PREDICATE_WORDS = parseList(`
 /** A decision with one of these refers to the question that it answers. */
 export const OBJECT_PRONOUNS = parseList('it, them, both');
 
-export const SPEAKER_PRONOUNS = parseList('i, im, ive, ill, id, my, mine');
+/** Openings of what is about the speaker or only polite. */
+export const ASIDES = parseList('i, im, ive, ill, id, my, mine, thanks, thank you, cheers, sorry, see you, please');
+
+/** A decision that draws one of these is a member's own news. */
+export const CONGRATULATIONS = parseList(
+  'congrats, congratulations, mazal|mazel tov, so? happy|pleased|thrilled for you, good for you',
+);

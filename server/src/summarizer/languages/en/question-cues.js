@@ -7,14 +7,14 @@ export const QUESTION_CUES = {
     anyone|someone here? happen? to? know|knows|remember|remembers|recall|recommend|heard|tried|used|confirm|tell
     any idea|ideas|clue|news|word|update|updates|recommendation|recommendations|recs|suggestions|leads|experience|info
     do we|you know, quick|silly|stupid|dumb|random|serious|one question, does|did anyone, just? wondering if|whether|what|when|where|who|how
-    who knows, who do|should i|we, can|could you? please? advise|clarify, has anyone|someone
+    who knows, who do|should i|we, can|could you? please? advise|clarify, can|could anyone|someone recommend|suggest|tell|confirm|remember|remind|explain, has anyone|someone
     not sure if we|they|there|theres, kindly|please confirm|advise|clarify whether, dont suppose anyone
     wondering if|whether anyone|someone|we|there, anyone any, has it been decided|confirmed
     looking for a? recommendation|recommendations, need a? recommendation|recommendations
   `),
   /** Looks for a thing or for its owner. */
   search: parseList(`
-    whose is|are, who has my|the|our, whos got, who took|borrowed|ended|owns|left|lost, anyone got|have|seen|found|missing|lost
+    whose is|are, who has my|the|our, whos got, who took|borrowed|ended|owns|left|lost, anyone got|have|seen|found|missing|lost, in anyones|anybodys|someones
     does|did|has|is anyone|someone have|got|seen|find|found|take|taken|grab|pick|picked|end|ended|leave|left|lose|lost|missing
   `),
   alternative: parseList('or'),
@@ -66,7 +66,7 @@ export const ANSWER_CUES = {
   `),
   ignorance: parseList(`
     no idea|clue, not sure, not a clue, dont know|remember, dunno, idk, ill|will|can|me ask|check|find, not me|mine|ours|here|us
-    me too|neither, havent heard|seen, no clue, cant remember|help, wish i knew, will find out, who knows, not got it, sorry no
+    me too|neither, havent heard|seen, no clue, cant remember|help, wish i knew, will find out, who knows, not got it, might|may|would|will know, sorry no
   `),
   /** Goes on to answer after all. */
   guess: parseList('i think|believe|reckon|assume, probably, pretty sure, usually, but its|try|last|maybe'),
@@ -86,13 +86,10 @@ export const ANSWER_OPENINGS = {
     only, both, either, always, never, should be, i|dont think|believe so, i dont think so, doubt it, indeed, afraid so|not, probably, usually, apparently, depends
   `),
   /** Says yes or no only in a short clause. */
-  existential: parseList('just, nothing, none'),
-  statement: parseList(
-    'it, its, they, theyre, he, hes, she, shes, there, theres, thats, i think|believe|heard, pretty sure',
-  ),
-  person: parseList(
-    'me, mine, ours, us, i|we do|did|have|am|are|can|use|used|went, ive, weve, try, ask, call, use, got a|one|some, have a|one',
-  ),
+  existential: parseList('just, nothing, none, there, theres'),
+  statement: parseList('it, its, they, theyre, he, hes, she, shes, thats, i think|believe|heard, pretty sure'),
+  person: parseList('me, mine, ours, us, i|we do|did|have|am|are|can, ive, weve'),
+  advice: parseList('i|we use|used|went|recommend, try, ask, call, use, check, got a|one|some, have a|one'),
   /** Opens a new matter, despite its first word. */
   reminder: parseList('from now on, by the way'),
   place: parseList(
@@ -187,7 +184,7 @@ export const LOGISTICS_WORDS = {
 
 /** These refer to a thing or a place that was mentioned before, unless a noun precedes them. */
 export const ANAPHORS = {
-  thing: parseList('it, its, they, them, is|was|does|will|for|about that|this'),
+  thing: parseList('it, its, they, theyre, them, is|was|does|will|for|about that|this'),
   place: parseList('there'),
   none: parseList(`
     is|are|was|were|will|isnt|would there, there is|are|was|will, is it ok|possible|true|worth|too|just|me

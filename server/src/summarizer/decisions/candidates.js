@@ -1,0 +1,78 @@
+// Selects the few posts that can state a decision, before any costly analysis.
+import { collectLabels } from '../text/cue-tables.js';
+import { matchPhraseAt } from '../text/phrases.js';
+import { DAY_MS } from '../text/time.js';
+import { isShortChat, listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
+import { CONCLUSION_OPENINGS, TRIGGERS } from './cues.js';
+import { asksForOption, isAgreement, isNumber, isSameNumber } from './discussion.js';
+import { findConclusion, isReadable, listStatements } from './statements.js';
+
+const MAX_REPLY_DISTANCE = 5;
+const MAX_RETURN_DISTANCE = 10;
+const MAX_DELAY_MS = 2 * DAY_MS;
+const MIN_REPLY_COUNT = 2;
+
+/** Returns the post in which the sender of `post` writes again after several replies, if there is one. */
+function findAskerReturn(post, posts) {
+  return listFollowingPosts(post, posts, MAX_RETURN_DISTANCE, MAX_DELAY_MS).find(
+    (next, index) => index >= MIN_REPLY_COUNT && next.message.sender === post.message.sender,
+  );
+}
+
+/** Tells whether `post` repeats a term or a number of the posts just before it, as any summing-up does. */
+function repeatsDiscussion(post, posts) {
+  const { terms, tokens } = post.message;
+  const number = tokens.find(isNumber);
+  if (terms.length === 0 && !number) return false;
+  const isRepeatedTerm = (term) => terms.includes(term);
+  const isRepeatedNumber = (token) => isSameNumber(token, number);
+  return listPrecedingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DELAY_MS).some(
+    ({ message }) => message.terms.some(isRepeatedTerm) || (number && message.tokens.some(isRepeatedNumber)),
+  );
+}
+
+const opensWithConclusion = ({ tokens }) => tokens.length > 1 && matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) !== null;
+
+function maySumUp(message, triggers) {
+  if (triggers.has('result') || triggers.has('proposal')) return true;
+  return triggers.has('conclusion') ? message.sentences.some(findConclusion) : opensWithConclusion(message);
+}
+
+function mayStateDecision(post, posts, triggers, isAskerReturn) {
+  if (triggers.has('announcement') || (triggers.has('result') && isShortChat(posts))) return true;
+  if (triggers.has('proposal') && listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DELAY_MS).some(isAgreement))
+    return true;
+  return (isAskerReturn || maySumUp(post.message, triggers)) && repeatsDiscussion(post, posts);
+}
+
+/**
+ * @typedef {object} Candidates
+ * @property {Map<object, import('./statements.js').Statement[]>} statementsByPost In chat order. A poll has none.
+ * @property {Set<object>} offers The posts that propose something, list alternatives or are polls.
+ */
+
+/** @returns {Candidates} */
+export function findCandidates(conversation) {
+  const { posts, chat } = conversation;
+  const statementsByPost = new Map();
+  const offers = new Set();
+  const askerReturnIndexes = new Set();
+  posts.forEach((post) => {
+    const { message } = post;
+    if (message.kind === 'poll') {
+      offers.add(post);
+      statementsByPost.set(post, []);
+      return;
+    }
+    const triggers = collectLabels(message.tokens, TRIGGERS);
+    const isAskerReturn = askerReturnIndexes.has(message.index);
+    if (triggers.size === 0 && !post.hasQuestion && !isAskerReturn && !opensWithConclusion(message)) return;
+    const listsAlternatives = triggers.has('alternative');
+    if (listsAlternatives || triggers.has('proposal')) offers.add(post);
+    if ((post.hasQuestion || listsAlternatives) && message.sentences.some(asksForOption))
+      askerReturnIndexes.add(findAskerReturn(post, posts)?.message.index);
+    if (mayStateDecision(post, posts, triggers, isAskerReturn) && isReadable(message))
+      statementsByPost.set(post, listStatements(message, chat.members, isAskerReturn));
+  });
+  return { statementsByPost, offers };
+}
