@@ -1,22 +1,8 @@
-import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
-import { extractItems } from '../support/digest-items.js';
-
-/** Returns `field` of each item of `type`. Each of `lines` has the format "sender> text". */
-function extractField(type, field, lines) {
-  const messages = lines.map((line) => line.split('> '));
-  return extractItems(type, messages).map((item) => item[field]);
-}
-
-/** Defines one test for each of `rows`, which is `[title, lines, expected]`. */
-function defineTests(type, field, rows) {
-  for (const [title, lines, expected] of rows) {
-    test(title, () => assert.deepEqual(extractField(type, field, lines), expected));
-  }
-}
+import { describe } from 'node:test';
+import { defineFieldTests } from '../support/field-tests.js';
 
 describe('the start of an event', () => {
-  defineTests('event', 'startAt', [
+  defineFieldTests('event', 'startAt', [
     [
       'moves after "need to push it"',
       ['Dana> Housewarming on the 14th at 7pm', 'Dana> Sorry, need to push it to the 21st'],
@@ -69,7 +55,7 @@ describe('the start of an event', () => {
 });
 
 describe('a cancellation', () => {
-  defineTests('event', 'cancelled', [
+  defineFieldTests('event', 'cancelled', [
     [
       'links "game" to the name of a sport',
       ['Dana> Football Saturday 9am Mill Lane', 'Dana> Pitch is waterlogged, game cancelled'],
@@ -102,7 +88,7 @@ describe('a cancellation', () => {
 });
 
 describe('the place of an event', () => {
-  defineTests('event', 'place', [
+  defineFieldTests('event', 'place', [
     [
       'changes where the organizer says the group will be',
       ['Dana> Choir practice Thursday 7pm at the church', "Dana> Heating's broken so we'll be at the school"],
@@ -128,7 +114,7 @@ describe('the place of an event', () => {
 });
 
 describe('the title of an event', () => {
-  defineTests('event', 'title', [
+  defineFieldTests('event', 'title', [
     ['has both nouns of "class photos"', ['Dana> Class photos are on Tuesday 10th at 9am'], ['Class photos']],
     ['keeps the day that names a meal', ['Dana> ארוחת שישי אצל אמא ב-19:00'], ['ארוחת שישי אצל אמא']],
     ['has the age of a birthday', ['Dana> יום הולדת 80 לסבתא ב-21.11 ב-13:00'], ['יום הולדת 80 לסבתא']],
@@ -137,7 +123,7 @@ describe('the title of an event', () => {
 });
 
 describe('a decision in a short chat', () => {
-  defineTests('decision', 'title', [
+  defineFieldTests('decision', 'title', [
     [
       'follows its question if it is a pronoun and a verb',
       ['Dana> Should we cancel the newsletter?', 'Tom> no I like it', 'Maya> keep it', 'Dana> ok it stays'],
@@ -189,7 +175,7 @@ describe('a decision in a short chat', () => {
 });
 
 describe('a question in a short chat', () => {
-  defineTests('question', 'title', [
+  defineFieldTests('question', 'title', [
     [
       'stays open after an acknowledged promise to check',
       ['Ben> Do they do gluten free?', "Dana> I'll check", 'Tom> great'],

@@ -49,6 +49,11 @@ describe('an unanswered question', () => {
     [ENGLISH_QUESTION, 'following'],
     [ENGLISH_QUESTION, 'No idea, sorry'],
     ['Is there a dress code?', 'Thanks!'],
+    ['Is there a lift in the building?', 'thanks Dana'],
+    ['יש מעלית בבניין?', 'מקסים, תודה דנה'],
+    ['Will there be a veggie option?', 'Hope so!'],
+    ['Are refunds being given?', '+1'],
+    ['Does anybody know whether swimming is on?', 'my two have just flooded the bathroom'],
     ['Is Uncle Bob coming?', "I'll bring a salad"],
     ['Who is the referee?', 'We decided to buy the red kit'],
     ['What time do they get back?', 'Also, the concert is on 22 November at 4pm'],
@@ -119,6 +124,17 @@ describe('a question is closed', () => {
     );
   });
 
+  const ANSWERS = [
+    ['Can anyone recommend a plumber?', 'Gary Nolan 07700 900123'],
+    ['Can we bring siblings?', 'Sorry just seen this, siblings are welcome'],
+    ['When does the shop shut?', "not sure, I think it's 9"],
+    ['מתי חופשת חנוכה?', 'מה-6 עד ה-13'],
+    ['למישהו יש סולם?', 'בואי תקחי'],
+  ];
+  for (const [question, reply] of ANSWERS) {
+    test(`by "${reply}"`, () => assert.deepEqual(extractTitles('question', [question, ['Tom', reply]]), []));
+  }
+
   test('when the asker withdraws it', () => {
     assert.deepEqual(extractTitles('question', [ENGLISH_QUESTION, 'never mind, found it']), []);
   });
@@ -126,6 +142,7 @@ describe('a question is closed', () => {
 
 for (const text of [
   'How is it November already??',
+  'Why is the bus always late',
   'How are you all?',
   'Why is it always raining 😂',
   'מה נשמע חברים?',

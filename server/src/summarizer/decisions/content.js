@@ -8,6 +8,7 @@ import {
   CONCLUSION_OPENINGS,
   CUE_TAILS,
   DIGRESSIONS,
+  LEAD_INS,
   MAIN_CLAUSE_OPENINGS,
   PROPOSED_ACTIONS,
   VERDICT_CONNECTORS,
@@ -22,6 +23,7 @@ const MAX_COMPLEMENT_DISTANCE = 3;
 const LEADING_CUES = ['verdict', 'news', 'choice', 'reversal', 'proposal'];
 /** The whole clause of one of these is left out of the title. */
 const BACKGROUND_CUES = ['consultation', 'minutes'];
+const OPENINGS = [LEAD_INS, PREAMBLES, CONCLUSION_OPENINGS];
 const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש(?!ל[יוהךנכ]|ל$|ני$|תי$)..)/;
 const PRO_FORM = /^ones?$/;
@@ -57,7 +59,10 @@ export function endsWithConclusion(tokens) {
   return match !== null && (match.label === 'particle' || tokens[lastIndex - 1].separator !== ' ');
 }
 
-const skipOpenings = (tokens, start) => skipPhrases(tokens, skipPhrases(tokens, start, PREAMBLES), CONCLUSION_OPENINGS);
+function skipOpenings(tokens, start) {
+  const end = OPENINGS.reduce((index, table) => skipPhrases(tokens, index, table), start);
+  return end > start ? skipOpenings(tokens, end) : end;
+}
 
 function trimConclusionWords(allTokens) {
   const tokens = removeDecorations(allTokens);
@@ -129,7 +134,9 @@ function removeAnnouncement(sentence, matches) {
     }
   }
   // In "I have decided and I won't argue", the decision is in another sentence.
-  const isDigression = tokens[start]?.normalized === 'and' && matchPhraseAt(tokens, start, DIGRESSIONS);
+  const isDigression =
+    tokens[start]?.normalized === 'and' &&
+    (matches.at(0)?.label === 'closure' || matchPhraseAt(tokens, start, DIGRESSIONS));
   const lastPiece = isDigression ? [] : trimConclusionWords(tokens.slice(start));
   if (matches.at(-1)?.label === 'proposal' && hasContent(lastPiece)) return lastPiece;
   // The text before the first cue is the last resort.

@@ -29,6 +29,7 @@ export const {
   PREDICATE_WORDS,
   OBJECT_PRONOUNS,
   ASIDES,
+  LEAD_INS,
   CONGRATULATIONS,
 } = compileTables(en, he);
 

@@ -13,7 +13,6 @@ import { getStance, isAgreement, isNumber, isSameNumber } from './discussion.js'
 import { listAnnouncingCues } from './statements.js';
 
 const EXPLICIT_FORMS = ['verdict', 'choice', 'ruling'];
-const WEAK_FORMS = ['proposal', 'conclusion', 'outcome'];
 const MAX_SENDER_COUNT = 3;
 const MIN_SUPPORTER_COUNT = 2;
 const NEAR_POST_COUNT = 6;
@@ -27,8 +26,7 @@ function countSenders(posts) {
 }
 
 const isOwnVerdict = (sentence) => matchPhraseAt(removePreamble(sentence), 0, OWN_VERDICTS) !== null;
-const citesSentence = ({ sourceRanges: [range] }, { message, endOffset }) =>
-  range.messageIndex === message.index && range.startOffset < endOffset;
+
 const hasLaughter = (post) => hasPhrase(post.message.tokens, LAUGHTER);
 
 /** Returns the features of the wording of `statement`, whose content has `keywords`. */
@@ -50,7 +48,6 @@ export function describeWording(statement, keywords, post) {
     hasLaughter: hasLaughter(post),
     messageLength: measureLength(sentence.message),
     hasNoKeyword: keywords.length === 0 && !statesAmount(content),
-    isTodo: post.keywords.some(({ item }) => item?.type === 'todo' && citesSentence(item, sentence)),
     hasNoun: keywords.some(isNoun),
     hasDate: content.some(({ date }) => date && date.kind !== 'time'),
     isEventDate: isCitedByEvent(post) && content.some((token) => token.date),
@@ -94,7 +91,8 @@ export function describeDeliberation({ content, cues }, keywords, discussion, of
 /** Returns the features that show how the members took a statement of `form`. */
 export function describeReception(form, keywords, { following, replies }, { statementsByPost, offers }) {
   const closesDiscussion = (post) => statementsByPost.get(post)?.some(({ content }) => content.length === 0);
-  const isCounterProposal = (post) => offers.has(post) && !keywords.some((keyword) => post.keywords.includes(keyword));
+  const isCounterProposal = (post) =>
+    offers.has(post) && post.keywords.length > 0 && !keywords.some((keyword) => post.keywords.includes(keyword));
   const supportCount = countSenders(replies.filter((reply) => isAgreement(reply) && !isCounterProposal(reply)));
   const isOpposed = replies.some((reply) => getStance(reply) === 'objection');
   const isAccepted = form === 'proposal' && !isOpposed && supportCount > 0;
@@ -108,26 +106,42 @@ export function describeReception(form, keywords, { following, replies }, { stat
 }
 
 /** Matches "I decided to cut my hair", a joke and a member's news, none of which the group discussed. */
-export function isPrivateDecision({ sentence }, { replies }, { deliberation, reception }) {
+export function isPrivateDecision({ sentence, cues }, { replies }, { deliberation, reception }) {
   if (deliberation.echoCount > 0 || deliberation.followsOfferedChoice) return false;
   const congratulates = ({ message }) => hasPhrase(message.tokens, CONGRATULATIONS);
-  return reception.isLaughedAt || isOwnVerdict(sentence) || replies.slice(0, REACTION_COUNT).some(congratulates);
+  return (
+    reception.isLaughedAt ||
+    (isOwnVerdict(sentence) && !cues.has('contrast')) ||
+    replies.slice(0, REACTION_COUNT).some(congratulates)
+  );
 }
 
 /** Tells whether a statement announces a decision by its wording, or else takes up what others said or accept. */
-export function hasEvidence({ wording, deliberation, reception }) {
-  if (!WEAK_FORMS.includes(wording.form) || wording.conclusion === 'approval') return true;
-  return (
-    deliberation.echoCount + deliberation.voteCount > 0 || (wording.form === 'proposal' && reception.supportCount > 0)
-  );
+export function hasEvidence({ wording: { form, conclusion }, deliberation, reception }) {
+  const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice, followsOwnQuestion } = deliberation;
+  const hasBacking = voteCount > 0 || (echoCount > 0 && priorSupportCount > 0);
+  if (conclusion === 'approval') return true;
+  switch (form) {
+    case 'outcome':
+      return echoCount + voteCount > 0;
+    case 'proposal':
+      return reception.supportCount > 0 || hasBacking || (conclusion !== null && echoCount > 0);
+    case 'conclusion':
+      return (
+        (followsOwnQuestion && voteCount > 0) ||
+        (repeatsOfferedChoice && conclusion !== 'unmarked') ||
+        (conclusion === 'ending' && hasBacking)
+      );
+    default:
+      return true;
+  }
 }
 
 /** Matches a summing-up that repeats the option which several members named or accepted. */
 function concludesVote({ wording, deliberation }) {
-  const { voteCount, priorSupportCount, repeatsOfferedChoice, followsOwnQuestion } = deliberation;
+  const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice, followsOwnQuestion } = deliberation;
   if (wording.hasDate || wording.isEventDate || !(wording.isConclusion || wording.isAnnouncement)) return false;
-  const namesOption =
-    voteCount > 0 ? followsOwnQuestion || repeatsOfferedChoice : followsOwnQuestion && repeatsOfferedChoice;
+  const namesOption = voteCount > 0 ? followsOwnQuestion || repeatsOfferedChoice : followsOwnQuestion && echoCount > 0;
   return namesOption && voteCount + priorSupportCount >= MIN_SUPPORTER_COUNT;
 }
 
@@ -159,7 +173,9 @@ export function isLikelyDecision({ wording, deliberation, reception }) {
   const isEchoed = echoCount + voteCount > 0;
   if (form === 'proposal') return !hasDate && (supportCount > 0 || (isConclusion && followsDiscussion));
   if (isPersonal) return false;
-  if (wording.hasSeveralCues) return true;
+  if (wording.hasSeveralCues || (form === 'closure' && wording.hasContrast)) return true;
   if (hasDate) return false;
-  return form === 'conclusion' ? followsDiscussion && isEchoed : followsDiscussion || isEchoed;
+  // "Agreed, so much easier" only supports a proposal.
+  const isReaction = form === 'conclusion' || (form === 'closure' && wording.conclusion === 'approval');
+  return isReaction ? followsDiscussion && isEchoed : followsDiscussion || isEchoed;
 }

@@ -47,16 +47,14 @@ function readStatementDecision(statement, post, conversation, candidates) {
   };
   if (isPrivateDecision(statement, discussion, features)) return null;
   const isDecision =
-    (hasEvidence(features) && model.score('decision', statement, features) >= MIN_DECISION_SCORE) ||
+    (model.score('decision', statement, features) >= MIN_DECISION_SCORE && hasEvidence(features)) ||
     isExplicitDecision(features) ||
     (isShortChat(posts) && isLikelyDecision(features));
   if (!isDecision && !mayOverride(statement)) return null;
 
   const hasPronoun = keywords.length <= 1 && hasPhrase(content, OBJECT_PRONOUNS);
   const subject =
-    isVague(statement, keywords) || form === 'proposal'
-      ? findSubject(sentence, content, discussion, conversation)
-      : null;
+    isVague(statement, keywords) || form === 'proposal' ? findSubject(content, discussion, conversation) : null;
   const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
   return {
     form,

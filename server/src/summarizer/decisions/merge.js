@@ -97,7 +97,7 @@ function isOverridden(earlier, later) {
   const isExplicit = later.change === 'reversal';
   const isRecent = distance <= MAX_RECENT_DISTANCE;
   const omitsOldOption = later.form === 'choice' || matchPhraseAt(content, content.length - 1, SUBSTITUTION_ENDINGS);
-  if (isRecent && omitsOldOption && !later.isTentative) return true;
+  if (isRecent && omitsOldOption && (!later.isTentative || distance <= MAX_OBSTACLE_DISTANCE)) return true;
   const identifiesDecision = (keyword) => isExplicit || isNoun(keyword) || (isRecent && keyword.kind !== 'verb');
   if (earlier.keywords.some((keyword) => keywords.includes(keyword) && identifiesDecision(keyword))) return true;
   const sharesSubject = earlier.keywords.some((keyword) => keywords.includes(keyword.subjects[0]));

@@ -34,7 +34,7 @@ function readSubject(questionTokens, isYesOrNo, winnerTokens, discussion, conver
     tokens.some((token) => token.separator.includes('?')) ||
     matchPhraseAt(tokens, 0, QUESTION_TYPES) !== null;
   const isVague = conversation.listKeywords(tokens).every((keyword) => keyword.kind === 'verb');
-  const context = isVague ? findSubject(message, winnerTokens, discussion, conversation) : null;
+  const context = isVague && winnerTokens.length > 0 ? findSubject(winnerTokens, discussion, conversation) : null;
   const parts = [context?.isQuestion === false && context.text, formatTokens(tokens)].filter(Boolean);
   return parts.length > 0 ? { text: parts.join(': '), isQuestion, sentence: null } : null;
 }

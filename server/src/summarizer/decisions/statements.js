@@ -1,7 +1,15 @@
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { mapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { endsClause, endsWithConclusion, findContent, findOption, isSpecific, opensClause } from './content.js';
+import {
+  endsClause,
+  endsWithConclusion,
+  findContent,
+  findOption,
+  isComplementizer,
+  isSpecific,
+  opensClause,
+} from './content.js';
 import { ALL_CUES, CONCLUSION_OPENINGS, DIGRESSIONS, NEGATIONS, PROVISIONS } from './cues.js';
 
 /** The most explicit first. */
@@ -46,6 +54,7 @@ function isCueInPosition(sentence, match) {
   const { label, start, end } = match;
   const isNegated = start > 0 && tokens[start - 1].separator === ' ' && matchPhraseAt(tokens, start - 1, NEGATIONS);
   const followsQuestionWord = start > 0 && matchPhraseAt(tokens, 0, QUESTION_TYPES) !== null && sentence.isQuestion;
+  const isSplit = end - start > 1 && tokens[start].separator.includes(',');
   switch (label) {
     case 'verdict':
     case 'choice':
@@ -67,7 +76,7 @@ function isCueInPosition(sentence, match) {
       return start === 0 || tokens.length - (end - start) >= MIN_RULING_TOKEN_COUNT;
     case 'proposal':
       // "What should we buy?" asks for a proposal. At the end of a sentence, "מקובל?" proposes while "מקובל" agrees.
-      return !followsQuestionWord && (end < tokens.length || hasQuestionMark);
+      return !followsQuestionWord && !isSplit && (end < tokens.length || hasQuestionMark);
     default:
       return true;
   }
@@ -93,8 +102,9 @@ function analyzeSentence(sentence) {
   for (const { label } of matches) cues.add(label === 'onset' ? 'rule' : label);
   const conclusion = findConclusion(sentence);
   const opensWithPlan = matches[0]?.label === 'plan' && matches[0].start === 0;
-  // "Agreed?" asks for agreement.
-  if (sentence.hasQuestionMark && (opensWithPlan || cues.delete('closure'))) cues.add('proposal');
+  // "Agreed?" and "שנזמין פיצה" ask for agreement.
+  const isAsking = sentence.hasQuestionMark || (opensWithPlan && isComplementizer(sentence.tokens[0]));
+  if (isAsking && (opensWithPlan || cues.delete('closure'))) cues.add('proposal');
   const statement = { sentence, cues, conclusion, content: findContent(sentence, matches) };
   markSettledPlan(statement);
   return statement;

@@ -49,7 +49,7 @@ export function hasPredicate(tokens) {
 function formatLabel(tokens) {
   const start = tokens.findIndex((token) => token.term || token.date);
   const end = tokens.findLastIndex(
-    (token, index) => !token.isStopWord && !matchPhraseAt(tokens, index, HEADING_FILLERS),
+    (token, index) => (!token.isStopWord || token.verbs.length > 0) && !matchPhraseAt(tokens, index, HEADING_FILLERS),
   );
   const phrase = tokens.slice(start, end + 1);
   const isNounPhrase =
@@ -150,31 +150,45 @@ export function findStatedSubject({ sentence, content }, isConfirmed) {
   return { text: formatTokens(removePreamble(sentence)), isQuestion: true, sentence };
 }
 
+/** Returns the first of `sentences` from which one of `readers` reads a Subject. */
+function readFirstSubject(sentences, readers) {
+  for (const sentence of sentences) {
+    for (const { read, isQuestion } of readers) {
+      const text = read(sentence);
+      if (text) return { text, isQuestion, sentence };
+    }
+  }
+  return null;
+}
+
 /**
- * Returns the subject of the choice that `source`, a sentence or a poll, settles with the option `optionTokens`.
+ * Returns the subject of the choice that the post of `discussion` settles with the option `optionTokens`.
  * @param {import('./discussion.js').Discussion} discussion
  * @returns {Subject | null}
  */
-export function findSubject(source, optionTokens, discussion, { getKeyword, chat }) {
+export function findSubject(optionTokens, discussion, { getKeyword, chat }) {
   const nouns = optionTokens.filter((token) => getKeyword(token) && getKeyword(token).kind !== 'verb');
   const optionTerms = collectTerms(nouns.length > 0 ? nouns : optionTokens);
+  const precedesOption = ({ message, clauses }) =>
+    message !== discussion.post.message || clauses[0].endOffset <= optionTokens[0].startOffset;
   const sentences = flatMapArray(listIssuePosts(optionTerms, discussion), ({ message }) =>
-    isReadable(message) ? message.sentences : [],
-  ).filter(({ message, index }) => message !== source.message || index < source.index);
+    isReadable(message) ? message.sentences.filter(precedesOption) : [],
+  );
   const opensWithOption = ({ clauses }) =>
     optionTerms.length > 0 && optionTerms.every((term) => clauses[0].terms.includes(term));
-  for (const sentence of sentences) {
-    const label =
-      findIntroducedLabel(sentence) ?? (opensWithOption(sentence) ? null : findHeading(sentence, chat.members));
-    if (label) return { text: label, isQuestion: false, sentence };
-    const question = asksForOption(sentence) ? formatQuestion(sentence) : null;
-    if (question) return { text: question, isQuestion: true, sentence };
-  }
-  for (const sentence of sentences) {
-    const question = isJointQuestion(sentence) ? formatQuestion(sentence) : null;
-    if (question) return { text: question, isQuestion: true, sentence };
-    const noun = findChoiceNoun(sentence, getKeyword);
-    if (noun) return { text: noun, isQuestion: false, sentence };
-  }
-  return null;
+  const isOwn = ({ tokens }) => tokens.includes(optionTokens[0]);
+  return (
+    readFirstSubject(sentences, [
+      { isQuestion: false, read: findIntroducedLabel },
+      { isQuestion: false, read: (sentence) => !opensWithOption(sentence) && findHeading(sentence, chat.members) },
+      { isQuestion: true, read: (sentence) => !isOwn(sentence) && asksForOption(sentence) && formatQuestion(sentence) },
+    ]) ??
+    readFirstSubject(sentences, [
+      {
+        isQuestion: true,
+        read: (sentence) => !isOwn(sentence) && isJointQuestion(sentence) && formatQuestion(sentence),
+      },
+      { isQuestion: false, read: (sentence) => findChoiceNoun(sentence, getKeyword) },
+    ])
+  );
 }

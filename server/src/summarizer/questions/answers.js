@@ -19,15 +19,24 @@ const MIN_ANSWER_OVERLAP = 0.5;
 const MIN_RESTATEMENT_OVERLAP = 0.8;
 const MAX_TERSE_TOKEN_COUNT = 4;
 const MAX_GUESS_TOKEN_COUNT = 2;
-/** A phone number, a contact card or a link. */
-const CONTACT_DETAILS = /\d{3}[- ]?\d{3}[- ]?\d{3}|\.vcf|https?:/;
+/** A phone number or a contact card. */
+const CONTACT_DETAILS = /\d{3}[- ]?\d{3}[- ]?\d{3}|\.vcf/;
 const MAX_SUGGESTION_DELAY_MS = 2 * HOUR_MS;
 const MAX_TERSE_ANSWER_DELAY_MS = 6 * HOUR_MS;
 const HEBREW_LOCATIVE_PREFIX = 'ב';
 
 export const isTerse = ({ tokens }) => tokens.length <= MAX_TERSE_TOKEN_COUNT;
 
+const isPlainNumber = ({ kind, date }) => kind === 'number' && !date;
 const hasNumber = ({ tokens }) => tokens.some((token) => token.kind === 'number') || hasPhrase(tokens, NUMBER_WORDS);
+
+/** Matches a contact after "Does anyone know a plumber?", and a link after "Where do I sign up?". */
+function givesReference({ type, cues }, { text, tokens }) {
+  if (type === 'polar') return isInquiry(cues) && CONTACT_DETAILS.test(text);
+  return (
+    CONTACT_DETAILS.test(text) || (tokens.length <= MAX_TERSE_TOKEN_COUNT && tokens.some(({ kind }) => kind === 'url'))
+  );
+}
 
 function statesPlace({ kind, tokens }, start) {
   return (
@@ -40,13 +49,13 @@ function statesPlace({ kind, tokens }, start) {
 /** `opening` is the label of ANSWER_OPENINGS at `start`, the index of the first word after any name or courtesy. */
 function fitsQuestion({ type, cues }, post, opening, start) {
   const { message } = post;
-  if ((type !== 'polar' || isInquiry(cues)) && CONTACT_DETAILS.test(message.text)) return true;
+  if (givesReference({ type, cues }, message)) return true;
   if (cues.has('search') && (opening === 'place' || statesPlace(message, start))) return true;
   switch (type) {
     case 'polar':
       return (opening === 'person' && !cues.has('alternative')) || saysYesOrNo(post);
     case 'open':
-      return opening === 'person' || opening === 'polar';
+      return opening === 'person' || opening === 'polar' || message.tokens.slice(0, 2).some(isPlainNumber);
     case 'person':
       return opening === 'person' || start > 0;
     case 'place':
@@ -100,12 +109,14 @@ function opensWithChoice({ post, tokens, cues, type }, reply) {
   return mayBeOption && tokens.some(({ forms }) => forms.includes(opening.normalized));
 }
 
-function isTerseAnswer(question, reply, members) {
-  const opensTersely =
-    question.type !== 'polar' && reply.passage === question.post.passage && isTerse(reply.message.clauses[0]);
-  if (!isTerse(reply.message) && !opensTersely && !CONTACT_DETAILS.test(reply.message.text)) return false;
-  if (question.cues.has('alternative') && measureOverlap(question, reply) > 0) return true;
-  const mayBeNews = reply.keywords.some(isNoun) && getDelayMs(question.post, reply) > MAX_TERSE_ANSWER_DELAY_MS;
+/** Matches a `reply` of the fitting form that is terse, or else continues the passage of a question with a question word. */
+function isFittingAnswer(question, reply, members) {
+  const { post, type, cues } = question;
+  const isContinuation =
+    type !== 'polar' && reply.passage === post.passage && !hasPhrase(reply.message.tokens, NEWS_CUES);
+  if (!isTerse(reply.message) && !isContinuation && !givesReference(question, reply.message)) return false;
+  if (cues.has('alternative') && measureOverlap(question, reply) > 0) return true;
+  const mayBeNews = reply.keywords.some(isNoun) && getDelayMs(post, reply) > MAX_TERSE_ANSWER_DELAY_MS;
   return !mayBeNews && getAnswerForm(question, reply, members) === 'fitting';
 }
 
@@ -132,7 +143,7 @@ export function isDirectAnswer(question, reply, members) {
   return (
     isExchange(question, reply) ||
     opensWithChoice(question, reply) ||
-    isTerseAnswer(question, reply, members) ||
+    isFittingAnswer(question, reply, members) ||
     repeatsSubject(question, reply) ||
     members.matchNameAt(tokens, tokens.length - 1)?.sender === question.post.message.sender
   );

@@ -8,6 +8,7 @@ import { getAnswerForm, isTerse } from './answers.js';
 import { INVERSIONS, NEWS_CUES, PRACTICAL_CUES, THIRD_PERSON, UNSPECIFIED_ADDRESSEES } from './cues.js';
 import { opensWithInversion } from './inversion.js';
 import { isEmphatic, isInquiry } from './question.js';
+import { FACT_TYPES } from './referents.js';
 import { findAnswerCues, measureOverlap } from './replies.js';
 
 const CERTAIN_SIGNS = ['questionMark', 'inversion'];
@@ -135,7 +136,10 @@ export function lacksAnswer(type, { firstReply, laterReplyFits, askerContinues }
   const { firstReplyForm, firstReplyTellsNews, firstReplySharesKeyword, isFirstReplyInPassage } = firstReply;
   if (firstReplyForm !== 'other' || firstReplySharesKeyword || laterReplyFits || askerContinues) return false;
   // Any wording can answer "how" or "why".
-  return firstReplyTellsNews || (type !== 'open' && !isFirstReplyInPassage && !firstReply.isFirstReplyTerse);
+  return (
+    firstReplyTellsNews ||
+    (type !== 'open' && !isFirstReplyInPassage && (FACT_TYPES.includes(type) || !firstReply.isFirstReplyTerse))
+  );
 }
 
 /** Tells whether nothing in the `wording` of a question suggests a joke, a request or a proposal. */

@@ -12,6 +12,14 @@ const MIN_SCORE_BY_LANGUAGE = { en: -0.8, he: -0.4 };
 const MIN_REPEAT_OVERLAP = 0.7;
 const MAX_LOOKBACK_QUESTION_COUNT = 20;
 
+/** Tells the cases that need no model: nothing like an answer followed, and the question is evidently in earnest. */
+function isPlainlyOpen(question, wording, reception, posts) {
+  if (!lacksAnswer(question.type, reception) || reception.isLaughedAt) return false;
+  if (reception.isEchoed) return true;
+  const isInterrupted = wording.isInquiry && reception.firstReply?.firstReplyTellsNews;
+  return isPlainQuestion(wording) && (isShortChat(posts) || isInterrupted || asksAboutAnnouncement(question, posts));
+}
+
 function isOpen(question, conversation, replyContext) {
   const { posts, model } = conversation;
   const { members } = replyContext;
@@ -27,11 +35,9 @@ function isOpen(question, conversation, replyContext) {
   const reception = describeReplies(question, replies, lateStatements, members);
   // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
   const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + wording.banterLevel);
-  if (model.score('question', question, { wording, reception }) >= minScore) return true;
-  if (!lacksAnswer(question.type, reception) || reception.isLaughedAt) return false;
-  // "Following" shows that a question is real.
   return (
-    reception.isEchoed || (isPlainQuestion(wording) && (isShortChat(posts) || asksAboutAnnouncement(question, posts)))
+    model.score('question', question, { wording, reception }) >= minScore ||
+    isPlainlyOpen(question, wording, reception, posts)
   );
 }
 

@@ -59,7 +59,11 @@ function asksAboutItem({ sentence, tokens, keywords, cues, type }, item) {
   const hasPreamble = tokens.length < sentence.tokens.length;
   if (hasPreamble && matchPhraseAt(sentence.tokens, 0, SUBJECT_SHIFTS)) return false;
   const itemTypes = collectLabels(tokens, LOGISTICS_WORDS);
-  return (keywords.length === 0 && FACT_TYPES.includes(type)) || itemTypes.has('todo') || itemTypes.has(item.type);
+  return (
+    (keywords.length === 0 && FACT_TYPES.includes(type) && (sentence.hasQuestionMark || sentence.terms.length === 0)) ||
+    itemTypes.has('todo') ||
+    itemTypes.has(item.type)
+  );
 }
 
 /** Returns the subject of a message that opens with a definite one, as in "The new bench has arrived". */

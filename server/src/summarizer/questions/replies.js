@@ -1,9 +1,9 @@
 import { collectLabels } from '../text/cue-tables.js';
-import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
 import { getDelayMs, isCitedByEvent, listFollowingPosts } from '../threads/posts.js';
-import { ANSWER_CUES, ANSWER_EMOJI, ANSWER_OPENINGS, BACK_REFERENCES, COURTESIES } from './cues.js';
+import { ANAPHORS, ANSWER_CUES, ANSWER_EMOJI, ANSWER_OPENINGS, BACK_REFERENCES, COURTESIES } from './cues.js';
 
 const MAX_REPLY_DISTANCE = 8;
 const MAX_DIRECT_REPLY_COUNT = 3;
@@ -12,6 +12,7 @@ const MAX_LATE_ANSWER_DISTANCE = 60;
 const MAX_LATE_ANSWER_DELAY_MS = 7 * DAY_MS;
 /** A longer message that says "not sure" or "good question" usually goes on to answer. */
 const MAX_CUE_MESSAGE_TOKEN_COUNT = 12;
+const MAX_GREETING_TOKEN_COUNT = 2;
 const MAX_EXISTENTIAL_TOKEN_COUNT = 3;
 const ECHO_CUES = new Set(['echo']);
 const NO_TOKENS = [];
@@ -57,7 +58,11 @@ function opensWithYesOrNo({ tokens, clauses }) {
 
 /** The second sentence counts too, as in "Welcome! No, just staff". */
 export function saysYesOrNo({ message: { sentences } }) {
-  return sentences.some((sentence, index) => index <= 1 && opensWithYesOrNo(sentence));
+  const [first, second] = sentences;
+  if (first && opensWithYesOrNo(first)) return true;
+  return (
+    Boolean(second) && (first.isQuestion || first.tokens.length <= MAX_GREETING_TOKEN_COUNT) && opensWithYesOrNo(second)
+  );
 }
 
 /** Returns the index of the first of `tokens` that is no courtesy, name or decorative emoji. */
@@ -78,7 +83,7 @@ function isCourtesy({ tokens }, members) {
   return members.matchNameAt(tokens, 0)?.end !== tokens.length;
 }
 
-/** "Not sure, but I think it's at 5" goes on to answer. */
+/** Matches "following", "no idea" and "thanks", but not "not sure, I think it's at 5". */
 function isNonAnswer(post, members) {
   const cues = findAnswerCues(post);
   return ((cues.has('echo') || cues.has('ignorance')) && !cues.has('guess')) || isCourtesy(post.message, members);
@@ -111,10 +116,15 @@ function givesRequestedTime({ type, sentence }, { message: { dates, sentences } 
   return type === 'time' && dates.length > 0 && sentences[0].terms.every((term) => sentence.terms.includes(term));
 }
 
+/** Matches "Is it the blue one?" and "זה לא של דנה?", which are about the thing that `question` looks for. */
+function isFollowUpQuestion({ cues }, { message: { tokens } }) {
+  return cues.has('search') && findPhrase(tokens.slice(0, 2), ANAPHORS)?.label === 'thing';
+}
+
 /** Tells whether `post` turns from `question` to another matter, which takes over the replies that follow. */
 function changesSubject(question, post, decisionIndexes) {
   const { index, tokens, sentences } = post.message;
-  if (post.hasQuestion && isAsking(sentences[0])) return !saysYesOrNo(post);
+  if (post.hasQuestion && isAsking(sentences[0])) return !saysYesOrNo(post) && !isFollowUpQuestion(question, post);
   const isNews =
     post.newItemType ||
     decisionIndexes.has(index) ||

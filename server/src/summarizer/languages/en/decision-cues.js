@@ -12,7 +12,7 @@ export const DECISION_CUES = {
   /** Introduces what was decided, and is left out of the title. */
   verdict: parseList(`
     ${DECIDERS} has|have? ${DECIDING_VERBS}
-    we|weve|has|have all|also|now|finally|unanimously ${DECIDING_VERBS}
+    we|weve|committee|board|school has|have? all|also|now|finally|unanimously ${DECIDING_VERBS}
     it is|was decided|agreed|resolved|settled, its|thats been? decided|agreed|settled|unanimous, its final
     it has been decided|agreed|resolved, the? final|executive? decision is|made|taken?, the? verdict is?, decided
     motion carried|passed|carries|passes, the? majority has? wins|rules|spoken|says, majority has it, clear majority|winner
@@ -140,13 +140,19 @@ export const MAIN_CLAUSE_OPENINGS = parseList("and, we, we'll, we're, weve");
 /** These deny a cue that follows them, and open a prohibition or a rejected option. */
 export const NEGATIONS = parseList('no, not, never, nothing, nothings, havent, hasnt, isnt');
 
+/** Openings that only call for attention, beyond PREAMBLES. */
+export const LEAD_INS = parseList(`
+  actually, fyi, update, heads up, on that note, just? so you|everyone all? know|knows, just? to be clear, just? to confirm
+  please|kindly note that?, hi|hello|dear parents|residents|members|neighbours|neighbors|families
+`);
+
 /** Openings that can sum up a discussion. */
 export const CONCLUSION_OPENINGS = {
   approval: parseList(`
     done, sorted, agreed, deal, sold, settled, final, good|great idea|call|shout, love it, fair enough, in that case, go on then
     thats plenty|enough|everyone|everybody|clear|that|sensible, that is sensible, looks|sounds|seems like its?, enough, same again
   `),
-  summary: parseList('just so you|everyone know|knows, ok, k, so, right, righto, alright, alrighty, fine, well, then'),
+  summary: parseList('ok, k, so, right, righto, alright, alrighty, fine, well, then'),
   reaction: parseList(`
     great, good, grand, cool, bet, nice, amazing, super, perfect, lovely, brilliant, brill, awesome, sweet, fab, excellent, yes, yep, thanks all|everyone, too
   `),
@@ -165,7 +171,7 @@ export const SUBSTITUTION_ENDINGS = parseList('instead');
 /** Openings of a reply that takes a side. */
 export const STANCES = {
   agreement: parseList(`
-    i|totally|fully|completely? agree|agreed, god|oh|omg|ooh|hell? yes, yeah, yep, yup, ya, aye, same, seconded, thirded, deal, sold, definitely
+    i|totally|fully|completely? agree|agreed, oh|ooh? god|omg|hell? yes, yeah, yep, yup, ya, aye, same, seconded, thirded, deal, sold, definitely
     absolutely, fine|ok|good|works|grand by|with|for me|us, sounds good|great|fair|sensible|perfect|lovely|fine|reasonable
     good|great|brilliant|lovely|fab|excellent|nice idea|plan|shout|call|suggestion, i? second that|this|it, defo, for sure
     oh? i? love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections, in favour|favor, do it, go for it
@@ -210,7 +216,7 @@ export const CUE_TAILS = parseList(
 /** Openings of a clause that leaves the decision for its reason or for a task. */
 export const DIGRESSIONS = parseList(`
   and|so|but? i|ill|im|ive|please|can|could|who|thanks|sorry|hope, because, as, since, so thats, otherwise
-  its, it was|would, thats, that was|way, nobody reads|uses|wants|likes, no one, we'd, congrats, congratulations, well done, not enough, too expensive|far|pricey, much cheaper|easier
+  its, it was|would, theyre, they were|are, thats, that was|way, nobody reads|uses|wants|likes, no one, we'd, congrats, congratulations, well done, not enough, too expensive|far|pricey, much cheaper|easier
 `);
 
 /** A verdict that opens like this is often about the speaker's own life. */

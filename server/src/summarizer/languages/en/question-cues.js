@@ -14,7 +14,7 @@ export const QUESTION_CUES = {
   `),
   /** Looks for a thing or for its owner. */
   search: parseList(`
-    whose is|are, who has my|the|our, whos got, who took|borrowed|ended|owns|left|lost, anyone got|have|seen|found|missing|lost, in anyones|anybodys|someones
+    whose is|are, who has my|the|our, whos got, who took|borrowed|ended|owns|left|lost, anyone got|have|seen|found|missing|lost, in anyones|anybodys
     does|did|has|is anyone|someone have|got|seen|find|found|take|taken|grab|pick|picked|end|ended|leave|left|lose|lost|missing
   `),
   alternative: parseList('or'),
@@ -29,9 +29,9 @@ export const QUESTION_CUES = {
   `),
   /** Often not a real question. */
   rhetorical: parseList(`
-    why is|are|do|does|did|would|am|cant|me|oh, who needs|does|even|thought|decided|asked|says|else, does|did|has? anyone else
+    why is|are|do|does|did|would|am|cant|me|oh, who needs|does|even|thought|decided|asked|says|else, does|did|has? anyone else|elses
     how is it|that|this|he|she, how good|mad|hard|did|was|come|old, isnt it|that|he|she, seriously, really, you know what
-    can we talk|just, did anyone|you see|watch|hear, what is wrong, or what|else|youll|ill|we'll|something|so|two, right, eh, innit
+    how much|many|old|long do you think, can we talk|just|revisit|discuss, did anyone|you see|watch|hear, what is wrong, or what|else|youll|ill|we'll|something|so|two, right, eh, innit
   `),
   suggestion: parseList(`
     shall|should we|i, how|what about, what if, why not, why dont we, fancy, up for, whos in|up|coming|around|free, does? anyone want|wants|fancy
@@ -65,7 +65,7 @@ export const ANSWER_CUES = {
     was just? about|going to ask, came here to ask, would be good|useful|handy to know, need to know this? too, ditto, let me|us know if|when|what
   `),
   ignorance: parseList(`
-    no idea|clue, not sure, not a clue, dont know|remember, dunno, idk, ill|will|can|me ask|check|find, not me|mine|ours|here|us
+    no idea|clue, not sure, not a clue, dont know|remember, dunno, idk, ill|will|can|me ask|check|find, not at? me|mine|ours|here|us, i? hope so|not, fingers crossed
     me too|neither, havent heard|seen, no clue, cant remember|help, wish i knew, will find out, who knows, not got it, might|may|would|will know, sorry no
   `),
   /** Goes on to answer after all. */
@@ -124,7 +124,7 @@ export const COURTESIES = parseList(`
   thanks|cheers|ta a|so? lot|much|million? all|everyone|guys|both|again?, thank you so|very? much? all|everyone|both?, many thanks
   thanks for asking|organising|organizing|sorting|sharing this|that|it?, thanks for the update|reminder|info|heads up?
   see you all? there|then|soon|tomorrow?, bye, lol, haha, hahaha, lmao, cant wait, so? excited, exciting, yay, woohoo, wow, omg, ugh, aw
-  nice, lovely, amazing, fab, oh no|dear|good|wow|god|bless, looking forward to? it?, noted with? thanks?, got it, good luck|night, congrats
+  nice, lovely, brilliant, great|perfect|super thanks, amazing, fab, oh no|dear|good|wow|god|bless, looking forward to? it?, noted with? thanks?, got it, good luck|night, congrats
   congratulations, well done, have fun, enjoy, happy birthday, good? morning all|everyone?, x, xx, count me|us in, im|we're in
   we'll|ill be there
 `);

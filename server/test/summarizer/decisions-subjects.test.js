@@ -1,0 +1,105 @@
+import { describe } from 'node:test';
+import { defineFieldTests } from '../support/field-tests.js';
+
+describe('a decision takes its subject', () => {
+  defineFieldTests('decision', 'title', [
+    [
+      'from the heading of the discussion',
+      ['Dana> Gift for Mrs Patel. Ideas?', 'Tom> book token', 'Maya> book token', 'Dana> Book token it is'],
+      ['Gift for Mrs Patel: Book token'],
+    ],
+    [
+      'from the words after "quotes for"',
+      ['Dana> two quotes for the fence, Murphy 900 and Hale 1250', 'Tom> Murphy', "Dana> We'll go with Murphy"],
+      ['Fence: Murphy'],
+    ],
+    ['from its own heading', ["Dana> Hoodies: we're going with PrintCo, they were cheapest"], ['Hoodies: PrintCo']],
+    [
+      'from a yes-or-no question to the group',
+      ['Dana> Do we tip the driver?', 'Tom> yeah 20 between us', 'Maya> sounds fair', 'Dana> 20 it is'],
+      ['Do we tip the driver? 20'],
+    ],
+    [
+      'from a Hebrew need to choose',
+      ['דנה> צריך לבחור צבע לחולצות. כחול או בורדו', 'תום> כחול', 'נועה> כחול', 'דנה> אז כחול'],
+      ['צבע לחולצות: כחול'],
+    ],
+    [
+      'from no heading if it is a whole sentence',
+      ['Dana> Drinks: cola or juice?', 'Tom> juice', 'Dana> We decided that entry is by wristband only'],
+      ['Entry is by wristband only'],
+    ],
+    [
+      "from a poll's question without its voting instructions",
+      ['Dana> POLL:\nParty theme (pick one)\nOPTION: Neon (9 votes)\nOPTION: Hollywood (4 votes)'],
+      ['Party theme: Neon'],
+    ],
+  ]);
+});
+
+describe('the title of a decision', () => {
+  defineFieldTests('decision', 'title', [
+    ['keeps the verb of "can we skip"', ['Dana> Can we skip party bags?', 'Tom> yes please'], ['Skip party bags']],
+    [
+      'names the person behind a pronoun',
+      ['Dana> Grandma turns 90 soon', 'Tom> We decided to buy her a recliner'],
+      ['Buy Grandma a recliner'],
+    ],
+    [
+      'is the proposal rather than the reason of a supporter',
+      ['Dana> I reckon we ditch the raffle', 'Tom> Agreed, so much hassle'],
+      ['We ditch the raffle'],
+    ],
+    ['omits a salutation', ['דנה> דיירים יקרים, מעכשיו החניה לדיירים בלבד'], ['מעכשיו החניה לדיירים בלבד']],
+  ]);
+});
+
+describe('a decision without a cue', () => {
+  defineFieldTests('decision', 'title', [
+    [
+      'is the option that the asker repeats after a vote',
+      ['Dana> Pizza or burgers?', 'Tom> Burgers', 'Maya> burgers please', "Dana> Burgers. I'll ring them"],
+      ['Pizza or burgers? Burgers'],
+    ],
+    [
+      'is each provision in the minutes of a meeting',
+      ['Tom> hi', 'Dana> Minutes:\n- Fees go up to £30\n- No dogs on the pitch\n- Tom will email the council'],
+      ['Fees go up to £30', 'No dogs on the pitch'],
+    ],
+    [
+      'is each provision in Hebrew minutes',
+      ['דנה> סיכום הישיבה:\n- דמי החבר עולים ל-300\n- אין כניסה לכלבים\n- היה כיבוד טעים'],
+      ['דמי החבר עולים ל-300', 'אין כניסה לכלבים'],
+    ],
+  ]);
+});
+
+describe('a new choice without "instead"', () => {
+  defineFieldTests('decision', 'title', [
+    [
+      'replaces the one that met an obstacle, and keeps its subject',
+      ["Dana> We've decided on Cornwall for the summer trip", "Dana> Cornwall is booked up so we've settled on Devon"],
+      ['Summer trip: Devon'],
+    ],
+    [
+      'replaces the one that another member reports unavailable',
+      ['דנה> הולכים על הגלריה', 'תום> הגלריה תפוסה', 'דנה> אז הולכים על היקב'],
+      ['הולכים על היקב'],
+    ],
+    [
+      'replaces another answer to the same question',
+      ['Dana> Train or coach?', "Dana> We're going with the train", "Dana> We're going with the coach"],
+      ['Train or coach? The coach'],
+    ],
+  ]);
+});
+
+describe('no decision is read', () => {
+  defineFieldTests('decision', 'title', [
+    ['from news that is "official"', ["Dana> It's official, the house is sold"], []],
+    ['from a choice that draws congratulations', ['Dana> We chose Willow as a name', 'Tom> Congratulations!'], []],
+    ["from a relative's choice", ['Dana> My mother has decided to go vegan'], []],
+    ['from a negated verdict', ['דנה> עוד לא סגרנו תאריך'], []],
+    ['from a question about a verdict', ['Dana> Who decided the seating plan'], []],
+  ]);
+});

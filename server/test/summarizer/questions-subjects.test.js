@@ -1,0 +1,55 @@
+import { describe } from 'node:test';
+import { defineFieldTests } from '../support/field-tests.js';
+
+describe('the title of a question', () => {
+  defineFieldTests('question', 'title', [
+    [
+      'names the event that "they" refers to',
+      ['Dana> School trip is on Thursday at 9', 'Tom> do they need wellies?'],
+      ['School trip: Do they need wellies?'],
+    ],
+    [
+      'names the event that "שם" refers to',
+      ['דנה> פיקניק ביום חמישי ב-16:00', 'תום> יש שם צל?'],
+      ['פיקניק: יש שם צל?'],
+    ],
+    [
+      'names the event of a bare noun',
+      ['Dana> Quiz night Friday 8pm', 'Tom> dress code?'],
+      ['Quiz night: Dress code?'],
+    ],
+    [
+      'does not name an unrelated event',
+      ['Dana> Quiz night Friday 8pm', 'Tom> Does anyone know a plumber?'],
+      ['Does anyone know a plumber?'],
+    ],
+    [
+      'names the thing that "it" refers to',
+      ['Dana> The trampoline arrived', 'Tom> Does it come with a net?'],
+      ['Trampoline: Does it come with a net?'],
+    ],
+    [
+      'opens with the sentence that it depends on',
+      ['Dana> Found a navy cardigan on the bench. Whose is it?'],
+      ['Found a navy cardigan on the bench. Whose is it?'],
+    ],
+    [
+      'names the person behind "she"',
+      ['Dana> Mrs Clarke is off sick', 'Tom> Is she back for the play?'],
+      ['Is Mrs Clarke back for the play?'],
+    ],
+    [
+      'names the person behind "היא"',
+      ['דנה> סבתא חזרה מבית החולים', 'תום> היא מסתדרת עם המדרגות?'],
+      ['סבתא מסתדרת עם המדרגות?'],
+    ],
+    [
+      'keeps a pronoun that fits two people',
+      ['Dana> Mum is staying with Grandma', 'Tom> Can she manage the stairs?'],
+      ['Can she manage the stairs?'],
+    ],
+    ['omits an apology', ['Dana> Sorry if I missed this, what time is pickup?'], ['What time is pickup?']],
+    ['can be two words', ['Dana> which terminal'], ['Which terminal?']],
+    ['can be two Hebrew words', ['דנה> כמה המקדמה?'], ['כמה המקדמה?']],
+  ]);
+});
