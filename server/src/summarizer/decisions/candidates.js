@@ -8,25 +8,25 @@ import { asksForOption, isAgreement, isNumber, isSameNumber } from './discussion
 import { findConclusion, isReadable, listStatements } from './statements.js';
 
 const MAX_REPLY_DISTANCE = 5;
-const MAX_RETURN_DISTANCE = 10;
+const MAX_DISCUSSION_DISTANCE = 10;
 const MAX_DELAY_MS = 2 * DAY_MS;
 const MIN_REPLY_COUNT = 2;
 
 /** Returns the post in which the sender of `post` writes again after several replies, if there is one. */
 function findAskerReturn(post, posts) {
-  return listFollowingPosts(post, posts, MAX_RETURN_DISTANCE, MAX_DELAY_MS).find(
+  return listFollowingPosts(post, posts, MAX_DISCUSSION_DISTANCE, MAX_DELAY_MS).find(
     (next, index) => index >= MIN_REPLY_COUNT && next.message.sender === post.message.sender,
   );
 }
 
 /** Tells whether `post` repeats a term or a number of the posts just before it, as any summing-up does. */
-function repeatsDiscussion(post, posts) {
+function repeatsDiscussion(post, posts, maxDistance) {
   const { terms, tokens } = post.message;
   const number = tokens.find(isNumber);
   if (terms.length === 0 && !number) return false;
   const isRepeatedTerm = (term) => terms.includes(term);
   const isRepeatedNumber = (token) => isSameNumber(token, number);
-  return listPrecedingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DELAY_MS).some(
+  return listPrecedingPosts(post, posts, maxDistance, MAX_DELAY_MS).some(
     ({ message }) => message.terms.some(isRepeatedTerm) || (number && message.tokens.some(isRepeatedNumber)),
   );
 }
@@ -34,7 +34,6 @@ function repeatsDiscussion(post, posts) {
 const opensWithConclusion = ({ tokens }) => tokens.length > 1 && matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) !== null;
 
 function maySumUp(message, triggers) {
-  if (triggers.has('result') || triggers.has('proposal')) return true;
   return triggers.has('conclusion') ? message.sentences.some(findConclusion) : opensWithConclusion(message);
 }
 
@@ -42,7 +41,9 @@ function mayStateDecision(post, posts, triggers, isAskerReturn) {
   if (triggers.has('announcement') || (triggers.has('result') && isShortChat(posts))) return true;
   if (triggers.has('proposal') && listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DELAY_MS).some(isAgreement))
     return true;
-  return (isAskerReturn || maySumUp(post.message, triggers)) && repeatsDiscussion(post, posts);
+  if (triggers.has('result') || triggers.has('proposal'))
+    return repeatsDiscussion(post, posts, MAX_DISCUSSION_DISTANCE);
+  return (isAskerReturn || maySumUp(post.message, triggers)) && repeatsDiscussion(post, posts, MAX_REPLY_DISTANCE);
 }
 
 /**

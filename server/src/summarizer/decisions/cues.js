@@ -29,6 +29,7 @@ export const {
   PREDICATE_WORDS,
   OBJECT_PRONOUNS,
   ASIDES,
+  VERB_MARKERS,
   LEAD_INS,
   CONGRATULATIONS,
 } = compileTables(en, he);

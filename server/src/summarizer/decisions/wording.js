@@ -6,7 +6,7 @@ import { findNounPhrase, formatPhrase, splitPrefix } from '../threads/noun-phras
 import { isInNounPosition } from '../threads/posts.js';
 import { capitalize, formatTokens, quoteSentences } from '../threads/wording.js';
 import { isComplementizer } from './content.js';
-import { CHOICE_SUBJECTS, NEGATIONS, OBJECT_PRONOUNS } from './cues.js';
+import { CHOICE_SUBJECTS, NEGATIONS, OBJECT_PRONOUNS, VERB_MARKERS } from './cues.js';
 import { isReadable } from './statements.js';
 import { hasPredicate } from './subject.js';
 
@@ -78,9 +78,15 @@ function opensNounPhrase(token) {
   return token.term ? ['', 'ה'].includes(splitPrefix(token).prefix) : ARTICLES.includes(token.normalized);
 }
 
+/** After "let's" or "should we" comes a verb, even one that the verb table lacks. */
+function followsModal({ tokens }, [first]) {
+  const index = tokens.indexOf(first);
+  return index > 0 && matchPhraseAt(tokens, index - 1, VERB_MARKERS) !== null;
+}
+
 /** Tells whether a statement's content is only the name of an option. */
-function isBareOption({ content, cues }) {
-  if (!opensNounPhrase(content[0]) || hasPredicate(content)) return false;
+function isBareOption({ sentence, content, cues }) {
+  if (!opensNounPhrase(content[0]) || hasPredicate(content) || followsModal(sentence, content)) return false;
   if (cues.has('choice') || cues.has('victory')) return true;
   return (
     content.length <= MAX_OPTION_TOKEN_COUNT &&

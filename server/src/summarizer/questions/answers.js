@@ -18,6 +18,7 @@ import { addressesAsker, findAnswerCues, measureOverlap, saysYesOrNo, skipCourte
 const MIN_ANSWER_OVERLAP = 0.5;
 const MIN_RESTATEMENT_OVERLAP = 0.8;
 const MAX_TERSE_TOKEN_COUNT = 4;
+const MIN_NEWS_TOKEN_COUNT = 4;
 const MAX_GUESS_TOKEN_COUNT = 2;
 /** A phone number or a contact card. */
 const CONTACT_DETAILS = /\d{3}[- ]?\d{3}[- ]?\d{3}|\.vcf/;
@@ -26,6 +27,12 @@ const MAX_TERSE_ANSWER_DELAY_MS = 6 * HOUR_MS;
 const HEBREW_LOCATIVE_PREFIX = 'ב';
 
 export const isTerse = ({ tokens }) => tokens.length <= MAX_TERSE_TOKEN_COUNT;
+
+/** Matches "My two have flooded the bathroom" and "Paid", but not "White vinegar, just did ours". */
+export function tellsNews({ tokens, clauses: [clause] }) {
+  if (!clause || (tokens.length > 1 && clause.tokens.length < MIN_NEWS_TOKEN_COUNT)) return false;
+  return hasPhrase(clause.tokens, NEWS_CUES);
+}
 
 const isPlainNumber = ({ kind, date }) => kind === 'number' && !date;
 const hasNumber = ({ tokens }) => tokens.some((token) => token.kind === 'number') || hasPhrase(tokens, NUMBER_WORDS);
@@ -112,8 +119,7 @@ function opensWithChoice({ post, tokens, cues, type }, reply) {
 /** Matches a `reply` of the fitting form that is terse, or else continues the passage of a question with a question word. */
 function isFittingAnswer(question, reply, members) {
   const { post, type, cues } = question;
-  const isContinuation =
-    type !== 'polar' && reply.passage === post.passage && !hasPhrase(reply.message.tokens, NEWS_CUES);
+  const isContinuation = type !== 'polar' && reply.passage === post.passage && !tellsNews(reply.message);
   if (!isTerse(reply.message) && !isContinuation && !givesReference(question, reply.message)) return false;
   if (cues.has('alternative') && measureOverlap(question, reply) > 0) return true;
   const mayBeNews = reply.keywords.some(isNoun) && getDelayMs(post, reply) > MAX_TERSE_ANSWER_DELAY_MS;
@@ -128,12 +134,15 @@ function repeatsSubject({ keywords }, reply) {
   );
 }
 
-/** Matches a `reply` on the same subject, after which the asker writes again or which takes up a casual question. */
-function isExchange({ post, sign }, reply) {
+/**
+ * Matches a `reply` on the same subject after which the asker writes again, or which takes up a question that any
+ * wording can answer.
+ */
+function isExchange({ post, sign, type }, reply) {
   const { passage, message } = post;
   if (reply.passage !== passage) return false;
   if (passage[passage.indexOf(reply) + 1]?.message.sender === message.sender) return true;
-  return (sign === 'opening' || post.newItemType === 'todo') && !hasPhrase(reply.message.tokens, NEWS_CUES);
+  return (type === 'open' || sign === 'opening' || post.newItemType === 'todo') && !tellsNews(reply.message);
 }
 
 /** Matches a first `reply` that is terse and fits, opens with a choice, repeats the subject or names the asker. */

@@ -26,6 +26,7 @@ export const {
   DETAIL_NOUNS,
   LOGISTICS_WORDS,
   ANAPHORS,
+  ADVICE_CUES,
   ANSWER_CUES,
   ANSWER_OPENINGS,
 } = compileTables(en, he);

@@ -4,8 +4,8 @@ import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
 import { measureLength } from '../threads/passages.js';
 import { getDelayMs, listPrecedingPosts } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
-import { getAnswerForm, isTerse } from './answers.js';
-import { INVERSIONS, NEWS_CUES, PRACTICAL_CUES, THIRD_PERSON, UNSPECIFIED_ADDRESSEES } from './cues.js';
+import { getAnswerForm, isTerse, tellsNews } from './answers.js';
+import { INVERSIONS, PRACTICAL_CUES, THIRD_PERSON, UNSPECIFIED_ADDRESSEES } from './cues.js';
 import { opensWithInversion } from './inversion.js';
 import { isEmphatic, isInquiry } from './question.js';
 import { FACT_TYPES } from './referents.js';
@@ -101,7 +101,7 @@ function describeFirstReply(question, reply, members) {
     promptness: measurePromptness(post, reply),
     isFirstReplyInPassage: reply.passage === post.passage,
     isFirstReplyTerse: isTerse(reply.message),
-    firstReplyTellsNews: hasPhrase(reply.message.tokens, NEWS_CUES),
+    firstReplyTellsNews: tellsNews(reply.message),
     firstReplySharesKeyword: sharesKeyword(post, reply),
   };
 }

@@ -17,7 +17,9 @@ function isPlainlyOpen(question, wording, reception, posts) {
   if (!lacksAnswer(question.type, reception) || reception.isLaughedAt) return false;
   if (reception.isEchoed) return true;
   const isInterrupted = wording.isInquiry && reception.firstReply?.firstReplyTellsNews;
-  return isPlainQuestion(wording) && (isShortChat(posts) || isInterrupted || asksAboutAnnouncement(question, posts));
+  const asksForDetail =
+    wording.followsAnnouncement && wording.sign === 'questionMark' && asksAboutAnnouncement(question, posts);
+  return isPlainQuestion(wording) && (isShortChat(posts) || isInterrupted || asksForDetail);
 }
 
 function isOpen(question, conversation, replyContext) {

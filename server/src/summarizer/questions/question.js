@@ -2,6 +2,7 @@ import { collectLabels } from '../text/cue-tables.js';
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { LAUGHTER, PREAMBLES } from '../threads/cues.js';
 import {
+  ADVICE_CUES,
   ANSWER_CUES,
   DETAIL_NOUNS,
   EXASPERATIONS,
@@ -71,6 +72,7 @@ function findQuestionType(sentence, cues) {
     const type = matchQuestionType(tokens, skipPreamble(tokens));
     if (type) return type;
   }
+  if (isInquiry(cues) && hasPhrase(sentence.tokens, ADVICE_CUES)) return 'open';
   if (!cues.has('inquiry')) return 'polar';
   const inquiry = findPhrases(sentence.tokens, QUESTION_CUES).findLast((match) => match.label === 'inquiry');
   return matchQuestionType(sentence.tokens, inquiry.end) ?? 'polar';
@@ -121,10 +123,10 @@ function asksForDetail(tokens, type) {
 /** Matches a set phrase ("How are you?"), and a complaint or a joke by its wording or by the `next` post's reaction. */
 function isRhetorical(sentence, cues, next) {
   if (cues.has('idiom')) return true;
-  if (isInquiry(cues)) return false;
   const { tokens } = sentence;
   const reaction = next?.message.terms.length === 0 ? next.message.tokens : [];
-  if (!cues.has('rhetorical')) return hasPhrase(reaction, LAUGHTER) && !hasPhrase(tokens, PRACTICAL_CUES);
+  if (!cues.has('rhetorical') || isInquiry(cues))
+    return hasPhrase(reaction, LAUGHTER) && !hasPhrase(tokens, PRACTICAL_CUES);
   const drawsEmoji = reaction[0]?.kind === 'emoji';
   return drawsEmoji || isEmphatic(sentence) || hasPhrase(tokens, EXASPERATIONS) || hasPhrase(tokens, LAUGHTER);
 }

@@ -255,6 +255,9 @@ export const PREDICATE_WORDS = parseList(`
   i, im, ill, ive, we, we're, we'll, weve, you, he, she, they, it, its, thats, theres, lets, what, who, how, where, when, which
 `);
 
+/** Words that a verb follows. */
+export const VERB_MARKERS = parseList('lets, we, to, should, could, just, please, all');
+
 /** A decision with one of these refers to the question that it answers. */
 export const OBJECT_PRONOUNS = parseList('it, them, both');
 

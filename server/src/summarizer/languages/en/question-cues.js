@@ -24,7 +24,7 @@ export const QUESTION_CUES = {
   idiom: parseList(`
     how are you|we|things, hows it|everyone|things|life, whats up|new, who knew|cares, who would have thought, can you believe|imagine
     just me, am i the only, are you kidding|serious|joking|mad, guess what|who|where, remember when, what could possibly? go wrong
-    where does|did|has the|this time|year|summer|week|weekend|term, whats the point, how cute|dare|cool, what a, what the hell|heck, what on earth, since when
+    where does|did|has the|this time|year|summer|week|weekend|term, whats the point, how cute|dare|cool, what a, what the hell|heck, what on earth, since when, whose idea was, is it acceptable|legal|wrong|bad|normal to
     how is everyone, how was your|everyones, what are the odds|chances, asking for a friend, why do|did i even? bother, you ok, is it friday yet
   `),
   /** Often not a real question. */
@@ -56,6 +56,11 @@ export const QUESTION_TYPES = {
   person: parseList('who, whos, whose'),
   open: parseList('what, whats, how, why, which, recommend, recommendations'),
 };
+
+/** An inquiry with one of these asks for advice, which any wording can give. */
+export const ADVICE_CUES = parseList(`
+  anyone tried|used|been|bought|read, recommend, recommendation, recommendations, recs, tips, ideas, suggestions, a|any good|decent
+`);
 
 /** What a later message does for a question. The longest match wins. */
 export const ANSWER_CUES = {

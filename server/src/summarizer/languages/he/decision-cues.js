@@ -175,6 +175,8 @@ export const PREDICATE_WORDS = parseList(`
   אני, אנחנו, אתם, אתן, הוא, היא, הם, זה, יש, אין, היה, יהיה, תהיה, יהיו, צריך, אפשר, רוצה, רוצים, חייבים, מה, מי, איך, איפה, מתי, איזה
 `);
 
+export const VERB_MARKERS = parseList('בואו, צריך, כדאי, שלא');
+
 export const OBJECT_PRONOUNS = parseList('אותו, אותה, אותם, אותן, זה, שניהם, שתיהן');
 
 export const ASIDES = parseList('אני, לי, שלי, עליי, תודה, סליחה, נתראה, בבקשה');

@@ -45,6 +45,10 @@ export const QUESTION_TYPES = {
   open: parseList('מה, איך, למה, איזה, איזו, באיזה, המלצה, המלצות'),
 };
 
+export const ADVICE_CUES = parseList(
+  'ניסה, ניסתה, ממליץ, ממליצה, המלצה, המלצות, טיפ, טיפים, רעיון, רעיונות, ניסיון, נסיון',
+);
+
 /** What a later message does for a question. The longest match wins. */
 export const ANSWER_CUES = {
   echo: parseList(`
