@@ -8,16 +8,15 @@ import { measureLength } from '../threads/passages.js';
 import { getDelayMs, isCitedByEvent } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
 import { statesAmount } from './content.js';
-import { CONGRATULATIONS, NEGATIONS, OWN_VERDICTS } from './cues.js';
+import { NEGATIONS, OWN_VERDICTS } from './cues.js';
 import { getStance, isAgreement, isNumber, isSameNumber } from './discussion.js';
 import { listAnnouncingCues } from './statements.js';
 
-const EXPLICIT_FORMS = ['verdict', 'choice', 'ruling'];
 const MAX_SENDER_COUNT = 3;
-const MIN_SUPPORTER_COUNT = 2;
+export const MIN_SUPPORTER_COUNT = 2;
 const NEAR_POST_COUNT = 6;
 const MAX_NEAR_DELAY_MS = 18 * HOUR_MS;
-const REACTION_COUNT = 2;
+export const REACTION_COUNT = 2;
 const MAX_VOTE_TOKEN_COUNT = 5;
 
 function countSenders(posts) {
@@ -25,7 +24,7 @@ function countSenders(posts) {
   return Math.min(new Set(posts.map((post) => post.message.sender)).size, MAX_SENDER_COUNT);
 }
 
-const isOwnVerdict = (sentence) => matchPhraseAt(removePreamble(sentence), 0, OWN_VERDICTS) !== null;
+export const isOwnVerdict = (sentence) => matchPhraseAt(removePreamble(sentence), 0, OWN_VERDICTS) !== null;
 
 const hasLaughter = (post) => hasPhrase(post.message.tokens, LAUGHTER);
 
@@ -58,8 +57,8 @@ export function describeWording(statement, keywords, post) {
 export function describeDeliberation({ content, cues }, keywords, discussion, offers) {
   const { post, preceding, precedingInThread } = discussion;
   const number = content.find(isNumber);
-  const terms = collectTerms(content);
-  const isOption = (token) => (token.term ? terms.includes(token.term) : number && isSameNumber(token, number));
+  const optionTerms = collectTerms(content);
+  const isOption = (token) => (token.term ? optionTerms.includes(token.term) : number && isSameNumber(token, number));
   const isRepeated = (keyword) => keyword.kind !== 'name' && keywords.includes(keyword);
   const namesOption = ({ tokens, terms }) =>
     tokens.length <= MAX_VOTE_TOKEN_COUNT &&
@@ -103,79 +102,4 @@ export function describeReception(form, keywords, { following, replies }, { stat
     isSupportedProposal: isAccepted && supportCount >= MIN_SUPPORTER_COUNT,
     isClosedProposal: isAccepted && following.some(closesDiscussion),
   };
-}
-
-/** Matches "I decided to cut my hair", a joke and a member's news, none of which the group discussed. */
-export function isPrivateDecision({ sentence, cues }, { replies }, { deliberation, reception }) {
-  if (deliberation.echoCount > 0 || deliberation.followsOfferedChoice) return false;
-  const congratulates = ({ message }) => hasPhrase(message.tokens, CONGRATULATIONS);
-  return (
-    reception.isLaughedAt ||
-    (isOwnVerdict(sentence) && !cues.has('contrast')) ||
-    replies.slice(0, REACTION_COUNT).some(congratulates)
-  );
-}
-
-/** Tells whether a statement announces a decision by its wording, or else takes up what others said or accept. */
-export function hasEvidence({ wording: { form, conclusion }, deliberation, reception }) {
-  const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice, followsOwnQuestion } = deliberation;
-  const hasBacking = voteCount > 0 || (echoCount > 0 && priorSupportCount > 0);
-  if (conclusion === 'approval') return true;
-  switch (form) {
-    case 'outcome':
-      return echoCount + voteCount > 0;
-    case 'proposal':
-      return reception.supportCount > 0 || hasBacking || (conclusion !== null && echoCount > 0);
-    case 'conclusion':
-      return (
-        (followsOwnQuestion && voteCount > 0) ||
-        (repeatsOfferedChoice && conclusion !== 'unmarked') ||
-        (conclusion === 'ending' && hasBacking)
-      );
-    default:
-      return true;
-  }
-}
-
-/** Matches a summing-up that repeats the option which several members named or accepted. */
-function concludesVote({ wording, deliberation }) {
-  const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice, followsOwnQuestion } = deliberation;
-  if (wording.hasDate || wording.isEventDate || !(wording.isConclusion || wording.isAnnouncement)) return false;
-  const namesOption = voteCount > 0 ? followsOwnQuestion || repeatsOfferedChoice : followsOwnQuestion && echoCount > 0;
-  return namesOption && voteCount + priorSupportCount >= MIN_SUPPORTER_COUNT;
-}
-
-/** Tells the plain cases, which need no model: "We decided…", a proposal that several accept, or a vote's result. */
-export function isExplicitDecision(features) {
-  const { wording, reception } = features;
-  const { form, isQuestion, hasDoubt, isPersonal, hasLaughter, hasNoKeyword, hasDate } = wording;
-  if (hasLaughter || reception.isLaughedAt) return false;
-  if (hasNoKeyword) return !isQuestion && !hasDoubt && concludesVote(features);
-  // An accepted proposal with a date is an event.
-  if (reception.isSupportedProposal || reception.isClosedProposal) return !hasDate && !wording.isEventDate;
-  return (
-    !isQuestion &&
-    !hasDoubt &&
-    !isPersonal &&
-    (EXPLICIT_FORMS.includes(form) || wording.hasSeveralCues || concludesVote(features))
-  );
-}
-
-/** Matches what suffices in a short chat: a proposal that one member accepts, a rule, or a summing-up of the replies. */
-export function isLikelyDecision({ wording, deliberation, reception }) {
-  const { form, isQuestion, isConclusion, hasDoubt, isPersonal, hasLaughter, hasNoKeyword, hasDate } = wording;
-  const { priorSupportCount, echoCount, voteCount, followsOfferedChoice, followsOwnQuestion } = deliberation;
-  const { isLaughedAt, isOpposed, supportCount } = reception;
-  if (hasLaughter || isLaughedAt || isQuestion || hasDoubt || isOpposed) return false;
-  if (form === 'rule') return !isPersonal && !hasNoKeyword;
-  if (wording.isEventDate || (hasNoKeyword && voteCount === 0)) return false;
-  const followsDiscussion = priorSupportCount > 0 || followsOfferedChoice || followsOwnQuestion;
-  const isEchoed = echoCount + voteCount > 0;
-  if (form === 'proposal') return !hasDate && (supportCount > 0 || (isConclusion && followsDiscussion));
-  if (isPersonal) return false;
-  if (wording.hasSeveralCues || (form === 'closure' && wording.hasContrast)) return true;
-  if (hasDate) return false;
-  // "Agreed, so much easier" only supports a proposal.
-  const isReaction = form === 'conclusion' || (form === 'closure' && wording.conclusion === 'approval');
-  return isReaction ? followsDiscussion && isEchoed : followsDiscussion || isEchoed;
 }

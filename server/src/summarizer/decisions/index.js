@@ -6,17 +6,10 @@ import { findCandidates } from './candidates.js';
 import { isAside } from './content.js';
 import { OBJECT_PRONOUNS } from './cues.js';
 import { findDiscussion, isAgreement } from './discussion.js';
-import {
-  describeDeliberation,
-  describeReception,
-  describeWording,
-  hasEvidence,
-  isExplicitDecision,
-  isLikelyDecision,
-  isPrivateDecision,
-} from './features.js';
+import { describeDeliberation, describeReception, describeWording } from './features.js';
 import { mergeDecisions } from './merge.js';
 import { readPollDecision, writePollDecision } from './polls.js';
+import { hasEvidence, isExplicitDecision, isLikelyDecision, isPrivateDecision } from './rules.js';
 import { findSubject } from './subject.js';
 import { isVague, writeDecision } from './wording.js';
 

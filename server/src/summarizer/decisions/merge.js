@@ -66,8 +66,13 @@ function isRestatement(earlier, later) {
 }
 
 /** Matches "Luigi's is fully booked" shortly before `later`, where `earlier` chose Luigi's. */
-function followsObstacle(earlier, { discussion: { post, preceding } }) {
-  return [...preceding.slice(-MAX_OBSTACLE_DISTANCE), post].some(
+function followsObstacle(earlier, { discussion: { post, preceding }, statement }) {
+  // A whole sentence or a prohibition in a later message is usually about something else.
+  const posts =
+    hasPredicate(statement.content) || statement.cues.has('contrast')
+      ? [post]
+      : [...preceding.slice(-MAX_OBSTACLE_DISTANCE), post];
+  return posts.some(
     ({ message, keywords }) =>
       message.index > getPost(earlier).message.index &&
       keywords.some((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)) &&

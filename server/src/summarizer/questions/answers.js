@@ -145,7 +145,7 @@ function isExchange({ post, sign, type }, reply) {
   return (type === 'open' || sign === 'opening' || post.newItemType === 'todo') && !tellsNews(reply.message);
 }
 
-/** Matches a first `reply` that is terse and fits, opens with a choice, repeats the subject or names the asker. */
+/** Tells whether the first `reply` to `question` answers it beyond doubt. */
 export function isDirectAnswer(question, reply, members) {
   const { tokens } = reply.message;
   if (tokens.length === 0) return false;
