@@ -82,7 +82,8 @@ export function createMention(passage, chat) {
   mention.time = selectTime(passage);
   mention.isDateOpen =
     (mention.keyword !== null || act === 'change') && !anchor.isQuestion && sentences.some(statesOpenDate);
-  if (day && mention.keyword) addPlace(mention, chat.members);
+  // Linking needs the place only to tell two occasions of one name apart.
+  if (day && mention.keyword?.category === 'occasion') addPlace(mention, chat.members);
   if (day && !mention.time && mention.keyword?.category !== 'disruption')
     mention.isClash = repeatsDay(day, message, chat);
   if (act === 'change') {

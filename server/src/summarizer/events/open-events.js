@@ -25,14 +25,15 @@ export class OpenEvents {
   events = [];
   #eventsByNameKey = new Map();
   #nameKeysByEvent = new Map();
-  #today = null;
+  #nextDayMs = -Infinity;
   #lastChangedEvent = null;
 
   /** Closes the events that are over on the day of `message`. */
   advanceTo({ sentAt, timeMs }) {
-    if (this.#today && sentAt.startsWith(this.#today)) return;
-    this.#today = getDate(sentAt);
-    for (const event of this.events.filter((other) => !isOpen(other, this.#today, timeMs))) this.#close(event);
+    if (timeMs < this.#nextDayMs) return;
+    this.#nextDayMs = (Math.floor(timeMs / DAY_MS) + 1) * DAY_MS;
+    const today = getDate(sentAt);
+    for (const event of this.events.filter((other) => !isOpen(other, today, timeMs))) this.#close(event);
   }
 
   /** Opens `event`, or records that it was mentioned again. */

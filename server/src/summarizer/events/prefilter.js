@@ -2,7 +2,7 @@
 import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compilePhrases, findPhrases, hasPhrase } from '../text/phrases.js';
+import { compilePhrases, findPhrases } from '../text/phrases.js';
 import { findBareHour, mayHaveBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
 import { isExplicitDay, isStartDate } from './days.js';
@@ -27,12 +27,10 @@ const TRIGGERS = compilePhrases(
   { allowPrefixes: true },
 );
 
-const NO_TRIGGERS = [];
-
 /** Returns the PhraseMatches of TRIGGERS, without "Friday night" and "good morning". */
 function findTriggers({ tokens }) {
-  if (!hasPhrase(tokens, TRIGGERS)) return NO_TRIGGERS;
-  return findPhrases(tokens, TRIGGERS).filter((match) => !lacksTheme(tokens, match));
+  const matches = findPhrases(tokens, TRIGGERS);
+  return matches.length > 0 ? matches.filter((match) => !lacksTheme(tokens, match)) : matches;
 }
 
 const isQuestion = ({ sentences }) => sentences.some((sentence) => sentence.isQuestion);
