@@ -35,7 +35,7 @@ const QUOTE_WEIGHTS = {
   isCut: -0.7,
   addressesMember: -0.7,
   isThanks: -0.7,
-  isGreeting: -2.5,
+  isGreeting: -3.5,
   hasDanglingPronoun: -1,
   isDependent: -1.5,
   isMomentary: -2,

@@ -1,6 +1,6 @@
 import { findBest, flatMapArray, removeDuplicates } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
-import { isShortChat } from '../threads/posts.js';
+import { isSustainedChatter } from './chatter.js';
 import {
   createQuoteLine,
   createStateLine,
@@ -25,9 +25,6 @@ const MIN_EVENT_DETAIL_SCORE = 1.5;
 // A second line is needed, and a third must be worth its space.
 const MIN_SECOND_LINE_SCORE = 0.3;
 const MIN_THIRD_LINE_SCORE = 2.6;
-const MIN_NAMING_COUNT = 3;
-/** In messages, of which one that names the subject counts twice. */
-const MIN_CHATTER_SIZE = 11;
 const MAX_CHATTER_DISTANCE = 15;
 const MIN_CLEAR_SCORE = 2.2;
 const EVENT_DETAIL_TIES = ['name', 'event', 'continuation', 'preparation'];
@@ -142,18 +139,6 @@ function selectLines(material, leadIn) {
   return [...firstLines, ...lines.slice(firstLines.length).sort(compareLines)];
 }
 
-/** Tells whether the subject was acted on or discussed at length, and not only joked about. */
-function isSubstantial(passages, { mentions, items }, { posts }) {
-  const namingCount = new Set(mentions.filter(namesSubject).map(({ post }) => post)).size;
-  const postCount = passages.reduce((count, { length }) => count + length, 0);
-  return (
-    items.length > 0 ||
-    isShortChat(posts) ||
-    namingCount >= MIN_NAMING_COUNT ||
-    postCount + namingCount >= MIN_CHATTER_SIZE
-  );
-}
-
 /**
  * Says in two or three lines what came up about `subject` in `passages`, and how it ended.
  * @param {import('./subject.js').Subject} subject
@@ -161,9 +146,8 @@ function isSubstantial(passages, { mentions, items }, { posts }) {
  * @returns {string[] | null} Null if they say too little about `subject`.
  */
 export function summarizePassages(passages, subject, context) {
-  const parts = findRelevantParts(passages, subject, context);
-  if (!isSubstantial(passages, parts, context)) return null;
-  const { mentions, leadIn, items } = parts;
+  const { mentions, leadIn, items } = findRelevantParts(passages, subject, context);
+  if (items.length === 0 && !isSustainedChatter(passages.flat(), subject, mentions, context)) return null;
   const opener = (leadIn ?? mentions[0])?.post.message.sender;
   const outdatedDates = flatMapArray(items, (item) => listOutdatedDates(item, context.chat.messages));
   const toQuote = (mention) => createQuote(mention, opener, outdatedDates, context);
