@@ -66,6 +66,7 @@ describe('a verb that the writer did not use', () => {
     ['is "get" before a participle', ['We need the waivers signed by Friday please'], 'Get the waivers signed'],
     ['is "bring" for a thing that the writer needs', ['Tom, I need your ladder by Friday please'], 'Bring your ladder'],
     ['is neutral where a thing may be booked', ['Leave the tent to me'], 'Take care of the tent'],
+    ['is the opposite of לקבל', ['אשמח לקבל מכולם את הטפסים עד יום חמישי'], 'לשלוח את הטפסים'],
     ['takes its own preposition', ['מי דואג למה?', 'המוזיקה עליי, עד יום חמישי'], 'לדאוג למוזיקה'],
     ['takes את before a definite construct', ['ארוחת הצהריים עליי'], 'להביא את ארוחת הצהריים'],
   ]);

@@ -1,8 +1,8 @@
 import { RELATIVES } from '../../acts/cues.js';
 import { matchPhraseAt } from '../../text/phrases.js';
 import { FAMILY_NAMES } from '../title-cues.js';
+import { CAPITALIZED } from './noun-phrases.js';
 
-const CAPITALIZED = /^[A-Z][a-z]/;
 /** The kinds of task noun that the verbs of each of OBJECT_CLASSES take. They also take unlisted nouns. */
 const KINDS_BY_OBJECT_CLASS = {
   booking: ['service', 'supply', 'food'],

@@ -3,6 +3,7 @@ import { DEMONSTRATIVES, DETERMINERS, PRONOUNS } from '../../acts/cues.js';
 import { isFirstName } from '../../acts/people.js';
 import { matchPhraseAs, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { COUNTERPART_PRONOUNS, OBJECT_CLASSES, PREPOSITIONS, PRONOUN_CLASSES } from '../title-cues.js';
+import { CAPITALIZED } from './noun-phrases.js';
 import { findChainedVerb, hasDirectObject, skipParticles, splitVerbPhrases } from './verb-phrases.js';
 
 const INTRANSITIVE_CATEGORIES = ['other', 'pay'];
@@ -47,6 +48,8 @@ function createGap(tokens, { verb, start: objectStart }, { start, end }) {
   return { start, end, verb, pronounClass, objectClass };
 }
 
+const isName = (token) => isFirstName(token) || (token.term !== null && CAPITALIZED.test(token.text));
+
 /** Returns the Gap of the first pronoun in `phrase` that no noun before it in `tokens` can stand for, or null. */
 function findPronounGap(tokens, phrase, followsObject) {
   let followsNoun = followsObject;
@@ -56,7 +59,7 @@ function findPronounGap(tokens, phrase, followsObject) {
       const gap = createGap(tokens, phrase, pronoun);
       // "At yours" is a place.
       const isPlace = gap.pronounClass === null && matchPhraseBefore(tokens, index, PREPOSITIONS) !== null;
-      if (PERSONAL_CLASSES.includes(gap.pronounClass)) return tokens.slice(0, index).some(isFirstName) ? null : gap;
+      if (PERSONAL_CLASSES.includes(gap.pronounClass)) return tokens.slice(0, index).some(isName) ? null : gap;
       return followsNoun || isPlace ? null : gap;
     }
     followsNoun ||= tokens[index].term !== null;

@@ -15,7 +15,7 @@ import {
 
 const MAX_LENGTHS = { en: 4, he: 3 };
 const MAX_SCANNED_TOKEN_COUNT = 30;
-const CAPITALIZED = /^[A-Z][a-z]/;
+export const CAPITALIZED = /^[A-Z][a-z]/;
 const ENGLISH_PLURAL_ENDING = /[^su'’]s$|^(?:children|people)$/i;
 const POSSESSIVE_ENDING = /['’]s$/;
 const ENGLISH_PAST_ENDING = /...(?<!e)ed$/;

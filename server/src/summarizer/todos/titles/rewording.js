@@ -1,5 +1,6 @@
 // Readings of an act that make a better title than the one by which it was detected.
 import { createAction, STATEMENT } from '../../acts/action.js';
+import { findAmountIndex } from '../../acts/amounts.js';
 import { COMPLEMENTIZERS, DETERMINERS, FILLERS } from '../../acts/cues.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { guessHebrewVerb } from '../../languages/he/conjugation.js';
@@ -9,11 +10,13 @@ import { CLAUSE_SIGNS, PREDICATES } from '../title-cues.js';
 
 const CONTRACTED_COPULA = /['’]s$/;
 const RELATIVE_PRONOUN = /^(?:that|who|what|which|whatever|anything|everything)$/;
+const PAY = { category: 'pay' };
+const SEND = { category: 'send' };
 const MAX_CLAUSE_SIGN_INDEX = 1;
 const MIN_SUBJECT_TERM_COUNT = 2;
 
 /** Returns the verb that opens the thing of a verbless `action`: "in charge of getting the key", "הורה שיסתובב". */
-function findOpeningVerb({ form, action: { tokens, category } }) {
+function findOpeningVerb({ form, action: { tokens, category, clause } }) {
   const [first] = tokens;
   if (tokens.length < 2 || category === 'statement' || category === 'contact') return undefined;
   if (first.language === 'en') {
@@ -22,6 +25,8 @@ function findOpeningVerb({ form, action: { tokens, category } }) {
     return takesObject && first.separator === ' ' ? first.verbs.find(({ tense }) => tense !== 'past') : undefined;
   }
   const infinitive = first.verbs.find(({ lemma }) => lemma === first.normalized);
+  // "אשמח לקבל" asks the reader to pay or to send.
+  if (infinitive?.lemma === 'לקבל') return findAmountIndex(clause.message.tokens) === -1 ? SEND : PAY;
   if (infinitive && !getTaskNounKind(first)) return infinitive;
   if (form !== 'neededHelper' || !first.normalized.startsWith('שי') || getTaskNounKind(first)) return undefined;
   const guess = first.verbs[0] ?? guessHebrewVerb(first.normalized);
@@ -59,5 +64,5 @@ export function rewordAct(act) {
   const { lemma, clause, tokens } = act.action;
   if (lemma) return isMisread(act.action) ? quoteClause(act) : act;
   const verb = findOpeningVerb(act);
-  return verb ? { ...act, action: createAction(clause, verb, tokens.slice(1), tokens[0]) } : act;
+  return verb ? { ...act, action: createAction(clause, verb, tokens.slice(1), verb.lemma ? tokens[0] : null) } : act;
 }
