@@ -18,3 +18,8 @@ export const ITEM_TYPE_ICONS = {
 export function isEditable(item) {
   return item.type === 'event' || item.type === 'todo';
 }
+
+/** A row shows a topic's summary and a question's context. The other types show their `detail` only on Source. */
+export function isDetailInRow(item) {
+  return item.detail !== '' && (item.type === 'topic' || item.type === 'question');
+}

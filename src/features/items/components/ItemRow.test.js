@@ -16,6 +16,7 @@ test.each([
     { type: 'decision', title: 'A book', poll: { voteCount: 14, totalVoteCount: 17 } },
   ],
   ['Dana Levi · yesterday', { type: 'question', title: 'Is there school?', askedBy: 'Dana Levi' }],
+  ['It blocks the ramp.', { type: 'question', title: 'Whose van is that?', detail: 'It blocks the ramp.' }],
 ])('a row reads "%s"', async (expected, item) => {
   await renderDigest({ items: [item] });
 

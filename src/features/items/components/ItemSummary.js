@@ -5,12 +5,14 @@ import { Text, UserText } from '../../../components/ui';
 import { isolateText } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/use-formatters';
 import { formatItemCaption } from '../item-labels';
+import { isDetailInRow } from '../item-types';
 import { findMatchSnippet } from '../match-snippet';
 import { ItemTags } from './ItemTags';
 import { ItemTitle } from './ItemTitle';
 import { QuoteList } from './QuoteList';
+import { SearchableText } from './SearchableText';
 
-const SNIPPET_LINE_COUNT = 3;
+const DESCRIPTION_LINE_COUNT = 3;
 
 /** An item's text and tags. `space` adds the line that names its Chat, and `searchQuery` highlights the matches. */
 export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }) {
@@ -38,8 +40,10 @@ export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }
 }
 
 function ItemDescription({ item, chat, searchQuery }) {
+  const textProps = { color: 'textMuted', numberOfLines: DESCRIPTION_LINE_COUNT };
   const snippet = searchQuery ? findMatchSnippet(item, searchQuery) : null;
-  if (snippet) return <UserText {...snippet} color="textMuted" numberOfLines={SNIPPET_LINE_COUNT} />;
-  if (item.type !== 'topic' || !item.detail) return null;
+  if (snippet) return <UserText {...snippet} {...textProps} />;
+  if (!isDetailInRow(item)) return null;
+  if (item.type === 'question') return <SearchableText text={item.detail} searchQuery={searchQuery} {...textProps} />;
   return <QuoteList detail={item.detail} senders={chat?.senders} searchQuery={searchQuery} />;
 }

@@ -6,13 +6,14 @@ import { RowGroup, Text } from '../../../components/ui';
 import { useNow } from '../../../lib/use-now';
 import { ItemRow } from '../../items/components/ItemRow';
 import { QuoteList } from '../../items/components/QuoteList';
+import { isDetailInRow } from '../../items/item-types';
 import { useItemOrigins } from '../../items/use-item-origins';
 import { SourceToolbar } from './SourceToolbar';
 
-/** A topic's row already shows its detail, and a detail that quotes a message is shown in that message. */
-function hasDistinctDetail({ type, title, detail, excerpts }) {
+/** A detail that quotes the title or a message is already shown there. */
+function hasDistinctDetail({ title, detail, excerpts }) {
   const shownTexts = [title, ...excerpts.map((excerpt) => excerpt.text)].map(normalizeSearchText);
-  return type !== 'topic' && !shownTexts.some((text) => text.includes(normalizeSearchText(detail)));
+  return !shownTexts.some((text) => text.includes(normalizeSearchText(detail)));
 }
 
 export function SourceItemCard({ item, chat, actions }) {
@@ -27,7 +28,7 @@ export function SourceItemCard({ item, chat, actions }) {
       </Text>
       <RowGroup>
         <ItemRow item={item} chat={chat} space={space} now={now} actions={actions} />
-        {hasDistinctDetail(item) && (
+        {!isDetailInRow(item) && hasDistinctDetail(item) && (
           <View className="px-4 py-1.5">
             <QuoteList detail={item.detail} senders={chat.senders} />
           </View>
