@@ -50,6 +50,7 @@ describe('the title of a decision', () => {
       ['Dana> I reckon we ditch the raffle', 'Tom> Agreed, so much hassle'],
       ['We ditch the raffle'],
     ],
+    ['omits the day of the vote', ['Dana> The PTA voted last night to fund new shelves'], ['Fund new shelves']],
     ['omits a salutation', ['דנה> דיירים יקרים, מעכשיו החניה לדיירים בלבד'], ['מעכשיו החניה לדיירים בלבד']],
   ]);
 });
@@ -99,6 +100,7 @@ describe('no decision is read', () => {
     ['from news that is "official"', ["Dana> It's official, the house is sold"], []],
     ['from a choice that draws congratulations', ['Dana> We chose Willow as a name', 'Tom> Congratulations!'], []],
     ["from a relative's choice", ['Dana> My mother has decided to go vegan'], []],
+    ['from advice', ['Dana> go with your gut'], []],
     ['from a negated verdict', ['דנה> עוד לא סגרנו תאריך'], []],
     ['from a question about a verdict', ['Dana> Who decided the seating plan'], []],
   ]);

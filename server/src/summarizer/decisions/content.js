@@ -6,12 +6,12 @@ import {
   ASIDES,
   CONCLUSION_ENDINGS,
   CONCLUSION_OPENINGS,
+  CONNECTORS,
   CUE_TAILS,
   DIGRESSIONS,
   LEAD_INS,
   MAIN_CLAUSE_OPENINGS,
   PROPOSED_ACTIONS,
-  VERDICT_CONNECTORS,
 } from './cues.js';
 
 const MAX_OPTION_TOKEN_COUNT = 7;
@@ -29,6 +29,7 @@ const COMPLEMENTIZER = /^(?:that$|ש(?!ל[יוהךנכ]|ל$|ני$|תי$)..)/;
 const PRO_FORM = /^ones?$/;
 const DIGIT = /\d/;
 
+const isOwnFuture = ({ subject, tense }) => subject === 'speaker' && tense === 'future';
 const hasTerm = (token) => token.term !== null;
 const isDecoration = ({ kind, normalized }) => kind === 'emoji' || normalized === 'x' || normalized === 'xx';
 const isContentToken = (token) => Boolean(token.term || token.date) || token.kind === 'number';
@@ -101,9 +102,10 @@ function findContentStart(tokens, { start, end, label }) {
   // An optional word after punctuation belongs to the content, as in "מה דעתכם, על האש?".
   if (end - start > 1 && tokens[end - 2].separator !== ' ') return end - 1;
   if (label === 'proposal' && matchPhraseAt(tokens, end - 1, PROPOSED_ACTIONS)) return end - 1;
-  if (label !== 'verdict' || tokens[end - 1].separator !== ' ') return end;
-  if (matchPhraseAt(tokens, end, VERDICT_CONNECTORS)) return end + 1;
-  if (tokens[end - 1].isStopWord) return end;
+  if (tokens[end - 1].separator !== ' ') return end;
+  const connector = matchPhraseAt(tokens, end, CONNECTORS);
+  if (connector) return connector.end;
+  if (label !== 'verdict' || tokens[end - 1].isStopWord) return end;
   const limit = Math.min(end + MAX_COMPLEMENT_DISTANCE, tokens.length);
   for (let index = end; index < limit && tokens[index - 1].separator === ' '; index++) {
     if (isComplementizer(tokens[index])) return index;
@@ -162,7 +164,9 @@ function removeDigression({ clauses }, tokens) {
     const index = tokens.indexOf(clause.tokens[0]);
     if (index <= 0 || !hasContent(tokens.slice(0, index))) return false;
     const isTooLong = clause.endOffset - tokens[0].startOffset > MAX_TITLE_LENGTH && index >= MIN_CUT_TOKEN_COUNT;
-    return isTooLong || matchPhraseAt(clause.tokens, 0, DIGRESSIONS) !== null;
+    return (
+      isTooLong || clause.tokens[0].verbs.some(isOwnFuture) || matchPhraseAt(clause.tokens, 0, DIGRESSIONS) !== null
+    );
   });
   return digression ? trimConclusionWords(tokens.slice(0, tokens.indexOf(digression.tokens[0]))) : tokens;
 }

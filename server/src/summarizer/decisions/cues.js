@@ -6,7 +6,7 @@ import { compileBilingualPhrases } from '../text/phrases.js';
 
 export const {
   DECISION_CUES,
-  VERDICT_CONNECTORS,
+  CONNECTORS,
   PROPOSED_ACTIONS,
   PROVISIONS,
   MAIN_CLAUSE_OPENINGS,

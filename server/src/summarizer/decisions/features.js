@@ -88,10 +88,11 @@ export function describeDeliberation({ content, cues }, keywords, discussion, of
 }
 
 /** Returns the features that show how the members took a statement of `form`. */
-export function describeReception(form, keywords, { following, replies }, { statementsByPost, offers }) {
+export function describeReception(form, keywords, { following, replies }, statementsByPost) {
   const closesDiscussion = (post) => statementsByPost.get(post)?.some(({ content }) => content.length === 0);
   const isCounterProposal = (post) =>
-    offers.has(post) && post.keywords.length > 0 && !keywords.some((keyword) => post.keywords.includes(keyword));
+    statementsByPost.get(post)?.some(({ cues }) => cues.has('proposal')) &&
+    !keywords.some((keyword) => post.keywords.includes(keyword));
   const supportCount = countSenders(replies.filter((reply) => isAgreement(reply) && !isCounterProposal(reply)));
   const isOpposed = replies.some((reply) => getStance(reply) === 'objection');
   const isAccepted = form === 'proposal' && !isOpposed && supportCount > 0;

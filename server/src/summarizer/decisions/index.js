@@ -36,7 +36,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
     banterLevel: conversation.banterLevel,
     wording,
     deliberation: describeDeliberation(statement, keywords, discussion, candidates.offers),
-    reception: describeReception(form, keywords, discussion, candidates),
+    reception: describeReception(form, keywords, discussion, candidates.statementsByPost),
   };
   if (isPrivateDecision(statement, discussion, features)) return null;
   const isDecision =

@@ -18,7 +18,7 @@ export function isPrivateDecision({ sentence, cues }, { replies }, { deliberatio
 
 /** Tells whether a statement announces a decision by its wording, or else takes up what others said or accept. */
 export function hasEvidence({ wording: { form, conclusion }, deliberation, reception }) {
-  const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice, followsOwnQuestion } = deliberation;
+  const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice } = deliberation;
   const hasBacking = voteCount > 0 || (echoCount > 0 && priorSupportCount > 0);
   if (conclusion === 'approval') return true;
   switch (form) {
@@ -27,11 +27,7 @@ export function hasEvidence({ wording: { form, conclusion }, deliberation, recep
     case 'proposal':
       return reception.supportCount > 0 || hasBacking || (conclusion !== null && echoCount > 0);
     case 'conclusion':
-      return (
-        (followsOwnQuestion && voteCount > 0) ||
-        (repeatsOfferedChoice && conclusion !== 'unmarked') ||
-        (conclusion === 'ending' && hasBacking)
-      );
+      return voteCount > 0 || (repeatsOfferedChoice && conclusion !== 'unmarked');
     default:
       return true;
   }

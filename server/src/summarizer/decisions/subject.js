@@ -127,7 +127,7 @@ function isContinuedBy(post, next) {
   return isReply && getDelayMs(post, next) <= MAX_PAUSE_MS;
 }
 
-/** Returns the posts that can have raised the choice, the nearest to its first mention first. */
+/** Returns the posts that can have raised the choice, the nearest to the option's first mention first. */
 function listIssuePosts(optionTerms, { post, preceding }) {
   const posts = [...preceding, post];
   const isOption = (term) => optionTerms.includes(term);

@@ -111,7 +111,7 @@ export function isVague(statement, keywords) {
   if (keywordCount > 0 && (isRule || hasPhrase(content, CHOICE_SUBJECTS))) return false;
   if (!hasPredicate(content)) return keywordCount <= MAX_FRAGMENT_KEYWORD_COUNT;
   const opensWithNoun = opensNounPhrase(content[0]) && content[0].verbs.length === 0;
-  return !opensWithNoun && keywordCount <= MAX_SENTENCE_KEYWORD_COUNT;
+  return (!opensWithNoun || content.length <= 2) && keywordCount <= MAX_SENTENCE_KEYWORD_COUNT;
 }
 
 function needsSubject({ statement, keywords, subject }, outcome) {

@@ -134,15 +134,13 @@ function repeatsSubject({ keywords }, reply) {
   );
 }
 
-/**
- * Matches a `reply` on the same subject after which the asker writes again, or which takes up a question that any
- * wording can answer.
- */
+/** Matches a `reply` on the same subject after which the asker writes again, or which takes up a casual question. */
 function isExchange({ post, sign, type }, reply) {
   const { passage, message } = post;
   if (reply.passage !== passage) return false;
   if (passage[passage.indexOf(reply) + 1]?.message.sender === message.sender) return true;
-  return (type === 'open' || sign === 'opening' || post.newItemType === 'todo') && !tellsNews(reply.message);
+  const givesAdvice = type === 'open' && hasPhrase(reply.message.tokens, BACK_REFERENCES);
+  return (givesAdvice || sign === 'opening' || post.newItemType === 'todo') && !tellsNews(reply.message);
 }
 
 /** Tells whether the first `reply` to `question` answers it beyond doubt. */

@@ -3,7 +3,15 @@ import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phras
 import { DAY_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
 import { getDelayMs, isCitedByEvent, listFollowingPosts } from '../threads/posts.js';
-import { ANAPHORS, ANSWER_CUES, ANSWER_EMOJI, ANSWER_OPENINGS, BACK_REFERENCES, COURTESIES } from './cues.js';
+import {
+  ANAPHORS,
+  ANSWER_CUES,
+  ANSWER_EMOJI,
+  ANSWER_OPENINGS,
+  BACK_REFERENCES,
+  COURTESIES,
+  GRATITUDE_OPENINGS,
+} from './cues.js';
 
 const MAX_REPLY_DISTANCE = 8;
 const MAX_DIRECT_REPLY_COUNT = 3;
@@ -78,7 +86,8 @@ export function skipCourtesies(tokens, members) {
 }
 
 /** Matches "Thanks Dana 🙏", but not a bare name or "👍", which can answer. */
-function isCourtesy({ tokens }, members) {
+function isCourtesy({ tokens, clauses }, members) {
+  if (clauses.length === 1 && matchPhraseAt(tokens, 0, GRATITUDE_OPENINGS)) return true;
   if (tokens.length === 0 || skipCourtesies(tokens, members) < tokens.length) return false;
   return members.matchNameAt(tokens, 0)?.end !== tokens.length;
 }

@@ -30,7 +30,7 @@ export const DECISION_CUES = {
   ),
   /** Names the chosen option, and is left out of the title. */
   choice: parseList(`
-    we're|we'll|lets? going|go|sticking|stick with, we are|will going|go|sticking|stick with, we're|we'll|lets going|go for
+    we're? going|sticking with, we|we'll|will|lets go|stick with, we are|will going|go|sticking|stick with, we're|we'll|lets going|go for
     settled|landed on, weve gone with|for, lets|we'll|we're stick|sticking to
   `),
   /** Follows the chosen option, and is left out of the title. */
@@ -101,8 +101,8 @@ export const DECISION_CUES = {
   `),
 };
 
-/** Joins a `verdict` cue to what was decided. */
-export const VERDICT_CONNECTORS = parseList('to, that, on, for');
+/** Joins a cue to what was decided. */
+export const CONNECTORS = parseList('today|tonight|yesterday|earlier? to|that|on|for, last night|week to|that|on|for');
 
 /** The last word of a `proposal` cue that belongs to the title: "Can we skip presents?". */
 export const PROPOSED_ACTIONS = [ACTIONS];

@@ -65,7 +65,7 @@ export const ADVICE_CUES = parseList(`
 /** What a later message does for a question. The longest match wins. */
 export const ANSWER_CUES = {
   echo: parseList(`
-    following, also|was|been|im wondering|curious, wondering the same, wondering that|this too, same question|q, good|great question|q
+    following, also|was|been|im wondering|curious, wondering the same, wondering that|this too, same question|q, good|great question|q|point
     id|would also? like|love|want to know, also like|love|want|need|keen to know, also interested, interested too, bump, bumping
     was just? about|going to ask, came here to ask, would be good|useful|handy to know, need to know this? too, ditto, let me|us know if|when|what
   `),
@@ -88,7 +88,7 @@ export const ANSWER_CUES = {
 export const ANSWER_OPENINGS = {
   polar: parseList(`
     yes, yeah, yep, yup, ya, ye, aye, no, nope, nah, sure, of course, course, definitely, absolutely, correct, not
-    only, both, either, always, never, should be, i|dont think|believe so, i dont think so, doubt it, indeed, afraid so|not, probably, usually, apparently, depends
+    only, both, either, always, never, should be, i|dont think|believe so, i dont think so, doubt it, it|they does|doesnt|isnt|dont|arent|wont, indeed, afraid so|not, probably, usually, apparently, depends
   `),
   /** Says yes or no only in a short clause. */
   existential: parseList('just, nothing, none, there, theres'),
@@ -127,12 +127,15 @@ export const THIRD_PERSON = parseList('he, hes, she, shes, that, this');
 /** A message of only these, names and emoji answers nothing. */
 export const COURTESIES = parseList(`
   thanks|cheers|ta a|so? lot|much|million? all|everyone|guys|both|again?, thank you so|very? much? all|everyone|both?, many thanks
-  thanks for asking|organising|organizing|sorting|sharing this|that|it?, thanks for the update|reminder|info|heads up?
+  
   see you all? there|then|soon|tomorrow?, bye, lol, haha, hahaha, lmao, cant wait, so? excited, exciting, yay, woohoo, wow, omg, ugh, aw
   nice, lovely, brilliant, great|perfect|super thanks, amazing, fab, oh no|dear|good|wow|god|bless, looking forward to? it?, noted with? thanks?, got it, good luck|night, congrats
   congratulations, well done, have fun, enjoy, happy birthday, good? morning all|everyone?, x, xx, count me|us in, im|we're in
   we'll|ill be there
 `);
+
+/** A clause that opens with one of these is a courtesy to its end. */
+export const GRATITUDE_OPENINGS = parseList('thanks|cheers|ta for, thank you so? much? for, thanks so much for');
 
 /** Emoji that can answer a question on their own. */
 export const ANSWER_EMOJI = parseList('👍, 👎, 👌, ✅, ❌, 🙋, 🙋‍♀️, 🙋‍♂️, ✋, 👆, ☝️');
