@@ -1,4 +1,4 @@
-import { buildSearchText, getSearchTermSets, MAX_SEARCH_RESULT_COUNT } from '@tachles/common';
+import { buildSearchText, filterByTermSets, getSearchTermSets, MAX_SEARCH_RESULT_COUNT } from '@tachles/common';
 import { compareWallClocks } from '../../lib/wall-clock';
 
 // Normalizing is the costly part of a search, and an unchanged item keeps its identity between keystrokes.
@@ -15,12 +15,7 @@ function compareNewestFirst(first, second) {
 
 /** Returns the undismissed `items` that `GET /search` returns for `query`, in the same order. */
 export function searchItems(items, query) {
-  for (const terms of getSearchTermSets(query)) {
-    const matches = items.filter(
-      (item) => !item.dismissed && terms.every((term) => getSearchText(item).includes(term)),
-    );
-    if (matches.length === 0) continue;
-    return matches.sort(compareNewestFirst).slice(0, MAX_SEARCH_RESULT_COUNT);
-  }
-  return [];
+  const undismissedItems = items.filter((item) => !item.dismissed);
+  const matches = filterByTermSets(undismissedItems, getSearchTermSets(query), getSearchText);
+  return matches.sort(compareNewestFirst).slice(0, MAX_SEARCH_RESULT_COUNT);
 }
