@@ -9,6 +9,7 @@ import { namesSubject } from './relevance.js';
 const MIN_REPORT_SCORE = 0.9;
 const MIN_EVENT_REPORT_SCORE = 2.7;
 const OUTCOME_BONUS = 2;
+const MIN_STATEMENT_SCORE = 1.4;
 const MIN_CHANGE_SCORE = 2;
 
 /**
@@ -87,7 +88,7 @@ export function findOutcomeReport(quotes) {
 }
 
 /** Returns the Line of the event that came of the matter, such as a repair visit, or null. */
-export function findPlanEnding({ items, opening }) {
+function findPlanEnding({ items, opening }) {
   const isPlan = (item) => item.startAt && !item.cancelled && !statesFinalDay(opening.tokens, item);
   const event = items.findLast(isPlan);
   return event ? createStateLine('planned', [event]) : null;
@@ -113,4 +114,25 @@ export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
   const entries = todos.filter(({ sourceRefs }) => sourceRefs[0] === mention.post.message.index);
   if (entries.some(({ assignee }) => assignee !== entries[0].assignee)) return createStateLine('assigned', entries);
   return createStateLine(todo.done ? 'done' : 'assigned', [todo]);
+}
+
+/**
+ * Returns the Line that says where a matter stands that nobody decided or reported on, or null. A to-do that has no word
+ * of the subject may be an aside, so any other is preferred to it.
+ */
+export function findOpenEnding(material) {
+  const { items, opening, quotes } = material;
+  if (items.length === 0) return null;
+  const mentions = [opening, ...quotes]
+    .map(({ mention }) => mention)
+    .filter(({ tie }) => tie !== 'reply' && tie !== 'item');
+  const namedItems = items.filter((item) => mentions.some((mention) => mention.items.includes(item)));
+  const isStatement = ({ mention: { tie, excerpt }, features, score }) =>
+    tie === 'name' && !excerpt.isQuestion && !features.hasDanglingPronoun && score >= MIN_STATEMENT_SCORE;
+  return (
+    findPlanEnding(material) ??
+    findTodoEnding({ ...material, items: namedItems }) ??
+    findTodoEnding(material) ??
+    createQuoteLine(quotes.findLast(isStatement))
+  );
 }

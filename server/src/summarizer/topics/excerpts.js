@@ -28,6 +28,11 @@ const opensWithPronoun = ({ tokens }) => matchPhraseAt(tokens, 0, QUOTE_CUES)?.l
 
 export const hasFigure = (tokens) => tokens.some(({ date, kind }) => date || kind === 'number');
 
+const isBareFigure = (sentence) =>
+  isFragment(sentence) &&
+  hasFigure(sentence.tokens) &&
+  sentence.tokens.every(({ verbs }) => verbs.every(({ tense }) => tense === 'base'));
+
 /** Tells whether `sentence` is a line such as "Dana - cups". */
 export function isListEntry({ message, text, tokens }) {
   return hasSeveralLines(message) && LIST_ENTRY.test(text + tokens.at(-1).separator);
@@ -46,7 +51,7 @@ function canJoin(first, second, isCentral) {
   const hasPronoun = opensWithPronoun(second);
   if (!hasPronoun && !isFragment(first) && !isFragment(second)) return false;
   if (!isCentral(first)) return (hasPronoun || isFragment(second)) && isBackground(first) && isCentral(second);
-  return hasPronoun || (isFragment(second) && hasFigure(second.tokens)) || (isFragment(first) && !isCentral(second));
+  return hasPronoun || isBareFigure(second) || (isFragment(first) && first.clauses.length === 1 && !isCentral(second));
 }
 
 function createExcerpt(sentences) {

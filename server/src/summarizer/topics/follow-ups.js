@@ -1,3 +1,4 @@
+import { countDaysBetween } from '../dates/wall-clock.js';
 import { flatMapArray } from '../text/collections.js';
 import { countPosts } from '../threads/thread.js';
 import { hasOutcomeCue } from './outcomes.js';
@@ -55,13 +56,25 @@ function listFollowUps({ subject, threads: [thread] }, posts) {
   ].map((post) => post.thread);
 }
 
+/** Returns the first post after an event that names it and that a decision cites, such as the minutes of a meeting. */
+function findMinutes({ event, keywords: [name] }, listItems) {
+  const isMinutes = (post) =>
+    post.message.sentAt > event.startAt &&
+    countDaysBetween(event.startAt, post.message.sentAt) <= 1 &&
+    listItems(post).some(({ type }) => type === 'decision');
+  return event?.startAt ? name?.posts.find(isMinutes) : undefined;
+}
+
 /**
  * Returns the passages of the threads of `group` and of their follow-ups, in chat order.
  * @param {Set<object>} usedThreads Those that belong to a topic already. The follow-ups are added to it.
  */
-export function collectPassages(group, usedThreads, posts) {
+export function collectPassages(group, usedThreads, { posts, listItems }) {
   const followUps = new Set(listFollowUps(group, posts)).difference(usedThreads);
   for (const thread of followUps) usedThreads.add(thread);
   const passages = flatMapArray([...group.threads, ...followUps], (thread) => thread.passages);
+  const minutes = findMinutes(group.subject, listItems);
+  // Minutes can belong to the topic of what was decided as well.
+  if (minutes && !passages.includes(minutes.passage)) passages.push([minutes]);
   return passages.sort((left, right) => getStartIndex(left) - getStartIndex(right));
 }

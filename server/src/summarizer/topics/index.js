@@ -79,7 +79,7 @@ export function extractTopics(conversation, decisions) {
   const topicsByTitle = new Map();
   for (const group of groups) {
     const { title } = group.subject;
-    const passages = collectPassages(group, usedThreads, conversation.posts);
+    const passages = collectPassages(group, usedThreads, context);
     const detail = !topicsByTitle.has(title) && summarizePassages(passages, group.subject, context);
     if (!detail) continue;
     const sources = passages

@@ -24,7 +24,7 @@ const MAX_AFTERMATH_DELAY_MS = 30 * HOUR_MS;
  * @property {import('../threads/posts.js').Post} post
  * @property {import('../threads/keywords.js').Keyword[]} keywords
  * @property {object[]} items The events, to-dos and decisions that cite it.
- * @property {number} distance In messages, from the one that named the subject in its discussion. 0 if none did.
+ * @property {number | null} distance In messages, from the one that named the subject in its discussion, if any did.
  * @property {Tie | null} tie
  */
 
@@ -101,7 +101,7 @@ function readPost(post, reader, { listItems, listKeywords }) {
     hasAny(listKeywords(tokens), subject.keywords) || (isAftermath(post, reader) && hasOutcomeCue(tokens));
   for (const excerpt of listExcerpts(post, isCentral)) {
     const items = postItems.filter((item) => isCitedBy(item, excerpt));
-    const distance = reader.discussion ? post.message.index - reader.discussion.startIndex : 0;
+    const distance = reader.discussion ? post.message.index - reader.discussion.startIndex : null;
     const mention = { excerpt, post, keywords: listKeywords(excerpt.tokens), items, distance, tie: null };
     mention.tie = findTie(mention, reader);
     if (namesSubject(mention))
@@ -137,7 +137,7 @@ function canRaiseItem({ tie, post, distance }) {
 function tiesItem(mention, item, first, { event }) {
   if (namesSubject(mention)) return true;
   if (item.type !== 'decision') return item.sourceRefs[0] === mention.post.message.index && canRaiseItem(mention);
-  if (mention.tie === 'aftermath') return mention.distance > 0;
+  if (mention.tie === 'aftermath') return mention.distance !== null;
   const isOfferedOption = (keyword) =>
     (keyword.kind === 'noun' || keyword.kind === 'other') && first.post.threadKeywords.includes(keyword);
   return mention.tie !== null || (!event && mention.post !== first.post && mention.keywords.some(isOfferedOption));
@@ -157,7 +157,7 @@ function findLeadIn({ post: { passage, message } }, mentions, { listKeywords, li
     keywords.some(isShared) ||
     (keywords.some(isNoun) && (excerpt.isQuestion || collectLabels(excerpt.tokens, QUOTE_CUES).has('problem')));
   return listExcerpts(post, () => false)
-    .map((excerpt) => ({ excerpt, post, keywords: listKeywords(excerpt.tokens), items: [], distance: 0, tie: null }))
+    .map((excerpt) => ({ excerpt, post, keywords: listKeywords(excerpt.tokens), items: [], distance: null, tie: null }))
     .find(leadsIn);
 }
 

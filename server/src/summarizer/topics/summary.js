@@ -7,8 +7,8 @@ import {
   findDecisionEnding,
   findEventEnding,
   findEventReport,
+  findOpenEnding,
   findOutcomeReport,
-  findPlanEnding,
   findTodoEnding,
 } from './endings.js';
 import { writeLines } from './lines.js';
@@ -26,7 +26,6 @@ const MIN_EVENT_DETAIL_SCORE = 1.5;
 const MIN_SECOND_LINE_SCORE = 0.3;
 const MIN_THIRD_LINE_SCORE = 2.6;
 const MAX_CHATTER_DISTANCE = 15;
-const MIN_CLEAR_SCORE = 2.2;
 const EVENT_DETAIL_TIES = ['name', 'event', 'continuation', 'preparation'];
 
 /** Returns the quote that brings the subject up: the first that names it, unless a later one is much clearer. */
@@ -99,20 +98,7 @@ function addMatterLines(lines, material) {
   const openingLineCount = lines.length;
   addLine(lines, findDecisionEnding(material));
   addLine(lines, findOutcomeReport(listUnused(quotes, lines)));
-  if (lines.length === openingLineCount) {
-    // A to-do that has no word of the subject may be an aside, so a clear remark on the subject comes before it.
-    const onSubject = quotes.filter(({ mention }) => mention.tie === 'name' || mention.tie === 'field');
-    const namedItems = material.items.filter((item) =>
-      [material.opening, ...onSubject].some(({ mention }) => mention.items.includes(item)),
-    );
-    addLine(
-      lines,
-      findPlanEnding(material) ??
-        findTodoEnding({ ...material, items: namedItems }) ??
-        findDevelopment(onSubject, lines, MIN_CLEAR_SCORE) ??
-        findTodoEnding(material),
-    );
-  }
+  if (lines.length === openingLineCount) addLine(lines, findOpenEnding(material));
   if (lines.length < MIN_LINE_COUNT) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
   addLine(
     lines,

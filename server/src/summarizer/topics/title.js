@@ -152,7 +152,14 @@ function widenNoun(noun, candidate, candidates, { getKeyword, items }) {
  * @param {import('./title-candidates.js').Candidate[]} candidates All those of the thread.
  */
 export function buildNounTitle(candidate, candidates, conversation) {
-  const tokens = findHeading(candidate.thread, candidate.posts) ?? findFullPhrase(candidate, conversation.getKeyword);
+  // A later poll on another field has the noun only by chance.
+  const [field] = candidate.keyword.subjects;
+  const isOnField = ({ sentences }) =>
+    conversation.listKeywords(sentences[1]?.tokens ?? []).some(({ subjects }) => subjects[0] === field);
+  const posts = candidate.posts.filter(
+    (post, index) => index === 0 || !field || (post.message.kind === 'poll' && isOnField(post)),
+  );
+  const tokens = findHeading(candidate.thread, posts) ?? findFullPhrase(candidate, conversation.getKeyword);
   const title =
     tokens.length > 1 ? formatNounPhrase(tokens) : widenNoun(tokens[0], candidate, candidates, conversation);
   return { title: capitalize(title), tokens };

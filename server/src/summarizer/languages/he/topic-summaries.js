@@ -43,7 +43,7 @@ export const UNREAL_MARKERS = parseList('לא, שלא, טרם, אם, בקושי,
 /** Openings that make a sentence depend on the one before it. */
 export const DEPENDENT_OPENINGS = parseList(`
   כן, נכון, בדיוק, לגמרי, ברור, בטח, כנל, גם אני|לי|אנחנו|לנו|אצלי|אצלנו|שלי|שלנו, שלי, שלנו, כי, או, אחרת, אלא, חוץ, במיוחד
-  אפילו, כולל, כמו, ככה, לכן, בעד, בלי, העיקר
+  אפילו, כולל, כמו, ככה, מאז, לכן, בעד, בלי, העיקר
 `);
 
 /** Openings that react to an earlier message or announce the sentence. A quote omits one that is a clause of its own. */
