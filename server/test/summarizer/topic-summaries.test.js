@@ -18,6 +18,15 @@ describe('the ending', () => {
     ]);
   });
 
+  test('is not a later denial that has the words of a report', () => {
+    const summary = extractSummary(FENCE_REPORT, [
+      ['Ray', 'The fence is repaired, two new posts'],
+      ['Tia', 'The fence next door is still not fixed'],
+    ]);
+
+    assert.equal(summary.at(-1), 'Ray: The fence is repaired, two new posts.');
+  });
+
   test('says who took the task', () => {
     const summary = extractSummary([
       ['Ann', 'The back fence blew down. Who can repair the fence?'],
@@ -83,7 +92,7 @@ describe('a summary does not quote', () => {
   const advice = ['Ray', 'A new fence panel costs about 60'];
   const cases = [
     ['a joke', 'That fence has been trying to escape from this street for years 😂'],
-    ['a pronoun without its noun', 'They never fixed it properly when the fence went up'],
+    ['a pronoun without its noun', 'They did it badly when the fence went up'],
     ['a remark for the next few minutes', 'On my way past the fence with the kids and the shopping'],
     ['another subject', 'By the way, the library has a book sale with 300 titles'],
   ];
@@ -95,6 +104,21 @@ describe('a summary does not quote', () => {
       ]);
     });
   }
+});
+
+test('a summary opens with the problem that led to its subject', () => {
+  const summary = extractSummary([
+    ['Ann', 'Another parcel was stolen from the porch'],
+    ['Ray', 'A doorbell camera would help'],
+    ['Tia', 'The camera at number 9 cost 80'],
+    ['Ben', 'One camera covers both doors'],
+    ...REACTIONS,
+  ]);
+
+  assert.deepEqual(summary.slice(0, 2), [
+    'Ann: Another parcel was stolen from the porch.',
+    'Ray: A doorbell camera would help.',
+  ]);
 });
 
 test('each announcement of one message is quoted in its own topic', () => {

@@ -81,6 +81,26 @@ test('the title is the question of the poll that has the repeated noun', () => {
   assert.deepEqual(extractTitles('topic', [['Josh', poll], ...buildDiscussion('hamper')]), ['Leaving present']);
 });
 
+test('the title is the heading of a sign-up list, and not one of its entries', () => {
+  const titles = extractTitles('topic', [
+    ['Ann', 'Camping equipment\nTent -\nStove -'],
+    ['Ray', 'Tent - Ray\nStove -'],
+    ['Tia', 'Tent - Ray\nStove - Tia'],
+    ...buildDiscussion('tent'),
+  ]);
+
+  assert.deepEqual(titles, ['Camping equipment']);
+});
+
+test('the title has both options if its noun was raised as one of two', () => {
+  const titles = extractTitles('topic', [
+    ['Josh', 'Should we get a ladder or scaffolding?'],
+    ...buildDiscussion('scaffolding'),
+  ]);
+
+  assert.deepEqual(titles, ['Ladder or scaffolding']);
+});
+
 test('a Hebrew title has no preposition, and restores the article that it hid', () => {
   const titles = extractTitles('topic', [
     ['גל', 'יש תקלה במעלית החדשה'],
@@ -118,6 +138,17 @@ test('a thread without a noun is no topic', () => {
 
 test('fewer than five messages are no topic', () => {
   assert.deepEqual(extractTitles('topic', GARAGE_DOOR_REPORT.slice(0, 4)), []);
+});
+
+test('a brief exchange is a topic only in a short chat', () => {
+  const filler = Array.from({ length: 40 }, () => ['Zed', '👍']);
+  const exchange = [
+    ['Ann', 'A pigeon is sitting on my balcony'],
+    ['Ben', 'Try hanging some foil on the rail'],
+    ...['Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, '😮']),
+  ];
+
+  assert.deepEqual([extractTitles('topic', exchange), extractTitles('topic', filler, exchange)], [['Pigeon'], []]);
 });
 
 test('a chain of greetings is no topic', () => {

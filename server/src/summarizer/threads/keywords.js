@@ -1,3 +1,4 @@
+import { mapArray, removeDuplicates } from '../text/collections.js';
 import { findLexiconEntry } from './lexicon.js';
 
 /** In a shorter chat, the words of its only topic would count as common. */
@@ -81,18 +82,9 @@ export function createKeywordTable({ messages, members }) {
     return keyword;
   }
 
-  function listKeywords(tokens) {
-    const keywords = [];
-    for (const token of tokens) {
-      const keyword = getKeyword(token);
-      if (keyword && !keywords.includes(keyword)) keywords.push(keyword);
-    }
-    return keywords;
-  }
-
   return {
     getKeyword,
-    listKeywords,
+    listKeywords: (tokens) => removeDuplicates(mapArray(tokens, getKeyword).filter(Boolean)),
     getDayKeyword: (dayNumber) => internKeyword(dayKeywords, dayNumber, 'date'),
 
     /** Sets each `weight`. Every post must have its keywords. */

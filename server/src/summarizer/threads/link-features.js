@@ -24,7 +24,8 @@ function sumSharedKeywords(earlier, later) {
     hasEventDay: false,
   };
   later.counts.forEach((laterCount, keyword) => {
-    const earlierCount = countPosts(earlier, keyword);
+    // Most rare words occur in one passage only.
+    const earlierCount = laterCount < keyword.posts.length ? countPosts(earlier, keyword) : 0;
     if (earlierCount === 0) return;
     const { kind, weight, posts } = keyword;
     const product = weight * weight * Math.sqrt(earlierCount * laterCount);

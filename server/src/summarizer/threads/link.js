@@ -15,24 +15,31 @@ const MAX_OPEN_POST_COUNT = 45;
 const MAX_CANDIDATE_COUNT = 4;
 const RECENCY_WEIGHT = 0.5;
 
-/** Returns the threads that share the most keyword weight with `later`, or that name the day on which it was sent. */
-function listCandidates(later, keywords) {
-  const threads = [];
-  const overlaps = [];
-  for (const { recentThreads, weight } of keywords.concat(later.posts[0].day)) {
-    for (const thread of recentThreads) {
-      let index = threads.indexOf(thread);
-      if (index === -1 && !canResume(thread, later)) continue;
-      if (index === -1) index = threads.push(thread) - 1;
-      // Dates and items have no weight of their own.
-      overlaps[index] = (index < overlaps.length ? overlaps[index] : 0) + (weight || 1);
+function addOverlaps({ threads, overlaps }, { recentThreads, weight }) {
+  for (let position = 0; position < recentThreads.length; position++) {
+    const index = threads.indexOf(recentThreads[position]);
+    // Dates and items have no weight of their own.
+    const overlap = weight || 1;
+    if (index >= 0) overlaps[index] += overlap;
+    else {
+      threads.push(recentThreads[position]);
+      overlaps.push(overlap);
     }
   }
-  if (threads.length <= MAX_CANDIDATE_COUNT) return threads;
+}
+
+/** Returns the threads that share the most keyword weight with `later`, or that name the day on which it was sent. */
+function listCandidates(later, recencyKeyword) {
+  const tally = { threads: [], overlaps: [] };
+  addOverlaps(tally, recencyKeyword);
+  for (const keyword of later.keywords) addOverlaps(tally, keyword);
+  addOverlaps(tally, later.posts[0].day);
+
+  const { threads, overlaps } = tally;
   const candidates = [];
-  while (candidates.length < MAX_CANDIDATE_COUNT) {
+  for (let rank = 0; rank < threads.length && candidates.length < MAX_CANDIDATE_COUNT; rank++) {
     const index = overlaps.indexOf(Math.max(...overlaps));
-    candidates.push(threads[index]);
+    if (canResume(threads[index], later)) candidates.push(threads[index]);
     overlaps[index] = 0;
   }
   return candidates;
@@ -45,13 +52,11 @@ function canResume(earlier, later) {
   return earlier.posts.length <= MAX_OPEN_POST_COUNT || later.counts.has(earlier.mainNoun);
 }
 
-/** Keeps `thread` and the one before it as the recent threads of each of `keywords`. */
-function indexThread(thread, keywords) {
-  for (const keyword of keywords) {
-    const { recentThreads } = keyword;
-    if (recentThreads.length === 0) keyword.recentThreads = [thread];
-    else if (!recentThreads.includes(thread)) keyword.recentThreads = [recentThreads.at(-1), thread];
-  }
+/** Keeps `thread` and the one before it as the recent threads of `keyword`. */
+function indexThread(thread, keyword) {
+  const { recentThreads } = keyword;
+  if (recentThreads.length === 0) keyword.recentThreads = [thread];
+  else if (!recentThreads.includes(thread)) keyword.recentThreads = [recentThreads.at(-1), thread];
 }
 
 /** The more passages a week has, the likelier one of them resembles another by chance. */
@@ -69,13 +74,13 @@ export function linkPassages(passages, model) {
   for (const [index, passage] of passages.entries()) {
     while (getDelayMs(passages[weekStartIndex][0], passage[0]) > WEEK_MS) weekStartIndex++;
     const later = createThread(passage);
-    const keywords = [recencyKeyword, ...later.counts.keys()];
-    const candidates = listCandidates(later, keywords);
+    const candidates = listCandidates(later, recencyKeyword);
     const getFeatures = (earlier) => describeLink(earlier, later);
     const resumedThread = model.choose('link', later, candidates, getFeatures, getMinLinkScore(index - weekStartIndex));
     if (resumedThread) addPassage(resumedThread, passage);
     else threads.push(later);
-    indexThread(resumedThread ?? later, keywords);
+    indexThread(resumedThread ?? later, recencyKeyword);
+    for (const keyword of later.keywords) indexThread(resumedThread ?? later, keyword);
   }
   return threads;
 }

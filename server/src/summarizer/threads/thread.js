@@ -10,6 +10,7 @@ const MIN_REPEATED_POST_SHARE = 0.07;
  * @typedef {object} Thread
  * @property {import('./posts.js').Post[]} posts
  * @property {import('./posts.js').Post[][]} passages
+ * @property {import('./keywords.js').Keyword[]} keywords Distinct.
  * @property {Map<import('./keywords.js').Keyword, number>} counts The number of posts with each keyword.
  * @property {import('./keywords.js').Keyword | null} mainNoun
  * @property {number[]} eventDayNumbers The days of its events.
@@ -33,6 +34,7 @@ function addKeyword(thread, keyword) {
   const { kind, weight, item } = keyword;
   const count = countPosts(thread, keyword) + 1;
   thread.counts.set(keyword, count);
+  if (count === 1) thread.keywords.push(keyword);
   if (kind === 'subject') thread.squaredSubjectNorm += weight * weight;
   else thread.squaredWordNorm += weight * weight;
   if (item) thread.hasItem = true;
@@ -60,6 +62,7 @@ export function createThread(passage) {
   const thread = {
     posts: [],
     passages: [],
+    keywords: [],
     counts: new Map(),
     mainNoun: null,
     eventDayNumbers: [],

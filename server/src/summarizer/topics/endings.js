@@ -118,7 +118,7 @@ export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
 
 /**
  * Returns the Line that says where a matter stands that nobody decided or reported on, or null. A to-do that has no word
- * of the subject may be an aside, so any other is preferred to it.
+ * of the subject may be an aside, so a later update on the subject is preferred to it.
  */
 export function findOpenEnding(material) {
   const { items, opening, quotes } = material;
@@ -126,13 +126,24 @@ export function findOpenEnding(material) {
   const mentions = [opening, ...quotes]
     .map(({ mention }) => mention)
     .filter(({ tie }) => tie !== 'reply' && tie !== 'item');
-  const namedItems = items.filter((item) => mentions.some((mention) => mention.items.includes(item)));
-  const isStatement = ({ mention: { tie, excerpt }, features, score }) =>
-    tie === 'name' && !excerpt.isQuestion && !features.hasDanglingPronoun && score >= MIN_STATEMENT_SCORE;
+  const namedItems = items.filter(
+    (item) =>
+      item.sourceRefs[0] === opening.mention.post.message.index ||
+      mentions.some((mention) => mention.items.includes(item)),
+  );
+  const statements = quotes.filter(
+    ({ mention: { tie, excerpt, post }, wording, score }) =>
+      tie === 'name' &&
+      post !== opening.mention.post &&
+      !excerpt.isQuestion &&
+      !wording.hasDanglingPronoun &&
+      score >= MIN_STATEMENT_SCORE,
+  );
   return (
     findPlanEnding(material) ??
     findTodoEnding({ ...material, items: namedItems }) ??
+    createQuoteLine(statements.findLast(({ role }) => role.opensPassage)) ??
     findTodoEnding(material) ??
-    createQuoteLine(quotes.findLast(isStatement))
+    createQuoteLine(statements.at(-1))
   );
 }

@@ -8,6 +8,8 @@ import { QUOTE_CUES } from './cues.js';
 const MAX_FRAGMENT_TOKEN_COUNT = 4;
 const MIN_BACKGROUND_TERM_COUNT = 2;
 const MAX_JOINED_LENGTH = 160;
+/** Bounds the work for a pasted document. */
+const MAX_SENTENCE_COUNT = 30;
 const LIST_ENTRY = /^\S+(?: \S+){0,3} [-–](?:\s|$)/;
 const LIST_HEADING_END = /:\s*\n/;
 
@@ -51,7 +53,11 @@ function canJoin(first, second, isCentral) {
   const hasPronoun = opensWithPronoun(second);
   if (!hasPronoun && !isFragment(first) && !isFragment(second)) return false;
   if (!isCentral(first)) return (hasPronoun || isFragment(second)) && isBackground(first) && isCentral(second);
-  return hasPronoun || isBareFigure(second) || (isFragment(first) && first.clauses.length === 1 && !isCentral(second));
+  return (
+    hasPronoun ||
+    isBareFigure(second) ||
+    (isFragment(first) && (first.clauses.length === 1 || !second.isQuestion) && !isCentral(second))
+  );
 }
 
 function createExcerpt(sentences) {
@@ -80,7 +86,11 @@ export function listExcerpts({ message, sentences }, isCentral) {
   if (message.kind === 'poll') return parsePoll(message.text) ? [createExcerpt(message.sentences)] : [];
   if (message.kind !== 'text') return [];
   const excerpts = [];
-  for (let start = 0; start < sentences.length; start += excerpts.at(-1).sentences.length) {
+  for (
+    let start = 0;
+    start < Math.min(sentences.length, MAX_SENTENCE_COUNT);
+    start += excerpts.at(-1).sentences.length
+  ) {
     const isJoined = start + 1 < sentences.length && canJoin(sentences[start], sentences[start + 1], isCentral);
     excerpts.push(createExcerpt(sentences.slice(start, start + (isJoined ? 2 : 1))));
   }

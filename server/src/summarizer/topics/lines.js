@@ -1,5 +1,6 @@
 import { parsePoll, truncateText } from '@tachles/common';
-import { getDate, getTime } from '../dates/wall-clock.js';
+import { getMinuteOfDay, getTime, parseDayNumber } from '../dates/wall-clock.js';
+import { DAY_MS, MINUTE_MS } from '../text/time.js';
 import { capitalize, formatSentence } from '../threads/wording.js';
 import { STATE_TEMPLATES } from './cues.js';
 
@@ -29,8 +30,10 @@ const addFullStop = (text) => (ENDS_WITH_PUNCTUATION.test(text) ? text : `${text
 
 function formatWallClock(value, language, dateOrder) {
   const formats = FORMATS[language] ?? FORMATS[dateOrder];
-  const time = getTime(value);
-  return (time ? formats.dayAndTime : formats.day).format(Date.parse(`${getDate(value)}T${time ?? '00:00'}Z`));
+  const timeMs = parseDayNumber(value) * DAY_MS;
+  return getTime(value)
+    ? formats.dayAndTime.format(timeMs + getMinuteOfDay(value) * MINUTE_MS)
+    : formats.day.format(timeMs);
 }
 
 /** Omits the subject of a title if `precedingText` has it, and avoids a second colon after the line's label. */

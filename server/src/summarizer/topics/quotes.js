@@ -1,3 +1,4 @@
+import { flatMapArray } from '../text/collections.js';
 import { collectLabels } from '../text/cue-tables.js';
 import { sumWeights } from '../text/model.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
@@ -18,28 +19,32 @@ const MAX_UNCUT_LENGTH = 180;
 
 /** What makes an excerpt worth quoting to someone who did not read the thread. */
 const QUOTE_WEIGHTS = {
+  // How closely it is tied to the subject.
   tie: { name: 1.2, event: 0.6, continuation: 0.4, preparation: 0, field: 0.5, reply: 0.4, aftermath: 0, item: -0.4 },
-  replyDistance: -0.1,
   isPromptReply: 0.1,
+  replyDistance: -0.1,
   answersAside: -0.8,
   changesSubject: -1.5,
-  isGroupRequest: 0.5,
-  isForwarded: -4,
-  length: 1.2,
+  // Its role in the thread.
   raisesItem: 1,
+  isGroupRequest: 0.5,
   opensPassage: 0.6,
   isByOpener: 0.3,
+  // Whether it informs, and can be read alone.
+  length: 1.2,
   hasFigure: 0.3,
-  isAdvice: 0.6,
   isTerse: -0.6,
   isCut: -0.7,
-  addressesMember: -0.7,
   isThanks: -0.7,
-  isGreeting: -3.5,
   hasDanglingPronoun: -1,
   isDependent: -1.5,
-  isMomentary: -2,
+  // Its tone, unless an item cites it.
+  isAdvice: 0.6,
+  addressesMember: -0.7,
   isJoke: -1.5,
+  isMomentary: -2,
+  isGreeting: -3.5,
+  isForwarded: -4,
 };
 
 /**
@@ -50,7 +55,8 @@ const QUOTE_WEIGHTS = {
  * @property {object[]} tokens Those of `sentences`.
  * @property {boolean} isOutcome Has a word that reports how something ended.
  * @property {boolean} isMove Has a word that changes a date.
- * @property {object} features
+ * @property {object} role See `describeRole`.
+ * @property {object} wording See `describeWording`.
  * @property {number} score
  */
 
@@ -70,9 +76,9 @@ function hasDanglingPronoun(tokens, getKeyword) {
 
 const isWord = ({ kind }) => kind === 'word';
 
-/** Returns the tokens of `sentence` without what ties it to the messages before it: "Right,", or the prefix ו. */
-function removeOpening(sentence) {
-  const tokens = removePreamble(sentence);
+/** Returns the tokens of a sentence without what ties it to the messages before it: "Right,", or the prefix ו. */
+function removeOpening(sentenceTokens) {
+  const tokens = removePreamble({ tokens: sentenceTokens });
   const end = matchPhraseAt(tokens, 0, INTERJECTIONS)?.end;
   const [first, ...rest] = end && tokens[end - 1].separator !== ' ' ? tokens.slice(end) : tokens;
   if (!first) return [];
@@ -84,64 +90,74 @@ function removeOpening(sentence) {
 const isImperative = ({ verbs, language, isStopWord }) =>
   !isStopWord && verbs.some(({ tense }) => tense === (language === 'he' ? 'imperative' : 'base'));
 
+function describeRole({ post, items, tie, distance }, opener, posts) {
+  const { index, sender } = post.message;
+  const opensPassage = post.passage.find(({ sentences }) => sentences.length > 0) === post;
+  const raisedItems = items.filter(({ sourceRefs }) => sourceRefs[0] === index);
+  return {
+    tie,
+    isPromptReply: tie === 'reply' && distance <= MAX_PROMPT_DISTANCE,
+    replyDistance: tie === 'reply' ? distance - 1 : 0,
+    answersAside: tie !== 'name' && distance > 1 && posts[index - 1].hasQuestion,
+    changesSubject: opensPassage && tie === 'reply',
+    raisesItem: raisedItems.length > 0,
+    isGroupRequest: raisedItems.some(({ assignedToAll }) => assignedToAll),
+    opensPassage,
+    isByOpener: sender === opener,
+  };
+}
+
+function describeWording({ message, startOffset, endOffset }, { tokens, cues, isOutcome }, role, getKeyword) {
+  const wordCount = tokens.filter(isWord).length;
+  const isDangling = cues.has('pronoun') && hasDanglingPronoun(tokens, getKeyword);
+  return {
+    length: Math.min(wordCount / MAX_INFORMATIVE_WORD_COUNTS[message.language], 1),
+    hasFigure: hasFigure(tokens),
+    isTerse: wordCount <= MAX_TERSE_WORD_COUNT && !isOutcome,
+    isCut: endOffset - startOffset > MAX_UNCUT_LENGTH,
+    isThanks: cues.has('thanks'),
+    // In a prompt reply, a pronoun is as likely to stand for the subject.
+    hasDanglingPronoun: isDangling && (role.isPromptReply ? 0.5 : 1),
+    isDependent: !role.opensPassage && matchPhraseAt(tokens, 0, DEPENDENT_OPENINGS) !== null,
+  };
+}
+
+function describeTone({ message, isGreeting }, { tokens, cues }, { posts, getKeyword }) {
+  const isAdvice = cues.has('advice') || isImperative(tokens[0]);
+  const hasVocative = [tokens[0], tokens.at(-1)].some((token) => getKeyword(token)?.kind === 'name');
+  const isLaughedAt = matchPhraseAt(posts[message.index + 1]?.message.tokens ?? [], 0, LAUGHTER) !== null;
+  return {
+    isAdvice,
+    addressesMember: !isAdvice && (hasVocative || (cues.has('listener') && !cues.has('group'))),
+    isJoke: cues.has('joke') || isLaughedAt || hasPhrase(tokens, LAUGHTER),
+    isMomentary: cues.has('moment'),
+    isGreeting: isGreeting && hasPhrase(tokens, GREETINGS),
+    isForwarded: collectLabels(message.tokens, QUOTE_CUES).has('forwarded'),
+  };
+}
+
 /**
  * Returns the Quote of `mention`, or null for a fragment.
  * @param {string} opener The member who raised the subject.
  * @param {object[]} outdatedDates The dates to omit.
  */
-export function createQuote(mention, opener, outdatedDates, { posts, getKeyword }) {
-  const { excerpt, post, keywords, items, tie } = mention;
-  const { index, sender } = post.message;
+export function createQuote(mention, opener, outdatedDates, conversation) {
+  const { excerpt, post, keywords, items } = mention;
   if (keywords.length === 0 || isListLine(excerpt)) return null;
   const sentences = excerpt.sentences
     .map((sentence) => ({
-      tokens: removeOpening({ tokens: removeOutdatedDates(sentence, outdatedDates) }),
+      tokens: removeOpening(removeOutdatedDates(sentence, outdatedDates)),
       isQuestion: sentence.isQuestion,
     }))
     .filter((sentence) => sentence.tokens.some(({ kind }) => kind === 'word' || kind === 'number'));
-  const tokens = sentences.flatMap((sentence) => sentence.tokens);
-  const wordCount = tokens.filter(isWord).length;
-  if (wordCount < MIN_WORD_COUNT) return null;
+  const tokens = flatMapArray(sentences, (sentence) => sentence.tokens);
+  if (tokens.filter(isWord).length < MIN_WORD_COUNT) return null;
 
   const cues = collectLabels(tokens, QUOTE_CUES);
   const isOutcome = hasOutcomeCue(tokens);
-  const opensPassage = post.passage.find(({ message }) => message.tokens.length > 0) === post;
-  const isAdvice = items.length === 0 && (cues.has('advice') || isImperative(tokens[0]));
-  const isPromptReply = tie === 'reply' && mention.distance <= MAX_PROMPT_DISTANCE;
-  const hasVocative = [tokens[0], tokens.at(-1)].some((token) => getKeyword(token)?.kind === 'name');
-  const isLaughedAt = matchPhraseAt(posts[index + 1]?.message.tokens ?? [], 0, LAUGHTER) !== null;
-  const features = {
-    tie,
-    length: Math.min(wordCount / MAX_INFORMATIVE_WORD_COUNTS[post.message.language], 1),
-    raisesItem: items.some(({ sourceRefs }) => sourceRefs[0] === index),
-    opensPassage,
-    changesSubject: opensPassage && tie === 'reply',
-    isByOpener: sender === opener,
-    hasFigure: hasFigure(tokens),
-    replyDistance: tie === 'reply' ? mention.distance - 1 : 0,
-    isForwarded: items.length === 0 && collectLabels(post.message.tokens, QUOTE_CUES).has('forwarded'),
-    isGroupRequest: items.some(({ assignedToAll, sourceRefs }) => assignedToAll && sourceRefs[0] === index),
-    isAdvice,
-    isTerse: wordCount <= MAX_TERSE_WORD_COUNT && !isOutcome,
-    isCut: excerpt.endOffset - excerpt.startOffset > MAX_UNCUT_LENGTH,
-    addressesMember: !isAdvice && items.length === 0 && (hasVocative || (cues.has('listener') && !cues.has('group'))),
-    isThanks: cues.has('thanks'),
-    isGreeting: post.isGreeting && items.length === 0 && hasPhrase(tokens, GREETINGS),
-    isPromptReply,
-    answersAside: tie !== 'name' && mention.distance > 1 && posts[index - 1].hasQuestion,
-    // In a prompt reply, a pronoun most likely stands for the subject.
-    hasDanglingPronoun: hasDanglingPronoun(tokens, getKeyword) && (isPromptReply ? 0.5 : 1),
-    isDependent: !opensPassage && matchPhraseAt(tokens, 0, DEPENDENT_OPENINGS) !== null,
-    isMomentary: cues.has('moment') && items.length === 0,
-    isJoke: items.length === 0 && (cues.has('joke') || isLaughedAt || hasPhrase(tokens, LAUGHTER)),
-  };
-  return {
-    mention,
-    sentences,
-    tokens,
-    isOutcome,
-    isMove: cues.has('move'),
-    features,
-    score: sumWeights(QUOTE_WEIGHTS, features),
-  };
+  const role = describeRole(mention, opener, conversation.posts);
+  const wording = describeWording(excerpt, { tokens, cues, isOutcome }, role, conversation.getKeyword);
+  const tone = items.length === 0 ? describeTone(post, { tokens, cues }, conversation) : null;
+  const score = sumWeights(QUOTE_WEIGHTS, { role, wording, tone });
+  return { mention, sentences, tokens, isOutcome, isMove: cues.has('move'), role, wording, score };
 }

@@ -3,9 +3,10 @@ import { removeComplement } from '../threads/event-names.js';
 import { countPosts } from '../threads/thread.js';
 import { capitalize } from '../threads/wording.js';
 import { SUBJECT_TITLES } from './cues.js';
+import { findHeading } from './headings.js';
 import { describeCandidate, listCandidates } from './title-candidates.js';
 import { formatNounPhrase } from './title-phrases.js';
-import { buildNounTitle, findHeading } from './title.js';
+import { buildNounTitle } from './title.js';
 import { isListedNoun } from './word-classes.js';
 
 const MIN_LIKELY_SCORE = -1.2;
@@ -41,7 +42,7 @@ function findFieldSubject(thread, minWordCount, { listKeywords }) {
   const fields = flatMapArray(openingPosts, ({ threadKeywords }) => threadKeywords).filter(
     (keyword) => keyword.kind === 'subject' && countPosts(thread, keyword) > 1 && keyword.name in titles,
   );
-  const words = fields.length > 0 ? [...thread.counts.keys()].filter(({ subjects }) => subjects.length > 0) : [];
+  const words = fields.length > 0 ? thread.keywords.filter(({ subjects }) => subjects.length > 0) : [];
   const countWords = (field) => words.filter(({ subjects }) => subjects[0] === field).length;
   const field = findBest(fields, countWords, minWordCount);
   if (!field) return null;

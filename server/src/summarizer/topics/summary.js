@@ -32,10 +32,10 @@ const EVENT_DETAIL_TIES = ['name', 'event', 'continuation', 'preparation'];
 function findOpening(quotes, event) {
   const candidates = quotes.filter(({ mention, score }) => namesSubject(mention) && score >= MIN_OPENING_SCORE);
   const posts = removeDuplicates(candidates.map(({ mention }) => mention.post));
-  const isIntroduction = ({ mention: { tie, items, post }, features }) =>
+  const isIntroduction = ({ mention: { tie, items, post }, role }) =>
     event
       ? tie === 'name' && items.includes(event) && event.sourceRefs[0] === post.message.index
-      : post === posts[0] && features.opensPassage;
+      : post === posts[0] && role.opensPassage;
   const scoreOpening = (quote) =>
     sumWeights(OPENING_WEIGHTS, {
       score: quote.score,
@@ -62,13 +62,13 @@ function findDevelopment(quotes, lines, minScore) {
   const isQuoted = (post) => lines.some(({ quote }) => quote?.mention.post === post);
   const sentenceCount = lines.reduce((count, { quote }) => count + (quote?.sentences.length ?? 1), 0);
   const candidates = listUnused(quotes, lines).filter(
-    ({ mention: { keywords, tie, post, excerpt }, sentences, features }) =>
+    ({ mention: { keywords, tie, post, excerpt }, sentences, role, wording }) =>
       (lines.length < MIN_LINE_COUNT || sentenceCount + sentences.length <= MAX_LINE_COUNT) &&
-      (!excerpt.isQuestion || features.isGroupRequest) &&
-      (tie === 'continuation' ? isQuoted(post) : !features.hasDanglingPronoun || tie === 'reply') &&
+      (!excerpt.isQuestion || role.isGroupRequest) &&
+      (tie === 'continuation' ? isQuoted(post) : !wording.hasDanglingPronoun || tie === 'reply') &&
       // A request that has no word of the subject, such as "65 each please", says too little as the only development.
       (tie !== 'item' || lines.length >= MIN_LINE_COUNT) &&
-      (features.hasFigure || keywords.some(isNew)),
+      (wording.hasFigure || keywords.some(isNew)),
   );
   return createQuoteLine(findBest(candidates, ({ score }) => score, minScore));
 }
@@ -83,9 +83,8 @@ function addEventLines(lines, material) {
   addLine(lines, findEventReport(listUnused(quotes, lines).filter(isWorthLine), event));
   const isShort = lines.length < MIN_LINE_COUNT;
   const details = quotes.filter(
-    ({ mention: { tie, post }, features }) =>
-      EVENT_DETAIL_TIES.includes(tie) &&
-      (features.isGroupRequest || (isShort && post === material.opening.mention.post)),
+    ({ mention: { tie, post }, role }) =>
+      EVENT_DETAIL_TIES.includes(tie) && (role.isGroupRequest || (isShort && post === material.opening.mention.post)),
   );
   addLine(lines, findDevelopment(details, lines, MIN_EVENT_DETAIL_SCORE));
   if (lines.length < MIN_LINE_COUNT) addLine(lines, findTodoEnding(material));
@@ -103,7 +102,7 @@ function addMatterLines(lines, material) {
   addLine(
     lines,
     findDevelopment(
-      quotes.filter(({ features }) => features.raisesItem),
+      quotes.filter(({ role }) => role.raisesItem),
       lines,
       MIN_THIRD_LINE_SCORE,
     ),

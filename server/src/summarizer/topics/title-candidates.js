@@ -5,8 +5,8 @@ import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { countPosts } from '../threads/thread.js';
 import { CIRCUMSTANCE_PREPOSITIONS } from './cues.js';
 import { isListEntry } from './excerpts.js';
+import { isNounPhrase } from './headings.js';
 import { findCompound } from './title-phrases.js';
-import { isNounPhrase } from './title.js';
 import { classifyWord, isUsedAsVerb, isProperNoun, isUsedAsNoun, mayBeNoun } from './word-classes.js';
 
 const WORD_KINDS = ['subjectNoun', 'noun', 'other'];
@@ -100,7 +100,7 @@ function listSalientWords({ counts, posts }) {
  */
 export function listCandidates(thread, { getKeyword, listItems }) {
   const items = removeDuplicates(flatMapArray(thread.posts, listItems));
-  const events = [...thread.counts.keys()]
+  const events = thread.keywords
     .filter(({ kind, item }) => kind === 'event' && isNounPhrase(tokenizeWithoutTerms(item.title)))
     .map((keyword) => createEventCandidate(thread, keyword));
   const nouns = listSalientWords(thread)

@@ -1,60 +1,20 @@
 import { getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
-import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
-import { findVerbReadings } from '../text/verbs.js';
-import { SUBJECT_MARKERS } from '../threads/cues.js';
 import { isRepeated } from '../threads/thread.js';
-import { capitalize, removePreamble } from '../threads/wording.js';
-import { CLAUSE_WORDS } from './cues.js';
-import { isListEntry } from './excerpts.js';
+import { capitalize } from '../threads/wording.js';
+import { findHeading, isNounPhrase } from './headings.js';
 import { findComplementEnd, findCompound, formatNounPhrase, getPrefix } from './title-phrases.js';
 import { classifyWord, isConstructForm, isListedNoun } from './word-classes.js';
 
-const MAX_WORD_COUNT = 7;
 const MAX_OCCASION_WORD_COUNT = 4;
 /** Any occasion has these sides, so a noun of theirs says little without the occasion. */
 const GENERIC_FIELDS = ['meal', 'drinks', 'clothing', 'transport', 'car', 'money', 'gift', 'photos', 'party'];
 const CHOICE_WORDS = ['or', 'או'];
-const THIRD_PERSON_ENDING = /(?<=o|sh|ch)es$|s$/;
 const HEBREW_PLURAL = /(?:ים|ות)$/;
 const CAPITAL_BEFORE_LOWER_CASE = /^[A-Z](?=[a-z])/;
 
 const decapitalize = (text) => text.replace(CAPITAL_BEFORE_LOWER_CASE, (letter) => letter.toLowerCase());
-const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 0 && !classifyWord(token).wordClass;
-
-/** The verb table has no third person, so "goes" is found by its base form. */
-function isEnglishVerb(token, index) {
-  const base = token.normalized.replace(THIRD_PERSON_ENDING, '');
-  return index > 0 && base !== token.normalized && !classifyWord(token).wordClass && findVerbReadings(base).length > 0;
-}
-
-/** Tells whether `tokens`, a name or heading that no rule here has built, are a short noun phrase. */
-export function isNounPhrase(tokens, maxWordCount = MAX_WORD_COUNT) {
-  if (tokens.length === 0 || tokens.length > maxWordCount) return false;
-  return !hasPhrase(tokens, CLAUSE_WORDS) && !isHebrewVerb(tokens[0]) && !tokens.some(isEnglishVerb);
-}
-
-/** Returns the tokens that may state the subject of `post`: a poll's question, a list's heading or what follows "Regarding". */
-function listHeadings({ message, sentences }) {
-  if (message.kind === 'poll') return sentences.slice(1, 2).map(({ clauses }) => clauses[0].tokens);
-  const listStart = sentences.findIndex(isListEntry);
-  const clauses = (listStart > 0 ? sentences.slice(0, listStart) : sentences).flatMap((sentence) =>
-    sentence.clauses.map(removePreamble),
-  );
-  if (listStart > 0)
-    return clauses
-      .filter((tokens) => tokens.every(({ verbs, date, kind }) => kind === 'word' && verbs.length === 0 && !date))
-      .reverse();
-  return clauses.map((tokens) => tokens.slice(matchPhraseAt(tokens, 0, SUBJECT_MARKERS)?.end ?? tokens.length));
-}
-
-/** Returns the tokens of the subject that the opening post of `thread`, or a poll among `posts`, states outright. */
-export function findHeading(thread, posts) {
-  return [thread.posts[0], ...posts.filter(({ message }) => message.kind === 'poll')]
-    .flatMap(listHeadings)
-    .find((tokens) => tokens.length > 1 && isNounPhrase(tokens) && tokens.some(isListedNoun));
-}
 
 /** Of a Hebrew noun, a definite or plural form reads best, and a construct form cannot stand alone. */
 function scoreWordForm(token) {
@@ -70,7 +30,7 @@ function describeCompound({ tokens, index }) {
   return { words, isHead, hasOtherNoun, key: words.map(({ term }) => term).join() };
 }
 
-/** Returns the first use of a noun with its adjectives and complement. After an adjective, only "for" or "to" adds much. */
+/** Returns the first use of a noun with its adjectives and complement. After an adjective, only one with ל adds much. */
 function addComplement({ tokens, index }, { words }, getKeyword) {
   const end = index + words.length;
   if (words.length > 1 && !tokens[end]?.normalized.startsWith('ל')) return words;
@@ -97,8 +57,8 @@ function findFullPhrase({ occurrences }, getKeyword) {
 }
 
 /** Returns the event on whose day several to-dos of a thread are due, if there is exactly one. */
-function findOccasion({ counts }, items) {
-  const dueDates = [...counts.keys()].filter(({ item }) => item?.dueAt).map(({ item }) => getDate(item.dueAt));
+function findOccasion({ keywords }, items) {
+  const dueDates = keywords.filter(({ item }) => item?.dueAt).map(({ item }) => getDate(item.dueAt));
   const isOccasion = ({ startAt }) => startAt && dueDates.filter((date) => date === getDate(startAt)).length > 1;
   const events = items.filter(isOccasion);
   return events.length === 1 && isNounPhrase(tokenizeWithoutTerms(events[0].title), MAX_OCCASION_WORD_COUNT)
