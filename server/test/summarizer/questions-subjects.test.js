@@ -48,6 +48,11 @@ describe('the title of a question', () => {
       ['Dana> Mum is staying with Grandma', 'Tom> Can she manage the stairs?'],
       ['Can she manage the stairs?'],
     ],
+    [
+      'keeps a pronoun that was in use before a person came up',
+      ['Dana> He slept well', 'Maya> The doctor came at noon', 'Tom> Is he allowed visitors?'],
+      ['Is he allowed visitors?'],
+    ],
     ['omits an apology', ['Dana> Sorry if I missed this, what time is pickup?'], ['What time is pickup?']],
     ['can be two words', ['Dana> which terminal'], ['Which terminal?']],
     ['can be two Hebrew words', ['דנה> כמה המקדמה?'], ['כמה המקדמה?']],

@@ -1,101 +1,17 @@
+// Tells the cases in which a question is answered beyond doubt.
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
 import { isNoun } from '../threads/keywords.js';
 import { getDelayMs } from '../threads/posts.js';
-import {
-  ANSWER_OPENINGS,
-  BACK_REFERENCES,
-  DETAIL_NOUNS,
-  NEWS_CUES,
-  NUMBER_WORDS,
-  QUESTION_CUES,
-  QUESTION_TYPES,
-  WHEREABOUTS,
-} from './cues.js';
-import { isInquiry } from './question.js';
-import { addressesAsker, findAnswerCues, measureOverlap, saysYesOrNo, skipCourtesies } from './replies.js';
+import { getAnswerForm, givesReference, isTerse, tellsNews } from './answer-forms.js';
+import { BACK_REFERENCES, DETAIL_NOUNS, QUESTION_CUES, QUESTION_TYPES } from './cues.js';
+import { addressesAsker, findAnswerCues, measureOverlap, saysYesOrNo } from './replies.js';
 
 const MIN_ANSWER_OVERLAP = 0.5;
 const MIN_RESTATEMENT_OVERLAP = 0.8;
-const MAX_TERSE_TOKEN_COUNT = 4;
-const MIN_NEWS_TOKEN_COUNT = 4;
 const MAX_GUESS_TOKEN_COUNT = 2;
-/** A phone number or a contact card. */
-const CONTACT_DETAILS = /\d{3}[- ]?\d{3}[- ]?\d{3}|\.vcf/;
 const MAX_SUGGESTION_DELAY_MS = 2 * HOUR_MS;
 const MAX_TERSE_ANSWER_DELAY_MS = 6 * HOUR_MS;
-const HEBREW_LOCATIVE_PREFIX = 'ב';
-
-export const isTerse = ({ tokens }) => tokens.length <= MAX_TERSE_TOKEN_COUNT;
-
-/** Matches "My two have flooded the bathroom" and "Paid", but not "White vinegar, just did ours". */
-export function tellsNews({ tokens, clauses: [clause] }) {
-  if (!clause || (tokens.length > 1 && clause.tokens.length < MIN_NEWS_TOKEN_COUNT)) return false;
-  return hasPhrase(clause.tokens, NEWS_CUES);
-}
-
-const isPlainNumber = ({ kind, date }) => kind === 'number' && !date;
-const hasNumber = ({ tokens }) => tokens.some((token) => token.kind === 'number') || hasPhrase(tokens, NUMBER_WORDS);
-
-/** Matches a contact after "Does anyone know a plumber?", and a link after "Where do I sign up?". */
-function givesReference({ type, cues }, { text, tokens }) {
-  if (type === 'polar') return isInquiry(cues) && CONTACT_DETAILS.test(text);
-  return (
-    CONTACT_DETAILS.test(text) || (tokens.length <= MAX_TERSE_TOKEN_COUNT && tokens.some(({ kind }) => kind === 'url'))
-  );
-}
-
-function statesPlace({ kind, tokens }, start) {
-  return (
-    kind === 'location' ||
-    tokens[start]?.normalized.startsWith(HEBREW_LOCATIVE_PREFIX) ||
-    hasPhrase(tokens, WHEREABOUTS)
-  );
-}
-
-/** `opening` is the label of ANSWER_OPENINGS at `start`, the index of the first word after any name or courtesy. */
-function fitsQuestion({ type, cues }, post, opening, start) {
-  const { message } = post;
-  if (givesReference({ type, cues }, message)) return true;
-  if (cues.has('search') && (opening === 'place' || statesPlace(message, start))) return true;
-  switch (type) {
-    case 'polar':
-      return (opening === 'person' && !cues.has('alternative')) || saysYesOrNo(post);
-    case 'open':
-      return opening === 'person' || opening === 'polar' || message.tokens.slice(0, 2).some(isPlainNumber);
-    case 'person':
-      return opening === 'person' || start > 0;
-    case 'place':
-      return opening === 'place' || statesPlace(message, start);
-    case 'amount':
-      return hasNumber(message);
-    default:
-      return message.dates.length > 0 || hasNumber(message);
-  }
-}
-
-/** Matches a Hebrew verb that tells one person what to do. */
-const isAdvice = (token) => token?.verbs.some(({ subject }) => subject === 'listener');
-
-/** Returns the label of ANSWER_OPENINGS at `start`, with 'person' for advice, or null for "I have the van today". */
-function findOpening(question, post, start) {
-  const { tokens, clauses } = post.message;
-  const label = matchPhraseAt(tokens, start, ANSWER_OPENINGS)?.label;
-  if (label === 'advice' || isAdvice(tokens[start])) return 'person';
-  if (label !== 'person' && label !== 'existential') return label;
-  const isOnSubject =
-    clauses[0].terms.length <= 1 || measureOverlap(question, post) > 0 || hasPhrase(tokens, BACK_REFERENCES);
-  return isOnSubject ? label : null;
-}
-
-/** Returns how `post` is worded: 'fitting' if as `question` requires, such as with a time for "when". */
-export function getAnswerForm(question, post, members) {
-  const { tokens } = post.message;
-  const start = skipCourtesies(tokens, members);
-  const opening = findOpening(question, post, start);
-  if (fitsQuestion(question, post, opening, start)) return 'fitting';
-  return opening || hasPhrase(tokens, BACK_REFERENCES) ? 'responsive' : 'other';
-}
 
 /** Tells whether `post` answers `question` beyond doubt, wherever it stands. */
 export function isPlainAnswer(question, post, members) {
@@ -116,7 +32,7 @@ function opensWithChoice({ post, tokens, cues, type }, reply) {
   return mayBeOption && tokens.some(({ forms }) => forms.includes(opening.normalized));
 }
 
-/** Matches a `reply` of the fitting form that is terse, or else continues the passage of a question with a question word. */
+/** Matches a `reply` of the fitting form that is terse, or else continues the passage of a wh-question. */
 function isFittingAnswer(question, reply, members) {
   const { post, type, cues } = question;
   const isContinuation = type !== 'polar' && reply.passage === post.passage && !tellsNews(reply.message);
@@ -137,10 +53,10 @@ function repeatsSubject({ keywords }, reply) {
 /** Matches a `reply` on the same subject after which the asker writes again, or which takes up a casual question. */
 function isExchange({ post, sign, type }, reply) {
   const { passage, message } = post;
-  if (reply.passage !== passage) return false;
-  if (passage[passage.indexOf(reply) + 1]?.message.sender === message.sender) return true;
+  if (reply.passage !== passage || tellsNews(reply.message)) return false;
+  const askerContinues = passage[passage.indexOf(reply) + 1]?.message.sender === message.sender;
   const givesAdvice = type === 'open' && hasPhrase(reply.message.tokens, BACK_REFERENCES);
-  return (givesAdvice || sign === 'opening' || post.newItemType === 'todo') && !tellsNews(reply.message);
+  return askerContinues || givesAdvice || sign === 'opening' || post.newItemType === 'todo';
 }
 
 /** Tells whether the first `reply` to `question` answers it beyond doubt. */

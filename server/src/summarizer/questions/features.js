@@ -4,7 +4,7 @@ import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
 import { measureLength } from '../threads/passages.js';
 import { getDelayMs, listPrecedingPosts } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
-import { getAnswerForm, isTerse, tellsNews } from './answers.js';
+import { getAnswerForm, isTerse, tellsNews } from './answer-forms.js';
 import { INVERSIONS, PRACTICAL_CUES, THIRD_PERSON, UNSPECIFIED_ADDRESSEES } from './cues.js';
 import { opensWithInversion } from './inversion.js';
 import { isEmphatic, isInquiry } from './question.js';
@@ -53,8 +53,9 @@ export function describeQuestion(question, { chat: { members }, banterLevel, pos
   const hasKeyword = (span) => span.tokens.some(getKeyword);
   const namesMemberAt = (index) => members.matchNameAt(tokens, index) !== null;
   return {
-    // "Does anyone know…" is in earnest even in a chat of jokes.
+    // "Does anyone know…" is in earnest even in a chat of jokes, where the next post more often ignores it.
     banterLevel: isInquiry(cues) ? 0 : banterLevel,
+    inquiryBanterLevel: isInquiry(cues) ? banterLevel : 0,
     language: sentence.language,
     type,
     isInquiry: isInquiry(cues),

@@ -40,12 +40,17 @@ function findAntecedent(pronoun, gender, post, { posts, chat: { members } }) {
   const { tokens } = post.message;
   const ownPersons = listPersons(tokens.slice(0, tokens.indexOf(pronoun)), gender, members);
   if (ownPersons.length > 0) return getOnlyValue(ownPersons);
-  const preceding = listPrecedingPosts(post, posts, MAX_ANTECEDENT_DISTANCE, DAY_MS);
-  const personsByPost = preceding.map(({ message }) => listPersons(message.tokens, gender, members));
-  const unrelatedPosts = preceding
-    .slice(personsByPost.findLastIndex((persons) => persons.length > 0) + 1)
-    .filter(({ message }) => message.terms.length > 1 && findPhrase(message.tokens, PRONOUNS)?.label !== gender);
-  return unrelatedPosts.length <= MAX_UNRELATED_POST_COUNT ? getOnlyValue(personsByPost.flat()) : null;
+
+  const messages = listPrecedingPosts(post, posts, MAX_ANTECEDENT_DISTANCE, DAY_MS).map(({ message }) => message);
+  const personsByMessage = messages.map((message) => listPersons(message.tokens, gender, members));
+  const hasPerson = (persons) => persons.length > 0;
+  const usesPronoun = (message) => findPhrase(message.tokens, PRONOUNS)?.label === gender;
+  // A pronoun that was in use before a person came up stands for someone else.
+  if (messages.slice(0, personsByMessage.findIndex(hasPerson)).some(usesPronoun)) return null;
+  const unrelatedMessages = messages
+    .slice(personsByMessage.findLastIndex(hasPerson) + 1)
+    .filter((message) => message.terms.length > 1 && !usesPronoun(message));
+  return unrelatedMessages.length <= MAX_UNRELATED_POST_COUNT ? getOnlyValue(personsByMessage.flat()) : null;
 }
 
 /** Returns `tokens` of `post` with a name for their first personal pronoun, if it can stand for only one person. */

@@ -15,14 +15,20 @@ export const DECISION_CUES = {
     we|weve|committee|board|school has|have? all|also|now|finally|unanimously ${DECIDING_VERBS}
     it is|was decided|agreed|resolved|settled, its|thats been? decided|agreed|settled|unanimous, its final
     it has been decided|agreed|resolved, the? final|executive? decision is|made|taken?, the? verdict is?, decided
-    motion carried|passed|carries|passes, the? majority has? wins|rules|spoken|says, majority has it, clear majority|winner
-    the? people|poll|votes|tribe has|have spoken, the? results|votes are in, poll|vote|voting is? closed|result|results|says
-    new team|house|club|class|building|group|family? rule|policy|arrangement, the? consensus is?, the? winner is, final answer, sagur
+    motion carried|passed|carries|passes, the? majority has? wins|rules|spoken|says, majority has it
+    clear majority|winner
+    the? people|poll|votes|tribe has|have spoken, the? results|votes are in
+    poll|vote|voting is? closed|result|results|says
+    new team|house|club|class|building|group|family? rule|policy|arrangement, the? consensus is?, the? winner is
+    final answer, sagur
     and i have? decided|agreed, resolved|agreed|voted unanimously, sounds|looks|seems unanimous
-    we're|we|all are|all? agreed, i|ive have? decided, as per the? majority|poll|vote|votes, by majority|popular vote|demand?
+    we're|we|all are|all? agreed, i|ive have? decided, as per the? majority|poll|vote|votes
+    by majority|popular vote|demand?
     the? majority wants|want|prefers|prefer|picked, most people voted for, most of you|us voted for, the? ayes have it
-    most of you|us prefer|want, thats a|the majority, thats what we'll do, as agreed|decided|voted, to confirm what we discussed|agreed|decided
-    no objections so|then, thats passed|carried|approved, voted to, has|have ruled on it|this|that, the? consensus seems to be
+    most of you|us prefer|want, thats a|the majority, thats what we'll do, as agreed|decided|voted
+    to confirm what we discussed|agreed|decided
+    no objections so|then, thats passed|carried|approved, voted to, has|have ruled on it|this|that
+    the? consensus seems to be
   `),
   /** Introduces a decision or any other news, and is left out of the title. */
   news: parseList(
@@ -30,18 +36,23 @@ export const DECISION_CUES = {
   ),
   /** Names the chosen option, and is left out of the title. */
   choice: parseList(`
-    we're? going|sticking with, we|we'll|will|lets go|stick with, we are|will going|go|sticking|stick with, we're|we'll|lets going|go for
+    we're? going|sticking with, we|we'll|will|lets go|stick with, we are|will going|go|sticking|stick with
+    we're|we'll|lets going|go for
     settled|landed on, weve gone with|for, lets|we'll|we're stick|sticking to
   `),
   /** Follows the chosen option, and is left out of the title. */
   victory: parseList(`
-    it is, it shall|will be, wins, win, won, has it, have it, takes it, is the winner, wins it, gets the nod, carries the day
+    it is, it shall|will be, wins, win, won, has it, have it, takes it, is the winner, wins it, gets the nod
+    carries the day
   `),
   /** States an outcome, and stays in the title. */
   outcome: parseList(`
-    approved, passed, carried, elected, ratified, adopted, was|been rejected, voted down|in, unanimously, finalised, finalized, awarded, signed off
-    we're|are|we'll|is not? going|go ahead, we're|we'll not? switching|keeping|staying|skipping|dropping|scrapping|splitting|keep|skip|split|scrap|drop
-    we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing, we're not, we wont, we will|are not
+    approved, passed, carried, elected, ratified, adopted, was|been rejected, voted down|in, unanimously, finalised
+    finalized, awarded, signed off
+    we're|are|we'll|is not? going|go ahead
+    we're|we'll not? switching|keeping|staying|skipping|dropping|scrapping|splitting|keep|skip|split|scrap|drop
+    we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing
+    we're not, we wont, we will|are not
     is|are|be being? replaced, stays, remains, off the table, we went with|for, we|weve have? picked|selected
   `),
   /** A joint action. It is a proposal as a question, and an outcome in a summing-up or beside a `replacement` cue. */
@@ -54,7 +65,8 @@ export const DECISION_CUES = {
   /** Marks a decision beyond doubt, and stays in the title. */
   ruling: parseList(`
     from now|here on, going forward, henceforth, we|weve|${AUTHORITIES} has|have? approved|rejected|banned|vetoed
-    effective now|immediately, with immediate effect, is|are now|officially banned|prohibited|forbidden|mandatory|compulsory
+    effective now|immediately, with immediate effect
+    is|are now|officially banned|prohibited|forbidden|mandatory|compulsory
     no longer be? allowed|permitted, with effect from, effective from
   `),
   /** Counts as a `rule` where it opens a clause, unlike in "photos from today". */
@@ -63,7 +75,8 @@ export const DECISION_CUES = {
   ),
   rule: parseList(`
     effective, with effect, in future
-    until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, is|are banned, mandatory, compulsory
+    until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, is|are banned
+    mandatory, compulsory
     no exceptions|warnings, the rule is
   `),
   /** Reports the talk that led to the decision after it. */
@@ -71,13 +84,16 @@ export const DECISION_CUES = {
     and i have? talked|discussed|spoke|chatted, ${DECIDERS} have|has? talked|discussed|met, talked it over|through
     after much|some|a? talking|discussing|discussion|consulting|speaking|deliberation|consultation, as discussed
     i|${DECIDERS} have|has? had a chat|talk|think|vote, spoke|spoken|talked|checked to|with the? ${AUTHORITIES}
-    the? vote|poll was|went|ended|came, based on the|your? vote|poll|votes|feedback|replies|responses, following the|your|our? vote|poll|feedback|discussion
+    the? vote|poll was|went|ended|came, based on the|your? vote|poll|votes|feedback|replies|responses
+    following the|your|our? vote|poll|feedback|discussion
     thanks for all? the|your feedback|votes|input|replies|thoughts|responses, thanks for voting
   `),
   /** Ends the discussion of the decision before it. */
   closure: parseList(`
-    thats final|that, is final, not up for discussion|debate, not a debate|discussion, end of discussion|story|debate, no arguments|debate
-    case|matter|subject|discussion|topic is? closed, non negotiable, done deal, locked in?, lock it in, settled, agreed, lets do that|it, 🔨
+    thats final|that, is final, not up for discussion|debate, not a debate|discussion, end of discussion|story|debate
+    no arguments|debate
+    case|matter|subject|discussion|topic is? closed, non negotiable, done deal, locked in?, lock it in, settled, agreed
+    lets do that|it, 🔨
     not debating|discussing it|this, thats the end of it|that, that is the end of it|that, that settles it
   `),
   /** Withdraws an earlier decision, and is left out of the title. */
@@ -88,16 +104,22 @@ export const DECISION_CUES = {
   `),
   proposal: parseList(`
     can|could we all|please|just? agree|say|do|go|stick|${ACTIONS}, shall|should we
-    i say|vote|propose|suggest|reckon, my vote, how|what about, what if we, why dont we, why not just, lets, we should|could
+    i say|vote|propose|suggest|reckon, my vote, how|what about, what if we, why dont we, why not just, lets
+    we should|could
     proposal, proposing, suggestion, any objections, all in favour|favor, what do you|we all? think|reckon, thoughts
-    is|are? everyone|all|you|we all? ok|happy|good|fine|cool with|if|to, i think we need|ought to, we ought to, may i suggest|propose
-    id suggest|say|propose|recommend, how do we|you|people feel about, ok if we, anyone object|mind if?, any objections to|if
-    sound good|ok|fair, all agree, thinking we should|could|just?, objections, do we all? want to?, would everyone be ok|happy with|if|to
+    is|are? everyone|all|you|we all? ok|happy|good|fine|cool with|if|to, i think we need|ought to, we ought to
+    may i suggest|propose
+    id suggest|say|propose|recommend, how do we|you|people feel about, ok if we, anyone object|mind if?
+    any objections to|if
+    sound good|ok|fair, all agree, thinking we should|could|just?, objections, do we all? want to?
+    would everyone be ok|happy with|if|to
   `),
   /** Heads the report of a meeting, whose lines are its decisions. */
   minutes: parseList(`
-    meeting|agm? minutes, quick|meeting|agm? recap|summary|results|outcome|outcomes|decisions, meeting notes, notes|headlines|takeaways from
-    for those|anyone who missed|couldnt|werent|wasnt, update from the|tonights|todays meeting|agm|committee|board, the upshot
+    meeting|agm? minutes, quick|meeting|agm? recap|summary|results|outcome|outcomes|decisions, meeting notes
+    notes|headlines|takeaways from
+    for those|anyone who missed|couldnt|werent|wasnt, update from the|tonights|todays meeting|agm|committee|board
+    the upshot
   `),
 };
 
@@ -111,16 +133,21 @@ export const PROPOSED_ACTIONS = [ACTIONS];
 export const QUALIFYING_CUES = {
   /** Gives the reason for a reversal, rather than the new choice. */
   obstacle: parseList(`
-    too expensive|pricey|dear|far|small|big|late|early|much|risky|complicated, sold out, out of stock, fully|all|double booked
-    not|isnt|arent available|free|possible, unavailable, fell|fallen through, pulled|backed|ran|run out, over budget, booked up|out
-    doesnt|wont work|fit|deliver, is|are|was|were|has shut|closed|full|cancelled|discontinued, cant take|fit|do|deliver, none left
+    too expensive|pricey|dear|far|small|big|late|early|much|risky|complicated, sold out, out of stock
+    fully|all|double booked
+    not|isnt|arent available|free|possible, unavailable, fell|fallen through, pulled|backed|ran|run out, over budget
+    booked up|out
+    doesnt|wont work|fit|deliver, is|are|was|were|has shut|closed|full|cancelled|discontinued, cant take|fit|do|deliver
+    none left
   `),
   replacement: parseList('instead, after all, back to, rather than, actually, switch|switching|changed|changing to'),
   /** Shows that nothing is settled yet. */
   doubt: parseList(`
-    if, unless, maybe, might, probably, whether, once, when, havent, hasnt, not yet, yet, undecided, need|needs a|to, tbc, tbd, hope, wish
+    if, unless, maybe, might, probably, whether, once, when, havent, hasnt, not yet, yet, undecided, need|needs a|to
+    tbc, tbd, hope, wish
     lets not push|get|go|start|pretend, lets see|hope|face|be, lets go team|guys|girls|boys|lads|ladies|everyone|people
-    lets talk|discuss|think|wait|decide|check|ask|chat|pray|win|smash|enjoy|revisit|vote|sleep|park, lets not forget|argue|panic|fight
+    lets talk|discuss|think|wait|decide|check|ask|chat|pray|win|smash|enjoy|revisit|vote|sleep|park
+    lets not forget|argue|panic|fight
     lets have fun, we should all|really|totally|definitely
   `),
   personal: parseList('i, im, ive, ill, my, me, he, hes, she, shes, his, her'),
@@ -129,8 +156,11 @@ export const QUALIFYING_CUES = {
 
 /** Makes a line of a meeting's minutes a decision, unlike a task or a report. */
 export const PROVISIONS = parseList(`
-  go|goes|going up|down|from|ahead, rise|rises|increase|increases|drop|drops|move|moves|change|changes|switch|switches to|by|from, stay|remain, frozen, capped
-  will rise|increase|stay|remain|move|change|cost, is|are now, raised|reduced|lowered|limited|extended to, set at, voted, banned
+  go|goes|going up|down|from|ahead
+  rise|rises|increase|increases|drop|drops|move|moves|change|changes|switch|switches to|by|from, stay|remain, frozen
+  capped
+  will rise|increase|stay|remain|move|change|cost, is|are now, raised|reduced|lowered|limited|extended to, set at, voted
+  banned
   scrapped, dropped, rejected, chosen, appointed, instead, only, keeping, switching, hiring, replacing
 `);
 
@@ -142,19 +172,23 @@ export const NEGATIONS = parseList('no, not, never, nothing, nothings, havent, h
 
 /** Openings that only call for attention, beyond PREAMBLES. */
 export const LEAD_INS = parseList(`
-  actually, fyi, update, heads up, on that note, just? so you|everyone all? know|knows, just? to be clear, just? to confirm
+  actually, fyi, update, heads up, on that note, just? so you|everyone all? know|knows, just? to be clear
+  just? to confirm
   please|kindly note that?, hi|hello|dear parents|residents|members|neighbours|neighbors|families
 `);
 
 /** Openings that can sum up a discussion. */
 export const CONCLUSION_OPENINGS = {
   approval: parseList(`
-    done, sorted, agreed, deal, sold, settled, final, good|great idea|call|shout, love it, fair enough, in that case, go on then
-    thats plenty|enough|everyone|everybody|clear|that|sensible, that is sensible, looks|sounds|seems like its?, enough, same again
+    done, sorted, agreed, deal, sold, settled, final, good|great idea|call|shout, love it, fair enough, in that case
+    go on then
+    thats plenty|enough|everyone|everybody|clear|that|sensible, that is sensible, looks|sounds|seems like its?, enough
+    same again
   `),
   summary: parseList('ok, k, so, right, righto, alright, alrighty, fine, well, then'),
   reaction: parseList(`
-    great, good, grand, cool, bet, nice, amazing, super, perfect, lovely, brilliant, brill, awesome, sweet, fab, excellent, yes, yep, thanks all|everyone, too
+    great, good, grand, cool, bet, nice, amazing, super, perfect, lovely, brilliant, brill, awesome, sweet, fab
+    excellent, yes, yep, thanks all|everyone, too
   `),
 };
 
@@ -171,31 +205,40 @@ export const SUBSTITUTION_ENDINGS = parseList('instead');
 /** Openings of a reply that takes a side. */
 export const STANCES = {
   agreement: parseList(`
-    i|totally|fully|completely? agree|agreed, oh|ooh? god|omg|hell? yes, yeah, yep, yup, ya, aye, same, seconded, thirded, deal, sold, definitely
-    absolutely, fine|ok|good|works|grand by|with|for me|us, sounds good|great|fair|sensible|perfect|lovely|fine|reasonable
-    good|great|brilliant|lovely|fab|excellent|nice idea|plan|shout|call|suggestion, i? second that|this|it, defo, for sure
-    oh? i? love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections, in favour|favor, do it, go for it
-    perfect, i|fully? support, 👍, 👌, 💯, 🙌, ✅, works for me|us, that works, suits me|us, count me|us in, im ok|fine|good|happy with
+    i|totally|fully|completely? agree|agreed, oh|ooh? god|omg|hell? yes, yeah, yep, yup, ya, aye, same, seconded
+    thirded, deal, sold, definitely
+    absolutely, fine|ok|good|works|grand by|with|for me|us
+    sounds good|great|fair|sensible|perfect|lovely|fine|reasonable
+    good|great|brilliant|lovely|fab|excellent|nice idea|plan|shout|call|suggestion, i? second that|this|it, defo
+    for sure
+    oh? i? love it|that|this, makes sense, fair, im|we're in, all for it, happy with, no objection|objections
+    in favour|favor, do it, go for it
+    perfect, i|fully? support, 👍, 👌, 💯, 🙌, ✅, works for me|us, that works, suits me|us, count me|us in
+    im ok|fine|good|happy with
     good with that|this, sounds like a plan, good thinking, why not, lets do it|that, im for|down, on board, yes please
-    oh? thats|much better, even better, none from me|us, no|nope|nah sounds|all|thats good|fine|great, exactly, no problem|complaints, thats fair|fine, hear hear, about time, please do
+    oh? thats|much better, even better, none from me|us, no|nope|nah sounds|all|thats good|fine|great, exactly
+    no problem|complaints, thats fair|fine, hear hear, about time, please do
   `),
   /** These agree only as a whole message. */
   assent: parseList('ok, sure, fine, great, grand, cool, me too, works, in, down, please, lovely, brilliant, 100%'),
   objection: parseList(`
-    no, nope, nah, i? disagree, absolutely|please|rather|definitely not, id rather, not sure|keen|for|a|really, veto, bad idea, 👎
+    no, nope, nah, i? disagree, absolutely|please|rather|definitely not, id rather, not sure|keen|for|a|really, veto
+    bad idea, 👎
     too expensive|pricey|far|much|late|early, hard no|pass, im against
   `),
 };
 
 /** Words of a poll that collects each member's own answer rather than a choice for the group. */
 export const SURVEY_CUES = parseList(`
-  whos, who is|can|wants|needs|will|has, are|will|can|did|have you, your, how many|old, availability, attendance, attending, rsvp
+  whos, who is|can|wants|needs|will|has, are|will|can|did|have you, your, how many|old, availability, attendance
+  attending, rsvp
   headcount, numbers, size, sizes, coming, best, favourite, favorite
 `);
 
 /** Words of a poll's question that only tell how to vote. */
 export const VOTING_INSTRUCTIONS = parseList(`
-  vote, votes, voting, poll, closes, pick|choose|select|tick one|two|all|any|up, be honest, last chance, round|take 2|two
+  vote, votes, voting, poll, closes, pick|choose|select|tick one|two|all|any|up, be honest, last chance
+  round|take 2|two
 `);
 
 /** Poll options that only accept or reject the poll's question. */
@@ -216,7 +259,8 @@ export const CUE_TAILS = parseList(
 /** Openings of a clause that leaves the decision for its reason or for a task. */
 export const DIGRESSIONS = parseList(`
   and|so|but? i|ill|im|ive|please|can|could|who|thanks|sorry|hope, because, as, since, so thats, otherwise
-  its, it was|would, theyre, they were|are, thats, that was|way, nobody reads|uses|wants|likes, no one, we'd, congrats, congratulations, well done, not enough, too expensive|far|pricey, much cheaper|easier
+  its, it was|would, theyre, they were|are, thats, that was|way, nobody reads|uses|wants|likes, no one, we'd, congrats
+  congratulations, well done, not enough, too expensive|far|pricey, much cheaper|easier
 `);
 
 /** A verdict that opens like this is often about the speaker's own life. */
@@ -224,7 +268,8 @@ export const OWN_VERDICTS = parseList('i|ive have? decided, my');
 
 /** Openings of a question that the name of an option answers. */
 export const OPTION_QUESTIONS = parseList(`
-  which, what|where|how|who should|shall|do|are|will|can we, what colour|color|kind|theme|time|day|size|name, how much|many|often
+  which, what|where|how|who should|shall|do|are|will|can we, what colour|color|kind|theme|time|day|size|name
+  how much|many|often
   what|where we, where to|for, who should|will be, who speaks|leads|runs|chairs, what happens to
 `);
 
@@ -233,16 +278,21 @@ export const JOINT_QUESTIONS = parseList('do|are|should|shall|will|can|could we'
 
 /** Openings that are followed by the subject of a choice. */
 export const SUBJECT_INTRODUCERS = parseList(`
-  re|regarding|about|for the|our?, as for the|our?, what about the|our, what are|do|shall|should we do|doing about|for|with the|our?
+  re|regarding|about|for the|our?, as for the|our?, what about the|our
+  what are|do|shall|should we do|doing about|for|with the|our?
   any|two|three|some? ideas|options|suggestions|thoughts|quotes|preferences|preference for|on|about the|our|a?
-  we? still? need a|an, we? still? need|have to decide|choose|pick|agree|sort on|out? the|our|a?, time to choose|pick the|our|a?
+  we? still? need a|an, we? still? need|have to decide|choose|pick|agree|sort on|out? the|our|a?
+  time to choose|pick the|our|a?
 `);
 
 /** Nouns that name what a choice is for, rather than one of its options. */
 export const CHOICE_SUBJECTS = parseList(`
-  gift, gifts, present, presents, pressie, collection, prize, prizes, theme, venue, location, destination, route, accommodation
-  transport, transfers, travel, menu, food, catering, lunch, dinner, breakfast, dessert, drinks, snacks, cake, music, song, film, movie
-  entertainment, activity, outing, trip, party, fundraiser, costume, costumes, outfits, uniform, kit, shirts, hoodies, colour, color
+  gift, gifts, present, presents, pressie, collection, prize, prizes, theme, venue, location, destination, route
+  accommodation
+  transport, transfers, travel, menu, food, catering, lunch, dinner, breakfast, dessert, drinks, snacks, cake, music
+  song, film, movie
+  entertainment, activity, outing, trip, party, fundraiser, costume, costumes, outfits, uniform, kit, shirts, hoodies
+  colour, color
   design, logo, name, topic, format, budget, fees, policy, supplier, contractor, decorations, reunion, assembly, santa
 `);
 
@@ -251,8 +301,10 @@ export const HEADING_FILLERS = parseList('ideas, idea, options, suggestions, tho
 
 /** These make a clause a sentence rather than a noun phrase. */
 export const PREDICATE_WORDS = parseList(`
-  is, are, was, were, be, will, has, have, had, does, did, can, should, must, get, gets, go, goes, stay, stays, need, needs
-  i, im, ill, ive, we, we're, we'll, weve, you, he, she, they, it, its, thats, theres, lets, what, who, how, where, when, which
+  is, are, was, were, be, will, has, have, had, does, did, can, should, must, get, gets, go, goes, stay, stays, need
+  needs
+  i, im, ill, ive, we, we're, we'll, weve, you, he, she, they, it, its, thats, theres, lets, what, who, how, where, when
+  which
 `);
 
 /** Words that a verb follows. */

@@ -6,15 +6,18 @@ export const QUESTION_CUES = {
   inquiry: parseList(`
     anyone|someone here? happen? to? know|knows|remember|remembers|recall|recommend|heard|tried|used|confirm|tell
     any idea|ideas|clue|news|word|update|updates|recommendation|recommendations|recs|suggestions|leads|experience|info
-    do we|you know, quick|silly|stupid|dumb|random|serious|one question, does|did anyone, just? wondering if|whether|what|when|where|who|how
-    who knows, who do|should i|we, can|could you? please? advise|clarify, can|could anyone|someone recommend|suggest|tell|confirm|remember|remind|explain, has anyone|someone
+    do we|you know, quick|silly|stupid|dumb|random|serious|one question, does|did anyone
+    just? wondering if|whether|what|when|where|who|how
+    who knows, who do|should i|we, can|could you? please? advise|clarify
+    can|could anyone|someone recommend|suggest|tell|confirm|remember|remind|explain, has anyone|someone
     not sure if we|they|there|theres, kindly|please confirm|advise|clarify whether, dont suppose anyone
     wondering if|whether anyone|someone|we|there, anyone any, has it been decided|confirmed
     looking for a? recommendation|recommendations, need a? recommendation|recommendations
   `),
   /** Looks for a thing or for its owner. */
   search: parseList(`
-    whose is|are, who has my|the|our, whos got, who took|borrowed|ended|owns|left|lost, anyone got|have|seen|found|missing|lost, in anyones|anybodys
+    whose is|are, who has my|the|our, whos got, who took|borrowed|ended|owns|left|lost
+    anyone got|have|seen|found|missing|lost, in anyones|anybodys
     does|did|has|is anyone|someone have|got|seen|find|found|take|taken|grab|pick|picked|end|ended|leave|left|lose|lost|missing
   `),
   alternative: parseList('or'),
@@ -22,20 +25,29 @@ export const QUESTION_CUES = {
   tag: parseList('or not'),
   /** Never a real question. */
   idiom: parseList(`
-    how are you|we|things, hows it|everyone|things|life, whats up|new, who knew|cares, who would have thought, can you believe|imagine
-    just me, am i the only, are you kidding|serious|joking|mad, guess what|who|where, remember when, what could possibly? go wrong
-    where does|did|has the|this time|year|summer|week|weekend|term, whats the point, how cute|dare|cool, what a, what the hell|heck, what on earth, since when, whose idea was, is it acceptable|legal|wrong|bad|normal to
-    how is everyone, how was your|everyones, what are the odds|chances, asking for a friend, why do|did i even? bother, you ok, is it friday yet
+    how are you|we|things, hows it|everyone|things|life, whats up|new, who knew|cares, who would have thought
+    can you believe|imagine
+    just me, am i the only, are you kidding|serious|joking|mad, guess what|who|where, remember when
+    what could possibly? go wrong
+    where does|did|has the|this time|year|summer|week|weekend|term, whats the point, how cute|dare|cool, what a
+    what the hell|heck, what on earth, since when, whose idea was, is it acceptable|legal|wrong|bad|normal to
+    how is everyone, how was your|everyones, what are the odds|chances, asking for a friend, why do|did i even? bother
+    you ok, is it friday yet
   `),
   /** Often not a real question. */
   rhetorical: parseList(`
-    why is|are|do|does|did|would|am|cant|me|oh, who needs|does|even|thought|decided|asked|says|else, does|did|has? anyone else|elses
-    how is it|that|this|he|she, how good|mad|hard|did|was|come|old, isnt it|that|he|she, seriously, really, you know what
-    how much|many|old|long do you think, can we talk|just|revisit|discuss, did anyone|you see|watch|hear, what is wrong, or what|else|youll|ill|we'll|something|so|two, right, eh, innit
+    why is|are|do|does|did|would|am|cant|me|oh, who needs|does|even|thought|decided|asked|says|else
+    does|did|has? anyone else|elses
+    how is it|that|this|he|she, how good|mad|hard|did|was|come|old, isnt it|that|he|she, seriously, really
+    you know what
+    how much|many|old|long do you think, can we talk|just|revisit|discuss, did anyone|you see|watch|hear, what is wrong
+    or what|else|youll|ill|we'll|something|so|two, right, eh, innit
   `),
   suggestion: parseList(`
-    shall|should we|i, how|what about, what if, why not, why dont we, fancy, up for, whos in|up|coming|around|free, does? anyone want|wants|fancy
-    anyone free|around|keen|interested, thoughts, what do you|we think|reckon, any takers|objections, can we please? agree|say
+    shall|should we|i, how|what about, what if, why not, why dont we, fancy, up for, whos in|up|coming|around|free
+    does? anyone want|wants|fancy
+    anyone free|around|keen|interested, thoughts, what do you|we think|reckon, any takers|objections
+    can we please? agree|say
     everyone|all|you ok|happy|good|fine|cool with|if
   `),
   request: parseList(
@@ -59,24 +71,31 @@ export const QUESTION_TYPES = {
 
 /** An inquiry with one of these asks for advice, which any wording can give. */
 export const ADVICE_CUES = parseList(`
-  anyone tried|used|been|bought|read, recommend, recommendation, recommendations, recs, tips, ideas, suggestions, a|any good|decent
+  anyone tried|used|been|bought|read, recommend, recommendation, recommendations, recs, tips, ideas, suggestions
+  a|any good|decent
 `);
 
 /** What a later message does for a question. The longest match wins. */
 export const ANSWER_CUES = {
   echo: parseList(`
-    following, also|was|been|im wondering|curious, wondering the same, wondering that|this too, same question|q, good|great question|q|point
-    id|would also? like|love|want to know, also like|love|want|need|keen to know, also interested, interested too, bump, bumping
-    was just? about|going to ask, came here to ask, would be good|useful|handy to know, need to know this? too, ditto, let me|us know if|when|what
+    following, also|was|been|im wondering|curious, wondering the same, wondering that|this too, same question|q
+    good|great question|q|point
+    id|would also? like|love|want to know, also like|love|want|need|keen to know, also interested, interested too, bump
+    bumping
+    was just? about|going to ask, came here to ask, would be good|useful|handy to know, need to know this? too, ditto
+    let me|us know if|when|what
   `),
   ignorance: parseList(`
-    no idea|clue, not sure, not a clue, dont know|remember, dunno, idk, ill|will|can|me ask|check|find, not at? me|mine|ours|here|us, i? hope so|not, fingers crossed
-    me too|neither, havent heard|seen, no clue, cant remember|help, wish i knew, will find out, who knows, not got it, might|may|would|will know, sorry no
+    no idea|clue, not sure, not a clue, dont know|remember, dunno, idk, ill|will|can|me ask|check|find
+    not at? me|mine|ours|here|us, i? hope so|not, fingers crossed
+    me too|neither, havent heard|seen, no clue, cant remember|help, wish i knew, will find out, who knows, not got it
+    might|may|would|will know, sorry no
   `),
   /** Goes on to answer after all. */
   guess: parseList('i think|believe|reckon|assume, probably, pretty sure, usually, but its|try|last|maybe'),
   resolution: parseList(`
-    never mind, nevermind, nvm, found it|them|one|out|him|her, sorted, ignore me|that, figured|worked it out, turned up, got it|one|them
+    never mind, nevermind, nvm, found it|them|one|out|him|her, sorted, ignore me|that, figured|worked it out, turned up
+    got it|one|them
     wrong chat|group, answered my own, solved, panic over, all good now, just seen|saw the, found the|my
   `),
   thanks: parseList(
@@ -88,7 +107,8 @@ export const ANSWER_CUES = {
 export const ANSWER_OPENINGS = {
   polar: parseList(`
     yes, yeah, yep, yup, ya, ye, aye, no, nope, nah, sure, of course, course, definitely, absolutely, correct, not
-    only, both, either, always, never, should be, i|dont think|believe so, i dont think so, doubt it, it|they does|doesnt|isnt|dont|arent|wont, indeed, afraid so|not, probably, usually, apparently, depends
+    only, both, either, always, never, should be, i|dont think|believe so, i dont think so, doubt it
+    it|they does|doesnt|isnt|dont|arent|wont, indeed, afraid so|not, probably, usually, apparently, depends
   `),
   /** Says yes or no only in a short clause. */
   existential: parseList('just, nothing, none, there, theres'),
@@ -98,13 +118,14 @@ export const ANSWER_OPENINGS = {
   /** Opens a new matter, despite its first word. */
   reminder: parseList('from now on, by the way'),
   place: parseList(
-    'in, at, on, by, behind, next to, under, outside, opposite, near, from, around, about, until, same, usual',
+    'in, at, on, by, behind, next to, under, outside, opposite, near, from, around, about, until, same as|place, usual',
   ),
 };
 
 /** Openings that make a question of a later clause, or of what follows a preamble, without a question mark. */
 export const INTERROGATIVE_OPENINGS = parseList(`
-  what time, which one|way, what|when|where|how is|are|do|does|did|can|should|will, how much|many|long, whats, wheres, whens, whose, anyone got|have|seen
+  what time, which one|way, what|when|where|how is|are|do|does|did|can|should|will, how much|many|long, whats, wheres
+  whens, whose, anyone got|have|seen
 `);
 
 /** Verbs that make a question when they precede their subject. */
@@ -112,7 +133,8 @@ export const AUXILIARIES = parseList('is, are, does, do, did, can, will, has, sh
 
 /** An auxiliary before a subject that is not a content word. */
 export const INVERSIONS = parseList(`
-  is|are|does|did|can|will|has|should|would there|it|this|that|the|our|we|they|i|he|she|you|anyone|someone, do we|they|i|you|any|the
+  is|are|does|did|can|will|has|should|would there|it|this|that|the|our|we|they|i|he|she|you|anyone|someone
+  do we|they|i|you|any|the
 `);
 
 /** These ask only if a verb follows their subject. */
@@ -126,11 +148,15 @@ export const THIRD_PERSON = parseList('he, hes, she, shes, that, this');
 
 /** A message of only these, names and emoji answers nothing. */
 export const COURTESIES = parseList(`
-  thanks|cheers|ta a|so? lot|much|million? all|everyone|guys|both|again?, thank you so|very? much? all|everyone|both?, many thanks
+  thanks|cheers|ta a|so? lot|much|million? all|everyone|guys|both|again?, thank you so|very? much? all|everyone|both?
+  many thanks
   
-  see you all? there|then|soon|tomorrow?, bye, lol, haha, hahaha, lmao, cant wait, so? excited, exciting, yay, woohoo, wow, omg, ugh, aw
-  nice, lovely, brilliant, great|perfect|super thanks, amazing, fab, oh no|dear|good|wow|god|bless, looking forward to? it?, noted with? thanks?, got it, good luck|night, congrats
-  congratulations, well done, have fun, enjoy, happy birthday, good? morning all|everyone?, x, xx, count me|us in, im|we're in
+  see you all? there|then|soon|tomorrow?, bye, lol, haha, hahaha, lmao, cant wait, so? excited, exciting, yay, woohoo
+  wow, omg, ugh, aw
+  nice, lovely, brilliant, great|perfect|super thanks, amazing, fab, oh no|dear|good|wow|god|bless
+  looking forward to? it?, noted with? thanks?, got it, good luck|night, congrats
+  congratulations, well done, have fun, enjoy, happy birthday, good? morning all|everyone?, x, xx, count me|us in
+  im|we're in
   we'll|ill be there
 `);
 
@@ -142,7 +168,8 @@ export const ANSWER_EMOJI = parseList('👍, 👎, 👌, ✅, ❌, 🙋, 🙋‍
 
 /** Words by which a reply refers to the question or turns to the asker. */
 export const BACK_REFERENCES = parseList(`
-  it, them, one, ones, both, either, neither, mine, ours, yours, spare, you, youre, youll, your, same, usual, last year|time, please
+  it, them, one, ones, both, either, neither, mine, ours, yours, spare, you, youre, youll, your, same, usual
+  last year|time, please
 `);
 
 export const NUMBER_WORDS = parseList(
@@ -151,12 +178,14 @@ export const NUMBER_WORDS = parseList(
 
 /** Words that say where something is. */
 export const WHEREABOUTS = parseList(`
-  on|in|at|by|behind|under|outside|opposite|near the|my, on top of, next to, lost property, upstairs, downstairs, come round|over|up|down
+  on|in|at|by|behind|under|outside|opposite|near the|my, on top of, next to, lost property, upstairs, downstairs
+  come round|over|up|down
 `);
 
 /** Words of a question about rules and arrangements, which is seldom a joke. */
 export const PRACTICAL_CUES = parseList(`
-  allowed, permitted, permission, need, needed, required, have|has|supposed|meant|expected to, included, include, includes, provided
+  allowed, permitted, permission, need, needed, required, have|has|supposed|meant|expected to, included, include
+  includes, provided
   cover, covers, still on|running|happening|open, deadline, due, next week|month|term|year|season, this term|year|season
   parking, wheelchair, accessible, refund, discount, register, sign up, book, cost, cash, is|are|will there
 `);
@@ -170,20 +199,24 @@ export const NEWS_CUES = parseList(
 
 /** Openings that only lead to the question, beyond PREAMBLES. */
 export const LEAD_INS = parseList(`
-  real|serious|honest|daft|last|final|newbie q|question, out of interest|curiosity, just checking|curious, just to check|confirm
-  sorry if i|ive missed it|this, sorry if this|its has? been asked|covered|answered, apologies, remind me, can i just? ask|check
+  real|serious|honest|daft|last|final|newbie q|question, out of interest|curiosity, just checking|curious
+  just to check|confirm
+  sorry if i|ive missed it|this, sorry if this|its has? been asked|covered|answered, apologies, remind me
+  can i just? ask|check
 `);
 
 /** Nouns that ask for a detail on their own: "Dress code?". */
 export const DETAIL_NOUNS = parseList(`
-  siblings, cash, dress code, address, postcode, location, price, cost, deadline, parking, link, bank|payment details, start|finish|end? time, age limit
+  siblings, cash, dress code, address, postcode, location, price, cost, deadline, parking, link, bank|payment details
+  start|finish|end? time, age limit
 `);
 
 /** A short question with one of these is about the event or the task that was just announced. */
 export const LOGISTICS_WORDS = {
   todo: parseList('pay, cash, card, transfer, deadline, link, online, details, per, how much'),
   event: parseList(`
-  parking, park, siblings, kids, children, partners, parents, dogs, guests, invited, welcome, allowed, bring, wear, uniform, kit, dress
+  parking, park, siblings, kids, children, partners, parents, dogs, guests, invited, welcome, allowed, bring, wear
+  uniform, kit, dress
   cost, price, free, tickets, book, slot, lunch, food, provided, included, start, starts, finish, finishes, end, ends
   back, meet, meeting, address, postcode, location, entrance, gate, room, terminal, platform, pitch, rain, rains
   accessible, wheelchair, indoors, outdoors, compulsory, optional
