@@ -178,3 +178,9 @@ test('a title names the thing that a pronoun stands for', () => {
 
   assert.equal(todo.title, 'Fix the projector');
 });
+
+test('joins an amount and the line that says how to pay it', () => {
+  const todos = extractTodosFrom([['רונית', 'ההצגה יוצאת 35 ש"ח לילד\nנא להעביר בביט עד יום חמישי']]);
+
+  assert.equal(todos.length, 1);
+});

@@ -1,4 +1,5 @@
 import { collectLinkTerms } from '../acts/action.js';
+import { findAmountIndex } from '../acts/amounts.js';
 import { DAY_MS } from '../text/time.js';
 import { findAntecedent } from './antecedents/index.js';
 import { listPrecedingSentences } from './context.js';
@@ -115,6 +116,12 @@ function listCandidates(context, act) {
   return store.findCandidates(turn.message, [...utterance.passageTerms, ...turn.concepts]).filter(isLinkable);
 }
 
+/** Tells whether `act` says how to pay the amount that its message has just named: "It's £12 each. Pay by Friday". */
+function isPaymentOfAmount(todo, { turn, type, action }) {
+  if (todo.message !== turn.message || todo.acts.at(-1).form !== 'payment') return false;
+  return type !== 'commitment' && action.category === 'pay' && findAmountIndex(action.tokens) === -1;
+}
+
 /** Links `act` to the to-do that it accepts or restates, or adds a to-do for it. */
 export function linkAct(context, act) {
   const { store, model } = context;
@@ -124,6 +131,7 @@ export function linkAct(context, act) {
   const decision = isCommitment ? 'commitment' : 'restatement';
   const linked =
     model.choose(decision, act, candidates, getFeatures, getMinLinkScore(act, candidates)) ??
+    candidates.find((todo) => isPaymentOfAmount(todo, act)) ??
     releaseExcusedTodo(context, act);
   if (linked) store.addAct(linked, act);
   const todo = linked ?? addTodo(context, act);
