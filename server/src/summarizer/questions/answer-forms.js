@@ -32,7 +32,7 @@ export function givesReference({ type, cues }, { text, tokens }) {
 function statesPlace({ kind, tokens }, start) {
   return (
     kind === 'location' ||
-    tokens[start]?.normalized.startsWith(HEBREW_LOCATIVE_PREFIX) ||
+    (tokens[start]?.term && tokens[start].normalized.startsWith(HEBREW_LOCATIVE_PREFIX)) ||
     hasPhrase(tokens, WHEREABOUTS)
   );
 }

@@ -81,7 +81,7 @@ export function isSuggestion({ hasQuestion, message: { tokens, terms } }) {
 
 function isAnsweredBySuggestion({ post, asksForChoice, type, cues }, [next]) {
   if (!next || next.message.sender === post.message.sender || !isSuggestion(next)) return false;
-  if (getDelayMs(post, next) > MAX_SUGGESTION_DELAY_MS) return false;
+  if (cues.has('search') || getDelayMs(post, next) > MAX_SUGGESTION_DELAY_MS) return false;
   return cues.has('alternative') || (type !== 'polar' && (asksForChoice || isTerse(next.message)));
 }
 

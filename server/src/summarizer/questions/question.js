@@ -1,6 +1,8 @@
 import { collectLabels } from '../text/cue-tables.js';
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { HOUR_MS } from '../text/time.js';
 import { LAUGHTER, PREAMBLES } from '../threads/cues.js';
+import { listPrecedingPosts } from '../threads/posts.js';
 import {
   ADVICE_CUES,
   ANSWER_CUES,
@@ -120,11 +122,18 @@ function asksForDetail(tokens, type) {
   return FACT_TYPES.includes(type) || findPhrase(tokens, DETAIL_NOUNS)?.end === tokens.length;
 }
 
-/** Matches a set phrase ("How are you?"), and a complaint or a joke by its wording or by the `next` post's reaction. */
-function isRhetorical(sentence, cues, next) {
+/** Returns the tokens of the post after `post` if it is only a reaction to it, such as laughter. */
+function getReactionTokens(post, posts, cues) {
+  const next = posts[post.message.index + 1]?.message;
+  // After an inquiry that interrupts a conversation, laughter is about the conversation.
+  const isInterruption = isInquiry(cues) && listPrecedingPosts(post, posts, 1, HOUR_MS).length > 0;
+  return next?.terms.length === 0 && !isInterruption ? next.tokens : [];
+}
+
+/** Matches a set phrase ("How are you?"), and a complaint or a joke by its wording or by the `reaction` to it. */
+function isRhetorical(sentence, cues, reaction) {
   if (cues.has('idiom')) return true;
   const { tokens } = sentence;
-  const reaction = next?.message.terms.length === 0 ? next.message.tokens : [];
   if (!cues.has('rhetorical') || isInquiry(cues))
     return hasPhrase(reaction, LAUGHTER) && !hasPhrase(tokens, PRACTICAL_CUES);
   const drawsEmoji = reaction[0]?.kind === 'emoji';
@@ -155,7 +164,7 @@ export function findQuestion(post, { posts, listKeywords }) {
   if (!sentence) return null;
   const cues = collectLabels(sentence.tokens, QUESTION_CUES);
   const tokens = removeLeadIn(sentence.tokens);
-  if (tokens.length === 0 || isReaction(sentence) || isRhetorical(sentence, cues, posts[post.message.index + 1]))
+  if (tokens.length === 0 || isReaction(sentence) || isRhetorical(sentence, cues, getReactionTokens(post, posts, cues)))
     return null;
 
   const type = findQuestionType(sentence, cues);
