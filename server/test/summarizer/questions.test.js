@@ -128,6 +128,7 @@ describe('a question is closed', () => {
     ['Can anyone recommend a plumber?', 'Gary Nolan 07700 900123'],
     ['Can we bring siblings?', 'Sorry just seen this, siblings are welcome'],
     ['When does the shop shut?', "not sure, I think it's 9"],
+    ['When do we hear about places?', 'April usually'],
     ['מתי חופשת חנוכה?', 'מה-6 עד ה-13'],
     ['למישהו יש סולם?', 'בואי תקחי'],
   ];

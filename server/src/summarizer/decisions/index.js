@@ -3,7 +3,7 @@ import { flatMapArray } from '../text/collections.js';
 import { hasPhrase } from '../text/phrases.js';
 import { isShortChat } from '../threads/posts.js';
 import { findCandidates } from './candidates.js';
-import { isAside } from './content.js';
+import { isAside, statesAmount } from './content.js';
 import { OBJECT_PRONOUNS } from './cues.js';
 import { findDiscussion, isAgreement } from './discussion.js';
 import { describeDeliberation, describeReception, describeWording } from './features.js';
@@ -45,7 +45,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
     (isShortChat(posts) && isLikelyDecision(features));
   if (!isDecision && !mayOverride(statement)) return null;
 
-  const hasPronoun = keywords.length <= 1 && hasPhrase(content, OBJECT_PRONOUNS);
+  const hasPronoun = keywords.length <= 1 && hasPhrase(content, OBJECT_PRONOUNS) && !statesAmount(content);
   const subject =
     isVague(statement, keywords) || form === 'proposal' ? findSubject(content, discussion, conversation) : null;
   const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;

@@ -1,6 +1,6 @@
 // Tells whether a reply is worded as its question requires.
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { ANSWER_OPENINGS, BACK_REFERENCES, NEWS_CUES, NUMBER_WORDS, WHEREABOUTS } from './cues.js';
+import { ANSWER_OPENINGS, BACK_REFERENCES, NEWS_CUES, NUMBER_WORDS, TIME_WORDS, WHEREABOUTS } from './cues.js';
 import { isInquiry } from './question.js';
 import { measureOverlap, saysYesOrNo, skipCourtesies } from './replies.js';
 
@@ -54,7 +54,9 @@ function fitsQuestion({ type, cues }, post, { opening, start }, members) {
     case 'amount':
       return hasNumber(message);
     default:
-      return message.dates.length > 0 || hasNumber(message);
+      return (
+        message.dates.length > 0 || hasNumber(message) || (isTerse(message) && hasPhrase(message.tokens, TIME_WORDS))
+      );
   }
 }
 

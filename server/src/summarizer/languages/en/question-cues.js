@@ -176,6 +176,12 @@ export const NUMBER_WORDS = parseList(
   'two, three, four, five, six, seven, eight, nine, ten, twelve, fifteen, twenty, thirty, forty, fifty, hundred, fiver, tenner, free',
 );
 
+/** Words that say roughly when, and that make no date. */
+export const TIME_WORDS = parseList(`
+  january, february, march, april, june, july, august, september, october, november, december, spring, summer, autumn
+  winter, soon, usually, normally, next term|year|season, end|start of, after, before
+`);
+
 /** Words that say where something is. */
 export const WHEREABOUTS = parseList(`
   on|in|at|by|behind|under|outside|opposite|near the|my, on top of, next to, lost property, upstairs, downstairs
