@@ -16,7 +16,7 @@ export const REIMPORTED_CHATS = {
   en: {
     spaceName: 'School',
     editedTitle: 'Order a chocolate cake',
-    keywords: { done: 'cups', pinned: 'party', edited: 'cake', dismissed: 'balloons', added: 'invitations' },
+    keywords: { done: 'cups', pinned: 'Hadar Park', edited: 'cake', dismissed: 'balloons', added: 'invitations' },
     ...buildExports(
       'Class 3B parents',
       [
@@ -35,7 +35,7 @@ export const REIMPORTED_CHATS = {
   he: {
     spaceName: 'בית ספר',
     editedTitle: 'להזמין עוגה בלי אגוזים',
-    keywords: { done: 'כוסות', pinned: 'מסיב', edited: 'עוגה', dismissed: 'בלונים', added: 'הזמנות' },
+    keywords: { done: 'כוסות', pinned: 'פארק הדר', edited: 'עוגה', dismissed: 'בלונים', added: 'הזמנות' },
     ...buildExports(
       'הורי ג׳2',
       [
