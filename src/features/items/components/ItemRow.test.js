@@ -35,6 +35,12 @@ test("a topic's row gives each name and quote its own direction", async () => {
   expect(row.getByText('הטכנאי בדרך.')).toHaveStyle({ writingDirection: 'rtl' });
 });
 
+test("a topic's row names the speaker of consecutive quotes once", async () => {
+  await renderDigest({ items: [{ type: 'topic', title: 'The gate', detail: 'Tom: It is stuck.\nTom: Fixed now.' }] });
+
+  expect((await findRow('The gate')).getAllByText('Tom')).toHaveLength(1);
+});
+
 test('the checkbox saves the done state and plays a haptic', async () => {
   const { device, fetchItems } = await renderDigest({ items: [CUPS] });
 

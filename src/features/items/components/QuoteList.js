@@ -4,23 +4,29 @@ import { SearchableText } from './SearchableText';
 
 /** An item's `detail`, as quotes and as plain lines for the text that has no speaker. */
 export function QuoteList({ detail, senders = [], searchQuery }) {
+  const quotes = splitQuotes(detail, senders);
   return (
     <View className="gap-2 py-1.5">
-      {splitQuotes(detail, senders).map((quote, index) => (
-        <Quote key={index} {...quote} searchQuery={searchQuery} />
+      {quotes.map((quote, index) => (
+        <Quote
+          key={index}
+          {...quote}
+          isContinuation={quote.speaker === quotes[index - 1]?.speaker}
+          searchQuery={searchQuery}
+        />
       ))}
     </View>
   );
 }
 
 /** The name has its own line, since its direction may differ from that of `text`. */
-function Quote({ speaker, text, searchQuery }) {
+function Quote({ speaker, text, isContinuation, searchQuery }) {
   if (speaker === null) return <SearchableText text={text} searchQuery={searchQuery} />;
   return (
     <View testID="quote" className="flex-row gap-2.5">
       <View className="w-[3px] rounded-full bg-border" />
       <View className="flex-1">
-        <SearchableText text={speaker} searchQuery={searchQuery} variant="tag" color="textMuted" />
+        {!isContinuation && <SearchableText text={speaker} searchQuery={searchQuery} variant="tag" color="textMuted" />}
         <SearchableText text={text} searchQuery={searchQuery} color="textMuted" />
       </View>
     </View>
