@@ -165,3 +165,12 @@ test('a long chat gives at most fifteen topics', () => {
 
   assert.equal(extractItems('topic', ...nouns.map(buildDiscussion)).length, 15);
 });
+
+test('the title is the event, not a bare noun of its announcement', () => {
+  const titles = extractTitles('topic', [
+    ...buildDiscussion('pool'),
+    ['Ann', 'The class party is on 14 November at 11am at the pool'],
+  ]);
+
+  assert.deepEqual(titles, ['Class party']);
+});

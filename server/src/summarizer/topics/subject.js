@@ -76,6 +76,11 @@ function chooseCandidate(thread, candidates, hasField, model) {
   return choose(candidates, MIN_LIKELY_SCORE) ?? (hasField ? null : choose(supported, MIN_SUPPORTED_SCORE));
 }
 
+/** Returns the one of `candidates` that is an event whose announcement has the noun of `posts`, such as its venue. */
+function findAnnouncedEvent({ posts }, candidates) {
+  return candidates.find(({ keyword: { item } }) => posts.some(({ message }) => message.index === item?.sourceRefs[0]));
+}
+
 /**
  * Returns the Subject of `thread`, or null if no noun phrase names it.
  * @param {import('./index.js').TopicContext} context
@@ -89,6 +94,8 @@ export function findSubject(thread, context) {
   if (event) return createEventSubject(event.keyword);
 
   const { title, tokens } = buildNounTitle(best, candidates, context);
+  const announcedEvent = tokens.length === 1 && findAnnouncedEvent(best, candidates);
+  if (announcedEvent) return createEventSubject(announcedEvent.keyword);
   // A bare noun that is used once, or that a decision passed over, is only one of the things that came up.
   const isDetail = tokens.length === 1 && (best.posts.length === 1 || best.decisionRole === 'omitted');
   if (fieldSubject && isDetail) return fieldSubject;
