@@ -27,6 +27,17 @@ describe('the ending', () => {
     assert.equal(summary.at(-1), 'Ray: The fence is repaired, two new posts.');
   });
 
+  test('is the choice between the options of the opening', () => {
+    const summary = extractSummary([
+      ['Ann', 'The yard needs a new fence or a hedge'],
+      ['Ray', 'My sister has a fence that cost her 900 and it has lasted twelve years so far'],
+      ['Tia', 'Fence so, no hedge'],
+      ...REACTIONS,
+    ]);
+
+    assert.equal(summary.at(-1), 'Tia: Fence so, no hedge.');
+  });
+
   test('says who took the task', () => {
     const summary = extractSummary([
       ['Ann', 'The back fence blew down. Who can repair the fence?'],

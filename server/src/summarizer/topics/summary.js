@@ -4,6 +4,7 @@ import { isSustainedChatter } from './chatter.js';
 import {
   createQuoteLine,
   createStateLine,
+  findChoiceEnding,
   findDecisionEnding,
   findEventEnding,
   findEventReport,
@@ -92,12 +93,13 @@ function addEventLines(lines, material) {
 }
 
 /** Adds how a matter other than an event ended, and then its main development. */
-function addMatterLines(lines, material) {
+function addMatterLines(lines, material, { getKeyword }) {
   const { quotes } = material;
   const openingLineCount = lines.length;
   addLine(lines, findDecisionEnding(material));
   addLine(lines, findOutcomeReport(listUnused(quotes, lines)));
-  if (lines.length === openingLineCount) addLine(lines, findOpenEnding(material));
+  if (lines.length === openingLineCount)
+    addLine(lines, findChoiceEnding(material, getKeyword) ?? findOpenEnding(material));
   if (lines.length < MIN_LINE_COUNT) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
   addLine(
     lines,
@@ -113,14 +115,14 @@ const getOffset = ({ quote }) => quote?.mention.excerpt.startOffset ?? 0;
 const compareLines = (left, right) => left.index - right.index || getOffset(left) - getOffset(right);
 
 /** Returns the Lines of the summary: the opening after any `leadIn`, and the rest in chat order. */
-function selectLines(material, leadIn) {
+function selectLines(material, leadIn, context) {
   const { opening } = material;
   // A lead-in and a decision say all that the poll between them does.
   const isOpeningRedundant = leadIn && opening.mention.post.message.kind === 'poll' && findDecisionEnding(material);
   const firstLines = [leadIn, !isOpeningRedundant && opening].filter(Boolean).map(createQuoteLine);
   const lines = [...firstLines];
   if (material.event) addEventLines(lines, material);
-  else addMatterLines(lines, material);
+  else addMatterLines(lines, material, context);
   return [...firstLines, ...lines.slice(firstLines.length).sort(compareLines)];
 }
 
@@ -157,6 +159,6 @@ export function summarizePassages(passages, subject, context) {
     post.passage === opening.mention.post.passage &&
     post.message.index < opening.mention.post.message.index;
   const leadInQuote = subject.event ? quotes.find(isProposal) : leadIn && toQuote(leadIn);
-  const lines = selectLines(material, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null);
+  const lines = selectLines(material, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null, context);
   return lines.length >= MIN_LINE_COUNT ? writeLines(lines, subject.title, context.chat) : null;
 }
