@@ -63,19 +63,21 @@ function findShortenedName(index, { text, normalized }) {
   );
 }
 
+/** Returns the members of whose name `name` is a diminutive: "Katie" for "Kat". */
+function findBaseName(index, name) {
+  const suffixOffset = name.search(DIMINUTIVE_SUFFIX);
+  if (suffixOffset === -1) return undefined;
+  const baseName = name.slice(0, suffixOffset);
+  return index.firstName.get(baseName) ?? index.alias.get(baseName);
+}
+
 /** Returns the members whom `token` may name, trying the most reliable kind of match first. */
 function listCandidates(index, token, name) {
   if (token.kind === 'number')
     return name.length >= PHONE_SUFFIX_LENGTH ? index.phone.get(getPhoneSuffix(name)) : undefined;
-  if (POSSESSIVE.test(token.text)) return undefined;
   if (index.firstName.has(name)) return index.firstName.get(name);
   if (token.isStopWord || !token.language || token.verbs.length > 0) return undefined;
-  const baseName = name.replace(DIMINUTIVE_SUFFIX, '');
-  const candidates =
-    index.alias.get(name) ??
-    index.firstName.get(baseName) ??
-    index.alias.get(baseName) ??
-    findShortenedName(index, token);
+  const candidates = index.alias.get(name) ?? findBaseName(index, name) ?? findShortenedName(index, token);
   if (candidates || index[token.language].size === 0) return candidates;
   const soundKey = getSoundKey(name);
   return soundKey.length >= MIN_SOUND_KEY_LENGTH ? index[token.language].get(soundKey) : undefined;
@@ -83,8 +85,10 @@ function listCandidates(index, token, name) {
 
 function findNamedMembers(index, token) {
   const name = token.normalized;
-  const members = listCandidates(index, token, name);
-  return members ?? (HEBREW_CONJUNCTION.test(name) ? listCandidates(index, token, name.slice(1)) : undefined);
+  const members =
+    listCandidates(index, token, name) ??
+    (HEBREW_CONJUNCTION.test(name) ? listCandidates(index, token, name.slice(1)) : undefined);
+  return members && !POSSESSIVE.test(token.text) ? members : undefined;
 }
 
 /** Returns the index after the words of `member`'s display name that continue from `tokens[start]`. */

@@ -79,8 +79,7 @@ const getFirstNode = ({ firstNodes }, wordId) => (wordId < firstNodes.length ? f
 
 function findFirstNode(table, { wordId, unprefixedIds, conjunctId }) {
   let node = getFirstNode(table, wordId);
-  if (node || unprefixedIds.length === 0) return node;
-  if (!table.allowPrefixes) return getFirstNode(table, conjunctId);
+  if (!table.allowPrefixes) return node || getFirstNode(table, conjunctId);
   for (let index = 0; !node && index < unprefixedIds.length; index++) node = getFirstNode(table, unprefixedIds[index]);
   return node;
 }
