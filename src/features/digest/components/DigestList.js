@@ -35,7 +35,15 @@ export function DigestList({ chat, items, focusedItemId }) {
       {!chat.isSelfSenderAnswered && <SelfSenderPrompt chat={chat} message={t('selfSender.message')} />}
     </View>
   );
-  return <ItemList sections={sections} header={header} focusedItemId={focusedItemId} onToggleDone={retainDoneState} />;
+  return (
+    <ItemList
+      sections={sections}
+      header={header}
+      showsPreview
+      focusedItemId={focusedItemId}
+      onToggleDone={retainDoneState}
+    />
+  );
 }
 
 function UpdateFilter({ filter, updatedCount, onChange }) {

@@ -21,6 +21,7 @@ const FOCUSED_VIEW_POSITION = 0.3;
  * @param {import('../list-rows').ItemSection[]} props.sections
  * @param {import('react').ReactElement} [props.placeholder] Shown when there are no sections.
  * @param {boolean} [props.showsOrigin] Names each item's Chat, for lists that span several.
+ * @param {boolean} [props.showsPreview] Adds the detail of a to-do or decision where it explains the title.
  * @param {string} [props.focusedItemId] The item to unfold, highlight and scroll to on mount.
  * @param {(item: object) => void} [props.onOpen] Must be stable, as must `onToggleDone`, or every row re-renders.
  */

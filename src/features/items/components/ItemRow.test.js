@@ -17,6 +17,10 @@ test.each([
   ],
   ['Dana Levi · yesterday', { type: 'question', title: 'Is there school?', askedBy: 'Dana Levi' }],
   ['It blocks the ramp.', { type: 'question', title: 'Whose van is that?', detail: 'It blocks the ramp.' }],
+  [
+    'The hall has none, and thirty kids are coming.',
+    { ...CUPS, detail: 'The hall has none, and thirty kids are coming.' },
+  ],
 ])('a row reads "%s"', async (expected, item) => {
   await renderDigest({ items: [item] });
 

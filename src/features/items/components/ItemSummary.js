@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Text, UserText } from '../../../components/ui';
 import { isolateText } from '../../../i18n/bidi';
 import { useFormatters } from '../../../i18n/use-formatters';
+import { buildDetailPreview } from '../detail-preview';
 import { formatItemCaption } from '../item-labels';
 import { isDetailInRow } from '../item-types';
 import { findMatchSnippet } from '../match-snippet';
@@ -14,8 +15,11 @@ import { SearchableText } from './SearchableText';
 
 const DESCRIPTION_LINE_COUNT = 3;
 
-/** An item's text and tags. `space` adds the line that names its Chat, and `searchQuery` highlights the matches. */
-export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }) {
+/**
+ * An item's text and tags. `space` adds the line that names its Chat, `showsPreview` adds the detail of a to-do or
+ * decision, and `searchQuery` highlights the matches.
+ */
+export function ItemSummary({ item, chat, space, searchQuery, showsPreview, now, hasDateTile }) {
   const { t } = useTranslation('items');
   const formatters = useFormatters();
   const caption = formatItemCaption(item, { t, formatters, now, hasDateTile });
@@ -23,7 +27,7 @@ export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }
   return (
     <View className="flex-1 gap-0.5">
       <ItemTitle item={item} searchQuery={searchQuery} variant="row" />
-      <ItemDescription item={item} chat={chat} searchQuery={searchQuery} />
+      <ItemDescription item={item} chat={chat} searchQuery={searchQuery} showsPreview={showsPreview} />
       {caption !== '' && (
         <Text variant="caption" color="textMuted">
           {caption}
@@ -39,10 +43,12 @@ export function ItemSummary({ item, chat, space, searchQuery, now, hasDateTile }
   );
 }
 
-function ItemDescription({ item, chat, searchQuery }) {
+function ItemDescription({ item, chat, searchQuery, showsPreview }) {
   const textProps = { color: 'textMuted', numberOfLines: DESCRIPTION_LINE_COUNT };
   const snippet = searchQuery ? findMatchSnippet(item, searchQuery) : null;
   if (snippet) return <UserText {...snippet} {...textProps} />;
+  const preview = showsPreview ? buildDetailPreview(item, chat?.senders) : null;
+  if (preview) return <UserText text={preview} {...textProps} />;
   if (!isDetailInRow(item)) return null;
   if (item.type === 'question') return <SearchableText text={item.detail} searchQuery={searchQuery} {...textProps} />;
   return <QuoteList detail={item.detail} senders={chat?.senders} searchQuery={searchQuery} />;

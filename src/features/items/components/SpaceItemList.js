@@ -34,6 +34,7 @@ export function SpaceItemList({ spaceId, type, footer }) {
       footer={footer}
       placeholder={placeholder}
       showsOrigin
+      showsPreview
       onToggleDone={retainDoneState}
     />
   );

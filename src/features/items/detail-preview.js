@@ -1,0 +1,30 @@
+import { normalizeSearchText } from '@tachles/common';
+
+import { splitQuotes } from './quotes';
+
+/** The wording of a request, as in "Can someone please … on Friday?", adds up to four words by itself. */
+const MIN_ADDED_WORD_COUNT = 5;
+/** Shorter words are mostly function words. */
+const WORDS = /\p{L}{3,}|\d+/gu;
+const URLS = / ?\b(?:https?:\/\/|www\.)\S+/g;
+const QUOTE_SEPARATOR = ' — ';
+
+/**
+ * Returns the detail of a to-do or decision as one line, without speakers' names and URLs. Returns null for another
+ * type, for a poll's options, and when the detail adds little to the title.
+ */
+export function buildDetailPreview({ type, title, detail, poll }, senders = []) {
+  if (poll || (type !== 'todo' && type !== 'decision')) return null;
+  const titleWords = listWords(title);
+  // Containment also matches a title's word that has a suffix or a Hebrew prefix.
+  const isAdded = (word) => !titleWords.some((titleWord) => word.includes(titleWord));
+  const preview = splitQuotes(detail.replace(URLS, ''), senders)
+    .map((quote) => quote.text)
+    .filter((text) => listWords(text).some(isAdded))
+    .join(QUOTE_SEPARATOR);
+  return listWords(preview).filter(isAdded).length >= MIN_ADDED_WORD_COUNT ? preview : null;
+}
+
+function listWords(text) {
+  return normalizeSearchText(text).match(WORDS) ?? [];
+}

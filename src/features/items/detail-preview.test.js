@@ -1,0 +1,40 @@
+import { buildItem } from '../../../test/build-item';
+import { buildDetailPreview } from './detail-preview';
+
+const BOX = { title: 'Tick the box', detail: 'The form has a photo consent section. Tick the box if you agree.' };
+
+const buildPreview = (fields) => buildDetailPreview(buildItem(fields), ['Dana Levi', 'Tom']);
+
+test.each([
+  BOX,
+  { type: 'decision', title: 'הולכים על הכחול', detail: 'צובעים את חדר המדרגות אחרי החגים. הולכים על הכחול.' },
+])('returns the detail that explains "$title"', (fields) => {
+  expect(buildPreview(fields)).toBe(fields.detail);
+});
+
+test.each([
+  ['Bring cups', ''],
+  ['Bring cups', 'Can someone please bring cups on Friday?'],
+  ['להביא כוסות, צלחות, מפיות', 'מישהו יכול בבקשה להביא את הכוסות והצלחות והמפיות?'],
+])('returns null for "%s" with the detail "%s"', (title, detail) => {
+  expect(buildPreview({ title, detail })).toBeNull();
+});
+
+test.each([{ type: 'event' }, { type: 'decision', poll: { voteCount: 3, totalVoteCount: 4 } }])(
+  'returns null for %j',
+  (fields) => {
+    expect(buildPreview({ ...BOX, ...fields })).toBeNull();
+  },
+);
+
+test('omits a URL', () => {
+  const detail = 'Photo consent is missing for most kids. https://example.com/forms/3b?id=12';
+
+  expect(buildPreview({ ...BOX, detail })).toBe('Photo consent is missing for most kids.');
+});
+
+test("joins the quotes without their speakers' names, and omits one that repeats the title", () => {
+  const detail = 'Dana: Where is the photo consent?\nTom: Last page.\nDana: Tick the box.';
+
+  expect(buildPreview({ ...BOX, detail })).toBe('Where is the photo consent? — Last page.');
+});
