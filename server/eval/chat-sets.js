@@ -7,7 +7,7 @@ const SCORER_PATH = join(import.meta.dirname, 'score-chats.mjs');
 const SUMMARIZER_PATH = join(import.meta.dirname, '../src/summarizer/index.js');
 
 /** The sets whose text and errors may be read, and to which weights are fitted. */
-export const TRAINING_SETS = ['dev', 'dev-sparse', 'extra', 'extra-sparse'];
+export const TRAINING_SETS = ['dev', 'dev-sparse', 'extra', 'extra-sparse', 'everyday', 'everyday-sparse'];
 /** Telegraphic and obliquely worded chats. Fitting weights to them lowers the figures on the other sets. */
 export const STRESS_SETS = ['extra-terse', 'extra-oblique'];
 /** The sets of which only the totals are read. */

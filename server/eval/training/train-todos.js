@@ -7,7 +7,7 @@ const ROUND_COUNT = 3;
 const CERTAIN_SCORE = 2;
 const L2_PENALTY = 2;
 /** How many times an example of a set counts. The dev sets are small, but their wording is the least formulaic. */
-const WEIGHTS_BY_SET = { dev: 3, 'dev-sparse': 3 };
+const WEIGHTS_BY_SET = { dev: 3, 'dev-sparse': 3, everyday: 2, 'everyday-sparse': 2 };
 
 /** Returns a model that answers from the labels, for the first round, when there are no weights yet. */
 function createOracle(labeller) {
