@@ -41,7 +41,9 @@ function statesPlace({ kind, tokens }, start) {
 function fitsQuestion({ type, cues }, post, { opening, start }, members) {
   const { message } = post;
   if (givesReference({ type, cues }, message)) return true;
-  if (cues.has('search') && (opening === 'place' || statesPlace(message, start))) return true;
+  // A placeholder stands for a photo of what was asked for.
+  if (cues.has('search') && (message.kind === 'placeholder' || opening === 'place' || statesPlace(message, start)))
+    return true;
   switch (type) {
     case 'polar':
       return (opening === 'person' && !cues.has('alternative')) || saysYesOrNo(post);
@@ -52,7 +54,9 @@ function fitsQuestion({ type, cues }, post, { opening, start }, members) {
     case 'place':
       return opening === 'place' || statesPlace(message, start);
     case 'amount':
-      return hasNumber(message);
+      return (
+        hasNumber(message) && (isTerse(message) || message.dates.length === 0 || message.tokens.some(isPlainNumber))
+      );
     default:
       return (
         message.dates.length > 0 || hasNumber(message) || (isTerse(message) && hasPhrase(message.tokens, TIME_WORDS))

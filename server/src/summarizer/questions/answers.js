@@ -1,12 +1,12 @@
 // Tells the cases in which a question is answered beyond doubt.
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
-import { isNoun } from '../threads/keywords.js';
 import { getDelayMs } from '../threads/posts.js';
 import { getAnswerForm, givesReference, isTerse, tellsNews } from './answer-forms.js';
-import { BACK_REFERENCES, DETAIL_NOUNS, QUESTION_CUES, QUESTION_TYPES } from './cues.js';
+import { BACK_REFERENCES, DETAIL_NOUNS, QUESTION_CUES, QUESTION_TYPES, REPORT_OPENINGS } from './cues.js';
 import { addressesAsker, findAnswerCues, measureOverlap, saysYesOrNo } from './replies.js';
 
+const MIN_REPORT_OVERLAP = 0.25;
 const MIN_ANSWER_OVERLAP = 0.5;
 const MIN_RESTATEMENT_OVERLAP = 0.8;
 const MAX_GUESS_TOKEN_COUNT = 2;
@@ -18,6 +18,7 @@ export function isPlainAnswer(question, post, members) {
   const overlap = measureOverlap(question, post);
   const isByAsker = post.message.sender === question.post.message.sender;
   if (overlap >= MIN_RESTATEMENT_OVERLAP && question.keywords.length > 1 && !isByAsker) return true;
+  if (overlap >= MIN_REPORT_OVERLAP && matchPhraseAt(post.message.tokens, 0, REPORT_OPENINGS)) return true;
   const isNext = post.message.index === question.post.message.index + 1;
   if (isNext && !isByAsker && repeatsSubject(question, post)) return true;
   const isRelated = overlap >= MIN_ANSWER_OVERLAP || addressesAsker(question, post, members);
@@ -38,7 +39,7 @@ function isFittingAnswer(question, reply, members) {
   const isContinuation = type !== 'polar' && reply.passage === post.passage && !tellsNews(reply.message);
   if (!isTerse(reply.message) && !isContinuation && !givesReference(question, reply.message)) return false;
   if (cues.has('alternative') && measureOverlap(question, reply) > 0) return true;
-  const mayBeNews = reply.keywords.some(isNoun) && getDelayMs(post, reply) > MAX_TERSE_ANSWER_DELAY_MS;
+  const mayBeNews = reply.message.terms.length > 1 && getDelayMs(post, reply) > MAX_TERSE_ANSWER_DELAY_MS;
   return !mayBeNews && getAnswerForm(question, reply, members) === 'fitting';
 }
 
@@ -51,12 +52,17 @@ function repeatsSubject({ keywords }, reply) {
 }
 
 /** Matches a `reply` on the same subject after which the asker writes again, or which takes up a casual question. */
-function isExchange({ post, sign, type }, reply) {
+function isExchange({ post, sign, type, cues }, reply) {
   const { passage, message } = post;
   if (reply.passage !== passage || tellsNews(reply.message)) return false;
   const askerContinues = passage[passage.indexOf(reply) + 1]?.message.sender === message.sender;
-  const givesAdvice = type === 'open' && hasPhrase(reply.message.tokens, BACK_REFERENCES);
+  const givesAdvice = type === 'open' && !cues.has('inquiry') && hasPhrase(reply.message.tokens, BACK_REFERENCES);
   return askerContinues || givesAdvice || sign === 'opening' || post.newItemType === 'todo';
+}
+
+/** Matches an offer that makes `question` a to-do of the member who replies. */
+function acceptsTask({ post }, { keywords, message }) {
+  return keywords.some((keyword) => keyword.item?.assignee === message.sender && post.keywords.includes(keyword));
 }
 
 /** Tells whether the first `reply` to `question` answers it beyond doubt. */
@@ -65,6 +71,7 @@ export function isDirectAnswer(question, reply, members) {
   if (tokens.length === 0) return false;
   return (
     isExchange(question, reply) ||
+    acceptsTask(question, reply) ||
     opensWithChoice(question, reply) ||
     isFittingAnswer(question, reply, members) ||
     repeatsSubject(question, reply) ||

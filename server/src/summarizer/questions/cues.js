@@ -12,6 +12,7 @@ export const {
   QUESTION_CUES,
   QUESTION_TYPES,
   IMPERSONAL_OPENINGS,
+  SURPRISED_OPENINGS,
   THIRD_PERSON,
   COURTESIES,
   GRATITUDE_OPENINGS,
@@ -31,6 +32,8 @@ export const {
   ADVICE_CUES,
   ANSWER_CUES,
   ANSWER_OPENINGS,
+  POLAR_ENDINGS,
+  REPORT_OPENINGS,
 } = compileTables(en, he);
 
 function listUnmarkedSigns({ QUESTION_CUES: { inquiry, search, alternative }, ...tables }) {

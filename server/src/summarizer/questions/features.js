@@ -1,25 +1,16 @@
-import { hasPhrase } from '../text/phrases.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
 import { measureLength } from '../threads/passages.js';
 import { getDelayMs, listPrecedingPosts } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
 import { getAnswerForm, isTerse, tellsNews } from './answer-forms.js';
-import { INVERSIONS, PRACTICAL_CUES, THIRD_PERSON, UNSPECIFIED_ADDRESSEES } from './cues.js';
+import { INVERSIONS, PRACTICAL_CUES, SURPRISED_OPENINGS, THIRD_PERSON, UNSPECIFIED_ADDRESSEES } from './cues.js';
 import { opensWithInversion } from './inversion.js';
 import { isEmphatic, isInquiry } from './question.js';
-import { FACT_TYPES } from './referents.js';
 import { findAnswerCues, measureOverlap } from './replies.js';
 
 const CERTAIN_SIGNS = ['questionMark', 'inversion'];
-const DISQUALIFYING_FEATURES = [
-  'isRhetorical',
-  'isEmphatic',
-  'hasLaughter',
-  'isRequest',
-  'isAssignedTodo',
-  'asksForChoice',
-];
 const SUBJECT_TOKEN_COUNT = 3;
 const NEIGHBOUR_COUNT = 3;
 const MAX_SILENCE_MS = 3 * HOUR_MS;
@@ -37,9 +28,11 @@ function measureMaxOverlap(question, posts) {
 
 const sharesKeyword = (left, right) => left.keywords.some((keyword) => right.keywords.includes(keyword));
 
-/** Matches "we have a tree?", which expresses surprise. Hebrew has no other word order for questions. */
+/** Matches "we have a tree?" and "אין עוגה?", which express surprise. */
 function isDeclarative({ sentence, tokens, type, cues }) {
-  if (sentence.language !== 'en' || type !== 'polar' || cues.size > 0) return false;
+  if (type !== 'polar' || cues.size > 0) return false;
+  // Hebrew has no other word order for questions.
+  if (sentence.language === 'he') return matchPhraseAt(tokens, 0, SURPRISED_OPENINGS) !== null;
   return (
     !hasPhrase(tokens, INVERSIONS) && !sentence.clauses.some((clause) => opensWithInversion(removePreamble(clause)))
   );
@@ -129,21 +122,4 @@ export function describeReplies(question, { following, statements, direct }, lat
     askerThanks: Boolean(followUp) && findAnswerCues(followUp).has('thanks'),
     askerContinues: followUp?.passage === post.passage,
   };
-}
-
-/** Tells whether the first reply to a question of `type`, if there is one, has nothing in common with an answer. */
-export function lacksAnswer(type, { firstReply, laterReplyFits, askerContinues }) {
-  if (!firstReply) return true;
-  const { firstReplyForm, firstReplyTellsNews, firstReplySharesKeyword, isFirstReplyInPassage } = firstReply;
-  if (firstReplyForm !== 'other' || firstReplySharesKeyword || laterReplyFits || askerContinues) return false;
-  // Any wording can answer "how" or "why".
-  return (
-    firstReplyTellsNews ||
-    (type !== 'open' && !isFirstReplyInPassage && (FACT_TYPES.includes(type) || !firstReply.isFirstReplyTerse))
-  );
-}
-
-/** Tells whether nothing in the `wording` of a question suggests a joke, a request or a proposal. */
-export function isPlainQuestion(wording) {
-  return !DISQUALIFYING_FEATURES.some((name) => wording[name]);
 }

@@ -1,10 +1,9 @@
 import { buildItem } from '../text/build-item.js';
-import { isShortChat } from '../threads/posts.js';
 import { isDirectAnswer, isPlainAnswer, isPlainlyAnswered } from './answers.js';
-import { describeQuestion, describeReplies, isPlainQuestion, lacksAnswer } from './features.js';
+import { describeQuestion, describeReplies } from './features.js';
 import { findQuestion } from './question.js';
-import { asksAboutAnnouncement } from './referents.js';
 import { findReplies, listLateStatements, measureOverlap } from './replies.js';
+import { isPlainlyOpen } from './rules.js';
 import { writeQuestion } from './wording.js';
 
 /** A missed question costs a reader more than one that turns out to be answered, so less than even odds suffice. */
@@ -12,18 +11,7 @@ const MIN_SCORE_BY_LANGUAGE = { en: -0.8, he: -0.4 };
 const MIN_REPEAT_OVERLAP = 0.7;
 const MAX_LOOKBACK_QUESTION_COUNT = 20;
 
-/** Tells the cases that need no model: nothing like an answer followed, and the question is evidently in earnest. */
-function isPlainlyOpen(question, wording, reception, posts) {
-  if (!lacksAnswer(question.type, reception) || reception.isLaughedAt) return false;
-  if (reception.isEchoed) return true;
-  const isInterrupted = wording.isInquiry && reception.firstReply?.firstReplyTellsNews;
-  const asksForDetail =
-    wording.followsAnnouncement && wording.sign === 'questionMark' && asksAboutAnnouncement(question, posts);
-  return isPlainQuestion(wording) && (isShortChat(posts) || isInterrupted || asksForDetail);
-}
-
 function isOpen(question, conversation, replyContext) {
-  const { posts, model } = conversation;
   const { members } = replyContext;
   // The next post answers most questions, and then the later ones need no reading.
   const [nextReply] = findReplies(question, replyContext, 1).direct;
@@ -33,13 +21,15 @@ function isOpen(question, conversation, replyContext) {
   const lateStatements = listLateStatements(question, members);
   if (lateStatements.some((post) => isPlainAnswer(question, post, members))) return false;
 
-  const wording = describeQuestion(question, conversation);
-  const reception = describeReplies(question, replies, lateStatements, members);
+  const features = {
+    wording: describeQuestion(question, conversation),
+    reception: describeReplies(question, replies, lateStatements, members),
+  };
   // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
-  const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + wording.banterLevel);
+  const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + features.wording.banterLevel);
   return (
-    model.score('question', question, { wording, reception }) >= minScore ||
-    isPlainlyOpen(question, wording, reception, posts)
+    conversation.model.score('question', question, features) >= minScore ||
+    isPlainlyOpen(question, features, conversation)
   );
 }
 

@@ -23,6 +23,8 @@ import { FACT_TYPES, findAnnouncement, findPremise } from './referents.js';
 const MIN_TOKEN_COUNT = 3;
 const COMPLETE_TERM_COUNT = 2;
 const HEBREW_DEFINITE_NOUN = /^ה../;
+const HEBREW_RELATIVE_PRONOUN = /^ו?ל?(?:מי|מה)$/;
+const HEBREW_RELATIVE_PARTICLE = /^ש(?:לא|אין|יש|כבר|עוד|עדיין|רק|גם)$/;
 const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
 
 /**
@@ -50,13 +52,16 @@ function findQuestionSign(sentence) {
   if (sentence.hasQuestionMark) return 'questionMark';
   if (tokens.length === 1 || text.endsWith('!')) return null;
   let hasOpening = sentence.isQuestion;
+  // Within a clause, as in "so we know whose is missing", a `search` cue asks nothing.
+  let hasSearch = false;
   for (const clause of clauses) {
     const start = skipPreamble(clause.tokens);
     if (hasInversionAt(clause.tokens, start)) return 'inversion';
+    hasSearch ||= matchPhraseAt(clause.tokens, start, QUESTION_CUES)?.label === 'search';
     hasOpening ||= matchPhraseAt(clause.tokens, start, INTERROGATIVE_OPENINGS) !== null;
   }
   const cues = collectLabels(tokens, QUESTION_CUES);
-  if (isInquiry(cues)) return 'inquiry';
+  if (hasSearch || cues.has('inquiry')) return 'inquiry';
   // Whoever types a full stop would also type a question mark.
   if (text.endsWith('.')) return null;
   if (hasOpening) return 'opening';
@@ -64,8 +69,16 @@ function findQuestionSign(sentence) {
   return mayAsk && cues.has('alternative') ? 'alternative' : null;
 }
 
+/** Matches "מי שלא נרשם", in which the question word at `index` is a relative pronoun. */
+function opensRelativeClause(tokens, index) {
+  const next = tokens[index + 1];
+  if (!HEBREW_RELATIVE_PRONOUN.test(tokens[index].normalized) || !next) return false;
+  return next.verbs.some(({ isSubordinate }) => isSubordinate) || HEBREW_RELATIVE_PARTICLE.test(next.normalized);
+}
+
 function matchQuestionType(tokens, start) {
-  return (matchPhraseAt(tokens, start, QUESTION_TYPES) ?? matchPhraseAt(tokens, start + 1, QUESTION_TYPES))?.label;
+  const match = matchPhraseAt(tokens, start, QUESTION_TYPES) ?? matchPhraseAt(tokens, start + 1, QUESTION_TYPES);
+  return match && !opensRelativeClause(tokens, match.start) ? match.label : null;
 }
 
 /** A question word counts only where it asks: not in "a dentist who takes Maccabi". */
@@ -156,7 +169,11 @@ function removeLeadIn(tokens) {
 }
 
 const isJointFuture = ({ subject, tense }) => subject === 'speakers' && tense === 'future';
-const isJointFutureVerb = ({ verbs }) => verbs.length > 0 && verbs.some(isJointFuture);
+
+/** Matches "מה נקנה?". After a noun, the same spelling is its predicate: "המקום נגיש?". */
+function opensWithJointFuture(tokens) {
+  return Boolean(tokens.find(({ term, verbs }) => term || verbs.length > 0)?.verbs.some(isJointFuture));
+}
 
 /** @returns {Question | null} */
 export function findQuestion(post, { posts, listKeywords }) {
@@ -183,7 +200,7 @@ export function findQuestion(post, { posts, listKeywords }) {
     cues,
     sign: findQuestionSign(sentence),
     type,
-    asksForChoice: cues.has('suggestion') || (sentence.language === 'he' && tokens.some(isJointFutureVerb)),
+    asksForChoice: cues.has('suggestion') || (sentence.language === 'he' && opensWithJointFuture(tokens)),
     keywords: premise && keywords.length === 0 ? listKeywords(premise.tokens) : keywords,
   };
 }

@@ -11,6 +11,7 @@ import {
   BACK_REFERENCES,
   COURTESIES,
   GRATITUDE_OPENINGS,
+  POLAR_ENDINGS,
 } from './cues.js';
 
 const MAX_REPLY_DISTANCE = 8;
@@ -22,6 +23,7 @@ const MAX_LATE_ANSWER_DELAY_MS = 7 * DAY_MS;
 const MAX_CUE_MESSAGE_TOKEN_COUNT = 12;
 const MAX_GREETING_TOKEN_COUNT = 2;
 const MAX_EXISTENTIAL_TOKEN_COUNT = 3;
+const MAX_QUALIFIED_ANSWER_TOKEN_COUNT = 4;
 const ECHO_CUES = new Set(['echo']);
 const NO_TOKENS = [];
 
@@ -64,10 +66,15 @@ function opensWithYesOrNo({ tokens, clauses }) {
   return label === 'polar' || (label === 'existential' && clauses[0].tokens.length <= MAX_EXISTENTIAL_TOKEN_COUNT);
 }
 
-/** The second sentence counts too, as in "Welcome! No, just staff". */
+const endsWithYesOrNo = ({ tokens, isQuestion }) =>
+  !isQuestion &&
+  tokens.length <= MAX_QUALIFIED_ANSWER_TOKEN_COUNT &&
+  matchPhraseAt(tokens, tokens.length - 1, POLAR_ENDINGS) !== null;
+
+/** Also matches "For adults, no" and "Welcome! No, just staff". */
 export function saysYesOrNo({ message: { sentences } }) {
   const [first, second] = sentences;
-  if (first && opensWithYesOrNo(first)) return true;
+  if (first && (opensWithYesOrNo(first) || endsWithYesOrNo(first))) return true;
   return (
     Boolean(second) && (first.isQuestion || first.tokens.length <= MAX_GREETING_TOKEN_COUNT) && opensWithYesOrNo(second)
   );

@@ -10,6 +10,7 @@ export const QUESTION_CUES = {
     just? wondering if|whether|what|when|where|who|how
     who knows, who do|should i|we, can|could you? please? advise|clarify
     can|could anyone|someone recommend|suggest|tell|confirm|remember|remind|explain, has anyone|someone
+    did anyone see|hear|notice which|where|when|whether|if
     not sure if we|they|there|theres, kindly|please confirm|advise|clarify whether, dont suppose anyone
     wondering if|whether anyone|someone|we|there, anyone any, has it been decided|confirmed
     looking for a? recommendation|recommendations, need a? recommendation|recommendations
@@ -47,7 +48,7 @@ export const QUESTION_CUES = {
     shall|should we|i, how|what about, what if, why not, why dont we, fancy, up for, whos in|up|coming|around|free
     does? anyone want|wants|fancy
     anyone free|around|keen|interested, thoughts, what do you|we think|reckon, any takers|objections
-    can we please? agree|say
+    can we please|agree|say|not
     everyone|all|you ok|happy|good|fine|cool with|if
   `),
   request: parseList(
@@ -106,12 +107,12 @@ export const ANSWER_CUES = {
 /** Openings of an answer. */
 export const ANSWER_OPENINGS = {
   polar: parseList(`
-    yes, yeah, yep, yup, ya, ye, aye, no, nope, nah, sure, of course, course, definitely, absolutely, correct, not
+    yes, yeah, yep, yup, ye, aye, no, nope, nah, sure, of course, course, definitely, absolutely, correct, not
     only, both, either, always, never, should be, i|dont think|believe so, i dont think so, doubt it
     it|they does|doesnt|isnt|dont|arent|wont, indeed, afraid so|not, probably, usually, apparently, depends
   `),
   /** Says yes or no only in a short clause. */
-  existential: parseList('just, nothing, none, there, theres'),
+  existential: parseList('ya, just, nothing, none, there, theres'),
   statement: parseList('it, its, they, theyre, he, hes, she, shes, thats, i think|believe|heard, pretty sure'),
   person: parseList('me, mine, ours, us, i|we do|did|have|am|are|can, ive, weve'),
   advice: parseList('i|we use|used|went|recommend, try, ask, call, use, check, got a|one|some, have a|one'),
@@ -121,6 +122,15 @@ export const ANSWER_OPENINGS = {
     'in, at, on, by, behind, next to, under, outside, opposite, near, from, around, about, until, same as|place, usual',
   ),
 };
+
+/** These say yes or no at the end of a short reply. */
+export const POLAR_ENDINGS = parseList('yes, no, yep, nope, not');
+
+/** Openings of a message that brings the answer from outside the chat. */
+export const REPORT_OPENINGS = parseList(`
+  i|ive|have? just? asked|checked|rang|phoned|called|emailed, i|ive? just? spoke|spoken|talked to|with, i? just? heard back
+  i? just? found out, according to, to answer, turns out, the? office|school|teacher|coach|club|council says|said|confirmed
+`);
 
 /** Openings that make a question of a later clause, or of what follows a preamble, without a question mark. */
 export const INTERROGATIVE_OPENINGS = parseList(`
@@ -134,14 +144,17 @@ export const AUXILIARIES = parseList('is, are, does, do, did, can, will, has, sh
 /** An auxiliary before a subject that is not a content word. */
 export const INVERSIONS = parseList(`
   is|are|does|did|can|will|has|should|would there|it|this|that|the|our|we|they|i|he|she|you|anyone|someone
-  do we|they|i|you|any|the
+  do we|they|i|you|any|the, did a|my
 `);
 
 /** These ask only if a verb follows their subject. */
-export const AMBIGUOUS_INVERSIONS = { pronoun: ['did it|that|this'], determiner: ['did the|our'] };
+export const AMBIGUOUS_INVERSIONS = { pronoun: ['did it|that|this'], determiner: ['did the|our|a|my'] };
 
 /** An English question has a subject. */
 export const IMPERSONAL_OPENINGS = [];
+
+/** English shows surprise by the word order of a statement. */
+export const SURPRISED_OPENINGS = [];
 
 /** A question about one of these follows up on the message before it. */
 export const THIRD_PERSON = parseList('he, hes, she, shes, that, this');
@@ -150,7 +163,6 @@ export const THIRD_PERSON = parseList('he, hes, she, shes, that, this');
 export const COURTESIES = parseList(`
   thanks|cheers|ta a|so? lot|much|million? all|everyone|guys|both|again?, thank you so|very? much? all|everyone|both?
   many thanks
-  
   see you all? there|then|soon|tomorrow?, bye, lol, haha, hahaha, lmao, cant wait, so? excited, exciting, yay, woohoo
   wow, omg, ugh, aw
   nice, lovely, brilliant, great|perfect|super thanks, amazing, fab, oh no|dear|good|wow|god|bless
@@ -194,6 +206,9 @@ export const PRACTICAL_CUES = parseList(`
   includes, provided
   cover, covers, still on|running|happening|open, deadline, due, next week|month|term|year|season, this term|year|season
   parking, wheelchair, accessible, refund, discount, register, sign up, book, cost, cash, is|are|will there
+  insurance, permit, licence, license, approval, consent, eligible, valid, receipt, receipts, registration, signups, fee
+  fees, deposit, reserve, apply, waiting list, compulsory, optional, hear|heard back, carry|carrying|carried on|over
+  still going|stopping|available|valid, going ahead, open on|over|during|between|in|until, closed on|over|during|for
 `);
 
 export const UNSPECIFIED_ADDRESSEES = parseList('anyone, anyones, anybodys, someone, any, anywhere');

@@ -88,8 +88,16 @@ export const ANSWER_OPENINGS = {
   advice: parseList('תנסה, תנסי, נסי, תשאל, תשאלי, דבר|דברי עם, יש אחד|אחת, בוא, בואי, קח, קחי, תיקח, תקחי'),
   /** Opens a new matter, despite its first word. */
   reminder: parseList('לא לשכוח, רק מזכיר|מזכירה|תזכורת'),
-  place: parseList('ליד, מול, מאחורי, מתחת, על, אצל, למטה, למעלה, עד, בערך'),
+  place: parseList('ליד, מול, מאחורי, מאחורה, מהצד, מתחת, על, אצל, למטה, למעלה, עד, בערך'),
 };
+
+/** These say yes or no at the end of a short reply. */
+export const POLAR_ENDINGS = parseList('כן, לא');
+
+/** Openings of a message that brings the answer from outside the chat. */
+export const REPORT_OPENINGS = parseList(`
+  שאלתי, בדקתי, ביררתי, התקשרתי, דיברתי, חזרו|חזר|חזרה אליי, ענו|ענה|ענתה|אמרו לי, קיבלתי תשובה, מסתבר, לשאלתך, לשאלה של
+`);
 
 /** Openings that make a question of a later clause, or of what follows a preamble, without a question mark. */
 export const INTERROGATIVE_OPENINGS = parseList(
@@ -103,6 +111,9 @@ export const AMBIGUOUS_INVERSIONS = { pronoun: [], determiner: [] };
 
 /** With one of these, two words make a complete question. */
 export const IMPERSONAL_OPENINGS = parseList('צריך, צריכים, חייבים, יש, יהיה, תהיה, יהיו, מותר');
+
+/** A yes-or-no question with one of these reacts to what was just said. */
+export const SURPRISED_OPENINGS = parseList('אין, לא');
 
 /** A question about one of these follows up on the message before it. */
 export const THIRD_PERSON = parseList('הוא, היא, הם, זה, זאת, אותם, אותו, אותה');
@@ -145,6 +156,8 @@ export const PRACTICAL_CUES = parseList(`
   מותר, אישור, צריך, שצריך, צריכים, חייבים, חובה, אמורים, יכולים, כלול, כולל, מכסה, מתקיים, מתקיימת, יהיה, תהיה, יהיו
   יש שם
   הבא, הבאה, השנה, חניה, חנייה, נגיש, החזר, הנחה, רישום, הרישום, הרשמה, ההרשמה, להירשם, בתשלום, במזומן, קבלה
+  קבלות, ביטוח, הביטוח, רישיון, היתר, זכאי, זכאית, זכאים, זכאיות, תקף, בתוקף, הנחת, פיקדון, להגיש, מגישים, הסעה, רשות, אפשרות
+  פועל, פועלת, נפתח, נפתחת, אפשר להביא|לבוא|לקבל|לשלם|להצטרף|לבטל|להחליף
 `);
 
 export const UNSPECIFIED_ADDRESSEES = parseList('מישהו, מישהי, למישהו, למישהי');
