@@ -11,10 +11,9 @@ const WEIGHTS_BY_SET = { dev: 3, 'dev-sparse': 3, everyday: 2, 'everyday-sparse'
 
 /** Returns a model that answers from the labels, for the first round, when there are no weights yet. */
 function createOracle(labeller) {
-  return {
-    score: (decision, subject) => (labeller[decision](subject) ? CERTAIN_SCORE : -CERTAIN_SCORE),
-    choose: (decision, subject, options) => options.find((option) => labeller[decision](subject, option)) ?? null,
-  };
+  const score = (decision, subject) => (labeller[decision](subject) ? CERTAIN_SCORE : -CERTAIN_SCORE);
+  const choose = (decision, subject, options) => options.find((option) => labeller[decision](subject, option)) ?? null;
+  return { score, choose, chooseByOutcome: choose };
 }
 
 /** Runs the extractor on one chat, and returns each decision that it met with its right answer. */
@@ -37,6 +36,10 @@ function collectExamples({ chat, events, labels }, weights) {
     choose(decision, subject, options, getFeatures, minScore) {
       record(decision, subject, options, getFeatures);
       return model.choose(decision, subject, options, getFeatures, minScore);
+    },
+    chooseByOutcome(decision, subject, options, getFeatures, minScore, getOutcome) {
+      record(decision, subject, options, getFeatures);
+      return model.chooseByOutcome(decision, subject, options, getFeatures, minScore, getOutcome);
     },
   });
   const todos = [...examplesByDecision.todo.keys()];

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { analyzeChat } from '../../src/summarizer/text/analyze-chat.js';
 import { buildItem } from '../../src/summarizer/text/build-item.js';
-import { sumWeights } from '../../src/summarizer/text/model.js';
+import { createModel, sumWeights } from '../../src/summarizer/text/model.js';
 import { normalizeWord } from '../../src/summarizer/text/normalize.js';
 import { compilePhrases, findPhrase, getMatchedPrefix, matchPhraseAs } from '../../src/summarizer/text/phrases.js';
 import { buildMessages } from '../support/messages.js';
@@ -144,4 +144,24 @@ test('ends a sentence after an ordinal that is spelled like an abbreviation', ()
     sentences.map(({ text }) => text),
     ['Forms by the 21st.', 'Meet at St. Mary'],
   );
+});
+
+test('prefers two options with one outcome to a single likelier option', () => {
+  const options = [
+    { day: 'Monday', evidence: 1 },
+    { day: 'Friday', evidence: 0.6 },
+    { day: 'Friday', evidence: 0.8 },
+  ];
+  const model = createModel({ dueDate: { evidence: 1 } });
+
+  const chosen = model.chooseByOutcome(
+    'dueDate',
+    null,
+    options,
+    ({ evidence }) => ({ evidence }),
+    0,
+    ({ day }) => day,
+  );
+
+  assert.equal(chosen, options[2]);
 });

@@ -184,3 +184,21 @@ test('joins an amount and the line that says how to pay it', () => {
 
   assert.equal(todos.length, 1);
 });
+
+test('does not give a request to the group to a member who only names its object', () => {
+  const [todo] = extractTodosFrom([
+    ['Dana', 'Order your photos on the website by Sunday'],
+    ['Tom', 'Website is down for me'],
+  ]);
+
+  assert.equal(todo.assignee, null);
+});
+
+test('does not take a negated state on the due day for a completion', () => {
+  const [todo] = extractTodosFrom([
+    ['Tom', "I'll bring the projector on Thursday"],
+    ['Tom', "The projector isn't in the office", '2026-11-05T16:00:00'],
+  ]);
+
+  assert.equal(todo.done, false);
+});

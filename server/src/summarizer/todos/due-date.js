@@ -7,7 +7,7 @@ import { getStatedDateFeatures } from './features/stated-date-features.js';
 import { listStatedDates } from './stated-dates.js';
 import { isPlausible, refersToOccasion } from './todo.js';
 
-/** The log of the odds of an undated task in the dev sets (15%) over those in all training examples (9%). */
+/** A wrong date misleads more than a missing one, so a date needs better than even odds. */
 const MIN_DATE_SCORE = 0.55;
 /** "On the day" or "the night before" promises that there is a date, so the best one needs less than even odds. */
 const MIN_REFERRED_DATE_SCORE = -2;
@@ -85,7 +85,14 @@ function chooseOption(context, todo, rivals) {
   const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   return (
     findEvidentOccasionOption(todo, statedOptions, occasionOptions) ??
-    context.model.choose('dueDate', todo, [...statedOptions, ...occasionOptions], getFeatures, minScore)
+    context.model.chooseByOutcome(
+      'dueDate',
+      todo,
+      [...statedOptions, ...occasionOptions],
+      getFeatures,
+      minScore,
+      ({ day }) => day,
+    )
   );
 }
 

@@ -26,7 +26,9 @@ function findOwnDate(todo, options) {
   // "I'll order it tonight, it should be here on Friday"
   const isRemark = ({ statedDate }) =>
     statedDate.sentence === sentence && !statedDate.isInOwnAct && !statedDate.date.isDeadline;
-  return isInOwnAct && date.hasDay && isFirm && others.every(isRemark) ? first : undefined;
+  // "Sure, tonight"
+  const isBareAnswer = sentence.message.sender === todo.assignee && sentence.terms.length <= 1;
+  return (isInOwnAct || isBareAnswer) && date.hasDay && isFirm && others.every(isRemark) ? first : undefined;
 }
 
 /** Returns the one of the `statedOptions` of `todo` that needs no weighing, or undefined. */

@@ -32,7 +32,7 @@ function isEvidentProgress(features) {
 }
 
 function isReportedDone({ model }, todo, turn, utterance, features) {
-  const hasEvidence = features.hasCompletion || features.hasResult || features.hasPastVerb;
+  const hasEvidence = features.hasCompletion || features.hasResult || features.hasPastVerb || features.isStateReport;
   const isStillPromised = utterance.acts.some((act) => act.form === 'promise' && todo.lemmas.has(act.action.lemma));
   const hasDoubt = (features.isWithdrawal || isStillPromised) && !features.hasSamePastVerb && !features.hasCompletion;
   if (!hasEvidence || hasDoubt || utterance.markers.includes('incomplete') || utterance.sentence.hasQuestionMark)

@@ -98,7 +98,7 @@ function findClaimedTodo(context, turn) {
     isPlausible(todo) &&
     isVacant(todo);
   const isClaimed = (todo) =>
-    (mayBeClaim && store.measureOverlap(todo, terms) > 0) ||
+    (mayBeClaim && todo.acts[0].type !== 'request' && store.measureOverlap(todo, terms) > 0) ||
     isBareAcceptance(store, todo, turn) ||
     isThankedOffer(context, todo, turn);
   return store.findRecentTodo(message, (todo) => isVacancy(todo) && isClaimed(todo));

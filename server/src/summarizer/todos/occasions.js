@@ -4,7 +4,7 @@ import { flatMapArray } from '../text/collections.js';
 import { hasPhrase } from '../text/phrases.js';
 import { getDayNumber } from '../text/time.js';
 import { listPrecedingTurns } from './context.js';
-import { getMainAct, isInAdvance, refersToOccasion } from './todo.js';
+import { getMainAct, isInAdvance, isOnSite, refersToOccasion } from './todo.js';
 
 export const WEEK_DAY_COUNT = 7;
 /** How many tokens before the name of an event can hold its preposition: "before the annual meeting". */
@@ -72,14 +72,16 @@ export function canBeFor(todo, occasion) {
 
 /**
  * Returns an OccasionReference for each of `occasions` (nearest first) that anything connects to `todo`: its name, its
- * position in the chat, or its day. A trip of several days needs no such connection, since it has many tasks.
+ * position in the chat, or its day. A task that is done on site, and a trip of several days, need no such connection.
  */
 export function listOccasionReferences(context, todo, { statedDates, occasions }) {
   const { message, lastMessage } = todo;
   const isEventName = (term) => context.occasions.isUpcomingName(term, message);
   const precedingNames = flatMapArray(listPrecedingTurns(context, message), ({ terms }) => terms.filter(isEventName));
   const [startIndex, endIndex] = [message.index - NEARBY_MESSAGE_COUNT, message.index + NEARBY_MESSAGE_COUNT];
+  const isOnSiteTask = isOnSite(todo) || refersToOccasion(todo);
   const isImplied = (occasion) =>
+    isOnSiteTask ||
     occasion === occasions[0] ||
     occasion.lastDay > occasion.day ||
     isImminent(occasion, lastMessage) ||

@@ -1,4 +1,6 @@
-import { MINUTE_MS } from '../../text/time.js';
+import { MODALS } from '../../acts/cues.js';
+import { findPhrases } from '../../text/phrases.js';
+import { getDayNumber, MINUTE_MS } from '../../text/time.js';
 import { isOffer, isThankedBy, listFollowingTurns } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
@@ -9,6 +11,7 @@ const MAX_BARE_REPORT_LENGTH = 3;
 /** Sooner than this after a request, "done" may only mean "agreed". */
 const MIN_COMPLETION_DELAY_MS = 5 * MINUTE_MS;
 const SMALL_NUMBER = /^\d\d?$/;
+const SETBACK_MARKERS = ['incomplete', 'refusal', 'excuse'];
 const LONG_MESSAGE_TERM_COUNT = 15;
 
 /** Tells whether another member has just brought up `todo` again. */
@@ -32,6 +35,19 @@ function isWithdrawal(context, { message, markers, acts }) {
   const signCount = [markers.has('refusal'), markers.has('excuse'), asksForHelp].filter(Boolean).length;
   const isTakeOver = (next) => next.message.sender !== message.sender && isOffer(next);
   return signCount > 1 || (signCount === 1 && listFollowingTurns(context, message).some(isTakeOver));
+}
+
+/** Tells whether `turn` opens by stating where or how the object of `todo` is: "the tank is full", "השקים בחצר". */
+function isStateReport(todo, { message, markers, acts, dueDates }) {
+  const [subjectTerm] = message.sentences[0].terms;
+  return (
+    todo.terms.has(subjectTerm) &&
+    getDayNumber(message.timeMs) > getDayNumber(todo.message.timeMs) &&
+    dueDates.length === 0 &&
+    !acts.some(isLikely) &&
+    !SETBACK_MARKERS.some((marker) => markers.has(marker)) &&
+    !findPhrases(message.tokens, MODALS).some(({ label }) => label === 'negation' || label === 'future')
+  );
 }
 
 function getTurnFeatures(context, todo, turn, maxOverlap) {
@@ -77,8 +93,10 @@ export function getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTas
   const pastVerbSimilarity = pastVerbs.reduce((best, verb) => Math.max(best, measureVerbSimilarity(todo, verb)), 0);
   const isAnswer = todo.status === 'requested' && isNear(todo, message);
   const mayBeAssent = isAnswer && message.timeMs - todo.lastMessage.timeMs < MIN_COMPLETION_DELAY_MS;
+  const turnFeatures = getTurnFeatures(context, todo, turn, maxOverlap);
   return {
-    turn: getTurnFeatures(context, todo, turn, maxOverlap),
+    turn: turnFeatures,
+    isStateReport: turnFeatures.timing.isDueToday && isStateReport(todo, turn),
     isAnswer,
     isOnlyTask,
     isFirstAnswer: isAnswer && todo.lastMessage.sender !== message.sender,

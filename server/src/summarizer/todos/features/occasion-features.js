@@ -1,12 +1,18 @@
-import { getDayNumber } from '../../text/time.js';
+import { DAY_MS, getDayNumber } from '../../text/time.js';
 import { findStatedWeekday, isImminent } from '../occasions.js';
 import { getMainAct, isOnSite, refersToOccasion } from '../todo.js';
+
+const MAX_FOLLOWING_MESSAGE_COUNT = 12;
+
+const isSoonAfter = (earlier, { index, timeMs }) =>
+  index > earlier.index && index - earlier.index <= MAX_FOLLOWING_MESSAGE_COUNT && timeMs - earlier.timeMs <= DAY_MS;
 
 /** Returns the features of the hypothesis that `todo` is for the event of an OccasionReference, and due on its day. */
 export function getOccasionFeatures(context, todo, reference, { statedDates, occasions }) {
   const { occasion, isNamedInPassage, isNamedBefore, isNamedNearby } = reference;
   const { message, acts } = todo;
   const { type, action } = getMainAct(todo);
+  const announcement = context.chat.messages[occasion.messageIndexes[0]];
   const ownDates = statedDates.filter(({ position, date }) => position === 'source' && date.kind !== 'time');
   const isOccasionDay = ({ day }) => day === occasion.day || occasion.formerDays.has(day);
   return {
@@ -23,8 +29,7 @@ export function getOccasionFeatures(context, todo, reference, { statedDates, occ
     suppliedCategory: ['food', 'supply'].includes(action.nounKind) && (occasion.category ?? 'none'),
     isMultiDay: occasion.lastDay > occasion.day,
     isPartOfOther: occasions.some((other) => other.dayNumber < occasion.dayNumber && other.lastDay >= occasion.day),
-    isLast: occasions.every((other) => other.dayNumber <= occasion.dayNumber),
-    isAnnouncedBySender: context.chat.messages[occasion.messageIndexes[0]].sender === message.sender,
+    isAnnouncedBySender: announcement.sender === message.sender,
     logDaysAhead: Math.log1p(occasion.dayNumber - getDayNumber(message.timeMs)) / 2,
     // Whether the task refers to the event
     isReferredTo: refersToOccasion(todo),
@@ -41,10 +46,14 @@ export function getOccasionFeatures(context, todo, reference, { statedDates, occ
     // Where the two are in the chat
     isInSameMessage: occasion.messageIndexes.includes(message.index),
     isNearest: occasion === occasions[0],
+    followsEventMessage: occasion.messageIndexes.some((index) => isSoonAfter(context.chat.messages[index], message)),
+    prominence: Math.log1p(context.chat.termIndex.countMessages(occasion.mainTerm)) / 2,
+    logNoticeDays: Math.log1p(Math.max(occasion.dayNumber - getDayNumber(announcement.timeMs), 0)) / 2,
     isAnnouncedLater: occasion.messageIndexes[0] > message.index,
     isActiveOnTheDay: isImminent(occasion, todo.lastMessage),
     isActiveAfterwards: occasion.dayNumber < getDayNumber(todo.lastMessage.timeMs),
     // The dates that the task states itself
+    hasSameStatedDay: statedDates.some(isOccasionDay),
     hasOtherStatedDay: !ownDates.every(isOccasionDay),
     hasStatedWeekday: findStatedWeekday(occasion, statedDates) !== undefined,
     hasOwnDeadline: ownDates.some(({ date }) => date.isDeadline),
