@@ -4,7 +4,8 @@ import { matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { isShortChat, listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
 import { CONCLUSION_OPENINGS, TRIGGERS } from './cues.js';
-import { asksForOption, isAgreement, isNumber, isSameNumber } from './discussion.js';
+import { asksForOption, asksWhatToDo, isAgreement, isNumber, isSameNumber } from './discussion.js';
+import { findRejection } from './rejections.js';
 import { findConclusion, isReadable, listStatements } from './statements.js';
 
 const MAX_REPLY_DISTANCE = 5;
@@ -37,8 +38,15 @@ function maySumUp(message, triggers) {
   return triggers.has('conclusion') ? message.sentences.some(findConclusion) : opensWithConclusion(message);
 }
 
-function mayStateDecision(post, posts, triggers, isAskerReturn) {
-  if (triggers.has('announcement') || (triggers.has('result') && isShortChat(posts))) return true;
+/** Returns those of `offers` that `post`, by its `triggers`, may accept or turn down. */
+function listRecentOffers(post, posts, triggers, offers) {
+  if (!triggers.has('result') && !triggers.has('rejection')) return [];
+  return listPrecedingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DELAY_MS).filter((earlier) => offers.has(earlier));
+}
+
+function mayStateDecision(post, posts, triggers, { isAskerReturn, followsOffer, rejection }) {
+  if (rejection || triggers.has('announcement')) return true;
+  if (triggers.has('result') && (followsOffer || isShortChat(posts))) return true;
   if (triggers.has('proposal') && listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DELAY_MS).some(isAgreement))
     return true;
   if (triggers.has('result') || triggers.has('proposal'))
@@ -49,12 +57,12 @@ function mayStateDecision(post, posts, triggers, isAskerReturn) {
 /**
  * @typedef {object} Candidates
  * @property {Map<object, import('./statements.js').Statement[]>} statementsByPost In chat order. A poll has none.
- * @property {Set<object>} offers The posts that propose something, list alternatives or are polls.
+ * @property {Set<object>} offers The posts that propose something, list alternatives, ask what to do or are polls.
  */
 
 /** @returns {Candidates} */
 export function findCandidates(conversation) {
-  const { posts, chat } = conversation;
+  const { posts, chat, getKeyword } = conversation;
   const statementsByPost = new Map();
   const offers = new Set();
   const askerReturnIndexes = new Set();
@@ -69,11 +77,16 @@ export function findCandidates(conversation) {
     const isAskerReturn = askerReturnIndexes.has(message.index);
     if (triggers.size === 0 && !post.hasQuestion && !isAskerReturn && !opensWithConclusion(message)) return;
     const listsAlternatives = triggers.has('alternative');
-    if (listsAlternatives || triggers.has('proposal')) offers.add(post);
+    if (listsAlternatives || triggers.has('proposal') || asksWhatToDo(post)) offers.add(post);
     if ((post.hasQuestion || listsAlternatives) && message.sentences.some(asksForOption))
       askerReturnIndexes.add(findAskerReturn(post, posts)?.message.index);
-    if (mayStateDecision(post, posts, triggers, isAskerReturn) && isReadable(message))
-      statementsByPost.set(post, listStatements(message, chat.members, isAskerReturn));
+    if (!isReadable(message)) return;
+    const recentOffers = listRecentOffers(post, posts, triggers, offers);
+    const followsOffer = recentOffers.length > 0;
+    const rejection = followsOffer ? findRejection(post, recentOffers, getKeyword) : undefined;
+    const context = { isAskerReturn, followsOffer, rejection };
+    if (mayStateDecision(post, posts, triggers, context))
+      statementsByPost.set(post, listStatements(message, chat.members, context));
   });
   return { statementsByPost, offers };
 }

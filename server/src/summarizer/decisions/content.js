@@ -1,5 +1,5 @@
 // Separates what was decided from the words that announce it.
-import { findPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { PREAMBLES } from '../threads/cues.js';
 import { findLexiconEntry, findLexiconForm } from '../threads/lexicon.js';
 import {
@@ -11,6 +11,7 @@ import {
   DIGRESSIONS,
   LEAD_INS,
   MAIN_CLAUSE_OPENINGS,
+  NEGATIONS,
   PROPOSED_ACTIONS,
 } from './cues.js';
 
@@ -20,13 +21,15 @@ const MIN_CUT_TOKEN_COUNT = 4;
 /** A shorter text before a colon or dash names the subject: "Roof: we chose Hadar". */
 const MIN_LEAD_IN_TOKEN_COUNT = 3;
 const MAX_COMPLEMENT_DISTANCE = 3;
-const LEADING_CUES = ['verdict', 'news', 'choice', 'reversal', 'proposal'];
+const LEADING_CUES = ['verdict', 'tally', 'news', 'choice', 'reversal', 'proposal'];
 /** The whole clause of one of these is left out of the title. */
 const BACKGROUND_CUES = ['consultation', 'minutes'];
 const OPENINGS = [LEAD_INS, PREAMBLES, CONCLUSION_OPENINGS];
 const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש(?!ל[יוהךנכ]|ל$|ני$|תי$)..)/;
 const PRO_FORM = /^ones?$/;
+const TALLY = /^\d{1,3} ?(?:[-:]|to|for|מול|נגד|בעד) ?\d{1,3}(?: against| נגד| in favou?r(?: of)?)?(?!\d)/;
+const MAX_TALLY_TOKEN_COUNT = 6;
 const DIGIT = /\d/;
 
 const isOwnFuture = ({ subject, tense }) => subject === 'speaker' && tense === 'future';
@@ -58,6 +61,14 @@ export function endsWithConclusion(tokens) {
   while (lastIndex > 0 && tokens[lastIndex].kind === 'emoji') lastIndex--;
   const match = lastIndex > 0 ? matchPhraseAt(tokens, lastIndex, CONCLUSION_ENDINGS) : null;
   return match !== null && (match.label === 'particle' || tokens[lastIndex - 1].separator !== ' ');
+}
+
+/** Returns the index after a vote count such as "7 to 4" at `start`, or else `start`. */
+export function skipTally(tokens, start) {
+  if (start >= tokens.length || !DIGIT.test(tokens[start].text)) return start;
+  const candidates = tokens.slice(start, start + MAX_TALLY_TOKEN_COUNT);
+  const [tally = ''] = TALLY.exec(candidates.map(({ text, separator }) => text + separator).join('')) ?? [];
+  return start + candidates.filter(({ endOffset }) => endOffset <= tokens[start].startOffset + tally.length).length;
 }
 
 function skipOpenings(tokens, start) {
@@ -99,6 +110,8 @@ export function findOption(sentence, match) {
 
 /** Returns the index at which the text announced by `match` starts. */
 function findContentStart(tokens, { start, end, label }) {
+  const tallyEnd = label === 'verdict' || label === 'tally' ? skipTally(tokens, end) : end;
+  if (tallyEnd > end) return skipPhrases(tokens, tallyEnd, CONNECTORS);
   // An optional word after punctuation belongs to the content, as in "מה דעתכם, על האש?".
   if (end - start > 1 && tokens[end - 2].separator !== ' ') return end - 1;
   if (label === 'proposal' && matchPhraseAt(tokens, end - 1, PROPOSED_ACTIONS)) return end - 1;
@@ -157,15 +170,22 @@ function removeLeadIn(tokens) {
   return namesSubject ? tokens : tokens.slice(start);
 }
 
-/** Drops the clauses from the first that gives a reason, turns to a task or makes the title too long. */
+/** Drops the clauses from the first that gives a reason, turns to a task, only repeats or makes the title too long. */
 function removeDigression({ clauses }, tokens) {
   if (clauses.length === 1) return tokens;
   const digression = clauses.find((clause) => {
     const index = tokens.indexOf(clause.tokens[0]);
     if (index <= 0 || !hasContent(tokens.slice(0, index))) return false;
     const isTooLong = clause.endOffset - tokens[0].startOffset > MAX_TITLE_LENGTH && index >= MIN_CUT_TOKEN_COUNT;
+    const isRepeated = ({ term, isStopWord }) =>
+      isStopWord || (term && tokens.slice(0, index).some((earlier) => earlier.term === term));
+    const isRepetition =
+      clause.terms.length > 0 && clause.tokens.every(isRepeated) && !hasPhrase(clause.tokens, NEGATIONS);
     return (
-      isTooLong || clause.tokens[0].verbs.some(isOwnFuture) || matchPhraseAt(clause.tokens, 0, DIGRESSIONS) !== null
+      isTooLong ||
+      isRepetition ||
+      clause.tokens[0].verbs.some(isOwnFuture) ||
+      matchPhraseAt(clause.tokens, 0, DIGRESSIONS) !== null
     );
   });
   return digression ? trimConclusionWords(tokens.slice(0, tokens.indexOf(digression.tokens[0]))) : tokens;

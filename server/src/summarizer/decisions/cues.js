@@ -11,6 +11,7 @@ export const {
   PROVISIONS,
   MAIN_CLAUSE_OPENINGS,
   NEGATIONS,
+  REJECTIONS,
   CONCLUSION_OPENINGS,
   CONCLUSION_ENDINGS,
   SUBSTITUTION_ENDINGS,
@@ -24,6 +25,7 @@ export const {
   OWN_VERDICTS,
   OPTION_QUESTIONS,
   JOINT_QUESTIONS,
+  PERMISSION_QUESTIONS,
   SUBJECT_INTRODUCERS,
   HEADING_FILLERS,
   PREDICATE_WORDS,
@@ -49,6 +51,7 @@ function listTriggers({ DECISION_CUES: cues, CONCLUSION_OPENINGS: openings, CONC
     proposal: removeOptionalEnds(proposal),
     result: [victory, outcome, plan, news].flat(),
     conclusion: [openings.summary, openings.approval, endings.particle, endings.remark].flat(),
+    rejection: removeOptionalEnds(Object.values(tables.REJECTIONS).flat()),
     alternative: Object.values(tables.ALTERNATIVE_WORDS).flat(),
   };
 }

@@ -3,7 +3,14 @@ import { findPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { DAY_MS, HOUR_MS } from '../text/time.js';
 import { PREAMBLES } from '../threads/cues.js';
 import { listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
-import { ALTERNATIVE_WORDS, OPTION_QUESTIONS, STANCES } from './cues.js';
+import {
+  ALTERNATIVE_WORDS,
+  JOINT_QUESTIONS,
+  OPTION_QUESTIONS,
+  PERMISSION_QUESTIONS,
+  STANCES,
+  SUBJECT_INTRODUCERS,
+} from './cues.js';
 
 const MAX_DISCUSSION_DISTANCE = 10;
 const MAX_DISCUSSION_DELAY_MS = 2 * DAY_MS;
@@ -11,6 +18,7 @@ const MAX_REPLY_DISTANCE = 5;
 const MAX_REPLY_DELAY_MS = 6 * HOUR_MS;
 const MAX_AGREEMENT_TOKEN_COUNT = 10;
 const MAX_UNMARKED_QUESTION_TOKEN_COUNT = 10;
+const CHOICE_QUESTIONS = [JOINT_QUESTIONS, OPTION_QUESTIONS, PERMISSION_QUESTIONS, SUBJECT_INTRODUCERS];
 const PLUS_ONE = /^\+ ?1\b|^1\+/;
 const NON_DIGITS = /\D/g;
 
@@ -54,6 +62,16 @@ export function asksForOption({ isQuestion, tokens }) {
   const match = findPhrase(tokens, ALTERNATIVE_WORDS, 1);
   return match?.label === 'conjunction' && match.end < tokens.length;
 }
+
+function opensWithChoiceQuestion({ isQuestion, tokens }) {
+  if (!isQuestion) return false;
+  const start = skipPhrases(tokens, 0, PREAMBLES);
+  return CHOICE_QUESTIONS.some((table) => matchPhraseAt(tokens, start, table));
+}
+
+/** Matches "Are we charging for entry?", "Can the kids bring phones?" and "Magician?". */
+export const asksWhatToDo = (post) =>
+  post.hasQuestion && (post.message.sentences.some(opensWithChoiceQuestion) || isSuggestion(post));
 
 /** @returns {Discussion} */
 export function findDiscussion(post, posts) {

@@ -26,7 +26,10 @@ function countSenders(posts) {
 
 export const isOwnVerdict = (sentence) => matchPhraseAt(removePreamble(sentence), 0, OWN_VERDICTS) !== null;
 
+const isRestrictive = ({ cues, content }) => cues.has('contrast') || hasPhrase(content, NEGATIONS);
 const hasLaughter = (post) => hasPhrase(post.message.tokens, LAUGHTER);
+/** A longer reply laughs at its own joke. */
+const isOnlyLaughter = (post) => post.message.terms.length <= 1 && hasLaughter(post);
 
 /** Returns the features of the wording of `statement`, whose content has `keywords`. */
 export function describeWording(statement, keywords, post) {
@@ -43,18 +46,20 @@ export function describeWording(statement, keywords, post) {
     hasDoubt: cues.has('doubt'),
     isPersonal: cues.has('personal') || isOwnVerdict(sentence),
     hasSecondPerson: hasPhrase(content, SECOND_PERSON),
-    hasContrast: cues.has('contrast') || cues.has('replacement'),
+    hasContrast: isRestrictive(statement) || cues.has('replacement'),
     hasLaughter: hasLaughter(post),
     messageLength: measureLength(sentence.message),
     hasNoKeyword: keywords.length === 0 && !statesAmount(content),
     hasNoun: keywords.some(isNoun),
-    hasDate: content.some(({ date }) => date && date.kind !== 'time'),
+    // The day on which a rule takes effect makes it no event.
+    hasDate: !cues.has('onset') && content.some(({ date }) => date && date.kind !== 'time'),
     isEventDate: isCitedByEvent(post) && content.some((token) => token.date),
   };
 }
 
 /** Returns the features that show a choice being weighed before `statement`. */
-export function describeDeliberation({ content, cues }, keywords, discussion, offers) {
+export function describeDeliberation(statement, keywords, discussion, offers) {
+  const { content } = statement;
   const { post, preceding, precedingInThread } = discussion;
   const number = content.find(isNumber);
   const optionTerms = collectTerms(content);
@@ -69,8 +74,8 @@ export function describeDeliberation({ content, cues }, keywords, discussion, of
     earlier.message.clauses.some(namesOption) &&
     (!earlier.hasQuestion || isSuggestion(earlier));
   const offersChoice = (earlier) => offers.has(earlier);
-  const isRestrictive = cues.has('contrast') || hasPhrase(content, NEGATIONS);
-  const isSupport = (earlier) => isAgreement(earlier) || (isRestrictive && getStance(earlier) === 'objection');
+  const acceptsObjections = isRestrictive(statement);
+  const isSupport = (earlier) => isAgreement(earlier) || (acceptsObjections && getStance(earlier) === 'objection');
   const echoes = preceding.filter((earlier) => earlier.keywords.some(isRepeated));
   const near = preceding.slice(-NEAR_POST_COUNT).filter((earlier) => getDelayMs(earlier, post) <= MAX_NEAR_DELAY_MS);
   return {
@@ -93,13 +98,15 @@ export function describeReception(form, keywords, { following, replies }, statem
   const isCounterProposal = (post) =>
     statementsByPost.get(post)?.some(({ cues }) => cues.has('proposal')) &&
     !keywords.some((keyword) => post.keywords.includes(keyword));
-  const supportCount = countSenders(replies.filter((reply) => isAgreement(reply) && !isCounterProposal(reply)));
+  // The agreement that follows another proposal is for that one.
+  const endIndex = replies.findIndex(isCounterProposal);
+  const supportCount = countSenders((endIndex === -1 ? replies : replies.slice(0, endIndex)).filter(isAgreement));
   const isOpposed = replies.some((reply) => getStance(reply) === 'objection');
   const isAccepted = form === 'proposal' && !isOpposed && supportCount > 0;
   return {
     supportCount,
     isOpposed,
-    isLaughedAt: replies.slice(0, REACTION_COUNT).some(hasLaughter),
+    isLaughedAt: replies.slice(0, REACTION_COUNT).some(isOnlyLaughter),
     isSupportedProposal: isAccepted && supportCount >= MIN_SUPPORTER_COUNT,
     isClosedProposal: isAccepted && following.some(closesDiscussion),
   };

@@ -14,11 +14,12 @@ import { findSubject } from './subject.js';
 import { isVague, writeDecision } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
+const SCHEDULING_FORMS = ['conclusion', 'outcome', 'consultation'];
 
 /** Tells whether a statement that is no decision on its own can still replace an earlier one. */
 function mayOverride({ cues, sentence }) {
   if (cues.has('personal') || sentence.isQuestion) return false;
-  return cues.has('reversal') || (cues.has('replacement') && cues.has('outcome'));
+  return cues.has('reversal') || (cues.has('replacement') && (cues.has('outcome') || cues.has('resolution')));
 }
 
 /** @returns {import('./merge.js').Decision | null} */
@@ -31,7 +32,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
   const wording = describeWording(statement, keywords, post);
   const { form, hasSeveralCues, hasNoKeyword } = wording;
   // "So Friday at 4 in the park" belongs to an event.
-  if (form === 'conclusion' && wording.isEventDate) return null;
+  if (SCHEDULING_FORMS.includes(form) && wording.isEventDate) return null;
   const features = {
     banterLevel: conversation.banterLevel,
     wording,
@@ -49,6 +50,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
   const subject =
     isVague(statement, keywords) || form === 'proposal' ? findSubject(content, discussion, conversation) : null;
   const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
+  const isBareReversal = form === 'reversal' && !hasSeveralCues && !features.deliberation.repeatsOfferedChoice;
   return {
     form,
     discussion,
@@ -56,7 +58,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
     keywords,
     subject,
     sources: agreement ? [sentence, agreement.message] : [sentence],
-    isTentative: !isDecision || (form === 'reversal' && !hasSeveralCues) || ((hasNoKeyword || hasPronoun) && !subject),
+    isTentative: !isDecision || isBareReversal || ((hasNoKeyword || hasPronoun) && !subject),
     change: ['reversal', 'replacement'].find((label) => cues.has(label)),
   };
 }

@@ -5,9 +5,10 @@ import { isNoun } from '../threads/keywords.js';
 import { getDelayMs } from '../threads/posts.js';
 import { statesAmount } from './content.js';
 import { ALL_CUES, NEGATIONS, SUBSTITUTION_ENDINGS } from './cues.js';
+import { listAnnouncingCues } from './statements.js';
 import { findStatedSubject, hasPredicate } from './subject.js';
 
-const WEAK_FORMS = ['conclusion', 'rule'];
+const WEAK_FORMS = ['conclusion', 'rule', 'rejection'];
 const MAX_CONFIRMATION_DELAY_MS = 5 * DAY_MS;
 const MAX_CONFIRMATION_DISTANCE = 60;
 const MAX_RECENT_DISTANCE = 10;
@@ -42,8 +43,8 @@ const countShared = (earlier, later) =>
 /** Tells whether `later` sums up the discussion of the proposal `earlier`, in whatever words. */
 function concludesProposal(earlier, later) {
   const { post, preceding } = later.discussion;
-  if (earlier.form !== 'proposal' || !later.statement?.conclusion || getPost(earlier).passage !== post.passage)
-    return false;
+  const isSummary = later.form === 'verdict' || Boolean(later.statement?.conclusion);
+  if (earlier.form !== 'proposal' || !isSummary || getPost(earlier).passage !== post.passage) return false;
   const index = preceding.indexOf(getPost(earlier));
   return index !== -1 && !preceding.slice(index + 1).some(({ hasQuestion }) => hasQuestion);
 }
@@ -136,7 +137,14 @@ function abbreviatesStatement(earlier, later) {
   );
 }
 
+/** Matches "So that's 20 cards each" after "We decided on cards only". */
+function isConsequence(earlier, later) {
+  const isAnnounced = earlier.statement && listAnnouncingCues(earlier.statement).length > 0 && !earlier.isTentative;
+  return isAnnounced && later.form === 'conclusion' && !later.change && !isReplaced(earlier, later);
+}
+
 function combineDecisions(earlier, later) {
+  if (isConsequence(earlier, later)) return earlier;
   // Once a proposal is confirmed, the reply that accepted it adds nothing.
   const earlierSources = earlier.form === 'proposal' ? [earlier.statement.sentence] : earlier.sources;
   const sources = [...earlierSources.slice(-MAX_SOURCE_COUNT), ...later.sources];
@@ -154,7 +162,7 @@ function combineDecisions(earlier, later) {
 export function mergeDecisions(candidates) {
   const decisions = [];
   candidates.forEach((later, index) => {
-    // "So that is £8 each" after a decision is its consequence.
+    // A weak statement after a decision in the same message only adds to it.
     if (WEAK_FORMS.includes(later.form) && index > 0 && getDistance(candidates[index - 1], later) === 0) return;
     const earlier = decisions.slice(-MAX_LOOKBACK_DECISION_COUNT).findLast((decision) => isSameChoice(decision, later));
     if (earlier) decisions[decisions.lastIndexOf(earlier)] = combineDecisions(earlier, later);

@@ -6,24 +6,25 @@ import { isOwnVerdict, MIN_SUPPORTER_COUNT, REACTION_COUNT } from './features.js
 const EXPLICIT_FORMS = ['verdict', 'choice', 'ruling'];
 
 /** Matches "I decided to cut my hair", a joke and a member's news, none of which the group discussed. */
-export function isPrivateDecision({ sentence, cues }, { replies }, { deliberation, reception }) {
+export function isPrivateDecision({ sentence, cues }, { replies }, { wording, deliberation, reception }) {
   if (deliberation.echoCount > 0 || deliberation.followsOfferedChoice) return false;
   const congratulates = ({ message }) => hasPhrase(message.tokens, CONGRATULATIONS);
   return (
-    reception.isLaughedAt ||
+    (reception.isLaughedAt && !wording.hasSeveralCues) ||
     (isOwnVerdict(sentence) && !cues.has('contrast')) ||
     replies.slice(0, REACTION_COUNT).some(congratulates)
   );
 }
 
 /** Tells whether a statement announces a decision by its wording, or else takes up what others said or accept. */
-export function hasEvidence({ wording: { form, conclusion }, deliberation, reception }) {
-  const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice } = deliberation;
+export function hasEvidence({ wording: { form, conclusion, hasNoun, isPersonal }, deliberation, reception }) {
+  const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice, followsOfferedChoice } = deliberation;
   const hasBacking = voteCount > 0 || (echoCount > 0 && priorSupportCount > 0);
-  if (conclusion === 'approval') return true;
+  // "Agreed, so much easier" only supports a proposal.
+  if (conclusion === 'approval') return form !== 'closure' || hasNoun || echoCount + voteCount > 0;
   switch (form) {
     case 'outcome':
-      return echoCount + voteCount > 0;
+      return echoCount + voteCount > 0 || (followsOfferedChoice && !isPersonal);
     case 'proposal':
       return reception.supportCount > 0 || hasBacking || (conclusion !== null && echoCount > 0);
     case 'conclusion':
@@ -71,7 +72,6 @@ export function isLikelyDecision({ wording, deliberation, reception }) {
   if (isPersonal) return false;
   if (wording.hasSeveralCues || (form === 'closure' && wording.hasContrast)) return true;
   if (hasDate) return false;
-  // "Agreed, so much easier" only supports a proposal.
   const isReaction = form === 'conclusion' || (form === 'closure' && wording.conclusion === 'approval');
   return isReaction ? followsDiscussion && isEchoed : followsDiscussion || isEchoed;
 }

@@ -1,3 +1,4 @@
+import { hasConjunction } from '../questions/conjunction.js';
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { mapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
@@ -9,6 +10,7 @@ import {
   isComplementizer,
   isSpecific,
   opensClause,
+  skipTally,
 } from './content.js';
 import { ALL_CUES, CONCLUSION_OPENINGS, DIGRESSIONS, NEGATIONS, PROVISIONS } from './cues.js';
 
@@ -21,7 +23,9 @@ const ANNOUNCING_CUES = [
   'consultation',
   'reversal',
   'ruling',
+  'resolution',
   'rule',
+  'rejection',
   'outcome',
   'news',
 ];
@@ -59,6 +63,8 @@ function isCueInPosition(sentence, match) {
     case 'verdict':
     case 'choice':
       return !isNegated && !(followsQuestionWord && !opensClause(sentence, match));
+    case 'tally':
+      return skipTally(tokens, end) > end;
     case 'victory':
       return findOption(sentence, match).length > 0;
     case 'closure':
@@ -67,8 +73,9 @@ function isCueInPosition(sentence, match) {
       // "עזבו" reverses only on its own; in a clause it means "they left".
       return !isNegated && (end - start > 1 || endsClause(sentence, match));
     case 'minutes':
-    case 'onset':
       return opensClause(sentence, match);
+    case 'onset':
+      return opensClause(sentence, match) || hasConjunction(tokens[start]) || tokens[start - 1].normalized === 'and';
     case 'outcome':
       // "We're not going" decides, unlike "we're not in a film".
       return !matchPhraseAt(tokens, end - 1, NEGATIONS) || tokens[end]?.verbs.length > 0;
@@ -99,7 +106,9 @@ function markSettledPlan({ cues, conclusion, content }) {
 function analyzeSentence(sentence) {
   const matches = findPhrases(sentence.tokens, ALL_CUES).filter((match) => isCueInPosition(sentence, match));
   const cues = new Set();
-  for (const { label } of matches) cues.add(label === 'onset' ? 'rule' : label);
+  for (const { label } of matches) cues.add(label === 'tally' ? 'verdict' : label);
+  // "From Monday no scooters" restricts, unlike "From Monday the lift is being serviced".
+  if (cues.has('onset')) cues.add(cues.has('contrast') ? 'ruling' : 'rule');
   const conclusion = findConclusion(sentence);
   const opensWithPlan = matches[0]?.label === 'plan' && matches[0].start === 0;
   // "Agreed?" and "שנזמין פיצה" ask for agreement.
@@ -165,7 +174,8 @@ function markMinutes(statements, members) {
   for (const statement of statements.slice(headingIndex)) {
     const { content, cues } = statement;
     if (content.length === 0 || members.matchNameAt(content, 0)) continue;
-    if (isAnnouncement(statement) || hasPhrase(content, PROVISIONS) || matchPhraseAt(content, 0, NEGATIONS))
+    const hasTally = content.some((_, index) => skipTally(content, index) === content.length);
+    if (isAnnouncement(statement) || hasTally || hasPhrase(content, PROVISIONS) || matchPhraseAt(content, 0, NEGATIONS))
       cues.add('verdict').add('minutes');
   }
 }
@@ -176,14 +186,16 @@ export function isReadable({ kind, sentences }) {
 }
 
 /**
- * @param {boolean} followsOwnQuestion Whether the sender of `message` asked for a choice, and others have replied. Then
- *   its first sentence can sum up without any cue.
+ * @param {boolean} context.isAskerReturn Whether the sender of `message` asked for a choice, and others have replied.
+ *   Then its first sentence can sum up without any cue.
+ * @param {object} [context.rejection] The sentence that turns down an earlier offer.
  * @returns {Statement[]}
  */
-export function listStatements(message, members, followsOwnQuestion) {
+export function listStatements(message, members, { isAskerReturn, rejection }) {
   const sentences = message.sentences.filter(({ tokens }) => tokens.length <= MAX_SENTENCE_TOKEN_COUNT);
   const statements = mapArray(sentences, analyzeSentence);
-  if (followsOwnQuestion && statements.length > 0) statements[0].conclusion ??= 'unmarked';
+  statements.find(({ sentence }) => sentence === rejection)?.cues.add('rejection');
+  if (isAskerReturn && statements.length > 0) statements[0].conclusion ??= 'unmarked';
   markMinutes(statements, members);
   return statements
     .filter((_, index) => !transferCues(statements, index))

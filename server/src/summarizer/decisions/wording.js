@@ -19,7 +19,6 @@ const MAX_TITLE_LENGTH = 80;
 const CHOICE_LABELS = { en: 'Going with', he: 'הולכים על' };
 const HAS_CAPITAL = /[A-Z]/;
 const LEADING_PARTICLE = /^(?:that |.)/;
-const LEADING_TALLY = /^(?:voted )?\d+(?: to |-)\d+ (?:to|for|that) /i;
 const INNER_CONCLUSION = / (?:then|so)(?=,)/;
 
 /** Returns the first sentence of the thread that named the chosen option. */
@@ -61,7 +60,7 @@ function opensWithParticle({ sentence, content: [first], cues }) {
 
 function formatContent(statement, post, conversation) {
   const tokens = resolvePersonalPronoun(statement.content, post, conversation);
-  const text = formatTokens(tokens).replace(INNER_CONCLUSION, '').replace(LEADING_TALLY, '');
+  const text = formatTokens(tokens).replace(INNER_CONCLUSION, '');
   return opensWithParticle(statement) ? text.replace(LEADING_PARTICLE, '') : text;
 }
 
@@ -90,7 +89,7 @@ function isBareOption({ sentence, content, cues }) {
   if (cues.has('choice') || cues.has('victory')) return true;
   return (
     content.length <= MAX_OPTION_TOKEN_COUNT &&
-    !['contrast', 'outcome', 'rule', 'ruling', 'minutes'].some((cue) => cues.has(cue)) &&
+    !['contrast', 'resolution', 'rejection', 'outcome', 'rule', 'ruling', 'minutes'].some((cue) => cues.has(cue)) &&
     // A definite Hebrew noun before other words is the subject of a sentence: "המזגן על 23".
     !(content.length > 1 && splitPrefix(content[0]).prefix && !content[1].normalized.startsWith('ה')) &&
     content.every(({ verbs }, index) => verbs.length === 0 || isInNounPosition(content, index))

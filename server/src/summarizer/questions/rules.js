@@ -71,6 +71,9 @@ export function isPlainlyOpen(question, { wording, reception }, { posts, banterL
   if (reception.isEchoed) return true;
   const isInterrupted = wording.isInquiry && reception.firstReply?.firstReplyTellsNews;
   const asksForDetail =
-    wording.followsAnnouncement && wording.sign === 'questionMark' && asksAboutAnnouncement(question, posts);
+    wording.followsAnnouncement &&
+    wording.sign === 'questionMark' &&
+    !wording.isDeclarative &&
+    asksAboutAnnouncement(question, posts);
   return isPlainQuestion && (isShortChat(posts) || isInterrupted || asksForDetail);
 }

@@ -5,6 +5,8 @@ const AUTHORITIES =
   'committee|board|school|club|council|pta|management|trustees|governors|leaders|organisers|organizers|coach|coaches|teacher|teachers|head|principal|landlord|manager|staff|league';
 const ACTIONS = 'keep|skip|not|drop|stop|ban|switch|make|scrap|split|leave|use';
 const DECIDING_VERBS = 'decided|agreed|voted|resolved|settled|chosen|chose|opted|ruled';
+const RESOLVING_VERBS =
+  'switching|keeping|skipping|dropping|scrapping|ditching|splitting|capping|banning|skip|split|scrap|ditch|cap';
 const DECIDERS = `${AUTHORITIES}|we|weve|everyone|majority|team|group|class|residents|parents|members|owners`;
 
 /** Phrases that count anywhere in a sentence. The longest match wins. */
@@ -28,7 +30,9 @@ export const DECISION_CUES = {
     most of you|us prefer|want, thats a|the majority, thats what we'll do, as agreed|decided|voted
     to confirm what we discussed|agreed|decided
     no objections so|then, thats passed|carried|approved, voted to, has|have ruled on it|this|that
-    the? consensus seems to be
+    the? consensus seems to be, also agreed|decided|resolved, voted through, unanimous, most people said, most of you said
+    team|house|club|class|school|building rule|policy is, show of hands was|went, we|weve have? made a|the decision|call
+    ${AUTHORITIES} decision|ruling
   `),
   /** Introduces a decision or any other news, and is left out of the title. */
   news: parseList(
@@ -38,6 +42,7 @@ export const DECISION_CUES = {
   choice: parseList(`
     we're? going|sticking with, we|we'll|will|lets go|stick with, we are|will going|go|sticking|stick with
     we're|we'll|lets going|go for
+    ${AUTHORITIES} went with|for, ${AUTHORITIES} has|have gone with|for
     settled|landed on, weve gone with|for, lets|we'll|we're stick|sticking to
   `),
   /** Follows the chosen option, and is left out of the title. */
@@ -45,21 +50,26 @@ export const DECISION_CUES = {
     it is, it shall|will be, wins, win, won, has it, have it, takes it, is the winner, wins it, gets the nod
     carries the day
   `),
-  /** States an outcome, and stays in the title. */
+  /** Counts as a `verdict` before the numbers of a vote: "voted 7 to 4". */
+  tally: parseList('voted, vote was|went|passed|carried, carried'),
+  /** Says that the group adopts, keeps or gives up something, and stays in the title. */
+  resolution: parseList(`
+    is|was|are|were|been approved|rejected|adopted, elected, re-elected, reelected, ratified, voted down|in, unanimously
+    we're|we'll not? ${RESOLVING_VERBS}, we are|will not? ${RESOLVING_VERBS}, we're|we|we'll not? going|go ahead
+    we are|will not? going|go ahead, off the table, we're not doing|having|hiring|renting|buying|charging
+  `),
+  /** States an outcome if it follows a discussion, and stays in the title. */
   outcome: parseList(`
-    approved, passed, carried, elected, ratified, adopted, was|been rejected, voted down|in, unanimously, finalised
-    finalized, awarded, signed off
-    we're|are|we'll|is not? going|go ahead
-    we're|we'll not? switching|keeping|staying|skipping|dropping|scrapping|splitting|keep|skip|split|scrap|drop
-    we are|will not? switching|keeping|staying|skipping|dropping|splitting|keep|skip|split|switch, we're going|doing
-    we're not, we wont, we will|are not
-    is|are|be being? replaced, stays, remains, off the table, we went with|for, we|weve have? picked|selected
+    approved, passed, adopted, finalised, finalized, awarded, signed off, are|is not? going ahead
+    we're going|doing|staying, we are staying, we'll keep|drop, we will keep, we're not, we wont, we will|are not
+    its|money|profit|proceeds|rest all? going|goes|go on|towards|toward
+    is|are|be being? replaced, stays, remains, we went with|for, we|weve have? picked|selected
   `),
   /** A joint action. It is a proposal as a question, and an outcome in a summing-up or beside a `replacement` cue. */
   plan: parseList(`
     we'll do|get|take|use|order|buy|hire|rent|switch|have|go|book|make|move|leave
     we will do|get|take|use|order|buy|hire|rent|have|go|book|make|move|leave
-    we're getting|taking|using|ordering|buying|hiring|renting|having|booking|moving
+    we're getting|taking|using|ordering|buying|hiring|renting|having|booking|moving|giving|putting|spending|charging
     we are getting|taking|using|ordering|buying|hiring|renting|having|booking|moving|doing
   `),
   /** Marks a decision beyond doubt, and stays in the title. */
@@ -68,16 +78,18 @@ export const DECISION_CUES = {
     effective now|immediately, with immediate effect
     is|are now|officially banned|prohibited|forbidden|mandatory|compulsory
     no longer be? allowed|permitted, with effect from, effective from
+    elected|reelected|appointed as? our|the? new? chair|chairman|president|treasurer|secretary|captain|rep|trustee
   `),
   /** Counts as a `rule` where it opens a clause, unlike in "photos from today". */
-  onset: parseList(
-    'from today|now|tomorrow, from next week|month|term|year|season, starting now|today|tomorrow|next, as of',
-  ),
+  onset: parseList(`
+    from|starting today|now|tomorrow|monday, from|starting next|this week|month|term|year|season
+    as of today|tomorrow|monday|next|this
+  `),
   rule: parseList(`
     effective, with effect, in future
-    until further notice, no longer, no more, not|be|is|are be|only? allowed|permitted, prohibited, is|are banned
+    until further notice, no longer, no more, not|only be? allowed|permitted, prohibited, is|are banned
     mandatory, compulsory
-    no exceptions|warnings, the rule is
+    no exceptions|warnings, the rule is, team|house|club|class|school|building rule|policy
   `),
   /** Reports the talk that led to the decision after it. */
   consultation: parseList(`
@@ -118,6 +130,8 @@ export const DECISION_CUES = {
   minutes: parseList(`
     meeting|agm? minutes, quick|meeting|agm? recap|summary|results|outcome|outcomes|decisions, meeting notes
     notes|headlines|takeaways from
+    meeting|agm feedback|update|report|done, for those absent, from the|tonights|todays|yesterdays meeting|agm|call
+    from last nights meeting|agm|call, committee|board|trustees|pta met
     for those|anyone who missed|couldnt|werent|wasnt, update from the|tonights|todays meeting|agm|committee|board
     the upshot
   `),
@@ -150,7 +164,7 @@ export const QUALIFYING_CUES = {
     lets not forget|argue|panic|fight
     lets have fun, we should all|really|totally|definitely
   `),
-  personal: parseList('i, im, ive, ill, my, me, he, hes, she, shes, his, her'),
+  personal: parseList('i, im, ive, ill, my, me, he, hes, she, shes, his, her, he|she|they has|have? also agreed'),
   contrast: parseList('no, not, only, each, for all|everyone, per, max, once|twice a'),
 };
 
@@ -160,7 +174,7 @@ export const PROVISIONS = parseList(`
   rise|rises|increase|increases|drop|drops|move|moves|change|changes|switch|switches to|by|from, stay|remain, frozen
   capped
   will rise|increase|stay|remain|move|change|cost, is|are now, raised|reduced|lowered|limited|extended to, set at, voted
-  banned
+  banned, up|down to|by, fees|dues|subs|levies|rent|prices up|down
   scrapped, dropped, rejected, chosen, appointed, instead, only, keeping, switching, hiring, replacing
 `);
 
@@ -170,9 +184,15 @@ export const MAIN_CLAUSE_OPENINGS = parseList("and, we, we'll, we're, weve");
 /** These deny a cue that follows them, and open a prohibition or a rejected option. */
 export const NEGATIONS = parseList('no, not, never, nothing, nothings, havent, hasnt, isnt');
 
+/** These precede an option that is turned down. A `denial` must open its clause: "so no raffle". */
+export const REJECTIONS = {
+  denial: parseList('no, forget|skip|skipping|scrap|scrapping|dropping|ditching the'),
+  substitution: parseList('instead of a|an|the?, rather than a|an|the?'),
+};
+
 /** Openings that only call for attention, beyond PREAMBLES. */
 export const LEAD_INS = parseList(`
-  actually, fyi, update, heads up, on that note, just? so you|everyone all? know|knows, just? to be clear
+  actually, either way, in any case, fyi, update, heads up, on that note, just? so you|everyone all? know|knows, just? to be clear
   just? to confirm
   please|kindly note that?, hi|hello|dear parents|residents|members|neighbours|neighbors|families
 `);
@@ -275,6 +295,11 @@ export const OPTION_QUESTIONS = parseList(`
 
 /** Openings of a yes-or-no question about what the group will do. */
 export const JOINT_QUESTIONS = parseList('do|are|should|shall|will|can|could we');
+
+/** Openings of a question that whoever is in charge answers with a ruling. */
+export const PERMISSION_QUESTIONS = parseList(
+  'can|could they|kids|siblings|partners|parents, can|could the kids|children',
+);
 
 /** Openings that are followed by the subject of a choice. */
 export const SUBJECT_INTRODUCERS = parseList(`

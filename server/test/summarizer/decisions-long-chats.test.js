@@ -1,0 +1,52 @@
+import { describe } from 'node:test';
+import { defineFieldTests, LONG_HISTORY } from '../support/field-tests.js';
+
+const defineTitleTests = (rows) => defineFieldTests('decision', 'title', rows, LONG_HISTORY);
+
+describe('a decision needs no discussion', () => {
+  defineTitleTests([
+    ['after the count of a vote', ['Dana> Voted 9-2 to repaint the stairwell'], ['Repaint the stairwell']],
+    [
+      'in the report of a meeting',
+      ['Dana> Meeting update\nRent up 3% from May\nTom to ring the bank', 'Tom> ok'],
+      ['Rent up 3% from May'],
+    ],
+    ['for an election', ['דנה> תודה לכל מי שהגיע. רונית נבחרה לגזברית הוועד'], ['רונית נבחרה לגזברית הוועד']],
+    ['after a Hebrew consultation', ['דנה> דיברתי עם הגננת ומעכשיו אין ממתקים בגן'], ['מעכשיו אין ממתקים בגן']],
+    [
+      'for a restriction from a given day',
+      ['Dana> From Monday no scooters in the yard'],
+      ['From Monday no scooters in the yard'],
+    ],
+  ]);
+});
+
+describe('turning down what a member brought up', () => {
+  defineTitleTests([
+    [
+      'is a decision',
+      ['Tom> Do we want a clown again?', 'Maya> he cost a fortune', 'Dana> No clown this year, the parents run games'],
+      ['No clown this year, the parents run games'],
+    ],
+    [
+      'is a decision in Hebrew',
+      ['תום> אפשר להביא רמקולים לטיול?', 'נועה> רק לא זה', 'דנה> בלי רמקולים בטיול'],
+      ['בלי רמקולים בטיול'],
+    ],
+    ['is no decision after a question of fact', ['Tom> Is there a lift?', 'Dana> No lift, just stairs'], []],
+  ]);
+});
+
+describe('an announced decision', () => {
+  defineTitleTests([
+    [
+      'is not replaced by its consequence',
+      [
+        'Tom> Are we doing badges or stickers?',
+        'Dana> We decided on badges only',
+        'Dana> So each child needs two badges',
+      ],
+      ['Are we doing badges or stickers? Badges only'],
+    ],
+  ]);
+});
