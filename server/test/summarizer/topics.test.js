@@ -148,7 +148,7 @@ test('a brief exchange is a topic only in a short chat', () => {
     ...['Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, '😮']),
   ];
 
-  assert.deepEqual([extractTitles('topic', exchange), extractTitles('topic', filler, exchange)], [['Pigeon'], []]);
+  assert.deepEqual([extractTitles('topic', exchange), extractTitles('topic', filler, exchange)], [['The pigeon'], []]);
 });
 
 test('a chain of greetings is no topic', () => {

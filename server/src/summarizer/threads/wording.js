@@ -41,12 +41,14 @@ export function formatSentence(sentence) {
   return text + (sentence.isQuestion ? '?' : '.');
 }
 
+export const getSpeakerName = (sender, members) => members.getFirstName(sender) ?? sender;
+
 /** Joins `sentences`, naming each speaker once, so that "I" and "my" make sense outside the chat. */
 export function quoteSentences(sentences, members) {
   const quotes = sentences.map((sentence, index) => {
     const { sender } = sentence.message;
     if (sender === sentences[index - 1]?.message.sender) return formatSentence(sentence);
-    return `${members.getFirstName(sender) ?? sender}: ${formatSentence(sentence)}`;
+    return `${getSpeakerName(sender, members)}: ${formatSentence(sentence)}`;
   });
   return quotes.join(' ');
 }

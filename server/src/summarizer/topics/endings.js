@@ -1,26 +1,15 @@
-import { getDate } from '../dates/wall-clock.js';
-import { findBest } from '../text/collections.js';
-import { collectLabels } from '../text/cue-tables.js';
-import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { findPhrases } from '../text/phrases.js';
-import { QUOTE_CUES, REJECTIONS } from './cues.js';
+import { REJECTIONS } from './cues.js';
+import { createQuoteLine, createStateLine } from './lines.js';
 import { statesFinalDay } from './outdated-dates.js';
-import { namesSubject } from './relevance.js';
+import { completesTodo, namesSubject } from './relevance.js';
+import { findTodoEnding } from './todo-endings.js';
 
 const MIN_REPORT_SCORE = 0.9;
 const MIN_EVENT_REPORT_SCORE = 2.7;
 const OUTCOME_BONUS = 2;
 const MIN_STATEMENT_SCORE = 1.4;
 const MIN_CHANGE_SCORE = 2;
-
-/**
- * One line of a summary: a `quote`, or the final `state` of `items`.
- * @typedef {object} Line
- * @property {number} index Of the message at which it belongs.
- * @property {import('./quotes.js').Quote} [quote]
- * @property {'decided' | 'scheduled' | 'moved' | 'cancelled' | 'planned' | 'assigned' | 'done'} [state]
- * @property {object[]} items Those whose state it gives.
- */
 
 /**
  * What the lines of a summary are chosen from.
@@ -31,14 +20,6 @@ const MIN_CHANGE_SCORE = 2;
  * @property {import('./quotes.js').Quote[]} quotes Those after the opening.
  */
 
-/** Returns null without a `quote`. */
-export const createQuoteLine = (quote) =>
-  quote ? { index: quote.mention.post.message.index, quote, items: [] } : null;
-
-export const createStateLine = (state, items) => ({ index: items[0].sourceRefs.at(-1), state, items });
-
-const completesTodo = ({ items, post }) =>
-  items.some(({ done, sourceRefs }) => done && sourceRefs.at(-1) === post.message.index);
 const isNamedIn = (quotes, item) =>
   quotes.some(({ mention }) => mention.tie === 'name' && mention.items.includes(item));
 
@@ -53,7 +34,7 @@ export function findEventEnding({ event, opening, quotes }) {
   // The member's own words often give the reason too.
   const isClear =
     change.mention.tie === 'name' && change.score >= MIN_CHANGE_SCORE && statesFinalDay(change.tokens, event);
-  return isClear ? { ...createQuoteLine(change), items: [event] } : createStateLine('moved', [event]);
+  return isClear ? createQuoteLine(change, [event]) : createStateLine('moved', [event]);
 }
 
 /** Returns the Line of the decision on the subject, or null if there is none or the opening states it. */
@@ -107,28 +88,6 @@ function findPlanEnding({ items, opening }) {
   const isPlan = (item) => item.startAt && !item.cancelled && !statesFinalDay(opening.tokens, item);
   const event = items.findLast(isPlan);
   return event ? createStateLine('planned', [event]) : null;
-}
-
-/** A title such as "Ask" or "Send it back" needs the messages around it. */
-function isSelfContained({ title }) {
-  const tokens = tokenizeWithoutTerms(title);
-  return tokens.length > 1 && !collectLabels(tokens, QUOTE_CUES).has('pronoun');
-}
-
-/** Returns the Line that says who took the to-do that the thread says most about, or the entries of its sign-up list. */
-export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
-  const isStated = (item) =>
-    mention.items.includes(item) && item.assignee === mention.post.message.sender && !item.done;
-  const isForEvent = (item) =>
-    isNamedIn(quotes, item) || (item.dueAt && event.startAt?.startsWith(getDate(item.dueAt)));
-  const todos = items.filter(
-    (item) => item.assignee && isSelfContained(item) && !isStated(item) && (!event || isForEvent(item)),
-  );
-  const todo = findBest(todos, ({ sourceRefs }) => sourceRefs.length, 0);
-  if (!todo) return null;
-  const entries = todos.filter(({ sourceRefs }) => sourceRefs[0] === mention.post.message.index);
-  if (entries.some(({ assignee }) => assignee !== entries[0].assignee)) return createStateLine('assigned', entries);
-  return createStateLine(todo.done ? 'done' : 'assigned', [todo]);
 }
 
 /**

@@ -1,11 +1,12 @@
 import { parsePoll } from '@tachles/common';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
-import { DIGRESSION_OPENINGS, GREETINGS } from '../threads/cues.js';
+import { DIGRESSION_OPENINGS, GREETINGS, SUBJECT_MARKERS } from '../threads/cues.js';
 import { removePreamble } from '../threads/wording.js';
 import { QUOTE_CUES } from './cues.js';
 
 const MAX_FRAGMENT_TOKEN_COUNT = 4;
+const MAX_SUBJECT_TOKEN_COUNT = 6;
 const MIN_BACKGROUND_TERM_COUNT = 2;
 const MAX_JOINED_LENGTH = 160;
 /** Bounds the work for a pasted document. */
@@ -25,10 +26,16 @@ const LIST_HEADING_END = /:\s*\n/;
  */
 
 const hasSeveralLines = ({ tokens }) => tokens.at(-1).lineIndex > 0;
-const isFragment = ({ tokens }) => tokens.length <= MAX_FRAGMENT_TOKEN_COUNT;
 const opensWithPronoun = ({ tokens }) => matchPhraseAt(tokens, 0, QUOTE_CUES)?.label === 'pronoun';
 
 export const hasFigure = (tokens) => tokens.some(({ date, kind }) => date || kind === 'number');
+
+/** Tells whether `sentence` is very short, or only states its subject: "About the gift for the teachers". */
+function isFragment(sentence) {
+  const tokens = removePreamble(sentence);
+  const maxTokenCount = matchPhraseAt(tokens, 0, SUBJECT_MARKERS) ? MAX_SUBJECT_TOKEN_COUNT : MAX_FRAGMENT_TOKEN_COUNT;
+  return tokens.length <= maxTokenCount;
+}
 
 const isBareFigure = (sentence) =>
   isFragment(sentence) &&

@@ -26,6 +26,10 @@ export function isNounPhrase(tokens, maxWordCount = MAX_WORD_COUNT) {
 const listClauses = (sentences) => sentences.flatMap(({ clauses }) => clauses.map(removePreamble));
 const isNominal = ({ kind, verbs, date }) => kind === 'word' && verbs.length === 0 && !date;
 
+/** "This week" is out of date by the time that a title is read. */
+const removeFinalDate = (tokens) =>
+  tokens.slice(0, tokens.findLastIndex(({ date, isStopWord }) => (date ? date.kind === 'holiday' : !isStopWord)) + 1);
+
 /** Returns the tokens of a poll's question, of the clauses above a list, or of what follows "Regarding". */
 function listHeadings({ message, sentences }) {
   if (message.kind === 'poll') return sentences.slice(1, 2).map(({ clauses }) => clauses[0].tokens);
@@ -43,5 +47,6 @@ function listHeadings({ message, sentences }) {
 export function findHeading(thread, posts) {
   return [thread.posts[0], ...posts.filter(({ message }) => message.kind === 'poll')]
     .flatMap(listHeadings)
+    .map(removeFinalDate)
     .find((tokens) => tokens.length > 1 && isNounPhrase(tokens) && tokens.some(isListedNoun));
 }

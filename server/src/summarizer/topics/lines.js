@@ -1,56 +1,34 @@
 import { parsePoll, truncateText } from '@tachles/common';
-import { getMinuteOfDay, getTime, parseDayNumber } from '../dates/wall-clock.js';
-import { DAY_MS, MINUTE_MS } from '../text/time.js';
-import { capitalize, formatSentence } from '../threads/wording.js';
-import { STATE_TEMPLATES } from './cues.js';
+import { capitalize, formatSentence, getSpeakerName } from '../threads/wording.js';
+import { writeState } from './states.js';
 
-const DAY_FIELDS = { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' };
+export const MIN_LINE_COUNT = 2;
+export const MAX_LINE_COUNT = 3;
+
 const MAX_POLL_LENGTH = 160;
-/** "Subject: Outcome" or "Question? Outcome", with any remark in brackets left out of the subject. */
-const LEADING_SUBJECT = /^(?<subject>.+?)(?: \(.*\))?[:?] (?<rest>.+)$/;
-/** "Task (Subject)". */
-const TRAILING_SUBJECT = /^(?<rest>.+) \((?<subject>[^(]+)\)$/;
 const ENDS_WITH_PUNCTUATION = /[.!?…]$/;
 const CLOSING_MARKS = { '"': '"', '“': '”', '(': ')' };
 const FINAL_MARKS = /[?:!.\s]+$/;
 const FINAL_FULL_STOP = /\.$/;
 
-function createFormats(locale) {
-  return {
-    day: new Intl.DateTimeFormat(locale, DAY_FIELDS),
-    dayAndTime: new Intl.DateTimeFormat(locale, { ...DAY_FIELDS, hour: 'numeric', minute: '2-digit' }),
-  };
-}
+/**
+ * One line of a summary: a `quote`, or the final `state` of `items`.
+ * @typedef {object} Line
+ * @property {number} index Of the message at which it belongs.
+ * @property {Pick<import('./quotes.js').Quote, 'mention' | 'sentences'>} [quote]
+ * @property {'decided' | 'scheduled' | 'moved' | 'cancelled' | 'planned' | 'assigned' | 'done'} [state]
+ * @property {object[]} items Those whose state it gives.
+ */
 
-const FORMATS = { he: createFormats('he'), dayFirst: createFormats('en-GB'), monthFirst: createFormats('en-US') };
-const NAME_LIST_FORMATS = { en: new Intl.ListFormat('en-GB'), he: new Intl.ListFormat('he') };
+/** Returns null without a `quote`. */
+export const createQuoteLine = (quote, items = []) =>
+  quote ? { index: quote.mention.post.message.index, quote, items } : null;
 
-const getName = (sender, members) => members.getFirstName(sender) ?? sender;
+export const createStateLine = (state, items) => ({ index: items[0].sourceRefs.at(-1), state, items });
+
+export const countSentences = (lines) => lines.reduce((count, { quote }) => count + (quote?.sentences.length ?? 1), 0);
+
 const addFullStop = (text) => (ENDS_WITH_PUNCTUATION.test(text) ? text : `${text}.`);
-
-function formatWallClock(value, language, dateOrder) {
-  const formats = FORMATS[language] ?? FORMATS[dateOrder];
-  const timeMs = parseDayNumber(value) * DAY_MS;
-  return getTime(value)
-    ? formats.dayAndTime.format(timeMs + getMinuteOfDay(value) * MINUTE_MS)
-    : formats.day.format(timeMs);
-}
-
-/** Omits the subject of a title if `precedingText` has it, and avoids a second colon after the line's label. */
-function formatItemTitle({ title }, precedingText) {
-  const { subject, rest } = (LEADING_SUBJECT.exec(title) ?? TRAILING_SUBJECT.exec(title))?.groups ?? {};
-  return subject && precedingText.toLowerCase().includes(subject.toLowerCase()) ? rest : title.replace(': ', ' – ');
-}
-
-function writeState({ state, items }, precedingText, language, { dateOrder, members }) {
-  const [item] = items;
-  const names = items.filter(({ assignee }) => assignee).map(({ assignee }) => getName(assignee, members));
-  return STATE_TEMPLATES[language][state]({
-    title: items.length === 1 ? formatItemTitle(item, precedingText) : '',
-    names: NAME_LIST_FORMATS[language].format(new Set(names)),
-    start: item.startAt && formatWallClock(item.startAt, language, dateOrder),
-  });
-}
 
 function writePoll({ text }) {
   const { question, options } = parsePoll(text);
@@ -90,11 +68,11 @@ export function writeLines(lines, title, chat) {
   lines.forEach((line, index) => {
     const message = getMessage(line);
     const text = addFullStop(
-      message ? writeQuote(line.quote) : writeState(line, [title, ...texts].join('\n'), language, chat),
+      message ? writeQuote(line.quote) : writeState(line, [title, ...texts].join('\n').toLowerCase(), language, chat),
     );
     if (!message) texts.push(text);
     else if (message === getMessage(lines[index - 1])) texts.push(`${texts.pop()} ${text}`);
-    else texts.push(`${getName(message.sender, chat.members)}: ${text}`);
+    else texts.push(`${getSpeakerName(message.sender, chat.members)}: ${text}`);
   });
   return texts;
 }

@@ -3,7 +3,7 @@ import { QUOTE_CUES, UNREAL_MARKERS } from './cues.js';
 
 const MAX_MARKER_DISTANCE = 3;
 /** An exclamation that opens with a sum says how much was collected: "£310 from the stall!". */
-const SUM = /^[£$€]\d{3}/;
+const SUM = /^[£$€][\d,]{3}/;
 
 const announcesSum = (tokens) => SUM.test(tokens[0]?.text) && tokens.some(({ separator }) => separator.startsWith('!'));
 

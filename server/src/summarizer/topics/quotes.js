@@ -57,6 +57,7 @@ const QUOTE_WEIGHTS = {
  * @property {boolean} isMove Has a word that changes a date.
  * @property {object} role See `describeRole`.
  * @property {object} wording See `describeWording`.
+ * @property {object | null} tone See `describeTone`. Null if an item cites it.
  * @property {number} score
  */
 
@@ -143,7 +144,7 @@ function describeTone({ message, isGreeting }, { tokens, cues }, { posts, getKey
  */
 export function createQuote(mention, opener, outdatedDates, conversation) {
   const { excerpt, post, keywords, items } = mention;
-  if (keywords.length === 0 || isListLine(excerpt)) return null;
+  if ((keywords.length === 0 && !hasFigure(excerpt.tokens)) || isListLine(excerpt)) return null;
   const sentences = excerpt.sentences
     .map((sentence) => ({
       tokens: removeOpening(removeOutdatedDates(sentence, outdatedDates)),
@@ -159,5 +160,5 @@ export function createQuote(mention, opener, outdatedDates, conversation) {
   const wording = describeWording(excerpt, { tokens, cues, isOutcome }, role, conversation.getKeyword);
   const tone = items.length === 0 ? describeTone(post, { tokens, cues }, conversation) : null;
   const score = sumWeights(QUOTE_WEIGHTS, { role, wording, tone });
-  return { mention, sentences, tokens, isOutcome, isMove: cues.has('move'), role, wording, score };
+  return { mention, sentences, tokens, isOutcome, isMove: cues.has('move'), role, wording, tone, score };
 }

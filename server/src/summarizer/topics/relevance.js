@@ -11,6 +11,7 @@ import { isListLine, listExcerpts } from './excerpts.js';
 import { hasOutcomeCue } from './outcomes.js';
 
 const MAX_LEAD_IN_DISTANCE = 6;
+const MAX_PROMPT_REPLY_DISTANCE = 2;
 const MAX_REQUEST_DISTANCE = 6;
 const MAX_REPLY_DISTANCE = 12;
 // Members say how an event went on its day or the next.
@@ -41,6 +42,9 @@ const MAX_AFTERMATH_DELAY_MS = 30 * HOUR_MS;
  */
 
 export const namesSubject = (mention) => mention?.tie === 'name' || mention?.tie === 'event';
+
+export const completesTodo = ({ items, post }) =>
+  items.some(({ done, sourceRefs }) => done && sourceRefs.at(-1) === post.message.index);
 
 const hasAny = (keywords, targets) =>
   keywords.some((keyword) => targets.includes(keyword) || targets.includes(keyword.subjects[0]));
@@ -98,7 +102,9 @@ function readPost(post, reader, { listItems, listKeywords }) {
   if (postItems.length === 0 && !mayHaveTie(post, reader)) return;
   const { subject, mentions } = reader;
   const isCentral = ({ tokens }) =>
-    hasAny(listKeywords(tokens), subject.keywords) || (isAftermath(post, reader) && hasOutcomeCue(tokens));
+    hasAny(listKeywords(tokens), subject.keywords) ||
+    completesTodo({ items: postItems, post }) ||
+    (isAftermath(post, reader) && hasOutcomeCue(tokens));
   for (const excerpt of listExcerpts(post, isCentral)) {
     const items = postItems.filter((item) => isCitedBy(item, excerpt));
     const distance = reader.discussion ? post.message.index - reader.discussion.startIndex : null;
@@ -140,14 +146,19 @@ function tiesItem(mention, item, first, { event }) {
   if (mention.tie === 'aftermath') return mention.distance !== null;
   const isOfferedOption = (keyword) =>
     (keyword.kind === 'noun' || keyword.kind === 'other') && first.post.threadKeywords.includes(keyword);
-  return mention.tie !== null || (!event && mention.post !== first.post && mention.keywords.some(isOfferedOption));
+  const isOfferedFigure = ({ kind, text, date }) =>
+    kind === 'number' && !date && first.post.message.tokens.some((token) => token.text === text);
+  const namesOption = mention.keywords.some(isOfferedOption) || mention.excerpt.tokens.some(isOfferedFigure);
+  return mention.tie !== null || (!event && mention.post !== first.post && namesOption);
 }
 
 /**
- * Returns the Mention that opens the passage of `first`, if the subject came up in reply to it. It must pose a question
- * or a problem, or share a word with `mentions`, and must not belong to another item.
+ * Returns the Mention that opens the passage of `first`, if the subject came up in reply to it. It must not belong to
+ * another item. Unless `first` is a mere remark right after it, it must pose a question or a problem, or share a word
+ * with `mentions`.
  */
-function findLeadIn({ post: { passage, message } }, mentions, { listKeywords, listItems }) {
+function findLeadIn(first, mentions, { listKeywords, listItems }) {
+  const { passage, message } = first.post;
   const post = passage.find(({ sentences }) => sentences.length > 0);
   const distance = message.index - post.message.index;
   if (distance === 0 || distance > MAX_LEAD_IN_DISTANCE || listItems(post).length > 0) return undefined;
@@ -155,6 +166,7 @@ function findLeadIn({ post: { passage, message } }, mentions, { listKeywords, li
     isNoun(keyword) && mentions.some((mention) => hasAny(mention.keywords, [keyword, ...keyword.subjects]));
   const leadsIn = ({ excerpt, keywords }) =>
     keywords.some(isShared) ||
+    (distance <= MAX_PROMPT_REPLY_DISTANCE && keywords.length > 1 && listItems(first.post).length === 0) ||
     (keywords.some(isNoun) && (excerpt.isQuestion || collectLabels(excerpt.tokens, QUOTE_CUES).has('problem')));
   return listExcerpts(post, () => false)
     .map((excerpt) => ({ excerpt, post, keywords: listKeywords(excerpt.tokens), items: [], distance: null, tie: null }))

@@ -93,7 +93,7 @@ export function findSubject(thread, context) {
   const event = best.keyword.item ? best : candidates.find(({ keyword }) => keyword.titleWords.includes(best.keyword));
   if (event) return createEventSubject(event.keyword);
 
-  const { title, tokens } = buildNounTitle(best, candidates, context);
+  const { title, tokens } = buildNounTitle(best, context);
   const announcedEvent = tokens.length === 1 && findAnnouncedEvent(best, candidates);
   if (announcedEvent) return createEventSubject(announcedEvent.keyword);
   // A bare noun that is used once, or that a decision passed over, is only one of the things that came up.

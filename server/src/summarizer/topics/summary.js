@@ -1,27 +1,29 @@
-import { findBest, flatMapArray, removeDuplicates } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
+import { flatMapArray } from '../text/collections.js';
 import { isSustainedChatter } from './chatter.js';
+import { findDevelopment, isSubstantial, listUnused } from './developments.js';
 import {
-  createQuoteLine,
-  createStateLine,
   findChoiceEnding,
   findDecisionEnding,
   findEventEnding,
   findEventReport,
   findOpenEnding,
   findOutcomeReport,
-  findTodoEnding,
 } from './endings.js';
-import { writeLines } from './lines.js';
+import {
+  countSentences,
+  createQuoteLine,
+  createStateLine,
+  MAX_LINE_COUNT,
+  MIN_LINE_COUNT,
+  writeLines,
+} from './lines.js';
+import { findOpening } from './openings.js';
 import { listOutdatedDates } from './outdated-dates.js';
 import { createQuote } from './quotes.js';
-import { findRelevantParts, namesSubject } from './relevance.js';
+import { findRelevantParts } from './relevance.js';
+import { findTodoEnding } from './todo-endings.js';
 
-const MIN_LINE_COUNT = 2;
-const MAX_LINE_COUNT = 3;
-const MIN_OPENING_SCORE = 0.3;
 const MIN_LEAD_IN_SCORE = 1;
-const OPENING_WEIGHTS = { score: 1, isIntroduction: 3, postDelay: -1, quoteDelay: -1 };
 const MIN_EVENT_DETAIL_SCORE = 1.5;
 // A second line is needed, and a third must be worth its space.
 const MIN_SECOND_LINE_SCORE = 0.3;
@@ -29,86 +31,51 @@ const MIN_THIRD_LINE_SCORE = 2.6;
 const MAX_CHATTER_DISTANCE = 15;
 const EVENT_DETAIL_TIES = ['name', 'event', 'continuation', 'preparation'];
 
-/** Returns the quote that brings the subject up: the first that names it, unless a later one is much clearer. */
-function findOpening(quotes, event) {
-  const candidates = quotes.filter(({ mention, score }) => namesSubject(mention) && score >= MIN_OPENING_SCORE);
-  const posts = removeDuplicates(candidates.map(({ mention }) => mention.post));
-  const isIntroduction = ({ mention: { tie, items, post }, role }) =>
-    event
-      ? tie === 'name' && items.includes(event) && event.sourceRefs[0] === post.message.index
-      : post === posts[0] && role.opensPassage;
-  const scoreOpening = (quote) =>
-    sumWeights(OPENING_WEIGHTS, {
-      score: quote.score,
-      isIntroduction: isIntroduction(quote),
-      postDelay: Math.sqrt(posts.indexOf(quote.mention.post)),
-      quoteDelay: Math.sqrt(candidates.indexOf(quote)),
-    });
-  return findBest(candidates, scoreOpening, -Infinity);
-}
-
 function addLine(lines, line) {
   if (line && lines.length < MAX_LINE_COUNT) lines.push(line);
 }
 
-/** Returns the `quotes` that are not among `lines`, and that no state in `lines` sums up. */
-function listUnused(quotes, lines) {
-  const covers = (line, quote) => line.quote === quote || line.items.some((item) => quote.mention.items.includes(item));
-  return quotes.filter((quote) => !lines.some((line) => covers(line, quote)));
-}
-
-/** Returns the Line of the best of `quotes` that says something new and keeps the summary short, or null. */
-function findDevelopment(quotes, lines, minScore) {
-  const isNew = (keyword) => !lines.some(({ quote }) => quote?.mention.keywords.includes(keyword));
-  const isQuoted = (post) => lines.some(({ quote }) => quote?.mention.post === post);
-  const sentenceCount = lines.reduce((count, { quote }) => count + (quote?.sentences.length ?? 1), 0);
-  const candidates = listUnused(quotes, lines).filter(
-    ({ mention: { keywords, tie, post, excerpt }, sentences, role, wording }) =>
-      (lines.length < MIN_LINE_COUNT || sentenceCount + sentences.length <= MAX_LINE_COUNT) &&
-      (!excerpt.isQuestion || role.isGroupRequest) &&
-      (tie === 'continuation' ? isQuoted(post) : !wording.hasDanglingPronoun || tie === 'reply') &&
-      // A request that has no word of the subject, such as "65 each please", says too little as the only development.
-      (tie !== 'item' || lines.length >= MIN_LINE_COUNT) &&
-      (wording.hasFigure || keywords.some(isNew)),
-  );
-  return createQuoteLine(findBest(candidates, ({ score }) => score, minScore));
-}
+/** Two sentences of an announcement make a summary. Without an item, only a reply shows that anyone took it up. */
+const isSufficient = (lines, { items }) => (items.length > 0 ? countSentences(lines) : lines.length) >= MIN_LINE_COUNT;
 
 /** Adds what became of an event, and then what members must know or do for it. */
 function addEventLines(lines, material) {
-  const { event, quotes } = material;
+  const { event, opening, quotes } = material;
+  const isShort = () => lines.length < MIN_LINE_COUNT;
   addLine(lines, findEventEnding(material));
   addLine(lines, findDecisionEnding(material));
   if (event.cancelled) return;
-  const isWorthLine = ({ isOutcome }) => isOutcome || lines.length < MIN_LINE_COUNT;
-  addLine(lines, findEventReport(listUnused(quotes, lines).filter(isWorthLine), event));
-  const isShort = lines.length < MIN_LINE_COUNT;
+  const reports = listUnused(quotes, lines).filter(({ isOutcome }) => isOutcome || isShort());
+  addLine(lines, findEventReport(reports, event));
   const details = quotes.filter(
     ({ mention: { tie, post }, role }) =>
-      EVENT_DETAIL_TIES.includes(tie) && (role.isGroupRequest || (isShort && post === material.opening.mention.post)),
+      EVENT_DETAIL_TIES.includes(tie) && (role.isGroupRequest || (isShort() && post === opening.mention.post)),
   );
   addLine(lines, findDevelopment(details, lines, MIN_EVENT_DETAIL_SCORE));
-  if (lines.length < MIN_LINE_COUNT) addLine(lines, findTodoEnding(material));
-  if (lines.length < MIN_LINE_COUNT && event.startAt) addLine(lines, createStateLine('scheduled', [event]));
+  const requests = quotes.filter(({ role }) => role.isGroupRequest);
+  if (isShort()) addLine(lines, findDevelopment(requests, lines, MIN_EVENT_DETAIL_SCORE));
+  if (isShort()) addLine(lines, findTodoEnding(material));
+  if (isShort()) addLine(lines, findDevelopment(quotes.filter(isSubstantial), lines, MIN_EVENT_DETAIL_SCORE));
+  if (!isSufficient(lines, material) && event.startAt) addLine(lines, createStateLine('scheduled', [event]));
 }
 
 /** Adds how a matter other than an event ended, and then its main development. */
 function addMatterLines(lines, material, { getKeyword }) {
   const { quotes } = material;
+  const isShort = () => lines.length < MIN_LINE_COUNT;
   const openingLineCount = lines.length;
   addLine(lines, findDecisionEnding(material));
   addLine(lines, findOutcomeReport(listUnused(quotes, lines)));
-  if (lines.length === openingLineCount)
-    addLine(lines, findChoiceEnding(material, getKeyword) ?? findOpenEnding(material));
-  if (lines.length < MIN_LINE_COUNT) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
-  addLine(
-    lines,
-    findDevelopment(
-      quotes.filter(({ role }) => role.raisesItem),
-      lines,
-      MIN_THIRD_LINE_SCORE,
-    ),
+  if (lines.length === openingLineCount) addLine(lines, findChoiceEnding(material, getKeyword));
+  if (lines.length === openingLineCount) addLine(lines, findOpenEnding(material));
+  if (isShort()) addLine(lines, findDevelopment(quotes.filter(isSubstantial), lines, MIN_SECOND_LINE_SCORE));
+  if (!isSufficient(lines, material)) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
+  // An errand after the ending would take its place as the last line.
+  const endIndex = Math.max(...lines.map(({ index }) => index));
+  const requests = quotes.filter(
+    ({ role, mention }) => role.isGroupRequest || (role.raisesItem && mention.post.message.index < endIndex),
   );
+  addLine(lines, findDevelopment(requests, lines, MIN_THIRD_LINE_SCORE));
 }
 
 const getOffset = ({ quote }) => quote?.mention.excerpt.startOffset ?? 0;
@@ -119,7 +86,7 @@ function selectLines(material, leadIn, context) {
   const { opening } = material;
   // A lead-in and a decision say all that the poll between them does.
   const isOpeningRedundant = leadIn && opening.mention.post.message.kind === 'poll' && findDecisionEnding(material);
-  const firstLines = [leadIn, !isOpeningRedundant && opening].filter(Boolean).map(createQuoteLine);
+  const firstLines = [leadIn, !isOpeningRedundant && opening].filter(Boolean).map((quote) => createQuoteLine(quote));
   const lines = [...firstLines];
   if (material.event) addEventLines(lines, material);
   else addMatterLines(lines, material, context);
@@ -134,15 +101,15 @@ function selectLines(material, leadIn, context) {
  */
 export function summarizePassages(passages, subject, context) {
   const { mentions, leadIn, items } = findRelevantParts(passages, subject, context);
-  if (items.length === 0 && !isSustainedChatter(passages.flat(), subject, mentions, context)) return null;
+  if (items.length === 0 && !isSustainedChatter(passages.flat(), mentions, context)) return null;
   const opener = (leadIn ?? mentions[0])?.post.message.sender;
   const outdatedDates = flatMapArray(items, (item) => listOutdatedDates(item, context.chat.messages));
   const toQuote = (mention) => createQuote(mention, opener, outdatedDates, context);
   const quotes = mentions.map(toQuote).filter(Boolean);
-  const opening = findOpening(quotes, subject.event);
+  const opening = findOpening(quotes, subject);
   if (!opening) return null;
 
-  // Without an item, only a reply shows that anyone took the subject up, and a later mention may be of another thing.
+  // Without an item, a much later mention may be of another thing.
   const canFollow = ({ mention: { post }, isOutcome }) => {
     const distance = post.message.index - opening.mention.post.message.index;
     return items.length > 0 || (distance > 0 && (distance <= MAX_CHATTER_DISTANCE || isOutcome));
@@ -160,5 +127,5 @@ export function summarizePassages(passages, subject, context) {
     post.message.index < opening.mention.post.message.index;
   const leadInQuote = subject.event ? quotes.find(isProposal) : leadIn && toQuote(leadIn);
   const lines = selectLines(material, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null, context);
-  return lines.length >= MIN_LINE_COUNT ? writeLines(lines, subject.title, context.chat) : null;
+  return isSufficient(lines, material) ? writeLines(lines, subject.title, context.chat) : null;
 }

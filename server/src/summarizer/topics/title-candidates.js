@@ -1,9 +1,10 @@
 import { restoreFinalLetter } from '../languages/he/morphology.js';
 import { flatMapArray, removeDuplicates } from '../text/collections.js';
-import { matchPhraseBefore } from '../text/phrases.js';
+import { findPhrases, matchPhraseBefore } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { countPosts } from '../threads/thread.js';
-import { CIRCUMSTANCE_PREPOSITIONS } from './cues.js';
+import { isOption } from './choices.js';
+import { CIRCUMSTANCE_PREPOSITIONS, IDIOMS } from './cues.js';
 import { isListEntry } from './excerpts.js';
 import { isNounPhrase } from './headings.js';
 import { findCompound } from './title-phrases.js';
@@ -37,8 +38,11 @@ const isDecision = ({ type }) => type === 'decision';
 function findOccurrence(post, keyword, getKeyword) {
   const isUse = (token) => getKeyword(token) === keyword;
   const sentence = post.sentences.find((other) => other.tokens.some(isUse) && !isListEntry(other));
+  if (!sentence) return null;
   const { tokens } = post.message;
-  return sentence && { post, tokens, index: tokens.indexOf(sentence.tokens.find(isUse)) };
+  const index = tokens.indexOf(sentence.tokens.find(isUse));
+  const isIdiom = findPhrases(tokens, IDIOMS).some(({ start, end }) => start <= index && index < end);
+  return isIdiom ? null : { post, tokens, index };
 }
 
 function createWordCandidate(thread, keyword, items, getKeyword) {
@@ -129,6 +133,7 @@ function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitl
     isAlwaysCircumstance: occurrences.every(isCircumstance),
     isInHeading: clause.tokens.length <= MAX_HEADING_TOKEN_COUNT && posts[0].passage[0] === posts[0],
     isInQuestion: clause.sentence.isQuestion,
+    isOption: isOption(occurrences[0]),
     isUsedOnce: posts.length === 1,
     itemTitleCount: Math.log1p(itemTitleCount),
     decisionRole,

@@ -1,8 +1,8 @@
 import { getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
-import { isRepeated } from '../threads/thread.js';
 import { capitalize } from '../threads/wording.js';
+import { findChoiceTitle } from './choices.js';
 import { findHeading, isNounPhrase } from './headings.js';
 import { findComplementEnd, findCompound, formatNounPhrase, getPrefix } from './title-phrases.js';
 import { classifyWord, isConstructForm, isListedNoun } from './word-classes.js';
@@ -10,7 +10,7 @@ import { classifyWord, isConstructForm, isListedNoun } from './word-classes.js';
 const MAX_OCCASION_WORD_COUNT = 4;
 /** Any occasion has these sides, so a noun of theirs says little without the occasion. */
 const GENERIC_FIELDS = ['meal', 'drinks', 'clothing', 'transport', 'car', 'money', 'gift', 'photos', 'party'];
-const CHOICE_WORDS = ['or', 'או'];
+const ARTICLES = ['the', 'a', 'an'];
 const HEBREW_PLURAL = /(?:ים|ות)$/;
 const CAPITAL_BEFORE_LOWER_CASE = /^[A-Z](?=[a-z])/;
 
@@ -66,52 +66,23 @@ function findOccasion({ keywords }, items) {
     : null;
 }
 
-/** Returns another noun of the same field that the thread of `candidate` repeats and has a to-do about. */
-function findSibling(candidate, candidates) {
-  const { thread, keyword } = candidate;
-  return candidates.find(
-    (other) =>
-      other !== candidate &&
-      other.keyword.kind === 'subjectNoun' &&
-      other.keyword.subjects[0] === keyword.subjects[0] &&
-      isRepeated(thread, other.keyword) &&
-      other.posts.some(({ newItemType }) => newItemType),
-  );
-}
+const takesArticle = ({ tokens, index }) =>
+  ARTICLES.includes(tokens[index - 1]?.normalized) && findCompound(tokens, index).end === index + 1;
 
-/** Returns the choice in which a noun is the second option, as in "band or DJ", or null. */
-function formatChoice({ tokens, index }) {
-  if (!CHOICE_WORDS.includes(tokens[index - 1]?.normalized) || !tokens[index - 2] || !isListedNoun(tokens[index - 2]))
-    return null;
-  const { start } = findCompound(tokens, index - 2);
-  const options = [tokens.slice(start, index - 1), [tokens[index]]].map(formatNounPhrase);
-  return options.join(` ${tokens[index - 1].normalized} `);
-}
-
-/** Says more than the bare `noun` of `candidate` does: "Flights and passports", "Annual Day: costumes", "The dog". */
-function widenNoun(noun, candidate, candidates, { getKeyword, items }) {
-  const choice = formatChoice(candidate.occurrences[0]);
-  if (choice) return choice;
+/** Says more than the bare `noun` of `candidate` does: "Band or DJ", "Annual Day: costumes", "The dog". */
+function widenNoun(noun, candidate, { items }) {
   const text = decapitalize(formatNounPhrase([noun]));
-  const sibling = findSibling(candidate, candidates);
-  const phrase = sibling ? findFullPhrase(sibling, getKeyword) : [];
-  if (phrase.some(({ term }) => term === noun.term)) return formatNounPhrase(phrase);
-  if (phrase[0]?.language === noun.language)
-    return `${text}${noun.language === 'he' ? ' ו' : ' and '}${decapitalize(formatNounPhrase(phrase))}`;
+  const choice = findChoiceTitle(candidate, text);
+  if (choice) return choice;
   if (!candidate.wordClass) return text;
   const occasion =
     GENERIC_FIELDS.includes(candidate.keyword.subjects[0]?.name) && findOccasion(candidate.thread, items);
   if (occasion) return `${occasion.title}: ${text}`;
-  return candidate.occurrences.some(({ tokens, index }) => tokens[index - 1]?.normalized === 'the')
-    ? `The ${text}`
-    : text;
+  return candidate.occurrences.some(takesArticle) ? `The ${text}` : text;
 }
 
-/**
- * Returns the `title` for the noun of `candidate`, and the `tokens` of the phrase that it comes from.
- * @param {import('./title-candidates.js').Candidate[]} candidates All those of the thread.
- */
-export function buildNounTitle(candidate, candidates, conversation) {
+/** Returns the `title` for the noun of `candidate`, and the `tokens` of the phrase that it comes from. */
+export function buildNounTitle(candidate, conversation) {
   // A later poll on another field has the noun only by chance.
   const [field] = candidate.keyword.subjects;
   const isOnField = ({ sentences }) =>
@@ -120,7 +91,6 @@ export function buildNounTitle(candidate, candidates, conversation) {
     (post, index) => index === 0 || !field || (post.message.kind === 'poll' && isOnField(post)),
   );
   const tokens = findHeading(candidate.thread, posts) ?? findFullPhrase(candidate, conversation.getKeyword);
-  const title =
-    tokens.length > 1 ? formatNounPhrase(tokens) : widenNoun(tokens[0], candidate, candidates, conversation);
+  const title = tokens.length > 1 ? formatNounPhrase(tokens) : widenNoun(tokens[0], candidate, conversation);
   return { title: capitalize(title), tokens };
 }

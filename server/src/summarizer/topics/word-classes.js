@@ -2,6 +2,7 @@ import * as enNames from '../languages/en/first-names.js';
 import * as enTasks from '../languages/en/task-nouns.js';
 import * as enSubjects from '../languages/en/topic-subjects.js';
 import * as en from '../languages/en/topic-titles.js';
+import * as heNames from '../languages/he/first-names.js';
 import { foldFinalLetter } from '../languages/he/morphology.js';
 import * as heTasks from '../languages/he/task-nouns.js';
 import * as heSubjects from '../languages/he/topic-subjects.js';
@@ -13,12 +14,12 @@ import { isInNounPosition } from '../threads/posts.js';
 import { SUBJECT_PRONOUNS } from './cues.js';
 
 const CAPITALIZED_WORD = /^[A-Z][a-z]/;
-const ENGLISH_NON_NOUN = /(?:ly|ed|est)$/;
+const ENGLISH_NON_NOUN = /(?:(?<!f)ly|(?<!e)ed|est)$/;
 const AFTER_ENGLISH_SUBJECT = /^(?:is|are|was|were|has|have|at)$/;
 /** Many past verbs start with the letter of the article: הודיעה, התחלנו. */
 const HEBREW_PAST_SHAPE = /^ו?ה(?:ת.{3}[הו]?|.{1,2}י.[הו]?|ו.{3}[הו]?)$|(?:תי|נו|תם)$/;
 const HEBREW_ADJECTIVE_ENDINGS = ['ה', 'ת', 'ים', 'ות'];
-const NON_SUBJECTS = new Set([...enNames.FIRST_NAMES, ...en.NON_SUBJECTS]);
+const NON_SUBJECTS = new Set([...enNames.FIRST_NAMES, ...heNames.FIRST_NAMES, ...en.NON_SUBJECTS]);
 const UNKNOWN_WORD = { wordClass: null, prefix: '', base: '' };
 
 const inflectNouns = (english, hebrew) => [

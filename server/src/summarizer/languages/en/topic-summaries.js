@@ -59,6 +59,7 @@ export const REJECTIONS = parseList('no, not a|an|the?, instead of a|an|the?, ra
 export const DEPENDENT_OPENINGS = parseList(`
   yes, yeah, yep, yup, ye, nope, nah, not, same, me, mine, ours, us, agreed, exactly, true, because, or, which, then, that
   thats, this is|was, either, neither, unless, otherwise, except, plus, like, especially, even, nor, too, only if, if so|not
+  fair enough, good point|idea|shout, of course, no way
 `);
 
 /** Openings that react to an earlier message or announce the sentence. A quote omits one that is a clause of its own. */
@@ -66,6 +67,7 @@ export const INTERJECTIONS = parseList(`
   right, well, fine, grand, great, good, perfect, ugh, wow, omg, sorry, actually, honestly, team, friends, boys, girls, all
   everyone, neighbours, neighbors, parents, heads up, fyi, psa, reminder, a? quick|small? update, good|bad|sad|some? news
   on that note, one more|other|last thing, last thing, idea, change of plan, by the way, in other news
+  next up?, first up|thing, last one i? promise?, couple of things, two things, finally, notice, important, nb, note
 `);
 
 /** The wording of the lines that give the final state of an item. */
@@ -76,5 +78,5 @@ export const STATE_TEMPLATES = {
   cancelled: () => 'It was cancelled',
   planned: ({ title, start }) => `Planned: ${title}, ${start}`,
   assigned: ({ names, title }) => `Taken on by ${names}${title && `: ${title}`}`,
-  done: ({ names, title }) => `Done by ${names}: ${title}`,
+  done: ({ names, title }) => `Done by ${names}${title && `: ${title}`}`,
 };

@@ -8,7 +8,7 @@ export const NOUNS = parseList(`
   shop, store, market, cafe, canteen, university, college, campus, lake, river, mountain, island, village, bridge
   smell, smoke, fire, gas, oil, damage, repair, accident, crash, breakdown, closure, delay, shortage, scam, hoax, rumour
   rule, ban, deadline, theme, design, colour, color, craft, art, science, history, dance, drama, chess, swimming, football
-  soccer, tennis, golf, cricket, rugby, netball, hockey, basketball, season, term, semester, holiday, activity, award
+  soccer, tennis, golf, cricket, rugby, netball, hockey, basketball, holiday, activity, award
   weed, manure, bonfire, harvest, bird, snake, spider, ant, bee, rooster, snail, slug, lizard, magpie, squirrel, horse
   tooth, teeth, hair, haircut, eye, ear, leg, arm, shoulder, blood, diet, blazer, phone, computer, tablet, remote, radio
   code, signal, account, loan, price, cost, quote, offer, order, pass, lounge, dome, van, storage, rental, sleepover
@@ -20,7 +20,7 @@ export const GENERAL_NOUNS = parseList(`
   night, evening, morning, weekend, day, kid, child, children, boy, girl, parent, family, mum, mom, dad, grandma, grandpa
   house, list, group, plan, number, man, lady, people, area, side, front, line, idea, shot, aunty, uncle, ma, mam, mama, nan, nana, nonna, papa
   school, class, classroom, teacher, headteacher, club, team, manager, captain, helper, staff, board, treasurer, council
-  gan, vaad, committee, building, block, street, office, company, neighbour, neighbor, owner
+  gan, vaad, committee, building, block, street, office, company, neighbour, neighbor, owner, season, term, semester
 `);
 
 /** Adjectives that tell one thing from another, unlike those that only judge it ("lovely"). */
@@ -44,6 +44,21 @@ export const CLAUSE_WORDS = parseList(`
   them, is, are, was, were, be, been, being, will, wont, would, has, have, had, does, did, dont, can, cant, could, should
   not, who, what, when, where, which, why, how, ends, leaves, leave, arrive, turning
 `);
+
+/** Phrases in which a noun does not name a thing. */
+export const IDIOMS = parseList(`
+  fair enough|play|point|dos, be|thats|ok|not|only|seems|sounds|very|totally fair, pitch black|dark|in, flat out|calm|broke
+  on fire|board|track|holiday, in order|touch|stock|charge, out of order, of course, piece of cake, cup of tea, game changer
+  rain check, train wreck, food for thought, fingers crossed, early bird, dog tired, no show, at any rate
+`);
+
+export const CHOICE_WORDS = parseList('or, v, vs, versus');
+
+/** The title of a thread that makes a choice. */
+export const CHOICE_TEMPLATES = {
+  options: (first, second) => `${first} or ${second}`,
+  subject: (noun) => `Choice of ${noun}`,
+};
 
 /** The title of a thread that uses several words of one subject of topic-subjects.js and repeats none of them. */
 export const SUBJECT_TITLES = {

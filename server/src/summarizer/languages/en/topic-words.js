@@ -65,6 +65,7 @@ export const LAUGHTER = parseList('lol, lmao, haha, hahaha, jk, 😂, 🤣, 💀
 export const PREAMBLES = parseList(`
   also, and, but, so, oh, ok, um, btw, by the way, ps, really|so? sorry all|everyone|guys?, totally|completely? random|unrelated, off topic, separately, anyway
   a? quick|silly|stupid|dumb|random|serious|boring|genuine|unrelated|one|another? question|q, quick one, while i remember
+  sorry to nag|ask|moan|interrupt, sorry to bother you all?, sorry to be a|that pain|bore|nag|person|parent|guy
   hi|hey|hello|hiya|morning|evening|dear all|everyone|team?, good morning|evening|afternoon all|everyone?, guys, folks, ladies, lads
 `);
 

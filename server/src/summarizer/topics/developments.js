@@ -1,0 +1,29 @@
+import { findBest } from '../text/collections.js';
+import { countSentences, createQuoteLine, MAX_LINE_COUNT, MIN_LINE_COUNT } from './lines.js';
+
+/** Tells whether an item cites `quote`, or it gives advice or a figure. Most other replies are jokes. */
+export const isSubstantial = ({ mention: { items, tie }, wording, tone }) =>
+  items.length > 0 || tone.isAdvice || (wording.hasFigure && tie === 'name');
+
+/** Returns the `quotes` that are not among `lines`, and that no state in `lines` sums up. */
+export function listUnused(quotes, lines) {
+  const covers = (line, quote) => line.quote === quote || line.items.some((item) => quote.mention.items.includes(item));
+  return quotes.filter((quote) => !lines.some((line) => covers(line, quote)));
+}
+
+/** Returns the Line of the best of `quotes` that says something new and keeps the summary short, or null. */
+export function findDevelopment(quotes, lines, minScore) {
+  const isNew = (keyword) => !lines.some(({ quote }) => quote?.mention.keywords.includes(keyword));
+  const isQuoted = (post) => lines.some(({ quote }) => quote?.mention.post === post);
+  const sentenceCount = countSentences(lines);
+  const candidates = listUnused(quotes, lines).filter(
+    ({ mention: { keywords, tie, post, excerpt }, sentences, role, wording }) =>
+      (sentenceCount < MIN_LINE_COUNT || sentenceCount + sentences.length <= MAX_LINE_COUNT) &&
+      (!excerpt.isQuestion || role.isGroupRequest) &&
+      (tie === 'continuation' ? isQuoted(post) : !wording.hasDanglingPronoun || tie === 'reply') &&
+      // A request that has no word of the subject, such as "65 each please", says too little as the only development.
+      (tie !== 'item' || lines.length >= MIN_LINE_COUNT) &&
+      (wording.hasFigure || keywords.some(isNew)),
+  );
+  return createQuoteLine(findBest(candidates, ({ score }) => score, minScore));
+}

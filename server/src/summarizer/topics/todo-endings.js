@@ -1,0 +1,60 @@
+import { getDate } from '../dates/wall-clock.js';
+import { findBest } from '../text/collections.js';
+import { collectLabels } from '../text/cue-tables.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
+import { QUOTE_CUES } from './cues.js';
+import { createQuoteLine, createStateLine } from './lines.js';
+
+const MIN_COMMITMENT_SCORE = -0.3;
+
+/** A title such as "Ask" or "Send it back" needs the messages around it. */
+function isSelfContained({ title }) {
+  const tokens = tokenizeWithoutTerms(title);
+  return tokens.length > 1 && !collectLabels(tokens, QUOTE_CUES).has('pronoun');
+}
+
+/** Tells whether `quote` says what `todo` is about, unlike "I'll do it" and "Done". A title starts with its verb. */
+function namesObject({ tokens, wording }, { title }) {
+  const objectForms = tokenizeWithoutTerms(title)
+    .slice(1)
+    .flatMap(({ forms }) => forms);
+  const isObject = ({ term, forms }) => term && forms.some((form) => objectForms.includes(form));
+  return !wording.hasDanglingPronoun && !wording.isDependent && tokens.some(isObject);
+}
+
+const isPastReport = ({ isOutcome, tokens }) =>
+  isOutcome || tokens.some(({ verbs, isStopWord }) => !isStopWord && verbs.some(({ tense }) => tense === 'past'));
+
+/** Returns the quote in which the assignee takes `todo` or reports it done, if that can be read alone. */
+function findOwnWords(todo, quotes) {
+  const givesState = (quote) =>
+    todo.done
+      ? quote.mention.post.message.index === todo.sourceRefs.at(-1) && isPastReport(quote)
+      : quote.score >= MIN_COMMITMENT_SCORE && !isPastReport(quote);
+  const isByAssignee = ({ mention: { items, post, excerpt } }) =>
+    items.includes(todo) && post.message.sender === todo.assignee && !excerpt.isQuestion;
+  return quotes.find((quote) => isByAssignee(quote) && givesState(quote) && namesObject(quote, todo));
+}
+
+/**
+ * Returns the Line that says who took the to-do that the thread says most about, or the entries of its sign-up list.
+ * @param {import('./endings.js').Material} material
+ * @returns {import('./lines.js').Line | null}
+ */
+export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
+  const isStated = (item) =>
+    mention.items.includes(item) && item.assignee === mention.post.message.sender && !item.done;
+  const isForEvent = (item) =>
+    quotes.some((quote) => quote.mention.tie === 'name' && quote.mention.items.includes(item)) ||
+    (item.dueAt && event.startAt?.startsWith(getDate(item.dueAt)));
+  const todos = items.filter(
+    (item) => item.assignee && isSelfContained(item) && !isStated(item) && (!event || isForEvent(item)),
+  );
+  const todo = findBest(todos, ({ sourceRefs }) => sourceRefs.length, 0);
+  if (!todo) return null;
+  const entries = todos.filter(({ sourceRefs }) => sourceRefs[0] === mention.post.message.index);
+  if (entries.some(({ assignee }) => assignee !== entries[0].assignee)) return createStateLine('assigned', entries);
+  return (
+    createQuoteLine(findOwnWords(todo, quotes), [todo]) ?? createStateLine(todo.done ? 'done' : 'assigned', [todo])
+  );
+}
