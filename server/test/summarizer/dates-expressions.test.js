@@ -164,3 +164,32 @@ describe('text that only looks like a date', () => {
 for (const text of ['Wednesday at the latest', 'ברביעי לכל המאוחר']) {
   test(`"${text}" is a deadline`, () => assert.equal(findDates(text, { sentAt: SENT_AT })[0].isDeadline, true));
 }
+
+const listValues = (text) => findDates(text, { sentAt: SENT_AT }).map((date) => date.value);
+
+describe('listed days of one month', () => {
+  testExpressions([
+    ['Nov 12 and 13', '2026-11-12', '2026-11-13'],
+    ['Nov 12th & 13th', '2026-11-12', '2026-11-13'],
+    ['23 and 24 November', '2026-11-23', '2026-11-24'],
+    ['12/13 December', '2026-12-12', '2026-12-13'],
+    ['Dec 12/13', '2026-12-12', '2026-12-13'],
+    ['ב-23 ו-24 בנובמבר', '2026-11-23', '2026-11-24'],
+    ['Nov 12 and 13 kids are coming', '2026-11-12'],
+    ['Nov 12 and 13 of us are coming', '2026-11-12'],
+  ]);
+
+  test('are two dates if they are not consecutive', () => {
+    assert.deepEqual(listValues('12 and 19 November'), ['2026-11-12', '2026-11-19']);
+  });
+});
+
+describe('the hour of a booking', () => {
+  testExpressions([
+    ['the flight is on the 18th at 6.40', '2026-11-18T06:40'],
+    ['court booked for 11 on Saturday', '2026-11-07T11:00'],
+    ['table booked for 11 on Saturday', '2026-11-07'],
+    ['booked for 11 on Saturday at 7pm', '2026-11-07T19:00'],
+    ['booked for 11 of us on Saturday', '2026-11-07'],
+  ]);
+});

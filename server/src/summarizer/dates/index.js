@@ -35,6 +35,7 @@ function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', 
     dateOrder,
     memberNames,
     conventions: CONVENTIONS_BY_LANGUAGE[detectLanguage(tokens, 'en')],
+    previousPart: null,
     adjacentPart: null,
   };
 }

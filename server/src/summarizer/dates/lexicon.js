@@ -26,6 +26,7 @@ import { parseList } from '../text/word-list.js';
  * @property {true} [numberLabel] The number after it is an identifier or a score.
  * @property {true} [countedNoun] The ordinal beside it is no date: "2nd place", "מקום שני".
  * @property {true} [rejection] The date after it does not hold: "instead of".
+ * @property {true} [booking] Makes "for 10" a time, unless the text has a noun that is `bookedByHeadCount`.
  * @property {true} [rescheduling] Makes "from X to Y" a move rather than a range.
  */
 

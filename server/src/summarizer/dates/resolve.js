@@ -1,8 +1,8 @@
 import { getDayOfMonthBefore, getWeekdayInWeek, resolveWeekday } from './calendar.js';
 import { addDuration } from './parsers/duration.js';
-import { findRangeEnd } from './parsers/range.js';
+import { findListItem, findRangeEnd } from './parsers/range.js';
 import { followsRescheduling, getIntroducer, isIntroducedBy } from './surroundings.js';
-import { getDateFields, getWeekday, getWeekdayOnOrAfter, getWeekdayOnOrBefore } from './wall-clock.js';
+import { addDays, getDateFields, getWeekday, getWeekdayOnOrAfter, getWeekdayOnOrBefore } from './wall-clock.js';
 
 /** In "the 24th and 26th of March" and "from the 3rd to 7 May", the month of `nextPart` is also that of `part`. */
 function inheritMonth(part, nextPart) {
@@ -44,14 +44,21 @@ function resolveRange(start, end) {
   return { date: getWeekdayOnOrBefore(endDate, start.weekday.value), endDate, kind: end.kind };
 }
 
-/** Joins "Friday to Sunday" and "6.12 - 13.12" into one part. */
+function isNextListedDay(start, end) {
+  const isListed = start.kind === 'calendar' && !start.time && findListItem(start.last) === end.first;
+  return isListed && end.date === addDays(start.date, 1);
+}
+
+/** Joins "Friday to Sunday", "6.12 - 13.12" and "16 and 17 November" into one part. */
 function joinDayRanges(parts) {
   const joined = [];
   for (const part of parts) {
     const start = joined.at(-1);
-    const isRangeEnd = start?.date && part.date && findRangeEnd(start.first, start.last) === part.first;
-    const range = isRangeEnd && resolveRange(start, part);
+    const hasDates = start?.date && part.date;
+    const range = hasDates && findRangeEnd(start.first, start.last) === part.first && resolveRange(start, part);
     if (range && range.endDate > range.date) Object.assign(start, range, { last: part.last });
+    else if (hasDates && isNextListedDay(start, part))
+      Object.assign(start, { endDate: part.date, last: part.last, time: part.time, dayPart: part.dayPart });
     else joined.push(part);
   }
   return joined;

@@ -45,3 +45,6 @@ export function isPhraseEnd(last) {
   if (last.next === BOUNDARY || tags !== NO_TAGS || token.isStopWord) return true;
   return token.language === 'he' && (token.verbs.length > 0 || HEBREW_PREPOSITION.test(token.normalized));
 }
+
+/** Tells whether the number that ends at `last` counts nothing, unlike those of "6 kids" and "6 of us". */
+export const isLoneNumber = (last) => isPhraseEnd(last) && last.next.token.normalized !== 'of';

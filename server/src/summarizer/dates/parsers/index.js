@@ -4,7 +4,14 @@ import { parseDayOfMonth } from './day-of-month.js';
 import { parseDayOffset, parseDurationFromNow } from './duration.js';
 import { parseHebrewDate } from './hebrew-date.js';
 import { parseHanukkahCandle, parseHoliday } from './holiday.js';
-import { createDayRangeParser, parseDayThenMonth, parseMonthThenDay } from './named-date.js';
+import {
+  createDayRangeParser,
+  parseDayAfterListedDate,
+  parseDayBeforeListedDate,
+  parseDayPair,
+  parseDayThenMonth,
+  parseMonthThenDay,
+} from './named-date.js';
 import { parseNumericDate } from './numeric-date.js';
 import { parsePeriodEdge, parseWeek, parseWeekend } from './period.js';
 import { parseDayPart, parseRelativeDay } from './relative-day.js';
@@ -20,6 +27,9 @@ const PARSERS = [
   [parseNumericDate, ['digitGroup', 'cardinal']],
   [createDayRangeParser(parseDayThenMonth), ['cardinal']],
   [createDayRangeParser(parseNumericDate), ['cardinal']],
+  [parseDayPair, ['digitGroup', 'month']],
+  [parseDayBeforeListedDate, ['cardinal']],
+  [parseDayAfterListedDate, ['cardinal']],
   [parseWeekdayOfMonth, ['cardinal', 'ordinal', 'shift', 'weekday', 'dayNoun']],
   [parseHanukkahCandle, ['candle', 'cardinal', 'ordinal']],
   [parseHoliday, ['holiday', 'eve', 'shift']],
@@ -56,11 +66,14 @@ function parseLongestPart(parsers, lexeme, context) {
   return longest;
 }
 
-/** Returns the Parts of `lexemes` in order, without overlaps. Parsers see the part just before as `adjacentPart`. */
+/**
+ * Returns the Parts of `lexemes` in order, without overlaps. Parsers see the last part as `context.previousPart`, and
+ * also as `context.adjacentPart` if only connectors follow it.
+ */
 export function findParts(lexemes, context) {
   const parts = [];
-  let previousPart = null;
   for (const lexeme of lexemes) {
+    const { previousPart } = context;
     if (previousPart && lexeme.endOffset <= previousPart.last.endOffset) continue;
     const parsers = getParsers(lexeme.tags);
     if (parsers.length === 0) continue;
@@ -68,7 +81,7 @@ export function findParts(lexemes, context) {
     const part = parseLongestPart(parsers, lexeme, context);
     if (!part) continue;
     parts.push(part);
-    previousPart = part;
+    context.previousPart = part;
   }
   return parts;
 }

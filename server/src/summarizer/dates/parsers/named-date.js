@@ -1,13 +1,14 @@
 import { getDayOfMonthBefore, resolveMonthDay } from '../calendar.js';
 import { BOUNDARY, isDigits } from '../lexemes.js';
 import { createDatePart } from '../part.js';
-import { isPhraseEnd, isQuantity, skipTag } from '../surroundings.js';
-import { addMonths, getDateFields, setDayOfMonth } from '../wall-clock.js';
+import { isLoneNumber, isPhraseEnd, isQuantity, skipTag } from '../surroundings.js';
+import { addDays, addMonths, getDateFields, setDayOfMonth } from '../wall-clock.js';
 import { parseNumber, parseYearAfter } from './number.js';
-import { findRangeEnd } from './range.js';
+import { findListItem, findRangeEnd } from './range.js';
 import { parseShift, skipShift } from './shift.js';
 
 const MAX_DAY_OF_MONTH = 31;
+const DAY_PAIR = /^(\d{1,2})\/(\d{1,2})$/;
 const ABBREVIATION_GAP = /^(?:\. ?|\/)$/;
 
 export function parseDayNumeral(first) {
@@ -75,4 +76,36 @@ export function createDayRangeParser(parseEnd) {
     part.day.endDate = endDate;
     return part;
   };
+}
+
+/** Parses two consecutive days with a slash: "5/6 December", "Dec 5/6". */
+export function parseDayPair(first, { today }) {
+  const last = first.next;
+  const [name, digits] = first.tags.month ? [first, last] : [last, first];
+  const pair = name.tags.month && DAY_PAIR.exec(digits.token.text);
+  if (!pair || Number(pair[2]) !== Number(pair[1]) + 1) return null;
+  const endDate = resolveMonthDay(undefined, name.tags.month, Number(pair[2]), today);
+  if (!endDate) return null;
+  const part = createDatePart(first, last, 'calendar', [addDays(endDate, -1)]);
+  part.day.endDate = endDate;
+  return part;
+}
+
+/** Parses the "16" of "16 and 23 November". */
+export function parseDayBeforeListedDate(first, context) {
+  const { numberLabel, at, on } = first.previous.tags;
+  const day = isDigits(first) && !numberLabel && (on || !at) && parseDayNumeral(first);
+  const next = day && parseDayThenMonth(findListItem(day.last), context);
+  if (!next || day.value >= getDateFields(next.day.dates[0]).day) return null;
+  return createDatePart(first, day.last, 'calendar', [setDayOfMonth(next.day.dates[0], day.value)]);
+}
+
+/** Parses the "23" of "Nov 16 and 23". */
+export function parseDayAfterListedDate(first, { previousPart }) {
+  const isListed = previousPart?.first.tags.month && findListItem(previousPart.last) === first;
+  const day = isListed && isDigits(first) && parseDayNumeral(first);
+  if (!day || !isLoneNumber(day.last)) return null;
+  const [previousDate] = previousPart.day.dates;
+  const date = setDayOfMonth(previousDate, day.value);
+  return date > previousDate ? createDatePart(first, day.last, 'calendar', [date]) : null;
 }

@@ -2,6 +2,7 @@ import { BOUNDARY } from '../lexemes.js';
 import { followsRescheduling, getIntroducer, skipTag } from '../surroundings.js';
 
 const RANGE_DASH = /^\.? ?[-–—] ?$/;
+const LIST_SIGN = /^ ?[&+] ?$/;
 
 function isRangeConnector(connector, first) {
   const { until, to, and } = connector.tags;
@@ -14,4 +15,10 @@ function isRangeConnector(connector, first) {
 export function findRangeEnd(first, last) {
   if (RANGE_DASH.test(last.following.gap)) return last.following;
   return isRangeConnector(last.next, first) ? skipTag(skipTag(last.next.next, 'to'), 'the') : BOUNDARY;
+}
+
+/** Returns the lexeme that "and" or "&" joins to `last`, or BOUNDARY. */
+export function findListItem(last) {
+  if (LIST_SIGN.test(last.following.gap)) return last.following;
+  return last.next.tags.and ? skipTag(last.next.next, 'the') : BOUNDARY;
 }

@@ -1,6 +1,13 @@
 import { BOUNDARY, isDigits } from '../lexemes.js';
 import { createPart } from '../part.js';
-import { followsRescheduling, isDatePreposition, isPhraseEnd, isQuantity, skipTag } from '../surroundings.js';
+import {
+  followsRescheduling,
+  isDatePreposition,
+  isLoneNumber,
+  isPhraseEnd,
+  isQuantity,
+  skipTag,
+} from '../surroundings.js';
 import { MINUTE_STEP, parseClock } from './clock.js';
 import { parseNumericDate } from './numeric-date.js';
 import { findRangeEnd } from './range.js';
@@ -34,9 +41,19 @@ function isBesideDay(first, last, isRange, { adjacentPart }) {
   return first.previous === BOUNDARY && (isRange || last.next.tags.dayOffset > 0);
 }
 
+/** Matches "booked for 10". The number is a head count if the text has a table or another time. */
+function isBookedHour(first, { lexemes }) {
+  if (!first.previous.tags.to || !first.previous.previous.tags.booking) return false;
+  const isOtherTime = (lexeme) => {
+    const clock = lexeme !== first && parseClock(lexeme);
+    return clock && (clock.notation !== 'bare' || lexeme.previous.tags.at);
+  };
+  return !lexemes.some((lexeme) => lexeme.tags.bookedByHeadCount || isOtherTime(lexeme));
+}
+
 function rateBareHour(first, last, isRange, context) {
   if (cannotBeHour(first, last, isRange)) return null;
-  if (isFollowedByDayPart(last)) return 'certain';
+  if (isFollowedByDayPart(last) || (isLoneNumber(last) && isBookedHour(first, context))) return 'certain';
   if (!hasTimePreposition(first))
     return isDigits(first) && isBesideDay(first, last, isRange, context) ? 'possible' : null;
   const countsNothing = isPhraseEnd(last) || (first.previous.tags.at && !mayBeCounted(last.next.token));

@@ -5,7 +5,8 @@ export const HINT_WORDS = {
     am: `
       breakfast, brekkie, brunch, sunrise, dawn, early start, alarm, wake, bus, coach leaves|departs, drop off, dropoff
       assembly, hike, parkrun, run, warm up|ups, warmup, warmups, fasting, workmen, builders, movers, skip, roadworks
-      crew, first thing in? the? morning?
+      crew, first thing in? the? morning?, flight, flights, fly|flying out, plane, take off, takeoff, ferry, airport
+      marathon, triathlon, scaffolders, roofers, bin lorry, admission, nil by mouth
     `,
     pm: `
       dinner, supper, drinks, drink, pint, pints, pub, bar, beer, beers, wine, cocktails, curry, restaurant, table

@@ -169,6 +169,8 @@ export const DATE_WORDS = {
     saturday night live, sat nav, run|walk|read through, one day, these days, day one
   `,
   rejection: 'not, instead of, rather than, no longer, cant|couldnt|cannot do|make, originally, isnt',
+  booking: 'booked, booked in, rebooked, scheduled, arranged, set, confirmed, ordered',
+  bookedByHeadCount: 'table, restaurant, reservation, tickets, seats, food, catering, chalet, cottage, villa',
   rescheduling: `
     moved, moves, move, moving, pushed, postponed, rescheduled, changed, shifted, switched, bumped, preponed
     brought forward, put back, push, delayed, adjourned, deferred, slipped
