@@ -193,3 +193,28 @@ describe('the hour of a booking', () => {
     ['booked for 11 of us on Saturday', '2026-11-07'],
   ]);
 });
+
+describe('times without a separator', () => {
+  testExpressions([
+    ['Saturday at 1945', '2026-11-07T19:45'],
+    ['Saturday 1015-1130', '2026-11-07T10:15', '2026-11-07T11:30'],
+    ['Saturday 6 45pm', '2026-11-07T18:45'],
+    ['Saturday, £1400', '2026-11-07'],
+    ['Saturday, 1400 each', '2026-11-07'],
+    ['Saturday at 1430 Elm Street', '2026-11-07'],
+  ]);
+});
+
+describe('the half of the day that an activity implies', () => {
+  testExpressions([
+    ['tournament on Saturday at 7.15', '2026-11-07T07:15'],
+    ['tournament dinner on Saturday at 7.15', '2026-11-07T19:15'],
+    ['Great tournament. Training is on Thursday at 7', '2026-11-05T19:00'],
+    ['rehearsal on Thursday at 8', '2026-11-05T20:00'],
+    ['the show is on Thursday at 9', '2026-11-05T09:00'],
+  ]);
+});
+
+describe('a time after a venue', () => {
+  testExpressions([['see you at the gate 10.45', '2026-11-03T10:45']]);
+});

@@ -16,7 +16,7 @@ import { parseList } from '../text/word-list.js';
  * @property {number} [shift] -1, 0 or 1 for "last", "this" or "next". A `trailingShift` follows its noun.
  * @property {number} [durationCount] A count that only a duration can have: "a couple of".
  * @property {number} [hourFraction] In minutes.
- * @property {'am' | 'pm'} [meridiemHint] The half of the day in which the named activity usually happens.
+ * @property {'am' | 'pm' | 'earlyEvening' | 'allDay'} [meridiemHint] When the named activity usually happens.
  * @property {true} [endOfDay] Means today, unless a day follows: "EOD Friday".
  * @property {true} [trailingDeadline] Makes a deadline of the date before it: "at the latest".
  * @property {true} [ambiguous] Often no date ("sat", "may"), so it needs support from its context.

@@ -1,24 +1,43 @@
 import { applyMeridiem, NOON } from './parsers/clock.js';
+import { isInSameSentence } from './share.js';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './wall-clock.js';
 
 /** Without other evidence, 12:00 to 7:30 is in the afternoon, and what is later on the dial is in the morning. */
 const LATEST_DEFAULT_PM = 7.5 * MINUTES_PER_HOUR;
-const EARLIEST_HINTED_AM = 5 * MINUTES_PER_HOUR;
-const LATEST_HINTED_PM = 9 * MINUTES_PER_HOUR;
+const LATEST_PM_TODAY = 9 * MINUTES_PER_HOUR;
 /** Where 18:30 is the usual spelling, "6:30" is in the morning, although "4:30" is still in the afternoon. */
 const EARLIEST_DIGITAL_AM = 6 * MINUTES_PER_HOUR;
 const END_OF_NIGHT = 5 * MINUTES_PER_HOUR;
 
-function guessMeridiem(clock, date, { conventions, lexemes, today, minuteOfDay }) {
+/** The half of the day that each `meridiemHint` implies, and the hours on the dial for which it does. */
+const HINT_RULES = {
+  am: { meridiem: 'am', minHour: 5, maxHour: 9 },
+  pm: { meridiem: 'pm', minHour: 5, maxHour: 9 },
+  earlyEvening: { meridiem: 'pm', minHour: 5, maxHour: 8.5 },
+  allDay: { meridiem: 'am', minHour: 6.5, maxHour: 9 },
+};
+
+/** An all-day event is often only the subject of an evening, so it counts last, and only before `part` in its sentence. */
+function findHint(part, { lexemes, text }) {
+  const hints = lexemes.filter(({ tags }) => tags.meridiemHint);
+  const precedesPart = (last) => last.endOffset < part.last.endOffset && isInSameSentence({ last }, part, text);
+  return (hints.find(({ tags }) => tags.meridiemHint !== 'allDay') ?? hints.find(precedesPart))?.tags.meridiemHint;
+}
+
+function guessMeridiem(part, date, context) {
+  const { conventions, today, minuteOfDay } = context;
+  const { time: clock } = part;
   const dialTime = clock.minuteOfDay % NOON;
   if (conventions.usesTwentyFourHourClock && clock.notation === 'colon' && dialTime >= EARLIEST_DIGITAL_AM) return 'am';
-  if (date === today && dialTime + MINUTES_PER_HOUR < minuteOfDay && dialTime <= LATEST_HINTED_PM) return 'pm';
-  const meridiemHint = lexemes.find((lexeme) => lexeme.tags.meridiemHint)?.tags.meridiemHint;
-  if (meridiemHint && dialTime >= EARLIEST_HINTED_AM && dialTime <= LATEST_HINTED_PM) return meridiemHint;
+  if (date === today && dialTime + MINUTES_PER_HOUR < minuteOfDay && dialTime <= LATEST_PM_TODAY) return 'pm';
+  const rule = HINT_RULES[findHint(part, context)];
+  const dialHour = dialTime / MINUTES_PER_HOUR;
+  if (rule && dialHour >= rule.minHour && dialHour <= rule.maxHour) return rule.meridiem;
   return dialTime <= LATEST_DEFAULT_PM ? 'pm' : 'am';
 }
 
-function resolveStart({ time: clock, dayPart, kind }, date, context) {
+function resolveStart(part, date, context) {
+  const { time: clock, dayPart, kind } = part;
   const dialTime = clock.minuteOfDay % NOON;
   const isAfterMidnight =
     dayPart === 'night' && dialTime < END_OF_NIGHT && (clock.isAmbiguous || clock.minuteOfDay < NOON);
@@ -28,7 +47,7 @@ function resolveStart({ time: clock, dayPart, kind }, date, context) {
   if (clock.end && !clock.end.isAmbiguous) return dialTime + NOON < clock.end.minuteOfDay ? dialTime + NOON : dialTime;
   if (dialTime < MINUTES_PER_HOUR) return NOON + dialTime;
   if (dayPart && dayPart !== 'noon') return applyMeridiem(dialTime, dayPart === 'morning' ? 'am' : 'pm');
-  return applyMeridiem(dialTime, guessMeridiem(clock, date, context));
+  return applyMeridiem(dialTime, guessMeridiem(part, date, context));
 }
 
 /** Returns the first moment after `start` at which a clock shows `end`. */

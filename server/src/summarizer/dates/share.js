@@ -3,7 +3,8 @@
 const SENTENCE_END = /[\n!?]|\.\s/;
 const MAX_DISTANCE_IN_CHARACTERS = 80;
 
-function isInSameSentence(left, right, text) {
+/** Tells whether the end of `left` and the start of `right` are close together in one sentence of `text`. */
+export function isInSameSentence(left, right, text) {
   const [start, end] = [left.last.endOffset, right.first.token.startOffset];
   return end - start <= MAX_DISTANCE_IN_CHARACTERS && !SENTENCE_END.test(text.slice(start, end));
 }

@@ -33,9 +33,16 @@ export function followsRescheduling(first) {
   return Boolean(lexeme.tags.rescheduling);
 }
 
+/** Matches the number of "gate 8", but not that of "at the gate 8.30". */
+export function isLabelled({ previous, tags }) {
+  const endsNounPhrase =
+    tags.digitGroup && previous.previous.token.normalized === 'the' && previous.token.kind === 'word';
+  return Boolean(previous.tags.numberLabel) && !endsNounPhrase;
+}
+
 /** Tells whether the number from `first` to `last` is an amount or an identifier: "12.5 kg", "room 4". */
 export function isQuantity(first, last) {
-  return Boolean(first.previous.tags.numberLabel || last.next.tags.quantityUnit || last.next.tags.durationUnit);
+  return Boolean(isLabelled(first) || last.next.tags.quantityUnit || last.next.tags.durationUnit);
 }
 
 /** Tells whether no noun follows `last`. One would make "at 3" a count, and "Christmas" a modifier. */

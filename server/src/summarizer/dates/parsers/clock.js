@@ -19,6 +19,7 @@ export const MINUTE_STEP = 5;
 
 const DIGITAL_TIME = /^([01]?\d|2[0-3])([:.])([0-5]\d)(?::[0-5]\d)?$/;
 const COMPACT_TIME = /^(1[0-2]|0?[1-9])()([0-5]\d)$/;
+const UNSEPARATED_TIME = /^(0?[1-9](?!00)|0[6-9]|1\d|2[0-2])()(00|15|30|45)$/;
 const MAX_HOUR = 23;
 const MAX_AMBIGUOUS_HOUR = 12;
 const HALF_HOUR = 30;
@@ -32,14 +33,22 @@ export function applyMeridiem(minuteOfDay, meridiem) {
   return (minuteOfDay % NOON) + (meridiem === 'pm' ? NOON : 0);
 }
 
+function createDigitalClock([, hour, separator, minute], last) {
+  const minuteOfDay = Number(hour) * MINUTES_PER_HOUR + Number(minute);
+  const isAmbiguous = Number(hour) <= MAX_AMBIGUOUS_HOUR && !hour.startsWith('0');
+  return createClock(minuteOfDay, isAmbiguous, separator === ':' ? 'colon' : 'dot', last);
+}
+
 function parseDigitalTime(first) {
   const { text } = first.token;
   const match = first.tags.digitGroup ? DIGITAL_TIME.exec(text) : first.next.tags.meridiem && COMPACT_TIME.exec(text);
-  if (!match) return null;
-  const [, hour, separator, minute] = match;
-  const minuteOfDay = Number(hour) * MINUTES_PER_HOUR + Number(minute);
-  const isAmbiguous = Number(hour) <= MAX_AMBIGUOUS_HOUR && !hour.startsWith('0');
-  return createClock(minuteOfDay, isAmbiguous, separator === ':' ? 'colon' : 'dot', first);
+  return match ? createDigitalClock(match, first) : null;
+}
+
+/** Parses "1930" or "630", which only a day beside it tells from an amount. */
+export function parseUnseparatedClock(first) {
+  const match = UNSEPARATED_TIME.exec(first.token.text);
+  return match && createDigitalClock(match, first);
 }
 
 function parseHour(first) {
@@ -90,7 +99,9 @@ function parseHourThenMinutes(first) {
   if (!hour) return null;
   const { next } = hour.last;
   const minutes = parseMinutes(next.token.language === 'he' ? skipTag(next, 'and') : next);
-  if (!minutes || (isDigits(next) && !first.previous.tags.at)) return hour;
+  // In "field 3 10am", the second number is the hour.
+  const isMarked = first.previous.tags.at || (minutes?.value > MAX_AMBIGUOUS_HOUR && next.next.tags.meridiem);
+  if (!minutes || (isDigits(next) && !isMarked)) return hour;
   return addMinutes(hour, minutes.value, minutes.last);
 }
 

@@ -15,7 +15,7 @@ import {
 import { parseNumericDate } from './numeric-date.js';
 import { parsePeriodEdge, parseWeek, parseWeekend } from './period.js';
 import { parseDayPart, parseRelativeDay } from './relative-day.js';
-import { parseTime } from './time.js';
+import { parseTime, parseUnseparatedTime } from './time.js';
 import { parseWeekdayOfMonth } from './weekday-of-month.js';
 import { parseWeekday } from './weekday.js';
 
@@ -43,6 +43,7 @@ const PARSERS = [
   [parseWeek, ['durationUnit', 'shift']],
   [parseDayOfMonth, ['cardinal', 'ordinal']],
   [parseTime, ['digitGroup', 'cardinal', 'hourFraction', 'namedHour', 'clockNoun']],
+  [parseUnseparatedTime, ['cardinal']],
   [parseDayPart, ['dayPart']],
 ];
 

@@ -3,15 +3,18 @@ import { createPart } from '../part.js';
 import {
   followsRescheduling,
   isDatePreposition,
+  isIntroducedBy,
+  isLabelled,
   isLoneNumber,
   isPhraseEnd,
   isQuantity,
   skipTag,
 } from '../surroundings.js';
-import { MINUTE_STEP, parseClock } from './clock.js';
+import { MINUTE_STEP, parseClock, parseUnseparatedClock } from './clock.js';
 import { parseNumericDate } from './numeric-date.js';
 import { findRangeEnd } from './range.js';
 
+const PLAIN_GAP = /^[ ,@]+$/;
 const PLURAL_OR_PROPER_NOUN = /(?:s|ים|ות|י)$|^\p{Lu}/u;
 
 /** Tells whether `token` could make the number before it a count or a house number: "at 3 schools", "at 9 Elm Road". */
@@ -51,9 +54,17 @@ function isBookedHour(first, { lexemes }) {
   return !lexemes.some((lexeme) => lexeme.tags.bookedByHeadCount || isOtherTime(lexeme));
 }
 
+/** Matches the second hour of "at 10 instead of 8". */
+const isRejectedHour = ({ previous }, { previousPart }) =>
+  previous.tags.rejection && previous.preceding === previousPart?.last && previousPart.day?.kind !== 'calendar';
+
 function rateBareHour(first, last, isRange, context) {
   if (cannotBeHour(first, last, isRange)) return null;
-  if (isFollowedByDayPart(last) || (isLoneNumber(last) && isBookedHour(first, context))) return 'certain';
+  if (
+    isFollowedByDayPart(last) ||
+    (isLoneNumber(last) && (isBookedHour(first, context) || isRejectedHour(first, context)))
+  )
+    return 'certain';
   if (!hasTimePreposition(first))
     return isDigits(first) && isBesideDay(first, last, isRange, context) ? 'possible' : null;
   const countsNothing = isPhraseEnd(last) || (first.previous.tags.at && !mayBeCounted(last.next.token));
@@ -65,7 +76,7 @@ function rateTime(first, start, end, context) {
   const { last } = end ?? start;
   const hasNotation = (notation) => start.notation === notation || end?.notation === notation;
   if (hasNotation('marked') || first.tags.clockNoun) return 'certain';
-  if (hasNotation('colon')) return first.previous.tags.numberLabel ? 'possible' : 'certain';
+  if (hasNotation('colon')) return isLabelled(first) ? 'possible' : 'certain';
   if (isQuantity(first, last)) return null;
   if (start.notation === 'bare' && end?.notation !== 'dot') return rateBareHour(first, last, end !== null, context);
   if (isDatePreposition(first.previous) || isFollowedByDayPart(last)) return 'certain';
@@ -87,4 +98,16 @@ export function parseTime(first, context) {
   const part = createPart(first, (end ?? start).last, rating === 'certain');
   part.time = start;
   return part;
+}
+
+/** Parses the time of "Saturday 1030-1230" and "Friday at 1930". After a deadline or in Hebrew, it is an amount. */
+export function parseUnseparatedTime(first, { adjacentPart, conventions }) {
+  if (!adjacentPart || adjacentPart.time || !conventions.writesTimesWithDot) return null;
+  const start =
+    !isIntroducedBy(adjacentPart.first, 'deadline') && PLAIN_GAP.test(first.gap) && parseUnseparatedClock(first);
+  if (!start) return null;
+  start.end = parseUnseparatedClock(findRangeEnd(first, first));
+  const { last } = start.end ?? start;
+  if (!isLoneNumber(last) || isQuantity(first, last)) return null;
+  return Object.assign(createPart(first, last, false), { time: start, isSuffixOnly: true });
 }

@@ -169,11 +169,11 @@ export const DATE_WORDS = {
     saturday night live, sat nav, run|walk|read through, one day, these days, day one
   `,
   rejection: 'not, instead of, rather than, no longer, cant|couldnt|cannot do|make, originally, isnt',
-  booking: 'booked, booked in, rebooked, scheduled, arranged, set, confirmed, ordered',
+  booking: 'booked, booked in, rebooked, scheduled, arranged, set, confirmed, ordered, meet, arrive, aim',
   bookedByHeadCount: 'table, restaurant, reservation, tickets, seats, food, catering, chalet, cottage, villa',
   rescheduling: `
     moved, moves, move, moving, pushed, postponed, rescheduled, changed, shifted, switched, bumped, preponed
-    brought forward, put back, push, delayed, adjourned, deferred, slipped
+    brought forward, put back, push, delayed, adjourned, deferred, slipped, pushing, bumping, shifting, switching
   `,
   laterTime: 'later',
   earlier: 'earlier, preponed, brought forward',
