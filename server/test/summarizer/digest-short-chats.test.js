@@ -103,7 +103,7 @@ describe('the place of an event', () => {
     [
       'changes after "new venue is"',
       ['Dana> Baby shower Sunday 22nd, 11am, Rose Cafe', 'Dana> Rose Cafe is fully booked, new venue is The Orangery'],
-      ['Orangery'],
+      ['The Orangery'],
     ],
     [
       'changes after an obstacle',

@@ -66,7 +66,7 @@ describe('title and place', () => {
   const rows = [
     ["Mia's 6th birthday party is Sunday 15th at 3 at Jungle Gym", "Mia's 6th birthday party", 'Jungle Gym'],
     ['Trip to the zoo on Tuesday 17th at 9', 'Trip to the zoo', 'Zoo'],
-    ['drinks on the 18th, 8pm, the Red Lion', 'Drinks at the Red Lion', 'Red Lion'],
+    ['drinks on the 18th, 8pm, the Red Lion', 'Drinks at the Red Lion', 'The Red Lion'],
     [
       'Dress fitting is Saturday 21st at 11, Bella Bridal on King Street',
       'Dress fitting',

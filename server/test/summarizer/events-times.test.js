@@ -54,3 +54,15 @@ test('does not read "באותה שעה" as a delay of an hour', () => {
 
   assert.deepEqual(listStartTimes(events), ['2026-11-11T20:00']);
 });
+
+test('starts an event at the time by which to arrive if it has no other', () => {
+  const [event] = extractEventsFrom(['Trip on 19 Nov, be at school by 8.15']);
+
+  assert.equal(event.startAt, '2026-11-19T08:15');
+});
+
+test('keeps the time of an event that moves to "the same time"', () => {
+  const [event] = extractEventsFrom(['מסיבה ב-19.11 ב-17:00', 'האולם תפוס ב19. המסיבה עוברת ל-22.11 אותה שעה']);
+
+  assert.equal(event.startAt, '2026-11-22T17:00');
+});

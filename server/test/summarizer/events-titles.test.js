@@ -10,6 +10,24 @@ const ROWS_BY_BEHAVIOUR = {
     ['School is closed on Friday', 'School closed'],
     ['The heating will be OFF on Monday from 9 to 11', 'Heating off'],
   ],
+  'has a noun for a disruption': [
+    ['The gas will be off to the whole block on the 18th from 9', 'Gas shut-off'],
+    ['The gutters are being cleaned on the 18th from 8', 'Gutter cleaning'],
+  ],
+  'says that the hours are unusual': [
+    ['Nursery opens at 10 on Thursday instead of 8', 'Nursery opens late'],
+    ['School finishes at 1 on Friday instead of 3.15', 'School finishes early'],
+    ['ביום שלישי הגן ייפתח ב-10:00 במקום 7:30', 'הגן ייפתח מאוחר'],
+  ],
+  'is not the event that a meeting plans': [
+    ["Let's meet at Costa on 20 Nov at 10 to plan the fair", 'Meet-up at Costa'],
+  ],
+  'says who lands': [['I land at Stansted on the 18th at 4pm', 'Dana landing at Stansted']],
+  'has the chosen destination': [
+    ['York wins! The trip is 20-22 Nov', 'Trip to York'],
+    ['Found cottages in Tenby and Rhyl, 20-22 Nov', ['Tom', 'The first'], 'tenby it is', 'Trip to Tenby'],
+  ],
+  'is not a word of an idiom': [['Of course. 6 December from 4, drinks in the lobby', 'Drinks in the lobby']],
   'has a noun for a person': [
     ['The lift engineer is coming on Thursday at 10', 'Lift engineer visit'],
     ['Grandpa has the dentist on the 18th at 3', "Grandpa's dentist appointment"],
@@ -18,6 +36,7 @@ const ROWS_BY_BEHAVIOUR = {
   'has a noun for a verb without a subject': [
     ['We play Riverside on Saturday at 10:30', 'Game vs Riverside'],
     ['בשבת ב-10:00 משחקים נגד הפועל חולון', 'משחק נגד הפועל חולון'],
+    ['מקשטים את הלובי ב-19.11 ב-17:00', 'קישוט הלובי'],
     ['ביום שני צובעים את חדר המדרגות', 'צביעת חדר המדרגות'],
   ],
   'says whose party it is': [

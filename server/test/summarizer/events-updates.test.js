@@ -171,3 +171,17 @@ test('links the noun of an event that was announced with a verb', () => {
 test('reads an event noun with a contracted verb', () => {
   assert.equal(extractAfter(PICNIC, "Picnic's been moved to the scout hut", 'Tom')[0].place, 'Scout hut');
 });
+
+describe('a day that depends on another plan', () => {
+  test('is the first day of the trip for a flight', () => {
+    const events = extractEventsFrom(['The ski trip is 16-23 Jan', ['Tom', 'The flight is on the 16th at 6.40']]);
+
+    assert.ok(listStartTimes(events).includes('2027-01-16T06:40'));
+  });
+
+  test('is the holiday under discussion for "on the day"', () => {
+    const events = extractEventsFrom(['What are we doing for Christmas?', ['Tom', 'Lunch is at 2 on the day']]);
+
+    assert.deepEqual(listStartTimes(events), ['2026-12-25T14:00']);
+  });
+});

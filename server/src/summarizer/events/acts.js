@@ -5,7 +5,7 @@ import * as heCues from '../languages/he/event-cues.js';
 import * as he from '../languages/he/event-names.js';
 import { opensWithInversion } from '../questions/inversion.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
-import { findCues, findLeadingCues, hasChangeCue, isPlanQuestioned } from './cues.js';
+import { findCues, findLeadingCues, hasChangeCue, isConclusion, isPlanQuestioned } from './cues.js';
 import { isNameWord, MAX_MODIFIER_COUNT } from './names/name-words.js';
 import { extendRight } from './words.js';
 
@@ -32,7 +32,10 @@ function isMovedToDate({ clause: { tokens }, end }) {
 function isChange({ anchor, sentences, keywords, day, bareHour, cues, passageCues }) {
   if (passageCues.has('rescheduling')) return true;
   if (sentences.some(({ dates }) => dates.some((date) => date.isRejected))) return true;
-  if (keywords.some(isMovedToDate)) return true;
+  if (keywords.some((keyword) => keyword.isObstacle || isMovedToDate(keyword))) return true;
+  // "7 was full, so we're on at 8".
+  const hasNewTime = (clause) => isConclusion(clause) && clause.dates.some(({ kind }) => kind === 'time');
+  if (cues.has('obstacle') && anchor.dates.length > 1 && anchor.clauses.some(hasNewTime)) return true;
   const isAlteredBesideAnchor = ({ clause }) => clause.sentence !== anchor && hasChangeCue(clause.tokens);
   if (passageCues.has('alteration') && keywords.some(isAlteredBesideAnchor)) return true;
   return (

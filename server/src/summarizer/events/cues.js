@@ -1,3 +1,4 @@
+import { getDate } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { collectLabels } from '../text/cue-tables.js';
@@ -9,6 +10,7 @@ const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE
 const PRIVATE_PLAN_CUES = compileBilingualPhrases(en.PRIVATE_PLAN_CUES, he.PRIVATE_PLAN_CUES);
 const FOLLOW_UP_QUESTIONS = compileBilingualPhrases(en.FOLLOW_UP_QUESTIONS, he.FOLLOW_UP_QUESTIONS);
 const PLAN_INQUIRIES = compileBilingualPhrases(en.PLAN_INQUIRIES, he.PLAN_INQUIRIES);
+const SAME_TIME_PHRASES = compileBilingualPhrases(en.SAME_TIME_PHRASES, he.SAME_TIME_PHRASES);
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
 const ONE_WORD_ACCEPTANCES = [...en.ONE_WORD_ACCEPTANCES, ...he.ONE_WORD_ACCEPTANCES];
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
@@ -21,12 +23,12 @@ export function findCues(tokens) {
 }
 
 /**
- * Returns those of the `cues` of `sentence` that are not in a clause after its last date other than a deadline.
- * Such a clause is a remark on the plan: "rehearsal at 8:45, I have bedtime first".
+ * Returns those of the `cues` of `sentence` that are not in a clause after its last future date other than a
+ * deadline. Such a clause is a remark on the plan: "rehearsal at 8:45, I have bedtime first".
  */
-export function findLeadingCues({ clauses, tokens }, cues) {
-  const nextIndex =
-    cues.size > 0 ? clauses.findLastIndex(({ dates }) => dates.some((date) => !date.isDeadline)) + 1 : 0;
+export function findLeadingCues({ clauses, tokens, message }, cues) {
+  const isPlanned = ({ isDeadline, value }) => !isDeadline && getDate(value) >= getDate(message.sentAt);
+  const nextIndex = cues.size > 0 ? clauses.findLastIndex(({ dates }) => dates.some(isPlanned)) + 1 : 0;
   if (nextIndex === 0 || nextIndex === clauses.length) return cues;
   return findCues(tokens.slice(0, tokens.indexOf(clauses[nextIndex].tokens[0])));
 }
@@ -54,6 +56,10 @@ export function statesOpenDate(sentence) {
 
 export function statesPrivatePlan({ tokens }) {
   return hasPhrase(tokens, PRIVATE_PLAN_CUES);
+}
+
+export function keepsTime({ tokens }) {
+  return hasPhrase(tokens, SAME_TIME_PHRASES);
 }
 
 export function asksAboutPlans({ tokens }) {

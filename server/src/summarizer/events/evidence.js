@@ -33,6 +33,7 @@ const MENTION_WEIGHTS = {
 
   isEventCard: 20,
   isAnswer: 1,
+  isTripTransport: 1.5,
   isAnnounced: 1,
   invitesGroup: 0.5,
   isConfirmed: 1.5,
@@ -100,8 +101,8 @@ function describeDetails({ day, time, place, message, isDateOpen }) {
 /** In "saw it on Sunday" the weekday is the last one, although the date stage reads it as the next. */
 function isPastReport({ anchor, day, time, keyword }, cues) {
   if (cues.has('past')) return true;
-  // In "the pool is closed on Friday", the verb is a participle.
-  if (isDisruptionPredicate(keyword)) return false;
+  // In "the pool is closed on Friday" and "practice is cancelled", the verb is a participle.
+  if (isDisruptionPredicate(keyword) || cues.has('cancellation')) return false;
   if (day?.kind !== 'weekday' || time || cues.has('confirmation') || cues.has('rescheduling')) return false;
   const clause = anchor.clauses.find((candidate) => candidate.dates.includes(day));
   return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
@@ -119,6 +120,7 @@ function describeWording(mention) {
   return {
     isEventCard: mention.isEventCard,
     isAnswer: mention.isAnswer,
+    isTripTransport: mention.isTripTransport,
     isAnnounced: passageCues.has('announcement') || passageCues.has('start'),
     invitesGroup: passageCues.has('invitation'),
     isConfirmed: passageCues.has('confirmation'),

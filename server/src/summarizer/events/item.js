@@ -2,6 +2,9 @@ import { MAX_PLACE_LENGTH } from '@tachles/common';
 import { addDays, createDateTime } from '../dates/wall-clock.js';
 import { buildItem, formatField } from '../text/build-item.js';
 import { isCalledOff } from './acts.js';
+import { isDayOff } from './concepts.js';
+import { findDestination } from './places/destination.js';
+import { formatPlace } from './places/format.js';
 import { buildTitle, toSentenceCase } from './title.js';
 
 const UNPUNCTUATED_END = /[\p{L}\d)]$/u;
@@ -33,10 +36,9 @@ function buildDetail({ sources }) {
   return [...new Set(typedSources.map((source) => source.description ?? quoteMention(source)))].join(' ');
 }
 
-/** Adds the writer to "at ours", since a reader of the digest cannot tell who that is. */
-function formatPlace({ text, host }) {
-  const name = text.startsWith('https://') ? text : toSentenceCase(text);
-  return formatField(host ? `${name} (${host})` : name, MAX_PLACE_LENGTH);
+function buildPlaceField(place) {
+  const text = formatPlace(place);
+  return formatField(text.startsWith('https://') ? text : toSentenceCase(text), MAX_PLACE_LENGTH);
 }
 
 function getEndAt({ date, endDate, time }) {
@@ -46,18 +48,20 @@ function getEndAt({ date, endDate, time }) {
 
 /** Returns the digest item for the final EventState `event`. */
 export function buildEventItem(event, chat) {
-  const { date, endDate, time, place } = event;
+  const { date, endDate, time, keyword } = event;
+  const destination = findDestination(event, chat);
+  const place = isDayOff(keyword) && !time ? null : (event.place ?? destination);
   const hasTime = date !== null && time !== null;
-  const { title, sentences } = buildTitle(event, chat);
+  const { title, sentences } = buildTitle({ ...event, place, destination }, chat);
   return buildItem({
     type: 'event',
     title,
     detail: buildDetail(event),
-    sources: [...sentences, ...event.sources.flatMap(listKeySentences)],
+    sources: [...sentences, ...(destination ? [destination.sentence] : []), ...event.sources.flatMap(listKeySentences)],
     startAt: hasTime ? createDateTime(date, time.start) : date,
     endAt: hasTime && time.end !== null ? getEndAt(event) : endDate,
     allDay: date !== null && !hasTime,
-    place: place && formatPlace(place),
+    place: place && buildPlaceField(place),
     cancelled: event.isCancelled,
   });
 }

@@ -12,7 +12,7 @@ import {
   matchPhraseAt,
   matchPhraseBefore,
 } from '../text/phrases.js';
-import { isConclusionWord } from './cues.js';
+import { hasChangeCue, isConclusionWord } from './cues.js';
 import { isNameWord } from './names/name-words.js';
 import { matchVenueAt } from './places/place.js';
 import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
@@ -24,6 +24,7 @@ import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
  * @property {'occasion' | 'meeting' | 'activity' | 'appointment' | 'disruption' | 'themed' | 'unlisted'} category
  * @property {boolean} isPredicate
  * @property {boolean} isBackground Only describes something else: "before practice", "class picnic".
+ * @property {boolean} isObstacle Occupies the venue of another event: "the hall has a wedding, so…".
  * @property {boolean} isNegated As in "no practice tomorrow" and "so no quiz".
  * @property {string} prefix Its Hebrew prefix.
  * @property {import('../text/spans.js').Span} clause
@@ -54,6 +55,8 @@ const CONCEPTS = new Map(
 export const CONCEPT_PHRASES = Object.fromEntries([...CONCEPTS.keys()].map((concept) => [concept, [concept]]));
 const KEYWORDS = compilePhrases(CONCEPT_PHRASES, { allowPrefixes: true });
 const BACKGROUND_MARKERS = compileBilingualPhrases(enNames.BACKGROUND_MARKERS, heNames.BACKGROUND_MARKERS);
+const EXISTENCE_MARKERS = compileBilingualPhrases(enNames.EXISTENCE_MARKERS, heNames.EXISTENCE_MARKERS);
+const NON_EVENT_PHRASES = compilePhrases(enNames.NON_EVENT_PHRASES);
 const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRENCES);
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 
@@ -62,7 +65,8 @@ export function lacksTheme(tokens, { start, end, label }) {
   if (CONCEPTS.get(label)?.category !== 'themed') return false;
   const head = tokens[start];
   const theme = head.language === 'he' ? tokens[end] : tokens[start - 1];
-  if (!theme || head.date || getMatchedPrefix(head, KEYWORDS) !== '') return true;
+  const isInvitedTo = heNames.INVITATION_ENDINGS.includes(tokens[start - 1]?.normalized);
+  if (!theme || head.date || (getMatchedPrefix(head, KEYWORDS) !== '' && !isInvitedTo)) return true;
   return !isJoinedToNext(head.language === 'he' ? head : theme) || !isNameWord(theme);
 }
 
@@ -95,20 +99,33 @@ function hasNegation({ tokens, dates, sentence }, start, end) {
   return end === tokens.length && (sentence.dates.length > 0 || isConclusionWord(tokens[negation.start - 1]));
 }
 
+/** Matches the first noun of "the hall has a wedding, so the party is in the gym". */
+function isReasonForChange(clause, start) {
+  if (!matchPhraseBefore(clause.tokens, start, EXISTENCE_MARKERS)) return false;
+  const isAtVenue = clause.tokens.slice(0, start).some((_, index) => matchVenueAt(clause.tokens, index));
+  const { tokens } = clause.message;
+  const laterTokens = tokens.slice(tokens.indexOf(clause.tokens[start]));
+  return isAtVenue && (laterTokens.some(isConclusionWord) || hasChangeCue(laterTokens));
+}
+
 function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) {
   const { tokens } = clause;
   const { concept, category, isPredicate } = CONCEPTS.get(label);
   const prefix = getMatchedPrefix(tokens[start], KEYWORDS);
   const hasBackgroundMarker = prefix.includes('מ') || matchPhraseBefore(tokens, start, BACKGROUND_MARKERS) !== null;
   const isModifier = clause.language === 'en' && nextMatch?.start === end && isStrongNoun(nextMatch);
-  const isBackground = hasBackgroundMarker || isModifier || isPurposeOf(previousMatch, clause, start, prefix);
+  const isObstacle = isReasonForChange(clause, start);
+  const isBackground =
+    hasBackgroundMarker || isModifier || isPurposeOf(previousMatch, clause, start, prefix) || isObstacle;
   const isNegated = hasNegation(clause, start, end);
-  return { concept, category, isPredicate, isBackground, isNegated, prefix, clause, start, end };
+  return { concept, category, isPredicate, isBackground, isObstacle, isNegated, prefix, clause, start, end };
 }
 
 function hasEventSense(keyword) {
   const { concept, category, isPredicate, clause, start, end, prefix } = keyword;
   if (category === 'themed') return !lacksTheme(clause.tokens, { start, end, label: concept });
+  if (findPhrases(clause.tokens, NON_EVENT_PHRASES).some((idiom) => idiom.start <= start && end <= idiom.end))
+    return false;
   // In "ניפגש בקפה לנדוור", the noun is the venue.
   if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;
   // In "in the market square", it is part of the venue.

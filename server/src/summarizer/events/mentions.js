@@ -4,7 +4,8 @@ import { classifyAct } from './acts.js';
 import { findPrecedingQuestion, findResponders, repeatsDay } from './conversation.js';
 import { findMoveDirection, statesOpenDate } from './cues.js';
 import { buildName } from './names/index.js';
-import { selectKeyword, selectPlace } from './select.js';
+import { selectPlace } from './places/select.js';
+import { selectKeyword } from './select-keyword.js';
 import { selectTime } from './times.js';
 
 /**
@@ -27,6 +28,7 @@ import { selectTime } from './times.js';
  * @property {string | null} description The item's detail, for a message that WhatsApp formatted.
  * @property {boolean} isAnswer Gives the time that the previous message asked for.
  * @property {boolean} isClash Answers another member's date with something else on that day.
+ * @property {boolean} isTripTransport Is a flight or a ferry on the first or last day of a known trip.
  * @property {boolean} isLinked Is known to be about a candidate event.
  * @property {boolean} isEventCard Is a WhatsApp event or its cancellation notice, so `name` is exact.
  */
@@ -59,6 +61,7 @@ export function createBlankMention({ anchor, sentences, day, foreignClauses, oth
     description: null,
     isAnswer: false,
     isClash: false,
+    isTripTransport: false,
     isLinked: false,
     isEventCard: false,
   };

@@ -5,6 +5,7 @@ import * as he from '../languages/he/event-cues.js';
 import { compilePhrases, findPhrases } from '../text/phrases.js';
 import { findBareHour, mayHaveBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
+import { isConclusion } from './cues.js';
 import { isExplicitDay, isStartDate } from './days.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
 import { CONCEPT_PHRASES, lacksTheme } from './keywords.js';
@@ -49,7 +50,9 @@ function isRelevantTrigger({ label, end }, message, openEvents) {
   }
   if (plannedEvent?.name === null) return true;
   const events = openEvents.listByNameKey(label).concat(openEvents.listByNameKey(message.tokens[end - 1].term));
-  return events.some(isIncomplete) || (events.length > 0 && isQuestion(message));
+  return (
+    events.some(isIncomplete) || (events.length > 0 && (isQuestion(message) || message.clauses.some(isConclusion)))
+  );
 }
 
 /** Tells whether `message` gives a time or a place that the planning of an event has led up to. */

@@ -2,12 +2,14 @@
 import { sumWeights } from '../text/model.js';
 import { isSmallTalk } from './conversation.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
+import { findDestination } from './places/destination.js';
 
 /** How the rest of the chat responds to a candidate. */
 const RESPONSE_WEIGHTS = {
   isNamedAgain: 0.5,
   isNamedByOthers: 0.5,
   isCancelledByName: 1,
+  hasChosenDestination: 2,
   isSmallTalk: -2.5,
   isAcceptedProposal: 2,
   isUnansweredProposal: -2,
@@ -27,11 +29,14 @@ export function scoreEvent(event, chat) {
   );
   if (event.isProposal && event.isCancelled) return 0;
   const netAgreement = event.isProposal ? countNetAgreement(event.sources.at(-1)) : null;
+  const hasChosenDestination = findDestination(event, chat) !== null;
   const responseScore = sumWeights(RESPONSE_WEIGHTS, {
     isNamedAgain: repeats.length > 0,
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
     isCancelledByName: event.isCancelled && repeats.length > 0,
-    isSmallTalk: !announcement.passageCues.has('invitation') && isSmallTalk(announcement.message, chat),
+    hasChosenDestination,
+    isSmallTalk:
+      !hasChosenDestination && !announcement.passageCues.has('invitation') && isSmallTalk(announcement.message, chat),
     isAcceptedProposal:
       event.name !== null &&
       event.sources.some((source) => source.responders?.isAccepted || countNetAgreement(source) > 1),

@@ -34,9 +34,16 @@ export function findDateRole(date, message) {
 
 export const isEndRole = (role) => role === 'end' || role === 'return';
 
+/** Returns the time of "be at school by 8.15" among `dates`, which stands for the start on `day`, or null. */
+function findArrivalDeadline(dates, day, message) {
+  const isArrival = (date) => date.isDeadline && !date.hasDay && findDateRole(date, message) === 'arrival';
+  return (day && dates.find((date) => getTime(date.value) !== null && isArrival(date))) ?? null;
+}
+
 /** Returns the DateMatch with the start time of a Passage, as the second of "doors 6:30, show at 7", or null. */
 export function selectTime({ sentences, day, bareHour, foreignClauses, anchor: { message } }) {
-  const times = flatMapArray(sentences, ({ dates }) => dates).filter(
+  const dates = flatMapArray(sentences, (sentence) => sentence.dates);
+  const times = dates.filter(
     (date) => getTime(date.value) !== null && isStartDate(date, message) && !isInClauses(date, foreignClauses),
   );
   if (bareHour) times.push(bareHour);
@@ -47,5 +54,7 @@ export function selectTime({ sentences, day, bareHour, foreignClauses, anchor: {
       isConclusion: isConclusion(findClauseOf(time, message)),
       isNew: (time === bareHour && !day) || hasChangeCue(findClauseOf(time, message).tokens),
     });
-  return times.length > 1 ? findBest(times, rateTime, -Infinity) : (times[0] ?? null);
+  return times.length > 1
+    ? findBest(times, rateTime, -Infinity)
+    : (times[0] ?? findArrivalDeadline(dates, day, message));
 }

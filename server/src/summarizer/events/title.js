@@ -1,10 +1,12 @@
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { capitalize } from '../threads/wording.js';
+import { isLanding } from './concepts.js';
+import { isDisruptionPredicate } from './keywords.js';
 import { findNameInContext, listEarlierMessages } from './names/context.js';
 import { describeMention } from './names/description.js';
 import { isOneWord, PARTY_CONCEPTS } from './names/index.js';
-import { findBirthday, findPronounOwner } from './names/people.js';
+import { findBirthday, findPronounOwner, findWriterAsSubject } from './names/people.js';
 
 const LANGUAGES = { en, he };
 const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
@@ -13,7 +15,9 @@ const PROPER_NOUN = /^[A-Z][a-z]+$/;
 const MAX_PLACE_LENGTH_IN_TITLE = 30;
 
 export function toSentenceCase(text) {
-  return capitalize(SHOUTED_TEXT.test(text) ? text.toLowerCase() : text);
+  return capitalize(SHOUTED_TEXT.test(text) ? text.toLowerCase() : text).replace(en.ACRONYM, (word) =>
+    word.toUpperCase(),
+  );
 }
 
 /** Matches a name that says no more than "party" or "bowling", and a missing one. */
@@ -29,21 +33,32 @@ function mayBeBirthday({ keyword, name }) {
 /** Matches "drinks" and "check in", which need their place to be told from others. */
 const isSingleNoun = (name) => isOneWord(name) || (name.isBare && PARTICLE_ENDING.test(name.text));
 
-function formatAtPlace(noun, { place, mentions: [{ anchor }] }) {
+function formatAtPlace(noun, { place, destination, mentions: [{ anchor }] }) {
   const { formatNameAtPlace } = LANGUAGES[anchor.language];
-  return place?.text.length <= MAX_PLACE_LENGTH_IN_TITLE ? formatNameAtPlace(noun, place) : noun;
+  const venue = destination ?? place;
+  return venue?.text.length <= MAX_PLACE_LENGTH_IN_TITLE ? formatNameAtPlace(noun, venue) : noun;
 }
 
 function formatUnnamedEvent(event) {
   const [announcement] = event.mentions;
-  const { UNNAMED_EVENT, UNNAMED_STAY } = LANGUAGES[announcement.anchor.language];
+  const { UNNAMED_EVENT, UNNAMED_STAY, UNNAMED_TRIP } = LANGUAGES[announcement.anchor.language];
+  if (event.destination) return formatAtPlace(UNNAMED_TRIP, event);
   return (
     describeMention(announcement, event.place) ?? formatAtPlace(event.endDate ? UNNAMED_STAY : UNNAMED_EVENT, event)
   );
 }
 
+/** Matches "opens at 10 instead of 8". */
+function hasUnusualHours(keyword) {
+  const { dates } = keyword.clause.sentence;
+  return isDisruptionPredicate(keyword) && dates.some(({ isRejected, hasDay }) => isRejected && !hasDay);
+}
+
 function formatNamedEvent({ keyword, name }, event, chat) {
   const { message, language } = keyword.clause;
+  const traveller = isLanding(keyword) && findWriterAsSubject(keyword, chat.members);
+  if (traveller) return formatAtPlace(LANGUAGES[language].formatLanding(traveller), event);
+  if (hasUnusualHours(keyword)) return LANGUAGES[language].formatShortDay(name.text);
   // Only a chat about someone's care can leave out who that is.
   const earlierMessages = keyword.category === 'appointment' ? listEarlierMessages(message, chat) : [];
   const isPersonal = keyword.category === 'appointment' || PARTY_CONCEPTS.includes(keyword.concept);

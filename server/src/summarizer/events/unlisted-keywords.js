@@ -29,7 +29,14 @@ function createKeyword(clause, { start, end }, members) {
   const headIndex = clause.language === 'he' || !clause.tokens[end - 1]?.term ? start : end - 1;
   const head = clause.tokens[headIndex];
   if (start === end || !head.term || members.matchNameAt(clause.tokens, headIndex)) return null;
-  const fields = { category: 'unlisted', isPredicate: false, isBackground: false, isNegated: false, prefix: '' };
+  const fields = {
+    category: 'unlisted',
+    isPredicate: false,
+    isBackground: false,
+    isObstacle: false,
+    isNegated: false,
+    prefix: '',
+  };
   return { concept: head.term, ...fields, clause, start: headIndex, end: headIndex + 1 };
 }
 

@@ -10,10 +10,12 @@ import {
 } from '../dates/wall-clock.js';
 import { isCalledOff } from './acts.js';
 import { isSideDay, mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
+import { keepsTime } from './cues.js';
 import { findEndDate, findEndTime } from './ends.js';
 import { isDisruptionPredicate } from './keywords.js';
 import { isOneWord } from './names/index.js';
 import { CONFIDENCE } from './places/place.js';
+import { isNewVenue } from './places/select.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 import { findDateRole } from './times.js';
 
@@ -51,7 +53,11 @@ export function updateTime(event, mention) {
   const { day, time } = mention;
   if (!time || (event.time && !mayChangeTime(mention, event))) return false;
   if (day && resolveNear(mention, event.date) !== event.date && !isSideDay(mention)) return false;
-  if (statesOnlyEnd(mention, event)) return false;
+  if (
+    statesOnlyEnd(mention, event) ||
+    (event.time && keepsTime(mention.anchor) && !mention.anchor.dates.includes(time))
+  )
+    return false;
   const newTime = readTime(time, event);
   if (newTime.start === event.time?.start) return false;
   // A bare number far from the old time is a count or a price.
@@ -79,12 +85,20 @@ function mayReplacePlace(event, mention) {
   return !isRepeat && (event.place.confidence === CONFIDENCE.GUESSED || mayChangePlace(mention, event));
 }
 
+/** Matches "Photos from the last party. Found them in the garage", where nothing ties the place to a plan. */
+function isUnrelatedPlace({ act, day, time, isDateOpen, passageCues, keyword, anchor, place }) {
+  const isPlan = day || time || isDateOpen || act !== 'statement' || passageCues.has('confirmation');
+  const { sentence, terms } = place;
+  return !isPlan && keyword !== null && sentence !== anchor && sentence.terms.length > terms.length;
+}
+
 export function updatePlace(event, mention) {
   const { act, day, place } = mention;
   if (!place) return false;
   // In "the class is cancelled, I'm in Leeds", the place belongs to the reason.
   if (isCalledOff(act) && mention.keyword?.clause.endOffset < place.startOffset) return false;
-  const isReliable = place.confidence > CONFIDENCE.GUESSED || (act === 'change' && place.isDestination);
+  if (isUnrelatedPlace(mention)) return false;
+  const isReliable = place.confidence > CONFIDENCE.GUESSED || (act === 'change' && isNewVenue(place));
   const isAccepted = event.place
     ? isReliable && mayReplacePlace(event, mention)
     : isReliable || day !== null || mention.isDateOpen;

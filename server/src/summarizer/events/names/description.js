@@ -3,6 +3,7 @@ import { formatPurpose, PURPOSE_OPENINGS } from '../../languages/en/event-names.
 import { findBest } from '../../text/collections.js';
 import { compilePhrases, findPhrase } from '../../text/phrases.js';
 import { sliceText, splitAtBoundaries } from '../../text/spans.js';
+import { formatWithTitleNoun } from './hebrew.js';
 import { trimStatement } from './statement.js';
 
 const MAX_RATED_TERM_COUNT = 2;
@@ -49,5 +50,8 @@ export function describeMention({ anchor, sentences, day, message }, place) {
     return termCount * (1 + Number(clause.sentence === anchor) + Number(clause.dates.includes(day)));
   };
   const statement = findBest(statements, rateStatement, MIN_STATEMENT_RATING);
-  return statement && (describePurpose(statement) ?? sliceText(message, statement.tokens));
+  return (
+    statement &&
+    (describePurpose(statement) ?? formatWithTitleNoun(statement.tokens) ?? sliceText(message, statement.tokens))
+  );
 }

@@ -9,6 +9,7 @@ import {
 import { compilePhrases, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
 import { extendLeft, extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
+import { formatDisruption } from './disruption.js';
 import { isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
 
 const VERB_OR_ADVERB_ENDING = /(?:s|ed|ing|ly|st)$/;
@@ -71,7 +72,8 @@ function formatWithTitleNoun(tokens, { clause, start }) {
 export function formatName(tokens, keyword, members) {
   const { clause, end, category, isPredicate } = keyword;
   const text =
-    formatWithTitleNoun(tokens, keyword) ?? (isPredicate ? formatHeadline(tokens) : sliceText(clause.message, tokens));
+    formatWithTitleNoun(tokens, keyword) ??
+    (isPredicate ? (formatDisruption(tokens, keyword) ?? formatHeadline(tokens)) : sliceText(clause.message, tokens));
   const previousWord = clause.tokens[clause.tokens.indexOf(tokens[0]) - 1]?.normalized;
   const isWritersOwn = previousWord === 'my' || (previousWord === 'i' && category === 'appointment');
   const owner = isWritersOwn && members.getFirstName(clause.message.sender);

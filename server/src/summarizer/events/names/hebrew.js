@@ -38,11 +38,18 @@ export function readName({ clause, start, end }) {
   return tokens.slice(0, skipComplement(tokens, extendRight(tokens, end - start, MAX_MODIFIER_COUNT, isModifier)));
 }
 
+const joinWords = (noun, tokens) => [noun, ...tokens.map((token) => token.text)].join(' ');
+
+/** Replaces the verb that opens `tokens` by its noun: "בונים את הסוכה" gives "בניית הסוכה". Returns null if none does. */
+export function formatWithTitleNoun(tokens) {
+  const match = matchPhraseAt(tokens, 0, TITLE_NOUN_PHRASES);
+  return match && joinWords(match.label, tokens.slice(match.end));
+}
+
 /** Returns the text of `tokens`, with ולמסיבת as מסיבת and נוסעים as נסיעה. */
 export function formatName(tokens, { clause, start, prefix, category }) {
-  const [head] = tokens;
+  const [head, ...rest] = tokens;
   if (head !== clause.tokens[start]) return sliceText(clause.message, tokens);
-  const match = category === 'unlisted' ? null : matchPhraseAt(tokens, 0, TITLE_NOUN_PHRASES);
-  const noun = match?.label ?? getHebrewArticle(prefix, tokens[1]) + head.text.slice(prefix.length);
-  return [noun, ...tokens.slice(match?.end ?? 1).map((token) => token.text)].join(' ');
+  const noun = getHebrewArticle(prefix, rest[0]) + head.text.slice(prefix.length);
+  return (category !== 'unlisted' && formatWithTitleNoun(tokens)) || joinWords(noun, rest);
 }

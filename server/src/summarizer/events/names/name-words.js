@@ -38,5 +38,8 @@ export function skipComplement(tokens, start) {
   const noun = tokens[nounIndex];
   if (!noun?.term) return start;
   const isInfinitive = noun.language === 'en' && noun.verbs.length > 0 && !hasArticle && !isCapitalized(noun);
-  return isInfinitive ? start : extendRight(tokens, nounIndex + 1, MAX_COMPLEMENT_MODIFIER_COUNT, isNameWord);
+  if (isInfinitive) return start;
+  const end = extendRight(tokens, nounIndex + 1, MAX_COMPLEMENT_MODIFIER_COUNT, isNameWord);
+  const isInProperName = tokens[end]?.normalized === 'of' && isCapitalized(tokens[end - 1]);
+  return isInProperName ? skipComplement(tokens, end) : end;
 }

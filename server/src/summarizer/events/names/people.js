@@ -36,6 +36,13 @@ export function findOwner(tokens, start) {
   return verb?.start > 0 ? readPerson(tokens[verb.start - 1]) : null;
 }
 
+/** Returns the writer's first name if the verb `keyword` has no other subject, as in "I land" and "נוחתים". */
+export function findWriterAsSubject({ clause: { tokens, message }, start }, members) {
+  const subject = tokens.slice(0, start).findLast(({ date }) => !date);
+  const isWriter = subject ? SELF_WORDS.has(subject.normalized) : !message.tokens.some(readPerson);
+  return isWriter ? members.getFirstName(message.sender) : null;
+}
+
 /**
  * Returns the person whom the pronoun beside `keyword` stands for, as in "his check-up", or null. That is the only
  * person whom its message names before it, or else the elder of that gender whom `earlierMessages` name last.

@@ -1,9 +1,15 @@
 import {
-  BOOKING_NOUNS,
+  ARRIVAL_VERBS,
+  ENTRANCE_NOUN,
   HOST_PREPOSITION,
   INCOMPLETE_NOUNS,
+  JOURNEY_NOUNS,
+  LOCATION_VERBS,
   MOVING_VERBS,
   NEARBY_PREPOSITIONS,
+  PLACE_NAME_WORDS,
+  SPATIAL_PREPOSITIONS,
+  VENUE_INTRODUCERS,
 } from '../../languages/he/event-places.js';
 import { getMatchedPrefix } from '../../text/phrases.js';
 import { isContentWord } from '../names/name-words.js';
@@ -17,6 +23,7 @@ const LOCATIVE_PREFIX = 'ב';
 const PHRASE_START = /^[בולש]|^מה/;
 const CONSTRUCT_PLURAL = /(?:אולמי|גני)$/;
 const NAME_START = /^(?:ה|ב[ןתר]$)/;
+const MONTH_AFTER_DAY = /ט["״]?ו בשבט$/;
 const CONSTRUCT_ENDING = /[^ו]ת$/;
 
 const CONFIDENCE_BY_PREFIX = {
@@ -34,10 +41,11 @@ function needsName(token) {
 
 function isModifier(token, previous) {
   const { normalized, verbs, date } = token;
-  if (normalized === POSSESSIVE) return true;
+  if (normalized === POSSESSIVE || PLACE_NAME_WORDS.includes(normalized)) return true;
   if (date || (normalized.startsWith('ו') && !CONSTRUCT_PLURAL.test(previous.normalized))) return false;
   if (!isPlaceWord(token)) return needsName(previous) && NAME_START.test(normalized);
   if (previous.normalized === POSSESSIVE || matchVenueAt([token], 0)) return true;
+  if (previous.forms.includes(ENTRANCE_NOUN) && normalized.startsWith('ל') && verbs.length === 0) return true;
   if (token.term && !isContentWord(token) && !needsName(previous) && !normalized.startsWith('ה')) return false;
   return verbs.length === 0 && (needsName(previous) || !PHRASE_START.test(normalized));
 }
@@ -52,16 +60,24 @@ function readNounPhrase(tokens, start, nounEnd) {
 function matchPrepositionalPlace(clause, index) {
   const { tokens } = clause;
   const { normalized } = tokens[index];
-  const isHost = normalized === HOST_PREPOSITION;
-  if (!isHost && !(NEARBY_PREPOSITIONS.includes(normalized) && matchVenueAt(tokens, index + 1))) return null;
+  const followsDate = index > 0 ? tokens[index - 1].date !== null : clause.sentence.dates.length > 0;
+  const takesAnyNoun = normalized === HOST_PREPOSITION || (followsDate && SPATIAL_PREPOSITIONS.includes(normalized));
+  if (!takesAnyNoun && !(NEARBY_PREPOSITIONS.includes(normalized) && matchVenueAt(tokens, index + 1))) return null;
   if (!tokens[index + 1]?.term) return null;
   return createPlace(clause, readNounPhrase(tokens, index, index + 2), CONFIDENCE.LIKELY);
+}
+
+/** Matches the venue of "מחר תגיע לגן אחות", whose verb has no subject before it. */
+function precedesSubject(tokens, index) {
+  const followsVerb = ARRIVAL_VERBS.includes(tokens[index - 1]?.normalized);
+  return followsVerb && !tokens[index - 2]?.term && !needsName(tokens[index]);
 }
 
 /** Matches "בלובי", a place that stands alone ("ברביעי, אולם רמז"), and a starting point ("בשבע מרחבת המתנ״ס"). */
 function matchVenue(clause, index, venue) {
   const { tokens, sentence } = clause;
-  if (!isPlaceWord(tokens[index])) return null;
+  if (!isPlaceWord(tokens[index]) || MONTH_AFTER_DAY.test(clause.message.text.slice(0, tokens[index].endOffset)))
+    return null;
   const prefix = getMatchedPrefix(tokens[index], VENUE_NOUNS);
   const followsDate = Boolean(tokens[index - 1]?.date);
   const isAddress = sentence.index > 0 && tokens.at(-1).kind === 'number' && needsName(tokens[0]);
@@ -70,18 +86,22 @@ function matchVenue(clause, index, venue) {
   const isCertain = isListed || (followsDate && ['', 'מ', 'מה'].includes(prefix));
   const guess = venue.label === 'locality' ? CONFIDENCE.GUESSED : null;
   const confidence = isCertain ? CONFIDENCE.CERTAIN : (CONFIDENCE_BY_PREFIX[prefix] ?? guess);
-  return (
-    confidence &&
-    createPlace(clause, readNounPhrase(tokens, index, venue.end), confidence, { prefix, isDestination: prefix === 'ל' })
-  );
+  if (!confidence) return null;
+  const words = precedesSubject(tokens, index)
+    ? tokens.slice(index, venue.end)
+    : readNounPhrase(tokens, index, venue.end);
+  return createPlace(clause, words, confidence, { prefix, isDestination: prefix === 'ל' });
 }
 
-/** Matches any word with the prefix ל after a verb of moving: "המסיבה עוברת למתבן". */
+/** Matches any word with the prefix ל after a verb of moving or a journey: "המסיבה עוברת למתבן", "טיול לגמלא". */
 function matchUnlistedDestination(clause, index) {
   const { tokens } = clause;
   const token = tokens[index];
   const isDestination = index > 0 && isPlaceWord(token) && token.verbs.length === 0;
-  if (!isDestination || !MOVING_VERBS.includes(tokens[index - 1].normalized)) return null;
+  if (!isDestination) return null;
+  const previousWord = tokens.slice(0, index).findLast(({ date }) => !date);
+  const followsJourney = previousWord?.forms.some((form) => JOURNEY_NOUNS.includes(form));
+  if (!followsJourney && !MOVING_VERBS.includes(tokens[index - 1].normalized)) return null;
   return createPlace(clause, readNounPhrase(tokens, index, index + 1), CONFIDENCE.GUESSED, {
     prefix: 'ל',
     isDestination,
@@ -94,20 +114,29 @@ function matchUnlistedPlace(clause, index) {
   const token = tokens[index];
   if (token.forms.length === 1 || !isPlaceWord(token) || token.verbs.length > 0) return null;
   const previous = tokens[index - 1];
-  const followsBooking = BOOKING_NOUNS.includes(previous?.normalized);
+  const followsBooking = VENUE_INTRODUCERS.includes(previous?.normalized);
   const isWholeAnswer = token === clause.message.tokens[0] && clause.message.tokens.length <= MAX_ANSWER_LENGTH;
-  if (!followsBooking && !isWholeAnswer && !previous?.date && !tokens[index + 1]?.date) return null;
+  const isLikely = followsBooking || isWholeAnswer || previous?.date || LOCATION_VERBS.includes(previous?.normalized);
+  if (!isLikely && !tokens[index + 1]?.date) return null;
   // The name of a restaurant can have any words, as "דג על הגדה" does.
   const isRestOfClause = followsBooking && tokens.length - index <= MAX_MODIFIER_COUNT && !tokens.at(-1).date;
   const words = isRestOfClause ? tokens.slice(index) : readNounPhrase(tokens, index, index + 1);
-  const confidence = followsBooking || isWholeAnswer || previous?.date ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
+  const confidence = isLikely ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
   return createPlace(clause, words, confidence, { prefix: LOCATIVE_PREFIX });
+}
+
+/** Matches a name in Latin letters: "ב-iJump". */
+function matchLatinName(clause, index) {
+  const isInName = (token) => token.language === 'en' && isPlaceWord(token);
+  const words = clause.tokens.slice(index + 1, extendRight(clause.tokens, index + 1, MAX_MODIFIER_COUNT, isInName));
+  return words.length > 0 ? createPlace(clause, words, CONFIDENCE.LIKELY) : null;
 }
 
 /** Returns the Place that `clause.tokens[index]` starts, or null. */
 export function matchPlaceAt(clause, index) {
   const { date, isStopWord, language, normalized } = clause.tokens[index];
   if (date || language !== 'he') return null;
+  if (normalized === LOCATIVE_PREFIX) return matchLatinName(clause, index);
   if (isStopWord || NEARBY_PREPOSITIONS.includes(normalized)) return matchPrepositionalPlace(clause, index);
   const venue = matchVenueAt(clause.tokens, index);
   if (venue) return matchVenue(clause, index, venue);

@@ -1,7 +1,7 @@
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
 import { normalizeWord } from '../../text/normalize.js';
-import { compilePhrases, matchPhraseAt } from '../../text/phrases.js';
+import { compilePhrases, hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { collectTerms } from '../../text/spans.js';
 import { getHebrewArticle } from '../words.js';
 
@@ -11,6 +11,8 @@ import { getHebrewArticle } from '../words.js';
  * @property {string | null} host The member whose home it is.
  * @property {boolean} isDestination Follows "to", as a new venue does.
  * @property {boolean} hasAddedArticle `text` starts with the ה that a Hebrew preposition had absorbed.
+ * @property {boolean} hasVenueNoun
+ * @property {boolean} isRoute `text` has an origin and a destination: "Luton to Faro".
  * @property {string[]} terms
  * @property {number} confidence A value of CONFIDENCE.
  * @property {import('../../text/spans.js').Span} sentence
@@ -50,6 +52,8 @@ export function createPlace({ message, sentence }, tokens, confidence, { prefix 
     confidence,
     isDestination,
     hasAddedArticle: article !== '',
+    hasVenueNoun: hasPhrase(tokens, VENUE_NOUNS),
+    isRoute: false,
     host: null,
     sentence,
     startOffset,

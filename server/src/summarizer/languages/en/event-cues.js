@@ -39,7 +39,8 @@ export const EVENT_CUES = {
   `),
   /** Words that tell of a change only if the event is named. */
   alteration: parseList(`
-    moved|moving|move|moves, pushed|pushing, bumped, shifted, switched|switching, changed, change|changes, now on|at
+    moved|moving|move|moves, pushed|pushing, bumped|bumping, shifted|shifting, switched|switching
+    changed, change|changes, now on|at
     instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all, is|its back on
     later|earlier than, hour|hours|minutes|mins later|earlier, retimed, didnt have the
     can only come|do|make|give|take|have|fit, only gave|got, switch, a bit later|earlier
@@ -165,6 +166,8 @@ export const OPEN_DATE_WORDS = {
     to follow|come, to be, will be, yet, soon, shortly, later, not fixed|set|confirmed|decided|known, havent
     dont know|have, when i|we, once, pending, unknown, waiting, ill|will|we'll confirm|send|share|let|update|announce
   `),
+  /** Phrases that contain a `pending` word without its meaning. */
+  unchanged: parseList('havent changed|moved, will be the? same|unchanged'),
   indefinite: parseList(`
     date|dates|day still|is? tbc|tbd|tba, day to be confirmed, further notice, indefinitely, a later date, no new? date
     sometime|some time? in|after|next, details to follow|come, more details soon, not sure when
@@ -185,11 +188,14 @@ export const EVENT_CARD_LABELS = {
 /** Words after a weekday that place it beside another event: "the Friday before". */
 export const WEEKDAY_DIRECTIONS = { before: parseList('before'), after: parseList('after') };
 
+export const SAME_TIME_PHRASES = parseList('same time|times|hours');
+
 export const CONCLUSION_WORDS = parseList('so, then, hence');
 
 /** Days that are named by their distance from another event. */
 export const ADJACENT_DAYS = {
   before: parseList('day|night|evening|afternoon|morning before'),
+  same: parseList('on the day|night'),
   after: parseList('day|morning after, next|following day|morning'),
 };
 

@@ -1,5 +1,6 @@
 // The grammar around the name of an event.
 import { parseList } from '../../text/word-list.js';
+import { PLACE_ADVERBS } from './event-places.js';
 
 export const ARTICLES = parseList('the, a, an, our');
 
@@ -11,7 +12,8 @@ export const NON_NAME_WORDS = parseList(`
   happening, hosting, holding, planning, organising, organizing, adding, saying, poll, option, votes, leaves, departs
   final, miss, enjoy, hate, throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late
   entire, single, best, lovely, second, third, wait, wins, price, cost, deadline, idea, annoying, stupid, exciting
-  amazing, brilliant, boring, moved, postponed, rescheduled, cancelled, canceled, arriving, arrives
+  amazing, brilliant, boring, moved, postponed, rescheduled, cancelled, canceled, arriving, arrives, together, bumping
+  pushing, postponing, rescheduling, cancelling, canceling, switching, shifting
 `);
 
 /** Stop words that can be part of a name. */
@@ -30,7 +32,8 @@ export const COMPOUND_HEADS = parseList(`
   party, dinner, lunch, brunch, breakfast, drinks, meal, ceremony, reception, celebration, meeting, session, service
   concert, rehearsal, show, game, match, final, tournament, appointment, appt, visit, call, trip, camp, day, night
   evening, morning, weekend, photos, photo, pictures, practice, training, talk, test, walk, run, lesson, class, sale
-  fair, club, tour, drive, dance, swim, check, trials, finals, awards, prayers, tea
+  fair, club, tour, drive, dance, swim, check, trials, finals, awards, prayers, tea, skating, swimming, bowling
+  climbing, camping, outing, gathering, screening, cleaning, tasting
 `);
 
 /** The first words of a modifier such as "end of year". */
@@ -39,12 +42,22 @@ export const COMPOUND_OPENINGS = parseList('end|start of, back to');
 /** After these, an event noun is only the time or the reason for something else. */
 export const BACKGROUND_MARKERS = parseList(`
   before|after|during|since|until|from|with the|a|an|our|his|her? kids|school|other?, because of the|a|an?
-  due to the|a|an?, this, every
+  due to the|a|an?, this, every, to plan|discuss|organise|organize the|our, to talk about the|our
 `);
 
 /** After these, a word such as "show" or "class" is no event. */
 export const NON_EVENT_MARKERS = parseList(`
   i, ill, we'll, you, they, will, can, could, would, didnt, dont, doesnt, wont, cant, please, just, whole
+`);
+
+/** What stands between a venue and an event that occupies it: "the hall has a wedding". */
+export const EXISTENCE_MARKERS = parseList('has|have got? a|an');
+
+/** Phrases in which an event noun has another sense. */
+export const NON_EVENT_PHRASES = parseList(`
+  of course, course we|i|you|it|they|not, main|due course, good|your|close call, on call, on the ball, third party
+  fair enough|play|point|warning|few|bit, be|not|only fair, show|shows up|me|us, cup of, wake up|me|him|her|them
+  social media, run out|late|over
 `);
 
 export const AUXILIARIES = parseList('is, are, will, be, being, been, has, have, do, can, all');
@@ -87,6 +100,9 @@ export const TITLE_NOUNS = {
   flight: parseList('fly|flies|flying in|out?'),
   'discharge from hospital': parseList('discharging|discharged'),
   'follow-up appointment': parseList('want|wants him|her back, to see him|her again'),
+  'Candle lighting': parseList('candles'),
+  Meal: parseList('table'),
+  'Table tennis': parseList('table tennis'),
   Celebration: parseList('celebrate'),
   Wedding: parseList('getting married, tying the knot'),
   'Meet-up': parseList('meet up?'),
@@ -95,6 +111,33 @@ export const TITLE_NOUNS = {
   Training: parseList('we train'),
   Rehearsal: parseList("we|we're|are rehearse|rehearsing"),
   Performance: parseList("we|we're|are perform|performing|singing"),
+};
+
+export const UTILITIES = parseList('hot? water, gas, power, electricity, heating, internet, wifi');
+/** What is said of a utility during an outage. */
+export const OUTAGE_WORDS = parseList('off, out, cut, down, interrupted, disconnected, suspended, unavailable');
+
+/** The noun for work that is announced in the passive: "the lift is being serviced". */
+export const WORK_NOUNS = {
+  washed: 'washing',
+  cleaned: 'cleaning',
+  painted: 'painting',
+  repainted: 'repainting',
+  serviced: 'servicing',
+  replaced: 'replacement',
+  resurfaced: 'resurfacing',
+  repaved: 'repaving',
+  tested: 'testing',
+  inspected: 'inspection',
+  sprayed: 'spraying',
+  repaired: 'repair',
+  installed: 'installation',
+  fumigated: 'fumigation',
+  sealed: 'sealing',
+  pruned: 'pruning',
+  upgraded: 'upgrade',
+  refurbished: 'refurbishment',
+  flushed: 'flushing',
 };
 
 /** A headline omits these: "Pool closed", "Coach from the gate". */
@@ -121,14 +164,25 @@ export const PURPOSE_OPENINGS = parseList("we'll, we will|can, lets, to");
 export const UNNAMED_EVENT = 'Get-together';
 /** For an event of several days. */
 export const UNNAMED_STAY = 'Stay';
+/** For one with a destination. */
+export const UNNAMED_TRIP = 'Trip';
+
+export const ACRONYM = /\b(?:bbq|agm|egm|pta|pto|hoa|mri|gp|ecg)\b/gi;
 
 const ORDINAL_RULES = new Intl.PluralRules('en', { type: 'ordinal' });
 const ORDINAL_SUFFIXES = { one: 'st', two: 'nd', few: 'rd', other: 'th' };
-const JOURNEY = /^(?:trip|outing|excursion|flight|ferry|coach|bus|minibus|train|taxi|shuttle|boat|departure)$/i;
-const PLACE_INTRODUCTION = /(?:\b(in|on|by|outside|from|to|at|leaves) )?(\b(?:the|our|a) )?$/i;
+const JOURNEY = /^(?:trip|tour|outing|excursion|flight|ferry|coach|bus|minibus|train|taxi|shuttle|boat|departure)$/i;
+const PLACES_WITHOUT_ARTICLE = parseList('home, work, town, reception, camp, training, practice, lunch, assembly');
+const OPENING_VERB = /(?:opens|starts)$/;
+const CLOSING_VERB = /(?:closes|shuts|ends|finishes)$/;
+const PIPED_UTILITY = /water|gas/i;
+const PLACE_INTRODUCTION = /(?:\b(in|on|over|by|near|behind|around|outside|from|to|at|leaves) )?(\b(?:the|our|a) )?$/i;
 
 export const formatPurpose = (action) => `${UNNAMED_EVENT} to ${action}`;
 export const formatTrip = (destination) => `${destination} trip`;
+export const formatLanding = (traveller) => `${traveller} landing`;
+export const formatShortDay = (name) => name.replace(OPENING_VERB, '$& late').replace(CLOSING_VERB, '$& early');
+export const formatOutage = (utility) => `${utility} ${PIPED_UTILITY.test(utility) ? 'shut-off' : 'off'}`;
 export const formatVisit = (visitor) => `${visitor} visit`;
 export const formatAppointment = (practitioner) => `${practitioner} appointment`;
 export const formatOwnedName = (name, owner) => `${owner}'s ${name}`;
@@ -138,7 +192,9 @@ export function formatBirthday(person, age) {
 }
 
 /** Keeps the preposition that the chat has, except that only a journey goes to a place. */
-export function formatNameAtPlace(name, { text, host, sentence, startOffset }) {
+export function formatNameAtPlace(name, { text, host, hasVenueNoun, isRoute, sentence, startOffset }) {
+  if (isRoute) return `${name} from ${text}`;
+  if (PLACE_ADVERBS.includes(text.toLowerCase())) return `${name} ${text.toLowerCase()}`;
   const precedingText = sentence.message.text.slice(sentence.startOffset, startOffset);
   const [, introducer, determiner] = PLACE_INTRODUCTION.exec(precedingText.toLowerCase());
   const writtenPreposition = introducer === 'leaves' ? 'from' : introducer;
@@ -146,5 +202,8 @@ export function formatNameAtPlace(name, { text, host, sentence, startOffset }) {
     ? (writtenPreposition ?? 'to')
     : (writtenPreposition !== 'to' && writtenPreposition) || 'at';
   if (host) return `${name} ${preposition === 'from' ? preposition : 'at'} ${host}'s`;
-  return `${name} ${preposition} ${determiner ? 'the ' : ''}${text}`;
+  if (determiner) return `${name} ${preposition} the ${text}`;
+  // Without an article or a venue noun, it is a proper name.
+  const isProperName = !hasVenueNoun && !PLACES_WITHOUT_ARTICLE.includes(text);
+  return `${name} ${preposition} ${isProperName ? text[0].toUpperCase() + text.slice(1) : text}`;
 }

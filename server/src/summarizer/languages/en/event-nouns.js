@@ -17,77 +17,99 @@ export const PARTY_CONCEPTS = parseList(`
 /** What is booked for an event stands for it, if nothing else names it. */
 export const BOOKING_CONCEPTS = parseList('tickets, table');
 
+/** Events that have a destination, by their key in EVENT_NOUNS. */
+export const OUTINGS = {
+  occasion: parseList(`
+    trip|outing|excursion|tiyul, tour, retreat, getaway, camp|campout|camping, hike|trek, weekend away, residential
+    offsite, hen|stag do|night|party|weekend
+  `),
+  activity: parseList('walk, ride, check in'),
+};
+/** How a group gets to a trip and back. */
+export const TRANSPORTS = parseList('flight|flights, ferry');
+export const LANDING_CONCEPT = 'land|lands|landing';
+
+/** Disruptions that have no venue. */
+export const DAYS_OFF = parseList(`
+  strike, inset|pd|snow day, half day, half term, bank holiday, early dismissal|finish|release|pickup, late start
+  winter|spring|fall|christmas|easter break, no school|class|classes|nursery|daycare|preschool|kindergarten
+  teacher|staff training day, school|summer|easter|christmas holidays, last|first day of school|term
+`);
+
 export const EVENT_NOUNS = {
   /** One-off occasions. */
   occasion: parseList(`
-    ${PARTY_CONCEPTS}, reunion, social, ceremony, reception, wedding, engagement, anniversary, shower
-    hen|stag do|night|party|weekend, send off, bachelor|bachelorette, christening|baptism, communion, bar|bat mitzvah
+    ${PARTY_CONCEPTS}, ${OUTINGS.occasion}, reunion, social, ceremony, reception, wedding, engagement, anniversary, shower
+    send off, bachelor|bachelorette, christening|baptism, communion, bar|bat mitzvah
     brit|bris, funeral, memorial, farewell, leaving|xmas|christmas|work do, housewarming, graduation, prom, disco, gala
     ceilidh, concert|gig, recital, show, performance, showcase, nativity, panto|pantomime, musical, carols
     carolling|caroling, exhibition, screening, premiere, fair|fayre|fete, festival|fest, carnival, parade, bazaar
     fundraiser, auction, raffle, quiz|trivia, bingo, karaoke, bake|cake|yard|garage|jumble|uniform|plant|book sale
     food|blood|toy|coat|donation|vaccination|cleanliness drive, potluck, picnic, barbecue|bbq|cookout|braai|barbie
-    banquet, feast, bonfire, fireworks, sleepover, playdate, trip|outing|excursion|tiyul, tour, retreat, getaway
-    camp|campout|camping, hike|trek, cruise, weekend away, day|night out, tournament|tourney, cup
+    banquet, feast, bonfire, fireworks, sleepover, playdate
+    cruise, day|night out, tournament|tourney, cup
     championship|championships|champs, competition|comp|contest, finals, grand|cup|league final, semifinal
     playoff|playoffs, scrimmage, tryouts|trials, audition|auditions, race, marathon, regatta, fun run, swim|track meet
     town hall, open house|day|evening|morning, parents|parent evening|night, hearing, election, awards, prizegiving
     sports|picture|field|fun|work|moving|pyjama|pajama|jumper|uniform|mufti|book|spirit|grandparents|family|annual day
     movie|film|game|games|poker|curry|pizza|quiz|trivia|bingo|school|family|ladies|girls night, cleanup, clean up
     litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting, puja|pooja, sangeet
-    mehndi|mehendi, haldi, iftar, seder, seudah, offsite, function, bake off, time trial|trials
+    mehndi|mehendi, haldi, iftar, seder, seudah, function, bake off, time trial|trials
     sponsored swim|walk|run|read|silence, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt, block party
     gender reveal, retirement, first look, nikah|walima, baraat, satsang, garba, havan, annaprashan, wake, shiva
     confirmation service, christingle, harvest festival, pageant, matinee, talent show, open mic, spelling bee
     science night, homecoming, pep rally, jamboree, derby, blitz, invitational, triathlon, duathlon, grading, camporee
-    lock in, residential, tailgate, luau, sausage sizzle, cabaret, ball drop, pub crawl, stay and play, fundraising
+    lock in, tailgate, luau, sausage sizzle, cabaret, ball drop, pub crawl, stay and play, fundraising
     walkathon|readathon, rummage|tag|boot sale, trick|trunk or treat|treating, secret santa, gift exchange, launch
     unveiling, tasting, christmas|xmas|season breakup, oneg, shabbaton, melave malka, simchat bat, aufruf
     sheva brachot|brachos, megillah reading, stone setting, levaya, away day, hackathon, team building, induction day
     school|class play, ball, soiree, housecooling, sendoff, tea party, cook off, charity walk|run|ride, work party
     big|deep|spring clean, photo day, coffee and cake, meet and greet, show and tell, qualifier|qualifiers
-    regionals|nationals|counties, meet the teacher|teachers, lights switch on
+    regionals|nationals|counties, meet the teacher|teachers, lights switch on, sizzle, fish fry, cookoff, clearout
+    clear out, tidy up, workday, work bee, hog roast, swim|beach|pool day, sleepout, singalong, ramble
   `),
   /** Organized events that recur under one name. */
   meeting: parseList(`
     meeting|agm|egm|sgm|gbm|mtg, meetup, meet up, get together, gathering, coffee morning, book club, workshop, seminar
     webinar, lecture, conference|conferences, presentation, orientation, induction, briefing, assembly, fitting
-    exam|exams, all hands, kickoff|kick off meeting|call, retro|retrospective, standup, shiur, course
+    exam|exams, all hands meeting|call, kickoff|kick off meeting|call, retro|retrospective, standup, shiur, course
     info|information session|evening|night, q&a, ptm, masterclass
-    sprint|quarterly|budget|annual|strategy|roadmap planning
+    sprint|quarterly|budget|annual|strategy|roadmap planning, spelling|maths|math|phonics|tables|science test|tests
   `),
   /** Activities that are as often small talk or routine. */
   activity: parseList(`
     ${GAME_CONCEPT}, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers, talk, call
     dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
-    movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, walk, run, ride, visit, viewing
-    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, trot, swim, setup
-    setting up, candles, walkthrough, run through, thanksgiving, spa, boat|boats, badminton, pickleball, pilates, zumba
+    movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, run, visit, viewing
+    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, trot, swim
+    setup|setting-up, candles, walkthrough, run through, thanksgiving, spa, boat|boats, badminton, pickleball, pilates, zumba
     climbing, laser tag, board games, kayaking|canoeing, theatre|theater, sushi, tapas, happy hour
-    class photo|photos|pictures, check in, minyan, havdalah, mincha, maariv, shacharit|shacharis, bible study, sync
+    class photo|photos|pictures, minyan, havdalah, mincha, maariv, shacharit|shacharis, bible study, sync
     nets, tutorial, ${SPORTS}, 5|6|7|five|six|seven a side, ballet, judo, karate, taekwondo, gymnastics, choir
     orchestra, scouts|cubs|beavers|brownies|guides, playgroup, chess, parkrun, bootcamp, ${BOOKING_CONCEPTS}
+    ${OUTINGS.activity}, tobogganing|sledging|sledding, skiing, trampolining, archery, sailing, surfing, rafting
+    paddleboarding, darts, snooker, rounders, dodgeball, lacrosse, athletics, cross country, pottery, worship
+    stargazing, apple|pumpkin|strawberry picking
   `),
   /** Events in one person's life, which concern the group only if that person is in its care. */
   appointment: parseList(`
     appointment|appt, checkup, check up, follow up, consultation|consult, assessment, review, clinic
     surgery|operation|op, procedure, scan|mri|ultrasound|xray, bloods, blood test, chemo, dialysis, physio, therapy
     flu nasal? shot|shots|spray, biopsy, colonoscopy|endoscopy, echo|ecg, infusion, cataract, memory|hearing|eye test
-    pre op, discharge, flight|flights, ferry, jab|jabs|vaccination|vaccinations|vaccine|vaccines|immunisations
+    pre op, discharge, ${TRANSPORTS}, jab|jabs|vaccination|vaccinations|vaccine|vaccines|immunisations
   `),
   /** Times of day, which name an event when they have a theme: "packing night". */
   themed: parseList('night, evening, morning, afternoon, day, weekend'),
   /** What members must plan around. */
   disruption: parseList(`
-    shutoff|shutdown|outage, power|water cut, closure, strike, roadworks
+    ${DAYS_OFF}, shutoff|shutdown|outage, power|water cut, closure, roadworks
     road|building|roof|gas|water|plumbing|electrical work|works, maintenance, repair|repairs, servicing, inspection
     survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
-    delivery, painting, renovation, installation|install, replacement, inset|pd|snow day, half day, half term
-    bank holiday, audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing
-    bulk|rubbish|waste collection|pickup, early dismissal|finish|release|pickup, late start
-    winter|spring|fall|christmas|easter break
-    no school|class|classes|water|power|nursery|daycare|preschool|kindergarten|electricity|heating|gas|parking
-    no hot water, teacher|staff training day, school|summer|easter|christmas holidays, last|first day of school|term
+    delivery, painting, renovation, installation|install, replacement
+    audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing
+    bulk|rubbish|waste collection|pickup
+    no water|power|electricity|heating|gas|parking
+    no hot water
     safety|gas|fire|meter|alarm check|checks, removal van
   `),
 };
@@ -121,11 +143,11 @@ export const EVENT_PREDICATES = {
     be|being|getting power? washed|cleaned|painted|repainted|serviced|replaced|resurfaced|repaved|tested|inspected
     be|being|getting sprayed|repaired|installed|fumigated|sealed|pruned|upgraded|refurbished|flushed
     school|nursery|gan|daycare|preschool|term|pool|office opens|closes|shuts|starts|ends|finishes|resumes
-    water|power|electricity|gas|heating|internet|wifi is|will be? out
+    water|power|electricity|gas|heating|internet|wifi is|will be? out|cut
     coming to fix|repair|clean|replace|install|service|inspect|measure|check, under maintenance|repair|renovation
   `),
   appointment: parseList(`
-    land|lands|landing, discharged|discharging, coming|comes home, moves|moving in|out
+    ${LANDING_CONCEPT}, discharged|discharging, coming|comes home, moves|moving in|out
     fly|flies|flying in|out|home|back?, want|wants him|her back, to see him|her again
   `),
   activity: parseList(`

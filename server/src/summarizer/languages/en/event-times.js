@@ -9,6 +9,7 @@ export const DATE_ROLES = {
   arrival: parseList(`
     doors, arrive|arriving|arrival, be|get there|here|seated, there by, warm up|ups, warmup|warmups, call time, set up
     setup, leave|leaving, registration, gates open, gates
+    be at|in the? school|gate|gates|ground|hall|pitch|field|club|station|airport, be at|in the car park
   `),
   end: parseList('finish|finishes|finishing|finished, ends|ending, done, over by, pickup, pick up, collect, carriages'),
   /** On the day of a return, a closure is already over. */

@@ -136,6 +136,8 @@ export const OPEN_DATE_WORDS = {
     אין, בלי, לא, עוד, עדיין, טרם, בהמשך, בקרוב, יעודכן, נעדכן, אעדכן, ייקבע, יקבע, יפורסם, יימסר, יישלח, נודיע, אודיע
     יבוא, נסגור, אחרי, מחכים, מחכה, יתואם, נתאם, אשלח, נשלח, אפרסם, נפרסם
   `),
+  /** Phrases that contain a `pending` word without its meaning. */
+  unchanged: parseList('לא משתנה|השתנה|ישתנה|זז, אין|בלי שינוי'),
   indefinite: parseList(`
     עד להודעה חדשה, למועד אחר|מאוחר, מתישהו, אעדכן|נעדכן|אודיע|נודיע|נראה מתי, נקבע תאריך
     פרטים בהמשך|בקרוב|יבואו|יישלחו
@@ -158,10 +160,16 @@ export const WEEKDAY_DIRECTIONS = {
   after: parseList('שאחרי, שאחריו, שאחריה, שלאחר'),
 };
 
+export const SAME_TIME_PHRASES = parseList('אותה|באותה שעה|השעה, אותן|באותן שעות');
+
 export const CONCLUSION_WORDS = parseList('אז, לכן, ולכן, אלא');
 
 /** Days that are named by their distance from another event. */
-export const ADJACENT_DAYS = { before: parseList('יום|ערב|לילה לפני|קודם'), after: parseList('למחרת, יום אחרי') };
+export const ADJACENT_DAYS = {
+  before: parseList('יום|ערב|לילה לפני|קודם'),
+  same: parseList('ביום עצמו'),
+  after: parseList('למחרת, יום אחרי'),
+};
 
 /** Verbs that tell on which side of the old date a new weekday is. */
 export const MOVE_DIRECTIONS = {

@@ -13,7 +13,8 @@ export const NON_NAME_WORDS = parseList(`
   תוקדם, מוקדם, מוקדמת, יידחה, תידחה, יעבור, תעבור, עבר, עברה, הועברה, הוזז, הוזזה, שונה, השתנה, יתחיל, תתחיל, מתחיל
   מתחילה, יסתיים, תסתיים, יבוטל, תבוטל, מתבטל, מתבטלת, התבטל, התבטלה, מוזמנים, מוזמנות, מוזמנת, לגילאי, לקראת, המחיר
   העלות, הגשה, ההגשה, יערך, תערך, יתבצע, תתבצע, יבוצע, צפוי, נשאר, נשארת, השנה, החודש, כמתוכנן, מקום, מקומות, יגיע, תגיע
-  יגיעו, מגיע, מגיעה, מגיעים, יבוא, תבוא, יבואו
+  יגיעו, מגיע, מגיעה, מגיעים, יבוא, תבוא, יבואו, זזות, זזים, עוברות, עוברים, נדחות, נדחים, נדחו, הוקדמו, בוטלו, מבוטלים
+  מבוטלות, מתקיימים, מתקיימות, נפתח, נפתחת, ייפתח, תיפתח, מתחילות, יתחילו, מסתיים, מסתיימת
 `);
 
 /** Words of names that look like a verb or like the start of another phrase. */
@@ -36,8 +37,15 @@ export const FILLERS = parseList('הבא, הבאה, הקרוב, הקרובה, ש
 
 /** After these, an event noun is only the time or the reason for something else. */
 export const BACKGROUND_MARKERS = parseList(`
-  לפני, אחרי, לאחר, בזמן, במהלך, מאז, עד, בגלל, עקב, בשל, בעקבות, לרגל, בלי, לצורך, לטובת, לכבוד, לקראת, ביום
+  לפני, אחרי, לאחר, בזמן, במהלך, מאז, עד, בגלל, עקב, בשל, בעקבות, לרגל, בלי, לצורך, לטובת, לכבוד, לקראת, ביום, לתכנן את
+  לדבר|לדון על
 `);
+
+/** What stands between a venue and an event that occupies it: "באולם יש חתונה". */
+export const EXISTENCE_MARKERS = parseList('יש');
+
+/** The last word of an invitation before its event: "מוזמנים לערב שירה". */
+export const INVITATION_ENDINGS = parseList('מוזמנים, מוזמנות, אתכם, אתכן, להזמינכם, להזמינכן, בואו, הצטרפו');
 
 export const AUXILIARIES = parseList('יהיה, תהיה, יהיו, היה, להיות');
 
@@ -100,10 +108,20 @@ export const TITLE_NOUNS = {
   שיפוץ: parseList('משפצים את'),
   הובלה: parseList('מובילים מגיעים|יגיעו|באים|יבואו?'),
   סלילת: parseList('סוללים את'),
+  בניית: parseList('בונים|נבנה את'),
+  הקמת: parseList('מקימים|נקים את'),
+  פירוק: parseList('מפרקים|נפרק את'),
+  קישוט: parseList('מקשטים|נקשט את'),
+  סידור: parseList('מסדרים|נסדר את'),
+  הורדת: parseList('מורידים|יורידו את'),
+  הוצאת: parseList('מוציאים|יוציאו את'),
+  התקנת: parseList('מתקינים|יתקינו את'),
+  חלוקת: parseList('מחלקים|נחלק את'),
+  אריזת: parseList('אורזים|נארוז את'),
 };
 
 /** What stands between a person and their event: "לאבא יש תור". */
-export const OWNERSHIP_VERBS = parseList('יש, יהיה, תהיה, נקבע, נקבעה');
+export const OWNERSHIP_VERBS = parseList('יש, יהיה, תהיה, נקבע, נקבעה, חוגג, חוגגת');
 /** Relatives whose plans concern the whole family. */
 export const ELDERS = { female: parseList('אמא, אימא, סבתא'), male: parseList('אבא, סבא') };
 export const PRONOUNS = { female: parseList('לה, שלה'), male: parseList('לו, שלו') };
@@ -115,13 +133,19 @@ export const SELF_WORDS = parseList('אני');
 export const UNNAMED_EVENT = 'מפגש';
 /** For an event of several days. */
 export const UNNAMED_STAY = 'נופש';
+/** For one with a destination. */
+export const UNNAMED_TRIP = 'טיול';
 
 const JOURNEY = /^ה?(?:נסיעה|טיסה|טיול|מסע|יציאה|הסעה|אוטובוס|איסוף|מעבר|הובלה|הליכה|ריצה|רכיבה)$/;
+const OPENING_VERB = /(?:פתח|תחיל(?:ו|ים)?)$/;
+const CLOSING_VERB = /(?:סגר|גמר|סתיים|סת?יימ(?:ו|ים))$/;
 const LEADING_PREPOSITION = /^(?:אצל|ליד|מול|על|מאחורי) /;
 const LEADING_HEBREW_LETTER = /^[א-ת]/;
 const DIRECTION_PREFIX = /(ל|מה?)$/;
 const MAX_PREFIX_LENGTH = 2;
 
+export const formatLanding = (traveller) => `נחיתה של ${traveller}`;
+export const formatShortDay = (name) => name.replace(OPENING_VERB, '$& מאוחר').replace(CLOSING_VERB, '$& מוקדם');
 export const formatVisit = (visitor) => `ביקור ${visitor}`;
 export const formatAppointment = (practitioner) => `תור ל${practitioner}`;
 export const formatOwnedName = (name, owner) => `${name} של ${owner}`;

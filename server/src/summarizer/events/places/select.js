@@ -1,0 +1,85 @@
+// Chooses the venue among the several places that a Mention may have.
+import * as en from '../../languages/en/event-places.js';
+import * as he from '../../languages/he/event-places.js';
+import { findBest, flatMapArray } from '../../text/collections.js';
+import { compileBilingualPhrases, hasPhrase } from '../../text/phrases.js';
+import { findClauseOf, isInClauses } from '../clauses.js';
+import { isTransport } from '../concepts.js';
+import { findCues, hasChangeCue } from '../cues.js';
+import { isDisruptionPredicate } from '../keywords.js';
+import { matchRoute } from './english.js';
+import { findPlaces } from './index.js';
+import { CONFIDENCE } from './place.js';
+
+const PROPER_NAME_ENDING = / \p{Lu}\S*$/u;
+const SOURCE_INTRODUCTION = /(\p{L}+) (?:from (?:the )?|מה?)$/u;
+const MAX_VERB_TO_VENUE_DISTANCE = 4;
+
+const ERRAND_WORDS = compileBilingualPhrases(en.ERRAND_WORDS, he.ERRAND_WORDS);
+const NOTICE_WORDS = new Set([...en.NOTICE_WORDS, ...he.NOTICE_WORDS]);
+const VAGUE_VENUES = new Set([...en.VAGUE_VENUES, ...he.VAGUE_VENUES]);
+
+/** Matches the second place of "the hall has a leak, so we're moving to the gym". */
+export function isNewVenue({ isDestination, sentence, startOffset }) {
+  const precedingTokens = isDestination ? sentence.tokens.filter(({ endOffset }) => endOffset <= startOffset) : [];
+  return hasChangeCue(precedingTokens.slice(-MAX_VERB_TO_VENUE_DISTANCE));
+}
+
+/** Matches the words of "book club" and "school fair" that only look like a place. */
+function isPartOfName({ text, startOffset, endOffset }, { keyword, name }) {
+  const keywordTail = keyword?.clause.tokens.slice(keyword.start + 1, keyword.end) ?? [];
+  if (!keyword?.isPredicate && keywordTail.some((token) => token.endOffset === endOffset)) return true;
+  if (!name?.text.toLowerCase().startsWith(text.toLowerCase())) return false;
+  const keywordOffset = keyword.clause.tokens[keyword.start].endOffset;
+  return !PROPER_NAME_ENDING.test(text) || (keywordOffset > startOffset && keywordOffset <= endOffset);
+}
+
+/** Matches "Boots need to be in school by Friday" beside an announcement. */
+const isAboutErrand = ({ dates }) => dates.some((date) => date.isDeadline && date.hasDay);
+
+/** Matches "tickets at the office" and the reason for a closure, beside the clauses that name and date the event. */
+function isInSideRemark(place, { keyword, message, day }) {
+  const clause = findClauseOf(place, message);
+  if (!day || clause === keyword?.clause || clause.dates.length > 0) return false;
+  if (isDisruptionPredicate(keyword) && clause.terms.length > place.terms.length) return true;
+  const precedingTokens = clause.tokens.filter(({ endOffset }) => endOffset <= place.startOffset);
+  return hasPhrase(precedingTokens, ERRAND_WORDS) || findCues(precedingTokens).has('task');
+}
+
+/** Matches "a letter from the school". */
+function isSourceOfNotice({ sentence, startOffset }) {
+  const precedingText = sentence.message.text.slice(sentence.startOffset, startOffset);
+  return NOTICE_WORDS.has(SOURCE_INTRODUCTION.exec(precedingText.toLowerCase())?.[1]);
+}
+
+function cannotBeVenue(place, mention) {
+  return (
+    VAGUE_VENUES.has(place.text) ||
+    isPartOfName(place, mention) ||
+    isInClauses(place, mention.foreignClauses) ||
+    mention.keywords.some(({ isObstacle, clause }) => isObstacle && isInClauses(place, [clause])) ||
+    isInSideRemark(place, mention) ||
+    isSourceOfNotice(place)
+  );
+}
+
+/** Returns the Place of `mention` that is most likely its venue, or null. */
+export function selectPlace(mention, members) {
+  const { sentences, anchor, act } = mention;
+  const route =
+    isTransport(mention.keyword) &&
+    anchor.clauses
+      .filter((clause) => clause !== mention.keyword.clause)
+      .map(matchRoute)
+      .find(Boolean);
+  if (route) return route;
+  const places = flatMapArray(
+    sentences.filter((sentence) => sentence === anchor || !isAboutErrand(sentence)),
+    (sentence) => findPlaces(sentence, members, (place) => cannotBeVenue(place, mention)),
+  );
+  const ratePlace = (place) => place.confidence - Number(place.sentence !== anchor);
+  return (
+    places.find((place) => (act === 'change' || place.sentence === anchor) && isNewVenue(place)) ??
+    findBest(places, ratePlace, CONFIDENCE.GUESSED)
+  );
+}
