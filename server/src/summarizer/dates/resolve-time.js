@@ -17,7 +17,7 @@ const HINT_RULES = {
   allDay: { meridiem: 'am', minHour: 6.5, maxHour: 9 },
 };
 
-/** An all-day event is often only the subject of an evening, so it counts last, and only before `part` in its sentence. */
+/** A trip is often only the subject of a meeting, so `allDay` counts last, and only before `part` in its sentence. */
 function findHint(part, { lexemes, text }) {
   const hints = lexemes.filter(({ tags }) => tags.meridiemHint);
   const precedesPart = (last) => last.endOffset < part.last.endOffset && isInSameSentence({ last }, part, text);

@@ -8,13 +8,14 @@ import {
   compilePhrases,
   findPhrases,
   getMatchedPrefix,
+  hasPhrase,
   matchPhraseAs,
   matchPhraseAt,
   matchPhraseBefore,
 } from '../text/phrases.js';
 import { hasChangeCue, isConclusionWord } from './cues.js';
 import { isNameWord } from './names/name-words.js';
-import { matchVenueAt } from './places/place.js';
+import { matchVenueAt, VENUE_NOUNS } from './places/place.js';
 import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
 
 /**
@@ -34,6 +35,8 @@ import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
 
 const CONTRACTION = /['’]s\b/;
 const MAX_PURPOSE_DISTANCE = 3;
+const MAX_VENUE_DISTANCE = 4;
+const MAX_CONSEQUENCE_DISTANCE = 12;
 /** In "tickets for the show", the second noun is the event. */
 export const BOOKING_CONCEPTS = [...en.BOOKING_CONCEPTS, ...he.BOOKING_CONCEPTS];
 
@@ -102,9 +105,10 @@ function hasNegation({ tokens, dates, sentence }, start, end) {
 /** Matches the first noun of "the hall has a wedding, so the party is in the gym". */
 function isReasonForChange(clause, start) {
   if (!matchPhraseBefore(clause.tokens, start, EXISTENCE_MARKERS)) return false;
-  const isAtVenue = clause.tokens.slice(0, start).some((_, index) => matchVenueAt(clause.tokens, index));
+  const isAtVenue = hasPhrase(clause.tokens.slice(Math.max(start - MAX_VENUE_DISTANCE, 0), start), VENUE_NOUNS);
   const { tokens } = clause.message;
-  const laterTokens = tokens.slice(tokens.indexOf(clause.tokens[start]));
+  const index = tokens.indexOf(clause.tokens[start]);
+  const laterTokens = tokens.slice(index, index + MAX_CONSEQUENCE_DISTANCE);
   return isAtVenue && (laterTokens.some(isConclusionWord) || hasChangeCue(laterTokens));
 }
 
@@ -121,11 +125,16 @@ function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) 
   return { concept, category, isPredicate, isBackground, isObstacle, isNegated, prefix, clause, start, end };
 }
 
+/** Matches the nouns of "of course" and "fair enough". */
+function isInIdiom({ clause: { tokens }, start, end }) {
+  const opensIdiom = matchPhraseAt(tokens, start, NON_EVENT_PHRASES)?.end >= end;
+  return opensIdiom || matchPhraseBefore(tokens, end, NON_EVENT_PHRASES) !== null;
+}
+
 function hasEventSense(keyword) {
   const { concept, category, isPredicate, clause, start, end, prefix } = keyword;
   if (category === 'themed') return !lacksTheme(clause.tokens, { start, end, label: concept });
-  if (findPhrases(clause.tokens, NON_EVENT_PHRASES).some((idiom) => idiom.start <= start && end <= idiom.end))
-    return false;
+  if (isInIdiom(keyword)) return false;
   // In "ניפגש בקפה לנדוור", the noun is the venue.
   if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;
   // In "in the market square", it is part of the venue.

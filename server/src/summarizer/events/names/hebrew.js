@@ -40,7 +40,7 @@ export function readName({ clause, start, end }) {
 
 const joinWords = (noun, tokens) => [noun, ...tokens.map((token) => token.text)].join(' ');
 
-/** Replaces the verb that opens `tokens` by its noun: "בונים את הסוכה" gives "בניית הסוכה". Returns null if none does. */
+/** Replaces the opening verb of `tokens` by a noun: "בונים את הסוכה" gives "בניית הסוכה". Returns null if none does. */
 export function formatWithTitleNoun(tokens) {
   const match = matchPhraseAt(tokens, 0, TITLE_NOUN_PHRASES);
   return match && joinWords(match.label, tokens.slice(match.end));

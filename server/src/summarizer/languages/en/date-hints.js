@@ -16,8 +16,9 @@ export const HINT_WORDS = {
     `,
     earlyEvening: 'meeting, agm, committee, pta, pto, show, concert, doors, rehearsal, choir, carols, webinar, lecture',
     allDay: `
-      trip, excursion, tournament, swim|track meet, regatta, carnival, yard|garage|boot sale, water|power|electricity off
-      power cut, shutoff, shut off, outage, resurfacing, paving, scaffolding, operation, surgery
+      trip, excursion, tournament, swim|track meet, regatta, carnival, yard|garage|boot sale
+      water|power|electricity off, power cut, shutoff, shut off, outage, resurfacing, paving, scaffolding, operation
+      surgery
     `,
   },
 };

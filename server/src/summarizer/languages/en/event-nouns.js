@@ -39,8 +39,8 @@ export const DAYS_OFF = parseList(`
 export const EVENT_NOUNS = {
   /** One-off occasions. */
   occasion: parseList(`
-    ${PARTY_CONCEPTS}, ${OUTINGS.occasion}, reunion, social, ceremony, reception, wedding, engagement, anniversary, shower
-    send off, bachelor|bachelorette, christening|baptism, communion, bar|bat mitzvah
+    ${PARTY_CONCEPTS}, ${OUTINGS.occasion}, reunion, social, ceremony, reception, wedding, engagement, anniversary
+    shower, send off, bachelor|bachelorette, christening|baptism, communion, bar|bat mitzvah
     brit|bris, funeral, memorial, farewell, leaving|xmas|christmas|work do, housewarming, graduation, prom, disco, gala
     ceilidh, concert|gig, recital, show, performance, showcase, nativity, panto|pantomime, musical, carols
     carolling|caroling, exhibition, screening, premiere, fair|fayre|fete, festival|fest, carnival, parade, bazaar
@@ -81,8 +81,8 @@ export const EVENT_NOUNS = {
     ${GAME_CONCEPT}, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers, talk, call
     dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
     movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, run, visit, viewing
-    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, trot, swim
-    setup|setting-up, candles, walkthrough, run through, thanksgiving, spa, boat|boats, badminton, pickleball, pilates, zumba
+    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, trot, swim, setup|setting-up
+    candles, walkthrough, run through, thanksgiving, spa, boat|boats, badminton, pickleball, pilates, zumba
     climbing, laser tag, board games, kayaking|canoeing, theatre|theater, sushi, tapas, happy hour
     class photo|photos|pictures, minyan, havdalah, mincha, maariv, shacharit|shacharis, bible study, sync
     nets, tutorial, ${SPORTS}, 5|6|7|five|six|seven a side, ballet, judo, karate, taekwondo, gymnastics, choir
