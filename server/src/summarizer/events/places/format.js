@@ -18,7 +18,8 @@ export function formatPlace(place) {
   const { text, host, sentence } = place;
   const isHome = Boolean(host) || text.startsWith(he.HOST_PREPOSITION);
   if (!isHome) return en.formatVenue(place);
-  const home = host ? `${text} (${host})` : text;
+  const { formatHome } = text.includes(he.HOST_PREPOSITION) ? he : en;
+  const home = host ? formatHome(text, host) : text;
   const address = sentence.message.clauses.map(readAddress).find(Boolean);
   return address && !home.includes(address) ? `${home}, ${address}` : home;
 }
