@@ -105,3 +105,63 @@ describe('no decision is read', () => {
     ['from a question about a verdict', ['Dana> Who decided the seating plan'], []],
   ]);
 });
+
+describe('a decision that names no subject', () => {
+  defineFieldTests('decision', 'title', [
+    [
+      'takes the event that is being arranged',
+      ['Dana> Quiz night Friday 8pm', 'Tom> great', 'Dana> We decided no phones'],
+      ['Quiz night: No phones'],
+    ],
+    [
+      'takes the sentence that introduced its poll',
+      ['Dana> Two campsites still have pitches', 'Dana> POLL:\nWhere\nOPTION: Tenby (5 votes)\nOPTION: Bala (1 vote)'],
+      ['Two campsites still have pitches: Where? Tenby'],
+    ],
+    [
+      'names the relative whom every member calls "she"',
+      [
+        'Dana> Grandma is home',
+        ...Array(10).fill('Tom> ❤️'),
+        'Tom> is she steady',
+        'Maya> she wobbles',
+        'Dana> We decided she sleeps downstairs',
+      ],
+      ['Grandma sleeps downstairs'],
+    ],
+  ]);
+});
+
+describe('the title keeps the first word of the choice', () => {
+  defineFieldTests('decision', 'title', [
+    [
+      'if it begins with ש',
+      ['דנה> שחור או לבן?', 'תום> שחור', 'דנה> סגור שחור עם לוגו'],
+      ['שחור או לבן? שחור עם לוגו'],
+    ],
+    [
+      'if it is also a greeting',
+      ['Dana> We decided evening sessions are adults only'],
+      ['Evening sessions are adults only'],
+    ],
+  ]);
+});
+
+describe('the detail of a decision', () => {
+  defineFieldTests('decision', 'detail', [
+    [
+      'opens with the reason that its message gives',
+      ['Dana> Two bikes were stolen from the yard. From now on the gate stays locked'],
+      ['Dana: Two bikes were stolen from the yard. From now on the gate stays locked.'],
+    ],
+    [
+      'leaves out a remark that only shares a word',
+      [
+        'Maya> anyone lose a scarf?',
+        'Tom> yes, left that scarf in the gym',
+        'Dana> New rule: parents wait outside the gym during practice',
+      ],
+      ['Dana: New rule: parents wait outside the gym during practice.'],
+    ],
+  ]);
+});

@@ -58,3 +58,27 @@ describe('the title of a question', () => {
     ['can be two Hebrew words', ['דנה> כמה המקדמה?'], ['כמה המקדמה?']],
   ]);
 });
+
+describe('a question about "there" long after an announcement', () => {
+  defineFieldTests('question', 'title', [
+    [
+      'names the trip that starts soon',
+      [
+        'Dana> Camping trip 13-15 November at Lake Bala',
+        ...Array(10).fill('Tom> my printer ate another cartridge'),
+        'Maya> are dogs allowed there?',
+      ],
+      ['Camping trip: Are dogs allowed there?'],
+    ],
+  ]);
+});
+
+describe('the detail of a question', () => {
+  defineFieldTests('question', 'detail', [
+    [
+      'quotes what "it" refers to if the title cannot name that',
+      ['Dana> Finally ordered a new boiler', 'Tom> Does it come with a warranty?'],
+      ['Dana: Finally ordered a new boiler.'],
+    ],
+  ]);
+});

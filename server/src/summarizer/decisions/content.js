@@ -27,6 +27,7 @@ const BACKGROUND_CUES = ['consultation', 'minutes'];
 const OPENINGS = [LEAD_INS, PREAMBLES, CONCLUSION_OPENINGS];
 const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש(?!ל[יוהךנכ]|ל$|ני$|תי$)..)/;
+const TIME_OF_DAY = /^(?:morning|evening)$/;
 const PRO_FORM = /^ones?$/;
 const TALLY = /^\d{1,3} ?(?:[-:]|to|for|מול|נגד|בעד) ?\d{1,3}(?: against| נגד| in favou?r(?: of)?)?(?!\d)/;
 const MAX_TALLY_TOKEN_COUNT = 6;
@@ -72,13 +73,18 @@ export function skipTally(tokens, start) {
 }
 
 function skipOpenings(tokens, start) {
+  // "Evening sessions" is no greeting.
+  if (TIME_OF_DAY.test(tokens[start]?.normalized) && tokens[start].separator === ' ' && tokens[start + 1]?.term)
+    return start;
   const end = OPENINGS.reduce((index, table) => skipPhrases(tokens, index, table), start);
   return end > start ? skipOpenings(tokens, end) : end;
 }
 
 function trimConclusionWords(allTokens) {
   const tokens = removeDecorations(allTokens);
-  const start = skipOpenings(tokens, 0);
+  // "No, entry stays free" answers a suggestion.
+  const isReply = tokens[0]?.separator.startsWith(',') && matchPhraseAt(tokens, 0, NEGATIONS) !== null;
+  const start = skipOpenings(tokens, isReply ? 1 : 0);
   const rest = start === 0 ? tokens : tokens.slice(start);
   return endsWithConclusion(rest) ? rest.slice(0, -1) : rest;
 }

@@ -13,6 +13,7 @@ import {
 } from './cues.js';
 
 const MAX_DISCUSSION_DISTANCE = 10;
+const MAX_VOTING_DISTANCE = 20;
 const MAX_DISCUSSION_DELAY_MS = 2 * DAY_MS;
 const MAX_REPLY_DISTANCE = 5;
 const MAX_REPLY_DELAY_MS = 6 * HOUR_MS;
@@ -57,9 +58,11 @@ export const isSameNumber = (left, right) =>
 
 /** Tells whether an option can answer `sentence`: "Hotel or Airbnb", "What do we buy?". */
 export function asksForOption({ isQuestion, tokens }) {
-  if (!isQuestion && tokens.length > MAX_UNMARKED_QUESTION_TOKEN_COUNT) return false;
+  // A colon introduces the options of a longer sentence.
+  const start = isQuestion ? 0 : tokens.findLastIndex(({ separator }) => separator === ': ') + 1;
+  if (!isQuestion && tokens.length - start > MAX_UNMARKED_QUESTION_TOKEN_COUNT) return false;
   if (matchPhraseAt(tokens, skipPhrases(tokens, 0, PREAMBLES), OPTION_QUESTIONS)) return true;
-  const match = findPhrase(tokens, ALTERNATIVE_WORDS, 1);
+  const match = findPhrase(tokens, ALTERNATIVE_WORDS, start + 1);
   return match?.label === 'conjunction' && match.end < tokens.length;
 }
 
@@ -72,6 +75,12 @@ function opensWithChoiceQuestion({ isQuestion, tokens }) {
 /** Matches "Are we charging for entry?", "Can the kids bring phones?" and "Magician?". */
 export const asksWhatToDo = (post) =>
   post.hasQuestion && (post.message.sentences.some(opensWithChoiceQuestion) || isSuggestion(post));
+
+/** Returns `discussion` with more of the `preceding` posts, since a round of votes can be long. */
+export function extendDiscussion(discussion, posts) {
+  const preceding = listPrecedingPosts(discussion.post, posts, MAX_VOTING_DISTANCE, MAX_DISCUSSION_DELAY_MS);
+  return { ...discussion, preceding };
+}
 
 /** @returns {Discussion} */
 export function findDiscussion(post, posts) {

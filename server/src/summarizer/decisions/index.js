@@ -5,13 +5,14 @@ import { isShortChat } from '../threads/posts.js';
 import { findCandidates } from './candidates.js';
 import { isAside, statesAmount } from './content.js';
 import { OBJECT_PRONOUNS } from './cues.js';
-import { findDiscussion, isAgreement } from './discussion.js';
+import { extendDiscussion, findDiscussion, isAgreement } from './discussion.js';
 import { describeDeliberation, describeReception, describeWording } from './features.js';
 import { mergeDecisions } from './merge.js';
 import { readPollDecision, writePollDecision } from './polls.js';
 import { hasEvidence, isExplicitDecision, isLikelyDecision, isPrivateDecision } from './rules.js';
 import { findSubject } from './subject.js';
-import { isVague, writeDecision } from './wording.js';
+import { isBareOption, isVague } from './vagueness.js';
+import { writeDecision } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
 const SCHEDULING_FORMS = ['conclusion', 'outcome', 'consultation'];
@@ -20,6 +21,12 @@ const SCHEDULING_FORMS = ['conclusion', 'outcome', 'consultation'];
 function mayOverride({ cues, sentence }) {
   if (cues.has('personal') || sentence.isQuestion) return false;
   return cues.has('reversal') || (cues.has('replacement') && (cues.has('outcome') || cues.has('resolution')));
+}
+
+function findStatementSubject(statement, discussion, conversation) {
+  const subject = findSubject(statement.content, discussion, conversation);
+  if (subject || !isBareOption(statement)) return subject;
+  return findSubject(statement.content, extendDiscussion(discussion, conversation.posts), conversation);
 }
 
 /** @returns {import('./merge.js').Decision | null} */
@@ -48,7 +55,9 @@ function readStatementDecision(statement, post, conversation, candidates) {
 
   const hasPronoun = keywords.length <= 1 && hasPhrase(content, OBJECT_PRONOUNS) && !statesAmount(content);
   const subject =
-    isVague(statement, keywords) || form === 'proposal' ? findSubject(content, discussion, conversation) : null;
+    isVague(statement, keywords) || form === 'proposal'
+      ? findStatementSubject(statement, discussion, conversation)
+      : null;
   const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
   const isBareReversal = form === 'reversal' && !hasSeveralCues && !features.deliberation.repeatsOfferedChoice;
   return {

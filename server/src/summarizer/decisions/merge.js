@@ -6,7 +6,8 @@ import { getDelayMs } from '../threads/posts.js';
 import { statesAmount } from './content.js';
 import { ALL_CUES, NEGATIONS, SUBSTITUTION_ENDINGS } from './cues.js';
 import { listAnnouncingCues } from './statements.js';
-import { findStatedSubject, hasPredicate } from './subject.js';
+import { findStatedSubject } from './subject.js';
+import { hasPredicate } from './vagueness.js';
 
 const WEAK_FORMS = ['conclusion', 'rule', 'rejection'];
 const MAX_CONFIRMATION_DELAY_MS = 5 * DAY_MS;

@@ -1,15 +1,20 @@
 import { parsePoll } from '@tachles/common';
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { formatTokens } from '../threads/wording.js';
+import { MINUTE_MS } from '../text/time.js';
+import { getDelayMs } from '../threads/posts.js';
+import { formatTokens, removePreamble } from '../threads/wording.js';
 import { SURVEY_CUES, VOTING_INSTRUCTIONS, YES_NO_OPTIONS } from './cues.js';
 import { findDiscussion } from './discussion.js';
-import { findSubject } from './subject.js';
+import { findOccasion, findSubject } from './subject.js';
 import { formatOutcome } from './wording.js';
 
 const MIN_VOTE_COUNT = 2;
 /** WhatsApp's own limit. */
 const MAX_OPTION_COUNT = 12;
+const MAX_INTRODUCTION_DELAY_MS = 5 * MINUTE_MS;
+const MIN_INTRODUCTION_TOKEN_COUNT = 4;
+const MAX_INTRODUCTION_LENGTH = 40;
 
 function findTokens(message, text) {
   const startOffset = message.text.indexOf(text);
@@ -25,6 +30,29 @@ function removeInstructions(tokens, { clauses }) {
   return rest.length > 0 ? rest : tokens;
 }
 
+/** Returns the short sentence with which the sender of a poll led up to it in the post before, or null. */
+function findIntroduction({ post, preceding }) {
+  const previous = preceding.at(-1);
+  if (previous?.message.sender !== post.message.sender || previous.message.kind !== 'text') return null;
+  if (previous.isGreeting || hasPhrase(previous.message.tokens, VOTING_INSTRUCTIONS)) return null;
+  const [sentence] = previous.message.sentences;
+  if (
+    !sentence ||
+    sentence.tokens.length < MIN_INTRODUCTION_TOKEN_COUNT ||
+    getDelayMs(previous, post) > MAX_INTRODUCTION_DELAY_MS
+  )
+    return null;
+  const text = formatTokens(removePreamble(sentence));
+  return text.length <= MAX_INTRODUCTION_LENGTH ? text : null;
+}
+
+/** Returns the text that tells what a poll with the winning option `winnerTokens` is about, or null. */
+function findLabel(winnerTokens, discussion, conversation) {
+  const subject = findSubject(winnerTokens, discussion, conversation);
+  if (subject && !subject.isQuestion) return subject.text;
+  return findOccasion(discussion)?.text ?? findIntroduction(discussion);
+}
+
 /** Returns the poll's question as a Subject. One without a keyword, such as "Where?", gets the discussion's label. */
 function readSubject(questionTokens, isYesOrNo, winnerTokens, discussion, conversation) {
   const { message } = discussion.post;
@@ -34,8 +62,8 @@ function readSubject(questionTokens, isYesOrNo, winnerTokens, discussion, conver
     tokens.some((token) => token.separator.includes('?')) ||
     matchPhraseAt(tokens, 0, QUESTION_TYPES) !== null;
   const isVague = conversation.listKeywords(tokens).every((keyword) => keyword.kind === 'verb');
-  const context = isVague && winnerTokens.length > 0 ? findSubject(winnerTokens, discussion, conversation) : null;
-  const parts = [context?.isQuestion === false && context.text, formatTokens(tokens)].filter(Boolean);
+  const label = isVague && winnerTokens.length > 0 ? findLabel(winnerTokens, discussion, conversation) : null;
+  const parts = [label, formatTokens(tokens)].filter(Boolean);
   return parts.length > 0 ? { text: parts.join(': '), isQuestion, sentence: null } : null;
 }
 

@@ -13,13 +13,13 @@ import {
   HEADING_FILLERS,
   JOINT_QUESTIONS,
   NEGATIONS,
-  PREDICATE_WORDS,
   STANCES,
   SUBJECT_INTRODUCERS,
 } from './cues.js';
 import { isSpecific } from './content.js';
 import { asksForOption } from './discussion.js';
 import { isReadable } from './statements.js';
+import { hasPredicate } from './vagueness.js';
 
 const MAX_LABEL_TOKEN_COUNT = 7;
 const MAX_PLAIN_HEADING_TERM_COUNT = 2;
@@ -36,14 +36,8 @@ const MAX_PAUSE_MS = 3 * HOUR_MS;
  * @typedef {object} Subject
  * @property {string} text A noun phrase, or a question without its question mark.
  * @property {boolean} isQuestion
- * @property {object} sentence The one that states it.
+ * @property {object | null} sentence The one that states it. Null for a poll's question and an event's title.
  */
-
-/** Tells whether `tokens` have a subject pronoun or a finite verb, unlike a noun phrase. */
-export function hasPredicate(tokens) {
-  const isFiniteHebrewVerb = ({ language, verbs }) => language === 'he' && verbs.some(({ subject }) => subject);
-  return hasPhrase(tokens, PREDICATE_WORDS) || tokens.some(isFiniteHebrewVerb);
-}
 
 /** Returns the text of `tokens` if they are a short noun phrase, or else null. */
 function formatLabel(tokens) {
@@ -78,6 +72,7 @@ function findHeading(sentence, members) {
   const tokens = removePreamble(clause);
   if (
     tokens.length === 0 ||
+    tokens[0].kind === 'number' ||
     tokens[0].verbs.some(({ tense }) => tense === 'past') ||
     matchPhraseAt(tokens, 0, STANCES) ||
     members.matchNameAt(tokens, 0)
@@ -191,4 +186,12 @@ export function findSubject(optionTokens, discussion, { getKeyword, chat }) {
       { isQuestion: false, read: (sentence) => findChoiceNoun(sentence, getKeyword) },
     ])
   );
+}
+
+/** Returns the Subject for the event that the members were arranging when they reached a decision, or null. */
+export function findOccasion({ post, preceding }) {
+  const events = preceding
+    .filter(({ passage, newItemType }) => passage === post.passage && newItemType === 'event')
+    .flatMap(({ keywords }) => keywords.filter(({ item }) => item?.type === 'event'));
+  return events.length === 1 ? { text: events[0].item.title, isQuestion: false, sentence: null } : null;
 }

@@ -2,7 +2,7 @@
 import { isFirstName } from '../acts/people.js';
 import * as en from '../languages/en/question-persons.js';
 import * as he from '../languages/he/question-persons.js';
-import { compileBilingualPhrases, findPhrase, getMatchedPrefix, matchPhraseAt } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, findPhrases, getMatchedPrefix, matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { listPrecedingPosts } from '../threads/posts.js';
 
@@ -10,10 +10,19 @@ const LANGUAGES = { en, he };
 const PRONOUNS = compileBilingualPhrases(en.PRONOUNS, he.PRONOUNS);
 const PERSON_NOUNS = compileBilingualPhrases(en.PERSON_NOUNS, he.PERSON_NOUNS, { allowPrefixes: true });
 const MAX_ANTECEDENT_DISTANCE = 10;
+const MAX_SHARED_PERSON_DISTANCE = 30;
+const MIN_SHARING_SENDER_COUNT = 3;
 /** Terse posts and those that use the same pronoun do not count. */
 const MAX_UNRELATED_POST_COUNT = 1;
 
+export const hasPersonalPronoun = (tokens) => findPhrase(tokens, PRONOUNS) !== null;
+
 const getOnlyValue = (values) => (new Set(values).size === 1 ? values[0] : null);
+
+function readPerson(tokens, index) {
+  const token = tokens[index];
+  return LANGUAGES[token.language].readPerson(tokens, index, getMatchedPrefix(token, PERSON_NOUNS));
+}
 
 /** Returns the names of the people in `tokens` whom a pronoun of `gender` can stand for. */
 function listPersons(tokens, gender, members) {
@@ -22,8 +31,7 @@ function listPersons(tokens, gender, members) {
     const token = tokens[index];
     const label = matchPhraseAt(tokens, index, PERSON_NOUNS)?.label;
     if (label) {
-      const prefix = getMatchedPrefix(token, PERSON_NOUNS);
-      const { name, tokenCount } = LANGUAGES[token.language].readPerson(tokens, index, prefix);
+      const { name, tokenCount } = readPerson(tokens, index);
       if (label === gender || label === 'any') names.push(name);
       index += tokenCount - 1;
     } else if (isFirstName(token) && !members.matchNameAt(tokens, index)) {
@@ -33,6 +41,17 @@ function listPersons(tokens, gender, members) {
     }
   }
   return names;
+}
+
+/** Returns the "Dad" or "Mrs Clarke" whom several members call only "he" or "she", if the chat has one such person. */
+function findSharedPerson(gender, post, posts) {
+  const names = listPrecedingPosts(post, posts, MAX_SHARED_PERSON_DISTANCE, Infinity).flatMap(
+    ({ message: { tokens } }) =>
+      findPhrases(tokens, PERSON_NOUNS)
+        .filter(({ label }) => label === gender)
+        .map(({ start }) => readPerson(tokens, start).name),
+  );
+  return getOnlyValue(names);
 }
 
 /** Returns the only person whom the message of `pronoun`, or else the posts before it, mention. */
@@ -46,7 +65,11 @@ function findAntecedent(pronoun, gender, post, { posts, chat: { members } }) {
   const hasPerson = (persons) => persons.length > 0;
   const usesPronoun = (message) => findPhrase(message.tokens, PRONOUNS)?.label === gender;
   // A pronoun that was in use before a person came up stands for someone else.
-  if (messages.slice(0, personsByMessage.findIndex(hasPerson)).some(usesPronoun)) return null;
+  const personIndex = personsByMessage.findIndex(hasPerson);
+  const earlierUses = (personIndex === -1 ? messages : messages.slice(0, personIndex)).filter(usesPronoun);
+  const senderCount = new Set([...earlierUses, post.message].map(({ sender }) => sender)).size;
+  if (senderCount >= MIN_SHARING_SENDER_COUNT) return findSharedPerson(gender, post, posts);
+  if (earlierUses.length > 0) return null;
   const unrelatedMessages = messages
     .slice(personsByMessage.findLastIndex(hasPerson) + 1)
     .filter((message) => message.terms.length > 1 && !usesPronoun(message));

@@ -1,4 +1,5 @@
 // Finds what a question is about when it does not say so itself.
+import { parseDayNumber } from '../dates/wall-clock.js';
 import { collectLabels } from '../text/cue-tables.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
@@ -14,10 +15,13 @@ const MAX_DELAY_MS = 12 * HOUR_MS;
 /** With more keywords, a question names its own subject. */
 const MAX_VAGUE_KEYWORD_COUNT = 3;
 const MAX_REACTION_TERM_COUNT = 2;
+const MAX_TRIP_LEAD_DAY_COUNT = 21;
 const MAX_SUBJECT_INDEX = 2;
 const DEFINITE_OPENING = /^(?:the$|ה)/;
 export const FACT_TYPES = ['time', 'amount', 'place'];
 
+const isTrip = ({ place, startAt, endAt }) =>
+  Boolean(place && endAt) && parseDayNumber(endAt) > parseDayNumber(startAt);
 const getItem = ({ keywords }) => keywords.find(({ item }) => item)?.item ?? null;
 
 /** Tells whether `tokens` have a "there", or an "it" or "they" with no noun before it. */
@@ -29,6 +33,9 @@ function hasDanglingAnaphor(tokens) {
     ({ label, start }) => label === 'place' || (label === 'thing' && (nounIndex === -1 || start < nounIndex)),
   );
 }
+
+const dependsOnContext = ({ tokens, keywords }) =>
+  keywords.length <= MAX_VAGUE_KEYWORD_COUNT && hasDanglingAnaphor(tokens);
 
 /** Returns the sentence that the question `sentence` depends on, as in "Found a coat. Whose is it?", or null. */
 export function findPremise(sentence, tokens, keywords) {
@@ -89,6 +96,16 @@ function findAntecedent({ post }, { posts, getKeyword }) {
   return opensPassage ? findMainNoun(statement.message, getKeyword) : null;
 }
 
+/** Returns the event that a "there" in `question` stands for: the only trip that is announced and starts soon. */
+function findDestination({ post, tokens }, { items }) {
+  if (!collectLabels(tokens, ANAPHORS).has('place')) return null;
+  const { index, sentAt } = post.message;
+  const isImminent = ({ startAt }) =>
+    startAt > sentAt && parseDayNumber(startAt) - parseDayNumber(sentAt) <= MAX_TRIP_LEAD_DAY_COUNT;
+  const trips = items.filter((item) => isTrip(item) && item.sourceRefs[0] < index && isImminent(item));
+  return trips.length === 1 ? trips[0] : null;
+}
+
 /** Tells whether `question` asks for a practical detail of what was just announced. */
 export function asksAboutAnnouncement(question, posts) {
   const item = findAnnouncement(question.post, posts);
@@ -96,11 +113,11 @@ export function asksAboutAnnouncement(question, posts) {
 }
 
 function findReferentName(question, conversation) {
-  const { post, tokens, keywords } = question;
-  const item = findAnnouncement(post, conversation.posts);
+  const item = findAnnouncement(question.post, conversation.posts);
   if (item && asksAboutItem(question, item)) return item.title;
-  if (keywords.length > MAX_VAGUE_KEYWORD_COUNT || !hasDanglingAnaphor(tokens)) return null;
-  return item?.type === 'event' ? item.title : findAntecedent(question, conversation);
+  if (!dependsOnContext(question)) return null;
+  if (item?.type === 'event') return item.title;
+  return findAntecedent(question, conversation) ?? findDestination(question, conversation)?.title;
 }
 
 /** Returns the name of what `question` refers to in earlier messages, or null if it needs none or has none. */
@@ -108,4 +125,17 @@ export function findReferent(question, conversation) {
   const name = findReferentName(question, conversation);
   const isInName = ({ term, verbs }) => term && verbs.length === 0 && name.toLowerCase().includes(term);
   return name && !question.tokens.some(isInName) ? name : null;
+}
+
+/** Returns the sentence that opened the exchange to which an "it" or a "there" in `question` refers, or null. */
+export function findBackground(question, posts) {
+  if (!dependsOnContext(question)) return null;
+  const preceding = listPrecedingPosts(question.post, posts, MAX_ANTECEDENT_DISTANCE, MAX_DELAY_MS);
+  const opener = preceding.at(-1)?.passage[0];
+  if (!preceding.includes(opener) || opener.message.kind !== 'text') return null;
+  return (
+    opener.sentences.find(
+      ({ terms, tokens }) => terms.length >= MAX_REACTION_TERM_COUNT && !hasPhrase(tokens, GREETINGS),
+    ) ?? null
+  );
 }

@@ -1,7 +1,7 @@
-import { capitalize, formatSentence, formatTokens } from '../threads/wording.js';
+import { capitalize, formatSentence, formatTokens, quoteSentences } from '../threads/wording.js';
 import { hasConjunction } from './conjunction.js';
 import { resolvePersonalPronoun } from './persons.js';
-import { findReferent } from './referents.js';
+import { findBackground, findReferent } from './referents.js';
 
 const MAX_TITLE_LENGTH = 110;
 
@@ -27,6 +27,7 @@ function writeIntroduction(question, conversation) {
 
 /**
  * Returns a `title` for `question` that is clear outside the chat, and the rest of its message as the `detail`.
+ * Where the title cannot name its subject, the detail opens with the sentence that does.
  * @param {import('./question.js').Question} question
  */
 export function writeQuestion(question, conversation) {
@@ -39,5 +40,11 @@ export function writeQuestion(question, conversation) {
   const isInTitle = (other) =>
     other === sentence ? tokens.length === question.tokens.length : other === premise && isIntroduced;
   const context = post.message.sentences.filter((other) => !isInTitle(other) && other.terms.length > 0);
-  return { title: isIntroduced ? `${introduction} ${text}` : text, detail: context.map(formatSentence).join(' ') };
+  const background = !introduction && resolvedTokens === tokens && findBackground(question, conversation.posts);
+  return {
+    title: isIntroduced ? `${introduction} ${text}` : text,
+    detail: background
+      ? quoteSentences([background, ...context], conversation.chat.members)
+      : context.map(formatSentence).join(' '),
+  };
 }

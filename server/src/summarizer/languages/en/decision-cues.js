@@ -78,7 +78,6 @@ export const DECISION_CUES = {
     effective now|immediately, with immediate effect
     is|are now|officially banned|prohibited|forbidden|mandatory|compulsory
     no longer be? allowed|permitted, with effect from, effective from
-    elected|reelected|appointed as? our|the? new? chair|chairman|president|treasurer|secretary|captain|rep|trustee
   `),
   /** Counts as a `rule` where it opens a clause, unlike in "photos from today". */
   onset: parseList(`
@@ -158,7 +157,7 @@ export const QUALIFYING_CUES = {
   /** Shows that nothing is settled yet. */
   doubt: parseList(`
     if, unless, maybe, might, probably, whether, once, when, havent, hasnt, not yet, yet, undecided, need|needs a|to
-    tbc, tbd, hope, wish
+    tbc, tbd, hope, wish, thought we|we'd had? ${DECIDING_VERBS}
     lets not push|get|go|start|pretend, lets see|hope|face|be, lets go team|guys|girls|boys|lads|ladies|everyone|people
     lets talk|discuss|think|wait|decide|check|ask|chat|pray|win|smash|enjoy|revisit|vote|sleep|park
     lets not forget|argue|panic|fight

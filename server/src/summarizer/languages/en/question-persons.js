@@ -33,8 +33,11 @@ export function readPerson(tokens, index) {
   const { normalized, separator } = tokens[index];
   if (ROLES.includes(normalized)) return { name: `the ${normalized}`, tokenCount: 1 };
   if (POSSESSIVES.includes(tokens[index - 1]?.normalized)) return { name: null, tokenCount: 1 };
-  const hasSurname =
-    (separator === ' ' || ABBREVIATIONS.includes(normalized)) && SURNAME.test(tokens[index + 1]?.text ?? '');
+  const next = tokens[index + 1];
+  // A surname follows "Mrs" even in lower case.
+  const hasSurname = ABBREVIATIONS.includes(normalized)
+    ? next?.term
+    : separator === ' ' && SURNAME.test(next?.text ?? '');
   const words = tokens
     .slice(index, index + (hasSurname ? 2 : 1))
     .map(({ text }) => text[0].toUpperCase() + text.slice(1));

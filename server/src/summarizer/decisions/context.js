@@ -1,0 +1,78 @@
+// Selects the sentences that tell a reader what a decision is about.
+import { hasPersonalPronoun } from '../questions/persons.js';
+import { flatMapArray } from '../text/collections.js';
+import { findPhrases, hasPhrase } from '../text/phrases.js';
+import { isSameLine } from '../text/spans.js';
+import { GREETINGS } from '../threads/cues.js';
+import { isAside } from './content.js';
+import { DECISION_CUES, OBJECT_PRONOUNS } from './cues.js';
+import { asksForOption, asksWhatToDo } from './discussion.js';
+import { isReadable } from './statements.js';
+import { isVague } from './vagueness.js';
+
+/** With fewer, a sentence is a vote or a reaction. */
+const MIN_TERM_COUNT = 2;
+const MIN_LEAD_UP_TOKEN_COUNT = 5;
+const MAX_QUESTION_DISTANCE = 4;
+
+const isInformative = ({ terms, tokens }) => terms.length >= MIN_TERM_COUNT && !hasPhrase(tokens, GREETINGS);
+const raisesChoice = (sentence) =>
+  sentence.isQuestion || asksForOption(sentence) || hasPhrase(sentence.tokens, DECISION_CUES);
+const statesOtherDecision = ({ tokens }) =>
+  findPhrases(tokens, DECISION_CUES).some(({ label }) => label !== 'consultation');
+const listSentences = (posts) => flatMapArray(posts, ({ message }) => (isReadable(message) ? message.sentences : []));
+
+/** Returns the first sentence of the thread that says something about the chosen option. */
+export function findFirstMention({ keywords, discussion }, getKeyword) {
+  const isOption = (keyword) => keywords.includes(keyword) && keyword.kind !== 'verb';
+  return listSentences(discussion.precedingInThread).find(
+    (sentence) =>
+      (isInformative(sentence) || sentence.isQuestion) && sentence.tokens.some((token) => isOption(getKeyword(token))),
+  );
+}
+
+/** Returns the sentences that precede `sentence` in its line and are more than a remark. */
+function listLeadUps(sentence) {
+  const isLeadUp = (earlier) =>
+    isSameLine(earlier, sentence) &&
+    earlier.tokens.length >= MIN_LEAD_UP_TOKEN_COUNT &&
+    !hasPhrase(earlier.tokens, GREETINGS);
+  return sentence.message.sentences.slice(0, sentence.index).filter(isLeadUp);
+}
+
+/** Returns the latest question of the passage that asks what to do, or that is about the "he" of `statement`. */
+function findRecentQuestion(statement, { post, preceding }) {
+  const isRelated = (earlier) =>
+    asksWhatToDo(earlier) || (hasPersonalPronoun(statement.content) && hasPersonalPronoun(earlier.message.tokens));
+  const posts = preceding
+    .slice(-MAX_QUESTION_DISTANCE)
+    .filter((earlier) => earlier.passage === post.passage && isRelated(earlier));
+  return listSentences(posts).findLast(({ isQuestion, terms }) => isQuestion && terms.length > 0);
+}
+
+/** Returns the opening of the passage if `statement` has an "it" that stands for what the passage is about. */
+function findAntecedent({ content }, { post, preceding }) {
+  const [opener] = post.passage;
+  const isDependent = hasPhrase(content, OBJECT_PRONOUNS) && preceding.includes(opener);
+  return isDependent ? listSentences([opener]).find(isInformative) : undefined;
+}
+
+/**
+ * Returns the sentences to quote before the statement of `decision`.
+ * @param {import('./merge.js').Decision} decision
+ * @param {object | undefined} mention See `findFirstMention`.
+ */
+export function listContext({ statement, keywords, subject, discussion }, mention) {
+  // A sentence that only shares a word with a clear decision is often on another subject.
+  const isRelevant =
+    mention &&
+    (raisesChoice(mention) || mention.message === discussion.post.passage[0].message || isVague(statement, keywords));
+  const origins = [subject?.sentence, isRelevant && mention].filter(Boolean);
+  if (origins.length > 0) return [...listLeadUps(origins[0]).slice(0, 1), ...origins];
+  // The other lines of a meeting's minutes are other matters.
+  if (statement.cues.has('minutes')) return [];
+  const reason = listLeadUps(statement.sentence).find(
+    (sentence) => !statesOtherDecision(sentence) && !isAside(sentence.tokens),
+  );
+  return [reason ?? findRecentQuestion(statement, discussion) ?? findAntecedent(statement, discussion)].filter(Boolean);
+}
