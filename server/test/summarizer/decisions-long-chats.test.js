@@ -5,6 +5,11 @@ const defineTitleTests = (rows) => defineFieldTests('decision', 'title', rows, L
 
 describe('a decision needs no discussion', () => {
   defineTitleTests([
+    [
+      'after a vote against something',
+      ['Dana> Residents voted 9 to 2 against selling the garage'],
+      ['Against selling the garage'],
+    ],
     ['after the count of a vote', ['Dana> Voted 9-2 to repaint the stairwell'], ['Repaint the stairwell']],
     [
       'in the report of a meeting',

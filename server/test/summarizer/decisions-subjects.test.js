@@ -159,9 +159,9 @@ describe('the detail of a decision', () => {
       [
         'Maya> anyone lose a scarf?',
         'Tom> yes, left that scarf in the gym',
-        'Dana> New rule: parents wait outside the gym during practice',
+        'Dana> New rule: spectators are kept out of the gym during practice',
       ],
-      ['Dana: New rule: parents wait outside the gym during practice.'],
+      ['Dana: New rule: spectators are kept out of the gym during practice.'],
     ],
   ]);
 });

@@ -29,7 +29,8 @@ const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש(?!ל[יוהךנכ]|ל$|ני$|תי$)..)/;
 const TIME_OF_DAY = /^(?:morning|evening)$/;
 const PRO_FORM = /^ones?$/;
-const TALLY = /^\d{1,3} ?(?:[-:]|to|for|מול|נגד|בעד) ?\d{1,3}(?: against| נגד| in favou?r(?: of)?)?(?!\d)/;
+/** The "against" of "9 to 2 against selling" is no part of the count, unlike that of "9 for, 2 against". */
+const TALLY = /^\d+ ?(?:(?:-|to|מול|נגד) ?\d+(?: in favou?r(?: of)?)?|(?:for|בעד),? \d+ (?:against|נגד))/;
 const MAX_TALLY_TOKEN_COUNT = 6;
 const DIGIT = /\d/;
 

@@ -48,10 +48,10 @@ export const DECISION_CUES = {
   /** Follows the chosen option, and is left out of the title. */
   victory: parseList(`
     it is, it shall|will be, wins, win, won, has it, have it, takes it, is the winner, wins it, gets the nod
-    carries the day
+    carries the day, by a mile|landslide
   `),
   /** Counts as a `verdict` before the numbers of a vote: "voted 7 to 4". */
-  tally: parseList('voted, vote was|went|passed|carried, carried'),
+  tally: parseList('voted, vote was|went|passed|carried'),
   /** Says that the group adopts, keeps or gives up something, and stays in the title. */
   resolution: parseList(`
     is|was|are|were|been approved|rejected|adopted, elected, re-elected, reelected, ratified, voted down|in, unanimously
@@ -61,7 +61,7 @@ export const DECISION_CUES = {
   /** States an outcome if it follows a discussion, and stays in the title. */
   outcome: parseList(`
     approved, passed, adopted, finalised, finalized, awarded, signed off, are|is not? going ahead
-    we're going|doing|staying, we are staying, we'll keep|drop, we will keep, we're not, we wont, we will|are not
+    we're going|doing|staying, we'll pass, we'll give it|this|that a miss, we are staying, we'll keep|drop, we will keep, we're not, we wont, we will|are not
     its|money|profit|proceeds|rest all? going|goes|go on|towards|toward
     is|are|be being? replaced, stays, remains, we went with|for, we|weve have? picked|selected
   `),
@@ -191,7 +191,7 @@ export const REJECTIONS = {
 
 /** Openings that only call for attention, beyond PREAMBLES. */
 export const LEAD_INS = parseList(`
-  actually, either way, in any case, fyi, update, heads up, on that note, just? so you|everyone all? know|knows, just? to be clear
+  actually, ah, either way, in any case, fyi, update, heads up, on that note, just? so you|everyone all? know|knows, just? to be clear
   just? to confirm
   please|kindly note that?, hi|hello|dear parents|residents|members|neighbours|neighbors|families
 `);

@@ -25,7 +25,7 @@ export const DECISION_CUES = {
   news: parseList('זה רשמי|סגור, סגרנו את'),
   choice: parseList('הולכים|הולכות|נלך על'),
   victory: parseList('ניצח, ניצחה, ניצחו, מנצח, מנצחת, לקח, לקחה, זכה, זכתה, זכו'),
-  tally: parseList('הצביעו, עבר, עברה, ברוב של'),
+  tally: parseList('הצביעו, ברוב של'),
   resolution: parseList(`
     נבחרה, נבחרו, אושרה, אושרו, ההצעה התקבלה|עברה|נדחתה|נפלה, מוותרים, מוותרות, ויתרנו, ירד|ירדה|יורד|יורדת מהפרק
   `),
@@ -121,7 +121,7 @@ export const MAIN_CLAUSE_OPENINGS = [
 export const NEGATIONS = parseList('לא, אין, בלי, ללא, טרם');
 
 export const REJECTIONS = {
-  denial: parseList('בלי, ללא, אז אין, ירדנו, יורדים, עזבו'),
+  denial: parseList('הפעם|השנה? בלי|ללא, אז אין, ירדנו, יורדים, עזבו'),
   substitution: parseList('במקום'),
 };
 
