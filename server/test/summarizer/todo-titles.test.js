@@ -57,6 +57,15 @@ describe('a pronoun in a title', () => {
     ['a noun keeps what it is of', ['יש לי צילום של החוזה. אני אשלח אותו מחר'], 'לשלוח צילום של החוזה'],
     ['a name takes את', ['סבתא בלי רכב. מי יכול להסיע אותה מחר?'], 'להסיע את סבתא'],
     ['אלייך is whoever is answered', ['יש לי שאלה על הטופס', 'אני אתקשר אלייך מחר'], 'להתקשר לרונית'],
+    [
+      '"it" is not the name before it',
+      ["We need the gym. I'll ring Nora to book it tomorrow"],
+      'Ring Nora to book the gym',
+    ],
+    ['a noun ends before a participle', ["It's the hedge blocking the path. I'll trim it on Friday"], 'Trim the hedge'],
+    ['a noun ends before its size', ["We have a helmet size 4. I'll bring it on Friday"], 'Bring the helmet'],
+    ['a construct keeps its second word', ['יש לי תעודת לידה. אני אשלח אותה מחר'], 'לשלוח תעודת לידה'],
+    ['a name keeps its capitals', ["We chose the Royal Oak Hotel. I'll book it tomorrow"], 'Book the Royal Oak Hotel'],
     ['a suffix is an object', ['חילקתי היום שאלון. נא להחזירו מלא עד יום חמישי'], 'להחזיר שאלון מלא'],
   ]);
 });
@@ -66,6 +75,12 @@ describe('a verb that the writer did not use', () => {
     ['is "get" before a participle', ['We need the waivers signed by Friday please'], 'Get the waivers signed'],
     ['is "bring" for a thing that the writer needs', ['Tom, I need your ladder by Friday please'], 'Bring your ladder'],
     ['is neutral where a thing may be booked', ['Leave the tent to me'], 'Take care of the tent'],
+    ['is that of a request with "one"', ['We need a gazebo. Tom, could you hire one by Friday?'], 'Hire a gazebo'],
+    [
+      'is left out where another party has the need',
+      ['The hamster needs a home by Friday. Who can take him?'],
+      'The hamster needs a home',
+    ],
     ['is the opposite of לקבל', ['אשמח לקבל מכולם את הטפסים עד יום חמישי'], 'לשלוח את הטפסים'],
     ['takes its own preposition', ['מי דואג למה?', 'המוזיקה עליי, עד יום חמישי'], 'לדאוג למוזיקה'],
     ['takes את before a definite construct', ['ארוחת הצהריים עליי'], 'להביא את ארוחת הצהריים'],
@@ -75,6 +90,12 @@ describe('a verb that the writer did not use', () => {
     const titles = listTitles(['Jobs:\nTom - two quotes for the fence\nDana - cups']);
 
     assert.deepEqual(titles, ['Get two quotes for the fence', 'Bring cups']);
+  });
+
+  test('is "do" for work', () => {
+    const titles = listTitles(['Jobs:\nTom - coffee run\nDana - cups']);
+
+    assert.deepEqual(titles, ['Do coffee run', 'Bring cups']);
   });
 
   test('gives way to the heading of a list of unknown things', () => {
@@ -96,6 +117,12 @@ describe('the words of a title', () => {
     ['leave out whoever is addressed', ['So much to do', "I'll print the programme Dana"], 'Print the programme'],
     ['keep a particle before a deadline', ["I'll hand the form in by Friday"], 'Hand the form in'],
     ['keep a particle before a day', ["I'll put the order in Monday"], 'Put the order in'],
+    ['keep a particle before "tomorrow"', ["I'll get the application in tomorrow"], 'Get the application in'],
+    ['keep a day that names a noun', ["I'll buy wine for Friday dinner"], 'Buy wine for Friday dinner'],
+    ['keep כולם after a preposition', ['אני אכתוב מחר מכתב בשם כולם'], 'לכתוב מכתב בשם כולם'],
+    ['leave out a promise to report', ["I'll compare the quotes and report back by Friday"], 'Compare the quotes'],
+    ['leave out a link without a scheme', ['Please sign the petition example.org/park by Friday'], 'Sign the petition'],
+    ['give the share and not the total', ["It's £60 so £6 each by Friday please"], 'Pay £6 each'],
     ['leave out a tag question', ['Tom bring the cooler on Friday will you'], 'Bring the cooler'],
     [
       'start with the verb inside a duty',
@@ -132,12 +159,32 @@ describe('the subject of a title', () => {
       ['Hoodies. Everyone please send me your size by Friday'],
       'Send Dana your size (Hoodies)',
     ],
+    [
+      'is the event announced before a payment',
+      ['The zoo trip is on Friday 20th at 9am', 'Yay', '£6 each by Monday please'],
+      'Pay £6 each (Zoo trip)',
+    ],
+    [
+      'is not a closure',
+      ['School is closed on Friday 20th. Please register on the portal by Monday'],
+      'Register on the portal',
+    ],
+    ['is not what the writer lacks', ['We have no car, can anyone take Zuri tomorrow?'], 'Take Zuri'],
     ['is not the means of payment', ["It's all on my card. £6 each by Friday please"], 'Pay £6 each'],
   ]);
 });
 
 describe('a wording that names no task', () => {
-  const CASES = ["We'll get nothing by Friday", "I'll bring the enthusiasm tomorrow", 'מי מנסר בשבת בשמונה???'];
+  const CASES = [
+    "We'll get nothing by Friday",
+    "I'll bring the enthusiasm tomorrow",
+    'The voucher is valid until Friday',
+    'Dress or uniform for the concert on Friday?',
+    "I'm on shift tomorrow",
+    'Is anyone doing the chess league on Friday?',
+    'הילדים הכינו קישוטים למחר',
+    'מי מנסר בשבת בשמונה???',
+  ];
   for (const text of CASES) test(text, () => assert.deepEqual(listTitles([text]), []));
 });
 
@@ -146,6 +193,33 @@ describe('the detail of a to-do', () => {
     const [todo] = extractFromDialogue(['Picnic list:\nTom - salad\nDana - juice']);
 
     assert.equal(todo.detail, 'Picnic list: Tom - salad');
+  });
+
+  test('leaves out a greeting', () => {
+    const [todo] = extractFromDialogue(['בוקר טוב הורים יקרים. נא להביא כובע מחר']);
+
+    assert.equal(todo.detail, 'נא להביא כובע מחר');
+  });
+
+  test('starts with the task after a long introduction', () => {
+    const introduction =
+      'The children spent a wonderful week learning about frogs, newts, ponds and all that lives in them.';
+
+    const [todo] = extractFromDialogue([`${introduction} Please send a raincoat tomorrow`]);
+
+    assert.equal(todo.detail, 'Please send a raincoat tomorrow');
+  });
+
+  test('quotes the question that is to be passed on', () => {
+    const [todo] = extractFromDialogue(['Is the pool heated in winter?', "I'll ask the office tomorrow"]);
+
+    assert.equal(todo.detail, "Dana: Is the pool heated in winter?\nTom: I'll ask the office tomorrow");
+  });
+
+  test('does not quote a remark that only comes before it', () => {
+    const [todo] = extractFromDialogue(['Lovely sunset over the river', "I'll ask the office tomorrow"]);
+
+    assert.equal(todo.detail, "I'll ask the office tomorrow");
   });
 
   test('quotes the member who named the thing', () => {

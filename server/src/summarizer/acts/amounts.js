@@ -1,8 +1,9 @@
-import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { CURRENCIES, MARKERS } from './cues.js';
+import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { CURRENCIES, MARKERS, SUM_NAMES } from './cues.js';
 
 export const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const TALLY_WORD = /^(?:of|מתוך)$/;
+const SUM = /^\d{2,4}$/;
 const SHARE_WORD = /^(?:מכל|לכל)$/;
 
 export function isAmountAt(tokens, index) {
@@ -15,7 +16,9 @@ export function isAmountAt(tokens, index) {
     token.text.length > 1 &&
     (['perPerson', 'payment'].includes(matchPhraseAt(tokens, index + 1, MARKERS)?.label) ||
       SHARE_WORD.test(tokens[index + 1]?.normalized));
-  return isShare || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
+  // "Deposit 200"
+  const isNamedSum = SUM.test(token.text) && matchPhraseBefore(tokens, index, SUM_NAMES) !== null;
+  return isShare || isNamedSum || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
 }
 
 export function findAmountIndex(tokens) {

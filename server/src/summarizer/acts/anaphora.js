@@ -5,7 +5,7 @@ import { getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_ADVERBIAL_LENGTH = 2;
 const TRANSITIVE_CATEGORIES = ['bring', 'transport', 'buy', 'book', 'send', 'prepare', 'maintain'];
-const HEBREW_REFLEXIVE_INFINITIVE = /^לה(?:ת(?!ק)|צט)/;
+const HEBREW_INTRANSITIVE_INFINITIVE = /^לה(?:ת(?!ק)|צט|גיע$)/;
 const HEBREW_OBJECT_MARKER = /^(?:את|אותי|אותנו|אותך|אתכם)$/;
 const HEBREW_PREPOSITION_PREFIX = /^[לבמ]/;
 
@@ -34,7 +34,7 @@ export function hasObjectSuffix(lemma, { normalized, language }) {
 /** Tells whether a known object is left out ("אביא לטיול", "I'll pick up from the shop") or is a suffix ("להחזירו"). */
 export function hasImpliedObject({ lemma, category }, verbToken, tokens) {
   if (!verbToken) return false;
-  const isTransitive = TRANSITIVE_CATEGORIES.includes(category) && !HEBREW_REFLEXIVE_INFINITIVE.test(lemma);
+  const isTransitive = TRANSITIVE_CATEGORIES.includes(category) && !HEBREW_INTRANSITIVE_INFINITIVE.test(lemma);
   const start = tokens.findIndex((token) => !token.date);
   const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, PREPOSITIONS) !== null;
   if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;

@@ -30,7 +30,9 @@ export const DEADLINE_PREPOSITIONS = compileTable('DEADLINE_PREPOSITIONS');
 export const DELIVERY_CUES = compileTable('DELIVERY_CUES');
 export const DEMONSTRATIVES = compileTable('DEMONSTRATIVES');
 export const DETERMINERS = compileTable('DETERMINERS');
+export const DURATION_CUES = compileTable('DURATION_CUES');
 export const FILLERS = compileBilingualPhrases(en.MODALS.filler, he.MODALS.filler);
+export const HELPER_COUNTS = compileTable('HELPER_COUNTS');
 export const IDIOM_EXCEPTIONS = compileTable('IDIOM_EXCEPTIONS');
 export const IDIOMS = compileTable('IDIOMS');
 export const LIST_INSTRUCTIONS = compileTable('LIST_INSTRUCTIONS');
@@ -52,8 +54,10 @@ export const REQUEST_SUFFIXES = compileTable('REQUEST_SUFFIXES');
 export const ROTA_HEADINGS = compileTable('ROTA_HEADINGS');
 export const SELF_NAMES = compileTable('SELF_NAMES');
 export const SENDER_PRONOUNS = compileTable('SENDER_PRONOUNS');
+export const SIGN_OFFS = compileTable('SIGN_OFFS');
 export const SIGN_UP_HEADINGS = compileTable('SIGN_UP_HEADINGS');
 export const SUBJECTS = compileTable('SUBJECTS');
+export const SUM_NAMES = compileTable('SUM_NAMES');
 export const TITLE_NOISE = compileTable('TITLE_NOISE');
 
 // Unions of tables, with which one scan shows that a text has none of their phrases.

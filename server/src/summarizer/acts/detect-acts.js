@@ -3,6 +3,7 @@ import { hasPhrase } from '../text/phrases.js';
 import { detectClosingDate } from './closing-dates.js';
 import { VERBLESS_CUES } from './cues.js';
 import { findDeadline } from './dates.js';
+import { detectDressCode } from './dress-code.js';
 import {
   detectDeadline,
   detectListedThing,
@@ -23,6 +24,7 @@ function detectVerblessAct(clause, context) {
   if (clause.isQuestion) return detectCuedAct(clause, context) ?? detectDeadline(clause);
   return (
     detectPayment(clause, context) ??
+    detectDressCode(clause) ??
     detectRequestedThing(clause, context) ??
     detectCuedAct(clause, context) ??
     detectListedThing(clause) ??

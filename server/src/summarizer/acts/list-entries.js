@@ -2,7 +2,17 @@ import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { sliceText } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
-import { MODALS, NON_TASK_HEADINGS, OPEN_SLOT_WORDS, RELATIVES, SELF_NAMES, SIGN_UP_HEADINGS } from './cues.js';
+import {
+  DETERMINERS,
+  LIST_INSTRUCTIONS,
+  MODALS,
+  NON_TASK_HEADINGS,
+  OPEN_SLOT_WORDS,
+  RELATIVES,
+  SELF_NAMES,
+  SIGN_OFFS,
+  SIGN_UP_HEADINGS,
+} from './cues.js';
 import { matchPersonAt, PROPER_NAME } from './people.js';
 import { detectRotaEntries } from './rota-entries.js';
 import { getTaskNounKind, isEmptyObjectAt } from './task-nouns.js';
@@ -18,6 +28,7 @@ const MIN_ENTRY_COUNT = 2;
 const COLUMN_SEPARATOR = /^[^\n]*?(?:[:=→—]| [-–]|[-–]\s)/;
 const TRAILING_DASH = /^ *[-–]$/;
 const ORDINAL_SEPARATOR = /^[.)]/;
+const BOOKED_KINDS = ['service', 'food'];
 const NO_LIST = new Map();
 
 function removeBullets(tokens) {
@@ -65,7 +76,7 @@ function splitColumns(sentence, members) {
 }
 
 function parseLine(sentence, members) {
-  const columns = splitColumns(sentence, members);
+  const columns = matchPhraseAt(sentence.tokens, 0, SIGN_OFFS) ? null : splitColumns(sentence, members);
   // "All by Friday" is the deadline of the list.
   if (
     !columns ||
@@ -128,20 +139,37 @@ function readBareEntries({ sentences }) {
 const isTaskEntry = ({ tokens }) =>
   tokens.length > 0 && matchPhraseAt(tokens, 0, MODALS)?.label !== 'negation' && !isEmptyObjectAt(tokens, 0);
 
+/** Tells whether an object follows the first word, which is then a verb: "book the hall", "book Friday lunch". */
+function startsObject(tokens) {
+  if (tokens[0].language !== 'en') return false;
+  const isBooking =
+    tokens[0].normalized === 'book' && tokens.some((token) => BOOKED_KINDS.includes(getTaskNounKind(token)));
+  return isBooking || matchPhraseAt(tokens, 1, DETERMINERS) !== null;
+}
+
 function createEntryAct({ sentence, tokens, name }, heading) {
   const verb =
     tokens.length > 1 &&
-    !getTaskNounKind(tokens[0]) &&
+    (!getTaskNounKind(tokens[0]) || startsObject(tokens)) &&
     tokens[0].verbs.find((reading) => reading.tense !== 'past' && reading.category !== 'other');
   const action = createAction(sentence.clauses[0], verb || { category: 'bring' }, verb ? tokens.slice(1) : tokens);
   return createAct('volunteerCall', 'listEntry', action, { addressee: name, heading });
 }
 
+/** Tells whether the only line of a list follows a request to add more: "Add yourself". */
+function opensSignUpList([entry]) {
+  if (!entry?.name) return false;
+  const { message, tokens } = entry.sentence;
+  const previousLine = message.tokens.filter(({ lineIndex }) => lineIndex === tokens[0].lineIndex - 1);
+  return hasPhrase(previousLine, LIST_INSTRUCTIONS);
+}
+
 function detectLineEntries(message, members) {
   if (!message.tokens.at(-1)?.lineIndex) return NO_LIST;
   const columnEntries = readColumnEntries(message, members);
-  const entries = columnEntries.length >= MIN_ENTRY_COUNT ? columnEntries : readBareEntries(message);
-  if (entries.length < MIN_ENTRY_COUNT) return NO_LIST;
+  const hasColumns = columnEntries.length >= MIN_ENTRY_COUNT || opensSignUpList(columnEntries);
+  const entries = hasColumns ? columnEntries : readBareEntries(message);
+  if (!hasColumns && entries.length < MIN_ENTRY_COUNT) return NO_LIST;
 
   const { index, tokens } = entries[0].sentence;
   const heading = message.sentences

@@ -4,7 +4,17 @@ import { isSameLine } from '../text/spans.js';
 import { createAct } from './act.js';
 import { createAction, findObjectEnd, readAction, STATEMENT } from './action.js';
 import { findAmountIndex } from './amounts.js';
-import { AUXILIARIES, FILLERS, MODALS, NEED_CUES, PAST_AMOUNT_CUES, REQUEST_SUFFIXES, SUBJECTS } from './cues.js';
+import {
+  AUXILIARIES,
+  DURATION_CUES,
+  FILLERS,
+  HELPER_COUNTS,
+  MODALS,
+  NEED_CUES,
+  PAST_AMOUNT_CUES,
+  REQUEST_SUFFIXES,
+  SUBJECTS,
+} from './cues.js';
 import { findDeadline, listDueDates } from './dates.js';
 import { getListMarker } from './enumeration.js';
 import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
@@ -32,13 +42,14 @@ export function detectPayment(clause, { markers }) {
   const amountIndex = findAmountIndex(tokens);
   if (amountIndex === -1) return null;
   const leadingTokens = tokens.slice(0, amountIndex);
+  const hasDeadline = message.sentences
+    .slice(sentence.index, sentence.index + DEADLINE_SENTENCE_COUNT)
+    .some(findDeadline);
   const isReport =
     leadingTokens.some(isPastVerb) ||
-    hasPhrase(leadingTokens, PAST_AMOUNT_CUES) ||
+    (hasPhrase(leadingTokens, PAST_AMOUNT_CUES) && !(hasDeadline && markers.includes('perPerson'))) ||
     listLabels(leadingTokens, MODALS).includes('negation');
-  const isOwed =
-    PAYMENT_MARKERS.some((marker) => markers.includes(marker)) ||
-    message.sentences.slice(sentence.index, sentence.index + DEADLINE_SENTENCE_COUNT).some(findDeadline);
+  const isOwed = hasDeadline || PAYMENT_MARKERS.some((marker) => markers.includes(marker));
   return isOwed && !isReport ? createAct('request', 'payment', readAction(clause, PAY, amountIndex)) : null;
 }
 
@@ -52,7 +63,7 @@ function detectNeededHelper(clause, cue, subject) {
   const helperEnd = helper?.end ?? cue.end;
   // The helpers' role gives the verb: "two drivers", "שני הורים מלווים".
   const roleIndex = tokens.slice(0, helperEnd + 1).findLastIndex(getImpliedLemma);
-  const start = Math.max(helperEnd, roleIndex + 1);
+  const start = skipPhrases(tokens, Math.max(helperEnd, roleIndex + 1), HELPER_COUNTS);
   const verb = roleIndex === -1 ? HANDLE : { ...HANDLE, lemma: getImpliedLemma(tokens[roleIndex]) };
   const keepsPreposition = tokens[start - 1].normalized === 'for';
   const action = readAction(clause, verb, keepsPreposition ? start - 1 : start);
@@ -137,7 +148,7 @@ export function detectReturnedDocument(clause) {
 
 /** "Forms due Friday", "אישורים עד מחר" */
 export function detectDeadline(clause) {
-  if (clause.terms.length === 0 || !findDeadline(clause)) return null;
+  if (clause.terms.length === 0 || !findDeadline(clause) || hasPhrase(clause.tokens, DURATION_CUES)) return null;
   const { tokens } = clause;
   const start = skipPhrases(tokens, 0, MODALS);
   const dateIndex = tokens.findIndex((token) => token.date);
@@ -165,6 +176,7 @@ export function detectRequestedThing(clause, { offerer }) {
   if (!offerer && !(hasSuffix && sentence.terms.length > 1)) return null;
   const things = hasSuffix ? tokens.slice(0, -1) : tokens;
   const isNounList =
+    things.at(-1)?.normalized !== 'yes' &&
     things.some((token) => BROUGHT_NOUN_KINDS.includes(getTaskNounKind(token))) &&
     !things.some((token) => token.language === 'he' && token.verbs.length > 0 && !getTaskNounKind(token)) &&
     !hasPhrase(things, SUBJECTS) &&

@@ -2,7 +2,7 @@
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { createAction, readAction } from './action.js';
-import { DELIVERY_CUES, FILLERS, MARKERS, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
+import { DELIVERY_CUES, FILLERS, MARKERS, MODALS, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline, listDueDates } from './dates.js';
 import { getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
 
@@ -34,6 +34,8 @@ export function detectResponsibility(clause, { members }) {
   const pronoun = matchPhraseAt(tokens, name?.end ?? start, SUBJECTS);
   const followsSubject = (pronoun ?? name)?.end >= cue.start;
   if (cue.label === 'subject' && !followsSubject) return null;
+  // "I'm on shift"
+  if (matchPhraseAt(tokens, cue.end - 1, MARKERS)?.label === 'excuse') return null;
   const suffix = findPhrase(tokens, OWNERSHIP_SUFFIXES, cue.end);
   const action = readAction(clause, HANDLE, cue.end, suffix?.start);
   if (action.isAnaphoric || (cue.label === 'opening' && !(suffix && tokens[cue.end].normalized === 'the'))) return null;
@@ -68,7 +70,7 @@ export function detectClaim(clause, { members }) {
     : createAct('commitment', 'claim', action);
 }
 
-/** "אני מים וכוסות", "Tom - drinks" */
+/** "אני מים וכוסות", "אני יכולה עוגה", "Tom - drinks" */
 export function detectAllocation(clause, { members }) {
   const { tokens } = clause.sentence;
   if (clause.index > 0 || !tokens.some(getTaskNounKind)) return null;
@@ -78,7 +80,9 @@ export function detectAllocation(clause, { members }) {
   const isOwn = pronoun?.label.startsWith('speaker') && clause.language === 'he';
   const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
   if (!owner) return null;
-  const thing = tokens.slice(owner.end, owner.end + MAX_THING_LENGTH + 1);
+  const modal = isOwn && matchPhraseAt(tokens, owner.end, MODALS);
+  const thingStart = modal?.label === 'ability' ? modal.end : owner.end;
+  const thing = tokens.slice(thingStart, thingStart + MAX_THING_LENGTH + 1);
   if (!isThing(thing) || !isBareTaskNoun(thing.find((token) => token.kind !== 'number'))) return null;
   const action = createAction(clause, HANDLE, thing);
   return isOwn

@@ -14,14 +14,18 @@ const SENTENCE_FORMS = [
   // "Can someone bring…", "מי מביא…", "someone look into it"
   { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['base', 'present'], modals: [...ANY_MODAL, 'advice'] },
   { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['future'] },
+  { name: 'call', type: 'volunteerCall', subjects: ['someone'], tenses: ['past'], modals: ['wish'] },
   { name: 'bareCall', type: 'volunteerCall', subjects: ['someone'], tenses: ['base', 'present'] },
 
   // "Everyone needs to sign…", "Dana, can you book…", "אפרת תברר…"
   { name: 'everyone', type: 'request', subjects: ['everyone'], tenses: ['base', 'future'] },
-  { name: 'everyone', type: 'request', subjects: ['group'], tenses: ['base'], modals: [...ASKING_MODALS, 'obligation', 'advice'] },
+  { name: 'everyone', type: 'request', subjects: ['group'], tenses: ['base'], modals: ASKING_MODALS },
+  { name: 'everyone', type: 'request', subjects: ['group'], tenses: ['base'], modals: ['obligation', 'advice'], isQuestion: false },
   { name: 'groupPlan', type: 'request', subjects: ['group'], tenses: ['future'] },
   { name: 'groupPlan', type: 'request', subjects: ['everyone'], tenses: ['present'], isQuestion: false },
   { name: 'polite', type: 'request', tenses: ['base', 'imperative'], modals: ASKING_MODALS },
+  // "It would help if everyone brought…"
+  { name: 'polite', type: 'request', subjects: ['everyone', 'group', 'listener'], tenses: ['past'], modals: ['wish'] },
   { name: 'favor', type: 'request', subjects: ['listener', 'member'], tenses: ['base'], modals: ['ability', 'future'], isQuestion: true },
   { name: 'assignment', type: 'request', subjects: ['member'], tenses: ['base'], modals: ['obligation', 'future'] },
   { name: 'assignment', type: 'request', subjects: ['member'], tenses: ['future', 'imperative'] },

@@ -97,5 +97,9 @@ export function isEmptyObjectAt(tokens, start) {
 
 export const hasActionNoun = (verb) => IMPLIED_LEMMAS.has(verb.lemma);
 
+/** Tells whether a Hebrew token is the construct form of a task noun, which the next word completes: הצהרת. */
+export const isConstructNoun = ({ normalized }) =>
+  normalized.endsWith('ת') && NOUNS_BY_KEY.has(`${normalized.slice(0, -1)}ה`);
+
 /** Tells whether a Hebrew token is a task noun as it stands: בלונים is one, and בשער is not. */
 export const isUnprefixedTaskNoun = (token) => Boolean(NOUNS_BY_KEY.get(token.normalized)?.kind);

@@ -3,7 +3,7 @@ import { createAct } from './act.js';
 import { AUXILIARIES, IDIOM_EXCEPTIONS, IDIOMS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
-import { isEmptyObjectAt } from './task-nouns.js';
+import { getTaskNounKind, isEmptyObjectAt } from './task-nouns.js';
 import { createVerbContext, isUnknownWordAt, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
 import { listVerbReadings, mayHaveVerb } from './verb-readings.js';
@@ -14,7 +14,7 @@ const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
 const MAX_SUBJECT_LENGTH = 3;
 
 /** Tells whether a word that could be a verb is a noun here: "Practice is at 7", "anyone with a drill". */
-function isNounAt(context, { tokens }, index, verb) {
+function isNounAt(context, { tokens, isQuestion }, index, verb) {
   // In "העוגה אצלם", the word is a preposition.
   if (context.subject === 'other' && tokens[index].normalized === 'אצלם') return true;
   if (context.gapLength > 0)
@@ -23,15 +23,21 @@ function isNounAt(context, { tokens }, index, verb) {
       !(verb.tense === 'future' && (verb.isSubordinate || verb.subject || context.subject !== 'someone')) &&
       verb.subject !== 'listeners'
     );
+  // "We need paint brushes"
+  if (tokens[index - 1]?.normalized === 'need' && getTaskNounKind(tokens[index])) return true;
   if (context.subject !== null || verb.subject !== null || context.modals.length > 0) return false;
-  if (matchPhraseAt(tokens, index + 1, AUXILIARIES)) return true;
+  // "Dress or trousers?"
+  const isAlternative = isQuestion && tokens[index + 1]?.normalized === 'or' && tokens[index + 2]?.verbs.length === 0;
+  if (isAlternative || matchPhraseAt(tokens, index + 1, AUXILIARIES)) return true;
   const nextStopWord = tokens.slice(index + 1, index + 1 + MAX_SUBJECT_LENGTH).find((token) => !token.term);
   return nextStopWord !== undefined && matchPhraseAt([nextStopWord], 0, AUXILIARIES) !== null;
 }
 
-/** Tells whether a Hebrew form is rather the past that is spelled like it: "קבעו לי תור", "נסגר". */
+/** Tells whether a Hebrew form is rather the past that is spelled like it: "קבעו לי תור", "הילדים הכינו", "נסגר". */
 function isPastAt(context, { tokens }, index, verb) {
-  if (context.subject !== null || context.modals.length > 0) return false;
+  if (context.modals.length > 0) return false;
+  if (context.subject !== null)
+    return context.subject === 'group' && verb.subject === 'listeners' && verb.tense === 'base';
   if (verb.subject === 'speakers')
     return tokens[index].verbs.some(({ tense }) => tense === 'past') && tokens[index + 1]?.normalized !== 'את';
   return (
@@ -53,8 +59,10 @@ function isIdiomAt(clause, index, verb) {
   )
     return true;
   if (isEmptyObjectAt(clause.tokens, index + 1)) return true;
-  const isIdiom = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOMS) !== null;
-  return isIdiom && !(['contact', 'send'].includes(verb.category) && findDeadline(clause));
+  const idiom = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOMS);
+  // "Bring it on Friday"
+  if (!idiom || (clause.tokens[idiom.end - 1].normalized === 'on' && clause.tokens[idiom.end]?.date)) return false;
+  return !(['contact', 'send'].includes(verb.category) && findDeadline(clause));
 }
 
 /** "Who's drilling at midnight?!" asks who is doing something, and not who will. */

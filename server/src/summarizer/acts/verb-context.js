@@ -77,6 +77,7 @@ function readModal(context, { label, end }) {
   context.modalEnd = end;
   if (label === 'hypothetical') context.isHypothetical = true;
   else if (label !== 'filler') addModal(context, label);
+  if (label === 'wish') addModal(context, 'polite');
 }
 
 /** Reads the cues that start at `clause.tokens[index]` into `context`. Returns whether the token is part of a cue. */

@@ -1,4 +1,5 @@
-const LINK = /(?:https?:\/\/|www\.)\S+|[\w.+-]{1,64}@[\w-]+\.[\w.]*\w/u;
+const LINK =
+  /(?:https?:\/\/|www\.|[a-z][\w.-]{0,63}\.(?:com|org|net|gov|il|uk|io|ly|gle|app)\/)\S+|[\w.+-]{1,64}@[\w-]+\.[\w.]*\w/u;
 const NUMBER = /[£$€₪₹]?\d+(?:[.:/]\d+|,\d{3}(?!\d))*[%₪€$]?/u;
 /** Includes inner quote marks (don't, ש"ח), a closing geresh (ג׳) and a gender suffix (מתנדב/ת). */
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’‘`´׳״"”]\p{L}+)*(?:(?<=[א-ת])(?:['׳’]|[/.](?:ות|[התי])(?!\p{L})))?/u;

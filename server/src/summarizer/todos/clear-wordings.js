@@ -20,7 +20,7 @@ const CLEAR_WORDINGS = [
   { forms: ['call', 'everyone', 'polite', 'assignment', 'promise', 'claim', 'responsibility'], features: ['hasTaskNoun'], exception: 'isVagueOrEvent' },
   { forms: GROUP_IMPERATIVES, features: ['hasTaskNoun', 'isPolite'], exception: 'isUnaddressed' },
   { forms: ['favor'], features: ['hasTaskNoun', 'hasAddressee'], exception: 'isVagueOrEvent' },
-  { forms: ['call'], features: ['seeksVolunteer', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: ['call'], features: ['seeksVolunteer', 'isConcreteVerb'], exception: 'announcesEvent' },
   { forms: ['call'], features: ['precedesCall'] },
   { forms: ['need', 'requirement'], features: ['hasCall', 'isConcreteVerb'] },
   { forms: ['missingThing', 'neededThing'], features: ['hasCall', 'hasTaskNoun'] },
@@ -34,7 +34,14 @@ const CLEAR_WORDINGS = [
   { forms: ['offer'], features: ['isNearEvent', 'isErrandVerb', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
   { forms: ['polite', 'everyone'], features: ['isNearEvent', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
   { forms: ['neededThing'], features: ['isNearEvent', 'isForEveryone', 'hasTaskNoun'] },
+  { forms: ['neededThing'], features: ['namesEvent', 'isForEveryone', 'hasTaskNoun'] },
   { forms: ['neededHelper'], features: ['isNearEvent', 'isConcreteVerb'] },
+
+  // "I have a gazebo, will bring it", "I'm doing the salad", "Tom books the hall. Dana orders the cake"
+  { forms: ['promise'], features: ['offersOwnThing'] },
+  { forms: ['promise'], features: ['suppliesNamedThing', 'hasKnownNoun'], exception: 'announcesEvent' },
+  { forms: ['plan', 'tersePlan'], features: ['isNearEvent', 'followsCommitment', 'isErrandVerb', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: ['memberPlan', 'assignment'], features: ['isAmongAssignments', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
 
   // "Kids need a hat tomorrow", "Everyone: check heads tonight"
   { forms: [...NEEDS, 'bareCall', 'offer', 'polite', 'everyone'], features: ['hasTaskNoun', 'hasLaterDate'], exception: 'announcesEvent' },
@@ -46,6 +53,7 @@ const CLEAR_WORDINGS = [
   { forms: ['promise'], features: ['hasLaterDate', 'isConcreteVerb'], exception: 'isJoint' },
   { forms: ['pluralImperative'], features: ['hasLaterDate', 'isErrandVerb'], exception: 'followsQuestion' },
   { forms: ['tersePlan'], features: ['hasLaterDate', 'isConcreteVerb', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: ['plan', 'tersePlan'], features: ['suppliesNamedThing', 'hasDefiniteObject', 'hasNearbyDate'], exception: 'announcesEvent' },
   { forms: ['plan', 'need'], features: ['hasTaskNoun', 'hasNearbyDate'], exception: 'isVagueOrEvent' },
   { forms: ['requirement', 'groupPlan'], features: ['isForEveryone', 'followsDate', 'hasKnownNoun'] },
   { forms: ['requirement'], features: ['isPolite', 'followsDate'] },
@@ -64,6 +72,7 @@ const CLEAR_WORDINGS = [
   { forms: ['promise'], features: ['hasDeadline', 'hasTaskNoun'] },
   { forms: ['imperative', 'duty'], features: ['hasDeadline', 'hasTaskNoun', 'isConcreteVerb'], exception: 'followsQuestion' },
   { forms: ['deadline'], features: ['hasTaskNoun', 'isForEveryone'] },
+  { forms: ['deadline'], features: ['opensWithTaskNoun'], exception: 'announcesEvent' },
 
   // "Registration closes Thursday"
   { forms: ['closingDate'], features: [] },
@@ -72,6 +81,7 @@ const CLEAR_WORDINGS = [
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'isForSender'] },
   { forms: ['payment'], features: ['isPayment', 'isForEveryone'] },
   { forms: ['payment'], features: ['isPayment', 'isPolite'] },
+  { forms: ['payment'], features: ['isForEveryone', 'hasNearbyDeadline'] },
   { forms: ['payment'], features: ['isPayment', 'hasAddressee'] },
   { forms: ['payment', ...GROUP_IMPERATIVES], features: ['isPayment', 'hasNearbyDeadline'] },
   { forms: ['pluralImperative', 'deadline'], features: ['isForSender', 'hasTaskNoun'], exception: 'followsQuestion' },

@@ -1,27 +1,36 @@
 import { isAmountAt } from '../acts/amounts.js';
 import { flatMapArray, removeDuplicates } from '../text/collections.js';
+import { removePhrases } from '../text/phrases.js';
 import { isSameLine, splitAtBoundaries } from '../text/spans.js';
 import { isContinuation } from './context.js';
+import { GREETINGS } from './title-cues.js';
 import { isLikely } from './todo.js';
 
 const NEIGHBOUR_SENTENCE_COUNT = 2;
 const MAX_SENTENCE_COUNT = 6;
+/** A row shows about 130 characters of the detail, and the task must start within them. */
+const MAX_LEAD_UP_LENGTH = 90;
 const FINAL_PUNCTUATION = /[.!?…:]$/;
 
 const hasAmountOrLink = ({ tokens }) =>
   tokens.some((token, index) => token.kind === 'url' || isAmountAt(tokens, index));
 
+const isInformative = ({ tokens }) => removePhrases(tokens, GREETINGS).filter(({ term }) => term).length > 1;
+
 const compareSentences = (left, right) => left.message.index - right.message.index || left.index - right.index;
 
-/** Returns `source` with the sentences beside it that give its amount, link or condition. */
+/** Returns `source` with the sentences beside it that give its reason, amount, link or condition. */
 function listRelatedSentences({ turns }, source) {
   const { message, index } = source;
-  const addsInformation = (sentence) =>
-    (sentence.terms.length > 1 && isSameLine(sentence, source)) || hasAmountOrLink(sentence);
+  const lineStart = message.sentences.find((sentence) => isSameLine(sentence, source));
+  const firstIndex = source.startOffset - lineStart.startOffset > MAX_LEAD_UP_LENGTH ? index : 0;
+  const isContext = (sentence) =>
+    sentence.index >= firstIndex && isSameLine(sentence, source) && isInformative(sentence);
   const statesOtherTask = (sentence) => turns[message.index].utterances[sentence.index].acts.some(isLikely);
+  const isRelated = (sentence) => (isContext(sentence) || hasAmountOrLink(sentence)) && !statesOtherTask(sentence);
   return message.sentences
     .slice(Math.max(index - NEIGHBOUR_SENTENCE_COUNT, 0), index + NEIGHBOUR_SENTENCE_COUNT + 1)
-    .filter((sentence) => sentence === source || (addsInformation(sentence) && !statesOtherTask(sentence)));
+    .filter((sentence) => sentence === source || isRelated(sentence));
 }
 
 /** Returns the text of `sentence` with an ending that separates it from the next. */

@@ -30,6 +30,9 @@ export const SUBJECTS = {
   listener: parseList('you, youll, youre, youd, ye'),
 };
 
+/** Words after a needed helper that only count them. */
+export const HELPER_COUNTS = ['or two'];
+
 /** Words that make any noun after them mean everyone. */
 export const QUANTIFIERS = parseList('each, every');
 
@@ -55,10 +58,15 @@ export const MODALS = {
     need|want|like|ask|asking|request|requesting|remind|urge that? you|everyone|all|someone|people|parents|families
     is|are kindly? asked|requested|required|expected|reminded to, requested|asked to, request to
     be a love|dear|star and, might|may|can|could i ask you|everyone|someone|people
-    be great|good|lovely|helpful|amazing if, grateful|appreciate it? if, hoping, you promised to, you said youd
+    hoping, you promised to, you said youd, am|are counting on you to, is|are encouraged|advised|urged to
+  `),
+  // A polite request whose verb may be in the past tense.
+  wish: parseList(`
+    be really|very|so? great|good|lovely|helpful|amazing|brilliant|handy|useful|nice|awesome if
+    grateful|appreciate it? if, would|itd really? help me|us? if, love it if
   `),
   obligation: parseList(`
-    need|needs|have|has|got to, must, gotta, need, needs, needed, could do with, looking for, is|are to, time to
+    need|needs|have|has|got to, must, gotta, need, needs, needed, could do with, looking for, is|are|am to, time to
     lets, youd|had better, is|are supposed|meant to, could also|really do with
   `),
   future: parseList(`
@@ -76,7 +84,8 @@ export const MODALS = {
     quickly, happily, gladly, first, finally, lastly, plus, btw, fyi, ps, nb, to, is, are, am, be, there, either
     at least, otherwise, urgently, def, try and|to, go|come and, thanks, no worries|problem|prob|probs, of course
     in that case, alright, easily, totally, as well, lol, haha, ugh, omg, yay, wow, um, hmm, ya, yup, k, perfect
-    brilliant, awesome, lovely, good, relax, honestly, gang, asap, todo
+    brilliant, awesome, lovely, good, relax, honestly, gang, asap, todo, hun, hon, babe, darling, pal
+    personally, certainly, absolutely, obviously, defo, deffo, prob, likely, hopefully, ideally, immediately, meanwhile
   `),
 };
 
@@ -84,7 +93,7 @@ export const MODALS = {
 export const NEED_CUES = {
   thing: parseList(`
     need|needs|needed|require|requires, is|are asked for, could do with, could use, looking for, wants
-    they also? want, is|are asking for, has|have asked for, can i have|get, packing|kit list, could also do with
+    they|school|club|office|league|council|teachers|coaches|organisers want, also want, is|are asking for, has|have asked for, can i have|get, packing|kit list, could also do with
   `),
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
   reminder: ['dont forget'],
@@ -94,6 +103,7 @@ export const NEED_CUES = {
   loan: parseList('anyone|someone have|got|own, who has|owns, whos got'),
   helper: parseList(`
     nobody|noone|someone|anyone|volunteer|volunteers for|on, no one for|on, need some? help, need a hand
+    need some|more? people|bodies|hands for|on
   `),
   state: parseList(`
     need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory
@@ -136,6 +146,12 @@ export const AUXILIARIES = parseList(`
 
 /** Words after bare things that ask everyone for them. */
 export const REQUEST_SUFFIXES = parseList('please, essential');
+
+/** Phrases after which a date ends a state, and is no deadline. */
+export const DURATION_CUES = parseList(`
+  valid|away|abroad|busy|working|closed|shut|stuck|free|available|around|here|home|lasts|runs|raining until
+  at|in work|school|meetings until, on holiday|vacation|leave|shift|sale until
+`);
 
 /** Phrases that state a closing date, after (`suffix`) or before (`prefix`) the action that closes. */
 export const CLOSING_CUES = {

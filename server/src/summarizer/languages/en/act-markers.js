@@ -11,7 +11,7 @@ export const REPLIES = {
   joining: parseList('me|us too|also, me as well, and me, i|we can too|also, i can as well, so can i, i can help too'),
   assent: parseList(`
     yes, yeah, yep, yup, ya, ye, aye, ok, k, sure, sure thing, fine, fair, of course, ofc
-    no problem|prob|probs|worries|bother, np, absolutely, definitely, certainly, course, deal, noted, roger, got it
+    no problem|prob|probs|worries|bother|drama|dramas|sweat|stress, too easy, np, absolutely, definitely, certainly, course, deal, noted, roger, got it
     gotcha, grand, alright, go on then, yes boss|sir|maam, sounds good, say less, you got it, you bet, righto
     yessir, okey dokey, if i must, done deal, right you are, 👍, 👌, 🫡, 💪, youre right, perfect, great, yes please
     please do
@@ -46,7 +46,7 @@ export const MARKERS = {
     im|we're away|out|sick|ill|stuck|working|abroad|travelling|traveling, out of town, double booked, dont|not have
     swap, take over, unfortunately, sorry, apologies, ugh, bad news, come|came down with, broke down, called in
     something came up, problem, emergency, in hospital, a fever, broken, broke, dont kill|hate me
-    on shift|call|nights, rostered, flu, covid, in the shop, flat tyre|tire, migraine, work trip
+    on shift|call|nights|lates|earlies|holiday|vacation|leave|crutches|antibiotics, rostered, flu, covid, in the shop, flat tyre|tire, migraine, work trip
   `),
   cancellation: parseList(`
     never mind, nevermind, nvm, scratch|scrap|forget|cancel|ignore|skip that|it|the|this|my|about, no need, not needed|necessary|required
@@ -99,9 +99,11 @@ export const MARKERS = {
   dayBefore: parseList('day|night|evening before'),
   weekBefore: parseList('a|the week before|ahead|earlier'),
   too: parseList('me|us too, help|come too, help|come as well'),
-  recruitment: parseList('looking for, a volunteer, need someone'),
+  recruitment: parseList('looking for, a volunteer, need|needs someone, need one|a more? parent|adult|person'),
   polite: parseList('please, kindly'),
-  private: parseList('for myself, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever'),
+  private: parseList(
+    'for myself, borrow my, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever',
+  ),
   reminder: parseList(`
     reminder, remember, dont forget, last day|call|chance, final call|offer|reminder, deadline, due, still need|missing|waiting|to|owe|short
     missing, outstanding, only have|had|got, so far, yet to, if you havent, nudge, chase, closes, left to, of you, to go
@@ -133,7 +135,8 @@ export const MARKERS = {
   `),
   optional: parseList(`
     no pressure|obligation, if you want|like|fancy, if interested, if anyone wants|is|fancies, optional
-    how|what about, what if
+    how|what about, what if, is|are anyone|anybody else? doing|going|using|entering, anyone fancy|keen, anyone up for
+    anyone want|wants to come|join|meet|go|hang, one night|evening|weekend, sometime
   `),
   dismissal: parseList(
     'wrong chat|group|window|thread|number|person, meant for, not for here|you, fake, hoax, snopes, spam, not your',

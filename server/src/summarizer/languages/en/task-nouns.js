@@ -13,12 +13,15 @@ export const TASK_NOUNS = {
     summary, slide, address, agreement, affidavit, warranty, proof, permission, authorisation, authorization
     proposal, presentation, deck, memo, timetable, timesheet, worksheet, essay, assignment, script, quiz, toast
     lyrics, logo, brochure, pamphlet, handout, headshot, recording, pdf, doc, grant, appeal, objection, password
-    recipe, measurement, preference
+    recipe, measurement, preference, cert, booklet, yearbook, scrapbook, workbook, logbook, diary, journal, transcript
+    disclosure, testimonial, bio, cv, resume, setlist, lineup, scoresheet, scorecard, checklist, wishlist, inventory
+    advert, article, blurb, caption, eulogy, obituary, deed, flier, pledge, photograph, footage, artwork, postcard
   `),
   money: parseList(`
     deposit, balance, fee, subs, dues, payment, money, cash, rent, bill, float, coin, cheque, refund, donation
     contribution, kitty, membership, maintenance, instalment, installment, levy, voucher, subscription, tuition
-    fare, tax, fund, expense, reimbursement, premium, mortgage, envelope
+    fare, tax, fund, expense, reimbursement, premium, mortgage, envelope, takings, sponsorship, surcharge, arrears
+    payroll
   `),
   food: parseList(`
     cake, cupcake, cookie, biscuit, brownie, muffin, pie, dessert, pudding, snack, crisp, chip, fruit, orange, veg
@@ -32,7 +35,14 @@ export const TASK_NOUNS = {
     strawberry, melon, lemon, tomato, cucumber, carrot, onion, corn, bean, olive, pickle, sauce, ketchup, mustard
     salsa, guacamole, steak, bacon, lamb, beef, pork, fish, salmon, tuna, hotdog, kebab, sushi, stew, noodle
     dumpling, cheesecake, pavlova, crumble, popsicle, lolly, appetizer, nibbles, champagne, cider, gin, vodka
-    whisky, mixer, coke, cocoa, booze, dish
+    whisky, mixer, coke, cocoa, booze, dish, cornbread, shortbread, gingerbread, flatbread, sourdough, focaccia, naan
+    roti, pakora, bhaji, dal, dhal, empanada, tamale, enchilada, burrito, quesadilla, nacho, carnitas, falafel
+    tabbouleh, couscous, paella, risotto, macaroni, spaghetti, meatball, meatloaf, schnitzel, frittata, omelette
+    pierogi, kugel, babka, baklava, tiramisu, meringue, macaron, eclair, fudge, toffee, jelly, custard, mousse
+    cobbler, traybake, lamington, granola, oatmeal, porridge, slaw, chutney, relish, mayo, condiment, topping, icing
+    frosting, sprinkles, syrup, spud, veggie, lettuce, celery, pumpkin, pineapple, mango, peach, pear, satsuma
+    clementine, raisin, crudites, charcuterie, prawn, shrimp, patty, butty, sarnie, smoothie, cordial, gatorade
+    seltzer, eggnog, fizz, rum, tequila, teabag, ingredient, picnic
   `),
   supply: parseList(`
     cup, plate, napkin, cutlery, fork, tablecloth, table, chair, gazebo, canopy, tent, cooler, grill, bbq, charcoal
@@ -48,7 +58,16 @@ export const TASK_NOUNS = {
     binder, backpack, lunchbox, apron, cap, vest, scarf, trousers, shorts, tights, pyjamas, pajamas, trainers
     sneakers, cleats, umbrella, pillow, mat, lantern, stove, propane, adapter, printer, toner, ink, screen, tripod
     headphones, guitar, whistle, racket, flag, streamer, confetti, pinata, toy, stroller, pram, wheelchair
-    medication, inhaler, extinguisher, seed, soil, salt
+    medication, inhaler, extinguisher, seed, soil, salt, mitt, mitten, gumboot, sandal, slipper, leotard, tutu
+    leggings, pants, jeans, tracksuit, sweatshirt, tee, onesie, snowsuit, wetsuit, swimwear, beanie, sunhat, poncho
+    robe, gown, mouthguard, gumshield, shinpad, guard, skate, sled, bat, goalpost, stopwatch, clipboard, lanyard
+    megaphone, radio, calculator, ruler, eraser, sharpener, highlighter, stapler, stationery, textbook, chalk, glitter
+    sellotape, string, twine, wool, yarn, bead, clay, playdough, brush, sponge, sack, crate, basket, tub, tin, carton
+    container, tupperware, shoebox, crockpot, griddle, tongs, skewer, esky, coolbox, trestle, awning, windbreak
+    groundsheet, hammock, cushion, duvet, tinsel, wreath, garland, bouquet, ornament, sparkler, firework, glowstick
+    rosette, plaque, placard, signage, booster, buggy, highchair, sanitiser, sanitizer, suncream, repellent, plaster
+    bandage, epipen, bleach, secateurs, loppers, shears, trowel, sapling, seedling, gravel, timber, plywood, cement
+    kindling, suitcase, rucksack
   `),
   service: parseList(`
     ticket, flight, hotel, room, cabin, villa, campsite, venue, hall, restaurant, bus, minibus, taxi, transfer
@@ -59,7 +78,9 @@ export const TASK_NOUNS = {
     company, boiler, gutter, roof, fence, gate, elevator, bin, lock, pump, alarm, camera, meter, leak, drain, hedge
     lawn, garage, skip, inspection, driver, lifeguard, babysitter, sitter, carer, nurse, vet, mechanic, builder
     carpenter, painter, surveyor, inspector, architect, accountant, notary, insurer, exterminator, mover, butcher
-    band, airbnb, hostel, accommodation, shuttle, delivery, vaccination, checkup
+    band, airbnb, hostel, accommodation, shuttle, delivery, vaccination, checkup, pavilion, aider, medic, timekeeper
+    scorer, scorekeeper, chaperone, translator, interpreter, pianist, accompanist, videographer, glazier, plasterer
+    arborist, removalist, optician, physio, raffle, tombola, rental, catering, parking, childcare
   `),
   // Other concrete nouns. They are no sign of a task, but a pronoun can stand for one.
   thing: parseList(`
@@ -71,7 +92,10 @@ export const TASK_NOUNS = {
     dress, suit, ring, necklace, wallet, song, music, story, project, app, jumper, sweater, cardigan, fleece, blazer, skirt
     veil, sash, wig, mask, glasses, latch, padlock, bell, bannister, pothole, streetlight, tank, engine, motor, mower
     trampoline, canoe, kayak, boat, caravan, cot, crib, armchair, recliner, stool, easel, whiteboard, noticeboard
-    keyboard, amp, violin, drum, puzzle, nit, lice, mice, mould, mold, chick, snail, chalet, cottage, apartment
+    keyboard, amp, violin, drum, puzzle, nit, lice, mice, mould, mold, chick, snail, chalet, cottage, apartment, trap
+    washer, valve, fuse, thermostat, sensor, sprinkler, doorbell, keypad, handrail, tile, slab, pool, pond, swing
+    sandpit, goal, hoop, scoreboard, planter, ivy, bramble, graffiti, litter, recycling, parcel, package, computer
+    ipad, remote, teddy, doll, lego, goldfish, tortoise, hen, puppy, kitten
   `),
 };
 
@@ -102,6 +126,7 @@ export const NOUN_CLASSES = {
     tailor, owner, manager, boss, coach, teacher, tutor, instructor, caretaker, janitor, secretary, treasurer
     councillor, mayor, rep, vicar, priest, rabbi, imam, headteacher, receptionist, therapist, physio, nanny, guy
     lady, colleague, tenant, kid, child, children, baby, boy, girl, twin, guest, family, parent, resident, member
+    surgeon, consultant, specialist, optician, medic, aider, pianist, translator, interpreter, glazier, plasterer
   `),
   organization: parseList(`
     company, firm, council, office, bank, school, nursery, club, league, association, committee, board, agency
@@ -114,13 +139,22 @@ export const NOUN_CLASSES = {
     quote, bid, estimate, permit, licence, license, visa, passport, certificate, prescription, referral, insurance
     permission, approval, signature, warranty, number
   `),
+  // Work, which a member does and does not bring.
+  activity: parseList(`
+    run, tidy, clean, cleanup, clearout, setup, washing, shop, sweep, check, count, stocktake, recce, patrol, workout
+  `),
+  clothing: parseList(`
+    uniform, kit, costume, outfit, clothes, shirt, tee, top, jersey, hoodie, jumper, sweater, sweatshirt, tracksuit
+    shorts, trousers, pants, jeans, leggings, skirt, dress, leotard, pyjamas, pajamas, pjs, onesie, swimsuit, coat
+    waterproof, wellies, boot, shoe, trainers, sneakers, mufti, colours, colors
+  `),
   // Nouns that leave a reader asking "of what?" or "for what?".
   relational: parseList(`
     box, slot, spot, place, space, list, sheet, spreadsheet, file, link, form, change, quote, bid, estimate, price
     rate, number, size, name, claim, order, detail, date, choice, answer, reply, request, application, complaint
     booking, reservation, appointment, repair, shift, turn, rest, half, part, copy, headcount, shortlist, option
     question, portal, app, site, website, paperwork, unit, job, lift, ride, deposit, balance, head, home
-    allergy, availability, preference
+    allergy, availability, preference, entry, seat, money, consultation
   `),
   // Qualities, which only a joke offers to bring.
   abstract: parseList(`

@@ -4,7 +4,10 @@ import { parseList } from '../../text/word-list.js';
 /** Words that start a remark after the task. */
 export const REMARK_OPENINGS = parseList(`
   or we|it|they|you|she|he|else|youre|youll|he'll|she'll|its|theyre|dont, or the, before it|they, now the|that, we're, youre
-  by the way, for sure, though, and dont, in case, to be honest, or whatever, will|would|can|could you|ye
+  by the way, for sure, though, and dont, in case, to be honest, or whatever, will|would|can|could you|ye, sorry, dont worry
+  and report back, and let you|everyone know, and get back to, and keep you, and have numbers|prices|answers|something
+  and have an answer|update, kind? regards, cheers, no rush|hurry|pressure, fingers crossed, hopefully, i think|guess
+  we might|may|should|would
 `);
 
 /** Words that show the start of a clause inside an object, so that its verb was misread. */
@@ -13,7 +16,8 @@ export const CLAUSE_SIGNS = parseList('must, has|needs to, they|he|she|we need|n
 /** Words that only say when or how gladly, in addition to TITLE_NOISE. */
 export const ADVERBIALS = parseList(`
   the morning|afternoon|evening|weekend before, nearer the time, from you, from each of us two|three|four|five
-  either way, one night|day|evening, straight away, right away|now
+  either way, one night|day|evening, straight away, right away|now, that day|night|evening|afternoon, from now on
+  before end of
 `);
 
 export const PREPOSITIONS = parseList(`
@@ -57,6 +61,16 @@ export const FAMILY_NAMES = {
   woman: parseList('mum, mom, mam, mummy, mommy, mama, gran, granny, grandma, nan, nana, amma, ima, oma, nonna, bubbe'),
 };
 
+/** Openings of a message that say nothing about its task. */
+export const GREETINGS = parseList(`
+  good? morning|afternoon|evening all|parents|families|team?, hi|hello|hey|dear parents|families|owners|residents|team|neighbours|neighbors
+  hope you|everyone all? had|enjoyed a|the good|great|lovely|nice? weekend|break|holiday|holidays|summer|half-term, welcome back
+  happy new year, happy monday|friday, quick|friendly|gentle reminder|one|update|note, sorry to nag|bother|chase
+`);
+
+/** Nouns that only label the number after them: "size 10". */
+export const MEASURES = parseList('size, age, number, year, grade, level');
+
 export const HONORIFICS = parseList('mr, mrs, ms, miss, dr, aunt, aunty, auntie, uncle');
 
 /** Words that describe a noun from after it, and are no part of its phrase: "the tab open", "vouchers win". */
@@ -64,7 +78,8 @@ export const PREDICATES = parseList(`
   open, shut, short, best, ready, free, broken, empty, full, due, overdue, late, early, valid, online, available
   dead, wrong, missing, cheap, cheaper, expensive, better, worse, enough, first, instead, together, tho, incl, pp
   win, wins, won, lost, works, sounds, seems, costs, closes, opens, starts, ends, runs, arrives, leaks, broke, fell
-  leaves, means, speaks, returns, stays, takes, gives, puts, keeps, far, complete, safe, live
+  leaves, means, speaks, returns, stays, takes, gives, puts, keeps, far, complete, safe, live, aged, agreed, quarter
+  mondays, tuesdays, wednesdays, thursdays, fridays, saturdays, sundays, weekends, weekdays, mornings, evenings
 `);
 
 /** Words that report a fault, which a task soon after is likely to be about. */
@@ -92,7 +107,7 @@ export const LIST_OPENINGS = parseList('heres the|a|our, here is|are the, starti
 export const OBJECT_CLASSES = {
   none: parseList(`
     swap|step|fill|chip|pitch|jump|stand|check|drop|pop|call in, take over, help out, lock|clear|tidy|clean|wash up
-    drop|pop|call by|round|over, find out, volunteer, park, look around
+    drop|pop|call by|round|over, find out, volunteer, park, look around, log|sign in, turn|show up
   `),
   passenger: parseList('drive, escort, accompany, chaperone, chauffeur, ferry, shuttle, babysit'),
   counterpart: parseList(`

@@ -5,6 +5,7 @@ import { parseList } from '../../text/word-list.js';
 export const VERBS_BY_NOUN_KIND = {
   document: 'prepare',
   issued: 'get',
+  activity: 'do',
   food: 'bring',
   supply: 'bring',
   service: 'arrange',
@@ -18,6 +19,7 @@ export const VERBS_BY_CATEGORY = {
   send: 'send',
   contact: 'confirm',
   deliver: 'get',
+  obtain: 'get',
   prepare: 'prepare',
   provide: 'provide',
   volunteer: 'volunteer',
@@ -44,7 +46,7 @@ const PREPOSITIONS_BY_VERB = {
   apply: 'for',
   vote: 'on',
 };
-const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s)/;
+const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s|\w+ [A-Z])/;
 const WORD_INITIAL = /(?<=^| )[a-z]/g;
 const POSSESSIVE_NAME = /^[A-Z]\w*['’]s /;
 const POSSESSOR = /['’]s$|^(?:mum|mom|dad|brother|sister|husband|wife|friend)s?$/;
@@ -74,7 +76,7 @@ export function rewriteWord(tokens, index, wording) {
   // A second "their" can be the child's.
   if (isForEveryone && index === tokens.findIndex((token) => token.normalized === 'their')) return 'your';
   if (wording.verb === 'do' && tokens.length === 2 && ERRAND_DESTINATIONS.includes(normalized)) return `${text} run`;
-  if (isForEveryone && normalized === 'its') return 'your';
+  if (isForEveryone && (normalized === 'its' || normalized === 'everyones')) return 'your';
   const isCoordinated = tokens[index - 1]?.normalized === 'and';
   return (isCoordinated && verbs.find((verb) => verbTenses.includes(verb.tense))?.lemma) || text;
 }
@@ -87,8 +89,8 @@ export function rewriteFirstWord(tokens, wording) {
 
 export const formatVerb = (lemma) => (ACRONYM_VERBS.includes(lemma) ? lemma.toUpperCase() : lemma);
 
-/** Returns the name of an event as what a helper is needed for. */
-export const formatDestination = (name) => `for ${name}`;
+/** Returns the `name` of an event as what `verb` is done for. */
+export const formatDestination = (name, verb) => `${verb === 'drive' ? 'to' : 'for'} ${name}`;
 
 export const formatSubject = (nouns) =>
   nouns
@@ -103,5 +105,6 @@ export function formatAntecedent(nouns, { verb, previousWord, isName, isBare, is
     isName || POSSESSIVE_NAME.test(text) || (isBare && (!isSentenceStart || text === text.toLowerCase()));
   if (isProperNoun)
     return addPreposition(verb, isName ? text.replace(WORD_INITIAL, (letter) => letter.toUpperCase()) : text);
-  return DETERMINER.test(previousWord) ? removeCapital(text) : addPreposition(verb, `the ${removeCapital(text)}`);
+  const phrase = isSentenceStart ? removeCapital(text) : text;
+  return DETERMINER.test(previousWord) ? phrase : addPreposition(verb, `the ${phrase}`);
 }

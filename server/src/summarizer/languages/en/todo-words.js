@@ -61,6 +61,9 @@ export const CURRENCIES = parseList(
   'pounds, quid, dollars, bucks, euro, euros, rs, rupees, inr, nis, shekels, usd, gbp, eur, rand',
 );
 
+/** Words that make the number after them an amount of money. */
+export const SUM_NAMES = ['deposit|balance|fee|fees|subs|dues|contribution is|are|of?'];
+
 /** Expressions that look like an action and are not one. */
 export const IDIOMS = parseList(`
   pay close|special? attention, pay it forward, pay your|our? respects
@@ -73,7 +76,7 @@ export const IDIOMS = parseList(`
   be late|fine|ok|honest|careful|good|nice|aware|back|home|away|quiet, have a good|great|lovely|nice|safe|wonderful, have fun, wait, listen, stop, give me a|until
   warn you, hear, notice, do that i
   give till|until, keep pushing, run for, pay you back in, take that
-  give you|everyone until, take the|a day off
+  give you|everyone until, take the|a day off, bank transfer|details|account|holiday
 `);
 
 /** Words that tell members how to fill in a list, rather than what it is for. */
@@ -82,14 +85,17 @@ export const LIST_INSTRUCTIONS = parseList('copy, paste, add, your name|names, y
 /** What the author of a list writes for their own name. */
 export const SELF_NAMES = parseList('me, us');
 
+/** Words before the name with which a writer signs a message. */
+export const SIGN_OFFS = parseList('kind|best|warm? regards, many? thanks, cheers, best wishes?, love, yours');
+
 /** What a list says in place of a name. */
 export const OPEN_SLOT_WORDS = parseList(
   'tbc, tbd, still? open|needed|free, nobody|anyone yet?, no one yet?, volunteer needed',
 );
 
-/** Words after which an amount is a report, and not a request to pay. */
+/** Words after which an amount is a report or a penalty, and not a request to pay. */
 export const PAST_AMOUNT_CUES = parseList(
-  'raised, spent, saved, final total, left over, quote, quoted, costs? from, only',
+  'raised, spent, saved, final total, left over, quote, quoted, costs? from, only, or its|theres|youll, fine|penalty of, late fee',
 );
 
 /** Words after which a verb has no direct object. */
@@ -112,7 +118,10 @@ export const DEADLINE_PREPOSITIONS = parseList('before, by, in time for');
 
 /** Actions that begin like one of IDIOMS, by their verb category. */
 export const IDIOM_EXCEPTIONS = {
-  contact: parseList('have a quiet|quick? word|chat with'),
+  contact: parseList('have a quiet|quick? word|chat with, hit up, get in touch, get on to'),
+  bring: ['bring it on the'],
+  prepare: parseList('knock|rustle|run up, run off, put|pull|throw together'),
+  book: parseList('line up, lock in'),
   check: parseList(`
     see if|whether, check out the
   `),

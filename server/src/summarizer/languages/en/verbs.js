@@ -41,12 +41,13 @@ export const VERBS = {
     redo redid redone, hem, iron, chop, ice, stitch, alter, finalise, finalize, collate, proofread proofread
     freeze froze frozen, defrost, slice, peel, marinate, smoke, fry, butter, sketch, crochet, boil, reheat, brew
     blend, carve, staple, bind bound, format, rewrite rewrote rewritten, summarise, summarize, transcribe, produce
-    compose, shoot shot
+    compose, shoot shot, rustle, poach, knead, garnish, embroider, illustrate, trace, retype, reword, revamp
   `),
   register: parseList(`
     sign, fill, complete, register, enrol, enroll, rsvp, confirm, vote, apply, reply, respond, enter, add, update
     tick, approve, download, choose chose chosen, select, mark, claim, nominate, activate, initial, acknowledge
-    subscribe, renumber, countersign, authorise, authorize, specify
+    subscribe, renumber, countersign, authorise, authorize, specify, reregister, resubmit, reconfirm, amend, opt
+    certify, notarize
   `),
   maintain: parseList(`
     fix, repair, replace, install, mount, hang hung, put put, set set, move, shift, clean, clear, wash, tidy, empty
@@ -58,12 +59,13 @@ export const VERBS = {
     erect, restore, wheel, lay laid, rehang rehung, repaint, rewire, delete, disinfect, sanitise, sanitize, rinse
     wipe, dry, declutter, reinstall, restart, reboot, configure, deploy, debug, regrout, caulk, weld, screw, bolt
     glue, unclog, flush, shred, sow sown, mulch, fertilise, fertilize, recharge, refuel, comb
-    hide hid hidden
+    hide hid hidden, refit, relabel, reseal, repot, relocate, deice, thaw, unscrew, recalibrate, launder, bathe
+    deadhead, unhook
   `),
   check: parseList(`
     check, find found, look, compare, price, research, measure, count, review, verify, test, inspect, investigate
     figure, read read, practise, practice, learn learnt, revise, rehearse, track, scout, calculate, audit, study
-    memorise, memorize, shortlist, assess, evaluate, monitor, reconcile, recheck, weigh, locate, search
+    memorise, memorize, shortlist, assess, evaluate, monitor, reconcile, recheck, weigh, locate, search, tally, skim
   `),
   handle: parseList(`
     do did done, sort, handle, organise, organize, arrange, cover, deal dealt, manage, coordinate, run ran, host

@@ -20,7 +20,8 @@ export const SUBJECTS = {
     אחד|אחת|שאחד מכם|מאיתנו|מבני|מההורים|מהשכנים המשפחה?, צריך|צריכה|צריכים|מחפש|מחפשת|מחפשים|דרוש|דרושה|יש|עוד מתנדב|מתנדבת
     שני|שתי|שלושה|כמה|2|3|4|5? מתנדבים|מתנדבות|נהגים|מלווים, למתנדב, למתנדבת, למתנדבים, הורה, להורה
     שני|לשני|שלושה|לשלושה|2|3|4|עוד הורים, אין מי, אמא|אבא אחת|אחד, נהג, נהגים, מלווים, אין לי|לנו? עדיין? אף אחד
-    שתי|שלוש|2|3 אמהות|אימהות|משפחות, שני|שלושה|2|3 אבות|אנשים|מבוגרים, עוד? זוג ידיים, הורה|מתנדב|נהג אחד|נוסף
+    שתי|שלוש|2|3 אמהות|אימהות|משפחות, שני|שלושה|2|3 אבות|אנשים|מבוגרים, עוד? זוג ידיים, הורה|מתנדב|נהג|מלווה|מבוגר אחד|נוסף
+    מתנדבת|נהגת|מלווה אחת|נוספת
   `),
   speaker: parseList('אני, ואני, אוכל, אשמח, נשמח, תנו|תן|תני לי'),
   pair: parseList(`
@@ -29,6 +30,9 @@ export const SUBJECTS = {
   speakers: parseList('אנחנו, אנו, נוכל, בואו'),
   listener: parseList('אתה, את יכולה|מוכנה, תוכל, תוכלי, בא לך, לך, שאתה, שאת'),
 };
+
+/** Words after a needed helper that only count them. */
+export const HELPER_COUNTS = parseList('אחד, אחת, או שניים|שתיים, נוסף, נוספת, נוספים, נוספות, לפחות');
 
 /** Words that make any noun after them mean everyone. */
 export const QUANTIFIERS = parseList('כל, שכל');
@@ -73,8 +77,9 @@ export const MODALS = {
   `),
   future: parseList(`
     הולך, הולכת, מבטיח, מבטיחה, מתחייב, מתחייבת, מתנדב, מתנדבת, התנדב, התנדבה, לוקח|לוקחת על עצמי, עליי, עלי
-    תנו|תן|תני לי
+    תנו|תן|תני לי, אספיק
   `),
+  wish: [],
   proposal: [],
   ability: parseList(`
     יכול, יכולה, יכולים, יכולות, שיכול, שיכולה, שיכולים, יוכל, שיוכל, שתוכל, אוכל, נוכל, תוכל, תוכלי, תוכלו, את יכולה|מוכנה
@@ -90,7 +95,7 @@ export const NEED_CUES = {
     דרושות, חובה, אבקש, נבקש, מבקש, מבקשת, מבקשים, ציוד חובה|נדרש, רשימת ציוד, מחפש, מחפשת, מחפשים, אשמח, נשמח, נדרש
     נדרשת, נדרשים, נדרשות
   `),
-  missing: parseList('חסר|חסרה|חסרים|חסרות לנו|לי?, נשאר, נשארו'),
+  missing: parseList('חסר|חסרה|חסרים|חסרות לנו|לי?, נשאר, נשארה, נשארו'),
   reminder: parseList(`
     לא לשכוח, אל תשכחו, אל תשכח|תשכחי
   `),
@@ -142,6 +147,11 @@ export const AUXILIARIES = parseList('היה, היתה, הייתה, יהיה, י
 
 /** Words after bare things that ask everyone for them. */
 export const REQUEST_SUFFIXES = parseList('בבקשה, חובה');
+
+/** Phrases after which a date ends a state, and is no deadline. */
+export const DURATION_CUES = parseList(`
+  תקף|תקפה|בעבודה|בחול|במילואים|בחופש|בחופשה|במשמרת|בישיבה|בבית|סגורה|סגורים|עסוק|עסוקה|עובד|עובדת|גשם|במבצע עד
+`);
 
 /** Phrases that state a closing date, after (`suffix`) or before (`prefix`) the action that closes. */
 export const CLOSING_CUES = {

@@ -3,19 +3,20 @@ import { parseList } from '../../text/word-list.js';
 
 /** Words that start a remark after the task. */
 export const REMARK_OPENINGS = parseList(`
-  זה ממש|מאוד? יציל|יעזור|יקל|חשוב|דחוף, ויהיה, ויהיו, ותהיה, וגמרנו, וזהו, וסיימנו, תודה, כמו תמיד|שנה|בשנה|שסיכמנו
-  כרגיל
+  זה ממש|מאוד? יציל|יעזור|יקל|חשוב|דחוף, ויהיה, ויהיו, ותהיה, וגמרנו, וזהו, וסיימנו, תודה, כמו תמיד|שנה|בשנה|שסיכמנו|שצריך
+  כרגיל, למי שלא|שעוד|ששאל|שרוצה, ואעדכן, ומעדכן, ומעדכנת, ואחזור אליכם|אליכן|אליך|אלייך, סליחה, סורי, ליתר ביטחון
 `);
 
 /** Words that show the start of a clause inside an object, so that its verb was misread. */
 export const CLAUSE_SIGNS = [];
 
 /** Words that only say when or how gladly, in addition to TITLE_NOISE. */
-export const ADVERBIALS = parseList('ממני, אצלך, לאותו יום|ערב, לכל המאוחר, לא יאוחר, בהזדמנות, תכף');
+export const ADVERBIALS = parseList('ממני, אצלך, לאותו יום|ערב, לכל המאוחר, לא יאוחר, בהזדמנות, תכף, איתכם, בדיוק');
 
 /** Hebrew has more of them as prefixes. */
 export const PREPOSITIONS = parseList(`
   אל, על, עם, אצל, דרך, ליד, אחרי, לפני, עד, בשביל, עבור, מול, בלי, בין, לגבי, בעניין, של, אונליין, מראש, הביתה, מחדש
+  נגד, לכבוד, לקראת, בגלל, מתחת, מאחורי, בתוך
 `);
 
 /** Words after which a noun is a place, and not what a pronoun stands for. */
@@ -41,7 +42,7 @@ export const COUNTERPART_PRONOUNS = parseList('איתו, איתה, איתם, א�
 
 /** Words that point to something outside the title. */
 export const OUTWARD_REFERENCES = parseList(`
-  אותנו, אתכם, כולנו, הם, הן, מולו, מולה, מולם, אצלו, אצלה, אצלם, ממנו, ממנה, מהם, לשם
+  אותנו, אתכם, כולנו, הוא, היא, הם, הן, מולו, מולה, מולם, אצלו, אצלה, אצלם, ממנו, ממנה, מהם, לשם
 `);
 
 /** Words that point to the event that a message is about. */
@@ -56,6 +57,15 @@ export const FAMILY_NAMES = {
   woman: parseList('אמא, לאמא, שאמא, סבתא, לסבתא, שסבתא, בבושקה, לבבושקה'),
 };
 
+/** Openings of a message that say nothing about its task. */
+export const GREETINGS = parseList(`
+  בוקר|ערב|שבוע|חודש טוב|אור, צהריים טובים, שבת שלום, חג שמח, שנה טובה, ברוכים הבאים|השבים, סליחה על החפירה|ההפרעה|השעה
+  הורים|שכנים|דיירים|חברים|תושבים יקרים|אהובים, אמהות|משפחות|חברות יקרות, תזכורת קטנה|חשובה|אחרונה
+`);
+
+/** Nouns that only label the number after them: "מידה 10". */
+export const MEASURES = parseList('מידה, במידה, גיל, לגיל, מספר, גודל');
+
 export const HONORIFICS = parseList('מר, גברת, דר, דוקטור, הרב, דודה');
 
 /** Words that describe a noun from after it, and are no part of its phrase: "הקפיץ הלך", "קפוצ'ון לקח". */
@@ -64,7 +74,7 @@ export const PREDICATES = parseList(`
   ניצח, ניצחה, נגמר, נגמרה, נשבר, נשברה, נשרף, נשרפה, נפל, נפלה, פג, פגי, יצא, יצאה, עולה, עלה, מוכן, מוכנה, מוכנים
   סגור, סגורה, פתוח, פתוחה, שבור, שבורה, שרוף, שרופה, מקולקל, מקולקלת, נוזל, דולף, חסר, חסרה, חסרים, השנה, החודש
   הערב, הלילה, הבוקר, הביתה, דרך, זמן, הנה, לדעת, חובה, אומר, אומרת, כתוב, הפסיק, הפסיקה, הסכים, הסכימה, שבוע, חודש
-  שנה, שעה, די
+  שנה, שעה, די, עובד, עובדת, עובדים, תקוע, תקועה, גמור, גמורה, גמורים, הכניס, הכניסה, חדש, חדשה, מיותר, מיותרת, נגד, לכבוד, לקראת
 `);
 
 /** Words that report a fault, which a task soon after is likely to be about. */

@@ -6,6 +6,7 @@ import { TASK_NOUNS } from './task-nouns.js';
 export const VERBS_BY_NOUN_KIND = {
   document: 'להכין',
   issued: 'להשיג',
+  activity: 'לעשות',
   food: 'להביא',
   supply: 'להביא',
   service: 'לארגן',
@@ -19,6 +20,7 @@ export const VERBS_BY_CATEGORY = {
   send: 'לשלוח',
   contact: 'לעדכן',
   deliver: 'להעביר',
+  obtain: 'לדאוג',
   prepare: 'להכין',
   provide: 'להביא',
   volunteer: 'להתנדב',
@@ -49,15 +51,21 @@ const LISTENER_PRONOUNS = invertTable({ ל: 'אליך אלייך', 'את ': 'א�
 const LISTED_NOUNS = new Set(Object.values(TASK_NOUNS).flat());
 /** These are more often the first letter of another noun: מספרים is not מ + ספרים. */
 const AMBIGUOUS_PREFIX = /^[מכ]$/;
+/** "אשמח לשתי עוגות" */
+const NUMERAL_WITH_PREPOSITION = /^ל(?:שני|שתי|שלוש|שלושה|ארבע|ארבעה|חמש|חמישה|כמה|עוד|קצת)$/;
 const PRONOUN_WITH_OBJECT_MARKER = /^(?:את|אות.)$/;
 /** "הצגה", "הדלקת נרות" */
 const EVENT_WITH_INITIAL_HE = /^ה(?:פנינג|\S+[הת])(?: |$)/;
 const NOUNS_WITH_INITIAL_HE = parseList(`
   הגנה, הסבר, הורים, הולדת, החלפה, האפלה, היכרות, הדרכה, השתתפות, הנחה, הליכה, הצלה, המלצה, הפתעה, החייאה, הוראות
   הנחיות, הערכה, הודעה, התנצלות, התרמה, הוקרה, הצטיינות, התחשבנות, הרצאה, הופעה, הצגה, הדבקה, הקרנה, היגדים
+  השוואה, השאלה, הסעה, הזמנה, הרשמה, הסכמה, הצבעה, הגרלה, הובלה, הדפסה, הקלטה, הכנה, הפעלה, הפקה, התקנה, התחייבות
+  התנדבות, התנגדות, השקיה, הדברה, הגברה, הוצאות, הכנסות, היסעים, הטבעה, הקדשה, הנצחה, הבדלה, התעמלות, העשרה, היסטוריה
+  העברה, החזרה, הגשה, הקמה, הדלקה, הורדה, הוצאה, הבאה, הרכבה, הפקדה, הפצה, הכוונה
 `);
+const VERBS_DONE_AT_EVENT = ['ללוות', 'להתנדב', 'לעזור'];
 const HEDGING_VERBS = ['לנסות', 'להשתדל'];
-const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'שלהם', 'לו', 'לה', 'להם']);
+const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'שלהם', 'לו', 'לה', 'להם', 'איתך']);
 
 const attachPrefix = (prefix, text) => (/^[א-ת]/.test(text) ? `${prefix}${text}` : `${prefix}-${text}`);
 
@@ -77,7 +85,7 @@ function hasArticle(token) {
   return (
     noun.startsWith('ה') &&
     !LISTED_NOUNS.has(noun) &&
-    !NOUNS_WITH_INITIAL_HE.includes(noun) &&
+    ![noun, noun.replace(/ת$/, 'ה')].some((form) => NOUNS_WITH_INITIAL_HE.includes(form)) &&
     (noun.startsWith('הה') || !token.term.startsWith('ה'))
   );
 }
@@ -120,6 +128,8 @@ export function rewriteWord(tokens, index, { isCommitment, isForEveryone, writer
 export function rewriteFirstWord(tokens, wording) {
   const [first, second] = tokens;
   if (first.kind === 'number') return addPreposition(PREPOSITIONS_BY_VERB.get(wording.verb), first.text, {});
+  if (NUMERAL_WITH_PREPOSITION.test(first.normalized) && !PREPOSITIONS_BY_VERB.has(wording.verb))
+    return first.text.slice(1);
   if (!first.term) return first.normalized === 'ואת' ? 'את' : rewriteWord(tokens, 0, wording);
   // A construct phrase has the article on its second word: "ארוחת הבוקר".
   const isDefiniteConstruct =
@@ -135,9 +145,12 @@ export function rewriteFirstWord(tokens, wording) {
 /** Leaves out a verb that only hedges the next one: "לנסות להשיג". */
 export const formatVerb = (lemma, [next]) => (HEDGING_VERBS.includes(lemma) && next?.verbs.length > 0 ? '' : lemma);
 
-/** Returns the name of an event as a destination, or null where its ה may or may not be the article. */
-export function formatDestination(name) {
-  return EVENT_WITH_INITIAL_HE.test(name) ? null : attachPrefix('ל', name.replace(/^ה/, ''));
+/**
+ * Returns the `name` of an event as what `verb` is done for, or null where its ה may or may not be the article.
+ */
+export function formatDestination(name, verb) {
+  const preposition = VERBS_DONE_AT_EVENT.includes(verb) ? 'ב' : 'ל';
+  return EVENT_WITH_INITIAL_HE.test(name) ? null : attachPrefix(preposition, name.replace(/^ה/, ''));
 }
 
 export const formatSubject = ([first, ...others]) =>

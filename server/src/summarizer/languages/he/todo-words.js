@@ -27,6 +27,7 @@ export const TITLE_NOISE = parseList(`
 /** Words that cannot end a title. */
 export const DANGLING_WORDS = parseList(`
   את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא, לכל, כולל, מול, אצל, בשביל, ליד, כמו, ולא
+  לאחרי, נגד, בשם, לקראת
 `);
 
 /** Objects that stand for something said earlier. */
@@ -54,13 +55,16 @@ export const CONJUNCTIONS = parseList('וגם, ואז, ואחר כך');
 /** Units that make the number beside them an amount of money. */
 export const CURRENCIES = parseList('שח, שקל, שקלים, יורו, דולר, אירו');
 
+/** Words that make the number after them an amount of money. */
+export const SUM_NAMES = parseList('דמי השתתפות|חבר|ועד|הרשמה|רישום, מקדמה|המקדמה|יתרה|היתרה|עלות|העלות של?, בסך');
+
 /** Expressions that look like an action and are not one. A verb stands for all its inflections. */
 export const IDIOMS = parseList(`
   לשים לב, לעשות חיים|טובה|כיף|סדר|רושם, לשמור על עצמך|עצמכם|עצמכן, לקחת בחשבון|אוויר|זמן, לתת צאנס|לזה|בראש
   לנהוג|לנסוע בזהירות|לאט, לשמור על שקט|השקט|קשר|הסדר|כבוד, למסור דש
   למסור דש|לו|לה, לעדכן אותי|אותנו|אתכם, לשלוח חיבוק|נשיקות|אהבה, לפנות אליי|אלי, לדבר איתי, להרים ידיים|כוסית
   לעבור לגור|דירה, לראות, לשמוע, לחשוב, להפסיק, לחכות, להמשיך, לאכול, לשתות, למכור, להסתכל, לספר, לקבל
-  להחזיק אצבעות|מעמד, להיות בסדר|בקשר|חזקה|חזק|בריאים|בריא|טוב|כיף, לסמן וי, להביא את עצמי, להביא מצב רוח, לקחת חלק
+  להחזיק אצבעות|מעמד, להיות בסדר|בקשר|חזקה|חזק|בריאים|בריא|טוב|כיף|למטה|בחוץ|זמין|זמינה|בחול|בעבודה, לסמן וי, להביא את עצמי, להביא מצב רוח, לקחת חלק
   להגיע באיחור, לרשום אותי, לקחת יום? חופש, לתת לכם|לכן עד, לעשות חשבון|צחוק, להאריך אחרון
   לתת מזומן|צק, לפתוח מסעדה|עסק|סטארטאפ, להביא תירוצים|תיאבון|אנרגיות|חיוך
 `);
@@ -73,11 +77,14 @@ export const LIST_INSTRUCTIONS = parseList(
 /** What the author of a list writes for their own name. */
 export const SELF_NAMES = parseList('אני, אנחנו');
 
+/** Words before the name with which a writer signs a message. */
+export const SIGN_OFFS = parseList('בברכה, תודה רבה|מראש?, בתודה, שלכם, באהבה, בכבוד רב');
+
 /** What a list says in place of a name. */
 export const OPEN_SLOT_WORDS = parseList('עוד|עדיין? אין עדיין?, עדיין? פנוי|פתוח|חסר, מי, מישהו|מישהי');
 
-/** Words after which an amount is a report, and not a request to pay. */
-export const PAST_AMOUNT_CUES = parseList('נשאר, נשארו, נותרו, עלה, עלתה, עלו, יצא, חסכנו');
+/** Words after which an amount is a report or a penalty, and not a request to pay. */
+export const PAST_AMOUNT_CUES = parseList('נשאר, נשארו, נותרו, עלה, עלתה, עלו, יצא, חסכנו, יוסיף, קנס');
 
 /** Words after which a verb has no direct object. Hebrew has more of them as prefixes. */
 export const PREPOSITIONS = parseList('אצל, עם, דרך, ליד, אחרי, לפני, עד, בשביל, מול, אונליין, מראש');
@@ -88,7 +95,7 @@ export const PRECEDING_WORDS = ['שלפני'];
 /** Words above a list of bare things that make each a task for one member. */
 export const SIGN_UP_HEADINGS = parseList(`
   חלוקה, חלוקת, שפתוח, עדיין פתוח, נשאר, שנשאר, שחסר, מי לוקח|לוקחת|מביא|מביאה מה, תשתבצו, השתבצו, תבחרו, תוסיפו שם
-  תפקידים
+  תפקידים, רשימה
 `);
 
 /** Compounds whose last word would otherwise end a description. */
@@ -96,6 +103,7 @@ export const COMPOUNDS = [
   'צק|הצק אין',
   'פרשת|לפרשת|בפרשת השבוע',
   'בעל פה',
+  'טופס|לטופס 17|101|106',
   'מילות|מילת|מכתב|מכתבי|כרטיס|כרטיסי|מתנת|שי|נאום|זר תודה',
 ];
 
@@ -105,6 +113,9 @@ export const DEADLINE_PREPOSITIONS = parseList('עד, לפני');
 /** Actions that begin like one of IDIOMS, by their verb category. */
 export const IDIOM_EXCEPTIONS = {
   contact: parseList('לחזור אליהם|אליו|אליה'),
+  bring: [],
+  prepare: ['להרים מצגת|סרטון|אתר|טופס|טבלה'],
+  book: [],
   check: parseList(`
     להסתכל על זה, לקבל הצעה|הצעת|הצעות|אישור, לקבל עוד שתי
   `),

@@ -48,7 +48,15 @@ export function isLikelyNoun({ termIndex }, phrase, message) {
   return sentence.message === message && (tokens.length > 1 || isTopic);
 }
 
-function agreesWithPronoun({ pronounClass, verb }, { head, isPlural }) {
+/** A listed singular noun may be one of several. "No spares" are not "them", unless they are to be bought. */
+function agreesWithThem({ category }, { isPlural, kind, referent, sentence, start }) {
+  if (category !== 'buy' && sentence.tokens[start - 1]?.normalized === 'no') return false;
+  return isPlural || kind !== null || referent !== 'thing' || category === 'contact';
+}
+
+function agreesWithPronoun({ pronounClass, verb }, phrase) {
+  const { head, isPlural } = phrase;
+  if (pronounClass === 'plural' && head.language === 'en' && !agreesWithThem(verb, phrase)) return false;
   // In "do it", the pronoun is the whole task.
   if (pronounClass === null || (pronounClass === 'thing' && verb.category === 'handle')) return true;
   const gender = matchPhraseAt([head], 0, FAMILY_NAMES)?.label;
@@ -65,6 +73,7 @@ function mayBePassenger({ referent, isPlural, head }) {
 function mayBeCounterpart(phrase) {
   const { referent, kind, start, tokens, hasDeterminer, head } = phrase;
   const opensSentence = head.language === 'en' ? start <= 2 && hasDeterminer : start === 0 && tokens.length > 1;
+  if (phrase.isPlace && head.language === 'he') return false;
   return referent !== 'thing' || mayBeName(phrase) || (kind === null && opensSentence);
 }
 

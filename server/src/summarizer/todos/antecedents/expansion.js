@@ -1,6 +1,6 @@
 import { COMPOUNDS } from '../../acts/cues.js';
 import { isConjunctionAt } from '../../acts/enumeration.js';
-import { hasNounClass } from '../../acts/task-nouns.js';
+import { hasNounClass, isConstructNoun } from '../../acts/task-nouns.js';
 import { matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { COMPLEMENT_PREPOSITIONS, HONORIFICS } from '../title-cues.js';
 import { listNounPhrases } from './noun-phrases.js';
@@ -41,5 +41,6 @@ export function expandNounPhrase(context, phrase, isPlural = false) {
   else if (isPlural && areCoordinated(phrases[first - 1], phrase)) first--;
   const { start } = matchPhraseBefore(tokens, phrases[first].start, HONORIFICS) ?? phrases[first];
   const end = getEnd(phrases[last]);
+  if (isConstructNoun(tokens[end - 1]) && tokens[end - 1].separator === ' ') return tokens.slice(start, end + 1);
   return tokens.slice(start, matchPhraseAt(tokens, end - 1, COMPOUNDS)?.end ?? end);
 }

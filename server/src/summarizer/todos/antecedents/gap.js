@@ -62,7 +62,10 @@ function findPronounGap(tokens, phrase, followsObject) {
       if (PERSONAL_CLASSES.includes(gap.pronounClass)) return tokens.slice(0, index).some(isName) ? null : gap;
       return followsNoun || isPlace ? null : gap;
     }
-    followsNoun ||= tokens[index].term !== null;
+    // In "ring Dana to book it", neither the name nor the verb can be "it".
+    const isInfinitive = tokens[index - 1]?.normalized === 'to' && tokens[index].verbs.length > 0;
+    followsNoun ||=
+      tokens[index].term !== null && !isInfinitive && !(tokens[index].language === 'en' && isName(tokens[index]));
   }
   return null;
 }

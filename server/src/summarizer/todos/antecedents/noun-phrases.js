@@ -8,6 +8,7 @@ import {
   DESCRIPTION_OPENINGS,
   FAMILY_NAMES,
   HONORIFICS,
+  MEASURES,
   PLACE_PREPOSITIONS,
   PREDICATES,
   PREPOSITIONS,
@@ -51,10 +52,11 @@ function isInflectedVerb(token) {
   return hasVerbForm && !isUnprefixedTaskNoun(token) && !hasNounClass(token, 'person');
 }
 
-/** Tells whether `tokens[index]` is a unit ("£5 per child") or describes whoever is addressed ("אתה היחיד"). */
+/** Tells whether `tokens[index]` is a unit ("£5 per child", "size 10") or describes whoever is addressed ("אתה היחיד"). */
 function isDescriptionAt(tokens, index) {
   const isPriceUnit = tokens[index - 1]?.normalized === 'a' && tokens[index - 2]?.kind === 'number';
-  return isPriceUnit || matchPhraseBefore(tokens, index, DESCRIPTION_OPENINGS) !== null;
+  const isMeasure = tokens[index + 1]?.kind === 'number' && matchPhraseAt(tokens, index, MEASURES) !== null;
+  return isPriceUnit || isMeasure || matchPhraseBefore(tokens, index, DESCRIPTION_OPENINGS) !== null;
 }
 
 /** Tells whether `tokens[index]` stands between a determiner and a noun, as in "the folding chairs". */
@@ -65,9 +67,16 @@ function isModifierAt(tokens, index) {
   );
 }
 
+/** "The ivy touching the wires" */
+const isParticipleAt = (tokens, index) =>
+  tokens[index].normalized.endsWith('ing') &&
+  tokens[index].separator === ' ' &&
+  tokens[index + 1]?.normalized === 'the';
+
 function isNounAt(tokens, index) {
   const token = tokens[index];
   if (!token.term || matchPhraseAt(tokens, index, CURRENCIES) || isDescriptionAt(tokens, index)) return false;
+  if (isParticipleAt(tokens, index)) return false;
   if (isInflectedVerb(token) || matchPhraseAt(tokens, index, PREDICATES)) return Boolean(isModifierAt(tokens, index));
   return !matchPhraseBefore(tokens, index + 1, MODALS);
 }

@@ -16,6 +16,7 @@ const ADJACENT_TURN_COUNT = 2;
 const MAX_RETRACTION_LENGTH = 2;
 const SUPPLYING_VERB_CATEGORIES = ['bring', 'book', 'prepare', 'register'];
 const ERRAND_VERB_CATEGORIES = [...SUPPLYING_VERB_CATEGORIES, 'buy', 'transport', 'handle'];
+const HANDED_IN_KINDS = ['document', 'money', 'supply'];
 const APPROVAL_MARKERS = ['assent', 'polite', 'thanks'];
 const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'need', 'promise', 'offer'];
 
@@ -26,12 +27,16 @@ const hasLikelyAct = (turn, isKind) =>
   turn.listEntries.length > 0 || turn.acts.some((act) => isLikely(act) && isKind(act));
 const isConcrete = ({ lemma, category }) => lemma !== null && category !== 'other' && category !== 'unlisted';
 const haveSameVerb = (left, right) => left.action.lemma !== null && left.action.lemma === right.action.lemma;
+const reportsResult = ({ markers, pastVerbs }) =>
+  markers.has('completion') || markers.has('result') || pastVerbs.some(isConcrete);
 const isCommitment = (act) => act.type === 'commitment';
 
 /** Tells whether the member who is to act, or else the sender, comes back to the subject in a later conversation. */
-function isMentionedLater({ chat }, { action, addressee, turn: { message } }) {
+function isMentionedLater({ chat, turns }, { action, addressee, turn: { message } }, isMention = () => true) {
   const isByActor = (later) =>
-    later.sender === (addressee ?? message.sender) && later.timeMs - message.timeMs > HOUR_MS;
+    later.sender === (addressee ?? message.sender) &&
+    later.timeMs - message.timeMs > HOUR_MS &&
+    isMention(turns[later.index]);
   const endIndex = message.index + LOOKAHEAD_MESSAGE_COUNT;
   return action.terms.some((term) => chat.termIndex.hasMessage(term, message.index + 1, endIndex, isByActor));
 }
@@ -69,6 +74,7 @@ function getSharedFeatures(context, act, following) {
   const dates = listDueDates(action.clause);
   const nearbyDates = listNearbyDates(utterance.sentence, following[0]);
   const announcesEvent = context.occasions.isAnnouncement(action.clause);
+  const isMentioned = isMentionedLater(context, act);
   const namesEvent =
     (utterance.markers.includes('occasion') && context.occasions.isUnderDiscussion(message)) ||
     action.terms.some((term) => context.occasions.isUpcomingName(term, message));
@@ -84,6 +90,12 @@ function getSharedFeatures(context, act, following) {
     hasKnownNoun: action.nounKind !== null || action.tokens.some(getTaskNounKind),
     isListItem: message.sentences.length > 1 && getListMarker(action.clause) !== null,
     isAnaphoric: action.isAnaphoric,
+    hasDefiniteObject:
+      !action.isAnaphoric &&
+      action.tokens.slice(0, 2).some(({ normalized }) => normalized === 'the' || normalized === 'את'),
+    hasQuantity: action.lemma !== null && action.tokens.some(({ kind, date }) => kind === 'number' && !date),
+    suppliesNamedThing:
+      action.lemma !== null && SUPPLYING_VERB_CATEGORIES.includes(action.category) && !action.isAnaphoric,
     // "If you haven't paid, please do" is a real request.
     isHypothetical: act.isHypothetical && act.form !== 'polite' && !(act.addressee && act.subject === 'listener'),
     hasLaterDate: dates.some((date) => getDate(date.value) > getDate(message.sentAt)),
@@ -95,7 +107,8 @@ function getSharedFeatures(context, act, following) {
     isUndatedForEvent: namesEvent && nearbyDates.length === 0,
     followsDate: utterance.sentence.index > 0 && message.sentences[utterance.sentence.index - 1].dates.length > 0,
     isNearEvent: context.occasions.isUnderDiscussion(message),
-    isMentionedLater: isMentionedLater(context, act),
+    isMentionedLater: isMentioned,
+    isConfirmedLater: isMentioned && isMentionedLater(context, act, reportsResult),
     isReportedLater: isReportedLater(context, act),
     isImmediate: utterance.markers.includes('immediate') && dates.length === 0,
     isInShortChat: isShortChat(context),
@@ -106,7 +119,8 @@ function getSharedFeatures(context, act, following) {
 
 function getCommitmentFeatures(act, preceding, reactions) {
   return {
-    isJoint: act.subject === 'speakers',
+    isJoint: act.subject === 'speakers' || act.action.clause.tokens[0].normalized === "we'll",
+    offersOwnThing: act.action.category === 'bring' && act.turn.markers.has('possession'),
     hasFrontedObject: act.action.tokens[0]?.startOffset < act.action.verbToken?.startOffset,
     isPrivate: act.utterance.markers.includes('private'),
     isExcuse: act.turn.markers.has('refusal'),
@@ -152,6 +166,13 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
       act.form === 'deadline'
         ? hasPhrase(action.tokens, SENDER_PRONOUNS)
         : matchPhraseAt(action.tokens, 0, SENDER_PRONOUNS) !== null,
+    opensWithTaskNoun:
+      action.category === 'statement' &&
+      HANDED_IN_KINDS.includes(action.nounKind) &&
+      action.nounTerm === action.terms[0],
+    isAmongAssignments:
+      act.addressee !== null &&
+      turn.acts.some((other) => other.addressee !== null && other.addressee !== act.addressee),
     seeksVolunteer: utterance.markers.includes('recruitment'),
     hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
     precedesCall: turn.utterances[utterance.sentence.index + 1]?.markers.includes('volunteerCall') ?? false,

@@ -1,25 +1,52 @@
-import { listPrecedingSentences } from '../context.js';
+import { getTaskNounKind } from '../../acts/task-nouns.js';
+import { hasPhrase } from '../../text/phrases.js';
+import { isSameLine } from '../../text/spans.js';
+import { isContinuation, listPrecedingSentences } from '../context.js';
+import { FAULTS } from '../title-cues.js';
+import { isLikely } from '../todo.js';
 import { listHeadingSentences } from './heading.js';
-import { needsSubject } from './vagueness.js';
+import { lacksNoun, lacksPurpose, needsSubject } from './vagueness.js';
 
-const MIN_LEAD_UP_TERM_COUNT = 3;
+const MIN_LEAD_UP_TERM_COUNT = 2;
+const MAX_LEAD_UP_DISTANCE = 2;
 /** A longer message explains itself. */
-const MAX_TERSE_MESSAGE_TERM_COUNT = 6;
+const MAX_TERSE_MESSAGE_TERM_COUNT = 7;
 
-/** Returns the sentence before the act of `draft` that names what its title adds or, failing that, leads up to it. */
+/** Tells whether the sentence of `utterance` prompts `message`: a question, a complaint, a refusal or the sender's news. */
+function isPrompt({ sentence, markers }, message) {
+  if (sentence.isQuestion || markers.includes('refusal') || hasPhrase(sentence.tokens, FAULTS)) return true;
+  const isRemark = markers.includes('joke') || sentence.tokens[0].normalized === 'my';
+  return isContinuation(sentence.message, message) && !isRemark;
+}
+
+/** Returns the sentence that the act of `draft` follows from: in its line or, for a terse message, just before it. */
+function findLeadUp(context, draft) {
+  const { sentence } = draft.act.utterance;
+  const { message } = sentence;
+  const needsNoun = !draft.isPayment && lacksNoun(draft);
+  const maxDistance = needsNoun || message.terms.length <= MAX_TERSE_MESSAGE_TERM_COUNT ? MAX_LEAD_UP_DISTANCE : 0;
+  const isLeadUp = (earlier) => {
+    if (earlier.terms.length < MIN_LEAD_UP_TERM_COUNT || message.index - earlier.message.index > maxDistance)
+      return false;
+    if (needsNoun && earlier.tokens.some(getTaskNounKind)) return true;
+    const utterance = context.turns[earlier.message.index].utterances[earlier.index];
+    if (utterance.acts.some(isLikely)) return false;
+    return earlier.message === message ? isSameLine(earlier, sentence) : isPrompt(utterance, message);
+  };
+  return listPrecedingSentences(context, sentence).find(isLeadUp);
+}
+
+/** Returns the sentence before the act of `draft` that names the noun which its title adds, or else leads up to it. */
 function findExplanation(context, draft, subject) {
   const { sentence } = draft.act.utterance;
-  const term = draft.filler?.head.term ?? subject?.head?.term ?? subject?.mainTerm;
+  const term = draft.filler?.head.term ?? subject?.head?.term;
   if (term) {
     if (sentence.terms.includes(term)) return undefined;
     return listPrecedingSentences(context, sentence).find(({ terms }) => terms.includes(term));
   }
-  const isObscure =
-    !draft.isPayment &&
-    sentence.message.terms.length <= MAX_TERSE_MESSAGE_TERM_COUNT &&
-    needsSubject(context.chat, draft);
-  const isSubstantial = ({ terms }) => terms.length >= MIN_LEAD_UP_TERM_COUNT;
-  return isObscure ? listPrecedingSentences(context, sentence).find(isSubstantial) : undefined;
+  if (draft.isPayment && subject) return undefined;
+  const isObscure = draft.isPayment || needsSubject(context.chat, draft) || lacksPurpose(draft);
+  return isObscure ? findLeadUp(context, draft) : undefined;
 }
 
 /** Returns the sentences on which the title with `draft` and `subject` relies. */

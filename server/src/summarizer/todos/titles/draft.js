@@ -1,3 +1,4 @@
+import { hasObjectSuffix } from '../../acts/anaphora.js';
 import { DETERMINERS, RELATIVES } from '../../acts/cues.js';
 import { isConjunctionAt } from '../../acts/enumeration.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
@@ -19,7 +20,7 @@ const MIN_FILLER_SCORES = {
   // A reply more often leaves out what has just been said.
   reply: -0.7,
   // "Fix it" is useless as a title.
-  terse: -1.6,
+  terse: -0.9,
   // Few nouns are people, so one that is has little competition.
   person: -2.6,
 };
@@ -30,11 +31,11 @@ const TRANSFER_CATEGORIES = ['send', 'bring'];
 /**
  * The words from which a title is made.
  * @typedef {object} Draft
- * @property {import('../acts/act.js').Act} act
+ * @property {import('../../acts/act.js').Act} act
  * @property {string | null} verb See `chooseVerb`.
  * @property {object[]} tokens The words after the verb.
- * @property {import('./antecedent-gap.js').Gap | null} gap
- * @property {import('./noun-phrases.js').NounPhrase | null} filler What `gap` stands for.
+ * @property {import('../antecedents/gap.js').Gap | null} gap
+ * @property {import('../antecedents/noun-phrases.js').NounPhrase | null} filler What `gap` stands for.
  * @property {boolean} isPayment
  */
 
@@ -76,7 +77,8 @@ const isNamedByDay = ({ form, action }) =>
   action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
 
 function getMinFillerScore({ type, action }, gap) {
-  const isPronoun = gap.end > gap.start;
+  const isPronoun =
+    gap.end > gap.start || (action.verbToken !== null && hasObjectSuffix(action.lemma, action.verbToken));
   if (action.terms.length > (isPronoun ? MAX_TERSE_TERM_COUNT : 0))
     return type === 'commitment' ? MIN_FILLER_SCORES.reply : MIN_FILLER_SCORES.request;
   return requiresPerson(gap) ? MIN_FILLER_SCORES.person : MIN_FILLER_SCORES.terse;

@@ -29,7 +29,14 @@ function formatTask(context, todo, draft) {
   const { act, tokens, isPayment } = draft;
   const verb = draft.verb ?? TITLE_RULES[act.action.clause.language].NEUTRAL_VERB;
   const amount = isPayment ? formatMissingAmount(act.action) : '';
-  const object = formatObject(context, todo, draft, verb);
+  // The amount takes the place of "it" in "transfer it".
+  const replacesPronoun = amount !== '' && !draft.filler && draft.gap?.start === 0;
+  const object = formatObject(
+    context,
+    todo,
+    replacesPronoun ? { ...draft, tokens: tokens.slice(draft.gap.end) } : draft,
+    verb,
+  );
   // "Venmo Dana $20", but "pay $20 to Dana"
   const parts = tokens[0]?.normalized === 'me' && tokens.length === 1 ? [verb, object, amount] : [verb, amount, object];
   return capitalize(collapseWhiteSpace(parts.join(' ')) || act.action.clause.text);
@@ -40,6 +47,14 @@ function findCitableSentence({ store, turns }, todo, { sentence }) {
   const isOfOtherTask = store.listTodosCiting(sentence.message).some((other) => other !== todo && isLikely(other));
   const isRemark = !sentence.isQuestion && turns[sentence.message.index].acts.length === 0;
   return isOfOtherTask || isRemark ? undefined : sentence;
+}
+
+/** Returns the NounPhrase or the occasion to add to the title of `draft`, or null if it needs none or already has it. */
+function findSubject(context, todo, draft, dueDate) {
+  const subject = (draft.isPayment ? findPaymentSubject : findTaskSubject)(context, todo, draft, dueDate);
+  if (!subject) return null;
+  const namesSubject = ({ term }) => term === (subject.head?.term ?? subject.mainTerm);
+  return draft.tokens.some(namesSubject) || draft.filler?.tokens.some(namesSubject) ? null : subject;
 }
 
 function buildListTitle(context, act, tokens) {
@@ -61,7 +76,7 @@ export function buildTitle(context, todo, dueDate) {
   if (needsHeading(context, draft)) return buildListTitle(context, draft.act, draft.tokens);
 
   const task = formatTask(context, todo, draft);
-  const subject = (draft.isPayment ? findPaymentSubject : findTaskSubject)(context, todo, draft, dueDate);
+  const subject = findSubject(context, todo, draft, dueDate);
   if (!subject && isEmpty(draft)) return null;
   const title = subject ? `${task} ${formatSubject(context, draft, subject)}` : task;
   const phrase = draft.filler ?? (subject?.sentence && subject);

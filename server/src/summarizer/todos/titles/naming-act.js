@@ -1,5 +1,6 @@
+import { MARKERS } from '../../acts/cues.js';
 import { hasNounClass } from '../../acts/task-nouns.js';
-import { matchPhraseAs } from '../../text/phrases.js';
+import { findPhrases, matchPhraseAs } from '../../text/phrases.js';
 import { listPrecedingTurns } from '../context.js';
 import { getWordingFeatures } from '../features/todo-features.js';
 import { LIGHT_VERBS, OBJECT_CLASSES } from '../title-cues.js';
@@ -8,7 +9,8 @@ import { getMainAct, isLikely } from '../todo.js';
 const ASIDE_SCORE_MARGIN = 2;
 const MAX_LIGHT_OBJECT_TERM_COUNT = 2;
 
-const isShare = ({ form, utterance }) => form === 'payment' && utterance.markers.includes('perPerson');
+const isShare = ({ form, action }) =>
+  form === 'payment' && findPhrases(action.clause.tokens, MARKERS).some(({ label }) => label === 'perPerson');
 
 /** Tells whether `action` is "do the hall" or "take on the gate", which leaves out what is to be done with it. */
 export function hasLightVerb({ lemma, tokens, terms }) {
@@ -37,6 +39,10 @@ function isAside(todo, act) {
   if (act.action.category === 'statement') return todo.acts.some(isFullWording);
   // "The socks are yours" assigns nothing if it addresses nobody.
   if (act.form === 'responsibility' && !act.addressee) return act !== todo.acts[0];
+  // "I've got the van, so I'll collect the tables"
+  const givesReason = (other) =>
+    other.utterance === act.utterance && other.form === 'promise' && !other.action.isAnaphoric;
+  if (act.form === 'claim' && act.utterance.markers.includes('possession')) return todo.acts.some(givesReason);
   // "It was £80, so £10 each"
   if (act.form === 'payment') return !isShare(act) && todo.acts.some(isShare);
   const outranks = (other) =>

@@ -1,13 +1,15 @@
+import { listPrecedingTurns } from '../context.js';
 import { isRegistration } from './vagueness.js';
 
 const MAX_OCCASION_DISTANCE = 4;
+const MAX_ANNOUNCEMENT_DISTANCE = 3;
 const MAX_DISCUSSION_DISTANCE = 10;
 const PARAGRAPH_BREAK = /\n\s*\n/;
 
 /** Returns the upcoming event that the paragraph of `act` names, at or shortly before its sentence, or undefined. */
 export function findNamedOccasion({ occasions }, { utterance: { sentence } }) {
   const { message, index } = sentence;
-  const upcoming = occasions.listUpcoming(message);
+  const upcoming = occasions.listUpcoming(message).filter(({ messageIndexes }) => messageIndexes[0] <= message.index);
   for (const earlier of message.sentences.slice(Math.max(index - MAX_OCCASION_DISTANCE, 0), index + 1).reverse()) {
     if (PARAGRAPH_BREAK.test(message.text.slice(earlier.endOffset, sentence.startOffset))) break;
     const occasion = upcoming.find(
@@ -16,6 +18,19 @@ export function findNamedOccasion({ occasions }, { utterance: { sentence } }) {
     if (occasion) return occasion;
   }
   return undefined;
+}
+
+/** Returns the event that was first announced in the few messages before `act`, or undefined. */
+export function findAnnouncedOccasion(context, { turn: { message } }) {
+  const indexes = listPrecedingTurns(context, message)
+    .slice(0, MAX_ANNOUNCEMENT_DISTANCE)
+    .map((turn) => turn.message.index);
+  return context.occasions
+    .listUpcoming(message)
+    .find(
+      ({ messageIndexes, category }) =>
+        indexes.includes(messageIndexes[0]) && category !== 'disruption' && category !== 'meeting',
+    );
 }
 
 /** Returns the event that a task serves: the one that dates it, or the one that a lift or a booking is for. */
@@ -31,9 +46,10 @@ function findServedOccasion({ occasions }, { act: { action, turn, form }, verb }
   return isArrangement ? upcoming.find(({ messageIndexes }) => messageIndexes.some(isRecent)) : undefined;
 }
 
-/** Returns the event that the task of `draft` is for, unless the draft already names it, or undefined. */
+/** Returns the event that the task of `draft` is for, or undefined. */
 export function findRelatedOccasion(context, draft, dueDate) {
   const occasion = findNamedOccasion(context, draft.act) ?? findServedOccasion(context, draft, dueDate);
-  const namesOccasion = ({ term }) => term === occasion?.mainTerm;
-  return draft.tokens.some(namesOccasion) || draft.filler?.tokens.some(namesOccasion) ? undefined : occasion;
+  // Nobody registers or books for a closure.
+  const isArrangement = ['register', 'book'].includes(draft.act.action.category);
+  return isArrangement && occasion?.category === 'disruption' ? undefined : occasion;
 }

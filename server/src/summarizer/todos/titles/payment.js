@@ -6,7 +6,7 @@ import { isSameLine } from '../../text/spans.js';
 import { findSubjectPhrase } from '../antecedents/index.js';
 import { listNounPhrases } from '../antecedents/noun-phrases.js';
 import { PURPOSE_PREPOSITIONS } from '../title-cues.js';
-import { findNamedOccasion } from './occasion.js';
+import { findAnnouncedOccasion, findNamedOccasion } from './occasion.js';
 import { findHeadingPhrase, isInOtherTask } from './subject.js';
 import { joinTokens } from './words.js';
 
@@ -18,7 +18,7 @@ export function formatMissingAmount({ tokens, clause }) {
   if (findAmountIndex(tokens) !== -1) return '';
   const earlier = clause.message.tokens.filter((token) => token.endOffset <= clause.endOffset);
   const start = earlier.findLastIndex((_, index) => isAmountAt(earlier, index));
-  if (start === -1) return '';
+  if (start === -1 || tokens.includes(earlier[start])) return '';
   const end = matchPhraseAt(earlier, start + 1, CURRENCIES)?.end ?? start + 1;
   const share = matchPhraseAt(earlier, end, MARKERS);
   return joinTokens(earlier.slice(start, share?.label === 'perPerson' ? share.end : end));
@@ -84,6 +84,7 @@ export function findPaymentSubject(context, todo, { act, tokens, filler }) {
     (heading && mayBePurpose(heading) ? heading : null) ??
     findNamedOccasion(context, act) ??
     findOpeningSubject(context, act) ??
+    (act.type === 'commitment' ? null : findAnnouncedOccasion(context, act)) ??
     findSubjectPhrase(context, { todo, act }, isAllowed, MIN_PURPOSE_SCORE)
   );
 }

@@ -52,6 +52,13 @@ function isMisread({ tokens, verbToken, clause, category, terms }) {
   );
 }
 
+/** Tells whether `act` says what an unlisted subject needs, which is lost without it: "the hamster needs a home". */
+function isNeedOfThirdParty({ form, subject, addressee, action: { clause, tokens, nounKind } }) {
+  const cueIndex = clause.tokens.indexOf(tokens[0]) - 1;
+  const hasSubject = clause.tokens[cueIndex]?.normalized === 'needs' && Boolean(clause.tokens[cueIndex - 1]?.term);
+  return form === 'neededThing' && !subject && !addressee && nounKind !== 'document' && hasSubject;
+}
+
 /** Returns `act` as a statement of its whole clause, in the writer's own words. */
 export function quoteClause(act) {
   const { clause } = act.action;
@@ -63,6 +70,7 @@ export function quoteClause(act) {
 export function rewordAct(act) {
   const { lemma, clause, tokens } = act.action;
   if (lemma) return isMisread(act.action) ? quoteClause(act) : act;
+  if (isNeedOfThirdParty(act)) return quoteClause(act);
   const verb = findOpeningVerb(act);
   return verb ? { ...act, action: createAction(clause, verb, tokens.slice(1), verb.lemma ? tokens[0] : null) } : act;
 }

@@ -8,30 +8,15 @@ import { listPrecedingSentences } from '../context.js';
 import { FAULTS, OCCASION_REFERENCES } from '../title-cues.js';
 import { isLikely } from '../todo.js';
 import { TITLE_RULES } from './object.js';
-import { findNamedOccasion, findRelatedOccasion } from './occasion.js';
-import { isInformativeAt, lacksNoun, needsSubject } from './vagueness.js';
+import { findAnnouncedOccasion, findNamedOccasion, findRelatedOccasion } from './occasion.js';
+import { countInformativeWords, lacksNoun, needsSubject } from './vagueness.js';
 
 const MIN_MISSING_NOUN_SCORE = -0.25;
 const MIN_SUBJECT_SCORE = 0.3;
 const MAX_HEADING_LENGTH = 3;
+const ESCORT_LEMMAS = ['drive', 'chaperone', 'ללוות', 'להסיע', 'לנהוג'];
+const NEGATIVE_DETERMINER = /^(?:no|אין|בלי)$/;
 const FIXTURE_KINDS = ['thing', 'supply', 'service'];
-
-/** Returns the thing that the later sources of `todo` call it by, if they repeat no word of `act`. */
-function findRecurringPhrase(context, todo, { action }) {
-  const { message, sentence } = action.clause;
-  const laterSources = todo.sources.filter((source) => source.message.index > message.index);
-  const recurs = (term) => laterSources.some((source) => source.terms.includes(term));
-  if (laterSources.length === 0 || action.terms.some(recurs)) return undefined;
-  const isRecurringNoun = (token) => token.verbs.length === 0 && recurs(token.term);
-  return message.sentences
-    .slice(Math.max(sentence.index - 1, 0), sentence.index + 1)
-    .filter((other) => isSameLine(other, sentence) && other.terms.some(recurs))
-    .flatMap((other) => listNounPhrases(context, other))
-    .find(
-      ({ kind, hasDeterminer, referent, tokens }) =>
-        (kind || hasDeterminer) && referent !== 'name' && tokens.some(isRecurringNoun),
-    );
-}
 
 /** Returns the bare noun phrase that heads the line of `act`: "Reports. Everyone's by Friday please". */
 export function findHeadingPhrase(context, { utterance: { sentence } }) {
@@ -61,37 +46,44 @@ function canBeSubject(context, todo, { act, filler }, phrase) {
   if (referent === 'name' || isPlace || head.term === filler?.head.term || act.action.terms.includes(head.term))
     return false;
   const isNoun = kind !== null || (hasDeterminer && context.chat.termIndex.countMessages(head.term) > 1);
-  const isInformative = (_, index) => isInformativeAt(context.chat, tokens, index);
-  return isNoun && tokens.some(isInformative) && !isInOtherTask(context, todo, phrase);
+  return isNoun && countInformativeWords(context.chat, tokens) > 0 && !isInOtherTask(context, todo, phrase);
+}
+
+/** A title that has its noun can do without a doubtful subject, or one that only gives a reason: "no car today". */
+function isCertainSubject(act, { kind, sentence, start }) {
+  const isMissing = NEGATIVE_DETERMINER.test(sentence.tokens[start - 1]?.normalized);
+  return kind !== null && !isMissing && sentence.message.index >= act.turn.message.index;
 }
 
 /** Returns the NounPhrase or the occasion that says what a task is about, if its `draft` does not, or null. */
 export function findTaskSubject(context, todo, draft, dueDate) {
   const { act, gap, filler } = draft;
-  if (hasPhrase(act.action.tokens, OCCASION_REFERENCES)) return findNamedOccasion(context, act) ?? null;
-  if (!needsSubject(context.chat, draft)) return filler ? null : (findRecurringPhrase(context, todo, act) ?? null);
+  if (hasPhrase(act.action.tokens, OCCASION_REFERENCES))
+    return findNamedOccasion(context, act) ?? findAnnouncedOccasion(context, act) ?? null;
+  if (!needsSubject(context.chat, draft)) return null;
 
   const heading = findHeadingPhrase(context, act);
   if (heading && heading.head.term !== filler?.head.term && !act.action.terms.includes(heading.head.term))
     return heading;
 
   const isAllowed = (phrase) => canBeSubject(context, todo, draft, phrase);
-  const findPhrase = (minScore) => findSubjectPhrase(context, { todo, act }, isAllowed, minScore);
+  const isCertain = (phrase) => isCertainSubject(act, phrase) && isAllowed(phrase);
   const occasion = findRelatedOccasion(context, draft, dueDate);
   const lacksThing = lacksNoun(draft) && !(gap && requiresPerson(gap));
   const subject = lacksThing
-    ? (findPhrase(MIN_MISSING_NOUN_SCORE) ?? occasion)
-    : (occasion ?? findPhrase(MIN_SUBJECT_SCORE));
+    ? (findSubjectPhrase(context, { todo, act }, isAllowed, MIN_MISSING_NOUN_SCORE) ?? occasion)
+    : (occasion ?? findSubjectPhrase(context, { todo, act }, isCertain, MIN_SUBJECT_SCORE));
   if (subject) return subject;
   const faultyThing = findFaultyThing(context, act);
   return faultyThing && isAllowed(faultyThing) ? faultyThing : null;
 }
 
 /** Returns the words that add `subject`, a NounPhrase or an occasion, to the end of a title. */
-export function formatSubject(context, { act, tokens }, subject) {
+export function formatSubject(context, { act, verb, tokens, filler }, subject) {
   if (subject.sentence)
     return `(${TITLE_RULES[subject.head.language].formatSubject(expandNounPhrase(context, subject))})`;
-  const lacksDestination = act.form === 'neededHelper' && tokens.length === 0;
+  const lacksDestination =
+    tokens.length === 0 && !filler && (act.form === 'neededHelper' || ESCORT_LEMMAS.includes(verb));
   const { formatDestination } = TITLE_RULES[act.action.clause.language];
-  return (lacksDestination && formatDestination(subject.title)) || `(${subject.title})`;
+  return (lacksDestination && formatDestination(subject.title, verb)) || `(${subject.title})`;
 }

@@ -8,6 +8,7 @@ import { hasLightVerb } from './naming-act.js';
 
 const TRANSITIVE_CATEGORIES = ['bring', 'buy', 'send', 'prepare', 'maintain', 'check'];
 const REGISTRATION_LEMMAS = ['register', 'enrol', 'enroll', 'להירשם', 'לרשום'];
+const MAX_CONTACT_TERM_COUNT = 2;
 const SELF_EXPLANATORY_KINDS = ['food', 'supply', 'document'];
 
 export const isRegistration = ({ lemma }) => REGISTRATION_LEMMAS.includes(lemma);
@@ -25,7 +26,8 @@ function hasBareQuantity(tokens) {
 }
 
 /** Tells whether the title still lacks the noun that its verb acts on. */
-export function lacksNoun({ act: { action }, tokens, gap, filler }) {
+export function lacksNoun({ act: { action, form }, tokens, gap, filler }) {
+  if (form === 'listEntry' && action.lemma === null) return false;
   if (gap) return !filler;
   const isBare =
     action.lemma !== null &&
@@ -36,25 +38,32 @@ export function lacksNoun({ act: { action }, tokens, gap, filler }) {
 }
 
 /** Tells whether `tokens[index]` says what a task is about, unlike a verb, a person or a noun such as "form". */
-export function isInformativeAt({ members }, tokens, index) {
+function isInformativeAt({ members }, tokens, index) {
   const token = tokens[index];
   if (!token.term || findChainedVerb(tokens, index) || hasNounClass(token, 'relational')) return false;
   const isName = isFirstName(token) || members.matchNameAt(tokens, index) || matchPhraseAt(tokens, index, FAMILY_NAMES);
   return !isName || getTaskNounKind(token) !== null;
 }
 
+export const countInformativeWords = (chat, tokens) =>
+  tokens.filter((_, index) => isInformativeAt(chat, tokens, index)).length;
+
 /** Tells whether the title leaves a reader asking "which?" or "what for?". */
 function isVague(chat, { act: { action }, tokens, gap, filler, verb }) {
   if (verb === null && action.terms.length === 1) return true;
-  const isInformative = (_, index, words) => isInformativeAt(chat, words, index);
-  if (filler && !isPerson(filler) && !requiresPerson(gap) && filler.tokens.some(isInformative)) return false;
-  const informativeCount = tokens.filter(isInformative).length;
+  if (filler && !isPerson(filler) && !requiresPerson(gap) && countInformativeWords(chat, filler.tokens) > 0)
+    return false;
+  const informativeCount = countInformativeWords(chat, tokens);
   if (informativeCount === 0) return true;
   if (SELF_EXPLANATORY_KINDS.includes(action.nounKind)) return false;
   // "Register on the school site" says where, but not for what.
-  const lacksPurpose = isRegistration(action) && matchPhraseAt(tokens, 0, PLACE_PREPOSITIONS) !== null;
-  return lacksPurpose || hasLightVerb(action) || (informativeCount === 1 && hasPhrase(tokens, OUTWARD_REFERENCES));
+  const namesOnlyPlace = isRegistration(action) && matchPhraseAt(tokens, 0, PLACE_PREPOSITIONS) !== null;
+  return namesOnlyPlace || hasLightVerb(action) || (informativeCount === 1 && hasPhrase(tokens, OUTWARD_REFERENCES));
 }
+
+/** Tells whether `draft` says whom to contact, but not what about: "ask the office". */
+export const lacksPurpose = ({ act: { action } }) =>
+  action.category === 'contact' && action.terms.length <= MAX_CONTACT_TERM_COUNT;
 
 /** Tells whether a reader needs more than the words of `draft` to know what its task is about. */
 export const needsSubject = (chat, draft) => lacksNoun(draft) || isVague(chat, draft);

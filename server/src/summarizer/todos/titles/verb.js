@@ -1,4 +1,4 @@
-import { OWNERSHIP_PREFIXES, PRONOUNS, SENDER_PRONOUNS } from '../../acts/cues.js';
+import { DEMONSTRATIVES, OWNERSHIP_PREFIXES, PRONOUNS, SENDER_PRONOUNS } from '../../acts/cues.js';
 import { isConjunctionAt } from '../../acts/enumeration.js';
 import { getTaskNounKind, hasNounClass } from '../../acts/task-nouns.js';
 import { findPhrase, hasPhrase, matchPhraseAt } from '../../text/phrases.js';
@@ -10,7 +10,9 @@ import { removeNoise } from './words.js';
 
 const MAX_BARE_NOUN_LENGTH = 3;
 const MAX_SAMPLED_ENTRY_COUNT = 12;
-const LENDABLE_VERB_CATEGORIES = ['bring', 'buy', 'book', 'send', 'prepare', 'maintain'];
+const LENDABLE_VERB_CATEGORIES = ['buy', 'book', 'send', 'prepare', 'maintain'];
+/** "החזרת" */
+const HEBREW_VERBAL_NOUN = /^ה...(?<!ו)ת$/;
 const BROUGHT_KINDS = ['food', 'supply'];
 
 /** Returns the head of the first listed thing in `tokens`: "pickup" in "popcorn machine pickup at school". */
@@ -26,8 +28,18 @@ function findHeadNoun(tokens) {
   return head;
 }
 
+/** "Grocery run", "scoring", "בדיקה רפואית" */
+function isActivity(tokens) {
+  const head = tokens[0]?.language === 'he' ? tokens[0] : tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.at(-1);
+  if (!head) return false;
+  return (
+    hasNounClass(head, 'activity') || (tokens.length === 1 && head.normalized.endsWith('ing') && !getTaskNounKind(head))
+  );
+}
+
 /** Returns the key of VERBS_BY_NOUN_KIND for the first listed thing in `tokens`, or null. */
 function classifyThing(tokens) {
+  if (isActivity(tokens)) return 'activity';
   const head = findHeadNoun(tokens);
   if (!head) return null;
   if (hasNounClass(head, 'issued')) return 'issued';
@@ -63,18 +75,20 @@ function isThingForWriter(tokens) {
   return tokens.at(-2)?.normalized === 'to' && tokens.slice(1, -2).every(isNounOrParticle);
 }
 
-/** Returns the verb for a statement that is only a thing and where or when it is due, or an empty string. */
+/** Returns the verb for a statement that is only a thing and where or when it is due, as `chooseVerb` does. */
 function chooseStatementVerb({ VERBS_BY_CATEGORY, VERBS_FOR_DUE_NOUNS }, { nounKind }, tokens) {
   if (tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every((token) => token.term))
-    return VERBS_FOR_DUE_NOUNS[nounKind] ?? '';
+    return VERBS_FOR_DUE_NOUNS[nounKind] ?? (tokens.length === 1 ? null : '');
   return nounKind && isThingForWriter(tokens) ? VERBS_BY_CATEGORY.deliver : '';
 }
 
-/** Tells whether `action` is a verb with at most a pronoun. An English particle would change its meaning. */
+/** Tells whether `action` is a verb with at most a pronoun or a number. An English particle would change its meaning. */
 function isBareVerb({ tokens, isAnaphoric }) {
   if (!isAnaphoric) return false;
   const words = removeNoise(tokens);
-  return words.length === 0 || (words.length === 1 && (words[0].language === 'he' || hasPhrase(words, PRONOUNS)));
+  if (words.length !== 1) return words.length === 0;
+  const [{ language, kind }] = words;
+  return language === 'he' || kind === 'number' || hasPhrase(words, PRONOUNS) || hasPhrase(words, DEMONSTRATIVES);
 }
 
 /** Returns the verb of a reply such as "I'll write it", which says what to do with a thing that is only named. */
@@ -93,15 +107,17 @@ function chooseVerbForThing({ VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND }, todo, act
   const kind = classifyThing(tokens);
   if (statesResult(tokens))
     return tokens.at(-1).normalized === 'back' ? VERBS_BY_CATEGORY.bring : VERBS_BY_CATEGORY.deliver;
+  if (HEBREW_VERBAL_NOUN.test(tokens[0]?.normalized) && tokens[1]?.term && !getTaskNounKind(tokens[0])) return null;
   // "Leave the table to me" may be about booking one.
   const isLeftToWriter = form === 'claim' && findPhrase(action.clause.tokens, OWNERSHIP_PREFIXES)?.label === 'opening';
   if (BROUGHT_KINDS.includes(kind)) return isLeftToWriter ? null : VERBS_BY_NOUN_KIND[kind];
-  if (action.category === 'send') return VERBS_BY_CATEGORY.send;
+  if (action.category === 'send' && kind !== 'service') return VERBS_BY_CATEGORY.send;
   const isAskedOfAll = form === 'neededThing' && !todo.assignee;
   if (isAskedOfAll && (kind === 'document' || kind === 'issued')) return VERBS_BY_CATEGORY.provide;
   if (kind in VERBS_BY_NOUN_KIND) return VERBS_BY_NOUN_KIND[kind];
-  if (form === 'loan' || act.isForEveryone || isInPackingList(act)) return VERBS_BY_CATEGORY.bring;
-  return form === 'neededThing' ? VERBS_BY_NOUN_KIND.issued : null;
+  const isBroughtByReply = todo.acts.some((other) => other.action.category === 'bring' && isBareVerb(other.action));
+  if (form === 'loan' || act.isForEveryone || isBroughtByReply || isInPackingList(act)) return VERBS_BY_CATEGORY.bring;
+  return form === 'neededThing' ? VERBS_BY_CATEGORY.obtain : null;
 }
 
 /**

@@ -11,16 +11,20 @@ const PARENTHESIS = /[()]/;
 const UNCLOSED_PARENTHESIS = /\([^)]*$/;
 const UNOPENED_PARENTHESIS = /^([^(]*)\)/;
 const HEBREW_PRESENT_PLURAL = /^מ(?:ת|שת|סת)...+(?:ים|ות)$/;
+const EVERYONE = /^(?:everyone|כולם)$/;
+const GOVERNING_WORD = /^(?:for|to|with|of|את|של|עם|בשם|בין)$/;
+const DAY_ADVERB = /^(?:today|tonight|tomorrow|tmrw|tomoz)$/;
 const PAUSE = /[,.]/;
 
-/** Matches a word of TITLE_NOISE, but not in "the day before the fair", "85 people" or "פרשת השבוע". */
+/** Matches a word of TITLE_NOISE, but not in "the day before the fair", "85 people", "את כולם" or "פרשת השבוע". */
 function matchNoiseAt(tokens, index) {
   const match = matchPhraseAt(tokens, index, ADVERBIALS) ?? matchPhraseAt(tokens, index, TITLE_NOISE);
   if (!match || matchPhraseBefore(tokens, match.end, COMPOUNDS)) return null;
   const isPreposition = tokens[match.end - 1].normalized === 'before' && matchPhraseAt(tokens, match.end, DETERMINERS);
   const isCounted = tokens[index].normalized === 'people' && tokens[index - 1]?.kind === 'number';
+  const isObject = EVERYONE.test(tokens[index].normalized) && GOVERNING_WORD.test(tokens[index - 1]?.normalized);
   const joinsNouns = index > 0 && tokens[index].normalized === 'וגם' && tokens[match.end]?.verbs.length === 0;
-  return isPreposition || isCounted || joinsNouns ? null : match;
+  return isPreposition || isCounted || isObject || joinsNouns ? null : match;
 }
 
 /** Tells whether `tokens[index]`, before a date, belongs to the verb `lemma`: "hand it in Friday", "put it on Friday". */
@@ -29,17 +33,28 @@ function isParticleAt(tokens, index, lemma) {
   const date = tokens[index + 1]?.date;
   if (!date || language !== 'en' || tokens[index - 1]?.date || !matchPhraseAt(tokens, index, PARTICLES)) return false;
   if (isPrepositionAt(tokens, index + 1)) return true;
-  if (normalized === 'in') return date.kind === 'weekday' || (date.hasDay && !tokens[index].date);
+  if (normalized === 'in')
+    return (
+      date.kind === 'weekday' || DAY_ADVERB.test(tokens[index + 1].normalized) || (date.hasDay && !tokens[index].date)
+    );
   const namesPosition = (_, other) =>
     other !== index && (isPrepositionAt(tokens, other) || matchPhraseAt(tokens, other, PARTICLES));
   return normalized === 'on' && lemma === 'put' && !tokens.some(namesPosition);
+}
+
+/** Tells whether `tokens[index]` is a weekday that names the noun after it: "for Sunday lunch". */
+function isModifyingDayAt(tokens, index) {
+  const [previous, day, noun] = [tokens[index - 1], tokens[index], tokens[index + 1]];
+  if (day?.date?.kind !== 'weekday' || day.separator !== ' ' || !noun || noun.date) return false;
+  return ['for', 'the'].includes(previous?.normalized) && getTaskNounKind(noun) !== null;
 }
 
 /** Tells whether `tokens[index]` is part of a date or is its preposition. */
 function isDateWordAt(tokens, index, lemma) {
   const preposition = matchPhraseAt(tokens, index, DATE_PREPOSITIONS);
   const isInDate = tokens[index].date || (preposition && tokens[preposition.end]?.date);
-  return Boolean(isInDate) && !isParticleAt(tokens, index, lemma);
+  if (!isInDate || isParticleAt(tokens, index, lemma)) return false;
+  return ![index, index + 1, index + 2].some((dayIndex) => isModifyingDayAt(tokens, dayIndex));
 }
 
 /** Tells whether a remark starts at `tokens[index]`, after a date: "by Friday, photos are fine", "by 5 or no lunch". */
