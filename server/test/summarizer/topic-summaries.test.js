@@ -48,6 +48,54 @@ describe('the ending', () => {
     assert.equal(summary.at(-1), 'Taken on by Ray: Repair the fence.');
   });
 
+  test("is the assignee's own promise if it names the task", () => {
+    const summary = extractSummary([
+      ['Ann', 'The back fence blew down in the night'],
+      ['Ray', "I'll buy a new fence panel on Friday"],
+      ...REACTIONS,
+    ]);
+
+    assert.equal(summary.at(-1), "Ray: I'll buy a new fence panel on Friday.");
+  });
+
+  test('gives each name of a rota its day', () => {
+    const summary = extractSummary([
+      ['Ann', 'Meals for the Bakers this week\nTuesday - Ann\nWednesday -'],
+      ['Ray', 'Tuesday - Ann\nWednesday - Ray'],
+      ...REACTIONS,
+    ]);
+
+    assert.equal(summary.at(-1), 'Taken on by Ann (Tuesday) and Ray (Wednesday).');
+  });
+
+  test('is a brief report without the quip after it', () => {
+    const summary = extractSummary(FENCE_REPORT, [['Ray', 'Fence repaired. My poor thumbs deserve a medal']]);
+
+    assert.equal(summary.at(-1), 'Ray: Fence repaired.');
+  });
+
+  test('does not repeat the date of the opening', () => {
+    assert.deepEqual(extractSummary(PICNIC_ANNOUNCEMENT), [
+      'Ann: The class picnic is on 14 November at 11am in Elm Park.',
+    ]);
+  });
+
+  test('gives the date of an event whose announcement has only a weekday', () => {
+    const summary = extractSummary([['Ann', 'The class picnic is on Saturday at 11am'], ...REACTIONS]);
+
+    assert.match(summary.at(-1), /^Set for Saturday,? 7 November at 11:00\.$/);
+  });
+
+  test('is the answer alone if the opening puts the question in other words', () => {
+    const summary = extractSummary([
+      ['Ann', 'The hall committee has money for one new carpet'],
+      ['Ann', 'POLL:\nWhich carpet\nOPTION: Blue (5 votes)\nOPTION: Red (1 vote)'],
+      ...REACTIONS,
+    ]);
+
+    assert.equal(summary.at(-1), 'Decided: Blue.');
+  });
+
   test('names everyone who signed a list', () => {
     const summary = extractSummary([
       ['Ann', 'Snacks for the hike, add your name\nFruit -\nCookies -'],
@@ -130,6 +178,16 @@ test('a summary opens with the problem that led to its subject', () => {
     'Ann: Another parcel was stolen from the porch.',
     'Ray: A doorbell camera would help.',
   ]);
+});
+
+test('a summary opens with what follows a bare heading', () => {
+  const summary = extractSummary([
+    ['Ann', 'About the leaving present'],
+    ['Ann', 'POLL:\nWhat shall we get\nOPTION: Hamper (5 votes)\nOPTION: Plant (1 vote)'],
+    ...REACTIONS,
+  ]);
+
+  assert.deepEqual(summary, ['Ann: What shall we get: Hamper / Plant?', 'Decided: Hamper.']);
 });
 
 test('each announcement of one message is quoted in its own topic', () => {

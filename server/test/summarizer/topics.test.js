@@ -151,6 +151,23 @@ test('a brief exchange is a topic only in a short chat', () => {
   assert.deepEqual([extractTitles('topic', exchange), extractTitles('topic', filler, exchange)], [['The pigeon'], []]);
 });
 
+test('the title keeps a code that modifies its noun', () => {
+  assert.deepEqual(extractTitles('topic', [['Ann', 'Where is the U10 trophy?'], ...buildDiscussion('trophy')]), [
+    'U10 trophy',
+  ]);
+});
+
+test('a noun of an idiom is no title', () => {
+  const replies = ['Ben', 'Cy', 'Di', 'Ed', 'Flo'].map((sender) => [sender, 'Fair enough']);
+  const titles = extractTitles('topic', [
+    ['Ann', 'The printer is for committee use'],
+    ['Gus', 'The printer toner costs 90'],
+    ...replies,
+  ]);
+
+  assert.match(titles[0], /printer/i);
+});
+
 test('a chain of greetings is no topic', () => {
   const greetings = ['Ann', 'Ben', 'Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, 'Happy birthday Walt!']);
 

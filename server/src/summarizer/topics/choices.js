@@ -1,10 +1,14 @@
 import { parsePoll } from '@tachles/common';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { CHOICE_TEMPLATES, CHOICE_WORDS } from './cues.js';
+import { isNounPhrase } from './headings.js';
 import { findCompound, formatNounPhrase } from './title-phrases.js';
 import { isListedNoun, mayBeNoun } from './word-classes.js';
 
 const HEBREW_PREPOSITION = /^ל/;
+/** "Subject: Option". */
+const DECISION_SUBJECT = /^[^:?]+(?=: )/;
 const POLL_OPTION_DETAILS = /\s*[,(].*| - .*/;
 
 const isNounOption = (token) =>
@@ -52,4 +56,17 @@ export function findChoiceTitle({ occurrences, posts, decisionRole }, noun) {
     ({ tokens, startOffset }) => startOffset > first.tokens[first.index].startOffset && hasPhrase(tokens, CHOICE_WORDS),
   );
   return decisionRole && (headsOptions || occurrences.some(isAskedAbout)) ? templates.subject(noun) : null;
+}
+
+/**
+ * Returns the Subject of a decision ("Transport" of "Transport: Coach") if the noun of `candidate` is one of its options,
+ * or else null.
+ * @returns {import('./subject.js').Subject | null}
+ */
+export function findDecisionSubject({ thread, posts: [post] }, { listItems, listKeywords }) {
+  const { title = '' } = listItems(post).find(({ type }) => type === 'decision') ?? {};
+  const subject = DECISION_SUBJECT.exec(title)?.[0];
+  if (!subject || post === thread.posts[0] || !isNounPhrase(tokenizeWithoutTerms(subject))) return null;
+  const titleWords = post.message.tokens.filter(({ normalized }) => title.toLowerCase().includes(normalized));
+  return { title: subject, keywords: listKeywords(titleWords), modifiers: [], event: null };
 }

@@ -1,4 +1,7 @@
 import { findBest } from '../text/collections.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
+import { isSameLine } from '../text/spans.js';
+import { hasFigure } from './excerpts.js';
 import { countSentences, createQuoteLine, MAX_LINE_COUNT, MIN_LINE_COUNT } from './lines.js';
 
 /** Tells whether an item cites `quote`, or it gives advice or a figure. Most other replies are jokes. */
@@ -23,7 +26,18 @@ export function findDevelopment(quotes, lines, minScore) {
       (tie === 'continuation' ? isQuoted(post) : !wording.hasDanglingPronoun || tie === 'reply') &&
       // A request that has no word of the subject, such as "65 each please", says too little as the only development.
       (tie !== 'item' || lines.length >= MIN_LINE_COUNT) &&
-      (wording.hasFigure || keywords.some(isNew)),
+      (keywords.some(isNew) || hasFigure(sentences[0].tokens)),
   );
   return createQuoteLine(findBest(candidates, ({ score }) => score, minScore));
+}
+
+/** Returns the Line of the option that `decision` chose, if the opening quotes only another option of a list, or null. */
+export function findChosenOption({ opening, quotes }, decision) {
+  const chosenForms = tokenizeWithoutTerms(decision.title).flatMap(({ forms }) => forms);
+  const namesChoice = ({ tokens }) => tokens.some(({ term, normalized }) => term && chosenForms.includes(normalized));
+  const { post, excerpt } = opening.mention;
+  const isOtherLine = ({ mention }) => mention.post === post && !isSameLine(mention.excerpt, excerpt);
+  return namesChoice(opening)
+    ? null
+    : createQuoteLine(quotes.find((quote) => isOtherLine(quote) && namesChoice(quote)));
 }

@@ -1,3 +1,4 @@
+import { getDate } from '../dates/wall-clock.js';
 import { findPhrases } from '../text/phrases.js';
 import { REJECTIONS } from './cues.js';
 import { createQuoteLine, createStateLine } from './lines.js';
@@ -10,6 +11,7 @@ const MIN_EVENT_REPORT_SCORE = 2.7;
 const OUTCOME_BONUS = 2;
 const MIN_STATEMENT_SCORE = 1.4;
 const MIN_CHANGE_SCORE = 2;
+const NUMBERS = /\d+/g;
 
 /**
  * What the lines of a summary are chosen from.
@@ -35,6 +37,16 @@ export function findEventEnding({ event, opening, quotes }) {
   const isClear =
     change.mention.tie === 'name' && change.score >= MIN_CHANGE_SCORE && statesFinalDay(change.tokens, event);
   return isClear ? createQuoteLine(change, [event]) : createStateLine('moved', [event]);
+}
+
+/** Returns the Line with the date of the event if the opening gives only a weekday or "tomorrow", or else null. */
+export function findDateEnding({ event, opening }) {
+  if (!event.startAt) return null;
+  const dayOfMonth = Number(getDate(event.startAt).slice(-2));
+  const statesDate = opening.tokens.some(
+    ({ date, text }) => date?.hasDay && text.match(NUMBERS)?.map(Number).includes(dayOfMonth),
+  );
+  return statesDate ? null : createStateLine('scheduled', [event]);
 }
 
 /** Returns the Line of the decision on the subject, or null if there is none or the opening states it. */

@@ -4,6 +4,7 @@ import { isSameLine } from '../text/spans.js';
 import { DIGRESSION_OPENINGS, GREETINGS, SUBJECT_MARKERS } from '../threads/cues.js';
 import { removePreamble } from '../threads/wording.js';
 import { QUOTE_CUES } from './cues.js';
+import { isPastReport } from './outcomes.js';
 
 const MAX_FRAGMENT_TOKEN_COUNT = 4;
 const MAX_SUBJECT_TOKEN_COUNT = 6;
@@ -60,6 +61,9 @@ function canJoin(first, second, isCentral) {
   const hasPronoun = opensWithPronoun(second);
   if (!hasPronoun && !isFragment(first) && !isFragment(second)) return false;
   if (!isCentral(first)) return (hasPronoun || isFragment(second)) && isBackground(first) && isCentral(second);
+  // A brief report is complete, and what follows it is often a joke.
+  if (isFragment(first) && !hasPronoun && isPastReport(first.tokens))
+    return hasFigure(second.tokens) && !isCentral(second);
   return (
     hasPronoun ||
     isBareFigure(second) ||

@@ -13,3 +13,8 @@ export function hasOutcomeCue(tokens) {
     label === 'outcome' && !hasPhrase(tokens.slice(Math.max(start - MAX_MARKER_DISTANCE, 0), start), UNREAL_MARKERS);
   return findPhrases(tokens, QUOTE_CUES).some(isReport) || announcesSum(tokens);
 }
+
+const isPastVerb = ({ verbs, isStopWord }) => !isStopWord && verbs.some(({ tense }) => tense === 'past');
+
+/** Tells whether `tokens` say that something was done, whether or not that ended the matter. */
+export const isPastReport = (tokens) => tokens.some(isPastVerb) || hasOutcomeCue(tokens);

@@ -5,9 +5,10 @@ import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { GREETINGS, LAUGHTER } from '../threads/cues.js';
 import { isNoun } from '../threads/keywords.js';
 import { removePreamble } from '../threads/wording.js';
-import { DEPENDENT_OPENINGS, INTERJECTIONS, QUOTE_CUES } from './cues.js';
+import { CHOICE_WORDS, DEPENDENT_OPENINGS, INTERJECTIONS, QUOTE_CUES } from './cues.js';
 import { hasFigure, isListLine } from './excerpts.js';
-import { hasOutcomeCue } from './outcomes.js';
+import { isNounPhrase } from './headings.js';
+import { hasOutcomeCue, isPastReport } from './outcomes.js';
 import { removeOutdatedDates } from './outdated-dates.js';
 import { classifyWord, isProperNoun } from './word-classes.js';
 
@@ -88,6 +89,12 @@ function removeOpening(sentenceTokens) {
   return [hasConjunction ? { ...first, text: first.text.slice(1) } : first, ...rest];
 }
 
+/** Tells whether `sentence` lists the options of a later decision, which makes it a question without a question mark. */
+const offersChoice = ({ tokens, message }, items) =>
+  items.some(({ type, sourceRefs }) => type === 'decision' && sourceRefs.at(-1) > message.index) &&
+  hasPhrase(tokens, CHOICE_WORDS) &&
+  isNounPhrase(tokens);
+
 const isImperative = ({ verbs, language, isStopWord }) =>
   !isStopWord && verbs.some(({ tense }) => tense === (language === 'he' ? 'imperative' : 'base'));
 
@@ -108,13 +115,13 @@ function describeRole({ post, items, tie, distance }, opener, posts) {
   };
 }
 
-function describeWording({ message, startOffset, endOffset }, { tokens, cues, isOutcome }, role, getKeyword) {
+function describeWording({ message, startOffset, endOffset }, { tokens, cues }, role, getKeyword) {
   const wordCount = tokens.filter(isWord).length;
   const isDangling = cues.has('pronoun') && hasDanglingPronoun(tokens, getKeyword);
   return {
     length: Math.min(wordCount / MAX_INFORMATIVE_WORD_COUNTS[message.language], 1),
     hasFigure: hasFigure(tokens),
-    isTerse: wordCount <= MAX_TERSE_WORD_COUNT && !isOutcome,
+    isTerse: wordCount <= MAX_TERSE_WORD_COUNT && !isPastReport(tokens),
     isCut: endOffset - startOffset > MAX_UNCUT_LENGTH,
     isThanks: cues.has('thanks'),
     // In a prompt reply, a pronoun is as likely to stand for the subject.
@@ -144,20 +151,21 @@ function describeTone({ message, isGreeting }, { tokens, cues }, { posts, getKey
  */
 export function createQuote(mention, opener, outdatedDates, conversation) {
   const { excerpt, post, keywords, items } = mention;
-  if ((keywords.length === 0 && !hasFigure(excerpt.tokens)) || isListLine(excerpt)) return null;
+  const raisesTodo = items.some(({ type, sourceRefs }) => type === 'todo' && sourceRefs[0] === post.message.index);
+  if ((keywords.length === 0 && !raisesTodo) || isListLine(excerpt)) return null;
   const sentences = excerpt.sentences
     .map((sentence) => ({
       tokens: removeOpening(removeOutdatedDates(sentence, outdatedDates)),
-      isQuestion: sentence.isQuestion,
+      isQuestion: sentence.isQuestion || offersChoice(sentence, items),
     }))
     .filter((sentence) => sentence.tokens.some(({ kind }) => kind === 'word' || kind === 'number'));
   const tokens = flatMapArray(sentences, (sentence) => sentence.tokens);
   if (tokens.filter(isWord).length < MIN_WORD_COUNT) return null;
 
   const cues = collectLabels(tokens, QUOTE_CUES);
-  const isOutcome = hasOutcomeCue(tokens);
+  const isOutcome = !raisesTodo && hasOutcomeCue(tokens);
   const role = describeRole(mention, opener, conversation.posts);
-  const wording = describeWording(excerpt, { tokens, cues, isOutcome }, role, conversation.getKeyword);
+  const wording = describeWording(excerpt, { tokens, cues }, role, conversation.getKeyword);
   const tone = items.length === 0 ? describeTone(post, { tokens, cues }, conversation) : null;
   const score = sumWeights(QUOTE_WEIGHTS, { role, wording, tone });
   return { mention, sentences, tokens, isOutcome, isMove: cues.has('move'), role, wording, tone, score };

@@ -102,9 +102,7 @@ function readPost(post, reader, { listItems, listKeywords }) {
   if (postItems.length === 0 && !mayHaveTie(post, reader)) return;
   const { subject, mentions } = reader;
   const isCentral = ({ tokens }) =>
-    hasAny(listKeywords(tokens), subject.keywords) ||
-    completesTodo({ items: postItems, post }) ||
-    (isAftermath(post, reader) && hasOutcomeCue(tokens));
+    hasAny(listKeywords(tokens), subject.keywords) || (isAftermath(post, reader) && hasOutcomeCue(tokens));
   for (const excerpt of listExcerpts(post, isCentral)) {
     const items = postItems.filter((item) => isCitedBy(item, excerpt));
     const distance = reader.discussion ? post.message.index - reader.discussion.startIndex : null;

@@ -42,7 +42,7 @@ function removeKnownSubject(title, precedingText) {
   const isFullAnswer = subject.endsWith('?') && tokenizeWithoutTerms(rest).length >= MIN_STATEMENT_WORD_COUNT;
   const isKnown = listContentWords(title).some((word) => isWrittenIn(precedingText, word));
   // The line's label ends in a colon already.
-  return isFullAnswer || isKnown ? rest : title.replace(': ', ' – ');
+  return isFullAnswer || isKnown ? removeKnownSubject(rest, precedingText) : title.replace(': ', ' – ');
 }
 
 /** Returns '' for a to-do that `precedingText` has spelled out, although with another form of its verb. */

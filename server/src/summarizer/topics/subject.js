@@ -2,6 +2,7 @@ import { findBest, flatMapArray } from '../text/collections.js';
 import { removeComplement } from '../threads/event-names.js';
 import { countPosts } from '../threads/thread.js';
 import { capitalize } from '../threads/wording.js';
+import { findDecisionSubject } from './choices.js';
 import { SUBJECT_TITLES } from './cues.js';
 import { findHeading } from './headings.js';
 import { describeCandidate, listCandidates } from './title-candidates.js';
@@ -73,12 +74,23 @@ function chooseCandidate(thread, candidates, hasField, model) {
   const supported = candidates.filter(isSupported);
   const canRival = (other) => other.keyword.item || other.posts[0].passage[0] === other.posts[0] || isDominant(other);
   if (candidates.some(isDominant)) return choose(supported.filter(canRival), -Infinity);
-  return choose(candidates, MIN_LIKELY_SCORE) ?? (hasField ? null : choose(supported, MIN_SUPPORTED_SCORE));
+  const likely = choose(candidates, MIN_LIKELY_SCORE);
+  if (likely || hasField) return likely;
+  // A doubtful title is better than the loss of a thread that led to an item.
+  return choose(supported, thread.hasItem ? -Infinity : MIN_SUPPORTED_SCORE);
 }
 
-/** Returns the one of `candidates` that is an event whose announcement has the noun of `posts`, such as its venue. */
-function findAnnouncedEvent({ posts }, candidates) {
-  return candidates.find(({ keyword: { item } }) => posts.some(({ message }) => message.index === item?.sourceRefs[0]));
+/**
+ * Returns the one of `candidates` that is an event of which the noun phrase `tokens` is only a detail: a bare noun of its
+ * announcement, such as its venue, or a phrase that comes up once before it.
+ */
+function findAnnouncedEvent({ posts }, tokens, hasField, candidates) {
+  const isPassingMention = posts.length === 1 && !posts[0].newItemType && !hasField;
+  if (!isPassingMention && tokens.length > 1) return undefined;
+  const announcements = isPassingMention ? posts[0].passage : posts;
+  return candidates.find(({ keyword: { item } }) =>
+    announcements.some(({ message }) => message.index === item?.sourceRefs[0]),
+  );
 }
 
 /**
@@ -93,8 +105,11 @@ export function findSubject(thread, context) {
   const event = best.keyword.item ? best : candidates.find(({ keyword }) => keyword.titleWords.includes(best.keyword));
   if (event) return createEventSubject(event.keyword);
 
+  const decisionSubject = findDecisionSubject(best, context);
+  if (decisionSubject) return decisionSubject;
+
   const { title, tokens } = buildNounTitle(best, context);
-  const announcedEvent = tokens.length === 1 && findAnnouncedEvent(best, candidates);
+  const announcedEvent = findAnnouncedEvent(best, tokens, fieldSubject !== null, candidates);
   if (announcedEvent) return createEventSubject(announcedEvent.keyword);
   // A bare noun that is used once, or that a decision passed over, is only one of the things that came up.
   const isDetail = tokens.length === 1 && (best.posts.length === 1 || best.decisionRole === 'omitted');

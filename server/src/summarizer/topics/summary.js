@@ -1,22 +1,16 @@
 import { flatMapArray } from '../text/collections.js';
 import { isSustainedChatter } from './chatter.js';
-import { findDevelopment, isSubstantial, listUnused } from './developments.js';
+import { findChosenOption, findDevelopment, isSubstantial, listUnused } from './developments.js';
 import {
   findChoiceEnding,
+  findDateEnding,
   findDecisionEnding,
   findEventEnding,
   findEventReport,
   findOpenEnding,
   findOutcomeReport,
 } from './endings.js';
-import {
-  countSentences,
-  createQuoteLine,
-  createStateLine,
-  MAX_LINE_COUNT,
-  MIN_LINE_COUNT,
-  writeLines,
-} from './lines.js';
+import { countSentences, createQuoteLine, MAX_LINE_COUNT, MIN_LINE_COUNT, writeLines } from './lines.js';
 import { findOpening } from './openings.js';
 import { listOutdatedDates } from './outdated-dates.js';
 import { createQuote } from './quotes.js';
@@ -25,6 +19,7 @@ import { findTodoEnding } from './todo-endings.js';
 
 const MIN_LEAD_IN_SCORE = 1;
 const MIN_EVENT_DETAIL_SCORE = 1.5;
+const MIN_EVENT_REMARK_SCORE = 0.8;
 // A second line is needed, and a third must be worth its space.
 const MIN_SECOND_LINE_SCORE = 0.3;
 const MIN_THIRD_LINE_SCORE = 2.6;
@@ -56,16 +51,23 @@ function addEventLines(lines, material) {
   if (isShort()) addLine(lines, findDevelopment(requests, lines, MIN_EVENT_DETAIL_SCORE));
   if (isShort()) addLine(lines, findTodoEnding(material));
   if (isShort()) addLine(lines, findDevelopment(quotes.filter(isSubstantial), lines, MIN_EVENT_DETAIL_SCORE));
-  if (!isSufficient(lines, material) && event.startAt) addLine(lines, createStateLine('scheduled', [event]));
+  if (isSufficient(lines, material)) return;
+  const remarks = quotes.filter(({ mention: { tie } }) => EVENT_DETAIL_TIES.includes(tie));
+  addLine(lines, findDevelopment(remarks, lines, MIN_EVENT_REMARK_SCORE) ?? findDateEnding(material));
 }
 
 /** Adds how a matter other than an event ended, and then its main development. */
 function addMatterLines(lines, material, { getKeyword }) {
-  const { quotes } = material;
+  const { opening, quotes } = material;
   const isShort = () => lines.length < MIN_LINE_COUNT;
   const openingLineCount = lines.length;
-  addLine(lines, findDecisionEnding(material));
-  addLine(lines, findOutcomeReport(listUnused(quotes, lines)));
+  const decision = findDecisionEnding(material);
+  addLine(lines, decision);
+  // An errand that has no word of the question is not how a decided matter ended.
+  const canEnd = ({ isOutcome, mention }) =>
+    !decision || isOutcome || mention.keywords.some((keyword) => opening.mention.keywords.includes(keyword));
+  addLine(lines, findOutcomeReport(listUnused(quotes, lines).filter(canEnd)));
+  if (decision) addLine(lines, findChosenOption(material, decision.items[0]));
   if (lines.length === openingLineCount) addLine(lines, findChoiceEnding(material, getKeyword));
   if (lines.length === openingLineCount) addLine(lines, findOpenEnding(material));
   if (isShort()) addLine(lines, findDevelopment(quotes.filter(isSubstantial), lines, MIN_SECOND_LINE_SCORE));
@@ -127,5 +129,6 @@ export function summarizePassages(passages, subject, context) {
     post.message.index < opening.mention.post.message.index;
   const leadInQuote = subject.event ? quotes.find(isProposal) : leadIn && toQuote(leadIn);
   const lines = selectLines(material, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null, context);
-  return isSufficient(lines, material) ? writeLines(lines, subject.title, context.chat) : null;
+  // An announcement can say all there is to say about an event.
+  return subject.event || isSufficient(lines, material) ? writeLines(lines, subject.title, context.chat) : null;
 }

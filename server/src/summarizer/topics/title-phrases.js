@@ -10,6 +10,7 @@ const POSSESSIVE = /(?<!else|ever|one|body)['’]s$/;
 const HEBREW_ARTICLE = 'ה';
 /** These prepositions absorb the article, so the noun may be definite. */
 const HEBREW_PREPOSITION = /[בל]$/;
+const CODE = /^[A-Z]{1,3}-?\d{1,3}$/;
 const DESIGNATOR = /^(?:\d{1,2}|[א-ט])$/;
 /** A shorter word in capitals, on its own, is an abbreviation. */
 const SHOUTED_WORDS = /\b[A-Z]{4,}(?: [A-Z]+)*\b/g;
@@ -89,13 +90,19 @@ function canAppend(tokens, index) {
     : isHebrewPair(tokens[index - 1], tokens[index]);
 }
 
+/** Tells whether a code of capitals and digits, which is two tokens, modifies `tokens[index]`: "U10 kit", "W-9 form". */
+function followsCode(tokens, index) {
+  const [letters, digits] = [tokens[index - 2], tokens[index - 1]];
+  return index > 1 && digits.separator === ' ' && CODE.test(letters.text + letters.separator + digits.text);
+}
+
 /** Returns `{ start, end }` of the nouns and adjectives around the noun `tokens[index]`: "side gate", "בדיקה רפואית". */
 export function findCompound(tokens, index) {
   let start = index;
   let end = index + 1;
   while (end - start < MAX_COMPOUND_LENGTH && canAppend(tokens, end)) end++;
   while (end - start < MAX_COMPOUND_LENGTH && canPrepend(tokens, start - 1)) start--;
-  return { start, end };
+  return { start: followsCode(tokens, start) ? start - 2 : start, end };
 }
 
 /** Returns the end of the noun phrase that starts at `tokens[start]`, or null if none does. */

@@ -4,6 +4,8 @@ import { collectLabels } from '../text/cue-tables.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { QUOTE_CUES } from './cues.js';
 import { createQuoteLine, createStateLine } from './lines.js';
+import { isPastReport } from './outcomes.js';
+import { completesTodo } from './relevance.js';
 
 const MIN_COMMITMENT_SCORE = -0.3;
 
@@ -22,15 +24,12 @@ function namesObject({ tokens, wording }, { title }) {
   return !wording.hasDanglingPronoun && !wording.isDependent && tokens.some(isObject);
 }
 
-const isPastReport = ({ isOutcome, tokens }) =>
-  isOutcome || tokens.some(({ verbs, isStopWord }) => !isStopWord && verbs.some(({ tense }) => tense === 'past'));
-
 /** Returns the quote in which the assignee takes `todo` or reports it done, if that can be read alone. */
 function findOwnWords(todo, quotes) {
   const givesState = (quote) =>
     todo.done
-      ? quote.mention.post.message.index === todo.sourceRefs.at(-1) && isPastReport(quote)
-      : quote.score >= MIN_COMMITMENT_SCORE && !isPastReport(quote);
+      ? completesTodo(quote.mention) && isPastReport(quote.tokens)
+      : quote.score >= MIN_COMMITMENT_SCORE && !isPastReport(quote.tokens);
   const isByAssignee = ({ mention: { items, post, excerpt } }) =>
     items.includes(todo) && post.message.sender === todo.assignee && !excerpt.isQuestion;
   return quotes.find((quote) => isByAssignee(quote) && givesState(quote) && namesObject(quote, todo));
@@ -43,7 +42,9 @@ function findOwnWords(todo, quotes) {
  */
 export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
   const isStated = (item) =>
-    mention.items.includes(item) && item.assignee === mention.post.message.sender && !item.done;
+    mention.items.includes(item) &&
+    item.assignee === mention.post.message.sender &&
+    (!item.done || completesTodo(mention));
   const isForEvent = (item) =>
     quotes.some((quote) => quote.mention.tie === 'name' && quote.mention.items.includes(item)) ||
     (item.dueAt && event.startAt?.startsWith(getDate(item.dueAt)));
