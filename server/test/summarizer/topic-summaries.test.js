@@ -35,7 +35,7 @@ describe('the ending', () => {
       ...REACTIONS,
     ]);
 
-    assert.equal(summary.at(-1), 'Tia: Fence so, no hedge.');
+    assert.equal(summary.at(-1), 'Decided: Fence, no hedge.');
   });
 
   test('says who took the task', () => {
@@ -188,6 +188,22 @@ test('a summary opens with what follows a bare heading', () => {
   ]);
 
   assert.deepEqual(summary, ['Ann: What shall we get: Hamper / Plant?', 'Decided: Hamper.']);
+});
+
+test('a quote keeps a first word that could be a greeting', () => {
+  const summary = extractSummary([
+    ['Ann', 'Evening buses keep skipping our stop'],
+    ['Ray', 'Try the 14 bus from the square'],
+    ...REACTIONS,
+  ]);
+
+  assert.equal(summary[0], 'Ann: Evening buses keep skipping our stop.');
+});
+
+test('a quote keeps a final letter that names a grade', () => {
+  const summary = extractSummary([['דנה', 'המזגן שוב התקלקל בכיתה ח'], ['רון', 'המזגן תוקן הבוקר'], ...REACTIONS]);
+
+  assert.equal(summary[0], 'דנה: המזגן שוב התקלקל בכיתה ח.');
 });
 
 test('each announcement of one message is quoted in its own topic', () => {

@@ -5,6 +5,7 @@ import { compileTables } from '../text/cue-tables.js';
 export const {
   SECOND_PERSON,
   PREAMBLES,
+  NOUN_PREAMBLES,
   SUBJECT_SHIFTS,
   DIGRESSION_OPENINGS,
   SUBJECT_MARKERS,

@@ -1,10 +1,11 @@
 import { truncateText } from '@tachles/common';
 import { matchPhraseAt, skipPhrases } from '../text/phrases.js';
-import { LAUGHTER, PREAMBLES } from './cues.js';
+import { LAUGHTER, NOUN_PREAMBLES, PREAMBLES } from './cues.js';
 
 const MAX_QUOTE_LENGTH = 180;
 const FORMATTING_MARKS = /[*_~]/g;
 const CLOSING_MARKS = /^[)"”]*/;
+const POSSESSIVE_PREPOSITIONS = ['of', 'של'];
 const KISSES = /^xx?$/;
 const ENDS_WITH_PUNCTUATION = /[.!?…:,]$/;
 
@@ -12,18 +13,28 @@ export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Tells whether a word that can be a greeting is a noun here: "Evening walks", "רגע של שקט". */
+function opensNounPhrase(tokens) {
+  const [first, second] = tokens;
+  if (first.separator !== ' ' || !second || !matchPhraseAt(tokens, 0, NOUN_PREAMBLES)) return false;
+  return second.term !== null || POSSESSIVE_PREPOSITIONS.includes(second.normalized);
+}
+
 /** Returns the tokens of a sentence or clause after openings such as "Hi all, quick question". */
 export function removePreamble({ tokens }) {
   const start = skipPhrases(tokens, 0, PREAMBLES);
-  return start === 0 ? tokens : tokens.slice(start);
+  return start === 0 || (start === 1 && opensNounPhrase(tokens)) ? tokens : tokens.slice(start);
 }
 
 const isDecoration = (token) => token.kind === 'emoji' || token.kind === 'url';
 
+/** Normalization reduces "חחח" to the letter that names a grade. */
+const isLaughter = (tokens, index) => tokens[index].text.length > 1 && matchPhraseAt(tokens, index, LAUGHTER) !== null;
+
 /** Returns `tokens` as written, without emoji, links, formatting marks, and final punctuation or laughter. */
 export function formatTokens(tokens) {
   const lastIndex = tokens.findLastIndex(
-    (token, index) => !isDecoration(token) && !KISSES.test(token.normalized) && !matchPhraseAt(tokens, index, LAUGHTER),
+    (token, index) => !isDecoration(token) && !KISSES.test(token.normalized) && !isLaughter(tokens, index),
   );
   const parts = tokens.slice(0, lastIndex + 1).map((token, index) => {
     if (isDecoration(token)) return ' ';

@@ -10,7 +10,6 @@ const compileTable = (name) => compileBilingualPhrases(en[name], he[name]);
 
 export const QUOTE_CUES = compileTable('QUOTE_CUES');
 export const UNREAL_MARKERS = compileTable('UNREAL_MARKERS');
-export const REJECTIONS = compileTable('REJECTIONS');
 export const DEPENDENT_OPENINGS = compileTable('DEPENDENT_OPENINGS');
 export const COMPLEMENT_PREPOSITIONS = compileTable('COMPLEMENT_PREPOSITIONS');
 export const CIRCUMSTANCE_PREPOSITIONS = compileTable('CIRCUMSTANCE_PREPOSITIONS');

@@ -1,6 +1,4 @@
 import { getDate } from '../dates/wall-clock.js';
-import { findPhrases } from '../text/phrases.js';
-import { REJECTIONS } from './cues.js';
 import { createQuoteLine, createStateLine } from './lines.js';
 import { statesFinalDay } from './outdated-dates.js';
 import { completesTodo, namesSubject } from './relevance.js';
@@ -79,20 +77,6 @@ function reportsOutcome({ mention, tokens, isOutcome, score }) {
 export function findOutcomeReport(quotes) {
   const reports = quotes.filter(reportsOutcome);
   return createQuoteLine(reports.findLast(({ mention }) => namesSubject(mention)) ?? reports.at(-1));
-}
-
-/** Returns the Line that keeps one option of the opening and rejects another, as in "Pizza then, no sushi", or null. */
-export function findChoiceEnding({ opening, quotes }, getKeyword) {
-  const { post } = opening.mention;
-  const isOption = (token) => token && post.threadKeywords.includes(getKeyword(token));
-  const rejectsOption = ({ tokens, isQuestion }) =>
-    !isQuestion &&
-    findPhrases(tokens, REJECTIONS).some(
-      ({ start, end }) => tokens[start - 1]?.separator.includes(',') && isOption(tokens[end]),
-    );
-  const isChoice = ({ mention, sentences }) =>
-    mention.tie === 'name' && mention.post !== post && sentences.some(rejectsOption);
-  return createQuoteLine(quotes.findLast(isChoice));
 }
 
 /** Returns the Line of the event that came of the matter, such as a repair visit, or null. */

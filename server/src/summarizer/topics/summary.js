@@ -2,7 +2,6 @@ import { flatMapArray } from '../text/collections.js';
 import { isSustainedChatter } from './chatter.js';
 import { findChosenOption, findDevelopment, isSubstantial, listUnused } from './developments.js';
 import {
-  findChoiceEnding,
   findDateEnding,
   findDecisionEnding,
   findEventEnding,
@@ -57,7 +56,7 @@ function addEventLines(lines, material) {
 }
 
 /** Adds how a matter other than an event ended, and then its main development. */
-function addMatterLines(lines, material, { getKeyword }) {
+function addMatterLines(lines, material) {
   const { opening, quotes } = material;
   const isShort = () => lines.length < MIN_LINE_COUNT;
   const openingLineCount = lines.length;
@@ -68,7 +67,6 @@ function addMatterLines(lines, material, { getKeyword }) {
     !decision || isOutcome || mention.keywords.some((keyword) => opening.mention.keywords.includes(keyword));
   addLine(lines, findOutcomeReport(listUnused(quotes, lines).filter(canEnd)));
   if (decision) addLine(lines, findChosenOption(material, decision.items[0]));
-  if (lines.length === openingLineCount) addLine(lines, findChoiceEnding(material, getKeyword));
   if (lines.length === openingLineCount) addLine(lines, findOpenEnding(material));
   if (isShort()) addLine(lines, findDevelopment(quotes.filter(isSubstantial), lines, MIN_SECOND_LINE_SCORE));
   if (!isSufficient(lines, material)) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
@@ -84,14 +82,14 @@ const getOffset = ({ quote }) => quote?.mention.excerpt.startOffset ?? 0;
 const compareLines = (left, right) => left.index - right.index || getOffset(left) - getOffset(right);
 
 /** Returns the Lines of the summary: the opening after any `leadIn`, and the rest in chat order. */
-function selectLines(material, leadIn, context) {
+function selectLines(material, leadIn) {
   const { opening } = material;
   // A lead-in and a decision say all that the poll between them does.
   const isOpeningRedundant = leadIn && opening.mention.post.message.kind === 'poll' && findDecisionEnding(material);
   const firstLines = [leadIn, !isOpeningRedundant && opening].filter(Boolean).map((quote) => createQuoteLine(quote));
   const lines = [...firstLines];
   if (material.event) addEventLines(lines, material);
-  else addMatterLines(lines, material, context);
+  else addMatterLines(lines, material);
   return [...firstLines, ...lines.slice(firstLines.length).sort(compareLines)];
 }
 
@@ -128,7 +126,7 @@ export function summarizePassages(passages, subject, context) {
     post.passage === opening.mention.post.passage &&
     post.message.index < opening.mention.post.message.index;
   const leadInQuote = subject.event ? quotes.find(isProposal) : leadIn && toQuote(leadIn);
-  const lines = selectLines(material, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null, context);
+  const lines = selectLines(material, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null);
   // An announcement can say all there is to say about an event.
   return subject.event || isSufficient(lines, material) ? writeLines(lines, subject.title, context.chat) : null;
 }

@@ -52,9 +52,6 @@ export const UNREAL_MARKERS = parseList(`
   not, never, nobody, isnt, arent, wasnt, hasnt, havent, didnt, doesnt, be, get, if, once, until, when, need, needs, want, wants
 `);
 
-/** Words before the option that a choice passes over. */
-export const REJECTIONS = parseList('no, not a|an|the?, instead of a|an|the?, rather than a|an|the?');
-
 /** Openings that make a sentence depend on the one before it. */
 export const DEPENDENT_OPENINGS = parseList(`
   yes, yeah, yep, yup, ye, nope, nah, not, same, me, mine, ours, us, agreed, exactly, true, because, or, which, then, that

@@ -69,4 +69,7 @@ export const PREAMBLES = parseList(`
   hi|hey|hello|hiya|morning|evening|dear all|everyone|team?, good morning|evening|afternoon all|everyone?, guys, folks, ladies, lads
 `);
 
+/** Those of PREAMBLES that can also open a noun phrase. */
+export const NOUN_PREAMBLES = parseList('morning, evening');
+
 export const SECOND_PERSON = parseList('you, youre, youve, youd');

@@ -40,8 +40,6 @@ export const QUOTE_CUES = {
 /** Words before an outcome that show that it has not happened. */
 export const UNREAL_MARKERS = parseList('לא, שלא, טרם, אם, בקושי, כמעט');
 
-export const REJECTIONS = parseList('בלי, ובלי, ולא, במקום');
-
 /** Openings that make a sentence depend on the one before it. */
 export const DEPENDENT_OPENINGS = parseList(`
   כן, נכון, בדיוק, לגמרי, ברור, בטח, כנל, גם אני|לי|אנחנו|לנו|אצלי|אצלנו|שלי|שלנו, שלי, שלנו, כי, או, אחרת, אלא, חוץ, במיוחד

@@ -62,4 +62,7 @@ export const PREAMBLES = parseList(`
   בנוסף, לא נעים אבל, סורי, עדכון קצר|חשוב?
 `);
 
+/** Those of PREAMBLES that can also open a noun phrase. */
+export const NOUN_PREAMBLES = parseList('רגע');
+
 export const SECOND_PERSON = parseList('אתה, לך, שלך, איתך, אותך, אצלך, עליך, עלייך, שאתה, שאת');
