@@ -9,14 +9,19 @@ const DEFAULT_SETTINGS = { theme: 'system', language: 'system', lastSpaceId: nul
 /** Loads the settings that belong to the phone rather than to an account. */
 export async function loadSettings(storage) {
   const storedSettings = await readJson(storage, SETTINGS_STORAGE_KEY);
-  let latestSettings = { ...DEFAULT_SETTINGS, ...storedSettings };
-  const store = createStore(() => latestSettings);
+  const store = createStore(() => ({ ...DEFAULT_SETTINGS, ...storedSettings }));
+  let lastUpdate = Promise.resolve();
 
   // A language change reloads the app, so subscribers are notified only after the write.
-  async function updateSettings(changes) {
-    latestSettings = { ...latestSettings, ...changes };
-    await writeJson(storage, SETTINGS_STORAGE_KEY, latestSettings);
+  async function saveChanges(changes) {
+    await writeJson(storage, SETTINGS_STORAGE_KEY, { ...store.getState(), ...changes });
     store.setState(changes);
+  }
+
+  /** Updates run one at a time, so that each builds on those that were saved. */
+  function updateSettings(changes) {
+    lastUpdate = Promise.allSettled([lastUpdate]).then(() => saveChanges(changes));
+    return lastUpdate;
   }
 
   return { store, updateSettings };
