@@ -38,3 +38,10 @@ test("joins the quotes without their speakers' names, and omits one that repeats
 
   expect(buildPreview({ ...BOX, detail })).toBe('Where is the photo consent? — Last page.');
 });
+
+test('returns null for a to-do whose title is long', () => {
+  const title = 'Send the costume into school in a named carrier bag';
+  const detail = `The nativity play takes place on Wednesday in the church hall. ${title}`;
+
+  expect(buildDetailPreview({ type: 'todo', title, detail })).toBeNull();
+});
