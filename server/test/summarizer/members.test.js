@@ -39,3 +39,7 @@ test('does not choose between two members with one first name', () => {
 test("does not take a child's name for the parent's", () => {
   assert.equal(members.matchNameAt(tokenizeWithoutTerms('נועם'), 0), null);
 });
+
+test('keeps both words of a two-word first name', () => {
+  assert.equal(buildMembers(['בת שבע לוי']).getFirstName('בת שבע לוי'), 'בת שבע');
+});

@@ -165,3 +165,7 @@ test('prefers two options with one outcome to a single likelier option', () => {
 
   assert.equal(chosen, options[2]);
 });
+
+test('reads a link without a scheme as one token', () => {
+  assert.deepEqual(listField(tokenize('Sign at forms.example.com/trip/3'), 'kind'), ['word', 'word', 'url']);
+});

@@ -202,3 +202,13 @@ test('does not take a negated state on the due day for a completion', () => {
 
   assert.equal(todo.done, false);
 });
+
+test('does not take the same verb with another object for a completion', () => {
+  const [todo] = extractTodosFrom([
+    ['Tom', "I'll get the flowers"],
+    ['Dana', 'Has anyone seen Mia?', '2026-11-09T15:00:00'],
+    ['Tom', 'Got her', '2026-11-09T15:05:00'],
+  ]);
+
+  assert.equal(todo.done, false);
+});

@@ -4,6 +4,8 @@ import { tokenizeWithoutTerms } from '../text/tokens.js';
 
 export const POSSESSIVE = /['’]s$/;
 const NAME_END = /[(,|]|\s[-–]/;
+/** The first word of a two-word first name: "בת שבע". */
+const NAME_PARTICLE = 'בת';
 const NAME_TITLES = new Set([...en.NAME_TITLES, ...he.NAME_TITLES]);
 const NAME_DESCRIPTORS = new Set([...en.NAME_DESCRIPTORS, ...he.NAME_DESCRIPTORS]);
 
@@ -29,4 +31,11 @@ export function parseDisplayName(sender) {
   const names = tokens.slice(start, end === -1 ? undefined : end);
   const firstName = names.find((token) => !NAME_TITLES.has(token.normalized)) ?? names[0];
   return { tokens, firstName, otherNames: names.filter((token) => token !== firstName) };
+}
+
+/** Returns the first name of a parsed display name as written, or null if it has none. */
+export function formatFirstName({ firstName, otherNames }) {
+  if (!firstName) return null;
+  const nextName = otherNames.find(({ startOffset }) => startOffset > firstName.startOffset);
+  return firstName.text === NAME_PARTICLE && nextName ? `${NAME_PARTICLE} ${nextName.text}` : firstName.text;
 }

@@ -1,7 +1,7 @@
 import * as en from '../languages/en/names.js';
 import * as he from '../languages/he/names.js';
 import { appendToGroup } from '../text/collections.js';
-import { parseDisplayName, POSSESSIVE } from './display-name.js';
+import { formatFirstName, parseDisplayName, POSSESSIVE } from './display-name.js';
 import { getSoundKey } from './sound-key.js';
 
 const MIN_SHORT_NAME_LENGTH = 3;
@@ -40,7 +40,11 @@ function indexMembers(senders) {
   const index = { firstName: new Map(), alias: new Map(), en: new Map(), he: new Map(), phone: new Map() };
   const members = senders.map((sender) => {
     const { tokens, firstName, otherNames } = parseDisplayName(sender);
-    const member = { sender, firstName: firstName?.text ?? null, words: tokens.map((token) => token.normalized) };
+    const member = {
+      sender,
+      firstName: formatFirstName({ firstName, otherNames }),
+      words: tokens.map((token) => token.normalized),
+    };
     if (!firstName) {
       appendToGroup(index.phone, getPhoneSuffix(sender), member);
       return member;

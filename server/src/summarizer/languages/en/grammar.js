@@ -21,7 +21,7 @@ export const AMBIGUOUS_CONTRACTIONS = parseList("we'll, we're, we'd, he'll, she'
 
 /** A full stop after these does not end a sentence. */
 export const ABBREVIATIONS = parseList(
-  'mr, mrs, ms, dr, st, prof, rd, ave, approx, incl, vs, eg, ie, apt, tel, jr, rs',
+  'mr, mrs, ms, dr, st, mt, prof, rd, ave, approx, incl, vs, eg, ie, apt, tel, jr, rs',
 );
 
 /** Conjunctions that start a new clause. */

@@ -12,6 +12,7 @@ const MAX_BARE_REPORT_LENGTH = 3;
 const MIN_COMPLETION_DELAY_MS = 5 * MINUTE_MS;
 const SMALL_NUMBER = /^\d\d?$/;
 const SETBACK_MARKERS = ['incomplete', 'refusal', 'excuse'];
+const PERSON_PRONOUN = /^(?:him|her)$/;
 const LONG_MESSAGE_TERM_COUNT = 15;
 
 /** Tells whether another member has just brought up `todo` again. */
@@ -23,6 +24,10 @@ function isPrompted({ turns, store }, todo, { message }) {
     !todo.acts.some((act) => act.turn === turn);
   return turns.slice(startIndex, message.index).some(isPrompt);
 }
+
+/** "I did German", "got her" */
+const hasOwnObject = ({ tokens }) =>
+  tokens.some(({ term, verbs, normalized }) => (term && verbs.length === 0) || PERSON_PRONOUN.test(normalized));
 
 /** "Only 7 of 12 so far" */
 const hasTally = ({ message }) => message.tokens.some((token) => !token.date && SMALL_NUMBER.test(token.text));
@@ -113,7 +118,8 @@ export function getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTas
     isBareReport:
       turn.terms.length <= 1 &&
       message.tokens.length <= MAX_BARE_REPORT_LENGTH &&
-      (pastVerbSimilarity === 1 || (markers.has('completion') && context.store.isLatest(todo) && !mayBeAssent)),
+      ((pastVerbSimilarity === 1 && !hasOwnObject(message)) ||
+        (markers.has('completion') && context.store.isLatest(todo) && !mayBeAssent)),
     hasDate: turn.dueDates.length > 0,
     hasAssent: todo.status === 'requested' && (markers.has('assent') || markers.has('acceptance')),
     hasCompletion: markers.has('completion'),
