@@ -1,11 +1,5 @@
-<<<<<<< HEAD
 const LINK =
   /(?:https?:\/\/|www\.|[a-z][\w.-]{0,63}\.(?:com|org|net|gov|il|uk|io|ly|gle|app)\/)\S+|[\w.+-]{1,64}@[\w-]+\.[\w.]*\w/u;
-=======
-const WEB_ADDRESS = /(?:https?:\/\/|www\.|[a-z][a-z\d.-]{0,63}\.(?:com|org|net|app|gle?|ly|me|il|uk)\/)\S+/u;
-const EMAIL_ADDRESS = /[\w.+-]{1,64}@[\w-]+\.[\w.]*\w/u;
-const LINK = new RegExp(`${WEB_ADDRESS.source}|${EMAIL_ADDRESS.source}`, 'u');
->>>>>>> e65591f (Read bare links, two-word first names and reports with an object)
 const NUMBER = /[£$€₪₹]?\d+(?:[.:/]\d+|,\d{3}(?!\d))*[%₪€$]?/u;
 /** Includes inner quote marks (don't, ש"ח), a closing geresh (ג׳) and a gender suffix (מתנדב/ת). */
 const WORD = /\p{L}[\p{L}\p{M}]*(?:['’‘`´׳״"”]\p{L}+)*(?:(?<=[א-ת])(?:['׳’]|[/.](?:ות|[התי])(?!\p{L})))?/u;
