@@ -179,6 +179,7 @@ describe('a wording that names no task', () => {
     "We'll get nothing by Friday",
     "I'll bring the enthusiasm tomorrow",
     'The voucher is valid until Friday',
+    'Reminder: cake sale tomorrow',
     'Dress or uniform for the concert on Friday?',
     "I'm on shift tomorrow",
     'Is anyone doing the chess league on Friday?',

@@ -3,13 +3,14 @@ import { CURRENCY_SYMBOL } from './amounts.js';
 import { hasImpliedObject, isAnaphoric } from './anaphora.js';
 import { ACTION_TERMINATORS, COMPLEMENTIZERS, COMPOUNDS, CONJUNCTIONS, PRONOUNS, TITLE_NOISE } from './cues.js';
 import { isConjunctionAt, readEnumeration } from './enumeration.js';
-import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
+import { getImpliedLemma, getTaskNounKind, hasNounClass } from './task-nouns.js';
 
 const MAX_LINK_TERM_COUNT = 80;
 const DIGIT = /\d/;
 const MAX_COMPLEMENTIZER_DISTANCE = 6;
 const MAX_OBJECT_LENGTH = 24;
 const CLAUSE_TAKING_CATEGORIES = ['check', 'contact'];
+const ARRIVAL_LEMMAS = ['come', 'arrive', 'לבוא', 'להגיע', 'להתייצב', 'להתלבש'];
 const HEBREW_TEMPORAL_PREPOSITION = /^(?:לפני|אחרי)$/;
 const HEBREW_SUBORDINATE_VERB = /^ש[הינתא].../;
 const HEBREW_PURPOSE_PREFIX = /^[לו]/;
@@ -110,11 +111,13 @@ export function findObjectEnd(tokens, start, verb) {
 }
 
 /** Returns the category of the verb that gives a verb of motion its purpose: "come early and put", "לנסוע לקחת". */
-function findPurposeCategory({ category }, tokens) {
+function findPurposeCategory({ lemma, category }, tokens) {
   if (category !== 'other') return undefined;
-  // "להגיע עם כובע"
-  if (tokens.some((token, index) => tokens[index - 1]?.normalized === 'עם' && getTaskNounKind(token) === 'supply'))
-    return 'bring';
+  // "להגיע עם כובע", "come in uniform"
+  const isBrought = (token, index) =>
+    (tokens[index - 1]?.normalized === 'עם' && getTaskNounKind(token) === 'supply') ||
+    (ARRIVAL_LEMMAS.includes(lemma) && hasNounClass(token, 'clothing'));
+  if (tokens.some(isBrought)) return 'bring';
   const isPurpose = (token, index) =>
     token.verbs.length > 0 &&
     (token.language === 'he'

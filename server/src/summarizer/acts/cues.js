@@ -35,6 +35,10 @@ export const FILLERS = compileBilingualPhrases(en.MODALS.filler, he.MODALS.fille
 export const HELPER_COUNTS = compileTable('HELPER_COUNTS');
 export const IDIOM_EXCEPTIONS = compileTable('IDIOM_EXCEPTIONS');
 export const IDIOMS = compileTable('IDIOMS');
+export const LEAD_INS = compileBilingualPhrases(
+  [...en.MODALS.filler, ...en.MODALS.reminder],
+  [...he.MODALS.filler, ...he.MODALS.reminder],
+);
 export const LIST_INSTRUCTIONS = compileTable('LIST_INSTRUCTIONS');
 export const MARKERS = compileTable('MARKERS');
 export const MODALS = compileTable('MODALS');

@@ -1,17 +1,11 @@
 import { flatMapArray } from '../text/collections.js';
 import { hasPhrase } from '../text/phrases.js';
+import { detectDatedThing, detectRequestedThing } from './bare-things.js';
 import { detectClosingDate } from './closing-dates.js';
 import { VERBLESS_CUES } from './cues.js';
 import { findDeadline } from './dates.js';
 import { detectDressCode } from './dress-code.js';
-import {
-  detectDeadline,
-  detectListedThing,
-  detectNeed,
-  detectPayment,
-  detectRequestedThing,
-  detectReturnedDocument,
-} from './need-acts.js';
+import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectReturnedDocument } from './need-acts.js';
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
 import { detectVerbActs } from './verb-acts.js';
 
@@ -28,7 +22,9 @@ function detectVerblessAct(clause, context) {
     detectRequestedThing(clause, context) ??
     detectCuedAct(clause, context) ??
     detectListedThing(clause) ??
-    (clause.dates.length > 0 ? (detectReturnedDocument(clause) ?? detectDeadline(clause)) : null) ??
+    (clause.dates.length > 0
+      ? (detectReturnedDocument(clause) ?? detectDeadline(clause) ?? detectDatedThing(clause))
+      : null) ??
     detectAllocation(clause, context)
   );
 }

@@ -9,10 +9,10 @@ import {
   DURATION_CUES,
   FILLERS,
   HELPER_COUNTS,
+  LEAD_INS,
   MODALS,
   NEED_CUES,
   PAST_AMOUNT_CUES,
-  REQUEST_SUFFIXES,
   SUBJECTS,
 } from './cues.js';
 import { findDeadline, listDueDates } from './dates.js';
@@ -22,9 +22,7 @@ import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 const PAYMENT_MARKERS = ['perPerson', 'payment', 'polite', 'reminder'];
 /** How many sentences, from the one with an amount or a thing, may hold its deadline. */
 const DEADLINE_SENTENCE_COUNT = 3;
-const MAX_THING_LIST_LENGTH = 12;
 const NON_OBJECT_OPENING = /^(?:at|until)$/;
-const BROUGHT_NOUN_KINDS = ['supply', 'food'];
 const BRING = { category: 'bring' };
 const CONTACT = { category: 'contact' };
 const HANDLE = { category: 'handle' };
@@ -78,7 +76,7 @@ function detectStatedNeed(clause, cue) {
   if (clause.isQuestion || modals.includes('negation') || modals.includes('hypothetical')) return null;
   const subject = listLabels(leadingTokens, SUBJECTS).at(-1);
   if (cue.label === 'state') {
-    const statement = readAction(clause, STATEMENT, skipPhrases(tokens, 0, FILLERS), tokens.length);
+    const statement = readAction(clause, STATEMENT, skipPhrases(tokens, 0, LEAD_INS), tokens.length);
     // "One of us has to be there"
     if (subject === 'someone') return createAct('volunteerCall', 'neededHelper', statement);
     return createAct('need', 'requirement', statement, { subject });
@@ -165,25 +163,4 @@ export function detectListedThing(clause) {
     .some((other) => isSameLine(other, sentence) && findDeadline(other));
   const startsWithThing = clause.terms.length > 1 && tokens.slice(0, 2).some(getTaskNounKind);
   return hasDeadline && startsWithThing ? createAct('need', 'neededThing', readAction(clause, BRING, 0)) : null;
-}
-
-/** "Shin guards and water please", or "a salad" in answer to "what can I bring?" */
-export function detectRequestedThing(clause, { offerer }) {
-  const { sentence } = clause;
-  const { tokens } = sentence;
-  if (clause !== sentence.clauses.at(-1) || tokens.length > MAX_THING_LIST_LENGTH) return null;
-  const hasSuffix = matchPhraseAt(tokens, tokens.length - 1, REQUEST_SUFFIXES) !== null;
-  if (!offerer && !(hasSuffix && sentence.terms.length > 1)) return null;
-  const things = hasSuffix ? tokens.slice(0, -1) : tokens;
-  const isNounList =
-    things.at(-1)?.normalized !== 'yes' &&
-    things.some((token) => BROUGHT_NOUN_KINDS.includes(getTaskNounKind(token))) &&
-    !things.some((token) => token.language === 'he' && token.verbs.length > 0 && !getTaskNounKind(token)) &&
-    !hasPhrase(things, SUBJECTS) &&
-    listLabels(things, MODALS).every((label) => label === 'filler');
-  if (!isNounList) return null;
-  const action = createAction(clause, BRING, things);
-  return offerer
-    ? createAct('request', 'responsibility', action, { subject: 'listener', addressee: offerer })
-    : createAct('need', 'neededThing', action, { subject: 'everyone' });
 }

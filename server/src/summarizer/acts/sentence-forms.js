@@ -39,6 +39,7 @@ const SENTENCE_FORMS = [
   { name: 'promise', type: 'commitment', subjects: ['speaker'], tenses: ['future'] },
   { name: 'offer', type: 'commitment', subjects: ['speaker', 'speakers', NO_SUBJECT], tenses: ['base'], modals: ['ability'], isQuestion: false },
   { name: 'offer', type: 'commitment', subjects: ['speaker'], tenses: ['base'], modals: ['proposal'] },
+  { name: 'offer', type: 'commitment', subjects: ['speaker'], tenses: ['present'], modals: ['ability'], isQuestion: false },
   { name: 'duty', type: 'commitment', subjects: ['speaker'], tenses: ['base'], modals: ['obligation'], isQuestion: false },
   { name: 'plan', type: 'commitment', subjects: ['speaker'], tenses: ['present'], isQuestion: false },
   { name: 'jointPlan', type: 'commitment', subjects: ['speakers'], tenses: ['present', 'future'], isQuestion: false },

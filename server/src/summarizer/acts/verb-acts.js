@@ -9,6 +9,7 @@ import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './
 import { listVerbReadings, mayHaveVerb } from './verb-readings.js';
 
 const HEBREW_OWN_OBJECT = /^(?:לי|לנו|אותי)$/;
+const OBJECT_TAKING_MODAL = /^(?:need|remember|forget)$/;
 const EXASPERATED_ENDING = /\?[?!]+$/;
 const SUBJECTS_OF_SUBORDINATE_VERBS = ['someone', 'everyone'];
 const MAX_SUBJECT_LENGTH = 3;
@@ -23,8 +24,8 @@ function isNounAt(context, { tokens, isQuestion }, index, verb) {
       !(verb.tense === 'future' && (verb.isSubordinate || verb.subject || context.subject !== 'someone')) &&
       verb.subject !== 'listeners'
     );
-  // "We need paint brushes"
-  if (tokens[index - 1]?.normalized === 'need' && getTaskNounKind(tokens[index])) return true;
+  // "We need paint brushes", "remember water bottles"
+  if (OBJECT_TAKING_MODAL.test(tokens[index - 1]?.normalized) && getTaskNounKind(tokens[index])) return true;
   if (context.subject !== null || verb.subject !== null || context.modals.length > 0) return false;
   // "Dress or trousers?"
   const isAlternative = isQuestion && tokens[index + 1]?.normalized === 'or' && tokens[index + 2]?.verbs.length === 0;
@@ -65,6 +66,12 @@ function isIdiomAt(clause, index, verb) {
   return !(['contact', 'send'].includes(verb.category) && findDeadline(clause));
 }
 
+/** Tells whether a Hebrew plural after a date says what everyone does: "מחר מביאים פרי". */
+function isImpersonalAt({ subject }, { tokens }, index, verb) {
+  const isPlural = verb.tense === 'present' && verb.subject === 'speakers';
+  return isPlural && subject === null && verb.category === 'bring' && Boolean(tokens[index - 1]?.date);
+}
+
 /** "Who's drilling at midnight?!" asks who is doing something, and not who will. */
 function isComplaint({ tokens, text }, verbIndex) {
   return EXASPERATED_ENDING.test(text) && tokens.slice(verbIndex + 1).every((token) => !token.term);
@@ -77,7 +84,7 @@ function matchVerb(context, clause, index) {
   if (readings.length === 0 || modals.includes('negation')) return null;
   const isInverted = context.subject === 'listener' && context.modalEnd <= context.subjectEnd;
   for (const verb of readings) {
-    const subject = resolveSubject(context, verb);
+    const subject = isImpersonalAt(context, clause, index, verb) ? 'everyone' : resolveSubject(context, verb);
     const isRequested =
       SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) ||
       (subject === 'member' && modals.includes('advice') && clause.isQuestion) ||

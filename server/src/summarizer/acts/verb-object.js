@@ -1,6 +1,6 @@
 import { findPhrases, matchPhraseAt, removePhrases, skipPhrases } from '../text/phrases.js';
 import { createAction, findObjectEnd, readAction, STATEMENT } from './action.js';
-import { DEMONSTRATIVES, DETERMINERS, FILLERS, MODALS, PRONOUNS, SUBJECTS } from './cues.js';
+import { DEMONSTRATIVES, DETERMINERS, FILLERS, LEAD_INS, MODALS, PRONOUNS, SUBJECTS } from './cues.js';
 import { isConjunctionAt } from './enumeration.js';
 import { getTaskNounKind } from './task-nouns.js';
 
@@ -63,7 +63,7 @@ export function readVerbAction(clause, verb, start, end) {
 /** Reads "the forms must be signed" and "את הטופס צריך להחזיר" as a verb and its object, and others as statements. */
 export function readRequirement(clause, verb, start, end) {
   const { tokens, language } = clause;
-  const subjectStart = skipPhrases(tokens, 0, FILLERS);
+  const subjectStart = skipPhrases(tokens, 0, LEAD_INS);
   const isPassive = language === 'he' ? verb.category !== 'other' : verb.tense !== 'base';
   if (!isPassive) return readAction(clause, STATEMENT, subjectStart, end);
 

@@ -56,6 +56,7 @@ export const MODALS = {
   polite: parseList(`
     please, kindly, any chance, would|do you mind, mind, if you|someone|everyone|anyone could, go ahead and
     need|want|like|ask|asking|request|requesting|remind|urge that? you|everyone|all|someone|people|parents|families
+    ask|asking|request|requesting that? each|every, take a minute|moment|second|sec to
     is|are kindly? asked|requested|required|expected|reminded to, requested|asked to, request to
     be a love|dear|star and, might|may|can|could i ask you|everyone|someone|people
     hoping, you promised to, you said youd, am|are counting on you to, is|are encouraged|advised|urged to
@@ -76,7 +77,7 @@ export const MODALS = {
   proposal: parseList('shall i, want me to'),
   ability: parseList(`
     can, could, would, be? able|willing|happy|glad|free|available|around|keen to, want|wants|like|love to, wanna, fancy, up for
-    ok|alright|good|down to, be ok|alright to
+    ok|alright|good|down to, be ok|alright to, dont|wouldnt mind, volunteers|takers|offers to
   `),
   filler: parseList(`
     and, also, just, so, but, then, now, ok, right, oh, ah, well, yes, yeah, yep, sure, fine, grand, great, cool
@@ -96,7 +97,7 @@ export const NEED_CUES = {
     they|school|club|office|league|council|teachers|coaches|organisers want, also want, is|are asking for, has|have asked for, can i have|get, packing|kit list, could also do with
   `),
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
-  reminder: ['dont forget'],
+  reminder: parseList('dont forget, do not forget, please remember'),
   assurance: ['make sure'],
   dueBack: parseList('is|are? due back'),
   answer: parseList('let me|us know|have, need to know'),
@@ -107,14 +108,14 @@ export const NEED_CUES = {
   `),
   state: parseList(`
     need|needs|has|have to be, must|should be, is|are now? due|overdue|required|mandatory|compulsory
-    deadline for|to, awaits|awaiting your? signature|approval, is|are waiting for your signature|signatures|approval
+    homework for, deadline for|to, awaits|awaiting your? signature|approval, is|are waiting for your signature|signatures|approval
   `),
 };
 
 /** Phrases before a thing that give it to the speaker, the listener or the subject: "Dana is in charge of music". */
 export const OWNERSHIP_PREFIXES = {
   speaker: parseList(
-    'put|pencil me|us down|in for, sign me|us up for, dibs on, count me|us in for, i owe, ive|weve got the',
+    'put|pencil me|us down|in for, sign me|us up for, dibs on, count me|us in for, count on me|us for, i owe, ive|weve got the',
   ),
   // Counts only with one of OWNERSHIP_SUFFIXES: "leave the tickets to me".
   opening: ['leave'],

@@ -119,7 +119,7 @@ export const DEADLINE_PREPOSITIONS = parseList('before, by, in time for');
 /** Actions that begin like one of IDIOMS, by their verb category. */
 export const IDIOM_EXCEPTIONS = {
   contact: parseList('have a quiet|quick? word|chat with, hit up, get in touch, get on to'),
-  bring: ['bring it on the'],
+  bring: parseList('bring it on the, come dressed|wearing|prepared'),
   prepare: parseList('knock|rustle|run up, run off, put|pull|throw together'),
   book: parseList('line up, lock in'),
   check: parseList(`

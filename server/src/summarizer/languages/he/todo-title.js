@@ -63,6 +63,7 @@ const NOUNS_WITH_INITIAL_HE = parseList(`
   התנדבות, התנגדות, השקיה, הדברה, הגברה, הוצאות, הכנסות, היסעים, הטבעה, הקדשה, הנצחה, הבדלה, התעמלות, העשרה, היסטוריה
   העברה, החזרה, הגשה, הקמה, הדלקה, הורדה, הוצאה, הבאה, הרכבה, הפקדה, הפצה, הכוונה
 `);
+const OUTING_AS_DESTINATION = /^ל(?:טיול|סיור|מסע|צעדה|פעילות|הסעה)$/;
 const VERBS_DONE_AT_EVENT = ['ללוות', 'להתנדב', 'לעזור'];
 const HEDGING_VERBS = ['לנסות', 'להשתדל'];
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'שלהם', 'לו', 'לה', 'להם', 'איתך']);
@@ -111,12 +112,14 @@ function isCoordinatedVerbAt(tokens, index) {
 }
 
 /** Returns the text of `tokens[index]` in the object. A title has no writer, so "לי" and "אליך" take names. */
-export function rewriteWord(tokens, index, { isCommitment, isForEveryone, writerName, listenerName, verbTenses }) {
+export function rewriteWord(tokens, index, wording) {
+  const { verb: titleVerb, isCommitment, isForEveryone, writerName, listenerName, verbTenses } = wording;
   const { text, normalized, verbs } = tokens[index];
   if (WRITER_PRONOUNS.has(normalized))
     return replacePronoun(WRITER_PRONOUNS.get(normalized), isCommitment && normalized === 'לי' ? null : writerName);
   if (LISTENER_PRONOUNS.has(normalized) && listenerName)
     return replacePronoun(LISTENER_PRONOUNS.get(normalized), listenerName);
+  if (index === 0 && titleVerb === 'ללוות' && OUTING_AS_DESTINATION.test(normalized)) return `ב${text.slice(1)}`;
   if (isForEveryone && (normalized === 'שלו' || normalized === 'שלה')) return 'שלכם';
   if (normalized === 'שלי' && writerName && tokens[index - 1]?.term === null) return `של ${writerName}`;
   if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && tokens[index + 1]?.normalized === 'את')) return '';

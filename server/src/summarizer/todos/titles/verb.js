@@ -77,15 +77,17 @@ function isThingForWriter(tokens) {
 
 /** Returns the verb for a statement that is only a thing and where or when it is due, as `chooseVerb` does. */
 function chooseStatementVerb({ VERBS_BY_CATEGORY, VERBS_FOR_DUE_NOUNS }, { nounKind }, tokens) {
+  const head = findHeadNoun(tokens);
+  const headKind = head && getTaskNounKind(head);
   if (tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every((token) => token.term))
-    return VERBS_FOR_DUE_NOUNS[nounKind] ?? (tokens.length === 1 ? null : '');
+    return VERBS_FOR_DUE_NOUNS[headKind] ?? (tokens.length === 1 && tokens[0].language === 'en' ? null : '');
   return nounKind && isThingForWriter(tokens) ? VERBS_BY_CATEGORY.deliver : '';
 }
 
 /** Tells whether `action` is a verb with at most a pronoun or a number. An English particle would change its meaning. */
-function isBareVerb({ tokens, isAnaphoric }) {
+function isBareVerb({ lemma, tokens, isAnaphoric }) {
   if (!isAnaphoric) return false;
-  const words = removeNoise(tokens);
+  const words = removeNoise(tokens, lemma);
   if (words.length !== 1) return words.length === 0;
   const [{ language, kind }] = words;
   return language === 'he' || kind === 'number' || hasPhrase(words, PRONOUNS) || hasPhrase(words, DEMONSTRATIVES);

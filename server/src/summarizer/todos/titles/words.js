@@ -39,7 +39,7 @@ function isParticleAt(tokens, index, lemma) {
     );
   const namesPosition = (_, other) =>
     other !== index && (isPrepositionAt(tokens, other) || matchPhraseAt(tokens, other, PARTICLES));
-  return normalized === 'on' && lemma === 'put' && !tokens.some(namesPosition);
+  return normalized === 'on' && ['put', 'pass', 'try'].includes(lemma) && !tokens.some(namesPosition);
 }
 
 /** Tells whether `tokens[index]` is a weekday that names the noun after it: "for Sunday lunch". */
