@@ -54,3 +54,21 @@ describe('an announced decision', () => {
     ],
   ]);
 });
+
+describe('no decision is read', () => {
+  defineTitleTests([
+    ['from "סגור" in the sense of closed', ['דנה> שימו לב שמחר הגן סגור, כל הגננות בהשתלמות של משרד החינוך'], []],
+    ['from "that\'s that" after a finished job', ["Dana> Van returned and the deposit is back. That's that"], []],
+  ]);
+});
+
+describe('the title of a decision', () => {
+  defineTitleTests([
+    ['keeps the ש of a number', ['דנה> החלטנו שלושה מלווים לכל אוטובוס'], ['שלושה מלווים לכל אוטובוס']],
+    [
+      'ends before "and that\'s final"',
+      ["Dana> New rule: the shed stays locked and that's final"],
+      ['The shed stays locked'],
+    ],
+  ]);
+});

@@ -26,6 +26,11 @@ describe('a question stays open in a running conversation', () => {
 describe('a question is answered', () => {
   defineTitleTests([
     ['by "yes" when "מי" is a relative pronoun', ['דנה> מי שכבר שילם צריך להירשם שוב?', 'תום> כן כולם'], []],
+    [
+      'by an apology after "whose"',
+      ['Dana> Whose is the red scooter blocking the fire door?', 'Tom> argh sorry, two ticks'],
+      [],
+    ],
     ['by a qualified "no"', ['Dana> Is a helmet required on the beginner track?', 'Tom> For adults, no'], []],
     [
       'by a member who reports back',

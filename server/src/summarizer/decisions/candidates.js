@@ -83,7 +83,8 @@ export function findCandidates(conversation) {
     if (!isReadable(message)) return;
     const recentOffers = listRecentOffers(post, posts, triggers, offers);
     const followsOffer = recentOffers.length > 0;
-    const rejection = followsOffer ? findRejection(post, recentOffers, getKeyword) : undefined;
+    const rejection =
+      followsOffer || triggers.has('withdrawal') ? findRejection(post, recentOffers, getKeyword) : undefined;
     const context = { isAskerReturn, followsOffer, rejection };
     if (mayStateDecision(post, posts, triggers, context))
       statementsByPost.set(post, listStatements(message, chat.members, context));

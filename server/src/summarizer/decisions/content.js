@@ -4,6 +4,7 @@ import { PREAMBLES } from '../threads/cues.js';
 import { findLexiconEntry, findLexiconForm } from '../threads/lexicon.js';
 import {
   ASIDES,
+  COMPLEMENTIZER_EXCEPTIONS,
   CONCLUSION_ENDINGS,
   CONCLUSION_OPENINGS,
   CONNECTORS,
@@ -26,7 +27,7 @@ const LEADING_CUES = ['verdict', 'tally', 'news', 'choice', 'reversal', 'proposa
 const BACKGROUND_CUES = ['consultation', 'minutes'];
 const OPENINGS = [LEAD_INS, PREAMBLES, CONCLUSION_OPENINGS];
 const LEAD_IN_END = /:|\s[-–]\s/;
-const COMPLEMENTIZER = /^(?:that$|ש(?!ל[יוהךנכ]|ל$|ני$|תי$)..)/;
+const COMPLEMENTIZER = /^(?:that$|ש..)/;
 const TIME_OF_DAY = /^(?:morning|evening)$/;
 const PRO_FORM = /^ones?$/;
 /** The "against" of "9 to 2 against selling" is no part of the count, unlike that of "9 for, 2 against". */
@@ -47,7 +48,11 @@ export const isSpecific = (token) => token.term !== null && findLexiconEntry(tok
 
 /** Matches "that", and a Hebrew word with the prefix ש. */
 export function isComplementizer(token) {
-  return COMPLEMENTIZER.test(token.normalized) && findLexiconForm(token) !== token.normalized;
+  return (
+    COMPLEMENTIZER.test(token.normalized) &&
+    findLexiconForm(token) !== token.normalized &&
+    !matchPhraseAt([token], 0, COMPLEMENTIZER_EXCEPTIONS)
+  );
 }
 
 /** Matches "£5 per family", which has no keyword. */

@@ -10,6 +10,7 @@ export const {
   PROPOSED_ACTIONS,
   PROVISIONS,
   MAIN_CLAUSE_OPENINGS,
+  COMPLEMENTIZER_EXCEPTIONS,
   NEGATIONS,
   REJECTIONS,
   CONCLUSION_OPENINGS,
@@ -46,12 +47,14 @@ export const CHOICE_SUBJECTS = compileBilingualPhrases(en.CHOICE_SUBJECTS, he.CH
 
 function listTriggers({ DECISION_CUES: cues, CONCLUSION_OPENINGS: openings, CONCLUSION_ENDINGS: endings, ...tables }) {
   const { proposal, victory, outcome, plan, news, ...announcements } = cues;
+  const { denial, substitution, withdrawal } = tables.REJECTIONS;
   return {
     announcement: removeOptionalEnds(Object.values(announcements).flat()),
     proposal: removeOptionalEnds(proposal),
     result: [victory, outcome, plan, news].flat(),
     conclusion: [openings.summary, openings.approval, endings.particle, endings.remark].flat(),
-    rejection: removeOptionalEnds(Object.values(tables.REJECTIONS).flat()),
+    rejection: removeOptionalEnds([denial, substitution].flat()),
+    withdrawal,
     alternative: Object.values(tables.ALTERNATIVE_WORDS).flat(),
   };
 }

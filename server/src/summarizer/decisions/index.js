@@ -15,7 +15,7 @@ import { isBareOption, isVague } from './vagueness.js';
 import { writeDecision } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
-const SCHEDULING_FORMS = ['conclusion', 'outcome', 'consultation'];
+const SCHEDULING_FORMS = ['conclusion', 'outcome', 'consultation', 'closure'];
 
 /** Tells whether a statement that is no decision on its own can still replace an earlier one. */
 function mayOverride({ cues, sentence }) {
@@ -40,6 +40,8 @@ function readStatementDecision(statement, post, conversation, candidates) {
   const { form, hasSeveralCues, hasNoKeyword } = wording;
   // "So Friday at 4 in the park" belongs to an event.
   if (SCHEDULING_FORMS.includes(form) && wording.isEventDate) return null;
+  // "Great, everyone pay by Tuesday" belongs to a to-do.
+  if (form === 'conclusion' && wording.hasDate && post.newItemType === 'todo') return null;
   const features = {
     banterLevel: conversation.banterLevel,
     wording,
@@ -53,7 +55,8 @@ function readStatementDecision(statement, post, conversation, candidates) {
     (isShortChat(posts) && isLikelyDecision(features));
   if (!isDecision && !mayOverride(statement)) return null;
 
-  const hasPronoun = keywords.length <= 1 && hasPhrase(content, OBJECT_PRONOUNS) && !statesAmount(content);
+  const hasPronoun =
+    keywords.length <= 1 && !wording.hasNoun && hasPhrase(content, OBJECT_PRONOUNS) && !statesAmount(content);
   const subject =
     isVague(statement, keywords) || form === 'proposal'
       ? findStatementSubject(statement, discussion, conversation)

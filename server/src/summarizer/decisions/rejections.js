@@ -11,7 +11,7 @@ function listRejectedTokens(sentence, match) {
   const { label, end } = match;
   if (tokens[end - 1].separator !== ' ' || !tokens[end]?.term) return [];
   const isSubject = tokens[end].separator === ' ' && matchPhraseAt(tokens, end + 1, PREDICATE_WORDS) !== null;
-  if (label === 'denial' && (isSubject || !opensClause(sentence, match))) return [];
+  if (label !== 'substitution' && (isSubject || !opensClause(sentence, match))) return [];
   return tokens.slice(end, end + MAX_OPTION_TOKEN_COUNT);
 }
 
@@ -20,11 +20,13 @@ function listRejectedTokens(sentence, match) {
  * want a magician?".
  * @param {import('../threads/posts.js').Post[]} offers
  */
-export function findRejection({ message }, offers, getKeyword) {
+export function findRejection(post, offers, getKeyword) {
   const isOffered = (token) => offers.some(({ keywords }) => keywords.includes(getKeyword(token)));
-  return message.sentences.find(
+  const wasMentioned = (token) => getKeyword(token)?.posts[0]?.message.index < post.message.index;
+  const rejectsOption = (sentence, match) =>
+    listRejectedTokens(sentence, match).some(match.label === 'withdrawal' ? wasMentioned : isOffered);
+  return post.message.sentences.find(
     (sentence) =>
-      !sentence.isQuestion &&
-      findPhrases(sentence.tokens, REJECTIONS).some((match) => listRejectedTokens(sentence, match).some(isOffered)),
+      !sentence.isQuestion && findPhrases(sentence.tokens, REJECTIONS).some((match) => rejectsOption(sentence, match)),
   );
 }

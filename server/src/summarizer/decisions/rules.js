@@ -17,14 +17,17 @@ export function isPrivateDecision({ sentence, cues }, { replies }, { wording, de
 }
 
 /** Tells whether a statement announces a decision by its wording, or else takes up what others said or accept. */
-export function hasEvidence({ wording: { form, conclusion, hasNoun, isPersonal }, deliberation, reception }) {
+export function hasEvidence({ wording, deliberation, reception }) {
+  const { form, conclusion, hasNoun, hasSeveralCues, isPersonal, isQuestion } = wording;
   const { echoCount, voteCount, priorSupportCount, repeatsOfferedChoice, followsOfferedChoice } = deliberation;
   const hasBacking = voteCount > 0 || (echoCount > 0 && priorSupportCount > 0);
   // "Agreed, so much easier" only supports a proposal.
   if (conclusion === 'approval') return form !== 'closure' || hasNoun || echoCount + voteCount > 0;
   switch (form) {
+    case 'rejection':
+      return repeatsOfferedChoice || hasSeveralCues || conclusion !== null;
     case 'outcome':
-      return echoCount + voteCount > 0 || (followsOfferedChoice && !isPersonal);
+      return !isQuestion && (echoCount + voteCount > 0 || (followsOfferedChoice && !isPersonal));
     case 'proposal':
       return reception.supportCount > 0 || hasBacking || (conclusion !== null && echoCount > 0);
     case 'conclusion':

@@ -68,7 +68,8 @@ function isCueInPosition(sentence, match) {
     case 'victory':
       return findOption(sentence, match).length > 0;
     case 'closure':
-      return !isNegated && (opensClause(sentence, match) || endsClause(sentence, match));
+      // One word at the end of a clause is its predicate: "the gate stays locked", "הגן סגור".
+      return !isNegated && (opensClause(sentence, match) || (end - start > 1 && endsClause(sentence, match)));
     case 'reversal':
       // "עזבו" reverses only on its own; in a clause it means "they left".
       return !isNegated && (end - start > 1 || endsClause(sentence, match));
@@ -99,16 +100,17 @@ function markSettledPlan({ cues, conclusion, content }) {
   if (cues.size === 0 || cues.has('proposal')) return;
   const isSettled = cues.has('consultation')
     ? cues.has('plan') || hasPhrase(content, PROVISIONS)
-    : cues.has('plan') && (conclusion !== null || cues.has('replacement'));
+    : cues.has('plan') && (conclusion !== null || cues.has('replacement') || cues.has('rejection'));
   if (isSettled) cues.add('outcome');
 }
 
-function analyzeSentence(sentence) {
+function analyzeSentence(sentence, isRejection) {
   const matches = findPhrases(sentence.tokens, ALL_CUES).filter((match) => isCueInPosition(sentence, match));
   const cues = new Set();
   for (const { label } of matches) cues.add(label === 'tally' ? 'verdict' : label);
   // "From Monday no scooters" restricts, unlike "From Monday the lift is being serviced".
   if (cues.has('onset')) cues.add(cues.has('contrast') ? 'ruling' : 'rule');
+  if (isRejection) cues.add('rejection');
   const conclusion = findConclusion(sentence);
   const opensWithPlan = matches[0]?.label === 'plan' && matches[0].start === 0;
   // "Agreed?" and "שנזמין פיצה" ask for agreement.
@@ -193,8 +195,7 @@ export function isReadable({ kind, sentences }) {
  */
 export function listStatements(message, members, { isAskerReturn, rejection }) {
   const sentences = message.sentences.filter(({ tokens }) => tokens.length <= MAX_SENTENCE_TOKEN_COUNT);
-  const statements = mapArray(sentences, analyzeSentence);
-  statements.find(({ sentence }) => sentence === rejection)?.cues.add('rejection');
+  const statements = mapArray(sentences, (sentence) => analyzeSentence(sentence, sentence === rejection));
   if (isAskerReturn && statements.length > 0) statements[0].conclusion ??= 'unmarked';
   markMinutes(statements, members);
   return statements

@@ -1,10 +1,11 @@
 // Tells whether a reply is worded as its question requires.
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { ANSWER_OPENINGS, BACK_REFERENCES, NEWS_CUES, NUMBER_WORDS, TIME_WORDS, WHEREABOUTS } from './cues.js';
+import { ANSWER_OPENINGS, BACK_REFERENCES, CLAIMS, NEWS_CUES, NUMBER_WORDS, TIME_WORDS, WHEREABOUTS } from './cues.js';
 import { isInquiry } from './question.js';
 import { measureOverlap, saysYesOrNo, skipCourtesies } from './replies.js';
 
 const MAX_TERSE_TOKEN_COUNT = 4;
+const MAX_CLAIM_TOKEN_COUNT = 6;
 const MIN_NEWS_TOKEN_COUNT = 4;
 /** A phone number or a contact card. */
 const CONTACT_DETAILS = /\d{3}[- ]?\d{3}[- ]?\d{3}|\.vcf/;
@@ -44,6 +45,12 @@ function fitsQuestion({ type, cues }, post, { opening, start }, members) {
   // A placeholder stands for a photo of what was asked for.
   if (cues.has('search') && (message.kind === 'placeholder' || opening === 'place' || statesPlace(message, start)))
     return true;
+  if (
+    (cues.has('search') || type === 'person') &&
+    message.tokens.length <= MAX_CLAIM_TOKEN_COUNT &&
+    hasPhrase(message.tokens, CLAIMS)
+  )
+    return true;
   switch (type) {
     case 'polar':
       return (opening === 'person' && !cues.has('alternative')) || saysYesOrNo(post);
@@ -80,9 +87,9 @@ function findOpening(question, post, start) {
 
 /** Returns how `post` is worded: 'fitting' if as `question` requires, such as with a time for "when". */
 export function getAnswerForm(question, post, members) {
-  const { tokens } = post.message;
+  const { tokens, sentences } = post.message;
   const start = skipCourtesies(tokens, members);
   const opening = findOpening(question, post, start);
   if (fitsQuestion(question, post, { opening, start }, members)) return 'fitting';
-  return opening || hasPhrase(tokens, BACK_REFERENCES) ? 'responsive' : 'other';
+  return opening || hasPhrase(sentences[0]?.tokens ?? tokens, BACK_REFERENCES) ? 'responsive' : 'other';
 }

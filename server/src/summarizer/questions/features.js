@@ -119,6 +119,7 @@ export function describeReplies(question, { following, statements, direct }, lat
     isFollowedByTodo: next?.newItemType === 'todo',
     isEchoed: Boolean(next) && findAnswerCues(next).has('echo'),
     isLaughedAt: next?.message.terms.length === 0 && hasPhrase(next.message.tokens, LAUGHTER),
+    drawsEmoji: next?.message.tokens.length > 0 && next.message.tokens.every(({ kind }) => kind === 'emoji'),
     askerThanks: Boolean(followUp) && findAnswerCues(followUp).has('thanks'),
     askerContinues: followUp?.passage === post.passage,
   };

@@ -43,7 +43,7 @@ export const DECISION_CUES = {
     we're? going|sticking with, we|we'll|will|lets go|stick with, we are|will going|go|sticking|stick with
     we're|we'll|lets going|go for
     ${AUTHORITIES} went with|for, ${AUTHORITIES} has|have gone with|for
-    settled|landed on, weve gone with|for, lets|we'll|we're stick|sticking to
+    settled on, we|weve landed on, weve gone with|for, lets|we'll|we're stick|sticking to
   `),
   /** Follows the chosen option, and is left out of the title. */
   victory: parseList(`
@@ -101,7 +101,7 @@ export const DECISION_CUES = {
   `),
   /** Ends the discussion of the decision before it. */
   closure: parseList(`
-    thats final|that, is final, not up for discussion|debate, not a debate|discussion, end of discussion|story|debate
+    and? thats final, and thats that, is final, not up for discussion|debate, not a debate|discussion, end of discussion|story|debate
     no arguments|debate
     case|matter|subject|discussion|topic is? closed, non negotiable, done deal, locked in?, lock it in, settled, agreed
     lets do that|it, 🔨
@@ -180,12 +180,17 @@ export const PROVISIONS = parseList(`
 /** These end the report of a consultation where no comma does. */
 export const MAIN_CLAUSE_OPENINGS = parseList("and, we, we'll, we're, weve");
 
+/** Words that only look as if they began with "that", which is a prefix in Hebrew. */
+export const COMPLEMENTIZER_EXCEPTIONS = [];
+
 /** These deny a cue that follows them, and open a prohibition or a rejected option. */
 export const NEGATIONS = parseList('no, not, never, nothing, nothings, havent, hasnt, isnt');
 
 /** These precede an option that is turned down. A `denial` must open its clause: "so no raffle". */
 export const REJECTIONS = {
-  denial: parseList('no, forget|skip|skipping|scrap|scrapping|dropping|ditching the'),
+  denial: parseList('no, skip|skipping|dropping the'),
+  /** Opens its clause too, and refers to an option from any earlier message. */
+  withdrawal: parseList('forget|scrap|scrapping|ditch|ditching the'),
   substitution: parseList('instead of a|an|the?, rather than a|an|the?'),
 };
 
@@ -201,7 +206,7 @@ export const CONCLUSION_OPENINGS = {
   approval: parseList(`
     done, sorted, agreed, deal, sold, settled, final, good|great idea|call|shout, love it, fair enough, in that case
     go on then
-    thats plenty|enough|everyone|everybody|clear|that|sensible, that is sensible, looks|sounds|seems like its?, enough
+    thats plenty|enough|everyone|everybody|clear|sensible, that is sensible, looks|sounds|seems like its?, enough
     same again
   `),
   summary: parseList('ok, k, so, right, righto, alright, alrighty, fine, well, then'),
@@ -215,7 +220,7 @@ export const CONCLUSION_OPENINGS = {
 export const CONCLUSION_ENDINGS = {
   particle: parseList('then, so'),
   /** Needs punctuation before it, unlike in "the kits are done". */
-  remark: parseList('done, sorted, agreed, final, sold'),
+  remark: parseList('done, sorted, agreed, final, sold, period'),
 };
 
 /** Endings of a choice that replaces the previous one without naming it. */
@@ -335,7 +340,7 @@ export const PREDICATE_WORDS = parseList(`
 export const VERB_MARKERS = parseList('lets, we, to, should, could, just, please, all');
 
 /** A decision with one of these refers to the question that it answers. */
-export const OBJECT_PRONOUNS = parseList('it, them, both');
+export const OBJECT_PRONOUNS = parseList('it, its going, them, both');
 
 /** Openings of what is about the speaker or only polite. */
 export const ASIDES = parseList('i, im, ive, ill, id, my, mine, thanks, thank you, cheers, sorry, see you, please');

@@ -184,6 +184,9 @@ export const BACK_REFERENCES = parseList(`
   last year|time, please
 `);
 
+/** Words by which a short reply owns up to what a question looks for, or brings it. */
+export const CLAIMS = parseList('sorry, oops, guilty, my bad, coming, on my way, omw');
+
 export const NUMBER_WORDS = parseList(
   'two, three, four, five, six, seven, eight, nine, ten, twelve, fifteen, twenty, thirty, forty, fifty, hundred, fiver, tenner, free',
 );

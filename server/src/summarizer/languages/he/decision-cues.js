@@ -27,7 +27,7 @@ export const DECISION_CUES = {
   victory: parseList('ניצח, ניצחה, ניצחו, מנצח, מנצחת, לקח, לקחה, זכה, זכתה, זכו'),
   tally: parseList('הצביעו, ברוב של'),
   resolution: parseList(`
-    נבחרה, נבחרו, אושרה, אושרו, ההצעה התקבלה|עברה|נדחתה|נפלה, מוותרים, מוותרות, ויתרנו, ירד|ירדה|יורד|יורדת מהפרק
+    כמו כן אושר, בנוסף אושר, נבחרה, נבחרו, אושרה, אושרו, ההצעה התקבלה|עברה|נדחתה|נפלה, מוותרים, מוותרות, ויתרנו, ירד|ירדה|יורד|יורדת מהפרק
   `),
   outcome: parseList(`
     נבחר, אושר, נשארים|נשארות|ממשיכים|ממשיכות עם?, עוברים
@@ -118,15 +118,21 @@ export const MAIN_CLAUSE_OPENINGS = [
   ...DECISION_CUES.onset,
 ];
 
+export const COMPLEMENTIZER_EXCEPTIONS = parseList(`
+  של, שלי, שלך, שלו, שלה, שלנו, שלכם, שלכן, שלהם, שלהן, שני, שתי, שניים, שתיים, שלוש, שלושה, שלושים, שישה, שישים, שבע
+  שבעה, שמונה, שלישי, שישי, שבת, שבוע, שבועיים, שעה, שעתיים, שעות, שנה, שנתיים, שוב, שום, שאר, שחור, שחורה, שוקולד
+`);
+
 export const NEGATIONS = parseList('לא, אין, בלי, ללא, טרם');
 
 export const REJECTIONS = {
-  denial: parseList('הפעם|השנה? בלי|ללא, אז אין, ירדנו, יורדים, עזבו'),
+  denial: parseList('הפעם|השנה? בלי|ללא, אז אין, יורדים, עזבו'),
+  withdrawal: parseList('טוב|אז|אוקיי ירדנו|יורדים, תשכחו'),
   substitution: parseList('במקום'),
 };
 
 export const LEAD_INS = parseList(`
-  בעצם, בכל מקרה, לידיעתכם, לידיעתכן, שימו לב, שכולם יידעו|ידעו, רק? שיהיה ברור, דיירים|חברים|מתאמנים|תושבים יקרים
+  בעצם, בכל מקרה, כמו כן, לידיעתכם, לידיעתכן, שימו לב, שכולם יידעו|ידעו, רק? שיהיה ברור, דיירים|חברים|מתאמנים|תושבים יקרים
 `);
 
 export const CONCLUSION_OPENINGS = {
@@ -138,8 +144,8 @@ export const CONCLUSION_OPENINGS = {
 };
 
 export const CONCLUSION_ENDINGS = {
-  particle: parseList('סגור, וזהו, סופי, נקודה'),
-  remark: parseList('סגרנו, נסגר, הוחלט'),
+  particle: parseList('וזהו, סופי, נקודה'),
+  remark: parseList('סגור, סגרנו, נסגר, הוחלט'),
 };
 
 export const SUBSTITUTION_ENDINGS = parseList('במקום');
