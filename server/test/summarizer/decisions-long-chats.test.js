@@ -64,6 +64,11 @@ describe('no decision is read', () => {
 
 describe('the title of a decision', () => {
   defineTitleTests([
+    [
+      'starts after the reason',
+      ['Dana> Two windows were broken last week, so from Monday no balls in the yard'],
+      ['From Monday no balls in the yard'],
+    ],
     ['keeps the ש of a number', ['דנה> החלטנו שלושה מלווים לכל אוטובוס'], ['שלושה מלווים לכל אוטובוס']],
     [
       'ends before "and that\'s final"',

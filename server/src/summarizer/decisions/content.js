@@ -8,6 +8,7 @@ import {
   CONCLUSION_ENDINGS,
   CONCLUSION_OPENINGS,
   CONNECTORS,
+  CONSEQUENCE_OPENINGS,
   CUE_TAILS,
   DIGRESSIONS,
   LEAD_INS,
@@ -23,6 +24,8 @@ const MIN_CUT_TOKEN_COUNT = 4;
 const MIN_LEAD_IN_TOKEN_COUNT = 3;
 const MAX_COMPLEMENT_DISTANCE = 3;
 const LEADING_CUES = ['verdict', 'tally', 'news', 'choice', 'reversal', 'proposal'];
+/** These stay in the title. */
+const INLINE_CUES = ['ruling', 'onset', 'rule', 'resolution'];
 /** The whole clause of one of these is left out of the title. */
 const BACKGROUND_CUES = ['consultation', 'minutes'];
 const OPENINGS = [LEAD_INS, PREAMBLES, CONCLUSION_OPENINGS];
@@ -30,9 +33,6 @@ const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש..)/;
 const TIME_OF_DAY = /^(?:morning|evening)$/;
 const PRO_FORM = /^ones?$/;
-/** The "against" of "9 to 2 against selling" is no part of the count, unlike that of "9 for, 2 against". */
-const TALLY = /^\d+ ?(?:(?:-|to|מול|נגד) ?\d+(?: in favou?r(?: of)?)?|(?:for|בעד),? \d+ (?:against|נגד))/;
-const MAX_TALLY_TOKEN_COUNT = 6;
 const DIGIT = /\d/;
 
 const isOwnFuture = ({ subject, tense }) => subject === 'speaker' && tense === 'future';
@@ -68,14 +68,6 @@ export function endsWithConclusion(tokens) {
   while (lastIndex > 0 && tokens[lastIndex].kind === 'emoji') lastIndex--;
   const match = lastIndex > 0 ? matchPhraseAt(tokens, lastIndex, CONCLUSION_ENDINGS) : null;
   return match !== null && (match.label === 'particle' || tokens[lastIndex - 1].separator !== ' ');
-}
-
-/** Returns the index after a vote count such as "7 to 4" at `start`, or else `start`. */
-export function skipTally(tokens, start) {
-  if (start >= tokens.length || !DIGIT.test(tokens[start].text)) return start;
-  const candidates = tokens.slice(start, start + MAX_TALLY_TOKEN_COUNT);
-  const [tally = ''] = TALLY.exec(candidates.map(({ text, separator }) => text + separator).join('')) ?? [];
-  return start + candidates.filter(({ endOffset }) => endOffset <= tokens[start].startOffset + tally.length).length;
 }
 
 function skipOpenings(tokens, start) {
@@ -182,6 +174,22 @@ function removeLeadIn(tokens) {
   return namesSubject ? tokens : tokens.slice(start);
 }
 
+/** Drops the reason from "A child is allergic, so from Monday no eggs". */
+function removeReason(sentence, matches, tokens) {
+  const match = matches.find(({ label }) => INLINE_CUES.includes(label));
+  if (!match) return tokens;
+  const index = tokens.indexOf(sentence.tokens[findClauseRange(sentence, match.start).start]);
+  const opening = index > 0 ? matchPhraseAt(tokens, index, CONSEQUENCE_OPENINGS) : null;
+  return opening ? tokens.slice(opening.end) : tokens;
+}
+
+/** Matches the last clause of "most said pizza, so pizza". */
+function isRepetition({ tokens, terms }, precedingTokens) {
+  const isRepeated = ({ term, isStopWord }) =>
+    isStopWord || (term && precedingTokens.some((token) => token.term === term));
+  return terms.length > 0 && tokens.every(isRepeated) && !hasPhrase(tokens, NEGATIONS);
+}
+
 /** Drops the clauses from the first that gives a reason, turns to a task, only repeats or makes the title too long. */
 function removeDigression({ clauses }, tokens) {
   if (clauses.length === 1) return tokens;
@@ -189,13 +197,9 @@ function removeDigression({ clauses }, tokens) {
     const index = tokens.indexOf(clause.tokens[0]);
     if (index <= 0 || !hasContent(tokens.slice(0, index))) return false;
     const isTooLong = clause.endOffset - tokens[0].startOffset > MAX_TITLE_LENGTH && index >= MIN_CUT_TOKEN_COUNT;
-    const isRepeated = ({ term, isStopWord }) =>
-      isStopWord || (term && tokens.slice(0, index).some((earlier) => earlier.term === term));
-    const isRepetition =
-      clause.terms.length > 0 && clause.tokens.every(isRepeated) && !hasPhrase(clause.tokens, NEGATIONS);
     return (
       isTooLong ||
-      isRepetition ||
+      isRepetition(clause, tokens.slice(0, index)) ||
       clause.tokens[0].verbs.some(isOwnFuture) ||
       matchPhraseAt(clause.tokens, 0, DIGRESSIONS) !== null
     );
@@ -205,5 +209,8 @@ function removeDigression({ clauses }, tokens) {
 
 /** Returns the tokens of `sentence` that say what was decided, given its `matches` of ALL_CUES. */
 export function findContent(sentence, matches) {
-  return removeDigression(sentence, removeLeadIn(removeAnnouncement(sentence, matches)));
+  return removeDigression(
+    sentence,
+    removeReason(sentence, matches, removeLeadIn(removeAnnouncement(sentence, matches))),
+  );
 }

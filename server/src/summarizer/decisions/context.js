@@ -13,6 +13,7 @@ import { isVague } from './vagueness.js';
 /** With fewer, a sentence is a vote or a reaction. */
 const MIN_TERM_COUNT = 2;
 const MIN_LEAD_UP_TOKEN_COUNT = 5;
+const MAX_REJECTION_TOKEN_COUNT = 3;
 const MAX_QUESTION_DISTANCE = 4;
 
 const isInformative = ({ terms, tokens }) => terms.length >= MIN_TERM_COUNT && !hasPhrase(tokens, GREETINGS);
@@ -75,4 +76,11 @@ export function listContext({ statement, keywords, subject, discussion }, mentio
     (sentence) => !statesOtherDecision(sentence) && !isAside(sentence.tokens),
   );
   return [reason ?? findRecentQuestion(statement, discussion) ?? findAntecedent(statement, discussion)].filter(Boolean);
+}
+
+/** Returns the sentence after a `statement` that only turns an option down, since that one tells what replaces it. */
+export function listAlternatives({ sentence, content, cues }) {
+  const next = sentence.message.sentences[sentence.index + 1];
+  const isBareRejection = cues.has('rejection') && content.length <= MAX_REJECTION_TOKEN_COUNT;
+  return isBareRejection && next && isInformative(next) && !isAside(next.tokens) ? [next] : [];
 }

@@ -2,6 +2,7 @@ import { hasConjunction } from '../questions/conjunction.js';
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { mapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { isInNounPosition } from '../threads/posts.js';
 import {
   endsClause,
   endsWithConclusion,
@@ -10,9 +11,9 @@ import {
   isComplementizer,
   isSpecific,
   opensClause,
-  skipTally,
 } from './content.js';
 import { ALL_CUES, CONCLUSION_OPENINGS, DIGRESSIONS, NEGATIONS, PROVISIONS } from './cues.js';
+import { skipTally } from './tally.js';
 
 /** The most explicit first. */
 const ANNOUNCING_CUES = [
@@ -53,6 +54,11 @@ export function listAnnouncingCues({ sentence, cues }) {
   return sentence.hasQuestionMark || cues.size === 0 ? [] : ANNOUNCING_CUES.filter((label) => cues.has(label));
 }
 
+/** Matches the last word of "the gate stays locked" and "הגן סגור", but not of "van agreed". */
+function isPredicate(tokens, { start, end }) {
+  return end - start === 1 && (start > 1 || isInNounPosition(tokens, 0));
+}
+
 function isCueInPosition(sentence, match) {
   const { tokens, hasQuestionMark } = sentence;
   const { label, start, end } = match;
@@ -68,8 +74,9 @@ function isCueInPosition(sentence, match) {
     case 'victory':
       return findOption(sentence, match).length > 0;
     case 'closure':
-      // One word at the end of a clause is its predicate: "the gate stays locked", "הגן סגור".
-      return !isNegated && (opensClause(sentence, match) || (end - start > 1 && endsClause(sentence, match)));
+      return (
+        !isNegated && (opensClause(sentence, match) || (endsClause(sentence, match) && !isPredicate(tokens, match)))
+      );
     case 'reversal':
       // "עזבו" reverses only on its own; in a clause it means "they left".
       return !isNegated && (end - start > 1 || endsClause(sentence, match));

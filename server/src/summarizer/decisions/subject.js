@@ -28,6 +28,7 @@ const MIN_QUESTION_TOKEN_COUNT = 3;
 const MAX_QUESTION_LENGTH = 64;
 /** How far the post that raises a choice can be from the first that names the chosen option. */
 const MAX_ISSUE_DISTANCE = 4;
+const MAX_OPTION_TERM_COUNT = 2;
 const MAX_TERSE_TOKEN_COUNT = 5;
 const MAX_PURPOSE_DISTANCE = 3;
 const MAX_PAUSE_MS = 3 * HOUR_MS;
@@ -65,7 +66,7 @@ function findIntroducedLabel({ clauses }) {
 }
 
 /** Returns the noun phrase that heads a message, as in "Class assembly. Vikings or Romans?" and "Gift ideas?". */
-function findHeading(sentence, members) {
+function findHeading(sentence, { chat: { members }, posts }) {
   const { message } = sentence;
   const clause = message.clauses.find((candidate) => candidate.terms.length > 0);
   if (clause?.sentence !== sentence) return null;
@@ -82,7 +83,10 @@ function findHeading(sentence, members) {
     !clause.hasQuestionMark && sentence.clauses.at(-1) === clause && message.sentences.some(asksForOption);
   const isPlainHeading =
     clause.terms.length <= MAX_PLAIN_HEADING_TERM_COUNT && (headsQuestion || HEADING_END.test(tokens.at(-1).separator));
-  return isPlainHeading || hasPhrase(tokens, CHOICE_SUBJECTS) ? formatLabel(tokens) : null;
+  // A lone "chocolate cake" in the middle of a discussion is a vote.
+  const mayBeVote =
+    message.clauses.length === 1 && !sentence.isQuestion && posts[message.index].passage[0].message !== message;
+  return isPlainHeading || (hasPhrase(tokens, CHOICE_SUBJECTS) && !mayBeVote) ? formatLabel(tokens) : null;
 }
 
 /** Matches "for the party" and "למסיבה" at the noun `tokens[index]`. */
@@ -125,8 +129,10 @@ function isContinuedBy(post, next) {
 /** Returns the posts that can have raised the choice, the nearest to the option's first mention first. */
 function listIssuePosts(optionTerms, { post, preceding }) {
   const posts = [...preceding, post];
-  const isOption = (term) => optionTerms.includes(term);
-  const mentionIndex = posts.findIndex((earlier) => earlier === post || earlier.message.terms.some(isOption));
+  // "I'll book it" has one word of "photo book", so the post with the most counts.
+  const counts = preceding.map(({ message }) => optionTerms.filter((term) => message.terms.includes(term)).length);
+  const maxCount = Math.min(Math.max(0, ...counts), MAX_OPTION_TERM_COUNT);
+  const mentionIndex = maxCount > 0 ? counts.findIndex((count) => count >= maxCount) : preceding.length;
   let start = mentionIndex;
   const minStart = Math.max(mentionIndex - MAX_ISSUE_DISTANCE, 0);
   while (start > minStart && isContinuedBy(posts[start - 1], posts[start])) start--;
@@ -161,7 +167,8 @@ function readFirstSubject(sentences, readers) {
  * @param {import('./discussion.js').Discussion} discussion
  * @returns {Subject | null}
  */
-export function findSubject(optionTokens, discussion, { getKeyword, chat }) {
+export function findSubject(optionTokens, discussion, conversation) {
+  const { getKeyword } = conversation;
   const nouns = optionTokens.filter((token) => getKeyword(token) && getKeyword(token).kind !== 'verb');
   const optionTerms = collectTerms(nouns.length > 0 ? nouns : optionTokens);
   const precedesOption = ({ message, clauses }) =>
@@ -175,7 +182,7 @@ export function findSubject(optionTokens, discussion, { getKeyword, chat }) {
   return (
     readFirstSubject(sentences, [
       { isQuestion: false, read: findIntroducedLabel },
-      { isQuestion: false, read: (sentence) => !opensWithOption(sentence) && findHeading(sentence, chat.members) },
+      { isQuestion: false, read: (sentence) => !opensWithOption(sentence) && findHeading(sentence, conversation) },
       { isQuestion: true, read: (sentence) => !isOwn(sentence) && asksForOption(sentence) && formatQuestion(sentence) },
     ]) ??
     readFirstSubject(sentences, [

@@ -4,7 +4,7 @@ import { matchPhraseAt } from '../text/phrases.js';
 import { findNounPhrase, formatPhrase, splitPrefix } from '../threads/noun-phrases.js';
 import { capitalize, formatTokens, quoteSentences } from '../threads/wording.js';
 import { isComplementizer } from './content.js';
-import { findFirstMention, listContext } from './context.js';
+import { findFirstMention, listAlternatives, listContext } from './context.js';
 import { NEGATIONS } from './cues.js';
 import { asksForOption } from './discussion.js';
 import { findOccasion } from './subject.js';
@@ -107,9 +107,9 @@ function writeOutcome({ statement, keywords, discussion }, mention, conversation
 export function writeDecision(decision, conversation) {
   const { statement, discussion, sources } = decision;
   const mention = findFirstMention(decision, conversation.getKeyword);
-  const quotes = [...new Set([...listContext(decision, mention), statement.sentence])].sort(
-    (left, right) => left.message.index - right.message.index || left.index - right.index,
-  );
+  const quotes = [
+    ...new Set([...listContext(decision, mention), statement.sentence, ...listAlternatives(statement)]),
+  ].sort((left, right) => left.message.index - right.message.index || left.index - right.index);
   const detail = quoteSentences(quotes, conversation.chat.members);
   const outcome = writeOutcome(decision, mention, conversation);
   const subject = [decision.subject, findOccasion(discussion)].find(

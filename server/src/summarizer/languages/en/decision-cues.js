@@ -275,6 +275,9 @@ export const ALTERNATIVE_WORDS = {
   noun: parseList('option, options, either'),
 };
 
+/** Openings of a clause that states the decision after its reason. */
+export const CONSEQUENCE_OPENINGS = parseList('so, therefore, which means');
+
 /** What can follow a `victory` or a `closure` cue in its clause. */
 export const CUE_TAILS = parseList(
   'then, so, by, with, and, there, folks, everyone, guys, hands down, easily, the vote|poll',

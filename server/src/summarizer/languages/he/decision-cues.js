@@ -181,6 +181,8 @@ export const ALTERNATIVE_WORDS = {
   noun: parseList('אופציה, אופציות, אפשרויות, הצעות'),
 };
 
+export const CONSEQUENCE_OPENINGS = parseList('אז, לכן, לפיכך');
+
 export const CUE_TAILS = parseList('בגדול, בענק, ברוב, בפער, בסקר, בהצבעה, בקלות, סופית');
 
 export const DIGRESSIONS = parseList(
@@ -225,6 +227,6 @@ export const VERB_MARKERS = parseList('בואו, צריך, כדאי, שלא');
 
 export const OBJECT_PRONOUNS = parseList('אותו, אותה, אותם, אותן, זה, שניהם, שתיהן');
 
-export const ASIDES = parseList('אני, לי, שלי, עליי, תודה, סליחה, נתראה, בבקשה');
+export const ASIDES = parseList('אני, יש? לי, שלי, עליי, תודה, סליחה, נתראה, בבקשה');
 
 export const CONGRATULATIONS = parseList('מזל טוב, מזלט, בשעה טובה, מברוק, תתחדשו, תתחדש, תתחדשי, תיהנו, תהנו');
