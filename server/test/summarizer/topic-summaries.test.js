@@ -131,6 +131,15 @@ describe('an event that moved', () => {
     );
   });
 
+  test('keeps its name for the sentence that follows its old date', () => {
+    const summary = extractSummary(
+      [['Ann', 'The boiler inspection is on 14 November. They need access to every flat'], ...REACTIONS],
+      [['Ann', 'The inspection has moved to 21 November']],
+    );
+
+    assert.equal(summary[0], 'Ann: The boiler inspection. They need access to every flat.');
+  });
+
   test('ends with its final date if the change does not stand alone', () => {
     const summary = extractSummary([...PICNIC_ANNOUNCEMENT, ['Ann', 'Sorry, it has moved to 21 November']]);
 

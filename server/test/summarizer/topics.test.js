@@ -168,6 +168,25 @@ test('a noun of an idiom is no title', () => {
   assert.match(titles[0], /printer/i);
 });
 
+test('a later thread with the noun of a past event is a topic of its own', () => {
+  const announcement = [
+    ['Ann', 'The first rehearsal is tomorrow at 7pm in the hall'],
+    ...['Ben', 'Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, '👍']),
+  ];
+  const silence = Array.from({ length: 20 }, () => []);
+  const complaint = [
+    ['Zed', 'Every rehearsal overruns by half an hour'],
+    ['Yan', 'My babysitter charges extra after nine'],
+    ['Xia', 'Try a shorter tea break during each rehearsal'],
+    ['Wes', 'The warmup exercises drag on too'],
+    ['Zed', 'The last train leaves at 21:40'],
+    ['Yan', 'Parking expires around then'],
+    ['Xia', 'A kitchen timer should help the conductor'],
+  ];
+
+  assert.equal(extractItems('topic', announcement, ...silence, complaint).length, 2);
+});
+
 test('a chain of greetings is no topic', () => {
   const greetings = ['Ann', 'Ben', 'Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, 'Happy birthday Walt!']);
 

@@ -1,4 +1,4 @@
-import { getDate } from '../dates/wall-clock.js';
+import { getDate, getTime } from '../dates/wall-clock.js';
 import { createQuoteLine, createStateLine } from './lines.js';
 import { statesFinalDay } from './outdated-dates.js';
 import { completesTodo, namesSubject } from './relevance.js';
@@ -34,7 +34,9 @@ export function findEventEnding({ event, opening, quotes }) {
   // The member's own words often give the reason too.
   const isClear =
     change.mention.tie === 'name' && change.score >= MIN_CHANGE_SCORE && statesFinalDay(change.tokens, event);
-  return isClear ? createQuoteLine(change, [event]) : createStateLine('moved', [event]);
+  if (isClear) return createQuoteLine(change, [event]);
+  const isUnchanged = !getTime(event.startAt) && statesFinalDay(opening.tokens, event);
+  return isUnchanged ? null : createStateLine('moved', [event]);
 }
 
 /** Returns the Line with the date of the event if the opening gives only a weekday or "tomorrow", or else null. */

@@ -1,33 +1,13 @@
 import { countDaysBetween } from '../dates/wall-clock.js';
 import { flatMapArray } from '../text/collections.js';
 import { countPosts } from '../threads/thread.js';
+import { findRecurringField } from './groups.js';
 import { hasOutcomeCue } from './outcomes.js';
 
 /** A mention of a noun that is more messages away than this is likely to be about another thing of that kind. */
 const MAX_DISTANCE = 150;
-/** A group returns to these for weeks, each time in other words. */
-const RECURRING_FIELDS = ['competition', 'screen', 'sleep'];
-
-/**
- * The threads that have one subject, the most coherent first.
- * @typedef {{ subject: import('./subject.js').Subject, threads: import('../threads/thread.js').Thread[] }} Group
- */
 
 const getStartIndex = ([post]) => post.message.index;
-
-/** Returns the field of `subject` if `thread` is small talk of a recurring kind. */
-function findRecurringField({ keywords: [keyword] }, thread) {
-  const field = keyword?.subjects[0] ?? keyword;
-  return !thread.hasItem && field?.kind === 'subject' && RECURRING_FIELDS.includes(field.name) ? field : null;
-}
-
-/** Tells whether `thread`, which is about `subject`, is about the same event or thing as `group`. */
-export function belongsToGroup(thread, subject, group) {
-  if (subject.event && group.subject.event) return subject.event === group.subject.event;
-  const field = findRecurringField(subject, thread);
-  if (field && field === findRecurringField(group.subject, group.threads[0])) return true;
-  return subject.keywords[0] === group.subject.keywords[0];
-}
 
 /** Returns the posts that open a later, smaller thread by telling how `subject` ended. */
 function listReports(thread, { keywords, modifiers, event }) {
@@ -42,15 +22,20 @@ function listReports(thread, { keywords, modifiers, event }) {
   );
 }
 
-/** Returns the threads that linking missed: an event's announcement, a report of the outcome, or more of the same talk. */
-function listFollowUps({ subject, threads: [thread] }, posts) {
+/**
+ * Returns the threads that linking missed: an event's announcement, the rest of a decision, a report of the outcome, or
+ * more of the same talk.
+ */
+function listFollowUps({ subject, threads: [thread] }, { posts, listItems }) {
   const announcement = subject.event && posts[subject.event.sourceRefs[0]];
+  const decisions = flatMapArray(thread.posts, listItems).filter(({ type }) => type === 'decision');
   const field = findRecurringField(subject, thread);
   const isSameTalk = (post) => !post.thread.hasItem && countPosts(post.thread, field) > 1;
   const isNear = ({ message: { index } }) =>
     index > getStartIndex(thread.posts) - MAX_DISTANCE && index < thread.posts.at(-1).message.index + MAX_DISTANCE;
   return [
     ...(announcement && !announcement.digression ? [announcement] : []),
+    ...flatMapArray(decisions, ({ sourceRefs }) => sourceRefs).map((index) => posts[index]),
     ...listReports(thread, subject).filter(isNear),
     ...(field?.posts.filter((post) => isNear(post) && isSameTalk(post)) ?? []),
   ].map((post) => post.thread);
@@ -69,11 +54,11 @@ function findMinutes({ event, keywords: [name] }, listItems) {
  * Returns the passages of the threads of `group` and of their follow-ups, in chat order.
  * @param {Set<object>} usedThreads Those that belong to a topic already. The follow-ups are added to it.
  */
-export function collectPassages(group, usedThreads, { posts, listItems }) {
-  const followUps = new Set(listFollowUps(group, posts)).difference(usedThreads);
+export function collectPassages(group, usedThreads, context) {
+  const followUps = new Set(listFollowUps(group, context)).difference(usedThreads);
   for (const thread of followUps) usedThreads.add(thread);
   const passages = flatMapArray([...group.threads, ...followUps], (thread) => thread.passages);
-  const minutes = findMinutes(group.subject, listItems);
+  const minutes = findMinutes(group.subject, context.listItems);
   // Minutes can belong to the topic of what was decided as well.
   if (minutes && !passages.includes(minutes.passage)) passages.push([minutes]);
   return passages.sort((left, right) => getStartIndex(left) - getStartIndex(right));

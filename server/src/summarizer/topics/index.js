@@ -1,13 +1,11 @@
 import { buildItem } from '../text/build-item.js';
 import { appendToGroup } from '../text/collections.js';
 import { describeTopic, MIN_POST_COUNT } from './features.js';
-import { belongsToGroup, collectPassages } from './follow-ups.js';
-import { findSubject } from './subject.js';
+import { collectPassages } from './follow-ups.js';
+import { groupBySubject } from './groups.js';
 import { summarizePassages } from './summary.js';
 
 const MAX_TOPIC_COUNT = 15;
-/** A few subjects turn out to have no summary. */
-const MAX_SUBJECT_COUNT = 17;
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_GREETING_SHARE = 0.4;
 const MIN_TOPIC_SCORE = -0.5;
@@ -47,23 +45,6 @@ function rankThreads({ threads, model }) {
     .filter(({ score }) => score >= MIN_TOPIC_SCORE)
     .sort((left, right) => right.score - left.score)
     .map(({ thread }) => thread);
-}
-
-/** Returns a Group for each subject that `threads` have, in their order. */
-function groupBySubject(threads, context) {
-  const groups = [];
-  for (const thread of threads) {
-    const subject = findSubject(thread, context);
-    if (!subject) continue;
-    const group = groups.find((other) => belongsToGroup(thread, subject, other));
-    if (!group) groups.push({ subject, threads: [thread] });
-    else {
-      group.threads.push(thread);
-      if (subject.event) group.subject = subject;
-    }
-    if (groups.length === MAX_SUBJECT_COUNT) break;
-  }
-  return groups;
 }
 
 /**

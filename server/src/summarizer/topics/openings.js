@@ -6,7 +6,7 @@ import { isNounPhrase } from './headings.js';
 import { namesSubject } from './relevance.js';
 
 const MIN_OPENING_SCORE = 0.3;
-const OPENING_WEIGHTS = { score: 1, isIntroduction: 3, postDelay: -1, quoteDelay: -1 };
+const OPENING_WEIGHTS = { score: 1, isIntroduction: 3, isErrand: -2, postDelay: -1, quoteDelay: -1 };
 
 /** Tells whether `quote` ends by only naming the subject, as in "About the gift" or "Next thing. Food". */
 function isHeading({ sentences }, { title }) {
@@ -29,6 +29,8 @@ function findIntroduction(candidates, event) {
     sumWeights(OPENING_WEIGHTS, {
       score: quote.score,
       isIntroduction: isIntroduction(quote),
+      isErrand:
+        event !== null && quote.mention.items.some(({ assignee }) => assignee) && !quote.mention.items.includes(event),
       postDelay: Math.sqrt(posts.indexOf(quote.mention.post)),
       quoteDelay: Math.sqrt(candidates.indexOf(quote)),
     });

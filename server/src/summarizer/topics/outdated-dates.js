@@ -64,3 +64,16 @@ export function removeOutdatedDates({ tokens, clauses, dates }, outdatedDates) {
   const remaining = remainders[0] ? remainders.filter(Boolean).flat() : [];
   return remaining.filter(isWord).length >= MIN_SENTENCE_WORD_COUNT ? remaining : [];
 }
+
+/** Returns what a sentence that only gave an outdated date was about: "Fire drill" of "Fire drill is on Monday". */
+export function findDatedSubject({ tokens }) {
+  let words = tokens.slice(
+    0,
+    Math.max(
+      tokens.findIndex(({ date }) => date),
+      0,
+    ),
+  );
+  while (words.length > 0 && needsDate(words)) words = words.slice(0, -1);
+  return words;
+}

@@ -9,7 +9,7 @@ import { CHOICE_WORDS, DEPENDENT_OPENINGS, INTERJECTIONS, QUOTE_CUES } from './c
 import { hasFigure, isListLine } from './excerpts.js';
 import { isNounPhrase } from './headings.js';
 import { hasOutcomeCue, isPastReport } from './outcomes.js';
-import { removeOutdatedDates } from './outdated-dates.js';
+import { findDatedSubject, removeOutdatedDates } from './outdated-dates.js';
 import { classifyWord, isProperNoun } from './word-classes.js';
 
 const MIN_WORD_COUNT = 2;
@@ -95,6 +95,18 @@ const offersChoice = ({ tokens, message }, items) =>
   hasPhrase(tokens, CHOICE_WORDS) &&
   isNounPhrase(tokens);
 
+function listSentences({ excerpt, items }, outdatedDates) {
+  const tokenLists = excerpt.sentences.map((sentence) => removeOutdatedDates(sentence, outdatedDates));
+  // The second sentence of an excerpt leans on the first.
+  if (tokenLists[0].length === 0 && tokenLists[1]?.length > 0) tokenLists[0] = findDatedSubject(excerpt.sentences[0]);
+  return excerpt.sentences
+    .map((sentence, index) => ({
+      tokens: removeOpening(tokenLists[index]),
+      isQuestion: sentence.isQuestion || offersChoice(sentence, items),
+    }))
+    .filter((sentence) => sentence.tokens.some(({ kind }) => kind === 'word' || kind === 'number'));
+}
+
 const isImperative = ({ verbs, language, isStopWord }) =>
   !isStopWord && verbs.some(({ tense }) => tense === (language === 'he' ? 'imperative' : 'base'));
 
@@ -153,12 +165,7 @@ export function createQuote(mention, opener, outdatedDates, conversation) {
   const { excerpt, post, keywords, items } = mention;
   const raisesTodo = items.some(({ type, sourceRefs }) => type === 'todo' && sourceRefs[0] === post.message.index);
   if ((keywords.length === 0 && !raisesTodo) || isListLine(excerpt)) return null;
-  const sentences = excerpt.sentences
-    .map((sentence) => ({
-      tokens: removeOpening(removeOutdatedDates(sentence, outdatedDates)),
-      isQuestion: sentence.isQuestion || offersChoice(sentence, items),
-    }))
-    .filter((sentence) => sentence.tokens.some(({ kind }) => kind === 'word' || kind === 'number'));
+  const sentences = listSentences(mention, outdatedDates);
   const tokens = flatMapArray(sentences, (sentence) => sentence.tokens);
   if (tokens.filter(isWord).length < MIN_WORD_COUNT) return null;
 

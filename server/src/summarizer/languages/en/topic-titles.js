@@ -12,7 +12,7 @@ export const NOUNS = parseList(`
   weed, manure, bonfire, harvest, bird, snake, spider, ant, bee, rooster, snail, slug, lizard, magpie, squirrel, horse
   tooth, teeth, hair, haircut, eye, ear, leg, arm, shoulder, blood, diet, blazer, phone, computer, tablet, remote, radio
   code, signal, account, loan, price, cost, quote, offer, order, pass, lounge, dome, van, storage, rental, sleepover
-  wheel, show, closet, monitor, button, sensor, newsletter, visit, draw, swap, campaign
+  wheel, show, closet, monitor, button, sensor, newsletter, visit, draw, swap, campaign, pig, goat, sheep, duck, deer, dolphin, seal
 `);
 
 /** Nouns for the people and setting of any group, which can only complete another noun: "gift for the kids". */

@@ -48,7 +48,7 @@ export const GENERAL_WORDS = parseList(`
   almost, instead, together, anymore, anywhere, somewhere, everywhere, outside, inside, behind, ahead, past, far, close
   twice, pretty, rather, super, least, straight, currently, officially, sadly, unfortunately, usually, sometimes, gentle
   kid, child, children, boy, girl, man, men, woman, lady, lad, guy, mate, friend, family, parent, person, name, hun, babe
-  mum, mom, mam, random, boring, beforehand, afterwards, overnight, online
+  mum, mom, mam, random, boring, sad, happy, strange, odd, serious, exciting, majority, beforehand, afterwards, overnight, online
   home, house, place, side, end, start, top, bottom, front, part, rest, point, idea, plan, question, answer, problem
   issue, reason, case, fact, chance, option, vote, poll, update, reminder, news, note, detail, info, link, list, number
   message, group, chat, life, world, god, sir, madam, ji, mr, mrs, ms, regards, noted, agreed, agree, lmao, ugh, aw, ha
