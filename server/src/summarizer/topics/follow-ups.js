@@ -23,8 +23,8 @@ function listReports(thread, { keywords, modifiers, event }) {
 }
 
 /**
- * Returns the threads that linking missed: an event's announcement, the rest of a decision, a report of the outcome, or
- * more of the same talk.
+ * Returns the threads that linking missed: an event's announcement, the rest of a decision, the origin of an item that
+ * the thread opens with, a report of the outcome, or more of the same talk.
  */
 function listFollowUps({ subject, threads: [thread] }, { posts, listItems }) {
   const announcement = subject.event && posts[subject.event.sourceRefs[0]];
@@ -36,6 +36,7 @@ function listFollowUps({ subject, threads: [thread] }, { posts, listItems }) {
   return [
     ...(announcement && !announcement.digression ? [announcement] : []),
     ...flatMapArray(decisions, ({ sourceRefs }) => sourceRefs).map((index) => posts[index]),
+    ...listItems(thread.posts[0]).map(({ sourceRefs }) => posts[sourceRefs[0]]),
     ...listReports(thread, subject).filter(isNear),
     ...(field?.posts.filter((post) => isNear(post) && isSameTalk(post)) ?? []),
   ].map((post) => post.thread);

@@ -83,12 +83,13 @@ function widenNoun(noun, candidate, { items }) {
 
 /** Returns the `title` for the noun of `candidate`, and the `tokens` of the phrase that it comes from. */
 export function buildNounTitle(candidate, conversation) {
-  // A later poll on another field has the noun only by chance.
+  // A later poll on another field has the noun only by chance, unless the noun won it.
   const [field] = candidate.keyword.subjects;
   const isOnField = ({ sentences }) =>
     conversation.listKeywords(sentences[1]?.tokens ?? []).some(({ subjects }) => subjects[0] === field);
   const posts = candidate.posts.filter(
-    (post, index) => index === 0 || !field || (post.message.kind === 'poll' && isOnField(post)),
+    (post, index) =>
+      index === 0 || !field || candidate.decisionRole === 'named' || (post.message.kind === 'poll' && isOnField(post)),
   );
   const tokens = findHeading(candidate.thread, posts) ?? findFullPhrase(candidate, conversation.getKeyword);
   const title = tokens.length > 1 ? formatNounPhrase(tokens) : widenNoun(tokens[0], candidate, conversation);
