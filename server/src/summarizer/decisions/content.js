@@ -16,6 +16,7 @@ import {
   NEGATIONS,
   PROPOSED_ACTIONS,
 } from './cues.js';
+import { skipTally } from './tally.js';
 
 const MAX_OPTION_TOKEN_COUNT = 7;
 const MAX_TITLE_LENGTH = 78;
