@@ -47,6 +47,7 @@ export const NON_TASK_HEADINGS = compileTable('NON_TASK_HEADINGS');
 export const OPEN_SLOT_WORDS = compileTable('OPEN_SLOT_WORDS');
 export const OWNERSHIP_PREFIXES = compileTable('OWNERSHIP_PREFIXES');
 export const OWNERSHIP_SUFFIXES = compileTable('OWNERSHIP_SUFFIXES');
+export const PASSIVE_AUXILIARIES = compileTable('PASSIVE_AUXILIARIES');
 export const PAST_AMOUNT_CUES = compileTable('PAST_AMOUNT_CUES');
 export const PRECEDING_WORDS = compileTable('PRECEDING_WORDS');
 export const PREPOSITIONS = compileTable('PREPOSITIONS');
@@ -63,6 +64,7 @@ export const SIGN_UP_HEADINGS = compileTable('SIGN_UP_HEADINGS');
 export const SUBJECTS = compileTable('SUBJECTS');
 export const SUM_NAMES = compileTable('SUM_NAMES');
 export const TITLE_NOISE = compileTable('TITLE_NOISE');
+export const VERBAL_NOUNS = compilePhrases(he.VERBAL_NOUNS, { allowPrefixes: true });
 
 // Unions of tables, with which one scan shows that a text has none of their phrases.
 export const VERB_CUES = compileUnion('SUBJECTS', 'MODALS');

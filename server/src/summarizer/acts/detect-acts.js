@@ -5,6 +5,7 @@ import { detectClosingDate } from './closing-dates.js';
 import { VERBLESS_CUES } from './cues.js';
 import { findDeadline } from './dates.js';
 import { detectDressCode } from './dress-code.js';
+import { detectFormalRequest } from './formal-requests.js';
 import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectReturnedDocument } from './need-acts.js';
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
 import { detectVerbActs } from './verb-acts.js';
@@ -14,17 +15,26 @@ function detectCuedAct(clause, context) {
   return detectNeed(clause) ?? detectResponsibility(clause, context) ?? detectClaim(clause, context);
 }
 
+function detectDatedAct(clause, context) {
+  if (clause.dates.length === 0) return null;
+  return (
+    detectReturnedDocument(clause) ??
+    detectFormalRequest(clause, context) ??
+    detectDeadline(clause) ??
+    detectDatedThing(clause)
+  );
+}
+
 function detectVerblessAct(clause, context) {
-  if (clause.isQuestion) return detectCuedAct(clause, context) ?? detectDeadline(clause);
+  if (clause.isQuestion)
+    return detectCuedAct(clause, context) ?? detectFormalRequest(clause, context) ?? detectDeadline(clause);
   return (
     detectPayment(clause, context) ??
     detectDressCode(clause) ??
     detectRequestedThing(clause, context) ??
     detectCuedAct(clause, context) ??
     detectListedThing(clause) ??
-    (clause.dates.length > 0
-      ? (detectReturnedDocument(clause) ?? detectDeadline(clause) ?? detectDatedThing(clause))
-      : null) ??
+    detectDatedAct(clause, context) ??
     detectAllocation(clause, context)
   );
 }

@@ -73,7 +73,9 @@ function detectStatedNeed(clause, cue) {
   const { tokens } = clause;
   const leadingTokens = tokens.slice(0, cue.start);
   const modals = listLabels(leadingTokens.slice(-2), MODALS);
-  if (clause.isQuestion || modals.includes('negation') || modals.includes('hypothetical')) return null;
+  // "Can I have your numbers by Friday?"
+  const isAskedFor = tokens[cue.start + 1]?.normalized === 'i' && findDeadline(clause) !== undefined;
+  if ((clause.isQuestion && !isAskedFor) || modals.includes('negation') || modals.includes('hypothetical')) return null;
   const subject = listLabels(leadingTokens, SUBJECTS).at(-1);
   if (cue.label === 'state') {
     const statement = readAction(clause, STATEMENT, skipPhrases(tokens, 0, LEAD_INS), tokens.length);
@@ -86,7 +88,9 @@ function detectStatedNeed(clause, cue) {
   const helperAct = detectNeededHelper(clause, cue, matchPhraseAt(tokens, 0, SUBJECTS)?.label);
   // "Needed at the hall" and "need until Monday" name no thing.
   if (helperAct || NON_OBJECT_OPENING.test(tokens[cue.end]?.normalized)) return helperAct;
-  const action = readAction(clause, subject === 'speaker' ? SEND : BRING, cue.end);
+  if (isAskedFor && findAmountIndex(tokens) === cue.end)
+    return createAct('request', 'payment', readAction(clause, PAY, cue.end));
+  const action = readAction(clause, subject === 'speaker' || isAskedFor ? SEND : BRING, cue.end);
   if (action.isAnaphoric && !findDeadline(clause)) return null;
   // "נשארו 200 שקל" is a balance.
   if (tokens[cue.start].normalized.includes('נשאר') && findAmountIndex(action.tokens) !== -1) return null;

@@ -57,6 +57,7 @@ export const MODALS = {
     please, kindly, any chance, would|do you mind, mind, if you|someone|everyone|anyone could, go ahead and
     need|want|like|ask|asking|request|requesting|remind|urge that? you|everyone|all|someone|people|parents|families
     ask|asking|request|requesting that? each|every, take a minute|moment|second|sec to
+    has|have? asked|asks|requested|requests that
     is|are kindly? asked|requested|required|expected|reminded to, requested|asked to, request to
     be a love|dear|star and, might|may|can|could i ask you|everyone|someone|people
     hoping, you promised to, you said youd, am|are counting on you to, is|are encouraged|advised|urged to
@@ -87,6 +88,7 @@ export const MODALS = {
     in that case, alright, easily, totally, as well, lol, haha, ugh, omg, yay, wow, um, hmm, ya, yup, k, perfect
     brilliant, awesome, lovely, good, relax, honestly, gang, asap, todo, hun, hon, babe, darling, pal
     personally, certainly, absolutely, obviously, defo, deffo, prob, likely, hopefully, ideally, immediately, meanwhile
+    please? note that
   `),
 };
 
@@ -94,7 +96,7 @@ export const MODALS = {
 export const NEED_CUES = {
   thing: parseList(`
     need|needs|needed|require|requires, is|are asked for, could do with, could use, looking for, wants
-    they|school|club|office|league|council|teachers|coaches|organisers want, also want, is|are asking for, has|have asked for, can i have|get, packing|kit list, could also do with
+    they|school|club|office|league|council|teachers|coaches|organisers want, also want, is|are asking for, has|have asked for, can|could i have|get, packing|kit list, could also do with
   `),
   missing: parseList('still missing|short|open|uncovered|unclaimed, short of|a, that leaves'),
   reminder: parseList('dont forget, do not forget, please remember'),
@@ -144,6 +146,9 @@ export const AUXILIARIES = parseList(`
   is, are, was, were, has, will, isnt, wasnt, leaves, starts, begins, ends, opens, closes, arrives, says, goes
   comes, needs, costs
 `);
+
+/** Words between a thing and what is to be done to it. */
+export const PASSIVE_AUXILIARIES = parseList('be, is|are? to be, is, are, gets, get');
 
 /** Words after bare things that ask everyone for them. */
 export const REQUEST_SUFFIXES = parseList('please, essential');

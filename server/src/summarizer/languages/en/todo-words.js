@@ -118,16 +118,20 @@ export const DEADLINE_PREPOSITIONS = parseList('before, by, in time for');
 
 /** Actions that begin like one of IDIOMS, by their verb category. */
 export const IDIOM_EXCEPTIONS = {
-  contact: parseList('have a quiet|quick? word|chat with, hit up, get in touch, get on to'),
+  contact: parseList(
+    'have a quiet|quick? word|chat with, hit up, get in touch, get on to, drop me|us|them a line|message|text|note',
+  ),
   bring: parseList('bring it on the, come dressed|wearing|prepared'),
-  prepare: parseList('knock|rustle|run up, run off, put|pull|throw together'),
+  prepare: parseList(
+    'knock|rustle|run up, run off, put|pull|throw together, come up with, start a list|sheet|spreadsheet|doc|poll|rota|collection',
+  ),
   book: parseList('line up, lock in'),
   check: parseList(`
-    see if|whether, check out the
+    see if|whether, check out the, work out the|what|how|who, go through|over the
   `),
   handle: parseList(`
     take care of, see to|about, stop by|at, wait in, pass on the, note down, make it myself, take that one
-    get back to the
+    get back to the, keep score|time, watch the kids|children|baby|dog|cat, nip|head to
   `),
 };
 

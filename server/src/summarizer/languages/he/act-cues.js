@@ -145,6 +145,29 @@ export const DELIVERY_CUES = {
 /** Words which show that the words before them are a subject. */
 export const AUXILIARIES = parseList('היה, היתה, הייתה, יהיה, יתקיים, תתקיים');
 
+/** Words between a thing and what is to be done to it. */
+export const PASSIVE_AUXILIARIES = [];
+
+/** The construct forms of nouns for an action, by its verb. */
+export const VERBAL_NOUNS = {
+  להעביר: ['העברת'],
+  להחזיר: ['החזרת'],
+  להגיש: ['הגשת'],
+  להביא: ['הבאת'],
+  להסדיר: ['הסדרת'],
+  להשלים: ['השלמת'],
+  להכין: ['הכנת'],
+  להזמין: ['הזמנת'],
+  להעלות: ['העלאת'],
+  לשלוח: ['שליחת'],
+  למסור: ['מסירת'],
+  לקנות: ['קניית'],
+  לרכוש: ['רכישת'],
+  למלא: ['מילוי'],
+  לפנות: ['פינוי'],
+  לאסוף: ['איסוף'],
+};
+
 /** Words after bare things that ask everyone for them. */
 export const REQUEST_SUFFIXES = parseList('בבקשה, חובה');
 

@@ -119,6 +119,8 @@ export function rewriteWord(tokens, index, wording) {
     return replacePronoun(WRITER_PRONOUNS.get(normalized), isCommitment && normalized === 'לי' ? null : writerName);
   if (LISTENER_PRONOUNS.has(normalized) && listenerName)
     return replacePronoun(LISTENER_PRONOUNS.get(normalized), listenerName);
+  // "מזכירה שהטפסים צריכים…"
+  if (index === 0 && !titleVerb && normalized.startsWith('שה')) return removePrefixes(tokens[0]);
   if (index === 0 && titleVerb === 'ללוות' && OUTING_AS_DESTINATION.test(normalized)) return `ב${text.slice(1)}`;
   if (isForEveryone && (normalized === 'שלו' || normalized === 'שלה')) return 'שלכם';
   if (normalized === 'שלי' && writerName && tokens[index - 1]?.term === null) return `של ${writerName}`;

@@ -112,7 +112,7 @@ export const DEADLINE_PREPOSITIONS = parseList('עד, לפני');
 
 /** Actions that begin like one of IDIOMS, by their verb category. */
 export const IDIOM_EXCEPTIONS = {
-  contact: parseList('לחזור אליהם|אליו|אליה'),
+  contact: parseList('לחזור אליהם|אליו|אליה, להיפגש עם'),
   bring: [],
   prepare: ['להרים מצגת|סרטון|אתר|טופס|טבלה'],
   book: [],
@@ -120,7 +120,7 @@ export const IDIOM_EXCEPTIONS = {
     להסתכל על זה, לקבל הצעה|הצעת|הצעות|אישור, לקבל עוד שתי
   `),
   handle: parseList(`
-    לחכות לטכנאי|לשליח, לעשות סדר במחסן|במקלט, לשבת על זה
+    לחכות לטכנאי|לשליח, לעשות סדר במחסן|במקלט, לשבת על, להישאר עם הילדים|סבא|סבתא|אמא|אבא
   `),
 };
 

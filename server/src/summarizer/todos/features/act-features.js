@@ -160,7 +160,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
     isPayment:
       action.category === 'pay' &&
       (markers.has('payment') ||
-        (markers.has('perPerson') && (action.lemma !== null || findDeadline(action.clause) !== undefined)) ||
+        (markers.has('perPerson') && (action.lemma !== null || findDeadline(utterance.sentence) !== undefined)) ||
         (action.lemma !== null && findAmountIndex(action.tokens) !== -1)),
     isForSender:
       act.form === 'deadline'
