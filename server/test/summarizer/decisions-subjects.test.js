@@ -114,6 +114,16 @@ describe('a decision that names no subject', () => {
       ['Quiz night: No phones'],
     ],
     [
+      'takes the event without the option in its name',
+      [
+        'Dana> Picnic at Bushy Park on Sunday at 12?',
+        'Tom> yes',
+        'Maya> great',
+        'Dana> POLL:\nWhere\nOPTION: Bushy Park (5 votes)\nOPTION: Kew (1 vote)',
+      ],
+      ['Picnic: Where? Bushy Park'],
+    ],
+    [
       'takes the sentence that introduced its poll',
       ['Dana> Two campsites still have pitches', 'Dana> POLL:\nWhere\nOPTION: Tenby (5 votes)\nOPTION: Bala (1 vote)'],
       ['Two campsites still have pitches: Where? Tenby'],

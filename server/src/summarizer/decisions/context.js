@@ -8,7 +8,7 @@ import { isAside } from './content.js';
 import { DECISION_CUES, OBJECT_PRONOUNS } from './cues.js';
 import { asksForOption, asksWhatToDo } from './discussion.js';
 import { isReadable } from './statements.js';
-import { isVague } from './vagueness.js';
+import { isBareOption, isVague } from './vagueness.js';
 
 /** With fewer, a sentence is a vote or a reaction. */
 const MIN_TERM_COUNT = 2;
@@ -30,6 +30,13 @@ export function findFirstMention({ keywords, discussion }, getKeyword) {
     (sentence) =>
       (isInformative(sentence) || sentence.isQuestion) && sentence.tokens.some((token) => isOption(getKeyword(token))),
   );
+}
+
+/** Tells whether `mention` is worth quoting. A sentence that only shares a word is often on another subject. */
+function explainsDecision(mention, { statement, keywords, discussion }) {
+  if (raisesChoice(mention) || isBareOption(statement)) return true;
+  const passageIndex = discussion.post.passage.findIndex(({ message }) => message === mention.message);
+  return passageIndex === 0 || (passageIndex > 0 && isVague(statement, keywords));
 }
 
 /** Returns the sentences that precede `sentence` in its line and are more than a remark. */
@@ -63,12 +70,9 @@ function findAntecedent({ content }, { post, preceding }) {
  * @param {import('./merge.js').Decision} decision
  * @param {object | undefined} mention See `findFirstMention`.
  */
-export function listContext({ statement, keywords, subject, discussion }, mention) {
-  // A sentence that only shares a word with a clear decision is often on another subject.
-  const isRelevant =
-    mention &&
-    (raisesChoice(mention) || mention.message === discussion.post.passage[0].message || isVague(statement, keywords));
-  const origins = [subject?.sentence, isRelevant && mention].filter(Boolean);
+export function listContext(decision, mention) {
+  const { statement, subject, discussion } = decision;
+  const origins = [subject?.sentence, mention && explainsDecision(mention, decision) && mention].filter(Boolean);
   if (origins.length > 0) return [...listLeadUps(origins[0]).slice(0, 1), ...origins];
   // The other lines of a meeting's minutes are other matters.
   if (statement.cues.has('minutes')) return [];

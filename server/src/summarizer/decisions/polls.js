@@ -50,7 +50,7 @@ function findIntroduction({ post, preceding }) {
 function findLabel(winnerTokens, discussion, conversation) {
   const subject = findSubject(winnerTokens, discussion, conversation);
   if (subject && !subject.isQuestion) return subject.text;
-  return findOccasion(discussion)?.text ?? findIntroduction(discussion);
+  return findOccasion(winnerTokens, discussion)?.text ?? findIntroduction(discussion);
 }
 
 /** Returns the poll's question as a Subject. One without a keyword, such as "Where?", gets the discussion's label. */

@@ -24,6 +24,7 @@ import { hasPredicate } from './vagueness.js';
 const MAX_LABEL_TOKEN_COUNT = 7;
 const MAX_PLAIN_HEADING_TERM_COUNT = 2;
 const HEADING_END = /:|\s[-–]/;
+const TRAILING_PREPOSITION = /(?: (?:to|in|at)(?: the)?)?(?:^| )[בלה]?$/;
 const MIN_QUESTION_TOKEN_COUNT = 3;
 const MAX_QUESTION_LENGTH = 64;
 /** How far the post that raises a choice can be from the first that names the chosen option. */
@@ -195,10 +196,19 @@ export function findSubject(optionTokens, discussion, conversation) {
   );
 }
 
+/** Returns "Trip" for the `title` "Trip to Tenby" if Tenby is the option in `optionTokens`. */
+function removeOption(title, optionTokens) {
+  const word = optionTokens.find(({ term }) => term)?.text;
+  const index = word ? title.indexOf(word) : -1;
+  return (index > 0 && title.slice(0, index).replace(TRAILING_PREPOSITION, '')) || title;
+}
+
 /** Returns the Subject for the event that the members were arranging when they reached a decision, or null. */
-export function findOccasion({ post, preceding }) {
+export function findOccasion(optionTokens, { post, preceding }) {
   const events = preceding
     .filter(({ passage, newItemType }) => passage === post.passage && newItemType === 'event')
     .flatMap(({ keywords }) => keywords.filter(({ item }) => item?.type === 'event'));
-  return events.length === 1 ? { text: events[0].item.title, isQuestion: false, sentence: null } : null;
+  return events.length === 1
+    ? { text: removeOption(events[0].item.title, optionTokens), isQuestion: false, sentence: null }
+    : null;
 }

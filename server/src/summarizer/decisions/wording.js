@@ -112,7 +112,7 @@ export function writeDecision(decision, conversation) {
   ].sort((left, right) => left.message.index - right.message.index || left.index - right.index);
   const detail = quoteSentences(quotes, conversation.chat.members);
   const outcome = writeOutcome(decision, mention, conversation);
-  const subject = [decision.subject, findOccasion(discussion)].find(
+  const subject = [decision.subject, findOccasion(statement.content, discussion)].find(
     (option) => option && needsSubject(decision, option, outcome),
   );
   if (subject)
