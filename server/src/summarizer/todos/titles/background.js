@@ -1,7 +1,7 @@
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { hasPhrase } from '../../text/phrases.js';
 import { isSameLine } from '../../text/spans.js';
-import { isContinuation, listPrecedingSentences } from '../context.js';
+import { listPrecedingSentences } from '../context.js';
 import { FAULTS } from '../title-cues.js';
 import { isLikely } from '../todo.js';
 import { listHeadingSentences } from './heading.js';
@@ -16,22 +16,27 @@ const MAX_TERSE_MESSAGE_TERM_COUNT = 7;
 function isPrompt({ sentence, markers }, message) {
   if (sentence.isQuestion || markers.includes('refusal') || hasPhrase(sentence.tokens, FAULTS)) return true;
   const isRemark = markers.includes('joke') || sentence.tokens[0].normalized === 'my';
-  return isContinuation(sentence.message, message) && !isRemark;
+  return sentence.message.sender === message.sender && !isRemark;
 }
 
 /** Returns the sentence that the act of `draft` follows from: in its line or, for a terse message, just before it. */
 function findLeadUp(context, draft) {
-  const { sentence } = draft.act.utterance;
+  const {
+    type,
+    utterance: { sentence, addressee },
+  } = draft.act;
   const { message } = sentence;
   const needsNoun = !draft.isPayment && lacksNoun(draft);
   const maxDistance = needsNoun || message.terms.length <= MAX_TERSE_MESSAGE_TERM_COUNT ? MAX_LEAD_UP_DISTANCE : 0;
   const isLeadUp = (earlier) => {
     if (earlier.terms.length < MIN_LEAD_UP_TERM_COUNT || message.index - earlier.message.index > maxDistance)
       return false;
-    if (needsNoun && earlier.tokens.some(getTaskNounKind)) return true;
     const utterance = context.turns[earlier.message.index].utterances[earlier.index];
-    if (utterance.acts.some(isLikely)) return false;
-    return earlier.message === message ? isSameLine(earlier, sentence) : isPrompt(utterance, message);
+    const namesThing = needsNoun && earlier.tokens.some(getTaskNounKind);
+    if (utterance.acts.some(isLikely)) return namesThing;
+    if (earlier.message === message) return namesThing || isSameLine(earlier, sentence);
+    const isAnswered = type === 'commitment' && (namesThing || earlier.message.sender === addressee?.sender);
+    return isAnswered || isPrompt(utterance, message);
   };
   return listPrecedingSentences(context, sentence).find(isLeadUp);
 }

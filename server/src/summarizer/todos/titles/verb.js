@@ -116,6 +116,8 @@ function chooseVerbForThing({ VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND }, todo, act
   if (action.category === 'send' && kind !== 'service') return VERBS_BY_CATEGORY.send;
   const isAskedOfAll = form === 'neededThing' && !todo.assignee;
   if (isAskedOfAll && (kind === 'document' || kind === 'issued')) return VERBS_BY_CATEGORY.provide;
+  // "The order is on me" may be about placing one.
+  if (form === 'claim' && kind === 'document' && tokens.some((token) => hasNounClass(token, 'relational'))) return null;
   if (kind in VERBS_BY_NOUN_KIND) return VERBS_BY_NOUN_KIND[kind];
   const isBroughtByReply = todo.acts.some((other) => other.action.category === 'bring' && isBareVerb(other.action));
   if (form === 'loan' || act.isForEveryone || isBroughtByReply || isInPackingList(act)) return VERBS_BY_CATEGORY.bring;
