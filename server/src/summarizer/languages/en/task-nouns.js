@@ -20,7 +20,7 @@ export const TASK_NOUNS = {
   money: parseList(`
     deposit, balance, fee, subs, dues, payment, money, cash, rent, bill, float, coin, cheque, refund, donation
     contribution, kitty, membership, maintenance, instalment, installment, levy, voucher, subscription, tuition
-    fare, tax, fund, expense, reimbursement, premium, mortgage, envelope, takings, sponsorship, surcharge, arrears
+    fare, tax, fund, expense, reimbursement, premium, mortgage, envelope, sponsorship, surcharge, arrears
     payroll
   `),
   food: parseList(`
@@ -39,8 +39,8 @@ export const TASK_NOUNS = {
     roti, pakora, bhaji, dal, dhal, empanada, tamale, enchilada, burrito, quesadilla, nacho, carnitas, falafel
     tabbouleh, couscous, paella, risotto, macaroni, spaghetti, meatball, meatloaf, schnitzel, frittata, omelette
     pierogi, kugel, babka, baklava, tiramisu, meringue, macaron, eclair, fudge, toffee, jelly, custard, mousse
-    cobbler, traybake, lamington, granola, oatmeal, porridge, slaw, chutney, relish, mayo, condiment, topping, icing
-    frosting, sprinkles, syrup, spud, veggie, lettuce, celery, pumpkin, pineapple, mango, peach, pear, satsuma
+    cobbler, traybake, lamington, granola, oatmeal, porridge, slaw, chutney, relish, mayo, condiment
+    sprinkles, syrup, spud, veggie, lettuce, celery, pumpkin, pineapple, mango, peach, pear, satsuma
     clementine, raisin, crudites, charcuterie, prawn, shrimp, patty, butty, sarnie, smoothie, cordial, gatorade
     seltzer, eggnog, fizz, rum, tequila, teabag, ingredient, picnic
   `),
@@ -59,8 +59,8 @@ export const TASK_NOUNS = {
     sneakers, cleats, umbrella, pillow, mat, lantern, stove, propane, adapter, printer, toner, ink, screen, tripod
     headphones, guitar, whistle, racket, flag, streamer, confetti, pinata, toy, stroller, pram, wheelchair
     medication, inhaler, extinguisher, seed, soil, salt, mitt, mitten, gumboot, sandal, slipper, leotard, tutu
-    leggings, pants, jeans, tracksuit, sweatshirt, tee, onesie, snowsuit, wetsuit, swimwear, beanie, sunhat, poncho
-    robe, gown, mouthguard, gumshield, shinpad, guard, skate, sled, bat, goalpost, stopwatch, clipboard, lanyard
+    pants, jeans, tracksuit, sweatshirt, tee, onesie, snowsuit, wetsuit, swimwear, beanie, sunhat, poncho
+    robe, gown, mouthguard, gumshield, shinpad, guard, sled, bat, goalpost, stopwatch, clipboard, lanyard
     megaphone, radio, calculator, ruler, eraser, sharpener, highlighter, stapler, stationery, textbook, chalk, glitter
     sellotape, string, twine, wool, yarn, bead, clay, playdough, brush, sponge, sack, crate, basket, tub, tin, carton
     container, tupperware, shoebox, crockpot, griddle, tongs, skewer, esky, coolbox, trestle, awning, windbreak
@@ -80,7 +80,7 @@ export const TASK_NOUNS = {
     carpenter, painter, surveyor, inspector, architect, accountant, notary, insurer, exterminator, mover, butcher
     band, airbnb, hostel, accommodation, shuttle, delivery, vaccination, checkup, pavilion, aider, medic, timekeeper
     scorer, scorekeeper, chaperone, translator, interpreter, pianist, accompanist, videographer, glazier, plasterer
-    arborist, removalist, optician, physio, raffle, tombola, rental, catering, parking, childcare
+    arborist, removalist, optician, physio, raffle, tombola, rental, childcare
   `),
   // Other concrete nouns. They are no sign of a task, but a pronoun can stand for one.
   thing: parseList(`
@@ -145,7 +145,7 @@ export const NOUN_CLASSES = {
   `),
   clothing: parseList(`
     uniform, kit, costume, outfit, clothes, shirt, tee, top, jersey, hoodie, jumper, sweater, sweatshirt, tracksuit
-    shorts, trousers, pants, jeans, leggings, skirt, dress, leotard, pyjamas, pajamas, pjs, onesie, swimsuit, coat
+    shorts, trousers, pants, jeans, skirt, dress, leotard, pyjamas, pajamas, pjs, onesie, swimsuit, coat
     waterproof, wellies, boot, shoe, trainers, sneakers, mufti, colours, colors
   `),
   // Nouns that leave a reader asking "of what?" or "for what?".

@@ -4,7 +4,7 @@ import { parseList } from '../../text/word-list.js';
 /** Words that start a remark after the task. */
 export const REMARK_OPENINGS = parseList(`
   זה ממש|מאוד? יציל|יעזור|יקל|חשוב|דחוף, ויהיה, ויהיו, ותהיה, וגמרנו, וזהו, וסיימנו, תודה, כמו תמיד|שנה|בשנה|שסיכמנו|שצריך
-  כרגיל, למי שלא|שעוד|ששאל|שרוצה, ואעדכן, ומעדכן, ומעדכנת, ואחזור אליכם|אליכן|אליך|אלייך, סליחה, סורי, ליתר ביטחון
+  כרגיל, ואעדכן, ומעדכן, ומעדכנת, ואחזור אליכם|אליכן|אליך|אלייך, סליחה, סורי, ליתר ביטחון
 `);
 
 /** Words that show the start of a clause inside an object, so that its verb was misread. */

@@ -61,6 +61,14 @@ function isPartOfAct({ members }, { action, addressee, utterance, subject }, phr
   return Boolean(sender) && (sender === addressee || sender === utterance.addressee?.sender);
 }
 
+/** Tells whether another member has promised to do with `phrase` much what `act` promises. */
+function isPromisedByOther({ turns }, { type, action, turn }, { sentence: { message, index }, head }) {
+  if (type !== 'commitment' || message.sender === turn.message.sender) return false;
+  const isSamePromise = (other) =>
+    other.type === type && other.action.category === action.category && other.action.tokens.includes(head);
+  return turns[message.index].utterances[index].acts.some(isSamePromise);
+}
+
 /** A thing is named in full once ("photo books"), and by its head after that ("books"). */
 function findFullestMention(phrase, options) {
   const isFuller = ({ phrase: other, position }) =>
@@ -94,7 +102,9 @@ function chooseNounPhrase(context, { todo, act, gap }, isAllowed, minScore) {
 
 /** Returns the NounPhrase that `gap` in the words of `act` stands for, if one reaches the log-odds `minScore`, or null. */
 export function findGapFiller(context, { todo, act, gap }, minScore) {
-  return chooseNounPhrase(context, { todo, act, gap }, (phrase) => canFillGap(gap, phrase), minScore);
+  const isAllowed = (phrase) =>
+    canFillGap(gap, phrase) && !(gap.end === gap.start && isPromisedByOther(context, act, phrase));
+  return chooseNounPhrase(context, { todo, act, gap }, isAllowed, minScore);
 }
 
 /** Returns the NounPhrase that `act` is about, if one that `isAllowed` reaches the log-odds `minScore`, or null. */

@@ -18,6 +18,8 @@ const MIN_SUBJECT_TERM_COUNT = 2;
 /** Returns the verb that opens the thing of a verbless `action`: "in charge of getting the key", "הורה שיסתובב". */
 function findOpeningVerb({ form, action: { tokens, category, clause } }) {
   const [first] = tokens;
+  // "It'll be fixed by Friday"
+  if (form === 'delivery') return first?.verbs.find(({ tense }) => tense === 'past');
   if (tokens.length < 2 || category === 'statement' || category === 'contact') return undefined;
   if (first.language === 'en') {
     const takesObject =

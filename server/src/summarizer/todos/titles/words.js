@@ -53,7 +53,7 @@ function isModifyingDayAt(tokens, index) {
 function isDateWordAt(tokens, index, lemma) {
   const preposition = matchPhraseAt(tokens, index, DATE_PREPOSITIONS);
   const isInDate = tokens[index].date || (preposition && tokens[preposition.end]?.date);
-  if (!isInDate || isParticleAt(tokens, index, lemma)) return false;
+  if (!isInDate || isParticleAt(tokens, index, lemma) || matchPhraseAt(tokens, index, COMPOUNDS)) return false;
   return ![index, index + 1, index + 2].some((dayIndex) => isModifyingDayAt(tokens, dayIndex));
 }
 
