@@ -64,9 +64,11 @@ export function findChoiceTitle({ occurrences, posts, decisionRole }, noun) {
  * @returns {import('./subject.js').Subject | null}
  */
 export function findDecisionSubject({ thread, posts: [post] }, { listItems, listKeywords }) {
-  const { title = '' } = listItems(post).find(({ type }) => type === 'decision') ?? {};
+  const { title = '', sourceRefs } = listItems(post).find(({ type }) => type === 'decision') ?? {};
   const subject = DECISION_SUBJECT.exec(title)?.[0];
-  if (!subject || post === thread.posts[0] || !isNounPhrase(tokenizeWithoutTerms(subject))) return null;
+  if (!subject || !isNounPhrase(tokenizeWithoutTerms(subject))) return null;
+  // The noun of a question that opens the thread is its subject already.
+  if (post === thread.posts[0] && post.message.index === sourceRefs[0]) return null;
   const titleWords = post.message.tokens.filter(({ normalized }) => title.toLowerCase().includes(normalized));
   return { title: subject, keywords: listKeywords(titleWords), modifiers: [], event: null };
 }

@@ -30,15 +30,9 @@ const isNominal = ({ kind, verbs, date }) => kind === 'word' && verbs.length ===
 const removeFinalDate = (tokens) =>
   tokens.slice(0, tokens.findLastIndex(({ date, isStopWord }) => (date ? date.kind === 'holiday' : !isStopWord)) + 1);
 
-/** Returns `tokens` up to a remark in brackets. */
-function removeRemark(tokens) {
-  const lastIndex = tokens.findIndex(({ separator }) => separator.includes('('));
-  return lastIndex === -1 ? tokens : tokens.slice(0, lastIndex + 1);
-}
-
 /** Returns the tokens of a poll's question, of the clauses above a list, or of what follows "Regarding". */
 function listHeadings({ message, sentences }) {
-  if (message.kind === 'poll') return sentences.slice(1, 2).map(({ clauses }) => removeRemark(clauses[0].tokens));
+  if (message.kind === 'poll') return sentences.slice(1, 2).map(({ clauses }) => clauses[0].tokens);
   const listStart = sentences.findIndex(isListEntry);
   if (listStart > 0)
     return listClauses(sentences.slice(0, listStart))
