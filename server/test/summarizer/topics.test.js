@@ -151,6 +151,20 @@ test('a brief exchange is a topic only in a short chat', () => {
   assert.deepEqual([extractTitles('topic', exchange), extractTitles('topic', filler, exchange)], [['The pigeon'], []]);
 });
 
+test('a brief exchange with a tip is a topic in a long chat that has tasks', () => {
+  const tasks = ['buy the cups', 'book the hall', 'order the pizza', 'print the tickets'].map((task) => [
+    ['Zed', `I'll ${task} by Sunday`],
+    ...Array.from({ length: 9 }, () => ['Yan', '👍']),
+  ]);
+  const exchange = [
+    ['Ann', 'A pigeon is sitting on my balcony'],
+    ['Ben', 'Try hanging some foil on the rail'],
+    ...['Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, '😮']),
+  ];
+
+  assert.equal(extractTitles('topic', ...tasks, exchange).at(-1), 'The pigeon');
+});
+
 test('the title keeps a code that modifies its noun', () => {
   assert.deepEqual(extractTitles('topic', [['Ann', 'Where is the U10 trophy?'], ...buildDiscussion('trophy')]), [
     'U10 trophy',

@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS } from '../text/time.js';
 import { isNoun } from './keywords.js';
-import { getDelayMs } from './posts.js';
+import { getDelayMs, isPoll } from './posts.js';
 import { countPosts, isRepeated } from './thread.js';
 
 const MAX_NEAR_DELAY_MS = 2 * HOUR_MS;
 const MAX_NEAR_DISTANCE = 6;
+const MAX_POLL_RESULT_DISTANCE = 9;
 
 /** Returns the share of the chat's mentions of `keyword` that are in the two threads. */
 function measureShare(keyword, earlier, later) {
@@ -102,5 +103,8 @@ export function describeLink(earlier, later) {
     laterGreetingShare: later.greetingCount / later.posts.length,
     newItemType: opening.newItemType,
     opensWithQuestion: opening.hasQuestion,
+    opensWithPoll: isPoll(opening),
+    followsPoll: distance <= MAX_POLL_RESULT_DISTANCE && preceding.passage.some(isPoll),
+    ownNounCount: later.mainNoun && !earlier.counts.has(later.mainNoun) && Math.log(countPosts(later, later.mainNoun)),
   };
 }

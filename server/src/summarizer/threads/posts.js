@@ -33,6 +33,8 @@ const MAX_SHORT_CHAT_LENGTH = 40;
 /** The weights are fitted to long chats, where most proposals and unanswered questions are banter. */
 export const isShortChat = (posts) => posts.length <= MAX_SHORT_CHAT_LENGTH;
 
+export const isPoll = ({ message }) => message.kind === 'poll';
+
 export const isCitedByEvent = ({ keywords }) => keywords.some(({ item }) => item?.type === 'event');
 
 /** Returns the events and to-dos that cite a post. */

@@ -1,5 +1,6 @@
 import { isNoun } from '../threads/keywords.js';
 import { describeLink } from '../threads/link-features.js';
+import { isPoll } from '../threads/posts.js';
 import { countPosts } from '../threads/thread.js';
 
 export const MIN_POST_COUNT = 5;
@@ -46,7 +47,7 @@ export function describeTopic(thread, largerThreads, model) {
     opensWithMainNoun: posts[0].keywords.includes(mainNoun),
     resumesItem: posts[0].keywords.some(({ item }) => item && item.sourceRefs[0] < getStartIndex(thread)),
     hasItem: thread.hasItem,
-    hasPoll: posts.some((post) => post.message.kind === 'poll'),
+    hasPoll: posts.some(isPoll),
     sharesDay: neighbours.some((other) => recurringDays.some((day) => other.counts.has(day))),
     redundancy: measureRedundancy(thread, neighbours, model),
   };
