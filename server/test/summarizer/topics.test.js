@@ -158,7 +158,7 @@ test('a brief exchange with a tip is a topic in a long chat that has tasks', () 
   ]);
   const exchange = [
     ['Ann', 'A pigeon is sitting on my balcony'],
-    ['Ben', 'Try hanging some foil on the rail'],
+    ['Ben', 'Try hanging some foil near the pigeon'],
     ...['Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, '😮']),
   ];
 
