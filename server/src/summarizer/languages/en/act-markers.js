@@ -144,7 +144,7 @@ export const MARKERS = {
   // Listed only so that a word in them is not read as another marker.
   neutral: parseList(`
     cant wait|believe|feel|stop|thank|imagine|remember|even|breathe|move|see|hear
-    bake|cake|yard|garage|book|plant|jumble|uniform|rummage sale, well done, im done|finished
+    bake|cake|yard|garage|book|plant|jumble|uniform|rummage sale, is|are? on sale, well done, im done|finished
   `),
   thanks: parseList(
     'thanks, thank you, ta, cheers, legend, lifesaver, star, hero, angel, owe you, youre the best, 🙏, ⭐, 🙌',

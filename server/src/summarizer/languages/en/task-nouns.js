@@ -38,10 +38,10 @@ export const TASK_NOUNS = {
     whisky, mixer, coke, cocoa, booze, dish, cornbread, shortbread, gingerbread, flatbread, sourdough, focaccia, naan
     roti, pakora, bhaji, dal, dhal, empanada, tamale, enchilada, burrito, quesadilla, nacho, carnitas, falafel
     tabbouleh, couscous, paella, risotto, macaroni, spaghetti, meatball, meatloaf, schnitzel, frittata, omelette
-    pierogi, kugel, babka, baklava, tiramisu, meringue, macaron, eclair, fudge, toffee, jelly, custard, mousse
+    pierogi, kugel, babka, baklava, tiramisu, meringue, macaron, eclair, fudge, toffee, jelly, custard
     cobbler, traybake, lamington, granola, oatmeal, porridge, slaw, chutney, relish, mayo, condiment
     sprinkles, syrup, spud, veggie, lettuce, celery, pumpkin, pineapple, mango, peach, pear, satsuma
-    clementine, raisin, crudites, charcuterie, prawn, shrimp, patty, butty, sarnie, smoothie, cordial, gatorade
+    clementine, raisin, crudites, charcuterie, prawn, shrimp, butty, sarnie, cordial, gatorade
     seltzer, eggnog, fizz, rum, tequila, teabag, ingredient, picnic
   `),
   supply: parseList(`
@@ -59,15 +59,15 @@ export const TASK_NOUNS = {
     sneakers, cleats, umbrella, pillow, mat, lantern, stove, propane, adapter, printer, toner, ink, screen, tripod
     headphones, guitar, whistle, racket, flag, streamer, confetti, pinata, toy, stroller, pram, wheelchair
     medication, inhaler, extinguisher, seed, soil, salt, mitt, mitten, gumboot, sandal, slipper, leotard, tutu
-    pants, jeans, tracksuit, sweatshirt, tee, onesie, snowsuit, wetsuit, swimwear, beanie, sunhat, poncho
-    robe, gown, mouthguard, gumshield, shinpad, guard, sled, bat, goalpost, stopwatch, clipboard, lanyard
+    pants, tracksuit, sweatshirt, tee, onesie, snowsuit, wetsuit, swimwear, sunhat, poncho
+    gown, mouthguard, gumshield, shinpad, guard, sled, bat, goalpost, stopwatch, clipboard, lanyard
     megaphone, radio, calculator, ruler, eraser, sharpener, highlighter, stapler, stationery, textbook, chalk, glitter
     sellotape, string, twine, wool, yarn, bead, clay, playdough, brush, sponge, sack, crate, basket, tub, tin, carton
     container, tupperware, shoebox, crockpot, griddle, tongs, skewer, esky, coolbox, trestle, awning, windbreak
     groundsheet, hammock, cushion, duvet, tinsel, wreath, garland, bouquet, ornament, sparkler, firework, glowstick
-    rosette, plaque, placard, signage, booster, buggy, highchair, sanitiser, sanitizer, suncream, repellent, plaster
+    rosette, plaque, placard, signage, booster, highchair, sanitiser, sanitizer, suncream, repellent, plaster
     bandage, epipen, bleach, secateurs, loppers, shears, trowel, sapling, seedling, gravel, timber, plywood, cement
-    kindling, suitcase, rucksack
+    suitcase, rucksack
   `),
   service: parseList(`
     ticket, flight, hotel, room, cabin, villa, campsite, venue, hall, restaurant, bus, minibus, taxi, transfer
@@ -95,7 +95,7 @@ export const TASK_NOUNS = {
     keyboard, amp, violin, drum, puzzle, nit, lice, mice, mould, mold, chick, snail, chalet, cottage, apartment, trap
     washer, valve, fuse, thermostat, sensor, sprinkler, doorbell, keypad, handrail, tile, slab, pool, pond, swing
     sandpit, goal, hoop, scoreboard, planter, ivy, bramble, graffiti, litter, recycling, parcel, package, computer
-    ipad, remote, teddy, doll, lego, goldfish, tortoise, hen, puppy, kitten
+    ipad, remote, doll, lego, goldfish, tortoise, hen, puppy, kitten
   `),
 };
 
@@ -145,7 +145,7 @@ export const NOUN_CLASSES = {
   `),
   clothing: parseList(`
     uniform, kit, costume, outfit, clothes, shirt, tee, top, jersey, hoodie, jumper, sweater, sweatshirt, tracksuit
-    shorts, trousers, pants, jeans, skirt, dress, leotard, pyjamas, pajamas, pjs, onesie, swimsuit, coat
+    shorts, trousers, pants, skirt, dress, leotard, pyjamas, pajamas, pjs, onesie, swimsuit, coat
     waterproof, wellies, boot, shoe, trainers, sneakers, mufti, colours, colors
   `),
   // Nouns that leave a reader asking "of what?" or "for what?".
