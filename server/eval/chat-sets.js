@@ -11,7 +11,7 @@ export const TRAINING_SETS = ['dev', 'dev-sparse', 'extra', 'extra-sparse', 'eve
 /** Telegraphic and obliquely worded chats. Fitting weights to them lowers the figures on the other sets. */
 export const STRESS_SETS = ['extra-terse', 'extra-oblique'];
 /** The sets of which only the totals are read. */
-export const VALIDATION_SETS = ['validation', 'validation-sparse'];
+export const VALIDATION_SETS = ['validation', 'validation-sparse', 'held-out', 'held-out-sparse'];
 
 const getSetDirectory = (setName) => join(import.meta.dirname, 'chats', setName);
 
