@@ -56,7 +56,7 @@ function findMinutes({ event, keywords: [name] }, listItems) {
  * @param {Set<object>} usedThreads Those that belong to a topic already. The follow-ups are added to it.
  */
 export function collectPassages(group, usedThreads, context) {
-  const followUps = new Set(listFollowUps(group, context)).difference(usedThreads);
+  const followUps = new Set(listFollowUps(group, context).filter((thread) => !usedThreads.has(thread)));
   for (const thread of followUps) usedThreads.add(thread);
   const passages = flatMapArray([...group.threads, ...followUps], (thread) => thread.passages);
   const minutes = findMinutes(group.subject, context.listItems);
