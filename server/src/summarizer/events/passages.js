@@ -26,7 +26,9 @@ const MAX_SENTENCE_LENGTH = 120;
 const NO_CLAUSES = [];
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
-const UPDATE_CUES = new Set(['confirmation', 'rescheduling', 'alteration', 'relocation', 'cancellation']);
+const UPDATE_CUES = ['confirmation', 'rescheduling', 'alteration', 'relocation', 'cancellation'];
+
+const hasUpdateCue = (cues) => UPDATE_CUES.some((label) => cues.has(label));
 
 function describeSentences(sentences, isTimeAsked) {
   let paragraphIndex = 0;
@@ -92,14 +94,14 @@ function createPassage(anchor, entries) {
     otherDays: nearbyDates.filter((date) => date.hasDay && date !== anchor.day),
     keywords: flatMapArray(passageEntries, ({ keywords }) => keywords),
     cues: anchor.cues,
-    passageCues: passageEntries.reduce((all, { cues }) => (cues.isSubsetOf(all) ? all : all.union(cues)), anchor.cues),
+    passageCues: passageEntries.length === 1 ? anchor.cues : new Set(flatMapArray(passageEntries, ({ cues }) => cues)),
   };
 }
 
 /** Returns one Passage for each event of "rehearsal on the 8th, show on the 10th", and otherwise `passage` alone. */
 function splitByClause(passage) {
   const { anchor, keywords, cues } = passage;
-  if (anchor.dates.length < 2 || keywords.length < 2 || !cues.isDisjointFrom(UPDATE_CUES)) return [passage];
+  if (anchor.dates.length < 2 || keywords.length < 2 || hasUpdateCue(cues)) return [passage];
   const parts = anchor.clauses
     .map((clause) => ({
       clause,
@@ -120,7 +122,7 @@ const statesTime = ({ sentence, bareHour }) => bareHour !== null || sentence.dat
 
 /** Tells whether a sentence without a day may still add to an event: "the party", "7pm", "Cafeteria it is". */
 function mayAddDetails(entry) {
-  return entry.keywords.length > 0 || statesTime(entry) || !entry.cues.isDisjointFrom(UPDATE_CUES);
+  return entry.keywords.length > 0 || statesTime(entry) || hasUpdateCue(entry.cues);
 }
 
 /** Most sentences with nothing but "today" or "tomorrow" are chatter. */
