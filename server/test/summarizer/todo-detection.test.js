@@ -13,6 +13,8 @@ describe('a request to everyone', () => {
     ["Don't forget PE kit on Thursday", 'Bring PE kit', '2026-11-05'],
     ['All forms must be returned by Monday please', 'Return all forms', '2026-11-09'],
     ['Make sure your kids bring a hat tomorrow', 'Make sure your kids bring a hat', '2026-11-04'],
+    ['Make sure the kids have a towel tomorrow', 'Make sure the kids have a towel', '2026-11-04'],
+    ['Please read chapter 5 by Friday', 'Read chapter 5', '2026-11-06'],
     ['Permission slips are due Friday', 'Hand in permission slips', '2026-11-06'],
     ['It would be great if everyone brought a torch tomorrow', 'Bring a torch', '2026-11-04'],
     ['Kids in PE kit tomorrow', 'Come in PE kit', '2026-11-04'],
@@ -76,6 +78,20 @@ describe('a task for one member', () => {
       ['Book the table', 'Dana'],
       ['Get the card', 'Tom'],
     ]);
+  });
+
+  test('ends before the task of a person who never writes', () => {
+    const texts = ["I'll bring juice and Sarah will bring cups", 'אני אביא מיץ ומיכל תביא כוסות'];
+
+    assert.deepEqual(
+      texts.flatMap(extractFromText).map((todo) => [todo.title, todo.assignee]),
+      [
+        ['Bring juice', 'Dana'],
+        ['Bring cups', 'Sarah'],
+        ['להביא מיץ', 'רונית'],
+        ['להביא כוסות', 'מיכל'],
+      ],
+    );
   });
 });
 

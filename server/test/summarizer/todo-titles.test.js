@@ -144,6 +144,31 @@ describe('the words of a title', () => {
   ]);
 });
 
+describe('a list of things in a title', () => {
+  testTitles([
+    ['may be numbered', ['Please bring on Friday:\n1. towel\n2. goggles'], 'Bring towel, goggles'],
+    ['loses its numbers', ['נא להביא בשישי:\n1) מגבת\n2) משקפת'], 'להביא מגבת, משקפת'],
+    ['may be lines without a colon', ['נא להביא בשישי\nמגבת\nפנס'], 'להביא מגבת, פנס'],
+    ['needs no conjunction', ['On Friday please bring glue, scissors, tape'], 'Bring glue, scissors, tape'],
+    ['continues after an emoji', ['On Friday please bring fruit 🍎 and a hat 🧢'], 'Bring fruit and a hat'],
+    ['may follow an aside', ['On Friday please bring, if you can, a towel'], 'Bring a towel'],
+    ['includes a noun that is also a verb', ['On Friday please bring fruit, and water'], 'Bring fruit, and water'],
+    ['includes the noun אוכל', ['נא להביא בשישי מגבת, אוכל ושתייה'], 'להביא מגבת, אוכל ושתייה'],
+    ['ends before a statement', ["I'll bring glue on Friday, the scissors are at school"], 'Bring glue'],
+    ['ends before a prohibition', ['On Friday please bring fruit, no sweets'], 'Bring fruit'],
+  ]);
+});
+
+describe('the punctuation of a title', () => {
+  testTitles([
+    ['closes a double quote', ['נא לקנות את הספר "דירה להשכיר" עד שישי'], 'לקנות את הספר "דירה להשכיר"'],
+    ['closes a single quote', ["Please buy the book 'Holes' by Friday"], "Buy the book 'Holes'"],
+    ['has no closing quote alone', ['Please buy "Annie" tickets by Friday'], 'Buy Annie tickets'],
+    ['keeps a possessive apostrophe', ["Please label the kids' coats by Friday"], "Label the kids' coats"],
+    ['has no emoticon', ['On Friday please bring a towel :) and a hat'], 'Bring a towel and a hat'],
+  ]);
+});
+
 describe('the subject of a title', () => {
   testTitles([
     [
@@ -187,6 +212,10 @@ describe('a wording that names no task', () => {
     'מי מנסר בשבת בשמונה???',
   ];
   for (const text of CASES) test(text, () => assert.deepEqual(listTitles([text]), []));
+
+  test('a list entry that is only a remark', () => {
+    assert.deepEqual(listTitles(['Tom - hopefully\nDana - cups']), ['Bring cups']);
+  });
 });
 
 describe('the detail of a to-do', () => {

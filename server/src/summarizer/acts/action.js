@@ -1,7 +1,15 @@
-import { findPhrase, hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
+import { findPhrase, hasPhrase, matchPhraseAt, removePhrases, skipPhrases } from '../text/phrases.js';
 import { CURRENCY_SYMBOL } from './amounts.js';
 import { hasImpliedObject, isAnaphoric } from './anaphora.js';
-import { ACTION_TERMINATORS, COMPLEMENTIZERS, COMPOUNDS, CONJUNCTIONS, PRONOUNS, TITLE_NOISE } from './cues.js';
+import {
+  ACTION_TERMINATORS,
+  COMPLEMENTIZERS,
+  COMPOUNDS,
+  CONJUNCTIONS,
+  PRONOUNS,
+  TITLE_NOISE,
+  VERB_COMPLEMENTS,
+} from './cues.js';
 import { isConjunctionAt, readEnumeration } from './enumeration.js';
 import { getImpliedLemma, getTaskNounKind, hasNounClass } from './task-nouns.js';
 
@@ -134,7 +142,7 @@ export function createAction(clause, verb, tokens, verbToken = null) {
   const category = findPurposeCategory(verb, tokens) ?? verb.category;
   const words = removePhrases(tokens, TITLE_NOISE);
   const lacksObject =
-    isAnaphoric(words) ||
+    isAnaphoric(words.slice(skipPhrases(words, 0, VERB_COMPLEMENTS))) ||
     hasImpliedObject(verb, verbToken, words) ||
     (category !== verb.category && hasPhrase(tokens, PRONOUNS));
   const noun = tokens.find(isTaskSignal);
@@ -154,7 +162,8 @@ export function createAction(clause, verb, tokens, verbToken = null) {
 /** Returns the Action of `verb` whose object is `clause.tokens[start..end]`, with any list that continues it. */
 export function readAction(clause, verb, start, end = findObjectEnd(clause.tokens, start, verb)) {
   const tokens = clause.tokens.slice(start, end);
-  const continuation = end === clause.tokens.length ? readEnumeration(clause) : [];
+  const endsClause = clause.tokens.findLastIndex((token) => token.kind !== 'emoji') < end;
+  const continuation = endsClause ? readEnumeration(clause, verb, tokens) : [];
   return createAction(
     clause,
     verb,

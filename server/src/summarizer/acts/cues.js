@@ -60,6 +60,7 @@ export const {
   SUBJECTS,
   SUM_NAMES,
   TITLE_NOISE,
+  VERB_COMPLEMENTS,
 } = compileTables(en, he);
 
 export const CLOSING_NOUNS = compilePhrases({ ...enClosingNouns, ...heClosingNouns }, { allowPrefixes: true });

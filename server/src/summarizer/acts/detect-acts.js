@@ -1,8 +1,7 @@
-import { flatMapArray } from '../text/collections.js';
-import { hasPhrase } from '../text/phrases.js';
+import { findPhrase, hasPhrase } from '../text/phrases.js';
 import { detectDatedThing, detectRequestedThing } from './bare-things.js';
 import { detectClosingDate } from './closing-dates.js';
-import { VERBLESS_CUES } from './cues.js';
+import { NEED_CUES, VERBLESS_CUES } from './cues.js';
 import { findDeadline } from './dates.js';
 import { detectDressCode } from './dress-code.js';
 import { detectFormalRequest } from './formal-requests.js';
@@ -43,6 +42,9 @@ function detectVerblessAct(clause, context) {
 function isDoubtful({ form, action }) {
   if (form === 'call' || form === 'bareCall')
     return action.category === 'other' && findDeadline(action.clause) !== undefined;
+  // "Make sure the kids have hats"
+  if (action.lemma === 'have' && form === 'everyone')
+    return findPhrase(action.clause.tokens, NEED_CUES)?.label === 'assurance';
   return (
     (action.lemma === 'להיות' && form === 'promise') ||
     form === 'tersePlan' ||
@@ -61,11 +63,12 @@ function detectClauseActs(clause, context) {
 }
 
 /**
- * Returns the Acts of `sentence`. `context` has the chat's `members`, the sentence's `markers`, and the `offerer` who
- * has just asked what to bring, if any.
+ * Returns the Acts of `sentence`, and reads no further clause once it has `maxCount`. `context` has the chat's
+ * `members`, the sentence's `markers`, and the `offerer` who has just asked what to bring, if any.
  */
-export function detectActs(sentence, context) {
-  const { clauses } = sentence;
-  if (clauses.length === 1) return detectClauseActs(clauses[0], context);
-  return flatMapArray(clauses, (clause) => detectClauseActs(clause, context));
+export function detectActs({ clauses }, context, maxCount) {
+  const acts = [];
+  for (let index = 0; index < clauses.length && acts.length < maxCount; index++)
+    for (const act of detectClauseActs(clauses[index], context)) acts.push(act);
+  return acts;
 }

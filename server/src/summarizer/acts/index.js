@@ -76,7 +76,7 @@ function addUtterance(turn, utterance, previousUtterance) {
 function analyzeSentence(turn, sentence, listActs, { members, offerer }) {
   const markers = listMarkers(sentence, members);
   const capacity = MAX_ACT_COUNT - turn.acts.length - turn.listEntries.length;
-  const acts = listActs ?? detectActs(sentence, { members, markers, offerer });
+  const acts = listActs ?? detectActs(sentence, { members, markers, offerer }, capacity);
   return {
     sentence,
     acts: acts.length > capacity ? acts.slice(0, capacity) : acts,

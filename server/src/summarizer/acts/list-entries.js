@@ -13,6 +13,7 @@ import {
   SIGN_OFFS,
   SIGN_UP_HEADINGS,
 } from './cues.js';
+import { isOrdinal } from './enumeration.js';
 import { matchPersonAt, PROPER_NAME } from './people.js';
 import { detectRotaEntries } from './rota-entries.js';
 import { getTaskNounKind, isEmptyObjectAt } from './task-nouns.js';
@@ -27,14 +28,10 @@ const MAX_HEADING_SENTENCE_COUNT = 3;
 const MIN_ENTRY_COUNT = 2;
 const COLUMN_SEPARATOR = /^[^\n]*?(?:[:=→—]| [-–]|[-–]\s)/;
 const TRAILING_DASH = /^ *[-–]$/;
-const ORDINAL_SEPARATOR = /^[.)]/;
 const BOOKED_KINDS = ['service', 'food'];
 const NO_LIST = new Map();
 
-function removeBullets(tokens) {
-  const isOrdinal = tokens[0].kind === 'number' && !tokens[0].date && ORDINAL_SEPARATOR.test(tokens[0].separator);
-  return tokens.slice(isOrdinal ? 1 : 0).filter((token) => token.kind !== 'emoji');
-}
+const removeBullets = (tokens) => tokens.slice(isOrdinal(tokens[0]) ? 1 : 0).filter((token) => token.kind !== 'emoji');
 
 /** Returns the sender whom a column names. A little more may follow the name: "Dana (Noa's mum)". */
 function readNameColumn(tokens, message, members) {

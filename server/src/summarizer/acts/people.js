@@ -22,5 +22,8 @@ export function matchPersonAt({ tokens, message }, index, members) {
   const member = members.matchNameAt(tokens, index);
   if (member || !token.term) return member;
   const isName = isFirstName(token) || (message.text[token.startOffset - 1] === '@' && isMention(message, token));
-  return isName ? { sender: token.text, end: index + 1 } : null;
+  if (isName) return { sender: token.text, end: index + 1 };
+  // "ויוסי"
+  const isConjunct = token.normalized[0] === 'ו' && FIRST_NAMES.has(token.normalized.slice(1));
+  return isConjunct ? { sender: token.text.slice(1), end: index + 1 } : null;
 }

@@ -3,6 +3,9 @@ import * as en from '../languages/en/task-nouns.js';
 import { foldFinalLetter } from '../languages/he/morphology.js';
 import * as he from '../languages/he/task-nouns.js';
 
+/** The keys of TASK_NOUNS for things that members bring. */
+export const BROUGHT_NOUN_KINDS = ['food', 'supply'];
+
 const EMPTY_OBJECT = /^(?:nothing|nobody|nowhere|כלום)$/;
 /** "my good vibes" */
 const MAX_QUALITY_LENGTH = 3;

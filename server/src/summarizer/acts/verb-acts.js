@@ -126,7 +126,7 @@ export function detectVerbActs(clause, members) {
     }
     const { verb, subject, form } = match;
     const { member: addressee, modals, isHypothetical } = context;
-    const end = findActEnd(tokens, index + 1, verb, members);
+    const end = findActEnd(clause, index + 1, verb, members);
     const readFormAction = form.name === 'requirement' ? readRequirement : readVerbAction;
     const action = readFormAction(clause, verb, index + 1, excludeVocative(tokens, index + 1, end, members));
     acts.push(createAct(form.type, form.name, action, { subject, addressee, modals, isHypothetical }));

@@ -2,6 +2,7 @@ import { findPhrases, matchPhraseAt, removePhrases, skipPhrases } from '../text/
 import { createAction, findObjectEnd, readAction, STATEMENT } from './action.js';
 import { DEMONSTRATIVES, DETERMINERS, FILLERS, LEAD_INS, MODALS, PRONOUNS, SUBJECTS } from './cues.js';
 import { isConjunctionAt } from './enumeration.js';
+import { matchPersonAt } from './people.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const MAX_FRONTED_OBJECT_LENGTH = 7;
@@ -19,14 +20,15 @@ function startsPredicate(tokens, index) {
 }
 
 /**
- * Returns the index after the object that begins at `start`. "…and Tom will" or "ואחזיר" starts another member's task.
+ * Returns the index after the object that begins at `start`. "…and Tom will" or "ואחזיר" starts another person's task.
  */
-export function findActEnd(tokens, start, verb, members) {
+export function findActEnd(clause, start, verb, members) {
+  const { tokens } = clause;
   const end = findObjectEnd(tokens, start, verb);
   for (let index = start + 1; index < end - 1; index++) {
     if (!isConjunctionAt(tokens, index)) continue;
     if (isOwnFuture(tokens[index]) && !isOwnFuture(tokens[start - 1])) return index;
-    const name = members.matchNameAt(tokens, tokens[index].language === 'he' ? index : index + 1);
+    const name = matchPersonAt(clause, tokens[index].language === 'he' ? index : index + 1, members);
     if (name && startsPredicate(tokens, name.end)) return index;
   }
   return end;

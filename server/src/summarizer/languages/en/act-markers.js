@@ -128,7 +128,7 @@ export const MARKERS = {
   `),
   joke: parseList('lol, lmao, haha, hahaha, jk, kidding, i swear, lottery, 😂, 🤣, 💀, 😜, 😈, 😭, 🙃, 😆, 😉, 😏'),
   advert: parseList(`
-    forwarded, fwd, forward|send|share|pass this|it to|with|on, forward to, please share|read, police, scam, scammers, warning, hackers
+    forwarded, fwd, forward|send|share|pass this|it to|with|on, forward to, please share, read and share|forward, police, scam, scammers, warning, hackers
     sale, discount, coupon, promo, offer ends, dont miss, limited time|spaces|places, use code, for sale, free to a good home, win a, chain
     book|order|call|register now, shameless plug, all your groups|contacts|friends, everyone you know, early bird
     fw, free entry|gift|trial|delivery, get a|in|one free, presale, masterclass, webinar, half price, while stocks last, hurry

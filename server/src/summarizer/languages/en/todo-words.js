@@ -42,6 +42,9 @@ export const PRONOUNS = parseList(`
 /** Words that stand for something said earlier unless a noun follows. */
 export const DEMONSTRATIVES = parseList('that, this, those, these, one, some, her, both');
 
+/** Nouns that belong to their verb, so that the object follows them: "take care of it". */
+export const VERB_COMPLEMENTS = parseList('care|charge|hold|rid of, a look at, an eye on, in touch with');
+
 export const SENDER_PRONOUNS = ['me'];
 
 export const RELATIVES = parseList(`

@@ -132,3 +132,6 @@ export const NON_TASK_HEADINGS = parseList('ימי הולדת|ההולדת|חו�
 
 /** Words that `findDates` does not read as a weekday on their own, by that weekday. */
 export const AMBIGUOUS_WEEKDAYS = { Sunday: ['ראשון|בראשון'], Monday: ['שני|בשני'], Wednesday: [], Saturday: ['שבת'] };
+
+/** Nouns that belong to their verb, so that the object follows them: "ליצור קשר איתו". */
+export const VERB_COMPLEMENTS = parseList('קשר, אחריות');

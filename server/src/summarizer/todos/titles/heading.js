@@ -3,7 +3,8 @@ import { findBest } from '../../text/collections.js';
 import { hasPhrase, removePhrases, skipPhrases } from '../../text/phrases.js';
 import { listPrecedingSentences } from '../context.js';
 import { LIST_OPENINGS } from '../title-cues.js';
-import { joinTokens, removeNoise, shortenTokens } from './words.js';
+import { joinTokens } from './join-tokens.js';
+import { removeNoise, shortenTokens } from './words.js';
 
 const MAX_HEADING_LENGTH = 50;
 const HEBREW_CONJUNCTION = /^ו/;

@@ -22,8 +22,10 @@ function needsHeading(context, { act, verb }) {
 }
 
 /** Tells whether `draft` is as empty as "do it" or "go there". */
-const isEmpty = ({ act, tokens, filler }) =>
-  act.action.lemma !== null && !hasSpecificVerb(act) && !filler && tokens.every((token) => token.isStopWord);
+const isEmpty = ({ act, verb, tokens, filler }) =>
+  (act.action.lemma === null ? !verb || act.form === 'listEntry' : !hasSpecificVerb(act)) &&
+  !filler &&
+  tokens.every((token) => token.isStopWord);
 
 function formatTask(context, todo, draft) {
   const { act, tokens, isPayment } = draft;

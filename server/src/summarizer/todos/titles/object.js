@@ -4,7 +4,7 @@ import * as he from '../../languages/he/todo-title.js';
 import { requiresPerson } from '../antecedents/constraints.js';
 import { expandNounPhrase } from '../antecedents/expansion.js';
 import { listPrecedingTurns } from '../context.js';
-import { joinTokens } from './words.js';
+import { joinTokens } from './join-tokens.js';
 
 const LOWER_CASE_LETTER = /[a-z]/;
 

@@ -6,9 +6,9 @@ import { isSameLine } from '../../text/spans.js';
 import { findSubjectPhrase } from '../antecedents/index.js';
 import { listNounPhrases } from '../antecedents/noun-phrases.js';
 import { PURPOSE_PREPOSITIONS } from '../title-cues.js';
+import { joinTokens } from './join-tokens.js';
 import { findAnnouncedOccasion, findNamedOccasion } from './occasion.js';
 import { findHeadingPhrase, isInOtherTask } from './subject.js';
-import { joinTokens } from './words.js';
 
 const MIN_PURPOSE_SCORE = -0.5;
 const COPULAS = ['is', 'are'];

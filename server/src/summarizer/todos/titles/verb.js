@@ -1,6 +1,6 @@
 import { DEMONSTRATIVES, OWNERSHIP_PREFIXES, PRONOUNS, SENDER_PRONOUNS } from '../../acts/cues.js';
 import { isConjunctionAt } from '../../acts/enumeration.js';
-import { getTaskNounKind, hasNounClass } from '../../acts/task-nouns.js';
+import { BROUGHT_NOUN_KINDS, getTaskNounKind, hasNounClass } from '../../acts/task-nouns.js';
 import { findPhrase, hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { isPrepositionAt } from '../antecedents/verb-phrases.js';
 import { PARTICLES } from '../title-cues.js';
@@ -13,7 +13,6 @@ const MAX_SAMPLED_ENTRY_COUNT = 12;
 const LENDABLE_VERB_CATEGORIES = ['buy', 'book', 'send', 'prepare', 'maintain'];
 /** "החזרת" */
 const HEBREW_VERBAL_NOUN = /^ה...(?<!ו)ת$/;
-const BROUGHT_KINDS = ['food', 'supply'];
 
 /** Returns the head of the first listed thing in `tokens`: "pickup" in "popcorn machine pickup at school". */
 function findHeadNoun(tokens) {
@@ -53,7 +52,7 @@ function isInPackingList({ form, turn }) {
     .slice(0, MAX_SAMPLED_ENTRY_COUNT)
     .map(({ action }) => classifyThing(action.tokens))
     .filter(Boolean);
-  return kinds.length > 0 && kinds.filter((kind) => BROUGHT_KINDS.includes(kind)).length > kinds.length / 2;
+  return kinds.length > 0 && kinds.filter((kind) => BROUGHT_NOUN_KINDS.includes(kind)).length > kinds.length / 2;
 }
 
 /** Tells whether a noun in `tokens` is followed by the state that it must reach: "forms signed", "posters up". */
@@ -112,7 +111,7 @@ function chooseVerbForThing({ VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND }, todo, act
   if (HEBREW_VERBAL_NOUN.test(tokens[0]?.normalized) && tokens[1]?.term && !getTaskNounKind(tokens[0])) return null;
   // "Leave the table to me" may be about booking one.
   const isLeftToWriter = form === 'claim' && findPhrase(action.clause.tokens, OWNERSHIP_PREFIXES)?.label === 'opening';
-  if (BROUGHT_KINDS.includes(kind)) return isLeftToWriter ? null : VERBS_BY_NOUN_KIND[kind];
+  if (BROUGHT_NOUN_KINDS.includes(kind)) return isLeftToWriter ? null : VERBS_BY_NOUN_KIND[kind];
   if (action.category === 'send' && kind !== 'service') return VERBS_BY_CATEGORY.send;
   const isAskedOfAll = form === 'neededThing' && !todo.assignee;
   if (isAskedOfAll && (kind === 'document' || kind === 'issued')) return VERBS_BY_CATEGORY.provide;

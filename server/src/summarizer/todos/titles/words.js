@@ -5,11 +5,6 @@ import { findPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases
 import { isPrepositionAt } from '../antecedents/verb-phrases.js';
 import { ADVERBIALS, PARTICLES, REMARK_OPENINGS } from '../title-cues.js';
 
-const LINE_BREAK_AND_BULLET = /\s*\n[\s\S]*/;
-const FORMATTING_MARKS = /[*_~?!]/g;
-const PARENTHESIS = /[()]/;
-const UNCLOSED_PARENTHESIS = /\([^)]*$/;
-const UNOPENED_PARENTHESIS = /^([^(]*)\)/;
 const HEBREW_PRESENT_PLURAL = /^מ(?:ת|שת|סת)...+(?:ים|ות)$/;
 const EVERYONE = /^(?:everyone|כולם)$/;
 const GOVERNING_WORD = /^(?:for|to|with|of|את|של|עם|בשם|בין)$/;
@@ -106,24 +101,4 @@ export function shortenTokens(tokens, maxLength) {
     kept.length = [startsItem, isPrepositionAt].map(findLastBoundary).find((index) => index !== -1) ?? kept.length;
   while (kept.length > 0 && !kept.at(-1).term && matchPhraseAt(kept, kept.length - 1, DANGLING_WORDS)) kept.pop();
   return kept;
-}
-
-const isResult = ({ language, isStopWord, verbs }) => language === 'en' && (isStopWord || verbs[0]?.tense === 'past');
-
-function getSeparator(token, next, isNextLast) {
-  if (!next) return '';
-  // A list writes "posters, up by Friday" for "posters up".
-  if (token.separator === ' ' || (token.separator === ', ' && isNextLast && isResult(next))) return ' ';
-  const isAdjacent = next.startOffset === token.endOffset + token.separator.length;
-  return isAdjacent ? token.separator.replace(LINE_BREAK_AND_BULLET, ', ').replace(FORMATTING_MARKS, '') : ' ';
-}
-
-/** Joins `tokens` with their original punctuation. `getText` may rewrite each one. */
-export function joinTokens(tokens, getText = (token) => token.text) {
-  let text = '';
-  for (let index = 0; index < tokens.length; index++)
-    text += getText(tokens[index], index) + getSeparator(tokens[index], tokens[index + 1], index === tokens.length - 2);
-  return (
-    PARENTHESIS.test(text) ? text.replace(UNOPENED_PARENTHESIS, '$1').replace(UNCLOSED_PARENTHESIS, '$&)') : text
-  ).trim();
 }
