@@ -102,3 +102,11 @@ describe('inferDateOrder', () => {
     assert.equal(inferFrom('the cake was 9/10', 'monthFirst'), 'monthFirst');
   });
 });
+
+test('reads an ambiguous weekday right before a link', () => {
+  assert.deepEqual(findValues('להירשם עד ראשון https://example.com/form'), ['2026-11-08']);
+});
+
+test('does not read the number of a second-grade class as an hour', () => {
+  assert.deepEqual(findValues('טקס כיתה ב2 ביום חמישי ב-18:00'), ['2026-11-05T18:00']);
+});

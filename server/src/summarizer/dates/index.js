@@ -35,6 +35,8 @@ function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', 
     dateOrder,
     memberNames,
     conventions: CONVENTIONS_BY_LANGUAGE[detectLanguage(tokens, 'en')],
+    meridiemHint: lexemes.find(({ tags }) => tags.meridiemHint && tags.meridiemHint !== 'allDay')?.tags.meridiemHint,
+    booksHeadCount: null,
     previousPart: null,
     adjacentPart: null,
   };

@@ -56,8 +56,10 @@ function getTokenTags({ kind, language, text, normalized }) {
   return isHebrewNumeral ? HEBREW_NUMERAL_TAGS : NO_TAGS;
 }
 
+const isEmojiOrUrl = ({ token }) => token.kind === 'emoji' || token.kind === 'url';
+
 function isJoined(left, right) {
-  if (left.token.kind === 'emoji' || right.token.kind === 'emoji') return false;
+  if (isEmojiOrUrl(left) || isEmojiOrUrl(right)) return false;
   const { gap } = right;
   if (gap === ' ' || gap === '') return true;
   return !(gap === '-' && isDigits(left) && isDigits(right)) && JOINING_GAP.test(gap);

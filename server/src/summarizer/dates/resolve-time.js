@@ -1,3 +1,4 @@
+import { BOUNDARY } from './lexemes.js';
 import { applyMeridiem, NOON } from './parsers/clock.js';
 import { isInSameSentence } from './share.js';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from './wall-clock.js';
@@ -18,10 +19,16 @@ const HINT_RULES = {
 };
 
 /** A trip is often only the subject of a meeting, so `allDay` counts last, and only before `part` in its sentence. */
-function findHint(part, { lexemes, text }) {
-  const hints = lexemes.filter(({ tags }) => tags.meridiemHint);
-  const precedesPart = (last) => last.endOffset < part.last.endOffset && isInSameSentence({ last }, part, text);
-  return (hints.find(({ tags }) => tags.meridiemHint !== 'allDay') ?? hints.find(precedesPart))?.tags.meridiemHint;
+function findHint(part, { meridiemHint, text }) {
+  if (meridiemHint) return meridiemHint;
+  for (
+    let last = part.last.preceding;
+    last !== BOUNDARY && isInSameSentence({ last }, part, text);
+    last = last.preceding
+  ) {
+    if (last.tags.meridiemHint) return last.tags.meridiemHint;
+  }
+  return undefined;
 }
 
 function guessMeridiem(part, date, context) {

@@ -15,6 +15,8 @@ import { parseNumericDate } from './numeric-date.js';
 import { findRangeEnd } from './range.js';
 
 const PLAIN_GAP = /^[ ,@]+$/;
+const CLASS_NOUN = /כיתה$/;
+const MAX_CLASS_NUMBER = 3;
 const PLURAL_OR_PROPER_NOUN = /(?:s|ים|ות|י)$|^\p{Lu}/u;
 
 /** Tells whether `token` could make the number before it a count or a house number: "at 3 schools", "at 9 Elm Road". */
@@ -28,6 +30,12 @@ function hasTimePreposition(first) {
 
 function isFollowedByDayPart({ next }) {
   return Boolean(skipTag(skipTag(skipTag(next, 'of'), 'at'), 'the').tags.dayPart);
+}
+
+/** Matches the 2 of the class "כיתה ב2", whose grade is spelled like "at". */
+function isClassNumber({ gap, tags, previous }) {
+  const followsGrade = gap === '' && previous.token.text === 'ב' && CLASS_NOUN.test(previous.previous.token.text);
+  return followsGrade && tags.cardinal <= MAX_CLASS_NUMBER;
 }
 
 /** Matches the pronoun "one", and the numbers of "on 5", "the 5" and "between 5 families". */
@@ -44,14 +52,18 @@ function isBesideDay(first, last, isRange, { adjacentPart }) {
   return first.previous === BOUNDARY && (isRange || last.next.tags.dayOffset > 0);
 }
 
+function startsMarkedTime(lexeme) {
+  const clock = parseClock(lexeme);
+  return clock && (clock.notation !== 'bare' || lexeme.previous.tags.at);
+}
+
 /** Matches "booked for 10". The number is a head count if the text has a table or another time. */
-function isBookedHour(first, { lexemes }) {
-  if (!first.previous.tags.to || !first.previous.previous.tags.booking) return false;
-  const isOtherTime = (lexeme) => {
-    const clock = lexeme !== first && parseClock(lexeme);
-    return clock && (clock.notation !== 'bare' || lexeme.previous.tags.at);
-  };
-  return !lexemes.some((lexeme) => lexeme.tags.bookedByHeadCount || isOtherTime(lexeme));
+function isBookedHour({ previous }, context) {
+  if (!previous.tags.to || !previous.previous.tags.booking) return false;
+  context.booksHeadCount ??= context.lexemes.some(
+    (lexeme) => lexeme.tags.bookedByHeadCount || startsMarkedTime(lexeme),
+  );
+  return !context.booksHeadCount;
 }
 
 /** Matches the second hour of "at 10 instead of 8". */
@@ -59,7 +71,7 @@ const isRejectedHour = ({ previous }, { previousPart }) =>
   previous.tags.rejection && previous.preceding === previousPart?.last && previousPart.day?.kind !== 'calendar';
 
 function rateBareHour(first, last, isRange, context) {
-  if (cannotBeHour(first, last, isRange)) return null;
+  if (cannotBeHour(first, last, isRange) || isClassNumber(first)) return null;
   if (
     isFollowedByDayPart(last) ||
     (isLoneNumber(last) && (isBookedHour(first, context) || isRejectedHour(first, context)))
