@@ -19,6 +19,7 @@ describe('an announcement', () => {
     'בחרנו בספק השני': 'בחרנו בספק השני',
     'החלטנו שהטיול יהיה בלי טלפונים': 'הטיול יהיה בלי טלפונים',
     'הוחלט, על האש': 'על האש',
+    'We decided on "Annie" for the show': 'Annie for the show',
     'סגרנו על שוקולד ופרחים': 'הולכים על שוקולד ופרחים',
     'טוב, הולכים על פיצה 🍕': 'הולכים על פיצה',
   };
@@ -157,4 +158,15 @@ describe('a reversal', () => {
 
     assert.deepEqual(titles, ['Buy a bench', 'Buy a ladder']);
   });
+});
+
+test('a date after the result of a vote is not a second decision', () => {
+  const titles = extractTitles('decision', [
+    'Curry or tacos?',
+    ['Tom', 'tacos'],
+    ['Noa', 'tacos'],
+    'Tacos it is. We agreed on Saturday 21 November at 6pm',
+  ]);
+
+  assert.deepEqual(titles, ['Curry or tacos? Tacos']);
 });

@@ -23,6 +23,9 @@ describe('an unanswered question', () => {
     'תגידו מישהו יודע אם יש צהרון בחנוכה': 'מישהו יודע אם יש צהרון בחנוכה?',
     'What time do they get back?': 'What time do they get back?',
     'צריך ויזה?': 'צריך ויזה?',
+    "למישהו יש אטלס לכיתה ח'?": "למישהו יש אטלס לכיתה ח'?",
+    'Evening swims, are they on this week?': 'Evening swims, are they on this week?',
+    'Is the shed locked (the big one? or both)': 'Is the shed locked (the big one?)',
     'כמה עולה הקייטנה?': 'כמה עולה הקייטנה?',
   };
   for (const [text, title] of Object.entries(TITLE_BY_TEXT)) {

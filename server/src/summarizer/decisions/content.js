@@ -1,7 +1,7 @@
 // Separates what was decided from the words that announce it.
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
-import { PREAMBLES } from '../threads/cues.js';
 import { findLexiconEntry, findLexiconForm } from '../threads/lexicon.js';
+import { skipPreamble } from '../threads/wording.js';
 import {
   ASIDES,
   COMPLEMENTIZER_EXCEPTIONS,
@@ -29,10 +29,8 @@ const LEADING_CUES = ['verdict', 'tally', 'news', 'choice', 'reversal', 'proposa
 const INLINE_CUES = ['ruling', 'onset', 'rule', 'resolution'];
 /** The whole clause of one of these is left out of the title. */
 const BACKGROUND_CUES = ['consultation', 'minutes'];
-const OPENINGS = [LEAD_INS, PREAMBLES, CONCLUSION_OPENINGS];
 const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש..)/;
-const TIME_OF_DAY = /^(?:morning|evening)$/;
 const PRO_FORM = /^ones?$/;
 const DIGIT = /\d/;
 
@@ -72,10 +70,7 @@ export function endsWithConclusion(tokens) {
 }
 
 function skipOpenings(tokens, start) {
-  // "Evening sessions" is no greeting.
-  if (TIME_OF_DAY.test(tokens[start]?.normalized) && tokens[start].separator === ' ' && tokens[start + 1]?.term)
-    return start;
-  const end = OPENINGS.reduce((index, table) => skipPhrases(tokens, index, table), start);
+  const end = skipPhrases(tokens, skipPreamble(tokens, skipPhrases(tokens, start, LEAD_INS)), CONCLUSION_OPENINGS);
   return end > start ? skipOpenings(tokens, end) : end;
 }
 

@@ -1,8 +1,8 @@
 import { isSuggestion } from '../questions/answers.js';
-import { findPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { findPhrase, matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS, HOUR_MS } from '../text/time.js';
-import { PREAMBLES } from '../threads/cues.js';
 import { listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
+import { skipPreamble } from '../threads/wording.js';
 import {
   ALTERNATIVE_WORDS,
   JOINT_QUESTIONS,
@@ -61,14 +61,14 @@ export function asksForOption({ isQuestion, tokens }) {
   // A colon introduces the options of a longer sentence.
   const start = isQuestion ? 0 : tokens.findLastIndex(({ separator }) => separator === ': ') + 1;
   if (!isQuestion && tokens.length - start > MAX_UNMARKED_QUESTION_TOKEN_COUNT) return false;
-  if (matchPhraseAt(tokens, skipPhrases(tokens, 0, PREAMBLES), OPTION_QUESTIONS)) return true;
+  if (matchPhraseAt(tokens, skipPreamble(tokens), OPTION_QUESTIONS)) return true;
   const match = findPhrase(tokens, ALTERNATIVE_WORDS, start + 1);
   return match?.label === 'conjunction' && match.end < tokens.length;
 }
 
 function opensWithChoiceQuestion({ isQuestion, tokens }) {
   if (!isQuestion) return false;
-  const start = skipPhrases(tokens, 0, PREAMBLES);
+  const start = skipPreamble(tokens);
   return CHOICE_QUESTIONS.some((table) => matchPhraseAt(tokens, start, table));
 }
 

@@ -1,6 +1,7 @@
 import { buildItem } from '../text/build-item.js';
 import { flatMapArray } from '../text/collections.js';
 import { hasPhrase } from '../text/phrases.js';
+import { balancePairedMarks } from '../threads/paired-marks.js';
 import { isShortChat } from '../threads/posts.js';
 import { findCandidates } from './candidates.js';
 import { isAside, statesAmount } from './content.js';
@@ -88,6 +89,6 @@ export function extractDecisions(conversation) {
   );
   return mergeDecisions(decisions.filter(Boolean)).map((decision) => {
     const fields = decision.statement ? writeDecision(decision, conversation) : writePollDecision(decision);
-    return buildItem({ type: 'decision', poll: null, ...fields });
+    return buildItem({ type: 'decision', poll: null, ...fields, title: balancePairedMarks(fields.title) });
   });
 }

@@ -163,8 +163,9 @@ function combineDecisions(earlier, later) {
 export function mergeDecisions(candidates) {
   const decisions = [];
   candidates.forEach((later, index) => {
-    // A weak statement after a decision in the same message only adds to it.
-    if (WEAK_FORMS.includes(later.form) && index > 0 && getDistance(candidates[index - 1], later) === 0) return;
+    // A weak statement or a date after a decision in the same message only adds to it.
+    const isAddition = WEAK_FORMS.includes(later.form) || (later.keywords.length === 0 && !isAmount(later));
+    if (isAddition && index > 0 && getDistance(candidates[index - 1], later) === 0) return;
     const earlier = decisions.slice(-MAX_LOOKBACK_DECISION_COUNT).findLast((decision) => isSameChoice(decision, later));
     if (earlier) decisions[decisions.lastIndexOf(earlier)] = combineDecisions(earlier, later);
     else decisions.push(later);

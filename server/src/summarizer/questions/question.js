@@ -1,8 +1,9 @@
 import { collectLabels } from '../text/cue-tables.js';
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
-import { LAUGHTER, PREAMBLES } from '../threads/cues.js';
+import { LAUGHTER } from '../threads/cues.js';
 import { listPrecedingPosts } from '../threads/posts.js';
+import { skipPreamble } from '../threads/wording.js';
 import {
   ADVICE_CUES,
   ANSWER_CUES,
@@ -43,8 +44,6 @@ const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
 export const isEmphatic = ({ text }) => EMPHATIC_PUNCTUATION.test(text);
 
 export const isInquiry = (cues) => cues.has('inquiry') || cues.has('search');
-
-const skipPreamble = (tokens, start = 0) => skipPhrases(tokens, start, PREAMBLES);
 
 /** Returns the strongest sign that `sentence` is a question, or null if there is none. */
 function findQuestionSign(sentence) {

@@ -1,3 +1,4 @@
+import { balancePairedMarks } from '../threads/paired-marks.js';
 import { capitalize, formatSentence, formatTokens, quoteSentences } from '../threads/wording.js';
 import { hasConjunction } from './conjunction.js';
 import { resolvePersonalPronoun } from './persons.js';
@@ -42,7 +43,7 @@ export function writeQuestion(question, conversation) {
   const context = post.message.sentences.filter((other) => !isInTitle(other) && other.terms.length > 0);
   const background = !introduction && resolvedTokens === tokens && findBackground(question, conversation.posts);
   return {
-    title: isIntroduced ? `${introduction} ${text}` : text,
+    title: balancePairedMarks(isIntroduced ? `${introduction} ${text}` : text),
     detail: background
       ? quoteSentences([background, ...context], conversation.chat.members)
       : context.map(formatSentence).join(' '),

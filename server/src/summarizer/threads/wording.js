@@ -6,6 +6,7 @@ const MAX_QUOTE_LENGTH = 180;
 const FORMATTING_MARKS = /[*_~]/g;
 const CLOSING_MARKS = /^[)"”]*/;
 const POSSESSIVE_PREPOSITIONS = ['of', 'של'];
+const EIGHTH_GRADE = /^ח['׳’]?$/;
 const KISSES = /^xx?$/;
 const ENDS_WITH_PUNCTUATION = /[.!?…:,]$/;
 
@@ -14,22 +15,29 @@ export function capitalize(text) {
 }
 
 /** Tells whether a word that can be a greeting is a noun here: "Evening walks", "רגע של שקט". */
-function opensNounPhrase(tokens) {
-  const [first, second] = tokens;
-  if (first.separator !== ' ' || !second || !matchPhraseAt(tokens, 0, NOUN_PREAMBLES)) return false;
-  return second.term !== null || POSSESSIVE_PREPOSITIONS.includes(second.normalized);
+function opensNounPhrase(tokens, index) {
+  const next = tokens[index + 1];
+  if (tokens[index].separator !== ' ' || !next || !matchPhraseAt(tokens, index, NOUN_PREAMBLES)) return false;
+  return next.term !== null || POSSESSIVE_PREPOSITIONS.includes(next.normalized);
 }
 
-/** Returns the tokens of a sentence or clause after openings such as "Hi all, quick question". */
+/** Returns the index after the openings at `tokens[start]`, such as "Hi all, quick question". */
+export function skipPreamble(tokens, start = 0) {
+  const end = skipPhrases(tokens, start, PREAMBLES);
+  return end === start + 1 && opensNounPhrase(tokens, start) ? start : end;
+}
+
+/** Returns the tokens of a sentence or clause after its preamble. */
 export function removePreamble({ tokens }) {
-  const start = skipPhrases(tokens, 0, PREAMBLES);
-  return start === 0 || (start === 1 && opensNounPhrase(tokens)) ? tokens : tokens.slice(start);
+  const start = skipPreamble(tokens);
+  return start === 0 ? tokens : tokens.slice(start);
 }
 
 const isDecoration = (token) => token.kind === 'emoji' || token.kind === 'url';
 
 /** Normalization reduces "חחח" to the letter that names a grade. */
-const isLaughter = (tokens, index) => tokens[index].text.length > 1 && matchPhraseAt(tokens, index, LAUGHTER) !== null;
+const isLaughter = (tokens, index) =>
+  !EIGHTH_GRADE.test(tokens[index].text) && matchPhraseAt(tokens, index, LAUGHTER) !== null;
 
 /** Returns `tokens` as written, without emoji, links, formatting marks, and final punctuation or laughter. */
 export function formatTokens(tokens) {
