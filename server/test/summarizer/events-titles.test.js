@@ -16,11 +16,16 @@ const ROWS_BY_BEHAVIOUR = {
   ],
   'says that the hours are unusual': [
     ['Nursery opens at 10 on Thursday instead of 8', 'Nursery opens late'],
+    ['Nursery closes early on Friday at 1pm', 'Nursery closes early'],
     ['School finishes at 1 on Friday instead of 3.15', 'School finishes early'],
     ['ביום שלישי הגן ייפתח ב-10:00 במקום 7:30', 'הגן ייפתח מאוחר'],
   ],
   'is not the event that a meeting plans': [
     ["Let's meet at Costa on 20 Nov at 10 to plan the fair", 'Meet-up at Costa'],
+  ],
+  'has the grade of a class': [["טקס כיתה ד' ביום חמישי ב-10:00", "טקס כיתה ד'"]],
+  'is the winner of a vote': [
+    [['Tom', 'How about a quiz night'], 'Gymkhana wins. Booked for 21 Nov at 10am', 'Gymkhana'],
   ],
   'says who lands': [['I land at Stansted on the 18th at 4pm', 'Dana landing at Stansted']],
   'has the chosen destination': [

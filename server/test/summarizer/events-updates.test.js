@@ -185,3 +185,33 @@ describe('a day that depends on another plan', () => {
     assert.deepEqual(listStartTimes(events), ['2026-12-25T14:00']);
   });
 });
+
+describe('an event that is postponed with no word of a new date', () => {
+  for (const [announcement, update] of [
+    [PICNIC, 'The picnic is postponed'],
+    [MEETING, 'האסיפה נדחתה, נעדכן'],
+  ]) {
+    test(`loses its date after "${update}"`, () => {
+      assert.deepEqual(listStartTimes(extractAfter(announcement, update)), [null]);
+    });
+  }
+
+  test('keeps the date to which it was already moved', () => {
+    const events = extractEventsFrom([PICNIC, 'The picnic has moved to 21 Nov', 'Sorry that the picnic is postponed']);
+
+    assert.deepEqual(listStartTimes(events), ['2026-11-21T12:00']);
+  });
+});
+
+describe('a cancellation', () => {
+  const rows = [
+    [PICNIC, 'The picnic is cancelled', 'The picnic is back on!', false],
+    [MEETING, 'האסיפה בוטלה', 'האסיפה בכל זאת מתקיימת', false],
+    ['Practice is on Friday at 5', 'Practice is cancelled', 'Practice is back on next week', true],
+  ];
+  for (const [announcement, cancellation, update, expected] of rows) {
+    test(`${expected ? 'holds' : 'is taken back'} after "${update}"`, () => {
+      assert.equal(extractEventsFrom([announcement, cancellation, update])[0].cancelled, expected);
+    });
+  }
+});

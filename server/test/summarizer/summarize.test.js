@@ -68,6 +68,9 @@ const EXTREME_CHATS = {
   'one sentence of the maximum length': [''.padEnd(MAX_MESSAGE_LENGTH, 'נא להביא כובע מחר ב-8:00, ')],
   'one list of the maximum length': [''.padEnd(MAX_MESSAGE_LENGTH, 'Dana - cups\n')],
   'one word of the maximum length': ['a'.repeat(MAX_MESSAGE_LENGTH)],
+  'a time in every third word': [''.padEnd(MAX_MESSAGE_LENGTH, 'booked for 10 trip at 8 ')],
+  'an announcement with a very long word': [`Party on Friday at 5pm ${'AB'.repeat(30_000)} at the hall`],
+  'a trip with thousands of destinations': ['The trip is 20-22 Nov', ''.padEnd(MAX_MESSAGE_LENGTH, 'york wins. ')],
   'NUL and half an emoji': ['Please bring \0cups \ud83c and plates by Friday'],
 };
 

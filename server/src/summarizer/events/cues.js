@@ -11,6 +11,7 @@ const PRIVATE_PLAN_CUES = compileBilingualPhrases(en.PRIVATE_PLAN_CUES, he.PRIVA
 const FOLLOW_UP_QUESTIONS = compileBilingualPhrases(en.FOLLOW_UP_QUESTIONS, he.FOLLOW_UP_QUESTIONS);
 const PLAN_INQUIRIES = compileBilingualPhrases(en.PLAN_INQUIRIES, he.PLAN_INQUIRIES);
 const SAME_TIME_PHRASES = compileBilingualPhrases(en.SAME_TIME_PHRASES, he.SAME_TIME_PHRASES);
+const REINSTATEMENTS = compileBilingualPhrases(en.REINSTATEMENTS, he.REINSTATEMENTS);
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
 const ONE_WORD_ACCEPTANCES = [...en.ONE_WORD_ACCEPTANCES, ...he.ONE_WORD_ACCEPTANCES];
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
@@ -51,6 +52,14 @@ export function statesOpenDate(sentence) {
   return sentence.clauses.some(({ tokens }) => {
     const labels = collectLabels(tokens, OPEN_DATE_WORDS);
     return labels.has('indefinite') || (labels.has('dateNoun') && labels.has('pending'));
+  });
+}
+
+/** Matches "the party is back on", but not "practice is back on next week", which is about another one. */
+export function statesReinstatement({ clauses }) {
+  return clauses.some(({ tokens }) => {
+    const match = findPhrase(tokens, REINSTATEMENTS);
+    return match !== null && tokens.slice(match.end).every(({ kind, date }) => kind === 'emoji' || date);
   });
 }
 

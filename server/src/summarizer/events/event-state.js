@@ -1,5 +1,13 @@
 import { scoreMention } from './evidence.js';
-import { applyPostponement, updateDay, updateName, updatePlace, updateTime, withdrawEvent } from './updates.js';
+import {
+  applyPostponement,
+  reinstateEvent,
+  updateDay,
+  updateName,
+  updatePlace,
+  updateTime,
+  withdrawEvent,
+} from './updates.js';
 
 /**
  * What is known about one event while the chat is read.
@@ -18,7 +26,7 @@ import { applyPostponement, updateDay, updateName, updatePlace, updateTime, with
  * @property {boolean} isCancelled
  */
 
-const FIELD_UPDATES = [updateName, updateDay, updateTime, applyPostponement, updatePlace];
+const FIELD_UPDATES = [updateName, updateDay, reinstateEvent, updateTime, applyPostponement, updatePlace];
 
 const updateFields = (event, mention) => FIELD_UPDATES.filter((update) => update(event, mention)).length > 0;
 

@@ -1,6 +1,7 @@
 import { MAX_PLACE_LENGTH } from '@tachles/common';
 import { addDays, createDateTime } from '../dates/wall-clock.js';
 import { buildItem, formatField } from '../text/build-item.js';
+import { balancePairedMarks } from '../threads/paired-marks.js';
 import { isCalledOff } from './acts.js';
 import { isDayOff } from './concepts.js';
 import { findDestination } from './places/destination.js';
@@ -37,7 +38,7 @@ function buildDetail({ sources }) {
 }
 
 function buildPlaceField(place) {
-  const text = formatPlace(place);
+  const text = balancePairedMarks(formatPlace(place));
   return formatField(text.startsWith('https://') ? text : toSentenceCase(text), MAX_PLACE_LENGTH);
 }
 
@@ -55,7 +56,7 @@ export function buildEventItem(event, chat) {
   const { title, sentences } = buildTitle({ ...event, place, destination }, chat);
   return buildItem({
     type: 'event',
-    title,
+    title: balancePairedMarks(title),
     detail: buildDetail(event),
     sources: [...sentences, ...(destination ? [destination.sentence] : []), ...event.sources.flatMap(listKeySentences)],
     startAt: hasTime ? createDateTime(date, time.start) : date,

@@ -4,6 +4,7 @@ import { findBareHour } from './bare-hours.js';
 import { findCues, settlesDate } from './cues.js';
 import { isExplicitDay, isStartDate, selectDay } from './days.js';
 import { findKeywords } from './keywords.js';
+import { limitSentences } from './sentences.js';
 
 /**
  * The sentences of one message that are about one event.
@@ -20,9 +21,6 @@ import { findKeywords } from './keywords.js';
  */
 
 const MAX_SENTENCE_DISTANCE = 3;
-/** What goes beyond these limits is a pasted document rather than an announcement. */
-const MAX_SENTENCE_COUNT = 80;
-const MAX_SENTENCE_LENGTH = 120;
 const NO_CLAUSES = [];
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
@@ -136,10 +134,7 @@ function mayDateEvent({ day, cues }) {
  */
 export function findPassages(sentences, askedDetail = null) {
   const hasDetails = (entry) => askedDetail === 'place' || mayAddDetails(entry);
-  const entries = describeSentences(
-    sentences.filter(({ tokens }, index) => index < MAX_SENTENCE_COUNT && tokens.length <= MAX_SENTENCE_LENGTH),
-    askedDetail === 'time',
-  );
+  const entries = describeSentences(limitSentences(sentences), askedDetail === 'time');
   if (!entries.some((entry) => hasDetails(entry) || mayDateEvent(entry))) return [];
   for (const entry of entries) if (isDayOfReport(entry, entries[entry.index + 1])) entry.day = null;
   const datedEntries = entries.filter(({ day }) => day);

@@ -9,7 +9,7 @@ import { isOneWord, PARTY_CONCEPTS } from './names/index.js';
 import { findBirthday, findPronounOwner, findWriterAsSubject } from './names/people.js';
 
 const LANGUAGES = { en, he };
-const SHOUTED_TEXT = /^[^a-z]*[A-Z]{5}[^a-z]*$/;
+const SHOUTED_TEXT = /^(?=[^a-z]*$).*[A-Z]{5}/s;
 const PARTICLE_ENDING = / (?:up|in|out|through)$/;
 const PROPER_NOUN = /^[A-Z][a-z]+$/;
 const MAX_PLACE_LENGTH_IN_TITLE = 30;

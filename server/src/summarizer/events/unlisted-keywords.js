@@ -1,4 +1,5 @@
 // No table lists every event, so the grammar around a day can also mark a name.
+import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { compileBilingualPhrases, findPhrase, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
@@ -10,6 +11,7 @@ const MAX_SUBJECT_LENGTH = 3;
 const VENUE_PREPOSITIONS = ['at', 'in'];
 
 const SCHEDULING_VERBS = compileBilingualPhrases(en.SCHEDULING_VERBS, he.SCHEDULING_VERBS);
+const VICTORY_VERBS = compileBilingualPhrases(en.VICTORY_VERBS, he.VICTORY_VERBS);
 const HOSTING_VERBS = compileBilingualPhrases(en.HOSTING_VERBS, he.HOSTING_VERBS);
 const NAME_INTRODUCERS = compileBilingualPhrases(en.NAME_INTRODUCERS, he.NAME_INTRODUCERS);
 
@@ -65,15 +67,17 @@ function findSubject(sentence, day, members) {
   return isBesideDay || isBeforeVenue ? createKeyword(clause, name, members) : null;
 }
 
-/** Matches a sentence that is only a name: "Plant swap!", "Plant swap is on". */
-function findHeading(sentence, members) {
+/** Matches a sentence that is only a name: "Plant swap!", "Plant swap is on", "Plant swap wins". */
+function findHeading(sentence, day, members) {
   const clause = sentence.clauses.find(({ terms }) => terms.length > 0);
   if (!clause) return null;
   const name = findOpeningName(clause.tokens);
   const isWholeClause = clause.tokens.slice(name.end).every((token) => token.kind === 'emoji');
+  // Before several days, the winner is a destination.
+  const isWinner = !(day.endValue && !getTime(day.endValue)) && matchPhraseAt(clause.tokens, name.end, VICTORY_VERBS);
   const isHeading = isWholeClause
     ? name.end - name.start > 1
-    : matchPhraseAt(clause.tokens, name.end, SCHEDULING_VERBS);
+    : isWinner || matchPhraseAt(clause.tokens, name.end, SCHEDULING_VERBS);
   return isHeading ? createKeyword(clause, name, members) : null;
 }
 
@@ -96,7 +100,7 @@ export function findUnlistedKeywords({ anchor, sentences, day }, members) {
   if (!day) return [];
   const precedingSentences = sentences.filter((sentence) => sentence.startOffset < anchor.startOffset);
   const headings = precedingSentences.map(
-    (sentence) => findHeading(sentence, members) ?? findHostedEvent(sentence, members),
+    (sentence) => findHeading(sentence, day, members) ?? findHostedEvent(sentence, members),
   );
   return [findHostedEvent(anchor, members) ?? findSubject(anchor, day, members), ...headings].filter(Boolean);
 }

@@ -9,8 +9,9 @@ import {
   MINUTES_PER_HOUR,
 } from '../dates/wall-clock.js';
 import { isCalledOff } from './acts.js';
-import { isSideDay, mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
-import { keepsTime } from './cues.js';
+import { isFromOrganizer, isSideDay, mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
+import { sharesConcept } from './concepts.js';
+import { keepsTime, statesReinstatement } from './cues.js';
 import { findEndDate, findEndTime } from './ends.js';
 import { isDisruptionPredicate } from './keywords.js';
 import { isOneWord } from './names/index.js';
@@ -37,6 +38,13 @@ export function updateDay(event, mention) {
   const extraDayCount = day.endValue ? countDaysBetween(day.value, day.endValue) : 0;
   event.date = resolveNear(mention, event.date);
   event.endDate = extraDayCount > 0 ? addDays(event.date, extraDayCount) : findEndDate(mention, event.date);
+  event.isCancelled = false;
+  return true;
+}
+
+export function reinstateEvent(event, mention) {
+  if (!event.isCancelled || !statesReinstatement(mention.anchor)) return false;
+  if (mention.day && !isOnEventDay(mention, event)) return false;
   event.isCancelled = false;
   return true;
 }
@@ -106,13 +114,21 @@ export function updatePlace(event, mention) {
   return isAccepted;
 }
 
+/** Matches an organizer's "The trip is postponed". After a move, such a remark is about that move. */
+function isPostponedWithoutDate(mention, event) {
+  const { moveDirection, postponement, time, otherDays } = mention;
+  if (moveDirection !== 'after' || postponement || time || otherDays.length > 0) return false;
+  const wasMoved = event.sources.some(({ act }) => act === 'change');
+  return !wasMoved && isFromOrganizer(mention, event) && sharesConcept(mention, event);
+}
+
 /** Cancels `event`, or postpones it without a date, unless `mention` also gives it a new day. */
 export function withdrawEvent(event, mention) {
   const { act, day, isDateOpen, passageCues } = mention;
   if (day && !isOnEventDay(mention, event) && mayChangeDay(mention, event)) return false;
   // In "buses cancelled, school is closed", the closure is not what is cancelled.
   if (isDisruptionPredicate(mention.keyword) && event.mentions[0] === mention) return false;
-  const isPostponed = isDateOpen && passageCues.has('rescheduling');
+  const isPostponed = passageCues.has('rescheduling') && (isDateOpen || isPostponedWithoutDate(mention, event));
   if (isCalledOff(act)) event.isCancelled = true;
   else if (isPostponed) Object.assign(event, { date: null, endDate: null, time: null });
   return isCalledOff(act) || isPostponed;

@@ -10,6 +10,7 @@ import { findKeywords } from './keywords.js';
 import { createBlankMention, createMention } from './mentions.js';
 import { findPassages } from './passages.js';
 import { CONFIDENCE } from './places/place.js';
+import { limitSentences } from './sentences.js';
 
 const POLL_QUESTION_LINE_INDEX = 1;
 const EPOCH_MS = /^[12]\d{12}$/;
@@ -43,7 +44,7 @@ function createLabelledPlace(text, message) {
 /** Returns a Mention of the event called `nameText` that covers all of `message`, with `fields` in place of defaults. */
 function createStructuredMention(message, nameText, fields) {
   const terms = nameText ? findTermsOf(nameText, message) : [];
-  const keywords = message.sentences
+  const keywords = limitSentences(message.sentences)
     .flatMap(findKeywords)
     .filter(({ clause, start }) => terms.includes(clause.tokens[start].term));
   const { sentences } = message;

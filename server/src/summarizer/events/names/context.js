@@ -5,6 +5,7 @@ import { DAY_MS } from '../../text/time.js';
 import { isSameConversation } from '../conversation.js';
 import { findCues } from '../cues.js';
 import { findKeywords } from '../keywords.js';
+import { limitSentences } from '../sentences.js';
 import { buildName, isOneWord } from './index.js';
 
 const MAX_LOOKBACK_MESSAGE_COUNT = 60;
@@ -29,7 +30,9 @@ function isAboutGroupPlan({ clause }) {
 /** Returns `{ keyword, name }` for the last noun in `messages` that `isAccepted`, or null. */
 function findLastName(messages, members, isAccepted) {
   for (const { sentences } of messages.slice(-MAX_READ_MESSAGE_COUNT).reverse()) {
-    for (const keyword of flatMapArray(sentences, findKeywords).slice(-MAX_READ_KEYWORD_COUNT).reverse()) {
+    for (const keyword of flatMapArray(limitSentences(sentences), findKeywords)
+      .slice(-MAX_READ_KEYWORD_COUNT)
+      .reverse()) {
       if (keyword.isPredicate || !isAboutGroupPlan(keyword)) continue;
       const naming = { keyword, name: buildName(keyword, members) };
       if (isAccepted(naming)) return naming;

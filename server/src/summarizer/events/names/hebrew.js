@@ -9,6 +9,8 @@ const DATE_PREPOSITION = /^[במ]|^יום$/;
 const DAY_NOUN = 'יום';
 const CONSTRUCTS_BEFORE_DAY = ['ארוחת', 'סעודת', 'ליל'];
 const BIRTHDAY_ENDING = /ולדת$/;
+const CLASS_NOUN = /(?:כית|שכב)(?:ה|ת|ות)$/;
+const GRADE_LETTER = /^(?:[א-י]['׳]?|י["״]?[אב])$/;
 const CONSTRUCT_ENDING = /[^וי]ת$|[נמ]י$/;
 
 const TITLE_NOUN_PHRASES = compilePhrases(TITLE_NOUNS, { allowPrefixes: true });
@@ -22,6 +24,7 @@ function isModifier(token, previous) {
       token.date === previous.date || previous.forms.some((form) => CONSTRUCTS_BEFORE_DAY.includes(form));
     return continuesName && token.kind === 'word' && !DATE_PREPOSITION.test(token.normalized);
   }
+  if (GRADE_LETTER.test(token.text) && CLASS_NOUN.test(previous.normalized)) return true;
   if (token.kind === 'number' && BIRTHDAY_ENDING.test(previous.normalized)) return true;
   const followsConstruct =
     CONSTRUCT_ENDING.test(previous.normalized) && !(token.normalized.startsWith('ב') && matchVenueAt([token], 0));

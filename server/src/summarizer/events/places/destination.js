@@ -3,11 +3,13 @@ import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
 import { compileBilingualPhrases, findPhrase, getMatchedPrefix } from '../../text/phrases.js';
 import { isOuting } from '../concepts.js';
+import { limitSentences } from '../sentences.js';
 import { extendLeft, extendRight, isCapitalized } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
 
 const MAX_NAME_LENGTH = 3;
 const MAX_READ_MESSAGE_COUNT = 10;
+const MAX_CHOICE_COUNT = 4;
 const HEBREW_ARTICLE = 'ה';
 
 const CHOICE_MARKERS = compileBilingualPhrases(en.CHOICE_MARKERS, he.CHOICE_MARKERS);
@@ -46,10 +48,11 @@ export function findDestination(event, chat) {
   const messages = chat.messages.slice(message.index, message.index + MAX_READ_MESSAGE_COUNT);
   const choice = messages
     .filter(({ sender }) => event.organizers.has(sender))
+    .flatMap(({ sentences }) => limitSentences(sentences))
     .flatMap(({ clauses }) => clauses)
     .map((clause) => ({ clause, words: clause.isQuestion ? [] : readChoice(clause.tokens, chat.members) }))
-    .findLast(
-      ({ clause, words }) => words.length > 0 && (clause.message === message || isProperNoun(words[0], messages)),
-    );
+    .filter(({ words }) => words.length > 0)
+    .slice(-MAX_CHOICE_COUNT)
+    .findLast(({ clause, words }) => clause.message === message || isProperNoun(words[0], messages));
   return choice ? createDestination(choice.clause, choice.words) : null;
 }

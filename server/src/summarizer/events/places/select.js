@@ -12,7 +12,7 @@ import { findPlaces } from './index.js';
 import { CONFIDENCE } from './place.js';
 
 const PROPER_NAME_ENDING = / \p{Lu}\S*$/u;
-const SOURCE_INTRODUCTION = /(\p{L}+) (?:from (?:the )?|מה?)$/u;
+const SOURCE_INTRODUCTION = /(?<!\p{L})(\p{L}+) (?:from (?:the )?|מה?)$/u;
 const MAX_VERB_TO_VENUE_DISTANCE = 4;
 
 const ERRAND_WORDS = compileBilingualPhrases(en.ERRAND_WORDS, he.ERRAND_WORDS);

@@ -4,6 +4,9 @@ import { ELDERS } from './event-names.js';
 
 const ELDER_ALTERNATIVES = [...ELDERS.female, ...ELDERS.male].join('|');
 
+/** These take back a cancellation. */
+export const REINSTATEMENTS = parseList('is|are|its back on, on|happening after all, going ahead after all');
+
 export const EVENT_CUES = {
   announcement: parseList(`
     take|takes|taking place, be|being held, scheduled, save the date, mark your calendar|calendars, diary|diaries
@@ -41,10 +44,10 @@ export const EVENT_CUES = {
   alteration: parseList(`
     moved|moving|move|moves, pushed|pushing, bumped|bumping, shifted|shifting, switched|switching
     changed, change|changes, now on|at
-    instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all, is|its back on
+    instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all
     later|earlier than, hour|hours|minutes|mins later|earlier, retimed, didnt have the
     can only come|do|make|give|take|have|fit, only gave|got, switch, a bit later|earlier
-  `),
+  `).concat(REINSTATEMENTS),
   /** Introduces a new place, if an organizer writes it. */
   relocation: parseList(`
     so we'll be at|in, we'll meet|train|play|rehearse|practice at|in, we'll hold|do|have it at|in
@@ -109,6 +112,7 @@ export const EVENT_CUES = {
     no need, my mistake|bad|apologies, sorry all|everyone|folks|for, thank you all, hand in hand
     great|good|lovely|brilliant|no idea, drop off now|is|time, at|after|before pickup|dropoff
     at|after|before pick|drop up|off, ${ELDER_ALTERNATIVES} has got? a|an
+    school|nursery|gan|daycare|preschool|pool|office closes
   `),
 };
 

@@ -91,6 +91,9 @@ export const SCHEDULING_VERBS = parseList(`
   is|are|has|have? been? scheduled|set|booked|confirmed|planned|fixed for?
 `);
 
+/** What follows the name of an event that was chosen by a vote. */
+export const VICTORY_VERBS = parseList('wins');
+
 /** The noun of a title for an event that the chat refers to by a verb, a preposition or a booking. */
 export const TITLE_NOUNS = {
   'Game vs': parseList("vs|versus|against, at? home|away to, we|we're|are play|playing against|vs|v?"),
