@@ -2,7 +2,7 @@ import { createBodyParser } from './bodies.js';
 import { createLabelTally, restoreColonNames, tallyMessage } from './colon-names.js';
 import { forEachEntry } from './entries.js';
 import { memoize } from './memoize.js';
-import { isEncryptionNotice, isMarkedNotice, parseNoticeBody, startsWithMark } from './notices.js';
+import { hasDigestContent, isEncryptionNotice, isMarkedNotice, parseNoticeBody, startsWithMark } from './notices.js';
 import { parseSender } from './senders.js';
 
 /**
@@ -13,6 +13,7 @@ import { parseSender } from './senders.js';
 const SYSTEM_SENDER = 'WhatsApp';
 /** The encryption notice is among the first entries of an export. */
 const OPENING_ENTRY_COUNT = 5;
+const ONE_TO_ONE_SENDER_COUNT = 2;
 
 /**
  * Returns the entries of `text` that a digest needs. `chatName` is the sender that iOS gives the encryption notice:
@@ -59,9 +60,19 @@ export async function readMessages(text, options) {
       if (member) chatName ??= member.sender;
     }
   });
+  const hasGroupNotices =
+    isGroup && talliesBySender.size > ONE_TO_ONE_SENDER_COUNT && talliesBySender.get(chatName)?.messageCount > 0;
+  const memberMessages = hasGroupNotices ? removeGroupNotices(messages, chatName) : messages;
   return {
-    messages: await restoreColonNames(messages, talliesBySender, options.scheduler),
+    messages: await restoreColonNames(memberMessages, talliesBySender, options.scheduler),
     isChat: hasEncryptionNotice || talliesBySender.size > 0,
     chatName,
   };
+}
+
+/** Removes the notices of unlisted wording whose sender is the group itself. */
+function removeGroupNotices(messages, groupName) {
+  return messages
+    .filter(({ sender, text }) => sender !== groupName || hasDigestContent(text))
+    .map((message, index) => ({ ...message, index }));
 }
