@@ -22,8 +22,7 @@ export function selectObsoleteItems(unmatchedItems, chat, digest, messageHashes)
 }
 
 /** Returns the `items` of an old export that `laterChat`, imported before it, omits although it spans their messages. */
-export function selectAlreadyOutdatedItems(items, laterChat, previousItems) {
-  const laterItems = previousItems.filter((item) => item.chatPeriodEnd >= laterChat.periodEnd);
+export function selectAlreadyOutdatedItems(items, laterChat, laterItems) {
   const laterLineageIds = new Set(laterItems.map((item) => item.lineageId));
   return items.filter(
     (item) =>

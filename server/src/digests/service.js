@@ -18,7 +18,10 @@ async function saveDigest(transaction, chat, digest, now) {
 
   const laterChat = relatedChats.find(({ periodEnd }) => periodEnd > chat.periodEnd);
   if (!laterChat) return;
-  const outdatedItems = selectAlreadyOutdatedItems(items, laterChat, previousItems);
+  // `previousItems` lacks the versions in `laterChat` that are partial.
+  const laterItems = await transaction.items.listByChat(userId, laterChat.id, now);
+  const latestItems = previousItems.filter((item) => item.chatPeriodEnd >= laterChat.periodEnd);
+  const outdatedItems = selectAlreadyOutdatedItems(items, laterChat, [...laterItems, ...latestItems]);
   await transaction.items.markObsolete(userId, outdatedItems, laterChat.id, now);
 }
 

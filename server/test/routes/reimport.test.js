@@ -233,6 +233,16 @@ describeEachBackend('re-import', (fixture) => {
     assert.deepEqual(await listCurrentItems(), []);
   });
 
+  test('keeps an event that the recent export has in part when an old export is imported', async () => {
+    await importExport(LONG_EXPORT.slice(0, 4), [MOVED_PARTY]);
+    const partialParty = { ...MOVED_PARTY, sourceRefs: [0] };
+    await importExport(LONG_EXPORT.slice(3), [partialParty]);
+
+    await importExport(LONG_EXPORT.slice(3, 4), [partialParty]);
+
+    assert.deepEqual(getTitles(await listCurrentItems()), ['Party']);
+  });
+
   test('shows a question of an old export that precedes the recent one', async () => {
     await importExport(LONG_EXPORT.slice(4), []);
 
