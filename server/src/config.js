@@ -15,8 +15,9 @@ const integerSchema = z.coerce.number('must be a number').int().nonnegative();
 const portSchema = integerSchema.max(65535);
 /** Fastify rejects a range that contains every address. */
 const cidrSchema = z.union([z.cidrv4(), z.cidrv6()]).refine((range) => !range.endsWith('/0'), 'must not contain /0');
+const netmaskRangeSchema = z.templateLiteral([z.ipv4(), '/', z.ipv4()]);
 const proxySchema = z.union(
-  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), cidrSchema],
+  [z.enum(['loopback', 'linklocal', 'uniquelocal']), z.ipv4(), z.ipv6(), cidrSchema, netmaskRangeSchema],
   'must list IP addresses, CIDR ranges, loopback, linklocal or uniquelocal',
 );
 const proxyListSchema = z

@@ -32,3 +32,7 @@ test('reads TRUST_PROXY as a list', () => {
 
   assert.deepEqual(TRUST_PROXY, ['loopback', '192.0.2.1', '2001:db8::/32']);
 });
+
+test('accepts a netmask in TRUST_PROXY', () => {
+  assert.deepEqual(readApiSettings({ TRUST_PROXY: '10.0.0.0/255.0.0.0' }).TRUST_PROXY, ['10.0.0.0/255.0.0.0']);
+});
