@@ -22,8 +22,8 @@ export function buildDetailPreview({ type, title, detail, poll }, senders = []) 
   const titleWords = listWords(title);
   // Containment also matches a title's word that has a suffix or a Hebrew prefix.
   const isAdded = (word) => !titleWords.some((titleWord) => word.includes(titleWord));
-  const preview = splitQuotes(detail.replace(URLS, ''), senders)
-    .map((quote) => quote.text)
+  const preview = splitQuotes({ type, detail }, senders)
+    .map((quote) => quote.text.replace(URLS, '').trim())
     .filter((text) => listWords(text).some(isAdded))
     .join(QUOTE_SEPARATOR);
   return listWords(preview).filter(isAdded).length >= MIN_ADDED_WORD_COUNT ? preview : null;

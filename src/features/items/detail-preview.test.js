@@ -45,3 +45,15 @@ test('returns null for a to-do whose title is long', () => {
 
   expect(buildDetailPreview({ type: 'todo', title, detail })).toBeNull();
 });
+
+test('omits a quote that is only a URL', () => {
+  const detail = 'Dana: Photo consent is missing for most kids.\nTom: https://example.com/forms/3b';
+
+  expect(buildPreview({ ...BOX, detail })).toBe('Photo consent is missing for most kids.');
+});
+
+test("keeps the names in a member's list of who brings what", () => {
+  const detail = 'For the picnic on Friday: Dana: paper cups, Tom: plates and napkins';
+
+  expect(buildPreview({ title: 'Bring tableware', detail })).toBe(detail);
+});

@@ -19,7 +19,7 @@ export function isEditable(item) {
   return item.type === 'event' || item.type === 'todo';
 }
 
-/** A row shows a topic's summary and a question's context. The other types show their `detail` only on Source. */
+/** A row shows a topic's summary and a question's context. Other types show their whole `detail` only on Source. */
 export function isDetailInRow(item) {
   return item.detail !== '' && (item.type === 'topic' || item.type === 'question');
 }

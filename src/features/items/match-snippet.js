@@ -13,7 +13,9 @@ export function findMatchSnippet(item, query) {
     .split(WHITE_SPACE)
     .filter((word) => findSearchMatches(item.title, word).length === 0)
     .join(' ');
-  const fields = [item.detail, ...item.excerpts.map((excerpt) => excerpt.text), item.place, item.assignee];
+  // Each line of a detail is another quote, which must not run into the next speaker's name.
+  const detailLines = item.detail.split('\n');
+  const fields = [...detailLines, ...item.excerpts.map((excerpt) => excerpt.text), item.place, item.assignee];
   for (const field of fields.filter(Boolean)) {
     const line = field.replace(WHITE_SPACE, ' ');
     const [firstMatch] = findSearchMatches(line, remainingQuery);

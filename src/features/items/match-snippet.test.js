@@ -38,3 +38,9 @@ test('highlights a Hebrew word that has another prefix than the query', () => {
 
   expect(getHighlightedTexts(snippet)).toEqual(['טיול']);
 });
+
+test('shows only the matching quote of a summary', () => {
+  const item = buildItem({ type: 'topic', detail: 'Dana: It is stuck.\nTom: Call the locksmith.\nAnn: Done.' });
+
+  expect(findMatchSnippet(item, 'locksmith').text).toBe('Tom: Call the locksmith.');
+});

@@ -2,7 +2,8 @@ import { splitQuotes } from './quotes';
 
 const SENDERS = ['Dana Levi', 'Coach Tom (U10)', 'רונית כהן', '+972 55-555-0142'];
 
-const listQuotes = (detail) => splitQuotes(detail, SENDERS).map(({ speaker, text }) => [speaker, text]);
+const listQuotes = (detail, type = 'topic', senders = SENDERS) =>
+  splitQuotes({ type, detail }, senders).map(({ speaker, text }) => [speaker, text]);
 
 test.each([
   ['lines', '\n'],
@@ -34,4 +35,30 @@ test('gives text without a name a null speaker', () => {
 
 test('returns no quotes for an empty detail', () => {
   expect(listQuotes('')).toEqual([]);
+});
+
+describe.each(['\n', ' '])('with the separator %j', (separator) => {
+  test.each(['Mrs. Patel', 'J.K.', 'Levi, Dana', 'Plumber: Avi'])('reads the speaker "%s"', (sender) => {
+    const detail = [`${sender}: It leaks.`, 'Tom: Where?', `${sender}: Upstairs.`].join(separator);
+
+    expect(listQuotes(detail, 'topic', [sender, 'Tom'])).toEqual([
+      [sender, 'It leaks.'],
+      ['Tom', 'Where?'],
+      [sender, 'Upstairs.'],
+    ]);
+  });
+});
+
+test.each([
+  ['todo', 'Dana: cups. Tom: plates.'],
+  ['event', 'Dana: Monday at 8. Tom: Tuesday at 9.'],
+  ['question', 'This is the rota. Dana: Monday. Tom: Tuesday.'],
+])("does not take the names in a member's list for speakers in a %s", (type, detail) => {
+  expect(listQuotes(detail, type)).toEqual([[null, detail]]);
+});
+
+test('keeps a list of names inside a single quote', () => {
+  expect(listQuotes('Dana: The rota: Tom: Monday, רונית: Tuesday.')).toEqual([
+    ['Dana', 'The rota: Tom: Monday, רונית: Tuesday.'],
+  ]);
 });

@@ -60,10 +60,10 @@ function getBullet(item) {
   return item.cancelled ? '❌' : '•';
 }
 
-function buildDetailLines({ title, detail }, { senders }, direction) {
-  if (detail === title) return [];
+function buildDetailLines(item, { senders }, direction) {
+  if (item.detail === item.title) return [];
   const isolate = (text) => isolateOpposingText(text, direction);
-  return splitQuotes(detail, senders).map(({ speaker, text }) =>
+  return splitQuotes(item, senders).map(({ speaker, text }) =>
     speaker === null ? isolate(text) : `${isolate(speaker)}: ${isolate(text)}`,
   );
 }

@@ -51,5 +51,5 @@ function ItemDescription({ item, chat, searchQuery, showsPreview }) {
   if (preview) return <UserText text={preview} {...textProps} />;
   if (!isDetailInRow(item)) return null;
   if (item.type === 'question') return <SearchableText text={item.detail} searchQuery={searchQuery} {...textProps} />;
-  return <QuoteList detail={item.detail} senders={chat?.senders} searchQuery={searchQuery} />;
+  return <QuoteList item={item} senders={chat?.senders} searchQuery={searchQuery} />;
 }

@@ -3,8 +3,8 @@ import { splitQuotes } from '../quotes';
 import { SearchableText } from './SearchableText';
 
 /** An item's `detail`, as quotes and as plain lines for the text that has no speaker. */
-export function QuoteList({ detail, senders = [], searchQuery }) {
-  const quotes = splitQuotes(detail, senders);
+export function QuoteList({ item, senders = [], searchQuery }) {
+  const quotes = splitQuotes(item, senders);
   return (
     <View className="gap-2 py-1.5">
       {quotes.map((quote, index) => (

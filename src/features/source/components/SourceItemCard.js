@@ -30,7 +30,7 @@ export function SourceItemCard({ item, chat, actions }) {
         <ItemRow item={item} chat={chat} space={space} now={now} actions={actions} />
         {!isDetailInRow(item) && hasDistinctDetail(item) && (
           <View className="px-4 py-1.5">
-            <QuoteList detail={item.detail} senders={chat.senders} />
+            <QuoteList item={item} senders={chat.senders} />
           </View>
         )}
         <SourceToolbar item={item} chat={chat} actions={actions} />
