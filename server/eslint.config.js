@@ -6,6 +6,12 @@ const NON_PRODUCTION_IMPORTS = {
   message: 'Production code must not import development code. Pass the dependency in from an entry point.',
 };
 
+// prettier-ignore
+const METHODS_MISSING_FROM_NODE_20 = [
+  'difference', 'intersection', 'symmetricDifference', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom', 'groupBy', 'fromAsync',
+  'withResolvers', 'toArray',
+];
+
 export default [
   js.configs.recommended,
   {
@@ -14,7 +20,14 @@ export default [
   },
   {
     files: ['src/**/*.js'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [NON_PRODUCTION_IMPORTS] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [NON_PRODUCTION_IMPORTS] }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'union', allowObjects: ['z'], message: 'Node 20 lacks it.' },
+        ...METHODS_MISSING_FROM_NODE_20.map((property) => ({ property, message: 'Node 20 lacks it.' })),
+      ],
+    },
   },
   { ignores: ['eval/score-*.mjs'] },
 ];

@@ -1,13 +1,10 @@
+import { measureBanterLevel } from '../text/banter.js';
 import { createModel } from '../text/model.js';
 import { createKeywordTable } from './keywords.js';
 import { linkPassages } from './link.js';
 import { splitPassages } from './passages.js';
 import { createPosts } from './posts.js';
 import { WEIGHTS } from './weights.js';
-
-const USUAL_MESSAGES_PER_ITEM = 10;
-/** Keeps a short chat from counting as banter. */
-const PRIOR_MESSAGE_COUNT = 40;
 
 /**
  * A chat divided by subject. Decisions, open questions and topics are read from it.
@@ -32,8 +29,6 @@ export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
   const posts = createPosts(chat.messages, items, keywordTable);
   const threads = linkPassages(splitPassages(posts, model), model);
   const { getKeyword, listKeywords } = keywordTable;
-  const banterLevel = Math.log(
-    (posts.length + PRIOR_MESSAGE_COUNT) / (items.length * USUAL_MESSAGES_PER_ITEM + PRIOR_MESSAGE_COUNT),
-  );
-  return { chat, items, posts, threads, banterLevel: Math.max(banterLevel, 0), getKeyword, listKeywords, model };
+  const banterLevel = measureBanterLevel(posts.length, items.length);
+  return { chat, items, posts, threads, banterLevel, getKeyword, listKeywords, model };
 }

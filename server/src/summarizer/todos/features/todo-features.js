@@ -10,7 +10,7 @@ const CERTAIN_SCORE = 2;
 const MAX_COUNTED_MESSAGES = 4;
 
 /** Returns the features that tell whether `todo`, in its final state, belongs in the digest. */
-export function getTodoFeatures({ store }, todo, dueDate) {
+export function getTodoFeatures({ store }, todo, { dueDate, banterLevel }) {
   const act = getMainAct(todo);
   const { history } = todo;
   const { markers } = act.turn;
@@ -23,6 +23,8 @@ export function getTodoFeatures({ store }, todo, dueDate) {
     form: act.form,
     status: `${act.type}.${todo.status}`,
     messageCount: String(Math.min(messageCount, MAX_COUNTED_MESSAGES)),
+    banterLevel,
+    unsupportedBanterLevel: messageCount === 1 && !dueDate?.isDeadline && banterLevel,
     hasSeveralActs: todo.acts.length > 1,
     isVolunteeredFor: history.has('volunteered'),
     isCalledFor: history.has('called'),
