@@ -1,6 +1,6 @@
 import { findPhrase, matchPhraseAt } from '../text/phrases.js';
 import { findAmountIndex } from './amounts.js';
-import { DEMONSTRATIVES, PREPOSITIONS, PRONOUNS } from './cues.js';
+import { ADVERBIAL_OPENINGS, DEMONSTRATIVES, PRONOUNS } from './cues.js';
 import { getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_ADVERBIAL_LENGTH = 2;
@@ -36,7 +36,7 @@ export function hasImpliedObject({ lemma, category }, verbToken, tokens) {
   if (!verbToken) return false;
   const isTransitive = TRANSITIVE_CATEGORIES.includes(category) && !HEBREW_INTRANSITIVE_INFINITIVE.test(lemma);
   const start = tokens.findIndex((token) => !token.date);
-  const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, PREPOSITIONS) !== null;
+  const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, ADVERBIAL_OPENINGS) !== null;
   if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;
   if (hasObjectSuffix(lemma, verbToken)) return true;
   const words = tokens.filter((token) => token.term);

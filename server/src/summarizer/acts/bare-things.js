@@ -4,10 +4,10 @@ import { createAct } from './act.js';
 import { createAction } from './action.js';
 import { AUXILIARIES, LEAD_INS, MODALS, REQUEST_SUFFIXES, SUBJECTS } from './cues.js';
 import { listDueDates } from './dates.js';
+import { BRING } from './implied-verbs.js';
 import { BROUGHT_NOUN_KINDS, getTaskNounKind, hasNounClass } from './task-nouns.js';
 
 const MAX_THING_LIST_LENGTH = 12;
-const BRING = { category: 'bring' };
 
 function isThingList(tokens) {
   return (

@@ -1,9 +1,11 @@
 // Acts that ask for something only by stating when it can last be done.
 import { findPhrase, findPhrases, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { collectLinkTerms, createAction, findObjectEnd } from './action.js';
+import { createAction } from './action.js';
 import { CLOSING_CUES, CLOSING_NOUNS, CLOSING_OBJECT_TERMINATORS, FILLERS, MODALS } from './cues.js';
 import { listDueDates } from './dates.js';
+import { collectLinkTerms } from './link-terms.js';
+import { findObjectEnd } from './object-end.js';
 
 const PAYMENT_LEMMAS = ['pay', 'לשלם'];
 const REGISTRATION_LEMMAS = ['register', 'להירשם'];

@@ -39,7 +39,7 @@ function detectVerblessAct(clause, context) {
 }
 
 /** Tells whether a reading without a verb is better: a participle, "leave (it to me)", "(tell me) who's coming". */
-function isDoubtful({ form, action }) {
+function isAmbiguous({ form, action }) {
   if (form === 'call' || form === 'bareCall')
     return action.category === 'other' && findDeadline(action.clause) !== undefined;
   // "Make sure the kids have hats"
@@ -58,7 +58,7 @@ function detectClauseActs(clause, context) {
   const datedAct = detectDelivery(clause) ?? detectClosingDate(clause, context);
   if (datedAct) return [datedAct];
   const verbActs = detectVerbActs(clause, context.members);
-  const verblessAct = verbActs.every(isDoubtful) && detectVerblessAct(clause, context);
+  const verblessAct = verbActs.every(isAmbiguous) && detectVerblessAct(clause, context);
   return verblessAct && (verbActs.length === 0 || verblessAct.form !== 'deadline') ? [verblessAct] : verbActs;
 }
 

@@ -1,7 +1,8 @@
 import { matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
-import { createAction, findObjectEnd } from './action.js';
+import { createAction } from './action.js';
 import { FILLERS, SUBJECTS } from './cues.js';
+import { findObjectEnd } from './object-end.js';
 import { hasNounClass, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const GROUP_SUBJECTS = ['everyone', 'group'];

@@ -20,7 +20,11 @@ export function getListMarker({ message, startOffset }) {
 }
 
 /** Tells whether `token` has the form of the number of a list item: "2." or "2)". */
-export const isOrdinal = ({ kind, date, separator }) => kind === 'number' && !date && ORDINAL_SEPARATOR.test(separator);
+const isOrdinal = ({ kind, date, separator }) => kind === 'number' && !date && ORDINAL_SEPARATOR.test(separator);
+
+/** Returns the `tokens` of a list item without its number and its emoji. */
+export const removeBullets = (tokens) =>
+  tokens.slice(isOrdinal(tokens[0]) ? 1 : 0).filter((token) => token.kind !== 'emoji');
 
 export function isConjunctionAt(tokens, index) {
   const { normalized, term, language } = tokens[index];

@@ -2,10 +2,11 @@
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { findVerbReadings } from '../text/verbs.js';
 import { createAct } from './act.js';
-import { createAction, findObjectEnd } from './action.js';
+import { createAction } from './action.js';
 import { MODALS, PASSIVE_AUXILIARIES, SUBJECTS, VERBAL_NOUNS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { isConjunctionAt } from './enumeration.js';
+import { findObjectEnd } from './object-end.js';
 
 const MAX_SUBJECT_LENGTH = 5;
 

@@ -1,9 +1,9 @@
 import { flatMapArray, mapArray, removeDuplicates } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
-import { collectLinkTerms, getSpanLinkTerms } from './action.js';
 import { findAddressee, resolveAudience } from './addressee.js';
 import { listDueDates } from './dates.js';
 import { detectActs } from './detect-acts.js';
+import { collectLinkTerms, getSpanLinkTerms } from './link-terms.js';
 import { detectListEntries } from './list-entries.js';
 import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
 
@@ -42,7 +42,7 @@ const MAX_ACT_COUNT = 100;
 const NONE = [];
 const NO_MARKERS = new Set();
 
-/** Returns the terms of `sentence` and of its neighbours in the same line. */
+/** Returns the terms of `sentence`, the two sentences before it and the one after, within its line. */
 function listPassageTerms(sentence) {
   const { message, index } = sentence;
   if (message.sentences.length === 1) return getSpanLinkTerms(sentence);
@@ -115,6 +115,9 @@ function analyzeTurn(message, context) {
   turn.concepts = listConcepts(message.tokens, turn.markers.has('payment'));
   return turn;
 }
+
+/** @returns {Utterance} */
+export const getUtterance = ({ turns }, { message, index }) => turns[message.index].utterances[index];
 
 /** @returns {Turn[]} */
 export function analyzeTurns({ messages, members }) {

@@ -2,7 +2,7 @@
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { createAct } from './act.js';
-import { createAction, findObjectEnd, readAction, STATEMENT } from './action.js';
+import { createAction, readAction } from './action.js';
 import { findAmountIndex } from './amounts.js';
 import {
   AUXILIARIES,
@@ -17,32 +17,28 @@ import {
 } from './cues.js';
 import { findDeadline, listDueDates } from './dates.js';
 import { getListMarker } from './enumeration.js';
+import { BRING, CONTACT, HANDLE, PAY, SEND, STATEMENT } from './implied-verbs.js';
+import { findObjectEnd } from './object-end.js';
 import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 
 const PAYMENT_MARKERS = ['perPerson', 'payment', 'polite', 'reminder'];
 /** How many sentences, from the one with an amount or a thing, may hold its deadline. */
 const DEADLINE_SENTENCE_COUNT = 3;
 const NON_OBJECT_OPENING = /^(?:at|until)$/;
-const BRING = { category: 'bring' };
-const CONTACT = { category: 'contact' };
-const HANDLE = { category: 'handle' };
 const MAKE_SURE = { lemma: 'make sure', category: 'handle' };
-const PAY = { category: 'pay' };
 const RETURN = { lemma: 'return', category: 'send' };
-const SEND = { category: 'send' };
 
 const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => match.label);
+const listDeadlineSentences = ({ message, index }) => message.sentences.slice(index, index + DEADLINE_SENTENCE_COUNT);
 const isPastVerb = (token) => token.verbs.length > 0 && token.verbs.every((verb) => verb.tense === 'past');
 
 /** "£8 per child to my Monzo", "מקדמה 500 למשפחה" */
 export function detectPayment(clause, { markers }) {
-  const { tokens, sentence, message } = clause;
+  const { tokens, sentence } = clause;
   const amountIndex = findAmountIndex(tokens);
   if (amountIndex === -1) return null;
   const leadingTokens = tokens.slice(0, amountIndex);
-  const hasDeadline = message.sentences
-    .slice(sentence.index, sentence.index + DEADLINE_SENTENCE_COUNT)
-    .some(findDeadline);
+  const hasDeadline = listDeadlineSentences(sentence).some(findDeadline);
   const isReport =
     leadingTokens.some(isPastVerb) ||
     (hasPhrase(leadingTokens, PAST_AMOUNT_CUES) && !(hasDeadline && markers.includes('perPerson'))) ||
@@ -160,11 +156,11 @@ export function detectDeadline(clause) {
 
 /** "2. A passport photo, on a white background. By Friday" */
 export function detectListedThing(clause) {
-  const { tokens, sentence, message } = clause;
+  const { tokens, sentence } = clause;
   if (!tokens[0].lineIndex || getListMarker(clause) === null) return null;
-  const hasDeadline = message.sentences
-    .slice(sentence.index, sentence.index + DEADLINE_SENTENCE_COUNT)
-    .some((other) => isSameLine(other, sentence) && findDeadline(other));
+  const hasDeadline = listDeadlineSentences(sentence).some(
+    (other) => isSameLine(other, sentence) && findDeadline(other),
+  );
   const startsWithThing = clause.terms.length > 1 && tokens.slice(0, 2).some(getTaskNounKind);
   return hasDeadline && startsWithThing ? createAct('need', 'neededThing', readAction(clause, BRING, 0)) : null;
 }

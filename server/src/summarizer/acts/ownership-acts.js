@@ -4,13 +4,12 @@ import { createAct } from './act.js';
 import { createAction, readAction } from './action.js';
 import { DELIVERY_CUES, FILLERS, MARKERS, MODALS, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
 import { findDeadline, listDueDates } from './dates.js';
+import { HANDLE, PREPARE } from './implied-verbs.js';
 import { getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
 const HEBREW_PLACE_PREFIX = /^[בל]/;
 const HEBREW_PAST_STATE = /^(?:היה|היי?תה|היו|נגמר[הו]?)$/;
-const HANDLE = { category: 'handle' };
-const PREPARE = { category: 'prepare' };
 
 const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 0;
 

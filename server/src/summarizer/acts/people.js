@@ -1,10 +1,10 @@
 import * as en from '../languages/en/first-names.js';
+import { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 import * as he from '../languages/he/first-names.js';
 
 const FIRST_NAMES = new Set([...en.FIRST_NAMES, ...he.FIRST_NAMES]);
 const MENTION_PREFIX = /(?:^|\s)@~?\s?$/;
 const MAX_MENTION_PREFIX_LENGTH = 4;
-const POSSESSIVE_ENDING = /['’]s$/;
 export const PROPER_NAME = /^(?:[A-Z][a-z]+(?: [A-Z][a-z]*)?|(?:משפחת )?[א-ת]+)$/;
 
 export const isFirstName = ({ normalized, text }) => FIRST_NAMES.has(normalized) && !POSSESSIVE_ENDING.test(text);

@@ -11,6 +11,7 @@ import {
   ROTA_HEADINGS,
   SELF_NAMES,
 } from './cues.js';
+import { BRING } from './implied-verbs.js';
 import { matchPersonAt, PROPER_NAME } from './people.js';
 import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 
@@ -19,7 +20,6 @@ const MIN_SLOT_COUNT_WITHOUT_HEADING = 3;
 const MAX_SLOT_COUNT = 100;
 const MAX_HEADING_LENGTH = 12;
 const FAMILY_PREFIX = 'משפחת';
-const BRING = { category: 'bring' };
 
 /** Returns `{ sender, end, isGuessed }` for the name at `message.tokens[start]`, or null. */
 function matchNameAt(message, start, members) {

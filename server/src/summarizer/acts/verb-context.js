@@ -1,6 +1,6 @@
 import { matchPhraseAt } from '../text/phrases.js';
-import { HEBREW_TEMPORAL_PREFIX } from './action.js';
 import { MODALS, QUANTIFIERS, SUBJECTS, VERB_CUES } from './cues.js';
+import { HEBREW_TEMPORAL_PREFIX } from './object-end.js';
 import { matchPersonAt } from './people.js';
 
 /** How many unknown words may separate an open subject from its verb: "someone with a van could…". */
@@ -17,8 +17,14 @@ const OPEN_SUBJECTS = ['someone', 'everyone', 'pair'];
  * @property {string | null} member The sender named as the subject or addressed before it.
  * @property {string[]} modals Labels of MODALS.
  * @property {boolean} isHypothetical
+ * @property {boolean} mayBeName The only unknown word so far opens the clause, as a nickname would.
+ * @property {boolean} hasListener A "you" has occurred.
+ * @property {number} gapLength The count of unknown words since the subject.
+ * @property {number} subjectEnd The token index after the last subject.
+ * @property {number} modalEnd The token index after the last modal.
  */
 
+/** @returns {VerbContext} */
 export function createVerbContext() {
   return {
     subject: null,
@@ -120,8 +126,7 @@ export function skipUnknownWord(context, token) {
   if (token.language === 'he') skipHebrewWord(context, token);
   context.mayBeName = context.subject === null && token.term !== null && !token.normalized.startsWith('ה');
   context.gapLength++;
-  if (context.subject !== 'other' && OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH)
-    return;
+  if (OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;
   context.subject = 'other';
   context.modals = NO_MODALS;
 }

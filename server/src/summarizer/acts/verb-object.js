@@ -1,7 +1,9 @@
 import { findPhrases, matchPhraseAt, removePhrases, skipPhrases } from '../text/phrases.js';
-import { createAction, findObjectEnd, readAction, STATEMENT } from './action.js';
+import { createAction, readAction } from './action.js';
 import { DEMONSTRATIVES, DETERMINERS, FILLERS, LEAD_INS, MODALS, PRONOUNS, SUBJECTS } from './cues.js';
 import { isConjunctionAt } from './enumeration.js';
+import { STATEMENT } from './implied-verbs.js';
+import { findObjectEnd } from './object-end.js';
 import { matchPersonAt } from './people.js';
 import { getTaskNounKind } from './task-nouns.js';
 

@@ -1,4 +1,5 @@
 import { isAmountAt } from '../acts/amounts.js';
+import { getUtterance } from '../acts/index.js';
 import { flatMapArray, removeDuplicates } from '../text/collections.js';
 import { removePhrases } from '../text/phrases.js';
 import { isSameLine, splitAtBoundaries } from '../text/spans.js';
@@ -9,7 +10,7 @@ import { isLikely } from './todo.js';
 const NEIGHBOUR_SENTENCE_COUNT = 2;
 const MAX_SENTENCE_COUNT = 6;
 /** A row shows about 130 characters of the detail, and the task must start within them. */
-const MAX_LEAD_UP_LENGTH = 90;
+const MAX_PRECEDING_TEXT_LENGTH = 90;
 const FINAL_PUNCTUATION = /[.!?…:]$/;
 
 const hasAmountOrLink = ({ tokens }) =>
@@ -20,13 +21,13 @@ const isInformative = ({ tokens }) => removePhrases(tokens, GREETINGS).filter(({
 const compareSentences = (left, right) => left.message.index - right.message.index || left.index - right.index;
 
 /** Returns `source` with the sentences beside it that give its reason, amount, link or condition. */
-function listRelatedSentences({ turns }, source) {
+function listRelatedSentences(context, source) {
   const { message, index } = source;
   const lineStart = message.sentences.find((sentence) => isSameLine(sentence, source));
-  const firstIndex = source.startOffset - lineStart.startOffset > MAX_LEAD_UP_LENGTH ? index : 0;
+  const firstIndex = source.startOffset - lineStart.startOffset > MAX_PRECEDING_TEXT_LENGTH ? index : 0;
   const isContext = (sentence) =>
     sentence.index >= firstIndex && isSameLine(sentence, source) && isInformative(sentence);
-  const statesOtherTask = (sentence) => turns[message.index].utterances[sentence.index].acts.some(isLikely);
+  const statesOtherTask = (sentence) => getUtterance(context, sentence).acts.some(isLikely);
   const isRelated = (sentence) => (isContext(sentence) || hasAmountOrLink(sentence)) && !statesOtherTask(sentence);
   return message.sentences
     .slice(Math.max(index - NEIGHBOUR_SENTENCE_COUNT, 0), index + NEIGHBOUR_SENTENCE_COUNT + 1)

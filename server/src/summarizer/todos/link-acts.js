@@ -1,5 +1,5 @@
-import { collectLinkTerms } from '../acts/action.js';
 import { findAmountIndex } from '../acts/amounts.js';
+import { collectLinkTerms } from '../acts/link-terms.js';
 import { DAY_MS } from '../text/time.js';
 import { findAntecedent } from './antecedents/index.js';
 import { listPrecedingSentences } from './context.js';

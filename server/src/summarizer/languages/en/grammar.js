@@ -63,3 +63,5 @@ export const STOP_WORDS = parseList(`
   hi, hey, hello, please, thanks, thank, cheers, ta, sorry, lol, haha, hahaha, omg, wow, btw, fyi, tbh, tbf, obv, obvs, rn, x, xx, mr, mrs, ms
   guys, folks, people, today, tomorrow, tonight, yesterday, day, time, week, last, next, way, able, happy, love
 `);
+
+export const POSSESSIVE_ENDING = /['’]s$/;

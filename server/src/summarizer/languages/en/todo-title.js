@@ -1,5 +1,6 @@
 // How the words of a message change when they become the title of a to-do.
 import { parseList } from '../../text/word-list.js';
+import { POSSESSIVE_ENDING } from './grammar.js';
 
 /** The verb of a title whose message has none. */
 export const VERBS_BY_NOUN_KIND = {
@@ -51,7 +52,6 @@ const WORD_INITIAL = /(?<=^| )[a-z]/g;
 const POSSESSIVE_NAME = /^[A-Z]\w*['’]s /;
 const POSSESSOR = /['’]s$|^(?:mum|mom|dad|brother|sister|husband|wife|friend)s?$/;
 const DETERMINER = /^(?:own|every|each)$/;
-const POSSESSIVE_ENDING = /['’]s$/;
 
 const removeCapital = (text) => text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
 

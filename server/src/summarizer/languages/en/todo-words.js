@@ -102,7 +102,7 @@ export const PAST_AMOUNT_CUES = parseList(
 );
 
 /** Words after which a verb has no direct object. */
-export const PREPOSITIONS = parseList('up|off? from|at|via|online');
+export const ADVERBIAL_OPENINGS = parseList('up|off? from|at|via|online');
 
 /** Words after a weekday that make it the one before an event. */
 export const PRECEDING_WORDS = ['before'];

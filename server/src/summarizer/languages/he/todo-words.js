@@ -86,7 +86,7 @@ export const OPEN_SLOT_WORDS = parseList('עוד|עדיין? אין עדיין?,
 export const PAST_AMOUNT_CUES = parseList('נשאר, נשארו, נותרו, עלה, עלתה, עלו, יצא, חסכנו, יוסיף, קנס');
 
 /** Words after which a verb has no direct object. Hebrew has more of them as prefixes. */
-export const PREPOSITIONS = parseList('אצל, עם, דרך, ליד, אחרי, לפני, עד, בשביל, מול, אונליין, מראש');
+export const ADVERBIAL_OPENINGS = parseList('אצל, עם, דרך, ליד, אחרי, לפני, עד, בשביל, מול, אונליין, מראש');
 
 /** Words after a weekday that make it the one before an event. */
 export const PRECEDING_WORDS = ['שלפני'];

@@ -28,8 +28,8 @@ function areCoordinated(first, second) {
 }
 
 /**
- * Returns the tokens of `phrase` with the words that complete it: "Mr Lee", "consent for the trip". For a plural
- * pronoun, they include a coordinated phrase: "a hat and a scarf".
+ * Returns the tokens of `phrase` with the words that complete it: "Mr Lee", "consent for the trip". With
+ * `isPlural`, they include a coordinated phrase: "a hat and a scarf".
  */
 export function expandNounPhrase(context, phrase, isPlural = false) {
   const { tokens } = phrase.sentence;

@@ -1,4 +1,5 @@
 import { MODALS, QUANTIFIERS } from '../../acts/cues.js';
+import { getUtterance } from '../../acts/index.js';
 import { getImpliedLemma } from '../../acts/task-nouns.js';
 import { findBest } from '../../text/collections.js';
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
@@ -35,8 +36,8 @@ function listOptions(context, { todo, act: { action } }, isCandidate, maxDistanc
   const addOptions = (source, position, distance, endOffset = Infinity) =>
     listNounPhrases(context, source).forEach((phrase, rank) => {
       // A report names its task first, and then goes on to other things.
-      const isAfterthought = position === 'laterSource' && rank > 0 && phrase.kind === null;
-      if (phrase.head.endOffset <= endOffset && !isAfterthought && isCandidate(phrase))
+      const isUnrelated = position === 'laterSource' && rank > 0 && phrase.kind === null;
+      if (phrase.head.endOffset <= endOffset && !isUnrelated && isCandidate(phrase))
         options.push({ phrase, position, distance, rank });
     });
   addOptions(sentence, 'sameSentence', 0, (verbToken ?? tokens[0] ?? clause).startOffset);
@@ -62,11 +63,11 @@ function isPartOfAct({ members }, { action, addressee, utterance, subject }, phr
 }
 
 /** Tells whether another member has promised to do with `phrase` much what `act` promises. */
-function isPromisedByOther({ turns }, { type, action, turn }, { sentence: { message, index }, head }) {
-  if (type !== 'commitment' || message.sender === turn.message.sender) return false;
+function isPromisedByOther(context, { type, action, turn }, { sentence, head }) {
+  if (type !== 'commitment' || sentence.message.sender === turn.message.sender) return false;
   const isSamePromise = (other) =>
     other.type === type && other.action.category === action.category && other.action.tokens.includes(head);
-  return turns[message.index].utterances[index].acts.some(isSamePromise);
+  return getUtterance(context, sentence).acts.some(isSamePromise);
 }
 
 /** A thing is named in full once ("photo books"), and by its head after that ("books"). */

@@ -1,7 +1,9 @@
 import { hasPrepositionPrefix } from '../../acts/anaphora.js';
 import { AUXILIARIES, CURRENCIES, DETERMINERS, MODALS, RELATIVES, SUBJECTS } from '../../acts/cues.js';
+import { getUtterance } from '../../acts/index.js';
 import { isFirstName, matchPersonAt } from '../../acts/people.js';
 import { getTaskNounKind, hasNounClass, isUnprefixedTaskNoun } from '../../acts/task-nouns.js';
+import { POSSESSIVE_ENDING } from '../../languages/en/grammar.js';
 import { matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { findVerbReadings } from '../../text/verbs.js';
 import {
@@ -18,7 +20,6 @@ const MAX_LENGTHS = { en: 4, he: 3 };
 const MAX_SCANNED_TOKEN_COUNT = 30;
 export const CAPITALIZED = /^[A-Z][a-z]/;
 const ENGLISH_PLURAL_ENDING = /[^su'’]s$|^(?:children|people)$/i;
-const POSSESSIVE_ENDING = /['’]s$/;
 const ENGLISH_PAST_ENDING = /...(?<!e)ed$/;
 const HEBREW_PLURAL_ENDING = /(?:ים|ות)$/;
 const HEBREW_PLURAL_CONSTRUCT_ENDING = /(?:ים|ות|י)$/;
@@ -175,7 +176,7 @@ function readNounPhrases(sentence, members) {
 }
 
 /** Returns the NounPhrases of `sentence`. The result must not be modified. */
-export function listNounPhrases({ chat, turns }, sentence) {
-  const utterance = turns[sentence.message.index].utterances[sentence.index];
-  return (utterance.nounPhrases ??= readNounPhrases(sentence, chat.members));
+export function listNounPhrases(context, sentence) {
+  const utterance = getUtterance(context, sentence);
+  return (utterance.nounPhrases ??= readNounPhrases(sentence, context.chat.members));
 }

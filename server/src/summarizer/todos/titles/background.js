@@ -1,3 +1,4 @@
+import { getUtterance } from '../../acts/index.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { hasPhrase } from '../../text/phrases.js';
 import { isSameLine } from '../../text/spans.js';
@@ -7,8 +8,8 @@ import { isLikely } from '../todo.js';
 import { listHeadingSentences } from './heading.js';
 import { lacksNoun, lacksPurpose, needsSubject } from './vagueness.js';
 
-const MIN_LEAD_UP_TERM_COUNT = 2;
-const MAX_LEAD_UP_DISTANCE = 2;
+const MIN_PREMISE_TERM_COUNT = 2;
+const MAX_PREMISE_DISTANCE = 2;
 /** A longer message explains itself. */
 const MAX_TERSE_MESSAGE_TERM_COUNT = 7;
 
@@ -20,28 +21,28 @@ function isPrompt({ sentence, markers }, message) {
 }
 
 /** Returns the sentence that the act of `draft` follows from: in its line or, for a terse message, just before it. */
-function findLeadUp(context, draft) {
+function findPremise(context, draft) {
   const {
     type,
     utterance: { sentence, addressee },
   } = draft.act;
   const { message } = sentence;
   const needsNoun = !draft.isPayment && lacksNoun(draft);
-  const maxDistance = needsNoun || message.terms.length <= MAX_TERSE_MESSAGE_TERM_COUNT ? MAX_LEAD_UP_DISTANCE : 0;
-  const isLeadUp = (earlier) => {
-    if (earlier.terms.length < MIN_LEAD_UP_TERM_COUNT || message.index - earlier.message.index > maxDistance)
+  const maxDistance = needsNoun || message.terms.length <= MAX_TERSE_MESSAGE_TERM_COUNT ? MAX_PREMISE_DISTANCE : 0;
+  const isPremise = (earlier) => {
+    if (earlier.terms.length < MIN_PREMISE_TERM_COUNT || message.index - earlier.message.index > maxDistance)
       return false;
-    const utterance = context.turns[earlier.message.index].utterances[earlier.index];
+    const utterance = getUtterance(context, earlier);
     const namesThing = needsNoun && earlier.tokens.some(getTaskNounKind);
     if (utterance.acts.some(isLikely)) return namesThing;
     if (earlier.message === message) return namesThing || isSameLine(earlier, sentence);
     const isAnswered = type === 'commitment' && (namesThing || earlier.message.sender === addressee?.sender);
     return isAnswered || isPrompt(utterance, message);
   };
-  return listPrecedingSentences(context, sentence).find(isLeadUp);
+  return listPrecedingSentences(context, sentence).find(isPremise);
 }
 
-/** Returns the sentence before the act of `draft` that names the noun which its title adds, or else leads up to it. */
+/** Returns the sentence before the act of `draft` that names the noun which its title adds, or else its premise. */
 function findExplanation(context, draft, subject) {
   const { sentence } = draft.act.utterance;
   const term = draft.filler?.head.term ?? subject?.head?.term;
@@ -50,8 +51,8 @@ function findExplanation(context, draft, subject) {
     return listPrecedingSentences(context, sentence).find(({ terms }) => terms.includes(term));
   }
   if (draft.isPayment && subject) return undefined;
-  const isObscure = draft.isPayment || needsSubject(context.chat, draft) || lacksPurpose(draft);
-  return isObscure ? findLeadUp(context, draft) : undefined;
+  const isIncomplete = draft.isPayment || needsSubject(context.chat, draft) || lacksPurpose(draft);
+  return isIncomplete ? findPremise(context, draft) : undefined;
 }
 
 /** Returns the sentences on which the title with `draft` and `subject` relies. */

@@ -3,8 +3,9 @@ import { isLikely } from '../todo.js';
 import { listBackground } from './background.js';
 import { chooseDraft } from './draft.js';
 import { formatListLine, hasNamedList, listHeadingSentences } from './heading.js';
+import { TITLE_RULES } from './language-rules.js';
 import { chooseNamingAct, hasSpecificVerb } from './naming-act.js';
-import { formatObject, TITLE_RULES } from './object.js';
+import { formatObject } from './object.js';
 import { findPaymentSubject, formatMissingAmount } from './payment.js';
 import { findTaskSubject, formatSubject } from './subject.js';
 

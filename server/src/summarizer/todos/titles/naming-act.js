@@ -1,6 +1,6 @@
 import { MARKERS } from '../../acts/cues.js';
-import { hasNounClass } from '../../acts/task-nouns.js';
-import { findPhrases, matchPhraseAs } from '../../text/phrases.js';
+import { collectLabels } from '../../text/cue-tables.js';
+import { matchPhraseAs } from '../../text/phrases.js';
 import { listPrecedingTurns } from '../context.js';
 import { getWordingFeatures } from '../features/todo-features.js';
 import { LIGHT_VERBS, OBJECT_CLASSES } from '../title-cues.js';
@@ -10,7 +10,7 @@ const ASIDE_SCORE_MARGIN = 2;
 const MAX_LIGHT_OBJECT_TERM_COUNT = 2;
 
 const isShare = ({ form, action }) =>
-  form === 'payment' && findPhrases(action.clause.tokens, MARKERS).some(({ label }) => label === 'perPerson');
+  form === 'payment' && collectLabels(action.clause.tokens, MARKERS).has('perPerson');
 
 /** Tells whether `action` is "do the hall" or "take on the gate", which leaves out what is to be done with it. */
 export function hasLightVerb({ lemma, tokens, terms }) {
@@ -53,11 +53,6 @@ function isAside(todo, act) {
 /** Returns the act that a light verb refers back to: "we must repaint the fence" for "who can take on the fence?". */
 function findFullerWording(context, todo, { action, turn }) {
   if (!hasLightVerb(action) || action.terms.length === 0) return undefined;
-  // "I'll do the paperwork. I'll fill in the application"
-  const elaborates = (other) =>
-    other.turn === turn && isLikely(other) && hasSpecificVerb(other) && other.action.nounKind !== null;
-  const elaboration = action.tokens.some((token) => hasNounClass(token, 'relational')) && todo.acts.find(elaborates);
-  if (elaboration) return elaboration;
   const isFuller = (other) =>
     (other.form === 'need' || (isLikely(other) && other.type !== 'commitment')) &&
     hasSpecificVerb(other) &&

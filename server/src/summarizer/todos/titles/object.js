@@ -1,14 +1,11 @@
 import { isConjunctionAt } from '../../acts/enumeration.js';
-import * as en from '../../languages/en/todo-title.js';
-import * as he from '../../languages/he/todo-title.js';
 import { requiresPerson } from '../antecedents/constraints.js';
 import { expandNounPhrase } from '../antecedents/expansion.js';
 import { listPrecedingTurns } from '../context.js';
 import { joinTokens } from './join-tokens.js';
+import { TITLE_RULES } from './language-rules.js';
 
 const LOWER_CASE_LETTER = /[a-z]/;
-
-export const TITLE_RULES = { en, he };
 
 /** Returns the tenses of a verb that is coordinated with `verbToken`. An unlisted Hebrew verb is in the future. */
 function listTenses(verbToken) {
@@ -45,7 +42,7 @@ export function formatObject(context, todo, draft, verb) {
   const { members } = context.chat;
   const { clause, verbToken, category } = act.action;
   const rules = TITLE_RULES[clause.language];
-  const isShouted = clause.language === 'en' && !LOWER_CASE_LETTER.test(clause.text);
+  const isUpperCase = clause.language === 'en' && !LOWER_CASE_LETTER.test(clause.text);
   const isCommitment = act.type === 'commitment';
   const keepsOpening =
     (category === 'statement' && !verb) ||
@@ -66,7 +63,7 @@ export function formatObject(context, todo, draft, verb) {
         ? rules.rewriteFirstWord(tokens, wording)
         : rules.rewriteWord(tokens, start + offset, wording),
     );
-    return isShouted ? text.toLowerCase() : text;
+    return isUpperCase ? text.toLowerCase() : text;
   };
   if (!filler) return formatWords(0);
   return [formatWords(0, gap.start), formatFiller(context, draft, verb), formatWords(gap.end)].join(' ');

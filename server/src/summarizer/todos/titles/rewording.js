@@ -1,7 +1,8 @@
 // Readings of an act that make a better title than the one by which it was detected.
-import { createAction, STATEMENT } from '../../acts/action.js';
+import { createAction } from '../../acts/action.js';
 import { findAmountIndex } from '../../acts/amounts.js';
 import { COMPLEMENTIZERS, DETERMINERS, FILLERS } from '../../acts/cues.js';
+import { PAY, SEND, STATEMENT } from '../../acts/implied-verbs.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { guessHebrewVerb } from '../../languages/he/conjugation.js';
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../../text/phrases.js';
@@ -10,8 +11,6 @@ import { CLAUSE_SIGNS, PREDICATES } from '../title-cues.js';
 
 const CONTRACTED_COPULA = /['’]s$/;
 const RELATIVE_PRONOUN = /^(?:that|who|what|which|whatever|anything|everything)$/;
-const PAY = { category: 'pay' };
-const SEND = { category: 'send' };
 const MAX_CLAUSE_SIGN_INDEX = 1;
 const MIN_SUBJECT_TERM_COUNT = 2;
 

@@ -1,3 +1,4 @@
+import { getUtterance } from '../../acts/index.js';
 import { hasPhrase } from '../../text/phrases.js';
 import { isSameLine } from '../../text/spans.js';
 import { requiresPerson } from '../antecedents/constraints.js';
@@ -7,7 +8,7 @@ import { listNounPhrases } from '../antecedents/noun-phrases.js';
 import { listPrecedingSentences } from '../context.js';
 import { FAULTS, OCCASION_REFERENCES } from '../title-cues.js';
 import { isLikely } from '../todo.js';
-import { TITLE_RULES } from './object.js';
+import { TITLE_RULES } from './language-rules.js';
 import { findAnnouncedOccasion, findNamedOccasion, findRelatedOccasion } from './occasion.js';
 import { countInformativeWords, lacksNoun, needsSubject } from './vagueness.js';
 
@@ -35,8 +36,8 @@ function findFaultyThing(context, { utterance }) {
 }
 
 /** Tells whether `phrase` is in the wording of a task other than `todo`. */
-export function isInOtherTask({ turns }, todo, { sentence, head }) {
-  const { acts } = turns[sentence.message.index].utterances[sentence.index];
+export function isInOtherTask(context, todo, { sentence, head }) {
+  const { acts } = getUtterance(context, sentence);
   return acts.some((act) => isLikely(act) && !todo.acts.includes(act) && act.action.tokens.includes(head));
 }
 

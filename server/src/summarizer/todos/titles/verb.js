@@ -5,12 +5,12 @@ import { findPhrase, hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { isPrepositionAt } from '../antecedents/verb-phrases.js';
 import { PARTICLES } from '../title-cues.js';
 import { isPlausible } from '../todo.js';
-import { TITLE_RULES } from './object.js';
+import { TITLE_RULES } from './language-rules.js';
 import { removeNoise } from './words.js';
 
 const MAX_BARE_NOUN_LENGTH = 3;
 const MAX_SAMPLED_ENTRY_COUNT = 12;
-const LENDABLE_VERB_CATEGORIES = ['buy', 'book', 'send', 'prepare', 'maintain'];
+const REPLY_VERB_CATEGORIES = ['buy', 'book', 'send', 'prepare', 'maintain'];
 /** "החזרת" */
 const HEBREW_VERBAL_NOUN = /^ה...(?<!ו)ת$/;
 
@@ -93,13 +93,13 @@ function isBareVerb({ lemma, tokens, isAnaphoric }) {
 }
 
 /** Returns the verb of a reply such as "I'll write it", which says what to do with a thing that is only named. */
-function findLentVerb(todo, language) {
-  const lendsVerb = ({ action }) =>
+function findReplyVerb(todo, language) {
+  const hasOnlyVerb = ({ action }) =>
     action.lemma &&
-    LENDABLE_VERB_CATEGORIES.includes(action.category) &&
+    REPLY_VERB_CATEGORIES.includes(action.category) &&
     action.clause.language === language &&
     isBareVerb(action);
-  return todo.acts.filter(isPlausible).find(lendsVerb)?.action.lemma;
+  return todo.acts.filter(isPlausible).find(hasOnlyVerb)?.action.lemma;
 }
 
 /** Returns the verb that certainly fits the thing in `tokens`, or null. */
@@ -115,8 +115,6 @@ function chooseVerbForThing({ VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND }, todo, act
   if (action.category === 'send' && kind !== 'service') return VERBS_BY_CATEGORY.send;
   const isAskedOfAll = form === 'neededThing' && !todo.assignee;
   if (isAskedOfAll && (kind === 'document' || kind === 'issued')) return VERBS_BY_CATEGORY.provide;
-  // "The order is on me" may be about placing one.
-  if (form === 'claim' && kind === 'document' && tokens.some((token) => hasNounClass(token, 'relational'))) return null;
   if (kind in VERBS_BY_NOUN_KIND) return VERBS_BY_NOUN_KIND[kind];
   const isBroughtByReply = todo.acts.some((other) => other.action.category === 'bring' && isBareVerb(other.action));
   if (form === 'loan' || act.isForEveryone || isBroughtByReply || isInPackingList(act)) return VERBS_BY_CATEGORY.bring;
@@ -137,5 +135,5 @@ export function chooseVerb(todo, act, tokens) {
   // "It'll be in your inbox by Friday"
   if (form === 'delivery' && tokens.length > 0 && isPrepositionAt(tokens, 0)) return rules.VERBS_BY_CATEGORY.deliver;
   if (form === 'polite' || !['bring', 'handle', 'send'].includes(category)) return rules.VERBS_BY_CATEGORY[category];
-  return findLentVerb(todo, clause.language) ?? chooseVerbForThing(rules, todo, act, tokens);
+  return findReplyVerb(todo, clause.language) ?? chooseVerbForThing(rules, todo, act, tokens);
 }
