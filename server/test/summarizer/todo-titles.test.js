@@ -20,6 +20,14 @@ function testTitles(cases) {
 describe('a pronoun in a title', () => {
   testTitles([
     ['"it" is not a person', ['Found the scarf, Poppy had it on. I will bring it tomorrow'], 'Bring the scarf'],
+    ['keeps its own preposition', ['The electrician is late', "I'll talk to him tomorrow"], 'Talk to the electrician'],
+    [
+      'gets the preposition of a phrasal verb',
+      ['There is a workshop. Please sign up for it by Friday'],
+      'Sign up for the workshop',
+    ],
+    ['may follow a noun of the verb', ["The gate is broken. I'll take care of it tomorrow"], 'Take care of the gate'],
+    ['leaves no preposition behind', ['השער שבור. אני אבדוק לגבי זה מחר'], 'לבדוק את השער'],
     ['"it" is not a plural', ["The tent is under some boxes. I'll bring it tomorrow"], 'Bring the tent'],
     [
       '"him" keeps its honorific',
@@ -72,6 +80,14 @@ describe('a pronoun in a title', () => {
 
 describe('a verb that the writer did not use', () => {
   testTitles([
+    [
+      'has its preposition',
+      ['The book fair is on Friday at 9am. We need two volunteers please'],
+      'Volunteer for the book fair',
+    ],
+    ['has its Hebrew preposition', ['היריד ביום שישי ב-9:00. צריך שני מתנדבים בבקשה'], 'להתנדב ביריד'],
+    ['comes from a passive', ['The gate is broken, any news?', "It'll be fixed by Friday"], 'Fix the gate'],
+    ['is neutral before a verbal noun', ['החזרת הכיסאות עליי'], 'לדאוג להחזרת הכיסאות'],
     ['is "get" before a participle', ['We need the waivers signed by Friday please'], 'Get the waivers signed'],
     ['is "bring" for a thing that the writer needs', ['Tom, I need your ladder by Friday please'], 'Bring your ladder'],
     ['is neutral where a thing may be booked', ['Leave the tent to me'], 'Take care of the tent'],
@@ -141,6 +157,13 @@ describe('the words of a title', () => {
       ['The gutters are overdue', "I'll clear them on Friday"],
       'Clear the gutters',
     ],
+  ]);
+});
+
+test('a meal in a list keeps its weekday', () => {
+  assert.deepEqual(listTitles(['Who brings what:\nDana - Friday dinner\nTom - Sunday lunch']), [
+    'Bring Friday dinner',
+    'Bring Sunday lunch',
   ]);
 });
 

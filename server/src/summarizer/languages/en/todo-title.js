@@ -45,9 +45,10 @@ const PREPOSITIONS_BY_VERB = {
   register: 'for',
   'sign up': 'for',
   apply: 'for',
+  volunteer: 'for',
   vote: 'on',
 };
-const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|\w*['’]s|\w+ [A-Z])/;
+const INITIAL_CAPITAL = /^[A-Z](?![A-Z]|(?:on|ues|ednes|hurs|ri|atur|un)day|\w*['’]s|\w+ [A-Z])/;
 const WORD_INITIAL = /(?<=^| )[a-z]/g;
 const POSSESSIVE_NAME = /^[A-Z]\w*['’]s /;
 const POSSESSOR = /['’]s$|^(?:mum|mom|dad|brother|sister|husband|wife|friend)s?$/;
@@ -55,7 +56,7 @@ const DETERMINER = /^(?:own|every|each)$/;
 
 const removeCapital = (text) => text.replace(INITIAL_CAPITAL, (letter) => letter.toLowerCase());
 
-const addPreposition = (lemma, text) => [PREPOSITIONS_BY_VERB[lemma], text].filter(Boolean).join(' ');
+const addPreposition = (preposition, text) => (preposition ? `${preposition} ${text}` : text);
 
 function rewritePossessive(next, { isCommitment, writerName }) {
   const needsOwner = !isCommitment || next?.normalized === 'own' || POSSESSOR.test(next?.text);
@@ -84,7 +85,7 @@ export function rewriteWord(tokens, index, wording) {
 /** Like `rewriteWord` for the first of `tokens`, where the message does not have it right after the title's verb. */
 export function rewriteFirstWord(tokens, wording) {
   const text = rewriteWord(tokens, 0, wording);
-  return addPreposition(wording.verb, text === tokens[0].text ? removeCapital(text) : text);
+  return addPreposition(PREPOSITIONS_BY_VERB[wording.verb], text === tokens[0].text ? removeCapital(text) : text);
 }
 
 export const formatVerb = (lemma) => (ACRONYM_VERBS.includes(lemma) ? lemma.toUpperCase() : lemma);
@@ -99,12 +100,15 @@ export const formatSubject = (nouns) =>
     .replace(POSSESSIVE_ENDING, '');
 
 /** Returns the words that replace a pronoun or a missing object, given the `nouns` that it stands for. */
-export function formatAntecedent(nouns, { verb, previousWord, isName, isBare, isSentenceStart }) {
+export function formatAntecedent(nouns, { verb, previousWord, followsPreposition, isName, isBare, isSentenceStart }) {
+  const preposition = followsPreposition
+    ? null
+    : (PREPOSITIONS_BY_VERB[`${verb} ${previousWord}`] ?? PREPOSITIONS_BY_VERB[verb]);
   const text = formatSubject(nouns);
   const isProperNoun =
     isName || POSSESSIVE_NAME.test(text) || (isBare && (!isSentenceStart || text === text.toLowerCase()));
   if (isProperNoun)
-    return addPreposition(verb, isName ? text.replace(WORD_INITIAL, (letter) => letter.toUpperCase()) : text);
+    return addPreposition(preposition, isName ? text.replace(WORD_INITIAL, (letter) => letter.toUpperCase()) : text);
   const phrase = isSentenceStart ? removeCapital(text) : text;
-  return DETERMINER.test(previousWord) ? phrase : addPreposition(verb, `the ${phrase}`);
+  return DETERMINER.test(previousWord) ? phrase : addPreposition(preposition, `the ${phrase}`);
 }

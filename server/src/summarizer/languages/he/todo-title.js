@@ -42,8 +42,8 @@ const PREPOSITIONS_BY_PRONOUN = invertTable({
 const PREPOSITIONS_BY_VERB = invertTable({
   'עם ': 'לדבר לשוחח להתייעץ להתמקח להתחשבן להיפגש',
   ל: 'להתקשר לצלצל לטלפן לדאוג להירשם להתחפש לעזור לקפוץ לגשת להודיע לענות להגיע לבוא ללכת לנסוע להצטרף להיכנס',
-  ב: 'לטפל להשתמש להציץ לעיין להצטייד להשתתף',
-  'על ': 'לחתום לשמור להשגיח לעבור לפקח לדווח לערער להתלונן לשבת',
+  ב: 'לטפל להשתמש להציץ לעיין להצטייד להשתתף להתנדב',
+  'על ': 'לחתום לשמור להשגיח לעבור לפקח לדווח לערער להתלונן לשבת להסתכל לעבוד להצביע',
 });
 /** The pronouns for the writer of a message and for its reader, with the preposition that each contains. */
 const WRITER_PRONOUNS = invertTable({ ל: 'לי אליי אלי', 'את ': 'אותי', 'אצל ': 'אצלי' });
@@ -162,7 +162,8 @@ export const formatSubject = ([first, ...others]) =>
   [removePrefixes(first), ...others.map((noun) => noun.text)].join(' ');
 
 /** Returns the words that replace `pronoun` or a missing object, given the `nouns` that it stands for. */
-export function formatAntecedent(nouns, { pronoun, verb, isName, isListed }) {
+export function formatAntecedent(nouns, { pronoun, verb, followsPreposition, isName, isListed }) {
+  if (followsPreposition) return formatSubject(nouns);
   // A pronoun is definite, and a single noun takes the article without any other change.
   const addsArticle =
     PRONOUN_WITH_OBJECT_MARKER.test(pronoun) && nouns.length === 1 && isListed && !isName && !hasArticle(nouns[0]);

@@ -26,7 +26,7 @@ export const TITLE_NOISE = parseList(`
 
 /** Words that cannot end a title. */
 export const DANGLING_WORDS = parseList(`
-  את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא, לכל, כולל, מול, אצל, בשביל, ליד, כמו, ולא
+  לגבי, בעניין, את, של, על, עם, עד, או, ו, ב, ל, ה, מ, לפני, אחרי, אל, כל, עוד, זה, לא, לכל, כולל, מול, אצל, בשביל, ליד, כמו, ולא
 `);
 
 /** Objects that stand for something said earlier. */

@@ -1,7 +1,7 @@
 import { hasObjectSuffix, hasPrepositionPrefix } from '../../acts/anaphora.js';
-import { DEMONSTRATIVES, DETERMINERS, PRONOUNS } from '../../acts/cues.js';
+import { DEMONSTRATIVES, DETERMINERS, PRONOUNS, VERB_COMPLEMENTS } from '../../acts/cues.js';
 import { isFirstName } from '../../acts/people.js';
-import { matchPhraseAs, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
+import { matchPhraseAs, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../../text/phrases.js';
 import { COUNTERPART_PRONOUNS, OBJECT_CLASSES, PREPOSITIONS, PRONOUN_CLASSES } from '../title-cues.js';
 import { CAPITALIZED } from './noun-phrases.js';
 import { findChainedVerb, hasDirectObject, skipParticles, splitVerbPhrases } from './verb-phrases.js';
@@ -53,7 +53,7 @@ const isName = (token) => isFirstName(token) || (token.term !== null && CAPITALI
 /** Returns the Gap of the first pronoun in `phrase` that no noun before it in `tokens` can stand for, or null. */
 function findPronounGap(tokens, phrase, followsObject) {
   let followsNoun = followsObject;
-  for (let index = phrase.start; index < phrase.end; index++) {
+  for (let index = skipPhrases(tokens, phrase.start, VERB_COMPLEMENTS); index < phrase.end; index++) {
     const pronoun = matchPronounAt(tokens, index);
     if (pronoun) {
       const gap = createGap(tokens, phrase, pronoun);

@@ -1,7 +1,9 @@
 import { isConjunctionAt } from '../../acts/enumeration.js';
+import { matchPhraseBefore } from '../../text/phrases.js';
 import { requiresPerson } from '../antecedents/constraints.js';
 import { expandNounPhrase } from '../antecedents/expansion.js';
 import { listPrecedingTurns } from '../context.js';
+import { PREPOSITIONS } from '../title-cues.js';
 import { joinTokens } from './join-tokens.js';
 import { TITLE_RULES } from './language-rules.js';
 
@@ -29,6 +31,7 @@ function formatFiller(context, { act, tokens, gap, filler }, verb) {
     pronoun: isPronoun ? tokens[gap.start].normalized : null,
     previousWord: tokens[gap.start - 1]?.normalized,
     verb: gap.verb.lemma ?? verb,
+    followsPreposition: matchPhraseBefore(tokens, gap.start, PREPOSITIONS) !== null,
     isName: filler.referent === 'name' || (isBare && (requiresPerson(gap) || gap.objectClass === 'counterpart')),
     isBare,
     isListed: filler.kind !== null,
