@@ -1,21 +1,26 @@
 // Selects the few posts that can state a decision, before any costly analysis.
 import { collectLabels } from '../text/cue-tables.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import { DAY_MS } from '../text/time.js';
 import { isShortChat, listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
 import { CONCLUSION_OPENINGS, TRIGGERS } from './cues.js';
-import { asksForOption, asksWhatToDo, isAgreement, isNumber, isSameNumber } from './discussion.js';
+import {
+  asksForOption,
+  asksWhatToDo,
+  isAgreement,
+  isNumber,
+  isSameNumber,
+  MAX_DISCUSSION_DELAY_MS,
+  MAX_DISCUSSION_DISTANCE,
+  MAX_REPLY_DISTANCE,
+} from './discussion.js';
 import { findRejection } from './rejections.js';
 import { findConclusion, isReadable, listStatements } from './statements.js';
 
-const MAX_REPLY_DISTANCE = 5;
-const MAX_DISCUSSION_DISTANCE = 10;
-const MAX_DELAY_MS = 2 * DAY_MS;
 const MIN_REPLY_COUNT = 2;
 
 /** Returns the post in which the sender of `post` writes again after several replies, if there is one. */
 function findAskerReturn(post, posts) {
-  return listFollowingPosts(post, posts, MAX_DISCUSSION_DISTANCE, MAX_DELAY_MS).find(
+  return listFollowingPosts(post, posts, MAX_DISCUSSION_DISTANCE, MAX_DISCUSSION_DELAY_MS).find(
     (next, index) => index >= MIN_REPLY_COUNT && next.message.sender === post.message.sender,
   );
 }
@@ -27,7 +32,7 @@ function repeatsDiscussion(post, posts, maxDistance) {
   if (terms.length === 0 && !number) return false;
   const isRepeatedTerm = (term) => terms.includes(term);
   const isRepeatedNumber = (token) => isSameNumber(token, number);
-  return listPrecedingPosts(post, posts, maxDistance, MAX_DELAY_MS).some(
+  return listPrecedingPosts(post, posts, maxDistance, MAX_DISCUSSION_DELAY_MS).some(
     ({ message }) => message.terms.some(isRepeatedTerm) || (number && message.tokens.some(isRepeatedNumber)),
   );
 }
@@ -41,13 +46,18 @@ function maySumUp(message, triggers) {
 /** Returns those of `offers` that `post`, by its `triggers`, may accept or turn down. */
 function listRecentOffers(post, posts, triggers, offers) {
   if (!triggers.has('result') && !triggers.has('rejection')) return [];
-  return listPrecedingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DELAY_MS).filter((earlier) => offers.has(earlier));
+  return listPrecedingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DISCUSSION_DELAY_MS).filter((earlier) =>
+    offers.has(earlier),
+  );
 }
 
 function mayStateDecision(post, posts, triggers, { isAskerReturn, followsOffer, rejection }) {
   if (rejection || triggers.has('announcement')) return true;
   if (triggers.has('result') && (followsOffer || isShortChat(posts))) return true;
-  if (triggers.has('proposal') && listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DELAY_MS).some(isAgreement))
+  if (
+    triggers.has('proposal') &&
+    listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DISCUSSION_DELAY_MS).some(isAgreement)
+  )
     return true;
   if (triggers.has('result') || triggers.has('proposal'))
     return repeatsDiscussion(post, posts, MAX_DISCUSSION_DISTANCE);

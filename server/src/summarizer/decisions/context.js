@@ -4,19 +4,17 @@ import { flatMapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { GREETINGS } from '../threads/cues.js';
+import { isInformative } from '../threads/wording.js';
 import { isAside } from './content.js';
 import { DECISION_CUES, OBJECT_PRONOUNS } from './cues.js';
 import { asksForOption, asksWhatToDo } from './discussion.js';
 import { isReadable } from './statements.js';
 import { isBareOption, isVague } from './vagueness.js';
 
-/** With fewer, a sentence is a vote or a reaction. */
-const MIN_TERM_COUNT = 2;
 const MIN_LEAD_UP_TOKEN_COUNT = 5;
 const MAX_REJECTION_TOKEN_COUNT = 3;
 const MAX_QUESTION_DISTANCE = 4;
 
-const isInformative = ({ terms, tokens }) => terms.length >= MIN_TERM_COUNT && !hasPhrase(tokens, GREETINGS);
 const raisesChoice = (sentence) =>
   sentence.isQuestion || asksForOption(sentence) || hasPhrase(sentence.tokens, DECISION_CUES);
 const statesOtherDecision = ({ tokens }) =>

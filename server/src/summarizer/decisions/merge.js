@@ -152,10 +152,7 @@ function combineDecisions(earlier, later) {
   if (confirmsPoll(earlier, later) || abbreviatesStatement(earlier, later))
     return { ...earlier, form: later.form, sources, isTentative: false };
   const isTentative = earlier.isTentative && later.isTentative;
-  const subject =
-    earlier.subject ??
-    (earlier.statement && findStatedSubject(earlier.statement, countShared(earlier, later) > 0)) ??
-    later.subject;
+  const subject = earlier.subject ?? (earlier.statement && findStatedSubject(earlier.statement)) ?? later.subject;
   return { ...later, subject, sources, isTentative };
 }
 

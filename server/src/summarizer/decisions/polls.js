@@ -6,7 +6,8 @@ import { getDelayMs } from '../threads/posts.js';
 import { formatTokens, removePreamble } from '../threads/wording.js';
 import { SURVEY_CUES, VOTING_INSTRUCTIONS, YES_NO_OPTIONS } from './cues.js';
 import { findDiscussion } from './discussion.js';
-import { findOccasion, findSubject } from './subject.js';
+import { findOccasion } from './occasion.js';
+import { findSubject } from './subject.js';
 import { formatOutcome } from './wording.js';
 
 const MIN_VOTE_COUNT = 2;
@@ -26,7 +27,8 @@ function findTokens(message, text) {
 /** Returns `tokens` without clauses such as "(one vote per flat)", unless nothing else is left. */
 function removeInstructions(tokens, { clauses }) {
   const instructions = clauses.filter((clause) => hasPhrase(clause.tokens, VOTING_INSTRUCTIONS));
-  const rest = tokens.filter((token) => !instructions.some((clause) => clause.tokens.includes(token)));
+  const instructionTokens = new Set(instructions.flatMap((clause) => clause.tokens));
+  const rest = tokens.filter((token) => !instructionTokens.has(token));
   return rest.length > 0 ? rest : tokens;
 }
 
@@ -36,12 +38,8 @@ function findIntroduction({ post, preceding }) {
   if (previous?.message.sender !== post.message.sender || previous.message.kind !== 'text') return null;
   if (previous.isGreeting || hasPhrase(previous.message.tokens, VOTING_INSTRUCTIONS)) return null;
   const [sentence] = previous.message.sentences;
-  if (
-    !sentence ||
-    sentence.tokens.length < MIN_INTRODUCTION_TOKEN_COUNT ||
-    getDelayMs(previous, post) > MAX_INTRODUCTION_DELAY_MS
-  )
-    return null;
+  if (!sentence || sentence.tokens.length < MIN_INTRODUCTION_TOKEN_COUNT) return null;
+  if (getDelayMs(previous, post) > MAX_INTRODUCTION_DELAY_MS) return null;
   const text = formatTokens(removePreamble(sentence));
   return text.length <= MAX_INTRODUCTION_LENGTH ? text : null;
 }

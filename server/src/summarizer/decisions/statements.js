@@ -35,6 +35,7 @@ const FORWARD_CUES = ['verdict', 'consultation', 'reversal'];
 const BACKWARD_CUES = ['verdict', 'closure', 'proposal'];
 const MIN_RULING_TOKEN_COUNT = 3;
 const MAX_CLOSURE_DISTANCE = 2;
+const MAX_MESSAGE_TOKEN_COUNT = 2000;
 const MAX_SENTENCE_COUNT = 100;
 const MAX_SENTENCE_TOKEN_COUNT = 80;
 
@@ -189,9 +190,9 @@ function markMinutes(statements, members) {
   }
 }
 
-/** A message of more sentences is a pasted document, and comparing each with its discussion would be slow. */
-export function isReadable({ kind, sentences }) {
-  return kind === 'text' && sentences.length <= MAX_SENTENCE_COUNT;
+/** A longer message is a pasted document, and comparing each sentence with its discussion would be slow. */
+export function isReadable({ kind, sentences, tokens }) {
+  return kind === 'text' && sentences.length <= MAX_SENTENCE_COUNT && tokens.length <= MAX_MESSAGE_TOKEN_COUNT;
 }
 
 /**

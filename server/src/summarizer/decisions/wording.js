@@ -7,7 +7,7 @@ import { isComplementizer } from './content.js';
 import { findFirstMention, listAlternatives, listContext } from './context.js';
 import { NEGATIONS } from './cues.js';
 import { asksForOption } from './discussion.js';
-import { findOccasion } from './subject.js';
+import { findOccasion } from './occasion.js';
 import { hasPredicate, isBareOption, isVague } from './vagueness.js';
 
 const MAX_NAME_TOKEN_COUNT = 5;
@@ -101,7 +101,7 @@ function writeOutcome({ statement, keywords, discussion }, mention, conversation
 }
 
 /**
- * Returns the `title` of a decision that a statement made, a `detail` that quotes how the group reached it, and its `sources`.
+ * Returns the `title`, `detail` and `sources` of a decision that a statement made. `detail` quotes how it was reached.
  * @param {import('./merge.js').Decision} decision
  */
 export function writeDecision(decision, conversation) {

@@ -160,10 +160,9 @@ function isReaction({ terms, tokens, hasQuestionMark }) {
 }
 
 function removeLeadIn(tokens) {
-  const start = skipPreamble(
-    tokens,
-    skipPhrases(tokens, skipPreamble(tokens, skipPhrases(tokens, 0, LEAD_INS)), LEAD_INS),
-  );
+  const skipOpening = (index) => skipPreamble(tokens, skipPhrases(tokens, index, LEAD_INS));
+  // A lead-in can be on either side of a preamble.
+  const start = skipOpening(skipOpening(0));
   return start === 0 ? tokens : tokens.slice(start);
 }
 

@@ -1,12 +1,12 @@
 // Finds what a question is about when it does not say so itself.
 import { parseDayNumber } from '../dates/wall-clock.js';
 import { collectLabels } from '../text/cue-tables.js';
-import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { findPhrases, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
-import { GREETINGS, SUBJECT_SHIFTS } from '../threads/cues.js';
+import { SUBJECT_SHIFTS } from '../threads/cues.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 import { isInNounPosition, listPrecedingPosts } from '../threads/posts.js';
-import { removePreamble } from '../threads/wording.js';
+import { isInformative, removePreamble } from '../threads/wording.js';
 import { ANAPHORS, LOGISTICS_WORDS } from './cues.js';
 
 const MAX_ANNOUNCEMENT_DISTANCE = 4;
@@ -44,11 +44,7 @@ export function findPremise(sentence, tokens, keywords) {
   const premise = sentence.message.sentences
     .slice(0, sentence.index)
     .findLast((earlier) => !matchPhraseAt(earlier.tokens, 0, ANAPHORS));
-  return premise?.terms.length >= MAX_REACTION_TERM_COUNT &&
-    !premise.hasQuestionMark &&
-    !hasPhrase(premise.tokens, GREETINGS)
-    ? premise
-    : null;
+  return premise && isInformative(premise) && !premise.hasQuestionMark ? premise : null;
 }
 
 /** Returns the event or to-do that was announced just before `post`, with only reactions and questions since. */
@@ -133,9 +129,5 @@ export function findBackground(question, posts) {
   const preceding = listPrecedingPosts(question.post, posts, MAX_ANTECEDENT_DISTANCE, MAX_DELAY_MS);
   const opener = preceding.at(-1)?.passage[0];
   if (!preceding.includes(opener) || opener.message.kind !== 'text') return null;
-  return (
-    opener.sentences.find(
-      ({ terms, tokens }) => terms.length >= MAX_REACTION_TERM_COUNT && !hasPhrase(tokens, GREETINGS),
-    ) ?? null
-  );
+  return opener.sentences.find(isInformative) ?? null;
 }

@@ -1,8 +1,9 @@
 import { truncateText } from '@tachles/common';
-import { matchPhraseAt, skipPhrases } from '../text/phrases.js';
-import { LAUGHTER, NOUN_PREAMBLES, PREAMBLES } from './cues.js';
+import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { GREETINGS, LAUGHTER, NOUN_PREAMBLES, PREAMBLES } from './cues.js';
 
 const MAX_QUOTE_LENGTH = 180;
+const MIN_INFORMATIVE_TERM_COUNT = 2;
 const FORMATTING_MARKS = /[*_~]/g;
 const CLOSING_MARKS = /^[)"”]*/;
 const POSSESSIVE_PREPOSITIONS = ['of', 'של'];
@@ -13,6 +14,10 @@ const ENDS_WITH_PUNCTUATION = /[.!?…:,]$/;
 export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Tells whether a sentence is more than a vote, a reaction or a greeting. */
+export const isInformative = ({ terms, tokens }) =>
+  terms.length >= MIN_INFORMATIVE_TERM_COUNT && !hasPhrase(tokens, GREETINGS);
 
 /** Tells whether a word that can be a greeting is a noun here: "Evening walks", "רגע של שקט". */
 function opensNounPhrase(tokens, index) {
