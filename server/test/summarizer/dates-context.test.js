@@ -110,3 +110,7 @@ test('reads an ambiguous weekday right before a link', () => {
 test('does not read the number of a second-grade class as an hour', () => {
   assert.deepEqual(findValues('טקס כיתה ב2 ביום חמישי ב-18:00'), ['2026-11-05T18:00']);
 });
+
+test('gives the month of a listed date to the ordinal before it', () => {
+  assert.deepEqual(findValues('on the 12th and 19th of January'), ['2027-01-12', '2027-01-19']);
+});

@@ -30,6 +30,7 @@ const ROWS_BY_BEHAVIOUR = {
   'says who lands': [['I land at Stansted on the 18th at 4pm', 'Dana landing at Stansted']],
   'has the chosen destination': [
     ['York wins! The trip is 20-22 Nov', 'Trip to York'],
+    ['Lisbon is on 20-27 Nov', 'Lisbon trip'],
     ['Found cottages in Tenby and Rhyl, 20-22 Nov', ['Tom', 'The first'], 'tenby it is', 'Trip to Tenby'],
   ],
   'is not a word of an idiom': [['Of course. 6 December from 4, drinks in the lobby', 'Drinks in the lobby']],

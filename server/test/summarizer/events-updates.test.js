@@ -13,6 +13,7 @@ describe('a moved event', () => {
   const rows = [
     [PICNIC, 'The picnic has moved to Sunday, same time', '2026-11-15T12:00'],
     [PICNIC, 'Picnic is pushed back a week', '2026-11-21T12:00'],
+    [PICNIC, 'Picnic postponed to next week', '2026-11-21T12:00'],
     [PICNIC, 'Picnic postponed to Thursday', '2026-11-19T12:00'],
     [PICNIC, 'The park is double booked. They can do the 21st', '2026-11-21T12:00'],
     [PICNIC, 'The class picnic is on 28 Nov', '2026-11-28T12:00'],
@@ -195,6 +196,16 @@ describe('an event that is postponed with no word of a new date', () => {
       assert.deepEqual(listStartTimes(extractAfter(announcement, update)), [null]);
     });
   }
+
+  test('has its old time on the new day', () => {
+    const events = extractEventsFrom([PICNIC, 'The picnic is postponed', 'New date is 21 Nov']);
+
+    assert.deepEqual(listStartTimes(events), ['2026-11-21T12:00']);
+  });
+
+  test('keeps its date after a slight delay', () => {
+    assert.deepEqual(listStartTimes(extractAfter(PICNIC, 'The picnic is pushed back a bit')), ['2026-11-14T12:00']);
+  });
 
   test('keeps the date to which it was already moved', () => {
     const events = extractEventsFrom([PICNIC, 'The picnic has moved to 21 Nov', 'Sorry that the picnic is postponed']);

@@ -36,6 +36,7 @@ function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', 
     memberNames,
     conventions: CONVENTIONS_BY_LANGUAGE[detectLanguage(tokens, 'en')],
     meridiemHint: lexemes.find(({ tags }) => tags.meridiemHint && tags.meridiemHint !== 'allDay')?.tags.meridiemHint,
+    // The parsers set the fields from here on.
     booksHeadCount: null,
     previousPart: null,
     adjacentPart: null,

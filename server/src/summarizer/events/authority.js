@@ -107,8 +107,8 @@ function isCorrection(mention, event) {
   return passageCues.has('obstacle') || (isOnlyDate && isSameConversation(event.sources.at(-1).message, message));
 }
 
-/** A new day revives a cancelled event, except that the next practice is no replacement for a cancelled one. */
-function mayRevive({ message }, { isCancelled, keyword, sources }) {
+/** A new day reinstates a cancelled event, except that the next practice is no replacement for a cancelled one. */
+function mayReinstate({ message }, { isCancelled, keyword, sources }) {
   return isCancelled && (keyword?.category !== 'activity' || sources.at(-1).message === message);
 }
 
@@ -119,7 +119,7 @@ function hasFirmDay({ isProposal, sources }) {
 /** Tells whether `mention` may move `event` to another day, rather than being about another event. */
 export function mayChangeDay(mention, event) {
   const { act, day, anchor, cues } = mention;
-  if (act === 'change' || !hasFirmDay(event) || mayRevive(mention, event)) return true;
+  if (act === 'change' || !hasFirmDay(event) || mayReinstate(mention, event)) return true;
   if (!day || !event.date || event.isCancelled) return false;
   if (act === 'proposal') return isAcceptedCounterProposal(mention, event);
   // The first date of a cancellation is the cancelled one, unless it says that the event moves.
@@ -155,8 +155,8 @@ export function mayChangePlace(mention, event) {
   );
 }
 
-/** Tells whether the day of a change is only its reason or an errand: "Rain on Friday, so the picnic moves indoors". */
-export function isSideDay({ act, anchor, day, time, keyword }) {
+/** Tells whether the day of a change is only its reason or that of a task: "Rain on Friday, so the picnic moves indoors". */
+export function isIncidentalDay({ act, anchor, day, time, keyword }) {
   const dayClause = anchor.clauses.find(({ dates }) => dates.includes(day));
   if (act !== 'change' || !dayClause) return false;
   if (findCues(dayClause.tokens).has('task')) return !time && keyword?.clause !== dayClause;

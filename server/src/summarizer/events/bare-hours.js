@@ -1,5 +1,5 @@
 // The date stage reads a number as a time only beside a preposition or a day. A group that plans an event omits both.
-import { applyMeridiem } from '../dates/parsers/clock.js';
+import { applyMeridiem, MAX_AMBIGUOUS_HOUR } from '../dates/parsers/clock.js';
 import { createDateTime, getDate, MINUTES_PER_HOUR } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-times.js';
 import * as he from '../languages/he/event-times.js';
@@ -7,7 +7,6 @@ import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore } from '../te
 
 const SMALL_NUMBER = /(?:^|\s)\d\d?(?![\w:/-])/;
 const HOUR = /^([1-9]|1\d|2[0-3])(?:\.([0-5][05]))?$/;
-const HOURS_PER_HALF_DAY = 12;
 const EARLIEST_MORNING_HOUR = 8;
 
 const HOUR_INTRODUCERS = compileBilingualPhrases(en.HOUR_INTRODUCERS, he.HOUR_INTRODUCERS);
@@ -32,7 +31,7 @@ function isBareHour({ tokens, sentence }, index, isTimeAsked) {
 /** Returns the minute of the day that an hour stands for: from 8 in the morning until before 8 in the evening. */
 function parseHour({ text }) {
   const [, hour, minute = 0] = HOUR.exec(text);
-  const isMorning = Number(hour) >= EARLIEST_MORNING_HOUR && Number(hour) < HOURS_PER_HALF_DAY;
+  const isMorning = Number(hour) >= EARLIEST_MORNING_HOUR && Number(hour) < MAX_AMBIGUOUS_HOUR;
   return applyMeridiem(Number(hour) * MINUTES_PER_HOUR + Number(minute), isMorning ? 'am' : 'pm');
 }
 
@@ -49,7 +48,7 @@ function createDateMatch(token, { tokens, message }) {
     hasDay: false,
     isDeadline: false,
     isRejected: false,
-    isMeridiemGuessed: Number.parseInt(token.text) <= HOURS_PER_HALF_DAY,
+    isMeridiemGuessed: Number.parseInt(token.text) <= MAX_AMBIGUOUS_HOUR,
   };
 }
 

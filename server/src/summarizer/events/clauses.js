@@ -1,8 +1,8 @@
-// Locates a date or a place among the clauses of its message.
+// Locates a date or a place among the clauses of its message or sentence.
 
-/** Returns the clause of `message` in which `date` starts. */
-export function findClauseOf(date, { clauses }) {
-  return clauses.findLast(({ startOffset }) => startOffset <= date.startOffset) ?? clauses[0];
+/** Returns the one of `clauses` in which the date or place `span` starts. */
+export function findClauseOf(span, { clauses }) {
+  return clauses.findLast(({ startOffset }) => startOffset <= span.startOffset) ?? clauses[0];
 }
 
 export const isInClauses = ({ startOffset }, clauses) =>

@@ -8,7 +8,7 @@ const MAX_CONVERSATION_MESSAGES = 10;
 /** Long enough for an evening's question to be answered the next morning. */
 const MAX_CONVERSATION_DELAY_MS = 16 * HOUR_MS;
 const MAX_REPLY_COUNT = 5;
-const MAX_CLASH_DISTANCE = 3;
+const MAX_CONFLICT_DISTANCE = 3;
 
 export function isSameConversation(earlierMessage, laterMessage) {
   return (
@@ -73,7 +73,7 @@ export function isSmallTalk(message, chat) {
 
 /** Tells whether another member named the date of `day` just before `message`. */
 export function repeatsDay(day, message, chat) {
-  return listPrecedingMessages(message, chat, MAX_CLASH_DISTANCE).some(
+  return listPrecedingMessages(message, chat, MAX_CONFLICT_DISTANCE).some(
     ({ sender, dates }) =>
       sender !== message.sender && dates.some(({ value }) => getDate(value) === getDate(day.value)),
   );

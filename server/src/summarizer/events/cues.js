@@ -14,6 +14,7 @@ const SAME_TIME_PHRASES = compileBilingualPhrases(en.SAME_TIME_PHRASES, he.SAME_
 const REINSTATEMENTS = compileBilingualPhrases(en.REINSTATEMENTS, he.REINSTATEMENTS);
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
 const ONE_WORD_ACCEPTANCES = [...en.ONE_WORD_ACCEPTANCES, ...he.ONE_WORD_ACCEPTANCES];
+const POSTPONEMENT_FOLLOWERS = [...en.POSTPONEMENT_FOLLOWERS, ...he.POSTPONEMENT_FOLLOWERS];
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 
 const MAX_SETTLING_WORD_COUNT = 3;
@@ -60,6 +61,17 @@ export function statesReinstatement({ clauses }) {
   return clauses.some(({ tokens }) => {
     const match = findPhrase(tokens, REINSTATEMENTS);
     return match !== null && tokens.slice(match.end).every(({ kind, date }) => kind === 'emoji' || date);
+  });
+}
+
+/** Matches "it is postponed" and "postponed due to rain", but not "pushed back a bit". */
+export function statesBarePostponement({ clauses }) {
+  return clauses.some(({ tokens }) => {
+    const verb = findPhrase(tokens, MOVE_DIRECTIONS);
+    const next = tokens[verb?.end];
+    return (
+      verb?.label === 'after' && (!next || next.kind === 'emoji' || POSTPONEMENT_FOLLOWERS.includes(next.normalized))
+    );
   });
 }
 

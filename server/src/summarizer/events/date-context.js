@@ -10,9 +10,10 @@ import {
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { compileBilingualPhrases, findPhrase, matchPhraseAt } from '../text/phrases.js';
-import { isTransport } from './concepts.js';
+import { findClauseOf } from './clauses.js';
 import { listPrecedingMessages } from './conversation.js';
 import { isExplicitDay } from './days.js';
+import { isTransport } from './kinds.js';
 
 const DAY_OFFSETS = { before: -1, same: 0, after: 1 };
 const ADJACENT_DAYS = compileBilingualPhrases(en.ADJACENT_DAYS, he.ADJACENT_DAYS);
@@ -20,7 +21,7 @@ const WEEKDAY_DIRECTIONS = compileBilingualPhrases(en.WEEKDAY_DIRECTIONS, he.WEE
 
 /** Reads "the Friday before" and "שבת שאחרי" against the event that was mentioned last. */
 function findDateBesideEvent({ day, anchor }, openEvents) {
-  const { tokens } = anchor.clauses.find((clause) => clause.dates.includes(day));
+  const { tokens } = findClauseOf(day, anchor);
   const direction = matchPhraseAt(tokens, tokens.findLastIndex((token) => token.date === day) + 1, WEEKDAY_DIRECTIONS);
   const event = openEvents.find(({ date }) => date !== null);
   const hasOwnObject = anchor.language === 'en' && tokens[direction?.end]?.term;

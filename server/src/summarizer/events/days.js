@@ -2,6 +2,7 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
+import { findClauseOf } from './clauses.js';
 import { findCues, hasChangeCue, isConclusion } from './cues.js';
 
 const DAY_WEIGHTS = {
@@ -28,7 +29,7 @@ export function isStartDate(date, message) {
 }
 
 function rateDay(day, sentence) {
-  const clause = sentence.clauses.find(({ dates }) => dates.includes(day));
+  const clause = findClauseOf(day, sentence);
   return sumWeights(DAY_WEIGHTS, {
     followsChange: hasChangeCue(clause.tokens.filter((token) => token.startOffset < day.startOffset)),
     isConclusion: isConclusion(clause),

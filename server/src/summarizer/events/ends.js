@@ -13,8 +13,8 @@ function findEndAfter(start, message) {
   if (!date || message.text.slice(start.endOffset, date.startOffset).includes('\n')) return null;
   const role = findDateRole(date, message);
   // In "forms back by Friday", it is not the group that returns.
-  const isErrand = date.hasDay && (date.isDeadline || findCues(findClauseOf(date, message).tokens).has('task'));
-  return isEndRole(role) && !isErrand ? { date, role } : null;
+  const isTaskDate = date.hasDay && (date.isDeadline || findCues(findClauseOf(date, message).tokens).has('task'));
+  return isEndRole(role) && !isTaskDate ? { date, role } : null;
 }
 
 /** Returns the minute of the day at which the event of `mention` ends, or null. */

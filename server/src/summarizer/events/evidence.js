@@ -3,7 +3,7 @@ import { sumWeights } from '../text/model.js';
 import { collectTerms } from '../text/spans.js';
 import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
-import { isDisruptionPredicate } from './keywords.js';
+import { isDisruptionPredicate } from './kinds.js';
 import { isContentWord } from './names/name-words.js';
 import { CONFIDENCE } from './places/place.js';
 
@@ -44,7 +44,7 @@ const MENTION_WEIGHTS = {
   isPersonal: -1.5,
   isPrivatePlan: -3,
   isComplaint: -1.5,
-  isClash: -2,
+  isDateConflict: -2,
   isWithdrawal: -3,
   isTask: -1.5,
   isPast: -1.5,
@@ -131,7 +131,7 @@ function describeWording(mention) {
     isPersonal: cues.has('personal'),
     isPrivatePlan: act !== 'change' && !mention.cues.has('invitation') && statesPrivatePlan(anchor),
     isComplaint: act === 'statement' && passageCues.has('complaint'),
-    isClash: mention.isClash,
+    isDateConflict: mention.isDateConflict,
     isWithdrawal: act === 'withdrawal',
     isTask: cues.has('task'),
     isPast: isPastReport(mention, cues),

@@ -3,7 +3,7 @@ import { addDays, createDateTime } from '../dates/wall-clock.js';
 import { buildItem, formatField } from '../text/build-item.js';
 import { balancePairedMarks } from '../threads/paired-marks.js';
 import { isCalledOff } from './acts.js';
-import { isDayOff } from './concepts.js';
+import { isDayOff } from './kinds.js';
 import { findDestination } from './places/destination.js';
 import { formatPlace } from './places/format.js';
 import { buildTitle, toSentenceCase } from './title.js';

@@ -14,6 +14,7 @@ import {
   matchPhraseBefore,
 } from '../text/phrases.js';
 import { hasChangeCue, isConclusionWord } from './cues.js';
+import { isDisruptionPredicate } from './kinds.js';
 import { isNameWord } from './names/name-words.js';
 import { matchVenueAt, VENUE_NOUNS } from './places/place.js';
 import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
@@ -163,12 +164,7 @@ export function findKeywords(sentence) {
   for (const clause of sentence.clauses) {
     const matches = findMatches(clause);
     for (let index = 0; index < matches.length; index++) {
-      const keyword = createKeyword(
-        clause,
-        matches[index],
-        index > 0 ? matches[index - 1] : null,
-        matches.at(index + 1),
-      );
+      const keyword = createKeyword(clause, matches[index], matches[index - 1], matches[index + 1]);
       if (hasEventSense(keyword)) keywords.push(keyword);
     }
   }
@@ -184,5 +180,3 @@ export function findConcept(noun) {
 export function isDefinite({ prefix, clause, start }) {
   return prefix.endsWith('ה') || clause.tokens[start - 1]?.normalized === 'the';
 }
-
-export const isDisruptionPredicate = (keyword) => keyword?.category === 'disruption' && keyword.isPredicate;

@@ -23,11 +23,11 @@ import { selectTime } from './times.js';
  * @property {number | null} postponement In minutes, for "pushed back a week".
  * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
- * @property {{ accepting: string[], objecting: string[] } | null} responders The senders who answer a proposal.
+ * @property {object | null} responders Those of a proposal. See `findResponders`.
  * @property {object | null} precedingQuestion See `findPrecedingQuestion`.
  * @property {string | null} description The item's detail, for a message that WhatsApp formatted.
  * @property {boolean} isAnswer Gives the time that the previous message asked for.
- * @property {boolean} isClash Answers another member's date with something else on that day.
+ * @property {boolean} isDateConflict Answers another member's date with something else on that day.
  * @property {boolean} isTripTransport Is a flight or a ferry on the first or last day of a known trip.
  * @property {boolean} isLinked Is known to be about a candidate event.
  * @property {boolean} isEventCard Is a WhatsApp event or its cancellation notice, so `name` is exact.
@@ -60,7 +60,7 @@ export function createBlankMention({ anchor, sentences, day, foreignClauses, oth
     precedingQuestion: null,
     description: null,
     isAnswer: false,
-    isClash: false,
+    isDateConflict: false,
     isTripTransport: false,
     isLinked: false,
     isEventCard: false,
@@ -88,7 +88,7 @@ export function createMention(passage, chat) {
   // Linking needs the place only to tell two occasions of one name apart.
   if (day && mention.keyword?.category === 'occasion') addPlace(mention, chat.members);
   if (day && !mention.time && mention.keyword?.category !== 'disruption')
-    mention.isClash = repeatsDay(day, message, chat);
+    mention.isDateConflict = repeatsDay(day, message, chat);
   if (act === 'change') {
     mention.postponement = findPostponement(message.text, anchor.tokens);
     mention.moveDirection = findMoveDirection(anchor);

@@ -10,13 +10,13 @@ const MAX_OPEN_EVENT_COUNT = 24;
 /** A candidate that is not convincing yet takes no more updates after this long without a mention. */
 const DOUBTFUL_EVENT_TIMEOUT_MS = 7 * DAY_MS;
 /** A cancelled event may still get a new date for this long after its old one. */
-const MAX_REVIVAL_DAYS = 7;
+const MAX_REINSTATEMENT_DAYS = 7;
 const NO_EVENTS = [];
 
 function isOpen({ date, endDate, isCancelled, keyword, score, mentions }, today, timeMs) {
   if (score < MIN_EVENT_SCORE && timeMs - mentions.at(-1).message.timeMs > DOUBTFUL_EVENT_TIMEOUT_MS) return false;
   if (date === null || (endDate ?? date) >= today) return true;
-  return isCancelled && keyword?.category !== 'activity' && countDaysBetween(date, today) <= MAX_REVIVAL_DAYS;
+  return isCancelled && keyword?.category !== 'activity' && countDaysBetween(date, today) <= MAX_REINSTATEMENT_DAYS;
 }
 
 /** The EventStates that can still be updated, indexed by the terms and the concepts of their names. */

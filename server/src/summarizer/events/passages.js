@@ -33,18 +33,15 @@ function describeSentences(sentences, isTimeAsked) {
   return mapArray(sentences, (sentence, index) => {
     const separator = index > 0 && sentences[index - 1].tokens.at(-1).separator;
     if (separator && (LIST_NUMBER.test(sentence.text) || PARAGRAPH_BREAK.test(separator))) paragraphIndex++;
-    const bareHour = findBareHour(sentence, isTimeAsked);
-    const cues = settlesDate(sentence)
-      ? new Set([...findCues(sentence.tokens), 'confirmation'])
-      : findCues(sentence.tokens);
+    const cues = findCues(sentence.tokens);
     return {
       sentence,
       index,
       paragraphIndex,
       day: selectDay(sentence),
-      bareHour,
+      bareHour: findBareHour(sentence, isTimeAsked),
       keywords: findKeywords(sentence),
-      cues,
+      cues: settlesDate(sentence) ? new Set([...cues, 'confirmation']) : cues,
     };
   });
 }

@@ -21,13 +21,13 @@ const countNetAgreement = ({ responders }) => responders && responders.accepting
 /** Returns the score of `event` once the whole chat has been read. */
 export function scoreEvent(event, chat) {
   const [announcement] = event.sources;
+  if (event.isProposal && event.isCancelled) return 0;
   // No reply outweighs a full announcement.
   if (!event.isProposal && event.score + RESPONSE_WEIGHTS.isSmallTalk >= MIN_EVENT_SCORE) return event.score;
   const repeats = event.mentions.filter(
     ({ message, keywords }) =>
       message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
   );
-  if (event.isProposal && event.isCancelled) return 0;
   const netAgreement = event.isProposal ? countNetAgreement(event.sources.at(-1)) : null;
   const hasChosenDestination = findDestination(event, chat) !== null;
   const responseScore = sumWeights(RESPONSE_WEIGHTS, {

@@ -7,6 +7,7 @@ import { BOOKING_CONCEPTS } from './keywords.js';
 import { findUnlistedKeywords } from './unlisted-keywords.js';
 import { isCapitalized, POSSESSIVE_ENDING } from './words.js';
 
+const HEBREW_PREPOSITION = /[בל]/;
 const KEYWORD_RATINGS = {
   occasion: 2,
   meeting: 2,
@@ -48,7 +49,7 @@ function rateKeyword({ concept, category, isPredicate, isBackground, prefix, cla
       clause.sentence !== anchor &&
       clause.dates.some(({ value }) => getTime(value)),
     isAfterDayClause: clause.sentence === anchor && clause.startOffset >= day?.endOffset,
-    hasPreposition: /[בל]/.test(prefix),
+    hasPreposition: HEBREW_PREPOSITION.test(prefix),
     isPredicate,
     isBooking: BOOKING_CONCEPTS.includes(concept),
     isBusinessName: category === 'activity' && isBusinessName(clause.tokens, start),

@@ -1,8 +1,7 @@
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { capitalize } from '../threads/wording.js';
-import { isLanding } from './concepts.js';
-import { isDisruptionPredicate } from './keywords.js';
+import { isDisruptionPredicate, isLanding } from './kinds.js';
 import { findNameInContext, listEarlierMessages } from './names/context.js';
 import { describeMention } from './names/description.js';
 import { isOneWord, PARTY_CONCEPTS } from './names/index.js';

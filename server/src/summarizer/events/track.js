@@ -19,7 +19,7 @@ function mayGivePlace({ act, responders }, event) {
   return act === 'proposal' ? event.isProposal || responders.accepting.length > 0 : act !== 'aside';
 }
 
-function followEvent(mention, openEvents, members) {
+function updateLinkedEvent(mention, openEvents, members) {
   const event = findLinkedEvent(mention, openEvents);
   if (!event) return null;
   if (mayGivePlace(mention, event)) addPlace(mention, members);
@@ -38,7 +38,7 @@ export function trackEvents(chat) {
     openEvents.advanceTo(message);
     if (!mayMentionEvent(message, openEvents, chat)) continue;
     for (const mention of readMentions(message)) {
-      const event = followEvent(mention, openEvents, chat.members) ?? startEvent(mention, chat, readMentions);
+      const event = updateLinkedEvent(mention, openEvents, chat.members) ?? startEvent(mention, chat, readMentions);
       if (!event) continue;
       mention.isLinked = true;
       events.add(event);

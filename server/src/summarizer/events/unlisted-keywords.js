@@ -3,6 +3,7 @@ import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { compileBilingualPhrases, findPhrase, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
+import { findClauseOf } from './clauses.js';
 import { hasChangeCue } from './cues.js';
 import { isNameWord, skipComplement } from './names/name-words.js';
 import { extendLeft, extendRight } from './words.js';
@@ -31,15 +32,18 @@ function createKeyword(clause, { start, end }, members) {
   const headIndex = clause.language === 'he' || !clause.tokens[end - 1]?.term ? start : end - 1;
   const head = clause.tokens[headIndex];
   if (start === end || !head.term || members.matchNameAt(clause.tokens, headIndex)) return null;
-  const fields = {
+  return {
+    concept: head.term,
     category: 'unlisted',
     isPredicate: false,
     isBackground: false,
     isObstacle: false,
     isNegated: false,
     prefix: '',
+    clause,
+    start: headIndex,
+    end: headIndex + 1,
   };
-  return { concept: head.term, ...fields, clause, start: headIndex, end: headIndex + 1 };
 }
 
 /** Matches "is on Friday" and "is at the club" at `tokens[index]`. */
@@ -50,7 +54,7 @@ function isScheduled(tokens, index) {
 
 /** Matches the subject of "the seudah will be on `day`" and "ראיון איתו `day`". */
 function findSubject(sentence, day, members) {
-  const clause = sentence.clauses.find(({ dates }) => dates.includes(day));
+  const clause = findClauseOf(day, sentence);
   const { tokens, language } = clause;
   const dayIndex = tokens.findIndex((token) => token.date === day);
   const verb = matchPhraseBefore(tokens, dayIndex, SCHEDULING_VERBS);
@@ -86,13 +90,10 @@ function findHostedEvent(sentence, members) {
   const verb = findPhrase(sentence.tokens, HOSTING_VERBS);
   const object = verb && sentence.tokens[verb.end];
   if (!object || !isNameWord(object)) return null;
-  const clause = sentence.clauses.find(({ tokens }) => tokens.includes(object));
+  const clause = findClauseOf(object, sentence);
   const start = clause.tokens.indexOf(object);
-  return createKeyword(
-    clause,
-    { start, end: extendRight(clause.tokens, start + 1, MAX_SUBJECT_LENGTH, continuesName) },
-    members,
-  );
+  const end = extendRight(clause.tokens, start + 1, MAX_SUBJECT_LENGTH, continuesName);
+  return createKeyword(clause, { start, end }, members);
 }
 
 /** Returns the Keywords that the position of a word in `passage` suggests. */

@@ -1,4 +1,4 @@
-// Each function copies one field from a Mention to an EventState if it may, and returns whether it did.
+// Each exported function updates an EventState from a Mention if it may, and returns whether it did.
 import {
   addDays,
   countDaysBetween,
@@ -9,11 +9,11 @@ import {
   MINUTES_PER_HOUR,
 } from '../dates/wall-clock.js';
 import { isCalledOff } from './acts.js';
-import { isFromOrganizer, isSideDay, mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
+import { isFromOrganizer, isIncidentalDay, mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
 import { sharesConcept } from './concepts.js';
-import { keepsTime, statesReinstatement } from './cues.js';
+import { keepsTime, statesBarePostponement, statesReinstatement } from './cues.js';
 import { findEndDate, findEndTime } from './ends.js';
-import { isDisruptionPredicate } from './keywords.js';
+import { isDisruptionPredicate } from './kinds.js';
 import { isOneWord } from './names/index.js';
 import { CONFIDENCE } from './places/place.js';
 import { isNewVenue } from './places/select.js';
@@ -34,7 +34,7 @@ export function updateName(event, { keyword, name, day }) {
 export function updateDay(event, mention) {
   const { day } = mention;
   if (!day || isOnEventDay(mention, event)) return false;
-  if (event.date && (!mayChangeDay(mention, event) || isSideDay(mention))) return false;
+  if (event.date && (!mayChangeDay(mention, event) || isIncidentalDay(mention))) return false;
   const extraDayCount = day.endValue ? countDaysBetween(day.value, day.endValue) : 0;
   event.date = resolveNear(mention, event.date);
   event.endDate = extraDayCount > 0 ? addDays(event.date, extraDayCount) : findEndDate(mention, event.date);
@@ -58,14 +58,11 @@ function statesOnlyEnd({ day, time, message, keyword }, event) {
 }
 
 export function updateTime(event, mention) {
-  const { day, time } = mention;
+  const { day, time, anchor } = mention;
   if (!time || (event.time && !mayChangeTime(mention, event))) return false;
-  if (day && resolveNear(mention, event.date) !== event.date && !isSideDay(mention)) return false;
-  if (
-    statesOnlyEnd(mention, event) ||
-    (event.time && keepsTime(mention.anchor) && !mention.anchor.dates.includes(time))
-  )
-    return false;
+  if (day && resolveNear(mention, event.date) !== event.date && !isIncidentalDay(mention)) return false;
+  if (statesOnlyEnd(mention, event)) return false;
+  if (event.time && keepsTime(anchor) && !anchor.dates.includes(time)) return false;
   const newTime = readTime(time, event);
   if (newTime.start === event.time?.start) return false;
   // A bare number far from the old time is a count or a price.
@@ -116,8 +113,8 @@ export function updatePlace(event, mention) {
 
 /** Matches an organizer's "The trip is postponed". After a move, such a remark is about that move. */
 function isPostponedWithoutDate(mention, event) {
-  const { moveDirection, postponement, time, otherDays } = mention;
-  if (moveDirection !== 'after' || postponement || time || otherDays.length > 0) return false;
+  const { act, anchor, time, otherDays } = mention;
+  if (act !== 'change' || time || otherDays.length > 0 || !statesBarePostponement(anchor)) return false;
   const wasMoved = event.sources.some(({ act }) => act === 'change');
   return !wasMoved && isFromOrganizer(mention, event) && sharesConcept(mention, event);
 }
@@ -130,6 +127,6 @@ export function withdrawEvent(event, mention) {
   if (isDisruptionPredicate(mention.keyword) && event.mentions[0] === mention) return false;
   const isPostponed = passageCues.has('rescheduling') && (isDateOpen || isPostponedWithoutDate(mention, event));
   if (isCalledOff(act)) event.isCancelled = true;
-  else if (isPostponed) Object.assign(event, { date: null, endDate: null, time: null });
+  else if (isPostponed) Object.assign(event, { date: null, endDate: null, time: isDateOpen ? null : event.time });
   return isCalledOff(act) || isPostponed;
 }

@@ -13,6 +13,8 @@ import { parseNumber } from './number.js';
  * @property {Clock | null} end The end of a range that starts at this time.
  */
 
+export const MAX_HOUR = 23;
+export const MAX_AMBIGUOUS_HOUR = 12;
 export const NOON = MINUTES_PER_DAY / 2;
 /** People round the times that they say. */
 export const MINUTE_STEP = 5;
@@ -20,8 +22,6 @@ export const MINUTE_STEP = 5;
 const DIGITAL_TIME = /^([01]?\d|2[0-3])([:.])([0-5]\d)(?::[0-5]\d)?$/;
 const COMPACT_TIME = /^(1[0-2]|0?[1-9])()([0-5]\d)$/;
 const UNSEPARATED_TIME = /^(0?[1-9](?!00)|0[6-9]|1\d|2[0-2])()(00|15|30|45)$/;
-const MAX_HOUR = 23;
-const MAX_AMBIGUOUS_HOUR = 12;
 const HALF_HOUR = 30;
 
 export function createClock(minuteOfDay, isAmbiguous, notation, last) {

@@ -2,9 +2,9 @@ import { listUpcomingDaysOfMonth } from '../calendar.js';
 import { BOUNDARY, isDigits } from '../lexemes.js';
 import { createDatePart } from '../part.js';
 import { followsRescheduling, getIntroducer, isDatePreposition, isPhraseEnd, skipTag } from '../surroundings.js';
+import { MAX_HOUR } from './clock.js';
 import { parseDayNumeral } from './named-date.js';
 
-const MAX_HOUR = 23;
 const MAX_LOW_ORDINAL = 6;
 
 /** Hebrew marks the day with the article, as in ה-20. Without it, ב-29 is a day only because it is no hour. */

@@ -46,7 +46,6 @@ export function parseDayThenMonth(first, context) {
 /** Parses "March 5", "Mar. 5th, 2027" or "Nov 7-8". */
 export function parseMonthThenDay(first, context) {
   const { month, ambiguous } = first.tags;
-  if (!month) return null;
   const dayStart = ABBREVIATION_GAP.test(first.following.gap) ? first.following : skipTag(first.next, 'the');
   const day = parseDayNumeral(dayStart);
   if (!day || isQuantity(dayStart, day.last) || day.last.next.tags.meridiem) return null;

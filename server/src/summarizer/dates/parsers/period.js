@@ -28,7 +28,6 @@ function getWeekEdge(edge, shift, context) {
 /** Parses "end of the month", "mid March", "start of next week" or "סוף היום". */
 export function parsePeriodEdge(first, context) {
   const edge = first.tags.periodEdge;
-  if (!edge) return null;
   const { today } = context;
   const periodStart = first.tags.durationUnit ? first : skipTag(skipTag(first.next, 'of'), 'the');
   const month = parseMonth(periodStart, context);

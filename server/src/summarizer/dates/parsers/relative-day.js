@@ -6,7 +6,6 @@ import { addDays } from '../wall-clock.js';
 /** Parses "today", "tonight", "the day after tomorrow" or "מחרתיים". */
 export function parseRelativeDay(first, { today }) {
   const { dayOffset, dayPart, endOfDay } = first.tags;
-  if (dayOffset === undefined) return null;
   const part = createDatePart(first, first, 'relative', [addDays(today, dayOffset)]);
   part.isEndOfDay = Boolean(endOfDay);
   part.dayPart = dayPart ?? null;
@@ -16,7 +15,6 @@ export function parseRelativeDay(first, { today }) {
 /** Parses "morning" or "בערב". Alone, it is a date only as in "I'll call in the morning". */
 export function parseDayPart(first) {
   const { dayPart } = first.tags;
-  if (!dayPart) return null;
   const introducer = getIntroducer(first);
   const isHebrewAdverb = first.token.language === 'he' && (dayPart !== 'noon' || isDatePreposition(introducer));
   const isAdverbial = isHebrewAdverb || introducer.tags.in || introducer.tags.deadline;

@@ -3,8 +3,8 @@ import * as en from '../../languages/en/event-names.js';
 import * as enNames from '../../languages/en/first-names.js';
 import * as he from '../../languages/he/event-names.js';
 import * as heNames from '../../languages/he/first-names.js';
-import { compileBilingualPhrases, findPhrase, findPhrases, matchPhraseBefore } from '../../text/phrases.js';
 import { flatMapArray } from '../../text/collections.js';
+import { compileBilingualPhrases, findPhrase, findPhrases, matchPhraseBefore } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
 import { isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 

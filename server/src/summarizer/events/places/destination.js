@@ -2,7 +2,7 @@
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
 import { compileBilingualPhrases, findPhrase, getMatchedPrefix } from '../../text/phrases.js';
-import { isOuting } from '../concepts.js';
+import { isOuting } from '../kinds.js';
 import { limitSentences } from '../sentences.js';
 import { extendLeft, extendRight, isCapitalized } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';

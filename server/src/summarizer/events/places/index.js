@@ -1,6 +1,7 @@
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
 import { compilePhrases, findPhrase } from '../../text/phrases.js';
+import { getSpeakerName } from '../../threads/wording.js';
 import * as english from './english.js';
 import * as hebrew from './hebrew.js';
 import { CONFIDENCE, createPlace } from './place.js';
@@ -34,9 +35,8 @@ function findOwnHome(clause, members) {
   // In "ours are on Friday" and "we lost ours", the pronoun is no place.
   const standsAlone = clause.tokens.every((token, index) => index === start || token.date || token.kind === 'emoji');
   if (clause.tokens[start].normalized === 'ours' && !standsAlone && !clause.tokens[start - 1]?.date) return null;
-  const { sender } = clause.message;
   const place = createPlace(clause, clause.tokens.slice(start, end), CONFIDENCE.LIKELY);
-  return { ...place, host: members.getFirstName(sender) ?? sender };
+  return { ...place, host: getSpeakerName(clause.message.sender, members) };
 }
 
 /** Joins the parts of an address: "Bella Bridal on King Street", "אצלי, דירה 7". `places` are in text order. */

@@ -26,7 +26,6 @@ export const VENUE_NOUNS = compilePhrases(
   { allowPrefixes: true },
 );
 
-const { PLACE_MODIFIERS } = en;
 const NON_PLACES = new Set([...en.NON_PLACES, ...he.NON_PLACES].map(normalizeWord));
 const BUILDING_LETTER = /^[A-HJ-Z]$/;
 const PLAIN_NUMBER = /^\d{1,4}$/;
@@ -37,7 +36,9 @@ export function matchVenueAt(tokens, index) {
 
 export function isPlaceWord({ date, normalized, term, text }) {
   if (date || NON_PLACES.has(normalized)) return false;
-  return term !== null || PLACE_MODIFIERS.includes(normalized) || PLAIN_NUMBER.test(text) || BUILDING_LETTER.test(text);
+  return (
+    term !== null || en.PLACE_MODIFIERS.includes(normalized) || PLAIN_NUMBER.test(text) || BUILDING_LETTER.test(text)
+  );
 }
 
 /** Returns the Place that `tokens` of `clause` spell, without the Hebrew `prefix` of the first. */

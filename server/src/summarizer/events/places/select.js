@@ -4,9 +4,8 @@ import * as he from '../../languages/he/event-places.js';
 import { findBest, flatMapArray } from '../../text/collections.js';
 import { compileBilingualPhrases, hasPhrase } from '../../text/phrases.js';
 import { findClauseOf, isInClauses } from '../clauses.js';
-import { isTransport } from '../concepts.js';
 import { findCues, hasChangeCue } from '../cues.js';
-import { isDisruptionPredicate } from '../keywords.js';
+import { isDisruptionPredicate, isTransport } from '../kinds.js';
 import { matchRoute } from './english.js';
 import { findPlaces } from './index.js';
 import { CONFIDENCE } from './place.js';
@@ -15,7 +14,7 @@ const PROPER_NAME_ENDING = / \p{Lu}\S*$/u;
 const SOURCE_INTRODUCTION = /(?<!\p{L})(\p{L}+) (?:from (?:the )?|מה?)$/u;
 const MAX_VERB_TO_VENUE_DISTANCE = 4;
 
-const ERRAND_WORDS = compileBilingualPhrases(en.ERRAND_WORDS, he.ERRAND_WORDS);
+const TASK_WORDS = compileBilingualPhrases(en.TASK_WORDS, he.TASK_WORDS);
 const NOTICE_WORDS = new Set([...en.NOTICE_WORDS, ...he.NOTICE_WORDS]);
 const VAGUE_VENUES = new Set([...en.VAGUE_VENUES, ...he.VAGUE_VENUES]);
 
@@ -35,7 +34,7 @@ function isPartOfName({ text, startOffset, endOffset }, { keyword, name }) {
 }
 
 /** Matches "Boots need to be in school by Friday" beside an announcement. */
-const isAboutErrand = ({ dates }) => dates.some((date) => date.isDeadline && date.hasDay);
+const statesDeadline = ({ dates }) => dates.some((date) => date.isDeadline && date.hasDay);
 
 /** Matches "tickets at the office" and the reason for a closure, beside the clauses that name and date the event. */
 function isInSideRemark(place, { keyword, message, day }) {
@@ -43,7 +42,7 @@ function isInSideRemark(place, { keyword, message, day }) {
   if (!day || clause === keyword?.clause || clause.dates.length > 0) return false;
   if (isDisruptionPredicate(keyword) && clause.terms.length > place.terms.length) return true;
   const precedingTokens = clause.tokens.filter(({ endOffset }) => endOffset <= place.startOffset);
-  return hasPhrase(precedingTokens, ERRAND_WORDS) || findCues(precedingTokens).has('task');
+  return hasPhrase(precedingTokens, TASK_WORDS) || findCues(precedingTokens).has('task');
 }
 
 /** Matches "a letter from the school". */
@@ -74,7 +73,7 @@ export function selectPlace(mention, members) {
       .find(Boolean);
   if (route) return route;
   const places = flatMapArray(
-    sentences.filter((sentence) => sentence === anchor || !isAboutErrand(sentence)),
+    sentences.filter((sentence) => sentence === anchor || !statesDeadline(sentence)),
     (sentence) => findPlaces(sentence, members, (place) => cannotBeVenue(place, mention)),
   );
   const ratePlace = (place) => place.confidence - Number(place.sentence !== anchor);

@@ -208,3 +208,6 @@ export const MOVE_DIRECTIONS = {
   before: parseList('preponed, forward, earlier, advanced'),
   after: parseList('postponed|postponing|postpone, pushed|pushing, put back, delayed, deferred, adjourned'),
 };
+
+/** After a verb of postponing, these open no amount of time. */
+export const POSTPONEMENT_FOLLOWERS = parseList('until, due, because, owing, as, sorry, unfortunately, sadly');

@@ -155,7 +155,7 @@ export const ELDERS = {
   female: parseList('mum, mom, mam, mummy, mama, grandma, granny, gran, nan, nana, nanna, bubbe, savta, amma'),
   male: parseList('dad, daddy, papa, grandpa, grandad, granddad, zayde, saba, appa'),
 };
-export const PRONOUNS = { female: parseList('she, her'), male: parseList('he, him, his') };
+export { PRONOUNS } from './question-persons.js';
 
 /** What stands between a person and their age. After `weak` words, only a known first name is a person. */
 export const AGE_MARKERS = { strong: parseList('is|are|be? turning, turns|turn'), weak: parseList('is, will be') };

@@ -69,7 +69,7 @@ export const NON_PLACES = parseList(`
 /** Venue nouns that say nothing without a name. */
 export const VAGUE_VENUES = parseList('street, road, area, place, premises');
 /** In a clause with one of these, a place is where a thing is left or obtained. */
-export const ERRAND_WORDS = parseList(
+export const TASK_WORDS = parseList(
   'donations, tickets, available, box, envelope, slips, details, info, posted, book on|via, slots',
 );
 /** After these, a venue is the sender of the news: "a letter from the school". */

@@ -181,3 +181,6 @@ export const MOVE_DIRECTIONS = {
   before: parseList('הוקדם|הוקדמה|הוקדמו|מקדימים|הקדימו|הקדמתי|הקדמנו|להקדים'),
   after: parseList('נדחה|נדחתה|נדחית|נדחו|יידחה|תידחה|דוחים|דחו|דחינו|דחיתי|לדחות'),
 };
+
+/** After a verb of postponing, these open no amount of time. */
+export const POSTPONEMENT_FOLLOWERS = parseList('עד, בגלל, עקב, בשל, בעקבות, בינתיים, כרגע, לצערי, לצערנו');

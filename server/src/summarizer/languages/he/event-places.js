@@ -81,7 +81,7 @@ export const NON_PLACES = parseList(`
 /** Venue nouns that say nothing without a name. */
 export const VAGUE_VENUES = parseList('רחוב, אזור');
 /** In a clause with one of these, a place is where a thing is left or obtained. */
-export const ERRAND_WORDS = parseList(
+export const TASK_WORDS = parseList(
   'להשאיר|תשאירו|השאירו, לשים|שימו|שמתי, למסור, להניח, תרומות, כרטיסים, פרטים, נשארים|להישאר',
 );
 /** After these, a venue is the sender of the news: "עדכון מהעירייה". */
