@@ -107,11 +107,13 @@ export function listCandidates(thread, { getKeyword, listItems }) {
   const events = thread.keywords
     .filter(({ kind, item }) => kind === 'event' && isNounPhrase(tokenizeWithoutTerms(item.title)))
     .map((keyword) => createEventCandidate(thread, keyword));
-  const nouns = listSalientWords(thread)
-    .values()
-    .map((keyword) => createWordCandidate(thread, keyword, items, getKeyword))
-    .filter(isNounCandidate);
-  return [...events, ...nouns.take(MAX_WORD_CANDIDATE_COUNT)];
+  const nouns = [];
+  for (const keyword of listSalientWords(thread)) {
+    const candidate = createWordCandidate(thread, keyword, items, getKeyword);
+    if (isNounCandidate(candidate)) nouns.push(candidate);
+    if (nouns.length === MAX_WORD_CANDIDATE_COUNT) break;
+  }
+  return [...events, ...nouns];
 }
 
 /** Tells whether an occurrence of a noun says where or how something happened, rather than what. */
