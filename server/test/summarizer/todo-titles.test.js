@@ -228,6 +228,7 @@ describe('a wording that names no task', () => {
     "I'll bring the enthusiasm tomorrow",
     'The voucher is valid until Friday',
     'Reminder: cake sale tomorrow',
+    'Bake sale Monday after school',
     'Dress or uniform for the concert on Friday?',
     "I'm on shift tomorrow",
     'Is anyone doing the chess league on Friday?',

@@ -79,7 +79,7 @@ export const IDIOMS = parseList(`
   be late|fine|ok|honest|careful|good|nice|aware|back|home|away|quiet, have a good|great|lovely|nice|safe|wonderful, have fun, wait, listen, stop, give me a|until
   warn you, hear, notice, do that i
   give till|until, keep pushing, run for, pay you back in, take that
-  give you|everyone until, take the|a day off, bank transfer|details|account|holiday
+  give you|everyone until, take the|a day off, bank transfer|details|account|holiday, bake sale|sales, book fair|club|week
 `);
 
 /** Words that tell members how to fill in a list, rather than what it is for. */

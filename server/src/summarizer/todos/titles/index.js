@@ -1,4 +1,5 @@
 import { collapseWhiteSpace, MAX_ITEM_TITLE_LENGTH } from '@tachles/common';
+import { capitalize } from '../../threads/wording.js';
 import { isLikely } from '../todo.js';
 import { listBackground } from './background.js';
 import { chooseDraft } from './draft.js';
@@ -8,8 +9,6 @@ import { chooseNamingAct, hasSpecificVerb } from './naming-act.js';
 import { formatObject } from './object.js';
 import { findPaymentSubject, formatMissingAmount } from './payment.js';
 import { findTaskSubject, formatSubject } from './subject.js';
-
-const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Tells whether `act` is a line of a list that is only a date or a time. */
 function isSlot({ rotaDay, form, action }) {

@@ -1,14 +1,8 @@
+import { balancePairedMarks } from '../../threads/paired-marks.js';
+
 const FORMATTING_MARKS_AND_EMOTICONS = /[*_~?!]|[:;]-?[()]+/g;
-/** A title may start or end between a pair of marks. These `[pattern, replacement]` drop or complete the lone one. */
-const UNPAIRED_MARK_REPAIRS = [
-  [/^([^(]*)\)/, '$1'],
-  [/^([^[]*)]/, '$1'],
-  [/(?<! ["“״].*)(?<=\p{L})["”״](?!\p{L})/u, ''],
-  [/ (["״'])(?!.*\1(?!\p{L})).*$/u, '$&$1'],
-  [/“[^”]*$/, '$&”'],
-  [/\[[^\]]*$/, '$&]'],
-  [/\([^)]*$/, '$&)'],
-];
+/** The quotation marks that `balancePairedMarks` does not close. */
+const UNCLOSED_QUOTATION = / (['״])(?!.*\1(?!\p{L})).*$/u;
 
 const isResult = ({ language, isStopWord, verbs }) => language === 'en' && (isStopWord || verbs[0]?.tense === 'past');
 
@@ -26,7 +20,5 @@ export function joinTokens(tokens, getText = (token) => token.text) {
   let text = '';
   for (let index = 0; index < tokens.length; index++)
     text += getText(tokens[index], index) + getSeparator(tokens[index], tokens[index + 1], index === tokens.length - 2);
-  text = text.trim();
-  for (const [pattern, replacement] of UNPAIRED_MARK_REPAIRS) text = text.replace(pattern, replacement);
-  return text;
+  return balancePairedMarks(text.trim().replace(UNCLOSED_QUOTATION, '$&$1'));
 }
