@@ -160,6 +160,12 @@ describe('the words of a title', () => {
   ]);
 });
 
+test('a writer without a name keeps "שלי" after a preposition', () => {
+  const [todo] = extractTodosFrom([['+972 50-555-0100', 'מחר אני אסיע את הילדים עם שלי']]);
+
+  assert.equal(todo.title, 'להסיע את הילדים עם שלי');
+});
+
 test('a meal in a list keeps its weekday', () => {
   assert.deepEqual(listTitles(['Who brings what:\nDana - Friday dinner\nTom - Sunday lunch']), [
     'Bring Friday dinner',

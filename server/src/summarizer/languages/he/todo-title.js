@@ -123,7 +123,7 @@ export function rewriteWord(tokens, index, wording) {
   if (index === 0 && !titleVerb && normalized.startsWith('שה')) return removePrefixes(tokens[0]);
   if (index === 0 && titleVerb === 'ללוות' && OUTING_AS_DESTINATION.test(normalized)) return `ב${text.slice(1)}`;
   if (isForEveryone && (normalized === 'שלו' || normalized === 'שלה')) return 'שלכם';
-  if (normalized === 'שלי' && writerName && tokens[index - 1]?.term === null) return `של ${writerName}`;
+  if (normalized === 'שלי' && tokens[index - 1]?.term === null) return writerName ? `של ${writerName}` : text;
   if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && tokens[index + 1]?.normalized === 'את')) return '';
   const verb = isCoordinatedVerbAt(tokens, index) && verbs.find(({ tense }) => verbTenses.includes(tense));
   return verb ? `ו${verb.lemma}` : text;
