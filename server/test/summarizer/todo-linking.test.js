@@ -221,3 +221,29 @@ test('does not take the same verb with another object for a completion', () => {
 
   assert.equal(todo.done, false);
 });
+
+for (const [description, request, reply, expectedTitle] of [
+  ['a bare promise right after a need', 'We still need plates', "I'll bring them", 'Bring plates'],
+  ['a bare assent right after a call', 'מישהו יכול להשקות את העציצים?', 'בשמחה', 'להשקות את העציצים'],
+  ['a promise right after a fault', 'The gate is stuck', "I'll deal with it", 'Deal with the gate'],
+]) {
+  test(`assigns a task by ${description}`, () => {
+    const todos = extractTodosFrom([
+      ['Dana', request],
+      ['Tom', reply],
+    ]);
+
+    assert.deepEqual(listAssignments(todos), [[expectedTitle, 'Tom']]);
+  });
+}
+
+test('quotes the message that opened the exchange of a task without a purpose', () => {
+  const [todo] = extractTodosFrom([
+    ['Dana', 'The street light is broken again'],
+    ['Ann', 'so dark'],
+    ['Ben', 'awful'],
+    ['Tom', "I'll call the council tomorrow"],
+  ]);
+
+  assert.equal(todo.detail, "Dana: The street light is broken again\nTom: I'll call the council tomorrow");
+});

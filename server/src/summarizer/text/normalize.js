@@ -6,6 +6,8 @@ const MARK_OR_ELONGATION = /[^a-zא-ת]|(.)\1\1/;
 const COMBINING_MARKS = /\p{M}|\p{Emoji_Modifier}/gu;
 const QUOTE_MARKS = /['’‘`´׳״"”]/g;
 const ELONGATED_LETTER = /([a-zא-ת])\1{2,}/g;
+/** It keeps two letters, since one is the eighth grade. */
+const HEBREW_LAUGHTER = /^ח{3,}$/;
 const GENDER_SUFFIX = /(?<=[א-ת])[/.](?:ה|ת|י|ות)$/;
 
 const AMBIGUOUS_CONTRACTIONS = new Set(en.AMBIGUOUS_CONTRACTIONS);
@@ -28,6 +30,6 @@ function removeMarks(text) {
 /** Returns the spelling under which tables match `text`: "Plsss" gives "please", "don't" "dont", and ש"ח gives שח. */
 export function normalizeWord(text) {
   let word = text.toLowerCase();
-  if (!isPlainWord(word)) word = removeMarks(word).replace(ELONGATED_LETTER, '$1');
+  if (!isPlainWord(word)) word = removeMarks(word).replace(HEBREW_LAUGHTER, 'חח').replace(ELONGATED_LETTER, '$1');
   return STANDARD_SPELLINGS.get(word) ?? word;
 }

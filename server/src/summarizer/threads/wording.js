@@ -7,7 +7,6 @@ const MIN_INFORMATIVE_TERM_COUNT = 2;
 const FORMATTING_MARKS = /[*_~]/g;
 const CLOSING_MARKS = /^[)"”]*/;
 const POSSESSIVE_PREPOSITIONS = ['of', 'של'];
-const EIGHTH_GRADE = /^ח['׳’]?$/;
 const KISSES = /^xx?$/;
 const ENDS_WITH_PUNCTUATION = /[.!?…:,]$/;
 
@@ -40,14 +39,10 @@ export function removePreamble({ tokens }) {
 
 const isDecoration = (token) => token.kind === 'emoji' || token.kind === 'url';
 
-/** Normalization reduces "חחח" to the letter that names a grade. */
-const isLaughter = (tokens, index) =>
-  !EIGHTH_GRADE.test(tokens[index].text) && matchPhraseAt(tokens, index, LAUGHTER) !== null;
-
 /** Returns `tokens` as written, without emoji, links, formatting marks, and final punctuation or laughter. */
 export function formatTokens(tokens) {
   const lastIndex = tokens.findLastIndex(
-    (token, index) => !isDecoration(token) && !KISSES.test(token.normalized) && !isLaughter(tokens, index),
+    (token, index) => !isDecoration(token) && !KISSES.test(token.normalized) && !matchPhraseAt(tokens, index, LAUGHTER),
   );
   const parts = tokens.slice(0, lastIndex + 1).map((token, index) => {
     if (isDecoration(token)) return ' ';

@@ -102,6 +102,12 @@ const CLEAR_WORDINGS = [
   // "את הבשר אני מביא"
   { forms: ['promise', 'plan'], features: ['hasFrontedObject', 'isErrandVerb'] },
 
+  // "The gate is stuck" "I'll deal with it"
+  { forms: ['promise'], features: ['followsFault', 'isConcreteVerb'] },
+
+  // "We're short of plates" "I'll bring some"
+  { forms: ['missingThing', 'neededThing'], features: ['isInShortChat', 'isAccepted', 'hasTaskNoun'] },
+
   // "1. Book the bus"
   { forms: [...NEEDS, 'imperative'], features: ['isListItem', 'isConcreteVerb'] },
   { forms: ['neededThing'], features: ['isListItem', 'hasTaskNoun'] },

@@ -71,6 +71,12 @@ function compareCompletionDay({ lastMessage }, day) {
   return completionDay < day ? 'early' : 'late';
 }
 
+/** Returns the day of a line in a rota, or of a list line that is only a date. */
+function getSlotDay({ rotaDay, form, action: { tokens } }) {
+  const date = form === 'listEntry' && tokens.every((token) => token.date) && tokens[0].date;
+  return rotaDay ?? (date?.hasDay && date.kind !== 'weekday' ? date.value : null);
+}
+
 function chooseOption(context, todo, rivals) {
   const statedOptions = listStatedOptions(todo, rivals);
   const evidentOption = findEvidentStatedOption(todo, statedOptions);
@@ -98,8 +104,8 @@ function chooseOption(context, todo, rivals) {
 
 /** Returns the DueDate of `todo`, or null: a date that its messages state, or the day of the event that it is for. */
 function findDueDate(context, todo) {
-  const { rotaDay } = todo.acts[0];
-  if (rotaDay && !todo.reschedule) return createDueDate(rotaDay);
+  const slotDay = getSlotDay(todo.acts[0]);
+  if (slotDay && !todo.reschedule) return createDueDate(slotDay);
   const rivals = {
     statedDates: listStatedDates(context, todo),
     occasions: context.occasions.listNearest(todo.message),

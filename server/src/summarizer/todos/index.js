@@ -20,8 +20,12 @@ const MIN_CLEAR_TODO_SCORES = { shortChat: -3, longChat: -0.5 };
 const GROUP_REQUEST_FORMS = ['polite', 'everyone', 'pluralImperative', 'closingDate'];
 const TRAINED_MODEL = createModel(WEIGHTS);
 
-const isClearRequest = ({ isClear, form, utterance }) =>
-  isClear && (GROUP_REQUEST_FORMS.includes(form) || (form === 'imperative' && utterance.markers.includes('polite')));
+function isClearRequest({ isClear, form, addressee, utterance }) {
+  if (form === 'assignment') return isClear && addressee !== null;
+  return (
+    isClear && (GROUP_REQUEST_FORMS.includes(form) || (form === 'imperative' && utterance.markers.includes('polite')))
+  );
+}
 
 function getMinTodoScore(context, todo, { isClear }) {
   if (!isClear) return 0;
@@ -34,10 +38,15 @@ function isRealTask(context, todo, evidence) {
   return context.model.score('todo', todo, features) >= getMinTodoScore(context, todo, features);
 }
 
+/** "יש להצטייד בכובע" */
+const isFormalInstruction = ({ action: { clause, verbToken } }) =>
+  clause.tokens[clause.tokens.indexOf(verbToken) - 1]?.normalized === 'יש';
+
 function isAssignedToAll(context, todo, dueDate) {
   const features = getAudienceFeatures(context, todo, dueDate);
   // "We need to renew the insurance" takes one person.
   if (features.isErrand && !features.mentionsEveryone && !features.isLongMessage) return false;
+  if (!features.isCalledFor && todo.acts.some(isFormalInstruction)) return true;
   return context.model.score('audience', todo, features) > 0;
 }
 

@@ -7,7 +7,7 @@ import { getActLinkFeatures } from './features/act-link-features.js';
 import { isOverdue, isStale } from './features/link-features.js';
 import { releaseExcusedTodo } from './hand-over.js';
 import { canLink } from './link-constraints.js';
-import { isLikely, isNear, isPlausible } from './todo.js';
+import { isLikely, isNear, isPlausible, isVacant } from './todo.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 
 /** Above these log-odds, a request that calls for no volunteer is not taken by a doubtful commitment. */
@@ -16,8 +16,8 @@ const FIRM_REQUEST_SCORE = 2;
 const MIN_LINK_SCORE = 0.4;
 /** "I'll do it" or a closing date makes a poor to-do of its own, so it needs less than even odds to join another. */
 const MIN_ANSWER_LINK_SCORE = -1;
-/** "In my place" is always about an earlier task. */
-const MIN_SUBSTITUTION_LINK_SCORE = -3;
+/** "In my place", or "I'll bring them" right after a need, is nearly always about an earlier task. */
+const MIN_CERTAIN_LINK_SCORE = -3;
 const CONTEXT_SENTENCE_COUNT = 2;
 const MAX_CONTEXT_TERM_COUNT = 12;
 
@@ -78,7 +78,7 @@ function applyRequest({ store, chat }, todo, act) {
 }
 
 function getMinLinkScore(act, candidates) {
-  if (act.utterance.markers.includes('substitution')) return MIN_SUBSTITUTION_LINK_SCORE;
+  if (act.utterance.markers.includes('substitution')) return MIN_CERTAIN_LINK_SCORE;
   const {
     type,
     action,
@@ -86,6 +86,10 @@ function getMinLinkScore(act, candidates) {
   } = act;
   const isJustAsked = (todo) =>
     todo.assignee === message.sender && todo.message.sender !== message.sender && isNear(todo, message);
+  const isJustNeeded = (todo) =>
+    isVacant(todo) && todo.message.index === message.index - 1 && todo.message.sender !== message.sender;
+  if (type === 'commitment' && action.terms.length === 0 && candidates.some(isJustNeeded))
+    return MIN_CERTAIN_LINK_SCORE;
   const isAnswer = (action.isAnaphoric && action.category === 'handle') || candidates.some(isJustAsked);
   return (type === 'commitment' && isAnswer) || act.form === 'closingDate' ? MIN_ANSWER_LINK_SCORE : MIN_LINK_SCORE;
 }

@@ -15,9 +15,22 @@ const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse
 /** "Done ✅" or "booked!" from a member with one task. */
 const isBareCompletion = ({ isOnlyTask, isBareReport }) => isOnlyTask && isBareReport;
 
-function isEvidentWithdrawal({ isWithdrawal, hasRefusal, turn: { proximity, timing, hasBetterMatch, sharesConcept } }) {
-  const isAboutTask = proximity.overlap > 0 || sharesConcept || timing.isDueAroundNow || timing.namesDueDay;
-  return isWithdrawal && hasRefusal && isAboutTask && !hasBetterMatch;
+const isAboutTask = ({ proximity, timing, sharesConcept: hasConcept }) =>
+  proximity.overlap > 0 || hasConcept || timing.isDueAroundNow || timing.namesDueDay;
+
+function isEvidentWithdrawal({ isWithdrawal, hasRefusal, turn: features }) {
+  return isWithdrawal && hasRefusal && isAboutTask(features) && !features.hasBetterMatch;
+}
+
+/** Tells whether `turn` backs out of something, at a time or in words that point to `todo`. */
+function mayBeWithdrawal(todo, { message }, { isWithdrawal, turn: features }) {
+  const { proximity, hasBetterMatch, isAboutOtherTodo } = features;
+  if (!isWithdrawal || hasBetterMatch || isAboutOtherTodo) return false;
+  return (
+    isAboutTask(features) ||
+    proximity.contextOverlap > 0 ||
+    (isInReplyRange(todo, message) && !proximity.isContinuation)
+  );
 }
 
 /** Tells whether the features leave no doubt that a turn is about the task. */
@@ -91,10 +104,7 @@ export function linkProgress(context, turn) {
   for (const todo of todos.filter((other) => canBeAbout(context, other, turn, maxOverlap))) {
     const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
     const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });
-    const minScore =
-      features.isWithdrawal && !features.turn.hasBetterMatch && !features.turn.isAboutOtherTodo
-        ? MIN_WITHDRAWAL_SCORE
-        : MIN_PROGRESS_SCORE;
+    const minScore = mayBeWithdrawal(todo, turn, features) ? MIN_WITHDRAWAL_SCORE : MIN_PROGRESS_SCORE;
     if (model.score('progress', { todo, turn }, features) > minScore || (isLikely(todo) && isEvidentProgress(features)))
       applyProgress(context, todo, turn, features);
   }

@@ -62,7 +62,10 @@ function mayClaimByName({ message, markers, terms }) {
 
 /** Tells whether `turn` is little more than "me", and `todo` is the latest call. */
 function isBareAcceptance(store, todo, { message, markers }) {
-  const isBare = markers.has('acceptance') && message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
+  // "Sure", "בשמחה"
+  const isPromptAssent =
+    markers.has('assent') && message.tokens[0].kind === 'word' && todo.message.index === message.index - 1;
+  const isBare = (markers.has('acceptance') || isPromptAssent) && message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
   return isBare && todo.history.has('called') && store.isLatest(todo) && isNear(todo, message);
 }
 

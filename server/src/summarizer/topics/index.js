@@ -35,14 +35,14 @@ function listCandidates(threads) {
     .slice(0, MAX_CANDIDATE_COUNT);
 }
 
-/** Returns the threads that are topics, the most coherent first. */
+/** Returns the threads that are topics, the most coherent first. The only thread of a chat is always one. */
 function rankThreads({ threads, model }) {
   return listCandidates(threads)
     .map((thread, index, candidates) => ({
       thread,
       score: model.score('topic', thread, describeTopic(thread, candidates.slice(0, index), model)),
     }))
-    .filter(({ score }) => score >= MIN_TOPIC_SCORE)
+    .filter(({ score }) => score >= MIN_TOPIC_SCORE || threads.length === 1)
     .sort((left, right) => right.score - left.score)
     .map(({ thread }) => thread);
 }

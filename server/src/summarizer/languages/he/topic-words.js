@@ -53,7 +53,7 @@ export const GENERAL_WORDS = parseList(`
 /** Words after which a noun phrase starts. */
 export const NOUN_MARKERS = parseList('את, של, על, עם, לגבי, בשביל, בנושא, בעניין, בלי, יש, אין');
 
-export const LAUGHTER = parseList('חח, חחח, סתם, בצחוק, בוכה, מתה');
+export const LAUGHTER = parseList('חח, סתם, בצחוק, בוכה, מתה');
 
 /** Openings that add nothing to a title. */
 export const PREAMBLES = parseList(`

@@ -7,6 +7,7 @@ import { getDate } from '../../dates/wall-clock.js';
 import { hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
 import { isContinuation, isOffer, isShortChat, listFollowingTurns, listPrecedingTurns } from '../context.js';
+import { FAULTS } from '../title-cues.js';
 import { isLikely } from '../todo.js';
 
 const SHORT_MESSAGE_LENGTH = 7;
@@ -137,6 +138,9 @@ function getCommitmentFeatures(act, preceding, reactions) {
     repeatsRequestedVerb: preceding.some((turn) =>
       turn.acts.some((other) => !isCommitment(other) && haveSameVerb(other, act)),
     ),
+    followsFault: preceding
+      .slice(0, 1)
+      .some(({ message }) => message.sender !== act.turn.message.sender && hasPhrase(message.tokens, FAULTS)),
     followsCommitment: preceding.some((turn) => hasLikelyAct(turn, isCommitment)),
   };
 }

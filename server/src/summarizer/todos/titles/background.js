@@ -2,6 +2,7 @@ import { getUtterance } from '../../acts/index.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { hasPhrase } from '../../text/phrases.js';
 import { isSameLine } from '../../text/spans.js';
+import { HOUR_MS } from '../../text/time.js';
 import { listPrecedingSentences } from '../context.js';
 import { FAULTS } from '../title-cues.js';
 import { isLikely } from '../todo.js';
@@ -10,6 +11,8 @@ import { lacksNoun, lacksPurpose, needsSubject } from './vagueness.js';
 
 const MIN_PREMISE_TERM_COUNT = 2;
 const MAX_PREMISE_DISTANCE = 2;
+const MAX_OPENING_DISTANCE = 8;
+const MIN_PAUSE_MS = HOUR_MS;
 /** A longer message explains itself. */
 const MAX_TERSE_MESSAGE_TERM_COUNT = 7;
 
@@ -42,6 +45,8 @@ function findPremise(context, draft) {
   return listPrecedingSentences(context, sentence).find(isPremise);
 }
 
+const isIncomplete = ({ chat }, draft) => draft.isPayment || needsSubject(chat, draft) || lacksPurpose(draft);
+
 /** Returns the sentence before the act of `draft` that names the noun which its title adds, or else its premise. */
 function findExplanation(context, draft, subject) {
   const { sentence } = draft.act.utterance;
@@ -51,14 +56,34 @@ function findExplanation(context, draft, subject) {
     return listPrecedingSentences(context, sentence).find(({ terms }) => terms.includes(term));
   }
   if (draft.isPayment && subject) return undefined;
-  const isIncomplete = draft.isPayment || needsSubject(context.chat, draft) || lacksPurpose(draft);
-  return isIncomplete ? findPremise(context, draft) : undefined;
+  return isIncomplete(context, draft) ? findPremise(context, draft) : undefined;
+}
+
+/** Returns the first turn of the exchange that `message` continues, or undefined if that began too long before it. */
+function findOpeningTurn(turns, message) {
+  const startIndex = Math.max(message.index - MAX_OPENING_DISTANCE, 0);
+  const followsPause = ({ message: { index, timeMs } }) =>
+    index === 0 || timeMs - turns[index - 1].message.timeMs > MIN_PAUSE_MS;
+  const turn = turns.slice(startIndex, message.index + 1).findLast(followsPause);
+  return turn?.message === message ? undefined : turn;
+}
+
+/** Returns the sentence that raised the matter of an incomplete task: "The gate is broken again" for "Call the council". */
+function findOpening(context, draft) {
+  const { message } = draft.act.utterance.sentence;
+  const turn = findOpeningTurn(context.turns, message);
+  if (!turn?.utterances.some((utterance) => isPrompt(utterance, message))) return undefined;
+  const isMatter = ({ sentence: { tokens, terms, isQuestion }, acts }) =>
+    terms.length >= MIN_PREMISE_TERM_COUNT &&
+    !acts.some(isLikely) &&
+    (isQuestion || hasPhrase(tokens, FAULTS) || tokens.some(getTaskNounKind));
+  return turn.utterances.find(isMatter)?.sentence;
 }
 
 /** Returns the sentences on which the title with `draft` and `subject` relies. */
 export function listBackground(context, draft, subject) {
   const { act } = draft;
   if (act.form === 'listEntry') return listHeadingSentences(context, act);
-  const explanation = findExplanation(context, draft, subject);
-  return explanation ? [explanation, act.utterance.sentence] : [act.utterance.sentence];
+  const opening = !subject && isIncomplete(context, draft) && findOpening(context, draft);
+  return [opening, findExplanation(context, draft, subject), act.utterance.sentence].filter(Boolean);
 }

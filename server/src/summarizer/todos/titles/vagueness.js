@@ -8,7 +8,7 @@ import { hasLightVerb } from './naming-act.js';
 
 const TRANSITIVE_CATEGORIES = ['bring', 'buy', 'send', 'prepare', 'maintain', 'check'];
 const REGISTRATION_LEMMAS = ['register', 'enrol', 'enroll', 'להירשם', 'לרשום'];
-const MAX_CONTACT_TERM_COUNT = 2;
+const MAX_CONTACT_TERM_COUNT = 3;
 const SELF_EXPLANATORY_KINDS = ['food', 'supply', 'document'];
 
 export const isRegistration = ({ lemma }) => REGISTRATION_LEMMAS.includes(lemma);
