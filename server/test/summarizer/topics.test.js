@@ -144,7 +144,7 @@ test('a brief exchange is a topic only in a short chat', () => {
   const filler = Array.from({ length: 40 }, () => ['Zed', '👍']);
   const exchange = [
     ['Ann', 'A pigeon is sitting on my balcony'],
-    ['Ben', 'Try hanging some foil on the rail'],
+    ['Ben', 'Try hanging some foil near the pigeon'],
     ...['Cy', 'Di', 'Ed', 'Flo', 'Gus'].map((sender) => [sender, '😮']),
   ];
 

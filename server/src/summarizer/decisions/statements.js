@@ -1,8 +1,7 @@
-import { hasConjunction } from '../questions/conjunction.js';
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { mapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { isInNounPosition } from '../threads/posts.js';
+import { hasConjunction, isInNounPosition } from '../threads/words.js';
 import {
   endsClause,
   endsWithConclusion,

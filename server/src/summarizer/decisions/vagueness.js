@@ -1,8 +1,7 @@
 // Tells whether the words of a decision are clear without the discussion before them.
 import { ARTICLES } from '../languages/en/event-names.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { splitPrefix } from '../threads/noun-phrases.js';
-import { isInNounPosition } from '../threads/posts.js';
+import { isInNounPosition, splitPrefix } from '../threads/words.js';
 import { CHOICE_SUBJECTS, NEGATIONS, OBJECT_PRONOUNS, PREDICATE_WORDS, VERB_MARKERS } from './cues.js';
 
 const MIN_RULE_TOKEN_COUNT = 3;

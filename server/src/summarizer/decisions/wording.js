@@ -1,8 +1,8 @@
-import { hasConjunction } from '../questions/conjunction.js';
 import { resolvePersonalPronoun } from '../questions/persons.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import { findNounPhrase, formatPhrase, splitPrefix } from '../threads/noun-phrases.js';
+import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 import { capitalize, formatTokens, quoteSentences } from '../threads/wording.js';
+import { hasConjunction, splitPrefix } from '../threads/words.js';
 import { isComplementizer } from './content.js';
 import { findFirstMention, listAlternatives, listContext } from './context.js';
 import { NEGATIONS } from './cues.js';

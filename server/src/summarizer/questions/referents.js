@@ -5,8 +5,9 @@ import { findPhrases, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
-import { isInNounPosition, listPrecedingPosts } from '../threads/posts.js';
+import { listPrecedingPosts } from '../threads/posts.js';
 import { isInformative, removePreamble } from '../threads/wording.js';
+import { isInNounPosition } from '../threads/words.js';
 import { ANAPHORS, LOGISTICS_WORDS } from './cues.js';
 
 const MAX_ANNOUNCEMENT_DISTANCE = 4;

@@ -1,6 +1,6 @@
 import { balancePairedMarks } from '../threads/paired-marks.js';
 import { capitalize, formatSentence, formatTokens, quoteSentences } from '../threads/wording.js';
-import { hasConjunction } from './conjunction.js';
+import { hasConjunction } from '../threads/words.js';
 import { resolvePersonalPronoun } from './persons.js';
 import { findBackground, findReferent } from './referents.js';
 

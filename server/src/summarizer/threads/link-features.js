@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../text/time.js';
 import { isNoun } from './keywords.js';
-import { getDelayMs, isPoll } from './posts.js';
+import { findFirstTextPost, getDelayMs, isPoll } from './posts.js';
 import { countPosts, isRepeated } from './thread.js';
 
 const MAX_NEAR_DELAY_MS = 2 * HOUR_MS;
@@ -67,7 +67,7 @@ function getEventTiming({ day: { name: dayNumber } }, { eventDayNumbers }) {
 /** Returns the features that tell whether the thread `later` continues the thread `earlier`. */
 export function describeLink(earlier, later) {
   const overlap = sumSharedKeywords(earlier, later);
-  const opening = later.posts.find(({ sentences }) => sentences.length > 0) ?? later.posts[0];
+  const opening = findFirstTextPost(later.posts) ?? later.posts[0];
   const { index, sender } = later.posts[0].message;
   const preceding = earlier.posts.findLast((post) => post.message.index <= index);
   const distance = index - preceding.message.index;

@@ -1,23 +1,11 @@
-import { foldFinalLetter } from '../languages/he/morphology.js';
 import { isNoun } from './keywords.js';
-import { findLexiconForm } from './lexicon.js';
-import { isInNounPosition } from './posts.js';
+import { HEBREW_ARTICLE, isHonorific, isInNounPosition, splitPrefix } from './words.js';
 
 const MAX_PHRASE_LENGTH = 3;
 const ENGLISH_NON_NOUN = /(?:ly|ed|est)$/;
 const HEBREW_PREFIX_LETTER = /^[ובלמשכ]/;
 const HEBREW_CONSTRUCT_ENDING = /[תי]$/;
-const HEBREW_ARTICLE = 'ה';
 const SHOUTED_PHRASE = /^[A-Z ]{5,}$/;
-const HONORIFIC = /^(?:mr|mrs|ms|miss|dr)$/;
-
-/** Splits a Hebrew word into its prefix and the rest. Other words have the prefix ''. */
-export function splitPrefix(token) {
-  const isBase = (form) => foldFinalLetter(form).startsWith(token.term);
-  const base = findLexiconForm(token) ?? token.forms.findLast(isBase) ?? token.normalized;
-  const prefixLength = token.normalized.length - base.length;
-  return { prefix: token.text.slice(0, prefixLength), base: token.text.slice(prefixLength) };
-}
 
 function canJoinPhrase(token, getKeyword) {
   if (token.date?.kind === 'holiday') return !token.isStopWord && !HEBREW_PREFIX_LETTER.test(token.normalized);
@@ -55,7 +43,7 @@ function canExtendPhrase(tokens, index, direction, getKeyword) {
   if (!token) return false;
   const [left, right] = direction > 0 ? [tokens[index - 1], token] : [token, tokens[index + 1]];
   if (!areInOnePhrase(left, right)) return false;
-  if (direction < 0 && HONORIFIC.test(token.normalized)) return true;
+  if (direction < 0 && isHonorific(token)) return true;
   if (!canJoinPhrase(token, getKeyword)) return false;
   const isModifierSide = (token.language === 'he') === direction > 0;
   return isModifierSide || (!token.date && isNoun(getKeyword(token)));

@@ -1,14 +1,13 @@
 import { parseDayNumber } from '../dates/wall-clock.js';
 import { mapArray } from '../text/collections.js';
-import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { hasPhrase } from '../text/phrases.js';
 import { getDayNumber } from '../text/time.js';
-import { GREETINGS, NOUN_MARKERS } from './cues.js';
+import { GREETINGS } from './cues.js';
 import { findDigression, isCitedBy } from './digressions.js';
 import { listNameKeywords } from './event-names.js';
 import { createKeyword } from './keywords.js';
+import { isInNounPosition } from './words.js';
 
-const CAPITALIZED_WORD = /^[A-Z][a-z]/;
-const HEBREW_ARTICLE = /^ו?ה/;
 /** Bounds the work for a pasted document. */
 const MAX_WORD_KEYWORD_COUNT = 100;
 const MAX_SHORT_CHAT_LENGTH = 40;
@@ -35,6 +34,9 @@ export const isShortChat = (posts) => posts.length <= MAX_SHORT_CHAT_LENGTH;
 
 export const isPoll = ({ message }) => message.kind === 'poll';
 
+/** Returns the first of `posts` that is not a photo or another placeholder, or undefined. */
+export const findFirstTextPost = (posts) => posts.find((post) => post.sentences.length > 0);
+
 export const isCitedByEvent = ({ keywords }) => keywords.some(({ item }) => item?.type === 'event');
 
 /** Returns the events and to-dos that cite a post. */
@@ -56,16 +58,6 @@ export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
   let endIndex = Math.min(startIndex + maxDistance, posts.length);
   while (endIndex > startIndex && getDelayMs(post, posts[endIndex - 1]) > maxDelayMs) endIndex--;
   return posts.slice(startIndex, endIndex);
-}
-
-export function isInNounPosition(tokens, index) {
-  const token = tokens[index];
-  if (token.language === 'he' && token.verbs.length > 0) return false;
-  if (token.language === 'he' && HEBREW_ARTICLE.test(token.normalized)) return true;
-  if (index === 0 || tokens[index - 1].separator !== ' ') return false;
-  const isProperNoun =
-    token.language === 'en' && tokens[index - 1].kind === 'word' && CAPITALIZED_WORD.test(token.text);
-  return isProperNoun || matchPhraseAt(tokens, index - 1, NOUN_MARKERS) !== null;
 }
 
 /** Posts get their keywords in chat order, so `post` has `keyword` already only if it is its last post. */

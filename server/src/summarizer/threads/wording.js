@@ -2,7 +2,8 @@ import { truncateText } from '@tachles/common';
 import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { GREETINGS, LAUGHTER, NOUN_PREAMBLES, PREAMBLES } from './cues.js';
 
-const MAX_QUOTE_LENGTH = 180;
+export const MAX_QUOTE_LENGTH = 180;
+
 const MIN_INFORMATIVE_TERM_COUNT = 2;
 const FORMATTING_MARKS = /[*_~]/g;
 const CLOSING_MARKS = /^[)"”]*/;

@@ -14,7 +14,7 @@ function isPractical({ message }) {
   return cues.has('problem') || cues.has('advice');
 }
 
-/** Tells whether `posts`, of which no item came, dwell on their subject enough for a topic. A brief exchange is mostly jokes. */
+/** Tells whether `posts`, which no item cites, stay on their subject long enough. A brief exchange is mostly jokes. */
 export function isSustainedChatter(posts, mentions, conversation) {
   const namingCount = new Set(mentions.filter(namesSubject).map(({ post }) => post)).size;
   if (isShortChat(conversation.posts) || namingCount >= MIN_NAMING_COUNT || posts.length + namingCount >= MIN_SIZE)

@@ -15,7 +15,6 @@ export const COMPLEMENT_PREPOSITIONS = compileTable('COMPLEMENT_PREPOSITIONS');
 export const CIRCUMSTANCE_PREPOSITIONS = compileTable('CIRCUMSTANCE_PREPOSITIONS');
 export const SUBJECT_PRONOUNS = compileTable('SUBJECT_PRONOUNS');
 export const INTERJECTIONS = compileTable('INTERJECTIONS');
-export const HONORIFICS = compileTable('HONORIFICS');
 export const CLAUSE_WORDS = compileTable('CLAUSE_WORDS');
 export const CHOICE_WORDS = compileTable('CHOICE_WORDS');
 export const IDIOMS = compileTable('IDIOMS');

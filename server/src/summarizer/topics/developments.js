@@ -5,8 +5,8 @@ import { hasFigure } from './excerpts.js';
 import { countSentences, createQuoteLine, MAX_LINE_COUNT, MIN_LINE_COUNT } from './lines.js';
 
 /** Tells whether an item cites `quote`, or it gives advice or a figure. Most other replies are jokes. */
-export const isSubstantial = ({ mention: { items, tie }, wording, tone }) =>
-  items.length > 0 || tone.isAdvice || (wording.hasFigure && tie === 'name');
+export const isSubstantial = ({ mention: { items, relation }, wording, tone }) =>
+  items.length > 0 || tone.isAdvice || (wording.hasFigure && relation === 'name');
 
 /** Returns the `quotes` that are not among `lines`, and that no state in `lines` sums up. */
 export function listUnused(quotes, lines) {
@@ -20,12 +20,12 @@ export function findDevelopment(quotes, lines, minScore) {
   const isQuoted = (post) => lines.some(({ quote }) => quote?.mention.post === post);
   const sentenceCount = countSentences(lines);
   const candidates = listUnused(quotes, lines).filter(
-    ({ mention: { keywords, tie, post, excerpt }, sentences, role, wording }) =>
+    ({ mention: { keywords, relation, post, excerpt }, sentences, role, wording }) =>
       (sentenceCount < MIN_LINE_COUNT || sentenceCount + sentences.length <= MAX_LINE_COUNT) &&
       (!excerpt.isQuestion || role.isGroupRequest) &&
-      (tie === 'continuation' ? isQuoted(post) : !wording.hasDanglingPronoun || tie === 'reply') &&
+      (relation === 'continuation' ? isQuoted(post) : !wording.hasDanglingPronoun || relation === 'reply') &&
       // A request that has no word of the subject, such as "65 each please", says too little as the only development.
-      (tie !== 'item' || lines.length >= MIN_LINE_COUNT) &&
+      (relation !== 'item' || lines.length >= MIN_LINE_COUNT) &&
       (keywords.some(isNew) || hasFigure(sentences[0].tokens)),
   );
   return createQuoteLine(findBest(candidates, ({ score }) => score, minScore));

@@ -13,7 +13,7 @@ const NUMBERS = /\d+/g;
 
 /**
  * What the lines of a summary are chosen from.
- * @typedef {object} Material
+ * @typedef {object} SummaryInput
  * @property {object | null} event The subject, if that is an event.
  * @property {object[]} items Those that are about the subject.
  * @property {import('./quotes.js').Quote} opening
@@ -21,7 +21,7 @@ const NUMBERS = /\d+/g;
  */
 
 const isNamedIn = (quotes, item) =>
-  quotes.some(({ mention }) => mention.tie === 'name' && mention.items.includes(item));
+  quotes.some(({ mention }) => mention.relation === 'name' && mention.items.includes(item));
 
 /** Returns the Line that says what became of the event, or null if the opening already says so. */
 export function findEventEnding({ event, opening, quotes }) {
@@ -33,7 +33,7 @@ export function findEventEnding({ event, opening, quotes }) {
   if (!change) return statesFinalDay(opening.tokens, event) ? null : createStateLine('scheduled', [event]);
   // The member's own words often give the reason too.
   const isClear =
-    change.mention.tie === 'name' && change.score >= MIN_CHANGE_SCORE && statesFinalDay(change.tokens, event);
+    change.mention.relation === 'name' && change.score >= MIN_CHANGE_SCORE && statesFinalDay(change.tokens, event);
   if (isClear) return createQuoteLine(change, [event]);
   const isUnchanged = !getTime(event.startAt) && statesFinalDay(opening.tokens, event);
   return isUnchanged ? null : createStateLine('moved', [event]);
@@ -59,10 +59,11 @@ export function findDecisionEnding({ items, opening, quotes }) {
   return decision ? { ...createStateLine('decided', [decision]), index: decision.sourceRefs[0] } : null;
 }
 
-/** Returns the Line that tells how an event went. The errands before it are not how it ended. */
+/** Returns the Line that tells how an event went. The tasks before it are not how it ended. */
 export function findEventReport(quotes, { startAt }) {
-  const isReport = ({ mention: { tie, post, excerpt }, isOutcome }) =>
-    !excerpt.isQuestion && (tie === 'aftermath' ? isOutcome : tie === 'name' && post.message.sentAt > startAt);
+  const isReport = ({ mention: { relation, post, excerpt }, isOutcome }) =>
+    !excerpt.isQuestion &&
+    (relation === 'aftermath' ? isOutcome : relation === 'name' && post.message.sentAt > startAt);
   const scoreReport = ({ score, isOutcome }) => score + (isOutcome ? OUTCOME_BONUS : 0);
   const reports = quotes.filter((quote) => isReport(quote) && scoreReport(quote) >= MIN_EVENT_REPORT_SCORE);
   return createQuoteLine(reports.findLast(({ isOutcome }) => isOutcome) ?? reports[0]);
@@ -71,7 +72,7 @@ export function findEventReport(quotes, { startAt }) {
 function reportsOutcome({ mention, tokens, isOutcome, score }) {
   if (score < MIN_REPORT_SCORE || mention.excerpt.isQuestion) return false;
   const hasCue = isOutcome && mention.post.newItemType !== 'todo';
-  if (mention.tie !== 'name' && mention.tie !== 'field') return hasCue && completesTodo(mention);
+  if (mention.relation !== 'name' && mention.relation !== 'field') return hasCue && completesTodo(mention);
   return hasCue || (completesTodo(mention) && tokens.some(({ verbs }) => verbs.length > 0));
 }
 
@@ -92,30 +93,30 @@ function findPlanEnding({ items, opening }) {
  * Returns the Line that says where a matter stands that nobody decided or reported on, or null. A to-do that has no word
  * of the subject may be an aside, so a later update on the subject is preferred to it.
  */
-export function findOpenEnding(material) {
-  const { items, opening, quotes } = material;
+export function findOpenEnding(input) {
+  const { items, opening, quotes } = input;
   if (items.length === 0) return null;
   const mentions = [opening, ...quotes]
     .map(({ mention }) => mention)
-    .filter(({ tie }) => tie !== 'reply' && tie !== 'item');
+    .filter(({ relation }) => relation !== 'reply' && relation !== 'item');
   const namedItems = items.filter(
     (item) =>
       item.sourceRefs[0] === opening.mention.post.message.index ||
       mentions.some((mention) => mention.items.includes(item)),
   );
   const statements = quotes.filter(
-    ({ mention: { tie, excerpt, post }, wording, score }) =>
-      tie === 'name' &&
+    ({ mention: { relation, excerpt, post }, wording, score }) =>
+      relation === 'name' &&
       post !== opening.mention.post &&
       !excerpt.isQuestion &&
       !wording.hasDanglingPronoun &&
       score >= MIN_STATEMENT_SCORE,
   );
   return (
-    findPlanEnding(material) ??
-    findTodoEnding({ ...material, items: namedItems }) ??
+    findPlanEnding(input) ??
+    findTodoEnding({ ...input, items: namedItems }) ??
     createQuoteLine(statements.findLast(({ role }) => role.opensPassage)) ??
-    findTodoEnding(material) ??
+    findTodoEnding(input) ??
     createQuoteLine(statements.at(-1))
   );
 }

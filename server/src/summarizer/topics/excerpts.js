@@ -16,7 +16,7 @@ const LIST_ENTRY = /^\S+(?: \S+){0,3} [-–](?:\s|$)/;
 const LIST_HEADING_END = /:\s*\n/;
 
 /**
- * The least part of a message that can be read alone: a sentence, or two if one of them leans on the other.
+ * The least part of a message that can be read alone: a sentence, or two if one of them depends on the other.
  * @typedef {object} Excerpt
  * @property {import('../text/analyze-chat.js').AnalyzedMessage} message
  * @property {import('../text/spans.js').Span[]} sentences
@@ -97,11 +97,8 @@ export function listExcerpts({ message, sentences }, isCentral) {
   if (message.kind === 'poll') return parsePoll(message.text) ? [createExcerpt(message.sentences)] : [];
   if (message.kind !== 'text') return [];
   const excerpts = [];
-  for (
-    let start = 0;
-    start < Math.min(sentences.length, MAX_SENTENCE_COUNT);
-    start += excerpts.at(-1).sentences.length
-  ) {
+  const end = Math.min(sentences.length, MAX_SENTENCE_COUNT);
+  for (let start = 0; start < end; start += excerpts.at(-1).sentences.length) {
     const isJoined = start + 1 < sentences.length && canJoin(sentences[start], sentences[start + 1], isCentral);
     excerpts.push(createExcerpt(sentences.slice(start, start + (isJoined ? 2 : 1))));
   }

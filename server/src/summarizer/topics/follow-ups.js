@@ -1,5 +1,6 @@
 import { countDaysBetween } from '../dates/wall-clock.js';
 import { flatMapArray } from '../text/collections.js';
+import { findFirstTextPost } from '../threads/posts.js';
 import { countPosts } from '../threads/thread.js';
 import { findRecurringField } from './groups.js';
 import { hasOutcomeCue } from './outcomes.js';
@@ -15,7 +16,7 @@ function listReports(thread, { keywords, modifiers, event }) {
     post.message.index > getStartIndex(thread.posts) &&
     post.thread.posts.length < thread.posts.length &&
     (!event || post.message.sentAt > event.startAt) &&
-    post.thread.posts.find(({ sentences }) => sentences.length > 0) === post &&
+    findFirstTextPost(post.thread.posts) === post &&
     hasOutcomeCue(post.message.tokens);
   return flatMapArray(event ? [...keywords, ...modifiers] : keywords.slice(0, 1), ({ posts }) =>
     posts.filter(isReport),

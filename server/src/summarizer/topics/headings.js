@@ -1,6 +1,7 @@
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { findVerbReadings } from '../text/verbs.js';
 import { SUBJECT_MARKERS } from '../threads/cues.js';
+import { isPoll } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
 import { CLAUSE_WORDS } from './cues.js';
 import { isListEntry } from './excerpts.js';
@@ -45,7 +46,7 @@ function listHeadings({ message, sentences }) {
 
 /** Returns the tokens of the subject that the opening post of `thread`, or a poll among `posts`, states outright. */
 export function findHeading(thread, posts) {
-  return [thread.posts[0], ...posts.filter(({ message }) => message.kind === 'poll')]
+  return [thread.posts[0], ...posts.filter(isPoll)]
     .flatMap(listHeadings)
     .map(removeFinalDate)
     .find((tokens) => tokens.length > 1 && isNounPhrase(tokens) && tokens.some(isListedNoun));

@@ -36,7 +36,7 @@ function writePoll({ text }) {
   return truncateText(`${capitalize(question).replace(FINAL_MARKS, '')}: ${choices}?`, MAX_POLL_LENGTH);
 }
 
-/** Adds the marks that `formatSentence` omits: the @ of a mention, an opening quote or bracket, and an exclamation mark. */
+/** Adds what `formatSentence` omits: the @ of a mention, an opening quote or bracket, and an exclamation mark. */
 function writeSentence(sentence, message) {
   const { tokens } = sentence;
   const words = formatSentence(sentence);
@@ -45,12 +45,7 @@ function writeSentence(sentence, message) {
   return tokens.at(-1).separator.startsWith('!') ? text.replace(FINAL_FULL_STOP, '!') : text;
 }
 
-function writeQuote({
-  sentences,
-  mention: {
-    post: { message },
-  },
-}) {
+function writeQuote({ sentences }, message) {
   return message.kind === 'poll'
     ? writePoll(message)
     : sentences.map((sentence) => writeSentence(sentence, message)).join(' ');
@@ -59,7 +54,7 @@ function writeQuote({
 /**
  * Returns the text of a summary's `lines`. A quote follows its speaker's name, so that "I" and "my" make sense, and
  * quotes from one message share a line.
- * @param {import('./endings.js').Line[]} lines The first is a quote.
+ * @param {Line[]} lines The first is a quote.
  */
 export function writeLines(lines, title, chat) {
   const getMessage = (line) => line?.quote?.mention.post.message;
@@ -68,7 +63,9 @@ export function writeLines(lines, title, chat) {
   lines.forEach((line, index) => {
     const message = getMessage(line);
     const text = addFullStop(
-      message ? writeQuote(line.quote) : writeState(line, [title, ...texts].join('\n').toLowerCase(), language, chat),
+      message
+        ? writeQuote(line.quote, message)
+        : writeState(line, [title, ...texts].join('\n').toLowerCase(), language, chat),
     );
     if (!message) texts.push(text);
     else if (message === getMessage(lines[index - 1])) texts.push(`${texts.pop()} ${text}`);

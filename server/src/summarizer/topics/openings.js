@@ -6,7 +6,7 @@ import { isNounPhrase } from './headings.js';
 import { namesSubject } from './relevance.js';
 
 const MIN_OPENING_SCORE = 0.3;
-const OPENING_WEIGHTS = { score: 1, isIntroduction: 3, isErrand: -2, postDelay: -1, quoteDelay: -1 };
+const OPENING_WEIGHTS = { score: 1, isIntroduction: 3, isAssignedTask: -2, postDelay: -1, quoteDelay: -1 };
 
 /** Tells whether `quote` ends by only naming the subject, as in "About the gift" or "Next thing. Food". */
 function isHeading({ sentences }, { title }) {
@@ -21,15 +21,15 @@ function isHeading({ sentences }, { title }) {
 /** Returns the first of `candidates`, unless a later one is much clearer or announces `event`. */
 function findIntroduction(candidates, event) {
   const posts = removeDuplicates(candidates.map(({ mention }) => mention.post));
-  const isIntroduction = ({ mention: { tie, items, post }, role }) =>
+  const isIntroduction = ({ mention: { relation, items, post }, role }) =>
     event
-      ? tie === 'name' && items.includes(event) && event.sourceRefs[0] === post.message.index
+      ? relation === 'name' && items.includes(event) && event.sourceRefs[0] === post.message.index
       : post === posts[0] && role.opensPassage;
   const scoreOpening = (quote) =>
     sumWeights(OPENING_WEIGHTS, {
       score: quote.score,
       isIntroduction: isIntroduction(quote),
-      isErrand:
+      isAssignedTask:
         event !== null && quote.mention.items.some(({ assignee }) => assignee) && !quote.mention.items.includes(event),
       postDelay: Math.sqrt(posts.indexOf(quote.mention.post)),
       quoteDelay: Math.sqrt(candidates.indexOf(quote)),

@@ -2,12 +2,11 @@ import { getDate, getTime, getWeekday } from '../dates/wall-clock.js';
 import { flatMapArray } from '../text/collections.js';
 import { matchPhraseBefore } from '../text/phrases.js';
 import { isCitedBy } from '../threads/digressions.js';
+import { isWord } from '../threads/words.js';
 import { QUOTE_CUES } from './cues.js';
 
 const MIN_SENTENCE_WORD_COUNT = 4;
 const MIN_CLAUSE_WORD_COUNT = 3;
-
-const isWord = ({ kind }) => kind === 'word';
 
 function isFinalDay({ value, kind }, { startAt, endAt, dueAt }) {
   const finalValue = startAt ?? dueAt;
@@ -67,13 +66,8 @@ export function removeOutdatedDates({ tokens, clauses, dates }, outdatedDates) {
 
 /** Returns what a sentence that only gave an outdated date was about: "Fire drill" of "Fire drill is on Monday". */
 export function findDatedSubject({ tokens }) {
-  let words = tokens.slice(
-    0,
-    Math.max(
-      tokens.findIndex(({ date }) => date),
-      0,
-    ),
-  );
+  const dateIndex = tokens.findIndex(({ date }) => date);
+  let words = tokens.slice(0, Math.max(dateIndex, 0));
   while (words.length > 0 && needsDate(words)) words = words.slice(0, -1);
   return words;
 }

@@ -4,7 +4,9 @@ import { sumWeights } from '../text/model.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { GREETINGS, LAUGHTER } from '../threads/cues.js';
 import { isNoun } from '../threads/keywords.js';
-import { removePreamble } from '../threads/wording.js';
+import { findFirstTextPost } from '../threads/posts.js';
+import { MAX_QUOTE_LENGTH, removePreamble } from '../threads/wording.js';
+import { isWord } from '../threads/words.js';
 import { CHOICE_WORDS, DEPENDENT_OPENINGS, INTERJECTIONS, QUOTE_CUES } from './cues.js';
 import { hasFigure, isListLine } from './excerpts.js';
 import { isNounPhrase } from './headings.js';
@@ -16,12 +18,20 @@ const MIN_WORD_COUNT = 2;
 const MAX_TERSE_WORD_COUNT = 3;
 const MAX_INFORMATIVE_WORD_COUNTS = { en: 14, he: 11 };
 const MAX_PROMPT_DISTANCE = 3;
-const MAX_UNCUT_LENGTH = 180;
 
 /** What makes an excerpt worth quoting to someone who did not read the thread. */
 const QUOTE_WEIGHTS = {
-  // How closely it is tied to the subject.
-  tie: { name: 1.2, event: 0.6, continuation: 0.4, preparation: 0, field: 0.5, reply: 0.4, aftermath: 0, item: -0.4 },
+  // How closely it is related to the subject.
+  relation: {
+    name: 1.2,
+    event: 0.6,
+    continuation: 0.4,
+    preparation: 0,
+    field: 0.5,
+    reply: 0.4,
+    aftermath: 0,
+    item: -0.4,
+  },
   isPromptReply: 0.1,
   replyDistance: -0.1,
   answersAside: -0.8,
@@ -76,9 +86,7 @@ function hasDanglingPronoun(tokens, getKeyword) {
   return pronoun !== undefined && !tokens.slice(0, pronoun.start).some(isAntecedent);
 }
 
-const isWord = ({ kind }) => kind === 'word';
-
-/** Returns the tokens of a sentence without what ties it to the messages before it: "Right,", or the prefix ו. */
+/** Returns the tokens of a sentence without what links it to the messages before it: "Right,", or the prefix ו. */
 function removeOpening(sentenceTokens) {
   const tokens = removePreamble({ tokens: sentenceTokens });
   const end = matchPhraseAt(tokens, 0, INTERJECTIONS)?.end;
@@ -97,7 +105,7 @@ const offersChoice = ({ tokens, message }, items) =>
 
 function listSentences({ excerpt, items }, outdatedDates) {
   const tokenLists = excerpt.sentences.map((sentence) => removeOutdatedDates(sentence, outdatedDates));
-  // The second sentence of an excerpt leans on the first.
+  // The second sentence of an excerpt depends on the first.
   if (tokenLists[0].length === 0 && tokenLists[1]?.length > 0) tokenLists[0] = findDatedSubject(excerpt.sentences[0]);
   return excerpt.sentences
     .map((sentence, index) => ({
@@ -110,16 +118,16 @@ function listSentences({ excerpt, items }, outdatedDates) {
 const isImperative = ({ verbs, language, isStopWord }) =>
   !isStopWord && verbs.some(({ tense }) => tense === (language === 'he' ? 'imperative' : 'base'));
 
-function describeRole({ post, items, tie, distance }, opener, posts) {
+function describeRole({ post, items, relation, distance }, opener, posts) {
   const { index, sender } = post.message;
-  const opensPassage = post.passage.find(({ sentences }) => sentences.length > 0) === post;
+  const opensPassage = findFirstTextPost(post.passage) === post;
   const raisedItems = items.filter(({ sourceRefs }) => sourceRefs[0] === index);
   return {
-    tie,
-    isPromptReply: tie === 'reply' && distance <= MAX_PROMPT_DISTANCE,
-    replyDistance: tie === 'reply' ? distance - 1 : 0,
-    answersAside: tie !== 'name' && distance > 1 && posts[index - 1].hasQuestion,
-    changesSubject: opensPassage && tie === 'reply',
+    relation,
+    isPromptReply: relation === 'reply' && distance <= MAX_PROMPT_DISTANCE,
+    replyDistance: relation === 'reply' ? distance - 1 : 0,
+    answersAside: relation !== 'name' && distance > 1 && posts[index - 1].hasQuestion,
+    changesSubject: opensPassage && relation === 'reply',
     raisesItem: raisedItems.length > 0,
     isGroupRequest: raisedItems.some(({ assignedToAll }) => assignedToAll),
     opensPassage,
@@ -134,7 +142,7 @@ function describeWording({ message, startOffset, endOffset }, { tokens, cues }, 
     length: Math.min(wordCount / MAX_INFORMATIVE_WORD_COUNTS[message.language], 1),
     hasFigure: hasFigure(tokens),
     isTerse: wordCount <= MAX_TERSE_WORD_COUNT && !isPastReport(tokens),
-    isCut: endOffset - startOffset > MAX_UNCUT_LENGTH,
+    isCut: endOffset - startOffset > MAX_QUOTE_LENGTH,
     isThanks: cues.has('thanks'),
     // In a prompt reply, a pronoun is as likely to stand for the subject.
     hasDanglingPronoun: isDangling && (role.isPromptReply ? 0.5 : 1),

@@ -6,6 +6,7 @@ import { HOUR_MS } from '../text/time.js';
 import { DIGRESSION_OPENINGS } from '../threads/cues.js';
 import { isCitedBy } from '../threads/digressions.js';
 import { isNoun } from '../threads/keywords.js';
+import { findFirstTextPost } from '../threads/posts.js';
 import { QUOTE_CUES } from './cues.js';
 import { isListLine, listExcerpts } from './excerpts.js';
 import { hasOutcomeCue } from './outcomes.js';
@@ -26,22 +27,22 @@ const MAX_AFTERMATH_DELAY_MS = 30 * HOUR_MS;
  * @property {import('../threads/keywords.js').Keyword[]} keywords
  * @property {object[]} items The events, to-dos and decisions that cite it.
  * @property {number | null} distance In messages, from the one that named the subject in its discussion, if any did.
- * @property {Tie | null} tie
+ * @property {Relation | null} relation
  */
 
 /**
  * - name: it names the subject.
  * - event: it is a source of the subject's event.
- * - continuation: it continues a line with either of these ties.
+ * - continuation: it continues a line with either of these relations.
  * - preparation: it raises a to-do for the event.
  * - aftermath: it was sent soon after the event.
  * - field: it has a word of the subject's field, in a discussion that named the subject.
  * - reply: it follows the message that first raised the subject, and no item has come of that yet.
  * - item: it is a source of an item that is about the subject.
- * @typedef {'name' | 'event' | 'continuation' | 'preparation' | 'aftermath' | 'field' | 'reply' | 'item'} Tie
+ * @typedef {'name' | 'event' | 'continuation' | 'preparation' | 'aftermath' | 'field' | 'reply' | 'item'} Relation
  */
 
-export const namesSubject = (mention) => mention?.tie === 'name' || mention?.tie === 'event';
+export const namesSubject = (mention) => mention?.relation === 'name' || mention?.relation === 'event';
 
 export const completesTodo = ({ items, post }) =>
   items.some(({ done, sourceRefs }) => done && sourceRefs.at(-1) === post.message.index);
@@ -68,7 +69,7 @@ function isPreparation({ assignedToAll, sourceRefs: [index], dueAt }, post, even
   );
 }
 
-function findTie({ excerpt, post, keywords, items, distance }, reader) {
+function findRelation({ excerpt, post, keywords, items, distance }, reader) {
   const { subject, discussion } = reader;
   const isEventSource = items.includes(subject.event);
   if (subject.event && !isEventSource && items.some(({ type }) => type === 'event')) return null;
@@ -76,7 +77,7 @@ function findTie({ excerpt, post, keywords, items, distance }, reader) {
   if (isEventSource) return 'event';
   if (matchPhraseAt(excerpt.tokens, 0, DIGRESSION_OPENINGS)) return null;
   const previous = reader.mentions.at(-1);
-  const canContinue = namesSubject(previous) || previous?.tie === 'continuation';
+  const canContinue = namesSubject(previous) || previous?.relation === 'continuation';
   if (canContinue && isSameLine(previous.excerpt, excerpt)) return 'continuation';
   if (items.some((item) => isPreparation(item, post, subject.event))) return 'preparation';
   const namesPastEvent = post.message.timeMs > reader.startMs && hasAny(keywords, subject.modifiers);
@@ -88,7 +89,7 @@ function findTie({ excerpt, post, keywords, items, distance }, reader) {
 }
 
 /** Rules out most posts before their sentences are read. */
-function mayHaveTie(post, reader) {
+function mayHaveRelation(post, reader) {
   const { subject, discussion } = reader;
   return (
     discussion?.isOpen ||
@@ -99,15 +100,15 @@ function mayHaveTie(post, reader) {
 
 function readPost(post, reader, { listItems, listKeywords }) {
   const postItems = listItems(post);
-  if (postItems.length === 0 && !mayHaveTie(post, reader)) return;
+  if (postItems.length === 0 && !mayHaveRelation(post, reader)) return;
   const { subject, mentions } = reader;
   const isCentral = ({ tokens }) =>
     hasAny(listKeywords(tokens), subject.keywords) || (isAftermath(post, reader) && hasOutcomeCue(tokens));
   for (const excerpt of listExcerpts(post, isCentral)) {
     const items = postItems.filter((item) => isCitedBy(item, excerpt));
     const distance = reader.discussion ? post.message.index - reader.discussion.startIndex : null;
-    const mention = { excerpt, post, keywords: listKeywords(excerpt.tokens), items, distance, tie: null };
-    mention.tie = findTie(mention, reader);
+    const mention = { excerpt, post, keywords: listKeywords(excerpt.tokens), items, distance, relation: null };
+    mention.relation = findRelation(mention, reader);
     if (namesSubject(mention))
       reader.discussion ??= { startIndex: post.message.index, isOpen: !mentions.some(namesSubject) };
     mentions.push(mention);
@@ -116,7 +117,7 @@ function readPost(post, reader, { listItems, listKeywords }) {
   if (isReply && postItems.some((item) => item !== subject.event)) reader.discussion.isOpen = false;
 }
 
-/** Returns the Mentions of `passages`. Some have no tie. */
+/** Returns the Mentions of `passages`. Some have no relation. */
 function readPassages(passages, subject, context) {
   const fields = [...subject.modifiers, ...subject.keywords.flatMap(({ subjects }) => subjects.slice(0, 1))];
   const reader = { subject, fields, startMs: getStartMs(subject.event), mentions: [], discussion: null };
@@ -132,22 +133,22 @@ function readPassages(passages, subject, context) {
 }
 
 /** A request is often put to the group in the middle of other talk, so a reply must follow closely. */
-function canRaiseItem({ tie, post, distance }) {
-  if (tie === 'reply') return distance <= MAX_REQUEST_DISTANCE && post.passage[0] !== post;
-  return tie !== null && tie !== 'aftermath';
+function canRaiseItem({ relation, post, distance }) {
+  if (relation === 'reply') return distance <= MAX_REQUEST_DISTANCE && post.passage[0] !== post;
+  return relation !== null && relation !== 'aftermath';
 }
 
 /** Tells whether `mention` shows that one of its items is about the subject that `first` raised. */
-function tiesItem(mention, item, first, { event }) {
+function relatesItem(mention, item, first, { event }) {
   if (namesSubject(mention)) return true;
   if (item.type !== 'decision') return item.sourceRefs[0] === mention.post.message.index && canRaiseItem(mention);
-  if (mention.tie === 'aftermath') return mention.distance !== null;
+  if (mention.relation === 'aftermath') return mention.distance !== null;
   const isOfferedOption = (keyword) =>
     (keyword.kind === 'noun' || keyword.kind === 'other') && first.post.threadKeywords.includes(keyword);
   const isOfferedFigure = ({ kind, text, date }) =>
     kind === 'number' && !date && first.post.message.tokens.some((token) => token.text === text);
   const namesOption = mention.keywords.some(isOfferedOption) || mention.excerpt.tokens.some(isOfferedFigure);
-  return mention.tie !== null || (!event && mention.post !== first.post && namesOption);
+  return mention.relation !== null || (!event && mention.post !== first.post && namesOption);
 }
 
 /**
@@ -157,7 +158,7 @@ function tiesItem(mention, item, first, { event }) {
  */
 function findLeadIn(first, mentions, { listKeywords, listItems }) {
   const { passage, message } = first.post;
-  const post = passage.find(({ sentences }) => sentences.length > 0);
+  const post = findFirstTextPost(passage);
   const distance = message.index - post.message.index;
   if (distance === 0 || distance > MAX_LEAD_IN_DISTANCE || listItems(post).length > 0) return undefined;
   const isShared = (keyword) =>
@@ -167,7 +168,14 @@ function findLeadIn(first, mentions, { listKeywords, listItems }) {
     (distance <= MAX_PROMPT_REPLY_DISTANCE && keywords.length > 1 && listItems(first.post).length === 0) ||
     (keywords.some(isNoun) && (excerpt.isQuestion || collectLabels(excerpt.tokens, QUOTE_CUES).has('problem')));
   return listExcerpts(post, () => false)
-    .map((excerpt) => ({ excerpt, post, keywords: listKeywords(excerpt.tokens), items: [], distance: null, tie: null }))
+    .map((excerpt) => ({
+      excerpt,
+      post,
+      keywords: listKeywords(excerpt.tokens),
+      items: [],
+      distance: null,
+      relation: null,
+    }))
     .find(leadsIn);
 }
 
@@ -182,8 +190,8 @@ export function findRelevantParts(passages, subject, context) {
   if (!first) return { mentions: [], leadIn: undefined, items: [] };
   const items = new Set();
   for (const mention of mentions)
-    for (const item of mention.items) if (tiesItem(mention, item, first, subject)) items.add(item);
-  for (const mention of mentions) if (mention.items.some((item) => items.has(item))) mention.tie ??= 'item';
-  const tied = mentions.filter(({ tie }) => tie);
-  return { mentions: tied, leadIn: findLeadIn(first, tied, context), items: [...items] };
+    for (const item of mention.items) if (relatesItem(mention, item, first, subject)) items.add(item);
+  for (const mention of mentions) if (mention.items.some((item) => items.has(item))) mention.relation ??= 'item';
+  const related = mentions.filter(({ relation }) => relation);
+  return { mentions: related, leadIn: findLeadIn(first, related, context), items: [...items] };
 }

@@ -15,7 +15,7 @@ const MIN_EVENT_REMARK_SCORE = 0.8;
 // A second line is needed, and a third must be worth its space.
 const MIN_SECOND_LINE_SCORE = 0.3;
 const MIN_THIRD_LINE_SCORE = 2.6;
-const EVENT_DETAIL_TIES = ['name', 'event', 'continuation', 'preparation'];
+const EVENT_DETAIL_RELATIONS = ['name', 'event', 'continuation', 'preparation'];
 
 function addLine(lines, line) {
   if (line && lines.length < MAX_LINE_COUNT) lines.push(line);
@@ -25,44 +25,45 @@ function addLine(lines, line) {
 const isSufficient = (lines, { items }) => (items.length > 0 ? countSentences(lines) : lines.length) >= MIN_LINE_COUNT;
 
 /** Adds what became of an event, and then what members must know or do for it. */
-function addEventLines(lines, material) {
-  const { event, opening, quotes } = material;
+function addEventLines(lines, input) {
+  const { event, opening, quotes } = input;
   const isShort = () => lines.length < MIN_LINE_COUNT;
-  addLine(lines, findEventEnding(material));
-  addLine(lines, findDecisionEnding(material));
+  addLine(lines, findEventEnding(input));
+  addLine(lines, findDecisionEnding(input));
   if (event.cancelled) return;
   const reports = listUnused(quotes, lines).filter(({ isOutcome }) => isOutcome || isShort());
   addLine(lines, findEventReport(reports, event));
   const details = quotes.filter(
-    ({ mention: { tie, post }, role }) =>
-      EVENT_DETAIL_TIES.includes(tie) && (role.isGroupRequest || (isShort() && post === opening.mention.post)),
+    ({ mention: { relation, post }, role }) =>
+      EVENT_DETAIL_RELATIONS.includes(relation) &&
+      (role.isGroupRequest || (isShort() && post === opening.mention.post)),
   );
   addLine(lines, findDevelopment(details, lines, MIN_EVENT_DETAIL_SCORE));
   const requests = quotes.filter(({ role }) => role.isGroupRequest);
   if (isShort()) addLine(lines, findDevelopment(requests, lines, MIN_EVENT_DETAIL_SCORE));
-  if (isShort()) addLine(lines, findTodoEnding(material));
+  if (isShort()) addLine(lines, findTodoEnding(input));
   if (isShort()) addLine(lines, findDevelopment(quotes.filter(isSubstantial), lines, MIN_EVENT_DETAIL_SCORE));
-  if (isSufficient(lines, material)) return;
-  const remarks = quotes.filter(({ mention: { tie } }) => EVENT_DETAIL_TIES.includes(tie));
-  addLine(lines, findDevelopment(remarks, lines, MIN_EVENT_REMARK_SCORE) ?? findDateEnding(material));
+  if (isSufficient(lines, input)) return;
+  const remarks = quotes.filter(({ mention: { relation } }) => EVENT_DETAIL_RELATIONS.includes(relation));
+  addLine(lines, findDevelopment(remarks, lines, MIN_EVENT_REMARK_SCORE) ?? findDateEnding(input));
 }
 
 /** Adds how a matter other than an event ended, and then its main development. */
-function addMatterLines(lines, material) {
-  const { opening, quotes } = material;
+function addNonEventLines(lines, input) {
+  const { opening, quotes } = input;
   const isShort = () => lines.length < MIN_LINE_COUNT;
   const openingLineCount = lines.length;
-  const decision = findDecisionEnding(material);
+  const decision = findDecisionEnding(input);
   addLine(lines, decision);
-  // An errand that has no word of the question is not how a decided matter ended.
+  // A task that has no word of the question is not how a decided matter ended.
   const canEnd = ({ isOutcome, mention }) =>
     !decision || isOutcome || mention.keywords.some((keyword) => opening.mention.keywords.includes(keyword));
   addLine(lines, findOutcomeReport(listUnused(quotes, lines).filter(canEnd)));
-  if (decision) addLine(lines, findChosenOption(material, decision.items[0]));
-  if (lines.length === openingLineCount) addLine(lines, findOpenEnding(material));
+  if (decision) addLine(lines, findChosenOption(input, decision.items[0]));
+  if (lines.length === openingLineCount) addLine(lines, findOpenEnding(input));
   if (isShort()) addLine(lines, findDevelopment(quotes.filter(isSubstantial), lines, MIN_SECOND_LINE_SCORE));
-  if (!isSufficient(lines, material)) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
-  // An errand after the ending would take its place as the last line.
+  if (!isSufficient(lines, input)) addLine(lines, findDevelopment(quotes, lines, MIN_SECOND_LINE_SCORE));
+  // A task after the ending would take its place as the last line.
   const endIndex = Math.max(...lines.map(({ index }) => index));
   const requests = quotes.filter(
     ({ role, mention }) => role.isGroupRequest || (role.raisesItem && mention.post.message.index < endIndex),
@@ -75,18 +76,18 @@ const compareLines = (left, right) => left.index - right.index || getOffset(left
 
 /**
  * Returns the Lines of a summary: the opening after any `leadIn`, and the rest in chat order.
- * @param {import('./endings.js').Material} material
+ * @param {import('./endings.js').SummaryInput} input
  * @returns {import('./lines.js').Line[] | null} Null if they say too little.
  */
-export function selectLines(material, leadIn) {
-  const { opening } = material;
+export function selectLines(input, leadIn) {
+  const { opening } = input;
   // A lead-in and a decision say all that the poll between them does.
-  const isOpeningRedundant = leadIn && opening.mention.post.message.kind === 'poll' && findDecisionEnding(material);
+  const isOpeningRedundant = leadIn && opening.mention.post.message.kind === 'poll' && findDecisionEnding(input);
   const firstLines = [leadIn, !isOpeningRedundant && opening].filter(Boolean).map((quote) => createQuoteLine(quote));
   const lines = [...firstLines];
-  if (material.event) addEventLines(lines, material);
-  else addMatterLines(lines, material);
+  if (input.event) addEventLines(lines, input);
+  else addNonEventLines(lines, input);
   // An announcement can say all there is to say about an event.
-  if (!material.event && !isSufficient(lines, material)) return null;
+  if (!input.event && !isSufficient(lines, input)) return null;
   return [...firstLines, ...lines.slice(firstLines.length).sort(compareLines)];
 }

@@ -72,8 +72,9 @@ function isDominant({ keyword, posts, itemTitleCount }) {
 function chooseCandidate(thread, candidates, hasField, model) {
   const choose = (options, minScore) => model.choose('title', thread, options, describeCandidate, minScore);
   const supported = candidates.filter(isSupported);
-  const canRival = (other) => other.keyword.item || other.posts[0].passage[0] === other.posts[0] || isDominant(other);
-  if (candidates.some(isDominant)) return choose(supported.filter(canRival), -Infinity);
+  const isCompetitor = (other) =>
+    other.keyword.item || other.posts[0].passage[0] === other.posts[0] || isDominant(other);
+  if (candidates.some(isDominant)) return choose(supported.filter(isCompetitor), -Infinity);
   const likely = choose(candidates, MIN_LIKELY_SCORE);
   if (likely || hasField) return likely;
   // A doubtful title is better than the loss of a thread that led to an item.

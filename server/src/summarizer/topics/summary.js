@@ -31,18 +31,18 @@ export function summarizePassages(passages, subject, context) {
     const distance = post.message.index - opening.mention.post.message.index;
     return items.length > 0 || (distance > 0 && (distance <= MAX_CHATTER_DISTANCE || isOutcome));
   };
-  const material = {
+  const input = {
     event: subject.event,
     items,
     opening,
     quotes: quotes.slice(quotes.indexOf(opening) + 1).filter(canFollow),
   };
   // An event is often proposed in the passage that ends by announcing it.
-  const isProposal = ({ mention: { tie, post } }) =>
-    tie === 'name' &&
+  const isProposal = ({ mention: { relation, post } }) =>
+    relation === 'name' &&
     post.passage === opening.mention.post.passage &&
     post.message.index < opening.mention.post.message.index;
   const leadInQuote = subject.event ? quotes.find(isProposal) : leadIn && toQuote(leadIn);
-  const lines = selectLines(material, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null);
+  const lines = selectLines(input, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null);
   return lines && writeLines(lines, subject.title, context.chat);
 }

@@ -2,6 +2,7 @@ import { restoreFinalLetter } from '../languages/he/morphology.js';
 import { flatMapArray, removeDuplicates } from '../text/collections.js';
 import { findPhrases, matchPhraseBefore } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
+import { findFirstTextPost } from '../threads/posts.js';
 import { countPosts } from '../threads/thread.js';
 import { isOption } from './choices.js';
 import { CIRCUMSTANCE_PREPOSITIONS, IDIOMS } from './cues.js';
@@ -86,7 +87,7 @@ function isNounCandidate({ wordClass, occurrences, itemTitleCount }) {
 
 /** Returns the words that `thread` repeats, opens with or raises an item with, and its subject nouns, the most salient first. */
 function listSalientWords({ counts, posts }) {
-  const openingKeywords = posts.find(({ sentences }) => sentences.length > 0)?.keywords ?? [];
+  const openingKeywords = findFirstTextPost(posts)?.keywords ?? [];
   const itemKeywords = flatMapArray(posts, ({ newItemType, keywords }) => (newItemType ? keywords : []));
   const words = [];
   counts.forEach((count, keyword) => {

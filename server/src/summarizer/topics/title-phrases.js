@@ -1,13 +1,11 @@
 import { matchPhraseAt } from '../text/phrases.js';
-import { splitPrefix } from '../threads/noun-phrases.js';
-import { isInNounPosition } from '../threads/posts.js';
-import { CLAUSE_WORDS, COMPLEMENT_PREPOSITIONS, HONORIFICS } from './cues.js';
+import { HEBREW_ARTICLE, isHonorific, isInNounPosition, splitPrefix } from '../threads/words.js';
+import { CLAUSE_WORDS, COMPLEMENT_PREPOSITIONS } from './cues.js';
 import { classifyWord, isConstructForm, isProperNoun, mayBeNoun } from './word-classes.js';
 
 const MAX_COMPOUND_LENGTH = 3;
 const ENGLISH_INFLECTION = /(?:s|ing|en)$/;
 const POSSESSIVE = /(?<!else|ever|one|body)['’]s$/;
-const HEBREW_ARTICLE = 'ה';
 /** These prepositions absorb the article, so the noun may be definite. */
 const HEBREW_PREPOSITION = /[בל]$/;
 const CODE = /^[A-Z]{1,3}-?\d{1,3}$/;
@@ -33,7 +31,7 @@ function areAdjacent(left, right) {
 
 function isEnglishModifier(tokens, index) {
   const token = tokens[index];
-  if (matchPhraseAt(tokens, index, HONORIFICS)) return true;
+  if (isHonorific(token)) return true;
   if (token.isStopWord) return false;
   if (token.date || POSSESSIVE.test(token.text)) return true;
   // After a determiner, any word before a noun modifies it: "the check engine light".
@@ -107,12 +105,9 @@ export function findCompound(tokens, index) {
 
 /** Returns the end of the noun phrase that starts at `tokens[start]`, or null if none does. */
 function findObjectEnd(tokens, start, isName) {
-  for (
-    let index = start;
-    index < start + MAX_COMPOUND_LENGTH && areAdjacent(tokens[index - 1], tokens[index]);
-    index++
-  ) {
+  for (let index = start; index < start + MAX_COMPOUND_LENGTH; index++) {
     const token = tokens[index];
+    if (!areAdjacent(tokens[index - 1], token)) break;
     if (!token.isStopWord && (isNounClass(classifyWord(token)) || isProperNoun(tokens, index) || isName(token))) {
       const compound = findCompound(tokens, index);
       return compound.start <= start ? compound.end : null;

@@ -2,6 +2,7 @@ import { getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { capitalize } from '../threads/wording.js';
+import { HEBREW_ARTICLE } from '../threads/words.js';
 import { findChoiceTitle } from './choices.js';
 import { findHeading, isNounPhrase } from './headings.js';
 import { findComplementEnd, findCompound, formatNounPhrase, getPrefix } from './title-phrases.js';
@@ -19,7 +20,7 @@ const decapitalize = (text) => text.replace(CAPITAL_BEFORE_LOWER_CASE, (letter) 
 /** Of a Hebrew noun, a definite or plural form reads best, and a construct form cannot stand alone. */
 function scoreWordForm(token) {
   if (isConstructForm(token)) return -1;
-  return Number(getPrefix(token).endsWith('ה') || HEBREW_PLURAL.test(token.normalized));
+  return Number(getPrefix(token).endsWith(HEBREW_ARTICLE) || HEBREW_PLURAL.test(token.normalized));
 }
 
 function describeCompound({ tokens, index }) {
@@ -70,7 +71,7 @@ const takesArticle = ({ tokens, index }) =>
   ARTICLES.includes(tokens[index - 1]?.normalized) && findCompound(tokens, index).end === index + 1;
 
 /** Says more than the bare `noun` of `candidate` does: "Band or DJ", "Annual Day: costumes", "The dog". */
-function widenNoun(noun, candidate, { items }) {
+function expandNoun(noun, candidate, { items }) {
   const text = decapitalize(formatNounPhrase([noun]));
   const choice = findChoiceTitle(candidate, text);
   if (choice) return choice;
@@ -92,6 +93,6 @@ export function buildNounTitle(candidate, conversation) {
       index === 0 || !field || candidate.decisionRole === 'named' || (post.message.kind === 'poll' && isOnField(post)),
   );
   const tokens = findHeading(candidate.thread, posts) ?? findFullPhrase(candidate, conversation.getKeyword);
-  const title = tokens.length > 1 ? formatNounPhrase(tokens) : widenNoun(tokens[0], candidate, conversation);
+  const title = tokens.length > 1 ? formatNounPhrase(tokens) : expandNoun(tokens[0], candidate, conversation);
   return { title: capitalize(title), tokens };
 }

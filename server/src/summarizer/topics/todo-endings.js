@@ -37,7 +37,7 @@ function findOwnWords(todo, quotes) {
 
 /**
  * Returns the Line that says who took the to-do that the thread says most about, or the entries of its sign-up list.
- * @param {import('./endings.js').Material} material
+ * @param {import('./endings.js').SummaryInput} input
  * @returns {import('./lines.js').Line | null}
  */
 export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
@@ -46,7 +46,7 @@ export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
     item.assignee === mention.post.message.sender &&
     (!item.done || completesTodo(mention));
   const isForEvent = (item) =>
-    quotes.some((quote) => quote.mention.tie === 'name' && quote.mention.items.includes(item)) ||
+    quotes.some((quote) => quote.mention.relation === 'name' && quote.mention.items.includes(item)) ||
     (item.dueAt && event.startAt?.startsWith(getDate(item.dueAt)));
   const todos = items.filter(
     (item) => item.assignee && isSelfContained(item) && !isStated(item) && (!event || isForEvent(item)),

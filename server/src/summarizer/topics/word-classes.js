@@ -10,10 +10,9 @@ import * as he from '../languages/he/topic-titles.js';
 import { matchPhraseBefore } from '../text/phrases.js';
 import { NOUN_MARKERS } from '../threads/cues.js';
 import { findLexiconEntry, inflectEnglishWord, inflectHebrewWord } from '../threads/lexicon.js';
-import { isInNounPosition } from '../threads/posts.js';
+import { isCapitalizedMidSentence, isInNounPosition } from '../threads/words.js';
 import { SUBJECT_PRONOUNS } from './cues.js';
 
-const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const ENGLISH_NON_NOUN = /(?:(?<!f)ly|(?<!e)ed|est)$/;
 const AFTER_ENGLISH_SUBJECT = /^(?:is|are|was|were|has|have|at)$/;
 /** Many past verbs start with the letter of the article: הודיעה, התחלנו. */
@@ -62,12 +61,7 @@ export function isConstructForm(token) {
   return wordClass !== 'adjective' && absolute !== base && CLASSES_BY_FORM.has(absolute);
 }
 
-/** Tells whether `tokens[index]` has a capital that its position does not explain. */
-export function isProperNoun(tokens, index) {
-  const { term, text } = tokens[index];
-  const previous = tokens[index - 1];
-  return term !== null && previous?.kind === 'word' && previous.separator === ' ' && CAPITALIZED_WORD.test(text);
-}
+export const isProperNoun = (tokens, index) => tokens[index].term !== null && isCapitalizedMidSentence(tokens, index);
 
 /** Tells whether nothing rules out that `token`, which no table lists as a noun, is one. */
 export function mayBeNoun(token) {

@@ -2,6 +2,7 @@
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
 import { compileBilingualPhrases, findPhrase, getMatchedPrefix } from '../../text/phrases.js';
+import { HEBREW_ARTICLE } from '../../threads/words.js';
 import { isOuting } from '../kinds.js';
 import { limitSentences } from '../sentences.js';
 import { extendLeft, extendRight, isCapitalized } from '../words.js';
@@ -10,7 +11,6 @@ import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from 
 const MAX_NAME_LENGTH = 3;
 const MAX_READ_MESSAGE_COUNT = 10;
 const MAX_CHOICE_COUNT = 4;
-const HEBREW_ARTICLE = 'ה';
 
 const CHOICE_MARKERS = compileBilingualPhrases(en.CHOICE_MARKERS, he.CHOICE_MARKERS);
 

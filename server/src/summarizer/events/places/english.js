@@ -1,7 +1,6 @@
 import {
   DETERMINERS,
   DIRECTION_PREPOSITIONS,
-  HONORIFICS,
   LOCATIVE_PREPOSITIONS,
   NAME_JOINERS,
   PLACE_ADVERBS,
@@ -10,6 +9,7 @@ import {
 } from '../../languages/en/event-places.js';
 import { compilePhrases, skipPhrases } from '../../text/phrases.js';
 import { capitalize } from '../../threads/wording.js';
+import { isHonorific } from '../../threads/words.js';
 import { extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt } from './place.js';
 
@@ -37,8 +37,7 @@ function continuesProperName(tokens, index) {
 
 /** Matches the stop word that opens "Mrs Patel's classroom" and "Our Lady of Lourdes". */
 function opensProperName(tokens, index) {
-  const { text, normalized } = tokens[index];
-  return (text === 'Our' || HONORIFICS.includes(normalized)) && index > 0 && isTitleCase(tokens[index + 1]);
+  return (tokens[index].text === 'Our' || isHonorific(tokens[index])) && index > 0 && isTitleCase(tokens[index + 1]);
 }
 
 /** Reads the noun phrase at `tokens[index]`, without its determiner and without a verb that follows it. */

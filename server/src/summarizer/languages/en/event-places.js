@@ -31,7 +31,6 @@ export const PLACE_MODIFIERS = parseList(`
 `);
 /** These join the capitalized words of one name: "Fox and Hounds". */
 export const NAME_JOINERS = parseList('and, of');
-export const HONORIFICS = parseList('mr, mrs, ms, miss, dr');
 /** These stand between a preposition and its place: "in front of the library". */
 export const POSITIONS = parseList('the? front|back|top|bottom|end|side|middle|foot of');
 /** Places that need no preposition. */

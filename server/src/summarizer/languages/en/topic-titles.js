@@ -34,8 +34,6 @@ export const ADJECTIVES = parseList(`
 /** Words that tie a noun to the one that specifies it: "collection for Mrs Holloway". */
 export const COMPLEMENT_PREPOSITIONS = parseList('for|of|at|in|on|from|vs|against the|our?');
 
-export const HONORIFICS = parseList('mr, mrs, ms, miss, dr');
-
 export const SUBJECT_PRONOUNS = parseList("i, ill, we, we'll, he, she, they, who, someone, anyone");
 
 /** Words that make a clause of a phrase. */

@@ -29,8 +29,6 @@ export const ADJECTIVES = parseList(`
 /** Words that tie a noun to the one that specifies it: "המסיבה של דנה". The prefixes ל and ב do so too. */
 export const COMPLEMENT_PREPOSITIONS = parseList('של, אצל, נגד');
 
-export const HONORIFICS = [];
-
 export const SUBJECT_PRONOUNS = parseList('אני, אנחנו, אתה, הוא, היא, הם, מי, מה, איך, מישהו, מישהי, משהו');
 
 /** Words that make a clause of a phrase. */
