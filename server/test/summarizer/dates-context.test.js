@@ -114,3 +114,7 @@ test('does not read the number of a second-grade class as an hour', () => {
 test('gives the month of a listed date to the ordinal before it', () => {
   assert.deepEqual(findValues('on the 12th and 19th of January'), ['2027-01-12', '2027-01-19']);
 });
+
+test('does not read the Hebrew "for the whole day" as today', () => {
+  assert.deepEqual(findValues('צריך מים לכל היום'), []);
+});
