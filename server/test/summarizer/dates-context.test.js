@@ -118,3 +118,7 @@ test('gives the month of a listed date to the ordinal before it', () => {
 test('does not read the Hebrew "for the whole day" as today', () => {
   assert.deepEqual(findValues('צריך מים לכל היום'), []);
 });
+
+test('does not read the first number of a list as an hour', () => {
+  assert.deepEqual(findValues('For Friday: 1) a towel 2) goggles'), ['2026-11-06']);
+});

@@ -15,6 +15,7 @@ import { parseNumericDate } from './numeric-date.js';
 import { findRangeEnd } from './range.js';
 
 const PLAIN_GAP = /^[ ,@]+$/;
+const LIST_NUMBER_END = /^[.)] /;
 const CLASS_NOUN = /כיתה$/;
 const MAX_CLASS_NUMBER = 3;
 const PLURAL_OR_PROPER_NOUN = /(?:s|ים|ות|י)$|^\p{Lu}/u;
@@ -46,8 +47,13 @@ function cannotBeHour(first, last, isRange) {
   return previous.token.normalized === 'on' || previous.tags.the || (previous.tags.between && !isRange);
 }
 
+/** Matches the 1 of "tomorrow: 1) hat 2) water". */
+const opensList = ({ tags, gap, token }) =>
+  tags.cardinal === 1 && gap.includes(':') && LIST_NUMBER_END.test(token.separator);
+
 /** Matches "Friday 7", "Friday 11-2" and "9 tomorrow". */
 function isBesideDay(first, last, isRange, { adjacentPart }) {
+  if (opensList(first)) return false;
   if (adjacentPart) return isRange || (isPhraseEnd(last) && !mayBeCounted(last.next.token));
   return first.previous === BOUNDARY && (isRange || last.next.tags.dayOffset > 0);
 }
