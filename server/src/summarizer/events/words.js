@@ -1,7 +1,6 @@
 // Helpers for reading noun phrases, which names and places share.
 
-/** Also matches a contracted "is". */
-export const POSSESSIVE_ENDING = /['’]s$/;
+export { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 
 const CAPITALIZED = /^\p{Lu}/u;
 const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;

@@ -1,6 +1,5 @@
 // An announcement often relies on what was said before it: "the meeting" after "a family meeting".
 import { getDate } from '../../dates/wall-clock.js';
-import { flatMapArray } from '../../text/collections.js';
 import { DAY_MS } from '../../text/time.js';
 import { isSameConversation } from '../conversation.js';
 import { findCues } from '../cues.js';
@@ -27,12 +26,20 @@ function isAboutGroupPlan({ clause }) {
   return !cues.has('past') && !cues.has('personal');
 }
 
+/** Returns the last few Keywords of a message, the last first. */
+function listLastKeywords({ sentences }) {
+  const keywords = [];
+  for (const sentence of limitSentences(sentences).reverse()) {
+    keywords.push(...findKeywords(sentence).reverse());
+    if (keywords.length >= MAX_READ_KEYWORD_COUNT) break;
+  }
+  return keywords.slice(0, MAX_READ_KEYWORD_COUNT);
+}
+
 /** Returns `{ keyword, name }` for the last noun in `messages` that `isAccepted`, or null. */
 function findLastName(messages, members, isAccepted) {
-  for (const { sentences } of messages.slice(-MAX_READ_MESSAGE_COUNT).reverse()) {
-    for (const keyword of flatMapArray(limitSentences(sentences), findKeywords)
-      .slice(-MAX_READ_KEYWORD_COUNT)
-      .reverse()) {
+  for (const message of messages.slice(-MAX_READ_MESSAGE_COUNT).reverse()) {
+    for (const keyword of listLastKeywords(message)) {
       if (keyword.isPredicate || !isAboutGroupPlan(keyword)) continue;
       const naming = { keyword, name: buildName(keyword, members) };
       if (isAccepted(naming)) return naming;

@@ -1,6 +1,6 @@
 // The people whom a pronoun in a question or a decision can stand for.
 import { parseList } from '../../text/word-list.js';
-import { ABBREVIATIONS } from './grammar.js';
+import { ABBREVIATIONS, POSSESSIVE_ENDING } from './grammar.js';
 
 export const PRONOUNS = { male: parseList('he, hes, him, his'), female: parseList('she, shes, her') };
 
@@ -26,7 +26,6 @@ export const PERSON_NOUNS = {
 const POSSESSIVES = parseList('my, your, his, her, their');
 const GIVING_VERBS = parseList('get, give, buy, send, make');
 const SURNAME = /^[A-Z][a-z]/;
-const POSSESSIVE_ENDING = /['’]s$/;
 
 /** Reads the person whose noun is `tokens[index]`. `name` is null for "my mum", whom a title cannot name. */
 export function readPerson(tokens, index) {
