@@ -66,3 +66,9 @@ test('keeps the time of an event that moves to "the same time"', () => {
 
   assert.equal(event.startAt, '2026-11-22T17:00');
 });
+
+test('announces an all-day event for a day and "after school"', () => {
+  const [{ startAt, allDay }] = extractEventsFrom(['Book fair Thursday after school']);
+
+  assert.deepEqual([startAt, allDay], ['2026-11-05', true]);
+});

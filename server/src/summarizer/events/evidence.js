@@ -1,5 +1,8 @@
 import { getDate } from '../dates/wall-clock.js';
+import * as en from '../languages/en/event-times.js';
+import * as he from '../languages/he/event-times.js';
 import { sumWeights } from '../text/model.js';
+import { compileBilingualPhrases, removePhrases } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
 import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
@@ -11,6 +14,7 @@ import { CONFIDENCE } from './places/place.js';
 export const MIN_CANDIDATE_SCORE = 2.5;
 export const MIN_EVENT_SCORE = 4.5;
 
+const ROUTINE_TIMES = compileBilingualPhrases(en.ROUTINE_TIMES, he.ROUTINE_TIMES);
 const LINK = /https?:|www\./;
 
 /** The evidence for and against a mention being the announcement of a group event. */
@@ -65,8 +69,8 @@ function isPlainStatement({ act, anchor, keyword, name, day, place, cues }) {
   if (category === 'disruption' && !name.isBare && !isVagueDay(day)) return true;
   // Any word can be an unlisted name, as in "All sorted, ready tomorrow at 2".
   if (category === 'unlisted' && anchor.message.clauses.find(({ terms }) => terms.length > 0) !== clause) return false;
-  const terms =
-    act === 'change' || category === 'disruption' ? collectTerms(clause.tokens.filter(isContentWord)) : clause.terms;
+  const tokens = removePhrases(clause.tokens, ROUTINE_TIMES);
+  const terms = collectTerms(act === 'change' || category === 'disruption' ? tokens.filter(isContentWord) : tokens);
   return terms.length > 0 && terms.every((term) => name.terms.includes(term) || place?.terms.includes(term));
 }
 

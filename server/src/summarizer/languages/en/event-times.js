@@ -37,3 +37,6 @@ export const EVENING_WORDS = parseList(`
   night, evening, carols, ceilidh, prom, ball, sleepover, gig, disco, karaoke, bingo, fireworks, bonfire, agm, curry
   poker, dinner, drinks, quiz, cinema, movie
 `);
+
+/** These give a time without an hour. */
+export const ROUTINE_TIMES = parseList('straight|right? after|before school|nursery|class|work|lunch|pickup|assembly');

@@ -23,3 +23,6 @@ export const RANGE_WORDS = parseList('עד');
 export const EVENING_WORDS = parseList(`
   ליל, נשף, קומזיץ, ערב, בירה, חתונה, חינה, פוקר, קריוקי, סטנדאפ, מדורה, אסיפה
 `);
+
+/** These give a time without an hour. */
+export const ROUTINE_TIMES = parseList('מיד? אחרי|לאחר|לפני הגן|הלימודים|הצהרון|העבודה|האיסוף, אחרי|לאחר בית הספר|ספר');
