@@ -1,6 +1,6 @@
 // Multinomial logistic regression, where "none of the options" always has the score 0.
 
-const STEP_COUNT = 100;
+const STEP_COUNT = 400;
 const LEARNING_RATE = 0.5;
 const MOMENTUM = 0.8;
 const DEFAULT_L2_PENALTY = 4;

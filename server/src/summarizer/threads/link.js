@@ -5,7 +5,7 @@ import { getDelayMs } from './posts.js';
 import { addPassage, createThread } from './thread.js';
 
 /** A missed link costs two half topics, and a wrong one only a few stray messages, so less than even odds suffice. */
-const MIN_LINK_SCORE = -0.3;
+const MIN_LINK_SCORE = -0.7;
 /** That of a busy week in the chats to which the weights are fitted. */
 const USUAL_WEEKLY_PASSAGE_COUNT = 20;
 const BUSY_CHAT_PENALTY = 2;

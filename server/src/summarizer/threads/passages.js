@@ -4,7 +4,7 @@ import { REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 import { getDelayMs } from './posts.js';
 
 /** Linking repairs a surplus boundary but not a missing one, so low odds suffice. */
-const MIN_BOUNDARY_SCORE = -1.5;
+const MIN_BOUNDARY_SCORE = -2.1;
 const CONTEXT_POST_COUNT = 8;
 const NEIGHBOUR_COUNT = 3;
 const CONTINUATION_DELAY_MS = 3 * MINUTE_MS;
