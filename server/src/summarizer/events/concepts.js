@@ -1,10 +1,16 @@
 // Compares what a mention calls an event with what a known event is called.
+import { isDailyHours } from './kinds.js';
 
 const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
 
-/** Matches a missing keyword, and one that fits any event: "meet", "יוצאים". */
+/** Matches a missing keyword, and one that fits any event: "meet", "we start", "יוצאים". */
 export function isGeneric(keyword) {
-  return !keyword || keyword.isBackground || (keyword.isPredicate && keyword.category === 'activity');
+  return (
+    !keyword ||
+    keyword.isBackground ||
+    isDailyHours(keyword) ||
+    (keyword.isPredicate && keyword.category === 'activity')
+  );
 }
 
 function isNounOf({ name }, { concept, clause, end }) {

@@ -25,14 +25,16 @@ export function findCues(tokens) {
 }
 
 /**
- * Returns those of the `cues` of `sentence` that are not in a clause after its last future date other than a
- * deadline. Such a clause is a remark on the plan: "rehearsal at 8:45, I have bedtime first".
+ * Returns those of the `cues` of `sentence` that are not in a remark on its plan. A remark follows the last future
+ * date other than a deadline ("rehearsal at 8:45, I have bedtime first"), or is in parentheses and has no date.
  */
-export function findLeadingCues({ clauses, tokens, message }, cues) {
+export function findLeadingCues({ clauses, message }, cues) {
   const isPlanned = ({ isDeadline, value }) => !isDeadline && getDate(value) >= getDate(message.sentAt);
   const nextIndex = cues.size > 0 ? clauses.findLastIndex(({ dates }) => dates.some(isPlanned)) + 1 : 0;
-  if (nextIndex === 0 || nextIndex === clauses.length) return cues;
-  return findCues(tokens.slice(0, tokens.indexOf(clauses[nextIndex].tokens[0])));
+  const isParenthesis = ({ startOffset, dates }) => message.text[startOffset - 1] === '(' && dates.length === 0;
+  const planClauses = clauses.filter((clause) => clause.index < nextIndex && !isParenthesis(clause));
+  if (nextIndex === 0 || planClauses.length === clauses.length) return cues;
+  return findCues(planClauses.flatMap(({ tokens }) => tokens));
 }
 
 /** Matches "Picnic on Sunday?", but not "The scan is on Monday, who can drive?". */

@@ -1,12 +1,14 @@
 import { getDate } from '../dates/wall-clock.js';
+import * as enNames from '../languages/en/event-names.js';
 import * as en from '../languages/en/event-times.js';
+import * as heNames from '../languages/he/event-names.js';
 import * as he from '../languages/he/event-times.js';
 import { sumWeights } from '../text/model.js';
 import { compileBilingualPhrases, removePhrases } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
 import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
-import { isDisruptionPredicate } from './kinds.js';
+import { isDayOff, isDisruptionPredicate } from './kinds.js';
 import { isContentWord } from './names/name-words.js';
 import { CONFIDENCE } from './places/place.js';
 
@@ -15,6 +17,7 @@ export const MIN_CANDIDATE_SCORE = 2.5;
 export const MIN_EVENT_SCORE = 4.5;
 
 const ROUTINE_TIMES = compileBilingualPhrases(en.ROUTINE_TIMES, he.ROUTINE_TIMES);
+const GROUP_SUBJECTS = compileBilingualPhrases(enNames.GROUP_SUBJECTS, heNames.GROUP_SUBJECTS);
 const LINK = /https?:|www\./;
 
 /** The evidence for and against a mention being the announcement of a group event. */
@@ -69,9 +72,11 @@ function isPlainStatement({ act, anchor, keyword, name, day, place, cues }) {
   if (category === 'disruption' && !name.isBare && !isVagueDay(day)) return true;
   // Any word can be an unlisted name, as in "All sorted, ready tomorrow at 2".
   if (category === 'unlisted' && anchor.message.clauses.find(({ terms }) => terms.length > 0) !== clause) return false;
-  const tokens = removePhrases(clause.tokens, ROUTINE_TIMES);
+  const tokens = removePhrases(removePhrases(clause.tokens, ROUTINE_TIMES), GROUP_SUBJECTS);
   const terms = collectTerms(act === 'change' || category === 'disruption' ? tokens.filter(isContentWord) : tokens);
-  return terms.length > 0 && terms.every((term) => name.terms.includes(term) || place?.terms.includes(term));
+  // "Late start" has no content word.
+  if (terms.length === 0) return isDayOff(keyword);
+  return terms.every((term) => name.terms.includes(term) || place?.terms.includes(term));
 }
 
 function describeName(mention) {
@@ -88,14 +93,14 @@ function describeName(mention) {
 
 const isLikely = (place) => place?.confidence >= CONFIDENCE.LIKELY;
 
-function describeDetails({ day, time, place, message, isDateOpen }) {
+function describeDetails({ act, day, time, place, message, isDateOpen }) {
   return {
     hasExplicitDay: day && isExplicitDay(day),
     hasQualifiedWeekday: day?.kind === 'qualifiedWeekday',
     hasVagueDay: day && isVagueDay(day),
     hasDayRange: day?.endValue && !time,
     isDateOpen: isDateOpen && !day,
-    isToday: day && getDate(day.value) === getDate(message.sentAt),
+    isToday: day && act !== 'cancellation' && getDate(day.value) === getDate(message.sentAt),
     hasTime: time !== null,
     hasPlace: isLikely(place),
     isHostedByWriter: Boolean(time && place?.host),

@@ -14,7 +14,7 @@ import {
   matchPhraseBefore,
 } from '../text/phrases.js';
 import { hasChangeCue, isConclusionWord } from './cues.js';
-import { isDisruptionPredicate } from './kinds.js';
+import { isDailyHours, isDisruptionPredicate } from './kinds.js';
 import { isNameWord } from './names/name-words.js';
 import { matchVenueAt, VENUE_NOUNS } from './places/place.js';
 import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
@@ -62,6 +62,7 @@ const BACKGROUND_MARKERS = compileBilingualPhrases(enNames.BACKGROUND_MARKERS, h
 const EXISTENCE_MARKERS = compileBilingualPhrases(enNames.EXISTENCE_MARKERS, heNames.EXISTENCE_MARKERS);
 const NON_EVENT_PHRASES = compilePhrases(enNames.NON_EVENT_PHRASES);
 const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRENCES);
+const REASON_MARKERS = compileBilingualPhrases(enNames.REASON_MARKERS, heNames.REASON_MARKERS);
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 
 /** "Night" names an event only with a theme, which English puts before it and Hebrew after: "packing night". */
@@ -95,12 +96,23 @@ function isPurposeOf(previousMatch, { tokens }, start, prefix) {
   return tokens[previousMatch.end].normalized === 'for' && start - previousMatch.end <= MAX_PURPOSE_DISTANCE;
 }
 
-/** Without a date or a conclusion, "no party" is more often a wish or a remark than a cancellation. */
+/** Without a date, a reason or a conclusion, "no party" is more often a wish or a remark than a cancellation. */
 function hasNegation({ tokens, dates, sentence }, start, end) {
   const negation = matchPhraseBefore(tokens, start, NEGATIONS);
   if (!negation || dates.length > 0) return negation !== null;
-  if (matchPhraseAt(tokens, end, OCCURRENCES)) return true;
-  return end === tokens.length && (sentence.dates.length > 0 || isConclusionWord(tokens[negation.start - 1]));
+  if (matchPhraseAt(tokens, end, OCCURRENCES) || matchPhraseAt(tokens, end, REASON_MARKERS)) return true;
+  const isConsequence =
+    isConclusionWord(tokens[negation.start - 1]) || matchPhraseAt(sentence.tokens, 0, REASON_MARKERS) !== null;
+  return end === tokens.length && (sentence.dates.length > 0 || isConsequence);
+}
+
+/** Matches a clause that ends like "the picnic's off". */
+function isContractedCancellation({ tokens }, end) {
+  return (
+    end === tokens.length - 1 &&
+    tokens[end].normalized === enNames.CANCELLATION_PARTICLE &&
+    POSSESSIVE_ENDING.test(tokens[end - 1].text)
+  );
 }
 
 /** Matches the first noun of "the hall has a wedding, so the party is in the gym". */
@@ -122,7 +134,7 @@ function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) 
   const isObstacle = isReasonForChange(clause, start);
   const isBackground =
     hasBackgroundMarker || isModifier || isPurposeOf(previousMatch, clause, start, prefix) || isObstacle;
-  const isNegated = hasNegation(clause, start, end);
+  const isNegated = hasNegation(clause, start, end) || isContractedCancellation(clause, end);
   return { concept, category, isPredicate, isBackground, isObstacle, isNegated, prefix, clause, start, end };
 }
 
@@ -132,9 +144,16 @@ function isInIdiom({ clause: { tokens }, start, end }) {
   return opensIdiom || matchPhraseBefore(tokens, end, NON_EVENT_PHRASES) !== null;
 }
 
+/** Matches a keyword with a day and a time, and no subject noun or object: "we finish at 12 tomorrow". */
+function statesOnlyHours({ clause: { tokens, dates }, start, end }) {
+  if (tokens[start - 1]?.term || tokens.slice(end).find(({ term, date }) => term || date)?.term) return false;
+  return dates.some(({ hasDay }) => hasDay) && dates.some(({ value, kind }) => kind !== 'duration' && getTime(value));
+}
+
 function hasEventSense(keyword) {
   const { concept, category, isPredicate, clause, start, end, prefix } = keyword;
   if (category === 'themed') return !lacksTheme(clause.tokens, { start, end, label: concept });
+  if (isDailyHours(keyword)) return statesOnlyHours(keyword);
   if (isInIdiom(keyword)) return false;
   // In "ניפגש בקפה לנדוור", the noun is the venue.
   if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;

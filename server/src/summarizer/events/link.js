@@ -6,6 +6,7 @@ import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
+import { isDailyHours, isDayOff } from './kinds.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
@@ -162,6 +163,10 @@ function hasNearbyDate({ message, day, passageCues }, { date, time }) {
 
 /** Returns the open events that `mention` has a name, a day, a conversation or an organizer in common with. */
 function listRelatedEvents(mention, openEvents) {
+  // "We finish at 12 tomorrow" is about the day itself, not about a test on that day.
+  if (isDailyHours(mention.keyword) && !mention.cues.has('start')) {
+    return openEvents.events.filter(({ keyword }) => isDailyHours(keyword) || isDayOff(keyword));
+  }
   const isUpdateMention = isUpdate(mention);
   const namedEvents = openEvents.listNamedEvents(mention);
   return openEvents.events.filter(

@@ -20,7 +20,7 @@ import { selectTime } from './times.js';
  * @property {import('../dates/index.js').DateMatch | null} time The match that has the time of day.
  * @property {import('./places/place.js').Place | null} place See `addPlace`.
  * @property {boolean} isPlaceRead
- * @property {number | null} postponement In minutes, for "pushed back a week".
+ * @property {{ count: number, unit: string } | null} postponement For "pushed back a week".
  * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
  * @property {object | null} responders Those of a proposal. See `findResponders`.

@@ -1,6 +1,7 @@
 // One scan rules out most messages, before any of them is split into passages.
 import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
+import { CANCELLATION_PARTICLE } from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-cues.js';
 import { compilePhrases, findPhrases } from '../text/phrases.js';
 import { findBareHour, mayHaveBareHour } from './bare-hours.js';
@@ -22,6 +23,7 @@ const TRIGGERS = compilePhrases(
       ...listPhrases('EVENT_CUES', ['confirmation', 'alteration', 'obstacle']),
       ...en.WITHDRAWAL_VERBS,
       ...he.WITHDRAWAL_VERBS,
+      CANCELLATION_PARTICLE,
     ],
     openDate: listPhrases('OPEN_DATE_WORDS', ['dateNoun', 'indefinite']),
   },

@@ -8,6 +8,7 @@ import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
 import { findClauseOf, isInClauses } from './clauses.js';
 import { hasChangeCue, isConclusion } from './cues.js';
 import { isStartDate } from './days.js';
+import { isDailyHours } from './kinds.js';
 
 const DATE_ROLES = compileBilingualPhrases(en.DATE_ROLES, he.DATE_ROLES);
 /** How many tokens can lie between a date and the words that give its role: "back at school by 3". */
@@ -34,14 +35,17 @@ export function findDateRole(date, message) {
 
 export const isEndRole = (role) => role === 'end' || role === 'return';
 
-/** Returns the time of "be at school by 8.15" among `dates`, which stands for the start on `day`, or null. */
-function findArrivalDeadline(dates, day, message) {
+/** Returns the deadline among `dates` that is the time of an event, or null: "be at school by 8.15", "לומדים עד 12". */
+function findEventDeadline(dates, { day, keywords, anchor: { message } }) {
+  const isEndOfDay = (date) => keywords.some((keyword) => isDailyHours(keyword) && keyword.clause.dates.includes(date));
   const isArrival = (date) => date.isDeadline && !date.hasDay && findDateRole(date, message) === 'arrival';
-  return (day && dates.find((date) => getTime(date.value) !== null && isArrival(date))) ?? null;
+  return (day && dates.find((date) => getTime(date.value) !== null && (isArrival(date) || isEndOfDay(date)))) ?? null;
 }
 
 /** Returns the DateMatch with the start time of a Passage, as the second of "doors 6:30, show at 7", or null. */
-export function selectTime({ sentences, day, bareHour, foreignClauses, anchor: { message } }) {
+export function selectTime(passage) {
+  const { sentences, day, bareHour, foreignClauses, anchor } = passage;
+  const { message } = anchor;
   const dates = flatMapArray(sentences, (sentence) => sentence.dates);
   const times = dates.filter(
     (date) => getTime(date.value) !== null && isStartDate(date, message) && !isInClauses(date, foreignClauses),
@@ -54,7 +58,5 @@ export function selectTime({ sentences, day, bareHour, foreignClauses, anchor: {
       isConclusion: isConclusion(findClauseOf(time, message)),
       isNew: (time === bareHour && !day) || hasChangeCue(findClauseOf(time, message).tokens),
     });
-  return times.length > 1
-    ? findBest(times, rateTime, -Infinity)
-    : (times[0] ?? findArrivalDeadline(dates, day, message));
+  return times.length > 1 ? findBest(times, rateTime, -Infinity) : (times[0] ?? findEventDeadline(dates, passage));
 }

@@ -1,11 +1,11 @@
 // Each exported function updates an EventState from a Mention if it may, and returns whether it did.
+import { addDuration, countMinutes } from '../dates/parsers/duration.js';
 import {
   addDays,
   countDaysBetween,
   createDateTime,
   getDate,
   getMinuteOfDay,
-  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
 } from '../dates/wall-clock.js';
 import { isCalledOff } from './acts.js';
@@ -74,12 +74,15 @@ export function updateTime(event, mention) {
 
 export function applyPostponement(event, { postponement, day, time }) {
   if (!postponement || !event.date) return false;
-  const isWithinDay = Math.abs(postponement) < MINUTES_PER_DAY;
-  if (isWithinDay ? time || !event.time : day) return false;
-  const startAt = createDateTime(event.date, (event.time?.start ?? 0) + postponement);
+  const minuteCount = countMinutes(postponement);
+  const movesTime = minuteCount !== null;
+  if (movesTime ? time || !event.time : day) return false;
+  const startAt = movesTime
+    ? createDateTime(event.date, event.time.start + minuteCount)
+    : addDuration(event.date, postponement);
   event.endDate &&= addDays(event.endDate, countDaysBetween(event.date, startAt));
   event.date = getDate(startAt);
-  if (isWithinDay) event.time = { start: getMinuteOfDay(startAt), end: null };
+  if (movesTime) event.time = { start: getMinuteOfDay(startAt), end: null };
   return true;
 }
 

@@ -7,7 +7,6 @@ import {
   DAYS_PER_WEEK,
   getDate,
   getMinuteOfDay,
-  MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
 } from '../wall-clock.js';
 import { createClock } from './clock.js';
@@ -38,10 +37,9 @@ export function parseDuration(first) {
   return { count, unit, last: unitLexeme };
 }
 
-/** Returns the length of a duration in minutes, or null for months and years, whose length varies. */
+/** Returns the length of a duration in minutes, or null if `unit` is a day or longer. */
 export function countMinutes({ count, unit }) {
-  if (unit in MONTHS_BY_UNIT) return null;
-  return Math.round(count * (MINUTES_BY_UNIT[unit] ?? DAYS_BY_UNIT[unit] * MINUTES_PER_DAY));
+  return unit in MINUTES_BY_UNIT ? Math.round(count * MINUTES_BY_UNIT[unit]) : null;
 }
 
 /** Returns `date` moved by `count` of `unit`, which is a day or longer. */

@@ -51,8 +51,11 @@ export function readName({ clause: { tokens }, start, end }) {
 
 /** Joins `tokens` as a headline: "Water will be OFF" gives "Water off". */
 function formatHeadline(tokens) {
+  const isOmitted = ({ normalized }) => HEADLINE_OMISSIONS.includes(normalized);
+  // "Nursery will close" is ungrammatical without its auxiliary.
+  const isBeforeInfinitive = (token, next) => token.normalized === 'will' && next?.verbs.length > 0 && !isOmitted(next);
   return tokens
-    .filter(({ normalized }) => !HEADLINE_OMISSIONS.includes(normalized))
+    .filter((token, index) => !isOmitted(token) || isBeforeInfinitive(token, tokens[index + 1]))
     .map(({ text, normalized, isStopWord, separator }, index, words) => {
       const word = HEADLINE_WORDS.get(normalized) ?? (isStopWord ? text.toLowerCase() : text);
       return index < words.length - 1 ? word + separator : word;

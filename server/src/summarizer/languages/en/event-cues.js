@@ -110,7 +110,7 @@ export const EVENT_CUES = {
   /** Phrases that contain a cue without its meaning. */
   idiom: parseList(`
     no need, my mistake|bad|apologies, sorry all|everyone|folks|for, thank you all, hand in hand
-    great|good|lovely|brilliant|no idea, drop off now|is|time, at|after|before pickup|dropoff
+    great|good|lovely|brilliant|no idea, drop off now|is|time, pick up is, at|after|before pickup|dropoff
     at|after|before pick|drop up|off, ${ELDER_ALTERNATIVES} has got? a|an
     school|nursery|gan|daycare|preschool|pool|office closes
   `),

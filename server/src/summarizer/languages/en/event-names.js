@@ -71,6 +71,10 @@ export const EVENT_ASPECTS = parseList(`
 
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
+/** Cancels an event whose name has a contracted verb: "the picnic's off". */
+export const CANCELLATION_PARTICLE = 'off';
+/** These introduce the reason for a cancellation. */
+export const REASON_MARKERS = parseList('because of, due|owing to');
 /** These say which occurrence is cancelled without giving its date. */
 export const OCCURRENCES = parseList('this|next week|month|year|time, after all');
 
@@ -110,6 +114,8 @@ export const TITLE_NOUNS = {
   Wedding: parseList('getting married, tying the knot'),
   'Meet-up': parseList('meet up?'),
   'Break up for the holidays': parseList('break|breaks|breaking up'),
+  'Finish time': parseList("we|we'll|we're finish|finishing"),
+  'Start time': parseList("we|we'll|we're start|starting"),
   Departure: parseList('we leave'),
   Training: parseList('we train'),
   Rehearsal: parseList("we|we're|are rehearse|rehearsing"),
@@ -150,6 +156,8 @@ export const HEADLINE_OMISSIONS = parseList('is, are, will, be, been, has, have,
 export const OWNERSHIP_VERBS = parseList(
   'has got? a|an|the|his|her?, got a|an|the|his|her?, is? seeing|having a|an|the|his|her?, sees a|the|his|her',
 );
+/** These say that an event is the whole group's. */
+export const GROUP_SUBJECTS = parseList('the kids|children|pupils|students|class have|has');
 /** Relatives whose plans concern the whole family. */
 export const ELDERS = {
   female: parseList('mum, mom, mam, mummy, mama, grandma, granny, gran, nan, nana, nanna, bubbe, savta, amma'),

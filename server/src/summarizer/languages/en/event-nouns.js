@@ -34,6 +34,15 @@ export const DAYS_OFF = parseList(`
   strike, inset|pd|snow day, half day, half term, bank holiday, early dismissal|finish|release|pickup, late start
   winter|spring|fall|christmas|easter break, no school|class|classes|nursery|daycare|preschool|kindergarten
   teacher|staff training day, school|summer|easter|christmas holidays, last|first day of school|term
+  minimum|short|inservice|in-service|non-pupil day, professional development day, delayed opening|start
+  one|two|1|2 hour delay, remote|virtual|online|distance learning, no aftercare|wraparound|bus|buses|busing
+  no afterschool|after-school club|clubs|care
+`);
+
+/** These announce unusual hours if they have a day and a time, and no object. */
+export const DAILY_HOURS = parseList(`
+  we|we'll|we're finish|finishing, we|we'll|we're start|starting, pickup|pick-up|hometime|home-time is
+  dropoff|drop-off is
 `);
 
 export const EVENT_NOUNS = {
@@ -67,6 +76,8 @@ export const EVENT_NOUNS = {
     big|deep|spring clean, photo day, coffee and cake, meet and greet, show and tell, qualifier|qualifiers
     regionals|nationals|counties, meet the teacher|teachers, lights switch on, sizzle, fish fry, cookoff, clearout
     clear out, tidy up, workday, work bee, hog roast, swim|beach|pool day, sleepout, singalong, ramble
+    school|individual|sibling photos|pictures, hair|sock|socks|hat|costume|pj|clothes|transition|careers|career day
+    dress up|down day, bikeability
   `),
   /** Organized events that recur under one name. */
   meeting: parseList(`
@@ -75,6 +86,7 @@ export const EVENT_NOUNS = {
     exam|exams, all hands meeting|call, kickoff|kick off meeting|call, retro|retrospective, standup, shiur, course
     info|information session|evening|night, q&a, ptm, masterclass
     sprint|quarterly|budget|annual|strategy|roadmap planning, spelling|maths|math|phonics|tables|science test|tests
+    sats|psat|mocks, phonics|tables|multiplication check|screening, reading|english|history|vocab|vocabulary|unit test
   `),
   /** Activities that are as often small talk or routine. */
   activity: parseList(`
@@ -107,7 +119,7 @@ export const EVENT_NOUNS = {
     survey, drill, testing, fumigation|extermination|spraying, pest control, cleaning, resurfacing|paving|repaving
     delivery, painting, renovation, installation|install, replacement
     audit, blackout, sealing|sealcoating, sweeping, pruning|trimming|felling, waterproofing, flushing
-    bulk|rubbish|waste collection|pickup
+    bulk|rubbish|waste|bin|trash|garbage|recycling collection|pickup, flu vaccinations|vaccines|immunisations
     no water|power|electricity|heating|gas|parking
     no hot water
     safety|gas|fire|meter|alarm check|checks, removal van
@@ -133,16 +145,17 @@ export const PRACTITIONERS = parseList(`
 /** Verbs that state an event without naming it. The subject and the verb then make the title. */
 export const EVENT_PREDICATES = {
   disruption: parseList(`
-    closed, shut, closing|closes|close|finish|finishes|finishing early
+    ${DAILY_HOURS}, closed, shut, closing|closes|close|finish|finishes|finishing early
     shut|shutting|turned|turning|switched|cut off|down
     be off|down|unavailable|suspended|interrupted|disconnected|drained, out of service|action|use
     break|breaks|breaking up, reopens|reopen|reopening, skip|dumpster arrives|comes, out of order
     water|power|electricity|gas|heating|internet|wifi is|goes|going? off, scaffolding, movers
     wont|not be? working|operating, be blocked|offline|inaccessible|locked, lets|let out early, dismissed early
-    back to|at school|nursery
+    back to|at school|nursery, kids|children go back
     be|being|getting power? washed|cleaned|painted|repainted|serviced|replaced|resurfaced|repaved|tested|inspected
     be|being|getting sprayed|repaired|installed|fumigated|sealed|pruned|upgraded|refurbished|flushed
     school|nursery|gan|daycare|preschool|term|pool|office opens|closes|shuts|starts|ends|finishes|resumes
+    school|nursery|gan|daycare|preschool|term|pool|office will open|close|start|end|finish|resume
     water|power|electricity|gas|heating|internet|wifi is|will be? out|cut
     coming to fix|repair|clean|replace|install|service|inspect|measure|check, under maintenance|repair|renovation
   `),
@@ -151,7 +164,7 @@ export const EVENT_PREDICATES = {
     fly|flies|flying in|out|home|back?, want|wants him|her back, to see him|her again
   `),
   activity: parseList(`
-    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, weekend in, digging up
+    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, weekend in
     we leave, we|we're|are play|playing, coach|bus|minibus|train|taxi|shuttle leaves|departs|goes|leaving
     we|we're|are train|rehearse|rehearsing|perform|performing|singing
     collecting|removing|replacing|resurfacing|repaving|servicing|inspecting|installing|draining|fumigating the, meet

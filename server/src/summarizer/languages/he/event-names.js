@@ -58,6 +58,8 @@ export const EVENT_ASPECTS = parseList(`
 
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('אין, לא יהיה|תהיה');
+/** These introduce the reason for a cancellation. */
+export const REASON_MARKERS = parseList('בגלל, עקב, בשל, בעקבות, לאור');
 /** These say which occurrence is cancelled without giving its date. */
 export const OCCURRENCES = parseList('השבוע|החודש|השנה|הפעם|בסוף, שבוע|בשבוע הבא');
 
@@ -81,6 +83,12 @@ export const VICTORY_VERBS = parseList('ניצח, ניצחה');
 /** The noun of a title for an event that the chat refers to by a verb or a booking. */
 export const TITLE_NOUNS = {
   מפגש: parseList('נפגשים|נפגשות|ניפגש|מתכנסים|נתכנס'),
+  'שעת סיום': parseList('מסיימים|נסיים'),
+  'שעת התחלה': parseList('מתחילים|נתחיל ללמוד?'),
+  'סיום מוקדם': parseList('מסיימים מוקדם'),
+  'התחלה מאוחרת': parseList('מתחילים|נתחיל מאוחר'),
+  'סיום הלימודים': parseList('לומדים רק? עד, מסיימים ללמוד'),
+  'סגירת הגן': parseList('גן פתוח|פועל|יפעל? רק? עד'),
   ארוחה: parseList('אוכלים, שולחן'),
   נסיעה: parseList('נוסעים|יורדים|עולים'),
   יציאה: parseList('יוצאים'),
@@ -125,6 +133,8 @@ export const TITLE_NOUNS = {
 
 /** What stands between a person and their event: "לאבא יש תור". */
 export const OWNERSHIP_VERBS = parseList('יש, יהיה, תהיה, נקבע, נקבעה, חוגג, חוגגת');
+/** These say that an event is the whole group's. */
+export const GROUP_SUBJECTS = parseList('לילדים|לתלמידים|לכיתה יש|יהיה|תהיה, יש|יהיה|תהיה לילדים|לתלמידים|לכיתה');
 /** Relatives whose plans concern the whole family. */
 export const ELDERS = { female: parseList('אמא, אימא, סבתא'), male: parseList('אבא, סבא') };
 export const PRONOUNS = { female: parseList('לה, שלה'), male: parseList('לו, שלו') };
