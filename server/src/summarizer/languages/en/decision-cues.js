@@ -29,7 +29,7 @@ export const DECISION_CUES = {
     the? majority wants|want|prefers|prefer|picked, most people voted for, most of you|us voted for, the? ayes have it
     most of you|us prefer|want, thats a|the majority, thats what we'll do, as agreed|decided|voted
     to confirm what we discussed|agreed|decided
-    no objections so|then, thats passed|carried|approved, voted to, has|have ruled on it|this|that
+    no objections so|then, thats passed|carried|approved, voted to
     the? consensus seems to be, also agreed|decided|resolved, voted through, unanimous, most people said, most of you said
     team|house|club|class|school|building rule|policy is, show of hands was|went, we|weve have? made a|the decision|call
     ${AUTHORITIES} decision|ruling
@@ -88,7 +88,7 @@ export const DECISION_CUES = {
     effective, with effect, in future
     until further notice, no longer, no more, not|only be? allowed|permitted, prohibited, is|are banned
     mandatory, compulsory
-    no exceptions|warnings, the rule is, team|house|club|class|school|building rule|policy
+    no exceptions, the rule is, team|house|club|class|school|building rule|policy
   `),
   /** Reports the talk that led to the decision after it. */
   consultation: parseList(`
@@ -163,7 +163,7 @@ export const QUALIFYING_CUES = {
     lets not forget|argue|panic|fight
     lets have fun, we should all|really|totally|definitely
   `),
-  personal: parseList('i, im, ive, ill, my, me, he, hes, she, shes, his, her, he|she|they has|have? also agreed'),
+  personal: parseList('i, im, ive, ill, my, me, he, hes, she, shes, his, her'),
   contrast: parseList('no, not, only, each, for all|everyone, per, max, once|twice a'),
 };
 
@@ -206,13 +206,12 @@ export const CONCLUSION_OPENINGS = {
   approval: parseList(`
     done, sorted, agreed, deal, sold, settled, final, good|great idea|call|shout, love it, fair enough, in that case
     go on then
-    thats plenty|enough|everyone|everybody|clear|sensible, that is sensible, looks|sounds|seems like its?, enough
-    same again
+    thats plenty|enough|everyone|everybody|clear|sensible, looks|sounds|seems like its?, enough
   `),
   summary: parseList('ok, k, so, right, righto, alright, alrighty, fine, well, then'),
   reaction: parseList(`
     great, good, grand, cool, bet, nice, amazing, super, perfect, lovely, brilliant, brill, awesome, sweet, fab
-    excellent, yes, yep, thanks all|everyone, too
+    excellent, yes, yep, thanks all|everyone
   `),
 };
 
@@ -261,7 +260,7 @@ export const SURVEY_CUES = parseList(`
 
 /** Words of a poll's question that only tell how to vote. */
 export const VOTING_INSTRUCTIONS = parseList(`
-  vote, votes, voting, poll, closes, pick|choose|select|tick one|two|all|any|up, be honest, last chance
+  vote, votes, voting, poll, closes, pick|choose|select|tick one|two|all|any|up, last chance
   round|take 2|two
 `);
 
@@ -286,7 +285,7 @@ export const CUE_TAILS = parseList(
 /** Openings of a clause that leaves the decision for its reason or for a task. */
 export const DIGRESSIONS = parseList(`
   and|so|but? i|ill|im|ive|please|can|could|who|thanks|sorry|hope, because, as, since, so thats, otherwise
-  its, it was|would, theyre, they were|are, thats, that was|way, nobody reads|uses|wants|likes, no one, we'd, congrats
+  its, it was|would, theyre, they were|are, thats, that was|way, nobody uses|wants|likes, no one, we'd, congrats
   congratulations, well done, not enough, too expensive|far|pricey, much cheaper|easier
 `);
 
@@ -297,7 +296,7 @@ export const OWN_VERDICTS = parseList('i|ive have? decided, my');
 export const OPTION_QUESTIONS = parseList(`
   which, what|where|how|who should|shall|do|are|will|can we, what colour|color|kind|theme|time|day|size|name
   how much|many|often
-  what|where we, where to|for, who should|will be, who speaks|leads|runs|chairs, what happens to
+  what|where we, where to|for, who should|will be, who leads|runs|chairs
 `);
 
 /** Openings of a yes-or-no question about what the group will do. */
@@ -321,11 +320,11 @@ export const SUBJECT_INTRODUCERS = parseList(`
 export const CHOICE_SUBJECTS = parseList(`
   gift, gifts, present, presents, pressie, collection, prize, prizes, theme, venue, location, destination, route
   accommodation
-  transport, transfers, travel, menu, food, catering, lunch, dinner, breakfast, dessert, drinks, snacks, cake, music
+  transport, travel, menu, food, catering, lunch, dinner, breakfast, dessert, drinks, snacks, cake, music
   song, film, movie
   entertainment, activity, outing, trip, party, fundraiser, costume, costumes, outfits, uniform, kit, shirts, hoodies
   colour, color
-  design, logo, name, topic, format, budget, fees, policy, supplier, contractor, decorations, reunion, assembly, santa
+  design, logo, name, topic, format, budget, fees, policy, supplier, contractor, decorations, reunion, assembly
 `);
 
 /** Words of a heading that only say that there is a choice: "Gift ideas?". */
@@ -343,7 +342,7 @@ export const PREDICATE_WORDS = parseList(`
 export const VERB_MARKERS = parseList('lets, we, to, should, could, just, please, all');
 
 /** A decision with one of these refers to the question that it answers. */
-export const OBJECT_PRONOUNS = parseList('it, its going, them, both');
+export const OBJECT_PRONOUNS = parseList('it, them, both');
 
 /** Openings of what is about the speaker or only polite. */
 export const ASIDES = parseList('i, im, ive, ill, id, my, mine, thanks, thank you, cheers, sorry, see you, please');

@@ -18,12 +18,12 @@ export const EVENT_CUES = {
   invitation: parseList(`
     invited, invite, invitation, all|everyone|siblings|partners|kids|families|parents are|is? welcome, join us, rsvp
     you all, come along|round|over|join|to, see you, whole class|team|family|street|building, everyone, all of you|us
-    residents, parents, families, owners, neighbours|neighbors, lets, meet, meeting at|point, we eat
+    residents, parents, families, owners, neighbours|neighbors, lets, meet, meeting at|point
     at|in my house|place|room|flat|garden, my place
   `),
   confirmation: parseList(`
     booked, confirmed, reserved, it is, locked in, settled, decided, agreed, official|officially, sorted, got us, fixed
-    finalised|finalized, thats the, we're on|in, its on, going ahead, we have a date, wins, going with
+    finalised|finalized, we're on|in, its on, going ahead, we have a date, wins, going with
   `),
   proposal: parseList(`
     how|what about, shall|should|could|can we, we could|should, was thinking, thinking, maybe, perhaps, propose, suggest
@@ -45,8 +45,8 @@ export const EVENT_CUES = {
     moved|moving|move|moves, pushed|pushing, bumped|bumping, shifted|shifting, switched|switching
     changed, change|changes, now on|at
     instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all
-    later|earlier than, hour|hours|minutes|mins later|earlier, retimed, didnt have the
-    can only come|do|make|give|take|have|fit, only gave|got, switch, a bit later|earlier
+    later|earlier than, hour|hours|minutes|mins later|earlier, retimed
+    can only come|do|make|give|take|have|fit, switch, a bit later|earlier
   `).concat(REINSTATEMENTS),
   /** Introduces a new place, if an organizer writes it. */
   relocation: parseList(`
@@ -63,8 +63,8 @@ export const EVENT_CUES = {
   obstacle: parseList(`
     not available, unavailable, double booked, fully booked, is taken, clash|clashes, didnt show|turn|come, no show
     is sick|ill|away, off sick, on leave, fell through, couldnt do, he|she|they cant, mix up, messed up
-    had a cancellation, earlier slot, given us, is flooded|waterlogged|frozen|locked|occupied, has a leak
-    being renovated|refurbished, was|is|were|are full, sold out, nothing at, no table|tables|room|space|slots
+    had a cancellation, earlier slot, is flooded|waterlogged|frozen|locked|occupied, has a leak
+    being renovated|refurbished, was|is|were|are full, sold out, no table|tables|room|space|slots
   `),
   denial: parseList(`
     not|isnt|wasnt|hasnt|never been|being? cancelled|canceled|cancelling|moved|moving|postponed|changed
@@ -74,7 +74,7 @@ export const EVENT_CUES = {
   hypothetical: parseList('if, unless, in case, might, imagine, wish, would have|be, wouldve, hope|hopefully, one day'),
   personal: parseList(`
     my, i have|had, ive got, i got, im, i am, i cant|wont, we cant|wont, cant make|do|come, we have a|an, weve got
-    we're at, sorry, have to, got a|an, has a|an, have one, mine is, we're off
+    we're at, sorry, have to, got a|an, has a|an, mine is, we're off
   `),
   task: parseList(`
     ill, i will|can, bring|bringing, send, pay, drop, pick|picking up, collect, order|orders
@@ -124,7 +124,7 @@ export const PRIVATE_PLAN_CUES = parseList(`
   with my wife|husband|sister|brother|boss|parents|friend|friends|girlfriend|boyfriend, im in, i am in, we are in|away
   we're away, we leave for, cant do, we're at a|an, i have to be, my husband|wife|son|daughter|boss|kids has|have
   date night, off to see|watch|a|an, with the|my in-laws|inlaws, my driving|theory test
-  my exam|exams|interview|appraisal|shift|haircut|viva, so we cant
+  my exam|exams|interview|appraisal|shift|haircut|viva
 `);
 
 /** Small talk to which each member answers with a plan of their own. */

@@ -10,7 +10,7 @@ export const NON_NAME_WORDS = parseList(`
   yay, finally, officially, planned, scheduled, confirmed, upcoming, whole, separately, kindly, unfortunately, sadly
   that, and, starts, start, begins, opens, closes, shuts, ends, due, works, coming, booked, moving, bumped, takes
   happening, hosting, holding, planning, organising, organizing, adding, saying, poll, option, votes, leaves, departs
-  final, miss, enjoy, hate, throwing, running, host, hold, attend, join, fancy, sing, long, busy, bad, rough, late
+  final, miss, enjoy, hate, throwing, running, host, hold, attend, join, fancy, long, busy, bad, rough, late
   entire, single, best, lovely, second, third, wait, wins, price, cost, deadline, idea, annoying, stupid, exciting
   amazing, brilliant, boring, moved, postponed, rescheduled, cancelled, canceled, arriving, arrives, together, bumping
   pushing, postponing, rescheduling, cancelling, canceling, switching, shifting
@@ -106,7 +106,6 @@ export const TITLE_NOUNS = {
   landing: parseList('land|lands'),
   flight: parseList('fly|flies|flying in|out?'),
   'discharge from hospital': parseList('discharging|discharged'),
-  'follow-up appointment': parseList('want|wants him|her back, to see him|her again'),
   'Candle lighting': parseList('candles'),
   Meal: parseList('table'),
   'Table tennis': parseList('table tennis'),

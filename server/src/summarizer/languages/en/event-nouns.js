@@ -65,16 +65,16 @@ export const EVENT_NOUNS = {
     litter pick, working bee, car wash, photoshoot, photo shoot, candle|tree|menorah lighting, puja|pooja, sangeet
     mehndi|mehendi, haldi, iftar, seder, seudah, function, bake off, time trial|trials
     sponsored swim|walk|run|read|silence, kiddush, vigil, protest|rally, egg|treasure|scavenger hunt, block party
-    gender reveal, retirement, first look, nikah|walima, baraat, satsang, garba, havan, annaprashan, wake, shiva
+    gender reveal, retirement, nikah|walima, baraat, satsang, garba, havan, annaprashan, wake, shiva
     confirmation service, christingle, harvest festival, pageant, matinee, talent show, open mic, spelling bee
     science night, homecoming, pep rally, jamboree, derby, blitz, invitational, triathlon, duathlon, grading, camporee
-    lock in, tailgate, luau, sausage sizzle, cabaret, ball drop, pub crawl, stay and play, fundraising
+    lock in, tailgate, luau, sausage sizzle, cabaret, pub crawl, stay and play, fundraising
     walkathon|readathon, rummage|tag|boot sale, trick|trunk or treat|treating, secret santa, gift exchange, launch
     unveiling, tasting, christmas|xmas|season breakup, oneg, shabbaton, melave malka, simchat bat, aufruf
     sheva brachot|brachos, megillah reading, stone setting, levaya, away day, hackathon, team building, induction day
-    school|class play, ball, soiree, housecooling, sendoff, tea party, cook off, charity walk|run|ride, work party
-    big|deep|spring clean, photo day, coffee and cake, meet and greet, show and tell, qualifier|qualifiers
-    regionals|nationals|counties, meet the teacher|teachers, lights switch on, sizzle, fish fry, cookoff, clearout
+    school|class play, ball, soiree, sendoff, tea party, cook off, charity walk|run|ride, work party
+    big|deep|spring clean, photo day, meet and greet, show and tell, qualifier|qualifiers
+    regionals|nationals|counties, meet the teacher|teachers, lights switch on, fish fry, cookoff, clearout
     clear out, tidy up, workday, work bee, hog roast, swim|beach|pool day, sleepout, singalong, ramble
     school|individual|sibling photos|pictures, hair|sock|socks|hat|costume|pj|clothes|transition|careers|career day
     dress up|down day, bikeability
@@ -93,8 +93,8 @@ export const EVENT_NOUNS = {
     ${GAME_CONCEPT}, practice|training, rehearsal, session, class|lesson, test, service|mass|prayer|prayers, talk, call
     dinner|supper|meal, lunch, brunch, breakfast, tea, coffee, drinks|pints|beers|cocktails, curry, roast, pizza, cinema
     movie|film, bowling, skating, swimming, karting, paintball, golf, yoga, escape room, run, visit, viewing
-    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, trot, swim, setup|setting-up
-    candles, walkthrough, run through, thanksgiving, spa, boat|boats, badminton, pickleball, pilates, zumba
+    pictures|pics|photos|photographer, catch up, market, dance, vote, demo, swap, interview, swim, setup|setting-up
+    candles, walkthrough, run through, thanksgiving, spa, badminton, pickleball, pilates, zumba
     climbing, laser tag, board games, kayaking|canoeing, theatre|theater, sushi, tapas, happy hour
     class photo|photos|pictures, minyan, havdalah, mincha, maariv, shacharit|shacharis, bible study, sync
     nets, tutorial, ${SPORTS}, 5|6|7|five|six|seven a side, ballet, judo, karate, taekwondo, gymnastics, choir
@@ -161,10 +161,10 @@ export const EVENT_PREDICATES = {
   `),
   appointment: parseList(`
     ${LANDING_CONCEPT}, discharged|discharging, coming|comes home, moves|moving in|out
-    fly|flies|flying in|out|home|back?, want|wants him|her back, to see him|her again
+    fly|flies|flying in|out|home|back?
   `),
   activity: parseList(`
-    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in, weekend in
+    vs|v|versus|against, at? home|away to, is|are|be coming|visiting|arriving, arrives, gets in
     we leave, we|we're|are play|playing, coach|bus|minibus|train|taxi|shuttle leaves|departs|goes|leaving
     we|we're|are train|rehearse|rehearsing|perform|performing|singing
     collecting|removing|replacing|resurfacing|repaving|servicing|inspecting|installing|draining|fumigating the, meet

@@ -55,7 +55,7 @@ export const OWN_HOME = parseList(`
 
 /** Words that follow a preposition without being a place. */
 export const NON_PLACES = parseList(`
-  leaves, departs, same, usual, first, second, third, take, english, hebrew, spanish, french, january, february, march
+  leaves, departs, same, usual, first, second, third, english, hebrew, spanish, french, january, february, march
   april, may, june, july, august, september, october, november, december, jan, feb, sept, oct, nov, dec, christmas
   easter, year, whatsapp, door, moment, least, latest, earliest, weekend, advance, person, total, case, touch, charge
   mind, fact, full, uniform, costume, bags, diary, diaries, calendar, land, lands, landing, arrive, arrives, arriving

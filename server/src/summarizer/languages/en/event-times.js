@@ -16,7 +16,7 @@ export const DATE_ROLES = {
   return: parseList('back, return|returns|returning, home by, reopens|reopening, resumes'),
   /** Phrases that contain one of the words above without its meaning. */
   none: parseList(`
-    put|pushed|moved|push|move|set it|us? back, back room|yard|garden|gate|field, him|her back, back to
+    put|pushed|moved|push|move|set it|us? back, back room|yard|garden|gate|field, back to
   `),
 };
 

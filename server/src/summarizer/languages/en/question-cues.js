@@ -18,7 +18,7 @@ export const QUESTION_CUES = {
   /** Looks for a thing or for its owner. */
   search: parseList(`
     whose is|are, who has my|the|our, whos got, who took|borrowed|ended|owns|left|lost
-    anyone got|have|seen|found|missing|lost, in anyones|anybodys
+    anyone got|have|seen|found|missing|lost
     does|did|has|is anyone|someone have|got|seen|find|found|take|taken|grab|pick|picked|end|ended|leave|left|lose|lost|missing
   `),
   alternative: parseList('or'),
@@ -42,7 +42,7 @@ export const QUESTION_CUES = {
     how is it|that|this|he|she, how good|mad|hard|did|was|come|old, isnt it|that|he|she, seriously, really
     you know what
     how much|many|old|long do you think, can we talk|just|revisit|discuss, did anyone|you see|watch|hear, what is wrong
-    or what|else|youll|ill|we'll|something|so|two, right, eh, innit
+    or what|else|something|so|two, right, eh, innit
   `),
   suggestion: parseList(`
     shall|should we|i, how|what about, what if, why not, why dont we, fancy, up for, whos in|up|coming|around|free

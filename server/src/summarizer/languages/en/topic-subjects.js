@@ -124,19 +124,17 @@ export const SUBJECT_HINTS = {
   competition: parseList(`
     score, scored, goal, goalie, keeper, striker, kicker, quarterback, penalty, offside, ref, halftime, kickoff, header
     touchdown, innings, wicket, batting, birdie, putt, equaliser, relegation, relegated, defence, defense, semi, nil
-    yarder, fumble, interception, inning, pitcher, homer, bowler, lbw, scrum, putter, backswing, fairway, bogey, par, derby
+    fumble, interception, inning, pitcher, homer, bowler, lbw, scrum, putter, backswing, fairway, bogey, par, derby
   `),
   weather: parseList(`
     degrees, freezing, raining, rained, snowing, snowed, sunny, windy, thunder, lightning, hail, pouring, humid, blizzard
-    shovel, snowblower, plow, monsoon, fog, icy
+    shovel, plow, monsoon, fog, icy
   `),
   health: parseList(`
     pain, ache, hurts, sore, swollen, sprained, painkiller, ibuprofen, paracetamol, cholesterol, diabetes, stitches, bloods
   `),
   illness: parseList('sick, poorly, vomiting, coughing, contagious, symptom, calpol, tylenol, norovirus'),
-  meal: parseList(
-    'dough, garlic, onion, flour, sauce, spice, fryer, marinade, leftovers, ingredient, delicious, tasty',
-  ),
+  meal: parseList('dough, garlic, onion, flour, sauce, spice, marinade, leftovers, ingredient, delicious, tasty'),
   screen: parseList(
     'ep, subtitles, cliffhanger, binge, binged, actor, actress, sequel, watching, plotline, documentary, sitcom',
   ),

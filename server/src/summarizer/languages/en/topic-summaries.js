@@ -23,8 +23,8 @@ export const QUOTE_CUES = {
   `),
   /** Exaggerates or fantasizes. */
   joke: parseList(`
-    kill, killing, murder, die, dying, prison, jail, divorce, kidney, lottery, i swear, if i win|won|was|were, one day, like i|im, pray for, rip, ghost
-    for mayor|president, legend, hero, genius, goat, my soul, my life, will to live, officially old, of the year, sue
+    kill, killing, murder, die, dying, prison, jail, divorce, lottery, i swear, if i win|won|was|were, one day, like i|im, pray for, rip
+    for mayor|president, legend, hero, genius, goat, my soul, my life, will to live, of the year, sue
   `),
   /** Matters only for the next few minutes. */
   moment: parseList(`
@@ -64,7 +64,7 @@ export const INTERJECTIONS = parseList(`
   right, well, fine, grand, great, good, perfect, ugh, wow, omg, sorry, actually, honestly, team, friends, boys, girls, all
   everyone, neighbours, neighbors, parents, heads up, fyi, psa, reminder, a? quick|small? update, good|bad|sad|some? news
   on that note, one more|other|last thing, last thing, idea, change of plan, by the way, in other news
-  next up?, first up|thing, last one i? promise?, couple of things, two things, finally, notice, important, nb, note
+  next up?, first up|thing, last one, couple of things, two things, finally, notice, important, nb, note
 `);
 
 /** The wording of the lines that give the final state of an item. */

@@ -9,10 +9,10 @@ export const NOUNS = parseList(`
   smell, smoke, fire, gas, oil, damage, repair, accident, crash, breakdown, closure, delay, shortage, scam, hoax, rumour
   rule, ban, deadline, theme, design, colour, color, craft, art, science, history, dance, drama, chess, swimming, football
   soccer, tennis, golf, cricket, rugby, netball, hockey, basketball, holiday, activity, award
-  weed, manure, bonfire, harvest, bird, snake, spider, ant, bee, rooster, snail, slug, lizard, magpie, squirrel, horse
+  weed, bonfire, harvest, bird, snake, spider, ant, bee, squirrel, horse
   tooth, teeth, hair, haircut, eye, ear, leg, arm, shoulder, blood, diet, blazer, phone, computer, tablet, remote, radio
-  code, signal, account, loan, price, cost, quote, offer, order, pass, lounge, dome, van, storage, rental, sleepover
-  wheel, show, closet, monitor, button, sensor, newsletter, visit, draw, swap, campaign, pig, goat, sheep, duck, deer, dolphin, seal
+  code, signal, account, loan, price, cost, quote, offer, order, pass, lounge, van, storage, rental, sleepover
+  wheel, show, closet, monitor, button, sensor, newsletter, visit, draw, swap, campaign, pig, goat, sheep, duck, deer
 `);
 
 /** Nouns for the people and setting of any group, which can only complete another noun: "gift for the kids". */
@@ -27,7 +27,7 @@ export const GENERAL_NOUNS = parseList(`
 export const ADJECTIVES = parseList(`
   new, old, annual, weekly, monthly, extra, spare, final, main, missing, lost, broken, stolen, leaking, blocked, faulty
   shared, communal, public, private, local, national, general, special, medical, dental, legal, electric, electrical
-  indoor, outdoor, overnight, online, secret, spring, summer, autumn, winter, hot, cold, framed, printed, packed, stray
+  indoor, outdoor, overnight, online, secret, spring, summer, autumn, winter, hot, cold, printed, packed, stray
   late, early, wooden, plastic, metal, junior, senior, musical, mobile, emergency, temporary, abandoned, wild
 `);
 
