@@ -2,11 +2,25 @@
 const MAX_SENTENCE_COUNT = 80;
 const MAX_TOKEN_COUNT = 120;
 const MAX_END_OFFSET = 6000;
+/** Bounds the work per chat. MAX_MESSAGE_COUNT ordinary messages have less than half as many. */
+const MAX_CHAT_CLAUSE_COUNT = 20_000;
+
+function isWithinLimits({ index, tokens, endOffset }) {
+  return index < MAX_SENTENCE_COUNT && tokens.length <= MAX_TOKEN_COUNT && endOffset <= MAX_END_OFFSET;
+}
 
 /** Returns those of `sentences`, which are of one message, that events are read from. */
 export function limitSentences(sentences) {
-  return sentences.filter(
-    ({ index, tokens, endOffset }) =>
-      index < MAX_SENTENCE_COUNT && tokens.length <= MAX_TOKEN_COUNT && endOffset <= MAX_END_OFFSET,
-  );
+  return sentences.filter(isWithinLimits);
+}
+
+/** Returns the latest `messages` that together have at most MAX_CHAT_CLAUSE_COUNT clauses to read. */
+export function limitMessages(messages) {
+  let clauseCount = 0;
+  for (let index = messages.length - 1; index >= 0; index--) {
+    for (const sentence of messages[index].sentences)
+      if (isWithinLimits(sentence)) clauseCount += sentence.clauses.length;
+    if (clauseCount > MAX_CHAT_CLAUSE_COUNT) return messages.slice(index + 1);
+  }
+  return messages;
 }

@@ -8,6 +8,7 @@ import { createMentionReader } from './mention-reader.js';
 import { addPlace } from './mentions.js';
 import { OpenEvents } from './open-events.js';
 import { mayMentionEvent } from './prefilter.js';
+import { limitMessages } from './sentences.js';
 
 /** Matches "the bus leaves on Friday at 6" for a trip on Friday. */
 function isOtherAnnouncement(mention, event) {
@@ -34,7 +35,7 @@ export function trackEvents(chat) {
   const events = new Set();
   const openEvents = new OpenEvents();
   const readMentions = createMentionReader(chat, openEvents);
-  for (const message of chat.messages) {
+  for (const message of limitMessages(chat.messages)) {
     openEvents.advanceTo(message);
     if (!mayMentionEvent(message, openEvents, chat)) continue;
     for (const mention of readMentions(message)) {
