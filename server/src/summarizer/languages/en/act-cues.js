@@ -17,7 +17,7 @@ export const SUBJECTS = {
     a family|person, volunteer|volunteers needed|wanted|required, a few|couple of? people|parents|volunteers|helpers
     one|another|two|three|four|2|3|4 more? family|families|person|people|adult|adults|mums|moms|mothers|dads|fathers|hands
     a strong|tall|kind|handy|willing person|soul|volunteer|parent
-    one|any of you strong|lovely|kind|handy|tall people|lot|folks|souls
+    one|any of you lovely|kind people|lot|folks|souls
   `),
   everyone: parseList(`
     everyone else?, every one, you all|lot|guys|each, all|each|both of you|us, we all|each, they do? all

@@ -101,18 +101,16 @@ export const MARKERS = {
   too: parseList('me|us too, help|come too, help|come as well'),
   recruitment: parseList('looking for, a volunteer, need|needs someone, need one|a more? parent|adult|person'),
   polite: parseList('please, kindly'),
-  private: parseList(
-    'for myself, borrow my, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever',
-  ),
+  private: parseList('for myself, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever'),
   reminder: parseList(`
-    reminder, remember, dont forget, last day|call|chance, final call|offer|reminder, deadline, due, still need|missing|waiting|to|owe|short
+    reminder, remember, dont forget, last day|call|chance, final call|reminder, deadline, due, still need|missing|waiting|to|owe|short
     missing, outstanding, only have|had|got, so far, yet to, if you havent, nudge, chase, closes, left to, of you, to go
   `),
   extension: parseList(`
     up to, leaving it, extended, extending, extend, extension, pushed|moved|moving|pushing|changed|bumped back? to
     instead, now, new deadline, leave|keep|leaving|keeping it open, brought forward
     extra|another|more few? week|day|days|time, give|giving|given us|you|everyone|me, open until, youve got until
-    you have until, pushed, is fine for, stragglers
+    you have until, pushed, stragglers
   `),
   payment: parseList(`
     venmo, paypal, zelle, monzo, revolut, gpay, upi, paytm, etransfer, cashapp, parentpay, bank details|transfer, account, cash, deposit
@@ -151,6 +149,6 @@ export const MARKERS = {
   ),
   adviceRequest: parseList(`
     any tips|advice|ideas|suggestions|recommendations|recs|tricks, how do|can|should|long|to, what do|should|can i|you|we, recommend
-    what did i, is it|that|this normal, help
+    is it|that|this normal, help
   `),
 };

@@ -30,7 +30,7 @@ export const TITLE_NOISE = parseList(`
 /** Words that cannot end a title. */
 export const DANGLING_WORDS = parseList(`
   and, or, to, for, by, at, of, with, from, the, a, an, before, until, is, are, that, but, so, my, your, our, their
-  after, about, right, closes
+  after, about, right
 `);
 
 /** Objects that stand for something said earlier. */
@@ -77,9 +77,8 @@ export const IDIOMS = parseList(`
   give|send my|our love|regards|best
   find attached, please note, note, see, enjoy, imagine, guess, trust, ignore, think, say, kill, die, cry, steal, marry, quit, miss, win, lose, pray
   be late|fine|ok|honest|careful|good|nice|aware|back|home|away|quiet, have a good|great|lovely|nice|safe|wonderful, have fun, wait, listen, stop, give me a|until
-  warn you, hear, notice, do that i
-  give till|until, keep pushing, run for, pay you back in, take that
-  give you|everyone until, take the|a day off, bank transfer|details|account|holiday, bake sale|sales, book fair|club|week
+  warn you, hear, notice
+  give till|until, give you|everyone until, take the|a day off, bank transfer|details|account|holiday, bake sale|sales, book fair|club|week
 `);
 
 /** Words that tell members how to fill in a list, rather than what it is for. */
@@ -133,7 +132,7 @@ export const IDIOM_EXCEPTIONS = {
     see if|whether, check out the, work out the|what|how|who, go through|over the
   `),
   handle: parseList(`
-    take care of, see to|about, stop by|at, wait in, pass on the, note down, make it myself, take that one
+    take care of, see to|about, stop by|at, wait in, pass on the, note down, take that one
     get back to the, keep score|time, watch the kids|children|baby|dog|cat, nip|head to
   `),
 };
