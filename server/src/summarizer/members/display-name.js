@@ -1,8 +1,8 @@
+import { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 import * as en from '../languages/en/names.js';
 import * as he from '../languages/he/names.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 
-export const POSSESSIVE = /['’]s$/;
 const NAME_END = /[(,|]|\s[-–]/;
 /** The first word of a two-word first name: "בת שבע". */
 const NAME_PARTICLE = 'בת';
@@ -13,7 +13,7 @@ function isAfterName(token, previous) {
   return (
     token.kind !== 'word' ||
     NAME_DESCRIPTORS.has(token.normalized) ||
-    POSSESSIVE.test(token.text) ||
+    POSSESSIVE_ENDING.test(token.text) ||
     NAME_END.test(previous.separator)
   );
 }

@@ -1,7 +1,8 @@
+import { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 import * as en from '../languages/en/names.js';
 import * as he from '../languages/he/names.js';
 import { appendToGroup } from '../text/collections.js';
-import { formatFirstName, parseDisplayName, POSSESSIVE } from './display-name.js';
+import { formatFirstName, parseDisplayName } from './display-name.js';
 import { getSoundKey } from './sound-key.js';
 
 const MIN_SHORT_NAME_LENGTH = 3;
@@ -17,6 +18,7 @@ const NICKNAMES_BY_NAME = indexNicknames([...en.NICKNAME_GROUPS, ...he.NICKNAME_
  * @typedef {object} Member
  * @property {string} sender The display name, exactly as exported.
  * @property {string | null} firstName Null for a member who appears as a phone number.
+ * @property {string[]} words The normalized tokens of the display name.
  */
 
 const getPhoneSuffix = (text) => text.replace(NON_DIGITS, '').slice(-PHONE_SUFFIX_LENGTH);
@@ -92,7 +94,7 @@ function findNamedMembers(index, token) {
   const members =
     listCandidates(index, token, name) ??
     (HEBREW_CONJUNCTION.test(name) ? listCandidates(index, token, name.slice(1)) : undefined);
-  return members && !POSSESSIVE.test(token.text) ? members : undefined;
+  return members && !POSSESSIVE_ENDING.test(token.text) ? members : undefined;
 }
 
 /** Returns the index after the words of `member`'s display name that continue from `tokens[start]`. */

@@ -71,7 +71,7 @@ function isInsideDate(previous, next) {
   return previous.date !== null && previous.date === next.date;
 }
 
-/** The "st" of "21st" is none. */
+/** Tells whether a token is an abbreviation. The "st" of "21st" is an ordinal suffix instead. */
 function isAbbreviation({ normalized, startOffset }, text) {
   return ABBREVIATIONS.has(normalized) && !DIGIT.test(text.charAt(startOffset - 1));
 }

@@ -37,8 +37,8 @@ export const listFollowingTurns = ({ turns }, message) => listNeighbours(turns, 
 export function listPrecedingSentences(context, { message, index }) {
   const sentences = [];
   const addSentencesBefore = (earlier, end) => {
-    for (let position = end - 1; position >= 0 && sentences.length < MAX_SENTENCE_COUNT; position--)
-      sentences.push(earlier[position]);
+    for (let sentenceIndex = end - 1; sentenceIndex >= 0 && sentences.length < MAX_SENTENCE_COUNT; sentenceIndex--)
+      sentences.push(earlier[sentenceIndex]);
   };
   addSentencesBefore(message.sentences, index);
   for (const turn of listPrecedingTurns(context, message))
@@ -60,7 +60,7 @@ export function isOffer({ markers, acts }) {
   return markers.has('acceptance') || acts.some(({ type, form }) => type === 'commitment' && form !== 'tersePlan');
 }
 
-/** Returns whom a "you" without a name means: the previous speaker if they answer, or else whoever agrees at once. */
+/** Returns whom a "you" without a name means: the previous speaker if they answer, or else whoever isAgreement at once. */
 export function findImpliedAddressee(context, { type, subject, form, isForEveryone, turn: { message } }) {
   const hasListener =
     subject === 'listener' ||
@@ -68,10 +68,10 @@ export function findImpliedAddressee(context, { type, subject, form, isForEveryo
   if (type !== 'request' || !hasListener || (isForEveryone && message.language === 'en')) return null;
   const isByOther = (turn) => turn.message.sender !== message.sender;
   const previousSpeaker = listPrecedingTurns(context, message).find(isByOther)?.message.sender;
-  const agrees = (reply) => reply.markers.has('assent') || isOffer(reply);
+  const isAgreement = (reply) => reply.markers.has('assent') || isOffer(reply);
   const replies = listFollowingTurns(context, message).filter(isByOther);
   const answer = replies.find(
-    (reply) => reply.message.sender === previousSpeaker && (agrees(reply) || form === 'favor'),
+    (reply) => reply.message.sender === previousSpeaker && (isAgreement(reply) || form === 'favor'),
   );
   return (answer ?? (replies[0]?.markers.has('assent') ? replies[0] : null))?.message.sender ?? null;
 }

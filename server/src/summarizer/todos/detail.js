@@ -35,13 +35,14 @@ function listRelatedSentences(context, source) {
 }
 
 /** Returns the text of `sentence` with an ending that separates it from the next. */
-function punctuate({ text, tokens }) {
+function addFinalPunctuation({ text, tokens }) {
   const { kind, separator } = tokens.at(-1);
   if (FINAL_PUNCTUATION.test(text) || kind === 'url' || kind === 'emoji') return text;
   return text + (separator.includes(':') ? ':' : '.');
 }
 
-const joinSentences = (sentences) => [...sentences.slice(0, -1).map(punctuate), sentences.at(-1).text].join(' ');
+const joinSentences = (sentences) =>
+  [...sentences.slice(0, -1).map(addFinalPunctuation), sentences.at(-1).text].join(' ');
 
 /**
  * Returns the sentences in which `todo` was raised, and the `background` sentences that its title relies on. If several

@@ -71,10 +71,10 @@ export function listStatedOptions(todo, { statedDates, occasions }) {
 }
 
 /** Returns a DueDateOption for each upcoming event that `todo` can be for. */
-export function listOccasionOptions(context, todo, rivals) {
-  return mapArray(listOccasionReferences(context, todo, rivals), (reference) => {
+export function listOccasionOptions(context, todo, dateCandidates) {
+  return mapArray(listOccasionReferences(context, todo, dateCandidates), (reference) => {
     const { occasion } = reference;
-    const day = findStatedWeekday(occasion, rivals.statedDates) ?? getDueDay(todo, occasion.day);
+    const day = findStatedWeekday(occasion, dateCandidates.statedDates) ?? getDueDay(todo, occasion.day);
     return { day, statedDate: null, occasion, reference };
   });
 }

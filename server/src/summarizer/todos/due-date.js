@@ -27,7 +27,7 @@ function createDueDate(value, { isDeadline = false, occasion = null, source = nu
   return { day, dayNumber: getDayNumber(Date.parse(day)), value, isDeadline, occasion, source };
 }
 
-function fromOccasion(todo, { day, occasion }, statedDates) {
+function createOccasionDueDate(todo, { day, occasion }, statedDates) {
   const ownTime = statedDates.findLast(({ date, position }) => !date.hasDay && position === 'source' && !date.endValue);
   const time = ownTime && getTime(ownTime.date.value);
   const isMovedLater = occasion.formerDays.size > 0 && occasion.dateSentence.message.index > todo.message.index;
@@ -37,7 +37,7 @@ function fromOccasion(todo, { day, occasion }, statedDates) {
   });
 }
 
-function fromStatedDate({ day, statedDate: { date, sentence, position } }) {
+function createStatedDueDate({ day, statedDate: { date, sentence, position } }) {
   // A task has a time only when it states its own, not when it borrows the day of something else.
   const time = !date.endValue && (position === 'source' || date.isDeadline) && getTime(date.value);
   const source = position === 'earlierMessage' || position === 'sameSubject' ? null : sentence;
@@ -45,7 +45,7 @@ function fromStatedDate({ day, statedDate: { date, sentence, position } }) {
 }
 
 /** "I'll call on my lunch break" names no day, and means the day on which it is sent. */
-function fromSendingDay(todo) {
+function findSameDayDueDate(todo) {
   const promise = todo.acts.findLast(
     (act) => act.type === 'commitment' && act.utterance.markers.includes('laterToday'),
   );
@@ -53,7 +53,7 @@ function fromSendingDay(todo) {
 }
 
 /** "This week" means by Friday. Returns null if `option` is earlier than that, or is a date that the task states. */
-function fromCurrentWeek(todo, option) {
+function findSameWeekDueDate(todo, option) {
   const act = todo.acts.findLast((other) => other.utterance.markers.includes('thisWeek') && isPlausible(other));
   // "I can't make it this week, can someone else?"
   if (!act || act.turn.markers.has('refusal')) return null;
@@ -77,15 +77,15 @@ function getSlotDay({ rotaDay, form, action: { tokens } }) {
   return rotaDay ?? (date?.hasDay && date.kind !== 'weekday' ? date.value : null);
 }
 
-function chooseOption(context, todo, rivals) {
-  const statedOptions = listStatedOptions(todo, rivals);
+function chooseOption(context, todo, dateCandidates) {
+  const statedOptions = listStatedOptions(todo, dateCandidates);
   const evidentOption = findEvidentStatedOption(todo, statedOptions);
   if (evidentOption) return evidentOption;
-  const occasionOptions = listOccasionOptions(context, todo, rivals);
+  const occasionOptions = listOccasionOptions(context, todo, dateCandidates);
   const getFeatures = ({ day, statedDate, reference }) => ({
     origin: statedDate
-      ? getStatedDateFeatures(context, todo, statedDate, rivals)
-      : getOccasionFeatures(context, todo, reference, rivals),
+      ? getStatedDateFeatures(context, todo, statedDate, dateCandidates)
+      : getOccasionFeatures(context, todo, reference, dateCandidates),
     completion: todo.status === 'done' && compareCompletionDay(todo, day),
   });
   const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
@@ -106,15 +106,17 @@ function chooseOption(context, todo, rivals) {
 function findDueDate(context, todo) {
   const slotDay = getSlotDay(todo.acts[0]);
   if (slotDay && !todo.reschedule) return createDueDate(slotDay);
-  const rivals = {
+  const dateCandidates = {
     statedDates: listStatedDates(context, todo),
     occasions: context.occasions.listNearest(todo.message),
   };
-  const option = chooseOption(context, todo, rivals);
-  const weekEnd = fromCurrentWeek(todo, option);
-  if (weekEnd) return weekEnd;
-  if (!option) return fromSendingDay(todo);
-  return option.occasion ? fromOccasion(todo, option, rivals.statedDates) : fromStatedDate(option);
+  const option = chooseOption(context, todo, dateCandidates);
+  const sameWeekDueDate = findSameWeekDueDate(todo, option);
+  if (sameWeekDueDate) return sameWeekDueDate;
+  if (!option) return findSameDayDueDate(todo);
+  return option.occasion
+    ? createOccasionDueDate(todo, option, dateCandidates.statedDates)
+    : createStatedDueDate(option);
 }
 
 /** Returns the DueDate of `todo` as far as the chat has been read. It is kept until a message with a date is cited. */

@@ -7,12 +7,12 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
   const { message } = sentence;
   const { markers } = turns[message.index];
   const isBorrowed = position !== 'source' && position !== 'after';
-  const rivals = statedDates.filter((other) => other.day !== day && other.position === 'source');
+  const conflictingDates = statedDates.filter((other) => other.day !== day && other.position === 'source');
   return {
     position,
     distance: Math.log1p(distance),
     isBareDate: position === 'after' && sentence.terms.length <= 1,
-    hasRivalInOwnAct: !isInOwnAct && rivals.some((other) => other.isInOwnAct),
+    hasRivalInOwnAct: !isInOwnAct && conflictingDates.some((other) => other.isInOwnAct),
     isOnlyTime: date.kind === 'time',
     isInOwnAct,
     isInOtherAct,
@@ -23,7 +23,7 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
     isByAssignee: message.sender === todo.assignee,
     isInFollowUp: message.index > todo.message.index,
     isExcuse: message.sender !== todo.assignee && (markers.has('refusal') || markers.has('excuse')),
-    hasRivalDeadline: !date.isDeadline && rivals.some((other) => other.date.isDeadline),
+    hasRivalDeadline: !date.isDeadline && conflictingDates.some((other) => other.date.isDeadline),
     hasLaterDayInFollowUp:
       message !== todo.message && statedDates.some((other) => other.sentence.message === message && other.day > day),
     isReferredTo: isBorrowed && refersToOccasion(todo),
