@@ -55,8 +55,8 @@ export function linkReschedule(context, turn) {
   const options = store
     .findCandidates(message, [...terms, ...concepts])
     .filter((todo) => canReschedule(context, todo, turn, sentence) && !hasOtherPurpose(todo, turn));
-  const rivals = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
-  const getFeatures = (todo) => getRescheduleFeatures(context, todo, turn, rivals);
+  const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
+  const getFeatures = (todo) => getRescheduleFeatures(context, todo, turn, evidence);
   const isEvident = (todo) => isEvidentReschedule(context, todo, turn, sentence);
   const todo = model.choose('reschedule', turn, options, getFeatures, MIN_RESCHEDULE_SCORE) ?? options.find(isEvident);
   if (!todo) return null;

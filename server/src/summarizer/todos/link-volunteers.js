@@ -62,9 +62,12 @@ function mayClaimByName({ message, markers, terms }) {
 
 /** Tells whether `turn` is little more than "me", and `todo` is the latest call. */
 function isBareAcceptance(store, todo, { message, markers }) {
-  // "Sure", "בשמחה"
+  // "Sure" accepts a question. After a statement, "you're right" only agrees with it.
   const isPromptAssent =
-    markers.has('assent') && message.tokens[0].kind === 'word' && todo.message.index === message.index - 1;
+    markers.has('assent') &&
+    message.tokens[0].kind === 'word' &&
+    todo.message.index === message.index - 1 &&
+    todo.message.sentences.some((sentence) => sentence.isQuestion);
   const isBare = (markers.has('acceptance') || isPromptAssent) && message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
   return isBare && todo.history.has('called') && store.isLatest(todo) && isNear(todo, message);
 }
