@@ -16,6 +16,7 @@
  * @property {number} score The log-odds that it does state a task. Set when it is linked.
  * @property {number} modelScore `score` before clear wording raises it.
  * @property {boolean} isClear Its wording alone makes it a task. Set with `score`.
+ * @property {boolean} isCertain It is clear, and needs no reply or report to be in the digest.
  */
 
 /** @returns {Act} */
@@ -41,5 +42,6 @@ export function createAct(
     score: -Infinity,
     modelScore: 0,
     isClear: false,
+    isCertain: false,
   };
 }

@@ -10,6 +10,7 @@ import {
   FILLERS,
   HELPER_COUNTS,
   LEAD_INS,
+  MARKERS,
   MODALS,
   NEED_CUES,
   PAST_AMOUNT_CUES,
@@ -24,6 +25,7 @@ import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 const PAYMENT_MARKERS = ['perPerson', 'payment', 'polite', 'reminder'];
 /** How many sentences, from the one with an amount or a thing, may hold its deadline. */
 const DEADLINE_SENTENCE_COUNT = 3;
+const NON_PAYMENT_CATEGORIES = ['register', 'contact', 'prepare', 'maintain', 'check'];
 const NON_OBJECT_OPENING = /^(?:at|until)$/;
 const MAKE_SURE = { lemma: 'make sure', category: 'handle' };
 const RETURN = { lemma: 'return', category: 'send' };
@@ -32,13 +34,25 @@ const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => 
 const listDeadlineSentences = ({ message, index }) => message.sentences.slice(index, index + DEADLINE_SENTENCE_COUNT);
 const isPastVerb = (token) => token.verbs.length > 0 && token.verbs.every((verb) => verb.tense === 'past');
 
+/** Tells whether `sentence` is about an action other than paying, so that its deadline is not that of an amount. */
+function statesOtherAction({ tokens }) {
+  const categories = tokens.filter((token) => !getTaskNounKind(token)).map(({ verbs }) => verbs[0]?.category);
+  const mentionsPayment =
+    categories.includes('pay') ||
+    listLabels(tokens, MARKERS).includes('payment') ||
+    tokens.some((token) => getTaskNounKind(token) === 'money');
+  return !mentionsPayment && categories.some((category) => NON_PAYMENT_CATEGORIES.includes(category));
+}
+
 /** "£8 per child to my Monzo", "מקדמה 500 למשפחה" */
 export function detectPayment(clause, { markers }) {
   const { tokens, sentence } = clause;
   const amountIndex = findAmountIndex(tokens);
   if (amountIndex === -1) return null;
   const leadingTokens = tokens.slice(0, amountIndex);
-  const hasDeadline = listDeadlineSentences(sentence).some(findDeadline);
+  const hasDeadline = listDeadlineSentences(sentence).some(
+    (other) => findDeadline(other) && (other === sentence || !statesOtherAction(other)),
+  );
   const isReport =
     leadingTokens.some(isPastVerb) ||
     (hasPhrase(leadingTokens, PAST_AMOUNT_CUES) && !(hasDeadline && markers.includes('perPerson'))) ||

@@ -2,10 +2,20 @@
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { createAction, readAction } from './action.js';
-import { DELIVERY_CUES, FILLERS, MARKERS, MODALS, OWNERSHIP_PREFIXES, OWNERSHIP_SUFFIXES, SUBJECTS } from './cues.js';
+import {
+  DELIVERY_CUES,
+  DEMONSTRATIVES,
+  FILLERS,
+  MARKERS,
+  MODALS,
+  OWNERSHIP_PREFIXES,
+  OWNERSHIP_SUFFIXES,
+  SUBJECTS,
+} from './cues.js';
 import { findDeadline, listDueDates } from './dates.js';
 import { HANDLE, PREPARE } from './implied-verbs.js';
-import { getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
+import { matchPersonAt } from './people.js';
+import { getTaskNounKind, isEmptyObjectAt, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
 const HEBREW_PLACE_PREFIX = /^[בל]/;
@@ -23,25 +33,29 @@ function isBareTaskNoun(token) {
   return HEBREW_PLACE_PREFIX.test(token.normalized) ? isUnprefixedTaskNoun(token) : getTaskNounKind(token) !== null;
 }
 
-/** "I'm on drinks", "תומר, אתם על החלה" */
+/** "I'm on drinks", "Tom is in charge of the music", "תומר, אתם על החלה" */
 export function detectResponsibility(clause, { members }) {
   const { tokens } = clause;
   const cue = findPhrase(tokens, OWNERSHIP_PREFIXES);
   if (!cue) return null;
   const start = Math.min(skipPhrases(tokens, 0, FILLERS), cue.start);
-  const name = members.matchNameAt(tokens, start);
+  const isRole = cue.label === 'role';
+  const needsSubject = isRole || cue.label === 'subject';
+  const name = isRole ? matchPersonAt(clause, start, members) : members.matchNameAt(tokens, start);
   const pronoun = matchPhraseAt(tokens, name?.end ?? start, SUBJECTS);
   const followsSubject = (pronoun ?? name)?.end >= cue.start;
-  if (cue.label === 'subject' && !followsSubject) return null;
-  // "I'm on shift"
-  if (matchPhraseAt(tokens, cue.end - 1, MARKERS)?.label === 'excuse') return null;
+  if (needsSubject && !followsSubject) return null;
+  // "I'm on shift", "Tom is in charge of morale"
+  if (matchPhraseAt(tokens, cue.end - 1, MARKERS)?.label === 'excuse' || isEmptyObjectAt(tokens, cue.end)) return null;
   const suffix = findPhrase(tokens, OWNERSHIP_SUFFIXES, cue.end);
   const action = readAction(clause, HANDLE, cue.end, suffix?.start);
   if (action.isAnaphoric || (cue.label === 'opening' && !(suffix && tokens[cue.end].normalized === 'the'))) return null;
-  const owner = cue.label === 'subject' ? pronoun?.label : cue.label;
+  const owner = needsSubject ? pronoun?.label : cue.label;
   if (['speaker', 'speakers', 'opening'].includes(owner)) return createAct('commitment', 'claim', action);
   if (owner === 'someone') return createAct('volunteerCall', 'bareCall', action);
-  return createAct('request', 'responsibility', action, { subject: 'listener', addressee: name?.sender });
+  // "Tom is responsible for this mess" is blame.
+  const form = isRole && name && !matchPhraseAt(tokens, cue.end, DEMONSTRATIVES) ? 'assignment' : 'responsibility';
+  return createAct('request', form, action, { subject: 'listener', addressee: name?.sender });
 }
 
 /**

@@ -3,7 +3,7 @@ import { createAct } from './act.js';
 import { AUXILIARIES, IDIOM_EXCEPTIONS, IDIOMS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
-import { getTaskNounKind, isEmptyObjectAt } from './task-nouns.js';
+import { getTaskNounKind, hasNounClass, isEmptyObjectAt } from './task-nouns.js';
 import { createVerbContext, isUnknownWordAt, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
 import { listVerbReadings, mayHaveVerb } from './verb-readings.js';
@@ -66,10 +66,11 @@ function isIdiomAt(clause, index, verb) {
   return !(['contact', 'send'].includes(verb.category) && findDeadline(clause));
 }
 
-/** Tells whether a Hebrew plural after a date says what everyone does: "מחר מביאים פרי". */
+/** Tells whether a Hebrew plural after a date says what everyone does: "מחר מביאים פרי", "מחר באים בתחפושת". */
 function isImpersonalAt({ subject }, { tokens }, index, verb) {
   const isPlural = verb.tense === 'present' && verb.subject === 'speakers';
-  return isPlural && subject === null && verb.category === 'bring' && Boolean(tokens[index - 1]?.date);
+  if (!isPlural || subject !== null || !tokens[index - 1]?.date) return false;
+  return verb.category === 'bring' || (index + 1 < tokens.length && hasNounClass(tokens[index + 1], 'clothing'));
 }
 
 /** "Who's drilling at midnight?!" asks who is doing something, and not who will. */

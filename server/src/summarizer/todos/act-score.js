@@ -1,4 +1,4 @@
-import { isClearTask } from './clear-wordings.js';
+import { isCertainTask, isClearTask } from './clear-wordings.js';
 import { getActFeatures } from './features/act-features.js';
 
 /** The least log-odds of a clearly worded task. */
@@ -8,6 +8,7 @@ const CLEAR_TASK_SCORE = 1;
 export function scoreAct(context, act) {
   const features = getActFeatures(context, act);
   act.isClear = isClearTask(act.form, features);
+  act.isCertain = act.isClear && isCertainTask(act.form, features);
   const score = context.model.score('act', act, features);
   act.modelScore = score;
   act.score = act.isClear ? Math.max(score, CLEAR_TASK_SCORE) : score;

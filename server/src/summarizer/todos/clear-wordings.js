@@ -8,6 +8,7 @@ const DOUBTS = [
 ];
 
 const GROUP_IMPERATIVES = ['imperative', 'pluralImperative', 'groupPlan'];
+const GROUP_REQUESTS = ['polite', 'everyone', 'pluralImperative'];
 const NEEDS = ['need', 'neededThing', 'neededHelper', 'requirement'];
 
 /**
@@ -98,6 +99,15 @@ const CLEAR_WORDINGS = [
   { forms: ['pluralImperative'], features: ['isInShortChat', 'hasTaskNoun'], verb: 'register', exception: 'followsQuestion' },
   { forms: ['polite', 'everyone'], features: ['isInShortChat', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
   { forms: ['assignment', 'instruction', 'favor', ...GROUP_IMPERATIVES], features: ['isInShortChat', 'isPayment'] },
+  { forms: ['need'], features: ['isInShortChat'], verb: 'register', exception: 'isVagueOrEvent' },
+  { forms: ['imperative'], features: ['isInShortChat', 'hasNearbyDate', 'hasQuantity'], verb: 'bring' },
+  { forms: ['imperative'], features: ['isInShortChat', 'hasLaterDate'], verb: 'check', exception: 'isAnaphoric' },
+
+  // "I'll talk to the teacher", "I'll report it to the council", "אעביר לך הערב"
+  { forms: ['promise'], features: ['isInShortChat'], verb: 'contact', exception: 'isVagueOrEvent' },
+  { forms: ['promise'], features: ['isInShortChat'], verb: 'prepare', exception: 'isVagueOrEvent' },
+  { forms: ['promise'], features: ['isInShortChat', 'hasTaskNoun', 'isConcreteVerb'], exception: 'announcesEvent' },
+  { forms: ['promise'], features: ['isInShortChat', 'hasNearbyDate'], verb: 'pay' },
 
   // "את הבשר אני מביא"
   { forms: ['promise', 'plan'], features: ['hasFrontedObject', 'isErrandVerb'] },
@@ -125,15 +135,65 @@ const CLEAR_WORDINGS = [
   { forms: ['promise', 'plan', 'tersePlan'], features: ['isAddressed', 'hasNearbyDate', 'isConcreteVerb'] },
 ];
 
-const CLEAR_WORDINGS_BY_FORM = new Map();
-for (const { forms, features, verb = null, exception = null } of CLEAR_WORDINGS) {
-  for (const form of forms) appendToGroup(CLEAR_WORDINGS_BY_FORM, form, { features, verb, exception });
+/** Wordings that small talk hardly ever has, so that their task needs no later message to confirm it. */
+// prettier-ignore
+const CERTAIN_WORDINGS = [
+  // "Please label all clothing", "Please sign up for a slot", "מלאו בבקשה את הטופס"
+  { forms: GROUP_REQUESTS, features: ['isPolite', 'hasKnownNoun', 'isConcreteVerb'], exception: 'isVagueOrEvent' },
+  { forms: GROUP_REQUESTS, features: ['isPolite'], verb: 'register', exception: 'isVagueOrEvent' },
+  { forms: ['polite'], features: ['isPolite', 'hasNearbyDate', 'isConcreteVerb'], exception: 'announcesEvent' },
+  { forms: ['missingThing'], features: ['isPolite', 'hasTaskNoun'] },
+
+  // "Don't forget a hat tomorrow", "Please RSVP by Monday", "מחר להביא מחברת", "הצביעו עד הערב"
+  { forms: ['polite'], features: ['hasLaterDate'], exception: 'isVagueOrEvent' },
+  { forms: ['polite'], features: ['hasDeadline'] },
+  { forms: GROUP_IMPERATIVES, features: ['hasLaterDate'], verb: 'bring', exception: 'isVagueOrEvent' },
+  { forms: ['pluralImperative'], features: ['hasDeadline'], verb: 'register', exception: 'followsQuestion' },
+  { forms: ['pluralImperative'], features: ['hasDeadline'], verb: 'contact', exception: 'followsQuestion' },
+  { forms: ['need', 'requirement'], features: ['hasDeadline'], verb: 'send', exception: 'isVagueOrEvent' },
+
+  // "Remember to pay for the trip", "Venmo me $20", "אוספים 30 שקל לילד למתנה"
+  { forms: ['polite'], features: ['isPayment'], exception: 'isAnaphoric' },
+  { forms: GROUP_IMPERATIVES, features: ['isPayment', 'isForSender', 'hasQuantity'] },
+  { forms: ['payment'], features: ['isPayment', 'isForEveryone', 'hasTaskNoun'] },
+
+  // "Tom will order the pizza", "Tom is in charge of the games", "Tom is bringing the drinks"
+  { forms: ['assignment', 'polite'], features: ['hasAddressee', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: ['assignment'], features: ['hasAddressee'], verb: 'handle', exception: 'isConcreteVerb' },
+  { forms: ['memberPlan'], features: ['hasDefiniteObject', 'hasTaskNoun', 'isSupplyingVerb'], exception: 'isVagueOrEvent' },
+
+  // "Can someone call the council?", "We need to book the hall" "On it", "Tom, can you get milk?" "OK"
+  { forms: ['call'], features: ['hasTaskNoun', 'hasDefiniteObject'], exception: 'isVagueOrEvent' },
+  { forms: ['need'], features: ['isAcceptedAtOnce', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
+  { forms: ['need'], features: ['isAccepted', 'hasTaskNoun', 'hasDefiniteObject'], exception: 'isVagueOrEvent' },
+  { forms: ['neededHelper'], features: ['isAcceptedAtOnce'], exception: 'isAnaphoric' },
+  { forms: ['favor'], features: ['isAnswered', 'hasTaskNoun'], exception: 'isVagueOrEvent' },
+
+  // "I'll call the plumber", "I'll email the landlord", "אני אקנה את המתנה", "אשלם מחר"
+  { forms: ['promise'], features: ['hasTaskNoun'], verb: 'contact', exception: 'isVagueOrEvent' },
+  { forms: ['promise'], features: ['hasTaskNoun'], verb: 'book', exception: 'isVagueOrEvent' },
+  { forms: ['promise'], features: ['hasDefiniteObject'], verb: 'book', exception: 'isVagueOrEvent' },
+  { forms: ['promise'], features: ['hasTaskNoun', 'hasDefiniteObject'], verb: 'send' },
+  { forms: ['promise'], features: ['hasTaskNoun', 'hasDefiniteObject'], verb: 'buy' },
+  { forms: ['promise'], features: ['hasLaterDate'], verb: 'pay', exception: 'isJoint' },
+];
+
+/** Returns a predicate that tells whether an act with a `form` and its features matches one of `wordings`. */
+function compileWordings(wordings) {
+  const wordingsByForm = new Map();
+  for (const { forms, features, verb = null, exception = null } of wordings) {
+    for (const form of forms) appendToGroup(wordingsByForm, form, { features, verb, exception });
+  }
+  return (form, { shared, specific }) => {
+    const hasFeature = (name) => shared[name] ?? specific[name];
+    const isMatch = ({ features, verb, exception }) =>
+      (!verb || verb === shared.verb) && features.every(hasFeature) && !(exception && hasFeature(exception));
+    return (wordingsByForm.get(form)?.some(isMatch) ?? false) && !DOUBTS.some(hasFeature);
+  };
 }
 
-/** Tells whether the wording makes an act a task, whatever the rest of the conversation is like. */
-export function isClearTask(form, { shared, specific }) {
-  const hasFeature = (name) => shared[name] ?? specific[name];
-  const isMatch = ({ features, verb, exception }) =>
-    (!verb || verb === shared.verb) && features.every(hasFeature) && !(exception && hasFeature(exception));
-  return (CLEAR_WORDINGS_BY_FORM.get(form)?.some(isMatch) ?? false) && !DOUBTS.some(hasFeature);
-}
+/** Tells whether the wording makes an act a likely task, whatever the rest of the conversation is like. */
+export const isClearTask = compileWordings([...CLEAR_WORDINGS, ...CERTAIN_WORDINGS]);
+
+/** Tells whether the wording of a clear act is enough to put its task in the digest. */
+export const isCertainTask = compileWordings(CERTAIN_WORDINGS);

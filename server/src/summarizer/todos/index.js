@@ -27,8 +27,16 @@ function isClearRequest({ isClear, form, addressee, utterance }) {
   );
 }
 
-function getMinTodoScore(context, todo, { isClear }) {
+/** "יש להצטייד בכובע" */
+const isFormalInstruction = ({ action: { clause, verbToken } }) =>
+  clause.tokens[clause.tokens.indexOf(verbToken) - 1]?.normalized === 'יש';
+
+const isCertainAct = (act) => act.isCertain || (act.isClear && isFormalInstruction(act));
+
+function getMinTodoScore(context, todo, { isClear, isInFollowUp, isOutranked }) {
   if (!isClear) return 0;
+  const mayBeDuplicate = isInFollowUp || isOutranked;
+  if (!mayBeDuplicate && todo.acts.some(isCertainAct)) return -Infinity;
   if (!isShortChat(context)) return MIN_CLEAR_TODO_SCORES.longChat;
   return todo.acts.some(isClearRequest) ? -Infinity : MIN_CLEAR_TODO_SCORES.shortChat;
 }
@@ -37,10 +45,6 @@ function isRealTask(context, todo, evidence) {
   const features = getTodoFeatures(context, todo, evidence);
   return context.model.score('todo', todo, features) >= getMinTodoScore(context, todo, features);
 }
-
-/** "יש להצטייד בכובע" */
-const isFormalInstruction = ({ action: { clause, verbToken } }) =>
-  clause.tokens[clause.tokens.indexOf(verbToken) - 1]?.normalized === 'יש';
 
 function isAssignedToAll(context, todo, dueDate) {
   const features = getAudienceFeatures(context, todo, dueDate);

@@ -12,12 +12,12 @@ const MEMBER =
 export const SUBJECTS = {
   someone: parseList(`
     someone else?, anyone else?, who else?, whos, wholl, one|any|either|some|two of you|us|the|ye, whoever
-    a|one|another|two|three|2|3|4|5|6|four|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers
+    a|one|another|two|three|2|3|4|5|6|four|some|any more? volunteer|volunteers|helper|helpers|parent|parents|driver|drivers|chaperone|chaperones
     a|one|another|two|three|2|3|4|some|any more? parent|adult helper|helpers|volunteer|volunteers
     a family|person, volunteer|volunteers needed|wanted|required, a few|couple of? people|parents|volunteers|helpers
     one|another|two|three|four|2|3|4 more? family|families|person|people|adult|adults|mums|moms|mothers|dads|fathers|hands
     a strong|tall|kind|handy|willing person|soul|volunteer|parent
-    one|any of you lovely|kind people|lot|folks|souls
+    one|any of you strong|lovely|kind|handy|tall people|lot|folks|souls
   `),
   everyone: parseList(`
     everyone else?, every one, you all|lot|guys|each, all|each|both of you|us, we all|each, they do? all
@@ -59,6 +59,7 @@ export const MODALS = {
     ask|asking|request|requesting that? each|every, take a minute|moment|second|sec to
     has|have? asked|asks|requested|requests that
     is|are kindly? asked|requested|required|expected|reminded to, requested|asked to, request to
+    remind your child|children|kid|kids to, please have your child|children|kid|kids
     be a love|dear|star and, might|may|can|could i ask you|everyone|someone|people
     hoping, you promised to, you said youd, am|are counting on you to, is|are encouraged|advised|urged to
   `),
@@ -88,7 +89,7 @@ export const MODALS = {
     in that case, alright, easily, totally, as well, lol, haha, ugh, omg, yay, wow, um, hmm, ya, yup, k, perfect
     brilliant, awesome, lovely, good, relax, honestly, gang, asap, todo, hun, hon, babe, darling, pal
     personally, certainly, absolutely, obviously, defo, deffo, prob, likely, hopefully, ideally, immediately, meanwhile
-    please? note that
+    please? note that, to do that|this|so
   `),
 };
 
@@ -122,7 +123,9 @@ export const OWNERSHIP_PREFIXES = {
   // Counts only with one of OWNERSHIP_SUFFIXES: "leave the tickets to me".
   opening: ['leave'],
   listener: parseList('your turn for|on, youve got the'),
-  subject: parseList("is|are|am? in charge of, is|are|am? responsible|down for, im|youre|we're|whos|is|are on"),
+  // Unlike "is on", it cannot give a location.
+  role: parseList('is|are|am? in charge of, is|are|am? responsible for, will be in charge of, will be responsible for'),
+  subject: parseList("is|are|am? down for, im|youre|we're|whos|is|are on"),
 };
 
 /** Phrases after a thing that give it to the speaker or the listener. A `final` one must end its clause. */

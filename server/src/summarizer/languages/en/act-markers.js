@@ -101,7 +101,9 @@ export const MARKERS = {
   too: parseList('me|us too, help|come too, help|come as well'),
   recruitment: parseList('looking for, a volunteer, need|needs someone, need one|a more? parent|adult|person'),
   polite: parseList('please, kindly'),
-  private: parseList('for myself, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever'),
+  private: parseList(
+    'for myself, borrow my, to bed, nap, sleep, sofa, couch, gym, diet, netflix, tv, life, never, forever',
+  ),
   reminder: parseList(`
     reminder, remember, dont forget, last day|call|chance, final call|reminder, deadline, due, still need|missing|waiting|to|owe|short
     missing, outstanding, only have|had|got, so far, yet to, if you havent, nudge, chase, closes, left to, of you, to go
@@ -110,7 +112,7 @@ export const MARKERS = {
     up to, leaving it, extended, extending, extend, extension, pushed|moved|moving|pushing|changed|bumped back? to
     instead, now, new deadline, leave|keep|leaving|keeping it open, brought forward
     extra|another|more few? week|day|days|time, give|giving|given us|you|everyone|me, open until, youve got until
-    you have until, pushed, stragglers
+    you have until, pushed, is fine|ok for, stragglers
   `),
   payment: parseList(`
     venmo, paypal, zelle, monzo, revolut, gpay, upi, paytm, etransfer, cashapp, parentpay, bank details|transfer, account, cash, deposit
@@ -135,6 +137,7 @@ export const MARKERS = {
     no pressure|obligation, if you want|like|fancy, if interested, if anyone wants|is|fancies, optional
     how|what about, what if, is|are anyone|anybody else? doing|going|using|entering, anyone fancy|keen, anyone up for
     anyone want|wants to come|join|meet|go|hang, one night|evening|weekend, sometime
+    if you have any? questions|queries|concerns
   `),
   dismissal: parseList(
     'wrong chat|group|window|thread|number|person, meant for, not for here|you, fake, hoax, snopes, spam, not your',

@@ -139,6 +139,8 @@ export const NOUN_CLASSES = {
     quote, bid, estimate, permit, licence, license, visa, passport, certificate, prescription, referral, insurance
     permission, approval, signature, warranty, number
   `),
+  // Things that are lent, so that being due means being due back.
+  borrowed: parseList('book, textbook, laptop, tablet, ipad, key, fob, equipment'),
   // Work, which a member does and does not bring.
   activity: parseList(`
     run, tidy, clean, cleanup, clearout, setup, washing, shop, sweep, check, count, stocktake, recce, patrol, workout
@@ -160,7 +162,7 @@ export const NOUN_CLASSES = {
   abstract: parseList(`
     charisma, charm, vibe, enthusiasm, energy, appetite, attitude, personality, wit, humour, humor, banter, sarcasm
     drama, chaos, patience, courage, optimism, positivity, wisdom, glamour, gossip, craic, joy, luck, morale
-    presence, smile, excuse, sympathy, dignity, sanity, revenge, glory, sunshine, opinion
+    presence, smile, excuse, sympathy, dignity, sanity, revenge, glory, sunshine, opinion, weather
   `),
   // How or how much is paid, rather than for what.
   paymentDetail: parseList(`

@@ -6,7 +6,7 @@ export const REMARK_OPENINGS = parseList(`
   or we|it|they|you|she|he|else|youre|youll|he'll|she'll|its|theyre|dont, or the, before it|they, now the|that, we're, youre
   by the way, for sure, though, and dont, in case, to be honest, or whatever, will|would|can|could you|ye, sorry, dont worry
   and report back, and let you|everyone know, and get back to, and keep you
-  and have an answer|update, kind? regards, cheers, no rush|hurry|pressure, fingers crossed, hopefully, i think|guess
+  and have an? answer|answers|update|numbers|prices, kind? regards, cheers, no rush|hurry|pressure, fingers crossed, hopefully, i think|guess
   we might|may|should|would
 `);
 
@@ -15,7 +15,7 @@ export const CLAUSE_SIGNS = parseList('must, has|needs to, they|he|she|we need|n
 
 /** Words that only say when or how gladly, in addition to TITLE_NOISE. */
 export const ADVERBIALS = parseList(`
-  the morning|afternoon|evening|weekend before, nearer the time, from you
+  the morning|afternoon|evening|weekend before, nearer the time, from you, from each of us two|three|four|five
   either way, one night|day|evening, straight away, right away|now, that day|night|evening|afternoon, from now on
   before end of
 `);
@@ -78,7 +78,7 @@ export const PREDICATES = parseList(`
   open, shut, short, best, ready, free, broken, empty, full, due, overdue, late, early, valid, online, available
   dead, wrong, missing, cheap, cheaper, expensive, better, worse, enough, first, instead, together, tho, incl, pp
   win, wins, won, lost, works, sounds, seems, costs, closes, opens, starts, ends, runs, arrives, leaks, broke, fell
-  leaves, means, speaks, returns, stays, takes, gives, puts, keeps, far, complete, safe, live, agreed
+  leaves, means, speaks, returns, stays, takes, gives, puts, keeps, far, complete, safe, live, agreed, quarter
   mondays, tuesdays, wednesdays, thursdays, fridays, saturdays, sundays, weekends, weekdays, mornings, evenings
 `);
 

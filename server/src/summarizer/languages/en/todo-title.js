@@ -13,7 +13,7 @@ export const VERBS_BY_NOUN_KIND = {
   money: 'sort out',
 };
 /** For "forms are due on Friday". */
-export const VERBS_FOR_DUE_NOUNS = { document: 'hand in', money: 'pay' };
+export const VERBS_FOR_DUE_NOUNS = { document: 'hand in', money: 'pay', borrowed: 'return' };
 export const VERBS_BY_CATEGORY = {
   pay: 'pay',
   bring: 'bring',

@@ -73,11 +73,12 @@ export const IDIOMS = parseList(`
   let me|us|you|everyone|them all? know, keep you|me|us|everyone all? posted|updated, take care, take it easy, take your time, get well
   get back to, get over|used|lost|ready|there|home|going, get some rest|sleep, look forward|at that|at this|at us|at you|like|who|what
   hang on|in, bring it on, make it|sense|do, tell me about it, tell me|you, call it, check it|this out, check out, give up, pass on, do not, do you|we|i|they
-  take that|a bow|a guess, mind you, send help|love|hugs|pics|photos, give him|her|them my|our|a love|hug|kiss|best, do my|your|our best, drive safe|safely|carefully
-  give|send my|our love|regards|best
+  take that|a bow|a guess, mind you, send help|love|hugs|pics|photos|wine|gin|coffee|chocolate, give him|her|them my|our|a love|hug|kiss|best, do my|your|our best, drive safe|safely|carefully
+  give|send my|our love|regards|best, let it|this|that|there be|stop|end
   find attached, please note, note, see, enjoy, imagine, guess, trust, ignore, think, say, kill, die, cry, steal, marry, quit, miss, win, lose, pray
   be late|fine|ok|honest|careful|good|nice|aware|back|home|away|quiet, have a good|great|lovely|nice|safe|wonderful, have fun, wait, listen, stop, give me a|until
   warn you, hear, notice
+  run for office|council|mayor|president|parliament
   give till|until, give you|everyone until, take the|a day off, bank transfer|details|account|holiday, bake sale|sales, book fair|club|week
 `);
 
@@ -113,7 +114,7 @@ export const SIGN_UP_HEADINGS = parseList(`
 `);
 
 /** Compounds whose last word would otherwise end a description. */
-export const COMPOUNDS = ['a|the thank you'];
+export const COMPOUNDS = parseList("a|the thank you, if|whether youre|we're");
 
 /** Words that make the event after them a deadline. */
 export const DEADLINE_PREPOSITIONS = parseList('before, by, in time for');
@@ -128,6 +129,7 @@ export const IDIOM_EXCEPTIONS = {
     'knock|rustle|run up, run off, put|pull|throw together, come up with, start a list|sheet|spreadsheet|doc|poll|rota|collection',
   ),
   book: parseList('line up, lock in'),
+  register: ['put your|their|my|our name|names down'],
   check: parseList(`
     see if|whether, check out the, work out the|what|how|who, go through|over the
   `),

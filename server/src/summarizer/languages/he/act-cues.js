@@ -77,7 +77,7 @@ export const MODALS = {
   `),
   future: parseList(`
     הולך, הולכת, מבטיח, מבטיחה, מתחייב, מתחייבת, מתנדב, מתנדבת, התנדב, התנדבה, לוקח|לוקחת על עצמי, עליי, עלי
-    תנו|תן|תני לי, אספיק
+    תנו|תן|תני לי, אספיק, השבוע|הפעם? תורו|תורה|תורם של
   `),
   wish: [],
   proposal: [],
@@ -122,7 +122,9 @@ export const OWNERSHIP_PREFIXES = {
   listener: parseList(`
     תורך עם|על, את אחראית? על
   `),
-  subject: parseList('אחראי|אחראית|אחראים|אחראיות? על'),
+  // Unlike a bare על, it cannot give a location.
+  role: ['יהיה|תהיה|יהיו? אחראי|אחראית|אחראים|אחראיות על'],
+  subject: ['על'],
 };
 
 /** Phrases after a thing that give it to the speaker or the listener. A `final` one must end its clause. */

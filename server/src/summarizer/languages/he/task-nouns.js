@@ -126,6 +126,8 @@ export const NOUN_CLASSES = {
   `),
   // Documents that another party issues, so that a member gets them and does not write them.
   issued: parseList('הצעה, היתר, רישיון, ויזה, מרשם, הפניה, התחייבות, חתימה, חוות, פוליסה'),
+  // Things that are lent, so that being due means being due back.
+  borrowed: parseList('מפתח, מפתחות'),
   // Work, which a member does and does not bring.
   activity: parseList('בדיקה, עדכון, ניקיון, ספירה, מיון, סבב, בירור, הגהה, חיסון, טסט, גיזום, הגרלה, קניות'),
   clothing: parseList(`

@@ -32,13 +32,13 @@ export const PRONOUN_CLASSES = {
   anyThing: parseList('את|על? זה, בזה, לזה, משהו'),
   man: [],
   woman: [],
-  masculine: parseList('אותו, בו, עליו, אליו, איתו, אחד'),
-  feminine: parseList('אותה, בה, עליה, אליה, איתה, אחת'),
-  plural: parseList('אותם, אותן, בהם, עליהם, כאלה'),
+  masculine: parseList('אותו, לו, בו, עליו, אליו, איתו, אחד'),
+  feminine: parseList('אותה, לה, בה, עליה, אליה, איתה, אחת'),
+  plural: parseList('אותם, אותן, להם, בהם, עליהם, כאלה'),
 };
 
 /** Pronouns that stand for whoever is spoken to or dealt with, whatever the verb. */
-export const COUNTERPART_PRONOUNS = parseList('איתו, איתה, איתם, אליו, אליה, אליהם');
+export const COUNTERPART_PRONOUNS = parseList('איתו, איתה, איתם, אליו, אליה, אליהם, לו, לה, להם');
 
 /** Words that point to something outside the title. */
 export const OUTWARD_REFERENCES = parseList(`

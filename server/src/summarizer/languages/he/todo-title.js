@@ -13,7 +13,7 @@ export const VERBS_BY_NOUN_KIND = {
   money: 'להסדיר',
 };
 /** For "אישורים עד שישי". */
-export const VERBS_FOR_DUE_NOUNS = { document: 'להגיש', money: 'לשלם' };
+export const VERBS_FOR_DUE_NOUNS = { document: 'להגיש', money: 'לשלם', borrowed: 'להחזיר' };
 export const VERBS_BY_CATEGORY = {
   pay: 'לשלם',
   bring: 'להביא',
@@ -34,7 +34,7 @@ const invertTable = (table) =>
 /** The preposition that an inflected pronoun contains. */
 const PREPOSITIONS_BY_PRONOUN = invertTable({
   'עם ': 'איתו איתה איתם',
-  ל: 'לזה אליו אליה אליהם',
+  ל: 'לזה לו לה להם אליו אליה אליהם',
   ב: 'בזה בו בה בהם',
   'על ': 'על עליו עליה עליהם',
 });
@@ -58,13 +58,14 @@ const PRONOUN_WITH_OBJECT_MARKER = /^(?:את|אות.)$/;
 const EVENT_WITH_INITIAL_HE = /^ה(?:פנינג|\S+[הת])(?: |$)/;
 const NOUNS_WITH_INITIAL_HE = parseList(`
   הגנה, הסבר, הורים, הולדת, החלפה, האפלה, היכרות, הדרכה, השתתפות, הנחה, הליכה, הצלה, המלצה, הפתעה, החייאה, הוראות
-  הנחיות, הערכה, הודעה, התנצלות, התרמה, הוקרה, הצטיינות, התחשבנות, הרצאה, הופעה, הצגה, הדבקה, הקרנה
+  הנחיות, הערכה, הודעה, התנצלות, התרמה, הוקרה, הצטיינות, התחשבנות, הרצאה, הופעה, הצגה, הדבקה, הקרנה, היגדים
   השוואה, השאלה, הסעה, הזמנה, הרשמה, הסכמה, הצבעה, הגרלה, הובלה, הדפסה, הקלטה, הכנה, הפעלה, הפקה, התקנה, התחייבות
   התנדבות, התנגדות, השקיה, הדברה, הגברה, הוצאות, הכנסות, היסעים, הטבעה, הקדשה, הנצחה, הבדלה, התעמלות, העשרה, היסטוריה
   העברה, החזרה, הגשה, הקמה, הדלקה, הורדה, הוצאה, הבאה, הרכבה, הפקדה, הפצה, הכוונה
 `);
 const OUTING_AS_DESTINATION = /^ל(?:טיול|סיור|מסע|צעדה|פעילות|הסעה)$/;
 const VERBS_DONE_AT_EVENT = ['ללוות', 'להתנדב', 'לעזור'];
+const PAYMENT_VERBS = ['לשלם', 'להעביר'];
 const HEDGING_VERBS = ['לנסות', 'להשתדל'];
 const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'שלהם', 'לו', 'לה', 'להם', 'איתך']);
 
@@ -124,6 +125,8 @@ export function rewriteWord(tokens, index, wording) {
   if (index === 0 && titleVerb === 'ללוות' && OUTING_AS_DESTINATION.test(normalized)) return `ב${text.slice(1)}`;
   if (isForEveryone && (normalized === 'שלו' || normalized === 'שלה')) return 'שלכם';
   if (normalized === 'שלי' && tokens[index - 1]?.term === null) return writerName ? `של ${writerName}` : text;
+  // "לשלם לו" has no other object.
+  if (tokens.length === 1 && PAYMENT_VERBS.includes(titleVerb)) return text;
   if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && tokens[index + 1]?.normalized === 'את')) return '';
   const verb = isCoordinatedVerbAt(tokens, index) && verbs.find(({ tense }) => verbTenses.includes(tense));
   return verb ? `ו${verb.lemma}` : text;
@@ -132,6 +135,7 @@ export function rewriteWord(tokens, index, wording) {
 /** Like `rewriteWord` for the first of `tokens`, where the message does not have it right after the title's verb. */
 export function rewriteFirstWord(tokens, wording) {
   const [first, second] = tokens;
+  if (wording.verb === 'לשלם' && first.normalized === 'תשלום' && second) return '';
   if (first.kind === 'number') return addPreposition(PREPOSITIONS_BY_VERB.get(wording.verb), first.text, {});
   if (NUMERAL_WITH_PREPOSITION.test(first.normalized) && !PREPOSITIONS_BY_VERB.has(wording.verb))
     return first.text.slice(1);

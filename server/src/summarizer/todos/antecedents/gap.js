@@ -85,6 +85,9 @@ export function findGap(action, tokens) {
   const phrases = splitVerbPhrases(action, tokens);
   if (action.verbToken && hasObjectSuffix(action.lemma, action.verbToken))
     return createGap(tokens, phrases[0], { start: 0, end: 0 });
+  // "אשלם לו"
+  const payee = action.category === 'pay' && tokens.length === 1 && matchPhraseAt(tokens, 0, COUNTERPART_PRONOUNS);
+  if (payee) return createGap(tokens, phrases[0], payee);
   let hasObject = false;
   for (const phrase of phrases) {
     const gap = findPronounGap(tokens, phrase, hasObject);

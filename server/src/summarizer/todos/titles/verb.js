@@ -77,8 +77,9 @@ function isThingForWriter(tokens) {
 /** Returns the verb for a statement that is only a thing and where or when it is due, as `chooseVerb` does. */
 function chooseStatementVerb({ VERBS_BY_CATEGORY, VERBS_FOR_DUE_NOUNS }, { nounKind }, tokens) {
   const head = findHeadNoun(tokens);
-  const headKind = head && getTaskNounKind(head);
-  if (tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every((token) => token.term))
+  const headKind = head && (hasNounClass(head, 'borrowed') ? 'borrowed' : getTaskNounKind(head));
+  // The "day" of "sports day forms" is a stop word.
+  if (tokens.length <= MAX_BARE_NOUN_LENGTH && tokens.every(({ term, normalized }) => term || normalized === 'day'))
     return VERBS_FOR_DUE_NOUNS[headKind] ?? (tokens.length === 1 && tokens[0].language === 'en' ? null : '');
   return nounKind && isThingForWriter(tokens) ? VERBS_BY_CATEGORY.deliver : '';
 }

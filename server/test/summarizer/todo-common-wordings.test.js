@@ -1,0 +1,82 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { extractTodosFrom, listAssignments } from '../support/todos.js';
+
+const SMALL_TALK = Array.from({ length: 80 }, (_, index) => [
+  ['Ben', 'Maya', 'Kim'][index % 3],
+  ['what a day', 'so true', 'that is gorgeous', 'same here'][index % 4],
+]);
+
+const getSenders = (text) => (/[א-ת]/.test(text) ? ['רונית', 'יוסי'] : ['Dana', 'Tom']);
+const buildLines = (texts) => texts.map((text, index) => [getSenders(text)[index], text]);
+
+function testAssignments(cases, otherLines) {
+  for (const [texts, title, assignee] of cases) {
+    test(texts.join(' / '), () => {
+      const todos = extractTodosFrom([...otherLines, ...buildLines(texts), ...otherLines]);
+
+      assert.deepEqual(listAssignments(todos), [[title, assignee]]);
+    });
+  }
+}
+
+describe('a task that is stated once in a long chat of small talk', () => {
+  const CASES = [
+    [['Please label all lunchboxes'], 'Label all lunchboxes', null],
+    [['Please put your name down for the workshop'], 'Put your name down for the workshop', null],
+    [['Remind your kids to bring a towel tomorrow'], 'Bring a towel', null],
+    [["Let me know by Friday if you're joining"], "Confirm if you're joining", null],
+    [['Wear something green on Thursday'], 'Wear something green', null],
+    [['Zelle me $15 for the flowers'], 'Zelle Dana $15 for the flowers', null],
+    [['Tom is in charge of the games'], 'Take care of the games', 'Tom'],
+    [['Tom is bringing the plates'], 'Bring the plates', 'Tom'],
+    [['We need to book the minibus', 'On it'], 'Book the minibus', 'Tom'],
+    [['We need to fix the fence', "I'll do it"], 'Fix the fence', 'Tom'],
+    [["I'll book the bowling alley"], 'Book the bowling alley', 'Dana'],
+    [["I'll ring the electrician"], 'Ring the electrician', 'Dana'],
+    [['נא לשלוח מצעים נקיים'], 'לשלוח מצעים נקיים', null],
+    [['יש להצטייד בפנס'], 'להצטייד בפנס', null],
+    [['חסרים מגבונים, נא להביא'], 'להביא מגבונים', null],
+    [['מחר להביא סרגל'], 'להביא סרגל', null],
+    [["מחר באים בפיג'מה"], "לבוא בפיג'מה", null],
+    [['יוסי אחראי על המוזיקה'], 'לדאוג למוזיקה', 'יוסי'],
+    [['הפעם תורו של יוסי להביא פירות'], 'להביא פירות', 'יוסי'],
+  ];
+
+  testAssignments(CASES, SMALL_TALK);
+});
+
+describe('small talk that is worded like a task in a long chat', () => {
+  const TEXTS = [
+    'Please send gin',
+    'Please let it be dry tomorrow',
+    'Please email the office if you have any questions',
+    'Anyone can bake a cake',
+    'Tom is in charge of morale',
+    'Tom is responsible for this disaster',
+    'בכל שאלה נא לפנות למזכירות',
+  ];
+
+  for (const text of TEXTS) {
+    test(text, () => {
+      assert.deepEqual(extractTodosFrom([...SMALL_TALK, ...buildLines([text]), ...SMALL_TALK]), []);
+    });
+  }
+});
+
+describe('a common wording in a short chat', () => {
+  const CASES = [
+    [['Reading books are due on Friday'], 'Return reading books', null],
+    [['Sports day forms are due on Friday'], 'Hand in sports day forms', null],
+    [['Parking is £3 an hour. Everyone needs to fill in the survey by Friday'], 'Fill in the survey', null],
+    [['Someone needs to call the landlord', "You're right"], 'Call the landlord', null],
+    [['אשלם לה ביום חמישי'], 'לשלם לה', 'רונית'],
+    [['החשמלאי סיים הכל', 'אשלם לו מחר'], 'לשלם לחשמלאי', 'יוסי'],
+    [['תשלום ארנונה עד יום חמישי'], 'לשלם ארנונה', null],
+    [['אני אדבר עם המחנכת'], 'לדבר עם המחנכת', 'רונית'],
+    [['אני אפתח פייבוקס'], 'לפתוח פייבוקס', 'רונית'],
+    [['ללמוד להכתבה ביום חמישי'], 'ללמוד להכתבה', null],
+  ];
+
+  testAssignments(CASES, []);
+});
