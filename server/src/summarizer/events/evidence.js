@@ -19,6 +19,8 @@ export const MIN_EVENT_SCORE = 4.5;
 const ROUTINE_TIMES = compileBilingualPhrases(en.ROUTINE_TIMES, he.ROUTINE_TIMES);
 const GROUP_SUBJECTS = compileBilingualPhrases(enNames.GROUP_SUBJECTS, heNames.GROUP_SUBJECTS);
 const LINK = /https?:|www\./;
+/** Bounds the work for each mention of a long message. */
+const MAX_BROADCAST_TOKEN_COUNT = 500;
 
 /** The evidence for and against a mention being the announcement of a group event. */
 const MENTION_WEIGHTS = {
@@ -118,7 +120,7 @@ function isPastReport({ anchor, day, time, keyword }, cues) {
 }
 
 function isBroadcast({ message, keyword }) {
-  const cues = findCues(message.tokens);
+  const cues = findCues(message.tokens.slice(0, MAX_BROADCAST_TOKEN_COUNT));
   const isGroupNotice = cues.has('invitation') || cues.has('confirmation') || keyword?.category === 'disruption';
   return cues.has('advert') || ((cues.has('salesTalk') || cues.has('timetable')) && !isGroupNotice);
 }

@@ -2,7 +2,7 @@
 const MAX_SENTENCE_COUNT = 80;
 const MAX_TOKEN_COUNT = 120;
 const MAX_END_OFFSET = 6000;
-/** Bounds the work per chat. MAX_MESSAGE_COUNT ordinary messages have less than half as many. */
+/** Bounds the work per chat. MAX_MESSAGE_COUNT ordinary messages have about a third as many. */
 const MAX_CHAT_CLAUSE_COUNT = 20_000;
 
 function isWithinLimits({ index, tokens, endOffset }) {
