@@ -16,6 +16,8 @@ import { isBareOption, isVague } from './vagueness.js';
 import { writeDecision } from './wording.js';
 
 const MIN_DECISION_SCORE = -0.5;
+/** Bounds the work per chat. Beyond it, only the latest candidate statements and polls are read. */
+const MAX_CANDIDATE_COUNT = 5000;
 const SCHEDULING_FORMS = ['conclusion', 'outcome', 'consultation', 'closure'];
 
 /** Tells whether a statement that is no decision on its own can still replace an earlier one. */
@@ -53,7 +55,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
   const isDecision =
     (model.score('decision', statement, features) >= MIN_DECISION_SCORE && hasEvidence(features)) ||
     isExplicitDecision(features) ||
-    (isShortChat(posts) && isLikelyDecision(features));
+    (isShortChat(posts) && isLikelyDecision(statement, features));
   if (!isDecision && !mayOverride(statement)) return null;
 
   const hasPronoun =
@@ -82,11 +84,16 @@ function readStatementDecision(statement, post, conversation, candidates) {
  */
 export function extractDecisions(conversation) {
   const candidates = findCandidates(conversation);
-  const decisions = flatMapArray([...candidates.statementsByPost], ([post, statements]) =>
-    post.message.kind === 'poll'
-      ? [readPollDecision(post, conversation)]
-      : statements.map((statement) => readStatementDecision(statement, post, conversation, candidates)),
+  const entries = flatMapArray([...candidates.statementsByPost], ([post, statements]) =>
+    post.message.kind === 'poll' ? [{ post }] : statements.map((statement) => ({ post, statement })),
   );
+  const decisions = entries
+    .slice(-MAX_CANDIDATE_COUNT)
+    .map(({ post, statement }) =>
+      statement
+        ? readStatementDecision(statement, post, conversation, candidates)
+        : readPollDecision(post, conversation),
+    );
   return mergeDecisions(decisions.filter(Boolean)).map((decision) => {
     const fields = decision.statement ? writeDecision(decision, conversation) : writePollDecision(decision);
     return buildItem({ type: 'decision', poll: null, ...fields, title: balancePairedMarks(fields.title) });

@@ -1,6 +1,6 @@
 // Settles from a statement's features the cases that the model need not or cannot.
-import { hasPhrase } from '../text/phrases.js';
-import { CONGRATULATIONS } from './cues.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { CONGRATULATIONS, GROUP_VERDICTS } from './cues.js';
 import { isOwnVerdict, MIN_SUPPORTER_COUNT, REACTION_COUNT } from './features.js';
 
 const EXPLICIT_FORMS = ['verdict', 'choice', 'ruling'];
@@ -61,8 +61,8 @@ export function isExplicitDecision(features) {
   );
 }
 
-/** Matches what suffices in a short chat: a proposal that one member accepts, a rule, or a summing-up of the replies. */
-export function isLikelyDecision({ wording, deliberation, reception }) {
+/** Matches what suffices in a short chat: a proposal that one member accepts, a rule, a summing-up or "We decided". */
+export function isLikelyDecision({ sentence }, { wording, deliberation, reception }) {
   const { form, isQuestion, isConclusion, hasDoubt, isPersonal, hasLaughter, hasNoKeyword, hasDate } = wording;
   const { priorSupportCount, echoCount, voteCount, followsOfferedChoice, followsOwnQuestion } = deliberation;
   const { isLaughedAt, isOpposed, supportCount } = reception;
@@ -72,6 +72,7 @@ export function isLikelyDecision({ wording, deliberation, reception }) {
   const followsDiscussion = priorSupportCount > 0 || followsOfferedChoice || followsOwnQuestion;
   const isEchoed = echoCount + voteCount > 0;
   if (form === 'proposal') return !hasDate && (supportCount > 0 || (isConclusion && followsDiscussion));
+  if (matchPhraseAt(sentence.tokens, 0, GROUP_VERDICTS)) return true;
   if (isPersonal) return false;
   if (wording.hasSeveralCues || (form === 'closure' && wording.hasContrast)) return true;
   if (hasDate) return false;

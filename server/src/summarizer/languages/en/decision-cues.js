@@ -292,6 +292,9 @@ export const DIGRESSIONS = parseList(`
 /** A verdict that opens like this is often about the speaker's own life. */
 export const OWN_VERDICTS = parseList('i|ive have? decided, my');
 
+/** A verdict that opens like this is the group's, whomever it is about. */
+export const GROUP_VERDICTS = parseList(`the? ${DECIDERS} has|have? all? ${DECIDING_VERBS}`);
+
 /** Openings of a question that the name of an option answers. */
 export const OPTION_QUESTIONS = parseList(`
   which, what|where|how|who should|shall|do|are|will|can we, what colour|color|kind|theme|time|day|size|name

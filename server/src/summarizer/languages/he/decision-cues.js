@@ -191,6 +191,8 @@ export const DIGRESSIONS = parseList(
 
 export const OWN_VERDICTS = parseList('החלטתי, אנחנו סגרנו|החלטנו');
 
+export const GROUP_VERDICTS = parseList('הוחלט|החלטנו|סוכם|סיכמנו|הוסכם|הסכמנו');
+
 export const OPTION_QUESTIONS = parseList(`
   איזה, איזו, באיזה, באיזו, לאיזה, לאן, מי יהיה|תהיה, כמה כל אחד|אחת|משפחה
   איך מגיעים|מגיעות|נוסעים|נוסעות|יורדים|עולים|חוזרים|מתחלקים|מחלקים|עושים|נגיע|ניסע|נתחלק|נקרא|קוראים
