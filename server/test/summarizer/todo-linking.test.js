@@ -247,3 +247,9 @@ test('quotes the message that opened the exchange of a task without a purpose', 
 
   assert.equal(todo.detail, "Dana: The street light is broken again\nTom: I'll call the council tomorrow");
 });
+
+test('reads "should bring" to everyone as a request, and not as advice', () => {
+  assert.deepEqual(listAssignments(extractTodosFrom([['Dana', 'Kids should bring a towel']])), [
+    ['Bring a towel', null],
+  ]);
+});

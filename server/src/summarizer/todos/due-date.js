@@ -74,7 +74,7 @@ function compareCompletionDay({ lastMessage }, day) {
 /** Returns the day of a line in a rota, or of a list line that is only a date. */
 function getSlotDay({ rotaDay, form, action: { tokens } }) {
   const date = form === 'listEntry' && tokens.every((token) => token.date) && tokens[0].date;
-  return rotaDay ?? (date?.hasDay && date.kind !== 'weekday' ? date.value : null);
+  return rotaDay ?? (date?.hasDay ? date.value : null);
 }
 
 function chooseOption(context, todo, dateCandidates) {

@@ -5,6 +5,8 @@ import { releaseTodo } from './transitions.js';
 import { measureVerbSimilarity } from './verb-similarity.js';
 
 const EXCUSE_MARKERS = ['refusal', 'excuse', 'substitution', 'volunteerCall'];
+/** In tokens. A longer message is an announcement of its own. */
+const MAX_OFFER_LENGTH = 20;
 const MAX_EXCUSE_DISTANCE = 2;
 
 /**
@@ -15,6 +17,7 @@ export function releaseExcusedTodo(context, act) {
   const { store } = context;
   const { type, action, turn } = act;
   if (type !== 'commitment' || action.terms.length > 0 || !isPlausible(act)) return null;
+  if (turn.message.tokens.length > MAX_OFFER_LENGTH) return null;
   const isExcuse = ({ message, markers }) =>
     message.sender !== turn.message.sender && EXCUSE_MARKERS.some((marker) => markers.has(marker));
   const excuse = listPrecedingTurns(context, turn.message).slice(0, MAX_EXCUSE_DISTANCE).find(isExcuse);

@@ -156,6 +156,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
       act.modals.includes('advice') &&
       act.type !== 'volunteerCall' &&
       act.addressee === null &&
+      !(act.form === 'everyone' && action.category === 'bring') &&
       !findDeadline(action.clause),
     isReminder: markers.has('reminder'),
     isAskedByName: act.addressee !== null && action.clause.hasQuestionMark,
