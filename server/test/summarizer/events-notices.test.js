@@ -78,3 +78,7 @@ describe('a short cancellation', () => {
     });
   }
 });
+
+test('the usual hours are no event', () => {
+  assert.deepEqual(extractEventsFrom(['מחר מתחילים ב-8:00 כרגיל']), []);
+});

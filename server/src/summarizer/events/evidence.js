@@ -8,7 +8,7 @@ import { compileBilingualPhrases, removePhrases } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
 import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
-import { isDayOff, isDisruptionPredicate } from './kinds.js';
+import { isDailyHours, isDayOff, isDisruptionPredicate } from './kinds.js';
 import { isContentWord } from './names/name-words.js';
 import { CONFIDENCE } from './places/place.js';
 
@@ -58,6 +58,7 @@ const MENTION_WEIGHTS = {
   isTask: -1.5,
   isPast: -1.5,
   isRoutine: -1.5,
+  isUsualHours: -6,
   isJoke: -1,
   isOnScreen: -3,
   hasLink: -0.5,
@@ -147,6 +148,7 @@ function describeWording(mention) {
     isTask: cues.has('task'),
     isPast: isPastReport(mention, cues),
     isRoutine: cues.has('routine'),
+    isUsualHours: cues.has('routine') && isDailyHours(keyword),
     isOnScreen: passageCues.has('screen') && !isLikely(mention.place) && !passageCues.has('invitation'),
     isJoke: passageCues.has('joke'),
     hasLink: LINK.test(message.text),

@@ -98,7 +98,8 @@ function chooseOption(context, todo, dateCandidates) {
       getFeatures,
       minScore,
       ({ day }) => day,
-    )
+    ) ??
+    statedOptions.find(({ statedDate }) => statedDate.sentence === todo.reschedule && statedDate.date.hasDay)
   );
 }
 

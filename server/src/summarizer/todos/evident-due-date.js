@@ -28,7 +28,6 @@ function findOwnDate(todo, options) {
     statedDate.sentence === sentence && !statedDate.isInOwnAct && !statedDate.date.isDeadline;
   // "Sure, tonight"
   const isBareAnswer = sentence.message.sender === todo.assignee && sentence.terms.length <= 1;
-  if (sentence === todo.reschedule && date.hasDay && others.length === 0) return first;
   return (isInOwnAct || isBareAnswer) && date.hasDay && isFirm && others.every(isRemark) ? first : undefined;
 }
 
