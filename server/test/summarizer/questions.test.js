@@ -155,3 +155,14 @@ for (const text of [
 ]) {
   test(`"${text}" is not a real question`, () => assert.deepEqual(extractTitles('question', [text]), []));
 }
+
+test('a question about the past names the event that has just started', () => {
+  const lines = [
+    ['Dana', 'The school concert is today at 9:02am in the hall'],
+    ['Tom', 'the concert is packed'],
+    ['Noa', 'lovely concert'],
+    ['Ben', 'Did anyone film the drummers?'],
+  ];
+
+  assert.deepEqual(extractTitles('question', lines), ['School concert: Did anyone film the drummers?']);
+});

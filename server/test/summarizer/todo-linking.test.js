@@ -253,3 +253,21 @@ test('reads "should bring" to everyone as a request, and not as advice', () => {
     ['Bring a towel', null],
   ]);
 });
+
+test('takes "in the morning" for the next day, and not for the day of an event', () => {
+  const [todo] = extractTodosFrom([
+    ['Dana', 'The fair is on 21 Nov at 11'],
+    ['Tom', "Found the scarf, I'll bring it in the morning", '2026-11-03T16:00:00'],
+  ]);
+
+  assert.equal(todo.dueAt, '2026-11-04');
+});
+
+test('quotes the question that the message of a task answers', () => {
+  const [todo] = extractTodosFrom([
+    ['Tom', 'Does the bus pass renew by itself?'],
+    ['Dana', 'It does not. Everyone must bring a new passport photo to the school office by Friday'],
+  ]);
+
+  assert.match(todo.detail, /^Tom: Does the bus pass renew by itself\?\n/);
+});

@@ -18,7 +18,8 @@ const QUOTE_SEPARATOR = ' — ';
  */
 export function buildDetailPreview({ type, title, detail, poll }, senders = []) {
   if (poll || (type !== 'todo' && type !== 'decision')) return null;
-  if (type === 'todo' && isSpecificTitle(title)) return null;
+  // A detail of several lines quotes another member, whose message the title depends on.
+  if (type === 'todo' && isSpecificTitle(title) && !detail.includes('\n')) return null;
   const titleWords = listWords(title);
   // Containment also matches a title's word that has a suffix or a Hebrew prefix.
   const isAdded = (word) => !titleWords.some((titleWord) => word.includes(titleWord));

@@ -57,3 +57,10 @@ test("keeps the names in a member's list of who brings what", () => {
 
   expect(buildPreview({ title: 'Bring tableware', detail })).toBe(detail);
 });
+
+test('returns the detail of a long title if it quotes a second member', () => {
+  const title = 'Open the portal and change the amount before the first payment';
+  const detail = `Tom: Does autopay update itself when dues rise?\nDana: ${title}`;
+
+  expect(buildPreview({ title, detail })).toBe('Does autopay update itself when dues rise?');
+});

@@ -1,6 +1,7 @@
 import { getListMarker } from '../acts/enumeration.js';
+import { getTime } from '../dates/wall-clock.js';
 import { isDueBefore } from './occasions.js';
-import { isListed } from './todo.js';
+import { isListed, refersToOccasion } from './todo.js';
 
 const hasPosition = (position) => (option) => option.statedDate.position === position;
 
@@ -28,7 +29,16 @@ function findOwnDate(todo, options) {
     statedDate.sentence === sentence && !statedDate.isInOwnAct && !statedDate.date.isDeadline;
   // "Sure, tonight"
   const isBareAnswer = sentence.message.sender === todo.assignee && sentence.terms.length <= 1;
-  return (isInOwnAct || isBareAnswer) && date.hasDay && isFirm && others.every(isRemark) ? first : undefined;
+  // "In the morning" has no day of its own, and means tomorrow.
+  const isNextMorning =
+    !date.hasDay &&
+    getTime(date.value) === null &&
+    sentence.tokens.at(-1).date === date &&
+    todo.acts[0].type === 'commitment' &&
+    !refersToOccasion(todo);
+  return (isInOwnAct || isBareAnswer) && ((date.hasDay && isFirm) || isNextMorning) && others.every(isRemark)
+    ? first
+    : undefined;
 }
 
 /** Returns the one of the `statedOptions` of `todo` that needs no weighing, or undefined. */

@@ -86,7 +86,7 @@ export const PREDICATES = parseList(`
 export const FAULTS = parseList(`
   broken, broke, leaking, leaks, dripping, stuck, jammed, blocked, clogged, cracked, smashed, snapped, loose, faulty
   damaged, flooded, overflowing, blown, has died, not|stopped|isnt working, doesnt|wont work|close|shut|lock|open|start
-  out of order, nits, lice
+  doesnt|wont catch|latch|flush|drain|heat|charge, out of order, nits, lice
 `);
 
 /** Words after which a noun is a unit or a description, and names nothing. */

@@ -45,7 +45,21 @@ function findPremise(context, draft) {
   return listPrecedingSentences(context, sentence).find(isPremise);
 }
 
-const isIncomplete = ({ chat }, draft) => draft.isPayment || needsSubject(chat, draft) || lacksPurpose(draft);
+function isIncomplete({ chat }, draft) {
+  const { type, utterance } = draft.act;
+  const isPayment = draft.isPayment || (type === 'commitment' && utterance.markers.includes('payment'));
+  return isPayment || needsSubject(chat, draft) || lacksPurpose(draft);
+}
+
+/** Returns the question to which the message of an act opens with a bare answer: "It does not. Everyone must…". */
+function findAnsweredQuestion({ chat }, { message, index }) {
+  const [answer] = message.sentences;
+  const previous = chat.messages[message.index - 1];
+  const question = previous?.sender !== message.sender && previous?.sentences.at(-1);
+  if (!question || index !== 1 || answer.terms.length > 0) return undefined;
+  // The answer repeats the auxiliary with which the question opens.
+  return answer.tokens[1]?.normalized === question.tokens[0].normalized ? question : undefined;
+}
 
 /** Returns the sentence before the act of `draft` that names the noun which its title adds, or else its premise. */
 function findExplanation(context, draft, subject) {
@@ -84,6 +98,7 @@ function findOpening(context, draft) {
 export function listBackground(context, draft, subject) {
   const { act } = draft;
   if (act.form === 'listEntry') return listHeadingSentences(context, act);
+  const explanation = findExplanation(context, draft, subject) ?? findAnsweredQuestion(context, act.utterance.sentence);
   const opening = !subject && isIncomplete(context, draft) && findOpening(context, draft);
-  return [opening, findExplanation(context, draft, subject), act.utterance.sentence].filter(Boolean);
+  return [opening, explanation, act.utterance.sentence].filter(Boolean);
 }
