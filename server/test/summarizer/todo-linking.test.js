@@ -271,3 +271,24 @@ test('quotes the question that the message of a task answers', () => {
 
   assert.match(todo.detail, /^Tom: Does the bus pass renew by itself\?\n/);
 });
+
+test('keeps a form with a deadline for everyone after one member replies', () => {
+  const [todo] = extractTodosFrom([
+    ['Dana', 'Permission slips need to be back by Friday'],
+    ['Tom', 'which slip'],
+  ]);
+
+  assert.equal(todo.assignee, null);
+});
+
+test('writes a verb that follows its object only once', () => {
+  const [todo] = extractTodosFrom([['רונית', 'דוח ספר להגיש עד 14.11']]);
+
+  assert.equal(todo.title, 'להגיש דוח ספר');
+});
+
+test('does not assign a request to the person whom it quotes', () => {
+  const [todo] = extractTodosFrom([['רונית', 'שרון מבקשת למלא את הטופס עד יום חמישי']]);
+
+  assert.equal(todo.assignedToAll, true);
+});

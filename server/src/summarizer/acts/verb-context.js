@@ -7,6 +7,7 @@ import { matchPersonAt } from './people.js';
 const MAX_GAP_LENGTH = 5;
 const SEEKING_SUBJECTS = [null, 'speaker', 'speakers'];
 const HEBREW_THIRD_PARTY = /^מ(?!כ|מך|מי|ההורים|הדיירים|השכנים|אוד)/;
+const HEBREW_REPORTED_REQUEST = /^מבקשת?$/;
 const NO_MODALS = [];
 const OPEN_SUBJECTS = ['someone', 'everyone', 'pair'];
 
@@ -103,6 +104,10 @@ export function readCues(context, clause, index, members) {
   if (subject && !isRelativePronoun && !isVerb) readSubject(context, subject);
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
   if (modal && !asksThirdParty(tokens, index)) readModal(context, modal);
+  // In "אורית מבקשת לחתום", the name is who asks, and not who is asked.
+  if (context.subject === 'member' && HEBREW_REPORTED_REQUEST.test(token.normalized)) {
+    Object.assign(context, { subject: null, member: null });
+  }
   // Minutes assign a task as "Tom to email the council".
   if (context.subject === 'member' && token.normalized === 'to') addModal(context, 'future');
   if (index < context.subjectEnd || index < context.modalEnd) return true;

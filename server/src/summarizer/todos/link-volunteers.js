@@ -1,8 +1,9 @@
+import { findDeadline } from '../acts/dates.js';
 import { getListMarker } from '../acts/enumeration.js';
 import { isOffer, isThankedBy } from './context.js';
 import { getVolunteerFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
-import { isInReplyRange, isNear, isOfOther, isPlausible, isVacant } from './todo.js';
+import { getMainAct, isInReplyRange, isNear, isOfOther, isPlausible, isVacant } from './todo.js';
 import { acceptTodo } from './transitions.js';
 
 /** "Me" or "on it" almost always accepts some task, so the best candidate needs less than even odds. */
@@ -11,6 +12,7 @@ const MAX_BARE_CLAIM_LENGTH = 2;
 const MAX_NAME_TERM_COUNT = 2;
 const MAX_CLAIM_TERM_COUNT = 5;
 const ITEM_NUMBER = /^[1-9]$/;
+const PAPERWORK_CATEGORIES = ['register', 'statement'];
 const DOUBT_MARKERS = ['refusal', 'excuse', 'incomplete', 'volunteerCall', 'joke'];
 
 const findCall = (todo) => todo.acts.find((act) => act.type === 'volunteerCall');
@@ -110,6 +112,14 @@ function findClaimedTodo(context, turn) {
   return store.findRecentTodo(message, (todo) => isVacancy(todo) && isClaimed(todo));
 }
 
+/** "Sign the form by Friday" is for every member, so one member's reply does not take it from the others. */
+function isGroupPaperwork(todo) {
+  const { action, subject, addressee } = getMainAct(todo);
+  const isPaperwork = action.nounKind === 'document' && PAPERWORK_CATEGORIES.includes(action.category);
+  const isForOneMember = todo.history.has('called') || addressee !== null || subject === 'speakers';
+  return isPaperwork && !isForOneMember && findDeadline(action.clause) !== undefined;
+}
+
 /** Links an explicit acceptance ("me"), or one that is only implied ("we have a spare seat"), to a task of others. */
 export function linkVolunteer(context, turn, isAvailable = Boolean) {
   const { store } = context;
@@ -117,7 +127,7 @@ export function linkVolunteer(context, turn, isAvailable = Boolean) {
   if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
   const accepted = markers.has('acceptance') ? chooseAcceptedTodo(context, turn, isAvailable) : null;
   const todo = accepted ?? findClaimedTodo(context, turn);
-  if (todo) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
+  if (todo && !isGroupPaperwork(todo)) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
 }
 
 /** Links the "Me!" of "Me! I'll bring my own kit", so that what follows can be read as part of the accepted task. */

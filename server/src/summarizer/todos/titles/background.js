@@ -87,6 +87,9 @@ function findOpening(context, draft) {
   const { message } = draft.act.utterance.sentence;
   const turn = findOpeningTurn(context.turns, message);
   if (!turn?.utterances.some((utterance) => isPrompt(utterance, message))) return undefined;
+  // An announcement starts a subject of its own.
+  if (message.clauses.some(context.occasions.isAnnouncement) && turn.message.sender !== message.sender)
+    return undefined;
   const isMatter = ({ sentence: { tokens, terms, isQuestion }, acts }) =>
     terms.length >= MIN_PREMISE_TERM_COUNT &&
     !acts.some(isLikely) &&

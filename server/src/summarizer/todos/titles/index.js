@@ -39,6 +39,9 @@ function formatTask(context, todo, draft) {
     replacesPronoun ? { ...draft, tokens: tokens.slice(draft.gap.end) } : draft,
     verb,
   );
+  // "יומן קריאה להגיש" has its verb after the object.
+  if (verb && !act.action.lemma && act.action.clause.language === 'he' && object.endsWith(` ${verb}`))
+    return `${verb} ${object.slice(0, -verb.length).trim()}`;
   // "Venmo Dana $20", but "pay $20 to Dana"
   const parts = tokens[0]?.normalized === 'me' && tokens.length === 1 ? [verb, object, amount] : [verb, amount, object];
   return capitalize(collapseWhiteSpace(parts.join(' ')) || act.action.clause.text);
