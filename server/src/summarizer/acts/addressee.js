@@ -1,5 +1,6 @@
 import { findPhrases, skipPhrases } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
+import { hasTerm } from '../text/tokens.js';
 import { FILLERS, MARKERS } from './cues.js';
 import { isMention, matchPersonAt } from './people.js';
 
@@ -25,8 +26,6 @@ function findLeadingName({ clauses }, members) {
   }
   return null;
 }
-
-const hasTerm = (token) => token.term !== null;
 
 function findTrailingName({ tokens }, members) {
   const index = tokens.findLastIndex(hasTerm);

@@ -1,4 +1,5 @@
 // Acts that give a thing to a member without naming an action.
+import { HEBREW_PREPOSITION_PREFIX } from '../languages/he/grammar.js';
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { createAction, readAction } from './action.js';
@@ -18,7 +19,6 @@ import { matchPersonAt } from './people.js';
 import { getTaskNounKind, isEmptyObjectAt, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
-const HEBREW_PLACE_PREFIX = /^[בל]/;
 const HEBREW_PAST_STATE = /^(?:היה|היי?תה|היו|נגמר[הו]?)$/;
 
 const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 0;
@@ -30,7 +30,9 @@ function isThing(tokens) {
 
 /** Tells whether `token` is a task noun without a preposition. "אנחנו בשער" gives a place, not a thing. */
 function isBareTaskNoun(token) {
-  return HEBREW_PLACE_PREFIX.test(token.normalized) ? isUnprefixedTaskNoun(token) : getTaskNounKind(token) !== null;
+  return HEBREW_PREPOSITION_PREFIX.test(token.normalized)
+    ? isUnprefixedTaskNoun(token)
+    : getTaskNounKind(token) !== null;
 }
 
 /** "I'm on drinks", "Tom is in charge of the music", "תומר, אתם על החלה" */

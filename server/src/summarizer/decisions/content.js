@@ -1,5 +1,6 @@
 // Separates what was decided from the words that announce it.
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
+import { hasTerm } from '../text/tokens.js';
 import { findLexiconEntry, findLexiconForm } from '../threads/lexicon.js';
 import { skipPreamble } from '../threads/wording.js';
 import {
@@ -35,7 +36,6 @@ const PRO_FORM = /^ones?$/;
 const DIGIT = /\d/;
 
 const isOwnFuture = ({ subject, tense }) => subject === 'speaker' && tense === 'future';
-const hasTerm = (token) => token.term !== null;
 const isDecoration = ({ kind, normalized }) => kind === 'emoji' || normalized === 'x' || normalized === 'xx';
 const isContentToken = (token) => Boolean(token.term || token.date) || token.kind === 'number';
 const hasContent = (tokens) => tokens.some(isContentToken);

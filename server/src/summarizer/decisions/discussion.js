@@ -1,6 +1,7 @@
 import { isSuggestion } from '../questions/answers.js';
 import { findPhrase, matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS, HOUR_MS } from '../text/time.js';
+import { NON_DIGITS } from '../text/token-patterns.js';
 import { listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
 import { skipPreamble } from '../threads/wording.js';
 import {
@@ -22,7 +23,6 @@ const MAX_AGREEMENT_TOKEN_COUNT = 10;
 const MAX_UNMARKED_QUESTION_TOKEN_COUNT = 10;
 const CHOICE_QUESTIONS = [JOINT_QUESTIONS, OPTION_QUESTIONS, PERMISSION_QUESTIONS, SUBJECT_INTRODUCERS];
 const PLUS_ONE = /^\+ ?1\b|^1\+/;
-const NON_DIGITS = /\D/g;
 
 /**
  * The posts around a statement.

@@ -2,13 +2,13 @@ import { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 import * as en from '../languages/en/names.js';
 import * as he from '../languages/he/names.js';
 import { appendToGroup } from '../text/collections.js';
+import { NON_DIGITS } from '../text/token-patterns.js';
 import { formatFirstName, parseDisplayName } from './display-name.js';
 import { getSoundKey } from './sound-key.js';
 
 const MIN_SHORT_NAME_LENGTH = 3;
 const MIN_SOUND_KEY_LENGTH = 2;
 const PHONE_SUFFIX_LENGTH = 7;
-const NON_DIGITS = /\D/g;
 const HEBREW_CONJUNCTION = /^[וש].../;
 const DIMINUTIVE_SUFFIX = /(?<=...)(?:s|y|ie|י|וש|לה)$/;
 const NO_MEMBERS = [];

@@ -39,13 +39,4 @@ export class TermIndex {
     }
     return false;
   }
-
-  /** Returns the messages with `term` whose index is in [startIndex, endIndex), in order. */
-  findMessages(term, startIndex, endIndex) {
-    const matches = [];
-    const indexes = this.#messageIndexesByTerm.get(term) ?? NO_INDEXES;
-    let position = findLowerBound(indexes, startIndex);
-    while (position < indexes.length && indexes[position] < endIndex) matches.push(this.#messages[indexes[position++]]);
-    return matches;
-  }
 }

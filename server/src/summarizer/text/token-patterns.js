@@ -22,3 +22,5 @@ export function splitTokens(text) {
 export function getTokenKind(tokenText) {
   return KIND_PATTERNS.find(({ pattern }) => pattern.test(tokenText))?.kind ?? 'word';
 }
+
+export const NON_DIGITS = /\D/g;

@@ -59,3 +59,5 @@ export function createTokens(text, words) {
 export function tokenizeWithoutTerms(text) {
   return createTokens(text, mapArray(splitTokens(text), createWord));
 }
+
+export const hasTerm = (token) => token.term !== null;

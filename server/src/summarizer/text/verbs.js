@@ -1,12 +1,12 @@
 import { conjugateEnglishVerb } from '../languages/en/morphology.js';
 import * as en from '../languages/en/verbs.js';
 import { conjugateHebrewVerb } from '../languages/he/conjugation.js';
+import { HEBREW_CONJUNCTION } from '../languages/he/grammar.js';
 import * as he from '../languages/he/verbs.js';
 import { appendToGroup, mapArray } from './collections.js';
 import { getWordId, registerWord } from './word-ids.js';
 
 const NO_READINGS = [];
-const HEBREW_CONJUNCTION = /^ו/;
 const HEBREW_SUBORDINATOR = /^ו?ש/;
 
 /**

@@ -1,12 +1,11 @@
+import { HEBREW_PREPOSITION_PREFIX } from '../languages/he/grammar.js';
 import { flatMapArray } from '../text/collections.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { UNLISTED_WORD_ID } from '../text/word-ids.js';
 
-const HEBREW_PREPOSITION = /^[בל]/;
-
 /** A listed word that starts with the letter of a preposition is taken as a whole: בית, ליגה. */
 function startsComplement({ isStopWord, normalized, wordId }, index) {
-  return index > 0 && (isStopWord || (wordId === UNLISTED_WORD_ID && HEBREW_PREPOSITION.test(normalized)));
+  return index > 0 && (isStopWord || (wordId === UNLISTED_WORD_ID && HEBREW_PREPOSITION_PREFIX.test(normalized)));
 }
 
 /** Returns the tokens of a noun phrase before its complement: "Trip" of "Trip to the zoo". */

@@ -1,4 +1,5 @@
 // What the spelling and the position of one word tell about it.
+import { CAPITALIZED_WORD } from '../languages/en/grammar.js';
 import { foldFinalLetter } from '../languages/he/morphology.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { NOUN_MARKERS } from './cues.js';
@@ -6,7 +7,6 @@ import { findLexiconForm } from './lexicon.js';
 
 export const HEBREW_ARTICLE = 'ה';
 
-const CAPITALIZED_WORD = /^[A-Z][a-z]/;
 const HONORIFIC = /^(?:mr|mrs|ms|miss|dr)$/;
 const DEFINITE_SPELLING = /^ו?ה/;
 const CONJUNCTION_SPELLING = /^ו(?!ו|עד)/;

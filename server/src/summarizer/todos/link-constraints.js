@@ -1,10 +1,10 @@
 import { findAmountIndex } from '../acts/amounts.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
+import { NON_DIGITS } from '../text/token-patterns.js';
 import { isContinuation } from './context.js';
 import { areSeparateTasks, isSelfContained } from './separate-tasks.js';
 import { isForEveryone, isInReplyRange, isLikely, isNear, isPayment, isPlausible, sharesConcept } from './todo.js';
 
-const NON_DIGITS = /\D/g;
 /** How many words can hold the subject of a message. More are read before a task is taken from its assignee. */
 const SUBJECT_LENGTH = 2;
 const OPENING_LENGTH = 6;

@@ -1,4 +1,5 @@
 import { getDate } from '../dates/wall-clock.js';
+import { HEBREW_PLURAL_ENDING } from '../languages/he/grammar.js';
 import { findBest } from '../text/collections.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { capitalize } from '../threads/wording.js';
@@ -12,7 +13,6 @@ const MAX_OCCASION_WORD_COUNT = 4;
 /** Any occasion has these sides, so a noun of theirs says little without the occasion. */
 const GENERIC_FIELDS = ['meal', 'drinks', 'clothing', 'transport', 'car', 'money', 'gift', 'photos', 'party'];
 const ARTICLES = ['the', 'a', 'an'];
-const HEBREW_PLURAL = /(?:ים|ות)$/;
 const CAPITAL_BEFORE_LOWER_CASE = /^[A-Z](?=[a-z])/;
 
 const decapitalize = (text) => text.replace(CAPITAL_BEFORE_LOWER_CASE, (letter) => letter.toLowerCase());
@@ -20,7 +20,7 @@ const decapitalize = (text) => text.replace(CAPITAL_BEFORE_LOWER_CASE, (letter) 
 /** Of a Hebrew noun, a definite or plural form reads best, and a construct form cannot stand alone. */
 function scoreWordForm(token) {
   if (isConstructForm(token)) return -1;
-  return Number(getPrefix(token).endsWith(HEBREW_ARTICLE) || HEBREW_PLURAL.test(token.normalized));
+  return Number(getPrefix(token).endsWith(HEBREW_ARTICLE) || HEBREW_PLURAL_ENDING.test(token.normalized));
 }
 
 function describeCompound({ tokens, index }) {

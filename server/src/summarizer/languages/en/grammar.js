@@ -65,3 +65,5 @@ export const STOP_WORDS = parseList(`
 `);
 
 export const POSSESSIVE_ENDING = /['’]s$/;
+
+export const CAPITALIZED_WORD = /^[A-Z][a-z]/;

@@ -1,6 +1,6 @@
 // The people whom a pronoun in a question or a decision can stand for.
 import { parseList } from '../../text/word-list.js';
-import { ABBREVIATIONS, POSSESSIVE_ENDING } from './grammar.js';
+import { ABBREVIATIONS, CAPITALIZED_WORD, POSSESSIVE_ENDING } from './grammar.js';
 
 export const PRONOUNS = { male: parseList('he, hes, him, his'), female: parseList('she, shes, her') };
 
@@ -25,7 +25,6 @@ export const PERSON_NOUNS = {
 
 const POSSESSIVES = parseList('my, your, his, her, their');
 const GIVING_VERBS = parseList('get, give, buy, send, make');
-const SURNAME = /^[A-Z][a-z]/;
 
 /** Reads the person whose noun is `tokens[index]`. `name` is null for "my mum", whom a title cannot name. */
 export function readPerson(tokens, index) {
@@ -36,7 +35,7 @@ export function readPerson(tokens, index) {
   // A surname follows "Mrs" even in lower case.
   const hasSurname = ABBREVIATIONS.includes(normalized)
     ? next?.term
-    : separator === ' ' && SURNAME.test(next?.text ?? '');
+    : separator === ' ' && CAPITALIZED_WORD.test(next?.text ?? '');
   const words = tokens
     .slice(index, index + (hasSurname ? 2 : 1))
     .map(({ text }) => text[0].toUpperCase() + text.slice(1));

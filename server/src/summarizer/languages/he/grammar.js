@@ -50,3 +50,9 @@ export const STOP_WORDS = parseList(`
   שניים, שתיים, שלוש, שלושה, ארבע, ארבעה, חמש, חמישה, שש, שישה, שבע, שבעה, שמונה, תשע, תשעה, עשר, עשרה, לכולן, לכולנו, לשם
   יחד, ביחד, לבד
 `);
+
+export const HEBREW_PLURAL_ENDING = /(?:ים|ות)$/;
+
+export const HEBREW_PREPOSITION_PREFIX = /^[בל]/;
+
+export const HEBREW_CONJUNCTION = /^ו/;

@@ -1,7 +1,7 @@
 import { RELATIVES } from '../../acts/cues.js';
+import { CAPITALIZED_WORD } from '../../languages/en/grammar.js';
 import { matchPhraseAt } from '../../text/phrases.js';
 import { FAMILY_NAMES } from '../title-cues.js';
-import { CAPITALIZED } from './noun-phrases.js';
 
 /** The kinds of task noun that the verbs of each of OBJECT_CLASSES take. They also take unlisted nouns. */
 const KINDS_BY_OBJECT_CLASS = {
@@ -91,7 +91,7 @@ export function canFillGap(gap, phrase) {
   const { verb, pronounClass, objectClass } = gap;
   if (!agreesWithPronoun(gap, phrase)) return false;
   if (requiresPerson(gap)) {
-    const isUnlistedName = mayBeName(phrase) && CAPITALIZED.test(phrase.head.text);
+    const isUnlistedName = mayBeName(phrase) && CAPITALIZED_WORD.test(phrase.head.text);
     return isUnlistedName || (requiresPassenger(gap) ? mayBePassenger(phrase) : isPerson(phrase));
   }
   if (objectClass === 'counterpart' && !isInanimate(gap)) return mayBeCounterpart(phrase);

@@ -1,9 +1,9 @@
 import { hasObjectSuffix, hasPrepositionPrefix } from '../../acts/anaphora.js';
 import { DEMONSTRATIVES, DETERMINERS, PRONOUNS, VERB_COMPLEMENTS } from '../../acts/cues.js';
 import { isFirstName } from '../../acts/people.js';
+import { CAPITALIZED_WORD } from '../../languages/en/grammar.js';
 import { matchPhraseAs, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../../text/phrases.js';
 import { COUNTERPART_PRONOUNS, OBJECT_CLASSES, PREPOSITIONS, PRONOUN_CLASSES } from '../title-cues.js';
-import { CAPITALIZED } from './noun-phrases.js';
 import { findChainedVerb, hasDirectObject, skipParticles, splitVerbPhrases } from './verb-phrases.js';
 
 const INTRANSITIVE_CATEGORIES = ['other', 'pay'];
@@ -48,7 +48,7 @@ function createGap(tokens, { verb, start: objectStart }, { start, end }) {
   return { start, end, verb, pronounClass, objectClass };
 }
 
-const isName = (token) => isFirstName(token) || (token.term !== null && CAPITALIZED.test(token.text));
+const isName = (token) => isFirstName(token) || (token.term !== null && CAPITALIZED_WORD.test(token.text));
 
 /** Returns the Gap of the first pronoun in `phrase` that no noun before it in `tokens` can stand for, or null. */
 function findPronounGap(tokens, phrase, followsObject) {

@@ -3,7 +3,8 @@ import { AUXILIARIES, CURRENCIES, DETERMINERS, MODALS, RELATIVES, SUBJECTS } fro
 import { getUtterance } from '../../acts/index.js';
 import { isFirstName, matchPersonAt } from '../../acts/people.js';
 import { getTaskNounKind, hasNounClass, isUnprefixedTaskNoun } from '../../acts/task-nouns.js';
-import { POSSESSIVE_ENDING } from '../../languages/en/grammar.js';
+import { CAPITALIZED_WORD, POSSESSIVE_ENDING } from '../../languages/en/grammar.js';
+import { HEBREW_PLURAL_ENDING, HEBREW_PREPOSITION_PREFIX } from '../../languages/he/grammar.js';
 import { matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { findVerbReadings } from '../../text/verbs.js';
 import {
@@ -18,14 +19,11 @@ import {
 
 const MAX_LENGTHS = { en: 4, he: 3 };
 const MAX_SCANNED_TOKEN_COUNT = 30;
-export const CAPITALIZED = /^[A-Z][a-z]/;
 const ENGLISH_PLURAL_ENDING = /[^su'’]s$|^(?:children|people)$/i;
 const ENGLISH_PAST_ENDING = /...(?<!e)ed$/;
-const HEBREW_PLURAL_ENDING = /(?:ים|ות)$/;
 const HEBREW_PLURAL_CONSTRUCT_ENDING = /(?:ים|ות|י)$/;
 const HEBREW_VERB_ENDING = /...(?:ו|תי)$/;
 const HEBREW_DEFINITE_PREFIX = /^[וש]?מ?ה/;
-const HEBREW_PREPOSITION_PREFIX = /^[בל]/;
 const HEBREW_CONSTRUCT_ENDING = /(?<!ו)ת$/;
 const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]..|^מה../;
 
@@ -92,7 +90,8 @@ function continuesNounPhrase(tokens, index, members) {
     // In "the owner's number", a pronoun may stand for either.
     if (hasNounClass(previous, 'person') && POSSESSIVE_ENDING.test(previous.text)) return false;
     if (getTaskNounKind(token)) return true;
-    if (CAPITALIZED.test(token.text) || members.matchNameAt(tokens, index)) return CAPITALIZED.test(previous.text);
+    if (CAPITALIZED_WORD.test(token.text) || members.matchNameAt(tokens, index))
+      return CAPITALIZED_WORD.test(previous.text);
     const endsPhrase = token.separator !== ' ' || matchPhraseAt(tokens, index + 1, AUXILIARIES) !== null;
     return endsPhrase || (getTaskNounKind(previous) ?? 'thing') === 'thing';
   }
@@ -122,7 +121,7 @@ function classifyReferent(sentence, start, headIndex, members) {
   if (hasNounClass(head, 'person') || matchPhraseAt(tokens, headIndex, RELATIVES)) return 'person';
   if (hasNounClass(head, 'organization')) return 'organization';
   if (getTaskNounKind(head)) return 'thing';
-  const isProperNoun = headIndex > 0 && CAPITALIZED.test(head.text);
+  const isProperNoun = headIndex > 0 && CAPITALIZED_WORD.test(head.text);
   // "Robin I've got one"
   const isVocative =
     start === 0 && head.language === 'en' && headIndex === 0 && matchPhraseAt(tokens, 1, SUBJECTS)?.label === 'speaker';

@@ -1,4 +1,5 @@
 import { FILLERS, LIST_INSTRUCTIONS, PRONOUNS, ROTA_HEADINGS, SIGN_UP_HEADINGS, SUBJECTS } from '../../acts/cues.js';
+import { HEBREW_CONJUNCTION } from '../../languages/he/grammar.js';
 import { findBest } from '../../text/collections.js';
 import { hasPhrase, removePhrases, skipPhrases } from '../../text/phrases.js';
 import { listPrecedingSentences } from '../context.js';
@@ -7,7 +8,6 @@ import { joinTokens } from './join-tokens.js';
 import { removeNoise, shortenTokens } from './words.js';
 
 const MAX_HEADING_LENGTH = 50;
-const HEBREW_CONJUNCTION = /^ו/;
 
 /** Returns the sentences or clauses that introduce the list of `act`, a list entry. */
 function listHeadingSpans(context, { heading, action }) {
