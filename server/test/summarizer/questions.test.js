@@ -166,3 +166,17 @@ test('a question about the past names the event that has just started', () => {
 
   assert.deepEqual(extractTitles('question', lines), ['School concert: Did anyone film the drummers?']);
 });
+
+for (const [announcement, question] of [
+  ['Class picnic on 14 Nov at 12', 'Does anyone know when the chess club starts?'],
+  ['פיקניק ב-14.11 ב-12:00', 'מישהו יודע מתי מתחיל חוג השחמט?'],
+]) {
+  test(`"${question}" does not take the name of the event before it`, () => {
+    const lines = [
+      ['Dana', announcement],
+      ['Tom', question],
+    ];
+
+    assert.deepEqual(extractTitles('question', lines), [question]);
+  });
+}

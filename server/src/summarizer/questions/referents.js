@@ -1,7 +1,7 @@
 // Finds what a question is about when it does not say so itself.
 import { parseDayNumber } from '../dates/wall-clock.js';
 import { collectLabels } from '../text/cue-tables.js';
-import { findPhrases, matchPhraseAt } from '../text/phrases.js';
+import { findPhrases, matchPhraseAt, removePhrases } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
@@ -58,9 +58,18 @@ export function findAnnouncement(post, posts) {
   return item && (item.type === 'event' || item.assignedToAll) ? item : null;
 }
 
+/** Tells whether `tokens` have a definite compound other than a practical detail: "the chess club", "חוג השחמט". */
+function namesOwnSubject(tokens) {
+  const words = removePhrases(tokens, LOGISTICS_WORDS);
+  const isNoun = (token) => Boolean(token?.term) && token.verbs.length === 0;
+  const hasCompound = words.some((token, index) => isNoun(token) && isNoun(words[index + 1]));
+  return hasCompound && words.some(({ normalized }) => DEFINITE_OPENING.test(normalized));
+}
+
 /** Tells whether `question` asks for a practical detail of `item` without naming it: "Is there parking?". */
 function asksAboutItem({ sentence, tokens, keywords, cues, type }, item) {
   if (keywords.length > MAX_VAGUE_KEYWORD_COUNT || cues.has('search')) return false;
+  if (namesOwnSubject(tokens)) return false;
   const hasPreamble = tokens.length < sentence.tokens.length;
   if (hasPreamble && matchPhraseAt(sentence.tokens, 0, SUBJECT_SHIFTS)) return false;
   const itemTypes = collectLabels(tokens, LOGISTICS_WORDS);
