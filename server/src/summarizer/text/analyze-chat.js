@@ -68,7 +68,7 @@ function analyzeMessage({ sender, sentAt, text }, { index, kind, tokens, dates }
 /**
  * Runs the analysis that all extractors share. `chat.messages[i].index` is `i`.
  * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, members: object,
- *   termIndex: TermIndex }}
+ *   termIndex: TermIndex, wordCount: number }}
  */
 export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportDateOrder, timeZone = 'UTC' } = {}) {
   const dateOrder = inferDateOrder(rawMessages, exportDateOrder);
@@ -90,5 +90,6 @@ export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportD
     timeZone,
     members: buildMembers(memberNames),
     termIndex: new TermIndex(messages),
+    wordCount: spellings.length,
   };
 }

@@ -1,6 +1,9 @@
 /** Up to this length, searching an array is faster than building a Set. */
 const MAX_LINEAR_SEARCH_LENGTH = 16;
 
+/** Like `values.at(-1)`, which is many times slower until V8 has fully optimized its caller. */
+export const getLast = (values) => (values.length > 0 ? values[values.length - 1] : undefined);
+
 /** Appends `value` to the array that `groups` holds for `key`. */
 export function appendToGroup(groups, key, value) {
   const group = groups.get(key);

@@ -7,6 +7,7 @@ import { splitTokens } from './token-patterns.js';
 /**
  * One distinct token text of one chat.
  * @typedef {object} Word
+ * @property {number} index Counts the chat's Words from 0, so that a stage can keep its findings on each in an array.
  * @property {string} text As written.
  * @property {import('./spelling.js').Spelling} spelling
  * @property {string | null} term The stem of a content word; null for a stop word and for other kinds.
@@ -15,8 +16,8 @@ import { splitTokens } from './token-patterns.js';
  */
 
 /** Returns a Word without its `term`, which depends on the other words of the chat. */
-export function createWord(text) {
-  return { text, spelling: getSpelling(text), term: null, namedMembers: null, taskNoun: null };
+export function createWord(text, index) {
+  return { index, text, spelling: getSpelling(text), term: null, namedMembers: null, taskNoun: null };
 }
 
 function isContentWord({ spelling }) {
@@ -40,7 +41,7 @@ export function analyzeWords(texts) {
   function getWord(tokenText) {
     let word = wordsByTokenText.get(tokenText);
     if (!word) {
-      word = createWord(tokenText);
+      word = createWord(tokenText, wordsByTokenText.size);
       wordsByTokenText.set(tokenText, word);
     }
     return word;
