@@ -1,6 +1,7 @@
 // Arithmetic on wall-clock strings: '2026-11-05', '2026-11-05T08:00' and '2026-11-05T08:00:00'.
 // They have no time zone. The export parser shares the functions on whole days.
 import { addDays, createDate, getDateFields, getEndOfMonth, parseDayNumber, parseDigits } from '@tachles/common';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../lib/time.js';
 
 export { addDays, createDate, getDate, getDateFields, getEndOfMonth, parseDayNumber } from '@tachles/common';
 
@@ -25,6 +26,11 @@ export function getTime(value) {
 export function getMinuteOfDay(value) {
   if (value.length < DATE_TIME_LENGTH) return null;
   return parseDigits(value, 11, 13) * MINUTES_PER_HOUR + parseDigits(value, 14, 16);
+}
+
+/** Returns the milliseconds from 1970 to `value`, read as UTC. `Date.parse` is several times slower. */
+export function parseTimeMs(value) {
+  return parseDayNumber(value) * DAY_MS + getMinuteOfDay(value) * MINUTE_MS + parseDigits(value, 17, 19) * SECOND_MS;
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */

@@ -1,12 +1,14 @@
 import { inferDateOrder } from '../dates/date-order.js';
 import { findDates } from '../dates/index.js';
+import { getDate, parseTimeMs } from '../dates/wall-clock.js';
 import { buildMembers } from '../members/index.js';
 import { flatMapArray, mapArray } from './collections.js';
 import { getMessageKind } from './message-kind.js';
 import { collectTerms, detectLanguage, splitSentences } from './spans.js';
 import { TermIndex } from './term-index.js';
+import { getDayNumber } from './time.js';
 import { createTokens } from './tokens.js';
-import { analyzeWords } from './vocabulary.js';
+import { Vocabulary } from './vocabulary.js';
 
 /**
  * @typedef {object} AnalyzedMessage
@@ -14,6 +16,8 @@ import { analyzeWords } from './vocabulary.js';
  * @property {string} sender
  * @property {string} sentAt
  * @property {number} timeMs `sentAt` read as UTC, for computing delays.
+ * @property {string} day The date of `sentAt`.
+ * @property {number} dayNumber The days from 1970 to `day`.
  * @property {string} text
  * @property {'text' | 'poll' | 'event' | 'location' | 'placeholder'} kind A placeholder has no tokens.
  * @property {'en' | 'he'} language
@@ -24,45 +28,47 @@ import { analyzeWords } from './vocabulary.js';
  * @property {import('./spans.js').Span[]} clauses
  */
 
-function attachDates(tokens, dates) {
+/** Sets the `date` of the tokens that one of `dates` covers, and the `term` of the others. */
+function attachDatesAndTerms(tokens, dates) {
   let dateIndex = 0;
-  for (const token of tokens) {
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index];
     while (dateIndex < dates.length && dates[dateIndex].endOffset <= token.startOffset) dateIndex++;
-    if (dateIndex === dates.length) return;
-    if (dates[dateIndex].startOffset >= token.endOffset) continue;
-    token.date = dates[dateIndex];
-    token.term = null;
+    if (dateIndex < dates.length && dates[dateIndex].startOffset < token.endOffset) token.date = dates[dateIndex];
+    else token.term = token.word.term;
   }
 }
 
-function tokenizeMessages(rawMessages) {
-  const kinds = mapArray(rawMessages, ({ text }) => getMessageKind(text));
-  const typedTexts = mapArray(rawMessages, ({ text }, index) => (kinds[index] === 'placeholder' ? '' : text));
-  const { wordsByText, vocabulary } = analyzeWords(typedTexts);
-  const tokensByMessage = mapArray(typedTexts, (text, index) => createTokens(text, wordsByText[index]));
-  return { kinds, tokensByMessage, spellings: mapArray(vocabulary, (word) => word.spelling) };
-}
-
-function analyzeMessage({ sender, sentAt, text }, { index, kind, tokens, dates }, defaultLanguage) {
-  attachDates(tokens, dates);
-  const message = {
+function createMessage({ sender, sentAt, text }, index, vocabulary) {
+  const kind = getMessageKind(text);
+  const timeMs = parseTimeMs(sentAt);
+  return {
     index,
     sender,
     sentAt,
-    timeMs: Date.parse(`${sentAt}Z`),
+    timeMs,
+    day: getDate(sentAt),
+    dayNumber: getDayNumber(timeMs),
     text,
     kind,
-    language: detectLanguage(tokens, defaultLanguage),
-    tokens,
-    terms: collectTerms(tokens),
-    dates,
-    sentences: [],
-    clauses: [],
+    language: null,
+    tokens: createTokens(kind === 'placeholder' ? '' : text, vocabulary.getWord),
+    terms: null,
+    dates: null,
+    sentences: null,
+    clauses: null,
   };
+}
+
+function completeMessage(message, { language, dateOrder, memberNames }) {
+  const { text, sentAt, tokens } = message;
+  message.language = detectLanguage(tokens, language);
+  message.dates = findDates(text, { sentAt, dateOrder, tokens, memberNames });
+  attachDatesAndTerms(tokens, message.dates);
+  message.terms = collectTerms(tokens);
   const sentences = splitSentences(message);
   message.sentences = sentences;
   message.clauses = sentences.length === 1 ? sentences[0].clauses : flatMapArray(sentences, ({ clauses }) => clauses);
-  return message;
 }
 
 /**
@@ -72,17 +78,13 @@ function analyzeMessage({ sender, sentAt, text }, { index, kind, tokens, dates }
  */
 export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportDateOrder, timeZone = 'UTC' } = {}) {
   const dateOrder = inferDateOrder(rawMessages, exportDateOrder);
-  const { kinds, tokensByMessage, spellings } = tokenizeMessages(rawMessages);
+  const vocabulary = new Vocabulary();
+  const messages = mapArray(rawMessages, (message, index) => createMessage(message, index, vocabulary));
+  vocabulary.assignTerms();
+  const spellings = mapArray(vocabulary.words, (word) => word.spelling);
   const language = langHint === 'auto' ? detectLanguage(spellings, 'en') : langHint;
   const memberNames = [...new Set(rawMessages.map((message) => message.sender))];
-  // One pass for each step is measurably faster than one pass for all.
-  const datesByMessage = mapArray(rawMessages, ({ text, sentAt }, index) =>
-    findDates(text, { sentAt, dateOrder, tokens: tokensByMessage[index], memberNames }),
-  );
-  const messages = mapArray(rawMessages, (message, index) => {
-    const parts = { index, kind: kinds[index], tokens: tokensByMessage[index], dates: datesByMessage[index] };
-    return analyzeMessage(message, parts, language);
-  });
+  for (const message of messages) completeMessage(message, { language, dateOrder, memberNames });
   return {
     messages,
     language,

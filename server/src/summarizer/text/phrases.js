@@ -1,33 +1,59 @@
 import { flatMapArray } from './collections.js';
 import { normalizeWord } from './normalize.js';
 import { splitTokens } from './token-patterns.js';
-import { getWordId, registerWord, UNLISTED_WORD_ID, WORD_ID_LIMIT } from './word-ids.js';
+import { getWordId, NO_WORD_IDS, registerWord, UNLISTED_WORD_ID, WORD_ID_LIMIT } from './word-ids.js';
 
 /** Is no node's child, so it also stands for a missing child. */
 const ROOT_NODE = 0;
+const NODE_LIMIT = 2 ** 14;
 const MAX_LOOKBEHIND_TOKEN_COUNT = 4;
+/** So many `firstNodes` entries fill one cache line. */
+const COLUMN_COUNT = 32;
 
 /** @typedef {{ start: number, end: number, label: string | true }} PhraseMatch Token indexes; `end` is exclusive. */
 
 /**
- * A trie over word ids. A node is an index into `labels`.
+ * A trie over word ids. A node is an index into `labels` and `childMasks`.
  * @typedef {object} PhraseTable
  * @property {(string | true | null)[]} labels The label of the phrase that ends at each node.
+ * @property {number[]} childMasks For each node, the `getWordBit` of every word that can follow it.
  * @property {Map<number, number>} nodesByEdge See `getEdgeKey`.
- * @property {Uint32Array} firstNodes The root's children by word id. Nearly every match fails here, which is faster
- *   than in the Map.
+ * @property {Uint16Array} firstNodes The root's children, where nearly every match fails. It is a matrix with a row for
+ *   each word id, which tables share: a stage tests one word against many of its tables.
+ * @property {number} column That of this table in `firstNodes`.
  * @property {boolean} allowPrefixes
  */
 
-const getEdgeKey = (parentNode, wordId) => parentNode * WORD_ID_LIMIT + wordId;
+let latestTable = null;
 
-function addChild({ labels, nodesByEdge }, parentNode, wordId) {
-  const edgeKey = getEdgeKey(parentNode, wordId);
-  if (!nodesByEdge.has(edgeKey)) {
-    nodesByEdge.set(edgeKey, labels.length);
-    labels.push(null);
-  }
-  return nodesByEdge.get(edgeKey);
+const getEdgeKey = (parentNode, wordId) => parentNode * WORD_ID_LIMIT + wordId;
+const getWordBit = (wordId) => 1 << (wordId % 30);
+
+function createTable(allowPrefixes) {
+  const column = latestTable ? (latestTable.column + 1) % COLUMN_COUNT : 0;
+  const firstNodes = column > 0 ? latestTable.firstNodes : new Uint16Array(WORD_ID_LIMIT * COLUMN_COUNT);
+  latestTable = { labels: [null], childMasks: [0], nodesByEdge: new Map(), firstNodes, column, allowPrefixes };
+  return latestTable;
+}
+
+const getFirstNode = ({ firstNodes, column }, wordId) => firstNodes[wordId * COLUMN_COUNT + column];
+
+function getChild({ childMasks, nodesByEdge }, node, wordId) {
+  if (wordId === UNLISTED_WORD_ID || (childMasks[node] & getWordBit(wordId)) === 0) return ROOT_NODE;
+  return nodesByEdge.get(getEdgeKey(node, wordId)) ?? ROOT_NODE;
+}
+
+function addChild(table, parentNode, wordId) {
+  const existingNode = parentNode === ROOT_NODE ? getFirstNode(table, wordId) : getChild(table, parentNode, wordId);
+  if (existingNode) return existingNode;
+  const node = table.labels.length;
+  if (node === NODE_LIMIT) throw new RangeError(`node count of a phrase table exceeds NODE_LIMIT ${NODE_LIMIT}`);
+  table.labels.push(null);
+  table.childMasks.push(0);
+  table.childMasks[parentNode] |= getWordBit(wordId);
+  if (parentNode === ROOT_NODE) table.firstNodes[wordId * COLUMN_COUNT + table.column] = node;
+  else table.nodesByEdge.set(getEdgeKey(parentNode, wordId), node);
+  return node;
 }
 
 /** Returns the word ids of one alternative of a phrase, which may be several tokens: "sign-up". */
@@ -53,15 +79,10 @@ function addPhrase(table, phrase, label) {
  * @returns {PhraseTable}
  */
 export function compilePhrases(phrases, { allowPrefixes = false } = {}) {
-  const labels = [null];
-  const nodesByEdge = new Map();
+  const table = createTable(allowPrefixes);
   const groups = Array.isArray(phrases) ? [[true, phrases]] : Object.entries(phrases);
-  for (const [label, group] of groups) group.forEach((phrase) => addPhrase({ labels, nodesByEdge }, phrase, label));
-  // The key of an edge from the root equals its word id.
-  const firstWordIds = [...nodesByEdge.keys()].filter((edgeKey) => edgeKey < WORD_ID_LIMIT);
-  const firstNodes = new Uint32Array(Math.max(UNLISTED_WORD_ID, ...firstWordIds) + 1);
-  for (const wordId of firstWordIds) firstNodes[wordId] = nodesByEdge.get(wordId);
-  return { labels, nodesByEdge, firstNodes, allowPrefixes };
+  for (const [label, group] of groups) group.forEach((phrase) => addPhrase(table, phrase, label));
+  return table;
 }
 
 /** Compiles the English and the Hebrew version of a table into one, since chats mix the languages. */
@@ -71,17 +92,16 @@ export function compileBilingualPhrases(english, hebrew, options) {
   return compilePhrases(Object.fromEntries(groups), options);
 }
 
-function getChild(table, node, wordId) {
-  return wordId === UNLISTED_WORD_ID ? ROOT_NODE : (table.nodesByEdge.get(getEdgeKey(node, wordId)) ?? ROOT_NODE);
-}
-
-const getFirstNode = ({ firstNodes }, wordId) => (wordId < firstNodes.length ? firstNodes[wordId] : ROOT_NODE);
-
-function findFirstNode(table, { wordId, unprefixedIds, conjunctId }) {
-  let node = getFirstNode(table, wordId);
-  if (!table.allowPrefixes) return node || getFirstNode(table, conjunctId);
+function findUnprefixedFirstNode(table, { unprefixedIds, conjunctId }) {
+  if (!table.allowPrefixes) return getFirstNode(table, conjunctId);
+  let node = ROOT_NODE;
   for (let index = 0; !node && index < unprefixedIds.length; index++) node = getFirstNode(table, unprefixedIds[index]);
   return node;
+}
+
+function findFirstNode(table, token) {
+  const node = getFirstNode(table, token.wordId);
+  return node || token.unprefixedIds === NO_WORD_IDS ? node : findUnprefixedFirstNode(table, token);
 }
 
 function findChild(table, parentNode, { wordId, unprefixedIds }) {
@@ -118,7 +138,7 @@ export function matchPhraseAs(word, tokens, start, table) {
 
 /** Returns the Hebrew prefix that `token` has if it is the first word of a phrase of `table`. */
 export function getMatchedPrefix({ normalized, forms, wordId, unprefixedIds }, table) {
-  if (forms.length === 1 || getFirstNode(table, wordId)) return '';
+  if (unprefixedIds === NO_WORD_IDS || getFirstNode(table, wordId)) return '';
   const formIndex = unprefixedIds.findIndex((unprefixedId) => getFirstNode(table, unprefixedId)) + 1;
   return normalized.slice(0, normalized.length - forms[formIndex].length);
 }

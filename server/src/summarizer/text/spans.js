@@ -1,17 +1,21 @@
 import * as en from '../languages/en/grammar.js';
 import * as he from '../languages/he/grammar.js';
-import { mapArray, removeDuplicates } from './collections.js';
+import { getLast, mapArray } from './collections.js';
 import { compilePhrases, matchPhraseAt } from './phrases.js';
-import { registerWord } from './word-ids.js';
+import { hasTerm } from './tokens.js';
+import { createWordIdSet } from './word-ids.js';
 
 const SENTENCE_END = /[\n!?…]|\.\S*\s|\.\./;
 const DIGIT = /\d/;
 const CLAUSE_END = /[,;:()—•|]|\s[-–]|[-–]\s/;
 const AFTER_CLOSING_PUNCTUATION = /[^.!?…)"”'*]|$/;
 const HEBREW_RELATIVE_OPENING = /^[ול]?(?:מי|מה) ש(?!ם |לומ|עות )/;
+/** Up to so many tokens, searching an array for duplicates is faster than building a Set. */
+const MAX_LINEAR_SEARCH_LENGTH = 64;
+const NO_DATES = [];
 
 const ABBREVIATIONS = new Set(en.ABBREVIATIONS);
-const CLAUSE_CONNECTOR_IDS = new Set([...en.CLAUSE_CONNECTORS, ...he.CLAUSE_CONNECTORS].map(registerWord));
+const CLAUSE_CONNECTOR_IDS = createWordIdSet([...en.CLAUSE_CONNECTORS, ...he.CLAUSE_CONNECTORS]);
 const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTION_OPENINGS]);
 
 /**
@@ -32,22 +36,29 @@ const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTIO
 
 /** Returns the distinct terms of `tokens`. */
 export function collectTerms(tokens) {
+  if (tokens.length > MAX_LINEAR_SEARCH_LENGTH) return [...new Set(tokens.filter(hasTerm).map(({ term }) => term))];
   const terms = [];
-  for (const { term } of tokens) if (term) terms.push(term);
-  return removeDuplicates(terms);
+  for (let index = 0; index < tokens.length; index++) {
+    const { term } = tokens[index];
+    if (term !== null && !terms.includes(term)) terms.push(term);
+  }
+  return terms;
 }
 
 /** Returns the language of most of `tokens`, or `defaultLanguage` on a tie. */
 export function detectLanguage(tokens, defaultLanguage) {
   let hebrewLead = 0;
-  for (const { language } of tokens) if (language) hebrewLead += language === 'he' ? 1 : -1;
+  for (let index = 0; index < tokens.length; index++) {
+    const { language } = tokens[index];
+    if (language !== null) hebrewLead += language === 'he' ? 1 : -1;
+  }
   if (hebrewLead === 0) return defaultLanguage;
   return hebrewLead > 0 ? 'he' : 'en';
 }
 
 /** Returns the text of `message` from the first to the last of `tokens`, as written. */
 export function sliceText(message, tokens) {
-  return tokens.length > 0 ? message.text.slice(tokens[0].startOffset, tokens.at(-1).endOffset) : '';
+  return tokens.length > 0 ? message.text.slice(tokens[0].startOffset, getLast(tokens).endOffset) : '';
 }
 
 /** Tells whether two spans start in one line of one message. */
@@ -87,40 +98,25 @@ function isClauseBoundary(previous, next) {
   if (next.kind === 'emoji' || isInsideDate(previous, next)) return false;
   return (
     previous.kind === 'emoji' ||
-    CLAUSE_CONNECTOR_IDS.has(next.wordId) ||
+    CLAUSE_CONNECTOR_IDS[next.wordId] === 1 ||
     (previous.separator !== ' ' && CLAUSE_END.test(previous.separator))
   );
 }
 
 function collectDates(tokens) {
   const dates = [];
-  for (const { date } of tokens) if (date && date !== dates.at(-1)) dates.push(date);
+  for (let index = 0; index < tokens.length; index++) {
+    const { date } = tokens[index];
+    if (date !== null && date !== getLast(dates)) dates.push(date);
+  }
   return dates;
 }
 
 const isBeforeQuestionMark = ({ separator }) => separator !== ' ' && separator.includes('?');
 
-/** Returns the fields of a Span that depend only on its `tokens`. */
-function analyzeTokens(message, tokens) {
-  const { startOffset } = tokens[0];
-  const lastToken = tokens.at(-1);
-  const endOffset = lastToken.endOffset + lastToken.separator.search(AFTER_CLOSING_PUNCTUATION);
-  const text = message.text.slice(startOffset, endOffset);
-  const hasQuestionMark = tokens.some(isBeforeQuestionMark);
-  const hasQuestionOpening =
-    matchPhraseAt(tokens, 0, QUESTION_OPENINGS) !== null && !HEBREW_RELATIVE_OPENING.test(text);
-  const isWholeMessage = tokens === message.tokens;
-  return {
-    startOffset,
-    endOffset,
-    text,
-    tokens,
-    terms: isWholeMessage ? message.terms : collectTerms(tokens),
-    dates: message.dates.length === 0 ? message.dates : collectDates(tokens),
-    language: isWholeMessage ? message.language : detectLanguage(tokens, message.language),
-    hasQuestionMark,
-    isQuestion: hasQuestionMark || hasQuestionOpening,
-  };
+/** Returns the offset after `token` and the punctuation that closes it. */
+function getClosingOffset({ endOffset, separator }) {
+  return separator === '' || separator === ' ' ? endOffset : endOffset + separator.search(AFTER_CLOSING_PUNCTUATION);
 }
 
 function createSpan(message, sentence, index, analysis) {
@@ -142,20 +138,43 @@ function createSpan(message, sentence, index, analysis) {
   };
 }
 
-function createSentence(message, tokens, sentenceIndex) {
-  const analysis = analyzeTokens(message, tokens);
+/** Returns the fields of a Span that depend only on its `tokens`. */
+function analyzeTokens(message, tokens, mayHaveQuestionMark) {
+  const { startOffset } = tokens[0];
+  const endOffset = getClosingOffset(getLast(tokens));
+  const text = message.text.slice(startOffset, endOffset);
+  const hasQuestionMark = mayHaveQuestionMark && tokens.some(isBeforeQuestionMark);
+  const isWholeMessage = tokens === message.tokens;
+  return {
+    startOffset,
+    endOffset,
+    text,
+    tokens,
+    terms: isWholeMessage ? message.terms : collectTerms(tokens),
+    dates: message.dates.length === 0 ? NO_DATES : collectDates(tokens),
+    language: isWholeMessage ? message.language : detectLanguage(tokens, message.language),
+    hasQuestionMark,
+    isQuestion:
+      hasQuestionMark || (matchPhraseAt(tokens, 0, QUESTION_OPENINGS) !== null && !HEBREW_RELATIVE_OPENING.test(text)),
+  };
+}
+
+function createSentence(message, sentenceIndex, analysis) {
+  const { tokens, hasQuestionMark } = analysis;
   const sentence = createSpan(message, null, sentenceIndex, analysis);
   // Most sentences are one clause.
   sentence.clauses = mapArray(splitAtBoundaries(tokens, isClauseBoundary), (group, index) =>
-    createSpan(message, sentence, index, group === tokens ? analysis : analyzeTokens(message, group)),
+    createSpan(message, sentence, index, group === tokens ? analysis : analyzeTokens(message, group, hasQuestionMark)),
   );
   return sentence;
 }
 
 /** Splits `message` into sentences at line ends and final punctuation, and those into clauses. */
 export function splitSentences(message) {
-  const groups = splitAtBoundaries(message.tokens, (previous, next) =>
-    isSentenceBoundary(previous, next, message.text),
+  const { text, tokens } = message;
+  const hasQuestionMark = text.includes('?');
+  const groups = splitAtBoundaries(tokens, (previous, next) => isSentenceBoundary(previous, next, text));
+  return mapArray(groups, (group, index) =>
+    createSentence(message, index, analyzeTokens(message, group, hasQuestionMark)),
   );
-  return mapArray(groups, (tokens, index) => createSentence(message, tokens, index));
 }

@@ -1,24 +1,24 @@
 import * as en from '../languages/en/grammar.js';
+import { stemEnglishWord } from '../languages/en/morphology.js';
 import * as he from '../languages/he/grammar.js';
-import { listPrefixReadings } from '../languages/he/morphology.js';
+import { listPrefixReadings, removeSuffix } from '../languages/he/morphology.js';
 import { mapArray } from './collections.js';
 import { isPlainWord, normalizeWord } from './normalize.js';
 import { getTokenKind } from './token-patterns.js';
-import { findVerbReadings } from './verbs.js';
-import { getListedWord, getWordId, registerWord, UNLISTED_WORD_ID } from './word-ids.js';
+import { findVerbReadings, NO_READINGS } from './verbs.js';
+import { createWordIdSet, getListedWord, getWordId, NO_WORD_IDS, UNLISTED_WORD_ID, WORD_ID_LIMIT } from './word-ids.js';
 
 /** Longer runs of letters are noise, and are not analyzed. */
 const MAX_WORD_LENGTH = 40;
 const HEBREW_CONJUNCTION = 'ו';
-const NO_WORD_IDS = [];
 const HEBREW_LETTER = /[א-ת]/;
 const ONLY_HEBREW_LETTERS = /^[א-ת]+$/;
 const LATIN_LETTER = /[a-z]/;
-const STOP_WORD_IDS = new Set(
+const STEMMERS = { en: stemEnglishWord, he: removeSuffix };
+const STOP_WORD_IDS = createWordIdSet(
   [...en.STOP_WORDS, ...he.STOP_WORDS.flatMap((word) => [word, `ו${word}`, `ש${word}`])]
     .map(normalizeWord)
-    .filter((word) => !he.STOP_WORD_EXCEPTIONS.includes(word))
-    .map(registerWord),
+    .filter((word) => !he.STOP_WORD_EXCEPTIONS.includes(word)),
 );
 
 /**
@@ -29,14 +29,15 @@ const STOP_WORD_IDS = new Set(
  * @property {'en' | 'he' | null} language
  * @property {string[]} forms `normalized`, then each reading of it without a Hebrew prefix.
  * @property {number} wordId The id of `normalized` in the word tables.
- * @property {number[]} unprefixedIds The ids of the other `forms`.
+ * @property {number[]} unprefixedIds The ids of the other `forms`, or NO_WORD_IDS if none of them is listed.
  * @property {number} conjunctId The id of the word after its prefix ו, if it has that.
  * @property {import('./verbs.js').VerbReading[]} verbs
  * @property {boolean} isStopWord
+ * @property {string | null} stem Of a content word. That of a Hebrew word still has any prefix.
  */
 
 /** Is filled from the word tables alone, so it never holds text of a chat. */
-const listedSpellingsById = new Map();
+const listedSpellingsById = new Array(WORD_ID_LIMIT).fill(null);
 
 function detectWordLanguage(normalized) {
   if (normalized.length > MAX_WORD_LENGTH) return null;
@@ -44,10 +45,18 @@ function detectWordLanguage(normalized) {
   return LATIN_LETTER.test(normalized) ? 'en' : null;
 }
 
+function listUnprefixedIds(forms) {
+  if (forms.length === 1) return NO_WORD_IDS;
+  const wordIds = mapArray(forms.slice(1), getWordId);
+  return wordIds.some((wordId) => wordId !== UNLISTED_WORD_ID) ? wordIds : NO_WORD_IDS;
+}
+
 function createSpelling(kind, normalized, wordId) {
   const language = kind === 'word' ? detectWordLanguage(normalized) : null;
   const forms = language === 'he' ? listPrefixReadings(normalized) : [normalized];
-  const unprefixedIds = forms.length > 1 ? mapArray(forms.slice(1), getWordId) : NO_WORD_IDS;
+  const unprefixedIds = listUnprefixedIds(forms);
+  const hasConjunction = unprefixedIds !== NO_WORD_IDS && normalized[0] === HEBREW_CONJUNCTION;
+  const isStopWord = STOP_WORD_IDS[wordId] === 1;
   return {
     kind,
     normalized,
@@ -55,9 +64,10 @@ function createSpelling(kind, normalized, wordId) {
     forms,
     wordId,
     unprefixedIds,
-    conjunctId: forms.length > 1 && normalized[0] === HEBREW_CONJUNCTION ? unprefixedIds[0] : UNLISTED_WORD_ID,
-    verbs: findVerbReadings(normalized, wordId),
-    isStopWord: STOP_WORD_IDS.has(wordId),
+    conjunctId: hasConjunction ? unprefixedIds[0] : UNLISTED_WORD_ID,
+    verbs: wordId === UNLISTED_WORD_ID && forms.length === 1 ? NO_READINGS : findVerbReadings(normalized, wordId),
+    isStopWord,
+    stem: language !== null && normalized.length > 1 && !isStopWord ? STEMMERS[language](normalized) : null,
   };
 }
 
@@ -74,10 +84,5 @@ export function getSpelling(text) {
   if (wordId === UNLISTED_WORD_ID) {
     return isPlainWord(lowerCaseText) ? createSpelling('word', lowerCaseText, wordId) : analyzeSpelling(text);
   }
-  let spelling = listedSpellingsById.get(wordId);
-  if (!spelling) {
-    spelling = analyzeSpelling(getListedWord(wordId));
-    listedSpellingsById.set(wordId, spelling);
-  }
-  return spelling;
+  return (listedSpellingsById[wordId] ??= analyzeSpelling(getListedWord(wordId)));
 }

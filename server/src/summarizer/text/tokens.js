@@ -1,4 +1,3 @@
-import { mapArray } from './collections.js';
 import { splitTokens } from './token-patterns.js';
 import { createWord } from './vocabulary.js';
 
@@ -28,7 +27,7 @@ function createToken(word, startOffset, lineIndex) {
     conjunctId: spelling.conjunctId,
     verbs: spelling.verbs,
     isStopWord: spelling.isStopWord,
-    term: word.term,
+    term: null,
     startOffset,
     endOffset: startOffset + word.text.length,
     lineIndex,
@@ -37,18 +36,19 @@ function createToken(word, startOffset, lineIndex) {
   };
 }
 
-/** Builds the Tokens of `text` from its `words`. */
-export function createTokens(text, words) {
+/** Returns the Tokens of `text`, without their `term` and `date`. `getWord` returns the Word of a token's text. */
+export function createTokens(text, getWord) {
+  const tokenTexts = splitTokens(text);
   const tokens = [];
   let previous = null;
   let lineIndex = 0;
-  for (const word of words) {
-    const startOffset = text.indexOf(word.text, previous?.endOffset ?? 0);
+  for (let index = 0; index < tokenTexts.length; index++) {
+    const startOffset = text.indexOf(tokenTexts[index], previous ? previous.endOffset : 0);
     if (previous) {
       previous.separator = text.slice(previous.endOffset, startOffset);
       if (previous.separator !== ' ' && previous.separator.includes('\n')) lineIndex++;
     }
-    previous = createToken(word, startOffset, lineIndex);
+    previous = createToken(getWord(tokenTexts[index]), startOffset, lineIndex);
     tokens.push(previous);
   }
   if (previous) previous.separator = text.slice(previous.endOffset);
@@ -56,8 +56,6 @@ export function createTokens(text, words) {
 }
 
 /** Returns the Tokens of a `text` that is not part of an analyzed chat. Every `term` is null. */
-export function tokenizeWithoutTerms(text) {
-  return createTokens(text, mapArray(splitTokens(text), createWord));
-}
+export const tokenizeWithoutTerms = (text) => createTokens(text, createWord);
 
 export const hasTerm = (token) => token.term !== null;

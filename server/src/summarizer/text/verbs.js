@@ -6,7 +6,7 @@ import * as he from '../languages/he/verbs.js';
 import { appendToGroup, mapArray } from './collections.js';
 import { getWordId, registerWord } from './word-ids.js';
 
-const NO_READINGS = [];
+export const NO_READINGS = [];
 const HEBREW_SUBORDINATOR = /^ו?ש/;
 
 /**

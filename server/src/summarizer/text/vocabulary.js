@@ -1,8 +1,6 @@
-import { stemEnglishWord } from '../languages/en/morphology.js';
 import { stemHebrewWords } from '../languages/he/morphology.js';
 import { mapArray } from './collections.js';
 import { getSpelling } from './spelling.js';
-import { splitTokens } from './token-patterns.js';
 
 /**
  * One distinct token text of one chat.
@@ -16,38 +14,31 @@ import { splitTokens } from './token-patterns.js';
  */
 
 /** Returns a Word without its `term`, which depends on the other words of the chat. */
-export function createWord(text, index) {
+export function createWord(text, index = -1) {
   return { index, text, spelling: getSpelling(text), term: null, namedMembers: null, taskNoun: null };
 }
 
-function isContentWord({ spelling }) {
-  return spelling.language !== null && spelling.normalized.length > 1 && !spelling.isStopWord;
-}
+/** The distinct Words of one chat. */
+export class Vocabulary {
+  words = [];
+  #wordsByText = new Map();
 
-function assignTerms(words) {
-  const contentWords = words.filter(isContentWord);
-  const hebrewWords = contentWords.filter(({ spelling }) => spelling.language === 'he');
-  const hebrewStems = stemHebrewWords(mapArray(hebrewWords, ({ spelling }) => spelling.forms));
-  hebrewWords.forEach((word, index) => (word.term = hebrewStems[index]));
-  for (const word of contentWords) word.term ??= stemEnglishWord(word.spelling.normalized);
-}
-
-/**
- * Splits each of `texts` into Words, and analyzes each distinct one once.
- * @returns {{ wordsByText: Word[][], vocabulary: Word[] }}
- */
-export function analyzeWords(texts) {
-  const wordsByTokenText = new Map();
-  function getWord(tokenText) {
-    let word = wordsByTokenText.get(tokenText);
+  /** Returns the Word of a token, and analyzes it only if it is new. */
+  getWord = (text) => {
+    let word = this.#wordsByText.get(text);
     if (!word) {
-      word = createWord(tokenText, wordsByTokenText.size);
-      wordsByTokenText.set(tokenText, word);
+      word = createWord(text, this.words.length);
+      this.words.push(word);
+      this.#wordsByText.set(text, word);
     }
     return word;
+  };
+
+  /** Sets the `term` of each Word. Every text of the chat must have been read. */
+  assignTerms() {
+    for (const word of this.words) word.term = word.spelling.stem;
+    const hebrewWords = this.words.filter(({ term, spelling }) => term !== null && spelling.language === 'he');
+    const hebrewStems = stemHebrewWords(mapArray(hebrewWords, ({ spelling }) => spelling));
+    hebrewWords.forEach((word, index) => (word.term = hebrewStems[index]));
   }
-  const wordsByText = mapArray(texts, (text) => mapArray(splitTokens(text), getWord));
-  const vocabulary = [...wordsByTokenText.values()];
-  assignTerms(vocabulary);
-  return { wordsByText, vocabulary };
 }

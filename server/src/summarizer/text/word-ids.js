@@ -2,7 +2,9 @@
 
 /** The id of every word that is in no table. */
 export const UNLISTED_WORD_ID = 0;
-export const WORD_ID_LIMIT = 2 ** 16;
+export const WORD_ID_LIMIT = 2 ** 15;
+/** The `unprefixedIds` of every word that has no listed form behind a prefix. */
+export const NO_WORD_IDS = [];
 
 const wordsById = [''];
 const idsByWord = new Map();
@@ -20,6 +22,13 @@ export function registerWord(word) {
 /** Returns the small integer by which all tables know a normalized word. */
 export function getWordId(word) {
   return idsByWord.get(word) ?? UNLISTED_WORD_ID;
+}
+
+/** Returns an array that has 1 at the id of each of the normalized `words`, and 0 elsewhere. */
+export function createWordIdSet(words) {
+  const flags = new Uint8Array(WORD_ID_LIMIT);
+  for (const word of words) flags[registerWord(word)] = 1;
+  return flags;
 }
 
 export function getListedWord(wordId) {

@@ -20,7 +20,7 @@ const PREFIXES_BY_FIRST_CODE = groupByLetter(PREFIXES, 0);
 const SUFFIXES_BY_LAST_CODE = groupByLetter(SUFFIXES, -1);
 
 function replaceLastLetter(word, letters, replacements) {
-  const index = letters.indexOf(word.at(-1));
+  const index = letters.indexOf(word[word.length - 1]);
   return index === -1 ? word : word.slice(0, -1) + replacements[index];
 }
 
@@ -37,7 +37,7 @@ export function listPrefixReadings(word) {
   return readings;
 }
 
-function removeSuffix(word) {
+export function removeSuffix(word) {
   const suffix = SUFFIXES_BY_LAST_CODE.get(word.charCodeAt(word.length - 1))?.find(
     (ending) => word.length - ending.length >= MIN_STEM_LENGTH && word.endsWith(ending),
   );
@@ -47,34 +47,30 @@ function removeSuffix(word) {
 /**
  * Returns the stem of each word of one chat. Spelling cannot tell a prefix from a first letter (ב+לון, בלון), so a
  * prefix is removed only if the chat also has the remainder on its own or with the definite article.
- * @param {string[][]} readingsByWord The result of `listPrefixReadings` for each distinct word.
+ * @param {{ forms: string[], stem: string }[]} spellings The results of `listPrefixReadings` and `removeSuffix` for
+ *   each distinct word.
  */
-export function stemHebrewWords(readingsByWord) {
+export function stemHebrewWords(spellings) {
   const attestedForms = new Set();
   const attestedStems = new Set();
-  const prefixedStems = mapArray(readingsByWord, (readings) => {
-    const word = readings[0];
-    const stem = removeSuffix(word);
+  for (const { forms, stem } of spellings) {
+    const word = forms[0];
     attestedForms.add(word);
     attestedStems.add(stem);
-    if (readings.length === 1) return stem;
-    if (DEFINITE_PREFIX.test(word)) attestedStems.add(removeSuffix(word.replace(DEFINITE_PREFIX, '')));
-    if (ARTICLE_OR_CONJUNCTION.test(word)) attestedForms.add(readings[1]);
-    return stem;
-  });
-
-  // Nearly any two letters are the stem of some word, so a short form must itself be in the chat.
-  function isBaseForm(form, index) {
-    if (index === 0) return false;
-    if (attestedForms.has(form)) return true;
-    const stem = removeSuffix(form);
-    return stem.length >= MIN_ATTESTED_STEM_LENGTH && attestedStems.has(stem);
+    if (forms.length === 1) continue;
+    const definitePrefix = DEFINITE_PREFIX.exec(word);
+    if (definitePrefix) attestedStems.add(removeSuffix(word.slice(definitePrefix[0].length)));
+    if (ARTICLE_OR_CONJUNCTION.test(word)) attestedForms.add(forms[1]);
   }
-
-  function findUnprefixedStem(readings) {
-    const baseForm = readings.find(isBaseForm);
-    return baseForm && (findUnprefixedStem(listPrefixReadings(baseForm)) ?? removeSuffix(baseForm));
+  function findUnprefixedStem(forms) {
+    for (let index = 1; index < forms.length; index++) {
+      const stem = removeSuffix(forms[index]);
+      // Nearly any two letters are the stem of some word, so a short form must itself be in the chat.
+      const isAttested =
+        (stem.length >= MIN_ATTESTED_STEM_LENGTH && attestedStems.has(stem)) || attestedForms.has(forms[index]);
+      if (isAttested) return findUnprefixedStem(listPrefixReadings(forms[index])) ?? stem;
+    }
+    return null;
   }
-
-  return mapArray(readingsByWord, (readings, index) => findUnprefixedStem(readings) ?? prefixedStems[index]);
+  return mapArray(spellings, ({ forms, stem }) => findUnprefixedStem(forms) ?? stem);
 }
