@@ -20,8 +20,9 @@ function findMainTopic(topics, thread) {
 /** Tells whether `words` name `topic`. A keyword that its title lacks may name only a detail of it. */
 function namesTopic(topic, words) {
   const titleForms = tokenizeWithoutTerms(topic.title).flatMap(({ forms }) => forms);
-  const isInTitle = ({ term, forms, isStopWord }) =>
-    !isStopWord && titleForms.some((form) => forms.includes(form) || (term && foldFinalLetter(form).startsWith(term)));
+  const isInTitle = ({ term, word, forms, isStopWord }) =>
+    !isStopWord &&
+    titleForms.some((form) => forms.includes(form) || (term && foldFinalLetter(form).startsWith(word.stem)));
   if (words.some(isInTitle)) return true;
   return words.some(({ text }) => hasKeyword(topic, text)) ? null : false;
 }

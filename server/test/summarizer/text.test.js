@@ -40,7 +40,7 @@ describe('tokens', () => {
   }
 
   test('does not take the first letter of a Hebrew word for a prefix', () => {
-    assert.deepEqual(listField(tokenize('בלון מלון'), 'term'), ['בלונ', 'מלונ']);
+    assert.deepEqual(listField(listField(tokenize('בלון מלון'), 'word'), 'stem'), ['בלונ', 'מלונ']);
   });
 
   test('finds the infinitive of each inflection of a Hebrew verb', () => {

@@ -17,8 +17,8 @@ const ENGLISH_PURPOSE_WORD = /^(?:and|to)$/;
  * @property {string} category A verb category, or 'statement' where `tokens` describe the task without a verb.
  * @property {object | null} verbToken
  * @property {object[]} tokens The words after the verb.
- * @property {string[]} terms
- * @property {string | null} nounTerm The term of the first task noun in `tokens`.
+ * @property {number[]} terms
+ * @property {number | null} nounTerm The term of the first task noun in `tokens`.
  * @property {string | null} nounKind
  * @property {boolean} isAnaphoric The object is a pronoun or is missing.
  * @property {object} clause

@@ -1,7 +1,7 @@
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { CURRENCY_SYMBOL } from '../text/token-patterns.js';
 import { CURRENCIES, MARKERS, SUM_NAMES } from './cues.js';
 
-export const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 const TALLY_WORD = /^(?:of|מתוך)$/;
 const SUM = /^\d{2,4}$/;
 const SHARE_WORD = /^(?:מכל|לכל)$/;

@@ -21,9 +21,9 @@ export function isAnaphoric(tokens) {
 
 /** Tells whether a Hebrew content word starts with ל, ב or מ as a preposition. */
 export function hasPrepositionPrefix(token) {
-  const { normalized, term } = token;
+  const { normalized, word } = token;
   if (!HEBREW_PREPOSITION_PREFIX.test(normalized) || isUnprefixedTaskNoun(token)) return false;
-  return term[0] !== normalized[0] || normalized.startsWith('מה') || getTaskNounKind(token) !== null;
+  return word.stem[0] !== normalized[0] || normalized.startsWith('מה') || getTaskNounKind(token) !== null;
 }
 
 /** "להחזירו" */

@@ -27,8 +27,8 @@ export const removeBullets = (tokens) =>
   tokens.slice(isOrdinal(tokens[0]) ? 1 : 0).filter((token) => token.kind !== 'emoji');
 
 export function isConjunctionAt(tokens, index) {
-  const { normalized, term, language } = tokens[index];
-  const hasPrefix = language === 'he' && normalized[0] === 'ו' && term?.[0] !== 'ו';
+  const { normalized, term, word, language } = tokens[index];
+  const hasPrefix = language === 'he' && normalized[0] === 'ו' && (term === null || word.stem[0] !== 'ו');
   return hasPrefix || matchPhraseAt(tokens, index, CONJUNCTIONS) !== null;
 }
 

@@ -13,8 +13,8 @@ import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
  * @property {object} sentence
  * @property {import('./act.js').Act[]} acts
  * @property {string[]} markers Labels of MARKERS and REPLIES, such as 'acceptance' or 'completion'.
- * @property {string[]} terms
- * @property {string[]} passageTerms Also those of the sentences beside it.
+ * @property {number[]} terms
+ * @property {number[]} passageTerms Also those of the sentences beside it.
  * @property {object[]} pastVerbs
  * @property {{ sender: string, isTrailing: boolean } | null} addressee
  * @property {object[] | null} nounPhrases Set when the search for an antecedent first needs them.
@@ -29,7 +29,7 @@ import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
  * @property {import('./act.js').Act[]} acts
  * @property {import('./act.js').Act[]} listEntries The lines of a sign-up list, which are not among `acts`.
  * @property {Set<string>} markers
- * @property {string[]} terms
+ * @property {number[]} terms
  * @property {object[]} pastVerbs
  * @property {string[]} addressees
  * @property {object[]} dueDates

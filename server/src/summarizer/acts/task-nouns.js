@@ -66,8 +66,8 @@ function indexNouns() {
 const NOUNS_BY_KEY = indexNouns();
 const IMPLIED_LEMMAS = new Set([...Object.keys(en.ACTION_NOUNS), ...Object.keys(he.ACTION_NOUNS)]);
 
-function lookUpNoun({ term, language, forms }) {
-  if (language !== 'he') return NOUNS_BY_KEY.get(term) ?? UNLISTED_NOUN;
+function lookUpNoun({ word, language, forms }) {
+  if (language !== 'he') return NOUNS_BY_KEY.get(word.stem) ?? UNLISTED_NOUN;
   // A short word is rarely a prefix and a two-letter noun: מתה is not מ + תה.
   if (SHORT_WORD_WITH_AMBIGUOUS_PREFIX.test(forms[0])) return NOUNS_BY_KEY.get(forms[0]) ?? UNLISTED_NOUN;
   const addForm = (noun, form) => (NOUNS_BY_KEY.has(form) ? mergeNouns(noun, NOUNS_BY_KEY.get(form)) : noun);

@@ -141,7 +141,7 @@ function findReferentName(question, conversation) {
 /** Returns the name of what `question` refers to in earlier messages, or null if it needs none or has none. */
 export function findReferent(question, conversation) {
   const name = findReferentName(question, conversation);
-  const isInName = ({ term, verbs }) => term && verbs.length === 0 && name.toLowerCase().includes(term);
+  const isInName = ({ term, word, verbs }) => term && verbs.length === 0 && name.toLowerCase().includes(word.stem);
   return name && !question.tokens.some(isInName) ? name : null;
 }
 

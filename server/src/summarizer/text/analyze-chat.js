@@ -22,7 +22,7 @@ import { Vocabulary } from './vocabulary.js';
  * @property {'text' | 'poll' | 'event' | 'location' | 'placeholder'} kind A placeholder has no tokens.
  * @property {'en' | 'he'} language
  * @property {import('./tokens.js').Token[]} tokens
- * @property {string[]} terms
+ * @property {number[]} terms
  * @property {object[]} dates The results of `findDates`.
  * @property {import('./spans.js').Span[]} sentences
  * @property {import('./spans.js').Span[]} clauses
@@ -74,7 +74,7 @@ function completeMessage(message, { language, dateOrder, memberNames }) {
 /**
  * Runs the analysis that all extractors share. `chat.messages[i].index` is `i`.
  * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, members: object,
- *   termIndex: TermIndex, wordCount: number }}
+ *   termIndex: TermIndex, wordCount: number, termLimit: number }}
  */
 export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportDateOrder, timeZone = 'UTC' } = {}) {
   const dateOrder = inferDateOrder(rawMessages, exportDateOrder);
@@ -91,7 +91,8 @@ export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportD
     dateOrder,
     timeZone,
     members: buildMembers(memberNames),
-    termIndex: new TermIndex(messages),
+    termIndex: new TermIndex(messages, vocabulary.termLimit),
     wordCount: spellings.length,
+    termLimit: vocabulary.termLimit,
   };
 }

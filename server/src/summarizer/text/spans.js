@@ -27,7 +27,7 @@ const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTIO
  * @property {number} endOffset
  * @property {string} text
  * @property {import('./tokens.js').Token[]} tokens
- * @property {string[]} terms
+ * @property {number[]} terms
  * @property {object[]} dates The results of `findDates` that start inside the span.
  * @property {'en' | 'he'} language
  * @property {boolean} hasQuestionMark

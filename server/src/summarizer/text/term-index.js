@@ -1,5 +1,3 @@
-import { appendToGroup } from './collections.js';
-
 const NO_INDEXES = [];
 
 /** Returns the index of the first of the ascending `numbers` that is at least `minimum`. */
@@ -17,22 +15,31 @@ function findLowerBound(numbers, minimum) {
 /** An inverted index from each term to the `messages` that contain it. */
 export class TermIndex {
   #messages;
-  #messageIndexesByTerm = new Map();
+  #messageIndexesByTerm;
 
-  constructor(messages) {
-    this.#messages = messages;
+  constructor(messages, termLimit) {
+    const indexesByTerm = new Array(termLimit).fill(NO_INDEXES);
     for (const { terms, index } of messages) {
-      for (const term of terms) appendToGroup(this.#messageIndexesByTerm, term, index);
+      for (const term of terms) {
+        if (indexesByTerm[term] === NO_INDEXES) indexesByTerm[term] = [index];
+        else indexesByTerm[term].push(index);
+      }
     }
+    this.#messages = messages;
+    this.#messageIndexesByTerm = indexesByTerm;
+  }
+
+  #listIndexes(term) {
+    return term ? this.#messageIndexesByTerm[term] : NO_INDEXES;
   }
 
   countMessages(term) {
-    return this.#messageIndexesByTerm.get(term)?.length ?? 0;
+    return this.#listIndexes(term).length;
   }
 
   /** Tells whether a message with `term`, whose index is in [startIndex, endIndex), satisfies `isMatch`. */
   hasMessage(term, startIndex, endIndex, isMatch = Boolean) {
-    const indexes = this.#messageIndexesByTerm.get(term) ?? NO_INDEXES;
+    const indexes = this.#listIndexes(term);
     let position = findLowerBound(indexes, startIndex);
     while (position < indexes.length && indexes[position] < endIndex) {
       if (isMatch(this.#messages[indexes[position++]])) return true;

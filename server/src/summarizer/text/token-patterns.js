@@ -23,4 +23,5 @@ export function getTokenKind(tokenText) {
   return KIND_PATTERNS.find(({ pattern }) => pattern.test(tokenText))?.kind ?? 'word';
 }
 
+export const CURRENCY_SYMBOL = /[£$€₪₹]/g;
 export const NON_DIGITS = /\D/g;

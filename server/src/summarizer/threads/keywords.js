@@ -65,7 +65,7 @@ export function createKeywordTable({ messages, members }) {
     const entry = findLexiconEntry(token);
     if (entry?.lemma === null) return null;
     if (firstNames.has(token.normalized)) return internKeyword(memberKeywords, token.normalized, 'name');
-    if (!entry) return internKeyword(termKeywords, token.term, token.verbs.length > 0 ? 'verb' : 'other');
+    if (!entry) return internKeyword(termKeywords, token.word.stem, token.verbs.length > 0 ? 'verb' : 'other');
     const keyword = internKeyword(lemmaKeywords, entry.lemma, entry.isNoun ? 'subjectNoun' : 'other');
     keyword.subjects = entry.subjects.map((subject) => internKeyword(subjectKeywords, subject, 'subject'));
     return keyword;

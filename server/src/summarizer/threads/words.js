@@ -16,7 +16,7 @@ export const isHonorific = ({ normalized }) => HONORIFIC.test(normalized);
 
 /** Splits a Hebrew word into its prefix and the rest. Other words have the prefix ''. */
 export function splitPrefix(token) {
-  const isBase = (form) => foldFinalLetter(form).startsWith(token.term);
+  const isBase = (form) => token.term !== null && foldFinalLetter(form).startsWith(token.word.stem);
   const base = findLexiconForm(token) ?? token.forms.findLast(isBase) ?? token.normalized;
   const prefixLength = token.normalized.length - base.length;
   return { prefix: token.text.slice(0, prefixLength), base: token.text.slice(prefixLength) };

@@ -13,7 +13,7 @@ const LIST_ENTRY_SCORE = 1.5;
 function listEntryKeys(entries) {
   const counts = new Map();
   return entries.map(({ action: { tokens, terms, clause } }) => {
-    const name = tokens[0].term ? terms.slice(0, KEY_TERM_COUNT).join(' ') : sliceText(clause.message, tokens);
+    const name = tokens[0].term ? `#${terms.slice(0, KEY_TERM_COUNT).join()}` : sliceText(clause.message, tokens);
     counts.set(name, (counts.get(name) ?? 0) + 1);
     return `${name} ${counts.get(name)}`;
   });

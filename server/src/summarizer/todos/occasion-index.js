@@ -41,7 +41,7 @@ function createOccasion(chat, event) {
   const name = `${event.title} ${event.place ?? ''}`.toLowerCase();
   const sentences = listCitedSentences(chat, event);
   const isNamePart = (word) => word.length >= MIN_NAME_WORD_LENGTH && name.includes(word);
-  const isInName = ({ term, forms }) => term && (isNamePart(term) || forms.some(isNamePart));
+  const isInName = ({ term, word, forms }) => term && (isNamePart(word.stem) || forms.some(isNamePart));
   const keyword = flatMapArray(sentences, findKeywords).find(({ clause, start }) => isInName(clause.tokens[start]));
   const terms = flatMapArray(sentences, (sentence) => sentence.tokens.filter(isInName)).map((token) => token.term);
   const listDays = (sentence) => sentence.dates.map((date) => getDate(date.value));

@@ -53,7 +53,7 @@ function createWordCandidate(thread, keyword, items, getKeyword) {
     .map((post) => findOccurrence(post, keyword, getKeyword))
     .filter(Boolean);
   const words = occurrences.map(({ tokens, index }) => tokens[index]);
-  const stems = words.length > 0 ? [words[0].term, restoreFinalLetter(words[0].term)] : [];
+  const stems = words.length > 0 ? [words[0].word.stem, restoreFinalLetter(words[0].word.stem)] : [];
   const titledItems = items.filter(({ title }) =>
     stems.some((stem) => title.replace(OFFERED_CHOICE, '').toLowerCase().includes(stem)),
   );

@@ -72,12 +72,12 @@ const DROPPED_WORDS = new Set(['שלי', 'שלך', 'שלנו', 'שלכם', 'של
 const attachPrefix = (prefix, text) => (/^[א-ת]/.test(text) ? `${prefix}${text}` : `${prefix}-${text}`);
 
 /** Returns the text of a noun without its prefixes, apart from the definite article. */
-function removePrefixes({ text, normalized, term, forms }) {
+function removePrefixes({ text, normalized, term, word, forms }) {
   if (!term) return text;
   const listedNoun = forms.find(
     (form) => LISTED_NOUNS.has(form) && !AMBIGUOUS_PREFIX.test(normalized.slice(0, -form.length)),
   );
-  const prefixLength = Math.max(normalized.indexOf(listedNoun ?? term.slice(0, -1)), 0);
+  const prefixLength = Math.max(normalized.indexOf(listedNoun ?? word.stem.slice(0, -1)), 0);
   return text.slice(normalized[prefixLength - 1] === 'ה' ? prefixLength - 1 : prefixLength);
 }
 
@@ -88,7 +88,7 @@ function hasArticle(token) {
     noun.startsWith('ה') &&
     !LISTED_NOUNS.has(noun) &&
     ![noun, noun.replace(/ת$/, 'ה')].some((form) => NOUNS_WITH_INITIAL_HE.includes(form)) &&
-    (noun.startsWith('הה') || !token.term.startsWith('ה'))
+    (noun.startsWith('הה') || !token.word.stem.startsWith('ה'))
   );
 }
 

@@ -20,7 +20,7 @@ const OBJECT_KINDS = {
 const HEBREW_FEMININE_ENDING = /[הת]$/;
 
 /** Returns the Hebrew prefix letter next to the stem of a token, if it has one. */
-const getInnerPrefix = ({ normalized, term }) => normalized[normalized.indexOf(term.slice(0, -1)) - 1];
+const getInnerPrefix = ({ normalized, word }) => normalized[normalized.indexOf(word.stem.slice(0, -1)) - 1];
 
 /** Checks the agreement that `canFillGap` cannot require, as a list is plural and an ending may mislead. */
 function agreesWithPronoun({ isPlural, head, referent }, pronounClass) {
