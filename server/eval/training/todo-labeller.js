@@ -82,7 +82,7 @@ export function createTodoLabeller(labels) {
   function isVolunteering({ message, markers }, todo) {
     const label = findTodoLabel(todo);
     if (!label || label.assignedToAll || !isAbout(label, message)) return false;
-    return label.assignee.includes(message.sender) || markers.has('acceptance');
+    return label.assignee.includes(message.sender) || markers.acceptance;
   }
 
   /** Of several to-dos for one label, only the one that cites most of its sources is right. */

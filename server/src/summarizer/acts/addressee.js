@@ -53,7 +53,7 @@ function findRequestedMember({ type, form, subject, utterance }, previousUtteran
   const isAfterDate = Boolean(sentence.tokens.at(-2)?.date);
   if (addressee && (!addressee.isTrailing || form === 'favor' || (subject === 'listener' && isAfterDate)))
     return addressee.sender;
-  if (previousUtterance?.addressee?.isTrailing !== false || utterance.markers.includes('everyone')) return null;
+  if (previousUtterance?.addressee?.isTrailing !== false || utterance.markers.everyone) return null;
   const isOwnLine = previousUtterance.acts.length > 0 && !isSameLine(previousUtterance.sentence, utterance.sentence);
   return isOwnLine ? null : previousUtterance.addressee.sender;
 }
@@ -64,7 +64,7 @@ function isGroupNotice({ type, action, turn }) {
     type === 'need' &&
     action.lemma !== null &&
     GROUP_VERB_CATEGORIES.includes(action.category) &&
-    (turn.markers.has('everyone') || turn.markers.has('reminder'))
+    (turn.markers.everyone || turn.markers.reminder)
   );
 }
 

@@ -41,5 +41,5 @@ export function detectFormalRequest(clause, { markers }) {
   if (!reading) return null;
   const { verb, object } = reading;
   const action = createAction(clause, verb, object.slice(0, findObjectEnd(object, 0, verb)));
-  return markers.includes('polite') ? createAct('request', 'polite', action) : createAct('need', 'requirement', action);
+  return markers.polite ? createAct('request', 'polite', action) : createAct('need', 'requirement', action);
 }

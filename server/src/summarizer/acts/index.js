@@ -1,18 +1,19 @@
-import { flatMapArray, mapArray, removeDuplicates } from '../text/collections.js';
+import { flatMapArray, getLast, mapArray, removeDuplicates } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
 import { findAddressee, resolveAudience } from './addressee.js';
-import { listDueDates } from './dates.js';
+import { selectDueDates } from './dates.js';
 import { detectActs } from './detect-acts.js';
 import { collectLinkTerms, getSpanLinkTerms } from './link-terms.js';
 import { detectListEntries } from './list-entries.js';
-import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
+import { addMarkers, listConcepts, listMarkerLabels, listPastVerbs, NO_MARKERS } from './markers.js';
 
 /**
  * What one sentence does in the conversation.
  * @typedef {object} Utterance
  * @property {object} sentence
  * @property {import('./act.js').Act[]} acts
- * @property {string[]} markers Labels of MARKERS and REPLIES, such as 'acceptance' or 'completion'.
+ * @property {string[]} markerLabels One for each occurrence of a marker.
+ * @property {import('./markers.js').Markers} markers
  * @property {number[]} terms
  * @property {number[]} passageTerms Also those of the sentences beside it.
  * @property {object[]} pastVerbs
@@ -28,19 +29,19 @@ import { listConcepts, listMarkers, listPastVerbs } from './markers.js';
  * @property {Utterance[]} utterances
  * @property {import('./act.js').Act[]} acts
  * @property {import('./act.js').Act[]} listEntries The lines of a sign-up list, which are not among `acts`.
- * @property {Set<string>} markers
+ * @property {import('./markers.js').Markers} markers
  * @property {number[]} terms
  * @property {object[]} pastVerbs
  * @property {string[]} addressees
  * @property {object[]} dueDates
- * @property {string[]} concepts See `listConcepts`.
+ * @property {number[]} concepts See `listConcepts`.
+ * @property {Turn[] | null} precedingTurns Set by `listPrecedingTurns`. So for `followingTurns`.
  */
 
 /** Bounds the work for one message, far above the longest real rota. */
 const MAX_ACT_COUNT = 100;
 /** Most messages have no value of a kind, so they share these. */
 const NONE = [];
-const NO_MARKERS = new Set();
 
 /** Returns the terms of `sentence`, the two sentences before it and the one after, within its line. */
 function listPassageTerms(sentence) {
@@ -62,10 +63,10 @@ function addActs(turn, utterance, previousUtterance) {
 
 /** Adds what `utterance` does to what its `turn` does. */
 function addUtterance(turn, utterance, previousUtterance) {
-  const { acts, markers, pastVerbs, addressee } = utterance;
+  const { acts, markers, markerLabels, pastVerbs, addressee } = utterance;
   if (acts.length > 0) addActs(turn, utterance, previousUtterance);
-  if (markers.length > 0 && turn.markers === NO_MARKERS) turn.markers = new Set();
-  for (const marker of markers) turn.markers.add(marker);
+  if (markers !== NO_MARKERS)
+    turn.markers = turn.markers === NO_MARKERS ? markers : addMarkers(turn.markers, markerLabels);
   if (pastVerbs.length > 0)
     turn.pastVerbs = turn.pastVerbs === NONE ? pastVerbs : removeDuplicates([...turn.pastVerbs, ...pastVerbs]);
   if (addressee && !turn.addressees.includes(addressee.sender))
@@ -74,12 +75,14 @@ function addUtterance(turn, utterance, previousUtterance) {
 
 /** @returns {Utterance} */
 function analyzeSentence(turn, sentence, listActs, { members, offerer }) {
-  const markers = listMarkers(sentence, members);
+  const markerLabels = listMarkerLabels(sentence, members);
+  const markers = markerLabels.length > 0 ? addMarkers(NO_MARKERS, markerLabels) : NO_MARKERS;
   const capacity = MAX_ACT_COUNT - turn.acts.length - turn.listEntries.length;
   const acts = listActs ?? detectActs(sentence, { members, markers, offerer }, capacity);
   return {
     sentence,
     acts: acts.length > capacity ? acts.slice(0, capacity) : acts,
+    markerLabels,
     markers,
     terms: sentence.tokens === turn.message.tokens ? turn.terms : getSpanLinkTerms(sentence),
     passageTerms: acts.length > 0 && capacity > 0 ? listPassageTerms(sentence) : NONE,
@@ -100,7 +103,9 @@ function analyzeTurn(message, context) {
     pastVerbs: NONE,
     addressees: NONE,
     concepts: NONE,
-    dueDates: listDueDates({ dates: message.dates, message }),
+    dueDates: selectDueDates(message.dates, message),
+    precedingTurns: null,
+    followingTurns: null,
   };
   if (message.kind !== 'text') return turn;
   const listActsBySentence = detectListEntries(message, context.members);
@@ -112,7 +117,7 @@ function analyzeTurn(message, context) {
     previousUtterance = utterance;
     return utterance;
   });
-  turn.concepts = listConcepts(message.tokens, turn.markers.has('payment'));
+  turn.concepts = listConcepts(message.tokens, turn.markers.payment);
   return turn;
 }
 
@@ -123,8 +128,8 @@ export const getUtterance = ({ turns }, { message, index }) => turns[message.ind
 export function analyzeTurns({ messages, members }) {
   const turns = [];
   for (const message of messages) {
-    const previous = turns.at(-1);
-    const followsOffer = previous?.markers.has('openOffer') && previous.message.sender !== message.sender;
+    const previous = getLast(turns);
+    const followsOffer = previous?.markers.openOffer && previous.message.sender !== message.sender;
     turns.push(analyzeTurn(message, { members, offerer: followsOffer ? previous.message.sender : null }));
   }
   return turns;

@@ -1,6 +1,6 @@
 import { findPhrase, hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { ADDITIONS, FILLERS, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
-import { getImpliedLemma, hasActionNoun } from './task-nouns.js';
+import { ADDITIONS, FILLERS, MARKER_NAMES, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
+import { getConcept, PAYMENT_CONCEPT } from './task-nouns.js';
 
 /** "Tarp's down", "the ad's up" */
 const CONTRACTED_RESULT = /['’]s(?<!\b(?:he|she|who|what|that|there)..) (?:up|in|down|live|out|here|back)\b/i;
@@ -8,14 +8,34 @@ const MAX_NAMED_REPLY_LENGTH = 6;
 /** Most texts have no value of a kind, so they share one array. */
 const NONE = [];
 
+/**
+ * Tells, for each label of MARKERS and REPLIES and for 'addition', whether it applies to a text: `markers.completion`.
+ * @typedef {Record<string, boolean>} Markers
+ */
+
+const UNSET_MARKERS = Object.fromEntries([...MARKER_NAMES, 'addition'].map((name) => [name, false]));
+
+/** Returns a copy of `markers` in which `labels` are set. */
+export function addMarkers(markers, labels) {
+  const copy = { ...markers };
+  for (let index = 0; index < labels.length; index++) copy[labels[index]] = true;
+  return copy;
+}
+
+export const NO_MARKERS = addMarkers(UNSET_MARKERS, []);
+
+/** Matches the name of a member in a reply: "Sure Tom". */
+function matchReplyName(tokens, index, labels, members) {
+  const mayBeReply = labels !== NONE || (tokens.length <= MAX_NAMED_REPLY_LENGTH && hasPhrase(tokens, REPLIES));
+  return mayBeReply ? members.matchNameAt(tokens, index) : null;
+}
+
 /** Returns the labels of REPLIES if `clause` consists of nothing else, apart from names, dates, fillers and emoji. */
 function listReplyLabels({ tokens }, members) {
   let labels = NONE;
   for (let index = 0; index < tokens.length;) {
     const reply = matchPhraseAt(tokens, index, REPLIES);
-    const mayBeReply = labels !== NONE || (tokens.length <= MAX_NAMED_REPLY_LENGTH && hasPhrase(tokens, REPLIES));
-    const match =
-      reply ?? matchPhraseAt(tokens, index, FILLERS) ?? (mayBeReply ? members.matchNameAt(tokens, index) : null);
+    const match = reply ?? matchPhraseAt(tokens, index, FILLERS) ?? matchReplyName(tokens, index, labels, members);
     if (!match && !tokens[index].date && tokens[index].kind !== 'emoji')
       return labels.includes('assent') ? ['assent'] : NONE;
     if (reply && !labels.includes(reply.label)) labels = [...labels, reply.label];
@@ -35,14 +55,15 @@ const isBareCall = ({ tokens, hasQuestionMark }) =>
   hasQuestionMark && tokens.length === 1 && matchPhraseAt(tokens, 0, SUBJECTS)?.label === 'someone';
 
 /** Returns the labels of MARKERS and REPLIES that apply to `sentence`. */
-export function listMarkers(sentence, members) {
+export function listMarkerLabels(sentence, members) {
   const { text, language, clauses } = sentence;
   const labels = [];
   if (text[0] === 'ו' || matchPhraseAt(sentence.tokens, 0, ADDITIONS)) labels.push('addition');
   if (language === 'en' && CONTRACTED_RESULT.test(text)) labels.push('result');
   if (isBareCall(sentence)) labels.push('volunteerCall');
   if (language === 'he' && text.includes('לא') && sentence.tokens.some(startsNegatedPlan)) labels.push('excuse');
-  for (const clause of clauses) {
+  for (let index = 0; index < clauses.length; index++) {
+    const clause = clauses[index];
     const { tokens } = clause;
     for (let match = findPhrase(tokens, MARKERS); match; match = findPhrase(tokens, MARKERS, match.end))
       labels.push(match.label);
@@ -67,10 +88,10 @@ export function listPastVerbs({ tokens }) {
 
 /** Returns the keys that wordings with no word in common share: "drivers" and "drive", or "Venmo" and "paid". */
 export function listConcepts(tokens, isAboutPayment) {
-  let concepts = isAboutPayment ? ['#payment'] : NONE;
-  for (const token of tokens) {
-    const lemma = (token.verbs.length > 0 && token.verbs.find(hasActionNoun)?.lemma) || getImpliedLemma(token);
-    if (lemma && !concepts.includes(`#${lemma}`)) concepts = [...concepts, `#${lemma}`];
+  let concepts = isAboutPayment ? [PAYMENT_CONCEPT] : NONE;
+  for (let index = 0; index < tokens.length; index++) {
+    const concept = getConcept(tokens[index]);
+    if (concept !== null && !concepts.includes(concept)) concepts = [...concepts, concept];
   }
   return concepts;
 }

@@ -22,7 +22,6 @@ import { BRING, CONTACT, HANDLE, PAY, SEND, STATEMENT } from './implied-verbs.js
 import { findObjectEnd } from './object-end.js';
 import { getImpliedLemma, getTaskNounKind } from './task-nouns.js';
 
-const PAYMENT_MARKERS = ['perPerson', 'payment', 'polite', 'reminder'];
 /** How many sentences, from the one with an amount or a thing, may hold its deadline. */
 const DEADLINE_SENTENCE_COUNT = 3;
 const NON_PAYMENT_CATEGORIES = ['register', 'contact', 'prepare', 'maintain', 'check'];
@@ -55,9 +54,9 @@ export function detectPayment(clause, { markers }) {
   );
   const isReport =
     leadingTokens.some(isPastVerb) ||
-    (hasPhrase(leadingTokens, PAST_AMOUNT_CUES) && !(hasDeadline && markers.includes('perPerson'))) ||
+    (hasPhrase(leadingTokens, PAST_AMOUNT_CUES) && !(hasDeadline && markers.perPerson)) ||
     listLabels(leadingTokens, MODALS).includes('negation');
-  const isOwed = hasDeadline || PAYMENT_MARKERS.some((marker) => markers.includes(marker));
+  const isOwed = hasDeadline || markers.perPerson || markers.payment || markers.polite || markers.reminder;
   return isOwed && !isReport ? createAct('request', 'payment', readAction(clause, PAY, amountIndex)) : null;
 }
 

@@ -64,14 +64,22 @@ function indexNouns() {
 }
 
 const NOUNS_BY_KEY = indexNouns();
-const IMPLIED_LEMMAS = new Set([...Object.keys(en.ACTION_NOUNS), ...Object.keys(he.ACTION_NOUNS)]);
+/** Concepts are negative, so that they can be listed together with terms. */
+export const PAYMENT_CONCEPT = -1;
+const CONCEPTS_BY_LEMMA = new Map(
+  Object.keys({ ...en.ACTION_NOUNS, ...he.ACTION_NOUNS }).map((lemma, index) => [lemma, PAYMENT_CONCEPT - 1 - index]),
+);
 
 function lookUpNoun({ word, language, forms }) {
   if (language !== 'he') return NOUNS_BY_KEY.get(word.stem) ?? UNLISTED_NOUN;
   // A short word is rarely a prefix and a two-letter noun: מתה is not מ + תה.
-  if (SHORT_WORD_WITH_AMBIGUOUS_PREFIX.test(forms[0])) return NOUNS_BY_KEY.get(forms[0]) ?? UNLISTED_NOUN;
-  const addForm = (noun, form) => (NOUNS_BY_KEY.has(form) ? mergeNouns(noun, NOUNS_BY_KEY.get(form)) : noun);
-  return forms.reduce(addForm, UNLISTED_NOUN);
+  const formCount = forms.length > 1 && SHORT_WORD_WITH_AMBIGUOUS_PREFIX.test(forms[0]) ? 1 : forms.length;
+  let noun = UNLISTED_NOUN;
+  for (let index = 0; index < formCount; index++) {
+    const formNoun = NOUNS_BY_KEY.get(forms[index]);
+    if (formNoun) noun = mergeNouns(noun, formNoun);
+  }
+  return noun;
 }
 
 /** @returns {TaskNoun} */
@@ -98,7 +106,16 @@ export function isEmptyObjectAt(tokens, start) {
   return false;
 }
 
-export const hasActionNoun = (verb) => IMPLIED_LEMMAS.has(verb.lemma);
+/** Returns the concept that a token shares with the other forms of its action ("drivers", "drove"), or null. */
+export function getConcept(token) {
+  const { verbs } = token;
+  for (let index = 0; index < verbs.length; index++) {
+    const concept = CONCEPTS_BY_LEMMA.get(verbs[index].lemma);
+    if (concept) return concept;
+  }
+  const lemma = getImpliedLemma(token);
+  return lemma === null ? null : CONCEPTS_BY_LEMMA.get(lemma);
+}
 
 /** Tells whether a Hebrew token is the construct form of a task noun, which the next word completes: הצהרת. */
 export const isConstructNoun = ({ normalized }) =>

@@ -1,6 +1,6 @@
 import { resolveTime } from './resolve-time.js';
 import { getIntroducer, isDatePreposition } from './surroundings.js';
-import { addDays, createDateTime, MINUTES_PER_HOUR } from './wall-clock.js';
+import { addDays, createDateTime, getDate, MINUTES_PER_HOUR, parseDayNumber } from './wall-clock.js';
 
 const END_OF_MORNING = 11 * MINUTES_PER_HOUR;
 
@@ -32,8 +32,11 @@ function getImpliedDate(part, time, { today, minuteOfDay }) {
 export function createDateMatch(part, previousPart, context) {
   const time = part.time ? resolveTime(part, part.date, context) : null;
   const date = part.date ?? getImpliedDate(part, time, context);
+  const value = time ? createDateTime(date, time.start) : date;
   return {
-    value: time ? createDateTime(date, time.start) : date,
+    value,
+    day: getDate(value),
+    dayNumber: parseDayNumber(value),
     endValue: time?.end ? createDateTime(part.endDate ?? date, time.end) : part.endDate,
     startOffset: getStartOffset(part, previousPart),
     endOffset: getEndOffset(part, context.text),

@@ -14,6 +14,8 @@ import { getDate, getMinuteOfDay } from './wall-clock.js';
 /**
  * @typedef {object} DateMatch
  * @property {string} value '2026-11-05' or '2026-11-05T08:00'.
+ * @property {string} day The date of `value`.
+ * @property {number} dayNumber The days from 1970 to `day`.
  * @property {string | null} endValue Null except for a range.
  * @property {number} startOffset Includes the preposition, so that the text reads well without the match.
  * @property {number} endOffset

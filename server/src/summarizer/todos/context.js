@@ -11,7 +11,7 @@ const MAX_PRIVATE_CHAT_SIZE = 3;
 
 /** Tells whether `later` continues `earlier`: one sender splitting a thought over several messages. */
 export function isContinuation(earlier, later) {
-  return earlier.sender === later.sender && later.timeMs - earlier.timeMs <= MAX_CONTINUATION_DELAY_MS;
+  return later.timeMs - earlier.timeMs <= MAX_CONTINUATION_DELAY_MS && earlier.sender === later.sender;
 }
 
 /** Returns the turns of the conversation around `message` in one direction (`step` is 1 or -1), nearest first. */
@@ -30,37 +30,51 @@ function listNeighbours(turns, message, step, count) {
   return neighbours;
 }
 
-export const listPrecedingTurns = ({ turns }, message) => listNeighbours(turns, message, -1, PRECEDING_TURN_COUNT);
-export const listFollowingTurns = ({ turns }, message) => listNeighbours(turns, message, 1, FOLLOWING_TURN_COUNT);
+/** The result must not be modified. So for `listFollowingTurns`. */
+export function listPrecedingTurns({ turns }, message) {
+  return (turns[message.index].precedingTurns ??= listNeighbours(turns, message, -1, PRECEDING_TURN_COUNT));
+}
+
+export function listFollowingTurns({ turns }, message) {
+  return (turns[message.index].followingTurns ??= listNeighbours(turns, message, 1, FOLLOWING_TURN_COUNT));
+}
+
+function addSentencesBefore(sentences, { sentences: earlier }, endIndex, maxCount) {
+  for (let index = endIndex - 1; index >= 0 && sentences.length < maxCount; index--) sentences.push(earlier[index]);
+}
+
+function addSentencesFrom(sentences, { sentences: later }, startIndex) {
+  for (let index = startIndex; index < later.length && sentences.length < MAX_SENTENCE_COUNT; index++)
+    sentences.push(later[index]);
+}
 
 /** Returns the sentences that lead up to a sentence, nearest first. */
-export function listPrecedingSentences(context, { message, index }) {
+export function listPrecedingSentences(context, { message, index }, maxCount = MAX_SENTENCE_COUNT) {
   const sentences = [];
-  const addSentencesBefore = (earlier, end) => {
-    for (let sentenceIndex = end - 1; sentenceIndex >= 0 && sentences.length < MAX_SENTENCE_COUNT; sentenceIndex--)
-      sentences.push(earlier[sentenceIndex]);
-  };
-  addSentencesBefore(message.sentences, index);
-  for (const turn of listPrecedingTurns(context, message))
-    addSentencesBefore(turn.message.sentences, turn.message.sentences.length);
+  addSentencesBefore(sentences, message, index, maxCount);
+  for (const { message: earlier } of listPrecedingTurns(context, message))
+    addSentencesBefore(sentences, earlier, earlier.sentences.length, maxCount);
   return sentences;
 }
 
 /** Returns the sentences with which the sender of a sentence goes on, nearest first. */
 export function listFollowingSentences(context, { message, index }) {
-  const sentences = message.sentences.slice(index + 1, index + 1 + MAX_SENTENCE_COUNT);
-  for (const turn of listFollowingTurns(context, message)) {
-    if (isContinuation(message, turn.message)) sentences.push(...turn.message.sentences.slice(0, MAX_SENTENCE_COUNT));
+  const sentences = [];
+  addSentencesFrom(sentences, message, index + 1);
+  for (const { message: later } of listFollowingTurns(context, message)) {
+    if (isContinuation(message, later)) addSentencesFrom(sentences, later, 0);
   }
-  return sentences.slice(0, MAX_SENTENCE_COUNT);
+  return sentences;
 }
+
+const isFirmCommitment = ({ type, form }) => type === 'commitment' && form !== 'tersePlan';
 
 /** Tells whether the sender of `turn` takes on something. */
 export function isOffer({ markers, acts }) {
-  return markers.has('acceptance') || acts.some(({ type, form }) => type === 'commitment' && form !== 'tersePlan');
+  return markers.acceptance || acts.some(isFirmCommitment);
 }
 
-/** Returns whom a "you" without a name means: the previous speaker if they answer, or else whoever isAgreement at once. */
+/** Returns whom a "you" without a name means: the previous speaker if they answer, or else whoever agrees at once. */
 export function findImpliedAddressee(context, { type, subject, form, isForEveryone, turn: { message } }) {
   const hasListener =
     subject === 'listener' ||
@@ -68,18 +82,18 @@ export function findImpliedAddressee(context, { type, subject, form, isForEveryo
   if (type !== 'request' || !hasListener || (isForEveryone && message.language === 'en')) return null;
   const isByOther = (turn) => turn.message.sender !== message.sender;
   const previousSpeaker = listPrecedingTurns(context, message).find(isByOther)?.message.sender;
-  const isAgreement = (reply) => reply.markers.has('assent') || isOffer(reply);
+  const isAgreement = (reply) => reply.markers.assent || isOffer(reply);
   const replies = listFollowingTurns(context, message).filter(isByOther);
   const answer = replies.find(
     (reply) => reply.message.sender === previousSpeaker && (isAgreement(reply) || form === 'favor'),
   );
-  return (answer ?? (replies[0]?.markers.has('assent') ? replies[0] : null))?.message.sender ?? null;
+  return (answer ?? (replies[0]?.markers.assent ? replies[0] : null))?.message.sender ?? null;
 }
 
 /** Tells whether the message after `message` is thanks from `sender`. */
 export function isThankedBy(context, message, sender) {
   const [next] = listFollowingTurns(context, message);
-  return next?.message.sender === sender && sender !== message.sender && next.markers.has('thanks');
+  return next?.message.sender === sender && sender !== message.sender && next.markers.thanks;
 }
 
 /** A short chat has no room for the replies and reports that the model expects, so wording counts for more. */

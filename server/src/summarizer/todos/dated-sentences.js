@@ -20,7 +20,7 @@ const LOOKBEHIND_MESSAGE_COUNT = 30;
 function listSentencesOnSubject({ chat }, { acts, message }) {
   const act = acts[0];
   const terms = flatMapArray([act.utterance, ...act.heading], (span) => span.terms).slice(0, MAX_SUBJECT_TERM_COUNT);
-  const mayBeForHoliday = act.form === 'listEntry' || act.turn.markers.has('holiday');
+  const mayBeForHoliday = act.form === 'listEntry' || act.turn.markers.holiday;
   const isOnSubject = (sentence) =>
     sentence.dates.length > 0 &&
     (terms.some((term) => sentence.terms.includes(term)) ||

@@ -10,7 +10,6 @@ import {
   namesOccasion,
   WEEK_DAY_COUNT,
 } from './occasions.js';
-import { getMainAct, hasMarker, isInAdvance } from './todo.js';
 
 /**
  * A day on which a to-do may be due. It has both a `statedDate` and an `occasion` where an event has moved from that
@@ -26,8 +25,9 @@ const isOwnDate = ({ position, date }) => position === 'source' || position === 
 
 /** Returns the day on which `todo` is due for an event on `eventDay`. */
 function getDueDay(todo, eventDay) {
-  if (hasMarker(todo, 'weekBefore')) return addDays(eventDay, -WEEK_DAY_COUNT);
-  return hasMarker(todo, 'dayBefore') ? addDays(eventDay, -1) : eventDay;
+  if (!todo.refersToOccasion) return eventDay;
+  if (todo.acts.some((act) => act.utterance.markers.weekBefore)) return addDays(eventDay, -WEEK_DAY_COUNT);
+  return todo.acts.some((act) => act.utterance.markers.dayBefore) ? addDays(eventDay, -1) : eventDay;
 }
 
 /** Returns the event that was on the day of `statedDate` and has since moved: a task for it moves with it. */
@@ -35,7 +35,7 @@ function findMovedOccasion(todo, { day, date, sentence, position }, occasions) {
   if (date.isDeadline && date.hasDay) return undefined;
   // "I'll buy it tomorrow" keeps its day, even if an event happened to be on it.
   const isOwnPlan =
-    position === 'source' && date.hasDay && (isInAdvance(todo) || getMainAct(todo).action.category === 'buy');
+    position === 'source' && date.hasDay && (todo.isInAdvance || todo.mainAct.action.category === 'buy');
   const isOpenAt = (message) =>
     message.index > sentence.message.index && (todo.status !== 'done' || message.index < todo.lastMessage.index);
   return occasions.find(
@@ -60,7 +60,7 @@ function resolveWeekdayBefore({ day, date, sentence }, occasions) {
 /** Returns a DueDateOption for each of `statedDates` that suits `todo`. */
 export function listStatedOptions(todo, { statedDates, occasions }) {
   // "Book a table for the party" is not due on the day of the party.
-  const suitedDates = statedDates.filter((statedDate) => isOwnDate(statedDate) || !isInAdvance(todo));
+  const suitedDates = statedDates.filter((statedDate) => isOwnDate(statedDate) || !todo.isInAdvance);
   return mapArray(suitedDates, (statedDate) => {
     const occasion = findMovedOccasion(todo, statedDate, occasions) ?? null;
     // "The day before" counts from a date that the task only borrows.

@@ -5,7 +5,7 @@ import { findEvidentOccasionOption, findEvidentStatedOption } from './evident-du
 import { getOccasionFeatures } from './features/occasion-features.js';
 import { getStatedDateFeatures } from './features/stated-date-features.js';
 import { listStatedDates } from './stated-dates.js';
-import { isPlausible, refersToOccasion } from './todo.js';
+import { isPlausible } from './todo.js';
 
 /** A wrong date misleads more than a missing one, so a date needs better than even odds. */
 const MIN_DATE_SCORE = 0.55;
@@ -46,17 +46,15 @@ function createStatedDueDate({ day, statedDate: { date, sentence, position } }) 
 
 /** "I'll call on my lunch break" names no day, and means the day on which it is sent. */
 function findSameDayDueDate(todo) {
-  const promise = todo.acts.findLast(
-    (act) => act.type === 'commitment' && act.utterance.markers.includes('laterToday'),
-  );
+  const promise = todo.acts.findLast((act) => act.type === 'commitment' && act.utterance.markers.laterToday);
   return promise ? createDueDate(getDate(promise.turn.message.sentAt)) : null;
 }
 
 /** "This week" means by Friday. Returns null if `option` is earlier than that, or is a date that the task states. */
 function findSameWeekDueDate(todo, option) {
-  const act = todo.acts.findLast((other) => other.utterance.markers.includes('thisWeek') && isPlausible(other));
+  const act = todo.acts.findLast((other) => other.utterance.markers.thisWeek && isPlausible(other));
   // "I can't make it this week, can someone else?"
-  if (!act || act.turn.markers.has('refusal')) return null;
+  if (!act || act.turn.markers.refusal) return null;
   const { sentAt, index } = act.turn.message;
   const friday = getWeekdayOnOrAfter(getDate(sentAt), WEEKDAYS.FRIDAY);
   const { position, date, sentence } = option?.statedDate ?? {};
@@ -88,7 +86,7 @@ function chooseOption(context, todo, dateCandidates) {
       : getOccasionFeatures(context, todo, reference, dateCandidates),
     completion: todo.status === 'done' && compareCompletionDay(todo, day),
   });
-  const minScore = refersToOccasion(todo) ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
+  const minScore = todo.refersToOccasion ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   return (
     findEvidentOccasionOption(todo, statedOptions, occasionOptions) ??
     context.model.chooseByOutcome(

@@ -1,7 +1,7 @@
 import { getListMarker } from '../acts/enumeration.js';
 import { getTime } from '../dates/wall-clock.js';
 import { isDueBefore } from './occasions.js';
-import { isListed, refersToOccasion } from './todo.js';
+import { isListed } from './todo.js';
 
 const hasPosition = (position) => (option) => option.statedDate.position === position;
 
@@ -35,7 +35,7 @@ function findOwnDate(todo, options) {
     getTime(date.value) === null &&
     sentence.tokens.at(-1).date === date &&
     todo.acts[0].type === 'commitment' &&
-    !refersToOccasion(todo);
+    !todo.refersToOccasion;
   return (isInOwnAct || isBareAnswer) && ((date.hasDay && isFirm) || isNextMorning) && others.every(isRemark)
     ? first
     : undefined;

@@ -12,11 +12,11 @@ const MAX_BARE_DEADLINE_TERM_COUNT = 2;
 function isBareDeadline({ message, terms, acts, markers }, sentence) {
   const statesTask = ({ type, action }) => type === 'commitment' || (action.lemma !== null && action.terms.length > 0);
   return (
-    (findDeadline(sentence) !== undefined || (markers.has('extension') && markers.has('reminder'))) &&
+    (findDeadline(sentence) !== undefined || (markers.extension && markers.reminder)) &&
     terms.length <= MAX_BARE_DEADLINE_TERM_COUNT &&
     !sentence.isQuestion &&
-    !markers.has('excuse') &&
-    !markers.has('refusal') &&
+    !markers.excuse &&
+    !markers.refusal &&
     !acts.some(statesTask) &&
     !message.tokens.some(getTaskNounKind)
   );
@@ -24,8 +24,8 @@ function isBareDeadline({ message, terms, acts, markers }, sentence) {
 
 /** Tells whether the assignee of a task gives a new day for it: "not yet, Monday", "the clues will be tomorrow". */
 function isDelay({ markers, acts, pastVerbs }, sentence, isNamed) {
-  if (markers.has('incomplete') || acts.some((act) => act.form === 'delivery')) return true;
-  if (markers.has('completion') || sentence.isQuestion || pastVerbs.length > 0) return false;
+  if (markers.incomplete || acts.some((act) => act.form === 'delivery')) return true;
+  if (markers.completion || sentence.isQuestion || pastVerbs.length > 0) return false;
   return isNamed || (sentence.terms.length === 0 && sentence.index > 0);
 }
 
@@ -34,7 +34,7 @@ function isExtension({ message, acts, markers }, sentence, isNamed) {
   const statesTask = (act) => isLikely(act) && act.form !== 'missingThing' && act.form !== 'deadline';
   const hasOtherSubject =
     !isNamed && (sentence.terms.length > MAX_BARE_DEADLINE_TERM_COUNT || message.tokens.some(getTaskNounKind));
-  const setsDeadline = findDeadline(sentence) !== undefined || markers.has('reminder');
+  const setsDeadline = findDeadline(sentence) !== undefined || markers.reminder;
   return setsDeadline && !acts.some(statesTask) && !hasOtherSubject;
 }
 
@@ -54,7 +54,7 @@ function isDeadlineForAssignee(todo, { message, acts, addressees }, sentence) {
 /** Tells whether a bare deadline follows `todo`, or it is delayed or extended around its due date. */
 export function isEvidentReschedule(context, todo, turn, sentence) {
   const { message, terms, acts } = turn;
-  const isNamed = context.store.measureOverlap(todo, terms) > 0;
+  const isNamed = todo.terms.hasAny(terms);
   const isDue = isLikely(todo) && getTimingFeatures(context, todo, turn).isDueAroundNow;
   if (todo.assignee === message.sender) return isDue && isDelay(turn, sentence, isNamed);
   const isRequester = todo.message.sender === message.sender;

@@ -4,10 +4,11 @@ import { isLikely, isPlausible } from './todo.js';
 import { releaseTodo } from './transitions.js';
 import { measureVerbSimilarity } from './verb-similarity.js';
 
-const EXCUSE_MARKERS = ['refusal', 'excuse', 'substitution', 'volunteerCall'];
 /** In tokens. A longer message is an announcement of its own. */
 const MAX_OFFER_LENGTH = 20;
 const MAX_EXCUSE_DISTANCE = 2;
+
+const hasExcuseMarker = (markers) => markers.refusal || markers.excuse || markers.substitution || markers.volunteerCall;
 
 /**
  * Releases and returns the to-do that a bare "I'll take her" takes from a member who has just made an excuse, or
@@ -18,8 +19,7 @@ export function releaseExcusedTodo(context, act) {
   const { type, action, turn } = act;
   if (type !== 'commitment' || action.terms.length > 0 || !isPlausible(act)) return null;
   if (turn.message.tokens.length > MAX_OFFER_LENGTH) return null;
-  const isExcuse = ({ message, markers }) =>
-    message.sender !== turn.message.sender && EXCUSE_MARKERS.some((marker) => markers.has(marker));
+  const isExcuse = ({ message, markers }) => message.sender !== turn.message.sender && hasExcuseMarker(markers);
   const excuse = listPrecedingTurns(context, turn.message).slice(0, MAX_EXCUSE_DISTANCE).find(isExcuse);
   if (!excuse) return null;
   const todo = [...store.listTodosCiting(excuse.message), ...store.listAssignedTodos(excuse.message)].find(

@@ -22,9 +22,7 @@ const TRAINED_MODEL = createModel(WEIGHTS);
 
 function isClearRequest({ isClear, form, addressee, utterance }) {
   if (form === 'assignment') return isClear && addressee !== null;
-  return (
-    isClear && (GROUP_REQUEST_FORMS.includes(form) || (form === 'imperative' && utterance.markers.includes('polite')))
-  );
+  return isClear && (GROUP_REQUEST_FORMS.includes(form) || (form === 'imperative' && utterance.markers.polite));
 }
 
 /** "יש להצטייד בכובע" */

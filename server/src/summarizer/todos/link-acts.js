@@ -26,7 +26,7 @@ function addTodo(context, act) {
   const { store } = context;
   const { sentence } = act.utterance;
   const todo = store.add(act);
-  for (const span of [sentence, ...listPrecedingSentences(context, sentence).slice(0, CONTEXT_SENTENCE_COUNT)]) {
+  for (const span of [sentence, ...listPrecedingSentences(context, sentence, CONTEXT_SENTENCE_COUNT)]) {
     const isRelated = span.message.sender === sentence.message.sender || act.type === 'commitment';
     if (isRelated) store.addTerms(todo, span.terms.slice(0, MAX_CONTEXT_TERM_COUNT), todo.contextTerms);
   }
@@ -38,20 +38,16 @@ function addTodo(context, act) {
 /** Tells whether `act` is a side remark in a task for others: "Everyone pay me, I'll send the link". */
 function isSideRemark(todo, act) {
   const isStrongerRequest = ({ type, score }) => (type === 'request' || type === 'volunteerCall') && score > act.score;
-  const isBySameSender = (other) =>
-    other.turn.message.sender === act.turn.message.sender && !todo.history.has('refused');
+  const isBySameSender = (other) => other.turn.message.sender === act.turn.message.sender && !todo.isRefused;
   return todo.acts.filter(isStrongerRequest).some((other) => other.subject === 'everyone' || isBySameSender(other));
 }
 
 function applyCommitment(store, todo, act) {
   const isHeld = todo.assignee
     ? todo.status === 'accepted' && !todo.isReleased
-    : todo.score > FIRM_REQUEST_SCORE && !todo.history.has('called');
+    : todo.score > FIRM_REQUEST_SCORE && !todo.isCalledFor;
   const isTooWeak =
-    todo.acts.length > 1 &&
-    !isLikely(act) &&
-    !act.turn.markers.has('acceptance') &&
-    (isHeld || act.turn.markers.has('refusal'));
+    todo.acts.length > 1 && !isLikely(act) && !act.turn.markers.acceptance && (isHeld || act.turn.markers.refusal);
   if (!isTooWeak && !isSideRemark(todo, act)) acceptTodo(store, todo, act.utterance.sentence);
 }
 
@@ -59,7 +55,7 @@ function applyRequest({ store, chat }, todo, act) {
   const { message, utterances } = act.turn;
   // "We need to book the hall. Any takers?"
   const nextUtterance = utterances[act.utterance.sentence.index + 1];
-  if (nextUtterance?.markers.includes('volunteerCall') && nextUtterance.acts.length === 0) todo.history.add('called');
+  if (nextUtterance?.markers.volunteerCall && nextUtterance.acts.length === 0) todo.isCalledFor = true;
 
   const isMainAct = act.score === todo.score && todo.message === message;
   const isByAssignee = todo.assignee === message.sender;
@@ -78,7 +74,7 @@ function applyRequest({ store, chat }, todo, act) {
 }
 
 function getMinLinkScore(act, candidates) {
-  if (act.utterance.markers.includes('substitution')) return MIN_CERTAIN_LINK_SCORE;
+  if (act.utterance.markers.substitution) return MIN_CERTAIN_LINK_SCORE;
   const {
     type,
     action,
@@ -117,7 +113,7 @@ function listCandidates(context, act) {
     ? store.listTodosCiting(turn.message).filter((todo) => todo.acts.some(continuesTask))
     : [];
   if (ownTodos.length > 0) return ownTodos.filter(isLinkable);
-  return store.findCandidates(turn.message, [...utterance.passageTerms, ...turn.concepts]).filter(isLinkable);
+  return store.findCandidates(turn.message, utterance.passageTerms, turn.concepts).filter(isLinkable);
 }
 
 /** Tells whether `act` says how to pay the amount that its message has just named: "It's £12 each. Pay by Friday". */

@@ -14,11 +14,9 @@ const CANCELLATION_WEIGHTS = {
 
 /** Cancels the to-do to which "never mind" or "no need" in `turn` refers. */
 export function linkCancellation({ store }, turn) {
-  if (!turn.markers.has('cancellation')) return;
+  if (!turn.markers.cancellation) return;
   const { message } = turn;
-  const utterance = turn.utterances.find(
-    ({ markers, sentence }) => markers.includes('cancellation') && !sentence.isQuestion,
-  );
+  const utterance = turn.utterances.find(({ markers, sentence }) => markers.cancellation && !sentence.isQuestion);
   if (!utterance) return;
   const scoreTodo = (todo) => {
     const isGroupTask = isForEveryone(todo);

@@ -3,7 +3,7 @@ import { getTaskNounKind } from '../acts/task-nouns.js';
 import { NON_DIGITS } from '../text/token-patterns.js';
 import { isContinuation } from './context.js';
 import { areSeparateTasks, isSelfContained } from './separate-tasks.js';
-import { isForEveryone, isInReplyRange, isLikely, isNear, isPayment, isPlausible, sharesConcept } from './todo.js';
+import { isForEveryone, isInReplyRange, isLikely, isNear, isPlausible, sharesConcept } from './todo.js';
 
 /** How many words can hold the subject of a message. More are read before a task is taken from its assignee. */
 const SUBJECT_LENGTH = 2;
@@ -35,14 +35,14 @@ function namesOtherThing(store, todo, { type, action, turn, utterance }) {
     todo.assignee !== null &&
     todo.assignee !== message.sender &&
     !todo.isReleased &&
-    !(todo.status === 'requested' && todo.lemmas.has(action.lemma));
+    !(todo.status === 'requested' && todo.lemmas.includes(action.lemma));
   if (action.isAnaphoric) {
     const isOtherErrand =
-      action.category !== 'handle' && !todo.lemmas.has(action.lemma) && store.measureOverlap(todo, message.terms) === 0;
+      action.category !== 'handle' && !todo.lemmas.includes(action.lemma) && !todo.terms.hasAny(message.terms);
     return (isHeldByOther && isOtherErrand) || (isCommitment && opensWithOtherThing(store, todo, message));
   }
-  if (store.measureOverlap(todo, action.terms) > 0) return false;
-  if (todo.assignee === message.sender) return todo.status === 'accepted' && utterance.markers.includes('addition');
+  if (todo.terms.hasAny(action.terms)) return false;
+  if (todo.assignee === message.sender) return todo.status === 'accepted' && utterance.markers.addition;
   if (isHeldByOther) return true;
   const hasNewNoun = action.nounKind !== null && action.category !== 'pay' && !todo.contextTerms.has(action.nounTerm);
   return (
@@ -61,8 +61,8 @@ function isHelpBeside(todo, { type, action, turn }) {
     isNear(todo, turn.message) &&
     action.lemma !== null &&
     action.category !== 'handle' &&
-    !todo.lemmas.has(action.lemma) &&
-    turn.markers.has('beneficiary')
+    !todo.lemmas.includes(action.lemma) &&
+    turn.markers.beneficiary
   );
 }
 
@@ -73,7 +73,7 @@ function hasOtherAudience(todo, act) {
     return act.subject === 'everyone' || (act.form === 'payment' && act.isClear) || isHelpBeside(todo, act);
   const isForAll = (other) =>
     other.isForEveryone && (other.subject === 'everyone' || other.action.category === 'pay' || !other.action.lemma);
-  if (todo.history.has('called') || !(todo.reschedule || todo.acts.some(isForAll))) return false;
+  if (todo.isCalledFor || !(todo.reschedule || todo.acts.some(isForAll))) return false;
   if (act.type === 'commitment') return act.turn.message.sender !== todo.message.sender;
   return act.addressee !== null && act.action.category !== 'pay' && isLikely(act);
 }
@@ -90,7 +90,7 @@ function canConfirm(todo, { type, turn: { message } }) {
 }
 
 const namesSameObject = (store, todo, { nounTerm, terms, lemma }) =>
-  todo.terms.has(nounTerm) || (todo.lemmas.has(lemma) && store.measureOverlap(todo, terms) > 0) || store.isLatest(todo);
+  todo.terms.has(nounTerm) || (todo.lemmas.includes(lemma) && todo.terms.hasAny(terms)) || store.isLatest(todo);
 
 /** An act refers to a task by naming it, by following it closely, or by coming from someone involved in it. */
 function canReferTo(store, todo, act) {
@@ -113,15 +113,9 @@ export function canLink(store, todo, act) {
     const isOutweighed = !isPlausible(todo) && isPlausible(act) && todo.acts[0].type !== 'need';
     return !isOutweighed && !todo.acts.some((other) => areSeparateTasks(other, act));
   }
-  if (
-    act.form === 'payment' &&
-    isLikely(act) &&
-    !isPayment(todo) &&
-    !isContinuation(todo.lastMessage, act.turn.message)
-  )
+  if (act.form === 'payment' && isLikely(act) && !todo.isPayment && !isContinuation(todo.lastMessage, act.turn.message))
     return false;
-  if (act.utterance.markers.includes('substitution') && !act.action.nounKind)
-    return isPlausible(todo) && !isForEveryone(todo);
+  if (act.utterance.markers.substitution && !act.action.nounKind) return isPlausible(todo) && !isForEveryone(todo);
   return (
     canReferTo(store, todo, act) &&
     !hasOtherAudience(todo, act) &&

@@ -2,7 +2,7 @@ import { getProgressFeatures } from './features/follow-up-features.js';
 import { isStale } from './features/link-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
-import { getMainAct, isInReplyRange, isLikely, isOfOther, isVacant, sharesConcept } from './todo.js';
+import { isInReplyRange, isLikely, isOfOther, isVacant, sharesConcept } from './todo.js';
 import { measureVerbSimilarity } from './verb-similarity.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
@@ -10,7 +10,15 @@ const MIN_COMPLETION_SCORE = 0.7;
 const MIN_PROGRESS_SCORE = 0.1;
 /** A missed withdrawal leaves the wrong assignee and a duplicate to-do, so it needs less than even odds. */
 const MIN_WITHDRAWAL_SCORE = -1;
-const REPORT_MARKERS = ['completion', 'result', 'incomplete', 'refusal', 'excuse', 'volunteerCall', 'substitution'];
+
+const hasReportMarker = (markers) =>
+  markers.completion ||
+  markers.result ||
+  markers.incomplete ||
+  markers.refusal ||
+  markers.excuse ||
+  markers.volunteerCall ||
+  markers.substitution;
 
 /** "Done ✅" or "booked!" from a member with one task. */
 const isBareCompletion = ({ isOnlyTask, isBareReport }) => isOnlyTask && isBareReport;
@@ -46,15 +54,16 @@ function isEvidentProgress(features) {
 
 function isReportedDone({ model }, todo, turn, utterance, features) {
   const hasEvidence = features.hasCompletion || features.hasResult || features.hasPastVerb || features.isStateReport;
-  const isStillPromised = utterance.acts.some((act) => act.form === 'promise' && todo.lemmas.has(act.action.lemma));
+  const isStillPromised = utterance.acts.some(
+    (act) => act.form === 'promise' && todo.lemmas.includes(act.action.lemma),
+  );
   const hasDoubt = (features.isWithdrawal || isStillPromised) && !features.hasSamePastVerb && !features.hasCompletion;
-  if (!hasEvidence || hasDoubt || utterance.markers.includes('incomplete') || utterance.sentence.hasQuestionMark)
-    return false;
+  if (!hasEvidence || hasDoubt || utterance.markers.incomplete || utterance.sentence.hasQuestionMark) return false;
   return isBareCompletion(features) || model.score('completion', { todo, turn }, features) >= MIN_COMPLETION_SCORE;
 }
 
 const isReport = ({ pastVerbs, dueDates, markers }) =>
-  pastVerbs.length > 0 || dueDates.length > 0 || REPORT_MARKERS.some((marker) => markers.has(marker));
+  pastVerbs.length > 0 || dueDates.length > 0 || hasReportMarker(markers);
 
 /** Tells whether anything but its time connects `turn` to `todo`. "We danced until two" after the party is chatter. */
 function hasLinkEvidence(store, todo, turn) {
@@ -63,8 +72,8 @@ function hasLinkEvidence(store, todo, turn) {
     dueDates.length > 0 ||
     todo.status === 'requested' ||
     acts.some(isLikely) ||
-    REPORT_MARKERS.some((marker) => markers.has(marker)) ||
-    store.measureOverlap(todo, terms) > 0 ||
+    hasReportMarker(markers) ||
+    todo.terms.hasAny(terms) ||
     sharesConcept(todo, turn) ||
     pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)
   );
@@ -74,7 +83,7 @@ function applyProgress(context, todo, turn, features) {
   const { store } = context;
   const utterance = findRelevantUtterance(store, todo, turn);
   const isAsked = todo.status === 'requested';
-  const isAssent = isAsked && (turn.markers.has('assent') || turn.markers.has('acceptance'));
+  const isAssent = isAsked && (turn.markers.assent || turn.markers.acceptance);
   // "Can't today, I'll do it on Monday" is a delay, not a refusal.
   const isDelay = features.hasDate && (features.hasPromise || features.isIncomplete);
   const isNews = isReport(turn) || isAsked || turn.acts.some(isLikely);
@@ -89,7 +98,7 @@ function applyProgress(context, todo, turn, features) {
 function canBeAbout(context, todo, turn, maxOverlap) {
   const { message, pastVerbs, dueDates, markers } = turn;
   if (todo.lastMessage === message || !hasLinkEvidence(context.store, todo, turn)) return false;
-  if (pastVerbs.length > 0 || dueDates.length > 0 || markers.has('completion')) return true;
+  if (pastVerbs.length > 0 || dueDates.length > 0 || markers.completion) return true;
   const mayBeAnswer = todo.status === 'requested' && isInReplyRange(todo, message);
   return (isReport(turn) || maxOverlap > 0 || mayBeAnswer) && !isStale(context, todo, turn);
 }
@@ -113,13 +122,13 @@ export function linkProgress(context, turn) {
 /** Links "I fixed the gate" to a task that nobody was known to have taken. Returns whether it did. */
 export function linkUnannouncedCompletion({ store }, turn) {
   for (const { pastVerbs, terms, markers, sentence } of turn.utterances) {
-    if (pastVerbs.length === 0 || sentence.isQuestion || markers.includes('incomplete')) continue;
+    if (pastVerbs.length === 0 || sentence.isQuestion || markers.incomplete) continue;
     const isReported = (todo) =>
       isOfOther(todo, turn.message) &&
       isVacant(todo) &&
       isLikely(todo) &&
-      (todo.history.has('called') || todo.isReleased) &&
-      pastVerbs.some((verb) => verb.lemma === getMainAct(todo).action.lemma) &&
+      (todo.isCalledFor || todo.isReleased) &&
+      pastVerbs.some((verb) => verb.lemma === todo.mainAct.action.lemma) &&
       store.measureOverlap(todo, terms) >= 1;
     const todo = store.listNamedTodos(turn.message, terms).find(isReported);
     if (!todo) continue;

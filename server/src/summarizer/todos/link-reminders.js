@@ -3,7 +3,8 @@ import { getReminderFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { isInReplyRange, isNear, isPlausible, sharesConcept } from './todo.js';
 
-const REMINDER_MARKERS = ['reminder', 'extension', 'volunteerCall', 'payment'];
+const hasReminderMarker = (markers) =>
+  markers.reminder || markers.extension || markers.volunteerCall || markers.payment;
 
 const isByRequester = (todo, message) =>
   todo.message.sender === message.sender || isContinuation(todo.lastMessage, message);
@@ -13,7 +14,7 @@ function listRemindedTodos({ store, occasions }, turn, hasMarker) {
   const { message, terms, dueDates } = turn;
   const hasDeadline = dueDates.some((date) => date.isDeadline);
   const isConnected = (todo) =>
-    store.measureOverlap(todo, terms) > 0 ||
+    todo.terms.hasAny(terms) ||
     (hasDeadline && isNear(todo, message)) ||
     (isByRequester(todo, message) &&
       (hasMarker || hasDeadline || isInReplyRange(todo, message) || sharesConcept(todo, turn)));
@@ -32,16 +33,16 @@ function listRemindedTodos({ store, occasions }, turn, hasMarker) {
 export function linkReminders(context, turn) {
   const { store, model } = context;
   const { message, markers, terms, dueDates } = turn;
-  const hasMarker = REMINDER_MARKERS.some((marker) => markers.has(marker));
+  const hasMarker = hasReminderMarker(markers);
   if (!hasMarker && dueDates.length === 0) return;
 
   let options = listRemindedTodos(context, turn, hasMarker);
   const maxOverlap = store.measureMaxOverlap(options, terms);
   const getFeatures = (todo) => getReminderFeatures(context, todo, turn, maxOverlap);
   const isRenewedCall = (todo) =>
-    markers.has('volunteerCall') &&
+    markers.volunteerCall &&
     !todo.assignee &&
-    todo.history.has('called') &&
+    todo.isCalledFor &&
     isByRequester(todo, message) &&
     store.measureOverlap(todo, terms) >= 1 &&
     !store.isCited(message);
@@ -49,7 +50,7 @@ export function linkReminders(context, turn) {
     const todo = model.choose('reminder', { turn }, options, getFeatures) ?? options.find(isRenewedCall);
     if (!todo) return;
     store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
-    if (markers.has('volunteerCall')) todo.history.add('called');
-    options = options.filter((option) => option !== todo && store.measureOverlap(option, terms) > 0);
+    if (markers.volunteerCall) todo.isCalledFor = true;
+    options = options.filter((option) => option !== todo && option.terms.hasAny(terms));
   }
 }

@@ -16,16 +16,16 @@ function hasOtherPurpose(todo, { message, acts, markers, pastVerbs }) {
       ? isLikely(act) && act.addressee !== todo.assignee
       : todo.assignee !== null && act.isForEveryone && (act.isClear || act.form === 'payment');
   if (acts.some(isForOthers)) return true;
-  if (todo.assignee !== message.sender || markers.has('incomplete')) return false;
-  const isRefusal = markers.has('refusal') && !acts.some((act) => act.type === 'commitment' && isLikely(act));
-  return isRefusal || (!acts.some(isLikely) && pastVerbs.some((verb) => todo.lemmas.has(verb.lemma)));
+  if (todo.assignee !== message.sender || markers.incomplete) return false;
+  const isRefusal = markers.refusal && !acts.some((act) => act.type === 'commitment' && isLikely(act));
+  return isRefusal || (!acts.some(isLikely) && pastVerbs.some((verb) => todo.lemmas.includes(verb.lemma)));
 }
 
 /** Tells whether the sender of `turn` may set the date of `todo`, and names a fitting one in `sentence`. */
 function canReschedule(context, todo, turn, sentence) {
   if (todo.status === 'done' || !isPlausible(todo)) return false;
   const { message, terms, acts } = turn;
-  const isNamed = context.store.measureOverlap(todo, terms) > 0;
+  const isNamed = todo.terms.hasAny(terms);
   const isInCharge =
     (todo.assignee ?? todo.message.sender) === message.sender ||
     (isForEveryone(todo) && (isNamed || sharesConcept(todo, turn)));
@@ -53,7 +53,7 @@ export function linkReschedule(context, turn) {
   if (!sentence) return null;
 
   const options = store
-    .findCandidates(message, [...terms, ...concepts])
+    .findCandidates(message, terms, concepts)
     .filter((todo) => canReschedule(context, todo, turn, sentence) && !hasOtherPurpose(todo, turn));
   const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
   const getFeatures = (todo) => getRescheduleFeatures(context, todo, turn, evidence);

@@ -13,7 +13,6 @@ import {
   linkOpeningAcceptance,
   linkVolunteer,
 } from './link-volunteers.js';
-import { isPayment } from './todo.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
 const MIN_ACT_SCORE = -2.2;
@@ -22,8 +21,8 @@ const MIN_ACT_SCORE = -2.2;
 function isPartOfReschedule(store, todo, { isClear, form, action }) {
   const isOwnTask =
     (isClear || form === 'call') && (action.lemma !== null || (form === 'neededThing' && action.nounKind !== null));
-  if (form === 'payment') return isPayment(todo);
-  return !isOwnTask || (action.isAnaphoric && form !== 'call') || store.measureOverlap(todo, action.terms) > 0;
+  if (form === 'payment') return todo.isPayment;
+  return !isOwnTask || (action.isAnaphoric && form !== 'call') || todo.terms.hasAny(action.terms);
 }
 
 /** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */

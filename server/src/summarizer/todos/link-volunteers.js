@@ -3,7 +3,7 @@ import { getListMarker } from '../acts/enumeration.js';
 import { isOffer, isThankedBy } from './context.js';
 import { getVolunteerFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
-import { getMainAct, isInReplyRange, isNear, isOfOther, isPlausible, isVacant } from './todo.js';
+import { isInReplyRange, isNear, isOfOther, isPlausible, isVacant } from './todo.js';
 import { acceptTodo } from './transitions.js';
 
 /** "Me" or "on it" almost always accepts some task, so the best candidate needs less than even odds. */
@@ -13,26 +13,28 @@ const MAX_NAME_TERM_COUNT = 2;
 const MAX_CLAIM_TERM_COUNT = 5;
 const ITEM_NUMBER = /^[1-9]$/;
 const PAPERWORK_CATEGORIES = ['register', 'statement'];
-const DOUBT_MARKERS = ['refusal', 'excuse', 'incomplete', 'volunteerCall', 'joke'];
+
+const hasDoubtMarker = (markers) =>
+  markers.refusal || markers.excuse || markers.incomplete || markers.volunteerCall || markers.joke;
 
 const findCall = (todo) => todo.acts.find((act) => act.type === 'volunteerCall');
 
 /** Tells whether `turn` is a further offer for a call such as "we need two drivers". */
 function isFurtherOffer(store, todo, { markers, acts }) {
-  if (!findCall(todo)?.utterance.markers.includes('severalHelpers') || todo.isReleased || !todo.assignee) return false;
-  const repeatsVerb = acts.some((act) => act.type === 'commitment' && todo.lemmas.has(act.action.lemma));
-  return repeatsVerb || (markers.has('acceptance') && acts.length === 0 && store.isLatest(todo));
+  if (!findCall(todo)?.utterance.markers.severalHelpers || todo.isReleased || !todo.assignee) return false;
+  const repeatsVerb = acts.some((act) => act.type === 'commitment' && todo.lemmas.includes(act.action.lemma));
+  return repeatsVerb || (markers.acceptance && acts.length === 0 && store.isLatest(todo));
 }
 
 /** Gives a member who writes "me too" a copy of the to-do that another has just taken. Returns whether it did. */
 export function linkJoining({ store }, turn) {
   const { message, markers, utterances } = turn;
-  if (!markers.has('joining') && !isOffer(turn)) return false;
-  const isExplicit = markers.has('joining') || markers.has('too');
+  if (!markers.joining && !isOffer(turn)) return false;
+  const isExplicit = markers.joining || markers.too;
   const isJoined = (todo) =>
-    todo.history.has('volunteered') &&
+    todo.isVolunteeredFor &&
     ((isExplicit && isNear(todo, message)) || (isInReplyRange(todo, message) && isFurtherOffer(store, todo, turn)));
-  const joined = store.findCandidates(message, []).filter(isJoined);
+  const joined = store.findCandidates(message).filter(isJoined);
   if (joined.length === 0 || joined.some((todo) => todo.assignee === message.sender)) return false;
   acceptTodo(store, store.add(findCall(joined[0]) ?? joined[0].acts[0]), utterances[0].sentence);
   return true;
@@ -41,14 +43,14 @@ export function linkJoining({ store }, turn) {
 /** Links "I'll take 1" or "2 שלי" to that item of a numbered list. Returns whether it did. */
 export function linkItemNumber({ store }, turn) {
   const { message, markers } = turn;
-  const isClaim = markers.has('possession') || turn.acts[0]?.type === 'commitment' || markers.has('acceptance');
+  const isClaim = markers.possession || turn.acts[0]?.type === 'commitment' || markers.acceptance;
   if (!isClaim) return false;
   const { tokens, sentence } = message.clauses[0];
   if (tokens.some((token) => token.term && token.verbs.length === 0)) return false;
   const numbers = tokens.filter((token) => !token.date && ITEM_NUMBER.test(token.text)).map((token) => token.text);
   if (numbers.length === 0) return false;
   const isClaimed = (todo) => !todo.assignee && numbers.includes(getListMarker(todo.acts[0].action.clause));
-  const todos = store.findCandidates(message, []).filter(isClaimed);
+  const todos = store.findCandidates(message).filter(isClaimed);
   for (const todo of todos) acceptTodo(store, todo, sentence);
   return todos.length > 0;
 }
@@ -57,27 +59,27 @@ export function linkItemNumber({ store }, turn) {
  * Tells whether `turn` is short and plain enough to claim a needed thing by naming it: "bread's mine", "צידנית יש לי".
  */
 function mayClaimByName({ message, markers, terms }) {
-  const mentionsSelf = markers.has('possession') || markers.has('self');
+  const mentionsSelf = markers.possession || markers.self;
   const isShort = mentionsSelf ? terms.length <= MAX_CLAIM_TERM_COUNT : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
-  return isShort && !message.sentences[0].isQuestion && !DOUBT_MARKERS.some((marker) => markers.has(marker));
+  return isShort && !message.sentences[0].isQuestion && !hasDoubtMarker(markers);
 }
 
 /** Tells whether `turn` is little more than "me", and `todo` is the latest call. */
 function isBareAcceptance(store, todo, { message, markers }) {
   // "Sure" accepts a question. After a statement, "you're right" only agrees with it.
   const isPromptAssent =
-    markers.has('assent') &&
+    markers.assent &&
     message.tokens[0].kind === 'word' &&
     todo.message.index === message.index - 1 &&
     todo.message.sentences.some((sentence) => sentence.isQuestion);
-  const isBare = (markers.has('acceptance') || isPromptAssent) && message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
-  return isBare && todo.history.has('called') && store.isLatest(todo) && isNear(todo, message);
+  const isBare = (markers.acceptance || isPromptAssent) && message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
+  return isBare && todo.isCalledFor && store.isLatest(todo) && isNear(todo, message);
 }
 
 /** Tells whether `turn` answers a call at once and is thanked for it: "I'm home that day" "Legend". */
 function isThankedOffer(context, todo, { message, markers }) {
-  const isDirectAnswer = todo.history.has('called') && todo.lastMessage.index === message.index - 1;
-  const isDoubtful = DOUBT_MARKERS.some((marker) => markers.has(marker));
+  const isDirectAnswer = todo.isCalledFor && todo.lastMessage.index === message.index - 1;
+  const isDoubtful = hasDoubtMarker(markers);
   return isDirectAnswer && !isDoubtful && isThankedBy(context, message, todo.lastMessage.sender);
 }
 
@@ -86,9 +88,7 @@ function chooseAcceptedTodo(context, turn, isAvailable) {
   const { store, model } = context;
   const todos = store.listTodosOfOthers(turn).filter(isAvailable);
   const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
-  const options = todos.filter(
-    (todo) => isInReplyRange(todo, turn.message) || store.measureOverlap(todo, turn.terms) > 0,
-  );
+  const options = todos.filter((todo) => isInReplyRange(todo, turn.message) || todo.terms.hasAny(turn.terms));
   const getFeatures = (todo) => getVolunteerFeatures(context, todo, turn, maxOverlap);
   return model.choose('acceptance', turn, options, getFeatures, MIN_ACCEPTANCE_SCORE);
 }
@@ -98,7 +98,7 @@ function findClaimedTodo(context, turn) {
   const { store } = context;
   const { message, markers, terms } = turn;
   const mayBeClaim = terms.length > 0 && mayClaimByName(turn);
-  if (!mayBeClaim && !markers.has('acceptance') && store.lastCitedIndex < message.index - 1) return undefined;
+  if (!mayBeClaim && !markers.acceptance && store.lastCitedIndex < message.index - 1) return undefined;
   const isVacancy = (todo) =>
     isInReplyRange(todo, message) &&
     isOfOther(todo, message) &&
@@ -106,7 +106,7 @@ function findClaimedTodo(context, turn) {
     isPlausible(todo) &&
     isVacant(todo);
   const isClaimed = (todo) =>
-    (mayBeClaim && todo.acts[0].type !== 'request' && store.measureOverlap(todo, terms) > 0) ||
+    (mayBeClaim && todo.acts[0].type !== 'request' && todo.terms.hasAny(terms)) ||
     isBareAcceptance(store, todo, turn) ||
     isThankedOffer(context, todo, turn);
   return store.findRecentTodo(message, (todo) => isVacancy(todo) && isClaimed(todo));
@@ -114,9 +114,9 @@ function findClaimedTodo(context, turn) {
 
 /** "Sign the form by Friday" is for every member, so one member's reply does not take it from the others. */
 function isGroupPaperwork(todo) {
-  const { action, subject, addressee } = getMainAct(todo);
+  const { action, subject, addressee } = todo.mainAct;
   const isPaperwork = action.nounKind === 'document' && PAPERWORK_CATEGORIES.includes(action.category);
-  const isForOneMember = todo.history.has('called') || addressee !== null || subject === 'speakers';
+  const isForOneMember = todo.isCalledFor || addressee !== null || subject === 'speakers';
   return isPaperwork && !isForOneMember && findDeadline(action.clause) !== undefined;
 }
 
@@ -125,7 +125,7 @@ export function linkVolunteer(context, turn, isAvailable = Boolean) {
   const { store } = context;
   const { message, markers } = turn;
   if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
-  const accepted = markers.has('acceptance') ? chooseAcceptedTodo(context, turn, isAvailable) : null;
+  const accepted = markers.acceptance ? chooseAcceptedTodo(context, turn, isAvailable) : null;
   const todo = accepted ?? findClaimedTodo(context, turn);
   if (todo && !isGroupPaperwork(todo)) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
 }
@@ -135,7 +135,7 @@ export function linkOpeningAcceptance(context, turn) {
   if (turn.acts.length === 0) return;
   const { markers, sentence } = turn.utterances[0];
   const { form, action } = turn.acts[0];
-  if (!markers.includes('acceptance') || form === 'claim' || action.clause === sentence.clauses[0]) return;
+  if (!markers.acceptance || form === 'claim' || action.clause === sentence.clauses[0]) return;
   linkVolunteer(context, turn, (todo) => !todo.assignee || todo.isReleased);
 }
 

@@ -4,7 +4,6 @@ import { flatMapArray } from '../text/collections.js';
 import { hasPhrase } from '../text/phrases.js';
 import { getDayNumber } from '../text/time.js';
 import { listPrecedingTurns } from './context.js';
-import { getMainAct, isInAdvance, isOnSite, refersToOccasion } from './todo.js';
 
 export const WEEK_DAY_COUNT = 7;
 /** How many tokens before the name of an event can hold its preposition: "before the annual meeting". */
@@ -42,7 +41,7 @@ export function namesOccasion(todo, occasion) {
     ({ utterance, heading, turn }) =>
       isNamedIn(utterance.passageTerms) ||
       heading.some(({ terms }) => isNamedIn(terms)) ||
-      (occasion.isHoliday && turn.markers.has('holiday')),
+      (occasion.isHoliday && turn.markers.holiday),
   );
 }
 
@@ -62,12 +61,12 @@ export function isImminent(occasion, message) {
 
 /** Tells whether `todo` can be due at `occasion`. Unless it says so, no booking is, and no food is for a check-up. */
 export function canBeFor(todo, occasion) {
-  if (todo.acts.some(({ turn }) => turn.markers.has('unhurried') && turn.dueDates.length === 0)) return false;
+  if (todo.acts.some(({ turn }) => turn.markers.unhurried && turn.dueDates.length === 0)) return false;
   // "Booked for the 14th" announces the result of the task.
   if (todo.status === 'done' && occasion.messageIndexes[0] >= todo.lastMessage.index) return false;
-  if (isInAdvance(todo)) return isDueBefore(todo, occasion);
-  const isUncatered = getMainAct(todo).action.nounKind === 'food' && UNCATERED_CATEGORIES.includes(occasion.category);
-  return !isUncatered || refersToOccasion(todo) || namesOccasion(todo, occasion);
+  if (todo.isInAdvance) return isDueBefore(todo, occasion);
+  const isUncatered = todo.mainAct.action.nounKind === 'food' && UNCATERED_CATEGORIES.includes(occasion.category);
+  return !isUncatered || todo.refersToOccasion || namesOccasion(todo, occasion);
 }
 
 /**
@@ -79,7 +78,7 @@ export function listOccasionReferences(context, todo, { statedDates, occasions }
   const isEventName = (term) => context.occasions.isUpcomingName(term, message);
   const precedingNames = flatMapArray(listPrecedingTurns(context, message), ({ terms }) => terms.filter(isEventName));
   const [startIndex, endIndex] = [message.index - NEARBY_MESSAGE_COUNT, message.index + NEARBY_MESSAGE_COUNT];
-  const isOnSiteTask = isOnSite(todo) || refersToOccasion(todo);
+  const isOnSiteTask = todo.isOnSite || todo.refersToOccasion;
   const isImplied = (occasion) =>
     isOnSiteTask ||
     occasion === occasions[0] ||

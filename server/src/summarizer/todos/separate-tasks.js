@@ -54,7 +54,5 @@ export function areSeparateTasks(first, second) {
     return true;
   // How to pay often takes a line of its own.
   if (first.action.category === 'pay') return false;
-  return (
-    !shareLine(first, second) || (second.utterance !== first.utterance && second.utterance.markers.includes('addition'))
-  );
+  return !shareLine(first, second) || (second.utterance !== first.utterance && second.utterance.markers.addition);
 }

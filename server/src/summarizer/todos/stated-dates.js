@@ -64,9 +64,9 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
     return true;
   const { markers } = turns[message.index];
   const isExcuse =
-    markers.has('refusal') || todo.acts.some((act) => act.turn.message === message && act.type === 'volunteerCall');
+    markers.refusal || todo.acts.some((act) => act.turn.message === message && act.type === 'volunteerCall');
   const isByBystander = message.sender !== todo.assignee && message.sender !== todo.message.sender;
-  const setsDeadline = markers.has('extension') || sentence.dates.some((date) => date.isDeadline);
+  const setsDeadline = markers.extension || sentence.dates.some((date) => date.isDeadline);
   return (
     (isByBystander && (isExcuse || !setsDeadline || otherActs.length > 0)) ||
     sentence.clauses.some(occasions.isAnnouncement)
@@ -107,13 +107,10 @@ function isRevision({ turns }, todo, { date, day, sentence, source, position, is
     return false;
   const { markers } = turns[message.index];
   if (message.sender === todo.assignee && isInOwnAct) return true;
-  if (markers.has('refusal') && !markers.has('incomplete')) return false;
+  if (markers.refusal && !markers.incomplete) return false;
   if (message.sender === todo.assignee) return day > getDate(message.sentAt);
   const isByRequester = message.sender === todo.message.sender && !todo.assignee && day > getDate(message.sentAt);
-  return (
-    (date.isDeadline && (isByRequester || !markers.has('excuse'))) ||
-    (position === 'source' && markers.has('extension'))
-  );
+  return (date.isDeadline && (isByRequester || !markers.excuse)) || (position === 'source' && markers.extension);
 }
 
 /** Returns the StatedDates that may be the due date of `todo`. The last revision replaces all dates before it. */

@@ -1,7 +1,8 @@
 import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
+import { appendToGroup, getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
-import { createTodo, isLikely, isNear, isOfOther, isPlausible } from './todo.js';
+import { createTodo, isLikely, isNear, isOfOther, isPlausible, setActs } from './todo.js';
 
 const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
@@ -14,59 +15,64 @@ const MAX_ACT_COUNT = 8;
 const RARE_TERM_SHARE = 1 / 30;
 const RARE_TERM_MESSAGE_COUNT = 5;
 const NO_TODOS = [];
+const NO_TERMS = [];
 
 /** Holds the to-dos of a chat, indexed by recency, term and member, so that no lookup scans them all. */
 export class TodoStore {
   todos = [];
   /** The index of the latest message that a to-do cites. */
   lastCitedIndex = -1;
+  /** Latest first. The arrays of the indexes below have the latest last. */
   #recentTodos = [];
   #todosByTerm = new Map();
   #todosByMember = new Map();
-  #todosByMessageIndex = new Map();
   #todosByRequester = new Map();
-  #chat;
+  #todosByMessageIndex;
+  #searchCount = 0;
+  #termIndex;
+  #rareMessageCount;
   #occasions;
 
-  constructor(chat, occasions) {
+  constructor({ messages, termIndex }, occasions) {
+    this.#todosByMessageIndex = new Array(messages.length).fill(NO_TODOS);
+    this.#termIndex = termIndex;
+    this.#rareMessageCount = Math.max(messages.length * RARE_TERM_SHARE, RARE_TERM_MESSAGE_COUNT);
     this.#occasions = occasions;
-    this.#chat = chat;
   }
 
   add(act) {
     const todo = createTodo(act);
     this.todos.push(todo);
-    if (act.type !== 'commitment' && isPlausible(act)) addLatest(this.#todosByRequester, todo.message.sender, todo);
+    if (act.type !== 'commitment' && isPlausible(act)) appendToGroup(this.#todosByRequester, todo.message.sender, todo);
     this.addAct(todo, act);
     return todo;
   }
 
   addAct(todo, act) {
-    if (todo.acts.length < MAX_ACT_COUNT) {
-      todo.acts.push(act);
-      todo.score = Math.max(todo.score, act.score);
-    }
-    if (act.type === 'volunteerCall') todo.history.add('called');
-    for (const lemma of listLemmas(act.action)) todo.lemmas.add(lemma);
+    const { action, turn } = act;
+    if (todo.acts.length < MAX_ACT_COUNT) setActs(todo, [...todo.acts, act]);
+    if (act.type === 'volunteerCall') todo.isCalledFor = true;
+    for (const lemma of listLemmas(action)) if (!todo.lemmas.includes(lemma)) todo.lemmas.push(lemma);
     // Many tasks are "for the party", so the name of an event does not tell them apart.
-    const ownTerms = act.action.terms.filter(
-      (term) => term === act.action.nounTerm || !this.#occasions.isUpcomingName(term, act.turn.message),
+    const ownTerms = action.terms.filter(
+      (term) => term === action.nounTerm || !this.#occasions.isUpcomingName(term, turn.message),
     );
-    this.addTerms(todo, ownTerms.length > 0 ? ownTerms : act.action.terms);
-    this.addTerms(todo, act.action.terms, todo.contextTerms);
-    this.addTerms(todo, listConcepts(act.action.clause.tokens, act.action.category === 'pay'), todo.contextTerms);
-    this.cite(todo, act.action.clause.sentence);
+    this.addTerms(todo, ownTerms.length > 0 ? ownTerms : action.terms);
+    this.addTerms(todo, action.terms, todo.contextTerms);
+    this.addTerms(todo, listConcepts(action.clause.tokens, action.category === 'pay'), todo.contextTerms);
+    this.cite(todo, action.clause.sentence);
   }
 
   addTerms(todo, terms, termSet = todo.terms) {
-    for (const term of terms) {
-      if (!todo.terms.has(term) && !todo.contextTerms.has(term)) addLatest(this.#todosByTerm, term, todo);
+    for (let index = 0; index < terms.length; index++) {
+      const term = terms[index];
+      if (!todo.terms.has(term) && !todo.contextTerms.has(term)) appendToGroup(this.#todosByTerm, term, todo);
       termSet.add(term);
     }
   }
 
   assign(todo, assignee, status) {
-    if (!listLatest(this.#todosByMember, assignee).includes(todo)) addLatest(this.#todosByMember, assignee, todo);
+    if (!listLatest(this.#todosByMember, assignee).includes(todo)) appendToGroup(this.#todosByMember, assignee, todo);
     todo.assignee = assignee;
     todo.status = status;
     todo.isReleased = false;
@@ -74,20 +80,26 @@ export class TodoStore {
   }
 
   cite(todo, sentence) {
+    const { message } = sentence;
+    const lastSource = getLast(todo.sources);
     todo.revision++;
-    if (todo.sources.at(-1) === sentence) return;
-    if (todo.sources.at(-1)?.message !== sentence.message)
-      addLatest(this.#todosByMessageIndex, sentence.message.index, todo);
-    if (sentence.message.dates.length > 0) todo.dueDateCache = null;
+    if (lastSource === sentence) return;
+    if (lastSource?.message !== message)
+      this.#todosByMessageIndex[message.index] = prependTodo(
+        todo,
+        this.listTodosCiting(message),
+        MAX_TODO_COUNT_PER_KEY,
+      );
+    if (message.dates.length > 0) todo.dueDateCache = null;
     todo.sources.push(sentence);
-    todo.lastMessage = sentence.message;
-    this.lastCitedIndex = Math.max(this.lastCitedIndex, sentence.message.index);
-    if (this.#recentTodos[0] === todo) return;
-    this.#recentTodos = [todo, ...this.#recentTodos.filter((other) => other !== todo)].slice(0, MAX_RECENT_TODO_COUNT);
+    todo.lastMessage = message;
+    this.lastCitedIndex = Math.max(this.lastCitedIndex, message.index);
+    if (this.#recentTodos[0] !== todo) this.#recentTodos = prependTodo(todo, this.#recentTodos, MAX_RECENT_TODO_COUNT);
   }
 
+  /** Returns the last few to-dos that have cited `message`, latest first. */
   listTodosCiting(message) {
-    return listLatest(this.#todosByMessageIndex, message.index);
+    return this.#todosByMessageIndex[message.index];
   }
 
   isCited(message) {
@@ -104,8 +116,11 @@ export class TodoStore {
 
   /** Returns the unfinished to-dos of the sender of `message`, latest first. */
   listAssignedTodos(message) {
-    const isAssigned = (todo) => todo.assignee === message.sender && todo.status !== 'done' && isLive(todo, message);
-    return listLatest(this.#todosByMember, message.sender).filter(isAssigned);
+    const candidates = this.#startSearch();
+    this.#addLatest(candidates, this.#todosByMember.get(message.sender), message);
+    return candidates.length > 0
+      ? candidates.filter((todo) => todo.assignee === message.sender && todo.status !== 'done')
+      : candidates;
   }
 
   /** Returns the latest of the recent to-dos that is live at `message` and satisfies `isMatch`, or undefined. */
@@ -113,30 +128,38 @@ export class TodoStore {
     return this.#recentTodos.find((todo) => isLive(todo, message) && isMatch(todo));
   }
 
-  /** Returns the to-dos that `message` may be about: the recent ones, its sender's, and those with one of `terms`. */
-  findCandidates(message, terms) {
-    const candidates = [];
-    addCandidates(candidates, this.#recentTodos, message);
-    addCandidates(candidates, listLatest(this.#todosByMember, message.sender), message);
-    if (message.dates.length > 0)
-      addCandidates(candidates, listLatest(this.#todosByRequester, message.sender), message);
-    return this.#addNamedTodos(candidates, message, terms);
+  /**
+   * Returns the to-dos that `message` may be about: the recent ones, its sender's, and those with one of `terms` or
+   * `concepts`.
+   */
+  findCandidates(message, terms = NO_TERMS, concepts = NO_TERMS) {
+    const candidates = this.#startSearch();
+    for (let index = 0; index < this.#recentTodos.length; index++)
+      this.#addCandidate(candidates, this.#recentTodos[index], message);
+    this.#addLatest(candidates, this.#todosByMember.get(message.sender), message);
+    if (message.dates.length > 0) this.#addLatest(candidates, this.#todosByRequester.get(message.sender), message);
+    this.#addNamedTodos(candidates, message, terms);
+    this.#addNamedTodos(candidates, message, concepts);
+    return candidates;
   }
 
   /** Returns the to-dos that are live at `message` and have one of `terms`. */
   listNamedTodos(message, terms) {
-    return this.#addNamedTodos([], message, terms);
+    const candidates = this.#startSearch();
+    this.#addNamedTodos(candidates, message, terms);
+    return candidates;
   }
 
   /** Returns the candidates for `turn` that are tasks of other members than its sender. */
   listTodosOfOthers({ message, terms, concepts }) {
-    return this.findCandidates(message, [...terms, ...concepts]).filter((todo) => isOfOther(todo, message));
+    return this.findCandidates(message, terms, concepts).filter((todo) => isOfOther(todo, message));
   }
 
   /** Returns how much of the name of `todo` is in `terms`: 1 for each rare shared term, less for a common one. */
   measureOverlap(todo, terms) {
     let overlap = 0;
-    for (const term of terms) if (todo.terms.has(term)) overlap += this.#getRarity(term);
+    for (let index = 0; index < terms.length; index++)
+      if (todo.terms.has(terms[index])) overlap += this.#getRarity(terms[index]);
     return overlap;
   }
 
@@ -146,42 +169,53 @@ export class TodoStore {
 
   measureContextOverlap(todo, terms) {
     let overlap = 0;
-    for (const term of terms)
+    for (let index = 0; index < terms.length; index++) {
+      const term = terms[index];
       if (todo.contextTerms.has(term) && !todo.terms.has(term)) overlap += this.#getRarity(term);
+    }
     return overlap;
   }
 
+  #startSearch() {
+    this.#searchCount++;
+    return [];
+  }
+
+  #addCandidate(candidates, todo, message) {
+    if (todo.searchIndex === this.#searchCount) return;
+    todo.searchIndex = this.#searchCount;
+    if (isLive(todo, message)) candidates.push(todo);
+  }
+
+  #addLatest(candidates, todos, message) {
+    if (!todos) return;
+    const endIndex = Math.max(todos.length - MAX_TODO_COUNT_PER_KEY, 0);
+    for (let index = todos.length - 1; index >= endIndex; index--)
+      this.#addCandidate(candidates, todos[index], message);
+  }
+
   #addNamedTodos(candidates, message, terms) {
-    for (const term of terms) {
-      if (candidates.length < MAX_CANDIDATE_COUNT)
-        addCandidates(candidates, listLatest(this.#todosByTerm, term), message);
-    }
-    return candidates;
+    for (let index = 0; index < terms.length && candidates.length < MAX_CANDIDATE_COUNT; index++)
+      this.#addLatest(candidates, this.#todosByTerm.get(terms[index]), message);
   }
 
   #getRarity(term) {
-    const { messages, termIndex } = this.#chat;
-    const rareCount = Math.max(messages.length * RARE_TERM_SHARE, RARE_TERM_MESSAGE_COUNT);
-    return Math.min(Math.sqrt(rareCount / termIndex.countMessages(term)), 1);
+    return Math.min(Math.sqrt(this.#rareMessageCount / this.#termIndex.countMessages(term)), 1);
   }
 }
 
-/** Adds `todo` to the latest to-dos that `index` keeps for `key`. An array that a caller holds does not change. */
-function addLatest(index, key, todo) {
-  const earlierTodos = index.get(key);
-  index.set(key, earlierTodos ? [todo].concat(earlierTodos.slice(0, MAX_TODO_COUNT_PER_KEY - 1)) : [todo]);
+/** Returns `todo` and then the others of `todos`, `maxCount` in all. */
+function prependTodo(todo, todos, maxCount) {
+  const result = [todo];
+  for (let index = 0; index < todos.length && result.length < maxCount; index++)
+    if (todos[index] !== todo) result.push(todos[index]);
+  return result;
 }
 
-function listLatest(index, key) {
-  return index.get(key) ?? NO_TODOS;
-}
-
-function addCandidates(candidates, todos, message) {
-  for (const todo of todos) if (isLive(todo, message) && !candidates.includes(todo)) candidates.push(todo);
-}
+const listLatest = (todosByKey, key) => todosByKey.get(key)?.slice(-MAX_TODO_COUNT_PER_KEY) ?? NO_TODOS;
 
 /** An unlikely to-do that nobody takes up at once is forgotten. */
 function isLive(todo, message) {
   if (todo.status === 'cancelled' || message.timeMs - todo.lastMessage.timeMs > MAX_IDLE_MS) return false;
-  return todo.score >= MIN_LASTING_SCORE || todo.history.size > 0 || isNear(todo, message);
+  return todo.score >= MIN_LASTING_SCORE || todo.isCalledFor || todo.isVolunteeredFor || isNear(todo, message);
 }

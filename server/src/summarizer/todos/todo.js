@@ -1,4 +1,6 @@
 import { getListMarker } from '../acts/enumeration.js';
+import { findBest } from '../text/collections.js';
+import { TermSet } from '../text/term-set.js';
 import { DAY_MS } from '../text/time.js';
 
 const MIN_PLAUSIBLE_SCORE = -1;
@@ -7,7 +9,6 @@ const MAX_REPLY_DELAY_MS = 2 * DAY_MS;
 export const NEAR_MESSAGE_COUNT = 6;
 const ON_SITE_CATEGORIES = ['bring', 'transport', 'prepare', 'handle', 'other', 'unlisted'];
 const ADVANCE_CATEGORIES = ['book', 'check', 'contact', 'pay'];
-const OCCASION_MARKERS = ['occasion', 'dayBefore', 'weekBefore'];
 const ON_SITE_NOUN_KINDS = ['food', 'supply'];
 
 /**
@@ -17,18 +18,27 @@ const ON_SITE_NOUN_KINDS = ['food', 'supply'];
  * @property {object} lastMessage The latest message about it.
  * @property {import('../acts/index.js').Act[]} acts Every act that states it.
  * @property {number} score The highest score of those acts.
- * @property {Set<string>} terms The terms that name it.
- * @property {Set<string>} lemmas Its verbs.
- * @property {Set<string>} contextTerms The other terms of the sentences around it.
+ * @property {import('../acts/index.js').Act} mainAct The first with that score.
+ * @property {boolean} isPayment
+ * @property {boolean} hasGroupAct One of its acts is for everyone.
+ * @property {boolean} refersToOccasion It says "on the day" or "the night before".
+ * @property {boolean} isOnSite It is the kind of task that is done at an event, unlike a booking or a payment.
+ * @property {boolean} isInAdvance It is done ahead of any event that it serves, as a booking or a phone call is.
+ * @property {TermSet} terms The terms that name it.
+ * @property {string[]} lemmas Its verbs.
+ * @property {TermSet} contextTerms The other terms of the sentences around it.
  * @property {'open' | 'requested' | 'accepted' | 'done' | 'cancelled'} status
  * @property {string | null} assignee
  * @property {boolean} isReleased Another member may take over: the assignee has backed out, or never writes.
- * @property {Set<'called' | 'volunteered' | 'refused'>} history
+ * @property {boolean} isCalledFor A volunteer has been sought for it.
+ * @property {boolean} isVolunteeredFor A member other than its author has taken it.
+ * @property {boolean} isRefused An assignee has handed it back.
  * @property {object | null} antecedent What the pronoun of its first act stands for.
  * @property {object | null} reschedule The sentence that last moved its due date.
  * @property {number} revision Counts its citations and assignments.
  * @property {{ dueDate: object | null, revision: number } | null} dueDateCache See `getCurrentDueDate`.
  * @property {object[]} sources The sentences to cite.
+ * @property {number} searchIndex That of the store's last search that met it.
  */
 
 /** @returns {Todo} */
@@ -39,22 +49,46 @@ export function createTodo(act) {
     lastMessage: message,
     acts: [],
     score: act.score,
-    terms: new Set(),
-    lemmas: new Set(),
-    contextTerms: new Set(),
+    mainAct: act,
+    isPayment: false,
+    hasGroupAct: false,
+    refersToOccasion: false,
+    isOnSite: false,
+    isInAdvance: false,
+    terms: new TermSet(),
+    lemmas: [],
+    contextTerms: new TermSet(),
     status: 'open',
     assignee: null,
     isReleased: false,
-    history: new Set(),
+    isCalledFor: false,
+    isVolunteeredFor: false,
+    isRefused: false,
     antecedent: null,
     reschedule: null,
     revision: 0,
     dueDateCache: null,
     sources: [],
+    searchIndex: -1,
   };
 }
 
-export const getMainAct = (todo) => todo.acts.find((act) => act.score === todo.score);
+const isOccasionReference = ({ utterance: { markers } }) => markers.occasion || markers.dayBefore || markers.weekBefore;
+
+/** Sets the `acts` of `todo`, and the fields that derive from them. */
+export function setActs(todo, acts) {
+  const mainAct = findBest(acts, (act) => act.score, -Infinity);
+  const { category, nounKind } = mainAct.action;
+  todo.acts = acts;
+  todo.score = mainAct.score;
+  todo.mainAct = mainAct;
+  todo.isPayment = acts.some((act) => act.action.category === 'pay');
+  todo.hasGroupAct = acts.some((act) => act.isForEveryone);
+  todo.refersToOccasion =
+    (acts[0].form === 'listEntry' && acts[0].turn.markers.occasion) || acts.some(isOccasionReference);
+  todo.isOnSite = ON_SITE_CATEGORIES.includes(category) || ON_SITE_NOUN_KINDS.includes(nounKind);
+  todo.isInAdvance = ADVANCE_CATEGORIES.includes(category) && !todo.isOnSite && !todo.refersToOccasion;
+}
 
 /** Tells whether an act or a to-do is more likely a task than not. */
 export const isLikely = ({ score }) => score > 0;
@@ -62,14 +96,9 @@ export const isLikely = ({ score }) => score > 0;
 /** Tells whether an act or a to-do is likely enough to be a task that others may depend on it. */
 export const isPlausible = ({ score }) => score >= MIN_PLAUSIBLE_SCORE;
 
-export const hasMarker = (todo, marker) => todo.acts.some((act) => act.utterance.markers.includes(marker));
-
 export const isListed = ({ acts: [act] }) => act.form === 'listEntry' || getListMarker(act.action.clause) !== null;
 
-export const isPayment = (todo) => todo.acts.some((act) => act.action.category === 'pay');
-
-export const isForEveryone = (todo) =>
-  !todo.assignee && !todo.history.has('called') && todo.acts.some((act) => act.isForEveryone);
+export const isForEveryone = (todo) => todo.hasGroupAct && !todo.assignee && !todo.isCalledFor;
 
 export const isVacant = (todo) => todo.isReleased || (!todo.assignee && !isForEveryone(todo));
 
@@ -86,22 +115,4 @@ export function isInReplyRange(todo, message) {
   return message.index - index <= MAX_REPLY_MESSAGE_COUNT && message.timeMs - timeMs <= MAX_REPLY_DELAY_MS;
 }
 
-/** Tells whether `todo` is the kind of task that is done at an event, unlike a booking or a payment. */
-export function isOnSite(todo) {
-  const { category, nounKind } = getMainAct(todo).action;
-  return ON_SITE_CATEGORIES.includes(category) || ON_SITE_NOUN_KINDS.includes(nounKind);
-}
-
-/** Tells whether `todo` says "on the day" or "the night before". */
-export function refersToOccasion(todo) {
-  const { form, turn } = todo.acts[0];
-  if (form === 'listEntry' && turn.markers.has('occasion')) return true;
-  return todo.acts.some(({ utterance }) => utterance.markers.some((marker) => OCCASION_MARKERS.includes(marker)));
-}
-
-export const sharesConcept = (todo, { concepts }) => concepts.some((concept) => todo.contextTerms.has(concept));
-
-/** Tells whether `todo` is done ahead of any event that it serves, as a booking or a phone call is. */
-export function isInAdvance(todo) {
-  return ADVANCE_CATEGORIES.includes(getMainAct(todo).action.category) && !isOnSite(todo) && !refersToOccasion(todo);
-}
+export const sharesConcept = (todo, { concepts }) => todo.contextTerms.hasAny(concepts);

@@ -17,7 +17,7 @@ function areRelated(left, right) {
 
 /** Returns how well a verb fits the wordings of `todo`: 1 for the same verb, down to 0 for an unrelated one. */
 export function measureVerbSimilarity(todo, { lemma, category }) {
-  if (todo.lemmas.has(lemma)) return 1;
+  if (todo.lemmas.includes(lemma)) return 1;
   if (category === 'other') return 0;
   if (todo.acts.some(({ action }) => action.category === category)) return SAME_CATEGORY_SIMILARITY;
   return todo.acts.some(({ action }) => areRelated(action.category, category)) ? RELATED_CATEGORY_SIMILARITY : 0;

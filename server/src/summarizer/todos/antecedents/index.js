@@ -17,15 +17,14 @@ const MAX_SOURCE_COUNT = 6;
 const MAX_DISTANT_SCORE = -0.4;
 const NEAR_SENTENCE_COUNT = 4;
 const MAX_RELATIVE_DISTANCE = 100;
-/** A reply with one of these is about its writer's circumstances, and not about the task. */
-const DIGRESSION_MARKERS = ['refusal', 'excuse'];
 
 function isDigression({ turns }, { message, tokens, index }) {
   const { markers, utterances } = turns[message.index];
   if (utterances[index].acts.some((act) => act.type === 'request' && isLikely(act) && !act.action.isAnaphoric))
     return true;
   const isNegated = tokens[0].normalized === 'no' || matchPhraseAt(tokens, 0, MODALS)?.label === 'negation';
-  return isNegated || DIGRESSION_MARKERS.some((marker) => markers.has(marker));
+  // A refusal or an excuse is about its writer's circumstances, and not about the task.
+  return isNegated || markers.refusal || markers.excuse;
 }
 
 /** Returns the NounPhrases around `act` for which `isCandidate` holds, each with its position. */

@@ -21,15 +21,14 @@ const HANDED_IN_KINDS = ['document', 'money', 'supply'];
 const APPROVAL_MARKERS = ['assent', 'polite', 'thanks'];
 const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'need', 'promise', 'offer'];
 
-const hasMarker = (turns, marker) => turns.some((turn) => turn.markers.has(marker));
+const hasMarker = (turns, marker) => turns.some((turn) => turn.markers[marker]);
 const countMarkers = ({ utterances }, marker) =>
-  utterances.reduce((count, { markers }) => count + markers.filter((other) => other === marker).length, 0);
+  utterances.reduce((count, { markerLabels }) => count + markerLabels.filter((other) => other === marker).length, 0);
 const hasLikelyAct = (turn, isKind) =>
   turn.listEntries.length > 0 || turn.acts.some((act) => isLikely(act) && isKind(act));
 const isConcrete = ({ lemma, category }) => lemma !== null && category !== 'other' && category !== 'unlisted';
 const haveSameVerb = (left, right) => left.action.lemma !== null && left.action.lemma === right.action.lemma;
-const reportsResult = ({ markers, pastVerbs }) =>
-  markers.has('completion') || markers.has('result') || pastVerbs.some(isConcrete);
+const reportsResult = ({ markers, pastVerbs }) => markers.completion || markers.result || pastVerbs.some(isConcrete);
 const isCommitment = (act) => act.type === 'commitment';
 
 /** Tells whether the member who is to act, or else the sender, comes back to the subject in a later conversation. */
@@ -63,10 +62,10 @@ function listNearbyDates(sentence, nextTurn) {
 function isDismissed({ utterance, turn }, following) {
   const [next] = following;
   const isRetracted =
-    next?.markers.has('retraction') &&
+    next?.markers.retraction &&
     next.message.tokens.length <= MAX_RETRACTION_LENGTH &&
     isContinuation(turn.message, next.message);
-  return isRetracted || hasMarker(following, 'dismissal') || utterance.markers.includes('cancellation');
+  return isRetracted || hasMarker(following, 'dismissal') || utterance.markers.cancellation;
 }
 
 function getSharedFeatures(context, act, following) {
@@ -77,7 +76,7 @@ function getSharedFeatures(context, act, following) {
   const announcesEvent = context.occasions.isAnnouncement(action.clause);
   const isMentioned = isMentionedLater(context, act);
   const namesEvent =
-    (utterance.markers.includes('occasion') && context.occasions.isUnderDiscussion(message)) ||
+    (utterance.markers.occasion && context.occasions.isUnderDiscussion(message)) ||
     action.terms.some((term) => context.occasions.isUpcomingName(term, message));
   return {
     form: act.form,
@@ -111,9 +110,9 @@ function getSharedFeatures(context, act, following) {
     isMentionedLater: isMentioned,
     isConfirmedLater: isMentioned && isMentionedLater(context, act, reportsResult),
     isReportedLater: isReportedLater(context, act),
-    isImmediate: utterance.markers.includes('immediate') && dates.length === 0,
+    isImmediate: utterance.markers.immediate && dates.length === 0,
     isInShortChat: isShortChat(context),
-    isJoke: markers.has('joke'),
+    isJoke: markers.joke,
     isDismissed: isDismissed(act, following),
   };
 }
@@ -121,12 +120,12 @@ function getSharedFeatures(context, act, following) {
 function getCommitmentFeatures(act, preceding, reactions) {
   return {
     isJoint: act.subject === 'speakers' || act.action.clause.tokens[0].normalized === "we'll",
-    offersOwnThing: act.action.category === 'bring' && act.turn.markers.has('possession'),
+    offersOwnThing: act.action.category === 'bring' && act.turn.markers.possession,
     hasFrontedObject: act.action.tokens[0]?.startOffset < act.action.verbToken?.startOffset,
-    isPrivate: act.utterance.markers.includes('private'),
-    isExcuse: act.turn.markers.has('refusal'),
-    isForSomeone: act.utterance.markers.includes('beneficiary') || act.utterance.addressee !== null,
-    thanksOthers: act.utterance.markers.includes('thanks'),
+    isPrivate: act.utterance.markers.private,
+    isExcuse: act.turn.markers.refusal,
+    isForSomeone: act.utterance.markers.beneficiary || act.utterance.addressee !== null,
+    thanksOthers: act.utterance.markers.thanks,
     isAddressed: preceding
       .slice(0, ADJACENT_TURN_COUNT)
       .some((turn) => turn.addressees.includes(act.turn.message.sender)),
@@ -158,14 +157,14 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
       act.addressee === null &&
       !(act.form === 'everyone' && action.category === 'bring') &&
       !findDeadline(action.clause),
-    isReminder: markers.has('reminder'),
+    isReminder: markers.reminder,
     isAskedByName: act.addressee !== null && action.clause.hasQuestionMark,
-    isPolite: utterance.markers.includes('polite'),
-    isForEveryone: act.subject === 'everyone' || markers.has('perPerson') || markers.has('everyone'),
+    isPolite: utterance.markers.polite,
+    isForEveryone: act.subject === 'everyone' || markers.perPerson || markers.everyone,
     isPayment:
       action.category === 'pay' &&
-      (markers.has('payment') ||
-        (markers.has('perPerson') && (action.lemma !== null || findDeadline(utterance.sentence) !== undefined)) ||
+      (markers.payment ||
+        (markers.perPerson && (action.lemma !== null || findDeadline(utterance.sentence) !== undefined)) ||
         (action.lemma !== null && findAmountIndex(action.tokens) !== -1)),
     isForSender:
       act.form === 'deadline'
@@ -178,14 +177,13 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
     isAmongAssignments:
       act.addressee !== null &&
       turn.acts.some((other) => other.addressee !== null && other.addressee !== act.addressee),
-    seeksVolunteer: utterance.markers.includes('recruitment'),
-    hasCall: act.type === 'need' && (markers.has('volunteerCall') || turn.acts.at(-1).type === 'volunteerCall'),
-    precedesCall: turn.utterances[utterance.sentence.index + 1]?.markers.includes('volunteerCall') ?? false,
+    seeksVolunteer: utterance.markers.recruitment,
+    hasCall: act.type === 'need' && (markers.volunteerCall || turn.acts.at(-1).type === 'volunteerCall'),
+    precedesCall: turn.utterances[utterance.sentence.index + 1]?.markers.volunteerCall ?? false,
     isUnaddressed: act.subject === 'listener' && act.addressee === null,
     hasAddressee: act.addressee !== null,
     isForNonMember: act.addressee !== null && !chat.members.has(act.addressee),
-    isAnswered:
-      answer !== undefined && (isOffer(answer) || answer.markers.has('assent') || answer.markers.has('refusal')),
+    isAnswered: answer !== undefined && (isOffer(answer) || answer.markers.assent || answer.markers.refusal),
     isAccepted:
       reactions.some(isOffer) ||
       (act.subject === 'listener' && hasMarker(reactions.slice(0, ADJACENT_TURN_COUNT), 'assent')),
@@ -193,8 +191,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
       .slice(0, ADJACENT_TURN_COUNT)
       .some(
         (reaction) =>
-          reaction.markers.has('acceptance') ||
-          reaction.acts.some((other) => isCommitment(other) && haveSameVerb(other, act)),
+          reaction.markers.acceptance || reaction.acts.some((other) => isCommitment(other) && haveSameVerb(other, act)),
       ),
     hasQuestionMark: action.clause.hasQuestionMark,
     followsQuestion: preceding
@@ -205,9 +202,9 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
     isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
     isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,
     isAdvert:
-      countMarkers(turn, 'advert') > Number(isByOrganizer) ||
+      (markers.advert && countMarkers(turn, 'advert') > Number(isByOrganizer)) ||
       (message.tokens[0].kind === 'emoji' && act.form.endsWith('mperative') && !isByOrganizer),
-    isOptional: utterance.markers.includes('optional'),
+    isOptional: utterance.markers.optional,
   };
 }
 

@@ -1,7 +1,7 @@
 import { listDueDates } from '../../acts/dates.js';
 import { isSameLine } from '../../text/spans.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
-import { isNear, isPayment, sharesConcept } from '../todo.js';
+import { isNear, sharesConcept } from '../todo.js';
 import {
   clampScore,
   getProximityFeatures,
@@ -20,7 +20,7 @@ function getContinuationFeatures(previous, act) {
   const [previousDate, date] = [previous, act].map(getFirstDate);
   return {
     isSameLine: isSameLine(previous.action.clause, act.action.clause),
-    startsNewItem: act.utterance !== previous.utterance && act.utterance.markers.includes('addition'),
+    startsNewItem: act.utterance !== previous.utterance && act.utterance.markers.addition,
     haveOwnTaskNouns:
       act.action.nounTerm !== null &&
       previous.action.nounTerm !== null &&
@@ -62,17 +62,17 @@ export function getActLinkFeatures(context, todo, act) {
     isSameVerb: action.lemma !== null && todo.acts.some((other) => other.action.lemma === action.lemma),
     coverage: proximity.overlap / Math.max(action.terms.length, 1),
     passageOverlap: previous.turn !== turn && Math.min(context.store.measureOverlap(todo, utterance.passageTerms), 1),
-    isNearSameVerb: isClose && previous.type !== 'commitment' && todo.lemmas.has(action.lemma),
+    isNearSameVerb: isClose && previous.type !== 'commitment' && todo.lemmas.includes(action.lemma),
     isNearAnaphora: isClose && action.isAnaphoric,
     isNearVagueVerb: isClose && VAGUE_CATEGORIES.includes(action.category),
     hasOtherTaskNoun: action.nounTerm !== null && proximity.overlap === 0 && !previous.action.isAnaphoric,
-    areBothPayments: (action.category === 'pay' || utterance.markers.includes('payment')) && isPayment(todo),
+    areBothPayments: (action.category === 'pay' || utterance.markers.payment) && todo.isPayment,
     hasOtherAudience:
       act.type === 'volunteerCall' ? relation === 'everyone' : act.isForEveryone && todo.assignee !== null,
     hasOtherAddressee: act.addressee !== null && act.addressee !== todo.assignee && todo.assignee !== message.sender,
     isHandOver:
       (relation === 'own' || relation === 'asked' || todo.lastMessage === message) &&
-      (markers.has('refusal') || markers.has('excuse')),
-    hasAcceptance: markers.has('acceptance') || markers.has('assent'),
+      (markers.refusal || markers.excuse),
+    hasAcceptance: markers.acceptance || markers.assent,
   };
 }

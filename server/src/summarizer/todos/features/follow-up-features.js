@@ -11,16 +11,17 @@ const MAX_BARE_REPORT_LENGTH = 3;
 /** Sooner than this after a request, "done" may only mean "agreed". */
 const MIN_COMPLETION_DELAY_MS = 5 * MINUTE_MS;
 const SMALL_NUMBER = /^\d\d?$/;
-const SETBACK_MARKERS = ['incomplete', 'refusal', 'excuse'];
 const PERSON_PRONOUN = /^(?:him|her)$/;
 const LONG_MESSAGE_TERM_COUNT = 15;
 
+const hasSetbackMarker = (markers) => markers.incomplete || markers.refusal || markers.excuse;
+
 /** Tells whether another member has just brought up `todo` again. */
-function isPrompted({ turns, store }, todo, { message }) {
+function isPrompted({ turns }, todo, { message }) {
   const startIndex = Math.max(message.index - NEAR_MESSAGE_COUNT, todo.lastMessage.index);
   const isPrompt = (turn) =>
     turn.message.sender !== message.sender &&
-    store.measureOverlap(todo, turn.terms) > 0 &&
+    todo.terms.hasAny(turn.terms) &&
     !todo.acts.some((act) => act.turn === turn);
   return turns.slice(startIndex, message.index).some(isPrompt);
 }
@@ -34,10 +35,9 @@ const hasTally = ({ message }) => message.tokens.some((token) => !token.date && 
 
 /** Tells whether `turn` has two of the signs of backing out: a refusal, an excuse, a plea, or a volunteer after it. */
 function isWithdrawal(context, { message, markers, acts }) {
-  if (markers.has('substitution') && !isOffer({ markers, acts })) return true;
-  const asksForHelp =
-    markers.has('volunteerCall') || acts.some((act) => act.type === 'volunteerCall' || act.form === 'favor');
-  const signCount = [markers.has('refusal'), markers.has('excuse'), asksForHelp].filter(Boolean).length;
+  if (markers.substitution && !isOffer({ markers, acts })) return true;
+  const asksForHelp = markers.volunteerCall || acts.some((act) => act.type === 'volunteerCall' || act.form === 'favor');
+  const signCount = [markers.refusal, markers.excuse, asksForHelp].filter(Boolean).length;
   const isTakeOver = (next) => next.message.sender !== message.sender && isOffer(next);
   return signCount > 1 || (signCount === 1 && listFollowingTurns(context, message).some(isTakeOver));
 }
@@ -50,7 +50,7 @@ function isStateReport(todo, { message, markers, acts, dueDates }) {
     getDayNumber(message.timeMs) > getDayNumber(todo.message.timeMs) &&
     dueDates.length === 0 &&
     !acts.some(isLikely) &&
-    !SETBACK_MARKERS.some((marker) => markers.has(marker)) &&
+    !hasSetbackMarker(markers) &&
     !findPhrases(message.tokens, MODALS).some(({ label }) => label === 'negation' || label === 'future')
   );
 }
@@ -82,13 +82,12 @@ export function getVolunteerFeatures(context, todo, turn, maxOverlap) {
         : getRelation(todo, message.sender),
     isLatest: context.store.isLatest(todo),
     namesParticipant: namesParticipant(todo, turn),
-    isAskedWithoutName:
-      todo.acts[0].subject === 'listener' && !todo.assignee && (isPreviousSpeaker || markers.has('assent')),
+    isAskedWithoutName: todo.acts[0].subject === 'listener' && !todo.assignee && (isPreviousSpeaker || markers.assent),
     isThanked: isThankedBy(context, message, todo.message.sender),
-    mentionsSelf: markers.has('self'),
-    offersNamedThing: markers.has('self') && context.store.measureOverlap(todo, turn.terms) > 0,
-    hasAssent: markers.has('assent'),
-    isExcuse: markers.has('refusal') || markers.has('excuse'),
+    mentionsSelf: markers.self,
+    offersNamedThing: markers.self && todo.terms.hasAny(turn.terms),
+    hasAssent: markers.assent,
+    isExcuse: markers.refusal || markers.excuse,
   };
 }
 
@@ -110,7 +109,7 @@ export function getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTas
     hasSamePastVerb: pastVerbSimilarity === 1,
     namesVerb: message.tokens.some((token) =>
       token.verbs.some(
-        (verb) => verb.category !== 'other' && verb.category !== 'handle' && todo.lemmas.has(verb.lemma),
+        (verb) => verb.category !== 'other' && verb.category !== 'handle' && todo.lemmas.includes(verb.lemma),
       ),
     ),
     isWithdrawal: isWithdrawal(context, turn),
@@ -119,15 +118,15 @@ export function getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTas
       turn.terms.length <= 1 &&
       message.tokens.length <= MAX_BARE_REPORT_LENGTH &&
       ((pastVerbSimilarity === 1 && !hasOwnObject(message)) ||
-        (markers.has('completion') && context.store.isLatest(todo) && !mayBeAssent)),
+        (markers.completion && context.store.isLatest(todo) && !mayBeAssent)),
     hasDate: turn.dueDates.length > 0,
-    hasAssent: todo.status === 'requested' && (markers.has('assent') || markers.has('acceptance')),
-    hasCompletion: markers.has('completion'),
-    hasResult: markers.has('result'),
+    hasAssent: todo.status === 'requested' && (markers.assent || markers.acceptance),
+    hasCompletion: markers.completion,
+    hasResult: markers.result,
     hasPromise: turn.acts.some((act) => act.form === 'promise'),
-    isIncomplete: markers.has('incomplete'),
-    hasRefusal: markers.has('refusal'),
-    hasExcuse: markers.has('excuse'),
+    isIncomplete: markers.incomplete,
+    hasRefusal: markers.refusal,
+    hasExcuse: markers.excuse,
   };
 }
 
@@ -137,14 +136,14 @@ export function getReminderFeatures(context, todo, turn, maxOverlap) {
   const isRequester = todo.message.sender === message.sender;
   const turnFeatures = getTurnFeatures(context, todo, turn, maxOverlap);
   const isNamed = turnFeatures.proximity.overlap > 0;
-  const hasCue = markers.has('reminder') || markers.has('extension') || dueDates.some((date) => date.isDeadline);
+  const hasCue = markers.reminder || markers.extension || dueDates.some((date) => date.isDeadline);
   return {
     turn: turnFeatures,
     relation: getRelation(todo, message.sender),
     isRequester,
     isRequesterCue: isRequester && hasCue && !todo.assignee,
     hasTally: !todo.assignee && hasTally(turn),
-    isStillVacant: isNamed && !todo.assignee && todo.history.has('called'),
+    isStillVacant: isNamed && !todo.assignee && todo.isCalledFor,
     hasSamePastVerb: turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) === 1),
   };
 }
@@ -152,12 +151,8 @@ export function getReminderFeatures(context, todo, turn, maxOverlap) {
 /** Returns the features of the hypothesis that the dated `sentence` of `turn` sets a new due date for `todo`. */
 export function getRescheduleFeatures(context, todo, turn, { sentence, maxOverlap }) {
   const { message, markers, acts, dueDates } = turn;
-  const { store } = context;
   const statesOtherTask = (act) =>
-    isLikely(act) &&
-    act.action.lemma !== null &&
-    !act.action.isAnaphoric &&
-    store.measureOverlap(todo, act.action.terms) === 0;
+    isLikely(act) && act.action.lemma !== null && !act.action.isAnaphoric && !todo.terms.hasAny(act.action.terms);
   const dueDate = getCurrentDueDate(context, todo);
   const hasDeadline = dueDates.some((date) => date.isDeadline);
   return {
@@ -166,16 +161,16 @@ export function getRescheduleFeatures(context, todo, turn, { sentence, maxOverla
     isByBystander: message.sender !== todo.assignee && message.sender !== todo.message.sender,
     isUndated: dueDate === null,
     isDueAtEvent: Boolean(dueDate?.occasion),
-    isNamedBesideDate: store.measureOverlap(todo, sentence.terms) > 0,
+    isNamedBesideDate: todo.terms.hasAny(sentence.terms),
     hasDeadline,
-    hasExtension: markers.has('extension'),
-    isIncomplete: markers.has('incomplete') || markers.has('reminder') || markers.has('excuse'),
+    hasExtension: markers.extension,
+    isIncomplete: markers.incomplete || markers.reminder || markers.excuse,
     hasTally: !todo.assignee && hasTally(turn),
     statesOtherTask: acts.some(statesOtherTask),
-    repeatsVerb: acts.some((act) => todo.lemmas.has(act.action.lemma) || act.form === 'delivery'),
+    repeatsVerb: acts.some((act) => todo.lemmas.includes(act.action.lemma) || act.form === 'delivery'),
     isWithdrawal: todo.assignee === message.sender && isWithdrawal(context, turn),
     isReport:
       todo.assignee !== null &&
-      (markers.has('completion') || turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)),
+      (markers.completion || turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)),
   };
 }

@@ -24,7 +24,7 @@ export const clampScore = (score) => Math.max(-MAX_SCORE, Math.min(score, MAX_SC
 export function getRelation(todo, sender) {
   if (todo.assignee === sender) return todo.status === 'requested' ? 'asked' : 'own';
   if (todo.assignee) return todo.isReleased ? 'vacant' : 'taken';
-  if (todo.history.has('called')) return 'vacant';
+  if (todo.isCalledFor) return 'vacant';
   return isForEveryone(todo) ? 'everyone' : 'unassigned';
 }
 
@@ -75,7 +75,7 @@ export function getProximityFeatures({ store }, todo, message, terms) {
     todoScore: clampScore(todo.score),
     overlap: Math.min(overlap, MAX_OVERLAP),
     hasOverlap: Math.min(overlap, 1),
-    todoCoverage: overlap / Math.max(todo.terms.size, 1),
+    todoCoverage: overlap / Math.max(todo.terms.values.length, 1),
     sharesTaskNoun: overlap > 0 && todo.acts.some(({ action }) => terms.includes(action.nounTerm)),
     contextOverlap: todo.message !== message && Math.min(store.measureContextOverlap(todo, terms), MAX_OVERLAP),
     distance,
@@ -86,6 +86,6 @@ export function getProximityFeatures({ store }, todo, message, terms) {
 
 /** Tells whether `todo` is so long overdue that `turn` would have to name it to be about it, and does not. */
 export function isStale(context, todo, turn) {
-  const isNamed = context.store.measureOverlap(todo, turn.terms) > 0 || sharesConcept(todo, turn);
+  const isNamed = todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn);
   return !isNamed && todo.lastMessage !== turn.message && isOverdue(context, todo, turn.message);
 }

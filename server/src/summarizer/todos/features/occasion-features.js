@@ -1,6 +1,5 @@
 import { DAY_MS, getDayNumber } from '../../text/time.js';
 import { findStatedWeekday, isImminent } from '../occasions.js';
-import { getMainAct, isOnSite, refersToOccasion } from '../todo.js';
 
 const MAX_FOLLOWING_MESSAGE_COUNT = 12;
 
@@ -11,7 +10,7 @@ const isSoonAfter = (earlier, { index, timeMs }) =>
 export function getOccasionFeatures(context, todo, reference, { statedDates, occasions }) {
   const { occasion, isNamedInPassage, isNamedBefore, isNamedNearby } = reference;
   const { message, acts } = todo;
-  const { type, action } = getMainAct(todo);
+  const { type, action } = todo.mainAct;
   const announcement = context.chat.messages[occasion.messageIndexes[0]];
   const ownDates = statedDates.filter(({ position, date }) => position === 'source' && date.kind !== 'time');
   const isOccasionDay = ({ day }) => day === occasion.day || occasion.formerDays.has(day);
@@ -20,9 +19,9 @@ export function getOccasionFeatures(context, todo, reference, { statedDates, occ
     isOccasion: true,
     occasionVerb: action.category,
     noun: action.nounKind,
-    isOnSite: isOnSite(todo),
+    isOnSite: todo.isOnSite,
     actType: type,
-    isUnassigned: !todo.assignee && todo.history.has('called'),
+    isUnassigned: !todo.assignee && todo.isCalledFor,
     isRescheduled: todo.reschedule !== null,
     // The event
     category: occasion.category,
@@ -32,7 +31,7 @@ export function getOccasionFeatures(context, todo, reference, { statedDates, occ
     isAnnouncedBySender: announcement.sender === message.sender,
     logDaysAhead: Math.log1p(occasion.dayNumber - getDayNumber(message.timeMs)) / 2,
     // Whether the task refers to the event
-    isReferredTo: refersToOccasion(todo),
+    isReferredTo: todo.refersToOccasion,
     isNamedInObject: acts.some((act) => act.action.terms.includes(occasion.mainTerm)),
     namesOtherOccasion: occasions.some(
       (other) =>

@@ -1,5 +1,4 @@
 import { isSameLine } from '../../text/spans.js';
-import { isOnSite, refersToOccasion } from '../todo.js';
 
 /** Returns the features of the hypothesis that a StatedDate is the due date of `todo`. */
 export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates, occasions }) {
@@ -22,12 +21,12 @@ export function getStatedDateFeatures({ turns }, todo, statedDate, { statedDates
     isDeadlineOfSameThing: date.isDeadline && isBorrowed && sentence.terms.some((term) => todo.terms.has(term)),
     isByAssignee: message.sender === todo.assignee,
     isInFollowUp: message.index > todo.message.index,
-    isExcuse: message.sender !== todo.assignee && (markers.has('refusal') || markers.has('excuse')),
+    isExcuse: message.sender !== todo.assignee && (markers.refusal || markers.excuse),
     hasRivalDeadline: !date.isDeadline && conflictingDates.some((other) => other.date.isDeadline),
     hasLaterDayInFollowUp:
       message !== todo.message && statedDates.some((other) => other.sentence.message === message && other.day > day),
-    isReferredTo: isBorrowed && refersToOccasion(todo),
+    isReferredTo: isBorrowed && todo.refersToOccasion,
     isEventDay: occasions.some((occasion) => occasion.day === day),
-    isBorrowedOnSite: isBorrowed && isOnSite(todo),
+    isBorrowedOnSite: isBorrowed && todo.isOnSite,
   };
 }

@@ -1,5 +1,5 @@
 import { getDate } from '../../dates/wall-clock.js';
-import { getMainAct, isLikely, isListed } from '../todo.js';
+import { isLikely, isListed } from '../todo.js';
 
 const MAX_SOURCE_COUNT = 8;
 const LONG_MESSAGE_LENGTH = 20;
@@ -11,8 +11,7 @@ const MAX_COUNTED_MESSAGES = 4;
 
 /** Returns the features that tell whether `todo`, in its final state, belongs in the digest. */
 export function getTodoFeatures({ store }, todo, { dueDate, banterLevel }) {
-  const act = getMainAct(todo);
-  const { history } = todo;
+  const act = todo.mainAct;
   const { markers } = act.turn;
   const messageCount = new Set(todo.sources.map((sentence) => sentence.message)).size;
   return {
@@ -26,16 +25,16 @@ export function getTodoFeatures({ store }, todo, { dueDate, banterLevel }) {
     banterLevel,
     unsupportedBanterLevel: messageCount === 1 && !dueDate?.isDeadline && banterLevel,
     hasSeveralActs: todo.acts.length > 1,
-    isVolunteeredFor: history.has('volunteered'),
-    isCalledFor: history.has('called'),
+    isVolunteeredFor: todo.isVolunteeredFor,
+    isCalledFor: todo.isCalledFor,
     isDone: todo.status === 'done',
     hasStatedDate: dueDate !== null && !dueDate.occasion,
     isSupplyForEvent: Boolean(dueDate?.occasion) && (act.action.nounKind !== null || act.action.category === 'bring'),
     isDueLater: dueDate !== null && !dueDate.occasion && dueDate.day > getDate(todo.message.sentAt),
     hasNoSubject: !todo.antecedent && todo.acts.every(({ action }) => action.terms.length === 0),
     isStatement: todo.acts.every(({ action }) => action.category === 'statement'),
-    isInReminder: markers.has('reminder') || markers.has('extension'),
-    isInReport: act.type !== 'commitment' && (markers.has('completion') || act.utterance.pastVerbs.length > 0),
+    isInReminder: markers.reminder || markers.extension,
+    isInReport: act.type !== 'commitment' && (markers.completion || act.utterance.pastVerbs.length > 0),
     isOutranked: !isListed(todo) && store.listTodosCiting(act.turn.message).some((other) => other.score > todo.score),
     isInFollowUp: store.listTodosCiting(act.turn.message).some((other) => other.message.index < todo.message.index),
   };
@@ -43,19 +42,19 @@ export function getTodoFeatures({ store }, todo, { dueDate, banterLevel }) {
 
 /** Returns the features that tell whether a `todo` without an assignee is for everyone or for one volunteer. */
 export function getAudienceFeatures({ chat }, todo, dueDate) {
-  const act = getMainAct(todo);
+  const act = todo.mainAct;
   const { markers } = act.turn;
   return {
     form: act.form,
     verb: act.action.category,
     subject: act.subject,
     isLongMessage: act.turn.message.tokens.length > LONG_MESSAGE_LENGTH,
-    isCalledFor: todo.history.has('called'),
+    isCalledFor: todo.isCalledFor,
     isSmallGroup: chat.members.count <= SMALL_GROUP_SIZE,
     isErrand: ERRAND_CATEGORIES.includes(act.action.category) && !todo.acts.some((other) => other.isForEveryone),
     hasCallAct: todo.acts.some((other) => other.type === 'volunteerCall' && isLikely(other)),
     hasGroupAct: todo.acts.some((other) => other.isForEveryone),
-    mentionsEveryone: markers.has('everyone') || markers.has('perPerson'),
+    mentionsEveryone: markers.everyone || markers.perPerson,
     hasDeadline: Boolean(dueDate?.isDeadline),
   };
 }

@@ -18,8 +18,8 @@ const MAX_TERSE_MESSAGE_TERM_COUNT = 7;
 
 /** Tells whether the sentence of `utterance` prompts `message`: a question, a complaint, a refusal or the sender's news. */
 function isPrompt({ sentence, markers }, message) {
-  if (sentence.isQuestion || markers.includes('refusal') || hasPhrase(sentence.tokens, FAULTS)) return true;
-  const isRemark = markers.includes('joke') || sentence.tokens[0].normalized === 'my';
+  if (sentence.isQuestion || markers.refusal || hasPhrase(sentence.tokens, FAULTS)) return true;
+  const isRemark = markers.joke || sentence.tokens[0].normalized === 'my';
   return sentence.message.sender === message.sender && !isRemark;
 }
 
@@ -47,7 +47,7 @@ function findPremise(context, draft) {
 
 function isIncomplete({ chat }, draft) {
   const { type, utterance } = draft.act;
-  const isPayment = draft.isPayment || (type === 'commitment' && utterance.markers.includes('payment'));
+  const isPayment = draft.isPayment || (type === 'commitment' && utterance.markers.payment);
   return isPayment || needsSubject(chat, draft) || lacksPurpose(draft);
 }
 

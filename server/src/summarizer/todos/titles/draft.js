@@ -2,7 +2,7 @@ import { hasObjectSuffix } from '../../acts/anaphora.js';
 import { requiresPassenger, requiresPerson } from '../antecedents/constraints.js';
 import { findGap } from '../antecedents/gap.js';
 import { findDiscussedRelative, findGapFiller } from '../antecedents/index.js';
-import { isLikely, isPayment } from '../todo.js';
+import { isLikely } from '../todo.js';
 import { chooseVerbAct, hasSpecificVerb } from './naming-act.js';
 import { quoteClause, rewordAct } from './rewording.js';
 import { chooseVerb } from './verb.js';
@@ -72,7 +72,7 @@ function createDraft(context, todo, detectedAct) {
     filler: gap && findFiller(context, todo, act, gap),
     isPayment:
       action.category === 'pay' ||
-      (action.isAnaphoric && TRANSFER_CATEGORIES.includes(action.category) && isPayment(todo)),
+      (action.isAnaphoric && TRANSFER_CATEGORIES.includes(action.category) && todo.isPayment),
   };
 }
 

@@ -4,7 +4,7 @@ import { matchPhraseAs } from '../../text/phrases.js';
 import { listPrecedingTurns } from '../context.js';
 import { getWordingFeatures } from '../features/todo-features.js';
 import { LIGHT_VERBS, OBJECT_CLASSES } from '../title-cues.js';
-import { getMainAct, isLikely } from '../todo.js';
+import { isLikely } from '../todo.js';
 
 const ASIDE_SCORE_MARGIN = 2;
 const MAX_LIGHT_OBJECT_TERM_COUNT = 2;
@@ -26,9 +26,7 @@ export function hasSpecificVerb({ action, utterance }) {
   const { lemma, category, tokens, isAnaphoric } = action;
   if (lemma === null || category === 'other' || hasLightVerb(action)) return false;
   if (!isAnaphoric) return true;
-  return (
-    !utterance.markers.includes('substitution') && matchPhraseAs(lemma, tokens, -1, OBJECT_CLASSES)?.label !== 'none'
-  );
+  return !utterance.markers.substitution && matchPhraseAs(lemma, tokens, -1, OBJECT_CLASSES)?.label !== 'none';
 }
 
 /**
@@ -42,7 +40,7 @@ function isAside(todo, act) {
   // "I've got the van, so I'll collect the tables"
   const givesReason = (other) =>
     other.utterance === act.utterance && other.form === 'promise' && !other.action.isAnaphoric;
-  if (act.form === 'claim' && act.utterance.markers.includes('possession')) return todo.acts.some(givesReason);
+  if (act.form === 'claim' && act.utterance.markers.possession) return todo.acts.some(givesReason);
   // "It was £80, so £10 each"
   if (act.form === 'payment') return !isShare(act) && todo.acts.some(isShare);
   const outranks = (other) =>
@@ -71,5 +69,5 @@ export function chooseNamingAct(context, todo) {
 /** Returns the act whose verb best says what is to be done: the first likely one with a specific verb, if any. */
 export function chooseVerbAct(todo) {
   const likelyActs = todo.acts.filter(isLikely);
-  return likelyActs.find(hasSpecificVerb) ?? likelyActs.find(({ action }) => action.lemma) ?? getMainAct(todo);
+  return likelyActs.find(hasSpecificVerb) ?? likelyActs.find(({ action }) => action.lemma) ?? todo.mainAct;
 }
