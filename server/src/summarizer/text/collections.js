@@ -49,3 +49,19 @@ export function removeDuplicates(values) {
     values.length <= MAX_LINEAR_SEARCH_LENGTH && values.every((value, index) => values.indexOf(value) === index);
   return isDistinct ? values : [...new Set(values)];
 }
+
+/** Returns the index of the first of the ascending `numbers` that is at least `minimum`. */
+export function findLowerBound(numbers, minimum) {
+  let low = 0;
+  let high = numbers.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (numbers[middle] < minimum) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Returns those of the ascending `numbers` that are in [start, end). */
+export const sliceRange = (numbers, start, end) =>
+  numbers.slice(findLowerBound(numbers, start), findLowerBound(numbers, end));

@@ -1,16 +1,6 @@
-const NO_INDEXES = [];
+import { findLowerBound, sliceRange } from './collections.js';
 
-/** Returns the index of the first of the ascending `numbers` that is at least `minimum`. */
-function findLowerBound(numbers, minimum) {
-  let low = 0;
-  let high = numbers.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (numbers[middle] < minimum) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+const NO_INDEXES = [];
 
 /** An inverted index from each term to the `messages` that contain it. */
 export class TermIndex {
@@ -35,6 +25,11 @@ export class TermIndex {
 
   countMessages(term) {
     return this.#listIndexes(term).length;
+  }
+
+  /** Returns the indexes in [startIndex, endIndex) of the messages with `term`. */
+  listMessageIndexes(term, startIndex, endIndex) {
+    return sliceRange(this.#listIndexes(term), startIndex, endIndex);
   }
 
   /** Tells whether a message with `term`, whose index is in [startIndex, endIndex), satisfies `isMatch`. */

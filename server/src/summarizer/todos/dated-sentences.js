@@ -1,4 +1,5 @@
 import { flatMapArray } from '../text/collections.js';
+import { TermSet } from '../text/term-set.js';
 import { listFollowingSentences, listPrecedingSentences } from './context.js';
 
 const MAX_SOURCE_COUNT = 8;
@@ -19,16 +20,18 @@ const LOOKBEHIND_MESSAGE_COUNT = 30;
 /** Returns the earlier dated sentences that share a word with the task, nearest first: the event that it may be for. */
 function listSentencesOnSubject({ chat }, { acts, message }) {
   const act = acts[0];
-  const terms = flatMapArray([act.utterance, ...act.heading], (span) => span.terms).slice(0, MAX_SUBJECT_TERM_COUNT);
+  const terms = new TermSet(
+    flatMapArray([act.utterance, ...act.heading], (span) => span.terms).slice(0, MAX_SUBJECT_TERM_COUNT),
+  );
   const mayBeForHoliday = act.form === 'listEntry' || act.turn.markers.holiday;
   const isOnSubject = (sentence) =>
     sentence.dates.length > 0 &&
-    (terms.some((term) => sentence.terms.includes(term)) ||
-      (mayBeForHoliday && sentence.dates.some((date) => date.kind === 'holiday')));
+    (terms.hasAny(sentence.terms) || (mayBeForHoliday && sentence.dates.some((date) => date.kind === 'holiday')));
   const sentences = [];
   for (let index = message.index - 1; index >= Math.max(message.index - LOOKBEHIND_MESSAGE_COUNT, 0); index--) {
     const earlier = chat.messages[index];
-    const sentence = earlier.dates.length > 0 && earlier.kind === 'text' && earlier.sentences.find(isOnSubject);
+    if (earlier.dates.length === 0 || !(mayBeForHoliday || terms.hasAny(earlier.terms))) continue;
+    const sentence = earlier.kind === 'text' && earlier.sentences.find(isOnSubject);
     if (sentence) sentences.push(sentence);
     if (sentences.length === MAX_SUBJECT_SENTENCE_COUNT) break;
   }

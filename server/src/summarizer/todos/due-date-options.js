@@ -2,14 +2,7 @@ import { PRECEDING_WORDS } from '../acts/cues.js';
 import { addDays } from '../dates/wall-clock.js';
 import { mapArray } from '../text/collections.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import {
-  canBeFor,
-  countDaysToWeekday,
-  findStatedWeekday,
-  listOccasionReferences,
-  namesOccasion,
-  WEEK_DAY_COUNT,
-} from './occasions.js';
+import { canBeFor, countDaysToWeekday, listOccasionReferences, namesOccasion, WEEK_DAY_COUNT } from './occasions.js';
 
 /**
  * A day on which a to-do may be due. It has both a `statedDate` and an `occasion` where an event has moved from that
@@ -40,7 +33,7 @@ function findMovedOccasion(todo, { day, date, sentence, position }, occasions) {
     message.index > sentence.message.index && (todo.status !== 'done' || message.index < todo.lastMessage.index);
   return occasions.find(
     (occasion) =>
-      occasion.formerDays.has(day) &&
+      occasion.formerDays.includes(day) &&
       canBeFor(todo, occasion) &&
       (!isOwnPlan || namesOccasion(todo, occasion)) &&
       isOpenAt(occasion.dateSentence.message),
@@ -74,7 +67,7 @@ export function listStatedOptions(todo, { statedDates, occasions }) {
 export function listOccasionOptions(context, todo, dateCandidates) {
   return mapArray(listOccasionReferences(context, todo, dateCandidates), (reference) => {
     const { occasion } = reference;
-    const day = findStatedWeekday(occasion, dateCandidates.statedDates) ?? getDueDay(todo, occasion.day);
+    const day = reference.statedWeekday ?? getDueDay(todo, occasion.day);
     return { day, statedDate: null, occasion, reference };
   });
 }

@@ -1,5 +1,4 @@
-import { getDate, getTime, getWeekdayOnOrAfter, WEEKDAYS } from '../dates/wall-clock.js';
-import { getDayNumber } from '../text/time.js';
+import { getDate, getTime, getWeekdayOnOrAfter, parseDayNumber, WEEKDAYS } from '../dates/wall-clock.js';
 import { listOccasionOptions, listStatedOptions } from './due-date-options.js';
 import { findEvidentOccasionOption, findEvidentStatedOption } from './evident-due-date.js';
 import { getOccasionFeatures } from './features/occasion-features.js';
@@ -24,13 +23,13 @@ const MIN_REFERRED_DATE_SCORE = -2;
 
 function createDueDate(value, { isDeadline = false, occasion = null, source = null } = {}) {
   const day = getDate(value);
-  return { day, dayNumber: getDayNumber(Date.parse(day)), value, isDeadline, occasion, source };
+  return { day, dayNumber: parseDayNumber(day), value, isDeadline, occasion, source };
 }
 
 function createOccasionDueDate(todo, { day, occasion }, statedDates) {
   const ownTime = statedDates.findLast(({ date, position }) => !date.hasDay && position === 'source' && !date.endValue);
   const time = ownTime && getTime(ownTime.date.value);
-  const isMovedLater = occasion.formerDays.size > 0 && occasion.dateSentence.message.index > todo.message.index;
+  const isMovedLater = occasion.formerDays.length > 0 && occasion.dateSentence.message.index > todo.message.index;
   return createDueDate(time ? `${day}T${time}` : day, {
     occasion,
     source: isMovedLater ? occasion.dateSentence : null,
@@ -47,7 +46,7 @@ function createStatedDueDate({ day, statedDate: { date, sentence, position } }) 
 /** "I'll call on my lunch break" names no day, and means the day on which it is sent. */
 function findSameDayDueDate(todo) {
   const promise = todo.acts.findLast((act) => act.type === 'commitment' && act.utterance.markers.laterToday);
-  return promise ? createDueDate(getDate(promise.turn.message.sentAt)) : null;
+  return promise ? createDueDate(promise.turn.message.day) : null;
 }
 
 /** "This week" means by Friday. Returns null if `option` is earlier than that, or is a date that the task states. */
@@ -55,8 +54,8 @@ function findSameWeekDueDate(todo, option) {
   const act = todo.acts.findLast((other) => other.utterance.markers.thisWeek && isPlausible(other));
   // "I can't make it this week, can someone else?"
   if (!act || act.turn.markers.refusal) return null;
-  const { sentAt, index } = act.turn.message;
-  const friday = getWeekdayOnOrAfter(getDate(sentAt), WEEKDAYS.FRIDAY);
+  const { day, index } = act.turn.message;
+  const friday = getWeekdayOnOrAfter(day, WEEKDAYS.FRIDAY);
   const { position, date, sentence } = option?.statedDate ?? {};
   const isStated = position === 'source' || date?.isDeadline || sentence?.message.index > index;
   return isStated || option?.day <= friday ? null : createDueDate(friday, { isDeadline: true });
@@ -64,9 +63,8 @@ function findSameWeekDueDate(todo, option) {
 
 /** Tasks are mostly reported done on their due day. */
 function compareCompletionDay({ lastMessage }, day) {
-  const completionDay = getDate(lastMessage.sentAt);
-  if (completionDay === day) return 'onTheDay';
-  return completionDay < day ? 'early' : 'late';
+  if (lastMessage.day === day) return 'onTheDay';
+  return lastMessage.day < day ? 'early' : 'late';
 }
 
 /** Returns the day of a line in a rota, or of a list line that is only a date. */
@@ -105,9 +103,11 @@ function chooseOption(context, todo, dateCandidates) {
 function findDueDate(context, todo) {
   const slotDay = getSlotDay(todo.acts[0]);
   if (slotDay && !todo.reschedule) return createDueDate(slotDay);
+  const occasions = context.occasions.listNearest(todo.message);
   const dateCandidates = {
     statedDates: listStatedDates(context, todo),
-    occasions: context.occasions.listNearest(todo.message),
+    occasions,
+    namedOccasions: occasions.filter(({ mainTerm }) => todo.acts.some(({ turn }) => turn.terms.includes(mainTerm))),
   };
   const option = chooseOption(context, todo, dateCandidates);
   const sameWeekDueDate = findSameWeekDueDate(todo, option);

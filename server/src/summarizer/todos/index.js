@@ -66,11 +66,11 @@ function buildTodoItem(context, todo, dueDate, { title, background, source }) {
 }
 
 function indexMessagesByPastVerb(turns) {
-  const messagesByLemma = new Map();
-  for (const { pastVerbs, message } of turns) {
-    for (const { lemma } of pastVerbs) appendToGroup(messagesByLemma, lemma, message);
-  }
-  return messagesByLemma;
+  const indexesByLemma = new Map();
+  turns.forEach(({ pastVerbs }, index) => {
+    for (const { lemma } of pastVerbs) appendToGroup(indexesByLemma, lemma, index);
+  });
+  return indexesByLemma;
 }
 
 /** An implausible to-do needs a second message to support it. */
@@ -89,7 +89,7 @@ export function extractTodos(chat, events, model = TRAINED_MODEL) {
     turns,
     occasions,
     store: new TodoStore(chat, occasions),
-    messagesByPastVerb: indexMessagesByPastVerb(turns),
+    messageIndexesByPastVerb: indexMessagesByPastVerb(turns),
     listLinesByKey: new Map(),
   };
   for (const turn of context.turns) linkTurn(context, turn);

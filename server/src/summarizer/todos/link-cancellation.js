@@ -14,7 +14,6 @@ const CANCELLATION_WEIGHTS = {
 
 /** Cancels the to-do to which "never mind" or "no need" in `turn` refers. */
 export function linkCancellation({ store }, turn) {
-  if (!turn.markers.cancellation) return;
   const { message } = turn;
   const utterance = turn.utterances.find(({ markers, sentence }) => markers.cancellation && !sentence.isQuestion);
   if (!utterance) return;

@@ -20,14 +20,14 @@ function namesOtherAmount(todo, act) {
 /**
  * Tells whether a message opens with a thing of its own, for its pronoun to stand for: "The cake's here. I'll cut it".
  */
-function opensWithOtherThing(store, todo, { sender, terms, tokens }) {
-  const isSharedSubject = store.measureOverlap(todo, terms) + store.measureContextOverlap(todo, terms) > 0;
+function opensWithOtherThing(todo, { sender, terms, tokens }) {
+  const isSharedSubject = todo.terms.hasAny(terms) || todo.contextTerms.hasAny(terms);
   if (isSharedSubject || todo.isReleased || todo.assignee === sender) return false;
   return tokens.slice(0, todo.assignee ? OPENING_LENGTH : SUBJECT_LENGTH).some(getTaskNounKind);
 }
 
 /** Tells whether the object of `act` is something other than that of `todo`: "I'll order the cake" after cups. */
-function namesOtherThing(store, todo, { type, action, turn, utterance }) {
+function namesOtherThing(todo, { type, action, turn, utterance }) {
   const { message } = turn;
   const isCommitment = type === 'commitment';
   const isHeldByOther =
@@ -39,7 +39,7 @@ function namesOtherThing(store, todo, { type, action, turn, utterance }) {
   if (action.isAnaphoric) {
     const isOtherErrand =
       action.category !== 'handle' && !todo.lemmas.includes(action.lemma) && !todo.terms.hasAny(message.terms);
-    return (isHeldByOther && isOtherErrand) || (isCommitment && opensWithOtherThing(store, todo, message));
+    return (isHeldByOther && isOtherErrand) || (isCommitment && opensWithOtherThing(todo, message));
   }
   if (todo.terms.hasAny(action.terms)) return false;
   if (todo.assignee === message.sender) return todo.status === 'accepted' && utterance.markers.addition;
@@ -80,9 +80,10 @@ function hasOtherAudience(todo, act) {
 
 /** Tells whether `act` can show that a doubtful `todo` was meant: it continues it, or takes up a need or a request. */
 function canConfirm(todo, { type, turn: { message } }) {
-  if (isContinuation(todo.lastMessage, message) || ['need', 'volunteerCall'].includes(todo.acts[0].type)) return true;
+  const firstType = todo.acts[0].type;
+  if (firstType === 'need' || firstType === 'volunteerCall' || isContinuation(todo.lastMessage, message)) return true;
   return (
-    todo.acts[0].type === 'request' &&
+    firstType === 'request' &&
     (type === 'commitment'
       ? todo.assignee === message.sender || isPlausible(todo)
       : todo.message.sender === message.sender)
@@ -102,17 +103,21 @@ function canReferTo(store, todo, act) {
     message.sender === todo.assignee || (message.sender === todo.message.sender && act.type !== 'commitment');
   // Long after a task, one shared word from a bystander is a coincidence, unless it is the object of the act.
   if (overlap > 1 || (overlap > 0 && (isInvolved || namesSameObject(store, todo, act.action)))) return true;
-  const signs = [isInvolved, !isSelfContained(act), sharesConcept(todo, act.turn)];
-  return isPlausible(todo) && signs.filter(Boolean).length > 1;
+  return (
+    isPlausible(todo) && Number(isInvolved) + Number(!isSelfContained(act)) + Number(sharesConcept(todo, act.turn)) > 1
+  );
+}
+
+/** Tells whether `act` can be part of a `todo` that its own message has raised. */
+function canElaborate(todo, act) {
+  const isOutweighed = !isPlausible(todo) && isPlausible(act) && todo.acts[0].type !== 'need';
+  return !isOutweighed && !todo.acts.some((other) => areSeparateTasks(other, act));
 }
 
 /** Tells whether `act` can be about `todo` at all. The model chooses among the to-dos for which it can. */
 export function canLink(store, todo, act) {
   if (todo.status === 'done' && (act.type !== 'commitment' || isLikely(act))) return false;
-  if (todo.message === act.turn.message) {
-    const isOutweighed = !isPlausible(todo) && isPlausible(act) && todo.acts[0].type !== 'need';
-    return !isOutweighed && !todo.acts.some((other) => areSeparateTasks(other, act));
-  }
+  if (todo.message === act.turn.message) return canElaborate(todo, act);
   if (act.form === 'payment' && isLikely(act) && !todo.isPayment && !isContinuation(todo.lastMessage, act.turn.message))
     return false;
   if (act.utterance.markers.substitution && !act.action.nounKind) return isPlausible(todo) && !isForEveryone(todo);
@@ -120,6 +125,6 @@ export function canLink(store, todo, act) {
     canReferTo(store, todo, act) &&
     !hasOtherAudience(todo, act) &&
     !namesOtherAmount(todo, act) &&
-    !namesOtherThing(store, todo, act)
+    !namesOtherThing(todo, act)
   );
 }

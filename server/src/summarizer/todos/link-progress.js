@@ -66,7 +66,7 @@ const isReport = ({ pastVerbs, dueDates, markers }) =>
   pastVerbs.length > 0 || dueDates.length > 0 || hasReportMarker(markers);
 
 /** Tells whether anything but its time connects `turn` to `todo`. "We danced until two" after the party is chatter. */
-function hasLinkEvidence(store, todo, turn) {
+function hasLinkEvidence(todo, turn) {
   const { markers, acts, terms, pastVerbs, dueDates } = turn;
   return (
     dueDates.length > 0 ||
@@ -97,19 +97,16 @@ function applyProgress(context, todo, turn, features) {
 
 function canBeAbout(context, todo, turn, maxOverlap) {
   const { message, pastVerbs, dueDates, markers } = turn;
-  if (todo.lastMessage === message || !hasLinkEvidence(context.store, todo, turn)) return false;
+  if (todo.lastMessage === message || !hasLinkEvidence(todo, turn)) return false;
   if (pastVerbs.length > 0 || dueDates.length > 0 || markers.completion) return true;
   const mayBeAnswer = todo.status === 'requested' && isInReplyRange(todo, message);
   return (isReport(turn) || maxOverlap > 0 || mayBeAnswer) && !isStale(context, todo, turn);
 }
 
-/** Links what the sender of `turn` says about their own tasks: "sure", "can't", "not yet", "done". */
-export function linkProgress(context, turn) {
+/** Links what the sender of `turn` says about their own `todos`: "sure", "can't", "not yet", "done". */
+export function linkProgress(context, turn, todos) {
   const { store, model } = context;
-  const { message, terms } = turn;
-  const todos = store.listAssignedTodos(message);
-  if (todos.length === 0) return;
-  const maxOverlap = store.measureMaxOverlap(todos, terms);
+  const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
   for (const todo of todos.filter((other) => canBeAbout(context, other, turn, maxOverlap))) {
     const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
     const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });
@@ -119,18 +116,23 @@ export function linkProgress(context, turn) {
   }
 }
 
+function findReportedTodo(store, message, { pastVerbs, terms }) {
+  const isReported = (todo) =>
+    (todo.isCalledFor || todo.isReleased) &&
+    isOfOther(todo, message) &&
+    isVacant(todo) &&
+    isLikely(todo) &&
+    pastVerbs.some((verb) => verb.lemma === todo.mainAct.action.lemma) &&
+    store.measureOverlap(todo, terms) >= 1;
+  return store.listNamedTodos(message, terms).find(isReported);
+}
+
 /** Links "I fixed the gate" to a task that nobody was known to have taken. Returns whether it did. */
-export function linkUnannouncedCompletion({ store }, turn) {
-  for (const { pastVerbs, terms, markers, sentence } of turn.utterances) {
+export function linkUnannouncedCompletion({ store }, { message, utterances }) {
+  for (const utterance of utterances) {
+    const { pastVerbs, markers, sentence } = utterance;
     if (pastVerbs.length === 0 || sentence.isQuestion || markers.incomplete) continue;
-    const isReported = (todo) =>
-      isOfOther(todo, turn.message) &&
-      isVacant(todo) &&
-      isLikely(todo) &&
-      (todo.isCalledFor || todo.isReleased) &&
-      pastVerbs.some((verb) => verb.lemma === todo.mainAct.action.lemma) &&
-      store.measureOverlap(todo, terms) >= 1;
-    const todo = store.listNamedTodos(turn.message, terms).find(isReported);
+    const todo = findReportedTodo(store, message, utterance);
     if (!todo) continue;
     if (todo.status === 'requested') store.cite(todo, sentence);
     else acceptTodo(store, todo, sentence);

@@ -1,17 +1,20 @@
 import { isContinuation } from './context.js';
 import { getReminderFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
-import { isInReplyRange, isNear, isPlausible, sharesConcept } from './todo.js';
+import { isInReplyRange, isNear, isOfOther, isPlausible, sharesConcept } from './todo.js';
 
 const hasReminderMarker = (markers) =>
   markers.reminder || markers.extension || markers.volunteerCall || markers.payment;
+
+export const mayRemind = ({ markers, dueDates }) => dueDates.length > 0 || hasReminderMarker(markers);
 
 const isByRequester = (todo, message) =>
   todo.message.sender === message.sender || isContinuation(todo.lastMessage, message);
 
 /** Returns the tasks of others that `turn` names, or that its sender raised, unless it is about something else. */
-function listRemindedTodos({ store, occasions }, turn, hasMarker) {
-  const { message, terms, dueDates } = turn;
+function listRemindedTodos({ store, occasions }, turn) {
+  const { message, terms, concepts, dueDates } = turn;
+  const hasMarker = hasReminderMarker(turn.markers);
   const hasDeadline = dueDates.some((date) => date.isDeadline);
   const isConnected = (todo) =>
     todo.terms.hasAny(terms) ||
@@ -22,21 +25,19 @@ function listRemindedTodos({ store, occasions }, turn, hasMarker) {
     acts.some((act) => act.isClear && act.action.category !== 'statement') ||
     sentence.clauses.some(occasions.isAnnouncement);
   if (turn.utterances.every(hasOtherSubject)) return [];
-  return store
-    .listTodosOfOthers(turn)
-    .filter(
-      (todo) => isPlausible(todo) && isConnected(todo) && !hasOtherSubject(findRelevantUtterance(store, todo, turn)),
-    );
+  const isReminded = (todo) =>
+    isPlausible(todo) &&
+    isConnected(todo) &&
+    isOfOther(todo, message) &&
+    (turn.utterances.length === 1 || !hasOtherSubject(findRelevantUtterance(store, todo, turn)));
+  return store.findCandidates(message, terms, concepts).filter(isReminded);
 }
 
 /** Links reminders, extensions and afterthoughts. One message may have them for several tasks. */
 export function linkReminders(context, turn) {
   const { store, model } = context;
-  const { message, markers, terms, dueDates } = turn;
-  const hasMarker = hasReminderMarker(markers);
-  if (!hasMarker && dueDates.length === 0) return;
-
-  let options = listRemindedTodos(context, turn, hasMarker);
+  const { message, markers, terms } = turn;
+  let options = listRemindedTodos(context, turn);
   const maxOverlap = store.measureMaxOverlap(options, terms);
   const getFeatures = (todo) => getReminderFeatures(context, todo, turn, maxOverlap);
   const isRenewedCall = (todo) =>

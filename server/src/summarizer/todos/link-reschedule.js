@@ -1,5 +1,4 @@
 import { findDeadline, listDueDates } from '../acts/dates.js';
-import { getDate } from '../dates/wall-clock.js';
 import { getCurrentDueDate } from './due-date.js';
 import { isEvidentReschedule } from './evident-reschedule.js';
 import { getRescheduleFeatures } from './features/follow-up-features.js';
@@ -35,7 +34,7 @@ function canReschedule(context, todo, turn, sentence) {
   const isRequester = todo.message.sender === message.sender;
   const isRecipient = todo.assignee !== null && isNear(todo, message) && acts.some((act) => act.type !== 'commitment');
   if (!deadline || !(isRecipient || (isRequester && (isNamed || isNear(todo, message))))) return false;
-  return getCurrentDueDate(context, todo)?.day !== getDate(deadline.value);
+  return getCurrentDueDate(context, todo)?.day !== deadline.day;
 }
 
 /**
@@ -45,7 +44,6 @@ function canReschedule(context, todo, turn, sentence) {
 export function linkReschedule(context, turn) {
   const { store, model, occasions } = context;
   const { message, terms, concepts } = turn;
-  if (turn.dueDates.length === 0) return null;
   const givesNewDate = (sentence) =>
     listDueDates(sentence).length > 0 && !sentence.clauses.some(occasions.isAnnouncement);
   const sentences = message.sentences.filter(givesNewDate);

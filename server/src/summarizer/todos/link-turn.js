@@ -1,10 +1,10 @@
 import { scoreAct } from './act-score.js';
-import { findImpliedAddressee } from './context.js';
+import { findImpliedAddressee, isOffer } from './context.js';
 import { linkAct } from './link-acts.js';
 import { linkCancellation } from './link-cancellation.js';
 import { linkListEntries } from './link-lists.js';
 import { linkProgress, linkUnannouncedCompletion } from './link-progress.js';
-import { linkReminders } from './link-reminders.js';
+import { linkReminders, mayRemind } from './link-reminders.js';
 import { linkReschedule } from './link-reschedule.js';
 import {
   linkItemNumber,
@@ -12,13 +12,14 @@ import {
   linkNomination,
   linkOpeningAcceptance,
   linkVolunteer,
+  mayVolunteer,
 } from './link-volunteers.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
 const MIN_ACT_SCORE = -2.2;
 
 /** Tells whether `act`, in a message that reschedules `todo`, only words the new date: "I'll wait until Friday". */
-function isPartOfReschedule(store, todo, { isClear, form, action }) {
+function isPartOfReschedule(todo, { isClear, form, action }) {
   const isOwnTask =
     (isClear || form === 'call') && (action.lemma !== null || (form === 'neededThing' && action.nounKind !== null));
   if (form === 'payment') return todo.isPayment;
@@ -27,33 +28,47 @@ function isPartOfReschedule(store, todo, { isClear, form, action }) {
 
 /** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */
 function linkReplies(context, turn) {
-  if (linkUnannouncedCompletion(context, turn)) return;
-  linkVolunteer(context, turn);
-  linkReminders(context, turn);
-  linkNomination(context, turn);
+  if (turn.pastVerbs.length > 0 && linkUnannouncedCompletion(context, turn)) return;
+  if (mayVolunteer(context.store, turn)) linkVolunteer(context, turn);
+  if (mayRemind(turn)) linkReminders(context, turn);
+  if (turn.addressees.length > 0) linkNomination(context, turn);
 }
 
-/** Applies one message to the to-dos in `context.store`. */
-export function linkTurn(context, turn) {
-  if (turn.utterances.length === 0) return;
+/** Scores the acts of `turn`, and returns those that are worth linking. */
+function selectActs(context, turn) {
   for (const act of turn.acts) {
     act.addressee ??= findImpliedAddressee(context, act);
     scoreAct(context, act);
   }
   // A request for a loan is a task only once someone answers it.
-  const acts = turn.acts.filter((act) => act.score >= MIN_ACT_SCORE || act.form === 'loan');
-  linkCancellation(context, turn);
-  if (turn.listEntries.length > 0) {
-    for (const act of acts) linkAct(context, act);
+  return turn.acts.filter((act) => act.score >= MIN_ACT_SCORE || act.form === 'loan');
+}
+
+function linkActs(context, acts, rescheduled) {
+  for (const act of acts) if (!rescheduled || !isPartOfReschedule(rescheduled, act)) linkAct(context, act);
+}
+
+/** Applies one message to the to-dos in `context.store`. Most messages need few of the steps. */
+export function linkTurn(context, turn) {
+  const { utterances, markers, listEntries, dueDates } = turn;
+  if (utterances.length === 0) return;
+  const hasActs = turn.acts.length > 0;
+  const acts = hasActs ? selectActs(context, turn) : turn.acts;
+  if (markers.cancellation) linkCancellation(context, turn);
+  if (listEntries.length > 0) {
+    linkActs(context, acts, null);
     linkListEntries(context, turn);
     return;
   }
-  if (linkJoining(context, turn) || linkItemNumber(context, turn)) return;
-  const rescheduled = linkReschedule(context, turn);
-  linkProgress(context, turn);
-  linkOpeningAcceptance(context, turn);
-  for (const act of acts) {
-    if (!rescheduled || !isPartOfReschedule(context.store, rescheduled, act)) linkAct(context, act);
+  if ((markers.joining || isOffer(turn)) && linkJoining(context, turn)) return;
+  const isClaim = markers.possession || markers.acceptance || (hasActs && turn.acts[0].type === 'commitment');
+  if (isClaim && linkItemNumber(context, turn)) return;
+  const rescheduled = dueDates.length > 0 ? linkReschedule(context, turn) : null;
+  const assignedTodos = context.store.listAssignedTodos(turn.message);
+  if (assignedTodos.length > 0) linkProgress(context, turn, assignedTodos);
+  if (hasActs) {
+    linkOpeningAcceptance(context, turn);
+    linkActs(context, acts, rescheduled);
   }
   linkReplies(context, turn);
 }

@@ -1,6 +1,7 @@
+import { getLast } from '../text/collections.js';
 import { findDeadline } from '../acts/dates.js';
 import { getListMarker } from '../acts/enumeration.js';
-import { isOffer, isThankedBy } from './context.js';
+import { isThankedBy } from './context.js';
 import { getVolunteerFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { isInReplyRange, isNear, isOfOther, isPlausible, isVacant } from './todo.js';
@@ -17,6 +18,7 @@ const PAPERWORK_CATEGORIES = ['register', 'statement'];
 const hasDoubtMarker = (markers) =>
   markers.refusal || markers.excuse || markers.incomplete || markers.volunteerCall || markers.joke;
 
+const isItemNumber = ({ kind, date, text }) => kind === 'number' && !date && ITEM_NUMBER.test(text);
 const findCall = (todo) => todo.acts.find((act) => act.type === 'volunteerCall');
 
 /** Tells whether `turn` is a further offer for a call such as "we need two drivers". */
@@ -29,7 +31,6 @@ function isFurtherOffer(store, todo, { markers, acts }) {
 /** Gives a member who writes "me too" a copy of the to-do that another has just taken. Returns whether it did. */
 export function linkJoining({ store }, turn) {
   const { message, markers, utterances } = turn;
-  if (!markers.joining && !isOffer(turn)) return false;
   const isExplicit = markers.joining || markers.too;
   const isJoined = (todo) =>
     todo.isVolunteeredFor &&
@@ -41,14 +42,10 @@ export function linkJoining({ store }, turn) {
 }
 
 /** Links "I'll take 1" or "2 שלי" to that item of a numbered list. Returns whether it did. */
-export function linkItemNumber({ store }, turn) {
-  const { message, markers } = turn;
-  const isClaim = markers.possession || turn.acts[0]?.type === 'commitment' || markers.acceptance;
-  if (!isClaim) return false;
+export function linkItemNumber({ store }, { message }) {
   const { tokens, sentence } = message.clauses[0];
-  if (tokens.some((token) => token.term && token.verbs.length === 0)) return false;
-  const numbers = tokens.filter((token) => !token.date && ITEM_NUMBER.test(token.text)).map((token) => token.text);
-  if (numbers.length === 0) return false;
+  const numbers = tokens.filter(isItemNumber).map((token) => token.text);
+  if (numbers.length === 0 || tokens.some((token) => token.term && token.verbs.length === 0)) return false;
   const isClaimed = (todo) => !todo.assignee && numbers.includes(getListMarker(todo.acts[0].action.clause));
   const todos = store.findCandidates(message).filter(isClaimed);
   for (const todo of todos) acceptTodo(store, todo, sentence);
@@ -61,7 +58,7 @@ export function linkItemNumber({ store }, turn) {
 function mayClaimByName({ message, markers, terms }) {
   const mentionsSelf = markers.possession || markers.self;
   const isShort = mentionsSelf ? terms.length <= MAX_CLAIM_TERM_COUNT : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
-  return isShort && !message.sentences[0].isQuestion && !hasDoubtMarker(markers);
+  return terms.length > 0 && isShort && !message.sentences[0].isQuestion && !hasDoubtMarker(markers);
 }
 
 /** Tells whether `turn` is little more than "me", and `todo` is the latest call. */
@@ -86,7 +83,9 @@ function isThankedOffer(context, todo, { message, markers }) {
 /** Returns the to-do that the "me" of `turn` accepts, among those that satisfy `isAvailable`, or null. */
 function chooseAcceptedTodo(context, turn, isAvailable) {
   const { store, model } = context;
-  const todos = store.listTodosOfOthers(turn).filter(isAvailable);
+  const todos = store
+    .findCandidates(turn.message, turn.terms, turn.concepts)
+    .filter((todo) => isOfOther(todo, turn.message) && isAvailable(todo));
   const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
   const options = todos.filter((todo) => isInReplyRange(todo, turn.message) || todo.terms.hasAny(turn.terms));
   const getFeatures = (todo) => getVolunteerFeatures(context, todo, turn, maxOverlap);
@@ -96,15 +95,14 @@ function chooseAcceptedTodo(context, turn, isAvailable) {
 /** Returns the vacant to-do that `turn` takes without a doubt, or undefined. */
 function findClaimedTodo(context, turn) {
   const { store } = context;
-  const { message, markers, terms } = turn;
-  const mayBeClaim = terms.length > 0 && mayClaimByName(turn);
-  if (!mayBeClaim && !markers.acceptance && store.lastCitedIndex < message.index - 1) return undefined;
+  const { message, terms } = turn;
+  const mayBeClaim = mayClaimByName(turn);
   const isVacancy = (todo) =>
+    isVacant(todo) &&
+    isPlausible(todo) &&
     isInReplyRange(todo, message) &&
     isOfOther(todo, message) &&
-    todo.message.sender !== message.sender &&
-    isPlausible(todo) &&
-    isVacant(todo);
+    todo.message.sender !== message.sender;
   const isClaimed = (todo) =>
     (mayBeClaim && todo.acts[0].type !== 'request' && todo.terms.hasAny(terms)) ||
     isBareAcceptance(store, todo, turn) ||
@@ -120,6 +118,11 @@ function isGroupPaperwork(todo) {
   return isPaperwork && !isForOneMember && findDeadline(action.clause) !== undefined;
 }
 
+/** Tells cheaply whether `linkVolunteer` can find anything in `turn`. */
+export function mayVolunteer(store, turn) {
+  return turn.markers.acceptance || store.lastCitedIndex >= turn.message.index - 1 || mayClaimByName(turn);
+}
+
 /** Links an explicit acceptance ("me"), or one that is only implied ("we have a spare seat"), to a task of others. */
 export function linkVolunteer(context, turn, isAvailable = Boolean) {
   const { store } = context;
@@ -132,7 +135,6 @@ export function linkVolunteer(context, turn, isAvailable = Boolean) {
 
 /** Links the "Me!" of "Me! I'll bring my own kit", so that what follows can be read as part of the accepted task. */
 export function linkOpeningAcceptance(context, turn) {
-  if (turn.acts.length === 0) return;
   const { markers, sentence } = turn.utterances[0];
   const { form, action } = turn.acts[0];
   if (!markers.acceptance || form === 'claim' || action.clause === sentence.clauses[0]) return;
@@ -141,7 +143,7 @@ export function linkOpeningAcceptance(context, turn) {
 
 /** Reads a bare "Kim?" as asking that member to take the task that has just been left open. */
 export function linkNomination({ store, chat }, { message, utterances }) {
-  const utterance = utterances.at(-1);
+  const utterance = getLast(utterances);
   const { addressee, sentence, terms, acts } = utterance;
   if (!addressee || !sentence.hasQuestionMark || acts.length > 0 || terms.length > MAX_NAME_TERM_COUNT) return;
   const isJustLeftOpen = (todo) =>

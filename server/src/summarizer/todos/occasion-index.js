@@ -1,7 +1,7 @@
-import { getDate, getTime } from '../dates/wall-clock.js';
+import { getDate, getTime, parseDayNumber, parseTimeMs } from '../dates/wall-clock.js';
 import { findKeywords } from '../events/keywords.js';
-import { flatMapArray } from '../text/collections.js';
-import { getDayNumber } from '../text/time.js';
+import { flatMapArray, mapArray } from '../text/collections.js';
+import { TermSet } from '../text/term-set.js';
 
 const MIN_NAME_WORD_LENGTH = 3;
 const MAX_UPCOMING_COUNT = 6;
@@ -19,11 +19,12 @@ const MAX_LEAD_MESSAGE_COUNT = 30;
  * @property {string} day Its final date.
  * @property {number} dayNumber
  * @property {string} lastDay
+ * @property {boolean} isMultiDay
  * @property {boolean} isHoliday
  * @property {number} expiryMs When it stops being upcoming.
- * @property {Set<string>} formerDays The days that its messages name before the final one: those it was moved from.
- * @property {Set<string>} terms Those of its name and place.
- * @property {string | undefined} mainTerm
+ * @property {string[]} formerDays The days that its messages name before the final one: those it was moved from.
+ * @property {TermSet} terms Those of its name and place.
+ * @property {number | undefined} mainTerm
  * @property {number[]} messageIndexes
  * @property {object | undefined} dateSentence The first sentence that gives the final date.
  */
@@ -38,25 +39,27 @@ function listCitedSentences(chat, { sourceRanges }) {
 
 function createOccasion(chat, event) {
   const day = getDate(event.startAt);
+  const lastDay = getDate(event.endAt ?? day);
   const name = `${event.title} ${event.place ?? ''}`.toLowerCase();
   const sentences = listCitedSentences(chat, event);
   const isNamePart = (word) => word.length >= MIN_NAME_WORD_LENGTH && name.includes(word);
   const isInName = ({ term, word, forms }) => term && (isNamePart(word.stem) || forms.some(isNamePart));
   const keyword = flatMapArray(sentences, findKeywords).find(({ clause, start }) => isInName(clause.tokens[start]));
   const terms = flatMapArray(sentences, (sentence) => sentence.tokens.filter(isInName)).map((token) => token.term);
-  const listDays = (sentence) => sentence.dates.map((date) => getDate(date.value));
+  const listDays = (sentence) => sentence.dates.map((date) => date.day);
   const dateSentence = sentences.find((sentence) => listDays(sentence).includes(day));
   const earlierSentences = sentences.filter(({ message }) => message.index < dateSentence?.message.index);
   return {
     title: event.title,
     day,
-    dayNumber: getDayNumber(Date.parse(day)),
-    expiryMs: Date.parse(`${day}T${getTime(event.startAt) ?? '23:59'}Z`),
+    dayNumber: parseDayNumber(day),
+    expiryMs: parseTimeMs(`${day}T${getTime(event.startAt) ?? '23:59'}`),
     category: keyword?.category ?? null,
+    isMultiDay: lastDay > day,
     isHoliday: sentences.some(({ dates }) => dates.some((date) => date.kind === 'holiday')),
-    lastDay: getDate(event.endAt ?? day),
-    formerDays: new Set(flatMapArray(earlierSentences, listDays)),
-    terms: new Set(terms),
+    lastDay,
+    formerDays: flatMapArray(earlierSentences, listDays),
+    terms: new TermSet(terms),
     mainTerm: keyword?.clause.tokens[keyword.start].term ?? terms[0],
     messageIndexes: event.sourceRefs.slice(0, MAX_SOURCE_COUNT),
     dateSentence,
@@ -65,8 +68,19 @@ function createOccasion(chat, event) {
 
 /** Returns how many messages lie between `message` and the nearest about `occasion`. Later ones count double. */
 function measureOccasionDistance({ messageIndexes }, message) {
-  const getDistance = (index) => (index <= message.index ? message.index - index : 2 * (index - message.index));
-  return messageIndexes.reduce((min, index) => Math.min(min, getDistance(index)), Infinity);
+  let distance = Infinity;
+  for (const index of messageIndexes)
+    distance = Math.min(distance, index <= message.index ? message.index - index : 2 * (index - message.index));
+  return distance;
+}
+
+function sortByDistance(occasions, message) {
+  const entries = mapArray(occasions, (occasion) => ({
+    occasion,
+    distance: measureOccasionDistance(occasion, message),
+  }));
+  entries.sort((left, right) => left.distance - right.distance);
+  return mapArray(entries, ({ occasion }) => occasion);
 }
 
 /**
@@ -77,15 +91,20 @@ function listUpcomingByMessage(messages, occasions) {
   let announcedCount = 0;
   let pending = [];
   let upcoming = [];
-  return messages.map(({ index, timeMs }) => {
+  let nextExpiryMs = Infinity;
+  const update = (timeMs) => {
+    pending = pending.filter(({ expiryMs }) => expiryMs >= timeMs);
+    upcoming = pending.slice(-MAX_UPCOMING_COUNT).reverse();
+    nextExpiryMs = Math.min(...upcoming.map(({ expiryMs }) => expiryMs));
+  };
+  return mapArray(messages, ({ index, timeMs }) => {
     const previousCount = announcedCount;
-    while (occasions[announcedCount]?.messageIndexes[0] <= index + MAX_LEAD_MESSAGE_COUNT)
+    while (
+      announcedCount < occasions.length &&
+      occasions[announcedCount].messageIndexes[0] <= index + MAX_LEAD_MESSAGE_COUNT
+    )
       pending.push(occasions[announcedCount++]);
-    const isUpcoming = (occasion) => occasion.expiryMs >= timeMs;
-    if (announcedCount > previousCount || !upcoming.every(isUpcoming)) {
-      pending = pending.filter(isUpcoming);
-      upcoming = pending.slice(-MAX_UPCOMING_COUNT).reverse();
-    }
+    if (announcedCount > previousCount || timeMs > nextExpiryMs) update(timeMs);
     return upcoming;
   });
 }
@@ -93,8 +112,8 @@ function listUpcomingByMessage(messages, occasions) {
 /** Indexes the dated `events` of the digest by the messages around them. */
 export class OccasionIndex {
   #dateSentences;
-  #nameTerms;
   #upcomingByMessage;
+  #nearestByMessage;
   #isDiscussedByMessage;
 
   constructor(chat, events) {
@@ -104,8 +123,8 @@ export class OccasionIndex {
       .reverse()
       .sort((left, right) => left.messageIndexes[0] - right.messageIndexes[0]);
     this.#dateSentences = new Set(occasions.map((occasion) => occasion.dateSentence));
-    this.#nameTerms = new Set(flatMapArray(occasions, (occasion) => [...occasion.terms]));
     this.#upcomingByMessage = listUpcomingByMessage(chat.messages, occasions);
+    this.#nearestByMessage = new Array(chat.messages.length).fill(null);
     this.#isDiscussedByMessage = new Array(chat.messages.length).fill(false);
     for (const index of flatMapArray(occasions, (occasion) => occasion.messageIndexes)) {
       this.#isDiscussedByMessage.fill(true, index, index + DISCUSSION_LENGTH);
@@ -126,14 +145,13 @@ export class OccasionIndex {
 
   /** Like `listUpcoming`, but the one whose messages are nearest to `message` is first. */
   listNearest(message) {
-    return this.listUpcoming(message)
-      .map((occasion) => ({ occasion, distance: measureOccasionDistance(occasion, message) }))
-      .sort((left, right) => left.distance - right.distance)
-      .map(({ occasion }) => occasion);
+    return (this.#nearestByMessage[message.index] ??= sortByDistance(this.listUpcoming(message), message));
   }
 
   /** Tells whether `term` is in the name of an event that is upcoming at `message`. */
   isUpcomingName(term, message) {
-    return this.#nameTerms.has(term) && this.listUpcoming(message).some(({ terms }) => terms.has(term));
+    const upcoming = this.listUpcoming(message);
+    for (let index = 0; index < upcoming.length; index++) if (upcoming[index].terms.has(term)) return true;
+    return false;
   }
 }

@@ -1,5 +1,4 @@
 import { listDueDates } from '../acts/dates.js';
-import { getDate } from '../dates/wall-clock.js';
 import { flatMapArray } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
 import { listDatedSentences } from './dated-sentences.js';
@@ -86,7 +85,7 @@ function readDates(context, todo, location) {
     !SELF_DATED_FORMS.includes(mainAct?.form) ||
     ((position === 'source' || mainAct.form === 'closingDate') && isInMainAct(date));
   return listDueDates(sentence)
-    .filter((date) => isUsable(date) && date.value >= getDate(todo.message.sentAt))
+    .filter((date) => isUsable(date) && date.dayNumber >= todo.message.dayNumber)
     .map((date) => {
       const datedAct = acts.find((act) => isInAction(date, act.action));
       const isInOwnAct =
@@ -94,7 +93,7 @@ function readDates(context, todo, location) {
         isOwn(datedAct) &&
         (date.isDeadline || datedAct.action.category !== 'statement' || datedAct === todo.acts[0]);
       const isInOtherAct = otherActs.includes(datedAct);
-      return { date, day: getDate(date.value), sentence, source, position, distance, isInOwnAct, isInOtherAct };
+      return { date, day: date.day, sentence, source, position, distance, isInOwnAct, isInOtherAct };
     });
 }
 
@@ -108,14 +107,15 @@ function isRevision({ turns }, todo, { date, day, sentence, source, position, is
   const { markers } = turns[message.index];
   if (message.sender === todo.assignee && isInOwnAct) return true;
   if (markers.refusal && !markers.incomplete) return false;
-  if (message.sender === todo.assignee) return day > getDate(message.sentAt);
-  const isByRequester = message.sender === todo.message.sender && !todo.assignee && day > getDate(message.sentAt);
+  if (message.sender === todo.assignee) return day > message.day;
+  const isByRequester = message.sender === todo.message.sender && !todo.assignee && day > message.day;
   return (date.isDeadline && (isByRequester || !markers.excuse)) || (position === 'source' && markers.extension);
 }
 
 /** Returns the StatedDates that may be the due date of `todo`. The last revision replaces all dates before it. */
 export function listStatedDates(context, todo) {
   const statedDates = flatMapArray(listDatedSentences(context, todo), (location) => readDates(context, todo, location));
+  if (statedDates.length === 0) return statedDates;
   const revisions = statedDates.filter((statedDate) => isRevision(context, todo, statedDate));
   const minIndex = Math.max(0, ...revisions.map(({ sentence }) => sentence.message.index));
   return statedDates.filter(({ sentence }) => sentence.message.index >= minIndex).slice(0, MAX_DATE_COUNT);

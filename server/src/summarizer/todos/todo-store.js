@@ -2,7 +2,7 @@ import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
 import { appendToGroup, getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
-import { createTodo, isLikely, isNear, isOfOther, isPlausible, setActs } from './todo.js';
+import { createTodo, isLikely, isNear, isPlausible, setActs } from './todo.js';
 
 const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
@@ -125,7 +125,7 @@ export class TodoStore {
 
   /** Returns the latest of the recent to-dos that is live at `message` and satisfies `isMatch`, or undefined. */
   findRecentTodo(message, isMatch) {
-    return this.#recentTodos.find((todo) => isLive(todo, message) && isMatch(todo));
+    return this.#recentTodos.find((todo) => isMatch(todo) && isLive(todo, message));
   }
 
   /**
@@ -148,11 +148,6 @@ export class TodoStore {
     const candidates = this.#startSearch();
     this.#addNamedTodos(candidates, message, terms);
     return candidates;
-  }
-
-  /** Returns the candidates for `turn` that are tasks of other members than its sender. */
-  listTodosOfOthers({ message, terms, concepts }) {
-    return this.findCandidates(message, terms, concepts).filter((todo) => isOfOther(todo, message));
   }
 
   /** Returns how much of the name of `todo` is in `terms`: 1 for each rare shared term, less for a common one. */

@@ -1,9 +1,10 @@
 import { findAmountIndex } from '../../acts/amounts.js';
 import { SENDER_PRONOUNS } from '../../acts/cues.js';
-import { findDeadline, listDueDates } from '../../acts/dates.js';
+import { findDeadline, isDeadline, listDueDates } from '../../acts/dates.js';
 import { getListMarker } from '../../acts/enumeration.js';
+import { NO_MARKERS } from '../../acts/markers.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
-import { getDate } from '../../dates/wall-clock.js';
+import { getLast, sliceRange } from '../../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
 import { isContinuation, isOffer, isShortChat, listFollowingTurns, listPrecedingTurns } from '../context.js';
@@ -18,10 +19,8 @@ const MAX_RETRACTION_LENGTH = 2;
 const SUPPLYING_VERB_CATEGORIES = ['bring', 'book', 'prepare', 'register'];
 const ERRAND_VERB_CATEGORIES = [...SUPPLYING_VERB_CATEGORIES, 'buy', 'transport', 'handle'];
 const HANDED_IN_KINDS = ['document', 'money', 'supply'];
-const APPROVAL_MARKERS = ['assent', 'polite', 'thanks'];
 const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'need', 'promise', 'offer'];
 
-const hasMarker = (turns, marker) => turns.some((turn) => turn.markers[marker]);
 const countMarkers = ({ utterances }, marker) =>
   utterances.reduce((count, { markerLabels }) => count + markerLabels.filter((other) => other === marker).length, 0);
 const hasLikelyAct = (turn, isKind) =>
@@ -31,23 +30,35 @@ const haveSameVerb = (left, right) => left.action.lemma !== null && left.action.
 const reportsResult = ({ markers, pastVerbs }) => markers.completion || markers.result || pastVerbs.some(isConcrete);
 const isCommitment = (act) => act.type === 'commitment';
 
-/** Tells whether the member who is to act, or else the sender, comes back to the subject in a later conversation. */
-function isMentionedLater({ chat, turns }, { action, addressee, turn: { message } }, isMention = () => true) {
-  const isByActor = (later) =>
-    later.sender === (addressee ?? message.sender) &&
-    later.timeMs - message.timeMs > HOUR_MS &&
-    isMention(turns[later.index]);
-  const endIndex = message.index + LOOKAHEAD_MESSAGE_COUNT;
-  return action.terms.some((term) => chat.termIndex.hasMessage(term, message.index + 1, endIndex, isByActor));
+/**
+ * Returns 'result' if the member who is to act, or else the sender, reports on the subject in a later conversation,
+ * 'mention' if they only come back to it, or else null.
+ */
+function findLaterMention({ chat, turns }, { action, addressee, turn: { message } }) {
+  const actor = addressee ?? message.sender;
+  let kind = null;
+  for (const term of action.terms) {
+    for (const index of chat.termIndex.listMessageIndexes(
+      term,
+      message.index + 1,
+      message.index + LOOKAHEAD_MESSAGE_COUNT,
+    )) {
+      const later = turns[index];
+      if (later.message.sender !== actor || later.message.timeMs - message.timeMs <= HOUR_MS) continue;
+      if (reportsResult(later)) return 'result';
+      kind = 'mention';
+    }
+  }
+  return kind;
 }
 
 /** Tells whether the member who is to act soon uses the same verb in the past tense. */
-function isReportedLater({ messagesByPastVerb }, { type, action, addressee, turn: { message } }) {
+function isReportedLater({ chat, messageIndexesByPastVerb }, { type, action, addressee, turn: { message } }) {
   const actor = type === 'commitment' ? message.sender : addressee;
-  if (!actor || !isConcrete(action)) return false;
-  const isReport = ({ index, sender }) =>
-    index > message.index && index < message.index + LOOKAHEAD_MESSAGE_COUNT / 2 && sender === actor;
-  return messagesByPastVerb.get(action.lemma)?.some(isReport) ?? false;
+  const indexes = actor && isConcrete(action) && messageIndexesByPastVerb.get(action.lemma);
+  if (!indexes) return false;
+  const laterIndexes = sliceRange(indexes, message.index + 1, message.index + LOOKAHEAD_MESSAGE_COUNT / 2);
+  return laterIndexes.some((index) => chat.messages[index].sender === actor);
 }
 
 /** Returns the due dates of `sentence` and of the sender's next sentence, which may open `nextTurn`. */
@@ -55,7 +66,7 @@ function listNearbyDates(sentence, nextTurn) {
   const { message, index } = sentence;
   const isContinued = nextTurn !== undefined && isContinuation(message, nextTurn.message);
   const next = message.sentences[index + 1] ?? (isContinued ? nextTurn.message.sentences[0] : null);
-  return next ? [...listDueDates(sentence), ...listDueDates(next)] : listDueDates(sentence);
+  return next?.dates.length > 0 ? [...listDueDates(sentence), ...listDueDates(next)] : listDueDates(sentence);
 }
 
 /** Tells whether `act` is called off, or was sent to the wrong chat, for which the sender's bare "oops" is enough. */
@@ -65,7 +76,7 @@ function isDismissed({ utterance, turn }, following) {
     next?.markers.retraction &&
     next.message.tokens.length <= MAX_RETRACTION_LENGTH &&
     isContinuation(turn.message, next.message);
-  return isRetracted || hasMarker(following, 'dismissal') || utterance.markers.cancellation;
+  return isRetracted || following.some(({ markers }) => markers.dismissal) || utterance.markers.cancellation;
 }
 
 function getSharedFeatures(context, act, following) {
@@ -74,9 +85,10 @@ function getSharedFeatures(context, act, following) {
   const dates = listDueDates(action.clause);
   const nearbyDates = listNearbyDates(utterance.sentence, following[0]);
   const announcesEvent = context.occasions.isAnnouncement(action.clause);
-  const isMentioned = isMentionedLater(context, act);
+  const laterMention = findLaterMention(context, act);
+  const isNearEvent = context.occasions.isUnderDiscussion(message);
   const namesEvent =
-    (utterance.markers.occasion && context.occasions.isUnderDiscussion(message)) ||
+    (utterance.markers.occasion && isNearEvent) ||
     action.terms.some((term) => context.occasions.isUpcomingName(term, message));
   return {
     form: act.form,
@@ -98,17 +110,17 @@ function getSharedFeatures(context, act, following) {
       action.lemma !== null && SUPPLYING_VERB_CATEGORIES.includes(action.category) && !action.isAnaphoric,
     // "If you haven't paid, please do" is a real request.
     isHypothetical: act.isHypothetical && act.form !== 'polite' && !(act.addressee && act.subject === 'listener'),
-    hasLaterDate: dates.some((date) => getDate(date.value) > getDate(message.sentAt)),
-    hasDeadline: dates.some((date) => date.isDeadline),
+    hasLaterDate: dates.some((date) => date.dayNumber > message.dayNumber),
+    hasDeadline: dates.some(isDeadline),
     hasNearbyDate: nearbyDates.length > 0,
-    hasNearbyDeadline: nearbyDates.some((date) => date.isDeadline),
+    hasNearbyDeadline: nearbyDates.some(isDeadline),
     announcesEvent,
     namesEvent,
     isUndatedForEvent: namesEvent && nearbyDates.length === 0,
     followsDate: utterance.sentence.index > 0 && message.sentences[utterance.sentence.index - 1].dates.length > 0,
-    isNearEvent: context.occasions.isUnderDiscussion(message),
-    isMentionedLater: isMentioned,
-    isConfirmedLater: isMentioned && isMentionedLater(context, act, reportsResult),
+    isNearEvent,
+    isMentionedLater: laterMention !== null,
+    isConfirmedLater: laterMention === 'result',
     isReportedLater: isReportedLater(context, act),
     isImmediate: utterance.markers.immediate && dates.length === 0,
     isInShortChat: isShortChat(context),
@@ -118,6 +130,7 @@ function getSharedFeatures(context, act, following) {
 }
 
 function getCommitmentFeatures(act, preceding, reactions) {
+  const firstMarkers = reactions.length > 0 ? reactions[0].markers : NO_MARKERS;
   return {
     isJoint: act.subject === 'speakers' || act.action.clause.tokens[0].normalized === "we'll",
     offersOwnThing: act.action.category === 'bring' && act.turn.markers.possession,
@@ -129,10 +142,10 @@ function getCommitmentFeatures(act, preceding, reactions) {
     isAddressed: preceding
       .slice(0, ADJACENT_TURN_COUNT)
       .some((turn) => turn.addressees.includes(act.turn.message.sender)),
-    isApproved: hasMarker(reactions.slice(0, 1), 'assent'),
+    isApproved: firstMarkers.assent,
     isApprovedProposal:
-      act.modals.includes('proposal') && APPROVAL_MARKERS.some((marker) => hasMarker(reactions.slice(0, 1), marker)),
-    isThanked: hasMarker(reactions, 'thanks'),
+      act.modals.includes('proposal') && (firstMarkers.assent || firstMarkers.polite || firstMarkers.thanks),
+    isThanked: reactions.some(({ markers }) => markers.thanks),
     followsRequest: preceding.some((turn) => hasLikelyAct(turn, (other) => !isCommitment(other))),
     repeatsRequestedVerb: preceding.some((turn) =>
       turn.acts.some((other) => !isCommitment(other) && haveSameVerb(other, act)),
@@ -147,6 +160,7 @@ function getCommitmentFeatures(act, preceding, reactions) {
 function getRequestFeatures({ store, chat }, act, preceding, reactions) {
   const { action, utterance, turn } = act;
   const { message, markers } = turn;
+  const promptReactions = reactions.slice(0, ADJACENT_TURN_COUNT);
   const answer = reactions.find((reaction) => reaction.message.sender === act.addressee);
   const isByOrganizer = store.hasRaisedTask(message.sender);
   return {
@@ -178,7 +192,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
       act.addressee !== null &&
       turn.acts.some((other) => other.addressee !== null && other.addressee !== act.addressee),
     seeksVolunteer: utterance.markers.recruitment,
-    hasCall: act.type === 'need' && (markers.volunteerCall || turn.acts.at(-1).type === 'volunteerCall'),
+    hasCall: act.type === 'need' && (markers.volunteerCall || getLast(turn.acts).type === 'volunteerCall'),
     precedesCall: turn.utterances[utterance.sentence.index + 1]?.markers.volunteerCall ?? false,
     isUnaddressed: act.subject === 'listener' && act.addressee === null,
     hasAddressee: act.addressee !== null,
@@ -186,18 +200,16 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
     isAnswered: answer !== undefined && (isOffer(answer) || answer.markers.assent || answer.markers.refusal),
     isAccepted:
       reactions.some(isOffer) ||
-      (act.subject === 'listener' && hasMarker(reactions.slice(0, ADJACENT_TURN_COUNT), 'assent')),
-    isAcceptedAtOnce: reactions
-      .slice(0, ADJACENT_TURN_COUNT)
-      .some(
-        (reaction) =>
-          reaction.markers.acceptance || reaction.acts.some((other) => isCommitment(other) && haveSameVerb(other, act)),
-      ),
+      (act.subject === 'listener' && promptReactions.some((reaction) => reaction.markers.assent)),
+    isAcceptedAtOnce: promptReactions.some(
+      (reaction) =>
+        reaction.markers.acceptance || reaction.acts.some((other) => isCommitment(other) && haveSameVerb(other, act)),
+    ),
     hasQuestionMark: action.clause.hasQuestionMark,
     followsQuestion: preceding
       .slice(0, ADJACENT_TURN_COUNT)
-      .some((other) => other.message.sender !== message.sender && other.message.sentences.at(-1).isQuestion),
-    followsAdviceRequest: hasMarker(preceding, 'adviceRequest'),
+      .some((other) => other.message.sender !== message.sender && getLast(other.message.sentences).isQuestion),
+    followsAdviceRequest: preceding.some((other) => other.markers.adviceRequest),
     isByOrganizer,
     isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
     isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,

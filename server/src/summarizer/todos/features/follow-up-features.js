@@ -1,6 +1,6 @@
 import { MODALS } from '../../acts/cues.js';
 import { findPhrases } from '../../text/phrases.js';
-import { getDayNumber, MINUTE_MS } from '../../text/time.js';
+import { MINUTE_MS } from '../../text/time.js';
 import { isOffer, isThankedBy, listFollowingTurns } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
 import { measureVerbSimilarity } from '../verb-similarity.js';
@@ -19,25 +19,35 @@ const hasSetbackMarker = (markers) => markers.incomplete || markers.refusal || m
 /** Tells whether another member has just brought up `todo` again. */
 function isPrompted({ turns }, todo, { message }) {
   const startIndex = Math.max(message.index - NEAR_MESSAGE_COUNT, todo.lastMessage.index);
-  const isPrompt = (turn) =>
-    turn.message.sender !== message.sender &&
-    todo.terms.hasAny(turn.terms) &&
-    !todo.acts.some((act) => act.turn === turn);
-  return turns.slice(startIndex, message.index).some(isPrompt);
+  for (let index = startIndex; index < message.index; index++) {
+    const turn = turns[index];
+    if (!todo.terms.hasAny(turn.terms) || turn.message.sender === message.sender) continue;
+    if (!todo.acts.some((act) => act.turn === turn)) return true;
+  }
+  return false;
 }
 
 /** "I did German", "got her" */
 const hasOwnObject = ({ tokens }) =>
   tokens.some(({ term, verbs, normalized }) => (term && verbs.length === 0) || PERSON_PRONOUN.test(normalized));
 
+const isCount = ({ kind, date, text }) => kind === 'number' && !date && SMALL_NUMBER.test(text);
+
 /** "Only 7 of 12 so far" */
-const hasTally = ({ message }) => message.tokens.some((token) => !token.date && SMALL_NUMBER.test(token.text));
+const hasTally = ({ message }) => message.tokens.some(isCount);
+
+/** Tells whether a message has a specific verb of `todo`, in any tense. */
+function namesVerb({ lemmas }, { tokens }) {
+  const isTodoVerb = ({ lemma, category }) => category !== 'other' && category !== 'handle' && lemmas.includes(lemma);
+  return tokens.some(({ verbs }) => verbs.length > 0 && verbs.some(isTodoVerb));
+}
 
 /** Tells whether `turn` has two of the signs of backing out: a refusal, an excuse, a plea, or a volunteer after it. */
-function isWithdrawal(context, { message, markers, acts }) {
-  if (markers.substitution && !isOffer({ markers, acts })) return true;
+function isWithdrawal(context, turn) {
+  const { message, markers, acts } = turn;
+  if (markers.substitution && !isOffer(turn)) return true;
   const asksForHelp = markers.volunteerCall || acts.some((act) => act.type === 'volunteerCall' || act.form === 'favor');
-  const signCount = [markers.refusal, markers.excuse, asksForHelp].filter(Boolean).length;
+  const signCount = Number(markers.refusal) + Number(markers.excuse) + Number(asksForHelp);
   const isTakeOver = (next) => next.message.sender !== message.sender && isOffer(next);
   return signCount > 1 || (signCount === 1 && listFollowingTurns(context, message).some(isTakeOver));
 }
@@ -47,7 +57,7 @@ function isStateReport(todo, { message, markers, acts, dueDates }) {
   const [subjectTerm] = message.sentences[0].terms;
   return (
     todo.terms.has(subjectTerm) &&
-    getDayNumber(message.timeMs) > getDayNumber(todo.message.timeMs) &&
+    message.dayNumber > todo.message.dayNumber &&
     dueDates.length === 0 &&
     !acts.some(isLikely) &&
     !hasSetbackMarker(markers) &&
@@ -107,11 +117,7 @@ export function getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTas
     isPrompted: isPrompted(context, todo, turn),
     pastVerbSimilarity,
     hasSamePastVerb: pastVerbSimilarity === 1,
-    namesVerb: message.tokens.some((token) =>
-      token.verbs.some(
-        (verb) => verb.category !== 'other' && verb.category !== 'handle' && todo.lemmas.includes(verb.lemma),
-      ),
-    ),
+    namesVerb: namesVerb(todo, message),
     isWithdrawal: isWithdrawal(context, turn),
     hasPastVerb: pastVerbs.length > 0,
     isBareReport:

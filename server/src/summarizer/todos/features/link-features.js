@@ -1,5 +1,4 @@
-import { countDaysBetween, getDate } from '../../dates/wall-clock.js';
-import { getDayNumber, HOUR_MS } from '../../text/time.js';
+import { HOUR_MS } from '../../text/time.js';
 import { isContinuation } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
 import { isForEveryone, isPlausible, sharesConcept } from '../todo.js';
@@ -29,8 +28,8 @@ export function getRelation(todo, sender) {
 }
 
 export function namesParticipant(todo, turn) {
-  return [todo.message.sender, todo.assignee, todo.lastMessage.sender].some((sender) =>
-    turn.addressees.includes(sender),
+  return turn.addressees.some(
+    (sender) => sender === todo.message.sender || sender === todo.assignee || sender === todo.lastMessage.sender,
   );
 }
 
@@ -39,14 +38,25 @@ const getKnownDueDate = (context, todo) => (isPlausible(todo) ? getCurrentDueDat
 
 /** Tells whether `message` is sent more than GRACE_DAYS after the due date of `todo`. */
 export function isOverdue(context, todo, message) {
-  const graceStart = getDayNumber(message.timeMs) - GRACE_DAYS;
+  const graceStart = message.dayNumber - GRACE_DAYS;
   // No task is due before it is raised.
-  return getDayNumber(todo.message.timeMs) < graceStart && getKnownDueDate(context, todo)?.dayNumber < graceStart;
+  const dueDate = todo.message.dayNumber < graceStart && getKnownDueDate(context, todo);
+  return Boolean(dueDate) && dueDate.dayNumber < graceStart;
+}
+
+/** Tells whether one of `dates` is from `minDayCount` to `maxDayCount` days after `dueDate`. */
+function hasDateAfter(dates, dueDate, minDayCount, maxDayCount) {
+  for (let index = 0; index < dates.length; index++) {
+    const dayCount = dates[index].dayNumber - dueDate.dayNumber;
+    if (dayCount >= minDayCount && dayCount <= maxDayCount) return true;
+  }
+  return false;
 }
 
 /** Tells whether a turn has a date on the due day of `todo`. */
 export function namesDueDay(context, todo, { dueDates }) {
-  return dueDates.some((date) => getDate(date.value) === getKnownDueDate(context, todo)?.day);
+  const dueDate = dueDates.length > 0 && getKnownDueDate(context, todo);
+  return Boolean(dueDate) && hasDateAfter(dueDates, dueDate, 0, 0);
 }
 
 /** Returns how the time of `turn`, and the dates in it, relate to the due date of `todo`. */
@@ -54,17 +64,18 @@ export function getTimingFeatures(context, todo, turn) {
   const dueDate = getKnownDueDate(context, todo);
   if (!dueDate) return NO_TIMING;
   const { message, dueDates } = turn;
-  const daysLeft = dueDate.dayNumber - getDayNumber(message.timeMs);
-  const isSoonAfter = (date) =>
-    getDate(date.value) > dueDate.day && countDaysBetween(dueDate.day, date.value) <= MAX_POSTPONEMENT_DAYS;
+  const daysLeft = dueDate.dayNumber - message.dayNumber;
   return {
     isDueToday: daysLeft === 0,
     isDueAroundNow: Math.abs(daysLeft) <= GRACE_DAYS,
     isOverdue: isOverdue(context, todo, message),
-    namesLaterDay: Math.abs(daysLeft) <= MAX_POSTPONEMENT_NOTICE_DAYS && dueDates.some(isSoonAfter),
+    namesLaterDay:
+      Math.abs(daysLeft) <= MAX_POSTPONEMENT_NOTICE_DAYS && hasDateAfter(dueDates, dueDate, 1, MAX_POSTPONEMENT_DAYS),
     namesDueDay: namesDueDay(context, todo, turn),
   };
 }
+
+const hasNounIn = ({ acts }, terms) => acts.some(({ action }) => terms.includes(action.nounTerm));
 
 /** Returns the features that every hypothesis of the form "these `terms` of `message` are about `todo`" has. */
 export function getProximityFeatures({ store }, todo, message, terms) {
@@ -76,7 +87,7 @@ export function getProximityFeatures({ store }, todo, message, terms) {
     overlap: Math.min(overlap, MAX_OVERLAP),
     hasOverlap: Math.min(overlap, 1),
     todoCoverage: overlap / Math.max(todo.terms.values.length, 1),
-    sharesTaskNoun: overlap > 0 && todo.acts.some(({ action }) => terms.includes(action.nounTerm)),
+    sharesTaskNoun: overlap > 0 && hasNounIn(todo, terms),
     contextOverlap: todo.message !== message && Math.min(store.measureContextOverlap(todo, terms), MAX_OVERLAP),
     distance,
     unnamedDistance: overlap === 0 && distance,

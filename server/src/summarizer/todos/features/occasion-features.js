@@ -1,19 +1,28 @@
-import { DAY_MS, getDayNumber } from '../../text/time.js';
-import { findStatedWeekday, isImminent } from '../occasions.js';
+import { DAY_MS } from '../../text/time.js';
+import { isImminent } from '../occasions.js';
 
 const MAX_FOLLOWING_MESSAGE_COUNT = 12;
 
 const isSoonAfter = (earlier, { index, timeMs }) =>
   index > earlier.index && index - earlier.index <= MAX_FOLLOWING_MESSAGE_COUNT && timeMs - earlier.timeMs <= DAY_MS;
 
+/** Returns how the dates in and around a task agree with `occasion`. */
+function compareStatedDates(occasion, statedDates) {
+  const ownDates = statedDates.filter(({ position, date }) => position === 'source' && date.kind !== 'time');
+  const isOccasionDay = ({ day }) => day === occasion.day || occasion.formerDays.includes(day);
+  return {
+    hasSameStatedDay: statedDates.some(isOccasionDay),
+    hasOtherStatedDay: !ownDates.every(isOccasionDay),
+    hasOwnDeadline: ownDates.some(({ date }) => date.isDeadline),
+  };
+}
+
 /** Returns the features of the hypothesis that `todo` is for the event of an OccasionReference, and due on its day. */
-export function getOccasionFeatures(context, todo, reference, { statedDates, occasions }) {
-  const { occasion, isNamedInPassage, isNamedBefore, isNamedNearby } = reference;
+export function getOccasionFeatures(context, todo, reference, { statedDates, occasions, namedOccasions }) {
+  const { occasion, isNamedInPassage, isNamedBefore, isNamedNearby, statedWeekday } = reference;
   const { message, acts } = todo;
   const { type, action } = todo.mainAct;
   const announcement = context.chat.messages[occasion.messageIndexes[0]];
-  const ownDates = statedDates.filter(({ position, date }) => position === 'source' && date.kind !== 'time');
-  const isOccasionDay = ({ day }) => day === occasion.day || occasion.formerDays.has(day);
   return {
     // The task
     isOccasion: true,
@@ -26,18 +35,17 @@ export function getOccasionFeatures(context, todo, reference, { statedDates, occ
     // The event
     category: occasion.category,
     suppliedCategory: ['food', 'supply'].includes(action.nounKind) && (occasion.category ?? 'none'),
-    isMultiDay: occasion.lastDay > occasion.day,
-    isPartOfOther: occasions.some((other) => other.dayNumber < occasion.dayNumber && other.lastDay >= occasion.day),
+    isMultiDay: occasion.isMultiDay,
+    isPartOfOther: occasions.some(
+      (other) => other.isMultiDay && other.dayNumber < occasion.dayNumber && other.lastDay >= occasion.day,
+    ),
     isAnnouncedBySender: announcement.sender === message.sender,
-    logDaysAhead: Math.log1p(occasion.dayNumber - getDayNumber(message.timeMs)) / 2,
+    logDaysAhead: Math.log1p(occasion.dayNumber - message.dayNumber) / 2,
     // Whether the task refers to the event
     isReferredTo: todo.refersToOccasion,
     isNamedInObject: acts.some((act) => act.action.terms.includes(occasion.mainTerm)),
-    namesOtherOccasion: occasions.some(
-      (other) =>
-        other.dayNumber !== occasion.dayNumber &&
-        !occasion.terms.has(other.mainTerm) &&
-        acts.some(({ turn }) => turn.terms.includes(other.mainTerm)),
+    namesOtherOccasion: namedOccasions.some(
+      (other) => other.dayNumber !== occasion.dayNumber && !occasion.terms.has(other.mainTerm),
     ),
     isNamedInPassage,
     isNamedBefore,
@@ -47,14 +55,11 @@ export function getOccasionFeatures(context, todo, reference, { statedDates, occ
     isNearest: occasion === occasions[0],
     followsEventMessage: occasion.messageIndexes.some((index) => isSoonAfter(context.chat.messages[index], message)),
     prominence: Math.log1p(context.chat.termIndex.countMessages(occasion.mainTerm)) / 2,
-    logNoticeDays: Math.log1p(Math.max(occasion.dayNumber - getDayNumber(announcement.timeMs), 0)) / 2,
+    logNoticeDays: Math.log1p(Math.max(occasion.dayNumber - announcement.dayNumber, 0)) / 2,
     isAnnouncedLater: occasion.messageIndexes[0] > message.index,
     isActiveOnTheDay: isImminent(occasion, todo.lastMessage),
-    isActiveAfterwards: occasion.dayNumber < getDayNumber(todo.lastMessage.timeMs),
-    // The dates that the task states itself
-    hasSameStatedDay: statedDates.some(isOccasionDay),
-    hasOtherStatedDay: !ownDates.every(isOccasionDay),
-    hasStatedWeekday: findStatedWeekday(occasion, statedDates) !== undefined,
-    hasOwnDeadline: ownDates.some(({ date }) => date.isDeadline),
+    isActiveAfterwards: occasion.dayNumber < todo.lastMessage.dayNumber,
+    hasStatedWeekday: statedWeekday !== null,
+    dates: statedDates.length > 0 && compareStatedDates(occasion, statedDates),
   };
 }

@@ -1,4 +1,4 @@
-import { getDate } from '../../dates/wall-clock.js';
+import { mapArray, removeDuplicates } from '../../text/collections.js';
 import { isLikely, isListed } from '../todo.js';
 
 const MAX_SOURCE_COUNT = 8;
@@ -13,7 +13,7 @@ const MAX_COUNTED_MESSAGES = 4;
 export function getTodoFeatures({ store }, todo, { dueDate, banterLevel }) {
   const act = todo.mainAct;
   const { markers } = act.turn;
-  const messageCount = new Set(todo.sources.map((sentence) => sentence.message)).size;
+  const messageCount = removeDuplicates(mapArray(todo.sources, ({ message }) => message)).length;
   return {
     score: todo.score / 2,
     excessScore: Math.max(todo.score - CERTAIN_SCORE, 0) / 2,
@@ -30,7 +30,7 @@ export function getTodoFeatures({ store }, todo, { dueDate, banterLevel }) {
     isDone: todo.status === 'done',
     hasStatedDate: dueDate !== null && !dueDate.occasion,
     isSupplyForEvent: Boolean(dueDate?.occasion) && (act.action.nounKind !== null || act.action.category === 'bring'),
-    isDueLater: dueDate !== null && !dueDate.occasion && dueDate.day > getDate(todo.message.sentAt),
+    isDueLater: dueDate !== null && !dueDate.occasion && dueDate.day > todo.message.day,
     hasNoSubject: !todo.antecedent && todo.acts.every(({ action }) => action.terms.length === 0),
     isStatement: todo.acts.every(({ action }) => action.category === 'statement'),
     isInReminder: markers.reminder || markers.extension,
@@ -51,9 +51,9 @@ export function getAudienceFeatures({ chat }, todo, dueDate) {
     isLongMessage: act.turn.message.tokens.length > LONG_MESSAGE_LENGTH,
     isCalledFor: todo.isCalledFor,
     isSmallGroup: chat.members.count <= SMALL_GROUP_SIZE,
-    isErrand: ERRAND_CATEGORIES.includes(act.action.category) && !todo.acts.some((other) => other.isForEveryone),
+    isErrand: ERRAND_CATEGORIES.includes(act.action.category) && !todo.hasGroupAct,
     hasCallAct: todo.acts.some((other) => other.type === 'volunteerCall' && isLikely(other)),
-    hasGroupAct: todo.acts.some((other) => other.isForEveryone),
+    hasGroupAct: todo.hasGroupAct,
     mentionsEveryone: markers.everyone || markers.perPerson,
     hasDeadline: Boolean(dueDate?.isDeadline),
   };
