@@ -12,6 +12,16 @@ const STAGES = [['boundary'], ['link'], ['link'], ['topic', 'decision'], ['title
 const CERTAIN_SCORE = 2;
 /** These models have few features, so a weak penalty does best in cross-validation. */
 const L2_PENALTY = 1;
+/** Stands for the weights of a WeightedSum, so that each feature arrives with its name. */
+const FEATURE_NAMES = new Proxy({}, { get: (_, name) => name });
+
+/** Returns the features that `addFeatures` adds to a WeightedSum. */
+function recordFeatures(addFeatures, subject, option) {
+  const features = {};
+  const add = (name, value) => (features[name] = value);
+  addFeatures({ weights: FEATURE_NAMES, add, addIf: add, addCategory: add }, subject, option);
+  return features;
+}
 
 /** Returns a model that adds to `examplesByDecision`. The `labeller` answers where `weights` has no entry yet. */
 function createRecordingModel(labeller, weights, examplesByDecision) {
@@ -30,12 +40,20 @@ function createRecordingModel(labeller, weights, examplesByDecision) {
     return entries.map(({ isCorrect }) => (isCorrect ? CERTAIN_SCORE : -CERTAIN_SCORE));
   }
 
+  const score = (decision, subject, features) => scoreOptions(decision, subject, [subject], () => features)[0];
+
+  function choose(decision, subject, options, getFeatures, minScore) {
+    const scores = scoreOptions(decision, subject, options, getFeatures);
+    return findBest(options, (option) => scores[options.indexOf(option)], minScore);
+  }
+
   return {
-    score: (decision, subject, features) => scoreOptions(decision, subject, [subject], () => features)[0],
-    choose(decision, subject, options, getFeatures, minScore) {
-      const scores = scoreOptions(decision, subject, options, getFeatures);
-      return findBest(options, (option) => scores[options.indexOf(option)], minScore);
-    },
+    score,
+    choose,
+    scoreBySum: (decision, subject, option, addFeatures) =>
+      score(decision, subject, recordFeatures(addFeatures, subject, option)),
+    chooseBySum: (decision, subject, options, addFeatures, minScore) =>
+      choose(decision, subject, options, (option) => recordFeatures(addFeatures, subject, option), minScore),
   };
 }
 

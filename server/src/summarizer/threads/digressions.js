@@ -9,19 +9,22 @@ export function isCitedBy(item, { message, startOffset, endOffset }) {
   );
 }
 
+export const opensDigression = ({ tokens }) => matchPhraseAt(tokens, 0, DIGRESSION_OPENINGS) !== null;
+
 /**
  * Returns the sentence with which `message` turns from one announcement to another, or undefined if it has only one.
  * @param {object[]} items The events and to-dos that cite `message`.
  */
 export function findDigression({ sentences }, items) {
   if (items.length < 2) return undefined;
-  const findFirstSource = (item) => sentences.find((sentence) => isCitedBy(item, sentence));
+  const events = items.filter(({ type }) => type === 'event');
+  if (events.length < 2 && !sentences.some(opensDigression)) return undefined;
   const lead = sentences.find((sentence) => items.some((item) => isCitedBy(item, sentence)));
-  const eventSources = items.filter(({ type }) => type === 'event').map(findFirstSource);
+  const eventSources = events.map((event) => sentences.find((sentence) => isCitedBy(event, sentence)));
   return sentences.find(
     (sentence) =>
       sentence.index > lead?.index &&
-      (matchPhraseAt(sentence.tokens, 0, DIGRESSION_OPENINGS) ||
+      (opensDigression(sentence) ||
         (eventSources.includes(sentence) && eventSources.includes(lead) && !isSameLine(sentence, lead))),
   );
 }

@@ -4,9 +4,8 @@ import { findLexiconEntry } from './lexicon.js';
 /** In a shorter chat, the words of its only topic would count as common. */
 const MIN_CHAT_LENGTH = 150;
 const WEIGHT_BY_KIND = { subjectNoun: 1, subject: 1, noun: 1, other: 0.6, name: 0.5, verb: 0.4 };
-// Shared, and never modified.
+/** Shared, and never modified. */
 const NO_KEYWORDS = [];
-const NO_THREADS = [];
 
 /**
  * Something that two messages can have in common. There is one object per keyword in a chat.
@@ -17,9 +16,10 @@ const NO_THREADS = [];
  * @property {import('./posts.js').Post[]} posts Those that have it. For a word they are in chat order.
  * @property {Keyword[]} subjects Those of a subject noun, the narrowest first.
  * @property {object | null} item The event or to-do.
- * @property {Keyword[]} titleWords The words of an event's title, its head noun first.
+ * @property {import('./posts.js').Post | null} lastPost The last of `posts`.
  * @property {number} lastPostIndex Of the latest post with it that `splitPassages` has read.
- * @property {import('./thread.js').Thread[]} recentThreads The latest with it that `linkPassages` has built.
+ * @property {number} latestThreadIndex Of the latest thread with it that `linkPassages` has built, or -1.
+ * @property {number} previousThreadIndex Of the one before that, or -1.
  */
 
 export const isNoun = (keyword) => keyword.kind === 'subjectNoun' || keyword.kind === 'noun';
@@ -33,31 +33,33 @@ export function createKeyword(kind, name, item = null) {
     posts: [],
     subjects: NO_KEYWORDS,
     item,
-    titleWords: NO_KEYWORDS,
+    lastPost: null,
     lastPostIndex: -1,
-    recentThreads: NO_THREADS,
+    latestThreadIndex: -1,
+    previousThreadIndex: -1,
   };
 }
 
-/** Returns the table that interns the Keywords of the words and days of `chat`. */
-export function createKeywordTable({ messages, members }) {
-  const senders = new Set(messages.map((message) => message.sender));
-  const firstNames = new Set([...senders].map((sender) => members.getFirstName(sender)?.toLowerCase()));
+/** Returns the table that interns the Keywords of the words and days of a chat. */
+export function createKeywordTable({ messages, members, wordCount, termLimit }, senders) {
+  const firstNames = new Set(senders.map((sender) => members.getFirstName(sender)?.toLowerCase()));
   const memberKeywords = new Map();
-  const termKeywords = new Map();
   const lemmaKeywords = new Map();
   const subjectKeywords = new Map();
   const dayKeywords = new Map();
-  const keywordsByWord = new Map();
+  const keywordsByTerm = new Array(termLimit).fill(undefined);
+  const keywordsByWordIndex = new Array(wordCount).fill(undefined);
   const allKeywords = [];
+
+  function addKeyword(kind, name) {
+    const keyword = createKeyword(kind, name);
+    allKeywords.push(keyword);
+    return keyword;
+  }
 
   function internKeyword(keywordsByName, name, kind) {
     let keyword = keywordsByName.get(name);
-    if (!keyword) {
-      keyword = createKeyword(kind, name);
-      keywordsByName.set(name, keyword);
-      allKeywords.push(keyword);
-    }
+    if (!keyword) keywordsByName.set(name, (keyword = addKeyword(kind, name)));
     return keyword;
   }
 
@@ -65,26 +67,33 @@ export function createKeywordTable({ messages, members }) {
     const entry = findLexiconEntry(token);
     if (entry?.lemma === null) return null;
     if (firstNames.has(token.normalized)) return internKeyword(memberKeywords, token.normalized, 'name');
-    if (!entry) return internKeyword(termKeywords, token.word.stem, token.verbs.length > 0 ? 'verb' : 'other');
+    if (!entry)
+      return (keywordsByTerm[token.term] ??= addKeyword(token.verbs.length > 0 ? 'verb' : 'other', token.word.stem));
     const keyword = internKeyword(lemmaKeywords, entry.lemma, entry.isNoun ? 'subjectNoun' : 'other');
-    keyword.subjects = entry.subjects.map((subject) => internKeyword(subjectKeywords, subject, 'subject'));
+    keyword.subjects = mapArray(entry.subjects, (subject) => internKeyword(subjectKeywords, subject, 'subject'));
     return keyword;
   }
 
   /** Returns null for a stop word, a general word and any token that is not a word. */
   function getKeyword(token) {
     if (!token.term) return null;
-    let keyword = keywordsByWord.get(token.normalized);
-    if (keyword === undefined) {
-      keyword = analyzeWord(token);
-      keywordsByWord.set(token.normalized, keyword);
+    const { index } = token.word;
+    if (keywordsByWordIndex[index] === undefined) keywordsByWordIndex[index] = analyzeWord(token);
+    return keywordsByWordIndex[index];
+  }
+
+  function listKeywords(tokens) {
+    const keywords = [];
+    for (let index = 0; index < tokens.length; index++) {
+      const keyword = getKeyword(tokens[index]);
+      if (keyword) keywords.push(keyword);
     }
-    return keyword;
+    return removeDuplicates(keywords);
   }
 
   return {
     getKeyword,
-    listKeywords: (tokens) => removeDuplicates(mapArray(tokens, getKeyword).filter(Boolean)),
+    listKeywords,
     getDayKeyword: (dayNumber) => internKeyword(dayKeywords, dayNumber, 'date'),
 
     /** Sets each `weight`. Every post must have its keywords. */

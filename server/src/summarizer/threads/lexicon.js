@@ -3,6 +3,7 @@ import * as enWords from '../languages/en/topic-words.js';
 import { foldFinalLetter } from '../languages/he/morphology.js';
 import * as heSubjects from '../languages/he/topic-subjects.js';
 import * as heWords from '../languages/he/topic-words.js';
+import { getListedWord, registerWord, UNLISTED_WORD_ID, WORD_ID_LIMIT } from '../text/word-ids.js';
 
 const MIN_INFLECTED_LENGTH = 3;
 const GENERAL_ENTRY = { lemma: null, subjects: [], isNoun: false };
@@ -50,17 +51,25 @@ function listEntries({ SUBJECTS, SUBJECT_HINTS }, { GENERAL_WORDS }, inflectWord
   ];
 }
 
-const ENTRIES = new Map([
+const entriesByWordId = new Array(WORD_ID_LIMIT).fill(undefined);
+for (const [form, entry] of [
   ...listEntries(enSubjects, enWords, inflectEnglishWord),
   ...listEntries(heSubjects, heWords, inflectHebrewWord),
-]);
-
-/** Returns the reading of `token`, without any Hebrew prefix, that the lexicon has. */
-export function findLexiconForm(token) {
-  return token.forms.find((form) => ENTRIES.has(form));
+]) {
+  entriesByWordId[registerWord(form)] = entry;
 }
+
+/** Returns the id of the reading of `token`, without any Hebrew prefix, that the lexicon has. */
+function findLexiconWordId({ wordId, unprefixedIds }) {
+  if (entriesByWordId[wordId]) return wordId;
+  for (let index = 0; index < unprefixedIds.length; index++) {
+    if (entriesByWordId[unprefixedIds[index]]) return unprefixedIds[index];
+  }
+  return UNLISTED_WORD_ID;
+}
+
+/** Returns the reading of `token`, without any Hebrew prefix, that the lexicon has, or undefined. */
+export const findLexiconForm = (token) => getListedWord(findLexiconWordId(token)) || undefined;
 
 /** Returns `{ lemma, subjects, isNoun }` for a word of a subject, a null `lemma` for a general word, or else undefined. */
-export function findLexiconEntry(token) {
-  return ENTRIES.get(token.forms.length === 1 ? token.normalized : findLexiconForm(token));
-}
+export const findLexiconEntry = (token) => entriesByWordId[findLexiconWordId(token)];

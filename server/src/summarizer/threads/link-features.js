@@ -1,59 +1,87 @@
 import { DAY_MS, HOUR_MS } from '../text/time.js';
 import { isNoun } from './keywords.js';
-import { findFirstTextPost, getDelayMs, isPoll } from './posts.js';
-import { countPosts, isRepeated } from './thread.js';
+import { getDelayMs, isPoll } from './posts.js';
+import { countPosts } from './thread.js';
 
 const MAX_NEAR_DELAY_MS = 2 * HOUR_MS;
 const MAX_NEAR_DISTANCE = 6;
 const MAX_POLL_RESULT_DISTANCE = 9;
+const MIN_REPEATED_POST_SHARE = 0.07;
 
-/** Returns the share of the chat's mentions of `keyword` that are in the two threads. */
-function measureShare(keyword, earlier, later) {
-  return (countPosts(earlier, keyword) + countPosts(later, keyword)) / Math.max(keyword.posts.length, 1);
-}
+/** Returns the share of the chat's mentions of `keyword` that `postCount` is. */
+const measureShare = (keyword, postCount) => postCount / Math.max(keyword.posts.length, 1);
 
-/** Sums up the shared keywords. `exclusivity` is high for words that no third thread uses. */
-function sumSharedKeywords(earlier, later) {
-  const overlap = {
-    wordProduct: 0,
-    subjectProduct: 0,
-    exclusivity: 0,
-    repeatedCount: 0,
-    dateShare: 0,
-    hasEvent: false,
-    hasTodo: false,
-    hasEventDay: false,
-  };
-  later.counts.forEach((laterCount, keyword) => {
-    // Most rare words occur in one passage only.
-    const earlierCount = laterCount < keyword.posts.length ? countPosts(earlier, keyword) : 0;
-    if (earlierCount === 0) return;
-    const { kind, weight, posts } = keyword;
-    const product = weight * weight * Math.sqrt(earlierCount * laterCount);
-    if (kind === 'subject') overlap.subjectProduct += product;
-    else overlap.wordProduct += product;
-    if (kind === 'event') overlap.hasEvent = true;
-    if (kind === 'todo') overlap.hasTodo = true;
-    if (kind === 'date') {
-      overlap.dateShare = Math.max(overlap.dateShare, measureShare(keyword, earlier, later));
-      overlap.hasEventDay ||= earlier.eventDayNumbers.includes(keyword.name);
-    }
-    if (!isNoun(keyword) && kind !== 'other') return;
-    overlap.exclusivity += (weight * earlierCount) / (posts.length - laterCount);
-    if (isRepeated(earlier, keyword)) overlap.repeatedCount++;
-  });
-  return overlap;
-}
-
-/** Returns the share of the keyword weight of `post` that `thread` already has. */
-function measureCoverage(post, thread) {
-  let coveredWeight = 0;
+/** Returns the share of the keyword weight of `post` that `coveredWeight` is. */
+function measureCoverage({ threadKeywords }, coveredWeight) {
+  if (coveredWeight === 0) return 0;
   let totalWeight = 1;
-  for (const keyword of post.threadKeywords) {
-    totalWeight += keyword.weight;
-    if (thread.counts.has(keyword)) coveredWeight += keyword.weight;
-  }
+  for (let index = 0; index < threadKeywords.length; index++) totalWeight += threadKeywords[index].weight;
   return coveredWeight / totalWeight;
+}
+
+/** Adds the features of the keywords that both threads have. `exclusivity` is high for words that no third one uses. */
+function addOverlapFeatures(sum, later, earlier) {
+  let wordProduct = 0;
+  let subjectProduct = 0;
+  let exclusivity = 0;
+  let repeatedCount = 0;
+  let dateShare = 0;
+  let openingWeight = 0;
+  let openingSharesItem = false;
+  let opensWithMainNoun = false;
+  let sharesMainNoun = false;
+  let sharesEvent = false;
+  let sharesTodo = false;
+  let namesEventDay = false;
+  // The longer the thread, the more often a keyword must occur to be characteristic of it.
+  const maxIncidentalCount = Math.max(1, earlier.posts.length * MIN_REPEATED_POST_SHARE);
+  for (let index = 0; index < later.keywords.length; index++) {
+    const keyword = later.keywords[index];
+    // Most rare words occur in one passage only.
+    const earlierCount = keyword.latestThreadIndex === -1 ? 0 : countPosts(earlier, keyword);
+    if (earlierCount === 0) continue;
+    const { kind, weight, posts, item } = keyword;
+    if (later.opening.threadKeywords.includes(keyword)) {
+      openingWeight += weight;
+      openingSharesItem ||= item !== null;
+      opensWithMainNoun ||= keyword === earlier.mainNoun;
+    }
+    sharesMainNoun ||= keyword === later.mainNoun;
+    const laterCount = later.counts[index];
+    // Both parts of one message have the keyword, which is no evidence.
+    if (laterCount >= posts.length) continue;
+    const product = weight * weight * Math.sqrt(earlierCount * laterCount);
+    if (kind === 'subject') subjectProduct += product;
+    else wordProduct += product;
+    sharesEvent ||= kind === 'event';
+    sharesTodo ||= kind === 'todo';
+    if (kind === 'date') {
+      dateShare = Math.max(dateShare, measureShare(keyword, earlierCount + laterCount));
+      namesEventDay ||= earlier.eventDayNumbers.includes(keyword.name);
+    } else if (isNoun(keyword) || kind === 'other') {
+      exclusivity += (weight * earlierCount) / (posts.length - laterCount);
+      if (earlierCount > maxIncidentalCount) repeatedCount++;
+    }
+  }
+  const wordSimilarity = Math.sqrt(wordProduct / Math.sqrt(earlier.squaredWordNorm * later.squaredWordNorm));
+  const subjectSimilarity = subjectProduct / Math.sqrt(earlier.squaredSubjectNorm * later.squaredSubjectNorm);
+  const haveEvents = earlier.eventDayNumbers.length > 0 && later.eventDayNumbers.length > 0;
+  const { weights } = sum;
+  sum.add(weights.wordSimilarity, wordSimilarity);
+  sum.add(weights.subjectSimilarity, subjectSimilarity);
+  // Talk of a game or a series returns in other words, while two tasks of one field are often unrelated.
+  sum.add(weights.chatterSimilarity, earlier.hasItem || later.hasItem ? 0 : subjectSimilarity);
+  sum.add(weights.openingCoverage, measureCoverage(later.opening, openingWeight));
+  sum.add(weights.exclusivity, Math.log1p(exclusivity));
+  sum.add(weights.repeatedWordCount, Math.log1p(repeatedCount));
+  sum.add(weights.sharedDateShare, dateShare);
+  sum.add(weights.ownNounCount, later.mainNounCount > 1 && !sharesMainNoun ? Math.log(later.mainNounCount) : 0);
+  sum.addIf(weights.openingSharesItem, openingSharesItem);
+  sum.addIf(weights.opensWithMainNoun, opensWithMainNoun);
+  sum.addIf(weights.sharesEvent, sharesEvent);
+  sum.addIf(weights.hasOtherEvent, haveEvents && !sharesEvent);
+  sum.addIf(weights.sharesTodo, sharesTodo);
+  sum.addIf(weights.namesEventDay, namesEventDay);
 }
 
 /** Returns when `post` was sent relative to the events of a thread, or null if it has none. */
@@ -64,47 +92,43 @@ function getEventTiming({ day: { name: dayNumber } }, { eventDayNumbers }) {
   return eventDayNumbers.some((eventDayNumber) => eventDayNumber > dayNumber) ? 'before' : 'after';
 }
 
-/** Returns the features that tell whether the thread `later` continues the thread `earlier`. */
-export function describeLink(earlier, later) {
-  const overlap = sumSharedKeywords(earlier, later);
-  const opening = findFirstTextPost(later.posts) ?? later.posts[0];
-  const { index, sender } = later.posts[0].message;
-  const preceding = earlier.posts.findLast((post) => post.message.index <= index);
-  const distance = index - preceding.message.index;
+/** Adds the features of when and by whom `later` was opened. */
+function addOpeningFeatures(sum, later, earlier) {
+  const { opening } = later;
+  const { index, senderId, boundaryScore } = later.posts[0];
+  let preceding = earlier.posts[0];
+  let openerPostCount = 0;
+  for (let position = 0; position < earlier.posts.length; position++) {
+    const post = earlier.posts[position];
+    if (post.index <= index) preceding = post;
+    if (post.senderId === senderId) openerPostCount++;
+  }
+  const distance = index - preceding.index;
   const delayMs = getDelayMs(preceding, opening);
-  const subjectSimilarity = overlap.subjectProduct / Math.sqrt(earlier.squaredSubjectNorm * later.squaredSubjectNorm);
-  return {
-    wordSimilarity: Math.sqrt(overlap.wordProduct / Math.sqrt(earlier.squaredWordNorm * later.squaredWordNorm)),
-    subjectSimilarity,
-    // Talk of a game or a series returns in other words, while two tasks of one field are often unrelated.
-    chatterSimilarity: earlier.hasItem || later.hasItem ? 0 : subjectSimilarity,
-    openingCoverage: measureCoverage(opening, earlier),
-    exclusivity: Math.log1p(overlap.exclusivity),
-    repeatedWordCount: Math.log1p(overlap.repeatedCount),
-    openingSharesItem: opening.threadKeywords.some((keyword) => keyword.item && earlier.counts.has(keyword)),
-    sharesEvent: overlap.hasEvent,
-    hasOtherEvent: earlier.eventDayNumbers.length > 0 && later.eventDayNumbers.length > 0 && !overlap.hasEvent,
-    sharesTodo: overlap.hasTodo,
-    namesEventDay: overlap.hasEventDay,
-    opensWithMainNoun: opening.threadKeywords.includes(earlier.mainNoun),
-    sharedDateShare: overlap.dateShare,
-    dayMentionShare: measureShare(opening.day, earlier, later),
-    eventTiming: getEventTiming(opening, earlier),
-    hasSameOpener: earlier.posts[0].message.sender === sender,
-    openerActivity: Math.log1p(earlier.senderCounts.get(sender) ?? 0),
-    delay: Math.log1p(delayMs / DAY_MS),
-    isNear: delayMs < MAX_NEAR_DELAY_MS && distance <= MAX_NEAR_DISTANCE,
-    continuationProbability: distance === 1 ? 1 / (1 + Math.exp(later.posts[0].boundaryScore)) : 0,
-    earlierHasItem: earlier.hasItem,
-    earlierSize: Math.log(earlier.posts.length),
-    earlierPassageCount: Math.log(earlier.passages.length),
-    laterSize: Math.log(later.posts.length),
-    laterNorm: Math.log(later.squaredWordNorm),
-    laterGreetingShare: later.greetingCount / later.posts.length,
-    newItemType: opening.newItemType,
-    opensWithQuestion: opening.hasQuestion,
-    opensWithPoll: isPoll(opening),
-    followsPoll: distance <= MAX_POLL_RESULT_DISTANCE && preceding.passage.some(isPoll),
-    ownNounCount: later.mainNoun && !earlier.counts.has(later.mainNoun) && Math.log(countPosts(later, later.mainNoun)),
-  };
+  const dayPostCount = countPosts(earlier, opening.day) + countPosts(later, opening.day);
+  const { weights } = sum;
+  sum.add(weights.dayMentionShare, measureShare(opening.day, dayPostCount));
+  sum.addCategory(weights.eventTiming, getEventTiming(opening, earlier));
+  sum.addIf(weights.hasSameOpener, earlier.posts[0].senderId === senderId);
+  sum.add(weights.openerActivity, Math.log1p(openerPostCount));
+  sum.add(weights.delay, Math.log1p(delayMs / DAY_MS));
+  sum.addIf(weights.isNear, delayMs < MAX_NEAR_DELAY_MS && distance <= MAX_NEAR_DISTANCE);
+  sum.add(weights.continuationProbability, distance === 1 ? 1 / (1 + Math.exp(boundaryScore)) : 0);
+  sum.addIf(weights.followsPoll, distance <= MAX_POLL_RESULT_DISTANCE && preceding.passage.some(isPoll));
+}
+
+/** Adds to a WeightedSum the features that tell whether the thread `later` continues the thread `earlier`. */
+export function addLinkFeatures(sum, later, earlier) {
+  const { weights } = sum;
+  addOverlapFeatures(sum, later, earlier);
+  addOpeningFeatures(sum, later, earlier);
+  sum.addIf(weights.earlierHasItem, earlier.hasItem);
+  sum.add(weights.earlierSize, Math.log(earlier.posts.length));
+  sum.add(weights.earlierPassageCount, Math.log(earlier.passages.length));
+  sum.add(weights.laterSize, Math.log(later.posts.length));
+  sum.add(weights.laterNorm, Math.log(later.squaredWordNorm));
+  sum.add(weights.laterGreetingShare, later.greetingCount / later.posts.length);
+  sum.addCategory(weights.newItemType, later.opening.newItemType);
+  sum.addIf(weights.opensWithQuestion, later.opening.hasQuestion);
+  sum.addIf(weights.opensWithPoll, later.opening.isPoll);
 }

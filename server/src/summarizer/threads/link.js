@@ -1,6 +1,7 @@
+import { getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { createKeyword } from './keywords.js';
-import { describeLink } from './link-features.js';
+import { addLinkFeatures } from './link-features.js';
 import { getDelayMs } from './posts.js';
 import { addPassage, createThread } from './thread.js';
 
@@ -15,48 +16,67 @@ const MAX_OPEN_POST_COUNT = 45;
 const MAX_CANDIDATE_COUNT = 4;
 const RECENCY_WEIGHT = 0.5;
 
-function addOverlaps({ threads, overlaps }, { recentThreads, weight }) {
-  for (let position = 0; position < recentThreads.length; position++) {
-    const index = threads.indexOf(recentThreads[position]);
-    // Dates and items have no weight of their own.
-    const overlap = weight || 1;
-    if (index >= 0) overlaps[index] += overlap;
-    else {
-      threads.push(recentThreads[position]);
-      overlaps.push(overlap);
-    }
+/**
+ * The threads that share keywords with one passage.
+ * @typedef {object} Tally
+ * @property {number[]} threadIndexes
+ * @property {Float64Array} overlaps The shared keyword weight by thread index. All are 0 between passages.
+ */
+
+function addOverlap({ threadIndexes, overlaps }, threadIndex, weight) {
+  if (threadIndex === -1) return;
+  if (overlaps[threadIndex] === 0) threadIndexes.push(threadIndex);
+  overlaps[threadIndex] += weight;
+}
+
+function addOverlaps(tally, { previousThreadIndex, latestThreadIndex, weight }) {
+  // Dates and items have no weight of their own.
+  addOverlap(tally, previousThreadIndex, weight || 1);
+  addOverlap(tally, latestThreadIndex, weight || 1);
+}
+
+/** Removes the thread with the highest overlap from a Tally, and returns its index, or -1 if there is none. */
+function takeBestThread({ threadIndexes, overlaps }) {
+  let bestIndex = -1;
+  let bestOverlap = 0;
+  for (let position = 0; position < threadIndexes.length; position++) {
+    if (overlaps[threadIndexes[position]] <= bestOverlap) continue;
+    bestIndex = threadIndexes[position];
+    bestOverlap = overlaps[bestIndex];
   }
+  if (bestIndex !== -1) overlaps[bestIndex] = 0;
+  return bestIndex;
 }
 
 /** Returns the threads that share the most keyword weight with `later`, or that name the day on which it was sent. */
-function listCandidates(later, recencyKeyword) {
-  const tally = { threads: [], overlaps: [] };
+function listCandidates(later, { threads, overlaps, recencyKeyword }) {
+  const tally = { threadIndexes: [], overlaps };
   addOverlaps(tally, recencyKeyword);
-  for (const keyword of later.keywords) addOverlaps(tally, keyword);
+  for (let index = 0; index < later.keywords.length; index++) addOverlaps(tally, later.keywords[index]);
   addOverlaps(tally, later.posts[0].day);
 
-  const { threads, overlaps } = tally;
   const candidates = [];
-  for (let rank = 0; rank < threads.length && candidates.length < MAX_CANDIDATE_COUNT; rank++) {
-    const index = overlaps.indexOf(Math.max(...overlaps));
-    if (canResume(threads[index], later)) candidates.push(threads[index]);
-    overlaps[index] = 0;
+  while (candidates.length < MAX_CANDIDATE_COUNT) {
+    const threadIndex = takeBestThread(tally);
+    if (threadIndex === -1) break;
+    if (canResume(threads[threadIndex], later)) candidates.push(threads[threadIndex]);
   }
+  for (let index = 0; index < tally.threadIndexes.length; index++) overlaps[tally.threadIndexes[index]] = 0;
   return candidates;
 }
 
 /** A long thread shares some word or date with almost any passage, and would otherwise absorb a busy chat. */
 function canResume(earlier, later) {
   // A digression does not resume the thread that it leaves.
-  if (earlier.posts.at(-1).message.index >= later.posts[0].message.index) return false;
-  return earlier.posts.length <= MAX_OPEN_POST_COUNT || later.counts.has(earlier.mainNoun);
+  if (getLast(earlier.posts).index >= later.posts[0].index) return false;
+  return earlier.posts.length <= MAX_OPEN_POST_COUNT || later.keywords.includes(earlier.mainNoun);
 }
 
 /** Keeps `thread` and the one before it as the recent threads of `keyword`. */
-function indexThread(thread, keyword) {
-  const { recentThreads } = keyword;
-  if (recentThreads.length === 0) keyword.recentThreads = [thread];
-  else if (!recentThreads.includes(thread)) keyword.recentThreads = [recentThreads.at(-1), thread];
+function indexThread({ index }, keyword) {
+  if (index === keyword.latestThreadIndex || index === keyword.previousThreadIndex) return;
+  keyword.previousThreadIndex = keyword.latestThreadIndex;
+  keyword.latestThreadIndex = index;
 }
 
 /** The more passages a week has, the likelier one of them resembles another by chance. */
@@ -64,23 +84,27 @@ function getMinLinkScore(weeklyPassageCount) {
   return MIN_LINK_SCORE + BUSY_CHAT_PENALTY * Math.log(Math.max(weeklyPassageCount / USUAL_WEEKLY_PASSAGE_COUNT, 1));
 }
 
-/** Adds each passage to the earlier thread that it most likely resumes, or starts a thread with it. */
+/** Adds `passage` to the earlier thread that it most likely resumes, or starts a thread with it. */
+function linkPassage(passage, minScore, linker) {
+  const { threads, recencyKeyword, model } = linker;
+  const later = createThread(passage, threads.length);
+  const thread = model.chooseBySum('link', later, listCandidates(later, linker), addLinkFeatures, minScore) ?? later;
+  if (thread === later) threads.push(later);
+  else addPassage(thread, passage);
+  indexThread(thread, recencyKeyword);
+  for (let index = 0; index < later.keywords.length; index++) indexThread(thread, later.keywords[index]);
+}
+
+/** Returns the threads that `passages` form. */
 export function linkPassages(passages, model) {
-  const threads = [];
   // Every passage has this keyword, so that the latest threads are always candidates.
   const recencyKeyword = createKeyword('other', null);
   recencyKeyword.weight = RECENCY_WEIGHT;
+  const linker = { threads: [], overlaps: new Float64Array(passages.length), recencyKeyword, model };
   let weekStartIndex = 0;
-  for (const [index, passage] of passages.entries()) {
+  passages.forEach((passage, index) => {
     while (getDelayMs(passages[weekStartIndex][0], passage[0]) > WEEK_MS) weekStartIndex++;
-    const later = createThread(passage);
-    const candidates = listCandidates(later, recencyKeyword);
-    const getFeatures = (earlier) => describeLink(earlier, later);
-    const resumedThread = model.choose('link', later, candidates, getFeatures, getMinLinkScore(index - weekStartIndex));
-    if (resumedThread) addPassage(resumedThread, passage);
-    else threads.push(later);
-    indexThread(resumedThread ?? later, recencyKeyword);
-    for (const keyword of later.keywords) indexThread(resumedThread ?? later, keyword);
-  }
-  return threads;
+    linkPassage(passage, getMinLinkScore(index - weekStartIndex), linker);
+  });
+  return linker.threads;
 }

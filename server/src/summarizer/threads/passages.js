@@ -1,6 +1,4 @@
-import { matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
-import { REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 import { getDelayMs } from './posts.js';
 
 /** Linking repairs a surplus boundary but not a missing one, so low odds suffice. */
@@ -12,76 +10,82 @@ const SHORT_PAUSE_MS = 20 * MINUTE_MS;
 const LONG_PAUSE_MS = 2 * HOUR_MS;
 const MAX_TOKEN_COUNT = 30;
 
+const scaleTokenCount = (tokenCount) => Math.log1p(Math.min(tokenCount, MAX_TOKEN_COUNT));
+
 /** Returns a feature that grows with the length of a message or sentence, and levels off. */
-export function measureLength({ tokens }) {
-  return Math.log1p(Math.min(tokens.length, MAX_TOKEN_COUNT));
-}
+export const measureLength = ({ tokens }) => scaleTokenCount(tokens.length);
 
 const isLinkKind = ({ kind }) => kind !== 'name' && kind !== 'verb';
 
-/** Compares the keywords of `post` with those of the posts from `contextStartIndex` on. */
-function compareKeywords({ keywords, message }, contextStartIndex) {
-  const comparison = { newCount: 0, isShared: false, hasNewSubject: false, resumesItem: false };
-  for (const keyword of keywords) {
-    if (keyword.lastPostIndex >= contextStartIndex) {
-      comparison.isShared ||= isLinkKind(keyword);
+/** Compares the keywords of `post` with those of the posts from `startIndex` on. */
+function addKeywordFeatures(sum, post, startIndex) {
+  let newCount = 0;
+  let sharesKeyword = false;
+  let hasNewSubject = false;
+  let resumesItem = false;
+  for (let index = 0; index < post.keywords.length; index++) {
+    const keyword = post.keywords[index];
+    if (keyword.lastPostIndex >= startIndex) {
+      sharesKeyword ||= isLinkKind(keyword);
     } else {
-      comparison.newCount++;
-      comparison.hasNewSubject ||= keyword.kind === 'subject';
-      comparison.resumesItem ||= keyword.item !== null && keyword.item.sourceRefs[0] < message.index;
+      newCount++;
+      hasNewSubject ||= keyword.kind === 'subject';
+      resumesItem ||= keyword.item !== null && keyword.posts[0].index < post.index;
     }
   }
-  return comparison;
+  const { weights } = sum;
+  sum.addIf(weights.resumesItem, resumesItem);
+  sum.addIf(weights.sharesKeyword, sharesKeyword);
+  sum.addIf(weights.hasNewSubject, hasNewSubject);
+  sum.add(weights.newKeywordCount, Math.log1p(newCount));
 }
 
-/** Tells whether the sender of `posts[index]`, and any greeting, are among the few posts before it. */
-function describePreceding(posts, index) {
-  const preceding = { hasSender: false, hasGreeting: false };
-  for (let other = Math.max(index - NEIGHBOUR_COUNT, 0); other < index; other++) {
-    preceding.hasSender ||= posts[other].message.sender === posts[index].message.sender;
-    preceding.hasGreeting ||= posts[other].isGreeting;
+/** Compares `post` with the few posts before it. */
+function addPrecedingFeatures(sum, post, posts) {
+  let isSenderActive = false;
+  let followsGreeting = false;
+  for (let index = Math.max(post.index - NEIGHBOUR_COUNT, 0); index < post.index; index++) {
+    isSenderActive ||= posts[index].senderId === post.senderId;
+    followsGreeting ||= posts[index].isGreeting;
   }
-  return preceding;
+  const previous = posts[post.index - 1];
+  const pauseMs = getDelayMs(previous, post);
+  const { weights } = sum;
+  sum.addIf(weights.followsShortPause, pauseMs >= SHORT_PAUSE_MS);
+  sum.add(weights.previousLength, scaleTokenCount(previous.tokenCount));
+  sum.addIf(weights.continuesOwnMessage, post.senderId === previous.senderId && pauseMs < CONTINUATION_DELAY_MS);
+  sum.addIf(weights.isSenderActive, isSenderActive);
+  sum.addIf(weights.isFirstGreeting, post.isGreeting && !followsGreeting);
 }
 
-/** Tells whether one of the few posts after `posts[index]` has a word of the posts before it. */
-function continuesContextLater(posts, index, contextStartIndex) {
-  const endIndex = Math.min(index + 1 + NEIGHBOUR_COUNT, posts.length);
-  for (let next = index + 1; next < endIndex && getDelayMs(posts[index], posts[next]) <= LONG_PAUSE_MS; next++) {
-    for (const keyword of posts[next].keywords) {
-      if (keyword.lastPostIndex >= contextStartIndex && isLinkKind(keyword)) return true;
+/** Tells whether one of the few posts after `post` has a word of the posts from `startIndex` up to `post`. */
+function continuesContextLater(post, { posts, startIndex }) {
+  const endIndex = Math.min(post.index + 1 + NEIGHBOUR_COUNT, posts.length);
+  for (let next = post.index + 1; next < endIndex && getDelayMs(post, posts[next]) <= LONG_PAUSE_MS; next++) {
+    const { keywords } = posts[next];
+    for (let index = 0; index < keywords.length; index++) {
+      if (keywords[index].lastPostIndex >= startIndex && isLinkKind(keywords[index])) return true;
     }
   }
   return false;
 }
 
-function describeBoundary(post, posts, contextStartIndex) {
-  const { index, sender, tokens, sentences } = post.message;
-  const previous = posts[index - 1];
-  const preceding = describePreceding(posts, index);
-  const pauseMs = getDelayMs(previous, post);
-  const nextPauseMs = index + 1 < posts.length ? getDelayMs(post, posts[index + 1]) : Infinity;
+/** Adds the features that tell whether `post` leaves the subject of `context.posts` from `context.startIndex` on. */
+function addBoundaryFeatures(sum, post, context) {
+  const { posts, startIndex } = context;
+  const nextPauseMs = post.index + 1 < posts.length ? getDelayMs(post, posts[post.index + 1]) : Infinity;
   const isLast = nextPauseMs > LONG_PAUSE_MS;
-  const comparison = compareKeywords(post, contextStartIndex);
-  return {
-    followsShortPause: pauseMs >= SHORT_PAUSE_MS,
-    previousLength: measureLength(previous.message),
-    sentenceCount: Math.log1p(sentences.length),
-    continuesOwnMessage: sender === previous.message.sender && pauseMs < CONTINUATION_DELAY_MS,
-    isSenderActive: preceding.hasSender,
-    isQuestion: post.hasQuestion,
-    opensWithShift: matchPhraseAt(tokens, 0, SUBJECT_SHIFTS) !== null,
-    opensAsReply: matchPhraseAt(tokens, 0, REPLY_OPENINGS) !== null,
-    isFirstGreeting: post.isGreeting && !preceding.hasGreeting,
-    announcesEvent: post.newItemType === 'event',
-    resumesItem: comparison.resumesItem,
-    sharesKeyword: comparison.isShared,
-    hasNewSubject: comparison.hasNewSubject,
-    newKeywordCount: Math.log1p(comparison.newCount),
-    nextPause: isLast ? 0 : Math.log1p(nextPauseMs / MINUTE_MS),
-    isLast,
-    contextContinuesLater: continuesContextLater(posts, index, contextStartIndex),
-  };
+  const { weights } = sum;
+  addPrecedingFeatures(sum, post, posts);
+  addKeywordFeatures(sum, post, startIndex);
+  sum.add(weights.sentenceCount, Math.log1p(post.sentenceCount));
+  sum.addIf(weights.isQuestion, post.hasQuestion);
+  sum.addIf(weights.opensWithShift, post.opensWithShift);
+  sum.addIf(weights.opensAsReply, post.opensAsReply);
+  sum.addIf(weights.announcesEvent, post.newItemType === 'event');
+  sum.add(weights.nextPause, isLast ? 0 : Math.log1p(nextPauseMs / MINUTE_MS));
+  sum.addIf(weights.isLast, isLast);
+  sum.addIf(weights.contextContinuesLater, continuesContextLater(post, context));
 }
 
 function startPassage(post) {
@@ -97,16 +101,16 @@ function continuePassage(post, passage) {
 /** Splits `posts` into passages: runs of consecutive posts on one subject. A long pause always ends a passage. */
 export function splitPassages(posts, model) {
   const passages = [];
-  let contextStartIndex = 0;
+  const context = { posts, startIndex: 0 };
   posts.forEach((post, index) => {
     const followsLongPause = index === 0 || getDelayMs(posts[index - 1], post) >= LONG_PAUSE_MS;
-    contextStartIndex = followsLongPause ? index : Math.max(contextStartIndex, index - CONTEXT_POST_COUNT);
-    if (!followsLongPause)
-      post.boundaryScore = model.score('boundary', post, describeBoundary(post, posts, contextStartIndex));
+    context.startIndex = followsLongPause ? index : Math.max(context.startIndex, index - CONTEXT_POST_COUNT);
+    if (!followsLongPause) post.boundaryScore = model.scoreBySum('boundary', post, context, addBoundaryFeatures);
     if (post.boundaryScore > MIN_BOUNDARY_SCORE) passages.push(startPassage(post));
     else continuePassage(post, posts[index - 1].passage);
     if (post.digression) passages.push(startPassage(post.digression));
-    for (const keyword of post.keywords) keyword.lastPostIndex = index;
+    const { keywords } = post;
+    for (let position = 0; position < keywords.length; position++) keywords[position].lastPostIndex = index;
   });
   return passages;
 }

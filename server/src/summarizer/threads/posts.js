@@ -1,21 +1,28 @@
 import { parseDayNumber } from '../dates/wall-clock.js';
 import { mapArray } from '../text/collections.js';
-import { hasPhrase } from '../text/phrases.js';
-import { getDayNumber } from '../text/time.js';
-import { GREETINGS } from './cues.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { GREETINGS, REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 import { findDigression, isCitedBy } from './digressions.js';
-import { listNameKeywords } from './event-names.js';
 import { createKeyword } from './keywords.js';
 import { isInNounPosition } from './words.js';
 
 /** Bounds the work for a pasted document. */
 const MAX_WORD_KEYWORD_COUNT = 100;
 const MAX_SHORT_CHAT_LENGTH = 40;
+/** Shared, and never modified. */
+const NO_ITEMS = [];
 
 /**
- * A message with what it is about.
+ * A message with what it is about. It has all that `splitPassages` and `linkPassages` read, because reading the message
+ * again costs several cache misses.
  * @typedef {object} Post
  * @property {import('../text/analyze-chat.js').AnalyzedMessage} message
+ * @property {number} index That of the message.
+ * @property {number} timeMs That of the message.
+ * @property {number} senderId Equal for the posts of one member.
+ * @property {number} tokenCount
+ * @property {number} sentenceCount That of the whole message.
+ * @property {object[]} items The events and to-dos that cite the message.
  * @property {import('./keywords.js').Keyword[]} keywords Distinct.
  * @property {import('../text/spans.js').Span[]} sentences Those of the message, without its digression.
  * @property {import('./keywords.js').Keyword[]} threadKeywords Those of `sentences`.
@@ -23,6 +30,9 @@ const MAX_SHORT_CHAT_LENGTH = 40;
  * @property {import('./keywords.js').Keyword} day The date on which it was sent.
  * @property {boolean} isGreeting
  * @property {boolean} hasQuestion
+ * @property {boolean} isPoll
+ * @property {boolean} opensWithShift
+ * @property {boolean} opensAsReply
  * @property {'event' | 'todo' | null} newItemType The type of the item whose first source it is.
  * @property {number} boundaryScore The log-odds that it changes the subject. Set by `splitPassages`.
  * @property {Post[]} passage Set by `splitPassages`.
@@ -32,29 +42,26 @@ const MAX_SHORT_CHAT_LENGTH = 40;
 /** The weights are fitted to long chats, where most proposals and unanswered questions are banter. */
 export const isShortChat = (posts) => posts.length <= MAX_SHORT_CHAT_LENGTH;
 
-export const isPoll = ({ message }) => message.kind === 'poll';
+export const isPoll = (post) => post.isPoll;
 
 /** Returns the first of `posts` that is not a photo or another placeholder, or undefined. */
 export const findFirstTextPost = (posts) => posts.find((post) => post.sentences.length > 0);
 
 export const isCitedByEvent = ({ keywords }) => keywords.some(({ item }) => item?.type === 'event');
 
-/** Returns the events and to-dos that cite a post. */
-const listItems = ({ keywords }) => keywords.filter(({ item }) => item).map(({ item }) => item);
-
 /** Returns the time from one post to another. A late delivery can step back in time, which counts as no delay. */
 export function getDelayMs(earlier, later) {
-  return Math.max(later.message.timeMs - earlier.message.timeMs, 0);
+  return Math.max(later.timeMs - earlier.timeMs, 0);
 }
 
 export function listPrecedingPosts(post, posts, maxDistance, maxDelayMs) {
-  let startIndex = Math.max(post.message.index - maxDistance, 0);
+  let startIndex = Math.max(post.index - maxDistance, 0);
   while (getDelayMs(posts[startIndex], post) > maxDelayMs) startIndex++;
-  return posts.slice(startIndex, post.message.index);
+  return posts.slice(startIndex, post.index);
 }
 
 export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
-  const startIndex = post.message.index + 1;
+  const startIndex = post.index + 1;
   let endIndex = Math.min(startIndex + maxDistance, posts.length);
   while (endIndex > startIndex && getDelayMs(post, posts[endIndex - 1]) > maxDelayMs) endIndex--;
   return posts.slice(startIndex, endIndex);
@@ -62,42 +69,75 @@ export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
 
 /** Posts get their keywords in chat order, so `post` has `keyword` already only if it is its last post. */
 function addKeyword(post, keyword) {
-  if (keyword.posts.at(-1) === post) return;
+  if (keyword.lastPost === post) return;
+  keyword.lastPost = post;
   post.keywords.push(keyword);
   keyword.posts.push(post);
 }
 
-function createPost(message, { getKeyword, getDayKeyword }) {
-  const { tokens, sentences, dates, timeMs } = message;
-  const dayNumber = getDayNumber(timeMs);
+const isQuestion = (sentence) => sentence.isQuestion;
+
+/** Returns a Post without keywords. */
+function createPost(message, senderId, day) {
+  const { index, timeMs, tokens, sentences, kind } = message;
   const keywords = [];
-  const post = {
+  return {
     message,
+    index,
+    timeMs,
+    senderId,
+    tokenCount: tokens.length,
+    sentenceCount: sentences.length,
+    items: NO_ITEMS,
     keywords,
     sentences,
     threadKeywords: keywords,
     digression: null,
-    day: getDayKeyword(dayNumber),
+    day,
     isGreeting: hasPhrase(tokens, GREETINGS),
-    hasQuestion: sentences.some((sentence) => sentence.isQuestion),
+    hasQuestion: sentences.some(isQuestion),
+    isPoll: kind === 'poll',
+    opensWithShift: matchPhraseAt(tokens, 0, SUBJECT_SHIFTS) !== null,
+    opensAsReply: matchPhraseAt(tokens, 0, REPLY_OPENINGS) !== null,
     newItemType: null,
     boundaryScore: Infinity,
     passage: null,
     thread: null,
   };
+}
+
+function addWordKeywords(post, { getKeyword }) {
+  const { tokens } = post.message;
   for (let index = 0; index < tokens.length && post.keywords.length < MAX_WORD_KEYWORD_COUNT; index++) {
     const keyword = getKeyword(tokens[index]);
     if (!keyword) continue;
     addKeyword(post, keyword);
-    for (const subject of keyword.subjects) addKeyword(post, subject);
-    const mayBeNoun = keyword.kind === 'other' || keyword.kind === 'verb';
-    if (mayBeNoun && isInNounPosition(tokens, index)) keyword.kind = 'noun';
+    const { subjects, kind } = keyword;
+    for (let position = 0; position < subjects.length; position++) addKeyword(post, subjects[position]);
+    if ((kind === 'other' || kind === 'verb') && isInNounPosition(tokens, index)) keyword.kind = 'noun';
   }
-  for (const { kind, value } of dates) {
-    const namedDayNumber = kind === 'time' ? dayNumber : parseDayNumber(value);
+}
+
+function addDateKeywords(post, { getDayKeyword }) {
+  const { dates, dayNumber } = post.message;
+  for (let index = 0; index < dates.length; index++) {
+    const namedDayNumber = dates[index].kind === 'time' ? dayNumber : parseDayNumber(dates[index].value);
     if (namedDayNumber > dayNumber) addKeyword(post, getDayKeyword(namedDayNumber));
   }
-  return post;
+}
+
+/** Gives the sources of `item` a keyword of their own, and that of its day. */
+function addItemKeywords(posts, item, { getDayKeyword }) {
+  const keyword = createKeyword(item.type, null, item);
+  const date = item.startAt ?? item.dueAt;
+  const day = date && getDayKeyword(parseDayNumber(date));
+  posts[item.sourceRefs[0]].newItemType ??= item.type;
+  for (const index of item.sourceRefs) {
+    const post = posts[index];
+    post.items = post.items === NO_ITEMS ? [item] : [...post.items, item];
+    addKeyword(post, keyword);
+    if (day && !post.keywords.includes(day)) addKeyword(post, day);
+  }
 }
 
 /** Returns the keywords of `post` that come from `sentences`. */
@@ -112,30 +152,28 @@ function selectKeywords(post, sentences, { listKeywords, getDayKeyword }) {
 
 /** A message with two announcements would otherwise join their threads into one. */
 function separateDigression(post, keywordTable) {
-  const firstSentence = findDigression(post.message, listItems(post));
+  const firstSentence = findDigression(post.message, post.items);
   if (!firstSentence) return;
   const sentences = post.sentences.slice(firstSentence.index);
   const keywords = selectKeywords(post, sentences, keywordTable);
-  post.digression = { ...post, sentences, keywords, threadKeywords: keywords };
+  const fields = { sentences, keywords, threadKeywords: keywords };
+  post.digression = Object.assign(createPost(post.message, post.senderId, post.day), post, fields);
   post.sentences = post.sentences.slice(0, firstSentence.index);
   post.threadKeywords = selectKeywords(post, post.sentences, keywordTable);
 }
 
 /** Returns a Post for each of `messages`. Those that one of `items` (events and to-dos) cites share a keyword. */
-export function createPosts(messages, items, keywordTable) {
-  const posts = mapArray(messages, (message) => createPost(message, keywordTable));
-  for (const item of items) {
-    const keyword = createKeyword(item.type, null, item);
-    if (item.type === 'event') keyword.titleWords = listNameKeywords(item, messages, keywordTable.listKeywords);
-    const date = item.startAt ?? item.dueAt;
-    const day = date && keywordTable.getDayKeyword(parseDayNumber(date));
-    posts[item.sourceRefs[0]].newItemType ??= item.type;
-    for (const index of item.sourceRefs) {
-      addKeyword(posts[index], keyword);
-      if (day && !posts[index].keywords.includes(day)) addKeyword(posts[index], day);
-    }
-  }
-  for (const post of posts) if (post.newItemType && post.sentences.length > 1) separateDigression(post, keywordTable);
+export function createPosts(messages, senderIds, items, keywordTable) {
+  const posts = mapArray(messages, (message, index) => {
+    const post = createPost(message, senderIds[index], keywordTable.getDayKeyword(message.dayNumber));
+    addWordKeywords(post, keywordTable);
+    addDateKeywords(post, keywordTable);
+    return post;
+  });
+  items.forEach((item) => addItemKeywords(posts, item, keywordTable));
+  posts.forEach((post) => {
+    if (post.newItemType && post.sentenceCount > 1) separateDigression(post, keywordTable);
+  });
   keywordTable.assignWeights();
   return posts;
 }

@@ -1,5 +1,5 @@
 import { isNoun } from '../threads/keywords.js';
-import { describeLink } from '../threads/link-features.js';
+import { addLinkFeatures } from '../threads/link-features.js';
 import { isPoll } from '../threads/posts.js';
 import { countPosts } from '../threads/thread.js';
 
@@ -20,7 +20,7 @@ const areNear = (left, right) =>
 function measureRedundancy(thread, largerThreads, model) {
   const linkScores = largerThreads.map((other) => {
     const [earlier, later] = getStartIndex(thread) < getStartIndex(other) ? [thread, other] : [other, thread];
-    return model.score('link', later, describeLink(earlier, later));
+    return model.scoreBySum('link', later, earlier, addLinkFeatures);
   });
   return Math.max(UNRELATED_LINK_SCORE, ...linkScores) - UNRELATED_LINK_SCORE;
 }
@@ -30,8 +30,8 @@ export function describeTopic(thread, largerThreads, model) {
   const { posts, passages, counts, mainNoun } = thread;
   const neighbours = largerThreads.filter((other) => areNear(thread, other));
   const recurringKeywords = [];
-  counts.forEach((count, keyword) => {
-    if (count > 1 && !keyword.item) recurringKeywords.push(keyword);
+  thread.keywords.forEach((keyword, index) => {
+    if (counts[index] > 1 && !keyword.item) recurringKeywords.push(keyword);
   });
   const isRecurring = (keyword) => recurringKeywords.includes(keyword);
   const isExclusiveNoun = (keyword) =>
@@ -48,7 +48,7 @@ export function describeTopic(thread, largerThreads, model) {
     resumesItem: posts[0].keywords.some(({ item }) => item && item.sourceRefs[0] < getStartIndex(thread)),
     hasItem: thread.hasItem,
     hasPoll: posts.some(isPoll),
-    sharesDay: neighbours.some((other) => recurringDays.some((day) => other.counts.has(day))),
+    sharesDay: neighbours.some((other) => recurringDays.some((day) => other.keywords.includes(day))),
     redundancy: measureRedundancy(thread, neighbours, model),
   };
 }

@@ -1,9 +1,9 @@
 import { findBest, flatMapArray } from '../text/collections.js';
-import { removeComplement } from '../threads/event-names.js';
 import { countPosts } from '../threads/thread.js';
 import { capitalize } from '../threads/wording.js';
 import { findDecisionSubject } from './choices.js';
 import { SUBJECT_TITLES } from './cues.js';
+import { removeComplement } from './event-names.js';
 import { findHeading } from './headings.js';
 import { describeCandidate, listCandidates } from './title-candidates.js';
 import { formatNounPhrase } from './title-phrases.js';
@@ -26,7 +26,7 @@ const MIN_FIELD_WORD_COUNT = 3;
  * @property {object | null} event The event item, if the subject is one.
  */
 
-function createEventSubject({ item: event, titleWords }) {
+function createEventSubject({ keyword: { item: event }, titleWords }) {
   return { title: event.title, keywords: titleWords.slice(0, 1), modifiers: titleWords.slice(1), event };
 }
 
@@ -103,15 +103,15 @@ export function findSubject(thread, context) {
   const fieldSubject = findFieldSubject(thread, MIN_FIELD_WORD_COUNT, context);
   const best = chooseCandidate(thread, candidates, fieldSubject !== null, context.model);
   if (!best) return fieldSubject ?? findFieldSubject(thread, MIN_FIELD_WORD_COUNT - 1, context);
-  const event = best.keyword.item ? best : candidates.find(({ keyword }) => keyword.titleWords.includes(best.keyword));
-  if (event) return createEventSubject(event.keyword);
+  const event = best.keyword.item ? best : candidates.find(({ titleWords }) => titleWords.includes(best.keyword));
+  if (event) return createEventSubject(event);
 
   const decisionSubject = findDecisionSubject(best, context);
   if (decisionSubject) return decisionSubject;
 
   const { title, tokens } = buildNounTitle(best, context);
   const announcedEvent = findAnnouncedEvent(best, tokens, fieldSubject !== null, candidates);
-  if (announcedEvent) return createEventSubject(announcedEvent.keyword);
+  if (announcedEvent) return createEventSubject(announcedEvent);
   // A bare noun that is used once, or that a decision passed over, is only one of the things that came up.
   const isDetail = tokens.length === 1 && (best.posts.length === 1 || best.decisionRole === 'omitted');
   if (fieldSubject && isDetail) return fieldSubject;

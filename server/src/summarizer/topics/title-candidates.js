@@ -6,6 +6,7 @@ import { findFirstTextPost } from '../threads/posts.js';
 import { countPosts } from '../threads/thread.js';
 import { isOption } from './choices.js';
 import { CIRCUMSTANCE_PREPOSITIONS, IDIOMS } from './cues.js';
+import { listNameKeywords } from './event-names.js';
 import { isListEntry } from './excerpts.js';
 import { isNounPhrase } from './headings.js';
 import { findCompound } from './title-phrases.js';
@@ -27,6 +28,7 @@ const MAX_HEADING_TOKEN_COUNT = 4;
  * @property {import('../threads/thread.js').Thread} thread
  * @property {import('../threads/keywords.js').Keyword} keyword
  * @property {import('../threads/posts.js').Post[]} posts Those of the thread that have the keyword; for a word, the first few.
+ * @property {import('../threads/keywords.js').Keyword[]} titleWords The words of an event's title, its head noun first.
  * @property {{ tokens: object[], index: number }[]} occurrences One in each of `posts`. An event has none.
  * @property {string | null} wordClass See `classifyWord`.
  * @property {number} itemTitleCount Of the thread's items whose title has the word.
@@ -61,6 +63,7 @@ function createWordCandidate(thread, keyword, items, getKeyword) {
     thread,
     keyword,
     posts: occurrences.map(({ post }) => post),
+    titleWords: [],
     occurrences,
     wordClass: words.map((word) => classifyWord(word).wordClass).find(Boolean) ?? null,
     itemTitleCount: titledItems.length,
@@ -68,11 +71,24 @@ function createWordCandidate(thread, keyword, items, getKeyword) {
   };
 }
 
-function createEventCandidate(thread, keyword) {
+/** Returns null for an event whose name is not a noun phrase. */
+function createEventCandidate(thread, keyword, context) {
+  const titleTokens = tokenizeWithoutTerms(keyword.item.title);
+  if (!isNounPhrase(titleTokens)) return null;
+  const titleWords = listNameKeywords(keyword.item, titleTokens, context);
   const posts = thread.posts.filter(
-    ({ threadKeywords }) => threadKeywords.includes(keyword) || threadKeywords.includes(keyword.titleWords[0]),
+    ({ threadKeywords }) => threadKeywords.includes(keyword) || threadKeywords.includes(titleWords[0]),
   );
-  return { thread, keyword, posts, occurrences: [], wordClass: null, itemTitleCount: 0, decisionRole: null };
+  return {
+    thread,
+    keyword,
+    posts,
+    titleWords,
+    occurrences: [],
+    wordClass: null,
+    itemTitleCount: 0,
+    decisionRole: null,
+  };
 }
 
 /** A word that no table knows must be used as a noun. Most English words that a thread repeats are nouns too. */
@@ -86,14 +102,14 @@ function isNounCandidate({ wordClass, occurrences, itemTitleCount }) {
 }
 
 /** Returns the words that `thread` repeats, opens with or raises an item with, and its subject nouns, the most salient first. */
-function listSalientWords({ counts, posts }) {
+function listSalientWords({ keywords, counts, posts }) {
   const openingKeywords = findFirstTextPost(posts)?.keywords ?? [];
   const itemKeywords = flatMapArray(posts, ({ newItemType, keywords }) => (newItemType ? keywords : []));
   const words = [];
-  counts.forEach((count, keyword) => {
+  keywords.forEach((keyword, index) => {
     if (!WORD_KINDS.includes(keyword.kind)) return;
     const useCount =
-      count + (openingKeywords.includes(keyword) ? OPENING_BONUS : Number(itemKeywords.includes(keyword)));
+      counts[index] + (openingKeywords.includes(keyword) ? OPENING_BONUS : Number(itemKeywords.includes(keyword)));
     if (useCount > 1 || keyword.kind === 'subjectNoun') words.push({ keyword, salience: useCount * keyword.weight });
   });
   return words.sort((left, right) => right.salience - left.salience).map(({ keyword }) => keyword);
@@ -103,11 +119,13 @@ function listSalientWords({ counts, posts }) {
  * Returns the Candidates of `thread`: its events whose names are noun phrases, and its most salient nouns.
  * @param {import('./index.js').TopicContext} context
  */
-export function listCandidates(thread, { getKeyword, listItems }) {
+export function listCandidates(thread, context) {
+  const { getKeyword, listItems } = context;
   const items = removeDuplicates(flatMapArray(thread.posts, listItems));
   const events = thread.keywords
-    .filter(({ kind, item }) => kind === 'event' && isNounPhrase(tokenizeWithoutTerms(item.title)))
-    .map((keyword) => createEventCandidate(thread, keyword));
+    .filter(({ kind }) => kind === 'event')
+    .map((keyword) => createEventCandidate(thread, keyword, context))
+    .filter(Boolean);
   const nouns = [];
   for (const keyword of listSalientWords(thread)) {
     const candidate = createWordCandidate(thread, keyword, items, getKeyword);

@@ -1,6 +1,5 @@
 import { HEBREW_PREPOSITION_PREFIX } from '../languages/he/grammar.js';
 import { flatMapArray } from '../text/collections.js';
-import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { UNLISTED_WORD_ID } from '../text/word-ids.js';
 
 /** A listed word that starts with the letter of a preposition is taken as a whole: בית, ליגה. */
@@ -18,8 +17,8 @@ export function removeComplement(tokens) {
  * Returns the keywords by which a message can name `event`: those of its title before any complement ("to the zoo"),
  * with the head noun first. A title is plain text, so they are taken from the event's sources.
  */
-export function listNameKeywords({ title, sourceRefs }, messages, listKeywords) {
-  const words = removeComplement(tokenizeWithoutTerms(title));
+export function listNameKeywords({ sourceRefs }, titleTokens, { chat: { messages }, listKeywords }) {
+  const words = [...removeComplement(titleTokens)];
   // The head of a noun phrase is its first word in Hebrew, and its last in English.
   if (words[0]?.language !== 'he') words.reverse();
   const sourceTokens = flatMapArray(sourceRefs, (index) => messages[index].tokens);
