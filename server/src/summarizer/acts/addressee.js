@@ -10,12 +10,13 @@ const GROUP_FORMS = ['payment', 'polite', 'invitation'];
 
 function findMention(sentence, members) {
   const { tokens, message } = sentence;
-  const index = message.text.includes('@') ? tokens.findIndex((token) => isMention(message, token)) : -1;
+  const index = tokens.findIndex((token) => isMention(message, token));
   return index === -1 ? null : matchPersonAt(sentence, index, members);
 }
 
 function findLeadingName({ clauses }, members) {
-  for (const clause of clauses) {
+  for (let index = 0; index < clauses.length; index++) {
+    const clause = clauses[index];
     const { tokens } = clause;
     const start = skipPhrases(tokens, 0, FILLERS);
     if (start === tokens.length || tokens[start].date) continue;
@@ -28,7 +29,8 @@ function findLeadingName({ clauses }, members) {
 }
 
 function findTrailingName({ tokens }, members) {
-  const index = tokens.findLastIndex(hasTerm);
+  let index = tokens.length - 1;
+  while (index >= 0 && !hasTerm(tokens[index])) index--;
   return index === -1 ? null : members.matchNameAt(tokens, index);
 }
 
@@ -37,7 +39,8 @@ function findTrailingName({ tokens }, members) {
  * A trailing name is weak evidence, since it may be an object: "send it to Dana".
  */
 export function findAddressee(sentence, members) {
-  const leadingName = findMention(sentence, members) ?? findLeadingName(sentence, members);
+  const mention = sentence.message.text.includes('@') ? findMention(sentence, members) : null;
+  const leadingName = mention ?? findLeadingName(sentence, members);
   const name = leadingName ?? findTrailingName(sentence, members);
   return name && name.sender !== sentence.message.sender ? { sender: name.sender, isTrailing: !leadingName } : null;
 }

@@ -1,14 +1,15 @@
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { CURRENCY_SYMBOL } from '../text/token-patterns.js';
+import { createWordIdSet } from '../text/word-ids.js';
 import { CURRENCIES, MARKERS, SUM_NAMES } from './cues.js';
 
+const BANKNOTE_IDS = createWordIdSet(['fiver', 'tenner']);
 const TALLY_WORD = /^(?:of|מתוך)$/;
 const SUM = /^\d{2,4}$/;
 const SHARE_WORD = /^(?:מכל|לכל)$/;
 
-export function isAmountAt(tokens, index) {
+function isSumAt(tokens, index) {
   const token = tokens[index];
-  if (token.kind !== 'number' || token.date) return token.normalized === 'fiver' || token.normalized === 'tenner';
   // "21 of 29 paid"
   if (index > 1 && tokens[index - 2].kind === 'number' && TALLY_WORD.test(tokens[index - 1].normalized)) return false;
   const neighbours = tokens.slice(Math.max(index - 1, 0), index + 2);
@@ -19,6 +20,11 @@ export function isAmountAt(tokens, index) {
   // "Deposit 200"
   const isNamedSum = SUM.test(token.text) && matchPhraseBefore(tokens, index, SUM_NAMES) !== null;
   return isShare || isNamedSum || token.text.search(CURRENCY_SYMBOL) !== -1 || hasPhrase(neighbours, CURRENCIES);
+}
+
+export function isAmountAt(tokens, index) {
+  const { kind, date, wordId } = tokens[index];
+  return kind === 'number' && !date ? isSumAt(tokens, index) : BANKNOTE_IDS[wordId] === 1;
 }
 
 export function findAmountIndex(tokens) {

@@ -25,7 +25,7 @@ const createGroupNeed = (clause, things) =>
 /** "Shin guards and water please", or "a salad" in answer to "what can I bring?" */
 export function detectRequestedThing(clause, { offerer }) {
   const { tokens, clauses, terms } = clause.sentence;
-  if (clause !== clauses.at(-1)) return null;
+  if (clause.index < clauses.length - 1) return null;
   const hasSuffix = matchPhraseAt(tokens, tokens.length - 1, REQUEST_SUFFIXES) !== null;
   if (!offerer && !(hasSuffix && terms.length > 1)) return null;
   const things = hasSuffix ? tokens.slice(0, -1) : tokens;

@@ -56,7 +56,7 @@ function listDateTokens({ tokens, sentence }, cue) {
 
 /** "Registration closes Thursday", "מחר היום האחרון להזמין תמונות" */
 export function detectClosingDate(clause, { markers }) {
-  if (clause.isQuestion || (listDueDates(clause.sentence).length === 0 && !markers.thisWeek)) return null;
+  if (listDueDates(clause.sentence).length === 0 && !markers.thisWeek) return null;
   const cue = findPhrase(clause.tokens, CLOSING_CUES) ?? findImpliedCue(clause);
   const reading = cue && (cue.label === 'suffix' ? readBeforeCue : readAfterCue)(clause, cue);
   if (!reading) return null;

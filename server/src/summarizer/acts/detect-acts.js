@@ -9,6 +9,8 @@ import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectRet
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
 import { detectVerbActs } from './verb-acts.js';
 
+const NO_ACTS = [];
+
 function detectCuedAct(clause, context) {
   if (!hasPhrase(clause.tokens, VERBLESS_CUES)) return null;
   return detectNeed(clause) ?? detectResponsibility(clause, context) ?? detectClaim(clause, context);
@@ -55,7 +57,8 @@ function isAmbiguous({ form, action }) {
 }
 
 function detectClauseActs(clause, context) {
-  const datedAct = detectDelivery(clause) ?? detectClosingDate(clause, context);
+  const isDated = !clause.isQuestion && (clause.sentence.dates.length > 0 || context.markers.thisWeek);
+  const datedAct = isDated && (detectDelivery(clause) ?? detectClosingDate(clause, context));
   if (datedAct) return [datedAct];
   const verbActs = detectVerbActs(clause, context.members);
   const verblessAct = verbActs.every(isAmbiguous) && detectVerblessAct(clause, context);
@@ -67,8 +70,10 @@ function detectClauseActs(clause, context) {
  * `members`, the sentence's `markers`, and the `offerer` who has just asked what to bring, if any.
  */
 export function detectActs({ clauses }, context, maxCount) {
-  const acts = [];
-  for (let index = 0; index < clauses.length && acts.length < maxCount; index++)
-    for (const act of detectClauseActs(clauses[index], context)) acts.push(act);
+  let acts = NO_ACTS;
+  for (let index = 0; index < clauses.length && acts.length < maxCount; index++) {
+    const clauseActs = detectClauseActs(clauses[index], context);
+    if (clauseActs.length > 0) acts = acts.concat(clauseActs);
+  }
   return acts;
 }

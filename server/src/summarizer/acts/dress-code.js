@@ -22,9 +22,14 @@ function startsOutfit(tokens, index) {
 export function detectDressCode(clause) {
   const { tokens, language } = clause;
   let start = skipPhrases(tokens, 0, FILLERS);
-  while (tokens[start]?.date) start++;
+  while (start < tokens.length && tokens[start].date) start++;
   const subject = matchPhraseAt(tokens, start, SUBJECTS);
-  if (!GROUP_SUBJECTS.includes(subject?.label) || subject.end === tokens.length || !startsOutfit(tokens, subject.end))
+  if (
+    !subject ||
+    !GROUP_SUBJECTS.includes(subject.label) ||
+    subject.end === tokens.length ||
+    !startsOutfit(tokens, subject.end)
+  )
     return null;
   const outfit = tokens.slice(subject.end, findObjectEnd(tokens, subject.end, VERBS[language]));
   // The subject stands where the verb would, so a title keeps the preposition that follows it.

@@ -1,4 +1,4 @@
-import { appendToGroup } from '../text/collections.js';
+import { appendToGroup, getLast } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { createAct } from './act.js';
 import { createAction } from './action.js';
@@ -72,7 +72,6 @@ function opensSignUpList([entry]) {
 }
 
 function detectLineEntries(message, members) {
-  if (!message.tokens.at(-1)?.lineIndex) return NO_LIST;
   const columnEntries = readColumnEntries(message, members);
   const hasColumns = columnEntries.length >= MIN_ENTRY_COUNT || opensSignUpList(columnEntries);
   const entries = hasColumns ? columnEntries : readBareEntries(message);
@@ -104,7 +103,9 @@ function groupRotaEntries(entries) {
  * @returns {Map<object, import('./act.js').Act[]>}
  */
 export function detectListEntries(message, members) {
-  const actsBySentence = detectLineEntries(message, members);
+  const hasSeveralLines = getLast(message.tokens)?.lineIndex > 0;
+  const actsBySentence = hasSeveralLines ? detectLineEntries(message, members) : NO_LIST;
+  if (message.dates.length === 0) return actsBySentence;
   const rotaEntries = detectRotaEntries(message, members);
   const isRota = rotaEntries.length > 0 && rotaEntries.length > [...actsBySentence.values()].flat().length;
   return isRota ? groupRotaEntries(rotaEntries) : actsBySentence;

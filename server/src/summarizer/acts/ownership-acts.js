@@ -88,17 +88,22 @@ export function detectClaim(clause, { members }) {
 /** "אני מים וכוסות", "אני יכולה עוגה", "Tom - drinks" */
 export function detectAllocation(clause, { members }) {
   const { tokens } = clause.sentence;
-  if (clause.index > 0 || !tokens.some(getTaskNounKind)) return null;
-  const start = skipPhrases(tokens.slice(0, MAX_THING_LENGTH), 0, FILLERS);
+  if (clause.index > 0 || tokens.length === 1) return null;
+  const start = Math.min(skipPhrases(tokens, 0, FILLERS), MAX_THING_LENGTH);
   if (start === tokens.length) return null;
-  const pronoun = matchPhraseAt(tokens, start, SUBJECTS);
-  const isOwn = pronoun?.label.startsWith('speaker') && clause.language === 'he';
+  const pronoun = clause.language === 'he' ? matchPhraseAt(tokens, start, SUBJECTS) : null;
+  const isOwn = pronoun?.label.startsWith('speaker');
   const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
   if (!owner) return null;
   const modal = isOwn && matchPhraseAt(tokens, owner.end, MODALS);
   const thingStart = modal?.label === 'ability' ? modal.end : owner.end;
   const thing = tokens.slice(thingStart, thingStart + MAX_THING_LENGTH + 1);
-  if (!isThing(thing) || !isBareTaskNoun(thing.find((token) => token.kind !== 'number'))) return null;
+  if (
+    !thing.some(getTaskNounKind) ||
+    !isThing(thing) ||
+    !isBareTaskNoun(thing.find((token) => token.kind !== 'number'))
+  )
+    return null;
   const action = createAction(clause, HANDLE, thing);
   return isOwn
     ? createAct('commitment', 'allocation', action)
@@ -107,7 +112,7 @@ export function detectAllocation(clause, { members }) {
 
 /** "You'll have it by Sunday", "תהיה טיוטה עד רביעי" */
 export function detectDelivery(clause) {
-  if (clause.isQuestion || clause.dates.length === 0) return null;
+  if (clause.dates.length === 0) return null;
   const cue = findPhrase(clause.tokens, DELIVERY_CUES);
   if (!cue || listDueDates(clause).length === 0 || (cue.label === 'weak' && !findDeadline(clause))) return null;
   if (clause.tokens.slice(0, cue.start).some((token) => token.term)) return null;

@@ -88,7 +88,7 @@ function createEntries({ sentences, tokens }, start, slots) {
 /** Returns a list entry for each slot of a rota of names by day: "Snack rota: Monday Tom, Tuesday Maya". */
 export function detectRotaEntries(message, members) {
   const { tokens, dates } = message;
-  if (dates.length === 0 || (dates.length < MIN_SLOT_COUNT && !hasPhrase(tokens, AMBIGUOUS_WEEKDAYS))) return [];
+  if (dates.length < MIN_SLOT_COUNT && !hasPhrase(tokens, AMBIGUOUS_WEEKDAYS)) return [];
   for (let start = 0; start <= MAX_HEADING_LENGTH && start < tokens.length; start++) {
     if (start > 0 && tokens[start - 1].separator === ' ') continue;
     const slots = readSlots(message, start, members);

@@ -6,7 +6,7 @@ import * as he from '../languages/he/task-nouns.js';
 /** The keys of TASK_NOUNS for things that members bring. */
 export const BROUGHT_NOUN_KINDS = ['food', 'supply'];
 
-const EMPTY_OBJECT = /^(?:nothing|nobody|nowhere|כלום)$/;
+const EMPTY_OBJECTS = ['nothing', 'nobody', 'nowhere', 'כלום'];
 /** "my good vibes" */
 const MAX_QUALITY_LENGTH = 3;
 const SHORT_WORD_WITH_AMBIGUOUS_PREFIX = /^[משכ]..$/;
@@ -70,8 +70,8 @@ const CONCEPTS_BY_LEMMA = new Map(
   Object.keys({ ...en.ACTION_NOUNS, ...he.ACTION_NOUNS }).map((lemma, index) => [lemma, PAYMENT_CONCEPT - 1 - index]),
 );
 
-function lookUpNoun({ word, language, forms }) {
-  if (language !== 'he') return NOUNS_BY_KEY.get(word.stem) ?? UNLISTED_NOUN;
+function lookUpNoun({ stem, language, forms }) {
+  if (language !== 'he') return NOUNS_BY_KEY.get(stem) ?? UNLISTED_NOUN;
   // A short word is rarely a prefix and a two-letter noun: מתה is not מ + תה.
   const formCount = forms.length > 1 && SHORT_WORD_WITH_AMBIGUOUS_PREFIX.test(forms[0]) ? 1 : forms.length;
   let noun = UNLISTED_NOUN;
@@ -83,7 +83,7 @@ function lookUpNoun({ word, language, forms }) {
 }
 
 /** @returns {TaskNoun} */
-const getNoun = (token) => (token.term ? (token.word.taskNoun ??= lookUpNoun(token)) : UNLISTED_NOUN);
+const getNoun = ({ term, word: { spelling } }) => (term ? (spelling.taskNoun ??= lookUpNoun(spelling)) : UNLISTED_NOUN);
 
 /** Returns the kind ('document', 'food'…) of a token that is a task noun, or null. */
 export const getTaskNounKind = (token) => getNoun(token).kind;
@@ -96,7 +96,7 @@ export const hasNounClass = (token, className) => getNoun(token).classes.include
 
 /** Tells whether the object at `tokens[start]` is "nothing" or a quality such as "charm", which makes no task. */
 export function isEmptyObjectAt(tokens, start) {
-  if (EMPTY_OBJECT.test(tokens[start]?.normalized)) return true;
+  if (start < tokens.length && EMPTY_OBJECTS.includes(tokens[start].normalized)) return true;
   const end = Math.min(tokens.length, start + MAX_QUALITY_LENGTH);
   for (let index = start; index < end; index++) {
     // "Energy drinks" are a thing.

@@ -42,12 +42,12 @@ export function createVerbContext() {
 
 /** Matches "every violinist" or "כל נגן" at the start of a clause, whatever the group calls its members. */
 function matchQuantifier(context, tokens, index) {
+  if (!matchPhraseAt(tokens, index, QUANTIFIERS)) return null;
   const noun = tokens[index + 1];
   const isMatch =
     (context.subject === null || context.modals.includes('polite')) &&
     noun?.term &&
-    (!noun.normalized.startsWith('ה') || tokens[index + 2]?.verbs[0]?.tense === 'base') &&
-    matchPhraseAt(tokens, index, QUANTIFIERS);
+    (!noun.normalized.startsWith('ה') || tokens[index + 2]?.verbs[0]?.tense === 'base');
   return isMatch ? { label: 'everyone', end: index + 2 } : null;
 }
 
@@ -106,7 +106,8 @@ export function readCues(context, clause, index, members) {
   if (modal && !asksThirdParty(tokens, index)) readModal(context, modal);
   // In "אורית מבקשת לחתום", the name is who asks, and not who is asked.
   if (context.subject === 'member' && HEBREW_REPORTED_REQUEST.test(token.normalized)) {
-    Object.assign(context, { subject: null, member: null });
+    context.subject = null;
+    context.member = null;
   }
   // Minutes assign a task as "Tom to email the council".
   if (context.subject === 'member' && token.normalized === 'to') addModal(context, 'future');
@@ -114,7 +115,9 @@ export function readCues(context, clause, index, members) {
 
   const name = (context.subject === null || context.subject === 'member') && matchPersonAt(clause, index, members);
   if (!name) return false;
-  Object.assign(context, { subject: 'member', member: context.member ?? name.sender, subjectEnd: name.end });
+  context.subject = 'member';
+  context.member ??= name.sender;
+  context.subjectEnd = name.end;
   return true;
 }
 

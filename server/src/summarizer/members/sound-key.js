@@ -33,16 +33,24 @@ function indexSounds() {
 
 const SOUNDS_BY_FIRST_CODE = indexSounds();
 
+/** Returns the entry of the longest spelling at `name[offset]`, or null for a letter without a sound. */
+function matchSound(name, offset) {
+  const entries = SOUNDS_BY_FIRST_CODE.get(name.charCodeAt(offset));
+  for (let index = 0; entries && index < entries.length; index++) {
+    const { spelling } = entries[index];
+    if (spelling.length === 1 || name.startsWith(spelling, offset)) return entries[index];
+  }
+  return null;
+}
+
 /** Returns a key that a name shares with its transliteration: "katya" and "קטיה" both give "kty". */
 export function getSoundKey(name) {
   let offset = INITIAL_VOWEL.exec(name)?.[0].length ?? 0;
   let key = offset > 0 ? 'a' : '';
-  const isAtOffset = ({ spelling }) => spelling.length === 1 || name.startsWith(spelling, offset);
   while (offset < name.length) {
-    const code = name.charCodeAt(offset);
-    const entry = SOUNDS_BY_FIRST_CODE.get(code)?.find(isAtOffset);
+    const entry = matchSound(name, offset);
     const length = entry?.spelling.length ?? 1;
-    const isRepeatedLetter = length === 1 && offset + 1 < name.length && code === name.charCodeAt(offset + 1);
+    const isRepeatedLetter = length === 1 && offset + 1 < name.length && name[offset] === name[offset + 1];
     if (entry && !isRepeatedLetter) key += entry.sound;
     offset += length;
   }

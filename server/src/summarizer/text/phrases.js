@@ -27,7 +27,8 @@ const COLUMN_COUNT = 32;
 let latestTable = null;
 
 const getEdgeKey = (parentNode, wordId) => parentNode * WORD_ID_LIMIT + wordId;
-const getWordBit = (wordId) => 1 << (wordId % 30);
+/** A shift count is taken modulo 32. */
+const getWordBit = (wordId) => 1 << wordId;
 
 function createTable(allowPrefixes) {
   const column = latestTable ? (latestTable.column + 1) % COLUMN_COUNT : 0;

@@ -34,6 +34,7 @@ const STOP_WORD_IDS = createWordIdSet(
  * @property {import('./verbs.js').VerbReading[]} verbs
  * @property {boolean} isStopWord
  * @property {string | null} stem Of a content word. That of a Hebrew word still has any prefix.
+ * @property {object | null} taskNoun What the noun tables say about it. `acts/task-nouns.js` sets it on first use.
  */
 
 /** Is filled from the word tables alone, so it never holds text of a chat. */
@@ -68,6 +69,7 @@ function createSpelling(kind, normalized, wordId) {
     verbs: wordId === UNLISTED_WORD_ID && forms.length === 1 ? NO_READINGS : findVerbReadings(normalized, wordId),
     isStopWord,
     stem: language !== null && normalized.length > 1 && !isStopWord ? STEMMERS[language](normalized) : null,
+    taskNoun: null,
   };
 }
 

@@ -13,7 +13,6 @@ import { CURRENCY_SYMBOL } from './token-patterns.js';
  * @property {number | null} term A small positive integer that the chat's Words with one `stem` share.
  * @property {number | null} numberTerm The same for a number of several digits, whatever its currency.
  * @property {object[] | null} namedMembers The members whom it may name. The member directory sets it on first use.
- * @property {object | null} taskNoun What the noun tables say about it. `acts/task-nouns.js` sets it on first use.
  */
 
 /** Returns a Word without its stem and terms, which depend on the other words of the chat. */
@@ -26,7 +25,6 @@ export function createWord(text, index = -1) {
     term: null,
     numberTerm: null,
     namedMembers: null,
-    taskNoun: null,
   };
 }
 
