@@ -1,46 +1,58 @@
-import { getTime } from '../dates/wall-clock.js';
 import * as enCues from '../languages/en/event-cues.js';
 import * as en from '../languages/en/event-names.js';
 import * as heCues from '../languages/he/event-cues.js';
 import * as he from '../languages/he/event-names.js';
 import { opensWithInversion } from '../questions/inversion.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
-import { findCues, findLeadingCues, hasChangeCue, isConclusion, isPlanQuestioned } from './cues.js';
+import { getAt } from './arrays.js';
+import { CUE, findCues, findLeadingCues, hasChangeCue, hasCue, isConclusion, isPlanQuestioned } from './cues.js';
+import { hasTime } from './days.js';
 import { isNameWord, MAX_MODIFIER_COUNT } from './names/name-words.js';
 import { extendRight } from './words.js';
 
+const ASIDE_CUES = CUE.task | CUE.personal;
 const WITHDRAWAL_VERBS = compileBilingualPhrases(enCues.WITHDRAWAL_VERBS, heCues.WITHDRAWAL_VERBS);
 const NEGATIONS = new Set([...enCues.VERB_NEGATIONS, ...heCues.VERB_NEGATIONS]);
 const ACCESSORY_MARKERS = compileBilingualPhrases(en.ACCESSORY_MARKERS, he.ACCESSORY_MARKERS);
 const EVENT_ASPECTS = compileBilingualPhrases(en.EVENT_ASPECTS, he.EVENT_ASPECTS, { allowPrefixes: true });
 
 /** Tells whether the date at `tokens[index]` is given as a new one: "now Friday", "6.30 now", "to 7.15", "ל18:00". */
-function isMarkedAsNew(token, index, tokens) {
-  if (!token.date) return false;
-  const [previous, next] = [tokens[index - 1]?.normalized, tokens[index + 1]?.normalized];
-  if (previous === 'now' || next === 'now' || next === 'actually') return true;
-  const isLoneTime = getTime(token.date.value) !== null && !token.date.endValue && token.date.kind !== 'calendar';
-  return isLoneTime && token.kind === 'number' && (previous === 'ל' || (previous === 'to' && !tokens[index - 1].date));
+function isMarkedAsNew({ date, kind }, index, tokens) {
+  if (!date) return false;
+  const previous = getAt(tokens, index - 1);
+  const next = getAt(tokens, index + 1)?.normalized;
+  if (previous?.normalized === 'now' || next === 'now' || next === 'actually') return true;
+  const isLoneTime = kind === 'number' && hasTime(date) && !date.endValue && date.kind !== 'calendar';
+  return isLoneTime && (previous?.normalized === 'ל' || (previous?.normalized === 'to' && !previous.date));
 }
 
 /** Matches "the quiz slides to Wednesday", whatever the verb is. */
 function isMovedToDate({ clause: { tokens }, end }) {
-  const [verb, preposition, object] = tokens.slice(end);
-  return Boolean(verb?.term && preposition?.normalized === 'to' && object?.date);
+  return (
+    end + 2 < tokens.length &&
+    tokens[end + 2].date !== null &&
+    tokens[end].term !== null &&
+    tokens[end + 1].normalized === 'to'
+  );
 }
 
-function isChange({ anchor, sentences, keywords, day, bareHour, cues, passageCues }) {
-  if (passageCues.has('rescheduling')) return true;
-  if (sentences.some(({ dates }) => dates.some((date) => date.isRejected))) return true;
-  if (keywords.some((keyword) => keyword.isObstacle || isMovedToDate(keyword))) return true;
-  // "7 was full, so we're on at 8".
-  const hasNewTime = (clause) => isConclusion(clause) && clause.dates.some(({ kind }) => kind === 'time');
-  if (cues.has('obstacle') && anchor.dates.length > 1 && anchor.clauses.some(hasNewTime)) return true;
-  const isAlteredBesideAnchor = ({ clause }) => clause.sentence !== anchor && hasChangeCue(clause.tokens);
-  if (passageCues.has('alteration') && keywords.some(isAlteredBesideAnchor)) return true;
+const isRejected = (date) => date.isRejected;
+const impliesChange = (keyword) => keyword.isObstacle || isMovedToDate(keyword);
+/** Matches the second clause of "7 was full, so we're on at 8". */
+const concludesWithTime = (clause) => isConclusion(clause) && clause.dates.some(({ kind }) => kind === 'time');
+
+function isAlteredBesideAnchor({ anchor, keywords }) {
+  return keywords.some(({ clause }) => clause.sentence !== anchor && hasChangeCue(clause.tokens));
+}
+
+function isChange(passage) {
+  const { anchor, dates, keywords, day, bareHour, cues, passageCues } = passage;
+  if (hasCue(passageCues, CUE.rescheduling) || dates.some(isRejected) || keywords.some(impliesChange)) return true;
+  if (hasCue(cues, CUE.obstacle) && anchor.dates.length > 1 && anchor.clauses.some(concludesWithTime)) return true;
+  if (hasCue(passageCues, CUE.alteration) && isAlteredBesideAnchor(passage)) return true;
   return (
-    !cues.has('task') &&
-    (cues.has('alteration') ||
+    !hasCue(cues, CUE.task) &&
+    (hasCue(cues, CUE.alteration) ||
       (bareHour !== null && !day) ||
       (anchor.dates.length > 0 && anchor.tokens.some(isMarkedAsNew)))
   );
@@ -48,6 +60,7 @@ function isChange({ anchor, sentences, keywords, day, bareHour, cues, passageCue
 
 /** Matches "let's skip the barbecue", "מוותרים על הפיקניק" and "forget it", but not "let's skip the cake". */
 function isWithdrawal({ anchor, keywords }) {
+  if (!hasPhrase(anchor.tokens, WITHDRAWAL_VERBS)) return false;
   return anchor.clauses.some((clause) => {
     const verb = findPhrase(clause.tokens, WITHDRAWAL_VERBS);
     if (!verb || NEGATIONS.has(clause.tokens[verb.start - 1]?.normalized)) return false;
@@ -64,17 +77,18 @@ function isWithdrawal({ anchor, keywords }) {
 }
 
 function isCancellation({ anchor, keywords, cues }) {
-  return cues.has('cancellation') || keywords.some(({ isNegated, clause }) => isNegated && clause.sentence === anchor);
+  return (
+    hasCue(cues, CUE.cancellation) || keywords.some(({ isNegated, clause }) => isNegated && clause.sentence === anchor)
+  );
 }
 
 /** Matches "if it rains we'll cancel", but not "moved to Friday, shout if you can't come". */
 function isConditional({ clauses }) {
-  return findCues(clauses[0].tokens).has('hypothetical');
+  return hasCue(findCues(clauses[0].tokens), CUE.hypothetical);
 }
 
 function isAside(anchor, cues) {
-  const leadingCues = findLeadingCues(anchor, cues);
-  return leadingCues.has('task') || leadingCues.has('personal');
+  return hasCue(cues, ASIDE_CUES) && hasCue(findLeadingCues(anchor, cues), ASIDE_CUES);
 }
 
 /** Matches "the payment for the trip" and "העוגה למסיבה", where what moves or is cancelled is not the event. */
@@ -87,11 +101,20 @@ function isAboutAccessory({ clause: { tokens }, start, prefix }) {
 function isEventUnaffected({ anchor, keywords, cues }) {
   const isOnlyAccessory = keywords.length > 0 && keywords.every(isAboutAccessory);
   // The comma of "לא, נדחתה" ends the negation.
-  const isDenied = cues.has('denial') && anchor.clauses.some(({ tokens }) => findCues(tokens).has('denial'));
+  const isDenied =
+    hasCue(cues, CUE.denial) && anchor.clauses.some(({ tokens }) => hasCue(findCues(tokens), CUE.denial));
   return isOnlyAccessory || isDenied || isConditional(anchor);
 }
 
 export const isCalledOff = (act) => act === 'cancellation' || act === 'withdrawal';
+
+/** Tells whether a Mention may change the day, time or place of a known event, or call it off. */
+export function isUpdate({ act, passageCues, day, time, responders }) {
+  if (act === 'proposal') return !day && time !== null && responders.accepting.length > 0;
+  if (act === 'statement' && time && hasCue(passageCues, CUE.start)) return !day || day.kind === 'relative';
+  if (act === 'statement') return hasCue(passageCues, CUE.obstacle | CUE.relocation);
+  return act === 'change' || isCalledOff(act);
+}
 
 /**
  * Tells what `passage` does. An aside is about a task, the writer's own plans or what might happen.
@@ -100,11 +123,12 @@ export const isCalledOff = (act) => act === 'cancellation' || act === 'withdrawa
  */
 export function classifyAct(passage) {
   const { anchor, cues } = passage;
-  const isConfirmed = cues.has('confirmation');
-  const isTentative = isPlanQuestioned(anchor) || opensWithInversion(anchor.tokens) || cues.has('proposal');
-  if (anchor.message.kind === 'poll' || (isTentative && !isConfirmed)) return 'proposal';
+  const isConfirmed = hasCue(cues, CUE.confirmation);
+  const isTentative =
+    !isConfirmed && (hasCue(cues, CUE.proposal) || isPlanQuestioned(anchor) || opensWithInversion(anchor.tokens));
+  if (anchor.message.kind === 'poll' || isTentative) return 'proposal';
   if (isCancellation(passage)) return isEventUnaffected(passage) ? 'aside' : 'cancellation';
   if (isWithdrawal(passage)) return isConditional(anchor) ? 'aside' : 'withdrawal';
   if (isChange(passage)) return isEventUnaffected(passage) ? 'aside' : 'change';
-  return isAside(anchor, cues) && !isConfirmed ? 'aside' : 'statement';
+  return !isConfirmed && isAside(anchor, cues) ? 'aside' : 'statement';
 }

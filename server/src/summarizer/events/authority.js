@@ -1,12 +1,13 @@
 // Decides which mentions may change an event. Most are only about getting there or what to bring.
 import { countDaysBetween, DAYS_PER_WEEK } from '../dates/wall-clock.js';
-import { flatMapArray } from '../text/collections.js';
+import { flatMapArray, getLast } from '../text/collections.js';
 import { findClauseOf } from './clauses.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
-import { isSameConversation } from './conversation.js';
-import { findCues, hasChangeCue, isConclusion, statesPrivatePlan } from './cues.js';
+import { findPrecedingQuestion, isSameConversation } from './conversation.js';
+import { CUE, findCues, hasChangeCue, hasCue, isConclusion, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDefinite } from './keywords.js';
+import { getPlace } from './places/select.js';
 import { resolveNear } from './schedule.js';
 import { findDateRole } from './times.js';
 
@@ -15,7 +16,7 @@ const MAX_ONE_OFF_MOVE_DAYS = 21;
 const MAX_UPDATE_TERM_COUNT = 3;
 
 export function isFromOrganizer({ message }, event) {
-  return event.organizers.has(message.sender);
+  return event.organizers.includes(message.sender);
 }
 
 /** Matches "can we do Saturday?" and "can we do 8 instead?" if the organizer accepts it, or asks and several accept. */
@@ -25,17 +26,18 @@ function isAcceptedCounterProposal({ day, time, responders, message }, event) {
   if (message.sender === organizer ? !responders.isAccepted : !responders.accepting.includes(organizer)) return false;
   const { terms, tokens } = findClauseOf(day ?? time, message);
   const asksOnlyForDate = terms.length <= Number(hasChangeCue(tokens));
-  return asksOnlyForDate && (!day || isSameConversation(event.sources.at(-1).message, message));
+  return asksOnlyForDate && (!day || isSameConversation(getLast(event.sources).message, message));
 }
 
 /** "It's cancelled" and "make it 7" are about `event`, but "hoodies cancelled" and "quiet hours start at 10" are not. */
 function hasOwnSubject(mention, event) {
-  const { act, anchor, time, place } = mention;
+  const { act, anchor, time } = mention;
+  const place = getPlace(mention);
   // From a guest, "kids are sick, have to cancel" is an excuse.
   const mayCancel = act === 'cancellation' && isFromOrganizer(mention, event);
   const statesUpdate = (clause) =>
     (time && findClauseOf(time, anchor.message) === clause) ||
-    (mayCancel && findCues(clause.tokens).has('cancellation')) ||
+    (mayCancel && hasCue(findCues(clause.tokens), CUE.cancellation)) ||
     (place?.isDestination && hasChangeCue(clause.tokens));
   const clause = flatMapArray(mention.sentences, ({ clauses }) => clauses).find(statesUpdate) ?? anchor;
   const knownTerms = [place, event.place, event.name].flatMap((known) => known?.terms ?? []);
@@ -60,37 +62,42 @@ export function mayUpdate(mention, event) {
   if (sharesConcept(mention, event)) return true;
   if (act === 'change' && mention.isDateOpen && isFromOrganizer(mention, event)) return true;
   if (!day && (event.isCancelled || hasOwnSubject(mention, event))) return false;
-  if (cues.has('confirmation') || (day && cues.has('start'))) return true;
-  if (day && isExplicitDay(day) && passageCues.has('confirmation') && !hasFirmDay(event)) return true;
-  if (passageCues.has('task') && !(day && cues.has('rescheduling'))) return false;
-  return isFromOrganizer(mention, event) || (act !== 'statement' && !cues.has('personal'));
+  if (hasCue(cues, CUE.confirmation) || (day && hasCue(cues, CUE.start))) return true;
+  if (day && isExplicitDay(day) && hasCue(passageCues, CUE.confirmation) && !hasFirmDay(event)) return true;
+  if (hasCue(passageCues, CUE.task) && !(day && hasCue(cues, CUE.rescheduling))) return false;
+  return isFromOrganizer(mention, event) || (act !== 'statement' && !hasCue(cues, CUE.personal));
 }
 
 /** The answer to "When does the contract start?" does not count, since it is about the contract. */
 function isLaterStatementByOrganizer(mention, event) {
-  const askedTerms = mention.keyword ? [] : (mention.precedingQuestion?.terms ?? []);
-  if (askedTerms.length > 0 && !askedTerms.some((term) => event.name?.terms.includes(term))) return false;
-  const isInNewMessage = event.sources.at(-1)?.message !== mention.message;
-  return mention.act === 'statement' && isInNewMessage && isFromOrganizer(mention, event);
+  const { act, keyword, message, chat } = mention;
+  if (act !== 'statement' || getLast(event.sources).message === message || !isFromOrganizer(mention, event))
+    return false;
+  const question = keyword ? null : findPrecedingQuestion(message, chat);
+  return !question?.terms.length || question.terms.some((term) => event.name?.terms.includes(term));
 }
 
 /** Tells whether `mention` has `event` as the subject of its `date`: "the rehearsal is on Tuesday". */
 function isSubjectOf(date, { keyword, name, cues }, event) {
-  if (!keyword || !event.name || cues.has('addition')) return false;
+  if (!keyword || !event.name || hasCue(cues, CUE.addition)) return false;
   const isShortName = keyword.category === 'unlisted' && event.name.terms.includes(keyword.concept);
   if (keyword.concept !== event.keyword?.concept && !isShortName) return false;
   const hasSameName = name.modifierTerms.every((term) => event.name.modifierTerms.includes(term));
   return hasSameName && !keyword.isBackground && keyword.clause.dates.some(({ value }) => value === date.value);
 }
 
+function hasOtherPlace(mention, event) {
+  const place = event.place && getPlace(mention);
+  return place !== null && !place.terms.some((term) => event.place.terms.includes(term));
+}
+
 /** Tells whether `mention` announces `event` again for another day, which moves it without saying so. */
 function isReannouncement(mention, event) {
-  const { day, keyword, name, place, message } = mention;
-  const lastMessage = event.sources.at(-1).message;
+  const { day, keyword, name, message } = mention;
+  const lastMessage = getLast(event.sources).message;
   if (day.kind === 'relative' || lastMessage === message || !isSubjectOf(day, mention, event)) return false;
   const dayDistance = Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date)));
-  const hasOtherPlace = place && event.place && !place.terms.some((term) => event.place.terms.includes(term));
-  if (keyword.category === 'occasion' && isExplicitDay(day) && !hasOtherPlace) {
+  if (keyword.category === 'occasion' && isExplicitDay(day) && !hasOtherPlace(mention, event)) {
     return dayDistance <= MAX_ONE_OFF_MOVE_DAYS && (!name.isBare || isDefinite(keyword));
   }
   if (dayDistance >= DAYS_PER_WEEK || !isFromOrganizer(mention, event)) return false;
@@ -104,16 +111,20 @@ function isCorrection(mention, event) {
   if (!isLaterStatementByOrganizer(mention, event)) return false;
   const isOnlyDate =
     anchor.terms.length === 0 && message.dates.length === anchor.dates.length && mention.day.kind !== 'relative';
-  return passageCues.has('obstacle') || (isOnlyDate && isSameConversation(event.sources.at(-1).message, message));
+  return (
+    hasCue(passageCues, CUE.obstacle) || (isOnlyDate && isSameConversation(getLast(event.sources).message, message))
+  );
 }
 
 /** A new day reinstates a cancelled event, except that the next practice is no replacement for a cancelled one. */
 function mayReinstate({ message }, { isCancelled, keyword, sources }) {
-  return isCancelled && (keyword?.category !== 'activity' || sources.at(-1).message === message);
+  return isCancelled && (keyword?.category !== 'activity' || getLast(sources).message === message);
 }
 
+const statesFirmDay = ({ day, time }) => day !== null && (time !== null || !isVagueDay(day));
+
 function hasFirmDay({ isProposal, sources }) {
-  return !isProposal && sources.some(({ day, time }) => day && (time || !isVagueDay(day)));
+  return !isProposal && sources.some(statesFirmDay);
 }
 
 /** Tells whether `mention` may move `event` to another day, rather than being about another event. */
@@ -123,35 +134,45 @@ export function mayChangeDay(mention, event) {
   if (!day || !event.date || event.isCancelled) return false;
   if (act === 'proposal') return isAcceptedCounterProposal(mention, event);
   // The first date of a cancellation is the cancelled one, unless it says that the event moves.
-  if (act === 'cancellation') return anchor.dates[0] !== day || cues.has('rescheduling') || cues.has('alteration');
+  if (act === 'cancellation')
+    return anchor.dates[0] !== day || hasCue(cues, CUE.rescheduling) || hasCue(cues, CUE.alteration);
   return act === 'statement' && (isReannouncement(mention, event) || isCorrection(mention, event));
 }
 
-/** Tells whether the time of `mention` replaces that of `event`. */
-export function mayChangeTime(mention, event) {
+/** Tells whether the time of `mention` replaces that of `event`. The words of `place` may stand beside it. */
+export function mayChangeTime(mention, event, place = null) {
   const { time, cues, anchor, message } = mention;
-  if (mayChangeDay(mention, event) || cues.has('confirmation')) return true;
+  if (mayChangeDay(mention, event) || hasCue(cues, CUE.confirmation)) return true;
   if (mention.act === 'proposal') return isAcceptedCounterProposal(mention, event);
   const role = findDateRole(time, message);
   if (mention.act !== 'statement' || role === 'arrival') return false;
-  if (cues.has('obstacle') && isConclusion(findClauseOf(time, message))) return true;
-  if (cues.has('start') || role === 'start' || isSubjectOf(time, mention, event)) return true;
+  if (hasCue(cues, CUE.obstacle) && isConclusion(findClauseOf(time, message))) return true;
+  if (hasCue(cues, CUE.start) || role === 'start' || isSubjectOf(time, mention, event)) return true;
   // A reminder can list the time apart from the name: "Fair tomorrow! 12 o'clock in the hall".
   const { terms } = mention.keyword?.concept === event.keyword?.concept ? findClauseOf(time, message) : anchor;
-  return terms.every((term) => mention.place?.terms.includes(term)) && isLaterStatementByOrganizer(mention, event);
+  return isLaterStatementByOrganizer(mention, event) && terms.every((term) => place?.terms.includes(term));
+}
+
+/** Tells whether the wording of `mention` lets it replace a place of `event`, whichever place it names. */
+export function mayRelocate(mention, event) {
+  const { day, cues } = mention;
+  if (hasCue(cues, CUE.relocation | CUE.confirmation | CUE.obstacle)) return true;
+  return (day !== null && isSubjectOf(day, mention, event)) || mayChangeDay(mention, event);
 }
 
 /** Tells whether the place of `mention` replaces that of `event`. */
 export function mayChangePlace(mention, event) {
   const { day, place, keyword, cues } = mention;
-  if (cues.has('relocation') && !mention.time && isLaterStatementByOrganizer(mention, event)) return true;
+  if (hasCue(cues, CUE.relocation) && !mention.time && isLaterStatementByOrganizer(mention, event)) return true;
   const clause = place.sentence.clauses.findLast(({ startOffset }) => startOffset <= place.startOffset);
   // In "we start at 10, Noa is at the dentist", the place belongs to the reason.
   const isInReason =
     clause && clause !== keyword?.clause && clause.dates.length === 0 && clause.terms.length > place.terms.length + 1;
-  const isRestated = clause === keyword?.clause && (day ? isSubjectOf(day, mention, event) : cues.has('obstacle'));
+  const isRestated =
+    clause === keyword?.clause && (day ? isSubjectOf(day, mention, event) : hasCue(cues, CUE.obstacle));
   return (
-    (place.isDestination || !isInReason) && (isRestated || mayChangeDay(mention, event) || cues.has('confirmation'))
+    (place.isDestination || !isInReason) &&
+    (isRestated || mayChangeDay(mention, event) || hasCue(cues, CUE.confirmation))
   );
 }
 
@@ -159,7 +180,7 @@ export function mayChangePlace(mention, event) {
 export function isIncidentalDay({ act, anchor, day, time, keyword }) {
   const dayClause = anchor.clauses.find(({ dates }) => dates.includes(day));
   if (act !== 'change' || !dayClause) return false;
-  if (findCues(dayClause.tokens).has('task')) return !time && keyword?.clause !== dayClause;
+  if (hasCue(findCues(dayClause.tokens), CUE.task)) return !time && keyword?.clause !== dayClause;
   if (hasChangeCue(dayClause.tokens) || dayClause.terms.length === 0 || keyword?.clause === dayClause) return false;
   const laterClauses = anchor.clauses.filter(({ startOffset }) => startOffset > dayClause.startOffset);
   return laterClauses.some((clause) => isConclusion(clause) || keyword?.clause === clause);

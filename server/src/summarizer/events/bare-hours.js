@@ -1,6 +1,6 @@
 // The date stage reads a number as a time only beside a preposition or a day. A group that plans an event omits both.
 import { applyMeridiem, MAX_AMBIGUOUS_HOUR } from '../dates/parsers/clock.js';
-import { createDateTime, getDate, MINUTES_PER_HOUR } from '../dates/wall-clock.js';
+import { createDateTime, MINUTES_PER_HOUR } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-times.js';
 import * as he from '../languages/he/event-times.js';
 import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
@@ -13,7 +13,13 @@ const HOUR_INTRODUCERS = compileBilingualPhrases(en.HOUR_INTRODUCERS, he.HOUR_IN
 const HOUR_FOLLOWERS = compileBilingualPhrases(en.HOUR_FOLLOWERS, he.HOUR_FOLLOWERS);
 const RANGE_WORDS = new Set([...en.RANGE_WORDS, ...he.RANGE_WORDS]);
 
-export const mayHaveBareHour = ({ text }) => SMALL_NUMBER.test(text);
+/** Tells whether a message or a sentence has a small number that is in no date. */
+export function mayHaveBareHour({ tokens, text }) {
+  for (let index = 0; index < tokens.length; index++) {
+    if (tokens[index].kind === 'number' && tokens[index].date === null) return SMALL_NUMBER.test(text);
+  }
+  return false;
+}
 
 /** Matches a clause such as "4 to 9". */
 const isHourRange = (tokens) =>
@@ -36,7 +42,7 @@ function parseHour({ text }) {
 }
 
 function createDateMatch(token, { tokens, message }) {
-  const toValue = (minuteOfDay) => createDateTime(getDate(message.sentAt), minuteOfDay);
+  const toValue = (minuteOfDay) => createDateTime(message.day, minuteOfDay);
   const start = parseHour(token);
   const end = isHourRange(tokens) ? parseHour(tokens[2]) : null;
   return {

@@ -2,8 +2,11 @@
 
 /** Returns the one of `clauses` in which the date or place `span` starts. */
 export function findClauseOf(span, { clauses }) {
-  return clauses.findLast(({ startOffset }) => startOffset <= span.startOffset) ?? clauses[0];
+  let index = clauses.length - 1;
+  while (index > 0 && clauses[index].startOffset > span.startOffset) index--;
+  return clauses[index];
 }
 
-export const isInClauses = ({ startOffset }, clauses) =>
-  clauses.some((clause) => clause.startOffset <= startOffset && startOffset < clause.endOffset);
+export const isInClause = ({ startOffset }, clause) =>
+  clause.startOffset <= startOffset && startOffset < clause.endOffset;
+export const isInClauses = (span, clauses) => clauses.length > 0 && clauses.some((clause) => isInClause(span, clause));

@@ -1,4 +1,5 @@
 // Compares what a mention calls an event with what a known event is called.
+import { CUE, hasCue } from './cues.js';
 import { isDailyHours } from './kinds.js';
 
 const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
@@ -27,8 +28,10 @@ export function sharesConcept({ keyword, keywords, terms }, event) {
   if (!event.name) return false;
   if (event.keyword?.category === 'unlisted' && terms.includes(event.keyword.concept)) return true;
   if (!keyword) return false;
-  const isInFocus = (other) => !other.isBackground || !isSpecific(keyword);
-  return isNounOf(event, keyword) || keywords.some((other) => isInFocus(other) && isNounOf(event, other));
+  if (isNounOf(event, keyword)) return true;
+  return keywords.some(
+    (other) => other !== keyword && (!other.isBackground || !isSpecific(keyword)) && isNounOf(event, other),
+  );
 }
 
 /** Tells whether `mention` names another kind of event than `event`. */
@@ -39,7 +42,7 @@ export function hasOtherConcept(mention, event) {
   const isOtherWordForVisit = keyword.category === 'appointment' && event.keyword.category === 'appointment';
   // In "the hall has a wedding, so we moved to Sunday", the noun is only the reason for the change.
   const isReason = (day ?? time) !== null && !keyword.clause.dates.includes(day ?? time);
-  if (isReason && cues.has('start') && keyword.clause.sentence === anchor) return false;
+  if (isReason && hasCue(cues, CUE.start) && keyword.clause.sentence === anchor) return false;
   const isWhoMovedIt = keyword.category === 'unlisted' && time !== null;
   return act !== 'change' || !(isOtherWordForVisit || isReason || isWhoMovedIt);
 }

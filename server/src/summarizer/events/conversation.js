@@ -1,12 +1,15 @@
 import { getDate } from '../dates/wall-clock.js';
 import { QUESTION_TYPES } from '../questions/cues.js';
+import { getLast } from '../text/collections.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import { HOUR_MS } from '../text/time.js';
+import { DAY_MS, HOUR_MS } from '../text/time.js';
 import { asksAboutPlans, findReplyCues } from './cues.js';
 
 const MAX_CONVERSATION_MESSAGES = 10;
 /** Long enough for an evening's question to be answered the next morning. */
 const MAX_CONVERSATION_DELAY_MS = 16 * HOUR_MS;
+const MAX_LOOKBACK_MESSAGE_COUNT = 60;
+const MAX_LOOKBACK_MS = 14 * DAY_MS;
 const MAX_REPLY_COUNT = 5;
 const MAX_CONFLICT_DISTANCE = 3;
 
@@ -19,8 +22,9 @@ export function isSameConversation(earlierMessage, laterMessage) {
 
 /** Returns `{ type, terms }` for the question that another member asked right before `message`, or null. */
 export function findPrecedingQuestion({ index, sender }, chat) {
-  const previous = index > 0 ? chat.messages[index - 1] : null;
-  const sentence = previous?.sentences.at(-1);
+  if (index === 0) return null;
+  const previous = chat.messages[index - 1];
+  const sentence = getLast(previous.sentences);
   if (!sentence?.isQuestion || previous.sender === sender) return null;
   return { type: matchPhraseAt(sentence.tokens, 0, QUESTION_TYPES)?.label, terms: sentence.terms };
 }
@@ -33,55 +37,68 @@ export function findAskedDetail(message, chat) {
     : null;
 }
 
-function listFollowingMessages(message, chat) {
-  return chat.messages
-    .slice(message.index + 1, message.index + 1 + MAX_REPLY_COUNT)
-    .filter((laterMessage) => isSameConversation(message, laterMessage));
-}
-
-/** Returns `{ sender, cues }` for each message that another member writes right after `message`. */
-function listReplies(message, chat) {
-  return listFollowingMessages(message, chat)
-    .filter(({ sender }) => sender !== message.sender)
-    .map(({ sender, tokens }) => ({ sender, cues: findReplyCues(tokens) }));
+function listFollowingMessages(message, { messages }) {
+  let end = Math.min(message.index + 1 + MAX_REPLY_COUNT, messages.length);
+  while (!isSameConversation(message, messages[end - 1])) end--;
+  return messages.slice(message.index + 1, end);
 }
 
 /** Returns `{ accepting, objecting, isAccepted }`: who agrees or objects right after `message`, and the outcome. */
 export function findResponders(message, chat) {
   const accepting = [];
   const objecting = [];
-  for (const { sender, cues } of listReplies(message, chat)) {
-    if (cues.has('objection')) objecting.push(sender);
+  // One acceptance is enough if the proposer takes it as settled: "Great".
+  let isAcknowledged = false;
+  for (const { index, sender, tokens } of listFollowingMessages(message, chat)) {
+    const cues = findReplyCues(tokens);
+    if (sender === message.sender) isAcknowledged ||= index > message.index + 1 && cues.has('agreement');
+    else if (cues.has('objection')) objecting.push(sender);
     else if (cues.has('agreement')) accepting.push(sender);
   }
-  // One acceptance is enough if the proposer takes it as settled: "Great".
-  const isAcknowledged = ({ sender, tokens }) => sender === message.sender && findReplyCues(tokens).has('agreement');
-  const isSupported =
-    accepting.length > 1 ||
-    (accepting.length === 1 && listFollowingMessages(message, chat).slice(1).some(isAcknowledged));
-  return { accepting, objecting, isAccepted: isSupported && objecting.length === 0 };
+  return { accepting, objecting, isAccepted: accepting.length > (isAcknowledged ? 0 : 1) && objecting.length === 0 };
 }
 
 /** Matches an answer to "What's everyone up to?", and a `message` to which the others reply "enjoy!". */
 export function isSmallTalk(message, chat) {
   const isInquiry = (earlier) => earlier.sender !== message.sender && asksAboutPlans(earlier);
+  const isWish = ({ sender, tokens }) => sender !== message.sender && findReplyCues(tokens).has('wish');
   return (
-    listPrecedingMessages(message, chat, MAX_REPLY_COUNT).some(isInquiry) ||
-    listReplies(message, chat).some(({ cues }) => cues.has('wish'))
+    findPrecedingMessage(message, chat, isInquiry, MAX_REPLY_COUNT) !== null ||
+    listFollowingMessages(message, chat).some(isWish)
   );
 }
 
 /** Tells whether another member named the date of `day` just before `message`. */
-export function repeatsDay(day, message, chat) {
-  return listPrecedingMessages(message, chat, MAX_CONFLICT_DISTANCE).some(
-    ({ sender, dates }) =>
-      sender !== message.sender && dates.some(({ value }) => getDate(value) === getDate(day.value)),
-  );
+export function repeatsDay({ day, message, chat }) {
+  const date = getDate(day.value);
+  const namesDate = ({ sender, dates }) =>
+    sender !== message.sender && dates.some(({ value }) => value.startsWith(date));
+  return findPrecedingMessage(message, chat, namesDate, MAX_CONFLICT_DISTANCE) !== null;
 }
 
 /** Returns the earlier messages of the conversation that `message` belongs to. */
-export function listPrecedingMessages(message, { messages }, maxCount = MAX_CONVERSATION_MESSAGES) {
-  let start = Math.max(message.index - maxCount, 0);
+export function listPrecedingMessages(message, { messages }) {
+  let start = Math.max(message.index - MAX_CONVERSATION_MESSAGES, 0);
   while (!isSameConversation(messages[start], message)) start++;
   return messages.slice(start, message.index);
+}
+
+/** Returns the latest of the `maxCount` messages before `message` in its conversation that `isMatch`, or null. */
+export function findPrecedingMessage(message, { messages }, isMatch, maxCount = MAX_CONVERSATION_MESSAGES) {
+  const firstIndex = Math.max(message.index - maxCount, 0);
+  for (let index = message.index - 1; index >= firstIndex && isSameConversation(messages[index], message); index--) {
+    if (isMatch(messages[index])) return messages[index];
+  }
+  return null;
+}
+
+/** Returns at most `maxCount` matches of `isMatch` among `message` and the two weeks before it, the latest first. */
+export function listEarlierMessages(message, { messages }, isMatch, maxCount) {
+  const matches = [];
+  const firstIndex = Math.max(message.index - MAX_LOOKBACK_MESSAGE_COUNT, 0);
+  for (let index = message.index; index >= firstIndex && matches.length < maxCount; index--) {
+    if (message.timeMs - messages[index].timeMs <= MAX_LOOKBACK_MS && isMatch(messages[index]))
+      matches.push(messages[index]);
+  }
+  return matches;
 }

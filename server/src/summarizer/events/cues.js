@@ -1,10 +1,10 @@
-import { getDate } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
+import { getLast } from '../text/collections.js';
 import { collectLabels } from '../text/cue-tables.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 
-const CUES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
+const CUE_PHRASES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
 const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
 const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS, { allowPrefixes: true });
 const PRIVATE_PLAN_CUES = compileBilingualPhrases(en.PRIVATE_PLAN_CUES, he.PRIVATE_PLAN_CUES);
@@ -19,22 +19,35 @@ const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 
 const MAX_SETTLING_WORD_COUNT = 3;
 
-/** Returns the set of keys of EVENT_CUES that occur in `tokens`. */
+/** The bit of each key of EVENT_CUES. The cues of a text are a mask of these. */
+export const CUE = Object.fromEntries(Object.keys(en.EVENT_CUES).map((label, index) => [label, 1 << index]));
+export const CHANGE_CUES = CUE.rescheduling | CUE.alteration;
+
+/** Tells whether `cues` has any bit of `mask`. */
+export const hasCue = (cues, mask) => (cues & mask) !== 0;
+
+/** Returns the mask of the cues that occur in `tokens`. */
 export function findCues(tokens) {
-  return collectLabels(tokens, CUES);
+  let cues = 0;
+  for (let match = findPhrase(tokens, CUE_PHRASES); match; match = findPhrase(tokens, CUE_PHRASES, match.end)) {
+    cues |= CUE[match.label];
+  }
+  return cues;
 }
 
 /**
  * Returns those of the `cues` of `sentence` that are not in a remark on its plan. A remark follows the last future
  * date other than a deadline ("rehearsal at 8:45, I have bedtime first"), or is in parentheses and has no date.
  */
-export function findLeadingCues({ clauses, message }, cues) {
-  const isPlanned = ({ isDeadline, value }) => !isDeadline && getDate(value) >= getDate(message.sentAt);
-  const nextIndex = cues.size > 0 ? clauses.findLastIndex(({ dates }) => dates.some(isPlanned)) + 1 : 0;
-  const isParenthesis = ({ startOffset, dates }) => message.text[startOffset - 1] === '(' && dates.length === 0;
-  const planClauses = clauses.filter((clause) => clause.index < nextIndex && !isParenthesis(clause));
-  if (nextIndex === 0 || planClauses.length === clauses.length) return cues;
-  return findCues(planClauses.flatMap(({ tokens }) => tokens));
+export function findLeadingCues({ clauses, dates, message }, cues) {
+  if (cues === 0 || clauses.length === 1) return cues;
+  const lastDate = dates.findLast(({ isDeadline, value }) => !isDeadline && value >= message.day);
+  if (!lastDate) return cues;
+  const isInPlan = (clause) =>
+    clause.startOffset < lastDate.endOffset &&
+    (clause.dates.length > 0 || message.text[clause.startOffset - 1] !== '(');
+  if (clauses.every(isInPlan)) return cues;
+  return clauses.reduce((mask, clause) => (isInPlan(clause) ? mask | findCues(clause.tokens) : mask), 0);
 }
 
 /** Matches "Picnic on Sunday?", but not "The scan is on Monday, who can drive?". */
@@ -50,12 +63,14 @@ export function findReplyCues(tokens) {
   return isAcceptance ? new Set(['agreement']) : collectLabels(tokens, REPLIES);
 }
 
+function leavesDateOpen({ tokens }) {
+  const labels = collectLabels(tokens, OPEN_DATE_WORDS);
+  return labels.has('indefinite') || (labels.has('dateNoun') && labels.has('pending'));
+}
+
 /** Tells whether `sentence` says that a date is still to be set: "date to follow", "עוד אין תאריך". */
-export function statesOpenDate(sentence) {
-  return sentence.clauses.some(({ tokens }) => {
-    const labels = collectLabels(tokens, OPEN_DATE_WORDS);
-    return labels.has('indefinite') || (labels.has('dateNoun') && labels.has('pending'));
-  });
+export function statesOpenDate({ tokens, clauses }) {
+  return hasPhrase(tokens, OPEN_DATE_WORDS) && clauses.some(leavesDateOpen);
 }
 
 /** Matches "the party is back on", but not "practice is back on next week", which is about another one. */
@@ -89,22 +104,19 @@ export function asksAboutPlans({ tokens }) {
   return hasPhrase(tokens, PLAN_INQUIRIES);
 }
 
-export function hasChangeCue(tokens) {
-  const cues = findCues(tokens);
-  return cues.has('rescheduling') || cues.has('alteration');
-}
+export const hasChangeCue = (tokens) => hasCue(findCues(tokens), CHANGE_CUES);
 
 export const isConclusionWord = (token) => CONCLUSION_WORDS.includes(token?.normalized);
 
 /** Tells whether `clause` states the outcome of its sentence: "7 was full, so we're on at 8". */
 export function isConclusion(clause) {
-  return clause !== clause.sentence.clauses[0] && isConclusionWord(clause.tokens[0]);
+  return clause.index > 0 && isConclusionWord(clause.tokens[0]);
 }
 
 /** Matches a `sentence` that ends a discussion with a date: "8:15 then", "אז בשלישי". */
 export function settlesDate({ tokens, terms, dates, isQuestion }) {
   if (dates.length === 0 || terms.length > 0 || isQuestion) return false;
-  const isMarked = [tokens[0], tokens.at(-1)].some(isConclusionWord);
+  const isMarked = [tokens[0], getLast(tokens)].some(isConclusionWord);
   return isMarked && tokens.filter(({ date }) => !date).length <= MAX_SETTLING_WORD_COUNT;
 }
 

@@ -9,9 +9,9 @@ import {
 } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compileBilingualPhrases, findPhrase, matchPhraseAt } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { findClauseOf } from './clauses.js';
-import { listPrecedingMessages } from './conversation.js';
+import { findPrecedingMessage } from './conversation.js';
 import { isExplicitDay } from './days.js';
 import { isTransport } from './kinds.js';
 
@@ -21,23 +21,26 @@ const WEEKDAY_DIRECTIONS = compileBilingualPhrases(en.WEEKDAY_DIRECTIONS, he.WEE
 
 /** Reads "the Friday before" and "שבת שאחרי" against the event that was mentioned last. */
 function findDateBesideEvent({ day, anchor }, openEvents) {
+  if (!hasPhrase(anchor.tokens, WEEKDAY_DIRECTIONS)) return undefined;
   const { tokens } = findClauseOf(day, anchor);
   const direction = matchPhraseAt(tokens, tokens.findLastIndex((token) => token.date === day) + 1, WEEKDAY_DIRECTIONS);
+  if (!direction || (anchor.language === 'en' && tokens[direction.end]?.term)) return undefined;
   const event = openEvents.find(({ date }) => date !== null);
-  const hasOwnObject = anchor.language === 'en' && tokens[direction?.end]?.term;
-  if (!direction || !event || hasOwnObject) return undefined;
+  if (!event) return undefined;
   const weekday = getWeekday(day.value);
   if (direction.label === 'before') return getWeekdayOnOrBefore(addDays(event.date, -1), weekday);
   return getWeekdayOnOrAfter(addDays(event.date, 1), weekday);
 }
 
-function findDateInConversation({ day, message }, chat) {
+function findDateInConversation({ day, message, chat }) {
   const getKey = day.kind === 'weekday' ? getWeekday : (value) => getDateFields(value).day;
-  return listPrecedingMessages(message, chat)
-    .filter(({ kind }) => kind !== 'poll')
-    .flatMap(({ dates }) => dates.filter((date) => isExplicitDay(date) && !date.isDeadline))
-    .map(({ value }) => getDate(value))
-    .findLast((date) => date >= getDate(day.value) && getKey(date) === getKey(day.value));
+  const isSameDay = (date) =>
+    isExplicitDay(date) &&
+    !date.isDeadline &&
+    date.value >= getDate(day.value) &&
+    getKey(date.value) === getKey(day.value);
+  const earlier = findPrecedingMessage(message, chat, ({ kind, dates }) => kind !== 'poll' && dates.some(isSameDay));
+  return earlier ? getDate(earlier.dates.findLast(isSameDay).value) : undefined;
 }
 
 /** Reads "the flight is on the 23rd" as the first or last day of a trip. */
@@ -49,34 +52,35 @@ function findDateOfTrip({ day, keyword }, openEvents) {
 }
 
 /** Returns the date of the holiday under discussion, or else of the first other event of `openEvents`. */
-function findReferenceDate({ message, keyword }, chat, openEvents) {
+function findReferenceDate({ message, keyword, chat }, openEvents) {
   const event = keyword && openEvents.find((other) => other.date && other.keyword?.concept !== keyword.concept);
-  const holiday = listPrecedingMessages(message, chat)
-    .flatMap(({ dates }) => dates)
-    .findLast(({ kind }) => kind === 'holiday');
-  return holiday ? getDate(holiday.value) : event?.date;
+  const isHoliday = ({ kind }) => kind === 'holiday';
+  const earlier = findPrecedingMessage(message, chat, ({ dates }) => dates.some(isHoliday));
+  return earlier ? getDate(earlier.dates.findLast(isHoliday).value) : event?.date;
 }
 
-/** Reads "the day before at 4" and "at 3 on the day". */
-function findAdjacentDay(mention, chat, openEvents) {
+/** Reads "the day before at 4" and "at 3 on the day". Returns a DateMatch, or null. */
+function findAdjacentDay(mention, openEvents) {
   const { anchor, time } = mention;
-  const direction = time && findPhrase(anchor.tokens, ADJACENT_DAYS);
+  const direction = findPhrase(anchor.tokens, ADJACENT_DAYS);
+  if (!direction) return null;
   // "The day" is that of the occasion that the group prepares for.
   const events =
-    direction?.label === 'same' ? openEvents.filter(({ keyword }) => keyword?.category === 'occasion') : openEvents;
-  const referenceDate = direction && findReferenceDate(mention, chat, events);
-  if (!referenceDate) return { day: null, date: null };
-  const date = addDays(referenceDate, DAY_OFFSETS[direction.label]);
-  return { day: { ...time, value: date, endValue: null, kind: 'calendar' }, date };
+    direction.label === 'same' ? openEvents.filter(({ keyword }) => keyword?.category === 'occasion') : openEvents;
+  const referenceDate = findReferenceDate(mention, events);
+  if (!referenceDate) return null;
+  return { ...time, value: addDays(referenceDate, DAY_OFFSETS[direction.label]), endValue: null, kind: 'calendar' };
 }
 
-/** Returns the fields of `mention` that depend on the other events: `day`, `date` and `isTripTransport`. */
-export function resolveDayInContext(mention, chat, openEvents) {
+/** Sets the fields of `mention` that depend on the other events: `day`, `date` and `isTripTransport`. */
+export function resolveDayInContext(mention, openEvents) {
+  if (mention.time) mention.day ??= findAdjacentDay(mention, openEvents);
   const { day } = mention;
-  if (!day) return findAdjacentDay(mention, chat, openEvents);
-  const nextDate = getDate(day.value);
-  if (day.kind !== 'weekday' && day.kind !== 'dayOfMonth') return { day, date: nextDate };
+  if (!day) return;
+  mention.date = getDate(day.value);
+  if (day.kind !== 'weekday' && day.kind !== 'dayOfMonth') return;
   const tripDate = findDateOfTrip(mention, openEvents);
-  const date = findDateBesideEvent(mention, openEvents) ?? findDateInConversation(mention, chat) ?? tripDate;
-  return { day, date: date ?? nextDate, isTripTransport: tripDate !== undefined };
+  mention.date =
+    findDateBesideEvent(mention, openEvents) ?? findDateInConversation(mention) ?? tripDate ?? mention.date;
+  mention.isTripTransport = tripDate !== undefined;
 }

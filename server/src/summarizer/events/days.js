@@ -1,9 +1,10 @@
 // Chooses the date of a sentence that is the day of its event.
-import { getDate, getTime } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { findClauseOf } from './clauses.js';
-import { findCues, hasChangeCue, isConclusion } from './cues.js';
+import { CUE, findCues, hasChangeCue, hasCue, isConclusion } from './cues.js';
+
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
 
 const DAY_WEIGHTS = {
   followsChange: 3,
@@ -16,16 +17,17 @@ const DAY_WEIGHTS = {
   isVague: -1,
 };
 
+export const hasTime = ({ value }) => value.length > DATE_LENGTH;
 export const isExplicitDay = ({ kind }) => kind === 'calendar' || kind === 'dayOfMonth';
 export const isVagueDay = ({ kind }) => kind === 'period' || kind === 'holiday' || kind === 'duration';
 
 /** Tells whether `date`, which `message` states, could be when an event starts. */
 export function isStartDate(date, message) {
-  const isMomentsAway =
-    date.kind === 'duration' && getTime(date.value) !== null && getDate(date.value) === getDate(message.sentAt);
-  const isPostponement = date.kind === 'duration' && message.text.endsWith('later', date.endOffset);
-  if (isMomentsAway || isPostponement) return false;
-  return !date.isDeadline && !date.isRejected && getDate(date.value) >= getDate(message.sentAt);
+  if (date.isDeadline || date.isRejected || date.value < message.day) return false;
+  if (date.kind !== 'duration') return true;
+  const isMomentsAway = hasTime(date) && date.value.startsWith(message.day);
+  const isPostponement = message.text.endsWith('later', date.endOffset);
+  return !isMomentsAway && !isPostponement;
 }
 
 function rateDay(day, sentence) {
@@ -34,16 +36,19 @@ function rateDay(day, sentence) {
     followsChange: hasChangeCue(clause.tokens.filter((token) => token.startOffset < day.startOffset)),
     isConclusion: isConclusion(clause),
     isAsked: clause.hasQuestionMark,
-    isToday: day.value === getDate(sentence.message.sentAt),
-    isTask: findCues(clause.tokens).has('task'),
+    isToday: day.value === sentence.message.day,
+    isTask: hasCue(findCues(clause.tokens), CUE.task),
     isExplicit: isExplicitDay(day),
-    hasTime: getTime(day.value) !== null,
+    hasTime: hasTime(day),
     isVague: isVagueDay(day),
   });
 }
 
 /** Returns the DateMatch of `sentence` that is most likely the day of an event, or null. */
 export function selectDay(sentence) {
-  const days = sentence.dates.filter((date) => date.hasDay && isStartDate(date, sentence.message));
+  const { dates, message } = sentence;
+  if (dates.length === 0) return null;
+  if (dates.length === 1) return dates[0].hasDay && isStartDate(dates[0], message) ? dates[0] : null;
+  const days = dates.filter((date) => date.hasDay && isStartDate(date, message));
   return days.length > 1 ? findBest(days, (day) => rateDay(day, sentence), -Infinity) : (days[0] ?? null);
 }

@@ -1,7 +1,8 @@
 // Reads an end that is stated apart from the start: "leaves at 9, back by 3".
 import { addDays, countDaysBetween, getDate, getMinuteOfDay } from '../dates/wall-clock.js';
+import { getLast } from '../text/collections.js';
 import { findClauseOf } from './clauses.js';
-import { findCues } from './cues.js';
+import { CUE, findCues, hasCue } from './cues.js';
 import { resolveNear } from './schedule.js';
 import { findDateRole, isEndRole } from './times.js';
 
@@ -9,11 +10,12 @@ const MAX_DURATION_DAYS = 31;
 
 /** Returns `{ date, role }` for the date that follows `start` in its line, if that is an end, and otherwise null. */
 function findEndAfter(start, message) {
-  const date = start && message.dates.find(({ startOffset }) => startOffset >= start.endOffset);
+  if (!start || getLast(message.dates) === start) return null;
+  const date = message.dates.find(({ startOffset }) => startOffset >= start.endOffset);
   if (!date || message.text.slice(start.endOffset, date.startOffset).includes('\n')) return null;
   const role = findDateRole(date, message);
   // In "forms back by Friday", it is not the group that returns.
-  const isTaskDate = date.hasDay && (date.isDeadline || findCues(findClauseOf(date, message).tokens).has('task'));
+  const isTaskDate = date.hasDay && (date.isDeadline || hasCue(findCues(findClauseOf(date, message).tokens), CUE.task));
   return isEndRole(role) && !isTaskDate ? { date, role } : null;
 }
 

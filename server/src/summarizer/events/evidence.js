@@ -1,4 +1,3 @@
-import { getDate } from '../dates/wall-clock.js';
 import * as enNames from '../languages/en/event-names.js';
 import * as en from '../languages/en/event-times.js';
 import * as heNames from '../languages/he/event-names.js';
@@ -6,11 +5,13 @@ import * as he from '../languages/he/event-times.js';
 import { sumWeights } from '../text/model.js';
 import { compileBilingualPhrases, removePhrases } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
-import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
+import { repeatsDay } from './conversation.js';
+import { CUE, findCues, findLeadingCues, hasCue, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
-import { isDailyHours, isDayOff, isDisruptionPredicate } from './kinds.js';
+import { isDailyHours, isDayOff, isDisruption, isDisruptionPredicate } from './kinds.js';
 import { isContentWord } from './names/name-words.js';
 import { CONFIDENCE } from './places/place.js';
+import { getPlace } from './places/select.js';
 
 /** A mention with this score starts a candidate, which must reach MIN_EVENT_SCORE by the end of the chat. */
 export const MIN_CANDIDATE_SCORE = 2.5;
@@ -66,8 +67,9 @@ const MENTION_WEIGHTS = {
 };
 
 /** Matches a clause of nothing but a name and a day: "The party is on Friday", "ביום ראשון אין גן". */
-function isPlainStatement({ act, anchor, keyword, name, day, place, cues }) {
-  if (act === 'proposal' || act === 'aside' || cues.has('personal') || cues.has('past')) return false;
+function isPlainStatement(mention) {
+  const { act, anchor, keyword, name, day, cues } = mention;
+  if (act === 'proposal' || act === 'aside' || hasCue(cues, CUE.personal) || hasCue(cues, CUE.past)) return false;
   if (!keyword || keyword.isBackground || keyword.prefix === 'ל') return false;
   const { clause, category } = keyword;
   if (!clause.dates.includes(day) || anchor.message.sentences.some(isPlanQuestioned)) return false;
@@ -79,7 +81,7 @@ function isPlainStatement({ act, anchor, keyword, name, day, place, cues }) {
   const terms = collectTerms(act === 'change' || category === 'disruption' ? tokens.filter(isContentWord) : tokens);
   // "Late start" has no content word.
   if (terms.length === 0) return isDayOff(keyword);
-  return terms.every((term) => name.terms.includes(term) || place?.terms.includes(term));
+  return terms.every((term) => name.terms.includes(term) || getPlace(mention)?.terms.includes(term));
 }
 
 function describeName(mention) {
@@ -94,36 +96,47 @@ function describeName(mention) {
   };
 }
 
-const isLikely = (place) => place?.confidence >= CONFIDENCE.LIKELY;
-
-function describeDetails({ act, day, time, place, message, isDateOpen }) {
+function describeDetails(mention) {
+  const { act, day, time, keyword, message, isDateOpen } = mention;
   return {
     hasExplicitDay: day && isExplicitDay(day),
     hasQualifiedWeekday: day?.kind === 'qualifiedWeekday',
     hasVagueDay: day && isVagueDay(day),
     hasDayRange: day?.endValue && !time,
     isDateOpen: isDateOpen && !day,
-    isToday: day && act !== 'cancellation' && getDate(day.value) === getDate(message.sentAt),
+    isToday: day && act !== 'cancellation' && day.value.startsWith(message.day),
     hasTime: time !== null,
-    hasPlace: isLikely(place),
+    isDateConflict: day && !time && !isDisruption(keyword) && repeatsDay(mention),
+  };
+}
+
+function describePlace(mention) {
+  const { time, passageCues } = mention;
+  const place = getPlace(mention);
+  const hasPlace = place !== null && place.confidence >= CONFIDENCE.LIKELY;
+  return {
+    hasPlace,
     isHostedByWriter: Boolean(time && place?.host),
+    isOnScreen: hasCue(passageCues, CUE.screen) && !hasPlace && !hasCue(passageCues, CUE.invitation),
   };
 }
 
 /** In "saw it on Sunday" the weekday is the last one, although the date stage reads it as the next. */
 function isPastReport({ anchor, day, time, keyword }, cues) {
-  if (cues.has('past')) return true;
+  if (hasCue(cues, CUE.past)) return true;
   // In "the pool is closed on Friday" and "practice is cancelled", the verb is a participle.
-  if (isDisruptionPredicate(keyword) || cues.has('cancellation')) return false;
-  if (day?.kind !== 'weekday' || time || cues.has('confirmation') || cues.has('rescheduling')) return false;
+  if (isDisruptionPredicate(keyword) || hasCue(cues, CUE.cancellation)) return false;
+  if (day?.kind !== 'weekday' || time || hasCue(cues, CUE.confirmation) || hasCue(cues, CUE.rescheduling)) return false;
   const clause = anchor.clauses.find((candidate) => candidate.dates.includes(day));
   return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
 }
 
-function isBroadcast({ message, keyword }) {
-  const cues = findCues(message.tokens.slice(0, MAX_BROADCAST_TOKEN_COUNT));
-  const isGroupNotice = cues.has('invitation') || cues.has('confirmation') || keyword?.category === 'disruption';
-  return cues.has('advert') || ((cues.has('salesTalk') || cues.has('timetable')) && !isGroupNotice);
+function isBroadcast({ message, sentences, keyword, passageCues }) {
+  const isWholeMessage = sentences.length === message.sentences.length;
+  const cues = isWholeMessage ? passageCues : findCues(message.tokens.slice(0, MAX_BROADCAST_TOKEN_COUNT));
+  const isGroupNotice =
+    hasCue(cues, CUE.invitation) || hasCue(cues, CUE.confirmation) || keyword?.category === 'disruption';
+  return hasCue(cues, CUE.advert) || ((hasCue(cues, CUE.salesTalk) || hasCue(cues, CUE.timetable)) && !isGroupNotice);
 }
 
 function describeWording(mention) {
@@ -133,33 +146,34 @@ function describeWording(mention) {
     isEventCard: mention.isEventCard,
     isAnswer: mention.isAnswer,
     isTripTransport: mention.isTripTransport,
-    isAnnounced: passageCues.has('announcement') || passageCues.has('start'),
-    invitesGroup: passageCues.has('invitation'),
-    isConfirmed: passageCues.has('confirmation'),
+    isAnnounced: hasCue(passageCues, CUE.announcement) || hasCue(passageCues, CUE.start),
+    invitesGroup: hasCue(passageCues, CUE.invitation),
+    isConfirmed: hasCue(passageCues, CUE.confirmation),
     isChange: act === 'change',
     isCancellation: act === 'cancellation' && keyword !== null,
     isQuestion: isPlanQuestioned(anchor),
-    isHypothetical: cues.has('hypothetical'),
-    isPersonal: cues.has('personal'),
-    isPrivatePlan: act !== 'change' && !mention.cues.has('invitation') && statesPrivatePlan(anchor),
-    isComplaint: act === 'statement' && passageCues.has('complaint'),
-    isDateConflict: mention.isDateConflict,
+    isHypothetical: hasCue(cues, CUE.hypothetical),
+    isPersonal: hasCue(cues, CUE.personal),
+    isPrivatePlan: act !== 'change' && !hasCue(mention.cues, CUE.invitation) && statesPrivatePlan(anchor),
+    isComplaint: act === 'statement' && hasCue(passageCues, CUE.complaint),
     isWithdrawal: act === 'withdrawal',
-    isTask: cues.has('task'),
+    isTask: hasCue(cues, CUE.task),
     isPast: isPastReport(mention, cues),
-    isRoutine: cues.has('routine'),
-    isUsualHours: cues.has('routine') && isDailyHours(keyword),
-    isOnScreen: passageCues.has('screen') && !isLikely(mention.place) && !passageCues.has('invitation'),
-    isJoke: passageCues.has('joke'),
+    isRoutine: hasCue(cues, CUE.routine),
+    isUsualHours: hasCue(cues, CUE.routine) && isDailyHours(keyword),
+    isJoke: hasCue(passageCues, CUE.joke),
     hasLink: LINK.test(message.text),
     isBroadcast: isBroadcast(mention),
   };
 }
 
-export function scoreMention(mention) {
-  return sumWeights(MENTION_WEIGHTS, {
+/** Returns the score of `mention`, or -Infinity if no place can raise it to `minScore`. */
+export function scoreMention(mention, minScore) {
+  const score = sumWeights(MENTION_WEIGHTS, {
     name: describeName(mention),
     details: describeDetails(mention),
     wording: describeWording(mention),
   });
+  const maxPlaceScore = MENTION_WEIGHTS.hasPlace + (mention.time ? MENTION_WEIGHTS.isHostedByWriter : 0);
+  return score + maxPlaceScore < minScore ? -Infinity : score + sumWeights(MENTION_WEIGHTS, describePlace(mention));
 }

@@ -1,40 +1,49 @@
 import { MAX_PLACE_LENGTH } from '@tachles/common';
 import { addDays, createDateTime } from '../dates/wall-clock.js';
 import { buildItem, formatField } from '../text/build-item.js';
+import { flatMapArray, getLast, removeDuplicates } from '../text/collections.js';
 import { balancePairedMarks } from '../threads/paired-marks.js';
 import { isCalledOff } from './acts.js';
-import { isDayOff } from './kinds.js';
-import { findDestination } from './places/destination.js';
 import { formatPlace } from './places/format.js';
+import { getPlace } from './places/select.js';
 import { buildTitle, toSentenceCase } from './title.js';
 
 const UNPUNCTUATED_END = /[\p{L}\d)]$/u;
 
-const compareOffsets = (left, right) => left.startOffset - right.startOffset;
-
-/** Returns the sentences of `mention` that state its name, day, time or place, in text order. */
-function listKeySentences({ isEventCard, anchor, sentences, keyword, time, place }) {
-  if (isEventCard) return sentences;
+/** Returns the sentences of `mention` that state its name, day, time or place. */
+function listKeySentences(mention) {
+  const { isEventCard, anchor, sentences, keyword, time } = mention;
+  if (isEventCard || sentences.length === 1) return sentences;
   const isKey = (sentence) =>
-    [anchor, keyword?.clause.sentence, place?.sentence].includes(sentence) || sentence.dates.includes(time);
-  return sentences.filter(isKey).sort(compareOffsets);
+    sentence === anchor ||
+    sentence === keyword?.clause.sentence ||
+    sentence.dates.includes(time) ||
+    sentence === getPlace(mention)?.sentence;
+  return sentences.filter(isKey);
 }
+
+const quoteSentence = ({ text, tokens }) =>
+  UNPUNCTUATED_END.test(text.slice(-2)) && getLast(tokens).kind !== 'url' ? `${text}.` : text;
 
 /** Returns the text of `mention` from its first key sentence on, as one paragraph. */
 function quoteMention(mention) {
-  const [{ startOffset }] = listKeySentences(mention);
-  return mention.sentences
-    .filter((sentence) => sentence.startOffset >= startOffset)
-    .sort(compareOffsets)
-    .map(({ text, tokens }) => (UNPUNCTUATED_END.test(text) && tokens.at(-1).kind !== 'url' ? `${text}.` : text))
+  const { sentences, anchor, description } = mention;
+  if (description !== null || sentences.length === 1) return description ?? quoteSentence(anchor);
+  const firstIndex = listKeySentences(mention).reduce((min, { index }) => Math.min(min, index), anchor.index);
+  return anchor.message.sentences
+    .filter((sentence) => sentence.index >= firstIndex && sentences.includes(sentence))
+    .map(quoteSentence)
     .join(' ');
 }
 
 /** Starts at the last change, since what was written before it no longer holds. */
 function buildDetail({ sources }) {
-  const lastChangeIndex = sources.findLastIndex(({ act }) => act === 'change' || isCalledOff(act));
-  const typedSources = sources.slice(Math.max(lastChangeIndex, 0)).filter(({ message }) => message.kind !== 'poll');
-  return [...new Set(typedSources.map((source) => source.description ?? quoteMention(source)))].join(' ');
+  const quotes = [];
+  for (const source of sources) {
+    if (source.act === 'change' || isCalledOff(source.act)) quotes.length = 0;
+    if (source.message.kind !== 'poll') quotes.push(quoteMention(source));
+  }
+  return removeDuplicates(quotes).join(' ');
 }
 
 function buildPlaceField(place) {
@@ -49,19 +58,20 @@ function getEndAt({ date, endDate, time }) {
 
 /** Returns the digest item for the final EventState `event`. */
 export function buildEventItem(event, chat) {
-  const { date, endDate, time, keyword } = event;
-  const destination = findDestination(event, chat);
-  const place = isDayOff(keyword) && !time ? null : (event.place ?? destination);
-  const hasTime = date !== null && time !== null;
-  const { title, sentences } = buildTitle({ ...event, place, destination }, chat);
+  const { date, endDate, time, place, destination } = event;
+  const isTimed = date !== null && time !== null;
+  const { title, sentences } = buildTitle(event, chat);
+  const sources = flatMapArray(event.sources, listKeySentences);
+  sources.push(...sentences);
+  if (destination) sources.push(destination.sentence);
   return buildItem({
     type: 'event',
     title: balancePairedMarks(title),
     detail: buildDetail(event),
-    sources: [...sentences, ...(destination ? [destination.sentence] : []), ...event.sources.flatMap(listKeySentences)],
-    startAt: hasTime ? createDateTime(date, time.start) : date,
-    endAt: hasTime && time.end !== null ? getEndAt(event) : endDate,
-    allDay: date !== null && !hasTime,
+    sources,
+    startAt: isTimed ? createDateTime(date, time.start) : date,
+    endAt: isTimed && time.end !== null ? getEndAt(event) : endDate,
+    allDay: date !== null && !isTimed,
     place: place && buildPlaceField(place),
     cancelled: event.isCancelled,
   });

@@ -1,4 +1,3 @@
-import { getTime } from '../dates/wall-clock.js';
 import * as enNames from '../languages/en/event-names.js';
 import * as en from '../languages/en/event-nouns.js';
 import * as heNames from '../languages/he/event-names.js';
@@ -13,7 +12,10 @@ import {
   matchPhraseAt,
   matchPhraseBefore,
 } from '../text/phrases.js';
+import { createWordIdSet } from '../text/word-ids.js';
+import { getAt } from './arrays.js';
 import { hasChangeCue, isConclusionWord } from './cues.js';
+import { hasTime } from './days.js';
 import { isDailyHours, isDisruptionPredicate } from './kinds.js';
 import { isNameWord } from './names/name-words.js';
 import { matchVenueAt, VENUE_NOUNS } from './places/place.js';
@@ -60,20 +62,25 @@ export const CONCEPT_PHRASES = Object.fromEntries([...CONCEPTS.keys()].map((conc
 const KEYWORDS = compilePhrases(CONCEPT_PHRASES, { allowPrefixes: true });
 const BACKGROUND_MARKERS = compileBilingualPhrases(enNames.BACKGROUND_MARKERS, heNames.BACKGROUND_MARKERS);
 const EXISTENCE_MARKERS = compileBilingualPhrases(enNames.EXISTENCE_MARKERS, heNames.EXISTENCE_MARKERS);
+const NON_EVENT_MARKERS = createWordIdSet(enNames.NON_EVENT_MARKERS);
 const NON_EVENT_PHRASES = compilePhrases(enNames.NON_EVENT_PHRASES);
 const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRENCES);
 const REASON_MARKERS = compileBilingualPhrases(enNames.REASON_MARKERS, heNames.REASON_MARKERS);
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 
 /** "Night" names an event only with a theme, which English puts before it and Hebrew after: "packing night". */
-export function lacksTheme(tokens, { start, end, label }) {
-  if (CONCEPTS.get(label)?.category !== 'themed') return false;
+function lacksTheme(tokens, start, end) {
   const head = tokens[start];
   const theme = head.language === 'he' ? tokens[end] : tokens[start - 1];
-  const isInvitedTo = heNames.INVITATION_ENDINGS.includes(tokens[start - 1]?.normalized);
-  if (!theme || head.date || (getMatchedPrefix(head, KEYWORDS) !== '' && !isInvitedTo)) return true;
+  if (!theme || head.date) return true;
+  if (getMatchedPrefix(head, KEYWORDS) !== '' && !heNames.INVITATION_ENDINGS.includes(tokens[start - 1]?.normalized))
+    return true;
   return !isJoinedToNext(head.language === 'he' ? head : theme) || !isNameWord(theme);
 }
+
+/** Matches "Friday night" and "good morning" among the matches of CONCEPT_PHRASES. */
+export const isTimeOfDay = (tokens, { start, end, label }) =>
+  CONCEPTS.get(label)?.category === 'themed' && lacksTheme(tokens, start, end);
 
 /** Tells whether a noun decides the kind of event whatever comes before it, as in "class picnic". */
 function isStrongNoun({ label }) {
@@ -83,7 +90,7 @@ function isStrongNoun({ label }) {
 
 /** Matches the second noun of "rehearsal for the concert", "closed for training", "חזרה למופע" and "טקס יום הזיכרון". */
 function isPurposeOf(previousMatch, { tokens }, start, prefix) {
-  if (!previousMatch || BOOKING_CONCEPTS.includes(previousMatch.label)) return false;
+  if (BOOKING_CONCEPTS.includes(previousMatch.label)) return false;
   const previous = CONCEPTS.get(previousMatch.label);
   if (previous.isPredicate) {
     return (
@@ -125,17 +132,33 @@ function isReasonForChange(clause, start) {
   return isAtVenue && (laterTokens.some(isConclusionWord) || hasChangeCue(laterTokens));
 }
 
-function createKeyword(clause, { start, end, label }, previousMatch, nextMatch) {
-  const { tokens } = clause;
-  const { concept, category, isPredicate } = CONCEPTS.get(label);
-  const prefix = getMatchedPrefix(tokens[start], KEYWORDS);
-  const hasBackgroundMarker = prefix.includes('מ') || matchPhraseBefore(tokens, start, BACKGROUND_MARKERS) !== null;
-  const isModifier = clause.language === 'en' && nextMatch?.start === end && isStrongNoun(nextMatch);
-  const isObstacle = isReasonForChange(clause, start);
-  const isBackground =
-    hasBackgroundMarker || isModifier || isPurposeOf(previousMatch, clause, start, prefix) || isObstacle;
-  const isNegated = hasNegation(clause, start, end) || isContractedCancellation(clause, end);
-  return { concept, category, isPredicate, isBackground, isObstacle, isNegated, prefix, clause, start, end };
+/** Sets the fields of `keyword` that depend on the words around it. */
+function readContext(keyword, previousMatch, nextMatch) {
+  const { clause, start, end, prefix } = keyword;
+  keyword.isObstacle = isReasonForChange(clause, start);
+  keyword.isNegated = hasNegation(clause, start, end) || isContractedCancellation(clause, end);
+  keyword.isBackground =
+    keyword.isObstacle ||
+    (prefix !== '' && prefix.includes('מ')) ||
+    matchPhraseBefore(clause.tokens, start, BACKGROUND_MARKERS) !== null ||
+    (nextMatch?.start === end && clause.language === 'en' && isStrongNoun(nextMatch)) ||
+    (previousMatch !== null && isPurposeOf(previousMatch, clause, start, prefix));
+}
+
+/** @returns {Keyword} */
+export function createKeyword({ concept, category, isPredicate }, clause, start, end, prefix) {
+  return {
+    concept,
+    category,
+    isPredicate,
+    isBackground: false,
+    isObstacle: false,
+    isNegated: false,
+    prefix,
+    clause,
+    start,
+    end,
+  };
 }
 
 /** Matches the nouns of "of course" and "fair enough". */
@@ -147,44 +170,55 @@ function isInIdiom({ clause: { tokens }, start, end }) {
 /** Matches a keyword with a day and a time, and no subject noun or object: "we finish at 12 tomorrow". */
 function statesOnlyHours({ clause: { tokens, dates }, start, end }) {
   if (tokens[start - 1]?.term || tokens.slice(end).find(({ term, date }) => term || date)?.term) return false;
-  return dates.some(({ hasDay }) => hasDay) && dates.some(({ value, kind }) => kind !== 'duration' && getTime(value));
+  return dates.some(({ hasDay }) => hasDay) && dates.some((date) => date.kind !== 'duration' && hasTime(date));
 }
 
 function hasEventSense(keyword) {
   const { concept, category, isPredicate, clause, start, end, prefix } = keyword;
-  if (category === 'themed') return !lacksTheme(clause.tokens, { start, end, label: concept });
+  if (category === 'themed') return !lacksTheme(clause.tokens, start, end);
   if (isDailyHours(keyword)) return statesOnlyHours(keyword);
   if (isInIdiom(keyword)) return false;
   // In "ניפגש בקפה לנדוור", the noun is the venue.
   if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;
   // In "in the market square", it is part of the venue.
-  if (category === 'activity' && clause.tokens[start - 2]?.normalized === 'in' && matchVenueAt(clause.tokens, end))
+  if (
+    category === 'activity' &&
+    start > 1 &&
+    clause.tokens[start - 2].normalized === 'in' &&
+    matchVenueAt(clause.tokens, end)
+  )
     return false;
   // "Zara turns 5 on the 20th" gives her birthday, not the day of her party.
-  if (concept === en.AGE_CONCEPT && clause.dates.some(({ value }) => !getTime(value))) return false;
-  return isPredicate || !enNames.NON_EVENT_MARKERS.includes(clause.tokens[start - 1]?.normalized);
+  if (concept === en.AGE_CONCEPT && !clause.dates.every(hasTime)) return false;
+  return isPredicate || start === 0 || !NON_EVENT_MARKERS[clause.tokens[start - 1].wordId];
 }
 
-/** Also matches a noun with a contracted verb: "the party's on Friday". */
-function findMatches({ tokens, text }) {
-  const matches = findPhrases(tokens, KEYWORDS);
-  if (!CONTRACTION.test(text)) return matches;
-  tokens.forEach(({ text: word, normalized }, index) => {
-    if (!POSSESSIVE_ENDING.test(word) || matches.some(({ start, end }) => start <= index && index < end)) return;
-    const match = matchPhraseAs(normalized.slice(0, -1), tokens, index, KEYWORDS);
-    if (match && !matches.some(({ start }) => start > index && start < match.end)) matches.push(match);
-  });
-  return matches.sort((left, right) => left.start - right.start);
+/** Adds to `matches` each noun of `tokens` that has a contracted verb: "the party's on Friday". */
+function addContractedMatches(matches, tokens) {
+  for (let index = 0; index < tokens.length; index++) {
+    const { text, normalized } = tokens[index];
+    const match = POSSESSIVE_ENDING.test(text) && matchPhraseAs(normalized.slice(0, -1), tokens, index, KEYWORDS);
+    if (!match || matches.some(({ start, end }) => start < match.end && end > index)) continue;
+    matches.push(match);
+    matches.sort((left, right) => left.start - right.start);
+  }
 }
 
 /** Returns the Keywords of `sentence` that the word tables list, in order. */
-export function findKeywords(sentence) {
+export function findKeywords({ clauses, text }) {
   const keywords = [];
-  for (const clause of sentence.clauses) {
-    const matches = findMatches(clause);
+  const hasContraction = CONTRACTION.test(text);
+  for (let clauseIndex = 0; clauseIndex < clauses.length; clauseIndex++) {
+    const clause = clauses[clauseIndex];
+    const matches = findPhrases(clause.tokens, KEYWORDS);
+    if (hasContraction) addContractedMatches(matches, clause.tokens);
     for (let index = 0; index < matches.length; index++) {
-      const keyword = createKeyword(clause, matches[index], matches[index - 1], matches[index + 1]);
-      if (hasEventSense(keyword)) keywords.push(keyword);
+      const { start, end, label } = matches[index];
+      const prefix = getMatchedPrefix(clause.tokens[start], KEYWORDS);
+      const keyword = createKeyword(CONCEPTS.get(label), clause, start, end, prefix);
+      if (!hasEventSense(keyword)) continue;
+      readContext(keyword, getAt(matches, index - 1), getAt(matches, index + 1));
+      keywords.push(keyword);
     }
   }
   return keywords;

@@ -7,9 +7,10 @@ const DAILY_HOURS = new Set([...en.DAILY_HOURS, ...he.DAILY_HOURS]);
 const TRANSPORTS = new Set([...en.TRANSPORTS, ...he.TRANSPORTS]);
 const OUTINGS = new Set([en, he].flatMap((tables) => Object.values(tables.OUTINGS).flat()));
 
-export const isDayOff = (keyword) => DAYS_OFF.has(keyword?.concept);
-export const isDailyHours = (keyword) => DAILY_HOURS.has(keyword?.concept);
-export const isTransport = (keyword) => TRANSPORTS.has(keyword?.concept);
+export const isDisruption = (keyword) => keyword?.category === 'disruption';
+export const isDisruptionPredicate = (keyword) => isDisruption(keyword) && keyword.isPredicate;
+export const isDayOff = (keyword) => isDisruption(keyword) && DAYS_OFF.has(keyword.concept);
+export const isDailyHours = (keyword) => isDisruptionPredicate(keyword) && DAILY_HOURS.has(keyword.concept);
+export const isTransport = (keyword) => keyword?.category === 'appointment' && TRANSPORTS.has(keyword.concept);
 export const isOuting = (keyword) => OUTINGS.has(keyword?.concept);
 export const isLanding = ({ concept }) => concept === en.LANDING_CONCEPT || concept === he.LANDING_CONCEPT;
-export const isDisruptionPredicate = (keyword) => keyword?.category === 'disruption' && keyword.isPredicate;

@@ -1,10 +1,11 @@
-import { countDaysBetween, DAYS_PER_WEEK, getDate, getMinuteOfDay } from '../dates/wall-clock.js';
+import { countDaysBetween, DAYS_PER_WEEK, getDate, getMinuteOfDay, parseDayNumber } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
-import { isCalledOff } from './acts.js';
+import { haveCommonValue } from './arrays.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
+import { CUE, hasCue } from './cues.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
 import { isDailyHours, isDayOff } from './kinds.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
@@ -43,24 +44,16 @@ const LINK_WEIGHTS = {
   isUpdateOfDoubtfulEvent: -1.5,
 };
 
-function isUpdate({ act, passageCues, day, time, responders }) {
-  if (act === 'proposal') return !day && time !== null && responders.accepting.length > 0;
-  if (act === 'statement' && time && passageCues.has('start')) return !day || day.kind === 'relative';
-  if (act === 'statement') return passageCues.has('obstacle') || passageCues.has('relocation');
-  return act === 'change' || isCalledOff(act);
-}
-
 function isBackedByOrganizer(mention, event) {
   return (
     isFromOrganizer(mention, event) ||
-    Boolean(mention.responders?.accepting.some((sender) => event.organizers.has(sender)))
+    (mention.responders !== null && haveCommonValue(mention.responders.accepting, event.organizers))
   );
 }
 
-function isInConversation({ message }, event) {
-  const lastMessage = event.mentions.at(-1).message;
+function isInConversation({ message }, { lastMessage, isCancelled }) {
   // Two passages of one message are about two events, unless the first has just called one off.
-  return lastMessage === message ? event.isCancelled : isSameConversation(lastMessage, message);
+  return lastMessage === message ? isCancelled : isSameConversation(lastMessage, message);
 }
 
 const getModifierTerms = (event) => event.name?.modifierTerms ?? event.mentions[0].anchor.terms;
@@ -72,66 +65,70 @@ function sharesModifier({ terms, keyword }, event) {
 
 function compareNames(mention, event) {
   const { terms, name, keyword } = mention;
+  const hasSharedConcept = sharesConcept(mention, event);
   const hasSharedModifier = sharesModifier(mention, event);
-  const hasOwnModifier = name?.modifierTerms.length > 0 && !keyword?.isBackground;
+  const hasOwnModifier = name !== null && name.modifierTerms.length > 0 && !keyword?.isBackground;
   return {
-    sharesConcept: sharesConcept(mention, event),
+    sharesConcept: hasSharedConcept,
     sharesHeadNoun: keyword !== null && keyword.concept === event.keyword?.concept,
     sharesModifier: hasSharedModifier,
-    sharesPlace: event.place?.terms.some((term) => terms.includes(term)),
-    hasOtherConcept: hasOtherConcept(mention, event),
-    hasOtherModifier: hasOwnModifier && getModifierTerms(event).length > 0 && !hasSharedModifier,
+    sharesPlace: event.place !== null && haveCommonValue(event.place.terms, terms),
+    hasOtherConcept: !hasSharedConcept && hasOtherConcept(mention, event),
+    hasOtherModifier: hasOwnModifier && !hasSharedModifier && getModifierTerms(event).length > 0,
   };
+}
+
+function namesOldDay(mention, event) {
+  const isOldDay = (day) =>
+    isOnEventDay({ day, date: getDate(day.value), time: null, moveDirection: null, act: 'statement' }, event) &&
+    (day.isRejected || mayChangeDay(mention, event));
+  return mention.otherDays.some(isOldDay);
 }
 
 function compareDays(mention, event, isNamed) {
+  const { day, date, act, isDateOpen, passageCues } = mention;
   if (!event.date) return null;
-  const mayDiffer = mayChangeDay(mention, event);
-  const isOldDay = (day) => (mayDiffer || day.isRejected) && isOnEventDay({ day, date: getDate(day.value) }, event);
-  const namesOldDay = mention.otherDays.some(isOldDay);
-  if (!mention.day) return { namesOldDay, isOtherDay: mention.isDateOpen && !mayDiffer && mention.act === 'statement' };
-
-  const isOnDay = isOnEventDay(mention, event);
-  const dayDistance = Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date)));
+  const isOnDay = day !== null && isOnEventDay(mention, event);
+  const isMove = day !== null && hasCue(passageCues, CUE.rescheduling);
   return {
-    namesOldDay,
+    namesOldDay: mention.otherDays.length > 0 && namesOldDay(mention, event),
     // Many things happen during a trip of several days, and any week has a Friday.
-    isSameDay: isOnDay && (isNamed || (!event.endDate && mention.date === event.date)),
-    isOtherDay: !isOnDay && !mayDiffer,
-    movesToNearbyDay: mention.passageCues.has('rescheduling') && dayDistance <= DAYS_PER_WEEK,
+    isSameDay: isOnDay && (isNamed || (!event.endDate && date === event.date)),
+    isOtherDay: (day ? !isOnDay : isDateOpen && act === 'statement') && !mayChangeDay(mention, event),
+    movesToNearbyDay:
+      isMove && Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date))) <= DAYS_PER_WEEK,
   };
 }
 
+const countMinutesApart = (time, event) => Math.abs(readTime(time, event).start - event.time.start);
+
 function compareTimes(mention, event) {
-  const { time, message } = mention;
-  if (!time || !event.time || (event.endDate && mention.act !== 'change')) return null;
-  const countMinutesApart = (date) => Math.abs(readTime(date, event).start - event.time.start);
-  const isOldTime = (date) => date !== time && date.kind === 'time' && countMinutesApart(date) === 0;
-  const distance = countMinutesApart(time);
+  const { time, day, act, message, isUpdate } = mention;
+  if (!time || !event.time || (event.endDate && act !== 'change')) return null;
+  const isOldTime = (date) => date !== time && date.kind === 'time' && countMinutesApart(date, event) === 0;
+  const distance = countMinutesApart(time, event);
   return {
     isSameTime: distance === 0,
     isOtherTime: distance > 0 && !mayChangeTime(mention, event),
-    namesOldTime: isUpdate(mention) && message.dates.some(isOldTime),
-    movesToNearbyTime: mention.act === 'change' && !mention.day && distance <= MAX_USUAL_MOVE_MINUTES,
+    namesOldTime: isUpdate && message.dates.some(isOldTime),
+    movesToNearbyTime: act === 'change' && !day && distance <= MAX_USUAL_MOVE_MINUTES,
   };
 }
 
 function describeConversation(mention, event) {
   if (!isInConversation(mention, event)) return null;
-  const { keyword, day } = mention;
-  const hasCompatibleDay = isUpdate(mention) || !day || !event.date || mayChangeDay(mention, event);
-  return { isInConversation: true, isUnnamedFollowUp: isGeneric(keyword) && hasCompatibleDay };
+  const { keyword, day, isUpdate } = mention;
+  const isUnnamedFollowUp = isGeneric(keyword) && (isUpdate || !day || !event.date || mayChangeDay(mention, event));
+  return { isInConversation: true, isUnnamedFollowUp };
 }
 
 function describeUpdate(mention, event, isOnlyEvent) {
-  if (!isUpdate(mention)) return null;
-  const { sentAt } = mention.message;
+  const { keyword, act, cues, terms, message } = mention;
   return {
     isUpdateByOrganizer: isBackedByOrganizer(mention, event),
-    isUpdateOfOnlyEvent:
-      isOnlyEvent && isGeneric(mention.keyword) && (mention.act !== 'statement' || mention.cues.has('start')),
-    isUpdateWithSharedTerm: event.mentions[0].anchor.terms.some((term) => mention.terms.includes(term)),
-    isUpdateOfImminentEvent: event.date !== null && countDaysBetween(sentAt, event.date) <= MAX_IMMINENT_DAYS,
+    isUpdateOfOnlyEvent: isOnlyEvent && isGeneric(keyword) && (act !== 'statement' || hasCue(cues, CUE.start)),
+    isUpdateWithSharedTerm: haveCommonValue(event.mentions[0].anchor.terms, terms),
+    isUpdateOfImminentEvent: event.date !== null && parseDayNumber(event.date) - message.dayNumber <= MAX_IMMINENT_DAYS,
     isUpdateOfDoubtfulEvent: event.score < MIN_EVENT_SCORE,
   };
 }
@@ -143,7 +140,7 @@ function scoreLink(mention, event, isOnlyEvent) {
     days: compareDays(mention, event, names.sharesConcept || names.sharesModifier),
     times: compareTimes(mention, event),
     conversation: describeConversation(mention, event),
-    update: describeUpdate(mention, event, isOnlyEvent),
+    update: mention.isUpdate ? describeUpdate(mention, event, isOnlyEvent) : null,
   });
 }
 
@@ -153,28 +150,29 @@ function findLikeliestEvent(mention, events) {
 
 /** Anyone's update can identify an event by its old day or time, or by moving it a few days. */
 function hasNearbyDate({ message, day, passageCues }, { date, time }) {
-  const maxDistance = day && passageCues.has('rescheduling') ? DAYS_PER_WEEK : 0;
-  return message.dates.some(({ value, hasDay }) =>
-    hasDay
-      ? date !== null && Math.abs(countDaysBetween(date, value)) <= maxDistance
-      : getMinuteOfDay(value) === time?.start,
-  );
+  const isMove = day !== null && hasCue(passageCues, CUE.rescheduling);
+  return message.dates.some(({ value, hasDay }) => {
+    if (!hasDay) return time !== null && getMinuteOfDay(value) === time.start;
+    return (
+      date !== null && (isMove ? Math.abs(countDaysBetween(date, value)) <= DAYS_PER_WEEK : value.startsWith(date))
+    );
+  });
 }
 
 /** Returns the open events that `mention` has a name, a day, a conversation or an organizer in common with. */
 function listRelatedEvents(mention, openEvents) {
   // "We finish at 12 tomorrow" is about the day itself, not about a test on that day.
-  if (isDailyHours(mention.keyword) && !mention.cues.has('start')) {
+  if (isDailyHours(mention.keyword) && !hasCue(mention.cues, CUE.start)) {
     return openEvents.events.filter(({ keyword }) => isDailyHours(keyword) || isDayOff(keyword));
   }
-  const isUpdateMention = isUpdate(mention);
+  const { date, isUpdate } = mention;
   const namedEvents = openEvents.listNamedEvents(mention);
   return openEvents.events.filter(
     (event, index) =>
-      namedEvents.includes(event) ||
-      (mention.date !== null && mention.date === event.date) ||
+      (namedEvents.length > 0 && namedEvents.includes(event)) ||
+      (date !== null && date === event.date) ||
       (index < MAX_CONVERSATION_EVENT_COUNT && isInConversation(mention, event)) ||
-      (isUpdateMention && (isBackedByOrganizer(mention, event) || hasNearbyDate(mention, event))),
+      (isUpdate && (isBackedByOrganizer(mention, event) || hasNearbyDate(mention, event))),
   );
 }
 

@@ -1,24 +1,31 @@
 import { mapArray } from '../text/collections.js';
+import { isUpdate } from './acts.js';
 import { findAskedDetail } from './conversation.js';
+import { CUE, hasCue } from './cues.js';
 import { resolveDayInContext } from './date-context.js';
 import { createMention } from './mentions.js';
 import { findPassages } from './passages.js';
-import { readWhatsAppMessage } from './whatsapp-messages.js';
+import { readCancellationNotice, readWhatsAppMessage } from './whatsapp-messages.js';
 
-function readTypedMessage(message, chat) {
+const hasCancellationCue = ({ passageCues }) => hasCue(passageCues, CUE.cancellation);
+
+function readTextMessage(message, chat) {
   const passages = findPassages(message.sentences, findAskedDetail(message, chat));
-  return mapArray(passages, (passage) => createMention(passage, chat));
+  const notice = passages.some(hasCancellationCue) && readCancellationNotice(message, chat);
+  return notice ? [notice] : mapArray(passages, (passage) => createMention(passage, chat));
 }
 
 /** Returns a function from a message of `chat` to its Mentions. It reads each message once, when first asked. */
 export function createMentionReader(chat, openEvents) {
-  const mentionsByMessage = new Map();
+  const mentionsByIndex = new Array(chat.messages.length).fill(null);
   return function readMentions(message) {
-    if (!mentionsByMessage.has(message)) {
-      const mentions = readWhatsAppMessage(message, chat) ?? readTypedMessage(message, chat);
-      for (const mention of mentions) Object.assign(mention, resolveDayInContext(mention, chat, openEvents.events));
-      mentionsByMessage.set(message, mentions);
+    if (mentionsByIndex[message.index]) return mentionsByIndex[message.index];
+    const mentions = readWhatsAppMessage(message, chat) ?? readTextMessage(message, chat);
+    for (const mention of mentions) {
+      resolveDayInContext(mention, openEvents.events);
+      mention.isUpdate = isUpdate(mention);
     }
-    return mentionsByMessage.get(message);
+    mentionsByIndex[message.index] = mentions;
+    return mentions;
   };
 }

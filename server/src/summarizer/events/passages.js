@@ -1,8 +1,9 @@
-import { getDate, getTime } from '../dates/wall-clock.js';
-import { flatMapArray, mapArray } from '../text/collections.js';
+import { getDate } from '../dates/wall-clock.js';
+import { flatMapArray, getLast, mapArray } from '../text/collections.js';
+import { getAt, joinArrays } from './arrays.js';
 import { findBareHour } from './bare-hours.js';
-import { findCues, settlesDate } from './cues.js';
-import { isExplicitDay, isStartDate, selectDay } from './days.js';
+import { CHANGE_CUES, CUE, findCues, hasCue, settlesDate } from './cues.js';
+import { hasTime, isExplicitDay, isStartDate, selectDay } from './days.js';
 import { findKeywords } from './keywords.js';
 import { limitSentences } from './sentences.js';
 
@@ -16,24 +17,27 @@ import { limitSentences } from './sentences.js';
  * @property {import('../dates/index.js').DateMatch | null} bareHour See `findBareHour`.
  * @property {import('../text/spans.js').Span[]} foreignClauses Those of `anchor` that announce another event.
  * @property {import('./keywords.js').Keyword[]} keywords In the order of `sentences`.
- * @property {Set<string>} cues Of `anchor`.
- * @property {Set<string>} passageCues Of all `sentences`.
+ * @property {number[]} terms Of all `sentences`.
+ * @property {import('../dates/index.js').DateMatch[]} dates Of all `sentences`, in their order.
+ * @property {number} cues Of `anchor`. See `findCues`.
+ * @property {number} passageCues Of all `sentences`.
  */
 
 const MAX_SENTENCE_DISTANCE = 3;
-const NO_CLAUSES = [];
+const NONE = [];
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
-const UPDATE_CUES = ['confirmation', 'rescheduling', 'alteration', 'relocation', 'cancellation'];
+const UPDATE_CUES = CUE.confirmation | CHANGE_CUES | CUE.relocation | CUE.cancellation;
 
-const hasUpdateCue = (cues) => UPDATE_CUES.some((label) => cues.has(label));
+function opensParagraph({ text }, previousSentence) {
+  const { separator } = getLast(previousSentence.tokens);
+  return separator !== '' && (LIST_NUMBER.test(text) || (separator.length > 1 && PARAGRAPH_BREAK.test(separator)));
+}
 
 function describeSentences(sentences, isTimeAsked) {
   let paragraphIndex = 0;
   return mapArray(sentences, (sentence, index) => {
-    const separator = index > 0 && sentences[index - 1].tokens.at(-1).separator;
-    if (separator && (LIST_NUMBER.test(sentence.text) || PARAGRAPH_BREAK.test(separator))) paragraphIndex++;
-    const cues = findCues(sentence.tokens);
+    if (index > 0 && opensParagraph(sentence, sentences[index - 1])) paragraphIndex++;
     return {
       sentence,
       index,
@@ -41,62 +45,81 @@ function describeSentences(sentences, isTimeAsked) {
       day: selectDay(sentence),
       bareHour: findBareHour(sentence, isTimeAsked),
       keywords: findKeywords(sentence),
-      cues: settlesDate(sentence) ? new Set([...cues, 'confirmation']) : cues,
+      cues: findCues(sentence.tokens) | (settlesDate(sentence) ? CUE.confirmation : 0),
+      isInPassage: false,
     };
   });
 }
 
 /** In "Booked the hall today. 22nd at 11", today is when the news came, and the next sentence has the day. */
 function isDayOfReport({ day, sentence }, nextEntry) {
-  return day?.value === getDate(sentence.message.sentAt) && Boolean(nextEntry?.day) && nextEntry.keywords.length === 0;
+  return nextEntry.day !== null && nextEntry.keywords.length === 0 && day?.value === sentence.message.day;
 }
 
-/** Returns the entries on one side of `anchor`, up to another day or the end of the paragraph. `step` is 1 or -1. */
-function listNeighbours(anchor, entries, step) {
-  const neighbours = [];
+/** Counts the entries on one side of `anchor`, up to another day or the end of the paragraph. `step` is 1 or -1. */
+function countNeighbours(anchor, entries, step) {
+  let count = 0;
   // An invitation often has its name in a paragraph of its own, above the date.
   let mayBeHeading = step === -1 && anchor.keywords.length === 0;
-  while (neighbours.length < MAX_SENTENCE_DISTANCE) {
-    const index = anchor.index + step * (neighbours.length + 1);
-    if (index < 0 || index >= entries.length) break;
-    const entry = entries[index];
-    if (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? '')) break;
+  for (; count < MAX_SENTENCE_DISTANCE; count++) {
+    const entry = getAt(entries, anchor.index + step * (count + 1));
+    if (!entry || (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? ''))) break;
     if (entry.paragraphIndex !== anchor.paragraphIndex && !mayBeHeading) break;
-    neighbours.push(entry);
     mayBeHeading &&= entry.keywords.length === 0;
   }
-  return neighbours;
+  return count;
 }
 
-/** Returns `anchor` and its neighbours, nearest first. */
-function listPassageEntries(anchor, entries) {
-  if (entries.length === 1) return entries;
-  return [anchor]
-    .concat(listNeighbours(anchor, entries, -1), listNeighbours(anchor, entries, 1))
-    .sort((left, right) => Math.abs(left.index - anchor.index) - Math.abs(right.index - anchor.index));
+function listOtherDays({ index, day }, entries) {
+  const days = [];
+  for (let other = Math.max(index - 1, 0); other <= index + 1 && other < entries.length; other++) {
+    for (const date of entries[other].sentence.dates) if (date.hasDay && date !== day) days.push(date);
+  }
+  return days;
+}
+
+function addEntry(passage, entry) {
+  const { sentence, bareHour, keywords, cues } = entry;
+  entry.isInPassage = true;
+  passage.sentences.push(sentence);
+  passage.bareHour ??= bareHour;
+  passage.keywords = joinArrays(passage.keywords, keywords);
+  passage.dates = joinArrays(passage.dates, sentence.dates);
+  passage.passageCues |= cues;
 }
 
 function createPassage(anchor, entries) {
-  const passageEntries = listPassageEntries(anchor, entries);
-  const nearbyEntries = entries.slice(Math.max(anchor.index - 1, 0), anchor.index + 2);
-  const nearbyDates = flatMapArray(nearbyEntries, ({ sentence }) => sentence.dates);
-  return {
-    anchor: anchor.sentence,
-    sentences: mapArray(passageEntries, ({ sentence }) => sentence),
-    day: anchor.day,
-    bareHour: passageEntries.find(({ bareHour }) => bareHour)?.bareHour ?? null,
-    foreignClauses: NO_CLAUSES,
-    otherDays: nearbyDates.filter((date) => date.hasDay && date !== anchor.day),
-    keywords: flatMapArray(passageEntries, ({ keywords }) => keywords),
-    cues: anchor.cues,
-    passageCues: passageEntries.length === 1 ? anchor.cues : new Set(flatMapArray(passageEntries, ({ cues }) => cues)),
+  const { sentence, index, day, bareHour, keywords, cues } = anchor;
+  const { message, dates } = sentence;
+  const passage = {
+    anchor: sentence,
+    sentences: [sentence],
+    day,
+    otherDays: message.dates.length > (day ? 1 : 0) ? listOtherDays(anchor, entries) : NONE,
+    bareHour,
+    foreignClauses: NONE,
+    keywords,
+    terms: message.terms,
+    dates,
+    cues,
+    passageCues: cues,
   };
+  anchor.isInPassage = true;
+  const beforeCount = countNeighbours(anchor, entries, -1);
+  const afterCount = countNeighbours(anchor, entries, 1);
+  for (let distance = 1; distance <= beforeCount || distance <= afterCount; distance++) {
+    if (distance <= beforeCount) addEntry(passage, entries[index - distance]);
+    if (distance <= afterCount) addEntry(passage, entries[index + distance]);
+  }
+  if (passage.sentences.length < message.sentences.length)
+    passage.terms = flatMapArray(passage.sentences, ({ terms }) => terms);
+  return passage;
 }
 
 /** Returns one Passage for each event of "rehearsal on the 8th, show on the 10th", and otherwise `passage` alone. */
 function splitByClause(passage) {
   const { anchor, keywords, cues } = passage;
-  if (anchor.dates.length < 2 || keywords.length < 2 || hasUpdateCue(cues)) return [passage];
+  if (anchor.dates.length < 2 || keywords.length < 2 || hasCue(cues, UPDATE_CUES)) return [passage];
   const parts = anchor.clauses
     .map((clause) => ({
       clause,
@@ -113,16 +136,17 @@ function splitByClause(passage) {
   }));
 }
 
-const statesTime = ({ sentence, bareHour }) => bareHour !== null || sentence.dates.some(({ kind }) => kind === 'time');
+const isLoneTime = ({ kind }) => kind === 'time';
+const statesTime = ({ sentence, bareHour }) => bareHour !== null || sentence.dates.some(isLoneTime);
 
 /** Tells whether a sentence without a day may still add to an event: "the party", "7pm", "Cafeteria it is". */
 function mayAddDetails(entry) {
-  return entry.keywords.length > 0 || statesTime(entry) || hasUpdateCue(entry.cues);
+  return entry.keywords.length > 0 || statesTime(entry) || hasCue(entry.cues, UPDATE_CUES);
 }
 
 /** Most sentences with nothing but "today" or "tomorrow" are chatter. */
 function mayDateEvent({ day, cues }) {
-  return day !== null && (day.kind !== 'relative' || getTime(day.value) !== null || cues.has('obstacle'));
+  return day !== null && (day.kind !== 'relative' || hasTime(day) || hasCue(cues, CUE.obstacle));
 }
 
 /**
@@ -130,15 +154,19 @@ function mayDateEvent({ day, cues }) {
  * `askedDetail` is 'time' or 'place' if the message answers a question about one. Any sentence can be a place.
  */
 export function findPassages(sentences, askedDetail = null) {
-  const hasDetails = (entry) => askedDetail === 'place' || mayAddDetails(entry);
+  const isPlaceAsked = askedDetail === 'place';
   const entries = describeSentences(limitSentences(sentences), askedDetail === 'time');
-  if (!entries.some((entry) => hasDetails(entry) || mayDateEvent(entry))) return [];
-  for (const entry of entries) if (isDayOfReport(entry, entries[entry.index + 1])) entry.day = null;
-  const datedEntries = entries.filter(({ day }) => day);
-  const passages = flatMapArray(datedEntries, (entry) => splitByClause(createPassage(entry, entries)));
-  for (const entry of entries.filter(statesTime).concat(entries)) {
-    const isCovered = passages.some((passage) => passage.sentences.includes(entry.sentence));
-    if (!isCovered && hasDetails(entry)) passages.push(createPassage(entry, entries));
+  const passages = [];
+  if (!isPlaceAsked && !entries.some(mayAddDetails) && !entries.some(mayDateEvent)) return passages;
+  for (let index = 1; index < entries.length; index++) {
+    if (isDayOfReport(entries[index - 1], entries[index])) entries[index - 1].day = null;
+  }
+  for (const entry of entries) if (entry.day) passages.push(...splitByClause(createPassage(entry, entries)));
+  if (entries.every(({ isInPassage }) => isInPassage)) return passages;
+  for (const entry of entries)
+    if (!entry.isInPassage && statesTime(entry)) passages.push(createPassage(entry, entries));
+  for (const entry of entries) {
+    if (!entry.isInPassage && (isPlaceAsked || mayAddDetails(entry))) passages.push(createPassage(entry, entries));
   }
   return passages;
 }

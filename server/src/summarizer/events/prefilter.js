@@ -3,13 +3,14 @@ import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import { CANCELLATION_PARTICLE } from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-cues.js';
+import { getLast } from '../text/collections.js';
 import { compilePhrases, findPhrases } from '../text/phrases.js';
 import { findBareHour, mayHaveBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
 import { isConclusion } from './cues.js';
 import { isExplicitDay, isStartDate } from './days.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
-import { CONCEPT_PHRASES, lacksTheme } from './keywords.js';
+import { CONCEPT_PHRASES, isTimeOfDay } from './keywords.js';
 import { CONFIDENCE } from './places/place.js';
 
 const listPhrases = (tableName, keys) => keys.flatMap((key) => [...en[tableName][key], ...he[tableName][key]]);
@@ -33,7 +34,7 @@ const TRIGGERS = compilePhrases(
 /** Returns the PhraseMatches of TRIGGERS, without "Friday night" and "good morning". */
 function findTriggers({ tokens }) {
   const matches = findPhrases(tokens, TRIGGERS);
-  return matches.length > 0 ? matches.filter((match) => !lacksTheme(tokens, match)) : matches;
+  return matches.length > 0 ? matches.filter((match) => !isTimeOfDay(tokens, match)) : matches;
 }
 
 const isQuestion = ({ sentences }) => sentences.some((sentence) => sentence.isQuestion);
@@ -62,7 +63,7 @@ function mayAddDetail(message, hasStartDate, openEvents, chat) {
   if (mayHaveBareHour(message) && message.sentences.some((sentence) => findBareHour(sentence, false))) return true;
   const organizers = openEvents.getPlannedEvent(message)?.organizers;
   if (!organizers) return false;
-  if (!organizers.has(message.sender)) return hasStartDate && isQuestion(message);
+  if (!organizers.includes(message.sender)) return hasStartDate && isQuestion(message);
   return hasStartDate || findAskedDetail(message, chat) !== null;
 }
 
@@ -71,7 +72,7 @@ export function mayMentionEvent(message, openEvents, chat) {
   const { dates, kind, tokens } = message;
   if (tokens.length === 0) return false;
   // A shared place ends with its link.
-  if (kind !== 'text' || tokens.at(-1).kind === 'url') return true;
+  if (kind !== 'text' || getLast(tokens).kind === 'url') return true;
   const startDates = dates.length > 0 ? dates.filter((date) => isStartDate(date, message)) : dates;
   if (startDates.some(isPreciseDate)) return true;
   const triggers = findTriggers(message);

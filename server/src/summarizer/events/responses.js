@@ -1,8 +1,9 @@
 // Settles, once the whole chat has been read, whether a candidate is an event.
+import { getLast } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { isSmallTalk } from './conversation.js';
+import { CUE, hasCue } from './cues.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
-import { findDestination } from './places/destination.js';
 
 /** How the rest of the chat responds to a candidate. */
 const RESPONSE_WEIGHTS = {
@@ -18,25 +19,30 @@ const RESPONSE_WEIGHTS = {
 
 const countNetAgreement = ({ responders }) => responders && responders.accepting.length - responders.objecting.length;
 
+/** No reply outweighs a full announcement. */
+export const isCertain = ({ isProposal, score }) =>
+  !isProposal && score + RESPONSE_WEIGHTS.isSmallTalk >= MIN_EVENT_SCORE;
+
 /** Returns the score of `event` once the whole chat has been read. */
 export function scoreEvent(event, chat) {
-  const [announcement] = event.sources;
+  const announcement = event.sources[0];
   if (event.isProposal && event.isCancelled) return 0;
-  // No reply outweighs a full announcement.
-  if (!event.isProposal && event.score + RESPONSE_WEIGHTS.isSmallTalk >= MIN_EVENT_SCORE) return event.score;
+  if (isCertain(event)) return event.score;
   const repeats = event.mentions.filter(
     ({ message, keywords }) =>
       message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
   );
-  const netAgreement = event.isProposal ? countNetAgreement(event.sources.at(-1)) : null;
-  const hasChosenDestination = findDestination(event, chat) !== null;
+  const netAgreement = event.isProposal ? countNetAgreement(getLast(event.sources)) : null;
+  const hasChosenDestination = event.destination !== null;
   const responseScore = sumWeights(RESPONSE_WEIGHTS, {
     isNamedAgain: repeats.length > 0,
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
     isCancelledByName: event.isCancelled && repeats.length > 0,
     hasChosenDestination,
     isSmallTalk:
-      !hasChosenDestination && !announcement.passageCues.has('invitation') && isSmallTalk(announcement.message, chat),
+      !hasChosenDestination &&
+      !hasCue(announcement.passageCues, CUE.invitation) &&
+      isSmallTalk(announcement.message, chat),
     isAcceptedProposal:
       event.name !== null &&
       event.sources.some((source) => source.responders?.isAccepted || countNetAgreement(source) > 1),

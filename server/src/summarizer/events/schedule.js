@@ -25,7 +25,7 @@ const MAX_TIME_CHANGE_MINUTES = 9 * MINUTES_PER_HOUR;
 
 /** Returns the date that a mention means for an event on `eventDate`: its "Sunday" is the one nearest to that. */
 export function resolveNear({ day, date, time, moveDirection, act }, eventDate) {
-  if (!eventDate) return date;
+  if (!eventDate || day.kind === 'calendar' || (eventDate === date && !moveDirection)) return date;
   // "No yoga this week" is about whichever day yoga is on.
   if (day.kind === 'period' && isCalledOff(act) && countDaysBetween(date, eventDate) <= WEEKEND_DAY_COUNT)
     return eventDate;
@@ -40,8 +40,9 @@ export function resolveNear({ day, date, time, moveDirection, act }, eventDate) 
 }
 
 export function isOnEventDay(mention, { date, endDate }) {
+  if (date === null) return false;
   const mentionedDate = resolveNear(mention, date);
-  return date !== null && mentionedDate >= date && mentionedDate <= (endDate ?? date);
+  return mentionedDate >= date && mentionedDate <= (endDate ?? date);
 }
 
 function isEveningEvent({ keyword }) {

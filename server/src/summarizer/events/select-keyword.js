@@ -1,8 +1,7 @@
 // Chooses the noun that names the event among the several that a Passage may have.
-import { getTime } from '../dates/wall-clock.js';
-import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
-import { hasChangeCue } from './cues.js';
+import { CHANGE_CUES, hasChangeCue, hasCue } from './cues.js';
+import { hasTime } from './days.js';
 import { BOOKING_CONCEPTS } from './keywords.js';
 import { findUnlistedKeywords } from './unlisted-keywords.js';
 import { isCapitalized, POSSESSIVE_ENDING } from './words.js';
@@ -32,24 +31,27 @@ const KEYWORD_WEIGHTS = {
   isBackground: -3,
 };
 
+const MAX_UNLISTED_RATING = KEYWORD_RATINGS.unlisted + KEYWORD_WEIGHTS.isInAnchor + KEYWORD_WEIGHTS.isInDayClause;
+
 /** Matches "Marco's Pizza". */
 function isBusinessName(tokens, index) {
   return index > 0 && isCapitalized(tokens[index]) && POSSESSIVE_ENDING.test(tokens[index - 1].text);
 }
 
-function rateKeyword({ concept, category, isPredicate, isBackground, prefix, clause, start, end }, { anchor, day }) {
+function rateKeyword(
+  { concept, category, isPredicate, isBackground, prefix, clause, start, end },
+  { anchor, day, passageCues },
+) {
   const contextRating = sumWeights(KEYWORD_WEIGHTS, {
     isInAnchor: clause.sentence === anchor,
     isInDayClause: clause.dates.includes(day),
     isBeforeAnchor: clause.startOffset < anchor.startOffset,
-    isRescheduled: category !== 'unlisted' && hasChangeCue(clause.tokens.slice(end)),
+    isRescheduled:
+      category !== 'unlisted' && hasCue(passageCues, CHANGE_CUES) && hasChangeCue(clause.tokens.slice(end)),
     isTimedDisruption:
-      category === 'disruption' &&
-      isPredicate &&
-      clause.sentence !== anchor &&
-      clause.dates.some(({ value }) => getTime(value)),
+      category === 'disruption' && isPredicate && clause.sentence !== anchor && clause.dates.some(hasTime),
     isAfterDayClause: clause.sentence === anchor && clause.startOffset >= day?.endOffset,
-    hasPreposition: HEBREW_PREPOSITION.test(prefix),
+    hasPreposition: prefix !== '' && HEBREW_PREPOSITION.test(prefix),
     isPredicate,
     isBooking: BOOKING_CONCEPTS.includes(concept),
     isBusinessName: category === 'activity' && isBusinessName(clause.tokens, start),
@@ -58,15 +60,22 @@ function rateKeyword({ concept, category, isPredicate, isBackground, prefix, cla
   return KEYWORD_RATINGS[category] + contextRating;
 }
 
+/** In "Can we make it 2? We have swimming", the noun is an excuse. */
+function isExcuse({ category, clause }, anchor) {
+  return anchor.isQuestion && category === 'activity' && clause.startOffset > anchor.endOffset;
+}
+
 export function selectKeyword(passage, members) {
-  const keywords = [...passage.keywords, ...findUnlistedKeywords(passage, members)];
-  // In "Can we make it 2? We have swimming", the noun is an excuse.
-  const { anchor } = passage;
-  const isExcuse = ({ category, clause }) =>
-    anchor.isQuestion && category === 'activity' && clause.startOffset > anchor.endOffset;
-  return findBest(
-    keywords.filter((keyword) => !isExcuse(keyword)),
-    (keyword) => rateKeyword(keyword, passage),
-    -Infinity,
-  );
+  const { anchor, day, keywords } = passage;
+  if (keywords.length === 1 && !day) return isExcuse(keywords[0], anchor) ? null : keywords[0];
+  let best = null;
+  let bestRating = -Infinity;
+  function compareKeyword(keyword) {
+    const rating = isExcuse(keyword, anchor) ? -Infinity : rateKeyword(keyword, passage);
+    if (rating > bestRating) best = keyword;
+    bestRating = Math.max(rating, bestRating);
+  }
+  keywords.forEach(compareKeyword);
+  if (day && bestRating < MAX_UNLISTED_RATING) findUnlistedKeywords(passage, members).forEach(compareKeyword);
+  return best;
 }

@@ -11,15 +11,16 @@ function isWithinLimits({ index, tokens, endOffset }) {
 
 /** Returns those of `sentences`, which are of one message, that events are read from. */
 export function limitSentences(sentences) {
-  return sentences.filter(isWithinLimits);
+  return sentences.every(isWithinLimits) ? sentences : sentences.filter(isWithinLimits);
 }
 
 /** Returns the latest `messages` that together have at most MAX_CHAT_CLAUSE_COUNT clauses to read. */
 export function limitMessages(messages) {
   let clauseCount = 0;
   for (let index = messages.length - 1; index >= 0; index--) {
-    for (const sentence of messages[index].sentences)
-      if (isWithinLimits(sentence)) clauseCount += sentence.clauses.length;
+    const { tokens, sentences, clauses } = messages[index];
+    const isShort = tokens.length <= MAX_SENTENCE_COUNT;
+    clauseCount += (isShort ? clauses : limitSentences(sentences).flatMap((sentence) => sentence.clauses)).length;
     if (clauseCount > MAX_CHAT_CLAUSE_COUNT) return messages.slice(index + 1);
   }
   return messages;

@@ -1,13 +1,12 @@
 // Chooses the time at which an event starts among the several that an announcement may give.
-import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-times.js';
 import * as he from '../languages/he/event-times.js';
-import { findBest, flatMapArray } from '../text/collections.js';
+import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
 import { findClauseOf, isInClauses } from './clauses.js';
-import { hasChangeCue, isConclusion } from './cues.js';
-import { isStartDate } from './days.js';
+import { CHANGE_CUES, hasChangeCue, hasCue, isConclusion } from './cues.js';
+import { hasTime, isStartDate } from './days.js';
 import { isDailyHours } from './kinds.js';
 
 const DATE_ROLES = compileBilingualPhrases(en.DATE_ROLES, he.DATE_ROLES);
@@ -24,9 +23,10 @@ const TIME_WEIGHTS = {
 /** Returns the key of DATE_ROLES that the words beside `date` give it, or null. */
 export function findDateRole(date, message) {
   const { tokens } = findClauseOf(date, message);
+  const matches = findPhrases(tokens, DATE_ROLES);
+  if (matches.length === 0) return null;
   const start = tokens.findIndex(({ endOffset }) => endOffset > date.startOffset);
   const end = tokens.findLastIndex(({ startOffset }) => startOffset < date.endOffset) + 1;
-  const matches = findPhrases(tokens, DATE_ROLES);
   // In "10am kick off" the role follows the time, but in "Saturday 9 kick off 10" it belongs to the next one.
   const following = matches.find((match) => match.start === end && !tokens[match.end]?.date);
   const preceding = matches.findLast((match) => match.start <= start && start - match.end <= MAX_ROLE_DISTANCE);
@@ -36,27 +36,30 @@ export function findDateRole(date, message) {
 export const isEndRole = (role) => role === 'end' || role === 'return';
 
 /** Returns the deadline among `dates` that is the time of an event, or null: "be at school by 8.15", "לומדים עד 12". */
-function findEventDeadline(dates, { day, keywords, anchor: { message } }) {
+function findEventDeadline({ dates, keywords, anchor: { message } }) {
   const isEndOfDay = (date) => keywords.some((keyword) => isDailyHours(keyword) && keyword.clause.dates.includes(date));
   const isArrival = (date) => date.isDeadline && !date.hasDay && findDateRole(date, message) === 'arrival';
-  return (day && dates.find((date) => getTime(date.value) !== null && (isArrival(date) || isEndOfDay(date)))) ?? null;
+  return dates.find((date) => hasTime(date) && (isArrival(date) || isEndOfDay(date))) ?? null;
+}
+
+function rateTime(time, { day, bareHour, passageCues, anchor: { message } }) {
+  const clause = findClauseOf(time, message);
+  return sumWeights(TIME_WEIGHTS, {
+    role: findDateRole(time, message),
+    isWithDay: time === day,
+    isConclusion: isConclusion(clause),
+    isNew: (time === bareHour && !day) || (hasCue(passageCues, CHANGE_CUES) && hasChangeCue(clause.tokens)),
+  });
 }
 
 /** Returns the DateMatch with the start time of a Passage, as the second of "doors 6:30, show at 7", or null. */
 export function selectTime(passage) {
-  const { sentences, day, bareHour, foreignClauses, anchor } = passage;
-  const { message } = anchor;
-  const dates = flatMapArray(sentences, (sentence) => sentence.dates);
+  const { dates, day, bareHour, foreignClauses, anchor } = passage;
+  if (!dates.some(hasTime)) return bareHour;
   const times = dates.filter(
-    (date) => getTime(date.value) !== null && isStartDate(date, message) && !isInClauses(date, foreignClauses),
+    (date) => hasTime(date) && isStartDate(date, anchor.message) && !isInClauses(date, foreignClauses),
   );
   if (bareHour) times.push(bareHour);
-  const rateTime = (time) =>
-    sumWeights(TIME_WEIGHTS, {
-      role: findDateRole(time, message),
-      isWithDay: time === day,
-      isConclusion: isConclusion(findClauseOf(time, message)),
-      isNew: (time === bareHour && !day) || hasChangeCue(findClauseOf(time, message).tokens),
-    });
-  return times.length > 1 ? findBest(times, rateTime, -Infinity) : (times[0] ?? findEventDeadline(dates, passage));
+  if (times.length > 1) return findBest(times, (time) => rateTime(time, passage), -Infinity);
+  return times.length > 0 ? times[0] : day && findEventDeadline(passage);
 }

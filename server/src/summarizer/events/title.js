@@ -2,7 +2,7 @@ import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { capitalize } from '../threads/wording.js';
 import { isDisruptionPredicate, isLanding } from './kinds.js';
-import { findNameInContext, listEarlierMessages } from './names/context.js';
+import { findNameInContext } from './names/context.js';
 import { describeMention } from './names/description.js';
 import { isOneWord, PARTY_CONCEPTS } from './names/index.js';
 import { findBirthday, findPronounOwner, findWriterAsSubject } from './names/people.js';
@@ -14,9 +14,8 @@ const PROPER_NOUN = /^[A-Z][a-z]+$/;
 const MAX_PLACE_LENGTH_IN_TITLE = 30;
 
 export function toSentenceCase(text) {
-  return capitalize(SHOUTED_TEXT.test(text) ? text.toLowerCase() : text).replace(en.ACRONYM, (word) =>
-    word.toUpperCase(),
-  );
+  const cased = capitalize(SHOUTED_TEXT.test(text) ? text.toLowerCase() : text);
+  return cased.search(en.ACRONYM) === -1 ? cased : cased.replace(en.ACRONYM, (word) => word.toUpperCase());
 }
 
 /** Matches a name that says no more than "party" or "bowling", and a missing one. */
@@ -54,14 +53,12 @@ function hasUnusualHours(keyword) {
 }
 
 function formatNamedEvent({ keyword, name }, event, chat) {
-  const { message, language } = keyword.clause;
+  const { language } = keyword.clause;
   const traveller = isLanding(keyword) && findWriterAsSubject(keyword, chat.members);
   if (traveller) return formatAtPlace(LANGUAGES[language].formatLanding(traveller), event);
   if (hasUnusualHours(keyword)) return LANGUAGES[language].formatShortDay(name.text);
-  // Only a chat about someone's care can leave out who that is.
-  const earlierMessages = keyword.category === 'appointment' ? listEarlierMessages(message, chat) : [];
   const isPersonal = keyword.category === 'appointment' || PARTY_CONCEPTS.includes(keyword.concept);
-  const owner = isPersonal && !name.owner && findPronounOwner(keyword, earlierMessages);
+  const owner = isPersonal && !name.owner && findPronounOwner(keyword, chat);
   if (owner && !name.text.includes(owner.text)) return LANGUAGES[language].formatOwnedName(name.text, owner.text);
   const isDestination = keyword.category === 'unlisted' && event.endDate && PROPER_NOUN.test(name.text) && !event.place;
   if (isDestination) return en.formatTrip(name.text);
@@ -70,12 +67,13 @@ function formatNamedEvent({ keyword, name }, event, chat) {
 
 /** Returns the `{ keyword, name }` of `event`, or of a later source if its own name is only its venue, or undefined. */
 function selectOwnName(event) {
-  return [event, ...event.sources].find(({ keyword, name }) => keyword && name.text !== event.place?.text);
+  const isNamed = ({ keyword, name }) => keyword && name.text !== event.place?.text;
+  return isNamed(event) ? event : event.sources.find(isNamed);
 }
 
 /** Returns the `title` of an EventState, and the `sentences` outside its sources that the title is taken from. */
 export function buildTitle(event, chat) {
-  const [{ anchor }] = event.mentions;
+  const { anchor } = event.mentions[0];
   if (event.sources.some(({ isEventCard, name }) => isEventCard && name === event.name))
     return { title: event.name.text, sentences: [] };
   const birthday = mayBeBirthday(event) && findBirthday(event.sources[0].message, chat.members);

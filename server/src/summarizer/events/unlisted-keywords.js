@@ -3,8 +3,10 @@ import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { compileBilingualPhrases, findPhrase, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
+import { getAt } from './arrays.js';
 import { findClauseOf } from './clauses.js';
 import { hasChangeCue } from './cues.js';
+import { createKeyword } from './keywords.js';
 import { isNameWord, skipComplement } from './names/name-words.js';
 import { extendLeft, extendRight } from './words.js';
 
@@ -28,28 +30,25 @@ function findOpeningName(tokens) {
   return { start, end: startsWithNoun ? extendRight(tokens, start + 1, MAX_SUBJECT_LENGTH, continuesName) : start };
 }
 
-function createKeyword(clause, { start, end }, members) {
-  const headIndex = clause.language === 'he' || !clause.tokens[end - 1]?.term ? start : end - 1;
+function createUnlistedKeyword(clause, { start, end }, members) {
+  if (start === end) return null;
+  const headIndex = clause.language === 'he' || !clause.tokens[end - 1].term ? start : end - 1;
   const head = clause.tokens[headIndex];
-  if (start === end || !head.term || members.matchNameAt(clause.tokens, headIndex)) return null;
-  return {
-    concept: head.term,
-    category: 'unlisted',
-    isPredicate: false,
-    isBackground: false,
-    isObstacle: false,
-    isNegated: false,
-    prefix: '',
+  if (!head.term || members.matchNameAt(clause.tokens, headIndex)) return null;
+  return createKeyword(
+    { concept: head.term, category: 'unlisted', isPredicate: false },
     clause,
-    start: headIndex,
-    end: headIndex + 1,
-  };
+    headIndex,
+    headIndex + 1,
+    '',
+  );
 }
 
 /** Matches "is on Friday" and "is at the club" at `tokens[index]`. */
 function isScheduled(tokens, index) {
-  const next = tokens[matchPhraseAt(tokens, index, SCHEDULING_VERBS)?.end];
-  return next !== undefined && (next.date !== null || VENUE_PREPOSITIONS.includes(next.normalized));
+  const verb = matchPhraseAt(tokens, index, SCHEDULING_VERBS);
+  const next = verb && getAt(tokens, verb.end);
+  return next !== null && (next.date !== null || VENUE_PREPOSITIONS.includes(next.normalized));
 }
 
 /** Matches the subject of "the seudah will be on `day`" and "ראיון איתו `day`". */
@@ -59,16 +58,16 @@ function findSubject(sentence, day, members) {
   const dayIndex = tokens.findIndex((token) => token.date === day);
   const verb = matchPhraseBefore(tokens, dayIndex, SCHEDULING_VERBS);
   const name = findOpeningName(tokens);
-  if (isScheduled(tokens, skipComplement(tokens, name.end))) return createKeyword(clause, name, members);
+  if (isScheduled(tokens, skipComplement(tokens, name.end))) return createUnlistedKeyword(clause, name, members);
   if (verb) {
     const start = extendLeft(tokens, verb.start, MAX_SUBJECT_LENGTH, isNameWord);
-    return createKeyword(clause, { start, end: verb.start }, members);
+    return createUnlistedKeyword(clause, { start, end: verb.start }, members);
   }
   // In "הלשכה הזיזה ל-4.11", the subject is who moved the event.
-  if (hasChangeCue(tokens.slice(0, dayIndex))) return null;
+  if (name.start === name.end || hasChangeCue(tokens.slice(0, dayIndex))) return null;
   const isBeforeVenue = VENUE_PREPOSITIONS.includes(tokens[name.end]?.normalized);
   const isBesideDay = language === 'he' ? dayIndex - name.start <= MAX_SUBJECT_LENGTH : name.end === dayIndex;
-  return isBesideDay || isBeforeVenue ? createKeyword(clause, name, members) : null;
+  return isBesideDay || isBeforeVenue ? createUnlistedKeyword(clause, name, members) : null;
 }
 
 /** Matches a sentence that is only a name: "Plant swap!", "Plant swap is on", "Plant swap wins". */
@@ -82,7 +81,7 @@ function findHeading(sentence, day, members) {
   const isHeading = isWholeClause
     ? name.end - name.start > 1
     : isWinner || matchPhraseAt(clause.tokens, name.end, SCHEDULING_VERBS);
-  return isHeading ? createKeyword(clause, name, members) : null;
+  return isHeading ? createUnlistedKeyword(clause, name, members) : null;
 }
 
 /** Matches the object of "we're hosting Friendsgiving". */
@@ -93,15 +92,15 @@ function findHostedEvent(sentence, members) {
   const clause = findClauseOf(object, sentence);
   const start = clause.tokens.indexOf(object);
   const end = extendRight(clause.tokens, start + 1, MAX_SUBJECT_LENGTH, continuesName);
-  return createKeyword(clause, { start, end }, members);
+  return createUnlistedKeyword(clause, { start, end }, members);
 }
 
-/** Returns the Keywords that the position of a word in `passage` suggests. */
+/** Returns the Keywords that the position of a word in a `passage` with a day suggests. */
 export function findUnlistedKeywords({ anchor, sentences, day }, members) {
-  if (!day) return [];
-  const precedingSentences = sentences.filter((sentence) => sentence.startOffset < anchor.startOffset);
-  const headings = precedingSentences.map(
-    (sentence) => findHeading(sentence, day, members) ?? findHostedEvent(sentence, members),
-  );
-  return [findHostedEvent(anchor, members) ?? findSubject(anchor, day, members), ...headings].filter(Boolean);
+  const keywords = [findHostedEvent(anchor, members) ?? findSubject(anchor, day, members)];
+  for (const sentence of sentences) {
+    if (sentence.index < anchor.index)
+      keywords.push(findHeading(sentence, day, members) ?? findHostedEvent(sentence, members));
+  }
+  return keywords.filter(Boolean);
 }

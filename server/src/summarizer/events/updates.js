@@ -9,14 +9,21 @@ import {
   MINUTES_PER_HOUR,
 } from '../dates/wall-clock.js';
 import { isCalledOff } from './acts.js';
-import { isFromOrganizer, isIncidentalDay, mayChangeDay, mayChangePlace, mayChangeTime } from './authority.js';
+import {
+  isFromOrganizer,
+  isIncidentalDay,
+  mayChangeDay,
+  mayChangePlace,
+  mayChangeTime,
+  mayRelocate,
+} from './authority.js';
 import { sharesConcept } from './concepts.js';
-import { keepsTime, statesBarePostponement, statesReinstatement } from './cues.js';
+import { CUE, hasCue, keepsTime, statesBarePostponement, statesReinstatement } from './cues.js';
 import { findEndDate, findEndTime } from './ends.js';
 import { isDisruptionPredicate } from './kinds.js';
 import { isOneWord } from './names/index.js';
 import { CONFIDENCE } from './places/place.js';
-import { isNewVenue } from './places/select.js';
+import { getPlace, isNewVenue } from './places/select.js';
 import { isOnEventDay, readTime, resolveNear } from './schedule.js';
 import { findDateRole } from './times.js';
 
@@ -27,7 +34,10 @@ export function updateName(event, { keyword, name, day }) {
   if (!name) return false;
   const wasUnnamed = event.name === null;
   const isSameNoun = keyword?.concept === event.keyword?.concept && !keyword?.isPredicate;
-  if (wasUnnamed || (isSameNoun && day && isOneWord(event.name))) Object.assign(event, { keyword, name });
+  if (wasUnnamed || (isSameNoun && day && isOneWord(event.name))) {
+    event.keyword = keyword;
+    event.name = name;
+  }
   return wasUnnamed;
 }
 
@@ -59,12 +69,13 @@ function statesOnlyEnd({ day, time, message, keyword }, event) {
 
 export function updateTime(event, mention) {
   const { day, time, anchor } = mention;
-  if (!time || (event.time && !mayChangeTime(mention, event))) return false;
+  if (!time) return false;
+  const newTime = readTime(time, event);
+  if (event.time && (newTime.start === event.time.start || !mayChangeTime(mention, event, getPlace(mention))))
+    return false;
   if (day && resolveNear(mention, event.date) !== event.date && !isIncidentalDay(mention)) return false;
   if (statesOnlyEnd(mention, event)) return false;
   if (event.time && keepsTime(anchor) && !anchor.dates.includes(time)) return false;
-  const newTime = readTime(time, event);
-  if (newTime.start === event.time?.start) return false;
   // A bare number far from the old time is a count or a price.
   if (time.kind === 'bareHour' && Math.abs(newTime.start - event.time?.start) > MAX_BARE_HOUR_CHANGE_MINUTES)
     return false;
@@ -95,13 +106,15 @@ function mayReplacePlace(event, mention) {
 
 /** Matches "Photos from the last party. Found them in the garage", where nothing ties the place to a plan. */
 function isUnrelatedPlace({ act, day, time, isDateOpen, passageCues, keyword, anchor, place }) {
-  const isPlan = day || time || isDateOpen || act !== 'statement' || passageCues.has('confirmation');
+  const isPlan = day || time || isDateOpen || act !== 'statement' || hasCue(passageCues, CUE.confirmation);
   const { sentence, terms } = place;
   return !isPlan && keyword !== null && sentence !== anchor && sentence.terms.length > terms.length;
 }
 
 export function updatePlace(event, mention) {
-  const { act, day, place } = mention;
+  const { act, day } = mention;
+  if (event.place?.confidence > CONFIDENCE.GUESSED && !mayRelocate(mention, event)) return false;
+  const place = getPlace(mention);
   if (!place) return false;
   // In "the class is cancelled, I'm in Leeds", the place belongs to the reason.
   if (isCalledOff(act) && mention.keyword?.clause.endOffset < place.startOffset) return false;
@@ -125,10 +138,11 @@ function isPostponedWithoutDate(mention, event) {
 /** Cancels `event`, or postpones it without a date, unless `mention` also gives it a new day. */
 export function withdrawEvent(event, mention) {
   const { act, day, isDateOpen, passageCues } = mention;
+  if (!isCalledOff(act) && !hasCue(passageCues, CUE.rescheduling)) return false;
   if (day && !isOnEventDay(mention, event) && mayChangeDay(mention, event)) return false;
   // In "buses cancelled, school is closed", the closure is not what is cancelled.
   if (isDisruptionPredicate(mention.keyword) && event.mentions[0] === mention) return false;
-  const isPostponed = passageCues.has('rescheduling') && (isDateOpen || isPostponedWithoutDate(mention, event));
+  const isPostponed = isDateOpen || isPostponedWithoutDate(mention, event);
   if (isCalledOff(act)) event.isCancelled = true;
   else if (isPostponed) Object.assign(event, { date: null, endDate: null, time: isDateOpen ? null : event.time });
   return isCalledOff(act) || isPostponed;

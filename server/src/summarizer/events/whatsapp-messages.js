@@ -3,9 +3,10 @@ import { getCancelledEventName, parsePoll } from '@tachles/common';
 import { convertToWallClock, getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { findBest } from '../text/collections.js';
+import { findBest, getLast } from '../text/collections.js';
 import { collectTerms } from '../text/spans.js';
 import { splitTokens } from '../text/token-patterns.js';
+import { CUE } from './cues.js';
 import { findKeywords } from './keywords.js';
 import { createBlankMention, createMention } from './mentions.js';
 import { findPassages } from './passages.js';
@@ -42,13 +43,12 @@ function createLabelledPlace(text, message) {
 }
 
 /** Returns a Mention of the event called `nameText` that covers all of `message`, with `fields` in place of defaults. */
-function createStructuredMention(message, nameText, fields) {
+function createStructuredMention(message, chat, nameText, fields) {
   const terms = nameText ? findTermsOf(nameText, message) : [];
   const keywords = limitSentences(message.sentences)
     .flatMap(findKeywords)
     .filter(({ clause, start }) => terms.includes(clause.tokens[start].term));
   const { sentences } = message;
-  const cues = new Set(['confirmation']);
   const passage = {
     anchor: sentences[0],
     sentences,
@@ -56,26 +56,27 @@ function createStructuredMention(message, nameText, fields) {
     foreignClauses: [],
     otherDays: [],
     keywords,
-    cues,
-    passageCues: new Set(),
+    terms,
+    cues: CUE.confirmation,
+    passageCues: 0,
   };
   const concepts = keywords.map(({ concept }) => concept);
   const name = nameText && { text: nameText, isBare: false, terms, modifierTerms: terms, concepts, owner: null };
   return Object.assign(
-    createBlankMention(passage),
-    { terms, keyword: keywords[0] ?? null, name, description: '', isPlaceRead: true },
+    createBlankMention(passage, chat),
+    { keyword: keywords[0] ?? null, name, description: '', place: null },
     fields,
   );
 }
 
-function readEventCard(message, { timeZone }) {
+function readEventCard(message, chat) {
   const description = readCardField(message, 'description');
   const nameText = readCardField(message, 'name') ?? description;
-  const value = readCardTime(message, 'start', timeZone);
+  const value = readCardTime(message, 'start', chat.timeZone);
   if (!nameText || !value) return null;
-  const day = { value, endValue: readCardTime(message, 'end', timeZone), kind: 'calendar' };
+  const day = { value, endValue: readCardTime(message, 'end', chat.timeZone), kind: 'calendar' };
   const placeText = readCardField(message, 'place');
-  return createStructuredMention(message, nameText, {
+  return createStructuredMention(message, chat, nameText, {
     act: readCardField(message, 'cancelled') === 'true' ? 'cancellation' : 'statement',
     day,
     time: getTime(value) ? day : null,
@@ -85,20 +86,26 @@ function readEventCard(message, { timeZone }) {
   });
 }
 
-function readCancellationNotice(message) {
+/** Returns the Mention of `message` if it is WhatsApp's notice that an event was cancelled, and otherwise null. */
+export function readCancellationNotice(message, chat) {
   const nameText = getCancelledEventName(message);
-  return nameText && createStructuredMention(message, nameText, { act: 'cancellation', isEventCard: true });
+  return nameText && createStructuredMention(message, chat, nameText, { act: 'cancellation', isEventCard: true });
+}
+
+/** Matches a message that ends with a colon and a map link. */
+export function isSharedPlace({ tokens, text }) {
+  const link = getLast(tokens);
+  return link?.kind === 'url' && MAP_LINK.test(link.text) && text.endsWith(': ', link.startOffset);
 }
 
 /** A named place has its name and address before the link. A bare pin serves only if the chat names no place. */
-function readSharedPlace(message) {
-  const link = message.tokens.at(-1);
-  const heading = link?.kind === 'url' && MAP_LINK.test(link.text) && message.text.slice(0, link.startOffset);
-  if (!heading || !heading.endsWith(': ')) return null;
+function readSharedPlace(message, chat) {
+  const link = getLast(message.tokens);
+  const heading = message.text.slice(0, link.startOffset);
   const name = heading.replace(LOCATION_LABEL, '').replaceAll('\n', ', ');
-  return createStructuredMention(message, null, {
+  return createStructuredMention(message, chat, null, {
     place: createLabelledPlace(name || link.text, message),
-    cues: new Set(name ? ['confirmation'] : []),
+    cues: name ? CUE.confirmation : 0,
   });
 }
 
@@ -107,18 +114,16 @@ function readPoll(message, chat) {
   const poll = parsePoll(message.text);
   const winner = poll && findBest(poll.options, (option) => option.voteCount, 1);
   if (!winner) return [];
-  const firstOptionLineIndex = message.tokens.at(-1).lineIndex - poll.options.length + 1;
+  const firstOptionLineIndex = getLast(message.tokens).lineIndex - poll.options.length + 1;
   const lineIndexes = [POLL_QUESTION_LINE_INDEX, firstOptionLineIndex + poll.options.indexOf(winner)];
   const sentences = message.sentences.filter(({ tokens }) => lineIndexes.includes(tokens[0].lineIndex));
   return findPassages(sentences).map((passage) => createMention(passage, chat));
 }
 
-/** Returns the Mentions of a `message` that WhatsApp formatted, or null if a member typed it. */
+/** Returns the Mentions of `message` if it is a poll, an event card or a shared place, and otherwise null. */
 export function readWhatsAppMessage(message, chat) {
   if (message.kind === 'poll') return readPoll(message, chat);
   const mention =
-    message.kind === 'event'
-      ? readEventCard(message, chat)
-      : (readCancellationNotice(message) ?? readSharedPlace(message));
-  return mention && [mention];
+    message.kind === 'event' ? readEventCard(message, chat) : isSharedPlace(message) && readSharedPlace(message, chat);
+  return mention ? [mention] : null;
 }

@@ -1,14 +1,19 @@
 // Helpers for reading noun phrases, which names and places share.
+import { getAt } from './arrays.js';
 
 export { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 
+const ASCII_LIMIT = 128;
+const CODE_OF_A = 'A'.charCodeAt(0);
+const CODE_OF_Z = 'Z'.charCodeAt(0);
 const CAPITALIZED = /^\p{Lu}/u;
 const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;
 const HEBREW_DEFINITE_ADJECTIVE = /^ה(?:.{3,}ית?|(?:חדש|יש[ןנ]|גדול|קט[ןנ]|ראשו[ןנ]|אחרו[ןנ]|קבוע)ה?|משותפ?[ףת])$/;
 const TITLE_ABBREVIATION = /^(?:St|Dr|Mrs?|Ms|Mt|vs)$/;
 
 export function isCapitalized(token) {
-  return token.text !== token.normalized && CAPITALIZED.test(token.text);
+  const code = token.text.charCodeAt(0);
+  return code < ASCII_LIMIT ? code >= CODE_OF_A && code <= CODE_OF_Z : CAPITALIZED.test(token.text);
 }
 
 /** Returns ה if a noun that loses its `prefix` still needs the article, as באולם החדש does for its adjective. */
@@ -18,7 +23,7 @@ export function getHebrewArticle(prefix, nextToken) {
 
 /** Tells whether the token after `token` may belong to the same noun phrase. */
 export function isJoinedToNext(token) {
-  return PHRASE_SEPARATOR.test(token.separator) || TITLE_ABBREVIATION.test(token.text);
+  return token.separator === ' ' || PHRASE_SEPARATOR.test(token.separator) || TITLE_ABBREVIATION.test(token.text);
 }
 
 /** Returns the exclusive end of the phrase that continues from `end` over at most `maxCount` accepted tokens. */
@@ -33,7 +38,7 @@ export function extendRight(tokens, end, maxCount, isAccepted) {
 export function extendLeft(tokens, start, maxCount, isAccepted) {
   let index = start;
   const limit = Math.max(0, start - maxCount);
-  while (index > limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index - 1], tokens[index - 2]))
+  while (index > limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index - 1], getAt(tokens, index - 2)))
     index--;
   return index;
 }

@@ -1,6 +1,6 @@
 // An event that is never named is described by the words around its date.
 import { formatPurpose, PURPOSE_OPENINGS } from '../../languages/en/event-names.js';
-import { findBest } from '../../text/collections.js';
+import { findBest, getLast } from '../../text/collections.js';
 import { compilePhrases, findPhrase } from '../../text/phrases.js';
 import { sliceText, splitAtBoundaries } from '../../text/spans.js';
 import { formatWithTitleNoun } from './hebrew.js';
@@ -35,7 +35,7 @@ function describePurpose({ clause, tokens }) {
     verb.startOffset > tokens[0].startOffset
   )
     return null;
-  const lastToken = tokens[tokens.findIndex(({ normalized }) => normalized === 'and') - 1] ?? tokens.at(-1);
+  const lastToken = tokens[tokens.findIndex(({ normalized }) => normalized === 'and') - 1] ?? getLast(tokens);
   return formatPurpose(sliceText(clause.message, [verb, lastToken]));
 }
 

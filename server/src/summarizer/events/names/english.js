@@ -6,8 +6,11 @@ import {
   NON_EVENT_MARKERS,
   TITLE_NOUNS,
 } from '../../languages/en/event-names.js';
+import { getLast } from '../../text/collections.js';
 import { compilePhrases, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
+import { createWordIdSet } from '../../text/word-ids.js';
+import { getAt } from '../arrays.js';
 import { extendLeft, extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 import { formatDisruption } from './disruption.js';
 import { isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
@@ -15,29 +18,32 @@ import { isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js'
 const VERB_OR_ADVERB_ENDING = /(?:s|ed|ing|ly|st)$/;
 const COMPOUND_OPENING_PHRASES = compilePhrases(COMPOUND_OPENINGS);
 const TITLE_NOUN_PHRASES = compilePhrases(TITLE_NOUNS);
-const VERB_MARKERS = [...NON_EVENT_MARKERS, 'to', 'we', 'lets', 'should', 'anyone', 'someone'];
+const COMPOUND_HEAD_WORDS = createWordIdSet(COMPOUND_HEADS);
+const VERB_MARKERS = createWordIdSet([...NON_EVENT_MARKERS, 'to', 'we', 'lets', 'should', 'anyone', 'someone']);
 const HEADLINE_WORDS = new Map([['wont', 'not']]);
 /** The "vs" of a game whose opponent is not named. */
 const DANGLING_CONNECTOR = / vs(?=$| (?:at|in|on|away|home)\b)/;
 
 /** Also accepts the "7" of "7th", the "1" of "KS1", and the "up" of "check-up" and "Step Up". */
 function isModifier(token, previous) {
-  const isInCompound = token.kind === 'number' || ['-', ''].includes(token.separator) || previous?.separator === '-';
-  const isInProperName =
-    isCapitalized(token) && previous && isCapitalized(previous) && isNameWord(previous) && !token.date;
-  return isNameWord(token) || isInProperName || (isInCompound && !token.date && token.kind !== 'emoji');
+  if (isNameWord(token)) return true;
+  const { date, kind, separator } = token;
+  if (date) return false;
+  if (kind === 'number' || separator === '-' || separator === '' || previous?.separator === '-')
+    return kind !== 'emoji';
+  return isCapitalized(token) && previous !== null && isCapitalized(previous) && isNameWord(previous);
 }
 
 /** Accepts the "party" of "birthday party", and any other word that does not look like a verb or an adverb. */
 function isCompoundHead(token, previous) {
-  if (POSSESSIVE_ENDING.test(previous.text) && !COMPOUND_HEADS.includes(token.normalized)) return false;
-  if (COMPOUND_HEADS.includes(token.normalized) || previous.separator === '-') return !token.date;
-  return isNameWord(token) && token.verbs.length === 0 && !VERB_OR_ADVERB_ENDING.test(token.normalized);
+  if (COMPOUND_HEAD_WORDS[token.wordId]) return !token.date;
+  const isNoun = token.verbs.length === 0 && isNameWord(token) && !VERB_OR_ADVERB_ENDING.test(token.normalized);
+  return (previous.separator === '-' ? !token.date : isNoun) && !POSSESSIVE_ENDING.test(previous.text);
 }
 
 /** Matches the "sort" of "I'll sort dinner". */
 function isVerbAt(tokens, index) {
-  return VERB_MARKERS.includes(tokens[index - 1]?.normalized) && tokens[index].verbs.length > 0;
+  return index > 0 && tokens[index].verbs.length > 0 && VERB_MARKERS[tokens[index - 1].wordId] === 1;
 }
 
 /** Returns the tokens of the noun phrase around a Keyword: "Ollie's 7th birthday party". */
@@ -77,9 +83,10 @@ export function formatName(tokens, keyword, members) {
   const text =
     formatWithTitleNoun(tokens, keyword) ??
     (isPredicate ? (formatDisruption(tokens, keyword) ?? formatHeadline(tokens)) : sliceText(clause.message, tokens));
-  const previousWord = clause.tokens[clause.tokens.indexOf(tokens[0]) - 1]?.normalized;
+  const previousWord = getAt(clause.tokens, clause.tokens.indexOf(tokens[0]) - 1)?.normalized;
   const isWritersOwn = previousWord === 'my' || (previousWord === 'i' && category === 'appointment');
   const owner = isWritersOwn && members.getFirstName(clause.message.sender);
   if (owner && !POSSESSIVE_ENDING.test(tokens[0].text)) return formatOwnedName(text, owner);
-  return tokens.at(-1) === clause.tokens[end - 1] ? text.replace(POSSESSIVE_ENDING, '') : text;
+  const head = clause.tokens[end - 1];
+  return getLast(tokens) === head && POSSESSIVE_ENDING.test(head.text) ? text.replace(POSSESSIVE_ENDING, '') : text;
 }

@@ -2,6 +2,7 @@ import * as enNames from '../../languages/en/event-names.js';
 import * as enNouns from '../../languages/en/event-nouns.js';
 import * as heNames from '../../languages/he/event-names.js';
 import * as heNouns from '../../languages/he/event-nouns.js';
+import { getLast } from '../../text/collections.js';
 import { collectTerms } from '../../text/spans.js';
 import { findConcept } from '../keywords.js';
 import * as english from './english.js';
@@ -33,28 +34,31 @@ function listConcepts({ concept, isPredicate }, phrase) {
 }
 
 /** A person is no event, so "plumber" becomes "plumber visit". */
-function addEventNoun(text, concept, wording) {
-  if (VISITORS.has(concept)) return wording.formatVisit(text);
-  return PRACTITIONERS.has(concept) ? wording.formatAppointment(text) : text;
+function addEventNoun(text, { concept, category, isPredicate }, wording) {
+  if (isPredicate && VISITORS.has(concept)) return wording.formatVisit(text);
+  return category === 'appointment' && PRACTITIONERS.has(concept) ? wording.formatAppointment(text) : text;
 }
 
 /** Returns the Name that is built around `keyword`. */
 export function buildName(keyword, members) {
   const { clause, start, end, concept, isPredicate } = keyword;
-  const keywordTokens = clause.tokens.slice(start, end);
-  const isHebrew = keywordTokens[0].language === 'he';
-  const { readName, formatName } = isHebrew ? hebrew : english;
+  const isHebrew = clause.tokens[start].language === 'he';
   const wording = isHebrew ? heNames : enNames;
+  const readName = isHebrew ? hebrew.readName : english.readName;
+  const formatName = isHebrew ? hebrew.formatName : english.formatName;
   const tokens = isPredicate && !VISITORS.has(concept) ? readStatement(keyword) : readName(keyword);
-  const isHead = isHebrew || tokens.at(-1) === keywordTokens.at(-1);
+  const isHead = isHebrew || getLast(tokens) === clause.tokens[end - 1];
   const phrase = formatName(tokens, keyword, members);
-  const text = isHead ? addEventNoun(phrase, concept, wording) : phrase;
+  const text = isHead ? addEventNoun(phrase, keyword, wording) : phrase;
   const owner = findOwner(clause.tokens, clause.tokens.indexOf(tokens[0]));
+  const isBare = tokens.length === end - start;
+  const isModifier = ({ startOffset }) =>
+    startOffset < clause.tokens[start].startOffset || startOffset > clause.tokens[end - 1].startOffset;
   return {
     text: owner ? wording.formatOwnedName(text, owner.text) : text,
-    isBare: tokens.length === keywordTokens.length,
+    isBare,
     terms: collectTerms(tokens),
-    modifierTerms: collectTerms(tokens.filter((token) => !keywordTokens.includes(token))),
+    modifierTerms: isBare ? [] : collectTerms(tokens.filter(isModifier)),
     concepts: listConcepts(keyword, phrase),
     owner,
   };

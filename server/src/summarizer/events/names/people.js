@@ -3,9 +3,9 @@ import * as en from '../../languages/en/event-names.js';
 import * as enNames from '../../languages/en/first-names.js';
 import * as he from '../../languages/he/event-names.js';
 import * as heNames from '../../languages/he/first-names.js';
-import { flatMapArray } from '../../text/collections.js';
 import { compileBilingualPhrases, findPhrase, findPhrases, matchPhraseBefore } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
+import { listEarlierMessages } from '../conversation.js';
 import { isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 
 const MAX_PRONOUN_DISTANCE = 2;
@@ -45,18 +45,19 @@ export function findWriterAsSubject({ clause: { tokens, message }, start }, memb
 
 /**
  * Returns the person whom the pronoun beside `keyword` stands for, as in "his check-up", or null. That is the only
- * person whom its message names before it, or else the elder of that gender whom `earlierMessages` name last.
+ * person whom its message names before it, or else, for an appointment, the elder of that gender whom `chat` named last.
  */
-export function findPronounOwner({ clause: { tokens, message }, start, end }, earlierMessages) {
+export function findPronounOwner({ clause: { tokens, message }, category, start, end }, chat) {
   const pronoun = findPhrase(tokens.slice(Math.max(start - MAX_PRONOUN_DISTANCE, 0), end + 1), PRONOUNS);
   if (!pronoun) return null;
   const precedingTokens = message.tokens.slice(0, message.tokens.indexOf(tokens[start]));
   const people = precedingTokens.map(readPerson).filter(Boolean);
   if (people.length === 1 && (people[0].elderGender ?? pronoun.label) === pronoun.label) return people[0];
-  const elder = flatMapArray(earlierMessages, (earlier) => earlier.tokens).findLast(
-    (token) => token.term && readPerson(token)?.elderGender === pronoun.label,
-  );
-  return elder ? readPerson(elder) : null;
+  // Only a chat about someone's care can leave out who that is.
+  if (category !== 'appointment') return null;
+  const isElder = (token) => token.term !== null && readPerson(token)?.elderGender === pronoun.label;
+  const [earlier] = listEarlierMessages(message, chat, (other) => other.tokens.some(isElder), 1);
+  return earlier ? readPerson(earlier.tokens.findLast(isElder)) : null;
 }
 
 /** Returns the one or two names that end at `tokens[index]`: "Ava and Ben", "נועם ויונתן". */

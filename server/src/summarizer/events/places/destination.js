@@ -1,7 +1,7 @@
 // A group often chooses where a trip goes apart from when: "Bath wins!".
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
-import { compileBilingualPhrases, findPhrase, getMatchedPrefix } from '../../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, getMatchedPrefix, hasPhrase } from '../../text/phrases.js';
 import { HEBREW_ARTICLE } from '../../threads/words.js';
 import { isOuting } from '../kinds.js';
 import { limitSentences } from '../sentences.js';
@@ -46,12 +46,15 @@ export function findDestination(event, chat) {
   if (!mayHaveDestination(event)) return null;
   const [{ message }] = event.mentions;
   const messages = chat.messages.slice(message.index, message.index + MAX_READ_MESSAGE_COUNT);
-  const choice = messages
-    .filter(({ sender }) => event.organizers.has(sender))
-    .flatMap(({ sentences }) => limitSentences(sentences))
-    .flatMap(({ clauses }) => clauses)
-    .map((clause) => ({ clause, words: clause.isQuestion ? [] : readChoice(clause.tokens, chat.members) }))
-    .filter(({ words }) => words.length > 0)
+  const choices = [];
+  for (const { sender, tokens, sentences } of messages) {
+    if (!event.organizers.includes(sender) || !hasPhrase(tokens, CHOICE_MARKERS)) continue;
+    for (const clause of limitSentences(sentences).flatMap(({ clauses }) => clauses)) {
+      const words = clause.isQuestion ? [] : readChoice(clause.tokens, chat.members);
+      if (words.length > 0) choices.push({ clause, words });
+    }
+  }
+  const choice = choices
     .slice(-MAX_CHOICE_COUNT)
     .findLast(({ clause, words }) => clause.message === message || isProperNoun(words[0], messages));
   return choice ? createDestination(choice.clause, choice.words) : null;

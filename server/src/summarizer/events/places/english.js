@@ -7,57 +7,67 @@ import {
   POSITIONS,
   VENUE_SUBJECTS,
 } from '../../languages/en/event-places.js';
-import { compilePhrases, skipPhrases } from '../../text/phrases.js';
+import { getLast } from '../../text/collections.js';
+import { compilePhrases, findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../../text/phrases.js';
+import { createWordIdSet } from '../../text/word-ids.js';
 import { capitalize } from '../../threads/wording.js';
 import { isHonorific } from '../../threads/words.js';
+import { getAt } from '../arrays.js';
 import { extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
-import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt } from './place.js';
+import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
 
 const MAX_MODIFIER_COUNT = 5;
 const VERB_ENDING = /(?:es|ed|ing)$/;
 const TITLE_CASE = /^\p{Lu}\p{Ll}/u;
 const POSITION_PHRASES = compilePhrases(POSITIONS);
-const PREPOSITIONS = new Set([...LOCATIVE_PREPOSITIONS, ...DIRECTION_PREPOSITIONS]);
-const CLAUSE_OPENERS = ['ok', 'so', 'right', 'fine', 'and'];
-const CONFIRMING_ENDINGS = ['', 'then', 'it is'];
+const DETERMINER_WORDS = createWordIdSet(DETERMINERS);
+const ADVERBS = createWordIdSet(PLACE_ADVERBS);
+const PREPOSITIONS = createWordIdSet([...LOCATIVE_PREPOSITIONS, ...DIRECTION_PREPOSITIONS]);
+const CLAUSE_OPENERS = createWordIdSet(['ok', 'so', 'right', 'fine', 'and']);
+const COPULAS = createWordIdSet(['is', 'be']);
+const CONFIRMING_ENDINGS = compilePhrases(['then', 'it is']);
 
-const hasVenueNoun = (words) => words.some((word, index) => matchVenueAt(words, index));
+const hasVenueNoun = (words) => hasPhrase(words, VENUE_NOUNS);
 
-const isTitleCase = (token) => token !== undefined && !token.date && TITLE_CASE.test(token.text);
+const precedesAtSign = ({ separator }) => separator.length > 1 && separator.includes('@ ');
+
+const isTitleCase = (token) => token !== null && !token.date && isCapitalized(token) && TITLE_CASE.test(token.text);
 
 /** Matches a stop word in a proper name: "Flip Out", "Fox and Hounds", but not "the Bell and Sam is driving". */
 function continuesProperName(tokens, index) {
   if (!isTitleCase(tokens[index - 1])) return false;
   if (!NAME_JOINERS.includes(tokens[index].normalized)) return isTitleCase(tokens[index]) && tokens[index].isStopWord;
-  const next = tokens[index + 2];
-  const endsName =
-    !next || next.date || isTitleCase(next) || PREPOSITIONS.has(next.normalized) || matchVenueAt([next], 0);
-  return isTitleCase(tokens[index + 1]) && Boolean(endsName);
+  const next = getAt(tokens, index + 2);
+  const endsName = !next || next.date || isTitleCase(next) || PREPOSITIONS[next.wordId] || matchVenueAt([next], 0);
+  return isTitleCase(getAt(tokens, index + 1)) && Boolean(endsName);
 }
 
 /** Matches the stop word that opens "Mrs Patel's classroom" and "Our Lady of Lourdes". */
 function opensProperName(tokens, index) {
-  return (tokens[index].text === 'Our' || isHonorific(tokens[index])) && index > 0 && isTitleCase(tokens[index + 1]);
+  return (
+    index > 0 && isTitleCase(getAt(tokens, index + 1)) && (tokens[index].text === 'Our' || isHonorific(tokens[index]))
+  );
 }
 
-/** Reads the noun phrase at `tokens[index]`, without its determiner and without a verb that follows it. */
+/** Reads the noun phrase at `tokens[index]`, without its determiner and without a verb that follows it, or null. */
 function readNounPhrase(tokens, index) {
-  const hasDeterminer = DETERMINERS.includes(tokens[index]?.normalized) && !opensProperName(tokens, index);
-  const start = hasDeterminer ? index + 1 : index;
-  if (start >= tokens.length || !(isPlaceWord(tokens[start]) || opensProperName(tokens, start))) return [];
+  if (index >= tokens.length) return null;
+  const start = DETERMINER_WORDS[tokens[index].wordId] && !opensProperName(tokens, index) ? index + 1 : index;
+  if (start >= tokens.length || !(isPlaceWord(tokens[start]) || opensProperName(tokens, start))) return null;
   const isInPhrase = (token) => isPlaceWord(token) || continuesProperName(tokens, tokens.indexOf(token));
   const words = tokens.slice(start, extendRight(tokens, start + 1, MAX_MODIFIER_COUNT, isInPhrase));
-  const nameEnds = words.map((word, wordIndex) => {
-    const isProperName = isCapitalized(word) || word.kind === 'number';
-    return matchVenueAt(words, wordIndex)?.end ?? (isProperName ? wordIndex + 1 : 0);
-  });
-  return words.slice(0, Math.max(...nameEnds) || words.length);
+  let nameEnd = 0;
+  for (let wordIndex = 0; wordIndex < words.length; wordIndex++) {
+    const isProperName = isCapitalized(words[wordIndex]) || words[wordIndex].kind === 'number';
+    nameEnd = Math.max(nameEnd, matchVenueAt(words, wordIndex)?.end ?? (isProperName ? wordIndex + 1 : 0));
+  }
+  return nameEnd > 0 && nameEnd < words.length ? words.slice(0, nameEnd) : words;
 }
 
 function ratePrepositionalPlace(preposition, words, followsDate) {
-  const isAt = preposition.normalized === 'at' || preposition.separator.includes('@ ');
+  const isAt = preposition.normalized === 'at' || precedesAtSign(preposition);
   const isLocative = isAt || LOCATIVE_PREPOSITIONS.includes(preposition.normalized);
-  const isFullName = words.length > 1 && isCapitalized(words[0]) && isCapitalized(words.at(-1));
+  const isFullName = words.length > 1 && isCapitalized(words[0]) && isCapitalized(getLast(words));
   if (hasVenueNoun(words)) {
     if (isLocative || followsDate) return CONFIDENCE.CERTAIN;
     return isFullName ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
@@ -74,72 +84,85 @@ function matchPrepositionalPlace(clause, index) {
   const { tokens } = clause;
   const preposition = tokens[index];
   const words = readNounPhrase(tokens, skipPhrases(tokens, index + 1, POSITION_PHRASES));
+  if (!words) return null;
   // "From the office:" names the source of a notice.
-  if (preposition.normalized === 'from' && words.at(-1)?.separator.includes(':')) return null;
+  if (preposition.normalized === 'from' && getLast(words).separator.includes(':')) return null;
   // "A restaurant" tells nobody where to go.
   if (words.length === 1 && tokens[index + 1].normalized === 'a') return null;
-  const confidence = ratePrepositionalPlace(preposition, words, Boolean(tokens[index - 1]?.date));
+  const confidence = ratePrepositionalPlace(preposition, words, index > 0 && tokens[index - 1].date !== null);
   return confidence && createPlace(clause, words, confidence, { isDestination: preposition.normalized === 'to' });
 }
 
 /** Matches the name in "the new venue is The Orangery" and "venue will be the terrace". */
 function matchPredicativePlace(clause, index) {
   const { tokens } = clause;
-  if (!VENUE_SUBJECTS.includes(tokens[index - (tokens[index].normalized === 'be' ? 2 : 1)]?.normalized)) return null;
+  if (!VENUE_SUBJECTS.includes(getAt(tokens, index - (tokens[index].normalized === 'be' ? 2 : 1))?.normalized))
+    return null;
   const words = readNounPhrase(tokens, index + 1);
-  const isPlace = words.some(isCapitalized) || hasVenueNoun(words);
+  const isPlace = words && (words.some(isCapitalized) || hasVenueNoun(words));
   return isPlace ? createPlace(clause, words, CONFIDENCE.LABELLED, { isDestination: true }) : null;
 }
 
 /** Matches a proper name with a venue noun: "leaves Ventry pier", "the Wildwood Farm trip". */
 function matchNamedVenue(clause, index) {
   const { tokens } = clause;
+  if (!findPhrase(tokens, VENUE_NOUNS, index + 1)) return null;
   const previous = tokens[index - 1];
   const followsVerb = previous.term !== null && (VERB_ENDING.test(previous.normalized) || !isPlaceWord(previous));
-  const followsArticle = previous.normalized === 'the' && !PREPOSITIONS.has(tokens[index - 2]?.normalized);
-  const words = followsVerb || followsArticle ? readNounPhrase(tokens, index) : [];
-  if (!hasVenueNoun(words.slice(1))) return null;
+  const followsArticle = previous.normalized === 'the' && !(index > 1 && PREPOSITIONS[tokens[index - 2].wordId]);
+  const words = (followsVerb || followsArticle) && readNounPhrase(tokens, index);
+  if (!words || !findPhrase(words, VENUE_NOUNS, 1)) return null;
   if (followsVerb) return createPlace(clause, words, CONFIDENCE.LIKELY);
   return words.every(isCapitalized) ? createPlace(clause, words, CONFIDENCE.GUESSED) : null;
 }
 
 /** Tells whether only a date, "then" or "it is" follows `lastWord` in `tokens`. */
 function endsClause(tokens, lastWord) {
-  const rest = tokens.slice(tokens.indexOf(lastWord) + 1);
-  return Boolean(rest[0]?.date) || CONFIRMING_ENDINGS.includes(rest.map(({ normalized }) => normalized).join(' '));
+  const end = tokens.indexOf(lastWord) + 1;
+  return (
+    end === tokens.length ||
+    tokens[end].date !== null ||
+    matchPhraseAt(tokens, end, CONFIRMING_ENDINGS)?.end === tokens.length
+  );
 }
 
-function rateBarePlace({ tokens, sentence }, words, hasArticle) {
-  const isAlone = endsClause(tokens, words.at(-1));
-  const followsDate = sentence.dates[0]?.endOffset <= words[0].startOffset;
-  const isVenue = hasVenueNoun(words);
+function rateBarePlace({ tokens, sentence }, words, hasArticle, followsDate) {
+  const isAlone = endsClause(tokens, getLast(words));
+  if (hasVenueNoun(words)) {
+    if (isAlone) return CONFIDENCE.LIKELY;
+    return followsDate || words.length > 1 ? CONFIDENCE.GUESSED : null;
+  }
   const isProperName = words.every((word) => isCapitalized(word) || NAME_JOINERS.includes(word.normalized));
-  if (isAlone && (isVenue || (isProperName && hasArticle && followsDate))) return CONFIDENCE.LIKELY;
-  if (isVenue) return followsDate || words.length > 1 ? CONFIDENCE.GUESSED : null;
-  if (isAlone && hasArticle && followsDate) return CONFIDENCE.GUESSED;
+  if (isAlone && hasArticle && followsDate) return isProperName ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
+  if (!isProperName || !(isAlone || words.length > 1)) return null;
   const isBusiness = sentence.dates.length > 0 && words.some(({ text }) => POSSESSIVE_ENDING.test(text));
-  return isProperName && (followsDate || isBusiness) && (isAlone || words.length > 1) ? CONFIDENCE.GUESSED : null;
+  return followsDate || isBusiness ? CONFIDENCE.GUESSED : null;
 }
 
 /** Matches a place without a preposition, after a comma or a date: "16th, 8pm, the Plough". */
 function matchBarePlace(clause, index) {
-  const { tokens } = clause;
+  const { tokens, sentence } = clause;
+  const { dates } = sentence;
+  if (dates.length === 0 && !findPhrase(tokens, VENUE_NOUNS, index)) return null;
   const words = readNounPhrase(tokens, index);
-  if (words.length === 0 || words[0].verbs.some((verb) => verb.tense !== 'base')) return null;
-  const confidence = rateBarePlace(clause, words, words[0] !== tokens[index]);
+  if (!words || words[0].verbs.some((verb) => verb.tense !== 'base')) return null;
+  const followsDate = dates.length > 0 && dates[0].endOffset <= words[0].startOffset;
+  const confidence = rateBarePlace(clause, words, words[0] !== tokens[index], followsDate);
   return confidence && createPlace(clause, words, confidence);
 }
 
 /** Returns the Place that `clause.tokens[index]` starts or introduces, or null. */
-export function matchPlaceAt(clause, index) {
-  const token = clause.tokens[index];
-  if (PREPOSITIONS.has(token.normalized) || token.separator.includes('@ '))
-    return matchPrepositionalPlace(clause, index);
-  if (PLACE_ADVERBS.includes(token.normalized) && (clause.tokens.length === 1 || clause.tokens[index - 1]?.date))
+export function matchEnglishPlaceAt(clause, index) {
+  const { tokens } = clause;
+  const token = tokens[index];
+  if (PREPOSITIONS[token.wordId] || precedesAtSign(token)) return matchPrepositionalPlace(clause, index);
+  if (token.date) return null;
+  const followsDate = index > 0 && tokens[index - 1].date !== null;
+  if (ADVERBS[token.wordId] && (tokens.length === 1 || followsDate))
     return createPlace(clause, [token], CONFIDENCE.LIKELY);
-  const opensClause = index === 0 || (index === 1 && CLAUSE_OPENERS.includes(clause.tokens[0].normalized));
-  if (opensClause || clause.tokens[index - 1].date) return token.date ? null : matchBarePlace(clause, index);
-  if (token.normalized === 'is' || token.normalized === 'be') return matchPredicativePlace(clause, index);
+  if (followsDate || index === 0 || (index === 1 && CLAUSE_OPENERS[tokens[0].wordId]))
+    return matchBarePlace(clause, index);
+  if (COPULAS[token.wordId]) return matchPredicativePlace(clause, index);
   return isCapitalized(token) ? matchNamedVenue(clause, index) : null;
 }
 

@@ -11,7 +11,10 @@ import {
   SPATIAL_PREPOSITIONS,
   VENUE_INTRODUCERS,
 } from '../../languages/he/event-places.js';
+import { getLast } from '../../text/collections.js';
 import { getMatchedPrefix } from '../../text/phrases.js';
+import { createWordIdSet } from '../../text/word-ids.js';
+import { getAt } from '../arrays.js';
 import { isContentWord } from '../names/name-words.js';
 import { extendRight } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
@@ -25,6 +28,9 @@ const CONSTRUCT_PLURAL = /(?:אולמי|גני)$/;
 const NAME_START = /^(?:ה|ב[ןתר]$)/;
 const MONTH_AFTER_DAY = /ט["״]?ו בשבט$/;
 const CONSTRUCT_ENDING = /[^ו]ת$/;
+
+const PREPOSITIONS = createWordIdSet([HOST_PREPOSITION, ...SPATIAL_PREPOSITIONS, ...NEARBY_PREPOSITIONS]);
+const NEARBY_WORDS = createWordIdSet(NEARBY_PREPOSITIONS);
 
 const CONFIDENCE_BY_PREFIX = {
   ב: CONFIDENCE.CERTAIN,
@@ -53,7 +59,7 @@ function isModifier(token, previous) {
 /** Reads from `tokens[start]` through the noun that ends at `nounEnd`, and its modifiers. */
 function readNounPhrase(tokens, start, nounEnd) {
   const words = tokens.slice(start, extendRight(tokens, nounEnd, MAX_MODIFIER_COUNT, isModifier));
-  return words.at(-1).normalized === POSSESSIVE ? words.slice(0, -1) : words;
+  return getLast(words).normalized === POSSESSIVE ? words.slice(0, -1) : words;
 }
 
 /** Matches "אצל סבתא", "על הגג" and "ליד השער". */
@@ -69,18 +75,19 @@ function matchPrepositionalPlace(clause, index) {
 
 /** Matches the venue of "מחר תגיע לגן אחות", whose verb has no subject before it. */
 function precedesSubject(tokens, index) {
-  const followsVerb = ARRIVAL_VERBS.includes(tokens[index - 1]?.normalized);
+  const followsVerb = index > 0 && ARRIVAL_VERBS.includes(tokens[index - 1].normalized);
   return followsVerb && !tokens[index - 2]?.term && !needsName(tokens[index]);
 }
 
 /** Matches "בלובי", a place that stands alone ("ברביעי, אולם רמז"), and a starting point ("בשבע מרחבת המתנ״ס"). */
 function matchVenue(clause, index, venue) {
   const { tokens, sentence } = clause;
-  if (!isPlaceWord(tokens[index]) || MONTH_AFTER_DAY.test(clause.message.text.slice(0, tokens[index].endOffset)))
-    return null;
+  const { normalized, endOffset } = tokens[index];
+  const isMonth = normalized === 'בשבט' && MONTH_AFTER_DAY.test(clause.message.text.slice(0, endOffset));
+  if (isMonth || !isPlaceWord(tokens[index])) return null;
   const prefix = getMatchedPrefix(tokens[index], VENUE_NOUNS);
-  const followsDate = Boolean(tokens[index - 1]?.date);
-  const isAddress = sentence.index > 0 && tokens.at(-1).kind === 'number' && needsName(tokens[0]);
+  const followsDate = index > 0 && tokens[index - 1].date !== null;
+  const isAddress = sentence.index > 0 && getLast(tokens).kind === 'number' && needsName(tokens[0]);
   const isListed =
     prefix === '' && index === 0 && (isAddress || sentence.clauses.length > 1 || tokens[0].lineIndex > 0);
   const isCertain = isListed || (followsDate && ['', 'מ', 'מה'].includes(prefix));
@@ -99,7 +106,7 @@ function matchUnlistedDestination(clause, index) {
   const token = tokens[index];
   const isDestination = index > 0 && isPlaceWord(token) && token.verbs.length === 0;
   if (!isDestination) return null;
-  const previousWord = tokens.slice(0, index).findLast(({ date }) => !date);
+  const previousWord = tokens.findLast(({ date }, otherIndex) => otherIndex < index && !date);
   const followsJourney = previousWord?.forms.some((form) => JOURNEY_NOUNS.includes(form));
   if (!followsJourney && !MOVING_VERBS.includes(tokens[index - 1].normalized)) return null;
   return createPlace(clause, readNounPhrase(tokens, index, index + 1), CONFIDENCE.GUESSED, {
@@ -113,13 +120,13 @@ function matchUnlistedPlace(clause, index) {
   const { tokens } = clause;
   const token = tokens[index];
   if (token.forms.length === 1 || !isPlaceWord(token) || token.verbs.length > 0) return null;
-  const previous = tokens[index - 1];
+  const previous = getAt(tokens, index - 1);
   const followsBooking = VENUE_INTRODUCERS.includes(previous?.normalized);
   const isWholeAnswer = token === clause.message.tokens[0] && clause.message.tokens.length <= MAX_ANSWER_LENGTH;
   const isLikely = followsBooking || isWholeAnswer || previous?.date || LOCATION_VERBS.includes(previous?.normalized);
-  if (!isLikely && !tokens[index + 1]?.date) return null;
+  if (!isLikely && !getAt(tokens, index + 1)?.date) return null;
   // The name of a restaurant can have any words, as "דג על הגדה" does.
-  const isRestOfClause = followsBooking && tokens.length - index <= MAX_MODIFIER_COUNT && !tokens.at(-1).date;
+  const isRestOfClause = followsBooking && tokens.length - index <= MAX_MODIFIER_COUNT && !getLast(tokens).date;
   const words = isRestOfClause ? tokens.slice(index) : readNounPhrase(tokens, index, index + 1);
   const confidence = isLikely ? CONFIDENCE.LIKELY : CONFIDENCE.GUESSED;
   return createPlace(clause, words, confidence, { prefix: LOCATIVE_PREFIX });
@@ -133,13 +140,13 @@ function matchLatinName(clause, index) {
 }
 
 /** Returns the Place that `clause.tokens[index]` starts, or null. */
-export function matchPlaceAt(clause, index) {
-  const { date, isStopWord, language, normalized } = clause.tokens[index];
+export function matchHebrewPlaceAt(clause, index) {
+  const { date, isStopWord, language, normalized, wordId } = clause.tokens[index];
   if (date || language !== 'he') return null;
   if (normalized === LOCATIVE_PREFIX) return matchLatinName(clause, index);
-  if (isStopWord || NEARBY_PREPOSITIONS.includes(normalized)) return matchPrepositionalPlace(clause, index);
+  if (isStopWord || NEARBY_WORDS[wordId]) return PREPOSITIONS[wordId] ? matchPrepositionalPlace(clause, index) : null;
   const venue = matchVenueAt(clause.tokens, index);
   if (venue) return matchVenue(clause, index, venue);
-  if (normalized.startsWith(LOCATIVE_PREFIX)) return matchUnlistedPlace(clause, index);
-  return normalized.startsWith('ל') ? matchUnlistedDestination(clause, index) : null;
+  if (normalized[0] === LOCATIVE_PREFIX) return matchUnlistedPlace(clause, index);
+  return normalized[0] === 'ל' ? matchUnlistedDestination(clause, index) : null;
 }

@@ -1,20 +1,22 @@
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
+import { getLast } from '../../text/collections.js';
 import { compilePhrases, findPhrase } from '../../text/phrases.js';
+import { createWordIdSet } from '../../text/word-ids.js';
 import { getSpeakerName } from '../../threads/wording.js';
-import * as english from './english.js';
-import * as hebrew from './hebrew.js';
+import { matchEnglishPlaceAt } from './english.js';
+import { matchHebrewPlaceAt } from './hebrew.js';
 import { CONFIDENCE, createPlace } from './place.js';
 
 const ADDRESS_SEPARATOR = /^(?:,? (?:(?:in|on|at|by|near|behind) (?:the )?|(?:של[הו] )?ב)?)?$/;
 const LOCATION_PIN = '📍';
-const LABEL_SIGN = /:|📍/u;
+const LABEL_SIGN = /:|📍/;
 const MAX_LABELLED_PLACE_LENGTH = 10;
 
 const OWN_HOME = compilePhrases([...en.OWN_HOME, ...he.OWN_HOME]);
-const LABELS = new Set([...en.PLACE_LABELS, ...he.PLACE_LABELS]);
+const LABELS = createWordIdSet([...en.PLACE_LABELS, ...he.PLACE_LABELS]);
 
-const isLabel = (token) => LABELS.has(token.normalized) && token.separator.includes(':');
+const isLabel = (token) => LABELS[token.wordId] && token.separator.includes(':');
 
 /** Matches "Venue: …" and "📍 …", which run to the end of the sentence. */
 function matchLabelledPlace(sentence) {
@@ -36,14 +38,15 @@ function findOwnHome(clause, members) {
   const standsAlone = clause.tokens.every((token, index) => index === start || token.date || token.kind === 'emoji');
   if (clause.tokens[start].normalized === 'ours' && !standsAlone && !clause.tokens[start - 1]?.date) return null;
   const place = createPlace(clause, clause.tokens.slice(start, end), CONFIDENCE.LIKELY);
-  return { ...place, host: getSpeakerName(clause.message.sender, members) };
+  place.host = getSpeakerName(clause.message.sender, members);
+  return place;
 }
 
 /** Joins the parts of an address: "Bella Bridal on King Street", "אצלי, דירה 7". `places` are in text order. */
 function joinAdjacentPlaces(places, { text }) {
   const joined = [];
   for (const place of places) {
-    const previous = joined.at(-1);
+    const previous = getLast(joined);
     if (!previous || !ADDRESS_SEPARATOR.test(text.slice(previous.endOffset, place.startOffset))) {
       joined.push(place);
       continue;
@@ -62,11 +65,10 @@ export function findPlaces(sentence, members, isExcluded) {
   if (labelledPlace) return [labelledPlace];
   const places = [];
   for (const clause of sentence.clauses) {
-    const { matchPlaceAt } = clause.language === 'he' ? hebrew : english;
     const ownHome = findOwnHome(clause, members);
     if (ownHome) places.push(ownHome);
     for (let index = 0; index < clause.tokens.length; index++) {
-      const place = matchPlaceAt(clause, index);
+      const place = clause.language === 'he' ? matchHebrewPlaceAt(clause, index) : matchEnglishPlaceAt(clause, index);
       if (place && !isExcluded(place)) places.push(place);
     }
   }

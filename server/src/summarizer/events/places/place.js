@@ -1,8 +1,10 @@
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
+import { getLast } from '../../text/collections.js';
 import { normalizeWord } from '../../text/normalize.js';
 import { compilePhrases, hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { collectTerms } from '../../text/spans.js';
+import { createWordIdSet } from '../../text/word-ids.js';
 import { getHebrewArticle } from '../words.js';
 
 /**
@@ -26,7 +28,8 @@ export const VENUE_NOUNS = compilePhrases(
   { allowPrefixes: true },
 );
 
-const NON_PLACES = new Set([...en.NON_PLACES, ...he.NON_PLACES].map(normalizeWord));
+const NON_PLACES = createWordIdSet([...en.NON_PLACES, ...he.NON_PLACES].map(normalizeWord));
+const PLACE_MODIFIERS = createWordIdSet(en.PLACE_MODIFIERS);
 const BUILDING_LETTER = /^[A-HJ-Z]$/;
 const PLAIN_NUMBER = /^\d{1,4}$/;
 
@@ -34,17 +37,16 @@ export function matchVenueAt(tokens, index) {
   return matchPhraseAt(tokens, index, VENUE_NOUNS);
 }
 
-export function isPlaceWord({ date, normalized, term, text }) {
-  if (date || NON_PLACES.has(normalized)) return false;
-  return (
-    term !== null || en.PLACE_MODIFIERS.includes(normalized) || PLAIN_NUMBER.test(text) || BUILDING_LETTER.test(text)
-  );
+export function isPlaceWord({ date, wordId, term, kind, text }) {
+  if (date || NON_PLACES[wordId]) return false;
+  if (term !== null || PLACE_MODIFIERS[wordId]) return true;
+  return kind === 'number' ? PLAIN_NUMBER.test(text) : text.length === 1 && BUILDING_LETTER.test(text);
 }
 
 /** Returns the Place that `tokens` of `clause` spell, without the Hebrew `prefix` of the first. */
 export function createPlace({ message, sentence }, tokens, confidence, { prefix = '', isDestination = false } = {}) {
   const startOffset = tokens[0].startOffset + prefix.length;
-  const { endOffset } = tokens.at(-1);
+  const { endOffset } = getLast(tokens);
   const article = getHebrewArticle(prefix, tokens[1]);
   const text = article + message.text.slice(startOffset, endOffset);
   return {

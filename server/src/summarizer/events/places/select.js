@@ -1,10 +1,10 @@
 // Chooses the venue among the several places that a Mention may have.
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
-import { findBest, flatMapArray } from '../../text/collections.js';
-import { compileBilingualPhrases, hasPhrase } from '../../text/phrases.js';
-import { findClauseOf, isInClauses } from '../clauses.js';
-import { findCues, hasChangeCue } from '../cues.js';
+import { findBest } from '../../text/collections.js';
+import { compileBilingualPhrases, compilePhrases, hasPhrase } from '../../text/phrases.js';
+import { findClauseOf, isInClause, isInClauses } from '../clauses.js';
+import { CUE, findCues, hasChangeCue, hasCue } from '../cues.js';
 import { isDisruptionPredicate, isTransport } from '../kinds.js';
 import { matchRoute } from './english.js';
 import { findPlaces } from './index.js';
@@ -16,20 +16,24 @@ const MAX_VERB_TO_VENUE_DISTANCE = 4;
 
 const TASK_WORDS = compileBilingualPhrases(en.TASK_WORDS, he.TASK_WORDS);
 const NOTICE_WORDS = new Set([...en.NOTICE_WORDS, ...he.NOTICE_WORDS]);
+const NOTICE_PHRASES = compilePhrases([...NOTICE_WORDS]);
 const VAGUE_VENUES = new Set([...en.VAGUE_VENUES, ...he.VAGUE_VENUES]);
 
 /** Matches the second place of "the hall has a leak, so we're moving to the gym". */
 export function isNewVenue({ isDestination, sentence, startOffset }) {
-  const precedingTokens = isDestination ? sentence.tokens.filter(({ endOffset }) => endOffset <= startOffset) : [];
+  if (!isDestination) return false;
+  const precedingTokens = sentence.tokens.filter(({ endOffset }) => endOffset <= startOffset);
   return hasChangeCue(precedingTokens.slice(-MAX_VERB_TO_VENUE_DISTANCE));
 }
 
 /** Matches the words of "book club" and "school fair" that only look like a place. */
 function isPartOfName({ text, startOffset, endOffset }, { keyword, name }) {
-  const keywordTail = keyword?.clause.tokens.slice(keyword.start + 1, keyword.end) ?? [];
-  if (!keyword?.isPredicate && keywordTail.some((token) => token.endOffset === endOffset)) return true;
-  if (!name?.text.toLowerCase().startsWith(text.toLowerCase())) return false;
-  const keywordOffset = keyword.clause.tokens[keyword.start].endOffset;
+  if (!keyword) return false;
+  const { clause, start, end, isPredicate } = keyword;
+  const isInTail = endOffset > clause.tokens[start].endOffset && endOffset <= clause.tokens[end - 1].endOffset;
+  if (isInTail && !isPredicate) return true;
+  if (text.length > name.text.length || !name.text.toLowerCase().startsWith(text.toLowerCase())) return false;
+  const keywordOffset = clause.tokens[start].endOffset;
   return !PROPER_NAME_ENDING.test(text) || (keywordOffset > startOffset && keywordOffset <= endOffset);
 }
 
@@ -42,11 +46,12 @@ function isInSideRemark(place, { keyword, message, day }) {
   if (!day || clause === keyword?.clause || clause.dates.length > 0) return false;
   if (isDisruptionPredicate(keyword) && clause.terms.length > place.terms.length) return true;
   const precedingTokens = clause.tokens.filter(({ endOffset }) => endOffset <= place.startOffset);
-  return hasPhrase(precedingTokens, TASK_WORDS) || findCues(precedingTokens).has('task');
+  return hasPhrase(precedingTokens, TASK_WORDS) || hasCue(findCues(precedingTokens), CUE.task);
 }
 
 /** Matches "a letter from the school". */
 function isSourceOfNotice({ sentence, startOffset }) {
+  if (!hasPhrase(sentence.tokens, NOTICE_PHRASES)) return false;
   const precedingText = sentence.message.text.slice(sentence.startOffset, startOffset);
   return NOTICE_WORDS.has(SOURCE_INTRODUCTION.exec(precedingText.toLowerCase())?.[1]);
 }
@@ -56,29 +61,39 @@ function cannotBeVenue(place, mention) {
     VAGUE_VENUES.has(place.text) ||
     isPartOfName(place, mention) ||
     isInClauses(place, mention.foreignClauses) ||
-    mention.keywords.some(({ isObstacle, clause }) => isObstacle && isInClauses(place, [clause])) ||
+    mention.keywords.some(({ isObstacle, clause }) => isObstacle && isInClause(place, clause)) ||
     isInSideRemark(place, mention) ||
     isSourceOfNotice(place)
   );
 }
 
-/** Returns the Place of `mention` that is most likely its venue, or null. */
-export function selectPlace(mention, members) {
-  const { sentences, anchor, act } = mention;
-  const route =
-    isTransport(mention.keyword) &&
-    anchor.clauses
-      .filter((clause) => clause !== mention.keyword.clause)
-      .map(matchRoute)
-      .find(Boolean);
+function findRoute({ anchor, keyword }) {
+  return anchor.clauses
+    .filter((clause) => clause !== keyword.clause)
+    .map(matchRoute)
+    .find(Boolean);
+}
+
+function selectPlace(mention) {
+  const { sentences, anchor, act, keyword, chat } = mention;
+  const route = isTransport(keyword) && findRoute(mention);
   if (route) return route;
-  const places = flatMapArray(
-    sentences.filter((sentence) => sentence === anchor || !statesDeadline(sentence)),
-    (sentence) => findPlaces(sentence, members, (place) => cannotBeVenue(place, mention)),
-  );
+  const isExcluded = (place) => cannotBeVenue(place, mention);
+  const places = [];
+  for (const sentence of sentences) {
+    if (sentence === anchor || !statesDeadline(sentence))
+      places.push(...findPlaces(sentence, chat.members, isExcluded));
+  }
+  if (places.length === 0) return null;
   const ratePlace = (place) => place.confidence - Number(place.sentence !== anchor);
   return (
     places.find((place) => (act === 'change' || place.sentence === anchor) && isNewVenue(place)) ??
     findBest(places, ratePlace, CONFIDENCE.GUESSED)
   );
+}
+
+/** Returns the Place of `mention` that is most likely its venue, or null. Finding it is costly, so it is done once. */
+export function getPlace(mention) {
+  if (mention.place === undefined) mention.place = selectPlace(mention);
+  return mention.place;
 }
