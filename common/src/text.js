@@ -7,6 +7,8 @@ const REGIONAL_INDICATOR_LENGTH = 2;
 
 // With the `u` flag a surrogate pair is one code point, so this range matches only unpaired halves.
 const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+/** Leaves out a single space, so that most texts have no match and are not copied. */
+const IRREGULAR_WHITE_SPACE = /\s{2,}|[^\S ]/g;
 const BIDI_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 /** A low surrogate, combining mark, joiner, skin tone or emoji tag: each extends the preceding character. */
 const STARTS_WITH_CONTINUATION = /^(?:[\udc00-\udfff]|\p{M}|\u200d|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}])/u;
@@ -25,7 +27,7 @@ export function removeBidiControls(text) {
 }
 
 export function collapseWhiteSpace(text) {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(IRREGULAR_WHITE_SPACE, ' ').trim();
 }
 
 /** Returns at most `maxLength` UTF-16 code units, ellipsis included, without splitting an emoji or a marked letter. */

@@ -6,7 +6,7 @@ import {
   sanitizeText,
   truncateText,
 } from '@tachles/common';
-import { mapArray, removeDuplicates } from './collections.js';
+import { getLast, mapArray } from './collections.js';
 
 /** Sentences with one space between them make one source range. */
 const MAX_RANGE_GAP = 1;
@@ -18,8 +18,8 @@ export function formatField(text, maxLength) {
 
 /** Returns `detail`, which is one line or an array of lines, as storable text. */
 function formatDetail(detail) {
-  const lines = Array.isArray(detail) ? detail : [detail];
-  return truncateText(sanitizeText(lines.map(collapseWhiteSpace).join('\n')), MAX_ITEM_DETAIL_LENGTH);
+  const text = Array.isArray(detail) ? detail.map(collapseWhiteSpace).join('\n') : collapseWhiteSpace(detail);
+  return truncateText(sanitizeText(text), MAX_ITEM_DETAIL_LENGTH);
 }
 
 function toSourceRange(source) {
@@ -27,18 +27,28 @@ function toSourceRange(source) {
   return { messageIndex: source.message.index, startOffset: source.startOffset, endOffset: source.endOffset };
 }
 
+function listMessageIndexes(sortedRanges) {
+  const indexes = [];
+  for (const { messageIndex } of sortedRanges) if (messageIndex !== getLast(indexes)) indexes.push(messageIndex);
+  return indexes;
+}
+
 /**
  * Builds a digest item within the length limits. `sources` holds analyzed messages, sentences or clauses, in any order
  * and with repeats. Other fields are copied to the item.
  */
-export function buildItem({ type, title, detail = '', sources, ...fields }) {
-  const sourceRanges = mergeRanges(sources.map(toSourceRange), MAX_RANGE_GAP);
-  return {
-    type,
-    title: formatField(title, MAX_ITEM_TITLE_LENGTH),
-    detail: formatDetail(detail),
-    sourceRefs: removeDuplicates(mapArray(sourceRanges, (range) => range.messageIndex)),
+export function buildItem(fields) {
+  const sourceRanges = mergeRanges(mapArray(fields.sources, toSourceRange), MAX_RANGE_GAP);
+  const item = {
+    type: fields.type,
+    title: formatField(fields.title, MAX_ITEM_TITLE_LENGTH),
+    detail: formatDetail(fields.detail ?? ''),
+    sourceRefs: listMessageIndexes(sourceRanges),
     sourceRanges,
-    ...fields,
   };
+  // A rest parameter and a spread take several times as long.
+  for (const name in fields) {
+    if (name !== 'type' && name !== 'title' && name !== 'detail' && name !== 'sources') item[name] = fields[name];
+  }
+  return item;
 }
