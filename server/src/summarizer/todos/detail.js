@@ -1,8 +1,9 @@
-import { isAmountAt } from '../acts/amounts.js';
+import { findAmountIndex } from '../acts/amounts.js';
 import { getUtterance } from '../acts/index.js';
-import { flatMapArray, removeDuplicates } from '../text/collections.js';
-import { removePhrases } from '../text/phrases.js';
+import { getLast } from '../text/collections.js';
+import { hasPhrase, removePhrases } from '../text/phrases.js';
 import { isSameLine, splitAtBoundaries } from '../text/spans.js';
+import { hasTerm } from '../text/tokens.js';
 import { isContinuation } from './context.js';
 import { GREETINGS } from './title-cues.js';
 import { isLikely } from './todo.js';
@@ -11,51 +12,81 @@ const NEIGHBOUR_SENTENCE_COUNT = 2;
 const MAX_SENTENCE_COUNT = 6;
 /** A row shows about 130 characters of the detail, and the task must start within them. */
 const MAX_PRECEDING_TEXT_LENGTH = 90;
-const FINAL_PUNCTUATION = /[.!?…:]$/;
+const FINAL_PUNCTUATION = '.!?…:';
 
-const hasAmountOrLink = ({ tokens }) =>
-  tokens.some((token, index) => token.kind === 'url' || isAmountAt(tokens, index));
+const isLink = (token) => token.kind === 'url';
 
-const isInformative = ({ tokens }) => removePhrases(tokens, GREETINGS).filter(({ term }) => term).length > 1;
+const hasAmountOrLink = ({ tokens }) => findAmountIndex(tokens) !== -1 || tokens.some(isLink);
+
+const isInformative = ({ tokens, terms }) =>
+  hasPhrase(tokens, GREETINGS) ? removePhrases(tokens, GREETINGS).filter(hasTerm).length > 1 : terms.length > 1;
 
 const compareSentences = (left, right) => left.message.index - right.message.index || left.index - right.index;
 
-/** Returns `source` with the sentences beside it that give its reason, amount, link or condition. */
-function listRelatedSentences(context, source) {
-  const { message, index } = source;
-  const lineStart = message.sentences.find((sentence) => isSameLine(sentence, source));
-  const firstIndex = source.startOffset - lineStart.startOffset > MAX_PRECEDING_TEXT_LENGTH ? index : 0;
-  const isContext = (sentence) =>
-    sentence.index >= firstIndex && isSameLine(sentence, source) && isInformative(sentence);
-  const statesOtherTask = (sentence) => getUtterance(context, sentence).acts.some(isLikely);
-  const isRelated = (sentence) => (isContext(sentence) || hasAmountOrLink(sentence)) && !statesOtherTask(sentence);
-  return message.sentences
-    .slice(Math.max(index - NEIGHBOUR_SENTENCE_COUNT, 0), index + NEIGHBOUR_SENTENCE_COUNT + 1)
-    .filter((sentence) => sentence === source || isRelated(sentence));
+/** Inserts `sentence` into `sentences`, which are in chat order, unless they have it. */
+function addSentence(sentences, sentence) {
+  let index = sentences.length;
+  while (index > 0 && compareSentences(sentences[index - 1], sentence) > 0) index--;
+  if (index > 0 && sentences[index - 1] === sentence) return;
+  if (index === sentences.length) sentences.push(sentence);
+  else sentences.splice(index, 0, sentence);
 }
 
-/** Returns the text of `sentence` with an ending that separates it from the next. */
-function addFinalPunctuation({ text, tokens }) {
-  const { kind, separator } = tokens.at(-1);
-  if (FINAL_PUNCTUATION.test(text) || kind === 'url' || kind === 'emoji') return text;
-  return text + (separator.includes(':') ? ':' : '.');
+function startsLateInLine({ message: { sentences }, index, startOffset }) {
+  let firstIndex = index;
+  while (firstIndex > 0 && isSameLine(sentences[firstIndex - 1], sentences[index])) firstIndex--;
+  return startOffset - sentences[firstIndex].startOffset > MAX_PRECEDING_TEXT_LENGTH;
 }
 
-const joinSentences = (sentences) =>
-  [...sentences.slice(0, -1).map(addFinalPunctuation), sentences.at(-1).text].join(' ');
+/** Tells whether `sentence`, which is beside `source`, gives its reason, amount, link or condition. */
+function isRelated(context, source, sentence) {
+  if (getUtterance(context, sentence).acts.some(isLikely)) return false;
+  const isContext =
+    isSameLine(sentence, source) &&
+    (sentence.index > source.index || !startsLateInLine(source)) &&
+    isInformative(sentence);
+  return isContext || hasAmountOrLink(sentence);
+}
+
+/** Returns the sentences that the detail of `todo` quotes, in chat order. */
+function listQuotedSentences(context, todo, background) {
+  const quoted = [];
+  let sourceCount = 0;
+  for (const source of todo.sources) {
+    if (!isContinuation(todo.message, source.message) || ++sourceCount > MAX_SENTENCE_COUNT) continue;
+    const { sentences } = source.message;
+    const end = Math.min(source.index + NEIGHBOUR_SENTENCE_COUNT + 1, sentences.length);
+    for (let index = Math.max(source.index - NEIGHBOUR_SENTENCE_COUNT, 0); index < end; index++) {
+      if (index === source.index || isRelated(context, source, sentences[index])) addSentence(quoted, sentences[index]);
+    }
+  }
+  for (const sentence of background) addSentence(quoted, sentence);
+  return quoted;
+}
+
+/** Returns the punctuation that `sentence` needs before another sentence. */
+function getMissingPunctuation({ text, tokens }) {
+  const { kind, separator } = getLast(tokens);
+  if (FINAL_PUNCTUATION.includes(text[text.length - 1]) || kind === 'url' || kind === 'emoji') return '';
+  return separator.includes(':') ? ':' : '.';
+}
+
+function joinSentences(sentences) {
+  let { text } = sentences[0];
+  for (let index = 1; index < sentences.length; index++)
+    text += `${getMissingPunctuation(sentences[index - 1])} ${sentences[index].text}`;
+  return text;
+}
+
+const haveDifferentSenders = (left, right) => left.message.sender !== right.message.sender;
 
 /**
  * Returns the sentences in which `todo` was raised, and the `background` sentences that its title relies on. If several
- * members wrote them, each member's are a line after their name.
+ * members wrote them, it returns an array, in which each member's are a line after their name.
  */
 export function buildDetail(context, todo, background) {
-  const sources = todo.sources
-    .filter(({ message }) => isContinuation(todo.message, message))
-    .slice(0, MAX_SENTENCE_COUNT);
-  const related = flatMapArray(sources, (source) => listRelatedSentences(context, source));
-  const sentences = removeDuplicates([...related, ...background]).sort(compareSentences);
-  const quotes = splitAtBoundaries(sentences, (previous, next) => previous.message.sender !== next.message.sender);
-  if (quotes.length <= 1) return quotes.map(joinSentences);
+  const quotes = splitAtBoundaries(listQuotedSentences(context, todo, background), haveDifferentSenders);
+  if (quotes.length === 1) return joinSentences(quotes[0]);
   return quotes.map((quote) => {
     const { sender } = quote[0].message;
     return `${context.chat.members.getFirstName(sender) ?? sender}: ${joinSentences(quote)}`;
