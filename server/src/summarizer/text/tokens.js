@@ -59,3 +59,9 @@ export function createTokens(text, getWord) {
 export const tokenizeWithoutTerms = (text) => createTokens(text, createWord);
 
 export const hasTerm = (token) => token.term !== null;
+
+/** Returns `tokens[index]`, or null outside the array. V8 reads a negative index as a property name, which is slow. */
+export const getTokenAt = (tokens, index) => (index >= 0 && index < tokens.length ? tokens[index] : null);
+
+/** Returns the normalized text of `tokens[index]`, or an empty string outside the array. */
+export const getWordAt = (tokens, index) => (index >= 0 && index < tokens.length ? tokens[index].normalized : '');

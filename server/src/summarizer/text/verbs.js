@@ -51,6 +51,13 @@ function findUnprefixedReadings(word, prefixPattern) {
   return prefixPattern.test(word) ? READINGS.get(getWordId(word.replace(prefixPattern, ''))) : undefined;
 }
 
+/** Returns the reading of `token` in a tense of `verbToken`, if any. An unlisted Hebrew verb is in the future. */
+export function findCoordinatedReading(token, verbToken) {
+  if (!verbToken) return undefined;
+  const tenses = verbToken.verbs.length > 0 ? verbToken.verbs.map(({ tense }) => tense) : ['future'];
+  return token.verbs.find(({ tense }) => tenses.includes(tense));
+}
+
 /** Returns every VerbReading of a normalized word. Only its context tells whether the word is a verb. */
 export function findVerbReadings(word, wordId = getWordId(word)) {
   const readings = READINGS.get(wordId) ?? findUnprefixedReadings(word, HEBREW_CONJUNCTION);

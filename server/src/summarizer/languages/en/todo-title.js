@@ -1,4 +1,6 @@
 // How the words of a message change when they become the title of a to-do.
+import { getTokenAt, getWordAt } from '../../text/tokens.js';
+import { findCoordinatedReading } from '../../text/verbs.js';
 import { parseList } from '../../text/word-list.js';
 import { POSSESSIVE_ENDING } from './grammar.js';
 
@@ -58,28 +60,51 @@ const removeCapital = (text) => text.replace(INITIAL_CAPITAL, (letter) => letter
 
 const addPreposition = (preposition, text) => (preposition ? `${preposition} ${text}` : text);
 
-function rewritePossessive(next, { isCommitment, writerName }) {
-  const needsOwner = !isCommitment || next?.normalized === 'own' || POSSESSOR.test(next?.text);
-  if (!needsOwner) return 'the';
-  return writerName ? `${writerName}'s` : 'my';
+const addPossessive = (name) => name && `${name}'s`;
+
+function rewriteMyAt(tokens, index, { isCommitment, getWriterName }) {
+  const next = getTokenAt(tokens, index + 1);
+  const needsOwner = !isCommitment || (next !== null && (next.normalized === 'own' || POSSESSOR.test(next.text)));
+  return needsOwner ? (addPossessive(getWriterName()) ?? 'my') : 'the';
 }
 
-/** Returns the text of `tokens[index]` in the object. A title has no writer, so "me" and "you" become names. */
+/** Returns what replaces `tokens[index]` if it is a pronoun, or null. A title has no writer, so "me" becomes a name. */
+function rewritePronounAt(tokens, index, wording) {
+  switch (tokens[index].normalized) {
+    case 'my':
+      return rewriteMyAt(tokens, index, wording);
+    case 'me':
+      return wording.getWriterName();
+    case 'mine':
+      return wording.isCommitment ? null : addPossessive(wording.getWriterName());
+    case 'you':
+      return getWordAt(tokens, index + 1) === 'all' || getWordAt(tokens, index - 1) === 'thank'
+        ? null
+        : wording.getListenerName();
+    case 'yours':
+      return addPossessive(wording.getListenerName());
+    case 'their':
+      // A second "their" can be the child's.
+      return wording.isForEveryone && index === tokens.findIndex((token) => token.normalized === 'their')
+        ? 'your'
+        : null;
+    case 'its':
+    case 'everyones':
+      return wording.isForEveryone ? 'your' : null;
+    default:
+      return null;
+  }
+}
+
+/** Returns the text of `tokens[index]` in the object. */
 export function rewriteWord(tokens, index, wording) {
-  const { isCommitment, isForEveryone, writerName, listenerName, verbTenses } = wording;
-  const { text, normalized, verbs } = tokens[index];
-  if (normalized === 'my') return rewritePossessive(tokens[index + 1], wording);
-  if (normalized === 'me') return writerName ?? text;
-  if (normalized === 'mine' && writerName && !isCommitment) return `${writerName}'s`;
-  if (normalized === 'you' && tokens[index + 1]?.normalized !== 'all' && tokens[index - 1]?.normalized !== 'thank')
-    return listenerName ?? text;
-  if (normalized === 'yours' && listenerName) return `${listenerName}'s`;
-  // A second "their" can be the child's.
-  if (isForEveryone && index === tokens.findIndex((token) => token.normalized === 'their')) return 'your';
-  if (wording.verb === 'do' && tokens.length === 2 && ERRAND_DESTINATIONS.includes(normalized)) return `${text} run`;
-  if (isForEveryone && (normalized === 'its' || normalized === 'everyones')) return 'your';
-  const isCoordinated = tokens[index - 1]?.normalized === 'and';
-  return (isCoordinated && verbs.find((verb) => verbTenses.includes(verb.tense))?.lemma) || text;
+  const token = tokens[index];
+  const { text, normalized, verbs } = token;
+  const pronoun = token.isStopWord ? rewritePronounAt(tokens, index, wording) : null;
+  if (pronoun !== null) return pronoun;
+  if (tokens.length === 2 && wording.verb === 'do' && ERRAND_DESTINATIONS.includes(normalized)) return `${text} run`;
+  const isCoordinated = verbs.length > 0 && getWordAt(tokens, index - 1) === 'and';
+  return (isCoordinated && findCoordinatedReading(token, wording.verbToken)?.lemma) || text;
 }
 
 /** Like `rewriteWord` for the first of `tokens`, where the message does not have it right after the title's verb. */

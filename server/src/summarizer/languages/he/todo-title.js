@@ -1,4 +1,6 @@
 // How the words of a message change when they become the title of a to-do.
+import { getWordAt } from '../../text/tokens.js';
+import { findCoordinatedReading } from '../../text/verbs.js';
 import { parseList } from '../../text/word-list.js';
 import { TASK_NOUNS } from './task-nouns.js';
 
@@ -56,13 +58,15 @@ const NUMERAL_WITH_PREPOSITION = /^ל(?:שני|שתי|שלוש|שלושה|ארב
 const PRONOUN_WITH_OBJECT_MARKER = /^(?:את|אות.)$/;
 /** "הצגה", "הדלקת נרות" */
 const EVENT_WITH_INITIAL_HE = /^ה(?:פנינג|\S+[הת])(?: |$)/;
-const NOUNS_WITH_INITIAL_HE = parseList(`
+const NOUNS_WITH_INITIAL_HE = new Set(
+  parseList(`
   הגנה, הסבר, הורים, הולדת, החלפה, האפלה, היכרות, הדרכה, השתתפות, הנחה, הליכה, הצלה, המלצה, הפתעה, החייאה, הוראות
   הנחיות, הערכה, הודעה, התנצלות, התרמה, הוקרה, הצטיינות, התחשבנות, הרצאה, הופעה, הצגה, הדבקה, הקרנה, היגדים
   השוואה, השאלה, הסעה, הזמנה, הרשמה, הסכמה, הצבעה, הגרלה, הובלה, הדפסה, הקלטה, הכנה, הפעלה, הפקה, התקנה, התחייבות
   התנדבות, התנגדות, השקיה, הדברה, הגברה, הוצאות, הכנסות, היסעים, הטבעה, הקדשה, הנצחה, הבדלה, התעמלות, העשרה, היסטוריה
   העברה, החזרה, הגשה, הקמה, הדלקה, הורדה, הוצאה, הבאה, הרכבה, הפקדה, הפצה, הכוונה
-`);
+`),
+);
 const OUTING_AS_DESTINATION = /^ל(?:טיול|סיור|מסע|צעדה|פעילות|הסעה)$/;
 const VERBS_DONE_AT_EVENT = ['ללוות', 'להתנדב', 'לעזור'];
 const PAYMENT_VERBS = ['לשלם', 'להעביר'];
@@ -82,13 +86,14 @@ function removePrefixes({ text, normalized, term, word, forms }) {
 }
 
 function hasArticle(token) {
-  if (!token.term) return false;
+  if (!token.term || !token.normalized.includes('ה')) return false;
   const noun = removePrefixes(token);
   return (
     noun.startsWith('ה') &&
+    (noun.startsWith('הה') || !token.word.stem.startsWith('ה')) &&
     !LISTED_NOUNS.has(noun) &&
-    ![noun, noun.replace(/ת$/, 'ה')].some((form) => NOUNS_WITH_INITIAL_HE.includes(form)) &&
-    (noun.startsWith('הה') || !token.word.stem.startsWith('ה'))
+    !NOUNS_WITH_INITIAL_HE.has(noun) &&
+    !NOUNS_WITH_INITIAL_HE.has(noun.replace(/ת$/, 'ה'))
   );
 }
 
@@ -106,29 +111,41 @@ function replacePronoun(preposition, name) {
 /** "ואורז" is rice, and a second imperative often has a comma or a date in place of its ו. */
 function isCoordinatedVerbAt(tokens, index) {
   const { normalized, verbs, startOffset } = tokens[index];
-  if (verbs.length === 0 || LISTED_NOUNS.has(normalized.replace(/^ו/, ''))) return false;
+  if (LISTED_NOUNS.has(normalized.replace(/^ו/, ''))) return false;
   if (normalized.startsWith('ו')) return true;
   const followsPause = index > 0 && startOffset > tokens[index - 1].endOffset + 1;
   return followsPause && verbs[0].tense === 'imperative' && !verbs[0].isSubordinate;
 }
 
-/** Returns the text of `tokens[index]` in the object. A title has no writer, so "לי" and "אליך" take names. */
-export function rewriteWord(tokens, index, wording) {
-  const { verb: titleVerb, isCommitment, isForEveryone, writerName, listenerName, verbTenses } = wording;
-  const { text, normalized, verbs } = tokens[index];
+/** Returns what replaces `tokens[index]` if it is a pronoun, or null. A title has no writer, so "לי" takes a name. */
+function rewritePronounAt(tokens, index, { verb, isCommitment, isForEveryone, getWriterName, getListenerName }) {
+  const { text, normalized } = tokens[index];
   if (WRITER_PRONOUNS.has(normalized))
-    return replacePronoun(WRITER_PRONOUNS.get(normalized), isCommitment && normalized === 'לי' ? null : writerName);
-  if (LISTENER_PRONOUNS.has(normalized) && listenerName)
-    return replacePronoun(LISTENER_PRONOUNS.get(normalized), listenerName);
-  // "מזכירה שהטפסים צריכים…"
-  if (index === 0 && !titleVerb && normalized.startsWith('שה')) return removePrefixes(tokens[0]);
-  if (index === 0 && titleVerb === 'ללוות' && OUTING_AS_DESTINATION.test(normalized)) return `ב${text.slice(1)}`;
+    return replacePronoun(
+      WRITER_PRONOUNS.get(normalized),
+      isCommitment && normalized === 'לי' ? null : getWriterName(),
+    );
+  const listenerName = LISTENER_PRONOUNS.has(normalized) && getListenerName();
+  if (listenerName) return replacePronoun(LISTENER_PRONOUNS.get(normalized), listenerName);
   if (isForEveryone && (normalized === 'שלו' || normalized === 'שלה')) return 'שלכם';
-  if (normalized === 'שלי' && tokens[index - 1]?.term === null) return writerName ? `של ${writerName}` : text;
+  if (normalized === 'שלי' && index > 0 && !tokens[index - 1].term)
+    return replacePronoun('של ', getWriterName()) || text;
   // "לשלם לו" has no other object.
-  if (tokens.length === 1 && PAYMENT_VERBS.includes(titleVerb)) return text;
-  if (DROPPED_WORDS.has(normalized) || (normalized === 'שם' && tokens[index + 1]?.normalized === 'את')) return '';
-  const verb = isCoordinatedVerbAt(tokens, index) && verbs.find(({ tense }) => verbTenses.includes(tense));
+  if (tokens.length === 1 && PAYMENT_VERBS.includes(verb)) return text;
+  return DROPPED_WORDS.has(normalized) || (normalized === 'שם' && getWordAt(tokens, index + 1) === 'את') ? '' : null;
+}
+
+/** Returns the text of `tokens[index]` in the object. */
+export function rewriteWord(tokens, index, wording) {
+  const token = tokens[index];
+  const { text, normalized } = token;
+  const pronoun = token.isStopWord ? rewritePronounAt(tokens, index, wording) : null;
+  if (pronoun !== null) return pronoun;
+  // "מזכירה שהטפסים צריכים…"
+  if (index === 0 && !wording.verb && normalized.startsWith('שה')) return removePrefixes(token);
+  if (index === 0 && wording.verb === 'ללוות' && OUTING_AS_DESTINATION.test(normalized)) return `ב${text.slice(1)}`;
+  const isVerb = token.verbs.length > 0 && isCoordinatedVerbAt(tokens, index);
+  const verb = isVerb && findCoordinatedReading(token, wording.verbToken);
   return verb ? `ו${verb.lemma}` : text;
 }
 
@@ -145,14 +162,16 @@ export function rewriteFirstWord(tokens, wording) {
     first.separator === ' ' &&
     second?.normalized.startsWith('ה') &&
     (first.normalized.endsWith('ת') ? !first.normalized.endsWith('ות') : LISTED_NOUNS.has(second.normalized.slice(1)));
+  const isDefinite = hasArticle(first);
   return addPreposition(PREPOSITIONS_BY_VERB.get(wording.verb), removePrefixes(first), {
-    hasArticle: hasArticle(first),
-    needsObjectMarker: hasArticle(first) || isDefiniteConstruct,
+    hasArticle: isDefinite,
+    needsObjectMarker: isDefinite || isDefiniteConstruct,
   });
 }
 
 /** Leaves out a verb that only hedges the next one: "לנסות להשיג". */
-export const formatVerb = (lemma, [next]) => (HEDGING_VERBS.includes(lemma) && next?.verbs.length > 0 ? '' : lemma);
+export const formatVerb = (lemma, tokens) =>
+  HEDGING_VERBS.includes(lemma) && tokens[0]?.verbs.length > 0 ? '' : lemma;
 
 /**
  * Returns the `name` of an event as what `verb` is done for, or null where its ה may or may not be the article.

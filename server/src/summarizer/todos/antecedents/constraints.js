@@ -1,6 +1,7 @@
 import { RELATIVES } from '../../acts/cues.js';
 import { CAPITALIZED_WORD } from '../../languages/en/grammar.js';
 import { matchPhraseAt } from '../../text/phrases.js';
+import { getWordAt } from '../../text/tokens.js';
 import { FAMILY_NAMES } from '../title-cues.js';
 
 /** The kinds of task noun that the verbs of each of OBJECT_CLASSES take. They also take unlisted nouns. */
@@ -14,6 +15,8 @@ const KINDS_BY_OBJECT_CLASS = {
 const CATEGORIES_WITH_PERSONAL_OBJECTS = ['book', 'pay', 'check', 'handle', 'register', 'contact'];
 const CATEGORIES_WITH_PASSENGERS = ['transport', 'bring'];
 const SINGULAR_CLASSES = ['thing', 'man', 'woman', 'masculine', 'feminine'];
+const NAME_PREDICATES = ['is', 'has', 'needs'];
+const SUBJECT_PRONOUNS = ['it', 'he', 'she'];
 const GENDERS_BY_PRONOUN_CLASS = { man: 'man', masculine: 'man', woman: 'woman', feminine: 'woman' };
 
 export const isPerson = ({ referent }) => referent === 'name' || referent === 'person';
@@ -31,7 +34,7 @@ export const requiresPassenger = (gap) => requiresPerson(gap) && CATEGORIES_WITH
 
 /** Tells whether `phrase` may be a name that no table lists, as the subject of "Yaya has the dentist" is. */
 function mayBeName({ start, head, kind, sentence, isPlural, tokens }) {
-  const isSubject = start === 0 && ['is', 'has', 'needs'].includes(sentence.tokens[tokens.length]?.normalized);
+  const isSubject = start === 0 && NAME_PREDICATES.includes(getWordAt(sentence.tokens, tokens.length));
   return isSubject && kind === null && head.verbs.length === 0 && !isPlural;
 }
 
@@ -40,17 +43,16 @@ export function isLikelyNoun({ termIndex }, phrase, message) {
   const { sentence, tokens, head, kind, referent, hasDeterminer } = phrase;
   if (hasDeterminer || referent !== 'thing') return true;
   // "It books out"
-  if (['it', 'he', 'she'].includes(sentence.tokens[phrase.start - 1]?.normalized)) return false;
+  if (SUBJECT_PRONOUNS.includes(phrase.previousWord)) return false;
   if (kind !== null) return true;
-  if (tokens[0].verbs.length > 0) return false;
+  if (sentence.message !== message || tokens[0].verbs.length > 0) return false;
   // A lone word inside a sentence is more often an adjective or a verb.
-  const isTopic = phrase.start === 0 && termIndex.countMessages(head.term) > 1;
-  return sentence.message === message && (tokens.length > 1 || isTopic);
+  return tokens.length > 1 || (phrase.start === 0 && termIndex.countMessages(head.term) > 1);
 }
 
 /** A listed singular noun may be one of several. "No spares" are not "them", unless they are to be bought. */
-function agreesWithThem({ category }, { isPlural, kind, referent, sentence, start }) {
-  if (category !== 'buy' && sentence.tokens[start - 1]?.normalized === 'no') return false;
+function agreesWithThem({ category }, { isPlural, kind, referent, previousWord }) {
+  if (category !== 'buy' && previousWord === 'no') return false;
   return isPlural || kind !== null || referent !== 'thing' || category === 'contact';
 }
 
@@ -59,7 +61,7 @@ function agreesWithPronoun({ pronounClass, verb }, phrase) {
   if (pronounClass === 'plural' && head.language === 'en' && !agreesWithThem(verb, phrase)) return false;
   // In "do it", the pronoun is the whole task.
   if (pronounClass === null || (pronounClass === 'thing' && verb.category === 'handle')) return true;
-  const gender = matchPhraseAt([head], 0, FAMILY_NAMES)?.label;
+  const gender = phrase.referent === 'name' && matchPhraseAt([head], 0, FAMILY_NAMES)?.label;
   if (gender) return gender === GENDERS_BY_PRONOUN_CLASS[pronounClass];
   return !isPlural || !SINGULAR_CLASSES.includes(pronounClass);
 }
@@ -83,7 +85,7 @@ function canTakeThing({ verb, objectClass }, { kind, isPlace, followsPreposition
   const isAdverbial =
     followsPreposition && (verb.category === 'handle' || (kind === null && head.normalized.startsWith('ל')));
   if (isPlace || isAdverbial) return false;
-  return kind === null || (KINDS_BY_OBJECT_CLASS[objectClass]?.includes(kind) ?? true);
+  return kind === null || objectClass === null || (KINDS_BY_OBJECT_CLASS[objectClass]?.includes(kind) ?? true);
 }
 
 /** Tells whether the pronoun and the verb of `gap` can both take `phrase`. A wrong noun is worse than none. */

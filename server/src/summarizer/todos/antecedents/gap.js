@@ -2,7 +2,9 @@ import { hasObjectSuffix, hasPrepositionPrefix } from '../../acts/anaphora.js';
 import { DEMONSTRATIVES, DETERMINERS, PRONOUNS, VERB_COMPLEMENTS } from '../../acts/cues.js';
 import { isFirstName } from '../../acts/people.js';
 import { CAPITALIZED_WORD } from '../../languages/en/grammar.js';
+import { getLast } from '../../text/collections.js';
 import { matchPhraseAs, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../../text/phrases.js';
+import { getTokenAt, getWordAt } from '../../text/tokens.js';
 import { COUNTERPART_PRONOUNS, OBJECT_CLASSES, PREPOSITIONS, PRONOUN_CLASSES } from '../title-cues.js';
 import { findChainedVerb, hasDirectObject, skipParticles, splitVerbPhrases } from './verb-phrases.js';
 
@@ -25,10 +27,10 @@ function matchPronounAt(tokens, index) {
   const pronoun = matchPhraseAt(tokens, index, PRONOUNS);
   if (pronoun && tokens[index].normalized !== 'משהו') return pronoun;
   const match = pronoun ?? matchPhraseAt(tokens, index, DEMONSTRATIVES);
-  if (!match || tokens[match.end]?.term || tokens[match.end]?.normalized === 'of') return null;
+  if (!match || getTokenAt(tokens, match.end)?.term || getWordAt(tokens, match.end) === 'of') return null;
   // "A big one", "כל אחד"
   const isModified = index > 0 && tokens[index - 1].term !== null && !findChainedVerb(tokens, index - 1);
-  return isModified || tokens[index - 1]?.normalized.endsWith('כל') ? null : match;
+  return isModified || getWordAt(tokens, index - 1).endsWith('כל') ? null : match;
 }
 
 /** Tells whether a pronoun is whoever is dealt with, whatever the verb: "give them a call", "לסגור איתו". */
@@ -50,22 +52,27 @@ function createGap(tokens, { verb, start: objectStart }, { start, end }) {
 
 const isName = (token) => isFirstName(token) || (token.term !== null && CAPITALIZED_WORD.test(token.text));
 
+/** Tells whether a pronoun can stand for one of `tokens[start..end]`, unlike the name or the verb in "ring Dana to book it". */
+function hasNoun(tokens, start, end) {
+  for (let index = start; index < end; index++) {
+    const token = tokens[index];
+    const isInfinitive = token.verbs.length > 0 && getWordAt(tokens, index - 1) === 'to';
+    if (token.term && !isInfinitive && !(token.language === 'en' && isName(token))) return true;
+  }
+  return false;
+}
+
 /** Returns the Gap of the first pronoun in `phrase` that no noun before it in `tokens` can stand for, or null. */
 function findPronounGap(tokens, phrase, followsObject) {
-  let followsNoun = followsObject;
-  for (let index = skipPhrases(tokens, phrase.start, VERB_COMPLEMENTS); index < phrase.end; index++) {
+  const start = skipPhrases(tokens, phrase.start, VERB_COMPLEMENTS);
+  for (let index = start; index < phrase.end; index++) {
     const pronoun = matchPronounAt(tokens, index);
-    if (pronoun) {
-      const gap = createGap(tokens, phrase, pronoun);
-      // "At yours" is a place.
-      const isPlace = gap.pronounClass === null && matchPhraseBefore(tokens, index, PREPOSITIONS) !== null;
-      if (PERSONAL_CLASSES.includes(gap.pronounClass)) return tokens.slice(0, index).some(isName) ? null : gap;
-      return followsNoun || isPlace ? null : gap;
-    }
-    // In "ring Dana to book it", neither the name nor the verb can be "it".
-    const isInfinitive = tokens[index - 1]?.normalized === 'to' && tokens[index].verbs.length > 0;
-    followsNoun ||=
-      tokens[index].term !== null && !isInfinitive && !(tokens[index].language === 'en' && isName(tokens[index]));
+    if (!pronoun) continue;
+    const gap = createGap(tokens, phrase, pronoun);
+    if (PERSONAL_CLASSES.includes(gap.pronounClass)) return tokens.slice(0, index).some(isName) ? null : gap;
+    // "At yours" is a place.
+    const isPlace = gap.pronounClass === null && matchPhraseBefore(tokens, index, PREPOSITIONS) !== null;
+    return followsObject || isPlace || hasNoun(tokens, start, index) ? null : gap;
   }
   return null;
 }
@@ -94,9 +101,10 @@ export function findGap(action, tokens) {
     if (gap) return gap;
     hasObject ||= hasDirectObject(tokens, phrase);
   }
-  const last = phrases.at(-1);
+  const last = getLast(phrases);
   // "Book your own"
-  if (tokens.at(-1)?.normalized === 'own') return createGap(tokens, last, { start: last.end, end: last.end });
+  if (getWordAt(tokens, tokens.length - 1) === 'own')
+    return createGap(tokens, last, { start: last.end, end: last.end });
   if (hasObject || !impliesObject(action, tokens, phrases) || INTRANSITIVE_CATEGORIES.includes(last.verb.category))
     return null;
   const index = skipParticles(tokens, last);

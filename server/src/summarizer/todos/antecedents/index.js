@@ -1,8 +1,9 @@
 import { MODALS, QUANTIFIERS } from '../../acts/cues.js';
 import { getUtterance } from '../../acts/index.js';
 import { getImpliedLemma } from '../../acts/task-nouns.js';
-import { findBest } from '../../text/collections.js';
+import { flatMapArray } from '../../text/collections.js';
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
+import { getTokenAt } from '../../text/tokens.js';
 import { listPrecedingSentences } from '../context.js';
 import { getAntecedentFeatures } from '../features/antecedent-features.js';
 import { FAMILY_NAMES } from '../title-cues.js';
@@ -16,6 +17,7 @@ const MAX_SOURCE_COUNT = 6;
 /** A phrase beyond the nearest sentences hardly ever scores higher than this, so a stricter search skips them. */
 const MAX_DISTANT_SCORE = -0.4;
 const NEAR_SENTENCE_COUNT = 4;
+const MAX_SENTENCE_COUNT = 8;
 const MAX_RELATIVE_DISTANCE = 100;
 
 function isDigression({ turns }, { message, tokens, index }) {
@@ -27,34 +29,10 @@ function isDigression({ turns }, { message, tokens, index }) {
   return isNegated || markers.refusal || markers.excuse;
 }
 
-/** Returns the NounPhrases around `act` for which `isCandidate` holds, each with its position. */
-function listOptions(context, { todo, act: { action } }, isCandidate, maxDistance) {
-  const { clause, verbToken, tokens } = action;
-  const { sentence, message } = clause;
-  const options = [];
-  const addOptions = (source, position, distance, endOffset = Infinity) =>
-    listNounPhrases(context, source).forEach((phrase, rank) => {
-      // A report names its task first, and then goes on to other things.
-      const isUnrelated = position === 'laterSource' && rank > 0 && phrase.kind === null;
-      if (phrase.head.endOffset <= endOffset && !isUnrelated && isCandidate(phrase))
-        options.push({ phrase, position, distance, rank });
-    });
-  addOptions(sentence, 'sameSentence', 0, (verbToken ?? tokens[0] ?? clause).startOffset);
-  listPrecedingSentences(context, sentence)
-    .slice(0, maxDistance)
-    .forEach((earlier, distance) =>
-      addOptions(earlier, earlier.message === message ? 'sameMessage' : 'earlierMessage', distance),
-    );
-  for (const source of todo.sources.slice(0, MAX_SOURCE_COUNT)) {
-    if (source.message.index > message.index && !isDigression(context, source)) addOptions(source, 'laterSource', 0);
-  }
-  return options;
-}
-
 /** Tells whether `phrase` repeats a word of `act`, or names whoever is to act. */
 function isPartOfAct({ members }, { action, addressee, utterance, subject }, phrase) {
   const { tokens, head, referent, sentence } = phrase;
-  if (tokens.some((token) => action.terms.includes(token.term))) return true;
+  for (const { term } of tokens) if (action.terms.includes(term)) return true;
   if (action.lemma !== null && (head.verbs[0]?.lemma ?? getImpliedLemma(head)) === action.lemma) return true;
   if (subject === 'everyone' && matchPhraseBefore(sentence.tokens, phrase.start, QUANTIFIERS)) return true;
   const sender = referent === 'name' && members.matchNameAt(tokens, 0)?.sender;
@@ -69,6 +47,52 @@ function isPromisedByOther(context, { type, action, turn }, { sentence, head }) 
   return getUtterance(context, sentence).acts.some(isSamePromise);
 }
 
+/**
+ * A search for the NounPhrase that an act is about.
+ * @typedef {object} Search
+ * @property {import('../todo.js').Todo} todo
+ * @property {import('../../acts/act.js').Act} act
+ * @property {import('./gap.js').Gap | null} gap What the phrase is to fill. Without one, it is the act's subject.
+ * @property {((phrase: object) => boolean) | null} isAllowed Tests a subject.
+ * @property {{ phrase: object, position: string, distance: number, rank: number }[]} options
+ */
+
+function isCandidate(context, { act, gap, isAllowed }, phrase) {
+  if (!isLikelyNoun(context.chat, phrase, act.turn.message) || isPartOfAct(context.chat, act, phrase)) return false;
+  if (!gap) return isAllowed(phrase);
+  return canFillGap(gap, phrase) && !(gap.end === gap.start && isPromisedByOther(context, act, phrase));
+}
+
+/** Adds the candidates in `sentence` that end by `endOffset` to the options of `search`. */
+function addOptions(context, search, sentence, position, distance, endOffset = sentence.endOffset) {
+  if (sentence.terms.length === 0 || endOffset <= sentence.startOffset) return;
+  const phrases = listNounPhrases(context, sentence);
+  for (let rank = 0; rank < phrases.length && phrases[rank].head.endOffset <= endOffset; rank++) {
+    const phrase = phrases[rank];
+    // A report names its task first, and then goes on to other things.
+    const isUnrelated = position === 'laterSource' && rank > 0 && phrase.kind === null;
+    if (!isUnrelated && isCandidate(context, search, phrase)) search.options.push({ phrase, position, distance, rank });
+  }
+}
+
+/** Adds the candidates before the act of `search`, up to `maxDistance` sentences away, and those in later sources. */
+function collectOptions(context, search, maxDistance) {
+  const { clause, verbToken, tokens } = search.act.action;
+  const { sentence, message } = clause;
+  addOptions(context, search, sentence, 'sameSentence', 0, (verbToken ?? getTokenAt(tokens, 0) ?? clause).startOffset);
+  const preceding = listPrecedingSentences(context, sentence);
+  for (let distance = 0; distance < preceding.length && distance < maxDistance; distance++) {
+    const earlier = preceding[distance];
+    addOptions(context, search, earlier, earlier.message === message ? 'sameMessage' : 'earlierMessage', distance);
+  }
+  const { sources } = search.todo;
+  for (let index = 0; index < sources.length && index < MAX_SOURCE_COUNT; index++) {
+    const source = sources[index];
+    if (source.message.index > message.index && !isDigression(context, source))
+      addOptions(context, search, source, 'laterSource', 0);
+  }
+}
+
 /** A thing is named in full once ("photo books"), and by its head after that ("books"). */
 function findFullestMention(phrase, options) {
   const isFuller = ({ phrase: other, position }) =>
@@ -79,37 +103,22 @@ function findFullestMention(phrase, options) {
   return (phrase.tokens.length === 1 && options.find(isFuller)?.phrase) || phrase;
 }
 
-function chooseNounPhrase(context, { todo, act, gap }, isAllowed, minScore) {
-  const { chat, model } = context;
-  const isCandidate = (phrase) =>
-    isAllowed(phrase) && isLikelyNoun(chat, phrase, act.turn.message) && !isPartOfAct(chat, act, phrase);
-  const options = listOptions(
-    context,
-    { todo, act },
-    isCandidate,
-    minScore > MAX_DISTANT_SCORE ? NEAR_SENTENCE_COUNT : Infinity,
-  );
-  const search = { todo, act, gap, options };
-  const best = model.choose(
-    'antecedent',
-    todo,
-    options,
-    (option) => getAntecedentFeatures(context, search, option),
-    minScore,
-  );
+function chooseNounPhrase(context, search, minScore) {
+  const { todo, options } = search;
+  collectOptions(context, search, minScore > MAX_DISTANT_SCORE ? NEAR_SENTENCE_COUNT : MAX_SENTENCE_COUNT);
+  const getFeatures = (option) => getAntecedentFeatures(context, search, option);
+  const best = context.model.choose('antecedent', todo, options, getFeatures, minScore);
   return best && findFullestMention(best.phrase, options);
 }
 
 /** Returns the NounPhrase that `gap` in the words of `act` stands for, if one reaches the log-odds `minScore`, or null. */
 export function findGapFiller(context, { todo, act, gap }, minScore) {
-  const isAllowed = (phrase) =>
-    canFillGap(gap, phrase) && !(gap.end === gap.start && isPromisedByOther(context, act, phrase));
-  return chooseNounPhrase(context, { todo, act, gap }, isAllowed, minScore);
+  return chooseNounPhrase(context, { todo, act, gap, isAllowed: null, options: [] }, minScore);
 }
 
 /** Returns the NounPhrase that `act` is about, if one that `isAllowed` reaches the log-odds `minScore`, or null. */
 export function findSubjectPhrase(context, { todo, act }, isAllowed, minScore) {
-  return chooseNounPhrase(context, { todo, act, gap: null }, isAllowed, minScore);
+  return chooseNounPhrase(context, { todo, act, gap: null, isAllowed, options: [] }, minScore);
 }
 
 /** Returns the NounPhrase that the pronoun or the missing object of `act` more likely stands for than not, or null. */
@@ -128,10 +137,15 @@ export function findDiscussedRelative(context, { index }, gap) {
     !phrase.hasDeterminer &&
     context.chat.termIndex.countMessages(phrase.head.term) > 1 &&
     canFillGap(gap, phrase);
-  const mentions = context.turns
-    .slice(Math.max(index - MAX_RELATIVE_DISTANCE, 0), index + MAX_RELATIVE_DISTANCE)
-    .filter(({ message }) => hasPhrase(message.tokens, FAMILY_NAMES))
-    .flatMap(({ utterances }) => utterances.flatMap(({ sentence }) => listNounPhrases(context, sentence)))
-    .filter(isDiscussed);
-  return findBest(mentions, ({ sentence }) => -Math.abs(sentence.message.index - index), -Infinity);
+  const findMention = (messageIndex) => {
+    if (messageIndex < 0 || messageIndex >= context.turns.length) return undefined;
+    const { message, utterances } = context.turns[messageIndex];
+    if (!hasPhrase(message.tokens, FAMILY_NAMES)) return undefined;
+    return flatMapArray(utterances, ({ sentence }) => listNounPhrases(context, sentence)).find(isDiscussed);
+  };
+  for (let distance = 0; distance < MAX_RELATIVE_DISTANCE; distance++) {
+    const mention = findMention(index - distance) ?? findMention(index + distance);
+    if (mention) return mention;
+  }
+  return null;
 }

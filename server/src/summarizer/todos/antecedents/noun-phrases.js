@@ -5,7 +5,9 @@ import { isFirstName, matchPersonAt } from '../../acts/people.js';
 import { getTaskNounKind, hasNounClass, isUnprefixedTaskNoun } from '../../acts/task-nouns.js';
 import { CAPITALIZED_WORD, POSSESSIVE_ENDING } from '../../languages/en/grammar.js';
 import { HEBREW_PLURAL_ENDING, HEBREW_PREPOSITION_PREFIX } from '../../languages/he/grammar.js';
+import { getLast } from '../../text/collections.js';
 import { matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
+import { getTokenAt, getWordAt } from '../../text/tokens.js';
 import { findVerbReadings } from '../../text/verbs.js';
 import {
   DESCRIPTION_OPENINGS,
@@ -17,7 +19,8 @@ import {
   PREPOSITIONS,
 } from '../title-cues.js';
 
-const MAX_LENGTHS = { en: 4, he: 3 };
+const MAX_ENGLISH_LENGTH = 4;
+const MAX_HEBREW_LENGTH = 3;
 const MAX_SCANNED_TOKEN_COUNT = 30;
 const ENGLISH_PLURAL_ENDING = /[^su'’]s$|^(?:children|people)$/i;
 const ENGLISH_PAST_ENDING = /...(?<!e)ed$/;
@@ -33,6 +36,7 @@ const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]..|^מה../;
  * @property {object} sentence
  * @property {number} start Indexes `sentence.tokens`.
  * @property {object[]} tokens
+ * @property {string} previousWord The normalized word before it, or an empty string.
  * @property {object} head The last token in English, the first in Hebrew.
  * @property {string | null} kind The kind of its task noun.
  * @property {'name' | 'person' | 'organization' | 'thing'} referent A name is a person's or, if unknown, may be.
@@ -42,7 +46,7 @@ const HEBREW_PARTICLE = /^[בלו]...|^ש[הית]..|^מה../;
  * @property {boolean} isPlural
  */
 
-const isSecondPersonPast = (word) => word.endsWith('ת') && findVerbReadings(`${word}י`).length > 0;
+const isSecondPersonPast = (word) => word[word.length - 1] === 'ת' && findVerbReadings(`${word}י`).length > 0;
 
 function isInflectedVerb(token) {
   const { verbs, language, normalized } = token;
@@ -53,31 +57,28 @@ function isInflectedVerb(token) {
 
 /** Tells whether `tokens[index]` is a unit ("£5 per child", "size 10") or describes whoever is addressed ("אתה היחיד"). */
 function isDescriptionAt(tokens, index) {
-  const isPriceUnit = tokens[index - 1]?.normalized === 'a' && tokens[index - 2]?.kind === 'number';
-  const isMeasure = tokens[index + 1]?.kind === 'number' && matchPhraseAt(tokens, index, MEASURES) !== null;
+  const isPriceUnit = index > 1 && tokens[index - 2].kind === 'number' && tokens[index - 1].normalized === 'a';
+  const isMeasure = getTokenAt(tokens, index + 1)?.kind === 'number' && matchPhraseAt(tokens, index, MEASURES) !== null;
   return isPriceUnit || isMeasure || matchPhraseBefore(tokens, index, DESCRIPTION_OPENINGS) !== null;
 }
 
 /** Tells whether `tokens[index]` stands between a determiner and a noun, as in "the folding chairs". */
 function isModifierAt(tokens, index) {
   const { language, separator } = tokens[index];
-  return (
-    language === 'en' && separator === ' ' && tokens[index + 1]?.term && matchPhraseBefore(tokens, index, DETERMINERS)
-  );
+  const precedesNoun = language === 'en' && separator === ' ' && Boolean(getTokenAt(tokens, index + 1)?.term);
+  return precedesNoun && matchPhraseBefore(tokens, index, DETERMINERS) !== null;
 }
 
 /** "The ivy touching the wires" */
 const isParticipleAt = (tokens, index) =>
-  tokens[index].normalized.endsWith('ing') &&
-  tokens[index].separator === ' ' &&
-  tokens[index + 1]?.normalized === 'the';
+  getWordAt(tokens, index + 1) === 'the' && tokens[index].separator === ' ' && tokens[index].normalized.endsWith('ing');
 
 function isNounAt(tokens, index) {
   const token = tokens[index];
-  if (!token.term || matchPhraseAt(tokens, index, CURRENCIES) || isDescriptionAt(tokens, index)) return false;
-  if (isParticipleAt(tokens, index)) return false;
-  if (isInflectedVerb(token) || matchPhraseAt(tokens, index, PREDICATES)) return Boolean(isModifierAt(tokens, index));
-  return !matchPhraseBefore(tokens, index + 1, MODALS);
+  if (!token.term) return false;
+  const isPredicate = matchPhraseAt(tokens, index, PREDICATES) !== null || isInflectedVerb(token);
+  if (isPredicate ? !isModifierAt(tokens, index) : matchPhraseBefore(tokens, index + 1, MODALS)) return false;
+  return !matchPhraseAt(tokens, index, CURRENCIES) && !isDescriptionAt(tokens, index) && !isParticipleAt(tokens, index);
 }
 
 /** Tells whether the noun `tokens[index]` is in the phrase of the noun before it. */
@@ -95,20 +96,21 @@ function continuesNounPhrase(tokens, index, members) {
     const endsPhrase = token.separator !== ' ' || matchPhraseAt(tokens, index + 1, AUXILIARIES) !== null;
     return endsPhrase || (getTaskNounKind(previous) ?? 'thing') === 'thing';
   }
-  if (isFirstName(previous) || matchPhraseAt(tokens, index - 1, FAMILY_NAMES)) return false;
+  if (HEBREW_PARTICLE.test(token.normalized) || isFirstName(previous) || matchPhraseAt(tokens, index - 1, FAMILY_NAMES))
+    return false;
   // After a definite Hebrew noun, an indefinite word is the predicate: "הברז דולף".
-  const isPredicate = HEBREW_DEFINITE_PREFIX.test(previous.normalized) && !token.normalized.startsWith('ה');
+  const isPredicate = token.normalized[0] !== 'ה' && HEBREW_DEFINITE_PREFIX.test(previous.normalized);
   // "בתיקים טופס" is a place and then an object.
   const followsAdverbial =
     HEBREW_PREPOSITION_PREFIX.test(previous.normalized) &&
     !isUnprefixedTaskNoun(previous) &&
     !HEBREW_CONSTRUCT_ENDING.test(previous.normalized) &&
     isUnprefixedTaskNoun(token);
-  return !isPredicate && !followsAdverbial && !HEBREW_PARTICLE.test(token.normalized);
+  return !isPredicate && !followsAdverbial;
 }
 
 function hasPlacePrefix(token) {
-  return token.normalized.startsWith('ב') && !isUnprefixedTaskNoun(token) && !isFirstName(token);
+  return token.normalized[0] === 'ב' && !isUnprefixedTaskNoun(token) && !isFirstName(token);
 }
 
 function classifyReferent(sentence, start, headIndex, members) {
@@ -121,7 +123,7 @@ function classifyReferent(sentence, start, headIndex, members) {
   if (hasNounClass(head, 'person') || matchPhraseAt(tokens, headIndex, RELATIVES)) return 'person';
   if (hasNounClass(head, 'organization')) return 'organization';
   if (getTaskNounKind(head)) return 'thing';
-  const isProperNoun = headIndex > 0 && CAPITALIZED_WORD.test(head.text);
+  const isProperNoun = head.language === 'en' && headIndex > 0 && CAPITALIZED_WORD.test(head.text);
   // "Robin I've got one"
   const isVocative =
     start === 0 && head.language === 'en' && headIndex === 0 && matchPhraseAt(tokens, 1, SUBJECTS)?.label === 'speaker';
@@ -137,7 +139,7 @@ function hasPluralEnding({ language, normalized, text }, phraseLength) {
 function createNounPhrase(sentence, start, end, members) {
   const tokens = sentence.tokens.slice(start, end);
   const isHebrew = tokens[0].language === 'he';
-  const head = isHebrew ? tokens[0] : tokens.at(-1);
+  const head = isHebrew ? tokens[0] : getLast(tokens);
   const referent = classifyReferent(sentence, start, isHebrew ? start : end - 1, members);
   const determiner =
     matchPhraseBefore(sentence.tokens, start, DETERMINERS) ?? matchPhraseAt(sentence.tokens, start, DETERMINERS);
@@ -145,15 +147,16 @@ function createNounPhrase(sentence, start, end, members) {
     sentence,
     start,
     tokens,
+    previousWord: getWordAt(sentence.tokens, start - 1),
     head,
-    kind: getTaskNounKind(head) ?? getTaskNounKind(isHebrew ? tokens.at(-1) : tokens[0]),
+    kind: getTaskNounKind(head) ?? getTaskNounKind(isHebrew ? getLast(tokens) : tokens[0]),
     referent,
-    hasDeterminer: determiner !== null || HEBREW_DEFINITE_PREFIX.test(head.normalized),
+    hasDeterminer: determiner !== null || (isHebrew && HEBREW_DEFINITE_PREFIX.test(head.normalized)),
     followsPreposition:
       matchPhraseBefore(sentence.tokens, determiner?.start ?? start, PREPOSITIONS) !== null ||
       (isHebrew && hasPrepositionPrefix(head)),
     isPlace:
-      (referent !== 'name' && hasPlacePrefix(head)) ||
+      (isHebrew && referent !== 'name' && hasPlacePrefix(head)) ||
       matchPhraseBefore(sentence.tokens, start, PLACE_PREPOSITIONS) !== null,
     isPlural: referent !== 'name' && hasPluralEnding(head, tokens.length),
   };
@@ -161,15 +164,13 @@ function createNounPhrase(sentence, start, end, members) {
 
 function readNounPhrases(sentence, members) {
   const { tokens } = sentence;
-  const maxEnd = Math.min(tokens.length, MAX_SCANNED_TOKEN_COUNT);
   const phrases = [];
-  for (let start = 0; start < maxEnd; start++) {
+  const isScanned = (index) => index < tokens.length && index < MAX_SCANNED_TOKEN_COUNT;
+  for (let start = 0, end = 1; isScanned(start); start = end++) {
     if (!isNounAt(tokens, start) || matchPhraseAt(tokens, start, SUBJECTS)?.label === 'someone') continue;
-    const limit = Math.min(maxEnd, start + MAX_LENGTHS[tokens[start].language]);
-    let end = start + 1;
-    while (end < limit && isNounAt(tokens, end) && continuesNounPhrase(tokens, end, members)) end++;
+    const limit = start + (tokens[start].language === 'he' ? MAX_HEBREW_LENGTH : MAX_ENGLISH_LENGTH);
+    while (end < limit && isScanned(end) && isNounAt(tokens, end) && continuesNounPhrase(tokens, end, members)) end++;
     phrases.push(createNounPhrase(sentence, start, end, members));
-    start = end - 1;
   }
   return phrases;
 }

@@ -1,6 +1,8 @@
 import { hasPrepositionPrefix } from '../../acts/anaphora.js';
 import { getTaskNounKind, isUnprefixedTaskNoun } from '../../acts/task-nouns.js';
+import { getLast } from '../../text/collections.js';
 import { matchPhraseAt, matchPhraseBefore, skipPhrases } from '../../text/phrases.js';
+import { getWordAt } from '../../text/tokens.js';
 import { PARTICLES, PREDICATES, PREPOSITIONS } from '../title-cues.js';
 
 const HEBREW_OBJECT_OPENING = /^(?:את|כמה|אם|מי|מה|\d+)$/;
@@ -9,7 +11,7 @@ const HEBREW_OBJECT_OPENING = /^(?:את|כמה|אם|מי|מה|\d+)$/;
 export function findChainedVerb(tokens, index) {
   const token = tokens[index];
   if (token.verbs.length === 0) return undefined;
-  if (token.language === 'en') return tokens[index - 1]?.normalized === 'and' ? token.verbs[0] : undefined;
+  if (token.language === 'en') return getWordAt(tokens, index - 1) === 'and' ? token.verbs[0] : undefined;
   // "ואורז" is rice.
   if (token.normalized.startsWith('ו')) return getTaskNounKind(token) ? undefined : token.verbs[0];
   return token.verbs.find(({ lemma }) => lemma === token.normalized);
@@ -21,7 +23,7 @@ export function splitVerbPhrases(action, tokens) {
   for (let index = 0; action.lemma && index < tokens.length; index++) {
     const verb = findChainedVerb(tokens, index);
     if (!verb) continue;
-    phrases.at(-1).end = tokens[index].language === 'en' ? index - 1 : index;
+    getLast(phrases).end = tokens[index].language === 'en' ? index - 1 : index;
     phrases.push({ verb, start: index + 1, end: tokens.length });
   }
   return phrases;
@@ -30,7 +32,10 @@ export function splitVerbPhrases(action, tokens) {
 /** Tells whether `tokens[index]` is a preposition, or a Hebrew word with one as its prefix. */
 export function isPrepositionAt(tokens, index) {
   const token = tokens[index];
-  return matchPhraseAt(tokens, index, PREPOSITIONS) !== null || (token.term !== null && hasPrepositionPrefix(token));
+  return (
+    matchPhraseAt(tokens, index, PREPOSITIONS) !== null ||
+    (token.language === 'he' && token.term !== null && hasPrepositionPrefix(token))
+  );
 }
 
 /** Returns the index after the particles of a verb. Without a verb, "in" can only be a preposition. */
@@ -40,13 +45,13 @@ export function hasDirectObject(tokens, phrase) {
   const first = skipParticles(tokens, phrase);
   if (first >= phrase.end || (first === phrase.end - 1 && matchPhraseAt(tokens, first, PREDICATES))) return false;
   if (!isPrepositionAt(tokens, first)) return true;
+  if (tokens[first].language !== 'he') return false;
   // A Hebrew object may follow a prepositional phrase: "לשלוח לדנה את הטופס".
-  const startsObject = (token, index) =>
-    index > first &&
-    index < phrase.end &&
-    !matchPhraseBefore(tokens, index, PREPOSITIONS) &&
-    (HEBREW_OBJECT_OPENING.test(token.normalized) || isUnprefixedTaskNoun(token));
-  return tokens[first].language === 'he' && tokens.some(startsObject);
+  for (let index = first + 1; index < phrase.end; index++) {
+    const isOpening = HEBREW_OBJECT_OPENING.test(tokens[index].normalized) || isUnprefixedTaskNoun(tokens[index]);
+    if (isOpening && !matchPhraseBefore(tokens, index, PREPOSITIONS)) return true;
+  }
+  return false;
 }
 
 /** Tells whether none of the verbs of `action` has a direct object in `tokens`. */

@@ -1,13 +1,15 @@
 import { getUtterance } from '../../acts/index.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
+import { getLast } from '../../text/collections.js';
 import { hasPhrase } from '../../text/phrases.js';
 import { isSameLine } from '../../text/spans.js';
 import { HOUR_MS } from '../../text/time.js';
+import { getWordAt } from '../../text/tokens.js';
 import { listPrecedingSentences } from '../context.js';
 import { FAULTS } from '../title-cues.js';
 import { isLikely } from '../todo.js';
 import { listHeadingSentences } from './heading.js';
-import { lacksNoun, lacksPurpose, needsSubject } from './vagueness.js';
+import { lacksPurpose } from './vagueness.js';
 
 const MIN_PREMISE_TERM_COUNT = 2;
 const MAX_PREMISE_DISTANCE = 2;
@@ -30,7 +32,7 @@ function findPremise(context, draft) {
     utterance: { sentence, addressee },
   } = draft.act;
   const { message } = sentence;
-  const needsNoun = !draft.isPayment && lacksNoun(draft);
+  const needsNoun = draft.lacksNoun;
   const maxDistance = needsNoun || message.terms.length <= MAX_TERSE_MESSAGE_TERM_COUNT ? MAX_PREMISE_DISTANCE : 0;
   const isPremise = (earlier) => {
     if (earlier.terms.length < MIN_PREMISE_TERM_COUNT || message.index - earlier.message.index > maxDistance)
@@ -45,20 +47,19 @@ function findPremise(context, draft) {
   return listPrecedingSentences(context, sentence).find(isPremise);
 }
 
-function isIncomplete({ chat }, draft) {
+function isIncomplete(draft) {
   const { type, utterance } = draft.act;
   const isPayment = draft.isPayment || (type === 'commitment' && utterance.markers.payment);
-  return isPayment || needsSubject(chat, draft) || lacksPurpose(draft);
+  return isPayment || draft.needsSubject || lacksPurpose(draft);
 }
 
 /** Returns the question to which the message of an act opens with a bare answer: "It does not. Everyone must…". */
 function findAnsweredQuestion({ chat }, { message, index }) {
-  const [answer] = message.sentences;
+  if (index !== 1 || message.index === 0 || message.sentences[0].terms.length > 0) return undefined;
   const previous = chat.messages[message.index - 1];
-  const question = previous?.sender !== message.sender && previous?.sentences.at(-1);
-  if (!question || index !== 1 || answer.terms.length > 0) return undefined;
+  const question = previous.sender === message.sender ? undefined : getLast(previous.sentences);
   // The answer repeats the auxiliary with which the question opens.
-  return answer.tokens[1]?.normalized === question.tokens[0].normalized ? question : undefined;
+  return getWordAt(message.sentences[0].tokens, 1) === question?.tokens[0].normalized ? question : undefined;
 }
 
 /** Returns the sentence before the act of `draft` that names the noun which its title adds, or else its premise. */
@@ -70,16 +71,16 @@ function findExplanation(context, draft, subject) {
     return listPrecedingSentences(context, sentence).find(({ terms }) => terms.includes(term));
   }
   if (draft.isPayment && subject) return undefined;
-  return isIncomplete(context, draft) ? findPremise(context, draft) : undefined;
+  return isIncomplete(draft) ? findPremise(context, draft) : undefined;
 }
 
 /** Returns the first turn of the exchange that `message` continues, or undefined if that began too long before it. */
 function findOpeningTurn(turns, message) {
-  const startIndex = Math.max(message.index - MAX_OPENING_DISTANCE, 0);
-  const followsPause = ({ message: { index, timeMs } }) =>
-    index === 0 || timeMs - turns[index - 1].message.timeMs > MIN_PAUSE_MS;
-  const turn = turns.slice(startIndex, message.index + 1).findLast(followsPause);
-  return turn?.message === message ? undefined : turn;
+  for (let index = message.index; message.index - index <= MAX_OPENING_DISTANCE; index--) {
+    const followsPause = index === 0 || turns[index].message.timeMs - turns[index - 1].message.timeMs > MIN_PAUSE_MS;
+    if (followsPause) return index === message.index ? undefined : turns[index];
+  }
+  return undefined;
 }
 
 /** Returns the sentence that raised the matter of an incomplete task: "The gate is broken again" for "Call the council". */
@@ -101,7 +102,8 @@ function findOpening(context, draft) {
 export function listBackground(context, draft, subject) {
   const { act } = draft;
   if (act.form === 'listEntry') return listHeadingSentences(context, act);
-  const explanation = findExplanation(context, draft, subject) ?? findAnsweredQuestion(context, act.utterance.sentence);
-  const opening = !subject && isIncomplete(context, draft) && findOpening(context, draft);
-  return [opening, explanation, act.utterance.sentence].filter(Boolean);
+  const { sentence } = act.utterance;
+  const explanation = findExplanation(context, draft, subject) ?? findAnsweredQuestion(context, sentence);
+  const opening = !subject && isIncomplete(draft) && findOpening(context, draft);
+  return explanation || opening ? [opening, explanation, sentence].filter(Boolean) : [sentence];
 }

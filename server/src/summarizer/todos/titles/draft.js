@@ -5,6 +5,7 @@ import { findDiscussedRelative, findGapFiller } from '../antecedents/index.js';
 import { isLikely } from '../todo.js';
 import { chooseVerbAct, hasSpecificVerb } from './naming-act.js';
 import { quoteClause, rewordAct } from './rewording.js';
+import { isVague, lacksNoun } from './vagueness.js';
 import { chooseVerb } from './verb.js';
 import { removeVocative } from './vocative.js';
 import { removeNoise, shortenTokens } from './words.js';
@@ -33,6 +34,8 @@ const TRANSFER_CATEGORIES = ['send', 'bring'];
  * @property {import('../antecedents/gap.js').Gap | null} gap
  * @property {import('../antecedents/noun-phrases.js').NounPhrase | null} filler What `gap` stands for.
  * @property {boolean} isPayment
+ * @property {boolean} lacksNoun It is no payment, and its verb has no noun to act on.
+ * @property {boolean} needsSubject It is no payment, and a reader needs more words to know what it is about.
  */
 
 /** "Friday dinner" in a list */
@@ -64,7 +67,7 @@ function createDraft(context, todo, detectedAct) {
     : removeVocative(context.chat, act, removeNoise(action.tokens, action.lemma));
   const tokens = shortenTokens(words, MAX_OBJECT_LENGTH);
   const gap = act.form === 'listEntry' ? null : findGap(action, tokens);
-  return {
+  const draft = {
     act,
     verb: chooseVerb(todo, act, tokens),
     tokens,
@@ -73,7 +76,12 @@ function createDraft(context, todo, detectedAct) {
     isPayment:
       action.category === 'pay' ||
       (action.isAnaphoric && TRANSFER_CATEGORIES.includes(action.category) && todo.isPayment),
+    lacksNoun: false,
+    needsSubject: false,
   };
+  draft.lacksNoun = !draft.isPayment && lacksNoun(draft);
+  draft.needsSubject = !draft.isPayment && (draft.lacksNoun || isVague(context.chat, draft));
+  return draft;
 }
 
 /** Returns the Draft for a `todo` whose acts all name their subject poorly. */

@@ -4,7 +4,7 @@ import { isLikely } from '../todo.js';
 import { listBackground } from './background.js';
 import { chooseDraft } from './draft.js';
 import { formatListLine, hasNamedList, listHeadingSentences } from './heading.js';
-import { TITLE_RULES } from './language-rules.js';
+import { getTitleRules } from './language-rules.js';
 import { chooseNamingAct, hasSpecificVerb } from './naming-act.js';
 import { formatObject } from './object.js';
 import { findPaymentSubject, formatMissingAmount } from './payment.js';
@@ -27,9 +27,11 @@ const isEmpty = ({ act, verb, tokens, filler }) =>
   !filler &&
   tokens.every((token) => token.isStopWord);
 
+const joinWords = (left, right) => (left && right ? `${left} ${right}` : left || right);
+
 function formatTask(context, todo, draft) {
   const { act, tokens, isPayment } = draft;
-  const verb = draft.verb ?? TITLE_RULES[act.action.clause.language].NEUTRAL_VERB;
+  const verb = draft.verb ?? getTitleRules(act.action.clause.language).NEUTRAL_VERB;
   const amount = isPayment ? formatMissingAmount(act.action) : '';
   // The amount takes the place of "it" in "transfer it".
   const replacesPronoun = amount !== '' && !draft.filler && draft.gap?.start === 0;
@@ -43,8 +45,9 @@ function formatTask(context, todo, draft) {
   if (verb && !act.action.lemma && act.action.clause.language === 'he' && object.endsWith(` ${verb}`))
     return `${verb} ${object.slice(0, -verb.length).trim()}`;
   // "Venmo Dana $20", but "pay $20 to Dana"
-  const parts = tokens[0]?.normalized === 'me' && tokens.length === 1 ? [verb, object, amount] : [verb, amount, object];
-  return capitalize(collapseWhiteSpace(parts.join(' ')) || act.action.clause.text);
+  const isRecipient = tokens.length === 1 && tokens[0].normalized === 'me';
+  const task = joinWords(verb, isRecipient ? joinWords(object, amount) : joinWords(amount, object));
+  return capitalize(collapseWhiteSpace(task) || act.action.clause.text);
 }
 
 /** Returns the sentence of `phrase`, unless its message is a mere remark or is about another task. */
@@ -74,7 +77,7 @@ function buildListTitle(context, act, tokens) {
  */
 export function buildTitle(context, todo, dueDate) {
   const namingAct = chooseNamingAct(context, todo);
-  const [firstAct] = todo.acts;
+  const firstAct = todo.acts[0];
   if (isSlot(firstAct) && !(namingAct && hasSpecificVerb(namingAct)))
     return buildListTitle(context, firstAct, firstAct.action.tokens);
   const draft = chooseDraft(context, todo, namingAct);

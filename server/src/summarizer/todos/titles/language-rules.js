@@ -1,5 +1,5 @@
 import * as en from '../../languages/en/todo-title.js';
 import * as he from '../../languages/he/todo-title.js';
 
-/** The verbs and the rewriting functions of titles, by language. */
-export const TITLE_RULES = { en, he };
+/** Returns the verbs and the rewriting functions for titles in `language`. */
+export const getTitleRules = (language) => (language === 'he' ? he : en);

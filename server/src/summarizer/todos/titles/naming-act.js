@@ -1,4 +1,5 @@
 import { MARKERS } from '../../acts/cues.js';
+import { flatMapArray } from '../../text/collections.js';
 import { collectLabels } from '../../text/cue-tables.js';
 import { matchPhraseAs } from '../../text/phrases.js';
 import { listPrecedingTurns } from '../context.js';
@@ -56,12 +57,19 @@ function findFullerWording(context, todo, { action, turn }) {
     hasSpecificVerb(other) &&
     !other.action.isAnaphoric &&
     action.terms.every((term) => other.action.terms.slice(0, MAX_LIGHT_OBJECT_TERM_COUNT).includes(term));
-  return [...todo.acts, ...listPrecedingTurns(context, turn.message).flatMap(({ acts }) => acts)].find(isFuller);
+  return (
+    todo.acts.find(isFuller) ??
+    flatMapArray(listPrecedingTurns(context, turn.message), ({ acts }) => acts).find(isFuller)
+  );
 }
 
 /** Returns the act that best says what `todo` is about, or null if none names its subject. */
 export function chooseNamingAct(context, todo) {
-  const wordings = todo.acts.filter((act) => act.score >= Math.min(todo.score - 1, 0) && !isAside(todo, act));
+  const isWording = (act) =>
+    !act.action.isAnaphoric &&
+    act.score >= Math.min(todo.score - 1, 0) &&
+    (todo.acts.length === 1 || !isAside(todo, act));
+  const wordings = todo.acts.filter(isWording);
   const act = context.model.choose('wording', todo, wordings, (wording) => getWordingFeatures(todo, wording));
   return act && (findFullerWording(context, todo, act) ?? act);
 }

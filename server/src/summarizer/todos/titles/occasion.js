@@ -9,12 +9,13 @@ const PARAGRAPH_BREAK = /\n\s*\n/;
 /** Returns the upcoming event that the paragraph of `act` names, at or shortly before its sentence, or undefined. */
 export function findNamedOccasion({ occasions }, { utterance: { sentence } }) {
   const { message, index } = sentence;
-  const upcoming = occasions.listUpcoming(message).filter(({ messageIndexes }) => messageIndexes[0] <= message.index);
-  for (const earlier of message.sentences.slice(Math.max(index - MAX_OCCASION_DISTANCE, 0), index + 1).reverse()) {
-    if (PARAGRAPH_BREAK.test(message.text.slice(earlier.endOffset, sentence.startOffset))) break;
-    const occasion = upcoming.find(
-      ({ mainTerm, dateSentence }) => dateSentence === earlier || earlier.terms.includes(mainTerm),
-    );
+  const upcoming = occasions.listUpcoming(message);
+  for (let distance = 0; distance <= index && distance <= MAX_OCCASION_DISTANCE; distance++) {
+    const earlier = message.sentences[index - distance];
+    if (distance > 0 && PARAGRAPH_BREAK.test(message.text.slice(earlier.endOffset, sentence.startOffset))) break;
+    const isNamed = ({ mainTerm, dateSentence, messageIndexes }) =>
+      (dateSentence === earlier || earlier.terms.includes(mainTerm)) && messageIndexes[0] <= message.index;
+    const occasion = upcoming.find(isNamed);
     if (occasion) return occasion;
   }
   return undefined;
@@ -37,13 +38,14 @@ export function findAnnouncedOccasion(context, { turn: { message } }) {
 function findServedOccasion({ occasions }, { act: { action, turn, form }, verb }, dueDate) {
   if (dueDate?.occasion) return dueDate.occasion;
   const { message } = turn;
-  const upcoming = occasions.listNearest(message);
   if (action.category === 'transport' || form === 'neededHelper')
-    return upcoming.find(({ day }) => day === dueDate?.day);
+    return dueDate ? occasions.listNearest(message).find(({ day }) => day === dueDate.day) : undefined;
   const isRecent = (index) => index <= message.index && message.index - index <= MAX_DISCUSSION_DISTANCE;
   const isArrangement =
     verb === null || action.category === 'book' || isRegistration(action) || action.tokens[0]?.normalized === 'us';
-  return isArrangement ? upcoming.find(({ messageIndexes }) => messageIndexes.some(isRecent)) : undefined;
+  return isArrangement
+    ? occasions.listNearest(message).find(({ messageIndexes }) => messageIndexes.some(isRecent))
+    : undefined;
 }
 
 /** Returns the event that the task of `draft` is for, or undefined. */

@@ -1,8 +1,10 @@
 import { findAmountIndex, isAmountAt } from '../../acts/amounts.js';
 import { CURRENCIES, MARKERS } from '../../acts/cues.js';
-import { hasNounClass } from '../../acts/task-nouns.js';
+import { getTaskNounKind, hasNounClass } from '../../acts/task-nouns.js';
+import { flatMapArray } from '../../text/collections.js';
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { isSameLine } from '../../text/spans.js';
+import { getWordAt } from '../../text/tokens.js';
 import { findSubjectPhrase } from '../antecedents/index.js';
 import { listNounPhrases } from '../antecedents/noun-phrases.js';
 import { PURPOSE_PREPOSITIONS } from '../title-cues.js';
@@ -21,20 +23,20 @@ export function formatMissingAmount({ tokens, clause }) {
   if (start === -1 || tokens.includes(earlier[start])) return '';
   const end = matchPhraseAt(earlier, start + 1, CURRENCIES)?.end ?? start + 1;
   const share = matchPhraseAt(earlier, end, MARKERS);
-  return joinTokens(earlier.slice(start, share?.label === 'perPerson' ? share.end : end));
+  return joinTokens(earlier, start, share?.label === 'perPerson' ? share.end : end);
 }
 
 /** Tells whether `phrase` can be what a payment is for, unlike "my card", "the total" or a member. */
 function mayBePurpose(phrase) {
-  const { sentence, start, tokens, head, referent, kind } = phrase;
-  if (referent === 'name' || phrase.isPlace || sentence.tokens[start - 1]?.normalized === 'my') return false;
+  const { tokens, previousWord, head, referent, kind } = phrase;
+  if (referent === 'name' || phrase.isPlace || previousWord === 'my') return false;
   const isPaymentApp = kind === null && matchPhraseAt(tokens, 0, MARKERS)?.label === 'payment';
   return tokens.length > 1 || !(isPaymentApp || hasNounClass(head, 'paymentDetail'));
 }
 
 function isEnglishSubject({ sentence, start, tokens, followsPreposition, referent }) {
   return (
-    referent === 'thing' && !followsPreposition && COPULAS.includes(sentence.tokens[start + tokens.length]?.normalized)
+    referent === 'thing' && !followsPreposition && COPULAS.includes(getWordAt(sentence.tokens, start + tokens.length))
   );
 }
 
@@ -53,7 +55,7 @@ function findAmountName(context, { clause, tokens }) {
 
 /** Returns the subject of the sentence before a payment in its line: "The frame is ordered. £5 each please". */
 function findOpeningSubject(context, { utterance: { sentence } }) {
-  const previous = sentence.message.sentences[sentence.index - 1];
+  const previous = sentence.index > 0 && sentence.message.sentences[sentence.index - 1];
   if (!previous || !isSameLine(previous, sentence)) return undefined;
   return listNounPhrases(context, previous).find((phrase) => isEnglishSubject(phrase) && mayBePurpose(phrase));
 }
@@ -64,7 +66,8 @@ function findStatedPurpose(context, todo) {
     matchPhraseBefore(phrase.sentence.tokens, phrase.start, PURPOSE_PREPOSITIONS) &&
     phrase.hasDeterminer &&
     mayBePurpose(phrase);
-  return todo.sources.flatMap((source) => listNounPhrases(context, source)).find(isStated);
+  const sources = todo.sources.filter(({ tokens }) => hasPhrase(tokens, PURPOSE_PREPOSITIONS));
+  return flatMapArray(sources, (source) => listNounPhrases(context, source)).find(isStated);
 }
 
 /** Returns the NounPhrase or the occasion that a payment is for, unless its `tokens` say so, or null. */
@@ -73,7 +76,7 @@ export function findPaymentSubject(context, todo, { act, tokens, filler }) {
   const isComplete =
     filler ||
     hasPhrase(tokens, PURPOSE_PREPOSITIONS) ||
-    listNounPhrases(context, act.utterance.sentence).some(namesPurpose);
+    (tokens.some(getTaskNounKind) && listNounPhrases(context, act.utterance.sentence).some(namesPurpose));
   if (isComplete) return null;
   const heading = findHeadingPhrase(context, act);
   const isAllowed = (phrase) =>

@@ -41,23 +41,21 @@ function isMisread({ tokens, verbToken, clause, category, terms }) {
     return !clause.isQuestion && subjectTerms.some(getTaskNounKind) && subjectTerms.length >= MIN_SUBJECT_TERM_COUNT;
   }
   const sign = findPhrase(tokens, CLAUSE_SIGNS);
-  if (sign?.start <= MAX_CLAUSE_SIGN_INDEX)
+  if (sign && sign.start <= MAX_CLAUSE_SIGN_INDEX)
     return (
       category !== 'contact' && !RELATIVE_PRONOUN.test(tokens[0].normalized) && !hasPhrase(tokens, COMPLEMENTIZERS)
     );
   // "Paint tin's empty"
-  return (
-    Boolean(tokens.at(-2)?.term) &&
-    CONTRACTED_COPULA.test(tokens.at(-2).text) &&
-    matchPhraseAt(tokens, tokens.length - 1, PREDICATES) !== null
-  );
+  if (tokens.length < 2 || !matchPhraseAt(tokens, tokens.length - 1, PREDICATES)) return false;
+  const subject = tokens.at(-2);
+  return subject.term !== null && CONTRACTED_COPULA.test(subject.text);
 }
 
 /** Tells whether `act` says what an unlisted subject needs, which is lost without it: "the hamster needs a home". */
 function isNeedOfThirdParty({ form, subject, addressee, action: { clause, tokens, nounKind } }) {
+  if (form !== 'neededThing' || subject || addressee || nounKind === 'document') return false;
   const cueIndex = clause.tokens.indexOf(tokens[0]) - 1;
-  const hasSubject = clause.tokens[cueIndex]?.normalized === 'needs' && Boolean(clause.tokens[cueIndex - 1]?.term);
-  return form === 'neededThing' && !subject && !addressee && nounKind !== 'document' && hasSubject;
+  return cueIndex > 0 && clause.tokens[cueIndex].normalized === 'needs' && clause.tokens[cueIndex - 1].term !== null;
 }
 
 /** Returns `act` as a statement of its whole clause, in the writer's own words. */

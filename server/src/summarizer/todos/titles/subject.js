@@ -8,9 +8,9 @@ import { listNounPhrases } from '../antecedents/noun-phrases.js';
 import { listPrecedingSentences } from '../context.js';
 import { FAULTS, OCCASION_REFERENCES } from '../title-cues.js';
 import { isLikely } from '../todo.js';
-import { TITLE_RULES } from './language-rules.js';
+import { getTitleRules } from './language-rules.js';
 import { findAnnouncedOccasion, findNamedOccasion, findRelatedOccasion } from './occasion.js';
-import { countInformativeWords, lacksNoun, needsSubject } from './vagueness.js';
+import { hasInformativeWords } from './vagueness.js';
 
 const MIN_MISSING_NOUN_SCORE = -0.25;
 const MIN_SUBJECT_SCORE = 0.3;
@@ -21,6 +21,7 @@ const FIXTURE_KINDS = ['thing', 'supply', 'service'];
 
 /** Returns the bare noun phrase that heads the line of `act`: "Reports. Everyone's by Friday please". */
 export function findHeadingPhrase(context, { utterance: { sentence } }) {
+  if (sentence.index === 0) return undefined;
   const heading = sentence.message.sentences.find((other) => isSameLine(other, sentence));
   if (heading === sentence || heading.tokens.length > MAX_HEADING_LENGTH) return undefined;
   const [phrase] = listNounPhrases(context, heading);
@@ -47,13 +48,12 @@ function canBeSubject(context, todo, { act, filler }, phrase) {
   if (referent === 'name' || isPlace || head.term === filler?.head.term || act.action.terms.includes(head.term))
     return false;
   const isNoun = kind !== null || (hasDeterminer && context.chat.termIndex.countMessages(head.term) > 1);
-  return isNoun && countInformativeWords(context.chat, tokens) > 0 && !isInOtherTask(context, todo, phrase);
+  return isNoun && hasInformativeWords(context.chat, tokens) && !isInOtherTask(context, todo, phrase);
 }
 
 /** A title that has its noun can do without a doubtful subject, or one that only gives a reason: "no car today". */
-function isCertainSubject(act, { kind, sentence, start }) {
-  const isMissing = NEGATIVE_DETERMINER.test(sentence.tokens[start - 1]?.normalized);
-  return kind !== null && !isMissing && sentence.message.index >= act.turn.message.index;
+function isCertainSubject(act, { kind, sentence, previousWord }) {
+  return kind !== null && sentence.message.index >= act.turn.message.index && !NEGATIVE_DETERMINER.test(previousWord);
 }
 
 /** Returns the NounPhrase or the occasion that says what a task is about, if its `draft` does not, or null. */
@@ -61,7 +61,7 @@ export function findTaskSubject(context, todo, draft, dueDate) {
   const { act, gap, filler } = draft;
   if (hasPhrase(act.action.tokens, OCCASION_REFERENCES))
     return findNamedOccasion(context, act) ?? findAnnouncedOccasion(context, act) ?? null;
-  if (!needsSubject(context.chat, draft)) return null;
+  if (!draft.needsSubject) return null;
 
   const heading = findHeadingPhrase(context, act);
   if (heading && heading.head.term !== filler?.head.term && !act.action.terms.includes(heading.head.term))
@@ -70,7 +70,7 @@ export function findTaskSubject(context, todo, draft, dueDate) {
   const isAllowed = (phrase) => canBeSubject(context, todo, draft, phrase);
   const isCertain = (phrase) => isCertainSubject(act, phrase) && isAllowed(phrase);
   const occasion = findRelatedOccasion(context, draft, dueDate);
-  const lacksThing = lacksNoun(draft) && !(gap && requiresPerson(gap));
+  const lacksThing = draft.lacksNoun && !(gap && requiresPerson(gap));
   const subject = lacksThing
     ? (findSubjectPhrase(context, { todo, act }, isAllowed, MIN_MISSING_NOUN_SCORE) ?? occasion)
     : (occasion ?? findSubjectPhrase(context, { todo, act }, isCertain, MIN_SUBJECT_SCORE));
@@ -82,9 +82,9 @@ export function findTaskSubject(context, todo, draft, dueDate) {
 /** Returns the words that add `subject`, a NounPhrase or an occasion, to the end of a title. */
 export function formatSubject(context, { act, verb, tokens, filler }, subject) {
   if (subject.sentence)
-    return `(${TITLE_RULES[subject.head.language].formatSubject(expandNounPhrase(context, subject))})`;
+    return `(${getTitleRules(subject.head.language).formatSubject(expandNounPhrase(context, subject))})`;
   const lacksDestination =
     tokens.length === 0 && !filler && (act.form === 'neededHelper' || ESCORT_LEMMAS.includes(verb));
-  const { formatDestination } = TITLE_RULES[act.action.clause.language];
+  const { formatDestination } = getTitleRules(act.action.clause.language);
   return (lacksDestination && formatDestination(subject.title, verb)) || `(${subject.title})`;
 }

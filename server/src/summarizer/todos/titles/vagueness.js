@@ -13,16 +13,22 @@ const SELF_EXPLANATORY_KINDS = ['food', 'supply', 'document'];
 
 export const isRegistration = ({ lemma }) => REGISTRATION_LEMMAS.includes(lemma);
 
-const isQuantity = (token, index, tokens) => token.kind === 'number' || matchPhraseAt(tokens, index, QUANTITIES);
+/** Tells whether `tokens[index]`, which follows a quantity, can be what it counts. */
+function isCountedAt(tokens, index) {
+  if (index === tokens.length) return false;
+  const token = tokens[index];
+  if (isPrepositionAt(tokens, index)) return token.normalized === 'of';
+  return !token.normalized.startsWith('ב') || getTaskNounKind(token) !== null;
+}
 
 /** Tells whether `tokens` count something without naming it: "reserve three", "a big one", "עוד 20 במבצע". */
 function hasBareQuantity(tokens) {
-  const index = tokens.findIndex(isQuantity);
-  if (index === -1 || tokens.slice(0, index).some(getTaskNounKind)) return false;
-  const next = tokens[index + 1];
-  if (!next) return true;
-  if (isPrepositionAt(tokens, index + 1)) return next.normalized !== 'of';
-  return next.normalized.startsWith('ב') && !getTaskNounKind(next);
+  for (let index = 0; index < tokens.length; index++) {
+    if (tokens[index].kind === 'number' || matchPhraseAt(tokens, index, QUANTITIES))
+      return !isCountedAt(tokens, index + 1);
+    if (getTaskNounKind(tokens[index])) return false;
+  }
+  return false;
 }
 
 /** Tells whether the title still lacks the noun that its verb acts on. */
@@ -41,29 +47,30 @@ export function lacksNoun({ act: { action, form }, tokens, gap, filler }) {
 function isInformativeAt({ members }, tokens, index) {
   const token = tokens[index];
   if (!token.term || findChainedVerb(tokens, index) || hasNounClass(token, 'relational')) return false;
-  const isName = isFirstName(token) || members.matchNameAt(tokens, index) || matchPhraseAt(tokens, index, FAMILY_NAMES);
-  return !isName || getTaskNounKind(token) !== null;
+  if (getTaskNounKind(token)) return true;
+  return !isFirstName(token) && !members.matchNameAt(tokens, index) && !matchPhraseAt(tokens, index, FAMILY_NAMES);
 }
 
-export const countInformativeWords = (chat, tokens) =>
-  tokens.filter((_, index) => isInformativeAt(chat, tokens, index)).length;
+/** Tells whether at least `minCount` of `tokens` say what a task is about. */
+export function hasInformativeWords(chat, tokens, minCount = 1) {
+  let count = 0;
+  for (let index = 0; index < tokens.length && count < minCount; index++)
+    if (isInformativeAt(chat, tokens, index)) count++;
+  return count === minCount;
+}
 
 /** Tells whether the title leaves a reader asking "which?" or "what for?". */
-function isVague(chat, { act: { action }, tokens, gap, filler, verb }) {
+export function isVague(chat, { act: { action }, tokens, gap, filler, verb }) {
   if (verb === null && action.terms.length === 1) return true;
-  if (filler && !isPerson(filler) && !requiresPerson(gap) && countInformativeWords(chat, filler.tokens) > 0)
-    return false;
-  const informativeCount = countInformativeWords(chat, tokens);
-  if (informativeCount === 0) return true;
+  if (filler && !isPerson(filler) && !requiresPerson(gap) && hasInformativeWords(chat, filler.tokens)) return false;
+  if (!hasInformativeWords(chat, tokens)) return true;
   if (SELF_EXPLANATORY_KINDS.includes(action.nounKind)) return false;
   // "Register on the school site" says where, but not for what.
   const namesOnlyPlace = isRegistration(action) && matchPhraseAt(tokens, 0, PLACE_PREPOSITIONS) !== null;
-  return namesOnlyPlace || hasLightVerb(action) || (informativeCount === 1 && hasPhrase(tokens, OUTWARD_REFERENCES));
+  if (namesOnlyPlace || hasLightVerb(action)) return true;
+  return hasPhrase(tokens, OUTWARD_REFERENCES) && !hasInformativeWords(chat, tokens, 2);
 }
 
 /** Tells whether `draft` says whom to contact, but not what about: "ask the office". */
 export const lacksPurpose = ({ act: { action } }) =>
   action.category === 'contact' && action.terms.length <= MAX_CONTACT_TERM_COUNT;
-
-/** Tells whether a reader needs more than the words of `draft` to know what its task is about. */
-export const needsSubject = (chat, draft) => lacksNoun(draft) || isVague(chat, draft);

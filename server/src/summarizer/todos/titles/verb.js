@@ -2,22 +2,26 @@ import { DEMONSTRATIVES, OWNERSHIP_PREFIXES, PRONOUNS, SENDER_PRONOUNS } from '.
 import { isConjunctionAt } from '../../acts/enumeration.js';
 import { BROUGHT_NOUN_KINDS, getTaskNounKind, hasNounClass } from '../../acts/task-nouns.js';
 import { findPhrase, hasPhrase, matchPhraseAt } from '../../text/phrases.js';
+import { getTokenAt, getWordAt } from '../../text/tokens.js';
 import { isPrepositionAt } from '../antecedents/verb-phrases.js';
 import { PARTICLES } from '../title-cues.js';
 import { isPlausible } from '../todo.js';
-import { TITLE_RULES } from './language-rules.js';
+import { getTitleRules } from './language-rules.js';
 import { removeNoise } from './words.js';
 
 const MAX_BARE_NOUN_LENGTH = 3;
 const MAX_SAMPLED_ENTRY_COUNT = 12;
 const REPLY_VERB_CATEGORIES = ['buy', 'book', 'send', 'prepare', 'maintain'];
+/** The implied verbs that a title replaces with one that fits the noun. */
+const NOUN_DEPENDENT_CATEGORIES = ['bring', 'handle', 'send'];
 /** "החזרת" */
 const HEBREW_VERBAL_NOUN = /^ה...(?<!ו)ת$/;
 
 /** Returns the head of the first listed thing in `tokens`: "pickup" in "popcorn machine pickup at school". */
 function findHeadNoun(tokens) {
   let head;
-  for (const [index, token] of tokens.entries()) {
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index];
     // In "a dozen of those rolls", the head follows the preposition.
     const startsAdverbial = index > 0 && isPrepositionAt(tokens, index) && (head || token.normalized !== 'of');
     if (startsAdverbial || (head && isConjunctionAt(tokens, index))) break;
@@ -59,8 +63,8 @@ function isInPackingList({ form, turn }) {
 function statesResult(tokens) {
   const isResult = (token, index) =>
     token.language === 'en' &&
-    tokens[index - 1]?.term &&
-    !tokens[index + 1]?.term &&
+    getTokenAt(tokens, index - 1)?.term &&
+    !getTokenAt(tokens, index + 1)?.term &&
     (token.verbs[0]?.tense === 'past' || (index === tokens.length - 1 && matchPhraseAt(tokens, index, PARTICLES)));
   return tokens.some(isResult);
 }
@@ -100,7 +104,7 @@ function findReplyVerb(todo, language) {
     REPLY_VERB_CATEGORIES.includes(action.category) &&
     action.clause.language === language &&
     isBareVerb(action);
-  return todo.acts.filter(isPlausible).find(hasOnlyVerb)?.action.lemma;
+  return todo.acts.find((act) => isPlausible(act) && hasOnlyVerb(act))?.action.lemma;
 }
 
 /** Returns the verb that certainly fits the thing in `tokens`, or null. */
@@ -109,7 +113,7 @@ function chooseVerbForThing({ VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND }, todo, act
   const kind = classifyThing(tokens);
   if (statesResult(tokens))
     return tokens.at(-1).normalized === 'back' ? VERBS_BY_CATEGORY.bring : VERBS_BY_CATEGORY.deliver;
-  if (HEBREW_VERBAL_NOUN.test(tokens[0]?.normalized) && tokens[1]?.term && !getTaskNounKind(tokens[0])) return null;
+  if (HEBREW_VERBAL_NOUN.test(getWordAt(tokens, 0)) && tokens[1]?.term && !getTaskNounKind(tokens[0])) return null;
   // "Leave the table to me" may be about booking one.
   const isLeftToWriter = form === 'claim' && findPhrase(action.clause.tokens, OWNERSHIP_PREFIXES)?.label === 'opening';
   if (BROUGHT_NOUN_KINDS.includes(kind)) return isLeftToWriter ? null : VERBS_BY_NOUN_KIND[kind];
@@ -129,12 +133,12 @@ function chooseVerbForThing({ VERBS_BY_CATEGORY, VERBS_BY_NOUN_KIND }, todo, act
 export function chooseVerb(todo, act, tokens) {
   const { form, action } = act;
   const { lemma, category, clause } = action;
-  const rules = TITLE_RULES[clause.language];
+  const rules = getTitleRules(clause.language);
   if (lemma) return rules.formatVerb(lemma, tokens);
   if (category === 'statement') return chooseStatementVerb(rules, action, tokens);
   if (form === 'neededHelper') return rules.VERBS_BY_CATEGORY.volunteer;
   // "It'll be in your inbox by Friday"
   if (form === 'delivery' && tokens.length > 0 && isPrepositionAt(tokens, 0)) return rules.VERBS_BY_CATEGORY.deliver;
-  if (form === 'polite' || !['bring', 'handle', 'send'].includes(category)) return rules.VERBS_BY_CATEGORY[category];
+  if (form === 'polite' || !NOUN_DEPENDENT_CATEGORIES.includes(category)) return rules.VERBS_BY_CATEGORY[category];
   return findReplyVerb(todo, clause.language) ?? chooseVerbForThing(rules, todo, act, tokens);
 }

@@ -30,7 +30,7 @@ function hasTrailingVocative(members, { type }, tokens) {
 /** Returns `tokens`, the words after the verb of `act`, without the name of whoever is addressed. */
 export function removeVocative({ members }, act, tokens) {
   if (tokens.length < 2) return tokens;
-  return hasTrailingVocative(members, act, tokens)
-    ? tokens.slice(0, -1)
-    : tokens.slice(measureLeadingVocative(members, act, tokens));
+  if (hasTrailingVocative(members, act, tokens)) return tokens.slice(0, -1);
+  const vocativeLength = measureLeadingVocative(members, act, tokens);
+  return vocativeLength > 0 ? tokens.slice(vocativeLength) : tokens;
 }
