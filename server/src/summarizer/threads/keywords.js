@@ -24,6 +24,11 @@ const NO_KEYWORDS = [];
 
 export const isNoun = (keyword) => keyword.kind === 'subjectNoun' || keyword.kind === 'noun';
 
+export function sharesKeyword(keywords, otherKeywords) {
+  for (let index = 0; index < keywords.length; index++) if (otherKeywords.includes(keywords[index])) return true;
+  return false;
+}
+
 /** @returns {Keyword} */
 export function createKeyword(kind, name, item = null) {
   return {

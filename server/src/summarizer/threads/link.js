@@ -1,4 +1,3 @@
-import { getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { createKeyword } from './keywords.js';
 import { addLinkFeatures } from './link-features.js';
@@ -68,7 +67,7 @@ function listCandidates(later, { threads, overlaps, recencyKeyword }) {
 /** A long thread shares some word or date with almost any passage, and would otherwise absorb a busy chat. */
 function canResume(earlier, later) {
   // A digression does not resume the thread that it leaves.
-  if (getLast(earlier.posts).index >= later.posts[0].index) return false;
+  if (earlier.endIndex >= later.startIndex) return false;
   return earlier.posts.length <= MAX_OPEN_POST_COUNT || later.keywords.includes(earlier.mainNoun);
 }
 

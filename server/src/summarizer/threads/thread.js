@@ -11,6 +11,8 @@ const MAX_KEYWORD_COUNT = 2000;
  * @typedef {object} Thread
  * @property {number} index Among the chat's threads.
  * @property {import('./posts.js').Post[]} posts
+ * @property {number} startIndex The message index of the first of `posts`.
+ * @property {number} endIndex That of the last.
  * @property {import('./posts.js').Post} opening The first of `posts` that is not a placeholder, or else the first.
  * @property {import('./posts.js').Post[][]} passages
  * @property {import('./keywords.js').Keyword[]} keywords Distinct.
@@ -52,6 +54,7 @@ function addKeyword(thread, keyword) {
 function addPost(thread, post) {
   post.thread = thread;
   thread.posts.push(post);
+  thread.endIndex = post.index;
   if (post.isGreeting) thread.greetingCount++;
   if (post.sentenceCount > 0 && thread.opening.sentenceCount === 0) thread.opening = post;
   const keywords = post.threadKeywords;
@@ -68,6 +71,8 @@ export function createThread(passage, index) {
   const thread = {
     index,
     posts: [],
+    startIndex: passage[0].index,
+    endIndex: passage[0].index,
     opening: passage[0],
     passages: [],
     keywords: [],

@@ -24,8 +24,9 @@ export function isOption({ post, tokens, index }) {
 /** Returns the two options of "band or DJ" if the noun `tokens[index]` is one of them, or else null. */
 function findStatedOptions({ tokens, index }) {
   const choiceIndex = [index - 1, index + 1].find((other) => isChoiceWord(tokens, other));
+  if (!choiceIndex) return null;
   const indexes = [choiceIndex - 1, choiceIndex + 1];
-  if (!choiceIndex || !indexes.every((other) => isNounOption(tokens[other]))) return null;
+  if (!indexes.every((other) => isNounOption(tokens[other]))) return null;
   return indexes.map((other) => {
     const { start, end } = findCompound(tokens, other);
     return formatNounPhrase(tokens.slice(start, end));
@@ -68,7 +69,7 @@ export function findDecisionSubject({ thread, posts: [post] }, { listItems, list
   const subject = DECISION_SUBJECT.exec(title)?.[0];
   if (!subject || !isNounPhrase(tokenizeWithoutTerms(subject))) return null;
   // The noun of a question that opens the thread is its subject already.
-  if (post === thread.posts[0] && post.message.index === sourceRefs[0]) return null;
+  if (post === thread.posts[0] && post.index === sourceRefs[0]) return null;
   const titleWords = post.message.tokens.filter(({ normalized }) => title.toLowerCase().includes(normalized));
   return { title: subject, keywords: listKeywords(titleWords), modifiers: [], event: null };
 }

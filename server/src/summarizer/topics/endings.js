@@ -53,7 +53,7 @@ export function findDateEnding({ event, opening }) {
 export function findDecisionEnding({ items, opening, quotes }) {
   const { items: openingItems, excerpt, post } = opening.mention;
   const isStated = (item) =>
-    openingItems.includes(item) && !excerpt.isQuestion && item.sourceRefs.at(-1) === post.message.index;
+    openingItems.includes(item) && !excerpt.isQuestion && item.sourceRefs.at(-1) === post.index;
   const decisions = items.filter((item) => item.type === 'decision' && !isStated(item));
   const decision = decisions.findLast((item) => isNamedIn([opening, ...quotes], item)) ?? decisions[0];
   return decision ? { ...createStateLine('decided', [decision]), index: decision.sourceRefs[0] } : null;
@@ -101,8 +101,7 @@ export function findOpenEnding(input) {
     .filter(({ relation }) => relation !== 'reply' && relation !== 'item');
   const namedItems = items.filter(
     (item) =>
-      item.sourceRefs[0] === opening.mention.post.message.index ||
-      mentions.some((mention) => mention.items.includes(item)),
+      item.sourceRefs[0] === opening.mention.post.index || mentions.some((mention) => mention.items.includes(item)),
   );
   const statements = quotes.filter(
     ({ mention: { relation, excerpt, post }, wording, score }) =>

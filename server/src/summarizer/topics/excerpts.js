@@ -1,7 +1,9 @@
 import { parsePoll } from '@tachles/common';
+import { flatMapArray } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
-import { DIGRESSION_OPENINGS, GREETINGS, SUBJECT_MARKERS } from '../threads/cues.js';
+import { GREETINGS, SUBJECT_MARKERS } from '../threads/cues.js';
+import { opensDigression } from '../threads/digressions.js';
 import { removePreamble } from '../threads/wording.js';
 import { QUOTE_CUES } from './cues.js';
 import { isPastReport } from './outcomes.js';
@@ -29,7 +31,9 @@ const LIST_HEADING_END = /:\s*\n/;
 const hasSeveralLines = ({ tokens }) => tokens.at(-1).lineIndex > 0;
 const opensWithPronoun = ({ tokens }) => matchPhraseAt(tokens, 0, QUOTE_CUES)?.label === 'pronoun';
 
-export const hasFigure = (tokens) => tokens.some(({ date, kind }) => date || kind === 'number');
+const isFigure = ({ date, kind }) => date || kind === 'number';
+
+export const hasFigure = (tokens) => tokens.some(isFigure);
 
 /** Tells whether `sentence` is very short, or only states its subject: "About the gift for the teachers". */
 function isFragment(sentence) {
@@ -57,7 +61,7 @@ function isBackground(sentence) {
 /** A heading needs what follows it, a bare figure or a fragment what precedes it, and a pronoun its antecedent. */
 function canJoin(first, second, isCentral) {
   if (!isSameLine(first, second) || second.endOffset - first.startOffset > MAX_JOINED_LENGTH) return false;
-  if (matchPhraseAt(second.tokens, 0, DIGRESSION_OPENINGS)) return false;
+  if (opensDigression(second)) return false;
   const hasPronoun = opensWithPronoun(second);
   if (!hasPronoun && !isFragment(first) && !isFragment(second)) return false;
   if (!isCentral(first)) return (hasPronoun || isFragment(second)) && isBackground(first) && isCentral(second);
@@ -77,7 +81,7 @@ function createExcerpt(sentences) {
   return {
     message,
     sentences,
-    tokens: sentences.length === 1 ? tokens : sentences.flatMap((sentence) => sentence.tokens),
+    tokens: sentences.length === 1 ? tokens : flatMapArray(sentences, (sentence) => sentence.tokens),
     startOffset,
     endOffset,
     isQuestion: isQuestion || message.kind === 'poll',

@@ -1,6 +1,5 @@
 import { countDaysBetween } from '../dates/wall-clock.js';
 import { flatMapArray } from '../text/collections.js';
-import { findFirstTextPost } from '../threads/posts.js';
 import { countPosts } from '../threads/thread.js';
 import { findRecurringField } from './groups.js';
 import { hasOutcomeCue } from './outcomes.js';
@@ -8,15 +7,17 @@ import { hasOutcomeCue } from './outcomes.js';
 /** A mention of a noun that is more messages away than this is likely to be about another thing of that kind. */
 const MAX_DISTANCE = 150;
 
-const getStartIndex = ([post]) => post.message.index;
+const isNear = ({ index }, { startIndex, endIndex }) =>
+  index > startIndex - MAX_DISTANCE && index < endIndex + MAX_DISTANCE;
 
 /** Returns the posts that open a later, smaller thread by telling how `subject` ended. */
 function listReports(thread, { keywords, modifiers, event }) {
   const isReport = (post) =>
-    post.message.index > getStartIndex(thread.posts) &&
+    post.index > thread.startIndex &&
+    isNear(post, thread) &&
+    post.thread.opening === post &&
     post.thread.posts.length < thread.posts.length &&
     (!event || post.message.sentAt > event.startAt) &&
-    findFirstTextPost(post.thread.posts) === post &&
     hasOutcomeCue(post.message.tokens);
   return flatMapArray(event ? [...keywords, ...modifiers] : keywords.slice(0, 1), ({ posts }) =>
     posts.filter(isReport),
@@ -32,14 +33,12 @@ function listFollowUps({ subject, threads: [thread] }, { posts, listItems }) {
   const decisions = flatMapArray(thread.posts, listItems).filter(({ type }) => type === 'decision');
   const field = findRecurringField(subject, thread);
   const isSameTalk = (post) => !post.thread.hasItem && countPosts(post.thread, field) > 1;
-  const isNear = ({ message: { index } }) =>
-    index > getStartIndex(thread.posts) - MAX_DISTANCE && index < thread.posts.at(-1).message.index + MAX_DISTANCE;
   return [
     ...(announcement && !announcement.digression ? [announcement] : []),
     ...flatMapArray(decisions, ({ sourceRefs }) => sourceRefs).map((index) => posts[index]),
     ...listItems(thread.posts[0]).map(({ sourceRefs }) => posts[sourceRefs[0]]),
-    ...listReports(thread, subject).filter(isNear),
-    ...(field?.posts.filter((post) => isNear(post) && isSameTalk(post)) ?? []),
+    ...listReports(thread, subject),
+    ...(field?.posts.filter((post) => isNear(post, thread) && isSameTalk(post)) ?? []),
   ].map((post) => post.thread);
 }
 
@@ -63,5 +62,5 @@ export function collectPassages(group, usedThreads, context) {
   const minutes = findMinutes(group.subject, context.listItems);
   // Minutes can belong to the topic of what was decided as well.
   if (minutes && !passages.includes(minutes.passage)) passages.push([minutes]);
-  return passages.sort((left, right) => getStartIndex(left) - getStartIndex(right));
+  return passages.sort((left, right) => left[0].index - right[0].index);
 }

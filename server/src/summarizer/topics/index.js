@@ -1,5 +1,5 @@
 import { buildItem } from '../text/build-item.js';
-import { appendToGroup } from '../text/collections.js';
+import { flatMapArray } from '../text/collections.js';
 import { describeTopic, MIN_POST_COUNT } from './features.js';
 import { collectPassages } from './follow-ups.js';
 import { groupBySubject } from './groups.js';
@@ -17,11 +17,12 @@ const MIN_TOPIC_SCORE = -0.5;
 
 /** @returns {TopicContext} */
 function createContext(conversation, decisions) {
-  const itemsByIndex = new Map();
-  for (const item of [...conversation.items, ...decisions]) {
-    for (const index of item.sourceRefs) appendToGroup(itemsByIndex, index, item);
+  const itemsByIndex = new Array(conversation.posts.length);
+  const listItems = (post) => itemsByIndex[post.index] ?? post.items;
+  for (const decision of decisions) {
+    for (const index of decision.sourceRefs) itemsByIndex[index] = [...listItems(conversation.posts[index]), decision];
   }
-  return { ...conversation, listItems: ({ message }) => itemsByIndex.get(message.index) ?? [] };
+  return { ...conversation, listItems };
 }
 
 /** Returns the threads that may be topics, the largest first. */
@@ -63,8 +64,7 @@ export function extractTopics(conversation, decisions) {
     const passages = collectPassages(group, usedThreads, context);
     const detail = !topicsByTitle.has(title) && summarizePassages(passages, group.subject, context);
     if (!detail) continue;
-    const sources = passages
-      .flat()
+    const sources = flatMapArray(passages, (passage) => passage)
       .map((post) => post.message)
       .filter((message) => message.text);
     topicsByTitle.set(title, buildItem({ type: 'topic', title, detail, sources }));

@@ -22,7 +22,7 @@ const FINAL_FULL_STOP = /\.$/;
 
 /** Returns null without a `quote`. */
 export const createQuoteLine = (quote, items = []) =>
-  quote ? { index: quote.mention.post.message.index, quote, items } : null;
+  quote ? { index: quote.mention.post.index, quote, items } : null;
 
 export const createStateLine = (state, items) => ({ index: items[0].sourceRefs.at(-1), state, items });
 

@@ -23,7 +23,7 @@ function findIntroduction(candidates, event) {
   const posts = removeDuplicates(candidates.map(({ mention }) => mention.post));
   const isIntroduction = ({ mention: { relation, items, post }, role }) =>
     event
-      ? relation === 'name' && items.includes(event) && event.sourceRefs[0] === post.message.index
+      ? relation === 'name' && items.includes(event) && event.sourceRefs[0] === post.index
       : post === posts[0] && role.opensPassage;
   const scoreOpening = (quote) =>
     sumWeights(OPENING_WEIGHTS, {

@@ -90,11 +90,13 @@ function hasDanglingPronoun(tokens, getKeyword) {
 function removeOpening(sentenceTokens) {
   const tokens = removePreamble({ tokens: sentenceTokens });
   const end = matchPhraseAt(tokens, 0, INTERJECTIONS)?.end;
-  const [first, ...rest] = end && tokens[end - 1].separator !== ' ' ? tokens.slice(end) : tokens;
-  if (!first) return [];
+  const rest = end && tokens[end - 1].separator !== ' ' ? tokens.slice(end) : tokens;
+  const first = rest[0];
+  if (!first?.normalized.startsWith('ו')) return rest;
   const isKnownWord = first.isStopWord || first.verbs.length > 0 || classifyWord(first).prefix !== '';
-  const hasConjunction = first.normalized.startsWith(isKnownWord ? 'ו' : 'וה');
-  return [hasConjunction ? { ...first, text: first.text.slice(1) } : first, ...rest];
+  return isKnownWord || first.normalized.startsWith('וה')
+    ? rest.with(0, { ...first, text: first.text.slice(1) })
+    : rest;
 }
 
 /** Tells whether `sentence` lists the options of a later decision, which makes it a question without a question mark. */
@@ -113,6 +115,12 @@ function listSentences({ excerpt, items }, outdatedDates) {
       isQuestion: sentence.isQuestion || offersChoice(sentence, items),
     }))
     .filter((sentence) => sentence.tokens.some(({ kind }) => kind === 'word' || kind === 'number'));
+}
+
+function countWords(tokens) {
+  let count = 0;
+  for (let index = 0; index < tokens.length; index++) if (isWord(tokens[index])) count++;
+  return count;
 }
 
 const isImperative = ({ verbs, language, isStopWord }) =>
@@ -135,8 +143,7 @@ function describeRole({ post, items, relation, distance }, opener, posts) {
   };
 }
 
-function describeWording({ message, startOffset, endOffset }, { tokens, cues }, role, getKeyword) {
-  const wordCount = tokens.filter(isWord).length;
+function describeWording({ message, startOffset, endOffset }, { tokens, cues, wordCount }, role, getKeyword) {
   const isDangling = cues.has('pronoun') && hasDanglingPronoun(tokens, getKeyword);
   return {
     length: Math.min(wordCount / MAX_INFORMATIVE_WORD_COUNTS[message.language], 1),
@@ -171,16 +178,17 @@ function describeTone({ message, isGreeting }, { tokens, cues }, { posts, getKey
  */
 export function createQuote(mention, opener, outdatedDates, conversation) {
   const { excerpt, post, keywords, items } = mention;
-  const raisesTodo = items.some(({ type, sourceRefs }) => type === 'todo' && sourceRefs[0] === post.message.index);
+  const raisesTodo = items.some(({ type, sourceRefs }) => type === 'todo' && sourceRefs[0] === post.index);
   if ((keywords.length === 0 && !raisesTodo) || isListLine(excerpt)) return null;
   const sentences = listSentences(mention, outdatedDates);
-  const tokens = flatMapArray(sentences, (sentence) => sentence.tokens);
-  if (tokens.filter(isWord).length < MIN_WORD_COUNT) return null;
+  const tokens = sentences.length === 1 ? sentences[0].tokens : flatMapArray(sentences, (sentence) => sentence.tokens);
+  const wordCount = countWords(tokens);
+  if (wordCount < MIN_WORD_COUNT) return null;
 
   const cues = collectLabels(tokens, QUOTE_CUES);
   const isOutcome = !raisesTodo && hasOutcomeCue(tokens);
   const role = describeRole(mention, opener, conversation.posts);
-  const wording = describeWording(excerpt, { tokens, cues }, role, conversation.getKeyword);
+  const wording = describeWording(excerpt, { tokens, cues, wordCount }, role, conversation.getKeyword);
   const tone = items.length === 0 ? describeTone(post, { tokens, cues }, conversation) : null;
   const score = sumWeights(QUOTE_WEIGHTS, { role, wording, tone });
   return { mention, sentences, tokens, isOutcome, isMove: cues.has('move'), role, wording, tone, score };

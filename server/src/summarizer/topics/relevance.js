@@ -1,11 +1,9 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
 import { collectLabels } from '../text/cue-tables.js';
-import { matchPhraseAt } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
-import { DIGRESSION_OPENINGS } from '../threads/cues.js';
-import { isCitedBy } from '../threads/digressions.js';
-import { isNoun } from '../threads/keywords.js';
+import { isCitedBy, opensDigression } from '../threads/digressions.js';
+import { isNoun, sharesKeyword } from '../threads/keywords.js';
 import { findFirstTextPost } from '../threads/posts.js';
 import { QUOTE_CUES } from './cues.js';
 import { isListLine, listExcerpts } from './excerpts.js';
@@ -45,10 +43,16 @@ const MAX_AFTERMATH_DELAY_MS = 30 * HOUR_MS;
 export const namesSubject = (mention) => mention?.relation === 'name' || mention?.relation === 'event';
 
 export const completesTodo = ({ items, post }) =>
-  items.some(({ done, sourceRefs }) => done && sourceRefs.at(-1) === post.message.index);
+  items.some(({ done, sourceRefs }) => done && sourceRefs.at(-1) === post.index);
 
-const hasAny = (keywords, targets) =>
-  keywords.some((keyword) => targets.includes(keyword) || targets.includes(keyword.subjects[0]));
+/** Tells whether one of `keywords`, or its narrowest subject, is among `targets`. */
+function hasAny(keywords, targets) {
+  for (let index = 0; index < keywords.length; index++) {
+    const { subjects } = keywords[index];
+    if (targets.includes(keywords[index]) || (subjects.length > 0 && targets.includes(subjects[0]))) return true;
+  }
+  return false;
+}
 
 /** Returns NaN if there is no start. An all-day event counts as starting at noon. */
 function getStartMs(event) {
@@ -56,13 +60,13 @@ function getStartMs(event) {
   return Date.parse(`${getDate(event.startAt)}T${getTime(event.startAt) ?? '12:00'}Z`);
 }
 
-function isAftermath({ message }, { startMs }) {
-  return message.timeMs >= startMs + MIN_AFTERMATH_DELAY_MS && message.timeMs <= startMs + MAX_AFTERMATH_DELAY_MS;
+function isAftermath({ timeMs }, { startMs }) {
+  return timeMs >= startMs + MIN_AFTERMATH_DELAY_MS && timeMs <= startMs + MAX_AFTERMATH_DELAY_MS;
 }
 
 /** Tells whether `post` raises a to-do for `event`: one due on its day, or one for everyone in its announcement. */
 function isPreparation({ assignedToAll, sourceRefs: [index], dueAt }, post, event) {
-  if (index !== post.message.index || !dueAt || !event?.startAt) return false;
+  if (index !== post.index || !dueAt || !event?.startAt) return false;
   return (
     getDate(dueAt) === getDate(event.startAt) ||
     (assignedToAll && index === event.sourceRefs[0] && dueAt < event.startAt)
@@ -75,7 +79,7 @@ function findRelation({ excerpt, post, keywords, items, distance }, reader) {
   if (subject.event && !isEventSource && items.some(({ type }) => type === 'event')) return null;
   if (hasAny(keywords, subject.keywords)) return 'name';
   if (isEventSource) return 'event';
-  if (matchPhraseAt(excerpt.tokens, 0, DIGRESSION_OPENINGS)) return null;
+  if (opensDigression(excerpt)) return null;
   const previous = reader.mentions.at(-1);
   const canContinue = namesSubject(previous) || previous?.relation === 'continuation';
   if (canContinue && isSameLine(previous.excerpt, excerpt)) return 'continuation';
@@ -94,7 +98,8 @@ function mayHaveRelation(post, reader) {
   return (
     discussion?.isOpen ||
     isAftermath(post, reader) ||
-    post.keywords.some((keyword) => subject.keywords.includes(keyword) || reader.fields.includes(keyword))
+    sharesKeyword(subject.keywords, post.keywords) ||
+    sharesKeyword(reader.fields, post.keywords)
   );
 }
 
@@ -106,14 +111,13 @@ function readPost(post, reader, { listItems, listKeywords }) {
     hasAny(listKeywords(tokens), subject.keywords) || (isAftermath(post, reader) && hasOutcomeCue(tokens));
   for (const excerpt of listExcerpts(post, isCentral)) {
     const items = postItems.filter((item) => isCitedBy(item, excerpt));
-    const distance = reader.discussion ? post.message.index - reader.discussion.startIndex : null;
+    const distance = reader.discussion ? post.index - reader.discussion.startIndex : null;
     const mention = { excerpt, post, keywords: listKeywords(excerpt.tokens), items, distance, relation: null };
     mention.relation = findRelation(mention, reader);
-    if (namesSubject(mention))
-      reader.discussion ??= { startIndex: post.message.index, isOpen: !mentions.some(namesSubject) };
+    if (namesSubject(mention)) reader.discussion ??= { startIndex: post.index, isOpen: !mentions.some(namesSubject) };
     mentions.push(mention);
   }
-  const isReply = post.message.index > reader.discussion?.startIndex;
+  const isReply = post.index > reader.discussion?.startIndex;
   if (isReply && postItems.some((item) => item !== subject.event)) reader.discussion.isOpen = false;
 }
 
@@ -124,10 +128,10 @@ function readPassages(passages, subject, context) {
   let endIndex = 0;
   for (const passage of passages) {
     // Passages are split at low odds, so one discussion can span several.
-    const continuesDiscussion = passage[0].message.index === endIndex && passage[0].boundaryScore < 0;
+    const continuesDiscussion = passage[0].index === endIndex && passage[0].boundaryScore < 0;
     if (!continuesDiscussion) reader.discussion = null;
     for (const post of passage) readPost(post, reader, context);
-    endIndex = passage.at(-1).message.index + 1;
+    endIndex = passage.at(-1).index + 1;
   }
   return reader.mentions;
 }
@@ -141,7 +145,7 @@ function canRaiseItem({ relation, post, distance }) {
 /** Tells whether `mention` shows that one of its items is about the subject that `first` raised. */
 function relatesItem(mention, item, first, { event }) {
   if (namesSubject(mention)) return true;
-  if (item.type !== 'decision') return item.sourceRefs[0] === mention.post.message.index && canRaiseItem(mention);
+  if (item.type !== 'decision') return item.sourceRefs[0] === mention.post.index && canRaiseItem(mention);
   if (mention.relation === 'aftermath') return mention.distance !== null;
   const isOfferedOption = (keyword) =>
     (keyword.kind === 'noun' || keyword.kind === 'other') && first.post.threadKeywords.includes(keyword);
@@ -159,7 +163,7 @@ function relatesItem(mention, item, first, { event }) {
 function findLeadIn(first, mentions, { listKeywords, listItems }) {
   const { passage, message } = first.post;
   const post = findFirstTextPost(passage);
-  const distance = message.index - post.message.index;
+  const distance = message.index - post.index;
   if (distance === 0 || distance > MAX_LEAD_IN_DISTANCE || listItems(post).length > 0) return undefined;
   const isShared = (keyword) =>
     isNoun(keyword) && mentions.some((mention) => hasAny(mention.keywords, [keyword, ...keyword.subjects]));

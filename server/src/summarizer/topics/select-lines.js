@@ -66,7 +66,7 @@ function addNonEventLines(lines, input) {
   // A task after the ending would take its place as the last line.
   const endIndex = Math.max(...lines.map(({ index }) => index));
   const requests = quotes.filter(
-    ({ role, mention }) => role.isGroupRequest || (role.raisesItem && mention.post.message.index < endIndex),
+    ({ role, mention }) => role.isGroupRequest || (role.raisesItem && mention.post.index < endIndex),
   );
   addLine(lines, findDevelopment(requests, lines, MIN_THIRD_LINE_SCORE));
 }

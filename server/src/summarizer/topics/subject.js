@@ -1,11 +1,11 @@
-import { findBest, flatMapArray } from '../text/collections.js';
+import { findBest, flatMapArray, removeDuplicates } from '../text/collections.js';
 import { countPosts } from '../threads/thread.js';
 import { capitalize } from '../threads/wording.js';
 import { findDecisionSubject } from './choices.js';
 import { SUBJECT_TITLES } from './cues.js';
 import { removeComplement } from './event-names.js';
 import { findHeading } from './headings.js';
-import { describeCandidate, listCandidates } from './title-candidates.js';
+import { countSenders, describeCandidate, listCandidates } from './title-candidates.js';
 import { formatNounPhrase } from './title-phrases.js';
 import { buildNounTitle } from './title.js';
 import { isListedNoun } from './word-classes.js';
@@ -36,23 +36,28 @@ function createNounSubject(title, keyword, tokens, listKeywords) {
   return { title, keywords: [keyword, ...nouns], modifiers: [], event: null };
 }
 
-/** Returns the Subject of a thread that uses several words of one field, such as "rain", "degrees" and "forecast". */
-function findFieldSubject(thread, minWordCount, { listKeywords }) {
+const getSubjectTitles = ({ posts }) => SUBJECT_TITLES[posts[0].message.language];
+
+/** Returns the field of which `thread` uses several words, such as "rain", "degrees" and "forecast", or null. */
+function findField(thread, minWordCount) {
   const openingPosts = thread.passages[0].slice(0, MAX_OPENING_POST_COUNT);
-  const titles = SUBJECT_TITLES[openingPosts[0].message.language];
+  const titles = getSubjectTitles(thread);
   const fields = flatMapArray(openingPosts, ({ threadKeywords }) => threadKeywords).filter(
     (keyword) => keyword.kind === 'subject' && countPosts(thread, keyword) > 1 && keyword.name in titles,
   );
-  const words = fields.length > 0 ? thread.keywords.filter(({ subjects }) => subjects.length > 0) : [];
-  const countWords = (field) => words.filter(({ subjects }) => subjects[0] === field).length;
-  const field = findBest(fields, countWords, minWordCount);
+  const countWords = (field) => thread.keywords.filter(({ subjects }) => subjects[0] === field).length;
+  return findBest(removeDuplicates(fields), countWords, minWordCount);
+}
+
+function findFieldSubject(thread, minWordCount, { listKeywords }) {
+  const field = findField(thread, minWordCount);
   if (!field) return null;
   const heading = findHeading(
     thread,
     thread.posts.filter(({ keywords }) => keywords.includes(field)),
   );
   if (heading) return createNounSubject(capitalize(formatNounPhrase(heading)), field, heading, listKeywords);
-  return createNounSubject(titles[field.name], field, [], listKeywords);
+  return createNounSubject(getSubjectTitles(thread)[field.name], field, [], listKeywords);
 }
 
 /** A word that is used once may name only a detail, unless the thread acts on it. */
@@ -61,9 +66,8 @@ const isSupported = ({ keyword, posts, itemTitleCount }) => keyword.item || post
 /** Tells whether several members take a noun up, or the thread both repeats it and acts on it. */
 function isDominant({ keyword, posts, itemTitleCount }) {
   if (keyword.item || posts.length === 1) return false;
-  const senderCount = new Set(posts.map(({ message }) => message.sender)).size;
   return (
-    senderCount >= MIN_DOMINANT_SENDER_COUNT ||
+    countSenders(posts) >= MIN_DOMINANT_SENDER_COUNT ||
     (itemTitleCount > 0 && posts.length + itemTitleCount >= MIN_DOMINANT_USE_COUNT)
   );
 }
@@ -76,7 +80,7 @@ function chooseCandidate(thread, candidates, hasField, model) {
     other.keyword.item || other.posts[0].passage[0] === other.posts[0] || isDominant(other);
   if (candidates.some(isDominant)) return choose(supported.filter(isCompetitor), -Infinity);
   const likely = choose(candidates, MIN_LIKELY_SCORE);
-  if (likely || hasField) return likely;
+  if (likely || hasField()) return likely;
   // A doubtful title is better than the loss of a thread that led to an item.
   return choose(supported, thread.hasItem ? -Infinity : MIN_SUPPORTED_SCORE);
 }
@@ -86,7 +90,7 @@ function chooseCandidate(thread, candidates, hasField, model) {
  * announcement, such as its venue, or a phrase that comes up once before it.
  */
 function findAnnouncedEvent({ posts }, tokens, hasField, candidates) {
-  const isPassingMention = posts.length === 1 && !posts[0].newItemType && !hasField;
+  const isPassingMention = posts.length === 1 && !posts[0].newItemType && !hasField();
   if (!isPassingMention && tokens.length > 1) return undefined;
   const announcements = isPassingMention ? posts[0].passage : posts;
   return candidates.find(({ keyword: { item } }) =>
@@ -100,9 +104,10 @@ function findAnnouncedEvent({ posts }, tokens, hasField, candidates) {
  */
 export function findSubject(thread, context) {
   const candidates = listCandidates(thread, context);
-  const fieldSubject = findFieldSubject(thread, MIN_FIELD_WORD_COUNT, context);
-  const best = chooseCandidate(thread, candidates, fieldSubject !== null, context.model);
-  if (!best) return fieldSubject ?? findFieldSubject(thread, MIN_FIELD_WORD_COUNT - 1, context);
+  // Most threads have a clear subject, and need no field.
+  const hasField = () => findField(thread, MIN_FIELD_WORD_COUNT) !== null;
+  const best = chooseCandidate(thread, candidates, hasField, context.model);
+  if (!best) return findFieldSubject(thread, MIN_FIELD_WORD_COUNT - 1, context);
   const event = best.keyword.item ? best : candidates.find(({ titleWords }) => titleWords.includes(best.keyword));
   if (event) return createEventSubject(event);
 
@@ -110,10 +115,10 @@ export function findSubject(thread, context) {
   if (decisionSubject) return decisionSubject;
 
   const { title, tokens } = buildNounTitle(best, context);
-  const announcedEvent = findAnnouncedEvent(best, tokens, fieldSubject !== null, candidates);
+  const announcedEvent = findAnnouncedEvent(best, tokens, hasField, candidates);
   if (announcedEvent) return createEventSubject(announcedEvent);
   // A bare noun that is used once, or that a decision passed over, is only one of the things that came up.
   const isDetail = tokens.length === 1 && (best.posts.length === 1 || best.decisionRole === 'omitted');
-  if (fieldSubject && isDetail) return fieldSubject;
-  return createNounSubject(title, best.keyword, tokens, context.listKeywords);
+  const fieldSubject = isDetail ? findFieldSubject(thread, MIN_FIELD_WORD_COUNT, context) : null;
+  return fieldSubject ?? createNounSubject(title, best.keyword, tokens, context.listKeywords);
 }

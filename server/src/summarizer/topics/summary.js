@@ -28,7 +28,7 @@ export function summarizePassages(passages, subject, context) {
 
   // Without an item, a much later mention may be of another thing.
   const canFollow = ({ mention: { post }, isOutcome }) => {
-    const distance = post.message.index - opening.mention.post.message.index;
+    const distance = post.index - opening.mention.post.index;
     return items.length > 0 || (distance > 0 && (distance <= MAX_CHATTER_DISTANCE || isOutcome));
   };
   const input = {
@@ -39,9 +39,7 @@ export function summarizePassages(passages, subject, context) {
   };
   // An event is often proposed in the passage that ends by announcing it.
   const isProposal = ({ mention: { relation, post } }) =>
-    relation === 'name' &&
-    post.passage === opening.mention.post.passage &&
-    post.message.index < opening.mention.post.message.index;
+    relation === 'name' && post.passage === opening.mention.post.passage && post.index < opening.mention.post.index;
   const leadInQuote = subject.event ? quotes.find(isProposal) : leadIn && toQuote(leadIn);
   const lines = selectLines(input, leadInQuote?.score >= MIN_LEAD_IN_SCORE ? leadInQuote : null);
   return lines && writeLines(lines, subject.title, context.chat);

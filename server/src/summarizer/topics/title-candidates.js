@@ -2,7 +2,7 @@ import { restoreFinalLetter } from '../languages/he/morphology.js';
 import { flatMapArray, removeDuplicates } from '../text/collections.js';
 import { findPhrases, matchPhraseBefore } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
-import { findFirstTextPost } from '../threads/posts.js';
+import { isNoun } from '../threads/keywords.js';
 import { countPosts } from '../threads/thread.js';
 import { isOption } from './choices.js';
 import { CIRCUMSTANCE_PREPOSITIONS, IDIOMS } from './cues.js';
@@ -12,7 +12,6 @@ import { isNounPhrase } from './headings.js';
 import { findCompound } from './title-phrases.js';
 import { classifyWord, isUsedAsVerb, isProperNoun, isUsedAsNoun, mayBeNoun } from './word-classes.js';
 
-const WORD_KINDS = ['subjectNoun', 'noun', 'other'];
 const HEBREW_CIRCUMSTANCE_PREFIX = /[במ]/;
 /** The question in "Hotel or hostel? Hostel" names the rejected option too. */
 const OFFERED_CHOICE = /^[^?]* (?:or|או) [^?]*\? /;
@@ -35,40 +34,63 @@ const MAX_HEADING_TOKEN_COUNT = 4;
  * @property {'named' | 'omitted' | null} decisionRole In the titles of the thread's decisions, if it has any.
  */
 
-const isDecision = ({ type }) => type === 'decision';
+function findToken(tokens, keyword, getKeyword) {
+  for (let index = 0; index < tokens.length; index++) if (getKeyword(tokens[index]) === keyword) return index;
+  return -1;
+}
 
 /** An entry of a sign-up list is a detail, and each copy of the list would count it again. */
 function findOccurrence(post, keyword, getKeyword) {
-  const isUse = (token) => getKeyword(token) === keyword;
-  const sentence = post.sentences.find((other) => other.tokens.some(isUse) && !isListEntry(other));
-  if (!sentence) return null;
-  const { tokens } = post.message;
-  const index = tokens.indexOf(sentence.tokens.find(isUse));
-  const isIdiom = findPhrases(tokens, IDIOMS).some(({ start, end }) => start <= index && index < end);
-  return isIdiom ? null : { post, tokens, index };
+  for (const sentence of post.sentences) {
+    const index = findToken(sentence.tokens, keyword, getKeyword);
+    if (index === -1 || isListEntry(sentence)) continue;
+    if (findPhrases(sentence.tokens, IDIOMS).some(({ start, end }) => start <= index && index < end)) return null;
+    const { tokens } = post.message;
+    return { post, tokens, index: tokens.indexOf(sentence.tokens[index]) };
+  }
+  return null;
 }
 
-function createWordCandidate(thread, keyword, items, getKeyword) {
-  const occurrences = thread.posts
-    .filter((post) => post.threadKeywords.includes(keyword))
-    .slice(0, MAX_OCCURRENCE_COUNT)
-    .map((post) => findOccurrence(post, keyword, getKeyword))
-    .filter(Boolean);
+function listOccurrences(thread, keyword, getKeyword) {
+  const occurrences = [];
+  let remainingCount = Math.min(countPosts(thread, keyword), MAX_OCCURRENCE_COUNT);
+  for (let index = 0; remainingCount > 0; index++) {
+    if (!thread.posts[index].threadKeywords.includes(keyword)) continue;
+    remainingCount--;
+    const occurrence = findOccurrence(thread.posts[index], keyword, getKeyword);
+    if (occurrence) occurrences.push(occurrence);
+  }
+  return occurrences;
+}
+
+/** Returns the lower-case titles of the items that cite `thread`: `all` of them, and those of its `decisions`. */
+function listItemTitles(thread, listItems) {
+  const items = removeDuplicates(flatMapArray(thread.posts, listItems));
+  const all = items.map(({ title }) => (title.includes('?') ? title.replace(OFFERED_CHOICE, '') : title).toLowerCase());
+  return { all, decisions: all.filter((_, index) => items[index].type === 'decision') };
+}
+
+/** Returns null for a word that is not used as a noun. */
+function createWordCandidate(thread, keyword, itemTitles, getKeyword) {
+  const occurrences = listOccurrences(thread, keyword, getKeyword);
+  // A reply of one word cannot open a summary.
+  if (occurrences.every(({ tokens }) => tokens.length === 1)) return null;
   const words = occurrences.map(({ tokens, index }) => tokens[index]);
-  const stems = words.length > 0 ? [words[0].word.stem, restoreFinalLetter(words[0].word.stem)] : [];
-  const titledItems = items.filter(({ title }) =>
-    stems.some((stem) => title.replace(OFFERED_CHOICE, '').toLowerCase().includes(stem)),
-  );
-  return {
+  const { stem } = words[0].word;
+  const finalStem = restoreFinalLetter(stem);
+  const hasWord = (title) => title.includes(stem) || (finalStem !== stem && title.includes(finalStem));
+  const { all, decisions } = itemTitles;
+  const candidate = {
     thread,
     keyword,
     posts: occurrences.map(({ post }) => post),
     titleWords: [],
     occurrences,
-    wordClass: words.map((word) => classifyWord(word).wordClass).find(Boolean) ?? null,
-    itemTitleCount: titledItems.length,
-    decisionRole: items.some(isDecision) ? (titledItems.some(isDecision) ? 'named' : 'omitted') : null,
+    wordClass: words.reduce((wordClass, word) => wordClass ?? classifyWord(word).wordClass, null),
+    itemTitleCount: all.filter(hasWord).length,
+    decisionRole: decisions.length > 0 ? (decisions.some(hasWord) ? 'named' : 'omitted') : null,
   };
+  return isNounCandidate(candidate) ? candidate : null;
 }
 
 /** Returns null for an event whose name is not a noun phrase. */
@@ -93,8 +115,6 @@ function createEventCandidate(thread, keyword, context) {
 
 /** A word that no table knows must be used as a noun. Most English words that a thread repeats are nouns too. */
 function isNounCandidate({ wordClass, occurrences, itemTitleCount }) {
-  // A reply of one word cannot open a summary.
-  if (occurrences.every(({ tokens }) => tokens.length === 1)) return false;
   if (wordClass) return wordClass === 'noun' && !occurrences.every(({ tokens, index }) => isUsedAsVerb(tokens, index));
   const isRepeatedWord = (token) =>
     token.language === 'en' && occurrences.length + itemTitleCount >= MIN_REPEAT_COUNT && mayBeNoun(token);
@@ -102,17 +122,18 @@ function isNounCandidate({ wordClass, occurrences, itemTitleCount }) {
 }
 
 /** Returns the words that `thread` repeats, opens with or raises an item with, and its subject nouns, the most salient first. */
-function listSalientWords({ keywords, counts, posts }) {
-  const openingKeywords = findFirstTextPost(posts)?.keywords ?? [];
-  const itemKeywords = flatMapArray(posts, ({ newItemType, keywords }) => (newItemType ? keywords : []));
+function listSalientWords({ keywords, counts, posts, opening }) {
+  const itemPosts = posts.filter(({ newItemType }) => newItemType);
+  const itemKeywords = flatMapArray(itemPosts, (post) => post.keywords);
   const words = [];
-  keywords.forEach((keyword, index) => {
-    if (!WORD_KINDS.includes(keyword.kind)) return;
-    const useCount =
-      counts[index] + (openingKeywords.includes(keyword) ? OPENING_BONUS : Number(itemKeywords.includes(keyword)));
+  for (let index = 0; index < keywords.length; index++) {
+    const keyword = keywords[index];
+    if (!isNoun(keyword) && keyword.kind !== 'other') continue;
+    const bonus = opening.keywords.includes(keyword) ? OPENING_BONUS : Number(itemKeywords.includes(keyword));
+    const useCount = counts[index] + bonus;
     if (useCount > 1 || keyword.kind === 'subjectNoun') words.push({ keyword, salience: useCount * keyword.weight });
-  });
-  return words.sort((left, right) => right.salience - left.salience).map(({ keyword }) => keyword);
+  }
+  return words.sort((left, right) => right.salience - left.salience);
 }
 
 /**
@@ -120,16 +141,13 @@ function listSalientWords({ keywords, counts, posts }) {
  * @param {import('./index.js').TopicContext} context
  */
 export function listCandidates(thread, context) {
-  const { getKeyword, listItems } = context;
-  const items = removeDuplicates(flatMapArray(thread.posts, listItems));
-  const events = thread.keywords
-    .filter(({ kind }) => kind === 'event')
-    .map((keyword) => createEventCandidate(thread, keyword, context))
-    .filter(Boolean);
+  const itemTitles = listItemTitles(thread, context.listItems);
+  const eventKeywords = thread.keywords.filter(({ kind }) => kind === 'event');
+  const events = eventKeywords.map((keyword) => createEventCandidate(thread, keyword, context)).filter(Boolean);
   const nouns = [];
-  for (const keyword of listSalientWords(thread)) {
-    const candidate = createWordCandidate(thread, keyword, items, getKeyword);
-    if (isNounCandidate(candidate)) nouns.push(candidate);
+  for (const { keyword } of listSalientWords(thread)) {
+    const candidate = createWordCandidate(thread, keyword, itemTitles, context.getKeyword);
+    if (candidate) nouns.push(candidate);
     if (nouns.length === MAX_WORD_CANDIDATE_COUNT) break;
   }
   return [...events, ...nouns];
@@ -147,11 +165,12 @@ function isCircumstance({ tokens, index }) {
 function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitleCount, decisionRole }) {
   const [{ tokens, index }] = occurrences;
   const clause = posts[0].message.clauses.find(({ endOffset }) => endOffset > tokens[index].startOffset);
+  const isFirstCircumstance = isCircumstance(occurrences[0]);
   return {
     wordClass,
     isProperNoun: isProperNoun(tokens, index),
-    isCircumstance: isCircumstance(occurrences[0]),
-    isAlwaysCircumstance: occurrences.every(isCircumstance),
+    isCircumstance: isFirstCircumstance,
+    isAlwaysCircumstance: isFirstCircumstance && occurrences.slice(1).every(isCircumstance),
     isInHeading: clause.tokens.length <= MAX_HEADING_TOKEN_COUNT && posts[0].passage[0] === posts[0],
     isInQuestion: clause.sentence.isQuestion,
     isOption: isOption(occurrences[0]),
@@ -163,18 +182,20 @@ function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitl
   };
 }
 
+export const countSenders = (posts) => removeDuplicates(posts.map((post) => post.senderId)).length;
+
 /** Returns the features that tell whether `candidate` is what its thread is about. */
 export function describeCandidate(candidate) {
   const { thread, keyword, posts } = candidate;
   return {
     word: keyword.item ? null : describeWord(candidate),
     kind: keyword.kind,
-    isAnnouncedHere: posts.some(({ message }) => message.index === keyword.item?.sourceRefs[0]),
+    isAnnouncedHere: keyword.item !== null && posts.some(({ index }) => index === keyword.item.sourceRefs[0]),
     eventPostCount: keyword.item && Math.log(posts.length),
     postCount: Math.log(posts.length),
-    passageShare: new Set(posts.map((post) => post.passage)).size / thread.passages.length,
+    passageShare: removeDuplicates(posts.map((post) => post.passage)).length / thread.passages.length,
     passageOpeningCount: Math.log1p(posts.filter((post) => post.passage[0] === post).length),
     position: Math.log1p(thread.posts.indexOf(posts[0])),
-    senderCount: Math.log(new Set(posts.map((post) => post.message.sender)).size),
+    senderCount: Math.log(countSenders(posts)),
   };
 }

@@ -60,8 +60,9 @@ function findFullPhrase({ occurrences }, getKeyword) {
 /** Returns the event on whose day several to-dos of a thread are due, if there is exactly one. */
 function findOccasion({ keywords }, items) {
   const dueDates = keywords.filter(({ item }) => item?.dueAt).map(({ item }) => getDate(item.dueAt));
-  const isOccasion = ({ startAt }) => startAt && dueDates.filter((date) => date === getDate(startAt)).length > 1;
-  const events = items.filter(isOccasion);
+  const sharedDates = dueDates.filter((date, index) => dueDates.indexOf(date) < index);
+  if (sharedDates.length === 0) return null;
+  const events = items.filter(({ startAt }) => startAt && sharedDates.includes(getDate(startAt)));
   return events.length === 1 && isNounPhrase(tokenizeWithoutTerms(events[0].title), MAX_OCCASION_WORD_COUNT)
     ? events[0]
     : null;

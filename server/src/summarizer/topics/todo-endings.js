@@ -53,7 +53,7 @@ export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
   );
   const todo = findBest(todos, ({ sourceRefs }) => sourceRefs.length, 0);
   if (!todo) return null;
-  const entries = todos.filter(({ sourceRefs }) => sourceRefs[0] === mention.post.message.index);
+  const entries = todos.filter(({ sourceRefs }) => sourceRefs[0] === mention.post.index);
   if (entries.some(({ assignee }) => assignee !== entries[0].assignee)) return createStateLine('assigned', entries);
   return (
     createQuoteLine(findOwnWords(todo, quotes), [todo]) ?? createStateLine(todo.done ? 'done' : 'assigned', [todo])
