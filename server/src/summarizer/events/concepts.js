@@ -20,7 +20,7 @@ function isNounOf({ name }, { concept, clause, end }) {
 
 /** Returns every term and concept by which a mention can name `event`. */
 export function listNameKeys({ name, mentions }) {
-  return name ? name.terms.concat(name.concepts) : mentions[0].anchor.terms;
+  return name ? [...name.terms, ...name.concepts] : mentions[0].anchor.terms;
 }
 
 /** Tells whether `mention` uses the noun in the name of `event`, or a synonym. */

@@ -1,8 +1,7 @@
-import { MIN_EVENT_SCORE } from './evidence.js';
 import { buildEventItem } from './item.js';
 import { isDayOff } from './kinds.js';
 import { findDestination } from './places/destination.js';
-import { scoreEvent } from './responses.js';
+import { isGroupEvent } from './responses.js';
 import { trackEvents } from './track.js';
 
 /** Bounds the work of titles, to-dos and topics, which grows with the events. Those announced last are kept. */
@@ -18,7 +17,7 @@ export function extractEvents(chat) {
   const events = trackEvents(chat);
   for (const event of events) settlePlace(event, chat);
   return events
-    .filter((event) => scoreEvent(event, chat) >= MIN_EVENT_SCORE)
+    .filter((event) => isGroupEvent(event, chat))
     .slice(-MAX_EVENT_COUNT)
     .map((event) => buildEventItem(event, chat));
 }

@@ -197,7 +197,9 @@ function hasEventSense(keyword) {
 function addContractedMatches(matches, tokens) {
   for (let index = 0; index < tokens.length; index++) {
     const { text, normalized } = tokens[index];
-    const match = POSSESSIVE_ENDING.test(text) && matchPhraseAs(normalized.slice(0, -1), tokens, index, KEYWORDS);
+    // Normalizing removes the apostrophe.
+    const isContraction = text.length > normalized.length && POSSESSIVE_ENDING.test(text);
+    const match = isContraction && matchPhraseAs(normalized.slice(0, -1), tokens, index, KEYWORDS);
     if (!match || matches.some(({ start, end }) => start < match.end && end > index)) continue;
     matches.push(match);
     matches.sort((left, right) => left.start - right.start);

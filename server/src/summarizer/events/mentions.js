@@ -1,7 +1,6 @@
-import { findPostponement } from '../dates/postponement.js';
 import { classifyAct } from './acts.js';
 import { findResponders } from './conversation.js';
-import { findMoveDirection, statesOpenDate } from './cues.js';
+import { CUE, findMoveDirection, hasCue, statesOpenDate } from './cues.js';
 import { buildName } from './names/index.js';
 import { selectKeyword } from './select-keyword.js';
 import { selectTime } from './times.js';
@@ -17,7 +16,6 @@ import { selectTime } from './times.js';
  * @property {string | null} date What `day` stands for. See `resolveDayInContext`.
  * @property {import('../dates/index.js').DateMatch | null} time The match that has the time of day.
  * @property {import('./places/place.js').Place | null | undefined} place Undefined until `getPlace` reads it.
- * @property {{ count: number, unit: string } | null} postponement For "pushed back a week".
  * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
  * @property {object | null} responders Those of a proposal. See `findResponders`.
@@ -51,7 +49,6 @@ export function createBlankMention(passage, chat) {
     date: null,
     time: null,
     place: undefined,
-    postponement: null,
     moveDirection: null,
     isDateOpen: false,
     responders: null,
@@ -68,18 +65,15 @@ export function createBlankMention(passage, chat) {
 /** @returns {Mention} */
 export function createMention(passage, chat) {
   const mention = createBlankMention(passage, chat);
-  const { anchor, sentences, message } = mention;
+  const { anchor, sentences, day, passageCues, message } = mention;
   const act = classifyAct(passage);
   mention.act = act;
   mention.keyword = selectKeyword(passage, chat.members);
   mention.name = mention.keyword && buildName(mention.keyword, chat.members);
   mention.time = selectTime(passage);
-  mention.isDateOpen =
-    (mention.keyword !== null || act === 'change') && !anchor.isQuestion && sentences.some(statesOpenDate);
-  if (act === 'change') {
-    mention.postponement = findPostponement(message.text, anchor.tokens);
-    mention.moveDirection = findMoveDirection(anchor);
-  }
+  const mayLackDate = act === 'change' || (mention.keyword !== null && (!day || hasCue(passageCues, CUE.rescheduling)));
+  mention.isDateOpen = mayLackDate && !anchor.isQuestion && sentences.some(statesOpenDate);
+  if (act === 'change') mention.moveDirection = findMoveDirection(anchor);
   if (act === 'proposal') mention.responders = findResponders(message, chat);
   return mention;
 }

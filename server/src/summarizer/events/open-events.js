@@ -1,5 +1,5 @@
 import { countDaysBetween } from '../dates/wall-clock.js';
-import { getLast } from '../text/collections.js';
+import { appendToGroup, getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { joinArrays } from './arrays.js';
 import { listNameKeys } from './concepts.js';
@@ -32,21 +32,28 @@ export class OpenEvents {
   advanceTo(message) {
     if (message.dayNumber <= this.#dayNumber) return;
     this.#dayNumber = message.dayNumber;
-    for (const event of this.events.filter((other) => !isOpen(other, message))) this.#close(event);
+    const events = [];
+    for (const event of this.events) {
+      if (isOpen(event, message)) events.push(event);
+      else this.#unindex(event);
+    }
+    this.events = events;
   }
 
   /** Opens `event`, or records that it was mentioned again. */
   moveToFront(event) {
-    const index = this.events.indexOf(event);
-    if (index > 0) this.events.splice(index, 1);
-    if (index !== 0) this.events.unshift(event);
-    if (this.events.length > MAX_OPEN_EVENT_COUNT) this.#close(getLast(this.events));
+    const { events } = this;
+    const isNew = event.mentions.length === 1;
+    for (let index = isNew ? events.length : events.indexOf(event); index > 0; index--)
+      events[index] = events[index - 1];
+    events[0] = event;
+    if (events.length > MAX_OPEN_EVENT_COUNT) this.#unindex(events.pop());
     if (getLast(event.mentions) === getLast(event.sources)) this.#lastChangedEvent = event;
-    if (index !== -1 && event.name !== getLast(event.mentions).name) return;
+    if (!isNew && event.name !== getLast(event.mentions).name) return;
     for (const key of listNameKeys(event)) {
       if (event.nameKeys.includes(key)) continue;
       event.nameKeys.push(key);
-      this.#eventsByNameKey.set(key, [...this.listByNameKey(key), event]);
+      appendToGroup(this.#eventsByNameKey, key, event);
     }
   }
 
@@ -69,13 +76,11 @@ export class OpenEvents {
     return events;
   }
 
-  #close(event) {
-    this.events.splice(this.events.indexOf(event), 1);
+  #unindex(event) {
     for (const key of event.nameKeys) {
-      this.#eventsByNameKey.set(
-        key,
-        this.listByNameKey(key).filter((other) => other !== event),
-      );
+      const events = this.#eventsByNameKey.get(key);
+      events[events.indexOf(event)] = getLast(events);
+      events.pop();
     }
   }
 }

@@ -19,15 +19,16 @@ const RESPONSE_WEIGHTS = {
 
 const countNetAgreement = ({ responders }) => responders && responders.accepting.length - responders.objecting.length;
 
-/** No reply outweighs a full announcement. */
-export const isCertain = ({ isProposal, score }) =>
-  !isProposal && score + RESPONSE_WEIGHTS.isSmallTalk >= MIN_EVENT_SCORE;
+const outweighsSmallTalk = (score) => score + RESPONSE_WEIGHTS.isSmallTalk >= MIN_EVENT_SCORE;
 
-/** Returns the score of `event` once the whole chat has been read. */
-export function scoreEvent(event, chat) {
+/** No reply outweighs a full announcement. */
+export const isCertain = ({ isProposal, score }) => !isProposal && outweighsSmallTalk(score);
+
+/** Tells whether the candidate `event` is an event of the group. */
+export function isGroupEvent(event, chat) {
+  if (isCertain(event)) return true;
+  if (event.isProposal && event.isCancelled) return false;
   const announcement = event.sources[0];
-  if (event.isProposal && event.isCancelled) return 0;
-  if (isCertain(event)) return event.score;
   const repeats = event.mentions.filter(
     ({ message, keywords }) =>
       message !== announcement.message && keywords.some(({ concept }) => concept === event.keyword?.concept),
@@ -39,15 +40,15 @@ export function scoreEvent(event, chat) {
     isNamedByOthers: repeats.some(({ message }) => message.sender !== announcement.message.sender),
     isCancelledByName: event.isCancelled && repeats.length > 0,
     hasChosenDestination,
-    isSmallTalk:
-      !hasChosenDestination &&
-      !hasCue(announcement.passageCues, CUE.invitation) &&
-      isSmallTalk(announcement.message, chat),
     isAcceptedProposal:
       event.name !== null &&
       event.sources.some((source) => source.responders?.isAccepted || countNetAgreement(source) > 1),
     isUnansweredProposal: netAgreement === 0,
     isRejectedProposal: netAgreement < 0,
   });
-  return event.score + responseScore;
+  const score = event.score + responseScore;
+  if (score < MIN_EVENT_SCORE) return false;
+  if (outweighsSmallTalk(score) || hasChosenDestination || hasCue(announcement.passageCues, CUE.invitation))
+    return true;
+  return !isSmallTalk(announcement.message, chat);
 }

@@ -1,5 +1,6 @@
 // Each exported function updates an EventState from a Mention if it may, and returns whether it did.
 import { addDuration, countMinutes } from '../dates/parsers/duration.js';
+import { findPostponement } from '../dates/postponement.js';
 import {
   addDays,
   countDaysBetween,
@@ -83,8 +84,11 @@ export function updateTime(event, mention) {
   return true;
 }
 
-export function applyPostponement(event, { postponement, day, time }) {
-  if (!postponement || !event.date) return false;
+/** Applies "pushed back a week". */
+export function applyPostponement(event, { act, anchor, message, day, time }) {
+  if (act !== 'change' || !event.date || (day && time)) return false;
+  const postponement = findPostponement(message.text, anchor.tokens);
+  if (!postponement) return false;
   const minuteCount = countMinutes(postponement);
   const movesTime = minuteCount !== null;
   if (movesTime ? time || !event.time : day) return false;

@@ -3,7 +3,14 @@ import * as en from '../../languages/en/event-names.js';
 import * as enNames from '../../languages/en/first-names.js';
 import * as he from '../../languages/he/event-names.js';
 import * as heNames from '../../languages/he/first-names.js';
-import { compileBilingualPhrases, findPhrase, findPhrases, matchPhraseBefore } from '../../text/phrases.js';
+import {
+  compileBilingualPhrases,
+  compilePhrases,
+  findPhrase,
+  findPhrases,
+  hasPhrase,
+  matchPhraseBefore,
+} from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
 import { listEarlierMessages } from '../conversation.js';
 import { isCapitalized, POSSESSIVE_ENDING } from '../words.js';
@@ -17,6 +24,11 @@ const GENDERS_BY_ELDER = new Map(
   [en, he].flatMap(({ ELDERS }) =>
     Object.entries(ELDERS).flatMap(([gender, words]) => words.map((word) => [word, gender])),
   ),
+);
+/** Includes the possessive forms. */
+const ELDER_WORDS = compilePhrases(
+  [...GENDERS_BY_ELDER.keys()].map((word) => `${word}|${word}s`),
+  { allowPrefixes: true },
 );
 const PRONOUNS = compileBilingualPhrases(en.PRONOUNS, he.PRONOUNS);
 const SELF_WORDS = new Set([...en.SELF_WORDS, ...he.SELF_WORDS]);
@@ -56,7 +68,8 @@ export function findPronounOwner({ clause: { tokens, message }, category, start,
   // Only a chat about someone's care can leave out who that is.
   if (category !== 'appointment') return null;
   const isElder = (token) => token.term !== null && readPerson(token)?.elderGender === pronoun.label;
-  const [earlier] = listEarlierMessages(message, chat, (other) => other.tokens.some(isElder), 1);
+  const namesElder = (other) => hasPhrase(other.tokens, ELDER_WORDS) && other.tokens.some(isElder);
+  const [earlier] = listEarlierMessages(message, chat, namesElder, 1);
   return earlier ? readPerson(earlier.tokens.findLast(isElder)) : null;
 }
 
