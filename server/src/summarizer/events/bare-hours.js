@@ -4,39 +4,40 @@ import { createDateTime, MINUTES_PER_HOUR } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-times.js';
 import * as he from '../languages/he/event-times.js';
 import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { createWordIdSet } from '../text/word-ids.js';
+import { getAt } from './arrays.js';
 
 const SMALL_NUMBER = /(?:^|\s)\d\d?(?![\w:/-])/;
-const HOUR = /^([1-9]|1\d|2[0-3])(?:\.([0-5][05]))?$/;
+const MINUTE_SUFFIXES = ['', ...Array.from({ length: 12 }, (_, index) => `.${String(5 * index).padStart(2, '0')}`)];
+/** From "1" to "23.55", in steps of five minutes. */
+export const HOURS = Array.from({ length: 23 }, (_, index) =>
+  MINUTE_SUFFIXES.map((suffix) => `${index + 1}${suffix}`),
+).flat();
+const HOUR_WORDS = createWordIdSet(HOURS);
 const EARLIEST_MORNING_HOUR = 8;
 
 const HOUR_INTRODUCERS = compileBilingualPhrases(en.HOUR_INTRODUCERS, he.HOUR_INTRODUCERS);
 const HOUR_FOLLOWERS = compileBilingualPhrases(en.HOUR_FOLLOWERS, he.HOUR_FOLLOWERS);
 const RANGE_WORDS = new Set([...en.RANGE_WORDS, ...he.RANGE_WORDS]);
 
-/** Tells whether a message or a sentence has a small number that is in no date. */
-export function mayHaveBareHour({ tokens, text }) {
-  for (let index = 0; index < tokens.length; index++) {
-    if (tokens[index].kind === 'number' && tokens[index].date === null) return SMALL_NUMBER.test(text);
-  }
-  return false;
-}
+const isUndatedHour = ({ wordId, date }) => HOUR_WORDS[wordId] === 1 && date === null;
 
 /** Matches a clause such as "4 to 9". */
 const isHourRange = (tokens) =>
-  tokens.length === 3 && RANGE_WORDS.has(tokens[1].normalized) && HOUR.test(tokens[2].text);
+  tokens.length === 3 && RANGE_WORDS.has(tokens[1].normalized) && HOUR_WORDS[tokens[2].wordId] === 1;
 
 function isBareHour({ tokens, sentence }, index, isTimeAsked) {
-  if (tokens[index].date || !HOUR.test(tokens[index].text)) return false;
+  if (!isUndatedHour(tokens[index])) return false;
   if (matchPhraseAt(tokens, index + 1, HOUR_FOLLOWERS)) return true;
   // A noun after the number makes it a count.
-  if (tokens[index + 1]?.term) return false;
+  if (getAt(tokens, index + 1)?.term) return false;
   if (index > 0) return matchPhraseBefore(tokens, index, HOUR_INTRODUCERS) !== null;
   return isTimeAsked || (sentence.dates.length > 0 && isHourRange(tokens));
 }
 
 /** Returns the minute of the day that an hour stands for: from 8 in the morning until before 8 in the evening. */
 function parseHour({ text }) {
-  const [, hour, minute = 0] = HOUR.exec(text);
+  const [hour, minute = 0] = text.split('.');
   const isMorning = Number(hour) >= EARLIEST_MORNING_HOUR && Number(hour) < MAX_AMBIGUOUS_HOUR;
   return applyMeridiem(Number(hour) * MINUTES_PER_HOUR + Number(minute), isMorning ? 'am' : 'pm');
 }
@@ -63,9 +64,9 @@ function createDateMatch(token, { tokens, message }) {
  * With `isTimeAsked`, a number that opens a clause is enough.
  */
 export function findBareHour(sentence, isTimeAsked) {
-  if (!mayHaveBareHour(sentence)) return null;
+  if (!sentence.tokens.some(isUndatedHour) || !SMALL_NUMBER.test(sentence.text)) return null;
   for (const clause of sentence.clauses) {
-    const token = clause.tokens.find(({ kind }, index) => kind === 'number' && isBareHour(clause, index, isTimeAsked));
+    const token = clause.tokens.find((_, index) => isBareHour(clause, index, isTimeAsked));
     if (token) return createDateMatch(token, clause);
   }
   return null;

@@ -103,6 +103,8 @@ function isPurposeOf(previousMatch, { tokens }, start, prefix) {
   return tokens[previousMatch.end].normalized === 'for' && start - previousMatch.end <= MAX_PURPOSE_DISTANCE;
 }
 
+export const followsNegation = (tokens, start) => matchPhraseBefore(tokens, start, NEGATIONS) !== null;
+
 /** Without a date, a reason or a conclusion, "no party" is more often a wish or a remark than a cancellation. */
 function hasNegation({ tokens, dates, sentence }, start, end) {
   const negation = matchPhraseBefore(tokens, start, NEGATIONS);

@@ -1,69 +1,130 @@
 // One scan rules out most messages, before any of them is split into passages.
-import { getTime } from '../dates/wall-clock.js';
+import { findPostponement } from '../dates/postponement.js';
 import * as en from '../languages/en/event-cues.js';
 import { CANCELLATION_PARTICLE } from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-cues.js';
-import { getLast } from '../text/collections.js';
-import { compilePhrases, findPhrases } from '../text/phrases.js';
-import { findBareHour, mayHaveBareHour } from './bare-hours.js';
+import { compilePhrases, findPhrase, findPhrases } from '../text/phrases.js';
+import { joinArrays } from './arrays.js';
+import { findBareHour, HOURS } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
-import { isConclusion } from './cues.js';
-import { isExplicitDay, isStartDate } from './days.js';
+import { hasCue, isConclusion, statesOpenDate } from './cues.js';
+import { hasTime, isExplicitDay, isStartDate } from './days.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
-import { CONCEPT_PHRASES, isTimeOfDay } from './keywords.js';
+import { CONCEPT_PHRASES, followsNegation, isTimeOfDay } from './keywords.js';
+import { findPlaces } from './places/index.js';
 import { CONFIDENCE } from './places/place.js';
+import { limitSentences } from './sentences.js';
+import { isSharedPlace } from './whatsapp-messages.js';
+import { POSSESSIVE_ENDING } from './words.js';
 
-const listPhrases = (tableName, keys) => keys.flatMap((key) => [...en[tableName][key], ...he[tableName][key]]);
+const listCues = (...labels) => labels.flatMap((label) => [...en.EVENT_CUES[label], ...he.EVENT_CUES[label]]);
 
 /** The label of a keyword is its concept. */
 const TRIGGERS = compilePhrases(
   {
-    update: listPhrases('EVENT_CUES', ['rescheduling', 'relocation', 'cancellation']),
+    update: listCues('rescheduling', 'relocation', 'cancellation'),
     ...CONCEPT_PHRASES,
-    possibleUpdate: [
-      ...listPhrases('EVENT_CUES', ['confirmation', 'alteration', 'obstacle']),
-      ...en.WITHDRAWAL_VERBS,
-      ...he.WITHDRAWAL_VERBS,
-      CANCELLATION_PARTICLE,
-    ],
-    openDate: listPhrases('OPEN_DATE_WORDS', ['dateNoun', 'indefinite']),
+    withdrawal: [...en.WITHDRAWAL_VERBS, ...he.WITHDRAWAL_VERBS],
+    alteration: listCues('alteration'),
+    outcome: listCues('confirmation', 'obstacle'),
+    particle: [CANCELLATION_PARTICLE],
+    openDate: [en, he].flatMap(({ OPEN_DATE_WORDS }) => [...OPEN_DATE_WORDS.dateNoun, ...OPEN_DATE_WORDS.indefinite]),
+    hour: HOURS,
   },
   { allowPrefixes: true },
 );
-
-/** Returns the PhraseMatches of TRIGGERS, without "Friday night" and "good morning". */
-function findTriggers({ tokens }) {
-  const matches = findPhrases(tokens, TRIGGERS);
-  return matches.length > 0 ? matches.filter((match) => !isTimeOfDay(tokens, match)) : matches;
-}
+/** The bit of each kind of trigger. */
+const TRIGGER = { update: 1, keyword: 2, withdrawal: 4, alteration: 8, outcome: 16, openDate: 32, hour: 64 };
+const POSSIBLE_UPDATES = TRIGGER.withdrawal | TRIGGER.alteration | TRIGGER.outcome;
+/** How many messages after a question can be the update that answers it. */
+const MAX_ANSWER_DISTANCE = 3;
 
 const isQuestion = ({ sentences }) => sentences.some((sentence) => sentence.isQuestion);
-const isPreciseDate = (date) => isExplicitDay(date) || Boolean(date.endValue ?? getTime(date.value));
+const isPreciseDate = (date) => isExplicitDay(date) || date.endValue !== null || hasTime(date);
+const isDoubtful = ({ isProposal, score }) => isProposal || score < MIN_EVENT_SCORE;
+const lacksPlace = ({ place }) => !place || place.confidence === CONFIDENCE.GUESSED;
 
-/** Only such an event gains from a message that does no more than name it. */
-const isIncomplete = ({ place, isProposal, score }) =>
-  isProposal || score < MIN_EVENT_SCORE || !place || place.confidence === CONFIDENCE.GUESSED;
+/** Returns the bit of TRIGGER for `match`, or 0 for "Friday night", "day off" and the number of a date. */
+function classifyTrigger(match, tokens) {
+  const { label, start } = match;
+  if (label === 'hour') return tokens[start].date ? 0 : TRIGGER.hour;
+  if (label === 'particle') return start > 0 && POSSESSIVE_ENDING.test(tokens[start - 1].text) ? TRIGGER.update : 0;
+  return TRIGGER[label] ?? (isTimeOfDay(tokens, match) ? 0 : TRIGGER.keyword);
+}
 
-/** Tells whether a trigger in a `message` without a date can concern one of `openEvents`. */
-function isRelevantTrigger({ label, end }, message, openEvents) {
-  if (label === 'update' || label === 'openDate') return true;
-  const plannedEvent = openEvents.getPlannedEvent(message);
-  if (label === 'possibleUpdate') {
-    return plannedEvent !== null || message.terms.some((term) => openEvents.listByNameKey(term).length > 0);
+/** Returns the mask of the kinds of trigger in `message`. */
+function findTriggers({ tokens }) {
+  let triggers = 0;
+  for (let match = findPhrase(tokens, TRIGGERS); match; match = findPhrase(tokens, TRIGGERS, match.end)) {
+    triggers |= classifyTrigger(match, tokens);
   }
-  if (plannedEvent?.name === null) return true;
-  const events = openEvents.listByNameKey(label).concat(openEvents.listByNameKey(message.tokens[end - 1].term));
+  return triggers;
+}
+
+function namesPlace({ sentences }, { members }) {
+  return limitSentences(sentences).some((sentence) => findPlaces(sentence, members, () => false).length > 0);
+}
+
+/** Matches "Is the picnic still on?" before "No, cancelled", which needs the question to tell what it is about. */
+function isAnsweredByUpdate(message, chat) {
+  if (!isQuestion(message)) return false;
+  const answers = chat.messages.slice(message.index + 1, message.index + 1 + MAX_ANSWER_DISTANCE);
+  if (answers.length > 0 && findAskedDetail(answers[0], chat)) return true;
+  return answers.some((answer) => answer.dates.length > 0 || hasCue(findTriggers(answer), ~TRIGGER.keyword));
+}
+
+/** Tells whether a `message` with a keyword and no date can add to what is known about an event. */
+function mayAddToNamedEvent(message, openEvents, chat) {
+  if (openEvents.getPlannedEvent(message)?.name === null) return true;
+  const { tokens, clauses } = message;
+  let isNamed = false;
+  let isPlaceMissing = false;
+  for (const match of findPhrases(tokens, TRIGGERS)) {
+    const named = joinArrays(
+      openEvents.listByNameKey(match.label),
+      openEvents.listByNameKey(tokens[match.end - 1].term),
+    );
+    if (named.length === 0 || classifyTrigger(match, tokens) !== TRIGGER.keyword) continue;
+    if (named.some(isDoubtful) || followsNegation(tokens, match.start)) return true;
+    isNamed = true;
+    isPlaceMissing ||= named.some(lacksPlace);
+  }
+  if (!isNamed) return false;
   return (
-    events.some(isIncomplete) || (events.length > 0 && (isQuestion(message) || message.clauses.some(isConclusion)))
+    isAnsweredByUpdate(message, chat) || ((isPlaceMissing || clauses.some(isConclusion)) && namesPlace(message, chat))
+  );
+}
+
+/** Tells whether a `message` with one of POSSIBLE_UPDATES among its `triggers` and no date can change an event. */
+function mayChangeEvent(message, triggers, openEvents, chat) {
+  const { text, tokens, terms } = message;
+  const plannedEvent = openEvents.getPlannedEvent(message);
+  const events = joinArrays(openEvents.listNamedEvents({ terms, keywords: [] }), plannedEvent ? [plannedEvent] : []);
+  if (events.length === 0) return false;
+  if (hasCue(triggers, TRIGGER.withdrawal)) return true;
+  if (events.some((event) => event.isProposal || event.isCancelled || event.name === null)) return true;
+  return namesPlace(message, chat) || (hasCue(triggers, TRIGGER.alteration) && findPostponement(text, tokens) !== null);
+}
+
+function hasRelevantTrigger(message, hasStartDate, openEvents, chat) {
+  const triggers = findTriggers(message);
+  if (triggers === 0) return false;
+  if (hasCue(triggers, hasStartDate ? TRIGGER.update | TRIGGER.keyword | POSSIBLE_UPDATES : TRIGGER.update))
+    return true;
+  const { sentences } = message;
+  return (
+    (hasCue(triggers, TRIGGER.hour) && limitSentences(sentences).some((sentence) => findBareHour(sentence, false))) ||
+    (hasCue(triggers, TRIGGER.openDate) && limitSentences(sentences).some(statesOpenDate)) ||
+    (hasCue(triggers, TRIGGER.keyword) && mayAddToNamedEvent(message, openEvents, chat)) ||
+    (hasCue(triggers, POSSIBLE_UPDATES) && mayChangeEvent(message, triggers, openEvents, chat))
   );
 }
 
 /** Tells whether `message` gives a time or a place that the planning of an event has led up to. */
 function mayAddDetail(message, hasStartDate, openEvents, chat) {
-  if (mayHaveBareHour(message) && message.sentences.some((sentence) => findBareHour(sentence, false))) return true;
-  const organizers = openEvents.getPlannedEvent(message)?.organizers;
-  if (!organizers) return false;
-  if (!organizers.includes(message.sender)) return hasStartDate && isQuestion(message);
+  const event = openEvents.getPlannedEvent(message);
+  if (!event) return false;
+  if (!event.organizers.includes(message.sender)) return hasStartDate && isQuestion(message);
   return hasStartDate || findAskedDetail(message, chat) !== null;
 }
 
@@ -71,15 +132,18 @@ function mayAddDetail(message, hasStartDate, openEvents, chat) {
 export function mayMentionEvent(message, openEvents, chat) {
   const { dates, kind, tokens } = message;
   if (tokens.length === 0) return false;
-  // A shared place ends with its link.
-  if (kind !== 'text' || getLast(tokens).kind === 'url') return true;
-  const startDates = dates.length > 0 ? dates.filter((date) => isStartDate(date, message)) : dates;
-  if (startDates.some(isPreciseDate)) return true;
-  const triggers = findTriggers(message);
-  if (triggers.some((trigger) => startDates.length > 0 || isRelevantTrigger(trigger, message, openEvents))) return true;
-  return mayAddDetail(message, startDates.length > 0, openEvents, chat);
+  if (kind !== 'text') return true;
+  let hasStartDate = false;
+  for (let index = 0; index < dates.length; index++) {
+    if (!isStartDate(dates[index], message)) continue;
+    if (isPreciseDate(dates[index])) return true;
+    hasStartDate = true;
+  }
+  return (
+    hasRelevantTrigger(message, hasStartDate, openEvents, chat) ||
+    isSharedPlace(message) ||
+    mayAddDetail(message, hasStartDate, openEvents, chat)
+  );
 }
 
-export function mayNameEvent(message) {
-  return findTriggers(message).some(({ label }) => label in CONCEPT_PHRASES);
-}
+export const mayNameEvent = (message) => hasCue(findTriggers(message), TRIGGER.keyword);
