@@ -11,15 +11,22 @@ import { getLast, mapArray } from './collections.js';
 /** Sentences with one space between them make one source range. */
 const MAX_RANGE_GAP = 1;
 
+/** Matches what `sanitizeText` or `collapseWhiteSpace` may change. Few texts have any, and one test is faster. */
+const IRREGULAR_TEXT = /[\0\ud800-\udfff]|[^\S ]| {2}|^ | $/;
+
+const formatLine = (text) => (IRREGULAR_TEXT.test(text) ? collapseWhiteSpace(sanitizeText(text)) : text);
+
 /** Returns `text` as one storable line of at most `maxLength` code units. */
 export function formatField(text, maxLength) {
-  return truncateText(collapseWhiteSpace(sanitizeText(text)), maxLength);
+  return truncateText(formatLine(text), maxLength);
 }
 
 /** Returns `detail`, which is one line or an array of lines, as storable text. */
 function formatDetail(detail) {
-  const text = Array.isArray(detail) ? detail.map(collapseWhiteSpace).join('\n') : collapseWhiteSpace(detail);
-  return truncateText(sanitizeText(text), MAX_ITEM_DETAIL_LENGTH);
+  return truncateText(
+    Array.isArray(detail) ? mapArray(detail, formatLine).join('\n') : formatLine(detail),
+    MAX_ITEM_DETAIL_LENGTH,
+  );
 }
 
 function toSourceRange(source) {

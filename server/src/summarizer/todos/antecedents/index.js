@@ -1,15 +1,15 @@
 import { MODALS, QUANTIFIERS } from '../../acts/cues.js';
 import { getUtterance } from '../../acts/index.js';
-import { getImpliedLemma } from '../../acts/task-nouns.js';
+import { getImpliedLemma, getTaskNounKind } from '../../acts/task-nouns.js';
 import { flatMapArray } from '../../text/collections.js';
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
-import { getTokenAt } from '../../text/tokens.js';
+import { getTokenAt, hasTerm } from '../../text/tokens.js';
 import { listPrecedingSentences } from '../context.js';
 import { getAntecedentFeatures } from '../features/antecedent-features.js';
 import { FAMILY_NAMES } from '../title-cues.js';
 import { removeNoise } from '../titles/words.js';
 import { isLikely } from '../todo.js';
-import { canFillGap, isLikelyNoun } from './constraints.js';
+import { canFillGap, isLikelyNoun, requiresPerson } from './constraints.js';
 import { findGap } from './gap.js';
 import { listNounPhrases } from './noun-phrases.js';
 
@@ -65,7 +65,8 @@ function isCandidate(context, { act, gap, isAllowed }, phrase) {
 
 /** Adds the candidates in `sentence` that end by `endOffset` to the options of `search`. */
 function addOptions(context, search, sentence, position, distance, endOffset = sentence.endOffset) {
-  if (sentence.terms.length === 0 || endOffset <= sentence.startOffset) return;
+  const firstContentWord = sentence.tokens.find(hasTerm);
+  if (!firstContentWord || firstContentWord.endOffset > endOffset) return;
   const phrases = listNounPhrases(context, sentence);
   for (let rank = 0; rank < phrases.length && phrases[rank].head.endOffset <= endOffset; rank++) {
     const phrase = phrases[rank];
@@ -75,21 +76,44 @@ function addOptions(context, search, sentence, position, distance, endOffset = s
   }
 }
 
-/** Adds the candidates before the act of `search`, up to `maxDistance` sentences away, and those in later sources. */
-function collectOptions(context, search, maxDistance) {
-  const { clause, verbToken, tokens } = search.act.action;
-  const { sentence, message } = clause;
-  addOptions(context, search, sentence, 'sameSentence', 0, (verbToken ?? getTokenAt(tokens, 0) ?? clause).startOffset);
-  const preceding = listPrecedingSentences(context, sentence);
-  for (let distance = 0; distance < preceding.length && distance < maxDistance; distance++) {
-    const earlier = preceding[distance];
-    addOptions(context, search, earlier, earlier.message === message ? 'sameMessage' : 'earlierMessage', distance);
-  }
+/**
+ * Tells whether `sentence`, of an earlier message, can change the result of `search`. Its unlisted nouns fill a gap only
+ * for lack of anything better, but they count as further mentions of an option.
+ */
+function isRelevant({ gap, options }, sentence, acceptsAnyNoun) {
+  if (gap && (acceptsAnyNoun || requiresPerson(gap) || gap.objectClass === 'counterpart')) return true;
+  for (const { phrase } of options) if (sentence.terms.includes(phrase.head.term)) return true;
+  return sentence.tokens.some(getTaskNounKind);
+}
+
+function addLaterOptions(context, search) {
   const { sources } = search.todo;
   for (let index = 0; index < sources.length && index < MAX_SOURCE_COUNT; index++) {
     const source = sources[index];
-    if (source.message.index > message.index && !isDigression(context, source))
+    if (source.message.index > search.act.turn.message.index && !isDigression(context, source))
       addOptions(context, search, source, 'laterSource', 0);
+  }
+}
+
+/** Adds the candidates before the act of `search`, and those in later sources of its to-do. */
+function collectOptions(context, search, minScore) {
+  const isStrict = minScore > MAX_DISTANT_SCORE;
+  const { clause, verbToken, tokens } = search.act.action;
+  const { sentence, message } = clause;
+  const maxDistance = isStrict ? NEAR_SENTENCE_COUNT : MAX_SENTENCE_COUNT;
+  addOptions(context, search, sentence, 'sameSentence', 0, (verbToken ?? getTokenAt(tokens, 0) ?? clause).startOffset);
+  let distance = 0;
+  for (; distance < sentence.index && distance < maxDistance; distance++)
+    addOptions(context, search, message.sentences[sentence.index - distance - 1], 'sameMessage', distance);
+  addLaterOptions(context, search);
+  // An earlier message hardly ever has a likely subject.
+  if (!search.gap && minScore >= 0 && search.options.length === 0) return;
+
+  const acceptsAnyNoun = !isStrict && search.options.length === 0;
+  const preceding = listPrecedingSentences(context, sentence);
+  for (; distance < preceding.length && distance < maxDistance; distance++) {
+    if (isRelevant(search, preceding[distance], acceptsAnyNoun))
+      addOptions(context, search, preceding[distance], 'earlierMessage', distance);
   }
 }
 
@@ -105,7 +129,7 @@ function findFullestMention(phrase, options) {
 
 function chooseNounPhrase(context, search, minScore) {
   const { todo, options } = search;
-  collectOptions(context, search, minScore > MAX_DISTANT_SCORE ? NEAR_SENTENCE_COUNT : MAX_SENTENCE_COUNT);
+  collectOptions(context, search, minScore);
   const getFeatures = (option) => getAntecedentFeatures(context, search, option);
   const best = context.model.choose('antecedent', todo, options, getFeatures, minScore);
   return best && findFullestMention(best.phrase, options);

@@ -1,9 +1,10 @@
-import { collapseWhiteSpace, MAX_ITEM_TITLE_LENGTH } from '@tachles/common';
+import { MAX_ITEM_TITLE_LENGTH } from '@tachles/common';
 import { capitalize } from '../../threads/wording.js';
 import { isLikely } from '../todo.js';
 import { listBackground } from './background.js';
 import { chooseDraft } from './draft.js';
 import { formatListLine, hasNamedList, listHeadingSentences } from './heading.js';
+import { joinWords } from './join-tokens.js';
 import { getTitleRules } from './language-rules.js';
 import { chooseNamingAct, hasSpecificVerb } from './naming-act.js';
 import { formatObject } from './object.js';
@@ -27,8 +28,6 @@ const isEmpty = ({ act, verb, tokens, filler }) =>
   !filler &&
   tokens.every((token) => token.isStopWord);
 
-const joinWords = (left, right) => (left && right ? `${left} ${right}` : left || right);
-
 function formatTask(context, todo, draft) {
   const { act, tokens, isPayment } = draft;
   const verb = draft.verb ?? getTitleRules(act.action.clause.language).NEUTRAL_VERB;
@@ -47,7 +46,7 @@ function formatTask(context, todo, draft) {
   // "Venmo Dana $20", but "pay $20 to Dana"
   const isRecipient = tokens.length === 1 && tokens[0].normalized === 'me';
   const task = joinWords(verb, isRecipient ? joinWords(object, amount) : joinWords(amount, object));
-  return capitalize(collapseWhiteSpace(task) || act.action.clause.text);
+  return capitalize(task || act.action.clause.text);
 }
 
 /** Returns the sentence of `phrase`, unless its message is a mere remark or is about another task. */

@@ -16,6 +16,9 @@ function getSeparator(token, next, isNextLast) {
   return isAdjacent ? token.separator.replace(FORMATTING_MARKS_AND_EMOTICONS, '') : ' ';
 }
 
+/** Joins two texts, either of which may be empty, with a space. */
+export const joinWords = (left, right) => (left && right ? `${left} ${right}` : left || right);
+
 const getWrittenText = (tokens, index) => tokens[index].text;
 
 /**

@@ -63,14 +63,17 @@ function findFullerWording(context, todo, { action, turn }) {
   );
 }
 
+function chooseWording({ model }, todo) {
+  const { acts } = todo;
+  if (acts.length === 1) return acts[0].action.isAnaphoric ? null : acts[0];
+  const minScore = Math.min(todo.score - 1, 0);
+  const wordings = acts.filter((act) => !act.action.isAnaphoric && act.score >= minScore && !isAside(todo, act));
+  return model.choose('wording', todo, wordings, (act) => getWordingFeatures(todo, act));
+}
+
 /** Returns the act that best says what `todo` is about, or null if none names its subject. */
 export function chooseNamingAct(context, todo) {
-  const isWording = (act) =>
-    !act.action.isAnaphoric &&
-    act.score >= Math.min(todo.score - 1, 0) &&
-    (todo.acts.length === 1 || !isAside(todo, act));
-  const wordings = todo.acts.filter(isWording);
-  const act = context.model.choose('wording', todo, wordings, (wording) => getWordingFeatures(todo, wording));
+  const act = chooseWording(context, todo);
   return act && (findFullerWording(context, todo, act) ?? act);
 }
 

@@ -5,7 +5,7 @@ import { requiresPerson } from '../antecedents/constraints.js';
 import { expandNounPhrase } from '../antecedents/expansion.js';
 import { listPrecedingTurns } from '../context.js';
 import { PREPOSITIONS } from '../title-cues.js';
-import { joinTokens } from './join-tokens.js';
+import { joinTokens, joinWords } from './join-tokens.js';
 import { getTitleRules } from './language-rules.js';
 
 const LOWER_CASE_LETTER = /[a-z]/;
@@ -76,5 +76,5 @@ export function formatObject(context, todo, draft, verb) {
     formatWords(draft, 0, gap.start, wording),
     formatWords(draft, gap.end, tokens.length, wording),
   ];
-  return `${before} ${formatFiller(context, draft, verb)} ${after}`;
+  return joinWords(joinWords(before, formatFiller(context, draft, verb)), after);
 }
