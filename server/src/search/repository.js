@@ -1,43 +1,30 @@
 import { IS_CURRENT, SELECT_USER_ITEMS } from '../items/repository.js';
 
-/** Returns a substring of both terms: the longest start of `term` that `fallbackTerm` contains. */
-function getSharedTerm(term, fallbackTerm) {
-  const characters = [...term.trimStart()];
-  while (!fallbackTerm.includes(characters.join(''))) characters.pop();
-  return characters.join('');
-}
+// In these fragments $1 is the user id, $2 the current time, $3 the terms and $4 the limit.
+
+// Subqueries, so that each is computed once instead of for every entry.
+const TERMS_SIGNATURE = `(select compute_search_signature(array_to_string($3::text[], ' ')))`;
+const FIRST_BIT_INDEX = `(select position(b'1' in ${TERMS_SIGNATURE}) - 1)`;
+
+/**
+ * True for every entry that contains the terms, and for a few others. Testing one bit first halves the cost. `coalesce`
+ * hides the conditions from the planner, which would expect few rows and sort them all before the limit.
+ */
+const MATCHES_SIGNATURE = `coalesce(get_bit(signature, ${FIRST_BIT_INDEX}) = 1
+  and signature & ${TERMS_SIGNATURE} = ${TERMS_SIGNATURE})`;
+
+/** strpos needs no escaping, and PostgreSQL's full-text search has no Hebrew configuration. */
+const CONTAINS_TERMS = '0 < all (select strpos(search_text, term) from unnest($3::text[]) as term)';
+
+/** Each `limit 1` prevents a join that reads all of the user's rows: texts are read for candidates, items for matches. */
+const SELECT_MATCHES = `
+  select item.* from search_entries as candidate,
+    lateral (select item_id from search_entries where item_id = candidate.item_id and ${CONTAINS_TERMS} limit 1) as entry,
+    lateral (${SELECT_USER_ITEMS} and id = entry.item_id and not is_dismissed and ${IS_CURRENT} limit 1) as item
+  where candidate.user_id = $1 and ${MATCHES_SIGNATURE}
+  order by candidate.sent_at desc, candidate.item_id limit $4`;
 
 export function createSearchRepository(database) {
-  /**
-   * Returns the newest current, undismissed items that contain all `terms` or all `fallbackTerms`. `hasTerms` tells
-   * which. With the `lastItem` of an earlier result, continues after it.
-   */
-  function listCandidates({ userId, now, limit, terms, fallbackTerms = terms, lastItem }) {
-    const values = [userId, now, limit];
-    const bindValue = (value) => `$${values.push(value)}`;
-    // strpos needs no escaping, and PostgreSQL's full-text search has no Hebrew configuration.
-    const buildCondition = (termSet) =>
-      termSet.map((term) => `strpos(search_text, ${bindValue(term)}) > 0`).join(' and ');
-    const conditions = [
-      // Rejects most entries with one strpos, instead of one for each set.
-      buildCondition(terms.map((term, index) => getSharedTerm(term, fallbackTerms[index]))),
-      `(${buildCondition(terms)} or ${buildCondition(fallbackTerms)})`,
-    ];
-    if (lastItem) {
-      const [sentAt, itemId] = [lastItem.sentAt, lastItem.id].map(bindValue);
-      conditions.push(`entry.sent_at <= ${sentAt} and (entry.sent_at < ${sentAt} or entry.item_id > ${itemId})`);
-    }
-    // `limit 1` prevents a join that reads all of the user's items; only the matching ones are read.
-    // `coalesce` hides the conditions from the planner, which would expect few rows and sort them all before the limit.
-    return database.queryRows(
-      `select item.*, ${buildCondition(terms)} as has_terms from search_entries as entry,
-         lateral (${SELECT_USER_ITEMS} and id = entry.item_id and not is_dismissed and ${IS_CURRENT} limit 1) as item
-       where entry.user_id = $1 and coalesce(${conditions.join(' and ')})
-       order by entry.sent_at desc, entry.item_id limit $3`,
-      values,
-    );
-  }
-
   return {
     /** Each item has `id`, `sentAt` and `searchText`. */
     upsertEntries(userId, items) {
@@ -50,16 +37,13 @@ export function createSearchRepository(database) {
       );
     },
 
-    /** Returns the newest current, undismissed items that contain all `terms` or, if none does, all `fallbackTerms`. */
-    async listMatches(userId, [terms, fallbackTerms], limit, now) {
-      const candidates = await listCandidates({ userId, now, limit, terms, fallbackTerms });
-      const matches = candidates.filter((item) => item.hasTerms);
-      // The second query continues the first, so that the user's entries are scanned only once.
-      if (candidates.length === limit && matches.length < limit) {
-        const lastItem = candidates.at(-1);
-        matches.push(...(await listCandidates({ userId, now, limit: limit - matches.length, terms, lastItem })));
+    /** Returns the newest current, undismissed items that contain every term, for the first of `termSets` that has any. */
+    async listMatches(userId, termSets, limit, now) {
+      for (const terms of termSets) {
+        const items = await database.queryRows(SELECT_MATCHES, [userId, now, terms, limit], 'listSearchMatches');
+        if (items.length > 0) return items;
       }
-      return matches.length > 0 ? matches : candidates;
+      return [];
     },
   };
 }

@@ -43,6 +43,21 @@ describeEachBackend('search', (fixture) => {
     assert.deepEqual(await findTitles('balloons buy'), ['Buy red balloons']);
   });
 
+  test('omits an item that has every trigram of the query but not the word', async () => {
+    await fixture.importItems([{ title: 'Buy a cart' }, { title: 'Ask Art about the car' }]);
+
+    assert.deepEqual(await findTitles('cart'), ['Buy a cart']);
+  });
+
+  for (const query of ['b🎉', '5 b', 'oo', '{a,b}', 'c:\\d', 'null']) {
+    test(`finds ${query}`, async () => {
+      const title = 'Room 5b🎉 {a,b} c:\\d null';
+      await fixture.importItems([{ title }, { title: 'Unrelated' }]);
+
+      assert.deepEqual(await findTitles(query), [title]);
+    });
+  }
+
   test('omits the singular if the plural has a match', async () => {
     await fixture.importItems([{ title: 'Bring hats' }, { title: 'Open the hatch' }]);
 
