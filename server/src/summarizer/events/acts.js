@@ -4,7 +4,7 @@ import * as heCues from '../languages/he/event-cues.js';
 import * as he from '../languages/he/event-names.js';
 import { opensWithInversion } from '../questions/inversion.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
-import { getAt } from './arrays.js';
+import { getTokenAt, getWordAt } from '../text/tokens.js';
 import { CUE, findCues, findLeadingCues, hasChangeCue, hasCue, isConclusion, isPlanQuestioned } from './cues.js';
 import { hasTime } from './days.js';
 import { isNameWord, MAX_MODIFIER_COUNT } from './names/name-words.js';
@@ -19,8 +19,8 @@ const EVENT_ASPECTS = compileBilingualPhrases(en.EVENT_ASPECTS, he.EVENT_ASPECTS
 /** Tells whether the date at `tokens[index]` is given as a new one: "now Friday", "6.30 now", "to 7.15", "ל18:00". */
 function isMarkedAsNew({ date, kind }, index, tokens) {
   if (!date) return false;
-  const previous = getAt(tokens, index - 1);
-  const next = getAt(tokens, index + 1)?.normalized;
+  const previous = getTokenAt(tokens, index - 1);
+  const next = getWordAt(tokens, index + 1);
   if (previous?.normalized === 'now' || next === 'now' || next === 'actually') return true;
   const isLoneTime = kind === 'number' && hasTime(date) && !date.endValue && date.kind !== 'calendar';
   return isLoneTime && (previous?.normalized === 'ל' || (previous?.normalized === 'to' && !previous.date));
@@ -63,7 +63,7 @@ function isWithdrawal({ anchor, keywords }) {
   if (!hasPhrase(anchor.tokens, WITHDRAWAL_VERBS)) return false;
   return anchor.clauses.some((clause) => {
     const verb = findPhrase(clause.tokens, WITHDRAWAL_VERBS);
-    if (!verb || NEGATIONS.has(clause.tokens[verb.start - 1]?.normalized)) return false;
+    if (!verb || NEGATIONS.has(getWordAt(clause.tokens, verb.start - 1))) return false;
     const objectIndex = clause.tokens.findIndex((token, index) => index >= verb.end && token.term !== null);
     if (objectIndex === -1) return true;
     const objectEnd =

@@ -1,6 +1,3 @@
-/** Like `values[index] ?? null`. V8 looks up a negative index as a property name, which is many times slower. */
-export const getAt = (values, index) => (index >= 0 && index < values.length ? values[index] : null);
-
 /** Like `left.concat(right)`, but returns one of the arrays itself if the other is empty. */
 export function joinArrays(left, right) {
   if (right.length === 0) return left;

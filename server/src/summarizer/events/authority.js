@@ -1,5 +1,5 @@
 // Decides which mentions may change an event. Most are only about getting there or what to bring.
-import { countDaysBetween, DAYS_PER_WEEK } from '../dates/wall-clock.js';
+import { DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { flatMapArray, getLast } from '../text/collections.js';
 import { findClauseOf } from './clauses.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
@@ -8,7 +8,7 @@ import { CUE, findCues, hasChangeCue, hasCue, isConclusion, statesPrivatePlan } 
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDefinite } from './keywords.js';
 import { getPlace } from './places/select.js';
-import { resolveNear } from './schedule.js';
+import { countDaysMoved } from './schedule.js';
 import { findDateRole } from './times.js';
 
 const MAX_ONE_OFF_MOVE_DAYS = 21;
@@ -96,7 +96,7 @@ function isReannouncement(mention, event) {
   const { day, keyword, name, message } = mention;
   const lastMessage = getLast(event.sources).message;
   if (day.kind === 'relative' || lastMessage === message || !isSubjectOf(day, mention, event)) return false;
-  const dayDistance = Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date)));
+  const dayDistance = countDaysMoved(mention, event);
   if (keyword.category === 'occasion' && isExplicitDay(day) && !hasOtherPlace(mention, event)) {
     return dayDistance <= MAX_ONE_OFF_MOVE_DAYS && (!name.isBare || isDefinite(keyword));
   }

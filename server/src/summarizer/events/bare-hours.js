@@ -4,8 +4,9 @@ import { createDateTime, MINUTES_PER_HOUR } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-times.js';
 import * as he from '../languages/he/event-times.js';
 import { compileBilingualPhrases, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { getTokenAt, getWordAt } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
-import { getAt } from './arrays.js';
+import { findClauseOf } from './clauses.js';
 
 const SMALL_NUMBER = /(?:^|\s)\d\d?(?![\w:/-])/;
 const MINUTE_SUFFIXES = ['', ...Array.from({ length: 12 }, (_, index) => `.${String(5 * index).padStart(2, '0')}`)];
@@ -20,17 +21,21 @@ const HOUR_INTRODUCERS = compileBilingualPhrases(en.HOUR_INTRODUCERS, he.HOUR_IN
 const HOUR_FOLLOWERS = compileBilingualPhrases(en.HOUR_FOLLOWERS, he.HOUR_FOLLOWERS);
 const RANGE_WORDS = new Set([...en.RANGE_WORDS, ...he.RANGE_WORDS]);
 
-const isUndatedHour = ({ wordId, date }) => HOUR_WORDS[wordId] === 1 && date === null;
-
 /** Matches a clause such as "4 to 9". */
 const isHourRange = (tokens) =>
   tokens.length === 3 && RANGE_WORDS.has(tokens[1].normalized) && HOUR_WORDS[tokens[2].wordId] === 1;
 
+/** Tells whether one of HOURS at `tokens[index]` has a word beside it that can mark it as an hour. */
+export function mayBeBareHour(tokens, index) {
+  if (tokens[index].date) return false;
+  if (matchPhraseAt(tokens, index + 1, HOUR_FOLLOWERS) || RANGE_WORDS.has(getWordAt(tokens, index + 1))) return true;
+  return matchPhraseBefore(tokens, index, HOUR_INTRODUCERS) !== null;
+}
+
 function isBareHour({ tokens, sentence }, index, isTimeAsked) {
-  if (!isUndatedHour(tokens[index])) return false;
   if (matchPhraseAt(tokens, index + 1, HOUR_FOLLOWERS)) return true;
   // A noun after the number makes it a count.
-  if (getAt(tokens, index + 1)?.term) return false;
+  if (getTokenAt(tokens, index + 1)?.term) return false;
   if (index > 0) return matchPhraseBefore(tokens, index, HOUR_INTRODUCERS) !== null;
   return isTimeAsked || (sentence.dates.length > 0 && isHourRange(tokens));
 }
@@ -64,10 +69,13 @@ function createDateMatch(token, { tokens, message }) {
  * With `isTimeAsked`, a number that opens a clause is enough.
  */
 export function findBareHour(sentence, isTimeAsked) {
-  if (!sentence.tokens.some(isUndatedHour) || !SMALL_NUMBER.test(sentence.text)) return null;
-  for (const clause of sentence.clauses) {
-    const token = clause.tokens.find((_, index) => isBareHour(clause, index, isTimeAsked));
-    if (token) return createDateMatch(token, clause);
+  const { tokens } = sentence;
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index];
+    if (!HOUR_WORDS[token.wordId] || token.date) continue;
+    const clause = findClauseOf(token, sentence);
+    if (isBareHour(clause, clause.tokens.indexOf(token), isTimeAsked) && SMALL_NUMBER.test(sentence.text))
+      return createDateMatch(token, clause);
   }
   return null;
 }

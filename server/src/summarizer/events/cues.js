@@ -45,7 +45,7 @@ export function findLeadingCues({ clauses, dates, message }, cues) {
   if (!lastDate) return cues;
   const isInPlan = (clause) =>
     clause.startOffset < lastDate.endOffset &&
-    (clause.dates.length > 0 || message.text[clause.startOffset - 1] !== '(');
+    (clause.dates.length > 0 || !message.text.endsWith('(', clause.startOffset));
   if (clauses.every(isInPlan)) return cues;
   return clauses.reduce((mask, clause) => (isInPlan(clause) ? mask | findCues(clause.tokens) : mask), 0);
 }

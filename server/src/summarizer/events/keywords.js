@@ -12,8 +12,8 @@ import {
   matchPhraseAt,
   matchPhraseBefore,
 } from '../text/phrases.js';
+import { getWordAt } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
-import { getAt } from './arrays.js';
 import { hasChangeCue, isConclusionWord } from './cues.js';
 import { hasTime } from './days.js';
 import { isDailyHours, isDisruptionPredicate } from './kinds.js';
@@ -73,7 +73,7 @@ function lacksTheme(tokens, start, end) {
   const head = tokens[start];
   const theme = head.language === 'he' ? tokens[end] : tokens[start - 1];
   if (!theme || head.date) return true;
-  if (getMatchedPrefix(head, KEYWORDS) !== '' && !heNames.INVITATION_ENDINGS.includes(tokens[start - 1]?.normalized))
+  if (getMatchedPrefix(head, KEYWORDS) !== '' && !heNames.INVITATION_ENDINGS.includes(getWordAt(tokens, start - 1)))
     return true;
   return !isJoinedToNext(head.language === 'he' ? head : theme) || !isNameWord(theme);
 }
@@ -221,7 +221,11 @@ export function findKeywords({ clauses, text }) {
       const prefix = getMatchedPrefix(clause.tokens[start], KEYWORDS);
       const keyword = createKeyword(CONCEPTS.get(label), clause, start, end, prefix);
       if (!hasEventSense(keyword)) continue;
-      readContext(keyword, getAt(matches, index - 1), getAt(matches, index + 1));
+      readContext(
+        keyword,
+        index > 0 ? matches[index - 1] : null,
+        index + 1 < matches.length ? matches[index + 1] : null,
+      );
       keywords.push(keyword);
     }
   }
@@ -235,5 +239,5 @@ export function findConcept(noun) {
 
 /** Tells whether `keyword` refers to something known: "the party", "המסיבה". */
 export function isDefinite({ prefix, clause, start }) {
-  return prefix.endsWith('ה') || clause.tokens[start - 1]?.normalized === 'the';
+  return prefix.endsWith('ה') || getWordAt(clause.tokens, start - 1) === 'the';
 }

@@ -1,6 +1,5 @@
 import { countDaysBetween, DAYS_PER_WEEK, getDate, getMinuteOfDay, parseDayNumber } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
 import { haveCommonValue } from './arrays.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
@@ -8,7 +7,7 @@ import { isSameConversation } from './conversation.js';
 import { CUE, hasCue } from './cues.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
 import { isDailyHours, isDayOff } from './kinds.js';
-import { isOnEventDay, readTime, resolveNear } from './schedule.js';
+import { countDaysMoved, isOnEventDay, readTime } from './schedule.js';
 
 const MIN_LINK_SCORE = 3;
 const MAX_IMMINENT_DAYS = 3;
@@ -16,7 +15,7 @@ const MAX_USUAL_MOVE_MINUTES = 120;
 const MAX_CONVERSATION_EVENT_COUNT = 3;
 
 /** The evidence for and against a mention being about a known event. */
-const LINK_WEIGHTS = {
+const WEIGHTS = {
   sharesConcept: 3,
   sharesHeadNoun: 1,
   sharesModifier: 2,
@@ -63,19 +62,17 @@ function sharesModifier({ terms, keyword }, event) {
   return getModifierTerms(event).some((term) => term !== headTerm && terms.includes(term));
 }
 
-function compareNames(mention, event) {
+function scoreNames(mention, event, hasSharedConcept, hasSharedModifier) {
   const { terms, name, keyword } = mention;
-  const hasSharedConcept = sharesConcept(mention, event);
-  const hasSharedModifier = sharesModifier(mention, event);
   const hasOwnModifier = name !== null && name.modifierTerms.length > 0 && !keyword?.isBackground;
-  return {
-    sharesConcept: hasSharedConcept,
-    sharesHeadNoun: keyword !== null && keyword.concept === event.keyword?.concept,
-    sharesModifier: hasSharedModifier,
-    sharesPlace: event.place !== null && haveCommonValue(event.place.terms, terms),
-    hasOtherConcept: !hasSharedConcept && hasOtherConcept(mention, event),
-    hasOtherModifier: hasOwnModifier && !hasSharedModifier && getModifierTerms(event).length > 0,
-  };
+  let score = 0;
+  if (hasSharedConcept) score += WEIGHTS.sharesConcept;
+  else if (hasOtherConcept(mention, event)) score += WEIGHTS.hasOtherConcept;
+  if (hasSharedModifier) score += WEIGHTS.sharesModifier;
+  else if (hasOwnModifier && getModifierTerms(event).length > 0) score += WEIGHTS.hasOtherModifier;
+  if (keyword && keyword.concept === event.keyword?.concept) score += WEIGHTS.sharesHeadNoun;
+  if (event.place && haveCommonValue(event.place.terms, terms)) score += WEIGHTS.sharesPlace;
+  return score;
 }
 
 function namesOldDay(mention, event) {
@@ -85,63 +82,64 @@ function namesOldDay(mention, event) {
   return mention.otherDays.some(isOldDay);
 }
 
-function compareDays(mention, event, isNamed) {
-  const { day, date, act, isDateOpen, passageCues } = mention;
-  if (!event.date) return null;
-  const isOnDay = day !== null && isOnEventDay(mention, event);
+function scoreDays(mention, event, isOnDay, isNamed) {
+  const { day, date, otherDays, passageCues } = mention;
   const isMove = day !== null && hasCue(passageCues, CUE.rescheduling);
-  return {
-    namesOldDay: mention.otherDays.length > 0 && namesOldDay(mention, event),
-    // Many things happen during a trip of several days, and any week has a Friday.
-    isSameDay: isOnDay && (isNamed || (!event.endDate && date === event.date)),
-    isOtherDay: (day ? !isOnDay : isDateOpen && act === 'statement') && !mayChangeDay(mention, event),
-    movesToNearbyDay:
-      isMove && Math.abs(countDaysBetween(event.date, resolveNear(mention, event.date))) <= DAYS_PER_WEEK,
-  };
+  let score = 0;
+  if (otherDays.length > 0 && namesOldDay(mention, event)) score += WEIGHTS.namesOldDay;
+  // Many things happen during a trip of several days, and any week has a Friday.
+  if (isOnDay && (isNamed || (!event.endDate && date === event.date))) score += WEIGHTS.isSameDay;
+  if (isMove && countDaysMoved(mention, event) <= DAYS_PER_WEEK) score += WEIGHTS.movesToNearbyDay;
+  return score;
 }
 
 const countMinutesApart = (time, event) => Math.abs(readTime(time, event).start - event.time.start);
 
-function compareTimes(mention, event) {
+function scoreTimes(mention, event) {
   const { time, day, act, message, isUpdate } = mention;
-  if (!time || !event.time || (event.endDate && act !== 'change')) return null;
   const isOldTime = (date) => date !== time && date.kind === 'time' && countMinutesApart(date, event) === 0;
   const distance = countMinutesApart(time, event);
-  return {
-    isSameTime: distance === 0,
-    isOtherTime: distance > 0 && !mayChangeTime(mention, event),
-    namesOldTime: isUpdate && message.dates.some(isOldTime),
-    movesToNearbyTime: act === 'change' && !day && distance <= MAX_USUAL_MOVE_MINUTES,
-  };
+  let score = 0;
+  if (distance === 0) score += WEIGHTS.isSameTime;
+  else if (!mayChangeTime(mention, event)) score += WEIGHTS.isOtherTime;
+  if (isUpdate && message.dates.some(isOldTime)) score += WEIGHTS.namesOldTime;
+  if (act === 'change' && !day && distance <= MAX_USUAL_MOVE_MINUTES) score += WEIGHTS.movesToNearbyTime;
+  return score;
 }
 
-function describeConversation(mention, event) {
-  if (!isInConversation(mention, event)) return null;
+function scoreConversation(mention, event) {
   const { keyword, day, isUpdate } = mention;
   const isUnnamedFollowUp = isGeneric(keyword) && (isUpdate || !day || !event.date || mayChangeDay(mention, event));
-  return { isInConversation: true, isUnnamedFollowUp };
+  return WEIGHTS.isInConversation + (isUnnamedFollowUp ? WEIGHTS.isUnnamedFollowUp : 0);
 }
 
-function describeUpdate(mention, event, isOnlyEvent) {
+function scoreUpdate(mention, event, isOnlyEvent) {
   const { keyword, act, cues, terms, message } = mention;
-  return {
-    isUpdateByOrganizer: isBackedByOrganizer(mention, event),
-    isUpdateOfOnlyEvent: isOnlyEvent && isGeneric(keyword) && (act !== 'statement' || hasCue(cues, CUE.start)),
-    isUpdateWithSharedTerm: haveCommonValue(event.mentions[0].anchor.terms, terms),
-    isUpdateOfImminentEvent: event.date !== null && parseDayNumber(event.date) - message.dayNumber <= MAX_IMMINENT_DAYS,
-    isUpdateOfDoubtfulEvent: event.score < MIN_EVENT_SCORE,
-  };
+  const isImminent = event.date !== null && parseDayNumber(event.date) - message.dayNumber <= MAX_IMMINENT_DAYS;
+  const isUnnamedUpdate = isGeneric(keyword) && (act !== 'statement' || hasCue(cues, CUE.start));
+  let score = 0;
+  if (isBackedByOrganizer(mention, event)) score += WEIGHTS.isUpdateByOrganizer;
+  if (isOnlyEvent && isUnnamedUpdate) score += WEIGHTS.isUpdateOfOnlyEvent;
+  if (haveCommonValue(event.mentions[0].anchor.terms, terms)) score += WEIGHTS.isUpdateWithSharedTerm;
+  if (isImminent) score += WEIGHTS.isUpdateOfImminentEvent;
+  if (event.score < MIN_EVENT_SCORE) score += WEIGHTS.isUpdateOfDoubtfulEvent;
+  return score;
 }
 
 function scoreLink(mention, event, isOnlyEvent) {
-  const names = compareNames(mention, event);
-  return sumWeights(LINK_WEIGHTS, {
-    names,
-    days: compareDays(mention, event, names.sharesConcept || names.sharesModifier),
-    times: compareTimes(mention, event),
-    conversation: describeConversation(mention, event),
-    update: mention.isUpdate ? describeUpdate(mention, event, isOnlyEvent) : null,
-  });
+  const { day, time, act, isDateOpen, isUpdate } = mention;
+  const isOnDay = day !== null && isOnEventDay(mention, event);
+  const hasOwnDay = event.date !== null && (day ? !isOnDay : isDateOpen && act === 'statement');
+  let score = hasOwnDay && !mayChangeDay(mention, event) ? WEIGHTS.isOtherDay : 0;
+  // Only the evidence of an update can outweigh that.
+  if (score < 0 && !isUpdate) return score;
+  const hasSharedConcept = sharesConcept(mention, event);
+  const hasSharedModifier = sharesModifier(mention, event);
+  score += scoreNames(mention, event, hasSharedConcept, hasSharedModifier);
+  if (event.date) score += scoreDays(mention, event, isOnDay, hasSharedConcept || hasSharedModifier);
+  if (time && event.time && (!event.endDate || act === 'change')) score += scoreTimes(mention, event);
+  if (isInConversation(mention, event)) score += scoreConversation(mention, event);
+  return isUpdate ? score + scoreUpdate(mention, event, isOnlyEvent) : score;
 }
 
 function findLikeliestEvent(mention, events) {

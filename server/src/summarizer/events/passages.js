@@ -1,6 +1,6 @@
 import { getDate } from '../dates/wall-clock.js';
 import { flatMapArray, getLast, mapArray } from '../text/collections.js';
-import { getAt, joinArrays } from './arrays.js';
+import { joinArrays } from './arrays.js';
 import { findBareHour } from './bare-hours.js';
 import { CHANGE_CUES, CUE, findCues, hasCue, settlesDate } from './cues.js';
 import { hasTime, isExplicitDay, isStartDate, selectDay } from './days.js';
@@ -62,8 +62,10 @@ function countNeighbours(anchor, entries, step) {
   // An invitation often has its name in a paragraph of its own, above the date.
   let mayBeHeading = step === -1 && anchor.keywords.length === 0;
   for (; count < MAX_SENTENCE_DISTANCE; count++) {
-    const entry = getAt(entries, anchor.index + step * (count + 1));
-    if (!entry || (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? ''))) break;
+    const index = anchor.index + step * (count + 1);
+    if (index < 0 || index >= entries.length) break;
+    const entry = entries[index];
+    if (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? '')) break;
     if (entry.paragraphIndex !== anchor.paragraphIndex && !mayBeHeading) break;
     mayBeHeading &&= entry.keywords.length === 0;
   }

@@ -1,11 +1,12 @@
 // One scan rules out most messages, before any of them is split into passages.
+import { hasDateWord } from '../dates/lexicon.js';
 import { findPostponement } from '../dates/postponement.js';
 import * as en from '../languages/en/event-cues.js';
 import { CANCELLATION_PARTICLE } from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-cues.js';
-import { compilePhrases, findPhrase, findPhrases } from '../text/phrases.js';
+import { compilePhrases, findPhrases } from '../text/phrases.js';
 import { joinArrays } from './arrays.js';
-import { findBareHour, HOURS } from './bare-hours.js';
+import { HOURS, mayBeBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
 import { hasCue, isConclusion, statesOpenDate } from './cues.js';
 import { hasTime, isExplicitDay, isStartDate } from './days.js';
@@ -44,22 +45,22 @@ const isPreciseDate = (date) => isExplicitDay(date) || date.endValue !== null ||
 const isDoubtful = ({ isProposal, score }) => isProposal || score < MIN_EVENT_SCORE;
 const lacksPlace = ({ place }) => !place || place.confidence === CONFIDENCE.GUESSED;
 
-/** Returns the bit of TRIGGER for `match`, or 0 for "Friday night", "day off" and the number of a date. */
+/** Returns the bit of TRIGGER for `match`, or 0 for "Friday night", "day off" and a count. */
 function classifyTrigger(match, tokens) {
   const { label, start } = match;
-  if (label === 'hour') return tokens[start].date ? 0 : TRIGGER.hour;
+  if (label === 'hour') return mayBeBareHour(tokens, start) ? TRIGGER.hour : 0;
   if (label === 'particle') return start > 0 && POSSESSIVE_ENDING.test(tokens[start - 1].text) ? TRIGGER.update : 0;
   return TRIGGER[label] ?? (isTimeOfDay(tokens, match) ? 0 : TRIGGER.keyword);
 }
 
-/** Returns the mask of the kinds of trigger in `message`. */
-function findTriggers({ tokens }) {
+/** Returns the mask of the kinds of trigger among `matches`. */
+function classifyTriggers(matches, tokens) {
   let triggers = 0;
-  for (let match = findPhrase(tokens, TRIGGERS); match; match = findPhrase(tokens, TRIGGERS, match.end)) {
-    triggers |= classifyTrigger(match, tokens);
-  }
+  for (let index = 0; index < matches.length; index++) triggers |= classifyTrigger(matches[index], tokens);
   return triggers;
 }
+
+const findTriggers = ({ tokens }) => classifyTriggers(findPhrases(tokens, TRIGGERS), tokens);
 
 function namesPlace({ sentences }, { members }) {
   return limitSentences(sentences).some((sentence) => findPlaces(sentence, members, () => false).length > 0);
@@ -74,12 +75,12 @@ function isAnsweredByUpdate(message, chat) {
 }
 
 /** Tells whether a `message` with a keyword and no date can add to what is known about an event. */
-function mayAddToNamedEvent(message, openEvents, chat) {
+function mayAddToNamedEvent(message, matches, openEvents, chat) {
   if (openEvents.getPlannedEvent(message)?.name === null) return true;
   const { tokens, clauses } = message;
   let isNamed = false;
   let isPlaceMissing = false;
-  for (const match of findPhrases(tokens, TRIGGERS)) {
+  for (const match of matches) {
     const named = joinArrays(
       openEvents.listByNameKey(match.label),
       openEvents.listByNameKey(tokens[match.end - 1].term),
@@ -103,19 +104,21 @@ function mayChangeEvent(message, triggers, openEvents, chat) {
   if (events.length === 0) return false;
   if (hasCue(triggers, TRIGGER.withdrawal)) return true;
   if (events.some((event) => event.isProposal || event.isCancelled || event.name === null)) return true;
-  return namesPlace(message, chat) || (hasCue(triggers, TRIGGER.alteration) && findPostponement(text, tokens) !== null);
+  return (
+    namesPlace(message, chat) ||
+    (hasCue(triggers, TRIGGER.alteration) && hasDateWord(tokens) && findPostponement(text, tokens) !== null)
+  );
 }
 
 function hasRelevantTrigger(message, hasStartDate, openEvents, chat) {
-  const triggers = findTriggers(message);
+  const matches = findPhrases(message.tokens, TRIGGERS);
+  const triggers = classifyTriggers(matches, message.tokens);
   if (triggers === 0) return false;
-  if (hasCue(triggers, hasStartDate ? TRIGGER.update | TRIGGER.keyword | POSSIBLE_UPDATES : TRIGGER.update))
-    return true;
+  if (hasCue(triggers, TRIGGER.update | TRIGGER.hour) || (hasStartDate && triggers !== TRIGGER.openDate)) return true;
   const { sentences } = message;
   return (
-    (hasCue(triggers, TRIGGER.hour) && limitSentences(sentences).some((sentence) => findBareHour(sentence, false))) ||
     (hasCue(triggers, TRIGGER.openDate) && limitSentences(sentences).some(statesOpenDate)) ||
-    (hasCue(triggers, TRIGGER.keyword) && mayAddToNamedEvent(message, openEvents, chat)) ||
+    (hasCue(triggers, TRIGGER.keyword) && mayAddToNamedEvent(message, matches, openEvents, chat)) ||
     (hasCue(triggers, POSSIBLE_UPDATES) && mayChangeEvent(message, triggers, openEvents, chat))
   );
 }
@@ -132,7 +135,7 @@ function mayAddDetail(message, hasStartDate, openEvents, chat) {
 export function mayMentionEvent(message, openEvents, chat) {
   const { dates, kind, tokens } = message;
   if (tokens.length === 0) return false;
-  if (kind !== 'text') return true;
+  if (kind === 'event' || kind === 'location') return true;
   let hasStartDate = false;
   for (let index = 0; index < dates.length; index++) {
     if (!isStartDate(dates[index], message)) continue;

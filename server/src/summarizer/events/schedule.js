@@ -3,10 +3,9 @@ import { applyMeridiem, NOON } from '../dates/parsers/clock.js';
 import {
   addDays,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getDateFields,
   getMinuteOfDay,
-  getWeekday,
-  getWeekdayOnOrAfter,
   MINUTES_PER_HOUR,
   setDayOfMonth,
 } from '../dates/wall-clock.js';
@@ -25,19 +24,21 @@ const MAX_TIME_CHANGE_MINUTES = 9 * MINUTES_PER_HOUR;
 
 /** Returns the date that a mention means for an event on `eventDate`: its "Sunday" is the one nearest to that. */
 export function resolveNear({ day, date, time, moveDirection, act }, eventDate) {
-  if (!eventDate || day.kind === 'calendar' || (eventDate === date && !moveDirection)) return date;
+  if (!eventDate || day.kind === 'calendar') return date;
   // "No yoga this week" is about whichever day yoga is on.
   if (day.kind === 'period' && isCalledOff(act) && countDaysBetween(date, eventDate) <= WEEKEND_DAY_COUNT)
     return eventDate;
-  let nearDate = null;
   if (day.kind === 'weekday') {
-    const isSameDayMove = time && getWeekday(date) === getWeekday(eventDate);
-    const weekStart = addDays(eventDate, WEEK_START_OFFSETS[(!isSameDayMove && moveDirection) || 'around']);
-    nearDate = getWeekdayOnOrAfter(weekStart, getWeekday(date));
+    const distance = countDaysBetween(date, eventDate);
+    const isSameDayMove = time && distance % DAYS_PER_WEEK === 0;
+    const weekStart = distance + WEEK_START_OFFSETS[(!isSameDayMove && moveDirection) || 'around'];
+    return weekStart > 0 ? addDays(date, Math.ceil(weekStart / DAYS_PER_WEEK) * DAYS_PER_WEEK) : date;
   }
-  if (day.kind === 'dayOfMonth') nearDate = setDayOfMonth(eventDate, getDateFields(date).day);
+  const nearDate = day.kind === 'dayOfMonth' && setDayOfMonth(eventDate, getDateFields(date).day);
   return nearDate && nearDate > date ? nearDate : date;
 }
+
+export const countDaysMoved = (mention, { date }) => Math.abs(countDaysBetween(date, resolveNear(mention, date)));
 
 export function isOnEventDay(mention, { date, endDate }) {
   if (date === null) return false;

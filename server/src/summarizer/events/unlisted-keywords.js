@@ -3,7 +3,7 @@ import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
 import { compileBilingualPhrases, findPhrase, matchPhraseAt, matchPhraseBefore, skipPhrases } from '../text/phrases.js';
-import { getAt } from './arrays.js';
+import { getTokenAt } from '../text/tokens.js';
 import { findClauseOf } from './clauses.js';
 import { hasChangeCue } from './cues.js';
 import { createKeyword } from './keywords.js';
@@ -47,7 +47,7 @@ function createUnlistedKeyword(clause, { start, end }, members) {
 /** Matches "is on Friday" and "is at the club" at `tokens[index]`. */
 function isScheduled(tokens, index) {
   const verb = matchPhraseAt(tokens, index, SCHEDULING_VERBS);
-  const next = verb && getAt(tokens, verb.end);
+  const next = verb && getTokenAt(tokens, verb.end);
   return next !== null && (next.date !== null || VENUE_PREPOSITIONS.includes(next.normalized));
 }
 

@@ -1,5 +1,5 @@
 // Helpers for reading noun phrases, which names and places share.
-import { getAt } from './arrays.js';
+import { getTokenAt } from '../text/tokens.js';
 
 export { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 
@@ -38,7 +38,11 @@ export function extendRight(tokens, end, maxCount, isAccepted) {
 export function extendLeft(tokens, start, maxCount, isAccepted) {
   let index = start;
   const limit = Math.max(0, start - maxCount);
-  while (index > limit && isJoinedToNext(tokens[index - 1]) && isAccepted(tokens[index - 1], getAt(tokens, index - 2)))
+  while (
+    index > limit &&
+    isJoinedToNext(tokens[index - 1]) &&
+    isAccepted(tokens[index - 1], getTokenAt(tokens, index - 2))
+  )
     index--;
   return index;
 }

@@ -9,8 +9,8 @@ import {
 import { getLast } from '../../text/collections.js';
 import { compilePhrases, matchPhraseAt, matchPhraseBefore } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
+import { getWordAt } from '../../text/tokens.js';
 import { createWordIdSet } from '../../text/word-ids.js';
-import { getAt } from '../arrays.js';
 import { extendLeft, extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 import { formatDisruption } from './disruption.js';
 import { isNameWord, MAX_MODIFIER_COUNT, skipComplement } from './name-words.js';
@@ -83,7 +83,7 @@ export function formatName(tokens, keyword, members) {
   const text =
     formatWithTitleNoun(tokens, keyword) ??
     (isPredicate ? (formatDisruption(tokens, keyword) ?? formatHeadline(tokens)) : sliceText(clause.message, tokens));
-  const previousWord = getAt(clause.tokens, clause.tokens.indexOf(tokens[0]) - 1)?.normalized;
+  const previousWord = getWordAt(clause.tokens, clause.tokens.indexOf(tokens[0]) - 1);
   const isWritersOwn = previousWord === 'my' || (previousWord === 'i' && category === 'appointment');
   const owner = isWritersOwn && members.getFirstName(clause.message.sender);
   if (owner && !POSSESSIVE_ENDING.test(tokens[0].text)) return formatOwnedName(text, owner);

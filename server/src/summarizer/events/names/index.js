@@ -20,6 +20,7 @@ import { readStatement } from './statement.js';
  * @property {{ text: string, elderGender: string | null } | null} owner See `findOwner`.
  */
 
+const FIRST_WORD = /^[^ ]*/;
 const VISITORS = new Set([...enNouns.VISITORS, ...heNouns.VISITORS]);
 const PRACTITIONERS = new Set([...enNouns.PRACTITIONERS, ...heNouns.PRACTITIONERS]);
 const SPORTS = new Set([...enNouns.SPORTS, ...heNouns.SPORTS]);
@@ -30,7 +31,7 @@ export const PARTY_CONCEPTS = [...enNouns.PARTY_CONCEPTS, ...heNouns.PARTY_CONCE
 function listConcepts({ concept, isPredicate }, phrase) {
   if (SPORTS.has(concept)) return [concept, ...GAME_CONCEPTS];
   if (PARTY_CONCEPTS.includes(concept)) return PARTY_CONCEPTS;
-  return isPredicate ? [concept, findConcept(phrase.split(' ', 1)[0]) ?? concept] : [concept];
+  return isPredicate ? [concept, findConcept(FIRST_WORD.exec(phrase)[0]) ?? concept] : [concept];
 }
 
 /** A person is no event, so "plumber" becomes "plumber visit". */

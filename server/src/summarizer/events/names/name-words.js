@@ -1,8 +1,8 @@
 import * as en from '../../languages/en/event-names.js';
 import * as he from '../../languages/he/event-names.js';
 import { FIRST_NAMES } from '../../languages/he/first-names.js';
+import { getTokenAt, getWordAt } from '../../text/tokens.js';
 import { createWordIdSet } from '../../text/word-ids.js';
-import { getAt } from '../arrays.js';
 import { extendRight, isCapitalized } from '../words.js';
 
 export const MAX_MODIFIER_COUNT = 4;
@@ -37,11 +37,11 @@ export function skipComplement(tokens, start) {
   if (start + 1 >= tokens.length || !NAME_CONNECTORS[tokens[start].wordId] || tokens[start].date) return start;
   const hasArticle = ARTICLES[tokens[start + 1].wordId];
   const nounIndex = start + (hasArticle ? 2 : 1);
-  const noun = getAt(tokens, nounIndex);
+  const noun = getTokenAt(tokens, nounIndex);
   if (!noun?.term) return start;
   const isInfinitive = noun.language === 'en' && noun.verbs.length > 0 && !hasArticle && !isCapitalized(noun);
   if (isInfinitive) return start;
   const end = extendRight(tokens, nounIndex + 1, MAX_COMPLEMENT_MODIFIER_COUNT, isNameWord);
-  const isInProperName = getAt(tokens, end)?.normalized === 'of' && isCapitalized(tokens[end - 1]);
+  const isInProperName = getWordAt(tokens, end) === 'of' && isCapitalized(tokens[end - 1]);
   return isInProperName ? skipComplement(tokens, end) : end;
 }

@@ -12,6 +12,7 @@ import {
   matchPhraseBefore,
 } from '../../text/phrases.js';
 import { sliceText } from '../../text/spans.js';
+import { getWordAt } from '../../text/tokens.js';
 import { listEarlierMessages } from '../conversation.js';
 import { isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 
@@ -75,7 +76,7 @@ export function findPronounOwner({ clause: { tokens, message }, category, start,
 
 /** Returns the one or two names that end at `tokens[index]`: "Ava and Ben", "נועם ויונתן". */
 function readNames({ tokens, message }, index) {
-  const isAfterAnd = tokens[index - 1]?.normalized === 'and';
+  const isAfterAnd = getWordAt(tokens, index - 1) === 'and';
   const otherIndex = isAfterAnd ? index - 2 : index - Number(tokens[index].normalized.startsWith('ו'));
   const start = tokens[otherIndex]?.term ? otherIndex : index;
   return sliceText(message, tokens.slice(start, index + 1)).replace(POSSESSIVE_ENDING, '');

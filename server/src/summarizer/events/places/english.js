@@ -9,10 +9,10 @@ import {
 } from '../../languages/en/event-places.js';
 import { getLast } from '../../text/collections.js';
 import { compilePhrases, findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../../text/phrases.js';
+import { getTokenAt, getWordAt } from '../../text/tokens.js';
 import { createWordIdSet } from '../../text/word-ids.js';
 import { capitalize } from '../../threads/wording.js';
 import { isHonorific } from '../../threads/words.js';
-import { getAt } from '../arrays.js';
 import { extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
 
@@ -37,15 +37,17 @@ const isTitleCase = (token) => token !== null && !token.date && isCapitalized(to
 function continuesProperName(tokens, index) {
   if (!isTitleCase(tokens[index - 1])) return false;
   if (!NAME_JOINERS.includes(tokens[index].normalized)) return isTitleCase(tokens[index]) && tokens[index].isStopWord;
-  const next = getAt(tokens, index + 2);
+  const next = getTokenAt(tokens, index + 2);
   const endsName = !next || next.date || isTitleCase(next) || PREPOSITIONS[next.wordId] || matchVenueAt([next], 0);
-  return isTitleCase(getAt(tokens, index + 1)) && Boolean(endsName);
+  return isTitleCase(getTokenAt(tokens, index + 1)) && Boolean(endsName);
 }
 
 /** Matches the stop word that opens "Mrs Patel's classroom" and "Our Lady of Lourdes". */
 function opensProperName(tokens, index) {
   return (
-    index > 0 && isTitleCase(getAt(tokens, index + 1)) && (tokens[index].text === 'Our' || isHonorific(tokens[index]))
+    index > 0 &&
+    isTitleCase(getTokenAt(tokens, index + 1)) &&
+    (tokens[index].text === 'Our' || isHonorific(tokens[index]))
   );
 }
 
@@ -96,8 +98,7 @@ function matchPrepositionalPlace(clause, index) {
 /** Matches the name in "the new venue is The Orangery" and "venue will be the terrace". */
 function matchPredicativePlace(clause, index) {
   const { tokens } = clause;
-  if (!VENUE_SUBJECTS.includes(getAt(tokens, index - (tokens[index].normalized === 'be' ? 2 : 1))?.normalized))
-    return null;
+  if (!VENUE_SUBJECTS.includes(getWordAt(tokens, index - (tokens[index].normalized === 'be' ? 2 : 1)))) return null;
   const words = readNounPhrase(tokens, index + 1);
   const isPlace = words && (words.some(isCapitalized) || hasVenueNoun(words));
   return isPlace ? createPlace(clause, words, CONFIDENCE.LABELLED, { isDestination: true }) : null;

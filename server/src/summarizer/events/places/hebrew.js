@@ -13,8 +13,8 @@ import {
 } from '../../languages/he/event-places.js';
 import { getLast } from '../../text/collections.js';
 import { getMatchedPrefix } from '../../text/phrases.js';
+import { getTokenAt } from '../../text/tokens.js';
 import { createWordIdSet } from '../../text/word-ids.js';
-import { getAt } from '../arrays.js';
 import { isContentWord } from '../names/name-words.js';
 import { extendRight } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';
@@ -120,11 +120,11 @@ function matchUnlistedPlace(clause, index) {
   const { tokens } = clause;
   const token = tokens[index];
   if (token.forms.length === 1 || !isPlaceWord(token) || token.verbs.length > 0) return null;
-  const previous = getAt(tokens, index - 1);
+  const previous = getTokenAt(tokens, index - 1);
   const followsBooking = VENUE_INTRODUCERS.includes(previous?.normalized);
   const isWholeAnswer = token === clause.message.tokens[0] && clause.message.tokens.length <= MAX_ANSWER_LENGTH;
   const isLikely = followsBooking || isWholeAnswer || previous?.date || LOCATION_VERBS.includes(previous?.normalized);
-  if (!isLikely && !getAt(tokens, index + 1)?.date) return null;
+  if (!isLikely && !getTokenAt(tokens, index + 1)?.date) return null;
   // The name of a restaurant can have any words, as "דג על הגדה" does.
   const isRestOfClause = followsBooking && tokens.length - index <= MAX_MODIFIER_COUNT && !getLast(tokens).date;
   const words = isRestOfClause ? tokens.slice(index) : readNounPhrase(tokens, index, index + 1);
