@@ -7,42 +7,57 @@ const WEIGHT_BY_KIND = { subjectNoun: 1, subject: 1, noun: 1, other: 0.6, name: 
 /** Shared, and never modified. */
 const NO_KEYWORDS = [];
 
-/**
- * Something that two messages can have in common. There is one object per keyword in a chat.
- * @typedef {object} Keyword
- * @property {'subjectNoun' | 'noun' | 'name' | 'verb' | 'other' | 'subject' | 'date' | 'event' | 'todo'} kind
- * @property {string | number | null} name A word's stem, a subject's name or a date's day number.
- * @property {number} weight The higher, the more a match says. It is 0 for dates, events and to-dos.
- * @property {import('./posts.js').Post[]} posts Those that have it. For a word they are in chat order.
- * @property {Keyword[]} subjects Those of a subject noun, the narrowest first.
- * @property {object | null} item The event or to-do.
- * @property {import('./posts.js').Post | null} lastPost The last of `posts`.
- * @property {number} lastPostIndex Of the latest post with it that `splitPassages` has read.
- * @property {number} latestThreadIndex Of the latest thread with it that `linkPassages` has built, or -1.
- * @property {number} previousThreadIndex Of the one before that, or -1.
- */
+/** Something that two messages can have in common. There is one object per keyword in a chat. */
+export class Keyword {
+  /** The higher, the more a match says. It is 0 for dates, events and to-dos. */
+  weight = 0;
+  /** The Keywords of the subjects of a subject noun, the narrowest first. */
+  subjects = NO_KEYWORDS;
+  postCount = 0;
+  /** The index of the latest post with it that `splitPassages` has read. */
+  lastPostIndex = -1;
+  /** The indexes of the two latest threads with it that `linkPassages` has built. */
+  latestThreadIndex = -1;
+  previousThreadIndex = -1;
+  #lastPost = null;
+  /** The posts before `#lastPost`, as a linked list of `{ post, previous }`. Few keywords ever need an array. */
+  #previous = null;
+  #posts = null;
+
+  /**
+   * @param {'subjectNoun' | 'noun' | 'name' | 'verb' | 'other' | 'subject' | 'date' | 'event' | 'todo'} kind
+   * @param {string | number | null} name A word's stem, a subject's name or a date's day number.
+   * @param {object | null} item The event or to-do.
+   */
+  constructor(kind, name, item = null) {
+    this.kind = kind;
+    this.name = name;
+    this.item = item;
+  }
+
+  /** Adds this keyword to `post`, unless that is the last post that got it. */
+  addTo(post) {
+    if (this.#lastPost === post) return;
+    if (this.#lastPost) this.#previous = { post: this.#lastPost, previous: this.#previous };
+    this.#lastPost = post;
+    this.postCount++;
+    post.keywords.push(this);
+  }
+
+  /** The posts that have it; for a word, in chat order. Every post must have its keywords. */
+  get posts() {
+    if (this.#posts) return this.#posts;
+    const posts = this.#lastPost ? [this.#lastPost] : [];
+    for (let node = this.#previous; node; node = node.previous) posts.push(node.post);
+    return (this.#posts = posts.reverse());
+  }
+}
 
 export const isNoun = (keyword) => keyword.kind === 'subjectNoun' || keyword.kind === 'noun';
 
 export function sharesKeyword(keywords, otherKeywords) {
   for (let index = 0; index < keywords.length; index++) if (otherKeywords.includes(keywords[index])) return true;
   return false;
-}
-
-/** @returns {Keyword} */
-export function createKeyword(kind, name, item = null) {
-  return {
-    kind,
-    name,
-    weight: 0,
-    posts: [],
-    subjects: NO_KEYWORDS,
-    item,
-    lastPost: null,
-    lastPostIndex: -1,
-    latestThreadIndex: -1,
-    previousThreadIndex: -1,
-  };
 }
 
 /** Returns the table that interns the Keywords of the words and days of a chat. */
@@ -57,7 +72,7 @@ export function createKeywordTable({ messages, members, wordCount, termLimit }, 
   const allKeywords = [];
 
   function addKeyword(kind, name) {
-    const keyword = createKeyword(kind, name);
+    const keyword = new Keyword(kind, name);
     allKeywords.push(keyword);
     return keyword;
   }
@@ -105,7 +120,7 @@ export function createKeywordTable({ messages, members, wordCount, termLimit }, 
     assignWeights() {
       const maxLogCount = Math.log(Math.max(messages.length, MIN_CHAT_LENGTH) + 1);
       for (const keyword of allKeywords) {
-        const rarity = 1 - Math.log(Math.max(keyword.posts.length, 1)) / maxLogCount;
+        const rarity = 1 - Math.log(keyword.postCount || 1) / maxLogCount;
         keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
       }
     },

@@ -9,7 +9,7 @@ const MAX_POLL_RESULT_DISTANCE = 9;
 const MIN_REPEATED_POST_SHARE = 0.07;
 
 /** Returns the share of the chat's mentions of `keyword` that `postCount` is. */
-const measureShare = (keyword, postCount) => postCount / Math.max(keyword.posts.length, 1);
+const measureShare = (keyword, postCount) => postCount / (keyword.postCount || 1);
 
 /** Returns the share of the keyword weight of `post` that `coveredWeight` is. */
 function measureCoverage({ threadKeywords }, coveredWeight) {
@@ -40,7 +40,7 @@ function addOverlapFeatures(sum, later, earlier) {
     // Most rare words occur in one passage only.
     const earlierCount = keyword.latestThreadIndex === -1 ? 0 : countPosts(earlier, keyword);
     if (earlierCount === 0) continue;
-    const { kind, weight, posts, item } = keyword;
+    const { kind, weight, postCount, item } = keyword;
     if (later.opening.threadKeywords.includes(keyword)) {
       openingWeight += weight;
       openingSharesItem ||= item !== null;
@@ -49,7 +49,7 @@ function addOverlapFeatures(sum, later, earlier) {
     sharesMainNoun ||= keyword === later.mainNoun;
     const laterCount = later.counts[index];
     // Both parts of one message have the keyword, which is no evidence.
-    if (laterCount >= posts.length) continue;
+    if (laterCount >= postCount) continue;
     const product = weight * weight * Math.sqrt(earlierCount * laterCount);
     if (kind === 'subject') subjectProduct += product;
     else wordProduct += product;
@@ -59,7 +59,7 @@ function addOverlapFeatures(sum, later, earlier) {
       dateShare = Math.max(dateShare, measureShare(keyword, earlierCount + laterCount));
       namesEventDay ||= earlier.eventDayNumbers.includes(keyword.name);
     } else if (isNoun(keyword) || kind === 'other') {
-      exclusivity += (weight * earlierCount) / (posts.length - laterCount);
+      exclusivity += (weight * earlierCount) / (postCount - laterCount);
       if (earlierCount > maxIncidentalCount) repeatedCount++;
     }
   }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../text/time.js';
-import { createKeyword } from './keywords.js';
+import { Keyword } from './keywords.js';
 import { addLinkFeatures } from './link-features.js';
 import { getDelayMs } from './posts.js';
 import { addPassage, createThread } from './thread.js';
@@ -97,7 +97,7 @@ function linkPassage(passage, minScore, linker) {
 /** Returns the threads that `passages` form. */
 export function linkPassages(passages, model) {
   // Every passage has this keyword, so that the latest threads are always candidates.
-  const recencyKeyword = createKeyword('other', null);
+  const recencyKeyword = new Keyword('other', null);
   recencyKeyword.weight = RECENCY_WEIGHT;
   const linker = { threads: [], overlaps: new Float64Array(passages.length), recencyKeyword, model };
   let weekStartIndex = 0;

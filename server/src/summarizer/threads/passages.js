@@ -30,7 +30,7 @@ function addKeywordFeatures(sum, post, startIndex) {
     } else {
       newCount++;
       hasNewSubject ||= keyword.kind === 'subject';
-      resumesItem ||= keyword.item !== null && keyword.posts[0].index < post.index;
+      resumesItem ||= keyword.item !== null && keyword.item.sourceRefs[0] < post.index;
     }
   }
   const { weights } = sum;

@@ -3,7 +3,7 @@ import { mapArray } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { GREETINGS, REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 import { findDigression, isCitedBy } from './digressions.js';
-import { createKeyword } from './keywords.js';
+import { Keyword } from './keywords.js';
 import { isInNounPosition } from './words.js';
 
 /** Bounds the work for a pasted document. */
@@ -51,7 +51,7 @@ export const isCitedByEvent = ({ keywords }) => keywords.some(({ item }) => item
 
 /** Returns the time from one post to another. A late delivery can step back in time, which counts as no delay. */
 export function getDelayMs(earlier, later) {
-  return Math.max(later.timeMs - earlier.timeMs, 0);
+  return later.timeMs > earlier.timeMs ? later.timeMs - earlier.timeMs : 0;
 }
 
 export function listPrecedingPosts(post, posts, maxDistance, maxDelayMs) {
@@ -65,14 +65,6 @@ export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
   let endIndex = Math.min(startIndex + maxDistance, posts.length);
   while (endIndex > startIndex && getDelayMs(post, posts[endIndex - 1]) > maxDelayMs) endIndex--;
   return posts.slice(startIndex, endIndex);
-}
-
-/** Posts get their keywords in chat order, so `post` has `keyword` already only if it is its last post. */
-function addKeyword(post, keyword) {
-  if (keyword.lastPost === post) return;
-  keyword.lastPost = post;
-  post.keywords.push(keyword);
-  keyword.posts.push(post);
 }
 
 const isQuestion = (sentence) => sentence.isQuestion;
@@ -111,9 +103,9 @@ function addWordKeywords(post, { getKeyword }) {
   for (let index = 0; index < tokens.length && post.keywords.length < MAX_WORD_KEYWORD_COUNT; index++) {
     const keyword = getKeyword(tokens[index]);
     if (!keyword) continue;
-    addKeyword(post, keyword);
+    keyword.addTo(post);
     const { subjects, kind } = keyword;
-    for (let position = 0; position < subjects.length; position++) addKeyword(post, subjects[position]);
+    for (let position = 0; position < subjects.length; position++) subjects[position].addTo(post);
     if ((kind === 'other' || kind === 'verb') && isInNounPosition(tokens, index)) keyword.kind = 'noun';
   }
 }
@@ -121,29 +113,29 @@ function addWordKeywords(post, { getKeyword }) {
 function addDateKeywords(post, { getDayKeyword }) {
   const { dates, dayNumber } = post.message;
   for (let index = 0; index < dates.length; index++) {
-    const namedDayNumber = dates[index].kind === 'time' ? dayNumber : parseDayNumber(dates[index].value);
-    if (namedDayNumber > dayNumber) addKeyword(post, getDayKeyword(namedDayNumber));
+    const date = dates[index];
+    if (date.kind !== 'time' && date.dayNumber > dayNumber) getDayKeyword(date.dayNumber).addTo(post);
   }
 }
 
 /** Gives the sources of `item` a keyword of their own, and that of its day. */
 function addItemKeywords(posts, item, { getDayKeyword }) {
-  const keyword = createKeyword(item.type, null, item);
+  const keyword = new Keyword(item.type, null, item);
   const date = item.startAt ?? item.dueAt;
   const day = date && getDayKeyword(parseDayNumber(date));
   posts[item.sourceRefs[0]].newItemType ??= item.type;
   for (const index of item.sourceRefs) {
     const post = posts[index];
     post.items = post.items === NO_ITEMS ? [item] : [...post.items, item];
-    addKeyword(post, keyword);
-    if (day && !post.keywords.includes(day)) addKeyword(post, day);
+    keyword.addTo(post);
+    if (day && !post.keywords.includes(day)) day.addTo(post);
   }
 }
 
 /** Returns the keywords of `post` that come from `sentences`. */
 function selectKeywords(post, sentences, { listKeywords, getDayKeyword }) {
   const words = listKeywords(sentences.flatMap(({ tokens }) => tokens));
-  const days = sentences.flatMap(({ dates }) => dates).map(({ value }) => getDayKeyword(parseDayNumber(value)));
+  const days = sentences.flatMap(({ dates }) => dates).map(({ dayNumber }) => getDayKeyword(dayNumber));
   const keywords = new Set([...words, ...words.flatMap(({ subjects }) => subjects), ...days]);
   return post.keywords.filter((keyword) =>
     keyword.item ? sentences.some((sentence) => isCitedBy(keyword.item, sentence)) : keywords.has(keyword),

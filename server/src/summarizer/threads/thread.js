@@ -26,9 +26,9 @@ const MAX_KEYWORD_COUNT = 2000;
  * @property {number} squaredSubjectNorm Of the vector of its subjects.
  */
 
-export function countPosts({ keywords, counts }, keyword) {
-  const index = keywords.indexOf(keyword);
-  return index === -1 ? 0 : counts[index];
+export function countPosts(thread, keyword) {
+  const index = thread.keywords.indexOf(keyword);
+  return index === -1 ? 0 : thread.counts[index];
 }
 
 function addKeyword(thread, keyword) {

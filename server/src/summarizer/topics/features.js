@@ -30,7 +30,7 @@ function findRecurringKeywords({ keywords, counts }) {
     const keyword = keywords[index];
     if (counts[index] === 1 || keyword.item) continue;
     recurringKeywords.push(keyword);
-    if (isNoun(keyword) && counts[index] > MIN_EXCLUSIVE_SHARE * keyword.posts.length) exclusiveNounCount++;
+    if (isNoun(keyword) && counts[index] > MIN_EXCLUSIVE_SHARE * keyword.postCount) exclusiveNounCount++;
   }
   return { recurringKeywords, exclusiveNounCount };
 }

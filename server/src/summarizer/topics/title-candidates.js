@@ -166,6 +166,7 @@ function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitl
   const [{ tokens, index }] = occurrences;
   const clause = posts[0].message.clauses.find(({ endOffset }) => endOffset > tokens[index].startOffset);
   const isFirstCircumstance = isCircumstance(occurrences[0]);
+  const [field] = keyword.subjects;
   return {
     wordClass,
     isProperNoun: isProperNoun(tokens, index),
@@ -178,7 +179,7 @@ function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitl
     itemTitleCount: Math.log1p(itemTitleCount),
     decisionRole,
     tokenPosition: Math.log1p(index),
-    fieldPostCount: Math.log1p(Math.max(countPosts(thread, keyword.subjects[0]) - posts.length, 0)),
+    fieldPostCount: field ? Math.log1p(Math.max(countPosts(thread, field) - posts.length, 0)) : 0,
   };
 }
 
