@@ -17,7 +17,7 @@ const MAX_SOURCE_COUNT = 6;
 /** A phrase beyond the nearest sentences hardly ever scores higher than this, so a stricter search skips them. */
 const MAX_DISTANT_SCORE = -0.4;
 const NEAR_SENTENCE_COUNT = 4;
-const MAX_SENTENCE_COUNT = 8;
+const FAR_SENTENCE_COUNT = 8;
 const MAX_RELATIVE_DISTANCE = 100;
 
 function isDigression({ turns }, { message, tokens, index }) {
@@ -76,14 +76,17 @@ function addOptions(context, search, sentence, position, distance, endOffset = s
   }
 }
 
+const isAdjacentTaskNoun = ({ phrase, position, distance }) =>
+  phrase.kind !== null && distance === 0 && position !== 'earlierMessage';
+
 /**
- * Tells whether `sentence`, of an earlier message, can change the result of `search`. Its unlisted nouns fill a gap only
- * for lack of anything better, but they count as further mentions of an option.
+ * Tells whether `sentence`, of an earlier message, can change the result of a Search: it has a further mention of an
+ * option, or a task noun that can win. An unlisted noun there wins only if the search `acceptsAnyNoun`.
  */
 function isRelevant({ gap, options }, sentence, acceptsAnyNoun) {
   if (gap && (acceptsAnyNoun || requiresPerson(gap) || gap.objectClass === 'counterpart')) return true;
   for (const { phrase } of options) if (sentence.terms.includes(phrase.head.term)) return true;
-  return sentence.tokens.some(getTaskNounKind);
+  return !options.some(isAdjacentTaskNoun) && sentence.tokens.some(getTaskNounKind);
 }
 
 function addLaterOptions(context, search) {
@@ -100,7 +103,7 @@ function collectOptions(context, search, minScore) {
   const isStrict = minScore > MAX_DISTANT_SCORE;
   const { clause, verbToken, tokens } = search.act.action;
   const { sentence, message } = clause;
-  const maxDistance = isStrict ? NEAR_SENTENCE_COUNT : MAX_SENTENCE_COUNT;
+  const maxDistance = isStrict ? NEAR_SENTENCE_COUNT : FAR_SENTENCE_COUNT;
   addOptions(context, search, sentence, 'sameSentence', 0, (verbToken ?? getTokenAt(tokens, 0) ?? clause).startOffset);
   let distance = 0;
   for (; distance < sentence.index && distance < maxDistance; distance++)

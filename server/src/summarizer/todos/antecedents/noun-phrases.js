@@ -127,7 +127,9 @@ function classifyReferent(sentence, start, headIndex, members) {
   // "Robin I've got one"
   const isVocative =
     start === 0 && head.language === 'en' && headIndex === 0 && matchPhraseAt(tokens, 1, SUBJECTS)?.label === 'speaker';
-  return isProperNoun || isVocative || matchPersonAt(sentence, start, members) ? 'name' : 'thing';
+  if (isProperNoun || isVocative) return 'name';
+  const isCommonNoun = getWordAt(tokens, start - 1) === 'the';
+  return !isCommonNoun && matchPersonAt(sentence, start, members) ? 'name' : 'thing';
 }
 
 function hasPluralEnding({ language, normalized, text }, phraseLength) {
