@@ -248,6 +248,15 @@ describe('a wording that names no task', () => {
   });
 });
 
+describe('a Hebrew verb after its object', () => {
+  testTitles([
+    ['opens the title', ['טפסים להחזיר עד יום שישי'], 'להחזיר טפסים'],
+    ['gets its preposition', ['תזכורת טופס לחתום עד מחר'], 'לחתום על טופס'],
+    ['is not supplied a second time', ['לא לשכוח כובע להביא מחר'], 'להביא כובע'],
+    ['stays there if it says what the thing is for', ['לא לשכוח מים לשתות מחר'], 'להביא מים לשתות'],
+  ]);
+});
+
 describe('the detail of a to-do', () => {
   test('has the heading of a list', () => {
     const [todo] = extractFromDialogue(['Picnic list:\nTom - salad\nDana - juice']);

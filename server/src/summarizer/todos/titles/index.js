@@ -40,9 +40,6 @@ function formatTask(context, todo, draft) {
     replacesPronoun ? { ...draft, tokens: tokens.slice(draft.gap.end) } : draft,
     verb,
   );
-  // "יומן קריאה להגיש" has its verb after the object.
-  if (verb && !act.action.lemma && act.action.clause.language === 'he' && object.endsWith(` ${verb}`))
-    return `${verb} ${object.slice(0, -verb.length).trim()}`;
   // "Venmo Dana $20", but "pay $20 to Dana"
   const isRecipient = tokens.length === 1 && tokens[0].normalized === 'me';
   const task = joinWords(verb, isRecipient ? joinWords(object, amount) : joinWords(amount, object));

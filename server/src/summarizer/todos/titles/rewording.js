@@ -8,11 +8,16 @@ import { guessHebrewVerb } from '../../languages/he/conjugation.js';
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../../text/phrases.js';
 import { isPrepositionAt } from '../antecedents/verb-phrases.js';
 import { CLAUSE_SIGNS, PREDICATES } from '../title-cues.js';
+import { removeNoise } from './words.js';
 
 const CONTRACTED_COPULA = /['’]s$/;
 const RELATIVE_PRONOUN = /^(?:that|who|what|which|whatever|anything|everything)$/;
 const MAX_CLAUSE_SIGN_INDEX = 1;
+const MAX_FRONTED_OBJECT_LENGTH = 3;
 const MIN_SUBJECT_TERM_COUNT = 2;
+
+const findInfinitive = ({ language, normalized, verbs }) =>
+  language === 'he' ? verbs.find(({ lemma }) => lemma === normalized) : undefined;
 
 /** Returns the verb that opens the thing of a verbless `action`: "in charge of getting the key", "הורה שיסתובב". */
 function findOpeningVerb({ form, action: { tokens, category, clause } }) {
@@ -25,13 +30,26 @@ function findOpeningVerb({ form, action: { tokens, category, clause } }) {
       matchPhraseAt(tokens, 1, DETERMINERS) || (first.verbs[0]?.category === 'register' && isPrepositionAt(tokens, 1));
     return takesObject && first.separator === ' ' ? first.verbs.find(({ tense }) => tense !== 'past') : undefined;
   }
-  const infinitive = first.verbs.find(({ lemma }) => lemma === first.normalized);
+  const infinitive = findInfinitive(first);
   // "אשמח לקבל" asks the reader to pay or to send.
   if (infinitive?.lemma === 'לקבל') return findAmountIndex(clause.message.tokens) === -1 ? SEND : PAY;
   if (infinitive && !getTaskNounKind(first)) return infinitive;
   if (form !== 'neededHelper' || !first.normalized.startsWith('שי') || getTaskNounKind(first)) return undefined;
   const guess = first.verbs[0] ?? guessHebrewVerb(first.normalized);
   return guess && { category: 'unlisted', ...guess };
+}
+
+/** Returns the Action of a verbless Hebrew `act` whose verb follows its object ("יומן קריאה להגיש"), or null. */
+function readFrontedObject({ form, action: { tokens, category, clause } }) {
+  const index = tokens.findIndex(findInfinitive);
+  if (index < 1 || index > MAX_FRONTED_OBJECT_LENGTH) return null;
+  const verb = findInfinitive(tokens[index]);
+  // In "לא לשכוח מים לשתות", the infinitive only says what the thing is for.
+  const isTask = form === 'deadline' ? verb.category !== 'other' : verb.category === category;
+  const object = tokens.slice(0, index);
+  const isBareNoun = object.every((token) => token.term && (token.verbs.length === 0 || getTaskNounKind(token)));
+  if (!isTask || !isBareNoun || removeNoise(tokens.slice(index + 1)).length > 0) return null;
+  return createAction(clause, verb, object, tokens[index]);
 }
 
 /** Tells whether the word that `action` takes for its verb is part of a subject: "anyone going away must…". */
@@ -71,5 +89,8 @@ export function rewordAct(act) {
   if (lemma) return isMisread(act.action) ? quoteClause(act) : act;
   if (isNeedOfThirdParty(act)) return quoteClause(act);
   const verb = findOpeningVerb(act);
-  return verb ? { ...act, action: createAction(clause, verb, tokens.slice(1), verb.lemma ? tokens[0] : null) } : act;
+  const action = verb
+    ? createAction(clause, verb, tokens.slice(1), verb.lemma ? tokens[0] : null)
+    : readFrontedObject(act);
+  return action ? { ...act, action } : act;
 }
