@@ -13,10 +13,9 @@ export const opensDigression = ({ tokens }) => matchPhraseAt(tokens, 0, DIGRESSI
 
 /**
  * Returns the sentence with which `message` turns from one announcement to another, or undefined if it has only one.
- * @param {object[]} items The events and to-dos that cite `message`.
+ * @param {object[]} items The events and to-dos that cite `message`, of which there are several.
  */
 export function findDigression({ sentences }, items) {
-  if (items.length < 2) return undefined;
   const events = items.filter(({ type }) => type === 'event');
   if (events.length < 2 && !sentences.some(opensDigression)) return undefined;
   const lead = sentences.find((sentence) => items.some((item) => isCitedBy(item, sentence)));

@@ -64,7 +64,7 @@ export function sharesKeyword(keywords, otherKeywords) {
 export function createKeywordTable({ messages, members, wordCount, termLimit }, senders) {
   const firstNames = new Set(senders.map((sender) => members.getFirstName(sender)?.toLowerCase()));
   const memberKeywords = new Map();
-  const lemmaKeywords = new Map();
+  const keywordsByEntry = new Map();
   const subjectKeywords = new Map();
   const dayKeywords = new Map();
   const keywordsByTerm = new Array(termLimit).fill(undefined);
@@ -83,15 +83,20 @@ export function createKeywordTable({ messages, members, wordCount, termLimit }, 
     return keyword;
   }
 
+  function addLexiconKeyword(entry) {
+    const keyword = addKeyword(entry.isNoun ? 'subjectNoun' : 'other', entry.lemma);
+    keyword.subjects = mapArray(entry.subjects, (subject) => internKeyword(subjectKeywords, subject, 'subject'));
+    keywordsByEntry.set(entry, keyword);
+    return keyword;
+  }
+
   function analyzeWord(token) {
     const entry = findLexiconEntry(token);
     if (entry?.lemma === null) return null;
     if (firstNames.has(token.normalized)) return internKeyword(memberKeywords, token.normalized, 'name');
     if (!entry)
       return (keywordsByTerm[token.term] ??= addKeyword(token.verbs.length > 0 ? 'verb' : 'other', token.word.stem));
-    const keyword = internKeyword(lemmaKeywords, entry.lemma, entry.isNoun ? 'subjectNoun' : 'other');
-    keyword.subjects = mapArray(entry.subjects, (subject) => internKeyword(subjectKeywords, subject, 'subject'));
-    return keyword;
+    return keywordsByEntry.get(entry) ?? addLexiconKeyword(entry);
   }
 
   /** Returns null for a stop word, a general word and any token that is not a word. */

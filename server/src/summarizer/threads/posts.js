@@ -164,7 +164,7 @@ export function createPosts(messages, senderIds, items, keywordTable) {
   });
   items.forEach((item) => addItemKeywords(posts, item, keywordTable));
   posts.forEach((post) => {
-    if (post.newItemType && post.sentenceCount > 1) separateDigression(post, keywordTable);
+    if (post.newItemType && post.items.length > 1 && post.sentenceCount > 1) separateDigression(post, keywordTable);
   });
   keywordTable.assignWeights();
   return posts;

@@ -26,6 +26,7 @@ const MAX_KEYWORD_COUNT = 2000;
  * @property {number} squaredSubjectNorm Of the vector of its subjects.
  */
 
+/** Returns the number of posts of `thread` that have `keyword`. */
 export function countPosts(thread, keyword) {
   const index = thread.keywords.indexOf(keyword);
   return index === -1 ? 0 : thread.counts[index];

@@ -2,6 +2,7 @@
 import { CAPITALIZED_WORD } from '../languages/en/grammar.js';
 import { foldFinalLetter } from '../languages/he/morphology.js';
 import { matchPhraseAt } from '../text/phrases.js';
+import { getTokenAt } from '../text/tokens.js';
 import { NOUN_MARKERS } from './cues.js';
 import { findLexiconForm } from './lexicon.js';
 
@@ -30,7 +31,7 @@ export function hasConjunction(token) {
 
 /** Tells whether `tokens[index]` has a capital that its position does not explain. */
 export function isCapitalizedMidSentence(tokens, index) {
-  const previous = tokens[index - 1];
+  const previous = getTokenAt(tokens, index - 1);
   return previous?.kind === 'word' && previous.separator === ' ' && CAPITALIZED_WORD.test(tokens[index].text);
 }
 

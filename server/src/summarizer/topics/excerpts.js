@@ -1,5 +1,5 @@
 import { parsePoll } from '@tachles/common';
-import { flatMapArray } from '../text/collections.js';
+import { flatMapArray, getLast } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { GREETINGS, SUBJECT_MARKERS } from '../threads/cues.js';
@@ -28,7 +28,7 @@ const LIST_HEADING_END = /:\s*\n/;
  * @property {boolean} isQuestion Ends with a question, or is a poll.
  */
 
-const hasSeveralLines = ({ tokens }) => tokens.at(-1).lineIndex > 0;
+const hasSeveralLines = ({ tokens }) => getLast(tokens).lineIndex > 0;
 const opensWithPronoun = ({ tokens }) => matchPhraseAt(tokens, 0, QUOTE_CUES)?.label === 'pronoun';
 
 const isFigure = ({ date, kind }) => date || kind === 'number';
@@ -90,7 +90,7 @@ function createExcerpt(sentences) {
 
 /** A list's heading or entry means little without the rest of the list. */
 export function isListLine({ message, sentences, tokens }) {
-  return message.kind !== 'poll' && (isListEntry(sentences[0]) || LIST_HEADING_END.test(tokens.at(-1).separator));
+  return message.kind !== 'poll' && (isListEntry(sentences[0]) || LIST_HEADING_END.test(getLast(tokens).separator));
 }
 
 /**

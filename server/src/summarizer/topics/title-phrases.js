@@ -1,4 +1,5 @@
 import { matchPhraseAt } from '../text/phrases.js';
+import { getTokenAt } from '../text/tokens.js';
 import { HEBREW_ARTICLE, isHonorific, isInNounPosition, splitPrefix } from '../threads/words.js';
 import { CLAUSE_WORDS, COMPLEMENT_PREPOSITIONS } from './cues.js';
 import { classifyWord, isConstructForm, isProperNoun, mayBeNoun } from './word-classes.js';
@@ -72,7 +73,7 @@ function isHebrewPair(left, right) {
 }
 
 function canPrepend(tokens, index) {
-  const token = tokens[index];
+  const token = getTokenAt(tokens, index);
   if (!areAdjacent(token, tokens[index + 1])) return false;
   if (token.language === 'en') return isEnglishModifier(tokens, index);
   // After a verb and a place, the next noun is the verb's object: "מצאתי בתיק כריך".
@@ -82,7 +83,7 @@ function canPrepend(tokens, index) {
 }
 
 function canAppend(tokens, index) {
-  if (!areAdjacent(tokens[index - 1], tokens[index])) return false;
+  if (!areAdjacent(tokens[index - 1], getTokenAt(tokens, index))) return false;
   return tokens[index].language === 'en'
     ? isEnglishHead(tokens, index)
     : isHebrewPair(tokens[index - 1], tokens[index]);
@@ -90,8 +91,9 @@ function canAppend(tokens, index) {
 
 /** Tells whether a code of capitals and digits, which is two tokens, modifies `tokens[index]`: "U10 kit", "W-9 form". */
 function followsCode(tokens, index) {
+  if (index < 2 || tokens[index - 1].kind !== 'number') return false;
   const [letters, digits] = [tokens[index - 2], tokens[index - 1]];
-  return index > 1 && digits.separator === ' ' && CODE.test(letters.text + letters.separator + digits.text);
+  return digits.separator === ' ' && CODE.test(letters.text + letters.separator + digits.text);
 }
 
 /** Returns `{ start, end }` of the nouns and adjectives around the noun `tokens[index]`: "side gate", "בדיקה רפואית". */

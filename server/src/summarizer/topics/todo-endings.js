@@ -49,7 +49,7 @@ export function findTodoEnding({ event, items, opening: { mention }, quotes }) {
     quotes.some((quote) => quote.mention.relation === 'name' && quote.mention.items.includes(item)) ||
     (item.dueAt && event.startAt?.startsWith(getDate(item.dueAt)));
   const todos = items.filter(
-    (item) => item.assignee && isSelfContained(item) && !isStated(item) && (!event || isForEvent(item)),
+    (item) => item.assignee && !isStated(item) && (!event || isForEvent(item)) && isSelfContained(item),
   );
   const todo = findBest(todos, ({ sourceRefs }) => sourceRefs.length, 0);
   if (!todo) return null;

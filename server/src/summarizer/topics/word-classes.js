@@ -8,6 +8,7 @@ import * as heTasks from '../languages/he/task-nouns.js';
 import * as heSubjects from '../languages/he/topic-subjects.js';
 import * as he from '../languages/he/topic-titles.js';
 import { matchPhraseBefore } from '../text/phrases.js';
+import { getTokenAt } from '../text/tokens.js';
 import { NOUN_MARKERS } from '../threads/cues.js';
 import { findLexiconEntry, inflectEnglishWord, inflectHebrewWord } from '../threads/lexicon.js';
 import { isCapitalizedMidSentence, isInNounPosition } from '../threads/words.js';
@@ -82,7 +83,7 @@ export function isUsedAsVerb(tokens, index) {
 
 /** A word after a definite Hebrew noun is its adjective, although it has the article too. */
 function isHebrewAttribute(tokens, index) {
-  const previous = tokens[index - 1];
+  const previous = getTokenAt(tokens, index - 1);
   return (
     previous?.separator === ' ' &&
     ((previous.date !== null && previous.language === 'he') ||
