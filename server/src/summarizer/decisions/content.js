@@ -1,6 +1,8 @@
 // Separates what was decided from the words that announce it.
+import { getLast } from '../text/collections.js';
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
-import { hasTerm } from '../text/tokens.js';
+import { getWordAt, hasTerm } from '../text/tokens.js';
+import { createWordIdSet } from '../text/word-ids.js';
 import { findLexiconEntry, findLexiconForm } from '../threads/lexicon.js';
 import { skipPreamble } from '../threads/wording.js';
 import {
@@ -33,10 +35,11 @@ const BACKGROUND_CUES = ['consultation', 'minutes'];
 const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש..)/;
 const PRO_FORM = /^ones?$/;
+const KISS_FLAGS = createWordIdSet(['x', 'xx']);
 const DIGIT = /\d/;
 
 const isOwnFuture = ({ subject, tense }) => subject === 'speaker' && tense === 'future';
-const isDecoration = ({ kind, normalized }) => kind === 'emoji' || normalized === 'x' || normalized === 'xx';
+const isDecoration = ({ kind, wordId }) => kind === 'emoji' || KISS_FLAGS[wordId] === 1;
 const isContentToken = (token) => Boolean(token.term || token.date) || token.kind === 'number';
 const hasContent = (tokens) => tokens.some(isContentToken);
 const removeDecorations = (tokens) =>
@@ -77,7 +80,7 @@ function skipOpenings(tokens, start) {
 function trimConclusionWords(allTokens) {
   const tokens = removeDecorations(allTokens);
   // "No, entry stays free" answers a suggestion.
-  const isReply = tokens[0]?.separator.startsWith(',') && matchPhraseAt(tokens, 0, NEGATIONS) !== null;
+  const isReply = matchPhraseAt(tokens, 0, NEGATIONS) !== null && tokens[0].separator.startsWith(',');
   const start = skipOpenings(tokens, isReply ? 1 : 0);
   const rest = start === 0 ? tokens : tokens.slice(start);
   return endsWithConclusion(rest) ? rest.slice(0, -1) : rest;
@@ -150,10 +153,10 @@ function removeAnnouncement(sentence, matches) {
   }
   // In "I have decided and I won't argue", the decision is in another sentence.
   const isDigression =
-    tokens[start]?.normalized === 'and' &&
+    getWordAt(tokens, start) === 'and' &&
     (matches.at(0)?.label === 'closure' || matchPhraseAt(tokens, start, DIGRESSIONS));
   const lastPiece = isDigression ? [] : trimConclusionWords(tokens.slice(start));
-  if (matches.at(-1)?.label === 'proposal' && hasContent(lastPiece)) return lastPiece;
+  if ((pieces.length === 0 || getLast(matches).label === 'proposal') && hasContent(lastPiece)) return lastPiece;
   // The text before the first cue is the last resort.
   pieces.push(lastPiece);
   pieces.push(pieces.shift());
@@ -189,18 +192,18 @@ function isRepetition({ tokens, terms }, precedingTokens) {
 /** Drops the clauses from the first that gives a reason, turns to a task, only repeats or makes the title too long. */
 function removeDigression({ clauses }, tokens) {
   if (clauses.length === 1) return tokens;
-  const digression = clauses.find((clause) => {
+  const contentIndex = tokens.findIndex(isContentToken);
+  for (const clause of clauses) {
     const index = tokens.indexOf(clause.tokens[0]);
-    if (index <= 0 || !hasContent(tokens.slice(0, index))) return false;
-    const isTooLong = clause.endOffset - tokens[0].startOffset > MAX_TITLE_LENGTH && index >= MIN_CUT_TOKEN_COUNT;
-    return (
-      isTooLong ||
-      isRepetition(clause, tokens.slice(0, index)) ||
+    if (contentIndex === -1 || index <= contentIndex) continue;
+    const isDigression =
+      (clause.endOffset - tokens[0].startOffset > MAX_TITLE_LENGTH && index >= MIN_CUT_TOKEN_COUNT) ||
+      matchPhraseAt(clause.tokens, 0, DIGRESSIONS) !== null ||
       clause.tokens[0].verbs.some(isOwnFuture) ||
-      matchPhraseAt(clause.tokens, 0, DIGRESSIONS) !== null
-    );
-  });
-  return digression ? trimConclusionWords(tokens.slice(0, tokens.indexOf(digression.tokens[0]))) : tokens;
+      isRepetition(clause, tokens.slice(0, index));
+    if (isDigression) return trimConclusionWords(tokens.slice(0, index));
+  }
+  return tokens;
 }
 
 /** Returns the tokens of `sentence` that say what was decided, given its `matches` of ALL_CUES. */

@@ -1,4 +1,5 @@
 // Selects the sentences that tell a reader what a decision is about.
+import { sharesKeyword } from '../questions/overlap.js';
 import { hasPersonalPronoun } from '../questions/persons.js';
 import { flatMapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase } from '../text/phrases.js';
@@ -9,7 +10,6 @@ import { isAside } from './content.js';
 import { DECISION_CUES, OBJECT_PRONOUNS } from './cues.js';
 import { asksForOption, asksWhatToDo } from './discussion.js';
 import { isReadable } from './statements.js';
-import { isBareOption, isVague } from './vagueness.js';
 
 const MIN_LEAD_UP_TOKEN_COUNT = 5;
 const MAX_REJECTION_TOKEN_COUNT = 3;
@@ -22,19 +22,24 @@ const statesOtherDecision = ({ tokens }) =>
 const listSentences = (posts) => flatMapArray(posts, ({ message }) => (isReadable(message) ? message.sentences : []));
 
 /** Returns the first sentence of the thread that says something about the chosen option. */
-export function findFirstMention({ keywords, discussion }, getKeyword) {
-  const isOption = (keyword) => keywords.includes(keyword) && keyword.kind !== 'verb';
-  return listSentences(discussion.precedingInThread).find(
-    (sentence) =>
-      (isInformative(sentence) || sentence.isQuestion) && sentence.tokens.some((token) => isOption(getKeyword(token))),
-  );
+export function findFirstMention({ keywords, discussion: { post, preceding } }, getKeyword) {
+  const options = keywords.filter(({ kind }) => kind !== 'verb');
+  const namesOption = (sentence) =>
+    sentence.tokens.some((token) => options.includes(getKeyword(token))) &&
+    (sentence.isQuestion || isInformative(sentence));
+  for (const earlier of preceding) {
+    if (earlier.thread !== post.thread || !sharesKeyword(options, earlier.keywords)) continue;
+    const mention = isReadable(earlier.message) && earlier.message.sentences.find(namesOption);
+    if (mention) return mention;
+  }
+  return null;
 }
 
 /** Tells whether `mention` is worth quoting. A sentence that only shares a word is often on another subject. */
-function explainsDecision(mention, { statement, keywords, discussion }) {
-  if (raisesChoice(mention) || isBareOption(statement)) return true;
+function explainsDecision(mention, { isBareOption, isVague, discussion }) {
+  if (isBareOption || raisesChoice(mention)) return true;
   const passageIndex = discussion.post.passage.findIndex(({ message }) => message === mention.message);
-  return passageIndex === 0 || (passageIndex > 0 && isVague(statement, keywords));
+  return passageIndex === 0 || (passageIndex > 0 && isVague);
 }
 
 /** Returns the sentences that precede `sentence` in its line and are more than a remark. */
@@ -48,11 +53,12 @@ function listLeadUps(sentence) {
 
 /** Returns the latest question of the passage that asks what to do, or that is about the "he" of `statement`. */
 function findRecentQuestion(statement, { post, preceding }) {
+  const hasPronoun = hasPersonalPronoun(statement.content);
   const isRelated = (earlier) =>
-    asksWhatToDo(earlier) || (hasPersonalPronoun(statement.content) && hasPersonalPronoun(earlier.message.tokens));
-  const posts = preceding
-    .slice(-MAX_QUESTION_DISTANCE)
-    .filter((earlier) => earlier.passage === post.passage && isRelated(earlier));
+    earlier.hasQuestion &&
+    earlier.passage === post.passage &&
+    (asksWhatToDo(earlier) || (hasPronoun && hasPersonalPronoun(earlier.message.tokens)));
+  const posts = preceding.slice(-MAX_QUESTION_DISTANCE).filter(isRelated);
   return listSentences(posts).findLast(({ isQuestion, terms }) => isQuestion && terms.length > 0);
 }
 
@@ -66,14 +72,14 @@ function findAntecedent({ content }, { post, preceding }) {
 /**
  * Returns the sentences to quote before the statement of `decision`.
  * @param {import('./merge.js').Decision} decision
- * @param {object | undefined} mention See `findFirstMention`.
+ * @param {object | null} mention See `findFirstMention`.
  */
 export function listContext(decision, mention) {
   const { statement, subject, discussion } = decision;
   const origins = [subject?.sentence, mention && explainsDecision(mention, decision) && mention].filter(Boolean);
   if (origins.length > 0) return [...listLeadUps(origins[0]).slice(0, 1), ...origins];
   // The other lines of a meeting's minutes are other matters.
-  if (statement.cues.has('minutes')) return [];
+  if (statement.cues.minutes) return [];
   const reason = listLeadUps(statement.sentence).find(
     (sentence) => !statesOtherDecision(sentence) && !isAside(sentence.tokens),
   );
@@ -83,6 +89,6 @@ export function listContext(decision, mention) {
 /** Returns the sentence after a `statement` that only turns an option down, since that one tells what replaces it. */
 export function listAlternatives({ sentence, content, cues }) {
   const next = sentence.message.sentences[sentence.index + 1];
-  const isBareRejection = cues.has('rejection') && content.length <= MAX_REJECTION_TOKEN_COUNT;
+  const isBareRejection = cues.rejection && content.length <= MAX_REJECTION_TOKEN_COUNT;
   return isBareRejection && next && isInformative(next) && !isAside(next.tokens) ? [next] : [];
 }

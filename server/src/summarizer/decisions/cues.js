@@ -1,5 +1,6 @@
 import * as en from '../languages/en/decision-cues.js';
 import * as he from '../languages/he/decision-cues.js';
+import { createFlags } from '../questions/cue-flags.js';
 import { removeOptionalEnds } from '../questions/optional-words.js';
 import { compileTables } from '../text/cue-tables.js';
 import { compileBilingualPhrases } from '../text/phrases.js';
@@ -28,7 +29,6 @@ export const {
   GROUP_VERDICTS,
   OPTION_QUESTIONS,
   JOINT_QUESTIONS,
-  PERMISSION_QUESTIONS,
   SUBJECT_INTRODUCERS,
   HEADING_FILLERS,
   PREDICATE_WORDS,
@@ -44,6 +44,12 @@ export const ALL_CUES = compileBilingualPhrases(
   { ...en.DECISION_CUES, ...en.QUALIFYING_CUES },
   { ...he.DECISION_CUES, ...he.QUALIFYING_CUES },
 );
+export const NO_CUES = createFlags([...Object.keys(en.DECISION_CUES), ...Object.keys(en.QUALIFYING_CUES), 'rejection']);
+
+const listChoiceQuestions = (tables) =>
+  [tables.JOINT_QUESTIONS, tables.OPTION_QUESTIONS, tables.PERMISSION_QUESTIONS, tables.SUBJECT_INTRODUCERS].flat();
+
+export const CHOICE_QUESTIONS = compileBilingualPhrases(listChoiceQuestions(en), listChoiceQuestions(he));
 
 export const CHOICE_SUBJECTS = compileBilingualPhrases(en.CHOICE_SUBJECTS, he.CHOICE_SUBJECTS, { allowPrefixes: true });
 
@@ -63,3 +69,4 @@ function listTriggers({ DECISION_CUES: cues, CONCLUSION_OPENINGS: openings, CONC
 
 /** All that can make a message relevant to a decision, so that one pass over its tokens excludes most messages. */
 export const TRIGGERS = compileBilingualPhrases(listTriggers(en), listTriggers(he));
+export const NO_TRIGGERS = createFlags(Object.keys(listTriggers(en)));

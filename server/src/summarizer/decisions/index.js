@@ -1,13 +1,12 @@
 import { buildItem } from '../text/build-item.js';
-import { flatMapArray } from '../text/collections.js';
 import { hasPhrase } from '../text/phrases.js';
 import { balancePairedMarks } from '../threads/paired-marks.js';
 import { isShortChat } from '../threads/posts.js';
 import { findCandidates } from './candidates.js';
 import { isAside, statesAmount } from './content.js';
 import { OBJECT_PRONOUNS } from './cues.js';
-import { extendDiscussion, findDiscussion, isAgreement } from './discussion.js';
-import { describeDeliberation, describeReception, describeWording } from './features.js';
+import { findDiscussion, isAgreement } from './discussion.js';
+import { describeDeliberation, describeReception, describeWording, listResponses } from './features.js';
 import { mergeDecisions } from './merge.js';
 import { readPollDecision, writePollDecision } from './polls.js';
 import { hasEvidence, isExplicitDecision, isLikelyDecision, isPrivateDecision } from './rules.js';
@@ -18,18 +17,21 @@ import { writeDecision } from './wording.js';
 const MIN_DECISION_SCORE = -0.5;
 /** Bounds the work per chat. Beyond it, only the latest candidate statements and polls are read. */
 const MAX_CANDIDATE_COUNT = 5000;
+/** A round of votes can be longer than other discussions. */
+const MAX_VOTING_DISTANCE = 20;
 const SCHEDULING_FORMS = ['conclusion', 'outcome', 'consultation', 'closure'];
 
 /** Tells whether a statement that is no decision on its own can still replace an earlier one. */
 function mayOverride({ cues, sentence }) {
-  if (cues.has('personal') || sentence.isQuestion) return false;
-  return cues.has('reversal') || (cues.has('replacement') && (cues.has('outcome') || cues.has('resolution')));
+  if (cues.personal || sentence.isQuestion) return false;
+  return cues.reversal || (cues.replacement && (cues.outcome || cues.resolution));
 }
 
-function findStatementSubject(statement, discussion, conversation) {
-  const subject = findSubject(statement.content, discussion, conversation);
-  if (subject || !isBareOption(statement)) return subject;
-  return findSubject(statement.content, extendDiscussion(discussion, conversation.posts), conversation);
+function findBareOptionSubject({ content }, discussion, conversation) {
+  return (
+    findSubject(content, discussion, conversation) ??
+    findSubject(content, findDiscussion(discussion.post, conversation.posts, MAX_VOTING_DISTANCE), conversation)
+  );
 }
 
 /** @returns {import('./merge.js').Decision | null} */
@@ -38,20 +40,21 @@ function readStatementDecision(statement, post, conversation, candidates) {
   const { sentence, content, cues } = statement;
   if (content.length === 0 || isAside(content)) return null;
   const keywords = conversation.listKeywords(content);
-  const discussion = findDiscussion(post, posts);
   const wording = describeWording(statement, keywords, post);
   const { form, hasSeveralCues, hasNoKeyword } = wording;
   // "So Friday at 4 in the park" belongs to an event.
   if (SCHEDULING_FORMS.includes(form) && wording.isEventDate) return null;
   // "Great, everyone pay by Tuesday" belongs to a to-do.
   if (form === 'conclusion' && wording.hasDate && post.newItemType === 'todo') return null;
+  const discussion = findDiscussion(post, posts);
+  const responses = listResponses(post, posts);
   const features = {
     banterLevel: conversation.banterLevel,
     wording,
-    deliberation: describeDeliberation(statement, keywords, discussion, candidates.offers),
-    reception: describeReception(form, keywords, discussion, candidates.statementsByPost),
+    deliberation: describeDeliberation(statement, keywords, discussion, candidates.offerFlags),
+    reception: describeReception(form, keywords, post, responses, candidates.statementsByIndex),
   };
-  if (isPrivateDecision(statement, discussion, features)) return null;
+  if (isPrivateDecision(statement, responses, features)) return null;
   const isDecision =
     (model.score('decision', statement, features) >= MIN_DECISION_SCORE && hasEvidence(features)) ||
     isExplicitDecision(features) ||
@@ -60,11 +63,13 @@ function readStatementDecision(statement, post, conversation, candidates) {
 
   const hasPronoun =
     keywords.length <= 1 && !wording.hasNoun && hasPhrase(content, OBJECT_PRONOUNS) && !statesAmount(content);
-  const subject =
-    isVague(statement, keywords) || form === 'proposal'
-      ? findStatementSubject(statement, discussion, conversation)
-      : null;
-  const agreement = form === 'proposal' ? discussion.replies.find(isAgreement) : null;
+  const isOption = isBareOption(statement);
+  const lacksSubject = isOption || isVague(statement, keywords);
+  let subject = null;
+  if (isOption) subject = findBareOptionSubject(statement, discussion, conversation);
+  else if (lacksSubject || form === 'proposal') subject = findSubject(content, discussion, conversation);
+  const isAcceptance = (response) => response.senderId !== post.senderId && isAgreement(response);
+  const agreement = form === 'proposal' ? responses.find(isAcceptance) : null;
   const isBareReversal = form === 'reversal' && !hasSeveralCues && !features.deliberation.repeatsOfferedChoice;
   return {
     form,
@@ -74,7 +79,9 @@ function readStatementDecision(statement, post, conversation, candidates) {
     subject,
     sources: agreement ? [sentence, agreement.message] : [sentence],
     isTentative: !isDecision || isBareReversal || ((hasNoKeyword || hasPronoun) && !subject),
-    change: ['reversal', 'replacement'].find((label) => cues.has(label)),
+    change: cues.reversal ? 'reversal' : cues.replacement ? 'replacement' : null,
+    isBareOption: isOption,
+    isVague: lacksSubject,
   };
 }
 
@@ -84,10 +91,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
  */
 export function extractDecisions(conversation) {
   const candidates = findCandidates(conversation);
-  const entries = flatMapArray([...candidates.statementsByPost], ([post, statements]) =>
-    post.message.kind === 'poll' ? [{ post }] : statements.map((statement) => ({ post, statement })),
-  );
-  const decisions = entries
+  const decisions = candidates.entries
     .slice(-MAX_CANDIDATE_COUNT)
     .map(({ post, statement }) =>
       statement
@@ -95,7 +99,12 @@ export function extractDecisions(conversation) {
         : readPollDecision(post, conversation),
     );
   return mergeDecisions(decisions.filter(Boolean)).map((decision) => {
-    const fields = decision.statement ? writeDecision(decision, conversation) : writePollDecision(decision);
-    return buildItem({ type: 'decision', poll: null, ...fields, title: balancePairedMarks(fields.title) });
+    const {
+      title,
+      detail,
+      sources,
+      poll = null,
+    } = decision.statement ? writeDecision(decision, conversation) : writePollDecision(decision);
+    return buildItem({ type: 'decision', title: balancePairedMarks(title), detail, sources, poll });
   });
 }

@@ -1,3 +1,4 @@
+import { sharesKeyword } from '../questions/overlap.js';
 import { collectLabels } from '../text/cue-tables.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
@@ -28,14 +29,16 @@ const MIN_SHARED_KEYWORD_SHARE = 0.5;
  * @property {object[]} sources
  * @property {boolean} isTentative It is an item only if it merges with another decision.
  * @property {import('./statements.js').Statement} [statement] Absent for a poll.
- * @property {'reversal' | 'replacement'} [change] The statement's cue that it overrides an earlier decision.
+ * @property {boolean} [isBareOption] The statement only names an option.
+ * @property {boolean} [isVague] The statement is unclear without its subject.
+ * @property {'reversal' | 'replacement' | null} [change] The statement's cue that it overrides an earlier decision.
  * @property {{ text: string, voteCount: number }[]} [options] A poll's options, the winner first.
  * @property {string} [outcome] A poll's winner as a title has it.
  * @property {import('../threads/keywords.js').Keyword[]} [rejectedKeywords] Those of a poll's losing options.
  */
 
 const getPost = (decision) => decision.discussion.post;
-const getDistance = (earlier, later) => getPost(later).message.index - getPost(earlier).message.index;
+const getDistance = (earlier, later) => later.discussion.post.index - earlier.discussion.post.index;
 const isSameThread = (earlier, later) => getPost(earlier).thread === getPost(later).thread;
 const isAmount = ({ statement }) => Boolean(statement) && statesAmount(statement.content);
 const countShared = (earlier, later) =>
@@ -57,7 +60,7 @@ function isRestatement(earlier, later) {
     const isVague = !later.keywords.some(isNoun) && later.keywords.length <= 1;
     if (isVague && distance <= MAX_ADJACENT_DISTANCE && isSameThread(earlier, later)) return true;
     // The announcement after a poll can name its subject or any of its options.
-    return later.keywords.some((keyword) => getPost(earlier).keywords.includes(keyword));
+    return sharesKeyword(later.keywords, getPost(earlier).keywords);
   }
   if (distance > 0 && distance <= MAX_RECENT_DISTANCE) {
     if (concludesProposal(earlier, later)) return true;
@@ -69,16 +72,17 @@ function isRestatement(earlier, later) {
 
 /** Matches "Luigi's is fully booked" shortly before `later`, where `earlier` chose Luigi's. */
 function followsObstacle(earlier, { discussion: { post, preceding }, statement }) {
+  const statesObstacle = ({ message, keywords }) =>
+    message.index > getPost(earlier).index &&
+    sharesKeyword(earlier.keywords, keywords) &&
+    keywords.some((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)) &&
+    collectLabels(message.tokens, ALL_CUES).has('obstacle');
+  if (statesObstacle(post)) return true;
   // A whole sentence or a prohibition in a later message is usually about something else.
-  const posts =
-    hasPredicate(statement.content) || statement.cues.has('contrast')
-      ? [post]
-      : [...preceding.slice(-MAX_OBSTACLE_DISTANCE), post];
-  return posts.some(
-    ({ message, keywords }) =>
-      message.index > getPost(earlier).message.index &&
-      keywords.some((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)) &&
-      collectLabels(message.tokens, ALL_CUES).has('obstacle'),
+  return (
+    !statement.cues.contrast &&
+    preceding.slice(-MAX_OBSTACLE_DISTANCE).some(statesObstacle) &&
+    !hasPredicate(statement.content)
   );
 }
 
@@ -111,12 +115,16 @@ function isOverridden(earlier, later) {
   return isExplicit && (sharesSubject || isSameThread(earlier, later));
 }
 
-function isSameChoice(earlier, later) {
-  const isNear = getDistance(earlier, later) <= MAX_CONFIRMATION_DISTANCE;
-  return (
-    (later.change && isOverridden(earlier, later)) ||
-    (isNear && (isReplaced(earlier, later) || isRestatement(earlier, later)))
-  );
+/** Returns the index of the latest of `decisions` that is about the same choice as `later`, or -1. */
+function findSameChoiceIndex(decisions, later) {
+  const firstIndex = Math.max(decisions.length - MAX_LOOKBACK_DECISION_COUNT, 0);
+  for (let index = decisions.length - 1; index >= firstIndex; index--) {
+    const earlier = decisions[index];
+    if (later.change && isOverridden(earlier, later)) return index;
+    const isNear = getDistance(earlier, later) <= MAX_CONFIRMATION_DISTANCE;
+    if (isNear && (isReplaced(earlier, later) || isRestatement(earlier, later))) return index;
+  }
+  return -1;
 }
 
 /** A confirmation ("Vouchers win") keeps the fuller wording of the poll, unless it names a losing option. */
@@ -124,7 +132,7 @@ function confirmsPoll(earlier, later) {
   if (!earlier.options || later.options) return false;
   if (countShared(earlier, later) > 0) return !later.change;
   if (later.change === 'reversal' || isReplaced(earlier, later)) return false;
-  return !later.keywords.some((keyword) => earlier.rejectedKeywords.includes(keyword));
+  return !sharesKeyword(later.keywords, earlier.rejectedKeywords);
 }
 
 /** "Done, fortnightly" keeps the fuller wording of "Shall we move to fortnightly meetings?". */
@@ -163,9 +171,9 @@ export function mergeDecisions(candidates) {
     // A weak statement or a date after a decision in the same message only adds to it.
     const isAddition = WEAK_FORMS.includes(later.form) || (later.keywords.length === 0 && !isAmount(later));
     if (isAddition && index > 0 && getDistance(candidates[index - 1], later) === 0) return;
-    const earlier = decisions.slice(-MAX_LOOKBACK_DECISION_COUNT).findLast((decision) => isSameChoice(decision, later));
-    if (earlier) decisions[decisions.lastIndexOf(earlier)] = combineDecisions(earlier, later);
-    else decisions.push(later);
+    const earlierIndex = findSameChoiceIndex(decisions, later);
+    if (earlierIndex === -1) decisions.push(later);
+    else decisions[earlierIndex] = combineDecisions(decisions[earlierIndex], later);
   });
   return decisions.filter((decision) => !decision.isTentative);
 }

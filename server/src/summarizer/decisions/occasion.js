@@ -9,10 +9,12 @@ function removeOption(title, optionTokens) {
 
 /** Returns the Subject for the event that the members were arranging when they reached a decision, or null. */
 export function findOccasion(optionTokens, { post, preceding }) {
-  const events = preceding
-    .filter(({ passage, newItemType }) => passage === post.passage && newItemType === 'event')
-    .flatMap(({ keywords }) => keywords.filter(({ item }) => item?.type === 'event'));
+  const events = [];
+  for (const { passage, newItemType, items } of preceding) {
+    if (passage === post.passage && newItemType === 'event')
+      events.push(...items.filter(({ type }) => type === 'event'));
+  }
   return events.length === 1
-    ? { text: removeOption(events[0].item.title, optionTokens), isQuestion: false, sentence: null }
+    ? { text: removeOption(events[0].title, optionTokens), isQuestion: false, sentence: null }
     : null;
 }

@@ -26,6 +26,7 @@ function findTokens(message, text) {
 
 /** Returns `tokens` without clauses such as "(one vote per flat)", unless nothing else is left. */
 function removeInstructions(tokens, { clauses }) {
+  if (!hasPhrase(tokens, VOTING_INSTRUCTIONS)) return tokens;
   const instructions = clauses.filter((clause) => hasPhrase(clause.tokens, VOTING_INSTRUCTIONS));
   const instructionTokens = new Set(instructions.flatMap((clause) => clause.tokens));
   const rest = tokens.filter((token) => !instructionTokens.has(token));
@@ -35,7 +36,7 @@ function removeInstructions(tokens, { clauses }) {
 /** Returns the short sentence with which the sender of a poll led up to it in the post before, or null. */
 function findIntroduction({ post, preceding }) {
   const previous = preceding.at(-1);
-  if (previous?.message.sender !== post.message.sender || previous.message.kind !== 'text') return null;
+  if (previous?.senderId !== post.senderId || previous.message.kind !== 'text') return null;
   if (previous.isGreeting || hasPhrase(previous.message.tokens, VOTING_INSTRUCTIONS)) return null;
   const [sentence] = previous.message.sentences;
   if (!sentence || sentence.tokens.length < MIN_INTRODUCTION_TOKEN_COUNT) return null;

@@ -6,13 +6,14 @@ import { isOwnVerdict, MIN_SUPPORTER_COUNT, REACTION_COUNT } from './features.js
 const EXPLICIT_FORMS = ['verdict', 'choice', 'ruling'];
 
 /** Matches "I decided to cut my hair", a joke and a member's news, none of which the group discussed. */
-export function isPrivateDecision({ sentence, cues }, { replies }, { wording, deliberation, reception }) {
+export function isPrivateDecision({ sentence, cues }, responses, { wording, deliberation, reception }) {
   if (deliberation.echoCount > 0 || deliberation.followsOfferedChoice) return false;
+  const isReply = ({ message }) => message.sender !== sentence.message.sender;
   const congratulates = ({ message }) => hasPhrase(message.tokens, CONGRATULATIONS);
   return (
     (reception.isLaughedAt && !wording.hasSeveralCues) ||
-    (isOwnVerdict(sentence) && !cues.has('contrast')) ||
-    replies.slice(0, REACTION_COUNT).some(congratulates)
+    (isOwnVerdict(sentence) && !cues.contrast) ||
+    responses.filter(isReply).slice(0, REACTION_COUNT).some(congratulates)
   );
 }
 

@@ -1,5 +1,4 @@
 import { QUESTION_TYPES } from '../questions/cues.js';
-import { mapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { hasConjunction, isInNounPosition } from '../threads/words.js';
 import {
@@ -11,7 +10,7 @@ import {
   isSpecific,
   opensClause,
 } from './content.js';
-import { ALL_CUES, CONCLUSION_OPENINGS, DIGRESSIONS, NEGATIONS, PROVISIONS } from './cues.js';
+import { ALL_CUES, CONCLUSION_OPENINGS, DIGRESSIONS, NEGATIONS, NO_CUES, PROVISIONS } from './cues.js';
 import { skipTally } from './tally.js';
 
 /** The most explicit first. */
@@ -32,6 +31,7 @@ const ANNOUNCING_CUES = [
 /** Cues that can fill a sentence of their own, and the direction in which the decision then lies. */
 const FORWARD_CUES = ['verdict', 'consultation', 'reversal'];
 const BACKWARD_CUES = ['verdict', 'closure', 'proposal'];
+const TRANSFERABLE_CUES = [...new Set([...FORWARD_CUES, ...BACKWARD_CUES])];
 const MIN_RULING_TOKEN_COUNT = 3;
 const MAX_CLOSURE_DISTANCE = 2;
 const MAX_MESSAGE_TOKEN_COUNT = 2000;
@@ -42,16 +42,22 @@ const MAX_SENTENCE_TOKEN_COUNT = 80;
  * A sentence that may announce or propose a decision.
  * @typedef {object} Statement
  * @property {object} sentence
- * @property {Set<string>} cues Labels of ALL_CUES, including those of a neighbour such as "That's final."
- * @property {object[]} content The tokens that say what is decided. Empty for a bare "Agreed, that's settled".
+ * @property {Record<string, boolean>} cues The labels of ALL_CUES, including those of a neighbour such as "That's final."
+ * @property {import('../text/phrases.js').PhraseMatch[]} matches Its own cues.
+ * @property {object[] | null} content The tokens that say what is decided. Empty for a bare "Agreed, that's settled".
+ *   It is null until `getContent` needs it, and set in every result of `listStatements`.
  * @property {string | null} conclusion How it sums up: a label of CONCLUSION_OPENINGS, 'ending' or 'unmarked'.
  */
 
-const hasAnyCue = ({ cues }, labels) => cues.size > 0 && labels.some((label) => cues.has(label));
+function hasAnyCue({ cues }, labels) {
+  for (let index = 0; index < labels.length; index++) if (cues[labels[index]]) return true;
+  return false;
+}
+
 const isAnnouncement = (statement) => !statement.sentence.hasQuestionMark && hasAnyCue(statement, ANNOUNCING_CUES);
 
 export function listAnnouncingCues({ sentence, cues }) {
-  return sentence.hasQuestionMark || cues.size === 0 ? [] : ANNOUNCING_CUES.filter((label) => cues.has(label));
+  return sentence.hasQuestionMark ? [] : ANNOUNCING_CUES.filter((label) => cues[label]);
 }
 
 /** Matches the last word of "the gate stays locked" and "הגן סגור", but not of "van agreed". */
@@ -102,41 +108,55 @@ export function findConclusion({ tokens, clauses }) {
   return matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS)?.label ?? null;
 }
 
+const getContent = (statement) => (statement.content ??= findContent(statement.sentence, statement.matches));
+
 /** Gives the cue 'outcome' to a plan that sums up, replaces another or follows a consultation. */
-function markSettledPlan({ cues, conclusion, content }) {
-  if (cues.size === 0 || cues.has('proposal')) return;
-  const isSettled = cues.has('consultation')
-    ? cues.has('plan') || hasPhrase(content, PROVISIONS)
-    : cues.has('plan') && (conclusion !== null || cues.has('replacement') || cues.has('rejection'));
-  if (isSettled) cues.add('outcome');
+function markSettledPlan(statement) {
+  const { cues, conclusion } = statement;
+  if (cues.proposal) return;
+  const isSettled = cues.consultation
+    ? cues.plan || hasPhrase(getContent(statement), PROVISIONS)
+    : cues.plan && (conclusion !== null || cues.replacement || cues.rejection);
+  if (isSettled) cues.outcome = true;
 }
 
 function analyzeSentence(sentence, isRejection) {
-  const matches = findPhrases(sentence.tokens, ALL_CUES).filter((match) => isCueInPosition(sentence, match));
-  const cues = new Set();
-  for (const { label } of matches) cues.add(label === 'tally' ? 'verdict' : label);
+  const cues = { ...NO_CUES };
+  const matches = [];
+  for (const match of findPhrases(sentence.tokens, ALL_CUES)) {
+    if (!isCueInPosition(sentence, match)) continue;
+    matches.push(match);
+    cues[match.label === 'tally' ? 'verdict' : match.label] = true;
+  }
   // "From Monday no scooters" restricts, unlike "From Monday the lift is being serviced".
-  if (cues.has('onset')) cues.add(cues.has('contrast') ? 'ruling' : 'rule');
-  if (isRejection) cues.add('rejection');
-  const conclusion = findConclusion(sentence);
-  const opensWithPlan = matches[0]?.label === 'plan' && matches[0].start === 0;
+  if (cues.onset) cues[cues.contrast ? 'ruling' : 'rule'] = true;
+  if (isRejection) cues.rejection = true;
+  const opensWithPlan = cues.plan && matches[0].label === 'plan' && matches[0].start === 0;
   // "Agreed?" and "שנזמין פיצה" ask for agreement.
   const isAsking = sentence.hasQuestionMark || (opensWithPlan && isComplementizer(sentence.tokens[0]));
-  if (isAsking && (opensWithPlan || cues.delete('closure'))) cues.add('proposal');
-  const statement = { sentence, cues, conclusion, content: findContent(sentence, matches) };
+  if (isAsking && (opensWithPlan || cues.closure)) {
+    cues.proposal = true;
+    cues.closure &&= opensWithPlan;
+  }
+  const statement = { sentence, matches, cues, conclusion: findConclusion(sentence), content: null };
   markSettledPlan(statement);
   return statement;
 }
 
 const isCandidate = (statement) =>
-  statement.conclusion !== null || statement.cues.has('proposal') || isAnnouncement(statement);
+  statement.conclusion !== null || statement.cues.proposal || isAnnouncement(statement);
 
 /** Matches "Scrap that, the minibus is too expensive", which leaves the new choice to the next sentence. */
 const isReasonForReversal = (statement) =>
-  statement.cues.has('reversal') && statement.cues.has('obstacle') && listAnnouncingCues(statement).length === 1;
+  statement.cues.reversal && statement.cues.obstacle && listAnnouncingCues(statement).length === 1;
+
+/** "The board voted last night" has a date, but no content. */
+const hasOwnContent = (statement) =>
+  getContent(statement).some(({ date }) => !date || date.value > statement.sentence.message.sentAt);
 
 const canBeAnnounced = (statement) =>
-  statement?.content.some((token) => token.term || token.date) &&
+  statement &&
+  getContent(statement).some((token) => token.term || token.date) &&
   !matchPhraseAt(statement.sentence.tokens, 0, DIGRESSIONS);
 
 /** Returns the neighbour that a sentence without content announces, as in "Dad and I talked. No fryer." */
@@ -146,31 +166,28 @@ function findAnnouncedNeighbour(statements, index) {
   const pointsForward = hasAnyCue(statement, FORWARD_CUES) || (index === 0 && statement.conclusion !== null);
   if (pointsForward && canBeAnnounced(next)) return next;
   if (!hasAnyCue(statement, BACKWARD_CUES)) return null;
-  const preceding = statements
-    .slice(Math.max(index - MAX_CLOSURE_DISTANCE, 0), index)
-    .filter(({ content }) => content.length > 0);
+  const preceding = statements.slice(Math.max(index - MAX_CLOSURE_DISTANCE, 0), index).filter(hasOwnContent);
   return preceding.findLast(isAnnouncement) ?? preceding.at(-1) ?? null;
 }
 
 /** Moves the cues of a sentence that only announces its neighbour to that neighbour. Returns whether it did. */
 function transferCues(statements, index) {
   const statement = statements[index];
-  const { content, cues, sentence } = statement;
+  const { cues } = statement;
+  if (statement.conclusion === null && !hasAnyCue(statement, TRANSFERABLE_CUES)) return false;
   if (isReasonForReversal(statement) && canBeAnnounced(statements[index + 1])) {
-    statements[index + 1].cues.add('reversal');
+    statements[index + 1].cues.reversal = true;
     return true;
   }
-  // "The board voted last night" has a date, but no content.
-  const hasContent = content.some((token) => !token.date || token.date.value > sentence.message.sentAt);
   const isVagueLeadIn =
-    cues.has('verdict') &&
+    cues.verdict &&
     index < statements.length - 1 &&
-    !content.some((token) => isSpecific(token) || token.kind === 'number' || token.date);
-  if (hasContent && !isVagueLeadIn) return false;
+    !getContent(statement).some((token) => isSpecific(token) || token.kind === 'number' || token.date);
+  if (hasOwnContent(statement) && !isVagueLeadIn) return false;
   statement.content = [];
   const neighbour = findAnnouncedNeighbour(statements, index);
   if (!neighbour) return false;
-  for (const label of cues) neighbour.cues.add(label);
+  for (const label in cues) neighbour.cues[label] ||= cues[label];
   neighbour.conclusion ??= statement.conclusion;
   markSettledPlan(neighbour);
   return true;
@@ -178,14 +195,15 @@ function transferCues(statements, index) {
 
 /** Gives the cue 'verdict' to each line after the heading of a meeting's minutes that is neither a task nor a report. */
 function markMinutes(statements, members) {
-  const headingIndex = statements.findIndex(({ cues }) => cues.has('minutes'));
+  const headingIndex = statements.findIndex(({ cues }) => cues.minutes);
   if (headingIndex === -1) return;
   for (const statement of statements.slice(headingIndex)) {
-    const { content, cues } = statement;
+    const { cues } = statement;
+    const content = getContent(statement);
     if (content.length === 0 || members.matchNameAt(content, 0)) continue;
     const hasTally = content.some((_, index) => skipTally(content, index) === content.length);
     if (isAnnouncement(statement) || hasTally || hasPhrase(content, PROVISIONS) || matchPhraseAt(content, 0, NEGATIONS))
-      cues.add('verdict').add('minutes');
+      cues.verdict = cues.minutes = true;
   }
 }
 
@@ -194,20 +212,26 @@ export function isReadable({ kind, sentences, tokens }) {
   return kind === 'text' && sentences.length <= MAX_SENTENCE_COUNT && tokens.length <= MAX_MESSAGE_TOKEN_COUNT;
 }
 
+/** Tells whether `statement` may decide something, or else closes a discussion without content. */
+function isResult(statement) {
+  const closesDiscussion = statement.cues.verdict || statement.cues.closure;
+  if (isCandidate(statement)) return hasOwnContent(statement) || closesDiscussion;
+  return closesDiscussion && getContent(statement).length === 0;
+}
+
 /**
- * @param {boolean} context.isAskerReturn Whether the sender of `message` asked for a choice, and others have replied.
+ * @param {boolean} isAskerReturn Whether the sender of `message` asked for a choice, and others have replied.
  *   Then its first sentence can sum up without any cue.
- * @param {object} [context.rejection] The sentence that turns down an earlier offer.
+ * @param {object} [rejection] The sentence that turns down an earlier offer.
  * @returns {Statement[]}
  */
-export function listStatements(message, members, { isAskerReturn, rejection }) {
-  const sentences = message.sentences.filter(({ tokens }) => tokens.length <= MAX_SENTENCE_TOKEN_COUNT);
-  const statements = mapArray(sentences, (sentence) => analyzeSentence(sentence, sentence === rejection));
+export function listStatements(message, members, isAskerReturn, rejection) {
+  const statements = [];
+  for (const sentence of message.sentences) {
+    if (sentence.tokens.length <= MAX_SENTENCE_TOKEN_COUNT)
+      statements.push(analyzeSentence(sentence, sentence === rejection));
+  }
   if (isAskerReturn && statements.length > 0) statements[0].conclusion ??= 'unmarked';
   markMinutes(statements, members);
-  return statements
-    .filter((_, index) => !transferCues(statements, index))
-    .filter((statement) =>
-      statement.content.length > 0 ? isCandidate(statement) : hasAnyCue(statement, ['verdict', 'closure']),
-    );
+  return statements.filter((_, index) => !transferCues(statements, index)).filter(isResult);
 }

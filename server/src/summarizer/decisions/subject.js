@@ -1,12 +1,11 @@
 // Finds what a choice was about, which the statement of its result often leaves out.
-import { flatMapArray } from '../text/collections.js';
 import { findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
 import { getDelayMs } from '../threads/posts.js';
 import { formatTokens, removePreamble } from '../threads/wording.js';
 import { CHOICE_SUBJECTS, DECISION_CUES, JOINT_QUESTIONS, SUBJECT_INTRODUCERS } from './cues.js';
-import { asksForOption } from './discussion.js';
+import { asksForOption, sharesTerm } from './discussion.js';
 import { findChoiceNoun, findHeading, findIntroducedLabel, formatLabel } from './labels.js';
 import { isReadable } from './statements.js';
 
@@ -44,39 +43,48 @@ function formatQuestion(sentence) {
 /** A terse post or a proposal replies to the one before it, even where it opens a passage. */
 function isContinuedBy(post, next) {
   if (post.thread === next.thread) return true;
-  const isReply = next.message.tokens.length <= MAX_TERSE_TOKEN_COUNT || hasPhrase(next.message.tokens, DECISION_CUES);
+  const isReply = next.tokenCount <= MAX_TERSE_TOKEN_COUNT || hasPhrase(next.message.tokens, DECISION_CUES);
   return isReply && getDelayMs(post, next) <= MAX_PAUSE_MS;
 }
 
-/** Returns the posts that can have raised the choice, the nearest to the option's first mention first. */
-function listIssuePosts(optionTerms, { post, preceding }) {
-  const posts = [...preceding, post];
+/** Returns the index of the first of `posts` that names the option with `optionTerms`, or else their count. */
+function findMentionIndex(optionTerms, posts) {
+  let mentionIndex = posts.length;
+  let maxCount = 0;
   // "I'll book it" has one word of "photo book", so the post with the most counts.
-  const counts = preceding.map(({ message }) => optionTerms.filter((term) => message.terms.includes(term)).length);
-  const maxCount = Math.min(Math.max(0, ...counts), MAX_OPTION_TERM_COUNT);
-  const mentionIndex = maxCount > 0 ? counts.findIndex((count) => count >= maxCount) : preceding.length;
-  let start = mentionIndex;
-  const minStart = Math.max(mentionIndex - MAX_ISSUE_DISTANCE, 0);
-  while (start > minStart && isContinuedBy(posts[start - 1], posts[start])) start--;
-  return posts.slice(start, mentionIndex + 1).reverse();
+  for (let index = 0; index < posts.length && maxCount < MAX_OPTION_TERM_COUNT; index++) {
+    const { terms } = posts[index].message;
+    const count = sharesTerm(optionTerms, terms) ? optionTerms.filter((term) => terms.includes(term)).length : 0;
+    if (count <= maxCount) continue;
+    maxCount = count;
+    mentionIndex = index;
+  }
+  return mentionIndex;
 }
+
+/** Returns the sentences that can have raised the choice, those nearest to the option's first mention first. */
+function listIssueSentences(optionTokens, optionTerms, { post, preceding }) {
+  const mentionIndex = findMentionIndex(optionTerms, preceding);
+  const sentences = [];
+  let next = null;
+  for (let index = mentionIndex; index >= Math.max(mentionIndex - MAX_ISSUE_DISTANCE, 0); index--) {
+    const issue = index < preceding.length ? preceding[index] : post;
+    if (next && !isContinuedBy(issue, next)) break;
+    next = issue;
+    if (!isReadable(issue.message)) continue;
+    for (const sentence of issue.message.sentences) {
+      if (issue !== post || sentence.clauses[0].endOffset <= optionTokens[0].startOffset) sentences.push(sentence);
+    }
+  }
+  return sentences;
+}
+
+const createSubject = (text, isQuestion, sentence) => (text ? { text, isQuestion, sentence } : null);
 
 /** Returns the Subject that a statement gives to a later one: "summer trip" in "Cornwall for the summer trip". */
 export function findStatedSubject({ sentence, content }) {
   const match = findPhrase(content, SUBJECT_INTRODUCERS, 1) ?? findPhrase(content, CHOICE_SUBJECTS, 1);
-  const text = match && formatLabel(content.slice(match.start));
-  return text ? { text, isQuestion: false, sentence } : null;
-}
-
-/** Returns the first of `sentences` from which one of `readers` reads a Subject. */
-function readFirstSubject(sentences, readers) {
-  for (const sentence of sentences) {
-    for (const { read, isQuestion } of readers) {
-      const text = read(sentence);
-      if (text) return { text, isQuestion, sentence };
-    }
-  }
-  return null;
+  return createSubject(match && formatLabel(content.slice(match.start)), false, sentence);
 }
 
 /**
@@ -88,26 +96,21 @@ export function findSubject(optionTokens, discussion, conversation) {
   const { getKeyword } = conversation;
   const nouns = optionTokens.filter((token) => getKeyword(token) && getKeyword(token).kind !== 'verb');
   const optionTerms = collectTerms(nouns.length > 0 ? nouns : optionTokens);
-  const precedesOption = ({ message, clauses }) =>
-    message !== discussion.post.message || clauses[0].endOffset <= optionTokens[0].startOffset;
-  const sentences = flatMapArray(listIssuePosts(optionTerms, discussion), ({ message }) =>
-    isReadable(message) ? message.sentences.filter(precedesOption) : [],
-  );
+  const sentences = listIssueSentences(optionTokens, optionTerms, discussion);
   const opensWithOption = ({ clauses }) =>
     optionTerms.length > 0 && optionTerms.every((term) => clauses[0].terms.includes(term));
-  const isOwn = ({ tokens }) => tokens.includes(optionTokens[0]);
-  return (
-    readFirstSubject(sentences, [
-      { isQuestion: false, read: findIntroducedLabel },
-      { isQuestion: false, read: (sentence) => !opensWithOption(sentence) && findHeading(sentence, conversation) },
-      { isQuestion: true, read: (sentence) => !isOwn(sentence) && asksForOption(sentence) && formatQuestion(sentence) },
-    ]) ??
-    readFirstSubject(sentences, [
-      {
-        isQuestion: true,
-        read: (sentence) => !isOwn(sentence) && isJointQuestion(sentence) && formatQuestion(sentence),
-      },
-      { isQuestion: false, read: (sentence) => findChoiceNoun(sentence, getKeyword) },
-    ])
-  );
+  const readQuestion = (sentence) =>
+    sentence.tokens.includes(optionTokens[0]) ? null : createSubject(formatQuestion(sentence), true, sentence);
+  for (const sentence of sentences) {
+    const label = findIntroducedLabel(sentence) || (!opensWithOption(sentence) && findHeading(sentence, conversation));
+    const subject = createSubject(label, false, sentence) ?? (asksForOption(sentence) && readQuestion(sentence));
+    if (subject) return subject;
+  }
+  for (const sentence of sentences) {
+    const subject =
+      (isJointQuestion(sentence) && readQuestion(sentence)) ||
+      createSubject(findChoiceNoun(sentence, getKeyword), false, sentence);
+    if (subject) return subject;
+  }
+  return null;
 }

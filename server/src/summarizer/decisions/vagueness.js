@@ -6,13 +6,16 @@ import { CHOICE_SUBJECTS, NEGATIONS, OBJECT_PRONOUNS, PREDICATE_WORDS, VERB_MARK
 
 const MIN_RULE_TOKEN_COUNT = 3;
 const MAX_OPTION_TOKEN_COUNT = 3;
+/** A statement with one of these says more than an option's name. */
+const SENTENCE_CUES = ['contrast', 'resolution', 'rejection', 'outcome', 'rule', 'ruling', 'minutes'];
 /** With more keywords than these, an outcome is clear without its subject. */
 const MAX_SENTENCE_KEYWORD_COUNT = 2;
 const MAX_FRAGMENT_KEYWORD_COUNT = 3;
 
+const isFiniteHebrewVerb = ({ language, verbs }) => language === 'he' && verbs.some(({ subject }) => subject);
+
 /** Tells whether `tokens` have a subject pronoun or a finite verb, unlike a noun phrase. */
 export function hasPredicate(tokens) {
-  const isFiniteHebrewVerb = ({ language, verbs }) => language === 'he' && verbs.some(({ subject }) => subject);
   return hasPhrase(tokens, PREDICATE_WORDS) || tokens.some(isFiniteHebrewVerb);
 }
 
@@ -30,23 +33,24 @@ function followsModal({ tokens }, [first]) {
 
 /** Tells whether a statement's content is only the name of an option. */
 export function isBareOption({ sentence, content, cues }) {
-  if (!opensNounPhrase(content[0]) || hasPredicate(content) || followsModal(sentence, content)) return false;
-  if (cues.has('choice') || cues.has('victory')) return true;
+  const namesOption = cues.choice || cues.victory;
+  if (!namesOption && (content.length > MAX_OPTION_TOKEN_COUNT || SENTENCE_CUES.some((label) => cues[label])))
+    return false;
+  if (hasPredicate(content) || followsModal(sentence, content) || !opensNounPhrase(content[0])) return false;
+  if (namesOption) return true;
   return (
-    content.length <= MAX_OPTION_TOKEN_COUNT &&
-    !['contrast', 'resolution', 'rejection', 'outcome', 'rule', 'ruling', 'minutes'].some((cue) => cues.has(cue)) &&
     // A definite Hebrew noun before other words is the subject of a sentence: "המזגן על 23".
     !(content.length > 1 && splitPrefix(content[0]).prefix && !content[1].normalized.startsWith('ה')) &&
     content.every(({ verbs }, index) => verbs.length === 0 || isInNounPosition(content, index))
   );
 }
 
-/** Tells whether `statement`, whose content has `keywords`, is unclear without its subject. */
+/** Tells whether a `statement` that is no bare option, and whose content has `keywords`, is unclear without its subject. */
 export function isVague(statement, keywords) {
   const { content, cues } = statement;
-  if (isBareOption(statement) || hasPhrase(content, OBJECT_PRONOUNS)) return true;
+  if (hasPhrase(content, OBJECT_PRONOUNS)) return true;
   const keywordCount = keywords.filter((keyword) => keyword.kind !== 'verb').length;
-  const isRule = cues.has('ruling') || cues.has('minutes') || matchPhraseAt(content, 0, NEGATIONS) !== null;
+  const isRule = cues.ruling || cues.minutes || matchPhraseAt(content, 0, NEGATIONS) !== null;
   if (keywordCount > 0 && content.length >= MIN_RULE_TOKEN_COUNT && (isRule || hasPhrase(content, CHOICE_SUBJECTS)))
     return false;
   if (!hasPredicate(content)) return keywordCount <= MAX_FRAGMENT_KEYWORD_COUNT;

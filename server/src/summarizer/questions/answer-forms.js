@@ -2,7 +2,8 @@
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { ANSWER_OPENINGS, BACK_REFERENCES, CLAIMS, NEWS_CUES, NUMBER_WORDS, TIME_WORDS, WHEREABOUTS } from './cues.js';
 import { isInquiry } from './question.js';
-import { measureOverlap, saysYesOrNo, skipCourtesies } from './replies.js';
+import { measureOverlap } from './overlap.js';
+import { saysYesOrNo, skipCourtesies } from './replies.js';
 
 const MAX_TERSE_TOKEN_COUNT = 4;
 const MAX_CLAIM_TOKEN_COUNT = 6;
@@ -14,9 +15,9 @@ const HEBREW_LOCATIVE_PREFIX = 'ב';
 export const isTerse = ({ tokens }) => tokens.length <= MAX_TERSE_TOKEN_COUNT;
 
 /** Matches "My two have flooded the bathroom" and "Paid", but not "White vinegar, just did ours". */
-export function tellsNews({ tokens, clauses: [clause] }) {
-  if (!clause || (tokens.length > 1 && clause.tokens.length < MIN_NEWS_TOKEN_COUNT)) return false;
-  return hasPhrase(clause.tokens, NEWS_CUES);
+export function tellsNews({ tokens, clauses }) {
+  if (tokens.length === 0 || (tokens.length > 1 && clauses[0].tokens.length < MIN_NEWS_TOKEN_COUNT)) return false;
+  return hasPhrase(clauses[0].tokens, NEWS_CUES);
 }
 
 const isPlainNumber = ({ kind, date }) => kind === 'number' && !date;
@@ -39,21 +40,22 @@ function statesPlace({ kind, tokens }, start) {
 }
 
 /** `opening` is the label of ANSWER_OPENINGS at `start`, the index of the first word after any name or courtesy. */
-function fitsQuestion({ type, cues }, post, { opening, start }, members) {
+function fitsQuestion(question, post, opening, start, members) {
+  const { type, cues } = question;
   const { message } = post;
-  if (givesReference({ type, cues }, message)) return true;
+  if (givesReference(question, message)) return true;
   // A placeholder stands for a photo of what was asked for.
-  if (cues.has('search') && (message.kind === 'placeholder' || opening === 'place' || statesPlace(message, start)))
+  if (cues.search && (message.kind === 'placeholder' || opening === 'place' || statesPlace(message, start)))
     return true;
   if (
-    (cues.has('search') || type === 'person') &&
+    (cues.search || type === 'person') &&
     message.tokens.length <= MAX_CLAIM_TOKEN_COUNT &&
     hasPhrase(message.tokens, CLAIMS)
   )
     return true;
   switch (type) {
     case 'polar':
-      return (opening === 'person' && !cues.has('alternative')) || saysYesOrNo(post);
+      return (opening === 'person' && !cues.alternative) || saysYesOrNo(post);
     case 'open':
       return opening === 'person' || opening === 'polar' || message.tokens.slice(0, 2).some(isPlainNumber);
     case 'person':
@@ -90,6 +92,6 @@ export function getAnswerForm(question, post, members) {
   const { tokens, sentences } = post.message;
   const start = skipCourtesies(tokens, members);
   const opening = findOpening(question, post, start);
-  if (fitsQuestion(question, post, { opening, start }, members)) return 'fitting';
+  if (fitsQuestion(question, post, opening, start, members)) return 'fitting';
   return opening || hasPhrase(sentences[0]?.tokens ?? tokens, BACK_REFERENCES) ? 'responsive' : 'other';
 }

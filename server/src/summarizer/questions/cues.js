@@ -2,6 +2,7 @@ import * as en from '../languages/en/question-cues.js';
 import * as he from '../languages/he/question-cues.js';
 import { compileTables } from '../text/cue-tables.js';
 import { compilePhrases } from '../text/phrases.js';
+import { createFlags } from './cue-flags.js';
 import { removeOptionalEnds } from './optional-words.js';
 
 export const {
@@ -43,3 +44,6 @@ function listUnmarkedSigns({ QUESTION_CUES: { inquiry, search, alternative }, ..
 
 /** All that can make a question without a question mark, so that one pass over its tokens excludes most messages. */
 export const UNMARKED_SIGNS = compilePhrases(removeOptionalEnds([en, he].flatMap(listUnmarkedSigns)));
+
+export const NO_QUESTION_CUES = createFlags(Object.keys(en.QUESTION_CUES));
+export const NO_ANSWER_CUES = createFlags(Object.keys(en.ANSWER_CUES));

@@ -5,10 +5,18 @@ import { measureLength } from '../threads/passages.js';
 import { getDelayMs, listPrecedingPosts } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
 import { getAnswerForm, isTerse, tellsNews } from './answer-forms.js';
-import { INVERSIONS, PRACTICAL_CUES, SURPRISED_OPENINGS, THIRD_PERSON, UNSPECIFIED_ADDRESSEES } from './cues.js';
+import {
+  INVERSIONS,
+  NO_QUESTION_CUES,
+  PRACTICAL_CUES,
+  SURPRISED_OPENINGS,
+  THIRD_PERSON,
+  UNSPECIFIED_ADDRESSEES,
+} from './cues.js';
 import { opensWithInversion } from './inversion.js';
 import { isEmphatic, isInquiry } from './question.js';
-import { findAnswerCues, measureOverlap } from './replies.js';
+import { sharesKeyword } from './overlap.js';
+import { findAnswerCues } from './replies.js';
 
 const CERTAIN_SIGNS = ['questionMark', 'inversion'];
 const SUBJECT_TOKEN_COUNT = 3;
@@ -22,15 +30,9 @@ function measurePromptness(post, reply) {
   return Math.log(MAX_SILENCE_MS / Math.min(getDelayMs(post, reply) + PROMPT_DELAY_MS, MAX_SILENCE_MS));
 }
 
-function measureMaxOverlap(question, posts) {
-  return posts.reduce((maxOverlap, post) => Math.max(maxOverlap, measureOverlap(question, post)), 0);
-}
-
-const sharesKeyword = (left, right) => left.keywords.some((keyword) => right.keywords.includes(keyword));
-
 /** Matches "we have a tree?" and "אין עוגה?", which express surprise. */
 function isDeclarative({ sentence, tokens, type, cues }) {
-  if (type !== 'polar' || cues.size > 0) return false;
+  if (type !== 'polar' || cues !== NO_QUESTION_CUES) return false;
   // Hebrew has no other word order for questions.
   if (sentence.language === 'he') return matchPhraseAt(tokens, 0, SURPRISED_OPENINGS) !== null;
   return (
@@ -54,10 +56,10 @@ export function describeQuestion(question, { chat: { members }, banterLevel, pos
     isInquiry: isInquiry(cues),
     asksAnyone: hasPhrase(tokens, UNSPECIFIED_ADDRESSEES),
     isPractical: hasPhrase(tokens, PRACTICAL_CUES),
-    hasAlternative: cues.has('alternative'),
-    isEitherOrQuestion: cues.has('alternative') && CERTAIN_SIGNS.includes(sign) && !question.asksForChoice,
-    isRhetorical: cues.has('rhetorical'),
-    isRequest: cues.has('request'),
+    hasAlternative: cues.alternative,
+    isEitherOrQuestion: cues.alternative && CERTAIN_SIGNS.includes(sign) && !question.asksForChoice,
+    isRhetorical: cues.rhetorical,
+    isRequest: cues.request,
     sign,
     isCertainQuestion: CERTAIN_SIGNS.includes(sign) || sign === 'inquiry',
     isUnmarkedWhClause: !sentence.hasQuestionMark && type !== 'polar' && !isInquiry(cues),
@@ -71,17 +73,19 @@ export function describeQuestion(question, { chat: { members }, banterLevel, pos
     length: measureLength(sentence),
     keywordCount: Math.log1p(keywords.length),
     hasSubjectNoun: keywords.some((keyword) => keyword.kind === 'subjectNoun'),
-    isAssignedTodo: post.keywords.some(({ item }) => item?.assignee || item?.assignedToAll),
+    isAssignedTodo: post.items.some(({ assignee, assignedToAll }) => assignee || assignedToAll),
     opensTodo: post.newItemType === 'todo',
     hasName: keywords.some((keyword) => keyword.kind === 'name'),
     hasPreamble: tokens.length < sentence.tokens.length,
     hasSeveralClauses: sentence.clauses.length > 1 && sentence.clauses.filter(hasKeyword).length > 1,
     followsOwnSentence:
-      !isInquiry(cues) && message.sentences.some((other) => other.index < sentence.index && hasKeyword(other)),
+      sentence.index > 0 &&
+      !isInquiry(cues) &&
+      message.sentences.some((other) => other.index < sentence.index && hasKeyword(other)),
     precedesOwnSentence: sentence.index < message.sentences.length - 1,
-    repeatsPrecedingPost: preceding.some((earlier) => sharesKeyword(question, earlier)),
+    repeatsPrecedingPost: preceding.some((earlier) => sharesKeyword(keywords, earlier.keywords)),
     followsAnnouncement: preceding.some((earlier) => earlier.newItemType !== null),
-    isAskerActive: preceding.some((earlier) => earlier.message.sender === message.sender),
+    isAskerActive: preceding.some((earlier) => earlier.senderId === post.senderId),
   };
 }
 
@@ -96,31 +100,31 @@ function describeFirstReply(question, reply, members) {
     isFirstReplyInPassage: reply.passage === post.passage,
     isFirstReplyTerse: isTerse(reply.message),
     firstReplyTellsNews: tellsNews(reply.message),
-    firstReplySharesKeyword: sharesKeyword(post, reply),
+    firstReplySharesKeyword: sharesKeyword(post.keywords, reply.keywords),
   };
 }
 
-/** Returns the features that tell whether the Replies to `question`, or the `lateStatements`, answer it. */
-export function describeReplies(question, { following, statements, direct }, lateStatements, members) {
+/** Returns the features that tell whether the Replies to `question` answer it. */
+export function describeReplies(question, { following, firstStatement, direct, overlap, lateOverlap }, members) {
   const { post } = question;
-  const [next] = following;
-  const followUp = following.find(
-    ({ message: { sender, index } }) => sender === post.message.sender && index > statements[0]?.message.index,
-  );
+  const next = following.length > 0 ? following[0] : null;
+  const followUp =
+    firstStatement &&
+    following.find(({ senderId, index }) => senderId === post.senderId && index > firstStatement.index);
   const isLaterFit = (reply, index) =>
     index > 0 && getDelayMs(post, reply) < MAX_SILENCE_MS && getAnswerForm(question, reply, members) === 'fitting';
   return {
     firstReply: direct.length > 0 ? describeFirstReply(question, direct[0], members) : null,
-    indirectPromptness: direct.length === 0 && statements.length > 0 ? measurePromptness(post, statements[0]) : 0,
+    indirectPromptness: direct.length === 0 && firstStatement ? measurePromptness(post, firstStatement) : 0,
     replyCount: Math.log1p(direct.filter((reply) => reply.passage === post.passage).length),
     laterReplyFits: direct.some(isLaterFit),
-    replyOverlap: Math.sqrt(measureMaxOverlap(question, statements)),
-    lateOverlap: measureMaxOverlap(question, lateStatements),
+    replyOverlap: Math.sqrt(overlap),
+    lateOverlap,
     isFollowedByTodo: next?.newItemType === 'todo',
-    isEchoed: Boolean(next) && findAnswerCues(next).has('echo'),
+    isEchoed: Boolean(next) && findAnswerCues(next).echo,
     isLaughedAt: next?.message.terms.length === 0 && hasPhrase(next.message.tokens, LAUGHTER),
-    drawsEmoji: next?.message.tokens.length > 0 && next.message.tokens.every(({ kind }) => kind === 'emoji'),
-    askerThanks: Boolean(followUp) && findAnswerCues(followUp).has('thanks'),
+    drawsEmoji: next?.tokenCount > 0 && next.message.tokens.every(({ kind }) => kind === 'emoji'),
+    askerThanks: Boolean(followUp) && findAnswerCues(followUp).thanks,
     askerContinues: followUp?.passage === post.passage,
   };
 }

@@ -1,8 +1,9 @@
 import { buildItem } from '../text/build-item.js';
-import { isDirectAnswer, isPlainAnswer, isPlainlyAnswered } from './answers.js';
+import { flatMapArray } from '../text/collections.js';
 import { describeQuestion, describeReplies } from './features.js';
-import { findQuestion } from './question.js';
-import { findReplies, listLateStatements, measureOverlap } from './replies.js';
+import { measureOverlap } from './overlap.js';
+import { findQuestion, mayHaveQuestion } from './question.js';
+import { findInconclusiveReplies } from './reception.js';
 import { isPlainlyOpen } from './rules.js';
 import { writeQuestion } from './wording.js';
 
@@ -12,18 +13,11 @@ const MIN_REPEAT_OVERLAP = 0.7;
 const MAX_LOOKBACK_QUESTION_COUNT = 20;
 
 function isOpen(question, conversation, replyContext) {
-  const { members } = replyContext;
-  // The next post answers most questions, and then the later ones need no reading.
-  const [nextReply] = findReplies(question, replyContext, 1).direct;
-  if (nextReply && isDirectAnswer(question, nextReply, members)) return false;
-  const replies = findReplies(question, replyContext);
-  if (isPlainlyAnswered(question, replies, members)) return false;
-  const lateStatements = listLateStatements(question, members);
-  if (lateStatements.some((post) => isPlainAnswer(question, post, members))) return false;
-
+  const replies = findInconclusiveReplies(question, replyContext);
+  if (!replies) return false;
   const features = {
     wording: describeQuestion(question, conversation),
-    reception: describeReplies(question, replies, lateStatements, members),
+    reception: describeReplies(question, replies, replyContext.members),
   };
   // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
   const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + features.wording.banterLevel);
@@ -37,12 +31,10 @@ function isOpen(question, conversation, replyContext) {
 function groupRepeats(questions) {
   const groups = [];
   for (const question of questions) {
-    const group = groups
-      .slice(-MAX_LOOKBACK_QUESTION_COUNT)
-      .find(
-        ([first]) =>
-          Math.min(measureOverlap(first, question.post), measureOverlap(question, first.post)) >= MIN_REPEAT_OVERLAP,
-      );
+    const isRepeated = (group) =>
+      measureOverlap(group[0], question.post) >= MIN_REPEAT_OVERLAP &&
+      measureOverlap(question, group[0].post) >= MIN_REPEAT_OVERLAP;
+    const group = groups.slice(-MAX_LOOKBACK_QUESTION_COUNT).find(isRepeated);
     if (group) group.push(question);
     else groups.push([question]);
   }
@@ -52,10 +44,12 @@ function groupRepeats(questions) {
 function buildQuestionItem(repeats, conversation) {
   const [question] = repeats;
   const { sender, sentAt } = question.post.message;
+  const { title, detail } = writeQuestion(question, conversation);
   return buildItem({
     type: 'question',
-    ...writeQuestion(question, conversation),
-    sources: repeats.flatMap(({ premise, sentence }) => (premise ? [premise, sentence] : [sentence])),
+    title,
+    detail,
+    sources: flatMapArray(repeats, ({ premise, sentence }) => (premise ? [premise, sentence] : [sentence])),
     askedBy: sender,
     askedAt: sentAt,
   });
@@ -68,18 +62,19 @@ function buildQuestionItem(repeats, conversation) {
  */
 export function extractQuestions(conversation, decisions) {
   const { posts, chat } = conversation;
-  const decisionRanges = decisions.flatMap((decision) => decision.sourceRanges);
-  const decisionIndexes = new Set(decisionRanges.map((range) => range.messageIndex));
+  const decisionRanges = flatMapArray(decisions, (decision) => decision.sourceRanges);
+  const decisionFlags = new Uint8Array(posts.length);
+  for (const { messageIndex } of decisionRanges) decisionFlags[messageIndex] = 1;
   const isDecided = ({ message, startOffset }) =>
-    decisionIndexes.has(message.index) &&
+    decisionFlags[message.index] === 1 &&
     decisionRanges.some(
       (range) =>
         range.messageIndex === message.index && range.startOffset <= startOffset && startOffset < range.endOffset,
     );
-  const replyContext = { posts, members: chat.members, decisionIndexes };
+  const replyContext = { posts, members: chat.members, decisionFlags };
   const questions = [];
   for (const post of posts) {
-    const question = findQuestion(post, conversation);
+    const question = mayHaveQuestion(post) ? findQuestion(post, conversation) : null;
     if (question && !isDecided(question.sentence) && isOpen(question, conversation, replyContext))
       questions.push(question);
   }

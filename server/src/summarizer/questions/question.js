@@ -1,9 +1,10 @@
-import { collectLabels } from '../text/cue-tables.js';
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
+import { getTokenAt, hasTerm } from '../text/tokens.js';
 import { LAUGHTER } from '../threads/cues.js';
 import { listPrecedingPosts } from '../threads/posts.js';
 import { skipPreamble } from '../threads/wording.js';
+import { collectFlags } from './cue-flags.js';
 import {
   ADVICE_CUES,
   ANSWER_CUES,
@@ -13,6 +14,8 @@ import {
   INTERROGATIVE_OPENINGS,
   INVERSIONS,
   LEAD_INS,
+  NO_ANSWER_CUES,
+  NO_QUESTION_CUES,
   PRACTICAL_CUES,
   QUESTION_CUES,
   QUESTION_TYPES,
@@ -23,6 +26,7 @@ import { FACT_TYPES, findAnnouncement, findPremise } from './referents.js';
 
 const MIN_TOKEN_COUNT = 3;
 const COMPLETE_TERM_COUNT = 2;
+const NO_TOKENS = [];
 const HEBREW_DEFINITE_NOUN = /^ה../;
 const HEBREW_RELATIVE_PRONOUN = /^ו?ל?(?:מי|מה)$/;
 const HEBREW_RELATIVE_PARTICLE = /^ש(?:לא|אין|יש|כבר|עוד|עדיין|רק|גם)$/;
@@ -34,7 +38,7 @@ const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
  * @property {object} sentence The message's main interrogative sentence.
  * @property {object[]} tokens Those of `sentence` after any preamble.
  * @property {object | null} premise The sentence before it, if the question refers to that.
- * @property {Set<string>} cues Labels of QUESTION_CUES.
+ * @property {Record<string, boolean>} cues The labels of QUESTION_CUES.
  * @property {string} sign See `findQuestionSign`.
  * @property {boolean} asksForChoice Asks what the group should do, rather than for a fact.
  * @property {'time' | 'amount' | 'place' | 'person' | 'open' | 'polar'} type
@@ -43,7 +47,7 @@ const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
 
 export const isEmphatic = ({ text }) => EMPHATIC_PUNCTUATION.test(text);
 
-export const isInquiry = (cues) => cues.has('inquiry') || cues.has('search');
+export const isInquiry = (cues) => cues.inquiry || cues.search;
 
 /** Returns the strongest sign that `sentence` is a question, or null if there is none. */
 function findQuestionSign(sentence) {
@@ -59,19 +63,19 @@ function findQuestionSign(sentence) {
     hasSearch ||= matchPhraseAt(clause.tokens, start, QUESTION_CUES)?.label === 'search';
     hasOpening ||= matchPhraseAt(clause.tokens, start, INTERROGATIVE_OPENINGS) !== null;
   }
-  const cues = collectLabels(tokens, QUESTION_CUES);
-  if (hasSearch || cues.has('inquiry')) return 'inquiry';
+  const cues = collectFlags(tokens, QUESTION_CUES, NO_QUESTION_CUES);
+  if (hasSearch || cues.inquiry) return 'inquiry';
   // Whoever types a full stop would also type a question mark.
   if (text.endsWith('.')) return null;
   if (hasOpening) return 'opening';
   const mayAsk = sentence.language === 'he' ? clauses.length === 1 : hasPhrase(tokens, INVERSIONS);
-  return mayAsk && cues.has('alternative') ? 'alternative' : null;
+  return mayAsk && cues.alternative ? 'alternative' : null;
 }
 
 /** Matches "מי שלא נרשם", in which the question word at `index` is a relative pronoun. */
 function opensRelativeClause(tokens, index) {
-  const next = tokens[index + 1];
-  if (!HEBREW_RELATIVE_PRONOUN.test(tokens[index].normalized) || !next) return false;
+  const next = getTokenAt(tokens, index + 1);
+  if (next?.language !== 'he' || !HEBREW_RELATIVE_PRONOUN.test(tokens[index].normalized)) return false;
   return next.verbs.some(({ isSubordinate }) => isSubordinate) || HEBREW_RELATIVE_PARTICLE.test(next.normalized);
 }
 
@@ -82,12 +86,13 @@ function matchQuestionType(tokens, start) {
 
 /** A question word counts only where it asks: not in "a dentist who takes Maccabi". */
 function findQuestionType(sentence, cues) {
-  for (const { tokens } of sentence.clauses) {
+  for (let index = 0; index < sentence.clauses.length; index++) {
+    const { tokens } = sentence.clauses[index];
     const type = matchQuestionType(tokens, skipPreamble(tokens));
     if (type) return type;
   }
   if (isInquiry(cues) && hasPhrase(sentence.tokens, ADVICE_CUES)) return 'open';
-  if (!cues.has('inquiry')) return 'polar';
+  if (!cues.inquiry) return 'polar';
   const inquiry = findPhrases(sentence.tokens, QUESTION_CUES).findLast((match) => match.label === 'inquiry');
   return matchQuestionType(sentence.tokens, inquiry.end) ?? 'polar';
 }
@@ -97,18 +102,21 @@ function measureCompleteness({ terms, isQuestion }) {
   return Math.min(terms.length, COMPLETE_TERM_COUNT) + Number(isQuestion);
 }
 
-function mayHaveQuestion({ hasQuestion, message: { kind, tokens } }) {
-  return (
-    kind === 'text' &&
-    (hasQuestion || hasPhrase(tokens, UNMARKED_SIGNS) || hasInversionAt(tokens, skipPreamble(tokens)))
-  );
+export function mayHaveQuestion({ hasQuestion, tokenCount, message }) {
+  if (hasQuestion || tokenCount <= 1) return hasQuestion && message.kind === 'text';
+  const { kind, tokens } = message;
+  return kind === 'text' && (hasPhrase(tokens, UNMARKED_SIGNS) || hasInversionAt(tokens, skipPreamble(tokens)));
 }
 
+/** Returns the first of the most complete questions in `sentences` and its sign, or null. */
 function findMainQuestion({ sentences }) {
   let best = null;
-  for (const sentence of sentences) {
-    if (findQuestionSign(sentence) && (!best || measureCompleteness(sentence) > measureCompleteness(best)))
-      best = sentence;
+  // The question usually comes last, and then the sentences before it need no reading.
+  for (let index = sentences.length - 1; index >= 0; index--) {
+    const sentence = sentences[index];
+    if (best && measureCompleteness(sentence) < measureCompleteness(best.sentence)) continue;
+    const sign = findQuestionSign(sentence);
+    if (sign) best = { sentence, sign };
   }
   return best;
 }
@@ -126,7 +134,7 @@ function isTwoWordQuestion({ hasQuestionMark }, tokens, type) {
 /** Without a content word, only a complete question such as "What time do they get back?" is clear on its own. */
 function isSelfContained(sentence, tokens, type) {
   if (tokens.length < MIN_TOKEN_COUNT) return isTwoWordQuestion(sentence, tokens, type);
-  return FACT_TYPES.includes(type) || tokens.some((token) => token.term);
+  return tokens.some(hasTerm) || FACT_TYPES.includes(type);
 }
 
 /** Matches "What time?" and "Dress code?", which make sense only after an announcement. */
@@ -136,18 +144,17 @@ function asksForDetail(tokens, type) {
 
 /** Returns the tokens of the post after `post` if it is only a reaction to it, such as laughter. */
 function getReactionTokens(post, posts, cues) {
-  const next = posts[post.message.index + 1]?.message;
+  const next = posts[post.index + 1]?.message;
+  if (next?.terms.length !== 0) return NO_TOKENS;
   // After an inquiry that interrupts a conversation, laughter is about the conversation.
-  const isInterruption = isInquiry(cues) && listPrecedingPosts(post, posts, 1, HOUR_MS).length > 0;
-  return next?.terms.length === 0 && !isInterruption ? next.tokens : [];
+  return isInquiry(cues) && listPrecedingPosts(post, posts, 1, HOUR_MS).length > 0 ? NO_TOKENS : next.tokens;
 }
 
 /** Matches a set phrase ("How are you?"), and a complaint or a joke by its wording or by the `reaction` to it. */
 function isRhetorical(sentence, cues, reaction) {
-  if (cues.has('idiom')) return true;
+  if (cues.idiom) return true;
   const { tokens } = sentence;
-  if (!cues.has('rhetorical') || isInquiry(cues))
-    return hasPhrase(reaction, LAUGHTER) && !hasPhrase(tokens, PRACTICAL_CUES);
+  if (!cues.rhetorical || isInquiry(cues)) return hasPhrase(reaction, LAUGHTER) && !hasPhrase(tokens, PRACTICAL_CUES);
   const drawsEmoji = reaction[0]?.kind === 'emoji';
   return drawsEmoji || isEmphatic(sentence) || hasPhrase(tokens, EXASPERATIONS) || hasPhrase(tokens, LAUGHTER);
 }
@@ -155,15 +162,16 @@ function isRhetorical(sentence, cues, reaction) {
 /** Matches "Was wondering the same?" and "no idea whose it is". */
 function isReaction({ terms, tokens, hasQuestionMark }) {
   if (terms.length > COMPLETE_TERM_COUNT) return false;
-  const cues = collectLabels(tokens, ANSWER_CUES);
-  return cues.has('echo') || (cues.has('ignorance') && !hasQuestionMark);
+  const cues = collectFlags(tokens, ANSWER_CUES, NO_ANSWER_CUES);
+  return cues.echo || (cues.ignorance && !hasQuestionMark);
 }
 
+const skipOpening = (tokens, start) => skipPreamble(tokens, skipPhrases(tokens, start, LEAD_INS));
+
 function removeLeadIn(tokens) {
-  const skipOpening = (index) => skipPreamble(tokens, skipPhrases(tokens, index, LEAD_INS));
+  const start = skipOpening(tokens, 0);
   // A lead-in can be on either side of a preamble.
-  const start = skipOpening(skipOpening(0));
-  return start === 0 ? tokens : tokens.slice(start);
+  return start === 0 ? tokens : tokens.slice(skipOpening(tokens, start));
 }
 
 const isJointFuture = ({ subject, tense }) => subject === 'speakers' && tense === 'future';
@@ -175,9 +183,10 @@ function opensWithJointFuture(tokens) {
 
 /** @returns {Question | null} */
 export function findQuestion(post, { posts, listKeywords }) {
-  const sentence = mayHaveQuestion(post) ? findMainQuestion(post.message) : null;
-  if (!sentence) return null;
-  const cues = collectLabels(sentence.tokens, QUESTION_CUES);
+  const main = findMainQuestion(post.message);
+  if (!main) return null;
+  const { sentence, sign } = main;
+  const cues = collectFlags(sentence.tokens, QUESTION_CUES, NO_QUESTION_CUES);
   const tokens = removeLeadIn(sentence.tokens);
   if (tokens.length === 0 || isReaction(sentence) || isRhetorical(sentence, cues, getReactionTokens(post, posts, cues)))
     return null;
@@ -196,9 +205,9 @@ export function findQuestion(post, { posts, listKeywords }) {
     tokens,
     premise,
     cues,
-    sign: findQuestionSign(sentence),
+    sign,
     type,
-    asksForChoice: cues.has('suggestion') || (sentence.language === 'he' && opensWithJointFuture(tokens)),
+    asksForChoice: cues.suggestion || (sentence.language === 'he' && opensWithJointFuture(tokens)),
     keywords: premise && keywords.length === 0 ? listKeywords(premise.tokens) : keywords,
   };
 }

@@ -24,14 +24,16 @@ export const FACT_TYPES = ['time', 'amount', 'place'];
 
 const isTrip = ({ place, startAt, endAt }) =>
   Boolean(place && endAt) && parseDayNumber(endAt) > parseDayNumber(startAt);
-const getItem = ({ keywords }) => keywords.find(({ item }) => item)?.item ?? null;
+const getItem = ({ items }) => (items.length > 0 ? items[0] : null);
 
 /** Tells whether `tokens` have a "there", or an "it" or "they" with no noun before it. */
 function hasDanglingAnaphor(tokens) {
+  const anaphors = findPhrases(tokens, ANAPHORS);
+  if (anaphors.length === 0) return false;
   const nounIndex = tokens.findIndex(
     ({ term, verbs }, index) => term && (verbs.length === 0 || isInNounPosition(tokens, index)),
   );
-  return findPhrases(tokens, ANAPHORS).some(
+  return anaphors.some(
     ({ label, start }) => label === 'place' || (label === 'thing' && (nounIndex === -1 || start < nounIndex)),
   );
 }
@@ -68,7 +70,7 @@ function namesOwnSubject(tokens) {
 
 /** Tells whether `question` asks for a practical detail of `item` without naming it: "Is there parking?". */
 function asksAboutItem({ sentence, tokens, keywords, cues, type }, item) {
-  if (keywords.length > MAX_VAGUE_KEYWORD_COUNT || cues.has('search')) return false;
+  if (keywords.length > MAX_VAGUE_KEYWORD_COUNT || cues.search) return false;
   if (namesOwnSubject(tokens)) return false;
   const hasPreamble = tokens.length < sentence.tokens.length;
   if (hasPreamble && matchPhraseAt(sentence.tokens, 0, SUBJECT_SHIFTS)) return false;
@@ -109,7 +111,9 @@ function findDestination({ post, tokens }, { items }) {
   const { index, sentAt } = post.message;
   const isImminent = ({ startAt }) =>
     startAt > sentAt && parseDayNumber(startAt) - parseDayNumber(sentAt) <= MAX_TRIP_LEAD_DAY_COUNT;
-  const trips = items.filter((item) => isTrip(item) && item.sourceRefs[0] < index && isImminent(item));
+  const trips = items.filter(
+    (item) => item.type === 'event' && item.sourceRefs[0] < index && isTrip(item) && isImminent(item),
+  );
   return trips.length === 1 ? trips[0] : null;
 }
 
@@ -131,6 +135,7 @@ export function asksAboutAnnouncement(question, posts) {
 }
 
 function findReferentName(question, conversation) {
+  if (question.keywords.length > MAX_VAGUE_KEYWORD_COUNT) return null;
   const item = findAnnouncement(question.post, conversation.posts);
   if (item && asksAboutItem(question, item)) return item.title;
   if (!dependsOnContext(question)) return findRecentEvent(question)?.title;

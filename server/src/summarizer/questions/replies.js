@@ -1,8 +1,7 @@
-import { collectLabels } from '../text/cue-tables.js';
+// Tells what a post after a question does.
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
-import { DAY_MS } from '../text/time.js';
-import { SUBJECT_SHIFTS } from '../threads/cues.js';
-import { getDelayMs, isCitedByEvent, listFollowingPosts } from '../threads/posts.js';
+import { isCitedByEvent } from '../threads/posts.js';
+import { collectFlags } from './cue-flags.js';
 import {
   ANAPHORS,
   ANSWER_CUES,
@@ -11,53 +10,28 @@ import {
   BACK_REFERENCES,
   COURTESIES,
   GRATITUDE_OPENINGS,
+  NO_ANSWER_CUES,
   POLAR_ENDINGS,
 } from './cues.js';
+import { measureOverlap } from './overlap.js';
 
-const MAX_REPLY_DISTANCE = 8;
-const MAX_DIRECT_REPLY_COUNT = 3;
-const MAX_REPLY_DELAY_MS = DAY_MS;
-const MAX_LATE_ANSWER_DISTANCE = 60;
-const MAX_LATE_ANSWER_DELAY_MS = 7 * DAY_MS;
 /** A longer message that says "not sure" or "good question" usually goes on to answer. */
 const MAX_CUE_MESSAGE_TOKEN_COUNT = 12;
 const MAX_GREETING_TOKEN_COUNT = 2;
 const MAX_EXISTENTIAL_TOKEN_COUNT = 3;
 const MAX_QUALIFIED_ANSWER_TOKEN_COUNT = 4;
-const ECHO_CUES = new Set(['echo']);
-const NO_TOKENS = [];
-
-/**
- * The posts after a question.
- * @typedef {object} Replies
- * @property {import('../threads/posts.js').Post[]} following The next few.
- * @property {import('../threads/posts.js').Post[]} statements Those of `following` in which others state something.
- *   After a change of subject, only the first and those that refer to the question.
- * @property {import('../threads/posts.js').Post[]} direct The first of `statements` before the subject changes.
- */
-
-/** Returns the share of the question's keyword weight that `post` repeats. */
-export function measureOverlap({ keywords }, post) {
-  let sharedWeight = 0;
-  let totalWeight = 0;
-  for (const keyword of keywords) {
-    totalWeight += keyword.weight;
-    if (post.keywords.includes(keyword)) sharedWeight += keyword.weight;
-  }
-  return sharedWeight && sharedWeight / totalWeight;
-}
+const ECHO_CUES = { ...NO_ANSWER_CUES, echo: true };
 
 export function addressesAsker({ post }, { message: { tokens } }, members) {
   return tokens.length > 0 && members.matchNameAt(tokens, 0)?.sender === post.message.sender;
 }
 
-const refersToQuestion = (question, post, members) =>
-  measureOverlap(question, post) > 0 || addressesAsker(question, post, members);
-
 /** Returns the labels of ANSWER_CUES in `post`. A long post has none. */
 export function findAnswerCues({ message: { text, tokens } }) {
   if (text === '+1') return ECHO_CUES;
-  return collectLabels(tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT ? tokens : NO_TOKENS, ANSWER_CUES);
+  return tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT
+    ? collectFlags(tokens, ANSWER_CUES, NO_ANSWER_CUES)
+    : NO_ANSWER_CUES;
 }
 
 function opensWithYesOrNo({ tokens, clauses }) {
@@ -73,11 +47,11 @@ const endsWithYesOrNo = ({ tokens, isQuestion }) =>
 
 /** Also matches "For adults, no" and "Welcome! No, just staff". */
 export function saysYesOrNo({ message: { sentences } }) {
-  const [first, second] = sentences;
-  if (first && (opensWithYesOrNo(first) || endsWithYesOrNo(first))) return true;
-  return (
-    Boolean(second) && (first.isQuestion || first.tokens.length <= MAX_GREETING_TOKEN_COUNT) && opensWithYesOrNo(second)
-  );
+  if (sentences.length === 0) return false;
+  const first = sentences[0];
+  if (opensWithYesOrNo(first) || endsWithYesOrNo(first)) return true;
+  const isLeadIn = sentences.length > 1 && (first.isQuestion || first.tokens.length <= MAX_GREETING_TOKEN_COUNT);
+  return isLeadIn && opensWithYesOrNo(sentences[1]);
 }
 
 /** Returns the index of the first of `tokens` that is no courtesy, name or decorative emoji. */
@@ -94,36 +68,37 @@ export function skipCourtesies(tokens, members) {
 
 /** Matches "Thanks Dana 🙏", but not a bare name or "👍", which can answer. */
 function isCourtesy({ tokens, clauses }, members) {
-  if (clauses.length === 1 && matchPhraseAt(tokens, 0, GRATITUDE_OPENINGS)) return true;
+  if (matchPhraseAt(tokens, 0, GRATITUDE_OPENINGS) && clauses.length === 1) return true;
   if (tokens.length === 0 || skipCourtesies(tokens, members) < tokens.length) return false;
   return members.matchNameAt(tokens, 0)?.end !== tokens.length;
 }
 
 /** Matches "following", "no idea" and "thanks", but not "not sure, I think it's at 5". */
-function isNonAnswer(post, members) {
+export function isNonAnswer(post, members) {
   const cues = findAnswerCues(post);
-  return ((cues.has('echo') || cues.has('ignorance')) && !cues.has('guess')) || isCourtesy(post.message, members);
+  return ((cues.echo || cues.ignorance) && !cues.guess) || isCourtesy(post.message, members);
 }
 
 /** Matches "great" after "I'll check". */
-function acknowledgesNonAnswer(post, previous) {
-  if (post.message.tokens.length > 1) return false;
-  return findAnswerCues(post).has('thanks') && findAnswerCues(previous).has('ignorance');
+export function acknowledgesNonAnswer(post, previous) {
+  if (post.tokenCount > 1) return false;
+  return findAnswerCues(post).thanks && findAnswerCues(previous).ignorance;
 }
 
 /** "מה-6" only looks like a question word. */
 const isAsking = ({ isQuestion, hasQuestionMark, tokens }) =>
   hasQuestionMark || (isQuestion && !tokens[0].separator.includes('-'));
-const isOnlyQuestion = (post) => post.hasQuestion && post.message.sentences.every(isAsking);
+export const isOnlyQuestion = (post) => post.hasQuestion && post.message.sentences.every(isAsking);
 
-function isOnlyGreeting(question, post) {
+export function isOnlyGreeting(question, post) {
+  if (!post.isGreeting) return false;
   const givesTime = question.type === 'time' && post.message.dates.length > 0;
-  return post.isGreeting && !givesTime && !saysYesOrNo(post) && measureOverlap(question, post) === 0;
+  return !givesTime && !saysYesOrNo(post) && measureOverlap(question, post) === 0;
 }
 
 /** Matches "It's Wednesday, not Tuesday" after a `question` that is about neither a time nor a place. */
 function isUnrequestedEventUpdate({ type, sentence }, post) {
-  if (type === 'time' || type === 'place' || sentence.dates.length > 0) return false;
+  if (post.items.length === 0 || type === 'time' || type === 'place' || sentence.dates.length > 0) return false;
   return post.message.dates.length > 0 && isCitedByEvent(post);
 }
 
@@ -134,64 +109,26 @@ function givesRequestedTime({ type, sentence }, { message: { dates, sentences } 
 
 /** Matches "Is it the blue one?" and "זה לא של דנה?", which are about the thing that `question` looks for. */
 function isFollowUpQuestion({ cues }, { message: { tokens } }) {
-  return cues.has('search') && findPhrase(tokens.slice(0, 2), ANAPHORS)?.label === 'thing';
+  return cues.search && findPhrase(tokens.slice(0, 2), ANAPHORS)?.label === 'thing';
 }
 
 /** Tells whether `post` turns from `question` to another matter, which takes over the replies that follow. */
-function changesSubject(question, post, decisionIndexes) {
-  const { index, tokens, sentences } = post.message;
+export function changesSubject(question, post, decisionFlags) {
+  const { tokens, sentences } = post.message;
   if (post.hasQuestion && isAsking(sentences[0])) return !saysYesOrNo(post) && !isFollowUpQuestion(question, post);
   const isNews =
     post.newItemType ||
-    decisionIndexes.has(index) ||
+    decisionFlags[post.index] === 1 ||
     isUnrequestedEventUpdate(question, post) ||
-    matchPhraseAt(tokens, 0, SUBJECT_SHIFTS);
-  if (!isNews || question.asksForChoice || question.cues.has('request') || saysYesOrNo(post)) return false;
-  const offersHelp = post.keywords.some(({ item }) => item?.assignee === post.message.sender);
+    post.opensWithShift;
+  if (!isNews || question.asksForChoice || question.cues.request || saysYesOrNo(post)) return false;
+  const offersHelp = post.items.some(({ assignee }) => assignee === post.message.sender);
   if (
-    (offersHelp && (question.cues.has('search') || hasPhrase(tokens, BACK_REFERENCES))) ||
+    (offersHelp && (question.cues.search || hasPhrase(tokens, BACK_REFERENCES))) ||
     givesRequestedTime(question, post)
   )
     return false;
   const isShared = (keyword) =>
     keyword.kind !== 'verb' && keyword.kind !== 'subject' && post.keywords.includes(keyword);
   return !question.post.keywords.some(isShared);
-}
-
-/** Returns the statements of the next days that repeat a keyword of the question. */
-export function listLateStatements({ post, keywords }, members) {
-  const isInRange = (later) =>
-    later.message.index - post.message.index <= MAX_LATE_ANSWER_DISTANCE &&
-    getDelayMs(post, later) <= MAX_LATE_ANSWER_DELAY_MS;
-  const statements = [];
-  for (const { posts } of keywords) {
-    const startIndex = posts.indexOf(post) + 1;
-    for (let index = startIndex; startIndex > 0 && index < posts.length && isInRange(posts[index]); index++) {
-      const later = posts[index];
-      if (!statements.includes(later) && !isOnlyQuestion(later) && !isNonAnswer(later, members)) statements.push(later);
-    }
-  }
-  return statements;
-}
-
-/**
- * @param {{ posts: object[], members: object, decisionIndexes: Set<number> }} context
- * @returns {Replies}
- */
-export function findReplies(question, { posts, members, decisionIndexes }, maxDistance = MAX_REPLY_DISTANCE) {
-  const following = listFollowingPosts(question.post, posts, maxDistance, MAX_REPLY_DELAY_MS);
-  const statements = [];
-  const direct = [];
-  let isOnSubject = true;
-  for (const post of following) {
-    if (post.message.sender === question.post.message.sender) continue;
-    const isIrrelevant = !isOnSubject && statements.length > 0 && !refersToQuestion(question, post, members);
-    if (isIrrelevant || isNonAnswer(post, members)) continue;
-    isOnSubject &&= !changesSubject(question, post, decisionIndexes);
-    if (isOnlyQuestion(post) || acknowledgesNonAnswer(post, posts[post.message.index - 1])) continue;
-    statements.push(post);
-    if (isOnSubject && !isOnlyGreeting(question, post)) direct.push(post);
-    isOnSubject &&= direct.length < MAX_DIRECT_REPLY_COUNT;
-  }
-  return { following, statements, direct };
 }
