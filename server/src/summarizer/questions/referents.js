@@ -13,7 +13,6 @@ import { ANAPHORS, LOGISTICS_WORDS } from './cues.js';
 const MAX_ANNOUNCEMENT_DISTANCE = 4;
 const MAX_ANTECEDENT_DISTANCE = 8;
 const MAX_DELAY_MS = 12 * HOUR_MS;
-const MAX_EVENT_AGE_MS = 4 * HOUR_MS;
 /** With more keywords, a question names its own subject. */
 const MAX_VAGUE_KEYWORD_COUNT = 3;
 const MAX_REACTION_TERM_COUNT = 2;
@@ -117,17 +116,6 @@ function findDestination({ post, tokens }, { items }) {
   return trips.length === 1 ? trips[0] : null;
 }
 
-/** Returns the event of the thread of a brief `question` about the past, if it has just started: "Did anyone film the dance?". */
-function findRecentEvent({ post: { thread, message }, tokens, keywords }) {
-  const isPast = ({ normalized, verbs }) => normalized === 'did' || verbs[0]?.tense === 'past';
-  if (keywords.length > MAX_VAGUE_KEYWORD_COUNT || !tokens.slice(0, MAX_SUBJECT_INDEX).some(isPast)) return undefined;
-  const hasJustStarted = ({ item }) => {
-    const elapsedMs = item?.startAt && !item.allDay ? message.timeMs - Date.parse(`${item.startAt}Z`) : -1;
-    return elapsedMs > 0 && elapsedMs <= MAX_EVENT_AGE_MS;
-  };
-  return thread.keywords.find(hasJustStarted)?.item;
-}
-
 /** Tells whether `question` asks for a practical detail of what was just announced. */
 export function asksAboutAnnouncement(question, posts) {
   const item = findAnnouncement(question.post, posts);
@@ -138,7 +126,7 @@ function findReferentName(question, conversation) {
   if (question.keywords.length > MAX_VAGUE_KEYWORD_COUNT) return null;
   const item = findAnnouncement(question.post, conversation.posts);
   if (item && asksAboutItem(question, item)) return item.title;
-  if (!dependsOnContext(question)) return findRecentEvent(question)?.title;
+  if (!dependsOnContext(question)) return null;
   if (item?.type === 'event') return item.title;
   return findAntecedent(question, conversation) ?? findDestination(question, conversation)?.title;
 }
