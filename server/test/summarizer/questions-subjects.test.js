@@ -19,6 +19,16 @@ describe('the title of a question', () => {
       ['Quiz night: Dress code?'],
     ],
     [
+      'names the event if the subject is a part of it',
+      ['Dana> School trip is on Thursday at 9', 'Tom> What time does the bus get back?'],
+      ['School trip: What time does the bus get back?'],
+    ],
+    [
+      'names the event if the only noun is an object',
+      ['Dana> Class picnic on 14 Nov at 12', 'Tom> Do we need to bring chairs?'],
+      ['Class picnic: Do we need to bring chairs?'],
+    ],
+    [
       'does not name an unrelated event',
       ['Dana> Quiz night Friday 8pm', 'Tom> Does anyone know a plumber?'],
       ['Does anyone know a plumber?'],

@@ -159,6 +159,9 @@ for (const text of [
 for (const [announcement, question] of [
   ['Class picnic on 14 Nov at 12', 'Does anyone know when the chess club starts?'],
   ['פיקניק ב-14.11 ב-12:00', 'מישהו יודע מתי מתחיל חוג השחמט?'],
+  ['Class picnic on 14 Nov at 12', 'Does anyone know when football starts?'],
+  ['Class picnic on 14 Nov at 12', 'How much is the yearbook?'],
+  ['פיקניק ב-14.11 ב-12:00', 'מישהו יודע מתי מתחיל הצהרון?'],
 ]) {
   test(`"${question}" does not take the name of the event before it`, () => {
     const lines = [

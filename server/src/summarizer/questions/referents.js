@@ -1,14 +1,15 @@
 // Finds what a question is about when it does not say so itself.
 import { parseDayNumber } from '../dates/wall-clock.js';
 import { collectLabels } from '../text/cue-tables.js';
-import { findPhrases, matchPhraseAt, removePhrases } from '../text/phrases.js';
+import { findPhrases, hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
+import { findLexiconEntry } from '../threads/lexicon.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 import { listPrecedingPosts } from '../threads/posts.js';
 import { isInformative, removePreamble } from '../threads/wording.js';
 import { isInNounPosition } from '../threads/words.js';
-import { ANAPHORS, LOGISTICS_WORDS } from './cues.js';
+import { ANAPHORS, EVENT_PARTS, LOGISTICS_WORDS, SUBJECT_PREDICATES } from './cues.js';
 
 const MAX_ANNOUNCEMENT_DISTANCE = 4;
 const MAX_ANTECEDENT_DISTANCE = 8;
@@ -25,13 +26,14 @@ const isTrip = ({ place, startAt, endAt }) =>
   Boolean(place && endAt) && parseDayNumber(endAt) > parseDayNumber(startAt);
 const getItem = ({ items }) => (items.length > 0 ? items[0] : null);
 
+const isNounAt = (tokens, index) =>
+  tokens[index].term !== null && (tokens[index].verbs.length === 0 || isInNounPosition(tokens, index));
+
 /** Tells whether `tokens` have a "there", or an "it" or "they" with no noun before it. */
 function hasDanglingAnaphor(tokens) {
   const anaphors = findPhrases(tokens, ANAPHORS);
   if (anaphors.length === 0) return false;
-  const nounIndex = tokens.findIndex(
-    ({ term, verbs }, index) => term && (verbs.length === 0 || isInNounPosition(tokens, index)),
-  );
+  const nounIndex = tokens.findIndex((_, index) => isNounAt(tokens, index));
   return anaphors.some(
     ({ label, start }) => label === 'place' || (label === 'thing' && (nounIndex === -1 || start < nounIndex)),
   );
@@ -59,12 +61,19 @@ export function findAnnouncement(post, posts) {
   return item && (item.type === 'event' || item.assignedToAll) ? item : null;
 }
 
-/** Tells whether `tokens` have a definite compound other than a practical detail: "the chess club", "חוג השחמט". */
-function namesOwnSubject(tokens) {
-  const words = removePhrases(tokens, LOGISTICS_WORDS);
+/** Matches "the chess club" and "חוג השחמט". */
+function hasDefiniteCompound(words) {
   const isNoun = (token) => Boolean(token?.term) && token.verbs.length === 0;
   const hasCompound = words.some((token, index) => isNoun(token) && isNoun(words[index + 1]));
   return hasCompound && words.some(({ normalized }) => DEFINITE_OPENING.test(normalized));
+}
+
+/** Tells whether `tokens` ask about something other than a practical detail: a compound, or when judo starts. */
+function namesOwnSubject(tokens) {
+  const words = removePhrases(tokens, LOGISTICS_WORDS);
+  if (hasDefiniteCompound(words)) return true;
+  const isSubject = (token) => isNounAt(tokens, tokens.indexOf(token)) && findLexiconEntry(token)?.lemma !== null;
+  return hasPhrase(tokens, SUBJECT_PREDICATES) && removePhrases(words, EVENT_PARTS).some(isSubject);
 }
 
 /** Tells whether `question` asks for a practical detail of `item` without naming it: "Is there parking?". */

@@ -247,6 +247,14 @@ export const LOGISTICS_WORDS = {
 `),
 };
 
+/** These ask for a time or a price, so that a noun beside them is the question's own subject: "When does judo end?". */
+export const SUBJECT_PREDICATES = parseList(
+  'start, starts, finish, finishes, end, ends, back, cost, free, how much, pay for',
+);
+
+/** Nouns that stand for any event or for a part of it, and so are no subject of their own. */
+export const EVENT_PARTS = parseList('event, show, bus, coach, doors, entry, ticket');
+
 /** These refer to a thing or a place that was mentioned before, unless a noun precedes them. */
 export const ANAPHORS = {
   thing: parseList('it, its, they, theyre, them, is|was|does|will|for|about that|this'),

@@ -193,6 +193,10 @@ export const LOGISTICS_WORDS = {
 `),
 };
 
+export const SUBJECT_PREDICATES = parseList('מתחיל, מתחילים, נגמר, מסתיים, מסיימים, עולה, מחיר, עלות, לשלם|משלמים על');
+
+export const EVENT_PARTS = parseList('האירוע, המופע, האוטובוס, ההסעה, הכניסה, כרטיס, הכרטיס');
+
 /** These refer to a thing or a place that was mentioned before, unless a noun precedes them. */
 export const ANAPHORS = {
   thing: parseList('זה, לזה, בזה, שזה, הוא, היא, הם, הן, להם, אותו, אותה, אותם'),
