@@ -61,10 +61,25 @@ describe("an organizer's follow-up", () => {
   }
 });
 
+test('an update is about the event that the message before it names', () => {
+  const events = extractEventsFrom([
+    ['Dana', `${PICNIC} in Victoria Park`],
+    ['Dana', 'Concert on 20 Nov at 1pm in the hall'],
+    ['Dana', 'About the picnic'],
+    ['Dana', 'It is cancelled'],
+  ]);
+
+  assert.deepEqual(
+    events.map(({ cancelled }) => cancelled),
+    [true, false],
+  );
+});
+
 describe('a short cancellation', () => {
   const chats = [
     [PICNIC, "Picnic's off, sorry"],
     [PICNIC, 'No picnic due to the rain'],
+    [`${PICNIC} in Victoria Park`, 'No picnic because of the storm'],
     [HEBREW_PICNIC, 'בגלל הגשם אין פיקניק'],
     ['Practice is cancelled tonight'],
     ['החוג היום מבוטל'],

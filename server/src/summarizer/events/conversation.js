@@ -92,13 +92,14 @@ export function findPrecedingMessage(message, { messages }, isMatch, maxCount = 
   return null;
 }
 
-/** Returns at most `maxCount` matches of `isMatch` among `message` and the two weeks before it, the latest first. */
-export function listEarlierMessages(message, { messages }, isMatch, maxCount) {
-  const matches = [];
-  const firstIndex = Math.max(message.index - MAX_LOOKBACK_MESSAGE_COUNT, 0);
-  for (let index = message.index; index >= firstIndex && matches.length < maxCount; index--) {
-    if (message.timeMs - messages[index].timeMs <= MAX_LOOKBACK_MS && isMatch(messages[index]))
-      matches.push(messages[index]);
-  }
-  return matches;
+/** Returns the index of the first message that is recent enough to tell what `message` is about. */
+export function findLookbackStart({ index, timeMs }, { messages }) {
+  let start = Math.max(index - MAX_LOOKBACK_MESSAGE_COUNT, 0);
+  while (timeMs - messages[start].timeMs > MAX_LOOKBACK_MS) start++;
+  return start;
+}
+
+/** Returns `message` and the recent ones before it. */
+export function listEarlierMessages(message, chat) {
+  return chat.messages.slice(findLookbackStart(message, chat), message.index + 1);
 }

@@ -1,5 +1,5 @@
 import { countDaysBetween, DAYS_PER_WEEK, getDate, getMinuteOfDay, parseDayNumber } from '../dates/wall-clock.js';
-import { findBest } from '../text/collections.js';
+import { findBest, mapArray } from '../text/collections.js';
 import { haveCommonValue } from './arrays.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
@@ -163,8 +163,8 @@ function listRelatedEvents(mention, openEvents) {
   if (isDailyHours(mention.keyword) && !hasCue(mention.cues, CUE.start)) {
     return openEvents.events.filter(({ keyword }) => isDailyHours(keyword) || isDayOff(keyword));
   }
-  const { date, isUpdate } = mention;
-  const namedEvents = openEvents.listNamedEvents(mention);
+  const { date, terms, keywords, isUpdate } = mention;
+  const namedEvents = openEvents.listByNameKeys([...terms, ...mapArray(keywords, ({ concept }) => concept)]);
   return openEvents.events.filter(
     (event, index) =>
       (namedEvents.length > 0 && namedEvents.includes(event)) ||

@@ -1,7 +1,6 @@
 import { countDaysBetween } from '../dates/wall-clock.js';
 import { appendToGroup, getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
-import { joinArrays } from './arrays.js';
 import { listNameKeys } from './concepts.js';
 import { isSameConversation } from './conversation.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
@@ -12,7 +11,6 @@ const MAX_OPEN_EVENT_COUNT = 24;
 const DOUBTFUL_EVENT_TIMEOUT_MS = 7 * DAY_MS;
 /** A cancelled event may still get a new date for this long after its old one. */
 const MAX_REINSTATEMENT_DAYS = 7;
-const NO_EVENTS = [];
 
 function isOpen({ date, endDate, isCancelled, keyword, score, lastMessage }, { day, timeMs }) {
   if (score < MIN_EVENT_SCORE && timeMs - lastMessage.timeMs > DOUBTFUL_EVENT_TIMEOUT_MS) return false;
@@ -63,16 +61,13 @@ export class OpenEvents {
     return event && isSameConversation(getLast(event.sources).message, message) ? event : null;
   }
 
-  /** Returns the open events whose name has the term or the concept `key`. */
-  listByNameKey(key) {
-    return this.#eventsByNameKey.get(key) ?? NO_EVENTS;
-  }
-
-  /** Returns the events that a term or a keyword of `mention` names, with repeats. */
-  listNamedEvents({ terms, keywords }) {
-    let events = NO_EVENTS;
-    for (let index = 0; index < terms.length; index++) events = joinArrays(events, this.listByNameKey(terms[index]));
-    for (const { concept } of keywords) events = joinArrays(events, this.listByNameKey(concept));
+  /** Returns the distinct open events whose name has one of the terms or concepts `keys`. */
+  listByNameKeys(keys) {
+    const events = [];
+    for (let index = 0; index < keys.length; index++) {
+      const named = this.#eventsByNameKey.get(keys[index]);
+      if (named) for (const event of named) if (!events.includes(event)) events.push(event);
+    }
     return events;
   }
 

@@ -1,6 +1,5 @@
 import { getDate } from '../dates/wall-clock.js';
 import { flatMapArray, getLast, mapArray } from '../text/collections.js';
-import { joinArrays } from './arrays.js';
 import { findBareHour } from './bare-hours.js';
 import { CHANGE_CUES, CUE, findCues, hasCue, settlesDate } from './cues.js';
 import { hasTime, isExplicitDay, isStartDate, selectDay } from './days.js';
@@ -85,8 +84,8 @@ function addEntry(passage, entry) {
   entry.isInPassage = true;
   passage.sentences.push(sentence);
   passage.bareHour ??= bareHour;
-  passage.keywords = joinArrays(passage.keywords, keywords);
-  passage.dates = joinArrays(passage.dates, sentence.dates);
+  if (keywords.length > 0) passage.keywords = [...passage.keywords, ...keywords];
+  if (sentence.dates.length > 0) passage.dates = [...passage.dates, ...sentence.dates];
   passage.passageCues |= cues;
 }
 

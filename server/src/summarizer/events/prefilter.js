@@ -5,7 +5,6 @@ import * as en from '../languages/en/event-cues.js';
 import { CANCELLATION_PARTICLE } from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-cues.js';
 import { compilePhrases, findPhrases } from '../text/phrases.js';
-import { joinArrays } from './arrays.js';
 import { HOURS, mayBeBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
 import { hasCue, isConclusion, statesOpenDate } from './cues.js';
@@ -34,18 +33,19 @@ const TRIGGERS = compilePhrases(
   },
   { allowPrefixes: true },
 );
-/** The bit of each kind of trigger. */
+/** The bit of each kind of trigger. Like cues, the triggers of a message are a mask. */
 const TRIGGER = { update: 1, keyword: 2, withdrawal: 4, alteration: 8, outcome: 16, openDate: 32, hour: 64 };
 const POSSIBLE_UPDATES = TRIGGER.withdrawal | TRIGGER.alteration | TRIGGER.outcome;
-/** How many messages after a question can be the update that answers it. */
-const MAX_ANSWER_DISTANCE = 3;
 
 const isQuestion = ({ sentences }) => sentences.some((sentence) => sentence.isQuestion);
 const isPreciseDate = (date) => isExplicitDay(date) || date.endValue !== null || hasTime(date);
 const isDoubtful = ({ isProposal, score }) => isProposal || score < MIN_EVENT_SCORE;
+const isUnsettled = ({ isProposal, isCancelled, name }) => isProposal || isCancelled || name === null;
+const statesPostponement = ({ tokens, message }) =>
+  hasDateWord(tokens) && findPostponement(message.text, tokens) !== null;
 const lacksPlace = ({ place }) => !place || place.confidence === CONFIDENCE.GUESSED;
 
-/** Returns the bit of TRIGGER for `match`, or 0 for "Friday night", "day off" and a count. */
+/** Returns the bit of TRIGGER for `match`, or 0 for "Friday night", "show off" and a count. */
 function classifyTrigger(match, tokens) {
   const { label, start } = match;
   if (label === 'hour') return mayBeBareHour(tokens, start) ? TRIGGER.hour : 0;
@@ -66,48 +66,35 @@ function namesPlace({ sentences }, { members }) {
   return limitSentences(sentences).some((sentence) => findPlaces(sentence, members, () => false).length > 0);
 }
 
-/** Matches "Is the picnic still on?" before "No, cancelled", which needs the question to tell what it is about. */
-function isAnsweredByUpdate(message, chat) {
-  if (!isQuestion(message)) return false;
-  const answers = chat.messages.slice(message.index + 1, message.index + 1 + MAX_ANSWER_DISTANCE);
-  if (answers.length > 0 && findAskedDetail(answers[0], chat)) return true;
-  return answers.some((answer) => answer.dates.length > 0 || hasCue(findTriggers(answer), ~TRIGGER.keyword));
+/** Matches "About the picnic" before "Make it 2pm", which needs it to tell what it is about. */
+function precedesUpdate({ index }, { messages }) {
+  if (index + 1 === messages.length) return false;
+  const next = messages[index + 1];
+  return next.dates.length > 0 || hasCue(findTriggers(next), ~TRIGGER.keyword);
 }
 
 /** Tells whether a `message` with a keyword and no date can add to what is known about an event. */
 function mayAddToNamedEvent(message, matches, openEvents, chat) {
   if (openEvents.getPlannedEvent(message)?.name === null) return true;
   const { tokens, clauses } = message;
-  let isNamed = false;
-  let isPlaceMissing = false;
-  for (const match of matches) {
-    const named = joinArrays(
-      openEvents.listByNameKey(match.label),
-      openEvents.listByNameKey(tokens[match.end - 1].term),
-    );
-    if (named.length === 0 || classifyTrigger(match, tokens) !== TRIGGER.keyword) continue;
-    if (named.some(isDoubtful) || followsNegation(tokens, match.start)) return true;
-    isNamed = true;
-    isPlaceMissing ||= named.some(lacksPlace);
-  }
-  if (!isNamed) return false;
-  return (
-    isAnsweredByUpdate(message, chat) || ((isPlaceMissing || clauses.some(isConclusion)) && namesPlace(message, chat))
-  );
+  const keys = [];
+  for (const match of matches)
+    if (!(match.label in TRIGGER) && !isTimeOfDay(tokens, match)) keys.push(match.label, tokens[match.end - 1].term);
+  const events = openEvents.listByNameKeys(keys);
+  if (events.length === 0) return false;
+  if (events.some(isDoubtful) || matches.some(({ start }) => followsNegation(tokens, start))) return true;
+  if (isQuestion(message) || precedesUpdate(message, chat)) return true;
+  return (events.some(lacksPlace) || clauses.some(isConclusion)) && namesPlace(message, chat);
 }
 
 /** Tells whether a `message` with one of POSSIBLE_UPDATES among its `triggers` and no date can change an event. */
 function mayChangeEvent(message, triggers, openEvents, chat) {
-  const { text, tokens, terms } = message;
+  const events = openEvents.listByNameKeys(message.terms);
   const plannedEvent = openEvents.getPlannedEvent(message);
-  const events = joinArrays(openEvents.listNamedEvents({ terms, keywords: [] }), plannedEvent ? [plannedEvent] : []);
+  if (plannedEvent) events.push(plannedEvent);
   if (events.length === 0) return false;
-  if (hasCue(triggers, TRIGGER.withdrawal)) return true;
-  if (events.some((event) => event.isProposal || event.isCancelled || event.name === null)) return true;
-  return (
-    namesPlace(message, chat) ||
-    (hasCue(triggers, TRIGGER.alteration) && hasDateWord(tokens) && findPostponement(text, tokens) !== null)
-  );
+  if (hasCue(triggers, TRIGGER.withdrawal) || events.some(isUnsettled) || namesPlace(message, chat)) return true;
+  return hasCue(triggers, TRIGGER.alteration) && limitSentences(message.sentences).some(statesPostponement);
 }
 
 function hasRelevantTrigger(message, hasStartDate, openEvents, chat) {
@@ -115,9 +102,8 @@ function hasRelevantTrigger(message, hasStartDate, openEvents, chat) {
   const triggers = classifyTriggers(matches, message.tokens);
   if (triggers === 0) return false;
   if (hasCue(triggers, TRIGGER.update | TRIGGER.hour) || (hasStartDate && triggers !== TRIGGER.openDate)) return true;
-  const { sentences } = message;
   return (
-    (hasCue(triggers, TRIGGER.openDate) && limitSentences(sentences).some(statesOpenDate)) ||
+    (hasCue(triggers, TRIGGER.openDate) && limitSentences(message.sentences).some(statesOpenDate)) ||
     (hasCue(triggers, TRIGGER.keyword) && mayAddToNamedEvent(message, matches, openEvents, chat)) ||
     (hasCue(triggers, POSSIBLE_UPDATES) && mayChangeEvent(message, triggers, openEvents, chat))
   );

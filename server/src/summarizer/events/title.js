@@ -14,8 +14,9 @@ const PROPER_NOUN = /^[A-Z][a-z]+$/;
 const MAX_PLACE_LENGTH_IN_TITLE = 30;
 
 export function toSentenceCase(text) {
-  const cased = capitalize(SHOUTED_TEXT.test(text) ? text.toLowerCase() : text);
-  return cased.search(en.ACRONYM) === -1 ? cased : cased.replace(en.ACRONYM, (word) => word.toUpperCase());
+  return capitalize(SHOUTED_TEXT.test(text) ? text.toLowerCase() : text).replace(en.ACRONYM, (word) =>
+    word.toUpperCase(),
+  );
 }
 
 /** Matches a name that says no more than "party" or "bowling", and a missing one. */

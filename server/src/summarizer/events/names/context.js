@@ -1,7 +1,7 @@
 // An announcement often relies on what was said before it: "the meeting" after "a family meeting".
 import { getDate } from '../../dates/wall-clock.js';
 import { haveCommonValue } from '../arrays.js';
-import { isSameConversation, listEarlierMessages } from '../conversation.js';
+import { findLookbackStart, isSameConversation, listEarlierMessages } from '../conversation.js';
 import { CUE, findCues, hasCue } from '../cues.js';
 import { findKeywords } from '../keywords.js';
 import { limitSentences } from '../sentences.js';
@@ -27,12 +27,12 @@ function listLastKeywords({ sentences }) {
   return keywords.slice(0, MAX_READ_KEYWORD_COUNT);
 }
 
-/** Returns `{ keyword, name }` for the last noun up to `message` that passes the three tests, or null. */
-function findLastName(message, chat, { isMessageRead, isKeywordAccepted, isNameAccepted }) {
-  for (const earlier of listEarlierMessages(message, chat, isMessageRead, MAX_READ_MESSAGE_COUNT)) {
+/** Returns `{ keyword, name }` for the last noun in `messages` that passes both tests, or null. */
+function findLastName(messages, members, isKeywordAccepted, isNameAccepted) {
+  for (const earlier of messages.slice(-MAX_READ_MESSAGE_COUNT).reverse()) {
     for (const keyword of listLastKeywords(earlier)) {
       if (keyword.isPredicate || !isKeywordAccepted(keyword) || !isAboutGroupPlan(keyword)) continue;
-      const name = buildName(keyword, chat.members);
+      const name = buildName(keyword, members);
       if (isNameAccepted(name, keyword)) return { keyword, name };
     }
   }
@@ -42,30 +42,33 @@ function findLastName(message, chat, { isMessageRead, isKeywordAccepted, isNameA
 /** Matches "family meeting" for an event that is announced as "the meeting". */
 function findFullerName({ keyword: { concept, category }, name: { terms }, date, mentions: [{ message }] }, chat) {
   // A group has many games and dinners, so an older one is probably another.
-  const isOneOff = NAMING_CATEGORIES.includes(category);
-  const isRecent = (earlier) => isOneOff || isSameConversation(earlier, message);
-  return findLastName(message, chat, {
-    isMessageRead: (earlier) => isRecent(earlier) && earlier.terms.includes(terms[0]),
-    isKeywordAccepted: (keyword) =>
-      keyword.concept === concept &&
-      !keyword.isBackground &&
-      keyword.clause.dates.every(({ value }) => getDate(value) === date),
-    isNameAccepted: (name) => name.modifierTerms.length > 0,
-  });
+  const isRecent = (earlier) => NAMING_CATEGORIES.includes(category) || isSameConversation(earlier, message);
+  const messages = chat.termIndex
+    .listMessageIndexes(terms[0], findLookbackStart(message, chat), message.index + 1)
+    .map((index) => chat.messages[index])
+    .filter(isRecent);
+  const isSameEvent = (keyword) =>
+    keyword.concept === concept &&
+    !keyword.isBackground &&
+    keyword.clause.dates.every(({ value }) => getDate(value) === date);
+  return findLastName(messages, chat.members, isSameEvent, (name) => name.modifierTerms.length > 0);
 }
 
 /** Matches "sealing the roof" for "they go up on the roof", and the subject of the conversation for a bare date. */
 function findMissingName({ name: ownName, mentions: [{ message, anchor }] }, chat) {
   const sharesTerm = ({ terms }) => haveCommonValue((ownName ?? anchor).terms, terms);
   const isLeadIn = (earlier) => !ownName && isSameConversation(earlier, message);
-  return findLastName(message, chat, {
-    isMessageRead: (earlier) => isLeadIn(earlier) || sharesTerm(earlier),
-    isKeywordAccepted: ({ category, clause }) =>
-      NAMING_CATEGORIES.includes(category) &&
-      clause.dates.length === 0 &&
-      (clause.message !== message || clause.startOffset < anchor.endOffset),
-    isNameAccepted: (name, { clause }) => isLeadIn(clause.message) || sharesTerm(name),
-  });
+  const messages = listEarlierMessages(message, chat).filter((earlier) => isLeadIn(earlier) || sharesTerm(earlier));
+  const isSubject = ({ category, clause }) =>
+    NAMING_CATEGORIES.includes(category) &&
+    clause.dates.length === 0 &&
+    (clause.message !== message || clause.startOffset < anchor.endOffset);
+  return findLastName(
+    messages,
+    chat.members,
+    isSubject,
+    (name, { clause }) => isLeadIn(clause.message) || sharesTerm(name),
+  );
 }
 
 /** Returns `{ keyword, name }` from the messages before `event` if they name it better than its own do, or null. */

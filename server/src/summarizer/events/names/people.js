@@ -70,7 +70,7 @@ export function findPronounOwner({ clause: { tokens, message }, category, start,
   if (category !== 'appointment') return null;
   const isElder = (token) => token.term !== null && readPerson(token)?.elderGender === pronoun.label;
   const namesElder = (other) => hasPhrase(other.tokens, ELDER_WORDS) && other.tokens.some(isElder);
-  const [earlier] = listEarlierMessages(message, chat, namesElder, 1);
+  const earlier = listEarlierMessages(message, chat).findLast(namesElder);
   return earlier ? readPerson(earlier.tokens.findLast(isElder)) : null;
 }
 

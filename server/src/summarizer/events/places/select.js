@@ -1,7 +1,6 @@
 // Chooses the venue among the several places that a Mention may have.
 import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
-import { findBest } from '../../text/collections.js';
 import { compileBilingualPhrases, compilePhrases, hasPhrase } from '../../text/phrases.js';
 import { findClauseOf, isInClause, isInClauses } from '../clauses.js';
 import { CUE, findCues, hasChangeCue, hasCue } from '../cues.js';
@@ -79,17 +78,18 @@ function selectPlace(mention) {
   const route = isTransport(keyword) && findRoute(mention);
   if (route) return route;
   const isExcluded = (place) => cannotBeVenue(place, mention);
-  const places = [];
-  for (const sentence of sentences) {
-    if (sentence === anchor || !statesDeadline(sentence))
-      places.push(...findPlaces(sentence, chat.members, isExcluded));
-  }
-  if (places.length === 0) return null;
   const ratePlace = (place) => place.confidence - Number(place.sentence !== anchor);
-  return (
-    places.find((place) => (act === 'change' || place.sentence === anchor) && isNewVenue(place)) ??
-    findBest(places, ratePlace, CONFIDENCE.GUESSED)
-  );
+  let best = null;
+  for (const sentence of sentences) {
+    const mayHaveNewVenue = act === 'change' || sentence === anchor;
+    if (!mayHaveNewVenue && best && ratePlace(best) >= CONFIDENCE.CERTAIN) break;
+    if (sentence !== anchor && statesDeadline(sentence)) continue;
+    for (const place of findPlaces(sentence, chat.members, isExcluded)) {
+      if (mayHaveNewVenue && isNewVenue(place)) return place;
+      if (ratePlace(place) > (best ? ratePlace(best) : 0)) best = place;
+    }
+  }
+  return best;
 }
 
 /** Returns the Place of `mention` that is most likely its venue, or null. Finding it is costly, so it is done once. */
