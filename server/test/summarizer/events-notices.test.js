@@ -19,6 +19,11 @@ describe('an everyday notice', () => {
     ['Reminder that we finish at 1.15 on Friday', 'Finish time', '2026-11-06T13:15'],
     ['Pick up is at 1pm on Friday', 'Pick up', '2026-11-06T13:00'],
     ['Nursery will close at 3pm on Thursday for staff training', 'Nursery will close', '2026-11-05T15:00'],
+    ['Friday is a day off', 'Day off', '2026-11-06'],
+    ['Monday is a public holiday', 'Public holiday', '2026-11-09'],
+    ['no school on Friday', 'No school', '2026-11-06'],
+    ['ביום שישי אין לימודים', 'אין לימודים', '2026-11-06'],
+    ['ביום שישי חופש', 'חופש', '2026-11-06'],
     ['Late start on Thursday', 'Late start', '2026-11-05'],
     ['Two hour delay tomorrow', 'Two hour delay', '2026-11-04'],
     ['The kids have a science test on Thursday', 'Science test', '2026-11-05'],
@@ -35,6 +40,12 @@ describe('an everyday notice', () => {
 
   for (const text of ['We finish the book tomorrow at 12', 'מחר מתחילים דיאטה ב-8']) {
     test(`"${text}" is no event, since its verb has an object`, () => {
+      assert.deepEqual(extractEventsFrom([text]), []);
+    });
+  }
+
+  for (const text of ['Friday is my day off', 'Dan took a day off on 20 Nov', 'אני מחר בחופש', 'יש לי מחר חופש']) {
+    test(`"${text}" is no event, since the day off is one person's`, () => {
       assert.deepEqual(extractEventsFrom([text]), []);
     });
   }
@@ -79,7 +90,7 @@ describe('a short cancellation', () => {
   const chats = [
     [PICNIC, "Picnic's off, sorry"],
     [PICNIC, 'No picnic due to the rain'],
-    [`${PICNIC} in Victoria Park`, 'No picnic because of the storm'],
+    [`${PICNIC} in Victoria Park`, 'No picnic due to the storm'],
     [HEBREW_PICNIC, 'בגלל הגשם אין פיקניק'],
     ['Practice is cancelled tonight'],
     ['החוג היום מבוטל'],

@@ -12,7 +12,7 @@ import {
   matchPhraseAt,
   matchPhraseBefore,
 } from '../text/phrases.js';
-import { getWordAt } from '../text/tokens.js';
+import { getTokenAt, getWordAt } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
 import { hasChangeCue, isConclusionWord } from './cues.js';
 import { hasTime } from './days.js';
@@ -66,6 +66,8 @@ const NON_EVENT_MARKERS = createWordIdSet(enNames.NON_EVENT_MARKERS);
 const NON_EVENT_PHRASES = compilePhrases(enNames.NON_EVENT_PHRASES);
 const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRENCES);
 const REASON_MARKERS = compileBilingualPhrases(enNames.REASON_MARKERS, heNames.REASON_MARKERS);
+const DAY_COPULAS = compileBilingualPhrases(enNames.DAY_COPULAS, heNames.DAY_COPULAS);
+const PREDICATIVE_DAYS_OFF = [...en.PREDICATIVE_DAYS_OFF, ...he.PREDICATIVE_DAYS_OFF];
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 
 /** "Night" names an event only with a theme, which English puts before it and Hebrew after: "packing night". */
@@ -175,10 +177,20 @@ function statesOnlyHours({ clause: { tokens, dates }, start, end }) {
   return dates.some(({ hasDay }) => hasDay) && dates.some((date) => date.kind !== 'duration' && hasTime(date));
 }
 
+/** Matches "Friday is a day off" and "מחר חופש", but not "I took a day off" or "Friday is a holiday party". */
+function isSaidOfDay({ clause: { tokens, language }, start, end, prefix }) {
+  const copula = matchPhraseBefore(tokens, start, DAY_COPULAS);
+  // Only Hebrew omits the copula.
+  if (prefix !== '' || (!copula && language !== 'he')) return false;
+  const subject = getTokenAt(tokens, (copula?.start ?? start) - 1);
+  return Boolean(subject?.date?.hasDay) && (language === 'he' || !getTokenAt(tokens, end)?.term);
+}
+
 function hasEventSense(keyword) {
   const { concept, category, isPredicate, clause, start, end, prefix } = keyword;
   if (category === 'themed') return !lacksTheme(clause.tokens, start, end);
   if (isDailyHours(keyword)) return statesOnlyHours(keyword);
+  if (category === 'disruption' && PREDICATIVE_DAYS_OFF.includes(concept)) return isSaidOfDay(keyword);
   if (isInIdiom(keyword)) return false;
   // In "ניפגש בקפה לנדוור", the noun is the venue.
   if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;

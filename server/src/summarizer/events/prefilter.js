@@ -101,7 +101,7 @@ function hasRelevantTrigger(message, hasStartDate, openEvents, chat) {
   const matches = findPhrases(message.tokens, TRIGGERS);
   const triggers = classifyTriggers(matches, message.tokens);
   if (triggers === 0) return false;
-  if (hasCue(triggers, TRIGGER.update | TRIGGER.hour) || (hasStartDate && triggers !== TRIGGER.openDate)) return true;
+  if (hasStartDate || hasCue(triggers, TRIGGER.update | TRIGGER.hour)) return true;
   return (
     (hasCue(triggers, TRIGGER.openDate) && limitSentences(message.sentences).some(statesOpenDate)) ||
     (hasCue(triggers, TRIGGER.keyword) && mayAddToNamedEvent(message, matches, openEvents, chat)) ||

@@ -69,6 +69,9 @@ export const EVENT_ASPECTS = parseList(`
   date, timing, start, venue, location, place, plan, plans, slot, booking, change, update
 `);
 
+/** What stands between a day and what is said of it: "Friday is a day off". */
+export const DAY_COPULAS = parseList('is also? a, will be a');
+
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
 /** Cancels an event whose name has a contracted verb: "the picnic's off". */

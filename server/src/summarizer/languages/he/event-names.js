@@ -56,6 +56,9 @@ export const EVENT_ASPECTS = parseList(`
   תאריך, מועד, שעה, מקום, מיקום, תוכנית, לו"ז, שינוי, עדכון, חדש, חדשה, ביטול, דחייה, הודיעו
 `);
 
+/** What can stand between a day and what is said of it: "יום שישי הוא חופש". */
+export const DAY_COPULAS = parseList('הוא, זה, יהיה');
+
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('אין, לא יהיה|תהיה');
 /** These introduce the reason for a cancellation. */

@@ -22,11 +22,14 @@ export const OUTINGS = {
 export const TRANSPORTS = parseList('טיסה|טיסת');
 export const LANDING_CONCEPT = 'נוחת|נוחתת|נוחתים';
 
+/** Anyone can have these, so they concern the group only if they are said of a day: "ביום שישי חופש". */
+export const PREDICATIVE_DAYS_OFF = parseList('חופש');
+
 /** Disruptions that have no venue. */
 export const DAYS_OFF = parseList(`
-  שביתה|שביתת, חופשה|חופשת, יום קצר|מקוצר|גשר, אין|לא יהיה|יהיו? גן|לימודים|צהרון|מעון, אין|לא יהיה? בית ספר
+  שביתה|שביתת, חופשה|חופשת, יום קצר|מקוצר|גשר, אין|לא יהיה|יהיו? גן|לימודים|צהרון|מעון|ביהס, אין|לא יהיה? בית ספר
   יום חופש|חופשי|היערכות, יום לימודים קצר|מקוצר, לא לומדים, אין הסעות, יש חופש, למידה|לומדים מרחוק|בזום|מהבית
-  סיום|שחרור מוקדם
+  סיום|שחרור מוקדם, ${PREDICATIVE_DAYS_OFF}
 `);
 
 /** These announce unusual hours if they have a day and a time, and no object. */
