@@ -43,6 +43,7 @@ function updateFields(event, mention) {
 /** Raises the score of `event` to that of `mention` with `keyword` and `time`, unless it is beyond doubt already. */
 function raiseScore(event, mention, keyword, time) {
   if (isCertain(event)) return;
+  // The place is read before the copy, so that it does not depend on `keyword`.
   getPlace(mention);
   const completed = keyword === mention.keyword && time === mention.time ? mention : { ...mention, keyword, time };
   event.score = Math.max(event.score, scoreMention(completed, event.score));

@@ -47,12 +47,8 @@ export class OpenEvents {
     events[0] = event;
     if (events.length > MAX_OPEN_EVENT_COUNT) this.#unindex(events.pop());
     if (getLast(event.mentions) === getLast(event.sources)) this.#lastChangedEvent = event;
-    if (!isNew && event.name !== getLast(event.mentions).name) return;
-    for (const key of listNameKeys(event)) {
-      if (event.nameKeys.includes(key)) continue;
-      event.nameKeys.push(key);
-      appendToGroup(this.#eventsByNameKey, key, event);
-    }
+    // An event's name can change only to that of its last mention.
+    if (isNew || event.name === getLast(event.mentions).name) this.#index(event);
   }
 
   /** Returns the event that was last announced or changed, if `message` is in that conversation, or else null. */
@@ -69,6 +65,14 @@ export class OpenEvents {
       if (named) for (const event of named) if (!events.includes(event)) events.push(event);
     }
     return events;
+  }
+
+  #index(event) {
+    for (const key of listNameKeys(event)) {
+      if (event.nameKeys.includes(key)) continue;
+      event.nameKeys.push(key);
+      appendToGroup(this.#eventsByNameKey, key, event);
+    }
   }
 
   #unindex(event) {

@@ -29,6 +29,7 @@ export function resolveNear({ day, date, time, moveDirection, act }, eventDate) 
   if (day.kind === 'period' && isCalledOff(act) && countDaysBetween(date, eventDate) <= WEEKEND_DAY_COUNT)
     return eventDate;
   if (day.kind === 'weekday') {
+    // `date` is the first such weekday, so the one near the event is whole weeks later.
     const distance = countDaysBetween(date, eventDate);
     const isSameDayMove = time && distance % DAYS_PER_WEEK === 0;
     const weekStart = distance + WEEK_START_OFFSETS[(!isSameDayMove && moveDirection) || 'around'];
