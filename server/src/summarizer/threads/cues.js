@@ -13,4 +13,7 @@ export const {
   GREETINGS,
   NOUN_MARKERS,
   LAUGHTER,
+  CLAUSE_WORDS,
+  SUBJECT_PRONOUNS,
+  COMPLEMENT_PREPOSITIONS,
 } = compileTables(en, he);

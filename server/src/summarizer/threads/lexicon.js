@@ -73,3 +73,5 @@ export const findLexiconForm = (token) => getListedWord(findLexiconWordId(token)
 
 /** Returns `{ lemma, subjects, isNoun }` for a word of a subject, a null `lemma` for a general word, or else undefined. */
 export const findLexiconEntry = (token) => entriesByWordId[findLexiconWordId(token)];
+
+export const isGeneralWord = (token) => findLexiconEntry(token) === GENERAL_ENTRY;

@@ -1,10 +1,10 @@
 import { parsePoll } from '@tachles/common';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
+import { findCompound, formatNounPhrase } from '../threads/noun-phrases.js';
+import { isListedNoun, mayBeNoun } from '../threads/word-classes.js';
 import { CHOICE_TEMPLATES, CHOICE_WORDS } from './cues.js';
 import { isNounPhrase } from './headings.js';
-import { findCompound, formatNounPhrase } from './title-phrases.js';
-import { isListedNoun, mayBeNoun } from './word-classes.js';
 
 const HEBREW_PREPOSITION = /^ל/;
 /** "Subject: Option". */

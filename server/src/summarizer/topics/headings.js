@@ -1,11 +1,10 @@
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { findVerbReadings } from '../text/verbs.js';
-import { SUBJECT_MARKERS } from '../threads/cues.js';
+import { CLAUSE_WORDS, SUBJECT_MARKERS } from '../threads/cues.js';
 import { isPoll } from '../threads/posts.js';
+import { classifyWord, isListedNoun } from '../threads/word-classes.js';
 import { removePreamble } from '../threads/wording.js';
-import { CLAUSE_WORDS } from './cues.js';
 import { isListEntry } from './excerpts.js';
-import { classifyWord, isListedNoun } from './word-classes.js';
 
 const MAX_WORD_COUNT = 7;
 const THIRD_PERSON_ENDING = /(?<=o|sh|ch)es$|s$/;

@@ -5,6 +5,7 @@ import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { GREETINGS, LAUGHTER } from '../threads/cues.js';
 import { isNoun } from '../threads/keywords.js';
 import { findFirstTextPost } from '../threads/posts.js';
+import { classifyWord, isProperNoun } from '../threads/word-classes.js';
 import { MAX_QUOTE_LENGTH, removePreamble } from '../threads/wording.js';
 import { isWord } from '../threads/words.js';
 import { CHOICE_WORDS, DEPENDENT_OPENINGS, INTERJECTIONS, QUOTE_CUES } from './cues.js';
@@ -12,7 +13,6 @@ import { hasFigure, isListLine } from './excerpts.js';
 import { isNounPhrase } from './headings.js';
 import { hasOutcomeCue, isPastReport } from './outcomes.js';
 import { findDatedSubject, removeOutdatedDates } from './outdated-dates.js';
-import { classifyWord, isProperNoun } from './word-classes.js';
 
 const MIN_WORD_COUNT = 2;
 const MAX_TERSE_WORD_COUNT = 3;

@@ -1,14 +1,14 @@
 import { findBest, flatMapArray, removeDuplicates } from '../text/collections.js';
+import { formatNounPhrase } from '../threads/noun-phrases.js';
 import { countPosts } from '../threads/thread.js';
+import { isListedNoun } from '../threads/word-classes.js';
 import { capitalize } from '../threads/wording.js';
 import { findDecisionSubject } from './choices.js';
 import { SUBJECT_TITLES } from './cues.js';
 import { removeComplement } from './event-names.js';
 import { findHeading } from './headings.js';
 import { countSenders, describeCandidate, listCandidates } from './title-candidates.js';
-import { formatNounPhrase } from './title-phrases.js';
 import { buildNounTitle } from './title.js';
-import { isListedNoun } from './word-classes.js';
 
 const MIN_LIKELY_SCORE = -1.2;
 const MIN_SUPPORTED_SCORE = -3;

@@ -3,14 +3,14 @@ import { flatMapArray, removeDuplicates } from '../text/collections.js';
 import { findPhrases, matchPhraseBefore } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { isNoun } from '../threads/keywords.js';
+import { findCompound } from '../threads/noun-phrases.js';
 import { countPosts } from '../threads/thread.js';
+import { classifyWord, isUsedAsVerb, isProperNoun, isUsedAsNoun, mayBeNoun } from '../threads/word-classes.js';
 import { isOption } from './choices.js';
 import { CIRCUMSTANCE_PREPOSITIONS, IDIOMS } from './cues.js';
 import { listNameKeywords } from './event-names.js';
 import { isListEntry } from './excerpts.js';
 import { isNounPhrase } from './headings.js';
-import { findCompound } from './title-phrases.js';
-import { classifyWord, isUsedAsVerb, isProperNoun, isUsedAsNoun, mayBeNoun } from './word-classes.js';
 
 const HEBREW_CIRCUMSTANCE_PREFIX = /[במ]/;
 /** The question in "Hotel or hostel? Hostel" names the rejected option too. */

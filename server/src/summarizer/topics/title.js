@@ -2,12 +2,12 @@ import { getDate } from '../dates/wall-clock.js';
 import { HEBREW_PLURAL_ENDING } from '../languages/he/grammar.js';
 import { findBest } from '../text/collections.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
+import { findComplementEnd, findCompound, formatNounPhrase, getPrefix } from '../threads/noun-phrases.js';
+import { classifyWord, isConstructForm, isListedNoun } from '../threads/word-classes.js';
 import { capitalize } from '../threads/wording.js';
 import { HEBREW_ARTICLE } from '../threads/words.js';
 import { findChoiceTitle } from './choices.js';
 import { findHeading, isNounPhrase } from './headings.js';
-import { findComplementEnd, findCompound, formatNounPhrase, getPrefix } from './title-phrases.js';
-import { classifyWord, isConstructForm, isListedNoun } from './word-classes.js';
 
 const MAX_OCCASION_WORD_COUNT = 4;
 /** Any occasion has these sides, so a noun of theirs says little without the occasion. */

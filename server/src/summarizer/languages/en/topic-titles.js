@@ -31,18 +31,6 @@ export const ADJECTIVES = parseList(`
   late, early, wooden, plastic, metal, junior, senior, musical, mobile, emergency, temporary, abandoned, wild
 `);
 
-/** Words that tie a noun to the one that specifies it: "collection for Mrs Holloway". */
-export const COMPLEMENT_PREPOSITIONS = parseList('for|of|at|in|on|from|vs|against the|our?');
-
-export const SUBJECT_PRONOUNS = parseList("i, ill, we, we'll, he, she, they, who, someone, anyone");
-
-/** Words that make a clause of a phrase. */
-export const CLAUSE_WORDS = parseList(`
-  i, im, ive, ill, we, we're, we'll, weve, you, youre, he, hes, she, shes, they, theyre, it, its, theres, thats, me, him
-  them, is, are, was, were, be, been, being, will, wont, would, has, have, had, does, did, dont, can, cant, could, should
-  not, who, what, when, where, which, why, how, ends, leaves, leave, arrive, turning
-`);
-
 /** Phrases in which a noun does not name a thing. */
 export const IDIOMS = parseList(`
   fair enough|play|point|dos, be|thats|ok|not|only|seems|sounds|very|totally fair, pitch black|dark|in, flat out|calm|broke

@@ -73,3 +73,15 @@ export const PREAMBLES = parseList(`
 export const NOUN_PREAMBLES = parseList('morning, evening');
 
 export const SECOND_PERSON = parseList('you, youre, youve, youd');
+
+/** Words that tie a noun to the one that specifies it: "collection for Mrs Holloway". */
+export const COMPLEMENT_PREPOSITIONS = parseList('for|of|at|in|on|from|vs|against the|our?');
+
+export const SUBJECT_PRONOUNS = parseList("i, ill, we, we'll, he, she, they, who, someone, anyone");
+
+/** Words that make a clause of a phrase. */
+export const CLAUSE_WORDS = parseList(`
+  i, im, ive, ill, we, we're, we'll, weve, you, youre, he, hes, she, shes, they, theyre, it, its, theres, thats, me, him
+  them, is, are, was, were, be, been, being, will, wont, would, has, have, had, does, did, dont, can, cant, could, should
+  not, who, what, when, where, which, why, how, ends, leaves, leave, arrive, turning
+`);

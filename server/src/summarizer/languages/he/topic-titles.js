@@ -26,17 +26,6 @@ export const ADJECTIVES = parseList(`
   אחיד, קטן, גדול, מודפס, מוקדם, מאוחר
 `);
 
-/** Words that tie a noun to the one that specifies it: "המסיבה של דנה". The prefixes ל and ב do so too. */
-export const COMPLEMENT_PREPOSITIONS = parseList('של, אצל, נגד');
-
-export const SUBJECT_PRONOUNS = parseList('אני, אנחנו, אתה, הוא, היא, הם, מי, מה, איך, מישהו, מישהי, משהו');
-
-/** Words that make a clause of a phrase. */
-export const CLAUSE_WORDS = parseList(`
-  אני, אנחנו, אתה, אתם, הוא, היא, הם, זה, את, יש, אין, לא, היה, יהיה, תהיה, יהיו, מה, מי, מתי, איפה, איזה, איזו, למה, איך, כמה
-  לאן, צריך, אפשר
-`);
-
 /** Phrases in which a noun does not name a thing. */
 export const IDIOMS = parseList(`
   על הפנים|הדרך|הכיפאק, סוף הדרך, חבל על הזמן, ים זמן|כסף|אנשים|עבודה, אוכל|אוכלת סרט|סרטים, סרט רע, בלי עין הרע

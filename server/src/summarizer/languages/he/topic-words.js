@@ -66,3 +66,14 @@ export const PREAMBLES = parseList(`
 export const NOUN_PREAMBLES = parseList('רגע');
 
 export const SECOND_PERSON = parseList('אתה, לך, שלך, איתך, אותך, אצלך, עליך, עלייך, שאתה, שאת');
+
+/** Words that tie a noun to the one that specifies it: "המסיבה של דנה". The prefixes ל and ב do so too. */
+export const COMPLEMENT_PREPOSITIONS = parseList('של, אצל, נגד');
+
+export const SUBJECT_PRONOUNS = parseList('אני, אנחנו, אתה, הוא, היא, הם, מי, מה, איך, מישהו, מישהי, משהו');
+
+/** Words that make a clause of a phrase. */
+export const CLAUSE_WORDS = parseList(`
+  אני, אנחנו, אתה, אתם, הוא, היא, הם, זה, את, יש, אין, לא, היה, יהיה, תהיה, יהיו, מה, מי, מתי, איפה, איזה, איזו, למה, איך, כמה
+  לאן, צריך, אפשר
+`);

@@ -9,10 +9,9 @@ import * as heSubjects from '../languages/he/topic-subjects.js';
 import * as he from '../languages/he/topic-titles.js';
 import { matchPhraseBefore } from '../text/phrases.js';
 import { getTokenAt } from '../text/tokens.js';
-import { NOUN_MARKERS } from '../threads/cues.js';
-import { findLexiconEntry, inflectEnglishWord, inflectHebrewWord } from '../threads/lexicon.js';
-import { isCapitalizedMidSentence, isInNounPosition } from '../threads/words.js';
-import { SUBJECT_PRONOUNS } from './cues.js';
+import { NOUN_MARKERS, SUBJECT_PRONOUNS } from './cues.js';
+import { findLexiconEntry, inflectEnglishWord, inflectHebrewWord } from './lexicon.js';
+import { isCapitalizedMidSentence, isInNounPosition } from './words.js';
 
 const ENGLISH_NON_NOUN = /(?:(?<!f)ly|(?<!e)ed|est)$/;
 const AFTER_ENGLISH_SUBJECT = /^(?:is|are|was|were|has|have|at)$/;
