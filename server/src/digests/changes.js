@@ -1,5 +1,5 @@
 import { hasNewMessages, listDifferentFields } from '../items/versions.js';
-import { getWordSet, subtractWords } from './words.js';
+import { getWordSet, subtractWords } from '../lib/words.js';
 
 /**
  * True if new messages replaced part of the title, as a reversed decision does. A release of the summarizer can word

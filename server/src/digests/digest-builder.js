@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { buildSearchText } from '@tachles/common';
 import { buildExcerpts } from './excerpts.js';
+import { createStatementFinder } from './statements.js';
 import { validateSummarizerItem } from './summarizer-output.js';
 
 const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
@@ -14,9 +15,10 @@ function hashMessage({ sender, sentAt, text }) {
 
 const isCancelledTodo = (candidate) => candidate?.type === 'todo' && candidate.cancelled === true;
 
-function buildItem({ type, sourceRanges, ...fields }, messages, messageHashes) {
+function buildItem({ type, sourceRanges, ...fields }, { messages, messageHashes, findStatementTimes }) {
   const { sourceRefs } = fields;
-  const extracted = { ...fields, excerpts: buildExcerpts(messages, sourceRefs, sourceRanges) };
+  const excerpts = buildExcerpts(messages, sourceRefs, sourceRanges);
+  const extracted = { ...fields, excerpts, statedAt: findStatementTimes(fields) };
   return {
     type,
     sentAt: messages[sourceRefs.at(-1)].sentAt,
@@ -37,11 +39,12 @@ export function createDigestBuilder(summarize) {
     const messages = JSON.parse(messagesJson);
     const messageHashes = messages.map(hashMessage);
     const candidates = await summarize(messages, langHint, { dateOrder, timeZone, includeCancelledTodos: true });
+    const findStatementTimes = createStatementFinder(messages, dateOrder);
     const buildValidItems = (someCandidates) =>
       someCandidates
         .map((candidate) => validateSummarizerItem(candidate, messages))
         .filter(Boolean)
-        .map((item) => buildItem(item, messages, messageHashes));
+        .map((item) => buildItem(item, { messages, messageHashes, findStatementTimes }));
     const items = buildValidItems(candidates.filter((candidate) => !isCancelledTodo(candidate)));
     const cancelledTodos = buildValidItems(candidates.filter(isCancelledTodo));
     const invalidItemCount = candidates.length - items.length - cancelledTodos.length;

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '@tachles/common';
 import { HOUR_MS } from '../lib/time.js';
-import { getWordSet } from './words.js';
+import { getWordSet } from '../lib/words.js';
 
 const MAX_TIME_ZONE_SHIFT_MS = 14 * HOUR_MS;
 /** Bounds the pair count when thousands of items share a message or a title. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildSearchText } from '@tachles/common';
-import { applyOverrides, inheritOverrides } from '../items/overrides.js';
+import { inheritOverrides } from '../items/inheritance.js';
+import { applyOverrides } from '../items/overrides.js';
 import { hasNewMessages } from '../items/versions.js';
 import { hasChanged } from './changes.js';
 import { matchItems } from './match-items.js';

@@ -1,5 +1,5 @@
 import { ApiError } from '../lib/api-error.js';
-import { hasNewMessages, listDifferentFields } from './versions.js';
+import { isValidEnd } from './schedule.js';
 
 const COMMON_EDITABLE_FIELDS = ['pinned', 'dismissed', 'title'];
 const ASSIGNMENT_FIELDS = ['assignee', 'assignedToAll'];
@@ -8,12 +8,6 @@ const EDITABLE_FIELDS_BY_TYPE = {
   todo: [...COMMON_EDITABLE_FIELDS, ...ASSIGNMENT_FIELDS, 'dueAt', 'done'],
   event: [...COMMON_EDITABLE_FIELDS, ...SCHEDULE_FIELDS, 'place'],
 };
-/** A later message about one of these replaces the user's edit. Overrides of other fields are always inherited. */
-const SUPERSEDABLE_FIELDS = [...ASSIGNMENT_FIELDS, ...SCHEDULE_FIELDS, 'dueAt', 'place'];
-
-function filterFields(values, isKept) {
-  return Object.fromEntries(Object.entries(values).filter(([field]) => isKept(field)));
-}
 
 /** Returns the values that the user sees: the extracted ones, replaced by the user's changes. */
 export function applyOverrides({ extracted, overrides }) {
@@ -21,13 +15,8 @@ export function applyOverrides({ extracted, overrides }) {
 }
 
 /** The fields of a group are overridden together, so a re-import cannot pair the user's start with another end. */
-function getFieldGroup(field) {
+export function getFieldGroup(field) {
   return [ASSIGNMENT_FIELDS, SCHEDULE_FIELDS].find((group) => group.includes(field)) ?? [field];
-}
-
-/** Compares at the precision of `endAt`, so a date without a time includes that whole day. */
-function isValidEnd({ startAt, endAt }) {
-  return endAt === null || (startAt !== null && endAt >= startAt.slice(0, endAt.length));
 }
 
 /** Returns the values that `changes` implies for related fields. */
@@ -69,32 +58,4 @@ export function mergeOverrides(item, changes) {
     }
   }
   return overrides;
-}
-
-/** Returns the fields that the chat's members changed between `previousItem` and `item`. */
-function listSupersededFields(item, previousItem) {
-  if (!hasNewMessages(item, previousItem)) return [];
-  return listDifferentFields(item, previousItem)
-    .filter((field) => SUPERSEDABLE_FIELDS.includes(field))
-    .flatMap(getFieldGroup);
-}
-
-/** Returns the overrides of `previousItem` that still apply to `item`, its version in a new import. */
-export function inheritOverrides(item, previousItem) {
-  const supersededFields = listSupersededFields(item, previousItem);
-  return filterFields(previousItem.overrides, (field) => !supersededFields.includes(field));
-}
-
-/**
- * Returns the overrides of `version` after those of `editedItem`, which has the same lineage, become `newOverrides`.
- * An edit that was queued offline can arrive after a re-import, and must not replace what that import changed.
- */
-export function propagateOverrides(version, editedItem, newOverrides) {
-  const supersededFields = listSupersededFields(version, editedItem);
-  const isEdited = (field) => newOverrides[field] !== editedItem.overrides[field];
-  const isPropagated = (field) => getFieldGroup(field).some(isEdited) && !supersededFields.includes(field);
-  return {
-    ...filterFields(version.overrides, (field) => !isPropagated(field)),
-    ...filterFields(newOverrides, isPropagated),
-  };
 }

@@ -2,7 +2,8 @@ import { buildSearchText } from '@tachles/common';
 import { getOwnChat } from '../chats/service.js';
 import { requireRecord } from '../lib/api-error.js';
 import { getOwnSpace } from '../spaces/service.js';
-import { applyOverrides, mergeOverrides, propagateOverrides } from './overrides.js';
+import { propagateOverrides } from './inheritance.js';
+import { applyOverrides, mergeOverrides } from './overrides.js';
 import { selectSourceMessages } from './source.js';
 
 export function toItemResponse(item) {
