@@ -1,25 +1,22 @@
-import { addDaysToDateTime } from '../dates.js';
 import { detectFieldOrder, parseHeaderDate } from './header-date.js';
 import { createHeader, MAX_HEADER_LENGTH, sliceLines } from './headers.js';
 
-/** The exporting phone can be in a time zone ahead of the importing one. */
-const MAX_CLOCK_SKEW_DAYS = 1;
 const SAMPLE_COUNT = 50;
 const HEBREW_LETTER = /[א-ת]/;
 
 /**
  * Decides how the file's header dates are read. `parseDate` returns null for a date that no real header can have.
+ * Without other evidence, the reading that ends closer to `nearbySentAt` wins.
  *
  * @returns {Promise<{ dateOrder: 'dayFirst' | 'monthFirst', parseDate: (dateText: string) => string | null }>}
  */
-export async function detectDateFormat(text, { format, now, scheduler }) {
+export async function detectDateFormat(text, { format, latestSentAt, nearbySentAt = latestSentAt, scheduler }) {
   const headers = await sampleHeaders(text, format, scheduler);
   const dateTexts = headers.map((header) => header.dateText);
-  const latestSentAt = addDaysToDateTime(now, MAX_CLOCK_SKEW_DAYS);
   const suggestsDayFirst = headers.some(
     (header) => header.dateText.includes('.') || HEBREW_LETTER.test(header.trailingPeriod),
   );
-  const fieldOrder = detectFieldOrder([...new Set(dateTexts)], { latestSentAt, suggestsDayFirst });
+  const fieldOrder = detectFieldOrder([...new Set(dateTexts)], { latestSentAt, nearbySentAt, suggestsDayFirst });
 
   // A future date before the end of the file was typed by a member. At the end, a clock may be wrong instead.
   const endsInPast = parseHeaderDate(dateTexts[dateTexts.length - 1], fieldOrder) <= latestSentAt;

@@ -4,15 +4,16 @@ import { createHeader, sliceLines } from './headers.js';
 /** One `split` is faster than a match for each line, but cannot yield, so it gets one chunk at a time. */
 const MIN_CHUNK_LENGTH = 16 * 1024;
 
-/** Calls `visitEntry(sentAt, senderLabel, rawBody)` for each message or notice. */
+/** Calls `visitEntry(sentAt, senderLabel, rawBody, hasHeaderLikeLine)` for each message or notice. */
 export async function forEachEntry(text, { format, parseDate, scheduler }, visitEntry) {
-  const { pattern, groupCount, lineBreak } = format;
+  const { splitPattern, groupCount, lineBreak } = format;
   const usesCrlf = text.includes('\r\n');
   const parseSentAt = createSentAtParser(format, parseDate);
   let entrySentAt = '';
   let senderLabel = '';
   let body = '';
   let endsWithCr = false;
+  let hasHeaderLikeLine = false;
 
   function appendToBody(fragment) {
     body += fragment;
@@ -27,18 +28,24 @@ export async function forEachEntry(text, { format, parseDate, scheduler }, visit
       appendToBody(lineBreak + header.text);
       return;
     }
-    if (entrySentAt) visitEntry(entrySentAt, senderLabel, body);
+    if (entrySentAt) visitEntry(entrySentAt, senderLabel, body, hasHeaderLikeLine);
     entrySentAt = sentAt;
     senderLabel = header.senderLabel;
     body = '';
     endsWithCr = false;
+    hasHeaderLikeLine = false;
   }
 
   function readChunk(chunk) {
-    const parts = chunk.split(pattern);
+    const parts = chunk.split(splitPattern);
     appendToBody(parts[0]);
     for (let index = 1; index < parts.length; index += groupCount + 1) {
-      readHeader(createHeader(parts, index, format));
+      if (parts[index] === undefined) {
+        hasHeaderLikeLine = true;
+        appendToBody(lineBreak);
+      } else {
+        readHeader(createHeader(parts, index, format));
+      }
       appendToBody(parts[index + groupCount]);
     }
   }
@@ -49,5 +56,5 @@ export async function forEachEntry(text, { format, parseDate, scheduler }, visit
     readChunk(sliceLines(text, offset, endOffset, format));
     return endOffset;
   });
-  if (entrySentAt) visitEntry(entrySentAt, senderLabel, body);
+  if (entrySentAt) visitEntry(entrySentAt, senderLabel, body, hasHeaderLikeLine);
 }

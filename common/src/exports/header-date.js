@@ -22,13 +22,13 @@ export function parseHeaderDate(dateText, fieldOrder) {
  * Decides between 'yearFirst', 'dayFirst' and 'monthFirst' for a whole file.
  *
  * @param {string[]} dateTexts The distinct header dates, in file order.
- * @param {{ latestSentAt: string, suggestsDayFirst: boolean }} evidence
+ * @param {{ latestSentAt: string, nearbySentAt: string, suggestsDayFirst: boolean }} evidence
  */
-export function detectFieldOrder(dateTexts, { latestSentAt, suggestsDayFirst }) {
+export function detectFieldOrder(dateTexts, { suggestsDayFirst, ...times }) {
   const sample = dateTexts.slice(-MAX_SAMPLE_SIZE);
   if (isYearFirst(sample.map(parseFields))) return 'yearFirst';
-  const dayFirstPenalties = listPenalties(sample, 'dayFirst', { latestSentAt, isUnconventional: false });
-  const monthFirstPenalties = listPenalties(sample, 'monthFirst', { latestSentAt, isUnconventional: suggestsDayFirst });
+  const dayFirstPenalties = listPenalties(sample, 'dayFirst', { ...times, isUnconventional: false });
+  const monthFirstPenalties = listPenalties(sample, 'monthFirst', { ...times, isUnconventional: suggestsDayFirst });
   const difference = dayFirstPenalties.map((penalty, index) => penalty - monthFirstPenalties[index]).find(Boolean);
   return difference > 0 ? 'monthFirst' : 'dayFirst';
 }
@@ -51,13 +51,13 @@ function isYearFirst(fieldLists) {
 }
 
 /** Returns the evidence against reading the dates in `fieldOrder`, strongest kind first. */
-function listPenalties(dateTexts, fieldOrder, { latestSentAt, isUnconventional }) {
+function listPenalties(dateTexts, fieldOrder, { latestSentAt, nearbySentAt, isUnconventional }) {
   const dates = dateTexts.map((dateText) => parseHeaderDate(dateText, fieldOrder)).filter(Boolean);
   const dayNumbers = dates.map(parseDayNumber);
   const impossibleCount = dateTexts.length - dates.length;
   const futureCount = dates.filter((date) => date > latestSentAt).length;
   const backwardStepCount = dates.filter((date, index) => index > 0 && date < dates[index - 1]).length;
   const spanDays = dates.length >= MIN_DATE_COUNT_FOR_SPAN ? Math.max(...dayNumbers) - Math.min(...dayNumbers) : 0;
-  const ageDays = parseDayNumber(latestSentAt) - Math.max(...dayNumbers);
-  return [impossibleCount, futureCount, backwardStepCount, Number(isUnconventional), spanDays, ageDays];
+  const distanceDays = Math.abs(parseDayNumber(nearbySentAt) - Math.max(...dayNumbers));
+  return [impossibleCount, futureCount, backwardStepCount, Number(isUnconventional), spanDays, distanceDays];
 }

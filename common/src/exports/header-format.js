@@ -7,9 +7,11 @@ import { escapeRegExp } from './templates.js';
 /**
  * @typedef {object} HeaderFormat
  * @property {RegExp} pattern Matches a line break and a header, which is its first group.
+ * @property {RegExp} splitPattern Also matches, with no groups, the line break before what may be another format's header.
  * @property {string} lineBreak
  * @property {number} groupCount
  * @property {Record<string, number>} groupIndexes By field, counted from the first group; -1 if absent.
+ * @property {boolean} hasDayPeriod
  * @property {boolean} hasIsoClock The clock has 24 hours, ASCII digits and colons.
  */
 
@@ -18,7 +20,7 @@ const ASCII_DIGIT = '\\d';
 const ISO_HOUR = '(?:[01]?\\d|2[0-3])';
 const SPACE = '[ \\u00a0\\u202f]';
 const LINE_PREFIX = '[\\ufeff\\u200e\\u200f\\u202a\\u202b ]?'.repeat(4);
-const DAY_PERIOD = '[^0-9٠-٩۰-۹\\r\\n[\\]:,–-]{0,16}?';
+const DAY_PERIOD_CHARACTER = '[^0-9٠-٩۰-۹\\r\\n[\\]:,–-]';
 const DATE_TIME_LINK = `(?:(?:klo|kl\\.|à|às|at|בשעה)${SPACE})?`;
 const NAME = `.{1,${MAX_SENDER_LENGTH}}?`;
 /**
@@ -26,6 +28,7 @@ const NAME = `.{1,${MAX_SENDER_LENGTH}}?`;
  * a slash belongs to a time or a link.
  */
 const SENDER_LABEL = `[^:\\r\\n]+: |${NAME}: |${NAME}:(?![\\d/])|`;
+const HEADER_LIKE_START = `.{0,16}?${DIGIT}\\u200f?[./:-] ?${DIGIT}`;
 const FRAMES = [
   { opening: `\\[${LINE_PREFIX}`, closing: `\\]${SPACE}?` }, // iOS and desktop
   { opening: '', closing: `${SPACE}[-–]${SPACE}` }, // Android
@@ -38,6 +41,7 @@ const ANY_NOTATION = {
   comma: '[,،]?',
   hasLeadingPeriod: true,
   hasTrailingPeriod: true,
+  minPeriodLength: 0,
 };
 
 const LAYOUTS = [false, true].flatMap((isTimeFirst) => FRAMES.map((frame) => ({ ...frame, isTimeFirst })));
@@ -50,9 +54,11 @@ const COMMA = /[,،]/;
  * Returns the exact shape of the file's first header, or null if it has none. Holding the file to one shape keeps
  * pasted messages and typed schedules inside the message that contains them.
  *
+ * @param {string} text
+ * @param {(format: HeaderFormat) => boolean} [isAccepted] Headers of other formats are skipped.
  * @returns {HeaderFormat | null}
  */
-export function detectHeaderFormat(text) {
+export function detectHeaderFormat(text, isAccepted = () => true) {
   const lineBreak = text.includes('\n') ? '\n' : '\r';
   let offset = 0;
   do {
@@ -60,7 +66,7 @@ export function detectHeaderFormat(text) {
     const line = text.slice(offset, endOffset === -1 ? text.length : endOffset).slice(0, MAX_HEADER_LENGTH);
     const format = detectLineFormat(line, lineBreak);
     // A line that mixes separators, such as "3/11.26", does not match the format that it suggests.
-    if (format?.pattern.test(lineBreak + line)) return format;
+    if (format && isAccepted(format) && format.pattern.test(lineBreak + line)) return format;
     offset = endOffset + 1;
     // A file that was cut by hand can start inside a message, so the first header is at most one message away.
   } while (offset > 0 && offset < MAX_MESSAGE_LENGTH);
@@ -77,18 +83,23 @@ function detectLineFormat(line, lineBreak) {
 }
 
 function buildFormat({ opening, closing, isTimeFirst }, notation, lineBreak) {
-  const { digit, dateSeparator, timeSeparator, comma, hasLeadingPeriod, hasTrailingPeriod } = notation;
+  const { digit, dateSeparator, timeSeparator, comma, hasLeadingPeriod, hasTrailingPeriod, minPeriodLength } = notation;
   const date = [`${digit}+`, `${digit}${digit}?`, `${digit}+`].join(`\\u200f?${dateSeparator} ?`);
   const minuteOrSecond = `${timeSeparator}[0-5٠-٥۰-۵]${digit}`;
-  const hasIsoClock = digit === ASCII_DIGIT && timeSeparator === ':' && !hasLeadingPeriod && !hasTrailingPeriod;
+  const hasDayPeriod = hasLeadingPeriod || hasTrailingPeriod;
+  const hasIsoClock = digit === ASCII_DIGIT && timeSeparator === ':' && !hasDayPeriod;
   const hour = hasIsoClock ? ISO_HOUR : `${digit}${digit}?`;
   const clock = `${hour}${minuteOrSecond}(?:${minuteOrSecond})?`;
-  const time = `${hasLeadingPeriod ? `(${DAY_PERIOD})` : ''}(${clock})${hasTrailingPeriod ? `(${DAY_PERIOD})` : ''}`;
+  const period = `(${DAY_PERIOD_CHARACTER}{${minPeriodLength},16}?)`;
+  const time = `${hasLeadingPeriod ? period : ''}(${clock})${hasTrailingPeriod ? period : ''}`;
   const parts = [`(${date})(?:\\.| г\\.)?`, DATE_TIME_LINK + time];
   const dateTime = (isTimeFirst ? parts.reverse() : parts).join(comma + SPACE);
+  const header = `(${LINE_PREFIX}${opening}${dateTime}${closing}(${SENDER_LABEL}))`;
   return {
-    pattern: new RegExp(`${lineBreak}(${LINE_PREFIX}${opening}${dateTime}${closing}(${SENDER_LABEL}))`),
+    pattern: new RegExp(lineBreak + header),
+    splitPattern: new RegExp(`${lineBreak}(?:${header}|(?=${HEADER_LIKE_START}))`),
     lineBreak,
+    hasDayPeriod,
     hasIsoClock,
     ...getGroupLayout(isTimeFirst, notation),
   };
@@ -119,5 +130,6 @@ function getNotation({ text, dateText, leadingPeriod, clock, trailingPeriod, sen
     comma: COMMA.exec(text.slice(0, text.length - senderLabel.length))?.[0] ?? '',
     hasLeadingPeriod: leadingPeriod !== '',
     hasTrailingPeriod: trailingPeriod !== '',
+    minPeriodLength: 1,
   };
 }

@@ -1,5 +1,6 @@
 import { createBodyParser } from './bodies.js';
 import { createLabelTally, restoreColonNames, tallyMessage } from './colon-names.js';
+import { createRunCollector } from './embedded-runs.js';
 import { forEachEntry } from './entries.js';
 import { memoize } from './memoize.js';
 import { hasDigestContent, isEncryptionNotice, isMarkedNotice, parseNoticeBody, startsWithMark } from './notices.js';
@@ -19,10 +20,11 @@ const ONE_TO_ONE_SENDER_COUNT = 2;
  * Returns the entries of `text` that a digest needs. `chatName` is the sender that iOS gives the encryption notice:
  * the group, or the other person of a one-to-one chat.
  *
- * @returns {Promise<{ messages: Message[], isChat: boolean, chatName: string | null }>}
+ * @returns {Promise<{ messages: Message[], isChat: boolean, chatName: string | null, embeddedRuns: object[] }>}
  */
 export async function readMessages(text, options) {
   const parseBody = createBodyParser();
+  const runCollector = createRunCollector(options.format);
   const messages = [];
   const talliesBySender = new Map();
   let entryCount = 0;
@@ -48,7 +50,8 @@ export async function readMessages(text, options) {
     return isMarkedNotice({ body, text: memberText, sender, isFromGroup }) ? '' : memberText;
   }
 
-  await forEachEntry(text, options, (sentAt, senderLabel, rawBody) => {
+  await forEachEntry(text, options, (sentAt, senderLabel, rawBody, hasHeaderLikeLine) => {
+    runCollector.addEntry(sentAt, rawBody, hasHeaderLikeLine);
     const member = findMember(senderLabel);
     const messageText = member ? readMemberText(member.sender, rawBody.trim()) : parseNoticeBody(senderLabel + rawBody);
     entryCount += 1;
@@ -67,6 +70,7 @@ export async function readMessages(text, options) {
     messages: await restoreColonNames(memberMessages, talliesBySender, options.scheduler),
     isChat: hasEncryptionNotice || talliesBySender.size > 0,
     chatName,
+    embeddedRuns: runCollector.runs,
   };
 }
 
