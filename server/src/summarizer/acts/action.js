@@ -1,4 +1,5 @@
 import { hasPhrase, removePhrases, skipPhrases } from '../text/phrases.js';
+import { getWordAt } from '../text/tokens.js';
 import { hasImpliedObject, isAnaphoric } from './anaphora.js';
 import { PRONOUNS, TITLE_NOISE, VERB_COMPLEMENTS } from './cues.js';
 import { readEnumeration } from './enumeration.js';
@@ -29,14 +30,14 @@ function findPurposeCategory({ lemma, category }, tokens) {
   if (category !== 'other') return undefined;
   // "להגיע עם כובע", "come in uniform"
   const isBrought = (token, index) =>
-    (tokens[index - 1]?.normalized === 'עם' && getTaskNounKind(token) === 'supply') ||
+    (getWordAt(tokens, index - 1) === 'עם' && getTaskNounKind(token) === 'supply') ||
     (ARRIVAL_LEMMAS.includes(lemma) && hasNounClass(token, 'clothing'));
   if (tokens.some(isBrought)) return 'bring';
   const isPurpose = (token, index) =>
     token.verbs.length > 0 &&
     (token.language === 'he'
       ? HEBREW_PURPOSE_PREFIX.test(token.normalized)
-      : ENGLISH_PURPOSE_WORD.test(tokens[index - 1]?.normalized));
+      : ENGLISH_PURPOSE_WORD.test(getWordAt(tokens, index - 1)));
   return tokens.find(isPurpose)?.verbs[0].category;
 }
 

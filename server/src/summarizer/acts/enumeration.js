@@ -1,5 +1,7 @@
+import { getLast } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { isSameLine, splitAtBoundaries } from '../text/spans.js';
+import { getWordAt } from '../text/tokens.js';
 import { ACTION_TERMINATORS, CONJUNCTIONS, DETERMINERS, MODALS, SUBJECTS } from './cues.js';
 import { isFirstName } from './people.js';
 import { BROUGHT_NOUN_KINDS, getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
@@ -15,6 +17,7 @@ const takesThings = ({ category }) => category === 'bring' || category === 'buy'
 
 /** Returns the number of the list item that `clause` opens, an empty string for a bullet, or null for neither. */
 export function getListMarker({ message, startOffset }) {
+  if (startOffset === 0) return null;
   const match = LIST_MARKER.exec(message.text.slice(Math.max(startOffset - MAX_LIST_MARKER_LENGTH, 0), startOffset));
   return match ? (match[1] ?? '') : null;
 }
@@ -41,8 +44,7 @@ function isBareThing({ tokens, language }) {
   const nouns = words.slice(start);
   const head = nouns.at(language === 'he' ? 0 : -1);
   // A Hebrew noun with the article opens a statement: "הסלטים משותפים".
-  if (!head || words[start - 1]?.normalized === 'no' || (language === 'he' && !isUnprefixedTaskNoun(head)))
-    return false;
+  if (!head || getWordAt(words, start - 1) === 'no' || (language === 'he' && !isUnprefixedTaskNoun(head))) return false;
   const isNoun = (token) => getTaskNounKind(token) || (token.term && token.verbs.length === 0);
   return BROUGHT_NOUN_KINDS.includes(getTaskNounKind(head)) && nouns.every(isNoun);
 }
@@ -91,7 +93,7 @@ function readItemsAfterColon(clause, verb) {
 function readUnmarkedItems(clause, verb, object) {
   const { clauses } = clause.sentence;
   const awaitsThings = takesThings(verb) && object.every((token) => token.date);
-  if (clause === clauses.at(-1)) return awaitsThings ? readItemSentences(clause, isBareThing) : [];
+  if (clause === getLast(clauses)) return awaitsThings ? readItemSentences(clause, isBareThing) : [];
   // "Bring, if possible, a torch"
   const skipsAside = awaitsThings && !isItem(clauses[clause.index + 1]);
   const items = readItemClauses(clause, clause.index + (skipsAside ? 2 : 1));
@@ -106,7 +108,7 @@ function readUnmarkedItems(clause, verb, object) {
  * and lunch" after "bring water,".
  */
 export function readEnumeration(clause, verb, object) {
-  const items = clause.tokens.at(-1).separator.includes(':')
+  const items = getLast(clause.tokens).separator.includes(':')
     ? readItemsAfterColon(clause, verb)
     : readUnmarkedItems(clause, verb, object);
   if (items.length === 0) return [];

@@ -1,6 +1,6 @@
 const MAX_LINK_TERM_COUNT = 80;
 
-const isLinkNumber = ({ kind, date, text }) => kind === 'number' && !date && text.length > 1;
+const isLinkNumber = ({ kind, date, word }) => kind === 'number' && !date && word.numberTerm !== null;
 
 /** Returns the terms of `tokens` and their numbers, since a payment is often known only by its amount. */
 export function collectLinkTerms(tokens) {

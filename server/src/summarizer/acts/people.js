@@ -1,13 +1,14 @@
 import * as en from '../languages/en/first-names.js';
 import { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 import * as he from '../languages/he/first-names.js';
+import { createWordIdSet } from '../text/word-ids.js';
 
-const FIRST_NAMES = new Set([...en.FIRST_NAMES, ...he.FIRST_NAMES]);
+const FIRST_NAME_IDS = createWordIdSet([...en.FIRST_NAMES, ...he.FIRST_NAMES]);
 const MENTION_PREFIX = /(?:^|\s)@~?\s?$/;
 const MAX_MENTION_PREFIX_LENGTH = 4;
 export const PROPER_NAME = /^(?:[A-Z][a-z]+(?: [A-Z][a-z]*)?|(?:משפחת )?[א-ת]+)$/;
 
-export const isFirstName = ({ normalized, text }) => FIRST_NAMES.has(normalized) && !POSSESSIVE_ENDING.test(text);
+export const isFirstName = ({ wordId, text }) => FIRST_NAME_IDS[wordId] === 1 && !POSSESSIVE_ENDING.test(text);
 
 export function isMention({ text }, { startOffset }) {
   return MENTION_PREFIX.test(text.slice(Math.max(startOffset - MAX_MENTION_PREFIX_LENGTH, 0), startOffset));
@@ -21,9 +22,11 @@ export function matchPersonAt({ tokens, message }, index, members) {
   const token = tokens[index];
   const member = members.matchNameAt(tokens, index);
   if (member || !token.term) return member;
-  const isName = isFirstName(token) || (message.text[token.startOffset - 1] === '@' && isMention(message, token));
+  const isName =
+    isFirstName(token) ||
+    (token.startOffset > 0 && message.text[token.startOffset - 1] === '@' && isMention(message, token));
   if (isName) return { sender: token.text, end: index + 1 };
   // "ויוסי"
-  const isConjunct = token.normalized[0] === 'ו' && FIRST_NAMES.has(token.normalized.slice(1));
+  const isConjunct = FIRST_NAME_IDS[token.conjunctId] === 1;
   return isConjunct ? { sender: token.text.slice(1), end: index + 1 } : null;
 }

@@ -59,21 +59,24 @@ const SENTENCE_FORMS = [
 ];
 
 const FORMS_BY_TENSE = new Map();
-for (const form of SENTENCE_FORMS) for (const tense of form.tenses) appendToGroup(FORMS_BY_TENSE, tense, form);
+for (const { name, type, subjects = null, tenses, modals = null, isQuestion = null } of SENTENCE_FORMS) {
+  for (const tense of tenses) appendToGroup(FORMS_BY_TENSE, tense, { name, type, subjects, modals, isQuestion });
+}
 
 function hasModals(form, modals) {
   if (!form.modals) return true;
-  return form.modals.length === 0 ? modals.length === 0 : form.modals.some((modal) => modals.includes(modal));
+  if (modals.length === 0) return form.modals.length === 0;
+  return modals.some((modal) => form.modals.includes(modal));
 }
 
-/** Returns the first sentence form that fits a verb, or undefined. */
+/** Returns the first sentence form that fits a verb, or null. */
 export function findSentenceForm({ subject, tense, modals, isQuestion }) {
   // Most verbs follow an unknown word, and every form for those has a modal.
-  if (subject === 'other' && modals.length === 0) return undefined;
-  return FORMS_BY_TENSE.get(tense).find(
-    (form) =>
-      (!form.subjects || form.subjects.includes(subject)) &&
-      (form.isQuestion ?? isQuestion) === isQuestion &&
-      hasModals(form, modals),
-  );
+  if (subject === 'other' && modals.length === 0) return null;
+  for (const form of FORMS_BY_TENSE.get(tense)) {
+    const fitsClause =
+      (form.isQuestion ?? isQuestion) === isQuestion && (!form.subjects || form.subjects.includes(subject));
+    if (fitsClause && hasModals(form, modals)) return form;
+  }
+  return null;
 }

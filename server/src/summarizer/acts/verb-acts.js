@@ -1,4 +1,6 @@
 import { matchPhraseAs, matchPhraseAt } from '../text/phrases.js';
+import { getWordAt, getTokenAt } from '../text/tokens.js';
+import { NO_READINGS } from '../text/verbs.js';
 import { createAct } from './act.js';
 import { AUXILIARIES, IDIOM_EXCEPTIONS, IDIOMS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
@@ -25,7 +27,7 @@ function isNounAt(context, { tokens, isQuestion }, index, verb) {
       verb.subject !== 'listeners'
     );
   // "We need paint brushes", "remember water bottles"
-  if (OBJECT_TAKING_MODAL.test(tokens[index - 1]?.normalized) && getTaskNounKind(tokens[index])) return true;
+  if (OBJECT_TAKING_MODAL.test(getWordAt(tokens, index - 1)) && getTaskNounKind(tokens[index])) return true;
   if (context.subject !== null || verb.subject !== null || context.modals.length > 0) return false;
   // "Dress or trousers?"
   const isAlternative = isQuestion && tokens[index + 1]?.normalized === 'or' && tokens[index + 2]?.verbs.length === 0;
@@ -69,7 +71,7 @@ function isIdiomAt(clause, index, verb) {
 /** Tells whether a Hebrew plural after a date says what everyone does: "מחר מביאים פרי", "מחר באים בתחפושת". */
 function isImpersonalAt({ subject }, { tokens }, index, verb) {
   const isPlural = verb.tense === 'present' && verb.subject === 'speakers';
-  if (!isPlural || subject !== null || !tokens[index - 1]?.date) return false;
+  if (!isPlural || subject !== null || !getTokenAt(tokens, index - 1)?.date) return false;
   return verb.category === 'bring' || (index + 1 < tokens.length && hasNounClass(tokens[index + 1], 'clothing'));
 }
 
@@ -78,11 +80,10 @@ function isComplaint({ tokens, text }, verbIndex) {
   return EXASPERATED_ENDING.test(text) && tokens.slice(verbIndex + 1).every((token) => !token.term);
 }
 
-/** Returns `{ verb, subject, form }` if `clause.tokens[index]` is the verb of a task in `context`, or null. */
-function matchVerb(context, clause, index) {
+/** Returns `{ verb, subject, form }` if one of the `readings` of `clause.tokens[index]` is the verb of a task, or null. */
+function matchVerb(context, clause, index, readings) {
   const { modals } = context;
-  const readings = listVerbReadings(context, clause, index);
-  if (readings.length === 0 || modals.includes('negation')) return null;
+  if (modals.includes('negation')) return null;
   const isInverted = context.subject === 'listener' && context.modalEnd <= context.subjectEnd;
   for (const verb of readings) {
     const subject = isImpersonalAt(context, clause, index, verb) ? 'everyone' : resolveSubject(context, verb);
@@ -97,11 +98,7 @@ function matchVerb(context, clause, index) {
     )
       continue;
     // "מי שלא שולח…" is a warning.
-    if (
-      verb.tense === 'present' &&
-      (context.isHypothetical || (index > 0 && clause.tokens[index - 1].normalized === 'שלא'))
-    )
-      continue;
+    if (verb.tense === 'present' && (context.isHypothetical || getWordAt(clause.tokens, index - 1) === 'שלא')) continue;
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
     if (!form || (form.name === 'bareCall' && isComplaint(clause, index))) continue;
     const category = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOM_EXCEPTIONS)?.label;
@@ -120,7 +117,8 @@ export function detectVerbActs(clause, members) {
   for (let index = 0; index < tokens.length; index++) {
     const isUnknown = isUnknownWordAt(context, tokens, index);
     if (!isUnknown && readCues(context, clause, index, members)) continue;
-    const match = !isUnknown && matchVerb(context, clause, index);
+    const readings = isUnknown ? NO_READINGS : listVerbReadings(context, clause, index);
+    const match = readings.length > 0 && matchVerb(context, clause, index, readings);
     if (!match) {
       skipUnknownWord(context, tokens[index]);
       continue;

@@ -28,6 +28,9 @@ import { getDate, getMinuteOfDay } from './wall-clock.js';
  * @property {boolean} isMeridiemGuessed The text does not say which half of the day the time is in.
  */
 
+/** Most texts have no date, so they share one array. */
+const NO_DATES = [];
+
 function createContext(text, tokens, lexemes, { sentAt, dateOrder = 'dayFirst', memberNames = [] }) {
   return {
     text,
@@ -60,15 +63,15 @@ function isDate(part) {
  * @param {'dayFirst' | 'monthFirst'} [options.dateOrder] How to read "3/11".
  * @param {string[]} [options.memberNames] Display names, so that a member called שני is not read as Monday.
  * @param {import('../text/tokens.js').Token[]} [options.tokens] The tokens of `text`, if the caller has them.
- * @returns {DateMatch[]} In text order.
+ * @returns {DateMatch[]} In text order. The array must not be modified.
  */
 export function findDates(text, options) {
   const tokens = options.tokens ?? tokenizeWithoutTerms(text);
-  if (!hasDateWord(tokens)) return [];
+  if (!hasDateWord(tokens)) return NO_DATES;
   const lexemes = createLexemes(text, tokens);
   const context = createContext(text, tokens, lexemes, options);
   const parts = shareWeeks(mergeParts(findParts(lexemes, context)), text).filter(isDate);
-  if (parts.length === 0) return [];
+  if (parts.length === 0) return NO_DATES;
   const resolvedParts = shareDays(resolveDays(parts, context), text);
   return mapArray(resolvedParts, (part, index) =>
     createDateMatch(part, index > 0 ? resolvedParts[index - 1] : null, context),

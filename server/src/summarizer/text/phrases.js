@@ -21,6 +21,7 @@ const COLUMN_COUNT = 32;
  * @property {Uint16Array} firstNodes The root's children, where nearly every match fails. It is a matrix with a row for
  *   each word id, which tables share: a stage tests one word against many of its tables.
  * @property {number} column That of this table in `firstNodes`.
+ * @property {number} maxLength The token count of its longest phrase.
  * @property {boolean} allowPrefixes
  */
 
@@ -33,7 +34,15 @@ const getWordBit = (wordId) => 1 << wordId;
 function createTable(allowPrefixes) {
   const column = latestTable ? (latestTable.column + 1) % COLUMN_COUNT : 0;
   const firstNodes = column > 0 ? latestTable.firstNodes : new Uint16Array(WORD_ID_LIMIT * COLUMN_COUNT);
-  latestTable = { labels: [null], childMasks: [0], nodesByEdge: new Map(), firstNodes, column, allowPrefixes };
+  latestTable = {
+    labels: [null],
+    childMasks: [0],
+    nodesByEdge: new Map(),
+    firstNodes,
+    column,
+    maxLength: 0,
+    allowPrefixes,
+  };
   return latestTable;
 }
 
@@ -63,11 +72,14 @@ const registerTokens = (text) => splitTokens(text).map((tokenText) => registerWo
 function addPhrase(table, phrase, label) {
   const addPath = (startNode, wordIds) => wordIds.reduce((node, wordId) => addChild(table, node, wordId), startNode);
   let nodes = [ROOT_NODE];
+  let maxLength = 0;
   for (const slot of phrase.split(' ')) {
     const alternatives = slot.split('|').map(registerTokens);
+    maxLength += Math.max(...alternatives.map((wordIds) => wordIds.length));
     const children = flatMapArray(nodes, (node) => alternatives.map((wordIds) => addPath(node, wordIds)));
     nodes = slot.endsWith('?') ? [...nodes, ...children] : children;
   }
+  table.maxLength = Math.max(table.maxLength, maxLength);
   for (const node of nodes) table.labels[node] ??= label;
 }
 
@@ -174,7 +186,7 @@ export function skipPhrases(tokens, start, table) {
 
 /** Returns the longest PhraseMatch of `table` that ends just before `tokens[end]`, or null. */
 export function matchPhraseBefore(tokens, end, table) {
-  for (let start = Math.max(end - MAX_LOOKBEHIND_TOKEN_COUNT, 0); start < end; start++) {
+  for (let start = Math.max(end - Math.min(table.maxLength, MAX_LOOKBEHIND_TOKEN_COUNT), 0); start < end; start++) {
     const match = matchPhraseAt(tokens, start, table);
     if (match?.end === end) return match;
   }

@@ -12,7 +12,6 @@ const AFTER_CLOSING_PUNCTUATION = /[^.!?…)"”'*]|$/;
 const HEBREW_RELATIVE_OPENING = /^[ול]?(?:מי|מה) ש(?!ם |לומ|עות )/;
 /** Up to so many tokens, searching an array for duplicates is faster than building a Set. */
 const MAX_LINEAR_SEARCH_LENGTH = 64;
-const NO_DATES = [];
 
 const ABBREVIATIONS = new Set(en.ABBREVIATIONS);
 const CLAUSE_CONNECTOR_IDS = createWordIdSet([...en.CLAUSE_CONNECTORS, ...he.CLAUSE_CONNECTORS]);
@@ -151,7 +150,7 @@ function analyzeTokens(message, tokens, mayHaveQuestionMark) {
     text,
     tokens,
     terms: isWholeMessage ? message.terms : collectTerms(tokens),
-    dates: message.dates.length === 0 ? NO_DATES : collectDates(tokens),
+    dates: message.dates.length === 0 ? message.dates : collectDates(tokens),
     language: isWholeMessage ? message.language : detectLanguage(tokens, message.language),
     hasQuestionMark,
     isQuestion:

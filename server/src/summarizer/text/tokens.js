@@ -12,27 +12,27 @@ import { createWord } from './vocabulary.js';
  * @property {object | null} date The result of `findDates` that covers the token. Such a token has no `term`.
  */
 
-/** Names each field, since a spread of `spelling` is several times slower. */
+/** Names each field, since a spread of `spelling` is several times slower. Those that most scans read come first. */
 function createToken(word, startOffset, lineIndex) {
   const { spelling } = word;
   return {
-    word,
-    text: word.text,
-    kind: spelling.kind,
-    normalized: spelling.normalized,
-    language: spelling.language,
-    forms: spelling.forms,
     wordId: spelling.wordId,
     unprefixedIds: spelling.unprefixedIds,
-    conjunctId: spelling.conjunctId,
-    verbs: spelling.verbs,
-    isStopWord: spelling.isStopWord,
     term: null,
+    date: null,
+    verbs: spelling.verbs,
+    kind: spelling.kind,
+    word,
+    separator: '',
+    language: spelling.language,
+    normalized: spelling.normalized,
+    conjunctId: spelling.conjunctId,
+    isStopWord: spelling.isStopWord,
+    text: word.text,
+    forms: spelling.forms,
     startOffset,
     endOffset: startOffset + word.text.length,
     lineIndex,
-    separator: '',
-    date: null,
   };
 }
 

@@ -1,6 +1,7 @@
 import { findAmountIndex } from '../acts/amounts.js';
 import { getTaskNounKind } from '../acts/task-nouns.js';
 import { NON_DIGITS } from '../text/token-patterns.js';
+import { getTokenAt } from '../text/tokens.js';
 import { isContinuation } from './context.js';
 import { areSeparateTasks, isSelfContained } from './separate-tasks.js';
 import { isForEveryone, isInReplyRange, isLikely, isNear, isPlausible, sharesConcept } from './todo.js';
@@ -9,7 +10,7 @@ import { isForEveryone, isInReplyRange, isLikely, isNear, isPlausible, sharesCon
 const SUBJECT_LENGTH = 2;
 const OPENING_LENGTH = 6;
 
-const getAmount = ({ action: { tokens } }) => tokens[findAmountIndex(tokens)]?.text.replace(NON_DIGITS, '');
+const getAmount = ({ action: { tokens } }) => getTokenAt(tokens, findAmountIndex(tokens))?.text.replace(NON_DIGITS, '');
 
 function namesOtherAmount(todo, act) {
   const amount = act.action.category === 'pay' && getAmount(act);

@@ -76,7 +76,6 @@ export function getWordingFeatures(todo, act) {
     isAfterthought:
       !action.lemma && todo.acts.some((other) => other.turn === turn && other.action.lemma && isLikely(other)),
     isClear: act.isClear,
-    isAnaphoric: action.isAnaphoric,
     hasNoTerms: action.terms.length === 0,
     hasTaskNoun: action.nounKind !== null,
     isPayment: act.form === 'payment',
