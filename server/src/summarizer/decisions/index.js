@@ -85,6 +85,12 @@ function readStatementDecision(statement, post, conversation, candidates) {
   };
 }
 
+function buildDecisionItem(decision, conversation) {
+  const fields = decision.statement ? writeDecision(decision, conversation) : writePollDecision(decision);
+  const { title, detail, sources, poll = null } = fields;
+  return buildItem({ type: 'decision', title: balancePairedMarks(title), detail, sources, poll });
+}
+
 /**
  * Returns the choices that the group settled by agreement, by a poll or by an announcement, each in its final state.
  * @param {import('../threads/index.js').Conversation} conversation
@@ -98,13 +104,5 @@ export function extractDecisions(conversation) {
         ? readStatementDecision(statement, post, conversation, candidates)
         : readPollDecision(post, conversation),
     );
-  return mergeDecisions(decisions.filter(Boolean)).map((decision) => {
-    const {
-      title,
-      detail,
-      sources,
-      poll = null,
-    } = decision.statement ? writeDecision(decision, conversation) : writePollDecision(decision);
-    return buildItem({ type: 'decision', title: balancePairedMarks(title), detail, sources, poll });
-  });
+  return mergeDecisions(decisions.filter(Boolean)).map((decision) => buildDecisionItem(decision, conversation));
 }
