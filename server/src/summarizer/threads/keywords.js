@@ -94,9 +94,9 @@ export function createKeywordTable({ messages, members, wordCount, termLimit }, 
     const entry = findLexiconEntry(token);
     if (entry?.lemma === null) return null;
     if (firstNames.has(token.normalized)) return internKeyword(memberKeywords, token.normalized, 'name');
-    if (!entry)
-      return (keywordsByTerm[token.term] ??= addKeyword(token.verbs.length > 0 ? 'verb' : 'other', token.word.stem));
-    return keywordsByEntry.get(entry) ?? addLexiconKeyword(entry);
+    if (entry) return keywordsByEntry.get(entry) ?? addLexiconKeyword(entry);
+    keywordsByTerm[token.term] ??= addKeyword(token.verbs.length > 0 ? 'verb' : 'other', token.word.stem);
+    return keywordsByTerm[token.term];
   }
 
   /** Returns null for a stop word, a general word and any token that is not a word. */

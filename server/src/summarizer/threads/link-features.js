@@ -48,7 +48,7 @@ function addOverlapFeatures(sum, later, earlier) {
     }
     sharesMainNoun ||= keyword === later.mainNoun;
     const laterCount = later.counts[index];
-    // Both parts of one message have the keyword, which is no evidence.
+    // Only the two parts of one message can have a keyword more often than the chat's messages do.
     if (laterCount >= postCount) continue;
     const product = weight * weight * Math.sqrt(earlierCount * laterCount);
     if (kind === 'subject') subjectProduct += product;

@@ -148,6 +148,7 @@ function separateDigression(post, keywordTable) {
   if (!firstSentence) return;
   const sentences = post.sentences.slice(firstSentence.index);
   const keywords = selectKeywords(post, sentences, keywordTable);
+  // A spread would give the copy another hidden class than the other posts.
   const fields = { sentences, keywords, threadKeywords: keywords };
   post.digression = Object.assign(createPost(post.message, post.senderId, post.day), post, fields);
   post.sentences = post.sentences.slice(0, firstSentence.index);

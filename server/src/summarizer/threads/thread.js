@@ -18,7 +18,7 @@ const MAX_KEYWORD_COUNT = 2000;
  * @property {import('./keywords.js').Keyword[]} keywords Distinct.
  * @property {number[]} counts The number of posts with each of `keywords`.
  * @property {import('./keywords.js').Keyword | null} mainNoun
- * @property {number} mainNounCount
+ * @property {number} mainNounCount The number of posts with `mainNoun`.
  * @property {number[]} eventDayNumbers The days of its events.
  * @property {number} greetingCount
  * @property {boolean} hasItem An event or a to-do cites one of its posts.
