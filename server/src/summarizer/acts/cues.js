@@ -63,7 +63,6 @@ export const {
   VERB_COMPLEMENTS,
 } = compileTables(en, he);
 
-export const MARKER_NAMES = Object.keys({ ...en.MARKERS, ...en.REPLIES });
 export const CLOSING_NOUNS = compilePhrases({ ...enClosingNouns, ...heClosingNouns }, { allowPrefixes: true });
 export const FILLERS = compileBilingualPhrases(en.MODALS.filler, he.MODALS.filler);
 export const LEAD_INS = compileBilingualPhrases(

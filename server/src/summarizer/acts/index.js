@@ -1,11 +1,12 @@
 import { flatMapArray, getLast, mapArray, removeDuplicates } from '../text/collections.js';
+import { addFlags } from '../text/flags.js';
 import { isSameLine } from '../text/spans.js';
 import { findAddressee, resolveAudience } from './addressee.js';
 import { selectDueDates } from './dates.js';
 import { detectActs } from './detect-acts.js';
 import { collectLinkTerms, getSpanLinkTerms } from './link-terms.js';
 import { detectListEntries } from './list-entries.js';
-import { addMarkers, listConcepts, listMarkerLabels, listPastVerbs, NO_MARKERS } from './markers.js';
+import { listConcepts, listMarkerLabels, listPastVerbs, NO_MARKERS } from './markers.js';
 
 /**
  * What one sentence does in the conversation.
@@ -13,7 +14,7 @@ import { addMarkers, listConcepts, listMarkerLabels, listPastVerbs, NO_MARKERS }
  * @property {object} sentence
  * @property {import('./act.js').Act[]} acts
  * @property {string[]} markerLabels One for each occurrence of a marker.
- * @property {import('./markers.js').Markers} markers
+ * @property {import('../text/flags.js').Flags} markers
  * @property {number[]} terms
  * @property {number[]} passageTerms Also those of the sentences beside it.
  * @property {object[]} pastVerbs
@@ -29,7 +30,7 @@ import { addMarkers, listConcepts, listMarkerLabels, listPastVerbs, NO_MARKERS }
  * @property {Utterance[]} utterances
  * @property {import('./act.js').Act[]} acts
  * @property {import('./act.js').Act[]} listEntries The lines of a sign-up list, which are not among `acts`.
- * @property {import('./markers.js').Markers} markers
+ * @property {import('../text/flags.js').Flags} markers
  * @property {number[]} terms
  * @property {object[]} pastVerbs
  * @property {string[]} addressees
@@ -66,7 +67,7 @@ function addUtterance(turn, utterance, previousUtterance) {
   const { acts, markers, markerLabels, pastVerbs, addressee } = utterance;
   if (acts.length > 0) addActs(turn, utterance, previousUtterance);
   if (markers !== NO_MARKERS)
-    turn.markers = turn.markers === NO_MARKERS ? markers : addMarkers(turn.markers, markerLabels);
+    turn.markers = turn.markers === NO_MARKERS ? markers : addFlags(turn.markers, markerLabels);
   if (pastVerbs.length > 0)
     turn.pastVerbs = turn.pastVerbs === NONE ? pastVerbs : removeDuplicates([...turn.pastVerbs, ...pastVerbs]);
   if (addressee && !turn.addressees.includes(addressee.sender))
@@ -76,7 +77,7 @@ function addUtterance(turn, utterance, previousUtterance) {
 /** @returns {Utterance} */
 function analyzeSentence(turn, sentence, listActs, { members, offerer }) {
   const markerLabels = listMarkerLabels(sentence, members);
-  const markers = markerLabels.length > 0 ? addMarkers(NO_MARKERS, markerLabels) : NO_MARKERS;
+  const markers = markerLabels.length > 0 ? addFlags(NO_MARKERS, markerLabels) : NO_MARKERS;
   const capacity = MAX_ACT_COUNT - turn.acts.length - turn.listEntries.length;
   const acts = listActs ?? detectActs(sentence, { members, markers, offerer }, capacity);
   return {

@@ -1,5 +1,6 @@
+import { createFlags } from '../text/flags.js';
 import { findPhrase, hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { ADDITIONS, FILLERS, MARKER_NAMES, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
+import { ADDITIONS, FILLERS, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
 import { getConcept, PAYMENT_CONCEPT } from './task-nouns.js';
 
 /** "Tarp's down", "the ad's up" */
@@ -8,21 +9,8 @@ const MAX_NAMED_REPLY_LENGTH = 6;
 /** Most texts have no value of a kind, so they share one array. */
 const NONE = [];
 
-/**
- * Tells, for each label of MARKERS and REPLIES and for 'addition', whether it applies to a text: `markers.completion`.
- * @typedef {Record<string, boolean>} Markers
- */
-
-const UNSET_MARKERS = Object.fromEntries([...MARKER_NAMES, 'addition'].map((name) => [name, false]));
-
-/** Returns a copy of `markers` in which `labels` are set. */
-export function addMarkers(markers, labels) {
-  const copy = { ...markers };
-  for (let index = 0; index < labels.length; index++) copy[labels[index]] = true;
-  return copy;
-}
-
-export const NO_MARKERS = addMarkers(UNSET_MARKERS, []);
+/** The Flags of a text without a marker: a label of MARKERS or REPLIES, or 'addition'. */
+export const NO_MARKERS = createFlags([...MARKERS.labelNames, ...REPLIES.labelNames, 'addition']);
 
 /** Matches the name of a member in a reply: "Sure Tom". */
 function matchReplyName(tokens, index, labels, members) {

@@ -1,5 +1,6 @@
 // Selects the few posts that can state a decision, before any costly analysis.
-import { collectFlags } from '../questions/cue-flags.js';
+import { createFilledArray } from '../text/collections.js';
+import { collectFlags } from '../text/flags.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { getDelayMs, isShortChat, listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
 import { CONCLUSION_OPENINGS, NO_TRIGGERS, TRIGGERS } from './cues.js';
@@ -22,11 +23,11 @@ const NO_POSTS = [];
 
 /** Returns the index of the post in which the sender of `post` writes again after several replies, or -1. */
 function findAskerReturnIndex(post, posts) {
-  const { index, senderId } = post;
+  const { index, senderIndex } = post;
   const lastIndex = Math.min(index + MAX_DISCUSSION_DISTANCE, posts.length - 1);
   for (let nextIndex = index + MIN_REPLY_COUNT + 1; nextIndex <= lastIndex; nextIndex++) {
     const next = posts[nextIndex];
-    if (next.senderId === senderId) return getDelayMs(post, next) <= MAX_DISCUSSION_DELAY_MS ? nextIndex : -1;
+    if (next.senderIndex === senderIndex) return getDelayMs(post, next) <= MAX_DISCUSSION_DELAY_MS ? nextIndex : -1;
   }
   return -1;
 }
@@ -98,7 +99,7 @@ function addPost(candidates, post, conversation) {
     candidates.entries.push({ post, statement: null });
     return;
   }
-  const triggers = collectFlags(message.tokens, TRIGGERS, NO_TRIGGERS);
+  const triggers = collectFlags(message.tokens, TRIGGERS);
   if (triggers.alternative || triggers.proposal || asksWhatToDo(post)) offerFlags[index] = 1;
   const returnIndex = hasQuestion || triggers.alternative ? findAskerReturnIndex(post, conversation.posts) : -1;
   if (returnIndex !== -1 && message.sentences.some(asksForOption)) askerReturnFlags[returnIndex] = 1;
@@ -111,7 +112,7 @@ export function findCandidates(conversation) {
   const { posts } = conversation;
   const candidates = {
     entries: [],
-    statementsByIndex: new Array(posts.length).fill(null),
+    statementsByIndex: createFilledArray(posts.length, null),
     offerFlags: new Uint8Array(posts.length),
     askerReturnFlags: new Uint8Array(posts.length),
   };

@@ -1,8 +1,8 @@
 import * as en from '../languages/en/decision-cues.js';
 import * as he from '../languages/he/decision-cues.js';
-import { createFlags } from '../questions/cue-flags.js';
 import { removeOptionalEnds } from '../questions/optional-words.js';
 import { compileTables } from '../text/cue-tables.js';
+import { createFlags, getUnsetFlags } from '../text/flags.js';
 import { compileBilingualPhrases } from '../text/phrases.js';
 
 export const {
@@ -69,4 +69,4 @@ function listTriggers({ DECISION_CUES: cues, CONCLUSION_OPENINGS: openings, CONC
 
 /** All that can make a message relevant to a decision, so that one pass over its tokens excludes most messages. */
 export const TRIGGERS = compileBilingualPhrases(listTriggers(en), listTriggers(he));
-export const NO_TRIGGERS = createFlags(Object.keys(listTriggers(en)));
+export const NO_TRIGGERS = getUnsetFlags(TRIGGERS);

@@ -21,8 +21,8 @@ const MAX_REPLY_DELAY_MS = 6 * HOUR_MS;
 export const REACTION_COUNT = 2;
 const MAX_VOTE_TOKEN_COUNT = 5;
 
-function addSender(senderIds, { senderId }) {
-  if (senderIds.length < MAX_SENDER_COUNT && !senderIds.includes(senderId)) senderIds.push(senderId);
+function addSender(senderIndexes, { senderIndex }) {
+  if (senderIndexes.length < MAX_SENDER_COUNT && !senderIndexes.includes(senderIndex)) senderIndexes.push(senderIndex);
 }
 
 export const isOwnVerdict = ({ tokens }) => matchPhraseAt(tokens, skipPreamble(tokens), OWN_VERDICTS) !== null;
@@ -93,7 +93,7 @@ export function describeDeliberation(statement, keywords, { post, preceding }, o
     }
     followsOfferedChoice ||= isOffer && earlier.thread === post.thread;
     if (distance > NEAR_POST_COUNT || getDelayMs(earlier, post) > MAX_NEAR_DELAY_MS) continue;
-    if (earlier.senderId === post.senderId)
+    if (earlier.senderIndex === post.senderIndex)
       followsOwnQuestion ||= distance > MIN_SUPPORTER_COUNT && (earlier.hasQuestion || isOffer);
     else if (isVote(earlier, optionTerms, number)) addSender(voters, earlier);
     if (isAgreement(earlier) || (acceptsObjections && getStance(earlier) === 'objection'))
@@ -134,7 +134,7 @@ export function describeReception(form, keywords, post, responses, statementsByI
   for (const response of responses) {
     const statements = statementsByIndex[response.index];
     if (statements?.some(isBareClosure)) isClosed = true;
-    if (response.senderId === post.senderId) continue;
+    if (response.senderIndex === post.senderIndex) continue;
     if (statements?.some(isProposal) && !sharesKeyword(keywords, response.keywords)) hasCounterProposal = true;
     const stance = getStance(response);
     if (stance === 'agreement' && !hasCounterProposal && isAgreement(response)) addSender(supporters, response);

@@ -68,7 +68,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
   let subject = null;
   if (isOption) subject = findBareOptionSubject(statement, discussion, conversation);
   else if (lacksSubject || form === 'proposal') subject = findSubject(content, discussion, conversation);
-  const isAcceptance = (response) => response.senderId !== post.senderId && isAgreement(response);
+  const isAcceptance = (response) => response.senderIndex !== post.senderIndex && isAgreement(response);
   const agreement = form === 'proposal' ? responses.find(isAcceptance) : null;
   const isBareReversal = form === 'reversal' && !hasSeveralCues && !features.deliberation.repeatsOfferedChoice;
   return {

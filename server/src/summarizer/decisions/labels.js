@@ -76,11 +76,11 @@ function statesPurpose(tokens, index) {
 }
 
 /** Returns the phrase around a noun such as "gift" or "menu" in a question, a list of options or a purpose. */
-export function findChoiceNoun({ tokens, isQuestion }, getKeyword) {
+export function findChoiceNoun({ tokens, isQuestion }) {
   const match = findPhrase(tokens, CHOICE_SUBJECTS);
   if (!match) return null;
   const index = match.start;
   if (!tokens[index].term || !(isQuestion || statesPurpose(tokens, index) || hasPhrase(tokens, ALTERNATIVE_WORDS)))
     return null;
-  return formatPhrase(findNounPhrase(tokens, index, getKeyword)?.tokens ?? [tokens[index]]);
+  return formatPhrase(findNounPhrase(tokens, index)?.tokens ?? [tokens[index]]);
 }

@@ -1,5 +1,5 @@
 import { sharesKeyword } from '../questions/overlap.js';
-import { collectLabels } from '../text/cue-tables.js';
+import { collectFlags } from '../text/flags.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { isNoun } from '../threads/keywords.js';
@@ -76,7 +76,7 @@ function followsObstacle(earlier, { discussion: { post, preceding }, statement }
     message.index > getPost(earlier).index &&
     sharesKeyword(earlier.keywords, keywords) &&
     keywords.some((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)) &&
-    collectLabels(message.tokens, ALL_CUES).has('obstacle');
+    collectFlags(message.tokens, ALL_CUES).obstacle;
   if (statesObstacle(post)) return true;
   // A whole sentence or a prohibition in a later message is usually about something else.
   return (

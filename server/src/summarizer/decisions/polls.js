@@ -36,7 +36,7 @@ function removeInstructions(tokens, { clauses }) {
 /** Returns the short sentence with which the sender of a poll led up to it in the post before, or null. */
 function findIntroduction({ post, preceding }) {
   const previous = preceding.at(-1);
-  if (previous?.senderId !== post.senderId || previous.message.kind !== 'text') return null;
+  if (previous?.senderIndex !== post.senderIndex || previous.message.kind !== 'text') return null;
   if (previous.isGreeting || hasPhrase(previous.message.tokens, VOTING_INSTRUCTIONS)) return null;
   const [sentence] = previous.message.sentences;
   if (!sentence || sentence.tokens.length < MIN_INTRODUCTION_TOKEN_COUNT) return null;

@@ -108,8 +108,7 @@ export function findSubject(optionTokens, discussion, conversation) {
   }
   for (const sentence of sentences) {
     const subject =
-      (isJointQuestion(sentence) && readQuestion(sentence)) ||
-      createSubject(findChoiceNoun(sentence, getKeyword), false, sentence);
+      (isJointQuestion(sentence) && readQuestion(sentence)) || createSubject(findChoiceNoun(sentence), false, sentence);
     if (subject) return subject;
   }
   return null;

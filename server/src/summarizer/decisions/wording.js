@@ -20,7 +20,7 @@ const INNER_CONCLUSION = / (?:then|so)(?=,)/;
 /** Returns the fuller name that `mention` gave to a one-word option: "קיבוץ דפנה" for "דפנה". */
 function findFullName(keyword, { tokens, clauses: [clause] }, getKeyword) {
   const index = tokens.findIndex((token) => getKeyword(token) === keyword);
-  const phrase = findNounPhrase(tokens, index, getKeyword);
+  const phrase = findNounPhrase(tokens, index);
   if (phrase?.isDelimited) return formatPhrase(phrase.tokens);
   // A line of a list of options opens with the option's name.
   const isListEntry = tokens[0].lineIndex > 0 && index === clause.tokens.length - 1 && index < MAX_NAME_TOKEN_COUNT;

@@ -51,9 +51,9 @@ export function findResponders(message, chat) {
   let isAcknowledged = false;
   for (const { index, sender, tokens } of listFollowingMessages(message, chat)) {
     const cues = findReplyCues(tokens);
-    if (sender === message.sender) isAcknowledged ||= index > message.index + 1 && cues.has('agreement');
-    else if (cues.has('objection')) objecting.push(sender);
-    else if (cues.has('agreement')) accepting.push(sender);
+    if (sender === message.sender) isAcknowledged ||= index > message.index + 1 && cues.agreement;
+    else if (cues.objection) objecting.push(sender);
+    else if (cues.agreement) accepting.push(sender);
   }
   return { accepting, objecting, isAccepted: accepting.length > (isAcknowledged ? 0 : 1) && objecting.length === 0 };
 }
@@ -61,7 +61,7 @@ export function findResponders(message, chat) {
 /** Matches an answer to "What's everyone up to?", and a `message` to which the others reply "enjoy!". */
 export function isSmallTalk(message, chat) {
   const isInquiry = (earlier) => earlier.sender !== message.sender && asksAboutPlans(earlier);
-  const isWish = ({ sender, tokens }) => sender !== message.sender && findReplyCues(tokens).has('wish');
+  const isWish = ({ sender, tokens }) => sender !== message.sender && findReplyCues(tokens).wish;
   return (
     findPrecedingMessage(message, chat, isInquiry, MAX_REPLY_COUNT) !== null ||
     listFollowingMessages(message, chat).some(isWish)

@@ -1,7 +1,7 @@
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { getLast } from '../text/collections.js';
-import { collectLabels } from '../text/cue-tables.js';
+import { addFlags, collectFlags, getUnsetFlags } from '../text/flags.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 
 const CUE_PHRASES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
@@ -13,6 +13,7 @@ const PLAN_INQUIRIES = compileBilingualPhrases(en.PLAN_INQUIRIES, he.PLAN_INQUIR
 const SAME_TIME_PHRASES = compileBilingualPhrases(en.SAME_TIME_PHRASES, he.SAME_TIME_PHRASES);
 const REINSTATEMENTS = compileBilingualPhrases(en.REINSTATEMENTS, he.REINSTATEMENTS);
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
+const AGREEMENT = addFlags(getUnsetFlags(REPLIES), ['agreement']);
 const ONE_WORD_ACCEPTANCES = [...en.ONE_WORD_ACCEPTANCES, ...he.ONE_WORD_ACCEPTANCES];
 const POSTPONEMENT_FOLLOWERS = [...en.POSTPONEMENT_FOLLOWERS, ...he.POSTPONEMENT_FOLLOWERS];
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
@@ -57,15 +58,15 @@ export function isPlanQuestioned({ isQuestion, clauses }) {
   return index === 0 || dates.length > 0 || !matchPhraseAt(tokens, 0, FOLLOW_UP_QUESTIONS);
 }
 
-/** Returns the set of keys of EVENT_REPLIES that occur in `tokens`. */
+/** Returns the Flags of EVENT_REPLIES in `tokens`. */
 export function findReplyCues(tokens) {
   const isAcceptance = tokens.length === 1 && ONE_WORD_ACCEPTANCES.includes(tokens[0].normalized);
-  return isAcceptance ? new Set(['agreement']) : collectLabels(tokens, REPLIES);
+  return isAcceptance ? AGREEMENT : collectFlags(tokens, REPLIES);
 }
 
 function leavesDateOpen({ tokens }) {
-  const labels = collectLabels(tokens, OPEN_DATE_WORDS);
-  return labels.has('indefinite') || (labels.has('dateNoun') && labels.has('pending'));
+  const labels = collectFlags(tokens, OPEN_DATE_WORDS);
+  return labels.indefinite || (labels.dateNoun && labels.pending);
 }
 
 /** Tells whether `sentence` says that a date is still to be set: "date to follow", "עוד אין תאריך". */

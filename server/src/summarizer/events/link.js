@@ -1,6 +1,5 @@
 import { countDaysBetween, DAYS_PER_WEEK, getDate, getMinuteOfDay, parseDayNumber } from '../dates/wall-clock.js';
-import { findBest, mapArray } from '../text/collections.js';
-import { haveCommonValue } from './arrays.js';
+import { findBest, haveCommonValue, mapArray } from '../text/collections.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';

@@ -1,4 +1,4 @@
-import { mapArray } from '../text/collections.js';
+import { createFilledArray, mapArray } from '../text/collections.js';
 import { isUpdate } from './acts.js';
 import { findAskedDetail } from './conversation.js';
 import { CUE, hasCue } from './cues.js';
@@ -17,7 +17,7 @@ function readTextMessage(message, chat) {
 
 /** Returns a function from a message of `chat` to its Mentions. It reads each message once, when first asked. */
 export function createMentionReader(chat, openEvents) {
-  const mentionsByIndex = new Array(chat.messages.length).fill(null);
+  const mentionsByIndex = createFilledArray(chat.messages.length, null);
   return function readMentions(message) {
     if (mentionsByIndex[message.index]) return mentionsByIndex[message.index];
     const mentions = readWhatsAppMessage(message, chat) ?? readTextMessage(message, chat);

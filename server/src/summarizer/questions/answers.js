@@ -16,7 +16,7 @@ const MAX_TERSE_ANSWER_DELAY_MS = 6 * HOUR_MS;
 
 /** Tells whether `post`, which has `overlap` with `question`, answers it beyond doubt, wherever it stands. */
 export function isPlainAnswer(question, post, overlap, members) {
-  const isByAsker = post.senderId === question.post.senderId;
+  const isByAsker = post.senderIndex === question.post.senderIndex;
   if (overlap >= MIN_RESTATEMENT_OVERLAP && question.keywords.length > 1 && !isByAsker) return true;
   if (overlap >= MIN_REPORT_OVERLAP && matchPhraseAt(post.message.tokens, 0, REPORT_OPENINGS)) return true;
   const isNext = post.index === question.post.index + 1;
@@ -55,7 +55,7 @@ function isExchange({ post, sign, type, cues }, reply) {
   const { passage } = post;
   if (reply.passage !== passage) return false;
   const nextIndex = reply.index - passage[0].index + 1;
-  const askerContinues = nextIndex < passage.length && passage[nextIndex].senderId === post.senderId;
+  const askerContinues = nextIndex < passage.length && passage[nextIndex].senderIndex === post.senderIndex;
   const givesAdvice = type === 'open' && !cues.inquiry && hasPhrase(reply.message.tokens, BACK_REFERENCES);
   return (
     (askerContinues || givesAdvice || sign === 'opening' || post.newItemType === 'todo') && !tellsNews(reply.message)
@@ -92,14 +92,14 @@ export function isSuggestion({ hasQuestion, message }) {
 export function isAnsweredBySuggestion({ post, asksForChoice, type, cues }, following) {
   if (following.length === 0) return false;
   const next = following[0];
-  if (next.senderId === post.senderId || !isSuggestion(next)) return false;
+  if (next.senderIndex === post.senderIndex || !isSuggestion(next)) return false;
   if (cues.search || getDelayMs(post, next) > MAX_SUGGESTION_DELAY_MS) return false;
   return cues.alternative || (type !== 'polar' && (asksForChoice || isTerse(next.message)));
 }
 
 /** Tells whether the asker's next post withdraws the question, or thanks a member who has just replied. */
 export function isClosedByAsker({ post }, { following, firstStatement }) {
-  const ownPost = following.find(({ senderId }) => senderId === post.senderId);
+  const ownPost = following.find(({ senderIndex }) => senderIndex === post.senderIndex);
   if (!ownPost) return false;
   const cues = findAnswerCues(ownPost);
   return cues.resolution || (cues.thanks && following[0] === firstStatement && following[1] === ownPost);

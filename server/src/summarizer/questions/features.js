@@ -85,7 +85,7 @@ export function describeQuestion(question, { chat: { members }, banterLevel, pos
     precedesOwnSentence: sentence.index < message.sentences.length - 1,
     repeatsPrecedingPost: preceding.some((earlier) => sharesKeyword(keywords, earlier.keywords)),
     followsAnnouncement: preceding.some((earlier) => earlier.newItemType !== null),
-    isAskerActive: preceding.some((earlier) => earlier.senderId === post.senderId),
+    isAskerActive: preceding.some((earlier) => earlier.senderIndex === post.senderIndex),
   };
 }
 
@@ -110,7 +110,7 @@ export function describeReplies(question, { following, firstStatement, direct, o
   const next = following.length > 0 ? following[0] : null;
   const followUp =
     firstStatement &&
-    following.find(({ senderId, index }) => senderId === post.senderId && index > firstStatement.index);
+    following.find(({ senderIndex, index }) => senderIndex === post.senderIndex && index > firstStatement.index);
   const isLaterFit = (reply, index) =>
     index > 0 && getDelayMs(post, reply) < MAX_SILENCE_MS && getAnswerForm(question, reply, members) === 'fitting';
   return {

@@ -1,10 +1,10 @@
+import { collectFlags } from '../text/flags.js';
 import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
 import { getTokenAt, hasTerm } from '../text/tokens.js';
 import { LAUGHTER } from '../threads/cues.js';
 import { listPrecedingPosts } from '../threads/posts.js';
 import { skipPreamble } from '../threads/wording.js';
-import { collectFlags } from './cue-flags.js';
 import {
   ADVICE_CUES,
   ANSWER_CUES,
@@ -14,8 +14,6 @@ import {
   INTERROGATIVE_OPENINGS,
   INVERSIONS,
   LEAD_INS,
-  NO_ANSWER_CUES,
-  NO_QUESTION_CUES,
   PRACTICAL_CUES,
   QUESTION_CUES,
   QUESTION_TYPES,
@@ -63,7 +61,7 @@ function findQuestionSign(sentence) {
     hasSearch ||= matchPhraseAt(clause.tokens, start, QUESTION_CUES)?.label === 'search';
     hasOpening ||= matchPhraseAt(clause.tokens, start, INTERROGATIVE_OPENINGS) !== null;
   }
-  const cues = collectFlags(tokens, QUESTION_CUES, NO_QUESTION_CUES);
+  const cues = collectFlags(tokens, QUESTION_CUES);
   if (hasSearch || cues.inquiry) return 'inquiry';
   // Whoever types a full stop would also type a question mark.
   if (text.endsWith('.')) return null;
@@ -162,7 +160,7 @@ function isRhetorical(sentence, cues, reaction) {
 /** Matches "Was wondering the same?" and "no idea whose it is". */
 function isReaction({ terms, tokens, hasQuestionMark }) {
   if (terms.length > COMPLETE_TERM_COUNT) return false;
-  const cues = collectFlags(tokens, ANSWER_CUES, NO_ANSWER_CUES);
+  const cues = collectFlags(tokens, ANSWER_CUES);
   return cues.echo || (cues.ignorance && !hasQuestionMark);
 }
 
@@ -186,7 +184,7 @@ export function findQuestion(post, { posts, listKeywords }) {
   const main = findMainQuestion(post.message);
   if (!main) return null;
   const { sentence, sign } = main;
-  const cues = collectFlags(sentence.tokens, QUESTION_CUES, NO_QUESTION_CUES);
+  const cues = collectFlags(sentence.tokens, QUESTION_CUES);
   const tokens = removeLeadIn(sentence.tokens);
   if (tokens.length === 0 || isReaction(sentence) || isRhetorical(sentence, cues, getReactionTokens(post, posts, cues)))
     return null;

@@ -57,7 +57,7 @@ function readNextStatements(question, replies, { posts, members, decisionFlags }
   let isOnSubject = true;
   for (let index = 0; index < following.length; index++) {
     const post = following[index];
-    if (post.senderId === question.post.senderId) continue;
+    if (post.senderIndex === question.post.senderIndex) continue;
     const overlap = measureOverlap(question, post);
     // After a change of subject, only the first statement and those that refer to the question count.
     if (!isOnSubject && replies.firstStatement && overlap === 0 && !addressesAsker(question, post, members)) continue;

@@ -1,6 +1,6 @@
 // Finds what a question is about when it does not say so itself.
 import { parseDayNumber } from '../dates/wall-clock.js';
-import { collectLabels } from '../text/cue-tables.js';
+import { collectFlags } from '../text/flags.js';
 import { findPhrases, hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
@@ -82,11 +82,11 @@ function asksAboutItem({ sentence, tokens, keywords, cues, type }, item) {
   if (namesOwnSubject(tokens)) return false;
   const hasPreamble = tokens.length < sentence.tokens.length;
   if (hasPreamble && matchPhraseAt(sentence.tokens, 0, SUBJECT_SHIFTS)) return false;
-  const itemTypes = collectLabels(tokens, LOGISTICS_WORDS);
+  const itemTypes = collectFlags(tokens, LOGISTICS_WORDS);
   return (
     (keywords.length === 0 && FACT_TYPES.includes(type) && (sentence.hasQuestionMark || sentence.terms.length === 0)) ||
-    itemTypes.has('todo') ||
-    itemTypes.has(item.type)
+    itemTypes.todo ||
+    itemTypes[item.type]
   );
 }
 
@@ -96,7 +96,7 @@ function findMainNoun(message, getKeyword) {
   const index = tokens.findIndex(getKeyword);
   if (index === -1 || index > MAX_SUBJECT_INDEX || !DEFINITE_OPENING.test(tokens[0].normalized)) return null;
   if (tokens[index].language === 'he' && (index > 0 || tokens[index].verbs.length > 0)) return null;
-  return formatPhrase(findNounPhrase(tokens, index, getKeyword)?.tokens ?? [tokens[index]]);
+  return formatPhrase(findNounPhrase(tokens, index)?.tokens ?? [tokens[index]]);
 }
 
 /** Returns the event of the question's thread, or else the thing with which its passage opened. */
@@ -115,7 +115,7 @@ function findAntecedent({ post }, { posts, getKeyword }) {
 
 /** Returns the event that a "there" in `question` stands for: the only trip that is announced and starts soon. */
 function findDestination({ post, tokens }, { items }) {
-  if (!collectLabels(tokens, ANAPHORS).has('place')) return null;
+  if (!collectFlags(tokens, ANAPHORS).place) return null;
   const { index, sentAt } = post.message;
   const isImminent = ({ startAt }) =>
     startAt > sentAt && parseDayNumber(startAt) - parseDayNumber(sentAt) <= MAX_TRIP_LEAD_DAY_COUNT;

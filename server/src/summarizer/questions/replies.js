@@ -1,7 +1,7 @@
 // Tells what a post after a question does.
+import { collectFlags } from '../text/flags.js';
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { isCitedByEvent } from '../threads/posts.js';
-import { collectFlags } from './cue-flags.js';
 import {
   ANAPHORS,
   ANSWER_CUES,
@@ -29,9 +29,7 @@ export function addressesAsker({ post }, { message: { tokens } }, members) {
 /** Returns the labels of ANSWER_CUES in `post`. A long post has none. */
 export function findAnswerCues({ message: { text, tokens } }) {
   if (text === '+1') return ECHO_CUES;
-  return tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT
-    ? collectFlags(tokens, ANSWER_CUES, NO_ANSWER_CUES)
-    : NO_ANSWER_CUES;
+  return tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT ? collectFlags(tokens, ANSWER_CUES) : NO_ANSWER_CUES;
 }
 
 function opensWithYesOrNo({ tokens, clauses }) {

@@ -14,6 +14,7 @@ import { Vocabulary } from './vocabulary.js';
  * @typedef {object} AnalyzedMessage
  * @property {number} index
  * @property {string} sender
+ * @property {number} senderIndex Indexes the chat's `senders`.
  * @property {string} sentAt
  * @property {number} timeMs `sentAt` read as UTC, for computing delays.
  * @property {string} day The date of `sentAt`.
@@ -39,12 +40,19 @@ function attachDatesAndTerms(tokens, dates) {
   }
 }
 
-function createMessage({ sender, sentAt, text }, index, vocabulary) {
+/** Returns the index of `sender` in the keys of `indexesBySender`, and adds it if it is new. */
+function registerSender(indexesBySender, sender) {
+  if (!indexesBySender.has(sender)) indexesBySender.set(sender, indexesBySender.size);
+  return indexesBySender.get(sender);
+}
+
+function createMessage({ sender, sentAt, text }, index, vocabulary, indexesBySender) {
   const kind = getMessageKind(text);
   const timeMs = parseTimeMs(sentAt);
   return {
     index,
     sender,
+    senderIndex: registerSender(indexesBySender, sender),
     sentAt,
     timeMs,
     day: getDate(sentAt),
@@ -60,10 +68,10 @@ function createMessage({ sender, sentAt, text }, index, vocabulary) {
   };
 }
 
-function completeMessage(message, { language, dateOrder, memberNames }) {
-  const { text, sentAt, tokens } = message;
-  message.language = detectLanguage(tokens, language);
-  message.dates = findDates(text, { sentAt, dateOrder, tokens, memberNames });
+/** Sets the fields of `message` that depend on its dates and on the rest of the chat. */
+function completeMessage(message, chatLanguage) {
+  const { tokens } = message;
+  message.language = detectLanguage(tokens, chatLanguage);
   attachDatesAndTerms(tokens, message.dates);
   message.terms = collectTerms(tokens);
   const sentences = splitSentences(message);
@@ -73,24 +81,33 @@ function completeMessage(message, { language, dateOrder, memberNames }) {
 
 /**
  * Runs the analysis that all extractors share. `chat.messages[i].index` is `i`.
- * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, members: object,
- *   termIndex: TermIndex, wordCount: number, termLimit: number }}
+ * @returns {{ messages: AnalyzedMessage[], language: 'en' | 'he', dateOrder: string, timeZone: string, senders: string[],
+ *   members: object, termIndex: TermIndex, wordCount: number, termLimit: number }}
  */
 export function analyzeChat(rawMessages, langHint = 'auto', { dateOrder: exportDateOrder, timeZone = 'UTC' } = {}) {
   const dateOrder = inferDateOrder(rawMessages, exportDateOrder);
   const vocabulary = new Vocabulary();
-  const messages = mapArray(rawMessages, (message, index) => createMessage(message, index, vocabulary));
+  const indexesBySender = new Map();
+  const messages = mapArray(rawMessages, (message, index) =>
+    createMessage(message, index, vocabulary, indexesBySender),
+  );
   vocabulary.assignTerms();
   const spellings = mapArray(vocabulary.words, (word) => word.spelling);
   const language = langHint === 'auto' ? detectLanguage(spellings, 'en') : langHint;
-  const memberNames = [...new Set(rawMessages.map((message) => message.sender))];
-  for (const message of messages) completeMessage(message, { language, dateOrder, memberNames });
+  const senders = [...indexesBySender.keys()];
+  // One pass for each step is measurably faster than one pass for all.
+  messages.forEach((message) => {
+    const { text, sentAt, tokens } = message;
+    message.dates = findDates(text, { sentAt, dateOrder, tokens, memberNames: senders });
+  });
+  messages.forEach((message) => completeMessage(message, language));
   return {
     messages,
     language,
     dateOrder,
     timeZone,
-    members: buildMembers(memberNames),
+    senders,
+    members: buildMembers(senders),
     termIndex: new TermIndex(messages, vocabulary.termLimit),
     wordCount: spellings.length,
     termLimit: vocabulary.termLimit,

@@ -4,6 +4,18 @@ const MAX_LINEAR_SEARCH_LENGTH = 16;
 /** Like `values.at(-1)`, which is many times slower until V8 has fully optimized its caller. */
 export const getLast = (values) => (values.length > 0 ? values[values.length - 1] : undefined);
 
+/** Like `new Array(length).fill(value)`, for which V8 can discard all optimized code that uses an array. */
+export function createFilledArray(length, value) {
+  const values = [];
+  for (let index = 0; index < length; index++) values.push(value);
+  return values;
+}
+
+export function haveCommonValue(left, right) {
+  for (let index = 0; index < left.length; index++) if (right.includes(left[index])) return true;
+  return false;
+}
+
 /** Appends `value` to the array that `groups` holds for `key`. */
 export function appendToGroup(groups, key, value) {
   const group = groups.get(key);

@@ -21,6 +21,8 @@ const COLUMN_COUNT = 32;
  * @property {Uint16Array} firstNodes The root's children, where nearly every match fails. It is a matrix with a row for
  *   each word id, which tables share: a stage tests one word against many of its tables.
  * @property {number} column That of this table in `firstNodes`.
+ * @property {string[]} labelNames
+ * @property {import('./flags.js').Flags | null} unsetFlags Set by `getUnsetFlags`.
  * @property {number} maxLength The token count of its longest phrase.
  * @property {boolean} allowPrefixes
  */
@@ -31,7 +33,7 @@ const getEdgeKey = (parentNode, wordId) => parentNode * WORD_ID_LIMIT + wordId;
 /** A shift count is taken modulo 32. */
 const getWordBit = (wordId) => 1 << wordId;
 
-function createTable(allowPrefixes) {
+function createTable(labelNames, allowPrefixes) {
   const column = latestTable ? (latestTable.column + 1) % COLUMN_COUNT : 0;
   const firstNodes = column > 0 ? latestTable.firstNodes : new Uint16Array(WORD_ID_LIMIT * COLUMN_COUNT);
   latestTable = {
@@ -40,6 +42,8 @@ function createTable(allowPrefixes) {
     nodesByEdge: new Map(),
     firstNodes,
     column,
+    labelNames,
+    unsetFlags: null,
     maxLength: 0,
     allowPrefixes,
   };
@@ -92,8 +96,8 @@ function addPhrase(table, phrase, label) {
  * @returns {PhraseTable}
  */
 export function compilePhrases(phrases, { allowPrefixes = false } = {}) {
-  const table = createTable(allowPrefixes);
   const groups = Array.isArray(phrases) ? [[true, phrases]] : Object.entries(phrases);
+  const table = createTable(Array.isArray(phrases) ? [] : Object.keys(phrases), allowPrefixes);
   for (const [label, group] of groups) group.forEach((phrase) => addPhrase(table, phrase, label));
   return table;
 }

@@ -2,7 +2,7 @@ import * as en from '../languages/en/grammar.js';
 import { stemEnglishWord } from '../languages/en/morphology.js';
 import * as he from '../languages/he/grammar.js';
 import { listPrefixReadings, removeSuffix } from '../languages/he/morphology.js';
-import { mapArray } from './collections.js';
+import { createFilledArray, mapArray } from './collections.js';
 import { isPlainWord, normalizeWord } from './normalize.js';
 import { getTokenKind } from './token-patterns.js';
 import { findVerbReadings, NO_READINGS } from './verbs.js';
@@ -38,7 +38,7 @@ const STOP_WORD_IDS = createWordIdSet(
  */
 
 /** Is filled from the word tables alone, so it never holds text of a chat. */
-const listedSpellingsById = new Array(WORD_ID_LIMIT).fill(null);
+const listedSpellingsById = createFilledArray(WORD_ID_LIMIT, null);
 
 function detectWordLanguage(normalized) {
   if (normalized.length > MAX_WORD_LENGTH) return null;

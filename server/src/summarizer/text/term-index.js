@@ -1,4 +1,4 @@
-import { findLowerBound, sliceRange } from './collections.js';
+import { createFilledArray, findLowerBound, sliceRange } from './collections.js';
 
 const NO_INDEXES = [];
 
@@ -8,7 +8,7 @@ export class TermIndex {
   #messageIndexesByTerm;
 
   constructor(messages, termLimit) {
-    const indexesByTerm = new Array(termLimit).fill(NO_INDEXES);
+    const indexesByTerm = createFilledArray(termLimit, NO_INDEXES);
     for (const { terms, index } of messages) {
       for (const term of terms) {
         if (indexesByTerm[term] === NO_INDEXES) indexesByTerm[term] = [index];

@@ -1,5 +1,4 @@
 import { measureBanterLevel } from '../text/banter.js';
-import { mapArray } from '../text/collections.js';
 import { createKeywordTable } from './keywords.js';
 import { linkPassages } from './link.js';
 import { createThreadModel } from './model.js';
@@ -20,25 +19,14 @@ import { WEIGHTS } from './weights.js';
  * @property {object} model See `createThreadModel`.
  */
 
-/** Returns the distinct `senders` of `messages`, and for each message the index of its sender among them. */
-function numberSenders(messages) {
-  const idsBySender = new Map();
-  const senderIds = mapArray(messages, ({ sender }) => {
-    if (!idsBySender.has(sender)) idsBySender.set(sender, idsBySender.size);
-    return idsBySender.get(sender);
-  });
-  return { senders: [...idsBySender.keys()], senderIds };
-}
-
 /**
  * Separates the threads of `chat`, also where they interleave or resume days later.
  * @param {object[]} items The chat's events and to-dos, each of which ties its source messages together.
  * @returns {Conversation}
  */
 export function analyzeConversation(chat, items, model = createThreadModel(WEIGHTS)) {
-  const { senders, senderIds } = numberSenders(chat.messages);
-  const keywordTable = createKeywordTable(chat, senders);
-  const posts = createPosts(chat.messages, senderIds, items, keywordTable);
+  const keywordTable = createKeywordTable(chat);
+  const posts = createPosts(chat.messages, items, keywordTable);
   const threads = linkPassages(splitPassages(posts, model), model);
   const { getKeyword, listKeywords } = keywordTable;
   const banterLevel = measureBanterLevel(posts.length, items.length);

@@ -1,4 +1,4 @@
-import { mapArray, removeDuplicates } from '../text/collections.js';
+import { createFilledArray, mapArray, removeDuplicates } from '../text/collections.js';
 import { findLexiconEntry } from './lexicon.js';
 
 /** In a shorter chat, the words of its only topic would count as common. */
@@ -61,14 +61,14 @@ export function sharesKeyword(keywords, otherKeywords) {
 }
 
 /** Returns the table that interns the Keywords of the words and days of a chat. */
-export function createKeywordTable({ messages, members, wordCount, termLimit }, senders) {
+export function createKeywordTable({ messages, members, wordCount, termLimit, senders }) {
   const firstNames = new Set(senders.map((sender) => members.getFirstName(sender)?.toLowerCase()));
   const memberKeywords = new Map();
   const keywordsByEntry = new Map();
   const subjectKeywords = new Map();
   const dayKeywords = new Map();
-  const keywordsByTerm = new Array(termLimit).fill(undefined);
-  const keywordsByWordIndex = new Array(wordCount).fill(undefined);
+  const keywordsByTerm = createFilledArray(termLimit, undefined);
+  const keywordsByWordIndex = createFilledArray(wordCount, undefined);
   const allKeywords = [];
 
   function addKeyword(kind, name) {

@@ -3,6 +3,7 @@ import * as enWords from '../languages/en/topic-words.js';
 import { foldFinalLetter } from '../languages/he/morphology.js';
 import * as heSubjects from '../languages/he/topic-subjects.js';
 import * as heWords from '../languages/he/topic-words.js';
+import { createFilledArray } from '../text/collections.js';
 import { getListedWord, registerWord, UNLISTED_WORD_ID, WORD_ID_LIMIT } from '../text/word-ids.js';
 
 const MIN_INFLECTED_LENGTH = 3;
@@ -51,7 +52,7 @@ function listEntries({ SUBJECTS, SUBJECT_HINTS }, { GENERAL_WORDS }, inflectWord
   ];
 }
 
-const entriesByWordId = new Array(WORD_ID_LIMIT).fill(undefined);
+const entriesByWordId = createFilledArray(WORD_ID_LIMIT, undefined);
 for (const [form, entry] of [
   ...listEntries(enSubjects, enWords, inflectEnglishWord),
   ...listEntries(heSubjects, heWords, inflectHebrewWord),

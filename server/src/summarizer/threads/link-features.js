@@ -95,13 +95,13 @@ function getEventTiming({ day: { name: dayNumber } }, { eventDayNumbers }) {
 /** Adds the features of when and by whom `later` was opened. */
 function addOpeningFeatures(sum, later, earlier) {
   const { opening } = later;
-  const { index, senderId, boundaryScore } = later.posts[0];
+  const { index, senderIndex, boundaryScore } = later.posts[0];
   let preceding = earlier.posts[0];
   let openerPostCount = 0;
   for (let position = 0; position < earlier.posts.length; position++) {
     const post = earlier.posts[position];
     if (post.index <= index) preceding = post;
-    if (post.senderId === senderId) openerPostCount++;
+    if (post.senderIndex === senderIndex) openerPostCount++;
   }
   const distance = index - preceding.index;
   const delayMs = getDelayMs(preceding, opening);
@@ -109,7 +109,7 @@ function addOpeningFeatures(sum, later, earlier) {
   const { weights } = sum;
   sum.add(weights.dayMentionShare, measureShare(opening.day, dayPostCount));
   sum.addCategory(weights.eventTiming, getEventTiming(opening, earlier));
-  sum.addIf(weights.hasSameOpener, earlier.posts[0].senderId === senderId);
+  sum.addIf(weights.hasSameOpener, earlier.posts[0].senderIndex === senderIndex);
   sum.add(weights.openerActivity, Math.log1p(openerPostCount));
   sum.add(weights.delay, Math.log1p(delayMs / DAY_MS));
   sum.addIf(weights.isNear, delayMs < MAX_NEAR_DELAY_MS && distance <= MAX_NEAR_DISTANCE);

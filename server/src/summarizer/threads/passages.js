@@ -45,7 +45,7 @@ function addPrecedingFeatures(sum, post, posts) {
   let isSenderActive = false;
   let followsGreeting = false;
   for (let index = Math.max(post.index - NEIGHBOUR_COUNT, 0); index < post.index; index++) {
-    isSenderActive ||= posts[index].senderId === post.senderId;
+    isSenderActive ||= posts[index].senderIndex === post.senderIndex;
     followsGreeting ||= posts[index].isGreeting;
   }
   const previous = posts[post.index - 1];
@@ -53,7 +53,7 @@ function addPrecedingFeatures(sum, post, posts) {
   const { weights } = sum;
   sum.addIf(weights.followsShortPause, pauseMs >= SHORT_PAUSE_MS);
   sum.add(weights.previousLength, scaleTokenCount(previous.tokenCount));
-  sum.addIf(weights.continuesOwnMessage, post.senderId === previous.senderId && pauseMs < CONTINUATION_DELAY_MS);
+  sum.addIf(weights.continuesOwnMessage, post.senderIndex === previous.senderIndex && pauseMs < CONTINUATION_DELAY_MS);
   sum.addIf(weights.isSenderActive, isSenderActive);
   sum.addIf(weights.isFirstGreeting, post.isGreeting && !followsGreeting);
 }

@@ -19,7 +19,7 @@ const NO_ITEMS = [];
  * @property {import('../text/analyze-chat.js').AnalyzedMessage} message
  * @property {number} index That of the message.
  * @property {number} timeMs That of the message.
- * @property {number} senderId Equal for the posts of one member.
+ * @property {number} senderIndex That of its message.
  * @property {number} tokenCount
  * @property {number} sentenceCount That of the whole message.
  * @property {object[]} items The events and to-dos that cite the message.
@@ -70,14 +70,14 @@ export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
 const isQuestion = (sentence) => sentence.isQuestion;
 
 /** Returns a Post without keywords. */
-function createPost(message, senderId, day) {
+function createPost(message, day) {
   const { index, timeMs, tokens, sentences, kind } = message;
   const keywords = [];
   return {
     message,
     index,
     timeMs,
-    senderId,
+    senderIndex: message.senderIndex,
     tokenCount: tokens.length,
     sentenceCount: sentences.length,
     items: NO_ITEMS,
@@ -150,15 +150,15 @@ function separateDigression(post, keywordTable) {
   const keywords = selectKeywords(post, sentences, keywordTable);
   // A spread would give the copy another hidden class than the other posts.
   const fields = { sentences, keywords, threadKeywords: keywords };
-  post.digression = Object.assign(createPost(post.message, post.senderId, post.day), post, fields);
+  post.digression = Object.assign(createPost(post.message, post.day), post, fields);
   post.sentences = post.sentences.slice(0, firstSentence.index);
   post.threadKeywords = selectKeywords(post, post.sentences, keywordTable);
 }
 
 /** Returns a Post for each of `messages`. Those that one of `items` (events and to-dos) cites share a keyword. */
-export function createPosts(messages, senderIds, items, keywordTable) {
-  const posts = mapArray(messages, (message, index) => {
-    const post = createPost(message, senderIds[index], keywordTable.getDayKeyword(message.dayNumber));
+export function createPosts(messages, items, keywordTable) {
+  const posts = mapArray(messages, (message) => {
+    const post = createPost(message, keywordTable.getDayKeyword(message.dayNumber));
     addWordKeywords(post, keywordTable);
     addDateKeywords(post, keywordTable);
     return post;

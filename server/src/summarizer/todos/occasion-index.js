@@ -1,6 +1,6 @@
 import { getDate, getTime, parseDayNumber, parseTimeMs } from '../dates/wall-clock.js';
 import { findKeywords } from '../events/keywords.js';
-import { flatMapArray, mapArray } from '../text/collections.js';
+import { createFilledArray, flatMapArray, mapArray } from '../text/collections.js';
 import { TermSet } from '../text/term-set.js';
 
 const MIN_NAME_WORD_LENGTH = 3;
@@ -124,10 +124,10 @@ export class OccasionIndex {
       .sort((left, right) => left.messageIndexes[0] - right.messageIndexes[0]);
     this.#dateSentences = new Set(occasions.map((occasion) => occasion.dateSentence));
     this.#upcomingByMessage = listUpcomingByMessage(chat.messages, occasions);
-    this.#nearestByMessage = new Array(chat.messages.length).fill(null);
-    this.#isDiscussedByMessage = new Array(chat.messages.length).fill(false);
+    this.#nearestByMessage = createFilledArray(chat.messages.length, null);
+    this.#isDiscussedByMessage = new Uint8Array(chat.messages.length);
     for (const index of flatMapArray(occasions, (occasion) => occasion.messageIndexes)) {
-      this.#isDiscussedByMessage.fill(true, index, index + DISCUSSION_LENGTH);
+      this.#isDiscussedByMessage.fill(1, index, index + DISCUSSION_LENGTH);
     }
   }
 
@@ -135,7 +135,7 @@ export class OccasionIndex {
   isAnnouncement = (clause) => clause.dates.length > 0 && this.#dateSentences.has(clause.sentence);
 
   isUnderDiscussion(message) {
-    return this.#isDiscussedByMessage[message.index];
+    return this.#isDiscussedByMessage[message.index] === 1;
   }
 
   /** Returns the Occasions that are upcoming at `message`, the last announced first. */

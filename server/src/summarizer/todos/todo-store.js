@@ -1,6 +1,6 @@
 import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
-import { appendToGroup, getLast } from '../text/collections.js';
+import { appendToGroup, createFilledArray, getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
 import { createTodo, isLikely, isNear, isPlausible, setActs } from './todo.js';
 
@@ -34,7 +34,7 @@ export class TodoStore {
   #occasions;
 
   constructor({ messages, termIndex }, occasions) {
-    this.#todosByMessageIndex = new Array(messages.length).fill(NO_TODOS);
+    this.#todosByMessageIndex = createFilledArray(messages.length, NO_TODOS);
     this.#termIndex = termIndex;
     this.#rareMessageCount = Math.max(messages.length * RARE_TERM_SHARE, RARE_TERM_MESSAGE_COUNT);
     this.#occasions = occasions;

@@ -1,4 +1,4 @@
-import { collectLabels } from '../text/cue-tables.js';
+import { collectFlags } from '../text/flags.js';
 import { isShortChat } from '../threads/posts.js';
 import { QUOTE_CUES } from './cues.js';
 import { namesSubject } from './relevance.js';
@@ -10,8 +10,8 @@ const MIN_SIZE = 11;
 const MIN_SOCIAL_BANTER_LEVEL = 0.3;
 
 function isPractical({ message }) {
-  const cues = collectLabels(message.tokens, QUOTE_CUES);
-  return cues.has('problem') || cues.has('advice');
+  const cues = collectFlags(message.tokens, QUOTE_CUES);
+  return cues.problem || cues.advice;
 }
 
 /** Tells whether `posts`, which no item cites, stay on their subject long enough. A brief exchange is mostly jokes. */

@@ -1,5 +1,5 @@
 import { buildItem } from '../text/build-item.js';
-import { flatMapArray } from '../text/collections.js';
+import { createFilledArray, flatMapArray } from '../text/collections.js';
 import { describeTopic, MIN_POST_COUNT } from './features.js';
 import { collectPassages } from './follow-ups.js';
 import { groupBySubject } from './groups.js';
@@ -17,7 +17,7 @@ const MIN_TOPIC_SCORE = -0.5;
 
 /** @returns {TopicContext} */
 function createContext(conversation, decisions) {
-  const itemsByIndex = new Array(conversation.posts.length);
+  const itemsByIndex = createFilledArray(conversation.posts.length, null);
   const listItems = (post) => itemsByIndex[post.index] ?? post.items;
   for (const decision of decisions) {
     for (const index of decision.sourceRefs) itemsByIndex[index] = [...listItems(conversation.posts[index]), decision];

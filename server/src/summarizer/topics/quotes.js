@@ -1,5 +1,5 @@
 import { flatMapArray } from '../text/collections.js';
-import { collectLabels } from '../text/cue-tables.js';
+import { collectFlags } from '../text/flags.js';
 import { sumWeights } from '../text/model.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { GREETINGS, LAUGHTER } from '../threads/cues.js';
@@ -144,13 +144,13 @@ function describeRole({ post, items, relation, distance }, opener, posts) {
 }
 
 function describeWording({ message, startOffset, endOffset }, { tokens, cues, wordCount }, role, getKeyword) {
-  const isDangling = cues.has('pronoun') && hasDanglingPronoun(tokens, getKeyword);
+  const isDangling = cues.pronoun && hasDanglingPronoun(tokens, getKeyword);
   return {
     length: Math.min(wordCount / MAX_INFORMATIVE_WORD_COUNTS[message.language], 1),
     hasFigure: hasFigure(tokens),
     isTerse: wordCount <= MAX_TERSE_WORD_COUNT && !isPastReport(tokens),
     isCut: endOffset - startOffset > MAX_QUOTE_LENGTH,
-    isThanks: cues.has('thanks'),
+    isThanks: cues.thanks,
     // In a prompt reply, a pronoun is as likely to stand for the subject.
     hasDanglingPronoun: isDangling && (role.isPromptReply ? 0.5 : 1),
     isDependent: !role.opensPassage && matchPhraseAt(tokens, 0, DEPENDENT_OPENINGS) !== null,
@@ -158,16 +158,16 @@ function describeWording({ message, startOffset, endOffset }, { tokens, cues, wo
 }
 
 function describeTone({ message, isGreeting }, { tokens, cues }, { posts, getKeyword }) {
-  const isAdvice = cues.has('advice') || isImperative(tokens[0]);
+  const isAdvice = cues.advice || isImperative(tokens[0]);
   const hasVocative = [tokens[0], tokens.at(-1)].some((token) => getKeyword(token)?.kind === 'name');
   const isLaughedAt = matchPhraseAt(posts[message.index + 1]?.message.tokens ?? [], 0, LAUGHTER) !== null;
   return {
     isAdvice,
-    addressesMember: !isAdvice && (hasVocative || (cues.has('listener') && !cues.has('group'))),
-    isJoke: cues.has('joke') || isLaughedAt || hasPhrase(tokens, LAUGHTER),
-    isMomentary: cues.has('moment'),
+    addressesMember: !isAdvice && (hasVocative || (cues.listener && !cues.group)),
+    isJoke: cues.joke || isLaughedAt || hasPhrase(tokens, LAUGHTER),
+    isMomentary: cues.moment,
     isGreeting: isGreeting && hasPhrase(tokens, GREETINGS),
-    isForwarded: collectLabels(message.tokens, QUOTE_CUES).has('forwarded'),
+    isForwarded: collectFlags(message.tokens, QUOTE_CUES).forwarded,
   };
 }
 
@@ -185,11 +185,11 @@ export function createQuote(mention, opener, outdatedDates, conversation) {
   const wordCount = countWords(tokens);
   if (wordCount < MIN_WORD_COUNT) return null;
 
-  const cues = collectLabels(tokens, QUOTE_CUES);
+  const cues = collectFlags(tokens, QUOTE_CUES);
   const isOutcome = !raisesTodo && hasOutcomeCue(tokens);
   const role = describeRole(mention, opener, conversation.posts);
   const wording = describeWording(excerpt, { tokens, cues, wordCount }, role, conversation.getKeyword);
   const tone = items.length === 0 ? describeTone(post, { tokens, cues }, conversation) : null;
   const score = sumWeights(QUOTE_WEIGHTS, { role, wording, tone });
-  return { mention, sentences, tokens, isOutcome, isMove: cues.has('move'), role, wording, tone, score };
+  return { mention, sentences, tokens, isOutcome, isMove: cues.move, role, wording, tone, score };
 }

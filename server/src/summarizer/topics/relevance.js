@@ -1,5 +1,5 @@
 import { getDate, getTime } from '../dates/wall-clock.js';
-import { collectLabels } from '../text/cue-tables.js';
+import { collectFlags } from '../text/flags.js';
 import { isSameLine } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
 import { isCitedBy, opensDigression } from '../threads/digressions.js';
@@ -170,7 +170,7 @@ function findLeadIn(first, mentions, { listKeywords, listItems }) {
   const leadsIn = ({ excerpt, keywords }) =>
     keywords.some(isShared) ||
     (distance <= MAX_PROMPT_REPLY_DISTANCE && keywords.length > 1 && listItems(first.post).length === 0) ||
-    (keywords.some(isNoun) && (excerpt.isQuestion || collectLabels(excerpt.tokens, QUOTE_CUES).has('problem')));
+    (keywords.some(isNoun) && (excerpt.isQuestion || collectFlags(excerpt.tokens, QUOTE_CUES).problem));
   return listExcerpts(post, () => false)
     .map((excerpt) => ({
       excerpt,

@@ -183,7 +183,7 @@ function describeWord({ thread, keyword, posts, occurrences, wordClass, itemTitl
   };
 }
 
-export const countSenders = (posts) => removeDuplicates(posts.map((post) => post.senderId)).length;
+export const countSenders = (posts) => removeDuplicates(posts.map((post) => post.senderIndex)).length;
 
 /** Returns the features that tell whether `candidate` is what its thread is about. */
 export function describeCandidate(candidate) {

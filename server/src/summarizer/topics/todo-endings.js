@@ -1,6 +1,6 @@
 import { getDate } from '../dates/wall-clock.js';
 import { findBest } from '../text/collections.js';
-import { collectLabels } from '../text/cue-tables.js';
+import { collectFlags } from '../text/flags.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { QUOTE_CUES } from './cues.js';
 import { createQuoteLine, createStateLine } from './lines.js';
@@ -12,7 +12,7 @@ const MIN_COMMITMENT_SCORE = -0.3;
 /** A title such as "Ask" or "Send it back" needs the messages around it. */
 function isSelfContained({ title }) {
   const tokens = tokenizeWithoutTerms(title);
-  return tokens.length > 1 && !collectLabels(tokens, QUOTE_CUES).has('pronoun');
+  return tokens.length > 1 && !collectFlags(tokens, QUOTE_CUES).pronoun;
 }
 
 /** Tells whether `quote` says what `todo` is about, unlike "I'll do it" and "Done". A title starts with its verb. */

@@ -1,6 +1,6 @@
 // An announcement often relies on what was said before it: "the meeting" after "a family meeting".
 import { getDate } from '../../dates/wall-clock.js';
-import { haveCommonValue } from '../arrays.js';
+import { haveCommonValue } from '../../text/collections.js';
 import { findLookbackStart, isSameConversation, listEarlierMessages } from '../conversation.js';
 import { CUE, findCues, hasCue } from '../cues.js';
 import { findKeywords } from '../keywords.js';

@@ -1,6 +1,6 @@
 import { MARKERS } from '../../acts/cues.js';
 import { flatMapArray } from '../../text/collections.js';
-import { collectLabels } from '../../text/cue-tables.js';
+import { collectFlags } from '../../text/flags.js';
 import { matchPhraseAs } from '../../text/phrases.js';
 import { listPrecedingTurns } from '../context.js';
 import { getWordingFeatures } from '../features/todo-features.js';
@@ -10,8 +10,7 @@ import { isLikely } from '../todo.js';
 const ASIDE_SCORE_MARGIN = 2;
 const MAX_LIGHT_OBJECT_TERM_COUNT = 2;
 
-const isShare = ({ form, action }) =>
-  form === 'payment' && collectLabels(action.clause.tokens, MARKERS).has('perPerson');
+const isShare = ({ form, action }) => form === 'payment' && collectFlags(action.clause.tokens, MARKERS).perPerson;
 
 /** Tells whether `action` is "do the hall" or "take on the gate", which leaves out what is to be done with it. */
 export function hasLightVerb({ lemma, tokens, terms }) {
