@@ -2,11 +2,13 @@ import { findPhrases, skipPhrases } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { hasTerm } from '../text/tokens.js';
 import { FILLERS, MARKERS } from './cues.js';
+import { findDeadline } from './dates.js';
 import { isMention, matchPersonAt } from './people.js';
 
 const GROUP_SUBJECTS = ['everyone', 'group', 'listeners'];
 const GROUP_VERB_CATEGORIES = ['register', 'pay', 'send', 'bring'];
 const GROUP_FORMS = ['payment', 'polite', 'invitation'];
+const PAPERWORK_CATEGORIES = ['register', 'statement'];
 
 function findMention(sentence, members) {
   const { tokens, message } = sentence;
@@ -71,6 +73,12 @@ function isGroupNotice({ type, action, turn }) {
   );
 }
 
+/** "Permission slips need to be back by Friday", but not "we need to sign the contract by Friday". */
+function isGroupPaperwork({ action, subject }) {
+  const isPaperwork = action.nounKind === 'document' && PAPERWORK_CATEGORIES.includes(action.category);
+  return isPaperwork && subject !== 'speakers' && findDeadline(action.clause) !== undefined;
+}
+
 /** Sets whom `act` asks: a member named in its clause, its sentence or the sentence before, or the whole group. */
 export function resolveAudience(act, previousUtterance) {
   if (act.type === 'commitment') {
@@ -85,6 +93,7 @@ export function resolveAudience(act, previousUtterance) {
     (GROUP_SUBJECTS.includes(act.subject) ||
       GROUP_FORMS.includes(act.form) ||
       isGroupNotice(act) ||
+      isGroupPaperwork(act) ||
       findPhrases(act.action.tokens, MARKERS).some(
         ({ label }) => label === 'perPerson' || (label === 'everyone' && !act.action.lemma),
       ));

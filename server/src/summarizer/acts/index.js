@@ -65,9 +65,10 @@ function addActs(turn, utterance, previousUtterance) {
 /** Adds what `utterance` does to what its `turn` does. */
 function addUtterance(turn, utterance, previousUtterance) {
   const { acts, markers, markerLabels, pastVerbs, addressee } = utterance;
-  if (acts.length > 0) addActs(turn, utterance, previousUtterance);
   if (markers !== NO_MARKERS)
     turn.markers = turn.markers === NO_MARKERS ? markers : addFlags(turn.markers, markerLabels);
+  // The audience of an act depends on `turn.markers`, including those of its own sentence.
+  if (acts.length > 0) addActs(turn, utterance, previousUtterance);
   if (pastVerbs.length > 0)
     turn.pastVerbs = turn.pastVerbs === NONE ? pastVerbs : removeDuplicates([...turn.pastVerbs, ...pastVerbs]);
   if (addressee && !turn.addressees.includes(addressee.sender))

@@ -1,5 +1,4 @@
 import { getLast } from '../text/collections.js';
-import { findDeadline } from '../acts/dates.js';
 import { getListMarker } from '../acts/enumeration.js';
 import { isThankedBy } from './context.js';
 import { getVolunteerFeatures } from './features/follow-up-features.js';
@@ -13,7 +12,6 @@ const MAX_BARE_CLAIM_LENGTH = 2;
 const MAX_NAME_TERM_COUNT = 2;
 const MAX_CLAIM_TERM_COUNT = 5;
 const ITEM_NUMBER = /^[1-9]$/;
-const PAPERWORK_CATEGORIES = ['register', 'statement'];
 
 const hasDoubtMarker = (markers) =>
   markers.refusal || markers.excuse || markers.incomplete || markers.volunteerCall || markers.joke;
@@ -110,14 +108,6 @@ function findClaimedTodo(context, turn) {
   return store.findRecentTodo(message, (todo) => isVacancy(todo) && isClaimed(todo));
 }
 
-/** "Sign the form by Friday" is for every member, so one member's reply does not take it from the others. */
-function isGroupPaperwork(todo) {
-  const { action, subject, addressee } = todo.mainAct;
-  const isPaperwork = action.nounKind === 'document' && PAPERWORK_CATEGORIES.includes(action.category);
-  const isForOneMember = todo.isCalledFor || addressee !== null || subject === 'speakers';
-  return isPaperwork && !isForOneMember && findDeadline(action.clause) !== undefined;
-}
-
 /** Tells cheaply whether `linkVolunteer` can find anything in `turn`. */
 export function mayVolunteer(store, turn) {
   return turn.markers.acceptance || store.lastCitedIndex >= turn.message.index - 1 || mayClaimByName(turn);
@@ -130,7 +120,7 @@ export function linkVolunteer(context, turn, isAvailable = Boolean) {
   if (store.listTodosCiting(message).some((todo) => todo.assignee === message.sender && isPlausible(todo))) return;
   const accepted = markers.acceptance ? chooseAcceptedTodo(context, turn, isAvailable) : null;
   const todo = accepted ?? findClaimedTodo(context, turn);
-  if (todo && !isGroupPaperwork(todo)) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
+  if (todo) acceptTodo(store, todo, findRelevantUtterance(store, todo, turn).sentence);
 }
 
 /** Links the "Me!" of "Me! I'll bring my own kit", so that what follows can be read as part of the accepted task. */

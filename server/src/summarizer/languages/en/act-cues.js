@@ -159,7 +159,7 @@ export const REQUEST_SUFFIXES = parseList('please, essential');
 /** Phrases after which a date ends a state, and is no deadline. */
 export const DURATION_CUES = parseList(`
   valid|away|abroad|busy|working|closed|shut|stuck|free|available|around|here|home|lasts|runs|raining until
-  at|in work|school|meetings until, on holiday|vacation|leave|shift|sale until
+  at|in work|school|meetings until, on holiday|vacation|leave|shift|sale until, scheduled|rostered me|us? until
 `);
 
 /** Phrases that state a closing date, after (`suffix`) or before (`prefix`) the action that closes. */

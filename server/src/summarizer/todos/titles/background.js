@@ -1,10 +1,8 @@
 import { getUtterance } from '../../acts/index.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
-import { getLast } from '../../text/collections.js';
 import { hasPhrase } from '../../text/phrases.js';
 import { isSameLine } from '../../text/spans.js';
 import { HOUR_MS } from '../../text/time.js';
-import { getWordAt } from '../../text/tokens.js';
 import { listPrecedingSentences } from '../context.js';
 import { FAULTS } from '../title-cues.js';
 import { isLikely } from '../todo.js';
@@ -53,15 +51,6 @@ function isIncomplete(draft) {
   return isPayment || draft.needsSubject || lacksPurpose(draft);
 }
 
-/** Returns the question to which the message of an act opens with a bare answer: "It does not. Everyone must…". */
-function findAnsweredQuestion({ chat }, { message, index }) {
-  if (index !== 1 || message.index === 0 || message.sentences[0].terms.length > 0) return undefined;
-  const previous = chat.messages[message.index - 1];
-  const question = previous.sender === message.sender ? undefined : getLast(previous.sentences);
-  // The answer repeats the auxiliary with which the question opens.
-  return getWordAt(message.sentences[0].tokens, 1) === question?.tokens[0].normalized ? question : undefined;
-}
-
 /** Returns the sentence before the act of `draft` that names the noun which its title adds, or else its premise. */
 function findExplanation(context, draft, subject) {
   const { sentence } = draft.act.utterance;
@@ -103,7 +92,7 @@ export function listBackground(context, draft, subject) {
   const { act } = draft;
   if (act.form === 'listEntry') return listHeadingSentences(context, act);
   const { sentence } = act.utterance;
-  const explanation = findExplanation(context, draft, subject) ?? findAnsweredQuestion(context, sentence);
+  const explanation = findExplanation(context, draft, subject);
   const opening = !subject && isIncomplete(draft) && findOpening(context, draft);
   return explanation || opening ? [opening, explanation, sentence].filter(Boolean) : [sentence];
 }
