@@ -24,6 +24,11 @@ describe('an everyday notice', () => {
     ['no school on Friday', 'No school', '2026-11-06'],
     ['ביום שישי אין לימודים', 'אין לימודים', '2026-11-06'],
     ['ביום שישי חופש', 'חופש', '2026-11-06'],
+    ['The kids are off on Friday', 'No school', '2026-11-06'],
+    ['Kids have the day off on Friday', 'No school', '2026-11-06'],
+    ["School's out on Friday", 'No school', '2026-11-06'],
+    ['The kids are off on Friday for teacher training', 'No school', '2026-11-06'],
+    ['הילדים בחופש ביום שישי', 'חופש', '2026-11-06'],
     ['Late start on Thursday', 'Late start', '2026-11-05'],
     ['Two hour delay tomorrow', 'Two hour delay', '2026-11-04'],
     ['The kids have a science test on Thursday', 'Science test', '2026-11-05'],
@@ -47,6 +52,27 @@ describe('an everyday notice', () => {
   for (const text of ['Friday is my day off', 'Dan took a day off on 20 Nov', 'אני מחר בחופש', 'יש לי מחר חופש']) {
     test(`"${text}" is no event, since the day off is one person's`, () => {
       assert.deepEqual(extractEventsFrom([text]), []);
+    });
+  }
+
+  for (const text of [
+    'My kids are off on Friday',
+    "Tom's kids are off on Friday",
+    'The kids are off sick tomorrow',
+    'The kids are off to bed early on Friday',
+    'הילדים שלי בחופש ביום שישי',
+  ]) {
+    test(`"${text}" is no day off for the group`, () => {
+      assert.deepEqual(extractEventsFrom([text]), []);
+    });
+  }
+
+  for (const texts of [
+    ['No school on Friday', 'Remember the kids are off on Friday'],
+    ['ביום שישי אין לימודים', 'הילדים בחופש ביום שישי'],
+  ]) {
+    test(`"${texts[1]}" repeats "${texts[0]}"`, () => {
+      assert.deepEqual(listStartTimes(extractEventsFrom(texts)), ['2026-11-06']);
     });
   }
 
@@ -91,6 +117,9 @@ describe('a short cancellation', () => {
     [PICNIC, "Picnic's off, sorry"],
     [PICNIC, 'No picnic due to the rain'],
     [`${PICNIC} in Victoria Park`, 'No picnic due to the storm'],
+    [PICNIC, 'No picnic because of the storm'],
+    [PICNIC, "No picnic because it's raining"],
+    [HEBREW_PICNIC, 'אין פיקניק בגלל הסערה'],
     [HEBREW_PICNIC, 'בגלל הגשם אין פיקניק'],
     ['Practice is cancelled tonight'],
     ['החוג היום מבוטל'],
@@ -103,6 +132,15 @@ describe('a short cancellation', () => {
       );
     });
   }
+});
+
+test("a member's own reason does not cancel an event", () => {
+  const [event] = extractEventsFrom([
+    ['Dana', PICNIC],
+    ['Tom', "No picnic because I'm working"],
+  ]);
+
+  assert.equal(event.cancelled, false);
 });
 
 test('the usual hours are no event', () => {

@@ -74,7 +74,7 @@ function isPlainStatement(mention) {
   const { clause, category } = keyword;
   if (!clause.dates.includes(day) || anchor.message.sentences.some(isPlanQuestioned)) return false;
   // A disruption usually comes with its reason: "The pool is closed on Friday because of a leak".
-  if (category === 'disruption' && !name.isBare && !isVagueDay(day)) return true;
+  if (category === 'disruption' && (!name.isBare || isDayOff(keyword)) && !isVagueDay(day)) return true;
   // Any word can be an unlisted name, as in "All sorted, ready tomorrow at 2".
   if (category === 'unlisted' && anchor.message.clauses.find(({ terms }) => terms.length > 0) !== clause) return false;
   const tokens = removePhrases(removePhrases(clause.tokens, ROUTINE_TIMES), GROUP_SUBJECTS);

@@ -68,6 +68,7 @@ const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRE
 const REASON_MARKERS = compileBilingualPhrases(enNames.REASON_MARKERS, heNames.REASON_MARKERS);
 const DAY_COPULAS = compileBilingualPhrases(enNames.DAY_COPULAS, heNames.DAY_COPULAS);
 const PREDICATIVE_DAYS_OFF = [...en.PREDICATIVE_DAYS_OFF, ...he.PREDICATIVE_DAYS_OFF];
+const STATED_DAYS_OFF = [...en.STATED_DAYS_OFF, ...he.STATED_DAYS_OFF];
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
 
 /** "Night" names an event only with a theme, which English puts before it and Hebrew after: "packing night". */
@@ -108,13 +109,16 @@ function isPurposeOf(previousMatch, { tokens }, start, prefix) {
 export const followsNegation = (tokens, start) => matchPhraseBefore(tokens, start, NEGATIONS) !== null;
 
 /** Without a date, a reason or a conclusion, "no party" is more often a wish or a remark than a cancellation. */
-function hasNegation({ tokens, dates, sentence }, start, end) {
+function hasNegation({ tokens, dates, sentence, index }, start, end) {
   const negation = matchPhraseBefore(tokens, start, NEGATIONS);
   if (!negation || dates.length > 0) return negation !== null;
   if (matchPhraseAt(tokens, end, OCCURRENCES) || matchPhraseAt(tokens, end, REASON_MARKERS)) return true;
   const isConsequence =
     isConclusionWord(tokens[negation.start - 1]) || matchPhraseAt(sentence.tokens, 0, REASON_MARKERS) !== null;
-  return end === tokens.length && (sentence.dates.length > 0 || isConsequence);
+  // "Because" starts a clause.
+  const nextClause = sentence.clauses[index + 1];
+  const precedesReason = nextClause !== undefined && matchPhraseAt(nextClause.tokens, 0, REASON_MARKERS) !== null;
+  return end === tokens.length && (sentence.dates.length > 0 || isConsequence || precedesReason);
 }
 
 /** Matches a clause that ends like "the picnic's off". */
@@ -171,12 +175,6 @@ function isInIdiom({ clause: { tokens }, start, end }) {
   return opensIdiom || matchPhraseBefore(tokens, end, NON_EVENT_PHRASES) !== null;
 }
 
-/** Matches a keyword with a day and a time, and no subject noun or object: "we finish at 12 tomorrow". */
-function statesOnlyHours({ clause: { tokens, dates }, start, end }) {
-  if (tokens[start - 1]?.term || tokens.slice(end).find(({ term, date }) => term || date)?.term) return false;
-  return dates.some(({ hasDay }) => hasDay) && dates.some((date) => date.kind !== 'duration' && hasTime(date));
-}
-
 /** Matches "Friday is a day off" and "מחר חופש", but not "I took a day off" or "Friday is a holiday party". */
 function isSaidOfDay({ clause: { tokens, language }, start, end, prefix }) {
   const copula = matchPhraseBefore(tokens, start, DAY_COPULAS);
@@ -186,11 +184,24 @@ function isSaidOfDay({ clause: { tokens, language }, start, end, prefix }) {
   return Boolean(subject?.date?.hasDay) && (language === 'he' || !getTokenAt(tokens, end)?.term);
 }
 
+/** Matches "the kids are off on Friday", but not "Tom's kids are off on Friday" or "the kids are off to the zoo". */
+function statesOnlyDay({ clause: { tokens, dates }, start, end }) {
+  if (tokens[start - 1]?.term || tokens.slice(end).find(({ term, date }) => term || date)?.term) return false;
+  return dates.some(({ hasDay }) => hasDay);
+}
+
+/** Matches a keyword with a day and a time, and no subject noun or object: "we finish at 12 tomorrow". */
+function statesOnlyHours(keyword) {
+  return statesOnlyDay(keyword) && keyword.clause.dates.some((date) => date.kind !== 'duration' && hasTime(date));
+}
+
 function hasEventSense(keyword) {
   const { concept, category, isPredicate, clause, start, end, prefix } = keyword;
   if (category === 'themed') return !lacksTheme(clause.tokens, start, end);
   if (isDailyHours(keyword)) return statesOnlyHours(keyword);
   if (category === 'disruption' && PREDICATIVE_DAYS_OFF.includes(concept)) return isSaidOfDay(keyword);
+  if (category === 'disruption' && STATED_DAYS_OFF.includes(concept))
+    return statesOnlyDay(keyword) && !clause.dates.some(hasTime);
   if (isInIdiom(keyword)) return false;
   // In "ניפגש בקפה לנדוור", the noun is the venue.
   if (category === 'activity' && prefix === 'ב' && matchVenueAt(clause.tokens, start)) return false;

@@ -25,12 +25,14 @@ const VISITORS = new Set([...enNouns.VISITORS, ...heNouns.VISITORS]);
 const PRACTITIONERS = new Set([...enNouns.PRACTITIONERS, ...heNouns.PRACTITIONERS]);
 const SPORTS = new Set([...enNouns.SPORTS, ...heNouns.SPORTS]);
 const GAME_CONCEPTS = [enNouns.GAME_CONCEPT, heNouns.GAME_CONCEPT];
+const NO_SCHOOL_CONCEPTS = [...enNouns.NO_SCHOOL_CONCEPTS, ...heNouns.NO_SCHOOL_CONCEPTS];
 export const PARTY_CONCEPTS = [...enNouns.PARTY_CONCEPTS, ...heNouns.PARTY_CONCEPTS];
 
 /** Football is also "the game", a birthday is "the party", and "we fly" is "the flight" that opens its `phrase`. */
 function listConcepts({ concept, isPredicate }, phrase) {
   if (SPORTS.has(concept)) return [concept, ...GAME_CONCEPTS];
   if (PARTY_CONCEPTS.includes(concept)) return PARTY_CONCEPTS;
+  if (NO_SCHOOL_CONCEPTS.includes(concept)) return NO_SCHOOL_CONCEPTS;
   return isPredicate ? [concept, findConcept(FIRST_WORD.exec(phrase)[0]) ?? concept] : [concept];
 }
 

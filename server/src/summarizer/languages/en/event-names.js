@@ -1,5 +1,6 @@
 // The grammar around the name of an event.
 import { parseList } from '../../text/word-list.js';
+import { STATED_DAYS_OFF } from './event-nouns.js';
 import { PLACE_ADVERBS } from './event-places.js';
 
 export const ARTICLES = parseList('the, a, an, our');
@@ -77,7 +78,7 @@ export const NEGATIONS = parseList('no');
 /** Cancels an event whose name has a contracted verb: "the picnic's off". */
 export const CANCELLATION_PARTICLE = 'off';
 /** These introduce the reason for a cancellation. */
-export const REASON_MARKERS = parseList('because of, due|owing to');
+export const REASON_MARKERS = parseList('because of|it|its|the, due|owing to');
 /** These say which occurrence is cancelled without giving its date. */
 export const OCCURRENCES = parseList('this|next week|month|year|time, after all');
 
@@ -118,6 +119,7 @@ export const TITLE_NOUNS = {
   'Break up for the holidays': parseList('break|breaks|breaking up'),
   'Finish time': parseList("we|we'll|we're finish|finishing"),
   'Start time': parseList("we|we'll|we're start|starting"),
+  'No school': STATED_DAYS_OFF,
   Departure: parseList('we leave'),
   Training: parseList('we train'),
   Rehearsal: parseList("we|we're|are rehearse|rehearsing"),

@@ -32,14 +32,26 @@ export const LANDING_CONCEPT = 'land|lands|landing';
 /** Anyone can have these, so they concern the group only if they are said of a day: "Friday is a day off". */
 export const PREDICATIVE_DAYS_OFF = parseList('day off, holiday');
 
+/** These say that there is no school if they have a day and no complement, unlike "the kids are off sick". */
+export const STATED_DAYS_OFF = parseList(`
+  kids|children|pupils|students are off school?, kids|children|pupils|students have|get the|a day off, schools out
+  school is out
+`);
+
+/** A later mention may use any of these for one day off. */
+export const NO_SCHOOL_CONCEPTS = parseList(`
+  no school|class|classes|lessons|nursery|daycare|preschool|kindergarten, ${STATED_DAYS_OFF}
+`);
+
 /** Disruptions that have no venue. */
 export const DAYS_OFF = parseList(`
   strike, inset|pd|snow day, half day, half term, bank holiday, early dismissal|finish|release|pickup, late start
-  winter|spring|fall|christmas|easter break, no school|class|classes|lessons|nursery|daycare|preschool|kindergarten
+  winter|spring|fall|christmas|easter break
   teacher|staff training day, school|summer|easter|christmas holidays, last|first day of school|term
   minimum|short|inservice|in-service|non-pupil day, professional development day, delayed opening|start
   one|two|1|2 hour delay, remote|virtual|online|distance learning, no aftercare|wraparound|bus|buses|busing
   no afterschool|after-school club|clubs|care, public|national|federal holiday, ${PREDICATIVE_DAYS_OFF}
+  ${NO_SCHOOL_CONCEPTS}
 `);
 
 /** These announce unusual hours if they have a day and a time, and no object. */

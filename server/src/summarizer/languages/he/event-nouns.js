@@ -25,11 +25,19 @@ export const LANDING_CONCEPT = 'נוחת|נוחתת|נוחתים';
 /** Anyone can have these, so they concern the group only if they are said of a day: "ביום שישי חופש". */
 export const PREDICATIVE_DAYS_OFF = parseList('חופש');
 
+/** These say that there is no school if they have a day and no complement. */
+export const STATED_DAYS_OFF = parseList('הילדים|התלמידים בחופש|בחופשה');
+
+/** A later mention may use any of these for one day off. */
+export const NO_SCHOOL_CONCEPTS = parseList(`
+  אין|לא יהיה|יהיו? גן|לימודים|צהרון|מעון|ביהס, אין|לא יהיה? בית ספר, ${STATED_DAYS_OFF}
+`);
+
 /** Disruptions that have no venue. */
 export const DAYS_OFF = parseList(`
-  שביתה|שביתת, חופשה|חופשת, יום קצר|מקוצר|גשר, אין|לא יהיה|יהיו? גן|לימודים|צהרון|מעון|ביהס, אין|לא יהיה? בית ספר
+  שביתה|שביתת, חופשה|חופשת, יום קצר|מקוצר|גשר
   יום חופש|חופשי|היערכות, יום לימודים קצר|מקוצר, לא לומדים, אין הסעות, יש חופש, למידה|לומדים מרחוק|בזום|מהבית
-  סיום|שחרור מוקדם, ${PREDICATIVE_DAYS_OFF}
+  סיום|שחרור מוקדם, ${PREDICATIVE_DAYS_OFF}, ${NO_SCHOOL_CONCEPTS}
 `);
 
 /** These announce unusual hours if they have a day and a time, and no object. */
