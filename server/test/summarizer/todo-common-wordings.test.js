@@ -80,3 +80,46 @@ describe('a common wording in a short chat', () => {
 
   testAssignments(CASES, []);
 });
+
+describe('a turn or a job', () => {
+  const CASES = [
+    [["It's Tom's turn to bring snacks"], 'Bring snacks', 'Tom'],
+    [["Tom's turn to take the bins out tomorrow", 'ok'], 'Take the bins out', 'Tom'],
+    [["It's my turn to bring snacks on Friday"], 'Bring snacks', 'Dana'],
+    [["Tom, it's your job to lock the gate tonight", 'ok'], 'Lock the gate', 'Tom'],
+    [['Whose turn is it to bring snacks on Friday?'], 'Bring snacks', null],
+    [['Whose turn is it to bring snacks?', 'Mine'], 'Bring snacks', 'Tom'],
+    [['התור של תומר להביא חטיפים'], 'להביא חטיפים', 'תומר'],
+    [['השבוע תורי להביא חטיפים'], 'להביא חטיפים', 'רונית'],
+    [['של מי התור להביא חטיפים בשישי?', 'תורי'], 'להביא חטיפים', 'יוסי'],
+    [['יוסי, התפקיד שלך לנעול את השער הערב', 'אוקיי'], 'לנעול את השער', 'יוסי'],
+    [['יוסי אתה אחראי להזמין פיצות לשישי', 'סבבה'], 'להזמין פיצות', 'יוסי'],
+  ];
+  const NON_TASKS = [
+    "It's not my turn to bring snacks on Friday",
+    "It was Tom's turn to bring snacks",
+    "Is it Tom's turn to bring snacks on Friday?",
+    "It's Tom's turn to be ill",
+    "It's the council's job to fix the road",
+    'זה לא תורי להביא חטיפים מחר',
+    'התור של אבא לרופא ביום שישי',
+  ];
+
+  testAssignments(CASES, []);
+
+  for (const text of NON_TASKS) {
+    test(`"${text}" is no task`, () => {
+      assert.deepEqual(extractTodosFrom(buildLines([text])), []);
+    });
+  }
+
+  test('goes to the member with that first name, on its day', () => {
+    const [todo] = extractTodosFrom([
+      ['Tom Baker', 'Morning'],
+      ...SMALL_TALK,
+      ['Dana', "It's Tom's turn to bring snacks on Friday"],
+    ]);
+
+    assert.deepEqual([todo.assignee, todo.dueAt], ['Tom Baker', '2026-11-06']);
+  });
+});

@@ -33,6 +33,8 @@ export const {
   DEMONSTRATIVES,
   DETERMINERS,
   DURATION_CUES,
+  DUTY_CUES,
+  DUTY_OPENINGS,
   HELPER_COUNTS,
   IDIOMS,
   IDIOM_EXCEPTIONS,
@@ -73,4 +75,4 @@ export const VERBAL_NOUNS = compilePhrases(heVerbalNouns, { allowPrefixes: true 
 
 // Unions of tables, with which one scan shows that a text has none of their phrases.
 export const VERB_CUES = compileUnion('SUBJECTS', 'MODALS');
-export const VERBLESS_CUES = compileUnion('NEED_CUES', 'OWNERSHIP_PREFIXES', 'OWNERSHIP_SUFFIXES');
+export const VERBLESS_CUES = compileUnion('DUTY_CUES', 'NEED_CUES', 'OWNERSHIP_PREFIXES', 'OWNERSHIP_SUFFIXES');

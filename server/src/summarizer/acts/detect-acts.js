@@ -4,6 +4,7 @@ import { detectClosingDate } from './closing-dates.js';
 import { NEED_CUES, VERBLESS_CUES } from './cues.js';
 import { findDeadline } from './dates.js';
 import { detectDressCode } from './dress-code.js';
+import { detectDuty } from './duties.js';
 import { detectFormalRequest } from './formal-requests.js';
 import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectReturnedDocument } from './need-acts.js';
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
@@ -13,7 +14,12 @@ const NO_ACTS = [];
 
 function detectCuedAct(clause, context) {
   if (!hasPhrase(clause.tokens, VERBLESS_CUES)) return null;
-  return detectNeed(clause) ?? detectResponsibility(clause, context) ?? detectClaim(clause, context);
+  return (
+    detectDuty(clause, context) ??
+    detectNeed(clause) ??
+    detectResponsibility(clause, context) ??
+    detectClaim(clause, context)
+  );
 }
 
 function detectDatedAct(clause, context) {

@@ -1,11 +1,13 @@
 import * as en from '../languages/en/first-names.js';
 import { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 import * as he from '../languages/he/first-names.js';
+import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
 
 const FIRST_NAME_IDS = createWordIdSet([...en.FIRST_NAMES, ...he.FIRST_NAMES]);
 const MENTION_PREFIX = /(?:^|\s)@~?\s?$/;
 const MAX_MENTION_PREFIX_LENGTH = 4;
+const MAX_NAME_LENGTH = 2;
 export const PROPER_NAME = /^(?:[A-Z][a-z]+(?: [A-Z][a-z]*)?|(?:משפחת )?[א-ת]+)$/;
 
 export const isFirstName = ({ wordId, text }) => FIRST_NAME_IDS[wordId] === 1 && !POSSESSIVE_ENDING.test(text);
@@ -29,4 +31,16 @@ export function matchPersonAt({ tokens, message }, index, members) {
   // "ויוסי"
   const isConjunct = FIRST_NAME_IDS[token.conjunctId] === 1;
   return isConjunct ? { sender: token.text.slice(1), end: index + 1 } : null;
+}
+
+/** Returns the sender, or else the name as written, of the person in `tokens` such as "Tom Lee's", or null. */
+export function findPossessor(tokens, members) {
+  if (tokens.length === 0 || tokens.length > MAX_NAME_LENGTH) return null;
+  const possessive = tokens.map(({ text }) => text).join(' ');
+  if (!POSSESSIVE_ENDING.test(possessive)) return null;
+  const name = possessive.replace(POSSESSIVE_ENDING, '');
+  const nameTokens = tokenizeWithoutTerms(name);
+  const member = members.matchNameAt(nameTokens, 0);
+  if (member?.end === nameTokens.length) return member.sender;
+  return isFirstName(nameTokens[0]) && PROPER_NAME.test(name) ? name : null;
 }

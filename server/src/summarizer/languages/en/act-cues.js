@@ -136,6 +136,19 @@ export const OWNERSHIP_SUFFIXES = {
   listener: parseList('is|are on you, is|are yours, is|are your job|department|responsibility'),
 };
 
+/** Phrases before a verb that say whose turn or job it is, or where the name or pronoun for that stands. */
+export const DUTY_CUES = {
+  speaker: ['my|our turn|job|responsibility to'],
+  listener: ['your turn|job|responsibility to'],
+  someone: ['whose|whos turn|job|responsibility is it to', 'whose|whos turn|job to'],
+  afterPossessor: ['turn|job|responsibility to'],
+  afterSubject: [],
+  beforeName: [],
+};
+
+/** What may precede one of DUTY_CUES and its owner. */
+export const DUTY_OPENINGS = parseList('its, it is, itll be, it will be, this week|month|time, reminder that?');
+
 /** Phrases that promise a result. They count with a date, and a `weak` one only with a deadline. */
 export const DELIVERY_CUES = {
   firm: parseList(`

@@ -6,6 +6,7 @@ export const REPLIES = {
   acceptance: parseList(`
     me, us, i|we can|will|could|shall, i am, i do, mine, me then, thatll be me, im going to, 🙋, 🙋‍♀️, 🙋‍♂️, ✋
     i|we have one|some, ive|weve got one|some, we are, im in, ill go, go on then, go on
+    id|we'd be glad|happy|delighted to, id|we'd love to, give it|them|those to me|us, its my|our turn
   `),
   retraction: parseList('oops|whoops sorry?, oh sorry'),
   joining: parseList('me|us too|also, me as well, and me, i|we can too|also, i can as well, so can i, i can help too'),
@@ -40,7 +41,7 @@ export const MARKERS = {
   refusal: parseList(`
     cant, cannot, no way, can not, can no longer, unable, wont be able|there|here|around, wont make, not able
     not going to make|manage|work|be, rather not, no can do, bail, pull|drop|back|pulling|dropping out, cover for me
-    count me out, afraid not, someone else, back|backing out, wont get|manage, have to cancel|pass
+    not my|our turn|job, count me out, afraid not, someone else, back|backing out, wont get|manage, have to cancel|pass
   `),
   excuse: parseList(`
     im|we're away|out|sick|ill|stuck|working|abroad|travelling|traveling, out of town, double booked, dont|not have

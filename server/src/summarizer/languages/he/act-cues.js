@@ -77,7 +77,7 @@ export const MODALS = {
   `),
   future: parseList(`
     הולך, הולכת, מבטיח, מבטיחה, מתחייב, מתחייבת, מתנדב, מתנדבת, התנדב, התנדבה, לוקח|לוקחת על עצמי, עליי, עלי
-    תנו|תן|תני לי, אספיק, השבוע|הפעם? תורו|תורה|תורם של
+    תנו|תן|תני לי, אספיק, השבוע|הפעם? תורו|תורה|תורם של, הסכים, הסכימה, הבטיח, הבטיחה, התחייב, התחייבה
   `),
   wish: [],
   proposal: [],
@@ -134,6 +134,19 @@ export const OWNERSHIP_SUFFIXES = {
   closing: [],
   listener: parseList('זה? עליך|עלייך|עליכם, באחריותך'),
 };
+
+/** Phrases before a verb that say whose turn or job it is, or where the name or pronoun for that stands. */
+export const DUTY_CUES = {
+  speaker: parseList('תורי, תורנו, תפקידי, באחריותי, התור|תור|התפקיד|התורנות שלי|שלנו'),
+  listener: parseList('תפקידך, באחריותך, התור|תור|התפקיד|התורנות שלך'),
+  someone: parseList('של מי התור|התפקיד|התורנות, התור|תור|התפקיד של מי'),
+  afterPossessor: [],
+  afterSubject: parseList('אחראי, אחראית, אחראים'),
+  beforeName: parseList('התור|תור|התפקיד|התורנות של, באחריות'),
+};
+
+/** What may precede one of DUTY_CUES and its owner. */
+export const DUTY_OPENINGS = parseList('זה, זאת, זו, יהיה, הגיע, השבוע, החודש, הפעם, תזכורת');
 
 /** Phrases that promise a result. They count with a date, and a `weak` one only with a deadline. */
 export const DELIVERY_CUES = {
