@@ -9,25 +9,31 @@ declare
   -- Both counts are prime, so that a remainder is a good hash.
   trigram_bit_count constant integer := 601;
   other_bit_count constant integer := 419;
+  -- A substring is read as a number whose digits are its code points, which are below 2^21.
+  radix constant bigint := 2097152;
   signature bit(1020) := 0::bit(1020);
-  code_point integer;
   current_character text;
-  -- Up to two last code points of the current word, in 21 bits each.
-  bigram bigint := 0;
+  -- The last three code points of the current word; 0 before its start.
+  first_code bigint := 0;
+  second_code bigint := 0;
+  third_code bigint := 0;
 begin
   foreach current_character in array string_to_array(search_text, null) loop
     if current_character = ' ' then
-      bigram := 0;
+      second_code := 0;
+      third_code := 0;
       continue;
     end if;
-    code_point := ascii(current_character);
-    if bigram >= 1 << 21 then
-      signature := set_bit(signature, (((bigram << 21) + code_point) % trigram_bit_count)::integer, 1);
-    end if;
-    bigram := ((bigram % (1 << 21)) << 21) + code_point;
+    first_code := second_code;
+    second_code := third_code;
+    third_code := ascii(current_character);
     signature := set_bit(
-      set_bit(signature, trigram_bit_count + (bigram % other_bit_count)::integer, 1),
-      trigram_bit_count + code_point % other_bit_count, 1);
+      set_bit(signature, trigram_bit_count + (third_code % other_bit_count)::integer, 1),
+      trigram_bit_count + ((second_code * radix + third_code) % other_bit_count)::integer, 1);
+    if first_code > 0 then
+      signature := set_bit(
+        signature, (((first_code * radix + second_code) * radix + third_code) % trigram_bit_count)::integer, 1);
+    end if;
   end loop;
   return signature;
 end

@@ -2,7 +2,7 @@ import { IS_CURRENT, SELECT_USER_ITEMS } from '../items/repository.js';
 
 // In these fragments $1 is the user id, $2 the current time, $3 the terms and $4 the limit.
 
-// Subqueries, so that each is computed once instead of for every entry.
+// Subqueries, so that each is computed once instead of for every entry. No term is blank, so some bit is set.
 const TERMS_SIGNATURE = `(select compute_search_signature(array_to_string($3::text[], ' ')))`;
 const FIRST_BIT_INDEX = `(select position(b'1' in ${TERMS_SIGNATURE}) - 1)`;
 
