@@ -1,6 +1,12 @@
 // An extracted value can differ between imports although the chat did not change it. It is the group's own word only
 // if a cited message states it.
-import { buildSearchText, filterByTermSets, getSearchTermSets, parseDayNumber } from '@tachles/common';
+import {
+  buildSearchText,
+  filterByTermSets,
+  getSearchTermSets,
+  normalizeSearchText,
+  parseDayNumber,
+} from '@tachles/common';
 import { splitWallClock } from '../items/schedule.js';
 import { inferDateOrder } from '../summarizer/dates/date-order.js';
 import { findDates } from '../summarizer/dates/index.js';
@@ -12,6 +18,8 @@ import { getWordSet } from '../lib/words.js';
 const DAYS_PER_WEEK = 7;
 const HOURS_PER_PERIOD = 12;
 const WEEKDAY_KINDS = ['weekday', 'qualifiedWeekday'];
+const WORD_SEPARATOR = /[^\p{L}\p{N}]+/u;
+const FIRST_PERSON_WORDS = normalizeSearchText("I I'll I'm me myself אני עלי עליי בעצמי").split(' ');
 
 /** Returns `{ dates, postponement }`: the dates that `message` affirms, and its relative move or null. */
 function parseTimeExpressions({ text, sentAt }, dateOrder) {
@@ -55,13 +63,17 @@ function statesPlace({ sender, text }, place) {
   return filterByTermSets([searchText], getSearchTermSets(place), String).length > 0;
 }
 
-function involvesAssignee({ sender, text }, assignee) {
+function hasAnyWord(text, words) {
+  const textWords = buildSearchText({ detail: text }).split(WORD_SEPARATOR);
+  return textWords.some((word) => words.includes(word));
+}
+
+/** A later "thanks" from a member who was already involved assigns nothing, but their "I will" does. */
+function findAssignment(sources, assignee) {
   const [firstName] = getWordSet(assignee);
   return (
-    sender === assignee ||
-    buildSearchText({ detail: text })
-      .split(/[^\p{L}\p{N}]+/u)
-      .includes(firstName)
+    sources.findLast(({ sender, text }) => sender === assignee && hasAnyWord(text, FIRST_PERSON_WORDS)) ??
+    sources.find(({ sender, text }) => sender === assignee || hasAnyWord(text, [firstName]))
   );
 }
 
@@ -86,8 +98,7 @@ export function createStatementFinder(messages, exportDateOrder) {
       time: time && sources.findLast((message) => statesTime(getTimeExpressions(message), time)),
       end: endAt && sources.findLast((message) => statesEnd(getTimeExpressions(message), endAt)),
       place: place && sources.findLast((message) => statesPlace(message, place)),
-      // The first message, because a later "thanks" from a member who was already involved assigns nothing.
-      assignee: assignee && sources.find((message) => involvesAssignee(message, assignee)),
+      assignee: assignee && findAssignment(sources, assignee),
     };
     const entries = Object.entries(statements).filter(([, message]) => message);
     return Object.fromEntries(entries.map(([part, message]) => [part, message.sentAt]));

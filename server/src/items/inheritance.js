@@ -12,34 +12,45 @@ function splitValues(values) {
   return { ...splitSchedule(values), place: values.place, assignee: values.assignee };
 }
 
-/** Returns the parts of `item` that differ from `previousItem` and are stated by a message after its export. */
+/** Returns the parts of `item` that a message after the export of `previousItem` states. */
+function listStatedParts(item, previousItem) {
+  // Items stored by release 1.0.0 have no `statedAt`.
+  const { statedAt = {} } = item.extracted;
+  return Object.keys(statedAt).filter((part) => statedAt[part] > previousItem.chatPeriodEnd);
+}
+
+/** Returns the stated parts of `item` that differ from those extracted for `previousItem`. */
 function listChangedParts(item, previousItem) {
   const [parts, previousParts] = [item.extracted, previousItem.extracted].map(splitValues);
-  // Items stored by release 1.0.0 have no `statedAt`.
-  return Object.entries(item.extracted.statedAt ?? {})
-    .filter(([, sentAt]) => sentAt > previousItem.chatPeriodEnd)
-    .map(([part]) => part)
-    .filter((part) => !isDeepStrictEqual(parts[part], previousParts[part]));
+  return listStatedParts(item, previousItem).filter((part) => !isDeepStrictEqual(parts[part], previousParts[part]));
+}
+
+/** "Gym" is no news after the user's "Gym, second floor", or after "the gym" from another release of the summarizer. */
+function isKnownPlace(place, { extracted, overrides }) {
+  return [extracted.place, overrides.place].some((known) => known && subtractWords(place, known).length === 0);
 }
 
 /** Returns the fields whose overrides in `previousItem` are outdated by the messages of `item`. */
 function listSupersededFields(item, previousItem) {
   return listChangedParts(item, previousItem).flatMap((part) => {
     if (SCHEDULE_PARTS.includes(part)) return getFieldGroup(item.type === 'todo' ? 'dueAt' : 'startAt');
-    // "The gym" does not replace the user's "The gym, second floor".
-    const isImpliedByEdit =
-      part === 'place' && subtractWords(item.extracted.place, previousItem.overrides.place ?? '').length === 0;
-    return isImpliedByEdit ? [] : getFieldGroup(part);
+    return part === 'place' && isKnownPlace(item.extracted.place, previousItem) ? [] : getFieldGroup(part);
   });
 }
 
-/** If the chat changed one part of the schedule and the user another, returns the fields with both. Otherwise `{}`. */
+/**
+ * If the chat changed the schedule and the user edited a part that no new message states, returns the fields with both.
+ * Otherwise `{}`. "Moved to Friday at 17:00" replaces an edited time even if 17:00 was extracted before.
+ */
 function mergeSchedule(item, previousItem) {
-  const changedParts = listChangedParts(item, previousItem).filter((part) => SCHEDULE_PARTS.includes(part));
-  const previousParts = splitSchedule(previousItem.extracted);
+  const isRescheduled = listChangedParts(item, previousItem).some((part) => SCHEDULE_PARTS.includes(part));
   const userParts = splitSchedule(applyOverrides(previousItem));
-  const isKept = (part) => !changedParts.includes(part) && !isDeepStrictEqual(userParts[part], previousParts[part]);
-  if (changedParts.length === 0 || !SCHEDULE_PARTS.some(isKept)) return {};
+  // A date that the user removed has no part to keep.
+  if (!isRescheduled || userParts.day === null) return {};
+  const statedParts = listStatedParts(item, previousItem);
+  const previousParts = splitSchedule(previousItem.extracted);
+  const isKept = (part) => !statedParts.includes(part) && !isDeepStrictEqual(userParts[part], previousParts[part]);
+  if (!SCHEDULE_PARTS.some(isKept)) return {};
   return joinSchedule(item.type, { ...splitSchedule(item.extracted), ...filterFields(userParts, isKept) });
 }
 

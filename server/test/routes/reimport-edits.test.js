@@ -26,11 +26,17 @@ const REPLACED_EDITS = [
   [PARTY, { startAt: '2030-05-02' }, 'המסיבה עוברת ליום ראשון', { startAt: '2030-05-05' }],
   [TIMED_PARTY, { startAt: '2030-05-03T16:00' }, 'We now start at 6', { startAt: '2030-05-03T18:00' }],
   [TIMED_PARTY, { startAt: '2030-05-03T16:00' }, 'It is delayed by an hour', { startAt: '2030-05-03T18:00' }],
+  [TIMED_PARTY, { startAt: '2030-05-03T16:00' }, `${MOVE} at 17:00`, { startAt: '2030-05-04T17:00' }],
+  [TIMED_PARTY, { startAt: '2030-05-02T17:00' }, 'המסיבה ב-3.5.2030 תתחיל ב-19:00', { startAt: '2030-05-03T19:00' }],
+  [TIMED_PARTY, { startAt: null }, MOVE, { startAt: '2030-05-04T17:00' }],
+  [TIMED_PARTY, { startAt: null }, 'We start at 19:00', { startAt: '2030-05-03T19:00' }],
   [PARTY, { place: 'Gym' }, 'We will be in the library', { place: 'Library' }],
   [PARTY, { place: null }, 'נפגשים בספרייה', { place: 'הספרייה' }],
   [CUPS, { dueAt: '2030-05-02' }, 'Cups by 4 May 2030', { dueAt: '2030-05-04' }],
   [CUPS, { assignedToAll: true }, ['Tom', 'I will'], { assignee: 'Tom', assignedToAll: false }],
   [CUPS, { assignee: 'Noa' }, 'Tom, please bring them', { assignee: 'Tom Levi' }],
+  [CUPS, { assignee: 'Noa' }, ['Dana', "OK, I'll bring them"], { assignee: 'Dana' }],
+  [CUPS, { assignee: 'Noa' }, ['Dana', 'טוב, אני אביא'], { assignee: 'Dana' }],
 ];
 
 const KEPT_EDITS = [
@@ -43,6 +49,8 @@ const KEPT_EDITS = [
   [PARTY, { place: 'Gym' }, MOVE, { place: 'Parking' }],
   [{ ...PARTY, place: 'Hall' }, { place: 'Gym' }, MOVE, { place: null }],
   [PARTY, { place: 'Gym, second floor' }, 'See you in the gym', { place: 'Gym' }],
+  [{ ...PARTY, place: 'the library' }, { place: 'Gym' }, 'See you in the library', { place: 'Library' }],
+  [{ ...PARTY, place: 'בספרייה' }, { place: 'אולם' }, 'נתראה בספרייה', { place: 'ספרייה' }],
   [CUPS, { dueAt: '2030-05-02' }, 'Paper ones please', { dueAt: '2030-05-03' }],
   [CUPS, { assignee: 'Noa' }, 'Needed tomorrow', { assignee: 'Tom' }],
   [CUPS, { assignee: 'Noa' }, ['Dana', 'Thanks!'], { assignee: 'Dana' }],
