@@ -8,12 +8,11 @@ const ENCRYPTION_NOTICE =
   'Messages and calls are end-to-end encrypted. No one outside of this chat, not even WhatsApp, can read or listen to them.';
 
 const formatTwelveHours = (hour, rest) => `${hour % 12 || 12}:${rest}\u202f${hour < 12 ? 'AM' : 'PM'}`;
-const FORMATTERS_24_HOUR = [
+const HEADER_FORMATTERS = [
   ([year, month, day, hour, minute]) => `${day}/${month}/${year}, ${hour}:${minute} - `,
   ([year, month, day, hour, minute]) => `[${day}.${month}.${year}, ${hour}:${minute}:00] `,
-];
-const FORMATTERS_12_HOUR = [
-  ([year, month, day, hour, minute]) => `${day}/${month}/${year}, ${formatTwelveHours(hour, minute)} - `,
+  ([year, month, day, hour, minute]) => `[${month}/${day}/${year.slice(2)}, ${hour}:${minute}:00] `,
+  ([year, month, day, hour, minute]) => `${day}.${month}.${year}, ${formatTwelveHours(hour, minute)} - `,
   ([year, month, day, hour, minute]) => `${month}/${day}/${year.slice(2)}, ${formatTwelveHours(hour, minute)} - `,
   ([year, month, day, hour, minute]) => `[${month}/${day}/${year}, ${formatTwelveHours(hour, `${minute}:00`)}] `,
 ];
@@ -31,15 +30,14 @@ function formatExport(messages, formatHeader, lineEnd) {
   return `\ufeff${lines.join(lineEnd)}${lineEnd}`;
 }
 
-test('reads a 24-hour and a 12-hour export of any dialect, in any order and with any overlap', async () => {
+test('reads two exports of different formats, in any order and with any overlap', async () => {
   const lineEnd = fc.constantFrom('\n', '\r\n');
   const property = fc.asyncProperty(
-    fc.tuple(fc.constantFrom(...FORMATTERS_24_HOUR), fc.constantFrom(...FORMATTERS_12_HOUR)),
+    fc.shuffledSubarray(HEADER_FORMATTERS, { minLength: 2, maxLength: 2 }),
     fc.tuple(lineEnd, lineEnd),
     fc.record({ splitIndex: fc.integer({ min: 3, max: 9 }), overlapCount: fc.nat(3) }),
-    fc.record({ is12HourOlder: fc.boolean(), isNewerFirst: fc.boolean() }),
-    async (formatters, lineEnds, { splitIndex, overlapCount }, { is12HourOlder, isNewerFirst }) => {
-      const [formatOlder, formatNewer] = is12HourOlder ? [...formatters].reverse() : formatters;
+    fc.boolean(),
+    async ([formatOlder, formatNewer], lineEnds, { splitIndex, overlapCount }, isNewerFirst) => {
       const older = formatExport(MESSAGES.slice(0, splitIndex), formatOlder, lineEnds[0]);
       const newer = formatExport(MESSAGES.slice(splitIndex - overlapCount), formatNewer, lineEnds[1]);
 
@@ -96,6 +94,98 @@ test('reads an ambiguous date in the order that is closer to the other export', 
   assert.equal((await parseField('sentAt', lines))[2], '2026-11-02T18:00:00');
   assert.equal((await parseField('sentAt', dayFirstLines))[1], '2026-11-12T18:00:00');
 });
+
+test('reads three exports of different formats', async () => {
+  const exports = [MESSAGES.slice(8), MESSAGES.slice(0, 5), MESSAGES.slice(4, 8)];
+  const texts = exports.map((messages, index) => formatExport(messages, HEADER_FORMATTERS[index], '\n'));
+
+  const { messages } = await parseExport(texts.join(''), { now: NOW });
+
+  assert.deepEqual(messages, MESSAGES);
+});
+
+test('reads a later iOS export that was cut by hand after an Android export', async () => {
+  const lines = [
+    '23.11.2026, 9:00 - דנה: אחת',
+    '[23.11.2026, 18:02:11] תום: שתיים',
+    '[23.11.2026, 18:03:40] נועה: שלוש',
+  ];
+
+  assert.deepEqual(await parseField('text', lines), ['אחת', 'שתיים', 'שלוש']);
+});
+
+test('reads 20 older iOS messages at the end of an Android export as an export', async () => {
+  const olderLines = Array.from({ length: 20 }, (_, index) => `[22/11/2026, 18:02:${10 + index}] Tom: Older ${index}`);
+
+  const texts = await parseField('text', ['23/11/2026, 09:00 - Dana: Newer', ...olderLines]);
+
+  assert.deepEqual([texts.length, texts[20]], [21, 'Newer']);
+});
+
+test('reads a short older iOS export, which has CRLF, after an Android export', async () => {
+  const lines = [
+    '23/11/2026, 09:00 - Dana: Two',
+    '23/11/2026, 09:01 - Tom: Three',
+    '[22/11/2026, 18:02:11] Noa: One\r\n',
+  ];
+
+  assert.deepEqual(await parseField('text', lines), ['One', 'Two', 'Three']);
+});
+
+test('keeps a pasted message in the last message of a file with CRLF', async () => {
+  const pastedLine = '[22/11/2026, 18:02:11] Noa: Pasted';
+  const lines = ['23/11/2026, 09:00 - Dana: Hi\r', '23/11/2026, 09:01 - Tom: Look\r', `${pastedLine}\r\n`];
+
+  assert.deepEqual(await parseField('text', lines), ['Hi', `Look\n${pastedLine}`]);
+});
+
+test('reads an export that follows a pasted message', async () => {
+  const text = 'Look\n[18:00, 22/11/2026] Tom: Pasted';
+  const lines = [
+    `23/11/2026, 09:00 - Dana: ${text}`,
+    `[20/11/2026, 18:00:00] Class 3B: ${LRM}${ENCRYPTION_NOTICE}`,
+    '[20/11/2026, 18:01:00] Tom: Older',
+  ];
+
+  assert.deepEqual(await parseField('text', lines), ['Older', text]);
+});
+
+test("keeps a message that is pasted in the second export with the first export's format", async () => {
+  const text = 'Look\n[22/11/2026, 18:00:05] Agent: Pasted';
+  const lines = [
+    '[20/11/2026, 18:01:00] Tom: Older',
+    `21/11/2026, 09:00 - ${ENCRYPTION_NOTICE}`,
+    `23/11/2026, 09:00 - Dana: ${text}`,
+    '23/11/2026, 09:01 - Tom: OK',
+  ];
+
+  assert.deepEqual(await parseField('text', lines), ['Older', text, 'OK']);
+});
+
+const formatPaste = (time, length) =>
+  Array.from({ length }, (_, index) => `[${time}:${10 + index}] Tom: Pasted ${index}`).join('\n');
+
+/** Each is the text of a message of 23/11/2026, 09:00. */
+const MESSAGE_TEXTS = {
+  'messages pasted after an introduction': `Look\n${formatPaste('22/11/2026, 18:00', 5)}`,
+  'a long paste': formatPaste('22/11/2026, 18:00', 30),
+  'messages pasted in the minute that they were sent': `Look\n${formatPaste('23/11/2026, 09:00', 2)}`,
+  'messages pasted in a later time zone': formatPaste('23/11/2026, 10:58', 3),
+  'a typed schedule': 'Trip\n24/11/2026, 8:00 am - Breakfast: eggs\n24/11/2026, 1:30 pm - Lunch: pasta',
+  'a typed rota of members': 'Rota\n24.11.26 18:00 - Dana: Pickup\n25.11.26 18:15 - Tom: Pickup',
+};
+
+for (const [description, text] of Object.entries(MESSAGE_TEXTS)) {
+  const line = `23/11/2026, 09:00 - Dana: ${text}`;
+
+  test(`keeps ${description} in the last message`, async () => {
+    assert.deepEqual(await parseField('text', ['23/11/2026, 08:00 - Tom: Hi', line]), ['Hi', text]);
+  });
+
+  test(`keeps ${description} in a message that a quiet week follows`, async () => {
+    assert.deepEqual(await parseField('text', [line, '30/11/2026, 08:00 - Tom: Hi']), [text, 'Hi']);
+  });
+}
 
 const EMBEDDED_LINES = {
   'pasted messages': ['[22/11/2026, 6:00:00 PM] Tom: One', '[22/11/2026, 6:01:00 PM] Dana: Two'],

@@ -11,7 +11,8 @@ import { escapeRegExp } from './templates.js';
  * @property {string} lineBreak
  * @property {number} groupCount
  * @property {Record<string, number>} groupIndexes By field, counted from the first group; -1 if absent.
- * @property {boolean} hasDayPeriod
+ * @property {boolean} hasBrackets Like iOS and desktop exports, and messages copied in WhatsApp on any platform.
+ * @property {boolean} hasComma Between the date and the time.
  * @property {boolean} hasIsoClock The clock has 24 hours, ASCII digits and colons.
  */
 
@@ -54,11 +55,15 @@ const COMMA = /[,،]/;
  * Returns the exact shape of the file's first header, or null if it has none. Holding the file to one shape keeps
  * pasted messages and typed schedules inside the message that contains them.
  *
- * @param {string} text
- * @param {(format: HeaderFormat) => boolean} [isAccepted] Headers of other formats are skipped.
  * @returns {HeaderFormat | null}
  */
-export function detectHeaderFormat(text, isAccepted = () => true) {
+export function detectHeaderFormat(text) {
+  const [firstHeaderLine] = findHeaderLines(text);
+  return firstHeaderLine?.format ?? null;
+}
+
+/** Yields `{ offset, format, content }` for each line with a header of any format. `content` follows the header. */
+export function* findHeaderLines(text) {
   const lineBreak = text.includes('\n') ? '\n' : '\r';
   let offset = 0;
   do {
@@ -66,11 +71,15 @@ export function detectHeaderFormat(text, isAccepted = () => true) {
     const line = text.slice(offset, endOffset === -1 ? text.length : endOffset).slice(0, MAX_HEADER_LENGTH);
     const format = detectLineFormat(line, lineBreak);
     // A line that mixes separators, such as "3/11.26", does not match the format that it suggests.
-    if (format && isAccepted(format) && format.pattern.test(lineBreak + line)) return format;
+    const match = format?.pattern.exec(lineBreak + line);
+    if (match) yield { offset, format, content: line.slice(match[1].length) };
     offset = endOffset + 1;
     // A file that was cut by hand can start inside a message, so the first header is at most one message away.
   } while (offset > 0 && offset < MAX_MESSAGE_LENGTH);
-  return null;
+}
+
+export function isSameFormat(format, otherFormat) {
+  return format.pattern.source === otherFormat.pattern.source;
 }
 
 function detectLineFormat(line, lineBreak) {
@@ -99,7 +108,8 @@ function buildFormat({ opening, closing, isTimeFirst }, notation, lineBreak) {
     pattern: new RegExp(lineBreak + header),
     splitPattern: new RegExp(`${lineBreak}(?:${header}|(?=${HEADER_LIKE_START}))`),
     lineBreak,
-    hasDayPeriod,
+    hasBrackets: opening !== '',
+    hasComma: comma !== '',
     hasIsoClock,
     ...getGroupLayout(isTimeFirst, notation),
   };

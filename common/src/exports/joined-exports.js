@@ -1,85 +1,91 @@
-// A file can join a 24-hour and a 12-hour export. Each has its own header format and date order, so it is read apart.
+// A file can join exports from several phones. Each has its own header format and date order, so it is read apart.
+import { joinRuns, selectExportRuns, truncateToMinute } from './cut-exports.js';
 import { detectDateFormat } from './date-format.js';
-import { forEachEntry } from './entries.js';
 import { readMessages } from './messages.js';
-import { isEncryptionNotice } from './notices.js';
-import { parseSender } from './senders.js';
 
-/** Fewer messages at the end of a file, if they are older than the one before them, are more likely pasted. */
-const MIN_TRAILING_MESSAGE_COUNT = 3;
-const MINUTE_PRECISION_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
+/** @typedef {{ text: string, format: object, nearbySentAt: string }} Part Starts with a header of `format`. */
 
-const joinRuns = (runs) => runs.map((run) => run.text).join('');
+/** Each level reads its text again, so a file that nests exports without end would take quadratic time. */
+const MAX_NESTING_DEPTH = 10;
 
-/** Pasted messages precede the message that holds them, and a typed schedule follows the next message. */
-async function isExport({ text, previousSentAt, nextSentAt }, knownSenders, options) {
-  const entries = [];
-  await forEachEntry(text, options, (sentAt, senderLabel, body) => entries.push({ sentAt, senderLabel, body }));
-  if (entries.length === 0) return false;
-  if (isEncryptionNotice(entries[0].body)) return true;
+const createPart = (text, { format, previousSentAt }) => ({ text, format, nearbySentAt: previousSentAt });
 
-  const { sentAt: lastSentAt } = entries[entries.length - 1];
-  const senderLabels = entries.map((entry) => entry.senderLabel).filter(Boolean);
-  if (lastSentAt > (nextSentAt ?? options.latestSentAt)) return false;
-  if (lastSentAt < previousSentAt) return nextSentAt === null && senderLabels.length >= MIN_TRAILING_MESSAGE_COUNT;
-  return senderLabels.length > 1 || senderLabels.some((senderLabel) => knownSenders.has(parseSender(senderLabel)));
+function listRunOffsets(text, runs) {
+  let endOffset = 0;
+  return runs.map((run) => {
+    const offset = text.indexOf(run.text, endOffset);
+    endOffset = offset + run.text.length;
+    return offset;
+  });
 }
 
-function removeRuns(text, runs) {
-  let remainder = '';
-  let offset = 0;
-  for (const run of runs) {
-    const runOffset = text.indexOf(run.text, offset);
-    remainder += text.slice(offset, runOffset);
-    offset = runOffset + run.text.length;
+/** Each part reaches to the next run, because a whole export can hold pasted messages in the format of the first. */
+function splitAtRuns(text, runs) {
+  const offsets = listRunOffsets(text, runs);
+  const parts = runs.map((run, index) => createPart(text.slice(offsets[index], offsets[index + 1]), run));
+  return { remainder: text.slice(0, offsets[0]), parts };
+}
+
+function extractRuns(text, runs) {
+  const offsets = listRunOffsets(text, runs);
+  const textsAfterRuns = runs.map((run, index) => text.slice(offsets[index] + run.text.length, offsets[index + 1]));
+  return {
+    remainder: text.slice(0, offsets[0]) + textsAfterRuns.join(''),
+    parts: [createPart(joinRuns(runs), runs[0])],
+  };
+}
+
+/** Returns `{ remainder, parts }`: the text of the first export and the Parts of others, or null if there are none. */
+async function separateExports(text, wholeText, options) {
+  const fileStarts = wholeText.embeddedRuns.filter((run) => run.startsFile);
+  if (fileStarts.length > 0) return splitAtRuns(text, fileStarts);
+  const runs = await selectExportRuns(wholeText, options);
+  return runs.length > 0 ? extractRuns(text, runs) : null;
+}
+
+/** Returns the results of `detectDateFormat` and `readMessages` for each export in `text`, the first one first. */
+async function readExports(text, options, depth = 0) {
+  const { dateOrder, parseDate } = await detectDateFormat(text, options);
+  const wholeText = { dateOrder, ...(await readMessages(text, { ...options, parseDate })) };
+  const separation = depth < MAX_NESTING_DEPTH ? await separateExports(text, wholeText, options) : null;
+  if (!separation) return [wholeText];
+
+  const partExports = [];
+  for (const { text: partText, format, nearbySentAt } of separation.parts) {
+    partExports.push(await readExports(partText, { ...options, format, nearbySentAt }, depth + 1));
   }
-  return remainder + text.slice(offset);
+  const laterExports = partExports.flat();
+  const nearbySentAt = laterExports[0].messages[0]?.sentAt;
+  const firstExports = await readExports(separation.remainder, { ...options, nearbySentAt }, depth + 1);
+  return [...firstExports, ...laterExports];
 }
 
-/** Returns the messages of both exports by time, and those of an overlap once. Android times have no seconds. */
-function mergeMessages(messages, otherMessages) {
-  const getKey = ({ sentAt, sender, text }) => `${sentAt.slice(0, MINUTE_PRECISION_LENGTH)}\0${sender}\0${text}`;
-  const keys = new Set(messages.map(getKey));
-  return [...messages, ...otherMessages.filter((message) => !keys.has(getKey(message)))]
+/** Returns the messages of all `exports` by time, without those that an earlier export has too. */
+function mergeMessages(exports) {
+  const getKey = ({ sentAt, sender, text }) => `${truncateToMinute(sentAt)}\0${sender}\0${text}`;
+  const earlierKeys = new Set();
+  const distinctMessages = exports.flatMap(({ messages }) => {
+    const newMessages = messages.filter((message) => !earlierKeys.has(getKey(message)));
+    for (const message of newMessages) earlierKeys.add(getKey(message));
+    return newMessages;
+  });
+  return distinctMessages
     .sort((first, second) => Number(first.sentAt > second.sentAt) - Number(first.sentAt < second.sentAt))
     .map((message, index) => ({ ...message, index }));
 }
 
-/** Reads `text` as one export, and returns the results of `detectDateFormat` and `readMessages`. */
-async function readExport(text, options) {
-  const { dateOrder, parseDate } = await detectDateFormat(text, options);
-  return { dateOrder, ...(await readMessages(text, { ...options, parseDate })) };
-}
-
-/** Returns the export that the embedded runs of `firstExport` hold, and those runs, or null if they are message text. */
-async function findSecondExport({ embeddedRuns, messages }, firstOptions) {
-  if (embeddedRuns.length === 0) return null;
-  const longestRun = embeddedRuns.reduce((longest, run) => (run.text.length > longest.text.length ? run : longest));
-  const options = { ...firstOptions, format: longestRun.format, nearbySentAt: longestRun.previousSentAt };
-  const { parseDate } = await detectDateFormat(joinRuns(embeddedRuns), options);
-  const knownSenders = new Set(messages.map((message) => message.sender));
-  const runs = [];
-  for (const run of embeddedRuns) {
-    if (await isExport(run, knownSenders, { ...options, parseDate })) runs.push(run);
-  }
-  return runs.length > 0 ? { runs, ...(await readExport(joinRuns(runs), options)) } : null;
-}
-
 /**
- * Reads the export that starts `text` in `options.format`, and any with the other clock that is joined to it.
+ * Reads the export that starts `text` in `options.format`, and any of another format that is joined to it.
  *
  * @returns {Promise<{ dateOrder: string, messages: object[], isChat: boolean, chatName: string | null }>}
  */
 export async function readJoinedExports(text, options) {
-  const wholeFile = await readExport(text, options);
-  const second = await findSecondExport(wholeFile, options);
-  if (!second) return wholeFile;
-  const nearbySentAt = second.messages[0]?.sentAt;
-  const first = await readExport(removeRuns(text, second.runs), { ...options, nearbySentAt });
+  const exports = await readExports(text, options);
+  if (exports.length === 1) return exports[0];
   return {
-    dateOrder: first.dateOrder,
-    messages: mergeMessages(first.messages, second.messages),
-    isChat: first.isChat || second.isChat,
-    chatName: first.chatName ?? second.chatName,
+    dateOrder: exports[0].dateOrder,
+    messages: mergeMessages(exports),
+    isChat: exports.some(({ isChat }) => isChat),
+    chatName: exports.find(({ chatName }) => chatName !== null)?.chatName ?? null,
   };
 }
