@@ -86,6 +86,9 @@ describe('an everyday notice', () => {
 describe("an organizer's follow-up", () => {
   const rows = [
     [PICNIC, 'The picnic is postponed by a month', '2026-12-14T12:00'],
+    [PICNIC, "We've had to push the picnic to 21 Nov", '2026-11-21T12:00'],
+    [PICNIC, 'I have to push the pram to the shop on Friday', '2026-11-14T12:00'],
+    [PICNIC, 'Sorry, make that 3', '2026-11-14T15:00'],
     [HEBREW_PICNIC, 'הפיקניק נדחה בחודש', '2026-12-14T12:00'],
     [HEBREW_PICNIC, 'בואו נעשה ב-14:00', '2026-11-14T14:00'],
     [HEBREW_PICNIC, 'בואו נעשה קניות בשישי', '2026-11-14T12:00'],
@@ -94,6 +97,20 @@ describe("an organizer's follow-up", () => {
   for (const [announcement, text, startAt] of rows) {
     test(`"${text}" gives the start ${startAt}`, () => {
       assert.deepEqual(listStartTimes(extractEventsFrom([announcement, text])), [startAt]);
+    });
+  }
+});
+
+describe('a statement after the label of a place', () => {
+  const rows = [
+    [PICNIC, "New venue: we'll be in the school hall", 'School hall'],
+    [HEBREW_PICNIC, 'שינוי מיקום: הפיקניק יהיה באולם הספורט', 'אולם הספורט'],
+  ];
+  for (const [announcement, text, expectedPlace] of rows) {
+    test(`"${text}" gives only its place`, () => {
+      const [event] = extractEventsFrom([announcement, text]);
+
+      assert.equal(event.place, expectedPlace);
     });
   }
 });

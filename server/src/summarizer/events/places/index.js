@@ -4,6 +4,7 @@ import { getLast } from '../../text/collections.js';
 import { compilePhrases, findPhrase } from '../../text/phrases.js';
 import { createWordIdSet } from '../../text/word-ids.js';
 import { getSpeakerName } from '../../threads/wording.js';
+import { findClauseOf } from '../clauses.js';
 import { matchEnglishPlaceAt } from './english.js';
 import { matchHebrewPlaceAt } from './hebrew.js';
 import { CONFIDENCE, createPlace } from './place.js';
@@ -15,6 +16,7 @@ const MAX_LABELLED_PLACE_LENGTH = 10;
 
 const OWN_HOME = compilePhrases([...en.OWN_HOME, ...he.OWN_HOME]);
 const LABELS = createWordIdSet([...en.PLACE_LABELS, ...he.PLACE_LABELS]);
+const LOCATION_VERBS = createWordIdSet([...en.LOCATION_VERBS, ...he.LOCATION_VERBS]);
 
 const isLabel = (token) => LABELS[token.wordId] && token.separator.includes(':');
 
@@ -26,7 +28,11 @@ function matchLabelledPlace(sentence) {
   const rest = sentence.tokens.slice(start, start + MAX_LABELLED_PLACE_LENGTH);
   const end = rest.findIndex((token) => token.kind === 'url' || token.kind === 'emoji' || token.date);
   const words = end === -1 ? rest : rest.slice(0, end);
-  return words.length > 0 ? createPlace(sentence.clauses[0], words, CONFIDENCE.LABELLED) : null;
+  if (words.length === 0) return null;
+  // In "New venue: we'll be in the hall", the label introduces a statement.
+  const { tokens } = findClauseOf(words[0], sentence);
+  const isStatement = words.some((token) => LOCATION_VERBS[token.wordId] && tokens.includes(token));
+  return isStatement ? null : createPlace(sentence.clauses[0], words, CONFIDENCE.LABELLED);
 }
 
 /** Matches "at ours" and "אצלי". */

@@ -36,13 +36,13 @@ export const EVENT_CUES = {
     adjourned, pushed|pushing|push|put it|us? back, moved|moving|pushed|bumped|shifted|switched|advanced it|us? to
     asked to move|change|push|switch, rearranged, rebooked, relocated, deferred
     new|revised date|time|venue|location|day|plan, change of date|time|venue|location|plan|plans
-    date|time|venue|location|schedule change, correction, lets|and|actually|better make it|that
+    date|time|venue|location|schedule change, correction, lets|and|actually|better|sorry|oops make it|that
     same time|place|spot|venue|hours, need|needs to move|push|shift|switch it|this
     need|needs to postpone|reschedule|rearrange, i? got that|it wrong, wrong date|day|time
   `),
   /** Words that tell of a change only if the event is named. */
   alteration: parseList(`
-    moved|moving|move|moves, pushed|pushing, bumped|bumping, shifted|shifting, switched|switching
+    moved|moving|move|moves, pushed|pushing, we|weve have? had|have to push|bump|shift, bumped|bumping, shifted|shifting, switched|switching
     changed, change|changes, now on|at
     instead, is|are|its|theyre|will now, delayed, swapped, revised, i meant, typo, after all
     later|earlier than, hour|hours|minutes|mins later|earlier, retimed

@@ -44,6 +44,8 @@ export const DIRECTION_PREPOSITIONS = parseList(`
 /** The words after which any proper name is a place. */
 export const LOCATIVE_PREPOSITIONS = parseList('at, in, inside, outside, booked');
 export const PLACE_LABELS = parseList('venue, where, location, place, address');
+/** The verbs between an event and its place. */
+export const LOCATION_VERBS = parseList('be, is');
 /** The nouns after which "is" introduces the place. */
 export const VENUE_SUBJECTS = parseList('venue, location, address');
 
