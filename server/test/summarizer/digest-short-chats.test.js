@@ -206,3 +206,9 @@ describe('a question in a short chat', () => {
     ],
   ]);
 });
+
+describe("a committee's vote", () => {
+  defineFieldTests('decision', 'title', [
+    ['is a decision', ['Dana> הוועד הצביע בעד החלפת דלת הכניסה'], ['החלפת דלת הכניסה']],
+  ]);
+});

@@ -3,7 +3,7 @@ import { isSameLine } from '../text/spans.js';
 import { hasTerm } from '../text/tokens.js';
 import { FILLERS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
-import { isMention, matchPersonAt } from './people.js';
+import { isMention, matchHeadingRecipient, matchPersonAt } from './people.js';
 
 const GROUP_SUBJECTS = ['everyone', 'group', 'listeners'];
 const GROUP_VERB_CATEGORIES = ['register', 'pay', 'send', 'bring'];
@@ -42,7 +42,8 @@ function findTrailingName({ tokens }, members) {
  */
 export function findAddressee(sentence, members) {
   const mention = sentence.message.text.includes('@') ? findMention(sentence, members) : null;
-  const leadingName = mention ?? findLeadingName(sentence, members);
+  const leadingName =
+    mention ?? findLeadingName(sentence, members) ?? matchHeadingRecipient(sentence.clauses[0], members);
   const name = leadingName ?? findTrailingName(sentence, members);
   return name && name.sender !== sentence.message.sender ? { sender: name.sender, isTrailing: !leadingName } : null;
 }

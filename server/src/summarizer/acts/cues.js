@@ -9,7 +9,12 @@ import { compileBilingualPhrases, compilePhrases } from '../text/phrases.js';
 
 // The nouns for an action are labelled with its verb, so the languages share no label in them.
 const { CLOSING_NOUNS: enClosingNouns, ...en } = { ...enCues, ...enMarkers, ...enWords };
-const { CLOSING_NOUNS: heClosingNouns, VERBAL_NOUNS: heVerbalNouns, ...he } = { ...heCues, ...heMarkers, ...heWords };
+const {
+  CLOSING_NOUNS: heClosingNouns,
+  TASK_HEADINGS: heTaskHeadings,
+  VERBAL_NOUNS: heVerbalNouns,
+  ...he
+} = { ...heCues, ...heMarkers, ...heWords };
 
 const compileUnion = (...names) =>
   compilePhrases(names.flatMap((name) => [en[name], he[name]].flatMap(Object.values).flat()));
@@ -71,6 +76,7 @@ export const LEAD_INS = compileBilingualPhrases(
   [...en.MODALS.filler, ...en.MODALS.reminder],
   [...he.MODALS.filler, ...he.MODALS.reminder],
 );
+export const TASK_HEADINGS = compilePhrases(heTaskHeadings);
 export const VERBAL_NOUNS = compilePhrases(heVerbalNouns, { allowPrefixes: true });
 
 // Unions of tables, with which one scan shows that a text has none of their phrases.

@@ -6,6 +6,7 @@ import { createAction, readAction } from './action.js';
 import {
   DELIVERY_CUES,
   DEMONSTRATIVES,
+  DETERMINERS,
   FILLERS,
   MARKERS,
   MODALS,
@@ -19,6 +20,7 @@ import { matchPersonAt } from './people.js';
 import { getTaskNounKind, isEmptyObjectAt, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
+const ORDERING_CATEGORIES = ['book', 'buy'];
 const HEBREW_PAST_STATE = /^(?:היה|היי?תה|היו|נגמר[הו]?)$/;
 
 const isHebrewVerb = (token) => token.language === 'he' && token.verbs.length > 0;
@@ -33,6 +35,16 @@ function isBareTaskNoun(token) {
   return HEBREW_PREPOSITION_PREFIX.test(token.normalized)
     ? isUnprefixedTaskNoun(token)
     : getTaskNounKind(token) !== null;
+}
+
+/** Returns the verb of "ordering pizza" or "cleaning the hall" at `tokens[index]`. "Cleaning supplies" has none. */
+function findGerund(tokens, index) {
+  if (index + 1 >= tokens.length || tokens[index].language !== 'en') return undefined;
+  const verb = tokens[index].verbs.find(({ tense }) => tense === 'present');
+  const hasObject =
+    matchPhraseAt(tokens, index + 1, DETERMINERS) ||
+    (tokens[index + 1].term && ORDERING_CATEGORIES.includes(verb?.category));
+  return hasObject ? verb : undefined;
 }
 
 /** "I'm on drinks", "Tom is in charge of the music", "תומר, אתם על החלה" */
@@ -50,7 +62,8 @@ export function detectResponsibility(clause, { members }) {
   // "I'm on shift", "Tom is in charge of morale"
   if (matchPhraseAt(tokens, cue.end - 1, MARKERS)?.label === 'excuse' || isEmptyObjectAt(tokens, cue.end)) return null;
   const suffix = findPhrase(tokens, OWNERSHIP_SUFFIXES, cue.end);
-  const action = readAction(clause, HANDLE, cue.end, suffix?.start);
+  const gerund = isRole ? findGerund(tokens, cue.end) : undefined;
+  const action = readAction(clause, gerund ?? HANDLE, gerund ? cue.end + 1 : cue.end, suffix?.start);
   if (action.isAnaphoric || (cue.label === 'opening' && !(suffix && tokens[cue.end].normalized === 'the'))) return null;
   const owner = needsSubject ? pronoun?.label : cue.label;
   if (['speaker', 'speakers', 'opening'].includes(owner)) return createAct('commitment', 'claim', action);

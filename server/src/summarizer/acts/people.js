@@ -1,12 +1,15 @@
 import * as en from '../languages/en/first-names.js';
 import { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 import * as he from '../languages/he/first-names.js';
+import { matchPhraseAt } from '../text/phrases.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
+import { TASK_HEADINGS } from './cues.js';
 
 const FIRST_NAME_IDS = createWordIdSet([...en.FIRST_NAMES, ...he.FIRST_NAMES]);
 const MENTION_PREFIX = /(?:^|\s)@~?\s?$/;
 const MAX_MENTION_PREFIX_LENGTH = 4;
+const HEBREW_DATIVE = /^ל[א-ת]{2}/;
 const MAX_NAME_LENGTH = 2;
 export const PROPER_NAME = /^(?:[A-Z][a-z]+(?: [A-Z][a-z]*)?|(?:משפחת )?[א-ת]+)$/;
 
@@ -43,4 +46,12 @@ export function findPossessor(tokens, members) {
   const member = members.matchNameAt(nameTokens, 0);
   if (member?.end === nameTokens.length) return member.sender;
   return isFirstName(nameTokens[0]) && PROPER_NAME.test(name) ? name : null;
+}
+
+/** Returns `{ sender, end }` for the member in a Hebrew heading such as "משימה ליוסי", or null. */
+export function matchHeadingRecipient({ tokens }, members) {
+  const isHeading =
+    tokens.length === 2 && matchPhraseAt(tokens, 0, TASK_HEADINGS) && HEBREW_DATIVE.test(tokens[1].text);
+  const member = isHeading && members.matchNameAt(tokenizeWithoutTerms(tokens[1].text.slice(1)), 0);
+  return member ? { sender: member.sender, end: tokens.length } : null;
 }

@@ -24,6 +24,8 @@ const SENTENCE_FORMS = [
   { name: 'groupPlan', type: 'request', subjects: ['group'], tenses: ['future'] },
   { name: 'groupPlan', type: 'request', subjects: ['everyone'], tenses: ['present'], isQuestion: false },
   { name: 'polite', type: 'request', tenses: ['base', 'imperative'], modals: ASKING_MODALS },
+  // "Tom, mind picking up…?"
+  { name: 'favor', type: 'request', subjects: ['member', NO_SUBJECT], tenses: ['present'], modals: ['polite'], isQuestion: true },
   // "It would help if everyone brought…"
   { name: 'polite', type: 'request', subjects: ['everyone', 'group', 'listener'], tenses: ['past'], modals: ['wish'] },
   { name: 'favor', type: 'request', subjects: ['listener', 'member'], tenses: ['base'], modals: ['ability', 'future'], isQuestion: true },

@@ -23,7 +23,7 @@ export const TITLE_NOISE = parseList(`
   please, kindly, just, asap, myself, too, also, as well, maybe, possibly, quickly, really, actually, again, now
   later, instead, for me|us|you all?, at some point, at the latest, ok, btw, tbh, already, first thing, definitely
   from everyone, from all|each of you|us, on the day|night, before|by then, the day|night before, beforehand
-  ideally, at least, on priority, everyone, people, guys, is|are now? due, covered, fellas, folks, lads, for it
+  ideally, at least, on priority, everyone, people, guys, is|are now? due, due by, covered, fellas, folks, lads, for it
   that morning, in there, a|the week before, this week
 `);
 

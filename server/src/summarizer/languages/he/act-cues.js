@@ -77,7 +77,7 @@ export const MODALS = {
   `),
   future: parseList(`
     הולך, הולכת, מבטיח, מבטיחה, מתחייב, מתחייבת, מתנדב, מתנדבת, התנדב, התנדבה, לוקח|לוקחת על עצמי, עליי, עלי
-    תנו|תן|תני לי, אספיק, השבוע|הפעם? תורו|תורה|תורם של, הסכים, הסכימה, הבטיח, הבטיחה, התחייב, התחייבה
+    תנו|תן|תני לי, אספיק, השבוע|הפעם? תורו|תורה|תורם של, הסכים, הסכימה, התחייב, התחייבה
   `),
   wish: [],
   proposal: [],
@@ -182,6 +182,9 @@ export const VERBAL_NOUNS = {
   לפנות: ['פינוי'],
   לאסוף: ['איסוף'],
 };
+
+/** Nouns that head a task for the member who follows with the prefix ל. */
+export const TASK_HEADINGS = parseList('משימה, תזכורת');
 
 /** Words after bare things that ask everyone for them. */
 export const REQUEST_SUFFIXES = parseList('בבקשה, חובה');
