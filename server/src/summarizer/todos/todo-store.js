@@ -14,6 +14,8 @@ const MAX_ACT_COUNT = 8;
 /** A term that occurs in at most this share of the messages counts in full. So does any term of a very short chat. */
 const RARE_TERM_SHARE = 1 / 30;
 const RARE_TERM_MESSAGE_COUNT = 5;
+/** Bounds the search of a TermSet, which every reminder of a to-do can add to. */
+const MAX_TERM_COUNT = 200;
 const NO_TODOS = [];
 const NO_TERMS = [];
 
@@ -64,7 +66,7 @@ export class TodoStore {
   }
 
   addTerms(todo, terms, termSet = todo.terms) {
-    for (let index = 0; index < terms.length; index++) {
+    for (let index = 0; index < terms.length && termSet.values.length < MAX_TERM_COUNT; index++) {
       const term = terms[index];
       if (!todo.terms.has(term) && !todo.contextTerms.has(term)) appendToGroup(this.#todosByTerm, term, todo);
       termSet.add(term);
