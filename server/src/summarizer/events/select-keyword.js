@@ -76,6 +76,6 @@ export function selectKeyword(passage, members) {
     bestRating = Math.max(rating, bestRating);
   }
   keywords.forEach(compareKeyword);
-  if (day && bestRating < MAX_UNLISTED_RATING) findUnlistedKeywords(passage, members).forEach(compareKeyword);
+  if (day && bestRating <= MAX_UNLISTED_RATING) findUnlistedKeywords(passage, members).forEach(compareKeyword);
   return best;
 }
