@@ -28,9 +28,10 @@ export function getMinuteOfDay(value) {
   return parseDigits(value, 11, 13) * MINUTES_PER_HOUR + parseDigits(value, 14, 16);
 }
 
-/** Returns the milliseconds from 1970 to `value`, read as UTC. `Date.parse` is several times slower. */
+/** Returns the milliseconds from 1970 to the date and time `value`, read as UTC. `Date.parse` is several times slower. */
 export function parseTimeMs(value) {
-  return parseDayNumber(value) * DAY_MS + getMinuteOfDay(value) * MINUTE_MS + parseDigits(value, 17, 19) * SECOND_MS;
+  const second = parseDigits(value, 17, Math.min(value.length, 19));
+  return parseDayNumber(value) * DAY_MS + getMinuteOfDay(value) * MINUTE_MS + second * SECOND_MS;
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */

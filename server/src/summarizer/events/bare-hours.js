@@ -53,6 +53,8 @@ function createDateMatch(token, { tokens, message }) {
   const end = isHourRange(tokens) ? parseHour(tokens[2]) : null;
   return {
     value: toValue(start),
+    day: message.day,
+    dayNumber: message.dayNumber,
     endValue: end && toValue(end > start ? end : applyMeridiem(end, 'pm')),
     startOffset: token.startOffset,
     endOffset: token.endOffset,

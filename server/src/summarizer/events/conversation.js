@@ -1,4 +1,3 @@
-import { getDate } from '../dates/wall-clock.js';
 import { QUESTION_TYPES } from '../questions/cues.js';
 import { getLast } from '../text/collections.js';
 import { matchPhraseAt } from '../text/phrases.js';
@@ -70,9 +69,8 @@ export function isSmallTalk(message, chat) {
 
 /** Tells whether another member named the date of `day` just before `message`. */
 export function repeatsDay({ day, message, chat }) {
-  const date = getDate(day.value);
   const namesDate = ({ sender, dates }) =>
-    sender !== message.sender && dates.some(({ value }) => value.startsWith(date));
+    sender !== message.sender && dates.some(({ dayNumber }) => dayNumber === day.dayNumber);
   return findPrecedingMessage(message, chat, namesDate, MAX_CONFLICT_DISTANCE) !== null;
 }
 

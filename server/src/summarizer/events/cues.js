@@ -42,7 +42,7 @@ export function findCues(tokens) {
  */
 export function findLeadingCues({ clauses, dates, message }, cues) {
   if (cues === 0 || clauses.length === 1) return cues;
-  const lastDate = dates.findLast(({ isDeadline, value }) => !isDeadline && value >= message.day);
+  const lastDate = dates.findLast(({ isDeadline, dayNumber }) => !isDeadline && dayNumber >= message.dayNumber);
   if (!lastDate) return cues;
   const isInPlan = (clause) =>
     clause.startOffset < lastDate.endOffset &&

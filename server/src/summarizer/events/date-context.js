@@ -1,11 +1,11 @@
 // "Friday" and "the 23rd" usually mean the next such day, but not while the group is planning a later one.
 import {
   addDays,
-  getDate,
   getDateFields,
   getWeekday,
   getWeekdayOnOrAfter,
   getWeekdayOnOrBefore,
+  parseDayNumber,
 } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
@@ -35,12 +35,9 @@ function findDateBesideEvent({ day, anchor }, openEvents) {
 function findDateInConversation({ day, message, chat }) {
   const getKey = day.kind === 'weekday' ? getWeekday : (value) => getDateFields(value).day;
   const isSameDay = (date) =>
-    isExplicitDay(date) &&
-    !date.isDeadline &&
-    date.value >= getDate(day.value) &&
-    getKey(date.value) === getKey(day.value);
+    isExplicitDay(date) && !date.isDeadline && date.day >= day.day && getKey(date.value) === getKey(day.value);
   const earlier = findPrecedingMessage(message, chat, ({ kind, dates }) => kind !== 'poll' && dates.some(isSameDay));
-  return earlier ? getDate(earlier.dates.findLast(isSameDay).value) : undefined;
+  return earlier ? earlier.dates.findLast(isSameDay).day : undefined;
 }
 
 /** Reads "the flight is on the 23rd" as the first or last day of a trip. */
@@ -56,7 +53,7 @@ function findReferenceDate({ message, keyword, chat }, openEvents) {
   const event = keyword && openEvents.find((other) => other.date && other.keyword?.concept !== keyword.concept);
   const isHoliday = ({ kind }) => kind === 'holiday';
   const earlier = findPrecedingMessage(message, chat, ({ dates }) => dates.some(isHoliday));
-  return earlier ? getDate(earlier.dates.findLast(isHoliday).value) : event?.date;
+  return earlier ? earlier.dates.findLast(isHoliday).day : event?.date;
 }
 
 /** Reads "the day before at 4" and "at 3 on the day". Returns a DateMatch, or null. */
@@ -69,7 +66,8 @@ function findAdjacentDay(mention, openEvents) {
     direction.label === 'same' ? openEvents.filter(({ keyword }) => keyword?.category === 'occasion') : openEvents;
   const referenceDate = findReferenceDate(mention, events);
   if (!referenceDate) return null;
-  return { ...time, value: addDays(referenceDate, DAY_OFFSETS[direction.label]), endValue: null, kind: 'calendar' };
+  const day = addDays(referenceDate, DAY_OFFSETS[direction.label]);
+  return { ...time, value: day, day, dayNumber: parseDayNumber(day), endValue: null, kind: 'calendar' };
 }
 
 /** Sets the fields of `mention` that depend on the other events: `day`, `date` and `isTripTransport`. */
@@ -77,7 +75,7 @@ export function resolveDayInContext(mention, openEvents) {
   if (mention.time) mention.day ??= findAdjacentDay(mention, openEvents);
   const { day } = mention;
   if (!day) return;
-  mention.date = getDate(day.value);
+  mention.date = day.day;
   if (day.kind !== 'weekday' && day.kind !== 'dayOfMonth') return;
   const tripDate = findDateOfTrip(mention, openEvents);
   mention.date =

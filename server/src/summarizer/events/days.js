@@ -4,8 +4,6 @@ import { sumWeights } from '../text/model.js';
 import { findClauseOf } from './clauses.js';
 import { CUE, findCues, hasChangeCue, hasCue, isConclusion } from './cues.js';
 
-const DATE_LENGTH = 'YYYY-MM-DD'.length;
-
 const DAY_WEIGHTS = {
   followsChange: 3,
   isConclusion: 0.5,
@@ -17,15 +15,15 @@ const DAY_WEIGHTS = {
   isVague: -1,
 };
 
-export const hasTime = ({ value }) => value.length > DATE_LENGTH;
+export const hasTime = ({ value, day }) => value.length > day.length;
 export const isExplicitDay = ({ kind }) => kind === 'calendar' || kind === 'dayOfMonth';
 export const isVagueDay = ({ kind }) => kind === 'period' || kind === 'holiday' || kind === 'duration';
 
 /** Tells whether `date`, which `message` states, could be when an event starts. */
 export function isStartDate(date, message) {
-  if (date.isDeadline || date.isRejected || date.value < message.day) return false;
+  if (date.isDeadline || date.isRejected || date.dayNumber < message.dayNumber) return false;
   if (date.kind !== 'duration') return true;
-  const isMomentsAway = hasTime(date) && date.value.startsWith(message.day);
+  const isMomentsAway = hasTime(date) && date.dayNumber === message.dayNumber;
   const isPostponement = message.text.endsWith('later', date.endOffset);
   return !isMomentsAway && !isPostponement;
 }

@@ -1,5 +1,5 @@
 // Reads an end that is stated apart from the start: "leaves at 9, back by 3".
-import { addDays, countDaysBetween, getDate, getMinuteOfDay } from '../dates/wall-clock.js';
+import { addDays, countDaysBetween, getMinuteOfDay } from '../dates/wall-clock.js';
 import { getLast } from '../text/collections.js';
 import { findClauseOf } from './clauses.js';
 import { CUE, findCues, hasCue } from './cues.js';
@@ -30,7 +30,7 @@ export function findEndTime({ time, message }, startMinute) {
 export function findEndDate({ day, time, keyword, message }, startDate) {
   const end = findEndAfter(day, message) ?? findEndAfter(time, message);
   if (!end?.date.hasDay || keyword?.category === 'appointment') return null;
-  const date = resolveNear({ day: end.date, date: getDate(end.date.value), moveDirection: 'after' }, startDate);
+  const date = resolveNear({ day: end.date, date: end.date.day, moveDirection: 'after' }, startDate);
   const lastDate = end.role === 'return' && keyword?.category === 'disruption' ? addDays(date, -1) : date;
   return lastDate > startDate && countDaysBetween(startDate, lastDate) <= MAX_DURATION_DAYS ? lastDate : null;
 }

@@ -104,7 +104,7 @@ function describeDetails(mention) {
     hasVagueDay: day && isVagueDay(day),
     hasDayRange: day?.endValue && !time,
     isDateOpen: isDateOpen && !day,
-    isToday: day && act !== 'cancellation' && day.value.startsWith(message.day),
+    isToday: day && act !== 'cancellation' && day.dayNumber === message.dayNumber,
     hasTime: time !== null,
     isDateConflict: day && !time && !isDisruption(keyword) && repeatsDay(mention),
   };

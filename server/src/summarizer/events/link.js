@@ -1,4 +1,4 @@
-import { countDaysBetween, DAYS_PER_WEEK, getDate, getMinuteOfDay, parseDayNumber } from '../dates/wall-clock.js';
+import { countDaysBetween, DAYS_PER_WEEK, getMinuteOfDay, parseDayNumber } from '../dates/wall-clock.js';
 import { findBest, haveCommonValue, mapArray } from '../text/collections.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
@@ -76,7 +76,7 @@ function scoreNames(mention, event, hasSharedConcept, hasSharedModifier) {
 
 function namesOldDay(mention, event) {
   const isOldDay = (day) =>
-    isOnEventDay({ day, date: getDate(day.value), time: null, moveDirection: null, act: 'statement' }, event) &&
+    isOnEventDay({ day, date: day.day, time: null, moveDirection: null, act: 'statement' }, event) &&
     (day.isRejected || mayChangeDay(mention, event));
   return mention.otherDays.some(isOldDay);
 }
@@ -148,11 +148,9 @@ function findLikeliestEvent(mention, events) {
 /** Anyone's update can identify an event by its old day or time, or by moving it a few days. */
 function hasNearbyDate({ message, day, passageCues }, { date, time }) {
   const isMove = day !== null && hasCue(passageCues, CUE.rescheduling);
-  return message.dates.some(({ value, hasDay }) => {
+  return message.dates.some(({ value, day: namedDay, hasDay }) => {
     if (!hasDay) return time !== null && getMinuteOfDay(value) === time.start;
-    return (
-      date !== null && (isMove ? Math.abs(countDaysBetween(date, value)) <= DAYS_PER_WEEK : value.startsWith(date))
-    );
+    return date !== null && (isMove ? Math.abs(countDaysBetween(date, value)) <= DAYS_PER_WEEK : namedDay === date);
   });
 }
 

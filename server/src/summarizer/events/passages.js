@@ -1,4 +1,3 @@
-import { getDate } from '../dates/wall-clock.js';
 import { flatMapArray, getLast, mapArray } from '../text/collections.js';
 import { findBareHour } from './bare-hours.js';
 import { CHANGE_CUES, CUE, findCues, hasCue, settlesDate } from './cues.js';
@@ -64,7 +63,7 @@ function countNeighbours(anchor, entries, step) {
     const index = anchor.index + step * (count + 1);
     if (index < 0 || index >= entries.length) break;
     const entry = entries[index];
-    if (entry.day && getDate(entry.day.value) !== getDate(anchor.day?.value ?? '')) break;
+    if (entry.day && entry.day.dayNumber !== anchor.day?.dayNumber) break;
     if (entry.paragraphIndex !== anchor.paragraphIndex && !mayBeHeading) break;
     mayBeHeading &&= entry.keywords.length === 0;
   }
@@ -128,7 +127,7 @@ function splitByClause(passage) {
       keywords: keywords.filter((keyword) => keyword.clause === clause && !keyword.isBackground),
     }))
     .filter((part) => part.day && part.keywords.length > 0);
-  if (new Set(parts.map(({ day }) => getDate(day.value))).size < 2) return [passage];
+  if (new Set(parts.map(({ day }) => day.dayNumber)).size < 2) return [passage];
   const clauses = parts.map(({ clause }) => clause);
   return parts.map(({ clause, ...fields }) => ({
     ...passage,

@@ -1,6 +1,6 @@
 // Reads the messages that WhatsApp formats itself: event cards, their cancellation notices, places and polls.
 import { getCancelledEventName, parsePoll } from '@tachles/common';
-import { convertToWallClock, getTime } from '../dates/wall-clock.js';
+import { convertToWallClock, getDate, getTime, parseDayNumber } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { findBest, getLast } from '../text/collections.js';
@@ -74,7 +74,8 @@ function readEventCard(message, chat) {
   const nameText = readCardField(message, 'name') ?? description;
   const value = readCardTime(message, 'start', chat.timeZone);
   if (!nameText || !value) return null;
-  const day = { value, endValue: readCardTime(message, 'end', chat.timeZone), kind: 'calendar' };
+  const endValue = readCardTime(message, 'end', chat.timeZone);
+  const day = { value, day: getDate(value), dayNumber: parseDayNumber(value), endValue, kind: 'calendar' };
   const placeText = readCardField(message, 'place');
   return createStructuredMention(message, chat, nameText, {
     act: readCardField(message, 'cancelled') === 'true' ? 'cancellation' : 'statement',

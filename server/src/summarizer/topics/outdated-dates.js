@@ -8,11 +8,11 @@ import { QUOTE_CUES } from './cues.js';
 const MIN_SENTENCE_WORD_COUNT = 4;
 const MIN_CLAUSE_WORD_COUNT = 3;
 
-function isFinalDay({ value, kind }, { startAt, endAt, dueAt }) {
+function isFinalDay({ day, kind }, { startAt, endAt, dueAt }) {
   const finalValue = startAt ?? dueAt;
   // A bare weekday is resolved to the next one, but can mean one in a later week.
-  if (kind === 'weekday' && getWeekday(value) === getWeekday(finalValue)) return true;
-  return getDate(value) >= getDate(finalValue) && getDate(value) <= getDate(endAt ?? finalValue);
+  if (kind === 'weekday' && getWeekday(day) === getWeekday(finalValue)) return true;
+  return day >= getDate(finalValue) && day <= getDate(endAt ?? finalValue);
 }
 
 /** Tells whether `tokens` name the day on which `event` finally takes place. */

@@ -1,4 +1,4 @@
-import { getDate, getTime } from '../dates/wall-clock.js';
+import { getDate, getTime, parseTimeMs } from '../dates/wall-clock.js';
 import { collectFlags } from '../text/flags.js';
 import { isSameLine } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
@@ -57,7 +57,7 @@ function hasAny(keywords, targets) {
 /** Returns NaN if there is no start. An all-day event counts as starting at noon. */
 function getStartMs(event) {
   if (!event?.startAt) return NaN;
-  return Date.parse(`${getDate(event.startAt)}T${getTime(event.startAt) ?? '12:00'}Z`);
+  return parseTimeMs(`${getDate(event.startAt)}T${getTime(event.startAt) ?? '12:00'}`);
 }
 
 function isAftermath({ timeMs }, { startMs }) {

@@ -1,5 +1,4 @@
 // An announcement often relies on what was said before it: "the meeting" after "a family meeting".
-import { getDate } from '../../dates/wall-clock.js';
 import { haveCommonValue } from '../../text/collections.js';
 import { findLookbackStart, isSameConversation, listEarlierMessages } from '../conversation.js';
 import { CUE, findCues, hasCue } from '../cues.js';
@@ -48,9 +47,7 @@ function findFullerName({ keyword: { concept, category }, name: { terms }, date,
     .map((index) => chat.messages[index])
     .filter(isRecent);
   const isSameEvent = (keyword) =>
-    keyword.concept === concept &&
-    !keyword.isBackground &&
-    keyword.clause.dates.every(({ value }) => getDate(value) === date);
+    keyword.concept === concept && !keyword.isBackground && keyword.clause.dates.every(({ day }) => day === date);
   return findLastName(messages, chat.members, isSameEvent, (name) => name.modifierTerms.length > 0);
 }
 
