@@ -2,6 +2,7 @@
 import { createFilledArray } from '../text/collections.js';
 import { collectFlags } from '../text/flags.js';
 import { matchPhraseAt } from '../text/phrases.js';
+import { sharesTerm } from '../text/spans.js';
 import { getDelayMs, isShortChat, listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
 import { CONCLUSION_OPENINGS, NO_TRIGGERS, TRIGGERS } from './cues.js';
 import {
@@ -13,7 +14,6 @@ import {
   MAX_DISCUSSION_DELAY_MS,
   MAX_DISCUSSION_DISTANCE,
   MAX_REPLY_DISTANCE,
-  sharesTerm,
 } from './discussion.js';
 import { findRejection } from './rejections.js';
 import { findConclusion, isReadable, listStatements } from './statements.js';

@@ -1,10 +1,10 @@
 // Selects the sentences that tell a reader what a decision is about.
-import { sharesKeyword } from '../questions/overlap.js';
 import { hasPersonalPronoun } from '../questions/persons.js';
 import { flatMapArray } from '../text/collections.js';
 import { findPhrases, hasPhrase } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
 import { GREETINGS } from '../threads/cues.js';
+import { sharesKeyword } from '../threads/keywords.js';
 import { isInformative } from '../threads/wording.js';
 import { isAside } from './content.js';
 import { DECISION_CUES, OBJECT_PRONOUNS } from './cues.js';

@@ -40,16 +40,6 @@ const getDigits = ({ text }) => text.replace(NON_DIGITS, '');
 /** Tells whether `token` is the `number` token, as "£10" is "10". */
 export const isSameNumber = (token, number) => isNumber(token) && getDigits(token) === getDigits(number);
 
-/** Is apart from `sharesKeyword`, because V8 compares slowly where it has seen both numbers and objects. */
-export function sharesTerm(leftTerms, rightTerms) {
-  for (let leftIndex = 0; leftIndex < leftTerms.length; leftIndex++) {
-    for (let rightIndex = 0; rightIndex < rightTerms.length; rightIndex++) {
-      if (leftTerms[leftIndex] === rightTerms[rightIndex]) return true;
-    }
-  }
-  return false;
-}
-
 export function hasNumber(tokens, number) {
   for (let index = 0; index < tokens.length; index++) if (isSameNumber(tokens[index], number)) return true;
   return false;

@@ -1,16 +1,15 @@
 import { isSuggestion } from '../questions/answers.js';
-import { sharesKeyword } from '../questions/overlap.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { collectTerms } from '../text/spans.js';
+import { collectTerms, sharesTerm } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
 import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
-import { isNoun } from '../threads/keywords.js';
+import { isNoun, sharesKeyword } from '../threads/keywords.js';
 import { measureLength } from '../threads/passages.js';
 import { getDelayMs, isCitedByEvent, listFollowingPosts } from '../threads/posts.js';
 import { skipPreamble } from '../threads/wording.js';
 import { statesAmount } from './content.js';
 import { NEGATIONS, OWN_VERDICTS } from './cues.js';
-import { getStance, isAgreement, isNumber, isSameNumber, MAX_REPLY_DISTANCE, sharesTerm } from './discussion.js';
+import { getStance, isAgreement, isNumber, isSameNumber, MAX_REPLY_DISTANCE } from './discussion.js';
 import { listAnnouncingCues } from './statements.js';
 
 const MAX_SENDER_COUNT = 3;

@@ -1,8 +1,7 @@
-import { sharesKeyword } from '../questions/overlap.js';
 import { collectFlags } from '../text/flags.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
-import { isNoun } from '../threads/keywords.js';
+import { isNoun, sharesKeyword } from '../threads/keywords.js';
 import { getDelayMs } from '../threads/posts.js';
 import { statesAmount } from './content.js';
 import { ALL_CUES, NEGATIONS, SUBSTITUTION_ENDINGS } from './cues.js';

@@ -1,11 +1,11 @@
 // Finds what a choice was about, which the statement of its result often leaves out.
 import { findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { collectTerms } from '../text/spans.js';
+import { collectTerms, sharesTerm } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
 import { getDelayMs } from '../threads/posts.js';
 import { formatTokens, removePreamble } from '../threads/wording.js';
 import { CHOICE_SUBJECTS, DECISION_CUES, JOINT_QUESTIONS, SUBJECT_INTRODUCERS } from './cues.js';
-import { asksForOption, sharesTerm } from './discussion.js';
+import { asksForOption } from './discussion.js';
 import { findChoiceNoun, findHeading, findIntroducedLabel, formatLabel } from './labels.js';
 import { isReadable } from './statements.js';
 

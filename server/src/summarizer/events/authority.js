@@ -1,6 +1,7 @@
 // Decides which mentions may change an event. Most are only about getting there or what to bring.
 import { DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { flatMapArray, getLast } from '../text/collections.js';
+import { sharesTerm } from '../text/spans.js';
 import { findClauseOf } from './clauses.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { findPrecedingQuestion, isSameConversation } from './conversation.js';
@@ -88,7 +89,7 @@ function isSubjectOf(date, { keyword, name, cues }, event) {
 
 function hasOtherPlace(mention, event) {
   const place = event.place && getPlace(mention);
-  return place !== null && !place.terms.some((term) => event.place.terms.includes(term));
+  return place !== null && !sharesTerm(place.terms, event.place.terms);
 }
 
 /** Tells whether `mention` announces `event` again for another day, which moves it without saying so. */

@@ -1,5 +1,6 @@
 import { countDaysBetween, DAYS_PER_WEEK, getMinuteOfDay, parseDayNumber } from '../dates/wall-clock.js';
-import { findBest, haveCommonValue, mapArray } from '../text/collections.js';
+import { findBest, mapArray } from '../text/collections.js';
+import { sharesTerm } from '../text/spans.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
@@ -45,7 +46,7 @@ const WEIGHTS = {
 function isBackedByOrganizer(mention, event) {
   return (
     isFromOrganizer(mention, event) ||
-    (mention.responders !== null && haveCommonValue(mention.responders.accepting, event.organizers))
+    (mention.responders !== null && mention.responders.accepting.some((sender) => event.organizers.includes(sender)))
   );
 }
 
@@ -70,7 +71,7 @@ function scoreNames(mention, event, hasSharedConcept, hasSharedModifier) {
   if (hasSharedModifier) score += WEIGHTS.sharesModifier;
   else if (hasOwnModifier && getModifierTerms(event).length > 0) score += WEIGHTS.hasOtherModifier;
   if (keyword && keyword.concept === event.keyword?.concept) score += WEIGHTS.sharesHeadNoun;
-  if (event.place && haveCommonValue(event.place.terms, terms)) score += WEIGHTS.sharesPlace;
+  if (event.place && sharesTerm(event.place.terms, terms)) score += WEIGHTS.sharesPlace;
   return score;
 }
 
@@ -119,7 +120,7 @@ function scoreUpdate(mention, event, isOnlyEvent) {
   let score = 0;
   if (isBackedByOrganizer(mention, event)) score += WEIGHTS.isUpdateByOrganizer;
   if (isOnlyEvent && isUnnamedUpdate) score += WEIGHTS.isUpdateOfOnlyEvent;
-  if (haveCommonValue(event.mentions[0].anchor.terms, terms)) score += WEIGHTS.isUpdateWithSharedTerm;
+  if (sharesTerm(event.mentions[0].anchor.terms, terms)) score += WEIGHTS.isUpdateWithSharedTerm;
   if (isImminent) score += WEIGHTS.isUpdateOfImminentEvent;
   if (event.score < MIN_EVENT_SCORE) score += WEIGHTS.isUpdateOfDoubtfulEvent;
   return score;

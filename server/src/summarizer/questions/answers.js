@@ -1,10 +1,11 @@
 // Tells the cases in which a question is answered beyond doubt.
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
+import { sharesKeyword } from '../threads/keywords.js';
 import { getDelayMs } from '../threads/posts.js';
 import { getAnswerForm, givesReference, isTerse, tellsNews } from './answer-forms.js';
 import { BACK_REFERENCES, DETAIL_NOUNS, QUESTION_CUES, QUESTION_TYPES, REPORT_OPENINGS } from './cues.js';
-import { sharesKeyword, measureOverlap } from './overlap.js';
+import { measureOverlap } from './overlap.js';
 import { addressesAsker, findAnswerCues, saysYesOrNo } from './replies.js';
 
 const MIN_REPORT_OVERLAP = 0.25;

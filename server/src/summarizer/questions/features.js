@@ -1,6 +1,7 @@
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { HOUR_MS, MINUTE_MS } from '../text/time.js';
 import { LAUGHTER, SECOND_PERSON } from '../threads/cues.js';
+import { sharesKeyword } from '../threads/keywords.js';
 import { measureLength } from '../threads/passages.js';
 import { getDelayMs, listPrecedingPosts } from '../threads/posts.js';
 import { removePreamble } from '../threads/wording.js';
@@ -15,7 +16,6 @@ import {
 } from './cues.js';
 import { opensWithInversion } from './inversion.js';
 import { isEmphatic, isInquiry } from './question.js';
-import { sharesKeyword } from './overlap.js';
 import { findAnswerCues } from './replies.js';
 
 const CERTAIN_SIGNS = ['questionMark', 'inversion'];

@@ -1,11 +1,4 @@
-export function sharesKeyword(leftKeywords, rightKeywords) {
-  for (let leftIndex = 0; leftIndex < leftKeywords.length; leftIndex++) {
-    for (let rightIndex = 0; rightIndex < rightKeywords.length; rightIndex++) {
-      if (leftKeywords[leftIndex] === rightKeywords[rightIndex]) return true;
-    }
-  }
-  return false;
-}
+import { sharesKeyword } from '../threads/keywords.js';
 
 /** Returns the share of the question's keyword weight that `post` repeats. */
 export function measureOverlap({ keywords }, post) {

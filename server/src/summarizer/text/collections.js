@@ -11,11 +11,6 @@ export function createFilledArray(length, value) {
   return values;
 }
 
-export function haveCommonValue(left, right) {
-  for (let index = 0; index < left.length; index++) if (right.includes(left[index])) return true;
-  return false;
-}
-
 /** Appends `value` to the array that `groups` holds for `key`. */
 export function appendToGroup(groups, key, value) {
   const group = groups.get(key);

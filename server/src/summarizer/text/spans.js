@@ -44,6 +44,16 @@ export function collectTerms(tokens) {
   return terms;
 }
 
+/** Separate from `sharesKeyword`, because V8 is slower at a comparison that has seen both numbers and objects. */
+export function sharesTerm(leftTerms, rightTerms) {
+  for (let leftIndex = 0; leftIndex < leftTerms.length; leftIndex++) {
+    for (let rightIndex = 0; rightIndex < rightTerms.length; rightIndex++) {
+      if (leftTerms[leftIndex] === rightTerms[rightIndex]) return true;
+    }
+  }
+  return false;
+}
+
 /** Returns the language of most of `tokens`, or `defaultLanguage` on a tie. */
 export function detectLanguage(tokens, defaultLanguage) {
   let hebrewLead = 0;

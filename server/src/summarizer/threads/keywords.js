@@ -55,8 +55,12 @@ export class Keyword {
 
 export const isNoun = (keyword) => keyword.kind === 'subjectNoun' || keyword.kind === 'noun';
 
-export function sharesKeyword(keywords, otherKeywords) {
-  for (let index = 0; index < keywords.length; index++) if (otherKeywords.includes(keywords[index])) return true;
+export function sharesKeyword(leftKeywords, rightKeywords) {
+  for (let leftIndex = 0; leftIndex < leftKeywords.length; leftIndex++) {
+    for (let rightIndex = 0; rightIndex < rightKeywords.length; rightIndex++) {
+      if (leftKeywords[leftIndex] === rightKeywords[rightIndex]) return true;
+    }
+  }
   return false;
 }
 

@@ -1,5 +1,5 @@
 // An announcement often relies on what was said before it: "the meeting" after "a family meeting".
-import { haveCommonValue } from '../../text/collections.js';
+import { sharesTerm } from '../../text/spans.js';
 import { findLookbackStart, isSameConversation, listEarlierMessages } from '../conversation.js';
 import { CUE, findCues, hasCue } from '../cues.js';
 import { findKeywords } from '../keywords.js';
@@ -53,9 +53,9 @@ function findFullerName({ keyword: { concept, category }, name: { terms }, date,
 
 /** Matches "sealing the roof" for "they go up on the roof", and the subject of the conversation for a bare date. */
 function findMissingName({ name: ownName, mentions: [{ message, anchor }] }, chat) {
-  const sharesTerm = ({ terms }) => haveCommonValue((ownName ?? anchor).terms, terms);
+  const isRelated = ({ terms }) => sharesTerm((ownName ?? anchor).terms, terms);
   const isLeadIn = (earlier) => !ownName && isSameConversation(earlier, message);
-  const messages = listEarlierMessages(message, chat).filter((earlier) => isLeadIn(earlier) || sharesTerm(earlier));
+  const messages = listEarlierMessages(message, chat).filter((earlier) => isLeadIn(earlier) || isRelated(earlier));
   const isSubject = ({ category, clause }) =>
     NAMING_CATEGORIES.includes(category) &&
     clause.dates.length === 0 &&
@@ -64,7 +64,7 @@ function findMissingName({ name: ownName, mentions: [{ message, anchor }] }, cha
     messages,
     chat.members,
     isSubject,
-    (name, { clause }) => isLeadIn(clause.message) || sharesTerm(name),
+    (name, { clause }) => isLeadIn(clause.message) || isRelated(name),
   );
 }
 
