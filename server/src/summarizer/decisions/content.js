@@ -35,11 +35,11 @@ const BACKGROUND_CUES = ['consultation', 'minutes'];
 const LEAD_IN_END = /:|\s[-–]\s/;
 const COMPLEMENTIZER = /^(?:that$|ש..)/;
 const PRO_FORM = /^ones?$/;
-const KISS_FLAGS = createWordIdSet(['x', 'xx']);
+const KISS_WORDS = createWordIdSet(['x', 'xx']);
 const DIGIT = /\d/;
 
 const isOwnFuture = ({ subject, tense }) => subject === 'speaker' && tense === 'future';
-const isDecoration = ({ kind, wordId }) => kind === 'emoji' || KISS_FLAGS[wordId] === 1;
+const isDecoration = ({ kind, wordId }) => kind === 'emoji' || KISS_WORDS[wordId] === 1;
 const isContentToken = (token) => Boolean(token.term || token.date) || token.kind === 'number';
 const hasContent = (tokens) => tokens.some(isContentToken);
 const removeDecorations = (tokens) =>

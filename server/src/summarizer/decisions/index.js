@@ -19,6 +19,7 @@ const MIN_DECISION_SCORE = -0.5;
 const MAX_CANDIDATE_COUNT = 5000;
 /** A round of votes can be longer than other discussions. */
 const MAX_VOTING_DISTANCE = 20;
+const CHANGE_CUES = ['reversal', 'replacement'];
 const SCHEDULING_FORMS = ['conclusion', 'outcome', 'consultation', 'closure'];
 
 /** Tells whether a statement that is no decision on its own can still replace an earlier one. */
@@ -79,7 +80,7 @@ function readStatementDecision(statement, post, conversation, candidates) {
     subject,
     sources: agreement ? [sentence, agreement.message] : [sentence],
     isTentative: !isDecision || isBareReversal || ((hasNoKeyword || hasPronoun) && !subject),
-    change: cues.reversal ? 'reversal' : cues.replacement ? 'replacement' : null,
+    change: CHANGE_CUES.find((label) => cues[label]) ?? null,
     isBareOption: isOption,
     isVague: lacksSubject,
   };

@@ -136,7 +136,7 @@ function analyzeSentence(sentence, isRejection) {
   const isAsking = sentence.hasQuestionMark || (opensWithPlan && isComplementizer(sentence.tokens[0]));
   if (isAsking && (opensWithPlan || cues.closure)) {
     cues.proposal = true;
-    cues.closure &&= opensWithPlan;
+    if (!opensWithPlan) cues.closure = false;
   }
   const statement = { sentence, matches, cues, conclusion: findConclusion(sentence), content: null };
   markSettledPlan(statement);
@@ -203,7 +203,7 @@ function markMinutes(statements, members) {
     if (content.length === 0 || members.matchNameAt(content, 0)) continue;
     const hasTally = content.some((_, index) => skipTally(content, index) === content.length);
     if (isAnnouncement(statement) || hasTally || hasPhrase(content, PROVISIONS) || matchPhraseAt(content, 0, NEGATIONS))
-      cues.verdict = cues.minutes = true;
+      Object.assign(cues, { verdict: true, minutes: true });
   }
 }
 
@@ -213,7 +213,7 @@ export function isReadable({ kind, sentences, tokens }) {
 }
 
 /** Tells whether `statement` may decide something, or else closes a discussion without content. */
-function isResult(statement) {
+function decidesOrCloses(statement) {
   const closesDiscussion = statement.cues.verdict || statement.cues.closure;
   if (isCandidate(statement)) return hasOwnContent(statement) || closesDiscussion;
   return closesDiscussion && getContent(statement).length === 0;
@@ -233,5 +233,5 @@ export function listStatements(message, members, isAskerReturn, rejection) {
   }
   if (isAskerReturn && statements.length > 0) statements[0].conclusion ??= 'unmarked';
   markMinutes(statements, members);
-  return statements.filter((_, index) => !transferCues(statements, index)).filter(isResult);
+  return statements.filter((_, index) => !transferCues(statements, index)).filter(decidesOrCloses);
 }

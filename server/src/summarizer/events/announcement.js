@@ -44,14 +44,14 @@ function suppliesDay({ keyword, day, anchor, message }, mention) {
   return mention.keyword ? !keyword : keyword !== null && anchor.isQuestion && message !== mention.message;
 }
 
-/** Returns the latest unlinked mention of `earlierMessages`, or before `mention` in its own, that `supplies` it. */
-function findLeadIn(mention, earlierMessages, supplies, readMentions) {
+/** Returns the latest unlinked mention of `earlierMessages`, or before `mention` in its own, that `isLeadIn` for it. */
+function findLeadIn(mention, earlierMessages, isLeadIn, readMentions) {
   const mentions = flatMapArray([...earlierMessages, mention.message], readMentions);
   return mentions
     .slice(0, mentions.indexOf(mention))
     .filter(({ isLinked }) => !isLinked)
     .slice(-MAX_LEAD_IN_COUNT)
-    .findLast((earlier) => supplies(earlier, mention));
+    .findLast((earlier) => isLeadIn(earlier, mention));
 }
 
 /** Returns a copy of `mention` with the fields that its `leadIn` supplies, or `mention` itself if it has none. */
@@ -64,9 +64,9 @@ function completeMention(mention, readMentions) {
     const { keyword, name } = mention.keyword ? mention : leadIn;
     return { ...mention, leadIn, keyword, name, day: leadIn.day, date: leadIn.date, isAnswer: !mention.keyword };
   }
-  const supplies = needsName(mention) ? suppliesName : needsSubject(mention) && suppliesSubject;
+  const isLeadIn = needsName(mention) ? suppliesName : needsSubject(mention) && suppliesSubject;
   const leadIn =
-    supplies && findLeadIn(mention, listPrecedingMessages(message, chat).filter(mayNameEvent), supplies, readMentions);
+    isLeadIn && findLeadIn(mention, listPrecedingMessages(message, chat).filter(mayNameEvent), isLeadIn, readMentions);
   return leadIn ? { ...mention, leadIn, keyword: leadIn.keyword, name: leadIn.name } : mention;
 }
 

@@ -135,8 +135,7 @@ export function mayChangeDay(mention, event) {
   if (!day || !event.date || event.isCancelled) return false;
   if (act === 'proposal') return isAcceptedCounterProposal(mention, event);
   // The first date of a cancellation is the cancelled one, unless it says that the event moves.
-  if (act === 'cancellation')
-    return anchor.dates[0] !== day || hasCue(cues, CUE.rescheduling) || hasCue(cues, CUE.alteration);
+  if (act === 'cancellation') return anchor.dates[0] !== day || hasCue(cues, CUE.rescheduling | CUE.alteration);
   return act === 'statement' && (isReannouncement(mention, event) || isCorrection(mention, event));
 }
 

@@ -69,7 +69,7 @@ const MENTION_WEIGHTS = {
 /** Matches a clause of nothing but a name and a day: "The party is on Friday", "ביום ראשון אין גן". */
 function isPlainStatement(mention) {
   const { act, anchor, keyword, name, day, cues } = mention;
-  if (act === 'proposal' || act === 'aside' || hasCue(cues, CUE.personal) || hasCue(cues, CUE.past)) return false;
+  if (act === 'proposal' || act === 'aside' || hasCue(cues, CUE.personal | CUE.past)) return false;
   if (!keyword || keyword.isBackground || keyword.prefix === 'ל') return false;
   const { clause, category } = keyword;
   if (!clause.dates.includes(day) || anchor.message.sentences.some(isPlanQuestioned)) return false;
@@ -126,7 +126,7 @@ function isPastReport({ anchor, day, time, keyword }, cues) {
   if (hasCue(cues, CUE.past)) return true;
   // In "the pool is closed on Friday" and "practice is cancelled", the verb is a participle.
   if (isDisruptionPredicate(keyword) || hasCue(cues, CUE.cancellation)) return false;
-  if (day?.kind !== 'weekday' || time || hasCue(cues, CUE.confirmation) || hasCue(cues, CUE.rescheduling)) return false;
+  if (day?.kind !== 'weekday' || time || hasCue(cues, CUE.confirmation | CUE.rescheduling)) return false;
   const clause = anchor.clauses.find((candidate) => candidate.dates.includes(day));
   return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
 }
@@ -134,9 +134,8 @@ function isPastReport({ anchor, day, time, keyword }, cues) {
 function isBroadcast({ message, sentences, keyword, passageCues }) {
   const isWholeMessage = sentences.length === message.sentences.length;
   const cues = isWholeMessage ? passageCues : findCues(message.tokens.slice(0, MAX_BROADCAST_TOKEN_COUNT));
-  const isGroupNotice =
-    hasCue(cues, CUE.invitation) || hasCue(cues, CUE.confirmation) || keyword?.category === 'disruption';
-  return hasCue(cues, CUE.advert) || ((hasCue(cues, CUE.salesTalk) || hasCue(cues, CUE.timetable)) && !isGroupNotice);
+  const isGroupNotice = hasCue(cues, CUE.invitation | CUE.confirmation) || keyword?.category === 'disruption';
+  return hasCue(cues, CUE.advert) || (hasCue(cues, CUE.salesTalk | CUE.timetable) && !isGroupNotice);
 }
 
 function describeWording(mention) {
@@ -146,7 +145,7 @@ function describeWording(mention) {
     isEventCard: mention.isEventCard,
     isAnswer: mention.isAnswer,
     isTripTransport: mention.isTripTransport,
-    isAnnounced: hasCue(passageCues, CUE.announcement) || hasCue(passageCues, CUE.start),
+    isAnnounced: hasCue(passageCues, CUE.announcement | CUE.start),
     invitesGroup: hasCue(passageCues, CUE.invitation),
     isConfirmed: hasCue(passageCues, CUE.confirmation),
     isChange: act === 'change',

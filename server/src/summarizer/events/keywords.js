@@ -24,7 +24,7 @@ import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
 /**
  * The words that name or state an event.
  * @typedef {object} Keyword
- * @property {string} concept Its entry in the word table, which synonyms share, or else its term.
+ * @property {string | number} concept Its entry in the word table, which synonyms share, or else its term.
  * @property {'occasion' | 'meeting' | 'activity' | 'appointment' | 'disruption' | 'themed' | 'unlisted'} category
  * @property {boolean} isPredicate
  * @property {boolean} isBackground Only describes something else: "before practice", "class picnic".

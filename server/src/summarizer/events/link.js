@@ -165,7 +165,7 @@ function listRelatedEvents(mention, openEvents) {
   const namedEvents = openEvents.listByNameKeys([...terms, ...mapArray(keywords, ({ concept }) => concept)]);
   return openEvents.events.filter(
     (event, index) =>
-      (namedEvents.length > 0 && namedEvents.includes(event)) ||
+      namedEvents.includes(event) ||
       (date !== null && date === event.date) ||
       (index < MAX_CONVERSATION_EVENT_COUNT && isInConversation(mention, event)) ||
       (isUpdate && (isBackedByOrganizer(mention, event) || hasNearbyDate(mention, event))),

@@ -22,7 +22,8 @@ import { limitSentences } from './sentences.js';
  */
 
 const MAX_SENTENCE_DISTANCE = 3;
-const NONE = [];
+const NO_DAYS = [];
+const NO_CLAUSES = [];
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
 const UPDATE_CUES = CUE.confirmation | CHANGE_CUES | CUE.relocation | CUE.cancellation;
@@ -95,9 +96,9 @@ function createPassage(anchor, entries) {
     anchor: sentence,
     sentences: [sentence],
     day,
-    otherDays: message.dates.length > (day ? 1 : 0) ? listOtherDays(anchor, entries) : NONE,
+    otherDays: message.dates.length > (day ? 1 : 0) ? listOtherDays(anchor, entries) : NO_DAYS,
     bareHour,
-    foreignClauses: NONE,
+    foreignClauses: NO_CLAUSES,
     keywords,
     terms: message.terms,
     dates,

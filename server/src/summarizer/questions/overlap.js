@@ -9,5 +9,5 @@ export function measureOverlap({ keywords }, post) {
     totalWeight += keyword.weight;
     if (post.keywords.includes(keyword)) sharedWeight += keyword.weight;
   }
-  return sharedWeight && sharedWeight / totalWeight;
+  return sharedWeight / totalWeight;
 }

@@ -36,7 +36,7 @@ const EMPHATIC_PUNCTUATION = /\?\?|\?!|!\?/;
  * @property {object} sentence The message's main interrogative sentence.
  * @property {object[]} tokens Those of `sentence` after any preamble.
  * @property {object | null} premise The sentence before it, if the question refers to that.
- * @property {Record<string, boolean>} cues The labels of QUESTION_CUES.
+ * @property {import('../text/flags.js').Flags} cues Those of QUESTION_CUES.
  * @property {string} sign See `findQuestionSign`.
  * @property {boolean} asksForChoice Asks what the group should do, rather than for a fact.
  * @property {'time' | 'amount' | 'place' | 'person' | 'open' | 'polar'} type

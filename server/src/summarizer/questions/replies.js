@@ -1,5 +1,5 @@
 // Tells what a post after a question does.
-import { collectFlags } from '../text/flags.js';
+import { addFlags, collectFlags } from '../text/flags.js';
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { isCitedByEvent } from '../threads/posts.js';
 import {
@@ -20,13 +20,13 @@ const MAX_CUE_MESSAGE_TOKEN_COUNT = 12;
 const MAX_GREETING_TOKEN_COUNT = 2;
 const MAX_EXISTENTIAL_TOKEN_COUNT = 3;
 const MAX_QUALIFIED_ANSWER_TOKEN_COUNT = 4;
-const ECHO_CUES = { ...NO_ANSWER_CUES, echo: true };
+const ECHO_CUES = addFlags(NO_ANSWER_CUES, ['echo']);
 
 export function addressesAsker({ post }, { message: { tokens } }, members) {
   return tokens.length > 0 && members.matchNameAt(tokens, 0)?.sender === post.message.sender;
 }
 
-/** Returns the labels of ANSWER_CUES in `post`. A long post has none. */
+/** Returns the Flags of ANSWER_CUES in `post`. A long post has none. */
 export function findAnswerCues({ message: { text, tokens } }) {
   if (text === '+1') return ECHO_CUES;
   return tokens.length <= MAX_CUE_MESSAGE_TOKEN_COUNT ? collectFlags(tokens, ANSWER_CUES) : NO_ANSWER_CUES;

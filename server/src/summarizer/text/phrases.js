@@ -7,7 +7,7 @@ import { getWordId, NO_WORD_IDS, registerWord, UNLISTED_WORD_ID, WORD_ID_LIMIT }
 const ROOT_NODE = 0;
 const NODE_LIMIT = 2 ** 14;
 const MAX_LOOKBEHIND_TOKEN_COUNT = 4;
-/** So many `firstNodes` entries fill one cache line. */
+/** The number of `firstNodes` entries in one cache line. */
 const COLUMN_COUNT = 32;
 
 /** @typedef {{ start: number, end: number, label: string | true }} PhraseMatch Token indexes; `end` is exclusive. */

@@ -10,8 +10,8 @@ const DIGIT = /\d/;
 const CLAUSE_END = /[,;:()—•|]|\s[-–]|[-–]\s/;
 const AFTER_CLOSING_PUNCTUATION = /[^.!?…)"”'*]|$/;
 const HEBREW_RELATIVE_OPENING = /^[ול]?(?:מי|מה) ש(?!ם |לומ|עות )/;
-/** Up to so many tokens, searching an array for duplicates is faster than building a Set. */
-const MAX_LINEAR_SEARCH_LENGTH = 64;
+/** Up to this count, searching the terms so far is faster than building a Set. Most tokens add no term. */
+const MAX_LINEAR_SEARCH_TOKEN_COUNT = 64;
 
 const ABBREVIATIONS = new Set(en.ABBREVIATIONS);
 const CLAUSE_CONNECTOR_IDS = createWordIdSet([...en.CLAUSE_CONNECTORS, ...he.CLAUSE_CONNECTORS]);
@@ -35,7 +35,8 @@ const QUESTION_OPENINGS = compilePhrases([...en.QUESTION_OPENINGS, ...he.QUESTIO
 
 /** Returns the distinct terms of `tokens`. */
 export function collectTerms(tokens) {
-  if (tokens.length > MAX_LINEAR_SEARCH_LENGTH) return [...new Set(tokens.filter(hasTerm).map(({ term }) => term))];
+  if (tokens.length > MAX_LINEAR_SEARCH_TOKEN_COUNT)
+    return [...new Set(tokens.filter(hasTerm).map(({ term }) => term))];
   const terms = [];
   for (let index = 0; index < tokens.length; index++) {
     const { term } = tokens[index];

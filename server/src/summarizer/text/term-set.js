@@ -1,6 +1,10 @@
-/** A small set of terms. Most lookups fail, which a bit mask shows several times faster than a Set does. */
+/**
+ * A small set of terms, or of concepts, which are negative. Most lookups fail, which a bit mask shows several times
+ * faster than a Set does. The others search `values`.
+ */
 export class TermSet {
   values = [];
+  /** Has bit `term % 32` for every term that was ever added. */
   #mask = 0;
 
   constructor(terms = []) {

@@ -30,11 +30,12 @@ function listNeighbours(turns, message, step, count) {
   return neighbours;
 }
 
-/** The result must not be modified. So for `listFollowingTurns`. */
+/** The result is cached, and must not be modified. */
 export function listPrecedingTurns({ turns }, message) {
   return (turns[message.index].precedingTurns ??= listNeighbours(turns, message, -1, PRECEDING_TURN_COUNT));
 }
 
+/** The result is cached, and must not be modified. */
 export function listFollowingTurns({ turns }, message) {
   return (turns[message.index].followingTurns ??= listNeighbours(turns, message, 1, FOLLOWING_TURN_COUNT));
 }

@@ -92,7 +92,7 @@ function listUpcomingByMessage(messages, occasions) {
   let pending = [];
   let upcoming = [];
   let nextExpiryMs = Infinity;
-  const update = (timeMs) => {
+  const updateUpcoming = (timeMs) => {
     pending = pending.filter(({ expiryMs }) => expiryMs >= timeMs);
     upcoming = pending.slice(-MAX_UPCOMING_COUNT).reverse();
     nextExpiryMs = Math.min(...upcoming.map(({ expiryMs }) => expiryMs));
@@ -104,7 +104,7 @@ function listUpcomingByMessage(messages, occasions) {
       occasions[announcedCount].messageIndexes[0] <= index + MAX_LEAD_MESSAGE_COUNT
     )
       pending.push(occasions[announcedCount++]);
-    if (announcedCount > previousCount || timeMs > nextExpiryMs) update(timeMs);
+    if (announcedCount > previousCount || timeMs > nextExpiryMs) updateUpcoming(timeMs);
     return upcoming;
   });
 }

@@ -38,7 +38,7 @@ const ON_SITE_NOUN_KINDS = ['food', 'supply'];
  * @property {number} revision Counts its citations and assignments.
  * @property {{ dueDate: object | null, revision: number } | null} dueDateCache See `getCurrentDueDate`.
  * @property {object[]} sources The sentences to cite.
- * @property {number} searchIndex That of the store's last search that met it.
+ * @property {number} searchIndex The number of the store's last search that visited it, so that no search lists it twice.
  */
 
 /** @returns {Todo} */

@@ -46,7 +46,7 @@ export const completesTodo = ({ items, post }) =>
   items.some(({ done, sourceRefs }) => done && sourceRefs.at(-1) === post.index);
 
 /** Tells whether one of `keywords`, or its narrowest subject, is among `targets`. */
-function hasAny(keywords, targets) {
+function hasKeywordOrSubject(keywords, targets) {
   for (let index = 0; index < keywords.length; index++) {
     const { subjects } = keywords[index];
     if (targets.includes(keywords[index]) || (subjects.length > 0 && targets.includes(subjects[0]))) return true;
@@ -77,18 +77,18 @@ function findRelation({ excerpt, post, keywords, items, distance }, reader) {
   const { subject, discussion } = reader;
   const isEventSource = items.includes(subject.event);
   if (subject.event && !isEventSource && items.some(({ type }) => type === 'event')) return null;
-  if (hasAny(keywords, subject.keywords)) return 'name';
+  if (hasKeywordOrSubject(keywords, subject.keywords)) return 'name';
   if (isEventSource) return 'event';
   if (opensDigression(excerpt)) return null;
   const previous = reader.mentions.at(-1);
   const canContinue = namesSubject(previous) || previous?.relation === 'continuation';
   if (canContinue && isSameLine(previous.excerpt, excerpt)) return 'continuation';
   if (items.some((item) => isPreparation(item, post, subject.event))) return 'preparation';
-  const namesPastEvent = post.message.timeMs > reader.startMs && hasAny(keywords, subject.modifiers);
+  const namesPastEvent = post.message.timeMs > reader.startMs && hasKeywordOrSubject(keywords, subject.modifiers);
   if (namesPastEvent || isAftermath(post, reader)) return 'aftermath';
   if (!discussion) return null;
   if (distance === 0) return !subject.event && isListLine(excerpt) ? 'continuation' : null;
-  if (hasAny(keywords, reader.fields)) return 'field';
+  if (hasKeywordOrSubject(keywords, reader.fields)) return 'field';
   return discussion.isOpen && distance <= MAX_REPLY_DISTANCE ? 'reply' : null;
 }
 
@@ -108,7 +108,7 @@ function readPost(post, reader, { listItems, listKeywords }) {
   if (postItems.length === 0 && !mayHaveRelation(post, reader)) return;
   const { subject, mentions } = reader;
   const isCentral = ({ tokens }) =>
-    hasAny(listKeywords(tokens), subject.keywords) || (isAftermath(post, reader) && hasOutcomeCue(tokens));
+    hasKeywordOrSubject(listKeywords(tokens), subject.keywords) || (isAftermath(post, reader) && hasOutcomeCue(tokens));
   for (const excerpt of listExcerpts(post, isCentral)) {
     const items = postItems.filter((item) => isCitedBy(item, excerpt));
     const distance = reader.discussion ? post.index - reader.discussion.startIndex : null;
@@ -166,7 +166,8 @@ function findLeadIn(first, mentions, { listKeywords, listItems }) {
   const distance = message.index - post.index;
   if (distance === 0 || distance > MAX_LEAD_IN_DISTANCE || listItems(post).length > 0) return undefined;
   const isShared = (keyword) =>
-    isNoun(keyword) && mentions.some((mention) => hasAny(mention.keywords, [keyword, ...keyword.subjects]));
+    isNoun(keyword) &&
+    mentions.some((mention) => hasKeywordOrSubject(mention.keywords, [keyword, ...keyword.subjects]));
   const leadsIn = ({ excerpt, keywords }) =>
     keywords.some(isShared) ||
     (distance <= MAX_PROMPT_REPLY_DISTANCE && keywords.length > 1 && listItems(first.post).length === 0) ||

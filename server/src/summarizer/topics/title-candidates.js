@@ -34,7 +34,7 @@ const MAX_HEADING_TOKEN_COUNT = 4;
  * @property {'named' | 'omitted' | null} decisionRole In the titles of the thread's decisions, if it has any.
  */
 
-function findToken(tokens, keyword, getKeyword) {
+function findKeywordIndex(tokens, keyword, getKeyword) {
   for (let index = 0; index < tokens.length; index++) if (getKeyword(tokens[index]) === keyword) return index;
   return -1;
 }
@@ -42,7 +42,7 @@ function findToken(tokens, keyword, getKeyword) {
 /** An entry of a sign-up list is a detail, and each copy of the list would count it again. */
 function findOccurrence(post, keyword, getKeyword) {
   for (const sentence of post.sentences) {
-    const index = findToken(sentence.tokens, keyword, getKeyword);
+    const index = findKeywordIndex(sentence.tokens, keyword, getKeyword);
     if (index === -1 || isListEntry(sentence)) continue;
     if (findPhrases(sentence.tokens, IDIOMS).some(({ start, end }) => start <= index && index < end)) return null;
     const { tokens } = post.message;

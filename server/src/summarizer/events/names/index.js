@@ -14,9 +14,9 @@ import { readStatement } from './statement.js';
  * @typedef {object} Name
  * @property {string} text
  * @property {boolean} isBare Has nothing but the keyword.
- * @property {string[]} terms
- * @property {string[]} modifierTerms Without those of the keyword.
- * @property {string[]} concepts Those of the nouns by which a later mention may call the event.
+ * @property {number[]} terms
+ * @property {number[]} modifierTerms Without those of the keyword.
+ * @property {(string | number)[]} concepts Those of the nouns by which a later mention may call the event.
  * @property {{ text: string, elderGender: string | null } | null} owner See `findOwner`.
  */
 

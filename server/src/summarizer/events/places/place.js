@@ -15,7 +15,7 @@ import { getHebrewArticle } from '../words.js';
  * @property {boolean} hasAddedArticle `text` starts with the ה that a Hebrew preposition had absorbed.
  * @property {boolean} hasVenueNoun
  * @property {boolean} isRoute `text` has an origin and a destination: "Luton to Faro".
- * @property {string[]} terms
+ * @property {number[]} terms
  * @property {number} confidence A value of CONFIDENCE.
  * @property {import('../../text/spans.js').Span} sentence
  * @property {number} startOffset

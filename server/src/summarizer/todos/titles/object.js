@@ -72,9 +72,7 @@ export function formatObject(context, todo, draft, verb) {
     getListenerName: () => (isCommitment ? members.getFirstName(findListener(context, todo, act)) : null),
   };
   if (!filler) return formatWords(draft, 0, tokens.length, wording);
-  const [before, after] = [
-    formatWords(draft, 0, gap.start, wording),
-    formatWords(draft, gap.end, tokens.length, wording),
-  ];
+  const before = formatWords(draft, 0, gap.start, wording);
+  const after = formatWords(draft, gap.end, tokens.length, wording);
   return joinWords(joinWords(before, formatFiller(context, draft, verb)), after);
 }
