@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createDate, createDateTime, getWeekday } from '../../src/summarizer/dates/wall-clock.js';
+import { createDate, createDateTime, getWeekday, parseTimeMs } from '../../src/summarizer/dates/wall-clock.js';
 
 const SETTINGS = { seed: 1, numRuns: 500 };
 const dates = fc
@@ -13,6 +13,14 @@ test('getWeekday agrees with Date', () => {
     fc.property(dates, (date) => assert.equal(getWeekday(date), new Date(date).getUTCDay())),
     SETTINGS,
   );
+});
+
+test('parseTimeMs reads a time as UTC', () => {
+  assert.equal(parseTimeMs('2026-11-05T08:30:15'), Date.UTC(2026, 10, 5, 8, 30, 15));
+});
+
+test('parseTimeMs accepts a time without seconds', () => {
+  assert.equal(parseTimeMs('2026-11-05T23:59'), Date.UTC(2026, 10, 5, 23, 59));
 });
 
 test('createDateTime carries minutes outside the day over to other days', () => {

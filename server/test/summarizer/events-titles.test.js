@@ -23,6 +23,9 @@ const ROWS_BY_BEHAVIOUR = {
   'is not the event that a meeting plans': [
     ["Let's meet at Costa on 20 Nov at 10 to plan the fair", 'Meet-up at Costa'],
   ],
+  'is the subject of the date, not a themed noun before it': [
+    ['להוציא רכבים מהסמטה ערב קודם\nעדכון מהעירייה, האספלט נדחה לחמישי 19.11 ב-8:00', 'האספלט'],
+  ],
   'has the grade of a class': [["טקס כיתה ד' ביום חמישי ב-10:00", "טקס כיתה ד'"]],
   'is the winner of a vote': [
     [['Tom', 'How about a quiz night'], 'Gymkhana wins. Booked for 21 Nov at 10am', 'Gymkhana'],

@@ -3,9 +3,18 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { analyzeChat } from '../../src/summarizer/text/analyze-chat.js';
 import { buildItem } from '../../src/summarizer/text/build-item.js';
+import { sliceRange } from '../../src/summarizer/text/collections.js';
+import { addFlags, collectFlags, createFlags } from '../../src/summarizer/text/flags.js';
 import { createModel, sumWeights } from '../../src/summarizer/text/model.js';
 import { normalizeWord } from '../../src/summarizer/text/normalize.js';
-import { compilePhrases, findPhrase, getMatchedPrefix, matchPhraseAs } from '../../src/summarizer/text/phrases.js';
+import {
+  compilePhrases,
+  findPhrase,
+  getMatchedPrefix,
+  matchPhraseAs,
+  matchPhraseBefore,
+} from '../../src/summarizer/text/phrases.js';
+import { TermSet } from '../../src/summarizer/text/term-set.js';
 import { buildMessages } from '../support/messages.js';
 
 const analyzeMessage = (text, langHint = 'auto') => analyzeChat(buildMessages([text]), langHint).messages[0];
@@ -101,6 +110,90 @@ describe('phrases', () => {
     const table = compilePhrases(['take care']);
 
     assert.deepEqual(matchPhraseAs('take', tokenize('I took care'), 1, table), { start: 1, end: 3, label: true });
+  });
+
+  test('looks behind for the longest phrase that ends at an index', () => {
+    const table = compilePhrases(['to', 'next to']);
+
+    assert.deepEqual(matchPhraseBefore(tokenize('park next to school'), 3, table), { start: 1, end: 3, label: true });
+  });
+
+  test('finds no phrase behind an index that a phrase extends past', () => {
+    const table = compilePhrases(['next', 'next to']);
+
+    assert.equal(matchPhraseBefore(tokenize('park next to school'), 2, table), null);
+  });
+
+  test('looks behind over a slot of several tokens', () => {
+    const table = compilePhrases(['the sign-up|list']);
+
+    assert.equal(matchPhraseBefore(tokenize('the sign-up sheet'), 3, table).start, 0);
+  });
+
+  test('looks behind no further than four tokens', () => {
+    const table = compilePhrases(['at the end of the']);
+
+    assert.equal(matchPhraseBefore(tokenize('at the end of the road'), 5, table), null);
+  });
+});
+
+describe('Flags', () => {
+  const table = compilePhrases({ thanks: ['thank you'], joke: ['lol'], refusal: ['no way'] });
+
+  test('has a boolean for each label of the table', () => {
+    assert.deepEqual(collectFlags(tokenize('lol thank you'), table), { thanks: true, joke: true, refusal: false });
+  });
+
+  test('keeps no flag of an earlier text', () => {
+    collectFlags(tokenize('lol'), table);
+
+    assert.deepEqual(collectFlags(tokenize('hello'), table), { thanks: false, joke: false, refusal: false });
+  });
+
+  test('adds flags to a copy', () => {
+    const flags = createFlags(['thanks', 'joke']);
+
+    assert.deepEqual(addFlags(flags, ['joke']), { thanks: false, joke: true });
+    assert.deepEqual(flags, { thanks: false, joke: false });
+  });
+});
+
+describe('TermSet', () => {
+  test('stores a repeated term once', () => {
+    assert.deepEqual(new TermSet([7, 3, 7]).values, [7, 3]);
+  });
+
+  test('distinguishes values with the same mask bit', () => {
+    const terms = new TermSet([31]);
+
+    assert.deepEqual(
+      [31, 63, -1].map((term) => terms.has(term)),
+      [true, false, false],
+    );
+  });
+
+  test('deletes only one of two terms with the same mask bit', () => {
+    const terms = new TermSet([1, 33]);
+
+    terms.delete(1);
+
+    assert.deepEqual([terms.has(1), terms.has(33)], [false, true]);
+  });
+
+  test('tells whether it has any of several terms', () => {
+    const terms = new TermSet([5]);
+
+    assert.deepEqual([terms.hasAny([4, 5]), terms.hasAny([4]), terms.hasAny([])], [true, false, false]);
+  });
+});
+
+describe('sliceRange', () => {
+  test('includes the start and excludes the end', () => {
+    assert.deepEqual(sliceRange([1, 3, 3, 5, 8], 3, 8), [3, 3, 5]);
+  });
+
+  test('returns no numbers for a range between two of them', () => {
+    assert.deepEqual(sliceRange([1, 8], 2, 7), []);
   });
 });
 
