@@ -67,6 +67,16 @@ describe('a proposal', () => {
     assert.deepEqual(titles, ['What should we get grandma? A photo album']);
   });
 
+  test('is accepted by a reply that names the option and then agrees', () => {
+    const titles = extractTitles('decision', [
+      ['Dana', 'Should we get the coach a trophy?'],
+      ['Tom', 'Trophy. 👍'],
+      ['Noa', 'Trophy, agreed'],
+    ]);
+
+    assert.deepEqual(titles, ['Get the coach a trophy']);
+  });
+
   test('that several members accept cites the proposal and the agreement', () => {
     const [decision] = extractItems('decision', [
       ['Dana', 'Should we get the teacher a spa voucher?'],

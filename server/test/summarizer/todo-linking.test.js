@@ -296,3 +296,48 @@ test('does not assign a request to the person whom it quotes', () => {
 
   assert.equal(todo.assignedToAll, true);
 });
+
+describe('a promise after "never mind"', () => {
+  const listTasks = (messages) => extractTodosFrom(messages).map(({ title, assignee }) => [title, assignee]);
+
+  test('takes over the task that it names', () => {
+    const tasks = listTasks([
+      ['Dana', 'Tom, can you bring the cups on Thursday?'],
+      ['Tom', 'Sure'],
+      ['Dana', "Never mind, I'll bring the cups"],
+    ]);
+
+    assert.deepEqual(tasks, [['Bring the cups', 'Dana']]);
+  });
+
+  test('takes over the task whose object it leaves out', () => {
+    const tasks = listTasks([
+      ['דנה', 'מי יכול להביא כוסות ביום חמישי?'],
+      ['דנה', 'לא צריך, אני אביא'],
+    ]);
+
+    assert.deepEqual(tasks, [['להביא כוסות', 'דנה']]);
+  });
+
+  test('replaces the task if it names another thing', () => {
+    const tasks = listTasks([
+      ['Dana', 'Who can bring cups on Thursday?'],
+      ['Dana', "Never mind, I'll bring plates"],
+    ]);
+
+    assert.deepEqual(tasks, [['Bring plates', 'Dana']]);
+  });
+});
+
+test('a message that names a task and rejects its due day moves it', () => {
+  const todos = extractTodosFrom([
+    ['Dana', 'Tom, please bring the cups on Thursday'],
+    ['Tom', 'Sure'],
+    ['Dana', 'The cups are needed by Friday, not Thursday'],
+  ]);
+
+  assert.deepEqual(
+    todos.map(({ assignee, dueAt }) => [assignee, dueAt]),
+    [['Tom', '2026-11-06']],
+  );
+});

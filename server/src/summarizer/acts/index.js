@@ -36,7 +36,8 @@ import { listConcepts, listMarkerLabels, listPastVerbs, NO_MARKERS } from './mar
  * @property {string[]} addressees
  * @property {object[]} dueDates
  * @property {number[]} concepts See `listConcepts`.
- * @property {Turn[] | null} precedingTurns Set by `listPrecedingTurns`. So for `followingTurns`.
+ * @property {Turn[] | null} precedingTurns Set by `listPrecedingTurns` on first use.
+ * @property {Turn[] | null} followingTurns Set by `listFollowingTurns` on first use.
  */
 
 /** Bounds the work for one message, far above the longest real rota. */

@@ -21,11 +21,16 @@ const PLUS_ONE = /^\+ ?1\b|^1\+/;
  * @property {import('../threads/posts.js').Post[]} preceding
  */
 
+function matchWholeClause({ tokens }) {
+  const match = matchPhraseAt(tokens, 0, STANCES);
+  return match?.end === tokens.length ? match : null;
+}
+
 /** @returns {'agreement' | 'objection' | null} */
-export function getStance({ message: { text, tokens } }) {
+export function getStance({ message: { text, tokens, clauses } }) {
   if (tokens.length === 0) return null;
   if (tokens[0].kind === 'number' && PLUS_ONE.test(text)) return 'agreement';
-  const match = matchPhraseAt(tokens, 0, STANCES);
+  const match = matchPhraseAt(tokens, 0, STANCES) ?? (clauses.length === 2 ? matchWholeClause(clauses[1]) : null);
   if (!match || text.includes('?')) return null;
   if (match.label !== 'assent') return match.label;
   return match.end === tokens.length ? 'agreement' : null;

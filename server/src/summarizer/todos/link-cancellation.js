@@ -1,6 +1,8 @@
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/model.js';
 import { isForEveryone, isNear, isPlausible } from './todo.js';
+import { acceptTodo } from './transitions.js';
+import { measureVerbSimilarity } from './verb-similarity.js';
 
 /** Set by hand: a called-off task has no label to learn from. */
 const CANCELLATION_WEIGHTS = {
@@ -12,11 +14,9 @@ const CANCELLATION_WEIGHTS = {
   isUnlikely: -0.6,
 };
 
-/** Cancels the to-do to which "never mind" or "no need" in `turn` refers. */
-export function linkCancellation({ store }, turn) {
+/** Returns the to-do to which the "never mind" or "no need" of `utterance` refers, or null. */
+function findCalledOffTodo(store, turn, utterance) {
   const { message } = turn;
-  const utterance = turn.utterances.find(({ markers, sentence }) => markers.cancellation && !sentence.isQuestion);
-  if (!utterance) return;
   const scoreTodo = (todo) => {
     const isGroupTask = isForEveryone(todo);
     return sumWeights(CANCELLATION_WEIGHTS, {
@@ -30,6 +30,29 @@ export function linkCancellation({ store }, turn) {
   const candidates = store
     .findCandidates(message, turn.terms)
     .filter((todo) => todo.status !== 'done' && isPlausible(todo));
-  const todo = findBest(candidates, scoreTodo, 0);
-  if (todo) todo.status = 'cancelled';
+  return findBest(candidates, scoreTodo, 0);
+}
+
+/** Tells whether `act` promises what `todo` asked of others: "never mind, I'll bring them myself". */
+function isTakeOver(todo, { type, action, turn }) {
+  if (type !== 'commitment' || todo.assignee === turn.message.sender) return false;
+  return action.isAnaphoric ? measureVerbSimilarity(todo, action) > 0 : todo.terms.hasAny(action.terms);
+}
+
+/**
+ * Cancels the to-do that `turn` calls off, unless its sender promises to do it instead. Returns the act with that
+ * promise, which is then linked, or null.
+ */
+export function linkCancellation({ store }, turn) {
+  const utterance = turn.utterances.find(({ markers, sentence }) => markers.cancellation && !sentence.isQuestion);
+  const todo = utterance && findCalledOffTodo(store, turn, utterance);
+  if (!todo) return null;
+  const takeOver = turn.acts.find((act) => isTakeOver(todo, act));
+  if (!takeOver) {
+    todo.status = 'cancelled';
+    return null;
+  }
+  store.addAct(todo, takeOver);
+  acceptTodo(store, todo, takeOver.utterance.sentence);
+  return takeOver;
 }

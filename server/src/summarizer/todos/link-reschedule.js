@@ -1,4 +1,5 @@
 import { findDeadline, listDueDates } from '../acts/dates.js';
+import { getLast } from '../text/collections.js';
 import { getCurrentDueDate } from './due-date.js';
 import { isEvidentReschedule } from './evident-reschedule.js';
 import { getRescheduleFeatures } from './features/follow-up-features.js';
@@ -37,28 +38,41 @@ function canReschedule(context, todo, turn, sentence) {
   return getCurrentDueDate(context, todo)?.day !== deadline.day;
 }
 
+/** Tells whether `sentence` names `todo` and replaces its due day: "the cups are needed by Friday, not Thursday". */
+function correctsDueDate(context, todo, sentence) {
+  const isDueDay = ({ isRejected, day }) => isRejected && day === getCurrentDueDate(context, todo)?.day;
+  return todo.status !== 'done' && isLikely(todo) && todo.terms.hasAny(sentence.terms) && sentence.dates.some(isDueDay);
+}
+
+/** Returns the to-do for which `sentence` of `turn` gives a new date, or undefined. */
+function findRescheduledTodo(context, turn, sentence) {
+  const { store, model } = context;
+  const { message, terms, concepts } = turn;
+  const candidates = store.findCandidates(message, terms, concepts);
+  const corrected = sentence.dates.length > 1 && candidates.find((todo) => correctsDueDate(context, todo, sentence));
+  if (corrected) return corrected;
+  const options = candidates.filter(
+    (todo) => canReschedule(context, todo, turn, sentence) && !hasOtherPurpose(todo, turn),
+  );
+  if (options.length === 0) return undefined;
+  const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
+  const getFeatures = (todo) => getRescheduleFeatures(context, todo, turn, evidence);
+  const isEvident = (todo) => isEvidentReschedule(context, todo, turn, sentence);
+  return model.choose('reschedule', turn, options, getFeatures, MIN_RESCHEDULE_SCORE) ?? options.find(isEvident);
+}
+
 /**
  * Links a message that sets or moves the due date of a task: "you have until Monday", "will be Friday now". Returns the
  * to-do, or null.
  */
 export function linkReschedule(context, turn) {
-  const { store, model, occasions } = context;
-  const { message, terms, concepts } = turn;
   const givesNewDate = (sentence) =>
-    listDueDates(sentence).length > 0 && !sentence.clauses.some(occasions.isAnnouncement);
-  const sentences = message.sentences.filter(givesNewDate);
-  const sentence = sentences.findLast(findDeadline) ?? sentences.at(-1);
-  if (!sentence) return null;
-
-  const options = store
-    .findCandidates(message, terms, concepts)
-    .filter((todo) => canReschedule(context, todo, turn, sentence) && !hasOtherPurpose(todo, turn));
-  const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
-  const getFeatures = (todo) => getRescheduleFeatures(context, todo, turn, evidence);
-  const isEvident = (todo) => isEvidentReschedule(context, todo, turn, sentence);
-  const todo = model.choose('reschedule', turn, options, getFeatures, MIN_RESCHEDULE_SCORE) ?? options.find(isEvident);
+    listDueDates(sentence).length > 0 && !sentence.clauses.some(context.occasions.isAnnouncement);
+  const sentences = turn.message.sentences.filter(givesNewDate);
+  const sentence = sentences.findLast(findDeadline) ?? getLast(sentences);
+  const todo = sentence && findRescheduledTodo(context, turn, sentence);
   if (!todo) return null;
   todo.reschedule = sentence;
-  store.cite(todo, sentence);
+  context.store.cite(todo, sentence);
   return todo;
 }

@@ -53,8 +53,9 @@ export function linkTurn(context, turn) {
   const { utterances, markers, listEntries, dueDates } = turn;
   if (utterances.length === 0) return;
   const hasActs = turn.acts.length > 0;
-  const acts = hasActs ? selectActs(context, turn) : turn.acts;
-  if (markers.cancellation) linkCancellation(context, turn);
+  let acts = hasActs ? selectActs(context, turn) : turn.acts;
+  const takeOver = markers.cancellation && linkCancellation(context, turn);
+  if (takeOver) acts = acts.filter((act) => act !== takeOver);
   if (listEntries.length > 0) {
     linkActs(context, acts, null);
     linkListEntries(context, turn);

@@ -78,7 +78,7 @@ const isAdjacentTaskNoun = ({ phrase, position, distance }) =>
  * option, or a task noun that can win. An unlisted noun there wins only if the search `acceptsAnyNoun`.
  */
 function isRelevant({ gap, options }, sentence, acceptsAnyNoun) {
-  if (gap && (acceptsAnyNoun || requiresPerson(gap) || gap.objectClass === 'counterpart')) return true;
+  if (acceptsAnyNoun || (gap && (requiresPerson(gap) || gap.objectClass === 'counterpart'))) return true;
   for (const { phrase } of options) if (sentence.terms.includes(phrase.head.term)) return true;
   return !options.some(isAdjacentTaskNoun) && sentence.tokens.some(getTaskNounKind);
 }
@@ -94,19 +94,15 @@ function addLaterOptions(context, search) {
 
 /** Adds the candidates before the act of `search`, and those in later sources of its to-do. */
 export function collectOptions(context, search, minScore) {
-  const isStrict = minScore > MAX_DISTANT_SCORE;
   const { clause, verbToken, tokens } = search.act.action;
   const { sentence, message } = clause;
-  const maxDistance = isStrict ? NEAR_SENTENCE_COUNT : FAR_SENTENCE_COUNT;
+  const maxDistance = minScore > MAX_DISTANT_SCORE ? NEAR_SENTENCE_COUNT : FAR_SENTENCE_COUNT;
   addOptions(context, search, sentence, 'sameSentence', 0, (verbToken ?? getTokenAt(tokens, 0) ?? clause).startOffset);
   let distance = 0;
   for (; distance < sentence.index && distance < maxDistance; distance++)
     addOptions(context, search, message.sentences[sentence.index - distance - 1], 'sameMessage', distance);
   addLaterOptions(context, search);
-  // An earlier message hardly ever has a likely subject.
-  if (!search.gap && minScore >= 0 && search.options.length === 0) return;
-
-  const acceptsAnyNoun = !isStrict && search.options.length === 0;
+  const acceptsAnyNoun = search.options.length === 0;
   const preceding = listPrecedingSentences(context, sentence);
   for (; distance < preceding.length && distance < maxDistance; distance++) {
     if (isRelevant(search, preceding[distance], acceptsAnyNoun))

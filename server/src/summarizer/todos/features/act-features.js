@@ -1,10 +1,11 @@
 import { findAmountIndex } from '../../acts/amounts.js';
-import { SENDER_PRONOUNS } from '../../acts/cues.js';
+import { MARKERS, SENDER_PRONOUNS } from '../../acts/cues.js';
 import { findDeadline, isDeadline, listDueDates } from '../../acts/dates.js';
 import { getListMarker } from '../../acts/enumeration.js';
 import { NO_MARKERS } from '../../acts/markers.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { getLast, sliceRange } from '../../text/collections.js';
+import { collectFlags } from '../../text/flags.js';
 import { hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
 import { isContinuation, isOffer, isShortChat, listFollowingTurns, listPrecedingTurns } from '../context.js';
@@ -69,14 +70,25 @@ function listNearbyDates(sentence, nextTurn) {
   return next?.dates.length > 0 ? [...listDueDates(sentence), ...listDueDates(next)] : listDueDates(sentence);
 }
 
+/** Tells whether `act` is a promise that replaces what its sentence calls off: "never mind, I'll bring plates". */
+function isReplacement({ type, action: { clause } }) {
+  const isCancellation = ({ index, tokens }) => index < clause.index && collectFlags(tokens, MARKERS).cancellation;
+  return type === 'commitment' && clause.sentence.clauses.some(isCancellation);
+}
+
 /** Tells whether `act` is called off, or was sent to the wrong chat, for which the sender's bare "oops" is enough. */
-function isDismissed({ utterance, turn }, following) {
+function isDismissed(act, following) {
+  const { utterance, turn } = act;
   const [next] = following;
   const isRetracted =
     next?.markers.retraction &&
     next.message.tokens.length <= MAX_RETRACTION_LENGTH &&
     isContinuation(turn.message, next.message);
-  return isRetracted || following.some(({ markers }) => markers.dismissal) || utterance.markers.cancellation;
+  return (
+    isRetracted ||
+    following.some(({ markers }) => markers.dismissal) ||
+    (utterance.markers.cancellation && !isReplacement(act))
+  );
 }
 
 function getSharedFeatures(context, act, following) {
