@@ -12,10 +12,10 @@ import { inferDateOrder } from '../summarizer/dates/date-order.js';
 import { findDates } from '../summarizer/dates/index.js';
 import { countMinutes } from '../summarizer/dates/parsers/duration.js';
 import { findPostponement } from '../summarizer/dates/postponement.js';
+import { DAYS_PER_WEEK } from '../summarizer/dates/wall-clock.js';
 import { tokenizeWithoutTerms } from '../summarizer/text/tokens.js';
 import { getWordSet } from '../lib/words.js';
 
-const DAYS_PER_WEEK = 7;
 const HOURS_PER_PERIOD = 12;
 const WEEKDAY_KINDS = ['weekday', 'qualifiedWeekday'];
 const WORD_SEPARATOR = /[^\p{L}\p{N}]+/u;
@@ -33,8 +33,8 @@ function parseTimeExpressions({ text, sentAt }, dateOrder) {
 /** The summarizer reads "Friday" in the week of the event, which need not be the week of the message. */
 function statesDay({ dates, postponement }, day) {
   if (postponement && countMinutes(postponement) === null) return true;
-  return dates.some(({ value, kind, hasDay }) => {
-    const dayCount = parseDayNumber(value) - parseDayNumber(day);
+  return dates.some(({ dayNumber, kind, hasDay }) => {
+    const dayCount = dayNumber - parseDayNumber(day);
     return hasDay && (WEEKDAY_KINDS.includes(kind) ? dayCount % DAYS_PER_WEEK : dayCount) === 0;
   });
 }

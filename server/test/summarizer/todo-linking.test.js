@@ -298,34 +298,32 @@ test('does not assign a request to the person whom it quotes', () => {
 });
 
 describe('a promise after "never mind"', () => {
-  const listTasks = (messages) => extractTodosFrom(messages).map(({ title, assignee }) => [title, assignee]);
-
   test('takes over the task that it names', () => {
-    const tasks = listTasks([
+    const todos = extractTodosFrom([
       ['Dana', 'Tom, can you bring the cups on Thursday?'],
       ['Tom', 'Sure'],
       ['Dana', "Never mind, I'll bring the cups"],
     ]);
 
-    assert.deepEqual(tasks, [['Bring the cups', 'Dana']]);
+    assert.deepEqual(listAssignments(todos), [['Bring the cups', 'Dana']]);
   });
 
   test('takes over the task whose object it leaves out', () => {
-    const tasks = listTasks([
+    const todos = extractTodosFrom([
       ['דנה', 'מי יכול להביא כוסות ביום חמישי?'],
       ['דנה', 'לא צריך, אני אביא'],
     ]);
 
-    assert.deepEqual(tasks, [['להביא כוסות', 'דנה']]);
+    assert.deepEqual(listAssignments(todos), [['להביא כוסות', 'דנה']]);
   });
 
   test('replaces the task if it names another thing', () => {
-    const tasks = listTasks([
+    const todos = extractTodosFrom([
       ['Dana', 'Who can bring cups on Thursday?'],
       ['Dana', "Never mind, I'll bring plates"],
     ]);
 
-    assert.deepEqual(tasks, [['Bring plates', 'Dana']]);
+    assert.deepEqual(listAssignments(todos), [['Bring plates', 'Dana']]);
   });
 });
 

@@ -3,7 +3,7 @@ import { getLast } from '../text/collections.js';
 import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { getWordAt, hasTerm } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
-import { findLexiconEntry, findLexiconForm } from '../threads/lexicon.js';
+import { findLexiconForm, isGeneralWord } from '../threads/lexicon.js';
 import { skipPreamble } from '../threads/wording.js';
 import {
   ASIDES,
@@ -46,7 +46,7 @@ const removeDecorations = (tokens) =>
   tokens.some(isDecoration) ? tokens.filter((token) => !isDecoration(token)) : tokens;
 
 /** Matches a content word that is not as general as "thing" or "good". */
-export const isSpecific = (token) => token.term !== null && findLexiconEntry(token)?.lemma !== null;
+export const isSpecific = (token) => token.term !== null && !isGeneralWord(token);
 
 /** Matches "that", and a Hebrew word with the prefix ש. */
 export function isComplementizer(token) {

@@ -45,10 +45,7 @@ const getDigits = ({ text }) => text.replace(NON_DIGITS, '');
 /** Tells whether `token` is the `number` token, as "£10" is "10". */
 export const isSameNumber = (token, number) => isNumber(token) && getDigits(token) === getDigits(number);
 
-export function hasNumber(tokens, number) {
-  for (let index = 0; index < tokens.length; index++) if (isSameNumber(tokens[index], number)) return true;
-  return false;
-}
+export const hasNumber = (tokens, number) => tokens.some((token) => isSameNumber(token, number));
 
 /** Tells whether an option can answer `sentence`: "Hotel or Airbnb", "What do we buy?". */
 export function asksForOption({ isQuestion, tokens }) {

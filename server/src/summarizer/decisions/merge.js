@@ -73,7 +73,6 @@ function isRestatement(earlier, later) {
 function followsObstacle(earlier, { discussion: { post, preceding }, statement }) {
   const statesObstacle = ({ message, keywords }) =>
     message.index > getPost(earlier).index &&
-    sharesKeyword(earlier.keywords, keywords) &&
     keywords.some((keyword) => keyword.kind !== 'verb' && earlier.keywords.includes(keyword)) &&
     collectFlags(message.tokens, ALL_CUES).obstacle;
   if (statesObstacle(post)) return true;

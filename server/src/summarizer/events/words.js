@@ -3,17 +3,13 @@ import { getTokenAt } from '../text/tokens.js';
 
 export { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 
-const ASCII_LIMIT = 128;
-const CODE_OF_A = 'A'.charCodeAt(0);
-const CODE_OF_Z = 'Z'.charCodeAt(0);
 const CAPITALIZED = /^\p{Lu}/u;
 const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;
 const HEBREW_DEFINITE_ADJECTIVE = /^ה(?:.{3,}ית?|(?:חדש|יש[ןנ]|גדול|קט[ןנ]|ראשו[ןנ]|אחרו[ןנ]|קבוע)ה?|משותפ?[ףת])$/;
 const TITLE_ABBREVIATION = /^(?:St|Dr|Mrs?|Ms|Mt|vs)$/;
 
 export function isCapitalized(token) {
-  const code = token.text.charCodeAt(0);
-  return code < ASCII_LIMIT ? code >= CODE_OF_A && code <= CODE_OF_Z : CAPITALIZED.test(token.text);
+  return CAPITALIZED.test(token.text);
 }
 
 /** Returns ה if a noun that loses its `prefix` still needs the article, as באולם החדש does for its adjective. */

@@ -4,7 +4,7 @@ import { collectFlags } from '../text/flags.js';
 import { findPhrases, hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
 import { HOUR_MS } from '../text/time.js';
 import { SUBJECT_SHIFTS } from '../threads/cues.js';
-import { findLexiconEntry } from '../threads/lexicon.js';
+import { isGeneralWord } from '../threads/lexicon.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
 import { listPrecedingPosts } from '../threads/posts.js';
 import { isInformative, removePreamble } from '../threads/wording.js';
@@ -72,7 +72,7 @@ function hasDefiniteCompound(words) {
 function namesOwnSubject(tokens) {
   const words = removePhrases(tokens, LOGISTICS_WORDS);
   if (hasDefiniteCompound(words)) return true;
-  const isSubject = (token) => isNounAt(tokens, tokens.indexOf(token)) && findLexiconEntry(token)?.lemma !== null;
+  const isSubject = (token) => isNounAt(tokens, tokens.indexOf(token)) && !isGeneralWord(token);
   return hasPhrase(tokens, SUBJECT_PREDICATES) && removePhrases(words, EVENT_PARTS).some(isSubject);
 }
 

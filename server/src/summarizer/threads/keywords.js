@@ -1,4 +1,4 @@
-import { createFilledArray, mapArray, removeDuplicates } from '../text/collections.js';
+import { createFilledArray, getLast, mapArray, removeDuplicates } from '../text/collections.js';
 import { findLexiconEntry } from './lexicon.js';
 
 /** In a shorter chat, the words of its only topic would count as common. */
@@ -13,16 +13,13 @@ export class Keyword {
   weight = 0;
   /** The Keywords of the subjects of a subject noun, the narrowest first. */
   subjects = NO_KEYWORDS;
-  postCount = 0;
+  /** The posts that have it; for a word, in chat order. */
+  posts = [];
   /** The index of the latest post with it that `splitPassages` has read. */
   lastPostIndex = -1;
   /** The indexes of the two latest threads with it that `linkPassages` has built. */
   latestThreadIndex = -1;
   previousThreadIndex = -1;
-  #lastPost = null;
-  /** The posts before `#lastPost`, as a linked list of `{ post, previous }`. Few keywords ever need an array. */
-  #previous = null;
-  #posts = null;
 
   /**
    * @param {'subjectNoun' | 'noun' | 'name' | 'verb' | 'other' | 'subject' | 'date' | 'event' | 'todo'} kind
@@ -37,19 +34,13 @@ export class Keyword {
 
   /** Adds this keyword to `post`, unless that is the last post that got it. */
   addTo(post) {
-    if (this.#lastPost === post) return;
-    if (this.#lastPost) this.#previous = { post: this.#lastPost, previous: this.#previous };
-    this.#lastPost = post;
-    this.postCount++;
+    if (getLast(this.posts) === post) return;
+    this.posts.push(post);
     post.keywords.push(this);
   }
 
-  /** The posts that have it; for a word, in chat order. Every post must have its keywords. */
-  get posts() {
-    if (this.#posts) return this.#posts;
-    const posts = this.#lastPost ? [this.#lastPost] : [];
-    for (let node = this.#previous; node; node = node.previous) posts.push(node.post);
-    return (this.#posts = posts.reverse());
+  get postCount() {
+    return this.posts.length;
   }
 }
 

@@ -1,6 +1,6 @@
 import { findAmountIndex } from '../acts/amounts.js';
 import { getUtterance } from '../acts/index.js';
-import { getLast } from '../text/collections.js';
+import { flatMapArray, getLast, removeDuplicates } from '../text/collections.js';
 import { hasPhrase, removePhrases } from '../text/phrases.js';
 import { isSameLine, splitAtBoundaries } from '../text/spans.js';
 import { hasTerm } from '../text/tokens.js';
@@ -23,15 +23,6 @@ const isInformative = ({ tokens, terms }) =>
 
 const compareSentences = (left, right) => left.message.index - right.message.index || left.index - right.index;
 
-/** Inserts `sentence` into `sentences`, which are in chat order, unless they have it. */
-function addSentence(sentences, sentence) {
-  let index = sentences.length;
-  while (index > 0 && compareSentences(sentences[index - 1], sentence) > 0) index--;
-  if (index > 0 && sentences[index - 1] === sentence) return;
-  if (index === sentences.length) sentences.push(sentence);
-  else sentences.splice(index, 0, sentence);
-}
-
 function startsLateInLine({ message: { sentences }, index, startOffset }) {
   let firstIndex = index;
   while (firstIndex > 0 && isSameLine(sentences[firstIndex - 1], sentences[index])) firstIndex--;
@@ -48,20 +39,21 @@ function isRelated(context, source, sentence) {
   return isContext || hasAmountOrLink(sentence);
 }
 
+/** Returns `source` with the related sentences beside it. */
+function listRelatedSentences(context, source) {
+  const { message, index } = source;
+  return message.sentences
+    .slice(Math.max(index - NEIGHBOUR_SENTENCE_COUNT, 0), index + NEIGHBOUR_SENTENCE_COUNT + 1)
+    .filter((sentence) => sentence === source || isRelated(context, source, sentence));
+}
+
 /** Returns the sentences that the detail of `todo` quotes, in chat order. */
 function listQuotedSentences(context, todo, background) {
-  const quoted = [];
-  let sourceCount = 0;
-  for (const source of todo.sources) {
-    if (!isContinuation(todo.message, source.message) || ++sourceCount > MAX_SENTENCE_COUNT) continue;
-    const { sentences } = source.message;
-    const end = Math.min(source.index + NEIGHBOUR_SENTENCE_COUNT + 1, sentences.length);
-    for (let index = Math.max(source.index - NEIGHBOUR_SENTENCE_COUNT, 0); index < end; index++) {
-      if (index === source.index || isRelated(context, source, sentences[index])) addSentence(quoted, sentences[index]);
-    }
-  }
-  for (const sentence of background) addSentence(quoted, sentence);
-  return quoted;
+  const sources = todo.sources
+    .filter(({ message }) => isContinuation(todo.message, message))
+    .slice(0, MAX_SENTENCE_COUNT);
+  const related = flatMapArray(sources, (source) => listRelatedSentences(context, source));
+  return removeDuplicates([...related, ...background]).sort(compareSentences);
 }
 
 /** Returns the punctuation that `sentence` needs before another sentence. */

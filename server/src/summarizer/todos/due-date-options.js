@@ -1,8 +1,8 @@
 import { PRECEDING_WORDS } from '../acts/cues.js';
-import { addDays } from '../dates/wall-clock.js';
+import { addDays, DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { mapArray } from '../text/collections.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import { canBeFor, countDaysToWeekday, listOccasionReferences, namesOccasion, WEEK_DAY_COUNT } from './occasions.js';
+import { canBeFor, countDaysToWeekday, listOccasionReferences, namesOccasion } from './occasions.js';
 
 /**
  * A day on which a to-do may be due. It has both a `statedDate` and an `occasion` where an event has moved from that
@@ -19,7 +19,7 @@ const isOwnDate = ({ position, date }) => position === 'source' || position === 
 /** Returns the day on which `todo` is due for an event on `eventDay`. */
 function getDueDay(todo, eventDay) {
   if (!todo.refersToOccasion) return eventDay;
-  if (todo.acts.some((act) => act.utterance.markers.weekBefore)) return addDays(eventDay, -WEEK_DAY_COUNT);
+  if (todo.acts.some((act) => act.utterance.markers.weekBefore)) return addDays(eventDay, -DAYS_PER_WEEK);
   return todo.acts.some((act) => act.utterance.markers.dayBefore) ? addDays(eventDay, -1) : eventDay;
 }
 
@@ -47,7 +47,7 @@ function resolveWeekdayBefore({ day, date, sentence }, occasions) {
   const match = matchPhraseAt(tokens, tokens.findLastIndex((token) => token.date === date) + 1, PRECEDING_WORDS);
   const isAdverb = match && (sentence.language === 'he' || tokens[match.start].separator !== ' ');
   const occasion = isAdverb && occasions.find((other) => other.day > day);
-  return occasion ? addDays(occasion.day, -(countDaysToWeekday(day, occasion.day) || WEEK_DAY_COUNT)) : null;
+  return occasion ? addDays(occasion.day, -(countDaysToWeekday(day, occasion.day) || DAYS_PER_WEEK)) : null;
 }
 
 /** Returns a DueDateOption for each of `statedDates` that suits `todo`. */

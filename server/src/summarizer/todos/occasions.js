@@ -1,9 +1,8 @@
 import { DEADLINE_PREPOSITIONS } from '../acts/cues.js';
-import { addDays, getWeekday } from '../dates/wall-clock.js';
+import { addDays, DAYS_PER_WEEK, getWeekday } from '../dates/wall-clock.js';
 import { hasPhrase } from '../text/phrases.js';
 import { listPrecedingTurns } from './context.js';
 
-export const WEEK_DAY_COUNT = 7;
 /** How many tokens before the name of an event can hold its preposition: "before the annual meeting". */
 const MAX_PREPOSITION_DISTANCE = 3;
 const NEARBY_MESSAGE_COUNT = 10;
@@ -21,7 +20,7 @@ const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
 
 /** Returns the number of days, 0 to 6, from `day` until the weekday of `otherDay`. */
 export const countDaysToWeekday = (day, otherDay) =>
-  (getWeekday(otherDay) - getWeekday(day) + WEEK_DAY_COUNT) % WEEK_DAY_COUNT;
+  (getWeekday(otherDay) - getWeekday(day) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 
 /** Returns the day of `occasion` that a task names by its weekday alone ("Friday dinner" on a trip), or null. */
 function findStatedWeekday(occasion, statedDates) {

@@ -117,12 +117,6 @@ function listSentences({ excerpt, items }, outdatedDates) {
     .filter((sentence) => sentence.tokens.some(({ kind }) => kind === 'word' || kind === 'number'));
 }
 
-function countWords(tokens) {
-  let count = 0;
-  for (let index = 0; index < tokens.length; index++) if (isWord(tokens[index])) count++;
-  return count;
-}
-
 const isImperative = ({ verbs, language, isStopWord }) =>
   !isStopWord && verbs.some(({ tense }) => tense === (language === 'he' ? 'imperative' : 'base'));
 
@@ -182,7 +176,7 @@ export function createQuote(mention, opener, outdatedDates, conversation) {
   if ((keywords.length === 0 && !raisesTodo) || isListLine(excerpt)) return null;
   const sentences = listSentences(mention, outdatedDates);
   const tokens = sentences.length === 1 ? sentences[0].tokens : flatMapArray(sentences, (sentence) => sentence.tokens);
-  const wordCount = countWords(tokens);
+  const wordCount = tokens.filter(isWord).length;
   if (wordCount < MIN_WORD_COUNT) return null;
 
   const cues = collectFlags(tokens, QUOTE_CUES);

@@ -34,15 +34,10 @@ const MAX_HEADING_TOKEN_COUNT = 4;
  * @property {'named' | 'omitted' | null} decisionRole In the titles of the thread's decisions, if it has any.
  */
 
-function findKeywordIndex(tokens, keyword, getKeyword) {
-  for (let index = 0; index < tokens.length; index++) if (getKeyword(tokens[index]) === keyword) return index;
-  return -1;
-}
-
 /** An entry of a sign-up list is a detail, and each copy of the list would count it again. */
 function findOccurrence(post, keyword, getKeyword) {
   for (const sentence of post.sentences) {
-    const index = findKeywordIndex(sentence.tokens, keyword, getKeyword);
+    const index = sentence.tokens.findIndex((token) => getKeyword(token) === keyword);
     if (index === -1 || isListEntry(sentence)) continue;
     if (findPhrases(sentence.tokens, IDIOMS).some(({ start, end }) => start <= index && index < end)) return null;
     const { tokens } = post.message;
