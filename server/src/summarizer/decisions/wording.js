@@ -1,7 +1,8 @@
 import { resolvePersonalPronoun } from '../questions/persons.js';
+import { capitalize } from '../text/capitalize.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { findNounPhrase, formatPhrase } from '../threads/noun-phrases.js';
-import { capitalize, formatTokens, quoteSentences } from '../threads/wording.js';
+import { formatTokens, quoteSentences } from '../threads/wording.js';
 import { hasConjunction, splitPrefix } from '../threads/words.js';
 import { isComplementizer } from './content.js';
 import { findFirstMention, listAlternatives, listContext } from './context.js';

@@ -1,6 +1,6 @@
 import * as en from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-names.js';
-import { capitalize } from '../threads/wording.js';
+import { capitalize } from '../text/capitalize.js';
 import { isDisruptionPredicate, isLanding } from './kinds.js';
 import { findNameInContext } from './names/context.js';
 import { describeMention } from './names/description.js';

@@ -2,7 +2,14 @@
 import { isFirstName } from '../acts/people.js';
 import * as en from '../languages/en/question-persons.js';
 import * as he from '../languages/he/question-persons.js';
-import { compileBilingualPhrases, findPhrase, findPhrases, getMatchedPrefix, matchPhraseAt } from '../text/phrases.js';
+import {
+  compileBilingualPhrases,
+  findPhrase,
+  findPhrases,
+  getMatchedPrefix,
+  hasPhrase,
+  matchPhraseAt,
+} from '../text/phrases.js';
 import { DAY_MS } from '../text/time.js';
 import { listPrecedingPosts } from '../threads/posts.js';
 
@@ -15,7 +22,7 @@ const MIN_SHARING_SENDER_COUNT = 3;
 /** Terse posts and those that use the same pronoun do not count. */
 const MAX_UNRELATED_POST_COUNT = 1;
 
-export const hasPersonalPronoun = (tokens) => findPhrase(tokens, PRONOUNS) !== null;
+export const hasPersonalPronoun = (tokens) => hasPhrase(tokens, PRONOUNS);
 
 const getOnlyValue = (values) => (new Set(values).size === 1 ? values[0] : null);
 

@@ -1,5 +1,6 @@
+import { capitalize } from '../text/capitalize.js';
 import { balancePairedMarks } from '../threads/paired-marks.js';
-import { capitalize, formatSentence, formatTokens, quoteSentences } from '../threads/wording.js';
+import { formatSentence, formatTokens, quoteSentences } from '../threads/wording.js';
 import { hasConjunction } from '../threads/words.js';
 import { resolvePersonalPronoun } from './persons.js';
 import { findBackground, findReferent } from './referents.js';

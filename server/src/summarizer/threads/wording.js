@@ -1,4 +1,5 @@
 import { truncateText } from '@tachles/common';
+import { capitalize } from '../text/capitalize.js';
 import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { GREETINGS, LAUGHTER, NOUN_PREAMBLES, PREAMBLES } from './cues.js';
 
@@ -10,10 +11,6 @@ const CLOSING_MARKS = /^[)"”]*/;
 const POSSESSIVE_PREPOSITIONS = ['of', 'של'];
 const KISSES = /^xx?$/;
 const ENDS_WITH_PUNCTUATION = /[.!?…:,]$/;
-
-export function capitalize(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 /** Tells whether a sentence is more than a vote, a reaction or a greeting. */
 export const isInformative = ({ terms, tokens }) =>

@@ -17,7 +17,7 @@ const isChoiceWord = (tokens, index) => index > 0 && matchPhraseAt(tokens, index
 
 /** Tells whether the noun `tokens[index]` is offered as one of several options. Those of a poll start on its third line. */
 export function isOption({ post, tokens, index }) {
-  if (post.message.kind === 'poll') return tokens[index].lineIndex > 1;
+  if (post.isPoll) return tokens[index].lineIndex > 1;
   return isChoiceWord(tokens, index - 1) || isChoiceWord(tokens, index + 1);
 }
 

@@ -1,4 +1,4 @@
-import { getDate, getTime } from '../dates/wall-clock.js';
+import { getDateFields, getTime } from '../dates/wall-clock.js';
 import { createQuoteLine, createStateLine } from './lines.js';
 import { statesFinalDay } from './outdated-dates.js';
 import { completesTodo, namesSubject } from './relevance.js';
@@ -42,7 +42,7 @@ export function findEventEnding({ event, opening, quotes }) {
 /** Returns the Line with the date of the event if the opening gives only a weekday or "tomorrow", or else null. */
 export function findDateEnding({ event, opening }) {
   if (!event.startAt) return null;
-  const dayOfMonth = Number(getDate(event.startAt).slice(-2));
+  const dayOfMonth = getDateFields(event.startAt).day;
   const statesDate = opening.tokens.some(
     ({ date, text }) => date?.hasDay && text.match(NUMBERS)?.map(Number).includes(dayOfMonth),
   );

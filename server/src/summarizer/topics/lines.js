@@ -1,5 +1,6 @@
 import { parsePoll, truncateText } from '@tachles/common';
-import { capitalize, formatSentence, getSpeakerName } from '../threads/wording.js';
+import { capitalize } from '../text/capitalize.js';
+import { formatSentence, getSpeakerName } from '../threads/wording.js';
 import { writeState } from './states.js';
 
 export const MIN_LINE_COUNT = 2;

@@ -82,7 +82,7 @@ const compareLines = (left, right) => left.index - right.index || getOffset(left
 export function selectLines(input, leadIn) {
   const { opening } = input;
   // A lead-in and a decision say all that the poll between them does.
-  const isOpeningRedundant = leadIn && opening.mention.post.message.kind === 'poll' && findDecisionEnding(input);
+  const isOpeningRedundant = leadIn && opening.mention.post.isPoll && findDecisionEnding(input);
   const firstLines = [leadIn, !isOpeningRedundant && opening].filter(Boolean).map((quote) => createQuoteLine(quote));
   const lines = [...firstLines];
   if (input.event) addEventLines(lines, input);

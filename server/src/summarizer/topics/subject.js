@@ -1,8 +1,8 @@
+import { capitalize } from '../text/capitalize.js';
 import { findBest, flatMapArray, removeDuplicates } from '../text/collections.js';
 import { formatNounPhrase } from '../threads/noun-phrases.js';
 import { countPosts } from '../threads/thread.js';
 import { isListedNoun } from '../threads/word-classes.js';
-import { capitalize } from '../threads/wording.js';
 import { findDecisionSubject } from './choices.js';
 import { SUBJECT_TITLES } from './cues.js';
 import { removeComplement } from './event-names.js';

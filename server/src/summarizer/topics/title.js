@@ -1,10 +1,10 @@
 import { getDate } from '../dates/wall-clock.js';
 import { HEBREW_PLURAL_ENDING } from '../languages/he/grammar.js';
+import { capitalize } from '../text/capitalize.js';
 import { findBest } from '../text/collections.js';
 import { tokenizeWithoutTerms } from '../text/tokens.js';
 import { findComplementEnd, findCompound, formatNounPhrase, getPrefix } from '../threads/noun-phrases.js';
 import { classifyWord, isConstructForm, isListedNoun } from '../threads/word-classes.js';
-import { capitalize } from '../threads/wording.js';
 import { HEBREW_ARTICLE } from '../threads/words.js';
 import { findChoiceTitle } from './choices.js';
 import { findHeading, isNounPhrase } from './headings.js';
@@ -90,8 +90,7 @@ export function buildNounTitle(candidate, conversation) {
   const isOnField = ({ sentences }) =>
     conversation.listKeywords(sentences[1]?.tokens ?? []).some(({ subjects }) => subjects[0] === field);
   const posts = candidate.posts.filter(
-    (post, index) =>
-      index === 0 || !field || candidate.decisionRole === 'named' || (post.message.kind === 'poll' && isOnField(post)),
+    (post, index) => index === 0 || !field || candidate.decisionRole === 'named' || (post.isPoll && isOnField(post)),
   );
   const tokens = findHeading(candidate.thread, posts) ?? findFullPhrase(candidate, conversation.getKeyword);
   const title = tokens.length > 1 ? formatNounPhrase(tokens) : expandNoun(tokens[0], candidate, conversation);

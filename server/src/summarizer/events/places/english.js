@@ -7,11 +7,11 @@ import {
   POSITIONS,
   VENUE_SUBJECTS,
 } from '../../languages/en/event-places.js';
+import { capitalize } from '../../text/capitalize.js';
 import { getLast } from '../../text/collections.js';
 import { compilePhrases, findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../../text/phrases.js';
 import { getTokenAt, getWordAt } from '../../text/tokens.js';
 import { createWordIdSet } from '../../text/word-ids.js';
-import { capitalize } from '../../threads/wording.js';
 import { isHonorific } from '../../threads/words.js';
 import { extendRight, isCapitalized, POSSESSIVE_ENDING } from '../words.js';
 import { CONFIDENCE, createPlace, isPlaceWord, matchVenueAt, VENUE_NOUNS } from './place.js';

@@ -1,4 +1,5 @@
 // The grammar around the name of an event.
+import { capitalize } from '../../text/capitalize.js';
 import { parseList } from '../../text/word-list.js';
 import { STATED_DAYS_OFF } from './event-nouns.js';
 import { PLACE_ADVERBS } from './event-places.js';
@@ -220,5 +221,5 @@ export function formatNameAtPlace(name, { text, host, hasVenueNoun, isRoute, sen
   if (determiner) return `${name} ${preposition} the ${text}`;
   // Without an article or a venue noun, it is a proper name.
   const isProperName = !hasVenueNoun && !PLACES_WITHOUT_ARTICLE.includes(text);
-  return `${name} ${preposition} ${isProperName ? text[0].toUpperCase() + text.slice(1) : text}`;
+  return `${name} ${preposition} ${isProperName ? capitalize(text) : text}`;
 }

@@ -1,4 +1,5 @@
 // The people whom a pronoun in a question or a decision can stand for.
+import { capitalize } from '../../text/capitalize.js';
 import { parseList } from '../../text/word-list.js';
 import { ABBREVIATIONS, CAPITALIZED_WORD, POSSESSIVE_ENDING } from './grammar.js';
 
@@ -36,9 +37,7 @@ export function readPerson(tokens, index) {
   const hasSurname = ABBREVIATIONS.includes(normalized)
     ? next?.term
     : separator === ' ' && CAPITALIZED_WORD.test(next?.text ?? '');
-  const words = tokens
-    .slice(index, index + (hasSurname ? 2 : 1))
-    .map(({ text }) => text[0].toUpperCase() + text.slice(1));
+  const words = tokens.slice(index, index + (hasSurname ? 2 : 1)).map(({ text }) => capitalize(text));
   return { name: words.join(' ').replace(POSSESSIVE_ENDING, ''), tokenCount: words.length };
 }
 

@@ -1,5 +1,5 @@
 import { MAX_ITEM_TITLE_LENGTH } from '@tachles/common';
-import { capitalize } from '../../threads/wording.js';
+import { capitalize } from '../../text/capitalize.js';
 import { isLikely } from '../todo.js';
 import { listBackground } from './background.js';
 import { chooseDraft } from './draft.js';
