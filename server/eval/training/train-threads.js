@@ -5,6 +5,7 @@ import { createModel } from '../../src/summarizer/text/model.js';
 import { analyzeConversation } from '../../src/summarizer/threads/index.js';
 import { extractTopics } from '../../src/summarizer/topics/index.js';
 import { fitWeights } from './fit-weights.js';
+import { recordFeatures } from './record-features.js';
 import { createThreadLabeller } from './thread-labeller.js';
 
 /** The features of each stage depend on the stages before it. Linking also learns from its own mistakes. */
@@ -12,16 +13,6 @@ const STAGES = [['boundary'], ['link'], ['link'], ['topic', 'decision'], ['title
 const CERTAIN_SCORE = 2;
 /** These models have few features, so a weak penalty does best in cross-validation. */
 const L2_PENALTY = 1;
-/** Stands for the weights of a WeightedSum, so that each feature arrives with its name. */
-const FEATURE_NAMES = new Proxy({}, { get: (_, name) => name });
-
-/** Returns the features that `addFeatures` adds to a WeightedSum. */
-function recordFeatures(addFeatures, subject, option) {
-  const features = {};
-  const add = (name, value) => (features[name] = value);
-  addFeatures({ weights: FEATURE_NAMES, add, addIf: add, addCategory: add }, subject, option);
-  return features;
-}
 
 /** Returns a model that adds to `examplesByDecision`. The `labeller` answers where `weights` has no entry yet. */
 function createRecordingModel(labeller, weights, examplesByDecision) {
@@ -40,21 +31,16 @@ function createRecordingModel(labeller, weights, examplesByDecision) {
     return entries.map(({ isCorrect }) => (isCorrect ? CERTAIN_SCORE : -CERTAIN_SCORE));
   }
 
-  const score = (decision, subject, features) => scoreOptions(decision, subject, [subject], () => features)[0];
-
-  function choose(decision, subject, options, getFeatures, minScore) {
-    const scores = scoreOptions(decision, subject, options, getFeatures);
+  function choose(decision, subject, options, addFeatures, minScore) {
+    const scores = scoreOptions(decision, subject, options, (option) => recordFeatures(addFeatures, option));
     return findBest(options, (option) => scores[options.indexOf(option)], minScore);
   }
 
-  return {
-    score,
-    choose,
-    scoreBySum: (decision, subject, option, addFeatures) =>
-      score(decision, subject, recordFeatures(addFeatures, subject, option)),
-    chooseBySum: (decision, subject, options, addFeatures, minScore) =>
-      choose(decision, subject, options, (option) => recordFeatures(addFeatures, subject, option), minScore),
-  };
+  const score = (decision, subject, features) => scoreOptions(decision, subject, [subject], () => features)[0];
+  const scoreOption = (decision, subject, option, addFeatures) =>
+    score(decision, subject, recordFeatures(addFeatures, option));
+
+  return { score, scoreOption, choose };
 }
 
 /** Runs the extractors on one chat and adds to `examplesByDecision`. */

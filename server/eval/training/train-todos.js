@@ -1,6 +1,7 @@
 import { extractTodos } from '../../src/summarizer/todos/index.js';
 import { createModel } from '../../src/summarizer/text/model.js';
 import { fitWeights } from './fit-weights.js';
+import { recordFeatures } from './record-features.js';
 import { createTodoLabeller } from './todo-labeller.js';
 
 const ROUND_COUNT = 3;
@@ -13,7 +14,7 @@ const WEIGHTS_BY_SET = { dev: 3, 'dev-sparse': 3, everyday: 2, 'everyday-sparse'
 function createOracle(labeller) {
   const score = (decision, subject) => (labeller[decision](subject) ? CERTAIN_SCORE : -CERTAIN_SCORE);
   const choose = (decision, subject, options) => options.find((option) => labeller[decision](subject, option)) ?? null;
-  return { score, choose, chooseByOutcome: choose };
+  return { score, scoreOption: score, choose, chooseByOutcome: choose };
 }
 
 /** Runs the extractor on one chat, and returns each decision that it met with its right answer. */
@@ -22,24 +23,28 @@ function collectExamples({ chat, events, labels }, weights) {
   const model = weights ? createModel(weights) : createOracle(labeller);
   // Keyed by subject, so that only the last of repeated decisions about one to-do is kept.
   const examplesByDecision = Object.fromEntries(Object.keys(labeller).map((decision) => [decision, new Map()]));
-  const record = (decision, subject, options, getFeatures) =>
+  const record = (decision, subject, options, addFeatures) =>
     examplesByDecision[decision].set(
       subject,
-      options.map((option) => ({ option, features: getFeatures(option) })),
+      options.map((option) => ({ option, features: recordFeatures(addFeatures, option) })),
     );
 
   extractTodos(chat, events, {
     score(decision, subject, features) {
-      record(decision, subject, [null], () => features);
+      record(decision, subject, [null], (sum) => sum.addAll(features));
       return model.score(decision, subject, features);
     },
-    choose(decision, subject, options, getFeatures, minScore) {
-      record(decision, subject, options, getFeatures);
-      return model.choose(decision, subject, options, getFeatures, minScore);
+    scoreOption(decision, subject, option, addFeatures) {
+      record(decision, subject, [option], addFeatures);
+      return model.scoreOption(decision, subject, option, addFeatures);
     },
-    chooseByOutcome(decision, subject, options, getFeatures, minScore, getOutcome) {
-      record(decision, subject, options, getFeatures);
-      return model.chooseByOutcome(decision, subject, options, getFeatures, minScore, getOutcome);
+    choose(decision, subject, options, addFeatures, minScore) {
+      record(decision, subject, options, addFeatures);
+      return model.choose(decision, subject, options, addFeatures, minScore);
+    },
+    chooseByOutcome(decision, subject, options, addFeatures, minScore, getOutcome) {
+      record(decision, subject, options, addFeatures);
+      return model.chooseByOutcome(decision, subject, options, addFeatures, minScore, getOutcome);
     },
   });
   const todos = [...examplesByDecision.todo.keys()];

@@ -5,7 +5,8 @@ import { analyzeChat } from '../../src/summarizer/text/analyze-chat.js';
 import { buildItem } from '../../src/summarizer/text/build-item.js';
 import { sliceRange } from '../../src/summarizer/text/collections.js';
 import { addFlags, collectFlags, createFlags } from '../../src/summarizer/text/flags.js';
-import { createModel, sumWeights } from '../../src/summarizer/text/model.js';
+import { createModel } from '../../src/summarizer/text/model.js';
+import { sumWeights } from '../../src/summarizer/text/weighted-sum.js';
 import { normalizeWord } from '../../src/summarizer/text/normalize.js';
 import {
   compilePhrases,
@@ -251,7 +252,7 @@ test('prefers two options with one outcome to a single likelier option', () => {
     'dueDate',
     null,
     options,
-    ({ evidence }) => ({ evidence }),
+    (sum, { evidence }) => sum.add(sum.weights.evidence, evidence),
     0,
     ({ day }) => day,
   );

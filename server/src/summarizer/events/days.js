@@ -1,6 +1,6 @@
 // Chooses the date of a sentence that is the day of its event.
 import { findBest } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
+import { sumWeights } from '../text/weighted-sum.js';
 import { findClauseOf } from './clauses.js';
 import { CUE, findCues, hasChangeCue, hasCue, isConclusion } from './cues.js';
 

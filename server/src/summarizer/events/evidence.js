@@ -2,7 +2,7 @@ import * as enNames from '../languages/en/event-names.js';
 import * as en from '../languages/en/event-times.js';
 import * as heNames from '../languages/he/event-names.js';
 import * as he from '../languages/he/event-times.js';
-import { sumWeights } from '../text/model.js';
+import { sumWeights } from '../text/weighted-sum.js';
 import { compileBilingualPhrases, removePhrases } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
 import { repeatsDay } from './conversation.js';

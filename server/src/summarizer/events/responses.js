@@ -1,6 +1,6 @@
 // Settles, once the whole chat has been read, whether a candidate is an event.
 import { getLast } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
+import { sumWeights } from '../text/weighted-sum.js';
 import { isSmallTalk } from './conversation.js';
 import { CUE, hasCue } from './cues.js';
 import { MIN_EVENT_SCORE } from './evidence.js';

@@ -1,5 +1,5 @@
 // Chooses the noun that names the event among the several that a Passage may have.
-import { sumWeights } from '../text/model.js';
+import { sumWeights } from '../text/weighted-sum.js';
 import { CHANGE_CUES, hasChangeCue, hasCue } from './cues.js';
 import { hasTime } from './days.js';
 import { BOOKING_CONCEPTS } from './keywords.js';

@@ -2,7 +2,7 @@
 import * as en from '../languages/en/event-times.js';
 import * as he from '../languages/he/event-times.js';
 import { findBest } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
+import { sumWeights } from '../text/weighted-sum.js';
 import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
 import { findClauseOf, isInClauses } from './clauses.js';
 import { CHANGE_CUES, hasChangeCue, hasCue, isConclusion } from './cues.js';

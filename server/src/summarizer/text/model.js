@@ -1,55 +1,51 @@
-import { appendToGroup, findBest } from './collections.js';
-
-/**
- * A string value selects one weight of a group. Nested Features count as if they were at the top level, so that
- * decisions can share features without copying them.
- * @typedef {Record<string, boolean | number | string | null | Features>} Features
- */
-
-function addWeights(initialSum, weights, features) {
-  let sum = initialSum;
-  for (const name in features) {
-    const value = features[name];
-    if (!value) continue;
-    if (value === true) sum += weights[name] ?? 0;
-    else if (typeof value === 'number') sum += (weights[name] ?? 0) * value;
-    else if (typeof value === 'string') sum += weights[name]?.[value] ?? 0;
-    else sum = addWeights(sum, weights, value);
-  }
-  return sum;
-}
-
-/** Returns the weighted sum of `features`. */
-export function sumWeights(weights, features) {
-  return addWeights(weights.bias ?? 0, weights, features);
-}
+import { findBest } from './collections.js';
+import { sumWeights, WeightedSum } from './weighted-sum.js';
 
 /** Returns the likeliest option of the outcome with the highest odds in sum, or null if those are below `minScore`. */
 function findBestByOutcome(options, getScore, getOutcome, minScore) {
-  const groups = new Map();
-  for (const option of options) appendToGroup(groups, getOutcome(option), { option, odds: Math.exp(getScore(option)) });
-  const sumOdds = (group) => group.reduce((sum, { odds }) => sum + odds, 0);
-  const bestGroup = findBest([...groups.values()], sumOdds, Math.exp(minScore));
-  return bestGroup && findBest(bestGroup, ({ odds }) => odds, 0).option;
+  const outcomes = [];
+  for (const option of options) {
+    const key = getOutcome(option);
+    const odds = Math.exp(getScore(option));
+    const outcome = outcomes.find((other) => other.key === key);
+    if (!outcome) {
+      outcomes.push({ key, totalOdds: odds, bestOdds: odds, bestOption: option });
+      continue;
+    }
+    outcome.totalOdds += odds;
+    if (odds > outcome.bestOdds) {
+      outcome.bestOdds = odds;
+      outcome.bestOption = option;
+    }
+  }
+  return findBest(outcomes, ({ totalOdds }) => totalOdds, Math.exp(minScore))?.bestOption ?? null;
 }
 
 /**
  * Creates the linear model that settles the decisions that rules leave open. `weightsByDecision` has one set of
- * weights for each kind of decision. Training wraps these methods to record their arguments; `subject` tells it
- * what a decision is about.
+ * weights for each kind of decision. `addFeatures(sum, option)` adds the features of one option to a WeightedSum.
+ * Training wraps these methods to record their arguments; `subject` tells it what a decision is about.
  */
 export function createModel(weightsByDecision) {
-  const score = (decision, subject, features) => sumWeights(weightsByDecision[decision], features);
+  function scoreOption(decision, subject, option, addFeatures) {
+    const sum = new WeightedSum(weightsByDecision[decision]);
+    addFeatures(sum, option);
+    return sum.total;
+  }
+
   return {
-    /** Returns the log-odds that the answer to a yes-or-no decision is yes. */
-    score,
+    /** Returns the log-odds that the answer to a yes-or-no decision with the given Features is yes. */
+    score: (decision, subject, features) => sumWeights(weightsByDecision[decision], features),
+
+    /** Returns the log-odds of one `option`. */
+    scoreOption,
 
     /** Returns the likeliest of `options`, or null if none reaches the log-odds `minScore`. */
-    choose: (decision, subject, options, getFeatures, minScore = 0) =>
-      findBest(options, (option) => score(decision, subject, getFeatures(option)), minScore),
+    choose: (decision, subject, options, addFeatures, minScore = 0) =>
+      findBest(options, (option) => scoreOption(decision, subject, option, addFeatures), minScore),
 
     /** Like `choose`, but options with the same `getOutcome` support each other instead of competing. */
-    chooseByOutcome: (decision, subject, options, getFeatures, minScore, getOutcome) =>
-      findBestByOutcome(options, (option) => score(decision, subject, getFeatures(option)), getOutcome, minScore),
+    chooseByOutcome: (decision, subject, options, addFeatures, minScore, getOutcome) =>
+      findBestByOutcome(options, (option) => scoreOption(decision, subject, option, addFeatures), getOutcome, minScore),
   };
 }

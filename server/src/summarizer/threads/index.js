@@ -1,7 +1,7 @@
+import { createModel } from '../text/model.js';
 import { measureBanterLevel } from '../text/banter.js';
 import { createKeywordTable } from './keywords.js';
 import { linkPassages } from './link.js';
-import { createThreadModel } from './model.js';
 import { splitPassages } from './passages.js';
 import { createPosts } from './posts.js';
 import { WEIGHTS } from './weights.js';
@@ -16,7 +16,7 @@ import { WEIGHTS } from './weights.js';
  * @property {(token: object) => import('./keywords.js').Keyword | null} getKeyword
  * @property {(tokens: object[]) => import('./keywords.js').Keyword[]} listKeywords The distinct keywords of `tokens`.
  * @property {number} banterLevel 0 for a chat with the usual share of events and to-dos, and higher with fewer.
- * @property {object} model See `createThreadModel`.
+ * @property {object} model See `createModel`.
  */
 
 /**
@@ -24,7 +24,7 @@ import { WEIGHTS } from './weights.js';
  * @param {object[]} items The chat's events and to-dos, each of which ties its source messages together.
  * @returns {Conversation}
  */
-export function analyzeConversation(chat, items, model = createThreadModel(WEIGHTS)) {
+export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
   const keywordTable = createKeywordTable(chat);
   const posts = createPosts(chat.messages, items, keywordTable);
   const threads = linkPassages(splitPassages(posts, model), model);

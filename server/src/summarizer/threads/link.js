@@ -87,7 +87,8 @@ function getMinLinkScore(weeklyPassageCount) {
 function linkPassage(passage, minScore, linker) {
   const { threads, recencyKeyword, model } = linker;
   const later = createThread(passage, threads.length);
-  const thread = model.chooseBySum('link', later, listCandidates(later, linker), addLinkFeatures, minScore) ?? later;
+  const addFeatures = (sum, earlier) => addLinkFeatures(sum, later, earlier);
+  const thread = model.choose('link', later, listCandidates(later, linker), addFeatures, minScore) ?? later;
   if (thread === later) threads.push(later);
   else addPassage(thread, passage);
   indexThread(thread, recencyKeyword);

@@ -102,10 +102,11 @@ function continuePassage(post, passage) {
 export function splitPassages(posts, model) {
   const passages = [];
   const context = { posts, startIndex: 0 };
+  const addFeatures = (sum, post) => addBoundaryFeatures(sum, post, context);
   posts.forEach((post, index) => {
     const followsLongPause = index === 0 || getDelayMs(posts[index - 1], post) >= LONG_PAUSE_MS;
     context.startIndex = followsLongPause ? index : Math.max(context.startIndex, index - CONTEXT_POST_COUNT);
-    if (!followsLongPause) post.boundaryScore = model.scoreBySum('boundary', post, context, addBoundaryFeatures);
+    if (!followsLongPause) post.boundaryScore = model.scoreOption('boundary', post, post, addFeatures);
     if (post.boundaryScore > MIN_BOUNDARY_SCORE) passages.push(startPassage(post));
     else continuePassage(post, posts[index - 1].passage);
     if (post.digression) passages.push(startPassage(post.digression));

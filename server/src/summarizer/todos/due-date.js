@@ -78,12 +78,13 @@ function chooseOption(context, todo, dateCandidates) {
   const evidentOption = findEvidentStatedOption(todo, statedOptions);
   if (evidentOption) return evidentOption;
   const occasionOptions = listOccasionOptions(context, todo, dateCandidates);
-  const getFeatures = ({ day, statedDate, reference }) => ({
-    origin: statedDate
-      ? getStatedDateFeatures(context, todo, statedDate, dateCandidates)
-      : getOccasionFeatures(context, todo, reference, dateCandidates),
-    completion: todo.status === 'done' && compareCompletionDay(todo, day),
-  });
+  const addFeatures = (sum, { day, statedDate, reference }) =>
+    sum.addAll({
+      origin: statedDate
+        ? getStatedDateFeatures(context, todo, statedDate, dateCandidates)
+        : getOccasionFeatures(context, todo, reference, dateCandidates),
+      completion: todo.status === 'done' && compareCompletionDay(todo, day),
+    });
   const minScore = todo.refersToOccasion ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   return (
     findEvidentOccasionOption(todo, statedOptions, occasionOptions) ??
@@ -91,7 +92,7 @@ function chooseOption(context, todo, dateCandidates) {
       'dueDate',
       todo,
       [...statedOptions, ...occasionOptions],
-      getFeatures,
+      addFeatures,
       minScore,
       ({ day }) => day,
     ) ??

@@ -127,10 +127,10 @@ export function linkAct(context, act) {
   const { store, model } = context;
   const isCommitment = act.type === 'commitment';
   const candidates = listCandidates(context, act);
-  const getFeatures = (todo) => getActLinkFeatures(context, todo, act);
+  const addFeatures = (sum, todo) => sum.addAll(getActLinkFeatures(context, todo, act));
   const decision = isCommitment ? 'commitment' : 'restatement';
   const linked =
-    model.choose(decision, act, candidates, getFeatures, getMinLinkScore(act, candidates)) ??
+    model.choose(decision, act, candidates, addFeatures, getMinLinkScore(act, candidates)) ??
     candidates.find((todo) => isPaymentOfAmount(todo, act)) ??
     releaseExcusedTodo(context, act);
   if (linked) store.addAct(linked, act);

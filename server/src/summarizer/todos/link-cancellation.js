@@ -1,5 +1,5 @@
 import { findBest } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
+import { sumWeights } from '../text/weighted-sum.js';
 import { isForEveryone, isNear, isPlausible } from './todo.js';
 import { acceptTodo } from './transitions.js';
 import { measureVerbSimilarity } from './verb-similarity.js';

@@ -39,7 +39,7 @@ export function linkReminders(context, turn) {
   const { message, markers, terms } = turn;
   let options = listRemindedTodos(context, turn);
   const maxOverlap = store.measureMaxOverlap(options, terms);
-  const getFeatures = (todo) => getReminderFeatures(context, todo, turn, maxOverlap);
+  const addFeatures = (sum, todo) => sum.addAll(getReminderFeatures(context, todo, turn, maxOverlap));
   const isRenewedCall = (todo) =>
     markers.volunteerCall &&
     !todo.assignee &&
@@ -48,7 +48,7 @@ export function linkReminders(context, turn) {
     store.measureOverlap(todo, terms) >= 1 &&
     !store.isCited(message);
   while (options.length > 0) {
-    const todo = model.choose('reminder', { turn }, options, getFeatures) ?? options.find(isRenewedCall);
+    const todo = model.choose('reminder', { turn }, options, addFeatures) ?? options.find(isRenewedCall);
     if (!todo) return;
     store.cite(todo, findRelevantUtterance(store, todo, turn).sentence);
     if (markers.volunteerCall) todo.isCalledFor = true;

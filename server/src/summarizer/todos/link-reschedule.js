@@ -56,9 +56,9 @@ function findRescheduledTodo(context, turn, sentence) {
   );
   if (options.length === 0) return undefined;
   const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
-  const getFeatures = (todo) => getRescheduleFeatures(context, todo, turn, evidence);
+  const addFeatures = (sum, todo) => sum.addAll(getRescheduleFeatures(context, todo, turn, evidence));
   const isEvident = (todo) => isEvidentReschedule(context, todo, turn, sentence);
-  return model.choose('reschedule', turn, options, getFeatures, MIN_RESCHEDULE_SCORE) ?? options.find(isEvident);
+  return model.choose('reschedule', turn, options, addFeatures, MIN_RESCHEDULE_SCORE) ?? options.find(isEvident);
 }
 
 /**

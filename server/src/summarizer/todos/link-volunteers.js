@@ -86,8 +86,8 @@ function chooseAcceptedTodo(context, turn, isAvailable) {
     .filter((todo) => isOfOther(todo, turn.message) && isAvailable(todo));
   const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
   const options = todos.filter((todo) => isInReplyRange(todo, turn.message) || todo.terms.hasAny(turn.terms));
-  const getFeatures = (todo) => getVolunteerFeatures(context, todo, turn, maxOverlap);
-  return model.choose('acceptance', turn, options, getFeatures, MIN_ACCEPTANCE_SCORE);
+  const addFeatures = (sum, todo) => sum.addAll(getVolunteerFeatures(context, todo, turn, maxOverlap));
+  return model.choose('acceptance', turn, options, addFeatures, MIN_ACCEPTANCE_SCORE);
 }
 
 /** Returns the vacant to-do that `turn` takes without a doubt, or undefined. */

@@ -17,7 +17,7 @@ const areNear = (left, right) =>
 function measureRedundancy(thread, largerThreads, model) {
   const linkScores = largerThreads.map((other) => {
     const [earlier, later] = thread.startIndex < other.startIndex ? [thread, other] : [other, thread];
-    return model.scoreBySum('link', later, earlier, addLinkFeatures);
+    return model.scoreOption('link', later, earlier, (sum) => addLinkFeatures(sum, later, earlier));
   });
   return Math.max(UNRELATED_LINK_SCORE, ...linkScores) - UNRELATED_LINK_SCORE;
 }

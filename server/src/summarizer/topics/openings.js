@@ -1,5 +1,5 @@
 import { findBest, removeDuplicates } from '../text/collections.js';
-import { sumWeights } from '../text/model.js';
+import { sumWeights } from '../text/weighted-sum.js';
 import { skipPhrases } from '../text/phrases.js';
 import { SUBJECT_MARKERS } from '../threads/cues.js';
 import { isNounPhrase } from './headings.js';

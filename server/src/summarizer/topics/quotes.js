@@ -1,6 +1,6 @@
 import { flatMapArray } from '../text/collections.js';
 import { collectFlags } from '../text/flags.js';
-import { sumWeights } from '../text/model.js';
+import { sumWeights } from '../text/weighted-sum.js';
 import { findPhrases, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { GREETINGS, LAUGHTER } from '../threads/cues.js';
 import { isNoun } from '../threads/keywords.js';

@@ -74,7 +74,8 @@ function isDominant({ keyword, posts, itemTitleCount }) {
 
 /** Returns the likeliest of `candidates`, or null if even that one is too doubtful. A field is the next best subject. */
 function chooseCandidate(thread, candidates, hasField, model) {
-  const choose = (options, minScore) => model.choose('title', thread, options, describeCandidate, minScore);
+  const addFeatures = (sum, candidate) => sum.addAll(describeCandidate(candidate));
+  const choose = (options, minScore) => model.choose('title', thread, options, addFeatures, minScore);
   const supported = candidates.filter(isSupported);
   const isCompetitor = (other) =>
     other.keyword.item || other.posts[0].passage[0] === other.posts[0] || isDominant(other);

@@ -23,8 +23,8 @@ function findFullestMention(phrase, options) {
 function chooseNounPhrase(context, search, minScore) {
   const { todo, options } = search;
   collectOptions(context, search, minScore);
-  const getFeatures = (option) => getAntecedentFeatures(context, search, option);
-  const best = context.model.choose('antecedent', todo, options, getFeatures, minScore);
+  const addFeatures = (sum, option) => sum.addAll(getAntecedentFeatures(context, search, option));
+  const best = context.model.choose('antecedent', todo, options, addFeatures, minScore);
   return best && findFullestMention(best.phrase, options);
 }
 

@@ -67,7 +67,7 @@ function chooseWording({ model }, todo) {
   if (acts.length === 1) return acts[0].action.isAnaphoric ? null : acts[0];
   const minScore = Math.min(todo.score - 1, 0);
   const wordings = acts.filter((act) => !act.action.isAnaphoric && act.score >= minScore && !isAside(todo, act));
-  return model.choose('wording', todo, wordings, (act) => getWordingFeatures(todo, act));
+  return model.choose('wording', todo, wordings, (sum, act) => sum.addAll(getWordingFeatures(todo, act)));
 }
 
 /** Returns the act that best says what `todo` is about, or null if none names its subject. */
