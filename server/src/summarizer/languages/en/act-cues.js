@@ -122,7 +122,7 @@ export const OWNERSHIP_PREFIXES = {
   ),
   // Counts only with one of OWNERSHIP_SUFFIXES: "leave the tickets to me".
   opening: ['leave'],
-  listener: parseList('your turn for|on, youve got the'),
+  listener: ['youve got the'],
   // Unlike "is on", it cannot give a location.
   role: parseList('is|are|am? in charge of, is|are|am? responsible for, will be in charge of, will be responsible for'),
   subject: parseList("is|are|am? down for, im|youre|we're|whos|is|are on"),
@@ -136,15 +136,18 @@ export const OWNERSHIP_SUFFIXES = {
   listener: parseList('is|are on you, is|are yours, is|are your job|department|responsibility'),
 };
 
-/** Phrases before a verb that say whose turn or job it is, or where the name or pronoun for that stands. */
+/** Phrases that say whose turn or job something is, or where the name or pronoun for that stands. */
 export const DUTY_CUES = {
-  speaker: ['my|our turn|job|responsibility to'],
-  listener: ['your turn|job|responsibility to'],
-  someone: ['whose|whos turn|job|responsibility is it to', 'whose|whos turn|job to'],
-  afterPossessor: ['turn|job|responsibility to'],
+  speaker: ['my|our turn|job|responsibility'],
+  listener: ['your turn|job|responsibility'],
+  someone: parseList('whose|whos turn|job|responsibility is it, whose|whos turn|job'),
+  afterPossessor: ['turn|job|responsibility'],
   afterSubject: [],
   beforeName: [],
 };
+
+/** Words between one of DUTY_CUES and its verb or its thing. */
+export const DUTY_CONNECTORS = { verb: ['to'], thing: parseList('for, on, with') };
 
 /** What may precede one of DUTY_CUES and its owner. */
 export const DUTY_OPENINGS = parseList('its, it is, itll be, it will be, this week|month|time, reminder that?');

@@ -73,11 +73,11 @@ export const MODALS = {
   obligation: parseList(`
     צריך, צריכה, צריכים, צריכות, שצריך, חייב, חייבת, חייבים, חייבות, שחייבים, חובה, יש, נצטרך, תצטרכו, יצטרכו, נדרש
     נדרשים, חשוב, עליכם, נשאר, נותר, דרוש, דרושה, דרושים, מחפש, מחפשת, מחפשים, זקוק, זקוקה, זקוקים, הגיע הזמן, שיש
-    שחובה, שצריכים, שחייב, שנצטרך, אין לנו? עדיין? מי, חסר, חסרה, חסרים, אין לי|לנו? עדיין? אף אחד, תורך
+    שחובה, שצריכים, שחייב, שנצטרך, אין לנו? עדיין? מי, חסר, חסרה, חסרים, אין לי|לנו? עדיין? אף אחד
   `),
   future: parseList(`
     הולך, הולכת, מבטיח, מבטיחה, מתחייב, מתחייבת, מתנדב, מתנדבת, התנדב, התנדבה, לוקח|לוקחת על עצמי, עליי, עלי
-    תנו|תן|תני לי, אספיק, השבוע|הפעם? תורו|תורה|תורם של, הסכים, הסכימה, התחייב, התחייבה
+    תנו|תן|תני לי, אספיק, הסכים, הסכימה, התחייב, התחייבה
   `),
   wish: [],
   proposal: [],
@@ -119,9 +119,7 @@ export const OWNERSHIP_PREFIXES = {
     אהיה|נהיה אחראי|אחראית|אחראים על
   `),
   opening: [],
-  listener: parseList(`
-    תורך עם|על, את אחראית? על
-  `),
+  listener: ['את אחראית? על'],
   // Unlike a bare על, it cannot give a location.
   role: ['יהיה|תהיה|יהיו? אחראי|אחראית|אחראים|אחראיות על'],
   subject: ['על'],
@@ -135,15 +133,18 @@ export const OWNERSHIP_SUFFIXES = {
   listener: parseList('זה? עליך|עלייך|עליכם, באחריותך'),
 };
 
-/** Phrases before a verb that say whose turn or job it is, or where the name or pronoun for that stands. */
+/** Phrases that say whose turn or job something is, or where the name or pronoun for that stands. */
 export const DUTY_CUES = {
   speaker: parseList('תורי, תורנו, תפקידי, באחריותי, התור|תור|התפקיד|התורנות שלי|שלנו'),
-  listener: parseList('תפקידך, באחריותך, התור|תור|התפקיד|התורנות שלך'),
+  listener: parseList('תורך, תפקידך, באחריותך, התור|תור|התפקיד|התורנות שלך'),
   someone: parseList('של מי התור|התפקיד|התורנות, התור|תור|התפקיד של מי'),
   afterPossessor: [],
   afterSubject: parseList('אחראי, אחראית, אחראים'),
-  beforeName: parseList('התור|תור|התפקיד|התורנות של, באחריות'),
+  beforeName: parseList('התור|תור|תורו|תורה|תורם|התפקיד|התורנות של, באחריות'),
 };
+
+/** Words between one of DUTY_CUES and its verb or its thing. */
+export const DUTY_CONNECTORS = { verb: [], thing: parseList('על, עם') };
 
 /** What may precede one of DUTY_CUES and its owner. */
 export const DUTY_OPENINGS = parseList('זה, זאת, זו, יהיה, הגיע, השבוע, החודש, הפעם, תזכורת');
