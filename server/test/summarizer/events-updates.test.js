@@ -226,3 +226,88 @@ describe('a cancellation', () => {
     });
   }
 });
+
+describe('a request for a move', () => {
+  const NEED = 'We need to move the picnic to Sunday';
+  const HEBREW_NEED = 'צריך להזיז את האסיפה ליום חמישי';
+  const grantedRows = [
+    ['from the organizer', [PICNIC, NEED], '2026-11-15T12:00'],
+    ['from the organizer in Hebrew', [MEETING, HEBREW_NEED], '2026-11-12T20:00'],
+    ['to another time', [PICNIC, 'We need to move the picnic to 2pm'], '2026-11-14T14:00'],
+    ['with the event as its subject', [PICNIC, 'The picnic needs to move to Sunday'], '2026-11-15T12:00'],
+    ['that the organizer accepts', [PICNIC, ['Tom', NEED], 'Ok'], '2026-11-15T12:00'],
+    ['that two members accept', [PICNIC, ['Tom', NEED], ['Maya', 'Agreed'], ['Ben', 'Yes']], '2026-11-15T12:00'],
+    ['that is done', [PICNIC, ['Tom', 'Can you move the picnic to Sunday?'], 'Done'], '2026-11-15T12:00'],
+    ['that is done in Hebrew', [MEETING, ['Tom', 'תזיזי את האסיפה ליום חמישי'], 'בוצע'], '2026-11-12T20:00'],
+  ];
+  for (const [kind, lines, expected] of grantedRows) {
+    test(`${kind} moves the event`, () => assert.deepEqual(listStartTimes(extractEventsFrom(lines)), [expected]));
+  }
+
+  test('to another venue changes the place', () => {
+    assert.equal(extractEventsFrom([PICNIC, 'We need to move the picnic to the gym'])[0].place, 'Gym');
+  });
+
+  const ignoredRows = [
+    ['that nobody answers', [PICNIC, ['Tom', NEED]]],
+    ['that nobody answers in Hebrew', [MEETING, ['Tom', HEBREW_NEED]]],
+    ['that the organizer refuses', [PICNIC, ['Tom', NEED], 'No, sorry']],
+    ['that is not done', [PICNIC, ['Tom', NEED], ['Maya', 'Not done']]],
+    ['before praise', [PICNIC, ['Tom', NEED], ['Maya', 'Well done on the exam']]],
+    ['that is denied', [PICNIC, "We don't need to move the picnic to Sunday"]],
+    ['that is denied in Hebrew', [MEETING, 'לא צריך להזיז את האסיפה ליום חמישי']],
+    ['that is uncertain', [PICNIC, 'We may need to move the picnic to Sunday']],
+    ['of another thing', [PICNIC, 'We need to move the picnic tables to the shed on Friday']],
+    ['of money', [MEETING, 'צריך להעביר את הכסף לאסיפה ביום שני']],
+  ];
+  for (const [kind, lines] of ignoredRows) {
+    test(`${kind} changes nothing`, () => assert.deepEqual(extractEventsFrom(lines), extractEventsFrom([lines[0]])));
+  }
+});
+
+describe('a message with nothing but a venue', () => {
+  const venueRows = [
+    [['The party is on Saturday at 7pm', "It's at my house"], "Dana's house"],
+    [[PICNIC, ['Tom', 'Sounds good'], "Actually it's at my house"], "Dana's house"],
+    [[PICNIC, ['Tom', "It's at my house"]], "Tom's house"],
+    [[PICNIC, 'The picnic is in the school hall'], 'School hall'],
+    [[MEETING, ['דנה', 'זה אצלי']], 'אצל דנה'],
+    [[MEETING, ['דנה', 'האסיפה אצלי']], 'אצל דנה'],
+  ];
+  for (const [lines, expected] of venueRows) {
+    test(`sets the place after "${lines.flat().at(-1)}"`, () =>
+      assert.equal(extractEventsFrom(lines)[0].place, expected));
+  }
+
+  const ignoredRows = [
+    ['about another thing', [PICNIC, ['Tom', 'Has anyone seen the speaker?'], "It's at my house"]],
+    ['about another thing in Hebrew', [MEETING, ['Tom', 'מישהו ראה את הרמקול?'], 'זה אצלי']],
+    ['about an accessory', [PICNIC, 'The picnic basket is at my house']],
+    ['from a guest who is not the host', [PICNIC, ['Tom', "It's in the school hall"]]],
+    ['in the past', [PICNIC, 'The last picnic was at my house']],
+    ['with a negation', [MEETING, 'האסיפה לא אצלי']],
+  ];
+  for (const [kind, lines] of ignoredRows) {
+    test(`${kind} changes nothing`, () => assert.deepEqual(extractEventsFrom(lines), extractEventsFrom([lines[0]])));
+  }
+});
+
+describe('a verb or a particle after the event noun', () => {
+  const rows = [
+    [MEETING, 'האסיפה ירדה', true],
+    [MEETING, 'האסיפה של רביעי יורדת בגלל הגשם', true],
+    [PICNIC, 'Picnic off', true],
+    [MEETING, 'האסיפה לא ירדה', false],
+    [MEETING, 'האסיפה ירדה?', false],
+    [MEETING, 'האסיפה יורדת למקלט', false],
+    [MEETING, 'מחיר האסיפה ירד', false],
+    [MEETING, 'אחרי האסיפה הגשם ירד', false],
+    [MEETING, 'באסיפה המחיר ירד', false],
+    [PICNIC, "The picnic's off Main Street", false],
+  ];
+  for (const [announcement, text, expected] of rows) {
+    test(`${expected ? 'cancels' : 'does not cancel'} in "${text}"`, () => {
+      assert.equal(extractAfter(announcement, text)[0].cancelled, expected);
+    });
+  }
+});

@@ -4,15 +4,24 @@ import * as heCues from '../languages/he/event-cues.js';
 import * as he from '../languages/he/event-names.js';
 import { opensWithInversion } from '../questions/inversion.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
-import { getTokenAt, getWordAt } from '../text/tokens.js';
-import { CUE, findCues, findLeadingCues, hasChangeCue, hasCue, isConclusion, isPlanQuestioned } from './cues.js';
+import { getTokenAt, getWordAt, hasTerm } from '../text/tokens.js';
+import {
+  CUE,
+  findCues,
+  findLeadingCues,
+  hasChangeCue,
+  hasCue,
+  isConclusion,
+  isNegation,
+  isPlanQuestioned,
+} from './cues.js';
 import { hasTime } from './days.js';
 import { isNameWord, MAX_MODIFIER_COUNT } from './names/name-words.js';
 import { extendRight } from './words.js';
 
 const ASIDE_CUES = CUE.task | CUE.personal;
 const WITHDRAWAL_VERBS = compileBilingualPhrases(enCues.WITHDRAWAL_VERBS, heCues.WITHDRAWAL_VERBS);
-const NEGATIONS = new Set([...enCues.VERB_NEGATIONS, ...heCues.VERB_NEGATIONS]);
+const MOVE_REQUESTS = compileBilingualPhrases(enCues.MOVE_REQUESTS, heCues.MOVE_REQUESTS);
 const ACCESSORY_MARKERS = compileBilingualPhrases(en.ACCESSORY_MARKERS, he.ACCESSORY_MARKERS);
 const EVENT_ASPECTS = compileBilingualPhrases(en.EVENT_ASPECTS, he.EVENT_ASPECTS, { allowPrefixes: true });
 
@@ -45,11 +54,40 @@ function isAlteredBesideAnchor({ anchor, keywords }) {
   return keywords.some(({ clause }) => clause.sentence !== anchor && hasChangeCue(clause.tokens));
 }
 
+/** Returns the one of `keywords` that is the object of the PhraseMatch `verb` in `clause`, if any. */
+function findObject(clause, verb, keywords) {
+  const { tokens, language } = clause;
+  const index = tokens.findIndex((token, tokenIndex) => tokenIndex >= verb.end && hasTerm(token));
+  if (index === -1) return undefined;
+  const end = language === 'he' ? index + 1 : extendRight(tokens, index + 1, MAX_MODIFIER_COUNT, isNameWord);
+  return keywords.find((keyword) => keyword.clause === clause && keyword.start < end && keyword.end >= end);
+}
+
+const marksTarget = ({ normalized }) =>
+  enCues.MOVE_TARGET_MARKERS.includes(normalized) || normalized.startsWith(heCues.MOVE_TARGET_PREFIX);
+
+export const statesMoveRequest = ({ tokens }) => hasPhrase(tokens, MOVE_REQUESTS);
+
+/** Matches "we need to move the meeting to Friday", but not "we need to move the chairs before the meeting". */
+export function asksToMoveEvent({ anchor, keywords }) {
+  if (keywords.length === 0 || !statesMoveRequest(anchor)) return false;
+  return anchor.clauses.some((clause) => {
+    const verb = findPhrase(clause.tokens, MOVE_REQUESTS);
+    if (!verb) return false;
+    const isSubject = (keyword) => keyword.clause === clause && keyword.end === verb.start;
+    const moved = keywords.find(isSubject) ?? findObject(clause, verb, keywords);
+    if (!moved || moved.isBackground) return false;
+    const rest = clause.tokens.slice(Math.max(moved.end, verb.end));
+    return (isSubject(moved) ? rest.slice(0, 1) : rest).some(marksTarget);
+  });
+}
+
 function isChange(passage) {
   const { anchor, dates, keywords, day, bareHour, cues, passageCues } = passage;
   if (hasCue(passageCues, CUE.rescheduling) || dates.some(isRejected) || keywords.some(impliesChange)) return true;
   if (hasCue(cues, CUE.obstacle) && anchor.dates.length > 1 && anchor.clauses.some(concludesWithTime)) return true;
   if (hasCue(passageCues, CUE.alteration) && isAlteredBesideAnchor(passage)) return true;
+  if (asksToMoveEvent(passage)) return true;
   return (
     !hasCue(cues, CUE.task) &&
     (hasCue(cues, CUE.alteration) ||
@@ -63,16 +101,8 @@ function isWithdrawal({ anchor, keywords }) {
   if (!hasPhrase(anchor.tokens, WITHDRAWAL_VERBS)) return false;
   return anchor.clauses.some((clause) => {
     const verb = findPhrase(clause.tokens, WITHDRAWAL_VERBS);
-    if (!verb || NEGATIONS.has(getWordAt(clause.tokens, verb.start - 1))) return false;
-    const objectIndex = clause.tokens.findIndex((token, index) => index >= verb.end && token.term !== null);
-    if (objectIndex === -1) return true;
-    const objectEnd =
-      clause.language === 'he'
-        ? objectIndex + 1
-        : extendRight(clause.tokens, objectIndex + 1, MAX_MODIFIER_COUNT, isNameWord);
-    return keywords.some(
-      (keyword) => keyword.clause === clause && keyword.start < objectEnd && keyword.end >= objectEnd,
-    );
+    if (!verb || isNegation(getTokenAt(clause.tokens, verb.start - 1))) return false;
+    return !clause.tokens.slice(verb.end).some(hasTerm) || findObject(clause, verb, keywords) !== undefined;
   });
 }
 

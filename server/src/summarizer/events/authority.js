@@ -2,6 +2,7 @@
 import { DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { flatMapArray, getLast } from '../text/collections.js';
 import { sharesTerm } from '../text/spans.js';
+import { asksToMoveEvent } from './acts.js';
 import { findClauseOf } from './clauses.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { findPrecedingQuestion, isSameConversation } from './conversation.js';
@@ -11,6 +12,7 @@ import { isDefinite } from './keywords.js';
 import { getPlace } from './places/select.js';
 import { countDaysMoved } from './schedule.js';
 import { findDateRole } from './times.js';
+import { statesOnlyVenue } from './venue-statements.js';
 
 const MAX_ONE_OFF_MOVE_DAYS = 21;
 /** Enough for the verb and the reason of an update. */
@@ -20,11 +22,19 @@ export function isFromOrganizer({ message }, event) {
   return event.organizers.includes(message.sender);
 }
 
-/** Matches "can we do Saturday?" and "can we do 8 instead?" if the organizer accepts it, or asks and several accept. */
-function isAcceptedCounterProposal({ day, time, responders, message }, event) {
-  if (!responders || !(day ?? time)) return false;
+/** A request holds once it is done or the organizer accepts it. The organizer's own, or a named move, once several do. */
+function isGranted(mention, event) {
+  const { accepting, isAccepted, isDone } = mention.responders;
   const organizer = event.mentions[0].message.sender;
-  if (message.sender === organizer ? !responders.isAccepted : !responders.accepting.includes(organizer)) return false;
+  if (isDone || accepting.includes(organizer)) return true;
+  return isAccepted && (mention.message.sender === organizer || asksToMoveEvent(mention));
+}
+
+/** Matches "can we do 8 instead?" and "can you move the meeting to Saturday?" if that is granted. */
+function isAcceptedCounterProposal(mention, event) {
+  const { act, day, time, message } = mention;
+  if (act !== 'proposal' || !(day ?? time) || !isGranted(mention, event)) return false;
+  if (asksToMoveEvent(mention)) return sharesConcept(mention, event);
   const { terms, tokens } = findClauseOf(day ?? time, message);
   const asksOnlyForDate = terms.length <= Number(hasChangeCue(tokens));
   return asksOnlyForDate && (!day || isSameConversation(getLast(event.sources).message, message));
@@ -54,10 +64,11 @@ function mayWithdraw(mention, event) {
 
 /** Tells whether `mention`, which is about `event`, may set the fields that `event` lacks. */
 export function mayUpdate(mention, event) {
-  const { act, isEventCard, day, cues, passageCues } = mention;
-  if (isEventCard || isAcceptedCounterProposal(mention, event)) return true;
+  const { act, isEventCard, day, cues, passageCues, responders } = mention;
+  if (isEventCard || isAcceptedCounterProposal(mention, event) || statesOnlyVenue(mention, event)) return true;
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
+  if (responders && !isFromOrganizer(mention, event) && !isGranted(mention, event)) return false;
   if (act === 'withdrawal') return mayWithdraw(mention, event);
   if (!isFromOrganizer(mention, event) && statesPrivatePlan(mention.keyword?.clause ?? mention.anchor)) return false;
   if (sharesConcept(mention, event)) return true;
@@ -156,7 +167,7 @@ export function mayChangeTime(mention, event, place = null) {
 /** Tells whether the wording of `mention` lets it replace a place of `event`, whichever place it names. */
 export function mayRelocate(mention, event) {
   const { day, cues } = mention;
-  if (hasCue(cues, CUE.relocation | CUE.confirmation | CUE.obstacle)) return true;
+  if (hasCue(cues, CUE.relocation | CUE.confirmation | CUE.obstacle) || statesOnlyVenue(mention, event)) return true;
   return (day !== null && isSubjectOf(day, mention, event)) || mayChangeDay(mention, event);
 }
 
@@ -164,6 +175,7 @@ export function mayRelocate(mention, event) {
 export function mayChangePlace(mention, event) {
   const { day, place, keyword, cues } = mention;
   if (hasCue(cues, CUE.relocation) && !mention.time && isLaterStatementByOrganizer(mention, event)) return true;
+  if (statesOnlyVenue(mention, event)) return true;
   const clause = place.sentence.clauses.findLast(({ startOffset }) => startOffset <= place.startOffset);
   // In "we start at 10, Noa is at the dentist", the place belongs to the reason.
   const isInReason =

@@ -2,7 +2,7 @@ import { QUESTION_TYPES } from '../questions/cues.js';
 import { getLast } from '../text/collections.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS, HOUR_MS } from '../text/time.js';
-import { asksAboutPlans, findReplyCues } from './cues.js';
+import { asksAboutPlans, findReplyCues, isBareReply } from './cues.js';
 
 const MAX_CONVERSATION_MESSAGES = 10;
 /** Long enough for an evening's question to be answered the next morning. */
@@ -42,19 +42,25 @@ function listFollowingMessages(message, { messages }) {
   return messages.slice(message.index + 1, end);
 }
 
-/** Returns `{ accepting, objecting, isAccepted }`: who agrees or objects right after `message`, and the outcome. */
+/**
+ * Returns `{ accepting, objecting, isAccepted, isDone }`: who agrees or objects right after `message`, the outcome, and
+ * whether a reply is only "done".
+ */
 export function findResponders(message, chat) {
   const accepting = [];
   const objecting = [];
   // One acceptance is enough if the proposer takes it as settled: "Great".
   let isAcknowledged = false;
+  let isDone = false;
   for (const { index, sender, tokens } of listFollowingMessages(message, chat)) {
     const cues = findReplyCues(tokens);
+    isDone ||= cues.completion && isBareReply(tokens);
     if (sender === message.sender) isAcknowledged ||= index > message.index + 1 && cues.agreement;
     else if (cues.objection) objecting.push(sender);
     else if (cues.agreement) accepting.push(sender);
   }
-  return { accepting, objecting, isAccepted: accepting.length > (isAcknowledged ? 0 : 1) && objecting.length === 0 };
+  const isAccepted = accepting.length > (isAcknowledged ? 0 : 1) && objecting.length === 0;
+  return { accepting, objecting, isAccepted, isDone };
 }
 
 /** Matches an answer to "What's everyone up to?", and a `message` to which the others reply "enjoy!". */

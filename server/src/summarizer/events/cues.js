@@ -2,7 +2,7 @@ import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { getLast } from '../text/collections.js';
 import { addFlags, collectFlags, getUnsetFlags } from '../text/flags.js';
-import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
 
 const CUE_PHRASES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
 const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
@@ -17,6 +17,7 @@ const AGREEMENT = addFlags(getUnsetFlags(REPLIES), ['agreement']);
 const ONE_WORD_ACCEPTANCES = [...en.ONE_WORD_ACCEPTANCES, ...he.ONE_WORD_ACCEPTANCES];
 const POSTPONEMENT_FOLLOWERS = [...en.POSTPONEMENT_FOLLOWERS, ...he.POSTPONEMENT_FOLLOWERS];
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
+const VERB_NEGATIONS = [...en.VERB_NEGATIONS, ...he.VERB_NEGATIONS];
 
 const MAX_SETTLING_WORD_COUNT = 3;
 
@@ -64,6 +65,12 @@ export function findReplyCues(tokens) {
   return isAcceptance ? AGREEMENT : collectFlags(tokens, REPLIES);
 }
 
+/** Matches "ok, done", but not "well done", "not done" or "done?". */
+export function isBareReply(tokens) {
+  if (findReplyCues(tokens).objection || getLast(tokens).separator.includes('?')) return false;
+  return removePhrases(tokens, REPLIES).every(({ kind, normalized }) => kind === 'emoji' || normalized === 'it');
+}
+
 function leavesDateOpen({ tokens }) {
   const labels = collectFlags(tokens, OPEN_DATE_WORDS);
   return labels.indefinite || (labels.dateNoun && labels.pending);
@@ -106,6 +113,8 @@ export function asksAboutPlans({ tokens }) {
 }
 
 export const hasChangeCue = (tokens) => hasCue(findCues(tokens), CHANGE_CUES);
+
+export const isNegation = (token) => VERB_NEGATIONS.includes(token?.normalized);
 
 export const isConclusionWord = (token) => CONCLUSION_WORDS.includes(token?.normalized);
 

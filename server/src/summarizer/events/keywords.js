@@ -17,9 +17,9 @@ import { createWordIdSet } from '../text/word-ids.js';
 import { hasChangeCue, isConclusionWord } from './cues.js';
 import { hasTime } from './days.js';
 import { isDailyHours, isDisruptionPredicate } from './kinds.js';
-import { isNameWord } from './names/name-words.js';
+import { isContentWord, isNameWord } from './names/name-words.js';
 import { matchVenueAt, VENUE_NOUNS } from './places/place.js';
-import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
+import { HEBREW_PREPOSITION, isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
 
 /**
  * The words that name or state an event.
@@ -65,6 +65,7 @@ const EXISTENCE_MARKERS = compileBilingualPhrases(enNames.EXISTENCE_MARKERS, heN
 const NON_EVENT_MARKERS = createWordIdSet(enNames.NON_EVENT_MARKERS);
 const NON_EVENT_PHRASES = compilePhrases(enNames.NON_EVENT_PHRASES);
 const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRENCES);
+const CANCELLATION_ENDINGS = compileBilingualPhrases(enNames.CANCELLATION_ENDINGS, heNames.CANCELLATION_ENDINGS);
 const REASON_MARKERS = compileBilingualPhrases(enNames.REASON_MARKERS, heNames.REASON_MARKERS);
 const DAY_COPULAS = compileBilingualPhrases(enNames.DAY_COPULAS, heNames.DAY_COPULAS);
 const PREDICATIVE_DAYS_OFF = [...en.PREDICATIVE_DAYS_OFF, ...he.PREDICATIVE_DAYS_OFF];
@@ -121,13 +122,25 @@ function hasNegation({ tokens, dates, sentence, index }, start, end) {
   return end === tokens.length && (sentence.dates.length > 0 || isConsequence || precedesReason);
 }
 
-/** Matches a clause that ends like "the picnic's off". */
-function isContractedCancellation({ tokens }, end) {
-  return (
-    end === tokens.length - 1 &&
-    tokens[end].normalized === enNames.CANCELLATION_PARTICLE &&
-    POSSESSIVE_ENDING.test(tokens[end - 1].text)
-  );
+/** Tells whether `tokens[index]` may stand between an event noun and its verb: "אימון הכדורגל של מחר". */
+function continuesSubject(tokens, index) {
+  const token = tokens[index];
+  if (token.date || token.language !== 'he') return token.date !== null;
+  return !matchPhraseAt(tokens, index, CANCELLATION_ENDINGS) && (isNameWord(token) || token.normalized === 'של');
+}
+
+/** Matches "the picnic's off" and "האימון ירד", but not "the bus's off to Leeds" or "מחיר הטיול ירד". */
+function hasCancellationEnding({ clause: { tokens }, start, end, prefix, isPredicate }) {
+  let index = end;
+  while (index < tokens.length && continuesSubject(tokens, index)) index++;
+  const ending = matchPhraseAt(tokens, index, CANCELLATION_ENDINGS);
+  if (!ending || isPredicate || HEBREW_PREPOSITION.test(prefix)) return false;
+  if (matchPhraseBefore(tokens, start, BACKGROUND_MARKERS)) return false;
+  const isSubject = POSSESSIVE_ENDING.test(tokens[end - 1].text) || !tokens.slice(0, start).some(isContentWord);
+  // A date with the prefix ל is the target of a move.
+  const isComplement = ({ date, kind, normalized }) => (date ? normalized.startsWith('ל') : kind !== 'emoji');
+  const hasReason = [REASON_MARKERS, OCCURRENCES].some((table) => matchPhraseAt(tokens, ending.end, table));
+  return isSubject && (hasReason || !tokens.slice(ending.end).some(isComplement));
 }
 
 /** Matches the first noun of "the hall has a wedding, so the party is in the gym". */
@@ -144,7 +157,7 @@ function isReasonForChange(clause, start) {
 function readContext(keyword, previousMatch, nextMatch) {
   const { clause, start, end, prefix } = keyword;
   keyword.isObstacle = isReasonForChange(clause, start);
-  keyword.isNegated = hasNegation(clause, start, end) || isContractedCancellation(clause, end);
+  keyword.isNegated = hasNegation(clause, start, end) || hasCancellationEnding(keyword);
   keyword.isBackground =
     keyword.isObstacle ||
     (prefix !== '' && prefix.includes('מ')) ||

@@ -5,12 +5,14 @@ import { CUE, hasCue } from './cues.js';
 import { resolveDayInContext } from './date-context.js';
 import { createMention } from './mentions.js';
 import { findPassages } from './passages.js';
+import { locatesEvent } from './venue-statements.js';
 import { readCancellationNotice, readWhatsAppMessage } from './whatsapp-messages.js';
 
 const hasCancellationCue = ({ passageCues }) => hasCue(passageCues, CUE.cancellation);
 
-function readTextMessage(message, chat) {
-  const passages = findPassages(message.sentences, findAskedDetail(message, chat));
+function readTextMessage(message, chat, { events }) {
+  const askedDetail = locatesEvent(message, events[0], chat) ? 'place' : findAskedDetail(message, chat);
+  const passages = findPassages(message.sentences, askedDetail);
   const notice = passages.some(hasCancellationCue) && readCancellationNotice(message, chat);
   return notice ? [notice] : mapArray(passages, (passage) => createMention(passage, chat));
 }
@@ -20,7 +22,7 @@ export function createMentionReader(chat, openEvents) {
   const mentionsByIndex = createFilledArray(chat.messages.length, null);
   return function readMentions(message) {
     if (mentionsByIndex[message.index]) return mentionsByIndex[message.index];
-    const mentions = readWhatsAppMessage(message, chat) ?? readTextMessage(message, chat);
+    const mentions = readWhatsAppMessage(message, chat) ?? readTextMessage(message, chat, openEvents);
     for (const mention of mentions) {
       resolveDayInContext(mention, openEvents.events);
       mention.isUpdate = isUpdate(mention);

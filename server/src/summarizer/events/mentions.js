@@ -1,4 +1,4 @@
-import { classifyAct } from './acts.js';
+import { classifyAct, statesMoveRequest } from './acts.js';
 import { findResponders } from './conversation.js';
 import { CUE, findMoveDirection, hasCue, statesOpenDate } from './cues.js';
 import { buildName } from './names/index.js';
@@ -18,7 +18,7 @@ import { selectTime } from './times.js';
  * @property {import('./places/place.js').Place | null | undefined} place Undefined until `getPlace` reads it.
  * @property {'before' | 'after' | null} moveDirection
  * @property {boolean} isDateOpen Says that the date is still to be set.
- * @property {object | null} responders Those of a proposal. See `findResponders`.
+ * @property {object | null} responders Those of a proposal or of a request for a move. See `findResponders`.
  * @property {string | null} description The item's detail, for a message that WhatsApp formatted.
  * @property {Mention | null} leadIn The earlier mention that supplied its name or its day.
  * @property {boolean} isUpdate See `isUpdate`.
@@ -74,6 +74,7 @@ export function createMention(passage, chat) {
   const mayLackDate = act === 'change' || (mention.keyword !== null && (!day || hasCue(passageCues, CUE.rescheduling)));
   mention.isDateOpen = mayLackDate && !anchor.isQuestion && sentences.some(statesOpenDate);
   if (act === 'change') mention.moveDirection = findMoveDirection(anchor);
-  if (act === 'proposal') mention.responders = findResponders(message, chat);
+  if (act === 'proposal' || (act === 'change' && statesMoveRequest(anchor)))
+    mention.responders = findResponders(message, chat);
   return mention;
 }

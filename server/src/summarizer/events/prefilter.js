@@ -2,8 +2,9 @@
 import { hasDateWord } from '../dates/lexicon.js';
 import { findPostponement } from '../dates/postponement.js';
 import * as en from '../languages/en/event-cues.js';
-import { CANCELLATION_PARTICLE } from '../languages/en/event-names.js';
+import * as enNames from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-cues.js';
+import * as heNames from '../languages/he/event-names.js';
 import { compilePhrases, findPhrases } from '../text/phrases.js';
 import { HOURS, mayBeBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
@@ -14,8 +15,8 @@ import { CONCEPT_PHRASES, followsNegation, isTimeOfDay } from './keywords.js';
 import { findPlaces } from './places/index.js';
 import { CONFIDENCE } from './places/place.js';
 import { limitSentences } from './sentences.js';
+import { isShortStatement, locatesEvent } from './venue-statements.js';
 import { isSharedPlace } from './whatsapp-messages.js';
-import { POSSESSIVE_ENDING } from './words.js';
 
 const listCues = (...labels) => labels.flatMap((label) => [...en.EVENT_CUES[label], ...he.EVENT_CUES[label]]);
 
@@ -24,10 +25,14 @@ const TRIGGERS = compilePhrases(
   {
     update: listCues('rescheduling', 'relocation', 'cancellation'),
     ...CONCEPT_PHRASES,
-    withdrawal: [...en.WITHDRAWAL_VERBS, ...he.WITHDRAWAL_VERBS],
+    withdrawal: [
+      ...en.WITHDRAWAL_VERBS,
+      ...he.WITHDRAWAL_VERBS,
+      ...enNames.CANCELLATION_ENDINGS,
+      ...heNames.CANCELLATION_ENDINGS,
+    ],
     alteration: listCues('alteration'),
     outcome: listCues('confirmation', 'obstacle'),
-    particle: [CANCELLATION_PARTICLE],
     openDate: [en, he].flatMap(({ OPEN_DATE_WORDS }) => [...OPEN_DATE_WORDS.dateNoun, ...OPEN_DATE_WORDS.indefinite]),
     hour: HOURS,
   },
@@ -45,11 +50,10 @@ const statesPostponement = ({ tokens, message }) =>
   hasDateWord(tokens) && findPostponement(message.text, tokens) !== null;
 const lacksPlace = ({ place }) => !place || place.confidence === CONFIDENCE.GUESSED;
 
-/** Returns the bit of TRIGGER for `match`, or 0 for "Friday night", "show off" and a count. */
+/** Returns the bit of TRIGGER for `match`, or 0 for "Friday night" and a count. */
 function classifyTrigger(match, tokens) {
   const { label, start } = match;
   if (label === 'hour') return mayBeBareHour(tokens, start) ? TRIGGER.hour : 0;
-  if (label === 'particle') return start > 0 && POSSESSIVE_ENDING.test(tokens[start - 1].text) ? TRIGGER.update : 0;
   return TRIGGER[label] ?? (isTimeOfDay(tokens, match) ? 0 : TRIGGER.keyword);
 }
 
@@ -84,7 +88,8 @@ function mayAddToNamedEvent(message, matches, openEvents, chat) {
   if (events.length === 0) return false;
   if (events.some(isDoubtful) || matches.some(({ start }) => followsNegation(tokens, start))) return true;
   if (isQuestion(message) || precedesUpdate(message, chat)) return true;
-  return (events.some(lacksPlace) || clauses.some(isConclusion)) && namesPlace(message, chat);
+  const mayStateVenue = events.some(lacksPlace) || clauses.some(isConclusion) || isShortStatement(message);
+  return mayStateVenue && namesPlace(message, chat);
 }
 
 /** Tells whether a `message` with one of POSSIBLE_UPDATES among its `triggers` and no date can change an event. */
@@ -131,6 +136,7 @@ export function mayMentionEvent(message, openEvents, chat) {
   return (
     hasRelevantTrigger(message, hasStartDate, openEvents, chat) ||
     isSharedPlace(message) ||
+    locatesEvent(message, openEvents.events[0], chat) ||
     mayAddDetail(message, hasStartDate, openEvents, chat)
   );
 }

@@ -4,9 +4,8 @@ import { CHANGE_CUES, hasChangeCue, hasCue } from './cues.js';
 import { hasTime } from './days.js';
 import { BOOKING_CONCEPTS } from './keywords.js';
 import { findUnlistedKeywords } from './unlisted-keywords.js';
-import { isCapitalized, POSSESSIVE_ENDING } from './words.js';
+import { HEBREW_PREPOSITION, isCapitalized, POSSESSIVE_ENDING } from './words.js';
 
-const HEBREW_PREPOSITION = /[בל]/;
 const KEYWORD_RATINGS = {
   occasion: 2,
   meeting: 2,

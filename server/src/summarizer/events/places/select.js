@@ -11,7 +11,7 @@ import { CONFIDENCE } from './place.js';
 
 const PROPER_NAME_ENDING = / \p{Lu}\S*$/u;
 const SOURCE_INTRODUCTION = /(?<!\p{L})(\p{L}+) (?:from (?:the )?|מה?)$/u;
-const MAX_VERB_TO_VENUE_DISTANCE = 4;
+const MAX_VERB_TO_VENUE_DISTANCE = 6;
 
 const TASK_WORDS = compileBilingualPhrases(en.TASK_WORDS, he.TASK_WORDS);
 const NOTICE_WORDS = new Set([...en.NOTICE_WORDS, ...he.NOTICE_WORDS]);

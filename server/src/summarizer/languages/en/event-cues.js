@@ -4,6 +4,8 @@ import { ELDERS } from './event-names.js';
 
 const ELDER_ALTERNATIVES = [...ELDERS.female, ...ELDERS.male].join('|');
 
+const MOVE_VERBS = 'move|push|shift|switch|bump|change|postpone|reschedule|rearrange|delay';
+
 /** These take back a cancellation. */
 export const REINSTATEMENTS = parseList('is|are|its back on, on|happening after all, going ahead after all');
 
@@ -68,10 +70,12 @@ export const EVENT_CUES = {
   `),
   denial: parseList(`
     not|isnt|wasnt|hasnt|never been|being? cancelled|canceled|cancelling|moved|moving|postponed|changed
-    no change|changes
+    no change|changes, no|dont|wont need|have to ${MOVE_VERBS}
   `),
   addition: parseList('another, second, extra, additional, next, also, too, as well'),
-  hypothetical: parseList('if, unless, in case, might, imagine, wish, would have|be, wouldve, hope|hopefully, one day'),
+  hypothetical: parseList(`
+    if, unless, in case, might, may need|have to, imagine, wish, would have|be, wouldve, hope|hopefully, one day
+  `),
   personal: parseList(`
     my, i have|had, ive got, i got, im, i am, i cant|wont, we cant|wont, cant make|do|come, we have a|an, weve got
     we're at, sorry, have to, got a|an, has a|an, mine is, we're off
@@ -139,19 +143,33 @@ export const WITHDRAWAL_VERBS = parseList(`
   give|giving up on, bail|bailing on, not doing|having|hosting, cant host, have to cancel, lets leave|drop|park
 `);
 
+/** These ask for a move without making it. */
+export const MOVE_REQUESTS = parseList(`
+  need|needs|have|got to ${MOVE_VERBS}, must|should|could|gotta|please ${MOVE_VERBS}
+  can|could|shall|should|would we|you|someone|anyone please|maybe|just? ${MOVE_VERBS}
+`);
+/** After the object of a move, these introduce where it goes. */
+export const MOVE_TARGET_MARKERS = parseList('to, until, back, forward');
+
+/** These open a statement of where the thing under discussion is. */
+export const VENUE_OPENINGS = parseList(`
+  its|itll actually|now|be? at|in|round, it is|will be|actually|now? at|in|round, its going to be at|in|round
+`);
+
 /** After an announcement, these open a question that does not put it in doubt. */
 export const FOLLOW_UP_QUESTIONS = parseList(
   'who|whos, can|could|would|is|does anyone|someone, can|could you|one, any volunteers|takers, are you',
 );
 
-export const VERB_NEGATIONS = parseList('not, dont, never, wont, cant');
+export const VERB_NEGATIONS = parseList('not, dont, never, wont, cant, isnt, arent');
 
 export const EVENT_REPLIES = {
   agreement: parseList(`
     yes, yeah, yep, im|we're? in, count me|us in, keen, works, sounds good|great|fun, perfect, great, love it|that|to
     deal, no problem|worries, ok, sure, fine, suits, up for it, ill|we'll be there, see you, cant wait, coming
-    definitely, 👍, 🙌, 🎉, ❤️, 👌, 🥳
+    definitely, agree|agreed, 👍, 🙌, 🎉, ❤️, 👌, 🥳
   `),
+  completion: parseList('all? done, moved, changed, updated, rescheduled, sorted, ✅'),
   wish: parseList(`
     enjoy, have fun, have a great|lovely|good|brilliant time|one|trip, jealous, lucky you, safe travels|trip|flight
   `),

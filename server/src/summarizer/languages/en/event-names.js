@@ -76,8 +76,8 @@ export const DAY_COPULAS = parseList('is also? a, will be a');
 
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
-/** Cancels an event whose name has a contracted verb: "the picnic's off". */
-export const CANCELLATION_PARTICLE = 'off';
+/** These cancel the event that is their subject, if they have no complement. */
+export const CANCELLATION_ENDINGS = parseList('are? off');
 /** These introduce the reason for a cancellation. */
 export const REASON_MARKERS = parseList('because of|it|its|the, due|owing to');
 /** These say which occurrence is cancelled without giving its date. */

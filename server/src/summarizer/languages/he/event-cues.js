@@ -1,6 +1,8 @@
 // Phrases that tell whether a sentence with a date announces an event. The longest match wins.
 import { parseList } from '../../text/word-list.js';
 
+const MOVE_VERBS = 'להזיז|להעביר|לדחות|להקדים|לשנות';
+
 /** These take back a cancellation. */
 export const REINSTATEMENTS = parseList(`
   כן מתקיים|מתקיימת|יתקיים|תתקיים, בכל זאת מתקיים|מתקיימת|יתקיים|תתקיים, מתקיים|מתקיימת|יתקיים|תתקיים בכל זאת
@@ -57,7 +59,11 @@ export const EVENT_CUES = {
     במילואים, מתנגש|מתנגשת, התפנה, נפל, פישלו, נתנו לנו, לא נשאר, מוצף|מוצפת, בשיפוץ|בשיפוצים, נעול|נעולה
     יש נזילה|הצפה
   `),
-  denial: parseList('לא בוטל|בוטלה|מבוטל|מבוטלת|מבטלים|נדחה|נדחתה|דוחים|זז|זזה|השתנה|השתנתה, אין שינוי'),
+  denial: parseList(`
+    לא בוטל|בוטלה|מבוטל|מבוטלת|מבטלים|נדחה|נדחתה|דוחים|זז|זזה|השתנה|השתנתה, אין שינוי
+    לא|אין צריך|צריכים|צורך|חייבים|נצטרך|כדאי ${MOVE_VERBS}, אי אפשר ${MOVE_VERBS}
+    אל תזיז|תזיזי|תזיזו|תעביר|תעבירי|תעבירו|תדחה|תדחי|תדחו
+  `),
   addition: parseList('עוד, נוסף, נוספת, גם, השני, השנייה, השניה'),
   hypothetical: parseList('אם, אלא אם, במקרה, במידה, הלוואי, תארו, כאילו, מקווה|נקווה, יום אחד'),
   personal: parseList(`
@@ -117,6 +123,17 @@ export const WITHDRAWAL_VERBS = parseList(`
   עזבו, תשכחו, גונזים|גנזנו, מקפיאים|הקפאנו, לא עושים|נעשה|ניפגש|נפגשים|נוסעים|יוצאים
 `);
 
+/** These ask for a move without making it. */
+export const MOVE_REQUESTS = parseList(`
+  צריך|צריכה|צריכים|חייב|חייבת|חייבים|נצטרך|כדאי|אפשר|יכול|יכולה|יכולים|תוכל|תוכלי|תוכלו ${MOVE_VERBS}
+  תזיז|תזיזי|תזיזו|תעביר|תעבירי|תעבירו|תדחה|תדחי|תדחו|תקדים|תקדימי|תקדימו, אולי נזיז|נעביר|נדחה|נקדים
+`);
+/** After the object of a move, a word with this prefix is where it goes. */
+export const MOVE_TARGET_PREFIX = 'ל';
+
+/** These open a statement of where the thing under discussion is. */
+export const VENUE_OPENINGS = parseList('זה יהיה? אצלי|אצלנו|אצל, זה יהיה|יתקיים|מתקיים');
+
 /** After an announcement, these open a question that does not put it in doubt. */
 export const FOLLOW_UP_QUESTIONS = parseList('מי, מישהו|מישהי, יש מתנדבים|מתנדב|למישהו, תוכל|תוכלי|תוכלו');
 
@@ -126,8 +143,9 @@ export const EVENT_REPLIES = {
   agreement: parseList(`
     כן, אוקיי, בסדר, אין בעיה, בעד, מתאים, סגור, מעולה, אחלה, סבבה, יאללה, בכיף, בשמחה, ברור, לגמרי, מאושר
     זורם|זורמת|זורמים, בפנים, בעניין, באים|באה|בא|נבוא|מגיעים|מגיעה|מגיע|נגיע, מושלם, מהמם, רעיון מעולה|טוב|מקסים, יופי
-    אשמח|נשמח, בטח, כמובן, בהחלט, הולך, נשמע טוב, מצוין
+    אשמח|נשמח, בטח, כמובן, בהחלט, הולך, נשמע טוב, מצוין, מסכים|מסכימה|מסכימים
   `),
+  completion: parseList('בוצע, טופל, סודר, עודכן, הוזז|הוזזה, הזזתי, שיניתי, דחיתי, הקדמתי, עדכנתי'),
   wish: parseList('תהנו|תיהנו|תהני|תיהני|תהנה|תיהנה, תבלו|תבלי, מקנא|מקנאה, כיף לך|לכם, תעשו|תעשי חיים, טיסה נעימה'),
   objection: parseList('לא, אין מצב|סיכוי, בעייתי, מתנגש, מוקדם|מאוחר|רחוק|יקר מדי, עזבו, פחות'),
 };

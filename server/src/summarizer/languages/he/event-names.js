@@ -61,6 +61,8 @@ export const DAY_COPULAS = parseList('הוא, זה, יהיה');
 
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('אין, לא יהיה|תהיה');
+/** These cancel the event that is their subject, if they have no complement. */
+export const CANCELLATION_ENDINGS = parseList('ירד|ירדה|ירדו|יורד|יורדת');
 /** These introduce the reason for a cancellation. */
 export const REASON_MARKERS = parseList('בגלל, עקב, בשל, בעקבות, לאור');
 /** These say which occurrence is cancelled without giving its date. */
