@@ -3,7 +3,7 @@ import { collectLinkTerms } from '../acts/link-terms.js';
 import { DAY_MS } from '../text/time.js';
 import { findAntecedent } from './antecedents/index.js';
 import { listPrecedingSentences } from './context.js';
-import { getActLinkFeatures } from './features/act-link-features.js';
+import { addActLinkFeatures } from './features/act-link-features.js';
 import { isOverdue, isStale } from './features/link-features.js';
 import { releaseExcusedTodo } from './hand-over.js';
 import { canLink } from './link-constraints.js';
@@ -127,7 +127,7 @@ export function linkAct(context, act) {
   const { store, model } = context;
   const isCommitment = act.type === 'commitment';
   const candidates = listCandidates(context, act);
-  const addFeatures = (sum, todo) => sum.addAll(getActLinkFeatures(context, todo, act));
+  const addFeatures = (sum, todo) => addActLinkFeatures(sum, context, todo, act);
   const decision = isCommitment ? 'commitment' : 'restatement';
   const linked =
     model.choose(decision, act, candidates, addFeatures, getMinLinkScore(act, candidates)) ??

@@ -1,9 +1,10 @@
-import { getProgressFeatures } from './features/follow-up-features.js';
-import { isStale } from './features/link-features.js';
+import { isContinuation } from './context.js';
+import { addProgressFeatures, getReportFeatures } from './features/follow-up-features.js';
+import { getTimingFeatures, isStale } from './features/link-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
 import { isInReplyRange, isLikely, isOfOther, isVacant, sharesConcept } from './todo.js';
-import { measureVerbSimilarity } from './verb-similarity.js';
+import { measureMaxVerbSimilarity } from './verb-similarity.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
 const MIN_COMPLETION_SCORE = 0.7;
@@ -20,46 +21,64 @@ const hasReportMarker = (markers) =>
   markers.volunteerCall ||
   markers.substitution;
 
+/**
+ * The hypothesis that a turn answers or reports on a to-do of its sender.
+ * @typedef {object} Report
+ * @property {import('./todo.js').Todo} todo
+ * @property {import('../acts/index.js').Turn} turn
+ * @property {number} maxOverlap The highest overlap of the terms of `turn` with any to-do of its sender.
+ * @property {object} features The result of `getReportFeatures`.
+ */
+
 /** "Done ✅" or "booked!" from a member with one task. */
 const isBareCompletion = ({ isOnlyTask, isBareReport }) => isOnlyTask && isBareReport;
 
-const isAboutTask = ({ proximity, timing, sharesConcept: hasConcept }) =>
-  proximity.overlap > 0 || hasConcept || timing.isDueAroundNow || timing.namesDueDay;
+const scoreReport = (context, decision, report) =>
+  context.model.scoreOption(decision, report, report, (sum) => addProgressFeatures(sum, context, report));
 
-function isEvidentWithdrawal({ isWithdrawal, hasRefusal, turn: features }) {
-  return isWithdrawal && hasRefusal && isAboutTask(features) && !features.hasBetterMatch;
+/** Tells whether a turn backs out of something, and names no other task of its sender better than `todo`. */
+const mayWithdrawFrom = (store, { todo, turn, maxOverlap, features }) =>
+  features.isWithdrawal && store.measureOverlap(todo, turn.terms) >= maxOverlap;
+
+function isAboutTask(context, { todo, turn }) {
+  const { isDueAroundNow, namesDueDay } = getTimingFeatures(context, todo, turn);
+  return todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn) || isDueAroundNow || namesDueDay;
 }
 
-/** Tells whether `turn` backs out of something, at a time or in words that point to `todo`. */
-function mayBeWithdrawal(todo, { message }, { isWithdrawal, turn: features }) {
-  const { proximity, hasBetterMatch, isAboutOtherTodo } = features;
-  if (!isWithdrawal || hasBetterMatch || isAboutOtherTodo) return false;
+/** Tells whether a turn backs out of something, at a time or in words that point to `todo`. */
+function isProbableWithdrawal(context, report) {
+  const { todo, turn } = report;
+  const { message } = turn;
+  if (!mayWithdrawFrom(context.store, report) || context.store.isCited(message)) return false;
   return (
-    isAboutTask(features) ||
-    proximity.contextOverlap > 0 ||
-    (isInReplyRange(todo, message) && !proximity.isContinuation)
+    isAboutTask(context, report) ||
+    todo.contextTerms.hasAny(turn.terms) ||
+    (isInReplyRange(todo, message) && !isContinuation(todo.lastMessage, message))
   );
 }
 
-/** Tells whether the features leave no doubt that a turn is about the task. */
-function isEvidentProgress(features) {
-  const { isFirstAnswer, hasAssent, hasRefusal, isOnlyTask, isPrompted, isIncomplete, hasPromise } = features;
+/** Tells whether there is no doubt that a turn is about the task. */
+function isEvidentProgress(context, report) {
+  const { refusal, incomplete } = report.turn.markers;
+  const { isFirstAnswer, hasAssent, isOnlyTask, isPrompted, hasPromise } = report.features;
   return (
-    (isFirstAnswer && (hasAssent || hasRefusal)) ||
-    (isOnlyTask && isPrompted && isIncomplete && hasPromise) ||
-    isBareCompletion(features) ||
-    isEvidentWithdrawal(features)
+    (isFirstAnswer && (hasAssent || refusal)) ||
+    (isOnlyTask && isPrompted && incomplete && hasPromise) ||
+    isBareCompletion(report.features) ||
+    (refusal && mayWithdrawFrom(context.store, report) && isAboutTask(context, report))
   );
 }
 
-function isReportedDone({ model }, todo, turn, utterance, features) {
-  const hasEvidence = features.hasCompletion || features.hasResult || features.hasPastVerb || features.isStateReport;
+function isReportedDone(context, report, utterance) {
+  const { todo, turn, features } = report;
+  const { completion, result } = turn.markers;
+  const hasEvidence = completion || result || turn.pastVerbs.length > 0 || features.isStateReport;
   const isStillPromised = utterance.acts.some(
     (act) => act.form === 'promise' && todo.lemmas.includes(act.action.lemma),
   );
-  const hasDoubt = (features.isWithdrawal || isStillPromised) && !features.hasSamePastVerb && !features.hasCompletion;
+  const hasDoubt = (features.isWithdrawal || isStillPromised) && !features.hasSamePastVerb && !completion;
   if (!hasEvidence || hasDoubt || utterance.markers.incomplete || utterance.sentence.hasQuestionMark) return false;
-  return isBareCompletion(features) || model.score('completion', { todo, turn }, features) >= MIN_COMPLETION_SCORE;
+  return isBareCompletion(features) || scoreReport(context, 'completion', report) >= MIN_COMPLETION_SCORE;
 }
 
 const isReport = ({ pastVerbs, dueDates, markers }) =>
@@ -75,24 +94,27 @@ function hasLinkEvidence(todo, turn) {
     hasReportMarker(markers) ||
     todo.terms.hasAny(terms) ||
     sharesConcept(todo, turn) ||
-    pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)
+    measureMaxVerbSimilarity(todo, pastVerbs) > 0
   );
 }
 
-function applyProgress(context, todo, turn, features) {
+function applyProgress(context, report) {
   const { store } = context;
+  const { todo, turn, features } = report;
+  const { refusal, excuse, incomplete } = turn.markers;
   const utterance = findRelevantUtterance(store, todo, turn);
   const isAsked = todo.status === 'requested';
-  const isAssent = isAsked && (turn.markers.assent || turn.markers.acceptance);
+  const hasDate = turn.dueDates.length > 0;
   // "Can't today, I'll do it on Monday" is a delay, not a refusal.
-  const isDelay = features.hasDate && (features.hasPromise || features.isIncomplete);
-  const isNews = isReport(turn) || isAsked || turn.acts.some(isLikely);
-  if (isNews) store.cite(todo, utterance.sentence);
-  if (isReportedDone(context, todo, turn, utterance, features)) todo.status = 'done';
-  else if (isAssent || isDelay) acceptTodo(store, todo, utterance.sentence);
-  else if (features.hasRefusal && (isAsked || features.isWithdrawal)) releaseTodo(store, todo);
-  else if (features.hasRefusal || features.hasExcuse || features.isWithdrawal) todo.isReleased = true;
-  else if (isAsked && features.hasDate) acceptTodo(store, todo, utterance.sentence);
+  const isDelay = hasDate && (features.hasPromise || incomplete);
+  // The features compare `turn` with the last source of `todo`, so they are read before `turn` is cited.
+  const isDone = isReportedDone(context, report, utterance);
+  if (isReport(turn) || isAsked || turn.acts.some(isLikely)) store.cite(todo, utterance.sentence);
+  if (isDone) todo.status = 'done';
+  else if (features.hasAssent || isDelay) acceptTodo(store, todo, utterance.sentence);
+  else if (refusal && (isAsked || features.isWithdrawal)) releaseTodo(store, todo);
+  else if (refusal || excuse || features.isWithdrawal) todo.isReleased = true;
+  else if (isAsked && hasDate) acceptTodo(store, todo, utterance.sentence);
 }
 
 function canBeAbout(context, todo, turn, maxOverlap) {
@@ -105,14 +127,14 @@ function canBeAbout(context, todo, turn, maxOverlap) {
 
 /** Links what the sender of `turn` says about their own `todos`: "sure", "can't", "not yet", "done". */
 export function linkProgress(context, turn, todos) {
-  const { store, model } = context;
-  const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
-  for (const todo of todos.filter((other) => canBeAbout(context, other, turn, maxOverlap))) {
+  const maxOverlap = context.store.measureMaxOverlap(todos, turn.terms);
+  for (const todo of todos) {
+    if (!canBeAbout(context, todo, turn, maxOverlap)) continue;
     const isOnlyTask = todos.every((other) => isLikely(other) === (other === todo));
-    const features = getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask });
-    const minScore = mayBeWithdrawal(todo, turn, features) ? MIN_WITHDRAWAL_SCORE : MIN_PROGRESS_SCORE;
-    if (model.score('progress', { todo, turn }, features) > minScore || (isLikely(todo) && isEvidentProgress(features)))
-      applyProgress(context, todo, turn, features);
+    const report = { todo, turn, maxOverlap, features: getReportFeatures(context, todo, turn, isOnlyTask) };
+    const minScore = isProbableWithdrawal(context, report) ? MIN_WITHDRAWAL_SCORE : MIN_PROGRESS_SCORE;
+    if (scoreReport(context, 'progress', report) > minScore || (isLikely(todo) && isEvidentProgress(context, report)))
+      applyProgress(context, report);
   }
 }
 

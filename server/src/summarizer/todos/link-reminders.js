@@ -1,5 +1,5 @@
 import { isContinuation } from './context.js';
-import { getReminderFeatures } from './features/follow-up-features.js';
+import { addReminderFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { isInReplyRange, isNear, isOfOther, isPlausible, sharesConcept } from './todo.js';
 
@@ -39,7 +39,7 @@ export function linkReminders(context, turn) {
   const { message, markers, terms } = turn;
   let options = listRemindedTodos(context, turn);
   const maxOverlap = store.measureMaxOverlap(options, terms);
-  const addFeatures = (sum, todo) => sum.addAll(getReminderFeatures(context, todo, turn, maxOverlap));
+  const addFeatures = (sum, todo) => addReminderFeatures(sum, context, todo, turn, maxOverlap);
   const isRenewedCall = (todo) =>
     markers.volunteerCall &&
     !todo.assignee &&

@@ -2,7 +2,7 @@ import { findDeadline, listDueDates } from '../acts/dates.js';
 import { getLast } from '../text/collections.js';
 import { getCurrentDueDate } from './due-date.js';
 import { isEvidentReschedule } from './evident-reschedule.js';
-import { getRescheduleFeatures } from './features/follow-up-features.js';
+import { addRescheduleFeatures } from './features/follow-up-features.js';
 import { getTimingFeatures } from './features/link-features.js';
 import { isForEveryone, isLikely, isNear, isPlausible, sharesConcept } from './todo.js';
 
@@ -56,7 +56,7 @@ function findRescheduledTodo(context, turn, sentence) {
   );
   if (options.length === 0) return undefined;
   const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
-  const addFeatures = (sum, todo) => sum.addAll(getRescheduleFeatures(context, todo, turn, evidence));
+  const addFeatures = (sum, todo) => addRescheduleFeatures(sum, context, todo, turn, evidence);
   const isEvident = (todo) => isEvidentReschedule(context, todo, turn, sentence);
   return model.choose('reschedule', turn, options, addFeatures, MIN_RESCHEDULE_SCORE) ?? options.find(isEvident);
 }

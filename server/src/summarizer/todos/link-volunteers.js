@@ -1,7 +1,7 @@
 import { getLast } from '../text/collections.js';
 import { getListMarker } from '../acts/enumeration.js';
 import { isThankedBy } from './context.js';
-import { getVolunteerFeatures } from './features/follow-up-features.js';
+import { addVolunteerFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { isInReplyRange, isNear, isOfOther, isPlausible, isVacant } from './todo.js';
 import { acceptTodo } from './transitions.js';
@@ -86,7 +86,7 @@ function chooseAcceptedTodo(context, turn, isAvailable) {
     .filter((todo) => isOfOther(todo, turn.message) && isAvailable(todo));
   const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
   const options = todos.filter((todo) => isInReplyRange(todo, turn.message) || todo.terms.hasAny(turn.terms));
-  const addFeatures = (sum, todo) => sum.addAll(getVolunteerFeatures(context, todo, turn, maxOverlap));
+  const addFeatures = (sum, todo) => addVolunteerFeatures(sum, context, todo, turn, maxOverlap);
   return model.choose('acceptance', turn, options, addFeatures, MIN_ACCEPTANCE_SCORE);
 }
 

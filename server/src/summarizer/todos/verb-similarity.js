@@ -16,9 +16,17 @@ function areRelated(left, right) {
 }
 
 /** Returns how well a verb fits the wordings of `todo`: 1 for the same verb, down to 0 for an unrelated one. */
-export function measureVerbSimilarity(todo, { lemma, category }) {
-  if (todo.lemmas.includes(lemma)) return 1;
+export function measureVerbSimilarity({ lemmas, acts }, { lemma, category }) {
+  if (lemmas.includes(lemma)) return 1;
   if (category === 'other') return 0;
-  if (todo.acts.some(({ action }) => action.category === category)) return SAME_CATEGORY_SIMILARITY;
-  return todo.acts.some(({ action }) => areRelated(action.category, category)) ? RELATED_CATEGORY_SIMILARITY : 0;
+  let similarity = 0;
+  for (const { action } of acts) {
+    if (action.category === category) return SAME_CATEGORY_SIMILARITY;
+    if (areRelated(action.category, category)) similarity = RELATED_CATEGORY_SIMILARITY;
+  }
+  return similarity;
 }
+
+/** Returns the highest `measureVerbSimilarity` of `verbs`, or 0 if there are none. */
+export const measureMaxVerbSimilarity = (todo, verbs) =>
+  verbs.reduce((max, verb) => Math.max(max, measureVerbSimilarity(todo, verb)), 0);

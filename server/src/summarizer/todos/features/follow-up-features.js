@@ -1,11 +1,12 @@
 import { MODALS } from '../../acts/cues.js';
+import { isDeadline } from '../../acts/dates.js';
 import { findPhrases } from '../../text/phrases.js';
 import { MINUTE_MS } from '../../text/time.js';
 import { isOffer, isThankedBy, listFollowingTurns } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
-import { measureVerbSimilarity } from '../verb-similarity.js';
+import { measureMaxVerbSimilarity } from '../verb-similarity.js';
 import { isLikely, isNear, NEAR_MESSAGE_COUNT, sharesConcept } from '../todo.js';
-import { getProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
+import { addProximityFeatures, getRelation, getTimingFeatures, namesParticipant } from './link-features.js';
 
 const MAX_BARE_REPORT_LENGTH = 3;
 /** Sooner than this after a request, "done" may only mean "agreed". */
@@ -14,6 +15,8 @@ const SMALL_NUMBER = /^\d\d?$/;
 const PERSON_PRONOUN = /^(?:him|her)$/;
 const LONG_MESSAGE_TERM_COUNT = 15;
 
+const isPromise = (act) => act.form === 'promise';
+const isPlea = (act) => act.type === 'volunteerCall' || act.form === 'favor';
 const hasSetbackMarker = (markers) => markers.incomplete || markers.refusal || markers.excuse;
 
 /** Tells whether another member has just brought up `todo` again. */
@@ -46,7 +49,7 @@ function namesVerb({ lemmas }, { tokens }) {
 function isWithdrawal(context, turn) {
   const { message, markers, acts } = turn;
   if (markers.substitution && !isOffer(turn)) return true;
-  const asksForHelp = markers.volunteerCall || acts.some((act) => act.type === 'volunteerCall' || act.form === 'favor');
+  const asksForHelp = markers.volunteerCall || acts.some(isPlea);
   const signCount = Number(markers.refusal) + Number(markers.excuse) + Number(asksForHelp);
   const isTakeOver = (next) => next.message.sender !== message.sender && isOffer(next);
   return signCount > 1 || (signCount === 1 && listFollowingTurns(context, message).some(isTakeOver));
@@ -54,9 +57,10 @@ function isWithdrawal(context, turn) {
 
 /** Tells whether `turn` opens by stating where or how the object of `todo` is: "the tank is full", "השקים בחצר". */
 function isStateReport(todo, { message, markers, acts, dueDates }) {
-  const [subjectTerm] = message.sentences[0].terms;
+  const { terms } = message.sentences[0];
   return (
-    todo.terms.has(subjectTerm) &&
+    terms.length > 0 &&
+    todo.terms.has(terms[0]) &&
     message.dayNumber > todo.message.dayNumber &&
     dueDates.length === 0 &&
     !acts.some(isLikely) &&
@@ -65,118 +69,127 @@ function isStateReport(todo, { message, markers, acts, dueDates }) {
   );
 }
 
-function getTurnFeatures(context, todo, turn, maxOverlap) {
+/** `maxOverlap` is the highest overlap of the terms of `turn` with any of the competing to-dos. */
+function addTurnFeatures(sum, context, todo, turn, maxOverlap) {
+  const { weights } = sum;
+  const { store } = context;
   const { message, terms } = turn;
-  return {
-    proximity: getProximityFeatures(context, todo, message, terms),
-    timing: getTimingFeatures(context, todo, turn),
-    hasBetterMatch: maxOverlap > context.store.measureOverlap(todo, terms),
-    sharesConcept: sharesConcept(todo, turn),
-    isAboutOtherTodo: context.store.isCited(message),
-    isQuestion: message.sentences[0].isQuestion,
-    isLongMessage: terms.length >= LONG_MESSAGE_TERM_COUNT,
-  };
+  const overlap = store.measureOverlap(todo, terms);
+  addProximityFeatures(sum, store, todo, { message, terms, overlap });
+  sum.addAll(getTimingFeatures(context, todo, turn));
+  sum.addIf(weights.hasBetterMatch, maxOverlap > overlap);
+  sum.addIf(weights.sharesConcept, sharesConcept(todo, turn));
+  sum.addIf(weights.isAboutOtherTodo, store.isCited(message));
+  sum.addIf(weights.isQuestion, message.sentences[0].isQuestion);
+  sum.addIf(weights.isLongMessage, terms.length >= LONG_MESSAGE_TERM_COUNT);
 }
 
-/** Returns the features of the hypothesis that the sender of `turn` takes `todo`. */
-export function getVolunteerFeatures(context, todo, turn, maxOverlap) {
+/** Adds the features of the hypothesis that the sender of `turn` takes `todo`. */
+export function addVolunteerFeatures(sum, context, todo, turn, maxOverlap) {
+  const { weights } = sum;
   const { message, markers } = turn;
   const { members, messages } = context.chat;
-  const isPreviousSpeaker = messages[todo.message.index - 1]?.sender === message.sender;
-  return {
-    turn: getTurnFeatures(context, todo, turn, maxOverlap),
-    // A list may name a member who appears in the export only as a phone number.
-    relation:
-      todo.assignee && !members.has(todo.assignee) && !members.getFirstName(message.sender)
-        ? 'vacant'
-        : getRelation(todo, message.sender),
-    isLatest: context.store.isLatest(todo),
-    namesParticipant: namesParticipant(todo, turn),
-    isAskedWithoutName: todo.acts[0].subject === 'listener' && !todo.assignee && (isPreviousSpeaker || markers.assent),
-    isThanked: isThankedBy(context, message, todo.message.sender),
-    mentionsSelf: markers.self,
-    offersNamedThing: markers.self && todo.terms.hasAny(turn.terms),
-    hasAssent: markers.assent,
-    isExcuse: markers.refusal || markers.excuse,
-  };
+  const isAskedWithoutName =
+    todo.acts[0].subject === 'listener' &&
+    !todo.assignee &&
+    (messages[todo.message.index - 1]?.sender === message.sender || markers.assent);
+  // A list may name a member who appears in the export only as a phone number.
+  const mayBeListed = todo.assignee && !members.has(todo.assignee) && !members.getFirstName(message.sender);
+  addTurnFeatures(sum, context, todo, turn, maxOverlap);
+  sum.addCategory(weights.relation, mayBeListed ? 'vacant' : getRelation(todo, message.sender));
+  sum.addIf(weights.isLatest, context.store.isLatest(todo));
+  sum.addIf(weights.namesParticipant, namesParticipant(todo, turn));
+  sum.addIf(weights.isAskedWithoutName, isAskedWithoutName);
+  sum.addIf(weights.isThanked, isThankedBy(context, message, todo.message.sender));
+  sum.addIf(weights.mentionsSelf, markers.self);
+  sum.addIf(weights.offersNamedThing, markers.self && todo.terms.hasAny(turn.terms));
+  sum.addIf(weights.hasAssent, markers.assent);
+  sum.addIf(weights.isExcuse, markers.refusal || markers.excuse);
 }
 
-/** Returns the features of the hypothesis that `turn`, by the assignee of `todo`, answers it or reports on it. */
-export function getProgressFeatures(context, todo, turn, { maxOverlap, isOnlyTask }) {
+/** Returns those features of a report in `turn` on `todo` that rules read too. */
+export function getReportFeatures(context, todo, turn, isOnlyTask) {
   const { message, markers, pastVerbs } = turn;
-  const pastVerbSimilarity = pastVerbs.reduce((best, verb) => Math.max(best, measureVerbSimilarity(todo, verb)), 0);
-  const isAnswer = todo.status === 'requested' && isNear(todo, message);
+  const pastVerbSimilarity = measureMaxVerbSimilarity(todo, pastVerbs);
+  const isAsked = todo.status === 'requested';
+  const isAnswer = isAsked && isNear(todo, message);
   const mayBeAssent = isAnswer && message.timeMs - todo.lastMessage.timeMs < MIN_COMPLETION_DELAY_MS;
-  const turnFeatures = getTurnFeatures(context, todo, turn, maxOverlap);
   return {
-    turn: turnFeatures,
-    isStateReport: turnFeatures.timing.isDueToday && isStateReport(todo, turn),
+    isStateReport: isStateReport(todo, turn) && getTimingFeatures(context, todo, turn).isDueToday,
     isAnswer,
     isOnlyTask,
     isFirstAnswer: isAnswer && todo.lastMessage.sender !== message.sender,
     isPrompted: isPrompted(context, todo, turn),
     pastVerbSimilarity,
     hasSamePastVerb: pastVerbSimilarity === 1,
-    namesVerb: namesVerb(todo, message),
     isWithdrawal: isWithdrawal(context, turn),
-    hasPastVerb: pastVerbs.length > 0,
     isBareReport:
       turn.terms.length <= 1 &&
       message.tokens.length <= MAX_BARE_REPORT_LENGTH &&
       ((pastVerbSimilarity === 1 && !hasOwnObject(message)) ||
         (markers.completion && context.store.isLatest(todo) && !mayBeAssent)),
-    hasDate: turn.dueDates.length > 0,
-    hasAssent: todo.status === 'requested' && (markers.assent || markers.acceptance),
-    hasCompletion: markers.completion,
-    hasResult: markers.result,
-    hasPromise: turn.acts.some((act) => act.form === 'promise'),
-    isIncomplete: markers.incomplete,
-    hasRefusal: markers.refusal,
-    hasExcuse: markers.excuse,
+    hasAssent: isAsked && (markers.assent || markers.acceptance),
+    hasPromise: turn.acts.some(isPromise),
   };
 }
 
-/** Returns the features of the hypothesis that `turn` reminds others of `todo`, or adds to what was said about it. */
-export function getReminderFeatures(context, todo, turn, maxOverlap) {
-  const { message, markers, dueDates } = turn;
+/**
+ * Adds the features of the hypothesis that `turn`, by the assignee of `todo`, answers it or reports on it. `features`
+ * is the result of `getReportFeatures`.
+ */
+export function addProgressFeatures(sum, context, { todo, turn, maxOverlap, features }) {
+  const { weights } = sum;
+  const { message, markers } = turn;
+  addTurnFeatures(sum, context, todo, turn, maxOverlap);
+  sum.addAll(features);
+  sum.addIf(weights.namesVerb, namesVerb(todo, message));
+  sum.addIf(weights.hasPastVerb, turn.pastVerbs.length > 0);
+  sum.addIf(weights.hasDate, turn.dueDates.length > 0);
+  sum.addIf(weights.hasCompletion, markers.completion);
+  sum.addIf(weights.hasResult, markers.result);
+  sum.addIf(weights.isIncomplete, markers.incomplete);
+  sum.addIf(weights.hasRefusal, markers.refusal);
+  sum.addIf(weights.hasExcuse, markers.excuse);
+}
+
+/** Adds the features of the hypothesis that `turn` reminds others of `todo`, or adds to what was said about it. */
+export function addReminderFeatures(sum, context, todo, turn, maxOverlap) {
+  const { weights } = sum;
+  const { message, markers, dueDates, pastVerbs } = turn;
   const isRequester = todo.message.sender === message.sender;
-  const turnFeatures = getTurnFeatures(context, todo, turn, maxOverlap);
-  const isNamed = turnFeatures.proximity.overlap > 0;
-  const hasCue = markers.reminder || markers.extension || dueDates.some((date) => date.isDeadline);
-  return {
-    turn: turnFeatures,
-    relation: getRelation(todo, message.sender),
-    isRequester,
-    isRequesterCue: isRequester && hasCue && !todo.assignee,
-    hasTally: !todo.assignee && hasTally(turn),
-    isStillVacant: isNamed && !todo.assignee && todo.isCalledFor,
-    hasSamePastVerb: turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) === 1),
-  };
+  addTurnFeatures(sum, context, todo, turn, maxOverlap);
+  sum.addCategory(weights.relation, getRelation(todo, message.sender));
+  sum.addIf(weights.isRequester, isRequester);
+  sum.addIf(weights.hasSamePastVerb, measureMaxVerbSimilarity(todo, pastVerbs) === 1);
+  if (todo.assignee) return;
+  sum.addIf(
+    weights.isRequesterCue,
+    isRequester && (markers.reminder || markers.extension || dueDates.some(isDeadline)),
+  );
+  sum.addIf(weights.hasTally, hasTally(turn));
+  sum.addIf(weights.isStillVacant, todo.isCalledFor && todo.terms.hasAny(turn.terms));
 }
 
-/** Returns the features of the hypothesis that the dated `sentence` of `turn` sets a new due date for `todo`. */
-export function getRescheduleFeatures(context, todo, turn, { sentence, maxOverlap }) {
-  const { message, markers, acts, dueDates } = turn;
+/** Adds the features of the hypothesis that the dated `sentence` of `turn` sets a new due date for `todo`. */
+export function addRescheduleFeatures(sum, context, todo, turn, { sentence, maxOverlap }) {
+  const { weights } = sum;
+  const { message, markers, acts, dueDates, pastVerbs } = turn;
   const statesOtherTask = (act) =>
     isLikely(act) && act.action.lemma !== null && !act.action.isAnaphoric && !todo.terms.hasAny(act.action.terms);
+  const repeatsVerb = (act) => todo.lemmas.includes(act.action.lemma) || act.form === 'delivery';
   const dueDate = getCurrentDueDate(context, todo);
-  const hasDeadline = dueDates.some((date) => date.isDeadline);
-  return {
-    turn: getTurnFeatures(context, todo, turn, maxOverlap),
-    relation: getRelation(todo, message.sender),
-    isByBystander: message.sender !== todo.assignee && message.sender !== todo.message.sender,
-    isUndated: dueDate === null,
-    isDueAtEvent: Boolean(dueDate?.occasion),
-    isNamedBesideDate: todo.terms.hasAny(sentence.terms),
-    hasDeadline,
-    hasExtension: markers.extension,
-    isIncomplete: markers.incomplete || markers.reminder || markers.excuse,
-    hasTally: !todo.assignee && hasTally(turn),
-    statesOtherTask: acts.some(statesOtherTask),
-    repeatsVerb: acts.some((act) => todo.lemmas.includes(act.action.lemma) || act.form === 'delivery'),
-    isWithdrawal: todo.assignee === message.sender && isWithdrawal(context, turn),
-    isReport:
-      todo.assignee !== null &&
-      (markers.completion || turn.pastVerbs.some((verb) => measureVerbSimilarity(todo, verb) > 0)),
-  };
+  addTurnFeatures(sum, context, todo, turn, maxOverlap);
+  sum.addCategory(weights.relation, getRelation(todo, message.sender));
+  sum.addIf(weights.isByBystander, message.sender !== todo.assignee && message.sender !== todo.message.sender);
+  sum.addIf(weights.isUndated, dueDate === null);
+  sum.addIf(weights.isDueAtEvent, Boolean(dueDate?.occasion));
+  sum.addIf(weights.isNamedBesideDate, todo.terms.hasAny(sentence.terms));
+  sum.addIf(weights.hasDeadline, dueDates.some(isDeadline));
+  sum.addIf(weights.hasExtension, markers.extension);
+  sum.addIf(weights.isIncomplete, markers.incomplete || markers.reminder || markers.excuse);
+  sum.addIf(weights.hasTally, !todo.assignee && hasTally(turn));
+  sum.addIf(weights.statesOtherTask, acts.some(statesOtherTask));
+  sum.addIf(weights.repeatsVerb, acts.some(repeatsVerb));
+  sum.addIf(weights.isWithdrawal, todo.assignee === message.sender && isWithdrawal(context, turn));
+  if (todo.assignee) sum.addIf(weights.isReport, markers.completion || measureMaxVerbSimilarity(todo, pastVerbs) > 0);
 }

@@ -77,22 +77,27 @@ export function getTimingFeatures(context, todo, turn) {
 
 const hasNounIn = ({ acts }, terms) => acts.some(({ action }) => terms.includes(action.nounTerm));
 
-/** Returns the features that every hypothesis of the form "these `terms` of `message` are about `todo`" has. */
-export function getProximityFeatures({ store }, todo, message, terms) {
-  const overlap = store.measureOverlap(todo, terms);
+/**
+ * Adds to `sum` the features that every hypothesis of the form "these `terms` of `message` are about `todo`" has.
+ * `overlap` is the result of `store.measureOverlap` for them.
+ */
+export function addProximityFeatures(sum, store, todo, { message, terms, overlap }) {
+  const { weights } = sum;
   const hours = Math.abs(message.timeMs - todo.lastMessage.timeMs) / HOUR_MS;
   const distance = Math.log1p(message.index - todo.lastMessage.index + hours / 2) / 2;
-  return {
-    todoScore: clampScore(todo.score),
-    overlap: Math.min(overlap, MAX_OVERLAP),
-    hasOverlap: Math.min(overlap, 1),
-    todoCoverage: overlap / Math.max(todo.terms.values.length, 1),
-    sharesTaskNoun: overlap > 0 && hasNounIn(todo, terms),
-    contextOverlap: todo.message !== message && Math.min(store.measureContextOverlap(todo, terms), MAX_OVERLAP),
-    distance,
-    unnamedDistance: overlap === 0 && distance,
-    isContinuation: isContinuation(todo.lastMessage, message),
-  };
+  sum.add(weights.todoScore, clampScore(todo.score));
+  sum.add(weights.distance, distance);
+  sum.addIf(weights.isContinuation, isContinuation(todo.lastMessage, message));
+  if (todo.message !== message)
+    sum.add(weights.contextOverlap, Math.min(store.measureContextOverlap(todo, terms), MAX_OVERLAP));
+  if (overlap === 0) {
+    sum.add(weights.unnamedDistance, distance);
+    return;
+  }
+  sum.add(weights.overlap, Math.min(overlap, MAX_OVERLAP));
+  sum.add(weights.hasOverlap, Math.min(overlap, 1));
+  sum.add(weights.todoCoverage, overlap / todo.terms.values.length);
+  sum.addIf(weights.sharesTaskNoun, hasNounIn(todo, terms));
 }
 
 /** Tells whether `todo` is so long overdue that `turn` would have to name it to be about it, and does not. */
