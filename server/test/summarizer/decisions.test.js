@@ -180,3 +180,33 @@ test('a date after the result of a vote is not a second decision', () => {
 
   assert.deepEqual(titles, ['Curry or tacos? Tacos']);
 });
+
+describe('a statement that cancels an announced event', () => {
+  const ANNOUNCEMENTS = {
+    en: 'School trip to the zoo on Friday 20 November at 9',
+    he: 'טיול לגן החיות ביום שישי 20.11 ב-9',
+  };
+  const CASES = [
+    ['en', 'The trip is not going ahead', []],
+    ['en', "Sadly, we're not going ahead with the trip due to the weather", []],
+    ['en', 'We decided to cancel the trip', []],
+    ['en', 'The committee decided that the trip is cancelled, sorry all', []],
+    ['en', 'We decided to cancel the trip and refund everyone', ['Cancel the trip and refund everyone']],
+    ['en', 'The trip is cancelled. We decided on a film day instead', ['A film day instead']],
+    ['he', 'החלטנו לבטל את הטיול', []],
+    ['he', 'הוחלט שהטיול לא יתקיים בגלל הגשם', []],
+    ['he', 'הוחלט: אין טיול ביום שישי', []],
+    ['he', 'החלטנו לבטל את הטיול ולהחזיר לכולם את הכסף', ['לבטל את הטיול ולהחזיר לכולם את הכסף']],
+  ];
+  for (const [language, text, expectedTitles] of CASES) {
+    test(`"${text}" ${expectedTitles.length > 0 ? 'decides more' : 'is no decision'}`, () => {
+      const rows = [
+        ['Dana', ANNOUNCEMENTS[language]],
+        ['Dana', text],
+      ];
+
+      assert.equal(extractItems('event', rows)[0].cancelled, true);
+      assert.deepEqual(extractTitles('decision', rows), expectedTitles);
+    });
+  }
+});

@@ -1,5 +1,7 @@
 import * as en from '../languages/en/decision-cues.js';
+import * as enEvents from '../languages/en/event-cues.js';
 import * as he from '../languages/he/decision-cues.js';
+import * as heEvents from '../languages/he/event-cues.js';
 import { removeOptionalEnds } from '../questions/optional-words.js';
 import { compileTables } from '../text/cue-tables.js';
 import { createFlags, getUnsetFlags } from '../text/flags.js';
@@ -45,6 +47,11 @@ export const ALL_CUES = compileBilingualPhrases(
   { ...he.DECISION_CUES, ...he.QUALIFYING_CUES },
 );
 export const NO_CUES = createFlags([...Object.keys(en.DECISION_CUES), ...Object.keys(en.QUALIFYING_CUES), 'rejection']);
+
+export const CANCELLATIONS = compileBilingualPhrases(
+  enEvents.EVENT_CUES.cancellation,
+  heEvents.EVENT_CUES.cancellation,
+);
 
 const listChoiceQuestions = (tables) =>
   [tables.JOINT_QUESTIONS, tables.OPTION_QUESTIONS, tables.PERMISSION_QUESTIONS, tables.SUBJECT_INTRODUCERS].flat();

@@ -2,6 +2,7 @@ import { buildItem } from '../text/build-item.js';
 import { hasPhrase } from '../text/phrases.js';
 import { balancePairedMarks } from '../threads/paired-marks.js';
 import { isShortChat } from '../threads/posts.js';
+import { repeatsCancellation } from './cancellations.js';
 import { findCandidates } from './candidates.js';
 import { isAside, statesAmount } from './content.js';
 import { OBJECT_PRONOUNS } from './cues.js';
@@ -105,5 +106,7 @@ export function extractDecisions(conversation) {
         ? readStatementDecision(statement, post, conversation, candidates)
         : readPollDecision(post, conversation),
     );
-  return mergeDecisions(decisions.filter(Boolean)).map((decision) => buildDecisionItem(decision, conversation));
+  return mergeDecisions(decisions.filter(Boolean))
+    .filter((decision) => !repeatsCancellation(decision))
+    .map((decision) => buildDecisionItem(decision, conversation));
 }
