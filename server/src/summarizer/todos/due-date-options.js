@@ -1,7 +1,7 @@
 import { PRECEDING_WORDS } from '../acts/cues.js';
 import { addDays, DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { mapArray } from '../text/collections.js';
-import { matchPhraseAt } from '../text/phrases.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { canBeFor, countDaysToWeekday, listOccasionReferences, namesOccasion } from './occasions.js';
 
 /**
@@ -24,16 +24,17 @@ function getDueDay(todo, eventDay) {
 }
 
 /** Returns the event that was on the day of `statedDate` and has since moved: a task for it moves with it. */
-function findMovedOccasion(todo, { day, date, sentence, position }, occasions) {
-  if (date.isDeadline && date.hasDay) return undefined;
+function findMovedOccasion({ occasions }, todo, { date, sentence, position }) {
+  if ((date.isDeadline && date.hasDay) || !occasions.isFormerDay(date.dayNumber)) return null;
   // "I'll buy it tomorrow" keeps its day, even if an event happened to be on it.
   const isOwnPlan =
     position === 'source' && date.hasDay && (todo.isInAdvance || todo.mainAct.action.category === 'buy');
   const isOpenAt = (message) =>
     message.index > sentence.message.index && (todo.status !== 'done' || message.index < todo.lastMessage.index);
-  return occasions.find(
+  return occasions.findNearest(
+    todo.message,
     (occasion) =>
-      occasion.formerDays.includes(day) &&
+      occasion.formerDayNumbers.includes(date.dayNumber) &&
       canBeFor(todo, occasion) &&
       (!isOwnPlan || namesOccasion(todo, occasion)) &&
       isOpenAt(occasion.dateSentence.message),
@@ -41,31 +42,36 @@ function findMovedOccasion(todo, { day, date, sentence, position }, occasions) {
 }
 
 /** Resolves "the Friday before" or "עד שישי שלפני" against the nearest later event. Returns null for another date. */
-function resolveWeekdayBefore({ day, date, sentence }, occasions) {
-  if (date.kind !== 'weekday') return null;
-  const { tokens } = sentence;
+function resolveWeekdayBefore({ occasions }, todo, { date, sentence }) {
+  const { tokens, language } = sentence;
+  if (date.kind !== 'weekday' || !hasPhrase(tokens, PRECEDING_WORDS)) return null;
   const match = matchPhraseAt(tokens, tokens.findLastIndex((token) => token.date === date) + 1, PRECEDING_WORDS);
-  const isAdverb = match && (sentence.language === 'he' || tokens[match.start].separator !== ' ');
-  const occasion = isAdverb && occasions.find((other) => other.day > day);
-  return occasion ? addDays(occasion.day, -(countDaysToWeekday(day, occasion.day) || DAYS_PER_WEEK)) : null;
+  const isAdverb = match && (language === 'he' || tokens[match.start].separator !== ' ');
+  const occasion = isAdverb && occasions.findNearest(todo.message, (other) => other.dayNumber > date.dayNumber);
+  return occasion ? addDays(occasion.day, -(countDaysToWeekday(date.day, occasion.day) || DAYS_PER_WEEK)) : null;
 }
 
 /** Returns a DueDateOption for each of `statedDates` that suits `todo`. */
-export function listStatedOptions(todo, { statedDates, occasions }) {
-  // "Book a table for the party" is not due on the day of the party.
-  const suitedDates = statedDates.filter((statedDate) => isOwnDate(statedDate) || !todo.isInAdvance);
-  return mapArray(suitedDates, (statedDate) => {
-    const occasion = findMovedOccasion(todo, statedDate, occasions) ?? null;
+export function listStatedOptions(context, todo, statedDates) {
+  const options = [];
+  for (const statedDate of statedDates) {
+    const isBorrowed = !isOwnDate(statedDate);
+    // "Book a table for the party" is not due on the day of the party.
+    if (isBorrowed && todo.isInAdvance) continue;
+    const occasion = findMovedOccasion(context, todo, statedDate);
     // "The day before" counts from a date that the task only borrows.
-    const eventDay = occasion?.day ?? (isOwnDate(statedDate) ? null : statedDate.day);
-    const day = eventDay ? getDueDay(todo, eventDay) : (resolveWeekdayBefore(statedDate, occasions) ?? statedDate.day);
-    return { day, statedDate, occasion, reference: null };
-  });
+    const day =
+      occasion || isBorrowed
+        ? getDueDay(todo, (occasion ?? statedDate.date).day)
+        : (resolveWeekdayBefore(context, todo, statedDate) ?? statedDate.date.day);
+    options.push({ day, statedDate, occasion, reference: null });
+  }
+  return options;
 }
 
 /** Returns a DueDateOption for each upcoming event that `todo` can be for. */
-export function listOccasionOptions(context, todo, dateCandidates) {
-  return mapArray(listOccasionReferences(context, todo, dateCandidates), (reference) => {
+export function listOccasionOptions(context, todo, statedDates) {
+  return mapArray(listOccasionReferences(context, todo, statedDates), (reference) => {
     const { occasion } = reference;
     const day = reference.statedWeekday ?? getDueDay(todo, occasion.day);
     return { day, statedDate: null, occasion, reference };

@@ -1,8 +1,9 @@
 import { getDate, getTime, getWeekdayOnOrAfter, parseDayNumber, WEEKDAYS } from '../dates/wall-clock.js';
 import { listOccasionOptions, listStatedOptions } from './due-date-options.js';
 import { findEvidentOccasionOption, findEvidentStatedOption } from './evident-due-date.js';
-import { getOccasionFeatures } from './features/occasion-features.js';
-import { getStatedDateFeatures } from './features/stated-date-features.js';
+import { addOccasionFeatures } from './features/occasion-features.js';
+import { addStatedDateFeatures } from './features/stated-date-features.js';
+import { listNamedOccasions } from './occasions.js';
 import { listStatedDates } from './stated-dates.js';
 import { isPlausible } from './todo.js';
 
@@ -29,7 +30,7 @@ function createDueDate(value, { isDeadline = false, occasion = null, source = nu
 function createOccasionDueDate(todo, { day, occasion }, statedDates) {
   const ownTime = statedDates.findLast(({ date, position }) => !date.hasDay && position === 'source' && !date.endValue);
   const time = ownTime && getTime(ownTime.date.value);
-  const isMovedLater = occasion.formerDays.length > 0 && occasion.dateSentence.message.index > todo.message.index;
+  const isMovedLater = occasion.formerDayNumbers.length > 0 && occasion.dateSentence.message.index > todo.message.index;
   return createDueDate(time ? `${day}T${time}` : day, {
     occasion,
     source: isMovedLater ? occasion.dateSentence : null,
@@ -39,7 +40,7 @@ function createOccasionDueDate(todo, { day, occasion }, statedDates) {
 function createStatedDueDate({ day, statedDate: { date, sentence, position } }) {
   // A task has a time only when it states its own, not when it borrows the day of something else.
   const time = !date.endValue && (position === 'source' || date.isDeadline) && getTime(date.value);
-  const source = position === 'earlierMessage' || position === 'sameSubject' ? null : sentence;
+  const source = position === 'earlierMessage' ? null : sentence;
   return createDueDate(time ? `${day}T${time}` : day, { isDeadline: date.isDeadline, source });
 }
 
@@ -73,25 +74,24 @@ function getSlotDay({ rotaDay, form, action: { tokens } }) {
   return rotaDay ?? (date?.hasDay ? date.value : null);
 }
 
-function chooseOption(context, todo, dateCandidates) {
-  const statedOptions = listStatedOptions(todo, dateCandidates);
+function chooseOption(context, todo, statedDates) {
+  const statedOptions = listStatedOptions(context, todo, statedDates);
   const evidentOption = findEvidentStatedOption(todo, statedOptions);
   if (evidentOption) return evidentOption;
-  const occasionOptions = listOccasionOptions(context, todo, dateCandidates);
-  const addFeatures = (sum, { day, statedDate, reference }) =>
-    sum.addAll({
-      origin: statedDate
-        ? getStatedDateFeatures(context, todo, statedDate, dateCandidates)
-        : getOccasionFeatures(context, todo, reference, dateCandidates),
-      completion: todo.status === 'done' && compareCompletionDay(todo, day),
-    });
+  const occasionOptions = listOccasionOptions(context, todo, statedDates);
+  const evidence = { statedDates, namedOccasions: listNamedOccasions(context, todo) };
+  const addFeatures = (sum, { day, statedDate, reference }) => {
+    if (statedDate) addStatedDateFeatures(sum, context, todo, statedDate, statedDates);
+    else addOccasionFeatures(sum, context, todo, reference, evidence);
+    if (todo.status === 'done') sum.addCategory(sum.weights.completion, compareCompletionDay(todo, day));
+  };
   const minScore = todo.refersToOccasion ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   return (
     findEvidentOccasionOption(todo, statedOptions, occasionOptions) ??
     context.model.chooseByOutcome(
       'dueDate',
       todo,
-      [...statedOptions, ...occasionOptions],
+      statedOptions.concat(occasionOptions),
       addFeatures,
       minScore,
       ({ day }) => day,
@@ -104,19 +104,12 @@ function chooseOption(context, todo, dateCandidates) {
 function findDueDate(context, todo) {
   const slotDay = getSlotDay(todo.acts[0]);
   if (slotDay && !todo.reschedule) return createDueDate(slotDay);
-  const occasions = context.occasions.listNearest(todo.message);
-  const dateCandidates = {
-    statedDates: listStatedDates(context, todo),
-    occasions,
-    namedOccasions: occasions.filter(({ mainTerm }) => todo.acts.some(({ turn }) => turn.terms.includes(mainTerm))),
-  };
-  const option = chooseOption(context, todo, dateCandidates);
+  const statedDates = listStatedDates(context, todo);
+  const option = chooseOption(context, todo, statedDates);
   const sameWeekDueDate = findSameWeekDueDate(todo, option);
   if (sameWeekDueDate) return sameWeekDueDate;
   if (!option) return findSameDayDueDate(todo);
-  return option.occasion
-    ? createOccasionDueDate(todo, option, dateCandidates.statedDates)
-    : createStatedDueDate(option);
+  return option.occasion ? createOccasionDueDate(todo, option, statedDates) : createStatedDueDate(option);
 }
 
 /** Returns the DueDate of `todo` as far as the chat has been read. It is kept until a message with a date is cited. */

@@ -3,7 +3,7 @@ import { getTime } from '../dates/wall-clock.js';
 import { isDueBefore } from './occasions.js';
 import { isListed } from './todo.js';
 
-const hasPosition = (position) => (option) => option.statedDate.position === position;
+const isInSource = ({ statedDate }) => statedDate.position === 'source';
 
 /** Tells whether an option is a deadline in the heading or the last line of a list: "All by Friday". */
 function isListDeadline({ statedDate }) {
@@ -15,9 +15,9 @@ function isListDeadline({ statedDate }) {
   return isOwnLine && getListMarker(sentence) === null && terms.length <= 1;
 }
 
-/** Returns the only deadline or relative day among the dates that a task states itself. */
+/** Returns the first of `options`, which is in a source, if it is the task's only deadline or relative day. */
 function findOwnDate(todo, options) {
-  const [first, ...others] = [...options.filter(hasPosition('source')), ...options.filter(hasPosition('after'))];
+  const first = options[0];
   const { date, sentence, isInOwnAct } = first.statedDate;
   const isFirm =
     date.isDeadline ||
@@ -27,6 +27,8 @@ function findOwnDate(todo, options) {
   // "I'll order it tonight, it should be here on Friday"
   const isRemark = ({ statedDate }) =>
     statedDate.sentence === sentence && !statedDate.isInOwnAct && !statedDate.date.isDeadline;
+  const isRival = (option) =>
+    option !== first && (isInSource(option) || option.statedDate.position === 'after') && !isRemark(option);
   // "Sure, tonight"
   const isBareAnswer = sentence.message.sender === todo.assignee && sentence.terms.length <= 1;
   // "In the morning" has no day of its own, and means tomorrow.
@@ -36,19 +38,19 @@ function findOwnDate(todo, options) {
     sentence.tokens.at(-1).date === date &&
     todo.acts[0].type === 'commitment' &&
     !todo.refersToOccasion;
-  return (isInOwnAct || isBareAnswer) && ((date.hasDay && isFirm) || isNextMorning) && others.every(isRemark)
+  return (isInOwnAct || isBareAnswer) && ((date.hasDay && isFirm) || isNextMorning) && !options.some(isRival)
     ? first
     : undefined;
 }
 
 /** Returns the one of the `statedOptions` of `todo` that needs no weighing, or undefined. */
 export function findEvidentStatedOption(todo, statedOptions) {
-  if (statedOptions.some(hasPosition('source'))) return findOwnDate(todo, statedOptions);
-  return statedOptions.find((option) => isListed(todo) && isListDeadline(option));
+  if (statedOptions.some(isInSource)) return findOwnDate(todo, statedOptions);
+  return statedOptions.find((option) => isListDeadline(option) && isListed(todo));
 }
 
 /** Returns the option for the event that a to-do without a date of its own has as its deadline, or undefined. */
 export function findEvidentOccasionOption(todo, statedOptions, occasionOptions) {
-  if (statedOptions.some(hasPosition('source'))) return undefined;
+  if (statedOptions.some(isInSource)) return undefined;
   return occasionOptions.find(({ reference, occasion }) => reference.isNamedInPassage && isDueBefore(todo, occasion));
 }

@@ -1,6 +1,6 @@
 import { getDate, getTime, parseDayNumber, parseTimeMs } from '../dates/wall-clock.js';
 import { findKeywords } from '../events/keywords.js';
-import { createFilledArray, flatMapArray, mapArray } from '../text/collections.js';
+import { findBest, flatMapArray, mapArray } from '../text/collections.js';
 import { TermSet } from '../text/term-set.js';
 
 const MIN_NAME_WORD_LENGTH = 3;
@@ -18,14 +18,15 @@ const MAX_LEAD_MESSAGE_COUNT = 30;
  * @property {string | null} category That of its Keyword.
  * @property {string} day Its final date.
  * @property {number} dayNumber
- * @property {string} lastDay
+ * @property {number} lastDayNumber
  * @property {boolean} isMultiDay
  * @property {boolean} isHoliday
  * @property {number} expiryMs When it stops being upcoming.
- * @property {string[]} formerDays The days that its messages name before the final one: those it was moved from.
+ * @property {number[]} formerDayNumbers The days that its messages name before the final one: those it was moved from.
  * @property {TermSet} terms Those of its name and place.
  * @property {number | undefined} mainTerm
  * @property {number[]} messageIndexes
+ * @property {object} announcement The first of those messages.
  * @property {object | undefined} dateSentence The first sentence that gives the final date.
  */
 
@@ -37,31 +38,46 @@ function listCitedSentences(chat, { sourceRanges }) {
   );
 }
 
-function createOccasion(chat, event) {
-  const day = getDate(event.startAt);
-  const lastDay = getDate(event.endAt ?? day);
-  const name = `${event.title} ${event.place ?? ''}`.toLowerCase();
-  const sentences = listCitedSentences(chat, event);
+/** Returns the terms of `sentences` that are in the title or the place of `event`, and the first such Keyword. */
+function readName({ title, place }, sentences) {
+  const name = `${title} ${place ?? ''}`.toLowerCase();
   const isNamePart = (word) => word.length >= MIN_NAME_WORD_LENGTH && name.includes(word);
-  const isInName = ({ term, word, forms }) => term && (isNamePart(word.stem) || forms.some(isNamePart));
-  const keyword = flatMapArray(sentences, findKeywords).find(({ clause, start }) => isInName(clause.tokens[start]));
-  const terms = flatMapArray(sentences, (sentence) => sentence.tokens.filter(isInName)).map((token) => token.term);
-  const listDays = (sentence) => sentence.dates.map((date) => date.day);
-  const dateSentence = sentences.find((sentence) => listDays(sentence).includes(day));
+  const isInName = ({ term, word, forms }) => term !== null && (isNamePart(word.stem) || forms.some(isNamePart));
+  const terms = new TermSet();
+  let keyword;
+  for (const sentence of sentences) {
+    const nameTokens = sentence.tokens.filter(isInName);
+    if (nameTokens.length === 0) continue;
+    for (const { term } of nameTokens) terms.add(term);
+    keyword ??= findKeywords(sentence).find(({ clause, start }) => nameTokens.includes(clause.tokens[start]));
+  }
+  return { terms, keyword };
+}
+
+/** @returns {Occasion} */
+function createOccasion(chat, event) {
+  const { title, startAt, endAt, sourceRefs } = event;
+  const dayNumber = parseDayNumber(startAt);
+  const lastDayNumber = parseDayNumber(endAt ?? startAt);
+  const day = getDate(startAt);
+  const sentences = listCitedSentences(chat, event);
+  const { terms, keyword } = readName(event, sentences);
+  const dateSentence = sentences.find(({ dates }) => dates.some((date) => date.dayNumber === dayNumber));
   const earlierSentences = sentences.filter(({ message }) => message.index < dateSentence?.message.index);
   return {
-    title: event.title,
+    title,
     day,
-    dayNumber: parseDayNumber(day),
-    expiryMs: parseTimeMs(`${day}T${getTime(event.startAt) ?? '23:59'}`),
+    dayNumber,
+    expiryMs: parseTimeMs(getTime(startAt) ? startAt : `${day}T23:59`),
     category: keyword?.category ?? null,
-    isMultiDay: lastDay > day,
+    isMultiDay: lastDayNumber > dayNumber,
     isHoliday: sentences.some(({ dates }) => dates.some((date) => date.kind === 'holiday')),
-    lastDay,
-    formerDays: flatMapArray(earlierSentences, listDays),
-    terms: new TermSet(terms),
-    mainTerm: keyword?.clause.tokens[keyword.start].term ?? terms[0],
-    messageIndexes: event.sourceRefs.slice(0, MAX_SOURCE_COUNT),
+    lastDayNumber,
+    formerDayNumbers: flatMapArray(earlierSentences, ({ dates }) => dates.map((date) => date.dayNumber)),
+    terms,
+    mainTerm: keyword?.clause.tokens[keyword.start].term ?? terms.values[0],
+    messageIndexes: sourceRefs.slice(0, MAX_SOURCE_COUNT),
+    announcement: chat.messages[sourceRefs[0]],
     dateSentence,
   };
 }
@@ -72,15 +88,6 @@ function measureOccasionDistance({ messageIndexes }, message) {
   for (const index of messageIndexes)
     distance = Math.min(distance, index <= message.index ? message.index - index : 2 * (index - message.index));
   return distance;
-}
-
-function sortByDistance(occasions, message) {
-  const entries = mapArray(occasions, (occasion) => ({
-    occasion,
-    distance: measureOccasionDistance(occasion, message),
-  }));
-  entries.sort((left, right) => left.distance - right.distance);
-  return mapArray(entries, ({ occasion }) => occasion);
 }
 
 /**
@@ -101,7 +108,7 @@ function listUpcomingByMessage(messages, occasions) {
     const previousCount = announcedCount;
     while (
       announcedCount < occasions.length &&
-      occasions[announcedCount].messageIndexes[0] <= index + MAX_LEAD_MESSAGE_COUNT
+      occasions[announcedCount].announcement.index <= index + MAX_LEAD_MESSAGE_COUNT
     )
       pending.push(occasions[announcedCount++]);
     if (announcedCount > previousCount || timeMs > nextExpiryMs) updateUpcoming(timeMs);
@@ -112,8 +119,8 @@ function listUpcomingByMessage(messages, occasions) {
 /** Indexes the dated `events` of the digest by the messages around them. */
 export class OccasionIndex {
   #dateSentences;
+  #formerDayNumbers;
   #upcomingByMessage;
-  #nearestByMessage;
   #isDiscussedByMessage;
 
   constructor(chat, events) {
@@ -121,10 +128,10 @@ export class OccasionIndex {
       .filter((event) => event.startAt && !event.cancelled)
       .map((event) => createOccasion(chat, event))
       .reverse()
-      .sort((left, right) => left.messageIndexes[0] - right.messageIndexes[0]);
+      .sort((left, right) => left.announcement.index - right.announcement.index);
     this.#dateSentences = new Set(occasions.map((occasion) => occasion.dateSentence));
+    this.#formerDayNumbers = new Set(flatMapArray(occasions, (occasion) => occasion.formerDayNumbers));
     this.#upcomingByMessage = listUpcomingByMessage(chat.messages, occasions);
-    this.#nearestByMessage = createFilledArray(chat.messages.length, null);
     this.#isDiscussedByMessage = new Uint8Array(chat.messages.length);
     for (const index of flatMapArray(occasions, (occasion) => occasion.messageIndexes)) {
       this.#isDiscussedByMessage.fill(1, index, index + DISCUSSION_LENGTH);
@@ -133,6 +140,11 @@ export class OccasionIndex {
 
   /** Tells whether `clause` has a date and is in the sentence that gives the final date of an event. */
   isAnnouncement = (clause) => clause.dates.length > 0 && this.#dateSentences.has(clause.sentence);
+
+  /** Tells whether an event has moved from the day `dayNumber`. */
+  isFormerDay(dayNumber) {
+    return this.#formerDayNumbers.has(dayNumber);
+  }
 
   isUnderDiscussion(message) {
     return this.#isDiscussedByMessage[message.index] === 1;
@@ -143,9 +155,10 @@ export class OccasionIndex {
     return this.#upcomingByMessage[message.index];
   }
 
-  /** Like `listUpcoming`, but the one whose messages are nearest to `message` is first. */
-  listNearest(message) {
-    return (this.#nearestByMessage[message.index] ??= sortByDistance(this.listUpcoming(message), message));
+  /** Returns the upcoming Occasion that satisfies `isMatch` and whose messages are nearest to `message`, or null. */
+  findNearest(message, isMatch = Boolean) {
+    const getProximity = (occasion) => (isMatch(occasion) ? -measureOccasionDistance(occasion, message) : -Infinity);
+    return findBest(this.listUpcoming(message), getProximity, -Infinity);
   }
 
   /** Tells whether `term` is in the name of an event that is upcoming at `message`. */

@@ -12,6 +12,7 @@ const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
  * An Occasion that a to-do may be for, with where the chat names it.
  * @typedef {object} OccasionReference
  * @property {import('./occasion-index.js').Occasion} occasion
+ * @property {boolean} isNearest No other upcoming event has messages nearer to the task.
  * @property {boolean} isNamedInPassage See `namesOccasion`.
  * @property {boolean} isNamedBefore In the turns that lead up to the task.
  * @property {boolean} isNamedNearby Within NEARBY_MESSAGE_COUNT messages.
@@ -22,12 +23,14 @@ const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
 export const countDaysToWeekday = (day, otherDay) =>
   (getWeekday(otherDay) - getWeekday(day) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 
-/** Returns the day of `occasion` that a task names by its weekday alone ("Friday dinner" on a trip), or null. */
-function findStatedWeekday(occasion, statedDates) {
-  for (const { position, date, day } of statedDates) {
-    if (position !== 'source' || date.isDeadline || (date.kind !== 'weekday' && date.kind !== 'period')) continue;
-    const eventDay = addDays(occasion.day, countDaysToWeekday(occasion.day, day));
-    if (eventDay <= occasion.lastDay) return eventDay;
+const isOwnWeekday = ({ position, date }) =>
+  position === 'source' && !date.isDeadline && (date.kind === 'weekday' || date.kind === 'period');
+
+/** Returns the day of `occasion` that a task names by one of `weekdays` alone ("Friday dinner" on a trip), or null. */
+function findStatedWeekday({ day, dayNumber, lastDayNumber }, weekdays) {
+  for (const { date } of weekdays) {
+    const dayCount = countDaysToWeekday(day, date.day);
+    if (dayNumber + dayCount <= lastDayNumber) return addDays(day, dayCount);
   }
   return null;
 }
@@ -42,8 +45,17 @@ export function namesOccasion(todo, occasion) {
   return false;
 }
 
+/** Returns the upcoming events whose main term is in a message that states `todo`. */
+export function listNamedOccasions({ occasions }, { message, acts }) {
+  const named = [];
+  for (const occasion of occasions.listUpcoming(message))
+    for (const { turn } of acts) if (turn.terms.includes(occasion.mainTerm)) named.push(occasion);
+  return named;
+}
+
 /** Tells whether `todo` has `occasion` as its deadline: "before the meeting", "עד האסיפה". */
 export function isDueBefore(todo, occasion) {
+  if (!todo.acts.some(({ action }) => occasion.terms.hasAny(action.clause.terms))) return false;
   const isDeadline = (token, index, tokens) =>
     occasion.terms.has(token.term) &&
     hasPhrase(tokens.slice(Math.max(index - MAX_PREPOSITION_DISTANCE, 0), index), DEADLINE_PREPOSITIONS);
@@ -62,41 +74,49 @@ const isUnhurried = ({ turn }) => turn.markers.unhurried && turn.dueDates.length
 export function canBeFor(todo, occasion) {
   if (todo.acts.some(isUnhurried)) return false;
   // "Booked for the 14th" announces the result of the task.
-  if (todo.status === 'done' && occasion.messageIndexes[0] >= todo.lastMessage.index) return false;
+  if (todo.status === 'done' && occasion.announcement.index >= todo.lastMessage.index) return false;
   if (todo.isInAdvance) return isDueBefore(todo, occasion);
   const isUncatered = todo.mainAct.action.nounKind === 'food' && UNCATERED_CATEGORIES.includes(occasion.category);
   return !isUncatered || todo.refersToOccasion || namesOccasion(todo, occasion);
 }
 
-const isNamedInTurns = (occasion, turns) => turns.some(({ terms }) => occasion.terms.hasAny(terms));
+function isNamedInTurns({ terms }, turns) {
+  for (let index = 0; index < turns.length; index++) if (terms.hasAny(turns[index].terms)) return true;
+  return false;
+}
 
 /**
- * Returns an OccasionReference for each of `occasions` (nearest first) that anything connects to `todo`: its name, its
- * position in the chat, or its day. A task that is done on site, and a trip of several days, need no such connection.
+ * Returns an OccasionReference for each upcoming event that anything connects to `todo`: its name, its position in the
+ * chat, or its day. A task that is done on site, and a trip of several days, need no such connection.
  */
-export function listOccasionReferences(context, todo, { statedDates, occasions }) {
+export function listOccasionReferences(context, todo, statedDates) {
   const { message, lastMessage } = todo;
   const precedingTurns = listPrecedingTurns(context, message);
+  const weekdays = statedDates.filter(isOwnWeekday);
+  const nearest = context.occasions.findNearest(message);
   const references = [];
-  for (const occasion of occasions) {
+  for (const occasion of context.occasions.listUpcoming(message)) {
     if (!canBeFor(todo, occasion)) continue;
     const isNamedInPassage = namesOccasion(todo, occasion);
+    const isAnnounced = occasion.announcement.index <= message.index;
+    if (!isAnnounced && !isNamedInPassage && !todo.refersToOccasion) continue;
+    const isNearest = occasion === nearest;
     const isNamedBefore = isNamedInTurns(occasion, precedingTurns);
     const isNamedNearby = context.chat.termIndex.hasMessage(
       occasion.mainTerm,
       message.index - NEARBY_MESSAGE_COUNT,
       message.index + NEARBY_MESSAGE_COUNT,
     );
-    const statedWeekday = findStatedWeekday(occasion, statedDates);
+    const statedWeekday = findStatedWeekday(occasion, weekdays);
     const isImplied =
       todo.isOnSite ||
       todo.refersToOccasion ||
-      occasion === occasions[0] ||
+      isNearest ||
       occasion.isMultiDay ||
       isImminent(occasion, lastMessage) ||
       statedWeekday !== null;
     if (isImplied || isNamedInPassage || isNamedBefore || isNamedNearby)
-      references.push({ occasion, isNamedInPassage, isNamedBefore, isNamedNearby, statedWeekday });
+      references.push({ occasion, isNearest, isNamedInPassage, isNamedBefore, isNamedNearby, statedWeekday });
   }
   return references;
 }

@@ -1,5 +1,6 @@
 import { listDueDates } from '../acts/dates.js';
-import { flatMapArray } from '../text/collections.js';
+import { getUtterance } from '../acts/index.js';
+import { getLast } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
 import { listDatedSentences } from './dated-sentences.js';
 import { isLikely, isPlausible } from './todo.js';
@@ -14,17 +15,21 @@ const SELF_DATED_FORMS = ['listEntry', 'closingDate'];
  * One date of a DatedSentence, with the fields of that.
  * @typedef {object} StatedDate
  * @property {import('../dates/index.js').DateMatch} date
- * @property {string} day
  * @property {boolean} isInOwnAct
  * @property {boolean} isInOtherAct
  */
 
 function isInAction(date, { clause, tokens }) {
-  return date.endOffset > clause.startOffset && date.startOffset < (tokens.at(-1) ?? clause).endOffset;
+  return date.endOffset > clause.startOffset && date.startOffset < (getLast(tokens) ?? clause).endOffset;
 }
 
-const isActOf = (todo, act) =>
-  todo.acts.some(({ action }) => action.clause === act.action.clause && action.verbToken === act.action.verbToken);
+function isActOf({ acts }, { action: { clause, verbToken } }) {
+  for (const { action } of acts) if (action.clause === clause && action.verbToken === verbToken) return true;
+  return false;
+}
+
+/** Tells whether `act` states a task other than `todo`. */
+const isOtherAct = (todo, act) => isPlausible(act) && !isActOf(todo, act);
 
 /** Tells whether another task is stated after `source`, up to and including `sentence` of `turn`. */
 function followsOtherTask(turn, todo, source, sentence) {
@@ -40,7 +45,7 @@ function followsOtherTask(turn, todo, source, sentence) {
 }
 
 /** Tells whether the dates of a sentence are about something other than when `todo` is due. */
-function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }, otherActs) {
+function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }, acts) {
   const { message } = sentence;
   if (sentence === todo.reschedule) return false;
   // A report that the task is done gives the date of its result: "booked for Friday".
@@ -56,6 +61,7 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
       return true;
   }
   if (message.index <= todo.message.index) return false;
+  const otherActs = acts.filter((act) => isOtherAct(todo, act));
   if (
     otherActs.some((act) => act.isClear && !act.action.isAnaphoric) &&
     !todo.acts.some((act) => act.utterance.sentence === sentence)
@@ -72,33 +78,36 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
   );
 }
 
-function readDates(context, todo, location) {
-  const { sentence, source, position, distance } = location;
-  const { acts } = context.turns[sentence.message.index].utterances[sentence.index];
-  const isOwn = (act) => isActOf(todo, act);
-  const otherActs = acts.filter((act) => !isOwn(act) && isPlausible(act));
-  if (isIrrelevant(context, todo, location, otherActs)) return [];
-  // A list line counts only for its own slot, and in "שני - כוסות" the weekday is a member's name.
-  const mainAct = acts.find(isOwn) ?? acts[0];
-  const isInMainAct = (date) => mainAct.action.tokens.some((token) => token.date === date);
-  const isUsable = (date) =>
-    !SELF_DATED_FORMS.includes(mainAct?.form) ||
-    ((position === 'source' || mainAct.form === 'closingDate') && isInMainAct(date));
-  return listDueDates(sentence)
-    .filter((date) => isUsable(date) && date.dayNumber >= todo.message.dayNumber)
-    .map((date) => {
-      const datedAct = acts.find((act) => isInAction(date, act.action));
-      const isInOwnAct =
-        datedAct !== undefined &&
-        isOwn(datedAct) &&
-        (date.isDeadline || datedAct.action.category !== 'statement' || datedAct === todo.acts[0]);
-      const isInOtherAct = otherActs.includes(datedAct);
-      return { date, day: date.day, sentence, source, position, distance, isInOwnAct, isInOtherAct };
-    });
+/** A list line counts only for its own slot, and in "שני - כוסות" the weekday is a member's name. */
+function isUsable(todo, date, position, acts) {
+  const { form, action } = acts.find((act) => isActOf(todo, act)) ?? acts[0];
+  if (!SELF_DATED_FORMS.includes(form)) return true;
+  return (position === 'source' || form === 'closingDate') && action.tokens.some((token) => token.date === date);
+}
+
+/** @returns {StatedDate} */
+function createStatedDate(todo, date, { sentence, source, position, distance }, datedAct) {
+  const isInOwnAct =
+    datedAct !== undefined &&
+    isActOf(todo, datedAct) &&
+    (date.isDeadline || datedAct.action.category !== 'statement' || datedAct === todo.acts[0]);
+  const isInOtherAct = datedAct !== undefined && !isInOwnAct && isOtherAct(todo, datedAct);
+  return { date, sentence, source, position, distance, isInOwnAct, isInOtherAct };
+}
+
+function addStatedDates(statedDates, context, todo, location) {
+  const { acts } = getUtterance(context, location.sentence);
+  if (isIrrelevant(context, todo, location, acts)) return;
+  for (const date of listDueDates(location.sentence)) {
+    if (date.dayNumber < todo.message.dayNumber) continue;
+    if (acts.length > 0 && !isUsable(todo, date, location.position, acts)) continue;
+    const datedAct = acts.find((act) => isInAction(date, act.action));
+    statedDates.push(createStatedDate(todo, date, location, datedAct));
+  }
 }
 
 /** Tells whether a date sets a new deadline or makes a new promise, after the message that raised the task. */
-function isRevision({ turns }, todo, { date, day, sentence, source, position, isInOwnAct, isInOtherAct }) {
+function isRevision({ turns }, todo, { date, sentence, source, position, isInOwnAct, isInOtherAct }) {
   const { message } = sentence;
   if (sentence === todo.reschedule) return true;
   if (isInOtherAct) return false;
@@ -107,16 +116,19 @@ function isRevision({ turns }, todo, { date, day, sentence, source, position, is
   const { markers } = turns[message.index];
   if (message.sender === todo.assignee && isInOwnAct) return true;
   if (markers.refusal && !markers.incomplete) return false;
-  if (message.sender === todo.assignee) return day > message.day;
-  const isByRequester = message.sender === todo.message.sender && !todo.assignee && day > message.day;
+  const isLaterDay = date.dayNumber > message.dayNumber;
+  if (message.sender === todo.assignee) return isLaterDay;
+  const isByRequester = message.sender === todo.message.sender && !todo.assignee && isLaterDay;
   return (date.isDeadline && (isByRequester || !markers.excuse)) || (position === 'source' && markers.extension);
 }
 
 /** Returns the StatedDates that may be the due date of `todo`. The last revision replaces all dates before it. */
 export function listStatedDates(context, todo) {
-  const statedDates = flatMapArray(listDatedSentences(context, todo), (location) => readDates(context, todo, location));
-  if (statedDates.length === 0) return statedDates;
-  const revisions = statedDates.filter((statedDate) => isRevision(context, todo, statedDate));
-  const minIndex = Math.max(0, ...revisions.map(({ sentence }) => sentence.message.index));
-  return statedDates.filter(({ sentence }) => sentence.message.index >= minIndex).slice(0, MAX_DATE_COUNT);
+  const statedDates = [];
+  for (const location of listDatedSentences(context, todo)) addStatedDates(statedDates, context, todo, location);
+  let minIndex = 0;
+  for (const statedDate of statedDates)
+    if (isRevision(context, todo, statedDate)) minIndex = Math.max(minIndex, statedDate.sentence.message.index);
+  const current = minIndex > 0 ? statedDates.filter(({ sentence }) => sentence.message.index >= minIndex) : statedDates;
+  return current.length > MAX_DATE_COUNT ? current.slice(0, MAX_DATE_COUNT) : current;
 }

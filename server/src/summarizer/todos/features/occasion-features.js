@@ -1,65 +1,76 @@
+import { BROUGHT_NOUN_KINDS } from '../../acts/task-nouns.js';
+import { findLowerBound } from '../../text/collections.js';
 import { DAY_MS } from '../../text/time.js';
 import { isImminent } from '../occasions.js';
 
 const MAX_FOLLOWING_MESSAGE_COUNT = 12;
 
-const isSoonAfter = (earlier, { index, timeMs }) =>
-  index > earlier.index && index - earlier.index <= MAX_FOLLOWING_MESSAGE_COUNT && timeMs - earlier.timeMs <= DAY_MS;
-
-/** Returns how the dates in and around a task agree with `occasion`. */
-function compareStatedDates(occasion, statedDates) {
-  const ownDates = statedDates.filter(({ position, date }) => position === 'source' && date.kind !== 'time');
-  const isOccasionDay = ({ day }) => day === occasion.day || occasion.formerDays.includes(day);
-  return {
-    hasSameStatedDay: statedDates.some(isOccasionDay),
-    hasOtherStatedDay: !ownDates.every(isOccasionDay),
-    hasOwnDeadline: ownDates.some(({ date }) => date.isDeadline),
-  };
+/** Tells whether `message` comes soon after one about `occasion`. */
+function followsEventMessage({ messages }, { messageIndexes }, { index, timeMs }) {
+  const earlierCount = findLowerBound(messageIndexes, index);
+  if (earlierCount === 0) return false;
+  const earlierIndex = messageIndexes[earlierCount - 1];
+  return index - earlierIndex <= MAX_FOLLOWING_MESSAGE_COUNT && timeMs - messages[earlierIndex].timeMs <= DAY_MS;
 }
 
-/** Returns the features of the hypothesis that `todo` is for the event of an OccasionReference, and due on its day. */
-export function getOccasionFeatures(context, todo, reference, { statedDates, occasions, namedOccasions }) {
-  const { occasion, isNamedInPassage, isNamedBefore, isNamedNearby, statedWeekday } = reference;
-  const { message, acts } = todo;
+/** Adds how the dates in and around a task agree with `occasion`. */
+function addDateFeatures(sum, { dayNumber, formerDayNumbers }, statedDates) {
+  let hasSameStatedDay = false;
+  let hasOtherStatedDay = false;
+  let hasOwnDeadline = false;
+  for (const { position, date } of statedDates) {
+    const isSameDay = date.dayNumber === dayNumber || formerDayNumbers.includes(date.dayNumber);
+    const isOwnDate = position === 'source' && date.kind !== 'time';
+    hasSameStatedDay ||= isSameDay;
+    hasOtherStatedDay ||= isOwnDate && !isSameDay;
+    hasOwnDeadline ||= isOwnDate && date.isDeadline;
+  }
+  sum.addIf(sum.weights.hasSameStatedDay, hasSameStatedDay);
+  sum.addIf(sum.weights.hasOtherStatedDay, hasOtherStatedDay);
+  sum.addIf(sum.weights.hasOwnDeadline, hasOwnDeadline);
+}
+
+/** Adds the features of the hypothesis that `todo` is for the event of an OccasionReference, and due on its day. */
+export function addOccasionFeatures(sum, { chat }, todo, reference, { statedDates, namedOccasions }) {
+  const { weights } = sum;
+  const { occasion } = reference;
+  const { announcement, category, dayNumber, mainTerm } = occasion;
+  const { message, lastMessage } = todo;
   const { type, action } = todo.mainAct;
-  const announcement = context.chat.messages[occasion.messageIndexes[0]];
-  return {
-    // The task
-    isOccasion: true,
-    occasionVerb: action.category,
-    noun: action.nounKind,
-    isOnSite: todo.isOnSite,
-    actType: type,
-    isUnassigned: !todo.assignee && todo.isCalledFor,
-    isRescheduled: todo.reschedule !== null,
-    // The event
-    category: occasion.category,
-    suppliedCategory: ['food', 'supply'].includes(action.nounKind) && (occasion.category ?? 'none'),
-    isMultiDay: occasion.isMultiDay,
-    isPartOfOther: occasions.some(
-      (other) => other.isMultiDay && other.dayNumber < occasion.dayNumber && other.lastDay >= occasion.day,
-    ),
-    isAnnouncedBySender: announcement.sender === message.sender,
-    logDaysAhead: Math.log1p(occasion.dayNumber - message.dayNumber) / 2,
-    // Whether the task refers to the event
-    isReferredTo: todo.refersToOccasion,
-    isNamedInObject: acts.some((act) => act.action.terms.includes(occasion.mainTerm)),
-    namesOtherOccasion: namedOccasions.some(
-      (other) => other.dayNumber !== occasion.dayNumber && !occasion.terms.has(other.mainTerm),
-    ),
-    isNamedInPassage,
-    isNamedBefore,
-    isNamedNearby,
-    // Where the two are in the chat
-    isInSameMessage: occasion.messageIndexes.includes(message.index),
-    isNearest: occasion === occasions[0],
-    followsEventMessage: occasion.messageIndexes.some((index) => isSoonAfter(context.chat.messages[index], message)),
-    prominence: Math.log1p(context.chat.termIndex.countMessages(occasion.mainTerm)) / 2,
-    logNoticeDays: Math.log1p(Math.max(occasion.dayNumber - announcement.dayNumber, 0)) / 2,
-    isAnnouncedLater: occasion.messageIndexes[0] > message.index,
-    isActiveOnTheDay: isImminent(occasion, todo.lastMessage),
-    isActiveAfterwards: occasion.dayNumber < todo.lastMessage.dayNumber,
-    hasStatedWeekday: statedWeekday !== null,
-    dates: statedDates.length > 0 && compareStatedDates(occasion, statedDates),
-  };
+  // The task
+  sum.addIf(weights.isOccasion, true);
+  sum.addCategory(weights.occasionVerb, action.category);
+  sum.addCategory(weights.noun, action.nounKind);
+  sum.addIf(weights.isOnSite, todo.isOnSite);
+  sum.addCategory(weights.actType, type);
+  sum.addIf(weights.isUnassigned, !todo.assignee && todo.isCalledFor);
+  sum.addIf(weights.isRescheduled, todo.reschedule !== null);
+  // The event
+  sum.addCategory(weights.category, category);
+  if (BROUGHT_NOUN_KINDS.includes(action.nounKind)) sum.addCategory(weights.suppliedCategory, category ?? 'none');
+  sum.addIf(weights.isMultiDay, occasion.isMultiDay);
+  sum.addIf(weights.isAnnouncedBySender, announcement.sender === message.sender);
+  sum.add(weights.logDaysAhead, Math.log1p(dayNumber - message.dayNumber) / 2);
+  // Whether the task refers to the event
+  sum.addIf(weights.isReferredTo, todo.refersToOccasion);
+  if (namedOccasions.length > 0) {
+    const isInObject = (act) => act.action.terms.includes(mainTerm);
+    const isOther = (other) => other.dayNumber !== dayNumber && !occasion.terms.has(other.mainTerm);
+    sum.addIf(weights.isNamedInObject, todo.acts.some(isInObject));
+    sum.addIf(weights.namesOtherOccasion, namedOccasions.some(isOther));
+  }
+  sum.addIf(weights.isNamedInPassage, reference.isNamedInPassage);
+  sum.addIf(weights.isNamedBefore, reference.isNamedBefore);
+  sum.addIf(weights.isNamedNearby, reference.isNamedNearby);
+  // Where the two are in the chat
+  sum.addIf(weights.isInSameMessage, occasion.messageIndexes.includes(message.index));
+  sum.addIf(weights.isNearest, reference.isNearest);
+  sum.addIf(weights.followsEventMessage, followsEventMessage(chat, occasion, message));
+  sum.add(weights.prominence, Math.log1p(chat.termIndex.countMessages(mainTerm)) / 2);
+  sum.add(weights.logNoticeDays, Math.log1p(Math.max(dayNumber - announcement.dayNumber, 0)) / 2);
+  sum.addIf(weights.isAnnouncedLater, announcement.index > message.index);
+  sum.addIf(weights.isActiveOnTheDay, isImminent(occasion, lastMessage));
+  sum.addIf(weights.isActiveAfterwards, dayNumber < lastMessage.dayNumber);
+  sum.addIf(weights.hasStatedWeekday, reference.statedWeekday !== null);
+  addDateFeatures(sum, occasion, statedDates);
 }

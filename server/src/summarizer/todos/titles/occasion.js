@@ -13,8 +13,8 @@ export function findNamedOccasion({ occasions }, { utterance: { sentence } }) {
   for (let distance = 0; distance <= index && distance <= MAX_OCCASION_DISTANCE; distance++) {
     const earlier = message.sentences[index - distance];
     if (distance > 0 && PARAGRAPH_BREAK.test(message.text.slice(earlier.endOffset, sentence.startOffset))) break;
-    const isNamed = ({ mainTerm, dateSentence, messageIndexes }) =>
-      (dateSentence === earlier || earlier.terms.includes(mainTerm)) && messageIndexes[0] <= message.index;
+    const isNamed = ({ mainTerm, dateSentence, announcement }) =>
+      (dateSentence === earlier || earlier.terms.includes(mainTerm)) && announcement.index <= message.index;
     const occasion = upcoming.find(isNamed);
     if (occasion) return occasion;
   }
@@ -29,8 +29,8 @@ export function findAnnouncedOccasion(context, { turn: { message } }) {
   return context.occasions
     .listUpcoming(message)
     .find(
-      ({ messageIndexes, category }) =>
-        indexes.includes(messageIndexes[0]) && category !== 'disruption' && category !== 'meeting',
+      ({ announcement, category }) =>
+        indexes.includes(announcement.index) && category !== 'disruption' && category !== 'meeting',
     );
 }
 
@@ -39,19 +39,17 @@ function findServedOccasion({ occasions }, { act: { action, turn, form }, verb }
   if (dueDate?.occasion) return dueDate.occasion;
   const { message } = turn;
   if (action.category === 'transport' || form === 'neededHelper')
-    return dueDate ? occasions.listNearest(message).find(({ day }) => day === dueDate.day) : undefined;
+    return dueDate ? occasions.findNearest(message, ({ day }) => day === dueDate.day) : null;
   const isRecent = (index) => index <= message.index && message.index - index <= MAX_DISCUSSION_DISTANCE;
   const isArrangement =
     verb === null || action.category === 'book' || isRegistration(action) || action.tokens[0]?.normalized === 'us';
-  return isArrangement
-    ? occasions.listNearest(message).find(({ messageIndexes }) => messageIndexes.some(isRecent))
-    : undefined;
+  return isArrangement ? occasions.findNearest(message, ({ messageIndexes }) => messageIndexes.some(isRecent)) : null;
 }
 
-/** Returns the event that the task of `draft` is for, or undefined. */
+/** Returns the event that the task of `draft` is for, or null. */
 export function findRelatedOccasion(context, draft, dueDate) {
   const occasion = findNamedOccasion(context, draft.act) ?? findServedOccasion(context, draft, dueDate);
   // Nobody registers or books for a closure.
   const isArrangement = ['register', 'book'].includes(draft.act.action.category);
-  return isArrangement && occasion?.category === 'disruption' ? undefined : occasion;
+  return isArrangement && occasion?.category === 'disruption' ? null : occasion;
 }
