@@ -11,8 +11,8 @@
  * @property {boolean} isForEveryone
  * @property {object[]} heading The sentences or clauses that introduce the list, for a list entry.
  * @property {string | null} rotaDay The date of its slot, for an entry of a rota.
- * @property {import('./index.js').Turn} turn
- * @property {import('./index.js').Utterance} utterance
+ * @property {import('./turn.js').Turn} turn
+ * @property {import('./utterance.js').Utterance} utterance
  * @property {number} score The log-odds that it does state a task. Set when it is linked.
  * @property {number} modelScore `score` before clear wording raises it.
  * @property {boolean} isClear Its wording alone makes it a task. Set with `score`.

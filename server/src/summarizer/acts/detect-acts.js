@@ -9,6 +9,7 @@ import { detectFormalRequest } from './formal-requests.js';
 import { detectDeadline, detectListedThing, detectNeed, detectPayment, detectReturnedDocument } from './need-acts.js';
 import { detectAllocation, detectClaim, detectDelivery, detectResponsibility } from './ownership-acts.js';
 import { detectVerbActs } from './verb-acts.js';
+import { mayHaveVerb } from './verb-readings.js';
 
 const NO_ACTS = [];
 
@@ -66,7 +67,7 @@ function detectClauseActs(clause, context) {
   const isDated = !clause.isQuestion && (clause.sentence.dates.length > 0 || context.markers.thisWeek);
   const datedAct = isDated && (detectDelivery(clause) ?? detectClosingDate(clause, context));
   if (datedAct) return [datedAct];
-  const verbActs = detectVerbActs(clause, context.members);
+  const verbActs = mayHaveVerb(clause) ? detectVerbActs(clause, context.members) : NO_ACTS;
   const verblessAct = verbActs.every(isAmbiguous) && detectVerblessAct(clause, context);
   return verblessAct && (verbActs.length === 0 || verblessAct.form !== 'deadline') ? [verblessAct] : verbActs;
 }

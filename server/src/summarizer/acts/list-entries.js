@@ -12,7 +12,6 @@ const MAX_BARE_ENTRY_LENGTH = 6;
 const MAX_HEADING_SENTENCE_COUNT = 3;
 const MIN_ENTRY_COUNT = 2;
 const BOOKED_KINDS = ['service', 'food'];
-const NO_LIST = new Map();
 
 /** Tells whether `sentence` is a line that only names a thing. */
 function isBareEntry({ tokens, terms, dates, isQuestion }) {
@@ -75,7 +74,7 @@ function detectLineEntries(message, members) {
   const columnEntries = readColumnEntries(message, members);
   const hasColumns = columnEntries.length >= MIN_ENTRY_COUNT || opensSignUpList(columnEntries);
   const entries = hasColumns ? columnEntries : readBareEntries(message);
-  if (!hasColumns && entries.length < MIN_ENTRY_COUNT) return NO_LIST;
+  if (!hasColumns && entries.length < MIN_ENTRY_COUNT) return null;
 
   const { index, tokens } = entries[0].sentence;
   const heading = message.sentences
@@ -84,7 +83,7 @@ function detectLineEntries(message, members) {
   const isCalendar =
     heading.some((sentence) => hasPhrase(sentence.tokens, NON_TASK_HEADINGS)) &&
     entries.every((entry) => entry.tokens.every((token) => token.date));
-  if (isCalendar) return NO_LIST;
+  if (isCalendar) return null;
   return new Map([
     ...heading.map((sentence) => [sentence, []]),
     ...entries.map((entry) => [entry.sentence, isTaskEntry(entry) ? [createEntryAct(entry, heading)] : []]),
@@ -100,13 +99,14 @@ function groupRotaEntries(entries) {
 /**
  * Reads `message` as a sign-up list or a rota. Returns the acts of each sentence that belongs to the list: one for each
  * entry, and none for the line that introduces it ("copy and add your name").
- * @returns {Map<object, import('./act.js').Act[]>}
+ * @returns {Map<object, import('./act.js').Act[]> | null} Null for any other message.
  */
 export function detectListEntries(message, members) {
-  const hasSeveralLines = getLast(message.tokens)?.lineIndex > 0;
-  const actsBySentence = hasSeveralLines ? detectLineEntries(message, members) : NO_LIST;
+  const hasSeveralLines = message.sentences.length > 1 && getLast(message.tokens).lineIndex > 0;
+  const actsBySentence = hasSeveralLines ? detectLineEntries(message, members) : null;
   if (message.dates.length === 0) return actsBySentence;
   const rotaEntries = detectRotaEntries(message, members);
-  const isRota = rotaEntries.length > 0 && rotaEntries.length > [...actsBySentence.values()].flat().length;
-  return isRota ? groupRotaEntries(rotaEntries) : actsBySentence;
+  if (rotaEntries.length === 0) return actsBySentence;
+  const lineEntries = [...(actsBySentence?.values() ?? [])].flat();
+  return rotaEntries.length > lineEntries.length ? groupRotaEntries(rotaEntries) : actsBySentence;
 }

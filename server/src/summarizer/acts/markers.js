@@ -1,4 +1,4 @@
-import { createFlags } from '../text/flags.js';
+import { addFlags, createFlags } from '../text/flags.js';
 import { findPhrase, hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { ADDITIONS, FILLERS, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
 import { getConcept, PAYMENT_CONCEPT } from './task-nouns.js';
@@ -11,6 +11,14 @@ const NONE = [];
 
 /** The Flags of a text without a marker: a label of MARKERS or REPLIES, or 'addition'. */
 export const NO_MARKERS = createFlags([...MARKERS.labelNames, ...REPLIES.labelNames, 'addition']);
+
+const MARKERS_BY_LABEL = new Map(Object.keys(NO_MARKERS).map((label) => [label, addFlags(NO_MARKERS, [label])]));
+
+/** Returns the Flags in which `labels` are set. Most texts have at most one, and share their Flags. */
+export function getMarkers(labels) {
+  if (labels.length === 0) return NO_MARKERS;
+  return labels.length === 1 ? MARKERS_BY_LABEL.get(labels[0]) : addFlags(NO_MARKERS, labels);
+}
 
 /** Matches the name of a member in a reply: "Sure Tom". */
 function matchReplyName(tokens, index, labels, members) {

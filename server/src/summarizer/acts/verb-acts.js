@@ -8,7 +8,7 @@ import { findSentenceForm } from './sentence-forms.js';
 import { getTaskNounKind, hasNounClass, isEmptyObjectAt } from './task-nouns.js';
 import { createVerbContext, isUnknownWordAt, readCues, resolveSubject, skipUnknownWord } from './verb-context.js';
 import { excludeVocative, findActEnd, readRequirement, readVerbAction } from './verb-object.js';
-import { listVerbReadings, mayHaveVerb } from './verb-readings.js';
+import { listVerbReadings } from './verb-readings.js';
 
 const HEBREW_OWN_OBJECT = /^(?:לי|לנו|אותי)$/;
 const OBJECT_TAKING_MODAL = /^(?:need|remember|forget)$/;
@@ -112,7 +112,6 @@ function matchVerb(context, clause, index, readings) {
 export function detectVerbActs(clause, members) {
   const { tokens } = clause;
   const acts = [];
-  if (!mayHaveVerb(clause)) return acts;
   let context = createVerbContext();
   for (let index = 0; index < tokens.length; index++) {
     const isUnknown = isUnknownWordAt(context, tokens, index);

@@ -141,11 +141,11 @@ export function skipUnknownWord(context, token) {
 
 /** Tells whether `tokens[index]` is a further unknown word, which most are. That is faster than reading it. */
 export function isUnknownWordAt({ subject, modals, subjectEnd, modalEnd }, tokens, index) {
-  const { verbs, date, kind } = tokens[index];
+  const { verbs, date, kind, language } = tokens[index];
   const followsUnknownWord = subject === 'other' && modals.length === 0 && index >= subjectEnd && index >= modalEnd;
-  return (
-    followsUnknownWord && verbs.length === 0 && !date && kind === 'word' && !matchPhraseAt(tokens, index, VERB_CUES)
-  );
+  // Only a Hebrew verb can bring its own subject.
+  const mayBeVerb = language === 'he' && verbs.length > 0;
+  return followsUnknownWord && !mayBeVerb && !date && kind === 'word' && !matchPhraseAt(tokens, index, VERB_CUES);
 }
 
 /** Returns the subject of `verb`: the one that its inflection implies, unless `context` contradicts it. */

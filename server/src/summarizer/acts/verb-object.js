@@ -38,12 +38,13 @@ export function findActEnd(clause, start, verb, members) {
 
 /** Returns `end`, less one if the object ends with the name of the member who is addressed: "I'll do it Linda". */
 export function excludeVocative(tokens, start, end, members) {
-  if (end - start < 2 || !members.matchNameAt(tokens, end - 1)) return end;
+  if (end - start < 2) return end;
   const followsObject =
     tokens[end - 2].date ||
-    [PRONOUNS, DEMONSTRATIVES].some((table) => matchPhraseAt(tokens, end - 2, table)) ||
+    matchPhraseAt(tokens, end - 2, PRONOUNS) ||
+    matchPhraseAt(tokens, end - 2, DEMONSTRATIVES) ||
     getTaskNounKind(tokens[end - 2]);
-  return followsObject ? end - 1 : end;
+  return followsObject && members.matchNameAt(tokens, end - 1) ? end - 1 : end;
 }
 
 /** Reads the object after the verb, and a Hebrew object that comes first for emphasis: "את הבשר אני מביא". */
