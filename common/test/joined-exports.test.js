@@ -49,6 +49,30 @@ test('reads two exports of different formats, in any order and with any overlap'
   await fc.assert(property, PROPERTY_OPTIONS);
 });
 
+test('keeps once the messages that two whole exports of one format share', async () => {
+  const formatWholeExport = (messages, formatHeader, lineEnd) => {
+    const header = formatHeader(messages[0].sentAt.split(/\D/));
+    const notice = header.startsWith('[') ? `Class 3: ${LRM}${ENCRYPTION_NOTICE}` : ENCRYPTION_NOTICE;
+    return header + notice + lineEnd + formatExport(messages, formatHeader, lineEnd).slice(1);
+  };
+  const property = fc.asyncProperty(
+    fc.constantFrom(...HEADER_FORMATTERS),
+    fc.constantFrom('\n', '\r\n'),
+    fc.record({ splitIndex: fc.integer({ min: 3, max: 9 }), overlapCount: fc.integer({ min: 2, max: 3 }) }),
+    fc.boolean(),
+    async (formatHeader, lineEnd, { splitIndex, overlapCount }, isNewerFirst) => {
+      const parts = [MESSAGES.slice(0, splitIndex + overlapCount), MESSAGES.slice(splitIndex)];
+      const texts = parts.map((messages) => formatWholeExport(messages, formatHeader, lineEnd));
+
+      const { messages } = await parseExport((isNewerFirst ? texts.reverse() : texts).join(''), { now: NOW });
+
+      assert.deepEqual(messages, MESSAGES);
+    },
+  );
+
+  await fc.assert(property, PROPERTY_OPTIONS);
+});
+
 test('reads a single later message of a member', async () => {
   const lines = ['23/11/2026, 09:00 - Dana: Hi', '23/11/2026, 6:00 pm - Dana: Bye'];
 

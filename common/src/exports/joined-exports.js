@@ -43,12 +43,24 @@ async function separateExports(text, wholeText, options) {
   return runs.length > 0 ? extractRuns(text, runs) : null;
 }
 
+/** Splits an export that `restarts` wherever its time steps back, so that merging removes what its parts share. */
+function splitAtRestarts(wholeText) {
+  const { messages, restarts } = wholeText;
+  if (!restarts) return [wholeText];
+  const groups = [];
+  messages.forEach((message, index) => {
+    if (index === 0 || message.sentAt < messages[index - 1].sentAt) groups.push([]);
+    groups[groups.length - 1].push(message);
+  });
+  return groups.map((group) => ({ ...wholeText, messages: group }));
+}
+
 /** Returns the results of `detectDateFormat` and `readMessages` for each export in `text`, the first one first. */
 async function readExports(text, options, depth = 0) {
   const { dateOrder, parseDate } = await detectDateFormat(text, options);
   const wholeText = { dateOrder, ...(await readMessages(text, { ...options, parseDate })) };
   const separation = depth < MAX_NESTING_DEPTH ? await separateExports(text, wholeText, options) : null;
-  if (!separation) return [wholeText];
+  if (!separation) return splitAtRestarts(wholeText);
 
   const partExports = [];
   for (const { text: partText, format, nearbySentAt } of separation.parts) {
@@ -75,7 +87,7 @@ function mergeMessages(exports) {
 }
 
 /**
- * Reads the export that starts `text` in `options.format`, and any of another format that is joined to it.
+ * Reads the export that starts `text` in `options.format`, and any that is joined to it.
  *
  * @returns {Promise<{ dateOrder: string, messages: object[], isChat: boolean, chatName: string | null }>}
  */

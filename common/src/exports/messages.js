@@ -18,9 +18,11 @@ const ONE_TO_ONE_SENDER_COUNT = 2;
 
 /**
  * Returns the entries of `text` that a digest needs. `chatName` is the sender that iOS gives the encryption notice:
- * the group, or the other person of a one-to-one chat.
+ * the group, or the other person of a one-to-one chat. `restarts` tells that a second export of the same format follows
+ * the first: an encryption notice is older than the message before it.
  *
- * @returns {Promise<{ messages: Message[], isChat: boolean, chatName: string | null, embeddedRuns: object[] }>}
+ * @returns {Promise<{ messages: Message[], isChat: boolean, chatName: string | null, restarts: boolean,
+ *   embeddedRuns: object[] }>}
  */
 export async function readMessages(text, options) {
   const parseBody = createBodyParser();
@@ -31,6 +33,7 @@ export async function readMessages(text, options) {
   let hasEncryptionNotice = false;
   let chatName = null;
   let isGroup = true;
+  let restarts = false;
 
   const findMember = memoize((senderLabel) => {
     const sender = parseSender(senderLabel);
@@ -58,8 +61,12 @@ export async function readMessages(text, options) {
     if (messageText) {
       messages.push({ index: messages.length, sender: member?.sender ?? SYSTEM_SENDER, sentAt, text: messageText });
       if (member) tallyMessage(member.tally, messageText);
-    } else if (entryCount <= OPENING_ENTRY_COUNT && isEncryptionNotice(rawBody)) {
+      return;
+    }
+    const stepsBack = messages.length > 0 && sentAt < messages[messages.length - 1].sentAt;
+    if ((stepsBack || entryCount <= OPENING_ENTRY_COUNT) && isEncryptionNotice(rawBody)) {
       hasEncryptionNotice = true;
+      restarts ||= stepsBack;
       if (member) chatName ??= member.sender;
     }
   });
@@ -70,6 +77,7 @@ export async function readMessages(text, options) {
     messages: await restoreColonNames(memberMessages, talliesBySender, options.scheduler),
     isChat: hasEncryptionNotice || talliesBySender.size > 0,
     chatName,
+    restarts,
     embeddedRuns: runCollector.runs,
   };
 }
