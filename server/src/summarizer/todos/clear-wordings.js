@@ -178,22 +178,32 @@ const CERTAIN_WORDINGS = [
   { forms: ['promise'], features: ['hasLaterDate'], verb: 'pay', exception: 'isJoint' },
 ];
 
-/** Returns a predicate that tells whether an act with a `form` and its features matches one of `wordings`. */
-function compileWordings(wordings) {
+/** The certain wordings of each form come first, so that the first match is the strongest. */
+function indexWordingsByForm() {
   const wordingsByForm = new Map();
-  for (const { forms, features, verb = null, exception = null } of wordings) {
-    for (const form of forms) appendToGroup(wordingsByForm, form, { features, verb, exception });
+  for (const wording of [...CERTAIN_WORDINGS, ...CLEAR_WORDINGS]) {
+    const { forms, features, verb = null, exception = null } = wording;
+    const isCertain = CERTAIN_WORDINGS.includes(wording);
+    for (const form of forms) appendToGroup(wordingsByForm, form, { features, verb, exception, isCertain });
   }
-  return (form, { shared, specific }) => {
-    const hasFeature = (name) => shared[name] ?? specific[name];
-    const isMatch = ({ features, verb, exception }) =>
-      (!verb || verb === shared.verb) && features.every(hasFeature) && !(exception && hasFeature(exception));
-    return (wordingsByForm.get(form)?.some(isMatch) ?? false) && !DOUBTS.some(hasFeature);
-  };
+  return wordingsByForm;
 }
 
-/** Tells whether the wording makes an act a likely task, whatever the rest of the conversation is like. */
-export const isClearTask = compileWordings([...CLEAR_WORDINGS, ...CERTAIN_WORDINGS]);
+const WORDINGS_BY_FORM = indexWordingsByForm();
 
-/** Tells whether the wording of a clear act is enough to put its task in the digest. */
-export const isCertainTask = compileWordings(CERTAIN_WORDINGS);
+const hasFeature = ({ shared, specific }, name) => shared[name] ?? specific[name];
+
+function matchesWording(actFeatures, { features, verb, exception }) {
+  if (verb !== null && verb !== actFeatures.shared.verb) return false;
+  for (let index = 0; index < features.length; index++) if (!hasFeature(actFeatures, features[index])) return false;
+  return exception === null || !hasFeature(actFeatures, exception);
+}
+
+/**
+ * Returns the wording that makes an act with `form` and `features` a likely task, whatever the rest of the conversation
+ * is like, or null. One that `isCertain` is enough to put the task in the digest.
+ */
+export function findClearWording(form, features) {
+  const wording = WORDINGS_BY_FORM.get(form)?.find((other) => matchesWording(features, other));
+  return wording && !DOUBTS.some((name) => hasFeature(features, name)) ? wording : null;
+}

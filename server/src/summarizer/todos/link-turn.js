@@ -31,7 +31,7 @@ function linkReplies(context, turn) {
   if (turn.pastVerbs.length > 0 && linkUnannouncedCompletion(context, turn)) return;
   if (mayVolunteer(context.store, turn)) linkVolunteer(context, turn);
   if (mayRemind(turn)) linkReminders(context, turn);
-  if (turn.addressees.length > 0) linkNomination(context, turn);
+  linkNomination(context, turn);
 }
 
 /** Scores the acts of `turn`, and returns those that are worth linking. */

@@ -17,6 +17,8 @@ const hasDoubtMarker = (markers) =>
   markers.refusal || markers.excuse || markers.incomplete || markers.volunteerCall || markers.joke;
 
 const isItemNumber = ({ kind, date, text }) => kind === 'number' && !date && ITEM_NUMBER.test(text);
+const isNonVerbTerm = ({ term, verbs }) => term !== null && verbs.length === 0;
+const isCalledFor = (todo) => todo.isCalledFor;
 const findCall = (todo) => todo.acts.find((act) => act.type === 'volunteerCall');
 
 /** Tells whether `turn` is a further offer for a call such as "we need two drivers". */
@@ -42,8 +44,8 @@ export function linkJoining({ store }, turn) {
 /** Links "I'll take 1" or "2 שלי" to that item of a numbered list. Returns whether it did. */
 export function linkItemNumber({ store }, { message }) {
   const { tokens, sentence } = message.clauses[0];
+  if (tokens.some(isNonVerbTerm) || !tokens.some(isItemNumber)) return false;
   const numbers = tokens.filter(isItemNumber).map((token) => token.text);
-  if (numbers.length === 0 || tokens.some((token) => token.term && token.verbs.length === 0)) return false;
   const isClaimed = (todo) => !todo.assignee && numbers.includes(getListMarker(todo.acts[0].action.clause));
   const todos = store.findCandidates(message).filter(isClaimed);
   for (const todo of todos) acceptTodo(store, todo, sentence);
@@ -59,7 +61,7 @@ function mayClaimByName({ message, markers, terms }) {
   return terms.length > 0 && isShort && !message.sentences[0].isQuestion && !hasDoubtMarker(markers);
 }
 
-/** Tells whether `turn` is little more than "me", and `todo` is the latest call. */
+/** Tells whether `turn` is little more than "me", and the call for `todo` is the latest. */
 function isBareAcceptance(store, todo, { message, markers }) {
   // "Sure" accepts a question. After a statement, "you're right" only agrees with it.
   const isPromptAssent =
@@ -68,14 +70,13 @@ function isBareAcceptance(store, todo, { message, markers }) {
     todo.message.index === message.index - 1 &&
     todo.message.sentences.some((sentence) => sentence.isQuestion);
   const isBare = (markers.acceptance || isPromptAssent) && message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
-  return isBare && todo.isCalledFor && store.isLatest(todo) && isNear(todo, message);
+  return isBare && store.isLatest(todo) && isNear(todo, message);
 }
 
-/** Tells whether `turn` answers a call at once and is thanked for it: "I'm home that day" "Legend". */
+/** Tells whether `turn` answers the call for `todo` at once and is thanked for it: "I'm home that day" "Legend". */
 function isThankedOffer(context, todo, { message, markers }) {
-  const isDirectAnswer = todo.isCalledFor && todo.lastMessage.index === message.index - 1;
-  const isDoubtful = hasDoubtMarker(markers);
-  return isDirectAnswer && !isDoubtful && isThankedBy(context, message, todo.lastMessage.sender);
+  const isDirectAnswer = todo.lastMessage.index === message.index - 1;
+  return isDirectAnswer && !hasDoubtMarker(markers) && isThankedBy(context, message, todo.lastMessage.sender);
 }
 
 /** Returns the to-do that the "me" of `turn` accepts, among those that satisfy `isAvailable`, or null. */
@@ -96,21 +97,18 @@ function findClaimedTodo(context, turn) {
   const { message, terms } = turn;
   const mayBeClaim = mayClaimByName(turn);
   const isVacancy = (todo) =>
-    isVacant(todo) &&
-    isPlausible(todo) &&
-    isInReplyRange(todo, message) &&
-    isOfOther(todo, message) &&
-    todo.message.sender !== message.sender;
+    isVacant(todo) && isPlausible(todo) && isOfOther(todo, message) && todo.message.sender !== message.sender;
   const isClaimed = (todo) =>
     (mayBeClaim && todo.acts[0].type !== 'request' && todo.terms.hasAny(terms)) ||
-    isBareAcceptance(store, todo, turn) ||
-    isThankedOffer(context, todo, turn);
-  return store.findRecentTodo(message, (todo) => isVacancy(todo) && isClaimed(todo));
+    (todo.isCalledFor && (isBareAcceptance(store, todo, turn) || isThankedOffer(context, todo, turn)));
+  return store.findRecentTodo(message, (todo) => isClaimed(todo) && isVacancy(todo));
 }
 
 /** Tells cheaply whether `linkVolunteer` can find anything in `turn`. */
 export function mayVolunteer(store, turn) {
-  return turn.markers.acceptance || store.lastCitedIndex >= turn.message.index - 1 || mayClaimByName(turn);
+  return (
+    turn.markers.acceptance || store.listTodosCitingPrevious(turn.message).some(isCalledFor) || mayClaimByName(turn)
+  );
 }
 
 /** Links an explicit acceptance ("me"), or one that is only implied ("we have a spare seat"), to a task of others. */
@@ -134,12 +132,13 @@ export function linkOpeningAcceptance(context, turn) {
 /** Reads a bare "Kim?" as asking that member to take the task that has just been left open. */
 export function linkNomination({ store, chat }, { message, utterances }) {
   const utterance = getLast(utterances);
-  const { addressee, sentence, terms, acts } = utterance;
-  if (!addressee || !sentence.hasQuestionMark || acts.length > 0 || terms.length > MAX_NAME_TERM_COUNT) return;
+  const { sentence, acts } = utterance;
+  if (!sentence.hasQuestionMark || acts.length > 0 || utterance.terms.length > MAX_NAME_TERM_COUNT) return;
   const isJustLeftOpen = (todo) =>
     isVacant(todo) && isPlausible(todo) && todo.status !== 'done' && message.index - todo.lastMessage.index <= 1;
-  const todo = chat.members.has(addressee.sender) && store.findRecentTodo(message, isJustLeftOpen);
-  if (!todo || todo.lastMessage.sender === addressee.sender) return;
-  store.assign(todo, addressee.sender, 'requested');
+  const todo = store.findRecentTodo(message, isJustLeftOpen);
+  const nominee = todo && utterance.addressee?.sender;
+  if (!nominee || !chat.members.has(nominee) || todo.lastMessage.sender === nominee) return;
+  store.assign(todo, nominee, 'requested');
   store.cite(todo, sentence);
 }

@@ -1,8 +1,8 @@
 import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
-import { appendToGroup, createFilledArray, getLast } from '../text/collections.js';
+import { createFilledArray, getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
-import { createTodo, isLikely, isNear, isPlausible, setActs } from './todo.js';
+import { createTodo, isInReplyRange, isLikely, isNear, isPlausible, setActs } from './todo.js';
 
 const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
@@ -22,9 +22,7 @@ const NO_TERMS = [];
 /** Holds the to-dos of a chat, indexed by recency, term and member, so that no lookup scans them all. */
 export class TodoStore {
   todos = [];
-  /** The index of the latest message that a to-do cites. */
-  lastCitedIndex = -1;
-  /** Latest first. The arrays of the indexes below have the latest last. */
+  /** Latest first, like the arrays of the indexes below. */
   #recentTodos = [];
   #todosByTerm = new Map();
   #todosByMember = new Map();
@@ -45,7 +43,7 @@ export class TodoStore {
   add(act) {
     const todo = createTodo(act);
     this.todos.push(todo);
-    if (act.type !== 'commitment' && isPlausible(act)) appendToGroup(this.#todosByRequester, todo.message.sender, todo);
+    if (act.type !== 'commitment' && isPlausible(act)) indexTodo(this.#todosByRequester, todo.message.sender, todo);
     this.addAct(todo, act);
     return todo;
   }
@@ -68,13 +66,13 @@ export class TodoStore {
   addTerms(todo, terms, termSet = todo.terms) {
     for (let index = 0; index < terms.length && termSet.values.length < MAX_TERM_COUNT; index++) {
       const term = terms[index];
-      if (!todo.terms.has(term) && !todo.contextTerms.has(term)) appendToGroup(this.#todosByTerm, term, todo);
+      if (!todo.terms.has(term) && !todo.contextTerms.has(term)) indexTodo(this.#todosByTerm, term, todo);
       termSet.add(term);
     }
   }
 
   assign(todo, assignee, status) {
-    if (!listLatest(this.#todosByMember, assignee).includes(todo)) appendToGroup(this.#todosByMember, assignee, todo);
+    if (assignee) indexTodo(this.#todosByMember, assignee, todo);
     todo.assignee = assignee;
     todo.status = status;
     todo.isReleased = false;
@@ -95,7 +93,6 @@ export class TodoStore {
     if (message.dates.length > 0) todo.dueDateCache = null;
     todo.sources.push(sentence);
     todo.lastMessage = message;
-    this.lastCitedIndex = Math.max(this.lastCitedIndex, message.index);
     if (this.#recentTodos[0] !== todo) this.#recentTodos = prependTodo(todo, this.#recentTodos, MAX_RECENT_TODO_COUNT);
   }
 
@@ -104,12 +101,16 @@ export class TodoStore {
     return this.#todosByMessageIndex[message.index];
   }
 
+  listTodosCitingPrevious({ index }) {
+    return index > 0 ? this.#todosByMessageIndex[index - 1] : NO_TODOS;
+  }
+
   isCited(message) {
     return this.listTodosCiting(message).some(isLikely);
   }
 
   hasRaisedTask(sender) {
-    return listLatest(this.#todosByRequester, sender).some(isLikely);
+    return getTodos(this.#todosByRequester, sender).some(isLikely);
   }
 
   isLatest(todo) {
@@ -118,16 +119,20 @@ export class TodoStore {
 
   /** Returns the unfinished to-dos of the sender of `message`, latest first. */
   listAssignedTodos(message) {
-    const candidates = this.#startSearch();
-    this.#addLatest(candidates, this.#todosByMember.get(message.sender), message);
-    return candidates.length > 0
-      ? candidates.filter((todo) => todo.assignee === message.sender && todo.status !== 'done')
-      : candidates;
+    const { sender } = message;
+    const todos = getTodos(this.#todosByMember, sender);
+    return todos.length > 0
+      ? todos.filter((todo) => todo.status !== 'done' && isLive(todo, message) && todo.assignee === sender)
+      : NO_TODOS;
   }
 
-  /** Returns the latest of the recent to-dos that is live at `message` and satisfies `isMatch`, or undefined. */
+  /** Returns the latest live to-do that has `message` in its reply range and satisfies `isMatch`, or null. */
   findRecentTodo(message, isMatch) {
-    return this.#recentTodos.find((todo) => isMatch(todo) && isLive(todo, message));
+    for (const todo of this.#recentTodos) {
+      if (!isInReplyRange(todo, message)) break;
+      if (isMatch(todo) && isLive(todo, message)) return todo;
+    }
+    return null;
   }
 
   /**
@@ -136,10 +141,10 @@ export class TodoStore {
    */
   findCandidates(message, terms = NO_TERMS, concepts = NO_TERMS) {
     const candidates = this.#startSearch();
-    for (let index = 0; index < this.#recentTodos.length; index++)
-      this.#addCandidate(candidates, this.#recentTodos[index], message);
-    this.#addLatest(candidates, this.#todosByMember.get(message.sender), message);
-    if (message.dates.length > 0) this.#addLatest(candidates, this.#todosByRequester.get(message.sender), message);
+    this.#addCandidates(candidates, this.#recentTodos, message);
+    this.#addCandidates(candidates, getTodos(this.#todosByMember, message.sender), message);
+    if (message.dates.length > 0)
+      this.#addCandidates(candidates, getTodos(this.#todosByRequester, message.sender), message);
     this.#addNamedTodos(candidates, message, terms);
     this.#addNamedTodos(candidates, message, concepts);
     return candidates;
@@ -178,22 +183,18 @@ export class TodoStore {
     return [];
   }
 
-  #addCandidate(candidates, todo, message) {
-    if (todo.searchIndex === this.#searchCount) return;
-    todo.searchIndex = this.#searchCount;
-    if (isLive(todo, message)) candidates.push(todo);
-  }
-
-  #addLatest(candidates, todos, message) {
-    if (!todos) return;
-    const endIndex = Math.max(todos.length - MAX_TODO_COUNT_PER_KEY, 0);
-    for (let index = todos.length - 1; index >= endIndex; index--)
-      this.#addCandidate(candidates, todos[index], message);
+  #addCandidates(candidates, todos, message) {
+    for (let index = 0; index < todos.length; index++) {
+      const todo = todos[index];
+      if (todo.searchIndex === this.#searchCount) continue;
+      todo.searchIndex = this.#searchCount;
+      if (isLive(todo, message)) candidates.push(todo);
+    }
   }
 
   #addNamedTodos(candidates, message, terms) {
     for (let index = 0; index < terms.length && candidates.length < MAX_CANDIDATE_COUNT; index++)
-      this.#addLatest(candidates, this.#todosByTerm.get(terms[index]), message);
+      this.#addCandidates(candidates, getTodos(this.#todosByTerm, terms[index]), message);
   }
 
   #getRarity(term) {
@@ -209,7 +210,12 @@ function prependTodo(todo, todos, maxCount) {
   return result;
 }
 
-const listLatest = (todosByKey, key) => todosByKey.get(key)?.slice(-MAX_TODO_COUNT_PER_KEY) ?? NO_TODOS;
+const getTodos = (todosByKey, key) => todosByKey.get(key) ?? NO_TODOS;
+
+function indexTodo(todosByKey, key, todo) {
+  const todos = getTodos(todosByKey, key);
+  if (!todos.includes(todo)) todosByKey.set(key, prependTodo(todo, todos, MAX_TODO_COUNT_PER_KEY));
+}
 
 /** An unlikely to-do that nobody takes up at once is forgotten. */
 function isLive(todo, message) {

@@ -8,6 +8,7 @@ import { getLast, sliceRange } from '../../text/collections.js';
 import { collectFlags } from '../../text/flags.js';
 import { hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
+import { getWordAt } from '../../text/tokens.js';
 import { isContinuation, isOffer, isShortChat, listFollowingTurns, listPrecedingTurns } from '../context.js';
 import { FAULTS } from '../title-cues.js';
 import { isLikely } from '../todo.js';
@@ -15,7 +16,6 @@ import { isLikely } from '../todo.js';
 const SHORT_MESSAGE_LENGTH = 7;
 const LONG_MESSAGE_LENGTH = 20;
 const LOOKAHEAD_MESSAGE_COUNT = 120;
-const ADJACENT_TURN_COUNT = 2;
 const MAX_RETRACTION_LENGTH = 2;
 const SUPPLYING_VERB_CATEGORIES = ['bring', 'book', 'prepare', 'register'];
 const ERRAND_VERB_CATEGORIES = [...SUPPLYING_VERB_CATEGORIES, 'buy', 'transport', 'handle'];
@@ -24,12 +24,19 @@ const EXPLICIT_FORMS = ['call', 'everyone', 'polite', 'favor', 'assignment', 'ne
 
 const countMarkers = ({ utterances }, marker) =>
   utterances.reduce((count, { markerLabels }) => count + markerLabels.filter((other) => other === marker).length, 0);
-const hasLikelyAct = (turn, isKind) =>
-  turn.listEntries.length > 0 || turn.acts.some((act) => isLikely(act) && isKind(act));
 const isConcrete = ({ lemma, category }) => lemma !== null && category !== 'other' && category !== 'unlisted';
-const haveSameVerb = (left, right) => left.action.lemma !== null && left.action.lemma === right.action.lemma;
 const reportsResult = ({ markers, pastVerbs }) => markers.completion || markers.result || pastVerbs.some(isConcrete);
 const isCommitment = (act) => act.type === 'commitment';
+const isDefiniteArticle = (word) => word === 'the' || word === 'את';
+const isQuantity = ({ kind, date }) => kind === 'number' && !date;
+const isThanks = (turn) => turn.markers.thanks;
+const isAssent = (turn) => turn.markers.assent;
+const isAdviceRequest = (turn) => turn.markers.adviceRequest;
+const isDismissal = (turn) => turn.markers.dismissal;
+
+/** Tells whether one of the first two `turns` satisfies `isMatch`. */
+const hasAdjacentTurn = (turns, isMatch) =>
+  (turns.length > 0 && isMatch(turns[0])) || (turns.length > 1 && isMatch(turns[1]));
 
 /**
  * Returns 'result' if the member who is to act, or else the sender, reports on the subject in a later conversation,
@@ -37,20 +44,16 @@ const isCommitment = (act) => act.type === 'commitment';
  */
 function findLaterMention({ chat, turns }, { action, addressee, turn: { message } }) {
   const actor = addressee ?? message.sender;
-  let kind = null;
-  for (const term of action.terms) {
-    for (const index of chat.termIndex.listMessageIndexes(
-      term,
-      message.index + 1,
-      message.index + LOOKAHEAD_MESSAGE_COUNT,
-    )) {
-      const later = turns[index];
-      if (later.message.sender !== actor || later.message.timeMs - message.timeMs <= HOUR_MS) continue;
-      if (reportsResult(later)) return 'result';
-      kind = 'mention';
-    }
-  }
-  return kind;
+  let isMentioned = false;
+  const isResult = ({ index, sender, timeMs }) => {
+    if (sender !== actor || timeMs - message.timeMs <= HOUR_MS) return false;
+    isMentioned = true;
+    return reportsResult(turns[index]);
+  };
+  const hasResult = (term) =>
+    chat.termIndex.hasMessage(term, message.index + 1, message.index + LOOKAHEAD_MESSAGE_COUNT, isResult);
+  if (action.terms.some(hasResult)) return 'result';
+  return isMentioned ? 'mention' : null;
 }
 
 /** Tells whether the member who is to act soon uses the same verb in the past tense. */
@@ -79,35 +82,32 @@ function isReplacement({ type, action: { clause } }) {
 /** Tells whether `act` is called off, or was sent to the wrong chat, for which the sender's bare "oops" is enough. */
 function isDismissed(act, following) {
   const { utterance, turn } = act;
-  const [next] = following;
+  const next = following.length > 0 ? following[0] : null;
   const isRetracted =
     next?.markers.retraction &&
     next.message.tokens.length <= MAX_RETRACTION_LENGTH &&
     isContinuation(turn.message, next.message);
-  return (
-    isRetracted ||
-    following.some(({ markers }) => markers.dismissal) ||
-    (utterance.markers.cancellation && !isReplacement(act))
-  );
+  return isRetracted || following.some(isDismissal) || (utterance.markers.cancellation && !isReplacement(act));
 }
 
 function getSharedFeatures(context, act, following) {
+  const { occasions } = context;
   const { action, utterance } = act;
   const { message, markers } = act.turn;
   const dates = listDueDates(action.clause);
   const nearbyDates = listNearbyDates(utterance.sentence, following[0]);
-  const announcesEvent = context.occasions.isAnnouncement(action.clause);
+  const announcesEvent = occasions.isAnnouncement(action.clause);
   const laterMention = findLaterMention(context, act);
-  const isNearEvent = context.occasions.isUnderDiscussion(message);
+  const isNearEvent = occasions.isUnderDiscussion(message);
   const namesEvent =
-    (utterance.markers.occasion && isNearEvent) ||
-    action.terms.some((term) => context.occasions.isUpcomingName(term, message));
+    (utterance.markers.occasion && isNearEvent) || action.terms.some((term) => occasions.isUpcomingName(term, message));
+  const isSupplyingVerb = SUPPLYING_VERB_CATEGORIES.includes(action.category);
   return {
     form: act.form,
     isExplicit: EXPLICIT_FORMS.includes(act.form),
     verb: action.category,
     isConcreteVerb: isConcrete(action),
-    isSupplyingVerb: SUPPLYING_VERB_CATEGORIES.includes(action.category),
+    isSupplyingVerb,
     isErrandVerb: ERRAND_VERB_CATEGORIES.includes(action.category),
     isVagueOrEvent: action.isAnaphoric || (action.lemma !== null && !isConcrete(action)) || announcesEvent,
     hasTaskNoun: action.nounKind !== null,
@@ -116,10 +116,9 @@ function getSharedFeatures(context, act, following) {
     isAnaphoric: action.isAnaphoric,
     hasDefiniteObject:
       !action.isAnaphoric &&
-      action.tokens.slice(0, 2).some(({ normalized }) => normalized === 'the' || normalized === 'את'),
-    hasQuantity: action.lemma !== null && action.tokens.some(({ kind, date }) => kind === 'number' && !date),
-    suppliesNamedThing:
-      action.lemma !== null && SUPPLYING_VERB_CATEGORIES.includes(action.category) && !action.isAnaphoric,
+      (isDefiniteArticle(getWordAt(action.tokens, 0)) || isDefiniteArticle(getWordAt(action.tokens, 1))),
+    hasQuantity: action.lemma !== null && action.tokens.some(isQuantity),
+    suppliesNamedThing: action.lemma !== null && isSupplyingVerb && !action.isAnaphoric,
     // "If you haven't paid, please do" is a real request.
     isHypothetical: act.isHypothetical && act.form !== 'polite' && !(act.addressee && act.subject === 'listener'),
     hasLaterDate: dates.some((date) => date.dayNumber > message.dayNumber),
@@ -141,39 +140,57 @@ function getSharedFeatures(context, act, following) {
   };
 }
 
+/** Returns what the `preceding` turns of a commitment give it to respond to. */
+function readPrompts({ lemma }, preceding) {
+  const prompts = { hasRequest: false, hasRequestedVerb: false, hasCommitment: false };
+  for (const { acts, listEntries } of preceding) {
+    if (listEntries.length > 0) prompts.hasRequest = prompts.hasCommitment = true;
+    if (acts.length === 0) continue;
+    for (const other of acts) {
+      if (isCommitment(other)) {
+        prompts.hasCommitment ||= isLikely(other);
+      } else {
+        prompts.hasRequest ||= isLikely(other);
+        prompts.hasRequestedVerb ||= lemma !== null && other.action.lemma === lemma;
+      }
+    }
+  }
+  return prompts;
+}
+
 function getCommitmentFeatures(act, preceding, reactions) {
+  const { action, utterance, turn } = act;
   const firstMarkers = reactions.length > 0 ? reactions[0].markers : NO_MARKERS;
+  const previous = preceding.length > 0 ? preceding[0].message : null;
+  const prompts = readPrompts(action, preceding);
   return {
-    isJoint: act.subject === 'speakers' || act.action.clause.tokens[0].normalized === "we'll",
-    offersOwnThing: act.action.category === 'bring' && act.turn.markers.possession,
-    hasFrontedObject: act.action.tokens[0]?.startOffset < act.action.verbToken?.startOffset,
-    isPrivate: act.utterance.markers.private,
-    isExcuse: act.turn.markers.refusal,
-    isForSomeone: act.utterance.markers.beneficiary || act.utterance.addressee !== null,
-    thanksOthers: act.utterance.markers.thanks,
-    isAddressed: preceding
-      .slice(0, ADJACENT_TURN_COUNT)
-      .some((turn) => turn.addressees.includes(act.turn.message.sender)),
+    isJoint: act.subject === 'speakers' || action.clause.tokens[0].normalized === "we'll",
+    offersOwnThing: action.category === 'bring' && turn.markers.possession,
+    hasFrontedObject: action.tokens[0]?.startOffset < action.verbToken?.startOffset,
+    isPrivate: utterance.markers.private,
+    isExcuse: turn.markers.refusal,
+    isForSomeone: utterance.markers.beneficiary || utterance.addressee !== null,
+    thanksOthers: utterance.markers.thanks,
+    isAddressed: hasAdjacentTurn(preceding, (other) => other.addressees.includes(turn.message.sender)),
     isApproved: firstMarkers.assent,
     isApprovedProposal:
-      act.modals.includes('proposal') && (firstMarkers.assent || firstMarkers.polite || firstMarkers.thanks),
-    isThanked: reactions.some(({ markers }) => markers.thanks),
-    followsRequest: preceding.some((turn) => hasLikelyAct(turn, (other) => !isCommitment(other))),
-    repeatsRequestedVerb: preceding.some((turn) =>
-      turn.acts.some((other) => !isCommitment(other) && haveSameVerb(other, act)),
-    ),
-    followsFault: preceding
-      .slice(0, 1)
-      .some(({ message }) => message.sender !== act.turn.message.sender && hasPhrase(message.tokens, FAULTS)),
-    followsCommitment: preceding.some((turn) => hasLikelyAct(turn, isCommitment)),
+      (firstMarkers.assent || firstMarkers.polite || firstMarkers.thanks) && act.modals.includes('proposal'),
+    isThanked: reactions.some(isThanks),
+    followsRequest: prompts.hasRequest,
+    repeatsRequestedVerb: prompts.hasRequestedVerb,
+    followsFault: previous !== null && previous.sender !== turn.message.sender && hasPhrase(previous.tokens, FAULTS),
+    followsCommitment: prompts.hasCommitment,
   };
 }
 
 function getRequestFeatures({ store, chat }, act, preceding, reactions) {
   const { action, utterance, turn } = act;
   const { message, markers } = turn;
-  const promptReactions = reactions.slice(0, ADJACENT_TURN_COUNT);
-  const answer = reactions.find((reaction) => reaction.message.sender === act.addressee);
+  const answer = act.addressee && reactions.find((reaction) => reaction.message.sender === act.addressee);
+  const repeatsVerb = (other) => isCommitment(other) && action.lemma !== null && other.action.lemma === action.lemma;
+  const isAcceptance = (reaction) => reaction.markers.acceptance || reaction.acts.some(repeatsVerb);
+  const isQuestionOfOther = (other) =>
+    other.message.sender !== message.sender && getLast(other.message.sentences).isQuestion;
   const isByOrganizer = store.hasRaisedTask(message.sender);
   return {
     isRequest: true,
@@ -209,19 +226,12 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
     isUnaddressed: act.subject === 'listener' && act.addressee === null,
     hasAddressee: act.addressee !== null,
     isForNonMember: act.addressee !== null && !chat.members.has(act.addressee),
-    isAnswered: answer !== undefined && (isOffer(answer) || answer.markers.assent || answer.markers.refusal),
-    isAccepted:
-      reactions.some(isOffer) ||
-      (act.subject === 'listener' && promptReactions.some((reaction) => reaction.markers.assent)),
-    isAcceptedAtOnce: promptReactions.some(
-      (reaction) =>
-        reaction.markers.acceptance || reaction.acts.some((other) => isCommitment(other) && haveSameVerb(other, act)),
-    ),
+    isAnswered: Boolean(answer) && (isOffer(answer) || answer.markers.assent || answer.markers.refusal),
+    isAccepted: reactions.some(isOffer) || (act.subject === 'listener' && hasAdjacentTurn(reactions, isAssent)),
+    isAcceptedAtOnce: hasAdjacentTurn(reactions, isAcceptance),
     hasQuestionMark: action.clause.hasQuestionMark,
-    followsQuestion: preceding
-      .slice(0, ADJACENT_TURN_COUNT)
-      .some((other) => other.message.sender !== message.sender && getLast(other.message.sentences).isQuestion),
-    followsAdviceRequest: preceding.some((other) => other.markers.adviceRequest),
+    followsQuestion: hasAdjacentTurn(preceding, isQuestionOfOther),
+    followsAdviceRequest: preceding.some(isAdviceRequest),
     isByOrganizer,
     isShortMessage: message.tokens.length < SHORT_MESSAGE_LENGTH,
     isLongMessage: message.tokens.length >= LONG_MESSAGE_LENGTH,
