@@ -79,7 +79,7 @@ function chooseOption(context, todo, statedDates) {
   const evidentOption = findEvidentStatedOption(todo, statedOptions);
   if (evidentOption) return evidentOption;
   const occasionOptions = listOccasionOptions(context, todo, statedDates);
-  const evidence = { statedDates, namedOccasions: listNamedOccasions(context, todo) };
+  const evidence = { statedDates, namedOccasions: occasionOptions.length > 0 ? listNamedOccasions(context, todo) : [] };
   const addFeatures = (sum, { day, statedDate, reference }) => {
     if (statedDate) addStatedDateFeatures(sum, context, todo, statedDate, statedDates);
     else addOccasionFeatures(sum, context, todo, reference, evidence);

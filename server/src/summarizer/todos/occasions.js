@@ -1,11 +1,11 @@
 import { DEADLINE_PREPOSITIONS } from '../acts/cues.js';
 import { addDays, DAYS_PER_WEEK, getWeekday } from '../dates/wall-clock.js';
 import { hasPhrase } from '../text/phrases.js';
-import { listPrecedingTurns } from './context.js';
 
 /** How many tokens before the name of an event can hold its preposition: "before the annual meeting". */
 const MAX_PREPOSITION_DISTANCE = 3;
-const NEARBY_MESSAGE_COUNT = 10;
+/** How many of the last announced events a task that is done on site can be for without any other connection. */
+const MAX_IMPLIED_COUNT = 3;
 const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
 
 /**
@@ -14,8 +14,6 @@ const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
  * @property {import('./occasion-index.js').Occasion} occasion
  * @property {boolean} isNearest No other upcoming event has messages nearer to the task.
  * @property {boolean} isNamedInPassage See `namesOccasion`.
- * @property {boolean} isNamedBefore In the turns that lead up to the task.
- * @property {boolean} isNamedNearby Within NEARBY_MESSAGE_COUNT messages.
  * @property {string | null} statedWeekday See `findStatedWeekday`.
  */
 
@@ -23,12 +21,13 @@ const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
 export const countDaysToWeekday = (day, otherDay) =>
   (getWeekday(otherDay) - getWeekday(day) + DAYS_PER_WEEK) % DAYS_PER_WEEK;
 
-const isOwnWeekday = ({ position, date }) =>
-  position === 'source' && !date.isDeadline && (date.kind === 'weekday' || date.kind === 'period');
+/** Tells whether a StatedDate is a day in the words of the task itself. */
+export const isOwnDay = ({ position, date }) => position === 'source' && date.kind !== 'time';
 
-/** Returns the day of `occasion` that a task names by one of `weekdays` alone ("Friday dinner" on a trip), or null. */
-function findStatedWeekday({ day, dayNumber, lastDayNumber }, weekdays) {
-  for (const { date } of weekdays) {
+/** Returns the day of `occasion` that a task names by its weekday alone ("Friday dinner" on a trip), or null. */
+function findStatedWeekday({ day, dayNumber, lastDayNumber }, statedDates) {
+  for (const { position, date } of statedDates) {
+    if (position !== 'source' || date.isDeadline || (date.kind !== 'weekday' && date.kind !== 'period')) continue;
     const dayCount = countDaysToWeekday(day, date.day);
     if (dayNumber + dayCount <= lastDayNumber) return addDays(day, dayCount);
   }
@@ -80,43 +79,31 @@ export function canBeFor(todo, occasion) {
   return !isUncatered || todo.refersToOccasion || namesOccasion(todo, occasion);
 }
 
-function isNamedInTurns({ terms }, turns) {
-  for (let index = 0; index < turns.length; index++) if (terms.hasAny(turns[index].terms)) return true;
-  return false;
-}
+/** Tells whether `occasion` is on the day of `date`, or has moved from it. */
+export const isOnDay = ({ dayNumber, formerDayNumbers }, date) =>
+  date.dayNumber === dayNumber || formerDayNumbers.includes(date.dayNumber);
 
 /**
- * Returns an OccasionReference for each upcoming event that anything connects to `todo`: its name, its position in the
- * chat, or its day. A task that is done on site, and a trip of several days, need no such connection.
+ * Returns an OccasionReference for each upcoming event that `todo` refers to, by its name or its day. A task without a
+ * day of its own can also be for the nearest event, an imminent one or, if it is done on site, a recent one.
  */
-export function listOccasionReferences(context, todo, statedDates) {
+export function listOccasionReferences({ occasions }, todo, statedDates) {
   const { message, lastMessage } = todo;
-  const precedingTurns = listPrecedingTurns(context, message);
-  const weekdays = statedDates.filter(isOwnWeekday);
-  const nearest = context.occasions.findNearest(message);
+  const hasOwnDay = statedDates.some(isOwnDay);
+  const nearest = occasions.findNearest(message);
   const references = [];
-  for (const occasion of context.occasions.listUpcoming(message)) {
-    if (!canBeFor(todo, occasion)) continue;
-    const isNamedInPassage = namesOccasion(todo, occasion);
+  let announcedCount = 0;
+  for (const occasion of occasions.listUpcoming(message)) {
     const isAnnounced = occasion.announcement.index <= message.index;
-    if (!isAnnounced && !isNamedInPassage && !todo.refersToOccasion) continue;
+    if (isAnnounced) announcedCount++;
     const isNearest = occasion === nearest;
-    const isNamedBefore = isNamedInTurns(occasion, precedingTurns);
-    const isNamedNearby = context.chat.termIndex.hasMessage(
-      occasion.mainTerm,
-      message.index - NEARBY_MESSAGE_COUNT,
-      message.index + NEARBY_MESSAGE_COUNT,
-    );
-    const statedWeekday = findStatedWeekday(occasion, weekdays);
-    const isImplied =
-      todo.isOnSite ||
-      todo.refersToOccasion ||
-      isNearest ||
-      occasion.isMultiDay ||
-      isImminent(occasion, lastMessage) ||
-      statedWeekday !== null;
-    if (isImplied || isNamedInPassage || isNamedBefore || isNamedNearby)
-      references.push({ occasion, isNearest, isNamedInPassage, isNamedBefore, isNamedNearby, statedWeekday });
+    const isNamedInPassage = namesOccasion(todo, occasion);
+    const statedWeekday = hasOwnDay ? findStatedWeekday(occasion, statedDates) : null;
+    const isImplied = hasOwnDay
+      ? statedWeekday !== null || statedDates.some(({ date }) => isOnDay(occasion, date))
+      : isNearest || isImminent(occasion, lastMessage) || (todo.isOnSite && announcedCount <= MAX_IMPLIED_COUNT);
+    if ((isNamedInPassage || todo.refersToOccasion || (isAnnounced && isImplied)) && canBeFor(todo, occasion))
+      references.push({ occasion, isNearest, isNamedInPassage, statedWeekday });
   }
   return references;
 }

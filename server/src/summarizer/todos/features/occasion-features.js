@@ -1,9 +1,11 @@
 import { BROUGHT_NOUN_KINDS } from '../../acts/task-nouns.js';
 import { findLowerBound } from '../../text/collections.js';
 import { DAY_MS } from '../../text/time.js';
-import { isImminent } from '../occasions.js';
+import { listPrecedingTurns } from '../context.js';
+import { isImminent, isOnDay, isOwnDay } from '../occasions.js';
 
 const MAX_FOLLOWING_MESSAGE_COUNT = 12;
+const NEARBY_MESSAGE_COUNT = 10;
 
 /** Tells whether `message` comes soon after one about `occasion`. */
 function followsEventMessage({ messages }, { messageIndexes }, { index, timeMs }) {
@@ -14,27 +16,41 @@ function followsEventMessage({ messages }, { messageIndexes }, { index, timeMs }
 }
 
 /** Adds how the dates in and around a task agree with `occasion`. */
-function addDateFeatures(sum, { dayNumber, formerDayNumbers }, statedDates) {
-  let hasSameStatedDay = false;
-  let hasOtherStatedDay = false;
-  let hasOwnDeadline = false;
-  for (const { position, date } of statedDates) {
-    const isSameDay = date.dayNumber === dayNumber || formerDayNumbers.includes(date.dayNumber);
-    const isOwnDate = position === 'source' && date.kind !== 'time';
-    hasSameStatedDay ||= isSameDay;
-    hasOtherStatedDay ||= isOwnDate && !isSameDay;
-    hasOwnDeadline ||= isOwnDate && date.isDeadline;
-  }
-  sum.addIf(sum.weights.hasSameStatedDay, hasSameStatedDay);
-  sum.addIf(sum.weights.hasOtherStatedDay, hasOtherStatedDay);
-  sum.addIf(sum.weights.hasOwnDeadline, hasOwnDeadline);
+function addDateFeatures(sum, occasion, statedDates) {
+  const { weights } = sum;
+  const ownDates = statedDates.filter(isOwnDay);
+  const isOccasionDay = ({ date }) => isOnDay(occasion, date);
+  const isDeadline = ({ date }) => date.isDeadline;
+  sum.addIf(weights.hasSameStatedDay, statedDates.some(isOccasionDay));
+  sum.addIf(weights.hasOtherStatedDay, !ownDates.every(isOccasionDay));
+  sum.addIf(weights.hasOwnDeadline, ownDates.some(isDeadline));
+}
+
+/** Adds where the chat names the event of an OccasionReference. */
+function addNameFeatures(sum, context, { message, acts }, { occasion, isNamedInPassage }, namedOccasions) {
+  const { weights } = sum;
+  const { dayNumber, terms, mainTerm } = occasion;
+  const isInObject = (act) => act.action.terms.includes(mainTerm);
+  const isInTurn = (turn) => terms.hasAny(turn.terms);
+  const isOther = (other) => other.dayNumber !== dayNumber && !terms.has(other.mainTerm);
+  const { termIndex } = context.chat;
+  const { index } = message;
+  sum.addIf(weights.isNamedInPassage, isNamedInPassage);
+  sum.addIf(weights.isNamedInObject, namedOccasions.length > 0 && acts.some(isInObject));
+  sum.addIf(weights.namesOtherOccasion, namedOccasions.length > 0 && namedOccasions.some(isOther));
+  sum.addIf(weights.isNamedBefore, listPrecedingTurns(context, message).some(isInTurn));
+  sum.addIf(
+    weights.isNamedNearby,
+    termIndex.hasMessage(mainTerm, index - NEARBY_MESSAGE_COUNT, index + NEARBY_MESSAGE_COUNT),
+  );
+  sum.add(weights.prominence, Math.log1p(termIndex.countMessages(mainTerm)) / 2);
 }
 
 /** Adds the features of the hypothesis that `todo` is for the event of an OccasionReference, and due on its day. */
-export function addOccasionFeatures(sum, { chat }, todo, reference, { statedDates, namedOccasions }) {
+export function addOccasionFeatures(sum, context, todo, reference, { statedDates, namedOccasions }) {
   const { weights } = sum;
   const { occasion } = reference;
-  const { announcement, category, dayNumber, mainTerm } = occasion;
+  const { announcement, category, dayNumber } = occasion;
   const { message, lastMessage } = todo;
   const { type, action } = todo.mainAct;
   // The task
@@ -53,24 +69,15 @@ export function addOccasionFeatures(sum, { chat }, todo, reference, { statedDate
   sum.add(weights.logDaysAhead, Math.log1p(dayNumber - message.dayNumber) / 2);
   // Whether the task refers to the event
   sum.addIf(weights.isReferredTo, todo.refersToOccasion);
-  if (namedOccasions.length > 0) {
-    const isInObject = (act) => act.action.terms.includes(mainTerm);
-    const isOther = (other) => other.dayNumber !== dayNumber && !occasion.terms.has(other.mainTerm);
-    sum.addIf(weights.isNamedInObject, todo.acts.some(isInObject));
-    sum.addIf(weights.namesOtherOccasion, namedOccasions.some(isOther));
-  }
-  sum.addIf(weights.isNamedInPassage, reference.isNamedInPassage);
-  sum.addIf(weights.isNamedBefore, reference.isNamedBefore);
-  sum.addIf(weights.isNamedNearby, reference.isNamedNearby);
+  addNameFeatures(sum, context, todo, reference, namedOccasions);
   // Where the two are in the chat
   sum.addIf(weights.isInSameMessage, occasion.messageIndexes.includes(message.index));
   sum.addIf(weights.isNearest, reference.isNearest);
-  sum.addIf(weights.followsEventMessage, followsEventMessage(chat, occasion, message));
-  sum.add(weights.prominence, Math.log1p(chat.termIndex.countMessages(mainTerm)) / 2);
+  sum.addIf(weights.followsEventMessage, followsEventMessage(context.chat, occasion, message));
   sum.add(weights.logNoticeDays, Math.log1p(Math.max(dayNumber - announcement.dayNumber, 0)) / 2);
   sum.addIf(weights.isAnnouncedLater, announcement.index > message.index);
   sum.addIf(weights.isActiveOnTheDay, isImminent(occasion, lastMessage));
   sum.addIf(weights.isActiveAfterwards, dayNumber < lastMessage.dayNumber);
   sum.addIf(weights.hasStatedWeekday, reference.statedWeekday !== null);
-  addDateFeatures(sum, occasion, statedDates);
+  if (statedDates.length > 0) addDateFeatures(sum, occasion, statedDates);
 }
