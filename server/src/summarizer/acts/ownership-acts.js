@@ -21,8 +21,6 @@ import { getTaskNounKind, isEmptyObjectAt, isUnprefixedTaskNoun } from './task-n
 
 const MAX_THING_LENGTH = 6;
 const MAX_ALLOCATION_LENGTH = 10;
-/** From the first word of a name or a pronoun: "Dana Levy - 2 cakes". */
-const MAX_THING_DISTANCE = 3;
 const ORDERING_CATEGORIES = ['book', 'buy'];
 const HEBREW_PAST_STATE = /^(?:היה|היי?תה|היו|נגמר[הו]?)$/;
 
@@ -104,10 +102,9 @@ export function detectClaim(clause, { members }) {
 /** "אני מים וכוסות", "אני יכולה עוגה", "Tom - drinks" */
 export function detectAllocation(clause, { members }) {
   const { tokens } = clause.sentence;
-  if (clause.index > 0 || tokens.length === 1 || tokens.length > MAX_ALLOCATION_LENGTH) return null;
+  if (clause.index > 0 || tokens.length > MAX_ALLOCATION_LENGTH) return null;
   const start = Math.min(skipPhrases(tokens, 0, FILLERS), MAX_THING_LENGTH);
-  // A noun is faster to look up than a name.
-  if (!tokens.slice(start + 1, start + 1 + MAX_THING_DISTANCE).some(getTaskNounKind)) return null;
+  if (start >= tokens.length - 1) return null;
   const pronoun = clause.language === 'he' ? matchPhraseAt(tokens, start, SUBJECTS) : null;
   const isOwn = pronoun?.label.startsWith('speaker');
   const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
