@@ -28,7 +28,7 @@ function addTodo(context, act) {
   const todo = store.add(act);
   for (const span of [sentence, ...listPrecedingSentences(context, sentence, CONTEXT_SENTENCE_COUNT)]) {
     const isRelated = span.message.sender === sentence.message.sender || act.type === 'commitment';
-    if (isRelated) store.addTerms(todo, span.terms.slice(0, MAX_CONTEXT_TERM_COUNT), todo.contextTerms);
+    if (isRelated) store.addContextTerms(todo, span.terms, MAX_CONTEXT_TERM_COUNT);
   }
   todo.antecedent = act.action.isAnaphoric && isPlausible(act) ? findAntecedent(context, todo, act) : null;
   if (todo.antecedent) store.addTerms(todo, collectLinkTerms(todo.antecedent.tokens));

@@ -24,7 +24,8 @@ function addEntry(store, entry) {
   const todo = store.add(entry);
   const isSlot = !entry.action.tokens.some((token) => token.term);
   const headingTerms = entry.heading.flatMap((sentence) => sentence.terms);
-  store.addTerms(todo, headingTerms, isSlot ? todo.terms : todo.contextTerms);
+  if (isSlot) store.addTerms(todo, headingTerms);
+  else store.addContextTerms(todo, headingTerms);
   return { todo, names: new Set() };
 }
 

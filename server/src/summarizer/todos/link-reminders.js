@@ -1,7 +1,8 @@
+import { isDeadline } from '../acts/dates.js';
 import { isContinuation } from './context.js';
 import { addReminderFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
-import { isInReplyRange, isNear, isOfOther, isPlausible, sharesConcept } from './todo.js';
+import { isInReplyRange, isOfOther, isPlausible, sharesConcept } from './todo.js';
 
 const hasReminderMarker = (markers) =>
   markers.reminder || markers.extension || markers.volunteerCall || markers.payment;
@@ -11,26 +12,29 @@ export const mayRemind = ({ markers, dueDates }) => dueDates.length > 0 || hasRe
 const isByRequester = (todo, message) =>
   todo.message.sender === message.sender || isContinuation(todo.lastMessage, message);
 
+/** Tells whether the requester of `todo` refers to it without its name: "two drivers missing", "last day tomorrow!". */
+function isImpliedByRequester(todo, turn) {
+  const { message, markers, terms, dueDates } = turn;
+  if (!isByRequester(todo, message)) return false;
+  if (sharesConcept(todo, turn)) return true;
+  const hasCue = hasReminderMarker(markers) || dueDates.some(isDeadline);
+  if (dueDates.length === 0 || !(hasCue || isInReplyRange(todo, message))) return false;
+  return todo.contextTerms.hasAny(terms) || (hasCue && !todo.assignee);
+}
+
 /** Returns the tasks of others that `turn` names, or that its sender raised, unless it is about something else. */
 function listRemindedTodos({ store, occasions }, turn) {
-  const { message, terms, concepts, dueDates } = turn;
-  const hasMarker = hasReminderMarker(turn.markers);
-  const hasDeadline = dueDates.some((date) => date.isDeadline);
-  const isConnected = (todo) =>
-    todo.terms.hasAny(terms) ||
-    (hasDeadline && isNear(todo, message)) ||
-    (isByRequester(todo, message) &&
-      (hasMarker || hasDeadline || isInReplyRange(todo, message) || sharesConcept(todo, turn)));
+  const { message, terms } = turn;
   const hasOtherSubject = ({ acts, sentence }) =>
     acts.some((act) => act.isClear && act.action.category !== 'statement') ||
     sentence.clauses.some(occasions.isAnnouncement);
   if (turn.utterances.every(hasOtherSubject)) return [];
   const isReminded = (todo) =>
     isPlausible(todo) &&
-    isConnected(todo) &&
     isOfOther(todo, message) &&
+    (todo.terms.hasAny(terms) || isImpliedByRequester(todo, turn)) &&
     (turn.utterances.length === 1 || !hasOtherSubject(findRelevantUtterance(store, todo, turn)));
-  return store.findCandidates(message, terms, concepts).filter(isReminded);
+  return store.findCandidates(message, terms, turn.concepts).filter(isReminded);
 }
 
 /** Links reminders, extensions and afterthoughts. One message may have them for several tasks. */
@@ -38,6 +42,7 @@ export function linkReminders(context, turn) {
   const { store, model } = context;
   const { message, markers, terms } = turn;
   let options = listRemindedTodos(context, turn);
+  if (options.length === 0) return;
   const maxOverlap = store.measureMaxOverlap(options, terms);
   const addFeatures = (sum, todo) => addReminderFeatures(sum, context, todo, turn, maxOverlap);
   const isRenewedCall = (todo) =>

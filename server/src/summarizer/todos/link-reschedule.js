@@ -1,8 +1,8 @@
-import { findDeadline, listDueDates } from '../acts/dates.js';
+import { findDeadline, isDeadline, listDueDates } from '../acts/dates.js';
 import { getLast } from '../text/collections.js';
 import { getCurrentDueDate } from './due-date.js';
 import { isEvidentReschedule } from './evident-reschedule.js';
-import { addRescheduleFeatures } from './features/follow-up-features.js';
+import { addRescheduleFeatures, statesOtherTask } from './features/follow-up-features.js';
 import { getTimingFeatures } from './features/link-features.js';
 import { isForEveryone, isLikely, isNear, isPlausible, sharesConcept } from './todo.js';
 
@@ -10,32 +10,48 @@ import { isForEveryone, isLikely, isNear, isPlausible, sharesConcept } from './t
 const MIN_RESCHEDULE_SCORE = -0.2;
 
 /** Tells whether the date in `turn` belongs to another task, to the assignee's refusal or to the result of `todo`. */
-function hasOtherPurpose(todo, { message, acts, markers, pastVerbs }) {
+function hasOtherPurpose(todo, turn) {
+  const { message, acts, markers, pastVerbs } = turn;
   const isForOthers = (act) =>
     act.addressee
       ? isLikely(act) && act.addressee !== todo.assignee
       : todo.assignee !== null && act.isForEveryone && (act.isClear || act.form === 'payment');
   if (acts.some(isForOthers)) return true;
-  if (todo.assignee !== message.sender || markers.incomplete) return false;
+  if (todo.assignee !== message.sender) return !markers.extension && statesOtherTask(todo, turn);
+  if (markers.incomplete) return false;
   const isRefusal = markers.refusal && !acts.some((act) => act.type === 'commitment' && isLikely(act));
   return isRefusal || (!acts.some(isLikely) && pastVerbs.some((verb) => todo.lemmas.includes(verb.lemma)));
 }
 
-/** Tells whether the sender of `turn` may set the date of `todo`, and names a fitting one in `sentence`. */
-function canReschedule(context, todo, turn, sentence) {
-  if (todo.status === 'done' || !isPlausible(todo)) return false;
-  const { message, terms, acts } = turn;
-  const isNamed = todo.terms.hasAny(terms);
-  const isInCharge =
-    (todo.assignee ?? todo.message.sender) === message.sender ||
-    (isForEveryone(todo) && (isNamed || sharesConcept(todo, turn)));
-  if (isInCharge && getTimingFeatures(context, todo, turn).namesLaterDay) return true;
+const hasDelayCue = ({ markers, dueDates }) =>
+  markers.extension || markers.incomplete || markers.reminder || markers.excuse || dueDates.some(isDeadline);
 
-  const deadline = !acts.some((act) => act.isClear && act.action.nounKind) && findDeadline(sentence);
+/** Tells whether the sender of `turn` may move `todo` to a later day. */
+function mayPostpone(todo, turn) {
+  const { sender } = turn.message;
+  if (todo.assignee) return todo.assignee === sender;
+  const isRequester = todo.message.sender === sender;
+  if (!isRequester && !isForEveryone(todo)) return false;
+  return todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn) || (isRequester && hasDelayCue(turn));
+}
+
+/** Tells whether the sender of `turn` waits for the result of `todo`, and so may set its deadline. */
+function maySetDeadline(todo, { message, terms, acts }) {
   const isRequester = todo.message.sender === message.sender;
-  const isRecipient = todo.assignee !== null && isNear(todo, message) && acts.some((act) => act.type !== 'commitment');
-  if (!deadline || !(isRecipient || (isRequester && (isNamed || isNear(todo, message))))) return false;
-  return getCurrentDueDate(context, todo)?.day !== deadline.day;
+  if (!isNear(todo, message)) return isRequester && todo.terms.hasAny(terms);
+  return isRequester || (todo.assignee !== null && acts.some((act) => act.type !== 'commitment'));
+}
+
+/** Tells whether the sender of `turn` may set the date of `todo`, and names a later day or another `deadline`. */
+function canReschedule(context, todo, turn, deadline) {
+  if (todo.status === 'done' || !isPlausible(todo)) return false;
+  const isPostponable = mayPostpone(todo, turn);
+  const takesDeadline = Boolean(deadline) && maySetDeadline(todo, turn);
+  if (!(isPostponable || takesDeadline) || hasOtherPurpose(todo, turn)) return false;
+  return (
+    (isPostponable && getTimingFeatures(context, todo, turn).namesLaterDay) ||
+    (takesDeadline && getCurrentDueDate(context, todo)?.day !== deadline.day)
+  );
 }
 
 /** Tells whether `sentence` names `todo` and replaces its due day: "the cups are needed by Friday, not Thursday". */
@@ -51,9 +67,8 @@ function findRescheduledTodo(context, turn, sentence) {
   const candidates = store.findCandidates(message, terms, concepts);
   const corrected = sentence.dates.length > 1 && candidates.find((todo) => correctsDueDate(context, todo, sentence));
   if (corrected) return corrected;
-  const options = candidates.filter(
-    (todo) => canReschedule(context, todo, turn, sentence) && !hasOtherPurpose(todo, turn),
-  );
+  const deadline = !turn.acts.some((act) => act.isClear && act.action.nounKind) && findDeadline(sentence);
+  const options = candidates.filter((todo) => canReschedule(context, todo, turn, deadline));
   if (options.length === 0) return undefined;
   const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
   const addFeatures = (sum, todo) => addRescheduleFeatures(sum, context, todo, turn, evidence);

@@ -58,17 +58,23 @@ export class TodoStore {
       (term) => term === action.nounTerm || !this.#occasions.isUpcomingName(term, turn.message),
     );
     this.addTerms(todo, ownTerms.length > 0 ? ownTerms : action.terms);
-    this.addTerms(todo, action.terms, todo.contextTerms);
-    this.addTerms(todo, listConcepts(action.clause.tokens, action.category === 'pay'), todo.contextTerms);
+    this.addContextTerms(todo, action.terms);
+    this.addTerms(todo, listConcepts(action.clause.tokens, action.category === 'pay'), todo.concepts);
     this.cite(todo, action.clause.sentence);
   }
 
+  /** Adds `terms` to `todo.terms` or `todo.concepts`, by which a search finds `todo`. */
   addTerms(todo, terms, termSet = todo.terms) {
     for (let index = 0; index < terms.length && termSet.values.length < MAX_TERM_COUNT; index++) {
-      const term = terms[index];
-      if (!todo.terms.has(term) && !todo.contextTerms.has(term)) indexTodo(this.#todosByTerm, term, todo);
-      termSet.add(term);
+      if (!termSet.has(terms[index])) indexTodo(this.#todosByTerm, terms[index], todo);
+      termSet.add(terms[index]);
     }
+  }
+
+  /** Adds the first `maxCount` of `terms` to the context of `todo`. Those only support a link, so they have no index. */
+  addContextTerms({ contextTerms }, terms, maxCount = MAX_TERM_COUNT) {
+    const count = Math.min(terms.length, maxCount, MAX_TERM_COUNT - contextTerms.values.length);
+    for (let index = 0; index < count; index++) contextTerms.add(terms[index]);
   }
 
   assign(todo, assignee, status) {

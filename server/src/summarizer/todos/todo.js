@@ -26,6 +26,7 @@ const ON_SITE_NOUN_KINDS = ['food', 'supply'];
  * @property {boolean} isInAdvance It is done ahead of any event that it serves, as a booking or a phone call is.
  * @property {TermSet} terms The terms that name it.
  * @property {string[]} lemmas Its verbs.
+ * @property {TermSet} concepts Those of its acts. See `listConcepts`.
  * @property {TermSet} contextTerms The other terms of the sentences around it.
  * @property {'open' | 'requested' | 'accepted' | 'done' | 'cancelled'} status
  * @property {string | null} assignee
@@ -57,6 +58,7 @@ export function createTodo(act) {
     isInAdvance: false,
     terms: new TermSet(),
     lemmas: [],
+    concepts: new TermSet(),
     contextTerms: new TermSet(),
     status: 'open',
     assignee: null,
@@ -115,4 +117,4 @@ export function isInReplyRange(todo, message) {
   return message.index - index <= MAX_REPLY_MESSAGE_COUNT && message.timeMs - timeMs <= MAX_REPLY_DELAY_MS;
 }
 
-export const sharesConcept = (todo, { concepts }) => todo.contextTerms.hasAny(concepts);
+export const sharesConcept = ({ concepts }, turn) => concepts.values.length > 0 && concepts.hasAny(turn.concepts);
