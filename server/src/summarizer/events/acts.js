@@ -5,21 +5,11 @@ import * as he from '../languages/he/event-names.js';
 import { opensWithInversion } from '../questions/inversion.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
 import { getTokenAt, getWordAt, hasTerm } from '../text/tokens.js';
-import {
-  CUE,
-  findCues,
-  findLeadingCues,
-  hasChangeCue,
-  hasCue,
-  isConclusion,
-  isNegation,
-  isPlanQuestioned,
-} from './cues.js';
+import { findCues, findLeadingCues, hasChangeCue, isConclusion, isNegation, isPlanQuestioned } from './cues.js';
 import { hasTime } from './days.js';
 import { isNameWord, MAX_MODIFIER_COUNT } from './names/name-words.js';
 import { extendRight } from './words.js';
 
-const ASIDE_CUES = CUE.task | CUE.personal;
 const WITHDRAWAL_VERBS = compileBilingualPhrases(enCues.WITHDRAWAL_VERBS, heCues.WITHDRAWAL_VERBS);
 const MOVE_REQUESTS = compileBilingualPhrases(enCues.MOVE_REQUESTS, heCues.MOVE_REQUESTS);
 const ACCESSORY_MARKERS = compileBilingualPhrases(en.ACCESSORY_MARKERS, he.ACCESSORY_MARKERS);
@@ -84,15 +74,13 @@ export function asksToMoveEvent({ anchor, keywords }) {
 
 function isChange(passage) {
   const { anchor, dates, keywords, day, bareHour, cues, passageCues } = passage;
-  if (hasCue(passageCues, CUE.rescheduling) || dates.some(isRejected) || keywords.some(impliesChange)) return true;
-  if (hasCue(cues, CUE.obstacle) && anchor.dates.length > 1 && anchor.clauses.some(concludesWithTime)) return true;
-  if (hasCue(passageCues, CUE.alteration) && isAlteredBesideAnchor(passage)) return true;
+  if (passageCues.rescheduling || dates.some(isRejected) || keywords.some(impliesChange)) return true;
+  if (cues.obstacle && anchor.dates.length > 1 && anchor.clauses.some(concludesWithTime)) return true;
+  if (passageCues.alteration && isAlteredBesideAnchor(passage)) return true;
   if (asksToMoveEvent(passage)) return true;
   return (
-    !hasCue(cues, CUE.task) &&
-    (hasCue(cues, CUE.alteration) ||
-      (bareHour !== null && !day) ||
-      (anchor.dates.length > 0 && anchor.tokens.some(isMarkedAsNew)))
+    !cues.task &&
+    (cues.alteration || (bareHour !== null && !day) || (anchor.dates.length > 0 && anchor.tokens.some(isMarkedAsNew)))
   );
 }
 
@@ -107,19 +95,16 @@ function isWithdrawal({ anchor, keywords }) {
 }
 
 function isCancellation({ anchor, keywords, cues }) {
-  return (
-    hasCue(cues, CUE.cancellation) || keywords.some(({ isNegated, clause }) => isNegated && clause.sentence === anchor)
-  );
+  return cues.cancellation || keywords.some(({ isNegated, clause }) => isNegated && clause.sentence === anchor);
 }
 
 /** Matches "if it rains we'll cancel", but not "moved to Friday, shout if you can't come". */
 function isConditional({ clauses }) {
-  return hasCue(findCues(clauses[0].tokens), CUE.hypothetical);
+  return findCues(clauses[0].tokens).hypothetical;
 }
 
-function isAside(anchor, cues) {
-  return hasCue(cues, ASIDE_CUES) && hasCue(findLeadingCues(anchor, cues), ASIDE_CUES);
-}
+const indicatesAside = (cues) => cues.task || cues.personal;
+const isAside = (anchor, cues) => indicatesAside(cues) && indicatesAside(findLeadingCues(anchor, cues));
 
 /** Matches "the payment for the trip" and "העוגה למסיבה", where what moves or is cancelled is not the event. */
 function isAboutAccessory({ clause: { tokens }, start, prefix }) {
@@ -131,8 +116,7 @@ function isAboutAccessory({ clause: { tokens }, start, prefix }) {
 function isEventUnaffected({ anchor, keywords, cues }) {
   const isOnlyAccessory = keywords.length > 0 && keywords.every(isAboutAccessory);
   // The comma of "לא, נדחתה" ends the negation.
-  const isDenied =
-    hasCue(cues, CUE.denial) && anchor.clauses.some(({ tokens }) => hasCue(findCues(tokens), CUE.denial));
+  const isDenied = cues.denial && anchor.clauses.some(({ tokens }) => findCues(tokens).denial);
   return isOnlyAccessory || isDenied || isConditional(anchor);
 }
 
@@ -141,8 +125,8 @@ export const isCalledOff = (act) => act === 'cancellation' || act === 'withdrawa
 /** Tells whether a Mention may change the day, time or place of a known event, or call it off. */
 export function isUpdate({ act, passageCues, day, time, responders }) {
   if (act === 'proposal') return !day && time !== null && responders.accepting.length > 0;
-  if (act === 'statement' && time && hasCue(passageCues, CUE.start)) return !day || day.kind === 'relative';
-  if (act === 'statement') return hasCue(passageCues, CUE.obstacle | CUE.relocation);
+  if (act === 'statement' && time && passageCues.start) return !day || day.kind === 'relative';
+  if (act === 'statement') return passageCues.obstacle || passageCues.relocation;
   return act === 'change' || isCalledOff(act);
 }
 
@@ -153,9 +137,8 @@ export function isUpdate({ act, passageCues, day, time, responders }) {
  */
 export function classifyAct(passage) {
   const { anchor, cues } = passage;
-  const isConfirmed = hasCue(cues, CUE.confirmation);
-  const isTentative =
-    !isConfirmed && (hasCue(cues, CUE.proposal) || isPlanQuestioned(anchor) || opensWithInversion(anchor.tokens));
+  const isConfirmed = cues.confirmation;
+  const isTentative = !isConfirmed && (cues.proposal || isPlanQuestioned(anchor) || opensWithInversion(anchor.tokens));
   if (anchor.message.kind === 'poll' || isTentative) return 'proposal';
   if (isCancellation(passage)) return isEventUnaffected(passage) ? 'aside' : 'cancellation';
   if (isWithdrawal(passage)) return isConditional(anchor) ? 'aside' : 'withdrawal';

@@ -1,7 +1,7 @@
 import { flatMapArray } from '../text/collections.js';
 import { findClauseOf } from './clauses.js';
 import { findPrecedingMessage, listPrecedingMessages } from './conversation.js';
-import { CUE, hasCue, statesPrivatePlan } from './cues.js';
+import { statesPrivatePlan } from './cues.js';
 import { isExplicitDay } from './days.js';
 import { createEvent } from './event-state.js';
 import { MIN_CANDIDATE_SCORE, scoreMention } from './evidence.js';
@@ -22,7 +22,7 @@ function needsName({ name, day, time, act, anchor, message }) {
 /** Matches "Are we doing the potluck?". */
 function suppliesName({ keyword, act, cues, message }, mention) {
   if (!keyword || keyword.isBackground || keyword.isPredicate || keyword.category === 'unlisted') return false;
-  const isPlan = act === 'statement' && (hasCue(cues, CUE.announcement) || message.sender === mention.message.sender);
+  const isPlan = act === 'statement' && (cues.announcement || message.sender === mention.message.sender);
   return act === 'proposal' || isPlan;
 }
 
@@ -35,8 +35,7 @@ function suppliesSubject({ keyword, name }, mention) {
 }
 
 /** Matches "Dinner is at 7" and "10am". */
-const needsDay = ({ day, time, keyword, act, cues }) =>
-  !day && time && (keyword ? !hasCue(cues, CUE.past) : act === 'statement');
+const needsDay = ({ day, time, keyword, act, cues }) => !day && time && (keyword ? !cues.past : act === 'statement');
 
 /** Matches "Who's coming on Friday?" before "Dinner is at 7", and "What time is the game on Saturday?" before "10am". */
 function suppliesDay({ keyword, day, anchor, message }, mention) {

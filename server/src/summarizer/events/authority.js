@@ -6,7 +6,7 @@ import { asksToMoveEvent } from './acts.js';
 import { findClauseOf } from './clauses.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { findPrecedingQuestion, isSameConversation } from './conversation.js';
-import { CUE, findCues, hasChangeCue, hasCue, isConclusion, statesPrivatePlan } from './cues.js';
+import { findCues, hasChangeCue, indicatesChange, isConclusion, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDefinite } from './keywords.js';
 import { getPlace } from './places/select.js';
@@ -48,7 +48,7 @@ function hasOwnSubject(mention, event) {
   const mayCancel = act === 'cancellation' && isFromOrganizer(mention, event);
   const statesUpdate = (clause) =>
     (time && findClauseOf(time, anchor.message) === clause) ||
-    (mayCancel && hasCue(findCues(clause.tokens), CUE.cancellation)) ||
+    (mayCancel && findCues(clause.tokens).cancellation) ||
     (place?.isDestination && hasChangeCue(clause.tokens));
   const clause = flatMapArray(mention.sentences, ({ clauses }) => clauses).find(statesUpdate) ?? anchor;
   const knownTerms = [place, event.place, event.name].flatMap((known) => known?.terms ?? []);
@@ -74,10 +74,10 @@ export function mayUpdate(mention, event) {
   if (sharesConcept(mention, event)) return true;
   if (act === 'change' && mention.isDateOpen && isFromOrganizer(mention, event)) return true;
   if (!day && (event.isCancelled || hasOwnSubject(mention, event))) return false;
-  if (hasCue(cues, CUE.confirmation) || (day && hasCue(cues, CUE.start))) return true;
-  if (day && isExplicitDay(day) && hasCue(passageCues, CUE.confirmation) && !hasFirmDay(event)) return true;
-  if (hasCue(passageCues, CUE.task) && !(day && hasCue(cues, CUE.rescheduling))) return false;
-  return isFromOrganizer(mention, event) || (act !== 'statement' && !hasCue(cues, CUE.personal));
+  if (cues.confirmation || (day && cues.start)) return true;
+  if (day && isExplicitDay(day) && passageCues.confirmation && !hasFirmDay(event)) return true;
+  if (passageCues.task && !(day && cues.rescheduling)) return false;
+  return isFromOrganizer(mention, event) || (act !== 'statement' && !cues.personal);
 }
 
 /** The answer to "When does the contract start?" does not count, since it is about the contract. */
@@ -91,7 +91,7 @@ function isLaterStatementByOrganizer(mention, event) {
 
 /** Tells whether `mention` has `event` as the subject of its `date`: "the rehearsal is on Tuesday". */
 function isSubjectOf(date, { keyword, name, cues }, event) {
-  if (!keyword || !event.name || hasCue(cues, CUE.addition)) return false;
+  if (!keyword || !event.name || cues.addition) return false;
   const isShortName = keyword.category === 'unlisted' && event.name.terms.includes(keyword.concept);
   if (keyword.concept !== event.keyword?.concept && !isShortName) return false;
   const hasSameName = name.modifierTerms.every((term) => event.name.modifierTerms.includes(term));
@@ -123,9 +123,7 @@ function isCorrection(mention, event) {
   if (!isLaterStatementByOrganizer(mention, event)) return false;
   const isOnlyDate =
     anchor.terms.length === 0 && message.dates.length === anchor.dates.length && mention.day.kind !== 'relative';
-  return (
-    hasCue(passageCues, CUE.obstacle) || (isOnlyDate && isSameConversation(getLast(event.sources).message, message))
-  );
+  return passageCues.obstacle || (isOnlyDate && isSameConversation(getLast(event.sources).message, message));
 }
 
 /** A new day reinstates a cancelled event, except that the next practice is no replacement for a cancelled one. */
@@ -146,19 +144,19 @@ export function mayChangeDay(mention, event) {
   if (!day || !event.date || event.isCancelled) return false;
   if (act === 'proposal') return isAcceptedCounterProposal(mention, event);
   // The first date of a cancellation is the cancelled one, unless it says that the event moves.
-  if (act === 'cancellation') return anchor.dates[0] !== day || hasCue(cues, CUE.rescheduling | CUE.alteration);
+  if (act === 'cancellation') return anchor.dates[0] !== day || indicatesChange(cues);
   return act === 'statement' && (isReannouncement(mention, event) || isCorrection(mention, event));
 }
 
 /** Tells whether the time of `mention` replaces that of `event`. The words of `place` may stand beside it. */
 export function mayChangeTime(mention, event, place = null) {
   const { time, cues, anchor, message } = mention;
-  if (mayChangeDay(mention, event) || hasCue(cues, CUE.confirmation)) return true;
+  if (mayChangeDay(mention, event) || cues.confirmation) return true;
   if (mention.act === 'proposal') return isAcceptedCounterProposal(mention, event);
   const role = findDateRole(time, message);
   if (mention.act !== 'statement' || role === 'arrival') return false;
-  if (hasCue(cues, CUE.obstacle) && isConclusion(findClauseOf(time, message))) return true;
-  if (hasCue(cues, CUE.start) || role === 'start' || isSubjectOf(time, mention, event)) return true;
+  if (cues.obstacle && isConclusion(findClauseOf(time, message))) return true;
+  if (cues.start || role === 'start' || isSubjectOf(time, mention, event)) return true;
   // A reminder can list the time apart from the name: "Fair tomorrow! 12 o'clock in the hall".
   const { terms } = mention.keyword?.concept === event.keyword?.concept ? findClauseOf(time, message) : anchor;
   return isLaterStatementByOrganizer(mention, event) && terms.every((term) => place?.terms.includes(term));
@@ -167,32 +165,28 @@ export function mayChangeTime(mention, event, place = null) {
 /** Tells whether the wording of `mention` lets it replace a place of `event`, whichever place it names. */
 export function mayRelocate(mention, event) {
   const { day, cues } = mention;
-  if (hasCue(cues, CUE.relocation | CUE.confirmation | CUE.obstacle) || statesOnlyVenue(mention, event)) return true;
+  if (cues.relocation || cues.confirmation || cues.obstacle || statesOnlyVenue(mention, event)) return true;
   return (day !== null && isSubjectOf(day, mention, event)) || mayChangeDay(mention, event);
 }
 
 /** Tells whether the place of `mention` replaces that of `event`. */
 export function mayChangePlace(mention, event) {
   const { day, place, keyword, cues } = mention;
-  if (hasCue(cues, CUE.relocation) && !mention.time && isLaterStatementByOrganizer(mention, event)) return true;
+  if (cues.relocation && !mention.time && isLaterStatementByOrganizer(mention, event)) return true;
   if (statesOnlyVenue(mention, event)) return true;
   const clause = place.sentence.clauses.findLast(({ startOffset }) => startOffset <= place.startOffset);
   // In "we start at 10, Noa is at the dentist", the place belongs to the reason.
   const isInReason =
     clause && clause !== keyword?.clause && clause.dates.length === 0 && clause.terms.length > place.terms.length + 1;
-  const isRestated =
-    clause === keyword?.clause && (day ? isSubjectOf(day, mention, event) : hasCue(cues, CUE.obstacle));
-  return (
-    (place.isDestination || !isInReason) &&
-    (isRestated || mayChangeDay(mention, event) || hasCue(cues, CUE.confirmation))
-  );
+  const isRestated = clause === keyword?.clause && (day ? isSubjectOf(day, mention, event) : cues.obstacle);
+  return (place.isDestination || !isInReason) && (isRestated || mayChangeDay(mention, event) || cues.confirmation);
 }
 
 /** Tells whether the day of a change is only its reason or that of a task: "Rain on Friday, so the picnic moves indoors". */
 export function isIncidentalDay({ act, anchor, day, time, keyword }) {
   const dayClause = anchor.clauses.find(({ dates }) => dates.includes(day));
   if (act !== 'change' || !dayClause) return false;
-  if (hasCue(findCues(dayClause.tokens), CUE.task)) return !time && keyword?.clause !== dayClause;
+  if (findCues(dayClause.tokens).task) return !time && keyword?.clause !== dayClause;
   if (hasChangeCue(dayClause.tokens) || dayClause.terms.length === 0 || keyword?.clause === dayClause) return false;
   const laterClauses = anchor.clauses.filter(({ startOffset }) => startOffset > dayClause.startOffset);
   return laterClauses.some((clause) => isConclusion(clause) || keyword?.clause === clause);

@@ -1,5 +1,4 @@
 // Compares what a mention calls an event with what a known event is called.
-import { CUE, hasCue } from './cues.js';
 import { isDailyHours } from './kinds.js';
 
 const isSpecific = (keyword) => keyword !== null && !keyword.isPredicate && !keyword.isBackground;
@@ -42,7 +41,7 @@ export function hasOtherConcept(mention, event) {
   const isOtherWordForVisit = keyword.category === 'appointment' && event.keyword.category === 'appointment';
   // In "the hall has a wedding, so we moved to Sunday", the noun is only the reason for the change.
   const isReason = (day ?? time) !== null && !keyword.clause.dates.includes(day ?? time);
-  if (isReason && hasCue(cues, CUE.start) && keyword.clause.sentence === anchor) return false;
+  if (isReason && cues.start && keyword.clause.sentence === anchor) return false;
   const isWhoMovedIt = keyword.category === 'unlisted' && time !== null;
   return act !== 'change' || !(isOtherWordForVisit || isReason || isWhoMovedIt);
 }

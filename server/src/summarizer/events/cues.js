@@ -21,35 +21,41 @@ const VERB_NEGATIONS = [...en.VERB_NEGATIONS, ...he.VERB_NEGATIONS];
 
 const MAX_SETTLING_WORD_COUNT = 3;
 
-/** The bit of each key of EVENT_CUES. The cues of a text are a mask of these. */
-export const CUE = Object.fromEntries(Object.keys(en.EVENT_CUES).map((label, index) => [label, 1 << index]));
-export const CHANGE_CUES = CUE.rescheduling | CUE.alteration;
+export const NO_CUES = getUnsetFlags(CUE_PHRASES);
+export const CONFIRMATION_CUES = addFlags(NO_CUES, ['confirmation']);
 
-/** Tells whether `cues` has any bit of `mask`. */
-export const hasCue = (cues, mask) => (cues & mask) !== 0;
+/** Returns the Flags of EVENT_CUES in `tokens`. */
+export const findCues = (tokens) => collectFlags(tokens, CUE_PHRASES);
 
-/** Returns the mask of the cues that occur in `tokens`. */
-export function findCues(tokens) {
-  let cues = 0;
-  for (let match = findPhrase(tokens, CUE_PHRASES); match; match = findPhrase(tokens, CUE_PHRASES, match.end)) {
-    cues |= CUE[match.label];
-  }
-  return cues;
+/** Returns the cues of two texts together. */
+export function mergeCues(left, right) {
+  if (left === NO_CUES) return right;
+  return right === NO_CUES
+    ? left
+    : addFlags(
+        left,
+        CUE_PHRASES.labelNames.filter((label) => right[label]),
+      );
 }
+
+export const indicatesChange = (cues) => cues.rescheduling || cues.alteration;
 
 /**
  * Returns those of the `cues` of `sentence` that are not in a remark on its plan. A remark follows the last future
  * date other than a deadline ("rehearsal at 8:45, I have bedtime first"), or is in parentheses and has no date.
  */
 export function findLeadingCues({ clauses, dates, message }, cues) {
-  if (cues === 0 || clauses.length === 1) return cues;
+  if (cues === NO_CUES || clauses.length === 1) return cues;
   const lastDate = dates.findLast(({ isDeadline, dayNumber }) => !isDeadline && dayNumber >= message.dayNumber);
   if (!lastDate) return cues;
   const isInPlan = (clause) =>
     clause.startOffset < lastDate.endOffset &&
     (clause.dates.length > 0 || !message.text.endsWith('(', clause.startOffset));
   if (clauses.every(isInPlan)) return cues;
-  return clauses.reduce((mask, clause) => (isInPlan(clause) ? mask | findCues(clause.tokens) : mask), 0);
+  return clauses.reduce(
+    (leading, clause) => (isInPlan(clause) ? mergeCues(leading, findCues(clause.tokens)) : leading),
+    NO_CUES,
+  );
 }
 
 /** Matches "Picnic on Sunday?", but not "The scan is on Monday, who can drive?". */
@@ -112,7 +118,7 @@ export function asksAboutPlans({ tokens }) {
   return hasPhrase(tokens, PLAN_INQUIRIES);
 }
 
-export const hasChangeCue = (tokens) => hasCue(findCues(tokens), CHANGE_CUES);
+export const hasChangeCue = (tokens) => indicatesChange(findCues(tokens));
 
 export const isNegation = (token) => VERB_NEGATIONS.includes(token?.normalized);
 

@@ -2,7 +2,7 @@
 import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/weighted-sum.js';
 import { findClauseOf } from './clauses.js';
-import { CUE, findCues, hasChangeCue, hasCue, isConclusion } from './cues.js';
+import { findCues, hasChangeCue, isConclusion } from './cues.js';
 
 const DAY_WEIGHTS = {
   followsChange: 3,
@@ -35,7 +35,7 @@ function rateDay(day, sentence) {
     isConclusion: isConclusion(clause),
     isAsked: clause.hasQuestionMark,
     isToday: day.value === sentence.message.day,
-    isTask: hasCue(findCues(clause.tokens), CUE.task),
+    isTask: findCues(clause.tokens).task,
     isExplicit: isExplicitDay(day),
     hasTime: hasTime(day),
     isVague: isVagueDay(day),

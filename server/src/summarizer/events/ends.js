@@ -2,7 +2,7 @@
 import { addDays, countDaysBetween, getMinuteOfDay } from '../dates/wall-clock.js';
 import { getLast } from '../text/collections.js';
 import { findClauseOf } from './clauses.js';
-import { CUE, findCues, hasCue } from './cues.js';
+import { findCues } from './cues.js';
 import { resolveNear } from './schedule.js';
 import { findDateRole, isEndRole } from './times.js';
 
@@ -15,7 +15,7 @@ function findEndAfter(start, message) {
   if (!date || message.text.slice(start.endOffset, date.startOffset).includes('\n')) return null;
   const role = findDateRole(date, message);
   // In "forms back by Friday", it is not the group that returns.
-  const isTaskDate = date.hasDay && (date.isDeadline || hasCue(findCues(findClauseOf(date, message).tokens), CUE.task));
+  const isTaskDate = date.hasDay && (date.isDeadline || findCues(findClauseOf(date, message).tokens).task);
   return isEndRole(role) && !isTaskDate ? { date, role } : null;
 }
 

@@ -6,7 +6,7 @@ import { sumWeights } from '../text/weighted-sum.js';
 import { compileBilingualPhrases, removePhrases } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
 import { repeatsDay } from './conversation.js';
-import { CUE, findCues, findLeadingCues, hasCue, isPlanQuestioned, statesPrivatePlan } from './cues.js';
+import { findCues, findLeadingCues, isPlanQuestioned, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDailyHours, isDayOff, isDisruption, isDisruptionPredicate } from './kinds.js';
 import { isContentWord } from './names/name-words.js';
@@ -69,7 +69,7 @@ const MENTION_WEIGHTS = {
 /** Matches a clause of nothing but a name and a day: "The party is on Friday", "ביום ראשון אין גן". */
 function isPlainStatement(mention) {
   const { act, anchor, keyword, name, day, cues } = mention;
-  if (act === 'proposal' || act === 'aside' || hasCue(cues, CUE.personal | CUE.past)) return false;
+  if (act === 'proposal' || act === 'aside' || cues.personal || cues.past) return false;
   if (!keyword || keyword.isBackground || keyword.prefix === 'ל') return false;
   const { clause, category } = keyword;
   if (!clause.dates.includes(day) || anchor.message.sentences.some(isPlanQuestioned)) return false;
@@ -117,16 +117,16 @@ function describePlace(mention) {
   return {
     hasPlace,
     isHostedByWriter: Boolean(time && place?.host),
-    isOnScreen: hasCue(passageCues, CUE.screen) && !hasPlace && !hasCue(passageCues, CUE.invitation),
+    isOnScreen: passageCues.screen && !hasPlace && !passageCues.invitation,
   };
 }
 
 /** In "saw it on Sunday" the weekday is the last one, although the date stage reads it as the next. */
 function isPastReport({ anchor, day, time, keyword }, cues) {
-  if (hasCue(cues, CUE.past)) return true;
+  if (cues.past) return true;
   // In "the pool is closed on Friday" and "practice is cancelled", the verb is a participle.
-  if (isDisruptionPredicate(keyword) || hasCue(cues, CUE.cancellation)) return false;
-  if (day?.kind !== 'weekday' || time || hasCue(cues, CUE.confirmation | CUE.rescheduling)) return false;
+  if (isDisruptionPredicate(keyword) || cues.cancellation) return false;
+  if (day?.kind !== 'weekday' || time || cues.confirmation || cues.rescheduling) return false;
   const clause = anchor.clauses.find((candidate) => candidate.dates.includes(day));
   return Boolean(clause?.tokens.some(({ verbs }) => verbs.length > 0 && verbs.every((verb) => verb.tense === 'past')));
 }
@@ -134,8 +134,8 @@ function isPastReport({ anchor, day, time, keyword }, cues) {
 function isBroadcast({ message, sentences, keyword, passageCues }) {
   const isWholeMessage = sentences.length === message.sentences.length;
   const cues = isWholeMessage ? passageCues : findCues(message.tokens.slice(0, MAX_BROADCAST_TOKEN_COUNT));
-  const isGroupNotice = hasCue(cues, CUE.invitation | CUE.confirmation) || keyword?.category === 'disruption';
-  return hasCue(cues, CUE.advert) || (hasCue(cues, CUE.salesTalk | CUE.timetable) && !isGroupNotice);
+  const isGroupNotice = cues.invitation || cues.confirmation || keyword?.category === 'disruption';
+  return cues.advert || ((cues.salesTalk || cues.timetable) && !isGroupNotice);
 }
 
 function describeWording(mention) {
@@ -145,22 +145,22 @@ function describeWording(mention) {
     isEventCard: mention.isEventCard,
     isAnswer: mention.isAnswer,
     isTripTransport: mention.isTripTransport,
-    isAnnounced: hasCue(passageCues, CUE.announcement | CUE.start),
-    invitesGroup: hasCue(passageCues, CUE.invitation),
-    isConfirmed: hasCue(passageCues, CUE.confirmation),
+    isAnnounced: passageCues.announcement || passageCues.start,
+    invitesGroup: passageCues.invitation,
+    isConfirmed: passageCues.confirmation,
     isChange: act === 'change',
     isCancellation: act === 'cancellation' && keyword !== null,
     isQuestion: isPlanQuestioned(anchor),
-    isHypothetical: hasCue(cues, CUE.hypothetical),
-    isPersonal: hasCue(cues, CUE.personal),
-    isPrivatePlan: act !== 'change' && !hasCue(mention.cues, CUE.invitation) && statesPrivatePlan(anchor),
-    isComplaint: act === 'statement' && hasCue(passageCues, CUE.complaint),
+    isHypothetical: cues.hypothetical,
+    isPersonal: cues.personal,
+    isPrivatePlan: act !== 'change' && !mention.cues.invitation && statesPrivatePlan(anchor),
+    isComplaint: act === 'statement' && passageCues.complaint,
     isWithdrawal: act === 'withdrawal',
-    isTask: hasCue(cues, CUE.task),
+    isTask: cues.task,
     isPast: isPastReport(mention, cues),
-    isRoutine: hasCue(cues, CUE.routine),
-    isUsualHours: hasCue(cues, CUE.routine) && isDailyHours(keyword),
-    isJoke: hasCue(passageCues, CUE.joke),
+    isRoutine: cues.routine,
+    isUsualHours: cues.routine && isDailyHours(keyword),
+    isJoke: passageCues.joke,
     hasLink: LINK.test(message.text),
     isBroadcast: isBroadcast(mention),
   };

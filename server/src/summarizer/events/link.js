@@ -4,7 +4,6 @@ import { sharesTerm } from '../text/spans.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
-import { CUE, hasCue } from './cues.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
 import { isDailyHours, isDayOff } from './kinds.js';
 import { countDaysMoved, isOnEventDay, readTime } from './schedule.js';
@@ -84,7 +83,7 @@ function namesOldDay(mention, event) {
 
 function scoreDays(mention, event, isOnDay, isNamed) {
   const { day, date, otherDays, passageCues } = mention;
-  const isMove = day !== null && hasCue(passageCues, CUE.rescheduling);
+  const isMove = day !== null && passageCues.rescheduling;
   let score = 0;
   if (otherDays.length > 0 && namesOldDay(mention, event)) score += WEIGHTS.namesOldDay;
   // Many things happen during a trip of several days, and any week has a Friday.
@@ -116,7 +115,7 @@ function scoreConversation(mention, event) {
 function scoreUpdate(mention, event, isOnlyEvent) {
   const { keyword, act, cues, terms, message } = mention;
   const isImminent = event.date !== null && parseDayNumber(event.date) - message.dayNumber <= MAX_IMMINENT_DAYS;
-  const isUnnamedUpdate = isGeneric(keyword) && (act !== 'statement' || hasCue(cues, CUE.start));
+  const isUnnamedUpdate = isGeneric(keyword) && (act !== 'statement' || cues.start);
   let score = 0;
   if (isBackedByOrganizer(mention, event)) score += WEIGHTS.isUpdateByOrganizer;
   if (isOnlyEvent && isUnnamedUpdate) score += WEIGHTS.isUpdateOfOnlyEvent;
@@ -148,7 +147,7 @@ function findLikeliestEvent(mention, events) {
 
 /** Anyone's update can identify an event by its old day or time, or by moving it a few days. */
 function hasNearbyDate({ message, day, passageCues }, { date, time }) {
-  const isMove = day !== null && hasCue(passageCues, CUE.rescheduling);
+  const isMove = day !== null && passageCues.rescheduling;
   return message.dates.some(({ value, day: namedDay, hasDay }) => {
     if (!hasDay) return time !== null && getMinuteOfDay(value) === time.start;
     return date !== null && (isMove ? Math.abs(countDaysBetween(date, value)) <= DAYS_PER_WEEK : namedDay === date);
@@ -158,7 +157,7 @@ function hasNearbyDate({ message, day, passageCues }, { date, time }) {
 /** Returns the open events that `mention` has a name, a day, a conversation or an organizer in common with. */
 function listRelatedEvents(mention, openEvents) {
   // "We finish at 12 tomorrow" is about the day itself, not about a test on that day.
-  if (isDailyHours(mention.keyword) && !hasCue(mention.cues, CUE.start)) {
+  if (isDailyHours(mention.keyword) && !mention.cues.start) {
     return openEvents.events.filter(({ keyword }) => isDailyHours(keyword) || isDayOff(keyword));
   }
   const { date, terms, keywords, isUpdate } = mention;

@@ -1,14 +1,13 @@
 import { createFilledArray, mapArray } from '../text/collections.js';
 import { isUpdate } from './acts.js';
 import { findAskedDetail } from './conversation.js';
-import { CUE, hasCue } from './cues.js';
 import { resolveDayInContext } from './date-context.js';
 import { createMention } from './mentions.js';
 import { findPassages } from './passages.js';
 import { locatesEvent } from './venue-statements.js';
 import { readCancellationNotice, readWhatsAppMessage } from './whatsapp-messages.js';
 
-const hasCancellationCue = ({ passageCues }) => hasCue(passageCues, CUE.cancellation);
+const hasCancellationCue = ({ passageCues }) => passageCues.cancellation;
 
 function readTextMessage(message, chat, { events }) {
   const askedDetail = locatesEvent(message, events[0], chat) ? 'place' : findAskedDetail(message, chat);

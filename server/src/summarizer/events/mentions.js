@@ -1,6 +1,6 @@
 import { classifyAct, statesMoveRequest } from './acts.js';
 import { findResponders } from './conversation.js';
-import { CUE, findMoveDirection, hasCue, statesOpenDate } from './cues.js';
+import { findMoveDirection, statesOpenDate } from './cues.js';
 import { buildName } from './names/index.js';
 import { selectKeyword } from './select-keyword.js';
 import { selectTime } from './times.js';
@@ -71,7 +71,7 @@ export function createMention(passage, chat) {
   mention.keyword = selectKeyword(passage, chat.members);
   mention.name = mention.keyword && buildName(mention.keyword, chat.members);
   mention.time = selectTime(passage);
-  const mayLackDate = act === 'change' || (mention.keyword !== null && (!day || hasCue(passageCues, CUE.rescheduling)));
+  const mayLackDate = act === 'change' || (mention.keyword !== null && (!day || passageCues.rescheduling));
   mention.isDateOpen = mayLackDate && !anchor.isQuestion && sentences.some(statesOpenDate);
   if (act === 'change') mention.moveDirection = findMoveDirection(anchor);
   if (act === 'proposal' || (act === 'change' && statesMoveRequest(anchor)))

@@ -1,6 +1,6 @@
 import { flatMapArray, getLast, mapArray } from '../text/collections.js';
 import { findBareHour } from './bare-hours.js';
-import { CHANGE_CUES, CUE, findCues, hasCue, settlesDate } from './cues.js';
+import { CONFIRMATION_CUES, findCues, indicatesChange, mergeCues, NO_CUES, settlesDate } from './cues.js';
 import { hasTime, isExplicitDay, isStartDate, selectDay } from './days.js';
 import { findKeywords } from './keywords.js';
 import { limitSentences } from './sentences.js';
@@ -17,8 +17,8 @@ import { limitSentences } from './sentences.js';
  * @property {import('./keywords.js').Keyword[]} keywords In the order of `sentences`.
  * @property {number[]} terms Of all `sentences`.
  * @property {import('../dates/index.js').DateMatch[]} dates Of all `sentences`, in their order.
- * @property {number} cues Of `anchor`. See `findCues`.
- * @property {number} passageCues Of all `sentences`.
+ * @property {import('../text/flags.js').Flags} cues Of `anchor`. See `findCues`.
+ * @property {import('../text/flags.js').Flags} passageCues Of all `sentences`.
  */
 
 const MAX_SENTENCE_DISTANCE = 3;
@@ -26,7 +26,8 @@ const NO_DAYS = [];
 const NO_CLAUSES = [];
 const PARAGRAPH_BREAK = /\n\s*\n|\n\s*[-•] /;
 const LIST_NUMBER = /^\d{1,2}[.)](?!\d)/;
-const UPDATE_CUES = CUE.confirmation | CHANGE_CUES | CUE.relocation | CUE.cancellation;
+
+const indicatesUpdate = (cues) => cues.confirmation || indicatesChange(cues) || cues.relocation || cues.cancellation;
 
 function opensParagraph({ text }, previousSentence) {
   const { separator } = getLast(previousSentence.tokens);
@@ -44,7 +45,7 @@ function describeSentences(sentences, isTimeAsked) {
       day: selectDay(sentence),
       bareHour: findBareHour(sentence, isTimeAsked),
       keywords: findKeywords(sentence),
-      cues: findCues(sentence.tokens) | (settlesDate(sentence) ? CUE.confirmation : 0),
+      cues: mergeCues(findCues(sentence.tokens), settlesDate(sentence) ? CONFIRMATION_CUES : NO_CUES),
       isInPassage: false,
     };
   });
@@ -86,7 +87,7 @@ function addEntry(passage, entry) {
   passage.bareHour ??= bareHour;
   if (keywords.length > 0) passage.keywords = [...passage.keywords, ...keywords];
   if (sentence.dates.length > 0) passage.dates = [...passage.dates, ...sentence.dates];
-  passage.passageCues |= cues;
+  passage.passageCues = mergeCues(passage.passageCues, cues);
 }
 
 function createPassage(anchor, entries) {
@@ -120,7 +121,7 @@ function createPassage(anchor, entries) {
 /** Returns one Passage for each event of "rehearsal on the 8th, show on the 10th", and otherwise `passage` alone. */
 function splitByClause(passage) {
   const { anchor, keywords, cues } = passage;
-  if (anchor.dates.length < 2 || keywords.length < 2 || hasCue(cues, UPDATE_CUES)) return [passage];
+  if (anchor.dates.length < 2 || keywords.length < 2 || indicatesUpdate(cues)) return [passage];
   const parts = anchor.clauses
     .map((clause) => ({
       clause,
@@ -142,12 +143,12 @@ const statesTime = ({ sentence, bareHour }) => bareHour !== null || sentence.dat
 
 /** Tells whether a sentence without a day may still add to an event: "the party", "7pm", "Cafeteria it is". */
 function mayAddDetails(entry) {
-  return entry.keywords.length > 0 || statesTime(entry) || hasCue(entry.cues, UPDATE_CUES);
+  return entry.keywords.length > 0 || statesTime(entry) || indicatesUpdate(entry.cues);
 }
 
 /** Most sentences with nothing but "today" or "tomorrow" are chatter. */
 function mayDateEvent({ day, cues }) {
-  return day !== null && (day.kind !== 'relative' || hasTime(day) || hasCue(cues, CUE.obstacle));
+  return day !== null && (day.kind !== 'relative' || hasTime(day) || cues.obstacle);
 }
 
 /**

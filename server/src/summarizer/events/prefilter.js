@@ -5,10 +5,11 @@ import * as en from '../languages/en/event-cues.js';
 import * as enNames from '../languages/en/event-names.js';
 import * as he from '../languages/he/event-cues.js';
 import * as heNames from '../languages/he/event-names.js';
+import { addFlags, createFlags } from '../text/flags.js';
 import { compilePhrases, findPhrases } from '../text/phrases.js';
 import { HOURS, mayBeBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
-import { hasCue, isConclusion, statesOpenDate } from './cues.js';
+import { isConclusion, statesOpenDate } from './cues.js';
 import { hasTime, isExplicitDay, isStartDate } from './days.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
 import { CONCEPT_PHRASES, followsNegation, isTimeOfDay } from './keywords.js';
@@ -38,9 +39,7 @@ const TRIGGERS = compilePhrases(
   },
   { allowPrefixes: true },
 );
-/** The bit of each kind of trigger. Like cues, the triggers of a message are a mask. */
-const TRIGGER = { update: 1, keyword: 2, withdrawal: 4, alteration: 8, outcome: 16, openDate: 32, hour: 64 };
-const POSSIBLE_UPDATES = TRIGGER.withdrawal | TRIGGER.alteration | TRIGGER.outcome;
+const NO_TRIGGERS = createFlags(['update', 'keyword', 'withdrawal', 'alteration', 'outcome', 'openDate', 'hour']);
 
 const isQuestion = ({ sentences }) => sentences.some((sentence) => sentence.isQuestion);
 const isPreciseDate = (date) => isExplicitDay(date) || date.endValue !== null || hasTime(date);
@@ -50,20 +49,18 @@ const statesPostponement = ({ tokens, message }) =>
   hasDateWord(tokens) && findPostponement(message.text, tokens) !== null;
 const lacksPlace = ({ place }) => !place || place.confidence === CONFIDENCE.GUESSED;
 
-/** Returns the bit of TRIGGER for `match`, or 0 for "Friday night" and a count. */
-function classifyTrigger(match, tokens) {
-  const { label, start } = match;
-  if (label === 'hour') return mayBeBareHour(tokens, start) ? TRIGGER.hour : 0;
-  return TRIGGER[label] ?? (isTimeOfDay(tokens, match) ? 0 : TRIGGER.keyword);
-}
-
-/** Returns the mask of the kinds of trigger among `matches`. */
+/** Returns the Flags of the kinds of trigger among `matches`. "Friday night" and a count are none. */
 function classifyTriggers(matches, tokens) {
-  let triggers = 0;
-  for (let index = 0; index < matches.length; index++) triggers |= classifyTrigger(matches[index], tokens);
-  return triggers;
+  const kinds = [];
+  for (const match of matches) {
+    const kind = match.label in NO_TRIGGERS ? match.label : 'keyword';
+    if (kind === 'hour' ? mayBeBareHour(tokens, match.start) : kind !== 'keyword' || !isTimeOfDay(tokens, match))
+      kinds.push(kind);
+  }
+  return kinds.length > 0 ? addFlags(NO_TRIGGERS, kinds) : NO_TRIGGERS;
 }
 
+const isPossibleUpdate = (triggers) => triggers.withdrawal || triggers.alteration || triggers.outcome;
 const findTriggers = ({ tokens }) => classifyTriggers(findPhrases(tokens, TRIGGERS), tokens);
 
 function namesPlace({ sentences }, { members }) {
@@ -74,7 +71,9 @@ function namesPlace({ sentences }, { members }) {
 function precedesUpdate({ index }, { messages }) {
   if (index + 1 === messages.length) return false;
   const next = messages[index + 1];
-  return next.dates.length > 0 || hasCue(findTriggers(next), ~TRIGGER.keyword);
+  if (next.dates.length > 0) return true;
+  const triggers = findTriggers(next);
+  return triggers.update || triggers.hour || triggers.openDate || isPossibleUpdate(triggers);
 }
 
 /** Tells whether a `message` with a keyword and no date can add to what is known about an event. */
@@ -83,7 +82,8 @@ function mayAddToNamedEvent(message, matches, openEvents, chat) {
   const { tokens, clauses } = message;
   const keys = [];
   for (const match of matches)
-    if (!(match.label in TRIGGER) && !isTimeOfDay(tokens, match)) keys.push(match.label, tokens[match.end - 1].term);
+    if (!(match.label in NO_TRIGGERS) && !isTimeOfDay(tokens, match))
+      keys.push(match.label, tokens[match.end - 1].term);
   const events = openEvents.listByNameKeys(keys);
   if (events.length === 0) return false;
   if (events.some(isDoubtful) || matches.some(({ start }) => followsNegation(tokens, start))) return true;
@@ -92,25 +92,25 @@ function mayAddToNamedEvent(message, matches, openEvents, chat) {
   return mayStateVenue && namesPlace(message, chat);
 }
 
-/** Tells whether a `message` with one of POSSIBLE_UPDATES among its `triggers` and no date can change an event. */
+/** Tells whether a `message` with a possible update among its `triggers` and no date can change an event. */
 function mayChangeEvent(message, triggers, openEvents, chat) {
   const events = openEvents.listByNameKeys(message.terms);
   const plannedEvent = openEvents.getPlannedEvent(message);
   if (plannedEvent) events.push(plannedEvent);
   if (events.length === 0) return false;
-  if (hasCue(triggers, TRIGGER.withdrawal) || events.some(isUnsettled) || namesPlace(message, chat)) return true;
-  return hasCue(triggers, TRIGGER.alteration) && limitSentences(message.sentences).some(statesPostponement);
+  if (triggers.withdrawal || events.some(isUnsettled) || namesPlace(message, chat)) return true;
+  return triggers.alteration && limitSentences(message.sentences).some(statesPostponement);
 }
 
 function hasRelevantTrigger(message, hasStartDate, openEvents, chat) {
   const matches = findPhrases(message.tokens, TRIGGERS);
   const triggers = classifyTriggers(matches, message.tokens);
-  if (triggers === 0) return false;
-  if (hasStartDate || hasCue(triggers, TRIGGER.update | TRIGGER.hour)) return true;
+  if (triggers === NO_TRIGGERS) return false;
+  if (hasStartDate || triggers.update || triggers.hour) return true;
   return (
-    (hasCue(triggers, TRIGGER.openDate) && limitSentences(message.sentences).some(statesOpenDate)) ||
-    (hasCue(triggers, TRIGGER.keyword) && mayAddToNamedEvent(message, matches, openEvents, chat)) ||
-    (hasCue(triggers, POSSIBLE_UPDATES) && mayChangeEvent(message, triggers, openEvents, chat))
+    (triggers.openDate && limitSentences(message.sentences).some(statesOpenDate)) ||
+    (triggers.keyword && mayAddToNamedEvent(message, matches, openEvents, chat)) ||
+    (isPossibleUpdate(triggers) && mayChangeEvent(message, triggers, openEvents, chat))
   );
 }
 
@@ -141,4 +141,4 @@ export function mayMentionEvent(message, openEvents, chat) {
   );
 }
 
-export const mayNameEvent = (message) => hasCue(findTriggers(message), TRIGGER.keyword);
+export const mayNameEvent = (message) => findTriggers(message).keyword;

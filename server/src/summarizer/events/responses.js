@@ -2,7 +2,6 @@
 import { getLast } from '../text/collections.js';
 import { sumWeights } from '../text/weighted-sum.js';
 import { isSmallTalk } from './conversation.js';
-import { CUE, hasCue } from './cues.js';
 import { MIN_EVENT_SCORE } from './evidence.js';
 
 /** How the rest of the chat responds to a candidate. */
@@ -48,7 +47,6 @@ export function isGroupEvent(event, chat) {
   });
   const score = event.score + responseScore;
   if (score < MIN_EVENT_SCORE) return false;
-  if (outweighsSmallTalk(score) || hasChosenDestination || hasCue(announcement.passageCues, CUE.invitation))
-    return true;
+  if (outweighsSmallTalk(score) || hasChosenDestination || announcement.passageCues.invitation) return true;
   return !isSmallTalk(announcement.message, chat);
 }

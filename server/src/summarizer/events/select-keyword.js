@@ -1,6 +1,6 @@
 // Chooses the noun that names the event among the several that a Passage may have.
 import { sumWeights } from '../text/weighted-sum.js';
-import { CHANGE_CUES, hasChangeCue, hasCue } from './cues.js';
+import { hasChangeCue, indicatesChange } from './cues.js';
 import { hasTime } from './days.js';
 import { BOOKING_CONCEPTS } from './keywords.js';
 import { findUnlistedKeywords } from './unlisted-keywords.js';
@@ -45,8 +45,7 @@ function rateKeyword(
     isInAnchor: clause.sentence === anchor,
     isInDayClause: clause.dates.includes(day),
     isBeforeAnchor: clause.startOffset < anchor.startOffset,
-    isRescheduled:
-      category !== 'unlisted' && hasCue(passageCues, CHANGE_CUES) && hasChangeCue(clause.tokens.slice(end)),
+    isRescheduled: category !== 'unlisted' && indicatesChange(passageCues) && hasChangeCue(clause.tokens.slice(end)),
     isTimedDisruption:
       category === 'disruption' && isPredicate && clause.sentence !== anchor && clause.dates.some(hasTime),
     isAfterDayClause: clause.sentence === anchor && clause.startOffset >= day?.endOffset,

@@ -5,7 +5,7 @@ import { findBest } from '../text/collections.js';
 import { sumWeights } from '../text/weighted-sum.js';
 import { compileBilingualPhrases, findPhrases } from '../text/phrases.js';
 import { findClauseOf, isInClauses } from './clauses.js';
-import { CHANGE_CUES, hasChangeCue, hasCue, isConclusion } from './cues.js';
+import { hasChangeCue, indicatesChange, isConclusion } from './cues.js';
 import { hasTime, isStartDate } from './days.js';
 import { isDailyHours } from './kinds.js';
 
@@ -48,7 +48,7 @@ function rateTime(time, { day, bareHour, passageCues, anchor: { message } }) {
     role: findDateRole(time, message),
     isWithDay: time === day,
     isConclusion: isConclusion(clause),
-    isNew: (time === bareHour && !day) || (hasCue(passageCues, CHANGE_CUES) && hasChangeCue(clause.tokens)),
+    isNew: (time === bareHour && !day) || (indicatesChange(passageCues) && hasChangeCue(clause.tokens)),
   });
 }
 

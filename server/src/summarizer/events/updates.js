@@ -19,7 +19,7 @@ import {
   mayRelocate,
 } from './authority.js';
 import { sharesConcept } from './concepts.js';
-import { CUE, hasCue, keepsTime, statesBarePostponement, statesReinstatement } from './cues.js';
+import { keepsTime, statesBarePostponement, statesReinstatement } from './cues.js';
 import { findEndDate, findEndTime } from './ends.js';
 import { isDisruptionPredicate } from './kinds.js';
 import { isOneWord } from './names/index.js';
@@ -110,7 +110,7 @@ function mayReplacePlace(event, mention) {
 
 /** Matches "Photos from the last party. Found them in the garage", where nothing ties the place to a plan. */
 function isUnrelatedPlace({ act, day, time, isDateOpen, passageCues, keyword, anchor, place }) {
-  const isPlan = day || time || isDateOpen || act !== 'statement' || hasCue(passageCues, CUE.confirmation);
+  const isPlan = day || time || isDateOpen || act !== 'statement' || passageCues.confirmation;
   const { sentence, terms } = place;
   return !isPlan && keyword !== null && sentence !== anchor && sentence.terms.length > terms.length;
 }
@@ -142,7 +142,7 @@ function isPostponedWithoutDate(mention, event) {
 /** Cancels `event`, or postpones it without a date, unless `mention` also gives it a new day. */
 export function withdrawEvent(event, mention) {
   const { act, day, isDateOpen, passageCues } = mention;
-  if (!isCalledOff(act) && !hasCue(passageCues, CUE.rescheduling)) return false;
+  if (!isCalledOff(act) && !passageCues.rescheduling) return false;
   if (day && !isOnEventDay(mention, event) && mayChangeDay(mention, event)) return false;
   // In "buses cancelled, school is closed", the closure is not what is cancelled.
   if (isDisruptionPredicate(mention.keyword) && event.mentions[0] === mention) return false;

@@ -4,7 +4,7 @@ import * as he from '../languages/he/event-cues.js';
 import { compileBilingualPhrases, findPhrase } from '../text/phrases.js';
 import { sharesConcept } from './concepts.js';
 import { findPrecedingMessage } from './conversation.js';
-import { CUE, findReplyCues, hasCue, isNegation } from './cues.js';
+import { findReplyCues, isNegation } from './cues.js';
 import { isContentWord } from './names/name-words.js';
 import { getPlace } from './places/select.js';
 
@@ -31,7 +31,7 @@ export function locatesEvent(message, event, chat) {
 /** Tells whether `mention` states the venue of `event` and nothing else, and is from an organizer or the host. */
 export function statesOnlyVenue(mention, event) {
   const { act, message, cues, keyword, chat } = mention;
-  if (act !== 'statement' || !isShortStatement(message) || hasCue(cues, CUE.past)) return false;
+  if (act !== 'statement' || !isShortStatement(message) || cues.past) return false;
   if (keyword ? keyword.isBackground || !sharesConcept(mention, event) : !locatesEvent(message, event, chat))
     return false;
   const place = getPlace(mention);

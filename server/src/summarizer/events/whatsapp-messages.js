@@ -6,7 +6,7 @@ import * as he from '../languages/he/event-cues.js';
 import { findBest, getLast } from '../text/collections.js';
 import { collectTerms } from '../text/spans.js';
 import { splitTokens } from '../text/token-patterns.js';
-import { CUE } from './cues.js';
+import { CONFIRMATION_CUES, NO_CUES } from './cues.js';
 import { findKeywords } from './keywords.js';
 import { createBlankMention, createMention } from './mentions.js';
 import { findPassages } from './passages.js';
@@ -57,8 +57,8 @@ function createStructuredMention(message, chat, nameText, fields) {
     otherDays: [],
     keywords,
     terms,
-    cues: CUE.confirmation,
-    passageCues: 0,
+    cues: CONFIRMATION_CUES,
+    passageCues: NO_CUES,
   };
   const concepts = keywords.map(({ concept }) => concept);
   const name = nameText && { text: nameText, isBare: false, terms, modifierTerms: terms, concepts, owner: null };
@@ -106,7 +106,7 @@ function readSharedPlace(message, chat) {
   const name = heading.replace(LOCATION_LABEL, '').replaceAll('\n', ', ');
   return createStructuredMention(message, chat, null, {
     place: createLabelledPlace(name || link.text, message),
-    cues: name ? CUE.confirmation : 0,
+    cues: name ? CONFIRMATION_CUES : NO_CUES,
   });
 }
 

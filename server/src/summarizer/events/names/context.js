@@ -1,7 +1,7 @@
 // An announcement often relies on what was said before it: "the meeting" after "a family meeting".
 import { sharesTerm } from '../../text/spans.js';
 import { findLookbackStart, isSameConversation, listEarlierMessages } from '../conversation.js';
-import { CUE, findCues, hasCue } from '../cues.js';
+import { findCues } from '../cues.js';
 import { findKeywords } from '../keywords.js';
 import { limitSentences } from '../sentences.js';
 import { buildName, isOneWord } from './index.js';
@@ -13,7 +13,7 @@ const NAMING_CATEGORIES = ['occasion', 'meeting', 'disruption'];
 
 function isAboutGroupPlan({ clause }) {
   const cues = findCues(clause.tokens);
-  return !hasCue(cues, CUE.past | CUE.personal);
+  return !(cues.past || cues.personal);
 }
 
 /** Returns the last few Keywords of a message, the last first. */

@@ -3,7 +3,7 @@ import * as en from '../../languages/en/event-places.js';
 import * as he from '../../languages/he/event-places.js';
 import { compileBilingualPhrases, compilePhrases, hasPhrase } from '../../text/phrases.js';
 import { findClauseOf, isInClause, isInClauses } from '../clauses.js';
-import { CUE, findCues, hasChangeCue, hasCue } from '../cues.js';
+import { findCues, hasChangeCue } from '../cues.js';
 import { isDisruptionPredicate, isTransport } from '../kinds.js';
 import { matchRoute } from './english.js';
 import { findPlaces } from './index.js';
@@ -45,7 +45,7 @@ function isInSideRemark(place, { keyword, message, day }) {
   if (!day || clause === keyword?.clause || clause.dates.length > 0) return false;
   if (isDisruptionPredicate(keyword) && clause.terms.length > place.terms.length) return true;
   const precedingTokens = clause.tokens.filter(({ endOffset }) => endOffset <= place.startOffset);
-  return hasPhrase(precedingTokens, TASK_WORDS) || hasCue(findCues(precedingTokens), CUE.task);
+  return hasPhrase(precedingTokens, TASK_WORDS) || findCues(precedingTokens).task;
 }
 
 /** Matches "a letter from the school". */
