@@ -6,12 +6,12 @@ import { createModel } from '../text/model.js';
 import { isShortChat } from './context.js';
 import { buildDetail } from './detail.js';
 import { getFinalDueDate } from './due-date.js';
-import { getAudienceFeatures, getTodoFeatures } from './features/todo-features.js';
+import { addTodoFeatures, getAudienceFeatures } from './features/todo-features.js';
 import { linkTurn } from './link-turn.js';
 import { OccasionIndex } from './occasion-index.js';
 import { buildTitle } from './titles/index.js';
 import { TodoStore } from './todo-store.js';
-import { isLikely, isPlausible } from './todo.js';
+import { isLikely, isListed, isPlausible } from './todo.js';
 import { WEIGHTS } from './weights.js';
 
 /** The least log-odds at which a clearly worded to-do is kept. */
@@ -39,9 +39,17 @@ function getMinTodoScore(context, todo, { isClear, isInFollowUp, isOutranked }) 
   return todo.acts.some(isClearRequest) ? -Infinity : MIN_CLEAR_TODO_SCORES.shortChat;
 }
 
-function isRealTask(context, todo, evidence) {
-  const features = getTodoFeatures(context, todo, evidence);
-  return context.model.score('todo', todo, features) >= getMinTodoScore(context, todo, features);
+function isRealTask(context, todo, dueDate, banterLevel) {
+  const rivals = context.store.listTodosCiting(todo.mainAct.turn.message);
+  const evidence = {
+    dueDate,
+    banterLevel,
+    isClear: todo.acts.some((act) => act.isClear),
+    isOutranked: rivals.some((other) => other.score > todo.score) && !isListed(todo),
+    isInFollowUp: rivals.some((other) => other.message.index < todo.message.index),
+  };
+  const score = context.model.scoreOption('todo', todo, null, (sum) => addTodoFeatures(sum, todo, evidence));
+  return score >= getMinTodoScore(context, todo, evidence);
 }
 
 function isAssignedToAll(context, todo, dueDate) {
@@ -99,7 +107,7 @@ export function extractTodos(chat, events, model = TRAINED_MODEL) {
   const cancelledTodos = [];
   for (const todo of context.store.todos.filter(mayBeRealTask)) {
     const dueDate = getFinalDueDate(context, todo);
-    const wording = isRealTask(context, todo, { dueDate, banterLevel }) && buildTitle(context, todo, dueDate);
+    const wording = isRealTask(context, todo, dueDate, banterLevel) && buildTitle(context, todo, dueDate);
     const items = todo.status === 'cancelled' ? cancelledTodos : todos;
     if (wording) items.push(buildTodoItem(context, todo, dueDate, wording));
   }

@@ -1,8 +1,7 @@
 import { flatMapArray } from '../../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../../text/phrases.js';
-import { getAntecedentFeatures } from '../features/antecedent-features.js';
+import { addAntecedentFeatures } from '../features/antecedent-features.js';
 import { FAMILY_NAMES } from '../title-cues.js';
-import { removeNoise } from '../titles/words.js';
 import { canFillGap } from './constraints.js';
 import { findGap } from './gap.js';
 import { listNounPhrases } from './noun-phrases.js';
@@ -20,27 +19,27 @@ function findFullestMention(phrase, options) {
   return (phrase.tokens.length === 1 && options.find(isFuller)?.phrase) || phrase;
 }
 
-function chooseNounPhrase(context, search, minScore) {
-  const { todo, options } = search;
-  collectOptions(context, search, minScore);
-  const addFeatures = (sum, option) => sum.addAll(getAntecedentFeatures(context, search, option));
+function chooseNounPhrase(context, search) {
+  const { todo, minScore, options } = search;
+  collectOptions(context, search);
+  const addFeatures = (sum, option) => addAntecedentFeatures(sum, context, search, option);
   const best = context.model.choose('antecedent', todo, options, addFeatures, minScore);
   return best && findFullestMention(best.phrase, options);
 }
 
 /** Returns the NounPhrase that `gap` in the words of `act` stands for, if one reaches the log-odds `minScore`, or null. */
 export function findGapFiller(context, { todo, act, gap }, minScore) {
-  return chooseNounPhrase(context, { todo, act, gap, isAllowed: null, options: [] }, minScore);
+  return chooseNounPhrase(context, { todo, act, gap, isAllowed: null, minScore, isLocal: false, options: [] });
 }
 
 /** Returns the NounPhrase that `act` is about, if one that `isAllowed` reaches the log-odds `minScore`, or null. */
-export function findSubjectPhrase(context, { todo, act }, isAllowed, minScore) {
-  return chooseNounPhrase(context, { todo, act, gap: null, isAllowed, options: [] }, minScore);
+export function findSubjectPhrase(context, { todo, act, isLocal = false }, isAllowed, minScore) {
+  return chooseNounPhrase(context, { todo, act, gap: null, isAllowed, minScore, isLocal, options: [] });
 }
 
 /** Returns the NounPhrase that the pronoun or the missing object of `act` more likely stands for than not, or null. */
 export function findAntecedent(context, todo, act) {
-  const gap = findGap(act.action, removeNoise(act.action.tokens));
+  const gap = findGap(act.action, act.action.tokens);
   return gap
     ? findGapFiller(context, { todo, act, gap }, 0)
     : findSubjectPhrase(context, { todo, act }, (phrase) => !phrase.isPlace, 0);

@@ -166,12 +166,15 @@ function createNounPhrase(sentence, start, end, members) {
 
 function readNounPhrases(sentence, members) {
   const { tokens } = sentence;
+  const tokenCount = Math.min(tokens.length, MAX_SCANNED_TOKEN_COUNT);
   const phrases = [];
-  const isScanned = (index) => index < tokens.length && index < MAX_SCANNED_TOKEN_COUNT;
-  for (let start = 0, end = 1; isScanned(start); start = end++) {
+  for (let start = 0, end = 1; start < tokenCount; start = end++) {
     if (!isNounAt(tokens, start) || matchPhraseAt(tokens, start, SUBJECTS)?.label === 'someone') continue;
-    const limit = start + (tokens[start].language === 'he' ? MAX_HEBREW_LENGTH : MAX_ENGLISH_LENGTH);
-    while (end < limit && isScanned(end) && isNounAt(tokens, end) && continuesNounPhrase(tokens, end, members)) end++;
+    const limit = Math.min(
+      start + (tokens[start].language === 'he' ? MAX_HEBREW_LENGTH : MAX_ENGLISH_LENGTH),
+      tokenCount,
+    );
+    while (end < limit && tokens[end].term && continuesNounPhrase(tokens, end, members) && isNounAt(tokens, end)) end++;
     phrases.push(createNounPhrase(sentence, start, end, members));
   }
   return phrases;

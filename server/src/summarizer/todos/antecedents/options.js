@@ -9,8 +9,11 @@ import { canFillGap, isLikelyNoun, requiresPerson } from './constraints.js';
 import { listNounPhrases } from './noun-phrases.js';
 
 const MAX_SOURCE_COUNT = 6;
-/** A phrase beyond the nearest sentences hardly ever scores higher than this, so a stricter search skips them. */
-const MAX_DISTANT_SCORE = -0.4;
+/**
+ * A phrase beyond the nearest sentences, or an unlisted noun in an earlier message, hardly ever scores higher than this,
+ * so a stricter search skips them.
+ */
+const MAX_DISTANT_SCORE = -0.6;
 const NEAR_SENTENCE_COUNT = 4;
 const FAR_SENTENCE_COUNT = 8;
 
@@ -48,6 +51,8 @@ function isPromisedByOther(context, { type, action, turn }, { sentence, head }) 
  * @property {import('../../acts/act.js').Act} act
  * @property {import('./gap.js').Gap | null} gap What the phrase is to fill. Without one, it is the act's subject.
  * @property {((phrase: object) => boolean) | null} isAllowed Tests a subject.
+ * @property {number} minScore The log-odds that the phrase must reach.
+ * @property {boolean} isLocal The phrase must not be in an earlier message.
  * @property {{ phrase: object, position: string, distance: number, rank: number }[]} options
  */
 
@@ -59,8 +64,7 @@ function isCandidate(context, { act, gap, isAllowed }, phrase) {
 
 /** Adds the candidates in `sentence` that end by `endOffset` to the options of `search`. */
 function addOptions(context, search, sentence, position, distance, endOffset = sentence.endOffset) {
-  const firstContentWord = sentence.tokens.find(hasTerm);
-  if (!firstContentWord || firstContentWord.endOffset > endOffset) return;
+  if (sentence.terms.length === 0 || sentence.tokens.find(hasTerm).endOffset > endOffset) return;
   const phrases = listNounPhrases(context, sentence);
   for (let rank = 0; rank < phrases.length && phrases[rank].head.endOffset <= endOffset; rank++) {
     const phrase = phrases[rank];
@@ -77,11 +81,14 @@ const isAdjacentTaskNoun = ({ phrase, position, distance }) =>
  * Tells whether `sentence`, of an earlier message, can change the result of a Search: it has a further mention of an
  * option, or a task noun that can win. An unlisted noun there wins only if the search `acceptsAnyNoun`.
  */
-function isRelevant({ gap, options }, sentence, acceptsAnyNoun) {
-  if (acceptsAnyNoun || (gap && (requiresPerson(gap) || gap.objectClass === 'counterpart'))) return true;
+function isRelevant({ act, options }, sentence, acceptsAnyNoun) {
+  if (acceptsAnyNoun) return true;
   for (const { phrase } of options) if (sentence.terms.includes(phrase.head.term)) return true;
-  return !options.some(isAdjacentTaskNoun) && sentence.tokens.some(getTaskNounKind);
+  const isOtherTaskNoun = (token) => getTaskNounKind(token) !== null && !act.action.terms.includes(token.term);
+  return !options.some(isAdjacentTaskNoun) && sentence.tokens.some(isOtherTaskNoun);
 }
+
+const mayStandForPerson = (gap) => gap !== null && (requiresPerson(gap) || gap.objectClass === 'counterpart');
 
 function addLaterOptions(context, search) {
   const { sources } = search.todo;
@@ -93,18 +100,20 @@ function addLaterOptions(context, search) {
 }
 
 /** Adds the candidates before the act of `search`, and those in later sources of its to-do. */
-export function collectOptions(context, search, minScore) {
+export function collectOptions(context, search) {
   const { clause, verbToken, tokens } = search.act.action;
   const { sentence, message } = clause;
-  const maxDistance = minScore > MAX_DISTANT_SCORE ? NEAR_SENTENCE_COUNT : FAR_SENTENCE_COUNT;
+  const isStrict = search.minScore > MAX_DISTANT_SCORE;
+  const maxDistance = isStrict ? NEAR_SENTENCE_COUNT : FAR_SENTENCE_COUNT;
   addOptions(context, search, sentence, 'sameSentence', 0, (verbToken ?? getTokenAt(tokens, 0) ?? clause).startOffset);
   let distance = 0;
   for (; distance < sentence.index && distance < maxDistance; distance++)
     addOptions(context, search, message.sentences[sentence.index - distance - 1], 'sameMessage', distance);
   addLaterOptions(context, search);
-  const acceptsAnyNoun = search.options.length === 0;
-  const preceding = listPrecedingSentences(context, sentence);
-  for (; distance < preceding.length && distance < maxDistance; distance++) {
+  if (search.isLocal || distance === maxDistance) return;
+  const acceptsAnyNoun = !isStrict && (search.options.length === 0 || mayStandForPerson(search.gap));
+  const preceding = listPrecedingSentences(context, sentence, maxDistance);
+  for (; distance < preceding.length; distance++) {
     if (isRelevant(search, preceding[distance], acceptsAnyNoun))
       addOptions(context, search, preceding[distance], 'earlierMessage', distance);
   }

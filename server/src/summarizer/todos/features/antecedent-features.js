@@ -53,60 +53,87 @@ function hasVerb({ tokens }, lemma) {
   return false;
 }
 
-/** Returns the features of the hypothesis that `phrase` is what `act`, with its Gap if it has one, is about. */
-export function getAntecedentFeatures(
-  context,
-  { todo, act: { action }, gap, options },
-  { phrase, position, distance, rank },
+/** Adds the features of `phrase` itself. */
+function addPhraseFeatures(sum, phrase) {
+  const { weights } = sum;
+  const { tokens, head, kind, referent, hasDeterminer } = phrase;
+  sum.addCategory(weights.length, String(Math.min(tokens.length, MAX_COUNTED_LENGTH)));
+  sum.addCategory(weights.referent, referent);
+  if (head.language === 'he') sum.addCategory(weights.prefix, getInnerPrefix(head));
+  sum.addIf(weights.hasDeterminer, hasDeterminer);
+  sum.addIf(weights.isRelational, hasNounClass(head, 'relational'));
+  sum.addIf(weights.followsPreposition, phrase.followsPreposition);
+  sum.addIf(weights.isPlace, phrase.isPlace);
+  sum.addIf(weights.isTaskNoun, kind !== null);
+  sum.addIf(weights.isBareWord, kind === null && !hasDeterminer && referent === 'thing');
+  sum.addIf(weights.mayBeVerb, head.verbs.length > 0);
+}
+
+/** Adds where else the chat mentions the head of `phrase`. */
+function addMentionFeatures(sum, { chat: { termIndex }, occasions }, { todo, options }, phrase) {
+  const { weights } = sum;
+  const { term } = phrase.head;
+  const { message } = phrase.sentence;
+  sum.add(weights.salience, Math.log(countMentions(options, term)));
+  sum.addIf(weights.isEventName, occasions.isUpcomingName(term, message));
+  sum.addIf(weights.recursInSource, isInOtherSource(todo, phrase));
+  const { index, sender } = todo.message;
+  const isOther = (other) => other !== message;
+  const isBySender = (later) => later.sender === sender;
+  sum.addIf(
+    weights.recurs,
+    termIndex.hasMessage(term, message.index - NEARBY_MESSAGE_COUNT, message.index + NEARBY_MESSAGE_COUNT, isOther),
+  );
+  sum.addIf(
+    weights.isRepeatedBySender,
+    termIndex.hasMessage(term, index + 1, index + NEARBY_MESSAGE_COUNT, isBySender),
+  );
+}
+
+/** Adds where an option is relative to the `action` and the sources of `todo`. */
+function addPositionFeatures(
+  sum,
+  { store },
+  todo,
+  { clause, lemma },
+  { phrase: { sentence, head }, position, distance, rank },
 ) {
-  const { sentence, tokens, head, kind, hasDeterminer } = phrase;
+  const { weights } = sum;
   const { message } = sentence;
-  const { category } = gap?.verb ?? action;
-  return {
-    recurs: context.chat.termIndex.hasMessage(
-      head.term,
-      message.index - NEARBY_MESSAGE_COUNT,
-      message.index + NEARBY_MESSAGE_COUNT,
-      (other) => other !== message,
-    ),
-    isRepeatedBySender: context.chat.termIndex.hasMessage(
-      head.term,
-      todo.message.index + 1,
-      todo.message.index + NEARBY_MESSAGE_COUNT,
-      (later) => later.sender === todo.message.sender,
-    ),
-    recursInSource: isInOtherSource(todo, phrase),
-    salience: Math.log(countMentions(options, head.term)),
-    sharesVerb: position !== 'sameSentence' && hasVerb(sentence, action.lemma),
-    position,
-    distance: Math.log1p(distance),
-    isInOtherLine: position === 'sameMessage' && !isSameLine(sentence, action.clause),
-    isInAdjacentClause:
-      position === 'sameSentence' &&
-      head.startOffset >= sentence.clauses[Math.max(action.clause.index - 1, 0)].startOffset,
-    isFirst: rank === 0,
-    opensMessage: rank === 0 && sentence.index === 0,
-    opensReport: rank === 0 && todo.status === 'done' && position === 'laterSource' && message === todo.lastMessage,
-    length: String(Math.min(tokens.length, MAX_COUNTED_LENGTH)),
-    prefix: head.language === 'he' ? getInnerPrefix(head) : null,
-    hasDeterminer,
-    isRelational: hasNounClass(head, 'relational'),
-    followsPreposition: phrase.followsPreposition,
-    isPlace: phrase.isPlace,
-    isTaskNoun: kind !== null,
-    isTakenByOther:
-      position === 'earlierMessage' &&
-      context.store
-        .listTodosCiting(message)
-        .some((other) => other !== todo && other.assignee && other.terms.has(head.term)),
-    isInTodo: todo.sources.includes(sentence),
-    fitsVerb: kind !== null && (OBJECT_KINDS[category]?.includes(kind) ?? false),
-    isPassenger: category === 'transport' && isPerson(phrase),
-    isEventName: context.occasions.isUpcomingName(head.term, message),
-    isBareWord: kind === null && !hasDeterminer && phrase.referent === 'thing',
-    mayBeVerb: head.verbs.length > 0,
-    referent: phrase.referent,
-    isInLongMessage: message.tokens.length > LONG_MESSAGE_LENGTH,
-    agreement: gap && gap.pronounClass && (agreesWithPronoun(phrase, gap.pronounClass) ? 'match' : 'mismatch'),
-  };
+  const isTakenByOther = (other) => other !== todo && other.assignee && other.terms.has(head.term);
+  sum.addCategory(weights.position, position);
+  sum.add(weights.distance, Math.log1p(distance));
+  sum.addIf(weights.sharesVerb, position !== 'sameSentence' && lemma !== null && hasVerb(sentence, lemma));
+  sum.addIf(weights.isInOtherLine, position === 'sameMessage' && !isSameLine(sentence, clause));
+  sum.addIf(
+    weights.isInAdjacentClause,
+    position === 'sameSentence' && head.startOffset >= sentence.clauses[Math.max(clause.index - 1, 0)].startOffset,
+  );
+  sum.addIf(weights.isFirst, rank === 0);
+  sum.addIf(weights.opensMessage, rank === 0 && sentence.index === 0);
+  sum.addIf(
+    weights.opensReport,
+    rank === 0 && todo.status === 'done' && position === 'laterSource' && message === todo.lastMessage,
+  );
+  sum.addIf(
+    weights.isTakenByOther,
+    position === 'earlierMessage' && store.listTodosCiting(message).some(isTakenByOther),
+  );
+  sum.addIf(weights.isInTodo, todo.sources.includes(sentence));
+  sum.addIf(weights.isInLongMessage, message.tokens.length > LONG_MESSAGE_LENGTH);
+}
+
+/** Adds the features of the hypothesis that the phrase of `option` is what the act of a Search is about. */
+export function addAntecedentFeatures(sum, context, search, option) {
+  const { weights } = sum;
+  const { todo, act, gap } = search;
+  const { phrase } = option;
+  const { category } = gap?.verb ?? act.action;
+  addPhraseFeatures(sum, phrase);
+  addMentionFeatures(sum, context, search, phrase);
+  addPositionFeatures(sum, context, todo, act.action, option);
+  sum.addIf(weights.fitsVerb, phrase.kind !== null && OBJECT_KINDS[category]?.includes(phrase.kind));
+  sum.addIf(weights.isPassenger, category === 'transport' && isPerson(phrase));
+  if (gap?.pronounClass)
+    sum.addCategory(weights.agreement, agreesWithPronoun(phrase, gap.pronounClass) ? 'match' : 'mismatch');
 }

@@ -1,5 +1,5 @@
-import { mapArray, removeDuplicates } from '../../text/collections.js';
-import { isLikely, isListed } from '../todo.js';
+import { sharesTerm } from '../../text/spans.js';
+import { isLikely } from '../todo.js';
 
 const MAX_SOURCE_COUNT = 8;
 const LONG_MESSAGE_LENGTH = 20;
@@ -9,35 +9,52 @@ const ERRAND_CATEGORIES = ['book', 'buy', 'check', 'contact', 'maintain', 'prepa
 const CERTAIN_SCORE = 2;
 const MAX_COUNTED_MESSAGES = 4;
 
-/** Returns the features that tell whether `todo`, in its final state, belongs in the digest. */
-export function getTodoFeatures({ store }, todo, { dueDate, banterLevel }) {
-  const act = todo.mainAct;
+const hasNoTerms = ({ action }) => action.terms.length === 0;
+const isStatement = ({ action }) => action.category === 'statement';
+
+/** Returns the number of messages that `todo` cites, up to MAX_COUNTED_MESSAGES. */
+function countCitedMessages({ sources }) {
+  const messages = [];
+  for (let index = 0; index < sources.length && messages.length < MAX_COUNTED_MESSAGES; index++)
+    if (!messages.includes(sources[index].message)) messages.push(sources[index].message);
+  return messages.length;
+}
+
+/** Adds the features that tell whether `todo`, in its final state, belongs in the digest. */
+export function addTodoFeatures(sum, todo, { dueDate, banterLevel, isClear, isOutranked, isInFollowUp }) {
+  const { weights } = sum;
+  const { mainAct: act, acts, score } = todo;
   const { markers } = act.turn;
-  const messageCount = removeDuplicates(mapArray(todo.sources, ({ message }) => message)).length;
-  return {
-    score: todo.score / 2,
-    excessScore: Math.max(todo.score - CERTAIN_SCORE, 0) / 2,
-    scoreRaise: act.isClear && (act.score - act.modelScore) / 2,
-    isClear: todo.acts.some((other) => other.isClear),
-    form: act.form,
-    status: `${act.type}.${todo.status}`,
-    messageCount: String(Math.min(messageCount, MAX_COUNTED_MESSAGES)),
-    banterLevel,
-    unsupportedBanterLevel: messageCount === 1 && !dueDate?.isDeadline && banterLevel,
-    hasSeveralActs: todo.acts.length > 1,
-    isVolunteeredFor: todo.isVolunteeredFor,
-    isCalledFor: todo.isCalledFor,
-    isDone: todo.status === 'done',
-    hasStatedDate: dueDate !== null && !dueDate.occasion,
-    isSupplyForEvent: Boolean(dueDate?.occasion) && (act.action.nounKind !== null || act.action.category === 'bring'),
-    isDueLater: dueDate !== null && !dueDate.occasion && dueDate.day > todo.message.day,
-    hasNoSubject: !todo.antecedent && todo.acts.every(({ action }) => action.terms.length === 0),
-    isStatement: todo.acts.every(({ action }) => action.category === 'statement'),
-    isInReminder: markers.reminder || markers.extension,
-    isInReport: act.type !== 'commitment' && (markers.completion || act.utterance.pastVerbs.length > 0),
-    isOutranked: !isListed(todo) && store.listTodosCiting(act.turn.message).some((other) => other.score > todo.score),
-    isInFollowUp: store.listTodosCiting(act.turn.message).some((other) => other.message.index < todo.message.index),
-  };
+  const messageCount = countCitedMessages(todo);
+  const hasStatedDate = dueDate !== null && !dueDate.occasion;
+  sum.add(weights.score, score / 2);
+  sum.add(weights.excessScore, Math.max(score - CERTAIN_SCORE, 0) / 2);
+  if (act.isClear) sum.add(weights.scoreRaise, (act.score - act.modelScore) / 2);
+  sum.addIf(weights.isClear, isClear);
+  sum.addCategory(weights.form, act.form);
+  sum.addCategory(weights.status, `${act.type}.${todo.status}`);
+  sum.addCategory(weights.messageCount, String(messageCount));
+  sum.add(weights.banterLevel, banterLevel);
+  if (messageCount === 1 && !dueDate?.isDeadline) sum.add(weights.unsupportedBanterLevel, banterLevel);
+  sum.addIf(weights.hasSeveralActs, acts.length > 1);
+  sum.addIf(weights.isVolunteeredFor, todo.isVolunteeredFor);
+  sum.addIf(weights.isCalledFor, todo.isCalledFor);
+  sum.addIf(weights.isDone, todo.status === 'done');
+  sum.addIf(weights.hasStatedDate, hasStatedDate);
+  sum.addIf(
+    weights.isSupplyForEvent,
+    dueDate?.occasion && (act.action.nounKind !== null || act.action.category === 'bring'),
+  );
+  sum.addIf(weights.isDueLater, hasStatedDate && dueDate.dayNumber > todo.message.dayNumber);
+  sum.addIf(weights.hasNoSubject, !todo.antecedent && acts.every(hasNoTerms));
+  sum.addIf(weights.isStatement, acts.every(isStatement));
+  sum.addIf(weights.isInReminder, markers.reminder || markers.extension);
+  sum.addIf(
+    weights.isInReport,
+    act.type !== 'commitment' && (markers.completion || act.utterance.pastVerbs.length > 0),
+  );
+  sum.addIf(weights.isOutranked, isOutranked);
+  sum.addIf(weights.isInFollowUp, isInFollowUp);
 }
 
 /** Returns the features that tell whether a `todo` without an assignee is for everyone or for one volunteer. */
@@ -59,29 +76,29 @@ export function getAudienceFeatures({ chat }, todo, dueDate) {
   };
 }
 
-/** Returns the features that tell whether `act` says what `todo` is about, and so makes a good title. */
-export function getWordingFeatures(todo, act) {
-  const { action, turn } = act;
-  const otherSources = todo.sources.slice(0, MAX_SOURCE_COUNT).filter((source) => source.message !== turn.message);
-  return {
-    scoreDeficit: Math.min(todo.score - act.score, 2 * CERTAIN_SCORE) / 2,
-    verb: action.category,
-    isReply: todo.acts.some(
-      (other) => other.turn.message.index < turn.message.index && other.action.lemma !== null && isLikely(other),
-    ),
-    type: act.type,
-    isFirst: act === todo.acts[0],
-    isInFirstMessage: turn.message === todo.message,
-    hasVerb: action.lemma !== null,
-    isAfterthought:
-      !action.lemma && todo.acts.some((other) => other.turn === turn && other.action.lemma && isLikely(other)),
-    isClear: act.isClear,
-    hasNoTerms: action.terms.length === 0,
-    hasTaskNoun: action.nounKind !== null,
-    isPayment: act.form === 'payment',
-    isClaim: act.form === 'claim',
-    hasDate: action.clause.dates.length > 0,
-    isBareImperative: act.form === 'imperative' && act.addressee === null,
-    recurs: otherSources.some((source) => action.terms.some((term) => source.terms.includes(term))),
-  };
+/** Adds the features that tell whether `act` says what `todo` is about, and so makes a good title. */
+export function addWordingFeatures(sum, todo, act) {
+  const { weights } = sum;
+  const { action, turn, form } = act;
+  const hasLikelyVerb = (other) => other.action.lemma !== null && isLikely(other);
+  const isEarlier = (other) => other.turn.message.index < turn.message.index && hasLikelyVerb(other);
+  const isBeside = (other) => other.turn === turn && hasLikelyVerb(other);
+  const repeatsTerm = (source, index) =>
+    index < MAX_SOURCE_COUNT && source.message !== turn.message && sharesTerm(action.terms, source.terms);
+  sum.add(weights.scoreDeficit, Math.min(todo.score - act.score, 2 * CERTAIN_SCORE) / 2);
+  sum.addCategory(weights.verb, action.category);
+  sum.addIf(weights.isReply, todo.acts.some(isEarlier));
+  sum.addCategory(weights.type, act.type);
+  sum.addIf(weights.isFirst, act === todo.acts[0]);
+  sum.addIf(weights.isInFirstMessage, turn.message === todo.message);
+  sum.addIf(weights.hasVerb, action.lemma !== null);
+  sum.addIf(weights.isAfterthought, !action.lemma && todo.acts.some(isBeside));
+  sum.addIf(weights.isClear, act.isClear);
+  sum.addIf(weights.hasNoTerms, hasNoTerms(act));
+  sum.addIf(weights.hasTaskNoun, action.nounKind !== null);
+  sum.addIf(weights.isPayment, form === 'payment');
+  sum.addIf(weights.isClaim, form === 'claim');
+  sum.addIf(weights.hasDate, action.clause.dates.length > 0);
+  sum.addIf(weights.isBareImperative, form === 'imperative' && act.addressee === null);
+  sum.addIf(weights.recurs, todo.sources.some(repeatsTerm));
 }

@@ -3,7 +3,7 @@ import { flatMapArray } from '../../text/collections.js';
 import { collectFlags } from '../../text/flags.js';
 import { matchPhraseAs } from '../../text/phrases.js';
 import { listPrecedingTurns } from '../context.js';
-import { getWordingFeatures } from '../features/todo-features.js';
+import { addWordingFeatures } from '../features/todo-features.js';
 import { LIGHT_VERBS, OBJECT_CLASSES } from '../title-cues.js';
 import { isLikely } from '../todo.js';
 
@@ -67,7 +67,7 @@ function chooseWording({ model }, todo) {
   if (acts.length === 1) return acts[0].action.isAnaphoric ? null : acts[0];
   const minScore = Math.min(todo.score - 1, 0);
   const wordings = acts.filter((act) => !act.action.isAnaphoric && act.score >= minScore && !isAside(todo, act));
-  return model.choose('wording', todo, wordings, (sum, act) => sum.addAll(getWordingFeatures(todo, act)));
+  return model.choose('wording', todo, wordings, (sum, act) => addWordingFeatures(sum, todo, act));
 }
 
 /** Returns the act that best says what `todo` is about, or null if none names its subject. */

@@ -52,9 +52,7 @@ function canBeSubject(context, todo, { act, filler }, phrase) {
 }
 
 /** A title that has its noun can do without a doubtful subject, or one that only gives a reason: "no car today". */
-function isCertainSubject(act, { kind, sentence, previousWord }) {
-  return kind !== null && sentence.message.index >= act.turn.message.index && !NEGATIVE_DETERMINER.test(previousWord);
-}
+const isCertainSubject = ({ kind, previousWord }) => kind !== null && !NEGATIVE_DETERMINER.test(previousWord);
 
 /** Returns the NounPhrase or the occasion that says what a task is about, if its `draft` does not, or null. */
 export function findTaskSubject(context, todo, draft, dueDate) {
@@ -68,12 +66,12 @@ export function findTaskSubject(context, todo, draft, dueDate) {
     return heading;
 
   const isAllowed = (phrase) => canBeSubject(context, todo, draft, phrase);
-  const isCertain = (phrase) => isCertainSubject(act, phrase) && isAllowed(phrase);
+  const isCertain = (phrase) => isCertainSubject(phrase) && isAllowed(phrase);
   const occasion = findRelatedOccasion(context, draft, dueDate);
   const lacksThing = draft.lacksNoun && !(gap && requiresPerson(gap));
   const subject = lacksThing
     ? (findSubjectPhrase(context, { todo, act }, isAllowed, MIN_MISSING_NOUN_SCORE) ?? occasion)
-    : (occasion ?? findSubjectPhrase(context, { todo, act }, isCertain, MIN_SUBJECT_SCORE));
+    : (occasion ?? findSubjectPhrase(context, { todo, act, isLocal: true }, isCertain, MIN_SUBJECT_SCORE));
   if (subject) return subject;
   const faultyThing = findFaultyThing(context, act);
   return faultyThing && isAllowed(faultyThing) ? faultyThing : null;
