@@ -1,6 +1,6 @@
 import { findPhrases, skipPhrases } from '../text/phrases.js';
 import { isSameLine } from '../text/spans.js';
-import { hasTerm } from '../text/tokens.js';
+import { getTokenAt, hasTerm } from '../text/tokens.js';
 import { FILLERS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { isMention, matchHeadingRecipient, matchPersonAt } from './people.js';
@@ -56,7 +56,7 @@ function findRequestedMember({ type, form, subject, utterance }, previousUtteran
   if (isNamedFamily) return utterance.addressee.sender;
   if (type === 'volunteerCall' || (GROUP_SUBJECTS.includes(subject) && form !== 'responsibility')) return null;
   const { addressee, sentence } = utterance;
-  const isAfterDate = Boolean(sentence.tokens.at(-2)?.date);
+  const isAfterDate = Boolean(getTokenAt(sentence.tokens, sentence.tokens.length - 2)?.date);
   if (addressee && (!addressee.isTrailing || form === 'favor' || (subject === 'listener' && isAfterDate)))
     return addressee.sender;
   if (previousUtterance?.addressee?.isTrailing !== false || utterance.markers.everyone) return null;

@@ -1,3 +1,4 @@
+import { getLast } from '../text/collections.js';
 import { findPhrase, matchPhraseAt } from '../text/phrases.js';
 import { findAmountIndex } from './amounts.js';
 import { ADVERBIAL_OPENINGS, DEMONSTRATIVES, PRONOUNS } from './cues.js';
@@ -35,12 +36,13 @@ export function hasObjectSuffix(lemma, { normalized, language }) {
 export function hasImpliedObject({ lemma, category }, verbToken, tokens) {
   if (!verbToken) return false;
   const isTransitive = TRANSITIVE_CATEGORIES.includes(category) && !HEBREW_INTRANSITIVE_INFINITIVE.test(lemma);
+  if (!isTransitive && verbToken.language !== 'he') return false;
   const start = tokens.findIndex((token) => !token.date);
   const startsWithPreposition = start !== -1 && matchPhraseAt(tokens, start, ADVERBIAL_OPENINGS) !== null;
-  if (verbToken.language !== 'he') return isTransitive && startsWithPreposition;
+  if (verbToken.language !== 'he') return startsWithPreposition;
   if (hasObjectSuffix(lemma, verbToken)) return true;
   const words = tokens.filter((token) => token.term);
-  const endsWithVerb = words.at(-1)?.verbs.length > 0 && words.at(-1).normalized.startsWith('ו');
+  const endsWithVerb = getLast(words)?.verbs.length > 0 && getLast(words).normalized.startsWith('ו');
   if (endsWithVerb && (words.length === 1 || (words.length === 2 && words[0].normalized.startsWith('ל')))) return true;
   if (!isTransitive || words.length === 0 || tokens.some((token) => HEBREW_OBJECT_MARKER.test(token.normalized)))
     return false;

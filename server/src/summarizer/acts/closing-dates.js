@@ -56,9 +56,9 @@ function listDateTokens({ tokens, sentence }, cue) {
 
 /** "Registration closes Thursday", "מחר היום האחרון להזמין תמונות" */
 export function detectClosingDate(clause, { markers }) {
-  if (listDueDates(clause.sentence).length === 0 && !markers.thisWeek) return null;
   const cue = findPhrase(clause.tokens, CLOSING_CUES) ?? findImpliedCue(clause);
-  const reading = cue && (cue.label === 'suffix' ? readBeforeCue : readAfterCue)(clause, cue);
+  if (!cue || (listDueDates(clause.sentence).length === 0 && !markers.thisWeek)) return null;
+  const reading = (cue.label === 'suffix' ? readBeforeCue : readAfterCue)(clause, cue);
   if (!reading) return null;
   const { verb, verbToken, object } = reading;
   const tokens = [...object.filter((token) => !token.date), ...listDateTokens(clause, cue)];

@@ -1,6 +1,7 @@
 import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { sliceText } from '../text/spans.js';
 import { OPEN_SLOT_WORDS, RELATIVES, SELF_NAMES, SIGN_OFFS } from './cues.js';
+import { isDeadline } from './dates.js';
 import { removeBullets } from './enumeration.js';
 import { matchPersonAt, PROPER_NAME } from './people.js';
 
@@ -37,7 +38,8 @@ function splitColumns(sentence, members) {
   if (tokens.length === 0) return null;
   const separatorToken = sentence.tokens.find(
     ({ separator }, index) =>
-      COLUMN_SEPARATOR.test(separator) || (index === sentence.tokens.length - 1 && TRAILING_DASH.test(separator)),
+      separator !== ' ' &&
+      (COLUMN_SEPARATOR.test(separator) || (index === sentence.tokens.length - 1 && TRAILING_DASH.test(separator))),
   );
   const isInLeftColumn = separatorToken
     ? (token) => token.startOffset <= separatorToken.startOffset
@@ -51,35 +53,33 @@ function splitColumns(sentence, members) {
     : { left: tokens, right: [] };
 }
 
+/** Returns `{ sentence, left, right, sender, isNameFirst }` for a line with two columns, or null. */
 function parseLine(sentence, members) {
   const columns = matchPhraseAt(sentence.tokens, 0, SIGN_OFFS) ? null : splitColumns(sentence, members);
+  if (!columns) return null;
+  const { left, right } = columns;
   // "All by Friday" is the deadline of the list.
-  if (
-    !columns ||
-    (columns.right.length === 0 && sentence.dates.some((date) => date.isDeadline) && sentence.terms.length === 0)
-  )
-    return [];
-  const [leftSender, rightSender] = [columns.left, columns.right].map((tokens) =>
-    readNameColumn(tokens, sentence.message, members),
-  );
-  return { sentence, ...columns, sender: rightSender ?? leftSender, isNameFirst: !rightSender && leftSender !== null };
+  if (right.length === 0 && sentence.dates.some(isDeadline) && sentence.terms.length === 0) return null;
+  const rightSender = readNameColumn(right, sentence.message, members);
+  const sender = rightSender ?? readNameColumn(left, sentence.message, members);
+  return { sentence, left, right, sender, isNameFirst: !rightSender && sender !== null };
 }
 
-/** Returns `{ sentence, tokens, name }`. A name that is no member's is read from the column of `namedLine`'s name. */
+/** Returns `{ sentence, tokens, name }` or null. A name that is no member's is in the column of `namedLine`'s name. */
 function readEntry({ sentence, left, right, sender, isNameFirst }, namedLine) {
   if (sender) return { sentence, tokens: isNameFirst ? right : left, name: sender };
   if (skipPhrases(right, 0, OPEN_SLOT_WORDS) === right.length) return { sentence, tokens: left, name: null };
   const [name, tokens] = namedLine?.isNameFirst ? [left, right] : [right, left];
   const text = sliceText(sentence.message, name);
   const isName = PROPER_NAME.test(text) || (name.length <= MAX_RELATIVE_NAME_LENGTH && hasPhrase(name, RELATIVES));
-  return namedLine && name.at(-1)?.term && isName ? { sentence, tokens, name: text } : [];
+  return namedLine && name.at(-1)?.term && isName ? { sentence, tokens, name: text } : null;
 }
 
 /** Returns `{ sentence, tokens, name }` for each line of `message` that pairs a thing with a name or an open slot. */
 export function readColumnEntries(message, members) {
-  const lines = message.sentences.flatMap((sentence) => parseLine(sentence, members));
+  const lines = message.sentences.map((sentence) => parseLine(sentence, members)).filter(Boolean);
   const namedLine = lines.find((line) => line.sender);
   // In a list of names that await a thing ("Tom -"), an open line is a name too, even if it is no member's.
   const listsNames = lines.some((line) => line.sender && line.right.length === 0);
-  return lines.flatMap((line) => readEntry(line, namedLine)).filter((entry) => entry.name || !listsNames);
+  return lines.map((line) => readEntry(line, namedLine)).filter((entry) => entry && (entry.name || !listsNames));
 }

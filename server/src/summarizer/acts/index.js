@@ -1,4 +1,4 @@
-import { getLast, mapArray } from '../text/collections.js';
+import { mapArray } from '../text/collections.js';
 import { detectActs } from './detect-acts.js';
 import { detectListEntries } from './list-entries.js';
 import { Turn } from './turn.js';
@@ -29,14 +29,13 @@ export const getUtterance = ({ turns }, { message, index }) => turns[message.ind
 
 /** @returns {Turn[]} */
 export function analyzeTurns({ messages, members }) {
-  const turns = [];
-  for (const message of messages) {
-    const previous = getLast(turns);
+  let previous = null;
+  return mapArray(messages, (message) => {
     const followsOffer = previous?.markers.openOffer && previous.message.sender !== message.sender;
     const turn = new Turn(message);
     if (message.kind === 'text')
       turn.utterances = analyzeSentences(turn, members, followsOffer ? previous.message.sender : null);
-    turns.push(turn);
-  }
-  return turns;
+    previous = turn;
+    return turn;
+  });
 }

@@ -31,6 +31,7 @@ const RETURN = { lemma: 'return', category: 'send' };
 
 const listLabels = (tokens, table) => findPhrases(tokens, table).map((match) => match.label);
 const listDeadlineSentences = ({ message, index }) => message.sentences.slice(index, index + DEADLINE_SENTENCE_COUNT);
+const isBack = (token) => token.normalized === 'back';
 const isPastVerb = (token) => token.verbs.length > 0 && token.verbs.every((verb) => verb.tense === 'past');
 
 /** Tells whether `sentence` is about an action other than paying, so that its deadline is not that of an amount. */
@@ -46,18 +47,19 @@ function statesOtherAction({ tokens }) {
 /** "£8 per child to my Monzo", "מקדמה 500 למשפחה" */
 export function detectPayment(clause, { markers }) {
   const { tokens, sentence } = clause;
-  const amountIndex = findAmountIndex(tokens);
+  const isRequested = markers.perPerson || markers.payment || markers.polite || markers.reminder;
+  const amountIndex = isRequested || clause.message.dates.length > 0 ? findAmountIndex(tokens) : -1;
   if (amountIndex === -1) return null;
   const leadingTokens = tokens.slice(0, amountIndex);
   const hasDeadline = listDeadlineSentences(sentence).some(
     (other) => findDeadline(other) && (other === sentence || !statesOtherAction(other)),
   );
+  if (!isRequested && !hasDeadline) return null;
   const isReport =
     leadingTokens.some(isPastVerb) ||
     (hasPhrase(leadingTokens, PAST_AMOUNT_CUES) && !(hasDeadline && markers.perPerson)) ||
     listLabels(leadingTokens, MODALS).includes('negation');
-  const isOwed = hasDeadline || markers.perPerson || markers.payment || markers.polite || markers.reminder;
-  return isOwed && !isReport ? createAct('request', 'payment', readAction(clause, PAY, amountIndex)) : null;
+  return isReport ? null : createAct('request', 'payment', readAction(clause, PAY, amountIndex));
 }
 
 /** "Need two volunteers for the stall", "helpers needed for the fair", "still nobody for setup" */
@@ -147,13 +149,11 @@ export function detectNeed(clause) {
 /** "Medical form back to the office this Friday" */
 export function detectReturnedDocument(clause) {
   const { tokens } = clause;
-  if (!listDueDates(clause).some((date) => date.hasDay)) return null;
-  const index = tokens.findIndex((token) => token.normalized === 'back');
-  const subject = tokens.slice(0, Math.max(index, 0));
+  const index = tokens.findIndex(isBack);
+  if (index <= 0 || !listDueDates(clause).some((date) => date.hasDay)) return null;
+  const subject = tokens.slice(0, index);
   const isDocument =
-    index > 0 &&
-    getTaskNounKind(subject.at(-1)) === 'document' &&
-    subject.every((token) => token.term && !isPastVerb(token));
+    getTaskNounKind(subject.at(-1)) === 'document' && subject.every((token) => token.term && !isPastVerb(token));
   return isDocument ? detectReturn(clause, { start: index, end: index + 1 }) : null;
 }
 

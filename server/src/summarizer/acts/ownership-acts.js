@@ -107,7 +107,8 @@ export function detectAllocation(clause, { members }) {
   if (start >= tokens.length - 1) return null;
   const pronoun = clause.language === 'he' ? matchPhraseAt(tokens, start, SUBJECTS) : null;
   const isOwn = pronoun?.label.startsWith('speaker');
-  const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
+  // What follows the first word of a name is its second word or the thing.
+  const owner = isOwn ? pronoun : !tokens[start + 1].isStopWord && members.matchNameAt(tokens, start);
   if (!owner) return null;
   const modal = isOwn && matchPhraseAt(tokens, owner.end, MODALS);
   const thingStart = modal?.label === 'ability' ? modal.end : owner.end;

@@ -36,12 +36,14 @@ function matchNameAt(message, start, members) {
   return PROPER_NAME.test(sender) ? { sender, end, isGuessed: !isFamily } : null;
 }
 
+const isSlotDay = ({ hasDay, isDeadline }) => hasDay && !isDeadline;
+
 /** Returns `{ value, start, end }` for the day at `tokens[start]`, or null. In a rota, "Sat" and "שני" are days. */
 function matchDayAt({ tokens, sentAt }, start) {
   const date = tokens[start]?.date;
   let end = start + 1;
   while (date && tokens[end]?.date === date) end++;
-  if (date) return date.hasDay && !date.isDeadline ? { value: date.value, start, end } : null;
+  if (date) return isSlotDay(date) ? { value: date.value, start, end } : null;
   const weekday = matchPhraseAt(tokens, start, AMBIGUOUS_WEEKDAYS);
   return weekday && { value: findDates(weekday.label, { sentAt })[0].value, start, end };
 }
@@ -88,7 +90,8 @@ function createEntries({ sentences, tokens }, start, slots) {
 /** Returns a list entry for each slot of a rota of names by day: "Snack rota: Monday Tom, Tuesday Maya". */
 export function detectRotaEntries(message, members) {
   const { tokens, dates } = message;
-  if (dates.length < MIN_SLOT_COUNT && !hasPhrase(tokens, AMBIGUOUS_WEEKDAYS)) return [];
+  const hasSeveralDays = dates.length >= MIN_SLOT_COUNT && dates.filter(isSlotDay).length >= MIN_SLOT_COUNT;
+  if (!hasSeveralDays && !hasPhrase(tokens, AMBIGUOUS_WEEKDAYS)) return [];
   for (let start = 0; start <= MAX_HEADING_LENGTH && start < tokens.length; start++) {
     if (start > 0 && tokens[start - 1].separator === ' ') continue;
     const slots = readSlots(message, start, members);
