@@ -1,4 +1,4 @@
-import { createFilledArray, getLast, mapArray, removeDuplicates } from '../text/collections.js';
+import { createFilledArray, mapArray, removeDuplicates } from '../text/collections.js';
 import { findLexiconEntry } from './lexicon.js';
 
 /** In a shorter chat, the words of its only topic would count as common. */
@@ -13,9 +13,10 @@ export class Keyword {
   weight = 0;
   /** The Keywords of the subjects of a subject noun, the narrowest first. */
   subjects = NO_KEYWORDS;
-  /** The posts that have it; for a word, in chat order. */
-  posts = [];
-  /** The index of the latest post with it that `splitPassages` has read. */
+  postCount = 0;
+  /** For a word, the index of the first post with it. */
+  firstPostIndex = -1;
+  /** The index of the latest post with it that the current pass over the posts has read. */
   lastPostIndex = -1;
   /** The indexes of the two latest threads with it that `linkPassages` has built. */
   latestThreadIndex = -1;
@@ -23,7 +24,7 @@ export class Keyword {
 
   /**
    * @param {'subjectNoun' | 'noun' | 'name' | 'verb' | 'other' | 'subject' | 'date' | 'event' | 'todo'} kind
-   * @param {string | number | null} name A word's stem, a subject's name or a date's day number.
+   * @param {string | number | null} name A subject's name or a date's day number.
    * @param {object | null} item The event or to-do.
    */
   constructor(kind, name, item = null) {
@@ -34,13 +35,10 @@ export class Keyword {
 
   /** Adds this keyword to `post`, unless that is the last post that got it. */
   addTo(post) {
-    if (getLast(this.posts) === post) return;
-    this.posts.push(post);
+    if (this.lastPostIndex === post.index) return;
+    if (this.postCount++ === 0) this.firstPostIndex = post.index;
+    this.lastPostIndex = post.index;
     post.keywords.push(this);
-  }
-
-  get postCount() {
-    return this.posts.length;
   }
 }
 
@@ -66,8 +64,8 @@ export function createKeywordTable({ messages, members, wordCount, termLimit, se
   const keywordsByWordIndex = createFilledArray(wordCount, undefined);
   const allKeywords = [];
 
-  function addKeyword(kind, name) {
-    const keyword = new Keyword(kind, name);
+  function addKeyword(kind, name = null, item = null) {
+    const keyword = new Keyword(kind, name, item);
     allKeywords.push(keyword);
     return keyword;
   }
@@ -79,7 +77,7 @@ export function createKeywordTable({ messages, members, wordCount, termLimit, se
   }
 
   function addLexiconKeyword(entry) {
-    const keyword = addKeyword(entry.isNoun ? 'subjectNoun' : 'other', entry.lemma);
+    const keyword = addKeyword(entry.isNoun ? 'subjectNoun' : 'other');
     keyword.subjects = mapArray(entry.subjects, (subject) => internKeyword(subjectKeywords, subject, 'subject'));
     keywordsByEntry.set(entry, keyword);
     return keyword;
@@ -90,7 +88,7 @@ export function createKeywordTable({ messages, members, wordCount, termLimit, se
     if (entry?.lemma === null) return null;
     if (firstNames.has(token.normalized)) return internKeyword(memberKeywords, token.normalized, 'name');
     if (entry) return keywordsByEntry.get(entry) ?? addLexiconKeyword(entry);
-    keywordsByTerm[token.term] ??= addKeyword(token.verbs.length > 0 ? 'verb' : 'other', token.word.stem);
+    keywordsByTerm[token.term] ??= addKeyword(token.verbs.length > 0 ? 'verb' : 'other');
     return keywordsByTerm[token.term];
   }
 
@@ -114,14 +112,16 @@ export function createKeywordTable({ messages, members, wordCount, termLimit, se
   return {
     getKeyword,
     listKeywords,
+    addKeyword,
     getDayKeyword: (dayNumber) => internKeyword(dayKeywords, dayNumber, 'date'),
 
-    /** Sets each `weight`. Every post must have its keywords. */
-    assignWeights() {
+    /** Sets each `weight`, and resets `lastPostIndex` for the next pass. Every post must have its keywords. */
+    completeKeywords() {
       const maxLogCount = Math.log(Math.max(messages.length, MIN_CHAT_LENGTH) + 1);
       for (const keyword of allKeywords) {
         const rarity = 1 - Math.log(keyword.postCount || 1) / maxLogCount;
         keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
+        keyword.lastPostIndex = -1;
       }
     },
   };

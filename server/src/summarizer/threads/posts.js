@@ -1,9 +1,12 @@
 import { parseDayNumber } from '../dates/wall-clock.js';
+import { AUXILIARIES } from '../questions/cues.js';
 import { mapArray } from '../text/collections.js';
-import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { GREETINGS, REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
+import { collectFlags } from '../text/flags.js';
+import { matchPhraseAt } from '../text/phrases.js';
+import { REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 import { findDigression, isCitedBy } from './digressions.js';
-import { Keyword } from './keywords.js';
+import { SIGNALS } from './signals.js';
+import { skipPreamble } from './wording.js';
 import { isInNounPosition } from './words.js';
 
 /** Bounds the work for a pasted document. */
@@ -13,7 +16,7 @@ const MAX_SHORT_CHAT_LENGTH = 40;
 const NO_ITEMS = [];
 
 /**
- * A message with what it is about. It has all that `splitPassages` and `linkPassages` read, because reading the message
+ * A message with what it is about. It has all that later stages read of every message, because reading the message
  * again costs several cache misses.
  * @typedef {object} Post
  * @property {import('../text/analyze-chat.js').AnalyzedMessage} message
@@ -30,6 +33,8 @@ const NO_ITEMS = [];
  * @property {import('./keywords.js').Keyword} day The date on which it was sent.
  * @property {boolean} isGreeting
  * @property {boolean} hasQuestion
+ * @property {boolean} opensWithAuxiliary After any preamble.
+ * @property {import('../text/flags.js').Flags} signals Those of SIGNALS.
  * @property {boolean} isPoll
  * @property {boolean} opensWithShift
  * @property {boolean} opensAsReply
@@ -73,6 +78,7 @@ const isQuestion = (sentence) => sentence.isQuestion;
 function createPost(message, day) {
   const { index, timeMs, tokens, sentences, kind } = message;
   const keywords = [];
+  const signals = collectFlags(tokens, SIGNALS);
   return {
     message,
     index,
@@ -86,8 +92,10 @@ function createPost(message, day) {
     threadKeywords: keywords,
     digression: null,
     day,
-    isGreeting: hasPhrase(tokens, GREETINGS),
+    isGreeting: signals.greeting,
     hasQuestion: sentences.some(isQuestion),
+    opensWithAuxiliary: matchPhraseAt(tokens, skipPreamble(tokens), AUXILIARIES) !== null,
+    signals,
     isPoll: kind === 'poll',
     opensWithShift: matchPhraseAt(tokens, 0, SUBJECT_SHIFTS) !== null,
     opensAsReply: matchPhraseAt(tokens, 0, REPLY_OPENINGS) !== null,
@@ -119,8 +127,8 @@ function addDateKeywords(post, { getDayKeyword }) {
 }
 
 /** Gives the sources of `item` a keyword of their own, and that of its day. */
-function addItemKeywords(posts, item, { getDayKeyword }) {
-  const keyword = new Keyword(item.type, null, item);
+function addItemKeywords(posts, item, { addKeyword, getDayKeyword }) {
+  const keyword = addKeyword(item.type, null, item);
   const date = item.startAt ?? item.dueAt;
   const day = date && getDayKeyword(parseDayNumber(date));
   posts[item.sourceRefs[0]].newItemType ??= item.type;
@@ -167,6 +175,6 @@ export function createPosts(messages, items, keywordTable) {
   posts.forEach((post) => {
     if (post.newItemType && post.items.length > 1 && post.sentenceCount > 1) separateDigression(post, keywordTable);
   });
-  keywordTable.assignWeights();
+  keywordTable.completeKeywords();
   return posts;
 }
