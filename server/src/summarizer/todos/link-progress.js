@@ -1,5 +1,5 @@
 import { isContinuation } from './context.js';
-import { addProgressFeatures, getReportFeatures } from './features/follow-up-features.js';
+import { addProgressFeatures, getReportFeatures, isStateReport } from './features/follow-up-features.js';
 import { getTimingFeatures, isStale } from './features/link-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
@@ -86,15 +86,15 @@ const isReport = ({ pastVerbs, dueDates, markers }) =>
 
 /** Tells whether anything but its time connects `turn` to `todo`. "We danced until two" after the party is chatter. */
 function hasLinkEvidence(todo, turn) {
-  const { markers, acts, terms, pastVerbs, dueDates } = turn;
+  const { markers, acts, pastVerbs, dueDates } = turn;
   return (
     dueDates.length > 0 ||
     todo.status === 'requested' ||
     acts.some(isLikely) ||
     hasReportMarker(markers) ||
-    todo.terms.hasAny(terms) ||
-    sharesConcept(todo, turn) ||
-    measureMaxVerbSimilarity(todo, pastVerbs) > 0
+    todo.terms.hasAny(turn.terms) ||
+    measureMaxVerbSimilarity(todo, pastVerbs) > 0 ||
+    sharesConcept(todo, turn)
   );
 }
 
@@ -132,6 +132,8 @@ function canBeAbout(context, todo, turn, maxOverlap) {
 
 /** Links what the sender of `turn` says about their own `todos`: "sure", "can't", "not yet", "done". */
 export function linkProgress(context, turn, todos) {
+  const mayChange = (todo) => todo.status === 'requested' || isStateReport(todo, turn);
+  if (!isReport(turn) && turn.acts.length === 0 && !todos.some(mayChange)) return;
   const maxOverlap = context.store.measureMaxOverlap(todos, turn.terms);
   for (const todo of todos) {
     if (!canBeAbout(context, todo, turn, maxOverlap)) continue;
@@ -143,26 +145,25 @@ export function linkProgress(context, turn, todos) {
   }
 }
 
-function findReportedTodo(store, message, { pastVerbs, terms }) {
-  const isReported = (todo) =>
-    (todo.isCalledFor || todo.isReleased) &&
-    isOfOther(todo, message) &&
-    isVacant(todo) &&
-    isLikely(todo) &&
+/** Tells whether `utterance` names `todo`, and has its verb in the past tense. */
+function reportsTodo(store, todo, utterance) {
+  const { pastVerbs, markers, sentence } = utterance;
+  return (
     pastVerbs.some((verb) => verb.lemma === todo.mainAct.action.lemma) &&
-    store.measureOverlap(todo, terms) >= 1;
-  return store.listNamedTodos(message, terms).find(isReported);
+    !sentence.isQuestion &&
+    !markers.incomplete &&
+    store.measureOverlap(todo, utterance.terms) >= 1
+  );
 }
 
 /** Links "I fixed the gate" to a task that nobody was known to have taken. Returns whether it did. */
 export function linkUnannouncedCompletion({ store }, { message, utterances }) {
-  for (const utterance of utterances) {
-    const { pastVerbs, markers, sentence } = utterance;
-    if (pastVerbs.length === 0 || sentence.isQuestion || markers.incomplete) continue;
-    const todo = findReportedTodo(store, message, utterance);
-    if (!todo) continue;
-    if (todo.status === 'requested') store.cite(todo, sentence);
-    else acceptTodo(store, todo, sentence);
+  for (const todo of store.listNamedTodos(message, message.terms)) {
+    const isUntaken = (todo.isCalledFor || todo.isReleased) && isVacant(todo) && isOfOther(todo, message);
+    const report = isUntaken && isLikely(todo) && utterances.find((utterance) => reportsTodo(store, todo, utterance));
+    if (!report) continue;
+    if (todo.status === 'requested') store.cite(todo, report.sentence);
+    else acceptTodo(store, todo, report.sentence);
     todo.status = 'done';
     return true;
   }

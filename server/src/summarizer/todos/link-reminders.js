@@ -2,7 +2,7 @@ import { isDeadline } from '../acts/dates.js';
 import { isContinuation } from './context.js';
 import { addReminderFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
-import { isInReplyRange, isOfOther, isPlausible, sharesConcept } from './todo.js';
+import { isInReplyRange, isOfOther, isPlausible, isVacant, sharesConcept } from './todo.js';
 
 const hasReminderMarker = (markers) =>
   markers.reminder || markers.extension || markers.volunteerCall || markers.payment;
@@ -11,6 +11,20 @@ export const mayRemind = ({ markers, dueDates }) => dueDates.length > 0 || hasRe
 
 const isByRequester = (todo, message) =>
   todo.message.sender === message.sender || isContinuation(todo.lastMessage, message);
+
+/** Long after a task that needs no volunteer, one shared word from a bystander is a coincidence. */
+function isNamedIn(store, todo, turn) {
+  const { message, terms } = turn;
+  const overlap = store.measureOverlap(todo, terms);
+  if (overlap === 0) return false;
+  return (
+    overlap > 1 ||
+    isVacant(todo) ||
+    isInReplyRange(todo, message) ||
+    isByRequester(todo, message) ||
+    sharesConcept(todo, turn)
+  );
+}
 
 /** Tells whether the requester of `todo` refers to it without its name: "two drivers missing", "last day tomorrow!". */
 function isImpliedByRequester(todo, turn) {
@@ -32,7 +46,7 @@ function listRemindedTodos({ store, occasions }, turn) {
   const isReminded = (todo) =>
     isPlausible(todo) &&
     isOfOther(todo, message) &&
-    (todo.terms.hasAny(terms) || isImpliedByRequester(todo, turn)) &&
+    (isNamedIn(store, todo, turn) || isImpliedByRequester(todo, turn)) &&
     (turn.utterances.length === 1 || !hasOtherSubject(findRelevantUtterance(store, todo, turn)));
   return store.findCandidates(message, terms, turn.concepts).filter(isReminded);
 }

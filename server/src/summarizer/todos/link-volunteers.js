@@ -55,10 +55,11 @@ export function linkItemNumber({ store }, { message }) {
 /**
  * Tells whether `turn` is short and plain enough to claim a needed thing by naming it: "bread's mine", "צידנית יש לי".
  */
-function mayClaimByName({ message, markers, terms }) {
+function mayClaimByName({ message, markers }) {
+  const { terms } = message;
   const mentionsSelf = markers.possession || markers.self;
   const isShort = mentionsSelf ? terms.length <= MAX_CLAIM_TERM_COUNT : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
-  return terms.length > 0 && isShort && !message.sentences[0].isQuestion && !hasDoubtMarker(markers);
+  return isShort && terms.length > 0 && !hasDoubtMarker(markers) && !message.sentences[0].isQuestion;
 }
 
 /** Tells whether `turn` is little more than "me", and the call for `todo` is the latest. */
@@ -86,7 +87,11 @@ function chooseAcceptedTodo(context, turn, isAvailable) {
     .findCandidates(turn.message, turn.terms, turn.concepts)
     .filter((todo) => isOfOther(todo, turn.message) && isAvailable(todo));
   const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
-  const options = todos.filter((todo) => isInReplyRange(todo, turn.message) || todo.terms.hasAny(turn.terms));
+  const options = todos.filter(
+    (todo) =>
+      todo.terms.hasAny(turn.terms) ||
+      (isInReplyRange(todo, turn.message) && (isVacant(todo) || isNear(todo, turn.message))),
+  );
   const addFeatures = (sum, todo) => addVolunteerFeatures(sum, context, todo, turn, maxOverlap);
   return model.choose('acceptance', turn, options, addFeatures, MIN_ACCEPTANCE_SCORE);
 }
@@ -94,12 +99,12 @@ function chooseAcceptedTodo(context, turn, isAvailable) {
 /** Returns the vacant to-do that `turn` takes without a doubt, or undefined. */
 function findClaimedTodo(context, turn) {
   const { store } = context;
-  const { message, terms } = turn;
+  const { message } = turn;
   const mayBeClaim = mayClaimByName(turn);
   const isVacancy = (todo) =>
     isVacant(todo) && isPlausible(todo) && isOfOther(todo, message) && todo.message.sender !== message.sender;
   const isClaimed = (todo) =>
-    (mayBeClaim && todo.acts[0].type !== 'request' && todo.terms.hasAny(terms)) ||
+    (mayBeClaim && todo.terms.hasAny(message.terms) && todo.acts[0].type !== 'request') ||
     (todo.isCalledFor && (isBareAcceptance(store, todo, turn) || isThankedOffer(context, todo, turn)));
   return store.findRecentTodo(message, (todo) => isClaimed(todo) && isVacancy(todo));
 }
@@ -131,6 +136,7 @@ export function linkOpeningAcceptance(context, turn) {
 
 /** Reads a bare "Kim?" as asking that member to take the task that has just been left open. */
 export function linkNomination({ store, chat }, { message, utterances }) {
+  if (store.listTodosCitingPrevious(message).length === 0 && store.listTodosCiting(message).length === 0) return;
   const utterance = getLast(utterances);
   const { sentence, acts } = utterance;
   if (!sentence.hasQuestionMark || acts.length > 0 || utterance.terms.length > MAX_NAME_TERM_COUNT) return;

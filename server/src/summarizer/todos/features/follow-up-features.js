@@ -56,7 +56,7 @@ function isWithdrawal(context, turn) {
 }
 
 /** Tells whether `turn` opens by stating where or how the object of `todo` is: "the tank is full", "השקים בחצר". */
-function isStateReport(todo, { message, markers, acts, dueDates }) {
+export function isStateReport(todo, { message, markers, acts, dueDates }) {
   const { terms } = message.sentences[0];
   return (
     terms.length > 0 &&
