@@ -1,7 +1,7 @@
 import { PRECEDING_WORDS } from '../acts/cues.js';
 import { addDays, DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { mapArray } from '../text/collections.js';
-import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { matchPhraseAt } from '../text/phrases.js';
 import { canBeFor, countDaysToWeekday, listOccasionReferences, namesOccasion } from './occasions.js';
 
 /**
@@ -44,7 +44,7 @@ function findMovedOccasion({ occasions }, todo, { date, sentence, position }) {
 /** Resolves "the Friday before" or "עד שישי שלפני" against the nearest later event. Returns null for another date. */
 function resolveWeekdayBefore({ occasions }, todo, { date, sentence }) {
   const { tokens, language } = sentence;
-  if (date.kind !== 'weekday' || !hasPhrase(tokens, PRECEDING_WORDS)) return null;
+  if (date.kind !== 'weekday') return null;
   const match = matchPhraseAt(tokens, tokens.findLastIndex((token) => token.date === date) + 1, PRECEDING_WORDS);
   const isAdverb = match && (language === 'he' || tokens[match.start].separator !== ' ');
   const occasion = isAdverb && occasions.findNearest(todo.message, (other) => other.dayNumber > date.dayNumber);

@@ -91,7 +91,7 @@ function chooseOption(context, todo, statedDates) {
     context.model.chooseByOutcome(
       'dueDate',
       todo,
-      statedOptions.concat(occasionOptions),
+      [...statedOptions, ...occasionOptions],
       addFeatures,
       minScore,
       ({ day }) => day,

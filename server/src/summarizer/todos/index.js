@@ -3,6 +3,7 @@ import { measureBanterLevel } from '../text/banter.js';
 import { buildItem } from '../text/build-item.js';
 import { appendToGroup } from '../text/collections.js';
 import { createModel } from '../text/model.js';
+import { getWordAt } from '../text/tokens.js';
 import { isShortChat } from './context.js';
 import { buildDetail } from './detail.js';
 import { getFinalDueDate } from './due-date.js';
@@ -27,7 +28,7 @@ function isClearRequest({ isClear, form, addressee, utterance }) {
 
 /** "יש להצטייד בכובע" */
 const isFormalInstruction = ({ action: { clause, verbToken } }) =>
-  clause.tokens[clause.tokens.indexOf(verbToken) - 1]?.normalized === 'יש';
+  verbToken?.language === 'he' && getWordAt(clause.tokens, clause.tokens.indexOf(verbToken) - 1) === 'יש';
 
 const isCertainAct = (act) => act.isCertain || (act.isClear && isFormalInstruction(act));
 

@@ -156,7 +156,7 @@ export class OccasionIndex {
   }
 
   /** Returns the upcoming Occasion that satisfies `isMatch` and whose messages are nearest to `message`, or null. */
-  findNearest(message, isMatch = Boolean) {
+  findNearest(message, isMatch = () => true) {
     const getProximity = (occasion) => (isMatch(occasion) ? -measureOccasionDistance(occasion, message) : -Infinity);
     return findBest(this.listUpcoming(message), getProximity, -Infinity);
   }

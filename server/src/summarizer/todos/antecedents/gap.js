@@ -66,7 +66,7 @@ function hasNoun(tokens, start, end) {
 function findPronounGap(tokens, phrase, followsObject) {
   const start = skipPhrases(tokens, phrase.start, VERB_COMPLEMENTS);
   for (let index = start; index < phrase.end; index++) {
-    const pronoun = matchPronounAt(tokens, index);
+    const pronoun = tokens[index].term === null && matchPronounAt(tokens, index);
     if (!pronoun) continue;
     const gap = createGap(tokens, phrase, pronoun);
     if (PERSONAL_CLASSES.includes(gap.pronounClass)) return tokens.slice(0, index).some(isName) ? null : gap;

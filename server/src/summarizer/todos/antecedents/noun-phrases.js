@@ -77,7 +77,8 @@ function isNounAt(tokens, index) {
   const token = tokens[index];
   if (!token.term) return false;
   const isPredicate = matchPhraseAt(tokens, index, PREDICATES) !== null || isInflectedVerb(token);
-  if (isPredicate ? !isModifierAt(tokens, index) : matchPhraseBefore(tokens, index + 1, MODALS)) return false;
+  if (isPredicate ? !isModifierAt(tokens, index) : matchPhraseAt(tokens, index, MODALS)?.end === index + 1)
+    return false;
   return !matchPhraseAt(tokens, index, CURRENCIES) && !isDescriptionAt(tokens, index) && !isParticipleAt(tokens, index);
 }
 

@@ -74,21 +74,21 @@ function addOptions(context, search, sentence, position, distance, endOffset = s
   }
 }
 
+const mayStandForPerson = (gap) => gap !== null && (requiresPerson(gap) || gap.objectClass === 'counterpart');
+
 const isAdjacentTaskNoun = ({ phrase, position, distance }) =>
   phrase.kind !== null && distance === 0 && position !== 'earlierMessage';
 
 /**
  * Tells whether `sentence`, of an earlier message, can change the result of a Search: it has a further mention of an
- * option, or a task noun that can win. An unlisted noun there wins only if the search `acceptsAnyNoun`.
+ * option, or a noun that can win.
  */
-function isRelevant({ act, options }, sentence, acceptsAnyNoun) {
-  if (acceptsAnyNoun) return true;
+function isRelevant({ act, gap, minScore, options }, sentence) {
+  if (minScore <= MAX_DISTANT_SCORE && (options.length === 0 || mayStandForPerson(gap))) return true;
   for (const { phrase } of options) if (sentence.terms.includes(phrase.head.term)) return true;
   const isOtherTaskNoun = (token) => getTaskNounKind(token) !== null && !act.action.terms.includes(token.term);
   return !options.some(isAdjacentTaskNoun) && sentence.tokens.some(isOtherTaskNoun);
 }
-
-const mayStandForPerson = (gap) => gap !== null && (requiresPerson(gap) || gap.objectClass === 'counterpart');
 
 function addLaterOptions(context, search) {
   const { sources } = search.todo;
@@ -103,18 +103,16 @@ function addLaterOptions(context, search) {
 export function collectOptions(context, search) {
   const { clause, verbToken, tokens } = search.act.action;
   const { sentence, message } = clause;
-  const isStrict = search.minScore > MAX_DISTANT_SCORE;
-  const maxDistance = isStrict ? NEAR_SENTENCE_COUNT : FAR_SENTENCE_COUNT;
+  const maxDistance = search.minScore > MAX_DISTANT_SCORE ? NEAR_SENTENCE_COUNT : FAR_SENTENCE_COUNT;
   addOptions(context, search, sentence, 'sameSentence', 0, (verbToken ?? getTokenAt(tokens, 0) ?? clause).startOffset);
   let distance = 0;
   for (; distance < sentence.index && distance < maxDistance; distance++)
     addOptions(context, search, message.sentences[sentence.index - distance - 1], 'sameMessage', distance);
   addLaterOptions(context, search);
   if (search.isLocal || distance === maxDistance) return;
-  const acceptsAnyNoun = !isStrict && (search.options.length === 0 || mayStandForPerson(search.gap));
   const preceding = listPrecedingSentences(context, sentence, maxDistance);
   for (; distance < preceding.length; distance++) {
-    if (isRelevant(search, preceding[distance], acceptsAnyNoun))
+    if (isRelevant(search, preceding[distance]))
       addOptions(context, search, preceding[distance], 'earlierMessage', distance);
   }
 }

@@ -1,4 +1,3 @@
-import { hasNounClass } from '../../acts/task-nouns.js';
 import { isSameLine } from '../../text/spans.js';
 import { isPerson } from '../antecedents/constraints.js';
 
@@ -18,12 +17,6 @@ const OBJECT_KINDS = {
   transport: ['supply', 'food'],
 };
 const HEBREW_FEMININE_ENDING = /[הת]$/;
-
-/** Returns the Hebrew prefix letter next to the stem of a token, if it has one. */
-function getInnerPrefix({ normalized, word }) {
-  const stemOffset = normalized.indexOf(word.stem.slice(0, -1));
-  return stemOffset > 0 ? normalized[stemOffset - 1] : null;
-}
 
 /** Checks the agreement that `canFillGap` cannot require, as a list is plural and an ending may mislead. */
 function agreesWithPronoun({ isPlural, head, referent }, pronounClass) {
@@ -45,25 +38,14 @@ function isInOtherSource({ sources }, { sentence, tokens }) {
   return false;
 }
 
-function hasVerb({ tokens }, lemma) {
-  for (let index = 0; index < tokens.length; index++) {
-    const { verbs } = tokens[index];
-    if (verbs.length > 0 && verbs[0].lemma === lemma) return true;
-  }
-  return false;
-}
-
 /** Adds the features of `phrase` itself. */
 function addPhraseFeatures(sum, phrase) {
   const { weights } = sum;
   const { tokens, head, kind, referent, hasDeterminer } = phrase;
   sum.addCategory(weights.length, String(Math.min(tokens.length, MAX_COUNTED_LENGTH)));
   sum.addCategory(weights.referent, referent);
-  if (head.language === 'he') sum.addCategory(weights.prefix, getInnerPrefix(head));
   sum.addIf(weights.hasDeterminer, hasDeterminer);
-  sum.addIf(weights.isRelational, hasNounClass(head, 'relational'));
   sum.addIf(weights.followsPreposition, phrase.followsPreposition);
-  sum.addIf(weights.isPlace, phrase.isPlace);
   sum.addIf(weights.isTaskNoun, kind !== null);
   sum.addIf(weights.isBareWord, kind === null && !hasDeterminer && referent === 'thing');
   sum.addIf(weights.mayBeVerb, head.verbs.length > 0);
@@ -90,26 +72,18 @@ function addMentionFeatures(sum, { chat: { termIndex }, occasions }, { todo, opt
   );
 }
 
-/** Adds where an option is relative to the `action` and the sources of `todo`. */
-function addPositionFeatures(
-  sum,
-  { store },
-  todo,
-  { clause, lemma },
-  { phrase: { sentence, head }, position, distance, rank },
-) {
+/** Adds where an option is relative to the `clause` of the act and to the sources of `todo`. */
+function addPositionFeatures(sum, { store }, todo, clause, { phrase: { sentence, head }, position, distance, rank }) {
   const { weights } = sum;
   const { message } = sentence;
   const isTakenByOther = (other) => other !== todo && other.assignee && other.terms.has(head.term);
   sum.addCategory(weights.position, position);
   sum.add(weights.distance, Math.log1p(distance));
-  sum.addIf(weights.sharesVerb, position !== 'sameSentence' && lemma !== null && hasVerb(sentence, lemma));
   sum.addIf(weights.isInOtherLine, position === 'sameMessage' && !isSameLine(sentence, clause));
   sum.addIf(
     weights.isInAdjacentClause,
     position === 'sameSentence' && head.startOffset >= sentence.clauses[Math.max(clause.index - 1, 0)].startOffset,
   );
-  sum.addIf(weights.isFirst, rank === 0);
   sum.addIf(weights.opensMessage, rank === 0 && sentence.index === 0);
   sum.addIf(
     weights.opensReport,
@@ -131,7 +105,7 @@ export function addAntecedentFeatures(sum, context, search, option) {
   const { category } = gap?.verb ?? act.action;
   addPhraseFeatures(sum, phrase);
   addMentionFeatures(sum, context, search, phrase);
-  addPositionFeatures(sum, context, todo, act.action, option);
+  addPositionFeatures(sum, context, todo, act.action.clause, option);
   sum.addIf(weights.fitsVerb, phrase.kind !== null && OBJECT_KINDS[category]?.includes(phrase.kind));
   sum.addIf(weights.isPassenger, category === 'transport' && isPerson(phrase));
   if (gap?.pronounClass)

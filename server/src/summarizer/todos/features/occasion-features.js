@@ -43,7 +43,6 @@ function addNameFeatures(sum, context, { message, acts }, { occasion, isNamedInP
     weights.isNamedNearby,
     termIndex.hasMessage(mainTerm, index - NEARBY_MESSAGE_COUNT, index + NEARBY_MESSAGE_COUNT),
   );
-  sum.add(weights.prominence, Math.log1p(termIndex.countMessages(mainTerm)) / 2);
 }
 
 /** Adds the features of the hypothesis that `todo` is for the event of an OccasionReference, and due on its day. */
@@ -71,13 +70,11 @@ export function addOccasionFeatures(sum, context, todo, reference, { statedDates
   sum.addIf(weights.isReferredTo, todo.refersToOccasion);
   addNameFeatures(sum, context, todo, reference, namedOccasions);
   // Where the two are in the chat
-  sum.addIf(weights.isInSameMessage, occasion.messageIndexes.includes(message.index));
   sum.addIf(weights.isNearest, reference.isNearest);
   sum.addIf(weights.followsEventMessage, followsEventMessage(context.chat, occasion, message));
   sum.add(weights.logNoticeDays, Math.log1p(Math.max(dayNumber - announcement.dayNumber, 0)) / 2);
   sum.addIf(weights.isAnnouncedLater, announcement.index > message.index);
   sum.addIf(weights.isActiveOnTheDay, isImminent(occasion, lastMessage));
-  sum.addIf(weights.isActiveAfterwards, dayNumber < lastMessage.dayNumber);
   sum.addIf(weights.hasStatedWeekday, reference.statedWeekday !== null);
   if (statedDates.length > 0) addDateFeatures(sum, occasion, statedDates);
 }

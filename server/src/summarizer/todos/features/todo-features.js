@@ -98,7 +98,6 @@ export function addWordingFeatures(sum, todo, act) {
   sum.addIf(weights.hasTaskNoun, action.nounKind !== null);
   sum.addIf(weights.isPayment, form === 'payment');
   sum.addIf(weights.isClaim, form === 'claim');
-  sum.addIf(weights.hasDate, action.clause.dates.length > 0);
   sum.addIf(weights.isBareImperative, form === 'imperative' && act.addressee === null);
   sum.addIf(weights.recurs, todo.sources.some(repeatsTerm));
 }
