@@ -311,3 +311,13 @@ describe('a verb or a particle after the event noun', () => {
     });
   }
 });
+
+describe('an event noun with a contracted verb, days after the announcement,', () => {
+  const PARTY = 'The party is on Saturday 14 Nov at 7pm in Victoria Park';
+
+  test('cancels the event before "off"', () => assert.equal(extractAfter(PARTY, "The party's off")[0].cancelled, true));
+
+  test("moves the event to the writer's home", () => {
+    assert.equal(extractAfter(PARTY, "The party's at my house")[0].place, "Dana's house");
+  });
+});

@@ -2,7 +2,7 @@ import * as enNames from '../languages/en/event-names.js';
 import * as en from '../languages/en/event-times.js';
 import * as heNames from '../languages/he/event-names.js';
 import * as he from '../languages/he/event-times.js';
-import { sumWeights } from '../text/weighted-sum.js';
+import { WeightedSum } from '../text/weighted-sum.js';
 import { compileBilingualPhrases, removePhrases } from '../text/phrases.js';
 import { collectTerms } from '../text/spans.js';
 import { repeatsDay } from './conversation.js';
@@ -24,7 +24,7 @@ const LINK = /https?:|www\./;
 const MAX_BROADCAST_TOKEN_COUNT = 500;
 
 /** The evidence for and against a mention being the announcement of a group event. */
-const MENTION_WEIGHTS = {
+const WEIGHTS = {
   category: { occasion: 3, meeting: 3, disruption: 3, themed: 2, activity: 2, appointment: 1.5, unlisted: 1 },
   isNamedElsewhere: -0.5,
   isNameInBackground: -1.5,
@@ -84,41 +84,34 @@ function isPlainStatement(mention) {
   return terms.every((term) => name.terms.includes(term) || getPlace(mention)?.terms.includes(term));
 }
 
-function describeName(mention) {
-  if (!mention.keyword) return null;
+function addNameFeatures(sum, mention) {
   const { category, isBackground, clause } = mention.keyword;
-  return {
-    category,
-    isNamedElsewhere: clause.sentence !== mention.anchor,
-    isNameInBackground: isBackground,
-    plainStatement: isPlainStatement(mention) && (mention.time ? 'timed' : 'allDay'),
-    owner: mention.name?.owner && (mention.name.owner.elderGender ? 'elder' : 'other'),
-  };
+  sum.addCategory(WEIGHTS.category, category);
+  sum.addIf(WEIGHTS.isNamedElsewhere, clause.sentence !== mention.anchor);
+  sum.addIf(WEIGHTS.isNameInBackground, isBackground);
+  sum.addCategory(WEIGHTS.plainStatement, isPlainStatement(mention) && (mention.time ? 'timed' : 'allDay'));
+  sum.addCategory(WEIGHTS.owner, mention.name?.owner && (mention.name.owner.elderGender ? 'elder' : 'other'));
 }
 
-function describeDetails(mention) {
+function addDetailFeatures(sum, mention) {
   const { act, day, time, keyword, message, isDateOpen } = mention;
-  return {
-    hasExplicitDay: day && isExplicitDay(day),
-    hasQualifiedWeekday: day?.kind === 'qualifiedWeekday',
-    hasVagueDay: day && isVagueDay(day),
-    hasDayRange: day?.endValue && !time,
-    isDateOpen: isDateOpen && !day,
-    isToday: day && act !== 'cancellation' && day.dayNumber === message.dayNumber,
-    hasTime: time !== null,
-    isDateConflict: day && !time && !isDisruption(keyword) && repeatsDay(mention),
-  };
+  sum.addIf(WEIGHTS.hasExplicitDay, day && isExplicitDay(day));
+  sum.addIf(WEIGHTS.hasQualifiedWeekday, day?.kind === 'qualifiedWeekday');
+  sum.addIf(WEIGHTS.hasVagueDay, day && isVagueDay(day));
+  sum.addIf(WEIGHTS.hasDayRange, day?.endValue && !time);
+  sum.addIf(WEIGHTS.isDateOpen, isDateOpen && !day);
+  sum.addIf(WEIGHTS.isToday, day && act !== 'cancellation' && day.dayNumber === message.dayNumber);
+  sum.addIf(WEIGHTS.hasTime, time !== null);
+  sum.addIf(WEIGHTS.isDateConflict, day && !time && !isDisruption(keyword) && repeatsDay(mention));
 }
 
-function describePlace(mention) {
+function addPlaceFeatures(sum, mention) {
   const { time, passageCues } = mention;
   const place = getPlace(mention);
   const hasPlace = place !== null && place.confidence >= CONFIDENCE.LIKELY;
-  return {
-    hasPlace,
-    isHostedByWriter: Boolean(time && place?.host),
-    isOnScreen: passageCues.screen && !hasPlace && !passageCues.invitation,
-  };
+  sum.addIf(WEIGHTS.hasPlace, hasPlace);
+  sum.addIf(WEIGHTS.isHostedByWriter, Boolean(time && place?.host));
+  sum.addIf(WEIGHTS.isOnScreen, passageCues.screen && !hasPlace && !passageCues.invitation);
 }
 
 /** In "saw it on Sunday" the weekday is the last one, although the date stage reads it as the next. */
@@ -138,41 +131,40 @@ function isBroadcast({ message, sentences, keyword, passageCues }) {
   return cues.advert || ((cues.salesTalk || cues.timetable) && !isGroupNotice);
 }
 
-function describeWording(mention) {
+function addWordingFeatures(sum, mention) {
   const { message, anchor, keyword, act, passageCues } = mention;
   const cues = findLeadingCues(anchor, mention.cues);
-  return {
-    isEventCard: mention.isEventCard,
-    isAnswer: mention.isAnswer,
-    isTripTransport: mention.isTripTransport,
-    isAnnounced: passageCues.announcement || passageCues.start,
-    invitesGroup: passageCues.invitation,
-    isConfirmed: passageCues.confirmation,
-    isChange: act === 'change',
-    isCancellation: act === 'cancellation' && keyword !== null,
-    isQuestion: isPlanQuestioned(anchor),
-    isHypothetical: cues.hypothetical,
-    isPersonal: cues.personal,
-    isPrivatePlan: act !== 'change' && !mention.cues.invitation && statesPrivatePlan(anchor),
-    isComplaint: act === 'statement' && passageCues.complaint,
-    isWithdrawal: act === 'withdrawal',
-    isTask: cues.task,
-    isPast: isPastReport(mention, cues),
-    isRoutine: cues.routine,
-    isUsualHours: cues.routine && isDailyHours(keyword),
-    isJoke: passageCues.joke,
-    hasLink: LINK.test(message.text),
-    isBroadcast: isBroadcast(mention),
-  };
+  sum.addIf(WEIGHTS.isEventCard, mention.isEventCard);
+  sum.addIf(WEIGHTS.isAnswer, mention.isAnswer);
+  sum.addIf(WEIGHTS.isTripTransport, mention.isTripTransport);
+  sum.addIf(WEIGHTS.isAnnounced, passageCues.announcement || passageCues.start);
+  sum.addIf(WEIGHTS.invitesGroup, passageCues.invitation);
+  sum.addIf(WEIGHTS.isConfirmed, passageCues.confirmation);
+  sum.addIf(WEIGHTS.isChange, act === 'change');
+  sum.addIf(WEIGHTS.isCancellation, act === 'cancellation' && keyword !== null);
+  sum.addIf(WEIGHTS.isQuestion, isPlanQuestioned(anchor));
+  sum.addIf(WEIGHTS.isHypothetical, cues.hypothetical);
+  sum.addIf(WEIGHTS.isPersonal, cues.personal);
+  sum.addIf(WEIGHTS.isPrivatePlan, act !== 'change' && !mention.cues.invitation && statesPrivatePlan(anchor));
+  sum.addIf(WEIGHTS.isComplaint, act === 'statement' && passageCues.complaint);
+  sum.addIf(WEIGHTS.isWithdrawal, act === 'withdrawal');
+  sum.addIf(WEIGHTS.isTask, cues.task);
+  sum.addIf(WEIGHTS.isPast, isPastReport(mention, cues));
+  sum.addIf(WEIGHTS.isRoutine, cues.routine);
+  sum.addIf(WEIGHTS.isUsualHours, cues.routine && isDailyHours(keyword));
+  sum.addIf(WEIGHTS.isJoke, passageCues.joke);
+  sum.addIf(WEIGHTS.hasLink, LINK.test(message.text));
+  sum.addIf(WEIGHTS.isBroadcast, isBroadcast(mention));
 }
 
 /** Returns the score of `mention`, or -Infinity if no place can raise it to `minScore`. */
 export function scoreMention(mention, minScore) {
-  const score = sumWeights(MENTION_WEIGHTS, {
-    name: describeName(mention),
-    details: describeDetails(mention),
-    wording: describeWording(mention),
-  });
-  const maxPlaceScore = MENTION_WEIGHTS.hasPlace + (mention.time ? MENTION_WEIGHTS.isHostedByWriter : 0);
-  return score + maxPlaceScore < minScore ? -Infinity : score + sumWeights(MENTION_WEIGHTS, describePlace(mention));
+  const sum = new WeightedSum(WEIGHTS);
+  if (mention.keyword) addNameFeatures(sum, mention);
+  addDetailFeatures(sum, mention);
+  addWordingFeatures(sum, mention);
+  const maxPlaceScore = WEIGHTS.hasPlace + (mention.time ? WEIGHTS.isHostedByWriter : 0);
+  if (sum.total + maxPlaceScore < minScore) return -Infinity;
+  addPlaceFeatures(sum, mention);
+  return sum.total;
 }

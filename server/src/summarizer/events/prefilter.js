@@ -18,6 +18,7 @@ import { CONFIDENCE } from './places/place.js';
 import { limitSentences } from './sentences.js';
 import { isShortStatement, locatesEvent } from './venue-statements.js';
 import { isSharedPlace } from './whatsapp-messages.js';
+import { POSSESSIVE_ENDING } from './words.js';
 
 const listCues = (...labels) => labels.flatMap((label) => [...en.EVENT_CUES[label], ...he.EVENT_CUES[label]]);
 
@@ -26,12 +27,8 @@ const TRIGGERS = compilePhrases(
   {
     update: listCues('rescheduling', 'relocation', 'cancellation'),
     ...CONCEPT_PHRASES,
-    withdrawal: [
-      ...en.WITHDRAWAL_VERBS,
-      ...he.WITHDRAWAL_VERBS,
-      ...enNames.CANCELLATION_ENDINGS,
-      ...heNames.CANCELLATION_ENDINGS,
-    ],
+    withdrawal: [...en.WITHDRAWAL_VERBS, ...he.WITHDRAWAL_VERBS],
+    predicate: [...enNames.CANCELLATION_ENDINGS, ...heNames.CANCELLATION_ENDINGS, ...enNames.OWN_HOME_OPENINGS],
     alteration: listCues('alteration'),
     outcome: listCues('confirmation', 'obstacle'),
     openDate: [en, he].flatMap(({ OPEN_DATE_WORDS }) => [...OPEN_DATE_WORDS.dateNoun, ...OPEN_DATE_WORDS.indefinite]),
@@ -48,16 +45,26 @@ const isUnsettled = ({ isProposal, isCancelled, name }) => isProposal || isCance
 const statesPostponement = ({ tokens, message }) =>
   hasDateWord(tokens) && findPostponement(message.text, tokens) !== null;
 const lacksPlace = ({ place }) => !place || place.confidence === CONFIDENCE.GUESSED;
+const followsContractedNoun = (tokens, index) =>
+  index > 0 && tokens[index - 1].term !== null && POSSESSIVE_ENDING.test(tokens[index - 1].text);
 
-/** Returns the Flags of the kinds of trigger among `matches`. "Friday night" and a count are none. */
+/** Returns the key of NO_TRIGGERS for `match`, or null for "Friday night", "show off" and a count. */
+function classifyTrigger(match, tokens, followsKeyword) {
+  const { label, start } = match;
+  if (label === 'hour') return mayBeBareHour(tokens, start) ? label : null;
+  if (label === 'predicate') return followsKeyword || followsContractedNoun(tokens, start) ? 'update' : null;
+  if (label in NO_TRIGGERS) return label;
+  return isTimeOfDay(tokens, match) ? null : 'keyword';
+}
+
+/** Returns the Flags of the kinds of trigger among `matches`. */
 function classifyTriggers(matches, tokens) {
-  const kinds = [];
-  for (const match of matches) {
-    const kind = match.label in NO_TRIGGERS ? match.label : 'keyword';
-    if (kind === 'hour' ? mayBeBareHour(tokens, match.start) : kind !== 'keyword' || !isTimeOfDay(tokens, match))
-      kinds.push(kind);
+  let triggers = NO_TRIGGERS;
+  for (let index = 0; index < matches.length; index++) {
+    const kind = classifyTrigger(matches[index], tokens, triggers.keyword);
+    if (kind !== null && !triggers[kind]) triggers = addFlags(triggers, [kind]);
   }
-  return kinds.length > 0 ? addFlags(NO_TRIGGERS, kinds) : NO_TRIGGERS;
+  return triggers;
 }
 
 const isPossibleUpdate = (triggers) => triggers.withdrawal || triggers.alteration || triggers.outcome;
@@ -82,8 +89,7 @@ function mayAddToNamedEvent(message, matches, openEvents, chat) {
   const { tokens, clauses } = message;
   const keys = [];
   for (const match of matches)
-    if (!(match.label in NO_TRIGGERS) && !isTimeOfDay(tokens, match))
-      keys.push(match.label, tokens[match.end - 1].term);
+    if (classifyTrigger(match, tokens, false) === 'keyword') keys.push(match.label, tokens[match.end - 1].term);
   const events = openEvents.listByNameKeys(keys);
   if (events.length === 0) return false;
   if (events.some(isDoubtful) || matches.some(({ start }) => followsNegation(tokens, start))) return true;

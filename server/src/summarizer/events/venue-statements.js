@@ -1,9 +1,9 @@
 // Reads a message that says nothing but where an event is: "the party is at my house", "זה אצלי".
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compileBilingualPhrases, findPhrase } from '../text/phrases.js';
+import { compileBilingualPhrases, hasPhrase } from '../text/phrases.js';
 import { sharesConcept } from './concepts.js';
-import { findPrecedingMessage } from './conversation.js';
+import { findPrecedingMessage, isSameConversation } from './conversation.js';
 import { findReplyCues, isNegation } from './cues.js';
 import { isContentWord } from './names/name-words.js';
 import { getPlace } from './places/select.js';
@@ -23,7 +23,8 @@ export function isShortStatement({ terms, dates, sentences }) {
 
 /** Matches a `message` such as "it's at my house" if the last thing that the chat named is `event`, which is optional. */
 export function locatesEvent(message, event, chat) {
-  if (!event || !isShortStatement(message) || !findPhrase(message.tokens, VENUE_OPENINGS)) return false;
+  if (!event || !isSameConversation(event.lastMessage, message) || !isShortStatement(message)) return false;
+  if (!hasPhrase(message.tokens, VENUE_OPENINGS)) return false;
   const isAntecedent = (earlier) => earlier === event.lastMessage || hasOwnSubject(earlier);
   return findPrecedingMessage(message, chat, isAntecedent) === event.lastMessage;
 }

@@ -10,8 +10,8 @@ const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;
 const HEBREW_DEFINITE_ADJECTIVE = /^ה(?:.{3,}ית?|(?:חדש|יש[ןנ]|גדול|קט[ןנ]|ראשו[ןנ]|אחרו[ןנ]|קבוע)ה?|משותפ?[ףת])$/;
 const TITLE_ABBREVIATION = /^(?:St|Dr|Mrs?|Ms|Mt|vs)$/;
 
-export function isCapitalized(token) {
-  return CAPITALIZED.test(token.text);
+export function isCapitalized({ text, normalized }) {
+  return text !== normalized && CAPITALIZED.test(text);
 }
 
 /** Returns ה if a noun that loses its `prefix` still needs the article, as באולם החדש does for its adjective. */

@@ -78,6 +78,8 @@ export const DAY_COPULAS = parseList('is also? a, will be a');
 export const NEGATIONS = parseList('no');
 /** These cancel the event that is their subject, if they have no complement. */
 export const CANCELLATION_ENDINGS = parseList('are? off');
+/** After a noun with a contracted verb, these say that it is at the writer's home. */
+export const OWN_HOME_OPENINGS = parseList('at mine|ours|my|our');
 /** These introduce the reason for a cancellation. */
 export const REASON_MARKERS = parseList('because of|it|its|the, due|owing to');
 /** These say which occurrence is cancelled without giving its date. */
