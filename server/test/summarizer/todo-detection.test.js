@@ -112,6 +112,24 @@ describe('no task', () => {
   }
 });
 
+test('does not take the announcement of a cancelled event for a task', () => {
+  const todos = extractTodosFrom([
+    ['Dana', 'Practice on Thursday at 7pm at the park'],
+    ['Dana', 'practice off'],
+  ]);
+
+  assert.deepEqual(todos, []);
+});
+
+test('does not take the move of an event to a weekday for a task', () => {
+  const todos = extractTodosFrom([
+    ['Dana', 'Team meeting on Monday at 7pm in the library'],
+    ['Dana', 'We need to move the meeting to Wednesday'],
+  ]);
+
+  assert.deepEqual(todos, []);
+});
+
 test('keeps the amount and the link in the detail', () => {
   const [todo] = extractFromText('Hi all!\nPlease pay £8 per child by Friday\nhttps://pay.example/class');
 

@@ -130,6 +130,18 @@ describe('due date', () => {
     assert.equal(todo.dueAt, '2026-11-19');
   });
 
+  test('is that of an event that the task names, however many were announced since', () => {
+    const [todo] = extractTodosFrom([
+      ['Dana', 'The picnic is on 28 November at 11am'],
+      ['Noa', 'The concert is on 10 November at 7pm'],
+      ['Noa', 'The museum trip is on 12 November'],
+      ['Noa', 'The quiz night is on 17 November at 8pm'],
+      ['Tom', "I'll bring cups to the picnic"],
+    ]);
+
+    assert.equal(todo.dueAt, '2026-11-28');
+  });
+
   test('comes from the answer to a request', () => {
     const [todo] = extractTodosFrom([
       ['דנה', 'יוסי תוכל להתקשר לטכנאי?'],

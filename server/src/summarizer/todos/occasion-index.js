@@ -1,4 +1,4 @@
-import { getDate, getTime, parseDayNumber, parseTimeMs } from '../dates/wall-clock.js';
+import { DAYS_PER_WEEK, getDate, getTime, parseDayNumber, parseTimeMs } from '../dates/wall-clock.js';
 import { findKeywords } from '../events/keywords.js';
 import { findBest, flatMapArray, mapArray } from '../text/collections.js';
 import { TermSet } from '../text/term-set.js';
@@ -21,6 +21,7 @@ const MAX_LEAD_MESSAGE_COUNT = 30;
  * @property {number} lastDayNumber
  * @property {boolean} isMultiDay
  * @property {boolean} isHoliday
+ * @property {boolean} isCancelled No task is for such an event, but its announcement is still no task.
  * @property {number} expiryMs When it stops being upcoming.
  * @property {number[]} formerDayNumbers The days that its messages name before the final one: those it was moved from.
  * @property {TermSet} terms Those of its name and place.
@@ -54,6 +55,14 @@ function readName({ title, place }, sentences) {
   return { terms, keyword };
 }
 
+/** Returns the first of `sentences` that gives the day `dayNumber`, or undefined. */
+function findDateSentence(sentences, dayNumber) {
+  const isDay = (date) => date.dayNumber === dayNumber;
+  // In "move it to Tuesday", the event counts the weekday from its former day, and not from the message.
+  const isWeekday = (date) => date.kind === 'weekday' && (dayNumber - date.dayNumber) % DAYS_PER_WEEK === 0;
+  return sentences.find(({ dates }) => dates.some(isDay)) ?? sentences.findLast(({ dates }) => dates.some(isWeekday));
+}
+
 /** @returns {Occasion} */
 function createOccasion(chat, event) {
   const { title, startAt, endAt, sourceRefs } = event;
@@ -62,7 +71,7 @@ function createOccasion(chat, event) {
   const day = getDate(startAt);
   const sentences = listCitedSentences(chat, event);
   const { terms, keyword } = readName(event, sentences);
-  const dateSentence = sentences.find(({ dates }) => dates.some((date) => date.dayNumber === dayNumber));
+  const dateSentence = findDateSentence(sentences, dayNumber);
   const earlierSentences = sentences.filter(({ message }) => message.index < dateSentence?.message.index);
   return {
     title,
@@ -72,6 +81,7 @@ function createOccasion(chat, event) {
     category: keyword?.category ?? null,
     isMultiDay: lastDayNumber > dayNumber,
     isHoliday: sentences.some(({ dates }) => dates.some((date) => date.kind === 'holiday')),
+    isCancelled: Boolean(event.cancelled),
     lastDayNumber,
     formerDayNumbers: flatMapArray(earlierSentences, ({ dates }) => dates.map((date) => date.dayNumber)),
     terms,
@@ -124,12 +134,12 @@ export class OccasionIndex {
   #isDiscussedByMessage;
 
   constructor(chat, events) {
-    const occasions = events
-      .filter((event) => event.startAt && !event.cancelled)
-      .map((event) => createOccasion(chat, event))
+    const allOccasions = events.filter((event) => event.startAt).map((event) => createOccasion(chat, event));
+    const occasions = allOccasions
+      .filter((occasion) => !occasion.isCancelled)
       .reverse()
       .sort((left, right) => left.announcement.index - right.announcement.index);
-    this.#dateSentences = new Set(occasions.map((occasion) => occasion.dateSentence));
+    this.#dateSentences = new Set(allOccasions.map((occasion) => occasion.dateSentence));
     this.#formerDayNumbers = new Set(flatMapArray(occasions, (occasion) => occasion.formerDayNumbers));
     this.#upcomingByMessage = listUpcomingByMessage(chat.messages, occasions);
     this.#isDiscussedByMessage = new Uint8Array(chat.messages.length);
