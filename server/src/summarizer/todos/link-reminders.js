@@ -38,25 +38,26 @@ function isImpliedByRequester(todo, turn) {
 
 /** Returns the tasks of others that `turn` names, or that its sender raised, unless it is about something else. */
 function listRemindedTodos({ store, occasions }, turn) {
-  const { message, terms } = turn;
+  const { message } = turn;
   const hasOtherSubject = ({ acts, sentence }) =>
     acts.some((act) => act.isClear && act.action.category !== 'statement') ||
     sentence.clauses.some(occasions.isAnnouncement);
-  if (turn.utterances.every(hasOtherSubject)) return [];
+  const otherUtterances = turn.utterances.filter(hasOtherSubject);
+  if (otherUtterances.length === turn.utterances.length) return [];
   const isReminded = (todo) =>
     isPlausible(todo) &&
     isOfOther(todo, message) &&
     (isNamedIn(store, todo, turn) || isImpliedByRequester(todo, turn)) &&
-    (turn.utterances.length === 1 || !hasOtherSubject(findRelevantUtterance(store, todo, turn)));
-  return store.findCandidates(message, terms, turn.concepts).filter(isReminded);
+    (otherUtterances.length === 0 || !otherUtterances.includes(findRelevantUtterance(store, todo, turn)));
+  return store.findCandidates(message, turn.terms, turn.concepts).filter(isReminded);
 }
 
 /** Links reminders, extensions and afterthoughts. One message may have them for several tasks. */
 export function linkReminders(context, turn) {
   const { store, model } = context;
-  const { message, markers, terms } = turn;
   let options = listRemindedTodos(context, turn);
   if (options.length === 0) return;
+  const { message, markers, terms } = turn;
   const maxOverlap = store.measureMaxOverlap(options, terms);
   const addFeatures = (sum, todo) => addReminderFeatures(sum, context, todo, turn, maxOverlap);
   const isRenewedCall = (todo) =>

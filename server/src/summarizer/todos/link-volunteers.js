@@ -35,9 +35,9 @@ export function linkJoining({ store }, turn) {
   const isJoined = (todo) =>
     todo.isVolunteeredFor &&
     ((isExplicit && isNear(todo, message)) || (isInReplyRange(todo, message) && isFurtherOffer(store, todo, turn)));
-  const joined = store.findCandidates(message).filter(isJoined);
-  if (joined.length === 0 || joined.some((todo) => todo.assignee === message.sender)) return false;
-  acceptTodo(store, store.add(findCall(joined[0]) ?? joined[0].acts[0]), utterances[0].sentence);
+  const joined = store.findRecentTodo(message, isJoined);
+  if (!joined || joined.assignee === message.sender || store.listAssignedTodos(message).some(isJoined)) return false;
+  acceptTodo(store, store.add(findCall(joined) ?? joined.acts[0]), utterances[0].sentence);
   return true;
 }
 
@@ -102,7 +102,11 @@ function findClaimedTodo(context, turn) {
   const { message } = turn;
   const mayBeClaim = mayClaimByName(turn);
   const isVacancy = (todo) =>
-    isVacant(todo) && isPlausible(todo) && isOfOther(todo, message) && todo.message.sender !== message.sender;
+    isVacant(todo) &&
+    isPlausible(todo) &&
+    isInReplyRange(todo, message) &&
+    isOfOther(todo, message) &&
+    todo.message.sender !== message.sender;
   const isClaimed = (todo) =>
     (mayBeClaim && todo.terms.hasAny(message.terms) && todo.acts[0].type !== 'request') ||
     (todo.isCalledFor && (isBareAcceptance(store, todo, turn) || isThankedOffer(context, todo, turn)));

@@ -2,7 +2,7 @@ import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
 import { createFilledArray, getLast } from '../text/collections.js';
 import { DAY_MS } from '../text/time.js';
-import { createTodo, isInReplyRange, isLikely, isNear, isPlausible, setActs } from './todo.js';
+import { createTodo, isLikely, isNear, isPlausible, setActs } from './todo.js';
 
 const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
@@ -24,16 +24,24 @@ export class TodoStore {
   todos = [];
   /** Latest first, like the arrays of the indexes below. */
   #recentTodos = [];
-  #todosByTerm = new Map();
-  #todosByMember = new Map();
-  #todosByRequester = new Map();
+  #todosByTerm;
+  /** Indexed by the negated concept. */
+  #todosByConcept = [];
+  /** Indexed by `senderIndex`, like `#todosByRequester`. */
+  #todosByAssignee;
+  #todosByRequester;
   #todosByMessageIndex;
+  #indexesBySender;
   #searchCount = 0;
   #termIndex;
   #rareMessageCount;
   #occasions;
 
-  constructor({ messages, termIndex }, occasions) {
+  constructor({ messages, senders, termIndex, termLimit }, occasions) {
+    this.#todosByTerm = createFilledArray(termLimit, NO_TODOS);
+    this.#todosByAssignee = createFilledArray(senders.length, NO_TODOS);
+    this.#todosByRequester = createFilledArray(senders.length, NO_TODOS);
+    this.#indexesBySender = new Map(senders.map((sender, index) => [sender, index]));
     this.#todosByMessageIndex = createFilledArray(messages.length, NO_TODOS);
     this.#termIndex = termIndex;
     this.#rareMessageCount = Math.max(messages.length * RARE_TERM_SHARE, RARE_TERM_MESSAGE_COUNT);
@@ -43,7 +51,8 @@ export class TodoStore {
   add(act) {
     const todo = createTodo(act);
     this.todos.push(todo);
-    if (act.type !== 'commitment' && isPlausible(act)) indexTodo(this.#todosByRequester, todo.message.sender, todo);
+    if (act.type !== 'commitment' && isPlausible(act))
+      indexTodo(this.#todosByRequester, todo.message.senderIndex, todo);
     this.addAct(todo, act);
     return todo;
   }
@@ -59,15 +68,18 @@ export class TodoStore {
     );
     this.addTerms(todo, ownTerms.length > 0 ? ownTerms : action.terms);
     this.addContextTerms(todo, action.terms);
-    this.addTerms(todo, listConcepts(action.clause.tokens, action.category === 'pay'), todo.concepts);
+    for (const concept of listConcepts(action.clause.tokens, action.category === 'pay')) {
+      indexTodo(this.#todosByConcept, -concept, todo);
+      todo.concepts.add(concept);
+    }
     this.cite(todo, action.clause.sentence);
   }
 
-  /** Adds `terms` to `todo.terms` or `todo.concepts`, by which a search finds `todo`. */
-  addTerms(todo, terms, termSet = todo.terms) {
-    for (let index = 0; index < terms.length && termSet.values.length < MAX_TERM_COUNT; index++) {
-      if (!termSet.has(terms[index])) indexTodo(this.#todosByTerm, terms[index], todo);
-      termSet.add(terms[index]);
+  /** Adds `terms` to those that name `todo`, by which a search finds it. */
+  addTerms(todo, terms) {
+    for (let index = 0; index < terms.length && todo.terms.values.length < MAX_TERM_COUNT; index++) {
+      indexTodo(this.#todosByTerm, terms[index], todo);
+      todo.terms.add(terms[index]);
     }
   }
 
@@ -78,7 +90,8 @@ export class TodoStore {
   }
 
   assign(todo, assignee, status) {
-    if (assignee) indexTodo(this.#todosByMember, assignee, todo);
+    const senderIndex = this.#indexesBySender.get(assignee);
+    if (senderIndex !== undefined) indexTodo(this.#todosByAssignee, senderIndex, todo);
     todo.assignee = assignee;
     todo.status = status;
     todo.isReleased = false;
@@ -87,15 +100,9 @@ export class TodoStore {
 
   cite(todo, sentence) {
     const { message } = sentence;
-    const lastSource = getLast(todo.sources);
     todo.revision++;
-    if (lastSource === sentence) return;
-    if (lastSource?.message !== message)
-      this.#todosByMessageIndex[message.index] = prependTodo(
-        todo,
-        this.listTodosCiting(message),
-        MAX_TODO_COUNT_PER_KEY,
-      );
+    if (getLast(todo.sources) === sentence) return;
+    indexTodo(this.#todosByMessageIndex, message.index, todo);
     if (message.dates.length > 0) todo.dueDateCache = null;
     todo.sources.push(sentence);
     todo.lastMessage = message;
@@ -107,6 +114,7 @@ export class TodoStore {
     return this.#todosByMessageIndex[message.index];
   }
 
+  /** Like `listTodosCiting`, for the message before the given one. */
   listTodosCitingPrevious({ index }) {
     return index > 0 ? this.#todosByMessageIndex[index - 1] : NO_TODOS;
   }
@@ -115,8 +123,9 @@ export class TodoStore {
     return this.listTodosCiting(message).some(isLikely);
   }
 
-  hasRaisedTask(sender) {
-    return getTodos(this.#todosByRequester, sender).some(isLikely);
+  /** Tells whether the sender of a message has lately asked others for something. */
+  hasRaisedTask({ senderIndex }) {
+    return this.#todosByRequester[senderIndex].some(isLikely);
   }
 
   isLatest(todo) {
@@ -125,20 +134,16 @@ export class TodoStore {
 
   /** Returns the unfinished to-dos of the sender of `message`, latest first. */
   listAssignedTodos(message) {
-    const { sender } = message;
-    const todos = getTodos(this.#todosByMember, sender);
+    const { sender, senderIndex } = message;
+    const todos = this.#todosByAssignee[senderIndex];
     return todos.length > 0
       ? todos.filter((todo) => todo.status !== 'done' && isLive(todo, message) && todo.assignee === sender)
       : NO_TODOS;
   }
 
-  /** Returns the latest live to-do that has `message` in its reply range and satisfies `isMatch`, or null. */
+  /** Returns the latest of the recent to-dos that is live at `message` and satisfies `isMatch`, or undefined. */
   findRecentTodo(message, isMatch) {
-    for (const todo of this.#recentTodos) {
-      if (!isInReplyRange(todo, message)) break;
-      if (isMatch(todo) && isLive(todo, message)) return todo;
-    }
-    return null;
+    return this.#recentTodos.find((todo) => isMatch(todo) && isLive(todo, message));
   }
 
   /**
@@ -148,9 +153,8 @@ export class TodoStore {
   findCandidates(message, terms = NO_TERMS, concepts = NO_TERMS) {
     const candidates = this.#startSearch();
     this.#addCandidates(candidates, this.#recentTodos, message);
-    this.#addCandidates(candidates, getTodos(this.#todosByMember, message.sender), message);
-    if (message.dates.length > 0)
-      this.#addCandidates(candidates, getTodos(this.#todosByRequester, message.sender), message);
+    this.#addCandidates(candidates, this.#todosByAssignee[message.senderIndex], message);
+    if (message.dates.length > 0) this.#addCandidates(candidates, this.#todosByRequester[message.senderIndex], message);
     this.#addNamedTodos(candidates, message, terms);
     this.#addNamedTodos(candidates, message, concepts);
     return candidates;
@@ -199,8 +203,11 @@ export class TodoStore {
   }
 
   #addNamedTodos(candidates, message, terms) {
-    for (let index = 0; index < terms.length && candidates.length < MAX_CANDIDATE_COUNT; index++)
-      this.#addCandidates(candidates, getTodos(this.#todosByTerm, terms[index]), message);
+    for (let index = 0; index < terms.length && candidates.length < MAX_CANDIDATE_COUNT; index++) {
+      const term = terms[index];
+      const todos = term > 0 ? this.#todosByTerm[term] : (this.#todosByConcept[-term] ?? NO_TODOS);
+      if (todos !== NO_TODOS) this.#addCandidates(candidates, todos, message);
+    }
   }
 
   #getRarity(term) {
@@ -216,11 +223,10 @@ function prependTodo(todo, todos, maxCount) {
   return result;
 }
 
-const getTodos = (todosByKey, key) => todosByKey.get(key) ?? NO_TODOS;
-
+/** Adds `todo` to the last few to-dos of `key`, unless it is among them. */
 function indexTodo(todosByKey, key, todo) {
-  const todos = getTodos(todosByKey, key);
-  if (!todos.includes(todo)) todosByKey.set(key, prependTodo(todo, todos, MAX_TODO_COUNT_PER_KEY));
+  const todos = todosByKey[key] ?? NO_TODOS;
+  if (!todos.includes(todo)) todosByKey[key] = prependTodo(todo, todos, MAX_TODO_COUNT_PER_KEY);
 }
 
 /** An unlikely to-do that nobody takes up at once is forgotten. */

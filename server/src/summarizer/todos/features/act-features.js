@@ -169,7 +169,7 @@ function getCommitmentFeatures(act, preceding, reactions) {
     hasFrontedObject: action.tokens[0]?.startOffset < action.verbToken?.startOffset,
     isPrivate: utterance.markers.private,
     isExcuse: turn.markers.refusal,
-    isForSomeone: utterance.markers.beneficiary || utterance.addressee !== null,
+    isForSomeone: utterance.markers.beneficiary,
     thanksOthers: utterance.markers.thanks,
     isAddressed: hasAdjacentTurn(preceding, (other) => other.addressees.includes(turn.message.sender)),
     isApproved: firstMarkers.assent,
@@ -191,7 +191,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
   const isAcceptance = (reaction) => reaction.markers.acceptance || reaction.acts.some(repeatsVerb);
   const isQuestionOfOther = (other) =>
     other.message.sender !== message.sender && getLast(other.message.sentences).isQuestion;
-  const isByOrganizer = store.hasRaisedTask(message.sender);
+  const isByOrganizer = store.hasRaisedTask(message);
   return {
     isRequest: true,
     isAdvice:
