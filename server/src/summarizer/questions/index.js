@@ -1,6 +1,7 @@
 import { buildItem } from '../text/build-item.js';
 import { flatMapArray } from '../text/collections.js';
 import { isShortChat } from '../threads/posts.js';
+import { isTakenUp } from './answers.js';
 import { describeQuestion, describeReplies } from './features.js';
 import { measureOverlap } from './overlap.js';
 import { findQuestion, mayHaveQuestion } from './question.js';
@@ -79,7 +80,8 @@ export function extractQuestions(conversation, decisions) {
   const replyContext = { posts, members: chat.members, decisionFlags };
   const questions = [];
   for (const post of posts) {
-    const question = isShortChat(posts) || mayHaveQuestion(post) ? findQuestion(post, conversation) : null;
+    if (!isShortChat(posts) && (!mayHaveQuestion(post) || isTakenUp(post, replyContext))) continue;
+    const question = findQuestion(post, conversation);
     if (question && !isDecided(question.sentence) && isOpen(question, conversation, replyContext))
       questions.push(question);
   }

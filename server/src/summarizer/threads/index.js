@@ -1,6 +1,6 @@
 import { createModel } from '../text/model.js';
 import { measureBanterLevel } from '../text/banter.js';
-import { createKeywordTable } from './keywords.js';
+import { KeywordTable } from './keywords.js';
 import { linkPassages } from './link.js';
 import { splitPassages } from './passages.js';
 import { createPosts } from './posts.js';
@@ -25,10 +25,11 @@ import { WEIGHTS } from './weights.js';
  * @returns {Conversation}
  */
 export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
-  const keywordTable = createKeywordTable(chat);
+  const keywordTable = new KeywordTable(chat);
   const posts = createPosts(chat.messages, items, keywordTable);
   const threads = linkPassages(splitPassages(posts, model), model);
-  const { getKeyword, listKeywords } = keywordTable;
+  const getKeyword = (token) => keywordTable.getKeyword(token);
+  const listKeywords = (tokens) => keywordTable.listKeywords(tokens);
   const banterLevel = measureBanterLevel(posts.length, items.length);
   return { chat, items, posts, threads, banterLevel, getKeyword, listKeywords, model };
 }

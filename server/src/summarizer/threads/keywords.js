@@ -27,7 +27,7 @@ export class Keyword {
    * @param {string | number | null} name A subject's name or a date's day number.
    * @param {object | null} item The event or to-do.
    */
-  constructor(kind, name, item = null) {
+  constructor(kind, name = null, item = null) {
     this.kind = kind;
     this.name = name;
     this.item = item;
@@ -53,76 +53,80 @@ export function sharesKeyword(leftKeywords, rightKeywords) {
   return false;
 }
 
-/** Returns the table that interns the Keywords of the words and days of a chat. */
-export function createKeywordTable({ messages, members, wordCount, termLimit, senders }) {
-  const firstNames = new Set(senders.map((sender) => members.getFirstName(sender)?.toLowerCase()));
-  const memberKeywords = new Map();
-  const keywordsByEntry = new Map();
-  const subjectKeywords = new Map();
-  const dayKeywords = new Map();
-  const keywordsByTerm = createFilledArray(termLimit, undefined);
-  const keywordsByWordIndex = createFilledArray(wordCount, undefined);
-  const allKeywords = [];
+/** Interns the Keywords of the words and days of a chat. */
+export class KeywordTable {
+  #keywordsByFirstName;
+  /** By lexicon entry, subject name or day number. */
+  #keywordsByKey = new Map();
+  #keywordsByTerm;
+  #keywordsByWordIndex;
+  #allKeywords;
 
-  function addKeyword(kind, name = null, item = null) {
+  constructor({ members, wordCount, termLimit, senders }) {
+    const firstNames = senders.map((sender) => members.getFirstName(sender)?.toLowerCase());
+    this.#keywordsByFirstName = new Map(firstNames.map((name) => [name, new Keyword('name')]));
+    this.#allKeywords = [...this.#keywordsByFirstName.values()];
+    this.#keywordsByTerm = createFilledArray(termLimit, undefined);
+    this.#keywordsByWordIndex = createFilledArray(wordCount, undefined);
+  }
+
+  addKeyword(kind, name, item) {
     const keyword = new Keyword(kind, name, item);
-    allKeywords.push(keyword);
+    this.#allKeywords.push(keyword);
     return keyword;
   }
 
-  function internKeyword(keywordsByName, name, kind) {
-    let keyword = keywordsByName.get(name);
-    if (!keyword) keywordsByName.set(name, (keyword = addKeyword(kind, name)));
+  #internKeyword(kind, key) {
+    let keyword = this.#keywordsByKey.get(key);
+    if (!keyword) this.#keywordsByKey.set(key, (keyword = this.addKeyword(kind, key)));
     return keyword;
   }
 
-  function addLexiconKeyword(entry) {
-    const keyword = addKeyword(entry.isNoun ? 'subjectNoun' : 'other');
-    keyword.subjects = mapArray(entry.subjects, (subject) => internKeyword(subjectKeywords, subject, 'subject'));
-    keywordsByEntry.set(entry, keyword);
+  #addLexiconKeyword(entry) {
+    const keyword = this.addKeyword(entry.isNoun ? 'subjectNoun' : 'other');
+    keyword.subjects = mapArray(entry.subjects, (subject) => this.#internKeyword('subject', subject));
+    this.#keywordsByKey.set(entry, keyword);
     return keyword;
   }
 
-  function analyzeWord(token) {
+  #analyzeWord(token) {
     const entry = findLexiconEntry(token);
     if (entry?.lemma === null) return null;
-    if (firstNames.has(token.normalized)) return internKeyword(memberKeywords, token.normalized, 'name');
-    if (entry) return keywordsByEntry.get(entry) ?? addLexiconKeyword(entry);
-    keywordsByTerm[token.term] ??= addKeyword(token.verbs.length > 0 ? 'verb' : 'other');
-    return keywordsByTerm[token.term];
+    const memberKeyword = this.#keywordsByFirstName.get(token.normalized);
+    if (memberKeyword) return memberKeyword;
+    if (entry) return this.#keywordsByKey.get(entry) ?? this.#addLexiconKeyword(entry);
+    return (this.#keywordsByTerm[token.term] ??= this.addKeyword(token.verbs.length > 0 ? 'verb' : 'other'));
   }
 
   /** Returns null for a stop word, a general word and any token that is not a word. */
-  function getKeyword(token) {
+  getKeyword(token) {
     if (!token.term) return null;
     const { index } = token.word;
-    if (keywordsByWordIndex[index] === undefined) keywordsByWordIndex[index] = analyzeWord(token);
-    return keywordsByWordIndex[index];
+    if (this.#keywordsByWordIndex[index] === undefined) this.#keywordsByWordIndex[index] = this.#analyzeWord(token);
+    return this.#keywordsByWordIndex[index];
   }
 
-  function listKeywords(tokens) {
+  /** Returns the distinct keywords of `tokens`. */
+  listKeywords(tokens) {
     const keywords = [];
     for (let index = 0; index < tokens.length; index++) {
-      const keyword = getKeyword(tokens[index]);
+      const keyword = this.getKeyword(tokens[index]);
       if (keyword) keywords.push(keyword);
     }
     return removeDuplicates(keywords);
   }
 
-  return {
-    getKeyword,
-    listKeywords,
-    addKeyword,
-    getDayKeyword: (dayNumber) => internKeyword(dayKeywords, dayNumber, 'date'),
+  getDayKeyword(dayNumber) {
+    return this.#internKeyword('date', dayNumber);
+  }
 
-    /** Sets each `weight`, and resets `lastPostIndex` for the next pass. Every post must have its keywords. */
-    completeKeywords() {
-      const maxLogCount = Math.log(Math.max(messages.length, MIN_CHAT_LENGTH) + 1);
-      for (const keyword of allKeywords) {
-        const rarity = 1 - Math.log(keyword.postCount || 1) / maxLogCount;
-        keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
-        keyword.lastPostIndex = -1;
-      }
-    },
-  };
+  /** Sets each `weight`, and resets `lastPostIndex` for the next pass. All `chatLength` posts must have their keywords. */
+  completeKeywords(chatLength) {
+    const maxLogCount = Math.log(Math.max(chatLength, MIN_CHAT_LENGTH) + 1);
+    for (const keyword of this.#allKeywords) {
+      const rarity = keyword.postCount > 1 ? 1 - Math.log(keyword.postCount) / maxLogCount : 1;
+      keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
+      keyword.lastPostIndex = -1;
+    }
+  }
 }

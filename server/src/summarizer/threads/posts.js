@@ -1,6 +1,6 @@
 import { parseDayNumber } from '../dates/wall-clock.js';
 import { AUXILIARIES } from '../questions/cues.js';
-import { mapArray } from '../text/collections.js';
+import { flatMapArray, mapArray } from '../text/collections.js';
 import { collectFlags } from '../text/flags.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
@@ -106,10 +106,10 @@ function createPost(message, day) {
   };
 }
 
-function addWordKeywords(post, { getKeyword }) {
+function addWordKeywords(post, keywordTable) {
   const { tokens } = post.message;
   for (let index = 0; index < tokens.length && post.keywords.length < MAX_WORD_KEYWORD_COUNT; index++) {
-    const keyword = getKeyword(tokens[index]);
+    const keyword = keywordTable.getKeyword(tokens[index]);
     if (!keyword) continue;
     keyword.addTo(post);
     const { subjects, kind } = keyword;
@@ -118,19 +118,19 @@ function addWordKeywords(post, { getKeyword }) {
   }
 }
 
-function addDateKeywords(post, { getDayKeyword }) {
+function addDateKeywords(post, keywordTable) {
   const { dates, dayNumber } = post.message;
   for (let index = 0; index < dates.length; index++) {
     const date = dates[index];
-    if (date.kind !== 'time' && date.dayNumber > dayNumber) getDayKeyword(date.dayNumber).addTo(post);
+    if (date.kind !== 'time' && date.dayNumber > dayNumber) keywordTable.getDayKeyword(date.dayNumber).addTo(post);
   }
 }
 
 /** Gives the sources of `item` a keyword of their own, and that of its day. */
-function addItemKeywords(posts, item, { addKeyword, getDayKeyword }) {
-  const keyword = addKeyword(item.type, null, item);
+function addItemKeywords(posts, item, keywordTable) {
+  const keyword = keywordTable.addKeyword(item.type, null, item);
   const date = item.startAt ?? item.dueAt;
-  const day = date && getDayKeyword(parseDayNumber(date));
+  const day = date && keywordTable.getDayKeyword(parseDayNumber(date));
   posts[item.sourceRefs[0]].newItemType ??= item.type;
   for (const index of item.sourceRefs) {
     const post = posts[index];
@@ -141,13 +141,14 @@ function addItemKeywords(posts, item, { addKeyword, getDayKeyword }) {
 }
 
 /** Returns the keywords of `post` that come from `sentences`. */
-function selectKeywords(post, sentences, { listKeywords, getDayKeyword }) {
-  const words = listKeywords(sentences.flatMap(({ tokens }) => tokens));
-  const days = sentences.flatMap(({ dates }) => dates).map(({ dayNumber }) => getDayKeyword(dayNumber));
-  const keywords = new Set([...words, ...words.flatMap(({ subjects }) => subjects), ...days]);
-  return post.keywords.filter((keyword) =>
-    keyword.item ? sentences.some((sentence) => isCitedBy(keyword.item, sentence)) : keywords.has(keyword),
-  );
+function selectKeywords(post, sentences, keywordTable) {
+  const words = keywordTable.listKeywords(flatMapArray(sentences, ({ tokens }) => tokens));
+  const dates = flatMapArray(sentences, (sentence) => sentence.dates);
+  return post.keywords.filter((keyword) => {
+    if (keyword.item) return sentences.some((sentence) => isCitedBy(keyword.item, sentence));
+    if (keyword.kind === 'date') return dates.some(({ dayNumber }) => dayNumber === keyword.name);
+    return words.some((word) => word === keyword || word.subjects.includes(keyword));
+  });
 }
 
 /** A message with two announcements would otherwise join their threads into one. */
@@ -175,6 +176,6 @@ export function createPosts(messages, items, keywordTable) {
   posts.forEach((post) => {
     if (post.newItemType && post.items.length > 1 && post.sentenceCount > 1) separateDigression(post, keywordTable);
   });
-  keywordTable.completeKeywords();
+  keywordTable.completeKeywords(posts.length);
   return posts;
 }
