@@ -29,8 +29,9 @@ export function listDatedSentences(context, todo) {
   for (const source of sources) addDatedSentences(results, [source], source, 'source');
   for (const source of sources) addDatedSentences(results, listFollowingSentences(context, source), source, 'after');
   for (const source of sources) {
-    // Only the sentence that raised the task can borrow a date from an earlier message.
-    const maxCount = source === todo.sources[0] ? MAX_PRECEDING_COUNT : Math.min(source.index, MAX_PRECEDING_COUNT);
+    // Only the sentence that raised the task can borrow a date from an earlier message, and only if it names no day.
+    const canBorrow = source === todo.sources[0] && !todo.acts[0].action.clause.dates.some((date) => date.hasDay);
+    const maxCount = canBorrow ? MAX_PRECEDING_COUNT : Math.min(source.index, MAX_PRECEDING_COUNT);
     if (maxCount > 0) addDatedSentences(results, listPrecedingSentences(context, source, maxCount), source, 'before');
   }
   return results;
