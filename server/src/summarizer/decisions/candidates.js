@@ -1,8 +1,8 @@
 // Selects the few posts that can state a decision, before any costly analysis.
 import { createFilledArray } from '../text/collections.js';
 import { sharesTerm } from '../text/spans.js';
+import { sharesKeyword } from '../threads/keywords.js';
 import { getDelayMs, isShortChat, listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
-import { NO_SIGNALS } from '../threads/signals.js';
 import {
   asksForOption,
   asksWhatToDo,
@@ -41,8 +41,8 @@ function repeatsDiscussion(post, posts, maxDistance) {
   return number !== undefined && preceding.some(({ message }) => hasNumber(message.tokens, number));
 }
 
-function mayStateDecision(post, posts, signals, isAskerReturn, followsOffer) {
-  const { message } = post;
+function mayStateDecision(post, posts, isAskerReturn, followsOffer) {
+  const { message, signals } = post;
   if (signals.announcement || (signals.result && (followsOffer || isShortChat(posts)))) return true;
   if (
     signals.proposal &&
@@ -75,12 +75,13 @@ function listRecentOffers(post, posts, signals, offerFlags) {
  * @property {Uint8Array} askerReturnFlags 1 where a member who asked for an option writes again.
  */
 
-function addStatements(candidates, post, signals, { posts, chat, getKeyword }) {
+function addStatements(candidates, post, { posts, chat, getKeyword }) {
+  const { signals, keywords } = post;
   const isAskerReturn = candidates.askerReturnFlags[post.index] === 1;
   const offers = listRecentOffers(post, posts, signals, candidates.offerFlags);
-  const followsOffer = offers.length > 0;
-  const rejection = followsOffer || signals.withdrawal ? findRejection(post, offers, getKeyword) : undefined;
-  if (!rejection && !mayStateDecision(post, posts, signals, isAskerReturn, followsOffer)) return;
+  const mayReject = signals.withdrawal || offers.some((offer) => sharesKeyword(offer.keywords, keywords));
+  const rejection = mayReject ? findRejection(post, offers, getKeyword) : undefined;
+  if (!rejection && !mayStateDecision(post, posts, isAskerReturn, offers.length > 0)) return;
   const statements = listStatements(post.message, chat.members, isAskerReturn, rejection);
   candidates.statementsByIndex[post.index] = statements;
   for (const statement of statements) candidates.entries.push({ post, statement });
@@ -97,8 +98,9 @@ function addPost(candidates, post, conversation) {
   if (signals.alternative || signals.proposal || asksWhatToDo(post)) offerFlags[index] = 1;
   const returnIndex = hasQuestion || signals.alternative ? findAskerReturnIndex(post, conversation.posts) : -1;
   if (returnIndex !== -1 && message.sentences.some(asksForOption)) askerReturnFlags[returnIndex] = 1;
-  const mayBeStatement = signals !== NO_SIGNALS || askerReturnFlags[index] === 1;
-  if (mayBeStatement && isReadable(message)) addStatements(candidates, post, signals, conversation);
+  const hasCue = signals.announcement || signals.result || signals.proposal || signals.conclusion;
+  const mayBeStatement = hasCue || signals.rejection || signals.withdrawal || askerReturnFlags[index] === 1;
+  if (mayBeStatement && isReadable(message)) addStatements(candidates, post, conversation);
 }
 
 /** @returns {Candidates} */

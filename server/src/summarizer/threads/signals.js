@@ -6,7 +6,6 @@ import * as enTopics from '../languages/en/topic-words.js';
 import * as heDecisions from '../languages/he/decision-cues.js';
 import * as heQuestions from '../languages/he/question-cues.js';
 import * as heTopics from '../languages/he/topic-words.js';
-import { getUnsetFlags } from '../text/flags.js';
 import { compileBilingualPhrases } from '../text/phrases.js';
 
 const OPTIONAL_ENDS = /^(?:\S+\? )+|(?: \S+\?)+$/g;
@@ -37,4 +36,3 @@ export const SIGNALS = compileBilingualPhrases(
   listSignals(enDecisions, enQuestions, enTopics),
   listSignals(heDecisions, heQuestions, heTopics),
 );
-export const NO_SIGNALS = getUnsetFlags(SIGNALS);
