@@ -73,3 +73,8 @@ export function linkTurn(context, turn) {
   }
   linkReplies(context, turn);
 }
+
+/** Applies `context.turns`, in order, to the to-dos in `context.store`. */
+export function linkTurns(context) {
+  for (const turn of context.turns) linkTurn(context, turn);
+}
