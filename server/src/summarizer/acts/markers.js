@@ -1,5 +1,5 @@
 import { addFlags, createFlags } from '../text/flags.js';
-import { findPhrase, hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
+import { findPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { createWordIdSet, registerWord } from '../text/word-ids.js';
 import { ADDITIONS, FILLERS, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
 import { getConcept, PAYMENT_CONCEPT } from './task-nouns.js';
@@ -24,7 +24,8 @@ export function getMarkers(labels) {
 
 /** Matches the name of a member in a reply: "Sure Tom". */
 function matchReplyName(tokens, index, labels, members) {
-  const mayBeReply = labels !== NONE || (tokens.length <= MAX_NAMED_REPLY_LENGTH && hasPhrase(tokens, REPLIES));
+  const mayBeReply =
+    labels !== NONE || (tokens.length <= MAX_NAMED_REPLY_LENGTH && findPhrase(tokens, REPLIES, index + 1) !== null);
   return mayBeReply ? members.matchNameAt(tokens, index) : null;
 }
 

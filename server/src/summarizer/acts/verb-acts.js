@@ -27,7 +27,7 @@ function isNounAt(context, { tokens, isQuestion }, index, verb) {
       verb.subject !== 'listeners'
     );
   // "We need paint brushes", "remember water bottles"
-  if (OBJECT_TAKING_MODAL.test(getWordAt(tokens, index - 1)) && getTaskNounKind(tokens[index])) return true;
+  if (getTaskNounKind(tokens[index]) && OBJECT_TAKING_MODAL.test(getWordAt(tokens, index - 1))) return true;
   if (context.subject !== null || verb.subject !== null || context.modals.length > 0) return false;
   // "Dress or trousers?"
   const isAlternative = isQuestion && tokens[index + 1]?.normalized === 'or' && tokens[index + 2]?.verbs.length === 0;
@@ -79,6 +79,12 @@ function isComplaint({ tokens, text }, verbIndex) {
   return EXASPERATED_ENDING.test(text) && tokens.slice(verbIndex + 1).every((token) => !token.term);
 }
 
+/** Tells whether a verb with the prefix ש is asked for: "מישהו שיביא", "חשוב שתביאו". */
+const isRequested = (subject, modals, { isQuestion }) =>
+  SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) ||
+  (subject === 'member' && modals.includes('advice') && isQuestion) ||
+  ((modals.includes('polite') || modals.includes('obligation')) && subject !== 'speaker');
+
 /** Returns `{ verb, subject, form }` if one of the `readings` of `clause.tokens[index]` is the verb of a task, or null. */
 function matchVerb(context, clause, index, readings) {
   const { modals } = context;
@@ -86,20 +92,12 @@ function matchVerb(context, clause, index, readings) {
   const isInverted = context.subject === 'listener' && context.modalEnd <= context.subjectEnd;
   for (const verb of readings) {
     const subject = isImpersonalAt(context, clause, index, verb) ? 'everyone' : resolveSubject(context, verb);
-    const isRequested =
-      SUBJECTS_OF_SUBORDINATE_VERBS.includes(subject) ||
-      (subject === 'member' && modals.includes('advice') && clause.isQuestion) ||
-      ((modals.includes('polite') || modals.includes('obligation')) && subject !== 'speaker');
-    if (
-      (verb.isSubordinate && !isRequested) ||
-      isNounAt(context, clause, index, verb) ||
-      isPastAt(context, clause, index, verb)
-    )
-      continue;
+    if (verb.isSubordinate && !isRequested(subject, modals, clause)) continue;
     // "מי שלא שולח…" is a warning.
     if (verb.tense === 'present' && (context.isHypothetical || getWordAt(clause.tokens, index - 1) === 'שלא')) continue;
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
-    if (!form || (form.name === 'bareCall' && isComplaint(clause, index))) continue;
+    if (!form || isNounAt(context, clause, index, verb) || isPastAt(context, clause, index, verb)) continue;
+    if (form.name === 'bareCall' && isComplaint(clause, index)) continue;
     const phrase = matchPhraseAs(verb.lemma, clause.tokens, index, VERB_PHRASES);
     if (phrase && phrase.label !== 'idiom') return { verb: { ...verb, category: phrase.label }, subject, form };
     return isIdiomAt(clause, index, verb, phrase) ? null : { verb, subject, form };

@@ -9,7 +9,8 @@ const SEEKING_SUBJECTS = [null, 'speaker', 'speakers'];
 const HEBREW_THIRD_PARTY = /^מ(?!כ|מך|מי|ההורים|הדיירים|השכנים|אוד)/;
 const HEBREW_REPORTED_REQUEST = /^מבקשת?$/;
 const NO_MODALS = [];
-const OPEN_SUBJECTS = ['someone', 'everyone', 'pair'];
+
+const isOpenSubject = (subject) => subject === 'someone' || subject === 'everyone' || subject === 'pair';
 
 /**
  * What the words of a clause have said so far about the verb that may come next.
@@ -60,6 +61,16 @@ function matchFemininePronoun(context, tokens, index) {
   return isMatch ? { label: 'listener', end: index + 1 } : null;
 }
 
+function matchSubject(context, tokens, index) {
+  const subject = matchPhraseAt(tokens, index, SUBJECTS);
+  if (!subject) return matchQuantifier(context, tokens, index) ?? matchFemininePronoun(context, tokens, index);
+  // After a noun, "who" starts a relative clause. In "אני אתן", the second word is a verb.
+  const { normalized } = tokens[index];
+  const isOtherWord =
+    context.subject === 'other' ? normalized === 'who' : context.subject === 'speaker' && normalized === 'אתן';
+  return isOtherWord ? null : subject;
+}
+
 /** Tells whether "אבקש" promises to ask someone else ("אבקש מהרופאה"), instead of asking the group ("אבקש מכולם"). */
 function asksThirdParty(tokens, index) {
   if (tokens[index].normalized !== 'אבקש' || index + 1 === tokens.length) return false;
@@ -68,7 +79,7 @@ function asksThirdParty(tokens, index) {
 
 function readSubject(context, { label, end }) {
   context.subjectEnd = end;
-  const isIncluded = OPEN_SUBJECTS.includes(context.subject) && (label === 'listener' || label === 'group');
+  const isIncluded = isOpenSubject(context.subject) && (label === 'listener' || label === 'group');
   if (isIncluded) return;
   if (context.subject !== null && label === 'speaker') context.modals = NO_MODALS;
   context.subject = label;
@@ -92,16 +103,8 @@ export function readCues(context, clause, index, members) {
   const { tokens } = clause;
   const token = tokens[index];
   if (token.date || token.kind === 'emoji' || (token.kind === 'number' && index === 0)) return true;
-  const subject =
-    index >= context.subjectEnd &&
-    (matchPhraseAt(tokens, index, SUBJECTS) ??
-      matchQuantifier(context, tokens, index) ??
-      matchFemininePronoun(context, tokens, index));
-  // After a noun, "who" starts a relative clause.
-  const isRelativePronoun = context.subject === 'other' && token.normalized === 'who';
-  // "אני אתן"
-  const isVerb = context.subject === 'speaker' && token.normalized === 'אתן';
-  if (subject && !isRelativePronoun && !isVerb) readSubject(context, subject);
+  const subject = index >= context.subjectEnd && matchSubject(context, tokens, index);
+  if (subject) readSubject(context, subject);
   const modal = index >= context.modalEnd && matchPhraseAt(tokens, index, MODALS);
   if (modal && !asksThirdParty(tokens, index)) readModal(context, modal);
   // In "אורית מבקשת לחתום", the name is who asks, and not who is asked.
@@ -134,7 +137,7 @@ export function skipUnknownWord(context, token) {
   if (token.language === 'he') skipHebrewWord(context, token);
   context.mayBeName = context.subject === null && token.term !== null && !token.normalized.startsWith('ה');
   context.gapLength++;
-  if (OPEN_SUBJECTS.includes(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;
+  if (isOpenSubject(context.subject) && context.gapLength <= MAX_GAP_LENGTH) return;
   context.subject = 'other';
   context.modals = NO_MODALS;
 }
