@@ -1,8 +1,7 @@
 import { PRECEDING_WORDS } from '../acts/cues.js';
 import { addDays, DAYS_PER_WEEK } from '../dates/wall-clock.js';
-import { mapArray } from '../text/collections.js';
 import { matchPhraseAt } from '../text/phrases.js';
-import { canBeFor, countDaysToWeekday, listOccasionReferences, namesOccasion } from './occasions.js';
+import { canBeFor, countDaysToWeekday, getDueDay, namesOccasion } from './occasions.js';
 
 /**
  * A day on which a to-do may be due. It has both a `statedDate` and an `occasion` where an event has moved from that
@@ -15,13 +14,6 @@ import { canBeFor, countDaysToWeekday, listOccasionReferences, namesOccasion } f
  */
 
 const isOwnDate = ({ position, date }) => position === 'source' || position === 'after' || date.isDeadline;
-
-/** Returns the day on which `todo` is due for an event on `eventDay`. */
-function getDueDay(todo, eventDay) {
-  if (!todo.refersToOccasion) return eventDay;
-  if (todo.acts.some((act) => act.utterance.markers.weekBefore)) return addDays(eventDay, -DAYS_PER_WEEK);
-  return todo.acts.some((act) => act.utterance.markers.dayBefore) ? addDays(eventDay, -1) : eventDay;
-}
 
 /** Returns the event that was on the day of `statedDate` and has since moved: a task for it moves with it. */
 function findMovedOccasion({ occasions }, todo, { date, sentence, position }) {
@@ -67,13 +59,4 @@ export function listStatedOptions(context, todo, statedDates) {
     options.push({ day, statedDate, occasion, reference: null });
   }
   return options;
-}
-
-/** Returns a DueDateOption for each upcoming event that `todo` can be for. */
-export function listOccasionOptions(context, todo, statedDates) {
-  return mapArray(listOccasionReferences(context, todo, statedDates), (reference) => {
-    const { occasion } = reference;
-    const day = reference.statedWeekday ?? getDueDay(todo, occasion.day);
-    return { day, statedDate: null, occasion, reference };
-  });
 }

@@ -1,9 +1,9 @@
 import { getDate, getTime, getWeekdayOnOrAfter, parseDayNumber, WEEKDAYS } from '../dates/wall-clock.js';
-import { listOccasionOptions, listStatedOptions } from './due-date-options.js';
+import { listStatedOptions } from './due-date-options.js';
 import { findEvidentOccasionOption, findEvidentStatedOption } from './evident-due-date.js';
 import { addOccasionFeatures } from './features/occasion-features.js';
 import { addStatedDateFeatures } from './features/stated-date-features.js';
-import { listNamedOccasions } from './occasions.js';
+import { listNamedOccasions, listOccasionOptions } from './occasions.js';
 import { listStatedDates } from './stated-dates.js';
 import { isPlausible } from './todo.js';
 
@@ -80,22 +80,16 @@ function chooseOption(context, todo, statedDates) {
   if (evidentOption) return evidentOption;
   const occasionOptions = listOccasionOptions(context, todo, statedDates);
   const evidence = { statedDates, namedOccasions: occasionOptions.length > 0 ? listNamedOccasions(context, todo) : [] };
-  const addFeatures = (sum, { day, statedDate, reference }) => {
-    if (statedDate) addStatedDateFeatures(sum, context, todo, statedDate, statedDates);
-    else addOccasionFeatures(sum, context, todo, reference, evidence);
-    if (todo.status === 'done') sum.addCategory(sum.weights.completion, compareCompletionDay(todo, day));
+  const options = [...statedOptions, ...occasionOptions];
+  const addFeatures = (sum, option) => {
+    if (option.statedDate) addStatedDateFeatures(sum, context, todo, option.statedDate, statedDates);
+    else addOccasionFeatures(sum, context, todo, option, evidence);
+    if (todo.status === 'done') sum.addCategory(sum.weights.completion, compareCompletionDay(todo, option.day));
   };
   const minScore = todo.refersToOccasion ? MIN_REFERRED_DATE_SCORE : MIN_DATE_SCORE;
   return (
     findEvidentOccasionOption(todo, statedOptions, occasionOptions) ??
-    context.model.chooseByOutcome(
-      'dueDate',
-      todo,
-      [...statedOptions, ...occasionOptions],
-      addFeatures,
-      minScore,
-      ({ day }) => day,
-    ) ??
+    context.model.chooseByOutcome('dueDate', todo, options, addFeatures, minScore, ({ day }) => day) ??
     statedOptions.find(({ statedDate }) => statedDate.sentence === todo.reschedule && statedDate.date.hasDay)
   );
 }

@@ -9,12 +9,11 @@ const MAX_IMPLIED_COUNT = 3;
 const UNCATERED_CATEGORIES = ['appointment', 'disruption'];
 
 /**
- * An Occasion that a to-do may be for, with where the chat names it.
+ * How a to-do refers to an Occasion that it may be for.
  * @typedef {object} OccasionReference
- * @property {import('./occasion-index.js').Occasion} occasion
  * @property {boolean} isNearest No other upcoming event has messages nearer to the task.
  * @property {boolean} isNamedInPassage See `namesOccasion`.
- * @property {string | null} statedWeekday See `findStatedWeekday`.
+ * @property {boolean} hasStatedWeekday See `findStatedWeekday`.
  */
 
 /** Returns the number of days, 0 to 6, from `day` until the weekday of `otherDay`. */
@@ -23,6 +22,13 @@ export const countDaysToWeekday = (day, otherDay) =>
 
 /** Tells whether a StatedDate is a day in the words of the task itself. */
 export const isOwnDay = ({ position, date }) => position === 'source' && date.kind !== 'time';
+
+/** Returns the day on which `todo` is due for an event on `eventDay`. */
+export function getDueDay(todo, eventDay) {
+  if (!todo.refersToOccasion) return eventDay;
+  if (todo.acts.some((act) => act.utterance.markers.weekBefore)) return addDays(eventDay, -DAYS_PER_WEEK);
+  return todo.acts.some((act) => act.utterance.markers.dayBefore) ? addDays(eventDay, -1) : eventDay;
+}
 
 /** Returns the day of `occasion` that a task names by its weekday alone ("Friday dinner" on a trip), or null. */
 function findStatedWeekday({ day, dayNumber, lastDayNumber }, statedDates) {
@@ -47,8 +53,9 @@ export function namesOccasion(todo, occasion) {
 /** Returns the upcoming events whose main term is in a message that states `todo`. */
 export function listNamedOccasions({ occasions }, { message, acts }) {
   const named = [];
-  for (const occasion of occasions.listUpcoming(message))
-    for (const { turn } of acts) if (turn.terms.includes(occasion.mainTerm)) named.push(occasion);
+  for (const { turn } of acts)
+    for (const occasion of occasions.listUpcoming(message))
+      if (turn.terms.includes(occasion.mainTerm)) named.push(occasion);
   return named;
 }
 
@@ -84,14 +91,14 @@ export const isOnDay = ({ dayNumber, formerDayNumbers }, date) =>
   date.dayNumber === dayNumber || formerDayNumbers.includes(date.dayNumber);
 
 /**
- * Returns an OccasionReference for each upcoming event that `todo` refers to, by its name or its day. A task without a
+ * Returns a DueDateOption for each upcoming event that `todo` refers to, by its name or its day. A task without a
  * day of its own can also be for the nearest event, an imminent one or, if it is done on site, a recent one.
  */
-export function listOccasionReferences({ occasions }, todo, statedDates) {
+export function listOccasionOptions({ occasions }, todo, statedDates) {
   const { message, lastMessage } = todo;
   const hasOwnDay = statedDates.some(isOwnDay);
   const nearest = occasions.findNearest(message);
-  const references = [];
+  const options = [];
   let announcedCount = 0;
   for (const occasion of occasions.listUpcoming(message)) {
     const isAnnounced = occasion.announcement.index <= message.index;
@@ -102,8 +109,10 @@ export function listOccasionReferences({ occasions }, todo, statedDates) {
     const isImplied = hasOwnDay
       ? statedWeekday !== null || statedDates.some(({ date }) => isOnDay(occasion, date))
       : isNearest || isImminent(occasion, lastMessage) || (todo.isOnSite && announcedCount <= MAX_IMPLIED_COUNT);
-    if ((isNamedInPassage || todo.refersToOccasion || (isAnnounced && isImplied)) && canBeFor(todo, occasion))
-      references.push({ occasion, isNearest, isNamedInPassage, statedWeekday });
+    const isConnected = isNamedInPassage || todo.refersToOccasion || (isAnnounced && isImplied);
+    if (!isConnected || !canBeFor(todo, occasion)) continue;
+    const reference = { isNearest, isNamedInPassage, hasStatedWeekday: statedWeekday !== null };
+    options.push({ day: statedWeekday ?? getDueDay(todo, occasion.day), statedDate: null, occasion, reference });
   }
-  return references;
+  return options;
 }

@@ -56,43 +56,31 @@ function addMentionFeatures(sum, { chat: { termIndex }, occasions }, { todo, opt
   const { weights } = sum;
   const { term } = phrase.head;
   const { message } = phrase.sentence;
+  const isMentioned = (startIndex, count, isMatch) =>
+    termIndex.hasMessage(term, startIndex, startIndex + count, isMatch);
+  const isOther = (other) => other !== message;
+  const isBySender = (later) => later.sender === todo.message.sender;
   sum.add(weights.salience, Math.log(countMentions(options, term)));
   sum.addIf(weights.isEventName, occasions.isUpcomingName(term, message));
   sum.addIf(weights.recursInSource, isInOtherSource(todo, phrase));
-  const { index, sender } = todo.message;
-  const isOther = (other) => other !== message;
-  const isBySender = (later) => later.sender === sender;
-  sum.addIf(
-    weights.recurs,
-    termIndex.hasMessage(term, message.index - NEARBY_MESSAGE_COUNT, message.index + NEARBY_MESSAGE_COUNT, isOther),
-  );
-  sum.addIf(
-    weights.isRepeatedBySender,
-    termIndex.hasMessage(term, index + 1, index + NEARBY_MESSAGE_COUNT, isBySender),
-  );
+  sum.addIf(weights.recurs, isMentioned(message.index - NEARBY_MESSAGE_COUNT, 2 * NEARBY_MESSAGE_COUNT, isOther));
+  sum.addIf(weights.isRepeatedBySender, isMentioned(todo.message.index + 1, NEARBY_MESSAGE_COUNT - 1, isBySender));
 }
 
 /** Adds where an option is relative to the `clause` of the act and to the sources of `todo`. */
 function addPositionFeatures(sum, { store }, todo, clause, { phrase: { sentence, head }, position, distance, rank }) {
   const { weights } = sum;
   const { message } = sentence;
-  const isTakenByOther = (other) => other !== todo && other.assignee && other.terms.has(head.term);
+  const previousClause = clause.sentence.clauses[Math.max(clause.index - 1, 0)];
+  const isReport = todo.status === 'done' && position === 'laterSource' && message === todo.lastMessage;
+  const isTaker = (other) => other !== todo && other.assignee && other.terms.has(head.term);
   sum.addCategory(weights.position, position);
   sum.add(weights.distance, Math.log1p(distance));
   sum.addIf(weights.isInOtherLine, position === 'sameMessage' && !isSameLine(sentence, clause));
-  sum.addIf(
-    weights.isInAdjacentClause,
-    position === 'sameSentence' && head.startOffset >= sentence.clauses[Math.max(clause.index - 1, 0)].startOffset,
-  );
+  sum.addIf(weights.isInAdjacentClause, position === 'sameSentence' && head.startOffset >= previousClause.startOffset);
   sum.addIf(weights.opensMessage, rank === 0 && sentence.index === 0);
-  sum.addIf(
-    weights.opensReport,
-    rank === 0 && todo.status === 'done' && position === 'laterSource' && message === todo.lastMessage,
-  );
-  sum.addIf(
-    weights.isTakenByOther,
-    position === 'earlierMessage' && store.listTodosCiting(message).some(isTakenByOther),
-  );
+  sum.addIf(weights.opensReport, rank === 0 && isReport);
+  sum.addIf(weights.isTakenByOther, position === 'earlierMessage' && store.listTodosCiting(message).some(isTaker));
   sum.addIf(weights.isInTodo, todo.sources.includes(sentence));
   sum.addIf(weights.isInLongMessage, message.tokens.length > LONG_MESSAGE_LENGTH);
 }

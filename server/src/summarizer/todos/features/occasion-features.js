@@ -26,29 +26,24 @@ function addDateFeatures(sum, occasion, statedDates) {
   sum.addIf(weights.hasOwnDeadline, ownDates.some(isDeadline));
 }
 
-/** Adds where the chat names the event of an OccasionReference. */
-function addNameFeatures(sum, context, { message, acts }, { occasion, isNamedInPassage }, namedOccasions) {
+/** Adds where the chat names `occasion`. */
+function addNameFeatures(sum, context, { message, acts }, occasion, namedOccasions) {
   const { weights } = sum;
   const { dayNumber, terms, mainTerm } = occasion;
   const isInObject = (act) => act.action.terms.includes(mainTerm);
   const isInTurn = (turn) => terms.hasAny(turn.terms);
   const isOther = (other) => other.dayNumber !== dayNumber && !terms.has(other.mainTerm);
-  const { termIndex } = context.chat;
-  const { index } = message;
-  sum.addIf(weights.isNamedInPassage, isNamedInPassage);
+  const startIndex = message.index - NEARBY_MESSAGE_COUNT;
+  const endIndex = message.index + NEARBY_MESSAGE_COUNT;
   sum.addIf(weights.isNamedInObject, namedOccasions.length > 0 && acts.some(isInObject));
   sum.addIf(weights.namesOtherOccasion, namedOccasions.length > 0 && namedOccasions.some(isOther));
   sum.addIf(weights.isNamedBefore, listPrecedingTurns(context, message).some(isInTurn));
-  sum.addIf(
-    weights.isNamedNearby,
-    termIndex.hasMessage(mainTerm, index - NEARBY_MESSAGE_COUNT, index + NEARBY_MESSAGE_COUNT),
-  );
+  sum.addIf(weights.isNamedNearby, context.chat.termIndex.hasMessage(mainTerm, startIndex, endIndex));
 }
 
-/** Adds the features of the hypothesis that `todo` is for the event of an OccasionReference, and due on its day. */
-export function addOccasionFeatures(sum, context, todo, reference, { statedDates, namedOccasions }) {
+/** Adds the features of the hypothesis that `todo` is for the event of a DueDateOption, and due on its day. */
+export function addOccasionFeatures(sum, context, todo, { occasion, reference }, { statedDates, namedOccasions }) {
   const { weights } = sum;
-  const { occasion } = reference;
   const { announcement, category, dayNumber } = occasion;
   const { message, lastMessage } = todo;
   const { type, action } = todo.mainAct;
@@ -68,13 +63,14 @@ export function addOccasionFeatures(sum, context, todo, reference, { statedDates
   sum.add(weights.logDaysAhead, Math.log1p(dayNumber - message.dayNumber) / 2);
   // Whether the task refers to the event
   sum.addIf(weights.isReferredTo, todo.refersToOccasion);
-  addNameFeatures(sum, context, todo, reference, namedOccasions);
+  sum.addIf(weights.isNamedInPassage, reference.isNamedInPassage);
+  addNameFeatures(sum, context, todo, occasion, namedOccasions);
   // Where the two are in the chat
   sum.addIf(weights.isNearest, reference.isNearest);
   sum.addIf(weights.followsEventMessage, followsEventMessage(context.chat, occasion, message));
   sum.add(weights.logNoticeDays, Math.log1p(Math.max(dayNumber - announcement.dayNumber, 0)) / 2);
   sum.addIf(weights.isAnnouncedLater, announcement.index > message.index);
   sum.addIf(weights.isActiveOnTheDay, isImminent(occasion, lastMessage));
-  sum.addIf(weights.hasStatedWeekday, reference.statedWeekday !== null);
+  sum.addIf(weights.hasStatedWeekday, reference.hasStatedWeekday);
   if (statedDates.length > 0) addDateFeatures(sum, occasion, statedDates);
 }

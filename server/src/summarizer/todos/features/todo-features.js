@@ -27,6 +27,8 @@ export function addTodoFeatures(sum, todo, { dueDate, banterLevel, isClear, isOu
   const { markers } = act.turn;
   const messageCount = countCitedMessages(todo);
   const hasStatedDate = dueDate !== null && !dueDate.occasion;
+  const isSupply = act.action.nounKind !== null || act.action.category === 'bring';
+  const isReport = markers.completion || act.utterance.pastVerbs.length > 0;
   sum.add(weights.score, score / 2);
   sum.add(weights.excessScore, Math.max(score - CERTAIN_SCORE, 0) / 2);
   if (act.isClear) sum.add(weights.scoreRaise, (act.score - act.modelScore) / 2);
@@ -41,18 +43,12 @@ export function addTodoFeatures(sum, todo, { dueDate, banterLevel, isClear, isOu
   sum.addIf(weights.isCalledFor, todo.isCalledFor);
   sum.addIf(weights.isDone, todo.status === 'done');
   sum.addIf(weights.hasStatedDate, hasStatedDate);
-  sum.addIf(
-    weights.isSupplyForEvent,
-    dueDate?.occasion && (act.action.nounKind !== null || act.action.category === 'bring'),
-  );
+  sum.addIf(weights.isSupplyForEvent, isSupply && dueDate?.occasion);
   sum.addIf(weights.isDueLater, hasStatedDate && dueDate.dayNumber > todo.message.dayNumber);
   sum.addIf(weights.hasNoSubject, !todo.antecedent && acts.every(hasNoTerms));
   sum.addIf(weights.isStatement, acts.every(isStatement));
   sum.addIf(weights.isInReminder, markers.reminder || markers.extension);
-  sum.addIf(
-    weights.isInReport,
-    act.type !== 'commitment' && (markers.completion || act.utterance.pastVerbs.length > 0),
-  );
+  sum.addIf(weights.isInReport, act.type !== 'commitment' && isReport);
   sum.addIf(weights.isOutranked, isOutranked);
   sum.addIf(weights.isInFollowUp, isInFollowUp);
 }

@@ -5,14 +5,13 @@ import { COMPLEMENTIZERS, DETERMINERS, FILLERS } from '../../acts/cues.js';
 import { PAY, SEND, STATEMENT } from '../../acts/implied-verbs.js';
 import { getTaskNounKind } from '../../acts/task-nouns.js';
 import { guessHebrewVerb } from '../../languages/he/conjugation.js';
-import { findPhrase, hasPhrase, matchPhraseAt, skipPhrases } from '../../text/phrases.js';
+import { hasPhrase, matchPhraseAt, skipPhrases } from '../../text/phrases.js';
 import { isPrepositionAt } from '../antecedents/verb-phrases.js';
 import { CLAUSE_SIGNS, PREDICATES } from '../title-cues.js';
 import { removeNoise } from './words.js';
 
 const CONTRACTED_COPULA = /['’]s$/;
 const RELATIVE_PRONOUN = /^(?:that|who|what|which|whatever|anything|everything)$/;
-const MAX_CLAUSE_SIGN_INDEX = 1;
 const MAX_FRONTED_OBJECT_LENGTH = 3;
 const MIN_SUBJECT_TERM_COUNT = 2;
 
@@ -58,8 +57,7 @@ function isMisread({ tokens, verbToken, clause, category, terms }) {
     const subjectTerms = clause.tokens.filter(({ term, startOffset }) => term && startOffset < verbToken?.startOffset);
     return !clause.isQuestion && subjectTerms.some(getTaskNounKind) && subjectTerms.length >= MIN_SUBJECT_TERM_COUNT;
   }
-  const sign = findPhrase(tokens, CLAUSE_SIGNS);
-  if (sign && sign.start <= MAX_CLAUSE_SIGN_INDEX)
+  if (matchPhraseAt(tokens, 0, CLAUSE_SIGNS) || matchPhraseAt(tokens, 1, CLAUSE_SIGNS))
     return (
       category !== 'contact' && !RELATIVE_PRONOUN.test(tokens[0].normalized) && !hasPhrase(tokens, COMPLEMENTIZERS)
     );
