@@ -171,10 +171,8 @@ function readNounPhrases(sentence, members) {
   const phrases = [];
   for (let start = 0, end = 1; start < tokenCount; start = end++) {
     if (!isNounAt(tokens, start) || matchPhraseAt(tokens, start, SUBJECTS)?.label === 'someone') continue;
-    const limit = Math.min(
-      start + (tokens[start].language === 'he' ? MAX_HEBREW_LENGTH : MAX_ENGLISH_LENGTH),
-      tokenCount,
-    );
+    const maxLength = tokens[start].language === 'he' ? MAX_HEBREW_LENGTH : MAX_ENGLISH_LENGTH;
+    const limit = Math.min(start + maxLength, tokenCount);
     while (end < limit && tokens[end].term && continuesNounPhrase(tokens, end, members) && isNounAt(tokens, end)) end++;
     phrases.push(createNounPhrase(sentence, start, end, members));
   }

@@ -1,3 +1,4 @@
+import { mapArray, removeDuplicates } from '../../text/collections.js';
 import { sharesTerm } from '../../text/spans.js';
 import { isLikely } from '../todo.js';
 
@@ -12,20 +13,12 @@ const MAX_COUNTED_MESSAGES = 4;
 const hasNoTerms = ({ action }) => action.terms.length === 0;
 const isStatement = ({ action }) => action.category === 'statement';
 
-/** Returns the number of messages that `todo` cites, up to MAX_COUNTED_MESSAGES. */
-function countCitedMessages({ sources }) {
-  const messages = [];
-  for (let index = 0; index < sources.length && messages.length < MAX_COUNTED_MESSAGES; index++)
-    if (!messages.includes(sources[index].message)) messages.push(sources[index].message);
-  return messages.length;
-}
-
 /** Adds the features that tell whether `todo`, in its final state, belongs in the digest. */
 export function addTodoFeatures(sum, todo, { dueDate, banterLevel, isClear, isOutranked, isInFollowUp }) {
   const { weights } = sum;
   const { mainAct: act, acts, score } = todo;
   const { markers } = act.turn;
-  const messageCount = countCitedMessages(todo);
+  const messageCount = removeDuplicates(mapArray(todo.sources, ({ message }) => message)).length;
   const hasStatedDate = dueDate !== null && !dueDate.occasion;
   const isSupply = act.action.nounKind !== null || act.action.category === 'bring';
   const isReport = markers.completion || act.utterance.pastVerbs.length > 0;
@@ -35,7 +28,7 @@ export function addTodoFeatures(sum, todo, { dueDate, banterLevel, isClear, isOu
   sum.addIf(weights.isClear, isClear);
   sum.addCategory(weights.form, act.form);
   sum.addCategory(weights.status, `${act.type}.${todo.status}`);
-  sum.addCategory(weights.messageCount, String(messageCount));
+  sum.addCategory(weights.messageCount, String(Math.min(messageCount, MAX_COUNTED_MESSAGES)));
   sum.add(weights.banterLevel, banterLevel);
   if (messageCount === 1 && !dueDate?.isDeadline) sum.add(weights.unsupportedBanterLevel, banterLevel);
   sum.addIf(weights.hasSeveralActs, acts.length > 1);
