@@ -234,6 +234,7 @@ describe('a request for a move', () => {
     ['from the organizer', [PICNIC, NEED], '2026-11-15T12:00'],
     ['from the organizer in Hebrew', [MEETING, HEBREW_NEED], '2026-11-12T20:00'],
     ['to another time', [PICNIC, 'We need to move the picnic to 2pm'], '2026-11-14T14:00'],
+    ['by a week', [PICNIC, 'We need to push the picnic back a week'], '2026-11-21T12:00'],
     ['with the event as its subject', [PICNIC, 'The picnic needs to move to Sunday'], '2026-11-15T12:00'],
     ['that the organizer accepts', [PICNIC, ['Tom', NEED], 'Ok'], '2026-11-15T12:00'],
     ['that two members accept', [PICNIC, ['Tom', NEED], ['Maya', 'Agreed'], ['Ben', 'Yes']], '2026-11-15T12:00'],
@@ -271,6 +272,7 @@ describe('a message with nothing but a venue', () => {
     [[PICNIC, ['Tom', 'Sounds good'], "Actually it's at my house"], "Dana's house"],
     [[PICNIC, ['Tom', "It's at my house"]], "Tom's house"],
     [[PICNIC, 'The picnic is in the school hall'], 'School hall'],
+    [[PICNIC, "The picnic's in the school hall"], 'School hall'],
     [[MEETING, ['דנה', 'זה אצלי']], 'אצל דנה'],
     [[MEETING, ['דנה', 'האסיפה אצלי']], 'אצל דנה'],
   ];

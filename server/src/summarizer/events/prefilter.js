@@ -25,10 +25,11 @@ const listCues = (...labels) => labels.flatMap((label) => [...en.EVENT_CUES[labe
 /** The label of a keyword is its concept. */
 const TRIGGERS = compilePhrases(
   {
-    update: listCues('rescheduling', 'relocation', 'cancellation'),
+    update: [...listCues('rescheduling', 'relocation', 'cancellation'), ...en.MOVE_REQUESTS, ...he.MOVE_REQUESTS],
     ...CONCEPT_PHRASES,
     withdrawal: [...en.WITHDRAWAL_VERBS, ...he.WITHDRAWAL_VERBS],
     predicate: [...enNames.CANCELLATION_ENDINGS, ...heNames.CANCELLATION_ENDINGS, ...enNames.OWN_HOME_OPENINGS],
+    preposition: enNames.VENUE_PREPOSITIONS,
     alteration: listCues('alteration'),
     outcome: listCues('confirmation', 'obstacle'),
     openDate: [en, he].flatMap(({ OPEN_DATE_WORDS }) => [...OPEN_DATE_WORDS.dateNoun, ...OPEN_DATE_WORDS.indefinite]),
@@ -53,6 +54,7 @@ function classifyTrigger(match, tokens, followsKeyword) {
   const { label, start } = match;
   if (label === 'hour') return mayBeBareHour(tokens, start) ? label : null;
   if (label === 'predicate') return followsKeyword || followsContractedNoun(tokens, start) ? 'update' : null;
+  if (label === 'preposition') return followsContractedNoun(tokens, start) ? 'update' : null;
   if (label in NO_TRIGGERS) return label;
   return isTimeOfDay(tokens, match) ? null : 'keyword';
 }

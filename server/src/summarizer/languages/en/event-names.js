@@ -80,6 +80,8 @@ export const NEGATIONS = parseList('no');
 export const CANCELLATION_ENDINGS = parseList('are? off');
 /** After a noun with a contracted verb, these say that it is at the writer's home. */
 export const OWN_HOME_OPENINGS = parseList('at mine|ours|my|our');
+/** After a noun with a contracted verb, these say where it is. */
+export const VENUE_PREPOSITIONS = parseList('at, in');
 /** These introduce the reason for a cancellation. */
 export const REASON_MARKERS = parseList('because of|it|its|the, due|owing to');
 /** These say which occurrence is cancelled without giving its date. */
