@@ -11,7 +11,7 @@ const MAX_PRIVATE_CHAT_SIZE = 3;
 
 /** Tells whether `later` continues `earlier`: one sender splitting a thought over several messages. */
 export function isContinuation(earlier, later) {
-  return later.timeMs - earlier.timeMs <= MAX_CONTINUATION_DELAY_MS && earlier.sender === later.sender;
+  return earlier.senderIndex === later.senderIndex && later.timeMs - earlier.timeMs <= MAX_CONTINUATION_DELAY_MS;
 }
 
 /** Returns the turns of the conversation around `message` in one direction (`step` is 1 or -1), nearest first. */

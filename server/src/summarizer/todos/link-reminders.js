@@ -2,7 +2,7 @@ import { isDeadline } from '../acts/dates.js';
 import { isContinuation } from './context.js';
 import { addReminderFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
-import { isInReplyRange, isOfOther, isPlausible, isVacant, sharesConcept } from './todo.js';
+import { isInReplyRange, isOfOther, isVacant, sharesConcept } from './todo.js';
 
 const hasReminderMarker = (markers) =>
   markers.reminder || markers.extension || markers.volunteerCall || markers.payment;
@@ -36,8 +36,8 @@ function isImpliedByRequester(todo, turn) {
   return todo.contextTerms.hasAny(terms) || (hasCue && !todo.assignee);
 }
 
-/** Returns the tasks of others that `turn` names, or that its sender raised, unless it is about something else. */
-function listRemindedTodos({ store, occasions }, turn) {
+/** Returns the `candidates` of others that `turn` names or implies, unless it is about something else. */
+function listRemindedTodos({ store, occasions }, turn, candidates) {
   const { message } = turn;
   const hasOtherSubject = ({ acts, sentence }) =>
     acts.some((act) => act.isClear && act.action.category !== 'statement') ||
@@ -45,17 +45,16 @@ function listRemindedTodos({ store, occasions }, turn) {
   const otherUtterances = turn.utterances.filter(hasOtherSubject);
   if (otherUtterances.length === turn.utterances.length) return [];
   const isReminded = (todo) =>
-    isPlausible(todo) &&
     isOfOther(todo, message) &&
     (isNamedIn(store, todo, turn) || isImpliedByRequester(todo, turn)) &&
     (otherUtterances.length === 0 || !otherUtterances.includes(findRelevantUtterance(store, todo, turn)));
-  return store.findCandidates(message, turn.terms, turn.concepts).filter(isReminded);
+  return candidates.filter(isReminded);
 }
 
-/** Links reminders, extensions and afterthoughts. One message may have them for several tasks. */
-export function linkReminders(context, turn) {
+/** Links reminders, extensions and afterthoughts. One message may have them for several `candidates`. */
+export function linkReminders(context, turn, candidates) {
   const { store, model } = context;
-  let options = listRemindedTodos(context, turn);
+  let options = listRemindedTodos(context, turn, candidates);
   if (options.length === 0) return;
   const { message, markers, terms } = turn;
   const maxOverlap = store.measureMaxOverlap(options, terms);

@@ -4,7 +4,7 @@ import { getCurrentDueDate } from './due-date.js';
 import { isEvidentReschedule } from './evident-reschedule.js';
 import { addRescheduleFeatures, statesOtherTask } from './features/follow-up-features.js';
 import { getTimingFeatures } from './features/link-features.js';
-import { isForEveryone, isLikely, isNear, isPlausible, sharesConcept } from './todo.js';
+import { isForEveryone, isLikely, isNear, sharesConcept } from './todo.js';
 
 /** A missed change leaves a wrong date and often a duplicate to-do, so it needs less than even odds. */
 const MIN_RESCHEDULE_SCORE = -0.2;
@@ -44,7 +44,6 @@ function maySetDeadline(todo, { message, terms, acts }) {
 
 /** Tells whether the sender of `turn` may set the date of `todo`, and names a later day or another `deadline`. */
 function canReschedule(context, todo, turn, deadline) {
-  if (todo.status === 'done' || !isPlausible(todo)) return false;
   const isPostponable = mayPostpone(todo, turn);
   const takesDeadline = Boolean(deadline) && maySetDeadline(todo, turn);
   if (!(isPostponable || takesDeadline) || hasOtherPurpose(todo, turn)) return false;
@@ -57,35 +56,33 @@ function canReschedule(context, todo, turn, deadline) {
 /** Tells whether `sentence` names `todo` and replaces its due day: "the cups are needed by Friday, not Thursday". */
 function correctsDueDate(context, todo, sentence) {
   const isDueDay = ({ isRejected, day }) => isRejected && day === getCurrentDueDate(context, todo)?.day;
-  return todo.status !== 'done' && isLikely(todo) && todo.terms.hasAny(sentence.terms) && sentence.dates.some(isDueDay);
+  return isLikely(todo) && todo.terms.hasAny(sentence.terms) && sentence.dates.some(isDueDay);
 }
 
-/** Returns the to-do for which `sentence` of `turn` gives a new date, or undefined. */
-function findRescheduledTodo(context, turn, sentence) {
+/** Returns the one of `candidates` for which `sentence` of `turn` gives a new date, or undefined. */
+function findRescheduledTodo(context, turn, sentence, candidates) {
   const { store, model } = context;
-  const { message, terms, concepts } = turn;
-  const candidates = store.findCandidates(message, terms, concepts);
   const corrected = sentence.dates.length > 1 && candidates.find((todo) => correctsDueDate(context, todo, sentence));
   if (corrected) return corrected;
   const deadline = !turn.acts.some((act) => act.isClear && act.action.nounKind) && findDeadline(sentence);
   const options = candidates.filter((todo) => canReschedule(context, todo, turn, deadline));
   if (options.length === 0) return undefined;
-  const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, terms) };
+  const evidence = { sentence, maxOverlap: store.measureMaxOverlap(options, turn.terms) };
   const addFeatures = (sum, todo) => addRescheduleFeatures(sum, context, todo, turn, evidence);
   const isEvident = (todo) => isEvidentReschedule(context, todo, turn, sentence);
   return model.choose('reschedule', turn, options, addFeatures, MIN_RESCHEDULE_SCORE) ?? options.find(isEvident);
 }
 
 /**
- * Links a message that sets or moves the due date of a task: "you have until Monday", "will be Friday now". Returns the
- * to-do, or null.
+ * Links a message that sets or moves the due date of one of `candidates`: "you have until Monday", "will be Friday
+ * now". Returns the to-do, or null.
  */
-export function linkReschedule(context, turn) {
+export function linkReschedule(context, turn, candidates) {
   const givesNewDate = (sentence) =>
     listDueDates(sentence).length > 0 && !sentence.clauses.some(context.occasions.isAnnouncement);
   const sentences = turn.message.sentences.filter(givesNewDate);
   const sentence = sentences.findLast(findDeadline) ?? getLast(sentences);
-  const todo = sentence && findRescheduledTodo(context, turn, sentence);
+  const todo = sentence && findRescheduledTodo(context, turn, sentence, candidates);
   if (!todo) return null;
   todo.reschedule = sentence;
   context.store.cite(todo, sentence);

@@ -14,9 +14,11 @@ import {
   linkVolunteer,
   mayVolunteer,
 } from './link-volunteers.js';
+import { isPlausible } from './todo.js';
 
 /** An act below these log-odds is not linked. Replies can lift one that is above them into the digest. */
 const MIN_ACT_SCORE = -2.2;
+const NO_TODOS = [];
 
 /** Tells whether `act`, in a message that reschedules `todo`, only words the new date: "I'll wait until Friday". */
 function isPartOfReschedule(todo, { isClear, form, action }) {
@@ -26,11 +28,17 @@ function isPartOfReschedule(todo, { isClear, form, action }) {
   return !isOwnTask || (action.isAnaphoric && form !== 'call') || todo.terms.hasAny(action.terms);
 }
 
+const isPending = (todo) => todo.status !== 'done' && isPlausible(todo);
+
+/** Returns the to-dos of which a turn may remind, or whose date it may move. */
+const findPendingTodos = (store, { message, terms, concepts }) =>
+  store.findCandidates(message, terms, concepts).filter(isPending);
+
 /** Links `turn` to the tasks of others that it is about without stating them: "me", "last day tomorrow!". */
-function linkReplies(context, turn) {
+function linkReplies(context, turn, pendingTodos) {
   if (turn.pastVerbs.length > 0 && linkUnannouncedCompletion(context, turn)) return;
   if (mayVolunteer(context.store, turn)) linkVolunteer(context, turn);
-  if (mayRemind(turn)) linkReminders(context, turn);
+  if (pendingTodos.length > 0) linkReminders(context, turn, pendingTodos);
   linkNomination(context, turn);
 }
 
@@ -64,14 +72,15 @@ export function linkTurn(context, turn) {
   if ((markers.joining || isOffer(turn)) && linkJoining(context, turn)) return;
   const isClaim = markers.possession || markers.acceptance || (hasActs && turn.acts[0].type === 'commitment');
   if (isClaim && linkItemNumber(context, turn)) return;
-  const rescheduled = dueDates.length > 0 ? linkReschedule(context, turn) : null;
+  const pendingTodos = mayRemind(turn) ? findPendingTodos(context.store, turn) : NO_TODOS;
+  const rescheduled = dueDates.length > 0 ? linkReschedule(context, turn, pendingTodos) : null;
   const assignedTodos = context.store.listAssignedTodos(turn.message);
   if (assignedTodos.length > 0) linkProgress(context, turn, assignedTodos);
   if (hasActs) {
     linkOpeningAcceptance(context, turn);
     linkActs(context, acts, rescheduled);
   }
-  linkReplies(context, turn);
+  linkReplies(context, turn, pendingTodos);
 }
 
 /** Applies `context.turns`, in order, to the to-dos in `context.store`. */

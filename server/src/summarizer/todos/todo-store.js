@@ -1,10 +1,9 @@
 import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
 import { createFilledArray, getLast } from '../text/collections.js';
-import { DAY_MS } from '../text/time.js';
 import { createTodo, isLikely, isNear, isPlausible, setActs } from './todo.js';
 
-const MAX_IDLE_MS = 35 * DAY_MS;
+const MAX_IDLE_DAYS = 35;
 const MAX_RECENT_TODO_COUNT = 8;
 const MAX_CANDIDATE_COUNT = 30;
 const MIN_LASTING_SCORE = -2;
@@ -134,11 +133,8 @@ export class TodoStore {
 
   /** Returns the unfinished to-dos of the sender of `message`, latest first. */
   listAssignedTodos(message) {
-    const { sender, senderIndex } = message;
-    const todos = this.#todosByAssignee[senderIndex];
-    return todos.length > 0
-      ? todos.filter((todo) => todo.status !== 'done' && isLive(todo, message) && todo.assignee === sender)
-      : NO_TODOS;
+    const todos = listOpenTodos(this.#todosByAssignee, message.senderIndex, message);
+    return todos.length > 0 ? todos.filter((todo) => todo.assignee === message.sender) : todos;
   }
 
   /** Returns the latest of the recent to-dos that is live at `message` and satisfies `isMatch`, or undefined. */
@@ -153,7 +149,7 @@ export class TodoStore {
   findCandidates(message, terms = NO_TERMS, concepts = NO_TERMS) {
     const candidates = this.#startSearch();
     this.#addCandidates(candidates, this.#recentTodos, message);
-    this.#addCandidates(candidates, this.#todosByAssignee[message.senderIndex], message);
+    this.#addCandidates(candidates, listOpenTodos(this.#todosByAssignee, message.senderIndex, message), message);
     if (message.dates.length > 0) this.#addCandidates(candidates, this.#todosByRequester[message.senderIndex], message);
     this.#addNamedTodos(candidates, message, terms);
     this.#addNamedTodos(candidates, message, concepts);
@@ -205,8 +201,8 @@ export class TodoStore {
   #addNamedTodos(candidates, message, terms) {
     for (let index = 0; index < terms.length && candidates.length < MAX_CANDIDATE_COUNT; index++) {
       const term = terms[index];
-      const todos = term > 0 ? this.#todosByTerm[term] : (this.#todosByConcept[-term] ?? NO_TODOS);
-      if (todos !== NO_TODOS) this.#addCandidates(candidates, todos, message);
+      const todos = listOpenTodos(term > 0 ? this.#todosByTerm : this.#todosByConcept, Math.abs(term), message);
+      this.#addCandidates(candidates, todos, message);
     }
   }
 
@@ -229,8 +225,19 @@ function indexTodo(todosByKey, key, todo) {
   if (!todos.includes(todo)) todosByKey[key] = prependTodo(todo, todos, MAX_TODO_COUNT_PER_KEY);
 }
 
+const isOpen = (todo, message) => todo.status !== 'done' && isLive(todo, message);
+
+/** Returns the to-dos of `key` that are open at `message`. The others cannot reopen, so it removes them. */
+function listOpenTodos(todosByKey, key, message) {
+  const todos = todosByKey[key] ?? NO_TODOS;
+  for (let index = 0; index < todos.length; index++) {
+    if (!isOpen(todos[index], message)) return (todosByKey[key] = todos.filter((todo) => isOpen(todo, message)));
+  }
+  return todos;
+}
+
 /** An unlikely to-do that nobody takes up at once is forgotten. */
 function isLive(todo, message) {
-  if (todo.status === 'cancelled' || message.timeMs - todo.lastMessage.timeMs > MAX_IDLE_MS) return false;
+  if (todo.status === 'cancelled' || message.dayNumber - todo.lastMessage.dayNumber > MAX_IDLE_DAYS) return false;
   return todo.score >= MIN_LASTING_SCORE || todo.isCalledFor || todo.isVolunteeredFor || isNear(todo, message);
 }

@@ -20,12 +20,12 @@ const isPlea = (act) => act.type === 'volunteerCall' || act.form === 'favor';
 const hasSetbackMarker = (markers) => markers.incomplete || markers.refusal || markers.excuse;
 
 /** Tells whether another member has just brought up `todo` again. */
-function isPrompted({ turns }, todo, { message }) {
+function isPrompted({ chat }, todo, { message }) {
   const startIndex = Math.max(message.index - NEAR_MESSAGE_COUNT, todo.lastMessage.index);
   for (let index = startIndex; index < message.index; index++) {
-    const turn = turns[index];
-    if (!todo.terms.hasAny(turn.terms) || turn.message.sender === message.sender) continue;
-    if (!todo.acts.some((act) => act.turn === turn)) return true;
+    const earlier = chat.messages[index];
+    if (!todo.terms.hasAny(earlier.terms) || earlier.sender === message.sender) continue;
+    if (!todo.acts.some((act) => act.turn.message === earlier)) return true;
   }
   return false;
 }
