@@ -1,8 +1,10 @@
 // Selects the few posts that can state a decision, before any costly analysis.
 import { createFilledArray } from '../text/collections.js';
+import { collectFlags } from '../text/flags.js';
+import { matchPhraseAt } from '../text/phrases.js';
 import { sharesTerm } from '../text/spans.js';
-import { sharesKeyword } from '../threads/keywords.js';
 import { getDelayMs, isShortChat, listFollowingPosts, listPrecedingPosts } from '../threads/posts.js';
+import { CONCLUSION_OPENINGS, NO_TRIGGERS, TRIGGERS } from './cues.js';
 import {
   asksForOption,
   asksWhatToDo,
@@ -41,23 +43,26 @@ function repeatsDiscussion(post, posts, maxDistance) {
   return number !== undefined && preceding.some(({ message }) => hasNumber(message.tokens, number));
 }
 
-function mayStateDecision(post, posts, isAskerReturn, followsOffer) {
-  const { message, signals } = post;
-  if (signals.announcement || (signals.result && (followsOffer || isShortChat(posts)))) return true;
+const opensWithConclusion = ({ tokens }) => tokens.length > 1 && matchPhraseAt(tokens, 0, CONCLUSION_OPENINGS) !== null;
+
+function mayStateDecision(post, posts, triggers, isAskerReturn, followsOffer) {
+  const { message } = post;
+  if (triggers.announcement || (triggers.result && (followsOffer || isShortChat(posts)))) return true;
   if (
-    signals.proposal &&
+    triggers.proposal &&
     listFollowingPosts(post, posts, MAX_REPLY_DISTANCE, MAX_DISCUSSION_DELAY_MS).some(isAgreement)
   )
     return true;
-  if (signals.result || signals.proposal) return repeatsDiscussion(post, posts, MAX_DISCUSSION_DISTANCE);
-  const maySumUp = isAskerReturn || (signals.conclusion && message.sentences.some(findConclusion));
+  if (triggers.result || triggers.proposal) return repeatsDiscussion(post, posts, MAX_DISCUSSION_DISTANCE);
+  const maySumUp =
+    isAskerReturn || (triggers.conclusion ? message.sentences.some(findConclusion) : opensWithConclusion(message));
   return maySumUp && repeatsDiscussion(post, posts, MAX_REPLY_DISTANCE);
 }
 
-/** Returns the posts that `post`, by its `signals`, may accept or turn down. */
-function listRecentOffers(post, posts, signals, offerFlags) {
+/** Returns the posts that `post`, by its `triggers`, may accept or turn down. */
+function listRecentOffers(post, posts, triggers, offerFlags) {
   let offers = NO_POSTS;
-  if (!signals.result && !signals.rejection) return offers;
+  if (!triggers.result && !triggers.rejection) return offers;
   for (let index = Math.max(post.index - MAX_REPLY_DISTANCE, 0); index < post.index; index++) {
     if (offerFlags[index] && getDelayMs(posts[index], post) <= MAX_DISCUSSION_DELAY_MS)
       offers = [...offers, posts[index]];
@@ -75,13 +80,12 @@ function listRecentOffers(post, posts, signals, offerFlags) {
  * @property {Uint8Array} askerReturnFlags 1 where a member who asked for an option writes again.
  */
 
-function addStatements(candidates, post, { posts, chat, getKeyword }) {
-  const { signals, keywords } = post;
+function addStatements(candidates, post, triggers, { posts, chat, getKeyword }) {
   const isAskerReturn = candidates.askerReturnFlags[post.index] === 1;
-  const offers = listRecentOffers(post, posts, signals, candidates.offerFlags);
-  const mayReject = signals.withdrawal || offers.some((offer) => sharesKeyword(offer.keywords, keywords));
-  const rejection = mayReject ? findRejection(post, offers, getKeyword) : undefined;
-  if (!rejection && !mayStateDecision(post, posts, isAskerReturn, offers.length > 0)) return;
+  const offers = listRecentOffers(post, posts, triggers, candidates.offerFlags);
+  const followsOffer = offers.length > 0;
+  const rejection = followsOffer || triggers.withdrawal ? findRejection(post, offers, getKeyword) : undefined;
+  if (!rejection && !mayStateDecision(post, posts, triggers, isAskerReturn, followsOffer)) return;
   const statements = listStatements(post.message, chat.members, isAskerReturn, rejection);
   candidates.statementsByIndex[post.index] = statements;
   for (const statement of statements) candidates.entries.push({ post, statement });
@@ -89,18 +93,18 @@ function addStatements(candidates, post, { posts, chat, getKeyword }) {
 
 function addPost(candidates, post, conversation) {
   const { offerFlags, askerReturnFlags } = candidates;
-  const { message, index, hasQuestion, signals } = post;
+  const { message, index, hasQuestion } = post;
   if (post.isPoll) {
     offerFlags[index] = 1;
     candidates.entries.push({ post, statement: null });
     return;
   }
-  if (signals.alternative || signals.proposal || asksWhatToDo(post)) offerFlags[index] = 1;
-  const returnIndex = hasQuestion || signals.alternative ? findAskerReturnIndex(post, conversation.posts) : -1;
+  const triggers = collectFlags(message.tokens, TRIGGERS);
+  if (triggers.alternative || triggers.proposal || asksWhatToDo(post)) offerFlags[index] = 1;
+  const returnIndex = hasQuestion || triggers.alternative ? findAskerReturnIndex(post, conversation.posts) : -1;
   if (returnIndex !== -1 && message.sentences.some(asksForOption)) askerReturnFlags[returnIndex] = 1;
-  const hasCue = signals.announcement || signals.result || signals.proposal || signals.conclusion;
-  const mayBeStatement = hasCue || signals.rejection || signals.withdrawal || askerReturnFlags[index] === 1;
-  if (mayBeStatement && isReadable(message)) addStatements(candidates, post, conversation);
+  const mayBeStatement = triggers !== NO_TRIGGERS || askerReturnFlags[index] === 1 || opensWithConclusion(message);
+  if (mayBeStatement && isReadable(message)) addStatements(candidates, post, triggers, conversation);
 }
 
 /** @returns {Candidates} */

@@ -2,8 +2,9 @@ import * as en from '../languages/en/decision-cues.js';
 import * as enEvents from '../languages/en/event-cues.js';
 import * as he from '../languages/he/decision-cues.js';
 import * as heEvents from '../languages/he/event-cues.js';
+import { removeOptionalEnds } from '../questions/optional-words.js';
 import { compileTables } from '../text/cue-tables.js';
-import { createFlags } from '../text/flags.js';
+import { createFlags, getUnsetFlags } from '../text/flags.js';
 import { compileBilingualPhrases } from '../text/phrases.js';
 
 export const {
@@ -58,3 +59,21 @@ const listChoiceQuestions = (tables) =>
 export const CHOICE_QUESTIONS = compileBilingualPhrases(listChoiceQuestions(en), listChoiceQuestions(he));
 
 export const CHOICE_SUBJECTS = compileBilingualPhrases(en.CHOICE_SUBJECTS, he.CHOICE_SUBJECTS, { allowPrefixes: true });
+
+function listTriggers({ DECISION_CUES: cues, CONCLUSION_OPENINGS: openings, CONCLUSION_ENDINGS: endings, ...tables }) {
+  const { proposal, victory, outcome, plan, news, ...announcements } = cues;
+  const { denial, substitution, withdrawal } = tables.REJECTIONS;
+  return {
+    announcement: removeOptionalEnds(Object.values(announcements).flat()),
+    proposal: removeOptionalEnds(proposal),
+    result: [victory, outcome, plan, news].flat(),
+    conclusion: [openings.summary, openings.approval, endings.particle, endings.remark].flat(),
+    rejection: removeOptionalEnds([denial, substitution].flat()),
+    withdrawal,
+    alternative: Object.values(tables.ALTERNATIVE_WORDS).flat(),
+  };
+}
+
+/** All that can make a message relevant to a decision, so that one pass over its tokens excludes most messages. */
+export const TRIGGERS = compileBilingualPhrases(listTriggers(en), listTriggers(he));
+export const NO_TRIGGERS = getUnsetFlags(TRIGGERS);

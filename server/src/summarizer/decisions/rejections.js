@@ -22,7 +22,7 @@ function listRejectedTokens(sentence, match) {
  */
 export function findRejection(post, offers, getKeyword) {
   const isOffered = (token) => offers.some(({ keywords }) => keywords.includes(getKeyword(token)));
-  const wasMentioned = (token) => getKeyword(token)?.postCount > 0 && getKeyword(token).firstPostIndex < post.index;
+  const wasMentioned = (token) => getKeyword(token)?.posts[0]?.index < post.index;
   const rejectsOption = (sentence, match) =>
     listRejectedTokens(sentence, match).some(match.label === 'withdrawal' ? wasMentioned : isOffered);
   return post.message.sentences.find(

@@ -6,12 +6,11 @@ import { getDelayMs } from '../threads/posts.js';
 import { getAnswerForm, givesReference, isTerse, tellsNews } from './answer-forms.js';
 import { BACK_REFERENCES, DETAIL_NOUNS, QUESTION_CUES, QUESTION_TYPES, REPORT_OPENINGS } from './cues.js';
 import { measureOverlap } from './overlap.js';
-import { addressesAsker, findAnswerCues, isNonAnswer, saysYesOrNo } from './replies.js';
+import { addressesAsker, findAnswerCues, saysYesOrNo } from './replies.js';
 
 const MIN_REPORT_OVERLAP = 0.25;
 const MIN_ANSWER_OVERLAP = 0.5;
 const MIN_RESTATEMENT_OVERLAP = 0.8;
-const MAX_BRIEF_KEYWORD_COUNT = 2;
 const MAX_GUESS_TOKEN_COUNT = 2;
 const MAX_SUGGESTION_DELAY_MS = 2 * HOUR_MS;
 const MAX_TERSE_ANSWER_DELAY_MS = 6 * HOUR_MS;
@@ -25,13 +24,6 @@ export function isPlainAnswer(question, post, overlap, members) {
   if (isNext && !isByAsker && repeatsSubject(question, post)) return true;
   const isRelated = overlap >= MIN_ANSWER_OVERLAP || addressesAsker(question, post, members);
   return isRelated && getAnswerForm(question, post, members) === 'fitting';
-}
-
-/** Tells from the posts alone whether another member takes up a brief question or a request in `post` at once. */
-export function isTakenUp(post, { posts, members }) {
-  const next = posts[post.index + 1];
-  if (next?.passage !== post.passage || next.senderIndex === post.senderIndex || post.signals.question) return false;
-  return (post.keywords.length <= MAX_BRIEF_KEYWORD_COUNT || post.items.length > 0) && !isNonAnswer(next, members);
 }
 
 /** Tells whether `reply` opens with an option of `question`, or with yes or no if it offers none. */

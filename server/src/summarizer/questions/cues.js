@@ -2,6 +2,8 @@ import * as en from '../languages/en/question-cues.js';
 import * as he from '../languages/he/question-cues.js';
 import { compileTables } from '../text/cue-tables.js';
 import { getUnsetFlags } from '../text/flags.js';
+import { compilePhrases } from '../text/phrases.js';
+import { removeOptionalEnds } from './optional-words.js';
 
 export const {
   INVERSIONS,
@@ -37,6 +39,13 @@ export const {
   POLAR_ENDINGS,
   REPORT_OPENINGS,
 } = compileTables(en, he);
+
+function listUnmarkedSigns({ QUESTION_CUES: { inquiry, search, alternative }, ...tables }) {
+  return [inquiry, search, alternative, tables.INVERSIONS, tables.INTERROGATIVE_OPENINGS].flat();
+}
+
+/** All that can make a question without a question mark, so that one pass over its tokens excludes most messages. */
+export const UNMARKED_SIGNS = compilePhrases(removeOptionalEnds([en, he].flatMap(listUnmarkedSigns)));
 
 export const NO_QUESTION_CUES = getUnsetFlags(QUESTION_CUES);
 export const NO_ANSWER_CUES = getUnsetFlags(ANSWER_CUES);

@@ -105,7 +105,7 @@ function describeFirstReply(question, reply, members) {
 }
 
 /** Returns the features that tell whether the Replies to `question` answer it. */
-export function describeReplies(question, { following, firstStatement, direct, overlap }, members) {
+export function describeReplies(question, { following, firstStatement, direct, overlap, lateOverlap }, members) {
   const { post } = question;
   const next = following.length > 0 ? following[0] : null;
   const followUp =
@@ -119,6 +119,7 @@ export function describeReplies(question, { following, firstStatement, direct, o
     replyCount: Math.log1p(direct.filter((reply) => reply.passage === post.passage).length),
     laterReplyFits: direct.some(isLaterFit),
     replyOverlap: Math.sqrt(overlap),
+    lateOverlap,
     isFollowedByTodo: next?.newItemType === 'todo',
     isEchoed: Boolean(next) && findAnswerCues(next).echo,
     isLaughedAt: next?.message.terms.length === 0 && hasPhrase(next.message.tokens, LAUGHTER),

@@ -1,18 +1,14 @@
 import { buildItem } from '../text/build-item.js';
 import { flatMapArray } from '../text/collections.js';
-import { isShortChat } from '../threads/posts.js';
-import { isTakenUp } from './answers.js';
 import { describeQuestion, describeReplies } from './features.js';
 import { measureOverlap } from './overlap.js';
 import { findQuestion, mayHaveQuestion } from './question.js';
-import { findInconclusiveReplies, measureLateOverlap } from './reception.js';
+import { findInconclusiveReplies } from './reception.js';
 import { isPlainlyOpen } from './rules.js';
 import { writeQuestion } from './wording.js';
 
 /** A missed question costs a reader more than one that turns out to be answered, so less than even odds suffice. */
 const MIN_SCORE_BY_LANGUAGE = { en: -0.8, he: -0.4 };
-/** In log-odds, for a later statement that has every keyword of a question. */
-const LATE_OVERLAP_PENALTY = 1.1;
 const MIN_REPEAT_OVERLAP = 0.7;
 const MAX_LOOKBACK_QUESTION_COUNT = 20;
 
@@ -25,12 +21,10 @@ function isOpen(question, conversation, replyContext) {
   };
   // In banter, a doubtful question is usually a joke, so the threshold approaches even odds.
   const minScore = MIN_SCORE_BY_LANGUAGE[question.sentence.language] / (1 + features.wording.banterLevel);
-  const margin = conversation.model.score('question', question, features) - minScore;
-  const isPlain = isPlainlyOpen(question, features, conversation);
-  if (margin < 0 && !isPlain) return false;
-  // The next days have many posts, so they are read last.
-  const lateOverlap = measureLateOverlap(question, replyContext);
-  return isPlain ? lateOverlap < Infinity : margin >= LATE_OVERLAP_PENALTY * lateOverlap;
+  return (
+    conversation.model.score('question', question, features) >= minScore ||
+    isPlainlyOpen(question, features, conversation)
+  );
 }
 
 /** Groups the times that one question was asked. */
@@ -80,8 +74,7 @@ export function extractQuestions(conversation, decisions) {
   const replyContext = { posts, members: chat.members, decisionFlags };
   const questions = [];
   for (const post of posts) {
-    if (!isShortChat(posts) && (!mayHaveQuestion(post) || isTakenUp(post, replyContext))) continue;
-    const question = findQuestion(post, conversation);
+    const question = mayHaveQuestion(post) ? findQuestion(post, conversation) : null;
     if (question && !isDecided(question.sentence) && isOpen(question, conversation, replyContext))
       questions.push(question);
   }

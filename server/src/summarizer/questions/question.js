@@ -3,7 +3,7 @@ import { findPhrase, findPhrases, hasPhrase, matchPhraseAt, skipPhrases } from '
 import { HOUR_MS } from '../text/time.js';
 import { getTokenAt, hasTerm } from '../text/tokens.js';
 import { LAUGHTER } from '../threads/cues.js';
-import { isShortChat, listPrecedingPosts } from '../threads/posts.js';
+import { listPrecedingPosts } from '../threads/posts.js';
 import { skipPreamble } from '../threads/wording.js';
 import {
   ADVICE_CUES,
@@ -17,6 +17,7 @@ import {
   PRACTICAL_CUES,
   QUESTION_CUES,
   QUESTION_TYPES,
+  UNMARKED_SIGNS,
 } from './cues.js';
 import { hasInversionAt } from './inversion.js';
 import { FACT_TYPES, findAnnouncement, findPremise } from './referents.js';
@@ -99,6 +100,12 @@ function measureCompleteness({ terms, isQuestion }) {
   return Math.min(terms.length, COMPLETE_TERM_COUNT) + Number(isQuestion);
 }
 
+export function mayHaveQuestion({ hasQuestion, tokenCount, message }) {
+  if (hasQuestion || tokenCount <= 1) return hasQuestion && message.kind === 'text';
+  const { kind, tokens } = message;
+  return kind === 'text' && (hasPhrase(tokens, UNMARKED_SIGNS) || hasInversionAt(tokens, skipPreamble(tokens)));
+}
+
 /** Returns the first of the most complete questions in `sentences` and its sign, or null. */
 function findMainQuestion({ sentences }) {
   let best = null;
@@ -172,18 +179,10 @@ function opensWithJointFuture(tokens) {
   return Boolean(tokens.find(({ term, verbs }) => term || verbs.length > 0)?.verbs.some(isJointFuture));
 }
 
-/** Tells from the fields of a post alone whether it can have a sign other than 'opening'. */
-export function mayHaveQuestion({ hasQuestion, opensWithAuxiliary, signals, message }) {
-  // "Should we" is a proposal, and hides the inversion in it.
-  const hasSignal = signals.question || signals.alternative || signals.proposal;
-  return hasSignal || opensWithAuxiliary || (hasQuestion && message.text.includes('?'));
-}
-
 /** @returns {Question | null} */
 export function findQuestion(post, { posts, listKeywords }) {
-  const main = post.message.kind === 'text' ? findMainQuestion(post.message) : null;
-  // In a long chat, a clause that only opens like a question is banter or is answered.
-  if (!main || (main.sign === 'opening' && !isShortChat(posts))) return null;
+  const main = findMainQuestion(post.message);
+  if (!main) return null;
   const { sentence, sign } = main;
   const cues = collectFlags(sentence.tokens, QUESTION_CUES);
   const tokens = removeLeadIn(sentence.tokens);

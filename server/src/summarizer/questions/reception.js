@@ -1,6 +1,6 @@
 // Reads the posts after a question, until one answers it beyond doubt.
 import { DAY_MS } from '../text/time.js';
-import { listFollowingPosts } from '../threads/posts.js';
+import { getDelayMs, listFollowingPosts } from '../threads/posts.js';
 import { isAnsweredBySuggestion, isClosedByAsker, isDirectAnswer, isPlainAnswer } from './answers.js';
 import { measureOverlap } from './overlap.js';
 import {
@@ -25,21 +25,30 @@ const MAX_LATE_ANSWER_DELAY_MS = 7 * DAY_MS;
  * @property {import('../threads/posts.js').Post | null} firstStatement Of `following`.
  * @property {import('../threads/posts.js').Post[]} direct The first statements, before the subject changes.
  * @property {number} overlap The highest `measureOverlap` of a statement in `following`.
+ * @property {number} lateOverlap The same for the next days, and any sender.
  */
 
-/**
- * Returns the highest `measureOverlap` of a statement of the next days by any sender, or Infinity if one answers
- * `question` beyond doubt.
- */
-export function measureLateOverlap(question, { posts, members }) {
-  let maxOverlap = 0;
-  for (const later of listFollowingPosts(question.post, posts, MAX_LATE_ANSWER_DISTANCE, MAX_LATE_ANSWER_DELAY_MS)) {
-    const overlap = measureOverlap(question, later);
-    if (overlap === 0 || isOnlyQuestion(later) || isNonAnswer(later, members)) continue;
-    if (isPlainAnswer(question, later, overlap, members)) return Infinity;
-    maxOverlap = Math.max(maxOverlap, overlap);
+/** Sets `replies.lateOverlap`. Returns whether a statement of the next days answers `question` beyond doubt. */
+function readLateStatements(question, replies, members) {
+  const { post, keywords } = question;
+  const seenPosts = [];
+  for (const { posts } of keywords) {
+    const startIndex = posts.indexOf(post) + 1;
+    for (let index = startIndex; startIndex > 0 && index < posts.length; index++) {
+      const later = posts[index];
+      if (later.index - post.index > MAX_LATE_ANSWER_DISTANCE) break;
+      if (getDelayMs(post, later) > MAX_LATE_ANSWER_DELAY_MS) break;
+      if (seenPosts.includes(later)) continue;
+      seenPosts.push(later);
+      const overlap = measureOverlap(question, later);
+      const isAnswer = isPlainAnswer(question, later, overlap, members);
+      if ((!isAnswer && overlap <= replies.lateOverlap) || isOnlyQuestion(later) || isNonAnswer(later, members))
+        continue;
+      if (isAnswer) return true;
+      replies.lateOverlap = overlap;
+    }
   }
-  return maxOverlap;
+  return false;
 }
 
 /** Adds the statements of `replies.following` to `replies`. Returns whether one answers `question` beyond doubt. */
@@ -74,10 +83,11 @@ function readNextStatements(question, replies, { posts, members, decisionFlags }
  */
 export function findInconclusiveReplies(question, context) {
   const following = listFollowingPosts(question.post, context.posts, MAX_REPLY_DISTANCE, MAX_REPLY_DELAY_MS);
-  const replies = { following, firstStatement: null, direct: [], overlap: 0 };
+  const replies = { following, firstStatement: null, direct: [], overlap: 0, lateOverlap: 0 };
   const isAnswered =
     isAnsweredBySuggestion(question, following) ||
     readNextStatements(question, replies, context) ||
-    isClosedByAsker(question, replies);
+    isClosedByAsker(question, replies) ||
+    readLateStatements(question, replies, context.members);
   return isAnswered ? null : replies;
 }

@@ -1,6 +1,6 @@
 import { createModel } from '../text/model.js';
 import { measureBanterLevel } from '../text/banter.js';
-import { KeywordTable } from './keywords.js';
+import { createKeywordTable } from './keywords.js';
 import { linkPassages } from './link.js';
 import { splitPassages } from './passages.js';
 import { createPosts } from './posts.js';
@@ -25,11 +25,10 @@ import { WEIGHTS } from './weights.js';
  * @returns {Conversation}
  */
 export function analyzeConversation(chat, items, model = createModel(WEIGHTS)) {
-  const keywordTable = new KeywordTable(chat);
+  const keywordTable = createKeywordTable(chat);
   const posts = createPosts(chat.messages, items, keywordTable);
   const threads = linkPassages(splitPassages(posts, model), model);
-  const getKeyword = (token) => keywordTable.getKeyword(token);
-  const listKeywords = (tokens) => keywordTable.listKeywords(tokens);
+  const { getKeyword, listKeywords } = keywordTable;
   const banterLevel = measureBanterLevel(posts.length, items.length);
   return { chat, items, posts, threads, banterLevel, getKeyword, listKeywords, model };
 }

@@ -1,4 +1,4 @@
-import { createFilledArray, mapArray, removeDuplicates } from '../text/collections.js';
+import { createFilledArray, getLast, mapArray, removeDuplicates } from '../text/collections.js';
 import { findLexiconEntry } from './lexicon.js';
 
 /** In a shorter chat, the words of its only topic would count as common. */
@@ -13,10 +13,9 @@ export class Keyword {
   weight = 0;
   /** The Keywords of the subjects of a subject noun, the narrowest first. */
   subjects = NO_KEYWORDS;
-  postCount = 0;
-  /** For a word, the index of the first post with it. */
-  firstPostIndex = -1;
-  /** The index of the latest post with it that the current pass over the posts has read. */
+  /** The posts that have it; for a word, in chat order. */
+  posts = [];
+  /** The index of the latest post with it that `splitPassages` has read. */
   lastPostIndex = -1;
   /** The indexes of the two latest threads with it that `linkPassages` has built. */
   latestThreadIndex = -1;
@@ -24,10 +23,10 @@ export class Keyword {
 
   /**
    * @param {'subjectNoun' | 'noun' | 'name' | 'verb' | 'other' | 'subject' | 'date' | 'event' | 'todo'} kind
-   * @param {string | number | null} name A subject's name or a date's day number.
+   * @param {string | number | null} name A word's stem, a subject's name or a date's day number.
    * @param {object | null} item The event or to-do.
    */
-  constructor(kind, name = null, item = null) {
+  constructor(kind, name, item = null) {
     this.kind = kind;
     this.name = name;
     this.item = item;
@@ -35,10 +34,13 @@ export class Keyword {
 
   /** Adds this keyword to `post`, unless that is the last post that got it. */
   addTo(post) {
-    if (this.lastPostIndex === post.index) return;
-    if (this.postCount++ === 0) this.firstPostIndex = post.index;
-    this.lastPostIndex = post.index;
+    if (getLast(this.posts) === post) return;
+    this.posts.push(post);
     post.keywords.push(this);
+  }
+
+  get postCount() {
+    return this.posts.length;
   }
 }
 
@@ -53,80 +55,74 @@ export function sharesKeyword(leftKeywords, rightKeywords) {
   return false;
 }
 
-/** Interns the Keywords of the words and days of a chat. */
-export class KeywordTable {
-  #keywordsByFirstName;
-  /** By lexicon entry, subject name or day number. */
-  #keywordsByKey = new Map();
-  #keywordsByTerm;
-  #keywordsByWordIndex;
-  #allKeywords;
+/** Returns the table that interns the Keywords of the words and days of a chat. */
+export function createKeywordTable({ messages, members, wordCount, termLimit, senders }) {
+  const firstNames = new Set(senders.map((sender) => members.getFirstName(sender)?.toLowerCase()));
+  const memberKeywords = new Map();
+  const keywordsByEntry = new Map();
+  const subjectKeywords = new Map();
+  const dayKeywords = new Map();
+  const keywordsByTerm = createFilledArray(termLimit, undefined);
+  const keywordsByWordIndex = createFilledArray(wordCount, undefined);
+  const allKeywords = [];
 
-  constructor({ members, wordCount, termLimit, senders }) {
-    const firstNames = senders.map((sender) => members.getFirstName(sender)?.toLowerCase());
-    this.#keywordsByFirstName = new Map(firstNames.map((name) => [name, new Keyword('name')]));
-    this.#allKeywords = [...this.#keywordsByFirstName.values()];
-    this.#keywordsByTerm = createFilledArray(termLimit, undefined);
-    this.#keywordsByWordIndex = createFilledArray(wordCount, undefined);
-  }
-
-  addKeyword(kind, name, item) {
-    const keyword = new Keyword(kind, name, item);
-    this.#allKeywords.push(keyword);
+  function addKeyword(kind, name) {
+    const keyword = new Keyword(kind, name);
+    allKeywords.push(keyword);
     return keyword;
   }
 
-  #internKeyword(kind, key) {
-    let keyword = this.#keywordsByKey.get(key);
-    if (!keyword) this.#keywordsByKey.set(key, (keyword = this.addKeyword(kind, key)));
+  function internKeyword(keywordsByName, name, kind) {
+    let keyword = keywordsByName.get(name);
+    if (!keyword) keywordsByName.set(name, (keyword = addKeyword(kind, name)));
     return keyword;
   }
 
-  #addLexiconKeyword(entry) {
-    const keyword = this.addKeyword(entry.isNoun ? 'subjectNoun' : 'other');
-    keyword.subjects = mapArray(entry.subjects, (subject) => this.#internKeyword('subject', subject));
-    this.#keywordsByKey.set(entry, keyword);
+  function addLexiconKeyword(entry) {
+    const keyword = addKeyword(entry.isNoun ? 'subjectNoun' : 'other', entry.lemma);
+    keyword.subjects = mapArray(entry.subjects, (subject) => internKeyword(subjectKeywords, subject, 'subject'));
+    keywordsByEntry.set(entry, keyword);
     return keyword;
   }
 
-  #analyzeWord(token) {
+  function analyzeWord(token) {
     const entry = findLexiconEntry(token);
     if (entry?.lemma === null) return null;
-    const memberKeyword = this.#keywordsByFirstName.get(token.normalized);
-    if (memberKeyword) return memberKeyword;
-    if (entry) return this.#keywordsByKey.get(entry) ?? this.#addLexiconKeyword(entry);
-    return (this.#keywordsByTerm[token.term] ??= this.addKeyword(token.verbs.length > 0 ? 'verb' : 'other'));
+    if (firstNames.has(token.normalized)) return internKeyword(memberKeywords, token.normalized, 'name');
+    if (entry) return keywordsByEntry.get(entry) ?? addLexiconKeyword(entry);
+    keywordsByTerm[token.term] ??= addKeyword(token.verbs.length > 0 ? 'verb' : 'other', token.word.stem);
+    return keywordsByTerm[token.term];
   }
 
   /** Returns null for a stop word, a general word and any token that is not a word. */
-  getKeyword(token) {
+  function getKeyword(token) {
     if (!token.term) return null;
     const { index } = token.word;
-    if (this.#keywordsByWordIndex[index] === undefined) this.#keywordsByWordIndex[index] = this.#analyzeWord(token);
-    return this.#keywordsByWordIndex[index];
+    if (keywordsByWordIndex[index] === undefined) keywordsByWordIndex[index] = analyzeWord(token);
+    return keywordsByWordIndex[index];
   }
 
-  /** Returns the distinct keywords of `tokens`. */
-  listKeywords(tokens) {
+  function listKeywords(tokens) {
     const keywords = [];
     for (let index = 0; index < tokens.length; index++) {
-      const keyword = this.getKeyword(tokens[index]);
+      const keyword = getKeyword(tokens[index]);
       if (keyword) keywords.push(keyword);
     }
     return removeDuplicates(keywords);
   }
 
-  getDayKeyword(dayNumber) {
-    return this.#internKeyword('date', dayNumber);
-  }
+  return {
+    getKeyword,
+    listKeywords,
+    getDayKeyword: (dayNumber) => internKeyword(dayKeywords, dayNumber, 'date'),
 
-  /** Sets each `weight`, and resets `lastPostIndex` for the next pass. All `chatLength` posts must have their keywords. */
-  completeKeywords(chatLength) {
-    const maxLogCount = Math.log(Math.max(chatLength, MIN_CHAT_LENGTH) + 1);
-    for (const keyword of this.#allKeywords) {
-      const rarity = keyword.postCount > 1 ? 1 - Math.log(keyword.postCount) / maxLogCount : 1;
-      keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
-      keyword.lastPostIndex = -1;
-    }
-  }
+    /** Sets each `weight`. Every post must have its keywords. */
+    assignWeights() {
+      const maxLogCount = Math.log(Math.max(messages.length, MIN_CHAT_LENGTH) + 1);
+      for (const keyword of allKeywords) {
+        const rarity = 1 - Math.log(keyword.postCount || 1) / maxLogCount;
+        keyword.weight = (WEIGHT_BY_KIND[keyword.kind] ?? 0) * rarity;
+      }
+    },
+  };
 }

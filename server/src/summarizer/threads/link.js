@@ -12,7 +12,7 @@ const BUSY_CHAT_PENALTY = 2;
 const WEEK_MS = 7 * DAY_MS;
 const MAX_OPEN_POST_COUNT = 45;
 /** Bounds the work per passage, whatever the length of the chat. */
-const MAX_CANDIDATE_COUNT = 2;
+const MAX_CANDIDATE_COUNT = 4;
 const RECENCY_WEIGHT = 0.5;
 
 /**

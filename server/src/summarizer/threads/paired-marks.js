@@ -1,7 +1,6 @@
 // A title is cut out of a message, which can leave half of a pair of parentheses or quotation marks.
 // The patterns do not match the marks of ":(", "1)" and ש"ח.
 
-const PAIRED_MARK = /[()"“”]/;
 const UNOPENED_PARENTHESIS = /^([^(]*\p{L}{2})\)/u;
 const UNCLOSED_PARENTHESIS = /\([^\s()][^()]*$/;
 const UNOPENED_QUOTATION = /^([^"“]*\p{L})["”](?!\p{L})/u;
@@ -9,7 +8,6 @@ const UNCLOSED_QUOTATION = / ["“][^\s"”][^"“”]*$/;
 
 /** Returns `text` without a closing mark that nothing opens, and with one for what it leaves open. */
 export function balancePairedMarks(text) {
-  if (!PAIRED_MARK.test(text)) return text;
   return text
     .replace(UNOPENED_PARENTHESIS, '$1')
     .replace(UNOPENED_QUOTATION, '$1')

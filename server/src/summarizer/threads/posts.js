@@ -1,12 +1,9 @@
 import { parseDayNumber } from '../dates/wall-clock.js';
-import { AUXILIARIES } from '../questions/cues.js';
-import { flatMapArray, mapArray } from '../text/collections.js';
-import { collectFlags } from '../text/flags.js';
-import { matchPhraseAt } from '../text/phrases.js';
-import { REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
+import { mapArray } from '../text/collections.js';
+import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { GREETINGS, REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 import { findDigression, isCitedBy } from './digressions.js';
-import { SIGNALS } from './signals.js';
-import { skipPreamble } from './wording.js';
+import { Keyword } from './keywords.js';
 import { isInNounPosition } from './words.js';
 
 /** Bounds the work for a pasted document. */
@@ -16,7 +13,7 @@ const MAX_SHORT_CHAT_LENGTH = 40;
 const NO_ITEMS = [];
 
 /**
- * A message with what it is about. It has all that later stages read of every message, because reading the message
+ * A message with what it is about. It has all that `splitPassages` and `linkPassages` read, because reading the message
  * again costs several cache misses.
  * @typedef {object} Post
  * @property {import('../text/analyze-chat.js').AnalyzedMessage} message
@@ -33,8 +30,6 @@ const NO_ITEMS = [];
  * @property {import('./keywords.js').Keyword} day The date on which it was sent.
  * @property {boolean} isGreeting
  * @property {boolean} hasQuestion
- * @property {boolean} opensWithAuxiliary After any preamble.
- * @property {import('../text/flags.js').Flags} signals Those of SIGNALS.
  * @property {boolean} isPoll
  * @property {boolean} opensWithShift
  * @property {boolean} opensAsReply
@@ -78,7 +73,6 @@ const isQuestion = (sentence) => sentence.isQuestion;
 function createPost(message, day) {
   const { index, timeMs, tokens, sentences, kind } = message;
   const keywords = [];
-  const signals = collectFlags(tokens, SIGNALS);
   return {
     message,
     index,
@@ -92,10 +86,8 @@ function createPost(message, day) {
     threadKeywords: keywords,
     digression: null,
     day,
-    isGreeting: signals.greeting,
+    isGreeting: hasPhrase(tokens, GREETINGS),
     hasQuestion: sentences.some(isQuestion),
-    opensWithAuxiliary: matchPhraseAt(tokens, skipPreamble(tokens), AUXILIARIES) !== null,
-    signals,
     isPoll: kind === 'poll',
     opensWithShift: matchPhraseAt(tokens, 0, SUBJECT_SHIFTS) !== null,
     opensAsReply: matchPhraseAt(tokens, 0, REPLY_OPENINGS) !== null,
@@ -106,10 +98,10 @@ function createPost(message, day) {
   };
 }
 
-function addWordKeywords(post, keywordTable) {
+function addWordKeywords(post, { getKeyword }) {
   const { tokens } = post.message;
   for (let index = 0; index < tokens.length && post.keywords.length < MAX_WORD_KEYWORD_COUNT; index++) {
-    const keyword = keywordTable.getKeyword(tokens[index]);
+    const keyword = getKeyword(tokens[index]);
     if (!keyword) continue;
     keyword.addTo(post);
     const { subjects, kind } = keyword;
@@ -118,19 +110,19 @@ function addWordKeywords(post, keywordTable) {
   }
 }
 
-function addDateKeywords(post, keywordTable) {
+function addDateKeywords(post, { getDayKeyword }) {
   const { dates, dayNumber } = post.message;
   for (let index = 0; index < dates.length; index++) {
     const date = dates[index];
-    if (date.kind !== 'time' && date.dayNumber > dayNumber) keywordTable.getDayKeyword(date.dayNumber).addTo(post);
+    if (date.kind !== 'time' && date.dayNumber > dayNumber) getDayKeyword(date.dayNumber).addTo(post);
   }
 }
 
 /** Gives the sources of `item` a keyword of their own, and that of its day. */
-function addItemKeywords(posts, item, keywordTable) {
-  const keyword = keywordTable.addKeyword(item.type, null, item);
+function addItemKeywords(posts, item, { getDayKeyword }) {
+  const keyword = new Keyword(item.type, null, item);
   const date = item.startAt ?? item.dueAt;
-  const day = date && keywordTable.getDayKeyword(parseDayNumber(date));
+  const day = date && getDayKeyword(parseDayNumber(date));
   posts[item.sourceRefs[0]].newItemType ??= item.type;
   for (const index of item.sourceRefs) {
     const post = posts[index];
@@ -141,14 +133,13 @@ function addItemKeywords(posts, item, keywordTable) {
 }
 
 /** Returns the keywords of `post` that come from `sentences`. */
-function selectKeywords(post, sentences, keywordTable) {
-  const words = keywordTable.listKeywords(flatMapArray(sentences, ({ tokens }) => tokens));
-  const dates = flatMapArray(sentences, (sentence) => sentence.dates);
-  return post.keywords.filter((keyword) => {
-    if (keyword.item) return sentences.some((sentence) => isCitedBy(keyword.item, sentence));
-    if (keyword.kind === 'date') return dates.some(({ dayNumber }) => dayNumber === keyword.name);
-    return words.some((word) => word === keyword || word.subjects.includes(keyword));
-  });
+function selectKeywords(post, sentences, { listKeywords, getDayKeyword }) {
+  const words = listKeywords(sentences.flatMap(({ tokens }) => tokens));
+  const days = sentences.flatMap(({ dates }) => dates).map(({ dayNumber }) => getDayKeyword(dayNumber));
+  const keywords = new Set([...words, ...words.flatMap(({ subjects }) => subjects), ...days]);
+  return post.keywords.filter((keyword) =>
+    keyword.item ? sentences.some((sentence) => isCitedBy(keyword.item, sentence)) : keywords.has(keyword),
+  );
 }
 
 /** A message with two announcements would otherwise join their threads into one. */
@@ -176,6 +167,6 @@ export function createPosts(messages, items, keywordTable) {
   posts.forEach((post) => {
     if (post.newItemType && post.items.length > 1 && post.sentenceCount > 1) separateDigression(post, keywordTable);
   });
-  keywordTable.completeKeywords(posts.length);
+  keywordTable.assignWeights();
   return posts;
 }

@@ -36,23 +36,19 @@ export function removePreamble({ tokens }) {
 }
 
 const isDecoration = (token) => token.kind === 'emoji' || token.kind === 'url';
-const isSignOff = (tokens, index) =>
-  isDecoration(tokens[index]) || KISSES.test(tokens[index].normalized) || matchPhraseAt(tokens, index, LAUGHTER);
 
 /** Returns `tokens` as written, without emoji, links, formatting marks, and final punctuation or laughter. */
 export function formatTokens(tokens) {
-  let lastIndex = tokens.length - 1;
-  while (lastIndex >= 0 && isSignOff(tokens, lastIndex)) lastIndex--;
-  if (lastIndex === -1) return '';
-  let text = '';
-  for (let index = 0; index < lastIndex; index++) {
-    const token = tokens[index];
-    if (isDecoration(token)) text += ' ';
+  const lastIndex = tokens.findLastIndex(
+    (token, index) => !isDecoration(token) && !KISSES.test(token.normalized) && !matchPhraseAt(tokens, index, LAUGHTER),
+  );
+  const parts = tokens.slice(0, lastIndex + 1).map((token, index) => {
+    if (isDecoration(token)) return ' ';
+    if (index === lastIndex) return token.text + CLOSING_MARKS.exec(token.separator)[0];
     // An emoji inside a sentence serves as its comma.
-    else text += token.text + (tokens[index + 1].kind === 'emoji' ? token.separator.trim() || ',' : token.separator);
-  }
-  text += tokens[lastIndex].text + CLOSING_MARKS.exec(tokens[lastIndex].separator)[0];
-  return text.replace(FORMATTING_MARKS, '').trim();
+    return token.text + (tokens[index + 1].kind === 'emoji' ? token.separator.trim() || ',' : token.separator);
+  });
+  return parts.join('').replace(FORMATTING_MARKS, '').trim();
 }
 
 /** Returns `sentence` with a capital and final punctuation. */

@@ -1,6 +1,5 @@
 import { countDaysBetween } from '../dates/wall-clock.js';
 import { flatMapArray } from '../text/collections.js';
-import { sharesKeyword } from '../threads/keywords.js';
 import { countPosts } from '../threads/thread.js';
 import { findRecurringField } from './groups.js';
 import { hasOutcomeCue } from './outcomes.js';
@@ -8,55 +7,48 @@ import { hasOutcomeCue } from './outcomes.js';
 /** A mention of a noun that is more messages away than this is likely to be about another thing of that kind. */
 const MAX_DISTANCE = 150;
 
-/** Returns the later, smaller threads that open by telling how `subject` ended. */
-function listReports(thread, { keywords, modifiers, event }, threads) {
-  const names = event ? [...keywords, ...modifiers] : keywords.slice(0, 1);
-  const reports = [];
-  for (let index = thread.index + 1; index < threads.length; index++) {
-    const { opening, posts } = threads[index];
-    if (opening.index >= thread.endIndex + MAX_DISTANCE) break;
-    const isReport =
-      sharesKeyword(names, opening.keywords) &&
-      opening.sentences[0].index === 0 &&
-      posts.length < thread.posts.length &&
-      (!event || opening.message.sentAt > event.startAt) &&
-      hasOutcomeCue(opening.message.tokens);
-    if (isReport) reports.push(threads[index]);
-  }
-  return reports;
-}
+const isNear = ({ index }, { startIndex, endIndex }) =>
+  index > startIndex - MAX_DISTANCE && index < endIndex + MAX_DISTANCE;
 
-/** Returns the threads near `thread` that are more small talk on its `field`. */
-function listSameTalk({ startIndex, endIndex }, field, threads) {
-  const isNear = (other) => other.endIndex > startIndex - MAX_DISTANCE && other.startIndex < endIndex + MAX_DISTANCE;
-  return threads.filter((other) => isNear(other) && !other.hasItem && countPosts(other, field) > 1);
+/** Returns the posts that open a later, smaller thread by telling how `subject` ended. */
+function listReports(thread, { keywords, modifiers, event }) {
+  const isReport = (post) =>
+    post.index > thread.startIndex &&
+    isNear(post, thread) &&
+    post.thread.opening === post &&
+    post.thread.posts.length < thread.posts.length &&
+    (!event || post.message.sentAt > event.startAt) &&
+    hasOutcomeCue(post.message.tokens);
+  return flatMapArray(event ? [...keywords, ...modifiers] : keywords.slice(0, 1), ({ posts }) =>
+    posts.filter(isReport),
+  );
 }
 
 /**
  * Returns the threads that linking missed: an event's announcement, the rest of a decision, the origin of an item that
  * the thread opens with, a report of the outcome, or more of the same talk.
  */
-function listFollowUps({ subject, threads: [thread] }, { posts, threads, listItems }) {
+function listFollowUps({ subject, threads: [thread] }, { posts, listItems }) {
   const announcement = subject.event && posts[subject.event.sourceRefs[0]];
   const decisions = flatMapArray(thread.posts, listItems).filter(({ type }) => type === 'decision');
   const field = findRecurringField(subject, thread);
-  const sources = [
+  const isSameTalk = (post) => !post.thread.hasItem && countPosts(post.thread, field) > 1;
+  return [
     ...(announcement && !announcement.digression ? [announcement] : []),
     ...flatMapArray(decisions, ({ sourceRefs }) => sourceRefs).map((index) => posts[index]),
     ...listItems(thread.posts[0]).map(({ sourceRefs }) => posts[sourceRefs[0]]),
-  ];
-  return [
-    ...sources.map((post) => post.thread),
-    ...listReports(thread, subject, threads),
-    ...(field ? listSameTalk(thread, field, threads) : []),
-  ];
+    ...listReports(thread, subject),
+    ...(field?.posts.filter((post) => isNear(post, thread) && isSameTalk(post)) ?? []),
+  ].map((post) => post.thread);
 }
 
 /** Returns the first post after an event that names it and that a decision cites, such as the minutes of a meeting. */
-function findMinutes({ event, keywords: [name] }, decisionPosts) {
-  const isMinutes = ({ keywords, message }) =>
-    keywords.includes(name) && message.sentAt > event.startAt && countDaysBetween(event.startAt, message.sentAt) <= 1;
-  return event?.startAt ? decisionPosts.find(isMinutes) : undefined;
+function findMinutes({ event, keywords: [name] }, listItems) {
+  const isMinutes = (post) =>
+    post.message.sentAt > event.startAt &&
+    countDaysBetween(event.startAt, post.message.sentAt) <= 1 &&
+    listItems(post).some(({ type }) => type === 'decision');
+  return event?.startAt ? name?.posts.find(isMinutes) : undefined;
 }
 
 /**
@@ -67,7 +59,7 @@ export function collectPassages(group, usedThreads, context) {
   const followUps = new Set(listFollowUps(group, context).filter((thread) => !usedThreads.has(thread)));
   for (const thread of followUps) usedThreads.add(thread);
   const passages = flatMapArray([...group.threads, ...followUps], (thread) => thread.passages);
-  const minutes = findMinutes(group.subject, context.decisionPosts);
+  const minutes = findMinutes(group.subject, context.listItems);
   // Minutes can belong to the topic of what was decided as well.
   if (minutes && !passages.includes(minutes.passage)) passages.push([minutes]);
   return passages.sort((left, right) => left[0].index - right[0].index);

@@ -1,5 +1,5 @@
 import { buildItem } from '../text/build-item.js';
-import { flatMapArray } from '../text/collections.js';
+import { createFilledArray, flatMapArray } from '../text/collections.js';
 import { describeTopic, MIN_POST_COUNT } from './features.js';
 import { collectPassages } from './follow-ups.js';
 import { groupBySubject } from './groups.js';
@@ -11,23 +11,18 @@ const MAX_GREETING_SHARE = 0.4;
 const MIN_TOPIC_SCORE = -0.5;
 
 /**
- * A Conversation with `listItems`, which returns the events, to-dos and decisions that cite a post, and with the
- * `decisionPosts` that a decision cites, in chat order.
- * @typedef {import('../threads/index.js').Conversation & { listItems: (post: object) => object[], decisionPosts: object[] }} TopicContext
+ * A Conversation with `listItems`, which returns the events, to-dos and decisions that cite a post.
+ * @typedef {import('../threads/index.js').Conversation & { listItems: (post: object) => object[] }} TopicContext
  */
 
 /** @returns {TopicContext} */
 function createContext(conversation, decisions) {
-  const itemsByIndex = new Map();
-  const listItems = (post) => itemsByIndex.get(post.index) ?? post.items;
+  const itemsByIndex = createFilledArray(conversation.posts.length, null);
+  const listItems = (post) => itemsByIndex[post.index] ?? post.items;
   for (const decision of decisions) {
-    for (const index of decision.sourceRefs)
-      itemsByIndex.set(index, [...listItems(conversation.posts[index]), decision]);
+    for (const index of decision.sourceRefs) itemsByIndex[index] = [...listItems(conversation.posts[index]), decision];
   }
-  const decisionPosts = [...itemsByIndex.keys()]
-    .sort((left, right) => left - right)
-    .map((index) => conversation.posts[index]);
-  return { ...conversation, listItems, decisionPosts };
+  return { ...conversation, listItems };
 }
 
 /** Returns the threads that may be topics, the largest first. */

@@ -132,15 +132,13 @@ function listSalientWords({ keywords, counts, posts, opening }) {
 }
 
 /**
- * Returns the Candidates of `thread`: its events whose names are noun phrases, and its most salient nouns unless it
- * opens by announcing one of those events.
+ * Returns the Candidates of `thread`: its events whose names are noun phrases, and its most salient nouns.
  * @param {import('./index.js').TopicContext} context
  */
 export function listCandidates(thread, context) {
+  const itemTitles = listItemTitles(thread, context.listItems);
   const eventKeywords = thread.keywords.filter(({ kind }) => kind === 'event');
   const events = eventKeywords.map((keyword) => createEventCandidate(thread, keyword, context)).filter(Boolean);
-  if (events.some(({ keyword }) => keyword.item.sourceRefs[0] === thread.opening.index)) return events;
-  const itemTitles = listItemTitles(thread, context.listItems);
   const nouns = [];
   for (const { keyword } of listSalientWords(thread)) {
     const candidate = createWordCandidate(thread, keyword, itemTitles, context.getKeyword);
