@@ -156,6 +156,10 @@ describe('giving an event up', () => {
     ['cancels it in Hebrew', MEETING, 'מוותרים על האסיפה', 'Dana', true],
     ['only declines it if a guest does', MEETING, 'אנחנו נוותר על האסיפה', 'Tom', false],
     ['differs from giving up a part of it', PICNIC, "Let's skip the picnic blankets", 'Dana', false],
+    ['differs from giving up an activity in it', PICNIC, "Let's skip the quiz at the picnic", 'Dana', false],
+    ['differs from cancelling an activity in it', PICNIC, 'The quiz at the picnic is cancelled', 'Dana', false],
+    ['can be worded as a decision', PICNIC, 'We decided not to have the picnic', 'Dana', true],
+    ['can be worded as a decision in Hebrew', MEETING, 'החלטנו לא לקיים את האסיפה', 'Dana', true],
     ['can be denied', MEETING, 'לא מוותרים על האסיפה', 'Dana', false],
   ];
   for (const [behaviour, announcement, text, sender, isCancelled] of rows) {

@@ -60,6 +60,7 @@ const CONCEPTS = new Map(
 /** The phrases of each concept, by that concept. */
 export const CONCEPT_PHRASES = Object.fromEntries([...CONCEPTS.keys()].map((concept) => [concept, [concept]]));
 const KEYWORDS = compilePhrases(CONCEPT_PHRASES, { allowPrefixes: true });
+const SETTING_MARKERS = compilePhrases(enNames.SETTING_MARKERS);
 const BACKGROUND_MARKERS = compileBilingualPhrases(enNames.BACKGROUND_MARKERS, heNames.BACKGROUND_MARKERS);
 const EXISTENCE_MARKERS = compileBilingualPhrases(enNames.EXISTENCE_MARKERS, heNames.EXISTENCE_MARKERS);
 const NON_EVENT_MARKERS = createWordIdSet(enNames.NON_EVENT_MARKERS);
@@ -92,7 +93,10 @@ function isStrongNoun({ label }) {
   return !isPredicate && (category === 'occasion' || category === 'meeting');
 }
 
-/** Matches the second noun of "rehearsal for the concert", "closed for training", "חזרה למופע" and "טקס יום הזיכרון". */
+/**
+ * Matches the second noun of "rehearsal for the concert", "lunch on the trip", "closed for training", "חזרה למופע" and
+ * "טקס יום הזיכרון".
+ */
 function isPurposeOf(previousMatch, { tokens }, start, prefix) {
   if (BOOKING_CONCEPTS.includes(previousMatch.label)) return false;
   const previous = CONCEPTS.get(previousMatch.label);
@@ -104,6 +108,7 @@ function isPurposeOf(previousMatch, { tokens }, start, prefix) {
   }
   if (prefix === 'ל') return start - previousMatch.end <= 1;
   if (tokens[start].language === 'he') return start === previousMatch.end && previous.category !== 'themed';
+  if (matchPhraseAt(tokens, previousMatch.end, SETTING_MARKERS)?.end === start) return true;
   return tokens[previousMatch.end].normalized === 'for' && start - previousMatch.end <= MAX_PURPOSE_DISTANCE;
 }
 

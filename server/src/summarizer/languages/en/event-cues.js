@@ -141,6 +141,7 @@ export const PLAN_INQUIRIES = parseList(`
 export const WITHDRAWAL_VERBS = parseList(`
   skip|skipping, scrap|scrapping, shelve|shelving, ditch|ditching, forget about?, never mind, rain check on?
   give|giving up on, bail|bailing on, not doing|having|hosting, cant host, have to cancel, lets leave|drop|park
+  decided not to do|have|hold|run, decided not to go on
 `);
 
 /** These ask for a move without making it. */

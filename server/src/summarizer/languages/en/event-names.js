@@ -47,6 +47,9 @@ export const BACKGROUND_MARKERS = parseList(`
   due to the|a|an?, this, every, to plan|discuss|organise|organize the|our, to talk about the|our
 `);
 
+/** Between two event nouns, these make the first a part of the second: "lunch on the trip". */
+export const SETTING_MARKERS = parseList('on|at the|our');
+
 /** After these, a word such as "show" or "class" is no event. */
 export const NON_EVENT_MARKERS = parseList(`
   i, ill, we'll, you, they, will, can, could, would, didnt, dont, doesnt, wont, cant, please, just, whole
