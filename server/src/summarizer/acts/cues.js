@@ -16,7 +16,8 @@ const {
   ...he
 } = { ...heCues, ...heMarkers, ...heWords };
 
-const listPhrases = (...tables) => tables.flatMap(Object.values).flat();
+const compileUnion = (...names) =>
+  compilePhrases(names.flatMap((name) => [en[name], he[name]].flatMap(Object.values).flat()));
 
 export const {
   ACTION_TERMINATORS,
@@ -41,6 +42,8 @@ export const {
   DUTY_CUES,
   DUTY_OPENINGS,
   HELPER_COUNTS,
+  IDIOMS,
+  IDIOM_EXCEPTIONS,
   LIST_INSTRUCTIONS,
   MARKERS,
   MODALS,
@@ -70,11 +73,6 @@ export const {
 
 export const CLOSING_NOUNS = compilePhrases({ ...enClosingNouns, ...heClosingNouns }, { allowPrefixes: true });
 export const FILLERS = compileBilingualPhrases(en.MODALS.filler, he.MODALS.filler);
-/** The labels of IDIOM_EXCEPTIONS, which are verb categories, and 'idiom'. */
-export const VERB_PHRASES = compileBilingualPhrases(
-  { ...en.IDIOM_EXCEPTIONS, idiom: en.IDIOMS },
-  { ...he.IDIOM_EXCEPTIONS, idiom: he.IDIOMS },
-);
 export const LEAD_INS = compileBilingualPhrases(
   [...en.MODALS.filler, ...en.MODALS.reminder],
   [...he.MODALS.filler, ...he.MODALS.reminder],
@@ -83,10 +81,5 @@ export const TASK_HEADINGS = compilePhrases(heTaskHeadings);
 export const VERBAL_NOUNS = compilePhrases(heVerbalNouns, { allowPrefixes: true });
 
 // Unions of tables, with which one scan shows that a text has none of their phrases.
-// After an unknown word, a filler matters only in Hebrew: "מישה גם תוריד".
-export const VERB_CUES = compilePhrases(listPhrases(en.SUBJECTS, he.SUBJECTS, { ...en.MODALS, filler: [] }, he.MODALS));
-export const VERBLESS_CUES = compilePhrases(
-  ['DUTY_CUES', 'NEED_CUES', 'OWNERSHIP_PREFIXES', 'OWNERSHIP_SUFFIXES'].flatMap((name) =>
-    listPhrases(en[name], he[name]),
-  ),
-);
+export const VERB_CUES = compileUnion('SUBJECTS', 'MODALS');
+export const VERBLESS_CUES = compileUnion('DUTY_CUES', 'NEED_CUES', 'OWNERSHIP_PREFIXES', 'OWNERSHIP_SUFFIXES');

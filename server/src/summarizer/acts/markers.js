@@ -1,12 +1,10 @@
 import { addFlags, createFlags } from '../text/flags.js';
-import { findPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
-import { createWordIdSet, registerWord } from '../text/word-ids.js';
+import { findPhrase, hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { ADDITIONS, FILLERS, MARKERS, MODALS, REPLIES, SUBJECTS } from './cues.js';
 import { getConcept, PAYMENT_CONCEPT } from './task-nouns.js';
 
-const RESULT_WORD_IDS = createWordIdSet(['up', 'in', 'down', 'live', 'out', 'here', 'back']);
-const CONTRACTED_SUBJECT = /(?<!^(?:he|she|who|what|that|there))['’]s$/i;
-const NEGATION_ID = registerWord('לא');
+/** "Tarp's down", "the ad's up" */
+const CONTRACTED_RESULT = /['’]s(?<!\b(?:he|she|who|what|that|there)..) (?:up|in|down|live|out|here|back)\b/i;
 const MAX_NAMED_REPLY_LENGTH = 6;
 /** Most texts have no value of a kind, so they share one array. */
 const NONE = [];
@@ -24,8 +22,7 @@ export function getMarkers(labels) {
 
 /** Matches the name of a member in a reply: "Sure Tom". */
 function matchReplyName(tokens, index, labels, members) {
-  const mayBeReply =
-    labels !== NONE || (tokens.length <= MAX_NAMED_REPLY_LENGTH && findPhrase(tokens, REPLIES, index + 1) !== null);
+  const mayBeReply = labels !== NONE || (tokens.length <= MAX_NAMED_REPLY_LENGTH && hasPhrase(tokens, REPLIES));
   return mayBeReply ? members.matchNameAt(tokens, index) : null;
 }
 
@@ -45,45 +42,30 @@ function listReplyLabels({ tokens }, members) {
 
 const isOwnFuture = ({ tense, subject }) => tense === 'future' && subject !== null;
 
-/** Returns the marker of `token` after `previous` that no table can list: "tarp's down", "לא אספיק". */
-function findPairLabel(previous, token) {
-  if (previous.wordId === NEGATION_ID) return token.verbs.some(isOwnFuture) ? 'excuse' : null;
-  const isResult =
-    RESULT_WORD_IDS[token.wordId] === 1 && previous.separator === ' ' && CONTRACTED_SUBJECT.test(previous.text);
-  return isResult ? 'result' : null;
-}
-
-/** Like `push`, which reserves 17 elements, but most sentences have at most one label. */
-function appendLabel(labels, label) {
-  if (labels === NONE) return [label];
-  labels.push(label);
-  return labels;
-}
+/** "לא נעבור", "לא אספיק" */
+const startsNegatedPlan = (token, index, tokens) =>
+  token.normalized === 'לא' && tokens[index + 1]?.verbs.some(isOwnFuture);
 
 /** "Who?", "מי?" */
 const isBareCall = ({ tokens, hasQuestionMark }) =>
   hasQuestionMark && tokens.length === 1 && matchPhraseAt(tokens, 0, SUBJECTS)?.label === 'someone';
 
-function appendClauseLabels(sentenceLabels, clause, members) {
-  const { tokens } = clause;
-  let labels = sentenceLabels;
-  for (let match = findPhrase(tokens, MARKERS); match; match = findPhrase(tokens, MARKERS, match.end))
-    labels = appendLabel(labels, match.label);
-  const replyLabels = clause.hasQuestionMark ? NONE : listReplyLabels(clause, members);
-  return replyLabels === NONE ? labels : replyLabels.reduce(appendLabel, labels);
-}
-
 /** Returns the labels of MARKERS and REPLIES that apply to `sentence`. */
 export function listMarkerLabels(sentence, members) {
-  const { tokens, clauses } = sentence;
-  const hasConjunction = tokens[0].language === 'he' && tokens[0].normalized.startsWith('ו');
-  let labels = hasConjunction || matchPhraseAt(tokens, 0, ADDITIONS) ? ['addition'] : NONE;
-  if (isBareCall(sentence)) labels = appendLabel(labels, 'volunteerCall');
-  for (let index = 1; index < tokens.length; index++) {
-    const label = findPairLabel(tokens[index - 1], tokens[index]);
-    if (label) labels = appendLabel(labels, label);
+  const { text, language, clauses } = sentence;
+  const labels = [];
+  if (text[0] === 'ו' || matchPhraseAt(sentence.tokens, 0, ADDITIONS)) labels.push('addition');
+  if (language === 'en' && CONTRACTED_RESULT.test(text)) labels.push('result');
+  if (isBareCall(sentence)) labels.push('volunteerCall');
+  if (language === 'he' && text.includes('לא') && sentence.tokens.some(startsNegatedPlan)) labels.push('excuse');
+  for (let index = 0; index < clauses.length; index++) {
+    const clause = clauses[index];
+    const { tokens } = clause;
+    for (let match = findPhrase(tokens, MARKERS); match; match = findPhrase(tokens, MARKERS, match.end))
+      labels.push(match.label);
+    const replyLabels = clause.hasQuestionMark ? NONE : listReplyLabels(clause, members);
+    if (replyLabels !== NONE) labels.push(...replyLabels);
   }
-  for (let index = 0; index < clauses.length; index++) labels = appendClauseLabels(labels, clauses[index], members);
   return labels;
 }
 

@@ -1,5 +1,4 @@
 import { findPhrase, matchPhraseAt } from '../text/phrases.js';
-import { getWordAt } from '../text/tokens.js';
 import { isAnaphoric } from './anaphora.js';
 import { ACTION_TERMINATORS, COMPLEMENTIZERS, COMPOUNDS, CONJUNCTIONS } from './cues.js';
 import { isConjunctionAt } from './enumeration.js';
@@ -44,9 +43,13 @@ function endsObject(tokens, index) {
     (token.language === 'he' && startsTemporalClause(tokens, index))
   )
     return true;
-  if (!matchPhraseAt(tokens, index, ACTION_TERMINATORS)) return false;
   // In "its own", "its" is not "it's".
-  if (token.separator === '-' || getWordAt(tokens, index + 1) === 'own') return false;
+  if (
+    token.separator === '-' ||
+    tokens[index + 1]?.normalized === 'own' ||
+    !matchPhraseAt(tokens, index, ACTION_TERMINATORS)
+  )
+    return false;
   return index === 0 || !matchPhraseAt(tokens, index - 1, COMPOUNDS);
 }
 
@@ -61,9 +64,6 @@ export function findObjectEnd(tokens, start, verb) {
   if (complementizer) end = Math.min(start + complementizer.end + 1, maxEnd);
   // "תדאגו שיהיה להם כובע"
   else if (verb.lemma === 'לדאוג' && start < maxEnd && tokens[start].normalized.startsWith('ש')) end++;
-  for (let isDated = hasDate(tokens.slice(start, end)); end < maxEnd && !endsObject(tokens, end); end++) {
-    if (isDated && startsSecondTask(tokens, start, end, verb)) break;
-    isDated ||= tokens[end].date !== null;
-  }
+  while (end < maxEnd && !endsObject(tokens, end) && !startsSecondTask(tokens, start, end, verb)) end++;
   return end;
 }

@@ -20,7 +20,6 @@ import { matchPersonAt } from './people.js';
 import { getTaskNounKind, isEmptyObjectAt, isUnprefixedTaskNoun } from './task-nouns.js';
 
 const MAX_THING_LENGTH = 6;
-const MAX_ALLOCATION_LENGTH = 10;
 const ORDERING_CATEGORIES = ['book', 'buy'];
 const HEBREW_PAST_STATE = /^(?:היה|היי?תה|היו|נגמר[הו]?)$/;
 
@@ -102,13 +101,12 @@ export function detectClaim(clause, { members }) {
 /** "אני מים וכוסות", "אני יכולה עוגה", "Tom - drinks" */
 export function detectAllocation(clause, { members }) {
   const { tokens } = clause.sentence;
-  if (clause.index > 0 || tokens.length > MAX_ALLOCATION_LENGTH) return null;
+  if (clause.index > 0 || tokens.length === 1) return null;
   const start = Math.min(skipPhrases(tokens, 0, FILLERS), MAX_THING_LENGTH);
-  if (start >= tokens.length - 1) return null;
+  if (start === tokens.length) return null;
   const pronoun = clause.language === 'he' ? matchPhraseAt(tokens, start, SUBJECTS) : null;
   const isOwn = pronoun?.label.startsWith('speaker');
-  // What follows the first word of a name is its second word or the thing.
-  const owner = isOwn ? pronoun : !tokens[start + 1].isStopWord && members.matchNameAt(tokens, start);
+  const owner = isOwn ? pronoun : members.matchNameAt(tokens, start);
   if (!owner) return null;
   const modal = isOwn && matchPhraseAt(tokens, owner.end, MODALS);
   const thingStart = modal?.label === 'ability' ? modal.end : owner.end;

@@ -17,7 +17,6 @@ function listAddressees(utterances) {
 
 /** What one message does in the conversation: the sum of its utterances. Each getter runs on first use. */
 export class Turn {
-  #terms = null;
   #concepts = null;
   #addressees = null;
 
@@ -30,16 +29,13 @@ export class Turn {
     /** The acts of the lines of a sign-up list, which are not among `acts`. */
     this.listEntries = NONE;
     this.markers = NO_MARKERS;
+    this.terms = getSpanLinkTerms(message);
     this.pastVerbs = NONE;
     this.dueDates = selectDueDates(message.dates, message);
     /** Set by `listPrecedingTurns` on first use. */
     this.precedingTurns = null;
     /** Set by `listFollowingTurns` on first use. */
     this.followingTurns = null;
-  }
-
-  get terms() {
-    return (this.#terms ??= getSpanLinkTerms(this.message));
   }
 
   /** See `listConcepts`. */

@@ -17,7 +17,6 @@ function listPassageTerms(sentence) {
 export class Utterance {
   #members;
   #addressee = undefined;
-  #terms = null;
   #passageTerms = null;
 
   constructor(sentence, members) {
@@ -28,6 +27,7 @@ export class Utterance {
     /** One for each occurrence of a marker. */
     this.markerLabels = listMarkerLabels(sentence, members);
     this.markers = getMarkers(this.markerLabels);
+    this.terms = getSpanLinkTerms(sentence);
     this.pastVerbs = listPastVerbs(sentence);
     /** Set when the search for an antecedent first needs them. */
     this.nounPhrases = null;
@@ -37,10 +37,6 @@ export class Utterance {
   get addressee() {
     if (this.#addressee === undefined) this.#addressee = findAddressee(this.sentence, this.#members);
     return this.#addressee;
-  }
-
-  get terms() {
-    return (this.#terms ??= getSpanLinkTerms(this.sentence));
   }
 
   /** Also has the terms of the sentences beside it. */

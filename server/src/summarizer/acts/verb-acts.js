@@ -2,7 +2,7 @@ import { matchPhraseAs, matchPhraseAt } from '../text/phrases.js';
 import { getWordAt, getTokenAt } from '../text/tokens.js';
 import { NO_READINGS } from '../text/verbs.js';
 import { createAct } from './act.js';
-import { AUXILIARIES, MARKERS, VERB_PHRASES } from './cues.js';
+import { AUXILIARIES, IDIOM_EXCEPTIONS, IDIOMS, MARKERS } from './cues.js';
 import { findDeadline } from './dates.js';
 import { findSentenceForm } from './sentence-forms.js';
 import { getTaskNounKind, hasNounClass, isEmptyObjectAt } from './task-nouns.js';
@@ -53,7 +53,7 @@ function isPastAt(context, { tokens }, index, verb) {
 }
 
 /** Tells whether `verb` begins an expression such as "let me know", which is a task only with a deadline. */
-function isIdiomAt(clause, index, verb, idiom) {
+function isIdiomAt(clause, index, verb) {
   // "Count me in", "תרשמי אותי"
   if (
     verb.subject !== 'speaker' &&
@@ -62,6 +62,7 @@ function isIdiomAt(clause, index, verb, idiom) {
   )
     return true;
   if (isEmptyObjectAt(clause.tokens, index + 1)) return true;
+  const idiom = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOMS);
   // "Bring it on Friday"
   if (!idiom || (clause.tokens[idiom.end - 1].normalized === 'on' && clause.tokens[idiom.end]?.date)) return false;
   return !(['contact', 'send'].includes(verb.category) && findDeadline(clause));
@@ -98,9 +99,9 @@ function matchVerb(context, clause, index, readings) {
     const form = findSentenceForm({ subject, tense: verb.tense, modals, isQuestion: clause.isQuestion || isInverted });
     if (!form || isNounAt(context, clause, index, verb) || isPastAt(context, clause, index, verb)) continue;
     if (form.name === 'bareCall' && isComplaint(clause, index)) continue;
-    const phrase = matchPhraseAs(verb.lemma, clause.tokens, index, VERB_PHRASES);
-    if (phrase && phrase.label !== 'idiom') return { verb: { ...verb, category: phrase.label }, subject, form };
-    return isIdiomAt(clause, index, verb, phrase) ? null : { verb, subject, form };
+    const category = matchPhraseAs(verb.lemma, clause.tokens, index, IDIOM_EXCEPTIONS)?.label;
+    if (category) return { verb: { ...verb, category }, subject, form };
+    return isIdiomAt(clause, index, verb) ? null : { verb, subject, form };
   }
   return null;
 }
