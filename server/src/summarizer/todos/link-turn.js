@@ -57,7 +57,7 @@ function linkActs(context, acts, rescheduled) {
 }
 
 /** Applies one message to the to-dos in `context.store`. Most messages need few of the steps. */
-export function linkTurn(context, turn) {
+function linkTurn(context, turn) {
   const { utterances, markers, listEntries, dueDates } = turn;
   if (utterances.length === 0) return;
   const hasActs = turn.acts.length > 0;

@@ -102,15 +102,11 @@ function findClaimedTodo(context, turn) {
   const { message } = turn;
   const mayBeClaim = mayClaimByName(turn);
   const isVacancy = (todo) =>
-    isVacant(todo) &&
-    isPlausible(todo) &&
-    isInReplyRange(todo, message) &&
-    isOfOther(todo, message) &&
-    todo.message.sender !== message.sender;
+    isVacant(todo) && isPlausible(todo) && isOfOther(todo, message) && todo.message.sender !== message.sender;
   const isClaimed = (todo) =>
     (mayBeClaim && todo.terms.hasAny(message.terms) && todo.acts[0].type !== 'request') ||
     (todo.isCalledFor && (isBareAcceptance(store, todo, turn) || isThankedOffer(context, todo, turn)));
-  return store.findRecentTodo(message, (todo) => isClaimed(todo) && isVacancy(todo));
+  return store.findRecentTodo(message, (todo) => isInReplyRange(todo, message) && isClaimed(todo) && isVacancy(todo));
 }
 
 /** Tells cheaply whether `linkVolunteer` can find anything in `turn`. */
