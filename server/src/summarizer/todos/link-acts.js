@@ -113,11 +113,7 @@ function listCandidates(context, act) {
     ? store.listTodosCiting(turn.message).filter((todo) => todo.acts.some(continuesTask))
     : [];
   if (ownTodos.length > 0) return ownTodos.filter(isLinkable);
-  // An implausible act is linked only as a reply, or to a task of its sender.
-  const candidates = isPlausible(act)
-    ? store.findCandidates(turn.message, utterance.passageTerms, turn.concepts)
-    : store.findCandidates(turn.message);
-  return candidates.filter(isLinkable);
+  return store.findCandidates(turn.message, utterance.passageTerms, turn.concepts).filter(isLinkable);
 }
 
 /** Tells whether `act` says how to pay the amount that its message has just named: "It's £12 each. Pay by Friday". */
@@ -125,10 +121,6 @@ function isPaymentOfAmount(todo, { turn, type, action }) {
   if (todo.message !== turn.message || todo.acts.at(-1).form !== 'payment') return false;
   return type !== 'commitment' && action.category === 'pay' && findAmountIndex(action.tokens) === -1;
 }
-
-/** Replies can confirm a doubtful request or need, but hardly a doubtful plan or a command to nobody. */
-const mayStartTodo = (act) =>
-  isPlausible(act) || (act.type !== 'commitment' && (act.form !== 'imperative' || act.addressee !== null));
 
 /** Links `act` to the to-do that it accepts or restates, or adds a to-do for it. */
 export function linkAct(context, act) {
@@ -142,7 +134,6 @@ export function linkAct(context, act) {
     candidates.find((todo) => isPaymentOfAmount(todo, act)) ??
     releaseExcusedTodo(context, act);
   if (linked) store.addAct(linked, act);
-  else if (!mayStartTodo(act)) return;
   const todo = linked ?? addTodo(context, act);
 
   if (todo.status === 'done') return;

@@ -3,7 +3,7 @@ import { addProgressFeatures, getReportFeatures, isStateReport } from './feature
 import { getTimingFeatures, isStale } from './features/link-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
-import { isInReplyRange, isLikely, isNear, isOfOther, isVacant, sharesConcept } from './todo.js';
+import { isInReplyRange, isLikely, isOfOther, isVacant, sharesConcept } from './todo.js';
 import { measureMaxVerbSimilarity } from './verb-similarity.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
@@ -117,14 +117,9 @@ function applyProgress(context, report) {
   else if (isAsked && hasDate) acceptTodo(store, todo, utterance.sentence);
 }
 
-const sharesAnyWord = (todo, turn) =>
-  todo.terms.hasAny(turn.terms) || todo.contextTerms.hasAny(turn.terms) || sharesConcept(todo, turn);
-
 function canBeAbout(context, todo, turn, maxOverlap) {
   const { message, pastVerbs, dueDates, markers } = turn;
   if (todo.lastMessage === message || !hasLinkEvidence(todo, turn)) return false;
-  // A later report confirms a doubtful task only if the two share a word.
-  if (!isLikely(todo) && !isNear(todo, message) && !sharesAnyWord(todo, turn)) return false;
   if (pastVerbs.length > 0 || dueDates.length > 0 || markers.completion) return true;
   const mayBeAnswer = todo.status === 'requested' && isInReplyRange(todo, message);
   return (isReport(turn) || maxOverlap > 0 || mayBeAnswer) && !isStale(context, todo, turn);

@@ -1,8 +1,8 @@
-import { findDeadline, isDeadline, listDueDates } from '../acts/dates.js';
+import { findDeadline, listDueDates } from '../acts/dates.js';
 import { getLast } from '../text/collections.js';
 import { getCurrentDueDate } from './due-date.js';
 import { isEvidentReschedule } from './evident-reschedule.js';
-import { addRescheduleFeatures, statesOtherTask } from './features/follow-up-features.js';
+import { addRescheduleFeatures } from './features/follow-up-features.js';
 import { getTimingFeatures } from './features/link-features.js';
 import { isForEveryone, isLikely, isNear, sharesConcept } from './todo.js';
 
@@ -10,29 +10,21 @@ import { isForEveryone, isLikely, isNear, sharesConcept } from './todo.js';
 const MIN_RESCHEDULE_SCORE = -0.2;
 
 /** Tells whether the date in `turn` belongs to another task, to the assignee's refusal or to the result of `todo`. */
-function hasOtherPurpose(todo, turn) {
-  const { message, acts, markers, pastVerbs } = turn;
+function hasOtherPurpose(todo, { message, acts, markers, pastVerbs }) {
   const isForOthers = (act) =>
     act.addressee
       ? isLikely(act) && act.addressee !== todo.assignee
       : todo.assignee !== null && act.isForEveryone && (act.isClear || act.form === 'payment');
   if (acts.some(isForOthers)) return true;
-  if (todo.assignee !== message.sender) return !markers.extension && statesOtherTask(todo, turn);
-  if (markers.incomplete) return false;
+  if (todo.assignee !== message.sender || markers.incomplete) return false;
   const isRefusal = markers.refusal && !acts.some((act) => act.type === 'commitment' && isLikely(act));
   return isRefusal || (!acts.some(isLikely) && pastVerbs.some((verb) => todo.lemmas.includes(verb.lemma)));
 }
 
-const hasDelayCue = ({ markers, dueDates }) =>
-  markers.extension || markers.incomplete || markers.reminder || markers.excuse || dueDates.some(isDeadline);
-
 /** Tells whether the sender of `turn` may move `todo` to a later day. */
 function mayPostpone(todo, turn) {
-  const { sender } = turn.message;
-  if (todo.assignee) return todo.assignee === sender;
-  const isRequester = todo.message.sender === sender;
-  if (!isRequester && !isForEveryone(todo)) return false;
-  return todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn) || (isRequester && hasDelayCue(turn));
+  if ((todo.assignee ?? todo.message.sender) === turn.message.sender) return true;
+  return isForEveryone(todo) && (todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn));
 }
 
 /** Tells whether the sender of `turn` waits for the result of `todo`, and so may set its deadline. */

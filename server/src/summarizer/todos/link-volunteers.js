@@ -35,9 +35,9 @@ export function linkJoining({ store }, turn) {
   const isJoined = (todo) =>
     todo.isVolunteeredFor &&
     ((isExplicit && isNear(todo, message)) || (isInReplyRange(todo, message) && isFurtherOffer(store, todo, turn)));
-  const joined = store.findRecentTodo(message, isJoined);
-  if (!joined || joined.assignee === message.sender || store.listAssignedTodos(message).some(isJoined)) return false;
-  acceptTodo(store, store.add(findCall(joined) ?? joined.acts[0]), utterances[0].sentence);
+  const joined = store.findCandidates(message).filter(isJoined);
+  if (joined.length === 0 || joined.some((todo) => todo.assignee === message.sender)) return false;
+  acceptTodo(store, store.add(findCall(joined[0]) ?? joined[0].acts[0]), utterances[0].sentence);
   return true;
 }
 
@@ -55,11 +55,13 @@ export function linkItemNumber({ store }, { message }) {
 /**
  * Tells whether `turn` is short and plain enough to claim a needed thing by naming it: "bread's mine", "צידנית יש לי".
  */
-function mayClaimByName({ message, markers }) {
-  const { terms } = message;
-  const mentionsSelf = markers.possession || markers.self;
-  const isShort = mentionsSelf ? terms.length <= MAX_CLAIM_TERM_COUNT : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
-  return isShort && terms.length > 0 && !hasDoubtMarker(markers) && !message.sentences[0].isQuestion;
+function mayClaimByName(turn) {
+  const { message, markers } = turn;
+  const isShort =
+    markers.possession || markers.self
+      ? turn.terms.length <= MAX_CLAIM_TERM_COUNT
+      : message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
+  return isShort && turn.terms.length > 0 && !hasDoubtMarker(markers) && !message.sentences[0].isQuestion;
 }
 
 /** Tells whether `turn` is little more than "me", and the call for `todo` is the latest. */
@@ -87,11 +89,7 @@ function chooseAcceptedTodo(context, turn, isAvailable) {
     .findCandidates(turn.message, turn.terms, turn.concepts)
     .filter((todo) => isOfOther(todo, turn.message) && isAvailable(todo));
   const maxOverlap = store.measureMaxOverlap(todos, turn.terms);
-  const options = todos.filter(
-    (todo) =>
-      todo.terms.hasAny(turn.terms) ||
-      (isInReplyRange(todo, turn.message) && (isVacant(todo) || isNear(todo, turn.message))),
-  );
+  const options = todos.filter((todo) => isInReplyRange(todo, turn.message) || todo.terms.hasAny(turn.terms));
   const addFeatures = (sum, todo) => addVolunteerFeatures(sum, context, todo, turn, maxOverlap);
   return model.choose('acceptance', turn, options, addFeatures, MIN_ACCEPTANCE_SCORE);
 }
@@ -104,7 +102,7 @@ function findClaimedTodo(context, turn) {
   const isVacancy = (todo) =>
     isVacant(todo) && isPlausible(todo) && isOfOther(todo, message) && todo.message.sender !== message.sender;
   const isClaimed = (todo) =>
-    (mayBeClaim && todo.terms.hasAny(message.terms) && todo.acts[0].type !== 'request') ||
+    (mayBeClaim && todo.terms.hasAny(turn.terms) && todo.acts[0].type !== 'request') ||
     (todo.isCalledFor && (isBareAcceptance(store, todo, turn) || isThankedOffer(context, todo, turn)));
   return store.findRecentTodo(message, (todo) => isInReplyRange(todo, message) && isClaimed(todo) && isVacancy(todo));
 }

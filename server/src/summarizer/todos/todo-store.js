@@ -1,9 +1,10 @@
 import { listLemmas } from '../acts/action.js';
 import { listConcepts } from '../acts/markers.js';
 import { createFilledArray, getLast } from '../text/collections.js';
+import { DAY_MS } from '../text/time.js';
 import { createTodo, isLikely, isNear, isPlausible, setActs } from './todo.js';
 
-const MAX_IDLE_DAYS = 35;
+const MAX_IDLE_MS = 35 * DAY_MS;
 const MAX_RECENT_TODO_COUNT = 8;
 const MAX_CANDIDATE_COUNT = 30;
 const MIN_LASTING_SCORE = -2;
@@ -238,6 +239,6 @@ function listOpenTodos(todosByKey, key, message) {
 
 /** An unlikely to-do that nobody takes up at once is forgotten. */
 function isLive(todo, message) {
-  if (todo.status === 'cancelled' || message.dayNumber - todo.lastMessage.dayNumber > MAX_IDLE_DAYS) return false;
+  if (todo.status === 'cancelled' || message.timeMs - todo.lastMessage.timeMs > MAX_IDLE_MS) return false;
   return todo.score >= MIN_LASTING_SCORE || todo.isCalledFor || todo.isVolunteeredFor || isNear(todo, message);
 }

@@ -169,7 +169,7 @@ function getCommitmentFeatures(act, preceding, reactions) {
     hasFrontedObject: action.tokens[0]?.startOffset < action.verbToken?.startOffset,
     isPrivate: utterance.markers.private,
     isExcuse: turn.markers.refusal,
-    isForSomeone: utterance.markers.beneficiary,
+    isForSomeone: utterance.markers.beneficiary || utterance.addressee !== null,
     thanksOthers: utterance.markers.thanks,
     isAddressed: hasAdjacentTurn(preceding, (other) => other.addressees.includes(turn.message.sender)),
     isApproved: firstMarkers.assent,

@@ -20,12 +20,12 @@ const isPlea = (act) => act.type === 'volunteerCall' || act.form === 'favor';
 const hasSetbackMarker = (markers) => markers.incomplete || markers.refusal || markers.excuse;
 
 /** Tells whether another member has just brought up `todo` again. */
-function isPrompted({ chat }, todo, { message }) {
+function isPrompted({ turns }, todo, { message }) {
   const startIndex = Math.max(message.index - NEAR_MESSAGE_COUNT, todo.lastMessage.index);
   for (let index = startIndex; index < message.index; index++) {
-    const earlier = chat.messages[index];
-    if (!todo.terms.hasAny(earlier.terms) || earlier.sender === message.sender) continue;
-    if (!todo.acts.some((act) => act.turn.message === earlier)) return true;
+    const turn = turns[index];
+    if (!todo.terms.hasAny(turn.terms) || turn.message.sender === message.sender) continue;
+    if (!todo.acts.some((act) => act.turn === turn)) return true;
   }
   return false;
 }
@@ -170,18 +170,12 @@ export function addReminderFeatures(sum, context, todo, turn, maxOverlap) {
   sum.addIf(weights.isStillVacant, todo.isCalledFor && todo.terms.hasAny(turn.terms));
 }
 
-/** Tells whether a turn has a likely act with a verb and an object that are not those of `todo`. */
-export function statesOtherTask(todo, { acts }) {
-  return acts.some(
-    (act) =>
-      isLikely(act) && act.action.lemma !== null && !act.action.isAnaphoric && !todo.terms.hasAny(act.action.terms),
-  );
-}
-
 /** Adds the features of the hypothesis that the dated `sentence` of `turn` sets a new due date for `todo`. */
 export function addRescheduleFeatures(sum, context, todo, turn, { sentence, maxOverlap }) {
   const { weights } = sum;
   const { message, markers, acts, dueDates, pastVerbs } = turn;
+  const statesOtherTask = (act) =>
+    isLikely(act) && act.action.lemma !== null && !act.action.isAnaphoric && !todo.terms.hasAny(act.action.terms);
   const repeatsVerb = (act) => todo.lemmas.includes(act.action.lemma) || act.form === 'delivery';
   const dueDate = getCurrentDueDate(context, todo);
   addTurnFeatures(sum, context, todo, turn, maxOverlap);
@@ -194,7 +188,7 @@ export function addRescheduleFeatures(sum, context, todo, turn, { sentence, maxO
   sum.addIf(weights.hasExtension, markers.extension);
   sum.addIf(weights.isIncomplete, markers.incomplete || markers.reminder || markers.excuse);
   sum.addIf(weights.hasTally, !todo.assignee && hasTally(turn));
-  sum.addIf(weights.statesOtherTask, statesOtherTask(todo, turn));
+  sum.addIf(weights.statesOtherTask, acts.some(statesOtherTask));
   sum.addIf(weights.repeatsVerb, acts.some(repeatsVerb));
   sum.addIf(weights.isWithdrawal, todo.assignee === message.sender && isWithdrawal(context, turn));
   if (todo.assignee) sum.addIf(weights.isReport, markers.completion || measureMaxVerbSimilarity(todo, pastVerbs) > 0);
