@@ -94,19 +94,11 @@ function canConfirm(todo, { type, turn: { message } }) {
 const namesSameObject = (store, todo, { nounTerm, terms, lemma }) =>
   todo.terms.has(nounTerm) || (todo.lemmas.includes(lemma) && todo.terms.hasAny(terms)) || store.isLatest(todo);
 
-/** Tells whether a request or a need that does not name `todo` has anything else to show that it is the same task. */
-const mayRestate = (todo, { form, action, turn }) =>
-  form === 'closingDate' ||
-  isContinuation(todo.lastMessage, turn.message) ||
-  todo.contextTerms.hasAny(action.terms) ||
-  sharesConcept(todo, turn);
-
 /** An act refers to a task by naming it, by following it closely, or by coming from someone involved in it. */
 function canReferTo(store, todo, act) {
   const { message } = act.turn;
   if (!isLikely(todo) && !canConfirm(todo, act)) return false;
   const overlap = store.measureOverlap(todo, act.utterance.passageTerms);
-  if (overlap === 0 && act.type !== 'commitment' && !mayRestate(todo, act)) return false;
   if (isInReplyRange(todo, message)) return overlap > 0 || isPlausible(todo) || act.type === 'commitment';
   const isInvolved =
     message.sender === todo.assignee || (message.sender === todo.message.sender && act.type !== 'commitment');
