@@ -27,6 +27,9 @@ const countMarkers = ({ utterances }, marker) =>
 const isConcrete = ({ lemma, category }) => lemma !== null && category !== 'other' && category !== 'unlisted';
 const reportsResult = ({ markers, pastVerbs }) => markers.completion || markers.result || pastVerbs.some(isConcrete);
 const isCommitment = (act) => act.type === 'commitment';
+const isLikelyRequest = (act) => isLikely(act) && !isCommitment(act);
+const isLikelyPromise = (act) => isLikely(act) && isCommitment(act);
+const haveSameVerb = (left, right) => left.action.lemma !== null && left.action.lemma === right.action.lemma;
 const isDefiniteArticle = (word) => word === 'the' || word === 'את';
 const isQuantity = ({ kind, date }) => kind === 'number' && !date;
 const isThanks = (turn) => turn.markers.thanks;
@@ -140,29 +143,11 @@ function getSharedFeatures(context, act, following) {
   };
 }
 
-/** Returns what the `preceding` turns of a commitment give it to respond to. */
-function readPrompts({ lemma }, preceding) {
-  const prompts = { hasRequest: false, hasRequestedVerb: false, hasCommitment: false };
-  for (const { acts, listEntries } of preceding) {
-    if (listEntries.length > 0) prompts.hasRequest = prompts.hasCommitment = true;
-    if (acts.length === 0) continue;
-    for (const other of acts) {
-      if (isCommitment(other)) {
-        prompts.hasCommitment ||= isLikely(other);
-      } else {
-        prompts.hasRequest ||= isLikely(other);
-        prompts.hasRequestedVerb ||= lemma !== null && other.action.lemma === lemma;
-      }
-    }
-  }
-  return prompts;
-}
-
 function getCommitmentFeatures(act, preceding, reactions) {
   const { action, utterance, turn } = act;
   const firstMarkers = reactions.length > 0 ? reactions[0].markers : NO_MARKERS;
   const previous = preceding.length > 0 ? preceding[0].message : null;
-  const prompts = readPrompts(action, preceding);
+  const isRequestedVerb = (other) => !isCommitment(other) && haveSameVerb(other, act);
   return {
     isJoint: act.subject === 'speakers' || action.clause.tokens[0].normalized === "we'll",
     offersOwnThing: action.category === 'bring' && turn.markers.possession,
@@ -176,10 +161,10 @@ function getCommitmentFeatures(act, preceding, reactions) {
     isApprovedProposal:
       (firstMarkers.assent || firstMarkers.polite || firstMarkers.thanks) && act.modals.includes('proposal'),
     isThanked: reactions.some(isThanks),
-    followsRequest: prompts.hasRequest,
-    repeatsRequestedVerb: prompts.hasRequestedVerb,
+    followsRequest: preceding.some(({ acts, listEntries }) => listEntries.length > 0 || acts.some(isLikelyRequest)),
+    repeatsRequestedVerb: preceding.some(({ acts }) => acts.some(isRequestedVerb)),
     followsFault: previous !== null && previous.sender !== turn.message.sender && hasPhrase(previous.tokens, FAULTS),
-    followsCommitment: prompts.hasCommitment,
+    followsCommitment: preceding.some(({ acts, listEntries }) => listEntries.length > 0 || acts.some(isLikelyPromise)),
   };
 }
 
@@ -187,7 +172,7 @@ function getRequestFeatures({ store, chat }, act, preceding, reactions) {
   const { action, utterance, turn } = act;
   const { message, markers } = turn;
   const answer = act.addressee && reactions.find((reaction) => reaction.message.sender === act.addressee);
-  const repeatsVerb = (other) => isCommitment(other) && action.lemma !== null && other.action.lemma === action.lemma;
+  const repeatsVerb = (other) => isCommitment(other) && haveSameVerb(other, act);
   const isAcceptance = (reaction) => reaction.markers.acceptance || reaction.acts.some(repeatsVerb);
   const isQuestionOfOther = (other) =>
     other.message.sender !== message.sender && getLast(other.message.sentences).isQuestion;
