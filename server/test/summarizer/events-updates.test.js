@@ -160,6 +160,9 @@ describe('giving an event up', () => {
     ['differs from cancelling an activity in it', PICNIC, 'The quiz at the picnic is cancelled', 'Dana', false],
     ['can be worded as a decision', PICNIC, 'We decided not to have the picnic', 'Dana', true],
     ['can be worded as a decision in Hebrew', MEETING, 'החלטנו לא לקיים את האסיפה', 'Dana', true],
+    ['differs from giving up its venue', PICNIC, 'We decided not to hold the picnic at the school', 'Dana', false],
+    ['differs from giving up its venue in Hebrew', MEETING, 'החלטנו לא לקיים את האסיפה בזום', 'Dana', false],
+    ['can have a reason', MEETING, 'החלטנו לא לקיים את האסיפה בגלל הגשם', 'Dana', true],
     ['can be denied', MEETING, 'לא מוותרים על האסיפה', 'Dana', false],
   ];
   for (const [behaviour, announcement, text, sender, isCancelled] of rows) {
@@ -231,8 +234,16 @@ describe('a cancellation', () => {
   }
 });
 
+/** Adds a test for each `[kind, lines]`, that the lines after the first leave its event as it is. */
+function testIgnoredUpdates(rows) {
+  for (const [kind, lines] of rows) {
+    test(`${kind} changes nothing`, () => assert.deepEqual(extractEventsFrom(lines), extractEventsFrom([lines[0]])));
+  }
+}
+
 describe('a request for a move', () => {
   const NEED = 'We need to move the picnic to Sunday';
+  const QUESTION = 'Can we move the picnic to Sunday?';
   const HEBREW_NEED = 'צריך להזיז את האסיפה ליום חמישי';
   const grantedRows = [
     ['from the organizer', [PICNIC, NEED], '2026-11-15T12:00'],
@@ -242,6 +253,13 @@ describe('a request for a move', () => {
     ['with the event as its subject', [PICNIC, 'The picnic needs to move to Sunday'], '2026-11-15T12:00'],
     ['that the organizer accepts', [PICNIC, ['Tom', NEED], 'Ok'], '2026-11-15T12:00'],
     ['that two members accept', [PICNIC, ['Tom', NEED], ['Maya', 'Agreed'], ['Ben', 'Yes']], '2026-11-15T12:00'],
+    ['that the organizer accepts by its day', [PICNIC, ['Tom', QUESTION], 'Sunday works'], '2026-11-15T12:00'],
+    [
+      'that is accepted after a reason',
+      [PICNIC, ['Tom', QUESTION], ['Tom', 'I have a shift'], 'Ok'],
+      '2026-11-15T12:00',
+    ],
+    ['that the organizer asks and a member does', [PICNIC, QUESTION, ['Tom', 'Done']], '2026-11-15T12:00'],
     ['that is done', [PICNIC, ['Tom', 'Can you move the picnic to Sunday?'], 'Done'], '2026-11-15T12:00'],
     ['that is done in Hebrew', [MEETING, ['Tom', 'תזיזי את האסיפה ליום חמישי'], 'בוצע'], '2026-11-12T20:00'],
   ];
@@ -262,12 +280,27 @@ describe('a request for a move', () => {
     ['that is denied', [PICNIC, "We don't need to move the picnic to Sunday"]],
     ['that is denied in Hebrew', [MEETING, 'לא צריך להזיז את האסיפה ליום חמישי']],
     ['that is uncertain', [PICNIC, 'We may need to move the picnic to Sunday']],
+    ['that is doubted', [PICNIC, "I don't think we need to move the picnic to Sunday"]],
+    ['that is doubted in Hebrew', [MEETING, 'לא בטוח שצריך להזיז את האסיפה ליום חמישי']],
+    ['that is impossible in Hebrew', [MEETING, 'אני לא יכולה להזיז את האסיפה ליום חמישי']],
+    ['that is only probable', [PICNIC, 'We probably need to move the picnic to Sunday']],
+    ['that is reported', [PICNIC, 'Tom says we need to move the picnic to Sunday']],
+    ['that the organizer disagrees with', [PICNIC, ['Tom', NEED], "I don't agree"]],
+    ['that the organizer will check', [PICNIC, ['Tom', QUESTION], 'Ok let me check']],
+    ['that is answered with the former day', [PICNIC, ['Tom', QUESTION], 'Saturday works better for me']],
+    ['before approval of something else', [PICNIC, ['Tom', QUESTION], ['Maya', 'I made a cake'], 'Great']],
+    ["before a guest's report on another task", [PICNIC, ['Tom', QUESTION], ['Maya', 'Done']]],
+    ['of the things for the event', [PICNIC, 'We need to move the picnic stuff to my car on Friday']],
     ['of another thing', [PICNIC, 'We need to move the picnic tables to the shed on Friday']],
     ['of money', [MEETING, 'צריך להעביר את הכסף לאסיפה ביום שני']],
   ];
-  for (const [kind, lines] of ignoredRows) {
-    test(`${kind} changes nothing`, () => assert.deepEqual(extractEventsFrom(lines), extractEventsFrom([lines[0]])));
-  }
+  testIgnoredUpdates(ignoredRows);
+});
+
+test('"done" does not accept a proposal of another time', () => {
+  const events = extractEventsFrom([PICNIC, ['Tom', 'Can we do 3pm?'], ['Maya', 'Done']]);
+
+  assert.deepEqual(listStartTimes(events), ['2026-11-14T12:00']);
 });
 
 describe('a message with nothing but a venue', () => {
@@ -288,14 +321,20 @@ describe('a message with nothing but a venue', () => {
   const ignoredRows = [
     ['about another thing', [PICNIC, ['Tom', 'Has anyone seen the speaker?'], "It's at my house"]],
     ['about another thing in Hebrew', [MEETING, ['Tom', 'מישהו ראה את הרמקול?'], 'זה אצלי']],
+    ['after a question that follows approval', [PICNIC, ['Tom', 'Great, who has the speaker?'], "It's at my house"]],
+    ['about the next event', [PICNIC, ['Tom', 'The next picnic is at my house']]],
+    ['about the next event in Hebrew', [MEETING, ['Tom', 'האסיפה הבאה אצלי']]],
+    ['as a joke', [PICNIC, ['Tom', 'Picnic at mine 😂']]],
+    ['in an idiom', [MEETING, ['Tom', 'ככה זה אצלנו']]],
+    ['that is only an adverb', [MEETING, 'זה יהיה בקצרה']],
+    ['that is a part of the known one', [PICNIC, "It's in the north corner"]],
+    ['after a question in the announcement', [`${PICNIC}. Who has the speaker?`, ['Tom', "It's at my house"]]],
     ['about an accessory', [PICNIC, 'The picnic basket is at my house']],
     ['from a guest who is not the host', [PICNIC, ['Tom', "It's in the school hall"]]],
     ['in the past', [PICNIC, 'The last picnic was at my house']],
     ['with a negation', [MEETING, 'האסיפה לא אצלי']],
   ];
-  for (const [kind, lines] of ignoredRows) {
-    test(`${kind} changes nothing`, () => assert.deepEqual(extractEventsFrom(lines), extractEventsFrom([lines[0]])));
-  }
+  testIgnoredUpdates(ignoredRows);
 });
 
 describe('a verb or a particle after the event noun', () => {
@@ -309,6 +348,9 @@ describe('a verb or a particle after the event noun', () => {
     [MEETING, 'מחיר האסיפה ירד', false],
     [MEETING, 'אחרי האסיפה הגשם ירד', false],
     [MEETING, 'באסיפה המחיר ירד', false],
+    [MEETING, 'האסיפה כמעט ירדה', false],
+    [MEETING, 'למה שהאסיפה ירדה', false],
+    [PICNIC, "I never said the picnic's off", false],
     [PICNIC, "The picnic's off Main Street", false],
   ];
   for (const [announcement, text, expected] of rows) {

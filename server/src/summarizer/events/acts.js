@@ -7,11 +7,11 @@ import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseBefore } fro
 import { getTokenAt, getWordAt, hasTerm } from '../text/tokens.js';
 import { findCues, findLeadingCues, hasChangeCue, isConclusion, isNegation, isPlanQuestioned } from './cues.js';
 import { hasTime } from './days.js';
-import { isNameWord, MAX_MODIFIER_COUNT } from './names/name-words.js';
-import { extendRight } from './words.js';
+import { opensReason } from './keywords.js';
+import { asksToMoveEvent, hedgesMoveRequest } from './move-requests.js';
+import { findObject } from './verb-objects.js';
 
 const WITHDRAWAL_VERBS = compileBilingualPhrases(enCues.WITHDRAWAL_VERBS, heCues.WITHDRAWAL_VERBS);
-const MOVE_REQUESTS = compileBilingualPhrases(enCues.MOVE_REQUESTS, heCues.MOVE_REQUESTS);
 const ACCESSORY_MARKERS = compileBilingualPhrases(en.ACCESSORY_MARKERS, he.ACCESSORY_MARKERS);
 const EVENT_ASPECTS = compileBilingualPhrases(en.EVENT_ASPECTS, he.EVENT_ASPECTS, { allowPrefixes: true });
 
@@ -44,34 +44,6 @@ function isAlteredBesideAnchor({ anchor, keywords }) {
   return keywords.some(({ clause }) => clause.sentence !== anchor && hasChangeCue(clause.tokens));
 }
 
-/** Returns the one of `keywords` that is the object of the PhraseMatch `verb` in `clause`, if any. */
-function findObject(clause, verb, keywords) {
-  const { tokens, language } = clause;
-  const index = tokens.findIndex((token, tokenIndex) => tokenIndex >= verb.end && hasTerm(token));
-  if (index === -1) return undefined;
-  const end = language === 'he' ? index + 1 : extendRight(tokens, index + 1, MAX_MODIFIER_COUNT, isNameWord);
-  return keywords.find((keyword) => keyword.clause === clause && keyword.start < end && keyword.end >= end);
-}
-
-const marksTarget = ({ normalized }) =>
-  enCues.MOVE_TARGET_MARKERS.includes(normalized) || normalized.startsWith(heCues.MOVE_TARGET_PREFIX);
-
-export const statesMoveRequest = ({ tokens }) => hasPhrase(tokens, MOVE_REQUESTS);
-
-/** Matches "we need to move the meeting to Friday", but not "we need to move the chairs before the meeting". */
-export function asksToMoveEvent({ anchor, keywords }) {
-  if (keywords.length === 0 || !statesMoveRequest(anchor)) return false;
-  return anchor.clauses.some((clause) => {
-    const verb = findPhrase(clause.tokens, MOVE_REQUESTS);
-    if (!verb) return false;
-    const isSubject = (keyword) => keyword.clause === clause && keyword.end === verb.start;
-    const moved = keywords.find(isSubject) ?? findObject(clause, verb, keywords);
-    if (!moved || moved.isBackground) return false;
-    const rest = clause.tokens.slice(Math.max(moved.end, verb.end));
-    return (isSubject(moved) ? rest.slice(0, 1) : rest).some(marksTarget);
-  });
-}
-
 function isChange(passage) {
   const { anchor, dates, keywords, day, bareHour, cues, passageCues } = passage;
   if (passageCues.rescheduling || dates.some(isRejected) || keywords.some(impliesChange)) return true;
@@ -91,6 +63,18 @@ function isWithdrawal({ anchor, keywords }) {
     const verb = findPhrase(clause.tokens, WITHDRAWAL_VERBS);
     if (!verb || isNegation(getTokenAt(clause.tokens, verb.start - 1))) return false;
     return !clause.tokens.slice(verb.end).some(hasTerm) || findObject(clause, verb, keywords) !== undefined;
+  });
+}
+
+/** Matches "we're not having the picnic at the school" and "לא נוסעים לטיול באוטובוס", which reject only a detail. */
+function rejectsOnlyDetail({ anchor, keywords }) {
+  return anchor.clauses.some((clause) => {
+    const { tokens } = clause;
+    const verb = findPhrase(tokens, WITHDRAWAL_VERBS);
+    const object = verb && tokens.slice(verb.start, verb.end).some(isNegation) && findObject(clause, verb, keywords);
+    const next = object && getTokenAt(tokens, object.end);
+    if (!next || next.date || getTokenAt(tokens, object.end + 1)?.date || opensReason(tokens, object.end)) return false;
+    return enCues.DETAIL_MARKERS.includes(next.normalized) || next.normalized.startsWith(heCues.DETAIL_PREFIX);
   });
 }
 
@@ -141,7 +125,7 @@ export function classifyAct(passage) {
   const isTentative = !isConfirmed && (cues.proposal || isPlanQuestioned(anchor) || opensWithInversion(anchor.tokens));
   if (anchor.message.kind === 'poll' || isTentative) return 'proposal';
   if (isCancellation(passage)) return isEventUnaffected(passage) ? 'aside' : 'cancellation';
-  if (isWithdrawal(passage)) return isConditional(anchor) ? 'aside' : 'withdrawal';
-  if (isChange(passage)) return isEventUnaffected(passage) ? 'aside' : 'change';
+  if (isWithdrawal(passage)) return isConditional(anchor) || rejectsOnlyDetail(passage) ? 'aside' : 'withdrawal';
+  if (isChange(passage)) return isEventUnaffected(passage) || hedgesMoveRequest(anchor) ? 'aside' : 'change';
   return !isConfirmed && isAside(anchor, cues) ? 'aside' : 'statement';
 }

@@ -2,13 +2,13 @@
 import { DAYS_PER_WEEK } from '../dates/wall-clock.js';
 import { flatMapArray, getLast } from '../text/collections.js';
 import { sharesTerm } from '../text/spans.js';
-import { asksToMoveEvent } from './acts.js';
 import { findClauseOf } from './clauses.js';
 import { hasOtherConcept, sharesConcept } from './concepts.js';
 import { findPrecedingQuestion, isSameConversation } from './conversation.js';
 import { findCues, hasChangeCue, indicatesChange, isConclusion, statesPrivatePlan } from './cues.js';
 import { isExplicitDay, isVagueDay } from './days.js';
 import { isDefinite } from './keywords.js';
+import { asksToMoveEvent, isMoveGranted } from './move-requests.js';
 import { getPlace } from './places/select.js';
 import { countDaysMoved } from './schedule.js';
 import { findDateRole } from './times.js';
@@ -22,19 +22,15 @@ export function isFromOrganizer({ message }, event) {
   return event.organizers.includes(message.sender);
 }
 
-/** A request holds once it is done or the organizer accepts it. The organizer's own, or a named move, once several do. */
-function isGranted(mention, event) {
-  const { accepting, isAccepted, isDone } = mention.responders;
-  const organizer = event.mentions[0].message.sender;
-  if (isDone || accepting.includes(organizer)) return true;
-  return isAccepted && (mention.message.sender === organizer || asksToMoveEvent(mention));
-}
+const getAnnouncer = (event) => event.mentions[0].message.sender;
 
-/** Matches "can we do 8 instead?" and "can you move the meeting to Saturday?" if that is granted. */
+/** Matches "can we do 8 instead?" if the announcer accepts it, or asks and several accept, and a granted move request. */
 function isAcceptedCounterProposal(mention, event) {
-  const { act, day, time, message } = mention;
-  if (act !== 'proposal' || !(day ?? time) || !isGranted(mention, event)) return false;
-  if (asksToMoveEvent(mention)) return sharesConcept(mention, event);
+  const { act, day, time, responders, message } = mention;
+  if (act !== 'proposal' || !(day ?? time)) return false;
+  const announcer = getAnnouncer(event);
+  if (asksToMoveEvent(mention)) return sharesConcept(mention, event) && isMoveGranted(mention, announcer);
+  if (message.sender === announcer ? !responders.isAccepted : !responders.accepting.includes(announcer)) return false;
   const { terms, tokens } = findClauseOf(day ?? time, message);
   const asksOnlyForDate = terms.length <= Number(hasChangeCue(tokens));
   return asksOnlyForDate && (!day || isSameConversation(getLast(event.sources).message, message));
@@ -58,7 +54,7 @@ function hasOwnSubject(mention, event) {
 
 /** "Forget it" is about `event` only while that is a proposal under discussion. */
 function mayWithdraw(mention, event) {
-  if (mention.message.sender !== event.mentions[0].message.sender) return false;
+  if (mention.message.sender !== getAnnouncer(event)) return false;
   return sharesConcept(mention, event) || mention.day !== null || event.isProposal;
 }
 
@@ -68,7 +64,7 @@ export function mayUpdate(mention, event) {
   if (isEventCard || isAcceptedCounterProposal(mention, event) || statesOnlyVenue(mention, event)) return true;
   if (act === 'aside' || hasOtherConcept(mention, event)) return false;
   if (act === 'proposal') return event.isProposal;
-  if (responders && !isFromOrganizer(mention, event) && !isGranted(mention, event)) return false;
+  if (responders && !isFromOrganizer(mention, event) && !isMoveGranted(mention, getAnnouncer(event))) return false;
   if (act === 'withdrawal') return mayWithdraw(mention, event);
   if (!isFromOrganizer(mention, event) && statesPrivatePlan(mention.keyword?.clause ?? mention.anchor)) return false;
   if (sharesConcept(mention, event)) return true;

@@ -2,7 +2,8 @@ import { QUESTION_TYPES } from '../questions/cues.js';
 import { getLast } from '../text/collections.js';
 import { matchPhraseAt } from '../text/phrases.js';
 import { DAY_MS, HOUR_MS } from '../text/time.js';
-import { asksAboutPlans, findReplyCues, isBareReply } from './cues.js';
+import { asksAboutPlans } from './cues.js';
+import { findReplyCues } from './replies.js';
 
 const MAX_CONVERSATION_MESSAGES = 10;
 /** Long enough for an evening's question to be answered the next morning. */
@@ -36,31 +37,27 @@ export function findAskedDetail(message, chat) {
     : null;
 }
 
-function listFollowingMessages(message, { messages }) {
+/** Returns the messages that may be replies to `message`. */
+export function listFollowingMessages(message, { messages }) {
   let end = Math.min(message.index + 1 + MAX_REPLY_COUNT, messages.length);
   while (!isSameConversation(message, messages[end - 1])) end--;
   return messages.slice(message.index + 1, end);
 }
 
-/**
- * Returns `{ accepting, objecting, isAccepted, isDone }`: who agrees or objects right after `message`, the outcome, and
- * whether a reply is only "done".
- */
+/** Returns `{ accepting, objecting, isAccepted }`: who agrees or objects right after `message`, and the outcome. */
 export function findResponders(message, chat) {
   const accepting = [];
   const objecting = [];
   // One acceptance is enough if the proposer takes it as settled: "Great".
   let isAcknowledged = false;
-  let isDone = false;
   for (const { index, sender, tokens } of listFollowingMessages(message, chat)) {
     const cues = findReplyCues(tokens);
-    isDone ||= cues.completion && isBareReply(tokens);
     if (sender === message.sender) isAcknowledged ||= index > message.index + 1 && cues.agreement;
     else if (cues.objection) objecting.push(sender);
     else if (cues.agreement) accepting.push(sender);
   }
   const isAccepted = accepting.length > (isAcknowledged ? 0 : 1) && objecting.length === 0;
-  return { accepting, objecting, isAccepted, isDone };
+  return { accepting, objecting, isAccepted };
 }
 
 /** Matches an answer to "What's everyone up to?", and a `message` to which the others reply "enjoy!". */

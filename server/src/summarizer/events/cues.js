@@ -2,10 +2,9 @@ import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { getLast } from '../text/collections.js';
 import { addFlags, collectFlags, getUnsetFlags } from '../text/flags.js';
-import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt, removePhrases } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 
 const CUE_PHRASES = compileBilingualPhrases(en.EVENT_CUES, he.EVENT_CUES);
-const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
 const OPEN_DATE_WORDS = compileBilingualPhrases(en.OPEN_DATE_WORDS, he.OPEN_DATE_WORDS, { allowPrefixes: true });
 const PRIVATE_PLAN_CUES = compileBilingualPhrases(en.PRIVATE_PLAN_CUES, he.PRIVATE_PLAN_CUES);
 const FOLLOW_UP_QUESTIONS = compileBilingualPhrases(en.FOLLOW_UP_QUESTIONS, he.FOLLOW_UP_QUESTIONS);
@@ -13,8 +12,6 @@ const PLAN_INQUIRIES = compileBilingualPhrases(en.PLAN_INQUIRIES, he.PLAN_INQUIR
 const SAME_TIME_PHRASES = compileBilingualPhrases(en.SAME_TIME_PHRASES, he.SAME_TIME_PHRASES);
 const REINSTATEMENTS = compileBilingualPhrases(en.REINSTATEMENTS, he.REINSTATEMENTS);
 const MOVE_DIRECTIONS = compileBilingualPhrases(en.MOVE_DIRECTIONS, he.MOVE_DIRECTIONS);
-const AGREEMENT = addFlags(getUnsetFlags(REPLIES), ['agreement']);
-const ONE_WORD_ACCEPTANCES = [...en.ONE_WORD_ACCEPTANCES, ...he.ONE_WORD_ACCEPTANCES];
 const POSTPONEMENT_FOLLOWERS = [...en.POSTPONEMENT_FOLLOWERS, ...he.POSTPONEMENT_FOLLOWERS];
 const CONCLUSION_WORDS = [...en.CONCLUSION_WORDS, ...he.CONCLUSION_WORDS];
 const VERB_NEGATIONS = [...en.VERB_NEGATIONS, ...he.VERB_NEGATIONS];
@@ -30,12 +27,9 @@ export const findCues = (tokens) => collectFlags(tokens, CUE_PHRASES);
 /** Returns the cues of two texts together. */
 export function mergeCues(left, right) {
   if (left === NO_CUES) return right;
-  return right === NO_CUES
-    ? left
-    : addFlags(
-        left,
-        CUE_PHRASES.labelNames.filter((label) => right[label]),
-      );
+  if (right === NO_CUES) return left;
+  const labels = CUE_PHRASES.labelNames.filter((label) => right[label]);
+  return addFlags(left, labels);
 }
 
 export const indicatesChange = (cues) => cues.rescheduling || cues.alteration;
@@ -63,18 +57,6 @@ export function isPlanQuestioned({ isQuestion, clauses }) {
   if (!isQuestion) return false;
   const { index, tokens, dates } = clauses.find((clause) => clause.isQuestion) ?? clauses[0];
   return index === 0 || dates.length > 0 || !matchPhraseAt(tokens, 0, FOLLOW_UP_QUESTIONS);
-}
-
-/** Returns the Flags of EVENT_REPLIES in `tokens`. */
-export function findReplyCues(tokens) {
-  const isAcceptance = tokens.length === 1 && ONE_WORD_ACCEPTANCES.includes(tokens[0].normalized);
-  return isAcceptance ? AGREEMENT : collectFlags(tokens, REPLIES);
-}
-
-/** Matches "ok, done", but not "well done", "not done" or "done?". */
-export function isBareReply(tokens) {
-  if (findReplyCues(tokens).objection || getLast(tokens).separator.includes('?')) return false;
-  return removePhrases(tokens, REPLIES).every(({ kind, normalized }) => kind === 'emoji' || normalized === 'it');
 }
 
 function leavesDateOpen({ tokens }) {

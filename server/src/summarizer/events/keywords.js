@@ -14,12 +14,12 @@ import {
 } from '../text/phrases.js';
 import { getTokenAt, getWordAt } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
-import { hasChangeCue, isConclusionWord } from './cues.js';
+import { hasChangeCue, isConclusionWord, isNegation } from './cues.js';
 import { hasTime } from './days.js';
 import { isDailyHours, isDisruptionPredicate } from './kinds.js';
 import { isContentWord, isNameWord } from './names/name-words.js';
 import { matchVenueAt, VENUE_NOUNS } from './places/place.js';
-import { HEBREW_PREPOSITION, isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
+import { isJoinedToNext, POSSESSIVE_ENDING } from './words.js';
 
 /**
  * The words that name or state an event.
@@ -69,6 +69,8 @@ const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRE
 const CANCELLATION_ENDINGS = compileBilingualPhrases(enNames.CANCELLATION_ENDINGS, heNames.CANCELLATION_ENDINGS);
 const REASON_MARKERS = compileBilingualPhrases(enNames.REASON_MARKERS, heNames.REASON_MARKERS);
 const DAY_COPULAS = compileBilingualPhrases(enNames.DAY_COPULAS, heNames.DAY_COPULAS);
+const HEBREW_MODIFIER_START = /^[הל]/;
+const SUBJECT_PREFIX = /^ו?ה?$/;
 const PREDICATIVE_DAYS_OFF = [...en.PREDICATIVE_DAYS_OFF, ...he.PREDICATIVE_DAYS_OFF];
 const STATED_DAYS_OFF = [...en.STATED_DAYS_OFF, ...he.STATED_DAYS_OFF];
 const NEGATIONS = compileBilingualPhrases(enNames.NEGATIONS, heNames.NEGATIONS);
@@ -112,39 +114,40 @@ function isPurposeOf(previousMatch, { tokens }, start, prefix) {
   return tokens[previousMatch.end].normalized === 'for' && start - previousMatch.end <= MAX_PURPOSE_DISTANCE;
 }
 
+export const opensReason = (tokens, index) => matchPhraseAt(tokens, index, REASON_MARKERS) !== null;
+
 export const followsNegation = (tokens, start) => matchPhraseBefore(tokens, start, NEGATIONS) !== null;
 
 /** Without a date, a reason or a conclusion, "no party" is more often a wish or a remark than a cancellation. */
 function hasNegation({ tokens, dates, sentence, index }, start, end) {
   const negation = matchPhraseBefore(tokens, start, NEGATIONS);
   if (!negation || dates.length > 0) return negation !== null;
-  if (matchPhraseAt(tokens, end, OCCURRENCES) || matchPhraseAt(tokens, end, REASON_MARKERS)) return true;
-  const isConsequence =
-    isConclusionWord(tokens[negation.start - 1]) || matchPhraseAt(sentence.tokens, 0, REASON_MARKERS) !== null;
+  if (matchPhraseAt(tokens, end, OCCURRENCES) || opensReason(tokens, end)) return true;
+  const isConsequence = isConclusionWord(tokens[negation.start - 1]) || opensReason(sentence.tokens, 0);
   // "Because" starts a clause.
   const nextClause = sentence.clauses[index + 1];
-  const precedesReason = nextClause !== undefined && matchPhraseAt(nextClause.tokens, 0, REASON_MARKERS) !== null;
+  const precedesReason = nextClause !== undefined && opensReason(nextClause.tokens, 0);
   return end === tokens.length && (sentence.dates.length > 0 || isConsequence || precedesReason);
 }
 
-/** Tells whether `tokens[index]` may stand between an event noun and its verb: "אימון הכדורגל של מחר". */
-function continuesSubject(tokens, index) {
-  const token = tokens[index];
-  if (token.date || token.language !== 'he') return token.date !== null;
-  return !matchPhraseAt(tokens, index, CANCELLATION_ENDINGS) && (isNameWord(token) || token.normalized === 'של');
+/** Returns the index after the event noun that ends at `end`, with its modifier and day: "אימון הכדורגל של מחר". */
+function findSubjectEnd(tokens, end) {
+  const next = getTokenAt(tokens, end);
+  let index = next && HEBREW_MODIFIER_START.test(next.normalized) && isNameWord(next) ? end + 1 : end;
+  while (index < tokens.length && (tokens[index].date || tokens[index].normalized === 'של')) index++;
+  return index;
 }
 
-/** Matches "the picnic's off" and "האימון ירד", but not "the bus's off to Leeds" or "מחיר הטיול ירד". */
+/** Matches "the picnic's off" and "האימון ירד", but not "the bus's off to Leeds", "מחיר הטיול ירד" or "למה שהטיול ירד". */
 function hasCancellationEnding({ clause: { tokens }, start, end, prefix, isPredicate }) {
-  let index = end;
-  while (index < tokens.length && continuesSubject(tokens, index)) index++;
-  const ending = matchPhraseAt(tokens, index, CANCELLATION_ENDINGS);
-  if (!ending || isPredicate || HEBREW_PREPOSITION.test(prefix)) return false;
-  if (matchPhraseBefore(tokens, start, BACKGROUND_MARKERS)) return false;
-  const isSubject = POSSESSIVE_ENDING.test(tokens[end - 1].text) || !tokens.slice(0, start).some(isContentWord);
+  const ending = matchPhraseAt(tokens, findSubjectEnd(tokens, end), CANCELLATION_ENDINGS);
+  if (!ending || isPredicate || !SUBJECT_PREFIX.test(prefix)) return false;
+  const leadingTokens = tokens.slice(0, start);
+  if (matchPhraseBefore(tokens, start, BACKGROUND_MARKERS) || leadingTokens.some(isNegation)) return false;
+  const isSubject = POSSESSIVE_ENDING.test(tokens[end - 1].text) || !leadingTokens.some(isContentWord);
   // A date with the prefix ל is the target of a move.
   const isComplement = ({ date, kind, normalized }) => (date ? normalized.startsWith('ל') : kind !== 'emoji');
-  const hasReason = [REASON_MARKERS, OCCURRENCES].some((table) => matchPhraseAt(tokens, ending.end, table));
+  const hasReason = opensReason(tokens, ending.end) || matchPhraseAt(tokens, ending.end, OCCURRENCES) !== null;
   return isSubject && (hasReason || !tokens.slice(ending.end).some(isComplement));
 }
 

@@ -1,6 +1,7 @@
-import { classifyAct, statesMoveRequest } from './acts.js';
+import { classifyAct } from './acts.js';
 import { findResponders } from './conversation.js';
 import { findMoveDirection, statesOpenDate } from './cues.js';
+import { statesMoveRequest } from './move-requests.js';
 import { buildName } from './names/index.js';
 import { selectKeyword } from './select-keyword.js';
 import { selectTime } from './times.js';

@@ -4,8 +4,9 @@ import { hasChangeCue, indicatesChange } from './cues.js';
 import { hasTime } from './days.js';
 import { BOOKING_CONCEPTS } from './keywords.js';
 import { findUnlistedKeywords } from './unlisted-keywords.js';
-import { HEBREW_PREPOSITION, isCapitalized, POSSESSIVE_ENDING } from './words.js';
+import { isCapitalized, POSSESSIVE_ENDING } from './words.js';
 
+const HEBREW_PREPOSITION = /[בל]/;
 const KEYWORD_RATINGS = {
   occasion: 2,
   meeting: 2,

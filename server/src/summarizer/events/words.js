@@ -3,8 +3,6 @@ import { getTokenAt } from '../text/tokens.js';
 
 export { POSSESSIVE_ENDING } from '../languages/en/grammar.js';
 
-export const HEBREW_PREPOSITION = /[בל]/;
-
 const CAPITALIZED = /^\p{Lu}/u;
 const PHRASE_SEPARATOR = /^(?:['’]?[ *_]*|[-/]| ?& ?)$/;
 const HEBREW_DEFINITE_ADJECTIVE = /^ה(?:.{3,}ית?|(?:חדש|יש[ןנ]|גדול|קט[ןנ]|ראשו[ןנ]|אחרו[ןנ]|קבוע)ה?|משותפ?[ףת])$/;

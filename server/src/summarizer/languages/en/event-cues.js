@@ -144,10 +144,17 @@ export const WITHDRAWAL_VERBS = parseList(`
   decided not to do|have|hold|run, decided not to go on
 `);
 
+/** After the object of a negated one of WITHDRAWAL_VERBS, these introduce the detail that is given up instead. */
+export const DETAIL_MARKERS = parseList('at, in, by, with, indoors, outdoors, inside, outside, online');
+
 /** These ask for a move without making it. */
 export const MOVE_REQUESTS = parseList(`
   need|needs|have|got to ${MOVE_VERBS}, must|should|could|gotta|please ${MOVE_VERBS}
   can|could|shall|should|would we|you|someone|anyone please|maybe|just? ${MOVE_VERBS}
+`);
+/** Before one of MOVE_REQUESTS, these make it a possibility or another person's opinion. */
+export const MOVE_HEDGES = parseList(`
+  probably, likely, whether, otherwise, worst case, nobody, no one, says, said, thinks, didnt, shouldnt, wouldnt
 `);
 /** After the object of a move, these introduce where it goes. */
 export const MOVE_TARGET_MARKERS = parseList('to, until, back, forward');
@@ -155,6 +162,12 @@ export const MOVE_TARGET_MARKERS = parseList('to, until, back, forward');
 /** These open a statement of where the thing under discussion is. */
 export const VENUE_OPENINGS = parseList(`
   its|itll actually|now|be? at|in|round, it is|will be|actually|now? at|in|round, its going to be at|in|round
+`);
+
+/** All that a statement of a venue may have besides the names of the event and the place. */
+export const VENUE_STATEMENT_WORDS = parseList(`
+  the, our, my, it, its, itll, is, will, be, going to, at, in, round, now, actually, ok, oh, so, and, yes, no, btw, fyi
+  just, sorry, all, everyone, guys, folks
 `);
 
 /** After an announcement, these open a question that does not put it in doubt. */
@@ -168,7 +181,7 @@ export const EVENT_REPLIES = {
   agreement: parseList(`
     yes, yeah, yep, im|we're? in, count me|us in, keen, works, sounds good|great|fun, perfect, great, love it|that|to
     deal, no problem|worries, ok, sure, fine, suits, up for it, ill|we'll be there, see you, cant wait, coming
-    definitely, agree|agreed, 👍, 🙌, 🎉, ❤️, 👌, 🥳
+    good idea, definitely, agree|agreed, 👍, 🙌, 🎉, ❤️, 👌, 🥳
   `),
   completion: parseList('all? done, moved, changed, updated, rescheduled, sorted, ✅'),
   wish: parseList(`
@@ -176,6 +189,7 @@ export const EVENT_REPLIES = {
   `),
   objection: parseList(`
     no, nope, nah, cant, cannot, away, busy, clash|clashes, too early|late|soon|far, rather not, pass, not
+    dont agree, disagree
   `),
 };
 

@@ -77,6 +77,9 @@ export const EVENT_ASPECTS = parseList(`
 /** What stands between a day and what is said of it: "Friday is a day off". */
 export const DAY_COPULAS = parseList('is also? a, will be a');
 
+/** Stop words that make an event noun before them a modifier: "the picnic stuff". */
+export const VAGUE_NOUNS = parseList('stuff, things, bits');
+
 /** These cancel the event that follows. */
 export const NEGATIONS = parseList('no');
 /** These cancel the event that is their subject, if they have no complement. */

@@ -25,6 +25,12 @@ export const VENUE_NOUNS = parseList(`
   tearoom|tearooms, bus stop, roundabout, fountain, flagpole, grove, mews, parkway, facetime, skype
 `);
 
+/** The VENUE_NOUNS that are usually a part of a larger venue. */
+export const VENUE_PARTS = parseList(`
+  room, lobby, foyer, lounge, courtyard, yard, backyard, garden, roof, terrace, patio, lawn, basement, kitchen
+  playground, gate, entrance, corner, area
+`);
+
 /** Stop words that can be part of a place. */
 export const PLACE_MODIFIERS = parseList(`
   back, great, lot

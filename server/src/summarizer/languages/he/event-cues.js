@@ -124,16 +124,26 @@ export const WITHDRAWAL_VERBS = parseList(`
   החלטנו|הוחלט שלא עושים|נפגשים|נוסעים|יוצאים, החלטנו|הוחלט לא|שלא לעשות|לקיים|לצאת|לנסוע
 `);
 
+/** After the object of a negated one of WITHDRAWAL_VERBS, a word with this prefix is the detail that is given up. */
+export const DETAIL_PREFIX = 'ב';
+
 /** These ask for a move without making it. */
 export const MOVE_REQUESTS = parseList(`
   צריך|צריכה|צריכים|חייב|חייבת|חייבים|נצטרך|כדאי|אפשר|יכול|יכולה|יכולים|תוכל|תוכלי|תוכלו ${MOVE_VERBS}
   תזיז|תזיזי|תזיזו|תעביר|תעבירי|תעבירו|תדחה|תדחי|תדחו|תקדים|תקדימי|תקדימו, אולי נזיז|נעביר|נדחה|נקדים
 `);
+/** Before one of MOVE_REQUESTS, these make it a possibility or another person's opinion. */
+export const MOVE_HEDGES = parseList('כנראה, יתכן|ייתכן, יכול להיות, אחרת, אמר|אמרה|אמרו, אומר|אומרת|אומרים');
 /** After the object of a move, a word with this prefix is where it goes. */
 export const MOVE_TARGET_PREFIX = 'ל';
 
 /** These open a statement of where the thing under discussion is. */
 export const VENUE_OPENINGS = parseList('זה יהיה? אצלי|אצלנו|אצל, זה יהיה|יתקיים|מתקיים');
+
+/** All that a statement of a venue may have besides the names of the event and the place. */
+export const VENUE_STATEMENT_WORDS = parseList(`
+  זה, יהיה|תהיה, יתקיים|תתקיים, מתקיים|מתקיימת, אצלי|אצלנו|אצל, בבית, בסוף, בעצם, אגב, אז, כן, לא, אוקיי, סליחה, חברים
+`);
 
 /** After an announcement, these open a question that does not put it in doubt. */
 export const FOLLOW_UP_QUESTIONS = parseList('מי, מישהו|מישהי, יש מתנדבים|מתנדב|למישהו, תוכל|תוכלי|תוכלו');
