@@ -112,8 +112,16 @@ describe('a turn or a job', () => {
     [['התור של תומר לחטיפים'], 'להביא חטיפים', 'תומר'],
     [['תורו של תומר עם החטיפים ביום שישי'], 'להביא את החטיפים', 'תומר'],
     [['יוסי, תורך עם הכיבוד'], 'להביא את הכיבוד', 'יוסי'],
+    [["Tom I think it's your turn for snacks", 'ok'], 'Bring snacks', 'Tom'],
+    [['יוסי תורך מחר להביא עוגה', 'סבבה'], 'להביא עוגה', 'יוסי'],
+    [['תורך יוסי להביא עוגה', 'סבבה'], 'להביא עוגה', 'יוסי'],
   ];
   const NON_TASKS = [
+    'Your job on the cake was amazing',
+    'My turn for snacks was last week',
+    'My turn with the car tomorrow',
+    'My turn for the dentist tomorrow',
+    'התור שלי עם הרופא מחר',
     "Tom's turn for a laugh",
     'My turn for the flu today',
     'Our turn for the cake sale on Friday',

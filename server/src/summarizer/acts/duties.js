@@ -1,12 +1,18 @@
 // Acts that state whose turn or job an action or a thing is.
-import { findPhrase, matchPhraseAt } from '../text/phrases.js';
+import { findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
 import { getTokenAt } from '../text/tokens.js';
 import { createAct } from './act.js';
 import { readAction } from './action.js';
-import { DUTY_CONNECTORS, DUTY_CUES, DUTY_OPENINGS, FILLERS, SUBJECTS } from './cues.js';
+import { DUTY_CONNECTORS, DUTY_CUES, DUTY_OPENINGS, DUTY_PREDICATES, FILLERS, SUBJECTS } from './cues.js';
 import { HANDLE } from './implied-verbs.js';
 import { findPossessor, matchPersonAt } from './people.js';
-import { BROUGHT_NOUN_KINDS, getTaskNounKind, isEmptyObjectAt, isUnprefixedTaskNoun } from './task-nouns.js';
+import {
+  BROUGHT_NOUN_KINDS,
+  getTaskNounKind,
+  hasNounClass,
+  isEmptyObjectAt,
+  isUnprefixedTaskNoun,
+} from './task-nouns.js';
 import { findActEnd, readVerbAction } from './verb-object.js';
 
 /**
@@ -17,16 +23,18 @@ import { findActEnd, readVerbAction } from './verb-object.js';
  * @property {number} end The token index after the cue and the name.
  */
 
-/** Returns the first token index from `start` that is no date, filler or one of DUTY_OPENINGS, and at most `end`. */
-function skipOpening(tokens, start, end) {
+/** Returns the first token index from `start` that is in no date and no phrase of `tables`, and at most `end`. */
+function skipDatesAndPhrases(tokens, start, end, tables) {
   let index = start;
   while (index < end) {
-    const phrase = matchPhraseAt(tokens, index, DUTY_OPENINGS) ?? matchPhraseAt(tokens, index, FILLERS);
+    const phrase = tables.map((table) => matchPhraseAt(tokens, index, table)).find(Boolean);
     if (!phrase && !tokens[index].date) return index;
     index = phrase?.end ?? index + 1;
   }
   return end;
 }
+
+const skipOpening = (tokens, start, end) => skipDatesAndPhrases(tokens, start, end, [DUTY_OPENINGS, FILLERS]);
 
 /** Returns the Owner that `cue` names, or null if other words precede it: "it's not my turn", "it was Tom's turn". */
 function findOwner(clause, { label, start, end }, members) {
@@ -44,9 +52,10 @@ function findOwner(clause, { label, start, end }, members) {
     return (pronoun ?? person)?.end === start ? { subject: pronoun?.label ?? 'member', addressee, end } : null;
   }
   if (index < start) return null;
-  if (label !== 'beforeName') return { subject: label, addressee, end };
-  const name = end < tokens.length ? matchPersonAt(clause, end, members) : null;
-  return name && { subject: 'member', addressee: name.sender, end: name.end };
+  const takesName = label === 'beforeName' || (label === 'listener' && !person);
+  const name = takesName && end < tokens.length ? matchPersonAt(clause, end, members) : null;
+  if (label === 'beforeName') return name && { subject: 'member', addressee: name.sender, end: name.end };
+  return { subject: label, addressee: name?.sender ?? addressee, end: name?.end ?? end };
 }
 
 /** A vague verb makes the phrase a figure of speech: "it's my turn to be ill". */
@@ -63,34 +72,42 @@ function readDutyVerb(clause, start, members) {
   return readVerbAction(clause, verb, verbIndex + 1, findActEnd(clause, verbIndex + 1, verb, members));
 }
 
+const isBroughtNoun = (token) => BROUGHT_NOUN_KINDS.includes(getTaskNounKind(token));
+
 /** "לכיבוד". Before another kind of noun, תור is an appointment: "התור של תומר לרופא". */
-const isPrefixedThing = (token) =>
-  token.normalized[0] === 'ל' && BROUGHT_NOUN_KINDS.includes(getTaskNounKind(token)) && !isUnprefixedTaskNoun(token);
+const isPrefixedThing = (token) => token.normalized[0] === 'ל' && isBroughtNoun(token) && !isUnprefixedTaskNoun(token);
 
 /** In "the cake sale", the task noun is only a modifier. */
 const isHeadTaskNoun = (token, index, tokens) =>
   getTaskNounKind(token) !== null && (token.language === 'he' || !getTokenAt(tokens, index + 1)?.term);
 
-/** Returns the Action of "for snacks", "על הכיבוד" or "לכיבוד" after `owner`, or null. */
-function readDutyThing(clause, { subject, end }) {
+/** Matches a turn to use something or to see someone: "my turn with the car", "התור שלי עם הרופא". */
+const isUsedOrVisited = (token) => getTaskNounKind(token) === 'thing' || hasNounClass(token, 'person');
+
+/** Returns the Action of "for snacks", "על הכיבוד" or "לכיבוד" at `clause.tokens[start]`, or null. */
+function readDutyThing(clause, start, subject) {
   const { tokens } = clause;
-  const connector = matchPhraseAt(tokens, end, DUTY_CONNECTORS);
-  if (connector?.label !== 'thing' && !isPrefixedThing(tokens[end])) return null;
-  const action = readAction(clause, HANDLE, connector?.end ?? end);
+  const connector = matchPhraseAt(tokens, start, DUTY_CONNECTORS);
+  if (connector?.label !== 'thing' && !isPrefixedThing(tokens[start])) return null;
+  const action = readAction(clause, HANDLE, connector?.end ?? start);
+  if (action.isAnaphoric || hasPhrase(action.tokens, DUTY_PREDICATES)) return null;
+  const noun = action.tokens.find(isHeadTaskNoun);
   // "My turn for the flu" is a figure of speech, but "your turn" asks for something whatever its object.
-  const isTask = subject === 'listener' || action.tokens.some(isHeadTaskNoun);
-  return isTask && !action.isAnaphoric ? action : null;
+  return (noun ? !isUsedOrVisited(noun) : subject === 'listener') ? action : null;
 }
 
 /** "It's Tom's turn to bring snacks", "Whose turn for the bins?", "השבוע תורי להביא חלה", "אתה אחראי להזמין" */
 export function detectDuty(clause, { members }) {
   const cue = findPhrase(clause.tokens, DUTY_CUES);
   const owner = cue && findOwner(clause, cue, members);
-  if (!owner || owner.end === clause.tokens.length || (clause.isQuestion && owner.subject !== 'someone')) return null;
+  if (!owner || (clause.isQuestion && owner.subject !== 'someone')) return null;
+  // A date can precede the action: "תורך מחר להביא".
+  const start = skipDatesAndPhrases(clause.tokens, owner.end, clause.tokens.length, [DUTY_OPENINGS]);
+  if (start === clause.tokens.length) return null;
   const { subject, addressee } = owner;
   // "אחראי על" and its thing is one of OWNERSHIP_PREFIXES.
   const takesThing = cue.label !== 'afterSubject';
-  const action = readDutyVerb(clause, owner.end, members) ?? (takesThing ? readDutyThing(clause, owner) : null);
+  const action = readDutyVerb(clause, start, members) ?? (takesThing ? readDutyThing(clause, start, subject) : null);
   if (!action) return null;
   if (subject === 'someone') return createAct('volunteerCall', 'call', action, { subject });
   if (subject.startsWith('speaker'))

@@ -150,7 +150,12 @@ export const DUTY_CUES = {
 export const DUTY_CONNECTORS = { verb: ['to'], thing: parseList('for, on, with') };
 
 /** What may precede one of DUTY_CUES and its owner. */
-export const DUTY_OPENINGS = parseList('its, it is, itll be, it will be, this week|month|time, reminder that?');
+export const DUTY_OPENINGS = parseList(`
+  its, it is, itll be, it will be, this week|month|time, reminder that?, i think|believe, dont forget that?
+`);
+
+/** After the thing of a turn, these make the turn the subject of a remark: "my turn for snacks was last week". */
+export const DUTY_PREDICATES = parseList('is, isnt, was, wasnt, has, ends|ended, starts|started');
 
 /** Phrases that promise a result. They count with a date, and a `weak` one only with a deadline. */
 export const DELIVERY_CUES = {

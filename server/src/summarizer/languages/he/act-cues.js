@@ -149,6 +149,9 @@ export const DUTY_CONNECTORS = { verb: [], thing: parseList('על, עם') };
 /** What may precede one of DUTY_CUES and its owner. */
 export const DUTY_OPENINGS = parseList('זה, זאת, זו, יהיה, הגיע, השבוע, החודש, הפעם, תזכורת');
 
+/** After the thing of a turn, these make the turn the subject of a remark: "התור שלי על הכיבוד היה בשבוע שעבר". */
+export const DUTY_PREDICATES = parseList('היה|היתה|הייתה, נגמר|נגמרה, עבר|עברה, בוטל|בוטלה, נדחה|נדחתה');
+
 /** Phrases that promise a result. They count with a date, and a `weak` one only with a deadline. */
 export const DELIVERY_CUES = {
   firm: parseList(`
