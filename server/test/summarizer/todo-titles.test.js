@@ -17,6 +17,19 @@ function testTitles(cases) {
   for (const [name, texts, expected] of cases) test(name, () => assert.deepEqual(listTitles(texts), [expected]));
 }
 
+describe('a weekday in a claim', () => {
+  testTitles([
+    ['is left out after "on"', ["I'm on snacks on Friday"], 'Bring snacks'],
+    ['is left out after the noun', ["I'm on snacks Friday"], 'Bring snacks'],
+    ['is left out before "on me"', ['Snacks on Friday are on me'], 'Bring snacks'],
+    ['is left out of a turn', ['My turn for snacks on Friday'], 'Bring snacks'],
+    ['is left out after a Hebrew preposition', ['אני על הכיבוד בשישי'], 'להביא את הכיבוד'],
+    ['is left out with the Hebrew word for day', ['אני על הכיבוד יום שישי'], 'להביא את הכיבוד'],
+    ['stays if it names the thing', ["I'm on Friday dinner"], 'Bring Friday dinner'],
+    ['stays if it names the thing in Hebrew', ['ארוחת שישי עליי'], 'להביא ארוחת שישי'],
+  ]);
+});
+
 describe('a pronoun in a title', () => {
   testTitles([
     ['"it" is not a person', ['Found the scarf, Poppy had it on. I will bring it tomorrow'], 'Bring the scarf'],

@@ -1,4 +1,6 @@
 import { hasObjectSuffix } from '../../acts/anaphora.js';
+import { HEBREW_PREPOSITION_PREFIX } from '../../languages/he/grammar.js';
+import { hasTerm } from '../../text/tokens.js';
 import { requiresPassenger, requiresPerson } from '../antecedents/constraints.js';
 import { findGap } from '../antecedents/gap.js';
 import { findDiscussedRelative, findGapFiller } from '../antecedents/index.js';
@@ -38,12 +40,15 @@ const TRANSFER_CATEGORIES = ['send', 'bring'];
  * @property {boolean} needsSubject It is no payment, and a reader needs more words to know what it is about.
  */
 
-/** "Friday dinner" in a list */
-const isNamedByDay = ({ form, action }) =>
-  action.lemma === null &&
-  (form === 'listEntry' || form === 'claim') &&
-  action.terms.length === 1 &&
-  action.tokens.some(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
+/** Matches "Friday dinner" and "ארוחת שישי", but not "snacks on Friday" or "כיבוד בשישי", where the day is the due date. */
+function isNamedByDay({ form, action: { lemma, terms, tokens } }) {
+  if (lemma !== null || (form !== 'listEntry' && form !== 'claim') || terms.length !== 1) return false;
+  const dayIndex = tokens.findIndex(({ date }) => date?.kind === 'weekday' && !date.isDeadline);
+  if (dayIndex === -1) return false;
+  const { language, normalized } = tokens[dayIndex];
+  if (language === 'en') return dayIndex < tokens.findIndex(hasTerm);
+  return normalized !== 'יום' && !HEBREW_PREPOSITION_PREFIX.test(normalized);
+}
 
 function getMinFillerScore({ type, action }, gap) {
   const isPronoun =
