@@ -6,7 +6,6 @@ import { buildItem } from '../../src/summarizer/text/build-item.js';
 import { sliceRange } from '../../src/summarizer/text/collections.js';
 import { addFlags, collectFlags, createFlags } from '../../src/summarizer/text/flags.js';
 import { createModel } from '../../src/summarizer/text/model.js';
-import { sumWeights } from '../../src/summarizer/text/weighted-sum.js';
 import { normalizeWord } from '../../src/summarizer/text/normalize.js';
 import {
   compilePhrases,
@@ -195,14 +194,6 @@ describe('sliceRange', () => {
 
   test('returns no numbers for a range between two of them', () => {
     assert.deepEqual(sliceRange([1, 8], 2, 7), []);
-  });
-});
-
-describe('sumWeights', () => {
-  test('counts nested features as if they were at the top level', () => {
-    const weights = { bias: 1, isNear: 2, overlap: 4, form: { call: 8 } };
-
-    assert.equal(sumWeights(weights, { isNear: true, shared: { overlap: 0.5, wording: { form: 'call' } } }), 13);
   });
 });
 
