@@ -94,6 +94,8 @@ describe('assignee', () => {
 });
 
 describe('due date', () => {
+  const buildChatter = (count) => Array.from({ length: count }, () => ['Ben', 'haha']);
+
   test("differs between this week's rota and the next", () => {
     const rota = 'Carpool\nThu - Dana\nFri - Tom';
 
@@ -140,6 +142,43 @@ describe('due date', () => {
     ]);
 
     assert.equal(todo.dueAt, '2026-11-28');
+  });
+
+  test('is that of the event under discussion, however many were announced since', () => {
+    const [todo] = extractTodosFrom([
+      ['Dana', 'The picnic is on 28 November at 11am'],
+      ['Noa', 'The concert is on 10 November at 7pm'],
+      ['Noa', 'The museum trip is on 12 November'],
+      ['Noa', 'The quiz night is on 17 November at 8pm'],
+      ...buildChatter(6),
+      ['Dana', 'Back to the picnic, what are we eating?'],
+      ['Tom', "I'll bring sandwiches"],
+    ]);
+
+    assert.equal(todo.dueAt, '2026-11-28');
+  });
+
+  test('is that of a trip of several days, however many events were announced since', () => {
+    const [todo] = extractTodosFrom([
+      ['Dana', 'The camping trip is 20-22 November'],
+      ['Noa', 'The concert is on 10 November at 7pm'],
+      ['Noa', 'Parents evening on 12 November at 6pm'],
+      ['Noa', 'The quiz night is on 17 November at 8pm'],
+      ...buildChatter(14),
+      ['Tom', "I'll bring the tent", THURSDAY],
+    ]);
+
+    assert.equal(todo.dueAt, '2026-11-20');
+  });
+
+  test('counts "the night before" from the day of its subject in an earlier conversation', () => {
+    const [todo] = extractTodosFrom([
+      ['Dana', 'The bins are collected on 12 November'],
+      ...buildChatter(4),
+      ['Tom', "I'll put the bins out the night before", THURSDAY],
+    ]);
+
+    assert.equal(todo.dueAt, '2026-11-11');
   });
 
   test('comes from the answer to a request', () => {

@@ -2,22 +2,36 @@ import { listFollowingSentences, listPrecedingSentences } from './context.js';
 
 const MAX_SOURCE_COUNT = 8;
 const MAX_PRECEDING_COUNT = 8;
+const MAX_SUBJECT_SENTENCE_COUNT = 3;
+const LOOKBEHIND_MESSAGE_COUNT = 30;
 
 /**
  * A sentence with a date, in or near the sources of a to-do.
  * @typedef {object} DatedSentence
  * @property {object} sentence
  * @property {object} source The source that `sentence` is, or is near.
- * @property {'source' | 'after' | 'before' | 'earlierMessage'} position Where it is relative to `source`.
+ * @property {'source' | 'after' | 'before' | 'earlierMessage' | 'sameSubject'} position Where it is relative to
+ * `source`.
  * @property {number} distance The number of sentences between the two.
  */
+
+/** Returns the earlier dated sentences that share a word with `todo`, nearest first. */
+function listSentencesOnSubject({ chat }, { terms, message: { index } }) {
+  const isOnSubject = (sentence) => sentence.dates.length > 0 && terms.hasAny(sentence.terms);
+  return chat.messages
+    .slice(Math.max(index - LOOKBEHIND_MESSAGE_COUNT, 0), index)
+    .map(({ kind, dates, sentences }) => kind === 'text' && dates.length > 0 && sentences.find(isOnSubject))
+    .filter(Boolean)
+    .slice(-MAX_SUBJECT_SENTENCE_COUNT)
+    .reverse();
+}
 
 /** Adds those of `sentences` that have a date and are not yet in `results`. They are nearest to `source` first. */
 function addDatedSentences(results, sentences, source, position) {
   for (let distance = 0; distance < sentences.length; distance++) {
     const sentence = sentences[distance];
     if (sentence.dates.length === 0 || results.some((result) => result.sentence === sentence)) continue;
-    const isInEarlierMessage = sentence.message.index < source.message.index;
+    const isInEarlierMessage = position === 'before' && sentence.message.index < source.message.index;
     results.push({ sentence, source, position: isInEarlierMessage ? 'earlierMessage' : position, distance });
   }
 }
@@ -34,5 +48,8 @@ export function listDatedSentences(context, todo) {
     const maxCount = canBorrow ? MAX_PRECEDING_COUNT : Math.min(source.index, MAX_PRECEDING_COUNT);
     if (maxCount > 0) addDatedSentences(results, listPrecedingSentences(context, source, maxCount), source, 'before');
   }
+  // "I'll put the bins out the night before" counts from a day that need not be an event's.
+  if (todo.refersToOccasion)
+    addDatedSentences(results, listSentencesOnSubject(context, todo), sources[0], 'sameSubject');
   return results;
 }

@@ -40,7 +40,7 @@ function createOccasionDueDate(todo, { day, occasion }, statedDates) {
 function createStatedDueDate({ day, statedDate: { date, sentence, position } }) {
   // A task has a time only when it states its own, not when it borrows the day of something else.
   const time = !date.endValue && (position === 'source' || date.isDeadline) && getTime(date.value);
-  const source = position === 'earlierMessage' ? null : sentence;
+  const source = position === 'earlierMessage' || position === 'sameSubject' ? null : sentence;
   return createDueDate(time ? `${day}T${time}` : day, { isDeadline: date.isDeadline, source });
 }
 

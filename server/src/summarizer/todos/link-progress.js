@@ -25,7 +25,7 @@ const hasReportMarker = (markers) =>
  * The hypothesis that a turn answers or reports on a to-do of its sender.
  * @typedef {object} Report
  * @property {import('./todo.js').Todo} todo
- * @property {import('../acts/index.js').Turn} turn
+ * @property {import('../acts/turn.js').Turn} turn
  * @property {number} maxOverlap The highest overlap of the terms of `turn` with any to-do of its sender.
  * @property {object} features The result of `getReportFeatures`.
  */

@@ -1,6 +1,7 @@
 import { DEADLINE_PREPOSITIONS } from '../acts/cues.js';
 import { addDays, DAYS_PER_WEEK, getWeekday } from '../dates/wall-clock.js';
 import { hasPhrase } from '../text/phrases.js';
+import { listPrecedingTurns } from './context.js';
 
 /** How many tokens before the name of an event can hold its preposition: "before the annual meeting". */
 const MAX_PREPOSITION_DISTANCE = 3;
@@ -50,6 +51,10 @@ export function namesOccasion(todo, occasion) {
   return false;
 }
 
+/** Tells whether the turns that lead up to `message` name `occasion`. */
+export const isNamedBefore = (context, occasion, message) =>
+  listPrecedingTurns(context, message).some(({ terms }) => occasion.terms.hasAny(terms));
+
 /** Returns the upcoming events whose main term is in a message that states `todo`. */
 export function listNamedOccasions({ occasions }, { message, acts }) {
   const named = [];
@@ -90,12 +95,17 @@ export function canBeFor(todo, occasion) {
 export const isOnDay = ({ dayNumber, formerDayNumbers }, date) =>
   date.dayNumber === dayNumber || formerDayNumbers.includes(date.dayNumber);
 
+/** Tells whether a `todo` without a day of its own may be for `occasion`, wherever that was announced. */
+const isImpliedByContext = (context, todo, occasion) =>
+  occasion.isMultiDay || isImminent(occasion, todo.lastMessage) || isNamedBefore(context, occasion, todo.message);
+
 /**
  * Returns a DueDateOption for each upcoming event that `todo` refers to, by its name or its day. A task without a
- * day of its own can also be for the nearest event, an imminent one or, if it is done on site, a recent one.
+ * day of its own can also be for the nearest event, one that its context implies or, if it is done on site, a recent one.
  */
-export function listOccasionOptions({ occasions }, todo, statedDates) {
-  const { message, lastMessage } = todo;
+export function listOccasionOptions(context, todo, statedDates) {
+  const { occasions } = context;
+  const { message } = todo;
   const hasOwnDay = statedDates.some(isOwnDay);
   const nearest = occasions.findNearest(message);
   const options = [];
@@ -108,7 +118,9 @@ export function listOccasionOptions({ occasions }, todo, statedDates) {
     const statedWeekday = hasOwnDay ? findStatedWeekday(occasion, statedDates) : null;
     const isImplied = hasOwnDay
       ? statedWeekday !== null || statedDates.some(({ date }) => isOnDay(occasion, date))
-      : isNearest || isImminent(occasion, lastMessage) || (todo.isOnSite && announcedCount <= MAX_IMPLIED_COUNT);
+      : isNearest ||
+        (todo.isOnSite && announcedCount <= MAX_IMPLIED_COUNT) ||
+        isImpliedByContext(context, todo, occasion);
     const isConnected = isNamedInPassage || todo.refersToOccasion || (isAnnounced && isImplied);
     if (!isConnected || !canBeFor(todo, occasion)) continue;
     const reference = { isNearest, isNamedInPassage, hasStatedWeekday: statedWeekday !== null };

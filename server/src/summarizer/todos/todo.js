@@ -16,9 +16,9 @@ const ON_SITE_NOUN_KINDS = ['food', 'supply'];
  * @typedef {object} Todo
  * @property {object} message The message that raised the task.
  * @property {object} lastMessage The latest message about it.
- * @property {import('../acts/index.js').Act[]} acts Every act that states it.
+ * @property {import('../acts/act.js').Act[]} acts Every act that states it.
  * @property {number} score The highest score of those acts.
- * @property {import('../acts/index.js').Act} mainAct The first with that score.
+ * @property {import('../acts/act.js').Act} mainAct The first with that score.
  * @property {boolean} isPayment
  * @property {boolean} hasGroupAct One of its acts is for everyone.
  * @property {boolean} refersToOccasion It says "on the day" or "the night before".

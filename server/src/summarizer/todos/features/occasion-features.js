@@ -1,8 +1,7 @@
 import { BROUGHT_NOUN_KINDS } from '../../acts/task-nouns.js';
 import { findLowerBound } from '../../text/collections.js';
 import { DAY_MS } from '../../text/time.js';
-import { listPrecedingTurns } from '../context.js';
-import { isImminent, isOnDay, isOwnDay } from '../occasions.js';
+import { isImminent, isNamedBefore, isOnDay, isOwnDay } from '../occasions.js';
 
 const MAX_FOLLOWING_MESSAGE_COUNT = 12;
 const NEARBY_MESSAGE_COUNT = 10;
@@ -31,13 +30,12 @@ function addNameFeatures(sum, context, { message, acts }, occasion, namedOccasio
   const { weights } = sum;
   const { dayNumber, terms, mainTerm } = occasion;
   const isInObject = (act) => act.action.terms.includes(mainTerm);
-  const isInTurn = (turn) => terms.hasAny(turn.terms);
   const isOther = (other) => other.dayNumber !== dayNumber && !terms.has(other.mainTerm);
   const startIndex = message.index - NEARBY_MESSAGE_COUNT;
   const endIndex = message.index + NEARBY_MESSAGE_COUNT;
   sum.addIf(weights.isNamedInObject, namedOccasions.length > 0 && acts.some(isInObject));
   sum.addIf(weights.namesOtherOccasion, namedOccasions.length > 0 && namedOccasions.some(isOther));
-  sum.addIf(weights.isNamedBefore, listPrecedingTurns(context, message).some(isInTurn));
+  sum.addIf(weights.isNamedBefore, isNamedBefore(context, occasion, message));
   sum.addIf(weights.isNamedNearby, context.chat.termIndex.hasMessage(mainTerm, startIndex, endIndex));
 }
 
