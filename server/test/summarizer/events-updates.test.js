@@ -162,6 +162,8 @@ describe('giving an event up', () => {
     ['can be worded as a decision in Hebrew', MEETING, 'החלטנו לא לקיים את האסיפה', 'Dana', true],
     ['differs from giving up its venue', PICNIC, 'We decided not to hold the picnic at the school', 'Dana', false],
     ['differs from giving up its venue in Hebrew', MEETING, 'החלטנו לא לקיים את האסיפה בזום', 'Dana', false],
+    ['can be emphatic', PICNIC, "We're not having the picnic at all", 'Dana', true],
+    ['can be emphatic in Hebrew', MEETING, 'לא עושים את האסיפה בכלל', 'Dana', true],
     ['can have a reason', MEETING, 'החלטנו לא לקיים את האסיפה בגלל הגשם', 'Dana', true],
     ['can be denied', MEETING, 'לא מוותרים על האסיפה', 'Dana', false],
   ];
@@ -249,6 +251,11 @@ describe('a request for a move', () => {
     ['from the organizer', [PICNIC, NEED], '2026-11-15T12:00'],
     ['from the organizer in Hebrew', [MEETING, HEBREW_NEED], '2026-11-12T20:00'],
     ['to another time', [PICNIC, 'We need to move the picnic to 2pm'], '2026-11-14T14:00'],
+    [
+      'after a negated reason',
+      [PICNIC, "I can't do Saturday and we need to move the picnic to Sunday"],
+      '2026-11-15T12:00',
+    ],
     ['by a week', [PICNIC, 'We need to push the picnic back a week'], '2026-11-21T12:00'],
     ['with the event as its subject', [PICNIC, 'The picnic needs to move to Sunday'], '2026-11-15T12:00'],
     ['that the organizer accepts', [PICNIC, ['Tom', NEED], 'Ok'], '2026-11-15T12:00'],
@@ -284,7 +291,7 @@ describe('a request for a move', () => {
     ['that is doubted in Hebrew', [MEETING, 'לא בטוח שצריך להזיז את האסיפה ליום חמישי']],
     ['that is impossible in Hebrew', [MEETING, 'אני לא יכולה להזיז את האסיפה ליום חמישי']],
     ['that is only probable', [PICNIC, 'We probably need to move the picnic to Sunday']],
-    ['that is reported', [PICNIC, 'Tom says we need to move the picnic to Sunday']],
+    ['that the organizer finds needless', [PICNIC, ['Tom', QUESTION], "It's fine as it is"]],
     ['that the organizer disagrees with', [PICNIC, ['Tom', NEED], "I don't agree"]],
     ['that the organizer will check', [PICNIC, ['Tom', QUESTION], 'Ok let me check']],
     ['that is answered with the former day', [PICNIC, ['Tom', QUESTION], 'Saturday works better for me']],
@@ -306,6 +313,7 @@ test('"done" does not accept a proposal of another time', () => {
 describe('a message with nothing but a venue', () => {
   const venueRows = [
     [['The party is on Saturday at 7pm', "It's at my house"], "Dana's house"],
+    [['The party is on Saturday at 7pm. Bring drinks!', "It's at my house"], "Dana's house"],
     [[PICNIC, ['Tom', 'Sounds good'], "Actually it's at my house"], "Dana's house"],
     [[PICNIC, ['Tom', "It's at my house"]], "Tom's house"],
     [[PICNIC, 'The picnic is in the school hall'], 'School hall'],
@@ -342,6 +350,9 @@ describe('a verb or a particle after the event noun', () => {
     [MEETING, 'האסיפה ירדה', true],
     [MEETING, 'האסיפה של רביעי יורדת בגלל הגשם', true],
     [PICNIC, 'Picnic off', true],
+    ['אימון כדורסל ביום רביעי 11.11 ב-17:00', 'אימון כדורסל ירד', true],
+    [PICNIC, 'Picnic off, if it rains', false],
+    [PICNIC, 'Picnic off 😂', false],
     [MEETING, 'האסיפה לא ירדה', false],
     [MEETING, 'האסיפה ירדה?', false],
     [MEETING, 'האסיפה יורדת למקלט', false],

@@ -3,7 +3,7 @@ import * as en from '../languages/en/event-names.js';
 import * as heCues from '../languages/he/event-cues.js';
 import * as he from '../languages/he/event-names.js';
 import { opensWithInversion } from '../questions/inversion.js';
-import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseBefore } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { getTokenAt, getWordAt, hasTerm } from '../text/tokens.js';
 import { findCues, findLeadingCues, hasChangeCue, isConclusion, isNegation, isPlanQuestioned } from './cues.js';
 import { hasTime } from './days.js';
@@ -12,6 +12,7 @@ import { asksToMoveEvent, hedgesMoveRequest } from './move-requests.js';
 import { findObject } from './verb-objects.js';
 
 const WITHDRAWAL_VERBS = compileBilingualPhrases(enCues.WITHDRAWAL_VERBS, heCues.WITHDRAWAL_VERBS);
+const WITHDRAWAL_ADVERBIALS = compileBilingualPhrases(enCues.WITHDRAWAL_ADVERBIALS, heCues.WITHDRAWAL_ADVERBIALS);
 const ACCESSORY_MARKERS = compileBilingualPhrases(en.ACCESSORY_MARKERS, he.ACCESSORY_MARKERS);
 const EVENT_ASPECTS = compileBilingualPhrases(en.EVENT_ASPECTS, he.EVENT_ASPECTS, { allowPrefixes: true });
 
@@ -73,7 +74,8 @@ function rejectsOnlyDetail({ anchor, keywords }) {
     const verb = findPhrase(tokens, WITHDRAWAL_VERBS);
     const object = verb && tokens.slice(verb.start, verb.end).some(isNegation) && findObject(clause, verb, keywords);
     const next = object && getTokenAt(tokens, object.end);
-    if (!next || next.date || getTokenAt(tokens, object.end + 1)?.date || opensReason(tokens, object.end)) return false;
+    if (!next || next.date || getTokenAt(tokens, object.end + 1)?.date) return false;
+    if (opensReason(tokens, object.end) || matchPhraseAt(tokens, object.end, WITHDRAWAL_ADVERBIALS)) return false;
     return enCues.DETAIL_MARKERS.includes(next.normalized) || next.normalized.startsWith(heCues.DETAIL_PREFIX);
   });
 }

@@ -14,7 +14,7 @@ import {
 } from '../text/phrases.js';
 import { getTokenAt, getWordAt } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
-import { hasChangeCue, isConclusionWord, isNegation } from './cues.js';
+import { findCues, hasChangeCue, isConclusionWord, isNegation } from './cues.js';
 import { hasTime } from './days.js';
 import { isDailyHours, isDisruptionPredicate } from './kinds.js';
 import { isContentWord, isNameWord } from './names/name-words.js';
@@ -69,7 +69,8 @@ const OCCURRENCES = compileBilingualPhrases(enNames.OCCURRENCES, heNames.OCCURRE
 const CANCELLATION_ENDINGS = compileBilingualPhrases(enNames.CANCELLATION_ENDINGS, heNames.CANCELLATION_ENDINGS);
 const REASON_MARKERS = compileBilingualPhrases(enNames.REASON_MARKERS, heNames.REASON_MARKERS);
 const DAY_COPULAS = compileBilingualPhrases(enNames.DAY_COPULAS, heNames.DAY_COPULAS);
-const HEBREW_MODIFIER_START = /^[הל]/;
+/** After a definite noun, a modifier has the article or a preposition. "הטיול כמעט ירד" has none. */
+const HEBREW_MODIFIERS = { definite: /^[הל]/, indefinite: /^(?!כש)[א-ת]/ };
 const SUBJECT_PREFIX = /^ו?ה?$/;
 const PREDICATIVE_DAYS_OFF = [...en.PREDICATIVE_DAYS_OFF, ...he.PREDICATIVE_DAYS_OFF];
 const STATED_DAYS_OFF = [...en.STATED_DAYS_OFF, ...he.STATED_DAYS_OFF];
@@ -131,20 +132,26 @@ function hasNegation({ tokens, dates, sentence, index }, start, end) {
 }
 
 /** Returns the index after the event noun that ends at `end`, with its modifier and day: "אימון הכדורגל של מחר". */
-function findSubjectEnd(tokens, end) {
+function findSubjectEnd(tokens, end, prefix) {
+  const modifier = prefix.endsWith('ה') ? HEBREW_MODIFIERS.definite : HEBREW_MODIFIERS.indefinite;
   const next = getTokenAt(tokens, end);
-  let index = next && HEBREW_MODIFIER_START.test(next.normalized) && isNameWord(next) ? end + 1 : end;
+  const hasModifier =
+    next && modifier.test(next.normalized) && isNameWord(next) && !matchPhraseAt(tokens, end, CANCELLATION_ENDINGS);
+  let index = hasModifier ? end + 1 : end;
   while (index < tokens.length && (tokens[index].date || tokens[index].normalized === 'של')) index++;
   return index;
 }
 
 /** Matches "the picnic's off" and "האימון ירד", but not "the bus's off to Leeds", "מחיר הטיול ירד" or "למה שהטיול ירד". */
-function hasCancellationEnding({ clause: { tokens }, start, end, prefix, isPredicate }) {
-  const ending = matchPhraseAt(tokens, findSubjectEnd(tokens, end), CANCELLATION_ENDINGS);
+function hasCancellationEnding({ clause: { tokens, sentence }, start, end, prefix, isPredicate }) {
+  const ending = matchPhraseAt(tokens, findSubjectEnd(tokens, end, prefix), CANCELLATION_ENDINGS);
   if (!ending || isPredicate || !SUBJECT_PREFIX.test(prefix)) return false;
   const leadingTokens = tokens.slice(0, start);
   if (matchPhraseBefore(tokens, start, BACKGROUND_MARKERS) || leadingTokens.some(isNegation)) return false;
-  const isSubject = POSSESSIVE_ENDING.test(tokens[end - 1].text) || !leadingTokens.some(isContentWord);
+  // Without a contracted verb, "game off" must be the whole statement, and no joke or condition.
+  const { joke, hypothetical } = findCues(sentence.tokens);
+  const isTerseNotice = !joke && !hypothetical && !leadingTokens.some(isContentWord);
+  const isSubject = isTerseNotice || POSSESSIVE_ENDING.test(tokens[end - 1].text);
   // A date with the prefix ל is the target of a move.
   const isComplement = ({ date, kind, normalized }) => (date ? normalized.startsWith('ל') : kind !== 'emoji');
   const hasReason = opensReason(tokens, ending.end) || matchPhraseAt(tokens, ending.end, OCCURRENCES) !== null;

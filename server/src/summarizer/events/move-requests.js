@@ -1,4 +1,6 @@
 // Reads a request to move an event ("can you move the meeting to Friday?") and the replies that grant it.
+import { isConjunctionAt } from '../acts/enumeration.js';
+import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase } from '../text/phrases.js';
@@ -15,11 +17,14 @@ const MIN_ACCEPTANCE_COUNT = 2;
 const marksTarget = ({ normalized }) =>
   en.MOVE_TARGET_MARKERS.includes(normalized) || normalized.startsWith(he.MOVE_TARGET_PREFIX);
 
-/** Matches "I don't think we need to move" and "we probably need to move". */
+/** Matches "I don't think we need to move" and "we probably need to move", but not "I can't come and we need to move". */
 export function hedgesMoveRequest({ clauses }) {
   return clauses.some(({ tokens }) => {
-    const leadingTokens = tokens.slice(0, findPhrase(tokens, MOVE_REQUESTS)?.start ?? 0);
-    return leadingTokens.some(isNegation) || hasPhrase(leadingTokens, MOVE_HEDGES);
+    const verb = findPhrase(tokens, MOVE_REQUESTS);
+    if (!verb) return false;
+    const conjunctionIndex = tokens.findLastIndex((_, index) => index <= verb.start && isConjunctionAt(tokens, index));
+    const leadingTokens = tokens.slice(0, verb.start);
+    return leadingTokens.slice(conjunctionIndex + 1).some(isNegation) || hasPhrase(leadingTokens, MOVE_HEDGES);
   });
 }
 
@@ -40,8 +45,9 @@ export function asksToMoveEvent({ anchor, keywords }) {
 }
 
 /** Returns the bare replies to the request in `message`, up to the first message that a reply could also be to. */
-function listAnswers({ message, day, chat }) {
-  const isRequestedDate = ({ hasDay, dayNumber }) => !hasDay || dayNumber === day?.dayNumber;
+function listAnswers({ message, day, time, chat }) {
+  const isRequestedDate = ({ hasDay, dayNumber, value }) =>
+    hasDay ? dayNumber === day?.dayNumber : !time || getTime(value) === getTime(time.value);
   const answers = [];
   for (const other of listFollowingMessages(message, chat)) {
     const isReason = other.sender === message.sender && !other.sentences.some(({ isQuestion }) => isQuestion);

@@ -21,6 +21,7 @@ const VENUE_PARTS = compileBilingualPhrases(enPlaces.VENUE_PARTS, hePlaces.VENUE
 
 /** Matches "it's not at my house", but not the first clause of "לא, זה אצלי". */
 const isDenial = ({ tokens }) => tokens.length > 1 && tokens.some(isNegation);
+const isDefiniteMarker = ({ normalized }) => normalized === 'the' || normalized === 'את';
 const overlapsPlace = (token, place) => token.endOffset > place.startOffset && token.startOffset < place.endOffset;
 
 function isVenuePart(place) {
@@ -30,8 +31,10 @@ function isVenuePart(place) {
 
 /** Matches "Picnic on Saturday. Who has the speaker?", after which "it" is not `event`. */
 function endsWithOtherSubject(event) {
-  const { index, sentence, terms, dates } = getLast(event.lastMessage.clauses);
-  if ((index === 0 && sentence.index === 0) || terms.length === 0 || dates.length > 0) return false;
+  const { clauses } = event.lastMessage;
+  const { tokens, terms, dates, isQuestion } = getLast(clauses);
+  const namesThing = terms.length > 0 && (isQuestion || tokens.some(isDefiniteMarker));
+  if (clauses.length === 1 || dates.length > 0 || !namesThing) return false;
   return ![event.name, event.place].some((known) => known && sharesTerm(known.terms, terms));
 }
 

@@ -146,15 +146,17 @@ export const WITHDRAWAL_VERBS = parseList(`
 
 /** After the object of a negated one of WITHDRAWAL_VERBS, these introduce the detail that is given up instead. */
 export const DETAIL_MARKERS = parseList('at, in, by, with, indoors, outdoors, inside, outside, online');
+/** These start like a detail, but give up the whole event. */
+export const WITHDRAWAL_ADVERBIALS = parseList('at all, in the end, in this|the weather|rain|heat|cold|snow');
 
 /** These ask for a move without making it. */
 export const MOVE_REQUESTS = parseList(`
   need|needs|have|got to ${MOVE_VERBS}, must|should|could|gotta|please ${MOVE_VERBS}
   can|could|shall|should|would we|you|someone|anyone please|maybe|just? ${MOVE_VERBS}
 `);
-/** Before one of MOVE_REQUESTS, these make it a possibility or another person's opinion. */
+/** Before one of MOVE_REQUESTS, these make it a possibility or an opinion. */
 export const MOVE_HEDGES = parseList(`
-  probably, likely, whether, otherwise, worst case, nobody, no one, says, said, thinks, didnt, shouldnt, wouldnt
+  probably, likely, whether, otherwise, worst case, nobody, no one, thinks, didnt, shouldnt, wouldnt
 `);
 /** After the object of a move, these introduce where it goes. */
 export const MOVE_TARGET_MARKERS = parseList('to, until, back, forward');
@@ -189,7 +191,7 @@ export const EVENT_REPLIES = {
   `),
   objection: parseList(`
     no, nope, nah, cant, cannot, away, busy, clash|clashes, too early|late|soon|far, rather not, pass, not
-    dont agree, disagree
+    dont agree, disagree, as it is
   `),
 };
 

@@ -126,14 +126,16 @@ export const WITHDRAWAL_VERBS = parseList(`
 
 /** After the object of a negated one of WITHDRAWAL_VERBS, a word with this prefix is the detail that is given up. */
 export const DETAIL_PREFIX = 'ב';
+/** These start like a detail, but give up the whole event. */
+export const WITHDRAWAL_ADVERBIALS = parseList('בסוף, בסופו, בכלל, בינתיים, בלית ברירה, בשלב, בגשם, בחום, במזג');
 
 /** These ask for a move without making it. */
 export const MOVE_REQUESTS = parseList(`
   צריך|צריכה|צריכים|חייב|חייבת|חייבים|נצטרך|כדאי|אפשר|יכול|יכולה|יכולים|תוכל|תוכלי|תוכלו ${MOVE_VERBS}
   תזיז|תזיזי|תזיזו|תעביר|תעבירי|תעבירו|תדחה|תדחי|תדחו|תקדים|תקדימי|תקדימו, אולי נזיז|נעביר|נדחה|נקדים
 `);
-/** Before one of MOVE_REQUESTS, these make it a possibility or another person's opinion. */
-export const MOVE_HEDGES = parseList('כנראה, יתכן|ייתכן, יכול להיות, אחרת, אמר|אמרה|אמרו, אומר|אומרת|אומרים');
+/** Before one of MOVE_REQUESTS, these make it a possibility or an opinion. */
+export const MOVE_HEDGES = parseList('כנראה, יתכן|ייתכן, יכול להיות, אחרת');
 /** After the object of a move, a word with this prefix is where it goes. */
 export const MOVE_TARGET_PREFIX = 'ל';
 
