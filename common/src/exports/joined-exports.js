@@ -43,10 +43,10 @@ async function separateExports(text, wholeText, options) {
   return runs.length > 0 ? extractRuns(text, runs) : null;
 }
 
-/** Splits an export that `restarts` wherever its time steps back, so that merging removes what its parts share. */
+/** Splits a text that `hasSecondExport` wherever its time steps back, so that merging removes what its parts share. */
 function splitAtRestarts(wholeText) {
-  const { messages, restarts } = wholeText;
-  if (!restarts) return [wholeText];
+  const { messages, hasSecondExport } = wholeText;
+  if (!hasSecondExport) return [wholeText];
   const groups = [];
   messages.forEach((message, index) => {
     if (index === 0 || message.sentAt < messages[index - 1].sentAt) groups.push([]);

@@ -18,10 +18,10 @@ const ONE_TO_ONE_SENDER_COUNT = 2;
 
 /**
  * Returns the entries of `text` that a digest needs. `chatName` is the sender that iOS gives the encryption notice:
- * the group, or the other person of a one-to-one chat. `restarts` tells that a second export of the same format follows
+ * the group, or the other person of a one-to-one chat. `hasSecondExport` tells that one of the same format follows
  * the first: an encryption notice is older than the message before it.
  *
- * @returns {Promise<{ messages: Message[], isChat: boolean, chatName: string | null, restarts: boolean,
+ * @returns {Promise<{ messages: Message[], isChat: boolean, chatName: string | null, hasSecondExport: boolean,
  *   embeddedRuns: object[] }>}
  */
 export async function readMessages(text, options) {
@@ -33,7 +33,7 @@ export async function readMessages(text, options) {
   let hasEncryptionNotice = false;
   let chatName = null;
   let isGroup = true;
-  let restarts = false;
+  let hasSecondExport = false;
 
   const findMember = memoize((senderLabel) => {
     const sender = parseSender(senderLabel);
@@ -66,7 +66,7 @@ export async function readMessages(text, options) {
     const stepsBack = messages.length > 0 && sentAt < messages[messages.length - 1].sentAt;
     if ((stepsBack || entryCount <= OPENING_ENTRY_COUNT) && isEncryptionNotice(rawBody)) {
       hasEncryptionNotice = true;
-      restarts ||= stepsBack;
+      hasSecondExport ||= stepsBack;
       if (member) chatName ??= member.sender;
     }
   });
@@ -77,7 +77,7 @@ export async function readMessages(text, options) {
     messages: await restoreColonNames(memberMessages, talliesBySender, options.scheduler),
     isChat: hasEncryptionNotice || talliesBySender.size > 0,
     chatName,
-    restarts,
+    hasSecondExport,
     embeddedRuns: runCollector.runs,
   };
 }

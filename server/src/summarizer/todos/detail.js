@@ -1,6 +1,6 @@
 import { findAmountIndex } from '../acts/amounts.js';
 import { getUtterance } from '../acts/index.js';
-import { getLast } from '../text/collections.js';
+import { flatMapArray, getLast, removeDuplicates } from '../text/collections.js';
 import { hasPhrase, removePhrases } from '../text/phrases.js';
 import { isSameLine, splitAtBoundaries } from '../text/spans.js';
 import { hasTerm } from '../text/tokens.js';
@@ -39,21 +39,21 @@ function isRelated(context, source, sentence) {
   return isContext || hasAmountOrLink(sentence);
 }
 
+/** Returns `source` with the related sentences beside it. */
+function listRelatedSentences(context, source) {
+  const { message, index } = source;
+  return message.sentences
+    .slice(Math.max(index - NEIGHBOUR_SENTENCE_COUNT, 0), index + NEIGHBOUR_SENTENCE_COUNT + 1)
+    .filter((sentence) => sentence === source || isRelated(context, source, sentence));
+}
+
 /** Returns the sentences that the detail of `todo` quotes, in chat order. */
 function listQuotedSentences(context, todo, background) {
-  const sources = todo.sources.filter(({ message }) => isContinuation(todo.message, message));
-  const quoted = [];
-  for (const sentence of background) if (!quoted.includes(sentence)) quoted.push(sentence);
-  for (const source of sources.slice(0, MAX_SENTENCE_COUNT)) {
-    const { sentences } = source.message;
-    const endIndex = Math.min(source.index + NEIGHBOUR_SENTENCE_COUNT + 1, sentences.length);
-    for (let index = Math.max(source.index - NEIGHBOUR_SENTENCE_COUNT, 0); index < endIndex; index++) {
-      const sentence = sentences[index];
-      if (!quoted.includes(sentence) && (sentence === source || isRelated(context, source, sentence)))
-        quoted.push(sentence);
-    }
-  }
-  return quoted.length > 1 ? quoted.sort(compareSentences) : quoted;
+  const sources = todo.sources
+    .filter(({ message }) => isContinuation(todo.message, message))
+    .slice(0, MAX_SENTENCE_COUNT);
+  const related = flatMapArray(sources, (source) => listRelatedSentences(context, source));
+  return removeDuplicates([...related, ...background]).sort(compareSentences);
 }
 
 /** Returns the punctuation that `sentence` needs before another sentence. */

@@ -129,6 +129,5 @@ export function listStatedDates(context, todo) {
   let minIndex = 0;
   for (const statedDate of statedDates)
     if (isRevision(context, todo, statedDate)) minIndex = Math.max(minIndex, statedDate.sentence.message.index);
-  const current = minIndex > 0 ? statedDates.filter(({ sentence }) => sentence.message.index >= minIndex) : statedDates;
-  return current.length > MAX_DATE_COUNT ? current.slice(0, MAX_DATE_COUNT) : current;
+  return statedDates.filter(({ sentence }) => sentence.message.index >= minIndex).slice(0, MAX_DATE_COUNT);
 }

@@ -231,10 +231,9 @@ const isOpen = (todo, message) => todo.status !== 'done' && isLive(todo, message
 /** Returns the to-dos of `key` that are open at `message`. The others cannot reopen, so it removes them. */
 function listOpenTodos(todosByKey, key, message) {
   const todos = todosByKey[key] ?? NO_TODOS;
-  for (let index = 0; index < todos.length; index++) {
-    if (!isOpen(todos[index], message)) return (todosByKey[key] = todos.filter((todo) => isOpen(todo, message)));
-  }
-  return todos;
+  if (todos.length === 0 || todos.every((todo) => isOpen(todo, message))) return todos;
+  todosByKey[key] = todos.filter((todo) => isOpen(todo, message));
+  return todosByKey[key];
 }
 
 /** An unlikely to-do that nobody takes up at once is forgotten. */

@@ -47,16 +47,20 @@ const hasAdjacentTurn = (turns, isMatch) =>
  */
 function findLaterMention({ chat, turns }, { action, addressee, turn: { message } }) {
   const actor = addressee ?? message.sender;
-  let isMentioned = false;
-  const isResult = ({ index, sender, timeMs }) => {
-    if (sender !== actor || timeMs - message.timeMs <= HOUR_MS) return false;
-    isMentioned = true;
-    return reportsResult(turns[index]);
-  };
-  const hasResult = (term) =>
-    chat.termIndex.hasMessage(term, message.index + 1, message.index + LOOKAHEAD_MESSAGE_COUNT, isResult);
-  if (action.terms.some(hasResult)) return 'result';
-  return isMentioned ? 'mention' : null;
+  let kind = null;
+  for (const term of action.terms) {
+    for (const index of chat.termIndex.listMessageIndexes(
+      term,
+      message.index + 1,
+      message.index + LOOKAHEAD_MESSAGE_COUNT,
+    )) {
+      const later = turns[index];
+      if (later.message.sender !== actor || later.message.timeMs - message.timeMs <= HOUR_MS) continue;
+      if (reportsResult(later)) return 'result';
+      kind = 'mention';
+    }
+  }
+  return kind;
 }
 
 /** Tells whether the member who is to act soon uses the same verb in the past tense. */
