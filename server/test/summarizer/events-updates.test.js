@@ -165,6 +165,7 @@ describe('giving an event up', () => {
     ['can be emphatic', PICNIC, "We're not having the picnic at all", 'Dana', true],
     ['can be emphatic in Hebrew', MEETING, 'לא עושים את האסיפה בכלל', 'Dana', true],
     ['can have a reason', MEETING, 'החלטנו לא לקיים את האסיפה בגלל הגשם', 'Dana', true],
+    ['differs from keeping its day', PICNIC, 'Never mind, Saturday is fine', 'Dana', false],
     ['can be denied', MEETING, 'לא מוותרים על האסיפה', 'Dana', false],
   ];
   for (const [behaviour, announcement, text, sender, isCancelled] of rows) {
@@ -280,6 +281,8 @@ describe('a request for a move', () => {
 
   const ignoredRows = [
     ['that nobody answers', [PICNIC, ['Tom', NEED]]],
+    ['that is taken back', [PICNIC, NEED, 'Actually never mind']],
+    ['that is taken back in Hebrew', [MEETING, HEBREW_NEED, 'בעצם לא משנה']],
     ['that nobody answers in Hebrew', [MEETING, ['Tom', HEBREW_NEED]]],
     ['that the organizer refuses', [PICNIC, ['Tom', NEED], 'No, sorry']],
     ['that is not done', [PICNIC, ['Tom', NEED], ['Maya', 'Not done']]],
@@ -336,6 +339,7 @@ describe('a message with nothing but a venue', () => {
     ['in an idiom', [MEETING, ['Tom', 'ככה זה אצלנו']]],
     ['that is only an adverb', [MEETING, 'זה יהיה בקצרה']],
     ['that is a part of the known one', [PICNIC, "It's in the north corner"]],
+    ['that is the town of the known one', [PICNIC, "It's in London"]],
     ['after a question in the announcement', [`${PICNIC}. Who has the speaker?`, ['Tom', "It's at my house"]]],
     ['about an accessory', [PICNIC, 'The picnic basket is at my house']],
     ['from a guest who is not the host', [PICNIC, ['Tom', "It's in the school hall"]]],

@@ -120,6 +120,7 @@ describe('a turn or a job', () => {
     'Your job on the cake was amazing',
     'My turn for snacks was last week',
     'My turn with the car tomorrow',
+    'My turn for a coffee',
     'My turn for the dentist tomorrow',
     'התור שלי עם הרופא מחר',
     "Tom's turn for a laugh",

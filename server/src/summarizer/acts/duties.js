@@ -1,6 +1,6 @@
 // Acts that state whose turn or job an action or a thing is.
 import { findPhrase, hasPhrase, matchPhraseAt } from '../text/phrases.js';
-import { getTokenAt } from '../text/tokens.js';
+import { getTokenAt, getWordAt } from '../text/tokens.js';
 import { createAct } from './act.js';
 import { readAction } from './action.js';
 import { DUTY_CONNECTORS, DUTY_CUES, DUTY_OPENINGS, DUTY_PREDICATES, FILLERS, SUBJECTS } from './cues.js';
@@ -14,6 +14,8 @@ import {
   isUnprefixedTaskNoun,
 } from './task-nouns.js';
 import { findActEnd, readVerbAction } from './verb-object.js';
+
+const INDEFINITE_ARTICLE = /^an?$/;
 
 /**
  * Whose duty an action is.
@@ -90,7 +92,9 @@ function readDutyThing(clause, start, subject) {
   const connector = matchPhraseAt(tokens, start, DUTY_CONNECTORS);
   if (connector?.label !== 'thing' && !isPrefixedThing(tokens[start])) return null;
   const action = readAction(clause, HANDLE, connector?.end ?? start);
-  if (action.isAnaphoric || hasPhrase(action.tokens, DUTY_PREDICATES)) return null;
+  // "My turn for a coffee" is a turn to have one.
+  const isIndefinite = INDEFINITE_ARTICLE.test(getWordAt(tokens, connector?.end ?? start));
+  if (action.isAnaphoric || isIndefinite || hasPhrase(action.tokens, DUTY_PREDICATES)) return null;
   const noun = action.tokens.find(isHeadTaskNoun);
   // "My turn for the flu" is a figure of speech, but "your turn" asks for something whatever its object.
   return (noun ? !isUsedOrVisited(noun) : subject === 'listener') ? action : null;

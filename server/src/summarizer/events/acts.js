@@ -8,7 +8,8 @@ import { getTokenAt, getWordAt, hasTerm } from '../text/tokens.js';
 import { findCues, findLeadingCues, hasChangeCue, isConclusion, isNegation, isPlanQuestioned } from './cues.js';
 import { hasTime } from './days.js';
 import { opensReason } from './keywords.js';
-import { asksToMoveEvent, hedgesMoveRequest } from './move-requests.js';
+import { asksToMoveEvent, hedgesMoveRequest, retractsMoveRequest } from './move-requests.js';
+import { findReplyCues } from './replies.js';
 import { findObject } from './verb-objects.js';
 
 const WITHDRAWAL_VERBS = compileBilingualPhrases(enCues.WITHDRAWAL_VERBS, heCues.WITHDRAWAL_VERBS);
@@ -57,13 +58,18 @@ function isChange(passage) {
   );
 }
 
+/** Matches the second clause of "never mind, Saturday is fine". */
+const approvesDate = ({ dates, tokens }) =>
+  dates.length > 0 && findReplyCues(tokens).agreement && !tokens.some(isNegation);
+
 /** Matches "let's skip the barbecue", "מוותרים על הפיקניק" and "forget it", but not "let's skip the cake". */
 function isWithdrawal({ anchor, keywords }) {
   if (!hasPhrase(anchor.tokens, WITHDRAWAL_VERBS)) return false;
   return anchor.clauses.some((clause) => {
     const verb = findPhrase(clause.tokens, WITHDRAWAL_VERBS);
     if (!verb || isNegation(getTokenAt(clause.tokens, verb.start - 1))) return false;
-    return !clause.tokens.slice(verb.end).some(hasTerm) || findObject(clause, verb, keywords) !== undefined;
+    const hasObject = clause.tokens.slice(verb.end).some(hasTerm);
+    return hasObject ? findObject(clause, verb, keywords) !== undefined : !anchor.clauses.some(approvesDate);
   });
 }
 
@@ -106,6 +112,8 @@ function isEventUnaffected({ anchor, keywords, cues }) {
   return isOnlyAccessory || isDenied || isConditional(anchor);
 }
 
+const isVoidMoveRequest = (anchor, chat) => hedgesMoveRequest(anchor) || retractsMoveRequest(anchor, chat);
+
 export const isCalledOff = (act) => act === 'cancellation' || act === 'withdrawal';
 
 /** Tells whether a Mention may change the day, time or place of a known event, or call it off. */
@@ -121,13 +129,13 @@ export function isUpdate({ act, passageCues, day, time, responders }) {
  * A withdrawal cancels an event only if it comes from its organizer.
  * @returns {'proposal' | 'cancellation' | 'withdrawal' | 'change' | 'aside' | 'statement'}
  */
-export function classifyAct(passage) {
+export function classifyAct(passage, chat) {
   const { anchor, cues } = passage;
   const isConfirmed = cues.confirmation;
   const isTentative = !isConfirmed && (cues.proposal || isPlanQuestioned(anchor) || opensWithInversion(anchor.tokens));
   if (anchor.message.kind === 'poll' || isTentative) return 'proposal';
   if (isCancellation(passage)) return isEventUnaffected(passage) ? 'aside' : 'cancellation';
   if (isWithdrawal(passage)) return isConditional(anchor) || rejectsOnlyDetail(passage) ? 'aside' : 'withdrawal';
-  if (isChange(passage)) return isEventUnaffected(passage) || hedgesMoveRequest(anchor) ? 'aside' : 'change';
+  if (isChange(passage)) return isEventUnaffected(passage) || isVoidMoveRequest(anchor, chat) ? 'aside' : 'change';
   return !isConfirmed && isAside(anchor, cues) ? 'aside' : 'statement';
 }

@@ -67,7 +67,7 @@ export function createBlankMention(passage, chat) {
 export function createMention(passage, chat) {
   const mention = createBlankMention(passage, chat);
   const { anchor, sentences, day, passageCues, message } = mention;
-  const act = classifyAct(passage);
+  const act = classifyAct(passage, chat);
   mention.act = act;
   mention.keyword = selectKeyword(passage, chat.members);
   mention.name = mention.keyword && buildName(mention.keyword, chat.members);

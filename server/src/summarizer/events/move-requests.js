@@ -3,7 +3,7 @@ import { isConjunctionAt } from '../acts/enumeration.js';
 import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
-import { compileBilingualPhrases, findPhrase, hasPhrase } from '../text/phrases.js';
+import { compileBilingualPhrases, findPhrase, hasPhrase, removePhrases } from '../text/phrases.js';
 import { listFollowingMessages } from './conversation.js';
 import { isNegation } from './cues.js';
 import { findReplyCues, isBareReply } from './replies.js';
@@ -11,6 +11,7 @@ import { findObject } from './verb-objects.js';
 
 const MOVE_REQUESTS = compileBilingualPhrases(en.MOVE_REQUESTS, he.MOVE_REQUESTS, { allowPrefixes: true });
 const MOVE_HEDGES = compileBilingualPhrases(en.MOVE_HEDGES, he.MOVE_HEDGES);
+const MOVE_RETRACTIONS = compileBilingualPhrases(en.MOVE_RETRACTIONS, he.MOVE_RETRACTIONS);
 /** How many members other than the organizer must accept a request. */
 const MIN_ACCEPTANCE_COUNT = 2;
 
@@ -29,6 +30,14 @@ export function hedgesMoveRequest({ clauses }) {
 }
 
 export const statesMoveRequest = ({ tokens }) => hasPhrase(tokens, MOVE_REQUESTS);
+
+/** Tells whether the writer of a request in `anchor` opens their next message with "never mind". */
+export function retractsMoveRequest(anchor, chat) {
+  if (!statesMoveRequest(anchor)) return false;
+  const { message } = anchor;
+  const next = listFollowingMessages(message, chat).find(({ sender }) => sender === message.sender);
+  return next?.clauses.length > 0 && removePhrases(next.clauses[0].tokens, MOVE_RETRACTIONS).length === 0;
+}
 
 /** Matches "we need to move the meeting to Friday", but not "we need to move the chairs before the meeting". */
 export function asksToMoveEvent({ anchor, keywords }) {

@@ -29,6 +29,12 @@ function isVenuePart(place) {
   return hasPhrase(tokens, VENUE_PARTS);
 }
 
+/** Matches "in London", but not "at Jump Barn" or "in the school hall". */
+function isLocality({ host, hasVenueNoun, sentence, startOffset }) {
+  const previous = sentence.tokens.findLast((token) => token.endOffset <= startOffset);
+  return !host && !hasVenueNoun && previous?.normalized === 'in';
+}
+
 /** Matches "Picnic on Saturday. Who has the speaker?", after which "it" is not `event`. */
 function endsWithOtherSubject(event) {
   const { clauses } = event.lastMessage;
@@ -60,8 +66,8 @@ export function statesOnlyVenue(mention, event) {
   // Without capital letters, any Hebrew word with the prefix ב can pass for a name: "זה יהיה בקצרה".
   if (!place || !(place.host || place.hasVenueNoun || place.sentence.language === 'en')) return false;
   if (!place.host && !event.organizers.includes(message.sender)) return false;
-  // "It's in the back room" says where in the known venue.
-  if (event.place && isVenuePart(place) && !isVenuePart(event.place)) return false;
+  // "It's in the back room" says where in the known venue, and "it's in London" where that is.
+  if (event.place && (isLocality(place) || (isVenuePart(place) && !isVenuePart(event.place)))) return false;
   const noun = keyword?.clause.tokens[keyword.start];
   if (noun?.startOffset >= place.startOffset || place.sentence.clauses.some(isDenial)) return false;
   const isKnown = (token) =>

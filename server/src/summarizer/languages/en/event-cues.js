@@ -158,6 +158,10 @@ export const MOVE_REQUESTS = parseList(`
 export const MOVE_HEDGES = parseList(`
   probably, likely, whether, otherwise, worst case, nobody, no one, thinks, didnt, shouldnt, wouldnt
 `);
+/** These take back a request for a move. */
+export const MOVE_RETRACTIONS = parseList(
+  'actually|sorry|oh? never mind, nevermind, nvm, scratch|forget|ignore that|it',
+);
 /** After the object of a move, these introduce where it goes. */
 export const MOVE_TARGET_MARKERS = parseList('to, until, back, forward');
 
