@@ -3,6 +3,7 @@ import { createLabelTally, restoreColonNames, tallyMessage } from './colon-names
 import { createRunCollector } from './embedded-runs.js';
 import { forEachEntry } from './entries.js';
 import { memoize } from './memoize.js';
+import { ENCRYPTION_NOTICES } from './notice-templates.js';
 import { hasDigestContent, isEncryptionNotice, isMarkedNotice, parseNoticeBody, startsWithMark } from './notices.js';
 import { parseSender } from './senders.js';
 
@@ -14,6 +15,7 @@ import { parseSender } from './senders.js';
 const SYSTEM_SENDER = 'WhatsApp';
 /** The encryption notice is among the first entries of an export. */
 const OPENING_ENTRY_COUNT = 5;
+const MIN_ENCRYPTION_NOTICE_LENGTH = Math.min(...ENCRYPTION_NOTICES.map((template) => template.indexOf('*')));
 const ONE_TO_ONE_SENDER_COUNT = 2;
 
 /**
@@ -63,6 +65,8 @@ export async function readMessages(text, options) {
       if (member) tallyMessage(member.tally, messageText);
       return;
     }
+    // Most dropped entries are short placeholders, and comparing their times would slow the parser.
+    if (rawBody.length < MIN_ENCRYPTION_NOTICE_LENGTH) return;
     const stepsBack = messages.length > 0 && sentAt < messages[messages.length - 1].sentAt;
     if ((stepsBack || entryCount <= OPENING_ENTRY_COUNT) && isEncryptionNotice(rawBody)) {
       hasEncryptionNotice = true;
