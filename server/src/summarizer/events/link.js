@@ -1,6 +1,7 @@
 import { countDaysBetween, DAYS_PER_WEEK, getMinuteOfDay, parseDayNumber } from '../dates/wall-clock.js';
 import { findBest, mapArray } from '../text/collections.js';
 import { sharesTerm } from '../text/spans.js';
+import { WeightedSum } from '../text/weighted-sum.js';
 import { isFromOrganizer, mayChangeDay, mayChangeTime } from './authority.js';
 import { hasOtherConcept, isGeneric, sharesConcept } from './concepts.js';
 import { isSameConversation } from './conversation.js';
@@ -61,17 +62,15 @@ function sharesModifier({ terms, keyword }, event) {
   return getModifierTerms(event).some((term) => term !== headTerm && terms.includes(term));
 }
 
-function scoreNames(mention, event, hasSharedConcept, hasSharedModifier) {
+function addNameFeatures(sum, mention, event, hasSharedConcept, hasSharedModifier) {
   const { terms, name, keyword } = mention;
   const hasOwnModifier = name !== null && name.modifierTerms.length > 0 && !keyword?.isBackground;
-  let score = 0;
-  if (hasSharedConcept) score += WEIGHTS.sharesConcept;
-  else if (hasOtherConcept(mention, event)) score += WEIGHTS.hasOtherConcept;
-  if (hasSharedModifier) score += WEIGHTS.sharesModifier;
-  else if (hasOwnModifier && getModifierTerms(event).length > 0) score += WEIGHTS.hasOtherModifier;
-  if (keyword && keyword.concept === event.keyword?.concept) score += WEIGHTS.sharesHeadNoun;
-  if (event.place && sharesTerm(event.place.terms, terms)) score += WEIGHTS.sharesPlace;
-  return score;
+  sum.addIf(WEIGHTS.sharesConcept, hasSharedConcept);
+  sum.addIf(WEIGHTS.hasOtherConcept, !hasSharedConcept && hasOtherConcept(mention, event));
+  sum.addIf(WEIGHTS.sharesModifier, hasSharedModifier);
+  sum.addIf(WEIGHTS.hasOtherModifier, !hasSharedModifier && hasOwnModifier && getModifierTerms(event).length > 0);
+  sum.addIf(WEIGHTS.sharesHeadNoun, keyword && keyword.concept === event.keyword?.concept);
+  sum.addIf(WEIGHTS.sharesPlace, event.place && sharesTerm(event.place.terms, terms));
 }
 
 function namesOldDay(mention, event) {
@@ -81,64 +80,61 @@ function namesOldDay(mention, event) {
   return mention.otherDays.some(isOldDay);
 }
 
-function scoreDays(mention, event, isOnDay, isNamed) {
+function addDayFeatures(sum, mention, event, isOnDay, isNamed) {
   const { day, date, otherDays, passageCues } = mention;
   const isMove = day !== null && passageCues.rescheduling;
-  let score = 0;
-  if (otherDays.length > 0 && namesOldDay(mention, event)) score += WEIGHTS.namesOldDay;
+  sum.addIf(WEIGHTS.namesOldDay, otherDays.length > 0 && namesOldDay(mention, event));
   // Many things happen during a trip of several days, and any week has a Friday.
-  if (isOnDay && (isNamed || (!event.endDate && date === event.date))) score += WEIGHTS.isSameDay;
-  if (isMove && countDaysMoved(mention, event) <= DAYS_PER_WEEK) score += WEIGHTS.movesToNearbyDay;
-  return score;
+  sum.addIf(WEIGHTS.isSameDay, isOnDay && (isNamed || (!event.endDate && date === event.date)));
+  sum.addIf(WEIGHTS.movesToNearbyDay, isMove && countDaysMoved(mention, event) <= DAYS_PER_WEEK);
 }
 
 const countMinutesApart = (time, event) => Math.abs(readTime(time, event).start - event.time.start);
 
-function scoreTimes(mention, event) {
+function addTimeFeatures(sum, mention, event) {
   const { time, day, act, message, isUpdate } = mention;
   const isOldTime = (date) => date !== time && date.kind === 'time' && countMinutesApart(date, event) === 0;
   const distance = countMinutesApart(time, event);
-  let score = 0;
-  if (distance === 0) score += WEIGHTS.isSameTime;
-  else if (!mayChangeTime(mention, event)) score += WEIGHTS.isOtherTime;
-  if (isUpdate && message.dates.some(isOldTime)) score += WEIGHTS.namesOldTime;
-  if (act === 'change' && !day && distance <= MAX_USUAL_MOVE_MINUTES) score += WEIGHTS.movesToNearbyTime;
-  return score;
+  sum.addIf(WEIGHTS.isSameTime, distance === 0);
+  sum.addIf(WEIGHTS.isOtherTime, distance !== 0 && !mayChangeTime(mention, event));
+  sum.addIf(WEIGHTS.namesOldTime, isUpdate && message.dates.some(isOldTime));
+  sum.addIf(WEIGHTS.movesToNearbyTime, act === 'change' && !day && distance <= MAX_USUAL_MOVE_MINUTES);
 }
 
-function scoreConversation(mention, event) {
+function addConversationFeatures(sum, mention, event) {
   const { keyword, day, isUpdate } = mention;
   const isUnnamedFollowUp = isGeneric(keyword) && (isUpdate || !day || !event.date || mayChangeDay(mention, event));
-  return WEIGHTS.isInConversation + (isUnnamedFollowUp ? WEIGHTS.isUnnamedFollowUp : 0);
+  sum.addIf(WEIGHTS.isInConversation, true);
+  sum.addIf(WEIGHTS.isUnnamedFollowUp, isUnnamedFollowUp);
 }
 
-function scoreUpdate(mention, event, isOnlyEvent) {
+function addUpdateFeatures(sum, mention, event, isOnlyEvent) {
   const { keyword, act, cues, terms, message } = mention;
   const isImminent = event.date !== null && parseDayNumber(event.date) - message.dayNumber <= MAX_IMMINENT_DAYS;
   const isUnnamedUpdate = isGeneric(keyword) && (act !== 'statement' || cues.start);
-  let score = 0;
-  if (isBackedByOrganizer(mention, event)) score += WEIGHTS.isUpdateByOrganizer;
-  if (isOnlyEvent && isUnnamedUpdate) score += WEIGHTS.isUpdateOfOnlyEvent;
-  if (sharesTerm(event.mentions[0].anchor.terms, terms)) score += WEIGHTS.isUpdateWithSharedTerm;
-  if (isImminent) score += WEIGHTS.isUpdateOfImminentEvent;
-  if (event.score < MIN_EVENT_SCORE) score += WEIGHTS.isUpdateOfDoubtfulEvent;
-  return score;
+  sum.addIf(WEIGHTS.isUpdateByOrganizer, isBackedByOrganizer(mention, event));
+  sum.addIf(WEIGHTS.isUpdateOfOnlyEvent, isOnlyEvent && isUnnamedUpdate);
+  sum.addIf(WEIGHTS.isUpdateWithSharedTerm, sharesTerm(event.mentions[0].anchor.terms, terms));
+  sum.addIf(WEIGHTS.isUpdateOfImminentEvent, isImminent);
+  sum.addIf(WEIGHTS.isUpdateOfDoubtfulEvent, event.score < MIN_EVENT_SCORE);
 }
 
 function scoreLink(mention, event, isOnlyEvent) {
   const { day, time, act, isDateOpen, isUpdate } = mention;
   const isOnDay = day !== null && isOnEventDay(mention, event);
   const hasOwnDay = event.date !== null && (day ? !isOnDay : isDateOpen && act === 'statement');
-  let score = hasOwnDay && !mayChangeDay(mention, event) ? WEIGHTS.isOtherDay : 0;
+  const sum = new WeightedSum(WEIGHTS);
+  sum.addIf(WEIGHTS.isOtherDay, hasOwnDay && !mayChangeDay(mention, event));
   // Only the evidence of an update can outweigh that.
-  if (score < 0 && !isUpdate) return score;
+  if (sum.total < 0 && !isUpdate) return sum.total;
   const hasSharedConcept = sharesConcept(mention, event);
   const hasSharedModifier = sharesModifier(mention, event);
-  score += scoreNames(mention, event, hasSharedConcept, hasSharedModifier);
-  if (event.date) score += scoreDays(mention, event, isOnDay, hasSharedConcept || hasSharedModifier);
-  if (time && event.time && (!event.endDate || act === 'change')) score += scoreTimes(mention, event);
-  if (isInConversation(mention, event)) score += scoreConversation(mention, event);
-  return isUpdate ? score + scoreUpdate(mention, event, isOnlyEvent) : score;
+  addNameFeatures(sum, mention, event, hasSharedConcept, hasSharedModifier);
+  if (event.date) addDayFeatures(sum, mention, event, isOnDay, hasSharedConcept || hasSharedModifier);
+  if (time && event.time && (!event.endDate || act === 'change')) addTimeFeatures(sum, mention, event);
+  if (isInConversation(mention, event)) addConversationFeatures(sum, mention, event);
+  if (isUpdate) addUpdateFeatures(sum, mention, event, isOnlyEvent);
+  return sum.total;
 }
 
 function findLikeliestEvent(mention, events) {

@@ -1,24 +1,13 @@
-import { findBest } from './collections.js';
+import { appendToGroup, findBest } from './collections.js';
 import { sumWeights, WeightedSum } from './weighted-sum.js';
 
 /** Returns the likeliest option of the outcome with the highest odds in sum, or null if those are below `minScore`. */
 function findBestByOutcome(options, getScore, getOutcome, minScore) {
-  const outcomes = [];
-  for (const option of options) {
-    const key = getOutcome(option);
-    const odds = Math.exp(getScore(option));
-    const outcome = outcomes.find((other) => other.key === key);
-    if (!outcome) {
-      outcomes.push({ key, totalOdds: odds, bestOdds: odds, bestOption: option });
-      continue;
-    }
-    outcome.totalOdds += odds;
-    if (odds > outcome.bestOdds) {
-      outcome.bestOdds = odds;
-      outcome.bestOption = option;
-    }
-  }
-  return findBest(outcomes, ({ totalOdds }) => totalOdds, Math.exp(minScore))?.bestOption ?? null;
+  const groups = new Map();
+  for (const option of options) appendToGroup(groups, getOutcome(option), { option, odds: Math.exp(getScore(option)) });
+  const sumOdds = (group) => group.reduce((sum, { odds }) => sum + odds, 0);
+  const bestGroup = findBest([...groups.values()], sumOdds, Math.exp(minScore));
+  return bestGroup && findBest(bestGroup, ({ odds }) => odds, 0).option;
 }
 
 /**
