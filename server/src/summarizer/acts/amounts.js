@@ -1,5 +1,6 @@
 import { hasPhrase, matchPhraseAt, matchPhraseBefore } from '../text/phrases.js';
 import { CURRENCY_SYMBOL } from '../text/token-patterns.js';
+import { isPlainNumber } from '../text/tokens.js';
 import { createWordIdSet } from '../text/word-ids.js';
 import { CURRENCIES, MARKERS, SUM_NAMES } from './cues.js';
 
@@ -23,8 +24,8 @@ function isSumAt(tokens, index) {
 }
 
 export function isAmountAt(tokens, index) {
-  const { kind, date, wordId } = tokens[index];
-  return kind === 'number' && !date ? isSumAt(tokens, index) : BANKNOTE_IDS[wordId] === 1;
+  const token = tokens[index];
+  return isPlainNumber(token) ? isSumAt(tokens, index) : BANKNOTE_IDS[token.wordId] === 1;
 }
 
 export function findAmountIndex(tokens) {

@@ -91,9 +91,10 @@ function readDutyThing(clause, start, subject) {
   const { tokens } = clause;
   const connector = matchPhraseAt(tokens, start, DUTY_CONNECTORS);
   if (connector?.label !== 'thing' && !isPrefixedThing(tokens[start])) return null;
-  const action = readAction(clause, HANDLE, connector?.end ?? start);
+  const thingStart = connector?.end ?? start;
+  const action = readAction(clause, HANDLE, thingStart);
   // "My turn for a coffee" is a turn to have one.
-  const isIndefinite = INDEFINITE_ARTICLE.test(getWordAt(tokens, connector?.end ?? start));
+  const isIndefinite = INDEFINITE_ARTICLE.test(getWordAt(tokens, thingStart));
   if (action.isAnaphoric || isIndefinite || hasPhrase(action.tokens, DUTY_PREDICATES)) return null;
   const noun = action.tokens.find(isHeadTaskNoun);
   // "My turn for the flu" is a figure of speech, but "your turn" asks for something whatever its object.

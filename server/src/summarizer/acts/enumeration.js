@@ -1,7 +1,7 @@
 import { getLast } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt, skipPhrases } from '../text/phrases.js';
 import { isSameLine, splitAtBoundaries } from '../text/spans.js';
-import { getWordAt } from '../text/tokens.js';
+import { getWordAt, isPlainNumber } from '../text/tokens.js';
 import { ACTION_TERMINATORS, CONJUNCTIONS, DETERMINERS, MODALS, SUBJECTS } from './cues.js';
 import { isFirstName } from './people.js';
 import { BROUGHT_NOUN_KINDS, getTaskNounKind, isUnprefixedTaskNoun } from './task-nouns.js';
@@ -23,7 +23,7 @@ export function getListMarker({ message, startOffset }) {
 }
 
 /** Tells whether `token` has the form of the number of a list item: "2." or "2)". */
-const isOrdinal = ({ kind, date, separator }) => kind === 'number' && !date && ORDINAL_SEPARATOR.test(separator);
+const isOrdinal = (token) => isPlainNumber(token) && ORDINAL_SEPARATOR.test(token.separator);
 
 /** Returns the `tokens` of a list item without its number and its emoji. */
 export const removeBullets = (tokens) =>

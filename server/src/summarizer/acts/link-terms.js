@@ -1,6 +1,8 @@
+import { isPlainNumber } from '../text/tokens.js';
+
 const MAX_LINK_TERM_COUNT = 80;
 
-const isLinkNumber = ({ kind, date, word }) => kind === 'number' && !date && word.numberTerm !== null;
+const isLinkNumber = (token) => isPlainNumber(token) && token.word.numberTerm !== null;
 
 /** Returns the terms of `tokens` and their numbers, since a payment is often known only by its amount. */
 export function collectLinkTerms(tokens) {

@@ -6,6 +6,7 @@ import { VERBS as HEBREW_VERBS } from '../languages/he/verbs.js';
 import { compilePhrases, hasPhrase } from '../text/phrases.js';
 import { getWordAt } from '../text/tokens.js';
 import { findVerbReadings } from '../text/verbs.js';
+import { isDeadline } from './dates.js';
 import { getTaskNounKind } from './task-nouns.js';
 
 const UNLISTED_VERB = /^(?:[a-z]{3,}(?<!ly|s|ing|ed)|ל[א-ת]{3,}(?<!ים|ה))$/;
@@ -24,7 +25,7 @@ function listDependentReadings(subject, { normalized, language }, dates) {
       .map((verb) => ({ ...verb, tense: 'present' }));
   }
   // The masculine imperative is spelled like the past (שלח), so it needs a deadline.
-  const isImperative = HEBREW_SHORT_IMPERATIVE.test(normalized) || dates.some((date) => date.isDeadline);
+  const isImperative = HEBREW_SHORT_IMPERATIVE.test(normalized) || dates.some(isDeadline);
   if (subject !== 'member' || !isImperative) return [];
   return findVerbReadings(`ת${normalized.replace(/^ה/, '')}`).filter(({ tense }) => tense === 'imperative');
 }

@@ -4,6 +4,7 @@ import { getTime } from '../dates/wall-clock.js';
 import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { compileBilingualPhrases, findPhrase, hasPhrase, removePhrases } from '../text/phrases.js';
+import { hasQuestion } from '../text/spans.js';
 import { listFollowingMessages } from './conversation.js';
 import { isNegation } from './cues.js';
 import { findReplyCues, isBareReply } from './replies.js';
@@ -59,7 +60,7 @@ function listAnswers({ message, day, time, chat }) {
     hasDay ? dayNumber === day?.dayNumber : !time || getTime(value) === getTime(time.value);
   const answers = [];
   for (const other of listFollowingMessages(message, chat)) {
-    const isReason = other.sender === message.sender && !other.sentences.some(({ isQuestion }) => isQuestion);
+    const isReason = other.sender === message.sender && !hasQuestion(other);
     if (isReason) continue;
     if (!other.dates.every(isRequestedDate)) break;
     if (isBareReply(other)) answers.push(other);

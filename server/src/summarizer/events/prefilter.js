@@ -7,6 +7,7 @@ import * as he from '../languages/he/event-cues.js';
 import * as heNames from '../languages/he/event-names.js';
 import { addFlags, createFlags } from '../text/flags.js';
 import { compilePhrases, findPhrases } from '../text/phrases.js';
+import { hasQuestion } from '../text/spans.js';
 import { HOURS, mayBeBareHour } from './bare-hours.js';
 import { findAskedDetail } from './conversation.js';
 import { isConclusion, statesOpenDate } from './cues.js';
@@ -39,7 +40,6 @@ const TRIGGERS = compilePhrases(
 );
 const NO_TRIGGERS = createFlags(['update', 'keyword', 'withdrawal', 'alteration', 'outcome', 'openDate', 'hour']);
 
-const isQuestion = ({ sentences }) => sentences.some((sentence) => sentence.isQuestion);
 const isPreciseDate = (date) => isExplicitDay(date) || date.endValue !== null || hasTime(date);
 const isDoubtful = ({ isProposal, score }) => isProposal || score < MIN_EVENT_SCORE;
 const isUnsettled = ({ isProposal, isCancelled, name }) => isProposal || isCancelled || name === null;
@@ -95,7 +95,7 @@ function mayAddToNamedEvent(message, matches, openEvents, chat) {
   const events = openEvents.listByNameKeys(keys);
   if (events.length === 0) return false;
   if (events.some(isDoubtful) || matches.some(({ start }) => followsNegation(tokens, start))) return true;
-  if (isQuestion(message) || precedesUpdate(message, chat)) return true;
+  if (hasQuestion(message) || precedesUpdate(message, chat)) return true;
   const mayStateVenue = events.some(lacksPlace) || clauses.some(isConclusion) || isShortStatement(message);
   return mayStateVenue && namesPlace(message, chat);
 }
@@ -126,7 +126,7 @@ function hasRelevantTrigger(message, hasStartDate, openEvents, chat) {
 function mayAddDetail(message, hasStartDate, openEvents, chat) {
   const event = openEvents.getPlannedEvent(message);
   if (!event) return false;
-  if (!event.organizers.includes(message.sender)) return hasStartDate && isQuestion(message);
+  if (!event.organizers.includes(message.sender)) return hasStartDate && hasQuestion(message);
   return hasStartDate || findAskedDetail(message, chat) !== null;
 }
 

@@ -3,6 +3,7 @@ import * as en from '../languages/en/event-cues.js';
 import * as he from '../languages/he/event-cues.js';
 import { addFlags, collectFlags, getUnsetFlags } from '../text/flags.js';
 import { compileBilingualPhrases, removePhrases } from '../text/phrases.js';
+import { hasQuestion } from '../text/spans.js';
 import { hasTerm } from '../text/tokens.js';
 
 const REPLIES = compileBilingualPhrases(en.EVENT_REPLIES, he.EVENT_REPLIES);
@@ -16,6 +17,6 @@ export function findReplyCues(tokens) {
 }
 
 /** Tells whether a message has no subject of its own: "ok, done" and "Sunday works", but not "ok, let me check". */
-export function isBareReply({ tokens, sentences }) {
-  return !sentences.some(({ isQuestion }) => isQuestion) && !removePhrases(tokens, REPLIES).some(hasTerm);
+export function isBareReply(message) {
+  return !hasQuestion(message) && !removePhrases(message.tokens, REPLIES).some(hasTerm);
 }

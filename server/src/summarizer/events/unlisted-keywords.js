@@ -11,7 +11,6 @@ import { isNameWord, skipComplement } from './names/name-words.js';
 import { extendLeft, extendRight } from './words.js';
 
 const MAX_SUBJECT_LENGTH = 3;
-const VENUE_PREPOSITIONS = ['at', 'in'];
 
 const SCHEDULING_VERBS = compileBilingualPhrases(en.SCHEDULING_VERBS, he.SCHEDULING_VERBS);
 const VICTORY_VERBS = compileBilingualPhrases(en.VICTORY_VERBS, he.VICTORY_VERBS);
@@ -48,7 +47,7 @@ function createUnlistedKeyword(clause, { start, end }, members) {
 function isScheduled(tokens, index) {
   const verb = matchPhraseAt(tokens, index, SCHEDULING_VERBS);
   const next = verb && getTokenAt(tokens, verb.end);
-  return next !== null && (next.date !== null || VENUE_PREPOSITIONS.includes(next.normalized));
+  return next !== null && (next.date !== null || en.VENUE_PREPOSITIONS.includes(next.normalized));
 }
 
 /** Matches the subject of "the seudah will be on `day`" and "ראיון איתו `day`". */
@@ -65,7 +64,7 @@ function findSubject(sentence, day, members) {
   }
   // In "הלשכה הזיזה ל-4.11", the subject is who moved the event.
   if (name.start === name.end || hasChangeCue(tokens.slice(0, dayIndex))) return null;
-  const isBeforeVenue = VENUE_PREPOSITIONS.includes(tokens[name.end]?.normalized);
+  const isBeforeVenue = en.VENUE_PREPOSITIONS.includes(tokens[name.end]?.normalized);
   const isBesideDay = language === 'he' ? dayIndex - name.start <= MAX_SUBJECT_LENGTH : name.end === dayIndex;
   return isBesideDay || isBeforeVenue ? createUnlistedKeyword(clause, name, members) : null;
 }

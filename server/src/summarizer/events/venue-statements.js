@@ -6,6 +6,7 @@ import * as hePlaces from '../languages/he/event-places.js';
 import { getLast } from '../text/collections.js';
 import { compileBilingualPhrases, hasPhrase, removePhrases } from '../text/phrases.js';
 import { sharesTerm } from '../text/spans.js';
+import { isDefiniteMarker } from '../text/tokens.js';
 import { sharesConcept } from './concepts.js';
 import { findPrecedingMessage, isSameConversation } from './conversation.js';
 import { isNegation } from './cues.js';
@@ -21,7 +22,6 @@ const VENUE_PARTS = compileBilingualPhrases(enPlaces.VENUE_PARTS, hePlaces.VENUE
 
 /** Matches "it's not at my house", but not the first clause of "לא, זה אצלי". */
 const isDenial = ({ tokens }) => tokens.length > 1 && tokens.some(isNegation);
-const isDefiniteMarker = ({ normalized }) => normalized === 'the' || normalized === 'את';
 const overlapsPlace = (token, place) => token.endOffset > place.startOffset && token.startOffset < place.endOffset;
 
 function isVenuePart(place) {

@@ -1,5 +1,6 @@
 // Tells whether a reply is worded as its question requires.
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { isPlainNumber } from '../text/tokens.js';
 import { ANSWER_OPENINGS, BACK_REFERENCES, CLAIMS, NEWS_CUES, NUMBER_WORDS, TIME_WORDS, WHEREABOUTS } from './cues.js';
 import { isInquiry } from './question.js';
 import { measureOverlap } from './overlap.js';
@@ -20,7 +21,6 @@ export function tellsNews({ tokens, clauses }) {
   return hasPhrase(clauses[0].tokens, NEWS_CUES);
 }
 
-const isPlainNumber = ({ kind, date }) => kind === 'number' && !date;
 const hasNumber = ({ tokens }) => tokens.some((token) => token.kind === 'number') || hasPhrase(tokens, NUMBER_WORDS);
 
 /** Matches a contact after "Does anyone know a plumber?", and a link after "Where do I sign up?". */

@@ -71,6 +71,8 @@ export function sliceText(message, tokens) {
   return tokens.length > 0 ? message.text.slice(tokens[0].startOffset, getLast(tokens).endOffset) : '';
 }
 
+export const hasQuestion = ({ sentences }) => sentences.some(({ isQuestion }) => isQuestion);
+
 /** Tells whether two spans start in one line of one message. */
 export function isSameLine(left, right) {
   return left.message === right.message && left.tokens[0].lineIndex === right.tokens[0].lineIndex;

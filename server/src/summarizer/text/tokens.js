@@ -60,6 +60,12 @@ export const tokenizeWithoutTerms = (text) => createTokens(text, createWord);
 
 export const hasTerm = (token) => token.term !== null;
 
+/** Matches a number that is not part of a date. */
+export const isPlainNumber = ({ kind, date }) => kind === 'number' && !date;
+
+/** Matches the words that precede a definite noun. */
+export const isDefiniteMarker = ({ normalized }) => normalized === 'the' || normalized === 'את';
+
 /** Returns `tokens[index]`, or null outside the array. V8 reads a negative index as a property name, which is slow. */
 export const getTokenAt = (tokens, index) => (index >= 0 && index < tokens.length ? tokens[index] : null);
 

@@ -1,6 +1,7 @@
 import { parseDayNumber } from '../dates/wall-clock.js';
 import { mapArray } from '../text/collections.js';
 import { hasPhrase, matchPhraseAt } from '../text/phrases.js';
+import { hasQuestion } from '../text/spans.js';
 import { GREETINGS, REPLY_OPENINGS, SUBJECT_SHIFTS } from './cues.js';
 import { findDigression, isCitedBy } from './digressions.js';
 import { Keyword } from './keywords.js';
@@ -67,8 +68,6 @@ export function listFollowingPosts(post, posts, maxDistance, maxDelayMs) {
   return posts.slice(startIndex, endIndex);
 }
 
-const isQuestion = (sentence) => sentence.isQuestion;
-
 /** Returns a Post without keywords. */
 function createPost(message, day) {
   const { index, timeMs, tokens, sentences, kind } = message;
@@ -87,7 +86,7 @@ function createPost(message, day) {
     digression: null,
     day,
     isGreeting: hasPhrase(tokens, GREETINGS),
-    hasQuestion: sentences.some(isQuestion),
+    hasQuestion: hasQuestion(message),
     isPoll: kind === 'poll',
     opensWithShift: matchPhraseAt(tokens, 0, SUBJECT_SHIFTS) !== null,
     opensAsReply: matchPhraseAt(tokens, 0, REPLY_OPENINGS) !== null,

@@ -3,7 +3,7 @@ import { addProgressFeatures, getReportFeatures, isStateReport } from './feature
 import { getTimingFeatures, isStale } from './features/link-features.js';
 import { findRelevantUtterance } from './relevance.js';
 import { acceptTodo, releaseTodo } from './transitions.js';
-import { isInReplyRange, isLikely, isOfOther, isVacant, sharesConcept } from './todo.js';
+import { isInReplyRange, isLikely, isOfOther, isVacant, namesTodo } from './todo.js';
 import { measureMaxVerbSimilarity } from './verb-similarity.js';
 
 /** A false "done" hides a task, so completion needs better than even odds. */
@@ -42,7 +42,7 @@ const mayWithdrawFrom = (store, { todo, turn, maxOverlap, features }) =>
 
 function isAboutTask(context, { todo, turn }) {
   const { isDueAroundNow, namesDueDay } = getTimingFeatures(context, todo, turn);
-  return todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn) || isDueAroundNow || namesDueDay;
+  return namesTodo(todo, turn) || isDueAroundNow || namesDueDay;
 }
 
 /** Tells whether a turn backs out of something, at a time or in words that point to `todo`. */
@@ -92,9 +92,8 @@ function hasLinkEvidence(todo, turn) {
     todo.status === 'requested' ||
     acts.some(isLikely) ||
     hasReportMarker(markers) ||
-    todo.terms.hasAny(turn.terms) ||
     measureMaxVerbSimilarity(todo, pastVerbs) > 0 ||
-    sharesConcept(todo, turn)
+    namesTodo(todo, turn)
   );
 }
 

@@ -4,7 +4,7 @@ import { getCurrentDueDate } from './due-date.js';
 import { isEvidentReschedule } from './evident-reschedule.js';
 import { addRescheduleFeatures } from './features/follow-up-features.js';
 import { getTimingFeatures } from './features/link-features.js';
-import { isForEveryone, isLikely, isNear, sharesConcept } from './todo.js';
+import { isForEveryone, isLikely, isNear, namesTodo } from './todo.js';
 
 /** A missed change leaves a wrong date and often a duplicate to-do, so it needs less than even odds. */
 const MIN_RESCHEDULE_SCORE = -0.2;
@@ -24,7 +24,7 @@ function hasOtherPurpose(todo, { message, acts, markers, pastVerbs }) {
 /** Tells whether the sender of `turn` may move `todo` to a later day. */
 function mayPostpone(todo, turn) {
   if ((todo.assignee ?? todo.message.sender) === turn.message.sender) return true;
-  return isForEveryone(todo) && (todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn));
+  return isForEveryone(todo) && namesTodo(todo, turn);
 }
 
 /** Tells whether the sender of `turn` waits for the result of `todo`, and so may set its deadline. */

@@ -57,7 +57,7 @@ function linkActs(context, acts, rescheduled) {
 }
 
 /** Applies one message to the to-dos in `context.store`. Most messages need few of the steps. */
-function linkTurn(context, turn) {
+export function linkTurn(context, turn) {
   const { utterances, markers, listEntries, dueDates } = turn;
   if (utterances.length === 0) return;
   const hasActs = turn.acts.length > 0;
@@ -81,9 +81,4 @@ function linkTurn(context, turn) {
     linkActs(context, acts, rescheduled);
   }
   linkReplies(context, turn, pendingTodos);
-}
-
-/** Applies `context.turns`, in order, to the to-dos in `context.store`. */
-export function linkTurns(context) {
-  for (const turn of context.turns) linkTurn(context, turn);
 }

@@ -1,5 +1,7 @@
 import { getLast } from '../text/collections.js';
 import { getListMarker } from '../acts/enumeration.js';
+import { hasQuestion } from '../text/spans.js';
+import { isPlainNumber } from '../text/tokens.js';
 import { isThankedBy } from './context.js';
 import { addVolunteerFeatures } from './features/follow-up-features.js';
 import { findRelevantUtterance } from './relevance.js';
@@ -16,7 +18,7 @@ const ITEM_NUMBER = /^[1-9]$/;
 const hasDoubtMarker = (markers) =>
   markers.refusal || markers.excuse || markers.incomplete || markers.volunteerCall || markers.joke;
 
-const isItemNumber = ({ kind, date, text }) => kind === 'number' && !date && ITEM_NUMBER.test(text);
+const isItemNumber = (token) => isPlainNumber(token) && ITEM_NUMBER.test(token.text);
 const isNonVerbTerm = ({ term, verbs }) => term !== null && verbs.length === 0;
 const isCalledFor = (todo) => todo.isCalledFor;
 const findCall = (todo) => todo.acts.find((act) => act.type === 'volunteerCall');
@@ -71,7 +73,7 @@ function isBareAcceptance(store, todo, { message, markers }) {
     markers.assent &&
     message.tokens[0].kind === 'word' &&
     todo.message.index === message.index - 1 &&
-    todo.message.sentences.some((sentence) => sentence.isQuestion);
+    hasQuestion(todo.message);
   const isBare = (markers.acceptance || isPromptAssent) && message.tokens.length <= MAX_BARE_CLAIM_LENGTH;
   return isBare && store.isLatest(todo) && isNear(todo, message);
 }

@@ -1,4 +1,4 @@
-import { listDueDates } from '../acts/dates.js';
+import { isDeadline, listDueDates } from '../acts/dates.js';
 import { getUtterance } from '../acts/index.js';
 import { getLast } from '../text/collections.js';
 import { isSameLine } from '../text/spans.js';
@@ -53,7 +53,7 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
   if (position === 'after') {
     const hasOwnSubject =
       sentence.terms.length > MAX_AFTERTHOUGHT_TERM_COUNT ||
-      (message !== source.message && !sentence.dates.some((date) => date.isDeadline) && sentence.terms.length > 0);
+      (message !== source.message && !sentence.dates.some(isDeadline) && sentence.terms.length > 0);
     if (
       (!isSameLine(source, sentence) && hasOwnSubject) ||
       followsOtherTask(turns[message.index], todo, source, sentence)
@@ -71,7 +71,7 @@ function isIrrelevant({ turns, occasions }, todo, { sentence, source, position }
   const isExcuse =
     markers.refusal || todo.acts.some((act) => act.turn.message === message && act.type === 'volunteerCall');
   const isByBystander = message.sender !== todo.assignee && message.sender !== todo.message.sender;
-  const setsDeadline = markers.extension || sentence.dates.some((date) => date.isDeadline);
+  const setsDeadline = markers.extension || sentence.dates.some(isDeadline);
   return (
     (isByBystander && (isExcuse || !setsDeadline || otherActs.length > 0)) ||
     sentence.clauses.some(occasions.isAnnouncement)

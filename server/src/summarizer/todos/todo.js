@@ -118,3 +118,6 @@ export function isInReplyRange(todo, message) {
 }
 
 export const sharesConcept = ({ concepts }, turn) => concepts.values.length > 0 && concepts.hasAny(turn.concepts);
+
+/** Tells whether `turn` has a term or a concept of `todo`. */
+export const namesTodo = (todo, turn) => todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn);

@@ -2,6 +2,7 @@ import { getDate, getTime, parseTimeMs } from '../dates/wall-clock.js';
 import { collectFlags } from '../text/flags.js';
 import { isSameLine } from '../text/spans.js';
 import { HOUR_MS } from '../text/time.js';
+import { isPlainNumber } from '../text/tokens.js';
 import { isCitedBy, opensDigression } from '../threads/digressions.js';
 import { isNoun, sharesKeyword } from '../threads/keywords.js';
 import { findFirstTextPost } from '../threads/posts.js';
@@ -149,8 +150,8 @@ function relatesItem(mention, item, first, { event }) {
   if (mention.relation === 'aftermath') return mention.distance !== null;
   const isOfferedOption = (keyword) =>
     (keyword.kind === 'noun' || keyword.kind === 'other') && first.post.threadKeywords.includes(keyword);
-  const isOfferedFigure = ({ kind, text, date }) =>
-    kind === 'number' && !date && first.post.message.tokens.some((token) => token.text === text);
+  const isOfferedFigure = (token) =>
+    isPlainNumber(token) && first.post.message.tokens.some(({ text }) => text === token.text);
   const namesOption = mention.keywords.some(isOfferedOption) || mention.excerpt.tokens.some(isOfferedFigure);
   return mention.relation !== null || (!event && mention.post !== first.post && namesOption);
 }

@@ -84,9 +84,9 @@ export const VAGUE_NOUNS = parseList('stuff, things, bits');
 export const NEGATIONS = parseList('no');
 /** These cancel the event that is their subject, if they have no complement. */
 export const CANCELLATION_ENDINGS = parseList('are? off');
-/** After a noun with a contracted verb, these say that it is at the writer's home. */
+/** After the name of an event, these say that it is at the writer's home. */
 export const OWN_HOME_OPENINGS = parseList('at mine|ours|my|our');
-/** After a noun with a contracted verb, these say where it is. */
+/** After the name of an event, these introduce its venue. */
 export const VENUE_PREPOSITIONS = parseList('at, in');
 /** These introduce the reason for a cancellation. */
 export const REASON_MARKERS = parseList('because of|it|its|the, due|owing to');

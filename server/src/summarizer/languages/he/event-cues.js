@@ -136,6 +136,7 @@ export const MOVE_REQUESTS = parseList(`
 `);
 /** Before one of MOVE_REQUESTS, these make it a possibility or an opinion. */
 export const MOVE_HEDGES = parseList('כנראה, יתכן|ייתכן, יכול להיות, אחרת');
+/** These take back a request for a move. */
 export const MOVE_RETRACTIONS = parseList('בעצם|סליחה? לא משנה|צריך, בעצם|סליחה? עזבו|תתעלמו, תשכחו מזה');
 /** After the object of a move, a word with this prefix is where it goes. */
 export const MOVE_TARGET_PREFIX = 'ל';

@@ -8,7 +8,7 @@ import { getLast, sliceRange } from '../../text/collections.js';
 import { collectFlags } from '../../text/flags.js';
 import { hasPhrase, matchPhraseAt } from '../../text/phrases.js';
 import { HOUR_MS } from '../../text/time.js';
-import { getWordAt } from '../../text/tokens.js';
+import { isDefiniteMarker, isPlainNumber } from '../../text/tokens.js';
 import { isContinuation, isOffer, isShortChat, listFollowingTurns, listPrecedingTurns } from '../context.js';
 import { FAULTS } from '../title-cues.js';
 import { isLikely } from '../todo.js';
@@ -30,8 +30,6 @@ const isCommitment = (act) => act.type === 'commitment';
 const isLikelyRequest = (act) => isLikely(act) && !isCommitment(act);
 const isLikelyPromise = (act) => isLikely(act) && isCommitment(act);
 const haveSameVerb = (left, right) => left.action.lemma !== null && left.action.lemma === right.action.lemma;
-const isDefiniteArticle = (word) => word === 'the' || word === 'את';
-const isQuantity = ({ kind, date }) => kind === 'number' && !date;
 const isThanks = (turn) => turn.markers.thanks;
 const isAssent = (turn) => turn.markers.assent;
 const isAdviceRequest = (turn) => turn.markers.adviceRequest;
@@ -121,10 +119,8 @@ function getSharedFeatures(context, act, following) {
     hasKnownNoun: action.nounKind !== null || action.tokens.some(getTaskNounKind),
     isListItem: message.sentences.length > 1 && getListMarker(action.clause) !== null,
     isAnaphoric: action.isAnaphoric,
-    hasDefiniteObject:
-      !action.isAnaphoric &&
-      (isDefiniteArticle(getWordAt(action.tokens, 0)) || isDefiniteArticle(getWordAt(action.tokens, 1))),
-    hasQuantity: action.lemma !== null && action.tokens.some(isQuantity),
+    hasDefiniteObject: !action.isAnaphoric && action.tokens.slice(0, 2).some(isDefiniteMarker),
+    hasQuantity: action.lemma !== null && action.tokens.some(isPlainNumber),
     suppliesNamedThing: action.lemma !== null && isSupplyingVerb && !action.isAnaphoric,
     // "If you haven't paid, please do" is a real request.
     isHypothetical: act.isHypothetical && act.form !== 'polite' && !(act.addressee && act.subject === 'listener'),

@@ -2,6 +2,7 @@ import { MODALS } from '../../acts/cues.js';
 import { isDeadline } from '../../acts/dates.js';
 import { findPhrases } from '../../text/phrases.js';
 import { MINUTE_MS } from '../../text/time.js';
+import { isPlainNumber } from '../../text/tokens.js';
 import { isOffer, isThankedBy, listFollowingTurns } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
 import { measureMaxVerbSimilarity } from '../verb-similarity.js';
@@ -34,7 +35,7 @@ function isPrompted({ turns }, todo, { message }) {
 const hasOwnObject = ({ tokens }) =>
   tokens.some(({ term, verbs, normalized }) => (term && verbs.length === 0) || PERSON_PRONOUN.test(normalized));
 
-const isCount = ({ kind, date, text }) => kind === 'number' && !date && SMALL_NUMBER.test(text);
+const isCount = (token) => isPlainNumber(token) && SMALL_NUMBER.test(token.text);
 
 /** "Only 7 of 12 so far" */
 const hasTally = ({ message }) => message.tokens.some(isCount);

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../text/time.js';
 import { isContinuation } from '../context.js';
 import { getCurrentDueDate } from '../due-date.js';
-import { isForEveryone, isPlausible, sharesConcept } from '../todo.js';
+import { isForEveryone, isPlausible, namesTodo } from '../todo.js';
 
 const MAX_OVERLAP = 2;
 const MAX_SCORE = 2;
@@ -102,6 +102,5 @@ export function addProximityFeatures(sum, store, todo, { message, terms, overlap
 
 /** Tells whether `todo` is so long overdue that `turn` would have to name it to be about it, and does not. */
 export function isStale(context, todo, turn) {
-  const isNamed = todo.terms.hasAny(turn.terms) || sharesConcept(todo, turn);
-  return !isNamed && todo.lastMessage !== turn.message && isOverdue(context, todo, turn.message);
+  return !namesTodo(todo, turn) && todo.lastMessage !== turn.message && isOverdue(context, todo, turn.message);
 }
